@@ -1,0 +1,20 @@
+import {existsSync, readFileSync} from 'node:fs';
+import {parseEnv} from 'node:util';
+
+/** Protects only seeded and test data. */
+const DEV_PIN_ENCRYPTION_KEY = '0123456789abcdef'.repeat(4);
+
+/** Reads the process environment, falling back to .env and then to .env.example. */
+export function readDevEnvironment(): NodeJS.ProcessEnv {
+  return {
+    PIN_ENCRYPTION_KEY: DEV_PIN_ENCRYPTION_KEY,
+    ...readEnvironmentFile('../.env.example'),
+    ...readEnvironmentFile('../.env'),
+    ...process.env,
+  };
+}
+
+function readEnvironmentFile(relativePath: string): object {
+  const fileUrl = new URL(relativePath, import.meta.url);
+  return existsSync(fileUrl) ? parseEnv(readFileSync(fileUrl, 'utf8')) : {};
+}

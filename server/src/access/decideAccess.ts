@@ -1,0 +1,84 @@
+import {z} from 'zod';
+import {isScheduleActive, type Schedule, type SiteTime} from './schedule.js';
+
+export const cardStateSchema = z
+  .enum(['active', 'suspended', 'lost', 'expired'])
+  .meta({id: 'CardState'});
+
+export const denialReasonSchema = z
+  .enum([
+    'unknownCard',
+    'cardSuspended',
+    'cardLost',
+    'cardExpired',
+    'cardNotYetValid',
+    'noAccessLevel',
+    'outsideSchedule',
+    'wrongPin',
+    'other',
+  ])
+  .meta({id: 'DenialReason'});
+
+export type CardState = z.infer<typeof cardStateSchema>;
+export type DenialReason = z.infer<typeof denialReasonSchema>;
+
+/** Both dates are inclusive, as YYYY-MM-DD at the site. */
+export type CardValidity = {
+  state: CardState;
+  validFrom: string | null;
+  expiresOn: string | null;
+};
+
+/** One entry of one of a card's access levels. */
+export type AccessGrant = {accessPointId: string; schedule: Schedule};
+
+export type AccessDecision<Grant> =
+  | {isGranted: true; grant: Grant}
+  | {isGranted: false; denialReason: DenialReason};
+
+export function decideAccess<Grant extends AccessGrant>(
+  card: CardValidity,
+  grants: Grant[],
+  accessPointId: string,
+  siteTime: SiteTime,
+): AccessDecision<Grant> {
+  const cardDenialReason = getCardDenialReason(card, siteTime.date);
+  if (cardDenialReason) {
+    return {isGranted: false, denialReason: cardDenialReason};
+  }
+  const accessPointGrants = grants.filter(
+    grant => grant.accessPointId === accessPointId,
+  );
+  if (accessPointGrants.length === 0) {
+    return {isGranted: false, denialReason: 'noAccessLevel'};
+  }
+  const grant = accessPointGrants.find(({schedule}) =>
+    isScheduleActive(schedule, siteTime),
+  );
+  return grant
+    ? {isGranted: true, grant}
+    : {isGranted: false, denialReason: 'outsideSchedule'};
+}
+
+/** Returns why the card opens nothing on `siteDate`, or null when it is valid. */
+export function getCardDenialReason(
+  card: CardValidity,
+  siteDate: string,
+): DenialReason | null {
+  if (card.state === 'lost') {
+    return 'cardLost';
+  }
+  if (
+    card.state === 'expired' ||
+    (card.expiresOn !== null && card.expiresOn < siteDate)
+  ) {
+    return 'cardExpired';
+  }
+  if (card.state === 'suspended') {
+    return 'cardSuspended';
+  }
+  if (card.validFrom !== null && card.validFrom > siteDate) {
+    return 'cardNotYetValid';
+  }
+  return null;
+}

@@ -1,0 +1,20 @@
+export type EquipmentFailure =
+  /** The equipment is known to be unreachable. Nothing was transmitted. */
+  | 'offline'
+  /** The request's deadline passed. Nothing was transmitted. */
+  | 'deadlineExceeded'
+  /** The request was transmitted and its effect was not observed. */
+  | 'unconfirmed'
+  | 'cardNumberUnsupported'
+  | 'pinUnsupported'
+  | 'cardMemoryFull'
+  | 'scheduleMemoryFull';
+
+export class EquipmentError extends Error {
+  constructor(
+    readonly failure: EquipmentFailure,
+    message: string,
+  ) {
+    super(message);
+  }
+}

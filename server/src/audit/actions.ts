@@ -1,0 +1,36 @@
+export const AREA_BY_AUDIT_ACTION = {
+  signIn: 'sessions',
+  signOut: 'sessions',
+  lockAccount: 'sessions',
+
+  createOperator: 'operators',
+  updateOperator: 'operators',
+  resetPassword: 'operators',
+
+  commandDoor: 'doors',
+  commandFloor: 'elevators',
+  commandPartition: 'intrusion',
+  startLockdown: 'lockdown',
+  endLockdown: 'lockdown',
+
+  acknowledgeAlarm: 'events',
+
+  createCard: 'cards',
+  updateCard: 'cards',
+  deleteCard: 'cards',
+  replaceCard: 'cards',
+  importCard: 'cards',
+  setCardPhoto: 'cards',
+  removeCardPhoto: 'cards',
+
+  createAccessLevel: 'levels',
+  updateAccessLevel: 'levels',
+  deleteAccessLevel: 'levels',
+
+  requestReport: 'reports',
+  downloadReport: 'reports',
+
+  viewVideo: 'video',
+} as const;
+
+export type AuditAction = keyof typeof AREA_BY_AUDIT_ACTION;

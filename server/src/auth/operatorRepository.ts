@@ -1,0 +1,61 @@
+import {getOnlyRow, type Queryable} from '../db/pool.js';
+import type {Permission} from './permissions.js';
+
+export type Operator = {
+  id: string;
+  username: string;
+  displayName: string;
+  passwordHash: string;
+  permissions: Permission[];
+  isDisabled: boolean;
+  failedSignInCount: number;
+  lockedUntil: Date | null;
+};
+
+const OPERATOR_COLUMNS = `id, username, display_name AS "displayName", password_hash AS "passwordHash",
+  permissions, is_disabled AS "isDisabled", failed_sign_in_count AS "failedSignInCount",
+  locked_until AS "lockedUntil"`;
+
+export async function insertOperator(
+  database: Queryable,
+  operator: Pick<
+    Operator,
+    'username' | 'displayName' | 'passwordHash' | 'permissions'
+  >,
+): Promise<Operator> {
+  return getOnlyRow(
+    await database.query<Operator>(
+      `INSERT INTO operators (username, display_name, password_hash, permissions)
+       VALUES ($1, $2, $3, $4) RETURNING ${OPERATOR_COLUMNS}`,
+      [
+        operator.username,
+        operator.displayName,
+        operator.passwordHash,
+        operator.permissions,
+      ],
+    ),
+  );
+}
+
+export async function findOperatorForUpdate(
+  transaction: Queryable,
+  username: string,
+): Promise<Operator | undefined> {
+  const {rows} = await transaction.query<Operator>(
+    `SELECT ${OPERATOR_COLUMNS} FROM operators WHERE username = $1 FOR NO KEY UPDATE`,
+    [username],
+  );
+  return rows[0];
+}
+
+export async function updateSignInFailures(
+  database: Queryable,
+  operatorId: string,
+  failedSignInCount: number,
+  lockedUntil: Date | null,
+): Promise<void> {
+  await database.query(
+    'UPDATE operators SET failed_sign_in_count = $2, locked_until = $3 WHERE id = $1',
+    [operatorId, failedSignInCount, lockedUntil],
+  );
+}

@@ -1,0 +1,52 @@
+import {z} from 'zod';
+
+export const permissionSchema = z
+  .enum([
+    'doors.view',
+    'doors.control',
+    'elevators.view',
+    'elevators.control',
+    'events.view',
+    'events.acknowledge',
+    'cards.view',
+    'cards.edit',
+    'levels.view',
+    'levels.edit',
+    'levels.assign',
+    'reports.request',
+    'reports.administer',
+    'video.view',
+    'intrusion.view',
+    'intrusion.control',
+    'lockdown.start',
+    'lockdown.end',
+    'audit.view',
+  ])
+  .meta({id: 'Permission'});
+
+export type Permission = z.infer<typeof permissionSchema>;
+
+export const PERMISSIONS_BY_ROLE = {
+  administrator: permissionSchema.options,
+  guard: [
+    'doors.view',
+    'doors.control',
+    'elevators.view',
+    'elevators.control',
+    'events.view',
+    'events.acknowledge',
+    'video.view',
+    'intrusion.view',
+    'intrusion.control',
+    'lockdown.start',
+  ],
+  cardAdministrator: [
+    'cards.view',
+    'cards.edit',
+    'levels.view',
+    'levels.assign',
+  ],
+  observer: ['doors.view', 'elevators.view', 'events.view', 'intrusion.view'],
+} satisfies Record<string, Permission[]>;
+
+export type Role = keyof typeof PERMISSIONS_BY_ROLE;

@@ -1,0 +1,31 @@
+import {z} from 'zod';
+import {createTextSchema} from '../http/schemas.js';
+import {serverInfoSchema} from '../system/serverInfo.js';
+import {permissionSchema} from './permissions.js';
+
+export const usernameSchema = createTextSchema(1, 64).toLowerCase();
+
+export const signInRequestSchema = z
+  .object({username: usernameSchema, password: z.string().min(1).max(256)})
+  .meta({id: 'SignInRequest'});
+
+export const sessionSchema = z
+  .object({
+    operatorId: z.uuid(),
+    username: z.string(),
+    displayName: z.string(),
+    permissions: z.array(permissionSchema),
+    expiresAt: z.iso.datetime(),
+    timeZone: z.string().describe('IANA time zone of the site'),
+    serverTime: z.iso.datetime(),
+    ...serverInfoSchema.shape,
+  })
+  .meta({id: 'Session'});
+
+export const signInResultSchema = z
+  .object({token: z.string(), ...sessionSchema.shape})
+  .meta({id: 'SignInResult'});
+
+export type SignInRequest = z.infer<typeof signInRequestSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+export type SignInResult = z.infer<typeof signInResultSchema>;

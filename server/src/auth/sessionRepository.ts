@@ -1,0 +1,85 @@
+import {ADVISORY_LOCK_KEYS} from '../db/advisoryLocks.js';
+import {getOnlyRow, type Queryable} from '../db/pool.js';
+import type {Actor} from './actor.js';
+
+const IDLE_TIMEOUT = "interval '15 minutes'";
+
+/** Expects the current time as parameter $1. */
+const LIVE_SESSIONS = `sessions JOIN operators ON operators.id = sessions.operator_id
+  AND NOT operators.is_disabled
+  AND sessions.expires_at > $1
+  AND sessions.last_seen_at > $1::timestamptz - ${IDLE_TIMEOUT}`;
+
+const ACTOR_COLUMNS = `sessions.id AS "sessionId", expires_at AS "expiresAt", operator_id AS "operatorId",
+  username, display_name AS "displayName", permissions`;
+
+export async function insertSession(
+  database: Queryable,
+  session: {tokenHash: Buffer; operatorId: string; expiresAt: Date},
+  now: Date,
+): Promise<string> {
+  const result = await database.query<{id: string}>(
+    `INSERT INTO sessions (token_hash, operator_id, expires_at, last_seen_at)
+     VALUES ($1, $2, $3, $4) RETURNING id`,
+    [session.tokenHash, session.operatorId, session.expiresAt, now],
+  );
+  return getOnlyRow(result).id;
+}
+
+export async function findLiveSession(
+  database: Queryable,
+  tokenHash: Buffer,
+  now: Date,
+) {
+  const {rows} = await database.query<Actor & {lastSeenAt: Date}>({
+    // Every request runs this statement; the name makes each connection plan it once.
+    name: 'find_live_session',
+    text: `SELECT ${ACTOR_COLUMNS}, last_seen_at AS "lastSeenAt" FROM ${LIVE_SESSIONS} WHERE token_hash = $2`,
+    values: [now, tokenHash],
+  });
+  return rows[0];
+}
+
+/** Records activity on those of `sessionIds` that are still live, and returns their actors. */
+export async function refreshLiveSessions(
+  database: Queryable,
+  sessionIds: string[],
+  now: Date,
+): Promise<Actor[]> {
+  const {rows} = await database.query<Actor>(
+    `WITH live AS (SELECT ${ACTOR_COLUMNS} FROM ${LIVE_SESSIONS} WHERE sessions.id = ANY($2))
+     UPDATE sessions SET last_seen_at = $1 FROM live WHERE sessions.id = live."sessionId"
+     RETURNING live.*`,
+    [now, sessionIds],
+  );
+  return rows;
+}
+
+/** Serializes seat allocation until the transaction ends, then lists the operators who hold a seat. */
+export async function lockLicenseSeats(
+  transaction: Queryable,
+  now: Date,
+): Promise<string[]> {
+  await transaction.query('SELECT pg_advisory_xact_lock($1)', [
+    ADVISORY_LOCK_KEYS.licenseSeats,
+  ]);
+  const {rows} = await transaction.query<{operatorId: string}>(
+    `SELECT DISTINCT operator_id AS "operatorId" FROM ${LIVE_SESSIONS}`,
+    [now],
+  );
+  return rows.map(row => row.operatorId);
+}
+
+export async function deleteSession(
+  database: Queryable,
+  sessionId: string,
+): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+export async function deleteExpiredSessions(
+  database: Queryable,
+  now: Date,
+): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+}

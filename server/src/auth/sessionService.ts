@@ -1,0 +1,89 @@
+import {createHash, randomBytes} from 'node:crypto';
+import {insertAuditEntry} from '../audit/repository.js';
+import type {BaseContext} from '../context.js';
+import {runInTransaction, type Queryable} from '../db/pool.js';
+import {getServerInfo} from '../system/serverInfo.js';
+import type {Actor} from './actor.js';
+import type {Operator} from './operatorRepository.js';
+import type {Session} from './schemas.js';
+import {
+  deleteSession,
+  findLiveSession,
+  insertSession,
+  refreshLiveSessions,
+} from './sessionRepository.js';
+
+const TOKEN_BYTE_COUNT = 32;
+/** Bounds how often a busy session writes its last_seen_at. */
+const ACTIVITY_WRITE_INTERVAL_MS = 10_000;
+
+export async function createSession(
+  database: Queryable,
+  operator: Operator,
+  lifetimeMs: number,
+): Promise<{token: string; actor: Actor}> {
+  const now = new Date();
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const expiresAt = new Date(now.getTime() + lifetimeMs);
+  const {id: operatorId, username, displayName, permissions} = operator;
+  const sessionId = await insertSession(
+    database,
+    {tokenHash: hashToken(token), operatorId, expiresAt},
+    now,
+  );
+  return {
+    token,
+    actor: {
+      sessionId,
+      expiresAt,
+      operatorId,
+      username,
+      displayName,
+      permissions,
+    },
+  };
+}
+
+export async function authenticateToken(
+  database: Queryable,
+  token: string,
+): Promise<Actor | null> {
+  const now = new Date();
+  const session = await findLiveSession(database, hashToken(token), now);
+  if (!session) {
+    return null;
+  }
+  const {lastSeenAt, ...actor} = session;
+  if (now.getTime() - lastSeenAt.getTime() > ACTIVITY_WRITE_INTERVAL_MS) {
+    await refreshLiveSessions(database, [actor.sessionId], now);
+  }
+  return actor;
+}
+
+export function describeSession(actor: Actor, context: BaseContext): Session {
+  return {
+    operatorId: actor.operatorId,
+    username: actor.username,
+    displayName: actor.displayName,
+    permissions: actor.permissions,
+    expiresAt: actor.expiresAt.toISOString(),
+    timeZone: context.site.timeZone,
+    serverTime: new Date().toISOString(),
+    ...getServerInfo(context),
+  };
+}
+
+export async function signOut(
+  actor: Actor,
+  context: BaseContext,
+): Promise<void> {
+  await runInTransaction(context.database, async transaction => {
+    await deleteSession(transaction, actor.sessionId);
+    await insertAuditEntry(transaction, actor, {action: 'signOut'});
+  });
+  context.realtime.disconnectSession(actor.sessionId);
+}
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}

@@ -1,0 +1,44 @@
+import {z} from 'zod';
+import {StartupError} from './startupError.js';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  PIN_ENCRYPTION_KEY: z
+    .string()
+    .regex(/^[0-9a-f]{64}$/i, 'Expected 64 hexadecimal digits'),
+  SESSION_LIFETIME_MINUTES: z.coerce
+    .number()
+    .positive()
+    .default(12 * 60),
+  LICENSE_SEAT_COUNT: z.coerce.number().int().positive().optional(),
+  SIGN_IN_FAILURES_PER_MINUTE: z.coerce.number().int().positive().default(20),
+});
+
+export type Config = ReturnType<typeof parseConfig>;
+
+export function parseConfig(environment: NodeJS.ProcessEnv) {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) {
+    // The values are left out of the message because several are secrets.
+    const causes = result.error.issues.map(
+      issue => `${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new StartupError(`Invalid configuration. ${causes.join('; ')}`);
+  }
+  const variables = result.data;
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    logLevel: variables.LOG_LEVEL,
+    pinEncryptionKey: Buffer.from(variables.PIN_ENCRYPTION_KEY, 'hex'),
+    sessionLifetimeMs: variables.SESSION_LIFETIME_MINUTES * 60_000,
+    licenseSeatCount: variables.LICENSE_SEAT_COUNT ?? Infinity,
+    signInFailuresPerMinute: variables.SIGN_IN_FAILURES_PER_MINUTE,
+  };
+}

@@ -1,0 +1,20 @@
+import type {Pool} from 'pg';
+import type {Logger} from 'pino';
+import type {Adapters} from './adapters/types.js';
+import type {Config} from './config.js';
+import type {Realtime} from './realtime/socketServer.js';
+import type {SiteDefinition} from './site/definition.js';
+
+/** What exists before any background worker starts. */
+export type BaseContext = {
+  config: Config;
+  logger: Logger;
+  database: Pool;
+  site: SiteDefinition;
+  adapters: Adapters;
+  realtime: Realtime;
+  getApiVersion: () => string;
+};
+
+/** What route handlers and services receive: the base context and the background workers. */
+export type AppContext = BaseContext;

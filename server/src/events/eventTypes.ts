@@ -1,0 +1,40 @@
+import {z} from 'zod';
+
+/** 0 is low and 3 is critical. */
+export const PRIORITY_BY_EVENT_TYPE = {
+  AccessGranted: 0,
+  AccessDenied: 1,
+  ExitRequested: 0,
+  DoorForced: 3,
+  DoorHeldOpen: 2,
+  DoorClosed: 0,
+  DoorLocked: 0,
+  DoorUnlocked: 0,
+  DoorUnlockedTimed: 0,
+  DoorUnlockedMomentary: 0,
+  DoorReturnedToSchedule: 0,
+  RelockOverdue: 3,
+  FloorFreed: 0,
+  FloorSecured: 0,
+  FloorReturnedToSchedule: 0,
+  ControllerOffline: 2,
+  ControllerOnline: 0,
+  ControllerRestarted: 1,
+  PanelTamper: 2,
+  FireAlarm: 3,
+  PartitionArmed: 0,
+  PartitionDisarmed: 0,
+  PartitionTrouble: 2,
+  IntrusionAlarm: 3,
+  LockdownStarted: 3,
+  LockdownEnded: 1,
+} as const;
+
+/** Events of this priority or higher are alarms, which operators acknowledge. */
+export const MIN_ALARM_PRIORITY = 2;
+
+export type EventType = keyof typeof PRIORITY_BY_EVENT_TYPE;
+
+export const eventTypeSchema = z
+  .enum(Object.keys(PRIORITY_BY_EVENT_TYPE) as EventType[])
+  .meta({id: 'EventType'});

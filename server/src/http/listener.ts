@@ -1,0 +1,30 @@
+import {once} from 'node:events';
+import type {Server} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {StartupError} from '../startupError.js';
+
+const DRAIN_TIMEOUT_MS = 5000;
+
+/** Returns the bound port, which the system chooses when `port` is 0. */
+export async function listenOnPort(
+  server: Server,
+  host: string,
+  port: number,
+): Promise<number> {
+  await once(server.listen(port, host), 'listening').catch((error: Error) => {
+    throw new StartupError(
+      `Cannot listen on ${host}:${port}: ${error.message}`,
+    );
+  });
+  return (server.address() as AddressInfo).port;
+}
+
+/** Lets requests in progress finish, then closes the connections that remain. */
+export async function closeHttpServer(server: Server): Promise<void> {
+  const drainTimer = setTimeout(
+    () => server.closeAllConnections(),
+    DRAIN_TIMEOUT_MS,
+  );
+  await once(server.close(), 'close');
+  clearTimeout(drainTimer);
+}

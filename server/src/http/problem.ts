@@ -1,0 +1,62 @@
+import {z} from 'zod';
+
+const STATUS_BY_PROBLEM_CODE = {
+  INVALID_REQUEST: 400,
+  INVALID_CREDENTIALS: 401,
+  SESSION_ENDED: 401,
+  NOT_PERMITTED: 403,
+  NOT_FOUND: 404,
+  LICENSE_SEATS_FULL: 409,
+  REVISION_CONFLICT: 409,
+  BODY_TOO_LARGE: 413,
+  UNSUPPORTED_MEDIA_TYPE: 415,
+  ACCOUNT_LOCKED: 423,
+  TOO_MANY_REQUESTS: 429,
+  INTERNAL_ERROR: 500,
+  DATABASE_UNAVAILABLE: 503,
+} as const;
+
+export type ProblemCode = keyof typeof STATUS_BY_PROBLEM_CODE;
+
+/** RFC 9457 extension members. Each belongs to the codes that its description names. */
+const problemExtensionsSchema = z
+  .object({
+    invalidFields: z
+      .array(z.object({path: z.string(), message: z.string()}))
+      .describe('INVALID_REQUEST'),
+    lockedUntil: z.iso.datetime().describe('ACCOUNT_LOCKED'),
+  })
+  .partial();
+
+export const problemSchema = z
+  .object({
+    title: z.string(),
+    status: z.int(),
+    code: z
+      .enum(Object.keys(STATUS_BY_PROBLEM_CODE) as ProblemCode[])
+      .meta({id: 'ProblemCode'}),
+    detail: z.string(),
+    ...problemExtensionsSchema.shape,
+  })
+  .meta({id: 'Problem'});
+
+/** A refusal that the error handler sends as a problem response. */
+export class ProblemError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ProblemCode,
+    detail: string,
+    readonly extensions: z.infer<typeof problemExtensionsSchema> = {},
+  ) {
+    super(detail);
+    this.status = STATUS_BY_PROBLEM_CODE[code];
+  }
+}
+
+export function createNotFoundProblem(
+  resourceName: string,
+  id: string,
+): ProblemError {
+  return new ProblemError('NOT_FOUND', `No ${resourceName} has id "${id}"`);
+}

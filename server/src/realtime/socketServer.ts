@@ -1,0 +1,146 @@
+import type {Server as HttpServer} from 'node:http';
+import type {Pool} from 'pg';
+import type {Logger} from 'pino';
+import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
+import type {Actor} from '../auth/actor.js';
+import {refreshLiveSessions} from '../auth/sessionRepository.js';
+import {authenticateToken} from '../auth/sessionService.js';
+import {
+  ACCESS_BY_MESSAGE_KIND,
+  type BroadcastMessage,
+  type SocketMessage,
+} from './messages.js';
+
+const BATCH_INTERVAL_MS = 25;
+const PING_INTERVAL_MS = 5000;
+const SESSION_CHECK_INTERVAL_MS = 5000;
+/** Clients send nothing but the handshake. */
+const MAX_INCOMING_BYTE_COUNT = 4096;
+
+type ServerEvents = {messageBatch: (messages: SocketMessage[]) => void};
+type SocketData = {actor: Actor};
+type ConsoleSocket = Socket<
+  DefaultEventsMap,
+  ServerEvents,
+  DefaultEventsMap,
+  SocketData
+>;
+
+export type Realtime = {
+  /** Call only after the change has committed. */
+  publish: (messages: BroadcastMessage[]) => void;
+  disconnectSession: (sessionId: string) => void;
+  attach: (httpServer: HttpServer) => void;
+  close: () => void;
+};
+
+export function createRealtime(database: Pool, logger: Logger): Realtime {
+  const io = new Server<
+    DefaultEventsMap,
+    ServerEvents,
+    DefaultEventsMap,
+    SocketData
+  >({
+    transports: ['websocket'],
+    serveClient: false,
+    pingInterval: PING_INTERVAL_MS,
+    pingTimeout: PING_INTERVAL_MS,
+    maxHttpBufferSize: MAX_INCOMING_BYTE_COUNT,
+  });
+  const pendingMessagesByRoom = new Map<string, BroadcastMessage[]>();
+  let batchTimer: NodeJS.Timeout | undefined;
+  let sessionCheckTimer: NodeJS.Timeout | undefined;
+
+  io.use((socket, next) => {
+    authenticateToken(database, String(socket.handshake.auth.token)).then(
+      actor => {
+        if (!actor) {
+          next(new Error('SESSION_ENDED'));
+          return;
+        }
+        socket.data.actor = actor;
+        next();
+      },
+      (error: unknown) => {
+        logger.error({err: error}, 'Socket authentication failed');
+        next(new Error('INTERNAL_ERROR'));
+      },
+    );
+  });
+  io.on('connection', joinPermittedRooms);
+
+  function flushBatch() {
+    batchTimer = undefined;
+    for (const [room, messages] of pendingMessagesByRoom) {
+      io.to(room).emit('messageBatch', messages);
+    }
+    pendingMessagesByRoom.clear();
+  }
+
+  /** Keeps connected sessions alive, and applies an expiry, a disabled operator or changed permissions. */
+  async function checkSessions() {
+    const sockets = [...io.sockets.sockets.values()];
+    if (sockets.length === 0) {
+      return;
+    }
+    const sessionIds = sockets.map(socket => socket.data.actor.sessionId);
+    const actors = await refreshLiveSessions(database, sessionIds, new Date());
+    const actorsBySessionId = new Map(
+      actors.map(actor => [actor.sessionId, actor]),
+    );
+
+    for (const socket of sockets) {
+      const actor = actorsBySessionId.get(socket.data.actor.sessionId);
+      if (!actor) {
+        socket.disconnect(true);
+      } else if (
+        actor.permissions.join() !== socket.data.actor.permissions.join()
+      ) {
+        socket.data.actor = actor;
+        joinPermittedRooms(socket);
+        socket.emit('messageBatch', [{kind: 'session'}]);
+      }
+    }
+  }
+
+  return {
+    publish(messages) {
+      for (const message of messages) {
+        const room = ACCESS_BY_MESSAGE_KIND[message.kind];
+        const pendingMessages = pendingMessagesByRoom.get(room) ?? [];
+        pendingMessages.push(message);
+        pendingMessagesByRoom.set(room, pendingMessages);
+        batchTimer ??= setTimeout(flushBatch, BATCH_INTERVAL_MS);
+      }
+    },
+    disconnectSession(sessionId) {
+      io.in(sessionId).disconnectSockets(true);
+    },
+    attach(httpServer) {
+      io.attach(httpServer);
+      sessionCheckTimer = setInterval(() => {
+        checkSessions().catch((error: unknown) =>
+          logger.error({err: error}, 'Session check failed'),
+        );
+      }, SESSION_CHECK_INTERVAL_MS);
+    },
+    close() {
+      clearInterval(sessionCheckTimer);
+      clearTimeout(batchTimer);
+      flushBatch();
+      io.engine.close();
+    },
+  };
+}
+
+/** A room is named after the permission that its messages require. */
+function joinPermittedRooms(socket: ConsoleSocket): void {
+  const {sessionId, permissions} = socket.data.actor;
+  const permittedRooms = [socket.id, sessionId, 'signedIn', ...permissions];
+  for (const room of socket.rooms) {
+    if (!permittedRooms.includes(room)) {
+      void socket.leave(room);
+    }
+  }
+  void socket.join(permittedRooms);
+}

@@ -1,0 +1,6 @@
+import {authRoutes} from './auth/routes.js';
+import type {Route} from './http/route.js';
+import {siteRoutes} from './site/routes.js';
+import {systemRoutes} from './system/routes.js';
+
+export const routes: Route[] = [...systemRoutes, ...authRoutes, ...siteRoutes];

@@ -1,0 +1,88 @@
+import {createServer} from 'node:http';
+import type {Logger} from 'pino';
+import type {Adapters} from './adapters/types.js';
+import {createApp} from './app.js';
+import type {Config} from './config.js';
+import type {AppContext, BaseContext} from './context.js';
+import {acquireInstanceLock} from './db/instanceLock.js';
+import {runMigrations} from './db/migrate.js';
+import {createPool} from './db/pool.js';
+import {closeHttpServer, listenOnPort} from './http/listener.js';
+import {createRealtime} from './realtime/socketServer.js';
+import type {SiteDefinition} from './site/definition.js';
+import {saveSiteDefinition} from './site/repository.js';
+import {API_VERSION} from './system/version.js';
+
+export type ServerOptions = {
+  config: Config;
+  logger: Logger;
+  site: SiteDefinition;
+  adapters: Adapters;
+  /** Called when this process no longer owns the equipment. It must exit without driving any. */
+  onInstanceLockLost: (error: Error) => void;
+  browserOrigins?: string[];
+  getApiVersion?: () => string;
+};
+
+export type RunningServer = {
+  port: number;
+  context: AppContext;
+  stop: () => Promise<void>;
+};
+
+export async function startServer(
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const {config, logger, site, adapters} = options;
+  const cleanupSteps: (() => Promise<void>)[] = [];
+
+  /** Stops what has started, in reverse order. */
+  async function stop() {
+    for (const cleanupStep of cleanupSteps.splice(0).reverse()) {
+      await cleanupStep().catch((error: unknown) =>
+        logger.error({err: error}, 'Shutdown step failed'),
+      );
+    }
+  }
+
+  try {
+    const instanceLock = await acquireInstanceLock(
+      config.databaseUrl,
+      options.onInstanceLockLost,
+    );
+    cleanupSteps.push(instanceLock.release);
+
+    const database = createPool(config.databaseUrl, logger);
+    cleanupSteps.push(() => database.end());
+    await runMigrations(database);
+    await saveSiteDefinition(database, site);
+
+    const realtime = createRealtime(database, logger);
+    const baseContext: BaseContext = {
+      config,
+      logger,
+      database,
+      site,
+      adapters,
+      realtime,
+      getApiVersion: options.getApiVersion ?? (() => API_VERSION),
+    };
+
+    const context: AppContext = {...baseContext};
+
+    const httpServer = createServer(
+      createApp(context, options.browserOrigins ?? []),
+    );
+    const port = await listenOnPort(httpServer, config.host, config.port);
+    realtime.attach(httpServer);
+    cleanupSteps.push(async () => {
+      realtime.close();
+      await closeHttpServer(httpServer);
+    });
+
+    return {port, context, stop};
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,76 @@
+import type {Schedule} from '../access/schedule.js';
+
+/**
+ * The buildings and their equipment, without manufacturer details. It is fixed
+ * while the server runs. Ids are unique across the whole definition.
+ */
+export type SiteDefinition = {
+  timeZone: string;
+  sites: {id: string; name: string}[];
+  schedules: Schedule[];
+  controllers: {id: string; name: string}[];
+  doors: DoorDefinition[];
+  elevatorCabs: ElevatorCabDefinition[];
+  partitions: PartitionDefinition[];
+  cameras: CameraDefinition[];
+};
+
+export type DoorDefinition = {
+  id: string;
+  name: string;
+  siteId: string;
+  controllerId: string;
+  unlockScheduleId?: string;
+  cameraId?: string;
+};
+
+export type ElevatorCabDefinition = {
+  id: string;
+  name: string;
+  siteId: string;
+  /** Lowest floor first. */
+  floors: FloorDefinition[];
+};
+
+export type FloorDefinition = {
+  id: string;
+  /** The text on the cab's button, such as "G" or "3". */
+  label: string;
+  name: string;
+  controllerId: string;
+  unlockScheduleId?: string;
+};
+
+export type PartitionDefinition = {
+  id: string;
+  name: string;
+  siteId: string;
+  cameraId?: string;
+};
+
+export type CameraDefinition = {id: string; name: string; siteId: string};
+
+/** A door or an elevator floor: one relay of a controller. */
+export type AccessPoint = DoorDefinition & {
+  type: 'door' | 'floor';
+  cabId?: string;
+};
+
+export function listAccessPoints(site: SiteDefinition): AccessPoint[] {
+  const doors = site.doors.map((door): AccessPoint => ({
+    ...door,
+    type: 'door',
+  }));
+  const floors = site.elevatorCabs.flatMap(cab =>
+    cab.floors.map((floor): AccessPoint => ({
+      id: floor.id,
+      type: 'floor',
+      name: `${cab.name} · ${floor.label} ${floor.name}`,
+      siteId: cab.siteId,
+      cabId: cab.id,
+      controllerId: floor.controllerId,
+      unlockScheduleId: floor.unlockScheduleId,
+    })),
+  );
+  return [...doors, ...floors];
+}

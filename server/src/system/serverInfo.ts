@@ -1,0 +1,22 @@
+import {z} from 'zod';
+import type {BaseContext} from '../context.js';
+
+const MODULES = ['video', 'intrusion'] as const;
+
+export const serverInfoSchema = z
+  .object({
+    version: z.string(),
+    modules: z.array(z.enum(MODULES).meta({id: 'Module'})),
+  })
+  .meta({id: 'ServerInfo'});
+
+export function getServerInfo(
+  context: BaseContext,
+): z.infer<typeof serverInfoSchema> {
+  return {
+    version: context.getApiVersion(),
+    modules: MODULES.filter(
+      moduleName => context.adapters[moduleName] !== undefined,
+    ),
+  };
+}

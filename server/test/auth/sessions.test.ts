@@ -1,0 +1,90 @@
+import {describe, expect, it} from 'vitest';
+import {advanceClockByMinutes} from '../support/clock.js';
+import {signInOperator} from '../support/operators.js';
+import {connectSocket} from '../support/sockets.js';
+import {shareTestServer} from '../support/testServer.js';
+
+const server = shareTestServer({environment: {SESSION_LIFETIME_MINUTES: '25'}});
+
+describe('session lifetime', () => {
+  it('ends after 15 minutes without a request', async () => {
+    const {api} = await signInOperator(server);
+    advanceClockByMinutes(15.1);
+
+    const response = await api.get('/session');
+
+    expect(response.body.code).toBe('SESSION_ENDED');
+  });
+
+  it('continues while requests arrive', async () => {
+    const {api} = await signInOperator(server);
+    advanceClockByMinutes(10);
+    await api.get('/session');
+    advanceClockByMinutes(10);
+
+    const response = await api.get('/session');
+
+    expect(response.status).toBe(200);
+  });
+
+  it('ends at the configured lifetime despite requests', async () => {
+    const {api} = await signInOperator(server);
+    advanceClockByMinutes(13);
+    await api.get('/session');
+    advanceClockByMinutes(13);
+
+    const response = await api.get('/session');
+
+    expect(response.body.code).toBe('SESSION_ENDED');
+  });
+
+  it('ends at sign-out', async () => {
+    const {api} = await signInOperator(server);
+    await api.post('/sign-out');
+
+    const response = await api.get('/session');
+
+    expect(response.body.code).toBe('SESSION_ENDED');
+  });
+});
+
+describe('session socket', () => {
+  it('refuses an unknown token', async () => {
+    await expect(connectSocket(server, 'unknown')).rejects.toThrow(
+      'SESSION_ENDED',
+    );
+  });
+
+  it('closes at sign-out', async () => {
+    const {api, token} = await signInOperator(server);
+    const {socket} = await connectSocket(server, token);
+
+    await api.post('/sign-out');
+
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  it('closes when the operator is disabled', async () => {
+    const {id, token} = await signInOperator(server);
+    const {socket} = await connectSocket(server, token);
+
+    await server.context.database.query(
+      'UPDATE operators SET is_disabled = true WHERE id = $1',
+      [id],
+    );
+
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  it('announces a permission change', async () => {
+    const {id, token} = await signInOperator(server);
+    const {messages} = await connectSocket(server, token);
+
+    await server.context.database.query(
+      "UPDATE operators SET permissions = '{}' WHERE id = $1",
+      [id],
+    );
+
+    await expect.poll(() => messages).toContainEqual({kind: 'session'});
+  });
+});

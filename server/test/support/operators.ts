@@ -1,0 +1,52 @@
+import {randomUUID} from 'node:crypto';
+import supertest from 'supertest';
+import {
+  insertOperator,
+  type Operator,
+} from '../../src/auth/operatorRepository.js';
+import {hashPassword} from '../../src/auth/passwords.js';
+import {
+  PERMISSIONS_BY_ROLE,
+  type Permission,
+} from '../../src/auth/permissions.js';
+import {createSession} from '../../src/auth/sessionService.js';
+import type {TestServer} from './testServer.js';
+
+export const TEST_PASSWORD = 'correct horse battery';
+
+const passwordHash = await hashPassword(TEST_PASSWORD);
+
+export type SignedInOperator = Operator & {token: string; api: supertest.Agent};
+
+export function createOperator(
+  server: TestServer,
+  permissions: Permission[] = PERMISSIONS_BY_ROLE.administrator,
+  displayName = 'Test operator',
+): Promise<Operator> {
+  return insertOperator(server.context.database, {
+    username: randomUUID(),
+    displayName,
+    passwordHash,
+    permissions,
+  });
+}
+
+/** Creates an operator with a session. `api` sends requests with its token. */
+export async function signInOperator(
+  server: TestServer,
+  permissions?: Permission[],
+  displayName?: string,
+): Promise<SignedInOperator> {
+  const operator = await createOperator(server, permissions, displayName);
+  const {database, config} = server.context;
+  const {token} = await createSession(
+    database,
+    operator,
+    config.sessionLifetimeMs,
+  );
+  return {
+    ...operator,
+    token,
+    api: supertest.agent(server.url).auth(token, {type: 'bearer'}),
+  };
+}

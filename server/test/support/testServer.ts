@@ -1,0 +1,103 @@
+import {afterAll, beforeAll, onTestFinished} from 'vitest';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+} from '../../dev/databaseAdministration.js';
+import {demoSite} from '../../dev/demoSite.js';
+import {readDevEnvironment} from '../../dev/environment.js';
+import {
+  createSiteSimulator,
+  type SiteSimulator,
+} from '../../dev/simulator/siteSimulator.js';
+import type {Adapters} from '../../src/adapters/types.js';
+import {parseConfig} from '../../src/config.js';
+import type {AppContext} from '../../src/context.js';
+import {createLogger} from '../../src/logger.js';
+import {startServer} from '../../src/server.js';
+import type {SiteDefinition} from '../../src/site/definition.js';
+
+export type TestServerOptions = {
+  environment?: NodeJS.ProcessEnv;
+  site?: SiteDefinition;
+  /** Replaces the simulator's adapters. */
+  adapters?: Partial<Adapters>;
+};
+
+export type TestServer = {
+  url: string;
+  context: AppContext;
+  simulator: SiteSimulator;
+  logLines: string[];
+  /** Stops the server and starts it again on the same database, port and simulator. */
+  restart: (whileStopped?: () => unknown) => Promise<void>;
+  dispose: () => Promise<void>;
+};
+
+/** Starts a server with its own database, which the current test's end disposes of. */
+export async function startTestServer(
+  options?: TestServerOptions,
+): Promise<TestServer> {
+  const server = await createTestServer(options);
+  onTestFinished(server.dispose);
+  return server;
+}
+
+/** Shares one server among the tests of a file or suite. Its fields are set once the tests run. */
+export function shareTestServer(options?: TestServerOptions): TestServer {
+  const sharedServer = {} as TestServer;
+  beforeAll(async () => {
+    const server = await createTestServer(options);
+    Object.defineProperties(
+      sharedServer,
+      Object.getOwnPropertyDescriptors(server),
+    );
+  });
+  afterAll(() => sharedServer.dispose());
+  return sharedServer;
+}
+
+async function createTestServer(
+  options: TestServerOptions = {},
+): Promise<TestServer> {
+  const databaseUrl = await createTemporaryDatabase();
+  const site = options.site ?? demoSite;
+  const simulator = createSiteSimulator(site);
+  const logLines: string[] = [];
+
+  function startOnPort(port: number) {
+    return startServer({
+      config: parseConfig({
+        ...readDevEnvironment(),
+        DATABASE_URL: databaseUrl,
+        HOST: '127.0.0.1',
+        PORT: String(port),
+        ...options.environment,
+      }),
+      logger: createLogger('info', {write: line => logLines.push(line)}),
+      site,
+      adapters: {...simulator.adapters, ...options.adapters},
+      onInstanceLockLost: error => {
+        throw error;
+      },
+    });
+  }
+
+  let runningServer = await startOnPort(0);
+  return {
+    url: `http://127.0.0.1:${runningServer.port}`,
+    get context() {
+      return runningServer.context;
+    },
+    simulator,
+    logLines,
+    async restart(whileStopped) {
+      await runningServer.stop();
+      await whileStopped?.();
+      runningServer = await startOnPort(runningServer.port);
+    },
+    async dispose() {
+      await runningServer.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
