@@ -1,0 +1,28 @@
+import type {ComponentType} from 'react';
+
+export type Connectivity = {
+  /** Calls `listener` with the current state and on each change. Returns a function that unsubscribes. */
+  subscribe(listener: (hasNetwork: boolean) => void): () => void;
+};
+
+export type DeviceInfo = {
+  appVersion: string;
+  /** BCP 47 tags in the user's order of preference. */
+  languageTags: string[];
+  /** True in debug builds and the preview. Release builds require TLS. */
+  isCleartextAllowed: boolean;
+};
+
+export type DatePickerProps = {
+  mode: 'date' | 'time';
+  /** Only its local calendar and clock fields matter. */
+  value: Date;
+  /** BCP 47 tag of the app's language. */
+  locale: string;
+  title: string;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+};
+
+/** Opens when it mounts, and ends with one call of `onConfirm` or `onCancel`. */
+export type DatePicker = ComponentType<DatePickerProps>;

@@ -1,0 +1,17 @@
+import {createRequiredContext} from '../utils/requiredContext';
+import type {Connectivity, DatePicker, DeviceInfo} from './device';
+import type {KeyValueStorage, SecureStorage} from './storage';
+
+/** Everything that the app needs from the device. The entry point supplies the implementations. */
+export type Services = {
+  settingsStorage: KeyValueStorage;
+  /** Holds the offline cache. Excluded from device backups. */
+  cacheStorage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  connectivity: Connectivity;
+  deviceInfo: DeviceInfo;
+  DatePicker: DatePicker;
+};
+
+export const [ServicesContext, useServices] =
+  createRequiredContext<Services>('ServicesContext');
