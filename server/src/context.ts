@@ -2,6 +2,7 @@ import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Adapters} from './adapters/types.js';
 import type {Config} from './config.js';
+import type {EventPipeline} from './events/pipeline.js';
 import type {Realtime} from './realtime/socketServer.js';
 import type {SiteDefinition} from './site/definition.js';
 
@@ -17,4 +18,4 @@ export type BaseContext = {
 };
 
 /** What route handlers and services receive: the base context and the background workers. */
-export type AppContext = BaseContext;
+export type AppContext = BaseContext & {events: EventPipeline};

@@ -7,6 +7,7 @@ import type {AppContext, BaseContext} from './context.js';
 import {acquireInstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
+import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import {createRealtime} from './realtime/socketServer.js';
 import type {SiteDefinition} from './site/definition.js';
@@ -68,7 +69,10 @@ export async function startServer(
       getApiVersion: options.getApiVersion ?? (() => API_VERSION),
     };
 
-    const context: AppContext = {...baseContext};
+    const events = await startEventPipeline(baseContext);
+    cleanupSteps.push(events.stop);
+
+    const context: AppContext = {...baseContext, events};
 
     const httpServer = createServer(
       createApp(context, options.browserOrigins ?? []),

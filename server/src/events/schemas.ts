@@ -46,3 +46,4 @@ export const eventMessageSchema = z
   .meta({id: 'EventMessage'});
 
 export type SiteEvent = z.infer<typeof eventSchema>;
+export type SourceType = z.infer<typeof sourceTypeSchema>;

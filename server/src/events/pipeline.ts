@@ -1,0 +1,109 @@
+import type {PoolClient} from 'pg';
+import type {EventCheckpoint} from '../adapters/accessControl.js';
+import type {BaseContext} from '../context.js';
+import {runInTransaction} from '../db/pool.js';
+import {startEventPublisher} from './publisher.js';
+import {
+  acquireEventWriterLock,
+  findLastEventIndex,
+  updateCheckpoint,
+} from './writeRepository.js';
+import {createEventWriter, type NewEvent} from './writer.js';
+
+export type WriteEvents = (events: NewEvent[]) => Promise<void>;
+
+export type EventPipeline = {
+  /** Resolves once `events` and `checkpoint` have committed together. Concurrent calls share a transaction. */
+  ingest: (events: NewEvent[], checkpoint?: EventCheckpoint) => Promise<void>;
+  getLastEventIndex: (controllerId: string) => Promise<number | null>;
+  /**
+   * Runs `operation` in a transaction that holds the event writer lock from its start, and
+   * publishes its event changes after the commit. Every other writer waits for it, so
+   * `operation` must not await equipment or `ingest`.
+   */
+  runInTransaction: <Result>(
+    operation: (
+      transaction: PoolClient,
+      writeEvents: WriteEvents,
+    ) => Promise<Result>,
+  ) => Promise<Result>;
+  stop: () => Promise<void>;
+};
+
+type Submission = {
+  events: NewEvent[];
+  checkpoint?: EventCheckpoint;
+  resolve: () => void;
+  reject: (error: unknown) => void;
+};
+
+const MAX_GROUP_SUBMISSION_COUNT = 1000;
+
+export async function startEventPipeline(
+  context: BaseContext,
+): Promise<EventPipeline> {
+  const {database} = context;
+  const publisher = await startEventPublisher(context);
+  const writeEvents = createEventWriter(context.site);
+  const queuedSubmissions: Submission[] = [];
+  let currentRun: Promise<void> | undefined;
+
+  const runInWriterTransaction: EventPipeline['runInTransaction'] = operation =>
+    runInTransaction(database, async transaction => {
+      await acquireEventWriterLock(transaction);
+      return operation(transaction, events => writeEvents(transaction, events));
+      // Also after a failure: a COMMIT can take effect and lose its response.
+    }).finally(publisher.notifyOfCommit);
+
+  function commitGroup(group: Submission[]): Promise<void> {
+    return runInWriterTransaction(async transaction => {
+      await writeEvents(
+        transaction,
+        group.flatMap(submission => submission.events),
+      );
+      const latestCheckpoints = new Map(
+        group.map(({checkpoint}) => [checkpoint?.controllerId, checkpoint]),
+      );
+      for (const checkpoint of latestCheckpoints.values()) {
+        if (checkpoint) {
+          await updateCheckpoint(transaction, checkpoint);
+        }
+      }
+    });
+  }
+
+  /** Submissions that arrive during one transaction form the next, so groups grow with the load. */
+  async function commitQueuedSubmissions() {
+    while (queuedSubmissions.length > 0) {
+      const group = queuedSubmissions.splice(0, MAX_GROUP_SUBMISSION_COUNT);
+      await commitGroup(group).then(
+        () => group.forEach(({resolve}) => resolve()),
+        (error: unknown) => group.forEach(({reject}) => reject(error)),
+      );
+    }
+    currentRun = undefined;
+  }
+
+  return {
+    async ingest(events, checkpoint) {
+      // Checked here so that one invalid event does not fail the rest of its group.
+      const invalidEvent = events.find(({time}) => isNaN(time.getTime()));
+      if (invalidEvent) {
+        throw new RangeError(
+          `Event ${invalidEvent.type} from sourceId "${invalidEvent.sourceId}" has an invalid time`,
+        );
+      }
+      return new Promise((resolve, reject) => {
+        queuedSubmissions.push({events, checkpoint, resolve, reject});
+        currentRun ??= commitQueuedSubmissions();
+      });
+    },
+    getLastEventIndex: controllerId =>
+      findLastEventIndex(database, controllerId),
+    runInTransaction: runInWriterTransaction,
+    async stop() {
+      await currentRun;
+      await publisher.stop();
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import type {
+  AccessGrant,
+  CardValidity,
+  DenialReason,
+} from '../access/decideAccess.js';
+import type {EventCheckpoint} from '../adapters/accessControl.js';
+import {ADVISORY_LOCK_KEYS} from '../db/advisoryLocks.js';
+import type {Queryable} from '../db/pool.js';
+import type {EventType} from './eventTypes.js';
+import type {SourceType} from './schemas.js';
+
+export type NewEventRow = {
+  time: Date;
+  type: EventType;
+  priority: number;
+  sourceType: SourceType;
+  sourceId: string;
+  sourceName: string;
+  cardId?: string;
+  cardNumber?: string;
+  cardholderName?: string;
+  denialReason?: DenialReason;
+  operatorName?: string;
+  cameraId?: string;
+};
+
+export type PresentedCard = CardValidity & {
+  /** The element of `cardNumbers` that matched, which can differ from the card's own number in leading zeros. */
+  presentedNumber: string;
+  id: string;
+  number: string;
+  cardholderName: string;
+  grants: AccessGrant[];
+};
+
+/** Held until commit, so that change_sequence values become visible in ascending order. */
+export async function acquireEventWriterLock(
+  transaction: Queryable,
+): Promise<void> {
+  await transaction.query('SELECT pg_advisory_xact_lock($1)', [
+    ADVISORY_LOCK_KEYS.eventWriter,
+  ]);
+}
+
+/** `transaction` must hold the event writer lock. */
+export async function insertEvents(
+  transaction: Queryable,
+  rows: NewEventRow[],
+): Promise<void> {
+  await transaction.query({
+    name: 'insertEvents',
+    text: `INSERT INTO events (change_sequence, time, type, priority, source_type, source_id, source_name,
+         card_id, card_number, cardholder_name, denial_reason, operator_name, camera_id)
+       SELECT nextval('event_change_sequence'), event.*
+       FROM jsonb_to_recordset($1) AS event (time timestamptz, type text, priority smallint,
+         "sourceType" text, "sourceId" text, "sourceName" text, "cardId" uuid, "cardNumber" text,
+         "cardholderName" text, "denialReason" text, "operatorName" text, "cameraId" text)`,
+    values: [JSON.stringify(rows)],
+  });
+}
+
+/** Each card's `grants` are limited to `accessPointIds`. */
+export async function findPresentedCards(
+  database: Queryable,
+  cardNumbers: string[],
+  accessPointIds: string[],
+): Promise<PresentedCard[]> {
+  const {rows} = await database.query<PresentedCard>({
+    name: 'findPresentedCards',
+    text: `SELECT presented.number AS "presentedNumber", cards.id, cards.number,
+         first_name || ' ' || last_name AS "cardholderName",
+         state, valid_from AS "validFrom", expires_on AS "expiresOn",
+         ARRAY(
+           SELECT json_build_object('accessPointId', access_point_id, 'schedule', schedules)
+           FROM card_access_levels
+           JOIN access_level_entries USING (access_level_id)
+           JOIN schedules ON schedules.id = schedule_id
+           WHERE card_id = cards.id AND access_point_id = ANY($2) AND NOT schedules.is_removed
+         ) AS grants
+       FROM unnest($1::text[]) AS presented (number)
+       JOIN cards ON cards.number_value = presented.number::numeric`,
+    values: [cardNumbers, accessPointIds],
+  });
+  return rows;
+}
+
+export async function updateCheckpoint(
+  transaction: Queryable,
+  {controllerId, eventIndex}: EventCheckpoint,
+): Promise<void> {
+  await transaction.query(
+    'UPDATE controllers SET last_event_index = $2 WHERE id = $1',
+    [controllerId, eventIndex],
+  );
+}
+
+export async function findLastEventIndex(
+  database: Queryable,
+  controllerId: string,
+): Promise<number | null> {
+  const {rows} = await database.query<{eventIndex: number | null}>(
+    'SELECT last_event_index::float8 AS "eventIndex" FROM controllers WHERE id = $1',
+    [controllerId],
+  );
+  return rows[0]?.eventIndex ?? null;
+}

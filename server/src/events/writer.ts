@@ -1,0 +1,105 @@
+import {decideAccess, type DenialReason} from '../access/decideAccess.js';
+import {convertToSiteTime} from '../access/schedule.js';
+import type {EquipmentEvent} from '../adapters/accessControl.js';
+import type {Queryable} from '../db/pool.js';
+import type {SiteDefinition} from '../site/definition.js';
+import {PRIORITY_BY_EVENT_TYPE} from './eventTypes.js';
+import {listEventSources} from './sources.js';
+import {
+  findPresentedCards,
+  insertEvents,
+  type NewEventRow,
+  type PresentedCard,
+} from './writeRepository.js';
+
+export type NewEvent = EquipmentEvent & {
+  /** The display name of the operator whose action caused the event. */
+  operatorName?: string;
+};
+
+const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
+
+/** Returns a function that stores events with the names of their moment. Its `transaction` must hold the event writer lock. */
+export function createEventWriter(site: SiteDefinition) {
+  const sourcesById = new Map(
+    listEventSources(site).map(source => [source.id, source]),
+  );
+
+  function createRow(event: NewEvent, card?: PresentedCard): NewEventRow {
+    // An event from equipment that the site definition lacks is kept under its id.
+    const source = sourcesById.get(event.sourceId);
+    return {
+      time: event.time,
+      type: event.type,
+      priority: PRIORITY_BY_EVENT_TYPE[event.type],
+      sourceType: source?.type ?? 'panel',
+      sourceId: event.sourceId,
+      sourceName: source?.name ?? event.sourceId,
+      cameraId: source?.cameraId,
+      cardId: card?.id,
+      cardNumber: card?.number ?? event.cardNumber,
+      cardholderName: card?.cardholderName,
+      denialReason: refineDenialReason(event, card, site.timeZone),
+      operatorName: event.operatorName,
+    };
+  }
+
+  return async function writeEvents(
+    transaction: Queryable,
+    events: NewEvent[],
+  ): Promise<void> {
+    const cardsByNumber = await findCardsByNumber(transaction, events);
+    await insertEvents(
+      transaction,
+      events.map(event =>
+        createRow(event, cardsByNumber.get(event.cardNumber ?? '')),
+      ),
+    );
+  };
+}
+
+async function findCardsByNumber(
+  database: Queryable,
+  events: NewEvent[],
+): Promise<Map<string, PresentedCard>> {
+  const cardNumbers = new Set(
+    events
+      .map(event => event.cardNumber ?? '')
+      .filter(cardNumber => CARD_NUMBER_PATTERN.test(cardNumber)),
+  );
+  if (cardNumbers.size === 0) {
+    return new Map();
+  }
+  const deniedSourceIds = events
+    .filter(event => event.type === 'AccessDenied')
+    .map(event => event.sourceId);
+  const cards = await findPresentedCards(
+    database,
+    [...cardNumbers],
+    deniedSourceIds,
+  );
+  return new Map(cards.map(card => [card.presentedNumber, card]));
+}
+
+/**
+ * A controller holds only the active cards that open one of its doors, so it reports
+ * every other card as unknown. Its own reason stands when the card record would grant access.
+ */
+function refineDenialReason(
+  event: NewEvent,
+  card: PresentedCard | undefined,
+  timeZone: string,
+): DenialReason | undefined {
+  if (!card || event.type !== 'AccessDenied') {
+    return event.denialReason;
+  }
+  const decision = decideAccess(
+    card,
+    card.grants,
+    event.sourceId,
+    convertToSiteTime(event.time, timeZone),
+  );
+  return decision.isGranted || event.denialReason === 'wrongPin'
+    ? event.denialReason
+    : decision.denialReason;
+}
