@@ -1,3 +1,12 @@
+export const LIVE_PLAYLIST_FILE_NAME = 'index.m3u8';
+
+export type LiveFileRequest = {
+  /** LIVE_PLAYLIST_FILE_NAME, or a name that a playlist refers to. It has no directory. */
+  fileName: string;
+  /** The query that a playlist or the HLS player attached to the name. */
+  query: Record<string, string>;
+};
+
 /** Reads from a video recorder. An unreachable recorder rejects with an EquipmentError. */
 export type VideoAdapter = {
   /** Resolves with an MP4 file, or null when nothing was recorded in the range. */
@@ -5,5 +14,10 @@ export type VideoAdapter = {
     cameraId: string,
     start: Date,
     durationSeconds: number,
+  ): Promise<Buffer | null>;
+  /** Resolves with a playlist or segment of the camera's HLS stream, or null when the stream has no such file. */
+  fetchLiveFile(
+    cameraId: string,
+    request: LiveFileRequest,
   ): Promise<Buffer | null>;
 };
