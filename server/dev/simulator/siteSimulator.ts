@@ -1,26 +1,35 @@
 import type {Adapters} from '../../src/adapters/types.js';
-import {EquipmentError} from '../../src/adapters/equipmentError.js';
 import type {SiteDefinition} from '../../src/site/definition.js';
+import {API_VERSION} from '../../src/system/version.js';
+import {createConfirmationGate} from './confirmationGate.js';
+import {createSimulatedAccessControl} from './simulatedAccessControl.js';
+import {createSimulatedIntrusion} from './simulatedIntrusion.js';
 
-export type SiteSimulator = {adapters: Adapters};
+export type SiteSimulator = ReturnType<typeof createSiteSimulator>;
 
-/** Simulates a site whose controllers are all unreachable. */
-export function createSiteSimulator(site: SiteDefinition): SiteSimulator {
-  const rejectAsOffline = () =>
-    Promise.reject(new EquipmentError('offline', 'The controller is offline'));
+/** Simulates the site's equipment in memory. Its state outlives a stop and start of the adapters. */
+export function createSiteSimulator(site: SiteDefinition) {
+  const gate = createConfirmationGate();
+  const {adapter: accessControl, ...accessControlMethods} =
+    createSimulatedAccessControl(site, gate);
+  const {adapter: intrusion, ...intrusionMethods} = createSimulatedIntrusion(
+    site,
+    gate,
+  );
+  const adapters = {accessControl, intrusion} satisfies Adapters;
+  let apiVersion: string = API_VERSION;
+
   return {
-    adapters: {
-      accessControl: {
-        start: async listener =>
-          site.controllers.forEach(({id}) =>
-            listener.onConnectionChange(id, false),
-          ),
-        stop: async () => {},
-        setMode: rejectAsOffline,
-        pulseRelay: rejectAsOffline,
-        writeCredential: rejectAsOffline,
-        deleteCredential: rejectAsOffline,
-      },
+    adapters,
+    ...accessControlMethods,
+    ...intrusionMethods,
+    /** While disabled, requests stay pending. Enabling applies and confirms them late. */
+    setConfirmationEnabled: gate.setEnabled,
+    countPendingRequests: gate.countPendingRequests,
+    dropPendingRequests: gate.dropPendingRequests,
+    getApiVersion: () => apiVersion,
+    setApiVersion(version: string) {
+      apiVersion = version;
     },
   };
 }

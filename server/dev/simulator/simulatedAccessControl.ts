@@ -1,0 +1,201 @@
+import {
+  decideAccess,
+  type DenialReason,
+} from '../../src/access/decideAccess.js';
+import {convertToSiteTime} from '../../src/access/schedule.js';
+import type {
+  AccessControlAdapter,
+  AccessControlListener,
+  AccessPointStatus,
+  EquipmentEvent,
+} from '../../src/adapters/accessControl.js';
+import {createNotFoundProblem} from '../../src/http/problem.js';
+import {
+  listAccessPoints,
+  type SiteDefinition,
+} from '../../src/site/definition.js';
+import type {ConfirmationGate} from './confirmationGate.js';
+import {createSimulatedController} from './simulatedController.js';
+
+const RELAY_PULSE_MS = 5000;
+
+const EVENT_TYPE_BY_DOOR_STATE = {
+  forced: 'DoorForced',
+  heldOpen: 'DoorHeldOpen',
+  normal: 'DoorClosed',
+} as const;
+
+export type SimulatedDoorState = 'forced' | 'heldOpen' | 'offline' | 'normal';
+
+/** Each method that reports an event resolves once the server has stored it, or the controller has buffered it. */
+export function createSimulatedAccessControl(
+  site: SiteDefinition,
+  gate: ConfirmationGate,
+) {
+  const definitions = listAccessPoints(site);
+  const controllersById = new Map(
+    site.controllers.map(({id}) => [
+      id,
+      createSimulatedController(
+        id,
+        definitions
+          .filter(definition => definition.controllerId === id)
+          .map(definition => definition.id),
+      ),
+    ]),
+  );
+  const controllers = [...controllersById.values()];
+  const accessPointsById = new Map(
+    controllers.flatMap(controller =>
+      controller.statuses.map(status => [
+        status.accessPointId,
+        {controller, status},
+      ]),
+    ),
+  );
+  const pulseTimersById = new Map<string, NodeJS.Timeout>();
+  let listener: AccessControlListener | null = null;
+
+  function getController(controllerId: string) {
+    const controller = controllersById.get(controllerId);
+    if (!controller) {
+      throw createNotFoundProblem('controller', controllerId);
+    }
+    return controller;
+  }
+
+  function getAccessPoint(accessPointId: string) {
+    const accessPoint = accessPointsById.get(accessPointId);
+    if (!accessPoint) {
+      throw createNotFoundProblem('door or floor', accessPointId);
+    }
+    return accessPoint;
+  }
+
+  function updateStatus(
+    accessPointId: string,
+    changes: Partial<AccessPointStatus> = {},
+  ): AccessPointStatus {
+    const {controller, status} = getAccessPoint(accessPointId);
+    Object.assign(status, changes);
+    status.isRelayActive =
+      status.mode === 'open' || pulseTimersById.has(accessPointId);
+    controller.reportStatus(status);
+    return {...status};
+  }
+
+  function cancelPulse(accessPointId: string) {
+    clearTimeout(pulseTimersById.get(accessPointId));
+    pulseTimersById.delete(accessPointId);
+  }
+
+  function startPulse(accessPointId: string): AccessPointStatus {
+    cancelPulse(accessPointId);
+    const timer = setTimeout(() => {
+      cancelPulse(accessPointId);
+      updateStatus(accessPointId);
+    }, RELAY_PULSE_MS);
+    pulseTimersById.set(accessPointId, timer.unref());
+    return updateStatus(accessPointId);
+  }
+
+  function getDenialReason(
+    accessPointId: string,
+    cardNumber: string,
+    time: Date,
+  ): DenialReason | undefined {
+    const {controller} = getAccessPoint(accessPointId);
+    const credential = controller.findCredential(cardNumber);
+    if (!credential) {
+      return 'unknownCard';
+    }
+    const decision = decideAccess(
+      {...credential, state: 'active'},
+      credential.grants,
+      accessPointId,
+      convertToSiteTime(time, site.timeZone),
+    );
+    return decision.isGranted ? undefined : decision.denialReason;
+  }
+
+  async function reportEvent(event: EquipmentEvent): Promise<void> {
+    const controller =
+      accessPointsById.get(event.sourceId)?.controller ??
+      controllersById.get(event.sourceId);
+    await (controller?.logEvent(event) ?? listener?.onEvents([event]));
+  }
+
+  const adapter: AccessControlAdapter = {
+    async start(newListener) {
+      listener = newListener;
+      await Promise.all(controllers.map(({connect}) => connect(newListener)));
+    },
+    async stop() {
+      listener = null;
+      gate.dropPendingRequests();
+      await Promise.all(controllers.map(({disconnect}) => disconnect()));
+    },
+    async setMode(accessPointId, mode, deadline) {
+      getAccessPoint(accessPointId).controller.requireOnline();
+      await gate.transmitRequest(accessPointId, deadline);
+      cancelPulse(accessPointId);
+      return updateStatus(accessPointId, {mode});
+    },
+    async pulseRelay(accessPointId, deadline) {
+      getAccessPoint(accessPointId).controller.requireOnline();
+      await gate.transmitRequest(accessPointId, deadline);
+      return startPulse(accessPointId);
+    },
+    writeCredential: async (controllerId, credential) =>
+      getController(controllerId).writeCredential(credential),
+    deleteCredential: async (controllerId, cardNumber) =>
+      getController(controllerId).deleteCredential(cardNumber),
+  };
+
+  return {
+    adapter,
+    reportEvent,
+    /** Presents a card at a reader, and resolves with the event that the controller logged. */
+    async swipeCard(
+      accessPointId: string,
+      cardNumber: string,
+    ): Promise<EquipmentEvent> {
+      const time = new Date();
+      const denialReason = getDenialReason(accessPointId, cardNumber, time);
+      if (!denialReason) {
+        startPulse(accessPointId);
+      }
+      const event: EquipmentEvent = {
+        type: denialReason ? 'AccessDenied' : 'AccessGranted',
+        time,
+        sourceId: accessPointId,
+        cardNumber,
+        denialReason,
+      };
+      await reportEvent(event);
+      return event;
+    },
+    /** `offline` disconnects the door's whole controller, and every other state reconnects it. */
+    async setDoorState(doorId: string, state: SimulatedDoorState) {
+      const {controller, status} = getAccessPoint(doorId);
+      await controller.setOnline(state !== 'offline');
+      if (state === 'offline' || state === (status.alarm ?? 'normal')) {
+        return;
+      }
+      updateStatus(doorId, {alarm: state === 'normal' ? null : state});
+      await reportEvent({
+        type: EVENT_TYPE_BY_DOOR_STATE[state],
+        time: new Date(),
+        sourceId: doorId,
+      });
+    },
+    setControllerOnline: (controllerId: string, isOnline: boolean) =>
+      getController(controllerId).setOnline(isOnline),
+    /** The physical state, which is readable while the controller is offline or the server is stopped. */
+    getAccessPointStatus: (accessPointId: string): AccessPointStatus => ({
+      ...getAccessPoint(accessPointId).status,
+    }),
+    listCredentials: (controllerId: string) =>
+      getController(controllerId).listCredentials(),
+  };
+}
