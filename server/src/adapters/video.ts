@@ -1,5 +1,8 @@
 export const LIVE_PLAYLIST_FILE_NAME = 'index.m3u8';
 
+/** Holds 30 s at 32 Mbit/s. An adapter rejects a larger file, because the server keeps each one in memory. */
+export const MAX_VIDEO_FILE_BYTE_COUNT = 128 * 1024 * 1024;
+
 export type LiveFileRequest = {
   /** LIVE_PLAYLIST_FILE_NAME, or a name that a playlist refers to. It has no directory. */
   fileName: string;

@@ -1,0 +1,64 @@
+import type {PartitionState} from '../intrusion.js';
+
+/** The panel is between two states, during an exit or entry delay. */
+const TRANSITION_PAYLOADS = ['arming', 'pending', 'disarming'];
+
+export type PartitionReport = {state: PartitionState; isInTransition: boolean};
+
+const UNKNOWN_REPORT: PartitionReport = {
+  state: 'trouble',
+  isInTransition: false,
+};
+
+/**
+ * What the current broker connection has shown of the panel. The broker retains
+ * a state after the panel has gone, so a state counts only while the panel is
+ * online, and not if it dates from before the panel went offline.
+ */
+export function createPanelState() {
+  let availability: 'unknown' | 'online' | 'offline' = 'unknown';
+  const reportsByPartitionId = new Map<string, PartitionReport>();
+
+  return {
+    reset(): void {
+      availability = 'unknown';
+      reportsByPartitionId.clear();
+    },
+
+    applyAvailability(isOnline: boolean): void {
+      availability = isOnline ? 'online' : 'offline';
+      if (!isOnline) {
+        reportsByPartitionId.clear();
+      }
+    },
+
+    applyState(partitionId: string, payload: string, isRetained: boolean) {
+      if (isRetained && availability === 'offline') {
+        return;
+      }
+      const previousReport =
+        reportsByPartitionId.get(partitionId) ?? UNKNOWN_REPORT;
+      reportsByPartitionId.set(
+        partitionId,
+        TRANSITION_PAYLOADS.includes(payload)
+          ? {state: previousReport.state, isInTransition: true}
+          : {state: parseState(payload), isInTransition: false},
+      );
+    },
+
+    getReport(partitionId: string): PartitionReport {
+      const report = reportsByPartitionId.get(partitionId);
+      return availability === 'online' && report ? report : UNKNOWN_REPORT;
+    },
+  };
+}
+
+function parseState(payload: string): PartitionState {
+  if (payload.startsWith('armed_')) {
+    return 'armed';
+  }
+  if (payload === 'triggered') {
+    return 'alarm';
+  }
+  return payload === 'disarmed' ? 'disarmed' : 'trouble';
+}
