@@ -21,8 +21,11 @@ const environmentSchema = z.object({
 
 export type Config = ReturnType<typeof parseConfig>;
 
-export function parseConfig(environment: NodeJS.ProcessEnv) {
-  const result = environmentSchema.safeParse(environment);
+export function parseEnvironment<Variables>(
+  schema: z.ZodType<Variables>,
+  environment: NodeJS.ProcessEnv,
+): Variables {
+  const result = schema.safeParse(environment);
   if (!result.success) {
     // The values are left out of the message because several are secrets.
     const causes = result.error.issues.map(
@@ -30,7 +33,11 @@ export function parseConfig(environment: NodeJS.ProcessEnv) {
     );
     throw new StartupError(`Invalid configuration. ${causes.join('; ')}`);
   }
-  const variables = result.data;
+  return result.data;
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv) {
+  const variables = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
     host: variables.HOST,

@@ -1,0 +1,100 @@
+import {createServer} from 'node:http';
+import express from 'express';
+import {parseConfig} from '../src/config.js';
+import {closeHttpServer, listenOnPort} from '../src/http/listener.js';
+import {createLogger} from '../src/logger.js';
+import {
+  exitOnInstanceLockLost,
+  exitWithError,
+  stopOnSignal,
+} from '../src/processLifecycle.js';
+import {startServer} from '../src/server.js';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+} from './databaseAdministration.js';
+import {demoSite} from './demoSite.js';
+import {readDevEnvironment} from './environment.js';
+import {markSeedFinished, prepareDevDatabase} from './seed/devDatabase.js';
+import {readDevLogins, seedOperators} from './seed/operators.js';
+import {parseDevSettings} from './settings.js';
+import {createSiteSimulator} from './simulator/siteSimulator.js';
+
+/** Sent to a parent process that forked this one, once both listeners are ready. */
+type ReadyMessage = {apiUrl: string; simulatorUrl: string};
+
+const cleanupSteps: (() => unknown)[] = [];
+
+async function startDevServer(): Promise<ReadyMessage> {
+  const environment = {LOG_LEVEL: 'warn', ...readDevEnvironment()};
+  const settings = parseDevSettings(environment);
+  const config = parseConfig(environment);
+
+  if (settings.isDatabaseTemporary) {
+    config.databaseUrl = await createTemporaryDatabase();
+    cleanupSteps.push(() => dropDatabase(config.databaseUrl));
+  }
+  const {isSeeded} = await prepareDevDatabase(config.databaseUrl);
+
+  const simulator = createSiteSimulator(demoSite);
+  const server = await startServer({
+    config,
+    logger: createLogger(config.logLevel),
+    site: demoSite,
+    adapters: simulator.adapters,
+    onInstanceLockLost: exitOnInstanceLockLost,
+    browserOrigins: settings.browserOrigins,
+    getApiVersion: simulator.getApiVersion,
+  });
+  cleanupSteps.push(server.stop);
+
+  if (!isSeeded) {
+    await seedOperators(server.context.database);
+    await markSeedFinished(server.context.database);
+  }
+
+  const controlServer = createServer(express());
+  const simulatorPort = await listenOnPort(
+    controlServer,
+    config.host,
+    settings.simulatorPort,
+  );
+  cleanupSteps.push(() => closeHttpServer(controlServer));
+
+  return {
+    apiUrl: formatUrl(config.host, server.port),
+    simulatorUrl: formatUrl(config.host, simulatorPort),
+  };
+}
+
+async function stopDevServer(): Promise<void> {
+  for (const cleanupStep of cleanupSteps.splice(0).reverse()) {
+    await cleanupStep();
+  }
+}
+
+function formatUrl(host: string, port: number): string {
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+function printAddressesAndLogins({apiUrl, simulatorUrl}: ReadyMessage): void {
+  console.log(`API        ${apiUrl}`);
+  console.log(`Simulator  ${simulatorUrl}`);
+  for (const {username, password} of readDevLogins()) {
+    console.log(`Login      ${username} / ${password}`);
+  }
+}
+
+const startup = startDevServer().catch(async (error: unknown) => {
+  await stopDevServer();
+  return exitWithError(error);
+});
+stopOnSignal(() => startup.then(stopDevServer));
+// The IPC channel also closes when the parent crashes, so this process never outlives it.
+process.on('disconnect', () => process.emit('SIGTERM'));
+
+const readyMessage = await startup;
+printAddressesAndLogins(readyMessage);
+if (process.connected) {
+  process.send?.(readyMessage);
+}

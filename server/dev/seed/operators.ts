@@ -1,0 +1,34 @@
+import {readFileSync} from 'node:fs';
+import {z} from 'zod';
+import {
+  insertOperator,
+  type Operator,
+} from '../../src/auth/operatorRepository.js';
+import {hashPassword} from '../../src/auth/passwords.js';
+import {PERMISSIONS_BY_ROLE, type Role} from '../../src/auth/permissions.js';
+import type {Queryable} from '../../src/db/pool.js';
+
+const loginSchema = z.object({
+  username: z.string(),
+  password: z.string(),
+  displayName: z.string(),
+  role: z.enum(Object.keys(PERMISSIONS_BY_ROLE) as Role[]),
+});
+
+export function readDevLogins() {
+  const fileUrl = new URL('../operators.json', import.meta.url);
+  return z.array(loginSchema).parse(JSON.parse(readFileSync(fileUrl, 'utf8')));
+}
+
+export function seedOperators(database: Queryable): Promise<Operator[]> {
+  return Promise.all(
+    readDevLogins().map(async ({username, password, displayName, role}) =>
+      insertOperator(database, {
+        username,
+        displayName,
+        passwordHash: await hashPassword(password),
+        permissions: PERMISSIONS_BY_ROLE[role],
+      }),
+    ),
+  );
+}
