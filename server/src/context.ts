@@ -2,6 +2,7 @@ import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Adapters} from './adapters/types.js';
 import type {Config} from './config.js';
+import type {CountCache} from './dashboard/countCache.js';
 import type {EventPipeline} from './events/pipeline.js';
 import type {Realtime} from './realtime/socketServer.js';
 import type {SiteDefinition} from './site/definition.js';
@@ -14,6 +15,7 @@ export type BaseContext = {
   site: SiteDefinition;
   adapters: Adapters;
   realtime: Realtime;
+  countCache: CountCache;
   getApiVersion: () => string;
 };
 

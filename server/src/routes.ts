@@ -1,6 +1,16 @@
+import {auditRoutes} from './audit/routes.js';
 import {authRoutes} from './auth/routes.js';
+import {dashboardRoutes} from './dashboard/routes.js';
+import {eventRoutes} from './events/routes.js';
 import type {Route} from './http/route.js';
 import {siteRoutes} from './site/routes.js';
 import {systemRoutes} from './system/routes.js';
 
-export const routes: Route[] = [...systemRoutes, ...authRoutes, ...siteRoutes];
+export const routes: Route[] = [
+  ...systemRoutes,
+  ...authRoutes,
+  ...siteRoutes,
+  ...dashboardRoutes,
+  ...eventRoutes,
+  ...auditRoutes,
+];

@@ -4,6 +4,7 @@ import type {Adapters} from './adapters/types.js';
 import {createApp} from './app.js';
 import type {Config} from './config.js';
 import type {AppContext, BaseContext} from './context.js';
+import {createCountCache} from './dashboard/countCache.js';
 import {acquireInstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
@@ -66,6 +67,7 @@ export async function startServer(
       site,
       adapters,
       realtime,
+      countCache: createCountCache(),
       getApiVersion: options.getApiVersion ?? (() => API_VERSION),
     };
 

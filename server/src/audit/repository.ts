@@ -1,6 +1,8 @@
 import type {Actor} from '../auth/actor.js';
 import type {Queryable} from '../db/pool.js';
+import {createTimeOrderedFilter} from '../db/timeOrderedPage.js';
 import {AREA_BY_AUDIT_ACTION, type AuditAction} from './actions.js';
+import type {AuditEntry, AuditOperator, AuditQuery} from './schemas.js';
 
 /** Field values as a person reads them: names rather than ids, and never a secret. */
 export type AuditSnapshot = Record<
@@ -43,4 +45,35 @@ export async function insertAuditEntries(
        AS entry (area text, action text, "targetId" text, "targetName" text, before jsonb, after jsonb)`,
     [new Date(), actor?.operatorId, actor?.displayName, JSON.stringify(rows)],
   );
+}
+
+/** Returns up to `query.limit + 1` entries, newest first. */
+export async function findAuditEntries(
+  database: Queryable,
+  query: AuditQuery,
+): Promise<AuditEntry[]> {
+  const {conditions, values, bindValue, addComparison} =
+    createTimeOrderedFilter(query);
+  addComparison('operator_id', '=', query.operatorId);
+  addComparison('area', '=', query.area);
+  addComparison('target_id', '=', query.targetId);
+
+  const {rows} = await database.query<Omit<AuditEntry, 'time'> & {time: Date}>(
+    `SELECT id, time, operator_id AS "operatorId", operator_name AS "operatorName", area, action,
+       target_id AS "targetId", target_name AS "targetName", before, after
+     FROM audit_entries WHERE ${conditions.join(' AND ')}
+     ORDER BY time DESC, id DESC LIMIT ${bindValue(query.limit + 1)}`,
+    values,
+  );
+  return rows.map(row => ({...row, time: row.time.toISOString()}));
+}
+
+/** Includes disabled operators, whose entries remain. */
+export async function findAuditOperators(
+  database: Queryable,
+): Promise<AuditOperator[]> {
+  const {rows} = await database.query<AuditOperator>(
+    'SELECT id, username, display_name AS "displayName" FROM operators ORDER BY display_name, username',
+  );
+  return rows;
 }

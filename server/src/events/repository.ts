@@ -1,6 +1,8 @@
 import type {DenialReason} from '../access/decideAccess.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
-import type {SiteEvent} from './schemas.js';
+import {createTimeOrderedFilter} from '../db/timeOrderedPage.js';
+import {MIN_ALARM_PRIORITY} from './eventTypes.js';
+import type {EventQuery, SiteEvent} from './schemas.js';
 
 type EventRow = Omit<SiteEvent, 'time' | 'denialReason' | 'ackAt'> & {
   time: Date;
@@ -16,6 +18,57 @@ const EVENT_COLUMNS = `id, change_sequence::float8 AS "changeSequence", time, ty
   denial_reason AS "denialReason", operator_name AS "operatorName", camera_id AS "cameraId",
   acknowledged_at IS NOT NULL AS acknowledged, acknowledged_at AS "ackAt",
   acknowledged_by AS "ackBy", acknowledgement_comment AS "ackComment"`;
+
+/** The predicate of events_unacknowledged_index. */
+const IS_UNACKNOWLEDGED_ALARM = `priority >= ${MIN_ALARM_PRIORITY} AND acknowledged_at IS NULL`;
+
+const NEWEST_FIRST = 'ORDER BY time DESC, id DESC';
+
+/** Returns up to `query.limit + 1` events, newest first. */
+export async function findEvents(
+  database: Queryable,
+  query: EventQuery,
+): Promise<SiteEvent[]> {
+  const {conditions, values, bindValue, addComparison} =
+    createTimeOrderedFilter(query);
+  addComparison('source_id', '=', query.sourceId);
+  addComparison('card_id', '=', query.cardId);
+  if (query.sourceType === 'card') {
+    conditions.push('card_number IS NOT NULL');
+  } else {
+    addComparison('source_type', '=', query.sourceType);
+  }
+  if (query.isUnacknowledged) {
+    conditions.push(IS_UNACKNOWLEDGED_ALARM);
+  }
+
+  const limit = bindValue(query.limit + 1);
+  const selectNewest = (...extraConditions: string[]) =>
+    `(SELECT * FROM events WHERE ${[...conditions, ...extraConditions].join(' AND ')} ${NEWEST_FIRST} LIMIT ${limit})`;
+  // `type = ANY (...)` cannot read events_type_index in time order, so each type is read alone and merged.
+  const selections = query.type
+    ? [...new Set(query.type)].map(type =>
+        selectNewest(`type = ${bindValue(type)}`),
+      )
+    : [selectNewest()];
+
+  const {rows} = await database.query<EventRow>(
+    `SELECT ${EVENT_COLUMNS} FROM (${selections.join(' UNION ALL ')}) AS events ${NEWEST_FIRST} LIMIT ${limit}`,
+    values,
+  );
+  return rows.map(convertRowToEvent);
+}
+
+export async function findEvent(
+  database: Queryable,
+  id: string,
+): Promise<SiteEvent | undefined> {
+  const {rows} = await database.query<EventRow>(
+    `SELECT ${EVENT_COLUMNS} FROM events WHERE id = $1`,
+    [id],
+  );
+  return rows.map(convertRowToEvent)[0];
+}
 
 export async function findChangedEvents(
   database: Queryable,
@@ -39,6 +92,42 @@ export async function findLatestChangeSequence(
       text: 'SELECT coalesce(max(change_sequence), 0)::float8 AS "changeSequence" FROM events',
     }),
   ).changeSequence;
+}
+
+export async function summarizeUnacknowledgedAlarms(
+  database: Queryable,
+): Promise<{count: number; latest: SiteEvent | null}> {
+  const {rows} = await database.query<EventRow & {count: number}>({
+    name: 'summarizeUnacknowledgedAlarms',
+    text: `SELECT ${EVENT_COLUMNS}, (SELECT count(*)::int FROM events WHERE ${IS_UNACKNOWLEDGED_ALARM}) AS count
+       FROM events WHERE ${IS_UNACKNOWLEDGED_ALARM} ${NEWEST_FIRST} LIMIT 1`,
+  });
+  if (!rows[0]) {
+    return {count: 0, latest: null};
+  }
+  const {count, ...row} = rows[0];
+  return {count, latest: convertRowToEvent(row)};
+}
+
+/** `transaction` must hold the event writer lock. */
+export async function updateAcknowledgement(
+  transaction: Queryable,
+  id: string,
+  acknowledgement: {time: Date; operatorName: string; comment: string | null},
+): Promise<SiteEvent> {
+  const result = await transaction.query<EventRow>(
+    `UPDATE events
+     SET change_sequence = nextval('event_change_sequence'),
+       acknowledged_at = $2, acknowledged_by = $3, acknowledgement_comment = $4
+     WHERE id = $1 RETURNING ${EVENT_COLUMNS}`,
+    [
+      id,
+      acknowledgement.time,
+      acknowledgement.operatorName,
+      acknowledgement.comment,
+    ],
+  );
+  return convertRowToEvent(getOnlyRow(result));
 }
 
 function convertRowToEvent(row: EventRow): SiteEvent {

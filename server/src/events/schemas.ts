@@ -1,8 +1,16 @@
 import {z} from 'zod';
 import {denialReasonSchema} from '../access/decideAccess.js';
+import {timeOrderedQuerySchema} from '../db/timeOrderedPage.js';
+import {createPageSchema, pageQuerySchema} from '../http/pagination.js';
+import {
+  booleanQuerySchema,
+  createTextSchema,
+  equipmentIdSchema,
+  numericIdSchema,
+} from '../http/schemas.js';
 import {eventTypeSchema} from './eventTypes.js';
 
-export const sourceTypeSchema = z
+const sourceTypeSchema = z
   .enum(['door', 'card', 'panel', 'floor', 'partition', 'site'])
   .meta({id: 'SourceType'});
 
@@ -45,5 +53,71 @@ export const eventMessageSchema = z
   .object({kind: z.literal('event'), ...eventSchema.shape})
   .meta({id: 'EventMessage'});
 
+export const eventParamsSchema = z.object({id: numericIdSchema});
+
+export const eventQuerySchema = timeOrderedQuerySchema.safeExtend({
+  type: z
+    .preprocess(
+      value => [value].flat().flatMap(text => String(text).split(',')),
+      z.array(eventTypeSchema),
+    )
+    .optional()
+    .describe(
+      'Any of these types: repeat the parameter, or separate them with commas',
+    ),
+  sourceType: sourceTypeSchema
+    .optional()
+    .describe('`card` matches every event in which a card was presented'),
+  sourceId: equipmentIdSchema.optional(),
+  cardId: z.uuid().optional(),
+  isUnacknowledged: booleanQuerySchema
+    .optional()
+    .describe('`true` matches only alarms that nobody has acknowledged'),
+});
+
+export const eventPageSchema = createPageSchema(eventSchema)
+  .extend({
+    changeSequence: z
+      .int()
+      .describe(
+        'The page reflects every change up to this value. Pass it as afterSequence to catch up.',
+      ),
+  })
+  .meta({id: 'EventPage'});
+
+export const eventChangesQuerySchema = z.strictObject({
+  afterSequence: z.coerce.number().int().min(0).nonoptional(),
+  limit: pageQuerySchema.shape.limit,
+});
+
+export const eventChangesSchema = z
+  .object({
+    items: z.array(eventSchema).describe('In ascending changeSequence order'),
+    nextCursor: z
+      .string()
+      .nullable()
+      .describe(
+        'changeSequence as text while more changes remain, otherwise null',
+      ),
+    changeSequence: z
+      .int()
+      .describe(
+        'The next afterSequence. Lower than the requested one only after a database restore: reload the list.',
+      ),
+  })
+  .meta({id: 'EventChanges'});
+
+export const acknowledgementRequestSchema = z
+  .strictObject({comment: createTextSchema(0, 500).optional()})
+  .meta({id: 'AcknowledgementRequest'});
+
+export const eventSourceSchema = z
+  .object({id: z.string(), type: sourceTypeSchema, name: z.string()})
+  .meta({id: 'EventSource'});
+
+export type EventQuery = z.output<typeof eventQuerySchema>;
+export type EventPage = z.infer<typeof eventPageSchema>;
+export type EventChangesQuery = z.output<typeof eventChangesQuerySchema>;
+export type EventChanges = z.infer<typeof eventChangesSchema>;
 export type SiteEvent = z.infer<typeof eventSchema>;
 export type SourceType = z.infer<typeof sourceTypeSchema>;

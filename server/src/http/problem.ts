@@ -8,6 +8,8 @@ const STATUS_BY_PROBLEM_CODE = {
   NOT_FOUND: 404,
   LICENSE_SEATS_FULL: 409,
   REVISION_CONFLICT: 409,
+  ALREADY_ACKNOWLEDGED: 409,
+  EVENT_NOT_ALARM: 409,
   BODY_TOO_LARGE: 413,
   UNSUPPORTED_MEDIA_TYPE: 415,
   ACCOUNT_LOCKED: 423,
@@ -25,6 +27,9 @@ const problemExtensionsSchema = z
       .array(z.object({path: z.string(), message: z.string()}))
       .describe('INVALID_REQUEST'),
     lockedUntil: z.iso.datetime().describe('ACCOUNT_LOCKED'),
+    ackAt: z.iso.datetime().describe('ALREADY_ACKNOWLEDGED'),
+    ackBy: z.string().describe('ALREADY_ACKNOWLEDGED'),
+    ackComment: z.string().nullable().describe('ALREADY_ACKNOWLEDGED'),
   })
   .partial();
 

@@ -30,6 +30,7 @@ describe('route access', () => {
 
   it('needs no permission for these routes only', () => {
     expect(listRouteNames('signedIn')).toEqual([
+      'get /dashboard-counts',
       'get /session',
       'get /sites',
       'post /sign-out',

@@ -1,0 +1,55 @@
+import {z} from 'zod';
+import {timeOrderedQuerySchema} from '../db/timeOrderedPage.js';
+import {equipmentIdSchema} from '../http/schemas.js';
+import {AREA_BY_AUDIT_ACTION, type AuditAction} from './actions.js';
+
+const auditAreaSchema = z
+  .enum([...new Set(Object.values(AREA_BY_AUDIT_ACTION))])
+  .meta({id: 'AuditArea'});
+
+const auditSnapshotSchema = z
+  .record(
+    z.string(),
+    z.union([
+      z.string(),
+      z.number(),
+      z.boolean(),
+      z.array(z.string()),
+      z.null(),
+    ]),
+  )
+  .meta({id: 'AuditSnapshot'});
+
+export const auditEntrySchema = z
+  .object({
+    id: z.string(),
+    time: z.iso.datetime(),
+    operatorId: z
+      .uuid()
+      .nullable()
+      .describe('Null for an action taken with the command-line tool'),
+    operatorName: z.string().nullable(),
+    area: auditAreaSchema,
+    action: z
+      .enum(Object.keys(AREA_BY_AUDIT_ACTION) as AuditAction[])
+      .meta({id: 'AuditAction'}),
+    targetId: z.string().nullable(),
+    targetName: z.string().nullable(),
+    before: z.union([auditSnapshotSchema, z.null()]),
+    after: z.union([auditSnapshotSchema, z.null()]),
+  })
+  .meta({id: 'AuditEntry'});
+
+export const auditQuerySchema = timeOrderedQuerySchema.safeExtend({
+  operatorId: z.uuid().optional(),
+  area: auditAreaSchema.optional(),
+  targetId: equipmentIdSchema.optional(),
+});
+
+export const auditOperatorSchema = z
+  .object({id: z.uuid(), username: z.string(), displayName: z.string()})
+  .meta({id: 'AuditOperator'});
+
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+export type AuditQuery = z.output<typeof auditQuerySchema>;
+export type AuditOperator = z.infer<typeof auditOperatorSchema>;

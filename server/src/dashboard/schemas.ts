@@ -1,0 +1,38 @@
+import {z} from 'zod';
+import {eventSchema} from '../events/schemas.js';
+
+export const dashboardCountsSchema = z
+  .object({
+    doors: z.object({
+      totalCount: z.int(),
+      lockedCount: z.int(),
+      attentionCount: z.int().describe('Forced, held open or offline'),
+    }),
+    elevators: z.object({
+      cabCount: z.int(),
+      freeFloorCount: z.int().describe('Free now, by command or by schedule'),
+    }),
+    cards: z.object({activeCount: z.int()}),
+    levels: z.object({totalCount: z.int()}),
+    events: z.object({
+      todayCount: z.int().describe('Events of the current day at the site'),
+      unacknowledgedAlarmCount: z.int(),
+      latestUnacknowledgedAlarm: z.union([eventSchema, z.null()]),
+    }),
+    reports: z.object({
+      unfinishedCount: z.int().describe('Queued or running'),
+    }),
+    video: z.object({cameraCount: z.int()}),
+    intrusion: z.object({
+      totalCount: z.int(),
+      armedCount: z.int(),
+      alarmCount: z.int(),
+    }),
+  })
+  .partial()
+  .describe(
+    'A section is present only when the operator has its permission and the server has its module.',
+  )
+  .meta({id: 'DashboardCounts'});
+
+export type DashboardCounts = z.infer<typeof dashboardCountsSchema>;

@@ -1,0 +1,104 @@
+import {insertAuditEntry} from '../audit/repository.js';
+import type {Actor} from '../auth/actor.js';
+import type {AppContext} from '../context.js';
+import type {Queryable} from '../db/pool.js';
+import {getTimeSortKey} from '../db/timeOrderedPage.js';
+import {createKeysetPage} from '../http/pagination.js';
+import {createNotFoundProblem, ProblemError} from '../http/problem.js';
+import {MIN_ALARM_PRIORITY} from './eventTypes.js';
+import {
+  findChangedEvents,
+  findEvent,
+  findEvents,
+  findLatestChangeSequence,
+  updateAcknowledgement,
+} from './repository.js';
+import type {
+  EventChanges,
+  EventChangesQuery,
+  EventPage,
+  EventQuery,
+  SiteEvent,
+} from './schemas.js';
+
+export async function listEvents(
+  {database}: AppContext,
+  query: EventQuery,
+): Promise<EventPage> {
+  // Read first: a change that commits between the two queries is then repeated by catch-up, not missed.
+  const changeSequence = await findLatestChangeSequence(database);
+  const events = await findEvents(database, query);
+  return {
+    ...createKeysetPage(events, query.limit, getTimeSortKey),
+    changeSequence,
+  };
+}
+
+export async function listEventChanges(
+  {database}: AppContext,
+  {afterSequence, limit}: EventChangesQuery,
+): Promise<EventChanges> {
+  const latestSequence = await findLatestChangeSequence(database);
+  const events = await findChangedEvents(database, afterSequence, limit + 1);
+  const items = events.slice(0, limit);
+  const changeSequence = items.at(-1)?.changeSequence ?? latestSequence;
+  return {
+    items,
+    nextCursor: events.length > limit ? String(changeSequence) : null,
+    changeSequence,
+  };
+}
+
+export async function getEvent(
+  database: Queryable,
+  id: string,
+): Promise<SiteEvent> {
+  const event = await findEvent(database, id);
+  if (!event) {
+    throw createNotFoundProblem('event', id);
+  }
+  return event;
+}
+
+export function acknowledgeAlarm(
+  actor: Actor,
+  context: AppContext,
+  input: {id: string; comment?: string},
+): Promise<SiteEvent> {
+  // The event writer lock serializes acknowledgements, so the first one wins.
+  return context.events.runInTransaction(async transaction => {
+    const event = await getEvent(transaction, input.id);
+    requireUnacknowledgedAlarm(event);
+
+    const comment = input.comment || null;
+    await insertAuditEntry(transaction, actor, {
+      action: 'acknowledgeAlarm',
+      targetId: event.id,
+      targetName: event.message,
+      before: {eventType: event.type, acknowledged: false},
+      after: {eventType: event.type, acknowledged: true, comment},
+    });
+    return updateAcknowledgement(transaction, event.id, {
+      time: new Date(),
+      operatorName: actor.displayName,
+      comment,
+    });
+  });
+}
+
+function requireUnacknowledgedAlarm(event: SiteEvent): void {
+  const {id, priority, ackAt, ackBy, ackComment} = event;
+  if (priority < MIN_ALARM_PRIORITY) {
+    throw new ProblemError(
+      'EVENT_NOT_ALARM',
+      `Event ${id} has priority ${priority}; an alarm has ${MIN_ALARM_PRIORITY} or higher`,
+    );
+  }
+  if (ackAt !== null && ackBy !== null) {
+    throw new ProblemError(
+      'ALREADY_ACKNOWLEDGED',
+      `Event ${id} was acknowledged by "${ackBy}" at ${ackAt}`,
+      {ackAt, ackBy, ackComment},
+    );
+  }
+}
