@@ -1,0 +1,114 @@
+/** Runs the parts of a release build that need no platform SDK. Output goes to build/release/. */
+import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+import {dependencies} from '../package.json';
+import {findNonProductionSources} from './nonProductionSources';
+
+const MAX_BYTECODE_BYTES = 7_000_000;
+const PLATFORMS = ['android', 'ios'] as const;
+type Platform = (typeof PLATFORMS)[number];
+
+type AutolinkingConfig = {
+  dependencies: Record<string, {platforms: Record<Platform, object | null>}>;
+};
+
+const PROJECT_ROOT = path.resolve(__dirname, '..');
+const PACKAGES_DIRECTORY = path.join(PROJECT_ROOT, 'node_modules');
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build', 'release');
+const REACT_NATIVE_CLI = path.join(PACKAGES_DIRECTORY, 'react-native/cli.js');
+const HERMES_COMPILER = path.join(
+  PACKAGES_DIRECTORY,
+  'hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+
+function runCommand(executable: string, args: string[]): string {
+  return execFileSync(executable, args, {cwd: PROJECT_ROOT, encoding: 'utf8'});
+}
+
+function hasNativeCode(packageName: string): boolean {
+  return fs.existsSync(path.join(PACKAGES_DIRECTORY, packageName, 'android'));
+}
+
+function checkAutolinking() {
+  const config: AutolinkingConfig = JSON.parse(
+    runCommand(process.execPath, [REACT_NATIVE_CLI, 'config']),
+  );
+  const nativePackageNames = Object.keys(dependencies).filter(hasNativeCode);
+  for (const packageName of nativePackageNames) {
+    for (const platform of PLATFORMS) {
+      assert(
+        config.dependencies[packageName]?.platforms[platform],
+        `${packageName} is not autolinked for ${platform}`,
+      );
+    }
+  }
+  console.log(`autolinking: ${nativePackageNames.length} native packages`);
+}
+
+function checkCodegen() {
+  runCommand(process.execPath, [
+    path.join(
+      PACKAGES_DIRECTORY,
+      'react-native/scripts/generate-codegen-artifacts.js',
+    ),
+    `--path=${PROJECT_ROOT}`,
+    '--targetPlatform=all',
+    `--outputPath=${path.join(OUTPUT_DIRECTORY, 'codegen')}`,
+  ]);
+  console.log('codegen: succeeded');
+}
+
+function checkBundle(platform: Platform) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+
+  // The flags of both commands are those that the Gradle plugin passes for Hermes.
+  runCommand(process.execPath, [
+    REACT_NATIVE_CLI,
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ]);
+  runCommand(HERMES_COMPILER, [
+    '-w',
+    '-O',
+    '-emit-binary',
+    '-output-source-map',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
+
+  const sourceMap: {sources: string[]} = JSON.parse(
+    fs.readFileSync(sourceMapPath, 'utf8'),
+  );
+  const nonProductionSources = findNonProductionSources(
+    sourceMap.sources,
+    PROJECT_ROOT,
+  );
+  assert(
+    nonProductionSources.length === 0,
+    `The ${platform} bundle contains ${nonProductionSources.join(', ')}`,
+  );
+
+  const byteCount = fs.statSync(bytecodePath).size;
+  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of bytecode`);
+  assert(
+    byteCount <= MAX_BYTECODE_BYTES,
+    `The ${platform} bytecode has ${byteCount} bytes; MAX_BYTECODE_BYTES is ${MAX_BYTECODE_BYTES}`,
+  );
+}
+
+fs.rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
+fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+checkAutolinking();
+checkCodegen();
+PLATFORMS.forEach(checkBundle);
