@@ -1,4 +1,5 @@
 const UNCOMPILED_PACKAGES = [
+  '@notifee',
   '@react-native',
   'react-native',
   '@react-navigation',

@@ -1,0 +1,139 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import {Linking, Platform} from 'react-native';
+import type {
+  LocalNotification,
+  LocalNotifications,
+  NotificationPressListener,
+} from '../services/notifications';
+import {colors} from '../theme';
+
+const ANDROID_IMPORTANCE = {
+  low: AndroidImportance.LOW,
+  default: AndroidImportance.DEFAULT,
+  high: AndroidImportance.HIGH,
+} as const;
+
+function isAuthorized({authorizationStatus}: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+/** Android renders a notification's title and body as HTML, and they contain names from the server. */
+function toDisplayText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+}
+
+function toNotifeeNotification({
+  id,
+  channel,
+  title,
+  body,
+  isSilentUpdate = false,
+  data = {},
+}: LocalNotification): Notification {
+  const hasSound = channel.importance !== 'low' && !isSilentUpdate;
+  return {
+    id,
+    title: toDisplayText(title),
+    body: toDisplayText(body),
+    data,
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      color: colors.primaryFill,
+      showTimestamp: true,
+      onlyAlertOnce: isSilentUpdate,
+      // Without a press action, a press does not open the app.
+      pressAction: {id: 'default'},
+    },
+    ios: hasSound ? {sound: 'default'} : {},
+  };
+}
+
+/** Call from the entry point: Android delivers background presses before any component mounts. */
+export function createLocalNotifications(): LocalNotifications {
+  let pressListener: NotificationPressListener | null = null;
+  let pendingPressData: Record<string, unknown> | null = null;
+
+  function deliverPress(notification: Notification | undefined) {
+    const data = notification?.data ?? {};
+    if (pressListener) {
+      pressListener(data);
+    } else {
+      pendingPressData = data;
+    }
+  }
+
+  async function handleEvent({type, detail}: Event) {
+    if (type === EventType.PRESS) {
+      deliverPress(detail.notification);
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+  // iOS reports the press that launched the app as a foreground event.
+  if (Platform.OS === 'android') {
+    notifee.getInitialNotification().then(launch => {
+      if (launch) {
+        deliverPress(launch.notification);
+      }
+    });
+  }
+
+  return {
+    hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
+    requestPermission: () => notifee.requestPermission().then(isAuthorized),
+    openSystemSettings: () => Linking.openSettings(),
+
+    createChannels: channels =>
+      notifee.createChannels(
+        channels.map(({id, name, importance}) => ({
+          id,
+          name,
+          importance: ANDROID_IMPORTANCE[importance],
+          sound: 'default',
+        })),
+      ),
+
+    async display(notification) {
+      await notifee.displayNotification(toNotifeeNotification(notification));
+    },
+
+    async schedule(notification, timestamp) {
+      await notifee.createTriggerNotification(
+        toNotifeeNotification(notification),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp,
+          // Fires in Doze mode, and unlike an exact alarm needs no special permission.
+          alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+        },
+      );
+    },
+
+    cancel: id => notifee.cancelNotification(id),
+    clearDisplayed: () => notifee.cancelDisplayedNotifications(),
+
+    subscribeToPresses(listener) {
+      pressListener = listener;
+      if (pendingPressData) {
+        listener(pendingPressData);
+        pendingPressData = null;
+      }
+      return () => {
+        pressListener = null;
+      };
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import NetInfo from '@react-native-community/netinfo';
+import {createConnectivity} from '../../src/native/connectivity';
+
+const mockAddEventListener = jest.fn();
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: (listener: unknown) => mockAddEventListener(listener),
+}));
+
+test.each([
+  {state: {isConnected: true, isInternetReachable: false}, expected: true},
+  {state: {isConnected: null}, expected: true},
+  {state: {isConnected: false}, expected: false},
+])('reports $state as hasNetwork $expected', ({state, expected}) => {
+  mockAddEventListener.mockImplementation(emitState => emitState(state));
+  const listener = jest.fn();
+
+  createConnectivity().subscribe(listener);
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('disables the reachability check against a third-party host', () => {
+  createConnectivity();
+
+  const configuration = jest.mocked(NetInfo.configure).mock.lastCall?.[0];
+  expect(configuration?.reachabilityShouldRun?.()).toBe(false);
+});
