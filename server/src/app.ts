@@ -9,11 +9,7 @@ import {ProblemError} from './http/problem.js';
 import {createRouter} from './http/router.js';
 import {routes} from './routes.js';
 
-/** `browserOrigins` may call the API from a web page. Production passes none. */
-export function createApp(
-  context: AppContext,
-  browserOrigins: string[],
-): express.Express {
+export function createApp(context: AppContext): express.Express {
   const app = express();
   app.set('etag', false);
 
@@ -36,8 +32,8 @@ export function createApp(
     }),
   );
   app.use(helmet());
-  if (browserOrigins.length > 0) {
-    app.use(cors({origin: browserOrigins, maxAge: 600}));
+  if (context.browserOrigins.length > 0) {
+    app.use(cors({origin: context.browserOrigins, maxAge: 600}));
   }
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');

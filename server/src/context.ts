@@ -6,6 +6,8 @@ import type {CountCache} from './dashboard/countCache.js';
 import type {EventPipeline} from './events/pipeline.js';
 import type {Realtime} from './realtime/socketServer.js';
 import type {SiteDefinition} from './site/definition.js';
+import type {ClipCache} from './video/clipCache.js';
+import type {PlaybackGrants} from './video/playbackGrants.js';
 
 /** What exists before any background worker starts. */
 export type BaseContext = {
@@ -16,6 +18,10 @@ export type BaseContext = {
   adapters: Adapters;
   realtime: Realtime;
   countCache: CountCache;
+  clipCache: ClipCache;
+  playbackGrants: PlaybackGrants;
+  /** Origins whose pages may call the API and embed the video player. Production has none. */
+  browserOrigins: string[];
   getApiVersion: () => string;
 };
 

@@ -5,6 +5,7 @@ import {eventRoutes} from './events/routes.js';
 import type {Route} from './http/route.js';
 import {siteRoutes} from './site/routes.js';
 import {systemRoutes} from './system/routes.js';
+import {videoRoutes} from './video/routes.js';
 
 export const routes: Route[] = [
   ...systemRoutes,
@@ -13,4 +14,5 @@ export const routes: Route[] = [
   ...dashboardRoutes,
   ...eventRoutes,
   ...auditRoutes,
+  ...videoRoutes,
 ];

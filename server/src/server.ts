@@ -14,6 +14,8 @@ import {createRealtime} from './realtime/socketServer.js';
 import type {SiteDefinition} from './site/definition.js';
 import {saveSiteDefinition} from './site/repository.js';
 import {API_VERSION} from './system/version.js';
+import {createClipCache} from './video/clipCache.js';
+import {createPlaybackGrants} from './video/playbackGrants.js';
 
 export type ServerOptions = {
   config: Config;
@@ -68,6 +70,9 @@ export async function startServer(
       adapters,
       realtime,
       countCache: createCountCache(),
+      clipCache: createClipCache(),
+      playbackGrants: createPlaybackGrants(),
+      browserOrigins: options.browserOrigins ?? [],
       getApiVersion: options.getApiVersion ?? (() => API_VERSION),
     };
 
@@ -76,9 +81,7 @@ export async function startServer(
 
     const context: AppContext = {...baseContext, events};
 
-    const httpServer = createServer(
-      createApp(context, options.browserOrigins ?? []),
-    );
+    const httpServer = createServer(createApp(context));
     const port = await listenOnPort(httpServer, config.host, config.port);
     realtime.attach(httpServer);
     cleanupSteps.push(async () => {

@@ -40,6 +40,18 @@ export async function findLiveSession(
   return rows[0];
 }
 
+export async function findLiveSessionById(
+  database: Queryable,
+  sessionId: string,
+  now: Date,
+): Promise<Actor | undefined> {
+  const {rows} = await database.query<Actor>(
+    `SELECT ${ACTOR_COLUMNS} FROM ${LIVE_SESSIONS} WHERE sessions.id = $2`,
+    [now, sessionId],
+  );
+  return rows[0];
+}
+
 /** Records activity on those of `sessionIds` that are still live, and returns their actors. */
 export async function refreshLiveSessions(
   database: Queryable,

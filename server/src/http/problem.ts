@@ -6,15 +6,21 @@ const STATUS_BY_PROBLEM_CODE = {
   SESSION_ENDED: 401,
   NOT_PERMITTED: 403,
   NOT_FOUND: 404,
+  NO_RECORDING: 404,
+  NO_LIVE_STREAM: 404,
   LICENSE_SEATS_FULL: 409,
   REVISION_CONFLICT: 409,
   ALREADY_ACKNOWLEDGED: 409,
   EVENT_NOT_ALARM: 409,
+  CLIP_NOT_READY: 409,
+  PLAYBACK_EXPIRED: 410,
   BODY_TOO_LARGE: 413,
   UNSUPPORTED_MEDIA_TYPE: 415,
+  RANGE_NOT_SATISFIABLE: 416,
   ACCOUNT_LOCKED: 423,
   TOO_MANY_REQUESTS: 429,
   INTERNAL_ERROR: 500,
+  RECORDER_UNREACHABLE: 502,
   DATABASE_UNAVAILABLE: 503,
 } as const;
 
@@ -30,6 +36,7 @@ const problemExtensionsSchema = z
     ackAt: z.iso.datetime().describe('ALREADY_ACKNOWLEDGED'),
     ackBy: z.string().describe('ALREADY_ACKNOWLEDGED'),
     ackComment: z.string().nullable().describe('ALREADY_ACKNOWLEDGED'),
+    retryAfterSeconds: z.int().describe('CLIP_NOT_READY'),
   })
   .partial();
 

@@ -23,6 +23,10 @@ describe('route access', () => {
   it('needs no session for these routes only', () => {
     expect(listRouteNames('public')).toEqual([
       'get /health',
+      'get /playbacks/{token}/clip.mp4',
+      'get /playbacks/{token}/live/{fileName}',
+      'get /playbacks/{token}/player',
+      'get /player-assets/{name}',
       'get /server-info',
       'post /sign-in',
     ]);

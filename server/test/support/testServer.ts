@@ -21,6 +21,7 @@ export type TestServerOptions = {
   site?: SiteDefinition;
   /** Replaces the simulator's adapters. */
   adapters?: Partial<Adapters>;
+  browserOrigins?: string[];
 };
 
 export type TestServer = {
@@ -76,6 +77,7 @@ async function createTestServer(
       logger: createLogger('info', {write: line => logLines.push(line)}),
       site,
       adapters: {...simulator.adapters, ...options.adapters},
+      browserOrigins: options.browserOrigins,
       onInstanceLockLost: error => {
         throw error;
       },

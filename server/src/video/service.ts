@@ -1,0 +1,111 @@
+import {LIVE_PLAYLIST_FILE_NAME} from '../adapters/video.js';
+import {insertAuditEntry} from '../audit/repository.js';
+import {hasPermission, requirePermission, type Actor} from '../auth/actor.js';
+import {findLiveSessionById} from '../auth/sessionRepository.js';
+import type {AppContext} from '../context.js';
+import {createNotFoundProblem, ProblemError} from '../http/problem.js';
+import {getClipRange} from './clipRange.js';
+import type {PlaybackGrant} from './playbackGrants.js';
+import {readClip, readLiveFile} from './recorder.js';
+import {findCameraEventTime} from './repository.js';
+import type {Camera, Playback, PlaybackRequest} from './schemas.js';
+
+export function listCameras({site}: AppContext): Camera[] {
+  return site.cameras.map(({id, name, siteId}) => ({
+    id,
+    name,
+    siteId,
+    doorIds: site.doors
+      .filter(door => door.cameraId === id)
+      .map(door => door.id),
+  }));
+}
+
+/** Asks the recorder first, so that the app learns of a failure as a problem code rather than from the player. */
+export async function createPlayback(
+  actor: Actor,
+  context: AppContext,
+  {cameraId, eventId}: PlaybackRequest & {cameraId: string},
+): Promise<Playback> {
+  const camera = context.site.cameras.find(({id}) => id === cameraId);
+  if (!camera) {
+    throw createNotFoundProblem('camera', cameraId);
+  }
+
+  let clip: Playback['clip'];
+  if (eventId) {
+    clip = await prepareClip(actor, context, {cameraId, eventId});
+  } else {
+    await readLiveFile(context, cameraId, {
+      fileName: LIVE_PLAYLIST_FILE_NAME,
+      query: {},
+    });
+  }
+
+  await insertAuditEntry(context.database, actor, {
+    action: 'viewVideo',
+    targetId: camera.id,
+    targetName: camera.name,
+    after: clip ? {view: 'clip', eventTime: clip.eventTime} : {view: 'live'},
+  });
+  const {token, expiresAt} = context.playbackGrants.issueToken({
+    sessionId: actor.sessionId,
+    cameraId,
+    clipStart: clip && new Date(clip.start),
+  });
+  return {
+    url: `/playbacks/${token}/player`,
+    expiresAt: expiresAt.toISOString(),
+    clip,
+  };
+}
+
+async function prepareClip(
+  actor: Actor,
+  context: AppContext,
+  {cameraId, eventId}: {cameraId: string; eventId: string},
+): Promise<Playback['clip']> {
+  requirePermission(actor, 'events.view');
+  const eventTime = await findCameraEventTime(
+    context.database,
+    cameraId,
+    eventId,
+  );
+  if (!eventTime) {
+    throw createNotFoundProblem(`event of camera "${cameraId}"`, eventId);
+  }
+
+  const {start, end, availableAt} = getClipRange(eventTime);
+  const remainingMs = availableAt.getTime() - Date.now();
+  if (remainingMs > 0) {
+    throw new ProblemError(
+      'CLIP_NOT_READY',
+      `The clip is being recorded until ${end.toISOString()}`,
+      {retryAfterSeconds: Math.ceil(remainingMs / 1000)},
+    );
+  }
+  await readClip(context, cameraId, start);
+  return {
+    start: start.toISOString(),
+    eventTime: eventTime.toISOString(),
+    end: end.toISOString(),
+  };
+}
+
+/** A playback URL also stops working when its operator signs out or loses the permission. */
+export async function authorizePlayback(
+  context: AppContext,
+  token: string,
+): Promise<PlaybackGrant> {
+  const grant = context.playbackGrants.findGrant(token);
+  const actor =
+    grant &&
+    (await findLiveSessionById(context.database, grant.sessionId, new Date()));
+  if (!grant || !actor || !hasPermission(actor, 'video.view')) {
+    throw new ProblemError(
+      'PLAYBACK_EXPIRED',
+      'The playback token is unknown, expired or revoked',
+    );
+  }
+  return grant;
+}
