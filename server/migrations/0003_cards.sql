@@ -23,6 +23,22 @@ CREATE TABLE cards (
 CREATE INDEX cards_name_index ON cards (search_name, id);
 CREATE INDEX cards_name_trigram_index ON cards USING gin (search_name gin_trgm_ops);
 CREATE INDEX cards_number_index ON cards (number);
+CREATE INDEX cards_trimmed_number_index ON cards (ltrim(number, '0'));
+CREATE INDEX cards_state_index ON cards (state, search_name, id) INCLUDE (expires_on);
+CREATE INDEX cards_expiry_index ON cards (expires_on);
+
+-- The number of a lost card stays reserved, or its finder would get the next holder's access.
+CREATE TABLE replaced_card_numbers (
+  number_value numeric(20) PRIMARY KEY,
+  card_id uuid NOT NULL REFERENCES cards ON DELETE CASCADE
+);
+CREATE INDEX replaced_card_numbers_card_index ON replaced_card_numbers (card_id);
+
+-- Every number that identifies a holder. A number appears at most once.
+CREATE VIEW card_numbers AS
+  SELECT number_value, id AS card_id, false AS is_replaced FROM cards
+  UNION ALL
+  SELECT number_value, card_id, true FROM replaced_card_numbers;
 
 CREATE TABLE card_photos (
   card_id uuid PRIMARY KEY REFERENCES cards ON DELETE CASCADE,
@@ -34,6 +50,11 @@ CREATE TABLE access_levels (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
   normalized_name text NOT NULL CONSTRAINT access_levels_name_unique UNIQUE,
+  -- Counted from access_grants after each edit and at start-up.
+  door_count integer NOT NULL DEFAULT 0,
+  floor_count integer NOT NULL DEFAULT 0,
+  -- Maintained by the triggers on card_access_levels.
+  card_count integer NOT NULL DEFAULT 0,
   revision integer NOT NULL DEFAULT 1
 );
 
@@ -50,3 +71,77 @@ CREATE TABLE card_access_levels (
   PRIMARY KEY (card_id, access_level_id)
 );
 CREATE INDEX card_access_levels_level_index ON card_access_levels (access_level_id, card_id);
+
+CREATE FUNCTION update_level_card_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE access_levels
+  SET card_count = card_count + CASE TG_OP WHEN 'INSERT' THEN row_count ELSE -row_count END
+  FROM (SELECT access_level_id, count(*) AS row_count FROM changed_rows GROUP BY 1) AS changes
+  WHERE id = access_level_id;
+  RETURN NULL;
+END;
+$$;
+CREATE TRIGGER card_access_levels_inserted AFTER INSERT ON card_access_levels
+  REFERENCING NEW TABLE AS changed_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION update_level_card_counts();
+CREATE TRIGGER card_access_levels_deleted AFTER DELETE ON card_access_levels
+  REFERENCING OLD TABLE AS changed_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION update_level_card_counts();
+
+-- An entry whose access point or schedule has left the site definition grants nothing.
+CREATE VIEW access_grants AS
+  SELECT entry.access_level_id, entry.access_point_id, entry.schedule_id,
+    access_points.type AS access_point_type, access_points.controller_id, schedules.intervals
+  FROM access_level_entries AS entry
+  JOIN access_points ON access_points.id = entry.access_point_id
+  JOIN schedules ON schedules.id = entry.schedule_id
+  WHERE NOT access_points.is_removed AND NOT schedules.is_removed;
+
+-- What each level granted on each controller when its cards were last queued.
+-- A difference from access_grants shows which controllers need those cards again.
+CREATE TABLE access_level_controllers (
+  access_level_id uuid NOT NULL REFERENCES access_levels ON DELETE CASCADE,
+  controller_id text NOT NULL REFERENCES controllers,
+  grants jsonb NOT NULL,
+  PRIMARY KEY (access_level_id, controller_id)
+);
+
+-- The sync queue. A batch is a set of card numbers (items) that a set of controllers (tasks)
+-- must receive, so 100,000 cards on 250 controllers take 100,250 rows, not 25 million.
+CREATE SEQUENCE card_sync_batch_sequence;
+
+CREATE TABLE card_sync_items (
+  batch_id bigint NOT NULL,
+  number_value numeric(20) NOT NULL,
+  -- No foreign key: an item outlives a deleted card.
+  card_id uuid NOT NULL,
+  PRIMARY KEY (number_value, batch_id)
+);
+CREATE INDEX card_sync_items_batch_index ON card_sync_items (batch_id, number_value);
+CREATE INDEX card_sync_items_card_index ON card_sync_items (card_id);
+
+CREATE TABLE card_sync_tasks (
+  batch_id bigint NOT NULL,
+  controller_id text NOT NULL REFERENCES controllers,
+  priority smallint NOT NULL,
+  -- The controller has received the batch's numbers up to and including this one.
+  last_number_value numeric(20) NOT NULL DEFAULT -1,
+  PRIMARY KEY (batch_id, controller_id)
+);
+CREATE INDEX card_sync_tasks_order_index ON card_sync_tasks (controller_id, priority, batch_id);
+
+-- The tasks of a removed controller stay queued in case it returns, but nothing waits for them.
+CREATE VIEW pending_card_syncs AS
+  SELECT item.card_id, item.number_value, task.controller_id
+  FROM card_sync_items AS item
+  JOIN card_sync_tasks AS task
+    ON task.batch_id = item.batch_id AND task.last_number_value < item.number_value
+  JOIN controllers ON controllers.id = task.controller_id
+  WHERE NOT controllers.is_removed;
+
+CREATE TABLE card_sync_failures (
+  number_value numeric(20) NOT NULL,
+  controller_id text NOT NULL REFERENCES controllers,
+  reason text NOT NULL,
+  PRIMARY KEY (number_value, controller_id)
+);

@@ -1,6 +1,7 @@
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Adapters} from './adapters/types.js';
+import type {CardSync} from './cardSync/cardSync.js';
 import type {Config} from './config.js';
 import type {CountCache} from './dashboard/countCache.js';
 import type {EventPipeline} from './events/pipeline.js';
@@ -26,4 +27,7 @@ export type BaseContext = {
 };
 
 /** What route handlers and services receive: the base context and the background workers. */
-export type AppContext = BaseContext & {events: EventPipeline};
+export type AppContext = BaseContext & {
+  events: EventPipeline;
+  cardSync: CardSync;
+};

@@ -1,5 +1,7 @@
+import {accessLevelRoutes} from './accessLevels/routes.js';
 import {auditRoutes} from './audit/routes.js';
 import {authRoutes} from './auth/routes.js';
+import {cardRoutes} from './cards/routes.js';
 import {dashboardRoutes} from './dashboard/routes.js';
 import {eventRoutes} from './events/routes.js';
 import type {Route} from './http/route.js';
@@ -12,6 +14,8 @@ export const routes: Route[] = [
   ...authRoutes,
   ...siteRoutes,
   ...dashboardRoutes,
+  ...cardRoutes,
+  ...accessLevelRoutes,
   ...eventRoutes,
   ...auditRoutes,
   ...videoRoutes,

@@ -2,6 +2,7 @@ import {createServer} from 'node:http';
 import type {Logger} from 'pino';
 import type {Adapters} from './adapters/types.js';
 import {createApp} from './app.js';
+import {startCardSync} from './cardSync/cardSync.js';
 import type {Config} from './config.js';
 import type {AppContext, BaseContext} from './context.js';
 import {createCountCache} from './dashboard/countCache.js';
@@ -79,7 +80,10 @@ export async function startServer(
     const events = await startEventPipeline(baseContext);
     cleanupSteps.push(events.stop);
 
-    const context: AppContext = {...baseContext, events};
+    const cardSync = await startCardSync(baseContext);
+    cleanupSteps.push(cardSync.stop);
+
+    const context: AppContext = {...baseContext, events, cardSync};
 
     const httpServer = createServer(createApp(context));
     const port = await listenOnPort(httpServer, config.host, config.port);

@@ -1,5 +1,7 @@
 import {z} from 'zod';
+import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
 import type {Permission} from '../auth/permissions.js';
+import {cardListMessageSchema, cardMessageSchema} from '../cards/schemas.js';
 import {eventMessageSchema} from '../events/schemas.js';
 
 const sessionMessageSchema = z
@@ -11,7 +13,13 @@ const sessionMessageSchema = z
 
 /** One element of the array that the Socket.IO event `messageBatch` carries. */
 export const socketMessageSchema = z
-  .discriminatedUnion('kind', [sessionMessageSchema, eventMessageSchema])
+  .discriminatedUnion('kind', [
+    sessionMessageSchema,
+    eventMessageSchema,
+    cardMessageSchema,
+    cardListMessageSchema,
+    accessLevelMessageSchema,
+  ])
   .meta({id: 'SocketMessage'});
 
 export type SocketMessage = z.infer<typeof socketMessageSchema>;
@@ -24,4 +32,7 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   Permission | 'signedIn'
 > = {
   event: 'events.view',
+  card: 'cards.view',
+  cardList: 'cards.view',
+  accessLevel: 'levels.view',
 };

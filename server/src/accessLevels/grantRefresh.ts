@@ -1,0 +1,23 @@
+import type {Pool} from 'pg';
+import {runCardTransaction} from '../cards/transaction.js';
+import {enqueueLevelChange} from '../cardSync/queueRepository.js';
+import type {Queryable} from '../db/pool.js';
+import {findAccessLevels, updateTargetCounts} from './repository.js';
+
+/** Updates what derives from a level's grants: its counts, and its cards on the controllers. */
+export async function refreshLevelGrants(
+  transaction: Queryable,
+  accessLevelId: string,
+): Promise<void> {
+  await updateTargetCounts(transaction, accessLevelId);
+  await enqueueLevelChange(transaction, accessLevelId);
+}
+
+/** Applies the schedules and equipment that changed in the site definition since the last start. */
+export function refreshAllLevelGrants(database: Pool): Promise<void> {
+  return runCardTransaction(database, async transaction => {
+    for (const level of await findAccessLevels(transaction)) {
+      await refreshLevelGrants(transaction, level.id);
+    }
+  });
+}

@@ -1,0 +1,131 @@
+import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {normalizeLevelName} from './levelName.js';
+import type {
+  AccessLevel,
+  AccessLevelEntry,
+  AccessLevelSummary,
+  NewAccessLevel,
+} from './schemas.js';
+
+/** Names by level id. */
+export type LevelNames = Map<string, string>;
+
+const SUMMARY_COLUMNS = `id, name, door_count AS "doorCount", floor_count AS "floorCount",
+  card_count AS "cardCount", revision`;
+
+export async function findAccessLevels(
+  database: Queryable,
+): Promise<AccessLevelSummary[]> {
+  const {rows} = await database.query<AccessLevelSummary>(
+    `SELECT ${SUMMARY_COLUMNS} FROM access_levels ORDER BY normalized_name`,
+  );
+  return rows;
+}
+
+export async function findAccessLevel(
+  database: Queryable,
+  accessLevelId: string,
+): Promise<AccessLevel | undefined> {
+  const {rows} = await database.query<AccessLevel>(
+    `SELECT ${SUMMARY_COLUMNS}, (
+       SELECT coalesce(json_agg(json_build_object(
+         'targetType', access_point_type, 'targetId', access_point_id, 'scheduleId', schedule_id
+       ) ORDER BY access_point_type, access_point_id), '[]')
+       FROM access_grants WHERE access_level_id = $1
+     ) AS entries
+     FROM access_levels WHERE id = $1`,
+    [accessLevelId],
+  );
+  return rows[0];
+}
+
+export async function findLevelNames(
+  database: Queryable,
+  accessLevelIds: string[],
+): Promise<LevelNames> {
+  const {rows} = await database.query<{id: string; name: string}>(
+    'SELECT id, name FROM access_levels WHERE id = ANY($1)',
+    [accessLevelIds],
+  );
+  return new Map(rows.map(({id, name}) => [id, name]));
+}
+
+export async function findLevelIdByName(
+  database: Queryable,
+  name: string,
+): Promise<string | undefined> {
+  const {rows} = await database.query<{id: string}>(
+    'SELECT id FROM access_levels WHERE normalized_name = $1',
+    [normalizeLevelName(name)],
+  );
+  return rows[0]?.id;
+}
+
+export async function insertAccessLevel(
+  transaction: Queryable,
+  {name, entries}: NewAccessLevel,
+): Promise<string> {
+  const result = await transaction.query<{id: string}>(
+    'INSERT INTO access_levels (name, normalized_name) VALUES ($1, $2) RETURNING id',
+    [name, normalizeLevelName(name)],
+  );
+  const {id} = getOnlyRow(result);
+  await replaceEntries(transaction, id, entries);
+  return id;
+}
+
+export async function updateAccessLevelRow(
+  transaction: Queryable,
+  accessLevelId: string,
+  {name, entries}: NewAccessLevel,
+): Promise<void> {
+  await transaction.query(
+    'UPDATE access_levels SET name = $2, normalized_name = $3, revision = revision + 1 WHERE id = $1',
+    [accessLevelId, name, normalizeLevelName(name)],
+  );
+  await replaceEntries(transaction, accessLevelId, entries);
+}
+
+export async function deleteAccessLevelRow(
+  transaction: Queryable,
+  accessLevelId: string,
+): Promise<void> {
+  await transaction.query('DELETE FROM access_levels WHERE id = $1', [
+    accessLevelId,
+  ]);
+}
+
+export async function updateTargetCounts(
+  transaction: Queryable,
+  accessLevelId: string,
+): Promise<void> {
+  await transaction.query(
+    `UPDATE access_levels SET (door_count, floor_count) = (
+       SELECT count(*) FILTER (WHERE access_point_type = 'door'),
+         count(*) FILTER (WHERE access_point_type = 'floor')
+       FROM access_grants WHERE access_level_id = $1
+     )
+     WHERE id = $1`,
+    [accessLevelId],
+  );
+}
+
+async function replaceEntries(
+  transaction: Queryable,
+  accessLevelId: string,
+  entries: AccessLevelEntry[],
+): Promise<void> {
+  await transaction.query(
+    'DELETE FROM access_level_entries WHERE access_level_id = $1',
+    [accessLevelId],
+  );
+  await transaction.query(
+    `INSERT INTO access_level_entries (access_level_id, access_point_id, schedule_id)
+     SELECT $1::uuid, * FROM unnest($2::text[], $3::text[])`,
+    [
+      accessLevelId,
+      entries.map(entry => entry.targetId),
+      entries.map(entry => entry.scheduleId),
+    ],
+  );
+}

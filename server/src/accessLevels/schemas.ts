@@ -1,0 +1,101 @@
+import {z} from 'zod';
+import {createIdListSchema, revisionSchema} from '../cards/schemas.js';
+import {createTextSchema, equipmentIdSchema} from '../http/schemas.js';
+
+const MAX_ENTRY_COUNT = 2000;
+const MAX_ASSIGNMENT_COUNT = 1000;
+
+const targetTypeSchema = z
+  .enum(['door', 'floor'])
+  .meta({id: 'AccessTargetType'});
+
+const entrySchema = z
+  .object({
+    targetType: targetTypeSchema,
+    targetId: equipmentIdSchema,
+    scheduleId: equipmentIdSchema,
+  })
+  .meta({id: 'AccessLevelEntry'});
+
+export const accessTargetSchema = z
+  .object({
+    type: targetTypeSchema,
+    id: z.string(),
+    name: z.string(),
+    label: z.string().nullable().describe("The text on a floor's button"),
+    groupId: z.string().describe("The id of a door's site or a floor's cab"),
+    groupName: z.string(),
+  })
+  .meta({id: 'AccessTarget'});
+
+export const accessLevelSummarySchema = z
+  .object({
+    id: z.uuid(),
+    name: z.string(),
+    doorCount: z.int(),
+    floorCount: z.int(),
+    cardCount: z.int(),
+    revision: z.int().describe('Rises with each edit, except an assignment'),
+  })
+  .meta({id: 'AccessLevelSummary'});
+
+export const accessLevelSchema = z
+  .object({
+    ...accessLevelSummarySchema.shape,
+    entries: z
+      .array(entrySchema)
+      .describe(
+        'Leaves out an entry whose door, floor or schedule no longer exists',
+      ),
+  })
+  .meta({id: 'AccessLevel'});
+
+const accessLevelFields = {
+  name: createTextSchema(1, 40),
+  entries: z
+    .array(entrySchema)
+    .min(1)
+    .max(MAX_ENTRY_COUNT)
+    .refine(
+      entries =>
+        new Set(entries.map(entry => entry.targetId)).size === entries.length,
+      'Expected each targetId at most once',
+    ),
+};
+
+export const newAccessLevelSchema = z
+  .object(accessLevelFields)
+  .meta({id: 'NewAccessLevel'});
+
+export const accessLevelUpdateSchema = z
+  .object({...accessLevelFields, revision: revisionSchema})
+  .meta({id: 'AccessLevelUpdate'});
+
+export const assignmentChangeSchema = z
+  .object({
+    addCardIds: createIdListSchema(MAX_ASSIGNMENT_COUNT).default([]),
+    removeCardIds: createIdListSchema(MAX_ASSIGNMENT_COUNT).default([]),
+  })
+  .refine(
+    ({addCardIds, removeCardIds}) =>
+      !addCardIds.some(id => removeCardIds.includes(id)),
+    'addCardIds and removeCardIds must not share an id',
+  )
+  .meta({id: 'AssignmentChange'});
+
+export const accessLevelMessageSchema = z
+  .object({
+    kind: z.literal('accessLevel'),
+    id: z.uuid(),
+    change: z.enum(['created', 'updated', 'deleted']),
+  })
+  .describe('An access level or its number of cards changed.')
+  .meta({id: 'AccessLevelMessage'});
+
+export type AccessTarget = z.infer<typeof accessTargetSchema>;
+export type AccessLevelEntry = z.infer<typeof entrySchema>;
+export type AccessLevelSummary = z.infer<typeof accessLevelSummarySchema>;
+export type AccessLevel = z.infer<typeof accessLevelSchema>;
+export type NewAccessLevel = z.infer<typeof newAccessLevelSchema>;
+export type AccessLevelUpdate = z.infer<typeof accessLevelUpdateSchema>;
+export type AssignmentChange = z.infer<typeof assignmentChangeSchema>;

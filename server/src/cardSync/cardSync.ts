@@ -1,0 +1,89 @@
+import {refreshAllLevelGrants} from '../accessLevels/grantRefresh.js';
+import {runCardTransaction} from '../cards/transaction.js';
+import type {BaseContext} from '../context.js';
+import {createControllerWorker, type TaskStore} from './controllerWorker.js';
+import {enqueueControllerReload} from './queueRepository.js';
+import {createStatusPublisher} from './statusPublisher.js';
+import {
+  findNextChunk,
+  findQueuedControllerIds,
+  saveSyncResults,
+} from './taskRepository.js';
+
+export type CardSync = {
+  /** Call after a transaction that queued cards has committed. */
+  processQueue: () => void;
+  /** A controller receives nothing until it is reported online. */
+  handleConnectionChange: (controllerId: string, isOnline: boolean) => void;
+  /** Resolves once all of the controller's cards are durably queued. */
+  handleCredentialsLost: (controllerId: string) => Promise<void>;
+  stop: () => Promise<void>;
+};
+
+/** Keeps the controllers' cards in step with the database. Each has its own worker, so a dead one delays no other. */
+export async function startCardSync(context: BaseContext): Promise<CardSync> {
+  const {database, logger, realtime, site} = context;
+  await refreshAllLevelGrants(database);
+
+  const statusPublisher = createStatusPublisher(realtime);
+  const runQueueOperation = createSerialRunner();
+  const runReload = createSerialRunner();
+  const store: TaskStore = {
+    findNextChunk: controllerId =>
+      runQueueOperation(() => findNextChunk(database, controllerId)),
+    async saveResults(chunk, results) {
+      await runQueueOperation(() => saveSyncResults(database, chunk, results));
+      statusPublisher.addCardIds(
+        results.flatMap(({item}) => [
+          item.queuedCardId,
+          item.cardId ?? item.queuedCardId,
+        ]),
+      );
+    },
+  };
+  const workers = new Map(
+    site.controllers.map(({id}) => [
+      id,
+      createControllerWorker(context, store, id),
+    ]),
+  );
+
+  return {
+    processQueue() {
+      void findQueuedControllerIds(database)
+        .catch((error: unknown) => {
+          logger.warn({err: error}, 'Listing queued controllers failed');
+          return [...workers.keys()];
+        })
+        .then(ids => ids.forEach(id => workers.get(id)?.processQueue()));
+    },
+    handleConnectionChange(controllerId, isOnline) {
+      workers.get(controllerId)?.setOnline(isOnline);
+    },
+    async handleCredentialsLost(controllerId) {
+      await runReload(() =>
+        runCardTransaction(database, transaction =>
+          enqueueControllerReload(transaction, controllerId),
+        ),
+      );
+      workers.get(controllerId)?.processQueue();
+    },
+    async stop() {
+      await Promise.all([...workers.values()].map(worker => worker.stop()));
+      statusPublisher.stop();
+    },
+  };
+}
+
+/**
+ * Runs operations one after another. Hundreds of workers then hold one pooled connection
+ * between them, and the last worker to finish a batch sees that the others have.
+ */
+function createSerialRunner() {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+  return <Result>(operation: () => Promise<Result>): Promise<Result> => {
+    const result = lastOperation.then(operation);
+    lastOperation = result.catch(() => {});
+    return result;
+  };
+}

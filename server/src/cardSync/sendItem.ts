@@ -1,0 +1,69 @@
+import {EquipmentError} from '../adapters/equipmentError.js';
+import {decryptPin} from '../cards/pinEncryption.js';
+import type {SyncFailureReason} from '../cards/schemas.js';
+import type {BaseContext} from '../context.js';
+import type {SyncItem} from './taskRepository.js';
+
+/**
+ * Makes the controller hold what the item's number should open now. Resolves with the
+ * reason when it cannot hold the card, and rejects when the request must be repeated.
+ */
+export async function sendItem(
+  {adapters: {accessControl}, config, site}: BaseContext,
+  controllerId: string,
+  item: SyncItem,
+): Promise<SyncFailureReason | null> {
+  const {numberValue, cardId, encryptedPin, validFrom, expiresOn} = item;
+  if (cardId === null || item.grants.length === 0) {
+    await accessControl
+      .deleteCredential(controllerId, numberValue)
+      .catch(ignoreUnsupportedNumber);
+    return null;
+  }
+
+  const pin =
+    encryptedPin && decryptPin(config.pinEncryptionKey, cardId, encryptedPin);
+  if (encryptedPin && pin === null) {
+    // Written without its PIN, the card would open more easily than intended.
+    await accessControl
+      .deleteCredential(controllerId, numberValue)
+      .catch(ignoreUnsupportedNumber);
+    return 'pinUnreadable';
+  }
+
+  const grants = item.grants.flatMap(([accessPointId, scheduleId]) =>
+    site.schedules
+      .filter(schedule => schedule.id === scheduleId)
+      .map(schedule => ({accessPointId, schedule})),
+  );
+  return accessControl
+    .writeCredential(controllerId, {
+      cardNumber: numberValue,
+      pin,
+      validFrom,
+      expiresOn,
+      grants,
+    })
+    .then(() => null, getPermanentFailure);
+}
+
+/** A controller never held a number that it cannot represent. */
+function ignoreUnsupportedNumber(error: unknown): void {
+  if (getPermanentFailure(error) !== 'cardNumberUnsupported') {
+    throw error;
+  }
+}
+
+function getPermanentFailure(error: unknown): SyncFailureReason {
+  if (!(error instanceof EquipmentError)) {
+    throw error;
+  }
+  switch (error.failure) {
+    case 'offline':
+    case 'deadlineExceeded':
+    case 'unconfirmed':
+      throw error;
+    default:
+      return error.failure;
+  }
+}

@@ -1,0 +1,32 @@
+import {createCardMessages, MAX_CARD_MESSAGE_COUNT} from '../cards/messages.js';
+import type {Realtime} from '../realtime/socketServer.js';
+
+const BATCH_INTERVAL_MS = 200;
+/** Every console refetches its cards after a `cardList` message, so a long upload sends few. */
+const BULK_INTERVAL_MS = 5000;
+
+export type StatusPublisher = {
+  addCardIds: (cardIds: string[]) => void;
+  stop: () => void;
+};
+
+/** Merges the progress of all controllers into few socket messages. */
+export function createStatusPublisher(realtime: Realtime): StatusPublisher {
+  const changedCardIds = new Set<string>();
+  let timer: NodeJS.Timeout | undefined;
+
+  function publishChanges() {
+    const isBulk = changedCardIds.size > MAX_CARD_MESSAGE_COUNT;
+    realtime.publish(createCardMessages('syncStatus', [...changedCardIds]));
+    changedCardIds.clear();
+    timer = isBulk ? setTimeout(publishChanges, BULK_INTERVAL_MS) : undefined;
+  }
+
+  return {
+    addCardIds(cardIds) {
+      cardIds.forEach(id => changedCardIds.add(id));
+      timer ??= setTimeout(publishChanges, BATCH_INTERVAL_MS);
+    },
+    stop: () => clearTimeout(timer),
+  };
+}

@@ -1,0 +1,41 @@
+import {findLevelNames, type LevelNames} from '../accessLevels/repository.js';
+import type {Queryable} from '../db/pool.js';
+import {ProblemError} from '../http/problem.js';
+import {findNumberOwners} from './readRepository.js';
+
+/** Refuses a number that identifies any holder other than the one of `cardId`. */
+export async function requireAvailableNumber(
+  transaction: Queryable,
+  cardNumber: string,
+  cardId?: string,
+): Promise<void> {
+  const owners = await findNumberOwners(transaction, [cardNumber]);
+  const owner = owners.get(cardNumber);
+  if (!owner || owner.cardId === cardId) {
+    return;
+  }
+  throw owner.isReplaced
+    ? new ProblemError(
+        'CARD_NUMBER_REPORTED_LOST',
+        `number ${cardNumber} belongs to a card that was replaced as lost`,
+      )
+    : new ProblemError(
+        'CARD_NUMBER_IN_USE',
+        `Another card has number ${cardNumber}`,
+      );
+}
+
+export async function getLevelNames(
+  transaction: Queryable,
+  accessLevelIds: string[],
+): Promise<LevelNames> {
+  const levelNames = await findLevelNames(transaction, accessLevelIds);
+  const unknownId = accessLevelIds.find(id => !levelNames.has(id));
+  if (unknownId) {
+    throw new ProblemError(
+      'UNKNOWN_ACCESS_LEVEL',
+      `No access level has id "${unknownId}"`,
+    );
+  }
+  return levelNames;
+}

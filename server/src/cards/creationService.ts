@@ -1,0 +1,102 @@
+import {randomUUID} from 'node:crypto';
+import {insertAuditEntries} from '../audit/repository.js';
+import {requirePermission, type Actor} from '../auth/actor.js';
+import {enqueueCards} from '../cardSync/queueRepository.js';
+import type {AppContext} from '../context.js';
+import type {Queryable} from '../db/pool.js';
+import {createCardAuditTarget, createCardSnapshot} from './audit.js';
+import {getLevelNames, requireAvailableNumber} from './checks.js';
+import {announceCardChange} from './messages.js';
+import {encryptPin} from './pinEncryption.js';
+import {getCard} from './readService.js';
+import type {Card, NewCard} from './schemas.js';
+import {runCardTransaction} from './transaction.js';
+import {insertCards, type CardFields} from './writeRepository.js';
+
+type IdentifiedCard = NewCard & {id: string};
+
+export async function createCard(
+  actor: Actor,
+  context: AppContext,
+  input: NewCard,
+): Promise<Card> {
+  const newCard = {...input, id: randomUUID()};
+  const card = await runCardTransaction(context.database, async transaction => {
+    await requireAvailableNumber(transaction, input.number);
+    await storeCards(actor, context, transaction, [newCard], 'createCard');
+    await enqueueCards(
+      transaction,
+      'enrollment',
+      [newCard],
+      input.accessLevelIds,
+    );
+    return getCard(context, newCard.id, transaction);
+  });
+  announceCardChange(context, 'created', [card.id], card.accessLevelIds);
+  return card;
+}
+
+/** Creates all of the cards or none. `getNewCards` runs under the write lock, so the numbers that it finds free stay free. */
+export async function createCardsInBulk(
+  actor: Actor,
+  context: AppContext,
+  getNewCards: (transaction: Queryable) => Promise<NewCard[]> | NewCard[],
+): Promise<CardFields[]> {
+  const cards = await runCardTransaction(
+    context.database,
+    async transaction => {
+      const inputs = await getNewCards(transaction);
+      const newCards = inputs.map(input => ({...input, id: randomUUID()}));
+      await storeCards(actor, context, transaction, newCards, 'importCard');
+      for (const levelId of listLevelIds(newCards)) {
+        const members = newCards.filter(card =>
+          card.accessLevelIds.includes(levelId),
+        );
+        await enqueueCards(transaction, 'bulkLoad', members, [levelId]);
+      }
+      return newCards;
+    },
+  );
+  const cardIds = cards.map(card => card.id);
+  announceCardChange(context, 'created', cardIds, listLevelIds(cards));
+  return cards;
+}
+
+async function storeCards(
+  actor: Actor,
+  {config}: AppContext,
+  transaction: Queryable,
+  cards: IdentifiedCard[],
+  action: 'createCard' | 'importCard',
+): Promise<void> {
+  const levelIds = listLevelIds(cards);
+  if (levelIds.length > 0) {
+    requirePermission(actor, 'levels.assign');
+  }
+  const levelNames = await getLevelNames(transaction, levelIds);
+  await insertCards(
+    transaction,
+    cards.map(({pin, ...card}) => ({
+      ...card,
+      encryptedPin: pin
+        ? encryptPin(config.pinEncryptionKey, card.id, pin)
+        : null,
+    })),
+  );
+  await insertAuditEntries(
+    transaction,
+    actor,
+    cards.map(card => ({
+      action,
+      ...createCardAuditTarget(card),
+      after: createCardSnapshot(
+        {...card, hasPin: Boolean(card.pin)},
+        levelNames,
+      ),
+    })),
+  );
+}
+
+function listLevelIds(cards: NewCard[]): string[] {
+  return [...new Set(cards.flatMap(card => card.accessLevelIds))];
+}

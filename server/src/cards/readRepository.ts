@@ -1,0 +1,137 @@
+import type {CardState} from '../access/decideAccess.js';
+import {getOnlyRow, type Queryable} from '../db/pool.js';
+import type {Card} from './schemas.js';
+
+export type StoredCard = Omit<
+  Card,
+  'displayState' | 'syncStatus' | 'updatedAt'
+> & {searchName: string; isSyncPending: boolean; updatedAt: Date};
+
+export type CardFilter = {
+  searchWords: string[];
+  state?: CardState;
+  accessLevelId?: string;
+  siteDate: string;
+};
+
+export type CardSortKey = [searchName: string, id: string];
+
+export type NumberOwner = {cardId: string; isReplaced: boolean};
+
+// A failure is hidden while its controller has a newer write of that number queued.
+const CARD_COLUMNS = `
+  cards.id, number, first_name AS "firstName", last_name AS "lastName",
+  search_name AS "searchName", state, valid_from AS "validFrom", expires_on AS "expiresOn",
+  encrypted_pin IS NOT NULL AS "hasPin", photo_id AS "photoId", revision, updated_at AS "updatedAt",
+  ARRAY(
+    SELECT access_level_id FROM card_access_levels WHERE card_id = cards.id ORDER BY 1
+  ) AS "accessLevelIds",
+  EXISTS (
+    SELECT FROM pending_card_syncs AS pending
+    WHERE pending.card_id = cards.id OR pending.number_value = cards.number_value
+  ) AS "isSyncPending",
+  (
+    SELECT json_build_object('reason', reason, 'controllerName', controllers.name)
+    FROM card_sync_failures AS failure
+    JOIN controllers ON controllers.id = failure.controller_id
+    WHERE failure.number_value = cards.number_value AND NOT controllers.is_removed
+      AND NOT EXISTS (
+        SELECT FROM pending_card_syncs AS pending
+        WHERE pending.number_value = failure.number_value
+          AND pending.controller_id = failure.controller_id
+      )
+    ORDER BY failure.controller_id LIMIT 1
+  ) AS "syncFailure"`;
+
+export async function findCards(
+  database: Queryable,
+  cardIds: string[],
+): Promise<StoredCard[]> {
+  const {rows} = await database.query<StoredCard>(
+    `SELECT ${CARD_COLUMNS} FROM cards WHERE id = ANY($1)`,
+    [cardIds],
+  );
+  return rows;
+}
+
+export async function searchCards(
+  database: Queryable,
+  filter: CardFilter,
+  afterSortKey: CardSortKey | null,
+  limit: number,
+): Promise<StoredCard[]> {
+  const {condition, values} = buildCondition(filter, afterSortKey);
+  const {rows} = await database.query<StoredCard>(
+    `SELECT ${CARD_COLUMNS}
+     FROM (
+       SELECT id FROM cards WHERE ${condition} ORDER BY search_name, id LIMIT $${values.length + 1}
+     ) AS page
+     JOIN cards USING (id)
+     ORDER BY search_name, id`,
+    [...values, limit],
+  );
+  return rows;
+}
+
+export async function countCards(
+  database: Queryable,
+  filter: CardFilter,
+  maxCount: number,
+): Promise<number> {
+  const {condition, values} = buildCondition(filter, null);
+  const result = await database.query<{count: number}>(
+    `SELECT count(*)::integer
+     FROM (SELECT FROM cards WHERE ${condition} LIMIT $${values.length + 1}) AS matches`,
+    [...values, maxCount],
+  );
+  return getOnlyRow(result).count;
+}
+
+function buildCondition(filter: CardFilter, afterSortKey: CardSortKey | null) {
+  const values: string[] = [];
+  const bindValue = (value: string) => `$${values.push(value)}`;
+
+  const conditions = filter.searchWords.map(word => {
+    const nameCondition = `search_name LIKE ${bindValue(`%${word}%`)}`;
+    if (!/^\d+$/.test(word)) {
+      return nameCondition;
+    }
+    const prefix = bindValue(`${word}%`);
+    return `(${nameCondition} OR number LIKE ${prefix} OR ltrim(number, '0') LIKE ${prefix}
+      OR number_value = ${bindValue(word)})`;
+  });
+  if (filter.state) {
+    const state = bindValue(filter.state);
+    const siteDate = bindValue(filter.siteDate);
+    conditions.push(
+      filter.state === 'expired'
+        ? `(state = ${state} OR expires_on < ${siteDate})`
+        : `state = ${state} AND (expires_on IS NULL OR expires_on >= ${siteDate})`,
+    );
+  }
+  if (filter.accessLevelId) {
+    conditions.push(
+      `id IN (SELECT card_id FROM card_access_levels WHERE access_level_id = ${bindValue(filter.accessLevelId)})`,
+    );
+  }
+  if (afterSortKey) {
+    conditions.push(
+      `(search_name, id) > (${afterSortKey.map(bindValue).join(', ')})`,
+    );
+  }
+  return {condition: conditions.join(' AND ') || 'true', values};
+}
+
+/** Returns the owner of each of `cardNumbers` that has one, keyed by the number as passed. */
+export async function findNumberOwners(
+  database: Queryable,
+  cardNumbers: string[],
+): Promise<Map<string, NumberOwner>> {
+  const {rows} = await database.query<NumberOwner & {number: string}>(
+    `SELECT number, card_id AS "cardId", is_replaced AS "isReplaced"
+     FROM unnest($1::text[]) AS number
+     JOIN card_numbers ON number_value = number::numeric`,
+    [cardNumbers],
+  );
+  return new Map(rows.map(({number, ...owner}) => [number, owner]));
+}

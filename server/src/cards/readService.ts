@@ -1,0 +1,110 @@
+import {z} from 'zod';
+import type {CardValidity} from '../access/decideAccess.js';
+import {convertToSiteTime} from '../access/schedule.js';
+import type {BaseContext} from '../context.js';
+import type {Queryable} from '../db/pool.js';
+import {createKeysetPage, decodeCursor} from '../http/pagination.js';
+import {createNotFoundProblem} from '../http/problem.js';
+import {createTextSchema} from '../http/schemas.js';
+import {
+  countCards,
+  findCards,
+  searchCards,
+  type CardFilter,
+  type StoredCard,
+} from './readRepository.js';
+import {
+  MAX_COUNTED_CARDS,
+  type Card,
+  type CardListQuery,
+  type CardPage,
+} from './schemas.js';
+import {splitSearchWords} from './searchText.js';
+
+const sortKeySchema = z.tuple([createTextSchema(0, 2000), z.uuid()]);
+
+export async function listCards(
+  context: BaseContext,
+  {search = '', state, accessLevelId, cursor, limit}: CardListQuery,
+): Promise<CardPage> {
+  const afterSortKey = decodeCursor(cursor, sortKeySchema);
+  const siteDate = getSiteDate(context);
+  const searchWords = splitSearchWords(search);
+  const filter = {searchWords, state, accessLevelId, siteDate};
+
+  const [cards, total] = await Promise.all([
+    searchCards(context.database, filter, afterSortKey, limit + 1),
+    afterSortKey ? null : getTotal(context.database, filter),
+  ]);
+  const page = createKeysetPage(cards, limit, card => [
+    card.searchName,
+    card.id,
+  ]);
+  return {
+    items: page.items.map(card => convertToCard(card, siteDate)),
+    nextCursor: page.nextCursor,
+    total,
+  };
+}
+
+async function getTotal(database: Queryable, filter: CardFilter) {
+  const count = await countCards(database, filter, MAX_COUNTED_CARDS + 1);
+  return {
+    count: Math.min(count, MAX_COUNTED_CARDS),
+    isCapped: count > MAX_COUNTED_CARDS,
+  };
+}
+
+export async function getCard(
+  context: BaseContext,
+  cardId: string,
+  database: Queryable = context.database,
+): Promise<Card> {
+  const [card] = await findCards(database, [cardId]);
+  if (!card) {
+    throw createNotFoundProblem('card', cardId);
+  }
+  return convertToCard(card, getSiteDate(context));
+}
+
+export function getDisplayState(
+  card: CardValidity,
+  siteDate: string,
+): Card['displayState'] {
+  if (card.expiresOn !== null && card.expiresOn < siteDate) {
+    return 'expired';
+  }
+  const isNotYetValid = card.validFrom !== null && card.validFrom > siteDate;
+  return card.state === 'active' && isNotYetValid ? 'notYetValid' : card.state;
+}
+
+function getSiteDate(context: BaseContext): string {
+  return convertToSiteTime(new Date(), context.site.timeZone).date;
+}
+
+function getSyncStatus(card: StoredCard): Card['syncStatus'] {
+  if (card.syncFailure) {
+    return 'failed';
+  }
+  return card.isSyncPending ? 'pending' : 'synced';
+}
+
+function convertToCard(card: StoredCard, siteDate: string): Card {
+  return {
+    id: card.id,
+    number: card.number,
+    firstName: card.firstName,
+    lastName: card.lastName,
+    state: card.state,
+    displayState: getDisplayState(card, siteDate),
+    validFrom: card.validFrom,
+    expiresOn: card.expiresOn,
+    accessLevelIds: card.accessLevelIds,
+    hasPin: card.hasPin,
+    photoId: card.photoId,
+    syncStatus: getSyncStatus(card),
+    syncFailure: card.syncFailure,
+    revision: card.revision,
+    updatedAt: card.updatedAt.toISOString(),
+  };
+}

@@ -1,0 +1,160 @@
+import {z} from 'zod';
+import {cardStateSchema} from '../access/decideAccess.js';
+import {createPageSchema, pageQuerySchema} from '../http/pagination.js';
+import {createTextSchema, dateSchema} from '../http/schemas.js';
+
+export const MAX_NAME_LENGTH = 50;
+export const MAX_LEVELS_PER_CARD = 100;
+export const MAX_COUNTED_CARDS = 5000;
+
+export const cardNumberSchema = z
+  .string()
+  .regex(/^\d{1,20}$/, 'Expected 1 to 20 digits');
+
+export const cardholderNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
+
+export const revisionSchema = z
+  .int32()
+  .describe('The revision that the client last read');
+
+/** Lower-cased and without duplicates, so that they compare equal to stored ids. */
+export function createIdListSchema(maxLength: number) {
+  return z
+    .array(z.uuid().toLowerCase())
+    .max(maxLength)
+    .overwrite(ids => [...new Set(ids)]);
+}
+
+const syncFailureReasonSchema = z
+  .enum([
+    'cardNumberUnsupported',
+    'pinUnsupported',
+    'pinUnreadable',
+    'cardMemoryFull',
+    'scheduleMemoryFull',
+  ])
+  .meta({id: 'SyncFailureReason'});
+
+export const cardSchema = z
+  .object({
+    id: z.uuid(),
+    number: z.string(),
+    firstName: z.string(),
+    lastName: z.string(),
+    state: cardStateSchema,
+    displayState: z
+      .enum([...cardStateSchema.options, 'notYetValid'])
+      .describe("The state on the site's current date")
+      .meta({id: 'CardDisplayState'}),
+    validFrom: z.iso.date().nullable(),
+    expiresOn: z.iso.date().nullable(),
+    accessLevelIds: z.array(z.uuid()),
+    hasPin: z.boolean(),
+    photoId: z.uuid().nullable().describe('Changes with each new photo'),
+    syncStatus: z
+      .enum(['synced', 'pending', 'failed'])
+      .meta({id: 'SyncStatus'}),
+    syncFailure: z
+      .object({reason: syncFailureReasonSchema, controllerName: z.string()})
+      .nullable()
+      .describe('Set when syncStatus is failed. Saving the card retries.'),
+    revision: z
+      .int()
+      .describe('Rises with each edit, except a photo or a sync status'),
+    updatedAt: z.iso.datetime(),
+  })
+  .meta({id: 'Card'});
+
+export const cardPageSchema = createPageSchema(cardSchema)
+  .extend({
+    total: z
+      .object({count: z.int(), isCapped: z.boolean()})
+      .nullable()
+      .describe(
+        `Matching cards, counted up to ${MAX_COUNTED_CARDS}. Null after the first page.`,
+      ),
+  })
+  .meta({id: 'CardPage'});
+
+export const cardListQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(0, 120).optional(),
+  state: cardStateSchema
+    .optional()
+    .describe('Matches displayState; active includes notYetValid'),
+  accessLevelId: z.uuid().optional(),
+});
+
+const cardFields = {
+  number: cardNumberSchema,
+  firstName: cardholderNameSchema,
+  lastName: cardholderNameSchema,
+  state: cardStateSchema,
+  validFrom: dateSchema.nullable(),
+  expiresOn: dateSchema.nullable(),
+  accessLevelIds: createIdListSchema(MAX_LEVELS_PER_CARD),
+  pin: z
+    .string()
+    .regex(/^\d{4,6}$/, 'Expected 4 to 6 digits')
+    .nullish()
+    .describe('Write-only. Null removes the PIN; leaving it out keeps it.'),
+};
+
+export function hasOrderedDates(card: {
+  validFrom: string | null;
+  expiresOn: string | null;
+}): boolean {
+  return !card.validFrom || !card.expiresOn || card.expiresOn >= card.validFrom;
+}
+
+const DATE_ORDER_ISSUE = {
+  path: ['expiresOn'],
+  message: 'Expected a date on or after validFrom',
+};
+
+export const newCardSchema = z
+  .object({
+    ...cardFields,
+    state: cardFields.state.default('active'),
+    validFrom: cardFields.validFrom.default(null),
+    expiresOn: cardFields.expiresOn.default(null),
+    accessLevelIds: cardFields.accessLevelIds.default([]),
+  })
+  .refine(hasOrderedDates, DATE_ORDER_ISSUE)
+  .meta({id: 'NewCard'});
+
+export const cardUpdateSchema = z
+  .object({...cardFields, revision: revisionSchema})
+  .refine(hasOrderedDates, DATE_ORDER_ISSUE)
+  .meta({id: 'CardUpdate'});
+
+export const cardReplacementSchema = z
+  .object({number: cardNumberSchema, revision: revisionSchema})
+  .meta({id: 'CardReplacement'});
+
+export const photoQuerySchema = z.object({
+  size: z.enum(['full', 'thumbnail']).default('full'),
+});
+
+export const cardMessageSchema = z
+  .object({
+    kind: z.literal('card'),
+    id: z.uuid(),
+    change: z.enum(['created', 'updated', 'deleted', 'syncStatus']),
+  })
+  .describe('One card changed; GET /cards/{id} has its current fields.')
+  .meta({id: 'CardMessage'});
+
+export const cardListMessageSchema = z
+  .object({kind: z.literal('cardList')})
+  .describe('Many cards changed; any card that the client holds may be stale.')
+  .meta({id: 'CardListMessage'});
+
+export type Card = z.infer<typeof cardSchema>;
+export type CardPage = z.infer<typeof cardPageSchema>;
+export type CardListQuery = z.infer<typeof cardListQuerySchema>;
+export type NewCard = z.infer<typeof newCardSchema>;
+export type CardUpdate = z.infer<typeof cardUpdateSchema>;
+export type CardReplacement = z.infer<typeof cardReplacementSchema>;
+export type CardMessage = z.infer<typeof cardMessageSchema>;
+export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];
+export type SyncFailureReason = z.infer<typeof syncFailureReasonSchema>;

@@ -1,0 +1,144 @@
+import {ADVISORY_LOCK_KEYS} from '../db/advisoryLocks.js';
+import type {Queryable} from '../db/pool.js';
+import type {NewCard} from './schemas.js';
+import {createSearchName} from './searchText.js';
+
+export type CardFields = Omit<NewCard, 'pin'> & {id: string};
+
+export type LevelAssignment = {cardId: string; accessLevelId: string};
+
+export async function lockCardWrites(transaction: Queryable): Promise<void> {
+  await transaction.query('SELECT pg_advisory_xact_lock($1)', [
+    ADVISORY_LOCK_KEYS.cardWriter,
+  ]);
+}
+
+export async function insertCards(
+  transaction: Queryable,
+  cards: (CardFields & {encryptedPin: Buffer | null})[],
+): Promise<void> {
+  await transaction.query(
+    `INSERT INTO cards (id, number, first_name, last_name, search_name, state, valid_from, expires_on, encrypted_pin, updated_at)
+     SELECT *, $10::timestamptz FROM unnest(
+       $1::uuid[], $2::text[], $3::text[], $4::text[], $5::text[], $6::text[], $7::date[], $8::date[], $9::bytea[]
+     )`,
+    [
+      cards.map(card => card.id),
+      cards.map(card => card.number),
+      cards.map(card => card.firstName),
+      cards.map(card => card.lastName),
+      cards.map(card => createSearchName(card.firstName, card.lastName)),
+      cards.map(card => card.state),
+      cards.map(card => card.validFrom),
+      cards.map(card => card.expiresOn),
+      cards.map(card => card.encryptedPin),
+      new Date(),
+    ],
+  );
+  await insertLevelAssignments(transaction, cards.flatMap(listAssignments));
+}
+
+export async function updateCardFields(
+  transaction: Queryable,
+  card: CardFields,
+): Promise<void> {
+  await transaction.query(
+    `UPDATE cards
+     SET number = $2, first_name = $3, last_name = $4, search_name = $5, state = $6,
+       valid_from = $7, expires_on = $8, updated_at = $9, revision = revision + 1
+     WHERE id = $1`,
+    [
+      card.id,
+      card.number,
+      card.firstName,
+      card.lastName,
+      createSearchName(card.firstName, card.lastName),
+      card.state,
+      card.validFrom,
+      card.expiresOn,
+      new Date(),
+    ],
+  );
+  await transaction.query(
+    'DELETE FROM card_access_levels WHERE card_id = $1 AND access_level_id <> ALL($2)',
+    [card.id, card.accessLevelIds],
+  );
+  await insertLevelAssignments(transaction, listAssignments(card));
+  // A holder who finds a replaced card may take its number back.
+  await transaction.query(
+    'DELETE FROM replaced_card_numbers WHERE card_id = $1 AND number_value = $2',
+    [card.id, card.number],
+  );
+}
+
+export async function updateCardPin(
+  transaction: Queryable,
+  cardId: string,
+  encryptedPin: Buffer | null,
+): Promise<void> {
+  await transaction.query('UPDATE cards SET encrypted_pin = $2 WHERE id = $1', [
+    cardId,
+    encryptedPin,
+  ]);
+}
+
+export async function incrementCardRevisions(
+  transaction: Queryable,
+  cardIds: string[],
+): Promise<void> {
+  await transaction.query(
+    'UPDATE cards SET revision = revision + 1, updated_at = $2 WHERE id = ANY($1)',
+    [cardIds, new Date()],
+  );
+}
+
+export async function deleteCardRow(
+  transaction: Queryable,
+  cardId: string,
+): Promise<void> {
+  await transaction.query('DELETE FROM cards WHERE id = $1', [cardId]);
+}
+
+export async function insertReplacedNumber(
+  transaction: Queryable,
+  cardId: string,
+  cardNumber: string,
+): Promise<void> {
+  await transaction.query(
+    'INSERT INTO replaced_card_numbers (card_id, number_value) VALUES ($1, $2)',
+    [cardId, cardNumber],
+  );
+}
+
+export async function insertLevelAssignments(
+  transaction: Queryable,
+  assignments: LevelAssignment[],
+): Promise<void> {
+  await transaction.query(
+    `INSERT INTO card_access_levels (card_id, access_level_id)
+     SELECT * FROM unnest($1::uuid[], $2::uuid[])
+     ON CONFLICT DO NOTHING`,
+    [
+      assignments.map(assignment => assignment.cardId),
+      assignments.map(assignment => assignment.accessLevelId),
+    ],
+  );
+}
+
+export async function deleteLevelAssignments(
+  transaction: Queryable,
+  accessLevelId: string,
+  cardIds: string[],
+): Promise<void> {
+  await transaction.query(
+    'DELETE FROM card_access_levels WHERE access_level_id = $1 AND card_id = ANY($2)',
+    [accessLevelId, cardIds],
+  );
+}
+
+function listAssignments(card: CardFields): LevelAssignment[] {
+  return card.accessLevelIds.map(accessLevelId => ({
+    cardId: card.id,
+    accessLevelId,
+  }));
+}
