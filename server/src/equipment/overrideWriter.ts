@@ -1,0 +1,56 @@
+import type {NewEvent} from '../events/writer.js';
+import type {AccessPointRecord} from './accessPointRecord.js';
+import type {Override} from './accessPointRules.js';
+import type {AccessPointStore} from './accessPointStore.js';
+import type {EquipmentContext} from './equipmentContext.js';
+import {updateOverrides} from './repository.js';
+
+type OverrideChange = {
+  record: AccessPointRecord;
+  fields: Partial<Override>;
+  event?: NewEvent;
+  commandId?: string;
+  /** Evaluated just before the write, when no lockdown can start until it has committed. */
+  isSuperseded?: () => boolean;
+};
+
+/** Commits and then publishes `change`. Resolves with false when it was superseded instead. */
+export type WriteOverride = (change: OverrideChange) => Promise<boolean>;
+
+/** Changes that arrive during one transaction share the next, so a command to 1,000 doors takes few commits. */
+export function createOverrideWriter(
+  {events}: EquipmentContext,
+  store: AccessPointStore,
+): WriteOverride {
+  const pendingChanges: OverrideChange[] = [];
+  let nextBatch: Promise<Set<OverrideChange>> | undefined;
+
+  async function writeBatch() {
+    nextBatch = undefined;
+    const changes = pendingChanges
+      .splice(0)
+      .filter(change => !change.isSuperseded?.());
+    await events.runInTransaction(async (transaction, writeEvents) => {
+      await updateOverrides(
+        transaction,
+        changes.map(({record, fields}) => ({
+          ...record.override,
+          ...fields,
+          id: record.definition.id,
+        })),
+      );
+      await writeEvents(changes.flatMap(({event}) => event ?? []));
+    });
+    for (const {record, fields, commandId} of changes) {
+      record.override = {...record.override, ...fields};
+      store.publishState(record, commandId);
+    }
+    return new Set(changes);
+  }
+
+  return async change => {
+    pendingChanges.push(change);
+    nextBatch ??= store.writeQueue.runTask(writeBatch);
+    return (await nextBatch).has(change);
+  };
+}

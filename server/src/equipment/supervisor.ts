@@ -1,0 +1,91 @@
+import {once} from 'node:events';
+import {describeDoor, describeFloor} from './accessPointRecord.js';
+import {loadAccessPointStore} from './accessPointStore.js';
+import type {EquipmentContext} from './equipmentContext.js';
+import {createModeEnforcer} from './modeEnforcer.js';
+import {createOverrideWriter} from './overrideWriter.js';
+import {loadPartitionStore} from './partitionStore.js';
+import type {Door, ElevatorCab, Partition} from './schemas.js';
+import {getSiteName} from './siteCatalog.js';
+
+/** Polling the clock, unlike a timer per boundary, also follows clock steps and daylight-saving changes. */
+const CHECK_INTERVAL_MS = 500;
+const SHUTDOWN_TIMEOUT_MS = 3000;
+
+export type EquipmentSupervisor = Awaited<
+  ReturnType<typeof startEquipmentSupervisor>
+>;
+
+/** Starts the adapters, tracks what they report, and keeps doors and floors in their required modes. */
+export async function startEquipmentSupervisor(context: EquipmentContext) {
+  const {adapters, events, site} = context;
+  const accessPoints = await loadAccessPointStore(context);
+  const partitions = await loadPartitionStore(context);
+  const writeOverride = createOverrideWriter(context, accessPoints);
+  const enforcer = createModeEnforcer(context, accessPoints, writeOverride);
+  let isStopped = false;
+
+  async function savePendingStates() {
+    await accessPoints.savePendingStates();
+    await partitions.savePendingStates();
+  }
+
+  await adapters.accessControl.start({
+    onConnectionChange(controllerId, isOnline) {
+      accessPoints.applyConnectionChange(controllerId, isOnline);
+      enforcer.enforceModes(
+        accessPoints.records.filter(
+          ({definition}) => definition.controllerId === controllerId,
+        ),
+      );
+    },
+    onStatus(status) {
+      accessPoints.applyStatus(status);
+      enforcer.enforceModes([accessPoints.getRecord(status.accessPointId)]);
+    },
+    onEvents: events.ingest,
+    onCredentialsLost: async () => {},
+    getLastEventIndex: events.getLastEventIndex,
+  });
+  await adapters.intrusion?.start({onStatus: partitions.applyStatus});
+
+  const checkTimer = setInterval(() => {
+    enforcer.enforceModes(accessPoints.records);
+    partitions.checkStartupTimeout();
+    void savePendingStates();
+  }, CHECK_INTERVAL_MS);
+
+  return {
+    accessPoints,
+    partitions,
+    writeOverride,
+    enforceModes: enforcer.enforceModes,
+    isStopped: () => isStopped,
+    listDoors: (): Door[] =>
+      site.doors.map(({id}) => describeDoor(accessPoints.getRecord(id))),
+    listElevatorCabs: (): ElevatorCab[] =>
+      site.elevatorCabs.map(({id, name, siteId, floors}) => ({
+        id,
+        name,
+        siteId,
+        siteName: getSiteName(site, siteId),
+        floors: floors
+          .toReversed()
+          .map(floor => describeFloor(accessPoints.getRecord(floor.id))),
+      })),
+    listPartitions: (): Partition[] => partitions.partitions,
+    async stop() {
+      isStopped = true;
+      clearInterval(checkTimer);
+      const timeoutSignal = AbortSignal.timeout(SHUTDOWN_TIMEOUT_MS);
+      await Promise.race([
+        enforcer.secureForShutdown(timeoutSignal),
+        once(timeoutSignal, 'abort'),
+      ]);
+      await adapters.accessControl.stop();
+      await adapters.intrusion?.stop();
+      await accessPoints.writeQueue.waitUntilIdle();
+      await savePendingStates();
+    },
+  };
+}
