@@ -4,6 +4,7 @@ import type {Adapters} from './adapters/types.js';
 import type {CardSync} from './cardSync/cardSync.js';
 import type {Config} from './config.js';
 import type {CountCache} from './dashboard/countCache.js';
+import type {EquipmentSupervisor} from './equipment/supervisor.js';
 import type {EventPipeline} from './events/pipeline.js';
 import type {Realtime} from './realtime/socketServer.js';
 import type {SiteDefinition} from './site/definition.js';
@@ -29,5 +30,6 @@ export type BaseContext = {
 /** What route handlers and services receive: the base context and the background workers. */
 export type AppContext = BaseContext & {
   events: EventPipeline;
+  equipment: EquipmentSupervisor;
   cardSync: CardSync;
 };

@@ -9,6 +9,7 @@ import {createCountCache} from './dashboard/countCache.js';
 import {acquireInstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
+import {startEquipmentSupervisor} from './equipment/supervisor.js';
 import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import {createRealtime} from './realtime/socketServer.js';
@@ -83,7 +84,14 @@ export async function startServer(
     const cardSync = await startCardSync(baseContext);
     cleanupSteps.push(cardSync.stop);
 
-    const context: AppContext = {...baseContext, events, cardSync};
+    const equipment = await startEquipmentSupervisor({
+      ...baseContext,
+      events,
+      cardSync,
+    });
+    cleanupSteps.push(equipment.stop);
+
+    const context: AppContext = {...baseContext, events, equipment, cardSync};
 
     const httpServer = createServer(createApp(context));
     const port = await listenOnPort(httpServer, config.host, config.port);

@@ -18,7 +18,7 @@ export type EquipmentSupervisor = Awaited<
 
 /** Starts the adapters, tracks what they report, and keeps doors and floors in their required modes. */
 export async function startEquipmentSupervisor(context: EquipmentContext) {
-  const {adapters, events, site} = context;
+  const {adapters, cardSync, events, site} = context;
   const accessPoints = await loadAccessPointStore(context);
   const partitions = await loadPartitionStore(context);
   const writeOverride = createOverrideWriter(context, accessPoints);
@@ -33,6 +33,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
   await adapters.accessControl.start({
     onConnectionChange(controllerId, isOnline) {
       accessPoints.applyConnectionChange(controllerId, isOnline);
+      cardSync.handleConnectionChange(controllerId, isOnline);
       enforcer.enforceModes(
         accessPoints.records.filter(
           ({definition}) => definition.controllerId === controllerId,
@@ -44,7 +45,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
       enforcer.enforceModes([accessPoints.getRecord(status.accessPointId)]);
     },
     onEvents: events.ingest,
-    onCredentialsLost: async () => {},
+    onCredentialsLost: cardSync.handleCredentialsLost,
     getLastEventIndex: events.getLastEventIndex,
   });
   await adapters.intrusion?.start({onStatus: partitions.applyStatus});

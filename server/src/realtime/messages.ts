@@ -2,7 +2,14 @@ import {z} from 'zod';
 import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
 import type {Permission} from '../auth/permissions.js';
 import {cardListMessageSchema, cardMessageSchema} from '../cards/schemas.js';
+import {commandRejectionMessageSchema} from '../commands/schemas.js';
+import {
+  doorMessageSchema,
+  floorMessageSchema,
+  partitionMessageSchema,
+} from '../equipment/schemas.js';
 import {eventMessageSchema} from '../events/schemas.js';
+import {lockdownMessageSchema} from '../lockdowns/schemas.js';
 
 const sessionMessageSchema = z
   .object({kind: z.literal('session')})
@@ -16,6 +23,11 @@ export const socketMessageSchema = z
   .discriminatedUnion('kind', [
     sessionMessageSchema,
     eventMessageSchema,
+    doorMessageSchema,
+    floorMessageSchema,
+    partitionMessageSchema,
+    commandRejectionMessageSchema,
+    lockdownMessageSchema,
     cardMessageSchema,
     cardListMessageSchema,
     accessLevelMessageSchema,
@@ -25,13 +37,20 @@ export const socketMessageSchema = z
 export type SocketMessage = z.infer<typeof socketMessageSchema>;
 
 /** A message for every socket whose operator may view its kind. */
-export type BroadcastMessage = Exclude<SocketMessage, {kind: 'session'}>;
+export type BroadcastMessage = Exclude<
+  SocketMessage,
+  {kind: 'session' | 'commandRejection'}
+>;
 
 export const ACCESS_BY_MESSAGE_KIND: Record<
   BroadcastMessage['kind'],
   Permission | 'signedIn'
 > = {
   event: 'events.view',
+  door: 'doors.view',
+  floor: 'elevators.view',
+  partition: 'intrusion.view',
+  lockdown: 'signedIn',
   card: 'cards.view',
   cardList: 'cards.view',
   accessLevel: 'levels.view',

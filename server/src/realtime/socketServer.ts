@@ -29,6 +29,7 @@ type ConsoleSocket = Socket<
 export type Realtime = {
   /** Call only after the change has committed. */
   publish: (messages: BroadcastMessage[]) => void;
+  publishToSession: (sessionId: string, messages: SocketMessage[]) => void;
   disconnectSession: (sessionId: string) => void;
   attach: (httpServer: HttpServer) => void;
   close: () => void;
@@ -47,7 +48,7 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
     pingTimeout: PING_INTERVAL_MS,
     maxHttpBufferSize: MAX_INCOMING_BYTE_COUNT,
   });
-  const pendingMessagesByRoom = new Map<string, BroadcastMessage[]>();
+  const pendingMessagesByRoom = new Map<string, SocketMessage[]>();
   let batchTimer: NodeJS.Timeout | undefined;
   let sessionCheckTimer: NodeJS.Timeout | undefined;
 
@@ -68,6 +69,13 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
     );
   });
   io.on('connection', joinPermittedRooms);
+
+  function enqueueMessage(room: string, message: SocketMessage) {
+    const pendingMessages = pendingMessagesByRoom.get(room) ?? [];
+    pendingMessages.push(message);
+    pendingMessagesByRoom.set(room, pendingMessages);
+    batchTimer ??= setTimeout(flushBatch, BATCH_INTERVAL_MS);
+  }
 
   function flushBatch() {
     batchTimer = undefined;
@@ -106,11 +114,12 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
   return {
     publish(messages) {
       for (const message of messages) {
-        const room = ACCESS_BY_MESSAGE_KIND[message.kind];
-        const pendingMessages = pendingMessagesByRoom.get(room) ?? [];
-        pendingMessages.push(message);
-        pendingMessagesByRoom.set(room, pendingMessages);
-        batchTimer ??= setTimeout(flushBatch, BATCH_INTERVAL_MS);
+        enqueueMessage(ACCESS_BY_MESSAGE_KIND[message.kind], message);
+      }
+    },
+    publishToSession(sessionId, messages) {
+      for (const message of messages) {
+        enqueueMessage(sessionId, message);
       }
     },
     disconnectSession(sessionId) {

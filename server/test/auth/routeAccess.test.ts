@@ -35,6 +35,7 @@ describe('route access', () => {
   it('needs no permission for these routes only', () => {
     expect(listRouteNames('signedIn')).toEqual([
       'get /dashboard-counts',
+      'get /lockdowns',
       'get /session',
       'get /sites',
       'post /sign-out',
