@@ -5,6 +5,8 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     // Each worker holds a connection pool; PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
+    // The report renderer is a child process, which inherits this loader.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 15_000}},

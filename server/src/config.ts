@@ -15,6 +15,9 @@ const environmentSchema = z.object({
     .number()
     .positive()
     .default(12 * 60),
+  SMTP_URL: z.url({protocol: /^smtps?$/}).optional(),
+  MAIL_FROM: z.email().optional(),
+  MAIL_RETRY_DELAY_SECONDS: z.coerce.number().int().min(0).default(30),
   LICENSE_SEAT_COUNT: z.coerce.number().int().positive().optional(),
   SIGN_IN_FAILURES_PER_MINUTE: z.coerce.number().int().positive().default(20),
 });
@@ -38,6 +41,11 @@ export function parseEnvironment<Variables>(
 
 export function parseConfig(environment: NodeJS.ProcessEnv) {
   const variables = parseEnvironment(environmentSchema, environment);
+  if (variables.SMTP_URL && !variables.MAIL_FROM) {
+    throw new StartupError(
+      'Invalid configuration. MAIL_FROM: Required with SMTP_URL',
+    );
+  }
   return {
     databaseUrl: variables.DATABASE_URL,
     host: variables.HOST,
@@ -45,6 +53,11 @@ export function parseConfig(environment: NodeJS.ProcessEnv) {
     logLevel: variables.LOG_LEVEL,
     pinEncryptionKey: Buffer.from(variables.PIN_ENCRYPTION_KEY, 'hex'),
     sessionLifetimeMs: variables.SESSION_LIFETIME_MINUTES * 60_000,
+    mail: {
+      smtpUrl: variables.SMTP_URL,
+      senderAddress: variables.MAIL_FROM,
+      retryDelaySeconds: variables.MAIL_RETRY_DELAY_SECONDS,
+    },
     licenseSeatCount: variables.LICENSE_SEAT_COUNT ?? Infinity,
     signInFailuresPerMinute: variables.SIGN_IN_FAILURES_PER_MINUTE,
   };

@@ -7,6 +7,7 @@ import type {CountCache} from './dashboard/countCache.js';
 import type {EquipmentSupervisor} from './equipment/supervisor.js';
 import type {EventPipeline} from './events/pipeline.js';
 import type {Realtime} from './realtime/socketServer.js';
+import type {ReportQueue} from './reports/queue.js';
 import type {SiteDefinition} from './site/definition.js';
 import type {ClipCache} from './video/clipCache.js';
 import type {PlaybackGrants} from './video/playbackGrants.js';
@@ -32,4 +33,5 @@ export type AppContext = BaseContext & {
   events: EventPipeline;
   equipment: EquipmentSupervisor;
   cardSync: CardSync;
+  reportQueue: ReportQueue;
 };

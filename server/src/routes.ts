@@ -8,6 +8,7 @@ import {equipmentRoutes} from './equipment/routes.js';
 import {eventRoutes} from './events/routes.js';
 import type {Route} from './http/route.js';
 import {lockdownRoutes} from './lockdowns/routes.js';
+import {reportRoutes} from './reports/routes.js';
 import {siteRoutes} from './site/routes.js';
 import {systemRoutes} from './system/routes.js';
 import {videoRoutes} from './video/routes.js';
@@ -24,5 +25,6 @@ export const routes: Route[] = [
   ...lockdownRoutes,
   ...eventRoutes,
   ...auditRoutes,
+  ...reportRoutes,
   ...videoRoutes,
 ];

@@ -13,6 +13,7 @@ import {startEquipmentSupervisor} from './equipment/supervisor.js';
 import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import {createRealtime} from './realtime/socketServer.js';
+import {startReportQueue} from './reports/queue.js';
 import type {SiteDefinition} from './site/definition.js';
 import {saveSiteDefinition} from './site/repository.js';
 import {API_VERSION} from './system/version.js';
@@ -91,7 +92,16 @@ export async function startServer(
     });
     cleanupSteps.push(equipment.stop);
 
-    const context: AppContext = {...baseContext, events, equipment, cardSync};
+    const reportQueue = await startReportQueue(baseContext);
+    cleanupSteps.push(reportQueue.stop);
+
+    const context: AppContext = {
+      ...baseContext,
+      events,
+      equipment,
+      cardSync,
+      reportQueue,
+    };
 
     const httpServer = createServer(createApp(context));
     const port = await listenOnPort(httpServer, config.host, config.port);

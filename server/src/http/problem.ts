@@ -20,6 +20,7 @@ const STATUS_BY_PROBLEM_CODE = {
   CARD_NUMBER_REPORTED_LOST: 409,
   ACCESS_LEVEL_NAME_IN_USE: 409,
   ACCESS_LEVEL_IN_USE: 409,
+  REPORT_FILE_UNAVAILABLE: 409,
   BODY_TOO_LARGE: 413,
   UNSUPPORTED_MEDIA_TYPE: 415,
   RANGE_NOT_SATISFIABLE: 416,
@@ -28,6 +29,7 @@ const STATUS_BY_PROBLEM_CODE = {
   UNKNOWN_LEVEL_ENTRY: 422,
   INVALID_PHOTO: 422,
   PHOTO_DIMENSIONS_TOO_LARGE: 422,
+  REPORT_TOO_LARGE: 422,
   ACCOUNT_LOCKED: 423,
   TOO_MANY_REQUESTS: 429,
   INTERNAL_ERROR: 500,
@@ -43,6 +45,7 @@ const problemExtensionsSchema = z
     invalidFields: z
       .array(z.object({path: z.string(), message: z.string()}))
       .describe('INVALID_REQUEST'),
+    maxRowCount: z.int().describe('REPORT_TOO_LARGE'),
     lockedUntil: z.iso.datetime().describe('ACCOUNT_LOCKED'),
     cardCount: z.int().describe('ACCESS_LEVEL_IN_USE'),
     ackAt: z.iso.datetime().describe('ALREADY_ACKNOWLEDGED'),

@@ -1,0 +1,35 @@
+import escapeHtml from 'escape-html';
+import type {MailListItem} from './routes.js';
+
+export function renderInboxPage(messages: MailListItem[]): string {
+  return `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width">
+<title>Lintel dev inbox</title>
+<style>
+  body { max-width: 760px; margin: 32px auto; padding: 0 16px; background: #0b0d13; color: #f4f6fb; font: 15px/1.4 system-ui, sans-serif }
+  details { margin: 12px 0; padding: 16px; border: 1px solid #242a38; border-radius: 16px; background: #12151d }
+  summary { cursor: pointer; font-weight: 600 }
+  p { color: #aab2c2 }
+  a { color: #cbbfff }
+  iframe { width: 100%; height: 290px; border: 0; border-radius: 8px; background: white }
+</style>
+<h1>Dev inbox</h1>
+<p>Mail from the dev server stops here. An address that starts with “unknown” is refused.</p>
+${messages.map(renderMessage).join('') || '<p>No mail yet. Send a report from the app, then reload this page.</p>'}
+</html>`;
+}
+
+function renderMessage(message: MailListItem, index: number): string {
+  const attachmentLinks = message.attachments.map(
+    ({path, fileName, byteCount}) =>
+      `<p><a href="${path}">${escapeHtml(fileName)}</a> · ${Math.ceil(byteCount / 1000)} kB</p>`,
+  );
+  return `<details ${index === 0 ? 'open' : ''}>
+  <summary>${escapeHtml(message.subject)}</summary>
+  <p>To ${escapeHtml(message.recipients.join(', '))} · ${message.receivedAt}</p>
+  <iframe sandbox title="Message" srcdoc="${escapeHtml(message.html)}"></iframe>
+  ${attachmentLinks.join('')}
+</details>`;
+}

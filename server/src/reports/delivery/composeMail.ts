@@ -1,0 +1,29 @@
+import escapeHtml from 'escape-html';
+import type {SiteDefinition} from '../../site/definition.js';
+import type {StoredReportJob} from '../jobRepository.js';
+import {summarizeReport} from '../summary.js';
+import {TEXT_BY_LANGUAGE} from '../text/index.js';
+
+export function composeMail(job: StoredReportJob, site: SiteDefinition) {
+  const text = TEXT_BY_LANGUAGE[job.language];
+  const {title, period, facts} = summarizeReport(job, site);
+  const introduction = job.rowCount
+    ? text.formatAttachmentNote(job.rowCount)
+    : text.noRows;
+  const factLines = facts.map(({label, value}) => `${label}: ${value}`);
+  const factRows = facts.map(
+    ({label, value}) =>
+      `<tr><td style="padding:4px 24px 4px 0;color:#5b6475">${escapeHtml(label)}</td><td>${escapeHtml(value)}</td></tr>`,
+  );
+
+  return {
+    subject: `${title}, ${period}`,
+    text: [title, '', introduction, '', ...factLines].join('\n'),
+    html: `<div lang="${job.language}" style="font:15px/1.4 system-ui,sans-serif;color:#12151d">
+<p style="margin:0;color:#6d51e6;font-weight:600">Lintel</p>
+<h1 style="margin:4px 0;font-size:22px">${escapeHtml(title)}</h1>
+<p>${escapeHtml(introduction)}</p>
+<table style="border-collapse:collapse;font:inherit">${factRows.join('')}</table>
+</div>`,
+  };
+}

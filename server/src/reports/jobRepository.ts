@@ -1,0 +1,134 @@
+import type {Actor} from '../auth/actor.js';
+import {getOnlyRow, type Queryable} from '../db/pool.js';
+import type {ReportFailure, ReportJob, ReportRequest} from './schemas.js';
+
+export type StoredReportJob = ReportRequest & {
+  id: string;
+  operatorId: string;
+  requesterName: string;
+  status: ReportJob['status'];
+  attemptCount: number;
+  error: ReportFailure | null;
+  refusedRecipients: string[];
+  rowCount: number | null;
+  fileByteCount: number | null;
+  fileExpiresAt: Date | null;
+  createdAt: Date;
+};
+
+export type ReportOutcome =
+  | {status: 'queued' | 'sent'}
+  | {status: 'failed'; error: ReportFailure; refusedRecipients?: string[]};
+
+const JOB_COLUMNS = `
+  id, operator_id AS "operatorId", requester_name AS "requesterName", type,
+  from_date AS "from", to_date AS "to", format, language, recipients, status,
+  attempt_count AS "attemptCount", error, refused_recipients AS "refusedRecipients",
+  row_count AS "rowCount", file_byte_count AS "fileByteCount",
+  file_expires_at AS "fileExpiresAt", created_at AS "createdAt"`;
+
+export async function insertReportJob(
+  transaction: Queryable,
+  actor: Actor,
+  request: ReportRequest,
+): Promise<StoredReportJob> {
+  return getOnlyRow(
+    await transaction.query<StoredReportJob>(
+      `INSERT INTO report_jobs (operator_id, requester_name, type, from_date, to_date, format, language, recipients, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+       RETURNING ${JOB_COLUMNS}`,
+      [
+        actor.operatorId,
+        actor.displayName,
+        request.type,
+        request.from,
+        request.to,
+        request.format,
+        request.language,
+        request.recipients,
+        new Date(),
+      ],
+    ),
+  );
+}
+
+export async function findReportJob(
+  database: Queryable,
+  id: string,
+): Promise<StoredReportJob | undefined> {
+  const {rows} = await database.query<StoredReportJob>(
+    `SELECT ${JOB_COLUMNS} FROM report_jobs WHERE id = $1`,
+    [id],
+  );
+  return rows[0];
+}
+
+/** Newest first. A null `operatorId` selects the jobs of all operators. */
+export async function selectReportJobs(
+  database: Queryable,
+  operatorId: string | null,
+  beforeKey: [createdAt: string, id: string] | null,
+  limit: number,
+): Promise<StoredReportJob[]> {
+  const {rows} = await database.query<StoredReportJob>(
+    `SELECT ${JOB_COLUMNS} FROM report_jobs
+     WHERE ($1::uuid IS NULL OR operator_id = $1)
+       AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
+     ORDER BY created_at DESC, id DESC
+     LIMIT $4`,
+    [operatorId, beforeKey?.[0], beforeKey?.[1], limit],
+  );
+  return rows;
+}
+
+/** Returns undefined unless the job was queued, so a repeated queue message runs nothing. */
+export async function claimReportJob(
+  database: Queryable,
+  id: string,
+): Promise<StoredReportJob | undefined> {
+  const {rows} = await database.query<StoredReportJob>(
+    `UPDATE report_jobs SET status = 'running', attempt_count = attempt_count + 1
+     WHERE id = $1 AND status = 'queued'
+     RETURNING ${JOB_COLUMNS}`,
+    [id],
+  );
+  return rows[0];
+}
+
+export async function markReportFileComplete(
+  database: Queryable,
+  id: string,
+  file: {rowCount: number; byteCount: number; expiresAt: Date},
+): Promise<StoredReportJob> {
+  return getOnlyRow(
+    await database.query<StoredReportJob>(
+      `UPDATE report_jobs SET row_count = $2, file_byte_count = $3, file_expires_at = $4
+       WHERE id = $1
+       RETURNING ${JOB_COLUMNS}`,
+      [id, file.rowCount, file.byteCount, file.expiresAt],
+    ),
+  );
+}
+
+export async function saveReportOutcome(
+  database: Queryable,
+  id: string,
+  outcome: ReportOutcome,
+): Promise<void> {
+  const failure = outcome.status === 'failed' ? outcome : undefined;
+  await database.query(
+    'UPDATE report_jobs SET status = $2, error = $3, refused_recipients = $4 WHERE id = $1',
+    [id, outcome.status, failure?.error, failure?.refusedRecipients ?? []],
+  );
+}
+
+export async function selectUnfinishedReportJobs(
+  database: Queryable,
+): Promise<StoredReportJob[]> {
+  const {rows} = await database.query<StoredReportJob>(
+    `SELECT ${JOB_COLUMNS} FROM report_jobs
+     WHERE status IN ('queued', 'running')
+     ORDER BY created_at`,
+  );
+  return rows;
+}

@@ -1,0 +1,61 @@
+/** Entry of the child process: takes one RenderTask and writes the file to stdout. */
+import {once} from 'node:events';
+import {constants, setPriority} from 'node:os';
+import {createPool} from '../../db/pool.js';
+import {createLogger} from '../../logger.js';
+import {readRowBatches} from '../rowRepository.js';
+import type {ReportFormat, ReportType} from '../schemas.js';
+import {TEXT_BY_LANGUAGE} from '../text/index.js';
+import {COLUMNS_BY_REPORT_TYPE} from './columns.js';
+import type {RenderResult, RenderTask, ReportWriter} from './reportDocument.js';
+
+// Each writer's library takes a noticeable time to load, so only one is imported.
+const WRITER_LOADERS: Record<ReportFormat, () => Promise<ReportWriter>> = {
+  pdf: async () => (await import('./pdfWriter.js')).writePdf,
+  csv: async () => (await import('./csvWriter.js')).writeCsv,
+  xlsx: async () => (await import('./xlsxWriter.js')).writeXlsx,
+};
+
+async function renderReport<Type extends ReportType>(
+  task: RenderTask & {type: Type},
+): Promise<RenderResult> {
+  const type: Type = task.type;
+  const text = TEXT_BY_LANGUAGE[task.language];
+  const columns = COLUMNS_BY_REPORT_TYPE[type];
+  const pool = createPool(task.databaseUrl, createLogger('silent'), 1);
+  const [client, writeReport] = await Promise.all([
+    pool.connect(),
+    WRITER_LOADERS[task.format](),
+  ]);
+  let rowCount = 0;
+
+  async function* formatRowBatches() {
+    for await (const rows of readRowBatches(client, type, task.range)) {
+      rowCount += rows.length;
+      yield rows.map(row => columns.map(column => column.getValue(row, text)));
+    }
+  }
+
+  await writeReport(
+    {
+      summary: task.summary,
+      text,
+      timeZone: task.range.timeZone,
+      columns: columns.map(({name, valueType = 'text'}) => ({
+        header: text.columns[name],
+        valueType,
+      })),
+      rowBatches: formatRowBatches(),
+    },
+    process.stdout,
+  );
+  return {rowCount};
+}
+
+// Door commands must not wait for a report when the machine has few cores.
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+// The channel closes when the server dies, and nobody would read the file.
+process.on('disconnect', () => process.exit(1));
+
+const [task] = (await once(process, 'message')) as [RenderTask];
+process.send?.(await renderReport(task), () => process.exit(0));

@@ -1,0 +1,67 @@
+import assert from 'node:assert';
+import {fork} from 'node:child_process';
+import {extname} from 'node:path';
+import type {BaseContext} from '../../context.js';
+import {deleteReportFile, writeReportFile} from '../fileRepository.js';
+import {
+  markReportFileComplete,
+  type StoredReportJob,
+} from '../jobRepository.js';
+import {summarizeReport} from '../summary.js';
+import type {RenderResult, RenderTask} from './reportDocument.js';
+
+const FILE_RETENTION_MS = 7 * 24 * 60 * 60_000;
+const RENDER_TIMEOUT_MS = 10 * 60_000;
+
+// The extension is .ts under tsx, whose loader the child inherits, and .js in the build.
+const RENDER_PROCESS_URL = new URL(
+  `./renderProcess${extname(import.meta.url)}`,
+  import.meta.url,
+);
+
+/**
+ * Renders in a child process and stores its output. The API's event loop stays
+ * free, and the renderer's memory returns to the system when it exits.
+ */
+export async function renderReportFile(
+  {config, database, site}: BaseContext,
+  job: StoredReportJob,
+  signal: AbortSignal,
+): Promise<StoredReportJob> {
+  // An interrupted attempt leaves chunks behind.
+  await deleteReportFile(database, job.id);
+  const child = fork(RENDER_PROCESS_URL, {
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    timeout: RENDER_TIMEOUT_MS,
+    signal,
+  });
+  const rowCountPromise = new Promise<number>((resolve, reject) => {
+    child.on('message', (result: RenderResult) => resolve(result.rowCount));
+    child.on('error', reject);
+    child.on('close', (exitCode, signalName) =>
+      reject(new Error(`Render process ended with ${signalName ?? exitCode}`)),
+    );
+  });
+  try {
+    assert(child.stdout, 'The render process has no stdout pipe');
+    child.send({
+      databaseUrl: config.databaseUrl,
+      type: job.type,
+      format: job.format,
+      language: job.language,
+      range: {from: job.from, to: job.to, timeZone: site.timeZone},
+      summary: summarizeReport(job, site),
+    } satisfies RenderTask);
+    const [rowCount, byteCount] = await Promise.all([
+      rowCountPromise,
+      writeReportFile(database, job.id, child.stdout),
+    ]);
+    return await markReportFileComplete(database, job.id, {
+      rowCount,
+      byteCount,
+      expiresAt: new Date(Date.now() + FILE_RETENTION_MS),
+    });
+  } finally {
+    child.kill();
+  }
+}

@@ -1,0 +1,160 @@
+import {DateTime} from 'luxon';
+import type {ClientBase} from 'pg';
+import Cursor from 'pg-cursor';
+import type {CardValidity, DenialReason} from '../access/decideAccess.js';
+import type {AuditAction} from '../audit/actions.js';
+import type {AuditSnapshot} from '../audit/repository.js';
+import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {MIN_ALARM_PRIORITY, type EventType} from '../events/eventTypes.js';
+import type {ReportType} from './schemas.js';
+
+const BATCH_ROW_COUNT = 1000;
+
+/** Whole days at the site; both dates are inclusive. */
+export type ReportRange = {from: string; to: string; timeZone: string};
+
+export type CardRow = CardValidity & {
+  number: string;
+  firstName: string;
+  lastName: string;
+};
+
+type EventRow = {siteTime: string; type: EventType; sourceName: string};
+
+/** `siteTime` and `acknowledgedAt` are `YYYY-MM-DD HH:mm:ss` at the site. */
+export type RowByReportType = {
+  cardList: CardRow & {accessLevelNames: string | null};
+  accessLevelMembers: CardRow & {accessLevelName: string};
+  doorEvents: EventRow & {
+    cardNumber: string | null;
+    cardholderName: string | null;
+    denialReason: DenialReason | null;
+    operatorName: string | null;
+  };
+  alarmHistory: EventRow & {
+    priority: number;
+    acknowledgedAt: string | null;
+    acknowledgedBy: string | null;
+    comment: string | null;
+  };
+  auditTrail: {
+    siteTime: string;
+    operatorName: string | null;
+    action: AuditAction;
+    targetName: string | null;
+    before: AuditSnapshot | null;
+    after: AuditSnapshot | null;
+  };
+};
+
+/**
+ * In `source`, $1 and $2 are the bounds of the range. In `columns`, $3 is the
+ * site's current date for `date` bounds, and its time zone for `timestamp` bounds.
+ */
+type RowQuery = {
+  boundType: 'date' | 'timestamp';
+  columns: string;
+  source: string;
+  order: string;
+};
+
+function formatSiteTimeColumn(columnName: string): string {
+  return `to_char(${columnName} AT TIME ZONE $3, 'YYYY-MM-DD HH24:MI:SS')`;
+}
+
+const SITE_TIME_COLUMN = `${formatSiteTimeColumn('time')} AS "siteTime"`;
+const EVENT_COLUMNS = `${SITE_TIME_COLUMN}, type, source_name AS "sourceName"`;
+const TIME_CONDITION = 'time >= $1 AND time < $2';
+const CARD_COLUMNS = `number, first_name AS "firstName", last_name AS "lastName",
+  CASE WHEN state <> 'lost' AND expires_on < $3 THEN 'expired' ELSE state END AS state,
+  valid_from AS "validFrom", expires_on AS "expiresOn"`;
+const VALIDITY_CONDITION =
+  '(expires_on IS NULL OR expires_on >= $1) AND (valid_from IS NULL OR valid_from <= $2)';
+
+const QUERY_BY_REPORT_TYPE: Record<ReportType, RowQuery> = {
+  cardList: {
+    boundType: 'date',
+    columns: `${CARD_COLUMNS},
+      (SELECT string_agg(name, ', ' ORDER BY normalized_name)
+       FROM card_access_levels JOIN access_levels ON access_levels.id = access_level_id
+       WHERE card_id = cards.id) AS "accessLevelNames"`,
+    source: `cards WHERE ${VALIDITY_CONDITION}`,
+    order: 'search_name, id',
+  },
+  accessLevelMembers: {
+    boundType: 'date',
+    columns: `${CARD_COLUMNS}, access_levels.name AS "accessLevelName"`,
+    source: `card_access_levels
+      JOIN cards ON cards.id = card_id
+      JOIN access_levels ON access_levels.id = access_level_id
+      WHERE ${VALIDITY_CONDITION}`,
+    order: 'normalized_name, search_name, cards.id',
+  },
+  doorEvents: {
+    boundType: 'timestamp',
+    columns: `${EVENT_COLUMNS}, card_number AS "cardNumber", cardholder_name AS "cardholderName",
+      denial_reason AS "denialReason", operator_name AS "operatorName"`,
+    source: `events WHERE source_type = 'door' AND ${TIME_CONDITION}`,
+    order: 'time, id',
+  },
+  alarmHistory: {
+    boundType: 'timestamp',
+    columns: `${EVENT_COLUMNS}, priority, ${formatSiteTimeColumn('acknowledged_at')} AS "acknowledgedAt",
+      acknowledged_by AS "acknowledgedBy", acknowledgement_comment AS comment`,
+    source: `events WHERE priority >= ${MIN_ALARM_PRIORITY} AND ${TIME_CONDITION}`,
+    order: 'time, id',
+  },
+  auditTrail: {
+    boundType: 'timestamp',
+    columns: `${SITE_TIME_COLUMN}, operator_name AS "operatorName", action,
+      target_name AS "targetName", before, after`,
+    source: `audit_entries WHERE ${TIME_CONDITION}`,
+    order: 'time, id',
+  },
+};
+
+function getRangeBounds(query: RowQuery, {from, to, timeZone}: ReportRange) {
+  if (query.boundType === 'date') {
+    return [from, to];
+  }
+  const start = DateTime.fromISO(from, {zone: timeZone});
+  const end = DateTime.fromISO(to, {zone: timeZone}).endOf('day').plus(1);
+  return [start.toJSDate(), end.toJSDate()];
+}
+
+/** Stops counting at `maxRowCount + 1`, which bounds the cost of a refusal. */
+export async function exceedsRowCount(
+  database: Queryable,
+  type: ReportType,
+  range: ReportRange,
+  maxRowCount: number,
+): Promise<boolean> {
+  const query = QUERY_BY_REPORT_TYPE[type];
+  return getOnlyRow(
+    await database.query<{isExceeded: boolean}>(
+      `SELECT EXISTS (SELECT FROM ${query.source} OFFSET $3) AS "isExceeded"`,
+      [...getRangeBounds(query, range), maxRowCount],
+    ),
+  ).isExceeded;
+}
+
+export async function* readRowBatches<Type extends ReportType>(
+  client: ClientBase,
+  type: Type,
+  range: ReportRange,
+): AsyncGenerator<RowByReportType[Type][]> {
+  const query = QUERY_BY_REPORT_TYPE[type];
+  const bounds = getRangeBounds(query, range);
+  const siteDate = DateTime.now().setZone(range.timeZone).toISODate();
+  const cursor = client.query(
+    new Cursor<RowByReportType[Type]>(
+      `SELECT ${query.columns} FROM ${query.source} ORDER BY ${query.order}`,
+      [...bounds, query.boundType === 'date' ? siteDate : range.timeZone],
+    ),
+  );
+  let rows = await cursor.read(BATCH_ROW_COUNT);
+  while (rows.length > 0) {
+    yield rows;
+    rows = await cursor.read(BATCH_ROW_COUNT);
+  }
+}

@@ -1,0 +1,96 @@
+import {z} from 'zod';
+import {dateSchema} from '../http/schemas.js';
+
+const MAX_RANGE_DAY_COUNT = 366;
+const MS_PER_DAY = 86_400_000;
+
+const reportTypeSchema = z
+  .enum([
+    'cardList',
+    'doorEvents',
+    'accessLevelMembers',
+    'alarmHistory',
+    'auditTrail',
+  ])
+  .meta({id: 'ReportType'});
+
+const reportFormatSchema = z
+  .enum(['pdf', 'csv', 'xlsx'])
+  .meta({id: 'ReportFormat'});
+
+const reportLanguageSchema = z.enum(['en', 'fr', 'es']);
+
+const reportFailureSchema = z
+  .enum([
+    'mailNotConfigured',
+    'mailServerUnreachable',
+    'mailLoginRefused',
+    'messageRefused',
+    'recipientsRefused',
+    'fileTooLarge',
+    'renderingFailed',
+    'interrupted',
+  ])
+  .meta({id: 'ReportFailure'});
+
+export const reportRequestSchema = z
+  .object({
+    type: reportTypeSchema,
+    from: dateSchema.describe('First day, in the time zone of the site'),
+    to: dateSchema.describe('Last day, inclusive'),
+    format: reportFormatSchema,
+    recipients: z.array(z.email().max(254)).min(1).max(10),
+    language: reportLanguageSchema
+      .default('en')
+      .describe('Language of the file and the mail'),
+  })
+  .refine(({from, to}) => to >= from, {
+    path: ['to'],
+    message: 'Must not be before from',
+  })
+  .refine(
+    ({from, to}) =>
+      Date.parse(to) - Date.parse(from) < MAX_RANGE_DAY_COUNT * MS_PER_DAY,
+    {
+      path: ['to'],
+      message: `The range must not exceed ${MAX_RANGE_DAY_COUNT} days`,
+    },
+  )
+  .meta({id: 'ReportRequest', 'x-maxRangeDayCount': MAX_RANGE_DAY_COUNT});
+
+export const reportJobSchema = z
+  .object({
+    id: z.uuid(),
+    type: reportTypeSchema,
+    from: z.iso.date(),
+    to: z.iso.date(),
+    format: reportFormatSchema,
+    recipients: z.array(z.string()),
+    status: z
+      .enum(['queued', 'running', 'sent', 'failed'])
+      .meta({id: 'ReportStatus'}),
+    error: reportFailureSchema.optional(),
+    refusedRecipients: z
+      .array(z.string())
+      .describe('Set with recipientsRefused; the others received the mail'),
+    requesterName: z.string(),
+    rowCount: z.int().nullable(),
+    file: z
+      .object({
+        name: z.string(),
+        contentType: z.string(),
+        byteCount: z.int(),
+        expiresAt: z.iso.datetime(),
+      })
+      .nullable()
+      .describe('Null before the file is complete and after it expires'),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({id: 'ReportJob'});
+
+export type ReportType = z.infer<typeof reportTypeSchema>;
+export type ReportFormat = z.infer<typeof reportFormatSchema>;
+export type ReportLanguage = z.infer<typeof reportLanguageSchema>;
+export type ReportFailure = z.infer<typeof reportFailureSchema>;
+export type ReportRequest = z.infer<typeof reportRequestSchema>;
+export type ReportJob = z.infer<typeof reportJobSchema>;
