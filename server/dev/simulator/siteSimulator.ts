@@ -1,6 +1,7 @@
 import type {Adapters} from '../../src/adapters/types.js';
 import type {SiteDefinition} from '../../src/site/definition.js';
 import {API_VERSION} from '../../src/system/version.js';
+import {createDevRecorder} from '../recorder/devRecorder.js';
 import {createConfirmationGate} from './confirmationGate.js';
 import {createSimulatedAccessControl} from './simulatedAccessControl.js';
 import {createSimulatedIntrusion} from './simulatedIntrusion.js';
@@ -16,7 +17,9 @@ export function createSiteSimulator(site: SiteDefinition) {
     site,
     gate,
   );
-  const adapters = {accessControl, intrusion} satisfies Adapters;
+  let isRecorderOnline = true;
+  const video = createDevRecorder(() => isRecorderOnline);
+  const adapters = {accessControl, intrusion, video} satisfies Adapters;
   let apiVersion: string = API_VERSION;
 
   return {
@@ -27,6 +30,9 @@ export function createSiteSimulator(site: SiteDefinition) {
     setConfirmationEnabled: gate.setEnabled,
     countPendingRequests: gate.countPendingRequests,
     dropPendingRequests: gate.dropPendingRequests,
+    setRecorderOnline(isOnline: boolean) {
+      isRecorderOnline = isOnline;
+    },
     getApiVersion: () => apiVersion,
     setApiVersion(version: string) {
       apiVersion = version;
