@@ -15,6 +15,8 @@ import {
 } from './databaseAdministration.js';
 import {demoSite} from './demoSite.js';
 import {readDevEnvironment} from './environment.js';
+import {startMailSink} from './mail/mailSink.js';
+import {createMailRouter} from './mail/routes.js';
 import {markSeedFinished, prepareDevDatabase} from './seed/devDatabase.js';
 import {readDevLogins, seedOperators} from './seed/operators.js';
 import {parseDevSettings} from './settings.js';
@@ -26,7 +28,15 @@ type ReadyMessage = {apiUrl: string; simulatorUrl: string};
 const cleanupSteps: (() => unknown)[] = [];
 
 async function startDevServer(): Promise<ReadyMessage> {
-  const environment = {LOG_LEVEL: 'warn', ...readDevEnvironment()};
+  const mailSink = await startMailSink();
+  cleanupSteps.push(mailSink.stop);
+
+  const environment = {
+    LOG_LEVEL: 'warn',
+    SMTP_URL: mailSink.smtpUrl,
+    MAIL_FROM: 'reports@lintel.example',
+    ...readDevEnvironment(),
+  };
   const settings = parseDevSettings(environment);
   const config = parseConfig(environment);
 
@@ -53,7 +63,7 @@ async function startDevServer(): Promise<ReadyMessage> {
     await markSeedFinished(server.context.database);
   }
 
-  const controlServer = createServer(express());
+  const controlServer = createServer(express().use(createMailRouter(mailSink)));
   const simulatorPort = await listenOnPort(
     controlServer,
     config.host,
@@ -80,6 +90,7 @@ function formatUrl(host: string, port: number): string {
 function printAddressesAndLogins({apiUrl, simulatorUrl}: ReadyMessage): void {
   console.log(`API        ${apiUrl}`);
   console.log(`Simulator  ${simulatorUrl}`);
+  console.log(`Mail       ${simulatorUrl}/inbox`);
   for (const {username, password} of readDevLogins()) {
     console.log(`Login      ${username} / ${password}`);
   }
