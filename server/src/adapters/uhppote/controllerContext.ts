@@ -1,0 +1,13 @@
+import type {Logger} from 'pino';
+import type {AccessControlListener} from '../accessControl.js';
+import type {CardDigestRepository} from './repository.js';
+import type {ControllerSettings, UhppoteSettings} from './settings.js';
+
+/** What the parts that drive one controller share. */
+export type ControllerContext = {
+  settings: UhppoteSettings;
+  controller: ControllerSettings;
+  listener: AccessControlListener;
+  digestRepository: CardDigestRepository;
+  logger: Logger;
+};

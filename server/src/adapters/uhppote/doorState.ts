@@ -1,0 +1,54 @@
+import type {AccessPointMode, AccessPointStatus} from '../accessControl.js';
+import type {Wiring} from './settings.js';
+
+export type DoorReading = {
+  time: number;
+  mode: AccessPointMode;
+  isRelayActive: boolean;
+  isContactOpen: boolean;
+};
+
+export type DoorState = DoorReading & {
+  alarm: AccessPointStatus['alarm'];
+  /** Since when the door has stood open in controlled mode. */
+  openSince: number | null;
+};
+
+/** Derives the alarms from the contact and the relay, because no request makes a controller report them. */
+export function deriveDoorState(
+  wiring: Wiring,
+  previous: DoorState | undefined,
+  reading: DoorReading,
+): DoorState {
+  if (
+    !wiring.hasDoorContact ||
+    !reading.isContactOpen ||
+    reading.mode === 'open'
+  ) {
+    return {...reading, alarm: null, openSince: null};
+  }
+  const openSince = previous?.openSince ?? reading.time;
+  if (previous?.alarm) {
+    return {...reading, alarm: previous.alarm, openSince};
+  }
+  if (previous && isForcedOpen(wiring, previous, reading)) {
+    return {...reading, alarm: 'forced', openSince};
+  }
+  const isHeldOpen = reading.time - openSince >= wiring.heldOpenSeconds * 1000;
+  return {...reading, alarm: isHeldOpen ? 'heldOpen' : null, openSince};
+}
+
+function isForcedOpen(
+  wiring: Wiring,
+  previous: DoorReading,
+  reading: DoorReading,
+): boolean {
+  const couldHaveMissedPulse =
+    reading.time - previous.time >= wiring.unlockSeconds * 1000;
+  return (
+    !previous.isContactOpen &&
+    !previous.isRelayActive &&
+    !reading.isRelayActive &&
+    !couldHaveMissedPulse
+  );
+}

@@ -1,0 +1,102 @@
+import type {EquipmentEvent} from '../accessControl.js';
+import {createAlarmDeduplicator} from './alarmDeduplicator.js';
+import type {ControllerContext} from './controllerContext.js';
+import {
+  createGetEventRequest,
+  NEWEST_EVENT_INDEX,
+  OLDEST_EVENT_INDEX,
+} from './controllerRequests.js';
+import {convertEventRecord} from './eventRecords.js';
+import type {SendRequest} from './request.js';
+
+const MAX_BATCH_SIZE = 100;
+
+/** Reads one controller's log by index. `onRestart` reports that the controller may have lost its configuration. */
+export function createEventReader(
+  {settings, controller, listener, logger}: ControllerContext,
+  sendRequest: SendRequest,
+  onRestart: () => void,
+) {
+  const isFirstReport = createAlarmDeduplicator();
+  const derivedEvents: EquipmentEvent[] = [];
+  /** Undefined until read from the listener, and again after a commit whose outcome is unknown. */
+  let committedIndex: number | undefined;
+
+  const readRecord = (index: number) =>
+    sendRequest(createGetEventRequest(index));
+
+  async function commitEvents(events: EquipmentEvent[], eventIndex: number) {
+    committedIndex = undefined;
+    await listener.onEvents(events, {controllerId: controller.id, eventIndex});
+    committedIndex = eventIndex;
+  }
+
+  async function readBatch(firstIndex: number, lastIndex: number) {
+    const events: EquipmentEvent[] = [];
+    for (let index = firstIndex; index <= lastIndex; index++) {
+      const record = await readRecord(index);
+      const event = convertEventRecord(record, controller, settings.timeZone);
+      if (event && isFirstReport(event, 'logged')) {
+        events.push(event);
+      }
+    }
+    await commitEvents(events, lastIndex);
+    if (events.some(event => event.type === 'ControllerRestarted')) {
+      onRestart();
+    }
+  }
+
+  async function readLog() {
+    let lastIndex =
+      committedIndex ?? (await listener.getLastEventIndex(controller.id));
+    const {index: newestIndex} = await readRecord(NEWEST_EVENT_INDEX);
+    if (lastIndex === null) {
+      // Records from before the first contact belong to whatever managed the controller then.
+      return commitEvents([], newestIndex);
+    }
+    if (newestIndex < lastIndex) {
+      logger.warn({lastIndex, newestIndex}, 'Event log was reset');
+      await commitEvents([], 0);
+      lastIndex = 0;
+      onRestart();
+    }
+    committedIndex = lastIndex;
+
+    const {index: oldestIndex} = await readRecord(OLDEST_EVENT_INDEX);
+    if (oldestIndex > lastIndex + 1) {
+      logger.warn(
+        {lastIndex, oldestIndex},
+        'Events were overwritten before they were read',
+      );
+    }
+    const firstIndex = Math.max(lastIndex + 1, oldestIndex);
+    for (
+      let index = firstIndex;
+      index <= newestIndex;
+      index += MAX_BATCH_SIZE
+    ) {
+      await readBatch(index, Math.min(index + MAX_BATCH_SIZE - 1, newestIndex));
+    }
+  }
+
+  return {
+    /** Keeps an event that is in no log until `deliverEvents` commits it. */
+    addDerivedEvent(event: EquipmentEvent) {
+      if (isFirstReport(event, 'derived')) {
+        derivedEvents.push(event);
+      }
+    },
+
+    /** `lastEventIndex` comes from a status, and only says whether the log needs reading. */
+    async deliverEvents(lastEventIndex: number) {
+      const events = [...derivedEvents];
+      if (events.length > 0) {
+        await listener.onEvents(events);
+        derivedEvents.splice(0, events.length);
+      }
+      if (lastEventIndex !== committedIndex) {
+        await readLog();
+      }
+    },
+  };
+}
