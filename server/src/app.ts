@@ -9,9 +9,13 @@ import {ProblemError} from './http/problem.js';
 import {createRouter} from './http/router.js';
 import {routes} from './routes.js';
 
-export function createApp(context: AppContext): express.Express {
+export function createApp(
+  context: AppContext,
+  trustedProxies?: string[],
+): express.Express {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', trustedProxies ?? false);
 
   app.use(
     pinoHttp({

@@ -39,6 +39,11 @@ export function parseEnvironment<Variables>(
   return result.data;
 }
 
+export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  const schema = environmentSchema.pick({DATABASE_URL: true});
+  return parseEnvironment(schema, environment).DATABASE_URL;
+}
+
 export function parseConfig(environment: NodeJS.ProcessEnv) {
   const variables = parseEnvironment(environmentSchema, environment);
   if (variables.SMTP_URL && !variables.MAIL_FROM) {

@@ -1,4 +1,5 @@
-import {createServer} from 'node:http';
+import {createServer as createHttpServer} from 'node:http';
+import {createServer as createHttpsServer} from 'node:https';
 import type {Logger} from 'pino';
 import type {Adapters} from './adapters/types.js';
 import {createApp} from './app.js';
@@ -12,6 +13,7 @@ import {createPool} from './db/pool.js';
 import {startEquipmentSupervisor} from './equipment/supervisor.js';
 import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
+import type {TransportSecurity} from './http/transportSecurity.js';
 import {createRealtime} from './realtime/socketServer.js';
 import {startReportQueue} from './reports/queue.js';
 import type {SiteDefinition} from './site/definition.js';
@@ -20,7 +22,7 @@ import {API_VERSION} from './system/version.js';
 import {createClipCache} from './video/clipCache.js';
 import {createPlaybackGrants} from './video/playbackGrants.js';
 
-export type ServerOptions = {
+export type ServerOptions = TransportSecurity & {
   config: Config;
   logger: Logger;
   site: SiteDefinition;
@@ -103,7 +105,10 @@ export async function startServer(
       reportQueue,
     };
 
-    const httpServer = createServer(createApp(context));
+    const app = createApp(context, options.trustedProxies);
+    const httpServer = options.tls
+      ? createHttpsServer(options.tls, app)
+      : createHttpServer(app);
     const port = await listenOnPort(httpServer, config.host, config.port);
     realtime.attach(httpServer);
     cleanupSteps.push(async () => {

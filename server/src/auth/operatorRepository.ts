@@ -59,3 +59,29 @@ export async function updateSignInFailures(
     [operatorId, failedSignInCount, lockedUntil],
   );
 }
+
+export async function listOperators(database: Queryable): Promise<Operator[]> {
+  const {rows} = await database.query<Operator>(
+    `SELECT ${OPERATOR_COLUMNS} FROM operators ORDER BY username`,
+  );
+  return rows;
+}
+
+export async function updateOperator(
+  database: Queryable,
+  operator: Operator,
+): Promise<void> {
+  await database.query(
+    `UPDATE operators
+     SET password_hash = $2, permissions = $3, is_disabled = $4, failed_sign_in_count = $5, locked_until = $6
+     WHERE id = $1`,
+    [
+      operator.id,
+      operator.passwordHash,
+      operator.permissions,
+      operator.isDisabled,
+      operator.failedSignInCount,
+      operator.lockedUntil,
+    ],
+  );
+}

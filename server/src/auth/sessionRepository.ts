@@ -95,3 +95,12 @@ export async function deleteExpiredSessions(
 ): Promise<void> {
   await database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
 }
+
+export async function deleteOperatorSessions(
+  database: Queryable,
+  operatorId: string,
+): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE operator_id = $1', [
+    operatorId,
+  ]);
+}

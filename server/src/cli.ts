@@ -1,0 +1,11 @@
+import {createPasswordReader} from './cli/passwordPrompt.js';
+import {runCli} from './cli/runCli.js';
+import {loadEnvironmentFile} from './environmentFile.js';
+import {exitWithError} from './processLifecycle.js';
+
+loadEnvironmentFile();
+await runCli(process.argv.slice(2), {
+  environment: process.env,
+  printLine: console.log,
+  readPassword: createPasswordReader(process.stdin, process.stderr),
+}).catch(exitWithError);

@@ -1,0 +1,142 @@
+import {listOperators} from '../auth/operatorRepository.js';
+import {hashPassword} from '../auth/passwords.js';
+import {signInRequestSchema, usernameSchema} from '../auth/schemas.js';
+import {createTextSchema} from '../http/schemas.js';
+import {
+  parseArguments,
+  parseValue,
+  type CliCommand,
+  type CliContext,
+} from './command.js';
+import {runWithDatabase} from './database.js';
+import {
+  describePermissions,
+  parsePermissions,
+  PERMISSION_OPTIONS,
+} from './operatorPermissions.js';
+import {
+  changeOperator,
+  createOperator,
+  getOperatorState,
+} from './operatorService.js';
+import {formatTable} from './table.js';
+
+const MIN_PASSWORD_LENGTH = 12;
+const PERMISSION_USAGE = '--role ROLE... [--permission PERMISSION...]';
+const UNLOCKED_FIELDS = {failedSignInCount: 0, lockedUntil: null};
+
+const newPasswordSchema =
+  signInRequestSchema.shape.password.min(MIN_PASSWORD_LENGTH);
+
+export const operatorCommands: CliCommand[] = [
+  {
+    name: 'operator create',
+    argumentUsage: `USERNAME --name NAME ${PERMISSION_USAGE}`,
+    summary: 'Create an operator. Prompts for the password.',
+    async run(context, args) {
+      const {positionals, values} = parseArguments(args, 1, {
+        name: {type: 'string'},
+        ...PERMISSION_OPTIONS,
+      });
+      const fields = {
+        username: parseUsername(positionals),
+        displayName: parseValue('--name', createTextSchema(1, 50), values.name),
+        permissions: parsePermissions(values),
+        passwordHash: await readPasswordHash(context),
+      };
+      await runWithDatabase(context, database =>
+        createOperator(database, fields),
+      );
+      context.printLine(`Created operator "${fields.username}".`);
+    },
+  },
+  {
+    name: 'operator list',
+    summary: 'List the operators with their states and permissions.',
+    async run(context, args) {
+      parseArguments(args, 0, {});
+      const operators = await runWithDatabase(context, listOperators);
+      const rows = operators.map(operator => [
+        operator.username,
+        operator.displayName,
+        getOperatorState(operator),
+        describePermissions(operator.permissions),
+      ]);
+      context.printLine(
+        formatTable([['USERNAME', 'NAME', 'STATE', 'PERMISSIONS'], ...rows]),
+      );
+    },
+  },
+  {
+    name: 'operator set-permissions',
+    argumentUsage: `USERNAME ${PERMISSION_USAGE}`,
+    summary: "Replace an operator's permissions.",
+    async run(context, args) {
+      const {positionals, values} = parseArguments(args, 1, PERMISSION_OPTIONS);
+      await applyChanges(context, parseUsername(positionals), {
+        permissions: parsePermissions(values),
+      });
+    },
+  },
+  defineChangeCommand(
+    'reset-password',
+    "Prompt for a new password, unlock the operator and end the operator's sessions.",
+    async context => ({
+      passwordHash: await readPasswordHash(context),
+      ...UNLOCKED_FIELDS,
+    }),
+  ),
+  defineChangeCommand(
+    'disable',
+    "Refuse an operator's sign-ins and end the operator's sessions.",
+    () => ({isDisabled: true}),
+  ),
+  defineChangeCommand('enable', 'Let a disabled operator sign in.', () => ({
+    isDisabled: false,
+  })),
+  defineChangeCommand(
+    'unlock',
+    'End the lockout that follows repeated wrong passwords.',
+    () => UNLOCKED_FIELDS,
+  ),
+];
+
+type OperatorChanges = Parameters<typeof changeOperator>[2];
+
+function defineChangeCommand(
+  verb: string,
+  summary: string,
+  getChanges: (
+    context: CliContext,
+  ) => OperatorChanges | Promise<OperatorChanges>,
+): CliCommand {
+  return {
+    name: `operator ${verb}`,
+    argumentUsage: 'USERNAME',
+    summary,
+    async run(context, args) {
+      const username = parseUsername(parseArguments(args, 1, {}).positionals);
+      await applyChanges(context, username, await getChanges(context));
+    },
+  };
+}
+
+async function applyChanges(
+  context: CliContext,
+  username: string,
+  changes: OperatorChanges,
+) {
+  await runWithDatabase(context, database =>
+    changeOperator(database, username, changes),
+  );
+  context.printLine(`Updated operator "${username}".`);
+}
+
+function parseUsername([username]: string[]): string {
+  return parseValue('username', usernameSchema, username);
+}
+
+async function readPasswordHash(context: CliContext): Promise<string> {
+  const password = await context.readPassword();
+  return hashPassword(parseValue('password', newPasswordSchema, password));
+}

@@ -1,0 +1,68 @@
+import {
+  wiringSettingsSchema,
+  type UhppoteSettings,
+} from '../adapters/uhppote/settings.js';
+import type {SiteDefinition} from '../site/definition.js';
+import type {SiteFile} from './schema.js';
+
+/** Copies fields by name, so that no address or topic can reach an API response. */
+export function createSiteDefinition(siteFile: SiteFile): SiteDefinition {
+  return {
+    timeZone: siteFile.timeZone,
+    sites: siteFile.sites,
+    schedules: siteFile.schedules,
+    controllers: siteFile.controllers.map(({id, name}) => ({id, name})),
+    doors: siteFile.doors.map(
+      ({id, name, siteId, controllerId, unlockScheduleId, cameraId}) => ({
+        id,
+        name,
+        siteId,
+        controllerId,
+        unlockScheduleId,
+        cameraId,
+      }),
+    ),
+    elevatorCabs: siteFile.elevatorCabs.map(cab => ({
+      ...cab,
+      floors: cab.floors.map(
+        ({id, label, name, controllerId, unlockScheduleId}) => ({
+          id,
+          label,
+          name,
+          controllerId,
+          unlockScheduleId,
+        }),
+      ),
+    })),
+    partitions: (siteFile.intrusion?.partitions ?? []).map(
+      ({id, name, siteId, cameraId}) => ({id, name, siteId, cameraId}),
+    ),
+    cameras: (siteFile.video?.cameras ?? []).map(({id, name, siteId}) => ({
+      id,
+      name,
+      siteId,
+    })),
+  };
+}
+
+export function createUhppoteSettings(siteFile: SiteFile): UhppoteSettings {
+  const accessPoints = [
+    ...siteFile.doors,
+    ...siteFile.elevatorCabs.flatMap(cab => cab.floors),
+  ];
+  // Parsing drops the fields that are not wiring, and gives floors the defaults of a door with no contact.
+  const wiringSchema = wiringSettingsSchema.strip();
+  return {
+    ...siteFile.uhppote,
+    timeZone: siteFile.timeZone,
+    controllers: siteFile.controllers.map(controller => ({
+      ...controller,
+      wirings: accessPoints
+        .filter(accessPoint => accessPoint.controllerId === controller.id)
+        .map(accessPoint => ({
+          ...wiringSchema.parse(accessPoint),
+          accessPointId: accessPoint.id,
+        })),
+    })),
+  };
+}

@@ -1,0 +1,96 @@
+import {z} from 'zod';
+import type {SiteFile, SiteFileIssue} from './schema.js';
+
+type Entry<Item> = {path: PropertyKey[]; item: Item};
+
+const REFERENCE_FIELDS = [
+  'siteId',
+  'controllerId',
+  'unlockScheduleId',
+  'cameraId',
+] as const;
+
+type ReferenceField = (typeof REFERENCE_FIELDS)[number];
+type Item = {id: string} & Partial<Record<ReferenceField, string>>;
+
+/** Finds what the schema cannot: values that must be unique, and references to ids that do not exist. */
+export function findReferenceIssues(siteFile: SiteFile): SiteFileIssue[] {
+  const cameras = siteFile.video?.cameras ?? [];
+  const controllers = listEntries(['controllers'], siteFile.controllers);
+  const partitions = listEntries(
+    ['intrusion', 'partitions'],
+    siteFile.intrusion?.partitions ?? [],
+  );
+  const accessPoints: Entry<Item & {relayNumber: number}>[] = [
+    ...listEntries(['doors'], siteFile.doors),
+    ...siteFile.elevatorCabs.flatMap((cab, cabIndex) =>
+      listEntries(['elevatorCabs', cabIndex, 'floors'], cab.floors),
+    ),
+  ];
+  const entries: Entry<Item>[] = [
+    ...listEntries(['sites'], siteFile.sites),
+    ...listEntries(['schedules'], siteFile.schedules),
+    ...listEntries(['elevatorCabs'], siteFile.elevatorCabs),
+    ...listEntries(['video', 'cameras'], cameras),
+    ...controllers,
+    ...accessPoints,
+    ...partitions,
+  ];
+
+  return [
+    ...findDuplicates(entries, 'id'),
+    ...findDuplicates(controllers, 'serialNumber'),
+    ...findDuplicates(accessPoints, 'relayNumber', item => item.controllerId),
+    ...findDuplicates(partitions, 'stateTopic'),
+    ...findDuplicates(partitions, 'commandTopic'),
+    ...findUnknownReferences(entries, {
+      siteId: siteFile.sites,
+      controllerId: siteFile.controllers,
+      unlockScheduleId: siteFile.schedules,
+      cameraId: cameras,
+    }),
+  ];
+}
+
+function listEntries<Value>(
+  path: PropertyKey[],
+  items: Value[],
+): Entry<Value>[] {
+  return items.map((item, index) => ({path: [...path, index], item}));
+}
+
+function findDuplicates<Value>(
+  entries: Entry<Value>[],
+  field: keyof Value,
+  getScope?: (item: Value) => string | undefined,
+): SiteFileIssue[] {
+  const firstPathsByKey = new Map<string, PropertyKey[]>();
+  return entries.flatMap(({path, item}) => {
+    const key = JSON.stringify([getScope?.(item), item[field]]);
+    const firstPath = firstPathsByKey.get(key);
+    if (!firstPath) {
+      firstPathsByKey.set(key, path);
+      return [];
+    }
+    return {
+      path: [...path, field],
+      message: `Already used by ${z.core.toDotPath(firstPath)}`,
+      input: item[field],
+    };
+  });
+}
+
+function findUnknownReferences(
+  entries: Entry<Item>[],
+  targetsByField: Record<ReferenceField, {id: string}[]>,
+): SiteFileIssue[] {
+  return REFERENCE_FIELDS.flatMap(field => {
+    const targetIds = new Set(targetsByField[field].map(({id}) => id));
+    return entries.flatMap(({path, item}) => {
+      const input = item[field];
+      return input === undefined || targetIds.has(input)
+        ? []
+        : {path: [...path, field], message: 'No such id is defined', input};
+    });
+  });
+}
