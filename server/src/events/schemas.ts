@@ -86,7 +86,11 @@ export const eventPageSchema = createPageSchema(eventSchema)
   .meta({id: 'EventPage'});
 
 export const eventChangesQuerySchema = z.strictObject({
-  afterSequence: z.coerce.number().int().min(0).nonoptional(),
+  afterSequence: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .meta({type: 'integer', param: {required: true}}),
   limit: pageQuerySchema.shape.limit,
 });
 
