@@ -1,6 +1,8 @@
+import {accessRoutes} from './access/routes.js';
 import {accessLevelRoutes} from './accessLevels/routes.js';
 import {auditRoutes} from './audit/routes.js';
 import {authRoutes} from './auth/routes.js';
+import {cardImportRoutes} from './cardImports/routes.js';
 import {cardRoutes} from './cards/routes.js';
 import {commandRoutes} from './commands/routes.js';
 import {dashboardRoutes} from './dashboard/routes.js';
@@ -19,7 +21,9 @@ export const routes: Route[] = [
   ...siteRoutes,
   ...dashboardRoutes,
   ...cardRoutes,
+  ...cardImportRoutes,
   ...accessLevelRoutes,
+  ...accessRoutes,
   ...equipmentRoutes,
   ...commandRoutes,
   ...lockdownRoutes,

@@ -7,7 +7,6 @@ import {
   accessLevelSchema,
   accessLevelSummarySchema,
   accessLevelUpdateSchema,
-  accessTargetSchema,
   assignmentChangeSchema,
   newAccessLevelSchema,
 } from './schemas.js';
@@ -17,19 +16,8 @@ import {
   getAccessLevel,
   updateAccessLevel,
 } from './service.js';
-import {listAccessTargets} from './targets.js';
 
 export const accessLevelRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/access-targets',
-    operationId: 'listAccessTargets',
-    summary: 'List the doors and floors that a level can grant',
-    access: ['levels.view', 'cards.view', 'events.view'],
-    status: 200,
-    result: createPageSchema(accessTargetSchema),
-    handle: ({context}) => createSinglePage(listAccessTargets(context.site)),
-  }),
   defineRoute({
     method: 'get',
     path: '/access-levels',

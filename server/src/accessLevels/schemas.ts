@@ -5,28 +5,13 @@ import {createTextSchema, equipmentIdSchema} from '../http/schemas.js';
 const MAX_ENTRY_COUNT = 2000;
 const MAX_ASSIGNMENT_COUNT = 1000;
 
-const targetTypeSchema = z
-  .enum(['door', 'floor'])
-  .meta({id: 'AccessTargetType'});
-
 const entrySchema = z
   .object({
-    targetType: targetTypeSchema,
+    targetType: z.enum(['door', 'floor']),
     targetId: equipmentIdSchema,
     scheduleId: equipmentIdSchema,
   })
   .meta({id: 'AccessLevelEntry'});
-
-export const accessTargetSchema = z
-  .object({
-    type: targetTypeSchema,
-    id: z.string(),
-    name: z.string(),
-    label: z.string().nullable().describe("The text on a floor's button"),
-    groupId: z.string().describe("The id of a door's site or a floor's cab"),
-    groupName: z.string(),
-  })
-  .meta({id: 'AccessTarget'});
 
 export const accessLevelSummarySchema = z
   .object({
@@ -92,7 +77,6 @@ export const accessLevelMessageSchema = z
   .describe('An access level or its number of cards changed.')
   .meta({id: 'AccessLevelMessage'});
 
-export type AccessTarget = z.infer<typeof accessTargetSchema>;
 export type AccessLevelEntry = z.infer<typeof entrySchema>;
 export type AccessLevelSummary = z.infer<typeof accessLevelSummarySchema>;
 export type AccessLevel = z.infer<typeof accessLevelSchema>;

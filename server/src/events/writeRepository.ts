@@ -67,9 +67,11 @@ export async function findPresentedCards(
 ): Promise<PresentedCard[]> {
   const {rows} = await database.query<PresentedCard>({
     name: 'findPresentedCards',
-    text: `SELECT presented.number AS "presentedNumber", cards.id, cards.number,
+    text: `SELECT presented.number AS "presentedNumber", cards.id,
+         CASE WHEN is_replaced THEN presented.number ELSE cards.number END AS number,
          first_name || ' ' || last_name AS "cardholderName",
-         state, valid_from AS "validFrom", expires_on AS "expiresOn",
+         CASE WHEN is_replaced THEN 'lost' ELSE state END AS state,
+         valid_from AS "validFrom", expires_on AS "expiresOn",
          ARRAY(
            SELECT json_build_object('accessPointId', access_point_id, 'schedule', schedules)
            FROM card_access_levels
@@ -78,7 +80,8 @@ export async function findPresentedCards(
            WHERE card_id = cards.id AND access_point_id = ANY($2) AND NOT schedules.is_removed
          ) AS grants
        FROM unnest($1::text[]) AS presented (number)
-       JOIN cards ON cards.number_value = presented.number::numeric`,
+       JOIN card_numbers ON card_numbers.number_value = presented.number::numeric
+       JOIN cards ON cards.id = card_numbers.card_id`,
     values: [cardNumbers, accessPointIds],
   });
   return rows;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {importColumnSchema} from '../cardImports/schemas.js';
 
 const STATUS_BY_PROBLEM_CODE = {
   INVALID_REQUEST: 400,
@@ -22,6 +23,7 @@ const STATUS_BY_PROBLEM_CODE = {
   ACCESS_LEVEL_IN_USE: 409,
   REPORT_FILE_UNAVAILABLE: 409,
   BODY_TOO_LARGE: 413,
+  IMPORT_TOO_MANY_ROWS: 413,
   UNSUPPORTED_MEDIA_TYPE: 415,
   RANGE_NOT_SATISFIABLE: 416,
   UNKNOWN_ACCESS_LEVEL: 422,
@@ -30,6 +32,12 @@ const STATUS_BY_PROBLEM_CODE = {
   INVALID_PHOTO: 422,
   PHOTO_DIMENSIONS_TOO_LARGE: 422,
   REPORT_TOO_LARGE: 422,
+  IMPORT_EMPTY: 422,
+  IMPORT_NOT_UTF8: 422,
+  IMPORT_COLUMNS_MISSING: 422,
+  IMPORT_COLUMN_REPEATED: 422,
+  IMPORT_QUOTE_NOT_CLOSED: 422,
+  IMPORT_HAS_PROBLEMS: 422,
   ACCOUNT_LOCKED: 423,
   TOO_MANY_REQUESTS: 429,
   INTERNAL_ERROR: 500,
@@ -48,6 +56,14 @@ const problemExtensionsSchema = z
     maxRowCount: z.int().describe('REPORT_TOO_LARGE'),
     lockedUntil: z.iso.datetime().describe('ACCOUNT_LOCKED'),
     cardCount: z.int().describe('ACCESS_LEVEL_IN_USE'),
+    columns: z
+      .array(importColumnSchema)
+      .describe('IMPORT_COLUMNS_MISSING, IMPORT_COLUMN_REPEATED'),
+    rowNumber: z
+      .int()
+      .describe(
+        'IMPORT_NOT_UTF8, IMPORT_COLUMN_REPEATED, IMPORT_QUOTE_NOT_CLOSED, IMPORT_HAS_PROBLEMS',
+      ),
     ackAt: z.iso.datetime().describe('ALREADY_ACKNOWLEDGED'),
     ackBy: z.string().describe('ALREADY_ACKNOWLEDGED'),
     ackComment: z.string().nullable().describe('ALREADY_ACKNOWLEDGED'),

@@ -1,0 +1,37 @@
+import type {Queryable} from '../db/pool.js';
+import type {AccessGrant} from './decideAccess.js';
+
+type LevelGrant = AccessGrant & {
+  accessLevelId: string;
+  accessLevelName: string;
+};
+
+export async function findLevelGrants(
+  database: Queryable,
+  accessLevelIds: string[],
+  accessPointId: string,
+): Promise<LevelGrant[]> {
+  const {rows} = await database.query<LevelGrant>(
+    `SELECT access_point_id AS "accessPointId",
+       access_level_id AS "accessLevelId", access_levels.name AS "accessLevelName",
+       json_build_object('id', schedule_id, 'name', schedules.name, 'intervals', schedules.intervals) AS schedule
+     FROM access_grants
+     JOIN access_levels ON access_levels.id = access_level_id
+     JOIN schedules ON schedules.id = schedule_id
+     WHERE access_level_id = ANY($1) AND access_point_id = $2
+     ORDER BY normalized_name`,
+    [accessLevelIds, accessPointId],
+  );
+  return rows;
+}
+
+export async function hasDeniedEvent(
+  database: Queryable,
+  cardId: string,
+): Promise<boolean> {
+  const {rows} = await database.query(
+    "SELECT FROM events WHERE card_id = $1 AND type = 'AccessDenied' LIMIT 1",
+    [cardId],
+  );
+  return rows.length > 0;
+}

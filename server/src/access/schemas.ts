@@ -1,0 +1,46 @@
+import {z} from 'zod';
+import {cardNumberSchema} from '../cards/schemas.js';
+import {equipmentIdSchema, timestampSchema} from '../http/schemas.js';
+import {denialReasonSchema} from './decideAccess.js';
+import {scheduleSchema} from './schedule.js';
+
+export const accessCheckQuerySchema = z.object({
+  doorId: equipmentIdSchema.describe('The id of a door or a floor'),
+  time: timestampSchema.optional().describe('Defaults to now'),
+  cardNumber: cardNumberSchema
+    .optional()
+    .describe(
+      "The number presented, from a denied event. It can be one that the holder no longer has. Defaults to the card's number.",
+    ),
+});
+
+export const accessCheckSchema = z
+  .object({
+    isGranted: z.boolean(),
+    denialReason: denialReasonSchema.optional(),
+    time: z.iso.datetime(),
+    doorName: z.string(),
+    cardholderName: z.string(),
+    cardNumber: z.string(),
+    validFrom: z.iso.date().nullable(),
+    expiresOn: z.iso.date().nullable(),
+    isSynced: z
+      .boolean()
+      .describe('False while a controller may still decide differently'),
+    grants: z
+      .array(
+        z
+          .object({
+            accessLevelId: z.uuid(),
+            accessLevelName: z.string(),
+            schedule: scheduleSchema,
+            isActive: z.boolean().describe('Whether schedule covers time'),
+          })
+          .meta({id: 'AccessCheckGrant'}),
+      )
+      .describe("The card's levels that include this door, by name"),
+  })
+  .meta({id: 'AccessCheck'});
+
+export type AccessCheckQuery = z.infer<typeof accessCheckQuerySchema>;
+export type AccessCheck = z.infer<typeof accessCheckSchema>;

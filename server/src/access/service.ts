@@ -1,0 +1,64 @@
+import {requirePermission, type Actor} from '../auth/actor.js';
+import {findNumberOwners} from '../cards/readRepository.js';
+import {getCard} from '../cards/readService.js';
+import type {BaseContext} from '../context.js';
+import {createNotFoundProblem} from '../http/problem.js';
+import {listAccessPoints} from '../site/definition.js';
+import {decideAccess} from './decideAccess.js';
+import {findLevelGrants, hasDeniedEvent} from './repository.js';
+import {convertToSiteTime, isScheduleActive} from './schedule.js';
+import type {AccessCheck, AccessCheckQuery} from './schemas.js';
+
+/** Decides a swipe at `query.time` from the card and its levels as they are now. */
+export async function checkAccess(
+  actor: Actor,
+  context: BaseContext,
+  cardId: string,
+  query: AccessCheckQuery,
+): Promise<AccessCheck> {
+  const {database, site} = context;
+  // An operator who only watches events may ask why a card was denied, not browse all cards.
+  if (!(await hasDeniedEvent(database, cardId))) {
+    requirePermission(actor, 'cards.view');
+  }
+  const card = await getCard(context, cardId);
+  const door = listAccessPoints(site).find(({id}) => id === query.doorId);
+  if (!door) {
+    throw createNotFoundProblem('door or floor', query.doorId);
+  }
+
+  const time = query.time ? new Date(query.time) : new Date();
+  const siteTime = convertToSiteTime(time, site.timeZone);
+  const cardNumber = query.cardNumber ?? card.number;
+  const owner = (await findNumberOwners(database, [cardNumber])).get(
+    cardNumber,
+  );
+  const grants = await findLevelGrants(database, card.accessLevelIds, door.id);
+  const decision =
+    owner?.cardId === card.id
+      ? decideAccess(
+          {...card, state: owner.isReplaced ? 'lost' : card.state},
+          grants,
+          door.id,
+          siteTime,
+        )
+      : ({isGranted: false, denialReason: 'unknownCard'} as const);
+
+  return {
+    isGranted: decision.isGranted,
+    denialReason: decision.isGranted ? undefined : decision.denialReason,
+    time: time.toISOString(),
+    doorName: door.name,
+    cardholderName: `${card.firstName} ${card.lastName}`,
+    cardNumber,
+    validFrom: card.validFrom,
+    expiresOn: card.expiresOn,
+    isSynced: card.syncStatus === 'synced',
+    grants: grants.map(({accessLevelId, accessLevelName, schedule}) => ({
+      accessLevelId,
+      accessLevelName,
+      schedule,
+      isActive: isScheduleActive(schedule, siteTime),
+    })),
+  };
+}
