@@ -42,7 +42,7 @@ export const videoRoutes = [
       "Create a short-lived URL that plays an event's clip or the live view",
     access: ['video.view'],
     params: cameraParamsSchema,
-    body: playbackRequestSchema.default({}),
+    body: playbackRequestSchema,
     status: 201,
     result: playbackSchema,
     handle: ({actor, context, params, body}) =>
