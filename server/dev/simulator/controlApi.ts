@@ -1,0 +1,104 @@
+import express from 'express';
+import type {Logger} from 'pino';
+import {pinoHttp} from 'pino-http';
+import {z} from 'zod';
+import {denialReasonSchema} from '../../src/access/decideAccess.js';
+import {partitionSchema} from '../../src/equipment/schemas.js';
+import {eventTypeSchema} from '../../src/events/eventTypes.js';
+import {handleError} from '../../src/http/errorHandler.js';
+import {parseInput} from '../../src/http/router.js';
+import {equipmentIdSchema, timestampSchema} from '../../src/http/schemas.js';
+import type {ActivityGenerator} from './activityGenerator.js';
+import type {SiteSimulator} from './siteSimulator.js';
+
+const cardNumberSchema = z.string().regex(/^\d{1,20}$/);
+
+const eventRequestSchema = z.object({
+  type: eventTypeSchema,
+  sourceId: equipmentIdSchema,
+  time: timestampSchema.optional(),
+  cardNumber: cardNumberSchema.optional(),
+  denialReason: denialReasonSchema.optional(),
+});
+
+const swipeRequestSchema = z.object({
+  doorId: equipmentIdSchema,
+  cardNumber: cardNumberSchema,
+});
+
+const doorRequestSchema = z.object({
+  state: z.enum(['forced', 'heldOpen', 'offline', 'normal']),
+});
+
+const partitionRequestSchema = partitionSchema.pick({state: true});
+
+const controllerRequestSchema = z.object({isOnline: z.boolean()});
+
+const settingsRequestSchema = z
+  .strictObject({
+    isEventGeneratorEnabled: z.boolean(),
+    isConfirmationEnabled: z.boolean(),
+    isRecorderOnline: z.boolean(),
+    version: z.string().regex(/^\d+(\.\d+)*$/),
+  })
+  .partial();
+
+/** The simulator's control API. It has no authentication. */
+export function createControlApi(
+  simulator: SiteSimulator,
+  generator: ActivityGenerator,
+  logger: Logger,
+): express.Express {
+  const app = express();
+  app.use(pinoHttp({logger, autoLogging: false}), express.json());
+
+  app.post('/events', async (request, response) => {
+    const {time, ...fields} = parseInput(eventRequestSchema, request.body);
+    const event = {...fields, time: time ? new Date(time) : new Date()};
+    await simulator.reportEvent(event);
+    response.status(201).json(event);
+  });
+
+  app.post('/swipes', async (request, response) => {
+    const {doorId, cardNumber} = parseInput(swipeRequestSchema, request.body);
+    response.status(201).json(await simulator.swipeCard(doorId, cardNumber));
+  });
+
+  app.put('/doors/:id', async (request, response) => {
+    const {state} = parseInput(doorRequestSchema, request.body);
+    await simulator.setDoorState(request.params.id, state);
+    response.sendStatus(204);
+  });
+
+  app.put('/controllers/:id', async (request, response) => {
+    const {isOnline} = parseInput(controllerRequestSchema, request.body);
+    await simulator.setControllerOnline(request.params.id, isOnline);
+    response.sendStatus(204);
+  });
+
+  app.put('/partitions/:id', (request, response) => {
+    const {state} = parseInput(partitionRequestSchema, request.body);
+    simulator.setPartitionState(request.params.id, state);
+    response.sendStatus(204);
+  });
+
+  app.patch('/settings', (request, response) => {
+    const settings = parseInput(settingsRequestSchema, request.body);
+    if (settings.isEventGeneratorEnabled !== undefined) {
+      generator.setEnabled(settings.isEventGeneratorEnabled);
+    }
+    if (settings.isConfirmationEnabled !== undefined) {
+      simulator.setConfirmationEnabled(settings.isConfirmationEnabled);
+    }
+    if (settings.isRecorderOnline !== undefined) {
+      simulator.setRecorderOnline(settings.isRecorderOnline);
+    }
+    if (settings.version !== undefined) {
+      simulator.setApiVersion(settings.version);
+    }
+    response.sendStatus(204);
+  });
+
+  app.use(handleError);
+  return app;
+}
