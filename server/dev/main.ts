@@ -1,5 +1,4 @@
 import {createServer} from 'node:http';
-import express from 'express';
 import {parseConfig} from '../src/config.js';
 import {closeHttpServer, listenOnPort} from '../src/http/listener.js';
 import {createLogger} from '../src/logger.js';
@@ -20,6 +19,8 @@ import {createMailRouter} from './mail/routes.js';
 import {markSeedFinished, prepareDevDatabase} from './seed/devDatabase.js';
 import {readDevLogins, seedOperators} from './seed/operators.js';
 import {parseDevSettings} from './settings.js';
+import {createActivityGenerator} from './simulator/activityGenerator.js';
+import {createControlApi} from './simulator/controlApi.js';
 import {createSiteSimulator} from './simulator/siteSimulator.js';
 
 /** Sent to a parent process that forked this one, once both listeners are ready. */
@@ -63,7 +64,15 @@ async function startDevServer(): Promise<ReadyMessage> {
     await markSeedFinished(server.context.database);
   }
 
-  const controlServer = createServer(express().use(createMailRouter(mailSink)));
+  const generator = createActivityGenerator(demoSite, simulator);
+  generator.setEnabled(settings.hasDemoData);
+  cleanupSteps.push(() => generator.setEnabled(false));
+
+  const controlServer = createServer(
+    createControlApi(simulator, generator, server.context.logger).use(
+      createMailRouter(mailSink),
+    ),
+  );
   const simulatorPort = await listenOnPort(
     controlServer,
     config.host,

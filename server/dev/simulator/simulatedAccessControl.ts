@@ -189,6 +189,8 @@ export function createSimulatedAccessControl(
         sourceId: doorId,
       });
     },
+    isControllerOnline: (controllerId: string) =>
+      getController(controllerId).isOnline(),
     setControllerOnline: (controllerId: string, isOnline: boolean) =>
       getController(controllerId).setOnline(isOnline),
     /** The physical state, which is readable while the controller is offline or the server is stopped. */

@@ -79,6 +79,7 @@ export function createSimulatedController(
     statuses,
     reportStatus,
     requireOnline,
+    isOnline: () => isOnline,
     connect(newListener: AccessControlListener) {
       listener = newListener;
       return reportConnection();

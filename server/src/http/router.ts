@@ -86,7 +86,10 @@ async function authorizeRequest(
   return actor;
 }
 
-function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): Output {
   const result = schema.safeParse(input);
   if (result.success) {
     return result.data;
