@@ -16,6 +16,7 @@ import {demoSite} from './demoSite.js';
 import {readDevEnvironment} from './environment.js';
 import {startMailSink} from './mail/mailSink.js';
 import {createMailRouter} from './mail/routes.js';
+import {seedDemoData} from './seed/demoData.js';
 import {markSeedFinished, prepareDevDatabase} from './seed/devDatabase.js';
 import {readDevLogins, seedOperators} from './seed/operators.js';
 import {parseDevSettings} from './settings.js';
@@ -61,6 +62,9 @@ async function startDevServer(): Promise<ReadyMessage> {
 
   if (!isSeeded) {
     await seedOperators(server.context.database);
+    if (settings.hasDemoData) {
+      await seedDemoData(server.context, simulator);
+    }
     await markSeedFinished(server.context.database);
   }
 

@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {z} from 'zod';
 import {
+  findOperatorForUpdate,
   insertOperator,
-  type Operator,
 } from '../../src/auth/operatorRepository.js';
 import {hashPassword} from '../../src/auth/passwords.js';
 import {PERMISSIONS_BY_ROLE, type Role} from '../../src/auth/permissions.js';
@@ -15,13 +15,15 @@ const loginSchema = z.object({
   role: z.enum(Object.keys(PERMISSIONS_BY_ROLE) as Role[]),
 });
 
+export type SeedOperator = {operatorId: string; displayName: string};
+
 export function readDevLogins() {
   const fileUrl = new URL('../operators.json', import.meta.url);
   return z.array(loginSchema).parse(JSON.parse(readFileSync(fileUrl, 'utf8')));
 }
 
-export function seedOperators(database: Queryable): Promise<Operator[]> {
-  return Promise.all(
+export async function seedOperators(database: Queryable): Promise<void> {
+  await Promise.all(
     readDevLogins().map(async ({username, password, displayName, role}) =>
       insertOperator(database, {
         username,
@@ -31,4 +33,15 @@ export function seedOperators(database: Queryable): Promise<Operator[]> {
       }),
     ),
   );
+}
+
+export async function getSeedOperator(
+  database: Queryable,
+  username: string,
+): Promise<SeedOperator> {
+  const operator = await findOperatorForUpdate(database, username);
+  if (!operator) {
+    throw new Error(`operators.json has no username "${username}"`);
+  }
+  return {operatorId: operator.id, displayName: operator.displayName};
 }

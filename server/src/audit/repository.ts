@@ -33,6 +33,7 @@ export async function insertAuditEntries(
   transaction: Queryable,
   actor: AuditActor,
   entries: NewAuditEntry[],
+  time = new Date(),
 ): Promise<void> {
   const rows = entries.map(entry => ({
     ...entry,
@@ -43,7 +44,7 @@ export async function insertAuditEntries(
      SELECT $1, $2, $3, area, action, "targetId", "targetName", before, after
      FROM jsonb_to_recordset($4)
        AS entry (area text, action text, "targetId" text, "targetName" text, before jsonb, after jsonb)`,
-    [new Date(), actor?.operatorId, actor?.displayName, JSON.stringify(rows)],
+    [time, actor?.operatorId, actor?.displayName, JSON.stringify(rows)],
   );
 }
 

@@ -2,6 +2,7 @@ import {DateTime} from 'luxon';
 import {convertToSiteTime} from '../access/schedule.js';
 import {hasPermission, type Actor} from '../auth/actor.js';
 import type {AppContext} from '../context.js';
+import type {Door, ElevatorCab, Partition} from '../equipment/schemas.js';
 import {summarizeUnacknowledgedAlarms} from '../events/repository.js';
 import {
   countAccessLevels,
@@ -15,8 +16,14 @@ export async function getDashboardCounts(
   actor: Actor,
   context: AppContext,
 ): Promise<DashboardCounts> {
-  const {adapters, database, site} = context;
+  const {adapters, database, equipment, site} = context;
   const counts: DashboardCounts = {};
+  if (hasPermission(actor, 'doors.view')) {
+    counts.doors = getDoorCounts(equipment.listDoors());
+  }
+  if (hasPermission(actor, 'elevators.view')) {
+    counts.elevators = getElevatorCounts(equipment.listElevatorCabs());
+  }
   if (hasPermission(actor, 'cards.view')) {
     counts.cards = await getCardCounts(context);
   }
@@ -32,7 +39,41 @@ export async function getDashboardCounts(
   if (hasPermission(actor, 'video.view') && adapters.video) {
     counts.video = {cameraCount: site.cameras.length};
   }
+  if (hasPermission(actor, 'intrusion.view') && adapters.intrusion) {
+    counts.intrusion = getPartitionCounts(equipment.listPartitions());
+  }
   return counts;
+}
+
+function getDoorCounts(doors: Door[]) {
+  return {
+    totalCount: doors.length,
+    lockedCount: countInStates(doors, ['locked']),
+    attentionCount: countInStates(doors, ['forced', 'heldOpen', 'offline']),
+  };
+}
+
+function getElevatorCounts(cabs: ElevatorCab[]) {
+  const floors = cabs.flatMap(cab => cab.floors);
+  return {
+    cabCount: cabs.length,
+    freeFloorCount: floors.filter(floor => floor.isFree).length,
+  };
+}
+
+function getPartitionCounts(partitions: Partition[]) {
+  return {
+    totalCount: partitions.length,
+    armedCount: countInStates(partitions, ['armed']),
+    alarmCount: countInStates(partitions, ['alarm']),
+  };
+}
+
+function countInStates<Item extends {state: string}>(
+  items: Item[],
+  states: Item['state'][],
+): number {
+  return items.filter(item => states.includes(item.state)).length;
 }
 
 async function getCardCounts({countCache, database, site}: AppContext) {

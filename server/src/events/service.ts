@@ -1,4 +1,4 @@
-import {insertAuditEntry} from '../audit/repository.js';
+import {insertAuditEntry, type NewAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../auth/actor.js';
 import type {AppContext} from '../context.js';
 import type {Queryable} from '../db/pool.js';
@@ -71,19 +71,30 @@ export function acknowledgeAlarm(
     requireUnacknowledgedAlarm(event);
 
     const comment = input.comment || null;
-    await insertAuditEntry(transaction, actor, {
-      action: 'acknowledgeAlarm',
-      targetId: event.id,
-      targetName: event.message,
-      before: {eventType: event.type, acknowledged: false},
-      after: {eventType: event.type, acknowledged: true, comment},
-    });
+    await insertAuditEntry(
+      transaction,
+      actor,
+      createAcknowledgementAuditEntry(event, comment),
+    );
     return updateAcknowledgement(transaction, event.id, {
       time: new Date(),
       operatorName: actor.displayName,
       comment,
     });
   });
+}
+
+export function createAcknowledgementAuditEntry(
+  event: SiteEvent,
+  comment: string | null,
+): NewAuditEntry {
+  return {
+    action: 'acknowledgeAlarm',
+    targetId: event.id,
+    targetName: event.message,
+    before: {eventType: event.type, acknowledged: false},
+    after: {eventType: event.type, acknowledged: true, comment},
+  };
 }
 
 function requireUnacknowledgedAlarm(event: SiteEvent): void {

@@ -1,0 +1,58 @@
+import {setTimeout} from 'node:timers/promises';
+import {DateTime} from 'luxon';
+import {findQueuedControllerIds} from '../../src/cardSync/taskRepository.js';
+import type {AppContext} from '../../src/context.js';
+import type {SiteSimulator} from '../simulator/siteSimulator.js';
+import {createCardholders, type Cardholder} from './cardholders.js';
+import {seedLevelsAndCards, seedPortraits} from './cards.js';
+import {seedIncidents} from './incidents.js';
+import {getSeedOperator} from './operators.js';
+import {createRandom} from './random.js';
+import {createSwipes} from './swipes.js';
+
+const CARDHOLDER_SEED = 604;
+const HISTORY_DAY_COUNT = 14;
+const SYNC_POLL_INTERVAL_MS = 50;
+
+/** Fills a running server that has its operators, and puts the simulator in the state that the history ends with. */
+export async function seedDemoData(
+  context: AppContext,
+  simulator: SiteSimulator,
+): Promise<void> {
+  const {database, site} = context;
+  const today = DateTime.now().setZone(site.timeZone).startOf('day');
+  const cardholders = createCardholders(createRandom(CARDHOLDER_SEED), today);
+
+  await seedLevelsAndCards(
+    await getSeedOperator(database, 'hr'),
+    context,
+    cardholders,
+  );
+  await Promise.all([
+    seedPortraits(context, cardholders),
+    seedSwipes(context, cardholders, today),
+  ]);
+  // An incident takes a controller offline, which would leave its cards pending.
+  while ((await findQueuedControllerIds(database)).length > 0) {
+    await setTimeout(SYNC_POLL_INTERVAL_MS);
+  }
+  await seedIncidents(
+    await getSeedOperator(database, 'guard'),
+    context,
+    simulator,
+  );
+  await database.query('ANALYZE');
+}
+
+async function seedSwipes(
+  {events}: AppContext,
+  cardholders: Cardholder[],
+  today: DateTime,
+) {
+  const now = new Date();
+  for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo--) {
+    const day = today.minus({days: daysAgo});
+    const swipes = createSwipes(createRandom(day.ordinal), cardholders, day);
+    await events.ingest(swipes.filter(swipe => swipe.time < now));
+  }
+}
