@@ -1,0 +1,141 @@
+import {describe, expect, it} from 'vitest';
+import type {IntrusionAdapter} from '../../src/adapters/intrusion.js';
+import {advanceClockByMinutes, setClock} from '../support/clock.js';
+import {
+  connectConsole,
+  DURING_OFFICE_HOURS,
+  getRelayMode,
+} from '../support/equipment.js';
+import {startTestServer} from '../support/testServer.js';
+
+/** An adapter that reports partition p1 in trouble, as one does before it connects. */
+function createConnectingAdapter(): IntrusionAdapter {
+  return {
+    start: async ({onStatus}) =>
+      onStatus({partitionId: 'p1', state: 'trouble'}),
+    stop: async () => {},
+    setPartitionState: () => Promise.reject(new Error('Not connected')),
+  };
+}
+
+describe('graceful shutdown', () => {
+  it('secures timed and scheduled unlocks and leaves an unlock override', async () => {
+    setClock(DURING_OFFICE_HOURS);
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+    await client.executeCommand({action: 'unlock', targetIds: ['d2']});
+    await client.executeCommand({
+      action: 'unlockTimed',
+      durationMinutes: 30,
+      targetIds: ['d12'],
+    });
+    let modes = {};
+
+    await server.restart(() => {
+      modes = {
+        timed: getRelayMode(server, 'd12'),
+        scheduled: getRelayMode(server, 'd1'),
+        overridden: getRelayMode(server, 'd2'),
+      };
+    });
+
+    expect(modes).toEqual({
+      timed: 'controlled',
+      scheduled: 'controlled',
+      overridden: 'open',
+    });
+  });
+
+  it('completes when the equipment does not answer', async () => {
+    const server = await startTestServer();
+    server.simulator.setConfirmationEnabled(false);
+
+    await server.restart(() => server.simulator.setConfirmationEnabled(true));
+
+    expect(getRelayMode(server, 'd24')).toBe('open');
+  });
+});
+
+describe('start-up', () => {
+  it('keeps an override', async () => {
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+    await client.executeCommand({action: 'lock', targetIds: ['d24']});
+
+    await server.restart();
+
+    expect(await client.getDoor('d24')).toMatchObject({
+      state: 'locked',
+      isOverridden: true,
+    });
+  });
+
+  it("keeps the time of a door's last change and raises its revision", async () => {
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+    const doorBefore = await client.getDoor('d12');
+
+    await server.restart();
+
+    const door = await client.getDoor('d12');
+    expect(door?.updatedAt).toBe(doorBefore?.updatedAt);
+    expect(door?.revision).toBeGreaterThan(Number(doorBefore?.revision));
+  });
+
+  it('records no event for equipment in a normal state', async () => {
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+
+    await server.restart();
+
+    expect(await client.listEvents()).toEqual([]);
+  });
+
+  it('does not repeat the alarms of unchanged states', async () => {
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+    await server.simulator.setControllerOnline('c5', false);
+    server.simulator.setPartitionState('p1', 'alarm');
+
+    await server.restart();
+    await server.restart();
+
+    expect(await client.listEvents()).toHaveLength(2);
+  });
+
+  it('raises the alarm of a partition that changed while the server was stopped', async () => {
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+
+    await server.restart(() =>
+      server.simulator.setPartitionState('p1', 'alarm'),
+    );
+
+    await expect
+      .poll(() => client.listEvents())
+      .toMatchObject([{type: 'IntrusionAlarm', sourceId: 'p1'}]);
+  });
+
+  it('raises no trouble alarm while the panel connects', async () => {
+    const intrusion = createConnectingAdapter();
+    const server = await startTestServer({adapters: {intrusion}});
+    const client = await connectConsole(server);
+
+    await server.restart();
+
+    expect(await client.getPartition('p1')).toMatchObject({state: 'trouble'});
+    expect(await client.listEvents()).toEqual([]);
+  });
+
+  it('raises a trouble alarm when the panel stays unreachable', async () => {
+    const intrusion = createConnectingAdapter();
+    const server = await startTestServer({adapters: {intrusion}});
+    const client = await connectConsole(server);
+
+    advanceClockByMinutes(1);
+
+    await expect
+      .poll(() => client.listItems('/events?sourceId=p1'))
+      .toMatchObject([{type: 'PartitionTrouble'}]);
+  });
+});

@@ -1,0 +1,129 @@
+import {describe, expect, it} from 'vitest';
+import type {Door, ElevatorCab} from '../../src/equipment/schemas.js';
+import {connectConsole} from '../support/equipment.js';
+import {shareTestServer, startTestServer} from '../support/testServer.js';
+
+const server = shareTestServer();
+
+describe('equipment lists', () => {
+  it('describes a door with its site, schedule and camera', async () => {
+    const client = await connectConsole(server);
+
+    expect(await client.getDoor('d1')).toMatchObject({
+      name: 'Front lobby',
+      siteName: 'Head office',
+      unlockScheduleName: 'Office hours',
+      cameraId: 'lobby-camera',
+      isOverridden: false,
+    });
+  });
+
+  it('lists the top floor of a cab first', async () => {
+    const client = await connectConsole(server);
+
+    const cabs = await client.listItems<ElevatorCab>('/elevator-cabs');
+
+    expect(cabs.at(-1)?.floors.map(({label}) => label)).toEqual([
+      'M',
+      'G',
+      'B',
+    ]);
+  });
+
+  it('names floors for an operator who may not view elevators', async () => {
+    const client = await connectConsole(server, ['levels.edit']);
+
+    expect(await client.listItems('/access-points')).toContainEqual({
+      id: 'north-3',
+      type: 'floor',
+      name: 'Engineering',
+      siteId: 'office',
+      siteName: 'Head office',
+      cabId: 'north',
+      cabName: 'North elevator',
+      label: '3',
+    });
+  });
+
+  it('lists no partition without an intrusion adapter', async () => {
+    const client = await connectConsole(
+      await startTestServer({adapters: {intrusion: undefined}}),
+    );
+
+    expect(await client.listItems('/partitions')).toEqual([]);
+  });
+});
+
+describe('reported states', () => {
+  it.each([
+    {id: 'd2', state: 'forced'},
+    {id: 'd4', state: 'heldOpen'},
+    {id: 'd17', state: 'offline'},
+  ] as const)('publishes a door that is $state', async ({id, state}) => {
+    const client = await connectConsole(server);
+
+    await server.simulator.setDoorState(id, state);
+
+    await expect
+      .poll(() => client.messages)
+      .toContainEqual(expect.objectContaining({kind: 'door', id, state}));
+  });
+
+  it('marks the floors of an offline controller', async () => {
+    const client = await connectConsole(server);
+
+    await server.simulator.setControllerOnline('south-controller', false);
+
+    expect(await client.getFloor('south-2')).toMatchObject({isOffline: true});
+  });
+
+  it('raises the revision with each change', async () => {
+    const client = await connectConsole(server);
+    const doorBefore = (await client.getDoor('d6')) as Door;
+
+    await server.simulator.setDoorState('d6', 'forced');
+
+    expect((await client.getDoor('d6'))?.revision).toBeGreaterThan(
+      doorBefore.revision,
+    );
+  });
+
+  it('sends no state to an operator who may not view it', async () => {
+    const client = await connectConsole(server, ['intrusion.view']);
+
+    await server.simulator.setDoorState('d7', 'forced');
+    await server.simulator.setControllerOnline('north-controller', false);
+    server.simulator.setPartitionState('p1', 'armed');
+
+    await expect
+      .poll(() => client.messages)
+      .toMatchObject([{kind: 'partition'}]);
+  });
+
+  it('records a controller going offline and returning', async () => {
+    const client = await connectConsole(server);
+
+    await server.simulator.setControllerOnline('c6', false);
+    await server.simulator.setControllerOnline('c6', true);
+
+    await expect
+      .poll(() => client.listItems('/events?sourceId=c6'))
+      .toMatchObject([{type: 'ControllerOnline'}, {type: 'ControllerOffline'}]);
+  });
+
+  it.each([
+    {sourceId: 'p2', state: 'alarm', type: 'IntrusionAlarm'},
+    {sourceId: 'p3', state: 'trouble', type: 'PartitionTrouble'},
+  ] as const)(
+    'records $type for a partition in $state',
+    async ({sourceId, state, type}) => {
+      const client = await connectConsole(server);
+
+      server.simulator.setPartitionState(sourceId, state);
+
+      await expect
+        .poll(() => client.listEvents(type))
+        .toMatchObject([{sourceId}]);
+    },
+  );
+});

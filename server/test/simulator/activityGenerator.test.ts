@@ -1,0 +1,38 @@
+import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
+import {demoSite} from '../../dev/demoSite.js';
+import {createActivityGenerator} from '../../dev/simulator/activityGenerator.js';
+import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
+
+const HOUR_MS = 3_600_000;
+
+function createObservedGenerator() {
+  const simulator = createSiteSimulator(demoSite);
+  return {
+    reportEvent: vi.spyOn(simulator, 'reportEvent'),
+    generator: createActivityGenerator(demoSite, simulator),
+  };
+}
+
+describe('activity generator', () => {
+  beforeEach(() => void vi.useFakeTimers());
+  afterEach(() => void vi.useRealTimers());
+
+  it('reports events while enabled', async () => {
+    const {generator, reportEvent} = createObservedGenerator();
+
+    generator.setEnabled(true);
+    await vi.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(reportEvent).toHaveBeenCalled();
+  });
+
+  it('reports nothing once disabled', async () => {
+    const {generator, reportEvent} = createObservedGenerator();
+    generator.setEnabled(true);
+
+    generator.setEnabled(false);
+    await vi.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(reportEvent).not.toHaveBeenCalled();
+  });
+});
