@@ -6,6 +6,7 @@ import {
   connectConsole,
   getRelayMode,
   runModeCheck,
+  writeCredentialForAllHours,
 } from '../support/equipment.js';
 import {startTestServer} from '../support/testServer.js';
 
@@ -25,16 +26,7 @@ async function startWithheldUnlock() {
 describe('command confirmation', () => {
   it("is not given by someone's swipe", async () => {
     const {server, client, commandId} = await startWithheldUnlock();
-    await server.simulator.adapters.accessControl.writeCredential('c3', {
-      cardNumber: '1001',
-      pin: null,
-      validFrom: null,
-      expiresOn: null,
-      grants: demoSite.schedules.map(schedule => ({
-        accessPointId: 'd12',
-        schedule,
-      })),
-    });
+    await writeCredentialForAllHours(server, 'd12', '1001');
 
     await server.simulator.swipeCard('d12', '1001');
 
@@ -96,11 +88,12 @@ describe('command confirmation', () => {
     await client.sendCommand({action: 'unlock', targetIds: ['d12']});
 
     await expect
-      .poll(() => client.messages)
-      .toMatchObject([
-        {id: 'd12', state: 'unlocked'},
-        {id: 'd12', state: 'locked'},
-      ]);
+      .poll(() =>
+        client.messages.filter(
+          message => message.kind === 'door' && message.id === 'd12',
+        ),
+      )
+      .toMatchObject([{state: 'unlocked'}, {state: 'locked'}]);
   });
 
   it('never applies an unlock that was sent while the controller was offline', async () => {

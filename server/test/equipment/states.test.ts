@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import type {Door, ElevatorCab} from '../../src/equipment/schemas.js';
+import type {ElevatorCab} from '../../src/equipment/schemas.js';
 import {connectConsole} from '../support/equipment.js';
 import {shareTestServer, startTestServer} from '../support/testServer.js';
 
@@ -79,12 +79,12 @@ describe('reported states', () => {
 
   it('raises the revision with each change', async () => {
     const client = await connectConsole(server);
-    const doorBefore = (await client.getDoor('d6')) as Door;
+    const doorBefore = await client.getDoor('d6');
 
     await server.simulator.setDoorState('d6', 'forced');
 
     expect((await client.getDoor('d6'))?.revision).toBeGreaterThan(
-      doorBefore.revision,
+      Number(doorBefore?.revision),
     );
   });
 

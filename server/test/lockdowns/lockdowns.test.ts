@@ -10,6 +10,7 @@ import {
   DURING_OFFICE_HOURS,
   getRelayMode,
   runModeCheck,
+  writeCredentialForAllHours,
   type TestConsole,
 } from '../support/equipment.js';
 import {startTestServer} from '../support/testServer.js';
@@ -172,6 +173,21 @@ describe('during a lockdown', () => {
     await runModeCheck(server);
 
     expect(getRelayMode(server, 'd12')).toBe('open');
+  });
+
+  it('releases a door for a valid card', async () => {
+    const {server, client} = await startSite();
+    await writeCredentialForAllHours(server, 'd1', '1001');
+    await lockDownOffice(client);
+    await runModeCheck(server);
+
+    await server.simulator.swipeCard('d1', '1001');
+    await runModeCheck(server);
+
+    expect(server.simulator.getAccessPointStatus('d1')).toMatchObject({
+      mode: 'controlled',
+      isRelayActive: true,
+    });
   });
 
   it('ignores the start of an unlock schedule', async () => {

@@ -94,6 +94,28 @@ export function getRelayMode(
   return server.simulator.getAccessPointStatus(accessPointId).mode;
 }
 
+/** Puts a card directly into the memory of the door's controller. */
+export function writeCredentialForAllHours(
+  {context}: TestServer,
+  doorId: string,
+  cardNumber: string,
+): Promise<void> {
+  const {definition} = context.equipment.accessPoints.getRecord(doorId);
+  return context.adapters.accessControl.writeCredential(
+    definition.controllerId,
+    {
+      cardNumber,
+      pin: null,
+      validFrom: null,
+      expiresOn: null,
+      grants: context.site.schedules.map(schedule => ({
+        accessPointId: doorId,
+        schedule,
+      })),
+    },
+  );
+}
+
 /** Runs the periodic check of the required modes now, and waits for the requests that it starts. */
 export async function runModeCheck({context}: TestServer): Promise<void> {
   const {accessPoints, enforceModes} = context.equipment;
