@@ -87,15 +87,16 @@ export async function startServer(
     const cardSync = await startCardSync(baseContext);
     cleanupSteps.push(cardSync.stop);
 
+    const reportQueue = await startReportQueue(baseContext);
+    cleanupSteps.push(reportQueue.stop);
+
+    // Started last, so that a shutdown secures the doors before it waits for other workers.
     const equipment = await startEquipmentSupervisor({
       ...baseContext,
       events,
       cardSync,
     });
     cleanupSteps.push(equipment.stop);
-
-    const reportQueue = await startReportQueue(baseContext);
-    cleanupSteps.push(reportQueue.stop);
 
     const context: AppContext = {
       ...baseContext,
