@@ -44,8 +44,8 @@ export function createCardStore(
 
   /** Deletes each card that the server did not write as it stands, and has missing ones written again. */
   async function reconcileCards(): Promise<CardInventory> {
-    const inventory = await readCardInventory(sendRequest);
     const digests = await digestRepository.listDigests(controller.id);
+    const inventory = await readCardInventory(sendRequest);
     const cardNumbers = new Set([
       ...inventory.cardsByNumber.keys(),
       ...digests.keys(),
@@ -92,7 +92,7 @@ export function createCardStore(
     );
     const card = {cardNumber, ...validity, permissions, pin};
 
-    // Cards are valid by now, so a lack of memory is the only cause of a refusal.
+    // The fields are within the controller's limits, so a refusal means that its memory is full.
     if (!(await sendRequest(createPutCardRequest(card)))) {
       throw new EquipmentError(
         'cardMemoryFull',
@@ -100,6 +100,12 @@ export function createCardStore(
       );
     }
     const storedCard = await sendRequest(createGetCardRequest(cardNumber));
+    if (storedCard && storedCard.pin !== pin) {
+      throw new EquipmentError(
+        'pinUnsupported',
+        `Controller ${controller.id} did not store the PIN of card ${cardNumber}`,
+      );
+    }
     if (!isDeepStrictEqual(storedCard, card)) {
       throw new EquipmentError(
         'unconfirmed',

@@ -31,6 +31,14 @@ export function createEventReader(
     committedIndex = eventIndex;
   }
 
+  async function commitDerivedEvents() {
+    const events = [...derivedEvents];
+    if (events.length > 0) {
+      await listener.onEvents(events);
+      derivedEvents.splice(0, events.length);
+    }
+  }
+
   async function readBatch(firstIndex: number, lastIndex: number) {
     const events: EquipmentEvent[] = [];
     for (let index = firstIndex; index <= lastIndex; index++) {
@@ -76,6 +84,8 @@ export function createEventReader(
       index += MAX_BATCH_SIZE
     ) {
       await readBatch(index, Math.min(index + MAX_BATCH_SIZE - 1, newestIndex));
+      // An alarm must not wait for the end of a long backlog.
+      await commitDerivedEvents();
     }
   }
 
@@ -89,11 +99,7 @@ export function createEventReader(
 
     /** `lastEventIndex` comes from a status, and only says whether the log needs reading. */
     async deliverEvents(lastEventIndex: number) {
-      const events = [...derivedEvents];
-      if (events.length > 0) {
-        await listener.onEvents(events);
-        derivedEvents.splice(0, events.length);
-      }
+      await commitDerivedEvents();
       if (lastEventIndex !== committedIndex) {
         await readLog();
       }

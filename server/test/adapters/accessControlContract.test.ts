@@ -1,0 +1,326 @@
+import {describe, expect, it} from 'vitest';
+import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
+import type {AccessControlAdapter} from '../../src/adapters/accessControl.js';
+import {createSiteDefinition} from '../../src/siteFile/conversion.js';
+import {siteFileSchema} from '../../src/siteFile/schema.js';
+import {setClock} from '../support/clock.js';
+import {
+  createDeadline,
+  startRecordedAdapter,
+} from '../support/recordedAdapter.js';
+import {createTestAdapter} from '../support/uhppote/adapterFixture.js';
+import {startFakeController} from '../support/uhppote/fakeController.js';
+import {
+  ALWAYS,
+  CONTROLLER_ID,
+  createSiteFileInput,
+  FRIDAY_NIGHT,
+  OFFICE_HOURS,
+} from '../support/uhppote/testSiteFile.js';
+
+/** An adapter, and what a person can do to the door "front" behind it. */
+type Equipment = {
+  adapter: AccessControlAdapter;
+  swipeCard: (cardNumber: string) => unknown;
+  setForcedOpen: (isOpen: boolean) => unknown;
+  setOnline: (isOnline: boolean) => unknown;
+  isRelayActive: () => boolean;
+};
+
+async function createSimulatedEquipment(): Promise<Equipment> {
+  const connection = {serialNumber: 1, address: '127.0.0.1', port: 1};
+  const simulator = createSiteSimulator(
+    createSiteDefinition(siteFileSchema.parse(createSiteFileInput(connection))),
+  );
+  return {
+    adapter: simulator.adapters.accessControl,
+    swipeCard: cardNumber => simulator.swipeCard('front', cardNumber),
+    setForcedOpen: isOpen =>
+      simulator.setDoorState('front', isOpen ? 'forced' : 'normal'),
+    setOnline: isOnline =>
+      simulator.setControllerOnline(CONTROLLER_ID, isOnline),
+    isRelayActive: () => simulator.getAccessPointStatus('front').isRelayActive,
+  };
+}
+
+async function createUhppoteEquipment(): Promise<Equipment> {
+  const controller = await startFakeController();
+  return {
+    adapter: createTestAdapter(createSiteFileInput(controller.connection)),
+    swipeCard: cardNumber => controller.swipeCard(1, Number(cardNumber)),
+    setForcedOpen: isOpen => controller.setContactOpen(1, isOpen),
+    setOnline: controller.setOnline,
+    isRelayActive: () => controller.isRelayActive(1),
+  };
+}
+
+describe.each([
+  ['site simulator', createSimulatedEquipment],
+  ['UHPPOTE adapter', createUhppoteEquipment],
+])('%s', (_name, createEquipment) => {
+  async function startFixture() {
+    // A Monday. Every time in this file is in winter, when Paris is at +01:00.
+    setClock('2026-01-05T12:00:00+01:00');
+    const equipment = await createEquipment();
+    const recording = await startRecordedAdapter(equipment.adapter);
+
+    /** Resolves with "granted" or the denial reason. */
+    async function getSwipeOutcome(cardNumber: string, time?: string) {
+      if (time) {
+        setClock(`${time}:30+01:00`);
+      }
+      const eventIndex = recording.events.length;
+      await equipment.swipeCard(cardNumber);
+      await expect.poll(() => recording.events[eventIndex]).toBeDefined();
+      const event = recording.events[eventIndex];
+      return event?.type === 'AccessGranted' ? 'granted' : event?.denialReason;
+    }
+
+    return {...recording, equipment, getSwipeOutcome};
+  }
+
+  describe('connection', () => {
+    it('reports every access point after start', async () => {
+      const {statusesById} = await startFixture();
+
+      expect([...statusesById.values()]).toEqual(
+        ['front', 'vault', 'floor'].map(accessPointId => ({
+          accessPointId,
+          mode: 'controlled',
+          isRelayActive: false,
+          alarm: null,
+        })),
+      );
+    });
+
+    it('asks for the credentials of a blank controller', async () => {
+      const {listener} = await startFixture();
+
+      expect(listener.onCredentialsLost).toHaveBeenCalledWith(CONTROLLER_ID);
+    });
+
+    it('reports every access point again after an outage', async () => {
+      const {equipment, statusesById, waitUntilOnline} = await startFixture();
+      await equipment.setOnline(false);
+      await waitUntilOnline(false);
+      statusesById.clear();
+
+      await equipment.setOnline(true);
+
+      await waitUntilOnline(true);
+      expect(statusesById.size).toBe(3);
+    });
+
+    it('refuses every request while the controller is offline', async () => {
+      const {adapter, equipment, waitUntilOnline, writeCredential} =
+        await startFixture();
+      await equipment.setOnline(false);
+      await waitUntilOnline(false);
+
+      const results = await Promise.allSettled([
+        adapter.setMode('front', 'open'),
+        adapter.pulseRelay('front', createDeadline()),
+        writeCredential('1001', [ALWAYS]),
+        adapter.deleteCredential(CONTROLLER_ID, '1001'),
+      ]);
+
+      expect(results).toMatchObject(
+        Array(4).fill({reason: {failure: 'offline'}}),
+      );
+    });
+  });
+
+  describe('commands', () => {
+    it('opens an access point', async () => {
+      const {adapter, equipment} = await startFixture();
+
+      const status = await adapter.setMode('front', 'open');
+
+      expect(status).toMatchObject({mode: 'open', isRelayActive: true});
+      expect(equipment.isRelayActive()).toBe(true);
+    });
+
+    it('secures an open access point', async () => {
+      const {adapter, equipment} = await startFixture();
+      await adapter.setMode('front', 'open');
+
+      const status = await adapter.setMode('front', 'controlled');
+
+      expect(status).toMatchObject({mode: 'controlled', isRelayActive: false});
+      expect(equipment.isRelayActive()).toBe(false);
+    });
+
+    it('keeps valid cards working on a secured door', async () => {
+      const {adapter, getSwipeOutcome, writeCredential} = await startFixture();
+      await writeCredential('1001', [ALWAYS]);
+
+      await adapter.setMode('front', 'controlled');
+
+      expect(await getSwipeOutcome('1001')).toBe('granted');
+    });
+
+    it('pulses the relay without changing the mode', async () => {
+      const {adapter} = await startFixture();
+
+      const status = await adapter.pulseRelay('front', createDeadline());
+
+      expect(status).toMatchObject({mode: 'controlled', isRelayActive: true});
+    });
+
+    it('transmits nothing after the deadline', async () => {
+      const {adapter, equipment} = await startFixture();
+      const deadline = new Date(Date.now() - 1000);
+
+      const results = await Promise.allSettled([
+        adapter.setMode('front', 'open', deadline),
+        adapter.pulseRelay('front', deadline),
+      ]);
+
+      expect(results).toMatchObject(
+        Array(2).fill({reason: {failure: 'deadlineExceeded'}}),
+      );
+      expect(equipment.isRelayActive()).toBe(false);
+    });
+  });
+
+  describe('credentials', () => {
+    it('accepts a nine-digit card', async () => {
+      const {getSwipeOutcome, writeCredential} = await startFixture();
+
+      await writeCredential('987654321', [ALWAYS]);
+
+      expect(await getSwipeOutcome('987654321')).toBe('granted');
+    });
+
+    it('treats leading zeros as the same card', async () => {
+      const {adapter, getSwipeOutcome, writeCredential} = await startFixture();
+      await writeCredential('1001', [ALWAYS]);
+
+      await adapter.deleteCredential(CONTROLLER_ID, '0001001');
+
+      expect(await getSwipeOutcome('1001')).toBe('unknownCard');
+    });
+
+    it('denies a card that has rights only at another door', async () => {
+      const {getSwipeOutcome, writeCredential} = await startFixture();
+
+      await writeCredential('1001', [], {
+        grants: [{accessPointId: 'vault', schedule: ALWAYS}],
+      });
+
+      expect(await getSwipeOutcome('1001')).toBe('noAccessLevel');
+    });
+
+    it('replaces the earlier rights of a card', async () => {
+      const {getSwipeOutcome, writeCredential} = await startFixture();
+      await writeCredential('1001', [ALWAYS]);
+
+      await writeCredential('1001', [FRIDAY_NIGHT]);
+
+      expect(await getSwipeOutcome('1001')).toBe('outsideSchedule');
+    });
+
+    it.each([
+      ['2026-01-05T23:59', false],
+      ['2026-01-06T00:00', true],
+      ['2026-01-07T23:59', true],
+      ['2026-01-08T00:00', false],
+    ])(
+      'includes both validity dates: at %s granted is %s',
+      async (time, isGranted) => {
+        const {getSwipeOutcome, writeCredential} = await startFixture();
+        await writeCredential('1001', [ALWAYS], {
+          validFrom: '2026-01-06',
+          expiresOn: '2026-01-07',
+        });
+
+        const outcome = await getSwipeOutcome('1001', time);
+
+        expect(outcome === 'granted').toBe(isGranted);
+      },
+    );
+
+    it.each([
+      ['2026-01-09T00:00', 'outsideSchedule'],
+      ['2026-01-09T07:59', 'outsideSchedule'],
+      ['2026-01-09T08:00', 'granted'],
+      ['2026-01-09T17:59', 'granted'],
+      ['2026-01-09T18:00', 'outsideSchedule'],
+      ['2026-01-09T22:00', 'granted'],
+      ['2026-01-09T23:59', 'granted'],
+      ['2026-01-10T00:00', 'granted'],
+      ['2026-01-10T05:59', 'granted'],
+      ['2026-01-10T06:00', 'outsideSchedule'],
+      ['2026-01-10T22:00', 'outsideSchedule'],
+    ])(
+      'joins office hours and a night shift: %s is %s',
+      async (time, expectedOutcome) => {
+        const {getSwipeOutcome, writeCredential} = await startFixture();
+        await writeCredential('1001', [OFFICE_HOURS, FRIDAY_NIGHT]);
+
+        const outcome = await getSwipeOutcome('1001', time);
+
+        expect(outcome).toBe(expectedOutcome);
+      },
+    );
+  });
+
+  describe('events', () => {
+    it("records an unknown card's swipe as denied", async () => {
+      const {equipment, events} = await startFixture();
+
+      await equipment.swipeCard('4242');
+
+      await expect
+        .poll(() => events)
+        .toMatchObject([
+          {
+            type: 'AccessDenied',
+            sourceId: 'front',
+            cardNumber: '4242',
+            denialReason: 'unknownCard',
+          },
+        ]);
+    });
+
+    it('delivers the events of a stopped period once, with their own times', async () => {
+      const {equipment, events, getSwipeOutcome, restart} =
+        await startFixture();
+      await getSwipeOutcome('1');
+
+      await restart(async () => {
+        setClock('2026-01-05T13:00:30+01:00');
+        await equipment.swipeCard('2');
+        setClock('2026-01-05T15:00:30+01:00');
+      });
+      await equipment.swipeCard('3');
+
+      await expect
+        .poll(() => events.map(event => event.cardNumber))
+        .toEqual(['1', '2', '3']);
+      expect(events[1]?.time.toISOString()).toMatch(/^2026-01-05T12:00/);
+    });
+
+    it('raises an alarm for a forced door', async () => {
+      const {equipment, events, statusesById} = await startFixture();
+
+      await equipment.setForcedOpen(true);
+
+      await expect
+        .poll(() => events)
+        .toMatchObject([{type: 'DoorForced', sourceId: 'front'}]);
+      expect(statusesById.get('front')?.alarm).toBe('forced');
+    });
+
+    it('ends the alarm when the door closes', async () => {
+      const {equipment, events, statusesById} = await startFixture();
+      await equipment.setForcedOpen(true);
+      await expect.poll(() => events).toHaveLength(1);
+
+      await equipment.setForcedOpen(false);
+
+      await expect.poll(() => events.at(-1)?.type).toBe('DoorClosed');
+      expect(statusesById.get('front')?.alarm).toBeNull();
+    });
+  });
+});

@@ -1,0 +1,61 @@
+import {describe, expect, it} from 'vitest';
+import {convertLocalTime} from '../../../src/adapters/uhppote/clock.js';
+import {setClock} from '../../support/clock.js';
+import {startUhppoteFixture} from '../../support/uhppote/adapterFixture.js';
+
+describe("a controller's clock", () => {
+  it('is set to site time on connecting', async () => {
+    setClock('2026-07-01T10:00:10Z');
+
+    const {controller} = await startUhppoteFixture();
+
+    expect(controller.getClock().toISOString()).toMatch(/^2026-07-01T12:00/);
+  });
+
+  it('is corrected when it drifts', async () => {
+    setClock('2026-07-01T10:00:10Z');
+    const {controller} = await startUhppoteFixture();
+
+    controller.memory.clockOffsetMs -= 120_000;
+
+    await expect
+      .poll(() => controller.getClock().toISOString())
+      .toMatch(/T12:00/);
+  });
+
+  it.each([
+    ['starts', '2026-03-29T00:59:00Z', '2026-03-29T01:00:10Z', /T03:00/],
+    ['ends', '2026-10-25T00:59:00Z', '2026-10-25T01:00:10Z', /T02:00/],
+  ])(
+    'is changed when daylight saving %s',
+    async (_change, before, after, expectedTime) => {
+      setClock(before);
+      const {controller} = await startUhppoteFixture();
+
+      setClock(after);
+
+      await expect
+        .poll(() => controller.getClock().toISOString())
+        .toMatch(expectedTime);
+    },
+  );
+});
+
+describe('convertLocalTime', () => {
+  it.each(['2026-10-25T00:30:00.000Z', '2026-10-25T01:30:00.000Z'])(
+    'places a new record of the repeated hour at %s',
+    instant => {
+      setClock(Date.parse(instant) + 2000);
+
+      const time = convertLocalTime('2026-10-25T02:30:00', 'Europe/Paris');
+
+      expect(time.toISOString()).toBe(instant);
+    },
+  );
+
+  it('does not date a record in the future', () => {
+    const time = convertLocalTime('2099-01-01T00:00:00', 'Europe/Paris');
+
+    expect(time.getTime()).toBeLessThanOrEqual(Date.now());
+  });
+});

@@ -1,0 +1,231 @@
+import {describe, expect, it} from 'vitest';
+import {createDeadline} from '../../support/recordedAdapter.js';
+import {startUhppoteFixture} from '../../support/uhppote/adapterFixture.js';
+import {MODE_CODES} from '../../support/uhppote/controllerModel.js';
+import {
+  openLoopbackSocket,
+  startFakeController,
+  type FakeController,
+  type ReceivedRequest,
+} from '../../support/uhppote/fakeController.js';
+import type {FunctionName} from '../../support/uhppote/functionHandlers.js';
+import {ALWAYS} from '../../support/uhppote/testSiteFile.js';
+
+const UNCONFIRMED = {failure: 'unconfirmed'};
+
+/** Hands each request of `functionName` to `handleRequest` in place of the controller. */
+function interceptFunction(
+  controller: FakeController,
+  functionName: FunctionName,
+  handleRequest?: (request: ReceivedRequest) => void,
+) {
+  controller.setInterceptor(request => {
+    if (request.functionName === functionName) {
+      handleRequest?.(request);
+    }
+    return request.functionName === functionName;
+  });
+}
+
+describe('confirmation', () => {
+  it('drives the relay that the access point is wired to', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+
+    await adapter.setMode('vault', 'open');
+
+    expect([1, 2, 3, 4].filter(controller.isRelayActive)).toEqual([3]);
+  });
+
+  it('does not confirm an acknowledged unlock that leaves the relay off', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    controller.getDoor(1).isRelayStuck = true;
+
+    const command = adapter.setMode('front', 'open');
+
+    await expect(command).rejects.toMatchObject(UNCONFIRMED);
+  });
+
+  it('does not confirm an acknowledged pulse that leaves the relay off', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    controller.getDoor(1).isRelayStuck = true;
+
+    const command = adapter.pulseRelay('front', createDeadline());
+
+    await expect(command).rejects.toMatchObject(UNCONFIRMED);
+  });
+
+  it("does not let someone's swipe confirm a lost pulse", async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    interceptFunction(controller, 'openDoor', () => controller.startPulse(1));
+
+    const command = adapter.pulseRelay('front', createDeadline());
+
+    await expect(command).rejects.toMatchObject(UNCONFIRMED);
+  });
+
+  it('confirms a lock only once an earlier pulse has ended', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    controller.getDoor(1).pulseEndTime = Date.now() + 500;
+
+    await adapter.setMode('front', 'controlled');
+
+    expect(controller.isRelayActive(1)).toBe(false);
+  });
+});
+
+describe('an unreliable network', () => {
+  it('never repeats open-door when its reply is lost', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    interceptFunction(controller, 'openDoor', request => request.execute());
+
+    const command = adapter.pulseRelay('front', createDeadline());
+
+    await expect(command).rejects.toMatchObject(UNCONFIRMED);
+    expect(controller.listRequests('openDoor')).toHaveLength(1);
+  });
+
+  it('repeats a lost mode change', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    interceptFunction(controller, 'setDoorControl', () =>
+      controller.setInterceptor(),
+    );
+
+    const status = await adapter.setMode('front', 'open');
+
+    expect(status.mode).toBe('open');
+  });
+
+  it('does not repeat a mode change after its deadline', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    const deadline = createDeadline();
+    interceptFunction(controller, 'setDoorControl', () =>
+      deadline.setTime(Date.now() - 1),
+    );
+
+    const command = adapter.setMode('front', 'open', deadline);
+
+    await expect(command).rejects.toMatchObject(UNCONFIRMED);
+    expect(controller.listRequests('setDoorControl')).toHaveLength(1);
+  });
+
+  it('does not take a late reply for the answer to a later request', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    let sendLateReply: (() => void) | undefined;
+    interceptFunction(controller, 'openDoor', request => {
+      const reply = request.execute();
+      sendLateReply?.();
+      sendLateReply = () => request.sendReply(reply);
+    });
+    await adapter.pulseRelay('front', createDeadline()).catch(() => {});
+
+    const command = adapter.pulseRelay('front', createDeadline());
+
+    await expect(command).rejects.toMatchObject(UNCONFIRMED);
+  });
+
+  it('ignores a reply from another source', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    const foreignSocket = await openLoopbackSocket();
+    interceptFunction(controller, 'openDoor', request =>
+      foreignSocket.send(
+        request.execute(),
+        request.senderPort,
+        controller.connection.address,
+      ),
+    );
+
+    const command = adapter.pulseRelay('front', createDeadline());
+
+    await expect(command).rejects.toMatchObject(UNCONFIRMED);
+  });
+
+  it('works through truncated and duplicated replies', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    controller.setInterceptor(({execute, sendReply}) => {
+      const reply = execute();
+      [reply.subarray(0, 9), reply, reply].forEach(sendReply);
+      return true;
+    });
+    await adapter.setMode('front', 'open');
+
+    const status = await adapter.setMode('front', 'controlled');
+
+    expect(status).toMatchObject({mode: 'controlled', isRelayActive: false});
+  });
+
+  it('rejects a pending command when the adapter stops', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    interceptFunction(controller, 'setDoorControl', () => void adapter.stop());
+
+    const command = adapter.setMode('front', 'open');
+
+    await expect(command).rejects.toMatchObject(UNCONFIRMED);
+  });
+});
+
+describe('isolation', () => {
+  it('completes a command while another controller is still timing out', async () => {
+    const deadController = await startFakeController(423100002);
+    deadController.setOnline(false);
+    const {adapter, listener} = await startUhppoteFixture(
+      (_controller, siteFile) => {
+        siteFile.uhppote = {requestTimeoutMs: 3000};
+        siteFile.controllers.unshift({
+          id: 'dead',
+          name: 'Dead',
+          ...deadController.connection,
+        });
+      },
+    );
+
+    await adapter.setMode('front', 'open');
+
+    expect(listener.onConnectionChange).not.toHaveBeenCalledWith('dead', false);
+  });
+
+  it('sends a door command ahead of a card upload', async () => {
+    const {adapter, controller, writeCredential} = await startUhppoteFixture();
+    const uploads = Array.from({length: 100}, (_value, index) =>
+      writeCredential(String(1000 + index), [ALWAYS]),
+    );
+
+    await adapter.setMode('front', 'open');
+
+    expect(controller.listCardNumbers().length).toBeLessThanOrEqual(2);
+    await Promise.all(uploads);
+  });
+});
+
+describe('modes set by other software', () => {
+  it('reports a door that was opened', async () => {
+    const {controller, statusesById} = await startUhppoteFixture();
+
+    controller.getDoor(1).modeCode = MODE_CODES.open;
+
+    await expect.poll(() => statusesById.get('front')?.mode).toBe('open');
+  });
+
+  it('replaces the mode that blocks the exit button', async () => {
+    const {controller} = await startUhppoteFixture(({getDoor}) => {
+      getDoor(1).modeCode = MODE_CODES.closed;
+    });
+
+    expect(controller.getDoor(1).modeCode).toBe(MODE_CODES.controlled);
+  });
+
+  it('secures an open relay that the site file does not list', async () => {
+    const {controller} = await startUhppoteFixture(({getDoor}) => {
+      getDoor(2).modeCode = MODE_CODES.open;
+    });
+
+    expect(controller.isRelayActive(2)).toBe(false);
+  });
+
+  it('applies the configured unlock time', async () => {
+    const {controller} = await startUhppoteFixture(({getDoor}) => {
+      getDoor(1).unlockSeconds = 200;
+    });
+
+    expect(controller.getDoor(1).unlockSeconds).toBe(5);
+  });
+});
