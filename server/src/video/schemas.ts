@@ -6,7 +6,10 @@ export const cameraSchema = z
     id: z.string(),
     name: z.string(),
     siteId: z.string(),
-    doorIds: z.array(z.string()).describe('Doors that the camera covers'),
+    siteName: z.string(),
+    doors: z
+      .array(z.object({id: z.string(), name: z.string()}))
+      .describe('Doors that the camera covers'),
   })
   .meta({id: 'Camera'});
 

@@ -15,9 +15,11 @@ export function listCameras({site}: AppContext): Camera[] {
     id,
     name,
     siteId,
-    doorIds: site.doors
+    siteName:
+      site.sites.find(building => building.id === siteId)?.name ?? siteId,
+    doors: site.doors
       .filter(door => door.cameraId === id)
-      .map(door => door.id),
+      .map(door => ({id: door.id, name: door.name})),
   }));
 }
 

@@ -32,7 +32,8 @@ describe('GET /cameras', () => {
       id: CAMERA_ID,
       name: 'Loading dock camera',
       siteId: 'warehouse',
-      doorIds: ['d18'],
+      siteName: 'Warehouse',
+      doors: [{id: 'd18', name: 'Loading dock'}],
     });
   });
 });
