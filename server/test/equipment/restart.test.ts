@@ -1,4 +1,5 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
+import {demoSite} from '../../dev/demoSite.js';
 import type {IntrusionAdapter} from '../../src/adapters/intrusion.js';
 import {advanceClockByMinutes, setClock} from '../support/clock.js';
 import {
@@ -68,6 +69,20 @@ describe('start-up', () => {
       state: 'locked',
       isOverridden: true,
     });
+  });
+
+  it('drops the override of a door that left the site definition', async () => {
+    const site = {...demoSite};
+    const server = await startTestServer({site});
+    const client = await connectConsole(server);
+    await client.executeCommand({action: 'unlock', targetIds: ['d12']});
+    const {accessControl} = server.simulator.adapters;
+    vi.spyOn(accessControl, 'start').mockResolvedValueOnce();
+
+    await server.restart(() => (site.doors = []));
+    await server.restart(() => (site.doors = demoSite.doors));
+
+    expect(await client.getDoor('d12')).toMatchObject({isOverridden: false});
   });
 
   it("keeps the time of a door's last change and raises its revision", async () => {
