@@ -47,10 +47,7 @@ export type RowByReportType = {
   };
 };
 
-/**
- * In `source`, $1 and $2 are the bounds of the range. In `columns`, $3 is the
- * site's current date for `date` bounds, and its time zone for `timestamp` bounds.
- */
+/** $1 and $2 are the bounds of the range. With timestamp bounds, `columns` has the time zone in $3. */
 type RowQuery = {
   boundType: 'date' | 'timestamp';
   columns: string;
@@ -65,8 +62,7 @@ function formatSiteTimeColumn(columnName: string): string {
 const SITE_TIME_COLUMN = `${formatSiteTimeColumn('time')} AS "siteTime"`;
 const EVENT_COLUMNS = `${SITE_TIME_COLUMN}, type, source_name AS "sourceName"`;
 const TIME_CONDITION = 'time >= $1 AND time < $2';
-const CARD_COLUMNS = `number, first_name AS "firstName", last_name AS "lastName",
-  CASE WHEN state <> 'lost' AND expires_on < $3 THEN 'expired' ELSE state END AS state,
+const CARD_COLUMNS = `number, first_name AS "firstName", last_name AS "lastName", state,
   valid_from AS "validFrom", expires_on AS "expiresOn"`;
 const VALIDITY_CONDITION =
   '(expires_on IS NULL OR expires_on >= $1) AND (valid_from IS NULL OR valid_from <= $2)';
@@ -122,7 +118,7 @@ function getRangeBounds(query: RowQuery, {from, to, timeZone}: ReportRange) {
   return [start.toJSDate(), end.toJSDate()];
 }
 
-/** Stops counting at `maxRowCount + 1`, which bounds the cost of a refusal. */
+/** Stops reading after `maxRowCount` rows, which bounds the cost of a refusal. */
 export async function exceedsRowCount(
   database: Queryable,
   type: ReportType,
@@ -145,11 +141,10 @@ export async function* readRowBatches<Type extends ReportType>(
 ): AsyncGenerator<RowByReportType[Type][]> {
   const query = QUERY_BY_REPORT_TYPE[type];
   const bounds = getRangeBounds(query, range);
-  const siteDate = DateTime.now().setZone(range.timeZone).toISODate();
   const cursor = client.query(
     new Cursor<RowByReportType[Type]>(
       `SELECT ${query.columns} FROM ${query.source} ORDER BY ${query.order}`,
-      [...bounds, query.boundType === 'date' ? siteDate : range.timeZone],
+      query.boundType === 'date' ? bounds : [...bounds, range.timeZone],
     ),
   );
   let rows = await cursor.read(BATCH_ROW_COUNT);

@@ -9,6 +9,7 @@ import type {ReportFailure} from '../schemas.js';
 import {composeMail} from './composeMail.js';
 
 const MAX_ATTACHMENT_BYTE_COUNT = 15_000_000;
+const SMTP_LOGIN_REQUIRED = 530;
 const SMTP_MESSAGE_TOO_LARGE = 552;
 
 type DeliveryFailure = {
@@ -87,7 +88,7 @@ function classifySmtpError(error: unknown): DeliveryFailure {
   if (responseCode === SMTP_MESSAGE_TOO_LARGE) {
     return {error: 'fileTooLarge'};
   }
-  if (code === 'EAUTH') {
+  if (code === 'EAUTH' || responseCode === SMTP_LOGIN_REQUIRED) {
     return {error: 'mailLoginRefused', isTemporary};
   }
   return {

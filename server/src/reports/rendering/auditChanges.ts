@@ -3,7 +3,7 @@ import type {ReportText} from '../text/index.js';
 
 type AuditValue = AuditSnapshot[string] | undefined;
 
-/** One line per field. With both snapshots, only the fields that differ are listed. */
+/** One line per field. A field of both snapshots is listed only when it changed. */
 export function describeAuditChanges(
   before: AuditSnapshot | null,
   after: AuditSnapshot | null,
@@ -12,23 +12,26 @@ export function describeAuditChanges(
   const fieldLabels: Record<string, string> = text.audit.fields;
   return Object.keys({...before, ...after})
     .flatMap(field => {
-      const formatValue = (value: AuditValue) =>
-        formatAuditValue(field, value, text);
-      const description =
-        before && after
-          ? describeChange(before[field], after[field], formatValue)
-          : formatValue((before ?? after)?.[field]);
-      return description
-        ? `${fieldLabels[field] ?? field}: ${description}`
-        : [];
+      const description = describeField(
+        field,
+        before?.[field],
+        after?.[field],
+        text,
+      );
+      // A command records the state that it found, and no resulting state.
+      const isPreviousState = field === 'state' && after && !(field in after);
+      const label =
+        fieldLabels[isPreviousState ? 'previousState' : field] ?? field;
+      return description ? `${label}: ${description}` : [];
     })
     .join('\n');
 }
 
-function describeChange(
+function describeField(
+  field: string,
   before: AuditValue,
   after: AuditValue,
-  formatValue: (value: AuditValue) => string,
+  text: ReportText,
 ): string {
   if (Array.isArray(before) && Array.isArray(after)) {
     return [
@@ -36,10 +39,15 @@ function describeChange(
       ...subtractItems(before, after).map(item => `− ${item}`),
     ].join(', ');
   }
-  const [beforeText, afterText] = [before, after].map(formatValue);
-  return beforeText === afterText
+  // eventType never changes; it names the alarm that was acknowledged.
+  if (before === undefined || after === undefined || field === 'eventType') {
+    return formatValue(field, after ?? before, text);
+  }
+  return before === after
     ? ''
-    : `${beforeText || '—'} → ${afterText || '—'}`;
+    : [before, after]
+        .map(value => formatValue(field, value, text) || '—')
+        .join(' → ');
 }
 
 function subtractItems(items: string[], excludedItems: string[]): string[] {
@@ -47,7 +55,7 @@ function subtractItems(items: string[], excludedItems: string[]): string[] {
   return items.filter(item => !excludedItemSet.has(item));
 }
 
-function formatAuditValue(
+function formatValue(
   field: string,
   value: AuditValue,
   text: ReportText,
@@ -59,10 +67,11 @@ function formatAuditValue(
     return value.join(', ');
   }
   const valueText = String(value ?? '');
-  const labels: Record<string, Record<string, string>> = {
-    state: text.cardStates,
-    action: text.audit.commands,
-    type: text.eventTypes,
+  const labelsByField: Record<string, Record<string, string>> = {
+    state: {...text.cardStates, ...text.audit.states},
+    command: text.audit.commands,
+    eventType: text.eventTypes,
+    view: text.audit.views,
   };
-  return labels[field]?.[valueText] ?? valueText;
+  return labelsByField[field]?.[valueText] ?? valueText;
 }

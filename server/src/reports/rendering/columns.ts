@@ -1,3 +1,4 @@
+import {getDisplayState} from '../../cards/readService.js';
 import type {CardRow, RowByReportType} from '../rowRepository.js';
 import type {ReportType} from '../schemas.js';
 import type {ReportText} from '../text/index.js';
@@ -7,7 +8,7 @@ import type {ReportColumn} from './reportDocument.js';
 type ColumnDefinition<Row> = {
   name: keyof ReportText['columns'];
   valueType?: ReportColumn['valueType'];
-  getValue: (row: Row, text: ReportText) => string | null;
+  getValue: (row: Row, text: ReportText, siteDate: string) => string | null;
 };
 
 const TIME_COLUMN: ColumnDefinition<{siteTime: string}> = {
@@ -20,7 +21,11 @@ const CARD_COLUMNS: ColumnDefinition<CardRow>[] = [
   {name: 'firstName', getValue: row => row.firstName},
   {name: 'lastName', getValue: row => row.lastName},
   {name: 'cardNumber', getValue: row => row.number},
-  {name: 'state', getValue: (row, text) => text.cardStates[row.state]},
+  {
+    name: 'state',
+    getValue: (row, text, siteDate) =>
+      text.cardStates[getDisplayState(row, siteDate)],
+  },
   {name: 'validFrom', valueType: 'date', getValue: row => row.validFrom},
   {name: 'expiresOn', valueType: 'date', getValue: row => row.expiresOn},
 ];

@@ -1,13 +1,18 @@
-/** Entry of the child process: takes one RenderTask and writes the file to stdout. */
+/** Entry of the child process: takes one RenderTask and writes the file to a pipe. */
 import {once} from 'node:events';
-import {constants, setPriority} from 'node:os';
+import {Socket} from 'node:net';
 import {createPool} from '../../db/pool.js';
 import {createLogger} from '../../logger.js';
 import {readRowBatches} from '../rowRepository.js';
 import type {ReportFormat, ReportType} from '../schemas.js';
 import {TEXT_BY_LANGUAGE} from '../text/index.js';
 import {COLUMNS_BY_REPORT_TYPE} from './columns.js';
-import type {RenderResult, RenderTask, ReportWriter} from './reportDocument.js';
+import {
+  OUTPUT_FILE_DESCRIPTOR,
+  type RenderResult,
+  type RenderTask,
+  type ReportWriter,
+} from './reportDocument.js';
 
 // Each writer's library takes a noticeable time to load, so only one is imported.
 const WRITER_LOADERS: Record<ReportFormat, () => Promise<ReportWriter>> = {
@@ -32,7 +37,9 @@ async function renderReport<Type extends ReportType>(
   async function* formatRowBatches() {
     for await (const rows of readRowBatches(client, type, task.range)) {
       rowCount += rows.length;
-      yield rows.map(row => columns.map(column => column.getValue(row, text)));
+      yield rows.map(row =>
+        columns.map(column => column.getValue(row, text, task.siteDate)),
+      );
     }
   }
 
@@ -47,13 +54,11 @@ async function renderReport<Type extends ReportType>(
       })),
       rowBatches: formatRowBatches(),
     },
-    process.stdout,
+    new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false}),
   );
   return {rowCount};
 }
 
-// Door commands must not wait for a report when the machine has few cores.
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 // The channel closes when the server dies, and nobody would read the file.
 process.on('disconnect', () => process.exit(1));
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert';
 import {fork} from 'node:child_process';
 import {extname} from 'node:path';
+import {Readable} from 'node:stream';
+import {convertToSiteTime} from '../../access/schedule.js';
 import type {BaseContext} from '../../context.js';
 import {deleteReportFile, writeReportFile} from '../fileRepository.js';
 import {
@@ -8,7 +10,11 @@ import {
   type StoredReportJob,
 } from '../jobRepository.js';
 import {summarizeReport} from '../summary.js';
-import type {RenderResult, RenderTask} from './reportDocument.js';
+import {
+  OUTPUT_FILE_DESCRIPTOR,
+  type RenderResult,
+  type RenderTask,
+} from './reportDocument.js';
 
 const FILE_RETENTION_MS = 7 * 24 * 60 * 60_000;
 const RENDER_TIMEOUT_MS = 10 * 60_000;
@@ -31,7 +37,7 @@ export async function renderReportFile(
   // An interrupted attempt leaves chunks behind.
   await deleteReportFile(database, job.id);
   const child = fork(RENDER_PROCESS_URL, {
-    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    stdio: ['ignore', 'inherit', 'inherit', 'pipe', 'ipc'],
     timeout: RENDER_TIMEOUT_MS,
     signal,
   });
@@ -43,18 +49,20 @@ export async function renderReportFile(
     );
   });
   try {
-    assert(child.stdout, 'The render process has no stdout pipe');
+    const output = child.stdio[OUTPUT_FILE_DESCRIPTOR];
+    assert(output instanceof Readable, 'The render process has no output pipe');
     child.send({
       databaseUrl: config.databaseUrl,
       type: job.type,
       format: job.format,
       language: job.language,
       range: {from: job.from, to: job.to, timeZone: site.timeZone},
+      siteDate: convertToSiteTime(new Date(), site.timeZone).date,
       summary: summarizeReport(job, site),
     } satisfies RenderTask);
     const [rowCount, byteCount] = await Promise.all([
       rowCountPromise,
-      writeReportFile(database, job.id, child.stdout),
+      writeReportFile(database, job.id, output),
     ]);
     return await markReportFileComplete(database, job.id, {
       rowCount,

@@ -4,6 +4,9 @@ import type {ReportFormat, ReportLanguage, ReportType} from '../schemas.js';
 import type {ReportSummary} from '../summary.js';
 import type {ReportText} from '../text/index.js';
 
+/** The render process writes the file here. stdout cannot be ended, which the writers wait for. */
+export const OUTPUT_FILE_DESCRIPTOR = 3;
+
 /** The message from the server to the render process. */
 export type RenderTask = {
   databaseUrl: string;
@@ -11,10 +14,12 @@ export type RenderTask = {
   format: ReportFormat;
   language: ReportLanguage;
   range: ReportRange;
+  /** The current date at the site, which decides whether a card has expired. */
+  siteDate: string;
   summary: ReportSummary;
 };
 
-/** The reply, sent after the whole file has been written to stdout. */
+/** The reply, sent after the whole file has been written. */
 export type RenderResult = {rowCount: number};
 
 export type ReportColumn = {

@@ -1,0 +1,265 @@
+import {beforeAll, describe, expect, it} from 'vitest';
+import type {NewEvent} from '../../src/events/writer.js';
+import {setClock} from '../support/clock.js';
+import {signInOperator, type SignedInOperator} from '../support/operators.js';
+import {shareTestServer, startTestServer} from '../support/testServer.js';
+import {readCsvRows, readPdfPages, readXlsxSheet} from './fileReaders.js';
+import {insertDoorEvents, renderReport} from './support.js';
+
+function createEvent(
+  type: NewEvent['type'],
+  time: string,
+  cardNumber?: string,
+): NewEvent {
+  return {type, time: new Date(time), sourceId: 'd12', cardNumber};
+}
+
+describe('a site with cards and events', () => {
+  const server = shareTestServer();
+  let api: SignedInOperator['api'];
+
+  beforeAll(async () => {
+    ({api} = await signInOperator(server, undefined, 'Inès Moreau'));
+    const {body: level} = await api
+      .post('/access-levels')
+      .send({
+        name: 'Staff',
+        entries: [{targetType: 'door', targetId: 'd12', scheduleId: 'always'}],
+      })
+      .expect(201);
+    for (const card of [
+      {
+        number: '00000000000000001001',
+        firstName: 'Zoë',
+        lastName: 'Иванова',
+        pin: '918273',
+        accessLevelIds: [level.id],
+      },
+      {
+        number: '2',
+        firstName: '=1+1',
+        lastName: '<b>',
+        expiresOn: '2026-07-01',
+      },
+      {
+        number: '3',
+        firstName: 'Expired',
+        lastName: 'Before',
+        expiresOn: '2026-06-30',
+      },
+      {
+        number: '4',
+        firstName: 'Valid',
+        lastName: 'After',
+        validFrom: '2026-08-01',
+      },
+    ]) {
+      await api.post('/cards').send(card).expect(201);
+    }
+    await server.context.events.ingest([
+      createEvent('ExitRequested', '2026-06-30T23:59:59+01:00'),
+      createEvent('AccessGranted', '2026-07-01T00:00:00+01:00', '1001'),
+      createEvent('DoorForced', '2026-07-31T23:59:59.999+01:00'),
+      createEvent('DoorHeldOpen', '2026-08-01T00:00:00+01:00'),
+    ]);
+  });
+
+  it('lists the door events of whole days at the site', async () => {
+    const rows = readCsvRows(await renderReport(api));
+
+    expect(rows.map(row => [row[0], row[2], row[3]])).toEqual([
+      ['Time (Europe/London)', 'Event', 'Cardholder'],
+      ['2026-07-01 00:00:00', 'Access granted', 'Zoë Иванова'],
+      ['2026-07-31 23:59:59', 'Door forced open', ''],
+    ]);
+  });
+
+  it('lists only alarms in the alarm history, with their acknowledgement', async () => {
+    const {body} = await api.get('/events').query({type: 'DoorForced'});
+    await api
+      .post(`/events/${body.items[0].id}/acknowledgement`)
+      .send({comment: 'Guard dispatched'});
+
+    const [, ...rows] = readCsvRows(
+      await renderReport(api, {type: 'alarmHistory'}),
+    );
+
+    expect(rows).toEqual([
+      [
+        '2026-07-31 23:59:59',
+        'Door forced open',
+        'Critical',
+        body.items[0].message,
+        expect.stringMatching(/^\d{4}-/),
+        'Inès Moreau',
+        'Guard dispatched',
+      ],
+    ]);
+  });
+
+  it('lists the cards valid at some time in the range, without their PIN', async () => {
+    setClock('2026-08-15');
+
+    const [, ...rows] = readCsvRows(
+      await renderReport(api, {type: 'cardList'}),
+    );
+
+    expect(rows).toEqual([
+      ["'=1+1", '<b>', '2', 'Expired', '', '2026-07-01', ''],
+      ['Zoë', 'Иванова', '00000000000000001001', 'Active', '', '', 'Staff'],
+    ]);
+  });
+
+  it('lists the members of each access level', async () => {
+    const [, ...rows] = readCsvRows(
+      await renderReport(api, {type: 'accessLevelMembers'}),
+    );
+
+    expect(rows.map(row => row.slice(0, 3))).toEqual([
+      ['Staff', 'Zoë', 'Иванова'],
+    ]);
+  });
+
+  it('writes in the requested language', async () => {
+    const rows = readCsvRows(await renderReport(api, {language: 'fr'}));
+
+    expect(rows.map(row => row[2])).toEqual([
+      'Événement',
+      'Accès autorisé',
+      'Porte forcée',
+    ]);
+  });
+
+  it('starts a CSV file with a byte order mark', async () => {
+    const file = await renderReport(api);
+
+    expect([...file.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  });
+
+  it('keeps a formula, markup and a card number as text in XLSX', async () => {
+    const sheet = await readXlsxSheet(
+      await renderReport(api, {type: 'cardList', format: 'xlsx'}),
+    );
+
+    const values = ['A2', 'B2', 'C3'].map(cell => sheet.getCell(cell).value);
+    expect(values).toEqual(['=1+1', '<b>', '00000000000000001001']);
+  });
+
+  it('writes real dates, in the time of the site, to XLSX', async () => {
+    const sheet = await readXlsxSheet(
+      await renderReport(api, {format: 'xlsx'}),
+    );
+
+    expect(sheet.getCell('A2')).toMatchObject({
+      value: new Date('2026-07-01T00:00:00Z'),
+      numFmt: 'yyyy-mm-dd hh:mm:ss',
+    });
+  });
+
+  it('gives XLSX a frozen header, filters and fitted columns', async () => {
+    const sheet = await readXlsxSheet(
+      await renderReport(api, {type: 'cardList', format: 'xlsx'}),
+    );
+
+    expect(sheet.views).toMatchObject([{state: 'frozen', ySplit: 1}]);
+    expect(sheet.autoFilter).toBe('A1:G3');
+    expect(sheet.getColumn('C').width).toBeGreaterThan(20);
+  });
+
+  it('names the requester on the second XLSX sheet', async () => {
+    const sheet = await readXlsxSheet(
+      await renderReport(api, {format: 'xlsx'}),
+      1,
+    );
+
+    expect(sheet.getColumn('B').values).toContain('Inès Moreau');
+  });
+
+  it('keeps accented, Cyrillic and markup names as text in PDF', async () => {
+    const [page] = await readPdfPages(
+      await renderReport(api, {type: 'cardList', format: 'pdf'}),
+    );
+
+    expect(page).toContain('Zoë Иванова');
+    expect(page).toContain('=1+1 <b>');
+  });
+
+  it('heads a PDF with its title, sites, range, time zone and requester', async () => {
+    const [page] = await readPdfPages(await renderReport(api, {format: 'pdf'}));
+
+    expect(page).toMatch(
+      /Door events.+Head office, Warehouse.+1 July 2026 – 31 July 2026.+Europe\/London.+Inès Moreau/s,
+    );
+  });
+
+  it.each([
+    ['csv', async (file: Buffer) => readCsvRows(file)[1]?.[0]],
+    [
+      'xlsx',
+      async (file: Buffer) => (await readXlsxSheet(file)).getCell('A2').text,
+    ],
+    ['pdf', async (file: Buffer) => (await readPdfPages(file))[0]],
+  ] as const)('says that an empty %s has no rows', async (format, readText) => {
+    const file = await renderReport(api, {
+      format,
+      from: '2020-01-01',
+      to: '2020-01-01',
+    });
+
+    expect(await readText(file)).toContain('This report has no rows.');
+  });
+});
+
+describe('a long report', () => {
+  it('repeats the table header and numbers every PDF page', async () => {
+    const server = await startTestServer();
+    const {api} = await signInOperator(server);
+    await insertDoorEvents(server, 60);
+
+    const pages = await readPdfPages(await renderReport(api, {format: 'pdf'}));
+
+    expect(pages).toEqual(
+      [1, 2, 3].map(pageNumber =>
+        expect.stringMatching(
+          new RegExp(`Time Door Event.+Page ${pageNumber} of 3`, 's'),
+        ),
+      ),
+    );
+    expect(pages.join().match(/Exit button pressed/g)).toHaveLength(60);
+  });
+
+  it('holds every row of several cursor batches and file chunks', async () => {
+    const server = await startTestServer();
+    const {api} = await signInOperator(server);
+    await insertDoorEvents(server, 8500);
+
+    const [, ...rows] = readCsvRows(await renderReport(api));
+
+    expect(new Set(rows.map(row => row[0])).size).toBe(8500);
+  });
+});
+
+describe('the audit trail report', () => {
+  it('shows who changed what, with the values before and after', async () => {
+    setClock('2026-07-10T12:00:00Z');
+    const server = await startTestServer();
+    const {api} = await signInOperator(server, undefined, 'Inès Moreau');
+    const {body: card} = await api
+      .post('/cards')
+      .send({number: '1', firstName: 'Mei', lastName: 'Lin'});
+    await api
+      .put(`/cards/${card.id}`)
+      .send({...card, state: 'suspended'})
+      .expect(200);
+
+    const rows = readCsvRows(await renderReport(api, {type: 'auditTrail'}));
+
+    expect(rows).toContainEqual([
+      expect.stringContaining('2026-07-10 13:00'),
+      'Inès Moreau',
+      'Card changed',
+      expect.stringContaining('Mei Lin'),
+      'State: Active → Suspended',
+    ]);
+  });
+});

@@ -1,0 +1,142 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import pg from 'pg';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
+import {readDevEnvironment} from '../../dev/environment.js';
+import {ADVISORY_LOCK_KEYS} from '../../src/db/advisoryLocks.js';
+import type {TestServer} from '../support/testServer.js';
+import {
+  createMailEnvironment,
+  postReportJob,
+  runReport,
+  startServerWithMailSink,
+  waitForJobStatus,
+} from './support.js';
+
+async function connectToDatabase(server: TestServer): Promise<pg.Client> {
+  const client = new pg.Client(server.context.config.databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
+  return client;
+}
+
+/** Makes the renderer of a card list wait for a table lock. Submitting the job does not read that table. */
+async function blockCardListRendering(server: TestServer) {
+  const [lockClient, client] = await Promise.all([
+    connectToDatabase(server),
+    connectToDatabase(server),
+  ]);
+  await lockClient.query('BEGIN; LOCK TABLE access_levels');
+  const blockedRenderers = `pg_stat_activity WHERE datname = current_database()
+    AND wait_event_type = 'Lock' AND query LIKE '%accessLevelNames%'`;
+  return {
+    waitForRenderer: () =>
+      expect
+        .poll(
+          async () =>
+            (await client.query(`SELECT FROM ${blockedRenderers}`)).rowCount,
+        )
+        .toBe(1),
+    disconnectRenderer: () =>
+      client.query(`SELECT pg_terminate_backend(pid) FROM ${blockedRenderers}`),
+    release: () => lockClient.query('ROLLBACK'),
+  };
+}
+
+/** Replaces the server by a child process, kills that once `reachCrashPoint` resolves, and starts the server again. */
+async function crashServer(
+  server: TestServer,
+  smtpUrl: string,
+  reachCrashPoint: () => Promise<unknown>,
+  afterCrash?: () => unknown,
+) {
+  const client = await connectToDatabase(server);
+  await server.restart(async () => {
+    const child = fork(new URL('serverProcess.ts', import.meta.url), {
+      env: {
+        ...readDevEnvironment(),
+        ...createMailEnvironment(smtpUrl),
+        DATABASE_URL: server.context.config.databaseUrl,
+        HOST: '127.0.0.1',
+        PORT: new URL(server.url).port,
+      },
+    });
+    onTestFinished(() => void child.kill('SIGKILL'));
+    await once(child, 'message');
+    await reachCrashPoint();
+    child.kill('SIGKILL');
+    await once(child, 'exit');
+    // Returns once PostgreSQL has freed the killed process's instance lock.
+    await client.query('SELECT pg_advisory_xact_lock($1)', [
+      ADVISORY_LOCK_KEYS.instance,
+    ]);
+    await afterCrash?.();
+  });
+}
+
+describe('report job recovery', {timeout: 60_000}, () => {
+  it('sends the report once after the server is killed while rendering', async () => {
+    const {server, api, sink} = await startServerWithMailSink();
+    let jobId = '';
+    let releaseLock = async (): Promise<unknown> => null;
+
+    await crashServer(
+      server,
+      sink.smtpUrl,
+      async () => {
+        const block = await blockCardListRendering(server);
+        releaseLock = block.release;
+        jobId = (await postReportJob(api, {type: 'cardList'})).body.id;
+        await block.waitForRenderer();
+      },
+      () => releaseLock(),
+    );
+
+    expect((await waitForJobStatus(api, jobId)).status).toBe('sent');
+    expect(sink.messages).toHaveLength(1);
+  });
+
+  it('fails a job without mailing again after the server is killed while mailing', async () => {
+    const onData = vi.fn();
+    const {server, api, sink} = await startServerWithMailSink({onData});
+    let jobId = '';
+
+    await crashServer(server, sink.smtpUrl, async () => {
+      jobId = (await postReportJob(api)).body.id;
+      await expect.poll(() => onData).toHaveBeenCalled();
+    });
+
+    expect(await waitForJobStatus(api, jobId)).toMatchObject({
+      status: 'failed',
+      error: 'interrupted',
+      file: expect.any(Object),
+    });
+    expect(onData).toHaveBeenCalledOnce();
+  });
+
+  it('stops without waiting for a mail server that does not reply', async () => {
+    const onData = vi.fn();
+    const {server, api} = await startServerWithMailSink({onData});
+    const {body: job} = await postReportJob(api);
+    await expect.poll(() => onData).toHaveBeenCalled();
+
+    await server.restart();
+
+    expect((await waitForJobStatus(api, job.id)).error).toBe('interrupted');
+  });
+
+  it('fails a job whose render process crashes, and runs the next', async () => {
+    const {server, api} = await startServerWithMailSink();
+    const block = await blockCardListRendering(server);
+    const {body: job} = await postReportJob(api, {type: 'cardList'});
+    await block.waitForRenderer();
+
+    await block.disconnectRenderer();
+
+    expect(await waitForJobStatus(api, job.id)).toMatchObject({
+      error: 'renderingFailed',
+      file: null,
+    });
+    expect((await runReport(api)).status).toBe('sent');
+  });
+});
