@@ -57,6 +57,7 @@ export function renderPortrait(person: Person): Promise<Buffer> {
     hair: person.isFemale ? LONG_HAIR : SHORT_HAIR,
     lips: SMILING_LIPS,
     beardProbability: person.isFemale ? 0 : 25,
+    glasses: ['variant03', 'variant11'],
     glassesProbability: 15,
     gestureProbability: 0,
     bodyIconProbability: 0,

@@ -90,16 +90,17 @@ function refineDenialReason(
   card: PresentedCard | undefined,
   timeZone: string,
 ): DenialReason | undefined {
-  if (!card || event.type !== 'AccessDenied') {
-    return event.denialReason;
+  const {denialReason} = event;
+  if (!card || event.type !== 'AccessDenied' || denialReason === 'wrongPin') {
+    return denialReason;
   }
+  // A controller that checked the schedule held the card, whatever its state has become since.
+  const state = denialReason === 'outsideSchedule' ? 'active' : card.state;
   const decision = decideAccess(
-    card,
+    {...card, state},
     card.grants,
     event.sourceId,
     convertToSiteTime(event.time, timeZone),
   );
-  return decision.isGranted || event.denialReason === 'wrongPin'
-    ? event.denialReason
-    : decision.denialReason;
+  return decision.isGranted ? denialReason : decision.denialReason;
 }
