@@ -4,11 +4,7 @@ import type {BaseContext} from '../context.js';
 import {createControllerWorker, type TaskStore} from './controllerWorker.js';
 import {enqueueControllerReload} from './queueRepository.js';
 import {createStatusPublisher} from './statusPublisher.js';
-import {
-  findNextChunk,
-  findQueuedControllerIds,
-  saveSyncResults,
-} from './taskRepository.js';
+import {findNextChunk, saveSyncResults} from './taskRepository.js';
 
 export type CardSync = {
   /** Call after a transaction that queued cards has committed. */
@@ -22,7 +18,7 @@ export type CardSync = {
 
 /** Keeps the controllers' cards in step with the database. Each has its own worker, so a dead one delays no other. */
 export async function startCardSync(context: BaseContext): Promise<CardSync> {
-  const {database, logger, realtime, site} = context;
+  const {database, realtime, site} = context;
   await refreshAllLevelGrants(database);
 
   const statusPublisher = createStatusPublisher(realtime);
@@ -49,14 +45,7 @@ export async function startCardSync(context: BaseContext): Promise<CardSync> {
   );
 
   return {
-    processQueue() {
-      void findQueuedControllerIds(database)
-        .catch((error: unknown) => {
-          logger.warn({err: error}, 'Listing queued controllers failed');
-          return [...workers.keys()];
-        })
-        .then(ids => ids.forEach(id => workers.get(id)?.processQueue()));
-    },
+    processQueue: () => workers.forEach(worker => worker.processQueue()),
     handleConnectionChange(controllerId, isOnline) {
       workers.get(controllerId)?.setOnline(isOnline);
     },

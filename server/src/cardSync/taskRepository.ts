@@ -26,15 +26,6 @@ export type SyncChunk = {
 
 export type SyncResult = {item: SyncItem; failure: SyncFailureReason | null};
 
-export async function findQueuedControllerIds(
-  database: Queryable,
-): Promise<string[]> {
-  const {rows} = await database.query<{id: string}>(
-    'SELECT id FROM controllers WHERE EXISTS (SELECT FROM card_sync_tasks WHERE controller_id = id)',
-  );
-  return rows.map(row => row.id);
-}
-
 export async function findNextChunk(
   database: Queryable,
   controllerId: string,

@@ -1,0 +1,165 @@
+import type supertest from 'supertest';
+import {beforeEach, describe, expect, it, onTestFinished, vi} from 'vitest';
+import {
+  EquipmentError,
+  type EquipmentFailure,
+} from '../../src/adapters/equipmentError.js';
+import {
+  createCard,
+  createDoorEntry,
+  createLevel,
+  createSyncedCard,
+  getCard,
+  postImport,
+  putCard,
+  waitForSyncStatus,
+} from '../cards/fixtures.js';
+import {signInOperator} from '../support/operators.js';
+import {startTestServer, type TestServer} from '../support/testServer.js';
+
+let server: TestServer;
+let api: supertest.Agent;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  ({api} = await signInOperator(server));
+});
+
+function spyOnAdapter<Name extends 'writeCredential' | 'deleteCredential'>(
+  name: Name,
+) {
+  return vi.spyOn(server.context.adapters.accessControl, name);
+}
+
+function createFailure(failure: EquipmentFailure) {
+  return new EquipmentError(failure, `Simulated ${failure}`);
+}
+
+/** Keeps the next write unanswered until `release` is called. */
+function blockNextWrite() {
+  let release = () => {};
+  const blockedWrite = new Promise<void>(resolve => (release = resolve));
+  onTestFinished(release);
+  const writeSpy =
+    spyOnAdapter('writeCredential').mockReturnValueOnce(blockedWrite);
+  return {writeSpy, release};
+}
+
+function importCards(cardCount: number, levelName: string) {
+  const rows = Array.from(
+    {length: cardCount},
+    (_, index) => `${index + 1},Sam,Marino,${levelName}`,
+  );
+  const file = ['number,first name,last name,levels', ...rows].join('\n');
+  return postImport(api, file).expect(200);
+}
+
+async function createFailedCard(failure: EquipmentFailure) {
+  spyOnAdapter('writeCredential').mockRejectedValueOnce(createFailure(failure));
+  const level = await createLevel(api);
+  const card = await createCard(api, {accessLevelIds: [level.id]});
+  await waitForSyncStatus(api, card, 'failed');
+  return card;
+}
+
+describe('a card that a controller cannot hold', () => {
+  it('shows as failed, with the reason and the controller', async () => {
+    const card = await createFailedCard('cardNumberUnsupported');
+
+    expect((await getCard(api, card.id)).syncFailure).toEqual({
+      reason: 'cardNumberUnsupported',
+      controllerName: 'Secure area panel',
+    });
+  });
+
+  it('is sent again when it is saved', async () => {
+    const card = await createFailedCard('cardMemoryFull');
+
+    await putCard(api, card);
+
+    await waitForSyncStatus(api, card);
+    expect(server.simulator.listCredentials('c3')).toHaveLength(1);
+  });
+
+  it('does not block the cards queued after it', async () => {
+    await createFailedCard('pinUnsupported');
+
+    const {card} = await createSyncedCard(api);
+
+    expect(server.simulator.listCredentials('c3')).toMatchObject([
+      {cardNumber: card.number},
+    ]);
+  });
+});
+
+describe('the sync queue', () => {
+  it.each([createFailure('unconfirmed'), new Error('Unexpected')])(
+    'repeats a deletion that failed with "%s"',
+    async error => {
+      const {card} = await createSyncedCard(api);
+      spyOnAdapter('deleteCredential').mockRejectedValueOnce(error);
+
+      await api.delete(`/cards/${card.id}`);
+
+      await expect
+        .poll(() => server.simulator.listCredentials('c3'))
+        .toEqual([]);
+    },
+  );
+
+  it('sends a revocation before the rest of an import', async () => {
+    const {card, level} = await createSyncedCard(api);
+    const {writeSpy, release} = blockNextWrite();
+    const deleteSpy = spyOnAdapter('deleteCredential');
+    await importCards(450, level.name);
+    await expect.poll(() => writeSpy).toHaveBeenCalled();
+
+    await putCard(api, card, {state: 'lost'});
+    release();
+    await expect.poll(() => writeSpy).toHaveBeenCalledTimes(450);
+
+    expect(deleteSpy.mock.invocationCallOrder[0]).toBeLessThan(
+      writeSpy.mock.invocationCallOrder[1] ?? 0,
+    );
+  });
+
+  it('serves other controllers while one does not answer', async () => {
+    const {writeSpy} = blockNextWrite();
+    await importCards(1, (await createLevel(api)).name);
+    await expect.poll(() => writeSpy).toHaveBeenCalled();
+
+    await createSyncedCard(api, {}, [createDoorEntry('d2')]);
+
+    expect(server.simulator.listCredentials('c1')).toHaveLength(1);
+  });
+
+  it('writes all cards again to a controller that lost them', async () => {
+    const {card} = await createSyncedCard(api);
+    await server.context.adapters.accessControl.deleteCredential(
+      'c3',
+      card.number,
+    );
+
+    await server.context.cardSync.handleCredentialsLost('c3');
+    await waitForSyncStatus(api, card);
+
+    expect(server.simulator.listCredentials('c3')).toHaveLength(1);
+  });
+
+  it('is empty once every controller has the cards', async () => {
+    const level = await createLevel(api, [
+      createDoorEntry('d2'),
+      createDoorEntry('d12'),
+    ]);
+
+    await importCards(400, level.name);
+
+    const sql =
+      'SELECT FROM card_sync_items UNION ALL SELECT FROM card_sync_tasks';
+    await expect
+      .poll(async () => (await server.context.database.query(sql)).rowCount)
+      .toBe(0);
+    expect(server.simulator.listCredentials('c1')).toHaveLength(400);
+    expect(server.simulator.listCredentials('c3')).toHaveLength(400);
+  });
+});
