@@ -22,6 +22,8 @@ CREATE TABLE cards (
 );
 CREATE INDEX cards_name_index ON cards (search_name, id);
 CREATE INDEX cards_name_trigram_index ON cards USING gin (search_name gin_trgm_ops);
+-- Lets a search for digits, which is too short for trigrams, skip the names that have none.
+CREATE INDEX cards_name_with_digit_index ON cards (id) WHERE search_name ~ '[0-9]';
 CREATE INDEX cards_number_index ON cards (number);
 CREATE INDEX cards_trimmed_number_index ON cards (ltrim(number, '0'));
 CREATE INDEX cards_state_index ON cards (state, search_name, id) INCLUDE (expires_on);
@@ -136,8 +138,7 @@ CREATE VIEW pending_card_syncs AS
   FROM card_sync_items AS item
   JOIN card_sync_tasks AS task
     ON task.batch_id = item.batch_id AND task.last_number_value < item.number_value
-  JOIN controllers ON controllers.id = task.controller_id
-  WHERE NOT controllers.is_removed;
+  WHERE task.controller_id NOT IN (SELECT id FROM controllers WHERE is_removed);
 
 CREATE TABLE card_sync_failures (
   number_value numeric(20) NOT NULL,

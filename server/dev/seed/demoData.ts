@@ -1,6 +1,6 @@
 import {setTimeout} from 'node:timers/promises';
 import {DateTime} from 'luxon';
-import {findQueuedControllerIds} from '../../src/cardSync/taskRepository.js';
+import {hasQueuedTasks} from '../../src/cardSync/taskRepository.js';
 import type {AppContext} from '../../src/context.js';
 import type {SiteSimulator} from '../simulator/siteSimulator.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
@@ -33,7 +33,7 @@ export async function seedDemoData(
     seedSwipes(context, cardholders, today),
   ]);
   // An incident takes a controller offline, which would leave its cards pending.
-  while ((await findQueuedControllerIds(database)).length > 0) {
+  while (await hasQueuedTasks(database)) {
     await setTimeout(SYNC_POLL_INTERVAL_MS);
   }
   await seedIncidents(

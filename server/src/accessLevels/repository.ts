@@ -50,6 +50,17 @@ export async function findLevelNames(
   return new Map(rows.map(({id, name}) => [id, name]));
 }
 
+export async function countLevelCards(
+  database: Queryable,
+  accessLevelId: string,
+): Promise<number> {
+  const {rows} = await database.query<{count: number}>(
+    'SELECT card_count AS count FROM access_levels WHERE id = $1',
+    [accessLevelId],
+  );
+  return rows[0]?.count ?? 0;
+}
+
 export async function findLevelIdByName(
   database: Queryable,
   name: string,

@@ -57,8 +57,8 @@ export function checkRow(
     const name = cells[column] ?? '';
     if (name === '') {
       addProblem('missingValue', column);
-    } else if (/[\r\n]/.test(name)) {
-      addProblem('lineBreakInName', column);
+    } else if (/\p{Control}/u.test(name)) {
+      addProblem('controlCharacterInName', column);
     } else if (name.length > MAX_NAME_LENGTH) {
       addProblem('nameTooLong', column);
     }

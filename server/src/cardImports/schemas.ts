@@ -38,7 +38,7 @@ const rowProblemSchema = z
         'numberInUse',
         'numberReportedLost',
         'nameTooLong',
-        'lineBreakInName',
+        'controlCharacterInName',
         'unknownState',
         'invalidDate',
         'ambiguousDate',

@@ -97,7 +97,8 @@ function buildCondition(filter: CardFilter, afterSortKey: CardSortKey | null) {
       return nameCondition;
     }
     const prefix = bindValue(`${word}%`);
-    return `(${nameCondition} OR number LIKE ${prefix} OR ltrim(number, '0') LIKE ${prefix}
+    return `(${nameCondition} AND search_name ~ '[0-9]'
+      OR number LIKE ${prefix} OR ltrim(number, '0') LIKE ${prefix}
       OR number_value = ${bindValue(word)})`;
   });
   if (filter.state) {

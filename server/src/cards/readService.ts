@@ -1,9 +1,10 @@
 import {z} from 'zod';
 import type {CardValidity} from '../access/decideAccess.js';
 import {convertToSiteTime} from '../access/schedule.js';
+import {countLevelCards} from '../accessLevels/repository.js';
 import type {BaseContext} from '../context.js';
 import type {Queryable} from '../db/pool.js';
-import {createKeysetPage, decodeCursor} from '../http/pagination.js';
+import {createKeysetPage, decodeCursor, type Page} from '../http/pagination.js';
 import {createNotFoundProblem} from '../http/problem.js';
 import {createTextSchema} from '../http/schemas.js';
 import {
@@ -15,6 +16,7 @@ import {
 } from './readRepository.js';
 import {
   MAX_COUNTED_CARDS,
+  MAX_COUNTED_SEARCH_MATCHES,
   type Card,
   type CardListQuery,
   type CardPage,
@@ -32,10 +34,12 @@ export async function listCards(
   const searchWords = splitSearchWords(search);
   const filter = {searchWords, state, accessLevelId, siteDate};
 
-  const [cards, total] = await Promise.all([
-    searchCards(context.database, filter, afterSortKey, limit + 1),
-    afterSortKey ? null : getTotal(context.database, filter),
-  ]);
+  const cards = await searchCards(
+    context.database,
+    filter,
+    afterSortKey,
+    limit + 1,
+  );
   const page = createKeysetPage(cards, limit, card => [
     card.searchName,
     card.id,
@@ -43,16 +47,26 @@ export async function listCards(
   return {
     items: page.items.map(card => convertToCard(card, siteDate)),
     nextCursor: page.nextCursor,
-    total,
+    total: afterSortKey ? null : await getTotal(context.database, filter, page),
   };
 }
 
-async function getTotal(database: Queryable, filter: CardFilter) {
-  const count = await countCards(database, filter, MAX_COUNTED_CARDS + 1);
-  return {
-    count: Math.min(count, MAX_COUNTED_CARDS),
-    isCapped: count > MAX_COUNTED_CARDS,
-  };
+async function getTotal(
+  database: Queryable,
+  filter: CardFilter,
+  firstPage: Page<StoredCard>,
+): Promise<CardPage['total']> {
+  if (firstPage.nextCursor === null) {
+    return {count: firstPage.items.length, isCapped: false};
+  }
+  const isSearch = filter.searchWords.length > 0;
+  if (filter.accessLevelId && !filter.state && !isSearch) {
+    const count = await countLevelCards(database, filter.accessLevelId);
+    return {count, isCapped: false};
+  }
+  const maxCount = isSearch ? MAX_COUNTED_SEARCH_MATCHES : MAX_COUNTED_CARDS;
+  const count = await countCards(database, filter, maxCount + 1);
+  return {count: Math.min(count, maxCount), isCapped: count > maxCount};
 }
 
 export async function getCard(

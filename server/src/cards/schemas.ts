@@ -5,7 +5,9 @@ import {createTextSchema, dateSchema} from '../http/schemas.js';
 
 export const MAX_NAME_LENGTH = 50;
 export const MAX_LEVELS_PER_CARD = 100;
-export const MAX_COUNTED_CARDS = 5000;
+export const MAX_COUNTED_CARDS = 2000;
+/** Lower, because a search can read many rows for each match. */
+export const MAX_COUNTED_SEARCH_MATCHES = 200;
 
 export const cardNumberSchema = z
   .string()
@@ -71,7 +73,7 @@ export const cardPageSchema = createPageSchema(cardSchema)
       .object({count: z.int(), isCapped: z.boolean()})
       .nullable()
       .describe(
-        `Matching cards, counted up to ${MAX_COUNTED_CARDS}. Null after the first page.`,
+        'Matching cards; with isCapped there are more than count. Null after the first page.',
       ),
   })
   .meta({id: 'CardPage'});

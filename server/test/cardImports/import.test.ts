@@ -174,7 +174,7 @@ describe('a row', () => {
     ['1002,Al,Bo', 'numberReportedLost', 'number', '1002'],
     ['7,,Bo', 'missingValue', 'firstName', ''],
     [`7,Al,${'x'.repeat(51)}`, 'nameTooLong', 'lastName', 'x'.repeat(51)],
-    ['7,"Al\nBo",Cy', 'lineBreakInName', 'firstName', 'Al\nBo'],
+    ['7,"Al\nBo",Cy', 'controlCharacterInName', 'firstName', 'Al\nBo'],
     ['7,Al,Bo,paused', 'unknownState', 'state', 'paused'],
     ['7,Al,Bo,,01/02/2027', 'ambiguousDate', 'validFrom', '01/02/2027'],
     ['7,Al,Bo,,,2027-02-30', 'invalidDate', 'expiresOn', '2027-02-30'],
