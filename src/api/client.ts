@@ -1,0 +1,44 @@
+import axios, {AxiosError, type AxiosInstance} from 'axios';
+import {ApiError} from './apiError';
+import type {Transport} from './transport';
+import type {Schemas} from './types';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Every failed request rejects with an ApiError. */
+export type ApiClient = AxiosInstance;
+
+type ApiClientOptions = {baseUrl: string; token?: string; onSessionEnded?: () => void};
+
+export function createApiClient(transport: Transport, {baseUrl, token, onSessionEnded}: ApiClientOptions): ApiClient {
+  const client = axios.create({
+    baseURL: baseUrl,
+    // Keeps the token from being sent to an absolute URL of another host.
+    allowAbsoluteUrls: false,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: {clarifyTimeoutError: true},
+    headers: token ? {Authorization: `Bearer ${token}`} : {},
+    // Arrays become type=a&type=b.
+    paramsSerializer: {indexes: null},
+    ...(transport.httpAdapter && {adapter: transport.httpAdapter}),
+  });
+  client.interceptors.response.use(undefined, (error: AxiosError) => {
+    const apiError = convertToApiError(error);
+    if (apiError.code === 'SESSION_ENDED') {
+      onSessionEnded?.();
+    }
+    throw apiError;
+  });
+  return client;
+}
+
+function convertToApiError({code, response}: AxiosError): ApiError {
+  if (!response) {
+    return new ApiError(code === AxiosError.ETIMEDOUT ? 'TIMEOUT' : 'NETWORK_ERROR');
+  }
+  return isProblem(response.data) ? new ApiError(response.data.code, response.data) : new ApiError('UNEXPECTED_RESPONSE');
+}
+
+function isProblem(body: unknown): body is Schemas['Problem'] {
+  return typeof body === 'object' && body !== null && 'code' in body && 'status' in body;
+}

@@ -1,0 +1,78 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {getErrorText} from '../../i18n/errorText';
+import {colors, getToneTint, radii, spacing, toneColors, type Tone} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import {Icon, type IconName} from '../icons';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
+
+const DEFAULT_ICON_BY_TONE: Record<Tone, IconName> = {
+  neutral: 'info',
+  primary: 'info',
+  open: 'info',
+  secure: 'checkCircle',
+  warning: 'warning',
+  critical: 'alert',
+};
+
+type Props = {
+  tone: Tone;
+  title: string;
+  message?: string;
+  icon?: IconName;
+  /** A control at the trailing edge. Not for a banner with `onPress`. */
+  action?: ReactNode;
+  /** Makes the banner a button. Without it, screen readers announce the banner when it appears. */
+  onPress?: () => void;
+};
+
+export function Banner({tone, title, message, icon = DEFAULT_ICON_BY_TONE[tone], action, onPress}: Props) {
+  useAnnouncement(onPress ? undefined : joinDetails(title, message));
+  const style = [styles.banner, {backgroundColor: getToneTint(tone, 0.11), borderColor: getToneTint(tone, 0.3)}];
+  const content = (
+    <>
+      <Icon name={icon} size={22} color={toneColors[tone]} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {message !== undefined && (
+          <AppText variant="secondary" color={colors.foregroundSecondary}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {onPress ? <Icon name="chevronRight" size={18} /> : action}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role="alert" style={style}>
+      {content}
+    </View>
+  );
+}
+
+/** Shows why a save or another request failed. */
+export function ErrorBanner({error, action}: {error: unknown; action?: ReactNode}) {
+  const {t} = useTranslation();
+  return <Banner tone="critical" {...getErrorText(t, error)} action={action} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  text: {flex: 1},
+});

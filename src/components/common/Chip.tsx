@@ -1,0 +1,79 @@
+import type {PropsWithChildren} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {colors, getToneTint, radii, spacing} from '../../theme';
+import {Icon, type IconName} from '../icons';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  isInvalid?: boolean;
+  isDisabled?: boolean;
+  leadingIcon?: IconName;
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
+};
+
+export function Chip({label, onPress, isSelected, isInvalid, isDisabled, leadingIcon, trailingIcon, accessibilityLabel}: Props) {
+  const validColor = isSelected ? colors.onPrimaryContainer : colors.foregroundSecondary;
+  const color = isInvalid ? colors.statusCritical : validColor;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      accessibilityState={{selected: isSelected}}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      hitSlop={{top: 5, bottom: 5}}
+      style={[styles.chip, isSelected && styles.selected, isInvalid && styles.invalid]}>
+      {leadingIcon && <Icon name={leadingIcon} size={14} color={color} />}
+      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls under the screen's margins. */
+export function ChipRow({children}: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Chips that wrap onto several lines. */
+export function ChipGroup({children}: PropsWithChildren) {
+  return <View style={styles.group}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: 34,
+    minWidth: 44,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  selected: {backgroundColor: colors.primaryContainer, borderColor: colors.primary},
+  invalid: {backgroundColor: getToneTint('critical'), borderColor: colors.statusCritical},
+  label: {flexShrink: 1},
+  // The vertical padding keeps each chip's hitSlop inside the scroll view.
+  row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -5},
+  rowContent: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 5},
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});

@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {hasErrorCode, isConnectionError} from '../../api/apiError';
+import {getErrorText} from '../../i18n/errorText';
+import {colors, spacing, type Tone} from '../../theme';
+import type {IconName} from '../icons';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {IconBadge} from './IconBadge';
+
+type Props = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: {label: string; icon?: IconName; onPress: () => void; variant?: 'primary' | 'secondary'; isDisabled?: boolean};
+};
+
+export function EmptyState({icon, tone, title, message, action}: Props) {
+  return (
+    <View style={styles.container}>
+      <IconBadge icon={icon} tone={tone} size={80} />
+      <View style={styles.text}>
+        <AppText variant="heading" isCentered>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color={colors.foregroundSecondary} isCentered>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+export function NoResultsState({onClear}: {onClear: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="searchEmpty"
+      tone="neutral"
+      {...t('common.noResults', {returnObjects: true})}
+      action={{label: t('common.clearSearch'), variant: 'secondary', onPress: onClear}}
+    />
+  );
+}
+
+/** Takes the place of content that failed to load. */
+export function ErrorState({error, onRetry}: {error: unknown; onRetry: () => void}) {
+  const {t} = useTranslation();
+  const text = getErrorText(t, error);
+  if (hasErrorCode(error, 'NOT_PERMITTED', 'NOT_FOUND')) {
+    return <EmptyState icon="denied" tone="neutral" {...text} />;
+  }
+  return (
+    <EmptyState
+      icon={isConnectionError(error) ? 'cloudOff' : 'alert'}
+      tone={isConnectionError(error) ? 'warning' : 'critical'}
+      {...text}
+      action={{label: t('common.tryAgain'), icon: 'refresh', variant: 'secondary', onPress: onRetry}}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, paddingVertical: spacing.xxl},
+  text: {maxWidth: 320, gap: spacing.sm},
+  action: {paddingHorizontal: spacing.lg},
+});

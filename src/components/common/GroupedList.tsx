@@ -1,0 +1,95 @@
+import {FlashList, type FlashListProps, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
+import {memo, useCallback, useMemo, type ReactElement, type Ref} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {spacing} from '../../theme';
+import {RowFrame} from './RowGroup';
+import {SectionLabel} from './Section';
+import {Spinner} from './Spinner';
+
+export type ListSection<Item> = {key: string; title?: string; items: Item[]};
+
+export type ListCell<Item> =
+  | {type: 'label'; key: string; title: string; isFirst: boolean}
+  | {type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean};
+
+type Props<Item> = Pick<
+  FlashListProps<ListCell<Item>>,
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached' | 'onScroll' | 'maintainVisibleContentPosition'
+> & {
+  ref?: Ref<FlashListRef<ListCell<Item>>>;
+  sections: ListSection<Item>[];
+  /** Rows are recycled: they must keep no state of their own, and should be memoized. */
+  renderRow: (item: Item) => ReactElement;
+  onRefresh?: () => Promise<unknown>;
+  isLoadingMore?: boolean;
+};
+
+/** A virtualized list of bordered groups under section labels. Empty sections are left out. */
+export function GroupedList<Item extends {id: string}>({sections, renderRow, onRefresh, isLoadingMore, ...listProps}: Props<Item>) {
+  const cells = useMemo(() => flattenSections(sections), [sections]);
+  const refreshControl = useRefreshControl(onRefresh);
+  const renderCell: ListRenderItem<ListCell<Item>> = useCallback(
+    ({item: cell}) =>
+      cell.type === 'label' ? (
+        <LabelCell title={cell.title} isFirst={cell.isFirst} />
+      ) : (
+        <RowFrame isFirst={cell.isFirst} isLast={cell.isLast}>
+          {renderRow(cell.item)}
+        </RowFrame>
+      ),
+    [renderRow],
+  );
+
+  return (
+    <FlashList
+      data={cells}
+      renderItem={renderCell}
+      keyExtractor={getCellKey}
+      getItemType={getCellType}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // FlashList otherwise follows the first visible row, and hides rows that are inserted above it.
+      maintainVisibleContentPosition={{disabled: true}}
+      onEndReachedThreshold={1}
+      contentContainerStyle={styles.content}
+      ListFooterComponent={isLoadingMore ? <Spinner /> : null}
+      ListFooterComponentStyle={styles.footer}
+      {...listProps}
+    />
+  );
+}
+
+const LabelCell = memo(({title, isFirst}: {title: string; isFirst: boolean}) => (
+  <View style={!isFirst && styles.laterLabel}>
+    <SectionLabel title={title} />
+  </View>
+));
+
+function getCellKey(cell: ListCell<unknown>): string {
+  return cell.key;
+}
+
+function getCellType(cell: ListCell<unknown>): string {
+  return cell.type;
+}
+
+function flattenSections<Item extends {id: string}>(sections: ListSection<Item>[]): ListCell<Item>[] {
+  const cells: ListCell<Item>[] = [];
+  for (const {key, title, items} of sections) {
+    if (title !== undefined && items.length > 0) {
+      cells.push({type: 'label', key: `label ${key}`, title, isFirst: cells.length === 0});
+    }
+    items.forEach((item, index) =>
+      cells.push({type: 'row', key: item.id, item, isFirst: index === 0, isLast: index === items.length - 1}),
+    );
+  }
+  return cells;
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  laterLabel: {paddingTop: spacing.md},
+  footer: {paddingTop: spacing.lg},
+});

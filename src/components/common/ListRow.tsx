@@ -1,0 +1,80 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, spacing} from '../../theme';
+import {Icon} from '../icons';
+import {AppText} from './AppText';
+import {CheckIndicator} from './CheckIndicator';
+import {SwitchIndicator} from './Switch';
+import {Touchable} from './Touchable';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** An IconBadge or a photo. */
+  leading?: ReactNode;
+  /** Content inside the pressable area, such as a StatusPill. */
+  trailing?: ReactNode;
+  /** A control of its own beside the pressable area, so that screen readers reach both. */
+  action?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  hasChevron?: boolean;
+  /** Makes the row a checkbox, radio button or switch. */
+  toggle?: {role: 'checkbox' | 'radio' | 'switch'; isChecked: boolean};
+  /** Marks the row whose detail is open beside the list. */
+  isHighlighted?: boolean;
+  isDisabled?: boolean;
+};
+
+export function ListRow({title, subtitle, leading, trailing, action, onPress, onLongPress, hasChevron, toggle, isHighlighted, isDisabled}: Props) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color={colors.foregroundSecondary} numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+      {toggle?.role === 'switch' && <SwitchIndicator isOn={toggle.isChecked} />}
+      {toggle && toggle.role !== 'switch' && <CheckIndicator isChecked={toggle.isChecked} isRound={toggle.role === 'radio'} />}
+      {hasChevron && <Icon name="chevronRight" size={18} color={colors.foregroundTertiary} />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, isHighlighted && styles.highlighted]}>
+      {onPress ? (
+        <Touchable
+          role={toggle?.role ?? 'button'}
+          aria-checked={toggle?.isChecked}
+          isDisabled={isDisabled}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={styles.content}
+          pressedStyle={styles.pressed}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  highlighted: {backgroundColor: colors.primaryContainer},
+  content: {flex: 1, minHeight: 62, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, paddingVertical: 10},
+  pressed: {backgroundColor: colors.surfaceActive},
+  text: {flex: 1},
+  action: {maxWidth: '50%', paddingRight: 14},
+});

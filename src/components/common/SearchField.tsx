@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {colors} from '../../theme';
+import {Icon} from '../icons';
+import {inputStyles} from './Field';
+import {IconButton} from './IconButton';
+
+const MAX_SEARCH_LENGTH = 100;
+
+type Props = {label: string; value: string; onChangeText: (text: string) => void};
+
+export function SearchField({label, value, onChangeText}: Props) {
+  const {t} = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[inputStyles.box, styles.box, isFocused && inputStyles.focused]}>
+      <Icon name="search" size={18} color={colors.foregroundTertiary} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        keyboardAppearance="dark"
+        maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.foregroundTertiary}
+        selectionColor={colors.primary}
+        style={[inputStyles.text, styles.text]}
+      />
+      {value !== '' && <IconButton variant="plain" icon="close" label={t('common.clearSearch')} onPress={() => onChangeText('')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {paddingLeft: 14, borderColor: colors.divider},
+  text: {paddingHorizontal: 10},
+});

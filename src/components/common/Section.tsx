@@ -1,0 +1,31 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, spacing} from '../../theme';
+import {AppText} from './AppText';
+
+type Props = {title: string; action?: ReactNode};
+
+export function SectionLabel({title, action}: Props) {
+  return (
+    <View style={styles.label}>
+      <AppText role="heading" variant="sectionLabel" color={colors.foregroundTertiary} style={styles.title}>
+        {title}
+      </AppText>
+      {action}
+    </View>
+  );
+}
+
+export function Section({children, ...labelProps}: PropsWithChildren<Props>) {
+  return (
+    <View>
+      <SectionLabel {...labelProps} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 2, paddingTop: 6, paddingBottom: spacing.sm},
+  title: {flex: 1},
+});

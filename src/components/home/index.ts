@@ -1,0 +1,2 @@
+export {HomeHeader} from './HomeHeader';
+export {TaskGrid} from './TaskGrid';

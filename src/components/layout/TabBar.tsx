@@ -1,0 +1,39 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {isPhoneTab, usePermittedAreas} from '../../navigation/areas';
+import {FULL_SCREEN_ROUTE_NAMES} from '../../navigation/routes';
+import {colors, sizes, spacing} from '../../theme';
+import {AreaButton} from './AreaButton';
+
+export function TabBar({state, navigation}: BottomTabBarProps) {
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const areas = usePermittedAreas().filter(area => isPhoneTab(area.name));
+
+  const focusedRoute = state.routes[state.index];
+  const screenName = focusedRoute && getFocusedRouteNameFromRoute(focusedRoute);
+  const selectedName = focusedRoute && isPhoneTab(focusedRoute.name) ? focusedRoute.name : 'Home';
+
+  if (isKeyboardVisible || FULL_SCREEN_ROUTE_NAMES.some(name => name === screenName)) {
+    return <View style={{height: insets.bottom}} />;
+  }
+  return (
+    <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>
+      <View role="tablist" style={styles.tabs}>
+        {areas.map(area => (
+          <AreaButton key={area.name} area={area} isSelected={area.name === selectedName} state={state} navigation={navigation} style={styles.tab} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {alignItems: 'center', paddingTop: 6, paddingHorizontal: spacing.sm, borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.background},
+  tabs: {width: '100%', maxWidth: sizes.contentMaxWidth, flexDirection: 'row'},
+  // An automatic basis lets a long label take width from a short one on a narrow phone.
+  tab: {flexGrow: 1, flexShrink: 1, minWidth: 56},
+});

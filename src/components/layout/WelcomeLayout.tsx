@@ -1,0 +1,43 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {colors, sizes, spacing} from '../../theme';
+import {AppText, IconButton} from '../common';
+import {Logo} from '../icons';
+import {ScrollContent} from './Content';
+import {ScreenColumn} from './Screen';
+
+const MIN_TABLET_SIDE = 600;
+
+type Props = PropsWithChildren<{title: string; subtitle: string; onBack?: () => void}>;
+
+/** The frame of the screens that show before a session is open. */
+export function WelcomeLayout({title, subtitle, onBack, children}: Props) {
+  const {t} = useTranslation();
+  const {width, height} = useWindowDimensions();
+  const paddingTop = Math.min(width, height) >= MIN_TABLET_SIDE ? height / 8 : spacing.md;
+
+  return (
+    <ScreenColumn maxWidth={sizes.sheetMaxWidth}>
+      <ScrollContent>
+        <View style={[styles.heading, {paddingTop}]}>
+          <View style={styles.backButton}>{onBack && <IconButton icon="chevronLeft" label={t('common.back')} onPress={onBack} />}</View>
+          <Logo size={56} />
+          <View style={styles.text}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color={colors.foregroundSecondary}>{subtitle}</AppText>
+          </View>
+        </View>
+        {children}
+      </ScrollContent>
+    </ScreenColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {gap: 20, paddingBottom: spacing.md},
+  backButton: {height: sizes.touchTarget},
+  text: {gap: spacing.xs},
+});

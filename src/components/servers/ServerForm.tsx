@@ -1,0 +1,99 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {Controller, useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {
+  getBaseUrl,
+  HTTPS_PORT,
+  MAX_SERVER_NAME_LENGTH,
+  resolveServerAddress,
+  serverFormSchema,
+  type ServerAddress,
+  type ServerFormValues,
+  type ServerProfile,
+} from '../../domain/serverProfile';
+import {useConnectionTest} from '../../queries/signIn';
+import {useServices} from '../../services/services';
+import {spacing} from '../../theme';
+import {Banner, Button, FormTextField, SwitchField} from '../common';
+import {ConnectionTestResult} from './ConnectionTestResult';
+
+export type ServerDetails = ServerAddress & Schemas['ServerInfo'] & {name: string};
+
+type Props = {server: ServerProfile | undefined; isSignedIn: boolean; onSave: (details: ServerDetails) => void};
+
+/** A new or changed address must pass the connection test before it can be saved. */
+export function ServerForm({server, isSignedIn, onSave}: Props) {
+  const {t} = useTranslation();
+  const {isCleartextAllowed} = useServices().deviceInfo;
+  const connectionTest = useConnectionTest();
+  const {control, handleSubmit, setFocus, setValue} = useForm<ServerFormValues>({
+    resolver: yupResolver(serverFormSchema),
+    defaultValues: {name: server?.name ?? '', host: server?.host ?? '', port: String(server?.port ?? HTTPS_PORT), useTls: server?.useTls ?? true},
+  });
+
+  const address = useWatch({control, compute: values => resolveServerAddress(values, isCleartextAllowed)});
+  const isSavedAddress = server !== undefined && getBaseUrl(server) === getBaseUrl(address);
+  const currentTest = connectionTest.variables && getBaseUrl(connectionTest.variables) === getBaseUrl(address) ? connectionTest : undefined;
+  const serverInfo = currentTest?.data ?? (isSavedAddress ? server : undefined);
+
+  const submitForm = handleSubmit(({name}) => {
+    if (serverInfo) {
+      onSave({name, ...address, version: serverInfo.version, modules: serverInfo.modules});
+      return;
+    }
+    // Shows how a pasted URL was understood.
+    setValue('host', address.host);
+    setValue('port', String(address.port));
+    setValue('useTls', address.useTls);
+    Keyboard.dismiss();
+    connectionTest.mutate(address);
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('servers.name')}
+        placeholder={t('servers.namePlaceholder')}
+        maxLength={MAX_SERVER_NAME_LENGTH}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('host')}
+      />
+      <View style={styles.addressFields}>
+        <FormTextField
+          control={control}
+          name="host"
+          label={t('servers.host')}
+          placeholder={t('servers.hostPlaceholder')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={() => submitForm()}
+          style={styles.host}
+        />
+        <FormTextField control={control} name="port" label={t('servers.port')} inputMode="numeric" maxLength={5} style={styles.port} />
+      </View>
+      {isCleartextAllowed && (
+        <Controller
+          control={control}
+          name="useTls"
+          render={({field}) => <SwitchField label={t('servers.useTls')} value={field.value} onChange={field.onChange} />}
+        />
+      )}
+      <ConnectionTestResult serverInfo={currentTest?.data} error={currentTest?.error} />
+      {isSignedIn && !isSavedAddress && <Banner tone="warning" title={t('servers.addressChangeWarning')} />}
+      <Button label={t(serverInfo ? 'servers.save' : 'servers.test')} isBusy={currentTest?.isPending} onPress={submitForm} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  addressFields: {flexDirection: 'row', gap: 10},
+  host: {flex: 3},
+  port: {flex: 1, minWidth: 84},
+});

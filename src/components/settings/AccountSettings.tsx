@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useArea} from '../../navigation/areaContext';
+import {useSessionManager} from '../../session/sessionManager';
+import {useServerName, useSession} from '../../session/sessionScope';
+import {useServersStore} from '../../stores';
+import {joinDetails} from '../../utils/text';
+import {Button, ConfirmationSheet, IconBadge, ListRow, RowGroup} from '../common';
+
+export function AccountSettings() {
+  const {t} = useTranslation();
+  const {displayName, version} = useSession();
+  const serverName = useServerName();
+  const serverCount = useServersStore(state => state.servers.length);
+  const {openDetail} = useArea();
+  const {endSession} = useSessionManager();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconBadge icon="user" />}
+          title={displayName}
+          subtitle={joinDetails(serverName, t('settings.serverVersion', {version}))}
+          action={<Button variant="secondary" isCompact label={t('settings.signOut.action')} onPress={() => setIsConfirmingSignOut(true)} />}
+        />
+        <ListRow
+          leading={<IconBadge icon="server" tone="neutral" />}
+          title={t('servers.listTitle')}
+          subtitle={t('settings.serverCount', {count: serverCount})}
+          hasChevron
+          onPress={() => openDetail({name: 'Servers', params: undefined})}
+        />
+      </RowGroup>
+      <ConfirmationSheet
+        isVisible={isConfirmingSignOut}
+        icon="exit"
+        title={t('settings.signOut.title', {name: serverName})}
+        message={t('settings.signOut.message')}
+        confirmLabel={t('settings.signOut.action')}
+        onConfirm={() => endSession('signedOut')}
+        onClose={() => setIsConfirmingSignOut(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import {useEffect, useState, type PropsWithChildren} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {createI18n, useLanguage} from '.';
+
+export function LanguageProvider({children}: PropsWithChildren) {
+  const language = useLanguage();
+  const [i18n] = useState(() => createI18n(language));
+  useEffect(() => {
+    if (i18n.language !== language) {
+      i18n.changeLanguage(language);
+    }
+  }, [i18n, language]);
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}

@@ -1,0 +1,71 @@
+import type {Locale} from 'date-fns';
+import {format} from 'date-fns/format';
+import {enGB} from 'date-fns/locale/en-GB';
+import {enUS} from 'date-fns/locale/en-US';
+import {es} from 'date-fns/locale/es';
+import {fr} from 'date-fns/locale/fr';
+import {parseISO} from 'date-fns/parseISO';
+import type {TFunction} from 'i18next';
+import {addDaysToDate, convertToSiteClock} from '../domain/siteTime';
+import type {Language} from './languages';
+
+const MINUTE_MS = 60_000;
+
+type Instant = Date | string | number;
+
+type FormatterOptions = {t: TFunction; dateLocale: Locale; timeZone: string; getServerTime: () => number};
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+export function getDateLocale(language: Language, deviceLanguageTags: string[]): Locale {
+  return {en: deviceLanguageTags[0] === 'en-US' ? enUS : enGB, fr, es}[language];
+}
+
+/** Formats instants in the site's time zone, so that they agree with its schedules and reports. */
+export function createFormatter({t, dateLocale, timeZone, getServerTime}: FormatterOptions) {
+  function getSiteDate(instant: Instant = getServerTime()): string {
+    return convertToSiteClock(instant, timeZone).date;
+  }
+
+  /** "09:41" */
+  function formatTime(instant: Instant): string {
+    return formatTimeWithSeconds(instant).slice(0, 5);
+  }
+
+  /** "09:41:07" */
+  function formatTimeWithSeconds(instant: Instant): string {
+    return convertToSiteClock(instant, timeZone).time;
+  }
+
+  /** "11 Jan 2027" for the date "2027-01-11" */
+  function formatDate(date: string): string {
+    return format(parseISO(date), 'PP', {locale: dateLocale});
+  }
+
+  /** "Today", "Yesterday" or "11 Jan 2027" */
+  function formatDay(date: string): string {
+    const today = getSiteDate();
+    if (date === today) {
+      return t('time.today');
+    }
+    return date === addDaysToDate(today, -1) ? t('time.yesterday') : formatDate(date);
+  }
+
+  /** "09:41" today, otherwise "11 Jan 2027, 09:41" */
+  function formatTimeAndDate(instant: Instant): string {
+    const date = getSiteDate(instant);
+    return date === getSiteDate() ? formatTime(instant) : `${formatDate(date)}, ${formatTime(instant)}`;
+  }
+
+  /** "Just now", "6 min ago", "09:41", "Yesterday" or "11 Jan 2027". Render it under useServerTime. */
+  function formatRecentTime(instant: Instant): string {
+    const minuteCount = Math.floor((getServerTime() - new Date(instant).getTime()) / MINUTE_MS);
+    if (minuteCount < 60) {
+      return minuteCount < 1 ? t('time.justNow') : t('time.minutesAgo', {minuteCount});
+    }
+    const date = getSiteDate(instant);
+    return date === getSiteDate() ? formatTime(instant) : formatDay(date);
+  }
+
+  return {dateLocale, getSiteDate, formatTime, formatTimeWithSeconds, formatDate, formatDay, formatTimeAndDate, formatRecentTime};
+}

@@ -1,0 +1,13 @@
+export const areas = {
+  "Home": "Home",
+  "Doors": "Doors",
+  "Elevators": "Elevators",
+  "Events": "Events",
+  "Cards": "Cards",
+  "Levels": "Levels",
+  "Reports": "Reports",
+  "Video": "Video",
+  "Intrusion": "Intrusion",
+  "Audit": "Audit",
+  "Settings": "Settings"
+};

@@ -1,0 +1,6 @@
+export const connection = {
+  "connecting": "Connecting",
+  "connected": "Connected",
+  "offline": "Offline",
+  "offlineSince": "Offline — last updated {{time}}",
+};

@@ -1,0 +1,13 @@
+export const areas = {
+  "Home": "Inicio",
+  "Doors": "Puertas",
+  "Elevators": "Ascensores",
+  "Events": "Eventos",
+  "Cards": "Tarjetas",
+  "Levels": "Niveles",
+  "Reports": "Informes",
+  "Video": "Vídeo",
+  "Intrusion": "Intrusión",
+  "Audit": "Auditoría",
+  "Settings": "Ajustes"
+};

@@ -1,0 +1,13 @@
+export const areas = {
+  "Home": "Accueil",
+  "Doors": "Portes",
+  "Elevators": "Ascenseurs",
+  "Events": "Événements",
+  "Cards": "Badges",
+  "Levels": "Niveaux",
+  "Reports": "Rapports",
+  "Video": "Vidéo",
+  "Intrusion": "Intrusion",
+  "Audit": "Audit",
+  "Settings": "Réglages"
+};

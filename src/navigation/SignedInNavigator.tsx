@@ -1,0 +1,54 @@
+import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {NavigationContainer} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {NavigationRail, TabBar} from '../components/layout';
+import {useKeptDraft} from '../hooks/useDraft';
+import {useIsWideLayout} from '../hooks/useLayout';
+import {useStores} from '../stores';
+import {COMPONENT_BY_AREA_NAME} from './areaComponents';
+import {usePermittedAreas} from './areas';
+import {navigationTheme} from './navigationTheme';
+import type {AreaParamList} from './routes';
+
+const Tabs = createBottomTabNavigator<AreaParamList>();
+
+export function SignedInNavigator() {
+  const isWide = useIsWideLayout();
+  const areas = usePermittedAreas();
+  const {setOpenDraft} = useStores().drafts.getState();
+  const keptNavigationState = useKeptDraft('navigationState');
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{enabled: false}}
+      initialState={keptNavigationState}
+      onStateChange={state => setOpenDraft('navigationState', state)}>
+      {/* A phone's tab bar pads the bottom edge itself. */}
+      <SafeAreaView edges={isWide ? undefined : ['top', 'left', 'right']} style={styles.safeArea}>
+        <Tabs.Navigator
+          tabBar={isWide ? renderNavigationRail : renderTabBar}
+          safeAreaInsets={{top: 0, right: 0, bottom: 0, left: 0}}
+          screenOptions={{headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom'}}>
+          {areas.map(({name}) => {
+            const component = COMPONENT_BY_AREA_NAME[name];
+            return component && <Tabs.Screen key={name} name={name} component={component} />;
+          })}
+        </Tabs.Navigator>
+      </SafeAreaView>
+    </NavigationContainer>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+function renderNavigationRail(props: BottomTabBarProps) {
+  return <NavigationRail {...props} />;
+}
+
+const styles = StyleSheet.create({
+  safeArea: {flex: 1},
+});

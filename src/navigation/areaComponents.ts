@@ -1,0 +1,9 @@
+import type {ComponentType} from 'react';
+import {HomeArea} from '../screens/home/HomeArea';
+import {SettingsArea} from '../screens/settings/SettingsArea';
+import type {AreaName} from './routes';
+
+export const COMPONENT_BY_AREA_NAME: Partial<Record<AreaName, ComponentType>> = {
+  Home: HomeArea,
+  Settings: SettingsArea,
+};

@@ -1,0 +1,34 @@
+import type {Permission} from '../api/types';
+import type {IconName} from '../components/icons';
+import {isPermitted} from '../domain/capabilities';
+import {useSession} from '../session/sessionScope';
+import type {AreaName} from './routes';
+
+export type Area = {name: AreaName; icon: IconName; permission?: Permission};
+
+/** In the order of the rail. */
+const AREAS: Area[] = [
+  {name: 'Home', icon: 'home'},
+  {name: 'Doors', icon: 'door', permission: 'doors.view'},
+  {name: 'Elevators', icon: 'elevator', permission: 'elevators.view'},
+  {name: 'Events', icon: 'activity', permission: 'events.view'},
+  {name: 'Cards', icon: 'card', permission: 'cards.view'},
+  {name: 'Levels', icon: 'key', permission: 'levels.view'},
+  {name: 'Reports', icon: 'file', permission: 'reports.request'},
+  {name: 'Video', icon: 'video', permission: 'video.view'},
+  {name: 'Intrusion', icon: 'shield', permission: 'intrusion.view'},
+  {name: 'Audit', icon: 'audit', permission: 'audit.view'},
+  {name: 'Settings', icon: 'settings'},
+];
+
+/** On a phone the other areas open from Home. */
+const PHONE_TAB_NAMES: AreaName[] = ['Home', 'Doors', 'Events', 'Cards', 'Settings'];
+
+export function isPhoneTab(areaName: string): boolean {
+  return PHONE_TAB_NAMES.some(name => name === areaName);
+}
+
+export function usePermittedAreas(): Area[] {
+  const session = useSession();
+  return AREAS.filter(({permission}) => permission === undefined || isPermitted(session, permission));
+}

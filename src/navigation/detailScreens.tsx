@@ -1,0 +1,13 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ServersScreen} from '../screens/settings/ServersScreen';
+import type {AreaStackParamList} from './routes';
+
+export const Stack = createNativeStackNavigator<AreaStackParamList>();
+
+export function renderDetailScreens() {
+  return (
+    <>
+      <Stack.Screen name="Servers" component={ServersScreen} />
+    </>
+  );
+}

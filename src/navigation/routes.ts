@@ -1,0 +1,44 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+/** Screens that open over a list. Every area's stack has all of them, so Back always returns to the opener. */
+export type DetailParamList = {
+  Servers: undefined;
+};
+
+export type AreaStackParamList = {AreaRoot: undefined} & DetailParamList;
+
+type AreaParams = NavigatorScreenParams<AreaStackParamList> | undefined;
+
+/** The tabs of a phone and the rail entries of a tablet. */
+export type AreaParamList = {
+  Home: AreaParams;
+  Doors: AreaParams;
+  Elevators: AreaParams;
+  Events: AreaParams;
+  Cards: AreaParams;
+  Levels: AreaParams;
+  Reports: AreaParams;
+  Video: AreaParams;
+  Intrusion: AreaParams;
+  Audit: AreaParams;
+  Settings: AreaParams;
+};
+
+export type AreaName = keyof AreaParamList;
+
+export type SignedOutParamList = {
+  Connect: undefined;
+  SignIn: {serverId: string};
+};
+
+export type DetailScreenProps<Name extends keyof DetailParamList> = NativeStackScreenProps<AreaStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AreaParamList, DetailParamList {}
+  }
+}
+
+/** Editors and the camera view hide a phone's tab bar. */
+export const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [];

@@ -1,0 +1,9 @@
+import {useLiveDashboard} from './useLiveDashboard';
+import {useLiveSession} from './useLiveSession';
+
+/** Keeps the query cache current for the whole session, whichever screen is open. */
+export function LiveUpdates() {
+  useLiveSession();
+  useLiveDashboard();
+  return null;
+}

@@ -1,0 +1,113 @@
+import {AppState} from 'react-native';
+import {createStore} from 'zustand';
+import type {Transport} from '../api/transport';
+import type {SocketMessage} from '../api/types';
+import type {Connectivity} from '../services/device';
+import type {SessionCredentials} from '../stores/sessionStore';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/** `connecting` lasts only until the first attempt ends. */
+export type ConnectionStatus = 'connecting' | 'connected' | 'offline';
+
+export type ConnectionListener = {
+  /** Called after each connection. Messages sent before it were missed. */
+  onConnect?(): void;
+  onDisconnect?(): void;
+  onMessages?(messages: SocketMessage[]): void;
+  /** Called whenever the server proves reachable, pings included. */
+  onContact?(): void;
+};
+
+type ConnectionOptions = {
+  transport: Transport;
+  connectivity: Connectivity;
+  credentials: SessionCredentials;
+  onSessionEnded: () => void;
+};
+
+export type Connection = ReturnType<typeof createConnection>;
+
+/** Owns the session's socket. It retries after 1, 2, 4 ... 30 s, and at once on foreground or network return. */
+export function createConnection({transport, connectivity, credentials, onSessionEnded}: ConnectionOptions) {
+  const statusStore = createStore<ConnectionStatus>(() => 'connecting');
+  const listeners = new Set<ConnectionListener>();
+  let closeSocket: (() => void) | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+  function notifyContact() {
+    listeners.forEach(listener => listener.onContact?.());
+  }
+
+  function releaseSocket() {
+    clearTimeout(retryTimer);
+    closeSocket?.();
+    closeSocket = undefined;
+  }
+
+  function connect() {
+    releaseSocket();
+    closeSocket = transport.openSocket(credentials.baseUrl, credentials.token, {
+      onOpen() {
+        retryDelayMs = FIRST_RETRY_DELAY_MS;
+        statusStore.setState('connected');
+        notifyContact();
+        listeners.forEach(listener => listener.onConnect?.());
+      },
+      onMessages(messages) {
+        notifyContact();
+        listeners.forEach(listener => listener.onMessages?.(messages));
+      },
+      onPing: notifyContact,
+      onClose(isSessionEnded) {
+        scheduleRetry();
+        if (isSessionEnded) {
+          onSessionEnded();
+        }
+      },
+    });
+  }
+
+  function scheduleRetry() {
+    releaseSocket();
+    retryTimer = setTimeout(connect, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    const wasConnected = statusStore.getState() === 'connected';
+    statusStore.setState('offline');
+    if (wasConnected) {
+      listeners.forEach(listener => listener.onDisconnect?.());
+    }
+  }
+
+  function retryNow() {
+    if (statusStore.getState() === 'offline') {
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      connect();
+    }
+  }
+
+  /** Returns a function that stops the connection. */
+  function start(): () => void {
+    connect();
+    const unsubscribeFromNetwork = connectivity.subscribe(hasNetwork => (hasNetwork ? retryNow() : scheduleRetry()));
+    const appStateSubscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        retryNow();
+      }
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+      releaseSocket();
+    };
+  }
+
+  function subscribe(listener: ConnectionListener): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return {statusStore, start, subscribe};
+}

@@ -1,0 +1,43 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {recordContact} from '../queries/lastContact';
+import {reloadQueries} from '../queries/queryClient';
+import {useSessionManager} from '../session/sessionManager';
+import {useSessionScope} from '../session/sessionScope';
+import {useStores} from '../stores';
+import {useOnConnect, useSocketMessages} from './hooks';
+
+/** Refetches what changed during a disconnection, and applies permission changes. */
+export function useLiveSession(): void {
+  const queryClient = useQueryClient();
+  const sessionStore = useStores().session;
+  const sessionManager = useSessionManager();
+  const {api, connection, credentials, getServerTime} = useSessionScope();
+
+  function refreshSession() {
+    // A failure means that the connection dropped, and the next one repeats the request.
+    sessionManager.refreshSession(api, credentials).catch(() => {});
+  }
+
+  useSocketMessages('session', refreshSession);
+  useOnConnect(() => {
+    refreshSession();
+    reloadQueries(queryClient, {predicate: query => !query.meta?.isExemptFromReconnect});
+  });
+
+  useEffect(
+    () => connection.subscribe({onContact: () => recordContact(queryClient, getServerTime())}),
+    [connection, queryClient, getServerTime],
+  );
+
+  // Cached data must not outlive the permission to view it.
+  useEffect(
+    () =>
+      sessionStore.subscribe(({session}, {session: previousSession}) => {
+        if (session && previousSession && session.permissions.join() !== previousSession.permissions.join()) {
+          queryClient.resetQueries();
+        }
+      }),
+    [sessionStore, queryClient],
+  );
+}

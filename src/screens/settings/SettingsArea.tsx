@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {AreaScreen, ScrollContent} from '../../components/layout';
+import {AccountSettings} from '../../components/settings';
+import {AreaStack} from '../../navigation/AreaStack';
+
+export function SettingsArea() {
+  const {t} = useTranslation();
+  return (
+    <AreaStack>
+      <AreaScreen title={t('settings.title')}>
+        <ScrollContent>
+          <AccountSettings />
+        </ScrollContent>
+      </AreaScreen>
+    </AreaStack>
+  );
+}

@@ -1,0 +1,70 @@
+import {useIsRestoring} from '@tanstack/react-query';
+import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
+import {useEffect, useState, type PropsWithChildren} from 'react';
+import {createApiClient} from '../api/client';
+import {shouldPersistQuery} from '../queries/persistence';
+import {createQueryClient} from '../queries/queryClient';
+import {createConnection} from '../realtime/connection';
+import {LiveUpdates} from '../realtime/LiveUpdates';
+import {useServices} from '../services/services';
+import {useStores} from '../stores';
+import type {Session, SessionCredentials} from '../stores/sessionStore';
+import {getAccountKey, useSessionManager} from './sessionManager';
+import {SessionContext, SessionScopeContext, useSessionScope, type SessionScope} from './sessionScope';
+
+type Props = PropsWithChildren<{session: Session; credentials: SessionCredentials}>;
+
+/** Give it a `key` per session: the API client, socket and query cache are created once. */
+export function SessionProvider({session, credentials, children}: Props) {
+  const {connectivity, deviceInfo} = useServices();
+  const sessionStore = useStores().session;
+  const {transport, cachePersister, handleSessionRefusal} = useSessionManager();
+
+  const [queryClient] = useState(createQueryClient);
+  const [scope] = useState((): SessionScope => {
+    const onSessionEnded = () => handleSessionRefusal(credentials);
+    return {
+      credentials,
+      api: createApiClient(transport, {...credentials, onSessionEnded}),
+      connection: createConnection({transport, connectivity, credentials, onSessionEnded}),
+      getServerTime: () => Date.now() + (sessionStore.getState().session?.clockOffsetMs ?? 0),
+    };
+  });
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={{
+        persister: {
+          ...cachePersister,
+          // Without this check, a response that arrives just after sign-out would store the erased cache again.
+          persistClient: client =>
+            sessionStore.getState().credentials === credentials ? cachePersister.persistClient(client) : undefined,
+        },
+        // A cache with another buster is erased unread.
+        buster: `${getAccountKey(session)}/${deviceInfo.appVersion}`,
+        maxAge: Infinity,
+        dehydrateOptions: {shouldDehydrateQuery: shouldPersistQuery, shouldDehydrateMutation: () => false},
+      }}>
+      <SessionScopeContext value={scope}>
+        <SessionContext value={session}>
+          <RestoredSession>{children}</RestoredSession>
+        </SessionContext>
+      </SessionScopeContext>
+    </PersistQueryClientProvider>
+  );
+}
+
+/** Waits for the offline cache, so that live messages apply to it rather than race with it. */
+function RestoredSession({children}: PropsWithChildren) {
+  const {connection} = useSessionScope();
+  const isRestoring = useIsRestoring();
+  useEffect(() => (isRestoring ? undefined : connection.start()), [connection, isRestoring]);
+
+  return isRestoring ? null : (
+    <>
+      <LiveUpdates />
+      {children}
+    </>
+  );
+}

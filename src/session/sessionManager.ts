@@ -1,0 +1,144 @@
+import {createApiClient, type ApiClient} from '../api/client';
+import {getServerInfo, getSession, requestSignIn, requestSignOut} from '../api/session';
+import type {Transport} from '../api/transport';
+import type {Schemas} from '../api/types';
+import {getBaseUrl, type ServerAddress, type ServerProfile} from '../domain/serverProfile';
+import type {SignInFormValues} from '../domain/signInForm';
+import {createCachePersister} from '../queries/persistence';
+import type {Services} from '../services/services';
+import type {Stores} from '../stores';
+import type {Session, SessionCredentials, SessionEndReason} from '../stores/sessionStore';
+import {createRequiredContext} from '../utils/requiredContext';
+
+export type SessionManager = ReturnType<typeof createSessionManager>;
+
+export const [SessionManagerContext, useSessionManager] = createRequiredContext<SessionManager>('SessionManagerContext');
+
+export function getAccountKey({serverId, operatorId}: Session): string {
+  return `${serverId}/${operatorId}`;
+}
+
+/** Starts, restores and ends the session, keeping the stores and the device's storage in step. */
+export function createSessionManager(services: Services, stores: Stores, transport: Transport) {
+  const {secureStorage} = services;
+  const cachePersister = createCachePersister(services.cacheStorage);
+
+  function isCurrentSession(credentials: SessionCredentials): boolean {
+    return stores.session.getState().credentials === credentials;
+  }
+
+  async function eraseSession(): Promise<void> {
+    stores.session.setState({session: null, credentials: null});
+    await Promise.allSettled([secureStorage.deleteSession(), cachePersister.removeClient()]);
+  }
+
+  /** Ends the session on this device at once, and on the server if it is reachable. */
+  async function endSession(endReason: SessionEndReason): Promise<void> {
+    const {session, credentials} = stores.session.getState();
+    if (!session) {
+      return;
+    }
+    if (endReason === 'expired' || endReason === 'inactive') {
+      stores.drafts.getState().keepOpenDrafts(getAccountKey(session));
+    } else {
+      stores.drafts.getState().discardDraftsOfOtherAccounts(null);
+    }
+    if (credentials) {
+      // An unreachable server ends the session by its own idle timeout.
+      requestSignOut(createApiClient(transport, credentials)).catch(() => {});
+    }
+    stores.session.setState({signInPrompt: {serverId: session.serverId, endReason}});
+    await eraseSession();
+  }
+
+  async function restoreSession(): Promise<void> {
+    const {session} = stores.session.getState();
+    const serializedCredentials = session && (await secureStorage.readSession().catch(() => null));
+    if (!session || !serializedCredentials) {
+      // The iOS keychain survives an uninstall, and a restored backup lacks it.
+      await eraseSession();
+      return;
+    }
+    if (Date.now() + session.clockOffsetMs >= Date.parse(session.expiresAt)) {
+      await endSession('expired');
+      return;
+    }
+    stores.session.setState({credentials: JSON.parse(serializedCredentials)});
+  }
+
+  function saveSessionDetails(serverId: string, {serverTime, ...details}: Schemas['Session']): Session {
+    const session = {...details, serverId, clockOffsetMs: Date.parse(serverTime) - Date.now()};
+    stores.servers.getState().updateServer(serverId, {version: details.version, modules: details.modules});
+    stores.session.setState({session});
+    return session;
+  }
+
+  async function signIn(server: ServerProfile, {username, password, isUsernameRemembered}: SignInFormValues) {
+    const baseUrl = getBaseUrl(server);
+    const {token, ...details} = await requestSignIn(createApiClient(transport, {baseUrl}), {username, password});
+    const credentials = {baseUrl, token};
+    const session = saveSessionDetails(server.id, details);
+    await secureStorage.writeSession(JSON.stringify(credentials));
+
+    stores.servers.getState().updateServer(server.id, {
+      lastUsedAt: new Date().toISOString(),
+      rememberedUsername: isUsernameRemembered ? username : null,
+    });
+    stores.drafts.getState().discardDraftsOfOtherAccounts(getAccountKey(session));
+    stores.session.setState({credentials, signInPrompt: null});
+  }
+
+  /** Reads the current permissions, version and clock from the server. */
+  async function refreshSession(api: ApiClient, credentials: SessionCredentials): Promise<void> {
+    const details = await getSession(api);
+    const {session} = stores.session.getState();
+    if (session && isCurrentSession(credentials)) {
+      saveSessionDetails(session.serverId, details);
+    }
+  }
+
+  /** A late refusal of an earlier session's request must not end the current one. */
+  function handleSessionRefusal(credentials: SessionCredentials): void {
+    if (isCurrentSession(credentials)) {
+      endSession('expired');
+    }
+  }
+
+  function testConnection(address: ServerAddress, signal: AbortSignal) {
+    return getServerInfo(createApiClient(transport, {baseUrl: getBaseUrl(address)}), signal);
+  }
+
+  async function updateServer(server: ServerProfile): Promise<void> {
+    const {session, credentials} = stores.session.getState();
+    stores.servers.getState().updateServer(server.id, server);
+    if (session?.serverId === server.id && credentials?.baseUrl !== getBaseUrl(server)) {
+      await endSession('serverChanged');
+    }
+  }
+
+  async function deleteServer(serverId: string): Promise<void> {
+    const endOfSession = stores.session.getState().session?.serverId === serverId && endSession('signedOut');
+    stores.servers.getState().deleteServer(serverId);
+    await endOfSession;
+  }
+
+  async function switchServer(serverId: string): Promise<void> {
+    const endOfSession = endSession('signedOut');
+    stores.session.setState({signInPrompt: {serverId, endReason: 'signedOut'}});
+    await endOfSession;
+  }
+
+  return {
+    transport,
+    cachePersister,
+    restoreSession,
+    signIn,
+    refreshSession,
+    endSession,
+    handleSessionRefusal,
+    testConnection,
+    updateServer,
+    deleteServer,
+    switchServer,
+  };
+}

@@ -1,0 +1,34 @@
+import type {ApiClient} from '../api/client';
+import type {Permission} from '../api/types';
+import {isPermitted} from '../domain/capabilities';
+import type {Connection} from '../realtime/connection';
+import {useServersStore} from '../stores';
+import type {Session, SessionCredentials} from '../stores/sessionStore';
+import {createRequiredContext} from '../utils/requiredContext';
+
+/** Objects that exist for exactly one session. */
+export type SessionScope = {
+  credentials: SessionCredentials;
+  api: ApiClient;
+  connection: Connection;
+  /** Epoch milliseconds on the server's clock, whatever the device's clock says. */
+  getServerTime: () => number;
+};
+
+export const [SessionScopeContext, useSessionScope] = createRequiredContext<SessionScope>('SessionScopeContext');
+
+export const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');
+
+export function useApi(): ApiClient {
+  return useSessionScope().api;
+}
+
+/** Includes the version and module gating of video and intrusion. */
+export function useIsPermitted(permission: Permission): boolean {
+  return isPermitted(useSession(), permission);
+}
+
+export function useServerName(): string {
+  const {serverId} = useSession();
+  return useServersStore(state => state.servers.find(server => server.id === serverId)?.name ?? '');
+}

@@ -1,0 +1,38 @@
+import type {NavigationState} from '@react-navigation/native';
+import {createStore} from 'zustand';
+
+/** The unsaved input of each editor, by editor name. */
+export type Drafts = {
+  /** Reopens the editors. */
+  navigationState: NavigationState;
+};
+
+export type DraftsState = {
+  /** Identifies the server and operator that the drafts belong to. */
+  accountKey: string | null;
+  /** Input of the editors that are open now. */
+  openDrafts: Partial<Drafts>;
+  /** Input of the editors that were open when the previous session expired. */
+  keptDrafts: Partial<Drafts>;
+  setOpenDraft<Name extends keyof Drafts>(name: Name, draft: Drafts[Name] | undefined): void;
+  discardKeptDraft(name: keyof Drafts): void;
+  keepOpenDrafts(accountKey: string): void;
+  discardDraftsOfOtherAccounts(accountKey: string | null): void;
+};
+
+/** Drafts stay in memory because they can hold a PIN. */
+export function createDraftsStore() {
+  return createStore<DraftsState>()((set, get) => ({
+    accountKey: null,
+    openDrafts: {},
+    keptDrafts: {},
+    setOpenDraft: (name, draft) => set(({openDrafts}) => ({openDrafts: {...openDrafts, [name]: draft}})),
+    discardKeptDraft: name => set(({keptDrafts}) => ({keptDrafts: {...keptDrafts, [name]: undefined}})),
+    keepOpenDrafts: accountKey => set(({openDrafts}) => ({accountKey, keptDrafts: openDrafts, openDrafts: {}})),
+    discardDraftsOfOtherAccounts(accountKey) {
+      if (accountKey !== get().accountKey) {
+        set({accountKey, keptDrafts: {}});
+      }
+    },
+  }));
+}

@@ -1,0 +1,43 @@
+import {useStore} from 'zustand';
+import type {Services} from '../services/services';
+import {createRequiredContext} from '../utils/requiredContext';
+import {createDraftsStore} from './draftsStore';
+import {createServersStore, type ServersState} from './serversStore';
+import {createSessionStore, type SessionState} from './sessionStore';
+import {createSettingsStore, type SettingsState} from './settingsStore';
+import {createToastStore, type ToastState} from './toastStore';
+
+/** The stores that outlive a session. */
+export function createStores({settingsStorage}: Services) {
+  return {
+    servers: createServersStore(settingsStorage),
+    settings: createSettingsStore(settingsStorage),
+    session: createSessionStore(settingsStorage),
+    drafts: createDraftsStore(),
+    toast: createToastStore(),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
+
+export async function hydrateStores({servers, settings, session}: Stores): Promise<void> {
+  await Promise.all([servers, settings, session].map(store => store.persist.rehydrate()));
+}
+
+export const [StoresContext, useStores] = createRequiredContext<Stores>('StoresContext');
+
+export function useServersStore<Value>(selector: (state: ServersState) => Value): Value {
+  return useStore(useStores().servers, selector);
+}
+
+export function useSettingsStore<Value>(selector: (state: SettingsState) => Value): Value {
+  return useStore(useStores().settings, selector);
+}
+
+export function useSessionStore<Value>(selector: (state: SessionState) => Value): Value {
+  return useStore(useStores().session, selector);
+}
+
+export function useToastStore<Value>(selector: (state: ToastState) => Value): Value {
+  return useStore(useStores().toast, selector);
+}

@@ -1,0 +1,28 @@
+import {createStore} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+import type {ServerProfile} from '../domain/serverProfile';
+import type {KeyValueStorage} from '../services/storage';
+
+export type ServersState = {
+  servers: ServerProfile[];
+  addServer(server: ServerProfile): void;
+  updateServer(id: string, changes: Partial<ServerProfile>): void;
+  deleteServer(id: string): void;
+};
+
+export function createServersStore(storage: KeyValueStorage) {
+  return createStore<ServersState>()(
+    persist(
+      set => ({
+        servers: [],
+        addServer: server => set(({servers}) => ({servers: [...servers, server]})),
+        updateServer: (id, changes) =>
+          set(({servers}) => ({
+            servers: servers.map(server => (server.id === id ? {...server, ...changes} : server)),
+          })),
+        deleteServer: id => set(({servers}) => ({servers: servers.filter(server => server.id !== id)})),
+      }),
+      {name: 'servers', version: 1, storage: createJSONStorage(() => storage), skipHydration: true},
+    ),
+  );
+}
