@@ -10,7 +10,10 @@ import {LanguageProvider} from './src/i18n/LanguageProvider';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {createQueryClient} from './src/queries/queryClient';
 import {ServicesContext, type Services} from './src/services/services';
-import {createSessionManager, SessionManagerContext} from './src/session/sessionManager';
+import {
+  createSessionManager,
+  SessionManagerContext,
+} from './src/session/sessionManager';
 import {createStores, hydrateStores, StoresContext} from './src/stores';
 import {colors} from './src/theme';
 
@@ -31,7 +34,9 @@ export function App(props: Props) {
 
 function AppContent({services, transport = networkTransport}: Props) {
   const [stores] = useState(() => createStores(services));
-  const [sessionManager] = useState(() => createSessionManager(services, stores, transport));
+  const [sessionManager] = useState(() =>
+    createSessionManager(services, stores, transport),
+  );
   // Serves the requests made without a session. Each session has its own client.
   const [queryClient] = useState(createQueryClient);
   const [isReady, setIsReady] = useState(false);

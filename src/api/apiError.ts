@@ -17,7 +17,10 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
+export function hasErrorCode(
+  error: unknown,
+  ...codes: ApiErrorCode[]
+): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
 

@@ -8,9 +8,16 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** Every failed request rejects with an ApiError. */
 export type ApiClient = AxiosInstance;
 
-type ApiClientOptions = {baseUrl: string; token?: string; onSessionEnded?: () => void};
+type ApiClientOptions = {
+  baseUrl: string;
+  token?: string;
+  onSessionEnded?: () => void;
+};
 
-export function createApiClient(transport: Transport, {baseUrl, token, onSessionEnded}: ApiClientOptions): ApiClient {
+export function createApiClient(
+  transport: Transport,
+  {baseUrl, token, onSessionEnded}: ApiClientOptions,
+): ApiClient {
   const client = axios.create({
     baseURL: baseUrl,
     // Keeps the token from being sent to an absolute URL of another host.
@@ -34,11 +41,20 @@ export function createApiClient(transport: Transport, {baseUrl, token, onSession
 
 function convertToApiError({code, response}: AxiosError): ApiError {
   if (!response) {
-    return new ApiError(code === AxiosError.ETIMEDOUT ? 'TIMEOUT' : 'NETWORK_ERROR');
+    return new ApiError(
+      code === AxiosError.ETIMEDOUT ? 'TIMEOUT' : 'NETWORK_ERROR',
+    );
   }
-  return isProblem(response.data) ? new ApiError(response.data.code, response.data) : new ApiError('UNEXPECTED_RESPONSE');
+  return isProblem(response.data)
+    ? new ApiError(response.data.code, response.data)
+    : new ApiError('UNEXPECTED_RESPONSE');
 }
 
 function isProblem(body: unknown): body is Schemas['Problem'] {
-  return typeof body === 'object' && body !== null && 'code' in body && 'status' in body;
+  return (
+    typeof body === 'object' &&
+    body !== null &&
+    'code' in body &&
+    'status' in body
+  );
 }

@@ -4,11 +4,17 @@ import type {Schemas} from './types';
 
 const CONNECTION_TEST_TIMEOUT_MS = 8000;
 
-export async function getServerInfo(api: ApiClient, signal: AbortSignal): Promise<Schemas['ServerInfo']> {
-  const {data} = await api.get<Partial<Schemas['ServerInfo']> | null>('/server-info', {
-    signal,
-    timeout: CONNECTION_TEST_TIMEOUT_MS,
-  });
+export async function getServerInfo(
+  api: ApiClient,
+  signal: AbortSignal,
+): Promise<Schemas['ServerInfo']> {
+  const {data} = await api.get<Partial<Schemas['ServerInfo']> | null>(
+    '/server-info',
+    {
+      signal,
+      timeout: CONNECTION_TEST_TIMEOUT_MS,
+    },
+  );
   // The address is user input, so any web server may have responded.
   if (typeof data?.version !== 'string' || !Array.isArray(data.modules)) {
     throw new ApiError('UNEXPECTED_RESPONSE');
@@ -16,8 +22,12 @@ export async function getServerInfo(api: ApiClient, signal: AbortSignal): Promis
   return {version: data.version, modules: data.modules};
 }
 
-export async function requestSignIn(api: ApiClient, credentials: Schemas['SignInRequest']) {
-  return (await api.post<Schemas['SignInResult']>('/sign-in', credentials)).data;
+export async function requestSignIn(
+  api: ApiClient,
+  credentials: Schemas['SignInRequest'],
+) {
+  return (await api.post<Schemas['SignInResult']>('/sign-in', credentials))
+    .data;
 }
 
 export async function getSession(api: ApiClient) {

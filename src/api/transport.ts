@@ -16,7 +16,11 @@ export type SocketHandlers = {
 export type Transport = {
   httpAdapter?: AxiosAdapter;
   /** Makes one connection attempt. Returns a function that closes the socket without calling a handler. */
-  openSocket(baseUrl: string, token: string, handlers: SocketHandlers): () => void;
+  openSocket(
+    baseUrl: string,
+    token: string,
+    handlers: SocketHandlers,
+  ): () => void;
 };
 
 export const networkTransport: Transport = {
@@ -33,7 +37,9 @@ export const networkTransport: Transport = {
     socket.on('messageBatch', handlers.onMessages);
     socket.io.on('ping', handlers.onPing);
     socket.on('disconnect', () => handlers.onClose(false));
-    socket.on('connect_error', error => handlers.onClose(error.message === 'SESSION_ENDED'));
+    socket.on('connect_error', error =>
+      handlers.onClose(error.message === 'SESSION_ENDED'),
+    );
 
     return () => {
       socket.off();

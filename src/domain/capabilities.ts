@@ -3,7 +3,10 @@ import {compareVersions} from './version';
 
 const MIN_VERSION_WITH_MODULES = '6.04';
 
-export type Capabilities = Pick<Schemas['Session'], 'permissions' | 'version' | 'modules'>;
+export type Capabilities = Pick<
+  Schemas['Session'],
+  'permissions' | 'version' | 'modules'
+>;
 
 const MODULE_BY_PERMISSION: Partial<Record<Permission, Schemas['Module']>> = {
   'video.view': 'video',
@@ -11,15 +14,22 @@ const MODULE_BY_PERMISSION: Partial<Record<Permission, Schemas['Module']>> = {
   'intrusion.control': 'intrusion',
 };
 
-export function listUsableModules({version, modules}: Schemas['ServerInfo']): Schemas['Module'][] {
+export function listUsableModules({
+  version,
+  modules,
+}: Schemas['ServerInfo']): Schemas['Module'][] {
   return compareVersions(version, MIN_VERSION_WITH_MODULES) >= 0 ? modules : [];
 }
 
 /** True when the operator has `permission` and the server offers the module that it belongs to. */
-export function isPermitted(capabilities: Capabilities, permission: Permission): boolean {
+export function isPermitted(
+  capabilities: Capabilities,
+  permission: Permission,
+): boolean {
   const moduleName = MODULE_BY_PERMISSION[permission];
   return (
     capabilities.permissions.includes(permission) &&
-    (moduleName === undefined || listUsableModules(capabilities).includes(moduleName))
+    (moduleName === undefined ||
+      listUsableModules(capabilities).includes(moduleName))
   );
 }

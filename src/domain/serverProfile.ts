@@ -18,17 +18,25 @@ const MAX_PORT = 65535;
 
 const HOST_PATTERN = /^([a-z0-9]([a-z0-9._-]*[a-z0-9.])?|\[[0-9a-f:.]+\])$/;
 // React Native's URL class is partial, so the address is split here: scheme, host, port, and an ignored path.
-const ADDRESS_PATTERN = /^(?:(https?):\/\/)?(\[[^\]]*\]|[^/:?#]*)(?::(\d+))?(?:[/?#].*)?$/;
+const ADDRESS_PATTERN =
+  /^(?:(https?):\/\/)?(\[[^\]]*\]|[^/:?#]*)(?::(\d+))?(?:[/?#].*)?$/;
 
 /** Reads a host, a host with a port, or a pasted URL. What the text does not state is undefined. */
-export function parseServerAddress(text: string): Partial<ServerAddress> & {host: string} {
+export function parseServerAddress(
+  text: string,
+): Partial<ServerAddress> & {host: string} {
   const normalizedText = text.trim().toLowerCase();
-  const [, scheme, host = normalizedText, port] = ADDRESS_PATTERN.exec(normalizedText) ?? [];
+  const [, scheme, host = normalizedText, port] =
+    ADDRESS_PATTERN.exec(normalizedText) ?? [];
   if (scheme === undefined) {
     return {host, port: port === undefined ? undefined : Number(port)};
   }
   const useTls = scheme === 'https';
-  return {host, useTls, port: Number(port ?? (useTls ? HTTPS_PORT : HTTP_PORT))};
+  return {
+    host,
+    useTls,
+    port: Number(port ?? (useTls ? HTTPS_PORT : HTTP_PORT)),
+  };
 }
 
 export function getBaseUrl({host, port, useTls}: ServerAddress): string {
@@ -37,24 +45,40 @@ export function getBaseUrl({host, port, useTls}: ServerAddress): string {
 
 /** Messages are translation keys. */
 export const serverFormSchema = yup.object({
-  name: yup.string().trim().required('servers.errors.nameRequired').max(MAX_SERVER_NAME_LENGTH),
+  name: yup
+    .string()
+    .trim()
+    .required('servers.errors.nameRequired')
+    .max(MAX_SERVER_NAME_LENGTH),
   host: yup
     .string()
     .trim()
     .required('servers.errors.hostRequired')
-    .test('host', 'servers.errors.hostInvalid', text => text === '' || HOST_PATTERN.test(parseServerAddress(text).host)),
+    .test(
+      'host',
+      'servers.errors.hostInvalid',
+      text => text === '' || HOST_PATTERN.test(parseServerAddress(text).host),
+    ),
   port: yup
     .string()
     .trim()
     .defined()
-    .test('port', 'servers.errors.portInvalid', text => /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_PORT),
+    .test(
+      'port',
+      'servers.errors.portInvalid',
+      text =>
+        /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_PORT,
+    ),
   useTls: yup.boolean().required(),
 });
 
 export type ServerFormValues = yup.InferType<typeof serverFormSchema>;
 
 /** A port or scheme in the host field takes precedence over the other fields. */
-export function resolveServerAddress(values: ServerFormValues, isCleartextAllowed: boolean): ServerAddress {
+export function resolveServerAddress(
+  values: ServerFormValues,
+  isCleartextAllowed: boolean,
+): ServerAddress {
   const parsedAddress = parseServerAddress(values.host);
   return {
     host: parsedAddress.host,

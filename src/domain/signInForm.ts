@@ -5,8 +5,15 @@ export const MAX_PASSWORD_LENGTH = 256;
 
 /** Messages are translation keys. */
 export const signInFormSchema = yup.object({
-  username: yup.string().trim().required('signIn.errors.usernameRequired').max(MAX_USERNAME_LENGTH),
-  password: yup.string().required('signIn.errors.passwordRequired').max(MAX_PASSWORD_LENGTH),
+  username: yup
+    .string()
+    .trim()
+    .required('signIn.errors.usernameRequired')
+    .max(MAX_USERNAME_LENGTH),
+  password: yup
+    .string()
+    .required('signIn.errors.passwordRequired')
+    .max(MAX_PASSWORD_LENGTH),
   isUsernameRemembered: yup.boolean().required(),
 });
 

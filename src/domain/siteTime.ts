@@ -9,14 +9,22 @@ export type SiteClock = {date: string; time: string};
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 const offsetCache = new Map<string, number>();
 
-export function convertToSiteClock(instant: Date | string | number, timeZone: string): SiteClock {
+export function convertToSiteClock(
+  instant: Date | string | number,
+  timeZone: string,
+): SiteClock {
   const epochMs = new Date(instant).getTime();
-  const isoText = new Date(epochMs + getOffsetMs(epochMs, timeZone)).toISOString();
+  const isoText = new Date(
+    epochMs + getOffsetMs(epochMs, timeZone),
+  ).toISOString();
   return {date: isoText.slice(0, 10), time: isoText.slice(11, 19)};
 }
 
 /** `time` is HH:mm or HH:mm:ss. */
-export function convertFromSiteClock({date, time}: SiteClock, timeZone: string): Date {
+export function convertFromSiteClock(
+  {date, time}: SiteClock,
+  timeZone: string,
+): Date {
   const wallClockMs = Date.parse(`${date}T${time}Z`);
   // The second lookup corrects an estimate that falls on the other side of a transition.
   const estimatedMs = wallClockMs - getOffsetMs(wallClockMs, timeZone);
@@ -24,13 +32,17 @@ export function convertFromSiteClock({date, time}: SiteClock, timeZone: string):
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
 }
 
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  const stepStartMs = Math.floor(epochMs / TRANSITION_STEP_MS) * TRANSITION_STEP_MS;
+  const stepStartMs =
+    Math.floor(epochMs / TRANSITION_STEP_MS) * TRANSITION_STEP_MS;
   const cacheKey = `${timeZone} ${stepStartMs}`;
-  const offsetMs = offsetCache.get(cacheKey) ?? computeOffsetMs(stepStartMs, timeZone);
+  const offsetMs =
+    offsetCache.get(cacheKey) ?? computeOffsetMs(stepStartMs, timeZone);
   offsetCache.set(cacheKey, offsetMs);
   return offsetMs;
 }
@@ -50,8 +62,12 @@ function computeOffsetMs(epochMs: number, timeZone: string): number {
   formattersByTimeZone.set(timeZone, formatter);
 
   const text = formatter.format(epochMs);
-  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);
+  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = (
+    text.match(/\d+/g) ?? []
+  ).map(Number);
   // The engines differ on midnight (0 or 24), and iOS applies the device's 12-hour setting despite hour12.
-  const hourOfDay = /[AP]M/.test(text) ? (hour % 12) + (text.includes('PM') ? 12 : 0) : hour % 24;
+  const hourOfDay = /[AP]M/.test(text)
+    ? (hour % 12) + (text.includes('PM') ? 12 : 0)
+    : hour % 24;
   return Date.UTC(year, month - 1, day, hourOfDay, minute) - epochMs;
 }

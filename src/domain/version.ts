@@ -2,7 +2,11 @@
 export function compareVersions(left: string, right: string): number {
   const leftSegments = parseSegments(left);
   const rightSegments = parseSegments(right);
-  for (let index = 0; index < Math.max(leftSegments.length, rightSegments.length); index++) {
+  for (
+    let index = 0;
+    index < Math.max(leftSegments.length, rightSegments.length);
+    index++
+  ) {
     const difference = (leftSegments[index] ?? 0) - (rightSegments[index] ?? 0);
     if (difference !== 0) {
       return difference;

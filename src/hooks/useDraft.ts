@@ -3,7 +3,9 @@ import {useStores} from '../stores';
 import type {Drafts} from '../stores/draftsStore';
 
 /** Returns, once, the input that the editor held when the previous session expired. */
-export function useKeptDraft<Name extends keyof Drafts>(name: Name): Partial<Drafts>[Name] {
+export function useKeptDraft<Name extends keyof Drafts>(
+  name: Name,
+): Partial<Drafts>[Name] {
   const {drafts} = useStores();
   const [keptDraft] = useState(() => drafts.getState().keptDrafts[name]);
   useEffect(() => drafts.getState().discardKeptDraft(name), [drafts, name]);
@@ -11,7 +13,10 @@ export function useKeptDraft<Name extends keyof Drafts>(name: Name): Partial<Dra
 }
 
 /** Registers the editor's unsaved input, or undefined while it has none, to be kept if the session expires. */
-export function useOpenDraft<Name extends keyof Drafts>(name: Name, draft: Drafts[Name] | undefined): void {
+export function useOpenDraft<Name extends keyof Drafts>(
+  name: Name,
+  draft: Drafts[Name] | undefined,
+): void {
   const {setOpenDraft} = useStores().drafts.getState();
   useEffect(() => {
     setOpenDraft(name, draft);

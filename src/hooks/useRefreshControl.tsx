@@ -3,7 +3,9 @@ import {RefreshControl} from 'react-native';
 import {colors} from '../theme';
 
 /** Returns a pull-to-refresh control that spins only for the operator's own pull, not for background refetches. */
-export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   return (
     onRefresh && (

@@ -22,6 +22,9 @@ function classifyError(error: unknown) {
 }
 
 /** The messages of the yup schemas in src/domain/ are translation keys. */
-export function getFieldErrorText(t: TFunction, error: {message?: string} | undefined): string | undefined {
+export function getFieldErrorText(
+  t: TFunction,
+  error: {message?: string} | undefined,
+): string | undefined {
   return error?.message ? t(error.message as ParseKeys) : undefined;
 }

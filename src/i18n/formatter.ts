@@ -13,16 +13,31 @@ const MINUTE_MS = 60_000;
 
 type Instant = Date | string | number;
 
-type FormatterOptions = {t: TFunction; dateLocale: Locale; timeZone: string; getServerTime: () => number};
+type FormatterOptions = {
+  t: TFunction;
+  dateLocale: Locale;
+  timeZone: string;
+  getServerTime: () => number;
+};
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
-export function getDateLocale(language: Language, deviceLanguageTags: string[]): Locale {
-  return {en: deviceLanguageTags[0] === 'en-US' ? enUS : enGB, fr, es}[language];
+export function getDateLocale(
+  language: Language,
+  deviceLanguageTags: string[],
+): Locale {
+  return {en: deviceLanguageTags[0] === 'en-US' ? enUS : enGB, fr, es}[
+    language
+  ];
 }
 
 /** Formats instants in the site's time zone, so that they agree with its schedules and reports. */
-export function createFormatter({t, dateLocale, timeZone, getServerTime}: FormatterOptions) {
+export function createFormatter({
+  t,
+  dateLocale,
+  timeZone,
+  getServerTime,
+}: FormatterOptions) {
   function getSiteDate(instant: Instant = getServerTime()): string {
     return convertToSiteClock(instant, timeZone).date;
   }
@@ -48,24 +63,41 @@ export function createFormatter({t, dateLocale, timeZone, getServerTime}: Format
     if (date === today) {
       return t('time.today');
     }
-    return date === addDaysToDate(today, -1) ? t('time.yesterday') : formatDate(date);
+    return date === addDaysToDate(today, -1)
+      ? t('time.yesterday')
+      : formatDate(date);
   }
 
   /** "09:41" today, otherwise "11 Jan 2027, 09:41" */
   function formatTimeAndDate(instant: Instant): string {
     const date = getSiteDate(instant);
-    return date === getSiteDate() ? formatTime(instant) : `${formatDate(date)}, ${formatTime(instant)}`;
+    return date === getSiteDate()
+      ? formatTime(instant)
+      : `${formatDate(date)}, ${formatTime(instant)}`;
   }
 
   /** "Just now", "6 min ago", "09:41", "Yesterday" or "11 Jan 2027". Render it under useServerTime. */
   function formatRecentTime(instant: Instant): string {
-    const minuteCount = Math.floor((getServerTime() - new Date(instant).getTime()) / MINUTE_MS);
+    const minuteCount = Math.floor(
+      (getServerTime() - new Date(instant).getTime()) / MINUTE_MS,
+    );
     if (minuteCount < 60) {
-      return minuteCount < 1 ? t('time.justNow') : t('time.minutesAgo', {minuteCount});
+      return minuteCount < 1
+        ? t('time.justNow')
+        : t('time.minutesAgo', {minuteCount});
     }
     const date = getSiteDate(instant);
     return date === getSiteDate() ? formatTime(instant) : formatDay(date);
   }
 
-  return {dateLocale, getSiteDate, formatTime, formatTimeWithSeconds, formatDate, formatDay, formatTimeAndDate, formatRecentTime};
+  return {
+    dateLocale,
+    getSiteDate,
+    formatTime,
+    formatTimeWithSeconds,
+    formatDate,
+    formatDay,
+    formatTimeAndDate,
+    formatRecentTime,
+  };
 }

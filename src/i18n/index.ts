@@ -20,7 +20,11 @@ export function createI18n(language: Language): i18n {
   instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: {en: {translation: {...en}}, fr: {translation: {...fr}}, es: {translation: {...es}}},
+    resources: {
+      en: {translation: {...en}},
+      fr: {translation: {...fr}},
+      es: {translation: {...es}},
+    },
     initAsync: false,
     // React Native renders text as text; HTML escaping would show "&amp;" in names.
     interpolation: {escapeValue: false},
@@ -30,5 +34,8 @@ export function createI18n(language: Language): i18n {
 
 export function useLanguage(): Language {
   const {languageTags} = useServices().deviceInfo;
-  return useSettingsStore(state => state.language) ?? findDeviceLanguage(languageTags);
+  return (
+    useSettingsStore(state => state.language) ??
+    findDeviceLanguage(languageTags)
+  );
 }

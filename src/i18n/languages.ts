@@ -1,5 +1,9 @@
 /** Each name is in its own language, so it is not translated. */
-export const LANGUAGE_NAMES = {en: 'English', fr: 'Français', es: 'Español'} as const;
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  fr: 'Français',
+  es: 'Español',
+} as const;
 
 export type Language = keyof typeof LANGUAGE_NAMES;
 
@@ -9,5 +13,7 @@ function isLanguage(code: string): code is Language {
 
 /** Returns the first supported language among the device's tags, or English. */
 export function findDeviceLanguage(languageTags: string[]): Language {
-  return languageTags.map(tag => tag.split('-')[0] ?? tag).find(isLanguage) ?? 'en';
+  return (
+    languageTags.map(tag => tag.split('-')[0] ?? tag).find(isLanguage) ?? 'en'
+  );
 }

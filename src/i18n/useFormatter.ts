@@ -9,6 +9,12 @@ export function useFormatter(): Formatter {
   const {t} = useTranslation();
   const {timeZone} = useSession();
   const {getServerTime} = useSessionScope();
-  const dateLocale = getDateLocale(useLanguage(), useServices().deviceInfo.languageTags);
-  return useMemo(() => createFormatter({t, dateLocale, timeZone, getServerTime}), [t, dateLocale, timeZone, getServerTime]);
+  const dateLocale = getDateLocale(
+    useLanguage(),
+    useServices().deviceInfo.languageTags,
+  );
+  return useMemo(
+    () => createFormatter({t, dateLocale, timeZone, getServerTime}),
+    [t, dateLocale, timeZone, getServerTime],
+  );
 }

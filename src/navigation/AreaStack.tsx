@@ -1,5 +1,16 @@
-import {CommonActions, useRoute, type NavigationHelpers, type ParamListBase, type StackNavigationState} from '@react-navigation/native';
-import {useCallback, useMemo, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  CommonActions,
+  useRoute,
+  type NavigationHelpers,
+  type ParamListBase,
+  type StackNavigationState,
+} from '@react-navigation/native';
+import {
+  useCallback,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsWideLayout} from '../hooks/useLayout';
 import {colors, sizes} from '../theme';
@@ -24,11 +35,21 @@ export function AreaStack({emptyDetail, children}: Props) {
 
   return (
     <Stack.Navigator
-      screenOptions={{headerShown: false, animation: isWide ? 'none' : 'default'}}
+      screenOptions={{
+        headerShown: false,
+        animation: isWide ? 'none' : 'default',
+      }}
       layout={layoutProps => (
-        <AreaLayout {...layoutProps} listPane={isSplit ? children : null} isTopLevel={isWide || isPhoneTab(areaName)} />
-      )}>
-      <Stack.Screen name="AreaRoot">{() => (isSplit ? emptyDetail : children)}</Stack.Screen>
+        <AreaLayout
+          {...layoutProps}
+          listPane={isSplit ? children : null}
+          isTopLevel={isWide || isPhoneTab(areaName)}
+        />
+      )}
+    >
+      <Stack.Screen name="AreaRoot">
+        {() => (isSplit ? emptyDetail : children)}
+      </Stack.Screen>
       {renderDetailScreens()}
     </Stack.Navigator>
   );
@@ -41,19 +62,42 @@ type AreaLayoutProps = PropsWithChildren<{
   isTopLevel: boolean;
 }>;
 
-function AreaLayout({state, navigation, listPane, isTopLevel, children}: AreaLayoutProps) {
+function AreaLayout({
+  state,
+  navigation,
+  listPane,
+  isTopLevel,
+  children,
+}: AreaLayoutProps) {
   // The navigator's layout callback types its routes loosely.
-  const selectedRoute = (listPane ? state.routes[1] : undefined) as AreaState['selectedRoute'];
+  const selectedRoute = (
+    listPane ? state.routes[1] : undefined
+  ) as AreaState['selectedRoute'];
   const openDetail: AreaState['openDetail'] = useCallback(
     route => {
       const {routes} = navigation.getState();
-      const isAlreadyOpen = routes[1]?.name === route.name && JSON.stringify(routes[1].params) === JSON.stringify(route.params);
-      const nextRoutes = isAlreadyOpen ? routes.slice(0, 2) : [...routes.slice(0, 1), route];
-      navigation.dispatch(CommonActions.reset({index: 1, routes: nextRoutes.map(nextRoute => ({...nextRoute, state: undefined}))}));
+      const isAlreadyOpen =
+        routes[1]?.name === route.name &&
+        JSON.stringify(routes[1].params) === JSON.stringify(route.params);
+      const nextRoutes = isAlreadyOpen
+        ? routes.slice(0, 2)
+        : [...routes.slice(0, 1), route];
+      navigation.dispatch(
+        CommonActions.reset({
+          index: 1,
+          routes: nextRoutes.map(nextRoute => ({
+            ...nextRoute,
+            state: undefined,
+          })),
+        }),
+      );
     },
     [navigation],
   );
-  const areaState = useMemo(() => ({isTopLevel, selectedRoute, openDetail}), [isTopLevel, selectedRoute, openDetail]);
+  const areaState = useMemo(
+    () => ({isTopLevel, selectedRoute, openDetail}),
+    [isTopLevel, selectedRoute, openDetail],
+  );
 
   return (
     <AreaContext value={areaState}>
@@ -67,6 +111,10 @@ function AreaLayout({state, navigation, listPane, isTopLevel, children}: AreaLay
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  listPane: {width: sizes.listPaneWidth, borderRightWidth: 1, borderColor: colors.divider},
+  listPane: {
+    width: sizes.listPaneWidth,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+  },
   stackPane: {flex: 1},
 });

@@ -11,7 +11,11 @@ export function RootNavigator() {
     return <SignedOutNavigator />;
   }
   return (
-    <SessionProvider key={session.expiresAt} session={session} credentials={credentials}>
+    <SessionProvider
+      key={session.expiresAt}
+      session={session}
+      credentials={credentials}
+    >
       <SignedInNavigator />
     </SessionProvider>
   );

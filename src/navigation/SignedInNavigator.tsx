@@ -1,4 +1,7 @@
-import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -24,16 +27,28 @@ export function SignedInNavigator() {
       theme={navigationTheme}
       documentTitle={{enabled: false}}
       initialState={keptNavigationState}
-      onStateChange={state => setOpenDraft('navigationState', state)}>
+      onStateChange={state => setOpenDraft('navigationState', state)}
+    >
       {/* A phone's tab bar pads the bottom edge itself. */}
-      <SafeAreaView edges={isWide ? undefined : ['top', 'left', 'right']} style={styles.safeArea}>
+      <SafeAreaView
+        edges={isWide ? undefined : ['top', 'left', 'right']}
+        style={styles.safeArea}
+      >
         <Tabs.Navigator
           tabBar={isWide ? renderNavigationRail : renderTabBar}
           safeAreaInsets={{top: 0, right: 0, bottom: 0, left: 0}}
-          screenOptions={{headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom'}}>
+          screenOptions={{
+            headerShown: false,
+            tabBarPosition: isWide ? 'left' : 'bottom',
+          }}
+        >
           {areas.map(({name}) => {
             const component = COMPONENT_BY_AREA_NAME[name];
-            return component && <Tabs.Screen key={name} name={name} component={component} />;
+            return (
+              component && (
+                <Tabs.Screen key={name} name={name} component={component} />
+              )
+            );
           })}
         </Tabs.Navigator>
       </SafeAreaView>

@@ -12,11 +12,19 @@ const Stack = createNativeStackNavigator<SignedOutParamList>();
 
 export function SignedOutNavigator() {
   const serverId = useSessionStore(state => state.signInPrompt?.serverId);
-  const isServerSaved = useServersStore(state => state.servers.some(server => server.id === serverId));
-  const signInState = {routes: [{name: 'Connect'}, {name: 'SignIn', params: {serverId}}]};
+  const isServerSaved = useServersStore(state =>
+    state.servers.some(server => server.id === serverId),
+  );
+  const signInState = {
+    routes: [{name: 'Connect'}, {name: 'SignIn', params: {serverId}}],
+  };
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}} initialState={isServerSaved ? signInState : undefined}>
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{enabled: false}}
+      initialState={isServerSaved ? signInState : undefined}
+    >
       <SafeAreaView style={styles.safeArea}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           <Stack.Screen name="Connect" component={ConnectScreen} />

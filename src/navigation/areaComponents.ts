@@ -3,7 +3,8 @@ import {HomeArea} from '../screens/home/HomeArea';
 import {SettingsArea} from '../screens/settings/SettingsArea';
 import type {AreaName} from './routes';
 
-export const COMPONENT_BY_AREA_NAME: Partial<Record<AreaName, ComponentType>> = {
-  Home: HomeArea,
-  Settings: SettingsArea,
-};
+export const COMPONENT_BY_AREA_NAME: Partial<Record<AreaName, ComponentType>> =
+  {
+    Home: HomeArea,
+    Settings: SettingsArea,
+  };

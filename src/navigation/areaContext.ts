@@ -2,7 +2,9 @@ import type {Route} from '@react-navigation/native';
 import {createRequiredContext} from '../utils/requiredContext';
 import type {DetailParamList} from './routes';
 
-export type DetailRoute = {[Name in keyof DetailParamList]: {name: Name; params: DetailParamList[Name]}}[keyof DetailParamList];
+export type DetailRoute = {
+  [Name in keyof DetailParamList]: {name: Name; params: DetailParamList[Name]};
+}[keyof DetailParamList];
 
 export type AreaState = {
   /** False for an area that a phone opens from Home. */
@@ -13,4 +15,5 @@ export type AreaState = {
   openDetail: (route: DetailRoute) => void;
 };
 
-export const [AreaContext, useArea] = createRequiredContext<AreaState>('AreaContext');
+export const [AreaContext, useArea] =
+  createRequiredContext<AreaState>('AreaContext');

@@ -22,7 +22,13 @@ const AREAS: Area[] = [
 ];
 
 /** On a phone the other areas open from Home. */
-const PHONE_TAB_NAMES: AreaName[] = ['Home', 'Doors', 'Events', 'Cards', 'Settings'];
+const PHONE_TAB_NAMES: AreaName[] = [
+  'Home',
+  'Doors',
+  'Events',
+  'Cards',
+  'Settings',
+];
 
 export function isPhoneTab(areaName: string): boolean {
   return PHONE_TAB_NAMES.some(name => name === areaName);
@@ -30,5 +36,8 @@ export function isPhoneTab(areaName: string): boolean {
 
 export function usePermittedAreas(): Area[] {
   const session = useSession();
-  return AREAS.filter(({permission}) => permission === undefined || isPermitted(session, permission));
+  return AREAS.filter(
+    ({permission}) =>
+      permission === undefined || isPermitted(session, permission),
+  );
 }

@@ -32,7 +32,8 @@ export type SignedOutParamList = {
   SignIn: {serverId: string};
 };
 
-export type DetailScreenProps<Name extends keyof DetailParamList> = NativeStackScreenProps<AreaStackParamList, Name>;
+export type DetailScreenProps<Name extends keyof DetailParamList> =
+  NativeStackScreenProps<AreaStackParamList, Name>;
 
 declare global {
   namespace ReactNavigation {

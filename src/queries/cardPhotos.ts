@@ -4,7 +4,11 @@ import {useIsOnline} from '../realtime/hooks';
 import {useApi} from '../session/sessionScope';
 
 /** A new photo has a new `photoId`, so a cached one never goes stale. */
-export function useCardPhotoUri(cardId: string, photoId: string | null, size: PhotoSize): string | undefined {
+export function useCardPhotoUri(
+  cardId: string,
+  photoId: string | null,
+  size: PhotoSize,
+): string | undefined {
   const api = useApi();
   const isOnline = useIsOnline();
   return useQuery({

@@ -10,13 +10,25 @@ export const DASHBOARD_QUERY_KEY = ['dashboardCounts'];
 const REFETCH_INTERVAL_MS = 30_000;
 
 function createDashboardQuery(api: ApiClient) {
-  return queryOptions({...PERSISTED_QUERY_OPTIONS, queryKey: DASHBOARD_QUERY_KEY, queryFn: () => getDashboardCounts(api)});
+  return queryOptions({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: DASHBOARD_QUERY_KEY,
+    queryFn: () => getDashboardCounts(api),
+  });
 }
 
 export function useDashboardCounts() {
-  return useQuery({...createDashboardQuery(useApi()), refetchInterval: REFETCH_INTERVAL_MS});
+  return useQuery({
+    ...createDashboardQuery(useApi()),
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
 }
 
 export function useUnacknowledgedAlarmCount(): number {
-  return useQuery({...createDashboardQuery(useApi()), select: counts => counts.events?.unacknowledgedAlarmCount}).data ?? 0;
+  return (
+    useQuery({
+      ...createDashboardQuery(useApi()),
+      select: counts => counts.events?.unacknowledgedAlarmCount,
+    }).data ?? 0
+  );
 }

@@ -1,4 +1,9 @@
-import {queryOptions, skipToken, useQuery, type QueryClient} from '@tanstack/react-query';
+import {
+  queryOptions,
+  skipToken,
+  useQuery,
+  type QueryClient,
+} from '@tanstack/react-query';
 import {PERSISTED_QUERY_OPTIONS} from './persistence';
 
 const MINUTE_MS = 60_000;
@@ -10,11 +15,17 @@ const lastContactQuery = queryOptions<number>({
   queryFn: skipToken,
 });
 
-export function recordContact(queryClient: QueryClient, serverTime: number): void {
+export function recordContact(
+  queryClient: QueryClient,
+  serverTime: number,
+): void {
   // Whole minutes limit the cache writes that an idle connection causes.
   const contactTime = Math.floor(serverTime / MINUTE_MS) * MINUTE_MS;
   if (queryClient.getQueryData(lastContactQuery.queryKey) !== contactTime) {
-    queryClient.setQueryDefaults(lastContactQuery.queryKey, PERSISTED_QUERY_OPTIONS);
+    queryClient.setQueryDefaults(
+      lastContactQuery.queryKey,
+      PERSISTED_QUERY_OPTIONS,
+    );
     queryClient.setQueryData(lastContactQuery.queryKey, contactTime);
   }
 }

@@ -19,22 +19,38 @@ declare module '@tanstack/react-query' {
 }
 
 /** Spread into the options of a query that must be readable offline, also after a restart. */
-export const PERSISTED_QUERY_OPTIONS = {meta: {isPersisted: true}, gcTime: Infinity} as const;
+export const PERSISTED_QUERY_OPTIONS = {
+  meta: {isPersisted: true},
+  gcTime: Infinity,
+} as const;
 
 export function shouldPersistQuery(query: Query): boolean {
   return query.meta?.isPersisted === true && query.state.data !== undefined;
 }
 
 export function createCachePersister(storage: KeyValueStorage) {
-  return createAsyncStoragePersister({storage, key: 'queryCache', throttleTime: WRITE_INTERVAL_MS, serialize: serializeCache});
+  return createAsyncStoragePersister({
+    storage,
+    key: 'queryCache',
+    throttleTime: WRITE_INTERVAL_MS,
+    serialize: serializeCache,
+  });
 }
 
 function serializeCache(client: PersistedClient): string {
-  const queries = client.clientState.queries.map((query): DehydratedState['queries'][number] => ({
-    ...query,
-    // A failed refetch leaves an error beside the data. Only the data is stored.
-    state: {...query.state, data: limitPages(query.state.data), status: 'success', error: null, fetchFailureReason: null},
-  }));
+  const queries = client.clientState.queries.map(
+    (query): DehydratedState['queries'][number] => ({
+      ...query,
+      // A failed refetch leaves an error beside the data. Only the data is stored.
+      state: {
+        ...query.state,
+        data: limitPages(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
+    }),
+  );
   return JSON.stringify({...client, clientState: {queries, mutations: []}});
 }
 
@@ -51,7 +67,10 @@ function limitPages(data: unknown): unknown {
       itemCount += page.items.length;
     }
   }
-  return {pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount)};
+  return {
+    pages: data.pages.slice(0, pageCount),
+    pageParams: data.pageParams.slice(0, pageCount),
+  };
 }
 
 function isPagedData(data: unknown): data is InfiniteData<Page<unknown>> {

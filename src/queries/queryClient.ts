@@ -4,7 +4,12 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // The socket keeps data current, and each reconnection refetches it.
-      queries: {networkMode: 'always', retry: false, staleTime: 60_000, refetchOnWindowFocus: false},
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 60_000,
+        refetchOnWindowFocus: false,
+      },
       // The default network mode pauses a mutation while offline and sends it later.
       mutations: {networkMode: 'always', retry: false, gcTime: 0},
       hydrate: {queries: {gcTime: Infinity}},
@@ -13,7 +18,10 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Unlike invalidateQueries alone, also restarts a first fetch whose response may predate the change. */
-export async function reloadQueries(queryClient: QueryClient, filters: QueryFilters): Promise<void> {
+export async function reloadQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+): Promise<void> {
   await queryClient.cancelQueries({...filters, type: 'active'});
   await queryClient.invalidateQueries(filters);
 }

@@ -6,7 +6,9 @@ import {useSessionManager} from '../session/sessionManager';
 
 export function useSignIn(server: ServerProfile) {
   const {signIn} = useSessionManager();
-  return useMutation({mutationFn: (values: SignInFormValues) => signIn(server, values)});
+  return useMutation({
+    mutationFn: (values: SignInFormValues) => signIn(server, values),
+  });
 }
 
 /** A newer test, or unmounting, cancels the one in progress. */

@@ -30,7 +30,12 @@ type ConnectionOptions = {
 export type Connection = ReturnType<typeof createConnection>;
 
 /** Owns the session's socket. It retries after 1, 2, 4 ... 30 s, and at once on foreground or network return. */
-export function createConnection({transport, connectivity, credentials, onSessionEnded}: ConnectionOptions) {
+export function createConnection({
+  transport,
+  connectivity,
+  credentials,
+  onSessionEnded,
+}: ConnectionOptions) {
   const statusStore = createStore<ConnectionStatus>(() => 'connecting');
   const listeners = new Set<ConnectionListener>();
   let closeSocket: (() => void) | undefined;
@@ -91,12 +96,17 @@ export function createConnection({transport, connectivity, credentials, onSessio
   /** Returns a function that stops the connection. */
   function start(): () => void {
     connect();
-    const unsubscribeFromNetwork = connectivity.subscribe(hasNetwork => (hasNetwork ? retryNow() : scheduleRetry()));
-    const appStateSubscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        retryNow();
-      }
-    });
+    const unsubscribeFromNetwork = connectivity.subscribe(hasNetwork =>
+      hasNetwork ? retryNow() : scheduleRetry(),
+    );
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      appState => {
+        if (appState === 'active') {
+          retryNow();
+        }
+      },
+    );
     return () => {
       unsubscribeFromNetwork();
       appStateSubscription.remove();

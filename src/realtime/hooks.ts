@@ -4,7 +4,10 @@ import type {SocketMessage} from '../api/types';
 import {useSessionScope} from '../session/sessionScope';
 import type {ConnectionStatus} from './connection';
 
-export type MessageOfKind<Kind extends SocketMessage['kind']> = Extract<SocketMessage, {kind: Kind}>;
+export type MessageOfKind<Kind extends SocketMessage['kind']> = Extract<
+  SocketMessage,
+  {kind: Kind}
+>;
 
 export function useConnectionStatus(): ConnectionStatus {
   return useStore(useSessionScope().connection.statusStore);
@@ -12,7 +15,10 @@ export function useConnectionStatus(): ConnectionStatus {
 
 /** Commands and edits are enabled only while this is true. */
 export function useIsOnline(): boolean {
-  return useStore(useSessionScope().connection.statusStore, status => status === 'connected');
+  return useStore(
+    useSessionScope().connection.statusStore,
+    status => status === 'connected',
+  );
 }
 
 /** Calls `onMessages` with each batch's messages of one kind. */
@@ -22,16 +28,24 @@ export function useSocketMessages<Kind extends SocketMessage['kind']>(
 ): void {
   const {connection} = useSessionScope();
   const handleBatch = useEffectEvent((batch: SocketMessage[]) => {
-    const messages = batch.filter((message): message is MessageOfKind<Kind> => message.kind === kind);
+    const messages = batch.filter(
+      (message): message is MessageOfKind<Kind> => message.kind === kind,
+    );
     if (messages.length > 0) {
       onMessages(messages);
     }
   });
-  useEffect(() => connection.subscribe({onMessages: batch => handleBatch(batch)}), [connection]);
+  useEffect(
+    () => connection.subscribe({onMessages: batch => handleBatch(batch)}),
+    [connection],
+  );
 }
 
 export function useOnConnect(onConnect: () => void): void {
   const {connection} = useSessionScope();
   const handleConnect = useEffectEvent(onConnect);
-  useEffect(() => connection.subscribe({onConnect: () => handleConnect()}), [connection]);
+  useEffect(
+    () => connection.subscribe({onConnect: () => handleConnect()}),
+    [connection],
+  );
 }

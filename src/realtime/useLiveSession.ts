@@ -22,11 +22,16 @@ export function useLiveSession(): void {
   useSocketMessages('session', refreshSession);
   useOnConnect(() => {
     refreshSession();
-    reloadQueries(queryClient, {predicate: query => !query.meta?.isExemptFromReconnect});
+    reloadQueries(queryClient, {
+      predicate: query => !query.meta?.isExemptFromReconnect,
+    });
   });
 
   useEffect(
-    () => connection.subscribe({onContact: () => recordContact(queryClient, getServerTime())}),
+    () =>
+      connection.subscribe({
+        onContact: () => recordContact(queryClient, getServerTime()),
+      }),
     [connection, queryClient, getServerTime],
   );
 
@@ -34,7 +39,11 @@ export function useLiveSession(): void {
   useEffect(
     () =>
       sessionStore.subscribe(({session}, {session: previousSession}) => {
-        if (session && previousSession && session.permissions.join() !== previousSession.permissions.join()) {
+        if (
+          session &&
+          previousSession &&
+          session.permissions.join() !== previousSession.permissions.join()
+        ) {
           queryClient.resetQueries();
         }
       }),

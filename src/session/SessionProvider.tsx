@@ -10,9 +10,17 @@ import {useServices} from '../services/services';
 import {useStores} from '../stores';
 import type {Session, SessionCredentials} from '../stores/sessionStore';
 import {getAccountKey, useSessionManager} from './sessionManager';
-import {SessionContext, SessionScopeContext, useSessionScope, type SessionScope} from './sessionScope';
+import {
+  SessionContext,
+  SessionScopeContext,
+  useSessionScope,
+  type SessionScope,
+} from './sessionScope';
 
-type Props = PropsWithChildren<{session: Session; credentials: SessionCredentials}>;
+type Props = PropsWithChildren<{
+  session: Session;
+  credentials: SessionCredentials;
+}>;
 
 /** Give it a `key` per session: the API client, socket and query cache are created once. */
 export function SessionProvider({session, credentials, children}: Props) {
@@ -26,8 +34,14 @@ export function SessionProvider({session, credentials, children}: Props) {
     return {
       credentials,
       api: createApiClient(transport, {...credentials, onSessionEnded}),
-      connection: createConnection({transport, connectivity, credentials, onSessionEnded}),
-      getServerTime: () => Date.now() + (sessionStore.getState().session?.clockOffsetMs ?? 0),
+      connection: createConnection({
+        transport,
+        connectivity,
+        credentials,
+        onSessionEnded,
+      }),
+      getServerTime: () =>
+        Date.now() + (sessionStore.getState().session?.clockOffsetMs ?? 0),
     };
   });
 
@@ -39,13 +53,19 @@ export function SessionProvider({session, credentials, children}: Props) {
           ...cachePersister,
           // Without this check, a response that arrives just after sign-out would store the erased cache again.
           persistClient: client =>
-            sessionStore.getState().credentials === credentials ? cachePersister.persistClient(client) : undefined,
+            sessionStore.getState().credentials === credentials
+              ? cachePersister.persistClient(client)
+              : undefined,
         },
         // A cache with another buster is erased unread.
         buster: `${getAccountKey(session)}/${deviceInfo.appVersion}`,
         maxAge: Infinity,
-        dehydrateOptions: {shouldDehydrateQuery: shouldPersistQuery, shouldDehydrateMutation: () => false},
-      }}>
+        dehydrateOptions: {
+          shouldDehydrateQuery: shouldPersistQuery,
+          shouldDehydrateMutation: () => false,
+        },
+      }}
+    >
       <SessionScopeContext value={scope}>
         <SessionContext value={session}>
           <RestoredSession>{children}</RestoredSession>
@@ -59,7 +79,10 @@ export function SessionProvider({session, credentials, children}: Props) {
 function RestoredSession({children}: PropsWithChildren) {
   const {connection} = useSessionScope();
   const isRestoring = useIsRestoring();
-  useEffect(() => (isRestoring ? undefined : connection.start()), [connection, isRestoring]);
+  useEffect(
+    () => (isRestoring ? undefined : connection.start()),
+    [connection, isRestoring],
+  );
 
   return isRestoring ? null : (
     <>

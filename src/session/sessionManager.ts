@@ -1,25 +1,43 @@
 import {createApiClient, type ApiClient} from '../api/client';
-import {getServerInfo, getSession, requestSignIn, requestSignOut} from '../api/session';
+import {
+  getServerInfo,
+  getSession,
+  requestSignIn,
+  requestSignOut,
+} from '../api/session';
 import type {Transport} from '../api/transport';
 import type {Schemas} from '../api/types';
-import {getBaseUrl, type ServerAddress, type ServerProfile} from '../domain/serverProfile';
+import {
+  getBaseUrl,
+  type ServerAddress,
+  type ServerProfile,
+} from '../domain/serverProfile';
 import type {SignInFormValues} from '../domain/signInForm';
 import {createCachePersister} from '../queries/persistence';
 import type {Services} from '../services/services';
 import type {Stores} from '../stores';
-import type {Session, SessionCredentials, SessionEndReason} from '../stores/sessionStore';
+import type {
+  Session,
+  SessionCredentials,
+  SessionEndReason,
+} from '../stores/sessionStore';
 import {createRequiredContext} from '../utils/requiredContext';
 
 export type SessionManager = ReturnType<typeof createSessionManager>;
 
-export const [SessionManagerContext, useSessionManager] = createRequiredContext<SessionManager>('SessionManagerContext');
+export const [SessionManagerContext, useSessionManager] =
+  createRequiredContext<SessionManager>('SessionManagerContext');
 
 export function getAccountKey({serverId, operatorId}: Session): string {
   return `${serverId}/${operatorId}`;
 }
 
 /** Starts, restores and ends the session, keeping the stores and the device's storage in step. */
-export function createSessionManager(services: Services, stores: Stores, transport: Transport) {
+export function createSessionManager(
+  services: Services,
+  stores: Stores,
+  transport: Transport,
+) {
   const {secureStorage} = services;
   const cachePersister = createCachePersister(services.cacheStorage);
 
@@ -29,7 +47,10 @@ export function createSessionManager(services: Services, stores: Stores, transpo
 
   async function eraseSession(): Promise<void> {
     stores.session.setState({session: null, credentials: null});
-    await Promise.allSettled([secureStorage.deleteSession(), cachePersister.removeClient()]);
+    await Promise.allSettled([
+      secureStorage.deleteSession(),
+      cachePersister.removeClient(),
+    ]);
   }
 
   /** Ends the session on this device at once, and on the server if it is reachable. */
@@ -47,13 +68,16 @@ export function createSessionManager(services: Services, stores: Stores, transpo
       // An unreachable server ends the session by its own idle timeout.
       requestSignOut(createApiClient(transport, credentials)).catch(() => {});
     }
-    stores.session.setState({signInPrompt: {serverId: session.serverId, endReason}});
+    stores.session.setState({
+      signInPrompt: {serverId: session.serverId, endReason},
+    });
     await eraseSession();
   }
 
   async function restoreSession(): Promise<void> {
     const {session} = stores.session.getState();
-    const serializedCredentials = session && (await secureStorage.readSession().catch(() => null));
+    const serializedCredentials =
+      session && (await secureStorage.readSession().catch(() => null));
     if (!session || !serializedCredentials) {
       // The iOS keychain survives an uninstall, and a restored backup lacks it.
       await eraseSession();
@@ -66,16 +90,34 @@ export function createSessionManager(services: Services, stores: Stores, transpo
     stores.session.setState({credentials: JSON.parse(serializedCredentials)});
   }
 
-  function saveSessionDetails(serverId: string, {serverTime, ...details}: Schemas['Session']): Session {
-    const session = {...details, serverId, clockOffsetMs: Date.parse(serverTime) - Date.now()};
-    stores.servers.getState().updateServer(serverId, {version: details.version, modules: details.modules});
+  function saveSessionDetails(
+    serverId: string,
+    {serverTime, ...details}: Schemas['Session'],
+  ): Session {
+    const session = {
+      ...details,
+      serverId,
+      clockOffsetMs: Date.parse(serverTime) - Date.now(),
+    };
+    stores.servers
+      .getState()
+      .updateServer(serverId, {
+        version: details.version,
+        modules: details.modules,
+      });
     stores.session.setState({session});
     return session;
   }
 
-  async function signIn(server: ServerProfile, {username, password, isUsernameRemembered}: SignInFormValues) {
+  async function signIn(
+    server: ServerProfile,
+    {username, password, isUsernameRemembered}: SignInFormValues,
+  ) {
     const baseUrl = getBaseUrl(server);
-    const {token, ...details} = await requestSignIn(createApiClient(transport, {baseUrl}), {username, password});
+    const {token, ...details} = await requestSignIn(
+      createApiClient(transport, {baseUrl}),
+      {username, password},
+    );
     const credentials = {baseUrl, token};
     const session = saveSessionDetails(server.id, details);
     await secureStorage.writeSession(JSON.stringify(credentials));
@@ -84,12 +126,17 @@ export function createSessionManager(services: Services, stores: Stores, transpo
       lastUsedAt: new Date().toISOString(),
       rememberedUsername: isUsernameRemembered ? username : null,
     });
-    stores.drafts.getState().discardDraftsOfOtherAccounts(getAccountKey(session));
+    stores.drafts
+      .getState()
+      .discardDraftsOfOtherAccounts(getAccountKey(session));
     stores.session.setState({credentials, signInPrompt: null});
   }
 
   /** Reads the current permissions, version and clock from the server. */
-  async function refreshSession(api: ApiClient, credentials: SessionCredentials): Promise<void> {
+  async function refreshSession(
+    api: ApiClient,
+    credentials: SessionCredentials,
+  ): Promise<void> {
     const details = await getSession(api);
     const {session} = stores.session.getState();
     if (session && isCurrentSession(credentials)) {
@@ -105,19 +152,27 @@ export function createSessionManager(services: Services, stores: Stores, transpo
   }
 
   function testConnection(address: ServerAddress, signal: AbortSignal) {
-    return getServerInfo(createApiClient(transport, {baseUrl: getBaseUrl(address)}), signal);
+    return getServerInfo(
+      createApiClient(transport, {baseUrl: getBaseUrl(address)}),
+      signal,
+    );
   }
 
   async function updateServer(server: ServerProfile): Promise<void> {
     const {session, credentials} = stores.session.getState();
     stores.servers.getState().updateServer(server.id, server);
-    if (session?.serverId === server.id && credentials?.baseUrl !== getBaseUrl(server)) {
+    if (
+      session?.serverId === server.id &&
+      credentials?.baseUrl !== getBaseUrl(server)
+    ) {
       await endSession('serverChanged');
     }
   }
 
   async function deleteServer(serverId: string): Promise<void> {
-    const endOfSession = stores.session.getState().session?.serverId === serverId && endSession('signedOut');
+    const endOfSession =
+      stores.session.getState().session?.serverId === serverId &&
+      endSession('signedOut');
     stores.servers.getState().deleteServer(serverId);
     await endOfSession;
   }

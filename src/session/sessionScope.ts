@@ -15,9 +15,11 @@ export type SessionScope = {
   getServerTime: () => number;
 };
 
-export const [SessionScopeContext, useSessionScope] = createRequiredContext<SessionScope>('SessionScopeContext');
+export const [SessionScopeContext, useSessionScope] =
+  createRequiredContext<SessionScope>('SessionScopeContext');
 
-export const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');
+export const [SessionContext, useSession] =
+  createRequiredContext<Session>('SessionContext');
 
 export function useApi(): ApiClient {
   return useSessionScope().api;
@@ -30,5 +32,7 @@ export function useIsPermitted(permission: Permission): boolean {
 
 export function useServerName(): string {
   const {serverId} = useSession();
-  return useServersStore(state => state.servers.find(server => server.id === serverId)?.name ?? '');
+  return useServersStore(
+    state => state.servers.find(server => server.id === serverId)?.name ?? '',
+  );
 }

@@ -14,7 +14,10 @@ export type DraftsState = {
   openDrafts: Partial<Drafts>;
   /** Input of the editors that were open when the previous session expired. */
   keptDrafts: Partial<Drafts>;
-  setOpenDraft<Name extends keyof Drafts>(name: Name, draft: Drafts[Name] | undefined): void;
+  setOpenDraft<Name extends keyof Drafts>(
+    name: Name,
+    draft: Drafts[Name] | undefined,
+  ): void;
   discardKeptDraft(name: keyof Drafts): void;
   keepOpenDrafts(accountKey: string): void;
   discardDraftsOfOtherAccounts(accountKey: string | null): void;
@@ -26,9 +29,16 @@ export function createDraftsStore() {
     accountKey: null,
     openDrafts: {},
     keptDrafts: {},
-    setOpenDraft: (name, draft) => set(({openDrafts}) => ({openDrafts: {...openDrafts, [name]: draft}})),
-    discardKeptDraft: name => set(({keptDrafts}) => ({keptDrafts: {...keptDrafts, [name]: undefined}})),
-    keepOpenDrafts: accountKey => set(({openDrafts}) => ({accountKey, keptDrafts: openDrafts, openDrafts: {}})),
+    setOpenDraft: (name, draft) =>
+      set(({openDrafts}) => ({openDrafts: {...openDrafts, [name]: draft}})),
+    discardKeptDraft: name =>
+      set(({keptDrafts}) => ({keptDrafts: {...keptDrafts, [name]: undefined}})),
+    keepOpenDrafts: accountKey =>
+      set(({openDrafts}) => ({
+        accountKey,
+        keptDrafts: openDrafts,
+        openDrafts: {},
+      })),
     discardDraftsOfOtherAccounts(accountKey) {
       if (accountKey !== get().accountKey) {
         set({accountKey, keptDrafts: {}});

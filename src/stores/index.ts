@@ -20,24 +20,39 @@ export function createStores({settingsStorage}: Services) {
 
 export type Stores = ReturnType<typeof createStores>;
 
-export async function hydrateStores({servers, settings, session}: Stores): Promise<void> {
-  await Promise.all([servers, settings, session].map(store => store.persist.rehydrate()));
+export async function hydrateStores({
+  servers,
+  settings,
+  session,
+}: Stores): Promise<void> {
+  await Promise.all(
+    [servers, settings, session].map(store => store.persist.rehydrate()),
+  );
 }
 
-export const [StoresContext, useStores] = createRequiredContext<Stores>('StoresContext');
+export const [StoresContext, useStores] =
+  createRequiredContext<Stores>('StoresContext');
 
-export function useServersStore<Value>(selector: (state: ServersState) => Value): Value {
+export function useServersStore<Value>(
+  selector: (state: ServersState) => Value,
+): Value {
   return useStore(useStores().servers, selector);
 }
 
-export function useSettingsStore<Value>(selector: (state: SettingsState) => Value): Value {
+export function useSettingsStore<Value>(
+  selector: (state: SettingsState) => Value,
+): Value {
   return useStore(useStores().settings, selector);
 }
 
-export function useSessionStore<Value>(selector: (state: SessionState) => Value): Value {
+export function useSessionStore<Value>(
+  selector: (state: SessionState) => Value,
+): Value {
   return useStore(useStores().session, selector);
 }
 
-export function useToastStore<Value>(selector: (state: ToastState) => Value): Value {
+export function useToastStore<Value>(
+  selector: (state: ToastState) => Value,
+): Value {
   return useStore(useStores().toast, selector);
 }

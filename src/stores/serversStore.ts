@@ -15,14 +15,25 @@ export function createServersStore(storage: KeyValueStorage) {
     persist(
       set => ({
         servers: [],
-        addServer: server => set(({servers}) => ({servers: [...servers, server]})),
+        addServer: server =>
+          set(({servers}) => ({servers: [...servers, server]})),
         updateServer: (id, changes) =>
           set(({servers}) => ({
-            servers: servers.map(server => (server.id === id ? {...server, ...changes} : server)),
+            servers: servers.map(server =>
+              server.id === id ? {...server, ...changes} : server,
+            ),
           })),
-        deleteServer: id => set(({servers}) => ({servers: servers.filter(server => server.id !== id)})),
+        deleteServer: id =>
+          set(({servers}) => ({
+            servers: servers.filter(server => server.id !== id),
+          })),
       }),
-      {name: 'servers', version: 1, storage: createJSONStorage(() => storage), skipHydration: true},
+      {
+        name: 'servers',
+        version: 1,
+        storage: createJSONStorage(() => storage),
+        skipHydration: true,
+      },
     ),
   );
 }

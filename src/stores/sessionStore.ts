@@ -12,7 +12,8 @@ export type Session = Omit<Schemas['Session'], 'serverTime'> & {
 /** The token, and the only address that it may be sent to. */
 export type SessionCredentials = {baseUrl: string; token: string};
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'inactive' | 'serverChanged';
+export type SessionEndReason =
+  'signedOut' | 'expired' | 'inactive' | 'serverChanged';
 
 export type SessionState = {
   session: Session | null;
@@ -25,12 +26,19 @@ export type SessionState = {
 /** The functions in src/session/ change this state, together with the device's storage. */
 export function createSessionStore(storage: KeyValueStorage) {
   return createStore<SessionState>()(
-    persist((): SessionState => ({session: null, credentials: null, signInPrompt: null}), {
-      name: 'session',
-      version: 1,
-      storage: createJSONStorage(() => storage),
-      partialize: ({session}) => ({session}),
-      skipHydration: true,
-    }),
+    persist(
+      (): SessionState => ({
+        session: null,
+        credentials: null,
+        signInPrompt: null,
+      }),
+      {
+        name: 'session',
+        version: 1,
+        storage: createJSONStorage(() => storage),
+        partialize: ({session}) => ({session}),
+        skipHydration: true,
+      },
+    ),
   );
 }

@@ -16,7 +16,12 @@ export function createSettingsStore(storage: KeyValueStorage) {
         language: null,
         setLanguage: language => set({language}),
       }),
-      {name: 'settings', version: 1, storage: createJSONStorage(() => storage), skipHydration: true},
+      {
+        name: 'settings',
+        version: 1,
+        storage: createJSONStorage(() => storage),
+        skipHydration: true,
+      },
     ),
   );
 }

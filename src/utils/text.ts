@@ -1,5 +1,7 @@
 /** Joins the parts of a subtitle, skipping those that are absent. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+export function joinDetails(
+  ...parts: (string | null | undefined | false)[]
+): string {
   return parts.filter(Boolean).join(' · ');
 }
 

@@ -5,3 +5,16 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+// Jest has no layout engine, so the list is given the size of a phone and of a row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+  ),
+  measureParentSize: () => ({x: 0, y: 0, width: 390, height: 844}),
+  measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 844}),
+  measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 62}),
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers({now: new Date('2027-01-11T09:41:00Z')});
+});

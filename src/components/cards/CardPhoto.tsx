@@ -3,17 +3,37 @@ import {useCardPhotoUri} from '../../queries/cardPhotos';
 import {colors, sizes} from '../../theme';
 import {AppText} from '../common';
 
-type Props = {cardId: string; photoId: string | null; name: string; size?: number};
+type Props = {
+  cardId: string;
+  photoId: string | null;
+  name: string;
+  size?: number;
+};
 
 /** A cardholder's thumbnail, with initials while it loads and where there is none. Decorative. */
-export function CardPhoto({cardId, photoId, name, size = sizes.rowIcon}: Props) {
+export function CardPhoto({
+  cardId,
+  photoId,
+  name,
+  size = sizes.rowIcon,
+}: Props) {
   const uri = useCardPhotoUri(cardId, photoId, 'thumbnail');
   return (
-    <View aria-hidden style={[styles.frame, {width: size, height: size, borderRadius: size * 0.3}]}>
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        {width: size, height: size, borderRadius: size * 0.3},
+      ]}
+    >
       {uri ? (
         <Image source={{uri}} style={StyleSheet.absoluteFill} />
       ) : (
-        <AppText variant="labelStrong" color={colors.onPrimaryContainer} maxFontSizeMultiplier={1}>
+        <AppText
+          variant="labelStrong"
+          color={colors.onPrimaryContainer}
+          maxFontSizeMultiplier={1}
+        >
           {getInitials(name)}
         </AppText>
       )}
@@ -27,5 +47,10 @@ function getInitials(name: string): string {
 }
 
 const styles = StyleSheet.create({
-  frame: {overflow: 'hidden', alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryContainer},
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
 });

@@ -9,11 +9,24 @@ type Props = TextProps & {
   isTabular?: boolean;
 };
 
-export function AppText({variant = 'body', color = colors.foreground, isCentered, isTabular, style, ...textProps}: Props) {
+export function AppText({
+  variant = 'body',
+  color = colors.foreground,
+  isCentered,
+  isTabular,
+  style,
+  ...textProps
+}: Props) {
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[typography[variant], {color}, isCentered && styles.centered, isTabular && styles.tabular, style]}
+      style={[
+        typography[variant],
+        {color},
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -3,7 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {getErrorText} from '../../i18n/errorText';
-import {colors, getToneTint, radii, spacing, toneColors, type Tone} from '../../theme';
+import {
+  colors,
+  getToneTint,
+  radii,
+  spacing,
+  toneColors,
+  type Tone,
+} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {Icon, type IconName} from '../icons';
 import {AppText} from './AppText';
@@ -29,9 +36,22 @@ type Props = {
   onPress?: () => void;
 };
 
-export function Banner({tone, title, message, icon = DEFAULT_ICON_BY_TONE[tone], action, onPress}: Props) {
+export function Banner({
+  tone,
+  title,
+  message,
+  icon = DEFAULT_ICON_BY_TONE[tone],
+  action,
+  onPress,
+}: Props) {
   useAnnouncement(onPress ? undefined : joinDetails(title, message));
-  const style = [styles.banner, {backgroundColor: getToneTint(tone, 0.11), borderColor: getToneTint(tone, 0.3)}];
+  const style = [
+    styles.banner,
+    {
+      backgroundColor: getToneTint(tone, 0.11),
+      borderColor: getToneTint(tone, 0.3),
+    },
+  ];
   const content = (
     <>
       <Icon name={icon} size={22} color={toneColors[tone]} />
@@ -59,7 +79,13 @@ export function Banner({tone, title, message, icon = DEFAULT_ICON_BY_TONE[tone],
 }
 
 /** Shows why a save or another request failed. */
-export function ErrorBanner({error, action}: {error: unknown; action?: ReactNode}) {
+export function ErrorBanner({
+  error,
+  action,
+}: {
+  error: unknown;
+  action?: ReactNode;
+}) {
   const {t} = useTranslation();
   return <Banner tone="critical" {...getErrorText(t, error)} action={action} />;
 }

@@ -1,17 +1,39 @@
-import {useEffect, useRef, useState, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWideLayout} from '../../hooks/useLayout';
-import {colors, MOTION_DURATION_MS, radii, sizes, spacing, type Tone} from '../../theme';
+import {
+  colors,
+  MOTION_DURATION_MS,
+  radii,
+  sizes,
+  spacing,
+  type Tone,
+} from '../../theme';
 import type {IconName} from '../icons';
 import {AppText} from './AppText';
 import {IconBadge} from './IconBadge';
 
-const DIALOG_ANIMATION = {animationIn: 'fadeIn', animationOut: 'fadeOut'} as const;
+const DIALOG_ANIMATION = {
+  animationIn: 'fadeIn',
+  animationOut: 'fadeOut',
+} as const;
 
 type ContentProps = PropsWithChildren<{
   title: string;
@@ -33,7 +55,12 @@ export type BottomSheetProps = ContentProps & {
 };
 
 /** A sheet on phones and a centered dialog in the wide layout. */
-export function BottomSheet({isVisible, onClose, onHidden, ...contentProps}: BottomSheetProps) {
+export function BottomSheet({
+  isVisible,
+  onClose,
+  onHidden,
+  ...contentProps
+}: BottomSheetProps) {
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -72,20 +99,46 @@ export function BottomSheet({isVisible, onClose, onHidden, ...contentProps}: Bot
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
-      navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      style={styles.modal}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.keyboardArea}>
-        <View style={[styles.sheetArea, isWide && styles.dialogArea, !isVisible && styles.closing, {paddingTop: insets.top + spacing.lg}]}>
-          <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <SheetContent {...(isVisible ? contentProps : lastContentPropsRef.current)} />
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.keyboardArea}
+      >
+        <View
+          style={[
+            styles.sheetArea,
+            isWide && styles.dialogArea,
+            !isVisible && styles.closing,
+            {paddingTop: insets.top + spacing.lg},
+          ]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <SheetContent
+            {...(isVisible ? contentProps : lastContentPropsRef.current)}
+          />
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-function SheetContent({title, message, icon, tone, footer, hasOwnList, children}: ContentProps) {
+function SheetContent({
+  title,
+  message,
+  icon,
+  tone,
+  footer,
+  hasOwnList,
+  children,
+}: ContentProps) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const header = (
@@ -105,14 +158,24 @@ function SheetContent({title, message, icon, tone, footer, hasOwnList, children}
   );
 
   return (
-    <View style={[styles.sheet, hasOwnList && styles.tallSheet, isWide ? styles.dialog : {paddingBottom: insets.bottom + spacing.lg}]}>
+    <View
+      style={[
+        styles.sheet,
+        hasOwnList && styles.tallSheet,
+        isWide ? styles.dialog : {paddingBottom: insets.bottom + spacing.lg},
+      ]}
+    >
       {hasOwnList ? (
         <>
           <View style={styles.content}>{header}</View>
           <View style={styles.list}>{children}</View>
         </>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           {header}
           {children}
         </ScrollView>
@@ -142,7 +205,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceHigh,
   },
   tallSheet: {height: 720},
-  dialog: {paddingBottom: spacing.lg, borderWidth: 1, borderRadius: radii.sheet},
+  dialog: {
+    paddingBottom: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.sheet,
+  },
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   headerText: {flex: 1, gap: 2},
   content: {gap: spacing.lg, paddingHorizontal: spacing.lg},

@@ -6,10 +6,26 @@ import {Spinner} from './Spinner';
 import {Touchable} from './Touchable';
 
 const COLORS_BY_VARIANT = {
-  primary: {fill: colors.primaryFill, border: colors.primaryFill, content: colors.onFill},
-  secondary: {fill: colors.surfaceHigh, border: colors.outline, content: colors.foreground},
-  destructive: {fill: colors.criticalFill, border: colors.criticalFill, content: colors.onFill},
-  destructiveSecondary: {fill: colors.surfaceHigh, border: colors.outline, content: colors.statusCritical},
+  primary: {
+    fill: colors.primaryFill,
+    border: colors.primaryFill,
+    content: colors.onFill,
+  },
+  secondary: {
+    fill: colors.surfaceHigh,
+    border: colors.outline,
+    content: colors.foreground,
+  },
+  destructive: {
+    fill: colors.criticalFill,
+    border: colors.criticalFill,
+    content: colors.onFill,
+  },
+  destructiveSecondary: {
+    fill: colors.surfaceHigh,
+    border: colors.outline,
+    content: colors.statusCritical,
+  },
 } as const;
 
 type Props = {
@@ -26,7 +42,17 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({label, onPress, variant = 'primary', icon, isCompact, isDisabled, isBusy, accessibilityLabel, style}: Props) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isDisabled,
+  isBusy,
+  accessibilityLabel,
+  style,
+}: Props) {
   const {fill, border, content} = COLORS_BY_VARIANT[variant];
   return (
     <Touchable
@@ -35,9 +61,24 @@ export function Button({label, onPress, variant = 'primary', icon, isCompact, is
       isDisabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
       hitSlop={isCompact ? spacing.xs : undefined}
-      style={[styles.button, isCompact && styles.compact, {backgroundColor: fill, borderColor: border}, style]}>
-      {isBusy ? <Spinner color={content} /> : icon && <Icon name={icon} size={18} color={content} />}
-      <AppText variant={isCompact ? 'labelStrong' : 'bodyStrong'} color={content} isCentered style={styles.label}>
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        {backgroundColor: fill, borderColor: border},
+        style,
+      ]}
+    >
+      {isBusy ? (
+        <Spinner color={content} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={content} />
+      )}
+      <AppText
+        variant={isCompact ? 'labelStrong' : 'bodyStrong'}
+        color={content}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

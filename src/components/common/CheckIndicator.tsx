@@ -3,9 +3,17 @@ import {colors, radii} from '../../theme';
 import {Icon} from '../icons';
 
 /** The picture of a checkbox or radio button. The row around it has the role and handles the press. */
-export function CheckIndicator({isChecked, isRound}: {isChecked: boolean; isRound?: boolean}) {
+export function CheckIndicator({
+  isChecked,
+  isRound,
+}: {
+  isChecked: boolean;
+  isRound?: boolean;
+}) {
   return (
-    <View style={[styles.box, isRound && styles.round, isChecked && styles.checked]}>
+    <View
+      style={[styles.box, isRound && styles.round, isChecked && styles.checked]}
+    >
       {isChecked && <Icon name="check" size={16} color={colors.onFill} />}
     </View>
   );
@@ -22,5 +30,8 @@ const styles = StyleSheet.create({
     borderColor: colors.foregroundTertiary,
   },
   round: {borderRadius: radii.pill},
-  checked: {backgroundColor: colors.primaryFill, borderColor: colors.primaryFill},
+  checked: {
+    backgroundColor: colors.primaryFill,
+    borderColor: colors.primaryFill,
+  },
 });

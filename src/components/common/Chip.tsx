@@ -16,8 +16,19 @@ type Props = {
   accessibilityLabel?: string;
 };
 
-export function Chip({label, onPress, isSelected, isInvalid, isDisabled, leadingIcon, trailingIcon, accessibilityLabel}: Props) {
-  const validColor = isSelected ? colors.onPrimaryContainer : colors.foregroundSecondary;
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  isInvalid,
+  isDisabled,
+  leadingIcon,
+  trailingIcon,
+  accessibilityLabel,
+}: Props) {
+  const validColor = isSelected
+    ? colors.onPrimaryContainer
+    : colors.foregroundSecondary;
   const color = isInvalid ? colors.statusCritical : validColor;
   return (
     <Touchable
@@ -26,9 +37,19 @@ export function Chip({label, onPress, isSelected, isInvalid, isDisabled, leading
       isDisabled={isDisabled}
       onPress={() => onPress()}
       hitSlop={{top: 5, bottom: 5}}
-      style={[styles.chip, isSelected && styles.selected, isInvalid && styles.invalid]}>
+      style={[
+        styles.chip,
+        isSelected && styles.selected,
+        isInvalid && styles.invalid,
+      ]}
+    >
       {leadingIcon && <Icon name={leadingIcon} size={14} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
@@ -44,7 +65,8 @@ export function ChipRow({children}: PropsWithChildren) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.rowContent}>
+      contentContainerStyle={styles.rowContent}
+    >
       {children}
     </ScrollView>
   );
@@ -69,11 +91,26 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  selected: {backgroundColor: colors.primaryContainer, borderColor: colors.primary},
-  invalid: {backgroundColor: getToneTint('critical'), borderColor: colors.statusCritical},
+  selected: {
+    backgroundColor: colors.primaryContainer,
+    borderColor: colors.primary,
+  },
+  invalid: {
+    backgroundColor: getToneTint('critical'),
+    borderColor: colors.statusCritical,
+  },
   label: {flexShrink: 1},
   // The vertical padding keeps each chip's hitSlop inside the scroll view.
-  row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -5},
-  rowContent: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 5},
+  row: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -5,
+  },
+  rowContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 5,
+  },
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

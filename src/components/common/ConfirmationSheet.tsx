@@ -15,7 +15,16 @@ type Props = Omit<BottomSheetProps, 'footer' | 'hasOwnList'> & {
 };
 
 /** `title` names the target and `message` the consequence. */
-export function ConfirmationSheet({confirmLabel, confirmIcon, cancelLabel, onConfirm, isDestructive, isConfirmDisabled, isBusy, ...sheetProps}: Props) {
+export function ConfirmationSheet({
+  confirmLabel,
+  confirmIcon,
+  cancelLabel,
+  onConfirm,
+  isDestructive,
+  isConfirmDisabled,
+  isBusy,
+  ...sheetProps
+}: Props) {
   const {t} = useTranslation();
   return (
     <BottomSheet
@@ -31,7 +40,11 @@ export function ConfirmationSheet({confirmLabel, confirmIcon, cancelLabel, onCon
             isBusy={isBusy}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={sheetProps.onClose} />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={sheetProps.onClose}
+          />
         </>
       }
     />

@@ -23,32 +23,66 @@ type Props = FieldProps & {
   isReadOnly?: boolean;
 };
 
-export function DateTimeField({mode, value, onChange, onClear, placeholder = '', isReadOnly, ...fieldProps}: Props) {
+export function DateTimeField({
+  mode,
+  value,
+  onChange,
+  onClear,
+  placeholder = '',
+  isReadOnly,
+  ...fieldProps
+}: Props) {
   const {t} = useTranslation();
   const {DatePicker} = useServices();
   const {dateLocale, formatDate, getSiteDate} = useFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {label, error} = fieldProps;
   const isDate = mode === 'date';
-  const text = value !== null && isDate ? formatDate(value) : (value ?? placeholder);
+  const text =
+    value !== null && isDate ? formatDate(value) : (value ?? placeholder);
   const isClearable = onClear !== undefined && value !== null && !isReadOnly;
 
   return (
     <Field {...fieldProps}>
-      <View style={[inputStyles.box, error !== undefined && inputStyles.invalid]}>
+      <View
+        style={[inputStyles.box, error !== undefined && inputStyles.invalid]}
+      >
         <Touchable
           aria-label={`${label}, ${text}`}
-          onPress={isReadOnly ? undefined : () => {
-            Keyboard.dismiss();
-            setIsPickerOpen(true);
-          }}
-          style={[styles.button, isClearable && styles.clearableButton]}>
-          <AppText color={value === null ? colors.foregroundTertiary : colors.foreground} style={styles.text}>
+          onPress={
+            isReadOnly
+              ? undefined
+              : () => {
+                  Keyboard.dismiss();
+                  setIsPickerOpen(true);
+                }
+          }
+          style={[styles.button, isClearable && styles.clearableButton]}
+        >
+          <AppText
+            color={
+              value === null ? colors.foregroundTertiary : colors.foreground
+            }
+            style={styles.text}
+          >
             {text}
           </AppText>
-          {!isClearable && <Icon name={isDate ? 'calendar' : 'clock'} size={18} color={colors.foregroundTertiary} />}
+          {!isClearable && (
+            <Icon
+              name={isDate ? 'calendar' : 'clock'}
+              size={18}
+              color={colors.foregroundTertiary}
+            />
+          )}
         </Touchable>
-        {isClearable && <IconButton variant="plain" icon="close" label={t('common.clearField', {label})} onPress={onClear} />}
+        {isClearable && (
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('common.clearField', {label})}
+            onPress={onClear}
+          />
+        )}
       </View>
       {isPickerOpen && (
         <DatePicker
@@ -56,7 +90,11 @@ export function DateTimeField({mode, value, onChange, onClear, placeholder = '',
           title={label}
           locale={dateLocale.code}
           // Noon exists on every day, which midnight does not where daylight saving starts then.
-          value={parseISO(isDate ? `${value ?? getSiteDate()}T12:00` : `2000-01-01T${value ?? '12:00'}`)}
+          value={parseISO(
+            isDate
+              ? `${value ?? getSiteDate()}T12:00`
+              : `2000-01-01T${value ?? '12:00'}`,
+          )}
           onCancel={() => setIsPickerOpen(false)}
           onConfirm={pickedValue => {
             setIsPickerOpen(false);
@@ -69,7 +107,14 @@ export function DateTimeField({mode, value, onChange, onClear, placeholder = '',
 }
 
 const styles = StyleSheet.create({
-  button: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 14},
+  button: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+  },
   clearableButton: {paddingRight: 0},
   text: {flex: 1},
 });

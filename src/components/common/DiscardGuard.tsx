@@ -1,15 +1,28 @@
-import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmationSheet} from './ConfirmationSheet';
 
 /** Asks before any navigation removes the screen, the back gesture and Android's back button included. */
-export function DiscardGuard({hasUnsavedChanges}: {hasUnsavedChanges: boolean}) {
+export function DiscardGuard({
+  hasUnsavedChanges,
+}: {
+  hasUnsavedChanges: boolean;
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const [confirmedAction, setConfirmedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({data}) => setBlockedAction(data.action));
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const [confirmedAction, setConfirmedAction] =
+    useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({data}) =>
+    setBlockedAction(data.action),
+  );
 
   return (
     <ConfirmationSheet

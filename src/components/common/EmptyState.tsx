@@ -13,7 +13,13 @@ type Props = {
   tone?: Tone;
   title: string;
   message?: string;
-  action?: {label: string; icon?: IconName; onPress: () => void; variant?: 'primary' | 'secondary'; isDisabled?: boolean};
+  action?: {
+    label: string;
+    icon?: IconName;
+    onPress: () => void;
+    variant?: 'primary' | 'secondary';
+    isDisabled?: boolean;
+  };
 };
 
 export function EmptyState({icon, tone, title, message, action}: Props) {
@@ -42,13 +48,23 @@ export function NoResultsState({onClear}: {onClear: () => void}) {
       icon="searchEmpty"
       tone="neutral"
       {...t('common.noResults', {returnObjects: true})}
-      action={{label: t('common.clearSearch'), variant: 'secondary', onPress: onClear}}
+      action={{
+        label: t('common.clearSearch'),
+        variant: 'secondary',
+        onPress: onClear,
+      }}
     />
   );
 }
 
 /** Takes the place of content that failed to load. */
-export function ErrorState({error, onRetry}: {error: unknown; onRetry: () => void}) {
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}) {
   const {t} = useTranslation();
   const text = getErrorText(t, error);
   if (hasErrorCode(error, 'NOT_PERMITTED', 'NOT_FOUND')) {
@@ -59,13 +75,24 @@ export function ErrorState({error, onRetry}: {error: unknown; onRetry: () => voi
       icon={isConnectionError(error) ? 'cloudOff' : 'alert'}
       tone={isConnectionError(error) ? 'warning' : 'critical'}
       {...text}
-      action={{label: t('common.tryAgain'), icon: 'refresh', variant: 'secondary', onPress: onRetry}}
+      action={{
+        label: t('common.tryAgain'),
+        icon: 'refresh',
+        variant: 'secondary',
+        onPress: onRetry,
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, paddingVertical: spacing.xxl},
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    paddingVertical: spacing.xxl,
+  },
   text: {maxWidth: 320, gap: spacing.sm},
   action: {paddingHorizontal: spacing.lg},
 });

@@ -4,10 +4,21 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors, radii, sizes, typography} from '../../theme';
 import {AppText} from './AppText';
 
-export type FieldProps = {label: string; error?: string; hint?: string; style?: StyleProp<ViewStyle>};
+export type FieldProps = {
+  label: string;
+  error?: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A label above a control, with its error or hint below. */
-export function Field({label, error, hint, style, children}: PropsWithChildren<FieldProps>) {
+export function Field({
+  label,
+  error,
+  hint,
+  style,
+  children,
+}: PropsWithChildren<FieldProps>) {
   useAnnouncement(error);
   const note = error ?? hint;
   return (
@@ -17,7 +28,10 @@ export function Field({label, error, hint, style, children}: PropsWithChildren<F
       </AppText>
       {children}
       {note !== undefined && (
-        <AppText variant={error ? 'label' : 'secondary'} color={error ? colors.statusCritical : colors.foregroundTertiary}>
+        <AppText
+          variant={error ? 'label' : 'secondary'}
+          color={error ? colors.statusCritical : colors.foregroundTertiary}
+        >
           {note}
         </AppText>
       )}

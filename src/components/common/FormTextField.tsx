@@ -1,15 +1,29 @@
-import {useController, type Control, type FieldPathByValue, type FieldValues} from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {TextField, type TextFieldProps} from './TextField';
 
-type Props<Values extends FieldValues> = Omit<TextFieldProps, 'value' | 'error' | 'ref'> & {
+type Props<Values extends FieldValues> = Omit<
+  TextFieldProps,
+  'value' | 'error' | 'ref'
+> & {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
 };
 
 /** A TextField bound to a react-hook-form field. */
-export function FormTextField<Values extends FieldValues>({control, name, onChangeText, onBlur, ...textFieldProps}: Props<Values>) {
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  onChangeText,
+  onBlur,
+  ...textFieldProps
+}: Props<Values>) {
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name});
   return (

@@ -1,4 +1,9 @@
-import {FlashList, type FlashListProps, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
 import {memo, useCallback, useMemo, type ReactElement, type Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
@@ -15,7 +20,11 @@ export type ListCell<Item> =
 
 type Props<Item> = Pick<
   FlashListProps<ListCell<Item>>,
-  'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached' | 'onScroll' | 'maintainVisibleContentPosition'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'onEndReached'
+  | 'onScroll'
+  | 'maintainVisibleContentPosition'
 > & {
   ref?: Ref<FlashListRef<ListCell<Item>>>;
   sections: ListSection<Item>[];
@@ -26,7 +35,13 @@ type Props<Item> = Pick<
 };
 
 /** A virtualized list of bordered groups under section labels. Empty sections are left out. */
-export function GroupedList<Item extends {id: string}>({sections, renderRow, onRefresh, isLoadingMore, ...listProps}: Props<Item>) {
+export function GroupedList<Item extends {id: string}>({
+  sections,
+  renderRow,
+  onRefresh,
+  isLoadingMore,
+  ...listProps
+}: Props<Item>) {
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const refreshControl = useRefreshControl(onRefresh);
   const renderCell: ListRenderItem<ListCell<Item>> = useCallback(
@@ -61,11 +76,13 @@ export function GroupedList<Item extends {id: string}>({sections, renderRow, onR
   );
 }
 
-const LabelCell = memo(({title, isFirst}: {title: string; isFirst: boolean}) => (
-  <View style={!isFirst && styles.laterLabel}>
-    <SectionLabel title={title} />
-  </View>
-));
+const LabelCell = memo(
+  ({title, isFirst}: {title: string; isFirst: boolean}) => (
+    <View style={!isFirst && styles.laterLabel}>
+      <SectionLabel title={title} />
+    </View>
+  ),
+);
 
 function getCellKey(cell: ListCell<unknown>): string {
   return cell.key;
@@ -75,14 +92,27 @@ function getCellType(cell: ListCell<unknown>): string {
   return cell.type;
 }
 
-function flattenSections<Item extends {id: string}>(sections: ListSection<Item>[]): ListCell<Item>[] {
+function flattenSections<Item extends {id: string}>(
+  sections: ListSection<Item>[],
+): ListCell<Item>[] {
   const cells: ListCell<Item>[] = [];
   for (const {key, title, items} of sections) {
     if (title !== undefined && items.length > 0) {
-      cells.push({type: 'label', key: `label ${key}`, title, isFirst: cells.length === 0});
+      cells.push({
+        type: 'label',
+        key: `label ${key}`,
+        title,
+        isFirst: cells.length === 0,
+      });
     }
     items.forEach((item, index) =>
-      cells.push({type: 'row', key: item.id, item, isFirst: index === 0, isLast: index === items.length - 1}),
+      cells.push({
+        type: 'row',
+        key: item.id,
+        item,
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+      }),
     );
   }
   return cells;

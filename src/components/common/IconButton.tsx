@@ -19,10 +19,22 @@ type Props = {
   isDisabled?: boolean;
 };
 
-export function IconButton({icon, label, onPress, variant = 'secondary', isIconFilled, isDisabled}: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'secondary',
+  isIconFilled,
+  isDisabled,
+}: Props) {
   const {fill, content} = COLORS_BY_VARIANT[variant];
   return (
-    <Touchable aria-label={label} isDisabled={isDisabled} onPress={() => onPress()} style={[styles.button, {backgroundColor: fill}]}>
+    <Touchable
+      aria-label={label}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, {backgroundColor: fill}]}
+    >
       <Icon name={icon} color={content} isFilled={isIconFilled} />
     </Touchable>
   );

@@ -26,7 +26,19 @@ type Props = {
   isDisabled?: boolean;
 };
 
-export function ListRow({title, subtitle, leading, trailing, action, onPress, onLongPress, hasChevron, toggle, isHighlighted, isDisabled}: Props) {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  onPress,
+  onLongPress,
+  hasChevron,
+  toggle,
+  isHighlighted,
+  isDisabled,
+}: Props) {
   const content = (
     <>
       {leading}
@@ -35,15 +47,26 @@ export function ListRow({title, subtitle, leading, trailing, action, onPress, on
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="secondary" color={colors.foregroundSecondary} numberOfLines={2}>
+          <AppText
+            variant="secondary"
+            color={colors.foregroundSecondary}
+            numberOfLines={2}
+          >
             {subtitle}
           </AppText>
         )}
       </View>
       {trailing}
       {toggle?.role === 'switch' && <SwitchIndicator isOn={toggle.isChecked} />}
-      {toggle && toggle.role !== 'switch' && <CheckIndicator isChecked={toggle.isChecked} isRound={toggle.role === 'radio'} />}
-      {hasChevron && <Icon name="chevronRight" size={18} color={colors.foregroundTertiary} />}
+      {toggle && toggle.role !== 'switch' && (
+        <CheckIndicator
+          isChecked={toggle.isChecked}
+          isRound={toggle.role === 'radio'}
+        />
+      )}
+      {hasChevron && (
+        <Icon name="chevronRight" size={18} color={colors.foregroundTertiary} />
+      )}
     </>
   );
 
@@ -57,7 +80,8 @@ export function ListRow({title, subtitle, leading, trailing, action, onPress, on
           onPress={() => onPress()}
           onLongPress={onLongPress}
           style={styles.content}
-          pressedStyle={styles.pressed}>
+          pressedStyle={styles.pressed}
+        >
           {content}
         </Touchable>
       ) : (
@@ -73,7 +97,15 @@ export function ListRow({title, subtitle, leading, trailing, action, onPress, on
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   highlighted: {backgroundColor: colors.primaryContainer},
-  content: {flex: 1, minHeight: 62, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, paddingVertical: 10},
+  content: {
+    flex: 1,
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
   pressed: {backgroundColor: colors.surfaceActive},
   text: {flex: 1},
   action: {maxWidth: '50%', paddingRight: 14},

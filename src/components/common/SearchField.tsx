@@ -8,13 +8,19 @@ import {IconButton} from './IconButton';
 
 const MAX_SEARCH_LENGTH = 100;
 
-type Props = {label: string; value: string; onChangeText: (text: string) => void};
+type Props = {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+};
 
 export function SearchField({label, value, onChangeText}: Props) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[inputStyles.box, styles.box, isFocused && inputStyles.focused]}>
+    <View
+      style={[inputStyles.box, styles.box, isFocused && inputStyles.focused]}
+    >
       <Icon name="search" size={18} color={colors.foregroundTertiary} />
       <TextInput
         role="searchbox"
@@ -34,7 +40,14 @@ export function SearchField({label, value, onChangeText}: Props) {
         selectionColor={colors.primary}
         style={[inputStyles.text, styles.text]}
       />
-      {value !== '' && <IconButton variant="plain" icon="close" label={t('common.clearSearch')} onPress={() => onChangeText('')} />}
+      {value !== '' && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
     </View>
   );
 }

@@ -8,7 +8,12 @@ type Props = {title: string; action?: ReactNode};
 export function SectionLabel({title, action}: Props) {
   return (
     <View style={styles.label}>
-      <AppText role="heading" variant="sectionLabel" color={colors.foregroundTertiary} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="sectionLabel"
+        color={colors.foregroundTertiary}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {action}
@@ -26,6 +31,13 @@ export function Section({children, ...labelProps}: PropsWithChildren<Props>) {
 }
 
 const styles = StyleSheet.create({
-  label: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 2, paddingTop: 6, paddingBottom: spacing.sm},
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 2,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
+  },
   title: {flex: 1},
 });

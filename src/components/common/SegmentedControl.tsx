@@ -11,7 +11,13 @@ type Props<Value> = {
   isDisabled?: boolean;
 };
 
-export function SegmentedControl<Value extends string>({label, options, value, onChange, isDisabled}: Props<Value>) {
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
+}: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map(option => {
@@ -24,8 +30,14 @@ export function SegmentedControl<Value extends string>({label, options, value, o
             isDisabled={isDisabled && !isSelected}
             onPress={() => onChange(option.value)}
             hitSlop={{top: 3, bottom: 3}}
-            style={[styles.segment, isSelected && styles.selectedSegment]}>
-            <AppText variant={isSelected ? 'labelStrong' : 'label'} color={isSelected ? colors.foreground : colors.foregroundSecondary}>
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <AppText
+              variant={isSelected ? 'labelStrong' : 'label'}
+              color={
+                isSelected ? colors.foreground : colors.foregroundSecondary
+              }
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -45,6 +57,13 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surfaceLow,
   },
-  segment: {flexGrow: 1, minHeight: 38, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: 9},
+  segment: {
+    flexGrow: 1,
+    minHeight: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: 9,
+  },
   selectedSegment: {backgroundColor: colors.surfaceActive},
 });

@@ -1,7 +1,12 @@
 import {useEffect, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type DimensionValue} from 'react-native';
-import Animated, {useAnimatedStyle, useSharedValue, withRepeat, withTiming} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import {colors, radii, sizes, spacing} from '../../theme';
 import {RowGroup} from './RowGroup';
 
@@ -12,18 +17,31 @@ export function Skeleton({children}: PropsWithChildren) {
   const {t} = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, {duration: PULSE_DURATION_MS}), -1, true));
+    opacity.set(
+      withRepeat(withTiming(0.55, {duration: PULSE_DURATION_MS}), -1, true),
+    );
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.skeleton, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.skeleton, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );
 }
 
-export function SkeletonBlock({width = '100%', height}: {width?: DimensionValue; height: number}) {
+export function SkeletonBlock({
+  width = '100%',
+  height,
+}: {
+  width?: DimensionValue;
+  height: number;
+}) {
   return <View style={[styles.block, {width, height}]} />;
 }
 
@@ -35,7 +53,10 @@ export function SkeletonRows({rowCount = 7}: {rowCount?: number}) {
           <View key={index} style={styles.row}>
             <SkeletonBlock width={sizes.rowIcon} height={sizes.rowIcon} />
             <View style={styles.rowText}>
-              <SkeletonBlock width={index % 2 === 0 ? '55%' : '42%'} height={12} />
+              <SkeletonBlock
+                width={index % 2 === 0 ? '55%' : '42%'}
+                height={12}
+              />
               <SkeletonBlock width="30%" height={10} />
             </View>
           </View>
@@ -48,6 +69,12 @@ export function SkeletonRows({rowCount = 7}: {rowCount?: number}) {
 const styles = StyleSheet.create({
   skeleton: {gap: spacing.md},
   block: {borderRadius: radii.input, backgroundColor: colors.surfaceActive},
-  row: {height: 62, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14},
+  row: {
+    height: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+  },
   rowText: {flex: 1, gap: spacing.sm},
 });

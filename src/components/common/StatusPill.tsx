@@ -1,14 +1,28 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, getToneTint, radii, spacing, toneColors, type Tone} from '../../theme';
+import {
+  colors,
+  getToneTint,
+  radii,
+  spacing,
+  toneColors,
+  type Tone,
+} from '../../theme';
 import {AppText} from './AppText';
 
 export function StatusPill({label, tone}: {label: string; tone: Tone}) {
   // The neutral tone falls below 4.5:1 on its own tint.
-  const color = tone === 'neutral' ? colors.foregroundSecondary : toneColors[tone];
+  const color =
+    tone === 'neutral' ? colors.foregroundSecondary : toneColors[tone];
   return (
     <View style={[styles.pill, {backgroundColor: getToneTint(tone)}]}>
       <View style={[styles.dot, {backgroundColor: color}]} />
-      <AppText variant="captionStrong" color={color} isTabular numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        isTabular
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </AppText>
     </View>

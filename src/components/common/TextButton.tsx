@@ -4,11 +4,29 @@ import {Icon, type IconName} from '../icons';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
-type Props = {label: string; onPress: () => void; icon?: IconName; color?: string; isDisabled?: boolean};
+type Props = {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  color?: string;
+  isDisabled?: boolean;
+};
 
-export function TextButton({label, onPress, icon, color = colors.onPrimaryContainer, isDisabled}: Props) {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = colors.onPrimaryContainer,
+  isDisabled,
+}: Props) {
   return (
-    <Touchable aria-label={label} isDisabled={isDisabled} onPress={() => onPress()} hitSlop={14} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      hitSlop={14}
+      style={styles.button}
+    >
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="labelStrong" color={color}>
         {label}

@@ -12,14 +12,29 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> &
     isSecret?: boolean;
   };
 
-export function TextField({label, error, hint, style, isSecret, onFocus, onBlur, ...inputProps}: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  hint,
+  style,
+  isSecret,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
     <Field label={label} error={error} hint={hint} style={style}>
-      <View style={[inputStyles.box, isFocused && inputStyles.focused, error !== undefined && inputStyles.invalid]}>
+      <View
+        style={[
+          inputStyles.box,
+          isFocused && inputStyles.focused,
+          error !== undefined && inputStyles.invalid,
+        ]}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -28,7 +43,11 @@ export function TextField({label, error, hint, style, isSecret, onFocus, onBlur,
           placeholderTextColor={colors.foregroundTertiary}
           selectionColor={colors.primary}
           secureTextEntry={isSecret && !isRevealed}
-          style={[inputStyles.text, inputProps.multiline && styles.multiline, inputProps.readOnly && styles.readOnly]}
+          style={[
+            inputStyles.text,
+            inputProps.multiline && styles.multiline,
+            inputProps.readOnly && styles.readOnly,
+          ]}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -53,6 +72,10 @@ export function TextField({label, error, hint, style, isSecret, onFocus, onBlur,
 }
 
 const styles = StyleSheet.create({
-  multiline: {minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top'},
+  multiline: {
+    minHeight: 88,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
   readOnly: {color: colors.foregroundSecondary},
 });

@@ -1,4 +1,10 @@
-import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {DISABLED_OPACITY} from '../../theme';
 
 type Props = Omit<PressableProps, 'style' | 'disabled'> & {
@@ -9,12 +15,21 @@ type Props = Omit<PressableProps, 'style' | 'disabled'> & {
 };
 
 /** A button with pressed and disabled states and no look of its own. */
-export function Touchable({style, pressedStyle = styles.pressed, isDisabled, ...pressableProps}: Props) {
+export function Touchable({
+  style,
+  pressedStyle = styles.pressed,
+  isDisabled,
+  ...pressableProps
+}: Props) {
   return (
     <Pressable
       role="button"
       disabled={isDisabled}
-      style={({pressed}) => [style, pressed && pressedStyle, isDisabled && styles.disabled]}
+      style={({pressed}) => [
+        style,
+        pressed && pressedStyle,
+        isDisabled && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );

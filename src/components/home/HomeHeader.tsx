@@ -17,10 +17,19 @@ export function HomeHeader() {
     <View style={styles.header}>
       {!isWide && <Logo size={38} />}
       <View style={styles.text}>
-        <AppText role="heading" variant={isWide ? 'title' : 'heading'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant={isWide ? 'title' : 'heading'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {serverName}
         </AppText>
-        <AppText variant="caption" color={colors.foregroundTertiary} numberOfLines={1}>
+        <AppText
+          variant="caption"
+          color={colors.foregroundTertiary}
+          numberOfLines={1}
+        >
           {t('home.signedInAs', {name: displayName})}
         </AppText>
       </View>
@@ -30,6 +39,13 @@ export function HomeHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  header: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   text: {flex: 1},
 });

@@ -15,16 +15,28 @@ export function TaskGrid() {
   const navigation = useNavigation();
   const {data: counts, isPending} = useDashboardCounts();
   const areas = usePermittedAreas();
-  const columnCount = useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
-  const tasks = TASK_NAMES.flatMap(name => areas.filter(area => area.name === name).map(({icon}) => ({name, icon})));
+  const columnCount =
+    useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const tasks = TASK_NAMES.flatMap(name =>
+    areas.filter(area => area.name === name).map(({icon}) => ({name, icon})),
+  );
 
   if (tasks.length === 0) {
-    return <EmptyState icon="denied" tone="neutral" {...t('home.noTasks', {returnObjects: true})} />;
+    return (
+      <EmptyState
+        icon="denied"
+        tone="neutral"
+        {...t('home.noTasks', {returnObjects: true})}
+      />
+    );
   }
   return (
     <View style={styles.grid}>
       {tasks.map(({name, icon}) => (
-        <View key={name} style={[styles.cell, {width: `${100 / columnCount}%`}]}>
+        <View
+          key={name}
+          style={[styles.cell, {width: `${100 / columnCount}%`}]}
+        >
           <TaskTile
             title={t(`home.taskTitles.${name}`)}
             icon={icon}

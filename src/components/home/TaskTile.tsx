@@ -2,24 +2,43 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, IconBadge, SkeletonBlock, StatusPill, Touchable} from '../common';
+import {
+  AppText,
+  IconBadge,
+  SkeletonBlock,
+  StatusPill,
+  Touchable,
+} from '../common';
 import type {IconName} from '../icons';
 import type {TaskFigure} from './taskFigures';
 
-type Props = {title: string; icon: IconName; figure: TaskFigure | undefined; isLoading: boolean; onPress: () => void};
+type Props = {
+  title: string;
+  icon: IconName;
+  figure: TaskFigure | undefined;
+  isLoading: boolean;
+  onPress: () => void;
+};
 
 export function TaskTile({title, icon, figure, isLoading, onPress}: Props) {
   const {t} = useTranslation();
   const attentionCount = figure?.attentionCount ?? 0;
   return (
     <Touchable
-      aria-label={joinDetails(title, figure?.text, attentionCount > 0 && t('home.attentionCount', {count: attentionCount}))}
+      aria-label={joinDetails(
+        title,
+        figure?.text,
+        attentionCount > 0 && t('home.attentionCount', {count: attentionCount}),
+      )}
       onPress={() => onPress()}
       style={styles.tile}
-      pressedStyle={styles.pressed}>
+      pressedStyle={styles.pressed}
+    >
       <View style={styles.badges}>
         <IconBadge icon={icon} size={36} />
-        {attentionCount > 0 && <StatusPill tone="critical" label={String(attentionCount)} />}
+        {attentionCount > 0 && (
+          <StatusPill tone="critical" label={String(attentionCount)} />
+        )}
       </View>
       <AppText variant="bodyStrong">{title}</AppText>
       <View style={styles.figure}>
@@ -36,8 +55,20 @@ export function TaskTile({title, icon, figure, isLoading, onPress}: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, padding: spacing.md, borderRadius: radii.card, borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surfaceLow},
+  tile: {
+    flexGrow: 1,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceLow,
+  },
   pressed: {backgroundColor: colors.surfaceActive},
-  badges: {flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', marginBottom: spacing.sm},
+  badges: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    marginBottom: spacing.sm,
+  },
   figure: {minHeight: 18, justifyContent: 'center'},
 });

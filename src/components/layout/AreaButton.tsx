@@ -10,15 +10,27 @@ import {Icon} from '../icons';
 
 const MAX_SHOWN_COUNT = 99;
 
-type Props = Pick<BottomTabBarProps, 'state' | 'navigation'> & {area: Area; isSelected: boolean; style?: StyleProp<ViewStyle>};
+type Props = Pick<BottomTabBarProps, 'state' | 'navigation'> & {
+  area: Area;
+  isSelected: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** One entry of the tab bar or the rail. */
-export function AreaButton({area, isSelected, state, navigation, style}: Props) {
+export function AreaButton({
+  area,
+  isSelected,
+  state,
+  navigation,
+  style,
+}: Props) {
   const {t} = useTranslation();
   const alarmCount = useUnacknowledgedAlarmCount();
   const badgeCount = area.name === 'Events' ? alarmCount : 0;
   const label = t(`areas.${area.name}`);
-  const color = isSelected ? colors.onPrimaryContainer : colors.foregroundTertiary;
+  const color = isSelected
+    ? colors.onPrimaryContainer
+    : colors.foregroundTertiary;
 
   function openArea() {
     // A stack returns to its first screen when it receives tabPress while focused.
@@ -33,20 +45,35 @@ export function AreaButton({area, isSelected, state, navigation, style}: Props) 
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={joinDetails(label, badgeCount > 0 && t('home.alarmCount', {count: badgeCount}))}
+      aria-label={joinDetails(
+        label,
+        badgeCount > 0 && t('home.alarmCount', {count: badgeCount}),
+      )}
       onPress={openArea}
-      style={[styles.button, isSelected && styles.selected, style]}>
+      style={[styles.button, isSelected && styles.selected, style]}
+    >
       <View>
         <Icon name={area.icon} size={22} color={color} />
         {badgeCount > 0 && (
           <View style={styles.badge}>
-            <AppText variant="tabLabel" color={colors.onFill} maxFontSizeMultiplier={1}>
-              {badgeCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : badgeCount}
+            <AppText
+              variant="tabLabel"
+              color={colors.onFill}
+              maxFontSizeMultiplier={1}
+            >
+              {badgeCount > MAX_SHOWN_COUNT
+                ? `${MAX_SHOWN_COUNT}+`
+                : badgeCount}
             </AppText>
           </View>
         )}
       </View>
-      <AppText variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant="tabLabel"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -54,7 +81,13 @@ export function AreaButton({area, isSelected, state, navigation, style}: Props) 
 }
 
 const styles = StyleSheet.create({
-  button: {minHeight: 50, alignItems: 'center', justifyContent: 'center', gap: 3, borderRadius: radii.button},
+  button: {
+    minHeight: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: radii.button,
+  },
   selected: {backgroundColor: colors.primaryContainer},
   badge: {
     position: 'absolute',

@@ -5,13 +5,20 @@ import {useConnectionStatus} from '../../realtime/hooks';
 import {Banner, StatusPill} from '../common';
 import {FixedContent} from './Content';
 
-const TONE_BY_STATUS = {connecting: 'neutral', connected: 'secure', offline: 'warning'} as const;
+const TONE_BY_STATUS = {
+  connecting: 'neutral',
+  connected: 'secure',
+  offline: 'warning',
+} as const;
 
 /** `connectedLabel` replaces "Connected". */
 export function ConnectionPill({connectedLabel}: {connectedLabel?: string}) {
   const {t} = useTranslation();
   const status = useConnectionStatus();
-  const label = status === 'connected' && connectedLabel ? connectedLabel : t(`connection.${status}`);
+  const label =
+    status === 'connected' && connectedLabel
+      ? connectedLabel
+      : t(`connection.${status}`);
   return <StatusPill label={label} tone={TONE_BY_STATUS[status]} />;
 }
 
@@ -24,7 +31,11 @@ export function OfflineBanner() {
     return null;
   }
   const title =
-    lastContactTime === undefined ? t('connection.offline') : t('connection.offlineSince', {time: formatTimeAndDate(lastContactTime)});
+    lastContactTime === undefined
+      ? t('connection.offline')
+      : t('connection.offlineSince', {
+          time: formatTimeAndDate(lastContactTime),
+        });
   return (
     <FixedContent>
       <Banner tone="warning" icon="cloudOff" title={title} />

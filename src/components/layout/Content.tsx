@@ -8,14 +8,18 @@ import {spacing} from '../../theme';
 const KEYBOARD_CLEARANCE = 120;
 
 /** A screen's scrolling body, with its margins and the gap between its children. */
-export function ScrollContent({onRefresh, children}: PropsWithChildren<{onRefresh?: () => Promise<unknown>}>) {
+export function ScrollContent({
+  onRefresh,
+  children,
+}: PropsWithChildren<{onRefresh?: () => Promise<unknown>}>) {
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, styles.scrollContent]}>
+      contentContainerStyle={[styles.content, styles.scrollContent]}
+    >
       {children}
     </KeyboardAwareScrollView>
   );
@@ -27,6 +31,10 @@ export function FixedContent({children}: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   scrollContent: {flexGrow: 1, paddingBottom: spacing.xl},
 });

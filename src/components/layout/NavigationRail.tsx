@@ -14,7 +14,11 @@ export function NavigationRail({state, navigation}: BottomTabBarProps) {
       <View style={styles.logo}>
         <Logo size={40} />
       </View>
-      <ScrollView role="tablist" showsVerticalScrollIndicator={false} contentContainerStyle={styles.entries}>
+      <ScrollView
+        role="tablist"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.entries}
+      >
         {areas.map(area => (
           <AreaButton
             key={area.name}
@@ -33,7 +37,12 @@ export function NavigationRail({state, navigation}: BottomTabBarProps) {
 const styles = StyleSheet.create({
   rail: {width: 88, borderRightWidth: 1, borderColor: colors.divider},
   logo: {alignItems: 'center', paddingTop: 14, paddingBottom: spacing.lg},
-  entries: {flexGrow: 1, gap: 6, paddingHorizontal: 6, paddingBottom: spacing.md},
+  entries: {
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: 6,
+    paddingBottom: spacing.md,
+  },
   entry: {minHeight: 56},
   lastEntry: {marginTop: 'auto'},
 });

@@ -17,12 +17,23 @@ type ScreenProps = PropsWithChildren<{
 }>;
 
 /** The first screen of an area. `maxWidth` widens it for a layout of several columns. */
-export function AreaScreen({title, actions, footer, maxWidth, children}: ScreenProps & {maxWidth?: number}) {
+export function AreaScreen({
+  title,
+  actions,
+  footer,
+  maxWidth,
+  children,
+}: ScreenProps & {maxWidth?: number}) {
   const navigation = useNavigation();
   const {isTopLevel} = useArea();
   return (
     <ScreenColumn footer={footer} maxWidth={maxWidth}>
-      <ScreenHeader title={title} isLarge={isTopLevel} actions={actions} onBack={isTopLevel ? undefined : () => navigation.navigate('Home')} />
+      <ScreenHeader
+        title={title}
+        isLarge={isTopLevel}
+        actions={actions}
+        onBack={isTopLevel ? undefined : () => navigation.navigate('Home')}
+      />
       <OfflineBanner />
       {children}
     </ScreenColumn>
@@ -30,7 +41,13 @@ export function AreaScreen({title, actions, footer, maxWidth, children}: ScreenP
 }
 
 /** A screen over a list, or beside it in the wide layout, where only an editor has a close button. */
-export function DetailScreen({title, actions, footer, isEditor, children}: ScreenProps & {isEditor?: boolean}) {
+export function DetailScreen({
+  title,
+  actions,
+  footer,
+  isEditor,
+  children,
+}: ScreenProps & {isEditor?: boolean}) {
   const navigation = useNavigation();
   const {key} = useRoute();
   const {selectedRoute} = useArea();
@@ -56,16 +73,26 @@ export function DetailScreen({title, actions, footer, isEditor, children}: Scree
   );
 }
 
-type ScreenColumnProps = PropsWithChildren<{footer?: ReactNode; maxWidth?: number}>;
+type ScreenColumnProps = PropsWithChildren<{
+  footer?: ReactNode;
+  maxWidth?: number;
+}>;
 
 /** Centers a screen's content and bounds its width on a tablet. */
-export function ScreenColumn({footer, maxWidth = sizes.contentMaxWidth, children}: ScreenColumnProps) {
+export function ScreenColumn({
+  footer,
+  maxWidth = sizes.contentMaxWidth,
+  children,
+}: ScreenColumnProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
       <View style={[styles.column, {maxWidth}]}>{children}</View>
       {footer ? (
-        <KeyboardStickyView offset={{opened: insets.bottom}} style={styles.footer}>
+        <KeyboardStickyView
+          offset={{opened: insets.bottom}}
+          style={styles.footer}
+        >
           <View style={[styles.footerContent, {maxWidth}]}>{footer}</View>
         </KeyboardStickyView>
       ) : null}
@@ -76,6 +103,16 @@ export function ScreenColumn({footer, maxWidth = sizes.contentMaxWidth, children
 const styles = StyleSheet.create({
   screen: {flex: 1},
   column: {flex: 1, width: '100%', alignSelf: 'center'},
-  footer: {borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.background},
-  footerContent: {width: '100%', alignSelf: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  footer: {
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  footerContent: {
+    width: '100%',
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -15,16 +15,29 @@ export function TabBar({state, navigation}: BottomTabBarProps) {
 
   const focusedRoute = state.routes[state.index];
   const screenName = focusedRoute && getFocusedRouteNameFromRoute(focusedRoute);
-  const selectedName = focusedRoute && isPhoneTab(focusedRoute.name) ? focusedRoute.name : 'Home';
+  const selectedName =
+    focusedRoute && isPhoneTab(focusedRoute.name) ? focusedRoute.name : 'Home';
 
-  if (isKeyboardVisible || FULL_SCREEN_ROUTE_NAMES.some(name => name === screenName)) {
+  if (
+    isKeyboardVisible ||
+    FULL_SCREEN_ROUTE_NAMES.some(name => name === screenName)
+  ) {
     return <View style={{height: insets.bottom}} />;
   }
   return (
-    <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>
+    <View
+      style={[styles.bar, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}
+    >
       <View role="tablist" style={styles.tabs}>
         {areas.map(area => (
-          <AreaButton key={area.name} area={area} isSelected={area.name === selectedName} state={state} navigation={navigation} style={styles.tab} />
+          <AreaButton
+            key={area.name}
+            area={area}
+            isSelected={area.name === selectedName}
+            state={state}
+            navigation={navigation}
+            style={styles.tab}
+          />
         ))}
       </View>
     </View>
@@ -32,7 +45,14 @@ export function TabBar({state, navigation}: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: {alignItems: 'center', paddingTop: 6, paddingHorizontal: spacing.sm, borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.background},
+  bar: {
+    alignItems: 'center',
+    paddingTop: 6,
+    paddingHorizontal: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
   tabs: {width: '100%', maxWidth: sizes.contentMaxWidth, flexDirection: 'row'},
   // An automatic basis lets a long label take width from a short one on a narrow phone.
   tab: {flexGrow: 1, flexShrink: 1, minWidth: 56},

@@ -4,7 +4,14 @@ import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useToastStore} from '../../stores';
-import {colors, MOTION_DURATION_MS, radii, sizes, spacing, toneColors} from '../../theme';
+import {
+  colors,
+  MOTION_DURATION_MS,
+  radii,
+  sizes,
+  spacing,
+  toneColors,
+} from '../../theme';
 import {AppText} from '../common';
 import {Icon} from '../icons';
 
@@ -25,8 +32,16 @@ export function ToastHost() {
   return (
     toast && (
       <View style={[styles.host, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-        <Animated.View key={toast.message} role="status" entering={FadeInDown.duration(MOTION_DURATION_MS)} style={styles.toast}>
-          <Icon name={toast.tone === 'secure' ? 'checkCircle' : 'alert'} color={toneColors[toast.tone]} />
+        <Animated.View
+          key={toast.message}
+          role="status"
+          entering={FadeInDown.duration(MOTION_DURATION_MS)}
+          style={styles.toast}
+        >
+          <Icon
+            name={toast.tone === 'secure' ? 'checkCircle' : 'alert'}
+            color={toneColors[toast.tone]}
+          />
           <AppText variant="bodyStrong" style={styles.message}>
             {toast.message}
           </AppText>
@@ -37,7 +52,13 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  host: {position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none'},
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   toast: {
     maxWidth: sizes.sheetMaxWidth,
     flexDirection: 'row',

@@ -9,19 +9,32 @@ import {ScreenColumn} from './Screen';
 
 const MIN_TABLET_SIDE = 600;
 
-type Props = PropsWithChildren<{title: string; subtitle: string; onBack?: () => void}>;
+type Props = PropsWithChildren<{
+  title: string;
+  subtitle: string;
+  onBack?: () => void;
+}>;
 
 /** The frame of the screens that show before a session is open. */
 export function WelcomeLayout({title, subtitle, onBack, children}: Props) {
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
-  const paddingTop = Math.min(width, height) >= MIN_TABLET_SIDE ? height / 8 : spacing.md;
+  const paddingTop =
+    Math.min(width, height) >= MIN_TABLET_SIDE ? height / 8 : spacing.md;
 
   return (
     <ScreenColumn maxWidth={sizes.sheetMaxWidth}>
       <ScrollContent>
         <View style={[styles.heading, {paddingTop}]}>
-          <View style={styles.backButton}>{onBack && <IconButton icon="chevronLeft" label={t('common.back')} onPress={onBack} />}</View>
+          <View style={styles.backButton}>
+            {onBack && (
+              <IconButton
+                icon="chevronLeft"
+                label={t('common.back')}
+                onPress={onBack}
+              />
+            )}
+          </View>
           <Logo size={56} />
           <View style={styles.text}>
             <AppText role="heading" variant="title">

@@ -16,11 +16,22 @@ export function ConnectionTestResult({serverInfo, error}: Props) {
       <Banner
         tone="secure"
         title={t('servers.connected', {version: serverInfo.version})}
-        message={moduleNames ? t('servers.modules', {moduleNames}) : t('servers.noModules')}
+        message={
+          moduleNames
+            ? t('servers.modules', {moduleNames})
+            : t('servers.noModules')
+        }
       />
     );
   }
-  return error ? <Banner tone="critical" {...t(`servers.failures.${classifyFailure(error)}`, {returnObjects: true})} /> : null;
+  return error ? (
+    <Banner
+      tone="critical"
+      {...t(`servers.failures.${classifyFailure(error)}`, {
+        returnObjects: true,
+      })}
+    />
+  ) : null;
 }
 
 function classifyFailure(error: unknown) {

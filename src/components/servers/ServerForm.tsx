@@ -19,28 +19,53 @@ import {spacing} from '../../theme';
 import {Banner, Button, FormTextField, SwitchField} from '../common';
 import {ConnectionTestResult} from './ConnectionTestResult';
 
-export type ServerDetails = ServerAddress & Schemas['ServerInfo'] & {name: string};
+export type ServerDetails = ServerAddress &
+  Schemas['ServerInfo'] & {name: string};
 
-type Props = {server: ServerProfile | undefined; isSignedIn: boolean; onSave: (details: ServerDetails) => void};
+type Props = {
+  server: ServerProfile | undefined;
+  isSignedIn: boolean;
+  onSave: (details: ServerDetails) => void;
+};
 
 /** A new or changed address must pass the connection test before it can be saved. */
 export function ServerForm({server, isSignedIn, onSave}: Props) {
   const {t} = useTranslation();
   const {isCleartextAllowed} = useServices().deviceInfo;
   const connectionTest = useConnectionTest();
-  const {control, handleSubmit, setFocus, setValue} = useForm<ServerFormValues>({
-    resolver: yupResolver(serverFormSchema),
-    defaultValues: {name: server?.name ?? '', host: server?.host ?? '', port: String(server?.port ?? HTTPS_PORT), useTls: server?.useTls ?? true},
-  });
+  const {control, handleSubmit, setFocus, setValue} = useForm<ServerFormValues>(
+    {
+      resolver: yupResolver(serverFormSchema),
+      defaultValues: {
+        name: server?.name ?? '',
+        host: server?.host ?? '',
+        port: String(server?.port ?? HTTPS_PORT),
+        useTls: server?.useTls ?? true,
+      },
+    },
+  );
 
-  const address = useWatch({control, compute: values => resolveServerAddress(values, isCleartextAllowed)});
-  const isSavedAddress = server !== undefined && getBaseUrl(server) === getBaseUrl(address);
-  const currentTest = connectionTest.variables && getBaseUrl(connectionTest.variables) === getBaseUrl(address) ? connectionTest : undefined;
+  const address = useWatch({
+    control,
+    compute: values => resolveServerAddress(values, isCleartextAllowed),
+  });
+  const isSavedAddress =
+    server !== undefined && getBaseUrl(server) === getBaseUrl(address);
+  const currentTest =
+    connectionTest.variables &&
+    getBaseUrl(connectionTest.variables) === getBaseUrl(address)
+      ? connectionTest
+      : undefined;
   const serverInfo = currentTest?.data ?? (isSavedAddress ? server : undefined);
 
   const submitForm = handleSubmit(({name}) => {
     if (serverInfo) {
-      onSave({name, ...address, version: serverInfo.version, modules: serverInfo.modules});
+      onSave({
+        name,
+        ...address,
+        version: serverInfo.version,
+        modules: serverInfo.modules,
+      });
       return;
     }
     // Shows how a pasted URL was understood.
@@ -76,18 +101,40 @@ export function ServerForm({server, isSignedIn, onSave}: Props) {
           onSubmitEditing={() => submitForm()}
           style={styles.host}
         />
-        <FormTextField control={control} name="port" label={t('servers.port')} inputMode="numeric" maxLength={5} style={styles.port} />
+        <FormTextField
+          control={control}
+          name="port"
+          label={t('servers.port')}
+          inputMode="numeric"
+          maxLength={5}
+          style={styles.port}
+        />
       </View>
       {isCleartextAllowed && (
         <Controller
           control={control}
           name="useTls"
-          render={({field}) => <SwitchField label={t('servers.useTls')} value={field.value} onChange={field.onChange} />}
+          render={({field}) => (
+            <SwitchField
+              label={t('servers.useTls')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
         />
       )}
-      <ConnectionTestResult serverInfo={currentTest?.data} error={currentTest?.error} />
-      {isSignedIn && !isSavedAddress && <Banner tone="warning" title={t('servers.addressChangeWarning')} />}
-      <Button label={t(serverInfo ? 'servers.save' : 'servers.test')} isBusy={currentTest?.isPending} onPress={submitForm} />
+      <ConnectionTestResult
+        serverInfo={currentTest?.data}
+        error={currentTest?.error}
+      />
+      {isSignedIn && !isSavedAddress && (
+        <Banner tone="warning" title={t('servers.addressChangeWarning')} />
+      )}
+      <Button
+        label={t(serverInfo ? 'servers.save' : 'servers.test')}
+        isBusy={currentTest?.isPending}
+        onPress={submitForm}
+      />
     </>
   );
 }

@@ -5,23 +5,46 @@ import {useSessionManager} from '../../session/sessionManager';
 import {useServersStore, useSessionStore} from '../../stores';
 import {joinDetails} from '../../utils/text';
 import {createUuid} from '../../utils/uuid';
-import {BottomSheet, Button, EmptyState, IconBadge, IconButton, ListRow, RowGroup, Section} from '../common';
+import {
+  BottomSheet,
+  Button,
+  EmptyState,
+  IconBadge,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Section,
+} from '../common';
 import {ServerForm, type ServerDetails} from './ServerForm';
 
-type SheetState = {step: 'edit'; server?: ServerProfile} | {step: 'delete'; server: ServerProfile};
+type SheetState =
+  | {step: 'edit'; server?: ServerProfile}
+  | {step: 'delete'; server: ServerProfile};
 
 /** The saved servers, with adding, editing and deleting. */
-export function ServerList({onSelect}: {onSelect: (server: ServerProfile) => void}) {
+export function ServerList({
+  onSelect,
+}: {
+  onSelect: (server: ServerProfile) => void;
+}) {
   const {t} = useTranslation();
   const servers = useServersStore(state => state.servers);
   const currentServerId = useSessionStore(state => state.session?.serverId);
   const [sheet, setSheet] = useState<SheetState | null>(null);
-  const addAction = {label: t('servers.add'), icon: 'add', onPress: () => setSheet({step: 'edit'})} as const;
+  const addAction = {
+    label: t('servers.add'),
+    icon: 'add',
+    onPress: () => setSheet({step: 'edit'}),
+  } as const;
 
   return (
     <>
       {servers.length === 0 ? (
-        <EmptyState icon="server" {...t('servers.empty', {returnObjects: true})} action={addAction} />
+        <EmptyState
+          icon="server"
+          {...t('servers.empty', {returnObjects: true})}
+          action={addAction}
+        />
       ) : (
         <>
           <Section title={t('servers.saved')}>
@@ -29,11 +52,28 @@ export function ServerList({onSelect}: {onSelect: (server: ServerProfile) => voi
               {servers.map(server => (
                 <ListRow
                   key={server.id}
-                  leading={<IconBadge icon="server" tone={server.id === currentServerId ? 'secure' : 'primary'} />}
+                  leading={
+                    <IconBadge
+                      icon="server"
+                      tone={
+                        server.id === currentServerId ? 'secure' : 'primary'
+                      }
+                    />
+                  }
                   title={server.name}
-                  subtitle={joinDetails(server.id === currentServerId && t('servers.current'), `${server.host}:${server.port}`, server.version)}
+                  subtitle={joinDetails(
+                    server.id === currentServerId && t('servers.current'),
+                    `${server.host}:${server.port}`,
+                    server.version,
+                  )}
                   onPress={() => onSelect(server)}
-                  action={<IconButton icon="edit" label={t('servers.editNamed', {name: server.name})} onPress={() => setSheet({step: 'edit', server})} />}
+                  action={
+                    <IconButton
+                      icon="edit"
+                      label={t('servers.editNamed', {name: server.name})}
+                      onPress={() => setSheet({step: 'edit', server})}
+                    />
+                  }
                 />
               ))}
             </RowGroup>
@@ -41,12 +81,20 @@ export function ServerList({onSelect}: {onSelect: (server: ServerProfile) => voi
           <Button variant="secondary" {...addAction} />
         </>
       )}
-      <ServerSheet sheet={sheet} currentServerId={currentServerId} onChange={setSheet} />
+      <ServerSheet
+        sheet={sheet}
+        currentServerId={currentServerId}
+        onChange={setSheet}
+      />
     </>
   );
 }
 
-type ServerSheetProps = {sheet: SheetState | null; currentServerId: string | undefined; onChange: (sheet: SheetState | null) => void};
+type ServerSheetProps = {
+  sheet: SheetState | null;
+  currentServerId: string | undefined;
+  onChange: (sheet: SheetState | null) => void;
+};
 
 function ServerSheet({sheet, currentServerId, onChange}: ServerSheetProps) {
   const {t} = useTranslation();
@@ -60,14 +108,26 @@ function ServerSheet({sheet, currentServerId, onChange}: ServerSheetProps) {
     if (server) {
       updateServer({...server, ...details});
     } else {
-      addServer({...details, id: createUuid(), lastUsedAt: null, rememberedUsername: null});
+      addServer({
+        ...details,
+        id: createUuid(),
+        lastUsedAt: null,
+        rememberedUsername: null,
+      });
     }
   }
 
   // Both steps use one BottomSheet, because iOS cannot present a second modal while the first closes.
   if (sheet?.step === 'delete') {
     return (
-      <BottomSheet isVisible onClose={closeSheet} icon="trash" tone="critical" title={t('servers.delete.title', {name: sheet.server.name})} message={t('servers.delete.message')}>
+      <BottomSheet
+        isVisible
+        onClose={closeSheet}
+        icon="trash"
+        tone="critical"
+        title={t('servers.delete.title', {name: sheet.server.name})}
+        message={t('servers.delete.message')}
+      >
         <Button
           variant="destructive"
           label={t('servers.delete.action')}
@@ -76,14 +136,32 @@ function ServerSheet({sheet, currentServerId, onChange}: ServerSheetProps) {
             deleteServer(sheet.server.id);
           }}
         />
-        <Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={closeSheet}
+        />
       </BottomSheet>
     );
   }
   return (
-    <BottomSheet isVisible={sheet !== null} onClose={closeSheet} title={t(server ? 'servers.edit' : 'servers.add')}>
-      <ServerForm server={server} isSignedIn={server !== undefined && server.id === currentServerId} onSave={saveServer} />
-      {server && <Button variant="destructiveSecondary" label={t('servers.delete.action')} onPress={() => onChange({step: 'delete', server})} />}
+    <BottomSheet
+      isVisible={sheet !== null}
+      onClose={closeSheet}
+      title={t(server ? 'servers.edit' : 'servers.add')}
+    >
+      <ServerForm
+        server={server}
+        isSignedIn={server !== undefined && server.id === currentServerId}
+        onSave={saveServer}
+      />
+      {server && (
+        <Button
+          variant="destructiveSecondary"
+          label={t('servers.delete.action')}
+          onPress={() => onChange({step: 'delete', server})}
+        />
+      )}
     </BottomSheet>
   );
 }

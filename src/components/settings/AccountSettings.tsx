@@ -5,7 +5,13 @@ import {useSessionManager} from '../../session/sessionManager';
 import {useServerName, useSession} from '../../session/sessionScope';
 import {useServersStore} from '../../stores';
 import {joinDetails} from '../../utils/text';
-import {Button, ConfirmationSheet, IconBadge, ListRow, RowGroup} from '../common';
+import {
+  Button,
+  ConfirmationSheet,
+  IconBadge,
+  ListRow,
+  RowGroup,
+} from '../common';
 
 export function AccountSettings() {
   const {t} = useTranslation();
@@ -22,8 +28,18 @@ export function AccountSettings() {
         <ListRow
           leading={<IconBadge icon="user" />}
           title={displayName}
-          subtitle={joinDetails(serverName, t('settings.serverVersion', {version}))}
-          action={<Button variant="secondary" isCompact label={t('settings.signOut.action')} onPress={() => setIsConfirmingSignOut(true)} />}
+          subtitle={joinDetails(
+            serverName,
+            t('settings.serverVersion', {version}),
+          )}
+          action={
+            <Button
+              variant="secondary"
+              isCompact
+              label={t('settings.signOut.action')}
+              onPress={() => setIsConfirmingSignOut(true)}
+            />
+          }
         />
         <ListRow
           leading={<IconBadge icon="server" tone="neutral" />}

@@ -2,7 +2,12 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ServerProfile} from '../../domain/serverProfile';
-import {MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH, signInFormSchema, type SignInFormValues} from '../../domain/signInForm';
+import {
+  MAX_PASSWORD_LENGTH,
+  MAX_USERNAME_LENGTH,
+  signInFormSchema,
+  type SignInFormValues,
+} from '../../domain/signInForm';
 import {useSignIn} from '../../queries/signIn';
 import {Button, FormTextField, SwitchField} from '../common';
 import {SignInNotice} from './SignInNotice';
@@ -12,7 +17,11 @@ export function SignInForm({server}: {server: ServerProfile}) {
   const signIn = useSignIn(server);
   const {control, handleSubmit, setFocus} = useForm<SignInFormValues>({
     resolver: yupResolver(signInFormSchema),
-    defaultValues: {username: server.rememberedUsername ?? '', password: '', isUsernameRemembered: server.rememberedUsername !== null},
+    defaultValues: {
+      username: server.rememberedUsername ?? '',
+      password: '',
+      isUsernameRemembered: server.rememberedUsername !== null,
+    },
   });
   const submitForm = handleSubmit(values => signIn.mutate(values));
 
@@ -46,9 +55,19 @@ export function SignInForm({server}: {server: ServerProfile}) {
       <Controller
         control={control}
         name="isUsernameRemembered"
-        render={({field}) => <SwitchField label={t('signIn.rememberUsername')} value={field.value} onChange={field.onChange} />}
+        render={({field}) => (
+          <SwitchField
+            label={t('signIn.rememberUsername')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
-      <Button label={t('signIn.submit')} isBusy={signIn.isPending} onPress={submitForm} />
+      <Button
+        label={t('signIn.submit')}
+        isBusy={signIn.isPending}
+        onPress={submitForm}
+      />
     </>
   );
 }

@@ -4,11 +4,17 @@ import {WelcomeLayout} from '../../components/layout';
 import {ServerList} from '../../components/servers';
 import type {SignedOutParamList} from '../../navigation/routes';
 
-export function ConnectScreen({navigation}: NativeStackScreenProps<SignedOutParamList, 'Connect'>) {
+export function ConnectScreen({
+  navigation,
+}: NativeStackScreenProps<SignedOutParamList, 'Connect'>) {
   const {t} = useTranslation();
   return (
     <WelcomeLayout title={t('servers.title')} subtitle={t('servers.subtitle')}>
-      <ServerList onSelect={server => navigation.navigate('SignIn', {serverId: server.id})} />
+      <ServerList
+        onSelect={server =>
+          navigation.navigate('SignIn', {serverId: server.id})
+        }
+      />
     </WelcomeLayout>
   );
 }

@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Section} from '../../components/common';
 import {HomeHeader, TaskGrid} from '../../components/home';
-import {OfflineBanner, ScreenColumn, ScrollContent} from '../../components/layout';
+import {
+  OfflineBanner,
+  ScreenColumn,
+  ScrollContent,
+} from '../../components/layout';
 import {AreaStack} from '../../navigation/AreaStack';
 import {useDashboardCounts} from '../../queries/dashboard';
 

@@ -17,7 +17,11 @@ export function ServersScreen({navigation}: DetailScreenProps<'Servers'>) {
   return (
     <DetailScreen title={t('servers.listTitle')}>
       <ScrollContent>
-        <ServerList onSelect={server => (server.id === serverId ? navigation.goBack() : setNextServer(server))} />
+        <ServerList
+          onSelect={server =>
+            server.id === serverId ? navigation.goBack() : setNextServer(server)
+          }
+        />
       </ScrollContent>
       <ConfirmationSheet
         isVisible={nextServer !== null}

@@ -6,12 +6,21 @@ import type {SignedOutParamList} from '../../navigation/routes';
 import {useServersStore} from '../../stores';
 import {joinDetails} from '../../utils/text';
 
-export function SignInScreen({navigation, route}: NativeStackScreenProps<SignedOutParamList, 'SignIn'>) {
+export function SignInScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<SignedOutParamList, 'SignIn'>) {
   const {t} = useTranslation();
-  const server = useServersStore(state => state.servers.find(({id}) => id === route.params.serverId));
+  const server = useServersStore(state =>
+    state.servers.find(({id}) => id === route.params.serverId),
+  );
   return (
     server && (
-      <WelcomeLayout title={t('signIn.title')} subtitle={joinDetails(server.name, server.host)} onBack={navigation.goBack}>
+      <WelcomeLayout
+        title={t('signIn.title')}
+        subtitle={joinDetails(server.name, server.host)}
+        onBack={navigation.goBack}
+      >
         <SignInForm server={server} />
       </WelcomeLayout>
     )

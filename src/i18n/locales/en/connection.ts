@@ -1,6 +1,6 @@
 export const connection = {
-  "connecting": "Connecting",
-  "connected": "Connected",
-  "offline": "Offline",
-  "offlineSince": "Offline — last updated {{time}}",
+  connecting: 'Connecting',
+  connected: 'Connected',
+  offline: 'Offline',
+  offlineSince: 'Offline — last updated {{time}}',
 };

@@ -1,6 +1,6 @@
 export const time = {
-  "today": "Today",
-  "yesterday": "Yesterday",
-  "justNow": "Just now",
-  "minutesAgo": "{{minuteCount}} min ago"
+  today: 'Today',
+  yesterday: 'Yesterday',
+  justNow: 'Just now',
+  minutesAgo: '{{minuteCount}} min ago',
 };

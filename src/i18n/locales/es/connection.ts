@@ -1,6 +1,6 @@
 export const connection = {
-  "connecting": "Conectando",
-  "connected": "Conectado",
-  "offline": "Sin conexión",
-  "offlineSince": "Sin conexión — última actualización {{time}}",
+  connecting: 'Conectando',
+  connected: 'Conectado',
+  offline: 'Sin conexión',
+  offlineSince: 'Sin conexión — última actualización {{time}}',
 };

@@ -1,11 +1,12 @@
 export const settings = {
-  "title": "Ajustes",
-  "serverVersion": "versión {{version}}",
-  "serverCount_one": "{{count}} guardado",
-  "serverCount_other": "{{count}} guardados",
-  "signOut": {
-    "action": "Cerrar sesión",
-    "title": "¿Cerrar la sesión en {{name}}?",
-    "message": "Las alertas se detienen y los datos sin conexión se borran de este dispositivo."
-  }
+  title: 'Ajustes',
+  serverVersion: 'versión {{version}}',
+  serverCount_one: '{{count}} guardado',
+  serverCount_other: '{{count}} guardados',
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar la sesión en {{name}}?',
+    message:
+      'Las alertas se detienen y los datos sin conexión se borran de este dispositivo.',
+  },
 };

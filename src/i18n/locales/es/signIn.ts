@@ -1,44 +1,45 @@
 export const signIn = {
-  "title": "Iniciar sesión",
-  "submit": "Iniciar sesión",
-  "username": "Usuario",
-  "password": "Contraseña",
-  "rememberUsername": "Recordar el usuario",
-  "errors": {
-    "usernameRequired": "Escriba su usuario",
-    "passwordRequired": "Escriba su contraseña"
+  title: 'Iniciar sesión',
+  submit: 'Iniciar sesión',
+  username: 'Usuario',
+  password: 'Contraseña',
+  rememberUsername: 'Recordar el usuario',
+  errors: {
+    usernameRequired: 'Escriba su usuario',
+    passwordRequired: 'Escriba su contraseña',
   },
-  "refusals": {
-    "INVALID_CREDENTIALS": {
-      "title": "Credenciales no válidas",
-      "message": "Compruebe su usuario y su contraseña."
+  refusals: {
+    INVALID_CREDENTIALS: {
+      title: 'Credenciales no válidas',
+      message: 'Compruebe su usuario y su contraseña.',
     },
-    "ACCOUNT_LOCKED": {
-      "title": "Cuenta bloqueada",
-      "message": "Vuelva a intentarlo en 15 minutos o pida a su administrador que la desbloquee."
+    ACCOUNT_LOCKED: {
+      title: 'Cuenta bloqueada',
+      message:
+        'Vuelva a intentarlo en 15 minutos o pida a su administrador que la desbloquee.',
     },
-    "LICENSE_SEATS_FULL": {
-      "title": "Todas las licencias están en uso",
-      "message": "Pida a otro operador que cierre sesión y vuelva a intentarlo."
+    LICENSE_SEATS_FULL: {
+      title: 'Todas las licencias están en uso',
+      message: 'Pida a otro operador que cierre sesión y vuelva a intentarlo.',
     },
-    "TOO_MANY_REQUESTS": {
-      "title": "Demasiados intentos",
-      "message": "Espere un minuto y vuelva a intentarlo."
-    }
+    TOO_MANY_REQUESTS: {
+      title: 'Demasiados intentos',
+      message: 'Espere un minuto y vuelva a intentarlo.',
+    },
   },
-  "disabledAccount": "Pida a su administrador que la active.",
-  "endReasons": {
-    "expired": {
-      "title": "Su sesión ha finalizado",
-      "message": "Vuelva a iniciar sesión para continuar."
+  disabledAccount: 'Pida a su administrador que la active.',
+  endReasons: {
+    expired: {
+      title: 'Su sesión ha finalizado',
+      message: 'Vuelva a iniciar sesión para continuar.',
     },
-    "inactive": {
-      "title": "Sesión cerrada tras 15 minutos de inactividad",
-      "message": "Vuelva a iniciar sesión para continuar."
+    inactive: {
+      title: 'Sesión cerrada tras 15 minutos de inactividad',
+      message: 'Vuelva a iniciar sesión para continuar.',
     },
-    "serverChanged": {
-      "title": "La dirección del servidor ha cambiado",
-      "message": "Inicie sesión en la nueva dirección."
-    }
-  }
+    serverChanged: {
+      title: 'La dirección del servidor ha cambiado',
+      message: 'Inicie sesión en la nueva dirección.',
+    },
+  },
 };

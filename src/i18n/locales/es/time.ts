@@ -1,6 +1,6 @@
 export const time = {
-  "today": "Hoy",
-  "yesterday": "Ayer",
-  "justNow": "Ahora mismo",
-  "minutesAgo": "Hace {{minuteCount}} min"
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  justNow: 'Ahora mismo',
+  minutesAgo: 'Hace {{minuteCount}} min',
 };

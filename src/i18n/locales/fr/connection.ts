@@ -1,6 +1,6 @@
 export const connection = {
-  "connecting": "Connexion",
-  "connected": "Connecté",
-  "offline": "Hors ligne",
-  "offlineSince": "Hors ligne — dernière mise à jour {{time}}",
+  connecting: 'Connexion',
+  connected: 'Connecté',
+  offline: 'Hors ligne',
+  offlineSince: 'Hors ligne — dernière mise à jour {{time}}',
 };

@@ -1,0 +1,23 @@
+import {AppRegistry} from 'react-native';
+import {App} from '../App';
+import {saveDefaultServer} from './defaultServer';
+import {DEFAULT_API_PORT} from './preview/defaultApiPort';
+import {createPreviewServices} from './services';
+
+async function startPreview(): Promise<void> {
+  const services = createPreviewServices();
+  const parameters = new URLSearchParams(location.search);
+  if (!parameters.has('skipDefaultServer')) {
+    await saveDefaultServer(
+      services.settingsStorage,
+      Number(parameters.get('apiPort') ?? DEFAULT_API_PORT),
+    );
+  }
+  AppRegistry.registerComponent('Lintel', () => App);
+  AppRegistry.runApplication('Lintel', {
+    rootTag: document.getElementById('root'),
+    initialProps: {services},
+  });
+}
+
+startPreview();

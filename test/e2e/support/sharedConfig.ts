@@ -1,0 +1,42 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import type {PlaywrightTestConfig} from '@playwright/test';
+
+function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
+        path.join(directory, name),
+      ),
+    );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+}
+
+export const sharedConfig: PlaywrightTestConfig = {
+  globalSetup: require.resolve('./globalSetup'),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  // Each worker runs a browser and a server.
+  workers: 2,
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+  projects: [
+    {name: 'phone', use: {viewport: {width: 390, height: 844}}},
+    {name: 'tablet', use: {viewport: {width: 1194, height: 834}}},
+  ],
+};

@@ -1,0 +1,89 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildServerProfile} from '../support/builders';
+import {
+  acceptSignIn,
+  pressButton,
+  renderSignedOutApp,
+  submitSignIn,
+  TEST_TOKEN,
+} from '../support/renderApp';
+
+async function openSignIn(serverProfile = buildServerProfile()) {
+  const app = await renderSignedOutApp({servers: [serverProfile]});
+  await pressButton(/^Head office/);
+  return app;
+}
+
+describe('Sign in', () => {
+  it('opens Home', async () => {
+    const {server} = await openSignIn();
+    acceptSignIn(server);
+
+    await submitSignIn();
+
+    expect(screen.getByText('Signed in as Front desk')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['INVALID_CREDENTIALS', 'Invalid credentials'],
+    ['ACCOUNT_LOCKED', 'Account locked'],
+    ['LICENSE_SEATS_FULL', 'License seats full'],
+  ] as const)('shows the refusal %s', async (code, expectedText) => {
+    const {server} = await openSignIn();
+    server.refuse('POST /sign-in', code);
+
+    await submitSignIn();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('reports an unreachable server', async () => {
+    const {server} = await openSignIn();
+    server.setIsReachable(false);
+
+    await submitSignIn();
+
+    expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
+  });
+
+  it('asks for a missing password', async () => {
+    await openSignIn();
+
+    await pressButton('Sign in');
+
+    expect(screen.getByText('Enter your password')).toBeOnTheScreen();
+  });
+
+  it('stores the token in secure storage only', async () => {
+    const {server, services} = await openSignIn();
+    acceptSignIn(server);
+
+    await submitSignIn();
+
+    expect(await services.secureStorage.readSession()).toContain(TEST_TOKEN);
+    expect(
+      [
+        ...services.settingsStorage.items.values(),
+        ...services.cacheStorage.items.values(),
+      ].join(),
+    ).not.toContain(TEST_TOKEN);
+  });
+
+  it('remembers the username when asked to', async () => {
+    const {server, services} = await openSignIn();
+    acceptSignIn(server);
+
+    fireEvent.press(screen.getByRole('switch', {name: 'Remember username'}));
+    await submitSignIn('night.desk');
+
+    expect(services.settingsStorage.items.get('servers')).toContain(
+      'night.desk',
+    );
+  });
+
+  it('fills in a remembered username', async () => {
+    await openSignIn(buildServerProfile({rememberedUsername: 'night.desk'}));
+
+    expect(screen.getByLabelText('Username')).toHaveDisplayValue('night.desk');
+  });
+});

@@ -1,0 +1,69 @@
+import {parseISO} from 'date-fns/parseISO';
+import {TextInput} from 'react-native';
+import type {DatePickerProps} from '../../src/services/device';
+import type {Services} from '../../src/services/services';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createFakeServices() {
+  return {
+    settingsStorage: createMemoryStorage(),
+    cacheStorage: createMemoryStorage(),
+    secureStorage: createFakeSecureStorage(),
+    connectivity: createFakeConnectivity(),
+    deviceInfo: {
+      appVersion: '1.0.0',
+      languageTags: ['en-GB'],
+      isCleartextAllowed: true,
+    },
+    DatePicker: FakeDatePicker,
+  } satisfies Services;
+}
+
+function createMemoryStorage() {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: async (key: string) => items.get(key) ?? null,
+    async setItem(key: string, value: string) {
+      items.set(key, value);
+    },
+    async removeItem(key: string) {
+      items.delete(key);
+    },
+  };
+}
+
+function createFakeSecureStorage() {
+  const storage = createMemoryStorage();
+  return {
+    readSession: () => storage.getItem('session'),
+    writeSession: (serializedSession: string) =>
+      storage.setItem('session', serializedSession),
+    deleteSession: () => storage.removeItem('session'),
+  };
+}
+
+function createFakeConnectivity() {
+  const listeners = new Set<(hasNetwork: boolean) => void>();
+  return {
+    subscribe(listener: (hasNetwork: boolean) => void) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setHasNetwork: (hasNetwork: boolean) =>
+      listeners.forEach(listener => listener(hasNetwork)),
+  };
+}
+
+/** Confirms the YYYY-MM-DD or HH:mm text that a test passes to fireEvent.changeText. */
+function FakeDatePicker({mode, onConfirm}: DatePickerProps) {
+  return (
+    <TextInput
+      aria-label="Date picker"
+      onChangeText={text =>
+        onConfirm(parseISO(mode === 'date' ? text : `2000-01-01T${text}`))
+      }
+    />
+  );
+}
