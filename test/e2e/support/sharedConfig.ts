@@ -33,7 +33,11 @@ export const sharedConfig: PlaywrightTestConfig = {
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    // Hinting rounds glyph widths, which phones do not.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--font-render-hinting=none'],
+    },
   },
   projects: [
     {name: 'phone', use: {viewport: {width: 390, height: 844}}},
