@@ -1,7 +1,7 @@
 import type {IntrusionAdapter} from '../adapters/intrusion.js';
 import {probeController} from '../adapters/uhppote/probe.js';
 import type {UhppoteSettings} from '../adapters/uhppote/settings.js';
-import type {VideoAdapter} from '../adapters/video.js';
+import {LIVE_PLAYLIST_FILE_NAME, type VideoAdapter} from '../adapters/video.js';
 
 /** Old enough for the recorder to have written it. */
 const SAMPLE_CLIP_AGE_MS = 15_000;
@@ -47,10 +47,14 @@ export function checkCameras(
   return Promise.all(
     cameras.map(({id}) =>
       runCheck(id, async () => {
+        const playlistRequest = {fileName: LIVE_PLAYLIST_FILE_NAME, query: {}};
+        if (!(await adapter.fetchLiveFile(id, playlistRequest))) {
+          throw new Error('No live stream');
+        }
         if (!(await adapter.fetchClip(id, start, 1))) {
           throw new Error(`No recording at ${start.toISOString()}`);
         }
-        return 'recording';
+        return 'live and recording';
       }),
     ),
   );

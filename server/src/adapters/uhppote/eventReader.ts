@@ -54,14 +54,14 @@ export function createEventReader(
     }
   }
 
-  async function readLog() {
+  async function readLog(statusIndex: number) {
     let lastIndex =
       committedIndex ?? (await listener.getLastEventIndex(controller.id));
-    const {index: newestIndex} = await readRecord(NEWEST_EVENT_INDEX);
     if (lastIndex === null) {
       // Records from before the first contact belong to whatever managed the controller then.
-      return commitEvents([], newestIndex);
+      return commitEvents([], statusIndex);
     }
+    const {index: newestIndex} = await readRecord(NEWEST_EVENT_INDEX);
     if (newestIndex < lastIndex) {
       logger.warn({lastIndex, newestIndex}, 'Event log was reset');
       await commitEvents([], 0);
@@ -97,11 +97,11 @@ export function createEventReader(
       }
     },
 
-    /** `lastEventIndex` comes from a status, and only says whether the log needs reading. */
-    async deliverEvents(lastEventIndex: number) {
+    /** `statusIndex` is the last event index in the latest status. The log may have grown since. */
+    async deliverEvents(statusIndex: number) {
       await commitDerivedEvents();
-      if (lastEventIndex !== committedIndex) {
-        await readLog();
+      if (statusIndex !== committedIndex) {
+        await readLog(statusIndex);
       }
     },
   };

@@ -108,7 +108,7 @@ describe('decodeReply', () => {
     expect(reply).toBeUndefined();
   });
 
-  it('throws for no payload', () => {
+  it('does not throw on a random payload', () => {
     fc.assert(
       fc.property(requestArbitrary, payloadArbitrary, (request, payload) => {
         const packet = createReply(request, payload);

@@ -122,9 +122,11 @@ describe('the event log', () => {
 });
 
 describe('pushed events', () => {
+  // expect.poll advances fake timers by its interval. With 0, only a push can cause a read.
+  const POLL_OPTIONS = {interval: 0};
+
   async function startListeningFixture() {
     const port = await findFreePort();
-    // Only a push can cause a poll, because the poll timer never fires.
     vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
     onTestFinished(() => void vi.useRealTimers());
     const fixture = await startUhppoteFixture((_controller, siteFile) => {
@@ -141,7 +143,7 @@ describe('pushed events', () => {
 
     swipeCards(controller, [1]);
 
-    await expect.poll(() => listCardNumbers(events)).toEqual([1]);
+    await expect.poll(() => listCardNumbers(events), POLL_OPTIONS).toEqual([1]);
   });
 
   it('are not trusted for their contents', async () => {
@@ -156,7 +158,7 @@ describe('pushed events', () => {
     }
     swipeCards(controller, [1]);
 
-    await expect.poll(() => listCardNumbers(events)).toEqual([1]);
+    await expect.poll(() => listCardNumbers(events), POLL_OPTIONS).toEqual([1]);
   });
 });
 

@@ -1,0 +1,87 @@
+import {describe, expect, it} from 'vitest';
+import {
+  CREDENTIALS,
+  startFakeRecorder,
+} from '../adapters/mediamtx/fakeRecorder.js';
+import {startTestBroker} from '../adapters/mqtt/testBroker.js';
+import {writeTemporaryFile} from '../support/files.js';
+import {startFakeController} from '../support/uhppote/fakeController.js';
+import {
+  createSiteFileInput,
+  type SiteFileInput,
+} from '../support/uhppote/testSiteFile.js';
+import {runCommandLine} from './support.js';
+
+async function startEquipment() {
+  const controller = await startFakeController();
+  const recorder = await startFakeRecorder();
+  const broker = await startTestBroker();
+  await broker.publishRetained('availability', 'online');
+  await broker.publishRetained('state', 'armed_away');
+  const siteFile: SiteFileInput = {
+    ...createSiteFileInput(controller.connection),
+    intrusion: {
+      mqtt: {brokerUrl: broker.url, availabilityTopic: 'availability'},
+      partitions: [
+        {
+          id: 'offices',
+          name: 'Offices',
+          siteId: 'office',
+          stateTopic: 'state',
+          commandTopic: 'command',
+        },
+      ],
+    },
+    video: {
+      mediamtx: {playbackUrl: recorder.url, hlsUrl: recorder.url},
+      cameras: [{id: 'lobby', name: 'Lobby', siteId: 'office', path: 'lobby'}],
+    },
+  };
+  const checkSite = (password = CREDENTIALS.password) =>
+    runCommandLine('site check', {
+      SITE_CONFIG_PATH: writeTemporaryFile(JSON.stringify(siteFile)),
+      MEDIAMTX_USERNAME: CREDENTIALS.username,
+      MEDIAMTX_PASSWORD: password,
+    });
+  return {controller, broker, checkSite};
+}
+
+describe('site check', () => {
+  it('describes each piece of equipment, with no database', async () => {
+    const {checkSite, controller} = await startEquipment();
+    controller.setContactOpen(1, true);
+
+    const {output, errorMessage} = await checkSite();
+
+    expect(errorMessage).toBeUndefined();
+    expect(output.split('\n')).toEqual([
+      expect.stringMatching(
+        /^ok +controller +clock .*, 0 card\(s\), front reads open$/,
+      ),
+      expect.stringMatching(/^ok +offices +armed$/),
+      expect.stringMatching(/^ok +lobby +live and recording$/),
+    ]);
+  });
+
+  it('only reads from a controller', async () => {
+    const {checkSite, controller} = await startEquipment();
+
+    await checkSite();
+
+    expect(controller.requests.map(request => request.functionName)).toEqual([
+      'getStatus',
+      'getCardCount',
+    ]);
+  });
+
+  it('fails with the cause for each piece that does not answer', async () => {
+    const {checkSite, controller, broker} = await startEquipment();
+    controller.setOnline(false);
+    await broker.publishRetained('availability', 'offline');
+
+    const {output, errorMessage} = await checkSite('wrong password');
+
+    expect(errorMessage).toBe('3 of 3 checks failed.');
+    expect(output).toMatch(/No reply.*\n.*No state.*\n.*status 401/);
+  });
+});
