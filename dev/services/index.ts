@@ -3,6 +3,7 @@ import type {Services} from '../../src/services/services';
 import {connectivity} from './connectivity';
 import {DatePicker} from './DatePicker';
 import {createBrowserStorage, createSecureStorage} from './storage';
+import {VideoWebView} from './VideoWebView';
 
 export function createPreviewServices(): Services {
   return {
@@ -16,5 +17,6 @@ export function createPreviewServices(): Services {
       isCleartextAllowed: true,
     },
     DatePicker,
+    VideoWebView,
   };
 }

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ServersScreen} from '../screens/settings/ServersScreen';
+import {VideoPlayerScreen} from '../screens/video/VideoPlayerScreen';
 import type {AreaStackParamList} from './routes';
 
 export const Stack = createNativeStackNavigator<AreaStackParamList>();
@@ -8,6 +9,7 @@ export function renderDetailScreens() {
   return (
     <>
       <Stack.Screen name="Servers" component={ServersScreen} />
+      <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {createRequiredContext} from '../utils/requiredContext';
 import type {Connectivity, DatePicker, DeviceInfo} from './device';
 import type {KeyValueStorage, SecureStorage} from './storage';
+import type {VideoWebView} from './videoWebView';
 
 /** Everything that the app needs from the device. The entry point supplies the implementations. */
 export type Services = {
@@ -11,6 +12,7 @@ export type Services = {
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   DatePicker: DatePicker;
+  VideoWebView: VideoWebView;
 };
 
 export const [ServicesContext, useServices] =

@@ -2,6 +2,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {TextInput} from 'react-native';
 import type {DatePickerProps} from '../../src/services/device';
 import type {Services} from '../../src/services/services';
+import {createFakeVideoWebView} from './fakeVideoWebView';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -17,6 +18,7 @@ export function createFakeServices() {
       isCleartextAllowed: true,
     },
     DatePicker: FakeDatePicker,
+    VideoWebView: createFakeVideoWebView(),
   } satisfies Services;
 }
 

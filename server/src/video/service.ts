@@ -3,6 +3,7 @@ import {insertAuditEntry} from '../audit/repository.js';
 import {hasPermission, requirePermission, type Actor} from '../auth/actor.js';
 import {findLiveSessionById} from '../auth/sessionRepository.js';
 import type {AppContext} from '../context.js';
+import {getSiteName} from '../equipment/siteCatalog.js';
 import {createNotFoundProblem, ProblemError} from '../http/problem.js';
 import {getClipRange} from './clipRange.js';
 import type {PlaybackGrant} from './playbackGrants.js';

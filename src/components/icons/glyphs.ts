@@ -44,6 +44,7 @@ export {default as minus} from 'lucide-react-native/icons/minus';
 export {default as momentary} from 'lucide-react-native/icons/zap';
 export {default as more} from 'lucide-react-native/icons/ellipsis';
 export {default as panel} from 'lucide-react-native/icons/cpu';
+export {default as pause} from 'lucide-react-native/icons/pause';
 export {default as play} from 'lucide-react-native/icons/play';
 export {default as refresh} from 'lucide-react-native/icons/rotate-cw';
 export {default as replace} from 'lucide-react-native/icons/replace';

@@ -7,3 +7,4 @@ export {servers} from './servers';
 export {settings} from './settings';
 export {signIn} from './signIn';
 export {time} from './time';
+export {video} from './video';

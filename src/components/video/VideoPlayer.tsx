@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {PlaybackSource} from '../../api/video';
+import {SegmentedControl} from '../common';
+import {ClipTimeline} from './ClipTimeline';
+import {PlayerFrame} from './PlayerFrame';
+import {usePlayer} from './usePlayer';
+
+type Props = PlaybackSource & {
+  cameraName: string;
+  eventTime: string | undefined;
+};
+
+/** Plays the live view or, given an event, starts with its clip and offers both. */
+export function VideoPlayer({cameraId, eventId, cameraName, eventTime}: Props) {
+  const {t} = useTranslation();
+  const [selectedView, setSelectedView] = useState<'clip' | 'live'>('clip');
+  const isLive = eventId === undefined || selectedView === 'live';
+  const player = usePlayer({cameraId, eventId: isLive ? undefined : eventId});
+
+  return (
+    <>
+      <PlayerFrame
+        player={player}
+        cameraName={cameraName}
+        isLive={isLive}
+        eventTime={eventTime}
+        onWatchLive={() => setSelectedView('live')}
+      />
+      {eventId !== undefined && (
+        <SegmentedControl
+          label={t('video.view')}
+          options={[
+            {value: 'clip', label: t('video.clip')},
+            {value: 'live', label: t('video.live')},
+          ]}
+          value={selectedView}
+          onChange={setSelectedView}
+        />
+      )}
+      {!isLive && eventTime !== undefined && (
+        <ClipTimeline
+          eventTime={eventTime}
+          positionSeconds={player.positionSeconds}
+          isDisabled={!player.webViewProps}
+          onSeek={player.seekTo}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export {CameraList} from './CameraList';
+export {VideoPlayer} from './VideoPlayer';

@@ -1,0 +1,51 @@
+import {useQuery} from '@tanstack/react-query';
+import {hasErrorCode} from '../api/apiError';
+import {createPlayback, listCameras, type PlaybackSource} from '../api/video';
+import {useApi, useSessionScope} from '../session/sessionScope';
+import {PERSISTED_QUERY_OPTIONS} from './persistence';
+
+/** How long before its URL expires a live view moves to a new one. */
+const RENEWAL_MARGIN_MS = 5000;
+const MIN_RENEWAL_INTERVAL_MS = 1000;
+
+export function useCameras() {
+  const api = useApi();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['cameras'],
+    queryFn: () => listCameras(api),
+  });
+}
+
+/** Each request is an audited viewing with its own short-lived URL, so no result is reused. */
+export function usePlayback(source: PlaybackSource, isEnabled: boolean) {
+  const {api, getServerTime} = useSessionScope();
+  return useQuery({
+    queryKey: ['playback', source.cameraId, source.eventId],
+    queryFn: () => createPlayback(api, source),
+    enabled: isEnabled,
+    staleTime: 0,
+    gcTime: 0,
+    meta: {isExemptFromReconnect: true},
+    refetchInterval({state: {data, error}}) {
+      if (error) {
+        return getClipDelayMs(error) ?? false;
+      }
+      if (!data || source.eventId) {
+        return false;
+      }
+      return Math.max(
+        Date.parse(data.expiresAt) - getServerTime() - RENEWAL_MARGIN_MS,
+        MIN_RENEWAL_INTERVAL_MS,
+      );
+    },
+  });
+}
+
+/** For the refusal of a clip that is still being recorded, how long it was from being complete. */
+export function getClipDelayMs(error: unknown): number | undefined {
+  const seconds = hasErrorCode(error, 'CLIP_NOT_READY')
+    ? error.problem?.retryAfterSeconds
+    : undefined;
+  return seconds && seconds * 1000;
+}
