@@ -23,10 +23,17 @@ CREATE TABLE events (
   acknowledged_by text,
   acknowledgement_comment text
 );
+
+-- Each filter, and each filter with a type, reads its page in order from one index.
 CREATE INDEX events_time_index ON events (time, id);
 CREATE INDEX events_type_index ON events (type, time, id);
 CREATE INDEX events_source_index ON events (source_id, time, id);
+CREATE INDEX events_source_and_type_index ON events (source_id, type, time, id);
 CREATE INDEX events_source_type_index ON events (source_type, time, id);
+CREATE INDEX events_source_type_and_type_index ON events (source_type, type, time, id);
 CREATE INDEX events_card_index ON events (card_id, time, id) WHERE card_id IS NOT NULL;
+-- Normally empty. It spares sourceType=card a scan of a frequent type that has no cards.
+CREATE INDEX events_card_without_swipe_index ON events (type, time, id)
+  WHERE card_number IS NOT NULL AND type NOT IN ('AccessGranted', 'AccessDenied');
 CREATE INDEX events_unacknowledged_index ON events (time, id)
   WHERE priority >= 2 AND acknowledged_at IS NULL;

@@ -3,7 +3,6 @@ import type {Logger} from 'pino';
 import type {Adapters} from './adapters/types.js';
 import type {CardSync} from './cardSync/cardSync.js';
 import type {Config} from './config.js';
-import type {CountCache} from './dashboard/countCache.js';
 import type {EquipmentSupervisor} from './equipment/supervisor.js';
 import type {EventPipeline} from './events/pipeline.js';
 import type {Realtime} from './realtime/socketServer.js';
@@ -20,7 +19,6 @@ export type BaseContext = {
   site: SiteDefinition;
   adapters: Adapters;
   realtime: Realtime;
-  countCache: CountCache;
   clipCache: ClipCache;
   playbackGrants: PlaybackGrants;
   /** Origins whose pages may call the API and embed the video player. Production has none. */

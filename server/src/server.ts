@@ -6,7 +6,6 @@ import {createApp} from './app.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import type {Config} from './config.js';
 import type {AppContext, BaseContext} from './context.js';
-import {createCountCache} from './dashboard/countCache.js';
 import {acquireInstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
@@ -74,7 +73,6 @@ export async function startServer(
       site,
       adapters,
       realtime,
-      countCache: createCountCache(),
       clipCache: createClipCache(),
       playbackGrants: createPlaybackGrants(),
       browserOrigins: options.browserOrigins ?? [],

@@ -1,44 +1,35 @@
-import type {QueryConfig} from 'pg';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 
-export function countActiveCards(database: Queryable, siteDate: string) {
-  return queryCount(database, {
-    text: `SELECT count(*) FROM cards WHERE state = 'active' AND (expires_on IS NULL OR expires_on >= $1)`,
-    values: [siteDate],
-  });
-}
+type CountScope = {
+  /** The current day at the site, as a date and as its first and last instants. */
+  siteDate: string;
+  dayStart: Date;
+  dayEnd: Date;
+  /** Null counts the report jobs of every operator. */
+  reportOperatorId: string | null;
+};
 
-export function countAccessLevels(database: Queryable) {
-  return queryCount(database, {
-    name: 'countAccessLevels',
-    text: 'SELECT count(*) FROM access_levels',
-  });
-}
+type StoredCounts = {
+  activeCardCount: number;
+  levelCount: number;
+  todayEventCount: number;
+  unfinishedReportCount: number;
+};
 
-/** Both bounds are inclusive. */
-export function countEvents(database: Queryable, from: Date, to: Date) {
-  return queryCount(database, {
-    text: 'SELECT count(*) FROM events WHERE time BETWEEN $1 AND $2',
-    values: [from, to],
-  });
-}
-
-/** With `operatorId` null it counts the jobs of every operator. */
-export function countUnfinishedReportJobs(
+export async function findStoredCounts(
   database: Queryable,
-  operatorId: string | null,
-) {
-  return queryCount(database, {
-    name: 'countUnfinishedReportJobs',
-    text: `SELECT count(*) FROM report_jobs
-       WHERE status IN ('queued', 'running') AND ($1::uuid IS NULL OR operator_id = $1)`,
-    values: [operatorId],
-  });
-}
-
-async function queryCount(
-  database: Queryable,
-  query: QueryConfig,
-): Promise<number> {
-  return Number(getOnlyRow(await database.query<{count: string}>(query)).count);
+  {siteDate, dayStart, dayEnd, reportOperatorId}: CountScope,
+): Promise<StoredCounts> {
+  return getOnlyRow(
+    await database.query<StoredCounts>({
+      name: 'findStoredCounts',
+      text: `SELECT
+         (SELECT coalesce(sum(card_count), 0)::int FROM active_card_counts WHERE expires_on >= $1) AS "activeCardCount",
+         (SELECT count(*)::int FROM access_levels) AS "levelCount",
+         (SELECT coalesce(sum(event_count), 0)::int FROM event_counts WHERE quarter_hour BETWEEN $2 AND $3) AS "todayEventCount",
+         (SELECT count(*)::int FROM report_jobs
+          WHERE status IN ('queued', 'running') AND ($4::uuid IS NULL OR operator_id = $4)) AS "unfinishedReportCount"`,
+      values: [siteDate, dayStart, dayEnd, reportOperatorId],
+    }),
+  );
 }

@@ -2,58 +2,77 @@ import {DateTime} from 'luxon';
 import {convertToSiteTime} from '../access/schedule.js';
 import {hasPermission, type Actor} from '../auth/actor.js';
 import type {AppContext} from '../context.js';
-import type {Door, ElevatorCab, Partition} from '../equipment/schemas.js';
+import {getDoorState} from '../equipment/accessPointRules.js';
 import {summarizeUnacknowledgedAlarms} from '../events/repository.js';
-import {
-  countAccessLevels,
-  countActiveCards,
-  countEvents,
-  countUnfinishedReportJobs,
-} from './repository.js';
+import {findStoredCounts} from './repository.js';
 import type {DashboardCounts} from './schemas.js';
 
 export async function getDashboardCounts(
   actor: Actor,
   context: AppContext,
 ): Promise<DashboardCounts> {
-  const {adapters, database, equipment, site} = context;
+  const {adapters, database, site} = context;
+  const storedCounts = await getStoredCounts(actor, context);
   const counts: DashboardCounts = {};
   if (hasPermission(actor, 'doors.view')) {
-    counts.doors = getDoorCounts(equipment.listDoors());
+    counts.doors = getDoorCounts(context);
   }
   if (hasPermission(actor, 'elevators.view')) {
-    counts.elevators = getElevatorCounts(equipment.listElevatorCabs());
+    counts.elevators = getElevatorCounts(context);
   }
   if (hasPermission(actor, 'cards.view')) {
-    counts.cards = await getCardCounts(context);
+    counts.cards = {activeCount: storedCounts.activeCardCount};
   }
   if (hasPermission(actor, 'levels.view')) {
-    counts.levels = {totalCount: await countAccessLevels(database)};
+    counts.levels = {totalCount: storedCounts.levelCount};
   }
   if (hasPermission(actor, 'events.view')) {
-    counts.events = await getEventCounts(context);
+    const alarms = await summarizeUnacknowledgedAlarms(database);
+    counts.events = {
+      todayCount: storedCounts.todayEventCount,
+      unacknowledgedAlarmCount: alarms.count,
+      latestUnacknowledgedAlarm: alarms.latest,
+    };
   }
   if (hasPermission(actor, 'reports.request')) {
-    counts.reports = await getReportCounts(actor, context);
+    counts.reports = {unfinishedCount: storedCounts.unfinishedReportCount};
   }
   if (hasPermission(actor, 'video.view') && adapters.video) {
     counts.video = {cameraCount: site.cameras.length};
   }
   if (hasPermission(actor, 'intrusion.view') && adapters.intrusion) {
-    counts.intrusion = getPartitionCounts(equipment.listPartitions());
+    counts.intrusion = getPartitionCounts(context);
   }
   return counts;
 }
 
-function getDoorCounts(doors: Door[]) {
+function getStoredCounts(actor: Actor, {database, site}: AppContext) {
+  const now = new Date();
+  const localNow = DateTime.fromJSDate(now, {zone: site.timeZone});
+  return findStoredCounts(database, {
+    siteDate: convertToSiteTime(now, site.timeZone).date,
+    dayStart: localNow.startOf('day').toJSDate(),
+    dayEnd: localNow.endOf('day').toJSDate(),
+    reportOperatorId: hasPermission(actor, 'reports.administer')
+      ? null
+      : actor.operatorId,
+  });
+}
+
+function getDoorCounts({equipment}: AppContext) {
+  const now = new Date();
+  const states = equipment.accessPoints.records
+    .filter(record => record.definition.type === 'door')
+    .map(record => getDoorState(record, now));
   return {
-    totalCount: doors.length,
-    lockedCount: countInStates(doors, ['locked']),
-    attentionCount: countInStates(doors, ['forced', 'heldOpen', 'offline']),
+    totalCount: states.length,
+    lockedCount: countMatches(states, ['locked']),
+    attentionCount: countMatches(states, ['forced', 'heldOpen', 'offline']),
   };
 }
 
-function getElevatorCounts(cabs: ElevatorCab[]) {
+function getElevatorCounts({equipment}: AppContext) {
+  const cabs = equipment.listElevatorCabs();
   const floors = cabs.flatMap(cab => cab.floors);
   return {
     cabCount: cabs.length,
@@ -61,53 +80,18 @@ function getElevatorCounts(cabs: ElevatorCab[]) {
   };
 }
 
-function getPartitionCounts(partitions: Partition[]) {
+function getPartitionCounts({equipment}: AppContext) {
+  const states = equipment.listPartitions().map(partition => partition.state);
   return {
-    totalCount: partitions.length,
-    armedCount: countInStates(partitions, ['armed']),
-    alarmCount: countInStates(partitions, ['alarm']),
+    totalCount: states.length,
+    armedCount: countMatches(states, ['armed']),
+    alarmCount: countMatches(states, ['alarm']),
   };
 }
 
-function countInStates<Item extends {state: string}>(
-  items: Item[],
-  states: Item['state'][],
+function countMatches<State>(
+  states: State[],
+  matchingStates: NoInfer<State>[],
 ): number {
-  return items.filter(item => states.includes(item.state)).length;
-}
-
-async function getCardCounts({countCache, database, site}: AppContext) {
-  const activeCount = await countCache.getCount('activeCards', () =>
-    countActiveCards(
-      database,
-      convertToSiteTime(new Date(), site.timeZone).date,
-    ),
-  );
-  return {activeCount};
-}
-
-async function getEventCounts({countCache, database, site}: AppContext) {
-  const todayCount = await countCache.getCount('todayEvents', () => {
-    const now = DateTime.fromJSDate(new Date(), {zone: site.timeZone});
-    return countEvents(
-      database,
-      now.startOf('day').toJSDate(),
-      now.endOf('day').toJSDate(),
-    );
-  });
-  const alarms = await summarizeUnacknowledgedAlarms(database);
-  return {
-    todayCount,
-    unacknowledgedAlarmCount: alarms.count,
-    latestUnacknowledgedAlarm: alarms.latest,
-  };
-}
-
-async function getReportCounts(actor: Actor, {database}: AppContext) {
-  const operatorId = hasPermission(actor, 'reports.administer')
-    ? null
-    : actor.operatorId;
-  return {
-    unfinishedCount: await countUnfinishedReportJobs(database, operatorId),
-  };
+  return states.filter(state => matchingStates.includes(state)).length;
 }
