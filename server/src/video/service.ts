@@ -16,8 +16,7 @@ export function listCameras({site}: AppContext): Camera[] {
     id,
     name,
     siteId,
-    siteName:
-      site.sites.find(building => building.id === siteId)?.name ?? siteId,
+    siteName: getSiteName(site, siteId),
     doors: site.doors
       .filter(door => door.cameraId === id)
       .map(door => ({id: door.id, name: door.name})),
