@@ -132,14 +132,6 @@ CREATE TABLE card_sync_tasks (
 );
 CREATE INDEX card_sync_tasks_order_index ON card_sync_tasks (controller_id, priority, batch_id);
 
--- The tasks of a removed controller stay queued in case it returns, but nothing waits for them.
-CREATE VIEW pending_card_syncs AS
-  SELECT item.card_id, item.number_value, task.controller_id
-  FROM card_sync_items AS item
-  JOIN card_sync_tasks AS task
-    ON task.batch_id = item.batch_id AND task.last_number_value < item.number_value
-  WHERE task.controller_id NOT IN (SELECT id FROM controllers WHERE is_removed);
-
 CREATE TABLE card_sync_failures (
   number_value numeric(20) NOT NULL,
   controller_id text NOT NULL REFERENCES controllers,

@@ -10,8 +10,10 @@ const DELIMITERS = [',', ';', '\t'];
 const REQUIRED_COLUMNS: ImportColumn[] = ['number', 'firstName', 'lastName'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 16 * 1024;
-/** Bounds the time spent on rows that hold nothing but delimiters. */
-const MAX_RECORD_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
+/** Bounds the time spent on empty rows. */
+const MAX_LINE_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
+const MAX_COLUMN_COUNT = 200;
+const LINE_BREAK = /\r\n|\n|\r/;
 const CHUNK_BYTE_COUNT = 16 * 1024;
 
 const PARSER_OPTIONS = {
@@ -19,6 +21,7 @@ const PARSER_OPTIONS = {
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
+  ignore_last_delimiters: MAX_COLUMN_COUNT,
 };
 
 export type TableRow = {
@@ -40,6 +43,9 @@ type Header = {
 /** Finds the header and the delimiter, and returns the non-empty rows under it. */
 export async function readTable(file: Buffer): Promise<Table> {
   const text = decodeText(file);
+  if (text.split(LINE_BREAK, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
+    throw createRowLimitProblem();
+  }
   const header = findHeader(text);
   const rows = await readRows(text, header);
   if (rows.length === 0) {
@@ -51,12 +57,19 @@ export async function readTable(file: Buffer): Promise<Table> {
   return {rows, ignoredHeaders};
 }
 
+function createRowLimitProblem(): ProblemError {
+  return new ProblemError(
+    'IMPORT_TOO_MANY_ROWS',
+    `The file has more than ${MAX_IMPORT_ROW_COUNT} rows, or ${MAX_LINE_COUNT} lines with the empty ones`,
+  );
+}
+
 function decodeText(file: Buffer): string {
   const text = new TextDecoder().decode(file);
   // The decoder yields U+FFFD for bytes that are not UTF-8, and NUL for half of UTF-16.
   const index = text.search(/[\uFFFD\0]/);
   if (index !== -1) {
-    const rowNumber = text.slice(0, index).split(/\r\n|\n|\r/).length;
+    const rowNumber = text.slice(0, index).split(LINE_BREAK).length;
     throw new ProblemError(
       'IMPORT_NOT_UTF8',
       `Row ${rowNumber} is not UTF-8 text; save the file as CSV UTF-8`,
@@ -124,11 +137,8 @@ async function readRows(text: string, header: Header): Promise<TableRow[]> {
       if (rowNumber > header.rowNumber && isDataRow(cells, header)) {
         rows.push(createTableRow(rowNumber, cells, header));
       }
-      if (rows.length > MAX_IMPORT_ROW_COUNT || rowNumber > MAX_RECORD_COUNT) {
-        throw new ProblemError(
-          'IMPORT_TOO_MANY_ROWS',
-          `The file has more than ${MAX_IMPORT_ROW_COUNT} rows`,
-        );
+      if (rows.length > MAX_IMPORT_ROW_COUNT) {
+        throw createRowLimitProblem();
       }
       return record;
     },

@@ -18,6 +18,25 @@ export type CardSortKey = [searchName: string, id: string];
 
 export type NumberOwner = {cardId: string; isReplaced: boolean};
 
+/**
+ * Returns SQL that is true while a matching task has yet to send a matching item. The tasks
+ * of a removed controller stay queued in case it returns, but no card waits for them.
+ *
+ * The queue grows from empty to 100,000 items faster than its statistics follow. The aggregate
+ * keeps the planner looking up items by index first, whatever the statistics say.
+ */
+function buildPendingCondition(itemCondition: string, taskCondition = 'true') {
+  return `(
+    SELECT coalesce(bool_or(EXISTS (
+      SELECT FROM card_sync_tasks AS task
+      WHERE task.batch_id = item.batch_id AND task.last_number_value < item.number_value
+        AND task.controller_id NOT IN (SELECT id FROM controllers WHERE is_removed)
+        AND ${taskCondition}
+    )), false)
+    FROM card_sync_items AS item WHERE ${itemCondition}
+  )`;
+}
+
 // A failure is hidden while its controller has a newer write of that number queued.
 const CARD_COLUMNS = `
   cards.id, number, first_name AS "firstName", last_name AS "lastName",
@@ -26,20 +45,13 @@ const CARD_COLUMNS = `
   ARRAY(
     SELECT access_level_id FROM card_access_levels WHERE card_id = cards.id ORDER BY 1
   ) AS "accessLevelIds",
-  EXISTS (
-    SELECT FROM pending_card_syncs AS pending
-    WHERE pending.card_id = cards.id OR pending.number_value = cards.number_value
-  ) AS "isSyncPending",
+  ${buildPendingCondition('item.card_id = cards.id OR item.number_value = cards.number_value')} AS "isSyncPending",
   (
     SELECT json_build_object('reason', reason, 'controllerName', controllers.name)
     FROM card_sync_failures AS failure
     JOIN controllers ON controllers.id = failure.controller_id
     WHERE failure.number_value = cards.number_value AND NOT controllers.is_removed
-      AND NOT EXISTS (
-        SELECT FROM pending_card_syncs AS pending
-        WHERE pending.number_value = failure.number_value
-          AND pending.controller_id = failure.controller_id
-      )
+      AND NOT ${buildPendingCondition('item.number_value = failure.number_value', 'task.controller_id = failure.controller_id')}
     ORDER BY failure.controller_id LIMIT 1
   ) AS "syncFailure"`;
 

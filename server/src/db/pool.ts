@@ -19,6 +19,8 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: maxConnectionCount,
+    // Compilation adds up to a second to a millisecond query whose cost the planner overestimates.
+    options: '-c jit=off',
     types,
   });
   // Without these listeners a dropped connection is an uncaught exception.

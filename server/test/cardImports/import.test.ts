@@ -266,6 +266,11 @@ describe('a file is refused', () => {
       {code: 'IMPORT_TOO_MANY_ROWS'},
     ],
     [
+      'with 100,000 empty rows',
+      CLEAN_FILE + '\n'.repeat(100_000),
+      {code: 'IMPORT_TOO_MANY_ROWS'},
+    ],
+    [
       'over 5 MB',
       Buffer.alloc(5 * 1024 * 1024 + 1, 'a'),
       {code: 'BODY_TOO_LARGE'},
