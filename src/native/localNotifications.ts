@@ -12,6 +12,7 @@ import {Linking, Platform} from 'react-native';
 import type {
   LocalNotification,
   LocalNotifications,
+  NotificationChannel,
   NotificationPressListener,
 } from '../services/notifications';
 import {colors} from '../theme';
@@ -60,6 +61,18 @@ function toNotifeeNotification({
   };
 }
 
+/** Android drops a notification whose channel does not exist. Creating an existing channel only renames it. */
+function createChannels(channels: NotificationChannel[]): Promise<void> {
+  return notifee.createChannels(
+    channels.map(({id, name, importance}) => ({
+      id,
+      name,
+      importance: ANDROID_IMPORTANCE[importance],
+      sound: 'default',
+    })),
+  );
+}
+
 /** Call from the entry point: Android delivers background presses before any component mounts. */
 export function createLocalNotifications(): LocalNotifications {
   let pressListener: NotificationPressListener | null = null;
@@ -96,21 +109,15 @@ export function createLocalNotifications(): LocalNotifications {
     requestPermission: () => notifee.requestPermission().then(isAuthorized),
     openSystemSettings: () => Linking.openSettings(),
 
-    createChannels: channels =>
-      notifee.createChannels(
-        channels.map(({id, name, importance}) => ({
-          id,
-          name,
-          importance: ANDROID_IMPORTANCE[importance],
-          sound: 'default',
-        })),
-      ),
+    createChannels,
 
     async display(notification) {
+      await createChannels([notification.channel]);
       await notifee.displayNotification(toNotifeeNotification(notification));
     },
 
     async schedule(notification, timestamp) {
+      await createChannels([notification.channel]);
       await notifee.createTriggerNotification(
         toNotifeeNotification(notification),
         {
@@ -123,7 +130,6 @@ export function createLocalNotifications(): LocalNotifications {
     },
 
     cancel: id => notifee.cancelNotification(id),
-    clearDisplayed: () => notifee.cancelDisplayedNotifications(),
 
     subscribeToPresses(listener) {
       pressListener = listener;

@@ -1,0 +1,34 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Platform} from 'react-native';
+import {sentryDsn} from '../../app.json';
+import type {Services} from '../services/services';
+import {createStreamPushService} from '../services/streamPushService';
+import {biometricStorage} from './biometricStorage';
+import {createConnectivity} from './connectivity';
+import {startCrashReporter} from './crashReporter';
+import {AndroidDatePicker, IosDatePicker} from './DatePicker';
+import {isDeviceCompromised, readDeviceInfo} from './deviceInfo';
+import {createLocalNotifications} from './localNotifications';
+import {secureStorage} from './secureStorage';
+import {VideoWebView} from './VideoWebView';
+
+export function createNativeServices(): Services {
+  const crashReporter = startCrashReporter(sentryDsn);
+  const localNotifications = createLocalNotifications();
+
+  return {
+    // AppDelegate.swift and data_extraction_rules.xml exclude both databases from backups.
+    settingsStorage: createAsyncStorage('settings'),
+    cacheStorage: createAsyncStorage('cache'),
+    secureStorage,
+    biometricStorage,
+    localNotifications,
+    push: createStreamPushService(localNotifications, crashReporter),
+    crashReporter,
+    isDeviceCompromised,
+    connectivity: createConnectivity(),
+    deviceInfo: readDeviceInfo(),
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+    VideoWebView,
+  };
+}
