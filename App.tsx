@@ -5,7 +5,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {networkTransport, type Transport} from './src/api/transport';
-import {LaunchScreen, ToastHost} from './src/components/layout';
+import {ErrorBoundary, LaunchScreen, ToastHost} from './src/components/layout';
+import {SessionGuard} from './src/components/security';
 import {LanguageProvider} from './src/i18n/LanguageProvider';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {createQueryClient} from './src/queries/queryClient';
@@ -56,8 +57,12 @@ function AppContent({services, transport = networkTransport}: Props) {
         <SessionManagerContext value={sessionManager}>
           <QueryClientProvider client={queryClient}>
             <LanguageProvider>
-              <RootNavigator />
-              <ToastHost />
+              <SessionGuard>
+                <ErrorBoundary onError={services.crashReporter.reportError}>
+                  <RootNavigator />
+                </ErrorBoundary>
+                <ToastHost />
+              </SessionGuard>
             </LanguageProvider>
           </QueryClientProvider>
         </SessionManagerContext>

@@ -1,15 +1,30 @@
 import {version} from '../../package.json';
 import type {Services} from '../../src/services/services';
+import {createBiometricStorage} from './biometricStorage';
 import {connectivity} from './connectivity';
 import {DatePicker} from './DatePicker';
+import {
+  createConsoleNotifications,
+  createFakePushService,
+} from './notifications';
 import {createBrowserStorage, createSecureStorage} from './storage';
 import {VideoWebView} from './VideoWebView';
 
 export function createPreviewServices(): Services {
+  const parameters = new URLSearchParams(location.search);
+  const localNotifications = createConsoleNotifications(
+    !parameters.has('denyNotifications'),
+  );
+
   return {
     settingsStorage: createBrowserStorage('settings'),
     cacheStorage: createBrowserStorage('cache'),
     secureStorage: createSecureStorage(),
+    biometricStorage: createBiometricStorage(parameters.get('biometrics')),
+    localNotifications,
+    push: createFakePushService(localNotifications),
+    crashReporter: {reportError: console.error},
+    isDeviceCompromised: () => parameters.has('rooted'),
     connectivity,
     deviceInfo: {
       appVersion: version,

@@ -11,6 +11,8 @@ function isLanguage(code: string): code is Language {
   return Object.hasOwn(LANGUAGE_NAMES, code);
 }
 
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES).filter(isLanguage);
+
 /** Returns the first supported language among the device's tags, or English. */
 export function findDeviceLanguage(languageTags: string[]): Language {
   return (

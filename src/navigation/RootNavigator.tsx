@@ -1,3 +1,5 @@
+import {LaunchScreen} from '../components/layout';
+import {IntegrityWarning} from '../components/security';
 import {SessionProvider} from '../session/SessionProvider';
 import {useSessionStore} from '../stores';
 import {SignedInNavigator} from './SignedInNavigator';
@@ -6,7 +8,12 @@ import {SignedOutNavigator} from './SignedOutNavigator';
 export function RootNavigator() {
   const session = useSessionStore(state => state.session);
   const credentials = useSessionStore(state => state.credentials);
+  const isLocked = useSessionStore(state => state.isLocked);
 
+  // After a restart, the token is unavailable until the operator passes the lock screen.
+  if (isLocked && !credentials) {
+    return <LaunchScreen />;
+  }
   if (!session || !credentials) {
     return <SignedOutNavigator />;
   }
@@ -17,6 +24,7 @@ export function RootNavigator() {
       credentials={credentials}
     >
       <SignedInNavigator />
+      <IntegrityWarning />
     </SessionProvider>
   );
 }

@@ -35,6 +35,12 @@ export function useLiveSession(): void {
     [connection, queryClient, getServerTime],
   );
 
+  // Android suspends timers in the background, while the server's pings still arrive.
+  useEffect(
+    () => connection.subscribe({onContact: sessionManager.endSessionIfOverdue}),
+    [connection, sessionManager],
+  );
+
   // Cached data must not outlive the permission to view it.
   useEffect(
     () =>

@@ -24,12 +24,12 @@ export type LocalNotifications = {
   /** Shows the system prompt unless the user has already decided. Resolves to whether permission is granted. */
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
+  /** Lists the channels in Android's settings before their first notification. */
   createChannels(channels: NotificationChannel[]): Promise<void>;
   display(notification: LocalNotification): Promise<void>;
   /** The system delivers `notification` at `timestamp` (epoch milliseconds), even while the app is suspended. */
   schedule(notification: LocalNotification, timestamp: number): Promise<void>;
   cancel(id: string): Promise<void>;
-  clearDisplayed(): Promise<void>;
   /** Also delivers a press that preceded the subscription, such as the one that launched the app. */
   subscribeToPresses(listener: NotificationPressListener): () => void;
 };

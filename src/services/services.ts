@@ -1,5 +1,9 @@
 import {createRequiredContext} from '../utils/requiredContext';
+import type {BiometricStorage} from './biometrics';
+import type {CrashReporter} from './crashReporter';
 import type {Connectivity, DatePicker, DeviceInfo} from './device';
+import type {LocalNotifications} from './notifications';
+import type {PushService} from './push';
 import type {KeyValueStorage, SecureStorage} from './storage';
 import type {VideoWebView} from './videoWebView';
 
@@ -9,6 +13,12 @@ export type Services = {
   /** Holds the offline cache. Excluded from device backups. */
   cacheStorage: KeyValueStorage;
   secureStorage: SecureStorage;
+  biometricStorage: BiometricStorage;
+  localNotifications: LocalNotifications;
+  push: PushService;
+  crashReporter: CrashReporter;
+  /** True on a rooted or jailbroken device. */
+  isDeviceCompromised: () => boolean;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   DatePicker: DatePicker;

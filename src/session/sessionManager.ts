@@ -12,6 +12,7 @@ import {
   type ServerAddress,
   type ServerProfile,
 } from '../domain/serverProfile';
+import {getSessionDeadline} from '../domain/sessionDeadline';
 import type {SignInFormValues} from '../domain/signInForm';
 import {createCachePersister} from '../queries/persistence';
 import type {Services} from '../services/services';
@@ -21,7 +22,12 @@ import type {
   SessionCredentials,
   SessionEndReason,
 } from '../stores/sessionStore';
+import type {SettingsState} from '../stores/settingsStore';
 import {createRequiredContext} from '../utils/requiredContext';
+import {createCredentialStorage} from './credentialStorage';
+
+/** Limits the storage writes that touches cause. */
+const ACTIVITY_RESOLUTION_MS = 5000;
 
 export type SessionManager = ReturnType<typeof createSessionManager>;
 
@@ -32,13 +38,20 @@ export function getAccountKey({serverId, operatorId}: Session): string {
   return `${serverId}/${operatorId}`;
 }
 
+export function isBiometricUnlockEnabled(
+  {biometricAccountKeys}: SettingsState,
+  session: Session,
+): boolean {
+  return biometricAccountKeys.includes(getAccountKey(session));
+}
+
 /** Starts, restores and ends the session, keeping the stores and the device's storage in step. */
 export function createSessionManager(
   services: Services,
   stores: Stores,
   transport: Transport,
 ) {
-  const {secureStorage} = services;
+  const credentialStorage = createCredentialStorage(services);
   const cachePersister = createCachePersister(services.cacheStorage);
 
   function isCurrentSession(credentials: SessionCredentials): boolean {
@@ -46,9 +59,13 @@ export function createSessionManager(
   }
 
   async function eraseSession(): Promise<void> {
-    stores.session.setState({session: null, credentials: null});
+    stores.session.setState({
+      session: null,
+      credentials: null,
+      isLocked: false,
+    });
     await Promise.allSettled([
-      secureStorage.deleteSession(),
+      credentialStorage.deleteCredentials(),
       cachePersister.removeClient(),
     ]);
   }
@@ -59,7 +76,11 @@ export function createSessionManager(
     if (!session) {
       return;
     }
-    if (endReason === 'expired' || endReason === 'inactive') {
+    if (
+      endReason === 'expired' ||
+      endReason === 'inactive' ||
+      endReason === 'passwordRequested'
+    ) {
       stores.drafts.getState().keepOpenDrafts(getAccountKey(session));
     } else {
       stores.drafts.getState().discardDraftsOfOtherAccounts(null);
@@ -74,20 +95,40 @@ export function createSessionManager(
     await eraseSession();
   }
 
+  /** Compares timestamps, because timers stop while the app is suspended. */
+  function endSessionIfOverdue(): void {
+    const {session, lastActivityAt} = stores.session.getState();
+    const now = Date.now();
+    const deadline =
+      session && getSessionDeadline(session, lastActivityAt, now);
+    if (deadline && now >= deadline.endsAt) {
+      endSession(deadline.reason);
+    }
+  }
+
+  /** Restarts the inactivity timeout, unless it has already passed. */
+  function recordActivity(): void {
+    endSessionIfOverdue();
+    const {session, lastActivityAt} = stores.session.getState();
+    if (session && Date.now() - lastActivityAt >= ACTIVITY_RESOLUTION_MS) {
+      stores.session.setState({lastActivityAt: Date.now()});
+    }
+  }
+
   async function restoreSession(): Promise<void> {
-    const {session} = stores.session.getState();
-    const serializedCredentials =
-      session && (await secureStorage.readSession().catch(() => null));
-    if (!session || !serializedCredentials) {
+    const storedCredentials =
+      stores.session.getState().session &&
+      (await credentialStorage.readCredentials());
+    if (!storedCredentials) {
       // The iOS keychain survives an uninstall, and a restored backup lacks it.
       await eraseSession();
       return;
     }
-    if (Date.now() + session.clockOffsetMs >= Date.parse(session.expiresAt)) {
-      await endSession('expired');
-      return;
-    }
-    stores.session.setState({credentials: JSON.parse(serializedCredentials)});
+    const {baseUrl, token} = storedCredentials;
+    stores.session.setState(
+      token === null ? {isLocked: true} : {credentials: {baseUrl, token}},
+    );
+    endSessionIfOverdue();
   }
 
   function saveSessionDetails(
@@ -99,12 +140,10 @@ export function createSessionManager(
       serverId,
       clockOffsetMs: Date.parse(serverTime) - Date.now(),
     };
-    stores.servers
-      .getState()
-      .updateServer(serverId, {
-        version: details.version,
-        modules: details.modules,
-      });
+    stores.servers.getState().updateServer(serverId, {
+      version: details.version,
+      modules: details.modules,
+    });
     stores.session.setState({session});
     return session;
   }
@@ -119,8 +158,14 @@ export function createSessionManager(
       {username, password},
     );
     const credentials = {baseUrl, token};
+    stores.session.setState({
+      lastActivityAt: Date.now(),
+      isIntegrityWarningDismissed: false,
+    });
     const session = saveSessionDetails(server.id, details);
-    await secureStorage.writeSession(JSON.stringify(credentials));
+    await (isBiometricUnlockEnabled(stores.settings.getState(), session)
+      ? credentialStorage.saveProtected(credentials)
+      : credentialStorage.saveUnprotected(credentials));
 
     stores.servers.getState().updateServer(server.id, {
       lastUsedAt: new Date().toISOString(),
@@ -186,7 +231,11 @@ export function createSessionManager(
   return {
     transport,
     cachePersister,
+    credentialStorage,
+    isCurrentSession,
     restoreSession,
+    recordActivity,
+    endSessionIfOverdue,
     signIn,
     refreshSession,
     endSession,

@@ -13,12 +13,17 @@ export type Session = Omit<Schemas['Session'], 'serverTime'> & {
 export type SessionCredentials = {baseUrl: string; token: string};
 
 export type SessionEndReason =
-  'signedOut' | 'expired' | 'inactive' | 'serverChanged';
+  'signedOut' | 'expired' | 'inactive' | 'serverChanged' | 'passwordRequested';
 
 export type SessionState = {
   session: Session | null;
   /** Stored in secure storage only. */
   credentials: SessionCredentials | null;
+  /** Epoch milliseconds on the device's clock. */
+  lastActivityAt: number;
+  /** True while the biometric lock screen covers the app. */
+  isLocked: boolean;
+  isIntegrityWarningDismissed: boolean;
   /** The server whose Sign in screen opens first while there is no session, and why. */
   signInPrompt: {serverId: string; endReason: SessionEndReason} | null;
 };
@@ -30,13 +35,20 @@ export function createSessionStore(storage: KeyValueStorage) {
       (): SessionState => ({
         session: null,
         credentials: null,
+        lastActivityAt: 0,
+        isLocked: false,
+        isIntegrityWarningDismissed: false,
         signInPrompt: null,
       }),
       {
         name: 'session',
         version: 1,
         storage: createJSONStorage(() => storage),
-        partialize: ({session}) => ({session}),
+        partialize: ({
+          session,
+          lastActivityAt,
+          isIntegrityWarningDismissed,
+        }) => ({session, lastActivityAt, isIntegrityWarningDismissed}),
         skipHydration: true,
       },
     ),

@@ -3,6 +3,11 @@ import {TextInput} from 'react-native';
 import type {DatePickerProps} from '../../src/services/device';
 import type {Services} from '../../src/services/services';
 import {createFakeVideoWebView} from './fakeVideoWebView';
+import {
+  createFakeBiometricStorage,
+  createFakeLocalNotifications,
+  createFakePushService,
+} from './fakeDeviceServices';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -11,6 +16,11 @@ export function createFakeServices() {
     settingsStorage: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
     secureStorage: createFakeSecureStorage(),
+    biometricStorage: createFakeBiometricStorage(),
+    localNotifications: createFakeLocalNotifications(),
+    push: createFakePushService(),
+    crashReporter: {reportError: jest.fn()},
+    isDeviceCompromised: jest.fn(() => false),
     connectivity: createFakeConnectivity(),
     deviceInfo: {
       appVersion: '1.0.0',

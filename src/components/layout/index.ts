@@ -1,5 +1,6 @@
 export {ConnectionPill, OfflineBanner} from './ConnectionStatus';
 export {FixedContent, ScrollContent} from './Content';
+export {ErrorBoundary} from './ErrorBoundary';
 export {LaunchScreen} from './LaunchScreen';
 export {NavigationRail} from './NavigationRail';
 export {AreaScreen, DetailScreen, ScreenColumn} from './Screen';
@@ -7,3 +8,4 @@ export {ScreenHeader} from './ScreenHeader';
 export {TabBar} from './TabBar';
 export {ToastHost} from './ToastHost';
 export {WelcomeLayout} from './WelcomeLayout';
+export {WindowOverlay} from './WindowOverlay';

@@ -1,1 +1,3 @@
 export {AccountSettings} from './AccountSettings';
+export {AppSettings} from './AppSettings';
+export {SecuritySettings} from './SecuritySettings';

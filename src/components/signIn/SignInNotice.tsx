@@ -42,7 +42,11 @@ export function SignInNotice({
   if (error) {
     return <ErrorBanner error={error} />;
   }
-  if (prompt?.serverId === serverId && prompt.endReason !== 'signedOut') {
+  if (
+    prompt?.serverId === serverId &&
+    prompt.endReason !== 'signedOut' &&
+    prompt.endReason !== 'passwordRequested'
+  ) {
     return (
       <Banner
         tone="warning"

@@ -1,6 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {AreaScreen, ScrollContent} from '../../components/layout';
-import {AccountSettings} from '../../components/settings';
+import {
+  AccountSettings,
+  AppSettings,
+  SecuritySettings,
+} from '../../components/settings';
 import {AreaStack} from '../../navigation/AreaStack';
 
 export function SettingsArea() {
@@ -10,6 +14,8 @@ export function SettingsArea() {
       <AreaScreen title={t('settings.title')}>
         <ScrollContent>
           <AccountSettings />
+          <SecuritySettings />
+          <AppSettings />
         </ScrollContent>
       </AreaScreen>
     </AreaStack>

@@ -9,4 +9,18 @@ export const settings = {
     message:
       'Las alertas se detienen y los datos sin conexión se borran de este dispositivo.',
   },
+  security: 'Seguridad',
+  biometricUnlock: {
+    title: 'Desbloqueo biométrico',
+    description: 'Abra su sesión con {{method}}',
+    unavailable: 'No configurado en este dispositivo',
+  },
+  app: 'Aplicación',
+  language: 'Idioma',
+  deviceLanguage: 'Igual que el dispositivo',
+  versions: {
+    title: 'Versión',
+    app: 'Lintel {{version}}',
+    server: 'Servidor {{version}}',
+  },
 };

@@ -9,4 +9,18 @@ export const settings = {
     message:
       'Les alertes s’arrêtent et les données hors ligne sont effacées de cet appareil.',
   },
+  security: 'Sécurité',
+  biometricUnlock: {
+    title: 'Déverrouillage biométrique',
+    description: 'Ouvrez votre session avec {{method}}',
+    unavailable: 'Non configuré sur cet appareil',
+  },
+  app: 'Application',
+  language: 'Langue',
+  deviceLanguage: 'Comme l’appareil',
+  versions: {
+    title: 'Version',
+    app: 'Lintel {{version}}',
+    server: 'Serveur {{version}}',
+  },
 };

@@ -1,0 +1,55 @@
+import {Component, type PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+import {EmptyState} from '../common';
+
+type Props = PropsWithChildren<{onError: (error: unknown) => void}>;
+type State = {hasFailed: boolean};
+
+/** React offers error boundaries only as classes. */
+export class ErrorBoundary extends Component<Props, State> {
+  override state: State = {hasFailed: false};
+
+  static getDerivedStateFromError(): State {
+    return {hasFailed: true};
+  }
+
+  override componentDidCatch(error: unknown) {
+    this.props.onError(error);
+  }
+
+  override render() {
+    return this.state.hasFailed ? (
+      <RecoveryScreen onRetry={() => this.setState({hasFailed: false})} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+function RecoveryScreen({onRetry}: {onRetry: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.screen}
+    >
+      <EmptyState
+        icon="warning"
+        tone="warning"
+        title={t('security.recovery.title')}
+        message={t('security.recovery.message')}
+        action={{
+          label: t('security.recovery.action'),
+          icon: 'refresh',
+          onPress: onRetry,
+        }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flexGrow: 1, padding: spacing.xl},
+});

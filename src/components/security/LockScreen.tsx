@@ -1,0 +1,105 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsInBackground} from '../../hooks/useIsInBackground';
+import {useBiometryType, useUnlockSession} from '../../queries/biometrics';
+import {useSessionManager} from '../../session/sessionManager';
+import {useServersStore} from '../../stores';
+import type {Session} from '../../stores/sessionStore';
+import {colors, sizes, spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import {AppText, Button} from '../common';
+import {Logo} from '../icons';
+import {WindowOverlay} from '../layout';
+import {BiometricFailureBanner} from './BiometricFailureBanner';
+
+export function LockScreen({session}: {session: Session}) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const {endSession} = useSessionManager();
+  const serverName = useServersStore(
+    state => state.servers.find(({id}) => id === session.serverId)?.name,
+  );
+  const biometryType = useBiometryType() ?? 'generic';
+  const isInBackground = useIsInBackground();
+  const {
+    mutate: requestUnlock,
+    data: failure,
+    isIdle,
+    isPending,
+  } = useUnlockSession();
+
+  // Prompts once only: on some Android devices the prompt itself moves the app to the background and back.
+  useEffect(() => {
+    if (isIdle && !isInBackground) {
+      requestUnlock();
+    }
+  }, [isIdle, isInBackground, requestUnlock]);
+
+  const canRetry = failure !== 'invalidated' && failure !== 'notEnrolled';
+
+  return (
+    <WindowOverlay
+      label={t('security.lock.title')}
+      onBack={() => BackHandler.exitApp()}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.screen}
+        contentContainerStyle={[
+          styles.column,
+          {paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xl},
+        ]}
+      >
+        <View style={styles.identity}>
+          <Logo size={72} />
+          <View style={styles.text}>
+            <AppText role="heading" variant="title" isCentered>
+              {t('security.lock.title')}
+            </AppText>
+            <AppText color={colors.foregroundSecondary} isCentered>
+              {joinDetails(session.displayName, serverName)}
+            </AppText>
+          </View>
+        </View>
+        <BiometricFailureBanner failure={failure} context="lock" />
+        {canRetry && (
+          <Button
+            icon={biometryType === 'faceId' ? 'faceScan' : 'fingerprint'}
+            label={t('security.lock.unlock', {
+              method: t(`security.biometryTypes.${biometryType}`),
+            })}
+            isBusy={isPending}
+            onPress={requestUnlock}
+          />
+        )}
+        <Button
+          variant={canRetry ? 'secondary' : 'primary'}
+          label={t('security.lock.usePassword')}
+          onPress={() => endSession('passwordRequested')}
+        />
+      </ScrollView>
+    </WindowOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.background},
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  identity: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.xl,
+  },
+  text: {gap: spacing.xs},
+});

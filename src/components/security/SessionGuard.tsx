@@ -1,0 +1,54 @@
+import {useEffect, type PropsWithChildren} from 'react';
+import {AppState, StyleSheet, View} from 'react-native';
+import {useBiometricLock} from '../../session/biometricLock';
+import {useSessionManager} from '../../session/sessionManager';
+import {useSessionEndNotification} from '../../session/useSessionEndNotification';
+import {useSessionStore} from '../../stores';
+import {LockScreen} from './LockScreen';
+import {SessionCountdown} from './SessionCountdown';
+
+/** Applies the inactivity timeout, the expiry and the biometric lock to everything inside it. */
+export function SessionGuard({children}: PropsWithChildren) {
+  const {recordActivity, endSessionIfOverdue} = useSessionManager();
+  const {lockIfEnabled} = useBiometricLock();
+  const session = useSessionStore(state => state.session);
+  const isLocked = useSessionStore(state => state.isLocked);
+  useSessionEndNotification();
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      // Timers do not run in the background.
+      endSessionIfOverdue();
+      if (appState === 'background') {
+        lockIfEnabled();
+      }
+    });
+    return () => subscription.remove();
+  }, [endSessionIfOverdue, lockIfEnabled]);
+
+  function observeTouch() {
+    recordActivity();
+    // Leaves the touch to its target.
+    return false;
+  }
+
+  return (
+    <>
+      <View
+        aria-hidden={isLocked}
+        onStartShouldSetResponderCapture={observeTouch}
+        style={styles.content}
+      >
+        {children}
+      </View>
+      {session && (
+        <SessionCountdown session={session} isWarningHidden={isLocked} />
+      )}
+      {session && isLocked && <LockScreen session={session} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+});

@@ -1,0 +1,3 @@
+export {BiometricFailureBanner} from './BiometricFailureBanner';
+export {IntegrityWarning} from './IntegrityWarning';
+export {SessionGuard} from './SessionGuard';

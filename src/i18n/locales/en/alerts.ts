@@ -1,0 +1,16 @@
+export const alerts = {
+  summary_one: '{{count}} new event',
+  summary_other: '{{count}} new events',
+  banner_one: 'New alarm',
+  banner_other: '{{count}} new alarms',
+  dismiss: 'Dismiss',
+  settings: {
+    title: 'Push alerts',
+    limit:
+      'Alerts need a live connection, so they stop when your device suspends Lintel: on iPhone and iPad, seconds after you leave it. While Lintel is open, every alarm shows a banner.',
+    blocked: {
+      title: 'Notifications are off',
+      message: 'Allow them in your device’s settings to get alerts.',
+    },
+  },
+};

@@ -1,0 +1,17 @@
+export const alerts = {
+  summary_one: '{{count}} evento nuevo',
+  summary_other: '{{count}} eventos nuevos',
+  banner_one: 'Nueva alarma',
+  banner_other: '{{count}} alarmas nuevas',
+  dismiss: 'Descartar',
+  settings: {
+    title: 'Alertas push',
+    limit:
+      'Las alertas necesitan una conexión activa y se detienen cuando el dispositivo suspende Lintel: en iPhone y iPad, segundos después de salir. Con Lintel abierto, cada alarma muestra un aviso.',
+    blocked: {
+      title: 'Notificaciones desactivadas',
+      message:
+        'Permítalas en los ajustes del dispositivo para recibir alertas.',
+    },
+  },
+};

@@ -1,0 +1,17 @@
+export const alerts = {
+  summary_one: '{{count}} nouvel événement',
+  summary_other: '{{count}} nouveaux événements',
+  banner_one: 'Nouvelle alarme',
+  banner_other: '{{count}} nouvelles alarmes',
+  dismiss: 'Ignorer',
+  settings: {
+    title: 'Alertes push',
+    limit:
+      'Les alertes exigent une connexion active et s’arrêtent quand l’appareil suspend Lintel : sur iPhone et iPad, quelques secondes après l’avoir quitté. Quand Lintel est ouvert, chaque alarme affiche une bannière.',
+    blocked: {
+      title: 'Notifications désactivées',
+      message:
+        'Autorisez-les dans les réglages de l’appareil pour recevoir les alertes.',
+    },
+  },
+};

@@ -1,0 +1,47 @@
+import type {Services} from '../services/services';
+import type {SessionCredentials} from '../stores/sessionStore';
+
+/** `token` is null while biometric storage holds it. */
+type StoredCredentials = {baseUrl: string; token: string | null};
+
+export type CredentialStorage = ReturnType<typeof createCredentialStorage>;
+
+/** Keeps the token in exactly one of the two keychain entries. */
+export function createCredentialStorage({
+  secureStorage,
+  biometricStorage,
+}: Services) {
+  async function writeEntry(entry: StoredCredentials): Promise<void> {
+    await secureStorage.writeSession(JSON.stringify(entry));
+  }
+
+  async function readCredentials(): Promise<StoredCredentials | null> {
+    const serializedEntry = await secureStorage.readSession().catch(() => null);
+    return serializedEntry === null ? null : JSON.parse(serializedEntry);
+  }
+
+  async function saveUnprotected(
+    credentials: SessionCredentials,
+  ): Promise<void> {
+    await writeEntry(credentials);
+    await biometricStorage.deleteToken();
+  }
+
+  /** Resolves to false when the device cannot protect the token, which is then not stored at all. */
+  async function saveProtected({
+    baseUrl,
+    token,
+  }: SessionCredentials): Promise<boolean> {
+    await writeEntry({baseUrl, token: null});
+    return biometricStorage.writeToken(token).catch(() => false);
+  }
+
+  async function deleteCredentials(): Promise<void> {
+    await Promise.all([
+      secureStorage.deleteSession(),
+      biometricStorage.deleteToken(),
+    ]);
+  }
+
+  return {readCredentials, saveUnprotected, saveProtected, deleteCredentials};
+}
