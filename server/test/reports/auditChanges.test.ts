@@ -8,7 +8,7 @@ describe('describeAuditChanges', () => {
       'the fields of a creation that have a value',
       null,
       {number: '1', expiresOn: null, hasPin: true},
-      'Card number: 1\nHas a PIN: Yes',
+      'Card number: 1 · Has a PIN: Yes',
     ],
     [
       'a cleared value',
@@ -26,7 +26,7 @@ describe('describeAuditChanges', () => {
       'a command with the state that it found',
       {state: 'locked'},
       {command: 'unlock'},
-      'Previous state: Locked\nCommand: Unlock',
+      'Previous state: Locked · Command: Unlock',
     ],
     [
       'a name that equals a state code unchanged',

@@ -3,14 +3,15 @@ import type {ReportText} from '../text/index.js';
 
 type AuditValue = AuditSnapshot[string] | undefined;
 
-/** One line per field. A field of both snapshots is listed only when it changed. */
+/** A field of both snapshots is listed only when it changed. */
 export function describeAuditChanges(
   before: AuditSnapshot | null,
   after: AuditSnapshot | null,
   text: ReportText,
 ): string {
   const fieldLabels: Record<string, string> = text.audit.fields;
-  return Object.keys({...before, ...after})
+  // jsonb does not keep the order of keys, so the order of the labels is used.
+  return [...new Set(Object.keys({...fieldLabels, ...before, ...after}))]
     .flatMap(field => {
       const description = describeField(
         field,
@@ -24,7 +25,7 @@ export function describeAuditChanges(
         fieldLabels[isPreviousState ? 'previousState' : field] ?? field;
       return description ? `${label}: ${description}` : [];
     })
-    .join('\n');
+    .join(' · ');
 }
 
 function describeField(

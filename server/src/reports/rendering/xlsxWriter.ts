@@ -109,12 +109,10 @@ function convertCellValue(value: string, valueType: ReportColumn['valueType']) {
       return new Date(value);
     case 'dateTime':
       return new Date(`${value.replace(' ', 'T')}Z`);
-    case 'text': {
-      const line = value.replaceAll('\n', '; ');
-      return line.length > MAX_CELL_LENGTH
-        ? `${line.slice(0, MAX_CELL_LENGTH - 1)}…`
-        : line;
-    }
+    case 'text':
+      return value.length > MAX_CELL_LENGTH
+        ? `${value.slice(0, MAX_CELL_LENGTH - 1)}…`
+        : value;
   }
 }
 
