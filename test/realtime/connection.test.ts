@@ -1,0 +1,101 @@
+import {AppState} from 'react-native';
+import {createConnection} from '../../src/realtime/connection';
+import {createFakeServer} from '../support/fakeServer';
+import {createFakeServices} from '../support/fakeServices';
+
+async function startConnection() {
+  const server = createFakeServer();
+  const {connectivity} = createFakeServices();
+  const onSessionEnded = jest.fn();
+  const credentials = {baseUrl: 'https://example.com', token: 'token'};
+  const connection = createConnection({
+    transport: server.transport,
+    connectivity,
+    credentials,
+    onSessionEnded,
+  });
+  const stop = connection.start();
+  await jest.advanceTimersByTimeAsync(0);
+  return {
+    server,
+    connectivity,
+    onSessionEnded,
+    stop,
+    getStatus: connection.statusStore.getState,
+  };
+}
+
+/** Leaves the next retry about 30 s away, with the server reachable again. */
+async function startConnectionAfterOutage() {
+  const context = await startConnection();
+  context.server.setIsReachable(false);
+  await jest.advanceTimersByTimeAsync(32_000);
+  context.server.setIsReachable(true);
+  return context;
+}
+
+describe('connection', () => {
+  it('retries after 1, 2, 4, 8, 16, 30 and 30 seconds', async () => {
+    const {server} = await startConnection();
+
+    server.setIsReachable(false);
+    await jest.advanceTimersByTimeAsync(91_000);
+
+    const times = server.socketAttemptTimes;
+    expect(
+      times.slice(1).map((time, index) => (time - times[index]!) / 1000),
+    ).toEqual([1, 2, 4, 8, 16, 30, 30]);
+  });
+
+  it('is offline while the network is up and the server is unreachable', async () => {
+    const {server, getStatus} = await startConnection();
+
+    server.setIsReachable(false);
+
+    expect(getStatus()).toBe('offline');
+  });
+
+  it('is offline as soon as the network is lost', async () => {
+    const {connectivity, getStatus} = await startConnection();
+
+    connectivity.setHasNetwork(false);
+
+    expect(getStatus()).toBe('offline');
+  });
+
+  it('reconnects at once when the network returns', async () => {
+    const {connectivity, getStatus} = await startConnectionAfterOutage();
+
+    connectivity.setHasNetwork(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus()).toBe('connected');
+  });
+
+  it('reconnects at once when the app returns to the foreground', async () => {
+    const {getStatus} = await startConnectionAfterOutage();
+
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus()).toBe('connected');
+  });
+
+  it('reports a refused session', async () => {
+    const {server, onSessionEnded} = await startConnection();
+
+    server.refuseSocketSession();
+
+    expect(onSessionEnded).toHaveBeenCalledTimes(1);
+  });
+
+  it('makes no attempt after it stops', async () => {
+    const {server, stop} = await startConnection();
+    server.setIsReachable(false);
+
+    stop();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(server.socketAttemptTimes).toHaveLength(1);
+  });
+});

@@ -1,0 +1,139 @@
+import {act, screen} from '@testing-library/react-native';
+import {createFakeServer} from '../support/fakeServer';
+import {
+  acceptSignIn,
+  advanceTime,
+  openArea,
+  pressButton,
+  renderSignedInApp,
+  startApp,
+  submitSignIn,
+} from '../support/renderApp';
+
+const CACHE_WRITE_DURATION_MS = 3000;
+
+function createServerWithActiveCards(activeCount: number) {
+  const server = createFakeServer();
+  server.respond('GET /dashboard-counts', {cards: {activeCount}});
+  return server;
+}
+
+async function renderCachedHome() {
+  const app = await renderSignedInApp({
+    server: createServerWithActiveCards(1284),
+  });
+  await advanceTime(CACHE_WRITE_DURATION_MS);
+  return app;
+}
+
+async function signOut() {
+  await openArea('Settings');
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+}
+
+function queryTile(title: string) {
+  return screen.queryByRole('button', {name: new RegExp(`^${title}`)});
+}
+
+describe('Home tiles', () => {
+  it('shows a live figure', async () => {
+    const {server} = await renderCachedHome();
+    server.respond('GET /dashboard-counts', {cards: {activeCount: 1285}});
+
+    act(() => server.emitMessages({kind: 'session'}));
+    await advanceTime(1500);
+
+    expect(screen.getByText('1,285 active')).toBeOnTheScreen();
+  });
+
+  it('shows only the permitted tasks', async () => {
+    await renderSignedInApp({session: {permissions: ['cards.view']}});
+
+    expect(queryTile('Cards')).toBeOnTheScreen();
+    expect(queryTile('Doors')).toBeNull();
+  });
+
+  it('hides the task of a module that the server lacks', async () => {
+    await renderSignedInApp({session: {modules: ['intrusion']}});
+
+    expect(queryTile('Intrusion')).toBeOnTheScreen();
+    expect(queryTile('Video')).toBeNull();
+  });
+
+  it('applies a permission change to the open session', async () => {
+    const {server} = await renderSignedInApp();
+    acceptSignIn(server, {permissions: []});
+
+    act(() => server.emitMessages({kind: 'session'}));
+    await advanceTime();
+
+    expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
+  });
+});
+
+describe('offline cache', () => {
+  it('shows Home at start before any response arrives', async () => {
+    const app = await renderCachedHome();
+    screen.unmount();
+    app.server.respond('GET /dashboard-counts', () => new Promise(() => {}));
+
+    await startApp(app);
+
+    expect(screen.getByText('1,284 active')).toBeOnTheScreen();
+  });
+
+  it('survives a failed refetch and a restart', async () => {
+    const app = await renderCachedHome();
+    act(() => app.server.setIsReachable(false));
+    await advanceTime(60_000);
+    screen.unmount();
+
+    await startApp(app);
+
+    expect(screen.getByText('1,284 active')).toBeOnTheScreen();
+  });
+
+  it('states the time of the last contact after a restart', async () => {
+    const app = await renderCachedHome();
+    screen.unmount();
+    app.server.setIsReachable(false);
+    jest.setSystemTime(new Date('2027-01-11T09:50:00Z'));
+
+    await startApp(app);
+
+    expect(screen.getByText('Offline — last updated 09:41')).toBeOnTheScreen();
+  });
+
+  it('adds the date when the last contact was not today', async () => {
+    jest.setSystemTime(new Date('2027-01-11T23:58:00Z'));
+    const {server} = await renderCachedHome();
+    jest.setSystemTime(new Date('2027-01-12T00:02:00Z'));
+
+    act(() => server.setIsReachable(false));
+
+    expect(
+      screen.getByText('Offline — last updated 11 Jan 2027, 23:58'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is erased at sign-out', async () => {
+    const {services} = await renderCachedHome();
+
+    await signOut();
+    await advanceTime(CACHE_WRITE_DURATION_MS);
+
+    expect(services.cacheStorage.items.size).toBe(0);
+  });
+
+  it("never shows one operator's data to the next", async () => {
+    const {server} = await renderCachedHome();
+    await signOut();
+    acceptSignIn(server, {operatorId: 'operator-2'});
+    server.respond('GET /dashboard-counts', () => new Promise(() => {}));
+
+    await submitSignIn();
+
+    expect(queryTile('Cards')).toHaveAccessibleName('Cards');
+  });
+});
