@@ -1,1 +1,2 @@
 export {CardPhoto} from './CardPhoto';
+export {CardRow} from './CardRow';

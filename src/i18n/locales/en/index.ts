@@ -1,5 +1,6 @@
 export {alerts} from './alerts';
 export {areas} from './areas';
+export {cards} from './cards';
 export {common} from './common';
 export {connection} from './connection';
 export {errors} from './errors';

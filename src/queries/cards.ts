@@ -1,0 +1,127 @@
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {getCard, listCards, type Card} from '../api/cards';
+import type {ApiClient} from '../api/client';
+import type {Schemas} from '../api/types';
+import {matchesCardFilter, type CardFilter} from '../domain/card';
+import {useFormatter} from '../i18n/useFormatter';
+import {useIsOnline} from '../realtime/hooks';
+import {useApi} from '../session/sessionScope';
+import {CURSOR_PAGING_OPTIONS} from './paging';
+import {PERSISTED_QUERY_OPTIONS} from './persistence';
+
+/** Covers every search and every single card. */
+export const CARDS_QUERY_KEY = ['cards'];
+export const OFFLINE_CARDS_QUERY_KEY = ['offlineCards'];
+const SEARCH_QUERY_KEY = [...CARDS_QUERY_KEY, 'search'];
+
+const SEARCH_PAGE_SIZE = 50;
+const OFFLINE_PAGE_SIZE = 200;
+
+type CardPages = InfiniteData<Schemas['CardPage']>;
+
+export function getCardQueryKey(cardId: string | undefined) {
+  return [...CARDS_QUERY_KEY, 'detail', cardId];
+}
+
+/** Separate from the visible list, so that a change to one card refetches one small page at once and these large ones rarely. */
+export function createOfflineCardsQuery(api: ApiClient) {
+  return infiniteQueryOptions({
+    ...PERSISTED_QUERY_OPTIONS,
+    ...CURSOR_PAGING_OPTIONS,
+    queryKey: OFFLINE_CARDS_QUERY_KEY,
+    queryFn: ({pageParam}) =>
+      listCards(api, {cursor: pageParam, limit: OFFLINE_PAGE_SIZE}),
+  });
+}
+
+export type CardSearch = ReturnType<typeof useCardSearch>;
+
+/** Searches on the server page by page, and offline among the cached cards. `cards` is undefined until either has a result. */
+export function useCardSearch({search, state, accessLevelId}: CardFilter) {
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const siteDate = useFormatter().getSiteDate();
+  const filter = useMemo(
+    () => ({search: search?.trim() || undefined, state, accessLevelId}),
+    [search, state, accessLevelId],
+  );
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGING_OPTIONS,
+    queryKey: [...SEARCH_QUERY_KEY, filter],
+    queryFn: ({pageParam}) =>
+      listCards(api, {...filter, cursor: pageParam, limit: SEARCH_PAGE_SIZE}),
+    placeholderData: isOnline ? keepPreviousData : undefined,
+  });
+  const offlineQuery = useInfiniteQuery({
+    ...createOfflineCardsQuery(api),
+    enabled: false,
+  });
+  const offlinePages = isOnline ? undefined : offlineQuery.data;
+
+  const loadedCards = useMemo(() => flattenPages(query.data), [query.data]);
+  const offlineCards = useMemo(
+    () =>
+      flattenPages(offlinePages)?.filter(card =>
+        matchesCardFilter(card, filter, siteDate),
+      ),
+    [offlinePages, filter, siteDate],
+  );
+  const isFromOfflineCache =
+    offlineCards !== undefined &&
+    (loadedCards === undefined ||
+      (query.hasNextPage && offlineCards.length > loadedCards.length));
+
+  return {
+    cards: isFromOfflineCache ? offlineCards : loadedCards,
+    total: isFromOfflineCache
+      ? {count: offlineCards.length, isCapped: offlineQuery.hasNextPage}
+      : query.data?.pages[0]?.total,
+    /** True when the server has cards that an offline search cannot see. */
+    isIncomplete: isFromOfflineCache && offlineQuery.hasNextPage,
+    error: query.error,
+    refetch: query.refetch,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore() {
+      if (isOnline && query.hasNextPage && !query.isFetching) {
+        query.fetchNextPage();
+      }
+    },
+  };
+}
+
+/** Starts from the copy in a cached list, so that the card opens at once and offline. */
+export function useCard(cardId: string | undefined) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getCardQueryKey(cardId),
+    queryFn: () => getCard(api, cardId ?? ''),
+    enabled: cardId !== undefined,
+    initialData: () => findListedCard(queryClient, cardId),
+    staleTime: 0,
+  });
+}
+
+function findListedCard(
+  queryClient: QueryClient,
+  cardId: string | undefined,
+): Card | undefined {
+  return [SEARCH_QUERY_KEY, OFFLINE_CARDS_QUERY_KEY]
+    .flatMap(queryKey => queryClient.getQueriesData<CardPages>({queryKey}))
+    .flatMap(([, pages]) => flattenPages(pages) ?? [])
+    .filter(card => card.id === cardId)
+    .sort((first, second) => second.revision - first.revision)[0];
+}
+
+function flattenPages(data: CardPages | undefined): Card[] | undefined {
+  return data?.pages.flatMap(page => page.items);
+}
