@@ -20,7 +20,7 @@ CREATE TABLE cards (
   CONSTRAINT cards_number_unique UNIQUE (number_value),
   CHECK (expires_on >= valid_from)
 );
-CREATE INDEX cards_name_index ON cards (search_name, id);
+CREATE UNIQUE INDEX cards_name_index ON cards (search_name, id);
 CREATE INDEX cards_name_trigram_index ON cards USING gin (search_name gin_trgm_ops);
 -- Lets a search for digits, which is too short for trigrams, skip the names that have none.
 CREATE INDEX cards_name_with_digit_index ON cards (id) WHERE search_name ~ '[0-9]';
@@ -68,11 +68,15 @@ CREATE TABLE access_level_entries (
 );
 
 CREATE TABLE card_access_levels (
-  card_id uuid NOT NULL REFERENCES cards ON DELETE CASCADE,
+  card_id uuid NOT NULL,
   access_level_id uuid NOT NULL REFERENCES access_levels,
-  PRIMARY KEY (card_id, access_level_id)
+  -- A copy that the foreign key keeps current, so that an index lists a level's cards by name.
+  search_name text COLLATE "C" NOT NULL,
+  PRIMARY KEY (card_id, access_level_id),
+  FOREIGN KEY (search_name, card_id) REFERENCES cards (search_name, id)
+    ON UPDATE CASCADE ON DELETE CASCADE
 );
-CREATE INDEX card_access_levels_level_index ON card_access_levels (access_level_id, card_id);
+CREATE INDEX card_access_levels_level_index ON card_access_levels (access_level_id, search_name, card_id);
 
 CREATE FUNCTION update_level_card_counts() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

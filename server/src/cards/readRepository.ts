@@ -72,11 +72,11 @@ export async function searchCards(
   afterSortKey: CardSortKey | null,
   limit: number,
 ): Promise<StoredCard[]> {
-  const {condition, values} = buildCondition(filter, afterSortKey);
+  const {fromClause, values} = buildFromClause(filter, afterSortKey);
   const {rows} = await database.query<StoredCard>(
     `SELECT ${CARD_COLUMNS}
      FROM (
-       SELECT id FROM cards WHERE ${condition} ORDER BY search_name, id LIMIT $${values.length + 1}
+       SELECT id ${fromClause} ORDER BY search_name, id LIMIT $${values.length + 1}
      ) AS page
      JOIN cards USING (id)
      ORDER BY search_name, id`,
@@ -90,16 +90,16 @@ export async function countCards(
   filter: CardFilter,
   maxCount: number,
 ): Promise<number> {
-  const {condition, values} = buildCondition(filter, null);
+  const {fromClause, values} = buildFromClause(filter, null);
   const result = await database.query<{count: number}>(
     `SELECT count(*)::integer
-     FROM (SELECT FROM cards WHERE ${condition} LIMIT $${values.length + 1}) AS matches`,
+     FROM (SELECT ${fromClause} LIMIT $${values.length + 1}) AS matches`,
     [...values, maxCount],
   );
   return getOnlyRow(result).count;
 }
 
-function buildCondition(filter: CardFilter, afterSortKey: CardSortKey | null) {
+function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   const values: string[] = [];
   const bindValue = (value: string) => `$${values.push(value)}`;
 
@@ -122,17 +122,19 @@ function buildCondition(filter: CardFilter, afterSortKey: CardSortKey | null) {
         : `state = ${state} AND (expires_on IS NULL OR expires_on >= ${siteDate})`,
     );
   }
-  if (filter.accessLevelId) {
-    conditions.push(
-      `id IN (SELECT card_id FROM card_access_levels WHERE access_level_id = ${bindValue(filter.accessLevelId)})`,
-    );
-  }
   if (afterSortKey) {
     conditions.push(
       `(search_name, id) > (${afterSortKey.map(bindValue).join(', ')})`,
     );
   }
-  return {condition: conditions.join(' AND ') || 'true', values};
+  const levelJoin = filter.accessLevelId
+    ? `JOIN (
+        SELECT search_name, card_id AS id FROM card_access_levels
+        WHERE access_level_id = ${bindValue(filter.accessLevelId)}
+      ) AS members USING (search_name, id)`
+    : '';
+  const condition = conditions.join(' AND ') || 'true';
+  return {fromClause: `FROM cards ${levelJoin} WHERE ${condition}`, values};
 }
 
 /** Returns the owner of each of `cardNumbers` that has one, keyed by the number as passed. */

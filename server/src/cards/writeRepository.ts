@@ -115,8 +115,9 @@ export async function insertLevelAssignments(
   assignments: LevelAssignment[],
 ): Promise<void> {
   await transaction.query(
-    `INSERT INTO card_access_levels (card_id, access_level_id)
-     SELECT * FROM unnest($1::uuid[], $2::uuid[])
+    `INSERT INTO card_access_levels (card_id, access_level_id, search_name)
+     SELECT *, (SELECT search_name FROM cards WHERE id = card_id)
+     FROM unnest($1::uuid[], $2::uuid[]) AS assignment (card_id, access_level_id)
      ON CONFLICT DO NOTHING`,
     [
       assignments.map(assignment => assignment.cardId),

@@ -115,6 +115,15 @@ describe('editing a card', () => {
     expect(response.status).toBe(200);
   });
 
+  it("keeps a renamed card in its level's list", async () => {
+    const {card, level} = await createSyncedCard(api);
+
+    await putCard(api, card, {lastName: 'Rossi'});
+
+    const response = await api.get('/cards').query({accessLevelId: level.id});
+    expect(response.body.items).toMatchObject([{lastName: 'Rossi'}]);
+  });
+
   it("refuses another card's number", async () => {
     const [card, otherCard] = [await createCard(api), await createCard(api)];
 

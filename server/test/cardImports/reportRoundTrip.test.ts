@@ -1,0 +1,30 @@
+import {expect, it} from 'vitest';
+import {createCard, createLevel, postImport} from '../cards/fixtures.js';
+import {renderReport, startServerWithMailSink} from '../reports/support.js';
+
+it.each(['en', 'fr', 'es'] as const)(
+  'restores a deleted card from the card list report in %s',
+  async language => {
+    const {api} = await startServerWithMailSink();
+    const levels = [
+      await createLevel(api, undefined, '+ Night; weekend'),
+      await createLevel(api, undefined, 'Sales, north'),
+    ];
+    const fields = {
+      number: '00420000000000000118',
+      firstName: '=Zoë',
+      lastName: 'O’Brien',
+      state: 'suspended' as const,
+      validFrom: '2026-01-02',
+      expiresOn: '2999-03-04',
+      accessLevelIds: levels.map(level => level.id).sort(),
+    };
+    const card = await createCard(api, fields);
+    const report = await renderReport(api, {type: 'cardList', language});
+    await api.delete(`/cards/${card.id}`);
+
+    await postImport(api, report).expect(200);
+
+    expect((await api.get('/cards')).body.items).toMatchObject([fields]);
+  },
+);
