@@ -183,6 +183,29 @@ describe('isolation', () => {
     expect(listener.onConnectionChange).not.toHaveBeenCalledWith('dead', false);
   });
 
+  it('sends a controller one request at a time', async () => {
+    const {adapter, controller, writeCredential} = await startUhppoteFixture();
+    const unansweredPorts = new Set<number>();
+    const concurrentCounts = new Set<number>();
+    controller.setInterceptor(({execute, sendReply, senderPort}) => {
+      concurrentCounts.add(unansweredPorts.add(senderPort).size);
+      setImmediate(() => {
+        unansweredPorts.delete(senderPort);
+        sendReply(execute());
+      });
+      return true;
+    });
+
+    await Promise.all([
+      writeCredential('1001', [ALWAYS]),
+      adapter.setMode('front', 'open'),
+      adapter.setMode('vault', 'open'),
+    ]);
+
+    await expect.poll(() => unansweredPorts.size).toBe(0);
+    expect([...concurrentCounts]).toEqual([1]);
+  });
+
   it('sends a door command ahead of a card upload', async () => {
     const {adapter, controller, writeCredential} = await startUhppoteFixture();
     const uploads = Array.from({length: 100}, (_value, index) =>
