@@ -7,6 +7,7 @@ import {
   createConsoleNotifications,
   createFakePushService,
 } from './notifications';
+import {createPhotoService} from './photos';
 import {createBrowserStorage, createSecureStorage} from './storage';
 import {VideoWebView} from './VideoWebView';
 
@@ -31,6 +32,7 @@ export function createPreviewServices(): Services {
       languageTags: [...navigator.languages],
       isCleartextAllowed: true,
     },
+    photos: createPhotoService(parameters.getAll('denyPhotoSource')),
     DatePicker,
     VideoWebView,
   };

@@ -1,4 +1,5 @@
-import {fromByteArray} from 'base64-js';
+import {fromByteArray, toByteArray} from 'base64-js';
+import type {Card} from './cards';
 import type {ApiClient} from './client';
 import type {QueryOf} from './types';
 
@@ -14,5 +15,29 @@ export async function getCardPhotoUri(
     params: {size},
     responseType: 'arraybuffer',
   });
-  return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(data))}`;
+  return createJpegUri(fromByteArray(new Uint8Array(data)));
+}
+
+export function createJpegUri(jpegBase64: string): string {
+  return `data:image/jpeg;base64,${jpegBase64}`;
+}
+
+export async function setCardPhoto(
+  api: ApiClient,
+  cardId: string,
+  jpegBase64: string,
+): Promise<Card> {
+  const {data} = await api.put<Card>(
+    `/cards/${cardId}/photo`,
+    toByteArray(jpegBase64).buffer,
+    {headers: {'Content-Type': 'image/jpeg'}},
+  );
+  return data;
+}
+
+export async function removeCardPhoto(
+  api: ApiClient,
+  cardId: string,
+): Promise<void> {
+  await api.delete(`/cards/${cardId}/photo`);
 }

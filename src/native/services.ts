@@ -9,6 +9,7 @@ import {startCrashReporter} from './crashReporter';
 import {AndroidDatePicker, IosDatePicker} from './DatePicker';
 import {isDeviceCompromised, readDeviceInfo} from './deviceInfo';
 import {createLocalNotifications} from './localNotifications';
+import {photos} from './photos';
 import {secureStorage} from './secureStorage';
 import {VideoWebView} from './VideoWebView';
 
@@ -28,6 +29,7 @@ export function createNativeServices(): Services {
     isDeviceCompromised,
     connectivity: createConnectivity(),
     deviceInfo: readDeviceInfo(),
+    photos,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     VideoWebView,
   };

@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
 import {ServersScreen} from '../screens/settings/ServersScreen';
 import {VideoPlayerScreen} from '../screens/video/VideoPlayerScreen';
 import type {AreaStackParamList} from './routes';
@@ -10,6 +11,7 @@ export function renderDetailScreens() {
     <>
       <Stack.Screen name="Servers" component={ServersScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
+      <Stack.Screen name="CardEditor" component={CardEditorScreen} />
     </>
   );
 }

@@ -4,6 +4,8 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 /** Screens that open over a list. Every area's stack has all of them, so Back always returns to the opener. */
 export type DetailParamList = {
   Servers: undefined;
+  /** Without `cardId`, creates a card. */
+  CardEditor: {cardId?: string};
   /** Plays the event's clip, or without `eventId` the live view. */
   VideoPlayer: {cameraId: string; eventId?: string};
 };
@@ -45,5 +47,6 @@ declare global {
 
 /** Editors and the camera view hide a phone's tab bar. */
 export const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
+  'CardEditor',
   'VideoPlayer',
 ];

@@ -87,6 +87,8 @@ export function useCardSearch({search, state, accessLevelId}: CardFilter) {
       : query.data?.pages[0]?.total,
     /** True when the server has cards that an offline search cannot see. */
     isIncomplete: isFromOfflineCache && offlineQuery.hasNextPage,
+    /** True while `cards` is still the previous filter's result. */
+    isOutdated: query.isPlaceholderData,
     error: query.error,
     refetch: query.refetch,
     isLoadingMore: query.isFetchingNextPage,

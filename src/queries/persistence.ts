@@ -5,7 +5,7 @@ import type {Page} from '../api/types';
 import type {KeyValueStorage} from '../services/storage';
 
 const WRITE_INTERVAL_MS = 2000;
-const MAX_PERSISTED_ITEM_COUNT = 500;
+export const MAX_PERSISTED_ITEM_COUNT = 500;
 
 declare module '@tanstack/react-query' {
   interface Register {

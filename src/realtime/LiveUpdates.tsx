@@ -1,3 +1,4 @@
+import {useLiveCards} from './useLiveCards';
 import {useLiveDashboard} from './useLiveDashboard';
 import {useLiveSession} from './useLiveSession';
 
@@ -5,5 +6,6 @@ import {useLiveSession} from './useLiveSession';
 export function LiveUpdates() {
   useLiveSession();
   useLiveDashboard();
+  useLiveCards();
   return null;
 }

@@ -1,33 +1,19 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {DASHBOARD_QUERY_KEY} from '../queries/dashboard';
 import {useSessionScope} from '../session/sessionScope';
+import {useDelayedRefetch} from './useDelayedRefetch';
 
 const REFETCH_DELAY_MS = 1000;
 
-/** Refetches the counts after socket messages, one request at a time and at most once a second. */
+/** Refetches the counts after socket messages of any kind. */
 export function useLiveDashboard(): void {
-  const queryClient = useQueryClient();
   const {connection} = useSessionScope();
-
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    function scheduleRefetch() {
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        if (queryClient.isFetching({queryKey: DASHBOARD_QUERY_KEY})) {
-          scheduleRefetch();
-        } else {
-          queryClient.invalidateQueries({queryKey: DASHBOARD_QUERY_KEY});
-        }
-      }, REFETCH_DELAY_MS);
-    }
-
-    const unsubscribe = connection.subscribe({onMessages: scheduleRefetch});
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [connection, queryClient]);
+  const refetchCounts = useDelayedRefetch(
+    DASHBOARD_QUERY_KEY,
+    REFETCH_DELAY_MS,
+  );
+  useEffect(
+    () => connection.subscribe({onMessages: refetchCounts}),
+    [connection, refetchCounts],
+  );
 }

@@ -3,6 +3,7 @@ import type {BiometricStorage} from './biometrics';
 import type {CrashReporter} from './crashReporter';
 import type {Connectivity, DatePicker, DeviceInfo} from './device';
 import type {LocalNotifications} from './notifications';
+import type {PhotoService} from './photos';
 import type {PushService} from './push';
 import type {KeyValueStorage, SecureStorage} from './storage';
 import type {VideoWebView} from './videoWebView';
@@ -21,6 +22,7 @@ export type Services = {
   isDeviceCompromised: () => boolean;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
+  photos: PhotoService;
   DatePicker: DatePicker;
   VideoWebView: VideoWebView;
 };

@@ -1,10 +1,13 @@
 import type {NavigationState} from '@react-navigation/native';
 import {createStore} from 'zustand';
+import type {CardDraft} from '../domain/cardForm';
 
 /** The unsaved input of each editor, by editor name. */
 export type Drafts = {
   /** Reopens the editors. */
   navigationState: NavigationState;
+  /** By card id, because each area can have a card open. */
+  [name: `card:${string}`]: CardDraft;
 };
 
 export type DraftsState = {

@@ -2,6 +2,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {TextInput} from 'react-native';
 import type {DatePickerProps} from '../../src/services/device';
 import type {Services} from '../../src/services/services';
+import {createFakePhotos} from './fakePhotos';
 import {createFakeVideoWebView} from './fakeVideoWebView';
 import {
   createFakeBiometricStorage,
@@ -27,6 +28,7 @@ export function createFakeServices() {
       languageTags: ['en-GB'],
       isCleartextAllowed: true,
     },
+    photos: createFakePhotos(),
     DatePicker: FakeDatePicker,
     VideoWebView: createFakeVideoWebView(),
   } satisfies Services;

@@ -1,2 +1,6 @@
+export {CardEditorSkeleton} from './CardEditorSkeleton';
+export {CardEditor} from './CardEditor';
+export {CardFilters} from './CardFilters';
+export {CardList} from './CardList';
 export {CardPhoto} from './CardPhoto';
 export {CardRow} from './CardRow';

@@ -5,6 +5,7 @@ export {common} from './common';
 export {connection} from './connection';
 export {errors} from './errors';
 export {home} from './home';
+export {photo} from './photo';
 export {security} from './security';
 export {servers} from './servers';
 export {settings} from './settings';

@@ -1,4 +1,23 @@
 export const cards = {
+  title: 'Badges',
+  search: 'Nom ou numéro de badge',
+  add: 'Ajouter un badge',
+  import: 'Importer des badges',
+  count_one: '{{count, number}} badge',
+  count_other: '{{count, number}} badges',
+  cappedCount: 'Plus de {{count, number}} badges',
+  offlineIncomplete:
+    'Hors ligne, seuls les badges stockés sur cet appareil sont listés et recherchés.',
+  empty: {
+    title: 'Aucun badge — créez-en un.',
+    message:
+      'Un badge donne à une personne l’accès aux portes et aux étages de votre choix.',
+    action: 'Créer un badge',
+  },
+  noSelection: {
+    title: 'Aucun badge sélectionné',
+    message: 'Choisissez un badge pour voir ses détails.',
+  },
   states: {
     active: 'Actif',
     notYetValid: 'À venir',
@@ -7,8 +26,129 @@ export const cards = {
     expired: 'Expiré',
   },
   startsOn: 'Dès le {{date}}',
+  newTitle: 'Nouveau badge',
+  editTitle: 'Modifier le badge',
+  viewTitle: 'Badge',
+  namePlaceholder: 'Titulaire',
+  numberLabel: 'Badge {{number}}',
+  noNumber: 'Pas de numéro',
+  fields: {
+    firstName: 'Prénom',
+    lastName: 'Nom',
+    number: 'Numéro de badge',
+    state: 'État',
+    validFrom: 'Valide dès le',
+    expiresOn: 'Expire le',
+    accessLevelIds: 'Niveaux d’accès',
+  },
+  validNow: 'Maintenant',
+  neverExpires: 'Jamais',
+  pastExpiry: 'Cette date est passée : le badge n’ouvre aucune porte.',
+  useNextNumber: 'Numéro suivant : {{number}}',
+  levels: {
+    add: 'Ajouter',
+    addLabel: 'Ajouter un niveau d’accès',
+    search: 'Rechercher un niveau d’accès',
+    none: 'Sans niveau d’accès, le badge n’ouvre aucune porte.',
+    unknown: 'Niveau indisponible',
+    notPermitted:
+      'Modifier les niveaux d’accès demande une autre autorisation.',
+    empty: {
+      title: 'Aucun niveau d’accès',
+      message:
+        'Enregistrez le badge, puis attribuez-lui un niveau dès qu’il en existe un.',
+    },
+    noLevels: 'Aucun',
+  },
+  pin: {
+    label: 'Code PIN',
+    optional: 'Code PIN (facultatif)',
+    new: 'Nouveau code PIN',
+    format: '4 à 6 chiffres',
+    isSet: 'Défini',
+    isNotSet: 'Aucun',
+    keptHint: 'Un code est défini. Laissez vide pour le conserver.',
+    removedHint: 'Le code sera supprimé à l’enregistrement.',
+    remove: 'Supprimer le code',
+    keep: 'Conserver le code',
+  },
+  save: 'Enregistrer',
+  saveAndAddNext: 'Enregistrer et continuer',
+  saved: 'Badge de {{name}} enregistré',
+  photoFailure: {
+    title: 'Badge enregistré, mais pas sa photo',
+    rejected:
+      'Le serveur n’a pas pu utiliser cette image. Prenez-en une autre.',
+    retry: 'Renvoyer la photo',
+  },
+  errors: {
+    firstNameRequired: 'Saisissez un prénom',
+    lastNameRequired: 'Saisissez un nom',
+    nameTooLong: '50 caractères au maximum',
+    numberInvalid: 'Saisissez de 1 à 20 chiffres',
+    numberInUse: 'Numéro de badge déjà utilisé',
+    numberReportedLost: 'Ce numéro est celui d’un badge déclaré perdu',
+    expiryBeforeStart: 'L’expiration ne peut pas précéder le début de validité',
+    pinInvalid: 'Saisissez de 4 à 6 chiffres',
+    tooManyLevels: '100 niveaux au maximum',
+    levelDeleted:
+      'Un de ces niveaux a été supprimé. Retirez-le et enregistrez à nouveau.',
+  },
   sync: {
-    pending: {title: 'Synchro en attente'},
-    failed: {title: 'Échec de synchro'},
+    synced: {title: 'Les portes ont les dernières modifications'},
+    pending: {
+      title: 'Synchro en attente',
+      message:
+        'Certaines portes n’ont pas encore la dernière modification. Une porte hors ligne la recevra à son retour.',
+    },
+    failed: {
+      title: 'Échec de synchro',
+      message: '{{reason}} Enregistrer le badge relance l’envoi.',
+    },
+    reasons: {
+      cardNumberUnsupported:
+        '{{controllerName}} n’accepte pas ce numéro de badge.',
+      pinUnsupported: '{{controllerName}} n’accepte pas ce code PIN.',
+      pinUnreadable:
+        'Le code PIN enregistré est illisible. Définissez-en un nouveau.',
+      cardMemoryFull: '{{controllerName}} n’a plus de place pour des badges.',
+      scheduleMemoryFull:
+        '{{controllerName}} n’a plus de place pour des horaires.',
+    },
+  },
+  conflict: {
+    title: 'Quelqu’un d’autre a modifié ce badge',
+    hint: 'Votre saisie est conservée. Consultez ses modifications avant d’enregistrer.',
+    message:
+      'La fusion garde ses modifications, sauf dans les champs que vous avez aussi modifiés.',
+    theirValue: 'Sa version : {{value}}',
+    yourValue: 'La vôtre : {{value}}',
+    review: 'Voir les modifications',
+    merge: 'Fusionner avec ma saisie',
+    discard: 'Abandonner ma saisie',
+  },
+  actions: {
+    title: 'Plus',
+    history: 'Historique',
+    historyHint: 'Événements et modifications récents',
+    accessCheck: 'Vérifier l’accès',
+    accessCheckHint: 'S’il ouvre une porte, et pourquoi',
+  },
+  replace: {
+    title: 'Remplacer un badge perdu',
+    hint: 'Nouveau numéro, mêmes accès',
+    message:
+      'Le badge {{number}} n’ouvrira plus aucune porte. {{name}} garde sa photo, ses niveaux d’accès, son code et son historique.',
+    number: 'Nouveau numéro de badge',
+    confirm: 'Remplacer le badge',
+    conflict: 'Vérifiez le badge, puis remplacez-le à nouveau.',
+    done: 'Badge remplacé. Le nouveau numéro est {{number}}.',
+  },
+  delete: {
+    action: 'Supprimer le badge',
+    title: 'Supprimer le badge de {{name}} ?',
+    message:
+      'Le badge {{number}} n’ouvrira plus aucune porte et sa photo sera effacée. Cette action est définitive.',
+    done: 'Badge supprimé',
   },
 };

@@ -1,0 +1,107 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, View} from 'react-native';
+import {createJpegUri} from '../../api/cardPhotos';
+import type {Card} from '../../api/cards';
+import {getCardholderName, getDisplayState} from '../../domain/card';
+import type {CardFormValues, PhotoChange} from '../../domain/cardForm';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useCardPhotoUri} from '../../queries/cardPhotos';
+import {colors, getToneTint, radii, spacing} from '../../theme';
+import {AppText} from '../common';
+import {Icon} from '../icons';
+import {CardStatePill} from './CardStatePill';
+
+const PHOTO_SIZE = 96;
+
+type Props = PropsWithChildren<{
+  card: Card | undefined;
+  values: CardFormValues;
+  photoChange: PhotoChange;
+}>;
+
+/** The badge as it will be after saving. `children` are the photo controls. */
+export function BadgePreview({card, values, photoChange, children}: Props) {
+  const {t} = useTranslation();
+  const {getSiteDate} = useFormatter();
+  const cardId = card?.id ?? '';
+  const photoId = photoChange === undefined ? (card?.photoId ?? null) : null;
+  const thumbnailUri = useCardPhotoUri(cardId, photoId, 'thumbnail');
+  const storedUri = useCardPhotoUri(cardId, photoId, 'full') ?? thumbnailUri;
+  const uri = photoChange ? createJpegUri(photoChange) : storedUri;
+  const name = getCardholderName(values);
+  const state = getDisplayState(values, getSiteDate());
+
+  return (
+    <View style={styles.badge}>
+      <View style={styles.photoFrame}>
+        {uri ? (
+          <Image
+            accessible
+            role="img"
+            aria-label={t('photo.title')}
+            source={{uri}}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="user" size={44} color={colors.primary} />
+        )}
+      </View>
+      <View style={styles.details}>
+        <AppText
+          variant="heading"
+          color={name ? colors.foreground : colors.foregroundSecondary}
+          numberOfLines={2}
+        >
+          {name || t('cards.namePlaceholder')}
+        </AppText>
+        <View style={styles.numberLine}>
+          <AppText
+            variant="secondary"
+            color={colors.foregroundSecondary}
+            isTabular
+            numberOfLines={2}
+            style={styles.number}
+          >
+            {values.number
+              ? t('cards.numberLabel', {number: values.number})
+              : t('cards.noNumber')}
+          </AppText>
+          {state !== 'active' && <CardStatePill state={state} />}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    padding: 14,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: getToneTint('primary', 0.25),
+    backgroundColor: colors.primaryContainer,
+  },
+  photoFrame: {
+    width: PHOTO_SIZE,
+    height: PHOTO_SIZE,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.input,
+    backgroundColor: getToneTint('primary'),
+  },
+  details: {flex: 1, gap: 2},
+  numberLine: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  number: {flexShrink: 1},
+});

@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Card} from '../../api/cards';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {IconBadge, ListRow, RowGroup, Section} from '../common';
+import {ReplaceCardSheet} from './ReplaceCardSheet';
+
+type Props = {card: Card; onReplaced: (card: Card) => void};
+
+export function CardActions({card, onReplaced}: Props) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const canEdit = useIsPermitted('cards.edit');
+  const [isReplacementOpen, setIsReplacementOpen] = useState(false);
+
+  return (
+    <Section title={t('cards.actions.title')}>
+      <RowGroup>
+        {canEdit && (
+          <ListRow
+            title={t('cards.replace.title')}
+            subtitle={t('cards.replace.hint')}
+            leading={<IconBadge icon="replace" tone="warning" />}
+            hasChevron
+            isDisabled={!isOnline}
+            onPress={() => setIsReplacementOpen(true)}
+          />
+        )}
+      </RowGroup>
+      <ReplaceCardSheet
+        isVisible={isReplacementOpen}
+        card={card}
+        onReplaced={onReplaced}
+        onClose={() => setIsReplacementOpen(false)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,174 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Card} from '../../api/cards';
+import {getCardholderName} from '../../domain/card';
+import {
+  createNextFormBase,
+  getNextCardNumber,
+  type PhotoChange,
+} from '../../domain/cardForm';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {useToastStore} from '../../stores';
+import {Banner, DiscardGuard} from '../common';
+import {DetailScreen, ScrollContent} from '../layout';
+import {
+  CropView,
+  PhotoButtons,
+  PhotoFailureNotice,
+  usePhotoCapture,
+} from '../photo';
+import {BadgePreview} from './BadgePreview';
+import {CardActions} from './CardActions';
+import {CardEditorFooter} from './CardEditorFooter';
+import {CardFields} from './CardFields';
+import {ConflictSheet} from './ConflictSheet';
+import {DeleteCardButton} from './DeleteCardButton';
+import {SyncNotice} from './SyncNotice';
+import {useCardForm} from './useCardForm';
+import {useCardSubmission, type SaveIntent} from './useCardSubmission';
+
+type Props = {
+  /** Undefined for a new card. */
+  card: Card | undefined;
+  isDeleted: boolean;
+  /** Called when a card was saved but the editor stays open for it. */
+  onStayOnCard: (cardId: string) => void;
+  onClose: () => void;
+};
+
+export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
+  const {t} = useTranslation();
+  const showToast = useToastStore(state => state.showToast);
+  const isOnline = useIsOnline();
+  const canEdit = useIsPermitted('cards.edit') && !isDeleted;
+  const [previousCard, setPreviousCard] = useState<Card>();
+  const [isConflictOpen, setIsConflictOpen] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+
+  const form = useCardForm(card);
+  const capture = usePhotoCapture(changePhoto);
+  const submission = useCardSubmission({
+    card,
+    form,
+    onSaved: handleSaved,
+    onPhotoFailed: onStayOnCard,
+    onConflict: () => setIsConflictOpen(true),
+  });
+
+  // Closing from an effect lets DiscardGuard render as inactive first.
+  const closeEditor = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isFinished) {
+      closeEditor();
+    }
+  }, [isFinished]);
+
+  function changePhoto(photoChange: PhotoChange) {
+    form.setPhotoChange(photoChange);
+    submission.clearFailure();
+  }
+
+  function handleSaved(savedCard: Card, intent: SaveIntent) {
+    showToast(t('cards.saved', {name: getCardholderName(savedCard)}));
+    if (intent === 'close') {
+      setIsFinished(true);
+      return;
+    }
+    form.restartFrom(createNextFormBase(savedCard));
+    form.setPhotoChange(undefined);
+    setPreviousCard(savedCard);
+  }
+
+  if (capture.pickedPhoto) {
+    const photo = capture.pickedPhoto;
+    return <CropView key={photo.uri} photo={photo} capture={capture} />;
+  }
+
+  const isSaving = submission.activeIntent !== null || isFinished;
+  // A short outage must not interrupt an operator who is typing.
+  const isEditable = canEdit && (isOnline || form.hasUnsavedChanges || !card);
+  const hasConflict = form.hasConflict && !isSaving;
+  const existingTitle = t(canEdit ? 'cards.editTitle' : 'cards.viewTitle');
+
+  return (
+    <DetailScreen
+      title={card ? existingTitle : t('cards.newTitle')}
+      isEditor
+      actions={
+        card &&
+        canEdit && (
+          <DeleteCardButton card={card} onDeleted={() => setIsFinished(true)} />
+        )
+      }
+      footer={
+        canEdit && (
+          <CardEditorFooter
+            submission={submission}
+            isNewCard={!card}
+            isFinished={isFinished}
+            onReviewConflict={
+              hasConflict ? () => setIsConflictOpen(true) : undefined
+            }
+          />
+        )
+      }
+    >
+      {/* The key returns to the top and the first field for the next person. */}
+      <ScrollContent key={previousCard?.id}>
+        {form.isRestored && (
+          <Banner tone="primary" title={t('common.draftRestored')} />
+        )}
+        {isDeleted && !isFinished && (
+          <Banner
+            tone="critical"
+            {...t('errors.notFound', {returnObjects: true})}
+          />
+        )}
+        <BadgePreview
+          card={card}
+          values={form.values}
+          photoChange={form.photoChange}
+        >
+          {isEditable && (
+            <PhotoButtons
+              capture={capture}
+              hasPhoto={Boolean(
+                form.photoChange === undefined
+                  ? card?.photoId
+                  : form.photoChange,
+              )}
+              isDisabled={isSaving}
+              onRemove={() => changePhoto(card?.photoId ? null : undefined)}
+            />
+          )}
+        </BadgePreview>
+        <PhotoFailureNotice capture={capture} />
+        {card && !isDeleted && <SyncNotice card={card} />}
+        <CardFields
+          form={form}
+          hasPin={card?.hasPin ?? false}
+          isReadOnly={!isEditable}
+          isSaving={isSaving}
+          suggestedNumber={
+            previousCard && getNextCardNumber(previousCard.number)
+          }
+        />
+        {card && !isDeleted && (
+          <CardActions card={card} onReplaced={form.mergeWith} />
+        )}
+      </ScrollContent>
+      {card && (
+        <ConflictSheet
+          isVisible={isConflictOpen && hasConflict}
+          card={card}
+          form={form}
+          onClose={() => setIsConflictOpen(false)}
+        />
+      )}
+      <DiscardGuard
+        hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isFinished}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,174 @@
+import {useState} from 'react';
+import {Controller, useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {CARD_STATES} from '../../domain/card';
+import {getFieldErrorText} from '../../i18n/errorText';
+import {useFormatter} from '../../i18n/useFormatter';
+import {spacing} from '../../theme';
+import {
+  Chip,
+  ChipGroup,
+  DateTimeField,
+  FormTextField,
+  SegmentedControl,
+} from '../common';
+import {LevelField} from './LevelField';
+import {PinField} from './PinField';
+import type {CardForm} from './useCardForm';
+
+/** Narrower fields wrap onto lines of their own. */
+const MIN_FIELD_WIDTH = 150;
+
+const NAME_INPUT_PROPS = {
+  autoCapitalize: 'words',
+  // The names are someone else's, so the operator's own contact card must not be suggested.
+  autoComplete: 'off',
+  autoCorrect: false,
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} as const;
+
+type Props = {
+  form: CardForm;
+  hasPin: boolean;
+  isReadOnly: boolean;
+  isSaving: boolean;
+  suggestedNumber: string | undefined;
+};
+
+export function CardFields({
+  form: {methods, values},
+  hasPin,
+  isReadOnly,
+  isSaving,
+  suggestedNumber,
+}: Props) {
+  const {t} = useTranslation();
+  const {getSiteDate} = useFormatter();
+  const {fontScale} = useWindowDimensions();
+  const {control, setFocus, setValue, trigger} = methods;
+  const {errors} = useFormState({control});
+  const [isInitiallyBlank] = useState(values.firstName === '');
+  const columnStyle = [styles.column, {flexBasis: MIN_FIELD_WIDTH * fontScale}];
+
+  function setDate(name: 'validFrom' | 'expiresOn', date: string | null) {
+    setValue(name, date);
+    trigger('expiresOn');
+  }
+
+  return (
+    <View style={[styles.fields, isSaving && styles.saving]}>
+      <View style={styles.columns}>
+        <FormTextField
+          {...NAME_INPUT_PROPS}
+          control={control}
+          name="firstName"
+          label={t('cards.fields.firstName')}
+          autoFocus={isInitiallyBlank}
+          readOnly={isReadOnly}
+          onSubmitEditing={() => setFocus('lastName')}
+          style={columnStyle}
+        />
+        <FormTextField
+          {...NAME_INPUT_PROPS}
+          control={control}
+          name="lastName"
+          label={t('cards.fields.lastName')}
+          readOnly={isReadOnly}
+          onSubmitEditing={() => setFocus('number')}
+          style={columnStyle}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="number"
+        label={t('cards.fields.number')}
+        inputMode="numeric"
+        autoComplete="off"
+        enterKeyHint="done"
+        readOnly={isReadOnly}
+      />
+      {suggestedNumber !== undefined && values.number === '' && (
+        <ChipGroup>
+          <Chip
+            label={t('cards.useNextNumber', {number: suggestedNumber})}
+            leadingIcon="arrowUp"
+            onPress={() =>
+              setValue('number', suggestedNumber, {shouldValidate: true})
+            }
+          />
+        </ChipGroup>
+      )}
+      <SegmentedControl
+        label={t('cards.fields.state')}
+        options={CARD_STATES.map(value => ({
+          value,
+          label: t(`cards.states.${value}`),
+        }))}
+        value={values.state}
+        isDisabled={isReadOnly}
+        onChange={state => setValue('state', state)}
+      />
+      <View style={styles.columns}>
+        <DateTimeField
+          mode="date"
+          label={t('cards.fields.validFrom')}
+          placeholder={t('cards.validNow')}
+          value={values.validFrom}
+          isReadOnly={isReadOnly}
+          onChange={date => setDate('validFrom', date)}
+          onClear={() => setDate('validFrom', null)}
+          style={columnStyle}
+        />
+        <DateTimeField
+          mode="date"
+          label={t('cards.fields.expiresOn')}
+          placeholder={t('cards.neverExpires')}
+          value={values.expiresOn}
+          error={getFieldErrorText(t, errors.expiresOn)}
+          hint={
+            values.expiresOn !== null && values.expiresOn < getSiteDate()
+              ? t('cards.pastExpiry')
+              : undefined
+          }
+          isReadOnly={isReadOnly}
+          onChange={date => setDate('expiresOn', date)}
+          onClear={() => setDate('expiresOn', null)}
+          style={columnStyle}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="accessLevelIds"
+        render={({field, fieldState}) => (
+          <LevelField
+            levelIds={field.value}
+            error={getFieldErrorText(t, fieldState.error)}
+            isReadOnly={isReadOnly}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <PinField
+        methods={methods}
+        hasPin={hasPin}
+        isPinRemoved={values.isPinRemoved}
+        isReadOnly={isReadOnly}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: spacing.md},
+  // Input during the request would not be part of what is saved.
+  saving: {pointerEvents: 'none'},
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 10,
+    rowGap: spacing.md,
+  },
+  column: {flexGrow: 1},
+});

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {CARD_STATES, type CardFilter} from '../../domain/card';
+import {Chip, ChipRow, SearchField} from '../common';
+import {FixedContent} from '../layout';
+
+type Props = {filter: CardFilter; onChange: (filter: CardFilter) => void};
+
+export function CardFilters({filter, onChange}: Props) {
+  const {t} = useTranslation();
+  return (
+    <FixedContent>
+      <SearchField
+        label={t('cards.search')}
+        value={filter.search ?? ''}
+        onChangeText={search => onChange({...filter, search})}
+      />
+      <ChipRow>
+        {[undefined, ...CARD_STATES].map(state => (
+          <Chip
+            key={state ?? 'all'}
+            label={t(state ? `cards.states.${state}` : 'common.all')}
+            isSelected={state === filter.state}
+            onPress={() => onChange({...filter, state})}
+          />
+        ))}
+      </ChipRow>
+    </FixedContent>
+  );
+}

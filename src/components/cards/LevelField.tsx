@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {useIsPermitted} from '../../session/sessionScope';
+import {AppText, Chip, ChipGroup, Field} from '../common';
+import {LevelPickerSheet} from './LevelPickerSheet';
+import {useLevelNames} from './useLevelNames';
+
+type Props = {
+  levelIds: string[];
+  error: string | undefined;
+  isReadOnly: boolean;
+  onChange: (levelIds: string[]) => void;
+};
+
+export function LevelField({levelIds, error, isReadOnly, onChange}: Props) {
+  const {t} = useTranslation();
+  const getLevelName = useLevelNames();
+  const canAssign = useIsPermitted('levels.assign');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const label = t('cards.fields.accessLevelIds');
+  const emptyHint = levelIds.length === 0 ? t('cards.levels.none') : undefined;
+
+  function toggleLevel(levelId: string) {
+    onChange(
+      levelIds.includes(levelId)
+        ? levelIds.filter(id => id !== levelId)
+        : [...levelIds, levelId],
+    );
+  }
+
+  if (isReadOnly || !canAssign) {
+    return (
+      <Field
+        label={label}
+        error={error}
+        hint={isReadOnly ? emptyHint : t('cards.levels.notPermitted')}
+      >
+        <AppText>
+          {levelIds.map(getLevelName).join(', ') || t('cards.levels.noLevels')}
+        </AppText>
+      </Field>
+    );
+  }
+  return (
+    <>
+      <Field label={label} error={error} hint={emptyHint}>
+        <ChipGroup>
+          {levelIds.map(levelId => (
+            <Chip
+              key={levelId}
+              label={getLevelName(levelId)}
+              accessibilityLabel={t('common.remove', {
+                name: getLevelName(levelId),
+              })}
+              trailingIcon="close"
+              isSelected
+              onPress={() => toggleLevel(levelId)}
+            />
+          ))}
+          <Chip
+            label={t('cards.levels.add')}
+            accessibilityLabel={t('cards.levels.addLabel')}
+            leadingIcon="add"
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsPickerOpen(true);
+            }}
+          />
+        </ChipGroup>
+      </Field>
+      <LevelPickerSheet
+        isVisible={isPickerOpen}
+        levelIds={levelIds}
+        onToggle={toggleLevel}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

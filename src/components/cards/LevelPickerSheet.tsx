@@ -1,0 +1,96 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAccessLevels} from '../../queries/accessLevels';
+import {matchesSearch} from '../../utils/text';
+import {
+  BottomSheet,
+  Button,
+  EmptyState,
+  GroupedList,
+  IconBadge,
+  ListRow,
+  NoResultsState,
+  QueryPlaceholder,
+  SearchField,
+} from '../common';
+import {FixedContent} from '../layout';
+
+type Props = {
+  isVisible: boolean;
+  levelIds: string[];
+  onToggle: (levelId: string) => void;
+  onClose: () => void;
+};
+
+export function LevelPickerSheet({isVisible, onClose, ...listProps}: Props) {
+  const {t} = useTranslation();
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('cards.fields.accessLevelIds')}
+      hasOwnList
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <LevelChecklist {...listProps} />
+    </BottomSheet>
+  );
+}
+
+function LevelChecklist({
+  levelIds,
+  onToggle,
+}: Pick<Props, 'levelIds' | 'onToggle'>) {
+  const {t} = useTranslation();
+  const levelsQuery = useAccessLevels();
+  const levels = levelsQuery.data;
+  const [search, setSearch] = useState('');
+  const sections = useMemo(
+    () => [
+      {
+        key: 'levels',
+        items: (levels ?? []).filter(({name}) => matchesSearch(name, search)),
+      },
+    ],
+    [levels, search],
+  );
+
+  if (levels === undefined) {
+    return (
+      <FixedContent>
+        <QueryPlaceholder query={levelsQuery} />
+      </FixedContent>
+    );
+  }
+  if (levels.length === 0) {
+    return (
+      <EmptyState
+        icon="key"
+        {...t('cards.levels.empty', {returnObjects: true})}
+      />
+    );
+  }
+  return (
+    <>
+      <FixedContent>
+        <SearchField
+          label={t('cards.levels.search')}
+          value={search}
+          onChangeText={setSearch}
+        />
+      </FixedContent>
+      <GroupedList
+        sections={sections}
+        renderRow={level => (
+          <ListRow
+            title={level.name}
+            leading={<IconBadge icon="key" />}
+            toggle={{role: 'checkbox', isChecked: levelIds.includes(level.id)}}
+            onPress={() => onToggle(level.id)}
+          />
+        )}
+        ListEmptyComponent={<NoResultsState onClear={() => setSearch('')} />}
+      />
+    </>
+  );
+}

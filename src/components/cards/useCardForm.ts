@@ -1,0 +1,78 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import type {Card} from '../../api/cards';
+import {
+  cardFormSchema,
+  createFormBase,
+  listChangedFields,
+  mergeFormValues,
+  type CardFormBase,
+  type CardFormValues,
+} from '../../domain/cardForm';
+import {useKeptDraft, useOpenDraft} from '../../hooks/useDraft';
+
+export type CardForm = ReturnType<typeof useCardForm>;
+
+/** Holds the operator's input and the revision that it started from. `card` is the latest version, or undefined for a new card. */
+export function useCardForm(card: Card | undefined) {
+  const draftName = `card:${card?.id ?? 'new'}` as const;
+  const keptDraft = useKeptDraft(draftName);
+  const [base, setBase] = useState(keptDraft?.base ?? createFormBase(card));
+  const [photoChange, setPhotoChange] = useState(keptDraft?.photoChange);
+  const methods = useForm<CardFormValues>({
+    resolver: yupResolver(cardFormSchema),
+    defaultValues: keptDraft?.values ?? base.values,
+  });
+  const values = useWatch({
+    control: methods.control,
+    compute: currentValues => currentValues,
+  });
+
+  const hasFieldChanges = listChangedFields(base.values, values).length > 0;
+  const hasUnsavedChanges = hasFieldChanges || photoChange !== undefined;
+  const isOutdated = card !== undefined && card.revision > base.revision;
+
+  function restartFrom(nextBase: CardFormBase, nextValues = nextBase.values) {
+    setBase(nextBase);
+    methods.reset(nextValues);
+  }
+
+  /** Keeps the operator's edits on top of a newer version of the card. */
+  function mergeWith(latestCard: Card) {
+    const latest = createFormBase(latestCard);
+    restartFrom(
+      latest,
+      mergeFormValues(base.values, methods.getValues(), latest.values),
+    );
+  }
+
+  const adoptLatestCard = useEffectEvent(() => card && mergeWith(card));
+  useEffect(() => {
+    if (isOutdated && !hasFieldChanges) {
+      adoptLatestCard();
+    }
+  }, [isOutdated, hasFieldChanges]);
+
+  useOpenDraft(
+    draftName,
+    useMemo(
+      () => (hasUnsavedChanges ? {base, values, photoChange} : undefined),
+      [hasUnsavedChanges, base, values, photoChange],
+    ),
+  );
+
+  return {
+    methods,
+    base,
+    values,
+    photoChange,
+    setPhotoChange,
+    hasFieldChanges,
+    hasUnsavedChanges,
+    hasConflict: isOutdated && hasFieldChanges,
+    isRestored: keptDraft !== undefined && keptDraft.base === base,
+    restartFrom,
+    mergeWith,
+  };
+}

@@ -1,0 +1,90 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSharedValue} from 'react-native-reanimated';
+import {createInitialFraming} from '../../domain/badgePhoto';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsWideLayout} from '../../hooks/useLayout';
+import type {PickedPhoto} from '../../services/photos';
+import {colors, spacing} from '../../theme';
+import {AppText, Button, IconButton} from '../common';
+import {ScreenColumn, ScreenHeader} from '../layout';
+import {CropSquare} from './CropSquare';
+import {PhotoFailureNotice} from './PhotoFailureNotice';
+import type {PhotoCapture} from './usePhotoCapture';
+import {ZoomControl} from './ZoomControl';
+
+type Props = {photo: PickedPhoto; capture: PhotoCapture};
+
+/**
+ * Replaces the editor's content instead of opening a modal, which iOS cannot present
+ * while its picker closes. Give it a `key` per photo, so that the framing starts anew.
+ */
+export function CropView({photo, capture}: Props) {
+  const {t} = useTranslation();
+  const {width, height} = useWindowDimensions();
+  const isLandscapePhone = !useIsWideLayout() && width > height;
+  const framing = useSharedValue(createInitialFraming(photo));
+  usePreventRemove(true, capture.cancelCapture);
+  useAnnouncement(t('photo.title'));
+
+  return (
+    <ScreenColumn>
+      <ScreenHeader
+        title={t('photo.title')}
+        backIcon="close"
+        onBack={capture.cancelCapture}
+        actions={
+          <IconButton
+            icon="gallery"
+            label={t('photo.choose')}
+            onPress={() => capture.pickPhoto('gallery')}
+          />
+        }
+      />
+      <View style={[styles.body, isLandscapePhone && styles.landscapeBody]}>
+        <View style={styles.flexible}>
+          <CropSquare photo={photo} framing={framing} />
+        </View>
+        <View style={[styles.controls, isLandscapePhone && styles.flexible]}>
+          {capture.failure === null && (
+            <AppText color={colors.foregroundSecondary} isCentered>
+              {t('photo.framingHint')}
+            </AppText>
+          )}
+          <PhotoFailureNotice capture={capture} />
+          <ZoomControl photo={photo} framing={framing} />
+          <View style={styles.buttons}>
+            <Button
+              label={t('photo.retake')}
+              icon="camera"
+              variant="secondary"
+              onPress={() => capture.pickPhoto('camera')}
+              style={styles.flexible}
+            />
+            <Button
+              label={t('photo.use')}
+              icon="check"
+              isBusy={capture.isBusy}
+              onPress={() => capture.confirmCrop(photo, framing.get())}
+              style={styles.flexible}
+            />
+          </View>
+        </View>
+      </View>
+    </ScreenColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flex: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  landscapeBody: {flexDirection: 'row'},
+  flexible: {flex: 1},
+  controls: {justifyContent: 'center', gap: spacing.md},
+  buttons: {flexDirection: 'row', gap: 10, paddingTop: spacing.md},
+});

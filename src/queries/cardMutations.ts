@@ -1,0 +1,80 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {hasErrorCode} from '../api/apiError';
+import {removeCardPhoto, setCardPhoto} from '../api/cardPhotos';
+import {
+  createCard,
+  deleteCard,
+  replaceCard,
+  updateCard,
+  type Card,
+} from '../api/cards';
+import type {CardInput} from '../domain/cardForm';
+import {useApi} from '../session/sessionScope';
+import {CARDS_QUERY_KEY, getCardQueryKey} from './cards';
+import {reloadQueries} from './queryClient';
+
+/** Also reloads after a success, because the sync status can change before the response arrives. */
+function useCardCacheUpdates() {
+  const queryClient = useQueryClient();
+  const reloadCards = () =>
+    reloadQueries(queryClient, {queryKey: CARDS_QUERY_KEY});
+
+  return {
+    onSuccess(card: Card | void) {
+      if (card) {
+        queryClient.setQueryData(getCardQueryKey(card.id), card);
+      }
+      reloadCards();
+    },
+    onError: (error: Error) =>
+      hasErrorCode(error, 'REVISION_CONFLICT', 'NOT_FOUND')
+        ? reloadCards()
+        : undefined,
+  };
+}
+
+/** Creates a card when `cardId` is undefined. */
+export function useSaveCard(cardId: string | undefined) {
+  const api = useApi();
+  return useMutation({
+    ...useCardCacheUpdates(),
+    mutationFn: ({input, revision}: {input: CardInput; revision: number}) =>
+      cardId === undefined
+        ? createCard(api, input)
+        : updateCard(api, cardId, {...input, revision}),
+  });
+}
+
+/** A `jpegBase64` of null removes the photo. */
+export function useSaveCardPhoto() {
+  const api = useApi();
+  return useMutation({
+    ...useCardCacheUpdates(),
+    mutationFn: ({
+      cardId,
+      jpegBase64,
+    }: {
+      cardId: string;
+      jpegBase64: string | null;
+    }): Promise<Card | void> =>
+      jpegBase64 === null
+        ? removeCardPhoto(api, cardId)
+        : setCardPhoto(api, cardId, jpegBase64),
+  });
+}
+
+export function useReplaceCard({id, revision}: Card) {
+  const api = useApi();
+  return useMutation({
+    ...useCardCacheUpdates(),
+    mutationFn: (number: string) => replaceCard(api, id, {number, revision}),
+  });
+}
+
+export function useDeleteCard(cardId: string) {
+  const api = useApi();
+  return useMutation({
+    ...useCardCacheUpdates(),
+    mutationFn: () => deleteCard(api, cardId),
+  });
+}

@@ -1,0 +1,83 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Card} from '../../api/cards';
+import {CardFilters, CardList} from '../../components/cards';
+import {EmptyState, IconButton, NoResultsState} from '../../components/common';
+import {AreaScreen, ScrollContent} from '../../components/layout';
+import type {CardFilter} from '../../domain/card';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useArea} from '../../navigation/areaContext';
+import {useCardSearch} from '../../queries/cards';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+
+type Props = {filter: CardFilter; onFilterChange: (filter: CardFilter) => void};
+
+export function CardListScreen({filter, onFilterChange}: Props) {
+  const {t} = useTranslation();
+  const {openDetail, selectedRoute} = useArea();
+  const isOnline = useIsOnline();
+  const canEdit = useIsPermitted('cards.edit');
+  const search = useDebouncedValue(filter.search);
+  const cardSearch = useCardSearch({search, state: filter.state});
+  const isFiltered = Boolean(search || filter.search || filter.state);
+  const hasNoCards =
+    !isFiltered && !cardSearch.isOutdated && cardSearch.cards?.length === 0;
+
+  const openEditor = useCallback(
+    (card?: Card) =>
+      openDetail({name: 'CardEditor', params: {cardId: card?.id}}),
+    [openDetail],
+  );
+  const createAction = {
+    label: t('cards.empty.action'),
+    icon: 'add',
+    isDisabled: !isOnline,
+    onPress: openEditor,
+  } as const;
+
+  return (
+    <AreaScreen
+      title={t('cards.title')}
+      actions={
+        canEdit && (
+          <>
+            <IconButton
+              icon="add"
+              variant="primary"
+              label={t('cards.add')}
+              isDisabled={!isOnline}
+              onPress={openEditor}
+            />
+          </>
+        )
+      }
+    >
+      {hasNoCards ? (
+        <ScrollContent onRefresh={cardSearch.refetch}>
+          <EmptyState
+            icon="card"
+            title={t('cards.empty.title')}
+            message={t('cards.empty.message')}
+            action={canEdit ? createAction : undefined}
+          />
+        </ScrollContent>
+      ) : (
+        <>
+          <CardFilters filter={filter} onChange={onFilterChange} />
+          <CardList
+            filterKey={`${filter.state} ${search}`}
+            cardSearch={cardSearch}
+            selectedCardId={
+              selectedRoute?.name === 'CardEditor'
+                ? selectedRoute.params.cardId
+                : undefined
+            }
+            noResults={<NoResultsState onClear={() => onFilterChange({})} />}
+            onPress={openEditor}
+          />
+        </>
+      )}
+    </AreaScreen>
+  );
+}
