@@ -6,6 +6,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {NavigationRail, TabBar} from '../components/layout';
+import {LockdownBanner} from '../components/lockdown';
 import {useKeptDraft} from '../hooks/useDraft';
 import {useIsWideLayout} from '../hooks/useLayout';
 import {useStores} from '../stores';
@@ -34,6 +35,7 @@ export function SignedInNavigator() {
         edges={isWide ? undefined : ['top', 'left', 'right']}
         style={styles.safeArea}
       >
+        <LockdownBanner />
         <Tabs.Navigator
           tabBar={isWide ? renderNavigationRail : renderTabBar}
           safeAreaInsets={{top: 0, right: 0, bottom: 0, left: 0}}

@@ -1,6 +1,9 @@
 import type {ComponentType} from 'react';
 import {CardsArea} from '../screens/cards/CardsArea';
+import {DoorsArea} from '../screens/doors/DoorsArea';
+import {ElevatorsArea} from '../screens/elevators/ElevatorsArea';
 import {HomeArea} from '../screens/home/HomeArea';
+import {IntrusionArea} from '../screens/intrusion/IntrusionArea';
 import {SettingsArea} from '../screens/settings/SettingsArea';
 import {VideoArea} from '../screens/video/VideoArea';
 import type {AreaName} from './routes';
@@ -8,7 +11,10 @@ import type {AreaName} from './routes';
 export const COMPONENT_BY_AREA_NAME: Partial<Record<AreaName, ComponentType>> =
   {
     Home: HomeArea,
+    Doors: DoorsArea,
+    Elevators: ElevatorsArea,
     Cards: CardsArea,
     Video: VideoArea,
+    Intrusion: IntrusionArea,
     Settings: SettingsArea,
   };

@@ -1,5 +1,9 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
+import {DoorDetailScreen} from '../screens/doors/DoorDetailScreen';
+import {DoorResultsScreen} from '../screens/doors/DoorResultsScreen';
+import {CabDetailScreen} from '../screens/elevators/CabDetailScreen';
+import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
 import {ServersScreen} from '../screens/settings/ServersScreen';
 import {VideoPlayerScreen} from '../screens/video/VideoPlayerScreen';
 import type {AreaStackParamList} from './routes';
@@ -9,6 +13,10 @@ export const Stack = createNativeStackNavigator<AreaStackParamList>();
 export function renderDetailScreens() {
   return (
     <>
+      <Stack.Screen name="DoorDetail" component={DoorDetailScreen} />
+      <Stack.Screen name="DoorResults" component={DoorResultsScreen} />
+      <Stack.Screen name="CabDetail" component={CabDetailScreen} />
+      <Stack.Screen name="Lockdown" component={LockdownScreen} />
       <Stack.Screen name="Servers" component={ServersScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
       <Stack.Screen name="CardEditor" component={CardEditorScreen} />

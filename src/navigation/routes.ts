@@ -3,6 +3,10 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 /** Screens that open over a list. Every area's stack has all of them, so Back always returns to the opener. */
 export type DetailParamList = {
+  DoorDetail: {doorId: string};
+  DoorResults: {commandId: string};
+  CabDetail: {cabId: string};
+  Lockdown: {siteId: string} | undefined;
   Servers: undefined;
   /** Without `cardId`, creates a card. */
   CardEditor: {cardId?: string};

@@ -1,11 +1,15 @@
 import {useLiveCards} from './useLiveCards';
+import {useLiveCommands} from './useLiveCommands';
 import {useLiveDashboard} from './useLiveDashboard';
+import {useLiveEquipment} from './useLiveEquipment';
 import {useLiveSession} from './useLiveSession';
 
 /** Keeps the query cache current for the whole session, whichever screen is open. */
 export function LiveUpdates() {
   useLiveSession();
   useLiveDashboard();
+  useLiveEquipment();
+  useLiveCommands();
   useLiveCards();
   return null;
 }

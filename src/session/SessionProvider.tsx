@@ -8,6 +8,7 @@ import {createConnection} from '../realtime/connection';
 import {LiveUpdates} from '../realtime/LiveUpdates';
 import {useServices} from '../services/services';
 import {useStores} from '../stores';
+import {createCommandsStore} from '../stores/commandsStore';
 import type {Session, SessionCredentials} from '../stores/sessionStore';
 import {getAccountKey, useSessionManager} from './sessionManager';
 import {
@@ -40,6 +41,7 @@ export function SessionProvider({session, credentials, children}: Props) {
         credentials,
         onSessionEnded,
       }),
+      commandsStore: createCommandsStore(),
       getServerTime: () =>
         Date.now() + (sessionStore.getState().session?.clockOffsetMs ?? 0),
     };

@@ -219,6 +219,7 @@ export function createSessionManager(
       stores.session.getState().session?.serverId === serverId &&
       endSession('signedOut');
     stores.servers.getState().deleteServer(serverId);
+    stores.favorites.getState().deleteServerFavorites(serverId);
     await endOfSession;
   }
 

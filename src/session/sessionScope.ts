@@ -3,6 +3,7 @@ import type {Permission} from '../api/types';
 import {isPermitted} from '../domain/capabilities';
 import type {Connection} from '../realtime/connection';
 import {useServersStore} from '../stores';
+import type {CommandsStore} from '../stores/commandsStore';
 import type {Session, SessionCredentials} from '../stores/sessionStore';
 import {createRequiredContext} from '../utils/requiredContext';
 
@@ -11,6 +12,7 @@ export type SessionScope = {
   credentials: SessionCredentials;
   api: ApiClient;
   connection: Connection;
+  commandsStore: CommandsStore;
   /** Epoch milliseconds on the server's clock, whatever the device's clock says. */
   getServerTime: () => number;
 };

@@ -2,6 +2,7 @@ import {useStore} from 'zustand';
 import type {Services} from '../services/services';
 import {createRequiredContext} from '../utils/requiredContext';
 import {createDraftsStore} from './draftsStore';
+import {createFavoritesStore} from './favoritesStore';
 import {createServersStore, type ServersState} from './serversStore';
 import {createSessionStore, type SessionState} from './sessionStore';
 import {createSettingsStore, type SettingsState} from './settingsStore';
@@ -13,6 +14,7 @@ export function createStores({settingsStorage}: Services) {
     servers: createServersStore(settingsStorage),
     settings: createSettingsStore(settingsStorage),
     session: createSessionStore(settingsStorage),
+    favorites: createFavoritesStore(settingsStorage),
     drafts: createDraftsStore(),
     toast: createToastStore(),
   };
@@ -24,9 +26,12 @@ export async function hydrateStores({
   servers,
   settings,
   session,
+  favorites,
 }: Stores): Promise<void> {
   await Promise.all(
-    [servers, settings, session].map(store => store.persist.rehydrate()),
+    [servers, settings, session, favorites].map(store =>
+      store.persist.rehydrate(),
+    ),
   );
 }
 

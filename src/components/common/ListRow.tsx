@@ -10,6 +10,7 @@ import {Touchable} from './Touchable';
 type Props = {
   title: string;
   subtitle?: string;
+  subtitleColor?: string;
   /** An IconBadge or a photo. */
   leading?: ReactNode;
   /** Content inside the pressable area, such as a StatusPill. */
@@ -29,6 +30,7 @@ type Props = {
 export function ListRow({
   title,
   subtitle,
+  subtitleColor = colors.foregroundSecondary,
   leading,
   trailing,
   action,
@@ -47,11 +49,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText
-            variant="secondary"
-            color={colors.foregroundSecondary}
-            numberOfLines={2}
-          >
+          <AppText variant="secondary" color={subtitleColor} numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

@@ -1,13 +1,19 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Section} from '../../components/common';
+import {AttentionDoors, FavoriteDoors} from '../../components/doors';
 import {HomeHeader, TaskGrid} from '../../components/home';
 import {
   OfflineBanner,
   ScreenColumn,
   ScrollContent,
 } from '../../components/layout';
+import {LockdownButton} from '../../components/lockdown';
+import {useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
 import {useDashboardCounts} from '../../queries/dashboard';
+import {useIsPermitted} from '../../session/sessionScope';
+import {spacing} from '../../theme';
 
 const MAX_WIDTH = 1100;
 
@@ -22,16 +28,35 @@ export function HomeArea() {
 function HomeScreen() {
   const {t} = useTranslation();
   const {refetch} = useDashboardCounts();
+  const isWide = useIsWideLayout();
+  const mayViewDoors = useIsPermitted('doors.view');
 
   return (
     <ScreenColumn maxWidth={MAX_WIDTH}>
       <HomeHeader />
       <OfflineBanner />
       <ScrollContent onRefresh={refetch}>
-        <Section title={t('home.tasks')}>
-          <TaskGrid />
-        </Section>
+        <View style={isWide ? styles.columns : styles.column}>
+          <View style={isWide && styles.taskColumn}>
+            <Section title={t('home.tasks')} action={<LockdownButton />}>
+              <TaskGrid />
+            </Section>
+          </View>
+          {mayViewDoors && (
+            <View style={[styles.column, isWide && styles.doorColumn]}>
+              {isWide && <AttentionDoors />}
+              <FavoriteDoors />
+            </View>
+          )}
+        </View>
       </ScrollContent>
     </ScreenColumn>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row', gap: spacing.xl},
+  column: {gap: spacing.md},
+  taskColumn: {flex: 3},
+  doorColumn: {flex: 2},
+});

@@ -1,0 +1,6 @@
+export {ACTION_ICONS} from './actionIcons';
+export {CommandFailures} from './CommandFailures';
+export {CommandRow} from './CommandRow';
+export {CommandSheet} from './CommandSheet';
+export {ControlNotice} from './ControlNotice';
+export {ItemPlaceholder} from './ItemPlaceholder';

@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {CommandAction} from '../../domain/commands';
+import {ACTION_ICONS} from '../commands';
+import {Button} from '../common';
+
+const SECONDARY_ACTIONS: CommandAction[] = [
+  'lock',
+  'unlock',
+  'unlockTimed',
+  'returnToSchedule',
+];
+
+type Props = {
+  /** For several doors: lower buttons, and no momentary unlock. */
+  isCompact?: boolean;
+  pendingAction?: CommandAction;
+  isActionAvailable: (action: CommandAction) => boolean;
+  onChoose: (action: CommandAction) => void;
+};
+
+/** A pending action leaves the others enabled, so that Lock never waits for an Unlock. */
+export function DoorActionGrid({
+  isCompact,
+  pendingAction,
+  isActionAvailable,
+  onChoose,
+}: Props) {
+  const {t} = useTranslation();
+  const actions: CommandAction[] = isCompact
+    ? SECONDARY_ACTIONS
+    : ['unlockMomentary', ...SECONDARY_ACTIONS];
+
+  return (
+    <View style={styles.grid}>
+      {actions.map(action => {
+        const isPrimary = action === 'unlockMomentary';
+        const isBusy = action === pendingAction;
+        return (
+          <Button
+            key={action}
+            label={t(
+              `commands.actions.${action}.${isBusy ? 'pending' : 'label'}`,
+            )}
+            icon={
+              action === 'returnToSchedule' ? undefined : ACTION_ICONS[action]
+            }
+            variant={isPrimary ? 'primary' : 'secondary'}
+            isCompact={isCompact}
+            isBusy={isBusy}
+            isDisabled={!isActionAvailable(action)}
+            onPress={() => onChoose(action)}
+            style={isPrimary ? styles.fullWidth : styles.halfWidth}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  fullWidth: {width: '100%'},
+  halfWidth: {flexGrow: 1, flexBasis: '40%'},
+});

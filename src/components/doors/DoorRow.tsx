@@ -1,0 +1,66 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Door} from '../../domain/doors';
+import {useServerTime} from '../../hooks/useServerTime';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useTargetCommand} from '../../queries/commands';
+import {joinDetails} from '../../utils/text';
+import {CommandRow} from '../commands';
+import {IconBadge, StatusPill} from '../common';
+import {CountdownPill} from './CountdownPill';
+import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
+
+type Props = {
+  door: Door;
+  onPress: (doorId: string) => void;
+  onLongPress?: (doorId: string) => void;
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
+  isHighlighted?: boolean;
+};
+
+export const DoorRow = memo(
+  ({door, onPress, onLongPress, isSelected, isHighlighted}: Props) => {
+    const {t} = useTranslation();
+    const {formatRecentTime} = useFormatter();
+    const command = useTargetCommand('door', door.id);
+    useServerTime();
+    const isSelectable = isSelected !== undefined;
+
+    return (
+      <CommandRow
+        command={command}
+        title={door.name}
+        subtitle={joinDetails(
+          door.siteName,
+          formatRecentTime(door.updatedAt),
+          door.isOverridden && t('doors.overridden'),
+        )}
+        leading={
+          !isSelectable && (
+            <IconBadge {...APPEARANCE_BY_DOOR_STATE[door.state]} />
+          )
+        }
+        trailing={<DoorStatePill door={door} />}
+        toggle={
+          isSelectable ? {role: 'checkbox', isChecked: isSelected} : undefined
+        }
+        isHighlighted={isHighlighted}
+        onPress={() => onPress(door.id)}
+        onLongPress={onLongPress && (() => onLongPress(door.id))}
+      />
+    );
+  },
+);
+
+export function DoorStatePill({door: {state, unlockUntil}}: {door: Door}) {
+  const {t} = useTranslation();
+  return state === 'unlockedTimed' && unlockUntil ? (
+    <CountdownPill unlockUntil={unlockUntil} />
+  ) : (
+    <StatusPill
+      label={t(`doors.states.${state}`)}
+      tone={APPEARANCE_BY_DOOR_STATE[state].tone}
+    />
+  );
+}

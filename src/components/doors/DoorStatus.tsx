@@ -1,0 +1,71 @@
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import type {Door} from '../../domain/doors';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useLastContactTime} from '../../queries/lastContact';
+import {useIsOnline} from '../../realtime/hooks';
+import {joinDetails} from '../../utils/text';
+import {Skeleton, SkeletonBlock, StatusPill} from '../common';
+import {CountdownPill} from './CountdownPill';
+import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
+import {StatusPanel} from './StatusPanel';
+
+export function DoorStatus({door}: {door: Door}) {
+  const {t} = useTranslation();
+  const {formatTimeAndDate} = useFormatter();
+  const isOnline = useIsOnline();
+  const lastContactTime = useLastContactTime();
+  const {icon, tone} = APPEARANCE_BY_DOOR_STATE[door.state];
+  const {unlockUntil} = door;
+
+  const liveDetails = joinDetails(
+    door.siteName,
+    getModeText(t, door),
+    unlockUntil
+      ? t('doors.until', {time: formatTimeAndDate(unlockUntil)})
+      : t('doors.since', {time: formatTimeAndDate(door.updatedAt)}),
+  );
+  const cachedDetails = joinDetails(
+    t('doors.lastKnownState'),
+    lastContactTime !== undefined && formatTimeAndDate(lastContactTime),
+  );
+
+  return (
+    <StatusPanel
+      icon={icon}
+      tone={isOnline ? tone : 'neutral'}
+      title={t(`doors.states.${door.state}`)}
+      details={isOnline ? liveDetails : cachedDetails}
+    >
+      {unlockUntil ? (
+        <CountdownPill unlockUntil={unlockUntil} />
+      ) : (
+        door.isOverridden && (
+          <StatusPill tone="warning" label={t('doors.scheduleOverridden')} />
+        )
+      )}
+    </StatusPanel>
+  );
+}
+
+function getModeText(t: TFunction, door: Door): string | undefined {
+  if (door.isLockedDown) {
+    return t('doors.lockedDown');
+  }
+  if (door.isOverridden) {
+    return undefined;
+  }
+  return door.unlockScheduleName === null
+    ? t('doors.onSchedule')
+    : t('doors.onNamedSchedule', {name: door.unlockScheduleName});
+}
+
+export function DoorSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={206} />
+      <SkeletonBlock height={50} />
+      <SkeletonBlock height={110} />
+    </Skeleton>
+  );
+}

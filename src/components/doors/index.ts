@@ -1,0 +1,9 @@
+export {DoorControls} from './DoorControls';
+export {DoorFilters} from './DoorFilters';
+export {DoorList} from './DoorList';
+export {DoorResultList} from './DoorResultList';
+export {DoorRow} from './DoorRow';
+export {DoorSkeleton, DoorStatus} from './DoorStatus';
+export {AttentionDoors, FavoriteDoors} from './HomeDoors';
+export {SelectionControls} from './SelectionControls';
+export {StatusPanel} from './StatusPanel';

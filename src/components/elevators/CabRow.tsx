@@ -1,0 +1,50 @@
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import type {Tone} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import {IconBadge, ListRow, StatusPill} from '../common';
+
+type Props = {
+  cab: Schemas['ElevatorCab'];
+  isHighlighted: boolean;
+  onPress: () => void;
+};
+
+export function CabRow({cab, isHighlighted, onPress}: Props) {
+  const {t} = useTranslation();
+  const summary = summarizeFloors(t, cab.floors);
+  const overriddenCount = cab.floors.filter(floor => floor.isOverridden).length;
+  return (
+    <ListRow
+      title={cab.name}
+      subtitle={joinDetails(
+        cab.siteName,
+        t('elevators.floorCount', {count: cab.floors.length}),
+        overriddenCount > 0 &&
+          t('elevators.overriddenCount', {count: overriddenCount}),
+      )}
+      leading={<IconBadge icon="elevator" tone={summary.tone} />}
+      trailing={<StatusPill {...summary} />}
+      isHighlighted={isHighlighted}
+      onPress={onPress}
+    />
+  );
+}
+
+function summarizeFloors(
+  t: TFunction,
+  floors: Schemas['Floor'][],
+): {label: string; tone: Tone} {
+  const offlineCount = floors.filter(floor => floor.isOffline).length;
+  const freeCount = floors.filter(floor => floor.isFree).length;
+  if (offlineCount > 0) {
+    return {
+      label: t('elevators.offlineCount', {count: offlineCount}),
+      tone: 'neutral',
+    };
+  }
+  return freeCount > 0
+    ? {label: t('elevators.freeCount', {count: freeCount}), tone: 'open'}
+    : {label: t('elevators.states.secured'), tone: 'secure'};
+}

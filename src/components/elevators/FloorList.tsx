@@ -1,0 +1,143 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {useActionAvailability} from '../../queries/commands';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {spacing} from '../../theme';
+import {CommandFailures, CommandSheet, ControlNotice} from '../commands';
+import {Button, GroupedList, Section, SegmentedControl} from '../common';
+import {FloorRow} from './FloorRow';
+
+const FLOOR_ACTIONS = ['setFree', 'setSecured', 'returnToSchedule'] as const;
+
+const STATE_BY_ACTION = {
+  setFree: 'free',
+  setSecured: 'secured',
+  returnToSchedule: 'schedule',
+} as const;
+
+/** Without `floor`, the action applies to all floors. */
+type FloorChoice = {
+  action: (typeof FLOOR_ACTIONS)[number];
+  floor?: Schemas['Floor'];
+};
+
+type Props = {cab: Schemas['ElevatorCab']; onRefresh: () => Promise<unknown>};
+
+export function FloorList({cab, onRefresh}: Props) {
+  const {t} = useTranslation();
+  const [choice, setChoice] = useState<FloorChoice | null>(null);
+  const mayControl = useIsPermitted('elevators.control');
+  const isOnline = useIsOnline();
+  const reachableFloors = cab.floors.filter(floor => !floor.isOffline);
+  const {isUnlockBlocked, isActionAvailable} =
+    useActionAvailability(reachableFloors);
+  const floorIds = cab.floors.map(floor => floor.id);
+
+  const chooseFloor = useCallback(
+    (floor: Schemas['Floor']) =>
+      setChoice({
+        floor,
+        action: floor.isFree || floor.isLockedDown ? 'setSecured' : 'setFree',
+      }),
+    [],
+  );
+
+  const controls = (
+    <>
+      <CommandFailures targetType="floor" targetIds={floorIds} />
+      {reachableFloors.length < cab.floors.length && (
+        <ControlNotice reason="controllerOffline" />
+      )}
+      {isUnlockBlocked && <ControlNotice reason="lockdown" />}
+      <Section title={t('elevators.allFloors')}>
+        <View style={styles.buttons}>
+          {FLOOR_ACTIONS.map(action => {
+            const label = t(`elevators.states.${STATE_BY_ACTION[action]}`);
+            return (
+              <Button
+                key={action}
+                variant="secondary"
+                label={label}
+                accessibilityLabel={t('elevators.allFloorsAction', {label})}
+                isDisabled={!isActionAvailable(action)}
+                onPress={() => setChoice({action})}
+                style={styles.button}
+              />
+            );
+          })}
+        </View>
+      </Section>
+    </>
+  );
+
+  return (
+    <>
+      <GroupedList
+        sections={[
+          {
+            key: 'floors',
+            title: t('elevators.floorCount', {count: cab.floors.length}),
+            items: cab.floors,
+          },
+        ]}
+        renderRow={floor => (
+          <FloorRow
+            floor={floor}
+            onPress={
+              mayControl && isOnline && !floor.isOffline
+                ? chooseFloor
+                : undefined
+            }
+          />
+        )}
+        onRefresh={onRefresh}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {mayControl ? controls : <ControlNotice reason="viewOnly" />}
+          </View>
+        }
+      />
+      <CommandSheet
+        draft={
+          choice && {
+            targetType: 'floor',
+            targetIds: choice.floor ? [choice.floor.id] : floorIds,
+            targetName: choice.floor
+              ? t('elevators.floorTarget', {
+                  label: choice.floor.label,
+                  name: choice.floor.name,
+                })
+              : t('elevators.allFloorsTarget', {name: cab.name}),
+            action: choice.action,
+          }
+        }
+        isConfirmDisabled={choice !== null && !isActionAvailable(choice.action)}
+        onClose={() => setChoice(null)}
+      >
+        {choice?.floor && (
+          <SegmentedControl
+            label={t('elevators.newState')}
+            options={FLOOR_ACTIONS.map(action => ({
+              value: action,
+              label: t(`elevators.states.${STATE_BY_ACTION[action]}`),
+            }))}
+            value={choice.action}
+            onChange={action => setChoice({...choice, action})}
+          />
+        )}
+        {isUnlockBlocked && choice?.action === 'setFree' && (
+          <ControlNotice reason="lockdown" />
+        )}
+      </CommandSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.md, paddingBottom: spacing.md},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  button: {flexGrow: 1, paddingHorizontal: spacing.sm},
+});

@@ -1,0 +1,74 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {useTargetCommand} from '../../queries/commands';
+import {colors, getToneTint, radii, sizes, toneColors} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import {CommandRow} from '../commands';
+import {AppText} from '../common';
+import {Icon} from '../icons';
+
+const APPEARANCE_BY_STATE = {
+  secured: {icon: 'lock', tone: 'secure'},
+  free: {icon: 'unlock', tone: 'open'},
+  schedule: {icon: 'schedule', tone: 'neutral'},
+  offline: {icon: 'wifiOff', tone: 'neutral'},
+} as const;
+
+type Props = {
+  floor: Schemas['Floor'];
+  /** For a list that mixes the floors of several cabs. */
+  cabName?: string;
+  onPress?: (floor: Schemas['Floor']) => void;
+};
+
+export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
+  const {t} = useTranslation();
+  const command = useTargetCommand('floor', floor.id);
+  const state = floor.isOffline ? 'offline' : floor.state;
+  const {icon, tone: stateTone} = APPEARANCE_BY_STATE[state];
+  const isFreeBySchedule = state === 'schedule' && floor.isFree;
+  const tone = isFreeBySchedule ? 'open' : stateTone;
+  const color =
+    tone === 'neutral' ? colors.foregroundSecondary : toneColors[tone];
+
+  return (
+    <CommandRow
+      command={command}
+      title={floor.name}
+      subtitle={joinDetails(
+        cabName,
+        t(`elevators.states.${state}`),
+        state === 'schedule' &&
+          t(isFreeBySchedule ? 'elevators.freeNow' : 'elevators.cardNeeded'),
+      )}
+      leading={
+        <View style={[styles.label, {backgroundColor: getToneTint(tone)}]}>
+          <AppText
+            variant="bodyStrong"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {floor.label}
+          </AppText>
+        </View>
+      }
+      trailing={<Icon name={icon} color={color} />}
+      onPress={onPress && (() => onPress(floor))}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  label: {
+    minWidth: sizes.rowIcon,
+    maxWidth: sizes.rowIcon * 2,
+    height: sizes.rowIcon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radii.pill,
+  },
+});

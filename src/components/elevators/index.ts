@@ -1,0 +1,3 @@
+export {CabRow} from './CabRow';
+export {FloorList} from './FloorList';
+export {FloorRow} from './FloorRow';

@@ -1,0 +1,115 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  listPartitionActions,
+  type Partition,
+  type PartitionAction,
+} from '../../domain/partitions';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useTargetCommand} from '../../queries/commands';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {colors, getToneTint, spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import {CommandFailures} from '../commands';
+import {
+  AppText,
+  Button,
+  IconBadge,
+  IconButton,
+  Panel,
+  StatusPill,
+} from '../common';
+
+const APPEARANCE_BY_STATE = {
+  armed: {icon: 'shieldCheck', tone: 'secure'},
+  disarmed: {icon: 'shieldOff', tone: 'open'},
+  alarm: {icon: 'alarm', tone: 'critical'},
+  trouble: {icon: 'warning', tone: 'warning'},
+} as const;
+
+type Props = {
+  partition: Partition;
+  onChoose: (action: PartitionAction) => void;
+};
+
+export function PartitionCard({partition, onChoose}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatTimeAndDate} = useFormatter();
+  const command = useTargetCommand('partition', partition.id);
+  const isOnline = useIsOnline();
+  const mayControl = useIsPermitted('intrusion.control');
+  const cameraId = useIsPermitted('video.view') ? partition.cameraId : null;
+  const {name, state} = partition;
+  const {icon, tone} = APPEARANCE_BY_STATE[state];
+  const actions = mayControl ? listPartitionActions(partition, command) : [];
+
+  return (
+    <Panel style={[styles.card, state === 'alarm' && styles.alarmCard]}>
+      <View accessible style={styles.row}>
+        <IconBadge icon={icon} tone={tone} />
+        <View style={styles.fill}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="secondary" color={colors.foregroundSecondary}>
+            {joinDetails(
+              partition.siteName,
+              t('intrusion.since', {
+                time: formatTimeAndDate(partition.updatedAt),
+              }),
+            )}
+          </AppText>
+        </View>
+        <StatusPill label={t(`intrusion.states.${state}`)} tone={tone} />
+      </View>
+      {state === 'trouble' && (
+        <AppText variant="secondary" color={colors.foregroundSecondary}>
+          {t('intrusion.troubleHint')}
+        </AppText>
+      )}
+      <CommandFailures targetType="partition" targetIds={[partition.id]} />
+      {(mayControl || cameraId !== null) && (
+        <View style={styles.row}>
+          {actions.map(action => {
+            const isBusy =
+              command?.status === 'pending' && command.action === action;
+            const label = t(
+              `commands.actions.${action}.${isBusy ? 'pending' : 'label'}`,
+            );
+            return (
+              <Button
+                key={action}
+                variant="secondary"
+                label={label}
+                accessibilityLabel={`${label} ${name}`}
+                isBusy={isBusy}
+                isDisabled={!isOnline || state === 'trouble'}
+                onPress={() => onChoose(action)}
+                style={styles.button}
+              />
+            );
+          })}
+          {cameraId !== null && (
+            <IconButton
+              icon="video"
+              label={t('intrusion.liveView', {name})}
+              onPress={() => navigation.navigate('VideoPlayer', {cameraId})}
+            />
+          )}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1, justifyContent: 'space-between'},
+  alarmCard: {
+    backgroundColor: getToneTint('critical', 0.09),
+    borderColor: getToneTint('critical', 0.3),
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  fill: {flex: 1},
+  button: {flex: 1, minHeight: 44},
+});

@@ -1,0 +1,1 @@
+export {PartitionGrid, PartitionSkeleton} from './PartitionGrid';

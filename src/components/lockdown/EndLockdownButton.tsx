@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Lockdown} from '../../domain/lockdowns';
+import {useEndLockdown} from '../../queries/lockdowns';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {colors} from '../../theme';
+import {AppText, Button, ConfirmationSheet, ErrorBanner} from '../common';
+
+/** Give it the lockdown's id as `key`, so that an open confirmation cannot pass to another site's lockdown. */
+export function EndLockdownButton({lockdown}: {lockdown: Lockdown}) {
+  const {t} = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isOnline = useIsOnline();
+  const endMutation = useEndLockdown();
+
+  if (!useIsPermitted('lockdown.end')) {
+    return (
+      <AppText
+        variant="secondary"
+        color={colors.foregroundSecondary}
+        isCentered
+      >
+        {t('lockdown.end.notPermitted')}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      {endMutation.isError && <ErrorBanner error={endMutation.error} />}
+      <Button
+        variant="secondary"
+        label={t('lockdown.end.label')}
+        isDisabled={!isOnline}
+        isBusy={endMutation.isPending}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ConfirmationSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        icon="shieldOff"
+        title={t('lockdown.end.question', {site: lockdown.siteName})}
+        message={t('lockdown.end.consequence')}
+        confirmLabel={t('lockdown.end.label')}
+        isConfirmDisabled={!isOnline}
+        onConfirm={() => {
+          setIsSheetVisible(false);
+          endMutation.mutate(lockdown.id);
+        }}
+      />
+    </>
+  );
+}

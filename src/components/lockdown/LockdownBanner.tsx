@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useLockdowns} from '../../queries/lockdowns';
+import {colors, sizes, spacing} from '../../theme';
+import {AppText, Touchable} from '../common';
+import {Icon} from '../icons';
+
+/** Stands above every screen while a site is locked down, and opens the results in the current area. */
+export function LockdownBanner() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data: lockdowns = []} = useLockdowns();
+  const [firstLockdown] = lockdowns;
+  const title =
+    firstLockdown &&
+    t('lockdown.banner', {
+      count: lockdowns.length,
+      site: firstLockdown.siteName,
+    });
+  useAnnouncement(title);
+
+  return (
+    title !== undefined && (
+      <Touchable
+        aria-label={title}
+        onPress={() => navigation.navigate('Lockdown')}
+        style={styles.banner}
+      >
+        <Icon name="shieldAlert" color={colors.onFill} />
+        <AppText
+          variant="bodyStrong"
+          color={colors.onFill}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <Icon name="chevronRight" size={18} color={colors.onFill} />
+      </Touchable>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.criticalFill,
+  },
+  title: {flexShrink: 1},
+});

@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Lockdown} from '../../domain/lockdowns';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useLockdownTargets} from '../../queries/lockdowns';
+import {spacing} from '../../theme';
+import {AppText, GroupedList} from '../common';
+import {DoorRow, StatusPanel} from '../doors';
+import {FloorRow} from '../elevators';
+import {LockdownProgress} from './LockdownProgress';
+
+export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatTimeAndDate} = useFormatter();
+  const targets = useLockdownTargets(lockdown.siteId);
+  const openDoor = useCallback(
+    (doorId: string) => navigation.navigate('DoorDetail', {doorId}),
+    [navigation],
+  );
+
+  return (
+    <GroupedList
+      sections={[
+        {
+          key: 'unsecured',
+          title: t('lockdown.unsecured'),
+          items: targets.filter(target => !target.isSecured),
+        },
+        {
+          key: 'secured',
+          title: t('lockdown.secured'),
+          items: targets.filter(target => target.isSecured),
+        },
+      ]}
+      renderRow={target =>
+        target.type === 'door' ? (
+          <DoorRow door={target.door} onPress={openDoor} />
+        ) : (
+          <FloorRow floor={target.floor} cabName={target.cabName} />
+        )
+      }
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <StatusPanel
+            icon="shieldAlert"
+            tone="critical"
+            title={t('lockdown.status', {site: lockdown.siteName})}
+            details={t('lockdown.started', {
+              time: formatTimeAndDate(lockdown.startedAt),
+              name: lockdown.startedBy,
+            })}
+          >
+            <AppText variant="labelStrong" isCentered>
+              {t('lockdown.exitsWork')}
+            </AppText>
+            {targets.length > 0 && <LockdownProgress targets={targets} />}
+          </StatusPanel>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({header: {paddingBottom: spacing.md}});

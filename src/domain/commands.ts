@@ -1,0 +1,166 @@
+import {ApiError, type ApiErrorCode} from '../api/apiError';
+import type {Schemas, SocketMessage} from '../api/types';
+
+export const COMMAND_TIMEOUT_MS = 10_000;
+export const MIN_UNLOCK_MINUTES = 1;
+export const MAX_UNLOCK_MINUTES = 120;
+
+export type CommandAction = Schemas['CommandRequest']['action'];
+export type TargetType = Schemas['CommandTargetType'];
+
+type RejectionReason =
+  Schemas['CommandRejectionReason'] | 'notPermitted' | 'notFound' | 'refused';
+
+export type CommandFailure = RejectionReason | 'unconfirmed';
+
+export type CommandResult =
+  | {status: 'pending' | 'confirmed' | 'unconfirmed'}
+  | {status: 'rejected'; reason: RejectionReason};
+
+/** A command that the operator has chosen and not yet sent. */
+export type CommandDraft = Omit<Schemas['CommandRequest'], 'id' | 'sentAt'> & {
+  /** Names all targets in a sentence, such as "Server room" or "3 doors". */
+  targetName: string;
+};
+
+export type Command = CommandDraft & {
+  id: string;
+  resultsByTargetId: ReadonlyMap<string, CommandResult>;
+};
+
+export type ResultUpdate = {
+  commandId: string;
+  targetId: string;
+  result: CommandResult;
+};
+
+/** The state of the last command on one target. */
+export type TargetCommand = {
+  action: CommandAction;
+  status: CommandResult['status'];
+  failure: CommandFailure | undefined;
+};
+
+const UNLOCKING_ACTIONS: CommandAction[] = [
+  'unlock',
+  'unlockTimed',
+  'unlockMomentary',
+  'setFree',
+];
+
+const REASON_BY_ERROR_CODE: Partial<Record<ApiErrorCode, RejectionReason>> = {
+  NOT_PERMITTED: 'notPermitted',
+  NOT_FOUND: 'notFound',
+  LOCKDOWN_ACTIVE: 'lockdown',
+  COMMAND_EXPIRED: 'deadlineExceeded',
+};
+
+export function isUnlockingAction(action: CommandAction): boolean {
+  return UNLOCKING_ACTIONS.includes(action);
+}
+
+/** Returns undefined unless `text` is an integer within the limits of a timed unlock. */
+export function parseUnlockMinutes(text: string): number | undefined {
+  const minuteCount = Number(text);
+  return /^\d+$/.test(text) &&
+    minuteCount >= MIN_UNLOCK_MINUTES &&
+    minuteCount <= MAX_UNLOCK_MINUTES
+    ? minuteCount
+    : undefined;
+}
+
+/** Only a 4xx problem proves that the command did not execute. */
+export function getRequestErrorResult(error: unknown): CommandResult {
+  return error instanceof ApiError &&
+    error.problem &&
+    error.problem.status < 500
+    ? {
+        status: 'rejected',
+        reason: REASON_BY_ERROR_CODE[error.code] ?? 'refused',
+      }
+    : {status: 'unconfirmed'};
+}
+
+/** A state message without a commandId, such as one for a swipe, confirms nothing. */
+export function listResultUpdates(messages: SocketMessage[]): ResultUpdate[] {
+  return messages.flatMap((message): ResultUpdate[] => {
+    switch (message.kind) {
+      case 'commandRejection': {
+        const {commandId, targetId, reason} = message;
+        return [{commandId, targetId, result: {status: 'rejected', reason}}];
+      }
+      case 'door':
+      case 'floor':
+      case 'partition': {
+        const {commandId, id: targetId} = message;
+        return commandId === undefined
+          ? []
+          : [{commandId, targetId, result: {status: 'confirmed'}}];
+      }
+      default:
+        return [];
+    }
+  });
+}
+
+/** Returns `command` itself when no update changes it. */
+export function applyResultUpdates(
+  command: Command,
+  updates: ResultUpdate[],
+): Command {
+  const changes = updates
+    .filter(
+      ({commandId, targetId, result}) =>
+        commandId === command.id &&
+        canReplaceResult(command.resultsByTargetId.get(targetId), result),
+    )
+    .map(({targetId, result}) => [targetId, result] as const);
+  return changes.length === 0
+    ? command
+    : {
+        ...command,
+        resultsByTargetId: new Map([...command.resultsByTargetId, ...changes]),
+      };
+}
+
+/** Confirmed and rejected are final. A late one of either replaces unconfirmed. */
+function canReplaceResult(
+  current: CommandResult | undefined,
+  next: CommandResult,
+): boolean {
+  return (
+    current?.status === 'pending' ||
+    (current?.status === 'unconfirmed' && next.status !== 'unconfirmed')
+  );
+}
+
+export function getFailure(result: CommandResult): CommandFailure | undefined {
+  if (result.status === 'rejected') {
+    return result.reason;
+  }
+  return result.status === 'unconfirmed' ? 'unconfirmed' : undefined;
+}
+
+export function getTargetCommand(
+  command: Command | undefined,
+  targetId: string,
+): TargetCommand | undefined {
+  const result = command?.resultsByTargetId.get(targetId);
+  return (
+    command &&
+    result && {
+      action: command.action,
+      status: result.status,
+      failure: getFailure(result),
+    }
+  );
+}
+
+export function countResults(
+  command: Command,
+  status: CommandResult['status'],
+): number {
+  return [...command.resultsByTargetId.values()].filter(
+    result => result.status === status,
+  ).length;
+}

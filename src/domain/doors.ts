@@ -1,0 +1,55 @@
+import type {Schemas} from '../api/types';
+import {matchesSearch} from '../utils/text';
+import {selectByState} from './equipment';
+
+export type Door = Schemas['Door'];
+
+/** Most urgent first. */
+const ATTENTION_STATES: Door['state'][] = ['forced', 'heldOpen', 'offline'];
+
+export const DOOR_FILTERS = [
+  'all',
+  'attention',
+  'unlocked',
+  'overridden',
+] as const;
+
+export type DoorFilter = (typeof DOOR_FILTERS)[number];
+
+const PREDICATE_BY_FILTER: Record<DoorFilter, (door: Door) => boolean> = {
+  all: () => true,
+  attention: needsAttention,
+  unlocked: ({state}) => state === 'unlocked' || state === 'unlockedTimed',
+  overridden: door => door.isOverridden,
+};
+
+export function needsAttention(door: Door): boolean {
+  return ATTENTION_STATES.includes(door.state);
+}
+
+export function listAttentionDoors(doors: Door[]): Door[] {
+  return selectByState(doors, ATTENTION_STATES);
+}
+
+export function filterDoors(doors: Door[], filter: DoorFilter): Door[] {
+  return doors.filter(PREDICATE_BY_FILTER[filter]);
+}
+
+export function searchDoors(doors: Door[], search: string): Door[] {
+  return search === ''
+    ? doors
+    : doors.filter(door =>
+        matchesSearch(`${door.name} ${door.siteName}`, search),
+      );
+}
+
+/** "12:04", or "1:59:30" from one hour up. */
+export function formatCountdown(remainingMs: number): string {
+  const secondCount = Math.max(0, Math.ceil(remainingMs / 1000));
+  const hours = Math.floor(secondCount / 3600);
+  const minutes = String(Math.floor(secondCount / 60) % 60);
+  const seconds = String(secondCount % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${minutes.padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}

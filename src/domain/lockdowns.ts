@@ -1,0 +1,61 @@
+import type {Schemas, SocketMessage} from '../api/types';
+import {listAttentionDoors, needsAttention, type Door} from './doors';
+
+export type Lockdown = Schemas['Lockdown'];
+
+export type LockdownTarget = {id: string; isSecured: boolean} & (
+  | {type: 'door'; door: Door}
+  | {type: 'floor'; floor: Schemas['Floor']; cabName: string}
+);
+
+/** A site has at most one active lockdown. */
+export function applyLockdownMessages(
+  lockdowns: Lockdown[],
+  messages: SocketMessage[],
+): Lockdown[] {
+  const lockdownsBySiteId = new Map(
+    lockdowns.map(lockdown => [lockdown.siteId, lockdown]),
+  );
+  for (const message of messages.filter(item => item.kind === 'lockdown')) {
+    if (message.isActive) {
+      lockdownsBySiteId.set(message.siteId, message);
+    } else if (lockdownsBySiteId.get(message.siteId)?.id === message.id) {
+      lockdownsBySiteId.delete(message.siteId);
+    }
+  }
+  return [...lockdownsBySiteId.values()];
+}
+
+/** Lists a site's doors, most urgent first, then its floors. Equipment that is offline does not count as secured. */
+export function listLockdownTargets(
+  siteId: string,
+  doors: Door[],
+  cabs: Schemas['ElevatorCab'][],
+): LockdownTarget[] {
+  const siteDoors = doors.filter(door => door.siteId === siteId);
+  const doorTargets = [
+    ...listAttentionDoors(siteDoors),
+    ...siteDoors.filter(door => !needsAttention(door)),
+  ].map((door): LockdownTarget => ({
+    type: 'door',
+    id: door.id,
+    isSecured: door.state === 'locked',
+    door,
+  }));
+  const floorTargets = cabs
+    .filter(cab => cab.siteId === siteId)
+    .flatMap(cab =>
+      cab.floors.map((floor): LockdownTarget => ({
+        type: 'floor',
+        id: floor.id,
+        isSecured: !floor.isFree && !floor.isOffline,
+        floor,
+        cabName: cab.name,
+      })),
+    );
+  return [...doorTargets, ...floorTargets];
+}
+
+export function countSecuredTargets(targets: LockdownTarget[]): number {
+  return targets.filter(target => target.isSecured).length;
+}

@@ -1,0 +1,29 @@
+import type {Schemas} from '../api/types';
+import type {TargetCommand} from './commands';
+import {selectByState} from './equipment';
+
+export type Partition = Schemas['Partition'];
+export type PartitionAction = 'arm' | 'disarm';
+
+/** Armed and disarmed partitions keep their order, so that one does not move when it is commanded. */
+export function sortPartitions(partitions: Partition[]): Partition[] {
+  const urgentPartitions = selectByState(partitions, ['alarm', 'trouble']);
+  return [
+    ...urgentPartitions,
+    ...partitions.filter(partition => !urgentPartitions.includes(partition)),
+  ];
+}
+
+/** A partition reports `disarmed` during its exit delay, when Disarm must still be able to cancel the arming. */
+export function listPartitionActions(
+  {state}: Partition,
+  command: TargetCommand | undefined,
+): PartitionAction[] {
+  if (state === 'armed' || state === 'alarm') {
+    return ['disarm'];
+  }
+  const mayBeArming =
+    command?.action === 'arm' &&
+    (command.status === 'pending' || command.status === 'unconfirmed');
+  return mayBeArming ? ['arm', 'disarm'] : ['arm'];
+}

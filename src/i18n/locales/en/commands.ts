@@ -1,0 +1,134 @@
+export const commands = {
+  actions: {
+    lock: {
+      label: 'Lock',
+      question: 'Lock {{target}}?',
+      consequence:
+        'Entry needs a valid card until you return to schedule. The way out stays free.',
+      pending: 'Locking…',
+      confirmed: 'Lock confirmed',
+    },
+    unlock: {
+      label: 'Unlock',
+      question: 'Unlock {{target}}?',
+      consequence: 'Anyone can enter until you lock or return to schedule.',
+      pending: 'Unlocking…',
+      confirmed: 'Unlock confirmed',
+    },
+    unlockTimed: {
+      label: 'Unlock for…',
+      question: 'Unlock {{target}}?',
+      consequence: 'Anyone can enter for the time that you set.',
+      pending: 'Unlocking…',
+      confirmed: 'Timed unlock confirmed',
+    },
+    unlockMomentary: {
+      label: 'Momentary unlock',
+      question: 'Unlock {{target}} for a moment?',
+      consequence: 'Anyone can enter for a few seconds, as after a valid card.',
+      pending: 'Unlocking…',
+      confirmed: 'Momentary unlock confirmed',
+    },
+    returnToSchedule: {
+      label: 'Return to schedule',
+      question: 'Return {{target}} to schedule?',
+      consequence: 'The schedule decides again when a card is needed.',
+      pending: 'Returning to schedule…',
+      confirmed: 'Back on schedule',
+    },
+    setFree: {
+      label: 'Set free access',
+      question: 'Set {{target}} to free access?',
+      consequence: 'Anyone can ride there without a card until you change it.',
+      pending: 'Setting free access…',
+      confirmed: 'Free access confirmed',
+    },
+    setSecured: {
+      label: 'Secure',
+      question: 'Secure {{target}}?',
+      consequence: 'Riding there needs a valid card until you change it.',
+      pending: 'Securing…',
+      confirmed: 'Securing confirmed',
+    },
+    arm: {
+      label: 'Arm',
+      question: 'Arm {{target}}?',
+      consequence: 'Anyone still inside will set off the alarm.',
+      pending: 'Arming…',
+      confirmed: 'Arming confirmed',
+    },
+    disarm: {
+      label: 'Disarm',
+      question: 'Disarm {{target}}?',
+      consequence: 'Any alarm stops, and intruders are no longer detected.',
+      pending: 'Disarming…',
+      confirmed: 'Disarming confirmed',
+    },
+  },
+  failures: {
+    unconfirmed: {
+      title: 'Command sent, state unconfirmed',
+      message:
+        'It may or may not have taken effect. It will not be sent again.',
+    },
+    notPermitted: {
+      title: 'Not permitted',
+      message: 'Nothing changed. Ask your administrator for this permission.',
+    },
+    offline: {
+      title: 'Equipment unreachable',
+      message: 'The command did not reach it, and will not be sent again.',
+    },
+    deadlineExceeded: {
+      title: 'Command arrived too late',
+      message: 'It was not carried out. Send it again if you still need it.',
+    },
+    lockdown: {
+      title: 'Refused during lockdown',
+      message: 'A lockdown keeps this site secured.',
+    },
+    notFound: {
+      title: 'No longer available',
+      message: 'This equipment was removed from the server. Nothing changed.',
+    },
+    refused: {
+      title: 'Command refused',
+      message:
+        'Nothing changed. If it keeps happening, tell your administrator.',
+    },
+  },
+  notices: {
+    viewOnly: {
+      title: 'View only',
+      message: 'Your account may not send these commands.',
+    },
+    offline: {
+      title: 'No connection to the server',
+      message: 'Commands are never saved for later.',
+    },
+    controllerOffline: {
+      title: 'Controller offline',
+      message: 'It takes no commands until it reconnects.',
+    },
+    lockdown: {
+      title: 'Locked down',
+      message: 'Only an operator who may end the lockdown can unlock.',
+    },
+  },
+  duration: {
+    label: 'Duration in minutes',
+    decrease: 'One minute less',
+    increase: 'One minute more',
+    unit_one: 'minute',
+    unit_other: 'minutes',
+    invalid: 'Enter {{min}} to {{max}} minutes.',
+    consequence:
+      'Anyone can enter until {{time}}. Then the previous setting applies again.',
+    confirm_one: 'Unlock for {{count}} minute',
+    confirm_other: 'Unlock for {{count}} minutes',
+  },
+  summary: '{{result}}: {{target}}',
+  confirmedCount:
+    '{{confirmedCount, number}} of {{totalCount, number}} confirmed',
+  dismiss: 'Dismiss',
+};

@@ -1,0 +1,35 @@
+export const lockdown = {
+  title: 'Lockdown',
+  banner_one: 'Lockdown: {{site}}',
+  banner_other: 'Lockdown: {{count, number}} sites',
+  status: '{{site}} locked down',
+  started: 'Since {{time}} · Started by {{name}}',
+  exitsWork: 'Valid cards and exits still work',
+  progress: {
+    door_one: '{{securedCount, number}} of {{count, number}} door secured',
+    door_other: '{{securedCount, number}} of {{count, number}} doors secured',
+    floor_one: '{{securedCount, number}} of {{count, number}} floor secured',
+    floor_other: '{{securedCount, number}} of {{count, number}} floors secured',
+  },
+  unsecured: 'Not secured',
+  secured: 'Secured',
+  start: {
+    question: 'Start a lockdown?',
+    consequence:
+      'Every door and floor of the site is secured at once, and every operator is told. Valid cards and exits still work.',
+    confirm: 'Lock down {{site}}',
+    alreadyActive: 'View lockdown of {{site}}',
+  },
+  end: {
+    label: 'End lockdown',
+    question: 'End the lockdown of {{site}}?',
+    consequence:
+      'Every door and floor returns to its schedule, so some may unlock.',
+    notPermitted:
+      'Your account may not end a lockdown. Ask your administrator.',
+  },
+  inactive: {
+    title: 'No lockdown in progress',
+    message: 'Doors and floors follow their schedules.',
+  },
+};

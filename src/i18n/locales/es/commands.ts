@@ -1,0 +1,135 @@
+export const commands = {
+  actions: {
+    lock: {
+      label: 'Bloquear',
+      question: '¿Bloquear {{target}}?',
+      consequence:
+        'Hará falta una tarjeta válida hasta volver al horario. La salida sigue libre.',
+      pending: 'Bloqueando…',
+      confirmed: 'Bloqueo confirmado',
+    },
+    unlock: {
+      label: 'Desbloquear',
+      question: '¿Desbloquear {{target}}?',
+      consequence:
+        'Cualquiera podrá entrar hasta bloquear o volver al horario.',
+      pending: 'Abriendo…',
+      confirmed: 'Desbloqueo confirmado',
+    },
+    unlockTimed: {
+      label: 'Desbloquear por…',
+      question: '¿Desbloquear {{target}}?',
+      consequence: 'Cualquiera podrá entrar durante el tiempo elegido.',
+      pending: 'Abriendo…',
+      confirmed: 'Desbloqueo temporal confirmado',
+    },
+    unlockMomentary: {
+      label: 'Apertura momentánea',
+      question: '¿Abrir {{target}} un momento?',
+      consequence:
+        'Cualquiera podrá entrar unos segundos, como tras una tarjeta válida.',
+      pending: 'Abriendo…',
+      confirmed: 'Apertura momentánea confirmada',
+    },
+    returnToSchedule: {
+      label: 'Volver al horario',
+      question: '¿Devolver {{target}} al horario?',
+      consequence: 'El horario vuelve a decidir cuándo hace falta tarjeta.',
+      pending: 'Volviendo al horario…',
+      confirmed: 'Vuelta al horario confirmada',
+    },
+    setFree: {
+      label: 'Dar acceso libre',
+      question: '¿Dar acceso libre a {{target}}?',
+      consequence: 'Cualquiera podrá llegar sin tarjeta hasta que lo cambie.',
+      pending: 'Dando acceso libre…',
+      confirmed: 'Acceso libre confirmado',
+    },
+    setSecured: {
+      label: 'Restringir',
+      question: '¿Restringir {{target}}?',
+      consequence: 'Hará falta una tarjeta válida hasta que lo cambie.',
+      pending: 'Restringiendo…',
+      confirmed: 'Restricción confirmada',
+    },
+    arm: {
+      label: 'Armar',
+      question: '¿Armar {{target}}?',
+      consequence: 'Quien siga dentro hará saltar la alarma.',
+      pending: 'Armando…',
+      confirmed: 'Armado confirmado',
+    },
+    disarm: {
+      label: 'Desarmar',
+      question: '¿Desarmar {{target}}?',
+      consequence:
+        'Se detiene cualquier alarma y dejan de detectarse intrusiones.',
+      pending: 'Desarmando…',
+      confirmed: 'Desarmado confirmado',
+    },
+  },
+  failures: {
+    unconfirmed: {
+      title: 'Orden enviada, estado sin confirmar',
+      message: 'Puede haberse aplicado o no. No se enviará de nuevo.',
+    },
+    notPermitted: {
+      title: 'No permitido',
+      message: 'No ha cambiado nada. Pida este permiso a su administrador.',
+    },
+    offline: {
+      title: 'Equipo inaccesible',
+      message: 'La orden no le ha llegado y no se enviará de nuevo.',
+    },
+    deadlineExceeded: {
+      title: 'La orden llegó tarde',
+      message: 'No se ha ejecutado. Envíela de nuevo si aún la necesita.',
+    },
+    lockdown: {
+      title: 'Rechazada por el cierre de emergencia',
+      message: 'Un cierre de emergencia mantiene esta sede asegurada.',
+    },
+    notFound: {
+      title: 'Ya no está disponible',
+      message: 'Este equipo se ha retirado del servidor. No ha cambiado nada.',
+    },
+    refused: {
+      title: 'Orden rechazada',
+      message: 'No ha cambiado nada. Si continúa, avise a su administrador.',
+    },
+  },
+  notices: {
+    viewOnly: {
+      title: 'Solo consulta',
+      message: 'Su cuenta no puede enviar estas órdenes.',
+    },
+    offline: {
+      title: 'Sin conexión con el servidor',
+      message: 'Las órdenes nunca se guardan para después.',
+    },
+    controllerOffline: {
+      title: 'Controlador sin conexión',
+      message: 'No acepta órdenes hasta que vuelva a conectarse.',
+    },
+    lockdown: {
+      title: 'Cierre de emergencia activo',
+      message: 'Solo puede desbloquear quien tenga permiso para finalizarlo.',
+    },
+  },
+  duration: {
+    label: 'Duración en minutos',
+    decrease: 'Un minuto menos',
+    increase: 'Un minuto más',
+    unit_one: 'minuto',
+    unit_other: 'minutos',
+    invalid: 'Introduzca de {{min}} a {{max}} minutos.',
+    consequence:
+      'Cualquiera podrá entrar hasta las {{time}}. Después vuelve el ajuste anterior.',
+    confirm_one: 'Desbloquear {{count}} minuto',
+    confirm_other: 'Desbloquear {{count}} minutos',
+  },
+  summary: '{{result}}: {{target}}',
+  confirmedCount:
+    'Confirmado: {{confirmedCount, number}} de {{totalCount, number}}',
+  dismiss: 'Descartar',
+};

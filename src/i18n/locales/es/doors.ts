@@ -1,0 +1,87 @@
+export const doors = {
+  door: 'Puerta',
+  doorCount_one: '{{count, number}} puerta',
+  doorCount_other: '{{count, number}} puertas',
+  search: 'Buscar puertas',
+  attention: 'Requieren atención',
+  other: 'Otras puertas',
+  states: {
+    locked: 'Bloqueada',
+    unlocked: 'Desbloqueada',
+    unlockedTimed: 'Desbloqueo temporal',
+    forced: 'Forzada',
+    heldOpen: 'Sigue abierta',
+    offline: 'Sin conexión',
+  },
+  filters: {
+    all: 'Todas {{doorCount, number}}',
+    attention: 'Requieren atención {{doorCount, number}}',
+    unlocked: 'Desbloqueadas {{doorCount, number}}',
+    overridden: 'En manual {{doorCount, number}}',
+  },
+  timeLeft: 'Quedan {{time}}',
+  timeElapsed: 'Tiempo agotado',
+  since: 'Desde {{time}}',
+  until: 'Hasta {{time}}',
+  onSchedule: 'Según horario',
+  onNamedSchedule: 'Horario: {{name}}',
+  overridden: 'Manual',
+  scheduleOverridden: 'Horario anulado a mano',
+  lockedDown: 'Cierre de emergencia',
+  lastKnownState: 'Último estado conocido',
+  liveView: 'Ver en directo',
+  noSelection: {
+    title: 'Elija una puerta',
+    message: 'Aquí aparecen su estado, sus órdenes y sus últimos eventos.',
+  },
+  empty: {
+    all: {
+      title: 'Aún no hay puertas',
+      message: 'Pida a su administrador que añada las puertas al servidor.',
+    },
+    attention: {
+      title: 'Nada requiere atención',
+      message:
+        'Ninguna puerta está forzada, sigue abierta o está sin conexión.',
+    },
+    unlocked: {
+      title: 'No hay puertas desbloqueadas',
+      message: 'Las puertas aparecen aquí mientras están desbloqueadas.',
+    },
+    overridden: {
+      title: 'Ninguna puerta en manual',
+      message: 'Ningún operador ha dejado una puerta bloqueada o desbloqueada.',
+    },
+  },
+  favorites: {
+    title: 'Puertas favoritas',
+    add: 'Añadir a favoritas',
+    remove: 'Quitar de favoritas',
+    empty: {
+      title: 'Aún no hay favoritas',
+      subtitle: 'Toque la estrella de una puerta para tenerla aquí.',
+    },
+  },
+  selection: {
+    start: 'Seleccionar puertas',
+    cancel: 'Salir de la selección',
+    selectAll: 'Seleccionar todas',
+    clear: 'Deseleccionar todas',
+    title_zero: 'Selección',
+    title_one: '{{count, number}} elegida',
+    title_other: '{{count, number}} elegidas',
+    namesAndMore_one: '{{names}} y {{count, number}} más',
+    namesAndMore_other: '{{names}} y {{count, number}} más',
+  },
+  results: {
+    title: 'Resultados',
+    rejected: 'Sin ejecutar',
+    unconfirmed: 'Sin confirmar',
+    pending: 'En espera',
+    confirmed: 'Confirmado',
+    expired: {
+      title: 'Resultados no disponibles',
+      message: 'La lista de puertas muestra el estado actual de cada una.',
+    },
+  },
+};

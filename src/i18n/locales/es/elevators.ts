@@ -1,0 +1,32 @@
+export const elevators = {
+  cab: 'Ascensor',
+  states: {
+    secured: 'Restringido',
+    free: 'Acceso libre',
+    schedule: 'Horario',
+    offline: 'Sin conexión',
+  },
+  freeNow: 'Libre ahora',
+  cardNeeded: 'Con tarjeta',
+  floorCount_one: '{{count, number}} planta',
+  floorCount_other: '{{count, number}} plantas',
+  freeCount_one: '{{count, number}} libre',
+  freeCount_other: '{{count, number}} libres',
+  offlineCount_one: '{{count, number}} sin conexión',
+  offlineCount_other: '{{count, number}} sin conexión',
+  overriddenCount_one: '{{count, number}} en manual',
+  overriddenCount_other: '{{count, number}} en manual',
+  allFloors: 'Todas las plantas',
+  allFloorsAction: 'Todas las plantas: {{label}}',
+  allFloorsTarget: 'todas las plantas de {{name}}',
+  floorTarget: 'la planta {{label}} ({{name}})',
+  newState: 'Nuevo estado',
+  noSelection: {
+    title: 'Elija un ascensor',
+    message: 'Aquí aparecen sus plantas y su estado.',
+  },
+  empty: {
+    title: 'No hay ascensores',
+    message: 'Pida a su administrador que añada los ascensores al servidor.',
+  },
+};

@@ -1,0 +1,37 @@
+export const lockdown = {
+  title: 'Cierre de emergencia',
+  banner_one: 'Cierre de emergencia: {{site}}',
+  banner_other: 'Cierre de emergencia: {{count, number}} sedes',
+  status: '{{site}} en cierre de emergencia',
+  started: 'Desde {{time}} · Iniciado por {{name}}',
+  exitsWork: 'Las tarjetas válidas y las salidas funcionan',
+  progress: {
+    door_one: '{{securedCount, number}} de {{count, number}} puerta asegurada',
+    door_other:
+      '{{securedCount, number}} de {{count, number}} puertas aseguradas',
+    floor_one: '{{securedCount, number}} de {{count, number}} planta asegurada',
+    floor_other:
+      '{{securedCount, number}} de {{count, number}} plantas aseguradas',
+  },
+  unsecured: 'Sin asegurar',
+  secured: 'Asegurado',
+  start: {
+    question: '¿Iniciar un cierre de emergencia?',
+    consequence:
+      'Todas las puertas y plantas de la sede se aseguran al instante y se avisa a cada operador. Las tarjetas válidas y las salidas siguen funcionando.',
+    confirm: 'Cerrar {{site}}',
+    alreadyActive: 'Ver el cierre de {{site}}',
+  },
+  end: {
+    label: 'Finalizar el cierre',
+    question: '¿Finalizar el cierre de {{site}}?',
+    consequence:
+      'Las puertas y plantas vuelven a su horario, y algunas pueden desbloquearse.',
+    notPermitted:
+      'Su cuenta no puede finalizar un cierre. Avise a su administrador.',
+  },
+  inactive: {
+    title: 'No hay ningún cierre activo',
+    message: 'Las puertas y plantas siguen su horario.',
+  },
+};

@@ -1,0 +1,139 @@
+export const commands = {
+  actions: {
+    lock: {
+      label: 'Verrouiller',
+      question: 'Verrouiller {{target}} ?',
+      consequence:
+        'Un badge valide est requis jusqu’au retour à l’horaire. La sortie reste libre.',
+      pending: 'Verrouillage…',
+      confirmed: 'Verrouillage confirmé',
+    },
+    unlock: {
+      label: 'Déverrouiller',
+      question: 'Déverrouiller {{target}} ?',
+      consequence:
+        'Tout le monde peut entrer jusqu’au verrouillage ou au retour à l’horaire.',
+      pending: 'En cours…',
+      confirmed: 'Déverrouillage confirmé',
+    },
+    unlockTimed: {
+      label: 'Déverrouiller pour…',
+      question: 'Déverrouiller {{target}} ?',
+      consequence: 'Tout le monde peut entrer pendant la durée choisie.',
+      pending: 'En cours…',
+      confirmed: 'Déverrouillage temporaire confirmé',
+    },
+    unlockMomentary: {
+      label: 'Ouverture momentanée',
+      question: 'Ouvrir {{target}} un instant ?',
+      consequence:
+        'Tout le monde peut entrer quelques secondes, comme après un badge valide.',
+      pending: 'Ouverture…',
+      confirmed: 'Ouverture momentanée confirmée',
+    },
+    returnToSchedule: {
+      label: 'Retour à l’horaire',
+      question: 'Remettre {{target}} à l’horaire ?',
+      consequence: 'L’horaire décide à nouveau quand un badge est requis.',
+      pending: 'Retour à l’horaire…',
+      confirmed: 'Retour à l’horaire confirmé',
+    },
+    setFree: {
+      label: 'Passer en accès libre',
+      question: 'Passer {{target}} en accès libre ?',
+      consequence:
+        'Tout le monde peut s’y rendre sans badge, jusqu’à nouvel ordre.',
+      pending: 'Passage en accès libre…',
+      confirmed: 'Accès libre confirmé',
+    },
+    setSecured: {
+      label: 'Sécuriser',
+      question: 'Sécuriser {{target}} ?',
+      consequence:
+        'Un badge valide est requis pour s’y rendre, jusqu’à nouvel ordre.',
+      pending: 'Sécurisation…',
+      confirmed: 'Sécurisation confirmée',
+    },
+    arm: {
+      label: 'Armer',
+      question: 'Armer {{target}} ?',
+      consequence: 'Toute personne encore présente déclenchera l’alarme.',
+      pending: 'Armement…',
+      confirmed: 'Armement confirmé',
+    },
+    disarm: {
+      label: 'Désarmer',
+      question: 'Désarmer {{target}} ?',
+      consequence:
+        'Toute alarme s’arrête, et les intrusions ne sont plus détectées.',
+      pending: 'Désarmement…',
+      confirmed: 'Désarmement confirmé',
+    },
+  },
+  failures: {
+    unconfirmed: {
+      title: 'Commande envoyée, état non confirmé',
+      message: 'Elle a pu prendre effet ou non. Elle ne sera pas renvoyée.',
+    },
+    notPermitted: {
+      title: 'Non autorisé',
+      message:
+        'Rien n’a changé. Demandez cette autorisation à votre administrateur.',
+    },
+    offline: {
+      title: 'Équipement injoignable',
+      message: 'La commande ne l’a pas atteint et ne sera pas renvoyée.',
+    },
+    deadlineExceeded: {
+      title: 'Commande arrivée trop tard',
+      message: 'Elle n’a pas été exécutée. Renvoyez-la si nécessaire.',
+    },
+    lockdown: {
+      title: 'Refusé pendant le confinement',
+      message: 'Un confinement maintient ce site sécurisé.',
+    },
+    notFound: {
+      title: 'N’est plus disponible',
+      message: 'Cet équipement a été retiré du serveur. Rien n’a changé.',
+    },
+    refused: {
+      title: 'Commande refusée',
+      message:
+        'Rien n’a changé. Si cela persiste, prévenez votre administrateur.',
+    },
+  },
+  notices: {
+    viewOnly: {
+      title: 'Consultation seule',
+      message: 'Votre compte ne peut pas envoyer ces commandes.',
+    },
+    offline: {
+      title: 'Pas de connexion au serveur',
+      message: 'Les commandes ne sont jamais mises en attente.',
+    },
+    controllerOffline: {
+      title: 'Contrôleur hors ligne',
+      message: 'Il n’accepte aucune commande avant de se reconnecter.',
+    },
+    lockdown: {
+      title: 'Confinement en cours',
+      message: 'Seul un opérateur autorisé à le lever peut déverrouiller.',
+    },
+  },
+  duration: {
+    label: 'Durée en minutes',
+    decrease: 'Une minute de moins',
+    increase: 'Une minute de plus',
+    unit_one: 'minute',
+    unit_other: 'minutes',
+    invalid: 'Saisissez de {{min}} à {{max}} minutes.',
+    consequence:
+      'Tout le monde peut entrer jusqu’à {{time}}. Le réglage précédent reprend ensuite.',
+    confirm_one: 'Déverrouiller {{count}} minute',
+    confirm_other: 'Déverrouiller {{count}} minutes',
+  },
+  summary: '{{result}} : {{target}}',
+  confirmedCount:
+    'Confirmé : {{confirmedCount, number}} sur {{totalCount, number}}',
+  dismiss: 'Ignorer',
+};

@@ -1,0 +1,65 @@
+import {useQuery} from '@tanstack/react-query';
+import {listDoors, listElevatorCabs, listPartitions} from '../api/equipment';
+import type {Schemas} from '../api/types';
+import {
+  applyDoorMessages,
+  applyFloorMessages,
+  applyPartitionMessages,
+  sortByName,
+} from '../domain/equipment';
+import {useLiveListOptions, type LiveList} from './liveList';
+
+export const DOOR_LIST: LiveList<Schemas['Door']> = {
+  queryKey: ['doors'],
+  permission: 'doors.view',
+  messageKind: 'door',
+  listItems: api => listDoors(api).then(sortByName),
+  applyMessages: applyDoorMessages,
+};
+
+export const CAB_LIST: LiveList<Schemas['ElevatorCab']> = {
+  queryKey: ['elevatorCabs'],
+  permission: 'elevators.view',
+  messageKind: 'floor',
+  listItems: listElevatorCabs,
+  applyMessages: applyFloorMessages,
+};
+
+export const PARTITION_LIST: LiveList<Schemas['Partition']> = {
+  queryKey: ['partitions'],
+  permission: 'intrusion.view',
+  messageKind: 'partition',
+  listItems: api => listPartitions(api).then(sortByName),
+  applyMessages: applyPartitionMessages,
+};
+
+export function useDoors() {
+  return useQuery(useLiveListOptions(DOOR_LIST));
+}
+
+export function useDoor(doorId: string) {
+  return useLiveItem(DOOR_LIST, doorId);
+}
+
+export function useElevatorCabs() {
+  return useQuery(useLiveListOptions(CAB_LIST));
+}
+
+export function useElevatorCab(cabId: string) {
+  return useLiveItem(CAB_LIST, cabId);
+}
+
+export function usePartitions() {
+  return useQuery(useLiveListOptions(PARTITION_LIST));
+}
+
+/** `data` is null when the list has no item with `id`. */
+function useLiveItem<Item extends {id: string}>(
+  list: LiveList<Item>,
+  id: string,
+) {
+  return useQuery({
+    ...useLiveListOptions(list),
+    select: items => items.find(item => item.id === id) ?? null,
+  });
+}

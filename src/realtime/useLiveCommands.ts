@@ -1,0 +1,42 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {countResults, listResultUpdates} from '../domain/commands';
+import {summarizeCommand} from '../i18n/commandText';
+import {useSessionScope} from '../session/sessionScope';
+import {useToastStore} from '../stores';
+
+/** Records confirmations and rejections, and announces each command's result on whichever screen is open. */
+export function useLiveCommands(): void {
+  const {t} = useTranslation();
+  const {connection, commandsStore} = useSessionScope();
+  const showToast = useToastStore(state => state.showToast);
+
+  useEffect(
+    () =>
+      connection.subscribe({
+        onMessages(messages) {
+          const updates = listResultUpdates(messages);
+          if (updates.length > 0) {
+            commandsStore.getState().recordResults(updates);
+          }
+        },
+      }),
+    [connection, commandsStore],
+  );
+
+  useEffect(
+    () =>
+      commandsStore.subscribe((state, previousState) => {
+        for (const [id, command] of state.commandsById) {
+          if (
+            command !== previousState.commandsById.get(id) &&
+            countResults(command, 'pending') === 0
+          ) {
+            const {message, tone} = summarizeCommand(t, command);
+            showToast(message, tone);
+          }
+        }
+      }),
+    [commandsStore, showToast, t],
+  );
+}

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {ItemPlaceholder} from '../../components/commands';
+import {IconButton} from '../../components/common';
+import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
+import {DetailScreen, ScrollContent} from '../../components/layout';
+import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
+import type {DetailScreenProps} from '../../navigation/routes';
+import {useDoor} from '../../queries/equipment';
+import {useIsPermitted} from '../../session/sessionScope';
+
+export function DoorDetailScreen({
+  route,
+  navigation,
+}: DetailScreenProps<'DoorDetail'>) {
+  const {t} = useTranslation();
+  const {doorId} = route.params;
+  const query = useDoor(doorId);
+  const {favoriteDoorIds, toggleFavoriteDoor} = useFavoriteDoors();
+  const mayViewVideo = useIsPermitted('video.view');
+  const door = query.data;
+
+  if (!door) {
+    return (
+      <DetailScreen title={t('doors.door')}>
+        <ScrollContent>
+          <ItemPlaceholder query={query} skeleton={<DoorSkeleton />} />
+        </ScrollContent>
+      </DetailScreen>
+    );
+  }
+
+  const {cameraId} = door;
+  const isFavorite = favoriteDoorIds.includes(doorId);
+  return (
+    <DetailScreen
+      title={door.name}
+      actions={
+        <>
+          <IconButton
+            icon="star"
+            variant={isFavorite ? 'selected' : 'secondary'}
+            isIconFilled={isFavorite}
+            label={t(`doors.favorites.${isFavorite ? 'remove' : 'add'}`)}
+            onPress={() => toggleFavoriteDoor(doorId)}
+          />
+          {mayViewVideo && cameraId !== null && (
+            <IconButton
+              icon="video"
+              label={t('doors.liveView')}
+              onPress={() => navigation.navigate('VideoPlayer', {cameraId})}
+            />
+          )}
+        </>
+      }
+    >
+      <ScrollContent onRefresh={query.refetch}>
+        <DoorStatus door={door} />
+        <DoorControls door={door} />
+      </ScrollContent>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import {useCallback, useState} from 'react';
+import type {DoorFilter} from '../../domain/doors';
+
+export type DoorListState = ReturnType<typeof useDoorListState>;
+
+export function useDoorListState() {
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<DoorFilter>('all');
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
+    null,
+  );
+  const toggleSelection = useCallback(
+    (doorId: string) =>
+      setSelectedIds(previousIds => {
+        const nextIds = new Set(previousIds);
+        if (!nextIds.delete(doorId)) {
+          nextIds.add(doorId);
+        }
+        return nextIds;
+      }),
+    [],
+  );
+  return {
+    search,
+    setSearch,
+    filter,
+    setFilter,
+    selectedIds,
+    setSelectedIds,
+    toggleSelection,
+  };
+}

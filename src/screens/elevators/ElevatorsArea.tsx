@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  GroupedList,
+  QueryPlaceholder,
+  SkeletonRows,
+} from '../../components/common';
+import {CabRow} from '../../components/elevators';
+import {AreaScreen, ScrollContent} from '../../components/layout';
+import {useArea} from '../../navigation/areaContext';
+import {AreaStack} from '../../navigation/AreaStack';
+import {useElevatorCabs} from '../../queries/equipment';
+
+export function ElevatorsArea() {
+  const {t} = useTranslation();
+  return (
+    <AreaStack
+      emptyDetail={
+        <EmptyState
+          icon="elevator"
+          tone="neutral"
+          {...t('elevators.noSelection', {returnObjects: true})}
+        />
+      }
+    >
+      <CabListScreen />
+    </AreaStack>
+  );
+}
+
+function CabListScreen() {
+  const {t} = useTranslation();
+  const {selectedRoute, openDetail} = useArea();
+  const query = useElevatorCabs();
+  const openCabId =
+    selectedRoute?.name === 'CabDetail' && selectedRoute.params.cabId;
+
+  return (
+    <AreaScreen title={t('areas.Elevators')}>
+      {query.data ? (
+        <GroupedList
+          sections={[{key: 'cabs', items: query.data}]}
+          renderRow={cab => (
+            <CabRow
+              cab={cab}
+              isHighlighted={cab.id === openCabId}
+              onPress={() =>
+                openDetail({name: 'CabDetail', params: {cabId: cab.id}})
+              }
+            />
+          )}
+          onRefresh={query.refetch}
+          ListEmptyComponent={
+            <EmptyState
+              icon="elevator"
+              tone="neutral"
+              {...t('elevators.empty', {returnObjects: true})}
+            />
+          }
+        />
+      ) : (
+        <ScrollContent>
+          <QueryPlaceholder
+            query={query}
+            skeleton={<SkeletonRows rowCount={3} />}
+          />
+        </ScrollContent>
+      )}
+    </AreaScreen>
+  );
+}
