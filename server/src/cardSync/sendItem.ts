@@ -14,10 +14,13 @@ export async function sendItem(
   item: SyncItem,
 ): Promise<SyncFailureReason | null> {
   const {numberValue, cardId, encryptedPin, validFrom, expiresOn} = item;
-  if (cardId === null || item.grants.length === 0) {
-    await accessControl
+  const deleteCredential = () =>
+    accessControl
       .deleteCredential(controllerId, numberValue)
       .catch(ignoreUnsupportedNumber);
+
+  if (cardId === null || item.grants.length === 0) {
+    await deleteCredential();
     return null;
   }
 
@@ -25,9 +28,7 @@ export async function sendItem(
     encryptedPin && decryptPin(config.pinEncryptionKey, cardId, encryptedPin);
   if (encryptedPin && pin === null) {
     // Written without its PIN, the card would open more easily than intended.
-    await accessControl
-      .deleteCredential(controllerId, numberValue)
-      .catch(ignoreUnsupportedNumber);
+    await deleteCredential();
     return 'pinUnreadable';
   }
 

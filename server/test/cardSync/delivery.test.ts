@@ -81,6 +81,18 @@ describe('a card that a controller cannot hold', () => {
     expect(server.simulator.listCredentials('c3')).toHaveLength(1);
   });
 
+  it('is synced once it is suspended, as the controller never held it', async () => {
+    const card = await createFailedCard('cardNumberUnsupported');
+    spyOnAdapter('deleteCredential').mockRejectedValue(
+      createFailure('cardNumberUnsupported'),
+    );
+
+    await putCard(api, card, {state: 'suspended'});
+    await waitForSyncStatus(api, card);
+
+    expect((await getCard(api, card.id)).syncFailure).toBeNull();
+  });
+
   it('does not block the cards queued after it', async () => {
     await createFailedCard('pinUnsupported');
 
