@@ -75,7 +75,7 @@ const QUERY_BY_REPORT_TYPE: Record<ReportType, RowQuery> = {
        FROM card_access_levels JOIN access_levels ON access_levels.id = access_level_id
        WHERE card_id = cards.id) AS "accessLevelNames"`,
     source: `cards WHERE ${VALIDITY_CONDITION}`,
-    order: 'search_name, id',
+    order: 'cards.search_name, id',
   },
   accessLevelMembers: {
     boundType: 'date',
@@ -84,7 +84,7 @@ const QUERY_BY_REPORT_TYPE: Record<ReportType, RowQuery> = {
       JOIN cards ON cards.id = card_id
       JOIN access_levels ON access_levels.id = access_level_id
       WHERE ${VALIDITY_CONDITION}`,
-    order: 'normalized_name, search_name, cards.id',
+    order: 'normalized_name, cards.search_name, cards.id',
   },
   doorEvents: {
     boundType: 'timestamp',
