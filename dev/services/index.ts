@@ -3,6 +3,7 @@ import type {Services} from '../../src/services/services';
 import {createBiometricStorage} from './biometricStorage';
 import {connectivity} from './connectivity';
 import {DatePicker} from './DatePicker';
+import {fileExporter} from './fileExporter';
 import {
   createConsoleNotifications,
   createFakePushService,
@@ -33,6 +34,7 @@ export function createPreviewServices(): Services {
       isCleartextAllowed: true,
     },
     photos: createPhotoService(parameters.getAll('denyPhotoSource')),
+    fileExporter,
     DatePicker,
     VideoWebView,
   };

@@ -6,6 +6,7 @@ import {es} from 'date-fns/locale/es';
 import {fr} from 'date-fns/locale/fr';
 import {parseISO} from 'date-fns/parseISO';
 import type {TFunction} from 'i18next';
+import type {DateRange} from '../domain/dateRange';
 import {addDaysToDate, convertToSiteClock} from '../domain/siteTime';
 import type {Language} from './languages';
 
@@ -57,6 +58,18 @@ export function createFormatter({
     return format(parseISO(date), 'PP', {locale: dateLocale});
   }
 
+  /** "4 Jan – 11 Jan 2027" */
+  function formatDateRange({from, to}: DateRange): string {
+    if (from === to) {
+      return formatDate(to);
+    }
+    const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+    const fromText = isSameYear
+      ? formatDate(from).replace(/,? \d{4}$/, '')
+      : formatDate(from);
+    return `${fromText} – ${formatDate(to)}`;
+  }
+
   /** "Today", "Yesterday" or "11 Jan 2027" */
   function formatDay(date: string): string {
     const today = getSiteDate();
@@ -96,6 +109,7 @@ export function createFormatter({
     formatTime,
     formatTimeWithSeconds,
     formatDate,
+    formatDateRange,
     formatDay,
     formatTimeAndDate,
     formatRecentTime,

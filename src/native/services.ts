@@ -8,6 +8,7 @@ import {createConnectivity} from './connectivity';
 import {startCrashReporter} from './crashReporter';
 import {AndroidDatePicker, IosDatePicker} from './DatePicker';
 import {isDeviceCompromised, readDeviceInfo} from './deviceInfo';
+import {createFileExporter} from './fileExporter';
 import {createLocalNotifications} from './localNotifications';
 import {photos} from './photos';
 import {secureStorage} from './secureStorage';
@@ -30,6 +31,7 @@ export function createNativeServices(): Services {
     connectivity: createConnectivity(),
     deviceInfo: readDeviceInfo(),
     photos,
+    fileExporter: createFileExporter(crashReporter),
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     VideoWebView,
   };

@@ -1,9 +1,11 @@
 import type {ComponentType} from 'react';
+import {AuditArea} from '../screens/audit/AuditArea';
 import {CardsArea} from '../screens/cards/CardsArea';
 import {DoorsArea} from '../screens/doors/DoorsArea';
 import {ElevatorsArea} from '../screens/elevators/ElevatorsArea';
 import {HomeArea} from '../screens/home/HomeArea';
 import {IntrusionArea} from '../screens/intrusion/IntrusionArea';
+import {ReportsArea} from '../screens/reports/ReportsArea';
 import {SettingsArea} from '../screens/settings/SettingsArea';
 import {VideoArea} from '../screens/video/VideoArea';
 import type {AreaName} from './routes';
@@ -14,7 +16,9 @@ export const COMPONENT_BY_AREA_NAME: Partial<Record<AreaName, ComponentType>> =
     Doors: DoorsArea,
     Elevators: ElevatorsArea,
     Cards: CardsArea,
+    Reports: ReportsArea,
     Video: VideoArea,
     Intrusion: IntrusionArea,
+    Audit: AuditArea,
     Settings: SettingsArea,
   };

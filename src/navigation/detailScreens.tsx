@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {AuditEntryScreen} from '../screens/audit/AuditEntryScreen';
 import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
 import {DoorDetailScreen} from '../screens/doors/DoorDetailScreen';
 import {DoorResultsScreen} from '../screens/doors/DoorResultsScreen';
@@ -13,6 +14,7 @@ export const Stack = createNativeStackNavigator<AreaStackParamList>();
 export function renderDetailScreens() {
   return (
     <>
+      <Stack.Screen name="AuditEntryDetail" component={AuditEntryScreen} />
       <Stack.Screen name="DoorDetail" component={DoorDetailScreen} />
       <Stack.Screen name="DoorResults" component={DoorResultsScreen} />
       <Stack.Screen name="CabDetail" component={CabDetailScreen} />

@@ -1,8 +1,10 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {AuditEntry} from '../api/audit';
 
 /** Screens that open over a list. Every area's stack has all of them, so Back always returns to the opener. */
 export type DetailParamList = {
+  AuditEntryDetail: {entry: AuditEntry};
   DoorDetail: {doorId: string};
   DoorResults: {commandId: string};
   CabDetail: {cabId: string};

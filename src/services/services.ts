@@ -2,6 +2,7 @@ import {createRequiredContext} from '../utils/requiredContext';
 import type {BiometricStorage} from './biometrics';
 import type {CrashReporter} from './crashReporter';
 import type {Connectivity, DatePicker, DeviceInfo} from './device';
+import type {FileExporter} from './fileExporter';
 import type {LocalNotifications} from './notifications';
 import type {PhotoService} from './photos';
 import type {PushService} from './push';
@@ -23,6 +24,7 @@ export type Services = {
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   photos: PhotoService;
+  fileExporter: FileExporter;
   DatePicker: DatePicker;
   VideoWebView: VideoWebView;
 };

@@ -1,11 +1,13 @@
 import type {NavigationState} from '@react-navigation/native';
 import {createStore} from 'zustand';
 import type {CardDraft} from '../domain/cardForm';
+import type {ReportFormValues} from '../domain/reportForm';
 
 /** The unsaved input of each editor, by editor name. */
 export type Drafts = {
   /** Reopens the editors. */
   navigationState: NavigationState;
+  reportForm: ReportFormValues;
   /** By card id, because each area can have a card open. */
   [name: `card:${string}`]: CardDraft;
 };

@@ -29,6 +29,10 @@ export function createFakeServices() {
       isCleartextAllowed: true,
     },
     photos: createFakePhotos(),
+    fileExporter: {
+      saveFile: jest.fn(async () => true),
+      shareFile: jest.fn(async () => true),
+    },
     DatePicker: FakeDatePicker,
     VideoWebView: createFakeVideoWebView(),
   } satisfies Services;

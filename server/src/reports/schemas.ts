@@ -2,6 +2,8 @@ import {z} from 'zod';
 import {dateSchema} from '../http/schemas.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
+const ADDRESS_PATTERN =
+  /^[\w%&'+=-]+(\.[\w%&'+=-]+)*@([A-Za-z\d-]+\.)+[A-Za-z\d-]{2,}$/;
 const MS_PER_DAY = 86_400_000;
 
 const reportTypeSchema = z
@@ -39,7 +41,15 @@ export const reportRequestSchema = z
     from: dateSchema.describe('First day, in the time zone of the site'),
     to: dateSchema.describe('Last day, inclusive'),
     format: reportFormatSchema,
-    recipients: z.array(z.email().max(254)).min(1).max(10),
+    recipients: z
+      .array(
+        z
+          .string()
+          .max(254)
+          .regex(ADDRESS_PATTERN, 'Expected an e-mail address'),
+      )
+      .min(1)
+      .max(10),
     language: reportLanguageSchema
       .default('en')
       .describe('Language of the file and the mail'),

@@ -19,23 +19,27 @@ export function Field({
   style,
   children,
 }: PropsWithChildren<FieldProps>) {
-  useAnnouncement(error);
-  const note = error ?? hint;
   return (
     <View style={[styles.field, style]}>
       <AppText variant="label" color={colors.foregroundSecondary}>
         {label}
       </AppText>
       {children}
-      {note !== undefined && (
-        <AppText
-          variant={error ? 'label' : 'secondary'}
-          color={error ? colors.statusCritical : colors.foregroundTertiary}
-        >
-          {note}
-        </AppText>
-      )}
+      <FieldNote error={error} hint={hint} />
     </View>
+  );
+}
+
+export function FieldNote({error, hint}: Pick<FieldProps, 'error' | 'hint'>) {
+  useAnnouncement(error);
+  const note = error ?? hint;
+  return note === undefined ? null : (
+    <AppText
+      variant={error ? 'label' : 'secondary'}
+      color={error ? colors.statusCritical : colors.foregroundTertiary}
+    >
+      {note}
+    </AppText>
   );
 }
 

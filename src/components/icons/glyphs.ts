@@ -24,6 +24,7 @@ export {default as cloudOff} from 'lucide-react-native/icons/cloud-off';
 export {default as denied} from 'lucide-react-native/icons/ban';
 export {default as door} from 'lucide-react-native/icons/door-closed';
 export {default as doorOpen} from 'lucide-react-native/icons/door-open';
+export {default as download} from 'lucide-react-native/icons/download';
 export {default as edit} from 'lucide-react-native/icons/pencil';
 export {default as elevator} from 'lucide-react-native/icons/arrow-up-down';
 export {default as exit} from 'lucide-react-native/icons/log-out';

@@ -1,6 +1,9 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 
@@ -9,12 +12,17 @@ const KEYBOARD_CLEARANCE = 120;
 
 /** A screen's scrolling body, with its margins and the gap between its children. */
 export function ScrollContent({
+  ref,
   onRefresh,
   children,
-}: PropsWithChildren<{onRefresh?: () => Promise<unknown>}>) {
+}: PropsWithChildren<{
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  onRefresh?: () => Promise<unknown>;
+}>) {
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -1,0 +1,39 @@
+import type {RemoteFile} from '../services/fileExporter';
+import type {SessionCredentials} from '../stores/sessionStore';
+import type {ApiClient} from './client';
+import type {QueryOf, ResultOf, Schemas} from './types';
+
+export type ReportJob = Schemas['ReportJob'];
+export type ReportFile = NonNullable<ReportJob['file']>;
+
+export async function listReportJobs(
+  api: ApiClient,
+  params: QueryOf<'listReportJobs'>,
+) {
+  const {data} = await api.get<ResultOf<'listReportJobs'>>('/report-jobs', {
+    params,
+  });
+  return data;
+}
+
+export async function requestReport(
+  api: ApiClient,
+  request: Schemas['ReportRequest'],
+) {
+  const {data} = await api.post<ReportJob>('/report-jobs', request);
+  return data;
+}
+
+/** The device downloads the file itself, so that tens of megabytes never pass through JavaScript. */
+export function getRemoteReportFile(
+  {baseUrl, token}: SessionCredentials,
+  jobId: string,
+  {name, contentType}: ReportFile,
+): RemoteFile {
+  return {
+    url: `${baseUrl}/report-jobs/${jobId}/file`,
+    headers: {Authorization: `Bearer ${token}`},
+    name,
+    contentType,
+  };
+}

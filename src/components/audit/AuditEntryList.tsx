@@ -1,0 +1,119 @@
+import {useCallback, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {AuditEntry} from '../../api/audit';
+import {convertToAuditQuery, type AuditFilter} from '../../domain/audit';
+import type {Formatter} from '../../i18n/formatter';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useArea} from '../../navigation/areaContext';
+import {useAuditEntries} from '../../queries/audit';
+import {useIsOnline} from '../../realtime/hooks';
+import {useSession} from '../../session/sessionScope';
+import {
+  EmptyState,
+  ErrorBanner,
+  GroupedList,
+  QueryPlaceholder,
+  TextButton,
+  type ListSection,
+} from '../common';
+import {FixedContent, ScrollContent} from '../layout';
+import {AuditEntryRow} from './AuditEntryRow';
+
+type Props = {filter: AuditFilter; onClearFilter: () => void};
+
+export function AuditEntryList({filter, onClearFilter}: Props) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const isOnline = useIsOnline();
+  const {openDetail} = useArea();
+  const entries = useAuditEntries(
+    convertToAuditQuery(filter, useSession().timeZone),
+  );
+  const sections = useMemo(
+    () => groupByDay(entries.data ?? [], formatter),
+    [entries.data, formatter],
+  );
+  const openEntry = useCallback(
+    (entry: AuditEntry) =>
+      openDetail({name: 'AuditEntryDetail', params: {entry}}),
+    [openDetail],
+  );
+  const renderRow = useCallback(
+    (entry: AuditEntry) => <AuditEntryRow entry={entry} onPress={openEntry} />,
+    [openEntry],
+  );
+
+  if (!entries.data?.length) {
+    return (
+      <ScrollContent onRefresh={entries.refetch}>
+        {entries.data ? (
+          <NoEntriesState filter={filter} onClearFilter={onClearFilter} />
+        ) : (
+          <QueryPlaceholder query={entries} />
+        )}
+      </ScrollContent>
+    );
+  }
+  const retry = entries.isFetchNextPageError
+    ? entries.fetchNextPage
+    : entries.refetch;
+  return (
+    <>
+      {entries.error && isOnline && (
+        <FixedContent>
+          <ErrorBanner
+            error={entries.error}
+            action={<TextButton label={t('common.tryAgain')} onPress={retry} />}
+          />
+        </FixedContent>
+      )}
+      <GroupedList
+        // A new filter starts at the top.
+        key={JSON.stringify(filter)}
+        sections={sections}
+        renderRow={renderRow}
+        onRefresh={entries.refetch}
+        isLoadingMore={entries.isFetchingNextPage}
+        onEndReached={() =>
+          entries.hasNextPage && entries.fetchNextPage({cancelRefetch: false})
+        }
+      />
+    </>
+  );
+}
+
+function NoEntriesState({filter, onClearFilter}: Props) {
+  const {t} = useTranslation();
+  return Object.values(filter).some(Boolean) ? (
+    <EmptyState
+      icon="searchEmpty"
+      tone="neutral"
+      {...t('audit.noMatches', {returnObjects: true})}
+      action={{
+        label: t('audit.filters.clear'),
+        variant: 'secondary',
+        onPress: onClearFilter,
+      }}
+    />
+  ) : (
+    <EmptyState icon="audit" {...t('audit.empty', {returnObjects: true})} />
+  );
+}
+
+function groupByDay(
+  entries: AuditEntry[],
+  {getSiteDate, formatDay}: Formatter,
+): ListSection<AuditEntry>[] {
+  const sectionsByDate = new Map<string, ListSection<AuditEntry>>();
+  for (const entry of entries) {
+    const date = getSiteDate(entry.time);
+    const section = sectionsByDate.get(date) ?? {
+      key: date,
+      title: formatDay(date),
+      items: [],
+    };
+    section.items.push(entry);
+    sectionsByDate.set(date, section);
+  }
+  return [...sectionsByDate.values()];
+}

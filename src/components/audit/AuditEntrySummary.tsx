@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {AuditEntry} from '../../api/audit';
+import {useFormatter} from '../../i18n/useFormatter';
+import {colors, spacing} from '../../theme';
+import {AppText, FactRow, IconBadge, RowGroup} from '../common';
+import {getEntryBadge, getEntryTitle, getOperatorName} from './presentation';
+
+export function AuditEntrySummary({entry}: {entry: AuditEntry}) {
+  const {t} = useTranslation();
+  const {formatDate, formatTimeWithSeconds, getSiteDate} = useFormatter();
+  return (
+    <RowGroup>
+      <View style={styles.heading}>
+        <IconBadge {...getEntryBadge(entry)} size={52} />
+        <View style={styles.headingText}>
+          <AppText variant="heading">{getEntryTitle(t, entry)}</AppText>
+          {entry.targetName !== null && (
+            <AppText color={colors.foregroundSecondary}>
+              {entry.targetName}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <FactRow
+        label={t('audit.filters.operator')}
+        value={getOperatorName(t, entry)}
+      />
+      <FactRow
+        label={t('audit.filters.time')}
+        value={`${formatDate(getSiteDate(entry.time))}, ${formatTimeWithSeconds(entry.time)}`}
+      />
+      <FactRow
+        label={t('audit.filters.area')}
+        value={t(`audit.areas.${entry.area}`)}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+  },
+  headingText: {flex: 1, gap: 2},
+});

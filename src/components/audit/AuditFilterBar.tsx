@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {AuditEntry} from '../../api/audit';
+import type {AuditFilter} from '../../domain/audit';
+import {findMatchingPreset, type DateRange} from '../../domain/dateRange';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useAuditOperators} from '../../queries/audit';
+import {joinDetails} from '../../utils/text';
+import {Chip, ChipRow, OptionSheet} from '../common';
+import {FixedContent} from '../layout';
+import {AuditRangeSheet} from './AuditRangeSheet';
+import {ICON_BY_AUDIT_AREA} from './presentation';
+
+const AUDIT_AREAS = Object.keys(ICON_BY_AUDIT_AREA) as AuditEntry['area'][];
+
+type FilterName = 'operator' | 'area' | 'time';
+
+type Props = {filter: AuditFilter; onChange: (filter: AuditFilter) => void};
+
+export function AuditFilterBar({filter, onChange}: Props) {
+  const {t} = useTranslation();
+  const {formatDateRange, getSiteDate} = useFormatter();
+  const operators = useAuditOperators();
+  const [openSheet, setOpenSheet] = useState<FilterName>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  function describeRange(range: DateRange): string {
+    const preset = findMatchingPreset(range, getSiteDate());
+    return preset ? t(`dateRange.presets.${preset}`) : formatDateRange(range);
+  }
+
+  function renderChip(name: FilterName, valueText: string | undefined) {
+    const label = t(`audit.filters.${name}`);
+    return (
+      <Chip
+        label={valueText ?? label}
+        accessibilityLabel={joinDetails(label, valueText)}
+        isSelected={valueText !== undefined}
+        trailingIcon="chevronDown"
+        onPress={() => {
+          setOpenSheet(name);
+          if (name === 'operator' && operators.isError) {
+            operators.refetch();
+          }
+        }}
+      />
+    );
+  }
+
+  return (
+    <FixedContent>
+      <ChipRow>
+        <Chip
+          label={t('common.all')}
+          isSelected={!Object.values(filter).some(Boolean)}
+          onPress={() => onChange({})}
+        />
+        {renderChip(
+          'operator',
+          operators.data?.find(({id}) => id === filter.operatorId)?.displayName,
+        )}
+        {renderChip('area', filter.area && t(`audit.areas.${filter.area}`))}
+        {renderChip('time', filter.range && describeRange(filter.range))}
+      </ChipRow>
+      <OptionSheet
+        isVisible={openSheet === 'operator'}
+        onClose={closeSheet}
+        title={t('audit.filters.operator')}
+        message={
+          operators.isError ? t('audit.filters.operatorsFailed') : undefined
+        }
+        options={[
+          {value: null, title: t('audit.filters.allOperators')},
+          ...(operators.data ?? []).map(({id, displayName, username}) => ({
+            value: id,
+            title: displayName,
+            subtitle: username,
+          })),
+        ]}
+        value={filter.operatorId ?? null}
+        onChange={operatorId =>
+          onChange({...filter, operatorId: operatorId ?? undefined})
+        }
+      />
+      <OptionSheet
+        isVisible={openSheet === 'area'}
+        onClose={closeSheet}
+        title={t('audit.filters.area')}
+        options={[
+          {value: null, title: t('audit.filters.allAreas')},
+          ...AUDIT_AREAS.map(value => ({
+            value,
+            title: t(`audit.areas.${value}`),
+          })),
+        ]}
+        value={filter.area ?? null}
+        onChange={area => onChange({...filter, area: area ?? undefined})}
+      />
+      <AuditRangeSheet
+        isVisible={openSheet === 'time'}
+        onClose={closeSheet}
+        value={filter.range}
+        onChange={range => onChange({...filter, range})}
+      />
+    </FixedContent>
+  );
+}

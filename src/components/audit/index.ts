@@ -1,0 +1,5 @@
+export {AuditChanges} from './AuditChanges';
+export {AuditEntryList} from './AuditEntryList';
+export {AuditEntryRow} from './AuditEntryRow';
+export {AuditEntrySummary} from './AuditEntrySummary';
+export {AuditFilterBar} from './AuditFilterBar';

@@ -1,0 +1,88 @@
+import type {TFunction} from 'i18next';
+import type {AuditEntry} from '../../api/audit';
+import type {AuditValue} from '../../domain/audit';
+import type {Formatter} from '../../i18n/formatter';
+import type {Tone} from '../../theme';
+import type {IconName} from '../icons';
+
+type Labels = Partial<Record<string, string>>;
+
+export const ICON_BY_AUDIT_AREA: Record<AuditEntry['area'], IconName> = {
+  doors: 'door',
+  elevators: 'elevator',
+  intrusion: 'shield',
+  lockdown: 'shieldAlert',
+  events: 'alarm',
+  cards: 'card',
+  levels: 'key',
+  reports: 'file',
+  video: 'video',
+  sessions: 'user',
+  operators: 'users',
+};
+
+const TONE_BY_ACTION: Partial<Record<AuditEntry['action'], Tone>> = {
+  signIn: 'neutral',
+  signOut: 'neutral',
+  lockAccount: 'warning',
+  deleteCard: 'warning',
+  deleteAccessLevel: 'warning',
+  startLockdown: 'critical',
+};
+
+export function getEntryBadge({area, action}: AuditEntry) {
+  return {icon: ICON_BY_AUDIT_AREA[area], tone: TONE_BY_ACTION[action]};
+}
+
+/** A command is titled by what was ordered, such as "Unlock". */
+export function getEntryTitle(
+  t: TFunction,
+  {action, after}: AuditEntry,
+): string {
+  const commandLabels: Labels = t('audit.commands', {returnObjects: true});
+  return commandLabels[String(after?.command)] ?? t(`audit.actions.${action}`);
+}
+
+export function getOperatorName(t: TFunction, entry: AuditEntry): string {
+  return entry.operatorName ?? t('audit.commandLine');
+}
+
+/** Also gives the order in which fields are shown. */
+export function getFieldLabels(t: TFunction): Labels {
+  return t('audit.fields', {returnObjects: true});
+}
+
+export function formatAuditValue(
+  t: TFunction,
+  formatter: Formatter,
+  field: string,
+  value: AuditValue,
+): string {
+  if (value === null) {
+    return t('audit.noValue');
+  }
+  if (typeof value === 'boolean') {
+    return t(value ? 'audit.yes' : 'audit.no');
+  }
+  if (Array.isArray(value)) {
+    return value.join('\n');
+  }
+  const text = String(value);
+  const findLabel = (labels: Labels) => labels[text] ?? text;
+  switch (field) {
+    case 'validFrom':
+    case 'expiresOn':
+      return formatter.formatDate(text);
+    case 'eventTime':
+      return formatter.formatTimeAndDate(text);
+    case 'state':
+    case 'previousState':
+      return findLabel(t('audit.states', {returnObjects: true}));
+    case 'command':
+      return findLabel(t('audit.commands', {returnObjects: true}));
+    case 'view':
+      return findLabel(t('audit.views', {returnObjects: true}));
+    default:
+      return text;
+  }
+}

@@ -1,0 +1,123 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {
+  applyRecipientText,
+  isValidAddress,
+  listRecipients,
+  MAX_RECIPIENT_COUNT,
+  type RecipientInput,
+} from '../../domain/recipients';
+import {colors, spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import {Chip, Field, inputStyles} from '../common';
+
+/** Bounds the chips that pasting a whole document would create. */
+const MAX_TEXT_LENGTH = 3000;
+
+type Props = {
+  value: RecipientInput;
+  onChange: (value: RecipientInput) => void;
+  error?: string;
+};
+
+export function RecipientField({value, onChange, error}: Props) {
+  const {t} = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const {addresses, text} = value;
+  const recipients = listRecipients(value);
+
+  function renderChip(address: string) {
+    return isValidAddress(address) ? (
+      <Chip
+        key={address}
+        label={address}
+        accessibilityLabel={t('common.remove', {name: address})}
+        isSelected
+        trailingIcon="close"
+        onPress={() =>
+          onChange({
+            addresses: addresses.filter(other => other !== address),
+            text,
+          })
+        }
+      />
+    ) : (
+      <Chip
+        key={address}
+        label={address}
+        accessibilityLabel={t('reports.recipients.correct', {address})}
+        isInvalid
+        leadingIcon="alert"
+        trailingIcon="edit"
+        onPress={() => {
+          onChange({
+            addresses: recipients.filter(other => other !== address),
+            text: address,
+          });
+          inputRef.current?.focus();
+        }}
+      />
+    );
+  }
+
+  return (
+    <Field
+      label={joinDetails(
+        t('reports.recipients.label'),
+        t('reports.recipients.usage', {
+          recipientCount: recipients.length,
+          maxCount: MAX_RECIPIENT_COUNT,
+        }),
+      )}
+      error={error}
+    >
+      <View
+        style={[
+          inputStyles.box,
+          styles.box,
+          isFocused && inputStyles.focused,
+          error !== undefined && inputStyles.invalid,
+        ]}
+      >
+        {addresses.map(renderChip)}
+        <TextInput
+          ref={inputRef}
+          aria-label={t('reports.recipients.label')}
+          accessibilityHint={error}
+          value={text}
+          placeholder={t(
+            addresses.length > 0
+              ? 'reports.recipients.addAnother'
+              : 'reports.recipients.placeholder',
+          )}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          // Keeps the keyboard open for the next address.
+          blurOnSubmit={text === ''}
+          returnKeyType="done"
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          maxLength={MAX_TEXT_LENGTH}
+          placeholderTextColor={colors.foregroundTertiary}
+          selectionColor={colors.primary}
+          onChangeText={nextText =>
+            onChange(applyRecipientText(addresses, nextText))
+          }
+          onSubmitEditing={() => onChange({addresses: recipients, text: ''})}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[inputStyles.text, styles.input]}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {flexWrap: 'wrap', gap: 6, padding: 6},
+  input: {minWidth: 140, minHeight: 34, paddingHorizontal: spacing.sm},
+});

@@ -1,0 +1,1 @@
+export {ReportWorkspace} from './ReportWorkspace';

@@ -1,0 +1,52 @@
+import {addDaysToDate} from './siteTime';
+
+/** Whole days at the site as YYYY-MM-DD. Both are inclusive. */
+export type DateRange = {from: string; to: string};
+
+export const DATE_RANGE_PRESETS = [
+  'today',
+  'yesterday',
+  'last7Days',
+  'last30Days',
+  'thisMonth',
+  'lastMonth',
+] as const;
+
+export type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
+
+export function getPresetRange(
+  preset: DateRangePreset,
+  today: string,
+): DateRange {
+  switch (preset) {
+    case 'today':
+      return {from: today, to: today};
+    case 'yesterday':
+      return getPresetRange('today', addDaysToDate(today, -1));
+    case 'last7Days':
+      return {from: addDaysToDate(today, -6), to: today};
+    case 'last30Days':
+      return {from: addDaysToDate(today, -29), to: today};
+    case 'thisMonth':
+      return {from: getFirstOfMonth(today), to: today};
+    case 'lastMonth':
+      return getPresetRange(
+        'thisMonth',
+        addDaysToDate(getFirstOfMonth(today), -1),
+      );
+  }
+}
+
+export function findMatchingPreset(
+  {from, to}: DateRange,
+  today: string,
+): DateRangePreset | undefined {
+  return DATE_RANGE_PRESETS.find(preset => {
+    const range = getPresetRange(preset, today);
+    return range.from === from && range.to === to;
+  });
+}
+
+function getFirstOfMonth(date: string): string {
+  return `${date.slice(0, 8)}01`;
+}

@@ -1,0 +1,98 @@
+import * as yup from 'yup';
+import type {Permission, Schemas} from '../api/types';
+import type {DateRange} from './dateRange';
+import {
+  isValidAddress,
+  listRecipients,
+  MAX_RECIPIENT_COUNT,
+  type RecipientInput,
+} from './recipients';
+import {addDaysToDate} from './siteTime';
+
+export const MAX_RANGE_DAY_COUNT = 366;
+
+export type ReportType = Schemas['ReportType'];
+export type ReportFormat = Schemas['ReportFormat'];
+export type ReportParameters = Omit<Schemas['ReportRequest'], 'language'>;
+
+export const REPORT_FORMATS: ReportFormat[] = ['pdf', 'csv', 'xlsx'];
+
+const PERMISSIONS_BY_REPORT_TYPE: Record<ReportType, Permission[]> = {
+  cardList: ['cards.view'],
+  doorEvents: ['events.view'],
+  accessLevelMembers: ['cards.view', 'levels.view'],
+  alarmHistory: ['events.view'],
+  auditTrail: ['audit.view'],
+};
+
+export function listPermittedReportTypes(
+  permissions: Permission[],
+): ReportType[] {
+  return (Object.keys(PERMISSIONS_BY_REPORT_TYPE) as ReportType[]).filter(
+    type =>
+      PERMISSIONS_BY_REPORT_TYPE[type].every(permission =>
+        permissions.includes(permission),
+      ),
+  );
+}
+
+/** For these, the range selects the cards that are valid at some time in it. */
+export function isCardReport(type: ReportType): boolean {
+  return type === 'cardList' || type === 'accessLevelMembers';
+}
+
+/** Messages are translation keys. */
+export const reportFormSchema = yup.object({
+  type: yup.string<ReportType>().required(),
+  format: yup.string<ReportFormat>().required(),
+  range: yup
+    .mixed<DateRange>()
+    .required()
+    .test('order', 'dateRange.endBeforeStart', ({from, to}) => to >= from)
+    .test(
+      'length',
+      'reports.errors.rangeTooLong',
+      ({from, to}) => to < addDaysToDate(from, MAX_RANGE_DAY_COUNT),
+    ),
+  recipients: yup
+    .mixed<RecipientInput>()
+    .required()
+    .test(
+      'min',
+      'reports.errors.recipientRequired',
+      input => listRecipients(input).length > 0,
+    )
+    .test('syntax', 'reports.errors.recipientInvalid', input =>
+      listRecipients(input).every(isValidAddress),
+    )
+    .test(
+      'max',
+      'reports.errors.tooManyRecipients',
+      input => listRecipients(input).length <= MAX_RECIPIENT_COUNT,
+    ),
+});
+
+export type ReportFormValues = yup.InferType<typeof reportFormSchema>;
+
+export function convertToReportParameters({
+  type,
+  format,
+  range,
+  recipients,
+}: ReportFormValues): ReportParameters {
+  return {type, format, ...range, recipients: listRecipients(recipients)};
+}
+
+/** After a partial delivery only the refused recipients remain, so that nobody gets the report twice. */
+export function getResendValues(job: Schemas['ReportJob']): ReportFormValues {
+  const {type, format, from, to, recipients, refusedRecipients} = job;
+  return {
+    type,
+    format,
+    range: {from, to},
+    recipients: {
+      addresses: refusedRecipients.length > 0 ? refusedRecipients : recipients,
+      text: '',
+    },
+  };
+}

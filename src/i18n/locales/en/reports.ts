@@ -1,0 +1,111 @@
+export const reports = {
+  type: 'Report type',
+  types: {
+    cardList: 'Card list',
+    doorEvents: 'Door events',
+    accessLevelMembers: 'Level members',
+    alarmHistory: 'Alarm history',
+    auditTrail: 'Audit trail',
+  },
+  format: 'Format',
+  cardRangeHint: 'Lists the cards that are valid at some time in this period.',
+  recipients: {
+    label: 'Recipients',
+    usage: '{{recipientCount}} of {{maxCount}}',
+    placeholder: 'Type or paste e-mail addresses',
+    addAnother: 'Add another',
+    correct: 'Invalid address {{address}}, edit',
+  },
+  send: 'Send report',
+  queued: 'Report queued. It will be e-mailed shortly.',
+  noPermittedType:
+    'A report needs the permission to view its cards, events or audit trail. Ask your administrator.',
+  errors: {
+    rangeTooLong: 'The date range can be at most 366 days.',
+    recipientRequired: 'Add at least one recipient.',
+    recipientInvalid: 'An e-mail address is not valid. Correct or delete it.',
+    tooManyRecipients: 'A report can go to at most 10 recipients.',
+  },
+  tooLarge: {
+    title: 'More than {{maxRowCount, number}} rows',
+    pdfMessage:
+      'That is too long for a PDF. Choose CSV or XLSX, or a shorter range.',
+    message: 'That is too long for one file. Choose a shorter range.',
+  },
+  recent: 'Recent reports',
+  showOlder: 'Show older reports',
+  empty: {
+    title: 'No reports yet',
+    message: 'Send one, and follow it here. Its file can be saved for 7 days.',
+  },
+  statuses: {
+    queued: 'Queued',
+    running: 'Running',
+    sent: 'Sent',
+    failed: 'Failed',
+  },
+  failures: {
+    mailNotConfigured: {
+      title: 'E-mail is not set up',
+      message:
+        'Save or share the file instead, and ask your administrator to add a mail server.',
+    },
+    mailServerUnreachable: {
+      title: 'Mail server unreachable',
+      message: 'Send it again later, or save the file.',
+    },
+    mailLoginRefused: {
+      title: 'Mail server refused the login',
+      message:
+        'Ask your administrator to check the mail account. You can still save the file.',
+    },
+    messageRefused: {
+      title: 'Mail server refused the message',
+      message:
+        'Send it again later, or save the file. If it keeps happening, tell your administrator.',
+    },
+    recipientsRefused: {
+      title: 'Recipients refused',
+      message: 'Nobody received it. Check the addresses.',
+    },
+    partlyDelivered: {
+      title: 'Some recipients refused',
+      message:
+        'It went to the others. Sending again goes only to the refused addresses.',
+    },
+    fileTooLarge: {
+      title: 'Too large to e-mail',
+      message: 'Save or share the file instead, or choose a shorter range.',
+    },
+    renderingFailed: {
+      title: 'File could not be created',
+      message: 'Send it again. If it keeps happening, tell your administrator.',
+    },
+    interrupted: {
+      title: 'Interrupted on the server',
+      message:
+        'The e-mail may not have gone out. Ask a recipient, or send it again.',
+    },
+  },
+  job: {
+    status: 'Status',
+    requested: 'Requested',
+    rows: 'Rows',
+    rowCount: '{{rowCount, number}}',
+    refusedAddress: '{{address}} (refused)',
+    file: 'File',
+    fileExpired: 'Deleted after 7 days',
+    kilobytes: '{{size, number}} kB',
+    megabytes: '{{size, number}} MB',
+    keptUntil: 'Kept until {{date}}',
+    save: 'Save file',
+    share: 'Share file',
+    saved: 'File saved',
+    exportFailed: {
+      title: 'File could not be exported',
+      message: 'Check your connection and free space, then try again.',
+    },
+    edit: 'Edit a copy',
+    sendAgain: 'Send again',
+  },
+};

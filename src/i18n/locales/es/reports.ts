@@ -1,0 +1,113 @@
+export const reports = {
+  type: 'Tipo de informe',
+  types: {
+    cardList: 'Lista de tarjetas',
+    doorEvents: 'Eventos de puertas',
+    accessLevelMembers: 'Miembros por nivel',
+    alarmHistory: 'Historial de alarmas',
+    auditTrail: 'Registro de auditoría',
+  },
+  format: 'Formato',
+  cardRangeHint:
+    'Incluye las tarjetas válidas en algún momento de este periodo.',
+  recipients: {
+    label: 'Destinatarios',
+    usage: '{{recipientCount}} de {{maxCount}}',
+    placeholder: 'Escriba o pegue direcciones',
+    addAnother: 'Añadir otra',
+    correct: 'Dirección no válida {{address}}, editar',
+  },
+  send: 'Enviar informe',
+  queued: 'Informe en cola. Se enviará en breve.',
+  noPermittedType:
+    'Un informe requiere permiso para ver sus tarjetas, sus eventos o el registro de auditoría. Consulte a su administrador.',
+  errors: {
+    rangeTooLong: 'El periodo no puede superar los 366 días.',
+    recipientRequired: 'Añada al menos un destinatario.',
+    recipientInvalid: 'Una dirección no es válida. Corríjala o bórrela.',
+    tooManyRecipients: 'Un informe admite 10 destinatarios como máximo.',
+  },
+  tooLarge: {
+    title: 'Más de {{maxRowCount, number}} filas',
+    pdfMessage:
+      'Es demasiado para un PDF. Elija CSV o XLSX, o un periodo más corto.',
+    message: 'Es demasiado para un solo archivo. Elija un periodo más corto.',
+  },
+  recent: 'Informes recientes',
+  showOlder: 'Mostrar anteriores',
+  empty: {
+    title: 'Aún no hay informes',
+    message: 'Envíe uno y sígalo aquí. Su archivo se conserva 7 días.',
+  },
+  statuses: {
+    queued: 'En cola',
+    running: 'En curso',
+    sent: 'Enviado',
+    failed: 'Fallido',
+  },
+  failures: {
+    mailNotConfigured: {
+      title: 'Correo sin configurar',
+      message:
+        'Guarde o comparta el archivo y pida a su administrador que añada un servidor de correo.',
+    },
+    mailServerUnreachable: {
+      title: 'Servidor de correo inaccesible',
+      message: 'Reenvíelo más tarde o guarde el archivo.',
+    },
+    mailLoginRefused: {
+      title: 'El correo rechazó el acceso',
+      message:
+        'Pida a su administrador que revise la cuenta de correo. Aún puede guardar el archivo.',
+    },
+    messageRefused: {
+      title: 'El correo rechazó el mensaje',
+      message:
+        'Reenvíelo más tarde o guarde el archivo. Si se repite, avise a su administrador.',
+    },
+    recipientsRefused: {
+      title: 'Destinatarios rechazados',
+      message: 'Nadie lo recibió. Revise las direcciones.',
+    },
+    partlyDelivered: {
+      title: 'Algunos destinatarios rechazados',
+      message:
+        'Se envió a los demás. Al reenviarlo, solo irá a las direcciones rechazadas.',
+    },
+    fileTooLarge: {
+      title: 'Demasiado grande para enviarlo',
+      message: 'Guarde o comparta el archivo, o elija un periodo más corto.',
+    },
+    renderingFailed: {
+      title: 'No se pudo crear el archivo',
+      message: 'Reenvíelo. Si se repite, avise a su administrador.',
+    },
+    interrupted: {
+      title: 'Interrumpido en el servidor',
+      message:
+        'Puede que el correo no se haya enviado. Pregunte a un destinatario o reenvíelo.',
+    },
+  },
+  job: {
+    status: 'Estado',
+    requested: 'Solicitado',
+    rows: 'Filas',
+    rowCount: '{{rowCount, number}}',
+    refusedAddress: '{{address}} (rechazada)',
+    file: 'Archivo',
+    fileExpired: 'Eliminado a los 7 días',
+    kilobytes: '{{size, number}} kB',
+    megabytes: '{{size, number}} MB',
+    keptUntil: 'Disponible hasta el {{date}}',
+    save: 'Guardar archivo',
+    share: 'Compartir archivo',
+    saved: 'Archivo guardedo',
+    exportFailed: {
+      title: 'No se pudo exportar el archivo',
+      message:
+        'Compruebe la conexión y el espacio libre, y vuelva a intentarlo.',
+    },
+    edit: 'Editar una copia',
+    sendAgain: 'Reenviar',
+  },
+};

@@ -1,0 +1,115 @@
+export const reports = {
+  type: 'Type de rapport',
+  types: {
+    cardList: 'Liste des badges',
+    doorEvents: 'Événements de porte',
+    accessLevelMembers: 'Membres des niveaux',
+    alarmHistory: 'Historique des alarmes',
+    auditTrail: 'Journal d’audit',
+  },
+  format: 'Format',
+  cardRangeHint: 'Liste les badges valides à un moment de cette période.',
+  recipients: {
+    label: 'Destinataires',
+    usage: '{{recipientCount}} sur {{maxCount}}',
+    placeholder: 'Saisir ou coller des adresses',
+    addAnother: 'Ajouter',
+    correct: 'Adresse non valide {{address}}, modifier',
+  },
+  send: 'Envoyer le rapport',
+  queued: 'Rapport en attente. Il sera bientôt envoyé.',
+  noPermittedType:
+    'Un rapport exige l’autorisation de consulter ses badges, ses événements ou le journal d’audit. Contactez votre administrateur.',
+  errors: {
+    rangeTooLong: 'La période ne peut pas dépasser 366 jours.',
+    recipientRequired: 'Ajoutez au moins un destinataire.',
+    recipientInvalid:
+      'Une adresse e-mail n’est pas valide. Corrigez-la ou effacez-la.',
+    tooManyRecipients: 'Un rapport a 10 destinataires au plus.',
+  },
+  tooLarge: {
+    title: 'Plus de {{maxRowCount, number}} lignes',
+    pdfMessage:
+      'C’est trop long pour un PDF. Choisissez CSV ou XLSX, ou une période plus courte.',
+    message:
+      'C’est trop long pour un seul fichier. Choisissez une période plus courte.',
+  },
+  recent: 'Rapports récents',
+  showOlder: 'Afficher les plus anciens',
+  empty: {
+    title: 'Aucun rapport',
+    message:
+      'Envoyez-en un et suivez-le ici. Son fichier reste disponible 7 jours.',
+  },
+  statuses: {
+    queued: 'En attente',
+    running: 'En cours',
+    sent: 'Envoyé',
+    failed: 'Échec',
+  },
+  failures: {
+    mailNotConfigured: {
+      title: 'Messagerie non configurée',
+      message:
+        'Enregistrez ou partagez le fichier, et demandez à votre administrateur d’ajouter un serveur de messagerie.',
+    },
+    mailServerUnreachable: {
+      title: 'Serveur de messagerie injoignable',
+      message: 'Renvoyez-le plus tard ou enregistrez le fichier.',
+    },
+    mailLoginRefused: {
+      title: 'Connexion à la messagerie refusée',
+      message:
+        'Demandez à votre administrateur de vérifier le compte de messagerie. Le fichier peut être enregistré.',
+    },
+    messageRefused: {
+      title: 'Message refusé par la messagerie',
+      message:
+        'Renvoyez-le plus tard ou enregistrez le fichier. Si cela persiste, prévenez votre administrateur.',
+    },
+    recipientsRefused: {
+      title: 'Destinataires refusés',
+      message: 'Personne ne l’a reçu. Vérifiez les adresses.',
+    },
+    partlyDelivered: {
+      title: 'Certains destinataires refusés',
+      message:
+        'Il est parti vers les autres. Un renvoi ne concerne que les adresses refusées.',
+    },
+    fileTooLarge: {
+      title: 'Trop volumineux pour un e-mail',
+      message:
+        'Enregistrez ou partagez le fichier, ou choisissez une période plus courte.',
+    },
+    renderingFailed: {
+      title: 'Création du fichier impossible',
+      message: 'Renvoyez-le. Si cela persiste, prévenez votre administrateur.',
+    },
+    interrupted: {
+      title: 'Interrompu sur le serveur',
+      message:
+        'L’e-mail n’est peut-être pas parti. Demandez à un destinataire ou renvoyez-le.',
+    },
+  },
+  job: {
+    status: 'État',
+    requested: 'Demandé',
+    rows: 'Lignes',
+    rowCount: '{{rowCount, number}}',
+    refusedAddress: '{{address}} (refusée)',
+    file: 'Fichier',
+    fileExpired: 'Supprimé après 7 jours',
+    kilobytes: '{{size, number}} ko',
+    megabytes: '{{size, number}} Mo',
+    keptUntil: 'Conservé jusqu’au {{date}}',
+    save: 'Enregistrer le fichier',
+    share: 'Partager le fichier',
+    saved: 'Fichier enregistré',
+    exportFailed: {
+      title: 'Export du fichier impossible',
+      message: 'Vérifiez la connexion et l’espace libre, puis réessayez.',
+    },
+    edit: 'Modifier une copie',
+    sendAgain: 'Renvoyer',
+  },
+};

@@ -1,0 +1,31 @@
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {
+  listAuditEntries,
+  listAuditOperators,
+  type AuditQuery,
+} from '../api/audit';
+import {useIsOnScreen} from '../components/video/useIsOnScreen';
+import {useApi} from '../session/sessionScope';
+import {CURSOR_PAGING_OPTIONS} from './paging';
+
+/** No socket message announces an entry, so the list reloads whenever its screen comes into view. */
+export function useAuditEntries(query: AuditQuery) {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGING_OPTIONS,
+    queryKey: ['auditEntries', query],
+    queryFn: ({pageParam}) =>
+      listAuditEntries(api, {...query, cursor: pageParam}),
+    select: data => data.pages.flatMap(page => page.items),
+    enabled: useIsOnScreen(),
+    staleTime: 0,
+  });
+}
+
+export function useAuditOperators() {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['auditOperators'],
+    queryFn: () => listAuditOperators(api),
+  });
+}
