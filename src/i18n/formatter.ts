@@ -71,8 +71,7 @@ export function createFormatter({
   }
 
   /** "Today", "Yesterday" or "11 Jan 2027" */
-  function formatDay(date: string): string {
-    const today = getSiteDate();
+  function formatDay(date: string, today = getSiteDate()): string {
     if (date === today) {
       return t('time.today');
     }

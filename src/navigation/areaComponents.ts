@@ -3,6 +3,7 @@ import {AuditArea} from '../screens/audit/AuditArea';
 import {CardsArea} from '../screens/cards/CardsArea';
 import {DoorsArea} from '../screens/doors/DoorsArea';
 import {ElevatorsArea} from '../screens/elevators/ElevatorsArea';
+import {EventsArea} from '../screens/events/EventsArea';
 import {HomeArea} from '../screens/home/HomeArea';
 import {IntrusionArea} from '../screens/intrusion/IntrusionArea';
 import {ReportsArea} from '../screens/reports/ReportsArea';
@@ -13,6 +14,7 @@ import type {AreaName} from './routes';
 export const COMPONENT_BY_AREA_NAME: Partial<Record<AreaName, ComponentType>> =
   {
     Home: HomeArea,
+    Events: EventsArea,
     Doors: DoorsArea,
     Elevators: ElevatorsArea,
     Cards: CardsArea,

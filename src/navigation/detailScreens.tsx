@@ -4,6 +4,8 @@ import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
 import {DoorDetailScreen} from '../screens/doors/DoorDetailScreen';
 import {DoorResultsScreen} from '../screens/doors/DoorResultsScreen';
 import {CabDetailScreen} from '../screens/elevators/CabDetailScreen';
+import {EventDetailScreen} from '../screens/events/EventDetailScreen';
+import {EventHistoryScreen} from '../screens/events/EventHistoryScreen';
 import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
 import {ServersScreen} from '../screens/settings/ServersScreen';
 import {VideoPlayerScreen} from '../screens/video/VideoPlayerScreen';
@@ -19,6 +21,8 @@ export function renderDetailScreens() {
       <Stack.Screen name="DoorResults" component={DoorResultsScreen} />
       <Stack.Screen name="CabDetail" component={CabDetailScreen} />
       <Stack.Screen name="Lockdown" component={LockdownScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="EventHistory" component={EventHistoryScreen} />
       <Stack.Screen name="Servers" component={ServersScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
       <Stack.Screen name="CardEditor" component={CardEditorScreen} />

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {EventSelection} from '../domain/eventSelection';
 import type {AuditEntry} from '../api/audit';
 
 /** Screens that open over a list. Every area's stack has all of them, so Back always returns to the opener. */
@@ -10,6 +11,9 @@ export type DetailParamList = {
   CabDetail: {cabId: string};
   Lockdown: {siteId: string} | undefined;
   Servers: undefined;
+  EventDetail: {eventId: string};
+  /** The events of one source or one card. */
+  EventHistory: {title: string; sourceId?: string; cardId?: string};
   /** Without `cardId`, creates a card. */
   CardEditor: {cardId?: string};
   /** Plays the event's clip, or without `eventId` the live view. */
@@ -25,7 +29,8 @@ export type AreaParamList = {
   Home: AreaParams;
   Doors: AreaParams;
   Elevators: AreaParams;
-  Events: AreaParams;
+  /** `selection` replaces the list's filters. */
+  Events: (AreaParams & {selection?: EventSelection}) | undefined;
   Cards: AreaParams;
   Levels: AreaParams;
   Reports: AreaParams;

@@ -2,6 +2,7 @@ import {useLiveCards} from './useLiveCards';
 import {useLiveCommands} from './useLiveCommands';
 import {useLiveDashboard} from './useLiveDashboard';
 import {useLiveEquipment} from './useLiveEquipment';
+import {useLiveEvents} from './useLiveEvents';
 import {useLiveSession} from './useLiveSession';
 
 /** Keeps the query cache current for the whole session, whichever screen is open. */
@@ -11,5 +12,6 @@ export function LiveUpdates() {
   useLiveEquipment();
   useLiveCommands();
   useLiveCards();
+  useLiveEvents();
   return null;
 }

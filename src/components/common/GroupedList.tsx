@@ -21,7 +21,9 @@ export type ListCell<Item> =
 type Props<Item> = Pick<
   FlashListProps<ListCell<Item>>,
   | 'ListHeaderComponent'
+  | 'ListFooterComponent'
   | 'ListEmptyComponent'
+  | 'testID'
   | 'onEndReached'
   | 'onScroll'
   | 'maintainVisibleContentPosition'

@@ -9,6 +9,7 @@ export {dateRange} from './dateRange';
 export {doors} from './doors';
 export {elevators} from './elevators';
 export {errors} from './errors';
+export {events} from './events';
 export {home} from './home';
 export {intrusion} from './intrusion';
 export {lockdown} from './lockdown';

@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {useServerTime} from '../../hooks/useServerTime';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useDashboardCounts} from '../../queries/dashboard';
+import {useConnectionStatus} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {joinDetails} from '../../utils/text';
+import {Banner, Skeleton, SkeletonBlock} from '../common';
+import {getEventTitle} from './eventPresentation';
+import {useOpenEventsArea} from './useOpenEventsArea';
+
+/** The count of unacknowledged alarms with the latest one. It opens their list. */
+export function AlarmSummary() {
+  const {t} = useTranslation();
+  const {formatRecentTime} = useFormatter();
+  const openEventsArea = useOpenEventsArea();
+  const {data, isPending} = useDashboardCounts();
+  const isOffline = useConnectionStatus() === 'offline';
+  useServerTime();
+
+  if (!useIsPermitted('events.view')) {
+    return null;
+  }
+  if (!data?.events) {
+    return isPending ? (
+      <Skeleton>
+        <SkeletonBlock height={64} />
+      </Skeleton>
+    ) : null;
+  }
+  const {unacknowledgedAlarmCount, latestUnacknowledgedAlarm: alarm} =
+    data.events;
+  return alarm ? (
+    <Banner
+      tone="critical"
+      icon="alarm"
+      title={t('home.alarmCount', {count: unacknowledgedAlarmCount})}
+      message={joinDetails(
+        getEventTitle(t, alarm),
+        alarm.message,
+        formatRecentTime(alarm.time),
+      )}
+      onPress={() => openEventsArea({isUnacknowledged: true})}
+    />
+  ) : (
+    <Banner
+      // Offline, the app cannot vouch for the site.
+      tone={isOffline ? 'neutral' : 'secure'}
+      icon="shieldCheck"
+      title={t('events.noAlarms.title')}
+      message={t(
+        isOffline ? 'events.noAlarms.offline' : 'events.noAlarms.online',
+      )}
+      onPress={() => openEventsArea({})}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import type {SiteEvent} from '../../api/events';
+import {isUnacknowledgedAlarm} from '../../domain/event';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {Button} from '../common';
+
+/** Which of its actions the operator may take on `event`. */
+export function useEventActions(event: SiteEvent) {
+  return {
+    canAcknowledge:
+      useIsPermitted('events.acknowledge') && isUnacknowledgedAlarm(event),
+    videoCameraId: useIsPermitted('video.view') ? event.cameraId : null,
+  };
+}
+
+type ButtonProps = {isCompact?: boolean; onPress: () => void};
+
+export function AcknowledgeButton(buttonProps: ButtonProps) {
+  const {t} = useTranslation();
+  return (
+    <Button
+      label={t('events.acknowledge')}
+      icon="check"
+      isDisabled={!useIsOnline()}
+      {...buttonProps}
+    />
+  );
+}
+
+export function ViewVideoButton(buttonProps: ButtonProps) {
+  const {t} = useTranslation();
+  return (
+    <Button
+      label={t('events.viewVideo')}
+      icon="play"
+      variant="secondary"
+      isDisabled={!useIsOnline()}
+      {...buttonProps}
+    />
+  );
+}

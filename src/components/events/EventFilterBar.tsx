@@ -1,0 +1,136 @@
+import type {TFunction} from 'i18next';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {hasSelection, type EventSelection} from '../../domain/eventSelection';
+import type {Formatter} from '../../i18n/formatter';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useUnacknowledgedAlarmCount} from '../../queries/dashboard';
+import {Chip, ChipRow} from '../common';
+import {FixedContent} from '../layout';
+import {SourceFilterSheet} from './SourceFilterSheet';
+import {TimeFilterSheet} from './TimeFilterSheet';
+import {TypeFilterSheet} from './TypeFilterSheet';
+
+type FilterName = 'type' | 'source' | 'time';
+
+type Props = {
+  selection: EventSelection;
+  onChange: (selection: EventSelection) => void;
+  /** For the history of one source or card, where the site's alarm count and sources do not apply. */
+  isScoped: boolean;
+};
+
+export function EventFilterBar({selection, onChange, isScoped}: Props) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const alarmCount = useUnacknowledgedAlarmCount();
+  const [openFilter, setOpenFilter] = useState<FilterName>();
+
+  function renderFilterChip(name: FilterName, valueText: string | undefined) {
+    const filterLabel = t(`events.filters.${name}`);
+    return (
+      <Chip
+        label={valueText ?? filterLabel}
+        accessibilityLabel={valueText && `${filterLabel}, ${valueText}`}
+        trailingIcon="chevronDown"
+        isSelected={valueText !== undefined}
+        onPress={() => setOpenFilter(name)}
+      />
+    );
+  }
+
+  function getSheetProps(name: FilterName) {
+    return {
+      isVisible: openFilter === name,
+      onClose: () => setOpenFilter(undefined),
+    };
+  }
+
+  return (
+    <>
+      <FixedContent>
+        <ChipRow>
+          <Chip
+            label={t('common.all')}
+            isSelected={!hasSelection(selection)}
+            onPress={() => onChange({})}
+          />
+          <Chip
+            label={
+              alarmCount > 0 && !isScoped
+                ? t('events.filters.alarmsWithCount', {alarmCount})
+                : t('events.filters.alarms')
+            }
+            isSelected={selection.isUnacknowledged}
+            onPress={() =>
+              onChange({
+                ...selection,
+                isUnacknowledged: !selection.isUnacknowledged,
+              })
+            }
+          />
+          {renderFilterChip('type', describeTypes(t, selection))}
+          {!isScoped &&
+            renderFilterChip('source', describeSource(t, selection))}
+          {renderFilterChip('time', describeTimeRange(t, formatter, selection))}
+        </ChipRow>
+      </FixedContent>
+      <TypeFilterSheet
+        {...getSheetProps('type')}
+        types={selection.types}
+        onChange={types => onChange({...selection, types})}
+      />
+      <SourceFilterSheet
+        {...getSheetProps('source')}
+        source={selection.source}
+        onChange={source => onChange({...selection, source})}
+      />
+      <TimeFilterSheet
+        {...getSheetProps('time')}
+        timeRange={selection.timeRange}
+        onChange={timeRange => onChange({...selection, timeRange})}
+      />
+    </>
+  );
+}
+
+function describeTypes(t: TFunction, {types}: EventSelection) {
+  if (!types?.[0]) {
+    return undefined;
+  }
+  return types.length === 1
+    ? t(`events.types.${types[0]}`)
+    : t('events.filters.typeCount', {typeCount: types.length});
+}
+
+function describeSource(t: TFunction, {source}: EventSelection) {
+  return (
+    source && (source.name ?? t(`events.filters.allOfType.${source.type}`))
+  );
+}
+
+function describeTimeRange(
+  t: TFunction,
+  {formatDate, getSiteDate}: Formatter,
+  {timeRange}: EventSelection,
+) {
+  if (typeof timeRange !== 'object') {
+    return timeRange && t(`events.filters.presets.${timeRange}`);
+  }
+
+  function describeBound(date: string | null, time: string | null) {
+    if (date === null || time === null) {
+      return date && formatDate(date);
+    }
+    return date === getSiteDate() ? time : `${formatDate(date)}, ${time}`;
+  }
+
+  const from = describeBound(timeRange.fromDate, timeRange.fromTime);
+  const to = describeBound(timeRange.toDate, timeRange.toTime);
+  if (from && to) {
+    return from === to ? from : `${from} – ${to}`;
+  }
+  return from
+    ? t('events.filters.since', {from})
+    : t('events.filters.until', {to});
+}

@@ -1,0 +1,142 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useCallback, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {SiteEvent} from '../../api/events';
+import type {EventFilter} from '../../domain/event';
+import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
+import {useServerTime} from '../../hooks/useServerTime';
+import type {Formatter} from '../../i18n/formatter';
+import {useFormatter} from '../../i18n/useFormatter';
+import type {DetailRoute} from '../../navigation/areaContext';
+import {radii, spacing} from '../../theme';
+import {Button, GroupedList, type ListCell, type ListSection} from '../common';
+import {ScrollContent} from '../layout';
+import {EventListFooter, EventListPlaceholder} from './EventListStates';
+import type {OmittedDetail} from './eventPresentation';
+import {LiveEventRow} from './LiveEventRow';
+import {useEventListView} from './useEventListView';
+
+/** The height of the first day label: up to this offset, the first row is entirely in view. */
+const MAX_TOP_OFFSET = 30;
+
+type Props = {
+  /** Give the list a `key` per filter, which also resets its scroll position. */
+  filter: EventFilter;
+  omittedDetail?: OmittedDetail;
+  highlightedEventId?: string;
+  /** Both must keep their identity, or every row renders. */
+  onOpenDetail: (route: DetailRoute) => void;
+  onAcknowledge: (event: SiteEvent) => void;
+  onClearFilters: (() => void) | undefined;
+};
+
+export function EventList({
+  filter,
+  omittedDetail,
+  highlightedEventId,
+  onOpenDetail,
+  onAcknowledge,
+  onClearFilters,
+}: Props) {
+  const {t} = useTranslation();
+  const listRef = useRef<FlashListRef<ListCell<SiteEvent>>>(null);
+  const view = useEventListView(filter);
+  const {listQuery, arrivalCount} = view;
+  const formatter = useFormatter();
+  const today = formatter.getSiteDate(useServerTime());
+  const events = listQuery.list?.events;
+  const sections = useMemo(
+    () => groupByDay(events ?? [], formatter, today),
+    [events, formatter, today],
+  );
+  const renderRow = useCallback(
+    (event: SiteEvent) => (
+      <LiveEventRow
+        event={event}
+        omittedDetail={omittedDetail}
+        isHighlighted={event.id === highlightedEventId}
+        onOpenDetail={onOpenDetail}
+        onAcknowledge={onAcknowledge}
+      />
+    ),
+    [omittedDetail, highlightedEventId, onOpenDetail, onAcknowledge],
+  );
+
+  function showArrivals() {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+    view.unfreezeList();
+  }
+
+  if (sections.length === 0) {
+    return (
+      <ScrollContent onRefresh={view.refetch}>
+        <EventListPlaceholder
+          listQuery={listQuery}
+          onClearFilters={onClearFilters}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <View style={styles.container}>
+      <View style={styles.container} {...view.touchHandlers}>
+        <GroupedList
+          ref={listRef}
+          testID="event-list"
+          sections={sections}
+          renderRow={renderRow}
+          onRefresh={view.refetch}
+          onEndReached={listQuery.loadOlder}
+          onScroll={({nativeEvent}) =>
+            view.setIsScrolled(nativeEvent.contentOffset.y > MAX_TOP_OFFSET)
+          }
+          ListFooterComponent={<EventListFooter listQuery={listQuery} />}
+        />
+      </View>
+      {arrivalCount > 0 && (
+        <Button
+          label={t(
+            arrivalCount < MAX_LIVE_EVENT_COUNT
+              ? 'events.arrivals'
+              : 'events.arrivalsOverLimit',
+            {count: arrivalCount},
+          )}
+          icon="arrowUp"
+          isCompact
+          onPress={showArrivals}
+          style={styles.arrivalsButton}
+        />
+      )}
+    </View>
+  );
+}
+
+function groupByDay(
+  events: SiteEvent[],
+  {getSiteDate, formatDay}: Formatter,
+  today: string,
+): ListSection<SiteEvent>[] {
+  const sections: ListSection<SiteEvent>[] = [];
+  for (const event of events) {
+    const date = getSiteDate(event.time);
+    const lastSection = sections.at(-1);
+    if (lastSection?.key === date) {
+      lastSection.items.push(event);
+    } else {
+      sections.push({key: date, title: formatDay(date, today), items: [event]});
+    }
+  }
+  return sections;
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  arrivalsButton: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,93 @@
+import {useTranslation} from 'react-i18next';
+import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
+import type {EventListQuery} from '../../queries/eventLists';
+import {useIsOnline} from '../../realtime/hooks';
+import {colors} from '../../theme';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  ErrorBanner,
+  QueryPlaceholder,
+  Spinner,
+  TextButton,
+} from '../common';
+
+type PlaceholderProps = {
+  listQuery: EventListQuery;
+  /** Present while the operator's filters narrow the list. */
+  onClearFilters: (() => void) | undefined;
+};
+
+/** Replaces a list that has no rows: loading, failed or empty. */
+export function EventListPlaceholder({
+  listQuery,
+  onClearFilters,
+}: PlaceholderProps) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const {list, olderPageError, loadOlder} = listQuery;
+
+  if (!list) {
+    return <QueryPlaceholder query={listQuery} />;
+  }
+  if (list.hasMore && isOnline) {
+    return (
+      <QueryPlaceholder query={{error: olderPageError, refetch: loadOlder}} />
+    );
+  }
+  const onlineMessage = t(
+    onClearFilters ? 'events.empty.filtered' : 'events.empty.unfiltered',
+  );
+  return (
+    <EmptyState
+      icon={onClearFilters ? 'searchEmpty' : 'activity'}
+      tone="neutral"
+      title={t('events.empty.title')}
+      message={
+        list.hasMore
+          ? t('events.offlineLimit', {eventCount: MAX_LIVE_EVENT_COUNT})
+          : onlineMessage
+      }
+      action={
+        onClearFilters && {
+          label: t('events.empty.clearFilters'),
+          variant: 'secondary',
+          onPress: onClearFilters,
+        }
+      }
+    />
+  );
+}
+
+export function EventListFooter({listQuery}: {listQuery: EventListQuery}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const {list, olderPageError, isLoadingOlder, loadOlder} = listQuery;
+
+  if (isLoadingOlder) {
+    return <Spinner />;
+  }
+  if (!list?.hasMore || !isOnline) {
+    return (
+      <AppText variant="secondary" color={colors.foregroundTertiary} isCentered>
+        {list?.hasMore
+          ? t('events.offlineLimit', {eventCount: MAX_LIVE_EVENT_COUNT})
+          : t('events.noOlderEvents')}
+      </AppText>
+    );
+  }
+  return olderPageError ? (
+    <ErrorBanner
+      error={olderPageError}
+      action={<TextButton label={t('common.tryAgain')} onPress={loadOlder} />}
+    />
+  ) : (
+    <Button
+      label={t('events.loadOlder')}
+      variant="secondary"
+      isCompact
+      onPress={loadOlder}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type {SiteEvent} from '../../api/events';
+import type {EventFilter} from '../../domain/event';
+import {
+  convertSelectionToFilter,
+  hasSelection,
+  type EventSelection,
+} from '../../domain/eventSelection';
+import {useServerTime} from '../../hooks/useServerTime';
+import {useFormatter} from '../../i18n/useFormatter';
+import type {DetailRoute} from '../../navigation/areaContext';
+import {useSession} from '../../session/sessionScope';
+import {EventFilterBar} from './EventFilterBar';
+import {EventList} from './EventList';
+import {getOmittedDetail} from './eventPresentation';
+
+type Props = {
+  /** Limits the list to one source or card, whatever the selection. */
+  scope?: Pick<EventFilter, 'sourceId' | 'cardId'>;
+  selection: EventSelection;
+  onChangeSelection: (selection: EventSelection) => void;
+  highlightedEventId?: string;
+  onOpenDetail: (route: DetailRoute) => void;
+  onAcknowledge: (event: SiteEvent) => void;
+};
+
+/** The filter bar above the live list. */
+export function FilteredEvents({
+  scope,
+  selection,
+  onChangeSelection,
+  ...listProps
+}: Props) {
+  const {timeZone} = useSession();
+  const today = useFormatter().getSiteDate(useServerTime());
+  const filter = {
+    ...convertSelectionToFilter(selection, today, timeZone),
+    ...scope,
+  };
+
+  return (
+    <>
+      <EventFilterBar
+        selection={selection}
+        onChange={onChangeSelection}
+        isScoped={scope !== undefined}
+      />
+      <EventList
+        {...listProps}
+        key={JSON.stringify(filter)}
+        filter={filter}
+        omittedDetail={scope && getOmittedDetail(scope)}
+        onClearFilters={
+          hasSelection(selection) ? () => onChangeSelection({}) : undefined
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import type {TFunction} from 'i18next';
+import type {EventType, SiteEvent} from '../../api/events';
+import {
+  getPriorityName,
+  isAlarm,
+  type EventFilter,
+  type PriorityName,
+} from '../../domain/event';
+import type {Tone} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import type {IconName} from '../icons';
+
+export const EVENT_CATEGORIES = [
+  'access',
+  'doors',
+  'elevators',
+  'intrusion',
+  'system',
+] as const;
+
+export const PRESENTATION_BY_EVENT_TYPE: Record<
+  EventType,
+  {icon: IconName; category: (typeof EVENT_CATEGORIES)[number]}
+> = {
+  AccessGranted: {icon: 'card', category: 'access'},
+  AccessDenied: {icon: 'denied', category: 'access'},
+  ExitRequested: {icon: 'exit', category: 'access'},
+  DoorForced: {icon: 'alarm', category: 'doors'},
+  DoorHeldOpen: {icon: 'doorOpen', category: 'doors'},
+  RelockOverdue: {icon: 'warning', category: 'doors'},
+  DoorClosed: {icon: 'door', category: 'doors'},
+  DoorLocked: {icon: 'lock', category: 'doors'},
+  DoorUnlocked: {icon: 'unlock', category: 'doors'},
+  DoorUnlockedTimed: {icon: 'timer', category: 'doors'},
+  DoorUnlockedMomentary: {icon: 'momentary', category: 'doors'},
+  DoorReturnedToSchedule: {icon: 'schedule', category: 'doors'},
+  FloorFreed: {icon: 'elevator', category: 'elevators'},
+  FloorSecured: {icon: 'elevator', category: 'elevators'},
+  FloorReturnedToSchedule: {icon: 'schedule', category: 'elevators'},
+  IntrusionAlarm: {icon: 'alarm', category: 'intrusion'},
+  PartitionTrouble: {icon: 'warning', category: 'intrusion'},
+  PartitionArmed: {icon: 'shieldCheck', category: 'intrusion'},
+  PartitionDisarmed: {icon: 'shieldOff', category: 'intrusion'},
+  FireAlarm: {icon: 'fire', category: 'system'},
+  LockdownStarted: {icon: 'shieldAlert', category: 'system'},
+  LockdownEnded: {icon: 'shield', category: 'system'},
+  PanelTamper: {icon: 'panel', category: 'system'},
+  ControllerOffline: {icon: 'wifiOff', category: 'system'},
+  ControllerOnline: {icon: 'panel', category: 'system'},
+  ControllerRestarted: {icon: 'refresh', category: 'system'},
+};
+
+const TONE_BY_PRIORITY_NAME: Record<PriorityName, Tone> = {
+  low: 'neutral',
+  medium: 'open',
+  high: 'warning',
+  critical: 'critical',
+};
+
+export function getPriorityTone(priority: number): Tone {
+  return TONE_BY_PRIORITY_NAME[getPriorityName(priority)];
+}
+
+export function getPriorityLabel(t: TFunction, priority: number): string {
+  return t(`events.priorities.${getPriorityName(priority)}`);
+}
+
+/** A server that is newer than the app can send a type that the app does not know. */
+function isKnownEventType(type: string): boolean {
+  return type in PRESENTATION_BY_EVENT_TYPE;
+}
+
+export function getEventIcon({type}: SiteEvent): IconName {
+  return isKnownEventType(type)
+    ? PRESENTATION_BY_EVENT_TYPE[type].icon
+    : 'activity';
+}
+
+/** "Door forced open" or "Access denied: card expired" */
+export function getEventTitle(
+  t: TFunction,
+  {type, denialReason}: SiteEvent,
+): string {
+  if (denialReason && denialReason !== 'other') {
+    return t('events.denial', {
+      reason: t(`events.denialReasons.${denialReason}`),
+    });
+  }
+  return isKnownEventType(type) ? t(`events.types.${type}`) : type;
+}
+
+/** The cardholder, the number of a card that has none, or the operator who caused the event. */
+export function getEventActor(t: TFunction, event: SiteEvent): string | null {
+  const {cardholderName, cardNumber, operatorName} = event;
+  return (
+    cardholderName ??
+    (cardNumber === null ? operatorName : t('events.cardNumber', {cardNumber}))
+  );
+}
+
+/** The detail that all rows of a list share, and so leave out. */
+export type OmittedDetail = 'source' | 'actor' | undefined;
+
+export function getOmittedDetail({
+  sourceId,
+  cardId,
+}: EventFilter): OmittedDetail {
+  if (cardId) {
+    return 'actor';
+  }
+  return sourceId ? 'source' : undefined;
+}
+
+/** "Front lobby · Amara Okafor" */
+export function getEventSubtitle(
+  t: TFunction,
+  event: SiteEvent,
+  omittedDetail?: OmittedDetail,
+): string {
+  return joinDetails(
+    omittedDetail !== 'source' && event.message,
+    omittedDetail !== 'actor' && getEventActor(t, event),
+    isAlarm(event) && getPriorityLabel(t, event.priority),
+  );
+}

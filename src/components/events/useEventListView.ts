@@ -1,0 +1,70 @@
+import {useEffect, useRef, useState} from 'react';
+import type {EventFilter} from '../../domain/event';
+import {countArrivals} from '../../domain/eventList';
+import {
+  useFrozenEventList,
+  useLiveEventList,
+  type EventListSnapshot,
+} from '../../queries/eventLists';
+import {createUuid} from '../../utils/uuid';
+
+/** Covers the interval between two taps, and between the end of a drag and the next press. */
+const TOUCH_RELEASE_DELAY_MS = 1500;
+
+/**
+ * Shows the live list, or a frozen copy of it while the operator has scrolled down or touches
+ * the list, so that no row moves under a finger. `filter` must not change while it is mounted.
+ */
+export function useEventListView(filter: EventFilter) {
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [isTouched, setIsTouched] = useState(false);
+  const [snapshot, setSnapshot] = useState<EventListSnapshot>();
+  const liveQuery = useLiveEventList(filter);
+  const frozenQuery = useFrozenEventList(snapshot);
+  const liveList = liveQuery.list;
+  const frozenList = frozenQuery.list;
+
+  const shouldFreeze = isScrolled || isTouched;
+  if (shouldFreeze && !snapshot && liveList?.events.length) {
+    setSnapshot({id: createUuid(), list: liveList});
+  } else if (!shouldFreeze && snapshot) {
+    setSnapshot(undefined);
+  }
+
+  const releaseTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(releaseTimerRef.current), []);
+
+  function startTouch() {
+    clearTimeout(releaseTimerRef.current);
+    setIsTouched(true);
+  }
+
+  function endTouch() {
+    clearTimeout(releaseTimerRef.current);
+    releaseTimerRef.current = setTimeout(
+      () => setIsTouched(false),
+      TOUCH_RELEASE_DELAY_MS,
+    );
+  }
+
+  function unfreezeList() {
+    setIsScrolled(false);
+    setIsTouched(false);
+  }
+
+  return {
+    listQuery: frozenList ? frozenQuery : liveQuery,
+    arrivalCount:
+      isScrolled && liveList && frozenList
+        ? countArrivals(liveList, frozenList)
+        : 0,
+    refetch: liveQuery.refetch,
+    setIsScrolled,
+    unfreezeList,
+    touchHandlers: {
+      onTouchStart: startTouch,
+      onTouchEnd: endTouch,
+      onTouchCancel: endTouch,
+    },
+  };
+}

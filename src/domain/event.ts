@@ -1,0 +1,72 @@
+import type {SiteEvent} from '../api/events';
+import type {QueryOf} from '../api/types';
+
+const MIN_ALARM_PRIORITY = 2;
+const PRIORITY_NAMES = ['low', 'medium', 'high', 'critical'] as const;
+
+export const MAX_COMMENT_LENGTH = 500;
+
+export type PriorityName = (typeof PRIORITY_NAMES)[number];
+
+/** `receivedAt` is when the socket delivered this revision, in epoch milliseconds on the device's clock. */
+export type ReceivedEvent = SiteEvent & {receivedAt?: number};
+
+/** `from` and `to` are inclusive, in the form of Date.toISOString. */
+export type EventFilter = Omit<QueryOf<'listEvents'>, 'cursor' | 'limit'>;
+
+export function getPriorityName(priority: number): PriorityName {
+  return PRIORITY_NAMES[priority] ?? 'critical';
+}
+
+export function isAlarm(event: SiteEvent): boolean {
+  return event.priority >= MIN_ALARM_PRIORITY;
+}
+
+export function isUnacknowledgedAlarm(event: SiteEvent): boolean {
+  return isAlarm(event) && !event.acknowledged;
+}
+
+/** Applies the server's filter rules, for live arrivals and for the offline cache. */
+export function matchesEventFilter(
+  event: SiteEvent,
+  filter: EventFilter,
+): boolean {
+  const {type, sourceType, sourceId, cardId, from, to} = filter;
+  return (
+    (!type || type.includes(event.type)) &&
+    (!sourceType ||
+      (sourceType === 'card'
+        ? event.cardNumber !== null
+        : event.sourceType === sourceType)) &&
+    (!sourceId || event.sourceId === sourceId) &&
+    (!cardId || event.cardId === cardId) &&
+    (!from || event.time >= from) &&
+    (!to || event.time <= to) &&
+    (filter.isUnacknowledged !== 'true' || isUnacknowledgedAlarm(event))
+  );
+}
+
+/** The server's order: by time, then by numeric id. Negative when `first` is newer. */
+export function compareNewestFirst(
+  first: SiteEvent,
+  second: SiteEvent,
+): number {
+  if (first.time === second.time) {
+    return Number(second.id) - Number(first.id);
+  }
+  return first.time > second.time ? -1 : 1;
+}
+
+/** Returns the highest revision of `event` among itself and `changes`. */
+export function selectLatestRevision(
+  event: SiteEvent,
+  changes: SiteEvent[],
+): SiteEvent {
+  return changes.reduce(
+    (latest, change) =>
+      change.id === latest.id && change.changeSequence > latest.changeSequence
+        ? change
+        : latest,
+    event,
+  );
+}

@@ -1,0 +1,155 @@
+import {
+  hashKey,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import type {EventFilter} from '../domain/event';
+import {
+  deriveList,
+  MAX_LIVE_EVENT_COUNT,
+  type EventList,
+  type EventListDefinition,
+} from '../domain/eventList';
+import {fetchOlderPageUpdate, synchronizeList} from '../realtime/eventSync';
+import {useIsOnline} from '../realtime/hooks';
+import {useIsPermitted, useSessionScope} from '../session/sessionScope';
+import {EVENT_LISTS_QUERY_KEY} from './eventCache';
+import {PERSISTED_QUERY_OPTIONS} from './persistence';
+
+/** Fills the tallest screen, so that a list which has more events can be scrolled to load them. */
+const DEFAULT_MIN_EVENT_COUNT = 25;
+
+/** The unfiltered list is the offline cache, and every other list starts as a part of it. */
+const UNFILTERED_LIST_QUERY_KEY = createLiveListKey({}, MAX_LIVE_EVENT_COUNT);
+
+export type EventListQuery = ReturnType<typeof useEventListQuery>;
+
+/** A copy of a live list at one moment. `id` is unique in the session. */
+export type EventListSnapshot = {id: string; list: EventList};
+
+/** The newest events that match `filter`. Older pages load until it has `minEventCount`. */
+export function useLiveEventList(
+  filter: EventFilter,
+  {
+    capacity = MAX_LIVE_EVENT_COUNT,
+    minEventCount = DEFAULT_MIN_EVENT_COUNT,
+  } = {},
+) {
+  const queryClient = useQueryClient();
+  const definition = {filter, capacity, isFrozen: false};
+  const listQuery = useEventListQuery({
+    queryKey: createLiveListKey(filter, capacity),
+    definition,
+    isEnabled: true,
+    getInitialList() {
+      const unfilteredList = queryClient.getQueryData<EventList>(
+        UNFILTERED_LIST_QUERY_KEY,
+      );
+      return unfilteredList && deriveList(unfilteredList, definition);
+    },
+  });
+
+  const {list, requestOlderPage} = listQuery;
+  const oldestEventId = list?.events.at(-1)?.id;
+  const needsOlderPage =
+    useIsOnline() &&
+    list?.isCaughtUp &&
+    list.hasMore &&
+    list.events.length < Math.min(minEventCount, capacity);
+  useEffect(() => {
+    if (needsOlderPage) {
+      requestOlderPage(createLiveListKey(list.filter, capacity));
+    }
+  }, [needsOlderPage, oldestEventId, list?.filter, capacity, requestOlderPage]);
+
+  return listQuery;
+}
+
+/** The events of `snapshot` in their fixed order. They still receive acknowledgements, and older pages have no limit. */
+export function useFrozenEventList(snapshot: EventListSnapshot | undefined) {
+  const definition = {
+    filter: snapshot?.list.filter ?? {},
+    capacity: MAX_LIVE_EVENT_COUNT,
+    isFrozen: true,
+  };
+  return useEventListQuery({
+    queryKey: [...EVENT_LISTS_QUERY_KEY, 'frozen', snapshot?.id],
+    definition,
+    isEnabled: snapshot !== undefined,
+    getInitialList: () => snapshot && {...snapshot.list, ...definition},
+  });
+}
+
+function createLiveListKey(filter: EventFilter, capacity: number): QueryKey {
+  return [...EVENT_LISTS_QUERY_KEY, 'live', filter, capacity];
+}
+
+function useEventListQuery({
+  queryKey,
+  definition,
+  isEnabled,
+  getInitialList,
+}: {
+  queryKey: QueryKey;
+  definition: EventListDefinition;
+  isEnabled: boolean;
+  getInitialList: () => EventList | undefined;
+}) {
+  const queryClient = useQueryClient();
+  const scope = useSessionScope();
+  const isOnline = useIsOnline();
+  const getCachedList = () => queryClient.getQueryData<EventList>(queryKey);
+  const isOfflineCache =
+    hashKey(queryKey) === hashKey(UNFILTERED_LIST_QUERY_KEY);
+
+  const {data, error, refetch} = useQuery({
+    ...(isOfflineCache
+      ? PERSISTED_QUERY_OPTIONS
+      : {gcTime: 0, initialData: getInitialList}),
+    queryKey,
+    // The refetch that follows each connection is the catch-up.
+    queryFn: ({signal}) =>
+      synchronizeList(scope, definition, getCachedList, signal),
+    enabled: useIsPermitted('events.view') && isEnabled,
+    staleTime: query => (query.state.data?.isCaughtUp ? Infinity : 0),
+    // A list that missed changes must not stay on screen as a live one.
+    retry: () =>
+      scope.connection.statusStore.getState() === 'connected' &&
+      getCachedList()?.isCaughtUp === false,
+    // Structural sharing matches by index, so each arrival would copy every event and render every row.
+    structuralSharing: false,
+  });
+
+  const olderPage = useMutation({
+    async mutationFn(listKey: QueryKey) {
+      const list = queryClient.getQueryData<EventList>(listKey);
+      if (list) {
+        const updateList = await fetchOlderPageUpdate(scope, list);
+        queryClient.setQueryData<EventList>(
+          listKey,
+          cachedList => cachedList && updateList(cachedList),
+        );
+      }
+    },
+  });
+  const isOlderPageOfThisList =
+    hashKey(olderPage.variables ?? []) === hashKey(queryKey);
+  const isLoadingOlder = isOlderPageOfThisList && olderPage.isPending;
+
+  return {
+    list: data,
+    error,
+    refetch,
+    isLoadingOlder,
+    olderPageError: isOlderPageOfThisList ? olderPage.error : null,
+    requestOlderPage: olderPage.mutate,
+    loadOlder() {
+      if (isOnline && data?.hasMore && !isLoadingOlder) {
+        olderPage.mutate(queryKey);
+      }
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {hasErrorCode} from '../api/apiError';
+import {acknowledgeAlarm, getEvent, listEventSources} from '../api/events';
+import {selectLatestRevision} from '../domain/event';
+import {requestWithLiveChanges} from '../realtime/eventSync';
+import {useApi, useIsPermitted, useSessionScope} from '../session/sessionScope';
+import {DASHBOARD_QUERY_KEY} from './dashboard';
+import {
+  EVENT_DETAILS_QUERY_KEY,
+  findListedEvent,
+  storeEventChanges,
+} from './eventCache';
+import {PERSISTED_QUERY_OPTIONS} from './persistence';
+
+/** One event, kept current by the socket. An event that is in a cached list shows at once, also offline. */
+export function useEvent(eventId: string | undefined) {
+  const queryClient = useQueryClient();
+  const scope = useSessionScope();
+
+  async function fetchEvent(id: string) {
+    const {result, liveChanges} = await requestWithLiveChanges(scope, () =>
+      getEvent(scope.api, id),
+    );
+    return selectLatestRevision(result, liveChanges);
+  }
+
+  return useQuery({
+    queryKey: [...EVENT_DETAILS_QUERY_KEY, eventId],
+    queryFn: eventId ? () => fetchEvent(eventId) : skipToken,
+    initialData: () =>
+      eventId ? findListedEvent(queryClient, eventId) : undefined,
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+export function useAcknowledgeAlarm() {
+  const queryClient = useQueryClient();
+  const api = useApi();
+  return useMutation({
+    mutationFn: ({eventId, comment}: {eventId: string; comment: string}) =>
+      acknowledgeAlarm(api, eventId, {comment: comment.trim() || undefined}),
+    onSuccess(event) {
+      storeEventChanges(queryClient, [event]);
+      queryClient.invalidateQueries({queryKey: DASHBOARD_QUERY_KEY});
+    },
+    onError(error, {eventId}) {
+      if (hasErrorCode(error, 'ALREADY_ACKNOWLEDGED')) {
+        // If this request fails, the socket or the next catch-up delivers the change.
+        getEvent(api, eventId).then(
+          event => storeEventChanges(queryClient, [event]),
+          () => {},
+        );
+      }
+    },
+  });
+}
+
+export function useEventSources() {
+  const api = useApi();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['eventSources'],
+    queryFn: () => listEventSources(api),
+    enabled: useIsPermitted('events.view'),
+  });
+}

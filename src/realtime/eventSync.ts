@@ -1,0 +1,158 @@
+import {listEventChanges, listEvents, type SiteEvent} from '../api/events';
+import type {SocketMessage} from '../api/types';
+import {compareNewestFirst, type ReceivedEvent} from '../domain/event';
+import {
+  appendOlderEvents,
+  applyChanges,
+  applyLiveChanges,
+  type EventList,
+  type EventListDefinition,
+} from '../domain/eventList';
+import type {SessionScope} from '../session/sessionScope';
+
+const PAGE_SIZE = 100;
+const CHANGES_PAGE_SIZE = 200;
+const MAX_CATCH_UP_CHANGE_COUNT = 500;
+
+type Scope = Pick<SessionScope, 'api' | 'connection'>;
+
+export function extractEvents(messages: SocketMessage[]): ReceivedEvent[] {
+  const receivedAt = Date.now();
+  return messages
+    .filter(message => message.kind === 'event')
+    .map(message => ({...message, receivedAt}));
+}
+
+/** Also returns the events that the socket delivered during `request`, which its response may predate. */
+export async function requestWithLiveChanges<Result>(
+  {connection}: Scope,
+  request: () => Promise<Result>,
+): Promise<{result: Result; liveChanges: ReceivedEvent[]}> {
+  const liveChanges: ReceivedEvent[] = [];
+  const unsubscribe = connection.subscribe({
+    onMessages: messages => liveChanges.push(...extractEvents(messages)),
+  });
+  try {
+    return {result: await request(), liveChanges};
+  } finally {
+    unsubscribe();
+  }
+}
+
+/** Catches a cached list up from its cursor. Without one, or where that is not possible, loads the first page. */
+export async function synchronizeList(
+  scope: Scope,
+  definition: EventListDefinition,
+  getCachedList: () => EventList | undefined,
+  signal: AbortSignal,
+): Promise<EventList> {
+  const {result, liveChanges} = await requestWithLiveChanges(
+    scope,
+    async () => {
+      const initialList = getCachedList();
+      const catchUp =
+        initialList &&
+        (await fetchMissedChanges(scope, initialList.changeSequence, signal));
+      if (!catchUp) {
+        return fetchFirstPage(scope, definition, signal);
+      }
+      // An older page may have been appended during the requests.
+      const list = applyChanges(
+        getCachedList() ?? initialList,
+        catchUp.changes,
+      );
+      return {...list, changeSequence: catchUp.changeSequence};
+    },
+  );
+  return applyLiveChanges({...result, isCaughtUp: true}, liveChanges);
+}
+
+/** Fetches the page after the last event of `list`, and returns the cache update that appends it. */
+export async function fetchOlderPageUpdate(
+  scope: Scope,
+  list: EventList,
+): Promise<(cachedList: EventList) => EventList> {
+  const oldestEvent = list.events.at(-1);
+  const {result, liveChanges} = await requestWithLiveChanges(scope, () =>
+    fetchEventsBefore(scope, list, oldestEvent),
+  );
+  // After a reload or an eviction, the page no longer adjoins the cached list.
+  return cachedList =>
+    cachedList.events.at(-1)?.id === oldestEvent?.id
+      ? applyChanges(
+          appendOlderEvents(cachedList, result.events, result.hasMore),
+          liveChanges,
+        )
+      : cachedList;
+}
+
+/** Returns undefined after more than MAX_CATCH_UP_CHANGE_COUNT changes, and after a database restore. */
+async function fetchMissedChanges(
+  {api}: Scope,
+  afterSequence: number,
+  signal: AbortSignal,
+) {
+  const changes: SiteEvent[] = [];
+  let changeSequence = afterSequence;
+  while (changes.length < MAX_CATCH_UP_CHANGE_COUNT) {
+    const limit = Math.min(
+      CHANGES_PAGE_SIZE,
+      MAX_CATCH_UP_CHANGE_COUNT - changes.length,
+    );
+    const page = await listEventChanges(
+      api,
+      {afterSequence: changeSequence, limit},
+      signal,
+    );
+    if (page.changeSequence < changeSequence) {
+      return undefined;
+    }
+    changes.push(...page.items);
+    changeSequence = page.changeSequence;
+    if (page.nextCursor === null) {
+      return {changes, changeSequence};
+    }
+  }
+  return undefined;
+}
+
+async function fetchFirstPage(
+  {api}: Scope,
+  definition: EventListDefinition,
+  signal: AbortSignal,
+): Promise<Omit<EventList, 'isCaughtUp'>> {
+  const limit = Math.min(PAGE_SIZE, definition.capacity);
+  const page = await listEvents(api, {...definition.filter, limit}, signal);
+  return {
+    ...definition,
+    events: page.items,
+    hasMore: page.nextCursor !== null,
+    changeSequence: page.changeSequence,
+  };
+}
+
+/**
+ * Eviction invalidates a stored page cursor, so the request starts at the time of `oldestEvent`.
+ * That bound is inclusive: the loop skips the pages of already loaded events of the same time.
+ */
+async function fetchEventsBefore(
+  {api}: Scope,
+  {filter, capacity}: EventListDefinition,
+  oldestEvent: SiteEvent | undefined,
+): Promise<{events: SiteEvent[]; hasMore: boolean}> {
+  let cursor: string | undefined;
+  let events: SiteEvent[];
+  do {
+    const page = await listEvents(api, {
+      ...filter,
+      to: oldestEvent?.time ?? filter.to,
+      limit: Math.min(PAGE_SIZE, capacity),
+      cursor,
+    });
+    events = page.items.filter(
+      event => !oldestEvent || compareNewestFirst(event, oldestEvent) > 0,
+    );
+    cursor = page.nextCursor ?? undefined;
+  } while (events.length === 0 && cursor !== undefined);
+  return {events, hasMore: cursor !== undefined};
+}

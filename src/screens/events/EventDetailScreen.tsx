@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {
+  QueryPlaceholder,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components/common';
+import {EventDetail} from '../../components/events';
+import {DetailScreen, ScrollContent} from '../../components/layout';
+import type {DetailScreenProps} from '../../navigation/routes';
+import {useEvent} from '../../queries/events';
+
+export function EventDetailScreen({route}: DetailScreenProps<'EventDetail'>) {
+  const {t} = useTranslation();
+  const eventQuery = useEvent(route.params.eventId);
+  const event = eventQuery.data;
+
+  return (
+    <DetailScreen title={event?.message ?? t('events.detail.title')}>
+      <ScrollContent onRefresh={eventQuery.refetch}>
+        {event ? (
+          <EventDetail key={event.id} event={event} />
+        ) : (
+          <QueryPlaceholder
+            query={eventQuery}
+            skeleton={
+              <Skeleton>
+                <SkeletonBlock height={232} />
+                <SkeletonBlock height={124} />
+              </Skeleton>
+            }
+          />
+        )}
+      </ScrollContent>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import {useRoute, type RouteProp} from '@react-navigation/native';
+import {useEffect, useState, type ComponentProps} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {SiteEvent} from '../../api/events';
+import {EmptyState} from '../../components/common';
+import {AcknowledgementSheet, FilteredEvents} from '../../components/events';
+import {AreaScreen, ConnectionPill} from '../../components/layout';
+import type {EventSelection} from '../../domain/eventSelection';
+import {useArea} from '../../navigation/areaContext';
+import {AreaStack} from '../../navigation/AreaStack';
+import type {AreaParamList} from '../../navigation/routes';
+
+export function EventsArea() {
+  const {t} = useTranslation();
+  const requestedSelection =
+    useRoute<RouteProp<AreaParamList, 'Events'>>().params?.selection;
+  const [selection, setSelection] = useState<EventSelection>(
+    requestedSelection ?? {},
+  );
+  useEffect(() => {
+    if (requestedSelection) {
+      setSelection(requestedSelection);
+    }
+  }, [requestedSelection]);
+  const [alarmToAcknowledge, setAlarmToAcknowledge] =
+    useState<SiteEvent | null>(null);
+
+  return (
+    <>
+      <AreaStack
+        emptyDetail={
+          <EmptyState
+            icon="activity"
+            tone="neutral"
+            {...t('events.noSelection', {returnObjects: true})}
+          />
+        }
+      >
+        <EventsScreen
+          selection={selection}
+          onChangeSelection={setSelection}
+          onAcknowledge={setAlarmToAcknowledge}
+        />
+      </AreaStack>
+      <AcknowledgementSheet
+        event={alarmToAcknowledge}
+        onClose={() => setAlarmToAcknowledge(null)}
+      />
+    </>
+  );
+}
+
+function EventsScreen(
+  listProps: Omit<ComponentProps<typeof FilteredEvents>, 'onOpenDetail'>,
+) {
+  const {t} = useTranslation();
+  const {selectedRoute, openDetail} = useArea();
+  const isEventSelected =
+    selectedRoute?.name === 'EventDetail' ||
+    selectedRoute?.name === 'VideoPlayer';
+
+  return (
+    <AreaScreen
+      title={t('events.title')}
+      actions={<ConnectionPill connectedLabel={t('events.live')} />}
+    >
+      <FilteredEvents
+        {...listProps}
+        highlightedEventId={
+          isEventSelected ? selectedRoute.params.eventId : undefined
+        }
+        onOpenDetail={openDetail}
+      />
+    </AreaScreen>
+  );
+}
