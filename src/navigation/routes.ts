@@ -16,6 +16,18 @@ export type DetailParamList = {
   EventHistory: {title: string; sourceId?: string; cardId?: string};
   /** Without `cardId`, creates a card. */
   CardEditor: {cardId?: string};
+  CardHistory: {cardId: string};
+  CardImport: undefined;
+  /** A denied event passes the `cardNumber` that was presented, which the holder may no longer have. */
+  AccessCheck: {
+    cardId?: string;
+    cardNumber?: string;
+    doorId?: string;
+    time?: string;
+  };
+  /** Without `levelId`, creates a level. */
+  LevelEditor: {levelId?: string};
+  LevelCards: {levelId: string; initialView: 'all' | 'assigned'};
   /** Plays the event's clip, or without `eventId` the live view. */
   VideoPlayer: {cameraId: string; eventId?: string};
 };
@@ -59,5 +71,8 @@ declare global {
 /** Editors and the camera view hide a phone's tab bar. */
 export const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
   'CardEditor',
+  'CardImport',
+  'LevelEditor',
+  'LevelCards',
   'VideoPlayer',
 ];

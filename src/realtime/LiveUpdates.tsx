@@ -1,3 +1,4 @@
+import {useLiveAccessLevels} from './useLiveAccessLevels';
 import {useLiveCards} from './useLiveCards';
 import {useLiveCommands} from './useLiveCommands';
 import {useLiveDashboard} from './useLiveDashboard';
@@ -12,6 +13,7 @@ export function LiveUpdates() {
   useLiveEquipment();
   useLiveCommands();
   useLiveCards();
+  useLiveAccessLevels();
   useLiveEvents();
   return null;
 }

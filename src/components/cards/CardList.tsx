@@ -25,7 +25,9 @@ type Props = {
   cardSearch: CardSearch;
   /** The list returns to its top when this changes. */
   filterKey: string;
-  selectedCardId: string | undefined;
+  selectedCardId?: string;
+  /** Makes the rows checkboxes. */
+  isChecked?: (card: Card) => boolean;
   noResults: ReactElement;
   onPress: (card: Card) => void;
 };
@@ -34,6 +36,7 @@ export function CardList({
   cardSearch,
   filterKey,
   selectedCardId,
+  isChecked,
   noResults,
   onPress,
 }: Props) {
@@ -58,10 +61,11 @@ export function CardList({
       <CardRow
         card={card}
         isHighlighted={card.id === selectedCardId}
+        isChecked={isChecked?.(card)}
         onPress={onPress}
       />
     ),
-    [selectedCardId, onPress],
+    [selectedCardId, isChecked, onPress],
   );
 
   if (cards === undefined) {
