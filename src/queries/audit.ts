@@ -4,7 +4,7 @@ import {
   listAuditOperators,
   type AuditQuery,
 } from '../api/audit';
-import {useIsOnScreen} from '../components/video/useIsOnScreen';
+import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useApi} from '../session/sessionScope';
 import {CURSOR_PAGING_OPTIONS} from './paging';
 

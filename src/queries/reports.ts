@@ -13,7 +13,7 @@ import {
 } from '../api/reports';
 import type {Page} from '../api/types';
 import type {ReportParameters} from '../domain/reportForm';
-import {useIsOnScreen} from '../components/video/useIsOnScreen';
+import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useLanguage} from '../i18n';
 import type {FileExporter} from '../services/fileExporter';
 import {useServices} from '../services/services';

@@ -5,10 +5,10 @@ import {
   type PlayerCommand,
   type PlayerReport,
 } from '../../domain/video';
+import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {getClipDelayMs, usePlayback} from '../../queries/video';
 import {useConnectionStatus} from '../../realtime/hooks';
 import type {VideoWebViewHandle} from '../../services/videoWebView';
-import {useIsOnScreen} from './useIsOnScreen';
 
 /** A stream can stall without an error. */
 const LOADING_TIMEOUT_MS = 20_000;

@@ -21,6 +21,8 @@ export const video = {
   replay: 'Replay',
   event: 'Event',
   timeline: 'Clip position, event at {{time}}',
+  inView: 'In view',
+  goToDoor: 'Go to door',
   recording: {
     title: 'Clip still being recorded',
     message: 'It will play in {{secondCount, number}} s.',

@@ -20,6 +20,8 @@ export const video = {
   replay: 'Repetir',
   event: 'Evento',
   timeline: 'Posición en el clip, evento a las {{time}}',
+  inView: 'A la vista',
+  goToDoor: 'Ir a la puerta',
   recording: {
     title: 'El clip aún se está grabando',
     message: 'Se reproducirá en {{secondCount, number}} s.',

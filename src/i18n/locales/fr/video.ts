@@ -21,6 +21,8 @@ export const video = {
   replay: 'Revoir',
   event: 'Événement',
   timeline: 'Position dans la séquence, événement à {{time}}',
+  inView: 'Dans le champ',
+  goToDoor: 'Voir la porte',
   recording: {
     title: 'Enregistrement en cours',
     message: 'La séquence démarrera dans {{secondCount, number}} s.',

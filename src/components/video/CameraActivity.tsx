@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import type {Camera} from '../../api/video';
+import {useDoors} from '../../queries/equipment';
+import {RowGroup, Section} from '../common';
+import {DoorRow} from '../doors';
+import {RecentEvents} from '../events';
+import {useGoToDoor} from './useGoToDoor';
+
+/** What a live view covers: its doors with their states, and the events of an only door. */
+export function CameraActivity({camera: {doors}}: {camera: Camera}) {
+  const onlyDoor = doors.length === 1 ? doors[0] : undefined;
+  return (
+    <>
+      <CoveredDoors doorIds={doors.map(door => door.id)} />
+      {onlyDoor && (
+        <RecentEvents title={onlyDoor.name} sourceId={onlyDoor.id} />
+      )}
+    </>
+  );
+}
+
+function CoveredDoors({doorIds}: {doorIds: string[]}) {
+  const {t} = useTranslation();
+  const goToDoor = useGoToDoor();
+  const doors = useDoors().data?.filter(door => doorIds.includes(door.id));
+
+  if (!doors?.length) {
+    return null;
+  }
+  return (
+    <Section title={t('video.inView')}>
+      <RowGroup>
+        {doors.map(door => (
+          <DoorRow key={door.id} door={door} onPress={goToDoor} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
