@@ -1,18 +1,9 @@
 import type {EventType, SourceType} from '../api/events';
+import {getPresetRange, type DateRangePreset} from './dateRange';
 import type {EventFilter} from './event';
-import {addDaysToDate, convertFromSiteClock} from './siteTime';
+import {convertFromSiteClock} from './siteTime';
 
 const MINUTE_MS = 60_000;
-
-/** The first and last day of each preset, relative to today. */
-const DAY_OFFSETS_BY_PRESET = {
-  today: [0, 0],
-  yesterday: [-1, -1],
-  last7Days: [-6, 0],
-  last30Days: [-29, 0],
-} as const;
-
-export type DayPreset = keyof typeof DAY_OFFSETS_BY_PRESET;
 
 /** The bounds are on the site's clock: YYYY-MM-DD and HH:mm. A date without a time means the whole day. */
 export type CustomRange = {
@@ -28,7 +19,7 @@ export type EventSelection = {
   types?: EventType[];
   /** One source, or without `id` all sources of the type. */
   source?: {type: SourceType; id?: string; name?: string};
-  timeRange?: DayPreset | CustomRange;
+  timeRange?: DateRangePreset | CustomRange;
 };
 
 export function hasSelection(selection: EventSelection): boolean {
@@ -73,12 +64,7 @@ export function convertSelectionToFilter(
   };
 }
 
-function resolvePreset(preset: DayPreset, today: string): CustomRange {
-  const [fromOffset, toOffset] = DAY_OFFSETS_BY_PRESET[preset];
-  return {
-    fromDate: addDaysToDate(today, fromOffset),
-    fromTime: null,
-    toDate: addDaysToDate(today, toOffset),
-    toTime: null,
-  };
+function resolvePreset(preset: DateRangePreset, today: string): CustomRange {
+  const {from, to} = getPresetRange(preset, today);
+  return {fromDate: from, fromTime: null, toDate: to, toTime: null};
 }

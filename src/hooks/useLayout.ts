@@ -2,9 +2,16 @@ import {useWindowDimensions} from 'react-native';
 
 const MIN_WIDE_WIDTH = 900;
 const MIN_WIDE_HEIGHT = 600;
+const MIN_TABLET_SIDE = 600;
 
 /** True for the rail with list and detail side by side. Both dimensions count, so a rotated phone stays a phone. */
 export function useIsWideLayout(): boolean {
   const {width, height} = useWindowDimensions();
   return width >= MIN_WIDE_WIDTH && height >= MIN_WIDE_HEIGHT;
+}
+
+/** True for a tablet in either orientation. */
+export function useIsTablet(): boolean {
+  const {width, height} = useWindowDimensions();
+  return Math.min(width, height) >= MIN_TABLET_SIDE;
 }

@@ -115,7 +115,7 @@ function describeTimeRange(
   {timeRange}: EventSelection,
 ) {
   if (typeof timeRange !== 'object') {
-    return timeRange && t(`events.filters.presets.${timeRange}`);
+    return timeRange && t(`dateRange.presets.${timeRange}`);
   }
 
   function describeBound(date: string | null, time: string | null) {

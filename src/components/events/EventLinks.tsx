@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent, SourceType} from '../../api/events';
+import {useIsPermitted} from '../../session/sessionScope';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
 import type {IconName} from '../icons';
 
@@ -16,22 +17,55 @@ const ICON_BY_SOURCE_TYPE: Record<SourceType, IconName> = {
 /** The source, card and operator of an event. Each opens its screen where the operator may view it. */
 export function EventLinks({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {sourceType, sourceId, cardNumber, operatorName} = event;
+  const {navigate} = useNavigation();
+  const mayViewDoors = useIsPermitted('doors.view');
+  const mayViewCards = useIsPermitted('cards.view');
+  const {sourceType, sourceId, message, cardId, cardNumber, operatorName} =
+    event;
 
   return (
     <Section title={t('events.detail.details')}>
       <RowGroup>
+        {event.type === 'AccessDenied' && cardId !== null && (
+          <LinkRow
+            icon="searchCheck"
+            {...t('events.detail.accessCheck', {returnObjects: true})}
+            onPress={() =>
+              navigate('AccessCheck', {
+                cardId,
+                cardNumber: cardNumber ?? undefined,
+                doorId: sourceId,
+                time: event.time,
+              })
+            }
+          />
+        )}
         <LinkRow
           icon={ICON_BY_SOURCE_TYPE[sourceType]}
-          title={event.message}
+          title={message}
           subtitle={t(`events.detail.sourceTypes.${sourceType}`)}
+          onPress={
+            sourceType === 'door' && mayViewDoors
+              ? () => navigate('DoorDetail', {doorId: sourceId})
+              : () => navigate('EventHistory', {title: message, sourceId})
+          }
         />
         {cardNumber !== null && (
           <LinkRow
             icon="card"
             title={event.cardholderName ?? t('events.detail.unknownCard')}
             subtitle={t('events.cardNumber', {cardNumber})}
+            onPress={
+              cardId === null
+                ? undefined
+                : () =>
+                    mayViewCards
+                      ? navigate('CardEditor', {cardId})
+                      : navigate('EventHistory', {
+                          title: event.cardholderName ?? cardNumber,
+                          cardId,
+                        })
+            }
           />
         )}
         {operatorName !== null && (
@@ -41,17 +75,6 @@ export function EventLinks({event}: {event: SiteEvent}) {
             subtitle={t('events.detail.operator')}
           />
         )}
-        <LinkRow
-          icon="history"
-          title={t('events.detail.sourceHistory')}
-          subtitle={event.message}
-          onPress={() =>
-            navigation.navigate('EventHistory', {
-              title: event.message,
-              sourceId,
-            })
-          }
-        />
       </RowGroup>
     </Section>
   );

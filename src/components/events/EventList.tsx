@@ -1,16 +1,14 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useCallback, useMemo, useRef} from 'react';
+import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SiteEvent} from '../../api/events';
 import type {EventFilter} from '../../domain/event';
 import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
-import {useServerTime} from '../../hooks/useServerTime';
-import type {Formatter} from '../../i18n/formatter';
-import {useFormatter} from '../../i18n/useFormatter';
+import {useDaySections} from '../../hooks/useDaySections';
 import type {DetailRoute} from '../../navigation/areaContext';
 import {radii, spacing} from '../../theme';
-import {Button, GroupedList, type ListCell, type ListSection} from '../common';
+import {Button, GroupedList, type ListCell} from '../common';
 import {ScrollContent} from '../layout';
 import {EventListFooter, EventListPlaceholder} from './EventListStates';
 import type {OmittedDetail} from './eventPresentation';
@@ -43,13 +41,7 @@ export function EventList({
   const listRef = useRef<FlashListRef<ListCell<SiteEvent>>>(null);
   const view = useEventListView(filter);
   const {listQuery, arrivalCount} = view;
-  const formatter = useFormatter();
-  const today = formatter.getSiteDate(useServerTime());
-  const events = listQuery.list?.events;
-  const sections = useMemo(
-    () => groupByDay(events ?? [], formatter, today),
-    [events, formatter, today],
-  );
+  const sections = useDaySections(listQuery.list?.events);
   const renderRow = useCallback(
     (event: SiteEvent) => (
       <LiveEventRow
@@ -110,24 +102,6 @@ export function EventList({
       )}
     </View>
   );
-}
-
-function groupByDay(
-  events: SiteEvent[],
-  {getSiteDate, formatDay}: Formatter,
-  today: string,
-): ListSection<SiteEvent>[] {
-  const sections: ListSection<SiteEvent>[] = [];
-  for (const event of events) {
-    const date = getSiteDate(event.time);
-    const lastSection = sections.at(-1);
-    if (lastSection?.key === date) {
-      lastSection.items.push(event);
-    } else {
-      sections.push({key: date, title: formatDay(date, today), items: [event]});
-    }
-  }
-  return sections;
 }
 
 const styles = StyleSheet.create({

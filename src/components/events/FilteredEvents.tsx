@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
 import type {EventFilter} from '../../domain/event';
 import {
@@ -8,7 +9,8 @@ import {
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {DetailRoute} from '../../navigation/areaContext';
-import {useSession} from '../../session/sessionScope';
+import {useIsPermitted, useSession} from '../../session/sessionScope';
+import {EmptyState} from '../common';
 import {EventFilterBar} from './EventFilterBar';
 import {EventList} from './EventList';
 import {getOmittedDetail} from './eventPresentation';
@@ -30,6 +32,7 @@ export function FilteredEvents({
   onChangeSelection,
   ...listProps
 }: Props) {
+  const {t} = useTranslation();
   const {timeZone} = useSession();
   const today = useFormatter().getSiteDate(useServerTime());
   const filter = {
@@ -37,6 +40,15 @@ export function FilteredEvents({
     ...scope,
   };
 
+  if (!useIsPermitted('events.view')) {
+    return (
+      <EmptyState
+        icon="denied"
+        tone="neutral"
+        {...t('errors.notPermitted', {returnObjects: true})}
+      />
+    );
+  }
   return (
     <>
       <EventFilterBar

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {DATE_RANGE_PRESETS} from '../../domain/dateRange';
 import {
   isRangeReversed,
   type CustomRange,
-  type DayPreset,
   type EventSelection,
 } from '../../domain/eventSelection';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -20,12 +20,6 @@ import {
 } from '../common';
 
 const HOUR_MS = 60 * 60_000;
-const DAY_PRESETS: DayPreset[] = [
-  'today',
-  'yesterday',
-  'last7Days',
-  'last30Days',
-];
 const EMPTY_RANGE: CustomRange = {
   fromDate: null,
   fromTime: null,
@@ -115,10 +109,10 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
           onPress={() => applyTimeRange(undefined)}
         />
         <Chip label={t('events.filters.lastHour')} onPress={applyLastHour} />
-        {DAY_PRESETS.map(preset => (
+        {DATE_RANGE_PRESETS.map(preset => (
           <Chip
             key={preset}
-            label={t(`events.filters.presets.${preset}`)}
+            label={t(`dateRange.presets.${preset}`)}
             isSelected={timeRange === preset}
             onPress={() => applyTimeRange(preset)}
           />

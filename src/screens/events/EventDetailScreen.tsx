@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {hasErrorCode} from '../../api/apiError';
 import {
   QueryPlaceholder,
   Skeleton,
@@ -12,7 +13,10 @@ import {useEvent} from '../../queries/events';
 export function EventDetailScreen({route}: DetailScreenProps<'EventDetail'>) {
   const {t} = useTranslation();
   const eventQuery = useEvent(route.params.eventId);
-  const event = eventQuery.data;
+  // A cached copy stands in while offline, but not against the server's refusal.
+  const event = hasErrorCode(eventQuery.error, 'NOT_PERMITTED', 'NOT_FOUND')
+    ? undefined
+    : eventQuery.data;
 
   return (
     <DetailScreen title={event?.message ?? t('events.detail.title')}>

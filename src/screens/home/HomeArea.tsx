@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Section} from '../../components/common';
 import {AttentionDoors, FavoriteDoors} from '../../components/doors';
+import {AlarmSummary, RecentEvents} from '../../components/events';
 import {HomeHeader, TaskGrid} from '../../components/home';
 import {
   OfflineBanner,
@@ -9,7 +10,7 @@ import {
   ScrollContent,
 } from '../../components/layout';
 import {LockdownButton} from '../../components/lockdown';
-import {useIsWideLayout} from '../../hooks/useLayout';
+import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
 import {useDashboardCounts} from '../../queries/dashboard';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -29,6 +30,7 @@ function HomeScreen() {
   const {t} = useTranslation();
   const {refetch} = useDashboardCounts();
   const isWide = useIsWideLayout();
+  const isTablet = useIsTablet();
   const mayViewDoors = useIsPermitted('doors.view');
 
   return (
@@ -36,11 +38,13 @@ function HomeScreen() {
       <HomeHeader />
       <OfflineBanner />
       <ScrollContent onRefresh={refetch}>
+        <AlarmSummary />
         <View style={isWide ? styles.columns : styles.column}>
-          <View style={isWide && styles.taskColumn}>
+          <View style={[styles.column, isWide && styles.taskColumn]}>
             <Section title={t('home.tasks')} action={<LockdownButton />}>
               <TaskGrid />
             </Section>
+            {isTablet && <RecentEvents />}
           </View>
           {mayViewDoors && (
             <View style={[styles.column, isWide && styles.doorColumn]}>

@@ -115,12 +115,6 @@ export const events = {
     timeTitle: 'Time range',
     anyTime: 'Any time',
     lastHour: 'Last hour',
-    presets: {
-      today: 'Today',
-      yesterday: 'Yesterday',
-      last7Days: 'Last 7 days',
-      last30Days: 'Last 30 days',
-    },
     customRange: 'Custom range',
     fromDate: 'Start date',
     fromTime: 'Start time',
@@ -155,7 +149,6 @@ export const events = {
     details: 'Details',
     unknownCard: 'Unknown card',
     operator: 'Operator',
-    sourceHistory: 'All events here',
     accessCheck: {
       title: 'Why was it denied?',
       subtitle: 'Check this card’s access at that time',

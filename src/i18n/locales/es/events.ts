@@ -116,12 +116,6 @@ export const events = {
     timeTitle: 'Periodo de los eventos',
     anyTime: 'Cualquier momento',
     lastHour: 'Última hora',
-    presets: {
-      today: 'Hoy',
-      yesterday: 'Ayer',
-      last7Days: 'Últimos 7 días',
-      last30Days: 'Últimos 30 días',
-    },
     customRange: 'Periodo personalizado',
     fromDate: 'Fecha de inicio',
     fromTime: 'Hora de inicio',
@@ -156,7 +150,6 @@ export const events = {
     details: 'Detalles',
     unknownCard: 'Tarjeta desconocida',
     operator: 'Operador',
-    sourceHistory: 'Todos los eventos aquí',
     accessCheck: {
       title: '¿Por qué se denegó?',
       subtitle: 'Comprobar el acceso de la tarjeta en ese momento',

@@ -116,12 +116,6 @@ export const events = {
     timeTitle: 'Période des événements',
     anyTime: 'Toute période',
     lastHour: 'Dernière heure',
-    presets: {
-      today: 'Aujourd’hui',
-      yesterday: 'Hier',
-      last7Days: '7 derniers jours',
-      last30Days: '30 derniers jours',
-    },
     customRange: 'Période personnalisée',
     fromDate: 'Date de début',
     fromTime: 'Heure de début',
@@ -156,7 +150,6 @@ export const events = {
     details: 'Détails',
     unknownCard: 'Badge inconnu',
     operator: 'Opérateur',
-    sourceHistory: 'Tous les événements ici',
     accessCheck: {
       title: 'Pourquoi ce refus ?',
       subtitle: 'Vérifier l’accès de ce badge à ce moment',

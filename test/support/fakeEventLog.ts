@@ -1,0 +1,130 @@
+import type {SiteEvent} from '../../src/api/events';
+import type {QueryOf, Schemas} from '../../src/api/types';
+import {
+  compareNewestFirst,
+  isUnacknowledgedAlarm,
+  matchesEventFilter,
+} from '../../src/domain/event';
+import {buildPage} from './builders';
+import {buildEvent} from './eventBuilders';
+import {FakeProblem, type FakeRequest, type FakeServer} from './fakeServer';
+
+export type FakeEventLog = ReturnType<typeof createFakeEventLog>;
+
+type NewEvent = Omit<Partial<SiteEvent>, 'id' | 'changeSequence'>;
+
+/** Serves the event routes and the alarm count of `server` from memory, and emits each change on its socket. */
+export function createFakeEventLog(server: FakeServer) {
+  const eventsById = new Map<string, SiteEvent>();
+  let changeSequence = 0;
+
+  function storeEvent(event: Omit<SiteEvent, 'changeSequence'>): SiteEvent {
+    const storedEvent = {...event, changeSequence: ++changeSequence};
+    eventsById.set(event.id, storedEvent);
+    server.emitMessages({kind: 'event', ...storedEvent});
+    return storedEvent;
+  }
+
+  function listNewestFirst(): SiteEvent[] {
+    return [...eventsById.values()].sort(compareNewestFirst);
+  }
+
+  function getPage({params}: FakeRequest) {
+    const {cursor, limit = 50, ...filter} = params as QueryOf<'listEvents'>;
+    const cursorEvent = eventsById.get(cursor ?? '');
+    const events = listNewestFirst().filter(
+      event =>
+        matchesEventFilter(event, filter) &&
+        (!cursorEvent || compareNewestFirst(event, cursorEvent) > 0),
+    );
+    const items = events.slice(0, limit);
+    const nextCursor = events.length > limit ? items.at(-1)?.id : null;
+    return {...buildPage(items, nextCursor), changeSequence};
+  }
+
+  function getChanges({params}: FakeRequest): Schemas['EventChanges'] {
+    const {afterSequence, limit = 50} = params as QueryOf<'listEventChanges'>;
+    const changes = [...eventsById.values()]
+      .filter(event => event.changeSequence > afterSequence)
+      .sort((first, second) => first.changeSequence - second.changeSequence);
+    const items = changes.slice(0, limit);
+    const lastSequence = items.at(-1)?.changeSequence ?? changeSequence;
+    return {
+      ...buildPage(items, changes.length > limit ? `${lastSequence}` : null),
+      changeSequence: lastSequence,
+    };
+  }
+
+  function acknowledgeAlarm(id: string, ackBy: string, comment?: string) {
+    const event = eventsById.get(id);
+    if (!event) {
+      throw new FakeProblem('NOT_FOUND');
+    }
+    if (event.ackAt !== null && event.ackBy !== null) {
+      throw new FakeProblem('ALREADY_ACKNOWLEDGED', {
+        ackAt: event.ackAt,
+        ackBy: event.ackBy,
+        ackComment: event.ackComment,
+      });
+    }
+    return storeEvent({
+      ...event,
+      acknowledged: true,
+      ackAt: new Date().toISOString(),
+      ackBy,
+      ackComment: comment ?? null,
+    });
+  }
+
+  function addEvent(overrides: NewEvent = {}): SiteEvent {
+    const id = String(eventsById.size + 1);
+    server.respond(`GET /events/${id}`, () => eventsById.get(id));
+    server.respond(`POST /events/${id}/acknowledgement`, ({body}) =>
+      acknowledgeAlarm(
+        id,
+        'Front desk',
+        (body as Schemas['AcknowledgementRequest']).comment,
+      ),
+    );
+    return storeEvent(buildEvent({...overrides, id}));
+  }
+
+  server.respond('GET /events', getPage);
+  server.respond('GET /events/changes', getChanges);
+  server.respond('GET /dashboard-counts', (): Schemas['DashboardCounts'] => {
+    const alarms = listNewestFirst().filter(isUnacknowledgedAlarm);
+    return {
+      events: {
+        todayCount: eventsById.size,
+        unacknowledgedAlarmCount: alarms.length,
+        latestUnacknowledgedAlarm: alarms[0] ?? null,
+      },
+    };
+  });
+
+  return {
+    getPage,
+    getChanges,
+    acknowledgeAlarm,
+    addEvent,
+    addAlarm: (overrides: NewEvent = {}) =>
+      addEvent({type: 'DoorForced', priority: 3, ...overrides}),
+    /** Adds events one second apart and ending now, from the sources "Door 1" (the oldest) and up. */
+    addEvents(eventCount: number, overrides: NewEvent = {}) {
+      for (let index = 1; index <= eventCount; index++) {
+        addEvent({
+          message: `Door ${eventsById.size + 1}`,
+          time: new Date(
+            Date.now() - (eventCount - index) * 1000,
+          ).toISOString(),
+          ...overrides,
+        });
+      }
+    },
+    /** Forgets every event and restarts the sequence, as the restore of an empty backup does. */
+    restoreDatabase() {
+      eventsById.clear();
+      changeSequence = 0;
+    },
+  };
+}
