@@ -77,6 +77,7 @@ function checkBundle(platform: Platform) {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   runCommand(HERMES_COMPILER, [
     '-w',
