@@ -5,6 +5,7 @@ import {
 import {NavigationContainer} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {AlertHost} from '../components/alerts';
 import {NavigationRail, TabBar} from '../components/layout';
 import {LockdownBanner} from '../components/lockdown';
 import {useKeptDraft} from '../hooks/useDraft';
@@ -54,6 +55,7 @@ export function SignedInNavigator() {
           })}
         </Tabs.Navigator>
       </SafeAreaView>
+      <AlertHost />
     </NavigationContainer>
   );
 }

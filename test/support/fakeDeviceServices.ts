@@ -46,8 +46,8 @@ export function createFakeLocalNotifications() {
   const scheduled = new Map<string, LocalNotification & {timestamp: number}>();
   const pressListeners = new Set<NotificationPressListener>();
   const notifications = {
-    hasPermission: jest.fn(async () => true),
-    requestPermission: jest.fn(async () => true),
+    hasPermission: jest.fn<Promise<boolean>, []>(async () => true),
+    requestPermission: jest.fn<Promise<boolean>, []>(async () => true),
     openSystemSettings: jest.fn(async () => {}),
     createChannels: jest.fn(async () => {}),
     async display(notification) {

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {AreaScreen, ScrollContent} from '../../components/layout';
 import {
   AccountSettings,
+  AlertSettings,
   AppSettings,
   SecuritySettings,
 } from '../../components/settings';
@@ -15,6 +16,7 @@ export function SettingsArea() {
         <ScrollContent>
           <AccountSettings />
           <SecuritySettings />
+          <AlertSettings />
           <AppSettings />
         </ScrollContent>
       </AreaScreen>

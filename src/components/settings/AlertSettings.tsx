@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useHasNotificationPermission} from '../../hooks/useHasNotificationPermission';
+import {useServices} from '../../services/services';
+import {useIsPermitted} from '../../session/sessionScope';
+import {useSettingsStore} from '../../stores';
+import {colors, radii, spacing, toneColors} from '../../theme';
+import {AppText, Banner, ListRow, RowGroup, Section} from '../common';
+import {getPriorityLabel, getPriorityTone} from '../events/eventPresentation';
+
+const PRIORITIES = [3, 2, 1, 0];
+
+export function AlertSettings() {
+  const {t} = useTranslation();
+  const {localNotifications} = useServices();
+  const hasPermission = useHasNotificationPermission();
+  const alertPriorities = useSettingsStore(state => state.alertPriorities);
+  const setAlertPriority = useSettingsStore(state => state.setAlertPriority);
+
+  if (!useIsPermitted('events.view')) {
+    return null;
+  }
+  return (
+    <Section title={t('alerts.settings.title')}>
+      <View style={styles.content}>
+        {!hasPermission && (
+          <Banner
+            tone="warning"
+            icon="bellOff"
+            {...t('alerts.settings.blocked', {returnObjects: true})}
+            onPress={localNotifications.openSystemSettings}
+          />
+        )}
+        <RowGroup>
+          {PRIORITIES.map(priority => {
+            const isEnabled = alertPriorities.includes(priority);
+            return (
+              <ListRow
+                key={priority}
+                leading={
+                  <View
+                    style={[
+                      styles.dot,
+                      {backgroundColor: toneColors[getPriorityTone(priority)]},
+                    ]}
+                  />
+                }
+                title={getPriorityLabel(t, priority)}
+                toggle={{role: 'switch', isChecked: isEnabled}}
+                onPress={() => setAlertPriority(priority, !isEnabled)}
+              />
+            );
+          })}
+        </RowGroup>
+        <AppText
+          variant="caption"
+          color={colors.foregroundTertiary}
+          style={styles.note}
+        >
+          {t('alerts.settings.limit')}
+        </AppText>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm},
+  dot: {width: 10, height: 10, marginHorizontal: 6, borderRadius: radii.pill},
+  note: {paddingHorizontal: 2},
+});
