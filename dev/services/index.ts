@@ -3,6 +3,7 @@ import type {Services} from '../../src/services/services';
 import {createBiometricStorage} from './biometricStorage';
 import {connectivity} from './connectivity';
 import {DatePicker} from './DatePicker';
+import {documentPicker} from './documentPicker';
 import {fileExporter} from './fileExporter';
 import {
   createConsoleNotifications,
@@ -35,6 +36,7 @@ export function createPreviewServices(): Services {
     },
     photos: createPhotoService(parameters.getAll('denyPhotoSource')),
     fileExporter,
+    documentPicker,
     DatePicker,
     VideoWebView,
   };

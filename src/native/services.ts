@@ -8,6 +8,7 @@ import {createConnectivity} from './connectivity';
 import {startCrashReporter} from './crashReporter';
 import {AndroidDatePicker, IosDatePicker} from './DatePicker';
 import {isDeviceCompromised, readDeviceInfo} from './deviceInfo';
+import {documentPicker} from './documentPicker';
 import {createFileExporter} from './fileExporter';
 import {createLocalNotifications} from './localNotifications';
 import {photos} from './photos';
@@ -32,6 +33,7 @@ export function createNativeServices(): Services {
     deviceInfo: readDeviceInfo(),
     photos,
     fileExporter: createFileExporter(crashReporter),
+    documentPicker,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     VideoWebView,
   };

@@ -6,6 +6,7 @@ import {ElevatorsArea} from '../screens/elevators/ElevatorsArea';
 import {EventsArea} from '../screens/events/EventsArea';
 import {HomeArea} from '../screens/home/HomeArea';
 import {IntrusionArea} from '../screens/intrusion/IntrusionArea';
+import {LevelsArea} from '../screens/levels/LevelsArea';
 import {ReportsArea} from '../screens/reports/ReportsArea';
 import {SettingsArea} from '../screens/settings/SettingsArea';
 import {VideoArea} from '../screens/video/VideoArea';
@@ -18,6 +19,7 @@ export const COMPONENT_BY_AREA_NAME: Partial<Record<AreaName, ComponentType>> =
     Doors: DoorsArea,
     Elevators: ElevatorsArea,
     Cards: CardsArea,
+    Levels: LevelsArea,
     Reports: ReportsArea,
     Video: VideoArea,
     Intrusion: IntrusionArea,

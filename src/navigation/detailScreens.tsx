@@ -1,11 +1,16 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {AccessCheckScreen} from '../screens/accessCheck/AccessCheckScreen';
 import {AuditEntryScreen} from '../screens/audit/AuditEntryScreen';
+import {CardHistoryScreen} from '../screens/cardHistory/CardHistoryScreen';
+import {CardImportScreen} from '../screens/cardImport/CardImportScreen';
 import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
 import {DoorDetailScreen} from '../screens/doors/DoorDetailScreen';
 import {DoorResultsScreen} from '../screens/doors/DoorResultsScreen';
 import {CabDetailScreen} from '../screens/elevators/CabDetailScreen';
 import {EventDetailScreen} from '../screens/events/EventDetailScreen';
 import {EventHistoryScreen} from '../screens/events/EventHistoryScreen';
+import {LevelCardsScreen} from '../screens/levels/LevelCardsScreen';
+import {LevelEditorScreen} from '../screens/levels/LevelEditorScreen';
 import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
 import {ServersScreen} from '../screens/settings/ServersScreen';
 import {VideoPlayerScreen} from '../screens/video/VideoPlayerScreen';
@@ -26,6 +31,11 @@ export function renderDetailScreens() {
       <Stack.Screen name="Servers" component={ServersScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
       <Stack.Screen name="CardEditor" component={CardEditorScreen} />
+      <Stack.Screen name="CardHistory" component={CardHistoryScreen} />
+      <Stack.Screen name="CardImport" component={CardImportScreen} />
+      <Stack.Screen name="AccessCheck" component={AccessCheckScreen} />
+      <Stack.Screen name="LevelEditor" component={LevelEditorScreen} />
+      <Stack.Screen name="LevelCards" component={LevelCardsScreen} />
     </>
   );
 }

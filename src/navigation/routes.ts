@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {EventSelection} from '../domain/eventSelection';
 import type {AuditEntry} from '../api/audit';
+import type {AccessCheckInput} from '../queries/accessCheck';
 
 /** Screens that open over a list. Every area's stack has all of them, so Back always returns to the opener. */
 export type DetailParamList = {
@@ -18,13 +19,7 @@ export type DetailParamList = {
   CardEditor: {cardId?: string};
   CardHistory: {cardId: string};
   CardImport: undefined;
-  /** A denied event passes the `cardNumber` that was presented, which the holder may no longer have. */
-  AccessCheck: {
-    cardId?: string;
-    cardNumber?: string;
-    doorId?: string;
-    time?: string;
-  };
+  AccessCheck: AccessCheckInput;
   /** Without `levelId`, creates a level. */
   LevelEditor: {levelId?: string};
   LevelCards: {levelId: string; initialView: 'all' | 'assigned'};

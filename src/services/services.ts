@@ -2,6 +2,7 @@ import {createRequiredContext} from '../utils/requiredContext';
 import type {BiometricStorage} from './biometrics';
 import type {CrashReporter} from './crashReporter';
 import type {Connectivity, DatePicker, DeviceInfo} from './device';
+import type {DocumentPicker} from './documentPicker';
 import type {FileExporter} from './fileExporter';
 import type {LocalNotifications} from './notifications';
 import type {PhotoService} from './photos';
@@ -23,6 +24,7 @@ export type Services = {
   isDeviceCompromised: () => boolean;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
+  documentPicker: DocumentPicker;
   photos: PhotoService;
   fileExporter: FileExporter;
   DatePicker: DatePicker;

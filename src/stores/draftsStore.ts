@@ -1,6 +1,8 @@
 import type {NavigationState} from '@react-navigation/native';
 import {createStore} from 'zustand';
+import type {PendingAssignments} from '../domain/assignment';
 import type {CardDraft} from '../domain/cardForm';
+import type {LevelDraft} from '../domain/levelForm';
 import type {ReportFormValues} from '../domain/reportForm';
 
 /** The unsaved input of each editor, by editor name. */
@@ -10,6 +12,8 @@ export type Drafts = {
   reportForm: ReportFormValues;
   /** By card id, because each area can have a card open. */
   [name: `card:${string}`]: CardDraft;
+  [name: `level:${string}`]: LevelDraft;
+  [name: `assignment:${string}`]: PendingAssignments;
 };
 
 export type DraftsState = {

@@ -1,6 +1,7 @@
 import {parseISO} from 'date-fns/parseISO';
 import {TextInput} from 'react-native';
 import type {DatePickerProps} from '../../src/services/device';
+import type {DocumentPicker} from '../../src/services/documentPicker';
 import type {Services} from '../../src/services/services';
 import {createFakePhotos} from './fakePhotos';
 import {createFakeVideoWebView} from './fakeVideoWebView';
@@ -32,6 +33,12 @@ export function createFakeServices() {
     fileExporter: {
       saveFile: jest.fn(async () => true),
       shareFile: jest.fn(async () => true),
+    },
+    documentPicker: {
+      pickCsvFile: jest.fn<
+        ReturnType<DocumentPicker['pickCsvFile']>,
+        [maxByteCount: number]
+      >(async () => null),
     },
     DatePicker: FakeDatePicker,
     VideoWebView: createFakeVideoWebView(),

@@ -8,16 +8,24 @@ import {joinDetails} from '../../utils/text';
 import {AppText, IconBadge, ListRow} from '../common';
 import {getEntryBadge, getEntryTitle, getOperatorName} from './presentation';
 
-type Props = {entry: AuditEntry; onPress: (entry: AuditEntry) => void};
+type Props = {
+  entry: AuditEntry;
+  /** For a list of one target's entries. */
+  isTargetHidden?: boolean;
+  onPress: (entry: AuditEntry) => void;
+};
 
-export const AuditEntryRow = memo(({entry, onPress}: Props) => {
+export const AuditEntryRow = memo(({entry, isTargetHidden, onPress}: Props) => {
   const {t} = useTranslation();
   const {formatTimeWithSeconds} = useFormatter();
   const {selectedRoute} = useArea();
   return (
     <ListRow
       title={getEntryTitle(t, entry)}
-      subtitle={joinDetails(getOperatorName(t, entry), entry.targetName)}
+      subtitle={joinDetails(
+        getOperatorName(t, entry),
+        !isTargetHidden && entry.targetName,
+      )}
       leading={<IconBadge {...getEntryBadge(entry)} />}
       trailing={
         <AppText variant="caption" color={colors.foregroundTertiary} isTabular>

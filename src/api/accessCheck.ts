@@ -1,0 +1,13 @@
+import type {ApiClient} from './client';
+import type {QueryOf, Schemas} from './types';
+
+export type AccessCheck = Schemas['AccessCheck'];
+
+export async function checkAccess(
+  api: ApiClient,
+  cardId: string,
+  params: QueryOf<'checkAccess'>,
+) {
+  return (await api.get<AccessCheck>(`/cards/${cardId}/access-check`, {params}))
+    .data;
+}

@@ -1,0 +1,15 @@
+import type {ApiClient} from './client';
+import type {ResultOf, Schemas} from './types';
+
+/** A door or an elevator floor. */
+export type AccessPoint = Schemas['AccessPoint'];
+export type Schedule = Schemas['Schedule'];
+
+export async function listAccessPoints(api: ApiClient) {
+  return (await api.get<ResultOf<'listAccessPoints'>>('/access-points')).data
+    .items;
+}
+
+export async function listSchedules(api: ApiClient) {
+  return (await api.get<ResultOf<'listSchedules'>>('/schedules')).data.items;
+}

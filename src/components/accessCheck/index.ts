@@ -1,0 +1,5 @@
+export {AccessAnswer} from './AccessAnswer';
+export {CardChoice} from './CardChoice';
+export {DoorChoice} from './DoorChoice';
+export {GrantList} from './GrantList';
+export {TimeChoice} from './TimeChoice';

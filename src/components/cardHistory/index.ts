@@ -1,0 +1,1 @@
+export {CardHistory} from './CardHistory';

@@ -1,0 +1,52 @@
+import type {TFunction} from 'i18next';
+import {hasErrorCode} from '../../api/apiError';
+import type {Schemas} from '../../api/types';
+import {
+  MAX_IMPORT_MEGABYTE_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+} from '../../domain/cardImport';
+import type {ErrorText} from '../../i18n/errorText';
+
+const FILE_REFUSAL_CODES = [
+  'BODY_TOO_LARGE',
+  'IMPORT_TOO_MANY_ROWS',
+  'IMPORT_EMPTY',
+  'IMPORT_NOT_UTF8',
+  'IMPORT_COLUMNS_MISSING',
+  'IMPORT_COLUMN_REPEATED',
+  'IMPORT_QUOTE_NOT_CLOSED',
+] as const;
+
+/** Returns undefined for an error that is not about the file, such as a lost connection. */
+export function getFileRefusalText(
+  t: TFunction,
+  error: unknown,
+): ErrorText | undefined {
+  const code = FILE_REFUSAL_CODES.find(candidate =>
+    hasErrorCode(error, candidate),
+  );
+  if (!code || !hasErrorCode(error, code)) {
+    return undefined;
+  }
+  const {rowNumber, columns = []} = error.problem ?? {};
+  return t(`cardImport.refusals.${code}`, {
+    returnObjects: true,
+    rowNumber,
+    columns: columns
+      .map(column => t(`cardImport.columns.${column}`))
+      .join(', '),
+    maxRowCount: MAX_IMPORT_ROW_COUNT,
+    maxMegabyteCount: MAX_IMPORT_MEGABYTE_COUNT,
+  });
+}
+
+export function getProblemText(
+  t: TFunction,
+  {code, column, value, firstRowNumber}: Schemas['ImportProblem'],
+): string {
+  return t(`cardImport.problems.${code}`, {
+    column: column && t(`cardImport.columns.${column}`),
+    value,
+    firstRowNumber,
+  });
+}

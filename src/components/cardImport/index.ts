@@ -1,0 +1,3 @@
+export {ImportFooter} from './ImportFooter';
+export {ImportGuide} from './ImportGuide';
+export {ImportPreview} from './ImportPreview';

@@ -1,0 +1,172 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Card} from '../../api/cards';
+import {matchesCardFilter} from '../../domain/card';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useEditorExit} from '../../hooks/useEditorExit';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useAccessLevel} from '../../queries/accessLevels';
+import {useCardSearch} from '../../queries/cards';
+import {useIsPermitted} from '../../session/sessionScope';
+import {CardList, CardRow} from '../cards';
+import {
+  Banner,
+  Chip,
+  ChipRow,
+  DiscardGuard,
+  EmptyState,
+  GroupedList,
+  IconButton,
+  NoResultsState,
+  SearchField,
+} from '../common';
+import {DetailScreen, FixedContent} from '../layout';
+import {AssignmentFooter} from './AssignmentFooter';
+import {usePendingAssignments} from './usePendingAssignments';
+
+const VIEWS = ['all', 'assigned', 'changed'] as const;
+
+type View = (typeof VIEWS)[number];
+type Props = {levelId: string; initialView: View};
+
+/** A checked card has the level after the save. Without levels.assign, lists the level's cards. */
+export function AssignmentEditor({levelId, initialView}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const siteDate = useFormatter().getSiteDate();
+  const canAssign = useIsPermitted('levels.assign');
+  const level = useAccessLevel(levelId).data;
+  const selection = usePendingAssignments(levelId);
+  const {isClosing, closeEditor} = useEditorExit();
+  const [view, setView] = useState(initialView);
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText);
+  const cardSearch = useCardSearch({
+    search,
+    accessLevelId: view === 'assigned' ? levelId : undefined,
+  });
+
+  const {changedCards, isChecked} = selection;
+  const listedCards =
+    view === 'changed'
+      ? changedCards.filter(card => matchesCardFilter(card, {search}, siteDate))
+      : (cardSearch.cards ?? []);
+  const areAllChecked = listedCards.length > 0 && listedCards.every(isChecked);
+  const countByView = {
+    all: undefined,
+    assigned: level?.cardCount ?? 0,
+    changed: changedCards.length,
+  };
+  const openCard = ({id}: Card) =>
+    navigation.navigate('CardEditor', {cardId: id});
+  const emptyState =
+    search === '' ? (
+      <EmptyState
+        icon="card"
+        tone="neutral"
+        {...t(`levels.assignment.empty.${view}`, {returnObjects: true})}
+      />
+    ) : (
+      <NoResultsState onClear={() => setSearchText('')} />
+    );
+
+  return (
+    <DetailScreen
+      title={
+        level
+          ? t('levels.assignment.title', {name: level.name})
+          : t('cards.title')
+      }
+      isEditor
+      actions={
+        canAssign &&
+        view !== 'changed' && (
+          <IconButton
+            icon="checklist"
+            variant={areAllChecked ? 'selected' : 'secondary'}
+            label={t(
+              areAllChecked
+                ? 'levels.assignment.clearListed'
+                : 'levels.assignment.selectListed',
+            )}
+            isDisabled={
+              listedCards.length === 0 ||
+              cardSearch.isOutdated ||
+              search !== searchText
+            }
+            onPress={() => selection.setCards(listedCards, !areAllChecked)}
+          />
+        )
+      }
+      footer={
+        canAssign &&
+        level && (
+          <AssignmentFooter
+            level={level}
+            pending={selection.pending}
+            onSaved={closeEditor}
+          />
+        )
+      }
+    >
+      <FixedContent>
+        {selection.isRestored && (
+          <Banner tone="primary" title={t('common.draftRestored')} />
+        )}
+        <SearchField
+          label={t('cards.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        {canAssign && (
+          <ChipRow>
+            {VIEWS.map(name => (
+              <Chip
+                key={name}
+                label={t(`levels.assignment.views.${name}`, {
+                  cardCount: countByView[name],
+                })}
+                isSelected={name === view}
+                onPress={() => setView(name)}
+              />
+            ))}
+          </ChipRow>
+        )}
+      </FixedContent>
+      {view === 'changed' ? (
+        <GroupedList
+          sections={[
+            {
+              key: 'added',
+              title: t('levels.assignment.added'),
+              items: listedCards.filter(isChecked),
+            },
+            {
+              key: 'removed',
+              title: t('levels.assignment.removed'),
+              items: listedCards.filter(card => !isChecked(card)),
+            },
+          ]}
+          renderRow={card => (
+            <CardRow
+              card={card}
+              isChecked={isChecked(card)}
+              onPress={selection.toggleCard}
+            />
+          )}
+          ListEmptyComponent={emptyState}
+        />
+      ) : (
+        <CardList
+          cardSearch={cardSearch}
+          filterKey={`${view} ${search}`}
+          isChecked={canAssign ? isChecked : undefined}
+          noResults={emptyState}
+          onPress={canAssign ? selection.toggleCard : openCard}
+        />
+      )}
+      <DiscardGuard hasUnsavedChanges={changedCards.length > 0 && !isClosing} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,132 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {AccessLevel} from '../../api/accessLevels';
+import type {AccessPoint, Schedule} from '../../api/accessPoints';
+import {MAX_LEVEL_NAME_LENGTH} from '../../domain/levelForm';
+import {useEditorExit} from '../../hooks/useEditorExit';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {useToastStore} from '../../stores';
+import {Banner, DiscardGuard, FormTextField} from '../common';
+import {DetailScreen, ScrollContent} from '../layout';
+import {DeleteLevelButton} from './DeleteLevelButton';
+import {EntrySection} from './EntrySection';
+import {LevelCardsSection} from './LevelCardsSection';
+import {LevelConflictSheet} from './LevelConflictSheet';
+import {LevelEditorFooter} from './LevelEditorFooter';
+import {useLevelForm} from './useLevelForm';
+import {useLevelSubmission} from './useLevelSubmission';
+
+const TARGET_TYPES = ['door', 'floor'] as const;
+
+type Props = {
+  /** Undefined for a new level. */
+  level: AccessLevel | undefined;
+  points: AccessPoint[];
+  schedules: Schedule[];
+  isDeleted: boolean;
+  /** The editor stays open for a new level, because assigning it is the next step. */
+  onCreated: (levelId: string) => void;
+};
+
+export function LevelEditor({
+  level,
+  points,
+  schedules,
+  isDeleted,
+  onCreated,
+}: Props) {
+  const {t} = useTranslation();
+  const showToast = useToastStore(state => state.showToast);
+  const isOnline = useIsOnline();
+  const canEdit = useIsPermitted('levels.edit') && !isDeleted;
+  const {isClosing, closeEditor} = useEditorExit();
+  const [isConflictOpen, setIsConflictOpen] = useState(false);
+
+  const form = useLevelForm(level);
+  const submission = useLevelSubmission(level?.id, form, savedLevel => {
+    showToast(t('levels.saved', {name: savedLevel.name}));
+    if (level) {
+      closeEditor();
+    } else {
+      onCreated(savedLevel.id);
+    }
+  });
+
+  // A short outage must not interrupt an operator who is editing.
+  const isEditable = canEdit && (isOnline || form.hasUnsavedChanges || !level);
+  const hasConflict = form.hasConflict && !submission.isSaving;
+
+  return (
+    <DetailScreen
+      title={level?.name ?? t('levels.newTitle')}
+      isEditor
+      actions={
+        level &&
+        canEdit && <DeleteLevelButton level={level} onDeleted={closeEditor} />
+      }
+      footer={
+        canEdit && (
+          <LevelEditorFooter
+            form={form}
+            submission={submission}
+            isNewLevel={!level}
+            onReviewConflict={
+              hasConflict ? () => setIsConflictOpen(true) : undefined
+            }
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        {form.isRestored && (
+          <Banner tone="primary" title={t('common.draftRestored')} />
+        )}
+        {isDeleted && !isClosing && (
+          <Banner
+            tone="critical"
+            {...t('errors.notFound', {returnObjects: true})}
+          />
+        )}
+        {canEdit && (
+          <FormTextField
+            control={form.methods.control}
+            name="name"
+            label={t('levels.name')}
+            placeholder={t('levels.namePlaceholder')}
+            maxLength={MAX_LEVEL_NAME_LENGTH}
+            enterKeyHint="done"
+            readOnly={!isEditable || submission.isSaving}
+          />
+        )}
+        {TARGET_TYPES.map(targetType => (
+          <EntrySection
+            key={targetType}
+            targetType={targetType}
+            points={points}
+            schedules={schedules}
+            entries={form.entries}
+            onChange={isEditable ? form.setEntries : undefined}
+            isDisabled={submission.isSaving}
+          />
+        ))}
+        {level && !isDeleted && <LevelCardsSection level={level} />}
+      </ScrollContent>
+      {level && (
+        <LevelConflictSheet
+          isVisible={isConflictOpen && hasConflict}
+          level={level}
+          points={points}
+          form={form}
+          onClose={() => {
+            setIsConflictOpen(false);
+            submission.clearError();
+          }}
+        />
+      )}
+      <DiscardGuard
+        hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isClosing}
+      />
+    </DetailScreen>
+  );
+}

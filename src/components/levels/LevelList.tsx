@@ -1,0 +1,118 @@
+import {useTranslation} from 'react-i18next';
+import type {AccessLevelSummary} from '../../api/accessLevels';
+import {useArea} from '../../navigation/areaContext';
+import {useAccessLevels} from '../../queries/accessLevels';
+import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {joinDetails, matchesSearch} from '../../utils/text';
+import {
+  EmptyState,
+  GroupedList,
+  IconBadge,
+  ListRow,
+  NoResultsState,
+  QueryPlaceholder,
+  SearchField,
+} from '../common';
+import {FixedContent, ScrollContent} from '../layout';
+
+type Props = {
+  search: string;
+  onChangeSearch: (search: string) => void;
+  onCreate: () => void;
+};
+
+export function LevelList({search, onChangeSearch, onCreate}: Props) {
+  const {t} = useTranslation();
+  const levels = useAccessLevels();
+
+  if (!levels.data?.length) {
+    return (
+      <ScrollContent onRefresh={levels.refetch}>
+        {levels.data ? (
+          <NoLevelsState onCreate={onCreate} />
+        ) : (
+          <QueryPlaceholder query={levels} />
+        )}
+      </ScrollContent>
+    );
+  }
+  const items = levels.data.filter(({name}) => matchesSearch(name, search));
+  return (
+    <>
+      <FixedContent>
+        <SearchField
+          label={t('levels.search')}
+          value={search}
+          onChangeText={onChangeSearch}
+        />
+      </FixedContent>
+      <GroupedList
+        sections={[
+          {
+            key: 'levels',
+            title: t('levels.count', {count: items.length}),
+            items,
+          },
+        ]}
+        renderRow={renderLevelRow}
+        onRefresh={levels.refetch}
+        ListEmptyComponent={
+          <NoResultsState onClear={() => onChangeSearch('')} />
+        }
+      />
+    </>
+  );
+}
+
+function NoLevelsState({onCreate}: Pick<Props, 'onCreate'>) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const canEdit = useIsPermitted('levels.edit');
+  return (
+    <EmptyState
+      icon="key"
+      title={t('levels.empty.title')}
+      message={t(canEdit ? 'levels.empty.message' : 'levels.empty.readOnly')}
+      action={
+        canEdit
+          ? {
+              label: t('levels.empty.action'),
+              icon: 'add',
+              isDisabled: !isOnline,
+              onPress: onCreate,
+            }
+          : undefined
+      }
+    />
+  );
+}
+
+function renderLevelRow(level: AccessLevelSummary) {
+  return <LevelRow level={level} />;
+}
+
+function LevelRow({level}: {level: AccessLevelSummary}) {
+  const {t} = useTranslation();
+  const {selectedRoute, openDetail} = useArea();
+  return (
+    <ListRow
+      title={level.name}
+      subtitle={joinDetails(
+        level.doorCount > 0 && t('levels.door.count', {count: level.doorCount}),
+        level.floorCount > 0 &&
+          t('levels.floor.count', {count: level.floorCount}),
+        t('cards.count', {count: level.cardCount}),
+      )}
+      leading={<IconBadge icon="key" />}
+      hasChevron
+      isHighlighted={
+        selectedRoute?.name === 'LevelEditor' &&
+        selectedRoute.params.levelId === level.id
+      }
+      onPress={() =>
+        openDetail({name: 'LevelEditor', params: {levelId: level.id}})
+      }
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export {AccessPointList} from './AccessPointList';
+export {AssignmentEditor} from './AssignmentEditor';
+export {LevelEditor} from './LevelEditor';
+export {LevelEditorSkeleton} from './LevelEditorSkeleton';
+export {LevelList} from './LevelList';

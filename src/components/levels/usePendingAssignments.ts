@@ -1,0 +1,54 @@
+import {useCallback, useState} from 'react';
+import type {Card} from '../../api/cards';
+import {isAssignedAfterSave, setAssignments} from '../../domain/assignment';
+import {useKeptDraft, useOpenDraft} from '../../hooks/useDraft';
+import {useSocketMessages} from '../../realtime/hooks';
+
+export type AssignmentSelection = ReturnType<typeof usePendingAssignments>;
+
+/** Holds the unsaved additions and removals across searches. */
+export function usePendingAssignments(levelId: string) {
+  const draftName = `assignment:${levelId}` as const;
+  const keptDraft = useKeptDraft(draftName);
+  const [pending, setPending] = useState(keptDraft ?? {});
+  const changedCards = Object.values(pending).map(({card}) => card);
+  useOpenDraft(draftName, changedCards.length > 0 ? pending : undefined);
+
+  // One deleted card would make the server refuse the whole change.
+  useSocketMessages('card', messages => {
+    const deletedIds = messages
+      .filter(({id, change}) => change === 'deleted' && id in pending)
+      .map(({id}) => id);
+    if (deletedIds.length > 0) {
+      setPending(current =>
+        Object.fromEntries(
+          Object.entries(current).filter(([id]) => !deletedIds.includes(id)),
+        ),
+      );
+    }
+  });
+
+  return {
+    pending,
+    changedCards,
+    isRestored: pending === keptDraft,
+    isChecked: useCallback(
+      (card: Card) => isAssignedAfterSave(pending, levelId, card),
+      [pending, levelId],
+    ),
+    toggleCard: useCallback(
+      (card: Card) =>
+        setPending(current =>
+          setAssignments(
+            current,
+            levelId,
+            [card],
+            !isAssignedAfterSave(current, levelId, card),
+          ),
+        ),
+      [levelId],
+    ),
+    setCards: (cards: Card[], isAssigned: boolean) =>
+      setPending(setAssignments(pending, levelId, cards, isAssigned)),
+  };
+}

@@ -1,0 +1,35 @@
+import type {AccessPoint} from '../api/accessPoints';
+import {groupIntoSections} from '../utils/sections';
+import {joinDetails, matchesSearch} from '../utils/text';
+
+/** "Front lobby" for a door, "3 · Engineering" for a floor. */
+export function getAccessPointName({label, name}: AccessPoint): string {
+  return joinDetails(label, name);
+}
+
+/** A floor's cab or a door's site. */
+export function getAccessPointLocation({
+  cabName,
+  siteName,
+}: AccessPoint): string {
+  return cabName ?? siteName;
+}
+
+export function matchesAccessPoint(
+  point: AccessPoint,
+  search: string,
+): boolean {
+  return matchesSearch(
+    joinDetails(point.label, point.name, point.cabName, point.siteName),
+    search,
+  );
+}
+
+/** Groups doors by site and floors by cab. */
+export function groupAccessPoints(points: AccessPoint[]) {
+  return groupIntoSections(
+    points,
+    point => `${point.type} ${point.cabId ?? point.siteId}`,
+    point => joinDetails(point.cabName, point.siteName),
+  );
+}

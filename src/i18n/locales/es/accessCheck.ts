@@ -1,0 +1,42 @@
+export const accessCheck = {
+  title: 'Comprobar acceso',
+  prompt: {
+    title: '¿Se abre?',
+    message: 'Elija una tarjeta y una puerta para ver si se abre, y por qué.',
+  },
+  granted: 'Se abre',
+  denied: 'No se abre',
+  reasons: {
+    granted: '{{levelName}} da acceso a {{doorName}} {{hours}}.',
+    outsideOnlySchedule:
+      '{{levelName}} da acceso a {{doorName}} solo {{hours}}.',
+    outsideSchedule:
+      'Ningún nivel de la tarjeta da acceso a {{doorName}} a esta hora.',
+    noAccessLevel:
+      'La tarjeta no tiene ningún nivel de acceso que incluya {{doorName}}.',
+    cardSuspended: 'La tarjeta {{cardNumber}} está suspendida.',
+    cardLost: 'La tarjeta {{cardNumber}} se declaró perdida.',
+    unknownCard: 'El número {{cardNumber}} ya no pertenece a este titular.',
+    cardExpired: 'La tarjeta está marcada como caducada.',
+    expiredOn: 'El último día de validez de la tarjeta es el {{date}}.',
+    cardNotYetValid: 'La tarjeta no es válida antes del {{date}}.',
+    other: 'La tarjeta se rechaza por otro motivo.',
+  },
+  notSynced: {
+    title: 'La puerta puede decidir otra cosa',
+    message:
+      'Algunas puertas aún no tienen los últimos cambios de esta tarjeta.',
+  },
+  chooseCard: 'Elegir una tarjeta',
+  chooseDoor: 'Elegir una puerta o planta',
+  searchDoors: 'Buscar puertas y plantas',
+  currentTime: 'Ahora',
+  chosenTime: 'Cuándo',
+  useCurrentTime: 'Comprobar ahora',
+  date: 'Fecha',
+  time: 'Hora',
+  note: 'La respuesta usa la tarjeta y sus niveles tal como están hoy. No comprueba el PIN.',
+  grants: 'Niveles de la tarjeta aquí',
+  inHours: 'En horario',
+  outsideHours: 'Fuera de hora',
+};

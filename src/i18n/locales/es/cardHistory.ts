@@ -1,0 +1,5 @@
+export const cardHistory = {
+  title: 'Historial de la tarjeta',
+  changes: 'Cambios',
+  noChanges: 'No hay cambios registrados para esta tarjeta.',
+};

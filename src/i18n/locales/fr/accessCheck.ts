@@ -1,0 +1,43 @@
+export const accessCheck = {
+  title: 'Vérifier l’accès',
+  prompt: {
+    title: 'S’ouvre-t-elle ?',
+    message:
+      'Choisissez un badge et une porte pour savoir si elle s’ouvre, et pourquoi.',
+  },
+  granted: 'Accès autorisé',
+  denied: 'Accès refusé',
+  reasons: {
+    granted: '{{levelName}} donne accès à {{doorName}} {{hours}}.',
+    outsideOnlySchedule:
+      '{{levelName}} donne accès à {{doorName}} seulement {{hours}}.',
+    outsideSchedule:
+      'Aucun niveau du badge ne donne accès à {{doorName}} à cette heure.',
+    noAccessLevel:
+      'Le badge n’a aucun niveau d’accès qui comprend {{doorName}}.',
+    cardSuspended: 'Le badge {{cardNumber}} est suspendu.',
+    cardLost: 'Le badge {{cardNumber}} a été déclaré perdu.',
+    unknownCard: 'Le numéro {{cardNumber}} n’appartient plus à ce titulaire.',
+    cardExpired: 'Le badge est marqué comme expiré.',
+    expiredOn: 'Le dernier jour de validité du badge est le {{date}}.',
+    cardNotYetValid: 'Le badge n’est pas valide avant le {{date}}.',
+    other: 'Le badge est refusé pour une autre raison.',
+  },
+  notSynced: {
+    title: 'La porte peut décider autrement',
+    message:
+      'Certaines portes n’ont pas encore les dernières modifications de ce badge.',
+  },
+  chooseCard: 'Choisir un badge',
+  chooseDoor: 'Choisir une porte ou un étage',
+  searchDoors: 'Porte ou étage',
+  currentTime: 'Maintenant',
+  chosenTime: 'Quand',
+  useCurrentTime: 'Vérifier maintenant',
+  date: 'Date',
+  time: 'Heure',
+  note: 'La réponse s’appuie sur le badge et ses niveaux tels qu’ils sont aujourd’hui. Elle ne vérifie pas le code PIN.',
+  grants: 'Niveaux du badge ici',
+  inHours: 'En horaire',
+  outsideHours: 'Hors horaire',
+};

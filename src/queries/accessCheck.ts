@@ -1,0 +1,42 @@
+import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
+import {checkAccess} from '../api/accessCheck';
+import {useApi} from '../session/sessionScope';
+import {CARDS_QUERY_KEY} from './cards';
+
+/** The answer for "now" changes at a schedule's boundary without any socket message. */
+const REFETCH_INTERVAL_MS = 15_000;
+
+export type AccessCheckInput = {
+  cardId?: string;
+  /** A denied event passes the number that was presented, which the holder may no longer have. */
+  cardNumber?: string;
+  /** The id of a door or a floor. */
+  doorId?: string;
+  /** Undefined means now. */
+  time?: string;
+};
+
+/** Waits until the card and the door are known. While `isPlaceholderData` is true, `data` answers the previous input. */
+export function useAccessCheck({
+  cardId,
+  cardNumber,
+  doorId,
+  time,
+}: AccessCheckInput) {
+  const api = useApi();
+  return useQuery({
+    // Under the cards' key, so that a change to a card or a level refetches it.
+    queryKey: [
+      ...CARDS_QUERY_KEY,
+      'accessCheck',
+      {cardId, cardNumber, doorId, time},
+    ],
+    queryFn:
+      cardId && doorId
+        ? () => checkAccess(api, cardId, {cardNumber, doorId, time})
+        : skipToken,
+    placeholderData: keepPreviousData,
+    refetchInterval: REFETCH_INTERVAL_MS,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,25 @@
+import {useQuery} from '@tanstack/react-query';
+import {listAccessPoints, listSchedules} from '../api/accessPoints';
+import {useApi} from '../session/sessionScope';
+import {PERSISTED_QUERY_OPTIONS} from './persistence';
+
+/** Covers both queries. They change only with the server's site definition. */
+export const SITE_DEFINITION_QUERY_KEY = ['siteDefinition'];
+
+export function useAccessPoints() {
+  const api = useApi();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: [...SITE_DEFINITION_QUERY_KEY, 'accessPoints'],
+    queryFn: () => listAccessPoints(api),
+  });
+}
+
+export function useSchedules() {
+  const api = useApi();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: [...SITE_DEFINITION_QUERY_KEY, 'schedules'],
+    queryFn: () => listSchedules(api),
+  });
+}

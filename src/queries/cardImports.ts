@@ -1,0 +1,51 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {ApiError} from '../api/apiError';
+import {importCards, type DateOrder} from '../api/cardImports';
+import {MAX_IMPORT_BYTE_COUNT} from '../domain/cardImport';
+import type {PickedFile} from '../services/documentPicker';
+import {useServices} from '../services/services';
+import {useApi} from '../session/sessionScope';
+import {LEVELS_QUERY_KEY} from './accessLevels';
+import {CARDS_QUERY_KEY} from './cards';
+import {reloadQueries} from './queryClient';
+
+export type ImportInput = {file: PickedFile; dateOrder?: DateOrder};
+export type CardImportFlow = ReturnType<typeof useCardImport>;
+
+/** Picks a file, previews it, and imports exactly what was previewed. */
+export function useCardImport() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const {documentPicker} = useServices();
+
+  async function sendFile({file, dateOrder}: ImportInput, isDryRun: boolean) {
+    if (file.content === null) {
+      throw new ApiError('BODY_TOO_LARGE');
+    }
+    return importCards(api, file.content, {dryRun: `${isDryRun}`, dateOrder});
+  }
+
+  const preview = useMutation({
+    mutationFn: (input: ImportInput) => sendFile(input, true),
+  });
+  const submission = useMutation({
+    mutationFn: (input: ImportInput) => sendFile(input, false),
+    onSuccess() {
+      reloadQueries(queryClient, {queryKey: CARDS_QUERY_KEY});
+      reloadQueries(queryClient, {queryKey: LEVELS_QUERY_KEY});
+    },
+    // The server may have changed since the preview, or imported the file without the response arriving.
+    onError: (_error, input) => preview.mutate(input),
+  });
+  const picker = useMutation({
+    mutationFn: () => documentPicker.pickCsvFile(MAX_IMPORT_BYTE_COUNT),
+    onSuccess(file) {
+      if (file) {
+        submission.reset();
+        preview.mutate({file});
+      }
+    },
+  });
+
+  return {picker, preview, submission};
+}

@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {
+  AccessAnswer,
+  CardChoice,
+  DoorChoice,
+  GrantList,
+  TimeChoice,
+} from '../../components/accessCheck';
+import {RowGroup} from '../../components/common';
+import {DetailScreen, ScrollContent} from '../../components/layout';
+import type {DetailScreenProps} from '../../navigation/routes';
+import {useAccessCheck} from '../../queries/accessCheck';
+
+/** The input lives in the route's params, so it also returns after an expired session. */
+export function AccessCheckScreen({
+  route,
+  navigation,
+}: DetailScreenProps<'AccessCheck'>) {
+  const {t} = useTranslation();
+  const {cardId, cardNumber, doorId, time} = route.params;
+  const query = useAccessCheck(route.params);
+  const currentCheck =
+    query.isPlaceholderData || query.error ? undefined : query.data;
+
+  return (
+    <DetailScreen title={t('accessCheck.title')}>
+      <ScrollContent>
+        <AccessAnswer
+          check={currentCheck}
+          query={query}
+          hasInput={Boolean(cardId && doorId)}
+        />
+        <RowGroup>
+          <CardChoice
+            cardId={cardId}
+            cardNumber={cardNumber ?? query.data?.cardNumber}
+            cardholderName={query.data?.cardholderName}
+            onChange={card =>
+              navigation.setParams({cardId: card.id, cardNumber: undefined})
+            }
+          />
+          <DoorChoice
+            doorId={doorId}
+            onChange={id => navigation.setParams({doorId: id})}
+          />
+        </RowGroup>
+        <TimeChoice
+          time={time}
+          onChange={value => navigation.setParams({time: value})}
+        />
+        {currentCheck && <GrantList grants={currentCheck.grants} />}
+      </ScrollContent>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {
+  ImportFooter,
+  ImportGuide,
+  ImportPreview,
+} from '../../components/cardImport';
+import {EmptyState} from '../../components/common';
+import {DetailScreen, ScrollContent} from '../../components/layout';
+import type {DetailScreenProps} from '../../navigation/routes';
+import {useCardImport} from '../../queries/cardImports';
+
+export function CardImportScreen({
+  navigation,
+}: DetailScreenProps<'CardImport'>) {
+  const {t} = useTranslation();
+  const flow = useCardImport();
+  const input = flow.preview.variables;
+  const result = flow.submission.data;
+
+  if (result) {
+    return (
+      <DetailScreen title={t('cardImport.title')} isEditor>
+        <ScrollContent>
+          <EmptyState
+            icon="checkCircle"
+            tone="secure"
+            title={t('cardImport.done.title', {count: result.importedCount})}
+            message={t('cardImport.done.message')}
+            action={{
+              label: t('common.done'),
+              onPress: () => navigation.goBack(),
+            }}
+          />
+        </ScrollContent>
+      </DetailScreen>
+    );
+  }
+  return (
+    <DetailScreen
+      title={t('cardImport.title')}
+      isEditor
+      footer={<ImportFooter flow={flow} />}
+    >
+      {input ? (
+        <ImportPreview input={input} flow={flow} />
+      ) : (
+        <ScrollContent>
+          <ImportGuide />
+        </ScrollContent>
+      )}
+    </DetailScreen>
+  );
+}

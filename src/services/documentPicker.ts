@@ -1,0 +1,10 @@
+export type PickedFile = {
+  name: string;
+  /** The file's bytes, undecoded. Null for a file over the size limit, which is not read. */
+  content: ArrayBuffer | null;
+};
+
+export type DocumentPicker = {
+  /** Resolves to null when the operator cancels. */
+  pickCsvFile(maxByteCount: number): Promise<PickedFile | null>;
+};
