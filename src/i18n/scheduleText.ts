@@ -1,4 +1,4 @@
-import type {Day, Locale} from 'date-fns';
+import type {Locale} from 'date-fns/locale';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import type {Schedule} from '../api/accessPoints';
@@ -24,7 +24,7 @@ const DATE_FNS_DAYS = {
   fri: 5,
   sat: 6,
   sun: 0,
-} satisfies Record<string, Day>;
+} as const;
 const MIN_RANGE_DAY_COUNT = 3;
 
 /** "on weekdays, 08:00 to 18:00", to stand inside a sentence. */
