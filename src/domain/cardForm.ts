@@ -4,10 +4,10 @@ import type {Card} from '../api/cards';
 import type {Schemas} from '../api/types';
 import {CARD_STATES} from './card';
 
-const MAX_NAME_LENGTH = 50;
-const MAX_LEVEL_COUNT = 100;
-const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
-const PIN_PATTERN = /^\d{4,6}$/;
+export const MAX_NAME_LENGTH = 50;
+export const MAX_LEVEL_COUNT = 100;
+export const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
+export const PIN_PATTERN = /^\d{4,6}$/;
 
 function createNameSchema(requiredMessage: string) {
   return yup

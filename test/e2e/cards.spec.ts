@@ -1,0 +1,100 @@
+import type {APIRequestContext} from '@playwright/test';
+import {fillCardholder} from './support/cardSteps';
+import {expect, test} from './support/fixtures';
+
+const DOOR_ID = 'd12';
+
+async function createLevel(api: APIRequestContext): Promise<string> {
+  const entries = [
+    {targetType: 'door', targetId: DOOR_ID, scheduleId: 'always'},
+  ];
+  const response = await api.post('/access-levels', {
+    data: {name: 'All staff', entries},
+  });
+  return (await response.json()).id;
+}
+
+async function createCard(
+  api: APIRequestContext,
+  accessLevelIds: string[] = [],
+): Promise<string> {
+  const response = await api.post('/cards', {
+    data: {number: '1001', firstName: 'Mei', lastName: 'Lin', accessLevelIds},
+  });
+  return (await response.json()).id;
+}
+
+test('acceptance check 5: a card with a camera photo and a level appears in the list with a thumbnail', async ({
+  app,
+  api,
+  page,
+}) => {
+  const levelId = await createLevel(api);
+  await app.signIn('hr');
+  await app.openArea('Cards');
+  await expect(app.getText('No cards yet — create one.')).toBeVisible();
+
+  await app.getButton('Create card').click();
+  await fillCardholder(app, 'Sam', 'Marino', '1001');
+  await app.getButton('Take photo').click();
+  await app.getButton('Zoom in').click();
+  await app.getButton('Use photo').click();
+  await app.getButton('Add access level').click();
+  await page.getByRole('checkbox', {name: 'All staff'}).click();
+  await app.confirmSheet('Done');
+  await app.getButton('Save card').click();
+
+  await expect(
+    app.getButton(/^Sam Marino 1001/).locator('img'),
+  ).toHaveAttribute('src', /^data:image\/jpeg/);
+  expect(await (await api.get('/cards')).json()).toMatchObject({
+    items: [{accessLevelIds: [levelId]}],
+  });
+});
+
+test('acceptance check 6: a duplicate number shows "Card number in use" and keeps the form', async ({
+  app,
+  api,
+}) => {
+  await createCard(api);
+  await app.signIn('hr');
+  await app.openArea('Cards');
+
+  await app.getButton('Add card').click();
+  await fillCardholder(app, 'Sam', 'Marino', '1001');
+  await app.getButton('Save card').click();
+
+  await expect(app.getText('Card number in use')).toBeVisible();
+  await expect(app.getField('First name')).toHaveValue('Sam');
+  await expect(app.getField('Last name')).toHaveValue('Marino');
+  await expect(app.getField('Card number')).toHaveValue('1001');
+});
+
+test('replacing a lost card lets the new number in and denies the old one', async ({
+  app,
+  api,
+  simulator,
+}) => {
+  await createCard(api, [await createLevel(api)]);
+  await app.signIn('hr');
+  await app.openArea('Cards');
+
+  await app.getButton(/^Mei Lin/).click();
+  await app.getButton(/^Replace lost card/).click();
+  await app.getField('New card number').fill('2002');
+  await app.confirmSheet('Replace card');
+  await expect(app.getField('Card number')).toHaveValue('2002');
+  await expect(app.getText(/^The doors have/)).toBeVisible();
+  for (const cardNumber of ['1001', '2002']) {
+    await simulator.post('/swipes', {data: {doorId: DOOR_ID, cardNumber}});
+  }
+
+  await expect
+    .poll(async () => (await (await api.get('/events')).json()).items)
+    .toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({type: 'AccessDenied', cardNumber: '1001'}),
+        expect.objectContaining({type: 'AccessGranted', cardNumber: '2002'}),
+      ]),
+    );
+});

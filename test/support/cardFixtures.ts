@@ -1,0 +1,89 @@
+import {screen} from '@testing-library/react-native';
+import type {Card} from '../../src/api/cards';
+import type {Schemas} from '../../src/api/types';
+import {buildPage} from './builders';
+import {buildCard, buildCardPage} from './cardBuilders';
+import {createFakeServer, type FakeServer} from './fakeServer';
+import {
+  advanceTime,
+  fillField,
+  openArea,
+  pressButton,
+  renderSignedInApp,
+} from './renderApp';
+
+const LEVELS: Schemas['AccessLevelSummary'][] = [
+  {id: 'level-1', name: 'All staff'},
+  {id: 'level-2', name: 'Engineering'},
+].map(level => ({
+  ...level,
+  doorCount: 1,
+  floorCount: 0,
+  cardCount: 0,
+  revision: 1,
+}));
+
+/** Answers reads with `cards`, and accepts every write. A created card has the id "new-card". */
+export function serveCards(server: FakeServer, cards: Card[]): void {
+  server.respond('GET /access-levels', buildPage(LEVELS));
+  server.respond('GET /cards', buildCardPage(cards));
+  server.respond('POST /cards', ({body}) => {
+    const card = storeCard(buildCard({id: 'new-card', revision: 0}), body);
+    server.respond('PUT /cards/new-card/photo', card);
+    return card;
+  });
+  for (const card of cards) {
+    const path = `/cards/${card.id}`;
+    server.respond(`GET ${path}`, card);
+    server.respond(`PUT ${path}`, ({body}) => storeCard(card, body));
+    server.respond(`POST ${path}/replacement`, ({body}) =>
+      storeCard(card, body),
+    );
+    server.respond(`PUT ${path}/photo`, card);
+    server.respond(`DELETE ${path}/photo`, '');
+    server.respond(`DELETE ${path}`, '');
+  }
+
+  function storeCard(card: Card, body: unknown): Card {
+    const {pin, ...fields} = body as Schemas['CardUpdate'];
+    const storedCard = {
+      ...card,
+      ...fields,
+      hasPin: Boolean(pin),
+      revision: card.revision + 1,
+    };
+    server.respond(`GET /cards/${card.id}`, storedCard);
+    return storedCard;
+  }
+}
+
+type Session = Partial<Schemas['Session']>;
+
+export async function openCardList(cards: Card[], session?: Session) {
+  const server = createFakeServer();
+  serveCards(server, cards);
+  const app = await renderSignedInApp({server, session});
+  await openArea('Cards');
+  return app;
+}
+
+export async function openCard(card = buildCard(), session?: Session) {
+  const app = await openCardList([card], session);
+  await pressButton(new RegExp(card.number));
+  return app;
+}
+
+/** Opens the editor for a new card and fills its required fields. */
+export async function startNewCard(session?: Session) {
+  const app = await openCardList([buildCard()], session);
+  await pressButton('Add card');
+  fillField('First name', 'Sam');
+  fillField('Last name', 'Marino');
+  fillField('Card number', '2002');
+  await advanceTime();
+  return app;
+}
+
+export function isCardEditorOpen(): boolean {
+  return screen.queryByLabelText('First name') !== null;
+}
