@@ -10,7 +10,7 @@ import {
 } from '../api/cards';
 import type {CardInput} from '../domain/cardForm';
 import {useApi} from '../session/sessionScope';
-import {CARDS_QUERY_KEY, getCardQueryKey} from './cards';
+import {CARD_SEARCH_QUERY_KEY, CARDS_QUERY_KEY, getCardQueryKey} from './cards';
 import {reloadQueries} from './queryClient';
 
 /** Also reloads after a success, because the sync status can change before the response arrives. */
@@ -73,8 +73,12 @@ export function useReplaceCard({id, revision}: Card) {
 
 export function useDeleteCard(cardId: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useMutation({
-    ...useCardCacheUpdates(),
     mutationFn: () => deleteCard(api, cardId),
+    // Reloading the card itself would report it as missing while its editor closes.
+    onSuccess() {
+      reloadQueries(queryClient, {queryKey: CARD_SEARCH_QUERY_KEY});
+    },
   });
 }

@@ -21,7 +21,7 @@ import {PERSISTED_QUERY_OPTIONS} from './persistence';
 /** Covers every search and every single card. */
 export const CARDS_QUERY_KEY = ['cards'];
 export const OFFLINE_CARDS_QUERY_KEY = ['offlineCards'];
-const SEARCH_QUERY_KEY = [...CARDS_QUERY_KEY, 'search'];
+export const CARD_SEARCH_QUERY_KEY = [...CARDS_QUERY_KEY, 'search'];
 
 const SEARCH_PAGE_SIZE = 50;
 const OFFLINE_PAGE_SIZE = 200;
@@ -56,7 +56,7 @@ export function useCardSearch({search, state, accessLevelId}: CardFilter) {
   );
   const query = useInfiniteQuery({
     ...CURSOR_PAGING_OPTIONS,
-    queryKey: [...SEARCH_QUERY_KEY, filter],
+    queryKey: [...CARD_SEARCH_QUERY_KEY, filter],
     queryFn: ({pageParam}) =>
       listCards(api, {...filter, cursor: pageParam, limit: SEARCH_PAGE_SIZE}),
     placeholderData: isOnline ? keepPreviousData : undefined,
@@ -92,10 +92,15 @@ export function useCardSearch({search, state, accessLevelId}: CardFilter) {
     error: query.error,
     refetch: query.refetch,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore() {
-      if (isOnline && query.hasNextPage && !query.isFetching) {
-        query.fetchNextPage();
+    async loadMore() {
+      if (!isOnline || !query.hasNextPage) {
+        return;
       }
+      // The list reports its end only once, so the request waits for a refetch in progress instead of being dropped.
+      if (query.isRefetching) {
+        await query.refetch({cancelRefetch: false});
+      }
+      await query.fetchNextPage({cancelRefetch: false});
     },
   };
 }
@@ -117,7 +122,7 @@ function findListedCard(
   queryClient: QueryClient,
   cardId: string | undefined,
 ): Card | undefined {
-  return [SEARCH_QUERY_KEY, OFFLINE_CARDS_QUERY_KEY]
+  return [CARD_SEARCH_QUERY_KEY, OFFLINE_CARDS_QUERY_KEY]
     .flatMap(queryKey => queryClient.getQueriesData<CardPages>({queryKey}))
     .flatMap(([, pages]) => flattenPages(pages) ?? [])
     .filter(card => card.id === cardId)

@@ -89,9 +89,11 @@ test('new card', async ({app, api, page}) => {
   await captureScreenshot(page, 'card-crop');
 
   await app.getButton('Zoom in').click({clickCount: 2});
-  await page.getByRole('img', {name: 'Photo in the crop square'}).hover();
+  const cropSquare = page.getByRole('img', {name: 'Photo in the crop square'});
+  const {x, y, width, height} = (await cropSquare.boundingBox())!;
+  await cropSquare.hover();
   await page.mouse.down();
-  await page.mouse.move(page.viewportSize()?.width ?? 0, 500, {steps: 5});
+  await page.mouse.move(x + width / 2, y + height / 2 + 50, {steps: 5});
   await page.mouse.up();
   await captureScreenshot(page, 'card-crop-framed');
 

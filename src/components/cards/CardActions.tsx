@@ -6,9 +6,13 @@ import {useIsPermitted} from '../../session/sessionScope';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
 import {ReplaceCardSheet} from './ReplaceCardSheet';
 
-type Props = {card: Card; onReplaced: (card: Card) => void};
+type Props = {
+  card: Card;
+  hasConflict: boolean;
+  onReplaced: (card: Card) => void;
+};
 
-export function CardActions({card, onReplaced}: Props) {
+export function CardActions({card, hasConflict, onReplaced}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const canEdit = useIsPermitted('cards.edit');
@@ -23,7 +27,7 @@ export function CardActions({card, onReplaced}: Props) {
             subtitle={t('cards.replace.hint')}
             leading={<IconBadge icon="replace" tone="warning" />}
             hasChevron
-            isDisabled={!isOnline}
+            isDisabled={!isOnline || hasConflict}
             onPress={() => setIsReplacementOpen(true)}
           />
         )}

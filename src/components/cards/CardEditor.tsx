@@ -41,7 +41,8 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
-  const canEdit = useIsPermitted('cards.edit') && !isDeleted;
+  const hasEditPermission = useIsPermitted('cards.edit');
+  const canEdit = hasEditPermission && !isDeleted;
   const [previousCard, setPreviousCard] = useState<Card>();
   const [isConflictOpen, setIsConflictOpen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
@@ -97,8 +98,12 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
       isEditor
       actions={
         card &&
-        canEdit && (
-          <DeleteCardButton card={card} onDeleted={() => setIsFinished(true)} />
+        hasEditPermission && (
+          <DeleteCardButton
+            card={card}
+            isDisabled={isDeleted || isSaving}
+            onDeleted={() => setIsFinished(true)}
+          />
         )
       }
       footer={
@@ -155,7 +160,11 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
           }
         />
         {card && !isDeleted && (
-          <CardActions card={card} onReplaced={form.mergeWith} />
+          <CardActions
+            card={card}
+            hasConflict={hasConflict}
+            onReplaced={form.adoptReplacement}
+          />
         )}
       </ScrollContent>
       {card && (

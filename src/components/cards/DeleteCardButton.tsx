@@ -8,9 +8,9 @@ import {useIsOnline} from '../../realtime/hooks';
 import {useToastStore} from '../../stores';
 import {ConfirmationSheet, ErrorBanner, IconButton} from '../common';
 
-type Props = {card: Card; onDeleted: () => void};
+type Props = {card: Card; isDisabled: boolean; onDeleted: () => void};
 
-export function DeleteCardButton({card, onDeleted}: Props) {
+export function DeleteCardButton({card, isDisabled, onDeleted}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const showToast = useToastStore(state => state.showToast);
@@ -22,7 +22,6 @@ export function DeleteCardButton({card, onDeleted}: Props) {
       onSuccess() {
         showToast(t('cards.delete.done'));
         setIsSheetOpen(false);
-        onDeleted();
       },
     });
   }
@@ -32,7 +31,7 @@ export function DeleteCardButton({card, onDeleted}: Props) {
       <IconButton
         icon="trash"
         label={t('cards.delete.action')}
-        isDisabled={!isOnline}
+        isDisabled={isDisabled || !isOnline}
         onPress={() => {
           Keyboard.dismiss();
           deletion.reset();
@@ -49,7 +48,8 @@ export function DeleteCardButton({card, onDeleted}: Props) {
         isConfirmDisabled={!isOnline}
         isBusy={deletion.isPending}
         onConfirm={confirmDeletion}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={() => !deletion.isPending && setIsSheetOpen(false)}
+        onHidden={() => deletion.isSuccess && onDeleted()}
       >
         {deletion.error && <ErrorBanner error={deletion.error} />}
       </ConfirmationSheet>

@@ -39,12 +39,23 @@ export function useCardForm(card: Card | undefined) {
   }
 
   /** Keeps the operator's edits on top of a newer version of the card. */
-  function mergeWith(latestCard: Card) {
+  function mergeWith(latestCard: Card, editedValues = methods.getValues()) {
     const latest = createFormBase(latestCard);
     restartFrom(
       latest,
-      mergeFormValues(base.values, methods.getValues(), latest.values),
+      mergeFormValues(base.values, editedValues, latest.values),
     );
+  }
+
+  /** An unsaved number or "lost" state describes the old card, and must not pass to its replacement. */
+  function adoptReplacement(replacedCard: Card) {
+    const editedValues = methods.getValues();
+    mergeWith(replacedCard, {
+      ...editedValues,
+      number: base.values.number,
+      state:
+        editedValues.state === 'lost' ? base.values.state : editedValues.state,
+    });
   }
 
   const adoptLatestCard = useEffectEvent(() => card && mergeWith(card));
@@ -74,5 +85,6 @@ export function useCardForm(card: Card | undefined) {
     isRestored: keptDraft !== undefined && keptDraft.base === base,
     restartFrom,
     mergeWith,
+    adoptReplacement,
   };
 }

@@ -52,7 +52,6 @@ export function PhotoButtons({capture, hasPhoto, isDisabled, onRemove}: Props) {
       {!hasPhoto && (
         <IconButton
           icon="gallery"
-          variant="selected"
           isDisabled={isDisabled}
           label={t('photo.choose')}
           onPress={() => capture.pickPhoto('gallery')}
@@ -96,7 +95,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
   },
   button: {flexShrink: 1},
 });

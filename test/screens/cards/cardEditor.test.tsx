@@ -240,6 +240,7 @@ describe('an existing card', () => {
     expect(server.listRequests('DELETE /cards/card-1')).toEqual([]);
 
     await pressButton('Delete card');
+    await advanceTime();
 
     expect(server.listRequests('DELETE /cards/card-1')).toHaveLength(1);
     expect(isCardEditorOpen()).toBe(false);
@@ -388,6 +389,15 @@ describe('Replace lost card', () => {
     expect(screen.getByLabelText('Card number')).toHaveDisplayValue('2002');
     expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Chen');
     expect(screen.getByRole('button', {name: 'Save card'})).toBeEnabled();
+  });
+
+  it('does not pass an unsaved lost state to the new card', async () => {
+    await openCard();
+    fireEvent.press(screen.getByRole('radio', {name: 'Lost'}));
+
+    await submitReplacement('2002');
+
+    expect(screen.getByRole('radio', {name: 'Active'})).toBeChecked();
   });
 
   it.each([

@@ -90,7 +90,7 @@ export const cards = {
     levelDeleted: 'One of these levels was deleted. Remove it and save again.',
   },
   sync: {
-    synced: {title: 'The doors have this card’s latest changes'},
+    synced: {title: 'The doors have the saved version of this card'},
     pending: {
       title: 'Sync pending',
       message:

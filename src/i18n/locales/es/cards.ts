@@ -93,7 +93,7 @@ export const cards = {
       'Se eliminó uno de estos niveles. Quítelo y vuelva a guardar.',
   },
   sync: {
-    synced: {title: 'Las puertas tienen los últimos cambios'},
+    synced: {title: 'Las puertas tienen la versión guardada de la tarjeta'},
     pending: {
       title: 'Sincronización pendiente',
       message:

@@ -95,7 +95,7 @@ export const cards = {
       'Un de ces niveaux a été supprimé. Retirez-le et enregistrez à nouveau.',
   },
   sync: {
-    synced: {title: 'Les portes ont les dernières modifications'},
+    synced: {title: 'Les portes ont la version enregistrée du badge'},
     pending: {
       title: 'Synchro en attente',
       message:
