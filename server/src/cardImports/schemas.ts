@@ -74,7 +74,7 @@ const importRowSchema = z
 
 export const cardImportSchema = z
   .object({
-    rowCount: z.int(),
+    rowCount: z.int().max(MAX_IMPORT_ROW_COUNT),
     problemRowCount: z.int(),
     importedCount: z.int().describe('0 for a dry run'),
     ignoredHeaders: z
