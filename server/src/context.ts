@@ -1,6 +1,7 @@
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Adapters} from './adapters/types.js';
+import type {UnknownUsernameLockouts} from './auth/lockout.js';
 import type {CardSync} from './cardSync/cardSync.js';
 import type {Config} from './config.js';
 import type {EquipmentSupervisor} from './equipment/supervisor.js';
@@ -21,6 +22,7 @@ export type BaseContext = {
   realtime: Realtime;
   clipCache: ClipCache;
   playbackGrants: PlaybackGrants;
+  unknownUsernameLockouts: UnknownUsernameLockouts;
   /** Origins whose pages may call the API and embed the video player. Production has none. */
   browserOrigins: string[];
   getApiVersion: () => string;

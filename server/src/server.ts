@@ -3,13 +3,17 @@ import {createServer as createHttpsServer} from 'node:https';
 import type {Logger} from 'pino';
 import type {Adapters} from './adapters/types.js';
 import {createApp} from './app.js';
+import {createUnknownUsernameLockouts} from './auth/lockout.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import type {Config} from './config.js';
 import type {AppContext, BaseContext} from './context.js';
 import {acquireInstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
-import {startEquipmentSupervisor} from './equipment/supervisor.js';
+import {
+  startEquipmentSupervisor,
+  type EquipmentSupervisor,
+} from './equipment/supervisor.js';
 import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
@@ -26,7 +30,7 @@ export type ServerOptions = TransportSecurity & {
   logger: Logger;
   site: SiteDefinition;
   adapters: Adapters;
-  /** Called when this process no longer owns the equipment. It must exit without driving any. */
+  /** Called when this process no longer owns the equipment, once it has secured the doors. It must exit. */
   onInstanceLockLost: (error: Error) => void;
   browserOrigins?: string[];
   getApiVersion?: () => string;
@@ -43,6 +47,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const {config, logger, site, adapters} = options;
   const cleanupSteps: (() => Promise<void>)[] = [];
+  let equipment: EquipmentSupervisor | undefined;
 
   /** Stops what has started, in reverse order. */
   async function stop() {
@@ -53,10 +58,16 @@ export async function startServer(
     }
   }
 
+  /** PostgreSQL may stay away for hours, and without it no server can end a timed or scheduled unlock. */
+  async function handleInstanceLockLost(error: Error) {
+    await equipment?.secureForShutdown();
+    options.onInstanceLockLost(error);
+  }
+
   try {
     const instanceLock = await acquireInstanceLock(
       config.databaseUrl,
-      options.onInstanceLockLost,
+      error => void handleInstanceLockLost(error),
     );
     cleanupSteps.push(instanceLock.release);
 
@@ -75,6 +86,7 @@ export async function startServer(
       realtime,
       clipCache: createClipCache(),
       playbackGrants: createPlaybackGrants(),
+      unknownUsernameLockouts: createUnknownUsernameLockouts(),
       browserOrigins: options.browserOrigins ?? [],
       getApiVersion: options.getApiVersion ?? (() => API_VERSION),
     };
@@ -89,7 +101,7 @@ export async function startServer(
     cleanupSteps.push(reportQueue.stop);
 
     // Started last, so that a shutdown secures the doors before it waits for other workers.
-    const equipment = await startEquipmentSupervisor({
+    equipment = await startEquipmentSupervisor({
       ...baseContext,
       events,
       cardSync,

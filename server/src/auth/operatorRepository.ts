@@ -1,15 +1,14 @@
 import {getOnlyRow, type Queryable} from '../db/pool.js';
+import type {Lockout} from './lockout.js';
 import type {Permission} from './permissions.js';
 
-export type Operator = {
+export type Operator = Lockout & {
   id: string;
   username: string;
   displayName: string;
   passwordHash: string;
   permissions: Permission[];
   isDisabled: boolean;
-  failedSignInCount: number;
-  lockedUntil: Date | null;
 };
 
 const OPERATOR_COLUMNS = `id, username, display_name AS "displayName", password_hash AS "passwordHash",
@@ -37,6 +36,17 @@ export async function insertOperator(
   );
 }
 
+export async function findPasswordHash(
+  database: Queryable,
+  username: string,
+): Promise<string | undefined> {
+  const {rows} = await database.query<{passwordHash: string}>(
+    'SELECT password_hash AS "passwordHash" FROM operators WHERE username = $1',
+    [username],
+  );
+  return rows[0]?.passwordHash;
+}
+
 export async function findOperatorForUpdate(
   transaction: Queryable,
   username: string,
@@ -48,11 +58,10 @@ export async function findOperatorForUpdate(
   return rows[0];
 }
 
-export async function updateSignInFailures(
+export async function updateLockout(
   database: Queryable,
   operatorId: string,
-  failedSignInCount: number,
-  lockedUntil: Date | null,
+  {failedSignInCount, lockedUntil}: Lockout,
 ): Promise<void> {
   await database.query(
     'UPDATE operators SET failed_sign_in_count = $2, locked_until = $3 WHERE id = $1',

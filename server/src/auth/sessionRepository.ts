@@ -1,4 +1,3 @@
-import {ADVISORY_LOCK_KEYS} from '../db/advisoryLocks.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {Actor} from './actor.js';
 
@@ -33,7 +32,7 @@ export async function findLiveSession(
 ) {
   const {rows} = await database.query<Actor & {lastSeenAt: Date}>({
     // Every request runs this statement; the name makes each connection plan it once.
-    name: 'find_live_session',
+    name: 'findLiveSession',
     text: `SELECT ${ACTOR_COLUMNS}, last_seen_at AS "lastSeenAt" FROM ${LIVE_SESSIONS} WHERE token_hash = $2`,
     values: [now, tokenHash],
   });
@@ -67,15 +66,11 @@ export async function refreshLiveSessions(
   return rows;
 }
 
-/** Serializes seat allocation until the transaction ends, then lists the operators who hold a seat. */
-export async function lockLicenseSeats(
-  transaction: Queryable,
+export async function findSeatedOperatorIds(
+  database: Queryable,
   now: Date,
 ): Promise<string[]> {
-  await transaction.query('SELECT pg_advisory_xact_lock($1)', [
-    ADVISORY_LOCK_KEYS.licenseSeats,
-  ]);
-  const {rows} = await transaction.query<{operatorId: string}>(
+  const {rows} = await database.query<{operatorId: string}>(
     `SELECT DISTINCT operator_id AS "operatorId" FROM ${LIVE_SESSIONS}`,
     [now],
   );

@@ -1,57 +1,60 @@
 import {insertAuditEntry} from '../audit/repository.js';
 import type {BaseContext} from '../context.js';
-import {runInTransaction, type Queryable} from '../db/pool.js';
+import {runInLockedTransaction} from '../db/advisoryLocks.js';
+import type {Queryable} from '../db/pool.js';
 import {ProblemError} from '../http/problem.js';
+import {addSignInFailure, NO_LOCKOUT, requireNoLockout} from './lockout.js';
 import {
   findOperatorForUpdate,
-  updateSignInFailures,
+  findPasswordHash,
+  updateLockout,
   type Operator,
 } from './operatorRepository.js';
 import {verifyPassword} from './passwords.js';
 import type {SignInRequest, SignInResult} from './schemas.js';
-import {deleteExpiredSessions, lockLicenseSeats} from './sessionRepository.js';
+import {
+  deleteExpiredSessions,
+  findSeatedOperatorIds,
+} from './sessionRepository.js';
 import {createSession, describeSession} from './sessionService.js';
-
-const MAX_FAILED_SIGN_IN_COUNT = 5;
-const LOCKOUT_DURATION_MS = 15 * 60_000;
 
 export async function signIn(
   context: BaseContext,
   {username, password}: SignInRequest,
 ): Promise<SignInResult> {
-  // A wrong password returns null instead of throwing, so that its failure count commits.
-  const result = await runInTransaction(context.database, async transaction => {
-    // The row lock makes parallel attempts count one by one.
-    const operator = await findOperatorForUpdate(transaction, username);
-    if (operator?.lockedUntil && operator.lockedUntil > new Date()) {
-      throw new ProblemError(
-        'ACCOUNT_LOCKED',
-        `Operator "${username}" is locked after repeated failures`,
-        {
-          lockedUntil: operator.lockedUntil.toISOString(),
-        },
-      );
-    }
+  const {database, unknownUsernameLockouts} = context;
+  // Hashing is slow and anyone can request it, so it must not hold a connection.
+  const passwordHash = await findPasswordHash(database, username);
+  const isPasswordCorrect = await verifyPassword(passwordHash, password);
 
-    const isPasswordCorrect = await verifyPassword(
-      operator?.passwordHash,
-      password,
-    );
-    if (!operator) {
-      return null;
-    }
-    if (!isPasswordCorrect) {
-      await recordSignInFailure(transaction, operator);
-      return null;
-    }
-    if (operator.isDisabled) {
-      throw new ProblemError(
-        'ACCOUNT_LOCKED',
-        `Operator "${username}" is disabled`,
-      );
-    }
-    return startSession(context, transaction, operator);
-  });
+  // The lock makes parallel attempts count, and take seats, one by one.
+  // A failure returns null instead of throwing, so that its count commits.
+  const result = await runInLockedTransaction(
+    database,
+    'signIn',
+    async transaction => {
+      const operator = await findOperatorForUpdate(transaction, username);
+      const lockout =
+        operator ?? unknownUsernameLockouts.get(username) ?? NO_LOCKOUT;
+      requireNoLockout(username, lockout);
+      if (!operator) {
+        unknownUsernameLockouts.set(username, addSignInFailure(lockout));
+        return null;
+      }
+      // The hashes differ when the password was reset during the verification.
+      if (!isPasswordCorrect || operator.passwordHash !== passwordHash) {
+        await recordSignInFailure(transaction, operator);
+        return null;
+      }
+      if (operator.isDisabled) {
+        throw new ProblemError(
+          'ACCOUNT_LOCKED',
+          `Operator "${username}" is disabled`,
+        );
+      }
+      return startSession(context, transaction, operator);
+    },
+  );
 
   if (!result) {
     throw new ProblemError(
@@ -66,22 +69,15 @@ async function recordSignInFailure(
   transaction: Queryable,
   operator: Operator,
 ): Promise<void> {
-  const failureCount = operator.failedSignInCount + 1;
-  if (failureCount < MAX_FAILED_SIGN_IN_COUNT) {
-    await updateSignInFailures(transaction, operator.id, failureCount, null);
-    return;
+  const lockout = addSignInFailure(operator);
+  await updateLockout(transaction, operator.id, lockout);
+  if (lockout.lockedUntil) {
+    await insertAuditEntry(
+      transaction,
+      {operatorId: operator.id, displayName: operator.displayName},
+      {action: 'lockAccount'},
+    );
   }
-  await updateSignInFailures(
-    transaction,
-    operator.id,
-    0,
-    new Date(Date.now() + LOCKOUT_DURATION_MS),
-  );
-  await insertAuditEntry(
-    transaction,
-    {operatorId: operator.id, displayName: operator.displayName},
-    {action: 'lockAccount'},
-  );
 }
 
 async function startSession(
@@ -91,7 +87,7 @@ async function startSession(
 ): Promise<SignInResult> {
   const {licenseSeatCount, sessionLifetimeMs} = context.config;
   const now = new Date();
-  const seatedOperatorIds = await lockLicenseSeats(transaction, now);
+  const seatedOperatorIds = await findSeatedOperatorIds(transaction, now);
   if (
     !seatedOperatorIds.includes(operator.id) &&
     seatedOperatorIds.length >= licenseSeatCount
@@ -103,7 +99,7 @@ async function startSession(
   }
 
   await deleteExpiredSessions(transaction, now);
-  await updateSignInFailures(transaction, operator.id, 0, null);
+  await updateLockout(transaction, operator.id, NO_LOCKOUT);
   const {token, actor} = await createSession(
     transaction,
     operator,

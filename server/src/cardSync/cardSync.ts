@@ -1,6 +1,7 @@
 import {refreshAllLevelGrants} from '../accessLevels/grantRefresh.js';
 import {runCardTransaction} from '../cards/transaction.js';
 import type {BaseContext} from '../context.js';
+import {createSerialQueue} from '../serialQueue.js';
 import {createControllerWorker, type TaskStore} from './controllerWorker.js';
 import {enqueueControllerReload} from './queueRepository.js';
 import {createStatusPublisher} from './statusPublisher.js';
@@ -22,13 +23,14 @@ export async function startCardSync(context: BaseContext): Promise<CardSync> {
   await refreshAllLevelGrants(database);
 
   const statusPublisher = createStatusPublisher(realtime);
-  const runQueueOperation = createSerialRunner();
-  const runReload = createSerialRunner();
+  // Hundreds of workers hold one pooled connection between them,
+  // and the last worker to finish a batch sees that the others have.
+  const {runTask} = createSerialQueue();
   const store: TaskStore = {
     findNextChunk: controllerId =>
-      runQueueOperation(() => findNextChunk(database, controllerId)),
+      runTask(() => findNextChunk(database, controllerId)),
     async saveResults(chunk, results) {
-      await runQueueOperation(() => saveSyncResults(database, chunk, results));
+      await runTask(() => saveSyncResults(database, chunk, results));
       statusPublisher.addCardIds(
         results.flatMap(({item}) => [
           item.queuedCardId,
@@ -50,10 +52,8 @@ export async function startCardSync(context: BaseContext): Promise<CardSync> {
       workers.get(controllerId)?.setOnline(isOnline);
     },
     async handleCredentialsLost(controllerId) {
-      await runReload(() =>
-        runCardTransaction(database, transaction =>
-          enqueueControllerReload(transaction, controllerId),
-        ),
+      await runCardTransaction(database, transaction =>
+        enqueueControllerReload(transaction, controllerId),
       );
       workers.get(controllerId)?.processQueue();
     },
@@ -61,18 +61,5 @@ export async function startCardSync(context: BaseContext): Promise<CardSync> {
       await Promise.all([...workers.values()].map(worker => worker.stop()));
       statusPublisher.stop();
     },
-  };
-}
-
-/**
- * Runs operations one after another. Hundreds of workers then hold one pooled connection
- * between them, and the last worker to finish a batch sees that the others have.
- */
-function createSerialRunner() {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  return <Result>(operation: () => Promise<Result>): Promise<Result> => {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
   };
 }

@@ -16,7 +16,7 @@ export const cardNumberSchema = z
 export const cardholderNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 
 export const revisionSchema = z
-  .int32()
+  .int()
   .describe('The revision that the client last read');
 
 /** Lower-cased and without duplicates, so that they compare equal to stored ids. */

@@ -1,7 +1,7 @@
 import type {Pool} from 'pg';
-import {runInTransaction, type Queryable} from '../db/pool.js';
+import {runInLockedTransaction} from '../db/advisoryLocks.js';
+import type {Queryable} from '../db/pool.js';
 import {ProblemError} from '../http/problem.js';
-import {lockCardWrites} from './writeRepository.js';
 
 /**
  * Runs one change to cards or access levels at a time. Otherwise a level edit
@@ -11,10 +11,7 @@ export function runCardTransaction<Result>(
   database: Pool,
   operation: (transaction: Queryable) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(database, async transaction => {
-    await lockCardWrites(transaction);
-    return operation(transaction);
-  });
+  return runInLockedTransaction(database, 'cardWriter', operation);
 }
 
 export function requireCurrentRevision(

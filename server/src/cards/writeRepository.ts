@@ -1,4 +1,3 @@
-import {ADVISORY_LOCK_KEYS} from '../db/advisoryLocks.js';
 import type {Queryable} from '../db/pool.js';
 import type {NewCard} from './schemas.js';
 import {createSearchName} from './searchText.js';
@@ -6,12 +5,6 @@ import {createSearchName} from './searchText.js';
 export type CardFields = Omit<NewCard, 'pin'> & {id: string};
 
 export type LevelAssignment = {cardId: string; accessLevelId: string};
-
-export async function lockCardWrites(transaction: Queryable): Promise<void> {
-  await transaction.query('SELECT pg_advisory_xact_lock($1)', [
-    ADVISORY_LOCK_KEYS.cardWriter,
-  ]);
-}
 
 export async function insertCards(
   transaction: Queryable,

@@ -1,3 +1,4 @@
+import {NO_LOCKOUT} from '../auth/lockout.js';
 import {listOperators} from '../auth/operatorRepository.js';
 import {hashPassword} from '../auth/passwords.js';
 import {signInRequestSchema, usernameSchema} from '../auth/schemas.js';
@@ -23,7 +24,6 @@ import {formatTable} from './table.js';
 
 const MIN_PASSWORD_LENGTH = 12;
 const PERMISSION_USAGE = '--role ROLE... [--permission PERMISSION...]';
-const UNLOCKED_FIELDS = {failedSignInCount: 0, lockedUntil: null};
 
 const newPasswordSchema =
   signInRequestSchema.shape.password.min(MIN_PASSWORD_LENGTH);
@@ -83,7 +83,7 @@ export const operatorCommands: CliCommand[] = [
     "Prompt for a new password, unlock the operator and end the operator's sessions.",
     async context => ({
       passwordHash: await readPasswordHash(context),
-      ...UNLOCKED_FIELDS,
+      ...NO_LOCKOUT,
     }),
   ),
   defineChangeCommand(
@@ -97,7 +97,7 @@ export const operatorCommands: CliCommand[] = [
   defineChangeCommand(
     'unlock',
     'End the lockout that follows repeated wrong passwords.',
-    () => UNLOCKED_FIELDS,
+    () => NO_LOCKOUT,
   ),
 ];
 

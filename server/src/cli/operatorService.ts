@@ -1,5 +1,6 @@
 import type {Pool} from 'pg';
 import {insertAuditEntry, type AuditSnapshot} from '../audit/repository.js';
+import {isLockedOut} from '../auth/lockout.js';
 import {
   findOperatorForUpdate,
   insertOperator,
@@ -57,11 +58,11 @@ export function changeOperator(
   });
 }
 
-export function getOperatorState({isDisabled, lockedUntil}: Operator) {
-  if (isDisabled) {
+export function getOperatorState(operator: Operator) {
+  if (operator.isDisabled) {
     return 'disabled';
   }
-  return lockedUntil && lockedUntil > new Date() ? 'locked' : 'active';
+  return isLockedOut(operator) ? 'locked' : 'active';
 }
 
 function createSnapshot(operator: Operator): AuditSnapshot {

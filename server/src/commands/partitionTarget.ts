@@ -25,6 +25,9 @@ export function createPartitionTarget(
     name: partition.name,
     state: partition.state,
     async executeCommand() {
+      if (equipment.isStopped()) {
+        return 'offline';
+      }
       partitions.pendingRequests.add(request);
       try {
         partitions.applyStatus(

@@ -1,5 +1,22 @@
 import {StartupError} from '../startupError.js';
 
+/** SQLSTATE values for a lost connection, a full server, a shutdown and a missing database, then socket errors. */
+const UNAVAILABLE_CODE =
+  /^(08...|53300|57P..|3D000|ECONN[A-Z]+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+/** The errors that pg raises itself have no code. */
+const UNAVAILABLE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+/** True when a query failed for lack of a connection, so the same request may succeed later. */
+export function isDatabaseUnavailableError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    ('code' in error
+      ? UNAVAILABLE_CODE.test(String(error.code))
+      : UNAVAILABLE_MESSAGE.test(error.message))
+  );
+}
+
 /** Describes a failed connection or statement in one line, without the password in `databaseUrl`. */
 export function createConnectionError(
   databaseUrl: string,

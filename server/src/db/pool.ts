@@ -5,6 +5,7 @@ import type {Logger} from 'pino';
 export type Queryable = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export function createPool(
   databaseUrl: string,
@@ -18,6 +19,10 @@ export function createPool(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Frees the locks of a transaction whose client vanished without closing its connection.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     max: maxConnectionCount,
     // Compilation adds up to a second to a millisecond query whose cost the planner overestimates.
     options: '-c jit=off',

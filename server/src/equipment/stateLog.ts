@@ -7,7 +7,7 @@ import {
   type EquipmentTableName,
   type ReportedState,
 } from './repository.js';
-import {createSerialQueue} from './serialQueue.js';
+import {createSerialQueue} from '../serialQueue.js';
 
 type StateEvent = Pick<NewEvent, 'type' | 'operatorName'>;
 

@@ -56,6 +56,17 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     void savePendingStates();
   }, CHECK_INTERVAL_MS);
 
+  /** Refuses further commands and secures the timed and scheduled unlocks. It needs no database. */
+  async function secureForShutdown() {
+    isStopped = true;
+    clearInterval(checkTimer);
+    const timeoutSignal = AbortSignal.timeout(SHUTDOWN_TIMEOUT_MS);
+    await Promise.race([
+      enforcer.secureForShutdown(timeoutSignal),
+      once(timeoutSignal, 'abort'),
+    ]);
+  }
+
   return {
     accessPoints,
     partitions,
@@ -75,14 +86,9 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
           .map(floor => describeFloor(accessPoints.getRecord(floor.id))),
       })),
     listPartitions: (): Partition[] => partitions.partitions,
+    secureForShutdown,
     async stop() {
-      isStopped = true;
-      clearInterval(checkTimer);
-      const timeoutSignal = AbortSignal.timeout(SHUTDOWN_TIMEOUT_MS);
-      await Promise.race([
-        enforcer.secureForShutdown(timeoutSignal),
-        once(timeoutSignal, 'abort'),
-      ]);
+      await secureForShutdown();
       await adapters.accessControl.stop();
       await adapters.intrusion?.stop();
       await accessPoints.writeQueue.waitUntilIdle();

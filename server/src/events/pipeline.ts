@@ -1,13 +1,9 @@
 import type {PoolClient} from 'pg';
 import type {EventCheckpoint} from '../adapters/accessControl.js';
 import type {BaseContext} from '../context.js';
-import {runInTransaction} from '../db/pool.js';
+import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import {startEventPublisher} from './publisher.js';
-import {
-  acquireEventWriterLock,
-  findLastEventIndex,
-  updateCheckpoint,
-} from './writeRepository.js';
+import {findLastEventIndex, updateCheckpoint} from './writeRepository.js';
 import {createEventWriter, type NewEvent} from './writer.js';
 
 export type WriteEvents = (events: NewEvent[]) => Promise<void>;
@@ -48,12 +44,12 @@ export async function startEventPipeline(
   const queuedSubmissions: Submission[] = [];
   let currentRun: Promise<void> | undefined;
 
+  // The lock makes change_sequence values visible in ascending order. The publisher
+  // also reads after a failure, because the outcome of a COMMIT can stay unknown.
   const runInWriterTransaction: EventPipeline['runInTransaction'] = operation =>
-    runInTransaction(database, async transaction => {
-      await acquireEventWriterLock(transaction);
-      return operation(transaction, events => writeEvents(transaction, events));
-      // Also after a failure: a COMMIT can take effect and lose its response.
-    }).finally(publisher.notifyOfCommit);
+    runInLockedTransaction(database, 'eventWriter', transaction =>
+      operation(transaction, events => writeEvents(transaction, events)),
+    ).finally(publisher.notifyOfCommit);
 
   function commitGroup(group: Submission[]): Promise<void> {
     return runInWriterTransaction(async transaction => {

@@ -4,7 +4,6 @@ import type {
   DenialReason,
 } from '../access/decideAccess.js';
 import type {EventCheckpoint} from '../adapters/accessControl.js';
-import {ADVISORY_LOCK_KEYS} from '../db/advisoryLocks.js';
 import type {Queryable} from '../db/pool.js';
 import type {EventType} from './eventTypes.js';
 import type {SourceType} from './schemas.js';
@@ -32,15 +31,6 @@ export type PresentedCard = CardValidity & {
   cardholderName: string;
   grants: AccessGrant[];
 };
-
-/** Held until commit, so that change_sequence values become visible in ascending order. */
-export async function acquireEventWriterLock(
-  transaction: Queryable,
-): Promise<void> {
-  await transaction.query('SELECT pg_advisory_xact_lock($1)', [
-    ADVISORY_LOCK_KEYS.eventWriter,
-  ]);
-}
 
 /** `transaction` must hold the event writer lock. */
 export async function insertEvents(

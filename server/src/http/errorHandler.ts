@@ -1,5 +1,6 @@
 import {STATUS_CODES} from 'node:http';
 import type {ErrorRequestHandler} from 'express';
+import {isDatabaseUnavailableError} from '../db/connectionError.js';
 import {ProblemError} from './problem.js';
 
 export const handleError: ErrorRequestHandler = (
@@ -13,7 +14,7 @@ export const handleError: ErrorRequestHandler = (
     return;
   }
   const problem = convertToProblem(error);
-  if (problem.code === 'INTERNAL_ERROR') {
+  if (problem !== error && problem.status >= 500) {
     request.log.error({err: error}, 'Request failed');
   }
   response
@@ -28,7 +29,7 @@ export const handleError: ErrorRequestHandler = (
     });
 };
 
-function convertToProblem(error: unknown): ProblemError {
+export function convertToProblem(error: unknown): ProblemError {
   if (error instanceof ProblemError) {
     return error;
   }
@@ -52,6 +53,12 @@ function convertToProblem(error: unknown): ProblemError {
     return new ProblemError(
       'INVALID_REQUEST',
       'The request URL or body is malformed',
+    );
+  }
+  if (isDatabaseUnavailableError(error)) {
+    return new ProblemError(
+      'DATABASE_UNAVAILABLE',
+      'PostgreSQL does not respond',
     );
   }
   return new ProblemError(

@@ -5,6 +5,7 @@ import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {Actor} from '../auth/actor.js';
 import {refreshLiveSessions} from '../auth/sessionRepository.js';
 import {authenticateToken} from '../auth/sessionService.js';
+import {convertToProblem} from '../http/errorHandler.js';
 import {
   ACCESS_BY_MESSAGE_KIND,
   type BroadcastMessage,
@@ -53,7 +54,12 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
   let sessionCheckTimer: NodeJS.Timeout | undefined;
 
   io.use((socket, next) => {
-    authenticateToken(database, String(socket.handshake.auth.token)).then(
+    const token: unknown = socket.handshake.auth.token;
+    if (typeof token !== 'string') {
+      next(new Error('SESSION_ENDED'));
+      return;
+    }
+    authenticateToken(database, token).then(
       actor => {
         if (!actor) {
           next(new Error('SESSION_ENDED'));
@@ -64,7 +70,7 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
       },
       (error: unknown) => {
         logger.error({err: error}, 'Socket authentication failed');
-        next(new Error('INTERNAL_ERROR'));
+        next(new Error(convertToProblem(error).code));
       },
     );
   });

@@ -55,6 +55,12 @@ describe('session socket', () => {
     );
   });
 
+  it('refuses a token that is not a string', async () => {
+    await expect(connectSocket(server, {toString: 1})).rejects.toThrow(
+      'SESSION_ENDED',
+    );
+  });
+
   it('closes at sign-out', async () => {
     const {api, token} = await signInOperator(server);
     const {socket} = await connectSocket(server, token);

@@ -92,6 +92,27 @@ describe('POST /sign-in', () => {
     expect(response.body.code).toBe('ACCOUNT_LOCKED');
   });
 
+  it('locks an unknown username in the same way', async () => {
+    await failSignIn(server, 'unknown', 5);
+
+    const response = await requestSignIn(server, 'unknown');
+
+    expect(response.body).toMatchObject({
+      code: 'ACCOUNT_LOCKED',
+      lockedUntil: expect.any(String),
+    });
+  });
+
+  it('answers only five of many parallel guesses', async () => {
+    const {username} = await createOperator(server);
+
+    const responses = await Promise.all(
+      Array.from({length: 12}, () => requestSignIn(server, username, 'wrong')),
+    );
+
+    expect(responses.filter(({status}) => status === 401)).toHaveLength(5);
+  });
+
   it('unlocks the account after 15 minutes', async () => {
     const {username} = await createOperator(server);
     await failSignIn(server, username, 5);

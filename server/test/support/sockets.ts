@@ -7,7 +7,7 @@ export type TestSocket = {socket: Socket; messages: SocketMessage[]};
 /** Connects as a console does, and collects the messages until the current test ends. */
 export async function connectSocket(
   server: {url: string},
-  token: string,
+  token: unknown,
 ): Promise<TestSocket> {
   const socket = io(server.url, {
     auth: {token},

@@ -17,6 +17,8 @@ import {startServer} from '../../src/server.js';
 import type {SiteDefinition} from '../../src/site/definition.js';
 
 export type TestServerOptions = {
+  /** An empty database that the caller drops. Defaults to a new one. */
+  databaseUrl?: string;
   environment?: NodeJS.ProcessEnv;
   site?: SiteDefinition;
   /** Replaces the simulator's adapters. */
@@ -53,25 +55,34 @@ export function shareTestServer(options?: TestServerOptions): TestServer {
       Object.getOwnPropertyDescriptors(server),
     );
   });
-  afterAll(() => sharedServer.dispose());
+  // `dispose` is missing when the server failed to start.
+  afterAll(() => sharedServer.dispose?.());
   return sharedServer;
 }
 
 async function createTestServer(
   options: TestServerOptions = {},
 ): Promise<TestServer> {
-  const databaseUrl = await createTemporaryDatabase();
+  const databaseUrl = options.databaseUrl ?? (await createTemporaryDatabase());
   const site = options.site ?? demoSite;
   const simulator = createSiteSimulator(site);
   const logLines: string[] = [];
 
-  function startOnPort(port: number) {
+  async function dropOwnDatabase() {
+    if (!options.databaseUrl) {
+      await dropDatabase(databaseUrl);
+    }
+  }
+
+  async function startOnPort(port: number) {
     return startServer({
       config: parseConfig({
         ...readDevEnvironment(),
         DATABASE_URL: databaseUrl,
         HOST: '127.0.0.1',
         PORT: String(port),
+        // A developer's .env may name a real mail server.
+        SMTP_URL: undefined,
         ...options.environment,
       }),
       logger: createLogger('info', {write: line => logLines.push(line)}),
@@ -84,7 +95,10 @@ async function createTestServer(
     });
   }
 
-  let runningServer = await startOnPort(0);
+  let runningServer = await startOnPort(0).catch(async (error: unknown) => {
+    await dropOwnDatabase();
+    throw error;
+  });
   return {
     url: `http://127.0.0.1:${runningServer.port}`,
     get context() {
@@ -99,7 +113,7 @@ async function createTestServer(
     },
     async dispose() {
       await runningServer.stop();
-      await dropDatabase(databaseUrl);
+      await dropOwnDatabase();
     },
   };
 }

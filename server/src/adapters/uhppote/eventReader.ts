@@ -5,6 +5,7 @@ import {
   createGetEventRequest,
   NEWEST_EVENT_INDEX,
   OLDEST_EVENT_INDEX,
+  type EventRecord,
 } from './controllerRequests.js';
 import {convertEventRecord} from './eventRecords.js';
 import type {SendRequest} from './request.js';
@@ -40,14 +41,17 @@ export function createEventReader(
   }
 
   async function readBatch(firstIndex: number, lastIndex: number) {
-    const events: EquipmentEvent[] = [];
+    const records: EventRecord[] = [];
     for (let index = firstIndex; index <= lastIndex; index++) {
-      const record = await readRecord(index);
-      const event = convertEventRecord(record, controller, settings.timeZone);
-      if (event && isFirstReport(event, 'logged')) {
-        events.push(event);
-      }
+      records.push(await readRecord(index));
     }
+    // Filtered after the last read: a batch that a failed read repeats must reach the deduplicator once.
+    const events = records
+      .flatMap(
+        record =>
+          convertEventRecord(record, controller, settings.timeZone) ?? [],
+      )
+      .filter(event => isFirstReport(event, 'logged'));
     await commitEvents(events, lastIndex);
     if (events.some(event => event.type === 'ControllerRestarted')) {
       onRestart();

@@ -189,6 +189,26 @@ describe('door alarms', () => {
       .toEqual(['DoorForced', 'FireAlarm']);
   });
 
+  it('reports a forced door once when its batch is read twice', async () => {
+    const {controller, events} = await startUhppoteFixture();
+    let droppedReadCount = 0;
+    // The fire alarm is record 3, and a read fails after three attempts.
+    controller.setInterceptor(
+      ({functionName, packet}) =>
+        functionName === 'getEvent' &&
+        packet.readUInt32LE(8) === 3 &&
+        droppedReadCount++ < 3,
+    );
+
+    controller.setContactOpen(1, true);
+    controller.logEvent(REASON_CODES.forced, 1);
+    controller.logEvent(REASON_CODES.fire);
+
+    await expect
+      .poll(() => listTypes(events))
+      .toEqual(['DoorForced', 'FireAlarm']);
+  });
+
   it('keeps a derived alarm whose commit failed', async () => {
     const {controller, events, listener} = await startUhppoteFixture();
     listener.onEvents.mockRejectedValueOnce(new Error('Connection lost'));

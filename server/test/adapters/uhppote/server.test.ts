@@ -49,6 +49,22 @@ describe('a server with the UHPPOTE adapter', () => {
       .toMatchObject([{sourceId: 'front', cardholderName: 'Zoë Okafor'}]);
   });
 
+  it('denies the next swipe of a suspended card, with the reason', async () => {
+    const {controller, operator} = await startFixture();
+    const card = await enrollCard(operator.api, {number: '1001'});
+
+    await operator.api
+      .put(`/cards/${card.id}`)
+      .send({...card, state: 'suspended'})
+      .expect(200);
+    await expect.poll(controller.listCardNumbers).toEqual([]);
+    controller.swipeCard(1, 1001);
+
+    await expect
+      .poll(() => operator.listEvents('AccessDenied'))
+      .toMatchObject([{cardId: card.id, denialReason: 'cardSuspended'}]);
+  });
+
   it('shows a 20-digit card as failed, with the reason', async () => {
     const {operator} = await startFixture();
 

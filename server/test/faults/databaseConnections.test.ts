@@ -1,0 +1,111 @@
+import supertest from 'supertest';
+import {describe, expect, it, onTestFinished} from 'vitest';
+import {createApp} from '../../src/app.js';
+import {createPool} from '../../src/db/pool.js';
+import {setClock} from '../support/clock.js';
+import {
+  connectConsole,
+  createCommand,
+  DURING_OFFICE_HOURS,
+  getRelayMode,
+} from '../support/equipment.js';
+import {signInOperator} from '../support/operators.js';
+import {startDatabaseProxy} from '../support/tcpProxy.js';
+import {startTestServer} from '../support/testServer.js';
+
+async function startServerBehindProxy() {
+  const proxy = await startDatabaseProxy();
+  const server = await startTestServer({databaseUrl: proxy.databaseUrl});
+  return {proxy, server, client: await connectConsole(server)};
+}
+
+describe('a COMMIT whose response is lost', () => {
+  it('still applies a lockdown to the doors', async () => {
+    setClock(DURING_OFFICE_HOURS);
+    const {proxy, server, client} = await startServerBehindProxy();
+    await expect.poll(() => getRelayMode(server, 'd1')).toBe('open');
+    proxy.dropReplyTo(/INSERT INTO lockdowns.*COMMIT/s);
+
+    await client.api.post('/lockdowns').send({siteId: 'office'}).expect(201);
+
+    expect(proxy.hasDroppedReply()).toBe(true);
+    await expect.poll(() => getRelayMode(server, 'd1')).toBe('controlled');
+  });
+
+  it('stores the alarm of an offline controller once', async () => {
+    const {proxy, server, client} = await startServerBehindProxy();
+    proxy.dropReplyTo(/ControllerOffline.*COMMIT/s);
+
+    await server.simulator.setControllerOnline('c3', false);
+    await expect.poll(proxy.hasDroppedReply).toBe(true);
+    await server.context.equipment.accessPoints.savePendingStates();
+
+    expect(await client.listEvents('ControllerOffline')).toHaveLength(1);
+  });
+});
+
+describe('a stalled database', () => {
+  it('does not execute a command after its deadline', async () => {
+    const {proxy, server, client} = await startServerBehindProxy();
+    const blocker = createPool(proxy.directUrl, server.context.logger, 1);
+    onTestFinished(() => blocker.end());
+    await blocker.query('BEGIN; LOCK commands');
+    const command = createCommand({action: 'unlock', targetIds: ['d12']});
+    const response = client.api.post('/commands').send(command).then();
+    await expect
+      .poll(() =>
+        blocker.query(
+          "SELECT FROM pg_locks WHERE relation = 'commands'::regclass AND NOT granted",
+        ),
+      )
+      .toMatchObject({rowCount: 1});
+
+    setClock(Date.now() + 11_000);
+    await blocker.query('COMMIT');
+    await response;
+
+    expect(await client.waitForResults(command.id)).toMatchObject([
+      {kind: 'commandRejection', reason: 'deadlineExceeded'},
+    ]);
+    expect(getRelayMode(server, 'd12')).toBe('controlled');
+  });
+});
+
+describe('an unavailable database', () => {
+  async function createAppOnProxy() {
+    const server = await startTestServer();
+    const {token} = await signInOperator(server);
+    const {config, logger} = server.context;
+    const proxy = await startDatabaseProxy(config.databaseUrl);
+    const database = createPool(proxy.databaseUrl, logger);
+    onTestFinished(() => database.end());
+    const app = createApp({...server.context, database});
+    return {proxy, api: supertest.agent(app).auth(token, {type: 'bearer'})};
+  }
+
+  it.each(['refusing', 'silent'] as const)(
+    'gives 503 while its link is %s',
+    async state => {
+      const {proxy, api} = await createAppOnProxy();
+      proxy.setState(state);
+
+      const response = await api.get('/cards');
+
+      expect(response.body).toMatchObject({
+        status: 503,
+        code: 'DATABASE_UNAVAILABLE',
+      });
+    },
+  );
+
+  it('gives 503 for a connection lost in a transaction, and writes nothing', async () => {
+    const {proxy, api} = await createAppOnProxy();
+    const card = {number: '1001', firstName: 'Zoë', lastName: 'Okafor'};
+    proxy.dropReplyTo(/INSERT INTO cards/);
+
+    const response = await api.post('/cards').send(card);
+
+    expect(response.status).toBe(503);
+    expect((await api.get('/cards')).body.items).toEqual([]);
+  });
+});
