@@ -76,7 +76,7 @@ export async function selectReportJobs(
        AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
      ORDER BY created_at DESC, id DESC
      LIMIT $4`,
-    [operatorId, beforeKey?.[0], beforeKey?.[1], limit],
+    [operatorId, beforeKey && new Date(beforeKey[0]), beforeKey?.[1], limit],
   );
   return rows;
 }

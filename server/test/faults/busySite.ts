@@ -1,0 +1,164 @@
+import supertest from 'supertest';
+import {expect} from 'vitest';
+import type {AuditEntry} from '../../src/audit/schemas.js';
+import type {Card} from '../../src/cards/schemas.js';
+import {NEW_PASSWORD} from '../cli/support.js';
+import {installSite, spawnServer} from '../production/siteInstallation.js';
+import {createCommand} from '../support/equipment.js';
+import {startDatabaseProxy, startTcpProxy} from '../support/tcpProxy.js';
+import {MODE_CODES} from '../support/uhppote/controllerModel.js';
+import {enrollCard} from '../support/uhppote/cardSetup.js';
+import {readEventChanges, startLiveConsole} from './liveConsole.js';
+import {startWorkload} from './workload.js';
+
+export const VAULT_RELAY_NUMBER = 3;
+
+export type BusySite = Awaited<ReturnType<typeof startBusySite>>;
+
+/**
+ * Runs the production entry under a workload, with a fake controller and a live console.
+ * The console and the database each have a link that the test can cut.
+ */
+export async function startBusySite() {
+  const {controller, environment} = await installSite();
+  const databaseLink = await startDatabaseProxy(environment.DATABASE_URL);
+  let serverPort = 0;
+  const getServerEndpoint = () => ({host: '127.0.0.1', port: serverPort});
+  const consoleLink = await startTcpProxy(getServerEndpoint);
+  // It gives the other clients an address that outlasts a restart.
+  const editorLink = await startTcpProxy(getServerEndpoint);
+
+  const spawnInstance = () =>
+    spawnServer({
+      ...environment,
+      DATABASE_URL: databaseLink.databaseUrl,
+      TLS_CERTIFICATE_PATH: undefined,
+      TLS_KEY_PATH: undefined,
+      TRUSTED_PROXIES: '127.0.0.1',
+    });
+
+  async function startServer() {
+    const instance = spawnInstance();
+    serverPort = Number(await instance.waitForPort());
+    return instance;
+  }
+
+  const server = await startServer();
+  const {body: session} = await supertest(`http://${editorLink.host}`)
+    .post('/sign-in')
+    .send({username: 'dana', password: NEW_PASSWORD})
+    .expect(200);
+  const createApi = (host: string) =>
+    supertest.agent(`http://${host}`).auth(session.token, {type: 'bearer'});
+  const api = createApi(editorLink.host);
+  const consoleApi = createApi(consoleLink.host);
+  const liveConsole = startLiveConsole(
+    `http://${consoleLink.host}`,
+    session.token,
+    consoleApi,
+  );
+
+  const {accessLevelIds} = await enrollCard(api, {number: '1'});
+  // The first contact skips the controller's earlier records, so one must arrive before the workload.
+  await expect
+    .poll(() => {
+      controller.swipeCard(1, 1);
+      return liveConsole.listEvents().length;
+    })
+    .toBeGreaterThan(0);
+  const workload = startWorkload(api, controller, accessLevelIds);
+  await workload.waitForSavedCards();
+
+  return {
+    api,
+    consoleApi,
+    consoleLink,
+    controller,
+    databaseLink,
+    liveConsole,
+    server,
+    spawnInstance,
+    startServer,
+    workload,
+  };
+}
+
+export function createVaultUnlock() {
+  return createCommand({action: 'unlock', targetIds: ['vault']});
+}
+
+export function countVaultUnlocks({controller}: BusySite): number {
+  return controller
+    .listRequests('setDoorControl')
+    .filter(
+      ({packet}) =>
+        packet[8] === VAULT_RELAY_NUMBER && packet[9] === MODE_CODES.open,
+    ).length;
+}
+
+/** Lets the workload run on after a fault, stops it, and compares the database, the controller and the console. */
+export async function expectConsistentState(site: BusySite): Promise<void> {
+  await site.workload.waitForSavedCards();
+  await site.workload.stop();
+  await expectEachSwipeOnce(site);
+  await expectEachCardWriteOnce(site);
+  await expectCurrentConsole(site);
+}
+
+async function expectEachSwipeOnce({api, workload}: BusySite) {
+  await expect
+    .poll(async () =>
+      (await readEventChanges(api, 0))
+        .filter(({type}) => type === 'AccessDenied')
+        .map(({cardNumber}) => cardNumber),
+    )
+    .toEqual(workload.swipedNumbers);
+}
+
+async function expectEachCardWriteOnce({api, controller, workload}: BusySite) {
+  const listCards = () => readAllPages<Card>(api, '/cards');
+  await expect
+    .poll(async () => new Set((await listCards()).map(card => card.syncStatus)))
+    .toEqual(new Set(['synced']));
+  const cards = await listCards();
+  const auditEntries = await readAllPages<AuditEntry>(api, '/audit-entries');
+
+  const lostWrites = [...workload.savedCardsById.values()].filter(
+    saved =>
+      !cards.some(
+        card => card.id === saved.id && card.revision >= saved.revision,
+      ),
+  );
+  expect(lostWrites).toEqual([]);
+  expect(
+    cards.map(
+      ({id}) => auditEntries.filter(entry => entry.targetId === id).length,
+    ),
+  ).toEqual(cards.map(card => card.revision));
+  const activeNumbers = cards
+    .filter(card => card.state === 'active')
+    .map(card => Number(card.number));
+  await expect
+    .poll(() => new Set(controller.listCardNumbers()))
+    .toEqual(new Set(activeNumbers));
+}
+
+async function expectCurrentConsole({api, controller, liveConsole}: BusySite) {
+  await expect
+    .poll(liveConsole.listEvents)
+    .toMatchObject(await readEventChanges(api, 0));
+  await expect
+    .poll(() => liveConsole.getDoorState('vault'))
+    .toBe(controller.isRelayActive(VAULT_RELAY_NUMBER) ? 'unlocked' : 'locked');
+}
+
+async function readAllPages<Item>(
+  api: supertest.Agent,
+  path: string,
+  cursor?: string,
+): Promise<Item[]> {
+  const {body} = await api.get(path).query({cursor, limit: 200}).expect(200);
+  return body.nextCursor === null
+    ? body.items
+    : [...body.items, ...(await readAllPages(api, path, body.nextCursor))];
+}

@@ -1,0 +1,85 @@
+import {describe, expect, it} from 'vitest';
+import {PROCESS_TEST_OPTIONS} from '../production/siteInstallation.js';
+import {createCommand} from '../support/equipment.js';
+import {
+  countVaultUnlocks,
+  createVaultUnlock,
+  expectConsistentState,
+  startBusySite,
+  VAULT_RELAY_NUMBER,
+} from './busySite.js';
+
+const LOCK_LOSS_EXIT = {
+  exitCode: 1,
+  errorOutput: expect.stringMatching(/^Lost the PostgreSQL connection.*\n$/),
+};
+
+describe('a busy site', PROCESS_TEST_OPTIONS, () => {
+  it('recovers from SIGKILL, without the command that was in transit', async () => {
+    const site = await startBusySite();
+    // The controller's network loses every unlock, so only a repeat after the restart could open the door.
+    site.controller.setInterceptor(
+      request => request.functionName === 'setDoorControl',
+    );
+    await site.api.post('/commands').send(createVaultUnlock()).expect(202);
+    await expect.poll(() => countVaultUnlocks(site)).toBeGreaterThan(0);
+
+    await site.server.sendSignal('SIGKILL');
+    await site.workload.waitForSwipes();
+    site.controller.setInterceptor();
+    const unlockCount = countVaultUnlocks(site);
+    await site.startServer();
+
+    await expectConsistentState(site);
+    expect(countVaultUnlocks(site)).toBe(unlockCount);
+  });
+
+  it('recovers from a restart of PostgreSQL', async () => {
+    const site = await startBusySite();
+
+    site.databaseLink.setState('refusing');
+    const exit = await site.server.exit;
+    await site.workload.waitForSwipes();
+    site.databaseLink.setState('open');
+    await site.startServer();
+
+    expect(exit).toEqual(LOCK_LOSS_EXIT);
+    await expectConsistentState(site);
+  });
+
+  it('secures a timed unlock and exits when PostgreSQL goes silent', async () => {
+    const {api, controller, databaseLink, liveConsole, server} =
+      await startBusySite();
+    const command = createCommand({
+      action: 'unlockTimed',
+      targetIds: ['vault'],
+      durationMinutes: 30,
+    });
+    await api.post('/commands').send(command).expect(202);
+    await expect
+      .poll(() => liveConsole.getDoorState('vault'))
+      .toBe('unlockedTimed');
+
+    databaseLink.setState('silent');
+
+    expect(await server.exit).toEqual(LOCK_LOSS_EXIT);
+    expect(controller.isRelayActive(VAULT_RELAY_NUMBER)).toBe(false);
+  });
+
+  it('keeps one owner when a second instance starts', async () => {
+    const site = await startBusySite();
+    const countConnections = () =>
+      site.controller.listRequests('recordDoorEvents').length;
+    const connectionCount = countConnections();
+
+    const exit = await site.spawnInstance().exit;
+
+    expect(exit).toEqual({
+      exitCode: 1,
+      errorOutput:
+        'Another Lintel server is already running on this database.\n',
+    });
+    expect(countConnections()).toBe(connectionCount);
+    await expectConsistentState(site);
+  });
+});
