@@ -1,9 +1,8 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AuditEntry} from '../../api/audit';
 import {convertToAuditQuery, type AuditFilter} from '../../domain/audit';
-import type {Formatter} from '../../i18n/formatter';
-import {useFormatter} from '../../i18n/useFormatter';
+import {useDaySections} from '../../hooks/useDaySections';
 import {useArea} from '../../navigation/areaContext';
 import {useAuditEntries} from '../../queries/audit';
 import {useIsOnline} from '../../realtime/hooks';
@@ -14,7 +13,6 @@ import {
   GroupedList,
   QueryPlaceholder,
   TextButton,
-  type ListSection,
 } from '../common';
 import {FixedContent, ScrollContent} from '../layout';
 import {AuditEntryRow} from './AuditEntryRow';
@@ -23,16 +21,12 @@ type Props = {filter: AuditFilter; onClearFilter: () => void};
 
 export function AuditEntryList({filter, onClearFilter}: Props) {
   const {t} = useTranslation();
-  const formatter = useFormatter();
   const isOnline = useIsOnline();
   const {openDetail} = useArea();
   const entries = useAuditEntries(
     convertToAuditQuery(filter, useSession().timeZone),
   );
-  const sections = useMemo(
-    () => groupByDay(entries.data ?? [], formatter),
-    [entries.data, formatter],
-  );
+  const sections = useDaySections(entries.data);
   const openEntry = useCallback(
     (entry: AuditEntry) =>
       openDetail({name: 'AuditEntryDetail', params: {entry}}),
@@ -98,22 +92,4 @@ function NoEntriesState({filter, onClearFilter}: Props) {
   ) : (
     <EmptyState icon="audit" {...t('audit.empty', {returnObjects: true})} />
   );
-}
-
-function groupByDay(
-  entries: AuditEntry[],
-  {getSiteDate, formatDay}: Formatter,
-): ListSection<AuditEntry>[] {
-  const sectionsByDate = new Map<string, ListSection<AuditEntry>>();
-  for (const entry of entries) {
-    const date = getSiteDate(entry.time);
-    const section = sectionsByDate.get(date) ?? {
-      key: date,
-      title: formatDay(date),
-      items: [],
-    };
-    section.items.push(entry);
-    sectionsByDate.set(date, section);
-  }
-  return [...sectionsByDate.values()];
 }

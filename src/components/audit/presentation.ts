@@ -82,6 +82,8 @@ export function formatAuditValue(
       return findLabel(t('audit.commands', {returnObjects: true}));
     case 'view':
       return findLabel(t('audit.views', {returnObjects: true}));
+    case 'eventType':
+      return findLabel(t('events.types', {returnObjects: true}));
     default:
       return text;
   }

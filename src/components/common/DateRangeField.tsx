@@ -8,7 +8,7 @@ import {
 } from '../../domain/dateRange';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
-import {Chip, ChipGroup} from './Chip';
+import {Chip, ChipRow} from './Chip';
 import {DateTimeField} from './DateTimeField';
 import {FieldNote} from './Field';
 
@@ -40,7 +40,7 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
         ))}
       </View>
       <FieldNote error={error} hint={hint} />
-      <ChipGroup>
+      <ChipRow>
         {DATE_RANGE_PRESETS.map(preset => (
           <Chip
             key={preset}
@@ -49,7 +49,7 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
             onPress={() => onChange(getPresetRange(preset, today))}
           />
         ))}
-      </ChipGroup>
+      </ChipRow>
     </View>
   );
 }

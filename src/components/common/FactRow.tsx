@@ -23,6 +23,7 @@ export function FactRow({label, value, children}: Props) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    alignItems: 'baseline',
     gap: spacing.md,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,

@@ -7,11 +7,18 @@ import {
   REPORT_FORMATS,
   type ReportType,
 } from '../../domain/reportForm';
+import {useIsWideLayout} from '../../hooks/useLayout';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useRequestReport} from '../../queries/reports';
 import {useIsOnline} from '../../realtime/hooks';
 import {useToastStore} from '../../stores';
-import {Banner, Button, DateRangeField, SegmentedControl} from '../common';
+import {
+  Banner,
+  Button,
+  DateRangeField,
+  Section,
+  SegmentedControl,
+} from '../common';
 import {RecipientField} from './RecipientField';
 import {getRequestErrorText} from './presentation';
 import {ReportTypePicker} from './ReportTypePicker';
@@ -21,6 +28,7 @@ type Props = {form: ReportFormState; types: ReportType[]};
 
 export function ReportForm({form, types}: Props) {
   const {t} = useTranslation();
+  const isWide = useIsWideLayout();
   const isOnline = useIsOnline();
   const showToast = useToastStore(state => state.showToast);
   const request = useRequestReport();
@@ -42,13 +50,21 @@ export function ReportForm({form, types}: Props) {
     });
   });
 
+  const typePicker = (
+    <ReportTypePicker
+      types={types}
+      value={type.field.value}
+      onChange={type.field.onChange}
+    />
+  );
+
   return (
     <>
-      <ReportTypePicker
-        types={types}
-        value={type.field.value}
-        onChange={type.field.onChange}
-      />
+      {isWide ? (
+        <Section title={t('reports.newReport')}>{typePicker}</Section>
+      ) : (
+        typePicker
+      )}
       <DateRangeField
         value={range.field.value}
         onChange={value => {

@@ -1,4 +1,5 @@
 export const reports = {
+  newReport: 'New report',
   type: 'Report type',
   types: {
     cardList: 'Card list',
@@ -17,7 +18,7 @@ export const reports = {
     correct: 'Invalid address {{address}}, edit',
   },
   send: 'Send report',
-  queued: 'Report queued. It will be e-mailed shortly.',
+  queued: 'Report queued',
   noPermittedType:
     'A report needs the permission to view its cards, events or audit trail. Ask your administrator.',
   errors: {

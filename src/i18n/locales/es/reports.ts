@@ -1,4 +1,5 @@
 export const reports = {
+  newReport: 'Nuevo informe',
   type: 'Tipo de informe',
   types: {
     cardList: 'Lista de tarjetas',
@@ -18,7 +19,7 @@ export const reports = {
     correct: 'Dirección no válida {{address}}, editar',
   },
   send: 'Enviar informe',
-  queued: 'Informe en cola. Se enviará en breve.',
+  queued: 'Informe en cola',
   noPermittedType:
     'Un informe requiere permiso para ver sus tarjetas, sus eventos o el registro de auditoría. Consulte a su administrador.',
   errors: {

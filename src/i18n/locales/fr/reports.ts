@@ -1,4 +1,5 @@
 export const reports = {
+  newReport: 'Nouveau rapport',
   type: 'Type de rapport',
   types: {
     cardList: 'Liste des badges',
@@ -17,7 +18,7 @@ export const reports = {
     correct: 'Adresse non valide {{address}}, modifier',
   },
   send: 'Envoyer le rapport',
-  queued: 'Rapport en attente. Il sera bientôt envoyé.',
+  queued: 'Rapport en attente d’envoi',
   noPermittedType:
     'Un rapport exige l’autorisation de consulter ses badges, ses événements ou le journal d’audit. Contactez votre administrateur.',
   errors: {
