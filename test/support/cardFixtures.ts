@@ -87,3 +87,7 @@ export async function startNewCard(session?: Session) {
 export function isCardEditorOpen(): boolean {
   return screen.queryByLabelText('First name') !== null;
 }
+
+export function getLastBody(server: FakeServer, route: string) {
+  return server.listRequests(route).at(-1)?.body;
+}

@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {createJpegUri} from '../../api/cardPhotos';
 import type {Card} from '../../api/cards';
 import {getCardholderName, getDisplayState} from '../../domain/card';
@@ -13,6 +13,8 @@ import {Icon} from '../icons';
 import {CardStatePill} from './CardStatePill';
 
 const PHOTO_SIZE = 96;
+/** In a narrower window the photo controls do not fit beside the photo. */
+const MIN_INLINE_CONTROLS_WIDTH = 375;
 
 type Props = PropsWithChildren<{
   card: Card | undefined;
@@ -24,6 +26,8 @@ type Props = PropsWithChildren<{
 export function BadgePreview({card, values, photoChange, children}: Props) {
   const {t} = useTranslation();
   const {getSiteDate} = useFormatter();
+  const {width, fontScale} = useWindowDimensions();
+  const areControlsInline = width / fontScale >= MIN_INLINE_CONTROLS_WIDTH;
   const cardId = card?.id ?? '';
   const photoId = photoChange === undefined ? (card?.photoId ?? null) : null;
   const thumbnailUri = useCardPhotoUri(cardId, photoId, 'thumbnail');
@@ -34,58 +38,60 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
 
   return (
     <View style={styles.badge}>
-      <View style={styles.photoFrame}>
-        {uri ? (
-          <Image
-            accessible
-            role="img"
-            aria-label={t('photo.title')}
-            source={{uri}}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Icon name="user" size={44} color={colors.primary} />
-        )}
-      </View>
-      <View style={styles.details}>
-        <AppText
-          variant="heading"
-          color={name ? colors.foreground : colors.foregroundSecondary}
-          numberOfLines={2}
-        >
-          {name || t('cards.namePlaceholder')}
-        </AppText>
-        <View style={styles.numberLine}>
-          <AppText
-            variant="secondary"
-            color={colors.foregroundSecondary}
-            isTabular
-            numberOfLines={2}
-            style={styles.number}
-          >
-            {values.number
-              ? t('cards.numberLabel', {number: values.number})
-              : t('cards.noNumber')}
-          </AppText>
-          {state !== 'active' && <CardStatePill state={state} />}
+      <View style={styles.identity}>
+        <View style={styles.photoFrame}>
+          {uri ? (
+            <Image
+              accessible
+              role="img"
+              aria-label={t('photo.title')}
+              source={{uri}}
+              style={StyleSheet.absoluteFill}
+            />
+          ) : (
+            <Icon name="user" size={44} color={colors.primary} />
+          )}
         </View>
-        {children}
+        <View style={styles.details}>
+          <AppText
+            variant="heading"
+            color={name ? colors.foreground : colors.foregroundSecondary}
+            numberOfLines={2}
+          >
+            {name || t('cards.namePlaceholder')}
+          </AppText>
+          <View style={styles.numberLine}>
+            <AppText
+              variant="secondary"
+              color={colors.foregroundSecondary}
+              isTabular
+              numberOfLines={2}
+              style={styles.number}
+            >
+              {values.number
+                ? t('cards.numberLabel', {number: values.number})
+                : t('cards.noNumber')}
+            </AppText>
+            {state !== 'active' && <CardStatePill state={state} />}
+          </View>
+          {areControlsInline && children}
+        </View>
       </View>
+      {!areControlsInline && children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
+    gap: spacing.sm,
     padding: 14,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: getToneTint('primary', 0.25),
     backgroundColor: colors.primaryContainer,
   },
+  identity: {flexDirection: 'row', alignItems: 'center', gap: 14},
   photoFrame: {
     width: PHOTO_SIZE,
     height: PHOTO_SIZE,

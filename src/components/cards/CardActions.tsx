@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
@@ -14,6 +15,7 @@ type Props = {
 
 export function CardActions({card, hasConflict, onReplaced}: Props) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const canEdit = useIsPermitted('cards.edit');
   const [isReplacementOpen, setIsReplacementOpen] = useState(false);
@@ -21,6 +23,20 @@ export function CardActions({card, hasConflict, onReplaced}: Props) {
   return (
     <Section title={t('cards.actions.title')}>
       <RowGroup>
+        <ListRow
+          title={t('cards.actions.history')}
+          subtitle={t('cards.actions.historyHint')}
+          leading={<IconBadge icon="history" />}
+          hasChevron
+          onPress={() => navigation.navigate('CardHistory', {cardId: card.id})}
+        />
+        <ListRow
+          title={t('cards.actions.accessCheck')}
+          subtitle={t('cards.actions.accessCheckHint')}
+          leading={<IconBadge icon="searchCheck" />}
+          hasChevron
+          onPress={() => navigation.navigate('AccessCheck', {cardId: card.id})}
+        />
         {canEdit && (
           <ListRow
             title={t('cards.replace.title')}

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
@@ -7,6 +7,7 @@ import {
   getNextCardNumber,
   type PhotoChange,
 } from '../../domain/cardForm';
+import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
@@ -34,10 +35,9 @@ type Props = {
   isDeleted: boolean;
   /** Called when a card was saved but the editor stays open for it. */
   onStayOnCard: (cardId: string) => void;
-  onClose: () => void;
 };
 
-export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
+export function CardEditor({card, isDeleted, onStayOnCard}: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
@@ -45,7 +45,7 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
   const canEdit = hasEditPermission && !isDeleted;
   const [previousCard, setPreviousCard] = useState<Card>();
   const [isConflictOpen, setIsConflictOpen] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
+  const {isClosing, closeEditor} = useEditorExit();
 
   const form = useCardForm(card);
   const capture = usePhotoCapture(changePhoto);
@@ -57,14 +57,6 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
     onConflict: () => setIsConflictOpen(true),
   });
 
-  // Closing from an effect lets DiscardGuard render as inactive first.
-  const closeEditor = useEffectEvent(onClose);
-  useEffect(() => {
-    if (isFinished) {
-      closeEditor();
-    }
-  }, [isFinished]);
-
   function changePhoto(photoChange: PhotoChange) {
     form.setPhotoChange(photoChange);
     submission.clearFailure();
@@ -73,7 +65,7 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
   function handleSaved(savedCard: Card, intent: SaveIntent) {
     showToast(t('cards.saved', {name: getCardholderName(savedCard)}));
     if (intent === 'close') {
-      setIsFinished(true);
+      closeEditor();
       return;
     }
     form.restartFrom(createNextFormBase(savedCard));
@@ -86,7 +78,7 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
     return <CropView key={photo.uri} photo={photo} capture={capture} />;
   }
 
-  const isSaving = submission.activeIntent !== null || isFinished;
+  const isSaving = submission.activeIntent !== null || isClosing;
   // A short outage must not interrupt an operator who is typing.
   const isEditable = canEdit && (isOnline || form.hasUnsavedChanges || !card);
   const hasConflict = form.hasConflict && !isSaving;
@@ -102,7 +94,7 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
           <DeleteCardButton
             card={card}
             isDisabled={isDeleted || isSaving}
-            onDeleted={() => setIsFinished(true)}
+            onDeleted={closeEditor}
           />
         )
       }
@@ -111,7 +103,7 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
           <CardEditorFooter
             submission={submission}
             isNewCard={!card}
-            isFinished={isFinished}
+            isClosing={isClosing}
             onReviewConflict={
               hasConflict ? () => setIsConflictOpen(true) : undefined
             }
@@ -124,7 +116,7 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
         {form.isRestored && (
           <Banner tone="primary" title={t('common.draftRestored')} />
         )}
-        {isDeleted && !isFinished && (
+        {isDeleted && !isClosing && (
           <Banner
             tone="critical"
             {...t('errors.notFound', {returnObjects: true})}
@@ -176,7 +168,7 @@ export function CardEditor({card, isDeleted, onStayOnCard, onClose}: Props) {
         />
       )}
       <DiscardGuard
-        hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isFinished}
+        hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isClosing}
       />
     </DetailScreen>
   );

@@ -10,7 +10,7 @@ type Props = {
   submission: CardSubmission;
   isNewCard: boolean;
   /** True while the editor closes after a save or a deletion. */
-  isFinished: boolean;
+  isClosing: boolean;
   /** Set while someone else's change blocks the save. */
   onReviewConflict: (() => void) | undefined;
 };
@@ -18,12 +18,12 @@ type Props = {
 export function CardEditorFooter({
   submission,
   isNewCard,
-  isFinished,
+  isClosing,
   onReviewConflict,
 }: Props) {
   const {t} = useTranslation();
   const {submitCard, activeIntent, failure, hasWork} = submission;
-  const isDisabled = !useIsOnline() || !hasWork || isFinished;
+  const isDisabled = !useIsOnline() || !hasWork || isClosing;
   const isPhotoRetry = failure?.step === 'photo';
 
   if (onReviewConflict) {

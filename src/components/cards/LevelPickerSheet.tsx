@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAccessLevels} from '../../queries/accessLevels';
-import {matchesSearch} from '../../utils/text';
+import {joinDetails, matchesSearch} from '../../utils/text';
 import {
   BottomSheet,
   Button,
@@ -84,6 +84,12 @@ function LevelChecklist({
         renderRow={level => (
           <ListRow
             title={level.name}
+            subtitle={joinDetails(
+              level.doorCount > 0 &&
+                t('levels.door.count', {count: level.doorCount}),
+              level.floorCount > 0 &&
+                t('levels.floor.count', {count: level.floorCount}),
+            )}
             leading={<IconBadge icon="key" />}
             toggle={{role: 'checkbox', isChecked: levelIds.includes(level.id)}}
             onPress={() => onToggle(level.id)}

@@ -31,7 +31,6 @@ export function CardEditorScreen({
       card={cardQuery.data}
       isDeleted={hasErrorCode(cardQuery.error, 'NOT_FOUND')}
       onStayOnCard={savedCardId => navigation.setParams({cardId: savedCardId})}
-      onClose={navigation.goBack}
     />
   );
 }

@@ -43,6 +43,14 @@ export function CardListScreen({filter, onFilterChange}: Props) {
         canEdit && (
           <>
             <IconButton
+              icon="upload"
+              label={t('cards.import')}
+              isDisabled={!isOnline}
+              onPress={() =>
+                openDetail({name: 'CardImport', params: undefined})
+              }
+            />
+            <IconButton
               icon="add"
               variant="primary"
               label={t('cards.add')}

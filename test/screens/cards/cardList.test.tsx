@@ -81,6 +81,16 @@ describe('Cards list', () => {
     expect(screen.queryByRole('button', {name: 'Add card'})).toBeNull();
   });
 
+  it('opens the import from the header', async () => {
+    await openCardList([MEI]);
+
+    await pressButton('Import cards');
+
+    expect(
+      screen.getByRole('heading', {name: 'Import cards'}),
+    ).toBeOnTheScreen();
+  });
+
   it('sends the search text and the state filter to the server', async () => {
     const {server} = await openCardList([MEI, NOAH]);
 
