@@ -10,8 +10,6 @@ const devEnvironmentSchema = z.object({
   DEV_DATABASE: z.enum(['persistent', 'temporary']).default('persistent'),
 });
 
-export type DevSettings = ReturnType<typeof parseDevSettings>;
-
 /** Parses the variables that only the dev entry reads. */
 export function parseDevSettings(environment: NodeJS.ProcessEnv) {
   const variables = parseEnvironment(devEnvironmentSchema, environment);

@@ -25,7 +25,7 @@ import {API_VERSION} from './system/version.js';
 import {createClipCache} from './video/clipCache.js';
 import {createPlaybackGrants} from './video/playbackGrants.js';
 
-export type ServerOptions = TransportSecurity & {
+type ServerOptions = TransportSecurity & {
   config: Config;
   logger: Logger;
   site: SiteDefinition;
@@ -36,7 +36,7 @@ export type ServerOptions = TransportSecurity & {
   getApiVersion?: () => string;
 };
 
-export type RunningServer = {
+type RunningServer = {
   port: number;
   context: AppContext;
   stop: () => Promise<void>;

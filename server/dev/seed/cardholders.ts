@@ -7,7 +7,7 @@ import type {Random} from './random.js';
 
 const CARDHOLDER_COUNT = 300;
 
-export type Team = {
+type Team = {
   levelNames: LevelName[];
   /** The relative number of members. */
   weight: number;

@@ -1,6 +1,5 @@
 import {setTimeout} from 'node:timers/promises';
 import {DateTime} from 'luxon';
-import {hasQueuedTasks} from '../../src/cardSync/taskRepository.js';
 import type {AppContext} from '../../src/context.js';
 import type {SiteSimulator} from '../simulator/siteSimulator.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
@@ -9,6 +8,7 @@ import {seedIncidents} from './incidents.js';
 import {getSeedOperator} from './operators.js';
 import {createRandom} from './random.js';
 import {createSwipes} from './swipes.js';
+import {hasQueuedTasks} from './syncQueue.js';
 
 const CARDHOLDER_SEED = 604;
 const HISTORY_DAY_COUNT = 14;

@@ -25,7 +25,7 @@ const EVENT_TYPE_BY_DOOR_STATE = {
   normal: 'DoorClosed',
 } as const;
 
-export type SimulatedDoorState = 'forced' | 'heldOpen' | 'offline' | 'normal';
+type SimulatedDoorState = 'forced' | 'heldOpen' | 'offline' | 'normal';
 
 /** Each method that reports an event resolves once the server has stored it, or the controller has buffered it. */
 export function createSimulatedAccessControl(

@@ -6,8 +6,6 @@ import type {
 } from '../../src/adapters/accessControl.js';
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
 
-export type SimulatedController = ReturnType<typeof createSimulatedController>;
-
 /** A door controller. It keeps its memory and its event log while it is offline or the server is stopped. */
 export function createSimulatedController(
   controllerId: string,

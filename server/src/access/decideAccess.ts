@@ -32,7 +32,7 @@ export type CardValidity = {
 /** One entry of one of a card's access levels. */
 export type AccessGrant = {accessPointId: string; schedule: Schedule};
 
-export type AccessDecision<Grant> =
+type AccessDecision<Grant> =
   | {isGranted: true; grant: Grant}
   | {isGranted: false; denialReason: DenialReason};
 
@@ -61,7 +61,7 @@ export function decideAccess<Grant extends AccessGrant>(
 }
 
 /** Returns why the card opens nothing on `siteDate`, or null when it is valid. */
-export function getCardDenialReason(
+function getCardDenialReason(
   card: CardValidity,
   siteDate: string,
 ): DenialReason | null {

@@ -1,7 +1,7 @@
 import {refreshAllLevelGrants} from '../accessLevels/grantRefresh.js';
 import {runCardTransaction} from '../cards/transaction.js';
 import type {BaseContext} from '../context.js';
-import {createSerialQueue} from '../serialQueue.js';
+import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {createControllerWorker, type TaskStore} from './controllerWorker.js';
 import {enqueueControllerReload} from './queueRepository.js';
 import {createStatusPublisher} from './statusPublisher.js';

@@ -10,7 +10,7 @@ export type TaskStore = {
   saveResults: (chunk: SyncChunk, results: SyncResult[]) => Promise<void>;
 };
 
-export type ControllerWorker = {
+type ControllerWorker = {
   /** Reads the queue again, so that an urgent task overtakes the chunk in progress. */
   processQueue: () => void;
   setOnline: (isOnline: boolean) => void;

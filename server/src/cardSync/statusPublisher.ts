@@ -5,7 +5,7 @@ const BATCH_INTERVAL_MS = 200;
 /** Every console refetches its cards after a `cardList` message, so a long upload sends few. */
 const BULK_INTERVAL_MS = 5000;
 
-export type StatusPublisher = {
+type StatusPublisher = {
   addCardIds: (cardIds: string[]) => void;
   stop: () => void;
 };

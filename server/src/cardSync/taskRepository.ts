@@ -26,11 +26,6 @@ export type SyncChunk = {
 
 export type SyncResult = {item: SyncItem; failure: SyncFailureReason | null};
 
-export async function hasQueuedTasks(database: Queryable): Promise<boolean> {
-  const {rows} = await database.query('SELECT FROM card_sync_tasks LIMIT 1');
-  return rows.length > 0;
-}
-
 export async function findNextChunk(
   database: Queryable,
   controllerId: string,

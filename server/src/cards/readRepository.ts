@@ -14,9 +14,9 @@ export type CardFilter = {
   siteDate: string;
 };
 
-export type CardSortKey = [searchName: string, id: string];
+type CardSortKey = [searchName: string, id: string];
 
-export type NumberOwner = {cardId: string; isReplaced: boolean};
+type NumberOwner = {cardId: string; isReplaced: boolean};
 
 /**
  * Returns SQL that is true while a matching task has yet to send a matching item. The tasks

@@ -13,7 +13,7 @@ export const cardNumberSchema = z
   .string()
   .regex(/^\d{1,20}$/, 'Expected 1 to 20 digits');
 
-export const cardholderNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
+const cardholderNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 
 export const revisionSchema = z
   .int()

@@ -4,7 +4,7 @@ import {createSearchName} from './searchText.js';
 
 export type CardFields = Omit<NewCard, 'pin'> & {id: string};
 
-export type LevelAssignment = {cardId: string; accessLevelId: string};
+type LevelAssignment = {cardId: string; accessLevelId: string};
 
 export async function insertCards(
   transaction: Queryable,

@@ -6,7 +6,7 @@ import {LIVE_PLAYLIST_FILE_NAME, type VideoAdapter} from '../adapters/video.js';
 /** Old enough for the recorder to have written it. */
 const SAMPLE_CLIP_AGE_MS = 15_000;
 
-export type CheckResult = {id: string; isPassed: boolean; detail: string};
+type CheckResult = {id: string; isPassed: boolean; detail: string};
 
 export function checkControllers(
   settings: UhppoteSettings,

@@ -3,7 +3,7 @@ import {equipmentIdSchema, timestampSchema} from '../http/schemas.js';
 
 const MAX_TARGET_COUNT = 5000;
 
-export const ACTIONS_BY_TARGET_TYPE = {
+const ACTIONS_BY_TARGET_TYPE = {
   door: [
     'lock',
     'unlock',

@@ -1,5 +1,8 @@
 import type {Pool, PoolClient} from 'pg';
-import {createSerialQueue, type SerialQueue} from '../serialQueue.js';
+import {
+  createSerialQueue,
+  type SerialQueue,
+} from '../concurrency/serialQueue.js';
 import {getOnlyRow, runInTransaction, type Queryable} from './pool.js';
 
 /** Keys of every PostgreSQL advisory lock that the server takes. No transaction takes two. */

@@ -8,7 +8,7 @@ import {
   type RequestedState,
 } from './accessPointRules.js';
 import type {AccessPointSummary, Door, Floor} from './schemas.js';
-import type {SerialQueue} from '../serialQueue.js';
+import type {SerialQueue} from '../concurrency/serialQueue.js';
 
 /** The live state of one door or floor. */
 export type AccessPointRecord = RequestedState &

@@ -10,7 +10,7 @@ import {NO_OVERRIDE} from './accessPointRules.js';
 import type {EquipmentContext} from './equipmentContext.js';
 import {clearRemovedOverrides, findOverrides} from './repository.js';
 import {getNextRevision} from './revision.js';
-import {createSerialQueue} from '../serialQueue.js';
+import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {listAccessPointSummaries} from './siteCatalog.js';
 import {loadStateLog} from './stateLog.js';
 

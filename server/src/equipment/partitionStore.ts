@@ -19,8 +19,6 @@ const EVENT_TYPE_BY_STATE: Record<PartitionState, EventType> = {
 
 type PendingRequest = PartitionStatus & {operatorName: string};
 
-export type PartitionStore = Awaited<ReturnType<typeof loadPartitionStore>>;
-
 /** Holds the live state of every partition, and turns its changes into events. */
 export async function loadPartitionStore(context: EquipmentContext) {
   const {adapters, realtime, site} = context;

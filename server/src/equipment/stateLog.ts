@@ -7,11 +7,11 @@ import {
   type EquipmentTableName,
   type ReportedState,
 } from './repository.js';
-import {createSerialQueue} from '../serialQueue.js';
+import {createSerialQueue} from '../concurrency/serialQueue.js';
 
 type StateEvent = Pick<NewEvent, 'type' | 'operatorName'>;
 
-export type StateLog<State> = {
+type StateLog<State> = {
   findState: (id: string) => ReportedState<State> | undefined;
   /** Returns whether `state` differs from the last one. Only then is `event` stored, at once and in the same transaction. */
   recordState: (id: string, state: State, event?: StateEvent) => boolean;

@@ -6,7 +6,7 @@ import {startEventPublisher} from './publisher.js';
 import {findLastEventIndex, updateCheckpoint} from './writeRepository.js';
 import {createEventWriter, type NewEvent} from './writer.js';
 
-export type WriteEvents = (events: NewEvent[]) => Promise<void>;
+type WriteEvents = (events: NewEvent[]) => Promise<void>;
 
 export type EventPipeline = {
   /** Resolves once `events` and `checkpoint` have committed together. Concurrent calls share a transaction. */

@@ -1,3 +1,4 @@
+import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import type {BaseContext} from '../context.js';
 import {createPool} from '../db/pool.js';
 import {findChangedEvents, findLatestChangeSequence} from './repository.js';
@@ -11,45 +12,41 @@ export async function startEventPublisher(context: BaseContext) {
   let publishedSequence = await findLatestChangeSequence(context.database);
   // A connection of its own, so that publishing never queues behind requests or waiting writers.
   const reader = createPool(config.databaseUrl, logger, 1);
-  let hasUnreadChanges = false;
   let isStopped = false;
-  let currentRun: Promise<void> | undefined;
   let retryTimer: NodeJS.Timeout | undefined;
 
   async function publishUnreadChanges() {
-    try {
-      while (hasUnreadChanges) {
-        hasUnreadChanges = false;
-        const events = await findChangedEvents(
-          reader,
-          publishedSequence,
-          MAX_READ_ROW_COUNT,
-        );
-        realtime.publish(events.map(event => ({kind: 'event', ...event})));
-        publishedSequence = events.at(-1)?.changeSequence ?? publishedSequence;
-        hasUnreadChanges ||= events.length === MAX_READ_ROW_COUNT;
-      }
-    } catch (error) {
-      logger.error({err: error}, 'Reading events to publish failed');
-      clearTimeout(retryTimer);
-      retryTimer = setTimeout(notifyOfCommit, RETRY_DELAY_MS);
-    }
-    currentRun = undefined;
+    let events;
+    do {
+      events = await findChangedEvents(
+        reader,
+        publishedSequence,
+        MAX_READ_ROW_COUNT,
+      );
+      realtime.publish(events.map(event => ({kind: 'event', ...event})));
+      publishedSequence = events.at(-1)?.changeSequence ?? publishedSequence;
+    } while (events.length === MAX_READ_ROW_COUNT);
   }
+
+  const publishJob = createCoalescedJob(publishUnreadChanges, error => {
+    logger.error({err: error}, 'Reading events to publish failed');
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(notifyOfCommit, RETRY_DELAY_MS);
+  });
 
   function notifyOfCommit() {
     if (!isStopped) {
-      hasUnreadChanges = true;
-      currentRun ??= publishUnreadChanges();
+      publishJob.requestRun();
     }
   }
 
-  async function stop() {
-    isStopped = true;
-    await currentRun;
-    clearTimeout(retryTimer);
-    await reader.end();
-  }
-
-  return {notifyOfCommit, stop};
+  return {
+    notifyOfCommit,
+    async stop() {
+      isStopped = true;
+      await publishJob.waitUntilIdle();
+      clearTimeout(retryTimer);
+      await reader.end();
+    },
+  };
 }

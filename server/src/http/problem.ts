@@ -45,7 +45,7 @@ const STATUS_BY_PROBLEM_CODE = {
   DATABASE_UNAVAILABLE: 503,
 } as const;
 
-export type ProblemCode = keyof typeof STATUS_BY_PROBLEM_CODE;
+type ProblemCode = keyof typeof STATUS_BY_PROBLEM_CODE;
 
 /** RFC 9457 extension members. Each belongs to the codes that its description names. */
 const problemExtensionsSchema = z

@@ -5,7 +5,7 @@ import type {Permission} from '../auth/permissions.js';
 import type {AppContext} from '../context.js';
 
 /** Who may call a route: anyone, any signed-in operator, or an operator with one of the listed permissions. */
-export type RouteAccess = 'public' | 'signedIn' | Permission[];
+type RouteAccess = 'public' | 'signedIn' | Permission[];
 
 type HandlerInput<Access, Params, Query, Body> = {
   context: AppContext;

@@ -41,14 +41,14 @@ export type FloorDefinition = {
   unlockScheduleId?: string;
 };
 
-export type PartitionDefinition = {
+type PartitionDefinition = {
   id: string;
   name: string;
   siteId: string;
   cameraId?: string;
 };
 
-export type CameraDefinition = {id: string; name: string; siteId: string};
+type CameraDefinition = {id: string; name: string; siteId: string};
 
 /** A door or an elevator floor: one relay of a controller. */
 export type AccessPoint = DoorDefinition & {

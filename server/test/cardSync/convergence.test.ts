@@ -4,7 +4,7 @@ import {expect, it} from 'vitest';
 import type {AccessLevel} from '../../src/accessLevels/schemas.js';
 import {getNumberValue} from '../../src/cards/cardNumber.js';
 import type {Card} from '../../src/cards/schemas.js';
-import {hasQueuedTasks} from '../../src/cardSync/taskRepository.js';
+import {hasQueuedTasks} from '../../dev/seed/syncQueue.js';
 import {
   createDoorEntry,
   createLevel,

@@ -13,7 +13,7 @@ import {startWorkload} from './workload.js';
 
 export const VAULT_RELAY_NUMBER = 3;
 
-export type BusySite = Awaited<ReturnType<typeof startBusySite>>;
+type BusySite = Awaited<ReturnType<typeof startBusySite>>;
 
 /**
  * Runs the production entry under a workload, with a fake controller and a live console.

@@ -11,7 +11,7 @@ import {CONTROLLER_ID} from './uhppote/testSiteFile.js';
 
 export const createDeadline = () => new Date(Date.now() + 60_000);
 
-export function createCredential(
+function createCredential(
   cardNumber: string,
   schedules: Schedule[],
   overrides?: Partial<Credential>,

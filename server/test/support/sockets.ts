@@ -2,7 +2,7 @@ import {io, type Socket} from 'socket.io-client';
 import {onTestFinished} from 'vitest';
 import type {SocketMessage} from '../../src/realtime/messages.js';
 
-export type TestSocket = {socket: Socket; messages: SocketMessage[]};
+type TestSocket = {socket: Socket; messages: SocketMessage[]};
 
 /** Connects as a console does, and collects the messages until the current test ends. */
 export async function connectSocket(

@@ -16,7 +16,7 @@ import {createLogger} from '../../src/logger.js';
 import {startServer} from '../../src/server.js';
 import type {SiteDefinition} from '../../src/site/definition.js';
 
-export type TestServerOptions = {
+type TestServerOptions = {
   /** An empty database that the caller drops. Defaults to a new one. */
   databaseUrl?: string;
   environment?: NodeJS.ProcessEnv;

@@ -15,7 +15,7 @@ import {
 import type {ControllerContext} from './controllerContext.js';
 import {writeTimeProfiles} from './profileWriter.js';
 import type {SendRequest} from './request.js';
-import {createTaskQueue} from './taskQueue.js';
+import {createTaskQueue} from '../../concurrency/taskQueue.js';
 
 /** Keeps one controller's cards equal to what the server wrote. */
 export function createCardStore(

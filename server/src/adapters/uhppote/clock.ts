@@ -1,4 +1,5 @@
 import {DateTime} from 'luxon';
+import {MIN_DATE} from './cardRequests.js';
 
 const MAX_DRIFT_MS = 5000;
 /** A record this recent was written after the last daylight-saving change. */
@@ -19,11 +20,12 @@ export function hasClockDrifted(localTime: string, timeZone: string): boolean {
   return Number.isNaN(driftMs) || Math.abs(driftMs) > MAX_DRIFT_MS;
 }
 
-/** Returns the instant of a record. An invalid or future `localTime` gives the current time. */
+/** Returns the instant of a record. An invalid, impossibly old or future `localTime` gives the current time. */
 export function convertLocalTime(localTime: string, timeZone: string): Date {
   const now = Date.now();
   const parsedTime = DateTime.fromISO(localTime, {zone: timeZone});
-  if (!parsedTime.isValid) {
+  // PostgreSQL rejects year 0, so one corrupt record would block all later ones.
+  if (!parsedTime.isValid || localTime < MIN_DATE) {
     return new Date(now);
   }
   // The hour that repeats when daylight saving ends has two instants.

@@ -6,7 +6,7 @@ export const DOOR_MODE_CODES = {open: 1, controlled: 3} as const;
 export const OLDEST_EVENT_INDEX = 0;
 export const NEWEST_EVENT_INDEX = 0xffffffff;
 
-export type ControllerStatus = {
+type ControllerStatus = {
   lastEventIndex: number;
   /** ISO 8601 without a zone, as the controller's clock shows it. */
   localTime: string;
@@ -14,7 +14,7 @@ export type ControllerStatus = {
   openContactNumbers: number[];
 };
 
-export type DoorControl = {modeCode: number; unlockSeconds: number};
+type DoorControl = {modeCode: number; unlockSeconds: number};
 
 export type EventRecord = {
   /** 0 when the log has no such record. */

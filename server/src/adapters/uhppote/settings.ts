@@ -36,7 +36,7 @@ export const wiringSettingsSchema = z.strictObject({
   heldOpenSeconds: z.int().min(5).max(3600).default(30),
 });
 
-export type NetworkSettings = z.infer<typeof networkSettingsSchema>;
+type NetworkSettings = z.infer<typeof networkSettingsSchema>;
 export type ConnectionSettings = z.infer<typeof connectionSettingsSchema>;
 
 export type Wiring = z.infer<typeof wiringSettingsSchema> & {

@@ -53,6 +53,17 @@ describe('convertLocalTime', () => {
     },
   );
 
+  it.each(['0000-00-00T00:00:00', '0000-01-01T00:00:00'])(
+    'gives the corrupt time %s the current date',
+    localTime => {
+      setClock('2026-06-15T12:00:00Z');
+
+      const time = convertLocalTime(localTime, 'Europe/Paris');
+
+      expect(time.toISOString()).toMatch(/^2026-06-15/);
+    },
+  );
+
   it('does not date a record in the future', () => {
     const time = convertLocalTime('2099-01-01T00:00:00', 'Europe/Paris');
 

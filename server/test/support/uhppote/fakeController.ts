@@ -22,7 +22,7 @@ export type ReceivedRequest = {
 };
 
 /** Stands for the network. It returns true when it has dealt with the request itself. */
-export type Interceptor = (request: ReceivedRequest) => boolean;
+type Interceptor = (request: ReceivedRequest) => boolean;
 
 export type FakeController = Awaited<ReturnType<typeof startFakeController>>;
 

@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {createTaskQueue} from '../../../src/adapters/uhppote/taskQueue.js';
+import {createTaskQueue} from '../../src/concurrency/taskQueue.js';
 
 describe('createTaskQueue', () => {
   it('runs a high-priority task before the waiting ones', async () => {

@@ -1,6 +1,6 @@
 export type TaskPriority = 'high' | 'low';
 
-export type RunTask = <Result>(
+type RunTask = <Result>(
   priority: TaskPriority,
   task: () => Promise<Result>,
 ) => Promise<Result>;
