@@ -12,7 +12,6 @@ import type {SessionScope} from '../session/sessionScope';
 
 const PAGE_SIZE = 100;
 const CHANGES_PAGE_SIZE = 200;
-const MAX_CATCH_UP_CHANGE_COUNT = 500;
 
 type Scope = Pick<SessionScope, 'api' | 'connection'>;
 
@@ -51,8 +50,7 @@ export async function synchronizeList(
     async () => {
       const initialList = getCachedList();
       const catchUp =
-        initialList &&
-        (await fetchMissedChanges(scope, initialList.changeSequence, signal));
+        initialList && (await fetchMissedChanges(scope, initialList, signal));
       if (!catchUp) {
         return fetchFirstPage(scope, definition, signal);
       }
@@ -86,19 +84,16 @@ export async function fetchOlderPageUpdate(
       : cachedList;
 }
 
-/** Returns undefined after more than MAX_CATCH_UP_CHANGE_COUNT changes, and after a database restore. */
+/** Returns undefined after more changes than the list's capacity, and after a database restore. */
 async function fetchMissedChanges(
   {api}: Scope,
-  afterSequence: number,
+  list: EventList,
   signal: AbortSignal,
 ) {
   const changes: SiteEvent[] = [];
-  let changeSequence = afterSequence;
-  while (changes.length < MAX_CATCH_UP_CHANGE_COUNT) {
-    const limit = Math.min(
-      CHANGES_PAGE_SIZE,
-      MAX_CATCH_UP_CHANGE_COUNT - changes.length,
-    );
+  let changeSequence = list.changeSequence;
+  while (changes.length < list.capacity) {
+    const limit = Math.min(CHANGES_PAGE_SIZE, list.capacity - changes.length);
     const page = await listEventChanges(
       api,
       {afterSequence: changeSequence, limit},

@@ -41,7 +41,7 @@ export function AcknowledgementSheet({event, onClose}: Props) {
   const {formatDay, formatTimeWithSeconds, getSiteDate} = useFormatter();
   const {showToast} = useStores().toast.getState();
   const isOnline = useIsOnline();
-  const {mutate, reset, isPending, error} = useAcknowledgeAlarm();
+  const {mutate, reset, isPending, isSuccess, error} = useAcknowledgeAlarm();
   const currentEvent = useEvent(event?.id).data;
 
   // The draft outlives the sheet, so that a tap on the backdrop loses no text.
@@ -53,19 +53,17 @@ export function AcknowledgementSheet({event, onClose}: Props) {
     setDraft({eventId: event?.id, comment: text});
 
   // The socket can deliver the operator's own acknowledgement before its response.
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isSubmitted = isPending || isSuccess;
   const conflict = hasErrorCode(error, 'ALREADY_ACKNOWLEDGED')
     ? error.problem
     : currentEvent?.acknowledged && !isSubmitted && currentEvent;
 
   function closeSheet() {
     reset();
-    setIsSubmitted(false);
     onClose();
   }
 
   function submitAcknowledgement(eventId: string) {
-    setIsSubmitted(true);
     mutate(
       {eventId, comment},
       {
@@ -73,7 +71,6 @@ export function AcknowledgementSheet({event, onClose}: Props) {
           showToast(t('events.sheet.success'));
           closeSheet();
         },
-        onError: () => setIsSubmitted(false),
       },
     );
   }

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useDashboardCounts} from '../../queries/dashboard';
 import {useConnectionStatus} from '../../realtime/hooks';
@@ -12,11 +11,10 @@ import {useOpenEventsArea} from './useOpenEventsArea';
 /** The count of unacknowledged alarms with the latest one. It opens their list. */
 export function AlarmSummary() {
   const {t} = useTranslation();
-  const {formatRecentTime} = useFormatter();
+  const {formatTimeAndDate} = useFormatter();
   const openEventsArea = useOpenEventsArea();
   const {data, isPending} = useDashboardCounts();
   const isOffline = useConnectionStatus() === 'offline';
-  useServerTime();
 
   if (!useIsPermitted('events.view')) {
     return null;
@@ -38,7 +36,7 @@ export function AlarmSummary() {
       message={joinDetails(
         getEventTitle(t, alarm),
         alarm.message,
-        formatRecentTime(alarm.time),
+        formatTimeAndDate(alarm.time),
       )}
       onPress={() => openEventsArea({isUnacknowledged: true})}
     />

@@ -7,7 +7,7 @@ import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, getToneTint, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, Banner, Panel, StatusPill} from '../common';
+import {AppText, Banner, Panel, Section, StatusPill} from '../common';
 import {AcknowledgementSheet} from './AcknowledgementSheet';
 import {EventBadge} from './EventBadge';
 import {
@@ -21,11 +21,14 @@ import {
   getPriorityLabel,
   getPriorityTone,
 } from './eventPresentation';
+import {ShortEventList} from './ShortEventList';
+
+const EARLIER_EVENT_COUNT = 3;
 
 export function EventDetail({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatTimeAndDate} = useFormatter();
+  const {formatTimeAndDate, getSiteDate} = useFormatter();
   const {canAcknowledge, videoCameraId} = useEventActions(event);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {ackAt, ackBy, ackComment} = event;
@@ -58,6 +61,16 @@ export function EventDetail({event}: {event: SiteEvent}) {
         />
       )}
       <EventLinks event={event} />
+      <Section title={t('events.detail.earlierEvents')}>
+        <ShortEventList
+          filter={{
+            sourceId: event.sourceId,
+            to: new Date(Date.parse(event.time) - 1).toISOString(),
+          }}
+          eventCount={EARLIER_EVENT_COUNT}
+          exactTimeDate={getSiteDate(event.time)}
+        />
+      </Section>
       <AcknowledgementSheet
         event={isSheetOpen ? event : null}
         onClose={() => setIsSheetOpen(false)}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
 import type {EventListQuery} from '../../queries/eventLists';
-import {useIsOnline} from '../../realtime/hooks';
+import {useConnectionStatus, useIsOnline} from '../../realtime/hooks';
 import {colors} from '../../theme';
 import {
   AppText,
@@ -25,13 +25,13 @@ export function EventListPlaceholder({
   onClearFilters,
 }: PlaceholderProps) {
   const {t} = useTranslation();
-  const isOnline = useIsOnline();
+  const isOffline = useConnectionStatus() === 'offline';
   const {list, olderPageError, loadOlder} = listQuery;
 
   if (!list) {
     return <QueryPlaceholder query={listQuery} />;
   }
-  if (list.hasMore && isOnline) {
+  if (list.hasMore && !isOffline) {
     return (
       <QueryPlaceholder query={{error: olderPageError, refetch: loadOlder}} />
     );

@@ -46,9 +46,19 @@ export const EventRow = memo(
       <>
         <EventBadge event={event} hasPhoto={omittedDetail !== 'actor'} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {getEventTitle(t, event)}
-          </AppText>
+          <View style={styles.titleLine}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+              {getEventTitle(t, event)}
+            </AppText>
+            <AppText
+              variant="caption"
+              color={colors.foregroundTertiary}
+              maxFontSizeMultiplier={1.4}
+              isTabular
+            >
+              {timeText ?? formatTimeWithSeconds(event.time)}
+            </AppText>
+          </View>
           {subtitle !== '' && (
             <AppText
               variant="secondary"
@@ -60,14 +70,6 @@ export const EventRow = memo(
           )}
           {event.acknowledged && <AcknowledgementLine event={event} />}
         </View>
-        <AppText
-          variant="caption"
-          color={colors.foregroundTertiary}
-          maxFontSizeMultiplier={1.4}
-          isTabular
-        >
-          {timeText ?? formatTimeWithSeconds(event.time)}
-        </AppText>
       </>
     );
 
@@ -136,6 +138,7 @@ const styles = StyleSheet.create({
   },
   pressed: {backgroundColor: colors.surfaceActive},
   text: {flex: 1},
+  titleLine: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
   acknowledgement: {paddingTop: 2},
   actions: {
     flexDirection: 'row',

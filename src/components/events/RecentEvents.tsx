@@ -1,24 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
-import {useServerTime} from '../../hooks/useServerTime';
-import {useFormatter} from '../../i18n/useFormatter';
-import {useLiveEventList} from '../../queries/eventLists';
-import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
-import {colors} from '../../theme';
-import {
-  AppText,
-  ErrorBanner,
-  Panel,
-  RowGroup,
-  Section,
-  SkeletonRows,
-  TextButton,
-} from '../common';
-import {getOmittedDetail} from './eventPresentation';
-import {EventRow} from './EventRow';
+import {Section, TextButton} from '../common';
+import {ShortEventList} from './ShortEventList';
 import {useOpenEventsArea} from './useOpenEventsArea';
 
 type Props = {
@@ -51,66 +35,7 @@ export function RecentEvents({title, sourceId, cardId, eventCount = 5}: Props) {
         />
       }
     >
-      <RecentEventRows
-        sourceId={sourceId}
-        cardId={cardId}
-        eventCount={eventCount}
-      />
+      <ShortEventList filter={{sourceId, cardId}} eventCount={eventCount} />
     </Section>
-  );
-}
-
-function RecentEventRows({eventCount, ...filter}: Omit<Props, 'title'>) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {formatRecentTime} = useFormatter();
-  const isOnline = useIsOnline();
-  const {list, error, olderPageError, refetch, loadOlder} = useLiveEventList(
-    filter,
-    {capacity: eventCount},
-  );
-  useServerTime();
-  const openEvent = useCallback(
-    ({id}: SiteEvent) => navigation.navigate('EventDetail', {eventId: id}),
-    [navigation],
-  );
-
-  if (list?.events.length) {
-    return (
-      <RowGroup>
-        {list.events.map(event => (
-          <EventRow
-            key={event.id}
-            event={event}
-            timeText={formatRecentTime(event.time)}
-            omittedDetail={getOmittedDetail(filter)}
-            onPress={openEvent}
-          />
-        ))}
-      </RowGroup>
-    );
-  }
-  const isComplete = list?.hasMore === false;
-  if (isComplete || !isOnline) {
-    return (
-      <Panel>
-        <AppText variant="secondary" color={colors.foregroundSecondary}>
-          {t(isComplete ? 'events.recent.none' : 'events.recent.noneOffline')}
-        </AppText>
-      </Panel>
-    );
-  }
-  return (error ?? olderPageError) ? (
-    <ErrorBanner
-      error={error ?? olderPageError}
-      action={
-        <TextButton
-          label={t('common.tryAgain')}
-          onPress={error ? refetch : loadOlder}
-        />
-      }
-    />
-  ) : (
-    <SkeletonRows rowCount={3} />
   );
 }

@@ -1,18 +1,18 @@
-import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {EventSource, SourceType} from '../../api/events';
+import type {SourceType} from '../../api/events';
 import type {EventSelection} from '../../domain/eventSelection';
 import {useEventSources} from '../../queries/events';
 import {matchesSearch} from '../../utils/text';
 import {
   BottomSheet,
+  Chip,
+  ChipRow,
   GroupedList,
   ListRow,
   NoResultsState,
   QueryPlaceholder,
   SearchField,
-  type ListSection,
 } from '../common';
 import {FixedContent} from '../layout';
 
@@ -26,7 +26,6 @@ const SOURCE_TYPES: SourceType[] = [
 ];
 
 type Source = EventSelection['source'];
-type SourceOption = {id: string; title: string; source: Source};
 
 type Props = {
   isVisible: boolean;
@@ -72,9 +71,10 @@ function SourceOptions({
       </FixedContent>
     );
   }
-  const sections = createSourceSections(t, sources.data).map(section => ({
-    ...section,
-    items: section.items.filter(({title}) => matchesSearch(title, search)),
+  const sections = SOURCE_TYPES.map(type => ({
+    key: type,
+    title: t(`events.sourceTypes.${type}`),
+    items: sources.data.filter(source => source.type === type),
   }));
   return (
     <>
@@ -84,17 +84,36 @@ function SourceOptions({
           value={search}
           onChangeText={setSearch}
         />
+        <ChipRow>
+          <Chip
+            label={t('events.filters.anySource')}
+            isSelected={!selectedSource}
+            onPress={() => onSelect(undefined)}
+          />
+          {sections
+            // Cards are too many to list: one card's events open from that card.
+            .filter(({key, items}) => key === 'card' || items.length > 0)
+            .map(({key: type}) => (
+              <Chip
+                key={type}
+                label={t(`events.filters.allOfType.${type}`)}
+                isSelected={selectedSource?.type === type && !selectedSource.id}
+                onPress={() => onSelect({type})}
+              />
+            ))}
+        </ChipRow>
       </FixedContent>
       <GroupedList
-        sections={sections}
-        renderRow={({title, source}) => (
+        sections={sections.map(section => ({
+          ...section,
+          items: section.items.filter(({name}) => matchesSearch(name, search)),
+        }))}
+        renderRow={source => (
           <ListRow
-            title={title}
+            title={source.name}
             toggle={{
               role: 'radio',
-              isChecked:
-                source?.type === selectedSource?.type &&
-                source?.id === selectedSource?.id,
+              isChecked: source.id === selectedSource?.id,
             }}
             onPress={() => onSelect(source)}
           />
@@ -103,34 +122,4 @@ function SourceOptions({
       />
     </>
   );
-}
-
-/** The first section selects by type, and each later one lists the sources of a type. */
-function createSourceSections(
-  t: TFunction,
-  sources: EventSource[],
-): ListSection<SourceOption>[] {
-  const sourceSections = SOURCE_TYPES.map(type => ({
-    key: type,
-    title: t(`events.sourceTypes.${type}`),
-    items: sources
-      .filter(source => source.type === type)
-      .map(source => ({id: source.id, title: source.name, source})),
-  }));
-  const typeOptions = sourceSections
-    .filter(({key, items}) => key === 'card' || items.length > 0)
-    .map(({key: type}) => ({
-      id: `type ${type}`,
-      title: t(`events.filters.allOfType.${type}`),
-      source: {type},
-    }));
-  const anyOption = {
-    id: 'type any',
-    title: t('events.filters.anySource'),
-    source: undefined,
-  };
-  return [
-    {key: 'types', items: [anyOption, ...typeOptions]},
-    ...sourceSections,
-  ];
 }

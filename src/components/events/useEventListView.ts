@@ -24,10 +24,14 @@ export function useEventListView(filter: EventFilter) {
   const liveList = liveQuery.list;
   const frozenList = frozenQuery.list;
 
-  const shouldFreeze = isScrolled || isTouched;
-  if (shouldFreeze && !snapshot && liveList?.events.length) {
-    setSnapshot({id: createUuid(), list: liveList});
-  } else if (!shouldFreeze && snapshot) {
+  if (isScrolled || isTouched) {
+    if (!snapshot && liveList) {
+      setSnapshot({id: createUuid(), list: liveList});
+    } else if (frozenList?.events.length === 0) {
+      // An empty list reports neither scrolling nor touches, so nothing else would end the freeze.
+      unfreezeList();
+    }
+  } else if (snapshot) {
     setSnapshot(undefined);
   }
 

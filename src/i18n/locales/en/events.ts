@@ -149,6 +149,7 @@ export const events = {
     details: 'Details',
     unknownCard: 'Unknown card',
     operator: 'Operator',
+    earlierEvents: 'Earlier here',
     accessCheck: {
       title: 'Why was it denied?',
       subtitle: 'Check this card’s access at that time',

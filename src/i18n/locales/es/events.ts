@@ -150,6 +150,7 @@ export const events = {
     details: 'Detalles',
     unknownCard: 'Tarjeta desconocida',
     operator: 'Operador',
+    earlierEvents: 'Antes, en el mismo lugar',
     accessCheck: {
       title: '¿Por qué se denegó?',
       subtitle: 'Comprobar el acceso de la tarjeta en ese momento',

@@ -150,6 +150,7 @@ export const events = {
     details: 'Détails',
     unknownCard: 'Badge inconnu',
     operator: 'Opérateur',
+    earlierEvents: 'Plus tôt, au même endroit',
     accessCheck: {
       title: 'Pourquoi ce refus ?',
       subtitle: 'Vérifier l’accès de ce badge à ce moment',

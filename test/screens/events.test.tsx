@@ -1,0 +1,418 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
+import * as groupedListModule from '../../src/components/common/GroupedList';
+import * as eventPresentation from '../../src/components/events/eventPresentation';
+import {buildPage} from '../support/builders';
+import {
+  changeServer,
+  delayResponses,
+  listRowTexts,
+  openEvents,
+  ROW_HEIGHT,
+  scrollEventList,
+} from '../support/eventScreens';
+import {advanceTime, fillField, pressButton} from '../support/renderApp';
+
+const SOURCE_NAME = /^(Door \d+|Front lobby|Loading dock)/;
+
+afterEach(() => jest.restoreAllMocks());
+
+async function pickDateTime(label: string, value: string) {
+  await pressButton(new RegExp(`^${label},`));
+  fillField('Date picker', value);
+  await advanceTime();
+}
+
+describe('Events list', () => {
+  it("groups events by the site's day, newest first", async () => {
+    await openEvents({
+      session: {timeZone: 'Europe/Paris'},
+      seedEvents(eventLog) {
+        eventLog.addEvent({time: '2027-01-10T23:30:00.000Z'});
+        eventLog.addEvent({time: '2027-01-10T22:30:00.000Z'});
+        eventLog.addEvent({time: '2027-01-08T12:00:00.000Z'});
+      },
+    });
+
+    expect(listRowTexts(/^(Today|Yesterday|.* 2027|\d\d:\d\d:\d\d)$/)).toEqual([
+      'Today',
+      '00:30:00',
+      'Yesterday',
+      '23:30:00',
+      '8 Jan 2027',
+      '13:00:00',
+    ]);
+  });
+
+  it('relabels today as yesterday at midnight', async () => {
+    jest.setSystemTime(new Date('2027-01-11T23:59:30Z'));
+    await openEvents({seedEvents: eventLog => eventLog.addEvent()});
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  });
+
+  it('shows the cardholder and the reason of a denial', async () => {
+    await openEvents({
+      seedEvents: eventLog =>
+        eventLog.addEvent({
+          type: 'AccessDenied',
+          denialReason: 'cardExpired',
+          cardNumber: '1001',
+          cardholderName: 'Tomás Rivera',
+        }),
+    });
+
+    expect(screen.getByText('Access denied: card expired')).toBeOnTheScreen();
+    expect(screen.getByText('Front lobby · Tomás Rivera')).toBeOnTheScreen();
+  });
+
+  it('shows a live event at the top', async () => {
+    const {eventLog} = await openEvents({seedEvents: log => log.addEvents(2)});
+
+    await changeServer(() => eventLog.addAlarm({message: 'Loading dock'}));
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual([
+      'Loading dock · Critical',
+      'Door 2',
+      'Door 1',
+    ]);
+  });
+
+  it('shows "No events match." when there is none', async () => {
+    await openEvents();
+
+    expect(screen.getByText('No events match.')).toBeOnTheScreen();
+  });
+
+  it('loads again after a failure', async () => {
+    const {server, eventLog} = await openEvents({
+      seedEvents(log, fakeServer) {
+        log.addEvents(1);
+        fakeServer.refuse('GET /events', 'INTERNAL_ERROR');
+      },
+    });
+    server.respond('GET /events', eventLog.getPage);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Door 1')).toBeOnTheScreen();
+  });
+
+  it('loads events beyond the cached 500 at the end of the list', async () => {
+    await openEvents({seedEvents: eventLog => eventLog.addEvents(520)});
+
+    await scrollEventList(ROW_HEIGHT);
+    await scrollEventList(490 * ROW_HEIGHT);
+    await scrollEventList(510 * ROW_HEIGHT);
+
+    expect(screen.getByText('Door 1')).toBeOnTheScreen();
+    expect(screen.getByText('No older events')).toBeOnTheScreen();
+  });
+
+  it('offers a retry when an older page fails', async () => {
+    const {server, eventLog} = await openEvents({
+      seedEvents: log => log.addEvents(501),
+    });
+    server.refuse('GET /events', 'INTERNAL_ERROR');
+    await scrollEventList(ROW_HEIGHT);
+    await scrollEventList(490 * ROW_HEIGHT);
+    server.respond('GET /events', eventLog.getPage);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Door 1')).toBeOnTheScreen();
+  });
+});
+
+describe('Events list while the operator reads it', () => {
+  async function openScrolledList() {
+    const app = await openEvents({seedEvents: log => log.addEvents(30)});
+    await scrollEventList(2 * ROW_HEIGHT);
+    return app;
+  }
+
+  it('keeps its rows and counts the arrivals', async () => {
+    const {eventLog} = await openScrolledList();
+    const expectedRows = listRowTexts(SOURCE_NAME);
+
+    await changeServer(() => eventLog.addEvents(3));
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(expectedRows);
+    expect(
+      screen.getByRole('button', {name: '3 new events'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps its rows when the arrivals exceed the live list', async () => {
+    const {eventLog} = await openScrolledList();
+    const expectedRows = listRowTexts(SOURCE_NAME);
+
+    await changeServer(() =>
+      eventLog.addEvents(600, {time: new Date().toISOString()}),
+    );
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(expectedRows);
+    expect(screen.getByText('500+ new events')).toBeOnTheScreen();
+  });
+
+  it('shows the arrivals when their button is pressed', async () => {
+    const {eventLog} = await openScrolledList();
+    await changeServer(() => eventLog.addEvent({message: 'Loading dock'}));
+
+    await pressButton('1 new event');
+
+    expect(listRowTexts(SOURCE_NAME)[0]).toBe('Loading dock');
+    expect(screen.queryByText('1 new event')).toBeNull();
+  });
+
+  it('shows the arrivals after scrolling back to the top', async () => {
+    const {eventLog} = await openScrolledList();
+    await changeServer(() => eventLog.addEvent({message: 'Loading dock'}));
+
+    await scrollEventList(0);
+
+    expect(listRowTexts(SOURCE_NAME)[0]).toBe('Loading dock');
+  });
+
+  it("still shows another operator's acknowledgement", async () => {
+    const {eventLog} = await openEvents({
+      seedEvents(log) {
+        log.addEvents(30);
+        log.addAlarm();
+      },
+    });
+    await scrollEventList(ROW_HEIGHT);
+
+    await changeServer(() => eventLog.acknowledgeAlarm('31', 'Night desk'));
+
+    expect(screen.getByText(/^Acknowledged by Night desk/)).toBeOnTheScreen();
+    expect(screen.queryByText(/new event/)).toBeNull();
+  });
+
+  it('moves no row under a finger', async () => {
+    const {eventLog} = await openEvents({seedEvents: log => log.addAlarm()});
+
+    fireEvent(screen.getByTestId('event-list'), 'touchStart');
+    await changeServer(() => eventLog.addAlarm({message: 'Loading dock'}));
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(['Front lobby · Critical']);
+  });
+
+  it('shows the arrivals shortly after the finger lifts', async () => {
+    const {eventLog} = await openEvents({seedEvents: log => log.addAlarm()});
+    fireEvent(screen.getByTestId('event-list'), 'touchStart');
+    await changeServer(() => eventLog.addAlarm({message: 'Loading dock'}));
+
+    fireEvent(screen.getByTestId('event-list'), 'touchEnd');
+    await advanceTime(2000);
+
+    expect(listRowTexts(SOURCE_NAME)[0]).toBe('Loading dock · Critical');
+  });
+});
+
+describe('Events list under load', () => {
+  it('commits at most 10 times a second at 50 events a second', async () => {
+    const handleCommit = jest.fn();
+    const {GroupedList} = groupedListModule;
+    jest.spyOn(groupedListModule, 'GroupedList').mockImplementation(props => (
+      <Profiler id="list" onRender={handleCommit}>
+        <GroupedList {...props} />
+      </Profiler>
+    ));
+    const {eventLog} = await openEvents({
+      seedEvents: log => log.addEvents(500),
+    });
+    handleCommit.mockClear();
+
+    for (let eventIndex = 0; eventIndex < 100; eventIndex++) {
+      eventLog.addEvents(1);
+      await advanceTime(20);
+    }
+
+    expect(handleCommit).toHaveBeenCalled();
+    expect(handleCommit.mock.calls.length).toBeLessThanOrEqual(20);
+  });
+
+  it('renders only the row of an arrival', async () => {
+    const {eventLog} = await openEvents({
+      seedEvents: log => log.addEvents(500),
+    });
+    const getSubtitle = jest.spyOn(eventPresentation, 'getEventSubtitle');
+    const mountedSources = listRowTexts(SOURCE_NAME);
+
+    await changeServer(() => eventLog.addEvents(1));
+
+    const renderedSources = getSubtitle.mock.calls.map(
+      ([, event]) => event.message,
+    );
+    expect(renderedSources).toContain('Door 501');
+    expect(mountedSources).not.toHaveLength(0);
+    expect(
+      renderedSources.filter(source => mountedSources.includes(source)),
+    ).toEqual([]);
+  });
+});
+
+describe('Event filters', () => {
+  it('applies the alarm filter to the list and to arrivals', async () => {
+    const {eventLog} = await openEvents({
+      seedEvents(log) {
+        log.addAlarm({message: 'Door 1'});
+        log.addEvent({message: 'Door 2'});
+      },
+    });
+
+    await pressButton('Alarms 1');
+    await changeServer(() => {
+      eventLog.addEvent({message: 'Door 3'});
+      eventLog.addAlarm({message: 'Door 4'});
+    });
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual([
+      'Door 4 · Critical',
+      'Door 1 · Critical',
+    ]);
+  });
+
+  it('finds matches that are older than the cached events', async () => {
+    await openEvents({
+      seedEvents(eventLog) {
+        eventLog.addAlarm({time: '2027-01-01T08:00:00.000Z'});
+        eventLog.addEvents(500);
+      },
+    });
+
+    await pressButton('Alarms 1');
+    await advanceTime();
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(['Front lobby · Critical']);
+  });
+
+  it('does not undo an acknowledgement with a slow response', async () => {
+    const {server, eventLog} = await openEvents({
+      seedEvents(log) {
+        log.addAlarm({time: '2027-01-01T08:00:00.000Z'});
+        log.addEvents(500);
+      },
+    });
+    const sendResponses = delayResponses(
+      server,
+      'GET /events',
+      eventLog.getPage,
+    );
+    await pressButton('Alarms 1');
+
+    await changeServer(() => {
+      eventLog.acknowledgeAlarm('1', 'Night desk');
+      eventLog.addAlarm({message: 'Loading dock'});
+    });
+    await sendResponses();
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(['Loading dock · Critical']);
+  });
+
+  it('filters by several types', async () => {
+    await openEvents({
+      seedEvents(eventLog) {
+        eventLog.addEvent({message: 'Door 1', type: 'DoorLocked'});
+        eventLog.addEvent({message: 'Door 2', type: 'DoorClosed'});
+        eventLog.addEvent({message: 'Door 3', type: 'DoorUnlocked'});
+      },
+    });
+
+    await pressButton('Type');
+    fireEvent.press(screen.getByLabelText('Door locked'));
+    fireEvent.press(screen.getByLabelText('Door unlocked'));
+    await pressButton('Done');
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 3', 'Door 1']);
+    expect(screen.getByText('2 types')).toBeOnTheScreen();
+  });
+
+  it('filters by a source that is found by name', async () => {
+    await openEvents({
+      seedEvents(eventLog, server) {
+        server.respond(
+          'GET /event-sources',
+          buildPage([{id: 'd2', type: 'door', name: 'Cafétéria'}]),
+        );
+        eventLog.addEvent({message: 'Door 1', sourceId: 'd1'});
+        eventLog.addEvent({message: 'Door 2', sourceId: 'd2'});
+      },
+    });
+
+    await pressButton('Source');
+    fillField('Search sources', 'cafet');
+    fireEvent.press(screen.getByRole('radio', {name: 'Cafétéria'}));
+    await advanceTime();
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 2']);
+  });
+
+  describe('by time', () => {
+    async function openTimeFilter() {
+      await openEvents({
+        seedEvents(eventLog) {
+          eventLog.addEvent({
+            message: 'Door 1',
+            time: '2027-01-10T17:00:59.000Z',
+          });
+          eventLog.addEvent({
+            message: 'Door 2',
+            time: '2027-01-10T17:01:00.000Z',
+          });
+          eventLog.addEvent({
+            message: 'Door 3',
+            time: '2027-01-11T08:00:00.000Z',
+          });
+          eventLog.addEvent({message: 'Door 4'});
+        },
+      });
+      await pressButton('Time');
+    }
+
+    it.each([
+      ['Last hour', ['Door 4']],
+      ['Today', ['Door 4', 'Door 3']],
+      ['Yesterday', ['Door 2', 'Door 1']],
+    ])('applies the preset "%s"', async (preset, expectedRows) => {
+      await openTimeFilter();
+
+      await pressButton(preset);
+
+      expect(listRowTexts(SOURCE_NAME)).toEqual(expectedRows);
+    });
+
+    it('includes the last minute of a custom range', async () => {
+      await openTimeFilter();
+
+      await pickDateTime('End date', '2027-01-10');
+      await pickDateTime('End time', '17:00');
+      await pressButton('Apply range');
+
+      expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 1']);
+      expect(screen.getByText('Until 10 Jan 2027, 17:00')).toBeOnTheScreen();
+    });
+
+    it('refuses a range that ends before it starts', async () => {
+      await openTimeFilter();
+
+      await pickDateTime('Start date', '2027-01-10');
+      await pickDateTime('End date', '2027-01-09');
+
+      expect(screen.getByText('The end is before the start')).toBeOnTheScreen();
+      expect(screen.getByRole('button', {name: 'Apply range'})).toBeDisabled();
+    });
+  });
+
+  it('clears the filters from the empty state', async () => {
+    await openEvents({seedEvents: eventLog => eventLog.addEvents(1)});
+    await pressButton('Alarms');
+
+    await pressButton('Clear filters');
+
+    expect(screen.getByText('Door 1')).toBeOnTheScreen();
+  });
+});
