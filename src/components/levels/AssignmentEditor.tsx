@@ -17,12 +17,12 @@ import {
   DiscardGuard,
   EmptyState,
   GroupedList,
-  IconButton,
   NoResultsState,
   SearchField,
 } from '../common';
 import {DetailScreen, FixedContent} from '../layout';
 import {AssignmentFooter} from './AssignmentFooter';
+import {SelectAllButton} from './SelectAllButton';
 import {usePendingAssignments} from './usePendingAssignments';
 
 const VIEWS = ['all', 'assigned', 'changed'] as const;
@@ -42,10 +42,11 @@ export function AssignmentEditor({levelId, initialView}: Props) {
   const [view, setView] = useState(initialView);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText);
-  const cardSearch = useCardSearch({
-    search,
+  const filter = {
+    search: search.trim() || undefined,
     accessLevelId: view === 'assigned' ? levelId : undefined,
-  });
+  };
+  const cardSearch = useCardSearch(filter);
 
   const {changedCards, isChecked} = selection;
   const listedCards =
@@ -82,20 +83,15 @@ export function AssignmentEditor({levelId, initialView}: Props) {
       actions={
         canAssign &&
         view !== 'changed' && (
-          <IconButton
-            icon="checklist"
-            variant={areAllChecked ? 'selected' : 'secondary'}
-            label={t(
-              areAllChecked
-                ? 'levels.assignment.clearListed'
-                : 'levels.assignment.selectListed',
-            )}
+          <SelectAllButton
+            filter={filter}
+            areAllChecked={areAllChecked}
             isDisabled={
               listedCards.length === 0 ||
               cardSearch.isOutdated ||
               search !== searchText
             }
-            onPress={() => selection.setCards(listedCards, !areAllChecked)}
+            onChange={selection.setCards}
           />
         )
       }

@@ -49,6 +49,8 @@ export function usePendingAssignments(levelId: string) {
       [levelId],
     ),
     setCards: (cards: Card[], isAssigned: boolean) =>
-      setPending(setAssignments(pending, levelId, cards, isAssigned)),
+      setPending(current =>
+        setAssignments(current, levelId, cards, isAssigned),
+      ),
   };
 }

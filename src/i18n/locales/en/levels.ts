@@ -121,6 +121,7 @@ export const levels = {
     removed: 'Lose the level',
     selectListed: 'Select the listed cards',
     clearListed: 'Clear the listed cards',
+    firstOnly: 'Applied to the first {{cardCount, number}} cards',
     selectCards: 'Select or clear cards',
     add_one: 'Assign to {{count, number}} card',
     add_other: 'Assign to {{count, number}} cards',

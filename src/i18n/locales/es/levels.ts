@@ -123,6 +123,7 @@ export const levels = {
     removed: 'Pierden el nivel',
     selectListed: 'Marcar las tarjetas listadas',
     clearListed: 'Desmarcar las tarjetas listadas',
+    firstOnly: 'Aplicado a las primeras {{cardCount, number}} tarjetas',
     selectCards: 'Marque o desmarque tarjetas',
     add_one: 'Asignar a {{count, number}} tarjeta',
     add_other: 'Asignar a {{count, number}} tarjetas',

@@ -125,6 +125,7 @@ export const levels = {
     removed: 'Perdent le niveau',
     selectListed: 'Cocher les badges listés',
     clearListed: 'Décocher les badges listés',
+    firstOnly: 'Appliqué aux {{cardCount, number}} premiers badges',
     selectCards: 'Cochez ou décochez des badges',
     add_one: 'Attribuer à {{count, number}} badge',
     add_other: 'Attribuer à {{count, number}} badges',

@@ -1,0 +1,245 @@
+import {act, screen} from '@testing-library/react-native';
+import {AxiosError} from 'axios';
+import type {CardImport, ImportRow} from '../../src/api/cardImports';
+import type {Schemas} from '../../src/api/types';
+import {FakeProblem} from '../support/fakeServer';
+import {renderAppWithLevels} from '../support/levelFixtures';
+import {advanceTime, openArea, pressButton} from '../support/renderApp';
+
+const IMPORT_ROUTE = 'POST /card-imports';
+/** A byte order mark, then a byte that is not UTF-8. */
+const FILE_BYTES = [0xef, 0xbb, 0xbf, 0xe9];
+
+function buildRow(
+  rowNumber: number,
+  ...problems: Schemas['ImportProblem'][]
+): ImportRow {
+  return {
+    rowNumber,
+    number: '0042',
+    firstName: 'Mei',
+    lastName: 'Lin',
+    validFrom: null,
+    expiresOn: null,
+    accessLevels: [],
+    problems,
+  };
+}
+
+function buildPreview(
+  rows: ImportRow[],
+  overrides: Partial<CardImport> = {},
+): CardImport {
+  return {
+    rows,
+    rowCount: rows.length,
+    problemRowCount: rows.filter(({problems}) => problems.length > 0).length,
+    importedCount: 0,
+    ignoredHeaders: [],
+    ...overrides,
+  };
+}
+
+async function openImport() {
+  const app = await renderAppWithLevels();
+  app.services.documentPicker.pickCsvFile.mockResolvedValue({
+    name: 'starters.csv',
+    content: new Uint8Array(FILE_BYTES).buffer,
+  });
+  await openArea('Cards');
+  await pressButton('Import cards');
+  return app;
+}
+
+async function previewFile(preview = buildPreview([buildRow(2)])) {
+  const app = await openImport();
+  app.server.respond(IMPORT_ROUTE, ({params}) => ({
+    ...preview,
+    importedCount: params.dryRun === 'true' ? 0 : preview.rowCount,
+  }));
+  await pressButton('Choose file');
+  return app;
+}
+
+describe('choosing a file', () => {
+  it('stays on the explanation of the columns after a cancellation', async () => {
+    const {services} = await openImport();
+    services.documentPicker.pickCsvFile.mockResolvedValue(null);
+
+    await pressButton('Choose file');
+
+    expect(screen.getByText('Required columns')).toBeOnTheScreen();
+  });
+
+  it('sends its bytes unchanged, as a dry run', async () => {
+    const {server} = await previewFile();
+
+    expect(
+      server
+        .listRequests(IMPORT_ROUTE)
+        .map(({params, body}) => [
+          params.dryRun,
+          [...new Uint8Array(body as ArrayBuffer)],
+        ]),
+    ).toEqual([['true', FILE_BYTES]]);
+  });
+
+  it('refuses one over 5 MB without a request', async () => {
+    const {server, services} = await openImport();
+    services.documentPicker.pickCsvFile.mockResolvedValue({
+      name: 'all.csv',
+      content: null,
+    });
+
+    await pressButton('Choose file');
+
+    expect(screen.getByText('The file is larger than 5 MB')).toBeOnTheScreen();
+    expect(server.listRequests(IMPORT_ROUTE)).toEqual([]);
+  });
+
+  it('reports one that cannot be read', async () => {
+    const {services} = await openImport();
+    services.documentPicker.pickCsvFile.mockRejectedValue(new Error('ENOENT'));
+
+    await pressButton('Choose file');
+
+    expect(screen.getByText('The file could not be read')).toBeOnTheScreen();
+  });
+
+  it.each<[Schemas['ProblemCode'], Partial<Schemas['Problem']>, string]>([
+    ['IMPORT_NOT_UTF8', {rowNumber: 7}, 'Row 7 is not UTF-8 text'],
+    ['IMPORT_TOO_MANY_ROWS', {}, 'The file has more than 20,000 rows'],
+    [
+      'IMPORT_COLUMNS_MISSING',
+      {columns: ['number', 'lastName']},
+      'Missing columns: Card number, Last name',
+    ],
+  ])('explains the refusal %s', async (code, extensions, expectedText) => {
+    const {server} = await openImport();
+    server.refuse(IMPORT_ROUTE, code, extensions);
+
+    await pressButton('Choose file');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('import preview', () => {
+  const problemRow = buildRow(14, {
+    code: 'duplicateNumber',
+    column: 'number',
+    value: '0042',
+    firstRowNumber: 2,
+  });
+
+  it("names a problem's row and cause", async () => {
+    await previewFile(buildPreview([buildRow(2), problemRow]));
+
+    expect(screen.getByText('Row 14')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Card number 0042 is also in row 2.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no import while a row has a problem', async () => {
+    await previewFile(buildPreview([buildRow(2), problemRow]));
+
+    expect(screen.queryByRole('button', {name: /^Import \d/})).toBeNull();
+    expect(
+      screen.getByRole('button', {name: 'Choose another file'}),
+    ).toBeEnabled();
+  });
+
+  it('names the ignored columns', async () => {
+    await previewFile(
+      buildPreview([buildRow(2)], {ignoredHeaders: ['PIN', 'Desk']}),
+    );
+
+    expect(screen.getByText('PIN, Desk')).toBeOnTheScreen();
+  });
+
+  it('virtualizes 1,000 problem rows and says that there are more', async () => {
+    const rows = Array.from({length: 1000}, (_, index) => ({
+      ...problemRow,
+      rowNumber: index + 2,
+    }));
+
+    await previewFile(
+      buildPreview(rows, {rowCount: 20_000, problemRowCount: 20_000}),
+    );
+
+    expect(
+      screen.getByText('20,000 rows with problems · first 1,000 shown'),
+    ).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Row \d/).length).toBeLessThan(60);
+  });
+
+  it('imports with the date order that the operator chose', async () => {
+    const {server} = await previewFile(
+      buildPreview([
+        buildRow(2, {
+          code: 'ambiguousDate',
+          column: 'expiresOn',
+          value: '03/04/2028',
+        }),
+      ]),
+    );
+    server.respond(IMPORT_ROUTE, buildPreview([buildRow(2)]));
+
+    await pressButton('March 4 (month first)');
+    await pressButton('Import 1 card');
+
+    expect(server.listRequests(IMPORT_ROUTE).slice(1)).toMatchObject([
+      {params: {dryRun: 'true', dateOrder: 'monthFirst'}},
+      {params: {dryRun: 'false', dateOrder: 'monthFirst'}},
+    ]);
+  });
+});
+
+describe('importing', () => {
+  const numberInUse = buildPreview([
+    buildRow(2, {code: 'numberInUse', column: 'number', value: '0042'}),
+  ]);
+
+  async function importWithFailure(error: unknown) {
+    const {server} = await previewFile();
+    server.respond(IMPORT_ROUTE, ({params}) =>
+      params.dryRun === 'true' ? numberInUse : Promise.reject(error),
+    );
+    await pressButton('Import 1 card');
+  }
+
+  it('reports the number of imported cards', async () => {
+    await previewFile(buildPreview([buildRow(2), buildRow(3)]));
+
+    await pressButton('Import 2 cards');
+
+    expect(screen.getByText('2 cards imported')).toBeOnTheScreen();
+  });
+
+  it('shows a problem that arose after the preview', async () => {
+    await importWithFailure(new FakeProblem('IMPORT_HAS_PROBLEMS'));
+
+    expect(screen.getByText('Nothing was imported')).toBeOnTheScreen();
+    expect(screen.getByText('Card number in use: 0042.')).toBeOnTheScreen();
+  });
+
+  it('does not claim a failure when the response is lost', async () => {
+    await importWithFailure(
+      new AxiosError('Network Error', AxiosError.ERR_NETWORK),
+    );
+
+    expect(
+      screen.getByText('Import sent, result unconfirmed'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    const {server} = await previewFile();
+
+    act(() => server.setIsReachable(false));
+    await advanceTime();
+
+    expect(screen.getByRole('button', {name: 'Import 1 card'})).toBeDisabled();
+  });
+});
