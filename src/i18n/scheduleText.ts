@@ -1,10 +1,11 @@
-import type {Locale} from 'date-fns/locale';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import type {Schedule} from '../api/accessPoints';
 import type {Schemas} from '../api/types';
+import type {Formatter} from './formatter';
 import {useFormatter} from './useFormatter';
 
+type DateLocale = Formatter['dateLocale'];
 type Interval = Schemas['ScheduleInterval'];
 
 const WEEKDAYS: Schemas['Weekday'][] = [
@@ -30,7 +31,7 @@ const MIN_RANGE_DAY_COUNT = 3;
 /** "on weekdays, 08:00 to 18:00", to stand inside a sentence. */
 export function describeSchedule(
   t: TFunction,
-  dateLocale: Locale,
+  dateLocale: DateLocale,
   {intervals}: Schedule,
 ): string {
   const wholeDays = intervals.filter(isWholeDay).flatMap(({days}) => days);
@@ -75,7 +76,7 @@ function describeHours(t: TFunction, interval: Interval): string {
 
 function describeDays(
   t: TFunction,
-  dateLocale: Locale,
+  dateLocale: DateLocale,
   interval: Interval,
 ): string {
   const days = WEEKDAYS.filter(day => interval.days.includes(day));
