@@ -56,6 +56,8 @@ test('lock screen and session end', async ({app, page}) => {
   await expect(app.getText('Connected')).toBeVisible();
   await page.clock.fastForward('14:05');
   await expect(app.getButton('Stay signed in')).toBeVisible();
+  // The jump of the clock times the socket out.
+  await expect(page.getByText('Connected')).toBeVisible();
   await captureScreenshot(page, 'session-warning');
 
   await page.clock.fastForward('01:00');

@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    alignItems: 'center',
+    // On a tablet the banner leaves the screen's title visible.
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   banner: {
