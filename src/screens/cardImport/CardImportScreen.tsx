@@ -4,7 +4,7 @@ import {
   ImportGuide,
   ImportPreview,
 } from '../../components/cardImport';
-import {EmptyState} from '../../components/common';
+import {Button, EmptyState} from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useCardImport} from '../../queries/cardImports';
@@ -19,17 +19,17 @@ export function CardImportScreen({
 
   if (result) {
     return (
-      <DetailScreen title={t('cardImport.title')} isEditor>
+      <DetailScreen
+        title={t('cardImport.title')}
+        isEditor
+        footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      >
         <ScrollContent>
           <EmptyState
             icon="checkCircle"
             tone="secure"
             title={t('cardImport.done.title', {count: result.importedCount})}
             message={t('cardImport.done.message')}
-            action={{
-              label: t('common.done'),
-              onPress: () => navigation.goBack(),
-            }}
           />
         </ScrollContent>
       </DetailScreen>

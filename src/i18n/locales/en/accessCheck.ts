@@ -29,7 +29,7 @@ export const accessCheck = {
   searchDoors: 'Search doors and floors',
   currentTime: 'Now',
   chosenTime: 'When',
-  useCurrentTime: 'Check now',
+  useCurrentTime: 'Use current time',
   date: 'Date',
   time: 'Time',
   note: 'The answer uses the card and its levels as they are today. It does not check a PIN.',

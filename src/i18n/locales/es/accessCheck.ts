@@ -32,7 +32,7 @@ export const accessCheck = {
   searchDoors: 'Buscar puertas y plantas',
   currentTime: 'Ahora',
   chosenTime: 'Cuándo',
-  useCurrentTime: 'Comprobar ahora',
+  useCurrentTime: 'Usar la hora actual',
   date: 'Fecha',
   time: 'Hora',
   note: 'La respuesta usa la tarjeta y sus niveles tal como están hoy. No comprueba el PIN.',

@@ -33,7 +33,7 @@ export const accessCheck = {
   searchDoors: 'Porte ou étage',
   currentTime: 'Maintenant',
   chosenTime: 'Quand',
-  useCurrentTime: 'Vérifier maintenant',
+  useCurrentTime: 'Heure actuelle',
   date: 'Date',
   time: 'Heure',
   note: 'La réponse s’appuie sur le badge et ses niveaux tels qu’ils sont aujourd’hui. Elle ne vérifie pas le code PIN.',

@@ -1,0 +1,163 @@
+import type {Route} from '@playwright/test';
+import {expect, test} from '../e2e/support/fixtures';
+import {
+  chooseCsvFile,
+  createCard,
+  createLevel,
+} from '../e2e/support/levelSteps';
+import {captureScreenshot} from './captureScreenshot';
+
+test('access levels', async ({app, api, page, context}) => {
+  const leaveScreen = () =>
+    app
+      .getButton(/^(Back|Close)$/)
+      .last()
+      .click();
+  await app.signIn();
+  await app.openArea('Levels');
+  await expect(app.getButton(/^Engineering/)).toBeVisible();
+  await captureScreenshot(page, 'levels');
+
+  await page.getByRole('searchbox').fill('Rooftop');
+  await captureScreenshot(page, 'levels-no-results');
+
+  await page.getByRole('searchbox').clear();
+  const levelRequest = new Promise<Route>(resolve =>
+    page.route('**/access-levels/*', resolve, {times: 1}),
+  );
+  await app.getButton(/^Security/).click();
+  await captureScreenshot(page, 'level-loading');
+
+  await (await levelRequest).abort();
+  await captureScreenshot(page, 'level-error');
+
+  await app.getButton('Try again').click();
+  await expect(app.getField('Name')).toBeVisible();
+  await captureScreenshot(page, 'level-editor-large');
+
+  await leaveScreen();
+  await app.getButton(/^Engineering/).click();
+  await expect(app.getField('Name')).toHaveValue('Engineering');
+  await captureScreenshot(page, 'level-editor');
+
+  await app
+    .getButton(/^Schedule for/)
+    .first()
+    .click();
+  await captureScreenshot(page, 'level-schedule');
+
+  await app.confirmSheet('Remove from level');
+  const {items} = await (await api.get('/access-levels')).json();
+  const levelPath = `/access-levels/${items.find(({name}: {name: string}) => name === 'Engineering').id}`;
+  const {name, revision, entries} = await (await api.get(levelPath)).json();
+  await api.put(levelPath, {
+    data: {
+      name,
+      revision,
+      entries: [
+        ...entries,
+        {targetType: 'door', targetId: 'd10', scheduleId: 'cleaning'},
+      ],
+    },
+  });
+  await app.getButton('Review changes').click();
+  await captureScreenshot(page, 'level-conflict');
+
+  await app.confirmSheet('Discard my changes');
+  await app.getButton('Delete level').click();
+  await captureScreenshot(page, 'level-in-use');
+
+  await app.confirmSheet('Show the cards');
+  await page.getByRole('checkbox').nth(1).click();
+  await app.getButton('All cards').click();
+  await page.getByRole('checkbox', {checked: false}).nth(2).click();
+  await captureScreenshot(page, 'level-cards');
+
+  await app.getButton(/^Changes/).click();
+  await app.getButton(/Remove from 1 card/).click();
+  await captureScreenshot(page, 'level-cards-confirmation');
+
+  await app.confirmSheet(/Remove from 1 card/);
+  await expect(app.getField('Name')).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.getButton('Add doors')).toBeHidden();
+  await captureScreenshot(page, 'level-offline');
+
+  await context.setOffline(false);
+  await leaveScreen();
+  await app.getButton('Add access level').click();
+  await expect(app.getText(/^Engineering now has/)).toBeHidden();
+  await app.getButton('Save level').click();
+  await captureScreenshot(page, 'level-invalid');
+
+  await app.getButton('Add floors').click();
+  await page
+    .getByRole('checkbox', {name: /Engineering/})
+    .first()
+    .click();
+  await captureScreenshot(page, 'level-floor-picker');
+});
+
+test('access check and card history', async ({app, api, page, simulator}) => {
+  await createCard(api, '7001', 'Ada Lindqvist', [
+    await createLevel(api, 'Data center', 'd12', 'office-hours'),
+  ]);
+  await simulator.post('/swipes', {data: {doorId: 'd10', cardNumber: '7001'}});
+  await app.signIn();
+  await app.openArea('Cards');
+  await page.getByRole('searchbox').fill('Ada Lindqvist');
+  await app.getButton(/7001/).click();
+  await app.getButton(/^History/).click();
+  await expect(app.getButton(/^Card created/)).toBeVisible();
+  await captureScreenshot(page, 'card-history');
+
+  await app.getButton('Back').click();
+  await app.getButton(/^Check access/).click();
+  await captureScreenshot(page, 'access-check-start');
+
+  await app.getButton('Choose a door or floor').click();
+  await app.getSheet().getByRole('searchbox').fill('room');
+  await captureScreenshot(page, 'access-check-door');
+
+  await page.getByRole('radio', {name: 'Server room'}).click();
+  await expect(app.getSheet()).toBeHidden();
+  await app.pickDateTime('Date', '2027-07-05');
+  await app.pickDateTime('Time', '09:30');
+  await expect(app.getText('Opens')).toBeVisible();
+  await captureScreenshot(page, 'access-check-granted');
+
+  await app.pickDateTime('Time', '19:30');
+  await expect(app.getText('Does not open')).toBeVisible();
+  await captureScreenshot(page, 'access-check-denied');
+});
+
+test('card import', async ({app, page}) => {
+  const header =
+    'Card number,First name,Last name,Expires,Access levels,Desk\n';
+  await app.signIn('hr');
+  await app.openArea('Cards');
+  await app.getButton('Import cards').click();
+  await captureScreenshot(page, 'import-guide');
+
+  await chooseCsvFile(page, 'Badge,Name\n7001,Ada');
+  await expect(app.getText(/^Missing columns/)).toBeVisible();
+  await captureScreenshot(page, 'import-refused');
+
+  await chooseCsvFile(
+    page,
+    `${header}7001,Ada,Lindqvist,03/04/2028,All staff\n1.23E+19,Omar,Haddad,,Enginering\n07001,Grace,,,\n7004,Tomás,Vidal,2028-12-31,All staff`,
+  );
+  await expect(app.getText('3 rows need fixing')).toBeVisible();
+  await captureScreenshot(page, 'import-problems');
+
+  await chooseCsvFile(
+    page,
+    `${header}7001,Ada,Lindqvist,2028-04-03,All staff\n7002,Omar,Haddad,,All staff;Engineering\n7003,Grace,Okoye,,`,
+  );
+  await expect(app.getText('Ready to import')).toBeVisible();
+  await captureScreenshot(page, 'import-ready');
+
+  await app.getButton('Import 3 cards').click();
+  await expect(app.getText('3 cards imported')).toBeVisible();
+  await captureScreenshot(page, 'import-done');
+});
