@@ -7,7 +7,7 @@ export async function listLockdowns(api: ApiClient) {
 
 export async function startLockdown(api: ApiClient, siteId: string) {
   const request: Schemas['LockdownRequest'] = {siteId};
-  await api.post('/lockdowns', request);
+  return (await api.post<Schemas['Lockdown']>('/lockdowns', request)).data;
 }
 
 export async function endLockdown(api: ApiClient, lockdownId: string) {

@@ -1,4 +1,9 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {hasErrorCode} from '../api/apiError';
 import {listSites} from '../api/equipment';
@@ -48,28 +53,39 @@ export function useLockdownTargets(siteId: string) {
 
 export function useStartLockdown() {
   const api = useApi();
-  return useLockdownMutation(siteId => startLockdown(api, siteId));
-}
-
-export function useEndLockdown() {
-  const api = useApi();
-  return useLockdownMutation(lockdownId =>
-    endLockdown(api, lockdownId).catch(error => {
-      // NOT_FOUND means that another operator ended it first.
-      if (!hasErrorCode(error, 'NOT_FOUND')) {
-        throw error;
-      }
-    }),
-  );
-}
-
-function useLockdownMutation(mutationFn: (id: string) => Promise<void>) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
-    // Not awaited: the socket message normally precedes the response.
-    onSuccess: () => {
-      reloadQueries(queryClient, {queryKey: LOCKDOWN_LIST.queryKey});
-    },
+    mutationFn: (siteId: string) => startLockdown(api, siteId),
+    onSuccess: lockdown => recordLockdownChange(queryClient, lockdown, true),
   });
+}
+
+export function useEndLockdown(lockdown: Lockdown) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      endLockdown(api, lockdown.id).catch(error => {
+        // NOT_FOUND means that another operator ended it first.
+        if (!hasErrorCode(error, 'NOT_FOUND')) {
+          throw error;
+        }
+      }),
+    onSuccess: () => recordLockdownChange(queryClient, lockdown, false),
+  });
+}
+
+function recordLockdownChange(
+  queryClient: QueryClient,
+  lockdown: Lockdown,
+  isActive: boolean,
+): void {
+  const {queryKey} = LOCKDOWN_LIST;
+  queryClient.setQueryData<Lockdown[]>(queryKey, (lockdowns = []) =>
+    applyLockdownMessages(lockdowns, [
+      {kind: 'lockdown', ...lockdown, isActive},
+    ]),
+  );
+  // A lockdown has no revision, and a slow response may predate another operator's change.
+  reloadQueries(queryClient, {queryKey});
 }

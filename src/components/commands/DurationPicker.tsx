@@ -31,6 +31,7 @@ export function DurationPicker({text, onChangeText}: Props) {
         <View style={styles.stepper}>
           <IconButton
             icon="minus"
+            variant="selected"
             label={t('commands.duration.decrease')}
             isDisabled={minuteCount === MIN_UNLOCK_MINUTES}
             onPress={() => stepDuration(-1)}
@@ -50,6 +51,7 @@ export function DurationPicker({text, onChangeText}: Props) {
           />
           <IconButton
             icon="add"
+            variant="selected"
             label={t('commands.duration.increase')}
             isDisabled={minuteCount === MAX_UNLOCK_MINUTES}
             onPress={() => stepDuration(1)}

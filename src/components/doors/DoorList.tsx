@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   listAttentionDoors,
@@ -6,12 +7,14 @@ import {
   type Door,
 } from '../../domain/doors';
 import {useArea} from '../../navigation/areaContext';
-import {GroupedList} from '../common';
+import {GroupedList, type ListCell} from '../common';
 import {DoorRow} from './DoorRow';
 import {useOpenDoor} from './useOpenDoor';
 
 type Props = {
   doors: Door[];
+  /** Identifies the search and filter. A change scrolls to the top. */
+  criteriaKey: string;
   /** Null while a press opens the door rather than selects it. */
   selectedIds: ReadonlySet<string> | null;
   /** Absent for an operator who may not command doors. */
@@ -23,6 +26,7 @@ type Props = {
 /** Only the need for attention moves a row: a swipe unlocks a door for seconds, and must not reorder the list under a finger. */
 export function DoorList({
   doors,
+  criteriaKey,
   selectedIds,
   onToggleSelection,
   onRefresh,
@@ -35,8 +39,14 @@ export function DoorList({
     selectedRoute?.name === 'DoorDetail' && selectedRoute.params.doorId;
   const attentionDoors = listAttentionDoors(doors);
 
+  const listRef = useRef<FlashListRef<ListCell<Door>>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [criteriaKey]);
+
   return (
     <GroupedList
+      ref={listRef}
       sections={[
         {key: 'attention', title: t('doors.attention'), items: attentionDoors},
         {

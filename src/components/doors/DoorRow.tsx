@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import type {Door} from '../../domain/doors';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -9,6 +10,8 @@ import {CommandRow} from '../commands';
 import {IconBadge, StatusPill} from '../common';
 import {CountdownPill} from './CountdownPill';
 import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
+
+const MIN_WIDTH_WITH_ICON = 350;
 
 type Props = {
   door: Door;
@@ -25,18 +28,24 @@ export const DoorRow = memo(
     const {formatRecentTime} = useFormatter();
     const command = useTargetCommand('door', door.id);
     useServerTime();
+    const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
     const isSelectable = isSelected !== undefined;
+    const details = joinDetails(
+      door.siteName,
+      formatRecentTime(door.updatedAt),
+    );
+    // The countdown of a timed unlock already says that it is an override.
+    const isOverrideShown = door.isOverridden && door.unlockUntil === null;
 
     return (
       <CommandRow
         command={command}
         title={door.name}
-        subtitle={joinDetails(
-          door.siteName,
-          formatRecentTime(door.updatedAt),
-          door.isOverridden && t('doors.overridden'),
-        )}
+        subtitle={
+          isOverrideShown ? `${details}\n${t('doors.overridden')}` : details
+        }
         leading={
+          hasRoomForIcon &&
           !isSelectable && (
             <IconBadge {...APPEARANCE_BY_DOOR_STATE[door.state]} />
           )

@@ -15,15 +15,18 @@ export function CabRow({cab, isHighlighted, onPress}: Props) {
   const {t} = useTranslation();
   const summary = summarizeFloors(t, cab.floors);
   const overriddenCount = cab.floors.filter(floor => floor.isOverridden).length;
+  const details = joinDetails(
+    cab.siteName,
+    t('elevators.floorCount', {count: cab.floors.length}),
+  );
   return (
     <ListRow
       title={cab.name}
-      subtitle={joinDetails(
-        cab.siteName,
-        t('elevators.floorCount', {count: cab.floors.length}),
-        overriddenCount > 0 &&
-          t('elevators.overriddenCount', {count: overriddenCount}),
-      )}
+      subtitle={
+        overriddenCount > 0
+          ? `${details}\n${t('elevators.overriddenCount', {count: overriddenCount})}`
+          : details
+      }
       leading={<IconBadge icon="elevator" tone={summary.tone} />}
       trailing={<StatusPill {...summary} />}
       isHighlighted={isHighlighted}

@@ -12,7 +12,7 @@ export function EndLockdownButton({lockdown}: {lockdown: Lockdown}) {
   const {t} = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isOnline = useIsOnline();
-  const endMutation = useEndLockdown();
+  const endMutation = useEndLockdown(lockdown);
 
   if (!useIsPermitted('lockdown.end')) {
     return (
@@ -45,7 +45,7 @@ export function EndLockdownButton({lockdown}: {lockdown: Lockdown}) {
         isConfirmDisabled={!isOnline}
         onConfirm={() => {
           setIsSheetVisible(false);
-          endMutation.mutate(lockdown.id);
+          endMutation.mutate();
         }}
       />
     </>

@@ -95,8 +95,7 @@ export function DoorListScreen({
       </FixedContent>
       {query.data ? (
         <DoorList
-          // A new key starts the list at its top.
-          key={filter}
+          criteriaKey={`${filter} ${search}`}
           doors={visibleDoors}
           selectedIds={selectedIds}
           onToggleSelection={mayControl ? toggleSelection : undefined}

@@ -29,7 +29,7 @@ export function LockdownScreen({
     return (
       <DetailScreen title={t('lockdown.title')}>
         <ScrollContent>
-          {query.data && !query.isFetching ? (
+          {query.data ? (
             <EmptyState
               icon="shieldCheck"
               tone="secure"
