@@ -1,0 +1,101 @@
+import {getServerDoor, openDoor, selectDoors} from './support/equipmentSteps';
+import {expect, test} from './support/fixtures';
+
+test('check 3: an unlocked door shows as unlocked', async ({
+  app,
+  page,
+  api,
+}) => {
+  await app.signIn('guard');
+  await openDoor(app, page, 'Server room');
+  await expect(app.getText('Locked').last()).toBeVisible();
+
+  await app.getButton('Unlock').click();
+  await app.confirmSheet('Unlock');
+
+  await expect(app.getText('Schedule overridden')).toBeVisible();
+  await expect(app.getText('Unlocked').last()).toBeVisible();
+  expect(await getServerDoor(api, 'd12')).toMatchObject({state: 'unlocked'});
+});
+
+test('check 4: a command without a confirmation becomes unconfirmed', async ({
+  app,
+  page,
+  simulator,
+}) => {
+  await simulator.patch('/settings', {data: {isConfirmationEnabled: false}});
+  await app.signIn('guard');
+  await openDoor(app, page, 'Server room');
+
+  await app.getButton('Unlock').click();
+  await app.confirmSheet('Unlock');
+
+  await expect(app.getButton('Unlocking…')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(
+    'Command sent, state unconfirmed',
+  );
+  await expect(app.getText('Locked').last()).toBeVisible();
+});
+
+test('check 12: cached doors are read-only after the network is cut', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.signIn('guard');
+  await expect(app.getText('Favorite doors')).toBeVisible();
+
+  await context.setOffline(true);
+  await openDoor(app, page, 'Server room');
+
+  await expect(app.getText(/^Offline — last updated \d\d:\d\d$/)).toBeVisible();
+  await expect(app.getText('Locked').last()).toBeVisible();
+  await expect(app.getButton('Lock')).toBeDisabled();
+});
+
+test('check 12: cached doors survive a restart without the server', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.signIn('guard');
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some(
+      value =>
+        value.includes('Server room') && value.includes('lastContactTime'),
+    ),
+  );
+
+  server.child.kill();
+  await expect(app.getText('Offline').first()).toBeVisible();
+  await page.reload();
+  await openDoor(app, page, 'Server room');
+
+  await expect(app.getText(/^Offline — last updated \d\d:\d\d$/)).toBeVisible();
+  await expect(app.getButton('Lock')).toBeDisabled();
+});
+
+test('several doors take one command, and a favorite shows it on Home', async ({
+  app,
+  page,
+  simulator,
+}) => {
+  await simulator.put('/doors/d17', {data: {state: 'offline'}});
+  await app.signIn('guard');
+  await app.openArea('Doors');
+  await selectDoors(app, page, ['Server room', 'Mail room', 'Roof access']);
+
+  await app.getButton('Unlock').click();
+  await app.confirmSheet('Unlock');
+
+  await expect(app.getText('2 of 3 confirmed').first()).toBeVisible();
+  await expect(
+    app.getButton(/^Roof access.*Equipment unreachable/).last(),
+  ).toBeVisible();
+
+  await app.getButton(/^Server room.*Unlock confirmed/).click();
+  await app.getButton('Add to favorites').click();
+  await app.openArea('Home');
+
+  await expect(app.getButton(/^Server room.*Unlocked$/)).toBeVisible();
+});

@@ -1,0 +1,93 @@
+import {screen} from '@testing-library/react-native';
+import {buildServerProfile} from '../support/builders';
+import {
+  buildDoorMessage,
+  createEquipmentServer,
+  deliverMessages,
+} from '../support/equipment';
+import {
+  openArea,
+  pressButton,
+  renderSignedInApp,
+  type TestApp,
+} from '../support/renderApp';
+
+async function addFavorite() {
+  const app = await renderSignedInApp({server: createEquipmentServer()});
+  await openArea('Doors');
+  await pressButton(/^Server room/);
+  await pressButton('Add to favorites');
+  await openArea('Home');
+  return app;
+}
+
+async function signOut() {
+  await openArea('Settings');
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+}
+
+function signInAgain(
+  app: TestApp,
+  options?: Parameters<typeof renderSignedInApp>[0],
+) {
+  screen.unmount();
+  return renderSignedInApp({...app, ...options});
+}
+
+describe('favorite doors', () => {
+  it('stand on Home with their live state', async () => {
+    const {server} = await addFavorite();
+
+    await deliverMessages(server, buildDoorMessage({state: 'forced'}));
+
+    expect(screen.getByRole('button', {name: 'Server room'})).toHaveTextContent(
+      /Forced/,
+    );
+  });
+
+  it('leave Home when their star is removed', async () => {
+    await addFavorite();
+    await pressButton(/^Server room/);
+
+    await pressButton('Remove from favorites');
+    await pressButton('Back');
+
+    expect(screen.getByText('No favorites yet')).toBeOnTheScreen();
+  });
+
+  it('survive a sign-out and a restart', async () => {
+    const app = await addFavorite();
+    await signOut();
+
+    await signInAgain(app);
+
+    expect(screen.getByText('Server room')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['operator', {session: {operatorId: 'operator-2'}}],
+    ['server', {servers: [buildServerProfile({id: 'server-2'})]}],
+  ])('are not shown for another %s', async (_scope, options) => {
+    const app = await addFavorite();
+    await signOut();
+
+    await signInAgain(app, options);
+
+    expect(screen.getByText('No favorites yet')).toBeOnTheScreen();
+  });
+
+  it('are erased with their server', async () => {
+    const {services} = await addFavorite();
+    await openArea('Settings');
+    await pressButton(/^Servers/);
+    await pressButton('Edit Head office');
+
+    await pressButton('Delete server');
+    await pressButton('Delete server');
+
+    expect(services.settingsStorage.items.get('favorites')).not.toContain(
+      'd12',
+    );
+  });
+});

@@ -1,0 +1,126 @@
+import {screen} from '@testing-library/react-native';
+import type {Schemas} from '../../src/api/types';
+import {
+  buildPartition,
+  createEquipmentServer,
+  deliverMessages,
+  disconnectServer,
+  getLastCommandId,
+  listCommands,
+  omitPermissions,
+} from '../support/equipment';
+import {openArea, pressButton, renderSignedInApp} from '../support/renderApp';
+
+async function openIntrusion(
+  partitions = [buildPartition()],
+  session?: Partial<Schemas['Session']>,
+) {
+  const server = createEquipmentServer({partitions});
+  await renderSignedInApp({server, session});
+  await openArea('Intrusion');
+  return server;
+}
+
+async function armOffices() {
+  await pressButton('Arm Offices');
+  await pressButton('Arm');
+}
+
+function getButton(name: string) {
+  return screen.getByRole('button', {name});
+}
+
+describe('Intrusion', () => {
+  it('lists alarms first, then partitions in trouble', async () => {
+    await openIntrusion([
+      buildPartition({state: 'armed'}),
+      buildPartition({id: 'p3', name: 'Roof', state: 'trouble'}),
+      buildPartition({id: 'p4', name: 'Warehouse', state: 'alarm'}),
+    ]);
+
+    const states = screen.getAllByText(/^(Armed|Trouble|In alarm)$/);
+
+    expect(states.map(text => text.props.children)).toEqual([
+      'In alarm',
+      'Trouble',
+      'Armed',
+    ]);
+  });
+
+  it('sends Arm once it is confirmed', async () => {
+    const server = await openIntrusion();
+
+    await armOffices();
+
+    expect(listCommands(server)).toMatchObject([
+      {targetType: 'partition', targetIds: ['p1'], action: 'arm'},
+    ]);
+  });
+
+  it('offers Disarm while the arming is pending', async () => {
+    await openIntrusion();
+
+    await armOffices();
+
+    expect(getButton('Arming… Offices')).toBeBusy();
+    expect(getButton('Disarm Offices')).toBeEnabled();
+  });
+
+  it('shows the confirmed state', async () => {
+    const server = await openIntrusion();
+    await armOffices();
+
+    await deliverMessages(server, {
+      kind: 'partition',
+      ...buildPartition({state: 'armed', revision: 2}),
+      commandId: getLastCommandId(server),
+    });
+
+    expect(screen.getByText('Armed')).toBeOnTheScreen();
+    expect(screen.getByText('Arming confirmed: Offices')).toBeOnTheScreen();
+  });
+
+  it('shows a refusal on the partition', async () => {
+    const server = await openIntrusion();
+    server.refuse('POST /commands', 'NOT_PERMITTED');
+
+    await armOffices();
+
+    expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+  });
+
+  it('disables the command of a partition in trouble', async () => {
+    await openIntrusion([buildPartition({state: 'trouble'})]);
+
+    expect(getButton('Arm Offices')).toBeDisabled();
+  });
+
+  it('disables the commands offline', async () => {
+    const server = await openIntrusion();
+
+    await disconnectServer(server);
+
+    expect(getButton('Arm Offices')).toBeDisabled();
+  });
+
+  it('hides the commands without intrusion.control', async () => {
+    await openIntrusion(undefined, omitPermissions('intrusion.control'));
+
+    expect(screen.queryByRole('button', {name: 'Arm Offices'})).toBeNull();
+    expect(screen.getByText('View only')).toBeOnTheScreen();
+  });
+
+  it('says when the panel has no partitions', async () => {
+    await openIntrusion([]);
+
+    expect(screen.getByText('No partitions')).toBeOnTheScreen();
+  });
+
+  it('requests no partitions below version 6.04', async () => {
+    const server = createEquipmentServer();
+
+    await renderSignedInApp({server, session: {version: '6.03'}});
+
+    expect(server.listRequests('GET /partitions')).toEqual([]);
+  });
+});

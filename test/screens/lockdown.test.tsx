@@ -1,0 +1,215 @@
+import {screen} from '@testing-library/react-native';
+import type {Schemas} from '../../src/api/types';
+import {buildPage} from '../support/builders';
+import {
+  buildCab,
+  buildDoor,
+  buildDoorMessage,
+  buildFloor,
+  buildLockdown,
+  createEquipmentServer,
+  deliverMessages,
+  disconnectServer,
+  omitPermissions,
+} from '../support/equipment';
+import {openArea, pressButton, renderSignedInApp} from '../support/renderApp';
+
+const BANNER_TEXT = 'Lockdown: Head office';
+const END_ROUTE = 'DELETE /lockdowns/lockdown-1';
+
+async function renderHome(
+  lockdowns: Schemas['Lockdown'][] = [],
+  session?: Partial<Schemas['Session']>,
+) {
+  const server = createEquipmentServer({
+    lockdowns,
+    doors: [
+      buildDoor({id: 'd4', name: 'Mail room'}),
+      buildDoor({state: 'unlocked'}),
+      buildDoor({id: 'd18', name: 'Loading dock', siteId: 'warehouse'}),
+    ],
+    cabs: [buildCab([buildFloor({isOffline: true})])],
+  });
+  await renderSignedInApp({server, session});
+  return server;
+}
+
+async function openLockdown(session?: Partial<Schemas['Session']>) {
+  const server = await renderHome([buildLockdown()], session);
+  await pressButton(BANNER_TEXT);
+  return server;
+}
+
+async function confirmEnd() {
+  await pressButton('End lockdown');
+  await pressButton('End lockdown');
+}
+
+describe('starting a lockdown', () => {
+  it('takes two taps from Home and opens the results', async () => {
+    const server = await renderHome();
+    server.respond('POST /lockdowns', buildLockdown());
+    server.respond('GET /lockdowns', buildPage([buildLockdown()]));
+
+    await pressButton('Lockdown');
+    await pressButton('Lock down Head office');
+
+    expect(server.listRequests('POST /lockdowns')).toMatchObject([
+      {body: {siteId: 'office'}},
+    ]);
+    expect(screen.getByText('Head office locked down')).toBeOnTheScreen();
+  });
+
+  it('shows a refusal', async () => {
+    const server = await renderHome();
+    server.refuse('POST /lockdowns', 'NOT_PERMITTED');
+
+    await pressButton('Lockdown');
+    await pressButton('Lock down Head office');
+
+    expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    await disconnectServer(await renderHome());
+
+    await pressButton('Lockdown');
+
+    expect(
+      screen.getByRole('button', {name: 'Lock down Head office'}),
+    ).toBeDisabled();
+  });
+
+  it('is not offered for a site that is locked down', async () => {
+    await renderHome([buildLockdown()]);
+
+    await pressButton(/^Lockdown$/);
+
+    expect(screen.queryByText('Lock down Head office')).toBeNull();
+    expect(screen.getByText('Lock down Warehouse')).toBeOnTheScreen();
+  });
+
+  it('is absent without lockdown.start', async () => {
+    await renderHome([], omitPermissions('lockdown.start'));
+
+    expect(screen.queryByRole('button', {name: 'Lockdown'})).toBeNull();
+  });
+});
+
+describe('the lockdown banner', () => {
+  it('appears on the open screen when another operator starts one', async () => {
+    const server = await renderHome();
+    await openArea('Settings');
+
+    await deliverMessages(server, {
+      kind: 'lockdown',
+      ...buildLockdown(),
+      isActive: true,
+    });
+
+    expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
+  });
+
+  it('disappears when another operator ends it', async () => {
+    const server = await renderHome([buildLockdown()]);
+
+    await deliverMessages(server, {
+      kind: 'lockdown',
+      ...buildLockdown(),
+      isActive: false,
+    });
+
+    expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+  });
+
+  it('tells an operator without equipment permissions that the exits work', async () => {
+    await openLockdown({permissions: ['cards.view']});
+
+    expect(
+      screen.getByText('Valid cards and exits still work'),
+    ).toBeOnTheScreen();
+  });
+
+  it('leads to each of several sites', async () => {
+    await renderHome([
+      buildLockdown(),
+      buildLockdown({id: 'l2', siteId: 'warehouse', siteName: 'Warehouse'}),
+    ]);
+
+    await pressButton('Lockdown: 2 sites');
+    await pressButton(/^Warehouse$/);
+
+    expect(screen.getByText('Warehouse locked down')).toBeOnTheScreen();
+  });
+});
+
+describe('lockdown results', () => {
+  it("list the site's unsecured doors and floors first", async () => {
+    await openLockdown();
+
+    const titles = screen.getAllByText(
+      /^(Not secured|Secured|Mail room|Server room|Loading dock|Sales)$/,
+    );
+
+    expect(titles.map(text => text.props.children)).toEqual([
+      'Not secured',
+      'Server room',
+      'Sales',
+      'Secured',
+      'Mail room',
+    ]);
+  });
+
+  it('count a door once it reports locked', async () => {
+    const server = await openLockdown();
+
+    await deliverMessages(server, buildDoorMessage({state: 'locked'}));
+
+    expect(screen.getByText('2 of 2 doors secured')).toBeOnTheScreen();
+  });
+
+  it('do not count a floor that is offline', async () => {
+    await openLockdown();
+
+    expect(screen.getByText('0 of 1 floor secured')).toBeOnTheScreen();
+  });
+});
+
+describe('ending a lockdown', () => {
+  it('takes a confirmation', async () => {
+    const server = await openLockdown();
+    server.respond(END_ROUTE, '');
+    server.respond('GET /lockdowns', buildPage([]));
+
+    await confirmEnd();
+
+    expect(server.listRequests(END_ROUTE)).toHaveLength(1);
+    expect(screen.getByText('No lockdown in progress')).toBeOnTheScreen();
+  });
+
+  it('succeeds when another operator ended it first', async () => {
+    const server = await openLockdown();
+    server.refuse(END_ROUTE, 'NOT_FOUND');
+    server.respond('GET /lockdowns', buildPage([]));
+
+    await confirmEnd();
+
+    expect(screen.getByText('No lockdown in progress')).toBeOnTheScreen();
+  });
+
+  it('shows a refusal and keeps the lockdown', async () => {
+    const server = await openLockdown();
+    server.refuse(END_ROUTE, 'NOT_PERMITTED');
+
+    await confirmEnd();
+
+    expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+    expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
+  });
+
+  it('is absent without lockdown.end', async () => {
+    await openLockdown(omitPermissions('lockdown.end'));
+
+    expect(screen.queryByRole('button', {name: 'End lockdown'})).toBeNull();
+  });
+});
