@@ -14,6 +14,7 @@ import {
   listCommands,
   omitPermissions,
 } from '../support/equipment';
+import {createFakeEventLog} from '../support/fakeEventLog';
 import {
   advanceTime,
   fillField,
@@ -254,6 +255,19 @@ describe('Door detail', () => {
     await pressButton(/^Café/);
 
     expect(screen.getByText('Schedule overridden')).toBeOnTheScreen();
+  });
+
+  it("lists the door's recent events", async () => {
+    const server = createEquipmentServer();
+    const eventLog = createFakeEventLog(server);
+    eventLog.addEvent({sourceId: 'd12', cardholderName: 'Amara Okafor'});
+    eventLog.addEvent({sourceId: 'd1', cardholderName: 'Tomás Rivera'});
+    await openDoors(server);
+
+    await pressButton(/^Server room/);
+
+    expect(screen.getByText('Amara Okafor')).toBeOnTheScreen();
+    expect(screen.queryByText('Tomás Rivera')).toBeNull();
   });
 
   it("opens the live view of the door's camera", async () => {

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {CommandAction} from '../../domain/commands';
+import {spacing} from '../../theme';
 import {ACTION_ICONS} from '../commands';
 import {Button} from '../common';
 
@@ -10,6 +11,8 @@ const SECONDARY_ACTIONS: CommandAction[] = [
   'unlockTimed',
   'returnToSchedule',
 ];
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 type Props = {
   /** For several doors: lower buttons, and no momentary unlock. */
@@ -27,6 +30,8 @@ export function DoorActionGrid({
   onChoose,
 }: Props) {
   const {t} = useTranslation();
+  const hasTwoColumns =
+    useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   const actions: CommandAction[] = isCompact
     ? SECONDARY_ACTIONS
     : ['unlockMomentary', ...SECONDARY_ACTIONS];
@@ -50,7 +55,9 @@ export function DoorActionGrid({
             isBusy={isBusy}
             isDisabled={!isActionAvailable(action)}
             onPress={() => onChoose(action)}
-            style={isPrimary ? styles.fullWidth : styles.halfWidth}
+            style={
+              hasTwoColumns && !isPrimary ? styles.halfWidth : styles.fullWidth
+            }
           />
         );
       })}
@@ -61,5 +68,5 @@ export function DoorActionGrid({
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   fullWidth: {width: '100%'},
-  halfWidth: {flexGrow: 1, flexBasis: '40%'},
+  halfWidth: {flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs},
 });

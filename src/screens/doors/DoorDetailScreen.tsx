@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ItemPlaceholder} from '../../components/commands';
 import {IconButton} from '../../components/common';
 import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
+import {RecentEvents} from '../../components/events';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import type {DetailScreenProps} from '../../navigation/routes';
@@ -56,6 +57,7 @@ export function DoorDetailScreen({
       <ScrollContent onRefresh={query.refetch}>
         <DoorStatus door={door} />
         <DoorControls door={door} />
+        <RecentEvents title={door.name} sourceId={doorId} />
       </ScrollContent>
     </DetailScreen>
   );

@@ -134,6 +134,6 @@ export const commands = {
   },
   summary: '{{result}} : {{target}}',
   confirmedCount:
-    'Confirmé : {{confirmedCount, number}} sur {{totalCount, number}}',
+    'Confirmé : {{confirmedCount, number}} sur {{totalCount, number}}',
   dismiss: 'Ignorer',
 };
