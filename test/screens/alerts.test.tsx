@@ -52,6 +52,14 @@ describe('the alarm banner', () => {
     expect(queryBanner()).not.toBeOnTheScreen();
   });
 
+  it('leaves a lockdown to the lockdown banner', async () => {
+    const {server} = await renderSignedInApp();
+
+    await emitEvents(server, buildAlarm({type: 'LockdownStarted'}));
+
+    expect(queryBanner()).not.toBeOnTheScreen();
+  });
+
   it('counts several alarms and names the most urgent', async () => {
     const {server} = await renderSignedInApp();
     await emitEvents(server, buildAlarm({id: '1', message: 'Loading dock'}));

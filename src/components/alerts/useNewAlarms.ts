@@ -11,7 +11,10 @@ export function useNewAlarms() {
   const [alarms, setAlarms] = useState<SiteEvent[]>([]);
 
   useSocketMessages('event', events => {
-    const changes = events.filter(isAlarm);
+    // A lockdown has a banner of its own, which this one would cover.
+    const changes = events.filter(
+      event => isAlarm(event) && event.type !== 'LockdownStarted',
+    );
     if (changes.length === 0 || isAppInBackground()) {
       return;
     }
