@@ -77,11 +77,11 @@ test('doors', async ({app, page, api, simulator, context}) => {
   await app.confirmSheet('Unlock for 15 minutes');
   await captureScreenshot(page, 'door-pending');
 
-  await expect(app.getButton('Dismiss')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeVisible();
   await waitForToastEnd(page);
   await captureScreenshot(page, 'door-unconfirmed');
 
-  await app.getButton('Dismiss').click();
+  await page.getByRole('alert').getByRole('button').click();
   await context.setOffline(true);
   await captureScreenshot(page, 'door-offline');
 });
@@ -153,7 +153,7 @@ test('elevators and intrusion', async ({app, page, api, simulator}) => {
   await app.confirmSheet('Set free access');
   await captureScreenshot(page, 'elevator-pending');
 
-  await expect(app.getButton('Dismiss')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeVisible();
   await captureScreenshot(page, 'elevator-unconfirmed');
 });
 
