@@ -270,6 +270,20 @@ describe('Door detail', () => {
     expect(screen.queryByText('Tomás Rivera')).toBeNull();
   });
 
+  it("opens the door's history with See all", async () => {
+    const server = createEquipmentServer();
+    createFakeEventLog(server).addEvents(8, {
+      sourceId: 'd12',
+      cardholderName: 'Amara Okafor',
+    });
+    await openDoors(server);
+    await pressButton(/^Server room/);
+
+    await pressButton('See all');
+
+    expect(screen.getAllByText(/Amara Okafor/)).toHaveLength(8);
+  });
+
   it("opens the live view of the door's camera", async () => {
     const {server} = await openDoorWithCamera();
 
@@ -380,7 +394,9 @@ describe('several doors', () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await selectDoors('Café');
 
-    act(() => addListener.mock.lastCall?.[1]());
+    act(() =>
+      addListener.mock.lastCall?.[1]({type: 'hardwareBackPress', timeStamp: 0}),
+    );
 
     expect(screen.queryByRole('checkbox')).toBeNull();
   });
