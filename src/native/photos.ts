@@ -92,7 +92,7 @@ async function choosePhoto(): Promise<PickResult> {
 function convertResponse(response: ImagePickerResponse): PickResult {
   const {uri, width, height} = response.assets?.[0] ?? {};
   if (response.didCancel) {
-    return {status: 'cancelled'};
+    return {status: 'canceled'};
   }
   // Android reports a size of -1 for a file that it cannot decode.
   if (uri && width && height && width > 0) {

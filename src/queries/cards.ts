@@ -32,7 +32,7 @@ export function getCardQueryKey(cardId: string | undefined) {
   return [...CARDS_QUERY_KEY, 'detail', cardId];
 }
 
-/** Separate from the visible list, so that a change to one card refetches one small page at once and these large ones rarely. */
+/** Separate from the visible list, so that a change to one card refetches one small page at once and these large ones less often. */
 export function createOfflineCardsQuery(api: ApiClient) {
   return infiniteQueryOptions({
     ...PERSISTED_QUERY_OPTIONS,

@@ -11,7 +11,7 @@ import {useSocketMessages} from './hooks';
 import {useDelayedRefetch} from './useDelayedRefetch';
 
 const REFETCH_DELAY_MS = 500;
-const OFFLINE_REFETCH_DELAY_MS = 30_000;
+const OFFLINE_REFETCH_DELAY_MS = 5000;
 
 /** Card messages carry no fields, so each one leads to a refetch. */
 export function useLiveCards(): void {

@@ -5,7 +5,7 @@ export type PickedPhoto = {uri: string; width: number; height: number};
 
 export type PickResult =
   | {status: 'picked'; photo: PickedPhoto}
-  | {status: 'cancelled' | 'denied' | 'unavailable'};
+  | {status: 'canceled' | 'denied' | 'unavailable'};
 
 /** A square in the pixels of the upright picture. */
 export type CropRegion = {x: number; y: number; side: number};

@@ -87,7 +87,7 @@ describe('pickPhoto', () => {
   });
 
   it.each([
-    [{didCancel: true}, 'cancelled'],
+    [{didCancel: true}, 'canceled'],
     [{errorCode: 'permission' as const}, 'denied'],
     [{errorCode: 'others' as const}, 'unavailable'],
     [{assets: [{...PHOTO, width: -1, height: -1}]}, 'unavailable'],

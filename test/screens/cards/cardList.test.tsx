@@ -213,6 +213,22 @@ describe('Cards offline', () => {
     expect(screen.getByText(/only the cards stored/)).toBeOnTheScreen();
   });
 
+  it('includes a change that arrived before the connection dropped', async () => {
+    const server = createFakeServer();
+    serveCards(server, [MEI]);
+    await renderSignedInApp({server});
+    serveCards(server, [{...MEI, state: 'lost'}]);
+    server.emitMessages({kind: 'card', id: MEI.id, change: 'updated'});
+    await advanceTime(6000);
+
+    act(() => server.setIsReachable(false));
+    await openArea('Cards');
+
+    expect(screen.getByRole('button', {name: /Mei Lin/})).toHaveTextContent(
+      /Lost/,
+    );
+  });
+
   it('disables the add button', async () => {
     const {server} = await openCardList([MEI]);
 
