@@ -34,6 +34,15 @@
       #root {
         display: flex;
       }
+      /*
+       * A covered screen or tab keeps its layout and takes no focus, as on a phone.
+       * With display: none, a list would measure its rows as 0 high and mount them all.
+       */
+      #root [aria-hidden='true'][style*='display: none'],
+      #root [style*='z-index: -1'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #loading {
         margin: auto;
         color: #aab2c2;
