@@ -33,3 +33,6 @@ CREATE TABLE report_file_chunks (
   data bytea NOT NULL,
   PRIMARY KEY (report_job_id, chunk_index)
 );
+
+-- Alarms are a small part of the events, and the alarm history reads a year of them.
+CREATE INDEX events_alarm_index ON events (time, id) WHERE priority >= 2;

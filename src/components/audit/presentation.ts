@@ -52,6 +52,16 @@ export function getFieldLabels(t: TFunction): Labels {
   return t('audit.fields', {returnObjects: true});
 }
 
+function getStateLabels(t: TFunction): Labels {
+  return {
+    ...t('doors.states', {returnObjects: true}),
+    ...t('elevators.states', {returnObjects: true}),
+    ...t('intrusion.states', {returnObjects: true}),
+    ...t('cards.states', {returnObjects: true}),
+    disabled: t('audit.operatorDisabled'),
+  };
+}
+
 export function formatAuditValue(
   t: TFunction,
   formatter: Formatter,
@@ -77,7 +87,7 @@ export function formatAuditValue(
       return formatter.formatTimeAndDate(text);
     case 'state':
     case 'previousState':
-      return findLabel(t('audit.states', {returnObjects: true}));
+      return findLabel(getStateLabels(t));
     case 'command':
       return findLabel(t('audit.commands', {returnObjects: true}));
     case 'view':

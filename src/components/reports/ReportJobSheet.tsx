@@ -169,7 +169,7 @@ function ResendActions({job, onClose, onEdit}: ResendProps) {
 }
 
 const styles = StyleSheet.create({
-  recipient: {textAlign: 'right'},
+  recipient: {maxWidth: '100%', textAlign: 'right'},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   action: {flexGrow: 1, flexBasis: 150},
 });
