@@ -1,6 +1,6 @@
 import {AppRegistry} from 'react-native';
-import {App} from '../App';
 import {saveDefaultServer} from './defaultServer';
+import {PreviewApp} from './PreviewApp';
 import {DEFAULT_API_PORT} from './preview/defaultApiPort';
 import {createPreviewServices} from './services';
 
@@ -13,10 +13,10 @@ async function startPreview(): Promise<void> {
       Number(parameters.get('apiPort') ?? DEFAULT_API_PORT),
     );
   }
-  AppRegistry.registerComponent('Lintel', () => App);
+  AppRegistry.registerComponent('Lintel', () => PreviewApp);
   AppRegistry.runApplication('Lintel', {
     rootTag: document.getElementById('root'),
-    initialProps: {services},
+    initialProps: {initialServices: services},
   });
 }
 
