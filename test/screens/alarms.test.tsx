@@ -1,0 +1,369 @@
+import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import {buildPage} from '../support/builders';
+import {buildDoor} from '../support/equipment';
+import {buildAlarm} from '../support/eventBuilders';
+import {
+  changeServer,
+  delayResponses,
+  openEvents,
+  renderAppWithEvents,
+} from '../support/eventScreens';
+import {
+  advanceTime,
+  fillField,
+  openArea,
+  pressButton,
+} from '../support/renderApp';
+
+const ACKNOWLEDGEMENT_ROUTE = 'POST /events/1/acknowledgement';
+const COMMENT_LABEL = 'Comment (optional)';
+const DENIAL = {
+  type: 'AccessDenied',
+  priority: 1,
+  denialReason: 'outsideSchedule',
+  cardId: 'card-1',
+  cardNumber: '1001',
+  cardholderName: 'Tomás Rivera',
+} as const;
+
+function setWindowSize(width: number, height: number) {
+  Dimensions.set({window: {width, height, scale: 2, fontScale: 1}});
+}
+
+beforeEach(() => setWindowSize(390, 844));
+
+describe('Acknowledgement', () => {
+  async function openSheet() {
+    const app = await openEvents({seedEvents: eventLog => eventLog.addAlarm()});
+    await pressButton('Acknowledge');
+    return app;
+  }
+
+  it('shows the operator, the time and the comment', async () => {
+    await openSheet();
+
+    fillField(COMMENT_LABEL, ' Engineer on site ');
+    await pressButton('Acknowledge alarm');
+
+    expect(
+      screen.getByText(
+        'Acknowledged by Front desk · 09:41 · “Engineer on site”',
+      ),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Acknowledge'})).toBeNull();
+  });
+
+  it('needs no comment', async () => {
+    const {server} = await openSheet();
+
+    await pressButton('Acknowledge alarm');
+
+    expect(server.listRequests(ACKNOWLEDGEMENT_ROUTE)).toMatchObject([
+      {body: {}},
+    ]);
+    expect(screen.getByText('Alarm acknowledged')).toBeOnTheScreen();
+  });
+
+  it('replaces one quick phrase with another', async () => {
+    await openSheet();
+
+    await pressButton('False alarm');
+    await pressButton('Guard dispatched');
+
+    expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue(
+      'Guard dispatched',
+    );
+  });
+
+  it('appends a quick phrase to typed text', async () => {
+    await openSheet();
+
+    fillField(COMMENT_LABEL, 'Delivery.');
+    await pressButton('False alarm');
+
+    expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue(
+      'Delivery. False alarm',
+    );
+  });
+
+  it('keeps the comment when the sheet is closed and opened again', async () => {
+    await openSheet();
+    fillField(COMMENT_LABEL, 'Delivery');
+
+    await pressButton('Cancel');
+    await pressButton('Acknowledge');
+
+    expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('Delivery');
+  });
+
+  it('shows who acknowledged first when the server refuses', async () => {
+    const {server} = await openSheet();
+    const acknowledgement = {
+      ackBy: 'Night desk',
+      ackAt: '2027-01-11T09:40:00.000Z',
+      ackComment: 'Wind',
+    };
+    server.refuse(
+      ACKNOWLEDGEMENT_ROUTE,
+      'ALREADY_ACKNOWLEDGED',
+      acknowledgement,
+    );
+    server.respond(
+      'GET /events/1',
+      buildAlarm({...acknowledgement, acknowledged: true, changeSequence: 2}),
+    );
+
+    await pressButton('Acknowledge alarm');
+
+    expect(
+      screen.getByText('Already acknowledged by Night desk'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('09:40 · “Wind”')).toBeOnTheScreen();
+    await pressButton('Done');
+    expect(screen.getByText(/^Acknowledged by Night desk/)).toBeOnTheScreen();
+  });
+
+  it('reports an acknowledgement that arrives while the sheet is open', async () => {
+    const {eventLog} = await openSheet();
+
+    await changeServer(() => eventLog.acknowledgeAlarm('1', 'Night desk'));
+
+    expect(
+      screen.getByText('Already acknowledged by Night desk'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Acknowledge alarm')).toBeNull();
+  });
+
+  it("reports no conflict for the operator's own message that precedes the response", async () => {
+    const {server, eventLog} = await openSheet();
+    delayResponses(server, ACKNOWLEDGEMENT_ROUTE, () =>
+      eventLog.acknowledgeAlarm('1', 'Front desk'),
+    );
+
+    await pressButton('Acknowledge alarm');
+
+    expect(screen.getByRole('button', {name: 'Acknowledge alarm'})).toBeBusy();
+    expect(screen.queryByText(/^Already acknowledged/)).toBeNull();
+  });
+
+  it('shows "Not permitted" and keeps the comment when the server refuses', async () => {
+    const {server} = await openSheet();
+    server.refuse(ACKNOWLEDGEMENT_ROUTE, 'NOT_PERMITTED');
+
+    fillField(COMMENT_LABEL, 'Delivery');
+    await pressButton('Acknowledge alarm');
+
+    expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+    expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('Delivery');
+  });
+
+  it('is disabled while offline', async () => {
+    const {server} = await openSheet();
+
+    await changeServer(() => server.setIsReachable(false));
+
+    expect(
+      screen.getByRole('button', {name: 'Acknowledge alarm'}),
+    ).toBeDisabled();
+  });
+
+  it('is not offered without the permission', async () => {
+    await openEvents({
+      seedEvents: eventLog => eventLog.addAlarm(),
+      session: {permissions: ['events.view']},
+    });
+
+    expect(screen.getByText('Door forced open')).toBeOnTheScreen();
+    expect(screen.queryByText('Acknowledge')).toBeNull();
+  });
+});
+
+describe('Event detail', () => {
+  it('follows an acknowledgement live', async () => {
+    const {eventLog} = await openEvents({seedEvents: log => log.addAlarm()});
+    await pressButton(/^Door forced open/);
+
+    await changeServer(() =>
+      eventLog.acknowledgeAlarm('1', 'Night desk', 'Wind'),
+    );
+
+    expect(screen.getByText('Acknowledged by Night desk')).toBeOnTheScreen();
+    expect(screen.queryByText('Unacknowledged')).toBeNull();
+  });
+
+  it('does not undo an acknowledgement with a slow response', async () => {
+    const {server, eventLog} = await openEvents({
+      seedEvents: log => log.addAlarm(),
+    });
+    const sendResponses = delayResponses(server, 'GET /events/1', () =>
+      buildAlarm(),
+    );
+    await pressButton(/^Door forced open/);
+
+    await changeServer(() => eventLog.acknowledgeAlarm('1', 'Night desk'));
+    await sendResponses();
+
+    expect(screen.getByText('Acknowledged by Night desk')).toBeOnTheScreen();
+  });
+
+  it('lists the earlier events of the same source', async () => {
+    await openEvents({
+      seedEvents(eventLog) {
+        const time = '2027-01-11T09:40:30.000Z';
+        eventLog.addEvent({...DENIAL, time});
+        eventLog.addEvent({type: 'DoorClosed', sourceId: 'd1', time});
+        eventLog.addAlarm();
+      },
+    });
+
+    await pressButton(/^Door forced open/);
+
+    expect(screen.getByText('Tomás Rivera')).toBeOnTheScreen();
+    expect(screen.getByText('09:40:30')).toBeOnTheScreen();
+    expect(screen.queryByText('Door closed')).toBeNull();
+  });
+
+  it('opens from the cache while offline', async () => {
+    const {server} = await openEvents({seedEvents: log => log.addAlarm()});
+    await changeServer(() => server.setIsReachable(false));
+
+    await pressButton(/^Door forced open/);
+
+    expect(screen.getByText('Priority: Critical')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['6.04', 1],
+    ['6.03', 0],
+  ])(
+    'on version %s has %i "View video" button',
+    async (version, buttonCount) => {
+      await openEvents({
+        seedEvents: eventLog => eventLog.addEvent({cameraId: 'camera-1'}),
+        session: {version},
+      });
+
+      await pressButton(/^Access granted/);
+
+      expect(screen.queryAllByText('View video')).toHaveLength(buttonCount);
+    },
+  );
+
+  it('opens the door', async () => {
+    await openEvents({
+      seedEvents(eventLog, server) {
+        server.respond('GET /doors', buildPage([buildDoor({id: 'd12'})]));
+        eventLog.addEvent(DENIAL);
+      },
+    });
+    await pressButton(/Access denied/);
+
+    await pressButton(/^Front lobby/);
+
+    expect(
+      screen.getByRole('button', {name: 'Momentary unlock'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the card', async () => {
+    const {server} = await openEvents({
+      seedEvents: log => log.addEvent(DENIAL),
+    });
+    await pressButton(/Access denied/);
+
+    await pressButton(/^Tomás Rivera/);
+
+    expect(server.listRequests('GET /cards/card-1')).not.toHaveLength(0);
+  });
+
+  it("opens the cardholder's events for an operator who may not view cards", async () => {
+    await openEvents({
+      seedEvents(eventLog) {
+        eventLog.addEvent({cardId: 'card-2', message: 'Door 1'});
+        eventLog.addEvent({cardId: 'card-1', message: 'Door 2'});
+        eventLog.addEvent(DENIAL);
+      },
+      session: {permissions: ['events.view']},
+    });
+    await pressButton(/Access denied/);
+
+    await pressButton(/^Tomás Rivera/);
+
+    expect(screen.getByText('Door 2')).toBeOnTheScreen();
+    expect(screen.queryByText('Door 1')).toBeNull();
+  });
+
+  it('checks the access of a denied card at the door and time of the event', async () => {
+    const time = '2027-01-11T06:12:00.000Z';
+    const {server} = await openEvents({
+      seedEvents: eventLog => eventLog.addEvent({...DENIAL, time}),
+    });
+    await pressButton(/Access denied/);
+
+    await pressButton(/^Why was it denied/);
+
+    expect(server.listRequests('GET /cards/card-1/access-check')).toMatchObject(
+      [{params: {doorId: 'd12', time, cardNumber: '1001'}}],
+    );
+  });
+});
+
+describe('Alarms on Home', () => {
+  it('says that there is none', async () => {
+    await renderAppWithEvents();
+
+    expect(screen.getByText('No unacknowledged alarms')).toBeOnTheScreen();
+  });
+
+  it('shows the count and the latest alarm as they arrive', async () => {
+    const {eventLog} = await renderAppWithEvents({
+      seedEvents: log => log.addAlarm(),
+    });
+
+    await changeServer(() => eventLog.addAlarm({message: 'Loading dock'}));
+    await advanceTime(1000);
+
+    expect(screen.getByText('2 unacknowledged alarms')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Door forced open · Loading dock · 09:41'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the filtered list, also over an open detail', async () => {
+    await openEvents({
+      seedEvents(eventLog) {
+        eventLog.addAlarm();
+        eventLog.addEvent();
+      },
+    });
+    await pressButton(/^Access granted/);
+    await openArea('Home');
+
+    await pressButton(/^1 unacknowledged alarm/);
+
+    expect(screen.getByRole('button', {name: 'Alarms 1'})).toBeSelected();
+    expect(screen.queryByText('Access granted')).toBeNull();
+  });
+
+  it('is absent without the permission to view events', async () => {
+    const {server} = await renderAppWithEvents({
+      session: {permissions: ['cards.view']},
+    });
+
+    expect(screen.queryByText(/alarm/)).toBeNull();
+    expect(server.listRequests('GET /events')).toEqual([]);
+  });
+
+  it('lists the five latest events on a tablet, live', async () => {
+    setWindowSize(1194, 834);
+    const {eventLog} = await renderAppWithEvents({
+      seedEvents: log => log.addEvents(5),
+    });
+
+    await changeServer(() => eventLog.addEvents(1));
+
+    expect(screen.getByText('Door 6')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Door \d$/)).toHaveLength(5);
+  });
+});
