@@ -5,16 +5,17 @@ import {Section, TextButton} from '../common';
 import {ShortEventList} from './ShortEventList';
 import {useOpenEventsArea} from './useOpenEventsArea';
 
+const EVENT_COUNT = 5;
+
 type Props = {
   /** Titles the screen that "See all" opens. Without it, "See all" opens the Events area. */
   title?: string;
   sourceId?: string;
   cardId?: string;
-  eventCount?: number;
 };
 
 /** A live section with the newest events of a source, a card or the site. Absent without the permission. */
-export function RecentEvents({title, sourceId, cardId, eventCount = 5}: Props) {
+export function RecentEvents({title, sourceId, cardId}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openEventsArea = useOpenEventsArea();
@@ -35,7 +36,7 @@ export function RecentEvents({title, sourceId, cardId, eventCount = 5}: Props) {
         />
       }
     >
-      <ShortEventList filter={{sourceId, cardId}} eventCount={eventCount} />
+      <ShortEventList filter={{sourceId, cardId}} eventCount={EVENT_COUNT} />
     </Section>
   );
 }
