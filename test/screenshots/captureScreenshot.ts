@@ -43,6 +43,7 @@ export async function captureScreenshot(
       await saveScreenshot(page, name, variant);
     }
     await applyVariant(page, defaultVariant);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
   }
 }
 
