@@ -1,4 +1,5 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
 import {ApiError} from '../api/apiError';
 import {importCards, type DateOrder} from '../api/cardImports';
 import {MAX_IMPORT_BYTE_COUNT} from '../domain/cardImport';
@@ -12,17 +13,22 @@ import {reloadQueries} from './queryClient';
 export type ImportInput = {file: PickedFile; dateOrder?: DateOrder};
 export type CardImportFlow = ReturnType<typeof useCardImport>;
 
-/** Picks a file, previews it, and imports exactly what was previewed. */
+/** Picks a file, previews it, and imports what was previewed. Rows that name no level get `defaultLevelIds`. */
 export function useCardImport() {
   const api = useApi();
   const queryClient = useQueryClient();
   const {documentPicker} = useServices();
+  const [defaultLevelIds, setDefaultLevelIds] = useState<string[]>([]);
 
   async function sendFile({file, dateOrder}: ImportInput, isDryRun: boolean) {
     if (file.content === null) {
       throw new ApiError('BODY_TOO_LARGE');
     }
-    return importCards(api, file.content, {dryRun: `${isDryRun}`, dateOrder});
+    return importCards(api, file.content, {
+      dryRun: `${isDryRun}`,
+      dateOrder,
+      defaultLevelId: defaultLevelIds,
+    });
   }
 
   const preview = useMutation({
@@ -47,5 +53,5 @@ export function useCardImport() {
     },
   });
 
-  return {picker, preview, submission};
+  return {picker, preview, submission, defaultLevelIds, setDefaultLevelIds};
 }

@@ -3,7 +3,7 @@ import {AxiosError} from 'axios';
 import type {CardImport, ImportRow} from '../../src/api/cardImports';
 import type {Schemas} from '../../src/api/types';
 import {FakeProblem} from '../support/fakeServer';
-import {renderAppWithLevels} from '../support/levelFixtures';
+import {pressToggle, renderAppWithLevels} from '../support/levelFixtures';
 import {advanceTime, openArea, pressButton} from '../support/renderApp';
 
 const IMPORT_ROUTE = 'POST /card-imports';
@@ -34,6 +34,7 @@ function buildPreview(
     rows,
     rowCount: rows.length,
     problemRowCount: rows.filter(({problems}) => problems.length > 0).length,
+    rowWithoutLevelCount: rows.length,
     importedCount: 0,
     ignoredHeaders: [],
     ...overrides,
@@ -215,6 +216,19 @@ describe('importing', () => {
     await pressButton('Import 2 cards');
 
     expect(screen.getByText('2 cards imported')).toBeOnTheScreen();
+  });
+
+  it('sends the level chosen for the cards that have none', async () => {
+    const {server} = await previewFile();
+
+    await pressButton('Add access level');
+    await pressToggle('checkbox', /^Engineering/);
+    await pressButton('Done');
+    await pressButton('Import 1 card');
+
+    expect(server.listRequests(IMPORT_ROUTE).at(-1)).toMatchObject({
+      params: {dryRun: 'false', defaultLevelId: ['level-1']},
+    });
   });
 
   it('shows a problem that arose after the preview', async () => {

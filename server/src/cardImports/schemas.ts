@@ -1,23 +1,13 @@
 import {z} from 'zod';
 import {cardStateSchema} from '../access/decideAccess.js';
+import {createIdListSchema, MAX_LEVELS_PER_CARD} from '../cards/schemas.js';
 import {booleanQuerySchema} from '../http/schemas.js';
+import {importColumnSchema} from './columnSchema.js';
 
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 20_000;
 export const MAX_LISTED_PROBLEM_ROW_COUNT = 1000;
 export const MAX_LISTED_VALID_ROW_COUNT = 100;
-
-export const importColumnSchema = z
-  .enum([
-    'number',
-    'firstName',
-    'lastName',
-    'state',
-    'validFrom',
-    'expiresOn',
-    'accessLevels',
-  ])
-  .meta({id: 'ImportColumn'});
 
 export const importQuerySchema = z.object({
   dryRun: booleanQuerySchema.default(false),
@@ -25,6 +15,15 @@ export const importQuerySchema = z.object({
     .enum(['dayFirst', 'monthFirst'])
     .optional()
     .describe('How to read 01/02/2027. Without it that is an ambiguousDate.'),
+  defaultLevelId: z
+    .preprocess(
+      value => [value].flat(),
+      createIdListSchema(MAX_LEVELS_PER_CARD),
+    )
+    .optional()
+    .describe(
+      'Levels for the rows that name none: repeat the parameter. A dry run ignores it.',
+    ),
 });
 
 const rowProblemSchema = z
@@ -76,6 +75,7 @@ export const cardImportSchema = z
   .object({
     rowCount: z.int().max(MAX_IMPORT_ROW_COUNT),
     problemRowCount: z.int(),
+    rowWithoutLevelCount: z.int().describe('Rows that name no access level'),
     importedCount: z.int().describe('0 for a dry run'),
     ignoredHeaders: z
       .array(z.string())

@@ -26,7 +26,7 @@ export async function importCards(
   actor: Actor,
   context: AppContext,
   file: Buffer,
-  {dryRun, dateOrder}: ImportQuery,
+  {dryRun, dateOrder, defaultLevelId = []}: ImportQuery,
 ): Promise<CardImport> {
   const table = await readTable(file);
   const rows = await checkRows(table.rows, {
@@ -41,12 +41,14 @@ export async function importCards(
     await createCardsInBulk(actor, context, async transaction => {
       await addNumberConflicts(transaction, rows);
       requireNoProblems(rows);
-      return rows.map(convertToNewCard);
+      return rows.map(row => convertToNewCard(row, defaultLevelId));
     });
   }
   return {
     rowCount: rows.length,
     problemRowCount: rows.filter(hasProblems).length,
+    rowWithoutLevelCount: rows.filter(row => row.accessLevels.length === 0)
+      .length,
     importedCount: dryRun ? 0 : rows.length,
     ignoredHeaders: table.ignoredHeaders,
     rows: selectListedRows(rows),
@@ -105,7 +107,7 @@ function requireNoProblems(rows: ImportRow[]): void {
   }
 }
 
-function convertToNewCard(row: ImportRow): NewCard {
+function convertToNewCard(row: ImportRow, defaultLevelIds: string[]): NewCard {
   return {
     number: row.number,
     firstName: row.firstName,
@@ -113,7 +115,10 @@ function convertToNewCard(row: ImportRow): NewCard {
     state: row.state ?? 'active',
     validFrom: row.validFrom,
     expiresOn: row.expiresOn,
-    accessLevelIds: row.accessLevels.map(level => level.id),
+    accessLevelIds:
+      row.accessLevels.length > 0
+        ? row.accessLevels.map(level => level.id)
+        : defaultLevelIds,
   };
 }
 

@@ -1,7 +1,8 @@
 import {Info} from 'luxon';
 import {cardStateSchema, type CardState} from '../access/decideAccess.js';
 import {splitSearchWords} from '../cards/searchText.js';
-import {importColumnSchema, type ImportColumn} from './schemas.js';
+import {importColumnSchema} from './columnSchema.js';
+import type {ImportColumn} from './schemas.js';
 
 // Each list has English, French and Spanish terms, those of the card list report included.
 

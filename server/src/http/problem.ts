@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {importColumnSchema} from '../cardImports/schemas.js';
+import {importColumnSchema} from '../cardImports/columnSchema.js';
 
 const STATUS_BY_PROBLEM_CODE = {
   INVALID_REQUEST: 400,

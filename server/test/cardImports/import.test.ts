@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type supertest from 'supertest';
 import {beforeAll, describe, expect, it} from 'vitest';
 import type {CardImport} from '../../src/cardImports/schemas.js';
@@ -73,6 +74,28 @@ describe('an import', () => {
         accessLevelIds: [expect.any(String)],
       },
     ]);
+  });
+
+  it('gives the default level only to the rows that name no level', async () => {
+    const level = await createLevel(api);
+    const file = `${HEADER}\n77011,Al,Defaulted\n77012,Bo,Defaulted,,,,Engineering`;
+
+    const response = await postImport(api, file, {defaultLevelId: level.id});
+
+    const cards = await api.get('/cards').query({accessLevelId: level.id});
+    expect(response.body).toMatchObject({
+      importedCount: 2,
+      rowWithoutLevelCount: 1,
+    });
+    expect(cards.body.items).toMatchObject([{number: '77011'}]);
+  });
+
+  it('refuses a default level that does not exist', async () => {
+    const response = await postImport(api, `${HEADER}\n77013,Al,Unknown`, {
+      defaultLevelId: randomUUID(),
+    });
+
+    expect(response.body.code).toBe('UNKNOWN_ACCESS_LEVEL');
   });
 
   it('creates nothing in a dry run', async () => {

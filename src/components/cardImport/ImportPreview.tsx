@@ -7,6 +7,7 @@ import {hasAmbiguousDates} from '../../domain/cardImport';
 import type {CardImportFlow, ImportInput} from '../../queries/cardImports';
 import {useIsOnline} from '../../realtime/hooks';
 import {spacing} from '../../theme';
+import {LevelField} from '../cards';
 import {
   Banner,
   Chip,
@@ -65,6 +66,16 @@ export function ImportPreview({input, flow}: Props) {
           <SummaryBanners result={result} />
           {(input.dateOrder !== undefined || hasAmbiguousDates(result)) && (
             <DateOrderField input={input} flow={flow} />
+          )}
+          {result.problemRowCount === 0 && result.rowWithoutLevelCount > 0 && (
+            <LevelField
+              label={t('cardImport.defaultLevels', {
+                count: result.rowWithoutLevelCount,
+              })}
+              levelIds={flow.defaultLevelIds}
+              isReadOnly={flow.submission.isPending}
+              onChange={flow.setDefaultLevelIds}
+            />
           )}
         </View>
       }

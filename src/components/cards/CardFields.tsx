@@ -143,6 +143,7 @@ export function CardFields({
         name="accessLevelIds"
         render={({field, fieldState}) => (
           <LevelField
+            label={t('cards.fields.accessLevelIds')}
             levelIds={field.value}
             error={getFieldErrorText(t, fieldState.error)}
             isReadOnly={isReadOnly}

@@ -7,18 +7,24 @@ import {LevelPickerSheet} from './LevelPickerSheet';
 import {useLevelNames} from './useLevelNames';
 
 type Props = {
+  label: string;
   levelIds: string[];
-  error: string | undefined;
+  error?: string;
   isReadOnly: boolean;
   onChange: (levelIds: string[]) => void;
 };
 
-export function LevelField({levelIds, error, isReadOnly, onChange}: Props) {
+export function LevelField({
+  label,
+  levelIds,
+  error,
+  isReadOnly,
+  onChange,
+}: Props) {
   const {t} = useTranslation();
   const getLevelName = useLevelNames();
   const canAssign = useIsPermitted('levels.assign');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const label = t('cards.fields.accessLevelIds');
   const emptyHint = levelIds.length === 0 ? t('cards.levels.none') : undefined;
 
   function toggleLevel(levelId: string) {

@@ -4,3 +4,4 @@ export {CardFilters} from './CardFilters';
 export {CardList} from './CardList';
 export {CardPhoto} from './CardPhoto';
 export {CardRow} from './CardRow';
+export {LevelField} from './LevelField';

@@ -53,6 +53,9 @@ export const cardImport = {
     ready_other: '{{count, number}} rows ready',
     partial: '{{title}} · first {{listedCount, number}} shown',
   },
+  defaultLevels_one: 'Access levels for the card that has none',
+  defaultLevels_other:
+    'Access levels for the {{count, number}} cards that have none',
   dateOrder: {
     label: 'In this file, 03/04/2027 means',
     dayFirst: '3 April (day first)',

@@ -54,6 +54,9 @@ export const cardImport = {
     ready_other: '{{count, number}} filas listas',
     partial: '{{title}} · se muestran las primeras {{listedCount, number}}',
   },
+  defaultLevels_one: 'Niveles de acceso para la tarjeta que no tiene',
+  defaultLevels_other:
+    'Niveles de acceso para las {{count, number}} tarjetas que no tienen',
   dateOrder: {
     label: 'En este archivo, 03/04/2027 significa',
     dayFirst: '3 de abril (día primero)',

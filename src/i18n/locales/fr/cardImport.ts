@@ -54,6 +54,9 @@ export const cardImport = {
     ready_other: '{{count, number}} lignes prêtes',
     partial: '{{title}} · {{listedCount, number}} premières affichées',
   },
+  defaultLevels_one: 'Niveaux d’accès du badge qui n’en a pas',
+  defaultLevels_other:
+    'Niveaux d’accès des {{count, number}} badges qui n’en ont pas',
   dateOrder: {
     label: 'Dans ce fichier, 03/04/2027 signifie',
     dayFirst: '3 avril (jour d’abord)',
