@@ -1,3 +1,4 @@
+import {format, parseISO, startOfQuarter} from 'date-fns';
 import {addDaysToDate} from './siteTime';
 
 /** Whole days at the site as YYYY-MM-DD. Both are inclusive. */
@@ -10,6 +11,8 @@ export const DATE_RANGE_PRESETS = [
   'last30Days',
   'thisMonth',
   'lastMonth',
+  'lastQuarter',
+  'lastYear',
 ] as const;
 
 export type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
@@ -34,6 +37,14 @@ export function getPresetRange(
         'thisMonth',
         addDaysToDate(getFirstOfMonth(today), -1),
       );
+    case 'lastQuarter': {
+      const to = addDaysToDate(getFirstOfQuarter(today), -1);
+      return {from: getFirstOfQuarter(to), to};
+    }
+    case 'lastYear': {
+      const year = Number(today.slice(0, 4)) - 1;
+      return {from: `${year}-01-01`, to: `${year}-12-31`};
+    }
   }
 }
 
@@ -45,6 +56,10 @@ export function findMatchingPreset(
     const range = getPresetRange(preset, today);
     return range.from === from && range.to === to;
   });
+}
+
+function getFirstOfQuarter(date: string): string {
+  return format(startOfQuarter(parseISO(date)), 'yyyy-MM-dd');
 }
 
 function getFirstOfMonth(date: string): string {

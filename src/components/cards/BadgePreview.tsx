@@ -12,9 +12,9 @@ import {AppText} from '../common';
 import {Icon} from '../icons';
 import {CardStatePill} from './CardStatePill';
 
-const PHOTO_SIZE = 96;
-/** In a narrower window the photo controls do not fit beside the photo. */
-const MIN_INLINE_CONTROLS_WIDTH = 375;
+const MAX_PHOTO_SIZE = 96;
+/** The screen's margins, the badge's padding and the photo controls. The photo takes the rest of a narrow window. */
+const RESERVED_WIDTH = 264;
 
 type Props = PropsWithChildren<{
   card: Card | undefined;
@@ -26,8 +26,8 @@ type Props = PropsWithChildren<{
 export function BadgePreview({card, values, photoChange, children}: Props) {
   const {t} = useTranslation();
   const {getSiteDate} = useFormatter();
-  const {width, fontScale} = useWindowDimensions();
-  const areControlsInline = width / fontScale >= MIN_INLINE_CONTROLS_WIDTH;
+  const {width} = useWindowDimensions();
+  const photoSize = Math.min(MAX_PHOTO_SIZE, width - RESERVED_WIDTH);
   const cardId = card?.id ?? '';
   const photoId = photoChange === undefined ? (card?.photoId ?? null) : null;
   const thumbnailUri = useCardPhotoUri(cardId, photoId, 'thumbnail');
@@ -38,63 +38,59 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
 
   return (
     <View style={styles.badge}>
-      <View style={styles.identity}>
-        <View style={styles.photoFrame}>
-          {uri ? (
-            <Image
-              accessible
-              role="img"
-              aria-label={t('photo.title')}
-              source={{uri}}
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <Icon name="user" size={44} color={colors.primary} />
-          )}
-        </View>
-        <View style={styles.details}>
-          <AppText
-            variant="heading"
-            color={name ? colors.foreground : colors.foregroundSecondary}
-            numberOfLines={2}
-          >
-            {name || t('cards.namePlaceholder')}
-          </AppText>
-          <View style={styles.numberLine}>
-            <AppText
-              variant="secondary"
-              color={colors.foregroundSecondary}
-              isTabular
-              numberOfLines={2}
-              style={styles.number}
-            >
-              {values.number
-                ? t('cards.numberLabel', {number: values.number})
-                : t('cards.noNumber')}
-            </AppText>
-            {state !== 'active' && <CardStatePill state={state} />}
-          </View>
-          {areControlsInline && children}
-        </View>
+      <View style={[styles.photoFrame, {width: photoSize, height: photoSize}]}>
+        {uri ? (
+          <Image
+            accessible
+            role="img"
+            aria-label={t('photo.title')}
+            source={{uri}}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="user" size={photoSize / 2} color={colors.primary} />
+        )}
       </View>
-      {!areControlsInline && children}
+      <View style={styles.details}>
+        <AppText
+          variant="heading"
+          color={name ? colors.foreground : colors.foregroundSecondary}
+          numberOfLines={2}
+        >
+          {name || t('cards.namePlaceholder')}
+        </AppText>
+        <View style={styles.numberLine}>
+          <AppText
+            variant="secondary"
+            color={colors.foregroundSecondary}
+            isTabular
+            numberOfLines={2}
+            style={styles.number}
+          >
+            {values.number
+              ? t('cards.numberLabel', {number: values.number})
+              : t('cards.noNumber')}
+          </AppText>
+          {state !== 'active' && <CardStatePill state={state} />}
+        </View>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    gap: spacing.sm,
-    padding: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: getToneTint('primary', 0.25),
     backgroundColor: colors.primaryContainer,
   },
-  identity: {flexDirection: 'row', alignItems: 'center', gap: 14},
   photoFrame: {
-    width: PHOTO_SIZE,
-    height: PHOTO_SIZE,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',

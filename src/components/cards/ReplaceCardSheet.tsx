@@ -51,6 +51,7 @@ export function ReplaceCardSheet({
     <ConfirmationSheet
       isVisible={isVisible}
       icon="replace"
+      tone="warning"
       title={t('cards.replace.title')}
       message={t('cards.replace.message', {
         name: getCardholderName(card),

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {PhotoSource} from '../../services/photos';
-import {sizes, spacing} from '../../theme';
+import {sizes} from '../../theme';
 import {
   BottomSheet,
   Button,
@@ -94,8 +94,9 @@ const styles = StyleSheet.create({
   buttons: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
   },
   button: {flexShrink: 1},
 });

@@ -54,7 +54,8 @@ export function ReportTypePicker({types, value, onChange}: Props) {
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   option: {
-    flexBasis: '40%',
+    flexBasis: '30%',
+    minWidth: 136,
     flexGrow: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,
   },
-  label: {flexShrink: 1},
+  label: {flex: 1},
 });

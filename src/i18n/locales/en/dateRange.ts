@@ -9,5 +9,7 @@ export const dateRange = {
     last30Days: 'Last 30 days',
     thisMonth: 'This month',
     lastMonth: 'Last month',
+    lastQuarter: 'Last quarter',
+    lastYear: 'Last year',
   },
 };

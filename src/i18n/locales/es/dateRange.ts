@@ -9,5 +9,7 @@ export const dateRange = {
     last30Days: 'Últimos 30 días',
     thisMonth: 'Este mes',
     lastMonth: 'Mes pasado',
+    lastQuarter: 'Trimestre pasado',
+    lastYear: 'Año pasado',
   },
 };

@@ -1,9 +1,9 @@
 export const accessCheck = {
   title: 'Vérifier l’accès',
   prompt: {
-    title: 'S’ouvre-t-elle ?',
+    title: 'Accès autorisé ?',
     message:
-      'Choisissez un badge et une porte pour savoir si elle s’ouvre, et pourquoi.',
+      'Choisissez un badge et une porte pour connaître la réponse et sa raison.',
   },
   granted: 'Accès autorisé',
   denied: 'Accès refusé',

@@ -9,5 +9,7 @@ export const dateRange = {
     last30Days: '30 derniers jours',
     thisMonth: 'Ce mois-ci',
     lastMonth: 'Mois dernier',
+    lastQuarter: 'Trimestre dernier',
+    lastYear: 'Année dernière',
   },
 };

@@ -35,7 +35,7 @@ export const security = {
   },
   endWarning: {
     countdown_one: 'Déconnexion dans {{count}} seconde',
-    countdown_other: 'Déconnexion dans {{count}} secondes',
+    countdown_other: 'Déconnexion dans {{count}} secondes',
     inactive: {
       title: 'Êtes-vous toujours là ?',
       message:
