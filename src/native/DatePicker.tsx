@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {uses24HourClock} from 'react-native-localize';
 import {ConfirmationSheet} from '../components/common';
+import {WindowOverlay} from '../components/layout/WindowOverlay';
 import type {DatePickerProps} from '../services/device';
 import {colors} from '../theme';
 
@@ -38,7 +39,10 @@ export function AndroidDatePicker({
   return null;
 }
 
-/** The iOS picker is an inline view, so a sheet supplies the title and the buttons. */
+/**
+ * The iOS picker is an inline view, so a sheet supplies the title and the buttons. It is not a native
+ * modal: a sheet that unmounts under another modal dismisses only that one, and then blocks all touches.
+ */
 export function IosDatePicker({
   mode,
   value,
@@ -52,28 +56,31 @@ export function IosDatePicker({
   const [outcome, setOutcome] = useState<'confirmed' | 'canceled' | null>(null);
 
   return (
-    <ConfirmationSheet
-      isVisible={outcome === null}
-      title={title}
-      confirmLabel={t('common.done')}
-      onConfirm={() => setOutcome('confirmed')}
-      onClose={() => setOutcome('canceled')}
-      // Both callbacks unmount the picker, which would skip the closing animation.
-      onHidden={() =>
-        outcome === 'confirmed' ? onConfirm(selectedValue) : onCancel()
-      }
-    >
-      <DateTimePicker
-        mode={mode}
-        display={mode === 'date' ? 'inline' : 'spinner'}
-        value={selectedValue}
-        locale={locale}
-        themeVariant="dark"
-        accentColor={colors.primary}
-        onValueChange={(_event, nextValue) => setSelectedValue(nextValue)}
-        style={styles.picker}
-      />
-    </ConfirmationSheet>
+    <WindowOverlay label={title} onBack={onCancel}>
+      <ConfirmationSheet
+        isInline
+        isVisible={outcome === null}
+        title={title}
+        confirmLabel={t('common.done')}
+        onConfirm={() => setOutcome('confirmed')}
+        onClose={() => setOutcome('canceled')}
+        // Both callbacks unmount the picker, which would skip the closing animation.
+        onHidden={() =>
+          outcome === 'confirmed' ? onConfirm(selectedValue) : onCancel()
+        }
+      >
+        <DateTimePicker
+          mode={mode}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          value={selectedValue}
+          locale={locale}
+          themeVariant="dark"
+          accentColor={colors.primary}
+          onValueChange={(_event, nextValue) => setSelectedValue(nextValue)}
+          style={styles.picker}
+        />
+      </ConfirmationSheet>
+    </WindowOverlay>
   );
 }
 

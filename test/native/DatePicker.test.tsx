@@ -5,6 +5,8 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {createI18n} from '../../src/i18n';
 import {AndroidDatePicker, IosDatePicker} from '../../src/native/DatePicker';
+import {createStores, StoresContext} from '../../src/stores';
+import {createFakeServices} from '../support/fakeServices';
 import {advanceTime, pressButton} from '../support/renderApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -74,7 +76,9 @@ describe('IosDatePicker', () => {
     const props = buildProps();
     render(
       <I18nextProvider i18n={createI18n('en')}>
-        <IosDatePicker {...props} />
+        <StoresContext value={createStores(createFakeServices())}>
+          <IosDatePicker {...props} />
+        </StoresContext>
       </I18nextProvider>,
     );
     await advanceTime();

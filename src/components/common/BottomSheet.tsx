@@ -1,14 +1,8 @@
-import {
-  useEffect,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -18,50 +12,35 @@ import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWideLayout} from '../../hooks/useLayout';
-import {
-  colors,
-  MOTION_DURATION_MS,
-  radii,
-  sizes,
-  spacing,
-  type Tone,
-} from '../../theme';
-import type {IconName} from '../icons';
-import {AppText} from './AppText';
-import {IconBadge} from './IconBadge';
+import {useSessionStore} from '../../stores';
+import {colors, MOTION_DURATION_MS, spacing} from '../../theme';
+import {SheetContent, type SheetContentProps} from './SheetContent';
 
 const DIALOG_ANIMATION = {
   animationIn: 'fadeIn',
   animationOut: 'fadeOut',
 } as const;
 
-type ContentProps = PropsWithChildren<{
-  title: string;
-  message?: string;
-  icon?: IconName;
-  tone?: Tone;
-  /** Stays in view below the content. */
-  footer?: ReactNode;
-  /** Gives the sheet its full height, for children that scroll by themselves and set their own margins. */
-  hasOwnList?: boolean;
-}>;
-
-export type BottomSheetProps = ContentProps & {
+export type BottomSheetProps = SheetContentProps & {
   isVisible: boolean;
   /** Called for the backdrop and Android's back button. */
   onClose: () => void;
-  /** Called after the closing animation. iOS cannot present another sheet or a system picker before it. */
+  /** Called after the sheet has closed. iOS cannot present another sheet or a system picker before it. */
   onHidden?: () => void;
+  /** Fills the parent view instead of opening a native modal. */
+  isInline?: boolean;
 };
 
 /** A sheet on phones and a centered dialog in the wide layout. */
 export function BottomSheet({
-  isVisible,
+  isVisible: isRequested,
   onClose,
   onHidden,
+  isInline,
   ...contentProps
 }: BottomSheetProps) {
   const {t} = useTranslation();
+  const isVisible = useVisibilityAfterUnlock(isRequested);
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
@@ -89,7 +68,11 @@ export function BottomSheet({
       isVisible={isVisible}
       aria-label={contentProps.title}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      coverScreen={!isInline}
+      // On iOS, onModalHide precedes the native dismissal, which would close a picker that onHidden has opened.
+      {...(Platform.OS === 'ios' && !isInline
+        ? {onDismiss: onHidden}
+        : {onModalHide: onHidden})}
       {...(isWide && DIALOG_ANIMATION)}
       animationInTiming={duration}
       animationOutTiming={duration}
@@ -130,59 +113,15 @@ export function BottomSheet({
   );
 }
 
-function SheetContent({
-  title,
-  message,
-  icon,
-  tone,
-  footer,
-  hasOwnList,
-  children,
-}: ContentProps) {
-  const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
-  const header = (
-    <View style={styles.header}>
-      {icon && <IconBadge icon={icon} tone={tone} />}
-      <View style={styles.headerText}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText variant="secondary" color={colors.foregroundSecondary}>
-            {message}
-          </AppText>
-        )}
-      </View>
-    </View>
-  );
-
-  return (
-    <View
-      style={[
-        styles.sheet,
-        hasOwnList && styles.tallSheet,
-        isWide ? styles.dialog : {paddingBottom: insets.bottom + spacing.lg},
-      ]}
-    >
-      {hasOwnList ? (
-        <>
-          <View style={styles.content}>{header}</View>
-          <View style={styles.list}>{children}</View>
-        </>
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {header}
-          {children}
-        </ScrollView>
-      )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </View>
-  );
+/** Defers an opening while the app is locked, because the newest native modal covers the lock screen. */
+function useVisibilityAfterUnlock(isRequested: boolean): boolean {
+  const isLocked = useSessionStore(state => state.isLocked);
+  const [wasVisible, setWasVisible] = useState(false);
+  const isVisible = isRequested && (wasVisible || !isLocked);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+  }
+  return isVisible;
 }
 
 const styles = StyleSheet.create({
@@ -192,27 +131,4 @@ const styles = StyleSheet.create({
   // A second tap during the closing animation must not repeat the action.
   closing: {pointerEvents: 'none'},
   dialogArea: {justifyContent: 'center', paddingBottom: spacing.xl},
-  sheet: {
-    width: '100%',
-    maxWidth: sizes.sheetMaxWidth,
-    flexShrink: 1,
-    gap: spacing.lg,
-    paddingTop: spacing.xl,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceHigh,
-  },
-  tallSheet: {height: 720},
-  dialog: {
-    paddingBottom: spacing.lg,
-    borderWidth: 1,
-    borderRadius: radii.sheet,
-  },
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  headerText: {flex: 1, gap: 2},
-  content: {gap: spacing.lg, paddingHorizontal: spacing.lg},
-  list: {flex: 1, gap: spacing.md},
-  footer: {gap: spacing.md, paddingHorizontal: spacing.lg},
 });

@@ -1,0 +1,161 @@
+import {useRef, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsWideLayout} from '../../hooks/useLayout';
+import {colors, radii, sizes, spacing, type Tone} from '../../theme';
+import type {IconName} from '../icons';
+import {AppText} from './AppText';
+import {IconBadge} from './IconBadge';
+
+/** The height above the keyboard that a field and a footer of two buttons need together. */
+const MIN_HEIGHT_WITH_FIXED_FOOTER = 380;
+
+export type SheetContentProps = PropsWithChildren<{
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Stays in view below the content, unless the keyboard leaves no room for both. */
+  footer?: ReactNode;
+  /** Gives the sheet its full height, for children that scroll by themselves and set their own margins. */
+  hasOwnList?: boolean;
+}>;
+
+export function SheetContent({
+  title,
+  message,
+  icon,
+  tone,
+  footer,
+  hasOwnList,
+  children,
+}: SheetContentProps) {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState(keyboard =>
+    keyboard.isVisible ? keyboard.height : 0,
+  );
+  const isFooterFixed =
+    keyboardHeight === 0 ||
+    windowHeight - keyboardHeight >= MIN_HEIGHT_WITH_FIXED_FOOTER;
+  const footerView = footer ? (
+    <View style={styles.footer}>{footer}</View>
+  ) : null;
+  const header = (
+    <View style={styles.header}>
+      {icon && <IconBadge icon={icon} tone={tone} />}
+      <View style={styles.headerText}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="secondary" color={colors.foregroundSecondary}>
+            {message}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <View
+      style={[
+        styles.sheet,
+        hasOwnList && styles.tallSheet,
+        isWide ? styles.dialog : {paddingBottom: insets.bottom + spacing.lg},
+      ]}
+    >
+      {hasOwnList ? (
+        <>
+          <View style={styles.content}>{header}</View>
+          <View style={styles.list}>{children}</View>
+        </>
+      ) : (
+        <ScrollingBody isKeyboardVisible={keyboardHeight > 0}>
+          <View style={styles.content}>
+            {header}
+            {children}
+          </View>
+          {!isFooterFixed && footerView}
+        </ScrollingBody>
+      )}
+      {isFooterFixed && footerView}
+    </View>
+  );
+}
+
+/** The keyboard shrinks the sheet after the field has the focus, and iOS does not scroll to it again. */
+function ScrollingBody({
+  isKeyboardVisible,
+  children,
+}: PropsWithChildren<{isKeyboardVisible: boolean}>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const bodyRef = useRef<View>(null);
+
+  function scrollToFocusedInput({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (isKeyboardVisible && bodyRef.current) {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        bodyRef.current,
+        (_x, top, _width, height) => {
+          const offset = Math.min(
+            top,
+            top + height + spacing.xl - layout.height,
+          );
+          scrollRef.current?.scrollTo({
+            y: Math.max(offset, 0),
+            animated: false,
+          });
+        },
+      );
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      onLayout={scrollToFocusedInput}
+    >
+      <View ref={bodyRef} style={styles.body}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    flexShrink: 1,
+    gap: spacing.lg,
+    paddingTop: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceHigh,
+  },
+  tallSheet: {height: 720},
+  dialog: {
+    paddingBottom: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.sheet,
+  },
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  headerText: {flex: 1, gap: 2},
+  body: {gap: spacing.lg},
+  content: {gap: spacing.lg, paddingHorizontal: spacing.lg},
+  list: {flex: 1, gap: spacing.md},
+  footer: {gap: spacing.md, paddingHorizontal: spacing.lg},
+});
