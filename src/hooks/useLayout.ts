@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 const MIN_WIDE_WIDTH = 900;
 const MIN_WIDE_HEIGHT = 600;
 const MIN_TABLET_SIDE = 600;
+const MAX_SHORT_HEIGHT = 480;
 
 /** True for the rail with list and detail side by side. Both dimensions count, so a rotated phone stays a phone. */
 export function useIsWideLayout(): boolean {
@@ -14,4 +15,9 @@ export function useIsWideLayout(): boolean {
 export function useIsTablet(): boolean {
   const {width, height} = useWindowDimensions();
   return Math.min(width, height) >= MIN_TABLET_SIDE;
+}
+
+/** True for a rotated phone, where the keyboard leaves room for the header and one field. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height <= MAX_SHORT_HEIGHT;
 }

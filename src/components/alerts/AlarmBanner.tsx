@@ -36,7 +36,16 @@ export function AlarmBanner({alarm, alarmCount, onPress, onDismiss}: Props) {
   useAnnouncement(joinDetails(title, subtitle));
 
   return (
-    <View style={[styles.host, {top: insets.top + spacing.sm}]}>
+    <View
+      style={[
+        styles.host,
+        {
+          top: insets.top + spacing.sm,
+          left: insets.left + spacing.md,
+          right: insets.right + spacing.md,
+        },
+      ]}
+    >
       <Animated.View
         entering={FadeInUp.duration(MOTION_DURATION_MS)}
         style={[styles.banner, {borderColor: getToneTint(tone, 0.6)}]}
@@ -63,8 +72,6 @@ export function AlarmBanner({alarm, alarmCount, onPress, onDismiss}: Props) {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
     // On a tablet the banner leaves the screen's title visible.
     alignItems: 'flex-end',
     pointerEvents: 'box-none',

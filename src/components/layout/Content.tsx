@@ -4,6 +4,7 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 
@@ -19,11 +20,12 @@ export function ScrollContent({
   ref?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => Promise<unknown>;
 }>) {
+  const isShortWindow = useIsShortWindow();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={isShortWindow ? spacing.xl : KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, styles.scrollContent]}

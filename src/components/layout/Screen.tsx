@@ -3,6 +3,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
 import {colors, sizes, spacing} from '../../theme';
 import {ConnectionPill, OfflineBanner} from './ConnectionStatus';
@@ -12,7 +13,7 @@ type ScreenProps = PropsWithChildren<{
   title: string;
   /** IconButtons or a StatusPill at the header's trailing edge. */
   actions?: ReactNode;
-  /** Stays in view below the content and above the keyboard. */
+  /** Stays in view below the content and, except on a rotated phone, above the keyboard. */
   footer?: ReactNode;
 }>;
 
@@ -85,11 +86,13 @@ export function ScreenColumn({
   children,
 }: ScreenColumnProps) {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.screen}>
       <View style={[styles.column, {maxWidth}]}>{children}</View>
       {footer ? (
         <KeyboardStickyView
+          enabled={!isShortWindow}
           offset={{opened: insets.bottom}}
           style={styles.footer}
         >
