@@ -38,6 +38,8 @@ export function AreaStack({emptyDetail, children}: Props) {
       screenOptions={{
         headerShown: false,
         animation: isWide ? 'none' : 'default',
+        // On iOS 26 the default goes back on any drag to the right, also on a slider or the crop square.
+        fullScreenGestureEnabled: false,
       }}
       layout={layoutProps => (
         <AreaLayout
