@@ -16,7 +16,7 @@ export function createConsoleNotifications(
   const timersById = new Map<string, ReturnType<typeof setTimeout>>();
   return {
     hasPermission: async () => hasPermission,
-    requestPermission: async () => hasPermission,
+    requestPermission: async () => {},
     openSystemSettings: async () =>
       console.info('A phone opens the system settings.'),
     createChannels: async () => {},

@@ -15,7 +15,10 @@ import type {
   NotificationChannel,
   NotificationPressListener,
 } from '../services/notifications';
+import type {KeyValueStorage} from '../services/storage';
 import {colors} from '../theme';
+
+const PERMISSION_REQUESTED_KEY = 'isNotificationPermissionRequested';
 
 const ANDROID_IMPORTANCE = {
   low: AndroidImportance.LOW,
@@ -74,7 +77,9 @@ function createChannels(channels: NotificationChannel[]): Promise<void> {
 }
 
 /** Call from the entry point: Android delivers background presses before any component mounts. */
-export function createLocalNotifications(): LocalNotifications {
+export function createLocalNotifications(
+  storage: KeyValueStorage,
+): LocalNotifications {
   let pressListener: NotificationPressListener | null = null;
   let pendingPressData: Record<string, unknown> | null = null;
 
@@ -106,7 +111,13 @@ export function createLocalNotifications(): LocalNotifications {
 
   return {
     hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
-    requestPermission: () => notifee.requestPermission().then(isAuthorized),
+    // Android pauses the app for each request, even one that shows no prompt, and a pause locks the session.
+    async requestPermission() {
+      if ((await storage.getItem(PERMISSION_REQUESTED_KEY)) === null) {
+        await notifee.requestPermission();
+        await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+      }
+    },
     openSystemSettings: () => Linking.openSettings(),
 
     createChannels,

@@ -17,11 +17,12 @@ import {VideoWebView} from './VideoWebView';
 
 export function createNativeServices(): Services {
   const crashReporter = startCrashReporter(sentryDsn);
-  const localNotifications = createLocalNotifications();
+  const settingsStorage = createAsyncStorage('settings');
+  const localNotifications = createLocalNotifications(settingsStorage);
 
   return {
     // AppDelegate.swift and data_extraction_rules.xml exclude both databases from backups.
-    settingsStorage: createAsyncStorage('settings'),
+    settingsStorage,
     cacheStorage: createAsyncStorage('cache'),
     secureStorage,
     biometricStorage,

@@ -21,8 +21,8 @@ export type NotificationPressListener = (data: Record<string, unknown>) => void;
 
 export type LocalNotifications = {
   hasPermission(): Promise<boolean>;
-  /** Shows the system prompt unless the user has already decided. Resolves to whether permission is granted. */
-  requestPermission(): Promise<boolean>;
+  /** Shows the system prompt, once per installation. */
+  requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
   /** Lists the channels in Android's settings before their first notification. */
   createChannels(channels: NotificationChannel[]): Promise<void>;

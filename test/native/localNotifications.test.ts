@@ -7,6 +7,7 @@ import notifee, {
 import {Platform} from 'react-native';
 import {createLocalNotifications} from '../../src/native/localNotifications';
 import type {LocalNotification} from '../../src/services/notifications';
+import {createFakeServices} from '../support/fakeServices';
 
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
@@ -26,6 +27,10 @@ const NOTIFICATION: LocalNotification = {
   data: DATA,
 };
 
+function createNotifications(storage = createFakeServices().settingsStorage) {
+  return createLocalNotifications(storage);
+}
+
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
@@ -37,17 +42,26 @@ test.each([
   'maps the authorization status %s to %s',
   async (authorizationStatus, expected) => {
     const settings = await notifee.getNotificationSettings();
-    library.requestPermission.mockResolvedValueOnce({
+    library.getNotificationSettings.mockResolvedValueOnce({
       ...settings,
       authorizationStatus,
     });
 
-    expect(await createLocalNotifications().requestPermission()).toBe(expected);
+    expect(await createNotifications().hasPermission()).toBe(expected);
   },
 );
 
+test('does not request the permission again after a restart', async () => {
+  const {settingsStorage} = createFakeServices();
+  await createNotifications(settingsStorage).requestPermission();
+
+  await createNotifications(settingsStorage).requestPermission();
+
+  expect(library.requestPermission).toHaveBeenCalledTimes(1);
+});
+
 test('creates a channel with its name and importance', async () => {
-  await createLocalNotifications().createChannels([NOTIFICATION.channel]);
+  await createNotifications().createChannels([NOTIFICATION.channel]);
 
   expect(library.createChannels.mock.lastCall?.[0]).toMatchObject([
     {id: 'priority-3', name: 'Critical', importance: AndroidImportance.HIGH},
@@ -55,7 +69,7 @@ test('creates a channel with its name and importance', async () => {
 });
 
 test('displays a notification that sounds and opens the app', async () => {
-  await createLocalNotifications().display(NOTIFICATION);
+  await createNotifications().display(NOTIFICATION);
 
   expect(library.displayNotification.mock.lastCall?.[0]).toMatchObject({
     id: 'n1',
@@ -66,7 +80,7 @@ test('displays a notification that sounds and opens the app', async () => {
 });
 
 test('plays no sound for a silent update', async () => {
-  await createLocalNotifications().display({
+  await createNotifications().display({
     ...NOTIFICATION,
     isSilentUpdate: true,
   });
@@ -84,7 +98,7 @@ test.each([
   async (platform, expected) => {
     jest.replaceProperty(Platform, 'OS', platform);
 
-    await createLocalNotifications().display({
+    await createNotifications().display({
       ...NOTIFICATION,
       body: 'R&D <b>',
     });
@@ -94,7 +108,7 @@ test.each([
 );
 
 test('schedules with an alarm that needs no exact-alarm permission', async () => {
-  await createLocalNotifications().schedule(NOTIFICATION, 1_800_000_000_000);
+  await createNotifications().schedule(NOTIFICATION, 1_800_000_000_000);
 
   expect(library.createTriggerNotification.mock.lastCall?.[1]).toMatchObject({
     timestamp: 1_800_000_000_000,
@@ -106,7 +120,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
   'delivers a press from %s',
   async methodName => {
     const listener = jest.fn();
-    createLocalNotifications().subscribeToPresses(listener);
+    createNotifications().subscribeToPresses(listener);
 
     await library[methodName].mock.lastCall?.[0](PRESS_EVENT);
 
@@ -116,7 +130,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
 
 test('ignores a dismissal', () => {
   const listener = jest.fn();
-  createLocalNotifications().subscribeToPresses(listener);
+  createNotifications().subscribeToPresses(listener);
 
   library.onForegroundEvent.mock.lastCall?.[0]({
     ...PRESS_EVENT,
@@ -133,7 +147,7 @@ test('delivers the press that launched the app to the first subscriber only', as
     pressAction: {id: 'default'},
   });
   library.getInitialNotification.mockReturnValueOnce(launch);
-  const notifications = createLocalNotifications();
+  const notifications = createNotifications();
   await launch;
   const [firstListener, secondListener] = [jest.fn(), jest.fn()];
 

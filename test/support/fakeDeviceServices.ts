@@ -47,7 +47,7 @@ export function createFakeLocalNotifications() {
   const pressListeners = new Set<NotificationPressListener>();
   const notifications = {
     hasPermission: jest.fn<Promise<boolean>, []>(async () => true),
-    requestPermission: jest.fn<Promise<boolean>, []>(async () => true),
+    requestPermission: jest.fn(async () => {}),
     openSystemSettings: jest.fn(async () => {}),
     createChannels: jest.fn(async () => {}),
     async display(notification) {
