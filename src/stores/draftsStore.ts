@@ -50,7 +50,7 @@ export function createDraftsStore() {
       })),
     discardDraftsOfOtherAccounts(accountKey) {
       if (accountKey !== get().accountKey) {
-        set({accountKey, keptDrafts: {}});
+        set({accountKey, openDrafts: {}, keptDrafts: {}});
       }
     },
   }));

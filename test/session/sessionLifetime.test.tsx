@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {setAppState, skipTime} from '../support/appState';
 import {
+  acceptSignIn,
   advanceTime,
   openArea,
   pressButton,
@@ -136,6 +137,20 @@ describe('inactivity', () => {
     expect(
       screen.getByRole('switch', {name: /Biometric unlock/}),
     ).toBeOnTheScreen();
+  });
+
+  it("does not reopen the previous operator's screen", async () => {
+    const {server} = await renderSignedInApp();
+    await openArea('Settings');
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+    acceptSignIn(server, {operatorId: 'another-operator'});
+    await submitSignIn();
+    await advanceTime(15 * MINUTE_MS);
+
+    await submitSignIn();
+
+    expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
   });
 });
 
