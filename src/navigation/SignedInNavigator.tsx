@@ -45,14 +45,13 @@ export function SignedInNavigator() {
             tabBarPosition: isWide ? 'left' : 'bottom',
           }}
         >
-          {areas.map(({name}) => {
-            const component = COMPONENT_BY_AREA_NAME[name];
-            return (
-              component && (
-                <Tabs.Screen key={name} name={name} component={component} />
-              )
-            );
-          })}
+          {areas.map(({name}) => (
+            <Tabs.Screen
+              key={name}
+              name={name}
+              component={COMPONENT_BY_AREA_NAME[name]}
+            />
+          ))}
         </Tabs.Navigator>
       </SafeAreaView>
       <AlertHost />

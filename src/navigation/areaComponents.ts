@@ -12,17 +12,16 @@ import {SettingsArea} from '../screens/settings/SettingsArea';
 import {VideoArea} from '../screens/video/VideoArea';
 import type {AreaName} from './routes';
 
-export const COMPONENT_BY_AREA_NAME: Partial<Record<AreaName, ComponentType>> =
-  {
-    Home: HomeArea,
-    Events: EventsArea,
-    Doors: DoorsArea,
-    Elevators: ElevatorsArea,
-    Cards: CardsArea,
-    Levels: LevelsArea,
-    Reports: ReportsArea,
-    Video: VideoArea,
-    Intrusion: IntrusionArea,
-    Audit: AuditArea,
-    Settings: SettingsArea,
-  };
+export const COMPONENT_BY_AREA_NAME: Record<AreaName, ComponentType> = {
+  Home: HomeArea,
+  Events: EventsArea,
+  Doors: DoorsArea,
+  Elevators: ElevatorsArea,
+  Cards: CardsArea,
+  Levels: LevelsArea,
+  Reports: ReportsArea,
+  Video: VideoArea,
+  Intrusion: IntrusionArea,
+  Audit: AuditArea,
+  Settings: SettingsArea,
+};

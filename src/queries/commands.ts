@@ -94,9 +94,9 @@ export function useTargetFailures(targetType: TargetType, targetIds: string[]) {
 /** Mirrors the server's rule: only an operator who may end a lockdown may unlock during it. */
 export function useActionAvailability(targets: {isLockedDown: boolean}[]) {
   const isOnline = useIsOnline();
-  const mayEndLockdown = useIsPermitted('lockdown.end');
+  const canEndLockdown = useIsPermitted('lockdown.end');
   const isUnlockBlocked =
-    !mayEndLockdown && targets.some(target => target.isLockedDown);
+    !canEndLockdown && targets.some(target => target.isLockedDown);
   return {
     isUnlockBlocked,
     isActionAvailable: (action: CommandAction) =>

@@ -17,3 +17,8 @@ export function getToneTint(tone: Tone, opacity = 0.14): string {
   const alpha = Math.round(opacity * 255).toString(16);
   return toneColors[tone] + alpha.padStart(2, '0');
 }
+
+/** For text on the tone's tint, where the neutral tone's own color falls below 4.5:1. */
+export function getToneTextColor(tone: Tone): string {
+  return tone === 'neutral' ? colors.foregroundSecondary : toneColors[tone];
+}

@@ -1,4 +1,4 @@
-export {AccessAnswer} from './AccessAnswer';
+export {AccessResult} from './AccessResult';
 export {CardChoice} from './CardChoice';
 export {DoorChoice} from './DoorChoice';
 export {GrantList} from './GrantList';

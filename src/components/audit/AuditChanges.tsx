@@ -9,10 +9,10 @@ import {
 import {useFormatter} from '../../i18n/useFormatter';
 import {
   colors,
+  getToneTextColor,
   getToneTint,
   radii,
   spacing,
-  toneColors,
   type Tone,
 } from '../../theme';
 import {AppText, FactRow, RowGroup, Section} from '../common';
@@ -104,9 +104,7 @@ function ValueBox({
   if (text === '') {
     return null;
   }
-  // The neutral tone falls below 4.5:1 on its own tint.
-  const labelColor =
-    tone === 'neutral' ? colors.foregroundSecondary : toneColors[tone];
+  const labelColor = getToneTextColor(tone);
   return (
     <View style={[styles.valueBox, {backgroundColor: getToneTint(tone, 0.1)}]}>
       <AppText variant="captionStrong" color={labelColor}>

@@ -12,7 +12,6 @@ import {
   ErrorBanner,
   GroupedList,
   QueryPlaceholder,
-  TextButton,
 } from '../common';
 import {FixedContent, ScrollContent} from '../layout';
 import {AuditEntryRow} from './AuditEntryRow';
@@ -20,7 +19,6 @@ import {AuditEntryRow} from './AuditEntryRow';
 type Props = {filter: AuditFilter; onClearFilter: () => void};
 
 export function AuditEntryList({filter, onClearFilter}: Props) {
-  const {t} = useTranslation();
   const isOnline = useIsOnline();
   const {openDetail} = useArea();
   const entries = useAuditEntries(
@@ -55,15 +53,11 @@ export function AuditEntryList({filter, onClearFilter}: Props) {
     <>
       {entries.error && isOnline && (
         <FixedContent>
-          <ErrorBanner
-            error={entries.error}
-            action={<TextButton label={t('common.tryAgain')} onPress={retry} />}
-          />
+          <ErrorBanner error={entries.error} onRetry={retry} />
         </FixedContent>
       )}
       <GroupedList
-        // A new filter starts at the top.
-        key={JSON.stringify(filter)}
+        filterKey={JSON.stringify(filter)}
         sections={sections}
         renderRow={renderRow}
         onRefresh={entries.refetch}

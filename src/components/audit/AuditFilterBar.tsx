@@ -5,8 +5,7 @@ import type {AuditFilter} from '../../domain/audit';
 import {findMatchingPreset, type DateRange} from '../../domain/dateRange';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAuditOperators} from '../../queries/audit';
-import {joinDetails} from '../../utils/text';
-import {Chip, ChipRow, OptionSheet} from '../common';
+import {Chip, ChipRow, FilterChip, OptionSheet} from '../common';
 import {FixedContent} from '../layout';
 import {AuditRangeSheet} from './AuditRangeSheet';
 import {ICON_BY_AUDIT_AREA} from './presentation';
@@ -29,14 +28,11 @@ export function AuditFilterBar({filter, onChange}: Props) {
     return preset ? t(`dateRange.presets.${preset}`) : formatDateRange(range);
   }
 
-  function renderChip(name: FilterName, valueText: string | undefined) {
-    const label = t(`audit.filters.${name}`);
+  function renderFilterChip(name: FilterName, valueText: string | undefined) {
     return (
-      <Chip
-        label={valueText ?? label}
-        accessibilityLabel={joinDetails(label, valueText)}
-        isSelected={valueText !== undefined}
-        trailingIcon="chevronDown"
+      <FilterChip
+        label={t(`audit.filters.${name}`)}
+        valueText={valueText}
         onPress={() => {
           setOpenSheet(name);
           if (name === 'operator' && operators.isError) {
@@ -55,12 +51,15 @@ export function AuditFilterBar({filter, onChange}: Props) {
           isSelected={!Object.values(filter).some(Boolean)}
           onPress={() => onChange({})}
         />
-        {renderChip(
+        {renderFilterChip(
           'operator',
           operators.data?.find(({id}) => id === filter.operatorId)?.displayName,
         )}
-        {renderChip('area', filter.area && t(`audit.areas.${filter.area}`))}
-        {renderChip('time', filter.range && describeRange(filter.range))}
+        {renderFilterChip(
+          'area',
+          filter.area && t(`audit.areas.${filter.area}`),
+        )}
+        {renderFilterChip('time', filter.range && describeRange(filter.range))}
       </ChipRow>
       <OptionSheet
         isVisible={openSheet === 'operator'}

@@ -8,20 +8,18 @@ import {getCardholderName} from '../../domain/card';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAuditEntries} from '../../queries/audit';
 import {useSocketMessages} from '../../realtime/hooks';
-import {colors, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {groupIntoSections} from '../../utils/sections';
 import {joinDetails} from '../../utils/text';
 import {AuditEntryRow} from '../audit';
 import {CardRow} from '../cards';
 import {
-  AppText,
+  EmptyPanel,
   ErrorBanner,
   GroupedList,
-  Panel,
   RowGroup,
   Section,
   SkeletonRows,
-  TextButton,
 } from '../common';
 import {RecentEvents} from '../events';
 
@@ -81,23 +79,9 @@ function ChangesPlaceholder({
     <Section title={t('cardHistory.changes')}>
       {entries.isPending && <SkeletonRows rowCount={3} />}
       {entries.error && (
-        <ErrorBanner
-          error={entries.error}
-          action={
-            <TextButton
-              label={t('common.tryAgain')}
-              onPress={entries.refetch}
-            />
-          }
-        />
+        <ErrorBanner error={entries.error} onRetry={entries.refetch} />
       )}
-      {entries.isSuccess && (
-        <Panel>
-          <AppText variant="secondary" color={colors.foregroundSecondary}>
-            {t('cardHistory.noChanges')}
-          </AppText>
-        </Panel>
-      )}
+      {entries.isSuccess && <EmptyPanel message={t('cardHistory.noChanges')} />}
     </Section>
   );
 }

@@ -11,7 +11,8 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {Banner, DiscardGuard} from '../common';
+import {DiscardGuard} from '../common';
+import {EditorNotices} from '../editor';
 import {DetailScreen, ScrollContent} from '../layout';
 import {
   CropView,
@@ -23,7 +24,7 @@ import {BadgePreview} from './BadgePreview';
 import {CardActions} from './CardActions';
 import {CardEditorFooter} from './CardEditorFooter';
 import {CardFields} from './CardFields';
-import {ConflictSheet} from './ConflictSheet';
+import {CardConflictSheet} from './CardConflictSheet';
 import {DeleteCardButton} from './DeleteCardButton';
 import {SyncNotice} from './SyncNotice';
 import {useCardForm} from './useCardForm';
@@ -33,11 +34,11 @@ type Props = {
   /** Undefined for a new card. */
   card: Card | undefined;
   isDeleted: boolean;
-  /** Called when a card was saved but the editor stays open for it. */
-  onStayOnCard: (cardId: string) => void;
+  /** The card was saved without its photo, and the editor stays open for a retry. */
+  onPhotoFailed: (cardId: string) => void;
 };
 
-export function CardEditor({card, isDeleted, onStayOnCard}: Props) {
+export function CardEditor({card, isDeleted, onPhotoFailed}: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
@@ -53,7 +54,7 @@ export function CardEditor({card, isDeleted, onStayOnCard}: Props) {
     card,
     form,
     onSaved: handleSaved,
-    onPhotoFailed: onStayOnCard,
+    onPhotoFailed,
     onConflict: () => setIsConflictOpen(true),
   });
 
@@ -113,15 +114,10 @@ export function CardEditor({card, isDeleted, onStayOnCard}: Props) {
     >
       {/* The key returns to the top and the first field for the next person. */}
       <ScrollContent key={previousCard?.id}>
-        {form.isRestored && (
-          <Banner tone="primary" title={t('common.draftRestored')} />
-        )}
-        {isDeleted && !isClosing && (
-          <Banner
-            tone="critical"
-            {...t('errors.notFound', {returnObjects: true})}
-          />
-        )}
+        <EditorNotices
+          isDraftRestored={form.isRestored}
+          isDeleted={isDeleted && !isClosing}
+        />
         <BadgePreview
           card={card}
           values={form.values}
@@ -160,7 +156,7 @@ export function CardEditor({card, isDeleted, onStayOnCard}: Props) {
         )}
       </ScrollContent>
       {card && (
-        <ConflictSheet
+        <CardConflictSheet
           isVisible={isConflictOpen && hasConflict}
           card={card}
           form={form}

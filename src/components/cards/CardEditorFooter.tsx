@@ -4,6 +4,7 @@ import {hasErrorCode} from '../../api/apiError';
 import {getErrorText} from '../../i18n/errorText';
 import {useIsOnline} from '../../realtime/hooks';
 import {Banner, Button, ErrorBanner} from '../common';
+import {ConflictFooter} from '../editor';
 import type {CardSubmission} from './useCardSubmission';
 
 type Props = {
@@ -22,20 +23,16 @@ export function CardEditorFooter({
   onReviewConflict,
 }: Props) {
   const {t} = useTranslation();
-  const {submitCard, activeIntent, failure, hasWork} = submission;
-  const isDisabled = !useIsOnline() || !hasWork || isClosing;
+  const {submitCard, activeIntent, failure, hasChangesToSave} = submission;
+  const isDisabled = !useIsOnline() || !hasChangesToSave || isClosing;
   const isPhotoRetry = failure?.step === 'photo';
 
   if (onReviewConflict) {
     return (
-      <>
-        <Banner
-          tone="warning"
-          title={t('cards.conflict.title')}
-          message={t('cards.conflict.hint')}
-        />
-        <Button label={t('cards.conflict.review')} onPress={onReviewConflict} />
-      </>
+      <ConflictFooter
+        title={t('cards.conflict.title')}
+        onReview={onReviewConflict}
+      />
     );
   }
   return (

@@ -1,29 +1,15 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
+import {useCallback, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Card} from '../../api/cards';
 import type {CardSearch} from '../../queries/cards';
 import {colors, spacing} from '../../theme';
-import {
-  AppText,
-  GroupedList,
-  QueryPlaceholder,
-  SkeletonRows,
-  type ListCell,
-} from '../common';
+import {AppText, GroupedList, QueryPlaceholder, SkeletonRows} from '../common';
 import {ScrollContent} from '../layout';
 import {CardRow} from './CardRow';
 
 type Props = {
   cardSearch: CardSearch;
-  /** The list returns to its top when this changes. */
   filterKey: string;
   selectedCardId?: string;
   /** Makes the rows checkboxes. */
@@ -42,10 +28,6 @@ export function CardList({
 }: Props) {
   const {t} = useTranslation();
   const {cards, total, isIncomplete, isOutdated} = cardSearch;
-  const listRef = useRef<FlashListRef<ListCell<Card>>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [filterKey]);
 
   const title = total
     ? t(total.isCapped ? 'cards.cappedCount' : 'cards.count', {
@@ -77,7 +59,7 @@ export function CardList({
   }
   return (
     <GroupedList
-      ref={listRef}
+      filterKey={filterKey}
       sections={sections}
       renderRow={renderRow}
       onRefresh={cardSearch.refetch}

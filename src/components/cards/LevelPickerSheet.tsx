@@ -1,19 +1,17 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {describeLevelTargets} from '../../i18n/levelText';
 import {useAccessLevels} from '../../queries/accessLevels';
-import {joinDetails, matchesSearch} from '../../utils/text';
+import {matchesSearch} from '../../utils/text';
 import {
   BottomSheet,
   Button,
   EmptyState,
-  GroupedList,
   IconBadge,
   ListRow,
-  NoResultsState,
   QueryPlaceholder,
-  SearchField,
 } from '../common';
-import {FixedContent} from '../layout';
+import {FixedContent, SearchableList} from '../layout';
 
 type Props = {
   isVisible: boolean;
@@ -71,32 +69,20 @@ function LevelChecklist({
     );
   }
   return (
-    <>
-      <FixedContent>
-        <SearchField
-          label={t('cards.levels.search')}
-          value={search}
-          onChangeText={setSearch}
+    <SearchableList
+      searchLabel={t('cards.levels.search')}
+      search={search}
+      onChangeSearch={setSearch}
+      sections={sections}
+      renderRow={level => (
+        <ListRow
+          title={level.name}
+          subtitle={describeLevelTargets(t, level)}
+          leading={<IconBadge icon="key" />}
+          toggle={{role: 'checkbox', isChecked: levelIds.includes(level.id)}}
+          onPress={() => onToggle(level.id)}
         />
-      </FixedContent>
-      <GroupedList
-        sections={sections}
-        renderRow={level => (
-          <ListRow
-            title={level.name}
-            subtitle={joinDetails(
-              level.doorCount > 0 &&
-                t('levels.door.count', {count: level.doorCount}),
-              level.floorCount > 0 &&
-                t('levels.floor.count', {count: level.floorCount}),
-            )}
-            leading={<IconBadge icon="key" />}
-            toggle={{role: 'checkbox', isChecked: levelIds.includes(level.id)}}
-            onPress={() => onToggle(level.id)}
-          />
-        )}
-        ListEmptyComponent={<NoResultsState onClear={() => setSearch('')} />}
-      />
-    </>
+      )}
+    />
   );
 }

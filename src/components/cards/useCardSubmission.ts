@@ -114,6 +114,6 @@ export function useCardSubmission({
     activeIntent,
     failure,
     clearFailure: () => setFailure(null),
-    hasWork: needsCardRequest || form.photoChange !== undefined,
+    hasChangesToSave: needsCardRequest || form.photoChange !== undefined,
   };
 }

@@ -3,4 +3,3 @@ export {CommandFailures} from './CommandFailures';
 export {CommandRow} from './CommandRow';
 export {CommandSheet} from './CommandSheet';
 export {ControlNotice} from './ControlNotice';
-export {ItemPlaceholder} from './ItemPlaceholder';

@@ -14,6 +14,7 @@ import {
 import {joinDetails} from '../../utils/text';
 import {Icon, type IconName} from '../icons';
 import {AppText} from './AppText';
+import {TextButton} from './TextButton';
 import {Touchable} from './Touchable';
 
 const DEFAULT_ICON_BY_TONE: Record<Tone, IconName> = {
@@ -81,13 +82,21 @@ export function Banner({
 /** Shows why a save or another request failed. */
 export function ErrorBanner({
   error,
-  action,
+  onRetry,
 }: {
   error: unknown;
-  action?: ReactNode;
+  onRetry?: () => void;
 }) {
   const {t} = useTranslation();
-  return <Banner tone="critical" {...getErrorText(t, error)} action={action} />;
+  return (
+    <Banner
+      tone="critical"
+      {...getErrorText(t, error)}
+      action={
+        onRetry && <TextButton label={t('common.tryAgain')} onPress={onRetry} />
+      }
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -57,6 +57,23 @@ export function Chip({
   );
 }
 
+/** Opens the sheet of one filter. Shows the filter's `valueText`, or its `label` while it is not set. */
+export function FilterChip({
+  label,
+  valueText,
+  onPress,
+}: Pick<Props, 'label' | 'onPress'> & {valueText: string | undefined}) {
+  return (
+    <Chip
+      label={valueText ?? label}
+      accessibilityLabel={valueText && `${label}, ${valueText}`}
+      trailingIcon="chevronDown"
+      isSelected={valueText !== undefined}
+      onPress={onPress}
+    />
+  );
+}
+
 /** One line of chips that scrolls under the screen's margins. */
 export function ChipRow({children}: PropsWithChildren) {
   return (

@@ -57,7 +57,23 @@ export function NoResultsState({onClear}: {onClear: () => void}) {
   );
 }
 
-/** Takes the place of content that failed to load. */
+/** Replaces content that does not exist or that the operator may not view. */
+export function UnavailableState({
+  reason,
+}: {
+  reason: 'notFound' | 'notPermitted';
+}) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="denied"
+      tone="neutral"
+      {...t(`errors.${reason}`, {returnObjects: true})}
+    />
+  );
+}
+
+/** Replaces content that failed to load. */
 export function ErrorState({
   error,
   onRetry,
@@ -66,15 +82,19 @@ export function ErrorState({
   onRetry: () => void;
 }) {
   const {t} = useTranslation();
-  const text = getErrorText(t, error);
+
   if (hasErrorCode(error, 'NOT_PERMITTED', 'NOT_FOUND')) {
-    return <EmptyState icon="denied" tone="neutral" {...text} />;
+    return (
+      <UnavailableState
+        reason={error.code === 'NOT_FOUND' ? 'notFound' : 'notPermitted'}
+      />
+    );
   }
   return (
     <EmptyState
       icon={isConnectionError(error) ? 'cloudOff' : 'alert'}
       tone={isConnectionError(error) ? 'warning' : 'critical'}
-      {...text}
+      {...getErrorText(t, error)}
       action={{
         label: t('common.tryAgain'),
         icon: 'refresh',

@@ -4,7 +4,16 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import {memo, useCallback, useMemo, type ReactElement, type Ref} from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
@@ -14,11 +23,13 @@ import {Spinner} from './Spinner';
 
 export type ListSection<Item> = {key: string; title?: string; items: Item[]};
 
-export type ListCell<Item> =
+export type GroupedListHandle = {scrollToTop(): void};
+
+type ListCell<Item> =
   | {type: 'label'; key: string; title: string; isFirst: boolean}
   | {type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean};
 
-type Props<Item> = Pick<
+export type GroupedListProps<Item> = Pick<
   FlashListProps<ListCell<Item>>,
   | 'ListHeaderComponent'
   | 'ListFooterComponent'
@@ -26,9 +37,10 @@ type Props<Item> = Pick<
   | 'testID'
   | 'onEndReached'
   | 'onScroll'
-  | 'maintainVisibleContentPosition'
 > & {
-  ref?: Ref<FlashListRef<ListCell<Item>>>;
+  ref?: Ref<GroupedListHandle>;
+  /** Identifies the search and filters. A change scrolls to the top. */
+  filterKey?: string;
   sections: ListSection<Item>[];
   /** Rows are recycled: they must keep no state of their own, and should be memoized. */
   renderRow: (item: Item) => ReactElement;
@@ -38,12 +50,21 @@ type Props<Item> = Pick<
 
 /** A virtualized list of bordered groups under section labels. Empty sections are left out. */
 export function GroupedList<Item extends {id: string}>({
+  ref,
+  filterKey,
   sections,
   renderRow,
   onRefresh,
   isLoadingMore,
   ...listProps
-}: Props<Item>) {
+}: GroupedListProps<Item>) {
+  const listRef = useRef<FlashListRef<ListCell<Item>>>(null);
+  const scrollToTop = useCallback(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, []);
+  useImperativeHandle(ref, () => ({scrollToTop}), [scrollToTop]);
+  useEffect(scrollToTop, [scrollToTop, filterKey]);
+
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const refreshControl = useRefreshControl(onRefresh);
   const renderCell: ListRenderItem<ListCell<Item>> = useCallback(
@@ -60,6 +81,7 @@ export function GroupedList<Item extends {id: string}>({
 
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       renderItem={renderCell}
       keyExtractor={getCellKey}

@@ -1,6 +1,6 @@
 import {Children, isValidElement, type PropsWithChildren} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {colors, radii, spacing} from '../../theme';
+import {StyleSheet, View} from 'react-native';
+import {colors, radii} from '../../theme';
 
 /** One row's part of the border around a group. A virtualized list draws a group cell by cell. */
 export function RowFrame({
@@ -39,26 +39,6 @@ export function RowGroup({children}: PropsWithChildren) {
   );
 }
 
-/** A bordered surface for content that is not rows. */
-export function Panel({
-  style,
-  children,
-}: PropsWithChildren<{style?: StyleProp<ViewStyle>}>) {
-  return (
-    <View
-      style={[
-        styles.frame,
-        styles.firstFrame,
-        styles.lastFrame,
-        styles.panel,
-        style,
-      ]}
-    >
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   frame: {
     overflow: 'hidden',
@@ -76,5 +56,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  panel: {gap: spacing.md, padding: 14},
 });

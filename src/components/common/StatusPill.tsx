@@ -1,18 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {
-  colors,
+  getToneTextColor,
   getToneTint,
   radii,
   spacing,
-  toneColors,
   type Tone,
 } from '../../theme';
 import {AppText} from './AppText';
 
 export function StatusPill({label, tone}: {label: string; tone: Tone}) {
-  // The neutral tone falls below 4.5:1 on its own tint.
-  const color =
-    tone === 'neutral' ? colors.foregroundSecondary : toneColors[tone];
+  const color = getToneTextColor(tone);
   return (
     <View style={[styles.pill, {backgroundColor: getToneTint(tone)}]}>
       <View style={[styles.dot, {backgroundColor: color}]} />

@@ -2,27 +2,34 @@ export {AppText} from './AppText';
 export {Banner, ErrorBanner} from './Banner';
 export {BottomSheet} from './BottomSheet';
 export {Button} from './Button';
-export {Chip, ChipGroup, ChipRow} from './Chip';
+export {Chip, ChipGroup, ChipRow, FilterChip} from './Chip';
 export {ConfirmationSheet} from './ConfirmationSheet';
 export {DateRangeField} from './DateRangeField';
 export {DateTimeField} from './DateTimeField';
 export {DiscardGuard} from './DiscardGuard';
-export {EmptyState, ErrorState, NoResultsState} from './EmptyState';
+export {EmptyState, NoResultsState, UnavailableState} from './EmptyState';
 export {FactRow} from './FactRow';
 export {Field, inputStyles} from './Field';
 export {FormTextField} from './FormTextField';
-export {GroupedList, type ListCell, type ListSection} from './GroupedList';
+export {
+  GroupedList,
+  type GroupedListHandle,
+  type GroupedListProps,
+  type ListSection,
+} from './GroupedList';
 export {IconBadge} from './IconBadge';
 export {IconButton} from './IconButton';
 export {ListRow} from './ListRow';
 export {OptionSheet} from './OptionSheet';
-export {Panel, RowGroup} from './RowGroup';
-export {QueryPlaceholder} from './QueryPlaceholder';
+export {EmptyPanel, Panel} from './Panel';
+export {ItemPlaceholder, QueryPlaceholder} from './QueryPlaceholder';
+export {RowGroup} from './RowGroup';
 export {SearchField} from './SearchField';
 export {Section} from './Section';
 export {SegmentedControl} from './SegmentedControl';
 export {Skeleton, SkeletonBlock, SkeletonRows} from './Skeleton';
 export {Spinner} from './Spinner';
+export {StatusPanel} from './StatusPanel';
 export {StatusPill} from './StatusPill';
 export {SwitchField} from './Switch';
 export {TextButton} from './TextButton';

@@ -1,5 +1,4 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   listAttentionDoors,
@@ -7,14 +6,13 @@ import {
   type Door,
 } from '../../domain/doors';
 import {useArea} from '../../navigation/areaContext';
-import {GroupedList, type ListCell} from '../common';
+import {GroupedList} from '../common';
 import {DoorRow} from './DoorRow';
 import {useOpenDoor} from './useOpenDoor';
 
 type Props = {
   doors: Door[];
-  /** Identifies the search and filter. A change scrolls to the top. */
-  criteriaKey: string;
+  filterKey: string;
   /** Null while a press opens the door rather than selects it. */
   selectedIds: ReadonlySet<string> | null;
   /** Absent for an operator who may not command doors. */
@@ -26,7 +24,7 @@ type Props = {
 /** Only the need for attention moves a row: a swipe unlocks a door for seconds, and must not reorder the list under a finger. */
 export function DoorList({
   doors,
-  criteriaKey,
+  filterKey,
   selectedIds,
   onToggleSelection,
   onRefresh,
@@ -39,14 +37,9 @@ export function DoorList({
     selectedRoute?.name === 'DoorDetail' && selectedRoute.params.doorId;
   const attentionDoors = listAttentionDoors(doors);
 
-  const listRef = useRef<FlashListRef<ListCell<Door>>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [criteriaKey]);
-
   return (
     <GroupedList
-      ref={listRef}
+      filterKey={filterKey}
       sections={[
         {key: 'attention', title: t('doors.attention'), items: attentionDoors},
         {

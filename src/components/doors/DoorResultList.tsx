@@ -11,9 +11,8 @@ import {getConfirmedCountText} from '../../i18n/commandText';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {ACTION_ICONS, CommandRow} from '../commands';
-import {GroupedList, IconBadge} from '../common';
+import {GroupedList, IconBadge, StatusPanel} from '../common';
 import {DoorStatePill} from './DoorRow';
-import {StatusPanel} from './StatusPanel';
 
 const APPEARANCE_BY_STATUS = {
   rejected: {icon: 'denied', tone: 'critical'},
@@ -52,7 +51,7 @@ export function DoorResultList({command, doors, onPressDoor}: Props) {
       ListHeaderComponent={
         <View style={styles.header}>
           <StatusPanel
-            icon={ACTION_ICONS[command.action]}
+            badge={ACTION_ICONS[command.action]}
             tone={getOverallTone(command)}
             title={getConfirmedCountText(t, command)}
             details={joinDetails(

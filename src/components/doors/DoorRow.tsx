@@ -28,7 +28,7 @@ export const DoorRow = memo(
     const {formatRecentTime} = useFormatter();
     const command = useTargetCommand('door', door.id);
     useServerTime();
-    const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
+    const isIconVisible = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
     const isSelectable = isSelected !== undefined;
     const details = joinDetails(
       door.siteName,
@@ -45,7 +45,7 @@ export const DoorRow = memo(
           isOverrideShown ? `${details}\n${t('doors.overridden')}` : details
         }
         leading={
-          hasRoomForIcon &&
+          isIconVisible &&
           !isSelectable && (
             <IconBadge {...APPEARANCE_BY_DOOR_STATE[door.state]} />
           )

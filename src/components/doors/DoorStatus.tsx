@@ -5,10 +5,9 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useLastContactTime} from '../../queries/lastContact';
 import {useIsOnline} from '../../realtime/hooks';
 import {joinDetails} from '../../utils/text';
-import {Skeleton, SkeletonBlock, StatusPill} from '../common';
+import {Skeleton, SkeletonBlock, StatusPanel, StatusPill} from '../common';
 import {CountdownPill} from './CountdownPill';
 import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
-import {StatusPanel} from './StatusPanel';
 
 export function DoorStatus({door}: {door: Door}) {
   const {t} = useTranslation();
@@ -32,7 +31,7 @@ export function DoorStatus({door}: {door: Door}) {
 
   return (
     <StatusPanel
-      icon={icon}
+      badge={icon}
       tone={isOnline ? tone : 'neutral'}
       title={t(`doors.states.${door.state}`)}
       details={isOnline ? liveDetails : cachedDetails}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CommandAction} from '../../domain/commands';
 import type {Door} from '../../domain/doors';
+import {formatNameList} from '../../i18n/nameList';
 import {useActionAvailability} from '../../queries/commands';
 import {colors} from '../../theme';
 import {CommandSheet, ControlNotice} from '../commands';
@@ -17,11 +18,6 @@ export function SelectionControls({doors, onSent}: Props) {
   const {t} = useTranslation();
   const [chosenAction, setChosenAction] = useState<CommandAction | null>(null);
   const {isUnlockBlocked, isActionAvailable} = useActionAvailability(doors);
-  const names = doors
-    .slice(0, MAX_NAMED_DOOR_COUNT)
-    .map(door => door.name)
-    .join(', ');
-  const otherCount = doors.length - MAX_NAMED_DOOR_COUNT;
 
   return (
     <>
@@ -45,9 +41,11 @@ export function SelectionControls({doors, onSent}: Props) {
       >
         <Panel>
           <AppText color={colors.foregroundSecondary}>
-            {otherCount > 0
-              ? t('doors.selection.namesAndMore', {names, count: otherCount})
-              : names}
+            {formatNameList(
+              t,
+              doors.map(door => door.name),
+              MAX_NAMED_DOOR_COUNT,
+            )}
           </AppText>
         </Panel>
       </CommandSheet>

@@ -5,5 +5,5 @@ export {DoorResultList} from './DoorResultList';
 export {DoorRow} from './DoorRow';
 export {DoorSkeleton, DoorStatus} from './DoorStatus';
 export {AttentionDoors, FavoriteDoors} from './HomeDoors';
+export {SelectionButtons} from './SelectionButtons';
 export {SelectionControls} from './SelectionControls';
-export {StatusPanel} from './StatusPanel';

@@ -29,7 +29,7 @@ type Props = {cab: Schemas['ElevatorCab']; onRefresh: () => Promise<unknown>};
 export function FloorList({cab, onRefresh}: Props) {
   const {t} = useTranslation();
   const [choice, setChoice] = useState<FloorChoice | null>(null);
-  const mayControl = useIsPermitted('elevators.control');
+  const canControl = useIsPermitted('elevators.control');
   const isOnline = useIsOnline();
   const reachableFloors = cab.floors.filter(floor => !floor.isOffline);
   const {isUnlockBlocked, isActionAvailable} =
@@ -87,7 +87,7 @@ export function FloorList({cab, onRefresh}: Props) {
           <FloorRow
             floor={floor}
             onPress={
-              mayControl && isOnline && !floor.isOffline
+              canControl && isOnline && !floor.isOffline
                 ? chooseFloor
                 : undefined
             }
@@ -96,7 +96,7 @@ export function FloorList({cab, onRefresh}: Props) {
         onRefresh={onRefresh}
         ListHeaderComponent={
           <View style={styles.header}>
-            {mayControl ? controls : <ControlNotice reason="viewOnly" />}
+            {canControl ? controls : <ControlNotice reason="viewOnly" />}
           </View>
         }
       />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {useTargetCommand} from '../../queries/commands';
-import {colors, getToneTint, radii, sizes, toneColors} from '../../theme';
+import {getToneTextColor, getToneTint, radii, sizes} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {CommandRow} from '../commands';
 import {AppText} from '../common';
@@ -30,8 +30,7 @@ export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
   const {icon, tone: stateTone} = APPEARANCE_BY_STATE[state];
   const isFreeBySchedule = state === 'schedule' && floor.isFree;
   const tone = isFreeBySchedule ? 'open' : stateTone;
-  const color =
-    tone === 'neutral' ? colors.foregroundSecondary : toneColors[tone];
+  const color = getToneTextColor(tone);
 
   return (
     <CommandRow

@@ -6,7 +6,7 @@ import {MAX_COMMENT_LENGTH} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAcknowledgeAlarm, useEvent} from '../../queries/events';
 import {useIsOnline} from '../../realtime/hooks';
-import {useStores} from '../../stores';
+import {useToastStore} from '../../stores';
 import {joinDetails} from '../../utils/text';
 import {
   Banner,
@@ -18,9 +18,11 @@ import {
   TextField,
 } from '../common';
 import {
+  describeAcknowledgement,
   getEventIcon,
   getEventTitle,
   getPriorityTone,
+  type Acknowledgement,
 } from './eventPresentation';
 
 const QUICK_PHRASES = [
@@ -39,7 +41,7 @@ type Props = {
 export function AcknowledgementSheet({event, onClose}: Props) {
   const {t} = useTranslation();
   const {formatDay, formatTimeWithSeconds, getSiteDate} = useFormatter();
-  const {showToast} = useStores().toast.getState();
+  const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
   const {mutate, reset, isPending, isSuccess, error} = useAcknowledgeAlarm();
   const currentEvent = useEvent(event?.id).data;
@@ -175,22 +177,15 @@ function CommentInput({
   );
 }
 
-function ConflictBanner({
-  ackBy,
-  ackAt,
-  ackComment,
-}: Partial<Pick<SiteEvent, 'ackBy' | 'ackAt' | 'ackComment'>>) {
+function ConflictBanner(acknowledgement: Acknowledgement) {
   const {t} = useTranslation();
-  const {formatTimeAndDate} = useFormatter();
+  const formatter = useFormatter();
   return (
     <Banner
       tone="open"
       icon="checkDouble"
-      title={t('events.sheet.conflict', {name: ackBy})}
-      message={joinDetails(
-        ackAt && formatTimeAndDate(ackAt),
-        ackComment && t('events.quotedComment', {comment: ackComment}),
-      )}
+      title={t('events.sheet.conflict', {name: acknowledgement.ackBy})}
+      message={describeAcknowledgement(t, formatter, acknowledgement)}
     />
   );
 }

@@ -42,7 +42,7 @@ export function AlarmSummary() {
     />
   ) : (
     <Banner
-      // Offline, the app cannot vouch for the site.
+      // Offline, the count may be outdated.
       tone={isOffline ? 'neutral' : 'secure'}
       icon="shieldCheck"
       title={t('events.noAlarms.title')}

@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import type {SiteEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
-import {colors, getToneTint, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, Banner, Panel, Section, StatusPill} from '../common';
+import {Banner, Section, StatusPanel, StatusPill} from '../common';
 import {AcknowledgementSheet} from './AcknowledgementSheet';
 import {EventBadge} from './EventBadge';
 import {
@@ -17,6 +17,7 @@ import {
 } from './EventButtons';
 import {EventLinks} from './EventLinks';
 import {
+  describeAcknowledgement,
   getEventTitle,
   getPriorityLabel,
   getPriorityTone,
@@ -28,23 +29,19 @@ const EARLIER_EVENT_COUNT = 3;
 export function EventDetail({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatTimeAndDate, getSiteDate} = useFormatter();
+  const formatter = useFormatter();
   const {canAcknowledge, videoCameraId} = useEventActions(event);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {ackAt, ackBy, ackComment} = event;
 
   return (
     <>
       <EventHeadline event={event} />
-      {ackAt !== null && (
+      {event.acknowledged && (
         <Banner
           tone="secure"
           icon="checkDouble"
-          title={t('events.acknowledgedBy', {name: ackBy})}
-          message={joinDetails(
-            formatTimeAndDate(ackAt),
-            ackComment && t('events.quotedComment', {comment: ackComment}),
-          )}
+          title={t('events.acknowledgedBy', {name: event.ackBy})}
+          message={describeAcknowledgement(t, formatter, event)}
         />
       )}
       {canAcknowledge && (
@@ -68,7 +65,7 @@ export function EventDetail({event}: {event: SiteEvent}) {
             to: new Date(Date.parse(event.time) - 1).toISOString(),
           }}
           eventCount={EARLIER_EVENT_COUNT}
-          exactTimeDate={getSiteDate(event.time)}
+          exactTimeDate={formatter.getSiteDate(event.time)}
         />
       </Section>
       <AcknowledgementSheet
@@ -85,27 +82,15 @@ function EventHeadline({event}: {event: SiteEvent}) {
   const tone = getPriorityTone(event.priority);
   const isUnacknowledged = isUnacknowledgedAlarm(event);
   return (
-    <Panel
-      style={[
-        styles.headline,
-        isUnacknowledged && {
-          backgroundColor: getToneTint(tone, 0.09),
-          borderColor: getToneTint(tone, 0.3),
-        },
-      ]}
+    <StatusPanel
+      badge={<EventBadge event={event} size={80} />}
+      tone={isUnacknowledged ? tone : 'neutral'}
+      title={getEventTitle(t, event)}
+      details={joinDetails(
+        formatDay(getSiteDate(event.time)),
+        formatTimeWithSeconds(event.time),
+      )}
     >
-      <EventBadge event={event} size={80} />
-      <View style={styles.text}>
-        <AppText variant="title" maxFontSizeMultiplier={1.4} isCentered>
-          {getEventTitle(t, event)}
-        </AppText>
-        <AppText color={colors.foregroundSecondary} isCentered isTabular>
-          {joinDetails(
-            formatDay(getSiteDate(event.time)),
-            formatTimeWithSeconds(event.time),
-          )}
-        </AppText>
-      </View>
       <View style={styles.pills}>
         <StatusPill
           tone={tone}
@@ -117,13 +102,11 @@ function EventHeadline({event}: {event: SiteEvent}) {
           <StatusPill tone={tone} label={t('events.detail.unacknowledged')} />
         )}
       </View>
-    </Panel>
+    </StatusPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: {alignItems: 'center', paddingVertical: spacing.xl},
-  text: {gap: spacing.xs},
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',

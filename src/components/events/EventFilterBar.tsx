@@ -5,7 +5,7 @@ import {hasSelection, type EventSelection} from '../../domain/eventSelection';
 import type {Formatter} from '../../i18n/formatter';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useUnacknowledgedAlarmCount} from '../../queries/dashboard';
-import {Chip, ChipRow} from '../common';
+import {Chip, ChipRow, FilterChip} from '../common';
 import {FixedContent} from '../layout';
 import {SourceFilterSheet} from './SourceFilterSheet';
 import {TimeFilterSheet} from './TimeFilterSheet';
@@ -27,13 +27,10 @@ export function EventFilterBar({selection, onChange, isScoped}: Props) {
   const [openFilter, setOpenFilter] = useState<FilterName>();
 
   function renderFilterChip(name: FilterName, valueText: string | undefined) {
-    const filterLabel = t(`events.filters.${name}`);
     return (
-      <Chip
-        label={valueText ?? filterLabel}
-        accessibilityLabel={valueText && `${filterLabel}, ${valueText}`}
-        trailingIcon="chevronDown"
-        isSelected={valueText !== undefined}
+      <FilterChip
+        label={t(`events.filters.${name}`)}
+        valueText={valueText}
         onPress={() => setOpenFilter(name)}
       />
     );

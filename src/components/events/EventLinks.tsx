@@ -18,8 +18,8 @@ const ICON_BY_SOURCE_TYPE: Record<SourceType, IconName> = {
 export function EventLinks({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const mayViewDoors = useIsPermitted('doors.view');
-  const mayViewCards = useIsPermitted('cards.view');
+  const canViewDoors = useIsPermitted('doors.view');
+  const canViewCards = useIsPermitted('cards.view');
   const {sourceType, sourceId, message, cardId, cardNumber, operatorName} =
     event;
 
@@ -45,7 +45,7 @@ export function EventLinks({event}: {event: SiteEvent}) {
           title={message}
           subtitle={t(`events.detail.sourceTypes.${sourceType}`)}
           onPress={
-            sourceType === 'door' && mayViewDoors
+            sourceType === 'door' && canViewDoors
               ? () => navigate('DoorDetail', {doorId: sourceId})
               : () => navigate('EventHistory', {title: message, sourceId})
           }
@@ -59,7 +59,7 @@ export function EventLinks({event}: {event: SiteEvent}) {
               cardId === null
                 ? undefined
                 : () =>
-                    mayViewCards
+                    canViewCards
                       ? navigate('CardEditor', {cardId})
                       : navigate('EventHistory', {
                           title: event.cardholderName ?? cardNumber,

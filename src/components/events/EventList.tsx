@@ -1,4 +1,3 @@
-import type {FlashListRef} from '@shopify/flash-list';
 import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,7 +7,7 @@ import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
 import {useDaySections} from '../../hooks/useDaySections';
 import type {DetailRoute} from '../../navigation/areaContext';
 import {radii, spacing} from '../../theme';
-import {Button, GroupedList, type ListCell} from '../common';
+import {Button, GroupedList, type GroupedListHandle} from '../common';
 import {ScrollContent} from '../layout';
 import {EventListFooter, EventListPlaceholder} from './EventListStates';
 import type {OmittedDetail} from './eventPresentation';
@@ -38,7 +37,7 @@ export function EventList({
   onClearFilters,
 }: Props) {
   const {t} = useTranslation();
-  const listRef = useRef<FlashListRef<ListCell<SiteEvent>>>(null);
+  const listRef = useRef<GroupedListHandle>(null);
   const view = useEventListView(filter);
   const {listQuery, arrivalCount} = view;
   const sections = useDaySections(listQuery.list?.events);
@@ -56,7 +55,7 @@ export function EventList({
   );
 
   function showArrivals() {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
+    listRef.current?.scrollToTop();
     view.unfreezeList();
   }
 

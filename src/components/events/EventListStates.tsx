@@ -10,7 +10,6 @@ import {
   ErrorBanner,
   QueryPlaceholder,
   Spinner,
-  TextButton,
 } from '../common';
 
 type PlaceholderProps = {
@@ -78,10 +77,7 @@ export function EventListFooter({listQuery}: {listQuery: EventListQuery}) {
     );
   }
   return olderPageError ? (
-    <ErrorBanner
-      error={olderPageError}
-      action={<TextButton label={t('common.tryAgain')} onPress={loadOlder} />}
-    />
+    <ErrorBanner error={olderPageError} onRetry={loadOlder} />
   ) : (
     <Button
       label={t('events.loadOlder')}

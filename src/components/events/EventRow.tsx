@@ -9,6 +9,7 @@ import {joinDetails} from '../../utils/text';
 import {AppText, Touchable} from '../common';
 import {EventBadge} from './EventBadge';
 import {
+  describeAcknowledgement,
   getEventSubtitle,
   getEventTitle,
   getPriorityTone,
@@ -108,8 +109,7 @@ export const EventRow = memo(
 
 function AcknowledgementLine({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
-  const {formatTimeAndDate} = useFormatter();
-  const {ackBy, ackAt, ackComment} = event;
+  const formatter = useFormatter();
   return (
     <AppText
       variant="caption"
@@ -118,9 +118,8 @@ function AcknowledgementLine({event}: {event: SiteEvent}) {
       style={styles.acknowledgement}
     >
       {joinDetails(
-        t('events.acknowledgedBy', {name: ackBy}),
-        ackAt && formatTimeAndDate(ackAt),
-        ackComment && t('events.quotedComment', {comment: ackComment}),
+        t('events.acknowledgedBy', {name: event.ackBy}),
+        describeAcknowledgement(t, formatter, event),
       )}
     </AppText>
   );

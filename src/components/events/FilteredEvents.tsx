@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
 import type {EventFilter} from '../../domain/event';
 import {
@@ -10,7 +9,7 @@ import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {DetailRoute} from '../../navigation/areaContext';
 import {useIsPermitted, useSession} from '../../session/sessionScope';
-import {EmptyState} from '../common';
+import {UnavailableState} from '../common';
 import {EventFilterBar} from './EventFilterBar';
 import {EventList} from './EventList';
 import {getOmittedDetail} from './eventPresentation';
@@ -32,7 +31,6 @@ export function FilteredEvents({
   onChangeSelection,
   ...listProps
 }: Props) {
-  const {t} = useTranslation();
   const {timeZone} = useSession();
   const today = useFormatter().getSiteDate(useServerTime());
   const filter = {
@@ -41,13 +39,7 @@ export function FilteredEvents({
   };
 
   if (!useIsPermitted('events.view')) {
-    return (
-      <EmptyState
-        icon="denied"
-        tone="neutral"
-        {...t('errors.notPermitted', {returnObjects: true})}
-      />
-    );
+    return <UnavailableState reason="notPermitted" />;
   }
   return (
     <>

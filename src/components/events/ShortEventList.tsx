@@ -7,15 +7,7 @@ import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLiveEventList} from '../../queries/eventLists';
 import {useConnectionStatus} from '../../realtime/hooks';
-import {colors} from '../../theme';
-import {
-  AppText,
-  ErrorBanner,
-  Panel,
-  RowGroup,
-  SkeletonRows,
-  TextButton,
-} from '../common';
+import {EmptyPanel, ErrorBanner, RowGroup, SkeletonRows} from '../common';
 import {getOmittedDetail} from './eventPresentation';
 import {EventRow} from './EventRow';
 
@@ -65,22 +57,17 @@ export function ShortEventList({filter, eventCount, exactTimeDate}: Props) {
   const isComplete = list?.hasMore === false;
   if (isComplete || isOffline) {
     return (
-      <Panel>
-        <AppText variant="secondary" color={colors.foregroundSecondary}>
-          {t(isComplete ? 'events.recent.none' : 'events.recent.noneOffline')}
-        </AppText>
-      </Panel>
+      <EmptyPanel
+        message={t(
+          isComplete ? 'events.recent.none' : 'events.recent.noneOffline',
+        )}
+      />
     );
   }
   return (error ?? olderPageError) ? (
     <ErrorBanner
       error={error ?? olderPageError}
-      action={
-        <TextButton
-          label={t('common.tryAgain')}
-          onPress={error ? refetch : loadOlder}
-        />
-      }
+      onRetry={error ? refetch : loadOlder}
     />
   ) : (
     <SkeletonRows rowCount={3} />

@@ -4,17 +4,8 @@ import type {SourceType} from '../../api/events';
 import type {EventSelection} from '../../domain/eventSelection';
 import {useEventSources} from '../../queries/events';
 import {matchesSearch} from '../../utils/text';
-import {
-  BottomSheet,
-  Chip,
-  ChipRow,
-  GroupedList,
-  ListRow,
-  NoResultsState,
-  QueryPlaceholder,
-  SearchField,
-} from '../common';
-import {FixedContent} from '../layout';
+import {BottomSheet, Chip, ChipRow, ListRow, QueryPlaceholder} from '../common';
+import {FixedContent, SearchableList} from '../layout';
 
 const SOURCE_TYPES: SourceType[] = [
   'door',
@@ -77,13 +68,11 @@ function SourceOptions({
     items: sources.data.filter(source => source.type === type),
   }));
   return (
-    <>
-      <FixedContent>
-        <SearchField
-          label={t('events.filters.searchSources')}
-          value={search}
-          onChangeText={setSearch}
-        />
+    <SearchableList
+      searchLabel={t('events.filters.searchSources')}
+      search={search}
+      onChangeSearch={setSearch}
+      filters={
         <ChipRow>
           <Chip
             label={t('events.filters.anySource')}
@@ -102,24 +91,21 @@ function SourceOptions({
               />
             ))}
         </ChipRow>
-      </FixedContent>
-      <GroupedList
-        sections={sections.map(section => ({
-          ...section,
-          items: section.items.filter(({name}) => matchesSearch(name, search)),
-        }))}
-        renderRow={source => (
-          <ListRow
-            title={source.name}
-            toggle={{
-              role: 'radio',
-              isChecked: source.id === selectedSource?.id,
-            }}
-            onPress={() => onSelect(source)}
-          />
-        )}
-        ListEmptyComponent={<NoResultsState onClear={() => setSearch('')} />}
-      />
-    </>
+      }
+      sections={sections.map(section => ({
+        ...section,
+        items: section.items.filter(({name}) => matchesSearch(name, search)),
+      }))}
+      renderRow={source => (
+        <ListRow
+          title={source.name}
+          toggle={{
+            role: 'radio',
+            isChecked: source.id === selectedSource?.id,
+          }}
+          onPress={() => onSelect(source)}
+        />
+      )}
+    />
   );
 }

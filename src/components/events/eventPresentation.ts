@@ -6,6 +6,7 @@ import {
   type EventFilter,
   type PriorityName,
 } from '../../domain/event';
+import type {Formatter} from '../../i18n/formatter';
 import type {Tone} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import type {IconName} from '../icons';
@@ -90,7 +91,7 @@ export function getEventTitle(
 }
 
 /** The cardholder, the number of a card that has none, or the operator who caused the event. */
-export function getEventActor(t: TFunction, event: SiteEvent): string | null {
+function getEventActor(t: TFunction, event: SiteEvent): string | null {
   const {cardholderName, cardNumber, operatorName} = event;
   return (
     cardholderName ??
@@ -121,5 +122,21 @@ export function getEventSubtitle(
     omittedDetail !== 'source' && event.message,
     omittedDetail !== 'actor' && getEventActor(t, event),
     isAlarm(event) && getPriorityLabel(t, event.priority),
+  );
+}
+
+export type Acknowledgement = Partial<
+  Pick<SiteEvent, 'ackBy' | 'ackAt' | 'ackComment'>
+>;
+
+/** The time of an acknowledgement, and its comment in quotation marks. */
+export function describeAcknowledgement(
+  t: TFunction,
+  {formatTimeAndDate}: Formatter,
+  {ackAt, ackComment}: Acknowledgement,
+): string {
+  return joinDetails(
+    ackAt && formatTimeAndDate(ackAt),
+    ackComment && t('events.quotedComment', {comment: ackComment}),
   );
 }

@@ -15,7 +15,7 @@ export const TASK_NAMES = [
   'Audit',
 ] satisfies AreaName[];
 
-export type TaskName = (typeof TASK_NAMES)[number];
+type TaskName = (typeof TASK_NAMES)[number];
 
 export type TaskFigure = {text: string; attentionCount?: number};
 

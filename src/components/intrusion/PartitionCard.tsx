@@ -10,7 +10,7 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
-import {colors, getToneTint, spacing} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {CommandFailures} from '../commands';
 import {
@@ -40,14 +40,14 @@ export function PartitionCard({partition, onChoose}: Props) {
   const {formatTimeAndDate} = useFormatter();
   const command = useTargetCommand('partition', partition.id);
   const isOnline = useIsOnline();
-  const mayControl = useIsPermitted('intrusion.control');
+  const canControl = useIsPermitted('intrusion.control');
   const cameraId = useIsPermitted('video.view') ? partition.cameraId : null;
   const {name, state} = partition;
   const {icon, tone} = APPEARANCE_BY_STATE[state];
-  const actions = mayControl ? listPartitionActions(partition, command) : [];
+  const actions = canControl ? listPartitionActions(partition, command) : [];
 
   return (
-    <Panel style={[styles.card, state === 'alarm' && styles.alarmCard]}>
+    <Panel tone={state === 'alarm' ? tone : undefined} style={styles.card}>
       <View accessible style={styles.row}>
         <IconBadge icon={icon} tone={tone} />
         <View style={styles.fill}>
@@ -69,7 +69,7 @@ export function PartitionCard({partition, onChoose}: Props) {
         </AppText>
       )}
       <CommandFailures targetType="partition" targetIds={[partition.id]} />
-      {(mayControl || cameraId !== null) && (
+      {(canControl || cameraId !== null) && (
         <View style={styles.row}>
           {actions.map(action => {
             const isBusy =
@@ -105,10 +105,7 @@ export function PartitionCard({partition, onChoose}: Props) {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, justifyContent: 'space-between'},
-  alarmCard: {
-    backgroundColor: getToneTint('critical', 0.09),
-    borderColor: getToneTint('critical', 0.3),
-  },
+
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   fill: {flex: 1},
   button: {flex: 1, minHeight: 44},

@@ -14,7 +14,7 @@ const MIN_TWO_COLUMN_WIDTH = 740;
 export function PartitionGrid({partitions}: {partitions: Partition[]}) {
   const {t} = useTranslation();
   const [draft, setDraft] = useState<CommandDraft | null>(null);
-  const mayControl = useIsPermitted('intrusion.control');
+  const canControl = useIsPermitted('intrusion.control');
   const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
 
   if (partitions.length === 0) {
@@ -28,7 +28,7 @@ export function PartitionGrid({partitions}: {partitions: Partition[]}) {
   }
   return (
     <>
-      {!mayControl && <ControlNotice reason="viewOnly" />}
+      {!canControl && <ControlNotice reason="viewOnly" />}
       <View style={styles.grid}>
         {sortPartitions(partitions).map(partition => (
           <View

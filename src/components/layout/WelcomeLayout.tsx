@@ -1,13 +1,12 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsTablet} from '../../hooks/useLayout';
 import {colors, sizes, spacing} from '../../theme';
 import {AppText, IconButton} from '../common';
 import {Logo} from '../icons';
 import {ScrollContent} from './Content';
 import {ScreenColumn} from './Screen';
-
-const MIN_TABLET_SIDE = 600;
 
 type Props = PropsWithChildren<{
   title: string;
@@ -18,9 +17,8 @@ type Props = PropsWithChildren<{
 /** The frame of the screens that show before a session is open. */
 export function WelcomeLayout({title, subtitle, onBack, children}: Props) {
   const {t} = useTranslation();
-  const {width, height} = useWindowDimensions();
-  const paddingTop =
-    Math.min(width, height) >= MIN_TABLET_SIDE ? height / 8 : spacing.md;
+  const {height} = useWindowDimensions();
+  const paddingTop = useIsTablet() ? height / 8 : spacing.md;
 
   return (
     <ScreenColumn maxWidth={sizes.sheetMaxWidth}>

@@ -5,6 +5,7 @@ export {LaunchScreen} from './LaunchScreen';
 export {NavigationRail} from './NavigationRail';
 export {AreaScreen, DetailScreen, ScreenColumn} from './Screen';
 export {ScreenHeader} from './ScreenHeader';
+export {SearchableList} from './SearchableList';
 export {TabBar} from './TabBar';
 export {ToastHost} from './ToastHost';
 export {WelcomeLayout} from './WelcomeLayout';

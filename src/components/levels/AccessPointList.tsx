@@ -6,16 +6,10 @@ import {
   groupAccessPoints,
   matchesAccessPoint,
 } from '../../domain/accessPoint';
-import {
-  GroupedList,
-  IconBadge,
-  ListRow,
-  NoResultsState,
-  SearchField,
-} from '../common';
-import {FixedContent} from '../layout';
+import {IconBadge, ListRow} from '../common';
+import {SearchableList} from '../layout';
 
-/** A row stands for one door or floor, or for all the listed ones of its group. */
+/** A row represents one door or floor, or for all the listed ones of its group. */
 type Row = {
   id: string;
   title: string;
@@ -81,22 +75,13 @@ export function AccessPointList({
   }
 
   return (
-    <>
-      <FixedContent>
-        <SearchField
-          label={searchLabel}
-          value={search}
-          onChangeText={setSearch}
-        />
-      </FixedContent>
-      <GroupedList
-        // A new search starts at the top.
-        key={search}
-        sections={sections}
-        renderRow={renderRow}
-        ListEmptyComponent={<NoResultsState onClear={() => setSearch('')} />}
-      />
-    </>
+    <SearchableList
+      searchLabel={searchLabel}
+      search={search}
+      onChangeSearch={setSearch}
+      sections={sections}
+      renderRow={renderRow}
+    />
   );
 }
 

@@ -11,7 +11,6 @@ import {useCardSearch} from '../../queries/cards';
 import {useIsPermitted} from '../../session/sessionScope';
 import {CardList, CardRow} from '../cards';
 import {
-  Banner,
   Chip,
   ChipRow,
   DiscardGuard,
@@ -20,6 +19,7 @@ import {
   NoResultsState,
   SearchField,
 } from '../common';
+import {EditorNotices} from '../editor';
 import {DetailScreen, FixedContent} from '../layout';
 import {AssignmentFooter} from './AssignmentFooter';
 import {SelectAllButton} from './SelectAllButton';
@@ -27,8 +27,8 @@ import {usePendingAssignments} from './usePendingAssignments';
 
 const VIEWS = ['all', 'assigned', 'changed'] as const;
 
-type View = (typeof VIEWS)[number];
-type Props = {levelId: string; initialView: View};
+type AssignmentView = (typeof VIEWS)[number];
+type Props = {levelId: string; initialView: AssignmentView};
 
 /** A checked card has the level after the save. Without levels.assign, lists the level's cards. */
 export function AssignmentEditor({levelId, initialView}: Props) {
@@ -107,9 +107,7 @@ export function AssignmentEditor({levelId, initialView}: Props) {
       }
     >
       <FixedContent>
-        {selection.isRestored && (
-          <Banner tone="primary" title={t('common.draftRestored')} />
-        )}
+        <EditorNotices isDraftRestored={selection.isRestored} />
         <SearchField
           label={t('cards.search')}
           value={searchText}

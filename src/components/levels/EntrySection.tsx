@@ -4,11 +4,10 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import type {LevelEntry} from '../../api/accessLevels';
 import type {AccessPoint, Schedule} from '../../api/accessPoints';
 import {matchesAccessPoint} from '../../domain/accessPoint';
-import {colors, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {
-  AppText,
   Button,
-  Panel,
+  EmptyPanel,
   RowGroup,
   SearchField,
   Section,
@@ -19,7 +18,7 @@ import {EntryRow} from './EntryRow';
 import {EntrySheet} from './EntrySheet';
 import {resolveEntries, type ResolvedEntry} from './resolveEntries';
 
-/** A level can have 1,000 doors. The rest wait behind a search, so that the sections below stay within reach. */
+/** A level can have 1,000 doors. The other rows need a search or "Show more", so that the sections below stay reachable. */
 const INITIAL_ROW_COUNT = 8;
 const ROW_COUNT_STEP = 30;
 
@@ -99,15 +98,13 @@ export function EntrySection({
           />
         )}
         {matchingRows.length === 0 ? (
-          <Panel>
-            <AppText variant="secondary" color={colors.foregroundSecondary}>
-              {t(
-                hasSearch
-                  ? 'common.noResults.title'
-                  : `levels.${targetType}.none`,
-              )}
-            </AppText>
-          </Panel>
+          <EmptyPanel
+            message={t(
+              hasSearch
+                ? 'common.noResults.title'
+                : `levels.${targetType}.none`,
+            )}
+          />
         ) : (
           <RowGroup>
             {matchingRows.slice(0, rowLimit).map(row => (

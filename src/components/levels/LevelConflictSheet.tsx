@@ -3,7 +3,9 @@ import type {AccessLevel, LevelEntry} from '../../api/accessLevels';
 import type {AccessPoint} from '../../api/accessPoints';
 import {getAccessPointName} from '../../domain/accessPoint';
 import {compareEntries} from '../../domain/levelForm';
-import {BottomSheet, Button, FactRow, RowGroup} from '../common';
+import {formatNameList} from '../../i18n/nameList';
+import {FactRow, RowGroup} from '../common';
+import {ConflictSheet} from '../editor';
 import type {LevelForm} from './useLevelForm';
 
 const CHANGE_TYPES = ['added', 'removed', 'rescheduled'] as const;
@@ -17,7 +19,6 @@ type Props = {
   onClose: () => void;
 };
 
-/** Shows what someone else saved since the operator's edits started. */
 export function LevelConflictSheet({
   isVisible,
   level,
@@ -27,35 +28,17 @@ export function LevelConflictSheet({
 }: Props) {
   const {t} = useTranslation();
 
-  function resolveConflict(adoptLevel: (level: AccessLevel) => void) {
-    adoptLevel(level);
-    onClose();
-  }
-
   return (
-    <BottomSheet
+    <ConflictSheet
       isVisible={isVisible}
-      icon="warning"
-      tone="warning"
       title={t('levels.conflict.title')}
       message={t('levels.conflict.message')}
       onClose={onClose}
-      footer={
-        <>
-          <Button
-            label={t('cards.conflict.merge')}
-            onPress={() => resolveConflict(form.mergeWith)}
-          />
-          <Button
-            label={t('cards.conflict.discard')}
-            variant="destructiveSecondary"
-            onPress={() => resolveConflict(form.restartFrom)}
-          />
-        </>
-      }
+      onMerge={() => form.mergeWith(level)}
+      onDiscard={() => form.restartFrom(level)}
     >
       <LevelChanges before={form.base.values} after={level} points={points} />
-    </BottomSheet>
+    </ConflictSheet>
   );
 }
 
@@ -68,19 +51,14 @@ type LevelChangesProps = {
 function LevelChanges({before, after, points}: LevelChangesProps) {
   const {t} = useTranslation();
   const changes = compareEntries(before.entries, after.entries);
+  const pointsById = new Map(points.map(point => [point.id, point]));
 
   function formatNames(entries: LevelEntry[]): string {
-    const names = entries
-      .slice(0, MAX_LISTED_NAME_COUNT)
-      .map(({targetId}) => {
-        const point = points.find(({id}) => id === targetId);
-        return point ? getAccessPointName(point) : targetId;
-      })
-      .join(', ');
-    const otherCount = entries.length - MAX_LISTED_NAME_COUNT;
-    return otherCount > 0
-      ? t('levels.conflict.namesAndMore', {names, otherCount})
-      : names;
+    const names = entries.map(({targetId}) => {
+      const point = pointsById.get(targetId);
+      return point ? getAccessPointName(point) : targetId;
+    });
+    return formatNameList(t, names, MAX_LISTED_NAME_COUNT);
   }
 
   return (

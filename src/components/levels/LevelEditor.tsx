@@ -7,7 +7,8 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {Banner, DiscardGuard, FormTextField} from '../common';
+import {DiscardGuard, FormTextField} from '../common';
+import {EditorNotices} from '../editor';
 import {DetailScreen, ScrollContent} from '../layout';
 import {DeleteLevelButton} from './DeleteLevelButton';
 import {EntrySection} from './EntrySection';
@@ -79,15 +80,10 @@ export function LevelEditor({
       }
     >
       <ScrollContent>
-        {form.isRestored && (
-          <Banner tone="primary" title={t('common.draftRestored')} />
-        )}
-        {isDeleted && !isClosing && (
-          <Banner
-            tone="critical"
-            {...t('errors.notFound', {returnObjects: true})}
-          />
-        )}
+        <EditorNotices
+          isDraftRestored={form.isRestored}
+          isDeleted={isDeleted && !isClosing}
+        />
         {canEdit && (
           <FormTextField
             control={form.methods.control}

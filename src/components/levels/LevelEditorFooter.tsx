@@ -3,6 +3,7 @@ import {hasErrorCode} from '../../api/apiError';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useIsOnline} from '../../realtime/hooks';
 import {Banner, Button, ErrorBanner} from '../common';
+import {ConflictFooter} from '../editor';
 import type {LevelForm} from './useLevelForm';
 import type {LevelSubmission} from './useLevelSubmission';
 
@@ -26,14 +27,10 @@ export function LevelEditorFooter({
 
   if (onReviewConflict) {
     return (
-      <>
-        <Banner
-          tone="warning"
-          title={t('levels.conflict.title')}
-          message={t('cards.conflict.hint')}
-        />
-        <Button label={t('cards.conflict.review')} onPress={onReviewConflict} />
-      </>
+      <ConflictFooter
+        title={t('levels.conflict.title')}
+        onReview={onReviewConflict}
+      />
     );
   }
   return (

@@ -1,20 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import type {AccessLevelSummary} from '../../api/accessLevels';
+import {describeLevelTargets} from '../../i18n/levelText';
 import {useArea} from '../../navigation/areaContext';
 import {useAccessLevels} from '../../queries/accessLevels';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {joinDetails, matchesSearch} from '../../utils/text';
-import {
-  EmptyState,
-  GroupedList,
-  IconBadge,
-  ListRow,
-  NoResultsState,
-  QueryPlaceholder,
-  SearchField,
-} from '../common';
-import {FixedContent, ScrollContent} from '../layout';
+import {EmptyState, IconBadge, ListRow, QueryPlaceholder} from '../common';
+import {ScrollContent, SearchableList} from '../layout';
 
 type Props = {
   search: string;
@@ -39,29 +32,20 @@ export function LevelList({search, onChangeSearch, onCreate}: Props) {
   }
   const items = levels.data.filter(({name}) => matchesSearch(name, search));
   return (
-    <>
-      <FixedContent>
-        <SearchField
-          label={t('levels.search')}
-          value={search}
-          onChangeText={onChangeSearch}
-        />
-      </FixedContent>
-      <GroupedList
-        sections={[
-          {
-            key: 'levels',
-            title: t('levels.count', {count: items.length}),
-            items,
-          },
-        ]}
-        renderRow={renderLevelRow}
-        onRefresh={levels.refetch}
-        ListEmptyComponent={
-          <NoResultsState onClear={() => onChangeSearch('')} />
-        }
-      />
-    </>
+    <SearchableList
+      searchLabel={t('levels.search')}
+      search={search}
+      onChangeSearch={onChangeSearch}
+      sections={[
+        {
+          key: 'levels',
+          title: t('levels.count', {count: items.length}),
+          items,
+        },
+      ]}
+      renderRow={renderLevelRow}
+      onRefresh={levels.refetch}
+    />
   );
 }
 
@@ -99,9 +83,7 @@ function LevelRow({level}: {level: AccessLevelSummary}) {
     <ListRow
       title={level.name}
       subtitle={joinDetails(
-        level.doorCount > 0 && t('levels.door.count', {count: level.doorCount}),
-        level.floorCount > 0 &&
-          t('levels.floor.count', {count: level.floorCount}),
+        describeLevelTargets(t, level),
         t('cards.count', {count: level.cardCount}),
       )}
       leading={<IconBadge icon="key" />}

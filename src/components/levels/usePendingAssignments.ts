@@ -4,8 +4,6 @@ import {isAssignedAfterSave, setAssignments} from '../../domain/assignment';
 import {useKeptDraft, useOpenDraft} from '../../hooks/useDraft';
 import {useSocketMessages} from '../../realtime/hooks';
 
-export type AssignmentSelection = ReturnType<typeof usePendingAssignments>;
-
 /** Holds the unsaved additions and removals across searches. */
 export function usePendingAssignments(levelId: string) {
   const draftName = `assignment:${levelId}` as const;

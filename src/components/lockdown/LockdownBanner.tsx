@@ -7,7 +7,7 @@ import {colors, sizes, spacing} from '../../theme';
 import {AppText, Touchable} from '../common';
 import {Icon} from '../icons';
 
-/** Stands above every screen while a site is locked down, and opens the results in the current area. */
+/** Renders above every screen while a site is locked down, and opens the results in the current area. */
 export function LockdownBanner() {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -6,8 +6,8 @@ import type {Lockdown} from '../../domain/lockdowns';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLockdownTargets} from '../../queries/lockdowns';
 import {spacing} from '../../theme';
-import {AppText, GroupedList} from '../common';
-import {DoorRow, StatusPanel} from '../doors';
+import {AppText, GroupedList, StatusPanel} from '../common';
+import {DoorRow} from '../doors';
 import {FloorRow} from '../elevators';
 import {LockdownProgress} from './LockdownProgress';
 
@@ -45,7 +45,7 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
       ListHeaderComponent={
         <View style={styles.header}>
           <StatusPanel
-            icon="shieldAlert"
+            badge="shieldAlert"
             tone="critical"
             title={t('lockdown.status', {site: lockdown.siteName})}
             details={t('lockdown.started', {

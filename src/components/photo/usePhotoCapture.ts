@@ -4,7 +4,7 @@ import {encodeBadgePhoto, type Framing} from '../../domain/badgePhoto';
 import type {PhotoSource, PickedPhoto} from '../../services/photos';
 import {useServices} from '../../services/services';
 
-export type PhotoFailure =
+type PhotoFailure =
   | `${PhotoSource}Denied`
   | `${PhotoSource}Unavailable`
   | 'bothDenied'

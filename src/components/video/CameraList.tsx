@@ -2,18 +2,10 @@ import {useTranslation} from 'react-i18next';
 import type {Camera} from '../../api/video';
 import {useArea} from '../../navigation/areaContext';
 import {useCameras} from '../../queries/video';
+import {groupIntoSections} from '../../utils/sections';
 import {matchesSearch} from '../../utils/text';
-import {
-  EmptyState,
-  GroupedList,
-  IconBadge,
-  ListRow,
-  NoResultsState,
-  QueryPlaceholder,
-  SearchField,
-  type ListSection,
-} from '../common';
-import {FixedContent, ScrollContent} from '../layout';
+import {EmptyState, IconBadge, ListRow, QueryPlaceholder} from '../common';
+import {ScrollContent, SearchableList} from '../layout';
 
 type Props = {search: string; onChangeSearch: (search: string) => void};
 
@@ -39,35 +31,19 @@ export function CameraList({search, onChangeSearch}: Props) {
     matchesSearch(`${camera.name} ${camera.siteName}`, search),
   );
   return (
-    <>
-      <FixedContent>
-        <SearchField
-          label={t('video.search')}
-          value={search}
-          onChangeText={onChangeSearch}
-        />
-      </FixedContent>
-      <GroupedList
-        sections={groupBySite(matchingCameras)}
-        renderRow={renderCameraRow}
-        onRefresh={cameras.refetch}
-        ListEmptyComponent={
-          <NoResultsState onClear={() => onChangeSearch('')} />
-        }
-      />
-    </>
+    <SearchableList
+      searchLabel={t('video.search')}
+      search={search}
+      onChangeSearch={onChangeSearch}
+      sections={groupIntoSections(
+        matchingCameras,
+        camera => camera.siteId,
+        camera => camera.siteName,
+      )}
+      renderRow={renderCameraRow}
+      onRefresh={cameras.refetch}
+    />
   );
-}
-
-function groupBySite(cameras: Camera[]): ListSection<Camera>[] {
-  const siteNamesById = new Map(
-    cameras.map(camera => [camera.siteId, camera.siteName]),
-  );
-  return [...siteNamesById].map(([siteId, siteName]) => ({
-    key: siteId,
-    title: siteName,
-    items: cameras.filter(camera => camera.siteId === siteId),
-  }));
 }
 
 function renderCameraRow(camera: Camera) {

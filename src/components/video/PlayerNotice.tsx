@@ -18,7 +18,7 @@ type Props = {
   onWatchLive: () => void;
 };
 
-/** Takes the place of the picture, and says why. */
+/** Replaces the picture with the cause of `failure`. */
 export function PlayerNotice({failure, onRetry, onWatchLive}: Props) {
   const {t} = useTranslation();
   // Renders the countdown of a clip that is still being recorded.

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {
-  AccessAnswer,
+  AccessResult,
   CardChoice,
   DoorChoice,
   GrantList,
@@ -25,7 +25,7 @@ export function AccessCheckScreen({
   return (
     <DetailScreen title={t('accessCheck.title')}>
       <ScrollContent>
-        <AccessAnswer
+        <AccessResult
           check={currentCheck}
           query={query}
           hasInput={Boolean(cardId && doorId)}

@@ -30,7 +30,7 @@ export function CardEditorScreen({
     <CardEditor
       card={cardQuery.data}
       isDeleted={hasErrorCode(cardQuery.error, 'NOT_FOUND')}
-      onStayOnCard={savedCardId => navigation.setParams({cardId: savedCardId})}
+      onPhotoFailed={savedCardId => navigation.setParams({cardId: savedCardId})}
     />
   );
 }

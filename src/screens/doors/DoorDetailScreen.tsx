@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ItemPlaceholder} from '../../components/commands';
-import {IconButton} from '../../components/common';
+import {IconButton, ItemPlaceholder} from '../../components/common';
 import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
 import {RecentEvents} from '../../components/events';
 import {DetailScreen, ScrollContent} from '../../components/layout';
@@ -17,7 +16,7 @@ export function DoorDetailScreen({
   const {doorId} = route.params;
   const query = useDoor(doorId);
   const {favoriteDoorIds, toggleFavoriteDoor} = useFavoriteDoors();
-  const mayViewVideo = useIsPermitted('video.view');
+  const canViewVideo = useIsPermitted('video.view');
   const door = query.data;
 
   if (!door) {
@@ -44,7 +43,7 @@ export function DoorDetailScreen({
             label={t(`doors.favorites.${isFavorite ? 'remove' : 'add'}`)}
             onPress={() => toggleFavoriteDoor(doorId)}
           />
-          {mayViewVideo && cameraId !== null && (
+          {canViewVideo && cameraId !== null && (
             <IconButton
               icon="video"
               label={t('doors.liveView')}

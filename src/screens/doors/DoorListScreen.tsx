@@ -1,17 +1,19 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler} from 'react-native';
 import {
   EmptyState,
-  IconButton,
   NoResultsState,
   QueryPlaceholder,
   SearchField,
 } from '../../components/common';
-import {DoorFilters, DoorList, SelectionControls} from '../../components/doors';
+import {
+  DoorFilters,
+  DoorList,
+  SelectionButtons,
+  SelectionControls,
+} from '../../components/doors';
 import {AreaScreen, FixedContent, ScrollContent} from '../../components/layout';
 import {filterDoors, searchDoors} from '../../domain/doors';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useArea} from '../../navigation/areaContext';
 import {useDoors} from '../../queries/equipment';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -29,24 +31,12 @@ export function DoorListScreen({
   const {t} = useTranslation();
   const {openDetail} = useArea();
   const query = useDoors();
-  const mayControl = useIsPermitted('doors.control');
+  const canControl = useIsPermitted('doors.control');
   const doors = query.data ?? [];
   const matchingDoors = searchDoors(doors, search);
   const visibleDoors = filterDoors(matchingDoors, filter);
-  const selectedIds = mayControl ? storedSelectedIds : null;
-  const isSelecting = selectedIds !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = isSelecting
-        ? BackHandler.addEventListener('hardwareBackPress', () => {
-            setSelectedIds(null);
-            return true;
-          })
-        : undefined;
-      return () => subscription?.remove();
-    }, [isSelecting, setSelectedIds]),
-  );
+  const selectedIds = canControl ? storedSelectedIds : null;
+  useHardwareBack(selectedIds !== null, () => setSelectedIds(null));
 
   function showResults(commandId: string) {
     setSelectedIds(null);
@@ -61,7 +51,7 @@ export function DoorListScreen({
           : t('areas.Doors')
       }
       actions={
-        mayControl &&
+        canControl &&
         doors.length > 0 && (
           <SelectionButtons
             visibleIds={visibleDoors.map(door => door.id)}
@@ -95,10 +85,10 @@ export function DoorListScreen({
       </FixedContent>
       {query.data ? (
         <DoorList
-          criteriaKey={`${filter} ${search}`}
+          filterKey={`${filter} ${search}`}
           doors={visibleDoors}
           selectedIds={selectedIds}
-          onToggleSelection={mayControl ? toggleSelection : undefined}
+          onToggleSelection={canControl ? toggleSelection : undefined}
           onRefresh={query.refetch}
           emptyState={
             search === '' ? (
@@ -118,45 +108,5 @@ export function DoorListScreen({
         </ScrollContent>
       )}
     </AreaScreen>
-  );
-}
-
-function SelectionButtons({
-  visibleIds,
-  selectedIds,
-  setSelectedIds,
-}: Pick<DoorListState, 'selectedIds' | 'setSelectedIds'> & {
-  visibleIds: string[];
-}) {
-  const {t} = useTranslation();
-  if (!selectedIds) {
-    return (
-      <IconButton
-        icon="checklist"
-        label={t('doors.selection.start')}
-        onPress={() => setSelectedIds(new Set())}
-      />
-    );
-  }
-  const areAllSelected =
-    selectedIds.size > 0 && visibleIds.every(id => selectedIds.has(id));
-  return (
-    <>
-      <IconButton
-        icon="checkDouble"
-        variant={areAllSelected ? 'selected' : 'secondary'}
-        label={t(`doors.selection.${areAllSelected ? 'clear' : 'selectAll'}`)}
-        onPress={() =>
-          setSelectedIds(
-            new Set(areAllSelected ? [] : [...selectedIds, ...visibleIds]),
-          )
-        }
-      />
-      <IconButton
-        icon="close"
-        label={t('doors.selection.cancel')}
-        onPress={() => setSelectedIds(null)}
-      />
-    </>
   );
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ItemPlaceholder} from '../../components/commands';
+import {ItemPlaceholder} from '../../components/common';
 import {FloorList} from '../../components/elevators';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import type {DetailScreenProps} from '../../navigation/routes';

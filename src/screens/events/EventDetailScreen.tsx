@@ -13,7 +13,7 @@ import {useEvent} from '../../queries/events';
 export function EventDetailScreen({route}: DetailScreenProps<'EventDetail'>) {
   const {t} = useTranslation();
   const eventQuery = useEvent(route.params.eventId);
-  // A cached copy stands in while offline, but not against the server's refusal.
+  // A cached copy is shown offline, but not after the server has refused the event.
   const event = hasErrorCode(eventQuery.error, 'NOT_PERMITTED', 'NOT_FOUND')
     ? undefined
     : eventQuery.data;

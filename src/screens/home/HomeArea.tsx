@@ -31,7 +31,7 @@ function HomeScreen() {
   const {refetch} = useDashboardCounts();
   const isWide = useIsWideLayout();
   const isTablet = useIsTablet();
-  const mayViewDoors = useIsPermitted('doors.view');
+  const canViewDoors = useIsPermitted('doors.view');
 
   return (
     <ScreenColumn maxWidth={MAX_WIDTH}>
@@ -46,7 +46,7 @@ function HomeScreen() {
             </Section>
             {isTablet && <RecentEvents />}
           </View>
-          {mayViewDoors && (
+          {canViewDoors && (
             <View style={[styles.column, isWide && styles.doorColumn]}>
               {isWide && <AttentionDoors />}
               <FavoriteDoors />

@@ -111,14 +111,10 @@ export const cards = {
   },
   conflict: {
     title: 'Someone else changed this card',
-    hint: 'Your input is kept. Review their changes before you save.',
     message:
       'Combining keeps their changes, except in the fields that you changed too.',
     theirValue: 'Theirs: {{value}}',
     yourValue: 'Yours: {{value}}',
-    review: 'Review changes',
-    merge: 'Combine with my changes',
-    discard: 'Discard my changes',
   },
   actions: {
     title: 'More',

@@ -22,5 +22,13 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  conflict: {
+    hint: 'Your input is kept. Review their changes before you save.',
+    review: 'Review changes',
+    merge: 'Combine with my changes',
+    discard: 'Discard my changes',
+  },
+  namesAndMore_one: '{{names}} and {{count, number}} more',
+  namesAndMore_other: '{{names}} and {{count, number}} more',
   draftRestored: 'Your unsaved input is back.',
 };

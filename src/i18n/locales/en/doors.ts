@@ -69,8 +69,6 @@ export const doors = {
     title_zero: 'Select doors',
     title_one: '{{count, number}} selected',
     title_other: '{{count, number}} selected',
-    namesAndMore_one: '{{names}} and {{count, number}} more',
-    namesAndMore_other: '{{names}} and {{count, number}} more',
   },
   results: {
     title: 'Results',

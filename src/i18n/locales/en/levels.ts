@@ -80,7 +80,6 @@ export const levels = {
     added: 'Added',
     removed: 'Removed',
     rescheduled: 'New schedule',
-    namesAndMore: '{{names}} and {{otherCount, number}} more',
   },
   delete: {
     action: 'Delete level',

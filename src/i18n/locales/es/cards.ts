@@ -115,14 +115,10 @@ export const cards = {
   },
   conflict: {
     title: 'Otra persona cambió esta tarjeta',
-    hint: 'Sus datos se conservan. Revise los cambios antes de guardar.',
     message:
       'Al combinar se conservan sus cambios, salvo en los campos que usted también cambió.',
     theirValue: 'Su versión: {{value}}',
     yourValue: 'La de usted: {{value}}',
-    review: 'Revisar cambios',
-    merge: 'Combinar con mis cambios',
-    discard: 'Descartar mis cambios',
   },
   actions: {
     title: 'Más',

@@ -22,5 +22,13 @@ export const common = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  conflict: {
+    hint: 'Sus datos se conservan. Revise los cambios antes de guardar.',
+    review: 'Revisar cambios',
+    merge: 'Combinar con mis cambios',
+    discard: 'Descartar mis cambios',
+  },
+  namesAndMore_one: '{{names}} y {{count, number}} más',
+  namesAndMore_other: '{{names}} y {{count, number}} más',
   draftRestored: 'Se han recuperado los datos sin guardar.',
 };

@@ -70,8 +70,6 @@ export const doors = {
     title_zero: 'Selección',
     title_one: '{{count, number}} elegida',
     title_other: '{{count, number}} elegidas',
-    namesAndMore_one: '{{names}} y {{count, number}} más',
-    namesAndMore_other: '{{names}} y {{count, number}} más',
   },
   results: {
     title: 'Resultados',

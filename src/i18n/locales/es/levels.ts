@@ -82,7 +82,6 @@ export const levels = {
     added: 'Añadidas',
     removed: 'Quitadas',
     rescheduled: 'Nuevo horario',
-    namesAndMore: '{{names}} y {{otherCount, number}} más',
   },
   delete: {
     action: 'Eliminar nivel',

@@ -118,14 +118,10 @@ export const cards = {
   },
   conflict: {
     title: 'Quelqu’un d’autre a modifié ce badge',
-    hint: 'Votre saisie est conservée. Consultez ses modifications avant d’enregistrer.',
     message:
       'La fusion garde ses modifications, sauf dans les champs que vous avez aussi modifiés.',
     theirValue: 'Sa version : {{value}}',
     yourValue: 'La vôtre : {{value}}',
-    review: 'Voir les modifications',
-    merge: 'Fusionner avec ma saisie',
-    discard: 'Abandonner ma saisie',
   },
   actions: {
     title: 'Plus',

@@ -23,5 +23,13 @@ export const common = {
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',
   },
+  conflict: {
+    hint: 'Votre saisie est conservée. Consultez ses modifications avant d’enregistrer.',
+    review: 'Voir les modifications',
+    merge: 'Fusionner avec ma saisie',
+    discard: 'Abandonner ma saisie',
+  },
+  namesAndMore_one: '{{names}} et {{count, number}} autre',
+  namesAndMore_other: '{{names}} et {{count, number}} autres',
   draftRestored: 'Votre saisie non enregistrée est rétablie.',
 };

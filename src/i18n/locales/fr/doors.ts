@@ -72,8 +72,6 @@ export const doors = {
     title_zero: 'Sélection',
     title_one: '{{count, number}} choisie',
     title_other: '{{count, number}} choisies',
-    namesAndMore_one: '{{names}} et {{count, number}} autre',
-    namesAndMore_other: '{{names}} et {{count, number}} autres',
   },
   results: {
     title: 'Résultats',

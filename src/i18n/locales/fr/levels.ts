@@ -84,7 +84,6 @@ export const levels = {
     added: 'Ajouts',
     removed: 'Retraits',
     rescheduled: 'Nouvel horaire',
-    namesAndMore: '{{names}} et {{otherCount, number}} de plus',
   },
   delete: {
     action: 'Supprimer le niveau',

@@ -8,7 +8,8 @@ import {
 } from '../../domain/cardForm';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors} from '../../theme';
-import {AppText, BottomSheet, Button, Panel} from '../common';
+import {AppText, Panel} from '../common';
+import {ConflictSheet} from '../editor';
 import type {CardForm} from './useCardForm';
 import {useLevelNames} from './useLevelNames';
 
@@ -20,8 +21,7 @@ type Props = {
   onClose: () => void;
 };
 
-/** Shows what someone else changed. Neither choice saves: the operator sees the result in the form first. */
-export function ConflictSheet({isVisible, card, form, onClose}: Props) {
+export function CardConflictSheet({isVisible, card, form, onClose}: Props) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
   const getLevelName = useLevelNames();
@@ -46,33 +46,16 @@ export function ConflictSheet({isVisible, card, form, onClose}: Props) {
   }
 
   return (
-    <BottomSheet
+    <ConflictSheet
       isVisible={isVisible}
-      icon="users"
-      tone="warning"
       title={t('cards.conflict.title')}
       message={t('cards.conflict.message')}
       onClose={onClose}
-      footer={
-        <>
-          <Button
-            label={t('cards.conflict.merge')}
-            onPress={() => {
-              form.mergeWith(card);
-              onClose();
-            }}
-          />
-          <Button
-            label={t('cards.conflict.discard')}
-            variant="destructiveSecondary"
-            onPress={() => {
-              form.restartFrom(latest);
-              form.setPhotoChange(undefined);
-              onClose();
-            }}
-          />
-        </>
-      }
+      onMerge={() => form.mergeWith(card)}
+      onDiscard={() => {
+        form.restartFrom(latest);
+        form.setPhotoChange(undefined);
+      }}
     >
       {changedFieldNames.length > 0 && (
         <Panel>
@@ -97,6 +80,6 @@ export function ConflictSheet({isVisible, card, form, onClose}: Props) {
           ))}
         </Panel>
       )}
-    </BottomSheet>
+    </ConflictSheet>
   );
 }

@@ -1,22 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {AccessCheck} from '../../api/accessCheck';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../i18n/useFormatter';
-import {colors, spacing, type Tone} from '../../theme';
+import type {Tone} from '../../theme';
 import {
-  AppText,
   Banner,
-  IconBadge,
-  Panel,
   QueryPlaceholder,
   Skeleton,
   SkeletonBlock,
+  StatusPanel,
 } from '../common';
 import type {IconName} from '../icons';
 import {explainAccess} from './explainAccess';
 
-const ANSWER_HEIGHT = 196;
+const PANEL_HEIGHT = 206;
 
 type Props = {
   check: AccessCheck | undefined;
@@ -25,13 +23,13 @@ type Props = {
   hasInput: boolean;
 };
 
-export function AccessAnswer({check, query, hasInput}: Props) {
+export function AccessResult({check, query, hasInput}: Props) {
   const {t} = useTranslation();
   const formatter = useFormatter();
 
   if (!hasInput) {
     return (
-      <AnswerPanel
+      <ResultPanel
         icon="searchCheck"
         tone="primary"
         {...t('accessCheck.prompt', {returnObjects: true})}
@@ -45,7 +43,7 @@ export function AccessAnswer({check, query, hasInput}: Props) {
           query={query}
           skeleton={
             <Skeleton>
-              <SkeletonBlock height={ANSWER_HEIGHT} />
+              <SkeletonBlock height={PANEL_HEIGHT} />
             </Skeleton>
           }
         />
@@ -54,7 +52,7 @@ export function AccessAnswer({check, query, hasInput}: Props) {
   }
   return (
     <>
-      <AnswerPanel
+      <ResultPanel
         icon={check.isGranted ? 'checkCircle' : 'denied'}
         tone={check.isGranted ? 'secure' : 'critical'}
         title={t(
@@ -75,29 +73,9 @@ export function AccessAnswer({check, query, hasInput}: Props) {
 
 type PanelProps = {icon: IconName; tone: Tone; title: string; message: string};
 
-function AnswerPanel({icon, tone, title, message}: PanelProps) {
+function ResultPanel({icon, tone, title, message}: PanelProps) {
   useAnnouncement(`${title}. ${message}`);
   return (
-    <Panel style={styles.panel}>
-      <IconBadge icon={icon} tone={tone} size={64} />
-      <View accessible style={styles.text}>
-        <AppText variant="title" isCentered>
-          {title}
-        </AppText>
-        <AppText color={colors.foregroundSecondary} isCentered>
-          {message}
-        </AppText>
-      </View>
-    </Panel>
+    <StatusPanel badge={icon} tone={tone} title={title} details={message} />
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    minHeight: ANSWER_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: spacing.lg,
-  },
-  text: {maxWidth: 420, gap: spacing.xs},
-});

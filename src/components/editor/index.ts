@@ -1,0 +1,3 @@
+export {ConflictFooter} from './ConflictFooter';
+export {ConflictSheet} from './ConflictSheet';
+export {EditorNotices} from './EditorNotices';
