@@ -58,6 +58,11 @@ export function createSessionManager(
     return stores.session.getState().credentials === credentials;
   }
 
+  function revokeToken(credentials: SessionCredentials): void {
+    // An unreachable server ends the session by its own idle timeout.
+    requestSignOut(createApiClient(transport, credentials)).catch(() => {});
+  }
+
   async function eraseSession(): Promise<void> {
     stores.session.setState({
       session: null,
@@ -86,8 +91,7 @@ export function createSessionManager(
       stores.drafts.getState().discardDraftsOfOtherAccounts(null);
     }
     if (credentials) {
-      // An unreachable server ends the session by its own idle timeout.
-      requestSignOut(createApiClient(transport, credentials)).catch(() => {});
+      revokeToken(credentials);
     }
     stores.session.setState({
       signInPrompt: {serverId: session.serverId, endReason},
@@ -163,9 +167,15 @@ export function createSessionManager(
       isIntegrityWarningDismissed: false,
     });
     const session = saveSessionDetails(server.id, details);
-    await (isBiometricUnlockEnabled(stores.settings.getState(), session)
-      ? credentialStorage.saveProtected(credentials)
-      : credentialStorage.saveUnprotected(credentials));
+    try {
+      await (isBiometricUnlockEnabled(stores.settings.getState(), session)
+        ? credentialStorage.saveProtected(credentials)
+        : credentialStorage.saveUnprotected(credentials));
+    } catch (error) {
+      revokeToken(credentials);
+      await eraseSession();
+      throw error;
+    }
 
     stores.servers.getState().updateServer(server.id, {
       lastUsedAt: new Date().toISOString(),

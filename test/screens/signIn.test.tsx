@@ -46,6 +46,21 @@ describe('Sign in', () => {
     expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
   });
 
+  it('leaves no session behind when the keychain refuses the token', async () => {
+    const {server, services} = await openSignIn();
+    acceptSignIn(server);
+    jest
+      .spyOn(services.secureStorage, 'writeSession')
+      .mockRejectedValue(new Error('Keystore unavailable'));
+
+    await submitSignIn();
+
+    expect(server.listRequests('POST /sign-out')).toHaveLength(1);
+    expect(await services.settingsStorage.getItem('session')).toContain(
+      '"session":null',
+    );
+  });
+
   it('asks for a missing password', async () => {
     await openSignIn();
 
