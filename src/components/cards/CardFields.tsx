@@ -58,7 +58,11 @@ export function CardFields({
   }
 
   return (
-    <View style={[styles.fields, isSaving && styles.saving]}>
+    // Otherwise `saving` ends the view's flattening, which moves the native inputs and drops their focus.
+    <View
+      collapsable={false}
+      style={[styles.fields, isSaving && styles.saving]}
+    >
       <View style={styles.columns}>
         <FormTextField
           {...NAME_INPUT_PROPS}
