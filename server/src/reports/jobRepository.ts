@@ -64,7 +64,7 @@ export async function findReportJob(
 }
 
 /** Newest first. A null `operatorId` selects the jobs of all operators. */
-export async function selectReportJobs(
+export async function findReportJobs(
   database: Queryable,
   operatorId: string | null,
   beforeKey: [createdAt: string, id: string] | null,
@@ -122,7 +122,7 @@ export async function saveReportOutcome(
   );
 }
 
-export async function selectUnfinishedReportJobs(
+export async function findUnfinishedReportJobs(
   database: Queryable,
 ): Promise<StoredReportJob[]> {
   const {rows} = await database.query<StoredReportJob>(

@@ -4,7 +4,7 @@ import {deliverReport} from './delivery/deliverReport.js';
 import {
   claimReportJob,
   saveReportOutcome,
-  selectUnfinishedReportJobs,
+  findUnfinishedReportJobs,
   type ReportOutcome,
   type StoredReportJob,
 } from './jobRepository.js';
@@ -60,7 +60,7 @@ export async function recoverUnfinishedJobs(
   database: Queryable,
 ): Promise<string[]> {
   const queuedJobIds: string[] = [];
-  for (const job of await selectUnfinishedReportJobs(database)) {
+  for (const job of await findUnfinishedReportJobs(database)) {
     // With a complete file the mail may have gone out, and a retry could send it twice.
     const canRun =
       job.status === 'queued' ||

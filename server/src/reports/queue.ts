@@ -1,4 +1,5 @@
 import PgBoss from 'pg-boss';
+import {createSerialQueue} from '../concurrency/serialQueue.js';
 import type {BaseContext} from '../context.js';
 import type {Queryable} from '../db/pool.js';
 import {deleteObsoleteReportFiles} from './fileRepository.js';
@@ -27,7 +28,7 @@ export async function startReportQueue(context: BaseContext) {
 
   const stopController = new AbortController();
   const {signal} = stopController;
-  let lastTask = Promise.resolve();
+  const tasks = createSerialQueue();
   let isRecoveryDue = true;
 
   async function enqueueJob(transaction: Queryable, jobId: string) {
@@ -66,8 +67,8 @@ export async function startReportQueue(context: BaseContext) {
   }
 
   function scheduleTask(task: () => Promise<void>) {
-    lastTask = lastTask
-      .then(() => (signal.aborted ? undefined : task()))
+    tasks
+      .runTask(async () => (signal.aborted ? undefined : task()))
       .catch((error: unknown) => {
         isRecoveryDue = true;
         if (!signal.aborted) {
@@ -94,7 +95,7 @@ export async function startReportQueue(context: BaseContext) {
     async stop() {
       timers.forEach(clearInterval);
       stopController.abort();
-      await lastTask;
+      await tasks.waitUntilIdle();
       await boss.stop({graceful: false});
     },
   };

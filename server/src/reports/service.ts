@@ -12,7 +12,7 @@ import {getReportFileName, REPORT_FORMATS} from './formats.js';
 import {
   findReportJob,
   insertReportJob,
-  selectReportJobs,
+  findReportJobs,
   type StoredReportJob,
 } from './jobRepository.js';
 import {exceedsRowCount} from './rowRepository.js';
@@ -57,7 +57,7 @@ export async function listReportJobs(
   context: AppContext,
   {cursor, limit}: {cursor?: string; limit: number},
 ): Promise<Page<ReportJob>> {
-  const jobs = await selectReportJobs(
+  const jobs = await findReportJobs(
     context.database,
     hasPermission(actor, 'reports.administer') ? null : actor.operatorId,
     decodeCursor(cursor, sortKeySchema),
