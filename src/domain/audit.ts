@@ -1,7 +1,6 @@
 import type {AuditEntry, AuditQuery} from '../api/audit';
 import type {Schemas} from '../api/types';
-import type {DateRange} from './dateRange';
-import {addDaysToDate, convertFromSiteClock} from './siteTime';
+import {getRangeEnd, getRangeStart, type DateRange} from './dateRange';
 
 export type AuditValue = Schemas['AuditSnapshot'][string];
 
@@ -24,12 +23,10 @@ export function convertToAuditQuery(
   if (!range) {
     return query;
   }
-  const getDayStartMs = (date: string) =>
-    convertFromSiteClock({date, time: '00:00'}, timeZone).getTime();
   return {
     ...query,
-    from: new Date(getDayStartMs(range.from)).toISOString(),
-    to: new Date(getDayStartMs(addDaysToDate(range.to, 1)) - 1).toISOString(),
+    from: getRangeStart(range.from, null, timeZone),
+    to: getRangeEnd(range.to, null, timeZone),
   };
 }
 

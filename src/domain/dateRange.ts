@@ -1,5 +1,7 @@
 import {format, parseISO, startOfQuarter} from 'date-fns';
-import {addDaysToDate} from './siteTime';
+import {addDaysToDate, convertFromSiteClock} from './siteTime';
+
+const MINUTE_MS = 60_000;
 
 /** Whole days at the site as YYYY-MM-DD. Both are inclusive. */
 export type DateRange = {from: string; to: string};
@@ -60,6 +62,31 @@ export function findMatchingPreset(
 
 function getFirstOfQuarter(date: string): string {
   return format(startOfQuarter(parseISO(date)), 'yyyy-MM-dd');
+}
+
+/** The first instant of the minute `time` (HH:mm) at the site, or without it of the day. */
+export function getRangeStart(
+  date: string,
+  time: string | null,
+  timeZone: string,
+): string {
+  return convertFromSiteClock(
+    {date, time: time ?? '00:00'},
+    timeZone,
+  ).toISOString();
+}
+
+/** The last millisecond of the minute `time` (HH:mm) at the site, or without it of the day. */
+export function getRangeEnd(
+  date: string,
+  time: string | null,
+  timeZone: string,
+): string {
+  const exclusiveEndMs =
+    time === null
+      ? Date.parse(getRangeStart(addDaysToDate(date, 1), null, timeZone))
+      : Date.parse(getRangeStart(date, time, timeZone)) + MINUTE_MS;
+  return new Date(exclusiveEndMs - 1).toISOString();
 }
 
 function getFirstOfMonth(date: string): string {

@@ -1,9 +1,11 @@
 import type {EventType, SourceType} from '../api/events';
-import {getPresetRange, type DateRangePreset} from './dateRange';
+import {
+  getPresetRange,
+  getRangeEnd,
+  getRangeStart,
+  type DateRangePreset,
+} from './dateRange';
 import type {EventFilter} from './event';
-import {convertFromSiteClock} from './siteTime';
-
-const MINUTE_MS = 60_000;
 
 /** The bounds are on the site's clock: YYYY-MM-DD and HH:mm. A date without a time means the whole day. */
 export type CustomRange = {
@@ -44,22 +46,16 @@ export function convertSelectionToFilter(
   const range =
     typeof timeRange === 'string' ? resolvePreset(timeRange, today) : timeRange;
 
-  function getInstant(date: string, time: string, offsetMs = 0): string {
-    const instant = convertFromSiteClock({date, time}, timeZone);
-    return new Date(instant.getTime() + offsetMs).toISOString();
-  }
-
   return {
     isUnacknowledged: isUnacknowledged ? 'true' : undefined,
     type: types,
     sourceType: source?.id ? undefined : source?.type,
     sourceId: source?.id,
     from: range?.fromDate
-      ? getInstant(range.fromDate, range.fromTime ?? '00:00')
+      ? getRangeStart(range.fromDate, range.fromTime, timeZone)
       : undefined,
-    // The range includes the whole of its last minute.
     to: range?.toDate
-      ? getInstant(range.toDate, range.toTime ?? '23:59', MINUTE_MS - 1)
+      ? getRangeEnd(range.toDate, range.toTime, timeZone)
       : undefined,
   };
 }

@@ -36,6 +36,14 @@ export function listPermittedReportTypes(
   );
 }
 
+export function getDefaultReportType(
+  permittedTypes: ReportType[],
+): ReportType | undefined {
+  return permittedTypes.includes('doorEvents')
+    ? 'doorEvents'
+    : permittedTypes[0];
+}
+
 /** For these, the range selects the cards that are valid at some time in it. */
 export function isCardReport(type: ReportType): boolean {
   return type === 'cardList' || type === 'accessLevelMembers';

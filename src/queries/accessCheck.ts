@@ -3,7 +3,7 @@ import {checkAccess} from '../api/accessCheck';
 import {useApi} from '../session/sessionScope';
 import {CARDS_QUERY_KEY} from './cards';
 
-/** The answer for "now" changes at a schedule's boundary without any socket message. */
+/** The result for "now" changes at a schedule's boundary without any socket message. */
 const REFETCH_INTERVAL_MS = 15_000;
 
 export type AccessCheckInput = {
@@ -16,7 +16,7 @@ export type AccessCheckInput = {
   time?: string;
 };
 
-/** Waits until the card and the door are known. While `isPlaceholderData` is true, `data` answers the previous input. */
+/** Disabled until `cardId` and `doorId` are set. While `isPlaceholderData` is true, `data` is the result for the previous input. */
 export function useAccessCheck({
   cardId,
   cardNumber,

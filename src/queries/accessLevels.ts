@@ -1,4 +1,4 @@
-import {useQuery, type QueryClient} from '@tanstack/react-query';
+import {skipToken, useQuery, type QueryClient} from '@tanstack/react-query';
 import {getAccessLevel, listAccessLevels} from '../api/accessLevels';
 import {useApi, useIsPermitted} from '../session/sessionScope';
 import {PERSISTED_QUERY_OPTIONS} from './persistence';
@@ -31,11 +31,12 @@ export function useAccessLevel(levelId: string | undefined) {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: getLevelQueryKey(levelId),
-    queryFn({client}) {
-      evictOldestLevels(client);
-      return getAccessLevel(api, levelId ?? '');
-    },
-    enabled: levelId !== undefined,
+    queryFn: levelId
+      ? ({client}) => {
+          evictOldestLevels(client);
+          return getAccessLevel(api, levelId);
+        }
+      : skipToken,
     staleTime: 0,
   });
 }

@@ -6,7 +6,7 @@ import {
 } from '../api/audit';
 import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useApi} from '../session/sessionScope';
-import {CURSOR_PAGING_OPTIONS} from './paging';
+import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
 
 /** No socket message announces an entry, so the list reloads whenever its screen comes into view. */
 export function useAuditEntries(query: AuditQuery) {
@@ -16,7 +16,7 @@ export function useAuditEntries(query: AuditQuery) {
     queryKey: ['auditEntries', query],
     queryFn: ({pageParam}) =>
       listAuditEntries(api, {...query, cursor: pageParam}),
-    select: data => data.pages.flatMap(page => page.items),
+    select: data => flattenPages(data),
     enabled: useIsOnScreen(),
     staleTime: 0,
   });

@@ -1,6 +1,7 @@
 import {
   infiniteQueryOptions,
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -15,7 +16,7 @@ import {matchesCardFilter, type CardFilter} from '../domain/card';
 import {useFormatter} from '../i18n/useFormatter';
 import {useIsOnline} from '../realtime/hooks';
 import {useApi} from '../session/sessionScope';
-import {CURSOR_PAGING_OPTIONS} from './paging';
+import {CURSOR_PAGING_OPTIONS, flattenPages, loadNextPage} from './paging';
 import {PERSISTED_QUERY_OPTIONS} from './persistence';
 
 /** Covers every search and every single card. */
@@ -67,10 +68,14 @@ export function useCardSearch({search, state, accessLevelId}: CardFilter) {
   });
   const offlinePages = isOnline ? undefined : offlineQuery.data;
 
-  const loadedCards = useMemo(() => flattenPages(query.data), [query.data]);
+  const loadedCards = useMemo(
+    () => query.data && flattenPages(query.data),
+    [query.data],
+  );
   const offlineCards = useMemo(
     () =>
-      flattenPages(offlinePages)?.filter(card =>
+      offlinePages &&
+      flattenPages(offlinePages).filter(card =>
         matchesCardFilter(card, filter, siteDate),
       ),
     [offlinePages, filter, siteDate],
@@ -92,16 +97,7 @@ export function useCardSearch({search, state, accessLevelId}: CardFilter) {
     error: query.error,
     refetch: query.refetch,
     isLoadingMore: query.isFetchingNextPage,
-    async loadMore() {
-      if (!isOnline || !query.hasNextPage) {
-        return;
-      }
-      // The list reports its end only once, so the request waits for a refetch in progress instead of being dropped.
-      if (query.isRefetching) {
-        await query.refetch({cancelRefetch: false});
-      }
-      await query.fetchNextPage({cancelRefetch: false});
-    },
+    loadMore: () => isOnline && loadNextPage(query),
   };
 }
 
@@ -111,8 +107,7 @@ export function useCard(cardId: string | undefined) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: getCardQueryKey(cardId),
-    queryFn: () => getCard(api, cardId ?? ''),
-    enabled: cardId !== undefined,
+    queryFn: cardId ? () => getCard(api, cardId) : skipToken,
     initialData: () => findListedCard(queryClient, cardId),
     staleTime: 0,
   });
@@ -124,11 +119,7 @@ function findListedCard(
 ): Card | undefined {
   return [CARD_SEARCH_QUERY_KEY, OFFLINE_CARDS_QUERY_KEY]
     .flatMap(queryKey => queryClient.getQueriesData<CardPages>({queryKey}))
-    .flatMap(([, pages]) => flattenPages(pages) ?? [])
+    .flatMap(([, pages]) => (pages ? flattenPages(pages) : []))
     .filter(card => card.id === cardId)
     .sort((first, second) => second.revision - first.revision)[0];
-}
-
-function flattenPages(data: CardPages | undefined): Card[] | undefined {
-  return data?.pages.flatMap(page => page.items);
 }

@@ -7,7 +7,8 @@ import {
 import {hasErrorCode} from '../api/apiError';
 import {acknowledgeAlarm, getEvent, listEventSources} from '../api/events';
 import {selectLatestRevision} from '../domain/event';
-import {requestWithLiveChanges} from '../realtime/eventSync';
+import {extractEvents} from '../realtime/eventSync';
+import {requestWithLiveChanges} from '../realtime/liveChanges';
 import {useApi, useIsPermitted, useSessionScope} from '../session/sessionScope';
 import {DASHBOARD_QUERY_KEY} from './dashboard';
 import {
@@ -23,8 +24,10 @@ export function useEvent(eventId: string | undefined) {
   const scope = useSessionScope();
 
   async function fetchEvent(id: string) {
-    const {result, liveChanges} = await requestWithLiveChanges(scope, () =>
-      getEvent(scope.api, id),
+    const {result, liveChanges} = await requestWithLiveChanges(
+      scope.connection,
+      extractEvents,
+      () => getEvent(scope.api, id),
     );
     return selectLatestRevision(result, liveChanges);
   }

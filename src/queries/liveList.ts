@@ -3,6 +3,7 @@ import {isConnectionError} from '../api/apiError';
 import type {ApiClient} from '../api/client';
 import type {Permission, SocketMessage} from '../api/types';
 import {isPermitted} from '../domain/capabilities';
+import {requestWithLiveChanges} from '../realtime/liveChanges';
 import {useSession, useSessionScope} from '../session/sessionScope';
 import {PERSISTED_QUERY_OPTIONS} from './persistence';
 
@@ -21,18 +22,13 @@ export function useLiveListOptions<Item>(list: LiveList<Item>) {
   const {api, connection} = useSessionScope();
   const session = useSession();
 
-  /** Applies the messages that arrive during the request, so that a slow response cannot undo them. */
   async function fetchItems(): Promise<Item[]> {
-    const batches: SocketMessage[][] = [];
-    const unsubscribe = connection.subscribe({
-      onMessages: batch => batches.push(batch),
-    });
-    try {
-      const items = await list.listItems(api);
-      return list.applyMessages(items, batches.flat());
-    } finally {
-      unsubscribe();
-    }
+    const {result, liveChanges} = await requestWithLiveChanges(
+      connection,
+      messages => messages,
+      () => list.listItems(api),
+    );
+    return list.applyMessages(result, liveChanges);
   }
 
   return queryOptions({

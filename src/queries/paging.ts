@@ -1,3 +1,4 @@
+import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
 import type {Page} from '../api/types';
 
 /** Spread into the options of an infinite query over a keyset-paged list. */
@@ -6,3 +7,20 @@ export const CURSOR_PAGING_OPTIONS = {
   getNextPageParam: (lastPage: Pick<Page<unknown>, 'nextCursor'>) =>
     lastPage.nextCursor,
 };
+
+export function flattenPages<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap(page => page.items);
+}
+
+/** A list reports its end only once, so the request follows a refetch in progress instead of being dropped. */
+export async function loadNextPage(
+  query: UseInfiniteQueryResult,
+): Promise<void> {
+  if (!query.hasNextPage) {
+    return;
+  }
+  if (query.isRefetching) {
+    await query.refetch({cancelRefetch: false});
+  }
+  await query.fetchNextPage({cancelRefetch: false});
+}

@@ -18,7 +18,7 @@ import {useLanguage} from '../i18n';
 import type {FileExporter} from '../services/fileExporter';
 import {useServices} from '../services/services';
 import {useApi, useSessionScope} from '../session/sessionScope';
-import {CURSOR_PAGING_OPTIONS} from './paging';
+import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
 
 const REPORT_JOBS_QUERY_KEY = ['reportJobs'];
 const POLL_INTERVAL_MS = 15_000;
@@ -31,7 +31,7 @@ export function useReportJobs() {
     queryKey: REPORT_JOBS_QUERY_KEY,
     queryFn: ({pageParam}) =>
       listReportJobs(api, {cursor: pageParam, limit: PAGE_SIZE}),
-    select: data => data.pages.flatMap(page => page.items),
+    select: data => flattenPages(data),
     enabled: useIsOnScreen(),
     staleTime: 0,
     refetchInterval: POLL_INTERVAL_MS,

@@ -9,6 +9,7 @@ import {
   type EventListDefinition,
 } from '../domain/eventList';
 import type {SessionScope} from '../session/sessionScope';
+import {requestWithLiveChanges} from './liveChanges';
 
 const PAGE_SIZE = 100;
 const CHANGES_PAGE_SIZE = 200;
@@ -22,22 +23,6 @@ export function extractEvents(messages: SocketMessage[]): ReceivedEvent[] {
     .map(message => ({...message, receivedAt}));
 }
 
-/** Also returns the events that the socket delivered during `request`, which its response may predate. */
-export async function requestWithLiveChanges<Result>(
-  {connection}: Scope,
-  request: () => Promise<Result>,
-): Promise<{result: Result; liveChanges: ReceivedEvent[]}> {
-  const liveChanges: ReceivedEvent[] = [];
-  const unsubscribe = connection.subscribe({
-    onMessages: messages => liveChanges.push(...extractEvents(messages)),
-  });
-  try {
-    return {result: await request(), liveChanges};
-  } finally {
-    unsubscribe();
-  }
-}
-
 /** Catches a cached list up from its cursor. Without one, or where that is not possible, loads the first page. */
 export async function synchronizeList(
   scope: Scope,
@@ -46,7 +31,8 @@ export async function synchronizeList(
   signal: AbortSignal,
 ): Promise<EventList> {
   const {result, liveChanges} = await requestWithLiveChanges(
-    scope,
+    scope.connection,
+    extractEvents,
     async () => {
       const initialList = getCachedList();
       const catchUp =
@@ -71,8 +57,10 @@ export async function fetchOlderPageUpdate(
   list: EventList,
 ): Promise<(cachedList: EventList) => EventList> {
   const oldestEvent = list.events.at(-1);
-  const {result, liveChanges} = await requestWithLiveChanges(scope, () =>
-    fetchEventsBefore(scope, list, oldestEvent),
+  const {result, liveChanges} = await requestWithLiveChanges(
+    scope.connection,
+    extractEvents,
+    () => fetchEventsBefore(scope, list, oldestEvent),
   );
   // After a reload or an eviction, the page no longer adjoins the cached list.
   return cachedList =>

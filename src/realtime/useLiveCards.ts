@@ -5,6 +5,7 @@ import {
   createOfflineCardsQuery,
   OFFLINE_CARDS_QUERY_KEY,
 } from '../queries/cards';
+import {flattenPages} from '../queries/paging';
 import {MAX_PERSISTED_ITEM_COUNT} from '../queries/persistence';
 import {useApi, useIsPermitted} from '../session/sessionScope';
 import {useSocketMessages} from './hooks';
@@ -37,7 +38,7 @@ function useLoadOfflineCards(): void {
       ...createOfflineCardsQuery(useApi()),
       enabled: isPermitted,
     });
-  const cardCount = data?.pages.flatMap(page => page.items).length ?? 0;
+  const cardCount = data ? flattenPages(data).length : 0;
   const canLoadMore = isPermitted && hasNextPage && !isFetching && !isError;
 
   useEffect(() => {

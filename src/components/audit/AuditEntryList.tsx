@@ -5,6 +5,7 @@ import {convertToAuditQuery, type AuditFilter} from '../../domain/audit';
 import {useDaySections} from '../../hooks/useDaySections';
 import {useArea} from '../../navigation/areaContext';
 import {useAuditEntries} from '../../queries/audit';
+import {loadNextPage} from '../../queries/paging';
 import {useIsOnline} from '../../realtime/hooks';
 import {useSession} from '../../session/sessionScope';
 import {
@@ -62,9 +63,7 @@ export function AuditEntryList({filter, onClearFilter}: Props) {
         renderRow={renderRow}
         onRefresh={entries.refetch}
         isLoadingMore={entries.isFetchingNextPage}
-        onEndReached={() =>
-          entries.hasNextPage && entries.fetchNextPage({cancelRefetch: false})
-        }
+        onEndReached={() => loadNextPage(entries)}
       />
     </>
   );

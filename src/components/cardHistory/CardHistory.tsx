@@ -7,6 +7,7 @@ import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAuditEntries} from '../../queries/audit';
+import {loadNextPage} from '../../queries/paging';
 import {useSocketMessages} from '../../realtime/hooks';
 import {spacing} from '../../theme';
 import {groupIntoSections} from '../../utils/sections';
@@ -53,9 +54,7 @@ export function CardHistory({card}: {card: Card}) {
       )}
       onRefresh={entries.refetch}
       isLoadingMore={entries.isFetchingNextPage}
-      onEndReached={() =>
-        entries.hasNextPage && entries.fetchNextPage({cancelRefetch: false})
-      }
+      onEndReached={() => loadNextPage(entries)}
       ListHeaderComponent={
         <View style={styles.header}>
           <RowGroup>

@@ -2,7 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/common';
 import {AreaScreen} from '../../components/layout';
 import {ReportWorkspace} from '../../components/reports';
-import {listPermittedReportTypes} from '../../domain/reportForm';
+import {
+  getDefaultReportType,
+  listPermittedReportTypes,
+} from '../../domain/reportForm';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
 import {useSession} from '../../session/sessionScope';
@@ -13,7 +16,7 @@ export function ReportsArea() {
   const {t} = useTranslation();
   const isWide = useIsWideLayout();
   const types = listPermittedReportTypes(useSession().permissions);
-  const defaultType = types.includes('doorEvents') ? 'doorEvents' : types[0];
+  const defaultType = getDefaultReportType(types);
   return (
     <AreaStack>
       <AreaScreen
