@@ -7,7 +7,7 @@ import {loadConfig, runServer} from 'metro';
 const ASSETS_DIRECTORY = path.join(__dirname, '../../src/assets');
 const STATIC_URL_PATTERN = /^\/static\/(logo\.svg|fonts\/[\w-]+\.ttf)$/;
 
-export type PreviewServer = {
+type PreviewServer = {
   url: string;
   bundleBuild: Promise<void>;
   stop: () => void;

@@ -32,7 +32,7 @@ export function createPhotoService(deniedSourceNames: string[]): PhotoService {
 
     deletePhoto: async ({uri}) => URL.revokeObjectURL(uri),
 
-    /** Stands for the operator granting the permissions in the system's settings. */
+    /** Simulates the operator granting the permissions in the system's settings. */
     async openPermissionSettings() {
       deniedSources.clear();
     },

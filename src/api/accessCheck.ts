@@ -8,6 +8,8 @@ export async function checkAccess(
   cardId: string,
   params: QueryOf<'checkAccess'>,
 ) {
-  return (await api.get<AccessCheck>(`/cards/${cardId}/access-check`, {params}))
-    .data;
+  const {data} = await api.get<AccessCheck>(`/cards/${cardId}/access-check`, {
+    params,
+  });
+  return data;
 }

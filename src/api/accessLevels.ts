@@ -6,19 +6,21 @@ export type AccessLevelSummary = Schemas['AccessLevelSummary'];
 export type LevelEntry = Schemas['AccessLevelEntry'];
 
 export async function listAccessLevels(api: ApiClient) {
-  return (await api.get<ResultOf<'listAccessLevels'>>('/access-levels')).data
-    .items;
+  const {data} = await api.get<ResultOf<'listAccessLevels'>>('/access-levels');
+  return data.items;
 }
 
 export async function getAccessLevel(api: ApiClient, levelId: string) {
-  return (await api.get<AccessLevel>(`/access-levels/${levelId}`)).data;
+  const {data} = await api.get<AccessLevel>(`/access-levels/${levelId}`);
+  return data;
 }
 
 export async function createAccessLevel(
   api: ApiClient,
   level: Schemas['NewAccessLevel'],
 ) {
-  return (await api.post<AccessLevel>('/access-levels', level)).data;
+  const {data} = await api.post<AccessLevel>('/access-levels', level);
+  return data;
 }
 
 export async function updateAccessLevel(
@@ -26,7 +28,11 @@ export async function updateAccessLevel(
   levelId: string,
   update: Schemas['AccessLevelUpdate'],
 ) {
-  return (await api.put<AccessLevel>(`/access-levels/${levelId}`, update)).data;
+  const {data} = await api.put<AccessLevel>(
+    `/access-levels/${levelId}`,
+    update,
+  );
+  return data;
 }
 
 export async function deleteAccessLevel(api: ApiClient, levelId: string) {
@@ -38,7 +44,9 @@ export async function changeAssignments(
   levelId: string,
   change: Schemas['AssignmentChange'],
 ) {
-  return (
-    await api.post<AccessLevel>(`/access-levels/${levelId}/assignments`, change)
-  ).data;
+  const {data} = await api.post<AccessLevel>(
+    `/access-levels/${levelId}/assignments`,
+    change,
+  );
+  return data;
 }

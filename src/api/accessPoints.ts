@@ -6,10 +6,11 @@ export type AccessPoint = Schemas['AccessPoint'];
 export type Schedule = Schemas['Schedule'];
 
 export async function listAccessPoints(api: ApiClient) {
-  return (await api.get<ResultOf<'listAccessPoints'>>('/access-points')).data
-    .items;
+  const {data} = await api.get<ResultOf<'listAccessPoints'>>('/access-points');
+  return data.items;
 }
 
 export async function listSchedules(api: ApiClient) {
-  return (await api.get<ResultOf<'listSchedules'>>('/schedules')).data.items;
+  const {data} = await api.get<ResultOf<'listSchedules'>>('/schedules');
+  return data.items;
 }

@@ -4,15 +4,18 @@ import type {QueryOf, Schemas} from './types';
 export type Card = Schemas['Card'];
 
 export async function listCards(api: ApiClient, params: QueryOf<'listCards'>) {
-  return (await api.get<Schemas['CardPage']>('/cards', {params})).data;
+  const {data} = await api.get<Schemas['CardPage']>('/cards', {params});
+  return data;
 }
 
 export async function getCard(api: ApiClient, cardId: string) {
-  return (await api.get<Card>(`/cards/${cardId}`)).data;
+  const {data} = await api.get<Card>(`/cards/${cardId}`);
+  return data;
 }
 
 export async function createCard(api: ApiClient, card: Schemas['NewCard']) {
-  return (await api.post<Card>('/cards', card)).data;
+  const {data} = await api.post<Card>('/cards', card);
+  return data;
 }
 
 export async function updateCard(
@@ -20,7 +23,8 @@ export async function updateCard(
   cardId: string,
   update: Schemas['CardUpdate'],
 ) {
-  return (await api.put<Card>(`/cards/${cardId}`, update)).data;
+  const {data} = await api.put<Card>(`/cards/${cardId}`, update);
+  return data;
 }
 
 export async function replaceCard(
@@ -28,8 +32,11 @@ export async function replaceCard(
   cardId: string,
   replacement: Schemas['CardReplacement'],
 ) {
-  return (await api.post<Card>(`/cards/${cardId}/replacement`, replacement))
-    .data;
+  const {data} = await api.post<Card>(
+    `/cards/${cardId}/replacement`,
+    replacement,
+  );
+  return data;
 }
 
 export async function deleteCard(api: ApiClient, cardId: string) {

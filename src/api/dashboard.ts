@@ -2,5 +2,6 @@ import type {ApiClient} from './client';
 import type {Schemas} from './types';
 
 export async function getDashboardCounts(api: ApiClient) {
-  return (await api.get<Schemas['DashboardCounts']>('/dashboard-counts')).data;
+  const {data} = await api.get<Schemas['DashboardCounts']>('/dashboard-counts');
+  return data;
 }

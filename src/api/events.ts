@@ -1,9 +1,8 @@
 import type {ApiClient} from './client';
-import type {Page, QueryOf, ResultOf, Schemas} from './types';
+import type {QueryOf, ResultOf, Schemas} from './types';
 
 export type SiteEvent = Schemas['SiteEvent'];
 export type EventType = Schemas['EventType'];
-export type EventSource = Schemas['EventSource'];
 export type SourceType = Schemas['SourceType'];
 
 export async function listEvents(
@@ -11,8 +10,11 @@ export async function listEvents(
   params: QueryOf<'listEvents'>,
   signal?: AbortSignal,
 ) {
-  return (await api.get<ResultOf<'listEvents'>>('/events', {params, signal}))
-    .data;
+  const {data} = await api.get<ResultOf<'listEvents'>>('/events', {
+    params,
+    signal,
+  });
+  return data;
 }
 
 export async function listEventChanges(
@@ -20,15 +22,16 @@ export async function listEventChanges(
   params: QueryOf<'listEventChanges'>,
   signal: AbortSignal,
 ) {
-  const response = await api.get<ResultOf<'listEventChanges'>>(
+  const {data} = await api.get<ResultOf<'listEventChanges'>>(
     '/events/changes',
     {params, signal},
   );
-  return response.data;
+  return data;
 }
 
 export async function getEvent(api: ApiClient, id: string): Promise<SiteEvent> {
-  return (await api.get<SiteEvent>(`/events/${id}`)).data;
+  const {data} = await api.get<SiteEvent>(`/events/${id}`);
+  return data;
 }
 
 export async function acknowledgeAlarm(
@@ -36,10 +39,14 @@ export async function acknowledgeAlarm(
   id: string,
   request: Schemas['AcknowledgementRequest'],
 ): Promise<SiteEvent> {
-  return (await api.post<SiteEvent>(`/events/${id}/acknowledgement`, request))
-    .data;
+  const {data} = await api.post<SiteEvent>(
+    `/events/${id}/acknowledgement`,
+    request,
+  );
+  return data;
 }
 
-export async function listEventSources(api: ApiClient): Promise<EventSource[]> {
-  return (await api.get<Page<EventSource>>('/event-sources')).data.items;
+export async function listEventSources(api: ApiClient) {
+  const {data} = await api.get<ResultOf<'listEventSources'>>('/event-sources');
+  return data.items;
 }

@@ -26,12 +26,16 @@ export async function requestSignIn(
   api: ApiClient,
   credentials: Schemas['SignInRequest'],
 ) {
-  return (await api.post<Schemas['SignInResult']>('/sign-in', credentials))
-    .data;
+  const {data} = await api.post<Schemas['SignInResult']>(
+    '/sign-in',
+    credentials,
+  );
+  return data;
 }
 
 export async function getSession(api: ApiClient) {
-  return (await api.get<Schemas['Session']>('/session')).data;
+  const {data} = await api.get<Schemas['Session']>('/session');
+  return data;
 }
 
 export async function requestSignOut(api: ApiClient): Promise<void> {

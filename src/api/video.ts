@@ -1,5 +1,5 @@
 import type {ApiClient} from './client';
-import type {Page, Schemas} from './types';
+import type {ResultOf, Schemas} from './types';
 
 /** Longer than the 20 s that the server waits for the recorder. */
 const PLAYBACK_TIMEOUT_MS = 25_000;
@@ -10,17 +10,18 @@ export type Camera = Schemas['Camera'];
 export type PlaybackSource = {cameraId: string; eventId?: string};
 
 export async function listCameras(api: ApiClient): Promise<Camera[]> {
-  return (await api.get<Page<Camera>>('/cameras')).data.items;
+  const {data} = await api.get<ResultOf<'listCameras'>>('/cameras');
+  return data.items;
 }
 
 export async function createPlayback(
   api: ApiClient,
   {cameraId, eventId}: PlaybackSource,
 ) {
-  const response = await api.post<Schemas['Playback']>(
+  const {data} = await api.post<Schemas['Playback']>(
     `/cameras/${cameraId}/playback`,
     {eventId},
     {timeout: PLAYBACK_TIMEOUT_MS},
   );
-  return {...response.data, url: api.getUri({url: response.data.url})};
+  return {...data, url: api.getUri({url: data.url})};
 }

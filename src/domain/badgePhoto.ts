@@ -1,7 +1,7 @@
 import {byteLength} from 'base64-js';
 import type {CropRegion, PhotoService, PickedPhoto} from '../services/photos';
 
-export const PHOTO_SIDE_PX = 600;
+const PHOTO_SIDE_PX = 600;
 export const MAX_PHOTO_BYTE_COUNT = 200_000;
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 4;

@@ -3,7 +3,7 @@ import {compareVersions} from './version';
 
 const MIN_VERSION_WITH_MODULES = '6.04';
 
-export type Capabilities = Pick<
+type Capabilities = Pick<
   Schemas['Session'],
   'permissions' | 'version' | 'modules'
 >;

@@ -9,7 +9,7 @@ export type CardFilter = Pick<
   'search' | 'state' | 'accessLevelId'
 >;
 
-export type CardValidity = Pick<Card, 'state' | 'validFrom' | 'expiresOn'>;
+type CardValidity = Pick<Card, 'state' | 'validFrom' | 'expiresOn'>;
 
 export function getCardholderName(
   card: Pick<Card, 'firstName' | 'lastName'>,

@@ -53,7 +53,7 @@ export const cardFormSchema = yup.object({
 export const replacementFormSchema = cardFormSchema.pick(['number']);
 
 export type CardFormValues = yup.InferType<typeof cardFormSchema>;
-export type CardFieldName = keyof CardFormValues;
+type CardFieldName = keyof CardFormValues;
 
 /** A new JPEG in base64, null to remove the photo, or undefined to keep it. */
 export type PhotoChange = string | null | undefined;

@@ -9,7 +9,7 @@ export const MAX_ENTRY_COUNT = 2000;
 export type LevelFormValues = {name: string; entries: LevelEntry[]};
 
 /** The version of the level that the operator's edits started from. */
-export type LevelFormBase = {revision: number; values: LevelFormValues};
+type LevelFormBase = {revision: number; values: LevelFormValues};
 
 export type LevelDraft = {base: LevelFormBase; values: LevelFormValues};
 
@@ -105,8 +105,6 @@ export function createSelectedEntries(
   ];
 }
 
-export function indexByTargetId(
-  entries: LevelEntry[],
-): Map<string, LevelEntry> {
+function indexByTargetId(entries: LevelEntry[]): Map<string, LevelEntry> {
   return new Map(entries.map(entry => [entry.targetId, entry]));
 }

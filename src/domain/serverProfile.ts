@@ -22,7 +22,7 @@ const ADDRESS_PATTERN =
   /^(?:(https?):\/\/)?(\[[^\]]*\]|[^/:?#]*)(?::(\d+))?(?:[/?#].*)?$/;
 
 /** Reads a host, a host with a port, or a pasted URL. What the text does not state is undefined. */
-export function parseServerAddress(
+function parseServerAddress(
   text: string,
 ): Partial<ServerAddress> & {host: string} {
   const normalizedText = text.trim().toLowerCase();

@@ -11,7 +11,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 /** `connecting` lasts only until the first attempt ends. */
 export type ConnectionStatus = 'connecting' | 'connected' | 'offline';
 
-export type ConnectionListener = {
+type ConnectionListener = {
   /** Called after each connection. Messages sent before it were missed. */
   onConnect?(): void;
   onDisconnect?(): void;
@@ -52,7 +52,7 @@ export function createConnection({
     closeSocket = undefined;
   }
 
-  function connect() {
+  function openSocket() {
     releaseSocket();
     closeSocket = transport.openSocket(credentials.baseUrl, credentials.token, {
       onOpen() {
@@ -77,7 +77,7 @@ export function createConnection({
 
   function scheduleRetry() {
     releaseSocket();
-    retryTimer = setTimeout(connect, retryDelayMs);
+    retryTimer = setTimeout(openSocket, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     const wasConnected = statusStore.getState() === 'connected';
     statusStore.setState('offline');
@@ -89,13 +89,13 @@ export function createConnection({
   function retryNow() {
     if (statusStore.getState() === 'offline') {
       retryDelayMs = FIRST_RETRY_DELAY_MS;
-      connect();
+      openSocket();
     }
   }
 
   /** Returns a function that stops the connection. */
   function start(): () => void {
-    connect();
+    openSocket();
     const unsubscribeFromNetwork = connectivity.subscribe(hasNetwork =>
       hasNetwork ? retryNow() : scheduleRetry(),
     );

@@ -4,7 +4,7 @@ import type {SocketMessage} from '../api/types';
 import {useSessionScope} from '../session/sessionScope';
 import type {ConnectionStatus} from './connection';
 
-export type MessageOfKind<Kind extends SocketMessage['kind']> = Extract<
+type MessageOfKind<Kind extends SocketMessage['kind']> = Extract<
   SocketMessage,
   {kind: Kind}
 >;

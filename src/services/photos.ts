@@ -10,7 +10,7 @@ export type PickResult =
 /** A square in the pixels of the upright picture. */
 export type CropRegion = {x: number; y: number; side: number};
 
-export type JpegOptions = {
+type JpegOptions = {
   sidePx: number;
   /** From 0 to 1. */
   quality: number;

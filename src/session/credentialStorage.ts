@@ -4,8 +4,6 @@ import type {SessionCredentials} from '../stores/sessionStore';
 /** `token` is null while biometric storage holds it. */
 type StoredCredentials = {baseUrl: string; token: string | null};
 
-export type CredentialStorage = ReturnType<typeof createCredentialStorage>;
-
 /** Keeps the token in exactly one of the two keychain entries. */
 export function createCredentialStorage({
   secureStorage,

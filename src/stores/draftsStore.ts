@@ -16,7 +16,7 @@ export type Drafts = {
   [name: `assignment:${string}`]: PendingAssignments;
 };
 
-export type DraftsState = {
+type DraftsState = {
   /** Identifies the server and operator that the drafts belong to. */
   accountKey: string | null;
   /** Input of the editors that are open now. */
