@@ -4,6 +4,7 @@ const MIN_WIDE_WIDTH = 900;
 const MIN_WIDE_HEIGHT = 600;
 const MIN_TABLET_SIDE = 600;
 const MAX_SHORT_HEIGHT = 480;
+const MAX_NARROW_WIDTH = 350;
 
 /** True for the rail with list and detail side by side. Both dimensions count, so a rotated phone stays a phone. */
 export function useIsWideLayout(): boolean {
@@ -20,4 +21,9 @@ export function useIsTablet(): boolean {
 /** True for a rotated phone, where the keyboard leaves room for the header and one field. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height <= MAX_SHORT_HEIGHT;
+}
+
+/** True for the smallest phones, where text needs the width that an icon would take. */
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width <= MAX_NARROW_WIDTH;
 }

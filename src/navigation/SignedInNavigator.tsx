@@ -9,7 +9,7 @@ import {AlertHost} from '../components/alerts';
 import {NavigationRail, TabBar} from '../components/layout';
 import {LockdownBanner} from '../components/lockdown';
 import {useKeptDraft} from '../hooks/useDraft';
-import {useIsWideLayout} from '../hooks/useLayout';
+import {useIsShortWindow, useIsWideLayout} from '../hooks/useLayout';
 import {useStores} from '../stores';
 import {COMPONENT_BY_AREA_NAME} from './areaComponents';
 import {usePermittedAreas} from './areas';
@@ -20,6 +20,8 @@ const Tabs = createBottomTabNavigator<AreaParamList>();
 
 export function SignedInNavigator() {
   const isWide = useIsWideLayout();
+  const isShort = useIsShortWindow();
+  const isBarVertical = isWide || isShort;
   const areas = usePermittedAreas();
   const {setOpenDraft} = useStores().drafts.getState();
   const keptNavigationState = useKeptDraft('navigationState');
@@ -31,9 +33,9 @@ export function SignedInNavigator() {
       initialState={keptNavigationState}
       onStateChange={state => setOpenDraft('navigationState', state)}
     >
-      {/* A phone's tab bar pads the bottom edge itself. */}
+      {/* A horizontal tab bar pads the bottom edge itself. */}
       <SafeAreaView
-        edges={isWide ? undefined : ['top', 'left', 'right']}
+        edges={isBarVertical ? undefined : ['top', 'left', 'right']}
         style={styles.safeArea}
       >
         <LockdownBanner />
@@ -42,7 +44,7 @@ export function SignedInNavigator() {
           safeAreaInsets={{top: 0, right: 0, bottom: 0, left: 0}}
           screenOptions={{
             headerShown: false,
-            tabBarPosition: isWide ? 'left' : 'bottom',
+            tabBarPosition: isBarVertical ? 'left' : 'bottom',
           }}
         >
           {areas.map(({name}) => (

@@ -80,6 +80,7 @@ export const sizes = {
   rowIcon: 40,
   sheetMaxWidth: 480,
   contentMaxWidth: 660,
+  railWidth: 88,
   listPaneWidth: 400,
 } as const;
 

@@ -11,7 +11,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsWideLayout} from '../../hooks/useLayout';
+import {useIsTablet} from '../../hooks/useLayout';
 import {useSessionStore} from '../../stores';
 import {colors, MOTION_DURATION_MS, spacing} from '../../theme';
 import {SheetContent, type SheetContentProps} from './SheetContent';
@@ -31,7 +31,7 @@ export type BottomSheetProps = SheetContentProps & {
   isInline?: boolean;
 };
 
-/** A sheet on phones and a centered dialog in the wide layout. */
+/** A sheet on phones and a centered dialog on tablets. */
 export function BottomSheet({
   isVisible: isRequested,
   onClose,
@@ -43,7 +43,7 @@ export function BottomSheet({
   const isVisible = useVisibilityAfterUnlock(isRequested);
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const isDialog = useIsTablet();
   const duration = useReducedMotion() ? 1 : MOTION_DURATION_MS;
 
   // While it closes, the sheet shows what it last showed, so a caller may clear its state at once.
@@ -73,7 +73,7 @@ export function BottomSheet({
       {...(Platform.OS === 'ios' && !isInline
         ? {onDismiss: onHidden}
         : {onModalHide: onHidden})}
-      {...(isWide && DIALOG_ANIMATION)}
+      {...(isDialog && DIALOG_ANIMATION)}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
@@ -93,7 +93,7 @@ export function BottomSheet({
         <View
           style={[
             styles.sheetArea,
-            isWide && styles.dialogArea,
+            isDialog && styles.dialogArea,
             !isVisible && styles.closing,
             {paddingTop: insets.top + spacing.lg},
           ]}

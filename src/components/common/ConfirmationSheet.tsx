@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {IconName} from '../icons';
 import {Button} from './Button';
+import {ButtonStack} from './ButtonStack';
 import {BottomSheet, type BottomSheetProps} from './BottomSheet';
 
 type Props = Omit<BottomSheetProps, 'footer' | 'hasOwnList'> & {
@@ -31,7 +32,7 @@ export function ConfirmationSheet({
       tone={isDestructive ? 'critical' : 'primary'}
       {...sheetProps}
       footer={
-        <>
+        <ButtonStack>
           <Button
             label={confirmLabel}
             icon={confirmIcon}
@@ -45,7 +46,7 @@ export function ConfirmationSheet({
             variant="secondary"
             onPress={sheetProps.onClose}
           />
-        </>
+        </ButtonStack>
       }
     />
   );

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {hasErrorCode, isConnectionError} from '../../api/apiError';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {getErrorText} from '../../i18n/errorText';
-import {colors, spacing, type Tone} from '../../theme';
+import {colors, sizes, spacing, type Tone} from '../../theme';
 import type {IconName} from '../icons';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -23,10 +24,11 @@ type Props = {
 };
 
 export function EmptyState({icon, tone, title, message, action}: Props) {
+  const isShort = useIsShortWindow();
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size={80} />
-      <View style={styles.text}>
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      <IconBadge icon={icon} tone={tone} size={isShort ? 48 : 80} />
+      <View style={[styles.text, isShort && styles.shortText]}>
         <AppText variant="heading" isCentered>
           {title}
         </AppText>
@@ -113,6 +115,8 @@ const styles = StyleSheet.create({
     gap: 20,
     paddingVertical: spacing.xxl,
   },
+  shortContainer: {gap: spacing.md, paddingVertical: spacing.sm},
   text: {maxWidth: 320, gap: spacing.sm},
+  shortText: {maxWidth: sizes.contentMaxWidth, gap: spacing.xs},
   action: {paddingHorizontal: spacing.lg},
 });

@@ -11,6 +11,8 @@ type Props = {
   title: string;
   subtitle?: string;
   subtitleColor?: string;
+  /** A warning on a line of its own, which a long `subtitle` cannot truncate. */
+  note?: string;
   /** An IconBadge or a photo. */
   leading?: ReactNode;
   /** Content inside the pressable area, such as a StatusPill. */
@@ -31,6 +33,7 @@ export function ListRow({
   title,
   subtitle,
   subtitleColor = colors.foregroundSecondary,
+  note,
   leading,
   trailing,
   action,
@@ -44,17 +47,28 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color={subtitleColor} numberOfLines={2}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {title}
           </AppText>
-        )}
+          {subtitle !== undefined && (
+            <AppText
+              variant="secondary"
+              color={subtitleColor}
+              numberOfLines={2}
+            >
+              {subtitle}
+            </AppText>
+          )}
+          {note !== undefined && (
+            <AppText variant="label" color={colors.statusWarning}>
+              {note}
+            </AppText>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {toggle?.role === 'switch' && <SwitchIndicator isOn={toggle.isChecked} />}
       {toggle && toggle.role !== 'switch' && (
         <CheckIndicator
@@ -105,6 +119,15 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   pressed: {backgroundColor: colors.surfaceActive},
-  text: {flex: 1},
+  // `trailing` wraps below the text when it would leave the text less than its basis.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: 6,
+  },
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 128},
   action: {maxWidth: '50%', paddingRight: 14},
 });

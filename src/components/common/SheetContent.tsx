@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsWideLayout} from '../../hooks/useLayout';
+import {useIsShortWindow, useIsTablet} from '../../hooks/useLayout';
 import {colors, radii, sizes, spacing, type Tone} from '../../theme';
 import type {IconName} from '../icons';
 import {AppText} from './AppText';
@@ -39,7 +39,8 @@ export function SheetContent({
   children,
 }: SheetContentProps) {
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const isDialog = useIsTablet();
+  const isShort = useIsShortWindow();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState(keyboard =>
     keyboard.isVisible ? keyboard.height : 0,
@@ -47,12 +48,19 @@ export function SheetContent({
   const isFooterFixed =
     keyboardHeight === 0 ||
     windowHeight - keyboardHeight >= MIN_HEIGHT_WITH_FIXED_FOOTER;
+  const isFooterBeside = isShort && hasOwnList;
   const footerView = footer ? (
-    <View style={styles.footer}>{footer}</View>
+    <View style={[styles.footer, isFooterBeside && styles.sideFooter]}>
+      {footer}
+    </View>
   ) : null;
   const header = (
     <View style={styles.header}>
-      {icon && <IconBadge icon={icon} tone={tone} />}
+      {icon && (
+        <View style={styles.icon}>
+          <IconBadge icon={icon} tone={tone} />
+        </View>
+      )}
       <View style={styles.headerText}>
         <AppText role="heading" variant="heading">
           {title}
@@ -70,25 +78,31 @@ export function SheetContent({
     <View
       style={[
         styles.sheet,
+        isShort && styles.shortSheet,
         hasOwnList && styles.tallSheet,
-        isWide ? styles.dialog : {paddingBottom: insets.bottom + spacing.lg},
+        isDialog ? styles.dialog : {paddingBottom: insets.bottom + spacing.lg},
       ]}
     >
       {hasOwnList ? (
         <>
           <View style={styles.content}>{header}</View>
-          <View style={styles.list}>{children}</View>
+          <View style={[styles.listArea, isFooterBeside && styles.listRow]}>
+            <View style={styles.list}>{children}</View>
+            {isFooterFixed && footerView}
+          </View>
         </>
       ) : (
-        <ScrollingBody isKeyboardVisible={keyboardHeight > 0}>
-          <View style={styles.content}>
-            {header}
-            {children}
-          </View>
-          {!isFooterFixed && footerView}
-        </ScrollingBody>
+        <>
+          <ScrollingBody isKeyboardVisible={keyboardHeight > 0}>
+            <View style={styles.content}>
+              {header}
+              {children}
+            </View>
+            {!isFooterFixed && footerView}
+          </ScrollingBody>
+          {isFooterFixed && footerView}
+        </>
       )}
-      {isFooterFixed && footerView}
     </View>
   );
 }
@@ -146,6 +160,11 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.surfaceHigh,
   },
+  shortSheet: {
+    maxWidth: sizes.contentMaxWidth,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+  },
   tallSheet: {height: 720},
   dialog: {
     paddingBottom: spacing.lg,
@@ -153,9 +172,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  icon: {alignSelf: 'flex-start'},
   headerText: {flex: 1, gap: 2},
   body: {gap: spacing.lg},
   content: {gap: spacing.lg, paddingHorizontal: spacing.lg},
+  listArea: {flex: 1, gap: spacing.lg},
+  listRow: {flexDirection: 'row', gap: 0},
   list: {flex: 1, gap: spacing.md},
+  sideFooter: {width: '40%', justifyContent: 'flex-end'},
   footer: {gap: spacing.md, paddingHorizontal: spacing.lg},
 });

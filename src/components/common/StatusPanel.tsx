@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
+import {useIsNarrowWindow, useIsShortWindow} from '../../hooks/useLayout';
 import {
   colors,
   getToneTint,
@@ -25,39 +26,62 @@ type Props = PropsWithChildren<{
 /** The large state at the top of a detail screen. A warning or critical tone tints the whole panel. */
 export function StatusPanel({badge, tone, title, details, children}: Props) {
   const isUrgent = tone === 'critical' || tone === 'warning';
+  const isRow = useIsShortWindow();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Panel tone={isUrgent ? tone : undefined} style={styles.panel}>
+    <Panel
+      tone={isUrgent ? tone : undefined}
+      style={[styles.panel, isRow && styles.row]}
+    >
       {typeof badge === 'string' ? (
-        <IconDisc icon={badge} tone={tone} />
+        <IconDisc icon={badge} tone={tone} isSmall={isRow || isNarrow} />
       ) : (
         badge
       )}
-      <View accessible style={styles.text}>
-        <AppText variant="title" maxFontSizeMultiplier={1.4} isCentered>
-          {title}
-        </AppText>
-        <AppText
-          variant="secondary"
-          color={colors.foregroundSecondary}
-          isCentered
-        >
-          {details}
-        </AppText>
+      <View style={isRow ? styles.rowBody : styles.body}>
+        <View accessible style={styles.text}>
+          <AppText
+            variant="title"
+            maxFontSizeMultiplier={1.4}
+            isCentered={!isRow}
+          >
+            {title}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color={colors.foregroundSecondary}
+            isCentered={!isRow}
+          >
+            {details}
+          </AppText>
+        </View>
+        {children}
       </View>
-      {children}
     </Panel>
   );
 }
 
-function IconDisc({icon, tone}: {icon: IconName; tone: Tone}) {
+function IconDisc({
+  icon,
+  tone,
+  isSmall,
+}: {
+  icon: IconName;
+  tone: Tone;
+  isSmall: boolean;
+}) {
   return (
     <View style={[styles.ring, {backgroundColor: getToneTint(tone, 0.05)}]}>
       <Animated.View
         key={`${icon} ${tone}`}
         entering={FadeIn.duration(MOTION_DURATION_MS)}
-        style={[styles.disc, {backgroundColor: getToneTint(tone)}]}
+        style={[
+          styles.disc,
+          isSmall && styles.smallDisc,
+          {backgroundColor: getToneTint(tone)},
+        ]}
       >
-        <Icon name={icon} size={40} color={toneColors[tone]} />
+        <Icon name={icon} size={isSmall ? 28 : 40} color={toneColors[tone]} />
       </Animated.View>
     </View>
   );
@@ -65,7 +89,11 @@ function IconDisc({icon, tone}: {icon: IconName; tone: Tone}) {
 
 const styles = StyleSheet.create({
   panel: {alignItems: 'center', gap: 10, padding: 18},
+  row: {flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md},
+  body: {alignSelf: 'stretch', alignItems: 'center', gap: 10},
+  rowBody: {flex: 1, alignItems: 'flex-start', gap: spacing.sm},
   ring: {padding: spacing.sm, borderRadius: radii.pill},
   disc: {padding: spacing.xl, borderRadius: radii.pill},
+  smallDisc: {padding: 14},
   text: {alignSelf: 'stretch', gap: spacing.xs},
 });

@@ -2,6 +2,7 @@ export {AppText} from './AppText';
 export {Banner, ErrorBanner} from './Banner';
 export {BottomSheet} from './BottomSheet';
 export {Button} from './Button';
+export {ButtonStack} from './ButtonStack';
 export {Chip, ChipGroup, ChipRow, FilterChip} from './Chip';
 export {ConfirmationSheet} from './ConfirmationSheet';
 export {DateRangeField} from './DateRangeField';

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {CommandAction} from '../../domain/commands';
+import {useIsNarrowWindow, useIsShortWindow} from '../../hooks/useLayout';
 import {spacing} from '../../theme';
 import {ACTION_ICONS} from '../commands';
 import {Button} from '../common';
@@ -32,6 +33,10 @@ export function DoorActionGrid({
   const {t} = useTranslation();
   const hasTwoColumns =
     useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const isNarrow = useIsNarrowWindow();
+  const secondaryStyle = useIsShortWindow()
+    ? styles.contentWidth
+    : styles.halfWidth;
   const actions: CommandAction[] = isCompact
     ? SECONDARY_ACTIONS
     : ['unlockMomentary', ...SECONDARY_ACTIONS];
@@ -41,22 +46,22 @@ export function DoorActionGrid({
       {actions.map(action => {
         const isPrimary = action === 'unlockMomentary';
         const isBusy = action === pendingAction;
+        const hasIcon =
+          isPrimary || (!isNarrow && action !== 'returnToSchedule');
         return (
           <Button
             key={action}
             label={t(
               `commands.actions.${action}.${isBusy ? 'pending' : 'label'}`,
             )}
-            icon={
-              action === 'returnToSchedule' ? undefined : ACTION_ICONS[action]
-            }
+            icon={hasIcon ? ACTION_ICONS[action] : undefined}
             variant={isPrimary ? 'primary' : 'secondary'}
             isCompact={isCompact}
             isBusy={isBusy}
             isDisabled={!isActionAvailable(action)}
             onPress={() => onChoose(action)}
             style={
-              hasTwoColumns && !isPrimary ? styles.halfWidth : styles.fullWidth
+              hasTwoColumns && !isPrimary ? secondaryStyle : styles.fullWidth
             }
           />
         );
@@ -68,5 +73,6 @@ export function DoorActionGrid({
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   fullWidth: {width: '100%'},
+  contentWidth: {flexGrow: 1},
   halfWidth: {flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs},
 });

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import type {Door} from '../../domain/doors';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
@@ -10,8 +10,6 @@ import {CommandRow} from '../commands';
 import {IconBadge, StatusPill} from '../common';
 import {CountdownPill} from './CountdownPill';
 import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
-
-const MIN_WIDTH_WITH_ICON = 350;
 
 type Props = {
   door: Door;
@@ -28,7 +26,7 @@ export const DoorRow = memo(
     const {formatRecentTime} = useFormatter();
     const command = useTargetCommand('door', door.id);
     useServerTime();
-    const isIconVisible = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
+    const isIconVisible = !useIsNarrowWindow();
     const isSelectable = isSelected !== undefined;
     const details = joinDetails(
       door.siteName,
@@ -41,9 +39,8 @@ export const DoorRow = memo(
       <CommandRow
         command={command}
         title={door.name}
-        subtitle={
-          isOverrideShown ? `${details}\n${t('doors.overridden')}` : details
-        }
+        subtitle={details}
+        note={isOverrideShown ? t('doors.overridden') : undefined}
         leading={
           isIconVisible &&
           !isSelectable && (

@@ -22,10 +22,11 @@ export function CabRow({cab, isHighlighted, onPress}: Props) {
   return (
     <ListRow
       title={cab.name}
-      subtitle={
+      subtitle={details}
+      note={
         overriddenCount > 0
-          ? `${details}\n${t('elevators.overriddenCount', {count: overriddenCount})}`
-          : details
+          ? t('elevators.overriddenCount', {count: overriddenCount})
+          : undefined
       }
       leading={<IconBadge icon="elevator" tone={summary.tone} />}
       trailing={<StatusPill {...summary} />}

@@ -12,6 +12,7 @@ import {
   Banner,
   BottomSheet,
   Button,
+  ButtonStack,
   Chip,
   ChipGroup,
   ErrorBanner,
@@ -95,7 +96,7 @@ export function AcknowledgementSheet({event, onClose}: Props) {
         `${formatDay(getSiteDate(event.time))} ${formatTimeWithSeconds(event.time)}`,
       )}
       footer={
-        <>
+        <ButtonStack>
           {!conflict && (
             <Button
               label={t('events.sheet.confirm')}
@@ -111,7 +112,7 @@ export function AcknowledgementSheet({event, onClose}: Props) {
             isDisabled={isPending}
             onPress={closeSheet}
           />
-        </>
+        </ButtonStack>
       }
     >
       {conflict ? (

@@ -7,7 +7,7 @@ import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {Banner, Section, StatusPanel, StatusPill} from '../common';
+import {Banner, ButtonStack, Section, StatusPanel, StatusPill} from '../common';
 import {AcknowledgementSheet} from './AcknowledgementSheet';
 import {EventBadge} from './EventBadge';
 import {
@@ -44,19 +44,21 @@ export function EventDetail({event}: {event: SiteEvent}) {
           message={describeAcknowledgement(t, formatter, event)}
         />
       )}
-      {canAcknowledge && (
-        <AcknowledgeButton onPress={() => setIsSheetOpen(true)} />
-      )}
-      {videoCameraId && (
-        <ViewVideoButton
-          onPress={() =>
-            navigation.navigate('VideoPlayer', {
-              cameraId: videoCameraId,
-              eventId: event.id,
-            })
-          }
-        />
-      )}
+      <ButtonStack>
+        {canAcknowledge && (
+          <AcknowledgeButton onPress={() => setIsSheetOpen(true)} />
+        )}
+        {videoCameraId && (
+          <ViewVideoButton
+            onPress={() =>
+              navigation.navigate('VideoPlayer', {
+                cameraId: videoCameraId,
+                eventId: event.id,
+              })
+            }
+          />
+        )}
+      </ButtonStack>
       <EventLinks event={event} />
       <Section title={t('events.detail.earlierEvents')}>
         <ShortEventList

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SiteEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, getToneTint, sizes, spacing, toneColors} from '../../theme';
 import {joinDetails} from '../../utils/text';
@@ -96,7 +97,7 @@ export const EventRow = memo(
             {content}
           </View>
         )}
-        {actions ? <View style={styles.actions}>{actions}</View> : null}
+        {actions ? <RowActions>{actions}</RowActions> : null}
         {tone !== 'neutral' && !event.acknowledged && (
           <View
             style={[styles.priorityBar, {backgroundColor: toneColors[tone]}]}
@@ -106,6 +107,15 @@ export const EventRow = memo(
     );
   },
 );
+
+function RowActions({children}: {children: ReactNode}) {
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <View style={[styles.actions, isNarrow && styles.narrowActions]}>
+      {children}
+    </View>
+  );
+}
 
 function AcknowledgementLine({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
@@ -147,6 +157,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingBottom: spacing.md,
   },
+  narrowActions: {paddingLeft: ROW_PADDING},
   priorityBar: {
     position: 'absolute',
     top: spacing.md,

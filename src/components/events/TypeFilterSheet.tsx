@@ -1,6 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import type {EventType} from '../../api/events';
-import {BottomSheet, Button, Chip, ChipGroup, Section} from '../common';
+import {
+  BottomSheet,
+  Button,
+  ButtonStack,
+  Chip,
+  ChipGroup,
+  Section,
+} from '../common';
 import {
   EVENT_CATEGORIES,
   PRESENTATION_BY_EVENT_TYPE,
@@ -30,7 +37,7 @@ export function TypeFilterSheet({types = [], onChange, ...sheetProps}: Props) {
       {...sheetProps}
       title={t('events.filters.typeTitle')}
       footer={
-        <>
+        <ButtonStack>
           <Button label={t('common.done')} onPress={sheetProps.onClose} />
           <Button
             label={t('events.filters.anyType')}
@@ -40,7 +47,7 @@ export function TypeFilterSheet({types = [], onChange, ...sheetProps}: Props) {
               sheetProps.onClose();
             }}
           />
-        </>
+        </ButtonStack>
       }
     >
       {EVENT_CATEGORIES.map(category => (

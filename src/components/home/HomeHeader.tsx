@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useIsWideLayout} from '../../hooks/useLayout';
+import {useIsNarrowWindow, useIsWideLayout} from '../../hooks/useLayout';
 import {useServerName, useSession} from '../../session/sessionScope';
 import {colors, spacing} from '../../theme';
 import {AppText} from '../common';
@@ -12,10 +12,11 @@ export function HomeHeader() {
   const {displayName} = useSession();
   const serverName = useServerName();
   const isWide = useIsWideLayout();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View style={styles.header}>
-      {!isWide && <Logo size={38} />}
+      {!isWide && !isNarrow && <Logo size={38} />}
       <View style={styles.text}>
         <AppText
           role="heading"

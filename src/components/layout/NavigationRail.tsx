@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePermittedAreas} from '../../navigation/areas';
-import {colors, spacing} from '../../theme';
+import {colors, sizes, spacing} from '../../theme';
 import {Logo} from '../icons';
 import {AreaButton} from './AreaButton';
 
@@ -35,7 +35,11 @@ export function NavigationRail({state, navigation}: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  rail: {width: 88, borderRightWidth: 1, borderColor: colors.divider},
+  rail: {
+    width: sizes.railWidth,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+  },
   logo: {alignItems: 'center', paddingTop: 14, paddingBottom: spacing.lg},
   entries: {
     flexGrow: 1,

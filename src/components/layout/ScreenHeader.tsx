@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {spacing} from '../../theme';
 import {AppText, IconButton} from '../common';
 
@@ -20,8 +21,9 @@ export function ScreenHeader({
   actions,
 }: Props) {
   const {t} = useTranslation();
+  const isShort = useIsShortWindow();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isShort && styles.shortHeader]}>
       {onBack && (
         <IconButton
           icon={backIcon}
@@ -32,7 +34,7 @@ export function ScreenHeader({
       <AppText
         role="heading"
         variant={isLarge ? 'title' : 'heading'}
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
@@ -52,5 +54,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  title: {flex: 1},
+  shortHeader: {minHeight: 56, paddingVertical: 6},
+  title: {flex: 1, minWidth: 0},
 });

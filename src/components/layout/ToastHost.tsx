@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surfaceActive,
+    boxShadow: `0 8px 24px ${colors.backdrop}`,
   },
   message: {flexShrink: 1},
 });

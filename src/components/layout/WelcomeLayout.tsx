@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useIsTablet} from '../../hooks/useLayout';
+import {useIsShortWindow, useIsTablet} from '../../hooks/useLayout';
 import {colors, sizes, spacing} from '../../theme';
 import {AppText, IconButton} from '../common';
 import {Logo} from '../icons';
@@ -18,22 +18,27 @@ type Props = PropsWithChildren<{
 export function WelcomeLayout({title, subtitle, onBack, children}: Props) {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
+  const isShort = useIsShortWindow();
   const paddingTop = useIsTablet() ? height / 8 : spacing.md;
 
   return (
     <ScreenColumn maxWidth={sizes.sheetMaxWidth}>
       <ScrollContent>
-        <View style={[styles.heading, {paddingTop}]}>
-          <View style={styles.backButton}>
-            {onBack && (
-              <IconButton
-                icon="chevronLeft"
-                label={t('common.back')}
-                onPress={onBack}
-              />
-            )}
-          </View>
-          <Logo size={56} />
+        <View
+          style={[styles.heading, isShort && styles.shortHeading, {paddingTop}]}
+        >
+          {(onBack || !isShort) && (
+            <View style={styles.backButton}>
+              {onBack && (
+                <IconButton
+                  icon="chevronLeft"
+                  label={t('common.back')}
+                  onPress={onBack}
+                />
+              )}
+            </View>
+          )}
+          <Logo size={isShort ? sizes.touchTarget : 56} />
           <View style={styles.text}>
             <AppText role="heading" variant="title">
               {title}
@@ -49,6 +54,12 @@ export function WelcomeLayout({title, subtitle, onBack, children}: Props) {
 
 const styles = StyleSheet.create({
   heading: {gap: 20, paddingBottom: spacing.md},
+  shortHeading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: 0,
+  },
   backButton: {height: sizes.touchTarget},
-  text: {gap: spacing.xs},
+  text: {flexShrink: 1, gap: spacing.xs},
 });
