@@ -56,6 +56,8 @@ module.exports = {
   ],
   rules: {
     'react/react-in-jsx-scope': 'off',
+    // A render prop is called as a function, so a new identity remounts nothing.
+    'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     '@typescript-eslint/no-explicit-any': 'error',
   },
   overrides: [

@@ -3,7 +3,7 @@ import type {EventCheckpoint} from '../adapters/accessControl.js';
 import type {BaseContext} from '../context.js';
 import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import {startEventPublisher} from './publisher.js';
-import {findLastEventIndex, updateCheckpoint} from './writeRepository.js';
+import {findLastEventIndex, updateCheckpoints} from './writeRepository.js';
 import {createEventWriter, type NewEvent} from './writer.js';
 
 type WriteEvents = (events: NewEvent[]) => Promise<void>;
@@ -57,14 +57,11 @@ export async function startEventPipeline(
         transaction,
         group.flatMap(submission => submission.events),
       );
+      const checkpoints = group.flatMap(({checkpoint}) => checkpoint ?? []);
       const latestCheckpoints = new Map(
-        group.map(({checkpoint}) => [checkpoint?.controllerId, checkpoint]),
+        checkpoints.map(checkpoint => [checkpoint.controllerId, checkpoint]),
       );
-      for (const checkpoint of latestCheckpoints.values()) {
-        if (checkpoint) {
-          await updateCheckpoint(transaction, checkpoint);
-        }
-      }
+      await updateCheckpoints(transaction, [...latestCheckpoints.values()]);
     });
   }
 

@@ -77,14 +77,18 @@ export async function findPresentedCards(
   return rows;
 }
 
-export async function updateCheckpoint(
+/** `checkpoints` has at most one element per controller. */
+export async function updateCheckpoints(
   transaction: Queryable,
-  {controllerId, eventIndex}: EventCheckpoint,
+  checkpoints: EventCheckpoint[],
 ): Promise<void> {
-  await transaction.query(
-    'UPDATE controllers SET last_event_index = $2 WHERE id = $1',
-    [controllerId, eventIndex],
-  );
+  await transaction.query({
+    name: 'updateCheckpoints',
+    text: `UPDATE controllers SET last_event_index = "eventIndex"
+       FROM jsonb_to_recordset($1) AS checkpoint ("controllerId" text, "eventIndex" bigint)
+       WHERE id = "controllerId"`,
+    values: [JSON.stringify(checkpoints)],
+  });
 }
 
 export async function findLastEventIndex(

@@ -51,6 +51,7 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
   });
   const pendingMessagesByRoom = new Map<string, SocketMessage[]>();
   let batchTimer: NodeJS.Timeout | undefined;
+  let lastFlushTime = 0;
   let sessionCheckTimer: NodeJS.Timeout | undefined;
 
   io.use((socket, next) => {
@@ -80,11 +81,16 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
     const pendingMessages = pendingMessagesByRoom.get(room) ?? [];
     pendingMessages.push(message);
     pendingMessagesByRoom.set(room, pendingMessages);
-    batchTimer ??= setTimeout(flushBatch, BATCH_INTERVAL_MS);
+    // The interval counts from the previous batch, so a message after a pause does not wait.
+    batchTimer ??= setTimeout(
+      flushBatch,
+      Math.max(0, lastFlushTime + BATCH_INTERVAL_MS - performance.now()),
+    );
   }
 
   function flushBatch() {
     batchTimer = undefined;
+    lastFlushTime = performance.now();
     for (const [room, messages] of pendingMessagesByRoom) {
       io.to(room).emit('messageBatch', messages);
     }
