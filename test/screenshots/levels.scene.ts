@@ -155,6 +155,9 @@ test('card import', async ({app, page}) => {
     `${header}7001,Ada,Lindqvist,2028-04-03,All staff\n7002,Omar,Haddad,,All staff;Engineering\n7003,Grace,Okoye,,`,
   );
   await expect(app.getText('Ready to import')).toBeVisible();
+  await app.getButton('Add access level').click();
+  await page.getByRole('checkbox', {name: 'Contractors'}).click();
+  await app.confirmSheet('Done');
   await captureScreenshot(page, 'import-ready');
 
   await app.getButton('Import 3 cards').click();

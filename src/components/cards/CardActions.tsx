@@ -1,24 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
-import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
-import {ReplaceCardSheet} from './ReplaceCardSheet';
 
 type Props = {
   card: Card;
-  hasConflict: boolean;
-  onReplaced: (card: Card) => void;
+  /** Undefined while the card cannot be replaced. */
+  onReplace: (() => void) | undefined;
 };
 
-export function CardActions({card, hasConflict, onReplaced}: Props) {
+export function CardActions({card, onReplace}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const canEdit = useIsPermitted('cards.edit');
-  const [isReplacementOpen, setIsReplacementOpen] = useState(false);
 
   return (
     <Section title={t('cards.actions.title')}>
@@ -43,17 +38,11 @@ export function CardActions({card, hasConflict, onReplaced}: Props) {
             subtitle={t('cards.replace.hint')}
             leading={<IconBadge icon="replace" tone="warning" />}
             hasChevron
-            isDisabled={!isOnline || hasConflict}
-            onPress={() => setIsReplacementOpen(true)}
+            isDisabled={!onReplace}
+            onPress={() => onReplace?.()}
           />
         )}
       </RowGroup>
-      <ReplaceCardSheet
-        isVisible={isReplacementOpen}
-        card={card}
-        onReplaced={onReplaced}
-        onClose={() => setIsReplacementOpen(false)}
-      />
     </Section>
   );
 }

@@ -26,6 +26,7 @@ import {CardEditorFooter} from './CardEditorFooter';
 import {CardFields} from './CardFields';
 import {CardConflictSheet} from './CardConflictSheet';
 import {DeleteCardButton} from './DeleteCardButton';
+import {ReplaceCardSheet} from './ReplaceCardSheet';
 import {SyncNotice} from './SyncNotice';
 import {useCardForm} from './useCardForm';
 import {useCardSubmission, type SaveIntent} from './useCardSubmission';
@@ -46,6 +47,7 @@ export function CardEditor({card, isDeleted, onPhotoFailed}: Props) {
   const canEdit = hasEditPermission && !isDeleted;
   const [previousCard, setPreviousCard] = useState<Card>();
   const [isConflictOpen, setIsConflictOpen] = useState(false);
+  const [isReplacementOpen, setIsReplacementOpen] = useState(false);
   const {isClosing, closeEditor} = useEditorExit();
 
   const form = useCardForm(card);
@@ -83,6 +85,10 @@ export function CardEditor({card, isDeleted, onPhotoFailed}: Props) {
   // A short outage must not interrupt an operator who is typing.
   const isEditable = canEdit && (isOnline || form.hasUnsavedChanges || !card);
   const hasConflict = form.hasConflict && !isSaving;
+  const openReplacement =
+    card && canEdit && isOnline && !hasConflict
+      ? () => setIsReplacementOpen(true)
+      : undefined;
   const existingTitle = t(canEdit ? 'cards.editTitle' : 'cards.viewTitle');
 
   return (
@@ -146,22 +152,27 @@ export function CardEditor({card, isDeleted, onPhotoFailed}: Props) {
           suggestedNumber={
             previousCard && getNextCardNumber(previousCard.number)
           }
+          onReplace={openReplacement}
         />
         {card && !isDeleted && (
-          <CardActions
-            card={card}
-            hasConflict={hasConflict}
-            onReplaced={form.adoptReplacement}
-          />
+          <CardActions card={card} onReplace={openReplacement} />
         )}
       </ScrollContent>
       {card && (
-        <CardConflictSheet
-          isVisible={isConflictOpen && hasConflict}
-          card={card}
-          form={form}
-          onClose={() => setIsConflictOpen(false)}
-        />
+        <>
+          <ReplaceCardSheet
+            isVisible={isReplacementOpen}
+            card={card}
+            onReplaced={form.adoptReplacement}
+            onClose={() => setIsReplacementOpen(false)}
+          />
+          <CardConflictSheet
+            isVisible={isConflictOpen && hasConflict}
+            card={card}
+            form={form}
+            onClose={() => setIsConflictOpen(false)}
+          />
+        </>
       )}
       <DiscardGuard
         hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isClosing}

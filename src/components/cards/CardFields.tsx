@@ -7,6 +7,7 @@ import {getFieldErrorText} from '../../i18n/errorText';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
 import {
+  Banner,
   Chip,
   ChipGroup,
   DateTimeField,
@@ -35,6 +36,8 @@ type Props = {
   isReadOnly: boolean;
   isSaving: boolean;
   suggestedNumber: string | undefined;
+  /** Undefined while the card cannot be replaced. */
+  onReplace: (() => void) | undefined;
 };
 
 export function CardFields({
@@ -43,6 +46,7 @@ export function CardFields({
   isReadOnly,
   isSaving,
   suggestedNumber,
+  onReplace,
 }: Props) {
   const {t} = useTranslation();
   const {getSiteDate} = useFormatter();
@@ -114,6 +118,15 @@ export function CardFields({
         isDisabled={isReadOnly}
         onChange={state => setValue('state', state)}
       />
+      {values.state === 'lost' && onReplace && (
+        <Banner
+          tone="warning"
+          icon="replace"
+          title={t('cards.replace.offer')}
+          message={t('cards.replace.hint')}
+          onPress={onReplace}
+        />
+      )}
       <View style={styles.columns}>
         <DateTimeField
           mode="date"

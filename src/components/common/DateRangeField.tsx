@@ -6,9 +6,10 @@ import {
   getPresetRange,
   type DateRange,
 } from '../../domain/dateRange';
+import {useIsTablet} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
-import {Chip, ChipRow} from './Chip';
+import {Chip, ChipGroup, ChipRow} from './Chip';
 import {DateTimeField} from './DateTimeField';
 import {FieldNote} from './Field';
 
@@ -24,6 +25,7 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
   const {t} = useTranslation();
   const today = useFormatter().getSiteDate();
   const selectedPreset = findMatchingPreset(value, today);
+  const PresetChips = useIsTablet() ? ChipGroup : ChipRow;
 
   return (
     <View style={styles.field}>
@@ -40,7 +42,7 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
         ))}
       </View>
       <FieldNote error={error} hint={hint} />
-      <ChipRow>
+      <PresetChips>
         {DATE_RANGE_PRESETS.map(preset => (
           <Chip
             key={preset}
@@ -49,7 +51,7 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
             onPress={() => onChange(getPresetRange(preset, today))}
           />
         ))}
-      </ChipRow>
+      </PresetChips>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useServices} from '../../services/services';
 import {colors, spacing} from '../../theme';
@@ -41,6 +42,7 @@ export function DateTimeField({
   const text =
     value !== null && isDate ? formatDate(value) : (value ?? placeholder);
   const isClearable = onClear !== undefined && value !== null && !isReadOnly;
+  const hasIcon = !useIsNarrowWindow() && !isClearable && !isReadOnly;
 
   return (
     <Field {...fieldProps}>
@@ -67,7 +69,7 @@ export function DateTimeField({
           >
             {text}
           </AppText>
-          {!isClearable && (
+          {hasIcon && (
             <Icon
               name={isDate ? 'calendar' : 'clock'}
               size={18}

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {getAccessPointLocation} from '../../domain/accessPoint';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatSchedule} from '../../i18n/scheduleText';
 import {colors, sizes, spacing} from '../../theme';
 import {AppText, Chip, IconBadge, ListRow} from '../common';
@@ -17,6 +18,7 @@ type Props = {
 export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
   const {t} = useTranslation();
   const formatSchedule = useFormatSchedule();
+  const hasIcon = !useIsNarrowWindow();
   const {entry, name, point, schedule} = row;
   const isValid = point !== undefined && schedule !== undefined;
   const scheduleName = schedule?.name ?? t('levels.entry.chooseSchedule');
@@ -27,10 +29,12 @@ export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
         title={name}
         subtitle={point && getAccessPointLocation(point)}
         leading={
-          <IconBadge
-            icon={entry.targetType === 'door' ? 'door' : 'elevator'}
-            tone={isValid ? 'primary' : 'critical'}
-          />
+          hasIcon && (
+            <IconBadge
+              icon={entry.targetType === 'door' ? 'door' : 'elevator'}
+              tone={isValid ? 'primary' : 'critical'}
+            />
+          )
         }
         action={
           onPress ? (
@@ -59,7 +63,7 @@ export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
           )
         }
       />
-      <View style={styles.hours}>
+      <View style={[styles.hours, hasIcon && styles.indentedHours]}>
         <AppText
           variant="caption"
           color={isValid ? colors.foregroundTertiary : colors.statusCritical}
@@ -82,8 +86,8 @@ const styles = StyleSheet.create({
   // Aligned with the row's text, across the width of the schedule chip too.
   hours: {
     marginTop: -spacing.sm,
-    paddingLeft: 14 + sizes.rowIcon + spacing.md,
-    paddingRight: 14,
+    paddingHorizontal: 14,
     paddingBottom: 10,
   },
+  indentedHours: {marginLeft: sizes.rowIcon + spacing.md},
 });

@@ -57,6 +57,9 @@ export function LevelEditor({
   // A short outage must not interrupt an operator who is editing.
   const isEditable = canEdit && (isOnline || form.hasUnsavedChanges || !level);
   const hasConflict = form.hasConflict && !submission.isSaving;
+  const cardsSection = level && !isDeleted && (
+    <LevelCardsSection level={level} />
+  );
 
   return (
     <DetailScreen
@@ -84,6 +87,8 @@ export function LevelEditor({
           isDraftRestored={form.isRestored}
           isDeleted={isDeleted && !isClosing}
         />
+        {/* Assigning is all that an operator without levels.edit can do here. */}
+        {!canEdit && cardsSection}
         {canEdit && (
           <FormTextField
             control={form.methods.control}
@@ -106,7 +111,7 @@ export function LevelEditor({
             isDisabled={submission.isSaving}
           />
         ))}
-        {level && !isDeleted && <LevelCardsSection level={level} />}
+        {canEdit && cardsSection}
       </ScrollContent>
       {level && (
         <LevelConflictSheet

@@ -87,7 +87,6 @@ function LevelRow({level}: {level: AccessLevelSummary}) {
         t('cards.count', {count: level.cardCount}),
       )}
       leading={<IconBadge icon="key" />}
-      hasChevron
       isHighlighted={
         selectedRoute?.name === 'LevelEditor' &&
         selectedRoute.params.levelId === level.id

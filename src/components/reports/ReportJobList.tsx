@@ -8,11 +8,9 @@ import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {
   Button,
-  EmptyState,
   ErrorBanner,
   IconBadge,
   ListRow,
-  Panel,
   QueryPlaceholder,
   RowGroup,
   Section,
@@ -38,16 +36,14 @@ export function ReportJobList({jobs, onSelect}: Props) {
             skeleton={<SkeletonRows rowCount={3} />}
           />
         )}
-        {jobs.data?.length === 0 && (
-          <Panel>
-            <EmptyState
-              icon="file"
-              tone="neutral"
-              {...t('reports.empty', {returnObjects: true})}
-            />
-          </Panel>
-        )}
         <RowGroup>
+          {jobs.data?.length === 0 && (
+            <ListRow
+              title={t('reports.empty.title')}
+              subtitle={t('reports.empty.message')}
+              leading={<IconBadge icon="file" tone="neutral" />}
+            />
+          )}
           {jobs.data?.map(job => (
             <ReportJobRow
               key={job.id}

@@ -91,23 +91,7 @@ function JobFacts({job}: {job: ReportJob}) {
         label={t('reports.job.requested')}
         value={joinDetails(formatTimeAndDate(job.createdAt), job.requesterName)}
       />
-      <FactRow label={t('reports.recipients.label')}>
-        {job.recipients.map(address =>
-          job.refusedRecipients.includes(address) ? (
-            <AppText
-              key={address}
-              color={colors.statusCritical}
-              style={styles.recipient}
-            >
-              {t('reports.job.refusedAddress', {address})}
-            </AppText>
-          ) : (
-            <AppText key={address} style={styles.recipient}>
-              {address}
-            </AppText>
-          ),
-        )}
-      </FactRow>
+      <RecipientRow job={job} />
       {job.rowCount !== null && (
         <FactRow
           label={t('reports.job.rows')}
@@ -121,6 +105,27 @@ function JobFacts({job}: {job: ReportJob}) {
         />
       )}
     </RowGroup>
+  );
+}
+
+/** The addresses are below the label, because beside it they break in mid-word. */
+function RecipientRow({job}: {job: ReportJob}) {
+  const {t} = useTranslation();
+  return (
+    <View accessible style={styles.recipients}>
+      <AppText color={colors.foregroundSecondary}>
+        {t('reports.recipients.label')}
+      </AppText>
+      {job.recipients.map(address =>
+        job.refusedRecipients.includes(address) ? (
+          <AppText key={address} color={colors.statusCritical}>
+            {t('reports.job.refusedAddress', {address})}
+          </AppText>
+        ) : (
+          <AppText key={address}>{address}</AppText>
+        ),
+      )}
+    </View>
   );
 }
 
@@ -169,7 +174,11 @@ function ResendActions({job, onClose, onEdit}: ResendProps) {
 }
 
 const styles = StyleSheet.create({
-  recipient: {maxWidth: '100%', textAlign: 'right'},
+  recipients: {
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   action: {flexGrow: 1, flexBasis: 150},
 });

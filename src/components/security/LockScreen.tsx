@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {BackHandler, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsInBackground} from '../../hooks/useIsInBackground';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {useBiometryType, useUnlockSession} from '../../queries/biometrics';
 import {useSessionManager} from '../../session/sessionManager';
 import {useServersStore} from '../../stores';
@@ -17,6 +18,7 @@ import {BiometricFailureBanner} from './BiometricFailureBanner';
 export function LockScreen({session}: {session: Session}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortWindow();
   const {endSession} = useSessionManager();
   const serverName = useServersStore(
     state => state.servers.find(({id}) => id === session.serverId)?.name,
@@ -52,8 +54,8 @@ export function LockScreen({session}: {session: Session}) {
           {paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xl},
         ]}
       >
-        <View style={styles.identity}>
-          <Logo size={72} />
+        <View style={[styles.identity, isShort && styles.shortIdentity]}>
+          <Logo size={isShort ? sizes.touchTarget : 72} />
           <View style={styles.text}>
             <AppText role="heading" variant="title" isCentered>
               {t('security.lock.title')}
@@ -91,15 +93,19 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.sheetMaxWidth,
     alignSelf: 'center',
+    justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
   identity: {
     flexGrow: 1,
+    // Keeps the buttons near the title on a tablet.
+    maxHeight: 420,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
     paddingVertical: spacing.xl,
   },
+  shortIdentity: {gap: spacing.md, paddingVertical: spacing.sm},
   text: {gap: spacing.xs},
 });

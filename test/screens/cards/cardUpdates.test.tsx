@@ -150,6 +150,15 @@ describe('Replace lost card', () => {
     expect(screen.getByRole('button', {name: 'Save card'})).toBeEnabled();
   });
 
+  it('is offered beside the state once that is lost', async () => {
+    await openCard();
+    fireEvent.press(screen.getByRole('radio', {name: 'Lost'}));
+
+    await pressButton(/^Issue a replacement card/);
+
+    expect(screen.getByLabelText('New card number')).toBeOnTheScreen();
+  });
+
   it('does not pass an unsaved lost state to the new card', async () => {
     await openCard();
     fireEvent.press(screen.getByRole('radio', {name: 'Lost'}));

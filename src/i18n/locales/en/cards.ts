@@ -14,8 +14,8 @@ export const cards = {
     action: 'Create card',
   },
   noSelection: {
-    title: 'No card selected',
-    message: 'Choose a card to see its details.',
+    title: 'Select a card',
+    message: 'See its holder, access levels and history.',
   },
   states: {
     active: 'Active',
@@ -124,6 +124,7 @@ export const cards = {
     accessCheckHint: 'Whether it opens a door, and why',
   },
   replace: {
+    offer: 'Issue a replacement card',
     title: 'Replace lost card',
     hint: 'New number, same access',
     message:

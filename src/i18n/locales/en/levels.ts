@@ -12,8 +12,8 @@ export const levels = {
     action: 'Create level',
   },
   noSelection: {
-    title: 'No level selected',
-    message: 'Choose a level to see its doors, floors and cards.',
+    title: 'Select a level',
+    message: 'See its doors, floors and cards.',
   },
   newTitle: 'New level',
   name: 'Name',

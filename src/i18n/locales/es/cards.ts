@@ -15,8 +15,8 @@ export const cards = {
     action: 'Crear tarjeta',
   },
   noSelection: {
-    title: 'Ninguna tarjeta seleccionada',
-    message: 'Elija una tarjeta para ver sus detalles.',
+    title: 'Seleccione una tarjeta',
+    message: 'Verá su titular, sus niveles de acceso y su historial.',
   },
   states: {
     active: 'Activa',
@@ -93,7 +93,7 @@ export const cards = {
       'Se eliminó uno de estos niveles. Quítelo y vuelva a guardar.',
   },
   sync: {
-    synced: {title: 'Las puertas tienen la versión guardada de la tarjeta'},
+    synced: {title: 'Las puertas tienen la versión guardada'},
     pending: {
       title: 'Sincronización pendiente',
       message:
@@ -128,6 +128,7 @@ export const cards = {
     accessCheckHint: 'Si abre una puerta y por qué',
   },
   replace: {
+    offer: 'Entregar una tarjeta nueva',
     title: 'Sustituir tarjeta perdida',
     hint: 'Número nuevo, mismos accesos',
     message:

@@ -13,8 +13,8 @@ export const levels = {
     action: 'Crear nivel',
   },
   noSelection: {
-    title: 'Ningún nivel seleccionado',
-    message: 'Elija un nivel para ver sus puertas, plantas y tarjetas.',
+    title: 'Seleccione un nivel',
+    message: 'Verá sus puertas, plantas y tarjetas.',
   },
   newTitle: 'Nuevo nivel',
   name: 'Nombre',

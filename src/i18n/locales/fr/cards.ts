@@ -15,8 +15,8 @@ export const cards = {
     action: 'Créer un badge',
   },
   noSelection: {
-    title: 'Aucun badge sélectionné',
-    message: 'Choisissez un badge pour voir ses détails.',
+    title: 'Sélectionnez un badge',
+    message: 'Voyez son titulaire, ses niveaux d’accès et son historique.',
   },
   states: {
     active: 'Actif',
@@ -95,7 +95,7 @@ export const cards = {
       'Un de ces niveaux a été supprimé. Retirez-le et enregistrez à nouveau.',
   },
   sync: {
-    synced: {title: 'Les portes ont la version enregistrée du badge'},
+    synced: {title: 'Version enregistrée reçue par les portes'},
     pending: {
       title: 'Synchro en attente',
       message:
@@ -131,6 +131,7 @@ export const cards = {
     accessCheckHint: 'S’il ouvre une porte, et pourquoi',
   },
   replace: {
+    offer: 'Remettre un nouveau badge',
     title: 'Remplacer un badge perdu',
     hint: 'Nouveau numéro, mêmes accès',
     message:

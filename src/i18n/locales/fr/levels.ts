@@ -13,9 +13,8 @@ export const levels = {
     action: 'Créer un niveau',
   },
   noSelection: {
-    title: 'Aucun niveau sélectionné',
-    message:
-      'Choisissez un niveau pour voir ses portes, ses étages et ses badges.',
+    title: 'Sélectionnez un niveau',
+    message: 'Voyez ses portes, ses étages et ses badges.',
   },
   newTitle: 'Nouveau niveau',
   name: 'Nom',
@@ -128,8 +127,8 @@ export const levels = {
     selectCards: 'Cochez ou décochez des badges',
     add_one: 'Attribuer à {{count, number}} badge',
     add_other: 'Attribuer à {{count, number}} badges',
-    remove_one: 'Retirer de {{count, number}} badge',
-    remove_other: 'Retirer de {{count, number}} badges',
+    remove_one: 'Retirer de {{count, number}} badge',
+    remove_other: 'Retirer de {{count, number}} badges',
     confirmTitle: 'Modifier l’attribution de {{name}} ?',
     gain_one: '{{count, number}} badge reçoit ses portes et ses étages.',
     gain_other: '{{count, number}} badges reçoivent ses portes et ses étages.',

@@ -39,8 +39,7 @@ export const reports = {
   showOlder: 'Afficher les plus anciens',
   empty: {
     title: 'Aucun rapport',
-    message:
-      'Envoyez-en un et suivez-le ici. Son fichier reste disponible 7 jours.',
+    message: 'Chaque fichier envoyé reste disponible ici 7 jours.',
   },
   statuses: {
     queued: 'En attente',
