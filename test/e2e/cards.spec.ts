@@ -1,35 +1,15 @@
-import type {APIRequestContext} from '@playwright/test';
-import {fillCardholder} from './support/cardSteps';
+import {createCard, fillCardholder} from './support/cardSteps';
 import {expect, test} from './support/fixtures';
+import {createLevel} from './support/levelSteps';
 
 const DOOR_ID = 'd12';
-
-async function createLevel(api: APIRequestContext): Promise<string> {
-  const entries = [
-    {targetType: 'door', targetId: DOOR_ID, scheduleId: 'always'},
-  ];
-  const response = await api.post('/access-levels', {
-    data: {name: 'All staff', entries},
-  });
-  return (await response.json()).id;
-}
-
-async function createCard(
-  api: APIRequestContext,
-  accessLevelIds: string[] = [],
-): Promise<string> {
-  const response = await api.post('/cards', {
-    data: {number: '1001', firstName: 'Mei', lastName: 'Lin', accessLevelIds},
-  });
-  return (await response.json()).id;
-}
 
 test('acceptance check 5: a card with a camera photo and a level appears in the list with a thumbnail', async ({
   app,
   api,
   page,
 }) => {
-  const levelId = await createLevel(api);
+  const levelId = await createLevel(api, 'All staff', DOOR_ID, 'always');
   await app.signIn('hr');
   await app.openArea('Cards');
   await expect(app.getText('No cards yet — create one.')).toBeVisible();
@@ -56,7 +36,7 @@ test('acceptance check 6: a duplicate number shows "Card number in use" and keep
   app,
   api,
 }) => {
-  await createCard(api);
+  await createCard(api, '1001', 'Mei Lin');
   await app.signIn('hr');
   await app.openArea('Cards');
 
@@ -75,7 +55,9 @@ test('replacing a lost card lets the new number in and denies the old one', asyn
   api,
   simulator,
 }) => {
-  await createCard(api, [await createLevel(api)]);
+  await createCard(api, '1001', 'Mei Lin', [
+    await createLevel(api, 'All staff', DOOR_ID, 'always'),
+  ]);
   await app.signIn('hr');
   await app.openArea('Cards');
 

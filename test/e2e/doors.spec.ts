@@ -1,7 +1,7 @@
 import {getServerDoor, openDoor, selectDoors} from './support/equipmentSteps';
 import {expect, test} from './support/fixtures';
 
-test('check 3: an unlocked door shows as unlocked', async ({
+test('acceptance check 3: an unlocked door shows as unlocked', async ({
   app,
   page,
   api,
@@ -18,7 +18,7 @@ test('check 3: an unlocked door shows as unlocked', async ({
   expect(await getServerDoor(api, 'd12')).toMatchObject({state: 'unlocked'});
 });
 
-test('check 4: a command without a confirmation becomes unconfirmed', async ({
+test('acceptance check 4: a command without a confirmation becomes unconfirmed', async ({
   app,
   page,
   simulator,
@@ -37,7 +37,7 @@ test('check 4: a command without a confirmation becomes unconfirmed', async ({
   await expect(app.getText('Locked').last()).toBeVisible();
 });
 
-test('check 12: cached doors are read-only after the network is cut', async ({
+test('acceptance check 12: cached doors are read-only after the network is cut', async ({
   app,
   page,
   context,
@@ -53,7 +53,7 @@ test('check 12: cached doors are read-only after the network is cut', async ({
   await expect(app.getButton('Lock')).toBeDisabled();
 });
 
-test('check 12: cached doors survive a restart without the server', async ({
+test('acceptance check 12: cached doors survive a restart without the server', async ({
   app,
   page,
   server,

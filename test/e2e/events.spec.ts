@@ -15,7 +15,7 @@ test.beforeEach(async ({simulator}) => {
   await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
 });
 
-test('acceptance 10: an alarm appears at the top and is acknowledged with a comment', async ({
+test('acceptance check 10: an alarm appears at the top and is acknowledged with a comment', async ({
   app,
   simulator,
 }) => {

@@ -5,7 +5,7 @@ import {expect, test} from './support/fixtures';
 /** A job's status changes on screen with a poll, which comes every 15 s. */
 const STATUS_TIMEOUT_MS = 50_000;
 
-test('mails a PDF of door events to two recipients and saves it', async ({
+test('acceptance check 8: mails a PDF of door events to two recipients and saves it', async ({
   app,
   page,
   simulator,
@@ -40,7 +40,7 @@ test('mails a PDF of door events to two recipients and saves it', async ({
   expect(await readFile(await (await download).path())).toEqual(attachment);
 });
 
-test('blocks a range of 400 days', async ({app, api}) => {
+test('acceptance check 9: blocks a range of 400 days', async ({app, api}) => {
   await app.signIn();
   await app.openArea('Reports');
 

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {expect, test} from './support/fixtures';
-import {reportDockAlarm} from './support/video';
+import {reportDockAlarm} from './support/videoSteps';
 
 function readVideo(page: Page) {
   return page
@@ -60,7 +60,7 @@ for (const {version, isAvailable} of [
   {version: '6.03', isAvailable: false},
   {version: '6.04', isAvailable: true},
 ]) {
-  test(`acceptance 11: version ${version} ${isAvailable ? 'shows' : 'hides'} video and intrusion`, async ({
+  test(`acceptance check 11: version ${version} ${isAvailable ? 'shows' : 'hides'} video and intrusion`, async ({
     app,
     page,
     simulator,

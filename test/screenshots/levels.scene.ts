@@ -1,10 +1,7 @@
 import type {Route} from '@playwright/test';
+import {chooseCsvFile, createCard} from '../e2e/support/cardSteps';
 import {expect, test} from '../e2e/support/fixtures';
-import {
-  chooseCsvFile,
-  createCard,
-  createLevel,
-} from '../e2e/support/levelSteps';
+import {createLevel} from '../e2e/support/levelSteps';
 import {captureScreenshot} from './captureScreenshot';
 
 test('access levels', async ({app, api, page, context}) => {

@@ -1,7 +1,8 @@
 import {defineConfig} from '@playwright/test';
+import type {SeedOption} from '../e2e/support/fixtures';
 import {sharedConfig} from '../e2e/support/sharedConfig';
 
-export default defineConfig(sharedConfig, {
+export default defineConfig<SeedOption>(sharedConfig, {
   testDir: '.',
   testMatch: '*.scene.ts',
   outputDir: '../../test-results',

@@ -1,5 +1,5 @@
 import {expect, test} from '../e2e/support/fixtures';
-import {reportDockAlarm} from '../e2e/support/video';
+import {reportDockAlarm} from '../e2e/support/videoSteps';
 import {captureScreenshot} from './captureScreenshot';
 
 test('video', async ({app, page, simulator, context}) => {

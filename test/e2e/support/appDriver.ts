@@ -17,7 +17,7 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 export function createAppDriver(page: Page, apiUrl: string) {
   const apiPort = new URL(apiUrl).port;
 
-  /** Screens that are not in front stay in the page, hidden from the accessibility tree. */
+  /** Covered screens stay in the page, hidden from the accessibility tree. */
   function getText(text: string | RegExp): Locator {
     return page
       .getByText(text, {exact: true})

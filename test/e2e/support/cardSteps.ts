@@ -1,3 +1,4 @@
+import type {APIRequestContext, Page} from '@playwright/test';
 import type {AppDriver} from './appDriver';
 
 export async function fillCardholder(
@@ -9,4 +10,36 @@ export async function fillCardholder(
   await app.getField('First name').fill(firstName);
   await app.getField('Last name').fill(lastName);
   await app.getField('Card number').fill(number);
+}
+
+export async function createCard(
+  api: APIRequestContext,
+  number: string,
+  name: string,
+  accessLevelIds: string[] = [],
+): Promise<void> {
+  const [firstName, lastName] = name.split(' ');
+  await api.post('/cards', {
+    data: {
+      number,
+      firstName,
+      lastName,
+      accessLevelIds,
+    },
+  });
+}
+
+export async function chooseCsvFile(
+  page: Page,
+  content: string | Buffer,
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', {name: /^Choose (another )?file$/}).click();
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'new-starters.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }

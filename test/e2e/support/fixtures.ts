@@ -20,9 +20,12 @@ const EXPECTED_CONSOLE_ERRORS = [
   /^Accessing element\.ref was removed/,
 ];
 
-type Fixtures = {
+export type SeedOption = {
   /** `minimal` has the equipment and the operators; `full` adds cards, levels and events. */
   seed: 'minimal' | 'full';
+};
+
+type Fixtures = SeedOption & {
   /** A dev server with its own database, for this test alone. */
   server: DevServerProcess;
   /** The simulator's control API. */
