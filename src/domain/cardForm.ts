@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import {hasErrorCode} from '../api/apiError';
 import type {Card} from '../api/cards';
 import type {Schemas} from '../api/types';
+import {listKeys} from '../utils/records';
 import {CARD_STATES} from './card';
 
 export const MAX_NAME_LENGTH = 50;
@@ -103,7 +104,7 @@ export function listChangedFields(
   before: CardFormValues,
   after: CardFormValues,
 ): CardFieldName[] {
-  return (Object.keys(before) as CardFieldName[]).filter(
+  return listKeys(before).filter(
     name => serializeValue(before[name]) !== serializeValue(after[name]),
   );
 }

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import type {Permission, Schemas} from '../api/types';
+import {listKeys} from '../utils/records';
 import type {DateRange} from './dateRange';
 import {
   isValidAddress,
@@ -28,11 +29,10 @@ const PERMISSIONS_BY_REPORT_TYPE: Record<ReportType, Permission[]> = {
 export function listPermittedReportTypes(
   permissions: Permission[],
 ): ReportType[] {
-  return (Object.keys(PERMISSIONS_BY_REPORT_TYPE) as ReportType[]).filter(
-    type =>
-      PERMISSIONS_BY_REPORT_TYPE[type].every(permission =>
-        permissions.includes(permission),
-      ),
+  return listKeys(PERMISSIONS_BY_REPORT_TYPE).filter(type =>
+    PERMISSIONS_BY_REPORT_TYPE[type].every(permission =>
+      permissions.includes(permission),
+    ),
   );
 }
 

@@ -1,3 +1,5 @@
+import {listKeys} from '../utils/records';
+
 /** Each name is in its own language, so it is not translated. */
 export const LANGUAGE_NAMES = {
   en: 'English',
@@ -11,7 +13,7 @@ function isLanguage(code: string): code is Language {
   return Object.hasOwn(LANGUAGE_NAMES, code);
 }
 
-export const LANGUAGES = Object.keys(LANGUAGE_NAMES).filter(isLanguage);
+export const LANGUAGES = listKeys(LANGUAGE_NAMES);
 
 /** Returns the first supported language among the device's tags, or English. */
 export function findDeviceLanguage(languageTags: string[]): Language {

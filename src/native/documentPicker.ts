@@ -14,17 +14,17 @@ const LOCAL_FILE_NAME = 'import.csv';
 
 export const documentPicker: DocumentPicker = {
   async pickCsvFile(maxByteCount) {
-    const document = await pickDocument();
-    if (!document) {
+    const pickedDocument = await pickDocument();
+    if (!pickedDocument) {
       return null;
     }
     // A cloud provider may not report the size, so readDocument checks it again.
-    const isTooLarge = (document.size ?? 0) > maxByteCount;
+    const isTooLarge = (pickedDocument.size ?? 0) > maxByteCount;
     return {
-      name: document.name ?? LOCAL_FILE_NAME,
+      name: pickedDocument.name ?? LOCAL_FILE_NAME,
       content: isTooLarge
         ? null
-        : await readDocument(document.uri, maxByteCount),
+        : await readDocument(pickedDocument.uri, maxByteCount),
     };
   },
 };
@@ -32,10 +32,10 @@ export const documentPicker: DocumentPicker = {
 async function pickDocument() {
   try {
     // Android's providers label a CSV file with many media types, application/octet-stream included.
-    const [document] = await pick({
+    const [pickedDocument] = await pick({
       type: Platform.OS === 'ios' ? 'public.text' : types.allFiles,
     });
-    return document;
+    return pickedDocument;
   } catch (error) {
     if (
       isErrorWithCode(error) &&

@@ -31,13 +31,13 @@ function isAuthorized({authorizationStatus}: NotificationSettings): boolean {
 }
 
 /** Android renders a notification's title and body as HTML, and they contain names from the server. */
-function toDisplayText(text: string): string {
+function escapeNotificationText(text: string): string {
   return Platform.OS === 'android'
     ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
     : text;
 }
 
-function toNotifeeNotification({
+function convertToNotifeeNotification({
   id,
   channel,
   title,
@@ -48,8 +48,8 @@ function toNotifeeNotification({
   const hasSound = channel.importance !== 'low' && !isSilentUpdate;
   return {
     id,
-    title: toDisplayText(title),
-    body: toDisplayText(body),
+    title: escapeNotificationText(title),
+    body: escapeNotificationText(body),
     data,
     android: {
       channelId: channel.id,
@@ -124,13 +124,15 @@ export function createLocalNotifications(
 
     async display(notification) {
       await createChannels([notification.channel]);
-      await notifee.displayNotification(toNotifeeNotification(notification));
+      await notifee.displayNotification(
+        convertToNotifeeNotification(notification),
+      );
     },
 
     async schedule(notification, timestamp) {
       await createChannels([notification.channel]);
       await notifee.createTriggerNotification(
-        toNotifeeNotification(notification),
+        convertToNotifeeNotification(notification),
         {
           type: TriggerType.TIMESTAMP,
           timestamp,

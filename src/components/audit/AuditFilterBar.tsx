@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {AuditEntry} from '../../api/audit';
 import type {AuditFilter} from '../../domain/audit';
 import {findMatchingPreset, type DateRange} from '../../domain/dateRange';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAuditOperators} from '../../queries/audit';
+import {listKeys} from '../../utils/records';
 import {Chip, ChipRow, FilterChip, OptionSheet} from '../common';
 import {FixedContent} from '../layout';
 import {AuditRangeSheet} from './AuditRangeSheet';
 import {ICON_BY_AUDIT_AREA} from './presentation';
 
-const AUDIT_AREAS = Object.keys(ICON_BY_AUDIT_AREA) as AuditEntry['area'][];
+const AUDIT_AREAS = listKeys(ICON_BY_AUDIT_AREA);
 
 type FilterName = 'operator' | 'area' | 'time';
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {EventType} from '../../api/events';
+import {listKeys} from '../../utils/records';
 import {
   BottomSheet,
   Button,
@@ -13,7 +14,7 @@ import {
   PRESENTATION_BY_EVENT_TYPE,
 } from './eventPresentation';
 
-const EVENT_TYPES = Object.keys(PRESENTATION_BY_EVENT_TYPE) as EventType[];
+const EVENT_TYPES = listKeys(PRESENTATION_BY_EVENT_TYPE);
 
 type Props = {
   isVisible: boolean;

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useBiometryType, useSetBiometricUnlock} from '../../queries/biometrics';
+import {useBiometryType} from '../../hooks/useBiometryType';
+import {useSetBiometricUnlock} from '../../queries/biometrics';
 import {isBiometricUnlockEnabled} from '../../session/sessionManager';
 import {useSession} from '../../session/sessionScope';
 import {useSettingsStore} from '../../stores';
