@@ -1,6 +1,7 @@
 import {createStore} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {persist} from 'zustand/middleware';
 import type {KeyValueStorage} from '../services/storage';
+import {createPersistOptions} from './persistOptions';
 
 type Favorite = {serverId: string; operatorId: string; doorId: string};
 
@@ -37,12 +38,7 @@ export function createFavoritesStore(storage: KeyValueStorage) {
             ),
           })),
       }),
-      {
-        name: 'favorites',
-        version: 1,
-        storage: createJSONStorage(() => storage),
-        skipHydration: true,
-      },
+      createPersistOptions('favorites', storage),
     ),
   );
 }

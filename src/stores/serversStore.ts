@@ -1,7 +1,8 @@
 import {createStore} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {persist} from 'zustand/middleware';
 import type {ServerProfile} from '../domain/serverProfile';
 import type {KeyValueStorage} from '../services/storage';
+import {createPersistOptions} from './persistOptions';
 
 export type ServersState = {
   servers: ServerProfile[];
@@ -28,12 +29,7 @@ export function createServersStore(storage: KeyValueStorage) {
             servers: servers.filter(server => server.id !== id),
           })),
       }),
-      {
-        name: 'servers',
-        version: 1,
-        storage: createJSONStorage(() => storage),
-        skipHydration: true,
-      },
+      createPersistOptions('servers', storage),
     ),
   );
 }

@@ -1,7 +1,8 @@
 import {createStore} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {persist} from 'zustand/middleware';
 import type {Schemas} from '../api/types';
 import type {KeyValueStorage} from '../services/storage';
+import {createPersistOptions} from './persistOptions';
 
 export type Session = Omit<Schemas['Session'], 'serverTime'> & {
   serverId: string;
@@ -41,15 +42,12 @@ export function createSessionStore(storage: KeyValueStorage) {
         signInPrompt: null,
       }),
       {
-        name: 'session',
-        version: 1,
-        storage: createJSONStorage(() => storage),
+        ...createPersistOptions('session', storage),
         partialize: ({
           session,
           lastActivityAt,
           isIntegrityWarningDismissed,
         }) => ({session, lastActivityAt, isIntegrityWarningDismissed}),
-        skipHydration: true,
       },
     ),
   );

@@ -1,7 +1,8 @@
 import {createStore} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {persist} from 'zustand/middleware';
 import type {Language} from '../i18n/languages';
 import type {KeyValueStorage} from '../services/storage';
+import {createPersistOptions} from './persistOptions';
 
 export type SettingsState = {
   /** Null follows the device. */
@@ -49,12 +50,7 @@ export function createSettingsStore(storage: KeyValueStorage) {
             ),
           })),
       }),
-      {
-        name: 'settings',
-        version: 1,
-        storage: createJSONStorage(() => storage),
-        skipHydration: true,
-      },
+      createPersistOptions('settings', storage),
     ),
   );
 }
