@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getPresetRange, type DateRange} from '../../domain/dateRange';
 import {useFormatter} from '../../i18n/useFormatter';
-import {BottomSheet, Button, DateRangeField} from '../common';
+import {BottomSheet, Button, ButtonStack, DateRangeField} from '../common';
 
 type Props = {
   isVisible: boolean;
@@ -30,7 +30,7 @@ export function AuditRangeSheet({isVisible, onClose, value, onChange}: Props) {
       onHidden={() => setEditedRange(undefined)}
       title={t('audit.filters.time')}
       footer={
-        <>
+        <ButtonStack>
           <Button
             label={t('audit.filters.apply')}
             isDisabled={isReversed}
@@ -41,7 +41,7 @@ export function AuditRangeSheet({isVisible, onClose, value, onChange}: Props) {
             variant="secondary"
             onPress={() => applyRange(undefined)}
           />
-        </>
+        </ButtonStack>
       }
     >
       <DateRangeField

@@ -29,11 +29,13 @@ export function CardList({
   const {t} = useTranslation();
   const {cards, total, isIncomplete, isOutdated} = cardSearch;
 
-  const title = total
+  const countText = total
     ? t(total.isCapped ? 'cards.cappedCount' : 'cards.count', {
         count: total.count,
       })
     : undefined;
+  // The rows of the previous filter stay until the new ones arrive.
+  const title = isOutdated ? t('common.loading') : countText;
   const sections = useMemo(
     () => [{key: 'cards', title, items: cards ?? []}],
     [title, cards],

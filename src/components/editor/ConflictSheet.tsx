@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet, Button} from '../common';
+import {BottomSheet, Button, ButtonStack} from '../common';
 
 type Props = PropsWithChildren<{
   isVisible: boolean;
@@ -26,7 +26,7 @@ export function ConflictSheet({onMerge, onDiscard, ...sheetProps}: Props) {
       icon="users"
       tone="warning"
       footer={
-        <>
+        <ButtonStack>
           <Button
             label={t('common.conflict.merge')}
             onPress={() => resolveConflict(onMerge)}
@@ -36,7 +36,7 @@ export function ConflictSheet({onMerge, onDiscard, ...sheetProps}: Props) {
             variant="destructiveSecondary"
             onPress={() => resolveConflict(onDiscard)}
           />
-        </>
+        </ButtonStack>
       }
     />
   );

@@ -8,7 +8,13 @@ import {useDeleteLevel} from '../../queries/accessLevelMutations';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {BottomSheet, Button, ErrorBanner, IconButton} from '../common';
+import {
+  BottomSheet,
+  Button,
+  ButtonStack,
+  ErrorBanner,
+  IconButton,
+} from '../common';
 
 type Props = {level: AccessLevel; onDeleted: () => void};
 
@@ -67,7 +73,7 @@ export function DeleteLevelButton({level, onDeleted}: Props) {
           message={t('levels.delete.inUseMessage')}
           onClose={closeSheet}
           footer={
-            <>
+            <ButtonStack>
               {canViewCards && (
                 <Button
                   label={t('levels.delete.showCards', {count: cardCount})}
@@ -79,7 +85,7 @@ export function DeleteLevelButton({level, onDeleted}: Props) {
                 variant="secondary"
                 onPress={closeSheet}
               />
-            </>
+            </ButtonStack>
           }
         />
       ) : (
@@ -91,7 +97,7 @@ export function DeleteLevelButton({level, onDeleted}: Props) {
           message={t('levels.delete.message')}
           onClose={closeSheet}
           footer={
-            <>
+            <ButtonStack>
               <Button
                 label={t('levels.delete.action')}
                 variant="destructive"
@@ -104,7 +110,7 @@ export function DeleteLevelButton({level, onDeleted}: Props) {
                 variant="secondary"
                 onPress={closeSheet}
               />
-            </>
+            </ButtonStack>
           }
         >
           {deletion.error && <ErrorBanner error={deletion.error} />}
