@@ -1,4 +1,6 @@
-import {format, parseISO, startOfQuarter} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {startOfQuarter} from 'date-fns/startOfQuarter';
 import {addDaysToDate, convertFromSiteClock} from './siteTime';
 
 const MINUTE_MS = 60_000;

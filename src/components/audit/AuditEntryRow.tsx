@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AuditEntry} from '../../api/audit';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useArea} from '../../navigation/areaContext';
 import {colors} from '../../theme';
@@ -19,6 +20,7 @@ export const AuditEntryRow = memo(({entry, isTargetHidden, onPress}: Props) => {
   const {t} = useTranslation();
   const {formatTimeWithSeconds} = useFormatter();
   const {selectedRoute} = useArea();
+  const isNarrow = useIsNarrowWindow();
   return (
     <ListRow
       title={getEntryTitle(t, entry)}
@@ -26,7 +28,7 @@ export const AuditEntryRow = memo(({entry, isTargetHidden, onPress}: Props) => {
         getOperatorName(t, entry),
         !isTargetHidden && entry.targetName,
       )}
-      leading={<IconBadge {...getEntryBadge(entry)} />}
+      leading={!isNarrow && <IconBadge {...getEntryBadge(entry)} />}
       trailing={
         <AppText variant="caption" color={colors.foregroundTertiary} isTabular>
           {formatTimeWithSeconds(entry.time)}

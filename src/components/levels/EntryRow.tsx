@@ -38,25 +38,28 @@ export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
         }
         action={
           onPress ? (
-            <Chip
-              label={scheduleName}
-              accessibilityLabel={t('levels.entry.schedule', {
-                name,
-                scheduleName,
-              })}
-              trailingIcon="chevronDown"
-              isInvalid={!isValid}
-              isDisabled={isDisabled}
-              onPress={() => {
-                Keyboard.dismiss();
-                onPress(row);
-              }}
-            />
+            <View style={styles.schedule}>
+              <Chip
+                label={scheduleName}
+                accessibilityLabel={t('levels.entry.schedule', {
+                  name,
+                  scheduleName,
+                })}
+                trailingIcon="chevronDown"
+                isInvalid={!isValid}
+                isDisabled={isDisabled}
+                onPress={() => {
+                  Keyboard.dismiss();
+                  onPress(row);
+                }}
+              />
+            </View>
           ) : (
             <AppText
               variant="label"
               color={colors.foregroundSecondary}
               numberOfLines={2}
+              style={styles.schedule}
             >
               {schedule?.name}
             </AppText>
@@ -83,6 +86,8 @@ export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
 });
 
 const styles = StyleSheet.create({
+  // A long schedule name must not take the width of the door's name.
+  schedule: {maxWidth: 124},
   // Aligned with the row's text, across the width of the schedule chip too.
   hours: {
     marginTop: -spacing.sm,

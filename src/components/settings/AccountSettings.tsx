@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
 import {useSessionManager} from '../../session/sessionManager';
 import {useServerName, useSession} from '../../session/sessionScope';
@@ -19,6 +20,7 @@ export function AccountSettings() {
   const serverName = useServerName();
   const serverCount = useServersStore(state => state.servers.length);
   const {openDetail} = useArea();
+  const isNarrow = useIsNarrowWindow();
   const {endSession} = useSessionManager();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
@@ -26,7 +28,7 @@ export function AccountSettings() {
     <>
       <RowGroup>
         <ListRow
-          leading={<IconBadge icon="user" />}
+          leading={!isNarrow && <IconBadge icon="user" />}
           title={displayName}
           subtitle={joinDetails(
             serverName,
@@ -42,7 +44,7 @@ export function AccountSettings() {
           }
         />
         <ListRow
-          leading={<IconBadge icon="server" tone="neutral" />}
+          leading={!isNarrow && <IconBadge icon="server" tone="neutral" />}
           title={t('servers.listTitle')}
           subtitle={t('settings.serverCount', {count: serverCount})}
           hasChevron
