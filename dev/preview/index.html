@@ -43,6 +43,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Yoga defaults flex-shrink to 0, and CSS to 1. */
+      svg {
+        flex-shrink: 0;
+      }
       #loading {
         margin: auto;
         color: #aab2c2;
