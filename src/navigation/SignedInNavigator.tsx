@@ -11,17 +11,17 @@ import {LockdownBanner} from '../components/lockdown';
 import {useKeptDraft} from '../hooks/useDraft';
 import {useIsShortWindow, useIsWideLayout} from '../hooks/useLayout';
 import {useStores} from '../stores';
+import {sizes} from '../theme';
 import {COMPONENT_BY_AREA_NAME} from './areaComponents';
 import {usePermittedAreas} from './areas';
 import {navigationTheme} from './navigationTheme';
-import type {AreaParamList} from './routes';
+import {isAreaFullScreen, type AreaParamList} from './routes';
 
 const Tabs = createBottomTabNavigator<AreaParamList>();
 
 export function SignedInNavigator() {
   const isWide = useIsWideLayout();
   const isShort = useIsShortWindow();
-  const isBarVertical = isWide || isShort;
   const areas = usePermittedAreas();
   const {setOpenDraft} = useStores().drafts.getState();
   const keptNavigationState = useKeptDraft('navigationState');
@@ -35,17 +35,21 @@ export function SignedInNavigator() {
     >
       {/* A horizontal tab bar pads the bottom edge itself. */}
       <SafeAreaView
-        edges={isBarVertical ? undefined : ['top', 'left', 'right']}
+        edges={isWide || isShort ? undefined : ['top', 'left', 'right']}
         style={styles.safeArea}
       >
         <LockdownBanner />
         <Tabs.Navigator
           tabBar={isWide ? renderNavigationRail : renderTabBar}
           safeAreaInsets={{top: 0, right: 0, bottom: 0, left: 0}}
-          screenOptions={{
+          screenOptions={({route}) => ({
             headerShown: false,
-            tabBarPosition: isBarVertical ? 'left' : 'bottom',
-          }}
+            // A change of tabBarPosition reinserts the screens, which resets their scroll offsets.
+            // A rotated phone therefore keeps it, and its tabs overlay the scene's padding.
+            tabBarPosition: isWide ? 'left' : 'bottom',
+            sceneStyle:
+              isShort && !isAreaFullScreen(route) && styles.insetScene,
+          })}
         >
           {areas.map(({name}) => (
             <Tabs.Screen
@@ -71,4 +75,5 @@ function renderNavigationRail(props: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   safeArea: {flex: 1},
+  insetScene: {paddingLeft: sizes.railWidth},
 });

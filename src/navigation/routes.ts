@@ -1,5 +1,10 @@
-import type {NavigatorScreenParams} from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigatorScreenParams,
+  type Route,
+} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {DoorFilter} from '../domain/doors';
 import type {EventSelection} from '../domain/eventSelection';
 import type {AuditEntry} from '../api/audit';
 import type {AccessCheckInput} from '../queries/accessCheck';
@@ -34,7 +39,8 @@ type AreaParams = NavigatorScreenParams<AreaStackParamList> | undefined;
 /** The tabs of a phone and the rail entries of a tablet. */
 export type AreaParamList = {
   Home: AreaParams;
-  Doors: AreaParams;
+  /** `filter` replaces the list's filter and search. */
+  Doors: (AreaParams & {filter?: DoorFilter}) | undefined;
   Elevators: AreaParams;
   /** `selection` replaces the list's filters. */
   Events: (AreaParams & {selection?: EventSelection}) | undefined;
@@ -63,11 +69,17 @@ declare global {
   }
 }
 
-/** Editors and the camera view hide a phone's tab bar. */
-export const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
+/** Editors, the lockdown and the camera view hide a phone's tab bar. */
+const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
   'CardEditor',
   'CardImport',
   'LevelEditor',
   'LevelCards',
+  'Lockdown',
   'VideoPlayer',
 ];
+
+export function isAreaFullScreen(areaRoute: Route<string>): boolean {
+  const screenName = getFocusedRouteNameFromRoute(areaRoute);
+  return FULL_SCREEN_ROUTE_NAMES.some(name => name === screenName);
+}

@@ -97,5 +97,5 @@ test('several doors take one command, and a favorite shows it on Home', async ({
   await app.getButton('Add to favorites').click();
   await app.openArea('Home');
 
-  await expect(app.getButton(/^Server room.*Unlocked$/)).toBeVisible();
+  await expect(app.getButton(/^Server room.*Unlocked$/).last()).toBeVisible();
 });

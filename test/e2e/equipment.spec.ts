@@ -55,6 +55,7 @@ test('a lockdown secures a site in two taps, and its end restores the schedules'
   await expect(app.getText('3 of 3 floors secured')).toBeVisible();
   await expect(app.getButton(/^Loading dock.*Held open$/)).toBeVisible();
 
+  await app.getButton('Back').click();
   await app.openArea('Settings');
   await app.getButton('Lockdown: Warehouse').click();
   await app.getButton('End lockdown').click();

@@ -224,6 +224,16 @@ describe('Event detail', () => {
     expect(screen.queryByText('Door closed')).toBeNull();
   });
 
+  it('opens the history of its source', async () => {
+    await openEvents({seedEvents: eventLog => eventLog.addAlarm()});
+    await pressButton(/^Door forced open/);
+
+    await pressButton('See all');
+
+    expect(screen.getByRole('button', {name: 'Type'})).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Source'})).toBeNull();
+  });
+
   it('opens from the cache while offline', async () => {
     const {server} = await openEvents({seedEvents: log => log.addAlarm()});
     await changeServer(() => server.setIsReachable(false));

@@ -85,6 +85,15 @@ describe('the alarm banner', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens the unacknowledged alarms when it counts several', async () => {
+    const {server} = await renderSignedInApp();
+    await emitEvents(server, buildAlarm({id: '1'}), buildAlarm({id: '2'}));
+
+    await pressButton(/^2 new alarms/);
+
+    expect(screen.getByRole('button', {name: /^Alarms/})).toBeSelected();
+  });
+
   it('disappears when another operator acknowledges the alarm', async () => {
     const {server} = await renderSignedInApp();
     await emitEvents(server, buildAlarm());

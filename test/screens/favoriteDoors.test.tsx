@@ -39,10 +39,10 @@ describe('favorite doors', () => {
   it('stand on Home with their live state', async () => {
     const {server} = await addFavorite();
 
-    await deliverMessages(server, buildDoorMessage({state: 'forced'}));
+    await deliverMessages(server, buildDoorMessage({state: 'unlocked'}));
 
     expect(screen.getByRole('button', {name: 'Server room'})).toHaveTextContent(
-      /Forced/,
+      /Unlocked/,
     );
   });
 

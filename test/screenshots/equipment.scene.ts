@@ -62,7 +62,10 @@ test('doors', async ({app, page, api, simulator, context}) => {
   }
 
   await app.openArea('Home');
-  await app.getButton(/^Boardroom/).scrollIntoViewIfNeeded();
+  await app
+    .getButton(/^Boardroom/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'home-favorites');
 
   await app.openArea('Doors');

@@ -41,6 +41,9 @@ test('long names of servers, doors and sites', async ({app, page}) => {
   await captureScreenshot(page, 'long-lockdown-confirmation');
 
   await app.confirmSheet(/^Lock down Head office/);
+  // The socket delivered the lockdown with its unpadded names.
+  await page.reload();
+  await app.getButton(/^Lockdown: /).click();
   await captureScreenshot(page, 'long-lockdown');
 });
 

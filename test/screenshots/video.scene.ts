@@ -18,8 +18,8 @@ test('video', async ({app, page, simulator, context}) => {
   }
   await simulator.patch('/settings', {data: {isRecorderOnline: false}});
   await reportDockAlarm(simulator, 0);
-  await app.openArea('Events');
-  await app.getButton('View video').first().click();
+  await app.getButton(/^New alarm/).click();
+  await app.getButton('View video').last().click();
   await expect(app.getText('Clip still being recorded')).toBeVisible();
   await captureScreenshot(page, 'video-recording');
 

@@ -1,3 +1,4 @@
+import {useOpenEventsArea} from '../events/useOpenEventsArea';
 import {AlarmBanner} from './AlarmBanner';
 import {useNewAlarms} from './useNewAlarms';
 import {useOpenAlert} from './useOpenAlert';
@@ -6,6 +7,7 @@ import {usePushAlerts} from './usePushAlerts';
 /** Render it after the navigator, which must be mounted before a press that launched the app is delivered. */
 export function AlertHost() {
   const openAlert = useOpenAlert();
+  const openEventsArea = useOpenEventsArea();
   const {alarms, clearAlarms} = useNewAlarms();
   usePushAlerts();
 
@@ -24,7 +26,11 @@ export function AlertHost() {
       onDismiss={clearAlarms}
       onPress={() => {
         clearAlarms();
-        openAlert(alarms.length === 1 ? topAlarm.id : null);
+        if (alarms.length === 1) {
+          openAlert(topAlarm.id);
+        } else {
+          openEventsArea({isUnacknowledged: true});
+        }
       }}
     />
   );

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import {useEffect, useRef, type PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, getToneTint, radii, spacing} from '../../theme';
 import {Icon, type IconName} from '../icons';
@@ -75,9 +75,25 @@ export function FilterChip({
 }
 
 /** One line of chips that scrolls under the screen's margins. */
-export function ChipRow({children}: PropsWithChildren) {
+export function ChipRow({
+  isLastChipSelected,
+  children,
+}: PropsWithChildren<{
+  /** Scrolls the last chip into view. */
+  isLastChipSelected?: boolean;
+}>) {
+  const scrollRef = useRef<ScrollView>(null);
+  function revealSelectedChip() {
+    if (isLastChipSelected) {
+      scrollRef.current?.scrollToEnd({animated: false});
+    }
+  }
+  useEffect(revealSelectedChip, [isLastChipSelected]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={revealSelectedChip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

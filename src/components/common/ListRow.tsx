@@ -56,7 +56,7 @@ export function ListRow({
             <AppText
               variant="secondary"
               color={subtitleColor}
-              numberOfLines={2}
+              numberOfLines={3}
             >
               {subtitle}
             </AppText>

@@ -16,7 +16,7 @@ type Props = {
 export function DoorFilters({doors, value, onChange}: Props) {
   const {t} = useTranslation();
   return (
-    <ChipRow>
+    <ChipRow isLastChipSelected={value === DOOR_FILTERS.at(-1)}>
       {DOOR_FILTERS.map(filter => (
         <Chip
           key={filter}

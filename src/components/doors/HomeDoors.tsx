@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {listAttentionDoors} from '../../domain/doors';
+import {filterDoors, listAttentionDoors} from '../../domain/doors';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import {useDoors} from '../../queries/equipment';
 import {IconBadge, ListRow, RowGroup, Section, TextButton} from '../common';
 import {DoorRow} from './DoorRow';
 import {useOpenDoor} from './useOpenDoor';
 
-const MAX_ATTENTION_DOOR_COUNT = 4;
+const MAX_FLAGGED_DOOR_COUNT = 4;
 
 export function FavoriteDoors() {
   const {t} = useTranslation();
@@ -36,28 +36,40 @@ export function FavoriteDoors() {
   );
 }
 
-/** The most urgent doors. Renders nothing while no door needs attention. */
-export function AttentionDoors() {
+/** The first doors that match `filter`. Renders nothing while none does. */
+export function FlaggedDoors({filter}: {filter: 'attention' | 'overridden'}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openDoor = useOpenDoor();
-  const doors = listAttentionDoors(useDoors().data ?? []);
+  const {data: allDoors = []} = useDoors();
+  const doors =
+    filter === 'attention'
+      ? listAttentionDoors(allDoors)
+      : filterDoors(allDoors, filter);
 
   return (
     doors.length > 0 && (
       <Section
-        title={t('doors.attention')}
+        title={t(
+          filter === 'attention' ? 'doors.attention' : 'doors.overriddenDoors',
+        )}
         action={
-          doors.length > MAX_ATTENTION_DOOR_COUNT && (
+          doors.length > MAX_FLAGGED_DOOR_COUNT && (
             <TextButton
               label={t('common.seeAll')}
-              onPress={() => navigation.navigate('Doors')}
+              onPress={() =>
+                navigation.navigate('Doors', {
+                  screen: 'AreaRoot',
+                  pop: true,
+                  filter,
+                })
+              }
             />
           )
         }
       >
         <RowGroup>
-          {doors.slice(0, MAX_ATTENTION_DOOR_COUNT).map(door => (
+          {doors.slice(0, MAX_FLAGGED_DOOR_COUNT).map(door => (
             <DoorRow key={door.id} door={door} onPress={openDoor} />
           ))}
         </RowGroup>

@@ -7,7 +7,14 @@ import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {Banner, ButtonStack, Section, StatusPanel, StatusPill} from '../common';
+import {
+  Banner,
+  ButtonStack,
+  Section,
+  StatusPanel,
+  StatusPill,
+  TextButton,
+} from '../common';
 import {AcknowledgementSheet} from './AcknowledgementSheet';
 import {EventBadge} from './EventBadge';
 import {
@@ -60,7 +67,20 @@ export function EventDetail({event}: {event: SiteEvent}) {
         )}
       </ButtonStack>
       <EventLinks event={event} />
-      <Section title={t('events.detail.earlierEvents')}>
+      <Section
+        title={t('events.detail.earlierEvents')}
+        action={
+          <TextButton
+            label={t('common.seeAll')}
+            onPress={() =>
+              navigation.navigate('EventHistory', {
+                title: event.message,
+                sourceId: event.sourceId,
+              })
+            }
+          />
+        }
+      >
         <ShortEventList
           filter={{
             sourceId: event.sourceId,

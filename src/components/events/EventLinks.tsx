@@ -1,8 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent, SourceType} from '../../api/events';
+import {useDoor} from '../../queries/equipment';
+import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
+import {DoorStatePill} from '../doors';
 import type {IconName} from '../icons';
 
 const ICON_BY_SOURCE_TYPE: Record<SourceType, IconName> = {
@@ -22,6 +26,9 @@ export function EventLinks({event}: {event: SiteEvent}) {
   const canViewCards = useIsPermitted('cards.view');
   const {sourceType, sourceId, message, cardId, cardNumber, operatorName} =
     event;
+  const isOnline = useIsOnline();
+  const door = useDoor(sourceId).data;
+  const liveDoor = isOnline && sourceType === 'door' && door;
 
   return (
     <Section title={t('events.detail.details')}>
@@ -43,7 +50,12 @@ export function EventLinks({event}: {event: SiteEvent}) {
         <LinkRow
           icon={ICON_BY_SOURCE_TYPE[sourceType]}
           title={message}
-          subtitle={t(`events.detail.sourceTypes.${sourceType}`)}
+          subtitle={
+            liveDoor
+              ? t('events.detail.doorNow')
+              : t(`events.detail.sourceTypes.${sourceType}`)
+          }
+          trailing={liveDoor && <DoorStatePill door={liveDoor} />}
           onPress={
             sourceType === 'door' && canViewDoors
               ? () => navigate('DoorDetail', {doorId: sourceId})
@@ -83,16 +95,17 @@ export function EventLinks({event}: {event: SiteEvent}) {
 function LinkRow({
   icon,
   onPress,
-  ...textProps
+  ...rowProps
 }: {
   icon: IconName;
   title: string;
   subtitle: string;
+  trailing?: ReactNode;
   onPress?: () => void;
 }) {
   return (
     <ListRow
-      {...textProps}
+      {...rowProps}
       leading={<IconBadge icon={icon} tone={onPress ? 'primary' : 'neutral'} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}

@@ -65,7 +65,7 @@ export const EventRow = memo(
             <AppText
               variant="secondary"
               color={colors.foregroundSecondary}
-              numberOfLines={2}
+              numberOfLines={3}
             >
               {subtitle}
             </AppText>

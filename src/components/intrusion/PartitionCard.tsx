@@ -18,6 +18,7 @@ import {
   Button,
   IconBadge,
   IconButton,
+  ListRow,
   Panel,
   StatusPill,
 } from '../common';
@@ -48,20 +49,20 @@ export function PartitionCard({partition, onChoose}: Props) {
 
   return (
     <Panel tone={state === 'alarm' ? tone : undefined} style={styles.card}>
-      <View accessible style={styles.row}>
-        <IconBadge icon={icon} tone={tone} />
-        <View style={styles.fill}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="secondary" color={colors.foregroundSecondary}>
-            {joinDetails(
-              partition.siteName,
-              t('intrusion.since', {
-                time: formatTimeAndDate(partition.updatedAt),
-              }),
-            )}
-          </AppText>
-        </View>
-        <StatusPill label={t(`intrusion.states.${state}`)} tone={tone} />
+      <View style={styles.header}>
+        <ListRow
+          title={name}
+          subtitle={joinDetails(
+            partition.siteName,
+            t('intrusion.since', {
+              time: formatTimeAndDate(partition.updatedAt),
+            }),
+          )}
+          leading={<IconBadge icon={icon} tone={tone} />}
+          trailing={
+            <StatusPill label={t(`intrusion.states.${state}`)} tone={tone} />
+          }
+        />
       </View>
       {state === 'trouble' && (
         <AppText variant="secondary" color={colors.foregroundSecondary}>
@@ -105,8 +106,8 @@ export function PartitionCard({partition, onChoose}: Props) {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, justifyContent: 'space-between'},
-
+  // Cancels the row's own padding.
+  header: {marginHorizontal: -14, marginVertical: -10},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  fill: {flex: 1},
   button: {flex: 1, minHeight: 44},
 });

@@ -1,11 +1,10 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsShortWindow} from '../../hooks/useLayout';
 import {isPhoneTab, usePermittedAreas} from '../../navigation/areas';
-import {FULL_SCREEN_ROUTE_NAMES} from '../../navigation/routes';
+import {isAreaFullScreen} from '../../navigation/routes';
 import {colors, sizes, spacing} from '../../theme';
 import {AreaButton} from './AreaButton';
 
@@ -17,13 +16,10 @@ export function TabBar({state, navigation}: BottomTabBarProps) {
   const areas = usePermittedAreas().filter(area => isPhoneTab(area.name));
 
   const focusedRoute = state.routes[state.index];
-  const screenName = focusedRoute && getFocusedRouteNameFromRoute(focusedRoute);
   const selectedName =
     focusedRoute && isPhoneTab(focusedRoute.name) ? focusedRoute.name : 'Home';
 
-  const isFullScreen = FULL_SCREEN_ROUTE_NAMES.some(
-    name => name === screenName,
-  );
+  const isFullScreen = focusedRoute && isAreaFullScreen(focusedRoute);
   const tabs = areas.map(area => (
     <AreaButton
       key={area.name}
@@ -71,6 +67,10 @@ const styles = StyleSheet.create({
   // An automatic basis lets a long label take width from a short one on a narrow phone.
   tab: {flexGrow: 1, flexShrink: 1, minWidth: 56},
   verticalTabs: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
     width: sizes.railWidth,
     justifyContent: 'space-evenly',
     paddingHorizontal: 6,

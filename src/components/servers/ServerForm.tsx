@@ -13,6 +13,7 @@ import {
   type ServerFormValues,
   type ServerProfile,
 } from '../../domain/serverProfile';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {useConnectionTest} from '../../queries/signIn';
 import {useServices} from '../../services/services';
 import {spacing} from '../../theme';
@@ -32,6 +33,7 @@ type Props = {
 export function ServerForm({server, isSignedIn, onSave}: Props) {
   const {t} = useTranslation();
   const {isCleartextAllowed} = useServices().deviceInfo;
+  const isShort = useIsShortWindow();
   const connectionTest = useConnectionTest();
   const {control, handleSubmit, setFocus, setValue} = useForm<ServerFormValues>(
     {
@@ -78,37 +80,40 @@ export function ServerForm({server, isSignedIn, onSave}: Props) {
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('servers.name')}
-        placeholder={t('servers.namePlaceholder')}
-        maxLength={MAX_SERVER_NAME_LENGTH}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('host')}
-      />
-      <View style={styles.addressFields}>
+      <View style={isShort ? styles.fieldRow : styles.fieldColumn}>
         <FormTextField
           control={control}
-          name="host"
-          label={t('servers.host')}
-          placeholder={t('servers.hostPlaceholder')}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={() => submitForm()}
-          style={styles.host}
+          name="name"
+          label={t('servers.name')}
+          placeholder={t('servers.namePlaceholder')}
+          maxLength={MAX_SERVER_NAME_LENGTH}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('host')}
+          style={isShort && styles.name}
         />
-        <FormTextField
-          control={control}
-          name="port"
-          label={t('servers.port')}
-          inputMode="numeric"
-          maxLength={5}
-          style={styles.port}
-        />
+        <View style={[styles.fieldRow, isShort && styles.address]}>
+          <FormTextField
+            control={control}
+            name="host"
+            label={t('servers.host')}
+            placeholder={t('servers.hostPlaceholder')}
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={() => submitForm()}
+            style={styles.host}
+          />
+          <FormTextField
+            control={control}
+            name="port"
+            label={t('servers.port')}
+            inputMode="numeric"
+            maxLength={5}
+            style={styles.port}
+          />
+        </View>
       </View>
       {isCleartextAllowed && (
         <Controller
@@ -140,7 +145,10 @@ export function ServerForm({server, isSignedIn, onSave}: Props) {
 }
 
 const styles = StyleSheet.create({
-  addressFields: {flexDirection: 'row', gap: 10},
+  fieldColumn: {gap: spacing.lg},
+  fieldRow: {flexDirection: 'row', gap: 10},
+  name: {flex: 2},
+  address: {flex: 3},
   host: {flex: 3},
   port: {flex: 1, minWidth: 84},
 });

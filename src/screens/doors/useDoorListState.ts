@@ -1,11 +1,20 @@
-import {useCallback, useState} from 'react';
+import {useRoute, type RouteProp} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
 import type {DoorFilter} from '../../domain/doors';
+import type {AreaParamList} from '../../navigation/routes';
 
 export type DoorListState = ReturnType<typeof useDoorListState>;
 
 export function useDoorListState() {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<DoorFilter>('all');
+  const {params} = useRoute<RouteProp<AreaParamList, 'Doors'>>();
+  useEffect(() => {
+    if (params?.filter) {
+      setFilter(params.filter);
+      setSearch('');
+    }
+  }, [params]);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
     null,
   );

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Section} from '../../components/common';
-import {AttentionDoors, FavoriteDoors} from '../../components/doors';
+import {FavoriteDoors, FlaggedDoors} from '../../components/doors';
 import {AlarmSummary, RecentEvents} from '../../components/events';
 import {HomeHeader, TaskGrid} from '../../components/home';
 import {
@@ -44,14 +44,16 @@ function HomeScreen() {
             <Section title={t('home.tasks')} action={<LockdownButton />}>
               <TaskGrid />
             </Section>
-            {isTablet && <RecentEvents />}
+            {isWide && <RecentEvents />}
           </View>
           {canViewDoors && (
             <View style={[styles.column, isWide && styles.doorColumn]}>
-              {isWide && <AttentionDoors />}
+              {isTablet && <FlaggedDoors filter="attention" />}
+              <FlaggedDoors filter="overridden" />
               <FavoriteDoors />
             </View>
           )}
+          {isTablet && !isWide && <RecentEvents />}
         </View>
       </ScrollContent>
     </ScreenColumn>

@@ -26,6 +26,7 @@ export const doors = {
   onSchedule: 'On schedule',
   onNamedSchedule: 'Schedule: {{name}}',
   overridden: 'Overridden',
+  overriddenDoors: 'Overridden doors',
   scheduleOverridden: 'Schedule overridden',
   lockedDown: 'Locked down',
   lastKnownState: 'Last known state',

@@ -147,6 +147,7 @@ export const events = {
     priority: 'Priority: {{priority}}',
     unacknowledged: 'Unacknowledged',
     details: 'Details',
+    doorNow: 'Door · Current state',
     unknownCard: 'Unknown card',
     operator: 'Operator',
     earlierEvents: 'Earlier here',

@@ -26,12 +26,13 @@ export const doors = {
   onSchedule: 'Según horario',
   onNamedSchedule: 'Horario: {{name}}',
   overridden: 'Manual',
+  overriddenDoors: 'Puertas en manual',
   scheduleOverridden: 'Horario anulado a mano',
   lockedDown: 'Cierre de emergencia',
   lastKnownState: 'Último estado conocido',
   liveView: 'Ver en directo',
   noSelection: {
-    title: 'Elija una puerta',
+    title: 'Seleccione una puerta',
     message: 'Aquí aparecen su estado, sus órdenes y sus últimos eventos.',
   },
   empty: {

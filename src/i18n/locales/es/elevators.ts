@@ -22,7 +22,7 @@ export const elevators = {
   floorTarget: 'la planta {{label}} ({{name}})',
   newState: 'Nuevo estado',
   noSelection: {
-    title: 'Elija un ascensor',
+    title: 'Seleccione un ascensor',
     message: 'Aquí aparecen sus plantas y su estado.',
   },
   empty: {

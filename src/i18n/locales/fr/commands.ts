@@ -21,7 +21,7 @@ export const commands = {
       question: 'Déverrouiller {{target}} ?',
       consequence: 'Tout le monde peut entrer pendant la durée choisie.',
       pending: 'En cours…',
-      confirmed: 'Déverrouillage temporaire confirmé',
+      confirmed: 'Ouverture temporaire confirmée',
     },
     unlockMomentary: {
       label: 'Ouverture momentanée',

@@ -8,8 +8,8 @@ export const elevators = {
   },
   freeNow: 'Libre actuellement',
   cardNeeded: 'Badge requis',
-  floorCount_one: '{{count, number}} étage',
-  floorCount_other: '{{count, number}} étages',
+  floorCount_one: '{{count, number}} étage',
+  floorCount_other: '{{count, number}} étages',
   freeCount_one: '{{count, number}} libre',
   freeCount_other: '{{count, number}} libres',
   offlineCount_one: '{{count, number}} hors ligne',
@@ -22,7 +22,7 @@ export const elevators = {
   floorTarget: 'l’étage {{label}} ({{name}})',
   newState: 'Nouvel état',
   noSelection: {
-    title: 'Choisissez un ascenseur',
+    title: 'Sélectionnez un ascenseur',
     message: 'Ses étages et leur état s’affichent ici.',
   },
   empty: {

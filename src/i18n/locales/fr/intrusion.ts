@@ -5,7 +5,7 @@ export const intrusion = {
     alarm: 'En alarme',
     trouble: 'Défaut',
   },
-  since: 'Depuis {{time}}',
+  since: 'Depuis {{time}}',
   troubleHint:
     'La centrale est injoignable ou en défaut, et n’accepte aucune commande.',
   liveView: 'Voir {{name}} en direct',

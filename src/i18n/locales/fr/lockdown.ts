@@ -6,12 +6,14 @@ export const lockdown = {
   started: 'Depuis {{time}} · Déclenché par {{name}}',
   exitsWork: 'Les badges valides et les sorties fonctionnent',
   progress: {
-    door_one: '{{securedCount, number}} sur {{count, number}} porte sécurisée',
+    door_one:
+      'Porte sécurisée : {{securedCount, number}} sur {{count, number}}',
     door_other:
-      '{{securedCount, number}} sur {{count, number}} portes sécurisées',
-    floor_one: '{{securedCount, number}} sur {{count, number}} étage sécurisé',
+      'Portes sécurisées : {{securedCount, number}} sur {{count, number}}',
+    floor_one:
+      'Étage sécurisé : {{securedCount, number}} sur {{count, number}}',
     floor_other:
-      '{{securedCount, number}} sur {{count, number}} étages sécurisés',
+      'Étages sécurisés : {{securedCount, number}} sur {{count, number}}',
   },
   unsecured: 'Non sécurisé',
   secured: 'Sécurisé',
