@@ -13,7 +13,7 @@ import {createI18n} from '../../src/i18n';
 import {createStores, StoresContext} from '../../src/stores';
 import {DISMISSAL_DELAY_MS} from '../support/FakeModal';
 import {createFakeServices} from '../support/fakeServices';
-import {advanceTime} from '../support/renderApp';
+import {advanceTime} from '../support/steps';
 
 const TITLE = 'Acknowledge';
 const FOOTER_TEXT = 'Confirm';
@@ -54,19 +54,17 @@ function renderSheet() {
 }
 
 function setKeyboardHeight(height: number) {
-  jest
-    .mocked(useKeyboardState)
-    .mockImplementation(selector =>
-      selector?.({
-        isVisible: height > 0,
-        height,
-        duration: 0,
-        timestamp: 0,
-        target: 0,
-        type: 'default',
-        appearance: 'dark',
-      }),
-    );
+  jest.mocked(useKeyboardState).mockImplementation(selector =>
+    selector?.({
+      isVisible: height > 0,
+      height,
+      duration: 0,
+      timestamp: 0,
+      target: 0,
+      type: 'default',
+      appearance: 'dark',
+    }),
+  );
 }
 
 beforeEach(() => {

@@ -1,5 +1,5 @@
-import type {LevelEntry} from '../../src/api/accessLevels';
 import {hasLevelChanges, mergeLevelValues} from '../../src/domain/levelForm';
+import {buildEntry} from '../support/levelBuilders';
 
 function buildValues(
   scheduleIdsByDoorId: Record<string, string>,
@@ -7,12 +7,8 @@ function buildValues(
 ) {
   return {
     name,
-    entries: Object.entries(scheduleIdsByDoorId).map(
-      ([targetId, scheduleId]): LevelEntry => ({
-        targetType: 'door',
-        targetId,
-        scheduleId,
-      }),
+    entries: Object.entries(scheduleIdsByDoorId).map(([targetId, scheduleId]) =>
+      buildEntry(targetId, scheduleId),
     ),
   };
 }

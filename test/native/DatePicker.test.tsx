@@ -7,7 +7,7 @@ import {createI18n} from '../../src/i18n';
 import {AndroidDatePicker, IosDatePicker} from '../../src/native/DatePicker';
 import {createStores, StoresContext} from '../../src/stores';
 import {createFakeServices} from '../support/fakeServices';
-import {advanceTime, pressButton} from '../support/renderApp';
+import {advanceTime, pressButton} from '../support/steps';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -32,7 +32,7 @@ function renderWebView() {
   return {...props, libraryProps: mockWebView.mock.lastCall[0]};
 }
 
-test.each([
+it.each([
   ['https://access.example.com/playbacks/token/player', true],
   ['https://access.example.com:443/other', true],
   ['https://access.example.com:8443/', false],
@@ -48,13 +48,13 @@ test.each([
   expect(isAllowed).toBe(expected);
 });
 
-test('hands no URL to the system browser', () => {
+it('hands no URL to the system browser', () => {
   const {libraryProps} = renderWebView();
 
   expect(libraryProps.originWhitelist).toEqual(['*']);
 });
 
-test('lets the video start inline without a tap', () => {
+it('lets the video start inline without a tap', () => {
   const {libraryProps} = renderWebView();
 
   expect(libraryProps).toMatchObject({
@@ -63,7 +63,7 @@ test('lets the video start inline without a tap', () => {
   });
 });
 
-test("passes on the page's messages", () => {
+it("passes on the page's messages", () => {
   const {libraryProps, onMessage} = renderWebView();
 
   libraryProps.onMessage({nativeEvent: {data: 'report'}});
@@ -71,7 +71,7 @@ test("passes on the page's messages", () => {
   expect(onMessage).toHaveBeenCalledWith('report');
 });
 
-test('posts messages to the page', () => {
+it('posts messages to the page', () => {
   const {ref} = renderWebView();
 
   ref.current?.postMessage('command');
@@ -79,7 +79,7 @@ test('posts messages to the page', () => {
   expect(mockPostMessage).toHaveBeenCalledWith('command');
 });
 
-test.each([
+it.each([
   'onError',
   'onHttpError',
   'onContentProcessDidTerminate',

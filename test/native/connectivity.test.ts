@@ -7,7 +7,7 @@ jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: (listener: unknown) => mockAddEventListener(listener),
 }));
 
-test.each([
+it.each([
   {state: {isConnected: true, isInternetReachable: false}, expected: true},
   {state: {isConnected: null}, expected: true},
   {state: {isConnected: false}, expected: false},
@@ -20,7 +20,7 @@ test.each([
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
-test('disables the reachability check against a third-party host', () => {
+it('disables the reachability check against a third-party host', () => {
   createConnectivity();
 
   const configuration = jest.mocked(NetInfo.configure).mock.lastCall?.[0];

@@ -16,14 +16,14 @@ function createEvent(type: string, value: string): ErrorEvent {
 beforeEach(() => jest.clearAllMocks());
 
 describe('startCrashReporter', () => {
-  test('leaves Sentry off without a DSN', () => {
+  it('leaves Sentry off without a DSN', () => {
     startCrashReporter('').reportError(new Error('failure'));
 
     expect(init).not.toHaveBeenCalled();
     expect(captureException).not.toHaveBeenCalled();
   });
 
-  test('passes a reported error to Sentry', () => {
+  it('passes a reported error to Sentry', () => {
     const error = new Error('failure');
 
     startCrashReporter(DSN).reportError(error);
@@ -31,7 +31,7 @@ describe('startCrashReporter', () => {
     expect(captureException).toHaveBeenCalledWith(error);
   });
 
-  test('records no breadcrumbs and scrubs each event', () => {
+  it('records no breadcrumbs and scrubs each event', () => {
     startCrashReporter(DSN);
 
     expect(jest.mocked(init).mock.lastCall?.[0]).toMatchObject({
@@ -46,7 +46,7 @@ describe('startCrashReporter', () => {
 });
 
 describe('scrubCrashEvent', () => {
-  test('removes every field that can hold credentials or cardholder data', () => {
+  it('removes every field that can hold credentials or cardholder data', () => {
     const event: ErrorEvent = {
       ...createEvent('ValidationError', 'SECRET is not a valid name'),
       message: 'SECRET',
@@ -63,7 +63,7 @@ describe('scrubCrashEvent', () => {
     expect(JSON.stringify(scrubbedEvent)).not.toContain('SECRET');
   });
 
-  test('keeps what locates the defect', () => {
+  it('keeps what locates the defect', () => {
     const event: ErrorEvent = {
       type: undefined,
       release: 'app.lintel.console@1.0.0+1',
@@ -82,7 +82,7 @@ describe('scrubCrashEvent', () => {
     expect(scrubCrashEvent(event)).toEqual(event);
   });
 
-  test.each([
+  it.each([
     '4821',
     '"Ada Lovelace"',
     'ada@example.com',

@@ -9,14 +9,14 @@ jest.mock('react-native-localize', () => ({
 
 afterEach(() => Object.assign(globalThis, {__DEV__: true}));
 
-test('reads the app version and the languages in order of preference', () => {
+it('reads the app version and the languages in order of preference', () => {
   expect(readDeviceInfo()).toMatchObject({
     appVersion: '1.2.3',
     languageTags: ['fr-CA', 'en-US'],
   });
 });
 
-test.each([true, false])(
+it.each([true, false])(
   'sets isCleartextAllowed to %s when __DEV__ has that value',
   isDebugBuild => {
     Object.assign(globalThis, {__DEV__: isDebugBuild});
@@ -25,7 +25,7 @@ test.each([true, false])(
   },
 );
 
-test.each([true, false])('returns the root check result %s', isJailBroken => {
+it.each([true, false])('returns the root check result %s', isJailBroken => {
   jest.mocked(JailMonkey.isJailBroken).mockReturnValue(isJailBroken);
 
   expect(isDeviceCompromised()).toBe(isJailBroken);

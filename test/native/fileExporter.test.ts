@@ -40,7 +40,7 @@ beforeEach(() => {
     .mockResolvedValue([{uri: '', name: null, error: null}]);
 });
 
-test('saves an authenticated download and deletes the cached copy', async () => {
+it('saves an authenticated download and deletes the cached copy', async () => {
   const isSaved = await createExporter().saveFile(FILE);
 
   expect(isSaved).toBe(true);
@@ -55,13 +55,13 @@ test('saves an authenticated download and deletes the cached copy', async () => 
   expect(mockPaths.size).toBe(0);
 });
 
-test('resolves with false when the save dialog is cancelled', async () => {
+it('resolves with false when the save dialog is cancelled', async () => {
   jest.mocked(saveDocuments).mockRejectedValue({code: 'OPERATION_CANCELED'});
 
   await expect(createExporter().saveFile(FILE)).resolves.toBe(false);
 });
 
-test('rejects when the system cannot write the file', async () => {
+it('rejects when the system cannot write the file', async () => {
   jest
     .mocked(saveDocuments)
     .mockResolvedValue([{uri: '', name: null, error: 'No space left'}]);
@@ -71,14 +71,14 @@ test('rejects when the system cannot write the file', async () => {
   );
 });
 
-test('does not save the body of a refused download', async () => {
+it('does not save the body of a refused download', async () => {
   mockStatusCode = 409;
 
   await expect(createExporter().saveFile(FILE)).rejects.toThrow('409');
   expect(saveDocuments).not.toHaveBeenCalled();
 });
 
-test('shares from inside the cache directory whatever the file name', async () => {
+it('shares from inside the cache directory whatever the file name', async () => {
   jest.mocked(Share.open).mockResolvedValue({success: true, message: ''});
 
   await createExporter().shareFile({...FILE, name: '../a b.csv'});

@@ -38,7 +38,7 @@ beforeEach(() => {
   );
 });
 
-test('keeps the session and the biometric token in separate entries', async () => {
+it('keeps the session and the biometric token in separate entries', async () => {
   await secureStorage.writeSession('session');
   await biometricStorage.writeToken('token');
 
@@ -46,7 +46,7 @@ test('keeps the session and the biometric token in separate entries', async () =
   expect(await biometricStorage.readToken(PROMPT)).toEqual({token: 'token'});
 });
 
-test('restricts both entries to this device', async () => {
+it('restricts both entries to this device', async () => {
   await secureStorage.writeSession('session');
   await biometricStorage.writeToken('token');
 
@@ -60,7 +60,7 @@ test('restricts both entries to this device', async () => {
 });
 
 describe('secureStorage', () => {
-  test('reads null after the session is deleted', async () => {
+  it('reads null after the session is deleted', async () => {
     await secureStorage.writeSession('session');
 
     await secureStorage.deleteSession();
@@ -68,7 +68,7 @@ describe('secureStorage', () => {
     expect(await secureStorage.readSession()).toBeNull();
   });
 
-  test('rejects when the keychain refuses the write', async () => {
+  it('rejects when the keychain refuses the write', async () => {
     keychain.setGenericPassword.mockResolvedValue(false);
 
     await expect(secureStorage.writeSession('session')).rejects.toThrow(
@@ -78,7 +78,7 @@ describe('secureStorage', () => {
 });
 
 describe('biometricStorage', () => {
-  test('binds the token to the enrolled biometrics, with a cipher that does not prompt on write', async () => {
+  it('binds the token to the enrolled biometrics, with a cipher that does not prompt on write', async () => {
     storeWithCipher(STORAGE_TYPE.RSA);
 
     const isStored = await biometricStorage.writeToken('token');
@@ -90,7 +90,7 @@ describe('biometricStorage', () => {
     });
   });
 
-  test('stores nothing when no strong biometric is enrolled', async () => {
+  it('stores nothing when no strong biometric is enrolled', async () => {
     keychain.getSupportedBiometryType.mockResolvedValue(null);
 
     const isStored = await biometricStorage.writeToken('token');
@@ -99,7 +99,7 @@ describe('biometricStorage', () => {
     expect(keychain.setGenericPassword).not.toHaveBeenCalled();
   });
 
-  test('deletes a token that was stored without authentication', async () => {
+  it('deletes a token that was stored without authentication', async () => {
     storeWithCipher(STORAGE_TYPE.AES_GCM_NO_AUTH);
 
     const isStored = await biometricStorage.writeToken('token');
@@ -108,7 +108,7 @@ describe('biometricStorage', () => {
     expect(entries.size).toBe(0);
   });
 
-  test('passes the translated prompt to the keychain', async () => {
+  it('passes the translated prompt to the keychain', async () => {
     await biometricStorage.readToken(PROMPT);
 
     expect(keychain.getGenericPassword.mock.lastCall?.[0]).toMatchObject({
@@ -116,13 +116,13 @@ describe('biometricStorage', () => {
     });
   });
 
-  test('reports a missing entry as invalidated', async () => {
+  it('reports a missing entry as invalidated', async () => {
     expect(await biometricStorage.readToken(PROMPT)).toEqual({
       failure: 'invalidated',
     });
   });
 
-  test.each([
+  it.each([
     [ERROR_CODE.AUTH_CANCELED, 'canceled'],
     [ERROR_CODE.BIOMETRIC_LOCKOUT, 'lockedOut'],
     [ERROR_CODE.BIOMETRIC_LOCKOUT_PERMANENT, 'lockedOut'],
@@ -137,7 +137,7 @@ describe('biometricStorage', () => {
     expect(await biometricStorage.readToken(PROMPT)).toEqual({failure});
   });
 
-  test.each([
+  it.each([
     [BIOMETRY_TYPE.FACE_ID, 'faceId'],
     [BIOMETRY_TYPE.TOUCH_ID, 'touchId'],
     [BIOMETRY_TYPE.FINGERPRINT, 'generic'],

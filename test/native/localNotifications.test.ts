@@ -34,7 +34,7 @@ function createNotifications(storage = createFakeServices().settingsStorage) {
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
-test.each([
+it.each([
   [AuthorizationStatus.AUTHORIZED, true],
   [AuthorizationStatus.DENIED, false],
   [AuthorizationStatus.NOT_DETERMINED, false],
@@ -51,7 +51,7 @@ test.each([
   },
 );
 
-test('does not request the permission again after a restart', async () => {
+it('does not request the permission again after a restart', async () => {
   const {settingsStorage} = createFakeServices();
   await createNotifications(settingsStorage).requestPermission();
 
@@ -60,7 +60,7 @@ test('does not request the permission again after a restart', async () => {
   expect(library.requestPermission).toHaveBeenCalledTimes(1);
 });
 
-test('creates a channel with its name and importance', async () => {
+it('creates a channel with its name and importance', async () => {
   await createNotifications().createChannels([NOTIFICATION.channel]);
 
   expect(library.createChannels.mock.lastCall?.[0]).toMatchObject([
@@ -68,7 +68,7 @@ test('creates a channel with its name and importance', async () => {
   ]);
 });
 
-test('displays a notification that sounds and opens the app', async () => {
+it('displays a notification that sounds and opens the app', async () => {
   await createNotifications().display(NOTIFICATION);
 
   expect(library.displayNotification.mock.lastCall?.[0]).toMatchObject({
@@ -79,7 +79,7 @@ test('displays a notification that sounds and opens the app', async () => {
   });
 });
 
-test('plays no sound for a silent update', async () => {
+it('plays no sound for a silent update', async () => {
   await createNotifications().display({
     ...NOTIFICATION,
     isSilentUpdate: true,
@@ -90,7 +90,7 @@ test('plays no sound for a silent update', async () => {
   expect(displayed?.ios?.sound).toBeUndefined();
 });
 
-test.each([
+it.each([
   ['android', 'R&amp;D &lt;b>'],
   ['ios', 'R&D <b>'],
 ] as const)(
@@ -107,7 +107,7 @@ test.each([
   },
 );
 
-test('schedules with an alarm that needs no exact-alarm permission', async () => {
+it('schedules with an alarm that needs no exact-alarm permission', async () => {
   await createNotifications().schedule(NOTIFICATION, 1_800_000_000_000);
 
   expect(library.createTriggerNotification.mock.lastCall?.[1]).toMatchObject({
@@ -116,7 +116,7 @@ test('schedules with an alarm that needs no exact-alarm permission', async () =>
   });
 });
 
-test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
+it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
   'delivers a press from %s',
   async methodName => {
     const listener = jest.fn();
@@ -128,7 +128,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
   },
 );
 
-test('ignores a dismissal', () => {
+it('ignores a dismissal', () => {
   const listener = jest.fn();
   createNotifications().subscribeToPresses(listener);
 
@@ -140,7 +140,7 @@ test('ignores a dismissal', () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('delivers the press that launched the app to the first subscriber only', async () => {
+it('delivers the press that launched the app to the first subscriber only', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const launch = Promise.resolve({
     notification: {data: DATA},

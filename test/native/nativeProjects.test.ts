@@ -15,7 +15,7 @@ function findMatches(relativePath: string, pattern: RegExp): string[] {
   return [...content.matchAll(pattern)].map(([, match = '']) => match).sort();
 }
 
-test('both projects have the version of package.json', () => {
+it('both projects have the version of package.json', () => {
   const versions = [
     ...findMatches('android/app/build.gradle', /versionName "(.+)"/g),
     ...findMatches(
@@ -27,7 +27,7 @@ test('both projects have the version of package.json', () => {
   expect(versions).toEqual([version, version, version]);
 });
 
-test("both projects link each of the theme's fonts", () => {
+it("both projects link each of the theme's fonts", () => {
   const expected = Object.values(fonts)
     .map(font => `${font}.ttf`)
     .sort();
@@ -40,7 +40,7 @@ test("both projects link each of the theme's fonts", () => {
   );
 });
 
-test('Android declares each language', () => {
+it('Android declares each language', () => {
   const languages = findMatches(
     'android/app/src/main/res/xml/locale_config.xml',
     /<locale android:name="(.+)"/g,
@@ -49,7 +49,7 @@ test('Android declares each language', () => {
   expect(languages).toEqual([...LANGUAGES].sort());
 });
 
-test.each(LANGUAGES)('iOS has each usage description in %s', language => {
+it.each(LANGUAGES)('iOS has each usage description in %s', language => {
   const expected = findMatches(
     'ios/Lintel/Info.plist',
     /<key>(\w+UsageDescription)</g,

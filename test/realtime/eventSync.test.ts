@@ -9,14 +9,9 @@ import {
   renderAppWithEvents,
   ROW_HEIGHT,
   scrollEventList,
-} from '../support/eventScreens';
-import {
-  advanceTime,
-  openArea,
-  pressButton,
-  startApp,
-  type TestApp,
-} from '../support/renderApp';
+} from '../support/eventFixtures';
+import {startApp, type TestApp} from '../support/renderApp';
+import {advanceTime, openArea, pressButton} from '../support/steps';
 
 const CHANGES_ROUTE = 'GET /events/changes';
 const SOURCE_NAME = /^(Door \d+|Loading dock)$/;

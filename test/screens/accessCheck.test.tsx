@@ -3,19 +3,16 @@ import type {AccessCheck} from '../../src/api/accessCheck';
 import {buildCard} from '../support/cardBuilders';
 import {createFakeEventLog} from '../support/fakeEventLog';
 import {createFakeServer} from '../support/fakeServer';
-import {
-  OFFICE_HOURS,
-  openLevelList,
-  pressToggle,
-  serveSiteDefinition,
-} from '../support/levelFixtures';
+import {OFFICE_HOURS} from '../support/levelBuilders';
+import {openLevelList, serveSiteDefinition} from '../support/levelFixtures';
+import {renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
-  fillField,
   openArea,
+  pickDateTime,
   pressButton,
-  renderSignedInApp,
-} from '../support/renderApp';
+  pressToggle,
+} from '../support/steps';
 
 const CHECK_ROUTE = 'GET /cards/card-1/access-check';
 const GRANT = {
@@ -52,12 +49,6 @@ async function runCheck(overrides?: Partial<AccessCheck>) {
   await pressToggle('radio', 'Server room');
   await advanceTime();
   return app;
-}
-
-async function pickValue(label: 'Date' | 'Time', value: string) {
-  await pressButton(new RegExp(`^${label},`));
-  fillField('Date picker', value);
-  await advanceTime();
 }
 
 describe('access check', () => {
@@ -121,8 +112,8 @@ describe('access check', () => {
   it("reads the chosen date and time on the site's clock", async () => {
     const {server} = await runCheck();
 
-    await pickValue('Date', '2027-07-05');
-    await pickValue('Time', '08:00');
+    await pickDateTime('Date', '2027-07-05');
+    await pickDateTime('Time', '08:00');
 
     expect(server.listRequests(CHECK_ROUTE).at(-1)?.params).toEqual({
       doorId: 'd12',
@@ -134,7 +125,7 @@ describe('access check', () => {
     const {server} = await runCheck();
     server.respond(CHECK_ROUTE, () => new Promise(() => {}));
 
-    await pickValue('Time', '23:00');
+    await pickDateTime('Time', '23:00');
 
     expect(screen.queryByText('Opens')).toBeNull();
   });
@@ -163,7 +154,7 @@ describe('access check', () => {
     const {server} = await runCheck();
     act(() => server.setIsReachable(false));
 
-    await pickValue('Time', '23:00');
+    await pickDateTime('Time', '23:00');
 
     expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
     expect(screen.queryByText('Opens')).toBeNull();

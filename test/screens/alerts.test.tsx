@@ -4,20 +4,19 @@ import {setAppState} from '../support/appState';
 import {buildAlarm, buildEvent} from '../support/eventBuilders';
 import {createFakeServer, type FakeServer} from '../support/fakeServer';
 import {createFakeServices} from '../support/fakeServices';
+import {renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
+  deliverMessages,
   openArea,
   pressButton,
-  renderSignedInApp,
-} from '../support/renderApp';
+} from '../support/steps';
 
 async function emitEvents(server: FakeServer, ...events: SiteEvent[]) {
-  act(() =>
-    server.emitMessages(
-      ...events.map(event => ({kind: 'event' as const, ...event})),
-    ),
+  await deliverMessages(
+    server,
+    ...events.map(event => ({kind: 'event' as const, ...event})),
   );
-  await advanceTime();
 }
 
 function queryBanner() {

@@ -1,31 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import type {AuditEntry} from '../../src/api/audit';
+import {buildAuditEntry} from '../support/auditBuilders';
 import {buildPage} from '../support/builders';
 import {createFakeServer, type FakeServer} from '../support/fakeServer';
-import {
-  advanceTime,
-  openArea,
-  pressButton,
-  renderSignedInApp,
-} from '../support/renderApp';
+import {renderSignedInApp} from '../support/renderApp';
+import {advanceTime, openArea, pressButton} from '../support/steps';
 
-function buildEntry(overrides: Partial<AuditEntry> = {}): AuditEntry {
-  return {
-    id: '1',
-    time: '2026-07-10T08:30:15Z',
-    operatorId: 'operator-2',
-    operatorName: 'Inès Moreau',
-    area: 'cards',
-    action: 'updateCard',
-    targetId: 'card-1',
-    targetName: 'Mei Lin',
-    before: null,
-    after: null,
-    ...overrides,
-  };
-}
-
-function createAuditServer(entries = [buildEntry()]): FakeServer {
+function createAuditServer(entries = [buildAuditEntry()]): FakeServer {
   const server = createFakeServer();
   server.respond('GET /audit-entries', buildPage(entries));
   server.respond(
@@ -65,7 +45,10 @@ describe('the audit trail', () => {
   it('titles a command by what was ordered', async () => {
     await openAuditTrail(
       createAuditServer([
-        buildEntry({action: 'commandDoor', after: {command: 'unlockTimed'}}),
+        buildAuditEntry({
+          action: 'commandDoor',
+          after: {command: 'unlockTimed'},
+        }),
       ]),
     );
 
@@ -97,7 +80,7 @@ describe('the audit trail', () => {
   it('offers to clear filters that match nothing', async () => {
     const {server} = await openAuditTrail();
     server.respond('GET /audit-entries', ({params}) =>
-      buildPage(params.area ? [] : [buildEntry()]),
+      buildPage(params.area ? [] : [buildAuditEntry()]),
     );
     await chooseOption('Area', /Doors/);
 
@@ -110,7 +93,7 @@ describe('the audit trail', () => {
     const server = createAuditServer();
     server.refuse('GET /audit-entries', 'INTERNAL_ERROR');
     await openAuditTrail(server);
-    server.respond('GET /audit-entries', buildPage([buildEntry()]));
+    server.respond('GET /audit-entries', buildPage([buildAuditEntry()]));
 
     await pressButton('Try again');
 
@@ -122,7 +105,7 @@ describe('the audit trail', () => {
     await openArea('Home');
     server.respond(
       'GET /audit-entries',
-      buildPage([buildEntry({id: '2', action: 'deleteCard'})]),
+      buildPage([buildAuditEntry({id: '2', action: 'deleteCard'})]),
     );
 
     await openArea('Audit');
@@ -131,7 +114,7 @@ describe('the audit trail', () => {
   });
 
   it('shows only the changed fields of an entry, before and after', async () => {
-    const entry = buildEntry({
+    const entry = buildAuditEntry({
       before: {number: '1001', state: 'active', accessLevels: ['Staff', 'Lab']},
       after: {number: '1001', state: 'lost', accessLevels: ['Staff']},
     });

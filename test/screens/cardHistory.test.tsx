@@ -1,30 +1,25 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {AuditEntry} from '../../src/api/audit';
 import type {Permission} from '../../src/api/types';
+import {buildAuditEntry} from '../support/auditBuilders';
 import {ALL_PERMISSIONS, buildPage} from '../support/builders';
 import {buildCard, buildCardPage} from '../support/cardBuilders';
 import {createFakeEventLog} from '../support/fakeEventLog';
 import {createFakeServer} from '../support/fakeServer';
+import {renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
+  deliverMessages,
   openArea,
   pressButton,
-  renderSignedInApp,
-} from '../support/renderApp';
+} from '../support/steps';
 
 const AUDIT_ROUTE = 'GET /audit-entries';
-const SUSPENSION: AuditEntry = {
-  id: '1',
+const SUSPENSION = buildAuditEntry({
   time: '2027-01-10T15:00:00.000Z',
-  operatorId: 'operator-2',
-  operatorName: 'Inès Moreau',
-  area: 'cards',
-  action: 'updateCard',
-  targetId: 'card-1',
-  targetName: 'Mei Lin',
   before: {state: 'active'},
   after: {state: 'suspended'},
-};
+});
 
 async function openHistory(
   entries: AuditEntry[] | undefined,
@@ -80,10 +75,11 @@ describe('card history', () => {
     const server = await openHistory([]);
     server.respond(AUDIT_ROUTE, buildPage([SUSPENSION]));
 
-    act(() =>
-      server.emitMessages({kind: 'card', id: 'card-1', change: 'updated'}),
-    );
-    await advanceTime();
+    await deliverMessages(server, {
+      kind: 'card',
+      id: 'card-1',
+      change: 'updated',
+    });
 
     expect(screen.getByText('Card changed')).toBeOnTheScreen();
   });

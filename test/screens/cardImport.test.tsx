@@ -1,10 +1,15 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
 import type {CardImport, ImportRow} from '../../src/api/cardImports';
 import type {Schemas} from '../../src/api/types';
 import {FakeProblem} from '../support/fakeServer';
-import {pressToggle, renderAppWithLevels} from '../support/levelFixtures';
-import {advanceTime, openArea, pressButton} from '../support/renderApp';
+import {renderAppWithLevels} from '../support/levelFixtures';
+import {
+  disconnectServer,
+  openArea,
+  pressButton,
+  pressToggle,
+} from '../support/steps';
 
 const IMPORT_ROUTE = 'POST /card-imports';
 /** A byte order mark, then a byte that is not UTF-8. */
@@ -251,8 +256,7 @@ describe('importing', () => {
   it('is disabled offline', async () => {
     const {server} = await previewFile();
 
-    act(() => server.setIsReachable(false));
-    await advanceTime();
+    await disconnectServer(server);
 
     expect(screen.getByRole('button', {name: 'Import 1 card'})).toBeDisabled();
   });

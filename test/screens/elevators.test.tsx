@@ -1,21 +1,21 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import type {Schemas} from '../../src/api/types';
+import {omitPermissions} from '../support/builders';
+import {buildCab, buildFloor} from '../support/equipmentBuilders';
 import {
-  buildCab,
-  buildFloor,
   createEquipmentServer,
-  deliverMessages,
-  disconnectServer,
   getLastCommandId,
   listCommands,
-  omitPermissions,
-} from '../support/equipment';
+} from '../support/equipmentFixtures';
+import {renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
+  deliverMessages,
+  disconnectServer,
+  getButton,
   openArea,
   pressButton,
-  renderSignedInApp,
-} from '../support/renderApp';
+} from '../support/steps';
 
 const SALES = buildFloor();
 const LOBBY = buildFloor({
@@ -39,10 +39,6 @@ async function openCab(...options: Parameters<typeof openElevators>) {
   const server = await openElevators(...options);
   await pressButton(/^North elevator/);
   return server;
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', {name});
 }
 
 describe('Elevators', () => {

@@ -1,14 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {createFakeServer} from '../support/fakeServer';
+import {acceptSignIn, renderSignedInApp, startApp} from '../support/renderApp';
 import {
-  acceptSignIn,
   advanceTime,
-  openArea,
-  pressButton,
-  renderSignedInApp,
-  startApp,
+  deliverMessages,
+  signOut,
   submitSignIn,
-} from '../support/renderApp';
+} from '../support/steps';
 
 const CACHE_WRITE_DURATION_MS = 3000;
 
@@ -24,12 +22,6 @@ async function renderCachedHome() {
   });
   await advanceTime(CACHE_WRITE_DURATION_MS);
   return app;
-}
-
-async function signOut() {
-  await openArea('Settings');
-  await pressButton('Sign out');
-  await pressButton('Sign out');
 }
 
 function queryTile(title: string) {
@@ -65,8 +57,7 @@ describe('Home tiles', () => {
     const {server} = await renderSignedInApp();
     acceptSignIn(server, {permissions: []});
 
-    act(() => server.emitMessages({kind: 'session'}));
-    await advanceTime();
+    await deliverMessages(server, {kind: 'session'});
 
     expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
   });

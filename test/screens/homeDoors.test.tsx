@@ -1,16 +1,13 @@
 import {screen} from '@testing-library/react-native';
+import {buildDoor, buildDoorMessage} from '../support/equipmentBuilders';
+import {createEquipmentServer} from '../support/equipmentFixtures';
+import {renderSignedInApp} from '../support/renderApp';
 import {
-  buildDoor,
-  buildDoorMessage,
-  createEquipmentServer,
   deliverMessages,
-} from '../support/equipment';
-import {
   fillField,
   openArea,
   pressButton,
-  renderSignedInApp,
-} from '../support/renderApp';
+} from '../support/steps';
 
 describe('overridden doors on Home', () => {
   it('appear when a door leaves its schedule', async () => {

@@ -1,15 +1,20 @@
 import {screen} from '@testing-library/react-native';
 import type {Schemas} from '../../src/api/types';
+import {omitPermissions} from '../support/builders';
+import {buildPartition} from '../support/equipmentBuilders';
 import {
-  buildPartition,
   createEquipmentServer,
-  deliverMessages,
-  disconnectServer,
   getLastCommandId,
   listCommands,
-  omitPermissions,
-} from '../support/equipment';
-import {openArea, pressButton, renderSignedInApp} from '../support/renderApp';
+} from '../support/equipmentFixtures';
+import {renderSignedInApp} from '../support/renderApp';
+import {
+  deliverMessages,
+  disconnectServer,
+  getButton,
+  openArea,
+  pressButton,
+} from '../support/steps';
 
 async function openIntrusion(
   partitions = [buildPartition()],
@@ -24,10 +29,6 @@ async function openIntrusion(
 async function armOffices() {
   await pressButton('Arm Offices');
   await pressButton('Arm');
-}
-
-function getButton(name: string) {
-  return screen.getByRole('button', {name});
 }
 
 describe('Intrusion', () => {

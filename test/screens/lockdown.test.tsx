@@ -1,18 +1,21 @@
 import {screen} from '@testing-library/react-native';
 import type {Schemas} from '../../src/api/types';
-import {buildPage} from '../support/builders';
+import {buildPage, omitPermissions} from '../support/builders';
 import {
   buildCab,
   buildDoor,
   buildDoorMessage,
   buildFloor,
   buildLockdown,
-  createEquipmentServer,
+} from '../support/equipmentBuilders';
+import {createEquipmentServer} from '../support/equipmentFixtures';
+import {renderSignedInApp} from '../support/renderApp';
+import {
   deliverMessages,
   disconnectServer,
-  omitPermissions,
-} from '../support/equipment';
-import {openArea, pressButton, renderSignedInApp} from '../support/renderApp';
+  openArea,
+  pressButton,
+} from '../support/steps';
 
 const BANNER_TEXT = 'Lockdown: Head office';
 const END_ROUTE = 'DELETE /lockdowns/lockdown-1';

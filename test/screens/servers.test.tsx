@@ -3,13 +3,11 @@ import {AxiosError} from 'axios';
 import {buildServerProfile} from '../support/builders';
 import {createFakeServices} from '../support/fakeServices';
 import {
-  fillField,
-  openArea,
-  pressButton,
   renderSignedInApp,
   renderSignedOutApp,
   TEST_TOKEN,
 } from '../support/renderApp';
+import {fillField, openArea, pressButton} from '../support/steps';
 
 const SERVER_INFO = {version: '6.04', modules: ['video']};
 

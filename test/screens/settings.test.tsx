@@ -1,14 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeServer} from '../support/fakeServer';
 import {createFakeServices} from '../support/fakeServices';
+import {renderSignedInApp, startApp} from '../support/renderApp';
 import {
   advanceTime,
   openArea,
   pressButton,
-  renderSignedInApp,
-  startApp,
   submitSignIn,
-} from '../support/renderApp';
+} from '../support/steps';
 
 async function chooseLanguage(rowName: RegExp, optionName: string | RegExp) {
   await pressButton(rowName);

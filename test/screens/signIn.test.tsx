@@ -2,11 +2,10 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {buildServerProfile} from '../support/builders';
 import {
   acceptSignIn,
-  pressButton,
   renderSignedOutApp,
-  submitSignIn,
   TEST_TOKEN,
 } from '../support/renderApp';
+import {pressButton, submitSignIn} from '../support/steps';
 
 async function openSignIn(serverProfile = buildServerProfile()) {
   const app = await renderSignedOutApp({servers: [serverProfile]});

@@ -2,7 +2,7 @@ import {findNonProductionSources} from '../../scripts/nonProductionSources';
 
 const PROJECT_ROOT = '/home/dev/lintel';
 
-test.each(['dev/index.tsx', 'test/fakes/storage.ts', 'server/src/app.ts'])(
+it.each(['dev/index.tsx', 'test/fakes/storage.ts', 'server/src/app.ts'])(
   'reports %s',
   relativePath => {
     const sourcePaths = [`${PROJECT_ROOT}/${relativePath}`];
@@ -13,7 +13,7 @@ test.each(['dev/index.tsx', 'test/fakes/storage.ts', 'server/src/app.ts'])(
   },
 );
 
-test('accepts app code and packages that have a directory of the same name', () => {
+it('accepts app code and packages that have a directory of the same name', () => {
   const sourcePaths = [
     '__prelude__',
     `${PROJECT_ROOT}/src/stores/servers.ts`,

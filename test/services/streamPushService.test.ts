@@ -25,7 +25,7 @@ function registerPushService() {
   return {notifications, push, registration, unregister};
 }
 
-test('creates a channel per priority and asks for permission', async () => {
+it('creates a channel per priority and asks for permission', async () => {
   const {notifications} = registerPushService();
 
   await jest.runAllTimersAsync();
@@ -39,7 +39,7 @@ test('creates a channel per priority and asks for permission', async () => {
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
 });
 
-test("displays an alert on its priority's channel", () => {
+it("displays an alert on its priority's channel", () => {
   const {notifications, push} = registerPushService();
 
   push.receive([buildAlert('e1', 2)]);
@@ -49,7 +49,7 @@ test("displays an alert on its priority's channel", () => {
   ]);
 });
 
-test('ignores a disabled priority', () => {
+it('ignores a disabled priority', () => {
   const {notifications, push} = registerPushService();
 
   push.receive([buildAlert('e1', 1)]);
@@ -57,7 +57,7 @@ test('ignores a disabled priority', () => {
   expect(notifications.listDisplayed()).toEqual([]);
 });
 
-test('merges a burst into one silent summary that names its most urgent alert', () => {
+it('merges a burst into one silent summary that names its most urgent alert', () => {
   const {notifications, push} = registerPushService();
   push.receive([buildAlert('e1', 3)]);
   jest.advanceTimersByTime(9000);
@@ -73,7 +73,7 @@ test('merges a burst into one silent summary that names its most urgent alert', 
   ]);
 });
 
-test('sounds again when the priority of a burst rises', () => {
+it('sounds again when the priority of a burst rises', () => {
   const {notifications, push} = registerPushService();
   push.receive([buildAlert('e1', 2)]);
 
@@ -84,7 +84,7 @@ test('sounds again when the priority of a burst rises', () => {
   ]);
 });
 
-test('displays a separate notification 10 s after the start of a burst', () => {
+it('displays a separate notification 10 s after the start of a burst', () => {
   const {notifications, push} = registerPushService();
   push.receive([buildAlert('e1')]);
   jest.advanceTimersByTime(10_000);
@@ -97,7 +97,7 @@ test('displays a separate notification 10 s after the start of a burst', () => {
   ]);
 });
 
-test.each([
+it.each([
   {eventIds: ['e1'], expected: 'e1'},
   {eventIds: ['e1', 'e2'], expected: null},
 ])(
@@ -112,7 +112,7 @@ test.each([
   },
 );
 
-test("ignores a press on another account's alert", () => {
+it("ignores a press on another account's alert", () => {
   const {notifications, push, registration, unregister} = registerPushService();
   push.receive([buildAlert('e1')]);
   const [notification] = notifications.listDisplayed();
@@ -124,7 +124,7 @@ test("ignores a press on another account's alert", () => {
   expect(registration.onOpen).not.toHaveBeenCalled();
 });
 
-test('removes its notifications when it is unregistered', () => {
+it('removes its notifications when it is unregistered', () => {
   const {notifications, push, unregister} = registerPushService();
   push.receive([buildAlert('e1')]);
 

@@ -2,15 +2,17 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {setAppState, skipTime} from '../support/appState';
 import {
   acceptSignIn,
-  advanceTime,
-  openArea,
-  pressButton,
   renderSignedInApp,
   startApp,
-  submitSignIn,
   TEST_TOKEN,
   type TestApp,
 } from '../support/renderApp';
+import {
+  advanceTime,
+  openArea,
+  pressButton,
+  submitSignIn,
+} from '../support/steps';
 
 const LOCK_TITLE = 'Lintel is locked';
 

@@ -1,14 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 import {setAppState, skipTime} from '../support/appState';
+import {acceptSignIn, renderSignedInApp, startApp} from '../support/renderApp';
 import {
-  acceptSignIn,
   advanceTime,
   openArea,
   pressButton,
-  renderSignedInApp,
-  startApp,
+  signOut,
   submitSignIn,
-} from '../support/renderApp';
+} from '../support/steps';
 
 const MINUTE_MS = 60_000;
 const HOME_TEXT = 'Signed in as Front desk';
@@ -141,9 +140,7 @@ describe('inactivity', () => {
 
   it("does not reopen the previous operator's screen", async () => {
     const {server} = await renderSignedInApp();
-    await openArea('Settings');
-    await pressButton('Sign out');
-    await pressButton('Sign out');
+    await signOut();
     acceptSignIn(server, {operatorId: 'another-operator'});
     await submitSignIn();
     await advanceTime(15 * MINUTE_MS);

@@ -1,6 +1,6 @@
 import {act} from '@testing-library/react-native';
 import {AppState, type AppStateStatus} from 'react-native';
-import {advanceTime} from './renderApp';
+import {advanceTime} from './steps';
 
 const listeners = new Set<(appState: AppStateStatus) => void>();
 

@@ -45,3 +45,9 @@ export function buildSession(
     ...overrides,
   };
 }
+
+export function omitPermissions(...omitted: Permission[]) {
+  return {
+    permissions: ALL_PERMISSIONS.filter(name => !omitted.includes(name)),
+  };
+}

@@ -4,13 +4,8 @@ import type {Schemas} from '../../src/api/types';
 import {buildPage} from './builders';
 import {buildCard, buildCardPage} from './cardBuilders';
 import {createFakeServer, type FakeServer} from './fakeServer';
-import {
-  advanceTime,
-  fillField,
-  openArea,
-  pressButton,
-  renderSignedInApp,
-} from './renderApp';
+import {renderSignedInApp} from './renderApp';
+import {advanceTime, fillField, openArea, pressButton} from './steps';
 
 const LEVELS: Schemas['AccessLevelSummary'][] = [
   {id: 'level-1', name: 'All staff'},
@@ -23,7 +18,7 @@ const LEVELS: Schemas['AccessLevelSummary'][] = [
   revision: 1,
 }));
 
-/** Answers reads with `cards`, and accepts every write. A created card has the id "new-card". */
+/** Responds to reads with `cards`, and accepts every write. A created card has the id "new-card". */
 export function serveCards(server: FakeServer, cards: Card[]): void {
   server.respond('GET /access-levels', buildPage(LEVELS));
   server.respond('GET /cards', buildCardPage(cards));
@@ -86,8 +81,4 @@ export async function startNewCard(session?: Session) {
 
 export function isCardEditorOpen(): boolean {
   return screen.queryByLabelText('First name') !== null;
-}
-
-export function getLastBody(server: FakeServer, route: string) {
-  return server.listRequests(route).at(-1)?.body;
 }

@@ -27,7 +27,7 @@ export class FakeProblem {
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
-/** An in-memory transport. A route without a responder answers NOT_FOUND. */
+/** An in-memory transport. A route without a responder returns NOT_FOUND. */
 export function createFakeServer() {
   const responders = new Map<string, Responder>();
   const requests: FakeRequest[] = [];
@@ -125,4 +125,8 @@ export function createFakeServer() {
       }
     },
   };
+}
+
+export function getLastBody(server: FakeServer, route: string) {
+  return server.listRequests(route).at(-1)?.body;
 }

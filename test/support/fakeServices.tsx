@@ -1,6 +1,6 @@
 import {parseISO} from 'date-fns/parseISO';
 import {TextInput} from 'react-native';
-import type {DatePickerProps} from '../../src/services/device';
+import type {DatePickerProps, DeviceInfo} from '../../src/services/device';
 import type {DocumentPicker} from '../../src/services/documentPicker';
 import type {Services} from '../../src/services/services';
 import {createFakePhotos} from './fakePhotos';
@@ -14,6 +14,11 @@ import {
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
 export function createFakeServices() {
+  const deviceInfo: DeviceInfo = {
+    appVersion: '1.0.0',
+    languageTags: ['en-GB'],
+    isCleartextAllowed: true,
+  };
   return {
     settingsStorage: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
@@ -24,11 +29,7 @@ export function createFakeServices() {
     crashReporter: {reportError: jest.fn()},
     isDeviceCompromised: jest.fn(() => false),
     connectivity: createFakeConnectivity(),
-    deviceInfo: {
-      appVersion: '1.0.0',
-      languageTags: ['en-GB'],
-      isCleartextAllowed: true,
-    },
+    deviceInfo,
     photos: createFakePhotos(),
     fileExporter: {
       saveFile: jest.fn(async () => true),

@@ -1,96 +1,15 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import type {AccessLevel, LevelEntry} from '../../src/api/accessLevels';
-import type {AccessPoint, Schedule} from '../../src/api/accessPoints';
+import {act} from '@testing-library/react-native';
+import type {AccessLevel} from '../../src/api/accessLevels';
+import type {AccessPoint} from '../../src/api/accessPoints';
 import type {Schemas} from '../../src/api/types';
 import {buildPage} from './builders';
 import {buildCard, buildCardPage} from './cardBuilders';
 import {createFakeServer, type FakeServer} from './fakeServer';
-import {
-  advanceTime,
-  openArea,
-  pressButton,
-  renderSignedInApp,
-} from './renderApp';
+import {ACCESS_POINTS, ALWAYS, buildLevel, OFFICE_HOURS} from './levelBuilders';
+import {renderSignedInApp} from './renderApp';
+import {advanceTime, openArea, pressButton} from './steps';
 
-const ALWAYS: Schedule = {
-  id: 'always',
-  name: 'Always',
-  intervals: [
-    {
-      days: ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'],
-      start: '00:00',
-      end: '24:00',
-    },
-  ],
-};
-
-export const OFFICE_HOURS: Schedule = {
-  id: 'office-hours',
-  name: 'Office hours',
-  intervals: [
-    {days: ['mon', 'tue', 'wed', 'thu', 'fri'], start: '08:00', end: '18:00'},
-  ],
-};
-
-export function buildDoorPoint(id: string, name: string): AccessPoint {
-  return {
-    id,
-    name,
-    type: 'door',
-    siteId: 'office',
-    siteName: 'Head office',
-    cabId: null,
-    cabName: null,
-    label: null,
-  };
-}
-
-function buildFloorPoint(
-  cabId: string,
-  cabName: string,
-  label: string,
-  name: string,
-): AccessPoint {
-  return {
-    ...buildDoorPoint(`${cabId}-${label}`, name),
-    type: 'floor',
-    cabId,
-    cabName,
-    label,
-  };
-}
-
-export const ACCESS_POINTS = [
-  buildDoorPoint('d1', 'Front lobby'),
-  buildDoorPoint('d3', 'Cafeteria'),
-  buildDoorPoint('d12', 'Server room'),
-  buildFloorPoint('north', 'North elevator', '3', 'Design'),
-  buildFloorPoint('north', 'North elevator', '4', 'Research'),
-  buildFloorPoint('south', 'South elevator', '5', 'Finance'),
-];
-
-export function buildEntry(
-  targetId: string,
-  scheduleId = 'always',
-  targetType: LevelEntry['targetType'] = 'door',
-): LevelEntry {
-  return {targetType, targetId, scheduleId};
-}
-
-export function buildLevel(overrides: Partial<AccessLevel> = {}): AccessLevel {
-  return {
-    id: 'level-1',
-    name: 'Engineering',
-    doorCount: 1,
-    floorCount: 0,
-    cardCount: 0,
-    revision: 1,
-    entries: [buildEntry('d12', 'office-hours')],
-    ...overrides,
-  };
-}
-
-/** Answers reads with `levels`, and accepts every write. A created level has the id "new-level". */
+/** Responds to reads with `levels`, and accepts every write. A created level has the id "new-level". */
 export function serveLevels(server: FakeServer, levels: AccessLevel[]): void {
   function storeLevel(level: AccessLevel, body: unknown): AccessLevel {
     const storedLevel = {
@@ -161,10 +80,16 @@ export async function openLevel(options?: Options) {
   return app;
 }
 
-export async function pressToggle(
-  role: 'checkbox' | 'radio' | 'switch',
-  name: string | RegExp,
-): Promise<void> {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await advanceTime();
+export const UPDATE_ROUTE = 'PUT /access-levels/level-1';
+export async function announceLevel(server: FakeServer, level: AccessLevel) {
+  serveLevels(server, [level]);
+  act(() =>
+    server.emitMessages({kind: 'accessLevel', id: level.id, change: 'updated'}),
+  );
+  await advanceTime(1000);
+}
+
+export async function saveAndGetUpdate(server: FakeServer) {
+  await pressButton('Save level');
+  return server.listRequests(UPDATE_ROUTE).at(-1)?.body;
 }

@@ -1,14 +1,13 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {render} from '@testing-library/react-native';
 import {App} from '../../App';
 import type {Schemas} from '../../src/api/types';
 import type {ServerProfile} from '../../src/domain/serverProfile';
-import {areas} from '../../src/i18n/locales/en/areas';
-import {home} from '../../src/i18n/locales/en/home';
 import {createSessionManager} from '../../src/session/sessionManager';
 import {createStores} from '../../src/stores';
 import {buildServerProfile, buildSession} from './builders';
 import {createFakeServer, type FakeServer} from './fakeServer';
 import {createFakeServices, type FakeServices} from './fakeServices';
+import {advanceTime} from './steps';
 
 export const TEST_TOKEN = 'test-token';
 
@@ -18,11 +17,6 @@ type SignedOutOptions = Partial<TestApp> & {servers?: ServerProfile[]};
 type SignedInOptions = SignedOutOptions & {
   session?: Partial<Schemas['Session']>;
 };
-
-/** Runs the fake timers and the promises that they start. */
-export async function advanceTime(durationMs = 300): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Starts the whole app on what `services` has stored. Called again after `screen.unmount()`, it is a restart. */
 export async function startApp(app: TestApp): Promise<TestApp> {
@@ -72,34 +66,4 @@ export function acceptSignIn(
     ...buildSession({expiresAt, ...overrides}),
   }));
   server.respond('GET /session', () => buildSession({expiresAt, ...overrides}));
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  // A sheet renders after the screen, so its button wins over the one that opened it.
-  fireEvent.press(screen.getAllByRole('button', {name}).slice(-1)[0]!);
-  await advanceTime();
-}
-
-export function fillField(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export async function submitSignIn(username = 'guard'): Promise<void> {
-  fillField('Username', username);
-  fillField('Password', 'password');
-  await pressButton('Sign in');
-  await advanceTime();
-}
-
-/** Uses the tab, or the Home tile where a phone has no tab. */
-export async function openArea(areaName: keyof typeof areas): Promise<void> {
-  const tab = screen.queryByRole('tab', {
-    name: new RegExp(`^${areas[areaName]}`),
-  });
-  if (tab) {
-    fireEvent.press(tab);
-  } else if (areaName !== 'Home' && areaName !== 'Settings') {
-    await pressButton(new RegExp(`^${home.taskTitles[areaName]}`));
-  }
-  await advanceTime();
 }

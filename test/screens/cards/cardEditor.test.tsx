@@ -1,20 +1,19 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildCard} from '../../support/cardBuilders';
 import {
-  getLastBody,
   isCardEditorOpen,
   openCard,
   startNewCard,
 } from '../../support/cardFixtures';
-import {advanceTime, fillField, pressButton} from '../../support/renderApp';
+import {getLastBody} from '../../support/fakeServer';
+import {
+  advanceTime,
+  fillField,
+  pickDateTime,
+  pressButton,
+} from '../../support/steps';
 
 const UPDATE_ROUTE = 'PUT /cards/card-1';
-
-async function pickDate(label: string, date: string) {
-  await pressButton(new RegExp(`^${label},`));
-  fillField('Date picker', date);
-  await advanceTime();
-}
 
 async function addLevel(name: string) {
   await pressButton('Add access level');
@@ -28,8 +27,8 @@ describe('a new card', () => {
     fillField('Card number', '00345678901234567890');
     fillField('PIN (optional)', '0123');
     fireEvent.press(screen.getByRole('radio', {name: 'Suspended'}));
-    await pickDate('Valid from', '2027-02-01');
-    await pickDate('Expires', '2027-02-01');
+    await pickDateTime('Valid from', '2027-02-01');
+    await pickDateTime('Expires', '2027-02-01');
     await addLevel('Engineering');
 
     await pressButton('Save card');
@@ -66,8 +65,8 @@ describe('a new card', () => {
 
   it('drops the date order error when the start date is cleared', async () => {
     await startNewCard();
-    await pickDate('Expires', '2027-02-01');
-    await pickDate('Valid from', '2027-02-02');
+    await pickDateTime('Expires', '2027-02-01');
+    await pickDateTime('Valid from', '2027-02-02');
     expect(screen.getByText(/^Expiry must be on or after/)).toBeOnTheScreen();
 
     await pressButton('Clear Valid from');
@@ -106,7 +105,7 @@ describe('a new card', () => {
   it('passes its levels and dates, but no personal field, to the next card', async () => {
     const {server} = await startNewCard();
     fillField('PIN (optional)', '0123');
-    await pickDate('Expires', '2027-12-31');
+    await pickDateTime('Expires', '2027-12-31');
     await addLevel('All staff');
     await pressButton('Take photo');
     await pressButton('Use photo');

@@ -2,14 +2,13 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildCard, buildCardPage} from '../../support/cardBuilders';
 import {openCardList, serveCards} from '../../support/cardFixtures';
 import {createFakeServer, type FakeServer} from '../../support/fakeServer';
+import {renderSignedInApp, startApp} from '../../support/renderApp';
 import {
   advanceTime,
   fillField,
   openArea,
   pressButton,
-  renderSignedInApp,
-  startApp,
-} from '../../support/renderApp';
+} from '../../support/steps';
 
 const SEARCH_LABEL = 'Search name or card number';
 const MEI = buildCard();

@@ -12,7 +12,7 @@ import {
   fillField,
   pressButton,
   submitSignIn,
-} from '../../support/renderApp';
+} from '../../support/steps';
 
 const UPLOAD_ROUTE = 'PUT /cards/new-card/photo';
 

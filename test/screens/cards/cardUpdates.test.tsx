@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import type {Card} from '../../../src/api/cards';
 import {buildCard} from '../../support/cardBuilders';
-import {getLastBody, openCard, serveCards} from '../../support/cardFixtures';
-import type {FakeServer} from '../../support/fakeServer';
-import {advanceTime, fillField, pressButton} from '../../support/renderApp';
+import {openCard, serveCards} from '../../support/cardFixtures';
+import {getLastBody, type FakeServer} from '../../support/fakeServer';
+import {advanceTime, fillField, pressButton} from '../../support/steps';
 
 const UPDATE_ROUTE = 'PUT /cards/card-1';
 

@@ -1,15 +1,19 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {Permission} from '../../../src/api/types';
 import {matchesCardFilter} from '../../../src/domain/card';
 import {ALL_PERMISSIONS} from '../../support/builders';
 import {buildCard, buildCardPage} from '../../support/cardBuilders';
-import {openLevelList, pressToggle} from '../../support/levelFixtures';
+import {openLevelList} from '../../support/levelFixtures';
 import {
   advanceTime,
+  confirmAction,
+  deliverMessages,
+  disconnectServer,
   fillField,
   pressButton,
+  pressToggle,
   submitSignIn,
-} from '../../support/renderApp';
+} from '../../support/steps';
 
 const ASSIGNMENT_ROUTE = 'POST /access-levels/level-1/assignments';
 const CARDS = [
@@ -48,11 +52,6 @@ async function searchCards(text: string) {
   fillField('Search name or card number', text);
   await advanceTime();
   await advanceTime();
-}
-
-async function confirmAction(label: string) {
-  await pressButton(label);
-  await pressButton(label);
 }
 
 describe('level assignment', () => {
@@ -126,10 +125,7 @@ describe('level assignment', () => {
     const {server} = await openAssignment();
     await pressButton('Select the listed cards');
 
-    act(() =>
-      server.emitMessages({kind: 'card', id: 'sam', change: 'deleted'}),
-    );
-    await advanceTime();
+    await deliverMessages(server, {kind: 'card', id: 'sam', change: 'deleted'});
 
     expect(
       screen.getByRole('button', {name: 'Assign to 1 card'}),
@@ -168,8 +164,7 @@ describe('level assignment', () => {
     const {server} = await openAssignment();
     await pressToggle('checkbox', /Sam Marino/);
 
-    act(() => server.setIsReachable(false));
-    await advanceTime();
+    await disconnectServer(server);
 
     expect(
       screen.getByRole('button', {name: 'Assign to 1 card'}),

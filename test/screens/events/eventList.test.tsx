@@ -1,27 +1,18 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
-import * as groupedListModule from '../../src/components/common/GroupedList';
-import * as eventPresentation from '../../src/components/events/eventPresentation';
-import {buildPage} from '../support/builders';
+import * as groupedListModule from '../../../src/components/common/GroupedList';
+import * as eventPresentation from '../../../src/components/events/eventPresentation';
 import {
   changeServer,
-  delayResponses,
   listRowTexts,
   openEvents,
   ROW_HEIGHT,
   scrollEventList,
-} from '../support/eventScreens';
-import {advanceTime, fillField, pressButton} from '../support/renderApp';
-
-const SOURCE_NAME = /^(Door \d+|Front lobby|Loading dock)/;
+  SOURCE_NAME,
+} from '../../support/eventFixtures';
+import {advanceTime, pressButton} from '../../support/steps';
 
 afterEach(() => jest.restoreAllMocks());
-
-async function pickDateTime(label: string, value: string) {
-  await pressButton(new RegExp(`^${label},`));
-  fillField('Date picker', value);
-  await advanceTime();
-}
 
 describe('Events list', () => {
   it("groups events by the site's day, newest first", async () => {
@@ -252,167 +243,5 @@ describe('Events list under load', () => {
     expect(
       renderedSources.filter(source => mountedSources.includes(source)),
     ).toEqual([]);
-  });
-});
-
-describe('Event filters', () => {
-  it('applies the alarm filter to the list and to arrivals', async () => {
-    const {eventLog} = await openEvents({
-      seedEvents(log) {
-        log.addAlarm({message: 'Door 1'});
-        log.addEvent({message: 'Door 2'});
-      },
-    });
-
-    await pressButton('Alarms 1');
-    await changeServer(() => {
-      eventLog.addEvent({message: 'Door 3'});
-      eventLog.addAlarm({message: 'Door 4'});
-    });
-
-    expect(listRowTexts(SOURCE_NAME)).toEqual([
-      'Door 4 · Critical',
-      'Door 1 · Critical',
-    ]);
-  });
-
-  it('finds matches that are older than the cached events', async () => {
-    await openEvents({
-      seedEvents(eventLog) {
-        eventLog.addAlarm({time: '2027-01-01T08:00:00.000Z'});
-        eventLog.addEvents(500);
-      },
-    });
-
-    await pressButton('Alarms 1');
-    await advanceTime();
-
-    expect(listRowTexts(SOURCE_NAME)).toEqual(['Front lobby · Critical']);
-  });
-
-  it('does not undo an acknowledgement with a slow response', async () => {
-    const {server, eventLog} = await openEvents({
-      seedEvents(log) {
-        log.addAlarm({time: '2027-01-01T08:00:00.000Z'});
-        log.addEvents(500);
-      },
-    });
-    const sendResponses = delayResponses(
-      server,
-      'GET /events',
-      eventLog.getPage,
-    );
-    await pressButton('Alarms 1');
-
-    await changeServer(() => {
-      eventLog.acknowledgeAlarm('1', 'Night desk');
-      eventLog.addAlarm({message: 'Loading dock'});
-    });
-    await sendResponses();
-
-    expect(listRowTexts(SOURCE_NAME)).toEqual(['Loading dock · Critical']);
-  });
-
-  it('filters by several types', async () => {
-    await openEvents({
-      seedEvents(eventLog) {
-        eventLog.addEvent({message: 'Door 1', type: 'DoorLocked'});
-        eventLog.addEvent({message: 'Door 2', type: 'DoorClosed'});
-        eventLog.addEvent({message: 'Door 3', type: 'DoorUnlocked'});
-      },
-    });
-
-    await pressButton('Type');
-    fireEvent.press(screen.getByLabelText('Door locked'));
-    fireEvent.press(screen.getByLabelText('Door unlocked'));
-    await pressButton('Done');
-
-    expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 3', 'Door 1']);
-    expect(screen.getByText('2 types')).toBeOnTheScreen();
-  });
-
-  it('filters by a source that is found by name', async () => {
-    await openEvents({
-      seedEvents(eventLog, server) {
-        server.respond(
-          'GET /event-sources',
-          buildPage([{id: 'd2', type: 'door', name: 'Cafétéria'}]),
-        );
-        eventLog.addEvent({message: 'Door 1', sourceId: 'd1'});
-        eventLog.addEvent({message: 'Door 2', sourceId: 'd2'});
-      },
-    });
-
-    await pressButton('Source');
-    fillField('Search sources', 'cafet');
-    fireEvent.press(screen.getByRole('radio', {name: 'Cafétéria'}));
-    await advanceTime();
-
-    expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 2']);
-  });
-
-  describe('by time', () => {
-    async function openTimeFilter() {
-      await openEvents({
-        seedEvents(eventLog) {
-          eventLog.addEvent({
-            message: 'Door 1',
-            time: '2027-01-10T17:00:59.000Z',
-          });
-          eventLog.addEvent({
-            message: 'Door 2',
-            time: '2027-01-10T17:01:00.000Z',
-          });
-          eventLog.addEvent({
-            message: 'Door 3',
-            time: '2027-01-11T08:00:00.000Z',
-          });
-          eventLog.addEvent({message: 'Door 4'});
-        },
-      });
-      await pressButton('Time');
-    }
-
-    it.each([
-      ['Last hour', ['Door 4']],
-      ['Today', ['Door 4', 'Door 3']],
-      ['Yesterday', ['Door 2', 'Door 1']],
-    ])('applies the preset "%s"', async (preset, expectedRows) => {
-      await openTimeFilter();
-
-      await pressButton(preset);
-
-      expect(listRowTexts(SOURCE_NAME)).toEqual(expectedRows);
-    });
-
-    it('includes the last minute of a custom range', async () => {
-      await openTimeFilter();
-
-      await pickDateTime('End date', '2027-01-10');
-      await pickDateTime('End time', '17:00');
-      await pressButton('Apply range');
-
-      expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 1']);
-      expect(screen.getByText('Until 10 Jan 2027, 17:00')).toBeOnTheScreen();
-    });
-
-    it('refuses a range that ends before it starts', async () => {
-      await openTimeFilter();
-
-      await pickDateTime('Start date', '2027-01-10');
-      await pickDateTime('End date', '2027-01-09');
-
-      expect(screen.getByText('The end is before the start')).toBeOnTheScreen();
-      expect(screen.getByRole('button', {name: 'Apply range'})).toBeDisabled();
-    });
-  });
-
-  it('clears the filters from the empty state', async () => {
-    await openEvents({seedEvents: eventLog => eventLog.addEvents(1)});
-    await pressButton('Alarms');
-
-    await pressButton('Clear filters');
-
-    expect(screen.getByText('Door 1')).toBeOnTheScreen();
   });
 });

@@ -1,13 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import type {Schemas} from '../../src/api/types';
-import {ALL_PERMISSIONS, buildPage} from '../support/builders';
-import {buildAlarm} from '../support/eventBuilders';
-import {
-  advanceTime,
-  openArea,
-  pressButton,
-  renderSignedInApp,
-} from '../support/renderApp';
+import type {Schemas} from '../../../src/api/types';
+import {ALL_PERMISSIONS, buildPage} from '../../support/builders';
+import {buildAlarm} from '../../support/eventBuilders';
+import {renderSignedInApp} from '../../support/renderApp';
+import {advanceTime, openArea, pressButton} from '../../support/steps';
 import {
   acceptPlayback,
   createVideoServer,
@@ -15,7 +11,7 @@ import {
   PLAYBACK_LIFETIME_MS,
   PLAYBACK_ROUTE,
   reportFromPage,
-} from '../support/video';
+} from '../../support/videoFixtures';
 
 function createServerWithAlarm() {
   const alarm = buildAlarm({

@@ -1,16 +1,14 @@
 import {screen} from '@testing-library/react-native';
-import {buildServerProfile} from '../support/builders';
+import {buildServerProfile} from '../../support/builders';
+import {buildDoorMessage} from '../../support/equipmentBuilders';
+import {createEquipmentServer} from '../../support/equipmentFixtures';
+import {renderSignedInApp, type TestApp} from '../../support/renderApp';
 import {
-  buildDoorMessage,
-  createEquipmentServer,
   deliverMessages,
-} from '../support/equipment';
-import {
   openArea,
   pressButton,
-  renderSignedInApp,
-  type TestApp,
-} from '../support/renderApp';
+  signOut,
+} from '../../support/steps';
 
 async function addFavorite() {
   const app = await renderSignedInApp({server: createEquipmentServer()});
@@ -19,12 +17,6 @@ async function addFavorite() {
   await pressButton('Add to favorites');
   await openArea('Home');
   return app;
-}
-
-async function signOut() {
-  await openArea('Settings');
-  await pressButton('Sign out');
-  await pressButton('Sign out');
 }
 
 function signInAgain(

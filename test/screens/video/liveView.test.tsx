@@ -1,12 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {setAppState} from '../support/appState';
+import {setAppState} from '../../support/appState';
+import {renderSignedInApp} from '../../support/renderApp';
 import {
   advanceTime,
   fillField,
   openArea,
   pressButton,
-  renderSignedInApp,
-} from '../support/renderApp';
+} from '../../support/steps';
 import {
   acceptPlayback,
   createVideoServer,
@@ -17,7 +17,7 @@ import {
   PLAYBACK_ROUTE,
   queryPicture,
   reportFromPage,
-} from '../support/video';
+} from '../../support/videoFixtures';
 
 const LOBBY_CAMERA = {
   id: 'lobby-camera',

@@ -6,7 +6,8 @@ import {
   type FakeRequest,
   type FakeServer,
 } from './fakeServer';
-import {advanceTime, openArea, renderSignedInApp} from './renderApp';
+import {renderSignedInApp} from './renderApp';
+import {advanceTime, openArea} from './steps';
 
 export const ROW_HEIGHT = 62;
 
@@ -54,7 +55,7 @@ export async function changeServerWhileOffline(
   await advanceTime();
 }
 
-/** Answers `route` with the server's state at the time of the request, but only when the returned function is called. */
+/** Responds to `route` with the server's state at the time of the request, but only when the returned function is called. */
 export function delayResponses(
   server: FakeServer,
   route: string,
@@ -96,3 +97,5 @@ export async function scrollEventList(offset: number): Promise<void> {
   });
   await advanceTime();
 }
+
+export const SOURCE_NAME = /^(Door \d+|Front lobby|Loading dock)/;

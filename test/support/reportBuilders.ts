@@ -1,0 +1,24 @@
+import type {ReportJob} from '../../src/api/reports';
+
+export function buildReportJob(overrides: Partial<ReportJob> = {}): ReportJob {
+  return {
+    id: 'job-1',
+    type: 'cardList',
+    from: '2026-12-01',
+    to: '2026-12-31',
+    format: 'xlsx',
+    recipients: ['ops@example.com', 'hr@example.com'],
+    status: 'sent',
+    refusedRecipients: [],
+    requesterName: 'Dana Whitfield',
+    rowCount: 1200,
+    file: {
+      name: 'card-list.xlsx',
+      contentType: 'application/zip',
+      byteCount: 1_250_000,
+      expiresAt: '2027-01-17T09:00:00Z',
+    },
+    createdAt: '2027-01-10T09:00:00Z',
+    ...overrides,
+  };
+}
