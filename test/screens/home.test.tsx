@@ -4,6 +4,7 @@ import {acceptSignIn, renderSignedInApp, startApp} from '../support/renderApp';
 import {
   advanceTime,
   deliverMessages,
+  pressButton,
   signOut,
   submitSignIn,
 } from '../support/steps';
@@ -37,6 +38,18 @@ describe('Home tiles', () => {
     await advanceTime(1500);
 
     expect(screen.getByText('1,285 active')).toBeOnTheScreen();
+  });
+
+  it('offers a retry when the figures fail to load', async () => {
+    const server = createFakeServer();
+    server.refuse('GET /dashboard-counts', 'NOT_FOUND');
+    await renderSignedInApp({server, session: {permissions: ['cards.view']}});
+    server.respond('GET /dashboard-counts', {cards: {activeCount: 12}});
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('12 active')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('shows only the permitted tasks', async () => {

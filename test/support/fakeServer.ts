@@ -27,9 +27,11 @@ export class FakeProblem {
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
-/** An in-memory transport. A route without a responder returns NOT_FOUND. */
+/** An in-memory transport. The dashboard counts start empty, and any other route without a responder returns NOT_FOUND. */
 export function createFakeServer() {
-  const responders = new Map<string, Responder>();
+  const responders = new Map<string, Responder>([
+    ['GET /dashboard-counts', () => ({})],
+  ]);
   const requests: FakeRequest[] = [];
   const socketAttemptTimes: number[] = [];
   let socket: SocketHandlers | undefined;

@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {colors} from '../../theme';
 import * as glyphs from './glyphs';
 
@@ -26,9 +25,6 @@ export function Icon({
       color={color}
       fill={isFilled ? color : 'none'}
       strokeWidth={1.8}
-      style={styles.icon}
     />
   );
 }
-
-const styles = StyleSheet.create({icon: {flexShrink: 0}});

@@ -19,6 +19,7 @@ export function CameraList({search, onChangeSearch}: Props) {
         {cameras.data ? (
           <EmptyState
             icon="video"
+            tone="neutral"
             {...t('video.noCameras', {returnObjects: true})}
           />
         ) : (

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Section} from '../../components/common';
+import {ErrorBanner, Section} from '../../components/common';
 import {FavoriteDoors, FlaggedDoors} from '../../components/doors';
 import {AlarmSummary, RecentEvents} from '../../components/events';
 import {HomeHeader, TaskGrid} from '../../components/home';
@@ -13,6 +13,7 @@ import {LockdownButton} from '../../components/lockdown';
 import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
 import {useDashboardCounts} from '../../queries/dashboard';
+import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
 
@@ -28,7 +29,8 @@ export function HomeArea() {
 
 function HomeScreen() {
   const {t} = useTranslation();
-  const {refetch} = useDashboardCounts();
+  const {error, refetch} = useDashboardCounts();
+  const isOnline = useIsOnline();
   const isWide = useIsWideLayout();
   const isTablet = useIsTablet();
   const canViewDoors = useIsPermitted('doors.view');
@@ -38,6 +40,7 @@ function HomeScreen() {
       <HomeHeader />
       <OfflineBanner />
       <ScrollContent onRefresh={refetch}>
+        {isOnline && error && <ErrorBanner error={error} onRetry={refetch} />}
         <AlarmSummary />
         <View style={isWide ? styles.columns : styles.column}>
           <View style={[styles.column, isWide && styles.taskColumn]}>

@@ -1,0 +1,26 @@
+import {areas} from '../../src/i18n/locales/en/areas';
+import {listAccessibilityViolations} from './support/accessibility';
+import {expect, test} from './support/fixtures';
+
+const AREA_NAMES = Object.keys(areas) as (keyof typeof areas)[];
+
+test.use({seed: 'full'});
+
+test('has no serious accessibility violation on the first screen of any area', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  await app.signIn();
+
+  const violations: string[] = [];
+  for (const areaName of AREA_NAMES) {
+    await app.openArea(areaName);
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    for (const violation of await listAccessibilityViolations(page)) {
+      violations.push(`${areaName}: ${violation}`);
+    }
+  }
+
+  expect(violations).toEqual([]);
+});
