@@ -9,8 +9,11 @@ test.use({seed: 'full'});
 test('has no serious accessibility violation on the first screen of any area', async ({
   app,
   page,
+  simulator,
 }) => {
   test.slow();
+  // An event that is fading in has too little contrast for axe.
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
   await app.signIn();
 
   const violations: string[] = [];

@@ -90,6 +90,7 @@ test('doors', async ({app, page, api, simulator, context}) => {
 });
 
 test('several doors and lockdown', async ({app, page, simulator}) => {
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
   await reportDoorFaults(simulator);
   await app.signIn();
   await app.openArea('Doors');

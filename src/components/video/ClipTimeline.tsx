@@ -7,6 +7,7 @@ import {
   EVENT_POSITION_SECONDS,
   getClipTime,
 } from '../../domain/video';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, radii, sizes} from '../../theme';
 import {AppText, Panel} from '../common';
@@ -32,6 +33,7 @@ export function ClipTimeline({
 }: Props) {
   const {t} = useTranslation();
   const {formatTimeWithSeconds} = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   const trackLayout = useRef({pageX: 0, width: 1});
   const [draggedSeconds, setDraggedSeconds] = useState<number>();
   const displayedSeconds = clampClipPosition(draggedSeconds ?? positionSeconds);
@@ -106,7 +108,8 @@ export function ClipTimeline({
         </View>
       </View>
       <View aria-hidden style={styles.labels}>
-        <TimeLabel text={formatPosition(0)} />
+        {/* On a narrow phone the start time would touch the event's label. */}
+        <TimeLabel text={isNarrow ? '' : formatPosition(0)} />
         <AppText
           variant="caption"
           isCentered
