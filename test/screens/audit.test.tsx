@@ -89,6 +89,22 @@ describe('the audit trail', () => {
     expect(screen.getByText('Card changed')).toBeOnTheScreen();
   });
 
+  it('loads the next page at the end of the list', async () => {
+    const {server} = await openAuditTrail();
+    server.respond('GET /audit-entries', ({params}) =>
+      params.cursor
+        ? buildPage([buildAuditEntry({id: '2', action: 'deleteCard'})])
+        : buildPage([buildAuditEntry()], 'page-2'),
+    );
+    await openArea('Home');
+    await openArea('Audit');
+
+    fireEvent(screen.getByText('Card changed'), 'endReached');
+    await advanceTime();
+
+    expect(screen.getByText('Card deleted')).toBeOnTheScreen();
+  });
+
   it('loads again after an error', async () => {
     const server = createAuditServer();
     server.refuse('GET /audit-entries', 'INTERNAL_ERROR');
