@@ -50,7 +50,7 @@ export async function startServer(
   let equipment: EquipmentSupervisor | undefined;
 
   /** Stops what has started, in reverse order. */
-  async function stop() {
+  async function stopServer() {
     for (const cleanupStep of cleanupSteps.splice(0).reverse()) {
       await cleanupStep().catch((error: unknown) =>
         logger.error({err: error}, 'Shutdown step failed'),
@@ -127,9 +127,9 @@ export async function startServer(
       await closeHttpServer(httpServer);
     });
 
-    return {port, context, stop};
+    return {port, context, stop: stopServer};
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 }

@@ -1,4 +1,3 @@
-import type {Locale} from 'date-fns';
 import {format} from 'date-fns/format';
 import {enGB} from 'date-fns/locale/en-GB';
 import {enUS} from 'date-fns/locale/en-US';
@@ -12,6 +11,7 @@ import type {Language} from './languages';
 
 const MINUTE_MS = 60_000;
 
+type Locale = typeof enGB;
 type Instant = Date | string | number;
 
 type FormatterOptions = {

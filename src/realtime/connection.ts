@@ -94,7 +94,7 @@ export function createConnection({
   }
 
   /** Returns a function that stops the connection. */
-  function start(): () => void {
+  function startConnection(): () => void {
     openSocket();
     const unsubscribeFromNetwork = connectivity.subscribe(hasNetwork =>
       hasNetwork ? retryNow() : scheduleRetry(),
@@ -114,10 +114,10 @@ export function createConnection({
     };
   }
 
-  function subscribe(listener: ConnectionListener): () => void {
+  function addListener(listener: ConnectionListener): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
-  return {statusStore, start, subscribe};
+  return {statusStore, start: startConnection, subscribe: addListener};
 }

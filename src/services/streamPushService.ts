@@ -60,7 +60,7 @@ export function createStreamPushService(
   let enabledPriorities: number[] = [];
   let burst: Burst | null = null;
 
-  function register(newRegistration: PushRegistration) {
+  function registerAccount(newRegistration: PushRegistration) {
     registration = newRegistration;
     const channels = IMPORTANCE_BY_PRIORITY.map((_, priority) =>
       createChannel(newRegistration, priority),
@@ -86,7 +86,7 @@ export function createStreamPushService(
     };
   }
 
-  function receive(alerts: PushAlert[]) {
+  function receiveAlerts(alerts: PushAlert[]) {
     const previousBurst = burst;
     const now = Date.now();
     burst = alerts
@@ -126,5 +126,9 @@ export function createStreamPushService(
     enabledPriorities = priorities;
   }
 
-  return {register, setEnabledPriorities, receive};
+  return {
+    register: registerAccount,
+    setEnabledPriorities,
+    receive: receiveAlerts,
+  };
 }

@@ -26,7 +26,7 @@ export async function acquireInstanceLock(
   let isHeld = false;
   let heartbeatTimer: NodeJS.Timeout | undefined;
 
-  function release() {
+  function releaseLock() {
     isHeld = false;
     clearTimeout(heartbeatTimer);
     return client.end();
@@ -60,16 +60,16 @@ export async function acquireInstanceLock(
       ),
     ).isAcquired;
   } catch (error) {
-    await release();
+    await releaseLock();
     throw createConnectionError(databaseUrl, error);
   }
   if (!isHeld) {
-    await release();
+    await releaseLock();
     throw new StartupError(
       'Another Lintel server is already running on this database.',
     );
   }
 
   scheduleHeartbeat();
-  return {release};
+  return {release: releaseLock};
 }

@@ -29,11 +29,11 @@ export function createDoorCommands(
 
   async function executeCommand(
     wiring: Wiring,
-    transmit: () => Promise<unknown>,
+    transmitCommand: () => Promise<unknown>,
     expected: {mode?: AccessPointMode; isRelayActive: boolean},
   ): Promise<AccessPointStatus> {
     let status = await runCommandTask(async () => {
-      await transmit();
+      await transmitCommand();
       return readStatus(wiring);
     });
 
@@ -75,7 +75,7 @@ export function createDoorCommands(
     },
 
     pulseRelay(wiring: Wiring, deadline: Date) {
-      async function transmit() {
+      async function transmitCommand() {
         const request = createOpenDoorRequest(wiring.relayNumber);
         if (!(await sendRequest(request, deadline))) {
           throw new EquipmentError(
@@ -84,7 +84,7 @@ export function createDoorCommands(
           );
         }
       }
-      return executeCommand(wiring, transmit, {isRelayActive: true});
+      return executeCommand(wiring, transmitCommand, {isRelayActive: true});
     },
   };
 }

@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {buildDoor, buildDoorMessage} from '../support/equipmentBuilders';
-import {createEquipmentServer} from '../support/equipmentFixtures';
-import {renderSignedInApp} from '../support/renderApp';
+import {buildDoor, buildDoorMessage} from '../../support/equipmentBuilders';
+import {createEquipmentServer} from '../../support/equipmentFixtures';
+import {renderSignedInApp} from '../../support/renderApp';
 import {
   deliverMessages,
   fillField,
   openArea,
   pressButton,
-} from '../support/steps';
+} from '../../support/steps';
 
 describe('overridden doors on Home', () => {
   it('appear when a door leaves its schedule', async () => {
