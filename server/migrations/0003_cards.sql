@@ -20,14 +20,21 @@ CREATE TABLE cards (
   CONSTRAINT cards_number_unique UNIQUE (number_value),
   CHECK (expires_on >= valid_from)
 );
-CREATE UNIQUE INDEX cards_name_index ON cards (search_name, id);
+CREATE UNIQUE INDEX cards_name_index ON cards (search_name, id) INCLUDE (state, expires_on);
 CREATE INDEX cards_name_trigram_index ON cards USING gin (search_name gin_trgm_ops);
+-- Serves a search word of one or two letters, which has no trigram.
+CREATE FUNCTION list_short_ngrams(name text) RETURNS text[] LANGUAGE sql IMMUTABLE
+  RETURN string_to_array(name, NULL)
+    || ARRAY(SELECT substr(name, position, 2) FROM generate_series(1, length(name) - 1) AS position);
+CREATE INDEX cards_name_ngram_index ON cards USING gin (list_short_ngrams(search_name));
 -- Lets a search for digits, which is too short for trigrams, skip the names that have none.
 CREATE INDEX cards_name_with_digit_index ON cards (id) WHERE search_name ~ '[0-9]';
 CREATE INDEX cards_number_index ON cards (number);
 CREATE INDEX cards_trimmed_number_index ON cards (ltrim(number, '0'));
 CREATE INDEX cards_state_index ON cards (state, search_name, id) INCLUDE (expires_on);
-CREATE INDEX cards_expiry_index ON cards (expires_on);
+-- Treats the stored state 'expired' as an expiry in the past, so one range holds every expired card.
+CREATE INDEX cards_expiry_index
+  ON cards ((CASE state WHEN 'expired' THEN '-infinity' ELSE expires_on END)) INCLUDE (state, expires_on);
 
 -- The number of a lost card stays reserved, or its finder would get the next holder's access.
 CREATE TABLE replaced_card_numbers (

@@ -18,6 +18,10 @@ type CardSortKey = [searchName: string, id: string];
 
 type NumberOwner = {cardId: string; isReplaced: boolean};
 
+/** The expression of cards_expiry_index. */
+const EFFECTIVE_EXPIRY =
+  "CASE state WHEN 'expired' THEN '-infinity' ELSE expires_on END";
+
 /**
  * Returns SQL that is true while a matching task has yet to send a matching item. The tasks
  * of a removed controller stay queued in case it returns, but no card waits for them.
@@ -106,7 +110,10 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   const conditions = filter.searchWords.map(word => {
     const nameCondition = `search_name LIKE ${bindValue(`%${word}%`)}`;
     if (!/^\d+$/.test(word)) {
-      return nameCondition;
+      // The second condition repeats the first in the form that cards_name_ngram_index serves.
+      return [...word].length <= 2
+        ? `${nameCondition} AND list_short_ngrams(search_name) @> ARRAY[${bindValue(word)}]`
+        : nameCondition;
     }
     const prefix = bindValue(`${word}%`);
     return `(${nameCondition} AND search_name ~ '[0-9]'
@@ -114,12 +121,11 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
       OR number_value = ${bindValue(word)})`;
   });
   if (filter.state) {
-    const state = bindValue(filter.state);
     const siteDate = bindValue(filter.siteDate);
     conditions.push(
       filter.state === 'expired'
-        ? `(state = ${state} OR expires_on < ${siteDate})`
-        : `state = ${state} AND (expires_on IS NULL OR expires_on >= ${siteDate})`,
+        ? `${EFFECTIVE_EXPIRY} < ${siteDate}`
+        : `state = ${bindValue(filter.state)} AND (expires_on IS NULL OR expires_on >= ${siteDate})`,
     );
   }
   if (afterSortKey) {

@@ -24,8 +24,9 @@ export function createPool(
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     max: maxConnectionCount,
-    // Compilation adds up to a second to a millisecond query whose cost the planner overestimates.
-    options: '-c jit=off',
+    // For a millisecond query whose cost the planner overestimates, compilation adds up to
+    // a second and starting parallel workers several milliseconds.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     types,
   });
   // Without these listeners a dropped connection is an uncaught exception.

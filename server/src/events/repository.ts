@@ -43,17 +43,19 @@ export async function findEvents(
   }
 
   const limit = bindValue(query.limit + 1);
-  const selectNewest = (...extraConditions: string[]) =>
-    `(SELECT * FROM events WHERE ${[...conditions, ...extraConditions].join(' AND ')} ${NEWEST_FIRST} LIMIT ${limit})`;
+  const selectNewestKeys = (...extraConditions: string[]) =>
+    `(SELECT time, id FROM events WHERE ${[...conditions, ...extraConditions].join(' AND ')} ${NEWEST_FIRST} LIMIT ${limit})`;
   // `type = ANY (...)` cannot read events_type_index in time order, so each type is read alone and merged.
   const selections = query.type
     ? [...new Set(query.type)].map(type =>
-        selectNewest(`type = ${bindValue(type)}`),
+        selectNewestKeys(`type = ${bindValue(type)}`),
       )
-    : [selectNewest()];
+    : [selectNewestKeys()];
 
   const {rows} = await database.query<EventRow>(
-    `SELECT ${EVENT_COLUMNS} FROM (${selections.join(' UNION ALL ')}) AS events ${NEWEST_FIRST} LIMIT ${limit}`,
+    `SELECT ${EVENT_COLUMNS} FROM events
+     WHERE id = ANY (ARRAY(SELECT id FROM (${selections.join(' UNION ALL ')}) AS keys ${NEWEST_FIRST} LIMIT ${limit}))
+     ${NEWEST_FIRST}`,
     values,
   );
   return rows.map(convertRowToEvent);
