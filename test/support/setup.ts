@@ -22,3 +22,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 beforeEach(() => {
   jest.useFakeTimers({now: new Date('2027-01-11T09:41:00Z')});
 });
+
+// react-native-modal causes this warning, with a long stack trace, in every file that opens a sheet.
+const printWarning = console.warn;
+console.warn = (...parameters) => {
+  if (
+    !String(parameters[0]).startsWith('InteractionManager has been deprecated')
+  ) {
+    printWarning(...parameters);
+  }
+};
