@@ -107,13 +107,14 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   const values: string[] = [];
   const bindValue = (value: string) => `$${values.push(value)}`;
 
+  const hasTrigram = filter.searchWords.some(word => [...word].length >= 3);
   const conditions = filter.searchWords.map(word => {
     const nameCondition = `search_name LIKE ${bindValue(`%${word}%`)}`;
     if (!/^\d+$/.test(word)) {
-      // The second condition repeats the first in the form that cards_name_ngram_index serves.
-      return [...word].length <= 2
-        ? `${nameCondition} AND list_short_ngrams(search_name) @> ARRAY[${bindValue(word)}]`
-        : nameCondition;
+      // Repeats the condition in the form that cards_name_ngram_index serves.
+      return hasTrigram
+        ? nameCondition
+        : `${nameCondition} AND list_short_ngrams(search_name) @> ARRAY[${bindValue(word)}]`;
     }
     const prefix = bindValue(`${word}%`);
     return `(${nameCondition} AND search_name ~ '[0-9]'

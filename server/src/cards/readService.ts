@@ -4,7 +4,7 @@ import {convertToSiteTime} from '../access/schedule.js';
 import {countLevelCards} from '../accessLevels/repository.js';
 import type {BaseContext} from '../context.js';
 import type {Queryable} from '../db/pool.js';
-import {createKeysetPage, decodeCursor, type Page} from '../http/pagination.js';
+import {createKeysetPage, decodeCursor} from '../http/pagination.js';
 import {createNotFoundProblem} from '../http/problem.js';
 import {createTextSchema} from '../http/schemas.js';
 import {
@@ -34,12 +34,10 @@ export async function listCards(
   const searchWords = splitSearchWords(search);
   const filter = {searchWords, state, accessLevelId, siteDate};
 
-  const cards = await searchCards(
-    context.database,
-    filter,
-    afterSortKey,
-    limit + 1,
-  );
+  const [cards, total] = await Promise.all([
+    searchCards(context.database, filter, afterSortKey, limit + 1),
+    afterSortKey ? null : getTotal(context.database, filter),
+  ]);
   const page = createKeysetPage(cards, limit, card => [
     card.searchName,
     card.id,
@@ -47,18 +45,14 @@ export async function listCards(
   return {
     items: page.items.map(card => convertToCard(card, siteDate)),
     nextCursor: page.nextCursor,
-    total: afterSortKey ? null : await getTotal(context.database, filter, page),
+    total,
   };
 }
 
 async function getTotal(
   database: Queryable,
   filter: CardFilter,
-  firstPage: Page<StoredCard>,
 ): Promise<CardPage['total']> {
-  if (firstPage.nextCursor === null) {
-    return {count: firstPage.items.length, isCapped: false};
-  }
   const isSearch = filter.searchWords.length > 0;
   if (filter.accessLevelId && !filter.state && !isSearch) {
     const count = await countLevelCards(database, filter.accessLevelId);

@@ -55,6 +55,8 @@ export async function findPresentedCards(
   cardNumbers: string[],
   accessPointIds: string[],
 ): Promise<PresentedCard[]> {
+  // LIMIT keeps each number an index lookup. A join may scan every card for a large
+  // group, which delays the next group and makes it large too.
   const {rows} = await database.query<PresentedCard>({
     name: 'findPresentedCards',
     text: `SELECT presented.number AS "presentedNumber", cards.id,
@@ -70,8 +72,10 @@ export async function findPresentedCards(
            WHERE card_id = cards.id AND access_point_id = ANY($2) AND NOT schedules.is_removed
          ) AS grants
        FROM unnest($1::text[]) AS presented (number)
-       JOIN card_numbers ON card_numbers.number_value = presented.number::numeric
-       JOIN cards ON cards.id = card_numbers.card_id`,
+       CROSS JOIN LATERAL (
+         SELECT cards.*, is_replaced FROM card_numbers JOIN cards ON cards.id = card_id
+         WHERE card_numbers.number_value = presented.number::numeric LIMIT 1
+       ) AS cards`,
     values: [cardNumbers, accessPointIds],
   });
   return rows;
