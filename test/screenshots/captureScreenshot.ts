@@ -13,7 +13,9 @@ const VARIANTS_BY_PROJECT: Record<string, Variant[]> = {
     {width: 390, height: 844, languageTag: 'en-GB'},
     {width: 834, height: 1194, languageTag: 'en-GB'},
     {width: 844, height: 390, languageTag: 'en-GB'},
+    {width: 320, height: 568, languageTag: 'en-GB'},
     {width: 320, height: 568, languageTag: 'fr-FR'},
+    {width: 390, height: 844, languageTag: 'es-ES'},
   ],
   tablet: [
     {width: 1194, height: 834, languageTag: 'en-GB'},
