@@ -2,18 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useCard, useCardSearch} from '../../queries/cards';
+import {useCard} from '../../queries/cards';
 import {useIsPermitted} from '../../session/sessionScope';
-import {CardList, CardPhoto} from '../cards';
-import {
-  BottomSheet,
-  IconBadge,
-  ListRow,
-  NoResultsState,
-  SearchField,
-} from '../common';
-import {FixedContent} from '../layout';
+import {CardPhoto, CardPickerSheet} from '../cards';
+import {IconBadge, ListRow} from '../common';
 
 type Props = {
   cardId: string | undefined;
@@ -57,50 +49,11 @@ export function CardChoice({
         hasChevron={canViewCards}
         onPress={canViewCards ? () => setIsPickerOpen(true) : undefined}
       />
-      <BottomSheet
+      <CardPickerSheet
         isVisible={isPickerOpen}
-        title={t('accessCheck.chooseCard')}
-        hasOwnList
+        selectedCardId={cardId}
+        onPick={onChange}
         onClose={() => setIsPickerOpen(false)}
-      >
-        <CardPicker
-          selectedCardId={cardId}
-          onPick={pickedCard => {
-            onChange(pickedCard);
-            setIsPickerOpen(false);
-          }}
-        />
-      </BottomSheet>
-    </>
-  );
-}
-
-function CardPicker({
-  selectedCardId,
-  onPick,
-}: {
-  selectedCardId: string | undefined;
-  onPick: (card: Card) => void;
-}) {
-  const {t} = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
-  const cardSearch = useCardSearch({search});
-  return (
-    <>
-      <FixedContent>
-        <SearchField
-          label={t('cards.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </FixedContent>
-      <CardList
-        cardSearch={cardSearch}
-        filterKey={search}
-        selectedCardId={selectedCardId}
-        noResults={<NoResultsState onClear={() => setSearchText('')} />}
-        onPress={onPick}
       />
     </>
   );

@@ -5,9 +5,8 @@ import {
   getAccessPointName,
 } from '../../domain/accessPoint';
 import {useAccessPoints} from '../../queries/accessPoints';
-import {BottomSheet, IconBadge, ListRow, QueryPlaceholder} from '../common';
-import {FixedContent} from '../layout';
-import {AccessPointList} from '../levels';
+import {IconBadge, ListRow} from '../common';
+import {AccessPointPickerSheet} from '../levels';
 
 type Props = {
   doorId: string | undefined;
@@ -31,29 +30,12 @@ export function DoorChoice({doorId, onChange}: Props) {
         hasChevron
         onPress={() => setIsPickerOpen(true)}
       />
-      <BottomSheet
+      <AccessPointPickerSheet
         isVisible={isPickerOpen}
-        title={t('accessCheck.chooseDoor')}
-        hasOwnList
+        selectedId={doorId}
+        onPick={onChange}
         onClose={() => setIsPickerOpen(false)}
-      >
-        {points.data ? (
-          <AccessPointList
-            points={points.data}
-            searchLabel={t('accessCheck.searchDoors')}
-            role="radio"
-            selectedIds={new Set(doorId ? [doorId] : [])}
-            onToggle={([pickedId]) => {
-              onChange(pickedId);
-              setIsPickerOpen(false);
-            }}
-          />
-        ) : (
-          <FixedContent>
-            <QueryPlaceholder query={points} />
-          </FixedContent>
-        )}
-      </BottomSheet>
+      />
     </>
   );
 }

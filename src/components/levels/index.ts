@@ -1,4 +1,4 @@
-export {AccessPointList} from './AccessPointList';
+export {AccessPointPickerSheet} from './AccessPointPickerSheet';
 export {AssignmentEditor} from './AssignmentEditor';
 export {LevelEditor} from './LevelEditor';
 export {LevelEditorSkeleton} from './LevelEditorSkeleton';
