@@ -38,3 +38,7 @@ export type EventType = keyof typeof PRIORITY_BY_EVENT_TYPE;
 export const eventTypeSchema = z
   .enum(Object.keys(PRIORITY_BY_EVENT_TYPE) as EventType[])
   .meta({id: 'EventType'});
+
+export function isAlarmType(type: EventType): boolean {
+  return PRIORITY_BY_EVENT_TYPE[type] >= MIN_ALARM_PRIORITY;
+}

@@ -1,7 +1,12 @@
 import type {DenialReason} from '../access/decideAccess.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {createTimeOrderedFilter} from '../db/timeOrderedPage.js';
-import {MIN_ALARM_PRIORITY} from './eventTypes.js';
+import {
+  eventTypeSchema,
+  isAlarmType,
+  MIN_ALARM_PRIORITY,
+  type EventType,
+} from './eventTypes.js';
 import type {EventQuery, SiteEvent} from './schemas.js';
 
 type EventRow = Omit<SiteEvent, 'time' | 'denialReason' | 'ackAt'> & {
@@ -29,6 +34,10 @@ export async function findEvents(
   database: Queryable,
   query: EventQuery,
 ): Promise<SiteEvent[]> {
+  const types = listMatchingTypes(query);
+  if (types?.length === 0) {
+    return [];
+  }
   const {conditions, values, bindValue, addComparison} =
     createTimeOrderedFilter(query);
   addComparison('source_id', '=', query.sourceId);
@@ -43,14 +52,20 @@ export async function findEvents(
   }
 
   const limit = bindValue(query.limit + 1);
-  const selectNewestKeys = (...extraConditions: string[]) =>
-    `(SELECT time, id FROM events WHERE ${[...conditions, ...extraConditions].join(' AND ')} ${NEWEST_FIRST} LIMIT ${limit})`;
-  // `type = ANY (...)` cannot read events_type_index in time order, so each type is read alone and merged.
-  const selections = query.type
-    ? [...new Set(query.type)].map(type =>
-        selectNewestKeys(`type = ${bindValue(type)}`),
-      )
-    : [selectNewestKeys()];
+  const selectNewestKeys = (typeCondition = 'true') =>
+    `(SELECT time, id FROM events WHERE ${[...conditions, typeCondition].join(' AND ')} ${NEWEST_FIRST} LIMIT ${limit})`;
+  let selections: string[];
+  if (!types) {
+    selections = [selectNewestKeys()];
+  } else if (query.isUnacknowledged || query.cardId) {
+    // The indexes of these filters lack the type, so a scan per type would read the same rows again.
+    selections = [selectNewestKeys(`type = ANY (${bindValue(types)})`)];
+  } else {
+    // `type = ANY (...)` cannot read an index with the type in time order, so each type is read alone and merged.
+    selections = types.map(type =>
+      selectNewestKeys(`type = ${bindValue(type)}`),
+    );
+  }
 
   const {rows} = await database.query<EventRow>(
     `SELECT ${EVENT_COLUMNS} FROM events
@@ -59,6 +74,17 @@ export async function findEvents(
     values,
   );
   return rows.map(convertRowToEvent);
+}
+
+/** Returns undefined when `query` matches every type. `isAlarm` becomes a list of types, which the indexes cover with any other filter. */
+function listMatchingTypes({
+  type,
+  isAlarm,
+}: EventQuery): EventType[] | undefined {
+  const types = type && [...new Set(type)];
+  return isAlarm
+    ? (types ?? eventTypeSchema.options).filter(isAlarmType)
+    : types;
 }
 
 export async function findEvent(

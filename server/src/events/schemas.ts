@@ -70,6 +70,9 @@ export const eventQuerySchema = timeOrderedQuerySchema.safeExtend({
     .describe('`card` matches every event in which a card was presented'),
   sourceId: equipmentIdSchema.optional(),
   cardId: z.uuid().optional(),
+  isAlarm: booleanQuerySchema
+    .optional()
+    .describe('`true` matches only alarms, acknowledged or not'),
   isUnacknowledged: booleanQuerySchema
     .optional()
     .describe('`true` matches only alarms that nobody has acknowledged'),

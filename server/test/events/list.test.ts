@@ -59,7 +59,14 @@ describe('GET /events', () => {
     ['sourceId=d1', ['acknowledgedAlarm', 'grant']],
     ['sourceId=d1&type=DoorForced,PanelTamper', ['acknowledgedAlarm']],
     ['sourceId=unknown', []],
+    ['isAlarm=true', ['panelAlarm', 'acknowledgedAlarm']],
+    ['isAlarm=true&sourceId=d1', ['acknowledgedAlarm']],
+    ['isAlarm=true&type=AccessGranted,DoorForced', ['acknowledgedAlarm']],
+    ['isAlarm=true&type=AccessGranted', []],
+    ['isAlarm=false&sourceId=d1', ['acknowledgedAlarm', 'grant']],
     ['isUnacknowledged=true', ['panelAlarm']],
+    ['isUnacknowledged=true&type=DoorForced,PanelTamper', ['panelAlarm']],
+    ['isUnacknowledged=true&type=DoorForced,AccessGranted', []],
     ['isUnacknowledged=false&sourceId=d1', ['acknowledgedAlarm', 'grant']],
     [
       'from=2026-01-05T10:01:00Z&to=2026-01-05T10:02:00Z',
@@ -70,8 +77,14 @@ describe('GET /events', () => {
     expect(await listFixtureNames(query)).toEqual(expectedNames);
   });
 
-  it('filters by cardId', async () => {
-    expect(await listFixtureNames(`cardId=${cardId}`)).toEqual(['grant']);
+  it.each([
+    ['', ['grant']],
+    ['&type=AccessGranted,AccessDenied', ['grant']],
+    ['&type=AccessDenied', []],
+  ])('filters by cardId%s', async (query, expectedNames) => {
+    expect(await listFixtureNames(`cardId=${cardId}${query}`)).toEqual(
+      expectedNames,
+    );
   });
 
   it.each([
