@@ -69,7 +69,7 @@ export async function enqueueControllerReload(
   await enqueueMembers(transaction, 'bulkLoad', accessLevelIds, [controllerId]);
 }
 
-/** Takes active cards only: any other card is off the controllers, or its removal is already queued. */
+/** Takes active cards only. A card in another state is off the controllers, or its removal is already queued. */
 async function enqueueMembers(
   transaction: Queryable,
   cause: SyncCause,
