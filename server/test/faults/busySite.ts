@@ -5,7 +5,7 @@ import type {Card} from '../../src/cards/schemas.js';
 import {NEW_PASSWORD} from '../cli/support.js';
 import {installSite, spawnServer} from '../production/siteInstallation.js';
 import {createCommand} from '../support/equipment.js';
-import {startDatabaseProxy, startTcpProxy} from '../support/tcpProxy.js';
+import {startTcpProxy} from '../support/tcpProxy.js';
 import {MODE_CODES} from '../support/uhppote/controllerModel.js';
 import {enrollCard} from '../support/uhppote/cardSetup.js';
 import {readEventChanges, startLiveConsole} from './liveConsole.js';
@@ -17,11 +17,10 @@ type BusySite = Awaited<ReturnType<typeof startBusySite>>;
 
 /**
  * Runs the production entry under a workload, with a fake controller and a live console.
- * The console and the database each have a link that the test can cut.
+ * The console has a link that the test can cut. `databaseUrl` defaults to a new empty database.
  */
-export async function startBusySite() {
-  const {controller, environment} = await installSite();
-  const databaseLink = await startDatabaseProxy(environment.DATABASE_URL);
+export async function startBusySite(databaseUrl?: string) {
+  const {controller, environment} = await installSite(databaseUrl);
   let serverPort = 0;
   const getServerEndpoint = () => ({host: '127.0.0.1', port: serverPort});
   const consoleLink = await startTcpProxy(getServerEndpoint);
@@ -31,7 +30,6 @@ export async function startBusySite() {
   const spawnInstance = () =>
     spawnServer({
       ...environment,
-      DATABASE_URL: databaseLink.databaseUrl,
       TLS_CERTIFICATE_PATH: undefined,
       TLS_KEY_PATH: undefined,
       TRUSTED_PROXIES: '127.0.0.1',
@@ -74,7 +72,6 @@ export async function startBusySite() {
     consoleApi,
     consoleLink,
     controller,
-    databaseLink,
     liveConsole,
     server,
     spawnInstance,

@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {PROCESS_TEST_OPTIONS} from '../production/siteInstallation.js';
 import {createCommand} from '../support/equipment.js';
+import {startDatabaseProxy} from '../support/tcpProxy.js';
 import {
   countVaultUnlocks,
   createVaultUnlock,
@@ -8,6 +9,7 @@ import {
   startBusySite,
   VAULT_RELAY_NUMBER,
 } from './busySite.js';
+import {hasServerPrograms, startDatabaseCluster} from './databaseCluster.js';
 
 const LOCK_LOSS_EXIT = {
   exitCode: 1,
@@ -34,22 +36,28 @@ describe('a busy site', PROCESS_TEST_OPTIONS, () => {
     expect(countVaultUnlocks(site)).toBe(unlockCount);
   });
 
-  it('recovers from a restart of PostgreSQL', async () => {
-    const site = await startBusySite();
+  it.skipIf(!hasServerPrograms).each([
+    ['restart', 'fast'],
+    ['crash', 'immediate'],
+  ] as const)('recovers from a %s of PostgreSQL', async (_fault, mode) => {
+    const cluster = await startDatabaseCluster();
+    const site = await startBusySite(cluster.databaseUrl);
 
-    site.databaseLink.setState('refusing');
-    const exit = await site.server.exit;
+    await cluster.stop(mode);
     await site.workload.waitForSwipes();
-    site.databaseLink.setState('open');
+    await cluster.start();
+    const exit = await site.server.exit;
     await site.startServer();
 
     expect(exit).toEqual(LOCK_LOSS_EXIT);
     await expectConsistentState(site);
   });
 
-  it('secures a timed unlock and exits when PostgreSQL goes silent', async () => {
-    const {api, controller, databaseLink, liveConsole, server} =
-      await startBusySite();
+  it('secures a timed unlock before it exits when PostgreSQL goes silent', async () => {
+    const databaseLink = await startDatabaseProxy();
+    const {api, controller, liveConsole, server} = await startBusySite(
+      databaseLink.databaseUrl,
+    );
     const command = createCommand({
       action: 'unlockTimed',
       targetIds: ['vault'],

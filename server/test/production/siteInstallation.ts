@@ -46,12 +46,12 @@ export function spawnServer(environment: NodeJS.ProcessEnv) {
 }
 
 /** Does what an administrator does before the first start, for a site with one fake controller. */
-export async function installSite() {
+export async function installSite(databaseUrl?: string) {
   const controller = await startFakeController();
   const {certificate, environment: tlsEnvironment} = await createCertificate();
   const siteFile = {...createSiteFileInput(controller.connection), uhppote: {}};
   const environment = {
-    DATABASE_URL: await createEmptyDatabase(),
+    DATABASE_URL: databaseUrl ?? (await createEmptyDatabase()),
     PIN_ENCRYPTION_KEY: randomBytes(32).toString('hex'),
     SITE_CONFIG_PATH: writeTemporaryFile(JSON.stringify(siteFile)),
     HOST: '127.0.0.1',

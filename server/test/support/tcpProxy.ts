@@ -80,7 +80,7 @@ export async function startTcpProxy(getTarget: () => Endpoint) {
   };
 }
 
-/** Puts a proxy before `directUrl`, which defaults to a new empty database. PostgreSQL itself is never stopped. */
+/** Puts a proxy before `directUrl`, which defaults to a new empty database. */
 export async function startDatabaseProxy(directUrl?: string) {
   const url = new URL(directUrl ?? (await createEmptyDatabase()));
   const {href, hostname: host, port} = url;
