@@ -8,6 +8,7 @@ import {createCardAuditTarget, createCardSnapshot} from './audit.js';
 import {getLevelNames, requireAvailableNumber} from './checks.js';
 import {announceCardChange} from './messages.js';
 import {encryptPin} from './pinEncryption.js';
+import {findCards} from './readRepository.js';
 import {getCard} from './readService.js';
 import type {Card, NewCard} from './schemas.js';
 import {runCardTransaction} from './transaction.js';
@@ -15,21 +16,25 @@ import {insertCards, type CardFields} from './writeRepository.js';
 
 type IdentifiedCard = NewCard & {id: string};
 
+/** Returns the stored card for a repeated `input.id`, whose first response was lost. */
 export async function createCard(
   actor: Actor,
   context: AppContext,
   input: NewCard,
 ): Promise<Card> {
-  const newCard = {...input, id: randomUUID()};
+  const newCard = {...input, id: input.id ?? randomUUID()};
   const card = await runCardTransaction(context.database, async transaction => {
-    await requireAvailableNumber(transaction, input.number);
-    await storeCards(actor, context, transaction, [newCard], 'createCard');
-    await enqueueCards(
-      transaction,
-      'enrollment',
-      [newCard],
-      input.accessLevelIds,
-    );
+    const [storedCard] = await findCards(transaction, [newCard.id]);
+    if (!storedCard) {
+      await requireAvailableNumber(transaction, input.number);
+      await storeCards(actor, context, transaction, [newCard], 'createCard');
+      await enqueueCards(
+        transaction,
+        'enrollment',
+        [newCard],
+        input.accessLevelIds,
+      );
+    }
     return getCard(context, newCard.id, transaction);
   });
   announceCardChange(context, 'created', [card.id], card.accessLevelIds);
@@ -40,7 +45,7 @@ export async function createCard(
 export async function createCardsInBulk(
   actor: Actor,
   context: AppContext,
-  getNewCards: (transaction: Queryable) => Promise<NewCard[]> | NewCard[],
+  getNewCards: (transaction: Queryable) => Promise<NewCard[]>,
 ): Promise<CardFields[]> {
   const cards = await runCardTransaction(
     context.database,

@@ -115,6 +115,13 @@ const DATE_ORDER_ISSUE = {
 
 export const newCardSchema = z
   .object({
+    id: z
+      .uuid()
+      .toLowerCase()
+      .optional()
+      .describe(
+        'Makes a retry safe: if a card has this id, it is returned unchanged.',
+      ),
     ...cardFields,
     state: cardFields.state.default('active'),
     validFrom: cardFields.validFrom.default(null),

@@ -93,6 +93,27 @@ describe('creating a card', () => {
   });
 });
 
+describe('a creation that repeats an id', () => {
+  it('returns the stored card unchanged', async () => {
+    const card = await createCard(api, {id: randomUUID()});
+
+    const repeatedCard = await createCard(api, {...card, lastName: 'Rossi'});
+
+    expect(repeatedCard).toEqual(card);
+  });
+
+  it('is recorded once when both requests arrive together', async () => {
+    const fields = {id: randomUUID(), number: createCardNumber()};
+
+    await Promise.all([createCard(api, fields), createCard(api, fields)]);
+
+    const history = await api
+      .get('/audit-entries')
+      .query({area: 'cards', targetId: fields.id});
+    expect(history.body.items).toMatchObject([{action: 'createCard'}]);
+  });
+});
+
 describe('editing a card', () => {
   it('refuses the second of two edits made from one revision', async () => {
     const card = await createCard(api);
