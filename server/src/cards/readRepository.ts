@@ -11,6 +11,7 @@ export type CardFilter = {
   searchWords: string[];
   state?: CardState;
   accessLevelId?: string;
+  isWithoutPhoto?: boolean;
   siteDate: string;
 };
 
@@ -128,6 +129,9 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
         ? `${EFFECTIVE_EXPIRY} < ${siteDate}`
         : `state = ${bindValue(filter.state)} AND (expires_on IS NULL OR expires_on >= ${siteDate})`,
     );
+  }
+  if (filter.isWithoutPhoto) {
+    conditions.push('photo_id IS NULL');
   }
   if (afterSortKey) {
     conditions.push(

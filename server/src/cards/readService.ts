@@ -27,12 +27,12 @@ const sortKeySchema = z.tuple([createTextSchema(0, 2000), z.uuid()]);
 
 export async function listCards(
   context: BaseContext,
-  {search = '', state, accessLevelId, cursor, limit}: CardListQuery,
+  {search = '', cursor, limit, ...criteria}: CardListQuery,
 ): Promise<CardPage> {
   const afterSortKey = decodeCursor(cursor, sortKeySchema);
   const siteDate = getSiteDate(context);
   const searchWords = splitSearchWords(search);
-  const filter = {searchWords, state, accessLevelId, siteDate};
+  const filter = {...criteria, searchWords, siteDate};
 
   const [cards, total] = await Promise.all([
     searchCards(context.database, filter, afterSortKey, limit + 1),
@@ -54,7 +54,8 @@ async function getTotal(
   filter: CardFilter,
 ): Promise<CardPage['total']> {
   const isSearch = filter.searchWords.length > 0;
-  if (filter.accessLevelId && !filter.state && !isSearch) {
+  const isNarrowed = isSearch || filter.state || filter.isWithoutPhoto;
+  if (filter.accessLevelId && !isNarrowed) {
     const count = await countLevelCards(database, filter.accessLevelId);
     return {count, isCapped: false};
   }

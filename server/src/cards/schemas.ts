@@ -1,7 +1,11 @@
 import {z} from 'zod';
 import {cardStateSchema} from '../access/decideAccess.js';
 import {createPageSchema, pageQuerySchema} from '../http/pagination.js';
-import {createTextSchema, dateSchema} from '../http/schemas.js';
+import {
+  booleanQuerySchema,
+  createTextSchema,
+  dateSchema,
+} from '../http/schemas.js';
 
 export const MAX_NAME_LENGTH = 50;
 export const MAX_LEVELS_PER_CARD = 100;
@@ -84,6 +88,9 @@ export const cardListQuerySchema = pageQuerySchema.extend({
     .optional()
     .describe('Matches displayState; active includes notYetValid'),
   accessLevelId: z.uuid().optional(),
+  isWithoutPhoto: booleanQuerySchema
+    .optional()
+    .describe('`true` matches only cards that have no photo'),
 });
 
 const cardFields = {

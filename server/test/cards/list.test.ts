@@ -8,9 +8,16 @@ import {
 } from '../../src/cards/schemas.js';
 import {signInOperator} from '../support/operators.js';
 import {shareTestServer, startTestServer} from '../support/testServer.js';
-import {createCard, createLevel, postImport} from './fixtures.js';
+import {
+  createCard,
+  createImage,
+  createLevel,
+  postImport,
+  putPhoto,
+} from './fixtures.js';
 
 const PAST_DATE = '2020-01-01';
+const NUMBERS_WITH_PHOTO = ['1001', '2001', '2002', '2003'];
 
 const server = shareTestServer();
 let api: supertest.Agent;
@@ -33,7 +40,15 @@ beforeAll(async () => {
     ['2003', 'Jörg', 'Strauß', {state: 'lost', expiresOn: PAST_DATE}],
     ['2004', 'Visitor 77', 'Abara', {state: 'expired'}],
   ] satisfies [string, string, string, Partial<Card>][]) {
-    await createCard(api, {number, firstName, lastName, ...fields});
+    const card = await createCard(api, {
+      number,
+      firstName,
+      lastName,
+      ...fields,
+    });
+    if (NUMBERS_WITH_PHOTO.includes(number)) {
+      await putPhoto(api, card, await createImage().jpeg().toBuffer());
+    }
   }
 });
 
@@ -92,6 +107,14 @@ describe('the card list', () => {
     ]);
   });
 
+  it('filters by a missing photo', async () => {
+    expect(await listLastNames({isWithoutPhoto: true})).toEqual([
+      'Abara',
+      'Lin',
+      'O’Brien',
+    ]);
+  });
+
   it('shows a card past its expiry as expired whatever its stored state', async () => {
     const {items} = await getPage({search: '2003'});
 
@@ -133,6 +156,15 @@ describe('the card list', () => {
     const {total} = await getPage({accessLevelId: level.id, limit: 1});
 
     expect(total).toEqual({count: 2, isCapped: false});
+  });
+
+  it("counts only those of a level's cards that have no photo", async () => {
+    const {total} = await getPage({
+      accessLevelId: level.id,
+      isWithoutPhoto: true,
+    });
+
+    expect(total).toEqual({count: 1, isCapped: false});
   });
 
   it('caps the count of a long list', async () => {
