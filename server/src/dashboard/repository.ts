@@ -14,6 +14,7 @@ type StoredCounts = {
   levelCount: number;
   todayEventCount: number;
   unfinishedReportCount: number;
+  failedTodayReportCount: number;
 };
 
 export async function findStoredCounts(
@@ -28,7 +29,9 @@ export async function findStoredCounts(
          (SELECT count(*)::int FROM access_levels) AS "levelCount",
          (SELECT coalesce(sum(event_count), 0)::int FROM event_counts WHERE quarter_hour BETWEEN $2 AND $3) AS "todayEventCount",
          (SELECT count(*)::int FROM report_jobs
-          WHERE status IN ('queued', 'running') AND ($4::uuid IS NULL OR operator_id = $4)) AS "unfinishedReportCount"`,
+          WHERE status IN ('queued', 'running') AND ($4::uuid IS NULL OR operator_id = $4)) AS "unfinishedReportCount",
+         (SELECT count(*)::int FROM report_jobs
+          WHERE status = 'failed' AND created_at BETWEEN $2 AND $3 AND ($4::uuid IS NULL OR operator_id = $4)) AS "failedTodayReportCount"`,
       values: [siteDate, dayStart, dayEnd, reportOperatorId],
     }),
   );

@@ -7,10 +7,16 @@ export const dashboardCountsSchema = z
       totalCount: z.int(),
       lockedCount: z.int(),
       attentionCount: z.int().describe('Forced, held open or offline'),
+      forcedCount: z.int(),
+      heldOpenCount: z.int(),
+      offlineCount: z.int(),
+      overriddenCount: z.int(),
     }),
     elevators: z.object({
       cabCount: z.int(),
       freeFloorCount: z.int().describe('Free now, by command or by schedule'),
+      offlineFloorCount: z.int(),
+      overriddenFloorCount: z.int(),
     }),
     cards: z.object({activeCount: z.int()}),
     levels: z.object({totalCount: z.int()}),
@@ -21,12 +27,16 @@ export const dashboardCountsSchema = z
     }),
     reports: z.object({
       unfinishedCount: z.int().describe('Queued or running'),
+      failedTodayCount: z
+        .int()
+        .describe('Requested on the current day at the site, and failed'),
     }),
     video: z.object({cameraCount: z.int()}),
     intrusion: z.object({
       totalCount: z.int(),
       armedCount: z.int(),
       alarmCount: z.int(),
+      troubleCount: z.int(),
     }),
   })
   .partial()

@@ -2,7 +2,7 @@ import {DateTime} from 'luxon';
 import {convertToSiteTime} from '../access/schedule.js';
 import {hasPermission, type Actor} from '../auth/actor.js';
 import type {AppContext} from '../context.js';
-import {getDoorState} from '../equipment/accessPointRules.js';
+import {getDoorState, isOverridden} from '../equipment/accessPointRules.js';
 import {summarizeUnacknowledgedAlarms} from '../events/repository.js';
 import {findStoredCounts} from './repository.js';
 import type {DashboardCounts} from './schemas.js';
@@ -35,7 +35,10 @@ export async function getDashboardCounts(
     };
   }
   if (hasPermission(actor, 'reports.request')) {
-    counts.reports = {unfinishedCount: storedCounts.unfinishedReportCount};
+    counts.reports = {
+      unfinishedCount: storedCounts.unfinishedReportCount,
+      failedTodayCount: storedCounts.failedTodayReportCount,
+    };
   }
   if (hasPermission(actor, 'video.view') && adapters.video) {
     counts.video = {cameraCount: site.cameras.length};
@@ -61,13 +64,19 @@ function getStoredCounts(actor: Actor, {database, site}: AppContext) {
 
 function getDoorCounts({equipment}: AppContext) {
   const now = new Date();
-  const states = equipment.accessPoints.records
-    .filter(record => record.definition.type === 'door')
-    .map(record => getDoorState(record, now));
+  const doors = equipment.accessPoints.records.filter(
+    record => record.definition.type === 'door',
+  );
+  const states = doors.map(record => getDoorState(record, now));
   return {
     totalCount: states.length,
     lockedCount: countMatches(states, ['locked']),
     attentionCount: countMatches(states, ['forced', 'heldOpen', 'offline']),
+    forcedCount: countMatches(states, ['forced']),
+    heldOpenCount: countMatches(states, ['heldOpen']),
+    offlineCount: countMatches(states, ['offline']),
+    overriddenCount: doors.filter(door => isOverridden(door.override, now))
+      .length,
   };
 }
 
@@ -77,6 +86,8 @@ function getElevatorCounts({equipment}: AppContext) {
   return {
     cabCount: cabs.length,
     freeFloorCount: floors.filter(floor => floor.isFree).length,
+    offlineFloorCount: floors.filter(floor => floor.isOffline).length,
+    overriddenFloorCount: floors.filter(floor => floor.isOverridden).length,
   };
 }
 
@@ -86,6 +97,7 @@ function getPartitionCounts({equipment}: AppContext) {
     totalCount: states.length,
     armedCount: countMatches(states, ['armed']),
     alarmCount: countMatches(states, ['alarm']),
+    troubleCount: countMatches(states, ['trouble']),
   };
 }
 

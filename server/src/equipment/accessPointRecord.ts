@@ -3,7 +3,7 @@ import type {AccessPoint} from '../site/definition.js';
 import {
   getDoorState,
   getFloorState,
-  isTimedUnlockActive,
+  isOverridden,
   type ObservedState,
   type RequestedState,
 } from './accessPointRules.js';
@@ -26,9 +26,7 @@ function describeAccessPoint(record: AccessPointRecord, now: Date) {
     id: record.summary.id,
     name: record.summary.name,
     unlockScheduleName: record.unlockSchedule?.name ?? null,
-    isOverridden:
-      record.override.mode !== null ||
-      isTimedUnlockActive(record.override, now),
+    isOverridden: isOverridden(record.override, now),
     isLockedDown: record.lockdown !== null,
     updatedAt: record.updatedAt.toISOString(),
     revision: record.revision,

@@ -31,6 +31,10 @@ export function isTimedUnlockActive({unlockUntil}: Override, now: Date) {
   return unlockUntil !== null && unlockUntil > now;
 }
 
+export function isOverridden(override: Override, now: Date): boolean {
+  return override.mode !== null || isTimedUnlockActive(override, now);
+}
+
 /** A lockdown clears every override as it starts, so one that exists beside it was permitted during it. */
 export function getRequiredMode(
   {override, lockdown, unlockSchedule}: RequestedState,

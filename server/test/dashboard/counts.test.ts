@@ -3,7 +3,11 @@ import type {Permission} from '../../src/auth/permissions.js';
 import type {DashboardCounts} from '../../src/dashboard/schemas.js';
 import {demoSite} from '../../dev/demoSite.js';
 import {setClock} from '../support/clock.js';
-import {BEFORE_OFFICE_HOURS, runModeCheck} from '../support/equipment.js';
+import {
+  BEFORE_OFFICE_HOURS,
+  connectConsole,
+  runModeCheck,
+} from '../support/equipment.js';
 import {createEvent, storeEvent} from '../support/events.js';
 import {signInOperator} from '../support/operators.js';
 import {
@@ -17,6 +21,21 @@ async function openDashboard(server: TestServer, permissions?: Permission[]) {
   const getCounts = async (): Promise<DashboardCounts> =>
     (await operator.api.get('/dashboard-counts').expect(200)).body;
   return {...operator, getCounts};
+}
+
+/** Inserts no queue entry, so that no worker advances the jobs. */
+async function insertReportJobs(
+  server: TestServer,
+  operatorId: string,
+  statuses: string[],
+  createdAt = new Date(),
+) {
+  await server.context.database.query(
+    `INSERT INTO report_jobs (operator_id, requester_name, type, from_date, to_date, format, language, recipients, status, error, created_at)
+     SELECT $1, '', 'cardList', '2027-01-01', '2027-01-01', 'csv', 'en', '{}', status, CASE status WHEN 'failed' THEN 'recipientsRefused' END, $3
+     FROM unnest($2::text[]) AS status`,
+    [operatorId, statuses, createdAt],
+  );
 }
 
 describe('the sections of GET /dashboard-counts', () => {
@@ -69,6 +88,47 @@ describe('the figures of GET /dashboard-counts', () => {
       elevators: {cabCount: 3, freeFloorCount: 3},
       intrusion: {totalCount: 4, armedCount: 2, alarmCount: 1},
       video: {cameraCount: 6},
+    });
+  });
+
+  it('count each abnormal state separately', async () => {
+    const server = await startTestServer();
+    const {getCounts} = await openDashboard(server);
+
+    await server.simulator.setDoorState('d8', 'heldOpen');
+    await server.simulator.setDoorState('d9', 'heldOpen');
+    await server.simulator.setDoorState('d18', 'forced');
+    await server.simulator.setControllerOnline('c7', false);
+    await server.simulator.setControllerOnline('south-controller', false);
+    server.simulator.setPartitionState('p3', 'trouble');
+
+    expect(await getCounts()).toMatchObject({
+      doors: {forcedCount: 1, heldOpenCount: 2, offlineCount: 3},
+      elevators: {offlineFloorCount: 5},
+      intrusion: {troubleCount: 1},
+    });
+  });
+
+  it('count overridden doors and floors', async () => {
+    const server = await startTestServer();
+    const {getCounts} = await openDashboard(server);
+    const {executeCommand} = await connectConsole(server);
+
+    await executeCommand({action: 'lock', targetIds: ['d1']});
+    await executeCommand({
+      action: 'unlockTimed',
+      targetIds: ['d2'],
+      durationMinutes: 5,
+    });
+    await executeCommand({
+      targetType: 'floor',
+      action: 'setFree',
+      targetIds: ['north-5'],
+    });
+
+    expect(await getCounts()).toMatchObject({
+      doors: {overriddenCount: 2},
+      elevators: {overriddenFloorCount: 1},
     });
   });
 
@@ -198,13 +258,7 @@ describe('the figures of GET /dashboard-counts', () => {
     const colleague = await openDashboard(server, ['reports.request']);
     const administrator = await openDashboard(server);
 
-    // Inserted without a queue entry, so that no worker advances them.
-    await server.context.database.query(
-      `INSERT INTO report_jobs (operator_id, requester_name, type, from_date, to_date, format, language, recipients, status, created_at)
-       SELECT $1, '', 'cardList', '2027-01-01', '2027-01-01', 'csv', 'en', '{}', status, now()
-       FROM unnest(ARRAY['queued', 'running', 'sent']) AS status`,
-      [requester.id],
-    );
+    await insertReportJobs(server, requester.id, ['queued', 'running', 'sent']);
 
     const counts = await Promise.all(
       [requester, colleague, administrator].map(({getCounts}) => getCounts()),
@@ -212,5 +266,23 @@ describe('the figures of GET /dashboard-counts', () => {
     expect(counts.map(({reports}) => reports?.unfinishedCount)).toEqual([
       2, 0, 2,
     ]);
+  });
+
+  it("count only the operator's failed reports of the current day", async () => {
+    setClock('2027-01-11T12:00:00Z');
+    const server = await startTestServer();
+    const requester = await openDashboard(server, ['reports.request']);
+    const colleague = await openDashboard(server, ['reports.request']);
+
+    await insertReportJobs(server, requester.id, ['failed', 'sent']);
+    await insertReportJobs(
+      server,
+      requester.id,
+      ['failed'],
+      new Date('2027-01-10T23:59:00Z'),
+    );
+    await insertReportJobs(server, colleague.id, ['failed']);
+
+    expect((await requester.getCounts()).reports?.failedTodayCount).toBe(1);
   });
 });
