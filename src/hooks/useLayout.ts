@@ -1,10 +1,14 @@
-import {useWindowDimensions} from 'react-native';
+import {useWindowDimensions, type ViewStyle} from 'react-native';
 
 const MIN_WIDE_WIDTH = 900;
 const MIN_WIDE_HEIGHT = 600;
 const MIN_TABLET_SIDE = 600;
 const MAX_SHORT_HEIGHT = 480;
 const MAX_NARROW_WIDTH = 350;
+const MAX_REGULAR_FONT_SCALE = 1.3;
+const MIN_TEXT_WIDTH = 128;
+/** Leaves room for an icon on each side of the text on a phone. */
+const MAX_TEXT_WIDTH_SCALE = 1.6;
 
 /** True for the rail with list and detail side by side. Both dimensions count, so a rotated phone stays a phone. */
 export function useIsWideLayout(): boolean {
@@ -23,7 +27,23 @@ export function useIsShortWindow(): boolean {
   return useWindowDimensions().height <= MAX_SHORT_HEIGHT;
 }
 
-/** True for the smallest phones, where text needs the width that an icon would take. */
+/** True when the system's font size is above 130%, where columns of text must be stacked. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
+}
+
+/** True where text needs the width that an icon would take: on the smallest phones, and with large text. */
 export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width <= MAX_NARROW_WIDTH;
+  const isLargeText = useIsLargeText();
+  return useWindowDimensions().width <= MAX_NARROW_WIDTH || isLargeText;
+}
+
+/** The style of a column of text in a row with `flexWrap`. Its siblings wrap before its words break. */
+export function useTextColumnStyle(): ViewStyle {
+  const {fontScale} = useWindowDimensions();
+  return {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_TEXT_WIDTH * Math.min(fontScale, MAX_TEXT_WIDTH_SCALE),
+  };
 }

@@ -64,6 +64,13 @@ export const typography = {
   },
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
+/** Large styles grow less, as the systems' own do, and stay at least as large as body text. */
+export const maxFontScaleByVariant: Partial<
+  Record<keyof typeof typography, number>
+> = {display: 1.2, title: 1.4, heading: 1.7};
+
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 
 export const radii = {

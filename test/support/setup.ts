@@ -1,3 +1,5 @@
+import {Dimensions} from 'react-native';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -18,6 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 844}),
   measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 62}),
 }));
+
+// The preset's window has a fontScale of 2.
+Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});
 
 beforeEach(() => {
   jest.useFakeTimers({now: new Date('2027-01-11T09:41:00Z')});

@@ -1,5 +1,10 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {colors, typography} from '../../theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  maxFontScaleByVariant,
+  typography,
+} from '../../theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -19,7 +24,7 @@ export function AppText({
 }: Props) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScaleByVariant[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         {color},

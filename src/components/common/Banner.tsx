@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useTextColumnStyle} from '../../hooks/useLayout';
 import {getErrorText} from '../../i18n/errorText';
 import {
   colors,
@@ -46,6 +47,7 @@ export function Banner({
   onPress,
 }: Props) {
   useAnnouncement(onPress ? undefined : joinDetails(title, message));
+  const textColumnStyle = useTextColumnStyle();
   const style = [
     styles.banner,
     {
@@ -56,15 +58,18 @@ export function Banner({
   const content = (
     <>
       <Icon name={icon} size={22} color={toneColors[tone]} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {message !== undefined && (
-          <AppText variant="secondary" color={colors.foregroundSecondary}>
-            {message}
-          </AppText>
-        )}
+      <View style={styles.body}>
+        <View style={textColumnStyle}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {message !== undefined && (
+            <AppText variant="secondary" color={colors.foregroundSecondary}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action}
       </View>
-      {onPress ? <Icon name="chevronRight" size={18} /> : action}
+      {onPress && <Icon name="chevronRight" size={18} />}
     </>
   );
 
@@ -109,5 +114,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
-  text: {flex: 1},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
 });

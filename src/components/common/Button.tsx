@@ -1,4 +1,5 @@
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {colors, radii, sizes, spacing} from '../../theme';
 import {Icon, type IconName} from '../icons';
 import {AppText} from './AppText';
@@ -54,6 +55,7 @@ export function Button({
   style,
 }: Props) {
   const {fill, border, content} = COLORS_BY_VARIANT[variant];
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -71,7 +73,7 @@ export function Button({
       {isBusy ? (
         <Spinner color={content} />
       ) : (
-        icon && <Icon name={icon} size={18} color={content} />
+        icon && !isLargeText && <Icon name={icon} size={18} color={content} />
       )}
       <AppText
         variant={isCompact ? 'labelStrong' : 'bodyStrong'}

@@ -6,7 +6,7 @@ import {
   getPresetRange,
   type DateRange,
 } from '../../domain/dateRange';
-import {useIsTablet} from '../../hooks/useLayout';
+import {useIsTablet, useTextColumnStyle} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
 import {Chip, ChipGroup, ChipRow} from './Chip';
@@ -25,6 +25,7 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
   const {t} = useTranslation();
   const today = useFormatter().getSiteDate();
   const selectedPreset = findMatchingPreset(value, today);
+  const dateStyle = useTextColumnStyle();
   const PresetChips = useIsTablet() ? ChipGroup : ChipRow;
 
   return (
@@ -37,7 +38,7 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
             label={t(`dateRange.${bound}`)}
             value={value[bound]}
             onChange={date => onChange({...value, [bound]: date})}
-            style={styles.date}
+            style={dateStyle}
           />
         ))}
       </View>
@@ -58,6 +59,5 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
 
 const styles = StyleSheet.create({
   field: {gap: spacing.sm},
-  dates: {flexDirection: 'row', gap: spacing.sm},
-  date: {flex: 1},
+  dates: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

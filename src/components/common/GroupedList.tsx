@@ -15,6 +15,7 @@ import {
   type Ref,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 import {RowFrame} from './RowGroup';
@@ -67,6 +68,7 @@ export function GroupedList<Item extends {id: string}>({
 
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const refreshControl = useRefreshControl(onRefresh);
+  const keyboardHeight = useKeyboardHeight();
   const renderCell: ListRenderItem<ListCell<Item>> = useCallback(
     ({item: cell}) =>
       cell.type === 'label' ? (
@@ -93,6 +95,7 @@ export function GroupedList<Item extends {id: string}>({
       maintainVisibleContentPosition={{disabled: true}}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.content}
+      ListEmptyComponentStyle={[styles.empty, {paddingBottom: keyboardHeight}]}
       ListFooterComponent={isLoadingMore ? <Spinner /> : null}
       ListFooterComponentStyle={styles.footer}
       {...listProps}
@@ -143,7 +146,12 @@ function flattenSections<Item extends {id: string}>(
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  empty: {flexGrow: 1},
   laterLabel: {paddingTop: spacing.md},
   footer: {paddingTop: spacing.lg},
 });

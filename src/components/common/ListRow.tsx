@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText, useTextColumnStyle} from '../../hooks/useLayout';
 import {colors, spacing} from '../../theme';
 import {Icon} from '../icons';
 import {AppText} from './AppText';
@@ -44,19 +45,19 @@ export function ListRow({
   isHighlighted,
   isDisabled,
 }: Props) {
+  const textColumnStyle = useTextColumnStyle();
+  const maxSubtitleLineCount = useIsLargeText() ? 6 : 4;
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={3}>
-            {title}
-          </AppText>
+        <View style={textColumnStyle}>
+          <AppText variant="bodyStrong">{title}</AppText>
           {subtitle !== undefined && (
             <AppText
               variant="secondary"
               color={subtitleColor}
-              numberOfLines={3}
+              numberOfLines={maxSubtitleLineCount}
             >
               {subtitle}
             </AppText>
@@ -128,6 +129,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: 6,
   },
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 128},
   action: {maxWidth: '50%', paddingRight: 14},
 });

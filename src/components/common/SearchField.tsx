@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {colors} from '../../theme';
+import {colors, MAX_FONT_SCALE} from '../../theme';
 import {Icon} from '../icons';
 import {inputStyles} from './Field';
 import {IconButton} from './IconButton';
@@ -35,7 +35,7 @@ export function SearchField({label, value, onChangeText}: Props) {
         enterKeyHint="search"
         keyboardAppearance="dark"
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.foregroundTertiary}
         selectionColor={colors.primary}
         style={[inputStyles.text, styles.text]}

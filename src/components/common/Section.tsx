@@ -33,11 +33,13 @@ export function Section({children, ...labelProps}: PropsWithChildren<Props>) {
 const styles = StyleSheet.create({
   label: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
     paddingHorizontal: 2,
     paddingTop: 6,
     paddingBottom: spacing.sm,
   },
-  title: {flex: 1},
+  title: {flexGrow: 1, flexShrink: 1},
 });

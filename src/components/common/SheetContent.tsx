@@ -7,9 +7,13 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsShortWindow, useIsTablet} from '../../hooks/useLayout';
+import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
+import {
+  useIsLargeText,
+  useIsShortWindow,
+  useIsTablet,
+} from '../../hooks/useLayout';
 import {colors, radii, sizes, spacing, type Tone} from '../../theme';
 import type {IconName} from '../icons';
 import {AppText} from './AppText';
@@ -41,10 +45,9 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const isDialog = useIsTablet();
   const isShort = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const windowHeight = useWindowDimensions().height;
-  const keyboardHeight = useKeyboardState(keyboard =>
-    keyboard.isVisible ? keyboard.height : 0,
-  );
+  const keyboardHeight = useKeyboardHeight();
   const isFooterFixed =
     keyboardHeight === 0 ||
     windowHeight - keyboardHeight >= MIN_HEIGHT_WITH_FIXED_FOOTER;
@@ -56,7 +59,7 @@ export function SheetContent({
   ) : null;
   const header = (
     <View style={styles.header}>
-      {icon && (
+      {icon && !isLargeText && (
         <View style={styles.icon}>
           <IconBadge icon={icon} tone={tone} />
         </View>

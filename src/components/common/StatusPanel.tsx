@@ -40,11 +40,7 @@ export function StatusPanel({badge, tone, title, details, children}: Props) {
       )}
       <View style={isRow ? styles.rowBody : styles.body}>
         <View accessible style={styles.text}>
-          <AppText
-            variant="title"
-            maxFontSizeMultiplier={1.4}
-            isCentered={!isRow}
-          >
+          <AppText variant="title" isCentered={!isRow}>
             {title}
           </AppText>
           <AppText

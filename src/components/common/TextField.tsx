@@ -1,7 +1,7 @@
 import {useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
-import {colors, spacing} from '../../theme';
+import {colors, MAX_FONT_SCALE, spacing} from '../../theme';
 import {Field, inputStyles, type FieldProps} from './Field';
 import {IconButton} from './IconButton';
 
@@ -39,7 +39,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.foregroundTertiary}
           selectionColor={colors.primary}
           secureTextEntry={isSecret && !isRevealed}

@@ -1,42 +1,41 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {usePermittedAreas, type Area} from '../../navigation/areas';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {usePermittedAreas} from '../../navigation/areas';
 import {colors, sizes, spacing} from '../../theme';
 import {Logo} from '../icons';
 import {AreaButton} from './AreaButton';
 
+/** In a lower window, all entries fit between the system bars only without the logo. */
+const MIN_HEIGHT_WITH_LOGO = 700;
+
 export function NavigationRail({state, navigation}: BottomTabBarProps) {
   const areas = usePermittedAreas();
+  const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_WITH_LOGO;
   const selectedName = state.routes[state.index]?.name;
-
-  function renderEntry(area: Area) {
-    return (
-      <AreaButton
-        key={area.name}
-        area={area}
-        isSelected={area.name === selectedName}
-        state={state}
-        navigation={navigation}
-        style={styles.entry}
-      />
-    );
-  }
 
   return (
     <View style={styles.rail}>
-      <View style={styles.logo}>
-        <Logo size={40} />
-      </View>
-      <View role="tablist" style={styles.tabList}>
-        <ScrollView
-          style={styles.scrollArea}
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={styles.entries}
-        >
-          {areas.filter(area => area.name !== 'Settings').map(renderEntry)}
-        </ScrollView>
-        {areas.filter(area => area.name === 'Settings').map(renderEntry)}
-      </View>
+      {hasLogo && (
+        <View style={styles.logo}>
+          <Logo size={40} />
+        </View>
+      )}
+      <ScrollView
+        role="tablist"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.entries}
+      >
+        {areas.map(area => (
+          <AreaButton
+            key={area.name}
+            area={area}
+            isSelected={area.name === selectedName}
+            state={state}
+            navigation={navigation}
+            style={[styles.entry, area.name === 'Settings' && styles.lastEntry]}
+          />
+        ))}
+      </ScrollView>
     </View>
   );
 }
@@ -47,9 +46,9 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderColor: colors.divider,
   },
-  logo: {alignItems: 'center', paddingTop: 14, paddingBottom: spacing.lg},
-  tabList: {flex: 1, gap: 6, paddingHorizontal: 6, paddingBottom: spacing.md},
-  scrollArea: {borderBottomWidth: 1, borderColor: colors.divider},
-  entries: {gap: 6},
-  entry: {minHeight: 56},
+  logo: {alignItems: 'center', paddingTop: 14, paddingBottom: spacing.sm},
+  entries: {flexGrow: 1, gap: 2, padding: 6},
+  // The entries share the height, so the rail scrolls only when they are at their minimum.
+  entry: {flexGrow: 1, minHeight: sizes.touchTarget, maxHeight: 60},
+  lastEntry: {marginTop: 'auto'},
 });

@@ -1,9 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useIsShortWindow} from '../../hooks/useLayout';
+import {useIsNarrowWindow, useIsShortWindow} from '../../hooks/useLayout';
 import {spacing} from '../../theme';
 import {AppText, IconButton} from '../common';
+
+/** A longer title takes more than two lines of a narrow header. */
+const MAX_REGULAR_TITLE_LENGTH = 30;
 
 type Props = {
   title: string;
@@ -22,6 +25,9 @@ export function ScreenHeader({
 }: Props) {
   const {t} = useTranslation();
   const isShort = useIsShortWindow();
+  const isCompact =
+    useIsNarrowWindow() && title.length > MAX_REGULAR_TITLE_LENGTH;
+  const regularVariant = isLarge ? 'title' : 'heading';
   return (
     <View style={[styles.header, isShort && styles.shortHeader]}>
       {onBack && (
@@ -33,8 +39,8 @@ export function ScreenHeader({
       )}
       <AppText
         role="heading"
-        variant={isLarge ? 'title' : 'heading'}
-        numberOfLines={3}
+        variant={isCompact ? 'bodyStrong' : regularVariant}
+        numberOfLines={5}
         maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
