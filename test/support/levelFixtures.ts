@@ -81,6 +81,7 @@ export async function openLevel(options?: Options) {
 }
 
 export const UPDATE_ROUTE = 'PUT /access-levels/level-1';
+
 export async function announceLevel(server: FakeServer, level: AccessLevel) {
   serveLevels(server, [level]);
   act(() =>

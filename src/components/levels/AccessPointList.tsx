@@ -9,7 +9,7 @@ import {
 import {IconBadge, ListRow} from '../common';
 import {SearchableList} from '../layout';
 
-/** A row represents one door or floor, or for all the listed ones of its group. */
+/** A row represents one door or floor, or all the listed ones of its group. */
 type Row = {
   id: string;
   title: string;

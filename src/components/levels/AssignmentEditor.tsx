@@ -76,7 +76,12 @@ export function AssignmentEditor({levelId, initialView}: Props) {
     <DetailScreen
       title={
         level
-          ? t('levels.assignment.title', {name: level.name})
+          ? t(
+              canAssign
+                ? 'levels.assignment.title'
+                : 'levels.assignment.viewTitle',
+              {name: level.name},
+            )
           : t('cards.title')
       }
       isEditor
@@ -114,7 +119,7 @@ export function AssignmentEditor({levelId, initialView}: Props) {
           onChangeText={setSearchText}
         />
         {canAssign && (
-          <ChipRow>
+          <ChipRow isLastChipSelected={view === 'changed'}>
             {VIEWS.map(name => (
               <Chip
                 key={name}

@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -12,7 +13,6 @@ import {getErrorText} from '../../i18n/errorText';
 import {useChangeAssignments} from '../../queries/accessLevelMutations';
 import {useIsOnline} from '../../realtime/hooks';
 import {useToastStore} from '../../stores';
-import {joinDetails} from '../../utils/text';
 import {Banner, Button, ConfirmationSheet} from '../common';
 
 type Props = {
@@ -32,9 +32,12 @@ export function AssignmentFooter({level, pending, onSaved}: Props) {
   const addCount = change.addCardIds.length;
   const removeCount = change.removeCardIds.length;
   const isOverLimit = Math.max(addCount, removeCount) > MAX_ASSIGNMENT_COUNT;
-  const actionLabel = joinDetails(
-    addCount > 0 && t('levels.assignment.add', {count: addCount}),
-    removeCount > 0 && t('levels.assignment.remove', {count: removeCount}),
+  const hasChanges = addCount + removeCount > 0;
+  const {title, message, actionLabel} = describeChange(
+    t,
+    level.name,
+    addCount,
+    removeCount,
   );
 
   function saveAssignments() {
@@ -58,8 +61,8 @@ export function AssignmentFooter({level, pending, onSaved}: Props) {
         />
       )}
       <Button
-        label={actionLabel || t('levels.assignment.selectCards')}
-        isDisabled={!isOnline || actionLabel === '' || isOverLimit}
+        label={hasChanges ? actionLabel : t('levels.assignment.selectCards')}
+        isDisabled={!isOnline || !hasChanges || isOverLimit}
         onPress={() => {
           Keyboard.dismiss();
           save.reset();
@@ -69,24 +72,50 @@ export function AssignmentFooter({level, pending, onSaved}: Props) {
       <ConfirmationSheet
         isVisible={isConfirming}
         icon="key"
-        title={t('levels.assignment.confirmTitle', {name: level.name})}
-        message={[
-          addCount > 0 && t('levels.assignment.gain', {count: addCount}),
-          removeCount > 0 && t('levels.assignment.lose', {count: removeCount}),
-        ]
-          .filter(Boolean)
-          .join(' ')}
+        title={title}
+        message={message}
         confirmLabel={actionLabel}
         isDestructive={addCount === 0}
         isConfirmDisabled={!isOnline}
         isBusy={save.isPending}
         onConfirm={saveAssignments}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => !save.isPending && setIsConfirming(false)}
       >
         {save.error && <AssignmentErrorBanner error={save.error} />}
       </ConfirmationSheet>
     </>
   );
+}
+
+function describeChange(
+  t: TFunction,
+  name: string,
+  addCount: number,
+  removeCount: number,
+) {
+  const gainText = t('levels.assignment.gain', {count: addCount});
+  const lossText = t('levels.assignment.lose', {count: removeCount});
+  if (removeCount === 0) {
+    return {
+      title: t('levels.assignment.confirmAdd', {name}),
+      message: gainText,
+      actionLabel: t('levels.assignment.add', {count: addCount}),
+    };
+  }
+  if (addCount === 0) {
+    return {
+      title: t('levels.assignment.confirmRemove', {name}),
+      message: lossText,
+      actionLabel: t('levels.assignment.remove', {count: removeCount}),
+    };
+  }
+  return {
+    title: t('levels.assignment.confirmChange', {name}),
+    message: `${gainText}\n${lossText}`,
+    actionLabel: t('levels.assignment.saveChanges', {
+      changeCount: addCount + removeCount,
+    }),
+  };
 }
 
 function AssignmentErrorBanner({error}: {error: Error}) {

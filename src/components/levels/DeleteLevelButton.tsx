@@ -8,26 +8,19 @@ import {useDeleteLevel} from '../../queries/accessLevelMutations';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {
-  BottomSheet,
-  Button,
-  ButtonStack,
-  ErrorBanner,
-  IconButton,
-} from '../common';
+import {ConfirmationSheet, ErrorBanner, IconButton} from '../common';
 
 type Props = {level: AccessLevel; onDeleted: () => void};
 
-/** One sheet holds the confirmation and the refusal, because iOS cannot present a sheet while another closes. */
 export function DeleteLevelButton({level, onDeleted}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const canViewCards = useIsPermitted('cards.view');
+  const canAssign = useIsPermitted('levels.assign');
   const showToast = useToastStore(state => state.showToast);
   const deletion = useDeleteLevel(level.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
 
   const refusedCardCount = hasErrorCode(deletion.error, 'ACCESS_LEVEL_IN_USE')
     ? deletion.error.problem?.cardCount
@@ -38,14 +31,14 @@ export function DeleteLevelButton({level, onDeleted}: Props) {
     deletion.mutate(undefined, {
       onSuccess() {
         showToast(t('levels.delete.done', {name: level.name}));
-        closeSheet();
+        setIsSheetOpen(false);
         onDeleted();
       },
     });
   }
 
   function openAssignedCards() {
-    closeSheet();
+    setIsSheetOpen(false);
     navigation.navigate('LevelCards', {
       levelId: level.id,
       initialView: 'assigned',
@@ -64,57 +57,38 @@ export function DeleteLevelButton({level, onDeleted}: Props) {
           setIsSheetOpen(true);
         }}
       />
+      {/* Both branches are one mounted sheet, because iOS cannot present a sheet while another closes. */}
       {cardCount > 0 ? (
-        <BottomSheet
+        <ConfirmationSheet
           isVisible={isSheetOpen}
           icon="users"
           tone="warning"
           title={t('levels.delete.inUse', {name: level.name, count: cardCount})}
-          message={t('levels.delete.inUseMessage')}
-          onClose={closeSheet}
-          footer={
-            <ButtonStack>
-              {canViewCards && (
-                <Button
-                  label={t('levels.delete.showCards', {count: cardCount})}
-                  onPress={openAssignedCards}
-                />
-              )}
-              <Button
-                label={t('common.cancel')}
-                variant="secondary"
-                onPress={closeSheet}
-              />
-            </ButtonStack>
-          }
+          message={t(
+            canViewCards && canAssign
+              ? 'levels.delete.removeFirst'
+              : 'levels.delete.askToRemove',
+          )}
+          confirmLabel={t('levels.delete.showCards', {count: cardCount})}
+          isConfirmDisabled={!canViewCards}
+          onConfirm={openAssignedCards}
+          onClose={() => setIsSheetOpen(false)}
         />
       ) : (
-        <BottomSheet
+        <ConfirmationSheet
           isVisible={isSheetOpen}
           icon="trash"
-          tone="critical"
           title={t('levels.delete.title', {name: level.name})}
           message={t('levels.delete.message')}
-          onClose={closeSheet}
-          footer={
-            <ButtonStack>
-              <Button
-                label={t('levels.delete.action')}
-                variant="destructive"
-                isDisabled={!isOnline}
-                isBusy={deletion.isPending}
-                onPress={deleteLevel}
-              />
-              <Button
-                label={t('common.cancel')}
-                variant="secondary"
-                onPress={closeSheet}
-              />
-            </ButtonStack>
-          }
+          confirmLabel={t('levels.delete.action')}
+          isDestructive
+          isConfirmDisabled={!isOnline}
+          isBusy={deletion.isPending}
+          onConfirm={deleteLevel}
+          onClose={() => !deletion.isPending && setIsSheetOpen(false)}
         >
           {deletion.error && <ErrorBanner error={deletion.error} />}
-        </BottomSheet>
+        </ConfirmationSheet>
       )}
     </>
   );

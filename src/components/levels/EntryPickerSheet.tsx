@@ -36,12 +36,17 @@ export function EntryPickerSheet({
   const [initialEntries, setInitialEntries] = useState(entries);
   if (!isVisible && initialEntries !== entries) {
     setInitialEntries(entries);
+    setChosenScheduleId(undefined);
   }
 
-  const preferredScheduleId =
-    chosenScheduleId ?? initialEntries[initialEntries.length - 1]?.scheduleId;
+  // The level's last schedule is the default, and comes first so that its chip is in view.
+  const lastScheduleId = initialEntries[initialEntries.length - 1]?.scheduleId;
+  const orderedSchedules = [
+    ...schedules.filter(({id}) => id === lastScheduleId),
+    ...schedules.filter(({id}) => id !== lastScheduleId),
+  ];
   const schedule =
-    schedules.find(({id}) => id === preferredScheduleId) ?? schedules[0];
+    schedules.find(({id}) => id === chosenScheduleId) ?? orderedSchedules[0];
   const selectedIds = new Set(entries.map(({targetId}) => targetId));
   const addedCount = compareEntries(initialEntries, entries).added.length;
   const sheetProps = {isVisible, title: t(`levels.${targetType}.add`), onClose};
@@ -86,7 +91,7 @@ export function EntryPickerSheet({
               hint={formatSchedule(schedule)}
             >
               <ChipRow>
-                {schedules.map(({id, name}) => (
+                {orderedSchedules.map(({id, name}) => (
                   <Chip
                     key={id}
                     label={name}

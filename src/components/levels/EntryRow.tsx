@@ -4,8 +4,8 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {getAccessPointLocation} from '../../domain/accessPoint';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatSchedule} from '../../i18n/scheduleText';
-import {colors, sizes, spacing} from '../../theme';
-import {AppText, Chip, IconBadge, ListRow} from '../common';
+import {colors, spacing} from '../../theme';
+import {AppText, Chip, IconBadge} from '../common';
 import type {ResolvedEntry} from './resolveEntries';
 
 type Props = {
@@ -18,55 +18,54 @@ type Props = {
 export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
   const {t} = useTranslation();
   const formatSchedule = useFormatSchedule();
-  const hasIcon = !useIsNarrowWindow();
+  const isNarrow = useIsNarrowWindow();
   const {entry, name, point, schedule} = row;
   const isValid = point !== undefined && schedule !== undefined;
   const scheduleName = schedule?.name ?? t('levels.entry.chooseSchedule');
 
   return (
-    <>
-      <ListRow
-        title={name}
-        subtitle={point && getAccessPointLocation(point)}
-        leading={
-          hasIcon && (
-            <IconBadge
-              icon={entry.targetType === 'door' ? 'door' : 'elevator'}
-              tone={isValid ? 'primary' : 'critical'}
+    <View style={styles.row}>
+      {!isNarrow && (
+        <IconBadge
+          icon={entry.targetType === 'door' ? 'door' : 'elevator'}
+          tone={isValid ? 'primary' : 'critical'}
+        />
+      )}
+      <View style={styles.body}>
+        <View style={styles.columns}>
+          <View accessible style={styles.names}>
+            <AppText variant="bodyStrong">{name}</AppText>
+            {point && (
+              <AppText variant="secondary" color={colors.foregroundSecondary}>
+                {getAccessPointLocation(point)}
+              </AppText>
+            )}
+          </View>
+          {onPress ? (
+            <Chip
+              label={scheduleName}
+              accessibilityLabel={t('levels.entry.schedule', {
+                name,
+                scheduleName,
+              })}
+              trailingIcon="chevronDown"
+              isInvalid={!isValid}
+              isDisabled={isDisabled}
+              onPress={() => {
+                Keyboard.dismiss();
+                onPress(row);
+              }}
             />
-          )
-        }
-        action={
-          onPress ? (
-            <View style={styles.schedule}>
-              <Chip
-                label={scheduleName}
-                accessibilityLabel={t('levels.entry.schedule', {
-                  name,
-                  scheduleName,
-                })}
-                trailingIcon="chevronDown"
-                isInvalid={!isValid}
-                isDisabled={isDisabled}
-                onPress={() => {
-                  Keyboard.dismiss();
-                  onPress(row);
-                }}
-              />
-            </View>
           ) : (
             <AppText
               variant="label"
               color={colors.foregroundSecondary}
-              numberOfLines={2}
-              style={styles.schedule}
+              style={styles.scheduleName}
             >
               {schedule?.name}
             </AppText>
-          )
-        }
-      />
-      <View style={[styles.hours, hasIcon && styles.indentedHours]}>
+          )}
+        </View>
         <AppText
           variant="caption"
           color={isValid ? colors.foregroundTertiary : colors.statusCritical}
@@ -81,18 +80,27 @@ export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
               )}
         </AppText>
       </View>
-    </>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  // A long schedule name must not take the width of the door's name.
-  schedule: {maxWidth: 124},
-  // Aligned with the row's text, across the width of the schedule chip too.
-  hours: {
-    marginTop: -spacing.sm,
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
     paddingHorizontal: 14,
-    paddingBottom: 10,
+    paddingVertical: spacing.md,
   },
-  indentedHours: {marginLeft: sizes.rowIcon + spacing.md},
+  body: {flex: 1, gap: spacing.xs},
+  // The schedule wraps below the names when they do not fit beside it on one line each.
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 6,
+  },
+  names: {flexGrow: 1, flexShrink: 1},
+  scheduleName: {flexShrink: 1},
 });

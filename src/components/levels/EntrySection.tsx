@@ -28,8 +28,9 @@ type Props = {
   schedules: Schedule[];
   /** The entries of both types. */
   entries: LevelEntry[];
-  /** Undefined makes the section read-only. */
-  onChange: ((entries: LevelEntry[]) => void) | undefined;
+  onChange: (entries: LevelEntry[]) => void;
+  /** Leaves an open sheet open, so that a short outage does not interrupt it. */
+  isReadOnly: boolean;
   isDisabled: boolean;
 };
 
@@ -39,6 +40,7 @@ export function EntrySection({
   schedules,
   entries,
   onChange,
+  isReadOnly,
   isDisabled,
 }: Props) {
   const {t} = useTranslation();
@@ -66,7 +68,11 @@ export function EntrySection({
       : rows;
   const hiddenRowCount = matchingRows.length - rowLimit;
 
-  if (rows.length === 0 && (points.length === 0 || !onChange)) {
+  if (
+    rows.length === 0 &&
+    (points.length === 0 || isReadOnly) &&
+    !isPickerOpen
+  ) {
     return null;
   }
   return (
@@ -77,7 +83,7 @@ export function EntrySection({
           : t(`levels.${targetType}.title`)
       }
       action={
-        onChange && (
+        !isReadOnly && (
           <TextButton
             label={t(`levels.${targetType}.add`)}
             isDisabled={isDisabled}
@@ -112,7 +118,7 @@ export function EntrySection({
                 key={row.entry.targetId}
                 row={row}
                 isDisabled={isDisabled}
-                onPress={onChange && setOpenRow}
+                onPress={isReadOnly ? undefined : setOpenRow}
               />
             ))}
           </RowGroup>
@@ -126,26 +132,22 @@ export function EntrySection({
           />
         )}
       </View>
-      {onChange && (
-        <>
-          <EntryPickerSheet
-            isVisible={isPickerOpen}
-            targetType={targetType}
-            points={points}
-            schedules={schedules}
-            entries={entries}
-            onChange={onChange}
-            onClose={() => setIsPickerOpen(false)}
-          />
-          <EntrySheet
-            row={openRow}
-            schedules={schedules}
-            entries={entries}
-            onChange={onChange}
-            onClose={() => setOpenRow(undefined)}
-          />
-        </>
-      )}
+      <EntryPickerSheet
+        isVisible={isPickerOpen}
+        targetType={targetType}
+        points={points}
+        schedules={schedules}
+        entries={entries}
+        onChange={onChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
+      <EntrySheet
+        row={openRow}
+        schedules={schedules}
+        entries={entries}
+        onChange={onChange}
+        onClose={() => setOpenRow(undefined)}
+      />
     </Section>
   );
 }

@@ -107,7 +107,8 @@ export function LevelEditor({
             points={points}
             schedules={schedules}
             entries={form.entries}
-            onChange={isEditable ? form.setEntries : undefined}
+            onChange={form.setEntries}
+            isReadOnly={!isEditable}
             isDisabled={submission.isSaving}
           />
         ))}

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {Keyboard} from 'react-native';
 import type {AccessLevel} from '../../api/accessLevels';
 import {hasErrorCode} from '../../api/apiError';
@@ -16,6 +16,19 @@ export function useLevelSubmission(
   // Validation is asynchronous, so a second tap can arrive before `isPending` renders.
   const isSubmittingRef = useRef(false);
 
+  const isNameInUse = hasErrorCode(save.error, 'ACCESS_LEVEL_NAME_IN_USE');
+  const {setError} = form.methods;
+  // The field is read-only until the refusal has rendered, and a phone does not focus a read-only field.
+  useEffect(() => {
+    if (isNameInUse) {
+      setError(
+        'name',
+        {message: 'levels.errors.nameInUse'},
+        {shouldFocus: true},
+      );
+    }
+  }, [isNameInUse, save.error, setError]);
+
   const submitLevel = form.methods.handleSubmit(values => {
     if (isSubmittingRef.current) {
       return;
@@ -29,15 +42,6 @@ export function useLevelSubmission(
           form.restartFrom(savedLevel);
           onSaved(savedLevel);
         },
-        onError(error) {
-          if (hasErrorCode(error, 'ACCESS_LEVEL_NAME_IN_USE')) {
-            form.methods.setError(
-              'name',
-              {message: 'levels.errors.nameInUse'},
-              {shouldFocus: true},
-            );
-          }
-        },
         onSettled() {
           isSubmittingRef.current = false;
         },
@@ -49,9 +53,7 @@ export function useLevelSubmission(
     submitLevel,
     isSaving: save.isPending,
     /** Excludes the refusal that the name field shows. */
-    error: hasErrorCode(save.error, 'ACCESS_LEVEL_NAME_IN_USE')
-      ? null
-      : save.error,
+    error: isNameInUse ? null : save.error,
     clearError: save.reset,
   };
 }

@@ -70,12 +70,41 @@ describe('level assignment', () => {
     await searchCards('sam');
     await pressToggle('checkbox', /Sam Marino/);
 
-    await confirmAction('Assign to 1 card · Remove from 1 card');
+    await confirmAction('Save 2 changes');
 
     expect(server.listRequests(ASSIGNMENT_ROUTE)).toMatchObject([
       {body: {addCardIds: ['sam'], removeCardIds: ['mei']}},
     ]);
+  });
+
+  it('returns to the level after the save', async () => {
+    await openAssignment();
+    await pressToggle('checkbox', /Sam Marino/);
+
+    await confirmAction('Assign to 1 card');
+
     expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+  });
+
+  it('keeps the confirmation open while the save is pending', async () => {
+    const {server} = await openAssignment();
+    server.respond(ASSIGNMENT_ROUTE, () => new Promise(() => {}));
+    await pressToggle('checkbox', /Sam Marino/);
+    await confirmAction('Assign to 1 card');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Assign Engineering?')).toBeOnTheScreen();
+  });
+
+  it('says that a refused save changed no card', async () => {
+    const {server} = await openAssignment();
+    server.refuse(ASSIGNMENT_ROUTE, 'UNKNOWN_CARD');
+    await pressToggle('checkbox', /Sam Marino/);
+
+    await confirmAction('Assign to 1 card');
+
+    expect(screen.getByText('No card was changed')).toBeOnTheScreen();
   });
 
   it('selects all listed cards, without those that have the level', async () => {
@@ -113,9 +142,8 @@ describe('level assignment', () => {
     const {server} = await openAssignment();
     server.refuse(ASSIGNMENT_ROUTE, 'UNKNOWN_CARD');
     await pressToggle('checkbox', /Sam Marino/);
-
     await confirmAction('Assign to 1 card');
-    expect(screen.getByText('No card was changed')).toBeOnTheScreen();
+
     await pressButton('Cancel');
 
     expect(screen.getByRole('checkbox', {name: /Sam Marino/})).toBeChecked();

@@ -94,12 +94,21 @@ describe('new level', () => {
 
     await submitSignIn();
     await advanceTime();
-    expect(screen.getByText('Your unsaved input is back.')).toBeOnTheScreen();
     await pressButton('Save level');
 
     expect(server.listRequests('POST /access-levels')).toMatchObject([
       {body: {name: 'Reception', entries: [buildEntry('d1')]}},
     ]);
+  });
+
+  it('says that its input was restored after an expired session', async () => {
+    await startNewLevel();
+    await advanceTime(15 * 60_000);
+
+    await submitSignIn();
+    await advanceTime();
+
+    expect(screen.getByText('Your unsaved input is back.')).toBeOnTheScreen();
   });
 });
 

@@ -11,7 +11,12 @@ import {
   serveSiteDefinition,
   UPDATE_ROUTE,
 } from '../../support/levelFixtures';
-import {fillField, pressButton, pressToggle} from '../../support/steps';
+import {
+  disconnectServer,
+  fillField,
+  pressButton,
+  pressToggle,
+} from '../../support/steps';
 
 describe('level entries', () => {
   it('show their hours in words', async () => {
@@ -53,6 +58,27 @@ describe('level entries', () => {
         buildEntry('north-4', 'office-hours', 'floor'),
       ],
     });
+  });
+
+  it("offer the level's last schedule first", async () => {
+    await openLevel();
+
+    await pressButton('Add floors');
+
+    const [firstChip] = screen.getAllByRole('button', {
+      name: /^(Always|Office hours)$/,
+    });
+    expect(firstChip).toHaveTextContent('Office hours');
+  });
+
+  it('can still be picked when the connection drops during the choice', async () => {
+    const {server} = await openLevel();
+    await pressButton('Add floors');
+    await disconnectServer(server);
+
+    await pressToggle('checkbox', '3 · Design');
+
+    expect(screen.getByRole('button', {name: 'Add 1 floor'})).toBeOnTheScreen();
   });
 
   it('change their schedule one at a time', async () => {

@@ -75,7 +75,8 @@ export const levels = {
   },
   conflict: {
     title: 'Someone else changed this level',
-    message: 'Combining keeps their changes, except to what you changed too.',
+    message:
+      'Combining keeps both sets of changes. Where they differ, yours are kept.',
     renamed: 'New name',
     added: 'Added',
     removed: 'Removed',
@@ -88,14 +89,17 @@ export const levels = {
     done: '{{name}} deleted',
     inUse_one: '{{name}} is assigned to {{count, number}} card',
     inUse_other: '{{name}} is assigned to {{count, number}} cards',
-    inUseMessage: 'A level can be deleted once no card has it.',
+    removeFirst: 'Remove the level from its cards first, then delete it.',
+    askToRemove:
+      'Ask a card administrator to remove the level from its cards first.',
     showCards_one: 'Show the card',
     showCards_other: 'Show the cards',
   },
   assignment: {
     open: 'Assign to cards',
     view: 'See who has it',
-    title: 'Cards with {{name}}',
+    title: 'Assign {{name}}',
+    viewTitle: 'Cards with {{name}}',
     views: {
       all: 'All cards',
       assigned: 'Assigned {{cardCount, number}}',
@@ -126,9 +130,14 @@ export const levels = {
     add_other: 'Assign to {{count, number}} cards',
     remove_one: 'Remove from {{count, number}} card',
     remove_other: 'Remove from {{count, number}} cards',
-    confirmTitle: 'Change who has {{name}}?',
-    gain_one: '{{count, number}} card gains its doors and floors.',
-    gain_other: '{{count, number}} cards gain its doors and floors.',
+    saveChanges: 'Save {{changeCount, number}} changes',
+    confirmAdd: 'Assign {{name}}?',
+    confirmRemove: 'Remove {{name}}?',
+    confirmChange: 'Change who has {{name}}?',
+    gain_one:
+      '{{count, number}} card gets access to the level’s doors and floors.',
+    gain_other:
+      '{{count, number}} cards get access to the level’s doors and floors.',
     lose_one:
       '{{count, number}} card loses the access that only this level gives.',
     lose_other:

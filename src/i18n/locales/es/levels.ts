@@ -77,7 +77,7 @@ export const levels = {
   conflict: {
     title: 'Otra persona cambió este nivel',
     message:
-      'Al combinar se conservan sus cambios, salvo en lo que usted también cambió.',
+      'Al combinar se conservan los cambios de ambos. Si difieren, prevalecen los de usted.',
     renamed: 'Nuevo nombre',
     added: 'Añadidas',
     removed: 'Quitadas',
@@ -90,14 +90,17 @@ export const levels = {
     done: '{{name}} eliminado',
     inUse_one: '{{name}} está asignado a {{count, number}} tarjeta',
     inUse_other: '{{name}} está asignado a {{count, number}} tarjetas',
-    inUseMessage: 'Un nivel se puede eliminar cuando ninguna tarjeta lo tiene.',
+    removeFirst: 'Quite primero el nivel de sus tarjetas y luego elimínelo.',
+    askToRemove:
+      'Pida primero a un administrador de tarjetas que quite el nivel de sus tarjetas.',
     showCards_one: 'Ver la tarjeta',
     showCards_other: 'Ver las tarjetas',
   },
   assignment: {
     open: 'Asignar a tarjetas',
     view: 'Ver quién lo tiene',
-    title: 'Tarjetas con {{name}}',
+    title: 'Asignar {{name}}',
+    viewTitle: 'Tarjetas con {{name}}',
     views: {
       all: 'Todas',
       assigned: 'Asignadas {{cardCount, number}}',
@@ -128,9 +131,14 @@ export const levels = {
     add_other: 'Asignar a {{count, number}} tarjetas',
     remove_one: 'Quitar de {{count, number}} tarjeta',
     remove_other: 'Quitar de {{count, number}} tarjetas',
-    confirmTitle: '¿Cambiar quién tiene {{name}}?',
-    gain_one: '{{count, number}} tarjeta recibe sus puertas y plantas.',
-    gain_other: '{{count, number}} tarjetas reciben sus puertas y plantas.',
+    saveChanges: 'Guardar {{changeCount, number}} cambios',
+    confirmAdd: '¿Asignar {{name}}?',
+    confirmRemove: '¿Quitar {{name}}?',
+    confirmChange: '¿Cambiar quién tiene {{name}}?',
+    gain_one:
+      '{{count, number}} tarjeta obtiene acceso a las puertas y plantas del nivel.',
+    gain_other:
+      '{{count, number}} tarjetas obtienen acceso a las puertas y plantas del nivel.',
     lose_one:
       '{{count, number}} tarjeta pierde el acceso que solo da este nivel.',
     lose_other:

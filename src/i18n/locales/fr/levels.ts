@@ -78,7 +78,7 @@ export const levels = {
   conflict: {
     title: 'Quelqu’un d’autre a modifié ce niveau',
     message:
-      'La fusion garde ses modifications, sauf sur ce que vous avez aussi modifié.',
+      'La fusion garde ses modifications et les vôtres. En cas de désaccord, les vôtres priment.',
     renamed: 'Nouveau nom',
     added: 'Ajouts',
     removed: 'Retraits',
@@ -91,14 +91,17 @@ export const levels = {
     done: '{{name}} supprimé',
     inUse_one: '{{name}} est attribué à {{count, number}} badge',
     inUse_other: '{{name}} est attribué à {{count, number}} badges',
-    inUseMessage: 'Un niveau peut être supprimé quand plus aucun badge ne l’a.',
+    removeFirst: 'Retirez d’abord le niveau de ses badges, puis supprimez-le.',
+    askToRemove:
+      'Demandez d’abord à un gestionnaire des badges de retirer le niveau de ses badges.',
     showCards_one: 'Voir le badge',
     showCards_other: 'Voir les badges',
   },
   assignment: {
     open: 'Attribuer à des badges',
     view: 'Voir qui l’a',
-    title: 'Badges avec {{name}}',
+    title: 'Attribuer {{name}}',
+    viewTitle: 'Badges avec {{name}}',
     views: {
       all: 'Tous',
       assigned: 'Attribués {{cardCount, number}}',
@@ -127,11 +130,16 @@ export const levels = {
     selectCards: 'Cochez ou décochez des badges',
     add_one: 'Attribuer à {{count, number}} badge',
     add_other: 'Attribuer à {{count, number}} badges',
-    remove_one: 'Retirer de {{count, number}} badge',
-    remove_other: 'Retirer de {{count, number}} badges',
-    confirmTitle: 'Modifier l’attribution de {{name}} ?',
-    gain_one: '{{count, number}} badge reçoit ses portes et ses étages.',
-    gain_other: '{{count, number}} badges reçoivent ses portes et ses étages.',
+    remove_one: 'Retirer de {{count, number}} badge',
+    remove_other: 'Retirer de {{count, number}} badges',
+    saveChanges: 'Enregistrer {{changeCount, number}} modifications',
+    confirmAdd: 'Attribuer {{name}} ?',
+    confirmRemove: 'Retirer {{name}} ?',
+    confirmChange: 'Modifier l’attribution de {{name}} ?',
+    gain_one:
+      '{{count, number}} badge obtient l’accès aux portes et aux étages du niveau.',
+    gain_other:
+      '{{count, number}} badges obtiennent l’accès aux portes et aux étages du niveau.',
     lose_one:
       '{{count, number}} badge perd les accès que seul ce niveau donne.',
     lose_other:
