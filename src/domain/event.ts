@@ -14,6 +14,11 @@ export type ReceivedEvent = SiteEvent & {receivedAt?: number};
 /** `from` and `to` are inclusive, in the form of Date.toISOString. */
 export type EventFilter = Omit<QueryOf<'listEvents'>, 'cursor' | 'limit'>;
 
+/** Limits a list to one source or one card. */
+export type EventScope = Pick<EventFilter, 'sourceId' | 'cardId'>;
+
+export type EventSortKey = Pick<SiteEvent, 'id' | 'time'>;
+
 export function getPriorityName(priority: number): PriorityName {
   return PRIORITY_NAMES[priority] ?? 'critical';
 }
@@ -42,14 +47,15 @@ export function matchesEventFilter(
     (!cardId || event.cardId === cardId) &&
     (!from || event.time >= from) &&
     (!to || event.time <= to) &&
+    (filter.isAlarm !== 'true' || isAlarm(event)) &&
     (filter.isUnacknowledged !== 'true' || isUnacknowledgedAlarm(event))
   );
 }
 
 /** The server's order: by time, then by numeric id. Negative when `first` is newer. */
 export function compareNewestFirst(
-  first: SiteEvent,
-  second: SiteEvent,
+  first: EventSortKey,
+  second: EventSortKey,
 ): number {
   if (first.time === second.time) {
     return Number(second.id) - Number(first.id);

@@ -18,14 +18,32 @@ export type CustomRange = {
 /** What the operator has chosen in the filter bar. */
 export type EventSelection = {
   isUnacknowledged?: boolean;
-  types?: EventType[];
+  /** `alarms` stands for every type of high or critical priority. */
+  types?: EventType[] | 'alarms';
   /** One source, or without `id` all sources of the type. */
   source?: {type: SourceType; id?: string; name?: string};
   timeRange?: DateRangePreset | CustomRange;
 };
 
+export const EMPTY_RANGE: CustomRange = {
+  fromDate: null,
+  fromTime: null,
+  toDate: null,
+  toTime: null,
+};
+
 export function hasSelection(selection: EventSelection): boolean {
   return Object.values(selection).some(Boolean);
+}
+
+export function includeAcknowledgedAlarms(
+  selection: EventSelection,
+): EventSelection {
+  return {
+    ...selection,
+    isUnacknowledged: false,
+    types: selection.types ?? 'alarms',
+  };
 }
 
 export function isRangeReversed(range: CustomRange): boolean {
@@ -48,7 +66,8 @@ export function convertSelectionToFilter(
 
   return {
     isUnacknowledged: isUnacknowledged ? 'true' : undefined,
-    type: types,
+    isAlarm: types === 'alarms' ? 'true' : undefined,
+    type: types === 'alarms' ? undefined : types,
     sourceType: source?.id ? undefined : source?.type,
     sourceId: source?.id,
     from: range?.fromDate
@@ -62,5 +81,5 @@ export function convertSelectionToFilter(
 
 function resolvePreset(preset: DateRangePreset, today: string): CustomRange {
   const {from, to} = getPresetRange(preset, today);
-  return {fromDate: from, fromTime: null, toDate: to, toTime: null};
+  return {...EMPTY_RANGE, fromDate: from, toDate: to};
 }

@@ -49,7 +49,7 @@ export function AlarmSummary() {
       message={t(
         isOffline ? 'events.noAlarms.offline' : 'events.noAlarms.online',
       )}
-      onPress={() => openEventsArea({})}
+      onPress={() => openEventsArea({types: 'alarms'})}
     />
   );
 }

@@ -46,7 +46,7 @@ export function EventFilterBar({selection, onChange, isScoped}: Props) {
   return (
     <>
       <FixedContent>
-        <ChipRow>
+        <ChipRow isLastChipSelected={selection.timeRange !== undefined}>
           <Chip
             label={t('common.all')}
             isSelected={!hasSelection(selection)}
@@ -92,6 +92,9 @@ export function EventFilterBar({selection, onChange, isScoped}: Props) {
 }
 
 function describeTypes(t: TFunction, {types}: EventSelection) {
+  if (types === 'alarms') {
+    return t('events.filters.allAlarms');
+  }
   if (!types?.[0]) {
     return undefined;
   }

@@ -9,7 +9,11 @@ import type {DetailRoute} from '../../navigation/areaContext';
 import {radii, spacing} from '../../theme';
 import {Button, GroupedList, type GroupedListHandle} from '../common';
 import {ScrollContent} from '../layout';
-import {EventListFooter, EventListPlaceholder} from './EventListStates';
+import {
+  EventListFooter,
+  EventListPlaceholder,
+  type FilterActions,
+} from './EventListStates';
 import type {OmittedDetail} from './eventPresentation';
 import {LiveEventRow} from './LiveEventRow';
 import {useEventListView} from './useEventListView';
@@ -17,7 +21,7 @@ import {useEventListView} from './useEventListView';
 /** The height of the first day label: up to this offset, the first row is entirely in view. */
 const MAX_TOP_OFFSET = 30;
 
-type Props = {
+type Props = FilterActions & {
   /** Give the list a `key` per filter, which also resets its scroll position. */
   filter: EventFilter;
   omittedDetail?: OmittedDetail;
@@ -25,7 +29,6 @@ type Props = {
   /** Both must keep their identity, or every row renders. */
   onOpenDetail: (route: DetailRoute) => void;
   onAcknowledge: (event: SiteEvent) => void;
-  onClearFilters: (() => void) | undefined;
 };
 
 export function EventList({
@@ -34,7 +37,7 @@ export function EventList({
   highlightedEventId,
   onOpenDetail,
   onAcknowledge,
-  onClearFilters,
+  ...filterActions
 }: Props) {
   const {t} = useTranslation();
   const listRef = useRef<GroupedListHandle>(null);
@@ -62,10 +65,7 @@ export function EventList({
   if (sections.length === 0) {
     return (
       <ScrollContent onRefresh={view.refetch}>
-        <EventListPlaceholder
-          listQuery={listQuery}
-          onClearFilters={onClearFilters}
-        />
+        <EventListPlaceholder listQuery={listQuery} {...filterActions} />
       </ScrollContent>
     );
   }
@@ -82,7 +82,9 @@ export function EventList({
           onScroll={({nativeEvent}) =>
             view.setIsScrolled(nativeEvent.contentOffset.y > MAX_TOP_OFFSET)
           }
-          ListFooterComponent={<EventListFooter listQuery={listQuery} />}
+          ListFooterComponent={
+            <EventListFooter listQuery={listQuery} {...filterActions} />
+          }
         />
       </View>
       {arrivalCount > 0 && (

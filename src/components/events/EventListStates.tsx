@@ -12,17 +12,21 @@ import {
   Spinner,
 } from '../common';
 
-type PlaceholderProps = {
-  listQuery: EventListQuery;
+export type FilterActions = {
   /** Present while the operator's filters narrow the list. */
-  onClearFilters: (() => void) | undefined;
+  onClearFilters?: () => void;
+  /** Present while the list has only unacknowledged alarms. */
+  onIncludeAcknowledged?: () => void;
 };
+
+type Props = FilterActions & {listQuery: EventListQuery};
 
 /** Replaces a list that has no rows: loading, failed or empty. */
 export function EventListPlaceholder({
   listQuery,
   onClearFilters,
-}: PlaceholderProps) {
+  onIncludeAcknowledged,
+}: Props) {
   const {t} = useTranslation();
   const isOffline = useConnectionStatus() === 'offline';
   const {list, olderPageError, loadOlder} = listQuery;
@@ -33,6 +37,21 @@ export function EventListPlaceholder({
   if (list.hasMore && !isOffline) {
     return (
       <QueryPlaceholder query={{error: olderPageError, refetch: loadOlder}} />
+    );
+  }
+  if (onIncludeAcknowledged && !isOffline) {
+    return (
+      <EmptyState
+        icon="shieldCheck"
+        tone="secure"
+        title={t('events.noAlarms.title')}
+        message={t('events.noAlarms.online')}
+        action={{
+          label: t('events.includeAcknowledged'),
+          variant: 'secondary',
+          onPress: onIncludeAcknowledged,
+        }}
+      />
     );
   }
   const onlineMessage = t(
@@ -59,13 +78,23 @@ export function EventListPlaceholder({
   );
 }
 
-export function EventListFooter({listQuery}: {listQuery: EventListQuery}) {
+export function EventListFooter({listQuery, onIncludeAcknowledged}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const {list, olderPageError, isLoadingOlder, loadOlder} = listQuery;
 
   if (isLoadingOlder) {
     return <Spinner />;
+  }
+  if (!list?.hasMore && onIncludeAcknowledged) {
+    return (
+      <Button
+        label={t('events.includeAcknowledged')}
+        variant="secondary"
+        isCompact
+        onPress={onIncludeAcknowledged}
+      />
+    );
   }
   if (!list?.hasMore || !isOnline) {
     return (

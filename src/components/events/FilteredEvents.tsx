@@ -1,8 +1,9 @@
 import type {SiteEvent} from '../../api/events';
-import type {EventFilter} from '../../domain/event';
+import type {EventScope} from '../../domain/event';
 import {
   convertSelectionToFilter,
   hasSelection,
+  includeAcknowledgedAlarms,
   type EventSelection,
 } from '../../domain/eventSelection';
 import {useServerTime} from '../../hooks/useServerTime';
@@ -16,7 +17,7 @@ import {getOmittedDetail} from './eventPresentation';
 
 type Props = {
   /** Limits the list to one source or card, whatever the selection. */
-  scope?: Pick<EventFilter, 'sourceId' | 'cardId'>;
+  scope?: EventScope;
   selection: EventSelection;
   onChangeSelection: (selection: EventSelection) => void;
   highlightedEventId?: string;
@@ -55,6 +56,11 @@ export function FilteredEvents({
         omittedDetail={scope && getOmittedDetail(scope)}
         onClearFilters={
           hasSelection(selection) ? () => onChangeSelection({}) : undefined
+        }
+        onIncludeAcknowledged={
+          selection.isUnacknowledged
+            ? () => onChangeSelection(includeAcknowledgedAlarms(selection))
+            : undefined
         }
       />
     </>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DATE_RANGE_PRESETS} from '../../domain/dateRange';
 import {
+  EMPTY_RANGE,
   isRangeReversed,
   type CustomRange,
   type EventSelection,
@@ -20,12 +21,6 @@ import {
 } from '../common';
 
 const HOUR_MS = 60 * 60_000;
-const EMPTY_RANGE: CustomRange = {
-  fromDate: null,
-  fromTime: null,
-  toDate: null,
-  toTime: null,
-};
 
 type TimeRange = EventSelection['timeRange'];
 
@@ -105,7 +100,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
       <ChipGroup>
         <Chip
           label={t('events.filters.anyTime')}
-          isSelected={timeRange === undefined}
+          isSelected={!editedRange && timeRange === undefined}
           onPress={() => applyTimeRange(undefined)}
         />
         <Chip label={t('events.filters.lastHour')} onPress={applyLastHour} />
@@ -113,7 +108,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
           <Chip
             key={preset}
             label={t(`dateRange.presets.${preset}`)}
-            isSelected={timeRange === preset}
+            isSelected={!editedRange && timeRange === preset}
             onPress={() => applyTimeRange(preset)}
           />
         ))}

@@ -1,14 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {EventType} from '../../api/events';
+import type {EventSelection} from '../../domain/eventSelection';
 import {listKeys} from '../../utils/records';
-import {
-  BottomSheet,
-  Button,
-  ButtonStack,
-  Chip,
-  ChipGroup,
-  Section,
-} from '../common';
+import {BottomSheet, Button, Chip, ChipGroup, Section} from '../common';
 import {
   EVENT_CATEGORIES,
   PRESENTATION_BY_EVENT_TYPE,
@@ -16,41 +10,49 @@ import {
 
 const EVENT_TYPES = listKeys(PRESENTATION_BY_EVENT_TYPE);
 
+type Types = EventSelection['types'];
+
 type Props = {
   isVisible: boolean;
-  types: EventType[] | undefined;
-  onChange: (types: EventType[] | undefined) => void;
+  types: Types;
+  onChange: (types: Types) => void;
   onClose: () => void;
 };
 
-export function TypeFilterSheet({types = [], onChange, ...sheetProps}: Props) {
+export function TypeFilterSheet({types, onChange, ...sheetProps}: Props) {
   const {t} = useTranslation();
+  const checkedTypes = Array.isArray(types) ? types : [];
 
   function toggleType(toggledType: EventType) {
     const nextTypes = EVENT_TYPES.filter(
-      type => types.includes(type) !== (type === toggledType),
+      type => checkedTypes.includes(type) !== (type === toggledType),
     );
     onChange(nextTypes.length > 0 ? nextTypes : undefined);
+  }
+
+  function renderPresetChip(label: string, presetTypes: Types) {
+    return (
+      <Chip
+        label={label}
+        isSelected={types === presetTypes}
+        onPress={() => {
+          onChange(presetTypes);
+          sheetProps.onClose();
+        }}
+      />
+    );
   }
 
   return (
     <BottomSheet
       {...sheetProps}
       title={t('events.filters.typeTitle')}
-      footer={
-        <ButtonStack>
-          <Button label={t('common.done')} onPress={sheetProps.onClose} />
-          <Button
-            label={t('events.filters.anyType')}
-            variant="secondary"
-            onPress={() => {
-              onChange(undefined);
-              sheetProps.onClose();
-            }}
-          />
-        </ButtonStack>
-      }
+      footer={<Button label={t('common.done')} onPress={sheetProps.onClose} />}
     >
+      <ChipGroup>
+        {renderPresetChip(t('events.filters.anyType'), undefined)}
+        {renderPresetChip(t('events.filters.allAlarms'), 'alarms')}
+      </ChipGroup>
       {EVENT_CATEGORIES.map(category => (
         <Section key={category} title={t(`events.categories.${category}`)}>
           <ChipGroup>
@@ -61,11 +63,11 @@ export function TypeFilterSheet({types = [], onChange, ...sheetProps}: Props) {
                 key={type}
                 label={t(`events.types.${type}`)}
                 leadingIcon={
-                  types.includes(type)
+                  checkedTypes.includes(type)
                     ? 'check'
                     : PRESENTATION_BY_EVENT_TYPE[type].icon
                 }
-                isSelected={types.includes(type)}
+                isSelected={checkedTypes.includes(type)}
                 onPress={() => toggleType(type)}
               />
             ))}

@@ -10,6 +10,7 @@ import {
 import {
   advanceTime,
   fillField,
+  openArea,
   pickDateTime,
   pressButton,
 } from '../../support/steps';
@@ -70,6 +71,58 @@ describe('Event filters', () => {
     await sendResponses();
 
     expect(listRowTexts(SOURCE_NAME)).toEqual(['Loading dock · Critical']);
+  });
+
+  describe('of acknowledged alarms', () => {
+    function openWithAcknowledgedAlarm() {
+      return openEvents({
+        seedEvents(eventLog) {
+          eventLog.addAlarm({message: 'Door 1'});
+          eventLog.acknowledgeAlarm('1', 'Night desk');
+          eventLog.addEvent({message: 'Door 2'});
+        },
+      });
+    }
+
+    it('shows them from the type filter', async () => {
+      await openWithAcknowledgedAlarm();
+      await pressButton('Type');
+
+      await pressButton('All alarms');
+
+      expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 1 · Critical']);
+    });
+
+    it('shows them when no alarm is unacknowledged', async () => {
+      await openWithAcknowledgedAlarm();
+      await pressButton('Alarms');
+
+      await pressButton('Show acknowledged alarms');
+
+      expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 1 · Critical']);
+    });
+
+    it('shows them from the end of the unacknowledged alarms', async () => {
+      const {eventLog} = await openWithAcknowledgedAlarm();
+      await pressButton('Alarms');
+      await changeServer(() => eventLog.addAlarm({message: 'Door 3'}));
+
+      await pressButton('Show acknowledged alarms');
+
+      expect(listRowTexts(SOURCE_NAME)).toEqual([
+        'Door 3 · Critical',
+        'Door 1 · Critical',
+      ]);
+    });
+
+    it('shows them from the summary on Home', async () => {
+      await openWithAcknowledgedAlarm();
+      await openArea('Home');
+
+      await pressButton(/^No unacknowledged alarms/);
+
+      expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 1 · Critical']);
+    });
   });
 
   it('filters by several types', async () => {
@@ -168,7 +221,8 @@ describe('Event filters', () => {
 
   it('clears the filters from the empty state', async () => {
     await openEvents({seedEvents: eventLog => eventLog.addEvents(1)});
-    await pressButton('Alarms');
+    await pressButton('Time');
+    await pressButton('Yesterday');
 
     await pressButton('Clear filters');
 

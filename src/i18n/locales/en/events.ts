@@ -12,6 +12,7 @@ export const events = {
   arrivalsOverLimit: '{{count, number}}+ new events',
   loadOlder: 'Load older events',
   noOlderEvents: 'No older events',
+  includeAcknowledged: 'Show acknowledged alarms',
   offlineLimit: 'Only the last {{eventCount}} events are kept offline.',
   noSelection: {
     title: 'Select an event',
@@ -99,6 +100,7 @@ export const events = {
     typeTitle: 'Event type',
     typeCount: '{{typeCount}} types',
     anyType: 'Any type',
+    allAlarms: 'All alarms',
     source: 'Source',
     sourceTitle: 'Event source',
     searchSources: 'Search sources',

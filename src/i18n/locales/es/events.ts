@@ -12,6 +12,7 @@ export const events = {
   arrivalsOverLimit: '{{count, number}}+ eventos nuevos',
   loadOlder: 'Cargar eventos anteriores',
   noOlderEvents: 'No hay eventos anteriores',
+  includeAcknowledged: 'Ver alarmas confirmadas',
   offlineLimit:
     'Sin conexión solo se guardan los últimos {{eventCount}} eventos.',
   noSelection: {
@@ -100,6 +101,7 @@ export const events = {
     typeTitle: 'Tipo de evento',
     typeCount: '{{typeCount}} tipos',
     anyType: 'Cualquier tipo',
+    allAlarms: 'Todas las alarmas',
     source: 'Origen',
     sourceTitle: 'Origen del evento',
     searchSources: 'Buscar orígenes',

@@ -12,6 +12,7 @@ export const events = {
   arrivalsOverLimit: '{{count, number}}+ nouveaux événements',
   loadOlder: 'Charger les événements plus anciens',
   noOlderEvents: 'Aucun événement plus ancien',
+  includeAcknowledged: 'Voir les alarmes acquittées',
   offlineLimit:
     'Seuls les {{eventCount}} derniers événements sont conservés hors ligne.',
   noSelection: {
@@ -100,6 +101,7 @@ export const events = {
     typeTitle: 'Type d’événement',
     typeCount: '{{typeCount}} types',
     anyType: 'Tous les types',
+    allAlarms: 'Toutes les alarmes',
     source: 'Source',
     sourceTitle: 'Source de l’événement',
     searchSources: 'Rechercher une source',
