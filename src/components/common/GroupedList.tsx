@@ -24,7 +24,11 @@ import {Spinner} from './Spinner';
 
 export type ListSection<Item> = {key: string; title?: string; items: Item[]};
 
-export type GroupedListHandle = {scrollToTop(): void};
+export type GroupedListHandle = {
+  scrollToTop(): void;
+  /** Centers the row. Call it after `onLoad`. */
+  scrollToItem(id: string): void;
+};
 
 type ListCell<Item> =
   | {type: 'label'; key: string; title: string; isFirst: boolean}
@@ -37,6 +41,7 @@ export type GroupedListProps<Item> = Pick<
   | 'ListEmptyComponent'
   | 'testID'
   | 'onEndReached'
+  | 'onLoad'
   | 'onScroll'
 > & {
   ref?: Ref<GroupedListHandle>;
@@ -63,10 +68,24 @@ export function GroupedList<Item extends {id: string}>({
   const scrollToTop = useCallback(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, []);
-  useImperativeHandle(ref, () => ({scrollToTop}), [scrollToTop]);
   useEffect(scrollToTop, [scrollToTop, filterKey]);
 
   const cells = useMemo(() => flattenSections(sections), [sections]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToTop,
+      scrollToItem(id) {
+        const index = cells.findIndex(cell => cell.key === id);
+        listRef.current?.scrollToIndex({
+          index,
+          viewPosition: 0.5,
+          animated: false,
+        });
+      },
+    }),
+    [scrollToTop, cells],
+  );
   const refreshControl = useRefreshControl(onRefresh);
   const keyboardHeight = useKeyboardHeight();
   const renderCell: ListRenderItem<ListCell<Item>> = useCallback(
