@@ -16,6 +16,11 @@ export async function listReportJobs(
   return data;
 }
 
+export async function getReportJob(api: ApiClient, jobId: string) {
+  const {data} = await api.get<ReportJob>(`/report-jobs/${jobId}`);
+  return data;
+}
+
 export async function requestReport(
   api: ApiClient,
   request: Schemas['ReportRequest'],

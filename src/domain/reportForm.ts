@@ -16,6 +16,30 @@ export type ReportType = Schemas['ReportType'];
 export type ReportFormat = Schemas['ReportFormat'];
 export type ReportParameters = Omit<Schemas['ReportRequest'], 'language'>;
 
+type ReportJob = Schemas['ReportJob'];
+
+/** `doorId` is a door or an elevator floor. */
+export type ScopeInput = {
+  doorId?: string;
+  cardholder?: {cardId: string; name: string};
+};
+
+/** The initial values of a form. */
+export type ReportPreset = ScopeInput & {
+  type?: ReportType;
+  format?: ReportFormat;
+  range?: DateRange;
+  recipients?: string[];
+};
+
+export const REPORT_TYPES_BY_SCOPE_FIELD: Record<
+  'doorId' | 'cardId',
+  ReportType[]
+> = {
+  doorId: ['doorEvents', 'alarmHistory'],
+  cardId: ['doorEvents'],
+};
+
 export const REPORT_FORMATS: ReportFormat[] = ['pdf', 'csv', 'xlsx'];
 
 const PERMISSIONS_BY_REPORT_TYPE: Record<ReportType, Permission[]> = {
@@ -52,6 +76,7 @@ export function isCardReport(type: ReportType): boolean {
 /** Messages are translation keys. */
 export const reportFormSchema = yup.object({
   type: yup.string<ReportType>().required(),
+  scope: yup.mixed<ScopeInput>().required(),
   format: yup.string<ReportFormat>().required(),
   range: yup
     .mixed<DateRange>()
@@ -82,25 +107,56 @@ export const reportFormSchema = yup.object({
 
 export type ReportFormValues = yup.InferType<typeof reportFormSchema>;
 
+/** Leaves out the part of the scope that the type lacks, which the form keeps but does not show. */
 export function convertToReportParameters({
   type,
+  scope,
   format,
   range,
   recipients,
 }: ReportFormValues): ReportParameters {
-  return {type, format, ...range, recipients: listRecipients(recipients)};
+  const {doorId: doorTypes, cardId: cardTypes} = REPORT_TYPES_BY_SCOPE_FIELD;
+  return {
+    type,
+    format,
+    ...range,
+    doorId: doorTypes.includes(type) ? scope.doorId : undefined,
+    cardId: cardTypes.includes(type) ? scope.cardholder?.cardId : undefined,
+    recipients: listRecipients(recipients),
+  };
+}
+
+export function isJobFinished({status}: ReportJob): boolean {
+  return status === 'sent' || status === 'failed';
+}
+
+/** `scope` is null when the operator may not read the job's data. */
+export function canSendAgain(job: ReportJob): boolean {
+  return isJobFinished(job) && job.scope !== null;
 }
 
 /** After a partial delivery only the refused recipients remain, so that nobody gets the report twice. */
-export function getResendValues(job: Schemas['ReportJob']): ReportFormValues {
-  const {type, format, from, to, recipients, refusedRecipients} = job;
+export function getResendParameters(job: ReportJob): ReportParameters {
+  const {type, format, from, to, scope, recipients, refusedRecipients} = job;
+  return {
+    type,
+    format,
+    from,
+    to,
+    doorId: scope?.door?.id,
+    cardId: scope?.cardholder?.cardId,
+    recipients: refusedRecipients.length > 0 ? refusedRecipients : recipients,
+  };
+}
+
+export function getResendPreset(job: ReportJob): ReportPreset {
+  const {type, format, from, to, doorId, recipients} = getResendParameters(job);
   return {
     type,
     format,
     range: {from, to},
-    recipients: {
-      addresses: refusedRecipients.length > 0 ? refusedRecipients : recipients,
-      text: '',
-    },
+    doorId,
+    cardholder: job.scope?.cardholder,
+    recipients,
   };
 }

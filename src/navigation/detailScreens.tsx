@@ -12,6 +12,8 @@ import {EventHistoryScreen} from '../screens/events/EventHistoryScreen';
 import {LevelCardsScreen} from '../screens/levels/LevelCardsScreen';
 import {LevelEditorScreen} from '../screens/levels/LevelEditorScreen';
 import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
+import {ReportJobScreen} from '../screens/reports/ReportJobScreen';
+import {ReportRequestScreen} from '../screens/reports/ReportRequestScreen';
 import {ServersScreen} from '../screens/settings/ServersScreen';
 import {VideoPlayerScreen} from '../screens/video/VideoPlayerScreen';
 import type {AreaStackParamList} from './routes';
@@ -36,6 +38,8 @@ export function renderDetailScreens() {
       <Stack.Screen name="AccessCheck" component={AccessCheckScreen} />
       <Stack.Screen name="LevelEditor" component={LevelEditorScreen} />
       <Stack.Screen name="LevelCards" component={LevelCardsScreen} />
+      <Stack.Screen name="ReportRequest" component={ReportRequestScreen} />
+      <Stack.Screen name="ReportJob" component={ReportJobScreen} />
     </>
   );
 }

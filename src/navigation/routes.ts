@@ -6,6 +6,7 @@ import {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {DoorFilter} from '../domain/doors';
 import type {EventSelection} from '../domain/eventSelection';
+import type {ReportPreset} from '../domain/reportForm';
 import type {AuditEntry} from '../api/audit';
 import type {AccessCheckInput} from '../queries/accessCheck';
 
@@ -28,6 +29,8 @@ export type DetailParamList = {
   /** Without `levelId`, creates a level. */
   LevelEditor: {levelId?: string};
   LevelCards: {levelId: string; initialView: 'all' | 'assigned'};
+  ReportRequest: ReportPreset;
+  ReportJob: {jobId: string};
   /** Plays the event's clip, or without `eventId` the live view. */
   VideoPlayer: {cameraId: string; eventId?: string};
 };
@@ -76,6 +79,7 @@ const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
   'LevelEditor',
   'LevelCards',
   'Lockdown',
+  'ReportRequest',
   'VideoPlayer',
 ];
 

@@ -9,7 +9,8 @@ import type {ReportFormValues} from '../domain/reportForm';
 export type Drafts = {
   /** Reopens the editors. */
   navigationState: NavigationState;
-  reportForm: ReportFormValues;
+  /** By route key. */
+  [name: `report:${string}`]: ReportFormValues;
   /** By card id, because each area can have a card open. */
   [name: `card:${string}`]: CardDraft;
   [name: `level:${string}`]: LevelDraft;

@@ -6,6 +6,7 @@ export function buildReportJob(overrides: Partial<ReportJob> = {}): ReportJob {
     type: 'cardList',
     from: '2026-12-01',
     to: '2026-12-31',
+    scope: {},
     format: 'xlsx',
     recipients: ['ops@example.com', 'hr@example.com'],
     status: 'sent',

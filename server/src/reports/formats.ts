@@ -1,4 +1,8 @@
-import type {ReportFormat, ReportRequest} from './schemas.js';
+import type {StoredReportJob} from './jobRepository.js';
+import type {ReportFormat} from './schemas.js';
+import {listScopeNames} from './scope.js';
+
+const MAX_SLUG_LENGTH = 40;
 
 export const REPORT_FORMATS = {
   pdf: {contentType: 'application/pdf', maxRowCount: 20_000},
@@ -10,8 +14,18 @@ export const REPORT_FORMATS = {
   },
 } satisfies Record<ReportFormat, {contentType: string; maxRowCount: number}>;
 
-/** For example `door-events_2027-01-01_2027-01-31.pdf`. */
-export function getReportFileName(request: ReportRequest): string {
-  const typeName = request.type.replaceAll(/[A-Z]/g, '-$&').toLowerCase();
-  return `${typeName}_${request.from}_${request.to}.${request.format}`;
+/** For example `door-events_server-room_2027-01-01_2027-01-31.pdf`. */
+export function getReportFileName(job: StoredReportJob): string {
+  const slugs = [
+    job.type.replaceAll(/[A-Z]/g, ' $&'),
+    ...listScopeNames(job.scope),
+  ].map(createSlug);
+  return `${[...slugs.filter(Boolean), job.from, job.to].join('_')}.${job.format}`;
+}
+
+/** ASCII only, which every mail client and file system accepts. Empty for a name in another script. */
+function createSlug(name: string): string {
+  const unaccentedName = name.normalize('NFKD').replaceAll(/\p{Mark}/gu, '');
+  const words = unaccentedName.toLowerCase().match(/[a-z\d]+/g) ?? [];
+  return words.join('-').slice(0, MAX_SLUG_LENGTH);
 }

@@ -1,8 +1,11 @@
 import type {Actor} from '../auth/actor.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {ReportFailure, ReportJob, ReportRequest} from './schemas.js';
+import type {ResolvedScope} from './scope.js';
 
-export type StoredReportJob = ReportRequest & {
+type NewReportJob = Omit<ReportRequest, 'doorId' | 'cardId'> & ResolvedScope;
+
+export type StoredReportJob = NewReportJob & {
   id: string;
   operatorId: string;
   requesterName: string;
@@ -22,7 +25,8 @@ export type ReportOutcome =
 
 const JOB_COLUMNS = `
   id, operator_id AS "operatorId", requester_name AS "requesterName", type,
-  from_date AS "from", to_date AS "to", format, language, recipients, status,
+  from_date AS "from", to_date AS "to", scope, scope_permissions AS "scopePermissions",
+  format, language, recipients, status,
   attempt_count AS "attemptCount", error, refused_recipients AS "refusedRecipients",
   row_count AS "rowCount", file_byte_count AS "fileByteCount",
   file_expires_at AS "fileExpiresAt", created_at AS "createdAt"`;
@@ -30,22 +34,25 @@ const JOB_COLUMNS = `
 export async function insertReportJob(
   transaction: Queryable,
   actor: Actor,
-  request: ReportRequest,
+  job: NewReportJob,
 ): Promise<StoredReportJob> {
   return getOnlyRow(
     await transaction.query<StoredReportJob>(
-      `INSERT INTO report_jobs (operator_id, requester_name, type, from_date, to_date, format, language, recipients, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+      `INSERT INTO report_jobs (operator_id, requester_name, type, from_date, to_date,
+         scope, scope_permissions, format, language, recipients, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
        RETURNING ${JOB_COLUMNS}`,
       [
         actor.operatorId,
         actor.displayName,
-        request.type,
-        request.from,
-        request.to,
-        request.format,
-        request.language,
-        request.recipients,
+        job.type,
+        job.from,
+        job.to,
+        job.scope,
+        job.scopePermissions,
+        job.format,
+        job.language,
+        job.recipients,
         new Date(),
       ],
     ),

@@ -4,7 +4,12 @@ import {defineRoute} from '../http/route.js';
 import {uuidParamsSchema} from '../http/schemas.js';
 import {REPORT_FORMATS} from './formats.js';
 import {reportJobSchema, reportRequestSchema} from './schemas.js';
-import {listReportJobs, openReportFile, requestReport} from './service.js';
+import {
+  getReportJob,
+  listReportJobs,
+  openReportFile,
+  requestReport,
+} from './service.js';
 
 export const reportRoutes = [
   defineRoute({
@@ -28,6 +33,18 @@ export const reportRoutes = [
     status: 201,
     result: reportJobSchema,
     handle: ({actor, context, body}) => requestReport(actor, context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/report-jobs/{id}',
+    operationId: 'getReportJob',
+    summary: 'Get a report job',
+    access: ['reports.request', 'reports.administer'],
+    params: uuidParamsSchema,
+    status: 200,
+    result: reportJobSchema,
+    handle: ({actor, context, params}) =>
+      getReportJob(actor, context, params.id),
   }),
   defineRoute({
     method: 'get',

@@ -6,12 +6,17 @@ import type {AuditAction} from '../audit/actions.js';
 import type {AuditSnapshot} from '../audit/repository.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {MIN_ALARM_PRIORITY, type EventType} from '../events/eventTypes.js';
-import type {ReportType} from './schemas.js';
+import type {ReportScope, ReportType} from './schemas.js';
 
 const BATCH_ROW_COUNT = 1000;
 
-/** Whole days at the site; both dates are inclusive. */
-export type ReportRange = {from: string; to: string; timeZone: string};
+/** `from` and `to` are whole days in `timeZone`, and both are inclusive. */
+export type RowFilter = {
+  from: string;
+  to: string;
+  timeZone: string;
+  scope: ReportScope;
+};
 
 export type CardRow = CardValidity & {
   number: string;
@@ -51,7 +56,10 @@ export type RowByReportType = {
 type RowQuery = {
   boundType: 'date' | 'timestamp';
   columns: string;
+  /** Ends in a WHERE clause, to which the conditions of the scope are added. */
   source: string;
+  /** Applies only to a report without a scope. */
+  wholeSiteCondition?: string;
   order: string;
 };
 
@@ -90,7 +98,9 @@ const QUERY_BY_REPORT_TYPE: Record<ReportType, RowQuery> = {
     boundType: 'timestamp',
     columns: `${EVENT_COLUMNS}, card_number AS "cardNumber", cardholder_name AS "cardholderName",
       denial_reason AS "denialReason", operator_name AS "operatorName"`,
-    source: `events WHERE source_type = 'door' AND ${TIME_CONDITION}`,
+    source: `events WHERE ${TIME_CONDITION}`,
+    // The report of a cardholder also has the elevator floors, or it would misstate where the card was used.
+    wholeSiteCondition: "source_type = 'door'",
     order: 'time, id',
   },
   alarmHistory: {
@@ -109,7 +119,7 @@ const QUERY_BY_REPORT_TYPE: Record<ReportType, RowQuery> = {
   },
 };
 
-function getRangeBounds(query: RowQuery, {from, to, timeZone}: ReportRange) {
+function getRangeBounds(query: RowQuery, {from, to, timeZone}: RowFilter) {
   if (query.boundType === 'date') {
     return [from, to];
   }
@@ -118,18 +128,34 @@ function getRangeBounds(query: RowQuery, {from, to, timeZone}: ReportRange) {
   return [start.toJSDate(), end.toJSDate()];
 }
 
+/** Appends the ids of `scope` to `values`. events_source_index and events_card_index serve its conditions. */
+function buildSource(
+  query: RowQuery,
+  {door, cardholder}: ReportScope,
+  values: unknown[],
+): string {
+  const conditions = [
+    door && `source_id = $${values.push(door.id)}`,
+    cardholder && `card_id = $${values.push(cardholder.cardId)}`,
+    !door && !cardholder && query.wholeSiteCondition,
+  ];
+  return [query.source, ...conditions.filter(Boolean)].join(' AND ');
+}
+
 /** Stops reading after `maxRowCount` rows, which bounds the cost of a refusal. */
 export async function exceedsRowCount(
   database: Queryable,
   type: ReportType,
-  range: ReportRange,
+  filter: RowFilter,
   maxRowCount: number,
 ): Promise<boolean> {
   const query = QUERY_BY_REPORT_TYPE[type];
+  const values = [...getRangeBounds(query, filter), maxRowCount];
+  const source = buildSource(query, filter.scope, values);
   return getOnlyRow(
     await database.query<{isExceeded: boolean}>(
-      `SELECT EXISTS (SELECT FROM ${query.source} OFFSET $3) AS "isExceeded"`,
-      [...getRangeBounds(query, range), maxRowCount],
+      `SELECT EXISTS (SELECT FROM ${source} OFFSET $3) AS "isExceeded"`,
+      values,
     ),
   ).isExceeded;
 }
@@ -137,14 +163,17 @@ export async function exceedsRowCount(
 export async function* readRowBatches<Type extends ReportType>(
   client: ClientBase,
   type: Type,
-  range: ReportRange,
+  filter: RowFilter,
 ): AsyncGenerator<RowByReportType[Type][]> {
   const query = QUERY_BY_REPORT_TYPE[type];
-  const bounds = getRangeBounds(query, range);
+  const bounds = getRangeBounds(query, filter);
+  const values =
+    query.boundType === 'date' ? bounds : [...bounds, filter.timeZone];
+  const source = buildSource(query, filter.scope, values);
   const cursor = client.query(
     new Cursor<RowByReportType[Type]>(
-      `SELECT ${query.columns} FROM ${query.source} ORDER BY ${query.order}`,
-      query.boundType === 'date' ? bounds : [...bounds, range.timeZone],
+      `SELECT ${query.columns} FROM ${source} ORDER BY ${query.order}`,
+      values,
     ),
   );
   let rows = await cursor.read(BATCH_ROW_COUNT);

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {dateSchema} from '../http/schemas.js';
+import {dateSchema, equipmentIdSchema} from '../http/schemas.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
 const ADDRESS_PATTERN =
@@ -15,6 +15,12 @@ const reportTypeSchema = z
     'auditTrail',
   ])
   .meta({id: 'ReportType'});
+
+/** The report types that accept each field. No alarm has a card. */
+const REPORT_TYPES_BY_SCOPE_FIELD: Record<'doorId' | 'cardId', ReportType[]> = {
+  doorId: ['doorEvents', 'alarmHistory'],
+  cardId: ['doorEvents'],
+};
 
 const reportFormatSchema = z
   .enum(['pdf', 'csv', 'xlsx'])
@@ -40,6 +46,17 @@ export const reportRequestSchema = z
     type: reportTypeSchema,
     from: dateSchema.describe('First day, in the time zone of the site'),
     to: dateSchema.describe('Last day, inclusive'),
+    doorId: equipmentIdSchema
+      .optional()
+      .describe(
+        'Limits doorEvents or alarmHistory to one door or elevator floor',
+      ),
+    cardId: z
+      .uuid()
+      .optional()
+      .describe(
+        'Limits doorEvents to one cardholder, at doors and elevator floors',
+      ),
     format: reportFormatSchema,
     recipients: z
       .array(
@@ -66,7 +83,30 @@ export const reportRequestSchema = z
       message: `The range must not exceed ${MAX_RANGE_DAY_COUNT} days`,
     },
   )
-  .meta({id: 'ReportRequest', 'x-maxRangeDayCount': MAX_RANGE_DAY_COUNT});
+  .superRefine((request, context) => {
+    for (const field of ['doorId', 'cardId'] as const) {
+      const types = REPORT_TYPES_BY_SCOPE_FIELD[field];
+      if (request[field] !== undefined && !types.includes(request.type)) {
+        context.addIssue({
+          code: 'custom',
+          path: [field],
+          message: `Requires type ${types.join(' or ')}`,
+        });
+      }
+    }
+  })
+  .meta({
+    id: 'ReportRequest',
+    'x-maxRangeDayCount': MAX_RANGE_DAY_COUNT,
+    'x-typesByScopeField': REPORT_TYPES_BY_SCOPE_FIELD,
+  });
+
+const reportScopeSchema = z
+  .object({
+    door: z.object({id: z.string(), name: z.string()}).optional(),
+    cardholder: z.object({cardId: z.uuid(), name: z.string()}).optional(),
+  })
+  .meta({id: 'ReportScope'});
 
 export const reportJobSchema = z
   .object({
@@ -74,6 +114,11 @@ export const reportJobSchema = z
     type: reportTypeSchema,
     from: z.iso.date(),
     to: z.iso.date(),
+    scope: reportScopeSchema
+      .nullable()
+      .describe(
+        "Empty for the whole site. Null when the operator may not read the report's data",
+      ),
     format: reportFormatSchema,
     recipients: z.array(z.string()),
     status: z
@@ -103,4 +148,5 @@ export type ReportFormat = z.infer<typeof reportFormatSchema>;
 export type ReportLanguage = z.infer<typeof reportLanguageSchema>;
 export type ReportFailure = z.infer<typeof reportFailureSchema>;
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
+export type ReportScope = z.infer<typeof reportScopeSchema>;
 export type ReportJob = z.infer<typeof reportJobSchema>;

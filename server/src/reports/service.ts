@@ -16,7 +16,13 @@ import {
   type StoredReportJob,
 } from './jobRepository.js';
 import {exceedsRowCount} from './rowRepository.js';
-import type {ReportJob, ReportRequest, ReportType} from './schemas.js';
+import type {
+  ReportJob,
+  ReportRequest,
+  ReportScope,
+  ReportType,
+} from './schemas.js';
+import {resolveScope} from './scope.js';
 
 const PERMISSIONS_BY_REPORT_TYPE: Record<ReportType, Permission[]> = {
   cardList: ['cards.view'],
@@ -33,23 +39,37 @@ export async function requestReport(
   context: AppContext,
   input: ReportRequest,
 ): Promise<ReportJob> {
-  requireDataPermissions(actor, input.type);
-  await requireRowCountWithinLimit(context, input);
-  const request = {...input, recipients: removeDuplicates(input.recipients)};
+  requireAllPermissions(actor, PERMISSIONS_BY_REPORT_TYPE[input.type]);
+  const {scope, scopePermissions} = await resolveScope(
+    actor,
+    context.database,
+    input,
+  );
+  await requireRowCountWithinLimit(context, input, scope);
+  const recipients = removeDuplicates(input.recipients);
 
   const job = await runInTransaction(context.database, async transaction => {
-    const insertedJob = await insertReportJob(transaction, actor, request);
+    const insertedJob = await insertReportJob(transaction, actor, {
+      ...input,
+      scope,
+      scopePermissions,
+      recipients,
+    });
     await insertAuditEntry(transaction, actor, {
       action: 'requestReport',
       targetId: insertedJob.id,
-      targetName: getReportFileName(request),
-      after: {recipients: request.recipients},
+      targetName: getReportFileName(insertedJob),
+      after: {
+        ...(scope.door && {door: scope.door.name}),
+        ...(scope.cardholder && {cardholder: scope.cardholder.name}),
+        recipients,
+      },
     });
     await context.reportQueue.enqueueJob(transaction, insertedJob.id);
     return insertedJob;
   });
   context.reportQueue.notifyWorker();
-  return describeJob(job);
+  return describeJob(actor, job);
 }
 
 export async function listReportJobs(
@@ -63,10 +83,19 @@ export async function listReportJobs(
     decodeCursor(cursor, sortKeySchema),
     limit + 1,
   );
-  return createKeysetPage(jobs.map(describeJob), limit, job => [
-    job.createdAt,
-    job.id,
-  ]);
+  return createKeysetPage(
+    jobs.map(job => describeJob(actor, job)),
+    limit,
+    job => [job.createdAt, job.id],
+  );
+}
+
+export async function getReportJob(
+  actor: Actor,
+  context: AppContext,
+  jobId: string,
+): Promise<ReportJob> {
+  return describeJob(actor, await getPermittedJob(actor, context, jobId));
 }
 
 export async function openReportFile(
@@ -74,14 +103,8 @@ export async function openReportFile(
   context: AppContext,
   jobId: string,
 ) {
-  const job = await findReportJob(context.database, jobId);
-  if (!job) {
-    throw createNotFoundProblem('report job', jobId);
-  }
-  if (job.operatorId !== actor.operatorId) {
-    requirePermission(actor, 'reports.administer');
-  }
-  requireDataPermissions(actor, job.type);
+  const job = await getPermittedJob(actor, context, jobId);
+  requireAllPermissions(actor, listDataPermissions(job));
   const file = describeFile(job);
   if (!file) {
     throw new ProblemError(
@@ -100,8 +123,27 @@ export async function openReportFile(
   };
 }
 
-function requireDataPermissions(actor: Actor, type: ReportType): void {
-  for (const permission of PERMISSIONS_BY_REPORT_TYPE[type]) {
+async function getPermittedJob(
+  actor: Actor,
+  {database}: AppContext,
+  jobId: string,
+): Promise<StoredReportJob> {
+  const job = await findReportJob(database, jobId);
+  if (!job) {
+    throw createNotFoundProblem('report job', jobId);
+  }
+  if (job.operatorId !== actor.operatorId) {
+    requirePermission(actor, 'reports.administer');
+  }
+  return job;
+}
+
+function listDataPermissions(job: StoredReportJob): Permission[] {
+  return [...PERMISSIONS_BY_REPORT_TYPE[job.type], ...job.scopePermissions];
+}
+
+function requireAllPermissions(actor: Actor, permissions: Permission[]): void {
+  for (const permission of permissions) {
     requirePermission(actor, permission);
   }
 }
@@ -109,10 +151,11 @@ function requireDataPermissions(actor: Actor, type: ReportType): void {
 async function requireRowCountWithinLimit(
   {database, site}: AppContext,
   {type, from, to, format}: ReportRequest,
+  scope: ReportScope,
 ): Promise<void> {
   const {maxRowCount} = REPORT_FORMATS[format];
-  const range = {from, to, timeZone: site.timeZone};
-  if (await exceedsRowCount(database, type, range, maxRowCount)) {
+  const filter = {from, to, timeZone: site.timeZone, scope};
+  if (await exceedsRowCount(database, type, filter, maxRowCount)) {
     throw new ProblemError(
       'REPORT_TOO_LARGE',
       `The report exceeds the limit of ${maxRowCount} rows for format ${format}`,
@@ -128,12 +171,16 @@ function removeDuplicates(addresses: string[]): string[] {
   );
 }
 
-function describeJob(job: StoredReportJob): ReportJob {
+function describeJob(actor: Actor, job: StoredReportJob): ReportJob {
+  const canReadData = listDataPermissions(job).every(permission =>
+    hasPermission(actor, permission),
+  );
   return {
     id: job.id,
     type: job.type,
     from: job.from,
     to: job.to,
+    scope: canReadData ? job.scope : null,
     format: job.format,
     recipients: job.recipients,
     status: job.status,
@@ -141,7 +188,8 @@ function describeJob(job: StoredReportJob): ReportJob {
     refusedRecipients: job.refusedRecipients,
     requesterName: job.requesterName,
     rowCount: job.rowCount,
-    file: describeFile(job),
+    // The file's name contains the names of the scope.
+    file: describeFile(canReadData ? job : {...job, scope: {}}),
     createdAt: job.createdAt.toISOString(),
   };
 }

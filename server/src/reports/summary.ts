@@ -1,11 +1,14 @@
 import {DateTime} from 'luxon';
-import type {SiteDefinition} from '../site/definition.js';
+import {listAccessPoints, type SiteDefinition} from '../site/definition.js';
 import type {StoredReportJob} from './jobRepository.js';
+import {listScopeNames} from './scope.js';
 import {TEXT_BY_LANGUAGE} from './text/index.js';
 
 /** What a file's first page and the mail say about a report, in the job's language. */
 export type ReportSummary = {
   title: string;
+  /** The names of the door and the cardholder that limit the report. */
+  scopeNames: string[];
   period: string;
   facts: {label: string; value: string}[];
 };
@@ -26,15 +29,16 @@ export function summarizeReport(
   const isCardReport =
     job.type === 'cardList' || job.type === 'accessLevelMembers';
   const requestTime = DateTime.fromJSDate(job.createdAt, {zone: site.timeZone});
+  const {door, cardholder} = job.scope;
 
   return {
     title: text.titles[job.type],
+    scopeNames: listScopeNames(job.scope),
     period,
     facts: [
-      {
-        label: text.facts.site,
-        value: site.sites.map(({name}) => name).join(', '),
-      },
+      door && {label: text.columns.door, value: door.name},
+      cardholder && {label: text.columns.cardholder, value: cardholder.name},
+      {label: text.facts.site, value: listSiteNames(site, door?.id).join(', ')},
       {
         label: isCardReport ? text.facts.validityPeriod : text.facts.period,
         value: period,
@@ -45,6 +49,17 @@ export function summarizeReport(
         label: text.facts.requestTime,
         value: requestTime.toFormat('yyyy-MM-dd HH:mm'),
       },
-    ],
+    ].filter(fact => fact !== undefined),
   };
+}
+
+/** Returns the site of `doorId`, or all sites without one or when the door has left the definition. */
+function listSiteNames(
+  site: SiteDefinition,
+  doorId: string | undefined,
+): string[] {
+  const door = listAccessPoints(site).find(({id}) => id === doorId);
+  return site.sites
+    .filter(({id}) => !door || id === door.siteId)
+    .map(({name}) => name);
 }

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
 import {advanceClockByMinutes, setClock} from '../support/clock.js';
 import {signInOperator} from '../support/operators.js';
@@ -152,6 +153,35 @@ describe('GET /report-jobs', () => {
       items: [{type: 'doorEvents'}],
       nextCursor: null,
     });
+  });
+});
+
+describe('GET /report-jobs/{id}', () => {
+  const server = shareTestServer();
+
+  it.each([
+    [403, 'reports.request'],
+    [200, 'reports.administer'],
+  ] as const)(
+    'responds %i to another operator with %s',
+    async (status, permission) => {
+      const {body: job} = await postReportJob(
+        (await signInOperator(server)).api,
+      );
+      const {api} = await signInOperator(server, [permission]);
+
+      const response = await api.get(`/report-jobs/${job.id}`);
+
+      expect(response.status).toBe(status);
+    },
+  );
+
+  it('responds 404 to an unknown id', async () => {
+    const {api} = await signInOperator(server);
+
+    const response = await api.get(`/report-jobs/${randomUUID()}`);
+
+    expect(response.status).toBe(404);
   });
 });
 

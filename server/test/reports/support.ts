@@ -42,10 +42,7 @@ export async function waitForJobStatus(
   jobId: string,
   statusPattern = /sent|failed/,
 ): Promise<ReportJob> {
-  const getJob = async () => {
-    const {body} = await api.get('/report-jobs');
-    return body.items.find((job: ReportJob) => job.id === jobId);
-  };
+  const getJob = async () => (await api.get(`/report-jobs/${jobId}`)).body;
   await expect
     .poll(async () => (await getJob()).status, {timeout: 25_000})
     .toMatch(statusPattern);

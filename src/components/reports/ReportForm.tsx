@@ -4,36 +4,30 @@ import {Keyboard} from 'react-native';
 import {
   convertToReportParameters,
   isCardReport,
+  listPermittedReportTypes,
   REPORT_FORMATS,
-  type ReportType,
 } from '../../domain/reportForm';
-import {useIsWideLayout} from '../../hooks/useLayout';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useRequestReport} from '../../queries/reports';
 import {useIsOnline} from '../../realtime/hooks';
-import {useToastStore} from '../../stores';
-import {
-  Banner,
-  Button,
-  DateRangeField,
-  Section,
-  SegmentedControl,
-} from '../common';
+import {useSession} from '../../session/sessionScope';
+import {Button, DateRangeField, EmptyState, SegmentedControl} from '../common';
 import {RecipientField} from './RecipientField';
-import {getRequestErrorText} from './presentation';
+import {ReportScopeField} from './ReportScopeField';
 import {ReportTypePicker} from './ReportTypePicker';
+import {RequestErrorBanner} from './RequestErrorBanner';
 import type {ReportFormState} from './useReportForm';
 
-type Props = {form: ReportFormState; types: ReportType[]};
+type Props = {form: ReportFormState; onQueued: (jobId: string) => void};
 
-export function ReportForm({form, types}: Props) {
+export function ReportForm({form, onQueued}: Props) {
   const {t} = useTranslation();
-  const isWide = useIsWideLayout();
+  const types = listPermittedReportTypes(useSession().permissions);
   const isOnline = useIsOnline();
-  const showToast = useToastStore(state => state.showToast);
   const request = useRequestReport();
   const {control} = form;
   const type = useController({control, name: 'type'});
+  const scope = useController({control, name: 'scope'});
   const range = useController({control, name: 'range'});
   const format = useController({control, name: 'format'});
   const recipients = useController({control, name: 'recipients'});
@@ -43,28 +37,35 @@ export function ReportForm({form, types}: Props) {
     Keyboard.dismiss();
     recipients.field.onChange({addresses: parameters.recipients, text: ''});
     request.mutate(parameters, {
-      onSuccess() {
+      onSuccess(job) {
         form.reset(form.getValues());
-        showToast(t('reports.queued'));
+        onQueued(job.id);
       },
     });
   });
 
-  const typePicker = (
-    <ReportTypePicker
-      types={types}
-      value={type.field.value}
-      onChange={type.field.onChange}
-    />
-  );
-
+  if (types.length === 0) {
+    return (
+      <EmptyState
+        icon="denied"
+        tone="neutral"
+        title={t('errors.notPermitted.title')}
+        message={t('reports.noPermittedType')}
+      />
+    );
+  }
   return (
     <>
-      {isWide ? (
-        <Section title={t('reports.newReport')}>{typePicker}</Section>
-      ) : (
-        typePicker
-      )}
+      <ReportTypePicker
+        types={types}
+        value={type.field.value}
+        onChange={type.field.onChange}
+      />
+      <ReportScopeField
+        type={type.field.value}
+        value={scope.field.value}
+        onChange={scope.field.onChange}
+      />
       <DateRangeField
         value={range.field.value}
         onChange={value => {
@@ -92,12 +93,7 @@ export function ReportForm({form, types}: Props) {
         onChange={recipients.field.onChange}
         error={getFieldErrorText(t, recipients.fieldState.error)}
       />
-      {request.error && (
-        <Banner
-          tone="critical"
-          {...getRequestErrorText(t, request.error, request.variables?.format)}
-        />
-      )}
+      <RequestErrorBanner request={request} />
       <Button
         label={t('reports.send')}
         icon="send"

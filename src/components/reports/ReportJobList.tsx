@@ -15,16 +15,21 @@ import {
   RowGroup,
   Section,
   SkeletonRows,
+  StatusPill,
 } from '../common';
-import {getFailureText, getFormatIcon} from './presentation';
-import {ReportStatusPill} from './ReportStatusPill';
+import {
+  APPEARANCE_BY_STATUS,
+  getFailureText,
+  getFormatIcon,
+} from './presentation';
 
 type Props = {
   jobs: ReturnType<typeof useReportJobs>;
+  selectedJobId: string | undefined;
   onSelect: (jobId: string) => void;
 };
 
-export function ReportJobList({jobs, onSelect}: Props) {
+export function ReportJobList({jobs, selectedJobId, onSelect}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   return (
@@ -48,6 +53,7 @@ export function ReportJobList({jobs, onSelect}: Props) {
             <ReportJobRow
               key={job.id}
               job={job}
+              isHighlighted={job.id === selectedJobId}
               onPress={() => onSelect(job.id)}
             />
           ))}
@@ -71,19 +77,30 @@ export function ReportJobList({jobs, onSelect}: Props) {
   );
 }
 
-function ReportJobRow({job, onPress}: {job: ReportJob; onPress: () => void}) {
+type RowProps = {job: ReportJob; isHighlighted: boolean; onPress: () => void};
+
+function ReportJobRow({job, ...rowProps}: RowProps) {
   const {t} = useTranslation();
   const {formatDateRange} = useFormatter();
   return (
     <ListRow
-      title={t(`reports.types.${job.type}`)}
+      {...rowProps}
+      title={joinDetails(
+        t(`reports.types.${job.type}`),
+        job.scope?.door?.name,
+        job.scope?.cardholder?.name,
+      )}
       subtitle={
         getFailureText(t, job)?.title ??
         joinDetails(job.format.toUpperCase(), formatDateRange(job))
       }
       leading={<IconBadge icon={getFormatIcon(job.format)} />}
-      trailing={<ReportStatusPill status={job.status} />}
-      onPress={onPress}
+      trailing={
+        <StatusPill
+          label={t(`reports.statuses.${job.status}`)}
+          tone={APPEARANCE_BY_STATUS[job.status].tone}
+        />
+      }
     />
   );
 }

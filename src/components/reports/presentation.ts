@@ -1,32 +1,22 @@
 import type {TFunction} from 'i18next';
-import {hasErrorCode} from '../../api/apiError';
 import type {ReportJob} from '../../api/reports';
 import type {ReportFormat} from '../../domain/reportForm';
-import {getErrorText, type ErrorText} from '../../i18n/errorText';
+import type {ErrorText} from '../../i18n/errorText';
+import type {Tone} from '../../theme';
 import type {IconName} from '../icons';
+
+export const APPEARANCE_BY_STATUS: Record<
+  ReportJob['status'],
+  {icon: IconName; tone: Tone}
+> = {
+  queued: {icon: 'clock', tone: 'neutral'},
+  running: {icon: 'send', tone: 'open'},
+  sent: {icon: 'checkCircle', tone: 'secure'},
+  failed: {icon: 'alert', tone: 'critical'},
+};
 
 export function getFormatIcon(format: ReportFormat): IconName {
   return format === 'pdf' ? 'file' : 'table';
-}
-
-export function getRequestErrorText(
-  t: TFunction,
-  error: unknown,
-  format: ReportFormat | undefined,
-): ErrorText {
-  if (!hasErrorCode(error, 'REPORT_TOO_LARGE')) {
-    return getErrorText(t, error);
-  }
-  return {
-    title: t('reports.tooLarge.title', {
-      maxRowCount: error.problem?.maxRowCount,
-    }),
-    message: t(
-      format === 'pdf'
-        ? 'reports.tooLarge.pdfMessage'
-        : 'reports.tooLarge.message',
-    ),
-  };
 }
 
 export function getFailureText(
@@ -42,6 +32,16 @@ export function getFailureText(
       returnObjects: true,
     })
   );
+}
+
+export function describeStatus(t: TFunction, job: ReportJob): string {
+  const failure = getFailureText(t, job);
+  if (failure) {
+    return `${failure.title}. ${failure.message}`;
+  }
+  return job.status === 'sent'
+    ? t('reports.job.sentTo', {count: job.recipients.length})
+    : t('reports.job.inProgress');
 }
 
 export function formatFileSize(t: TFunction, byteCount: number): string {

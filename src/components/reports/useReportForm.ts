@@ -2,28 +2,40 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {getPresetRange} from '../../domain/dateRange';
 import {
+  getDefaultReportType,
+  listPermittedReportTypes,
   reportFormSchema,
   type ReportFormValues,
-  type ReportType,
+  type ReportPreset,
 } from '../../domain/reportForm';
 import {useKeptDraft, useOpenDraft} from '../../hooks/useDraft';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useSession} from '../../session/sessionScope';
 
 export type ReportFormState = UseFormReturn<ReportFormValues>;
 
-export function useReportForm(defaultType: ReportType): ReportFormState {
+/** `routeKey` separates the drafts of forms that are open in several areas. */
+export function useReportForm(
+  routeKey: string,
+  {type, format, range, recipients, doorId, cardholder}: ReportPreset = {},
+): ReportFormState {
   const {getSiteDate} = useFormatter();
-  const keptValues = useKeptDraft('reportForm');
+  const permittedTypes = listPermittedReportTypes(useSession().permissions);
+  const keptValues = useKeptDraft(`report:${routeKey}`);
   const form = useForm<ReportFormValues>({
     resolver: yupResolver(reportFormSchema),
     defaultValues: keptValues ?? {
-      type: defaultType,
-      format: 'pdf',
-      range: getPresetRange('last7Days', getSiteDate()),
-      recipients: {addresses: [], text: ''},
+      type: type ?? getDefaultReportType(permittedTypes),
+      scope: {doorId, cardholder},
+      format: format ?? 'pdf',
+      range: range ?? getPresetRange('last7Days', getSiteDate()),
+      recipients: {addresses: recipients ?? [], text: ''},
     },
   });
   const values = form.watch();
-  useOpenDraft('reportForm', form.formState.isDirty ? values : undefined);
+  useOpenDraft(
+    `report:${routeKey}`,
+    form.formState.isDirty ? values : undefined,
+  );
   return form;
 }

@@ -1,39 +1,36 @@
+import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/common';
-import {AreaScreen} from '../../components/layout';
-import {ReportWorkspace} from '../../components/reports';
 import {
-  getDefaultReportType,
-  listPermittedReportTypes,
-} from '../../domain/reportForm';
+  ScreenColumn,
+  ScreenHeader,
+  ScrollContent,
+} from '../../components/layout';
+import {ReportForm, useReportForm} from '../../components/reports';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
-import {useSession} from '../../session/sessionScope';
+import {useToastStore} from '../../stores';
+import {ReportListScreen} from './ReportListScreen';
 
-const TWO_COLUMN_MAX_WIDTH = 1120;
-
+/** The form is above the recent jobs, or in the wide layout beside them while no job is open. */
 export function ReportsArea() {
   const {t} = useTranslation();
   const isWide = useIsWideLayout();
-  const types = listPermittedReportTypes(useSession().permissions);
-  const defaultType = getDefaultReportType(types);
+  const showToast = useToastStore(state => state.showToast);
+  const form = useReportForm(useRoute().key);
+  const formElement = (
+    <ReportForm form={form} onQueued={() => showToast(t('reports.queued'))} />
+  );
+
   return (
-    <AreaStack>
-      <AreaScreen
-        title={t('areas.Reports')}
-        maxWidth={isWide ? TWO_COLUMN_MAX_WIDTH : undefined}
-      >
-        {defaultType ? (
-          <ReportWorkspace types={types} defaultType={defaultType} />
-        ) : (
-          <EmptyState
-            icon="denied"
-            tone="neutral"
-            title={t('errors.notPermitted.title')}
-            message={t('reports.noPermittedType')}
-          />
-        )}
-      </AreaScreen>
+    <AreaStack
+      emptyDetail={
+        <ScreenColumn>
+          <ScreenHeader title={t('reports.newReport')} />
+          <ScrollContent>{formElement}</ScrollContent>
+        </ScreenColumn>
+      }
+    >
+      <ReportListScreen>{!isWide && formElement}</ReportListScreen>
     </AreaStack>
   );
 }

@@ -1,22 +1,27 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createFakeServer} from '../../support/fakeServer';
 import {createFakeServices} from '../../support/fakeServices';
 import {renderSignedInApp} from '../../support/renderApp';
 import {openReports, sendReport} from '../../support/reportFixtures';
 import {
+  advanceTime,
   disconnectServer,
   fillField,
   pickDateTime,
   pressButton,
+  pressToggle,
+  setWindowSize,
   submitSignIn,
 } from '../../support/steps';
+
+beforeEach(() => setWindowSize(390, 844));
 
 describe('the report form', () => {
   it('sends the choices, with the address that is not a chip yet', async () => {
     const {listSentRequests} = await openReports();
 
-    fireEvent.press(screen.getByRole('radio', {name: 'Alarm history'}));
-    fireEvent.press(screen.getByRole('radio', {name: 'CSV'}));
+    await pressToggle('radio', 'Alarm history');
+    await pressToggle('radio', 'CSV');
     await pressButton('Last month');
     await sendReport('ops@example.com, hr@example.com');
 
@@ -100,7 +105,7 @@ describe('the report form', () => {
     expect(listSentRequests()).toEqual([]);
   });
 
-  it('marks an invalid chip and reopens it for editing', async () => {
+  it('reopens an invalid chip for editing', async () => {
     await openReports();
     fillField('Recipients', 'ops@example,');
 
@@ -123,12 +128,12 @@ describe('the report form', () => {
   it('explains the range of a card report', async () => {
     await openReports();
 
-    fireEvent.press(screen.getByRole('radio', {name: 'Card list'}));
+    await pressToggle('radio', 'Card list');
 
-    expect(await screen.findByText(/valid at some time/)).toBeOnTheScreen();
+    expect(screen.getByText(/valid at some time/)).toBeOnTheScreen();
   });
 
-  it('names the way out of a PDF with too many rows, and keeps the input', async () => {
+  it('suggests another format for a PDF with too many rows', async () => {
     const {server} = await openReports();
     server.refuse('POST /report-jobs', 'REPORT_TOO_LARGE', {
       maxRowCount: 20_000,
@@ -140,7 +145,25 @@ describe('the report form', () => {
     expect(
       screen.getByText(/Choose CSV or XLSX, or a shorter/),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps its input after a refusal', async () => {
+    const {server} = await openReports();
+    server.refuse('POST /report-jobs', 'INTERNAL_ERROR');
+
+    await sendReport();
+
     expect(screen.getByText('ops@example.com')).toBeOnTheScreen();
+  });
+
+  it('keeps its input when a tablet rotates', async () => {
+    await openReports();
+    await pressToggle('radio', 'CSV');
+
+    act(() => setWindowSize(1194, 834));
+    await advanceTime();
+
+    expect(screen.getByRole('radio', {name: 'CSV'})).toBeChecked();
   });
 
   it('offers only the types whose data the operator may view', async () => {
@@ -174,5 +197,67 @@ describe('the report form', () => {
     await submitSignIn();
 
     expect(screen.getByText('ops@example.com')).toBeOnTheScreen();
+  });
+});
+
+describe('the scope of a report', () => {
+  async function chooseDoorAndCardholder() {
+    await pressButton('All doors');
+    await pressToggle('radio', 'Server room');
+    await pressButton('All cardholders');
+    await pressButton(/Mei Lin/);
+  }
+
+  it('is sent with the chosen door and cardholder', async () => {
+    const {listSentRequests} = await openReports();
+
+    await chooseDoorAndCardholder();
+    await sendReport();
+
+    expect(listSentRequests()).toMatchObject([
+      {doorId: 'd12', cardId: 'card-1'},
+    ]);
+  });
+
+  it('loses a removed door', async () => {
+    const {listSentRequests} = await openReports();
+    await chooseDoorAndCardholder();
+
+    await pressButton('Remove Server room');
+    await sendReport();
+
+    expect(listSentRequests()).toMatchObject([
+      {doorId: undefined, cardId: 'card-1'},
+    ]);
+  });
+
+  it.each([
+    ['Alarm history', 'd12'],
+    ['Card list', undefined],
+  ])('has only the fields that %s accepts', async (typeName, doorId) => {
+    const {listSentRequests} = await openReports();
+    await chooseDoorAndCardholder();
+
+    await pressToggle('radio', typeName);
+    await sendReport();
+
+    expect(listSentRequests()).toMatchObject([{doorId, cardId: undefined}]);
+  });
+
+  it('offers no card search without the permission to view cards', async () => {
+    await openReports([], {permissions: ['reports.request', 'events.view']});
+
+    expect(screen.getByText('All doors')).toBeOnTheScreen();
+    expect(screen.queryByText('All cardholders')).toBeNull();
+  });
+
+  it('explains a card that the server does not know', async () => {
+    const {server} = await openReports();
+    server.refuse('POST /report-jobs', 'UNKNOWN_CARD');
+    await chooseDoorAndCardholder();
+
+    await sendReport();
+
+    expect(screen.getByText('Door or cardholder not found')).toBeOnTheScreen();
   });
 });

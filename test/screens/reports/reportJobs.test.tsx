@@ -1,18 +1,56 @@
 import {screen} from '@testing-library/react-native';
 import type {ReportJob} from '../../../src/api/reports';
+import {common} from '../../../src/i18n/locales/en/common';
 import {buildPage} from '../../support/builders';
 import {TEST_TOKEN} from '../../support/renderApp';
 import {buildReportJob} from '../../support/reportBuilders';
 import {openReports, sendReport} from '../../support/reportFixtures';
-import {advanceTime, openArea, pressButton} from '../../support/steps';
+import {
+  advanceTime,
+  disconnectServer,
+  openArea,
+  pressButton,
+  pressToggle,
+  setWindowSize,
+} from '../../support/steps';
 
 const POLL_INTERVAL_MS = 15_000;
+const SCOPED_JOB = {
+  type: 'doorEvents',
+  scope: {
+    door: {id: 'd12', name: 'Server room'},
+    cardholder: {cardId: 'card-1', name: 'Mei Lin'},
+  },
+} satisfies Partial<ReportJob>;
+
+async function openJob(overrides?: Partial<ReportJob>) {
+  const app = await openReports([buildReportJob(overrides)]);
+  await pressButton(/^(Card list|Door events)/);
+  return app;
+}
+
+beforeEach(() => setWindowSize(390, 844));
 
 describe('the jobs list', () => {
-  it('shows a new job as queued, and its next status after a poll', async () => {
+  it('shows a new job as queued', async () => {
+    await openReports();
+
+    await sendReport();
+
+    expect(screen.getByText('Queued')).toBeOnTheScreen();
+  });
+
+  it("names a job's door and cardholder", async () => {
+    await openReports([buildReportJob(SCOPED_JOB)]);
+
+    expect(
+      screen.getByText('Door events · Server room · Mei Lin'),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows a job's next status after a poll", async () => {
     const {server} = await openReports();
     await sendReport();
-    expect(screen.getByText('Queued')).toBeOnTheScreen();
     server.respond(
       'GET /report-jobs',
       buildPage([buildReportJob({id: 'new'})]),
@@ -57,11 +95,67 @@ describe('the jobs list', () => {
 });
 
 describe('a job', () => {
-  async function openJob(overrides?: Partial<ReportJob>) {
-    const app = await openReports([buildReportJob(overrides)]);
-    await pressButton(/^Card list/);
-    return app;
-  }
+  it('names its door and cardholder', async () => {
+    await openJob(SCOPED_JOB);
+
+    expect(screen.getByText('Server room')).toBeOnTheScreen();
+    expect(screen.getByText('Mei Lin')).toBeOnTheScreen();
+  });
+
+  it('shows its file as soon as it is finished', async () => {
+    const {server} = await openJob({
+      status: 'running',
+      rowCount: null,
+      file: null,
+    });
+    server.respond('GET /report-jobs/job-1', buildReportJob());
+
+    await advanceTime(2000);
+
+    expect(screen.getByText('Save file')).toBeOnTheScreen();
+  });
+
+  it('is not polled once it is finished', async () => {
+    const {server} = await openJob();
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(server.listRequests('GET /report-jobs/job-1')).toHaveLength(1);
+  });
+
+  it('offers no action to an operator who may not read its data', async () => {
+    await openJob({scope: null});
+
+    expect(
+      screen.queryByRole('button', {name: /Save file|Send again|Edit a copy/}),
+    ).toBeNull();
+  });
+
+  it('cannot be sent again offline', async () => {
+    const {server} = await openJob();
+
+    await disconnectServer(server);
+
+    expect(screen.getByRole('button', {name: 'Send again'})).toBeDisabled();
+  });
+
+  it('gives way to the new job when it is sent again', async () => {
+    await openJob();
+
+    await pressButton('Send again');
+
+    expect(screen.getByText(/^The e-mail goes out/)).toBeOnTheScreen();
+  });
+
+  it('is sent again with the same scope', async () => {
+    const {listSentRequests} = await openJob(SCOPED_JOB);
+
+    await pressButton('Send again');
+
+    expect(listSentRequests()).toMatchObject([
+      {doorId: 'd12', cardId: 'card-1'},
+    ]);
+  });
 
   it('is sent again with the same choices', async () => {
     const {listSentRequests} = await openJob();
@@ -86,16 +180,6 @@ describe('a job', () => {
     expect(listSentRequests()).toMatchObject([
       {recipients: ['hr@example.com']},
     ]);
-  });
-
-  it('is copied into the form', async () => {
-    await openJob();
-
-    await pressButton('Edit a copy');
-    await advanceTime();
-
-    expect(screen.getByRole('radio', {name: 'XLSX'})).toBeChecked();
-    expect(screen.getByText('Recipients · 2 of 10')).toBeOnTheScreen();
   });
 
   it.each([
@@ -129,7 +213,74 @@ describe('a job', () => {
   it('offers no file after it has expired', async () => {
     await openJob({file: null});
 
-    expect(screen.getByText('Deleted after 7 days')).toBeOnTheScreen();
+    expect(screen.getByText(/Deleted after 7 days/)).toBeOnTheScreen();
     expect(screen.queryByText('Save file')).toBeNull();
+  });
+});
+
+describe('a copy of a job', () => {
+  async function openCopy() {
+    const app = await openJob(SCOPED_JOB);
+    await pressButton('Edit a copy');
+    return app;
+  }
+
+  it("is sent with the job's choices and the edits", async () => {
+    const {listSentRequests} = await openCopy();
+
+    await pressToggle('radio', 'CSV');
+    await pressButton('Send report');
+
+    const {from, to, recipients} = buildReportJob();
+    expect(listSentRequests()).toMatchObject([
+      {
+        type: 'doorEvents',
+        doorId: 'd12',
+        cardId: 'card-1',
+        format: 'csv',
+        from,
+        to,
+        recipients,
+      },
+    ]);
+  });
+
+  it('gives way to the queued job', async () => {
+    await openCopy();
+    await pressToggle('radio', 'CSV');
+
+    await pressButton('Send report');
+
+    expect(screen.getByText(/^The e-mail goes out/)).toBeOnTheScreen();
+  });
+
+  it('asks before discarding edits', async () => {
+    await openCopy();
+    await pressToggle('radio', 'CSV');
+
+    await pressButton('Back');
+
+    expect(screen.getByText(common.discard.title)).toBeOnTheScreen();
+  });
+});
+
+describe('the wide layout', () => {
+  beforeEach(() => setWindowSize(1194, 834));
+
+  it('returns from a job to the form', async () => {
+    await openJob();
+
+    await pressButton('New report');
+
+    expect(screen.getByRole('button', {name: 'Send report'})).toBeOnTheScreen();
+  });
+
+  it("keeps the open job's row at the job's status", async () => {
+    const {server} = await openJob({status: 'running'});
+    server.respond('GET /report-jobs/job-1', buildReportJob());
+
+    await advanceTime(2000);
+
+    expect(screen.queryByText('Running')).toBeNull();
   });
 });

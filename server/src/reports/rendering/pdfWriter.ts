@@ -38,6 +38,7 @@ const TABLE_BOTTOM = PAGE_HEIGHT - MARGIN - 12;
 const CELL_PADDING = 6;
 const FACT_GAP = 24;
 const LOGO_SIZE = 34;
+const PAGE_NUMBER_WIDTH = 90;
 
 const ACCENT_COLOR = '#6d51e6';
 const HEADER_FILL_COLOR = '#ece8fd';
@@ -247,12 +248,17 @@ function drawFooter(
 ) {
   const top = PAGE_HEIGHT - MARGIN;
   applyTextStyle(pdf, TEXT_STYLES.label);
-  drawLine(
-    pdf,
-    [summary.title, summary.period, timeZone].join(' · '),
-    MARGIN,
-    top,
-  );
+  const details = [
+    summary.title,
+    summary.period,
+    timeZone,
+    ...summary.scopeNames,
+  ];
+  pdf.text(details.join(' · '), MARGIN, top, {
+    width: TABLE_WIDTH - PAGE_NUMBER_WIDTH,
+    height: LINE_HEIGHT,
+    ellipsis: true,
+  });
   pdf.text(text.formatPageNumber(pageNumber, pageCount), MARGIN, top, {
     width: TABLE_WIDTH,
     align: 'right',

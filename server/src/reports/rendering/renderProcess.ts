@@ -35,7 +35,7 @@ async function renderReport<Type extends ReportType>(
   let rowCount = 0;
 
   async function* formatRowBatches() {
-    for await (const rows of readRowBatches(client, type, task.range)) {
+    for await (const rows of readRowBatches(client, type, task.filter)) {
       rowCount += rows.length;
       yield rows.map(row =>
         columns.map(column => column.getValue(row, text, task.siteDate)),
@@ -47,7 +47,7 @@ async function renderReport<Type extends ReportType>(
     {
       summary: task.summary,
       text,
-      timeZone: task.range.timeZone,
+      timeZone: task.filter.timeZone,
       columns: columns.map(({name, valueType = 'text'}) => ({
         header: text.columns[name],
         valueType,

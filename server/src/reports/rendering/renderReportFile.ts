@@ -56,7 +56,12 @@ export async function renderReportFile(
       type: job.type,
       format: job.format,
       language: job.language,
-      range: {from: job.from, to: job.to, timeZone: site.timeZone},
+      filter: {
+        from: job.from,
+        to: job.to,
+        timeZone: site.timeZone,
+        scope: job.scope,
+      },
       siteDate: convertToSiteTime(new Date(), site.timeZone).date,
       summary: summarizeReport(job, site),
     } satisfies RenderTask);

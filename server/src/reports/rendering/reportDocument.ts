@@ -1,5 +1,5 @@
 import type {Writable} from 'node:stream';
-import type {ReportRange} from '../rowRepository.js';
+import type {RowFilter} from '../rowRepository.js';
 import type {ReportFormat, ReportLanguage, ReportType} from '../schemas.js';
 import type {ReportSummary} from '../summary.js';
 import type {ReportText} from '../text/index.js';
@@ -13,7 +13,7 @@ export type RenderTask = {
   type: ReportType;
   format: ReportFormat;
   language: ReportLanguage;
-  range: ReportRange;
+  filter: RowFilter;
   /** The current date at the site, which decides whether a card has expired. */
   siteDate: string;
   summary: ReportSummary;

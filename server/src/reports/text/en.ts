@@ -179,6 +179,8 @@ export const en = {
       eventTime: 'Time of the event',
       username: 'Username',
       permissions: 'Permissions',
+      door: 'Door',
+      cardholder: 'Cardholder',
       recipients: 'Recipients',
     },
   },

@@ -181,6 +181,8 @@ export const es: typeof en = {
       eventTime: 'Hora del evento',
       username: 'Usuario',
       permissions: 'Permisos',
+      door: 'Puerta',
+      cardholder: 'Titular',
       recipients: 'Destinatarios',
     },
   },

@@ -181,6 +181,8 @@ export const fr: typeof en = {
       eventTime: 'Heure de l’événement',
       username: 'Identifiant',
       permissions: 'Autorisations',
+      door: 'Porte',
+      cardholder: 'Titulaire',
       recipients: 'Destinataires',
     },
   },

@@ -113,6 +113,8 @@ export const audit = {
     eventTime: 'Time of the event',
     username: 'Username',
     permissions: 'Permissions',
+    door: 'Door',
+    cardholder: 'Cardholder',
     recipients: 'Recipients',
   },
 };

@@ -8,6 +8,17 @@ export const reports = {
     alarmHistory: 'Alarm history',
     auditTrail: 'Audit trail',
   },
+  scope: {
+    allDoors: 'All doors',
+    allCardholders: 'All cardholders',
+    door: 'Door',
+    cardholder: 'Cardholder',
+    unknown: {
+      title: 'Door or cardholder not found',
+      message:
+        'It may have been deleted. Choose another, or remove it from the report.',
+    },
+  },
   format: 'Format',
   cardRangeHint: 'Lists the cards that are valid at some time in this period.',
   recipients: {
@@ -89,10 +100,15 @@ export const reports = {
     },
   },
   job: {
-    status: 'Status',
+    title: 'Report',
+    sentTo_one: 'E-mailed to {{count}} recipient',
+    sentTo_other: 'E-mailed to {{count}} recipients',
+    inProgress:
+      'The e-mail goes out when the file is ready. You can leave this screen.',
+    period: 'Period',
     requested: 'Requested',
-    rows: 'Rows',
-    rowCount: '{{rowCount, number}}',
+    rowCount_one: '{{count, number}} row',
+    rowCount_other: '{{count, number}} rows',
     refusedAddress: '{{address}} (refused)',
     file: 'File',
     fileExpired: 'Deleted after 7 days',

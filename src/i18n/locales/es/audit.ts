@@ -114,6 +114,8 @@ export const audit = {
     eventTime: 'Hora del evento',
     username: 'Usuario',
     permissions: 'Permisos',
+    door: 'Puerta',
+    cardholder: 'Titular',
     recipients: 'Destinatarios',
   },
 };

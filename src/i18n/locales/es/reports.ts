@@ -8,6 +8,17 @@ export const reports = {
     alarmHistory: 'Historial de alarmas',
     auditTrail: 'Registro de auditoría',
   },
+  scope: {
+    allDoors: 'Todas las puertas',
+    allCardholders: 'Todos los titulares',
+    door: 'Puerta',
+    cardholder: 'Titular',
+    unknown: {
+      title: 'Puerta o titular no encontrado',
+      message:
+        'Puede que se haya eliminado. Elija otra opción o quítelo del informe.',
+    },
+  },
   format: 'Formato',
   cardRangeHint:
     'Incluye las tarjetas válidas en algún momento de este periodo.',
@@ -90,10 +101,15 @@ export const reports = {
     },
   },
   job: {
-    status: 'Estado',
+    title: 'Informe',
+    sentTo_one: 'Correo enviado a {{count}} destinatario',
+    sentTo_other: 'Correo enviado a {{count}} destinatarios',
+    inProgress:
+      'El correo se enviará cuando el archivo esté listo. Puede salir de esta pantalla.',
+    period: 'Periodo',
     requested: 'Solicitado',
-    rows: 'Filas',
-    rowCount: '{{rowCount, number}}',
+    rowCount_one: '{{count, number}} fila',
+    rowCount_other: '{{count, number}} filas',
     refusedAddress: '{{address}} (rechazada)',
     file: 'Archivo',
     fileExpired: 'Eliminado a los 7 días',
@@ -102,7 +118,7 @@ export const reports = {
     keptUntil: 'Disponible hasta el {{date}}',
     save: 'Guardar archivo',
     share: 'Compartir archivo',
-    saved: 'Archivo guardedo',
+    saved: 'Archivo guardado',
     exportFailed: {
       title: 'No se pudo exportar el archivo',
       message:

@@ -114,6 +114,8 @@ export const audit = {
     eventTime: 'Heure de l’événement',
     username: 'Identifiant',
     permissions: 'Autorisations',
+    door: 'Porte',
+    cardholder: 'Titulaire',
     recipients: 'Destinataires',
   },
 };

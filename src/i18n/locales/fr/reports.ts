@@ -8,6 +8,17 @@ export const reports = {
     alarmHistory: 'Historique des alarmes',
     auditTrail: 'Journal d’audit',
   },
+  scope: {
+    allDoors: 'Toutes les portes',
+    allCardholders: 'Tous les titulaires',
+    door: 'Porte',
+    cardholder: 'Titulaire',
+    unknown: {
+      title: 'Porte ou titulaire introuvable',
+      message:
+        'Cet élément a peut-être été supprimé. Choisissez-en un autre ou retirez-le du rapport.',
+    },
+  },
   format: 'Format',
   cardRangeHint: 'Liste les badges valides à un moment de cette période.',
   recipients: {
@@ -92,10 +103,15 @@ export const reports = {
     },
   },
   job: {
-    status: 'État',
+    title: 'Rapport',
+    sentTo_one: 'E-mail envoyé à {{count}} destinataire',
+    sentTo_other: 'E-mail envoyé à {{count}} destinataires',
+    inProgress:
+      'L’e-mail partira dès que le fichier sera prêt. Vous pouvez quitter cet écran.',
+    period: 'Période',
     requested: 'Demandé',
-    rows: 'Lignes',
-    rowCount: '{{rowCount, number}}',
+    rowCount_one: '{{count, number}} ligne',
+    rowCount_other: '{{count, number}} lignes',
     refusedAddress: '{{address}} (refusée)',
     file: 'Fichier',
     fileExpired: 'Supprimé après 7 jours',

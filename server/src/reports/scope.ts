@@ -1,0 +1,52 @@
+import {hasPermission, type Actor} from '../auth/actor.js';
+import type {Permission} from '../auth/permissions.js';
+import type {Queryable} from '../db/pool.js';
+import {ProblemError} from '../http/problem.js';
+import type {ReportRequest, ReportScope} from './schemas.js';
+import {findAccessPointName, findCardholderNames} from './scopeRepository.js';
+
+export type ResolvedScope = {
+  scope: ReportScope;
+  /** Required, with those of the report type, to read `scope` and the file. */
+  scopePermissions: Permission[];
+};
+
+/** Looks up the names of the request's `doorId` and `cardId`. */
+export async function resolveScope(
+  actor: Actor,
+  database: Queryable,
+  {doorId, cardId}: ReportRequest,
+): Promise<ResolvedScope> {
+  const door = doorId ? await resolveDoor(database, doorId) : undefined;
+  if (!cardId) {
+    return {scope: {door}, scopePermissions: []};
+  }
+
+  const {currentName, latestEventName} = await findCardholderNames(
+    database,
+    cardId,
+  );
+  // An operator without cards.view knows a cardholder only from the events.
+  const name =
+    (hasPermission(actor, 'cards.view') ? currentName : null) ??
+    latestEventName;
+  if (name === null) {
+    throw new ProblemError('UNKNOWN_CARD', `No card has id "${cardId}"`);
+  }
+  return {
+    scope: {door, cardholder: {cardId, name}},
+    scopePermissions: name === latestEventName ? [] : ['cards.view'],
+  };
+}
+
+async function resolveDoor(database: Queryable, id: string) {
+  const name = await findAccessPointName(database, id);
+  if (name === undefined) {
+    throw new ProblemError('UNKNOWN_DOOR', `No door or floor has id "${id}"`);
+  }
+  return {id, name};
+}
+
+export function listScopeNames({door, cardholder}: ReportScope): string[] {
+  return [door?.name, cardholder?.name].filter(name => name !== undefined);
+}

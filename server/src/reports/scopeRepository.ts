@@ -1,0 +1,28 @@
+import {getOnlyRow, type Queryable} from '../db/pool.js';
+
+/** Includes the doors and floors that have left the site definition, whose events remain. */
+export async function findAccessPointName(
+  database: Queryable,
+  id: string,
+): Promise<string | undefined> {
+  const {rows} = await database.query<{name: string}>(
+    'SELECT name FROM access_points WHERE id = $1',
+    [id],
+  );
+  return rows[0]?.name;
+}
+
+/** `currentName` is null for a deleted card, and `latestEventName` for a card without events. */
+export async function findCardholderNames(database: Queryable, cardId: string) {
+  return getOnlyRow(
+    await database.query<{
+      currentName: string | null;
+      latestEventName: string | null;
+    }>(
+      `SELECT
+         (SELECT first_name || ' ' || last_name FROM cards WHERE id = $1) AS "currentName",
+         (SELECT cardholder_name FROM events WHERE card_id = $1 ORDER BY time DESC, id DESC LIMIT 1) AS "latestEventName"`,
+      [cardId],
+    ),
+  );
+}

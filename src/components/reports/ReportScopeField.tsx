@@ -1,0 +1,129 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getAccessPointName} from '../../domain/accessPoint';
+import {getCardholderName} from '../../domain/card';
+import {
+  REPORT_TYPES_BY_SCOPE_FIELD,
+  type ReportType,
+  type ScopeInput,
+} from '../../domain/reportForm';
+import {useAccessPoints} from '../../queries/accessPoints';
+import {useIsPermitted} from '../../session/sessionScope';
+import {joinDetails} from '../../utils/text';
+import {CardPickerSheet} from '../cards';
+import {Chip, ChipGroup} from '../common';
+import type {IconName} from '../icons';
+import {AccessPointPickerSheet} from '../levels';
+
+type ChoiceProps = {value: ScopeInput; onChange: (value: ScopeInput) => void};
+
+/** Limits a report to one door, one cardholder or both, as far as its type allows. */
+export function ReportScopeField({
+  type,
+  ...choiceProps
+}: ChoiceProps & {type: ReportType}) {
+  const canViewCards = useIsPermitted('cards.view');
+  const hasDoor = REPORT_TYPES_BY_SCOPE_FIELD.doorId.includes(type);
+  // An operator who may not search the cards can still come from a cardholder's events.
+  const hasCardholder =
+    REPORT_TYPES_BY_SCOPE_FIELD.cardId.includes(type) &&
+    (canViewCards || choiceProps.value.cardholder !== undefined);
+
+  return (
+    (hasDoor || hasCardholder) && (
+      <ChipGroup>
+        {hasDoor && <DoorScope {...choiceProps} />}
+        {hasCardholder && <CardholderScope {...choiceProps} />}
+      </ChipGroup>
+    )
+  );
+}
+
+function DoorScope({value, onChange}: ChoiceProps) {
+  const {t} = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const point = useAccessPoints().data?.find(({id}) => id === value.doorId);
+  const changeDoor = (doorId?: string) => onChange({...value, doorId});
+  return (
+    <>
+      <ScopeChip
+        icon={point?.type === 'floor' ? 'elevator' : 'door'}
+        placeholder={t('reports.scope.allDoors')}
+        name={
+          point
+            ? joinDetails(point.cabName, getAccessPointName(point))
+            : value.doorId
+        }
+        onChoose={() => setIsPickerOpen(true)}
+        onClear={changeDoor}
+      />
+      <AccessPointPickerSheet
+        isVisible={isPickerOpen}
+        selectedId={value.doorId}
+        onPick={changeDoor}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}
+
+function CardholderScope({value, onChange}: ChoiceProps) {
+  const {t} = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const changeCardholder = (cardholder?: ScopeInput['cardholder']) =>
+    onChange({...value, cardholder});
+  return (
+    <>
+      <ScopeChip
+        icon="card"
+        placeholder={t('reports.scope.allCardholders')}
+        name={value.cardholder?.name}
+        onChoose={() => setIsPickerOpen(true)}
+        onClear={changeCardholder}
+      />
+      <CardPickerSheet
+        isVisible={isPickerOpen}
+        selectedCardId={value.cardholder?.cardId}
+        onPick={card =>
+          changeCardholder({cardId: card.id, name: getCardholderName(card)})
+        }
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}
+
+type ScopeChipProps = {
+  icon: IconName;
+  placeholder: string;
+  name: string | undefined;
+  onChoose: () => void;
+  onClear: () => void;
+};
+
+function ScopeChip({
+  icon,
+  placeholder,
+  name,
+  onChoose,
+  onClear,
+}: ScopeChipProps) {
+  const {t} = useTranslation();
+  return name === undefined ? (
+    <Chip
+      label={placeholder}
+      leadingIcon={icon}
+      trailingIcon="chevronDown"
+      onPress={onChoose}
+    />
+  ) : (
+    <Chip
+      label={name}
+      accessibilityLabel={t('common.remove', {name})}
+      isSelected
+      leadingIcon={icon}
+      trailingIcon="close"
+      onPress={onClear}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import type {ReportJob} from '../../api/reports';
+import {getResendParameters} from '../../domain/reportForm';
+import {useRequestReport} from '../../queries/reports';
+import {useIsOnline} from '../../realtime/hooks';
+import {Button} from '../common';
+import {RequestErrorBanner} from './RequestErrorBanner';
+
+type Props = {job: ReportJob; onQueued: (jobId: string) => void};
+
+export function SendAgainButton({job, onQueued}: Props) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const request = useRequestReport();
+  return (
+    <>
+      <RequestErrorBanner request={request} />
+      <Button
+        label={t('reports.job.sendAgain')}
+        icon="send"
+        isBusy={request.isPending}
+        isDisabled={!isOnline}
+        onPress={() =>
+          request.mutate(getResendParameters(job), {
+            onSuccess: ({id}) => onQueued(id),
+          })
+        }
+      />
+    </>
+  );
+}
