@@ -56,10 +56,10 @@ export async function findPresentedCards(
   accessPointIds: string[],
 ): Promise<PresentedCard[]> {
   // LIMIT keeps each number an index lookup. A join may scan every card for a large
-  // group, which delays the next group and makes it large too.
-  const {rows} = await database.query<PresentedCard>({
-    name: 'findPresentedCards',
-    text: `SELECT presented.number AS "presentedNumber", cards.id,
+  // group, which delays the next group and makes it large too. The statement has no
+  // name, because a plan cached for a few cards would keep scanning after an import.
+  const {rows} = await database.query<PresentedCard>(
+    `SELECT presented.number AS "presentedNumber", cards.id,
          CASE WHEN is_replaced THEN presented.number ELSE cards.number END AS number,
          first_name || ' ' || last_name AS "cardholderName",
          CASE WHEN is_replaced THEN 'lost' ELSE state END AS state,
@@ -76,8 +76,8 @@ export async function findPresentedCards(
          SELECT cards.*, is_replaced FROM card_numbers JOIN cards ON cards.id = card_id
          WHERE card_numbers.number_value = presented.number::numeric LIMIT 1
        ) AS cards`,
-    values: [cardNumbers, accessPointIds],
-  });
+    [cardNumbers, accessPointIds],
+  );
   return rows;
 }
 
