@@ -24,15 +24,17 @@ export function createModeEnforcer(
   const openedRecords = new Set<AccessPointRecord>();
   let isEnabled = true;
 
+  function logFailure(record: AccessPointRecord, task: Promise<void>) {
+    return task.catch((error: unknown) =>
+      logger.warn(
+        {err: error, accessPointId: record.definition.id},
+        'Applying the required mode failed',
+      ),
+    );
+  }
+
   function enqueueTask(record: AccessPointRecord, task: () => Promise<void>) {
-    return record.requestQueue
-      .runTask(task)
-      .catch((error: unknown) =>
-        logger.warn(
-          {err: error, accessPointId: record.definition.id},
-          'Applying the required mode failed',
-        ),
-      );
+    return logFailure(record, record.requestQueue.runTask(task));
   }
 
   async function setMode(record: AccessPointRecord, mode: AccessPointMode) {
@@ -121,15 +123,21 @@ export function createModeEnforcer(
     /** Stops enforcing, and secures the timed and scheduled unlocks that a stopped server could not end. */
     async secureForShutdown(abortSignal: AbortSignal) {
       isEnabled = false;
-      const tasks = store.records.map(record =>
-        enqueueTask(record, async () => {
-          const isTemporarilyOpen =
-            record.status?.mode === 'open' && record.override.mode !== 'open';
-          if (isTemporarilyOpen && !abortSignal.aborted) {
-            await setMode(record, 'controlled');
-          }
-        }),
-      );
+
+      async function secureIfTemporarilyOpen(record: AccessPointRecord) {
+        const isTemporarilyOpen =
+          record.status?.mode === 'open' && record.override.mode !== 'open';
+        if (isTemporarilyOpen && !abortSignal.aborted) {
+          await setMode(record, 'controlled');
+        }
+      }
+
+      // The first attempt bypasses the queue, whose task may be waiting for PostgreSQL.
+      // The second follows a request that is still on its way to the controller.
+      const tasks = store.records.map(async record => {
+        await logFailure(record, secureIfTemporarilyOpen(record));
+        await enqueueTask(record, () => secureIfTemporarilyOpen(record));
+      });
       await Promise.all(tasks);
     },
   };

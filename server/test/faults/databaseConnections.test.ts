@@ -45,28 +45,64 @@ describe('a COMMIT whose response is lost', () => {
 });
 
 describe('a stalled database', () => {
+  /** Starts a server whose writes to `tableName` wait until `unlockTable` is called. */
+  async function startServerWithLockedTable(tableName: string) {
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+    const {config, logger} = server.context;
+    const pool = createPool(config.databaseUrl, logger, 1);
+    const blocker = await pool.connect();
+    onTestFinished(() => {
+      blocker.release();
+      return pool.end();
+    });
+    await blocker.query(`BEGIN; LOCK ${tableName} IN SHARE MODE`);
+
+    return {
+      server,
+      client,
+      unlockTable: () => blocker.query('COMMIT'),
+      waitForBlockedWrite: () =>
+        expect
+          .poll(() =>
+            blocker.query(
+              `SELECT FROM pg_locks JOIN pg_database ON pg_database.oid = database
+               WHERE datname = current_database() AND relation = $1::regclass AND NOT granted`,
+              [tableName],
+            ),
+          )
+          .toMatchObject({rowCount: 1}),
+    };
+  }
+
   it('does not execute a command after its deadline', async () => {
-    const {proxy, server, client} = await startServerBehindProxy();
-    const blocker = createPool(proxy.directUrl, server.context.logger, 1);
-    onTestFinished(() => blocker.end());
-    await blocker.query('BEGIN; LOCK commands');
+    const {server, client, unlockTable, waitForBlockedWrite} =
+      await startServerWithLockedTable('commands');
     const command = createCommand({action: 'unlock', targetIds: ['d12']});
     const response = client.api.post('/commands').send(command).then();
-    await expect
-      .poll(() =>
-        blocker.query(
-          "SELECT FROM pg_locks WHERE relation = 'commands'::regclass AND NOT granted",
-        ),
-      )
-      .toMatchObject({rowCount: 1});
+    await waitForBlockedWrite();
 
     setClock(Date.now() + 11_000);
-    await blocker.query('COMMIT');
+    await unlockTable();
     await response;
 
     expect(await client.waitForResults(command.id)).toMatchObject([
       {kind: 'commandRejection', reason: 'deadlineExceeded'},
     ]);
+    expect(getRelayMode(server, 'd12')).toBe('controlled');
+  });
+
+  it('does not keep a shutdown from securing a door whose unlock is not yet stored', async () => {
+    const {server, client} = await startServerWithLockedTable('access_points');
+    await client.sendCommand({
+      action: 'unlockTimed',
+      targetIds: ['d12'],
+      durationMinutes: 30,
+    });
+    await expect.poll(() => getRelayMode(server, 'd12')).toBe('open');
+
+    await server.context.equipment.secureForShutdown();
+
     expect(getRelayMode(server, 'd12')).toBe('controlled');
   });
 });
