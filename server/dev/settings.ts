@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {parseEnvironment} from '../src/config.js';
+import {parseEnvironment, portVariableSchema} from '../src/config.js';
 
 const devEnvironmentSchema = z.object({
-  SIMULATOR_PORT: z.coerce.number().int().min(0).max(65535).default(8090),
+  SIMULATOR_PORT: portVariableSchema.default(8090),
   PREVIEW_ORIGIN: z
     .url({protocol: /^https?$/})
     .default('http://localhost:8082'),

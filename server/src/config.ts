@@ -1,25 +1,41 @@
 import {z} from 'zod';
 import {StartupError} from './startupError.js';
 
+/** Keeps the year of a session's end within four digits. */
+const MAX_SESSION_LIFETIME_MINUTES = 1e9;
+
+/** Refuses an empty value, which Number() would read as 0. */
+function createNumberVariableSchema(rangeSchema: z.ZodNumber) {
+  return z.string().trim().min(1).transform(Number).pipe(rangeSchema);
+}
+
+export const portVariableSchema = createNumberVariableSchema(
+  z.int().min(0).max(65535),
+);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  // Node listens on every interface when the host is empty.
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: portVariableSchema.default(8080),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   PIN_ENCRYPTION_KEY: z
     .string()
     .regex(/^[0-9a-f]{64}$/i, 'Expected 64 hexadecimal digits'),
-  SESSION_LIFETIME_MINUTES: z.coerce
-    .number()
-    .positive()
-    .default(12 * 60),
+  SESSION_LIFETIME_MINUTES: createNumberVariableSchema(
+    z.number().positive().max(MAX_SESSION_LIFETIME_MINUTES),
+  ).default(12 * 60),
   SMTP_URL: z.url({protocol: /^smtps?$/}).optional(),
   MAIL_FROM: z.email().optional(),
-  MAIL_RETRY_DELAY_SECONDS: z.coerce.number().int().min(0).default(30),
-  LICENSE_SEAT_COUNT: z.coerce.number().int().positive().optional(),
-  SIGN_IN_FAILURES_PER_MINUTE: z.coerce.number().int().positive().default(20),
+  MAIL_RETRY_DELAY_SECONDS: createNumberVariableSchema(z.int().min(0)).default(
+    30,
+  ),
+  LICENSE_SEAT_COUNT: createNumberVariableSchema(z.int().positive()).optional(),
+  SIGN_IN_FAILURES_PER_MINUTE: createNumberVariableSchema(
+    z.int().positive(),
+  ).default(20),
 });
 
 export type Config = ReturnType<typeof parseConfig>;
