@@ -1,58 +1,19 @@
 import {describe, expect, it} from 'vitest';
-import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
-import type {AccessControlAdapter} from '../../src/adapters/accessControl.js';
-import {createSiteDefinition} from '../../src/siteFile/conversion.js';
-import {siteFileSchema} from '../../src/siteFile/schema.js';
 import {setClock} from '../support/clock.js';
 import {
   createDeadline,
   startRecordedAdapter,
 } from '../support/recordedAdapter.js';
-import {createTestAdapter} from '../support/uhppote/adapterFixture.js';
-import {startFakeController} from '../support/uhppote/fakeController.js';
 import {
   ALWAYS,
   CONTROLLER_ID,
-  createSiteFileInput,
   FRIDAY_NIGHT,
   OFFICE_HOURS,
 } from '../support/uhppote/testSiteFile.js';
-
-/** An adapter, and what a person can do to the door "front" behind it. */
-type Equipment = {
-  adapter: AccessControlAdapter;
-  swipeCard: (cardNumber: string) => unknown;
-  setForcedOpen: (isOpen: boolean) => unknown;
-  setOnline: (isOnline: boolean) => unknown;
-  isRelayActive: () => boolean;
-};
-
-async function createSimulatedEquipment(): Promise<Equipment> {
-  const connection = {serialNumber: 1, address: '127.0.0.1', port: 1};
-  const simulator = createSiteSimulator(
-    createSiteDefinition(siteFileSchema.parse(createSiteFileInput(connection))),
-  );
-  return {
-    adapter: simulator.adapters.accessControl,
-    swipeCard: cardNumber => simulator.swipeCard('front', cardNumber),
-    setForcedOpen: isOpen =>
-      simulator.setDoorState('front', isOpen ? 'forced' : 'normal'),
-    setOnline: isOnline =>
-      simulator.setControllerOnline(CONTROLLER_ID, isOnline),
-    isRelayActive: () => simulator.getAccessPointStatus('front').isRelayActive,
-  };
-}
-
-async function createUhppoteEquipment(): Promise<Equipment> {
-  const controller = await startFakeController();
-  return {
-    adapter: createTestAdapter(createSiteFileInput(controller.connection)),
-    swipeCard: cardNumber => controller.swipeCard(1, Number(cardNumber)),
-    setForcedOpen: isOpen => controller.setContactOpen(1, isOpen),
-    setOnline: controller.setOnline,
-    isRelayActive: () => controller.isRelayActive(1),
-  };
-}
+import {
+  createSimulatedEquipment,
+  createUhppoteEquipment,
+} from './contractEquipment.js';
 
 describe.each([
   ['site simulator', createSimulatedEquipment],

@@ -91,7 +91,15 @@ describe('a change to a card', () => {
 
     expect(isGrantedBeforeMidnight).toBe(true);
     expect(await isGranted(card.number)).toBe(false);
-    expect((await getCard(operator.api, card.id)).displayState).toBe('expired');
+  });
+
+  it("that sets today as its expiry shows it as expired from the site's midnight", async () => {
+    setClock('2027-03-28T23:00:00Z');
+    const operator = await signInOperator(server);
+
+    const card = await createCard(operator.api, {expiresOn: '2027-03-28'});
+
+    expect(card.displayState).toBe('expired');
   });
 });
 
@@ -138,17 +146,26 @@ describe('a change to a level', () => {
 });
 
 describe('while a controller is offline', () => {
-  it('a revocation stays pending across a restart, and applies when the controller returns', async () => {
+  async function suspendCardAndRestart() {
     const {card} = await createSyncedCard(api);
     await server.simulator.setControllerOnline('c3', false);
-    await putCard(api, card, {state: 'suspended'});
+    await putCard(api, card, {state: 'suspended'}).expect(200);
     await server.restart();
-    const {syncStatus} = await getCard(api, card.id);
+    return card;
+  }
+
+  it('a revocation stays pending across a restart', async () => {
+    const card = await suspendCardAndRestart();
+
+    expect((await getCard(api, card.id)).syncStatus).toBe('pending');
+  });
+
+  it('a revocation from before a restart applies when the controller returns', async () => {
+    const card = await suspendCardAndRestart();
 
     await server.simulator.setControllerOnline('c3', true);
     await waitForSyncStatus(api, card);
 
-    expect(syncStatus).toBe('pending');
     expect(await isGranted(card.number)).toBe(false);
   });
 

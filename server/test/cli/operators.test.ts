@@ -99,14 +99,22 @@ describe('changing an operator', () => {
     expect(body.code).toBe('ACCOUNT_LOCKED');
   });
 
-  it('lets an enabled operator sign in, without reviving an old session', async () => {
+  it('lets an enabled operator sign in', async () => {
+    const {username} = await signInOperator(server);
+    await runOperatorCommand(`disable ${username}`);
+
+    await runOperatorCommand(`enable ${username}`);
+
+    await signIn(username, TEST_PASSWORD).expect(200);
+  });
+
+  it('does not revive the old session of an enabled operator', async () => {
     const {api, username} = await signInOperator(server);
     await runOperatorCommand(`disable ${username}`);
 
     await runOperatorCommand(`enable ${username}`);
 
     await api.get('/session').expect(401);
-    await signIn(username, TEST_PASSWORD).expect(200);
   });
 
   it('unlocks an operator who was locked out', async () => {
@@ -118,14 +126,21 @@ describe('changing an operator', () => {
     await signIn(username, TEST_PASSWORD).expect(200);
   });
 
-  it('replaces the password and ends the sessions', async () => {
+  it('replaces the password', async () => {
+    const {username} = await signInOperator(server);
+
+    await runOperatorCommand(`reset-password ${username}`);
+
+    await signIn(username, TEST_PASSWORD).expect(401);
+    await signIn(username, NEW_PASSWORD).expect(200);
+  });
+
+  it('ends the sessions at a password reset', async () => {
     const {api, username} = await signInOperator(server);
 
     await runOperatorCommand(`reset-password ${username}`);
 
     await api.get('/session').expect(401);
-    await signIn(username, TEST_PASSWORD).expect(401);
-    await signIn(username, NEW_PASSWORD).expect(200);
   });
 
   it('applies new permissions to a live session', async () => {

@@ -1,4 +1,4 @@
-import {describe, expect, it, vi} from 'vitest';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import {demoSite} from '../../dev/demoSite.js';
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
 import {setClock} from '../support/clock.js';
@@ -15,6 +15,7 @@ async function startWithheldUnlock() {
   const server = await startTestServer();
   const client = await connectConsole(server);
   server.simulator.setConfirmationEnabled(false);
+  onTestFinished(() => server.simulator.setConfirmationEnabled(true));
   const commandId = await client.sendCommand({
     action: 'unlock',
     targetIds: ['d12'],
@@ -34,7 +35,6 @@ describe('command confirmation', () => {
       .poll(() => client.messages)
       .toContainEqual(expect.objectContaining({id: 'd12', state: 'unlocked'}));
     expect(client.listResults(commandId)).toEqual([]);
-    server.simulator.setConfirmationEnabled(true);
   });
 
   it('is published when the equipment answers after the deadline', async () => {

@@ -1,41 +1,41 @@
 import {describe, expect, it} from 'vitest';
+import type {CommandAction} from '../../src/commands/schemas.js';
 import {connectConsole} from '../support/equipment.js';
 import {shareTestServer} from '../support/testServer.js';
 
 const server = shareTestServer();
 
+async function commandGroundFloor(action: CommandAction) {
+  const client = await connectConsole(server);
+  const results = await client.executeCommand({
+    targetType: 'floor',
+    action,
+    targetIds: ['north-g'],
+  });
+  return {client, results};
+}
+
 describe('floor commands', () => {
   it.each([
-    {action: 'setFree', state: 'free', isFree: true, type: 'FloorFreed'},
-    {
-      action: 'setSecured',
-      state: 'secured',
-      isFree: false,
-      type: 'FloorSecured',
-    },
-    {
-      action: 'returnToSchedule',
-      state: 'schedule',
-      isFree: true,
-      type: 'FloorReturnedToSchedule',
-    },
-  ] as const)(
-    'confirms $action with state $state and event $type',
-    async ({action, state, isFree, type}) => {
-      const client = await connectConsole(server);
+    ['setFree', {state: 'free', isFree: true}],
+    ['setSecured', {state: 'secured', isFree: false}],
+    ['returnToSchedule', {state: 'schedule', isFree: true}],
+  ] as const)('confirms %s with %j', async (action, expectedState) => {
+    const {results} = await commandGroundFloor(action);
 
-      const results = await client.executeCommand({
-        targetType: 'floor',
-        action,
-        targetIds: ['north-g'],
-      });
+    expect(results).toMatchObject([{kind: 'floor', ...expectedState}]);
+  });
 
-      expect(results).toMatchObject([{kind: 'floor', state, isFree}]);
-      expect(await client.listEvents(type)).toContainEqual(
-        expect.objectContaining({sourceId: 'north-g'}),
-      );
-    },
-  );
+  it.each([
+    ['setFree', 'FloorFreed'],
+    ['setSecured', 'FloorSecured'],
+    ['returnToSchedule', 'FloorReturnedToSchedule'],
+  ] as const)('records %s as %s', async (action, type) => {
+    const {client} = await commandGroundFloor(action);
+
+    const [latestEvent] = await client.listItems('/events?sourceId=north-g');
+    expect(latestEvent).toMatchObject({type});
+  });
 
   it('rejects each floor of an offline cab', async () => {
     const client = await connectConsole(server);

@@ -1,11 +1,11 @@
 import {describe, expect, it, vi} from 'vitest';
 import {connectConsole} from '../support/equipment.js';
-import {shareTestServer} from '../support/testServer.js';
+import {shareTestServer, startTestServer} from '../support/testServer.js';
 
 const server = shareTestServer();
 
 describe('partition commands', () => {
-  it('confirms arming, with one event that names the operator', async () => {
+  it('confirms arming', async () => {
     const client = await connectConsole(server);
 
     const results = await client.executeCommand({
@@ -15,6 +15,17 @@ describe('partition commands', () => {
     });
 
     expect(results).toMatchObject([{kind: 'partition', state: 'armed'}]);
+  });
+
+  it('records arming as one event that names the operator', async () => {
+    const client = await connectConsole(await startTestServer());
+
+    await client.executeCommand({
+      targetType: 'partition',
+      action: 'arm',
+      targetIds: ['p1'],
+    });
+
     await expect
       .poll(() => client.listItems('/events?sourceId=p1'))
       .toMatchObject([{type: 'PartitionArmed', operatorName: 'Night desk'}]);

@@ -5,12 +5,10 @@ import {text} from 'node:stream/consumers';
 import pg from 'pg';
 import supertest from 'supertest';
 import {describe, expect, it, onTestFinished} from 'vitest';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../dev/databaseAdministration.js';
+import {dropDatabase} from '../../dev/databaseAdministration.js';
 import {readDevLogins} from '../../dev/seed/operators.js';
 import {closeHttpServer, listenOnPort} from '../../src/http/listener.js';
+import {createEmptyDatabase} from '../support/emptyDatabase.js';
 
 const TEST_TIMEOUT_MS = 120_000;
 
@@ -51,8 +49,7 @@ async function startDevEntry(environment: NodeJS.ProcessEnv) {
 }
 
 async function createDatabase() {
-  const url = await createTemporaryDatabase();
-  onTestFinished(() => dropDatabase(url));
+  const url = await createEmptyDatabase();
   async function runSql(statement: string) {
     const client = new pg.Client(url);
     await client.connect();

@@ -25,7 +25,7 @@ describe.each([
     await expect.poll(() => getRelayMode(server, id)).toBe('open');
   });
 
-  it('applies at start-up and secures at its end', async () => {
+  it('secures at its end what it opened at start-up', async () => {
     setClock(DURING_OFFICE_HOURS);
     const server = await startTestServer();
     await expect.poll(() => getRelayMode(server, id)).toBe('open');

@@ -37,7 +37,7 @@ export async function startBusySite(databaseUrl?: string) {
 
   async function startServer() {
     const instance = spawnInstance();
-    serverPort = Number(await instance.waitForPort());
+    serverPort = await instance.waitForPort();
     return instance;
   }
 
@@ -49,11 +49,10 @@ export async function startBusySite(databaseUrl?: string) {
   const createApi = (host: string) =>
     supertest.agent(`http://${host}`).auth(session.token, {type: 'bearer'});
   const api = createApi(editorLink.host);
-  const consoleApi = createApi(consoleLink.host);
   const liveConsole = startLiveConsole(
     `http://${consoleLink.host}`,
     session.token,
-    consoleApi,
+    createApi(consoleLink.host),
   );
 
   const {accessLevelIds} = await enrollCard(api, {number: '1'});
@@ -69,7 +68,6 @@ export async function startBusySite(databaseUrl?: string) {
 
   return {
     api,
-    consoleApi,
     consoleLink,
     controller,
     liveConsole,

@@ -95,6 +95,7 @@ export function startLiveConsole(
   });
 
   return {
+    isConnected: () => socket.connected,
     getDoorState: (doorId: string) => doorsById.get(doorId)?.state,
     listEvents: () =>
       [...eventsById.values()].sort(

@@ -76,7 +76,7 @@ describe('starting a lockdown', () => {
       .toEqual([{kind: 'lockdown', ...lockdown, isActive: true}]);
   });
 
-  it('records an alarm and an audit entry', async () => {
+  it('raises a critical alarm', async () => {
     const {client} = await startSite();
 
     await lockDownOffice(client);
@@ -84,6 +84,13 @@ describe('starting a lockdown', () => {
     expect(await client.listEvents()).toMatchObject([
       {type: 'LockdownStarted', priority: 3, operatorName: 'Night desk'},
     ]);
+  });
+
+  it('writes an audit entry', async () => {
+    const {client} = await startSite();
+
+    await lockDownOffice(client);
+
     expect(await client.listItems('/audit-entries')).toMatchObject([
       {action: 'startLockdown', targetName: 'Head office'},
     ]);

@@ -24,7 +24,7 @@ describe('the production entry', PROCESS_TEST_OPTIONS, () => {
     });
   });
 
-  it('secures a timed unlock and exits cleanly on SIGTERM', async () => {
+  it('secures a timed unlock before it exits on SIGTERM', async () => {
     const {controller, startServer} = await installSite();
     const {api, sendSignal} = await startServer();
     const command = createCommand({

@@ -1,6 +1,7 @@
 import {spawn} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
+import {createInterface} from 'node:readline';
 import {text as readText} from 'node:stream/consumers';
 import {fileURLToPath} from 'node:url';
 import supertest from 'supertest';
@@ -13,8 +14,7 @@ import {createSiteFileInput} from '../support/uhppote/testSiteFile.js';
 import {createCertificate} from './certificate.js';
 
 /** Compiling the sources takes many seconds on a loaded machine. */
-const STARTUP_TIMEOUT_MS = 60_000;
-export const PROCESS_TEST_OPTIONS = {timeout: 3 * STARTUP_TIMEOUT_MS};
+export const PROCESS_TEST_OPTIONS = {timeout: 180_000};
 
 /** Runs the production entry with no variables but `environment`, until the current test ends. */
 export function spawnServer(environment: NodeJS.ProcessEnv) {
@@ -22,8 +22,13 @@ export function spawnServer(environment: NodeJS.ProcessEnv) {
     cwd: fileURLToPath(new URL('../..', import.meta.url)),
     env: environment,
   });
-  let log = '';
-  child.stdout.on('data', chunk => (log += chunk));
+  const port = new Promise<number>(resolve =>
+    createInterface(child.stdout).on('line', line => {
+      if (line.includes('"msg":"Listening"')) {
+        resolve(JSON.parse(line).port);
+      }
+    }),
+  );
   const exit = Promise.all([once(child, 'exit'), readText(child.stderr)]).then(
     ([[exitCode], errorOutput]) => ({exitCode, errorOutput}),
   );
@@ -34,14 +39,16 @@ export function spawnServer(environment: NodeJS.ProcessEnv) {
   }
   onTestFinished(async () => void (await sendSignal('SIGKILL')));
 
-  const findPort = () => /"port":(\d+),"msg":"Listening"/.exec(log)?.[1];
   return {
     exit,
     sendSignal,
-    async waitForPort() {
-      await expect.poll(findPort, {timeout: STARTUP_TIMEOUT_MS}).toBeDefined();
-      return findPort();
-    },
+    waitForPort: () =>
+      Promise.race([
+        port,
+        exit.then(({errorOutput}) =>
+          Promise.reject(new Error(`The server exited: ${errorOutput}`)),
+        ),
+      ]),
   };
 }
 

@@ -149,16 +149,25 @@ describe('the server with a MediaMTX recorder', () => {
     expect(response.body).toEqual(FILE.subarray(0, 2));
   });
 
-  it("keeps the recorder's address from the app, and its password from the log", async () => {
+  async function requestPlaybackFromFailingRecorder() {
     const recorder = await startFakeRecorder(response =>
       response.sendStatus(500),
     );
     const server = await startTestServer({adapters: {video: recorder.adapter}});
     const {api} = await signInOperator(server);
+    const response = await api.post(PLAYBACK_PATH).send({}).expect(502);
+    return {recorder, server, response};
+  }
 
-    const response = await api.post(PLAYBACK_PATH).send({});
+  it("keeps a failing recorder's address from the app", async () => {
+    const {recorder, response} = await requestPlaybackFromFailingRecorder();
 
     expect(response.text).not.toContain(new URL(recorder.url).host);
+  });
+
+  it("logs a failure without the recorder's password", async () => {
+    const {server} = await requestPlaybackFromFailingRecorder();
+
     expect(server.logLines.join()).toContain('status 500');
     expect(server.logLines.join()).not.toContain(CREDENTIALS.password);
   });

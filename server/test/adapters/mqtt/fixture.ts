@@ -9,7 +9,7 @@ import {
 import {createLogger} from '../../../src/logger.js';
 import {startTestBroker, type TestBroker} from './testBroker.js';
 
-export const AVAILABILITY_TOPIC = 'panel/availability';
+const AVAILABILITY_TOPIC = 'panel/availability';
 export const STATE_TOPIC = 'panel/offices/state';
 export const COMMAND_TOPIC = 'panel/offices/set';
 

@@ -65,7 +65,17 @@ describe('confirmation', () => {
 
   it('confirms a lock only once an earlier pulse has ended', async () => {
     const {adapter, controller} = await startUhppoteFixture();
-    controller.getDoor(1).pulseEndTime = Date.now() + 500;
+    const door = controller.getDoor(1);
+    door.pulseEndTime = Infinity;
+    let readCount = 0;
+    // The pulse ends at the fifth read of the relay after the lock request.
+    controller.setInterceptor(({functionName}) => {
+      const isLockSent = controller.listRequests('setDoorControl').length > 0;
+      if (isLockSent && functionName === 'getStatus' && ++readCount === 5) {
+        door.pulseEndTime = 0;
+      }
+      return false;
+    });
 
     await adapter.setMode('front', 'controlled');
 
