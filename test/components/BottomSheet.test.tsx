@@ -22,6 +22,7 @@ function renderSheet() {
   const stores = createStores(createFakeServices());
   const i18n = createI18n('en');
   const onHidden = jest.fn();
+  const onClose = jest.fn();
   const buildSheet = (isVisible: boolean) => (
     <StoresContext value={stores}>
       <I18nextProvider i18n={i18n}>
@@ -29,7 +30,7 @@ function renderSheet() {
           isVisible={isVisible}
           title={TITLE}
           footer={<Text>{FOOTER_TEXT}</Text>}
-          onClose={jest.fn()}
+          onClose={onClose}
           onHidden={onHidden}
         >
           <TextInput aria-label="Comment" />
@@ -39,6 +40,7 @@ function renderSheet() {
   );
   render(buildSheet(false));
   return {
+    onClose,
     onHidden,
     async setVisible(isVisible: boolean, durationMs?: number) {
       screen.rerender(buildSheet(isVisible));
@@ -85,6 +87,15 @@ it('reports that it is hidden only after iOS has dismissed the modal', async () 
 
   expect(callCountBeforeDismissal).toBe(0);
   expect(onHidden).toHaveBeenCalledTimes(1);
+});
+
+it('offers screen readers one close button', async () => {
+  const {setVisible, onClose} = renderSheet();
+  await setVisible(true);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Close'}));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 describe('while the app is locked', () => {

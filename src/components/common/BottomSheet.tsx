@@ -23,8 +23,10 @@ const DIALOG_ANIMATION = {
 
 export type BottomSheetProps = SheetContentProps & {
   isVisible: boolean;
-  /** Called for the backdrop and Android's back button. */
+  /** Called for the close button, the backdrop and Android's back button. */
   onClose: () => void;
+  /** Defaults to true without an `icon`. A sheet with one asks a question, which its footer answers. */
+  hasCloseButton?: boolean;
   /** Called after the sheet has closed. iOS cannot present another sheet or a system picker before it. */
   onHidden?: () => void;
   /** Fills the parent view instead of opening a native modal. */
@@ -37,6 +39,7 @@ export function BottomSheet({
   onClose,
   onHidden,
   isInline,
+  hasCloseButton: isCloseButtonRequested,
   ...contentProps
 }: BottomSheetProps) {
   const {t} = useTranslation();
@@ -62,6 +65,9 @@ export function BottomSheet({
   if (!hasOpened) {
     return null;
   }
+
+  const shownProps = isVisible ? contentProps : lastContentPropsRef.current;
+  const hasCloseButton = isCloseButtonRequested ?? !shownProps.icon;
 
   return (
     <Modal
@@ -99,13 +105,15 @@ export function BottomSheet({
           ]}
         >
           <Pressable
-            role="button"
-            aria-label={t('common.close')}
+            {...(hasCloseButton
+              ? {accessible: false, tabIndex: -1}
+              : {role: 'button', 'aria-label': t('common.close')})}
             onPress={onClose}
             style={StyleSheet.absoluteFill}
           />
           <SheetContent
-            {...(isVisible ? contentProps : lastContentPropsRef.current)}
+            {...shownProps}
+            onClose={hasCloseButton ? onClose : undefined}
           />
         </View>
       </KeyboardAvoidingView>

@@ -4,7 +4,10 @@ import {Button} from './Button';
 import {ButtonStack} from './ButtonStack';
 import {BottomSheet, type BottomSheetProps} from './BottomSheet';
 
-type Props = Omit<BottomSheetProps, 'footer' | 'hasOwnList'> & {
+type Props = Omit<
+  BottomSheetProps,
+  'footer' | 'hasOwnList' | 'hasCloseButton'
+> & {
   /** Names the action, never "OK". */
   confirmLabel: string;
   confirmIcon?: IconName;
@@ -30,6 +33,7 @@ export function ConfirmationSheet({
   return (
     <BottomSheet
       tone={isDestructive ? 'critical' : 'primary'}
+      hasCloseButton={false}
       {...sheetProps}
       footer={
         <ButtonStack>

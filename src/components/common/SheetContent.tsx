@@ -1,4 +1,5 @@
 import {useRef, type PropsWithChildren, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -18,9 +19,12 @@ import {colors, radii, sizes, spacing, type Tone} from '../../theme';
 import type {IconName} from '../icons';
 import {AppText} from './AppText';
 import {IconBadge} from './IconBadge';
+import {IconButton} from './IconButton';
 
 /** The height above the keyboard that a field and a footer of two buttons need together. */
 const MIN_HEIGHT_WITH_FIXED_FOOTER = 380;
+/** How far the close button extends beyond one line of the title. It is part of the content's padding, because a scroll view clips touches. */
+const CLOSE_BUTTON_OVERHANG = 10;
 
 export type SheetContentProps = PropsWithChildren<{
   title: string;
@@ -40,8 +44,13 @@ export function SheetContent({
   tone,
   footer,
   hasOwnList,
+  onClose,
   children,
-}: SheetContentProps) {
+}: SheetContentProps & {
+  /** Adds a close button to the header. */
+  onClose: (() => void) | undefined;
+}) {
+  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isDialog = useIsTablet();
   const isShort = useIsShortWindow();
@@ -74,6 +83,16 @@ export function SheetContent({
           </AppText>
         )}
       </View>
+      {onClose && (
+        <View style={styles.closeButton}>
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+      )}
     </View>
   );
 
@@ -156,7 +175,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.sheetMaxWidth,
     flexShrink: 1,
     gap: spacing.lg,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.xl - CLOSE_BUTTON_OVERHANG,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderTopWidth: 1,
@@ -166,7 +185,7 @@ const styles = StyleSheet.create({
   shortSheet: {
     maxWidth: sizes.contentMaxWidth,
     gap: spacing.md,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.lg - CLOSE_BUTTON_OVERHANG,
   },
   tallSheet: {height: 720},
   dialog: {
@@ -176,9 +195,14 @@ const styles = StyleSheet.create({
   },
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   icon: {alignSelf: 'flex-start'},
+  closeButton: {alignSelf: 'flex-start', margin: -CLOSE_BUTTON_OVERHANG},
   headerText: {flex: 1, gap: 2},
   body: {gap: spacing.lg},
-  content: {gap: spacing.lg, paddingHorizontal: spacing.lg},
+  content: {
+    gap: spacing.lg,
+    paddingTop: CLOSE_BUTTON_OVERHANG,
+    paddingHorizontal: spacing.lg,
+  },
   listArea: {flex: 1, gap: spacing.lg},
   listRow: {flexDirection: 'row', gap: 0},
   list: {flex: 1, gap: spacing.md},
