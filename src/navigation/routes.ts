@@ -4,6 +4,7 @@ import {
   type Route,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {CardFilter} from '../domain/card';
 import type {DoorFilter} from '../domain/doors';
 import type {EventSelection} from '../domain/eventSelection';
 import type {ReportPreset} from '../domain/reportForm';
@@ -22,7 +23,7 @@ export type DetailParamList = {
   /** The events of one source or one card. */
   EventHistory: {title: string; sourceId?: string; cardId?: string};
   /** Without `cardId`, creates a card. */
-  CardEditor: {cardId?: string};
+  CardEditor: {cardId?: string; startsWithCamera?: boolean};
   CardHistory: {cardId: string};
   CardImport: undefined;
   AccessCheck: AccessCheckInput;
@@ -47,7 +48,8 @@ export type AreaParamList = {
   Elevators: AreaParams;
   /** `selection` replaces the list's filters. */
   Events: (AreaParams & {selection?: EventSelection}) | undefined;
-  Cards: AreaParams;
+  /** `filter` replaces the list's filters and search. */
+  Cards: (AreaParams & {filter?: CardFilter}) | undefined;
   Levels: AreaParams;
   Reports: AreaParams;
   Video: AreaParams;
