@@ -101,12 +101,10 @@ export const reportRequestSchema = z
     'x-typesByScopeField': REPORT_TYPES_BY_SCOPE_FIELD,
   });
 
-const reportScopeSchema = z
-  .object({
-    door: z.object({id: z.string(), name: z.string()}).optional(),
-    cardholder: z.object({cardId: z.uuid(), name: z.string()}).optional(),
-  })
-  .meta({id: 'ReportScope'});
+const reportScopeSchema = z.object({
+  door: z.object({id: z.string(), name: z.string()}).optional(),
+  cardholder: z.object({cardId: z.uuid(), name: z.string()}).optional(),
+});
 
 export const reportJobSchema = z
   .object({

@@ -201,6 +201,15 @@ describe('the report form', () => {
 });
 
 describe('the scope of a report', () => {
+  const DEFAULT_REQUEST = {
+    type: 'doorEvents',
+    from: '2027-01-04',
+    to: '2027-01-10',
+    format: 'pdf',
+    recipients: ['ops@example.com'],
+    language: 'en',
+  };
+
   async function chooseDoorAndCardholder() {
     await pressButton('All doors');
     await pressToggle('radio', 'Server room');
@@ -219,29 +228,29 @@ describe('the scope of a report', () => {
     ]);
   });
 
-  it('loses a removed door', async () => {
+  it('is sent without a removed door', async () => {
     const {listSentRequests} = await openReports();
     await chooseDoorAndCardholder();
 
     await pressButton('Remove Server room');
     await sendReport();
 
-    expect(listSentRequests()).toMatchObject([
-      {doorId: undefined, cardId: 'card-1'},
+    expect(listSentRequests()).toEqual([
+      {...DEFAULT_REQUEST, cardId: 'card-1'},
     ]);
   });
 
   it.each([
-    ['Alarm history', 'd12'],
-    ['Card list', undefined],
-  ])('has only the fields that %s accepts', async (typeName, doorId) => {
+    ['Alarm history', {type: 'alarmHistory', doorId: 'd12'}],
+    ['Card list', {type: 'cardList'}],
+  ])('has only the fields that %s accepts', async (typeName, fields) => {
     const {listSentRequests} = await openReports();
     await chooseDoorAndCardholder();
 
     await pressToggle('radio', typeName);
     await sendReport();
 
-    expect(listSentRequests()).toMatchObject([{doorId, cardId: undefined}]);
+    expect(listSentRequests()).toEqual([{...DEFAULT_REQUEST, ...fields}]);
   });
 
   it('offers no card search without the permission to view cards', async () => {
