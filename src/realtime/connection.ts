@@ -2,6 +2,7 @@ import {AppState} from 'react-native';
 import {createStore} from 'zustand';
 import type {Transport} from '../api/transport';
 import type {SocketMessage} from '../api/types';
+import {isAppInBackground} from '../hooks/useIsInBackground';
 import type {Connectivity} from '../services/device';
 import type {SessionCredentials} from '../stores/sessionStore';
 
@@ -54,8 +55,10 @@ export function createConnection({
 
   function openSocket() {
     releaseSocket();
+    let openedAt = Infinity;
     closeSocket = transport.openSocket(credentials.baseUrl, credentials.token, {
       onOpen() {
+        openedAt = Date.now();
         retryDelayMs = FIRST_RETRY_DELAY_MS;
         statusStore.setState('connected');
         notifyContact();
@@ -70,6 +73,12 @@ export function createConnection({
         scheduleRetry();
         if (isSessionEnded) {
           onSessionEnded();
+        } else if (
+          isAppInBackground() &&
+          Date.now() - openedAt >= FIRST_RETRY_DELAY_MS
+        ) {
+          // Android runs no timers in the background. The minimum duration prevents a loop of attempts.
+          retryNow();
         }
       },
     });

@@ -81,6 +81,34 @@ describe('connection', () => {
     expect(getStatus()).toBe('connected');
   });
 
+  describe('in the background, where Android runs no timers', () => {
+    beforeEach(() => {
+      AppState.currentState = 'background';
+    });
+    afterEach(() => {
+      AppState.currentState = 'active';
+    });
+
+    it('makes one attempt at once when the connection drops', async () => {
+      const {server} = await startConnection();
+      await jest.advanceTimersByTimeAsync(1000);
+
+      server.setIsReachable(false);
+      await jest.advanceTimersByTimeAsync(0);
+
+      expect(server.socketAttemptTimes).toHaveLength(2);
+    });
+
+    it('waits when the connection drops within a second of opening', async () => {
+      const {server} = await startConnection();
+
+      server.setIsReachable(false);
+      await jest.advanceTimersByTimeAsync(0);
+
+      expect(server.socketAttemptTimes).toHaveLength(1);
+    });
+  });
+
   it('reports a refused session', async () => {
     const {server, onSessionEnded} = await startConnection();
 
