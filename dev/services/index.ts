@@ -28,6 +28,7 @@ export function createPreviewServices(): Services {
     push: createFakePushService(localNotifications),
     crashReporter: {reportError: console.error},
     isDeviceCompromised: () => parameters.has('rooted'),
+    consumeSystemActivityLaunch: () => false,
     connectivity,
     deviceInfo: {
       appVersion: version,

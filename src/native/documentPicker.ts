@@ -9,6 +9,7 @@ import {
 import {toByteArray} from 'base64-js';
 import {Platform} from 'react-native';
 import type {DocumentPicker} from '../services/documentPicker';
+import {runSystemActivity} from './systemActivity';
 
 const LOCAL_FILE_NAME = 'import.csv';
 
@@ -32,9 +33,11 @@ export const documentPicker: DocumentPicker = {
 async function pickDocument() {
   try {
     // Android's providers label a CSV file with many media types, application/octet-stream included.
-    const [pickedDocument] = await pick({
-      type: Platform.OS === 'ios' ? 'public.text' : types.allFiles,
-    });
+    const [pickedDocument] = await runSystemActivity(() =>
+      pick({
+        type: Platform.OS === 'ios' ? 'public.text' : types.allFiles,
+      }),
+    );
     return pickedDocument;
   } catch (error) {
     if (

@@ -13,6 +13,7 @@ import {
 import Share from 'react-native-share';
 import type {CrashReporter} from '../services/crashReporter';
 import type {FileExporter, RemoteFile} from '../services/fileExporter';
+import {runSystemActivity} from './systemActivity';
 
 const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
@@ -26,12 +27,15 @@ export function createFileExporter(crashReporter: CrashReporter): FileExporter {
   return {
     async saveFile(file) {
       try {
-        const [{error}] = await saveDocuments({
-          sourceUris: [await downloadToCache(file)],
-          fileName: file.name,
-          mimeType: file.contentType,
-          copy: true,
-        });
+        const uri = await downloadToCache(file);
+        const [{error}] = await runSystemActivity(() =>
+          saveDocuments({
+            sourceUris: [uri],
+            fileName: file.name,
+            mimeType: file.contentType,
+            copy: true,
+          }),
+        );
         if (error) {
           throw new Error(`Cannot write ${file.name}: ${error}`);
         }
@@ -50,11 +54,10 @@ export function createFileExporter(crashReporter: CrashReporter): FileExporter {
     },
 
     async shareFile(file) {
-      const {success} = await Share.open({
-        url: await downloadToCache(file),
-        type: file.contentType,
-        failOnCancel: false,
-      });
+      const url = await downloadToCache(file);
+      const {success} = await runSystemActivity(() =>
+        Share.open({url, type: file.contentType, failOnCancel: false}),
+      );
       return success;
     },
   };

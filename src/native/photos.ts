@@ -19,6 +19,7 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 import type {PhotoService, PickResult} from '../services/photos';
+import {runSystemActivity} from './systemActivity';
 
 /** Scaling bounds the memory of the crop view. The re-encoding also drops the GPS position, which the Android cropper would copy. */
 const PICKER_OPTIONS: OptionsCommon = {
@@ -72,8 +73,12 @@ export const photos: PhotoService = {
 };
 
 async function takePhoto(): Promise<PickResult> {
-  const permissionStatus = await request(
-    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
+  const permissionStatus = await runSystemActivity(() =>
+    request(
+      Platform.OS === 'ios'
+        ? PERMISSIONS.IOS.CAMERA
+        : PERMISSIONS.ANDROID.CAMERA,
+    ),
   );
   if (permissionStatus === RESULTS.UNAVAILABLE) {
     return {status: 'unavailable'};
@@ -81,12 +86,16 @@ async function takePhoto(): Promise<PickResult> {
   if (permissionStatus !== RESULTS.GRANTED) {
     return {status: 'denied'};
   }
-  return convertResponse(await launchCamera(PICKER_OPTIONS));
+  return convertResponse(
+    await runSystemActivity(() => launchCamera(PICKER_OPTIONS)),
+  );
 }
 
 /** The system pickers hand over only the chosen picture, so the app asks for no access to the library. */
 async function choosePhoto(): Promise<PickResult> {
-  return convertResponse(await launchImageLibrary(PICKER_OPTIONS));
+  return convertResponse(
+    await runSystemActivity(() => launchImageLibrary(PICKER_OPTIONS)),
+  );
 }
 
 function convertResponse(response: ImagePickerResponse): PickResult {

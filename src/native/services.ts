@@ -13,6 +13,7 @@ import {createFileExporter} from './fileExporter';
 import {createLocalNotifications} from './localNotifications';
 import {photos} from './photos';
 import {secureStorage} from './secureStorage';
+import {consumeSystemActivityLaunch} from './systemActivity';
 import {VideoWebView} from './VideoWebView';
 
 export function createNativeServices(): Services {
@@ -30,6 +31,7 @@ export function createNativeServices(): Services {
     push: createStreamPushService(localNotifications, crashReporter),
     crashReporter,
     isDeviceCompromised,
+    consumeSystemActivityLaunch,
     connectivity: createConnectivity(),
     deviceInfo: readDeviceInfo(),
     photos,

@@ -22,6 +22,8 @@ export type Services = {
   crashReporter: CrashReporter;
   /** True on a rooted or jailbroken device. */
   isDeviceCompromised: () => boolean;
+  /** Called on a move to the background. True if a camera, picker or dialog that the app opened caused it. */
+  consumeSystemActivityLaunch: () => boolean;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   documentPicker: DocumentPicker;

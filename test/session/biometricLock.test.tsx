@@ -170,6 +170,45 @@ describe('on return from the background', () => {
   });
 });
 
+describe('after a system activity that the app opened', () => {
+  async function openSystemActivity() {
+    const app = await enableBiometricUnlock();
+    app.biometrics.failure = 'canceled';
+    app.services.consumeSystemActivityLaunch.mockReturnValueOnce(true);
+    await setAppState('background');
+  }
+
+  it('stays unlocked on a return within 60 seconds', async () => {
+    await openSystemActivity();
+    skipTime(55_000);
+
+    await setAppState('active');
+
+    expect(getSwitch()).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['after more than 60 seconds', 61_000],
+    ['with the clock set back', -30_000],
+  ])('locks on a return %s', async (_description, durationMs) => {
+    await openSystemActivity();
+    skipTime(durationMs);
+
+    await setAppState('active');
+
+    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+
+  it('locks at once on the next move to the background', async () => {
+    await openSystemActivity();
+    await setAppState('active');
+
+    await setAppState('background');
+
+    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+});
+
 describe('at start', () => {
   it('opens Home with the protected token', async () => {
     const app = await enableBiometricUnlock();

@@ -28,6 +28,7 @@ export function createFakeServices() {
     push: createFakePushService(),
     crashReporter: {reportError: jest.fn()},
     isDeviceCompromised: jest.fn(() => false),
+    consumeSystemActivityLaunch: jest.fn(() => false),
     connectivity: createFakeConnectivity(),
     deviceInfo,
     photos: createFakePhotos(),

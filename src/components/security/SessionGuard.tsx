@@ -1,7 +1,7 @@
 import {useEffect, type PropsWithChildren} from 'react';
 import {AppState, StyleSheet, View} from 'react-native';
-import {useBiometricLock} from '../../session/biometricLock';
 import {useSessionManager} from '../../session/sessionManager';
+import {useBackgroundLock} from '../../session/useBackgroundLock';
 import {useSessionEndNotification} from '../../session/useSessionEndNotification';
 import {useSessionStore} from '../../stores';
 import {LockScreen} from './LockScreen';
@@ -10,21 +10,19 @@ import {SessionCountdown} from './SessionCountdown';
 /** Applies the inactivity timeout, the expiry and the biometric lock to everything inside it. */
 export function SessionGuard({children}: PropsWithChildren) {
   const {recordActivity, endSessionIfOverdue} = useSessionManager();
-  const {lockIfEnabled} = useBiometricLock();
   const session = useSessionStore(state => state.session);
   const isLocked = useSessionStore(state => state.isLocked);
   useSessionEndNotification();
+  useBackgroundLock();
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      // Timers do not run in the background.
-      endSessionIfOverdue();
-      if (appState === 'background') {
-        lockIfEnabled();
-      }
-    });
+    // Timers do not run in the background.
+    const subscription = AppState.addEventListener(
+      'change',
+      endSessionIfOverdue,
+    );
     return () => subscription.remove();
-  }, [endSessionIfOverdue, lockIfEnabled]);
+  }, [endSessionIfOverdue]);
 
   function observeTouch() {
     recordActivity();

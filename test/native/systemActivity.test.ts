@@ -1,0 +1,45 @@
+import {Platform} from 'react-native';
+import {
+  consumeSystemActivityLaunch,
+  runSystemActivity,
+} from '../../src/native/systemActivity';
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  ['android', true],
+  ['ios', false],
+] as const)(
+  'on %s, reports an open activity: %s',
+  async (platform, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    const isLaunchReported = await runSystemActivity(async () =>
+      consumeSystemActivityLaunch(),
+    );
+
+    expect(isLaunchReported).toBe(expected);
+  },
+);
+
+it('reports a launch only once', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  const results = await runSystemActivity(async () => [
+    consumeSystemActivityLaunch(),
+    consumeSystemActivityLaunch(),
+  ]);
+
+  expect(results).toEqual([true, false]);
+});
+
+it('does not report a launch that failed', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  const launch = runSystemActivity(() =>
+    Promise.reject(new Error('No camera')),
+  );
+
+  await expect(launch).rejects.toThrow('No camera');
+  expect(consumeSystemActivityLaunch()).toBe(false);
+});
