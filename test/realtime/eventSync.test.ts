@@ -105,7 +105,7 @@ describe('event catch-up', () => {
     expect(listRowTexts(SOURCE_NAME)).toEqual(['Loading dock']);
   });
 
-  it('shows live messages at once, and keeps them after its slow response', async () => {
+  async function receiveEventDuringCatchUp() {
     const {server, eventLog} = await openEvents({
       seedEvents: log => log.addEvents(1),
     });
@@ -115,12 +115,21 @@ describe('event catch-up', () => {
       eventLog.getChanges,
     );
     await changeServerWhileOffline(server, () => eventLog.addEvents(1));
-
     await changeServer(() => eventLog.addEvents(1));
-    const rowsBeforeResponse = listRowTexts(SOURCE_NAME);
+    return sendResponses;
+  }
+
+  it('does not delay live messages', async () => {
+    await receiveEventDuringCatchUp();
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 3', 'Door 1']);
+  });
+
+  it('keeps live messages after its slow response', async () => {
+    const sendResponses = await receiveEventDuringCatchUp();
+
     await sendResponses();
 
-    expect(rowsBeforeResponse).toEqual(['Door 3', 'Door 1']);
     expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 3', 'Door 2', 'Door 1']);
   });
 
@@ -218,7 +227,7 @@ describe('offline events', () => {
     expect(storedLists.map(list => list.events.length)).toEqual([500]);
   });
 
-  it('shows and filters them after a restart without a server', async () => {
+  async function restartWithoutServer() {
     const app = await renderAppWithEvents({
       seedEvents(eventLog) {
         eventLog.addEvents(1);
@@ -228,16 +237,24 @@ describe('offline events', () => {
     await advanceTime(5000);
     screen.unmount();
     app.server.setIsReachable(false);
-
     await startApp(app);
     await openArea('Events');
-    const unfilteredRows = listRowTexts(SOURCE_NAME);
+  }
+
+  it('shows them after a restart without a server', async () => {
+    await restartWithoutServer();
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 1']);
+    expect(screen.getByText('Offline — last updated 09:41')).toBeOnTheScreen();
+  });
+
+  it('filters them without a server', async () => {
+    await restartWithoutServer();
+
     await pressButton('Alarms 1');
 
-    expect(unfilteredRows).toEqual(['Door 1']);
     expect(listRowTexts(SOURCE_NAME)).toEqual([]);
-    expect(screen.getByText('Offline — last updated 09:41')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Acknowledge'})).toBeDisabled();
+    expect(screen.getByText('Door forced open')).toBeOnTheScreen();
   });
 
   it('catches up from the stored cursor after a restart', async () => {

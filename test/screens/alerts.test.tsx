@@ -156,19 +156,28 @@ describe('push alerts', () => {
     expect(services.push.state.receivedAlerts).toEqual([]);
   });
 
-  it('open the event whose notification launched the app, over the list', async () => {
+  async function launchFromNotification() {
     const services = createFakeServices();
     jest.spyOn(services.push, 'register').mockImplementation(({onOpen}) => {
       onOpen('7');
       return () => {};
     });
-
     await renderSignedInApp({services, server: createServerWithAlarm()});
+  }
+
+  it('open the event whose notification launched the app', async () => {
+    await launchFromNotification();
 
     expect(
       screen.getByRole('heading', {name: 'Loading dock'}),
     ).toBeOnTheScreen();
+  });
+
+  it('put the list under the event that they open', async () => {
+    await launchFromNotification();
+
     await pressButton('Back');
+
     expect(screen.getByRole('heading', {name: 'Events'})).toBeOnTheScreen();
   });
 
