@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {AccessCheckScreen} from '../screens/accessCheck/AccessCheckScreen';
 import {AuditEntryScreen} from '../screens/audit/AuditEntryScreen';
+import {AuditHistoryScreen} from '../screens/audit/AuditHistoryScreen';
 import {CardHistoryScreen} from '../screens/cardHistory/CardHistoryScreen';
 import {CardImportScreen} from '../screens/cardImport/CardImportScreen';
 import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
@@ -24,6 +25,7 @@ export function renderDetailScreens() {
   return (
     <>
       <Stack.Screen name="AuditEntryDetail" component={AuditEntryScreen} />
+      <Stack.Screen name="AuditHistory" component={AuditHistoryScreen} />
       <Stack.Screen name="DoorDetail" component={DoorDetailScreen} />
       <Stack.Screen name="DoorResults" component={DoorResultsScreen} />
       <Stack.Screen name="CabDetail" component={CabDetailScreen} />

@@ -5,7 +5,9 @@ import {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {CardFilter} from '../domain/card';
+import type {DateRange} from '../domain/dateRange';
 import type {DoorFilter} from '../domain/doors';
+import type {EventScope, EventSortKey} from '../domain/event';
 import type {EventSelection} from '../domain/eventSelection';
 import type {ReportPreset} from '../domain/reportForm';
 import type {AuditEntry} from '../api/audit';
@@ -14,14 +16,15 @@ import type {AccessCheckInput} from '../queries/accessCheck';
 /** Screens that open over a list. Every area's stack has all of them, so Back always returns to the opener. */
 export type DetailParamList = {
   AuditEntryDetail: {entry: AuditEntry};
+  AuditHistory: {range: DateRange};
   DoorDetail: {doorId: string};
   DoorResults: {commandId: string};
   CabDetail: {cabId: string};
   Lockdown: {siteId: string} | undefined;
   Servers: undefined;
   EventDetail: {eventId: string};
-  /** The events of one source or one card. */
-  EventHistory: {title: string; sourceId?: string; cardId?: string};
+  /** The events of one source, one card or the site. With `anchor`, it opens at that event. */
+  EventHistory: EventScope & {title: string; anchor?: EventSortKey};
   /** Without `cardId`, creates a card. */
   CardEditor: {cardId?: string; startsWithCamera?: boolean};
   CardHistory: {cardId: string};

@@ -6,7 +6,11 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
-import type {EventFilter} from '../domain/event';
+import {
+  compareNewestFirst,
+  type EventFilter,
+  type EventSortKey,
+} from '../domain/event';
 import {
   deriveList,
   MAX_LIVE_EVENT_COUNT,
@@ -30,13 +34,22 @@ export type EventListQuery = ReturnType<typeof useEventListQuery>;
 /** A copy of a live list at one moment. `id` is unique in the session. */
 export type EventListSnapshot = {id: string; list: EventList};
 
-/** The newest events that match `filter`. Older pages load until it has `minEventCount`. */
+type LiveListOptions = {
+  capacity?: number;
+  /** Older pages load until the list has this many events, or is full. */
+  minEventCount?: number;
+  /** Makes `minEventCount` count only the events that are older than this one. */
+  anchor?: EventSortKey;
+};
+
+/** The newest events that match `filter`. */
 export function useLiveEventList(
   filter: EventFilter,
   {
     capacity = MAX_LIVE_EVENT_COUNT,
     minEventCount = DEFAULT_MIN_EVENT_COUNT,
-  } = {},
+    anchor,
+  }: LiveListOptions = {},
 ) {
   const queryClient = useQueryClient();
   const definition = {filter, capacity, isFrozen: false};
@@ -58,7 +71,10 @@ export function useLiveEventList(
     useIsOnline() &&
     list?.isCaughtUp &&
     list.hasMore &&
-    list.events.length < Math.min(minEventCount, capacity);
+    list.events.length < capacity &&
+    list.events.filter(
+      event => !anchor || compareNewestFirst(event, anchor) > 0,
+    ).length < minEventCount;
   useEffect(() => {
     if (needsOlderPage) {
       requestOlderPage(createLiveListKey(list.filter, capacity));

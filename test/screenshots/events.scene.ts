@@ -1,4 +1,5 @@
 import {expect, test} from '../e2e/support/fixtures';
+import {recordPastIncident} from '../e2e/support/incidentSteps';
 import {captureScreenshot} from './captureScreenshot';
 
 test('events', async ({app, page, context, simulator, api}) => {
@@ -50,6 +51,8 @@ test('events', async ({app, page, context, simulator, api}) => {
   await captureScreenshot(page, 'events-acknowledge-conflict');
 
   await app.confirmSheet('Done');
+  await captureScreenshot(page, 'events-no-alarms');
+
   await app.getButton('All').click();
   await captureScreenshot(page, 'events-acknowledged');
 
@@ -65,6 +68,30 @@ test('events', async ({app, page, context, simulator, api}) => {
   await app.getButton('1 new event').click();
   await context.setOffline(true);
   await captureScreenshot(page, 'events-offline');
+});
+
+test('incident review', async ({app, page, simulator, api}) => {
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
+  await recordPastIncident(simulator, api);
+  await app.signIn();
+  await app.getButton(/unacknowledged alarm/).click();
+  await app.getButton('Show acknowledged alarms').click();
+  await captureScreenshot(page, 'events-all-alarms');
+
+  await app.getButton(/“Nobody found”/).click();
+  await app.getButton(/^Send a report/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'event-investigation');
+
+  await app.getButton(/^What operators did/).click();
+  await captureScreenshot(page, 'event-audit-trail');
+
+  await app.getButton('Back').click();
+  await app.getButton(/^What happened elsewhere/).click();
+  await captureScreenshot(page, 'event-history-site');
+
+  await app.getButton(/Loading dock · Mei Lin/).click();
+  await app.getButton(/^Where else this card was used/).click();
+  await captureScreenshot(page, 'event-history-card');
 });
 
 test.describe('without history', () => {

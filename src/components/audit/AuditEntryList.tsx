@@ -17,9 +17,14 @@ import {
 import {FixedContent, ScrollContent} from '../layout';
 import {AuditEntryRow} from './AuditEntryRow';
 
-type Props = {filter: AuditFilter; onClearFilter: () => void};
+type Props = {
+  filter: AuditFilter;
+  onClearFilter: () => void;
+  /** For a list that is not its area's first screen. */
+  onOpenEntry?: (entry: AuditEntry) => void;
+};
 
-export function AuditEntryList({filter, onClearFilter}: Props) {
+export function AuditEntryList({filter, onClearFilter, onOpenEntry}: Props) {
   const isOnline = useIsOnline();
   const {openDetail} = useArea();
   const entries = useAuditEntries(
@@ -32,8 +37,10 @@ export function AuditEntryList({filter, onClearFilter}: Props) {
     [openDetail],
   );
   const renderRow = useCallback(
-    (entry: AuditEntry) => <AuditEntryRow entry={entry} onPress={openEntry} />,
-    [openEntry],
+    (entry: AuditEntry) => (
+      <AuditEntryRow entry={entry} onPress={onOpenEntry ?? openEntry} />
+    ),
+    [onOpenEntry, openEntry],
   );
 
   if (!entries.data?.length) {

@@ -1,6 +1,8 @@
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {Button} from '../common';
@@ -19,7 +21,7 @@ type ButtonProps = {isCompact?: boolean; onPress: () => void};
 export function AcknowledgeButton(buttonProps: ButtonProps) {
   const {t} = useTranslation();
   return (
-    <Button
+    <EventButton
       label={t('events.acknowledge')}
       icon="check"
       isDisabled={!useIsOnline()}
@@ -31,12 +33,26 @@ export function AcknowledgeButton(buttonProps: ButtonProps) {
 export function ViewVideoButton(buttonProps: ButtonProps) {
   const {t} = useTranslation();
   return (
-    <Button
+    <EventButton
       label={t('events.viewVideo')}
       icon="play"
       variant="secondary"
       isDisabled={!useIsOnline()}
       {...buttonProps}
+    />
+  );
+}
+
+/** In a narrow row it has no icon, so that two fit side by side. */
+export function EventButton({
+  icon,
+  ...buttonProps
+}: ComponentProps<typeof Button>) {
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <Button
+      {...buttonProps}
+      icon={isNarrow && buttonProps.isCompact ? undefined : icon}
     />
   );
 }

@@ -7,14 +7,7 @@ import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {
-  Banner,
-  ButtonStack,
-  Section,
-  StatusPanel,
-  StatusPill,
-  TextButton,
-} from '../common';
+import {Banner, ButtonStack, StatusPanel, StatusPill} from '../common';
 import {AcknowledgementSheet} from './AcknowledgementSheet';
 import {EventBadge} from './EventBadge';
 import {
@@ -29,9 +22,8 @@ import {
   getPriorityLabel,
   getPriorityTone,
 } from './eventPresentation';
-import {ShortEventList} from './ShortEventList';
-
-const EARLIER_EVENT_COUNT = 3;
+import {EventTimeline} from './EventTimeline';
+import {InvestigationLinks} from './InvestigationLinks';
 
 export function EventDetail({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
@@ -67,29 +59,8 @@ export function EventDetail({event}: {event: SiteEvent}) {
         )}
       </ButtonStack>
       <EventLinks event={event} />
-      <Section
-        title={t('events.detail.earlierEvents')}
-        action={
-          <TextButton
-            label={t('common.seeAll')}
-            onPress={() =>
-              navigation.navigate('EventHistory', {
-                title: event.message,
-                sourceId: event.sourceId,
-              })
-            }
-          />
-        }
-      >
-        <ShortEventList
-          filter={{
-            sourceId: event.sourceId,
-            to: new Date(Date.parse(event.time) - 1).toISOString(),
-          }}
-          eventCount={EARLIER_EVENT_COUNT}
-          exactTimeDate={formatter.getSiteDate(event.time)}
-        />
-      </Section>
+      <EventTimeline anchor={event} />
+      <InvestigationLinks anchor={event} />
       <AcknowledgementSheet
         event={isSheetOpen ? event : null}
         onClose={() => setIsSheetOpen(false)}
@@ -107,8 +78,9 @@ function EventHeadline({event}: {event: SiteEvent}) {
     <StatusPanel
       badge={<EventBadge event={event} size={80} />}
       tone={isUnacknowledged ? tone : 'neutral'}
-      title={getEventTitle(t, event)}
+      title={getEventTitle(t, event, 'events.detail.denial')}
       details={joinDetails(
+        event.cardholderName,
         formatDay(getSiteDate(event.time)),
         formatTimeWithSeconds(event.time),
       )}

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {EventScope} from '../../domain/event';
 import {hasSelection, type EventSelection} from '../../domain/eventSelection';
 import type {Formatter} from '../../i18n/formatter';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -16,11 +17,11 @@ type FilterName = 'type' | 'source' | 'time';
 type Props = {
   selection: EventSelection;
   onChange: (selection: EventSelection) => void;
-  /** For the history of one source or card, where the site's alarm count and sources do not apply. */
-  isScoped: boolean;
+  /** In the history of one source or card, the site's alarm count and sources do not apply. */
+  scope: EventScope | undefined;
 };
 
-export function EventFilterBar({selection, onChange, isScoped}: Props) {
+export function EventFilterBar({selection, onChange, scope}: Props) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const alarmCount = useUnacknowledgedAlarmCount();
@@ -52,23 +53,25 @@ export function EventFilterBar({selection, onChange, isScoped}: Props) {
             isSelected={!hasSelection(selection)}
             onPress={() => onChange({})}
           />
-          <Chip
-            label={
-              alarmCount > 0 && !isScoped
-                ? t('events.filters.alarmsWithCount', {alarmCount})
-                : t('events.filters.alarms')
-            }
-            isSelected={selection.isUnacknowledged}
-            onPress={() =>
-              onChange({
-                ...selection,
-                isUnacknowledged: !selection.isUnacknowledged,
-              })
-            }
-          />
+          {/* No alarm has a card. */}
+          {!scope?.cardId && (
+            <Chip
+              label={
+                alarmCount > 0 && !scope
+                  ? t('events.filters.alarmsWithCount', {alarmCount})
+                  : t('events.filters.alarms')
+              }
+              isSelected={selection.isUnacknowledged}
+              onPress={() =>
+                onChange({
+                  ...selection,
+                  isUnacknowledged: !selection.isUnacknowledged,
+                })
+              }
+            />
+          )}
           {renderFilterChip('type', describeTypes(t, selection))}
-          {!isScoped &&
-            renderFilterChip('source', describeSource(t, selection))}
+          {!scope && renderFilterChip('source', describeSource(t, selection))}
           {renderFilterChip('time', describeTimeRange(t, formatter, selection))}
         </ChipRow>
       </FixedContent>

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent, SourceType} from '../../api/events';
 import {useDoor} from '../../queries/equipment';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
-import {IconBadge, ListRow, RowGroup, Section} from '../common';
+import {RowGroup, Section} from '../common';
 import {DoorStatePill} from '../doors';
 import type {IconName} from '../icons';
+import {LinkRow} from './LinkRow';
 
 const ICON_BY_SOURCE_TYPE: Record<SourceType, IconName> = {
   door: 'door',
@@ -68,15 +68,9 @@ export function EventLinks({event}: {event: SiteEvent}) {
             title={event.cardholderName ?? t('events.detail.unknownCard')}
             subtitle={t('events.cardNumber', {cardNumber})}
             onPress={
-              cardId === null
-                ? undefined
-                : () =>
-                    canViewCards
-                      ? navigate('CardEditor', {cardId})
-                      : navigate('EventHistory', {
-                          title: event.cardholderName ?? cardNumber,
-                          cardId,
-                        })
+              cardId !== null && canViewCards
+                ? () => navigate('CardEditor', {cardId})
+                : undefined
             }
           />
         )}
@@ -89,26 +83,5 @@ export function EventLinks({event}: {event: SiteEvent}) {
         )}
       </RowGroup>
     </Section>
-  );
-}
-
-function LinkRow({
-  icon,
-  onPress,
-  ...rowProps
-}: {
-  icon: IconName;
-  title: string;
-  subtitle: string;
-  trailing?: ReactNode;
-  onPress?: () => void;
-}) {
-  return (
-    <ListRow
-      {...rowProps}
-      leading={<IconBadge icon={icon} tone={onPress ? 'primary' : 'neutral'} />}
-      hasChevron={onPress !== undefined}
-      onPress={onPress}
-    />
   );
 }

@@ -1,8 +1,8 @@
-import {useCallback, useRef} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SiteEvent} from '../../api/events';
-import type {EventFilter} from '../../domain/event';
+import type {EventFilter, EventSortKey} from '../../domain/event';
 import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
 import {useDaySections} from '../../hooks/useDaySections';
 import type {DetailRoute} from '../../navigation/areaContext';
@@ -26,6 +26,8 @@ type Props = FilterActions & {
   filter: EventFilter;
   omittedDetail?: OmittedDetail;
   highlightedEventId?: string;
+  /** The list loads down to this event and scrolls to it. */
+  anchor?: EventSortKey;
   /** Both must keep their identity, or every row renders. */
   onOpenDetail: (route: DetailRoute) => void;
   onAcknowledge: (event: SiteEvent) => void;
@@ -35,13 +37,14 @@ export function EventList({
   filter,
   omittedDetail,
   highlightedEventId,
+  anchor,
   onOpenDetail,
   onAcknowledge,
   ...filterActions
 }: Props) {
   const {t} = useTranslation();
   const listRef = useRef<GroupedListHandle>(null);
-  const view = useEventListView(filter);
+  const view = useEventListView(filter, anchor);
   const {listQuery, arrivalCount} = view;
   const sections = useDaySections(listQuery.list?.events);
   const renderRow = useCallback(
@@ -56,6 +59,15 @@ export function EventList({
     ),
     [omittedDetail, highlightedEventId, onOpenDetail, onAcknowledge],
   );
+
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const loadedAnchorId =
+    anchor && listQuery.list?.events.find(event => event.id === anchor.id)?.id;
+  useEffect(() => {
+    if (isLaidOut && loadedAnchorId) {
+      listRef.current?.scrollToItem(loadedAnchorId);
+    }
+  }, [isLaidOut, loadedAnchorId]);
 
   function showArrivals() {
     listRef.current?.scrollToTop();
@@ -78,6 +90,7 @@ export function EventList({
           sections={sections}
           renderRow={renderRow}
           onRefresh={view.refetch}
+          onLoad={() => setIsLaidOut(true)}
           onEndReached={listQuery.loadOlder}
           onScroll={({nativeEvent}) =>
             view.setIsScrolled(nativeEvent.contentOffset.y > MAX_TOP_OFFSET)

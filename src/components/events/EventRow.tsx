@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SiteEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
-import {useIsNarrowWindow} from '../../hooks/useLayout';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, getToneTint, sizes, spacing, toneColors} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, Touchable} from '../common';
 import {EventBadge} from './EventBadge';
 import {
-  describeAcknowledgement,
+  describeOtherDayTime,
   getEventSubtitle,
   getEventTitle,
   getPriorityTone,
@@ -42,20 +42,20 @@ export const EventRow = memo(
   }: Props) => {
     const {t} = useTranslation();
     const {formatTimeWithSeconds} = useFormatter();
+    const isLargeText = useIsLargeText();
     const tone = getPriorityTone(event.priority);
     const subtitle = getEventSubtitle(t, event, omittedDetail);
     const content = (
       <>
         <EventBadge event={event} hasPhoto={omittedDetail !== 'actor'} />
         <View style={styles.text}>
-          <View style={styles.titleLine}>
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+          <View style={!isLargeText && styles.titleLine}>
+            <AppText variant="bodyStrong" style={!isLargeText && styles.text}>
               {getEventTitle(t, event)}
             </AppText>
             <AppText
               variant="caption"
               color={colors.foregroundTertiary}
-              maxFontSizeMultiplier={1.4}
               isTabular
             >
               {timeText ?? formatTimeWithSeconds(event.time)}
@@ -65,12 +65,12 @@ export const EventRow = memo(
             <AppText
               variant="secondary"
               color={colors.foregroundSecondary}
-              numberOfLines={3}
+              numberOfLines={isLargeText ? 6 : 4}
             >
               {subtitle}
             </AppText>
           )}
-          {event.acknowledged && <AcknowledgementLine event={event} />}
+          {event.acknowledged && <AcknowledgementLines event={event} />}
         </View>
       </>
     );
@@ -108,30 +108,41 @@ export const EventRow = memo(
   },
 );
 
+/** The buttons start under the text, and move under the badge before they wrap. */
 function RowActions({children}: {children: ReactNode}) {
-  const isNarrow = useIsNarrowWindow();
   return (
-    <View style={[styles.actions, isNarrow && styles.narrowActions]}>
-      {children}
+    <View style={styles.actions}>
+      <View style={styles.actionIndent} />
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
 
-function AcknowledgementLine({event}: {event: SiteEvent}) {
+function AcknowledgementLines({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const {ackAt, ackBy, ackComment} = event;
+  const eventDate = formatter.getSiteDate(event.time);
   return (
-    <AppText
-      variant="caption"
-      color={colors.foregroundTertiary}
-      numberOfLines={2}
-      style={styles.acknowledgement}
-    >
-      {joinDetails(
-        t('events.acknowledgedBy', {name: event.ackBy}),
-        describeAcknowledgement(t, formatter, event),
+    <View style={styles.acknowledgement}>
+      <AppText variant="caption" color={colors.foregroundTertiary}>
+        {joinDetails(
+          t('events.acknowledgedBy', {name: ackBy}),
+          ackAt &&
+            (describeOtherDayTime(formatter, ackAt, eventDate) ??
+              formatter.formatTime(ackAt)),
+        )}
+      </AppText>
+      {ackComment !== null && (
+        <AppText
+          variant="caption"
+          color={colors.foregroundTertiary}
+          numberOfLines={2}
+        >
+          {t('events.quotedComment', {comment: ackComment})}
+        </AppText>
       )}
-    </AppText>
+    </View>
   );
 }
 
@@ -151,13 +162,17 @@ const styles = StyleSheet.create({
   acknowledgement: {paddingTop: 2},
   actions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingLeft: ROW_PADDING + sizes.rowIcon + spacing.md,
+    paddingLeft: ROW_PADDING,
     paddingRight: spacing.sm,
     paddingBottom: spacing.md,
   },
-  narrowActions: {paddingLeft: ROW_PADDING},
+  actionIndent: {flexShrink: 1, width: sizes.rowIcon + spacing.md},
+  buttons: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+  },
   priorityBar: {
     position: 'absolute',
     top: spacing.md,

@@ -1,18 +1,22 @@
 import {useState, type ReactNode} from 'react';
 import type {SiteEvent} from '../../api/events';
+import {useFormatter} from '../../i18n/useFormatter';
 import {RowGroup} from '../common';
 import {AcknowledgementSheet} from './AcknowledgementSheet';
 import {AcknowledgeButton, useEventActions} from './EventButtons';
+import {describeOtherDayTime} from './eventPresentation';
 import {EventRow} from './EventRow';
 
 type Props = {
   event: SiteEvent;
-  /** A compact Button after Acknowledge. */
+  onPress: () => void;
+  /** A compact EventButton after Acknowledge. */
   extraAction?: ReactNode;
 };
 
 /** One event outside a list, with its acknowledgement. */
-export function EventSummary({event, extraAction}: Props) {
+export function EventSummary({event, onPress, extraAction}: Props) {
+  const formatter = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {canAcknowledge} = useEventActions(event);
   return (
@@ -20,6 +24,12 @@ export function EventSummary({event, extraAction}: Props) {
       <RowGroup>
         <EventRow
           event={event}
+          timeText={describeOtherDayTime(
+            formatter,
+            event.time,
+            formatter.getSiteDate(),
+          )}
+          onPress={onPress}
           actions={
             (canAcknowledge || extraAction) && (
               <>

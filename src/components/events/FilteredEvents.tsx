@@ -1,5 +1,5 @@
 import type {SiteEvent} from '../../api/events';
-import type {EventScope} from '../../domain/event';
+import type {EventScope, EventSortKey} from '../../domain/event';
 import {
   convertSelectionToFilter,
   hasSelection,
@@ -21,6 +21,7 @@ type Props = {
   selection: EventSelection;
   onChangeSelection: (selection: EventSelection) => void;
   highlightedEventId?: string;
+  anchor?: EventSortKey;
   onOpenDetail: (route: DetailRoute) => void;
   onAcknowledge: (event: SiteEvent) => void;
 };
@@ -47,7 +48,7 @@ export function FilteredEvents({
       <EventFilterBar
         selection={selection}
         onChange={onChangeSelection}
-        isScoped={scope !== undefined}
+        scope={scope}
       />
       <EventList
         {...listProps}

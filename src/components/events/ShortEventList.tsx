@@ -1,7 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
 import type {EventFilter} from '../../domain/event';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -10,30 +7,21 @@ import {useConnectionStatus} from '../../realtime/hooks';
 import {EmptyPanel, ErrorBanner, RowGroup, SkeletonRows} from '../common';
 import {getOmittedDetail} from './eventPresentation';
 import {EventRow} from './EventRow';
+import {useOpenEvent} from './useOpenEvent';
 
-type Props = {
-  filter: EventFilter;
-  eventCount: number;
-  /** Events of this date at the site show their time to the second. */
-  exactTimeDate?: string;
-};
+type Props = {filter: EventFilter; eventCount: number};
 
 /** The newest few events that match `filter`, live, as one group of rows. */
-export function ShortEventList({filter, eventCount, exactTimeDate}: Props) {
+export function ShortEventList({filter, eventCount}: Props) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {formatRecentTime, getSiteDate} = useFormatter();
+  const openEvent = useOpenEvent();
+  const {formatRecentTime} = useFormatter();
   const isOffline = useConnectionStatus() === 'offline';
   const {list, error, olderPageError, refetch, loadOlder} = useLiveEventList(
     filter,
     {capacity: eventCount},
   );
   useServerTime();
-  const openEvent = useCallback(
-    ({id}: SiteEvent) =>
-      navigation.dispatch(StackActions.push('EventDetail', {eventId: id})),
-    [navigation],
-  );
 
   if (list?.events.length) {
     return (
@@ -42,11 +30,7 @@ export function ShortEventList({filter, eventCount, exactTimeDate}: Props) {
           <EventRow
             key={event.id}
             event={event}
-            timeText={
-              getSiteDate(event.time) === exactTimeDate
-                ? undefined
-                : formatRecentTime(event.time)
-            }
+            timeText={formatRecentTime(event.time)}
             omittedDetail={getOmittedDetail(filter)}
             onPress={openEvent}
           />

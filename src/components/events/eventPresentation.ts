@@ -81,9 +81,10 @@ export function getEventIcon({type}: SiteEvent): IconName {
 export function getEventTitle(
   t: TFunction,
   {type, denialReason}: SiteEvent,
+  denialKey: 'events.denial' | 'events.detail.denial' = 'events.denial',
 ): string {
   if (denialReason && denialReason !== 'other') {
-    return t('events.denial', {
+    return t(denialKey, {
       reason: t(`events.denialReasons.${denialReason}`),
     });
   }
@@ -123,6 +124,18 @@ export function getEventSubtitle(
     omittedDetail !== 'actor' && getEventActor(t, event),
     isAlarm(event) && getPriorityLabel(t, event.priority),
   );
+}
+
+/** "Yesterday, 02:14", or undefined when `time` falls on `impliedDate` at the site. */
+export function describeOtherDayTime(
+  {formatDay, formatTime, getSiteDate}: Formatter,
+  time: string,
+  impliedDate: string,
+): string | undefined {
+  const date = getSiteDate(time);
+  return date === impliedDate
+    ? undefined
+    : `${formatDay(date)}, ${formatTime(time)}`;
 }
 
 export type Acknowledgement = Partial<

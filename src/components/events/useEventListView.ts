@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import type {EventFilter} from '../../domain/event';
+import type {EventFilter, EventSortKey} from '../../domain/event';
 import {countArrivals} from '../../domain/eventList';
 import {
   useFrozenEventList,
@@ -15,11 +15,11 @@ const TOUCH_RELEASE_DELAY_MS = 1500;
  * Shows the live list, or a frozen copy of it while the operator has scrolled down or touches
  * the list, so that no row moves under a finger. `filter` must not change while it is mounted.
  */
-export function useEventListView(filter: EventFilter) {
+export function useEventListView(filter: EventFilter, anchor?: EventSortKey) {
   const [isScrolled, setIsScrolled] = useState(false);
   const [isTouched, setIsTouched] = useState(false);
   const [snapshot, setSnapshot] = useState<EventListSnapshot>();
-  const liveQuery = useLiveEventList(filter);
+  const liveQuery = useLiveEventList(filter, {anchor});
   const frozenQuery = useFrozenEventList(snapshot);
   const liveList = liveQuery.list;
   const frozenList = frozenQuery.list;

@@ -4,7 +4,7 @@ import {useDoors} from '../../queries/equipment';
 import {RowGroup, Section} from '../common';
 import {DoorRow} from '../doors';
 import {RecentEvents} from '../events';
-import {useGoToDoor} from './useGoToDoor';
+import {useLeavePlayer} from './useLeavePlayer';
 
 /** What a live view covers: its doors with their states, and the events of an only door. */
 export function CameraActivity({camera: {doors}}: {camera: Camera}) {
@@ -21,7 +21,7 @@ export function CameraActivity({camera: {doors}}: {camera: Camera}) {
 
 function CoveredDoors({doorIds}: {doorIds: string[]}) {
   const {t} = useTranslation();
-  const goToDoor = useGoToDoor();
+  const leavePlayer = useLeavePlayer();
   const doors = useDoors().data?.filter(door => doorIds.includes(door.id));
 
   if (!doors?.length) {
@@ -31,7 +31,13 @@ function CoveredDoors({doorIds}: {doorIds: string[]}) {
     <Section title={t('video.inView')}>
       <RowGroup>
         {doors.map(door => (
-          <DoorRow key={door.id} door={door} onPress={goToDoor} />
+          <DoorRow
+            key={door.id}
+            door={door}
+            onPress={doorId =>
+              leavePlayer({name: 'DoorDetail', params: {doorId}})
+            }
+          />
         ))}
       </RowGroup>
     </Section>

@@ -29,7 +29,10 @@ export function CameraList({search, onChangeSearch}: Props) {
     );
   }
   const matchingCameras = cameras.data.filter(camera =>
-    matchesSearch(`${camera.name} ${camera.siteName}`, search),
+    matchesSearch(
+      `${camera.name} ${camera.siteName} ${listDoorNames(camera)}`,
+      search,
+    ),
   );
   return (
     <SearchableList
@@ -47,6 +50,10 @@ export function CameraList({search, onChangeSearch}: Props) {
   );
 }
 
+function listDoorNames({doors}: Camera): string {
+  return doors.map(door => door.name).join(', ');
+}
+
 function renderCameraRow(camera: Camera) {
   return <CameraRow camera={camera} />;
 }
@@ -56,7 +63,7 @@ function CameraRow({camera}: {camera: Camera}) {
   return (
     <ListRow
       title={camera.name}
-      subtitle={camera.doors.map(door => door.name).join(', ') || undefined}
+      subtitle={listDoorNames(camera) || undefined}
       leading={<IconBadge icon="video" />}
       hasChevron
       isHighlighted={

@@ -1,18 +1,31 @@
 import {CommonActions} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import type {SiteEvent} from '../../api/events';
-import {AcknowledgementSheet, FilteredEvents} from '../../components/events';
+import {
+  AcknowledgementSheet,
+  FilteredEvents,
+  HistoryReportButton,
+} from '../../components/events';
 import {DetailScreen} from '../../components/layout';
 import type {EventSelection} from '../../domain/eventSelection';
+import {createAnchoredSelection} from '../../domain/investigation';
 import type {DetailRoute} from '../../navigation/areaContext';
 import type {DetailScreenProps} from '../../navigation/routes';
+import {useSession, useSessionScope} from '../../session/sessionScope';
 
 export function EventHistoryScreen({
   route,
   navigation,
 }: DetailScreenProps<'EventHistory'>) {
-  const {title, ...scope} = route.params;
-  const [selection, setSelection] = useState<EventSelection>({});
+  const {title, anchor, ...scope} = route.params;
+  const {timeZone} = useSession();
+  const {getServerTime} = useSessionScope();
+  const [initialSelection] = useState<EventSelection>(() =>
+    anchor
+      ? createAnchoredSelection(anchor, scope, {timeZone, now: getServerTime()})
+      : {},
+  );
+  const [selection, setSelection] = useState(initialSelection);
   const [alarmToAcknowledge, setAlarmToAcknowledge] =
     useState<SiteEvent | null>(null);
   const openDetail = useCallback(
@@ -22,9 +35,16 @@ export function EventHistoryScreen({
   );
 
   return (
-    <DetailScreen title={title}>
+    <DetailScreen
+      title={title}
+      actions={
+        <HistoryReportButton name={title} scope={scope} selection={selection} />
+      }
+    >
       <FilteredEvents
-        scope={scope}
+        scope={scope.sourceId || scope.cardId ? scope : undefined}
+        anchor={selection === initialSelection ? anchor : undefined}
+        highlightedEventId={anchor?.id}
         selection={selection}
         onChangeSelection={setSelection}
         onOpenDetail={openDetail}

@@ -33,11 +33,23 @@ describe('Acknowledgement', () => {
     await pressButton('Acknowledge alarm');
 
     expect(
-      screen.getByText(
-        'Acknowledged by Front desk · 09:41 · “Engineer on site”',
-      ),
+      screen.getByText('Acknowledged by Front desk · 09:41'),
     ).toBeOnTheScreen();
+    expect(screen.getByText('“Engineer on site”')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Acknowledge'})).toBeNull();
+  });
+
+  it('is dated in the row when it came on a later day than the alarm', async () => {
+    await openEvents({
+      seedEvents(eventLog) {
+        eventLog.addAlarm({time: '2027-01-10T23:50:00.000Z'});
+        eventLog.acknowledgeAlarm('1', 'Night desk');
+      },
+    });
+
+    expect(
+      screen.getByText('Acknowledged by Night desk · Today, 09:41'),
+    ).toBeOnTheScreen();
   });
 
   it('needs no comment', async () => {
@@ -83,7 +95,7 @@ describe('Acknowledgement', () => {
     expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('Delivery');
   });
 
-  it('shows who acknowledged first when the server refuses', async () => {
+  async function submitAfterAnotherOperator() {
     const {server} = await openSheet();
     const acknowledgement = {
       ackBy: 'Night desk',
@@ -99,14 +111,23 @@ describe('Acknowledgement', () => {
       'GET /events/1',
       buildAlarm({...acknowledgement, acknowledged: true, changeSequence: 2}),
     );
-
     await pressButton('Acknowledge alarm');
+  }
+
+  it('shows who acknowledged first when the server refuses', async () => {
+    await submitAfterAnotherOperator();
 
     expect(
       screen.getByText('Already acknowledged by Night desk'),
     ).toBeOnTheScreen();
     expect(screen.getByText('09:40 · “Wind”')).toBeOnTheScreen();
+  });
+
+  it("updates the alarm's row when the server refuses", async () => {
+    await submitAfterAnotherOperator();
+
     await pressButton('Done');
+
     expect(screen.getByText(/^Acknowledged by Night desk/)).toBeOnTheScreen();
   });
 

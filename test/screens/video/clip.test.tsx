@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import type {Schemas} from '../../../src/api/types';
 import {ALL_PERMISSIONS, buildPage} from '../../support/builders';
+import {buildDoor} from '../../support/equipmentBuilders';
 import {buildAlarm} from '../../support/eventBuilders';
 import {renderSignedInApp} from '../../support/renderApp';
 import {advanceTime, openArea, pressButton} from '../../support/steps';
@@ -24,6 +25,7 @@ function createServerWithAlarm() {
   const server = createVideoServer();
   server.respond('GET /events', {...buildPage([alarm]), changeSequence: 7});
   server.respond('GET /events/7', alarm);
+  server.respond('GET /doors', buildPage([buildDoor({id: 'd18'})]));
   server.respond('GET /events/changes', buildPage([]));
   return server;
 }
@@ -128,7 +130,37 @@ describe('clip', () => {
 
     await pressButton('Go to door');
 
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(
+      screen.getByRole('button', {name: 'Momentary unlock'}),
+    ).toBeOnTheScreen();
+  });
+
+  it("opens the event's details", async () => {
+    await openClip();
+
+    await pressButton(/^Door forced open/);
+
+    expect(screen.getByText('Priority: Critical')).toBeOnTheScreen();
+  });
+
+  it("returns to the event's details if they opened it", async () => {
+    await openClip();
+    await pressButton(/^Door forced open/);
+    await pressButton('View video');
+
+    await pressButton(/^Door forced open/);
+
+    expect(
+      screen.getAllByText('Priority: Critical', {includeHiddenElements: true}),
+    ).toHaveLength(1);
+  });
+
+  it('dates an event of an earlier day', async () => {
+    jest.setSystemTime(new Date('2027-01-12T08:00:00Z'));
+
+    await openClip();
+
+    expect(screen.getByText('Yesterday, 09:39')).toBeOnTheScreen();
   });
 });
 
@@ -157,11 +189,20 @@ describe('a clip that is not available', () => {
     expect(getPlayerUrl()).toContain('/playbacks/2/');
   });
 
-  it('offers the live view when nothing was recorded', async () => {
+  async function openMissingClip() {
     const server = createServerWithAlarm();
     server.refuse(PLAYBACK_ROUTE, 'NO_RECORDING');
     await openClip(server);
+  }
+
+  it('says that nothing was recorded', async () => {
+    await openMissingClip();
+
     expect(screen.getByText('No recording')).toBeOnTheScreen();
+  });
+
+  it('offers the live view when nothing was recorded', async () => {
+    await openMissingClip();
 
     await pressButton('Watch live');
 

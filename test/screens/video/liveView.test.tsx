@@ -60,6 +60,15 @@ describe('camera list', () => {
     expect(screen.queryByText('Lobby camera')).toBeNull();
   });
 
+  it('finds a camera by a door that it covers', async () => {
+    const doors = [{id: 'd2', name: 'Turnstile'}];
+    await openCameraList(createVideoServer([{...LOBBY_CAMERA, doors}]));
+
+    fillField('Search cameras', 'turnstile');
+
+    expect(screen.getByText('Lobby camera')).toBeOnTheScreen();
+  });
+
   it('says when a search matches nothing', async () => {
     await openCameraList();
 

@@ -152,7 +152,8 @@ export const events = {
     doorNow: 'Door · Current state',
     unknownCard: 'Unknown card',
     operator: 'Operator',
-    earlierEvents: 'Earlier here',
+    timeline: 'Before and after, here',
+    denial: 'Access denied:\n{{reason}}',
     accessCheck: {
       title: 'Why was it denied?',
       subtitle: 'Check this card’s access at that time',
@@ -165,5 +166,24 @@ export const events = {
       partition: 'Partition',
       site: 'Site',
     },
+  },
+  investigation: {
+    title: 'Investigate',
+    card: {
+      title: 'Where else this card was used',
+      subtitle: 'Its events before and after this one',
+    },
+    site: {
+      title: 'What happened elsewhere',
+      subtitle: 'All events around that time',
+    },
+    siteTitle: 'All events',
+    audit: {
+      title: 'What operators did',
+      subtitle: 'The audit trail of that day',
+    },
+    report: 'Send a report',
+    sourceReport: 'The events here that day',
+    alarmReport: 'All alarms of that day',
   },
 };

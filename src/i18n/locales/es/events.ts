@@ -153,7 +153,8 @@ export const events = {
     doorNow: 'Puerta · Estado actual',
     unknownCard: 'Tarjeta desconocida',
     operator: 'Operador',
-    earlierEvents: 'Antes, en el mismo lugar',
+    timeline: 'Antes y después, aquí',
+    denial: 'Acceso denegado:\n{{reason}}',
     accessCheck: {
       title: '¿Por qué se denegó?',
       subtitle: 'Comprobar el acceso de la tarjeta en ese momento',
@@ -166,5 +167,24 @@ export const events = {
       partition: 'Partición',
       site: 'Sede',
     },
+  },
+  investigation: {
+    title: 'Investigar',
+    card: {
+      title: 'Otros usos de esta tarjeta',
+      subtitle: 'Sus eventos antes y después de este',
+    },
+    site: {
+      title: 'Qué pasó en otros lugares',
+      subtitle: 'Todos los eventos en torno a esa hora',
+    },
+    siteTitle: 'Todos los eventos',
+    audit: {
+      title: 'Qué hicieron los operadores',
+      subtitle: 'El registro de auditoría de ese día',
+    },
+    report: 'Enviar un informe',
+    sourceReport: 'Los eventos de aquí ese día',
+    alarmReport: 'Todas las alarmas de ese día',
   },
 };

@@ -153,7 +153,8 @@ export const events = {
     doorNow: 'Porte · État actuel',
     unknownCard: 'Badge inconnu',
     operator: 'Opérateur',
-    earlierEvents: 'Plus tôt, au même endroit',
+    timeline: 'Avant et après, ici',
+    denial: 'Accès refusé :\n{{reason}}',
     accessCheck: {
       title: 'Pourquoi ce refus ?',
       subtitle: 'Vérifier l’accès de ce badge à ce moment',
@@ -166,5 +167,24 @@ export const events = {
       partition: 'Secteur',
       site: 'Site',
     },
+  },
+  investigation: {
+    title: 'Enquêter',
+    card: {
+      title: 'Autres passages de ce badge',
+      subtitle: 'Ses événements avant et après celui-ci',
+    },
+    site: {
+      title: 'Ce qui s’est passé ailleurs',
+      subtitle: 'Tous les événements à ce moment-là',
+    },
+    siteTitle: 'Tous les événements',
+    audit: {
+      title: 'Actions des opérateurs',
+      subtitle: 'Le journal d’audit de ce jour-là',
+    },
+    report: 'Envoyer un rapport',
+    sourceReport: 'Les événements ici, ce jour-là',
+    alarmReport: 'Toutes les alarmes de ce jour-là',
   },
 };
