@@ -184,6 +184,12 @@ describe('a site with cards and events', () => {
     expect(page).toContain('=1+1 <b>');
   });
 
+  it('keeps a time and a card number in one piece in PDF', async () => {
+    const [page] = await readPdfPages(await renderReport(api, {format: 'pdf'}));
+
+    expect(page).toMatch(/2026-07-01 00:00:00 .+ 00000000000000001001/);
+  });
+
   it('heads a PDF with its title, sites, range, time zone and requester', async () => {
     const [page] = await readPdfPages(await renderReport(api, {format: 'pdf'}));
 

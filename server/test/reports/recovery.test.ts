@@ -92,19 +92,41 @@ describe('report job recovery', {timeout: 60_000}, () => {
 
     expect((await waitForJobStatus(api, job.id)).error).toBe('interrupted');
   });
-
-  it('fails a job whose render process crashes, and runs the next', async () => {
-    const {server, api} = await startServerWithMailSink();
-    const block = await blockCardListRendering(server);
-    const {body: job} = await postReportJob(api, {type: 'cardList'});
-    await block.waitForRenderer();
-
-    await block.disconnectRenderer();
-
-    expect(await waitForJobStatus(api, job.id)).toMatchObject({
-      error: 'renderingFailed',
-      file: null,
-    });
-    expect((await runReport(api)).status).toBe('sent');
-  });
 });
+
+describe(
+  'a render process that loses its database connection',
+  {timeout: 60_000},
+  () => {
+    async function interruptRendering() {
+      const {server, api} = await startServerWithMailSink();
+      const block = await blockCardListRendering(server);
+      const {body} = await postReportJob(api, {type: 'cardList'});
+      await block.waitForRenderer();
+      await block.disconnectRenderer();
+      return {server, api, job: await waitForJobStatus(api, body.id)};
+    }
+
+    it('fails its job', async () => {
+      const {job} = await interruptRendering();
+
+      expect(job).toMatchObject({error: 'renderingFailed', file: null});
+    });
+
+    it("has its error in the server's log", async () => {
+      const {server} = await interruptRendering();
+
+      expect(server.logLines).toContainEqual(
+        expect.stringMatching(/57P01.+Rendering failed/),
+      );
+    });
+
+    it('does not block the next job', async () => {
+      const {api} = await interruptRendering();
+
+      const nextJob = await runReport(api);
+
+      expect(nextJob.status).toBe('sent');
+    });
+  },
+);

@@ -1,6 +1,7 @@
 /** Entry of the child process: takes one RenderTask and writes the file to a pipe. */
 import {once} from 'node:events';
 import {Socket} from 'node:net';
+import {inspect} from 'node:util';
 import {createPool} from '../../db/pool.js';
 import {createLogger} from '../../logger.js';
 import {readRowBatches} from '../rowRepository.js';
@@ -54,13 +55,27 @@ async function renderReport<Type extends ReportType>(
       })),
       rowBatches: formatRowBatches(),
     },
-    new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false}),
+    new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false}).on(
+      'error',
+      exitAsOrphan,
+    ),
   );
   return {rowCount};
 }
 
-// The channel closes when the server dies, and nobody would read the file.
-process.on('disconnect', () => process.exit(1));
+/** The channel and the pipe close when the server dies, and nobody would read the file. */
+function exitAsOrphan(): never {
+  process.exit(1);
+}
+
+// The channel may have closed while the modules were loading, before this listener existed.
+process.on('disconnect', exitAsOrphan);
+if (!process.connected) {
+  exitAsOrphan();
+}
 
 const [task] = (await once(process, 'message')) as [RenderTask];
-process.send?.(await renderReport(task), () => process.exit(0));
+const result = await renderReport(task).catch(
+  (error: unknown): RenderResult => ({errorText: inspect(error)}),
+);
+process.send?.(result, () => process.exit(0));

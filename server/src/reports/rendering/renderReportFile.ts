@@ -18,6 +18,8 @@ import {
 
 const FILE_RETENTION_MS = 7 * 24 * 60 * 60_000;
 const RENDER_TIMEOUT_MS = 10 * 60_000;
+/** Far above what a report needs. With its default limit, V8 lets the heap grow to four times the live data. */
+const RENDER_HEAP_LIMIT_MB = 768;
 
 // The extension is .ts under tsx, whose loader the child inherits, and .js in the build.
 const RENDER_PROCESS_URL = new URL(
@@ -38,11 +40,19 @@ export async function renderReportFile(
   await deleteReportFile(database, job.id);
   const child = fork(RENDER_PROCESS_URL, {
     stdio: ['ignore', 'inherit', 'inherit', 'pipe', 'ipc'],
+    execArgv: [
+      ...process.execArgv,
+      `--max-old-space-size=${RENDER_HEAP_LIMIT_MB}`,
+    ],
     timeout: RENDER_TIMEOUT_MS,
     signal,
   });
   const rowCountPromise = new Promise<number>((resolve, reject) => {
-    child.on('message', (result: RenderResult) => resolve(result.rowCount));
+    child.on('message', (result: RenderResult) =>
+      'rowCount' in result
+        ? resolve(result.rowCount)
+        : reject(new Error(`Render process failed: ${result.errorText}`)),
+    );
     child.on('error', reject);
     child.on('close', (exitCode, signalName) =>
       reject(new Error(`Render process ended with ${signalName ?? exitCode}`)),

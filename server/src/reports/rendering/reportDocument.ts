@@ -19,8 +19,8 @@ export type RenderTask = {
   summary: ReportSummary;
 };
 
-/** The reply, sent after the whole file has been written. */
-export type RenderResult = {rowCount: number};
+/** The reply, sent after the whole file has been written or rendering has failed. */
+export type RenderResult = {rowCount: number} | {errorText: string};
 
 export type ReportColumn = {
   header: string;
