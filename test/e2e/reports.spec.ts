@@ -40,6 +40,31 @@ test('acceptance check 8: mails a PDF of door events to two recipients and saves
   expect(await readFile(await (await download).path())).toEqual(attachment);
 });
 
+test('mails the events of one door', async ({app, page, simulator}) => {
+  test.slow();
+  for (const sourceId of ['d12', 'd6']) {
+    await simulator.post('/events', {data: {type: 'DoorForced', sourceId}});
+  }
+  await app.signIn();
+  await app.openArea('Reports');
+
+  await app.getButton('All doors').click();
+  await app.getSheet().getByRole('searchbox').fill('Server');
+  await page.getByRole('radio', {name: 'Server room'}).click();
+  await page.getByRole('radio', {name: 'CSV'}).click();
+  await app.getField('Recipients').fill('ops@example.com');
+  await app.getButton('Send report').click();
+  await app.getButton(/^Door events · Server room/).click();
+
+  await expect(app.getText('E-mailed to 1 recipient')).toBeVisible({
+    timeout: STATUS_TIMEOUT_MS,
+  });
+  const [mail] = (await (await simulator.get('/mail')).json()).items;
+  const csv = await (await simulator.get(mail.attachments[0].path)).text();
+  expect(csv).toContain('Server room,Door forced open');
+  expect(csv).not.toContain('Sales floor');
+});
+
 test('acceptance check 9: blocks a range of 400 days', async ({app, api}) => {
   await app.signIn();
   await app.openArea('Reports');

@@ -1,7 +1,27 @@
+import type {APIRequestContext} from '@playwright/test';
 import {expect, test} from '../e2e/support/fixtures';
 import {captureScreenshot} from './captureScreenshot';
+import {padName} from './longNames';
 
-test('reports', async ({app, api, page, context}) => {
+async function runReport(api: APIRequestContext, overrides: object) {
+  const data = {
+    type: 'doorEvents',
+    from: '2026-12-01',
+    to: '2026-12-31',
+    format: 'csv',
+    recipients: ['ops@example.com', 'hr@example.com'],
+    ...overrides,
+  };
+  const {id} = await (await api.post('/report-jobs', {data})).json();
+  await expect
+    .poll(
+      async () => (await (await api.get(`/report-jobs/${id}`)).json()).status,
+      {timeout: 90_000},
+    )
+    .toMatch(/sent|failed/);
+}
+
+test('report form', async ({app, page, context}) => {
   await app.signIn();
   await app.openArea('Reports');
   await expect(app.getText('No reports yet')).toBeVisible();
@@ -13,50 +33,55 @@ test('reports', async ({app, api, page, context}) => {
   await app.getButton('Send report').click();
   await captureScreenshot(page, 'reports-invalid');
 
-  const request = {
-    from: '2026-12-01',
-    to: '2026-12-31',
-    recipients: ['ops@example.com', 'hr@example.com'],
-  };
-  await api.post('/report-jobs', {
-    data: {
-      ...request,
-      type: 'doorEvents',
-      format: 'csv',
-      recipients: ['ops@example.com', 'unknown@example.com'],
-    },
+  await context.setOffline(true);
+  await captureScreenshot(page, 'reports-offline');
+});
+
+test('report jobs', async ({app, api, page}) => {
+  await runReport(api, {
+    recipients: ['ops@example.com', 'unknown@example.com'],
   });
-  await api.post('/report-jobs', {
-    data: {...request, type: 'cardList', format: 'xlsx'},
-  });
-  await expect
-    .poll(
-      async () =>
-        (await (await api.get('/report-jobs')).json()).items[0].status,
-      {timeout: 60_000},
-    )
-    .toBe('sent');
-  await app.openArea('Home');
+  await runReport(api, {type: 'cardList', format: 'xlsx'});
+  await app.signIn();
   await app.openArea('Reports');
-  await app.getButton(/^Invalid address/).click();
-  await app.getField('Recipients').fill('hr@example.com');
-  await app.getButton('Last 7 days').click();
-  await page.getByRole('radio', {name: 'Alarm history'}).click();
+  await app.getButton('All doors').click();
+  await app.getSheet().getByRole('searchbox').fill('Server');
+  await page.getByRole('radio', {name: 'Server room'}).click();
+  await app.getField('Recipients').fill('ops@example.com, hr@example.com');
   await app.getButton('Send report').click();
-  await expect(app.getButton(/^Alarm history/)).toBeVisible();
+  await expect(app.getButton(/^Door events · Server room/)).toBeVisible();
   await captureScreenshot(page, 'reports');
 
   await app.getButton(/^Card list/).click();
   await captureScreenshot(page, 'report-sent');
-  await page.keyboard.press('Escape');
-  await expect(app.getSheet()).toBeHidden();
 
-  await app.getButton(/^Door events/).click();
+  await app.getButton(/^(Back|New report)$/).click();
+  await app.getButton(/Some recipients refused/).click();
   await captureScreenshot(page, 'report-failed');
-  await app.confirmSheet('Edit a copy');
+});
 
-  await context.setOffline(true);
-  await captureScreenshot(page, 'reports-offline');
+test('report of a cardholder with a long name', async ({app, api, page}) => {
+  const card = await api.post('/cards', {
+    data: {
+      number: '770002',
+      firstName: padName('Aaliyah'),
+      lastName: padName('Aaberg'),
+    },
+  });
+  await runReport(api, {doorId: 'north-3', cardId: (await card.json()).id});
+  await app.signIn();
+  await app.openArea('Reports');
+  await app.getButton(/^Door events/).click();
+  await captureScreenshot(page, 'report-scope');
+
+  await app.getButton('Edit a copy').click();
+  await captureScreenshot(page, 'report-copy');
+
+  // Keeps the job as the request returned it.
+  await page.route(/\/report-jobs\/[\w-]+$/, () => {});
+  await app.getButton('Send report').click();
+  await expect(app.getText(/^The e-mail goes out/)).toBeVisible();
+  await captureScreenshot(page, 'report-queued');
 });
 
 test('audit trail', async ({app, api, page}) => {

@@ -8,7 +8,7 @@ import {
   MAX_RECIPIENT_COUNT,
   type RecipientInput,
 } from '../../domain/recipients';
-import {colors, spacing} from '../../theme';
+import {colors, MAX_FONT_SCALE, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {Chip, Field, inputStyles} from '../common';
 
@@ -100,7 +100,7 @@ export function RecipientField({value, onChange, error}: Props) {
           blurOnSubmit={text === ''}
           returnKeyType="done"
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           maxLength={MAX_TEXT_LENGTH}
           placeholderTextColor={colors.foregroundTertiary}
           selectionColor={colors.primary}

@@ -11,7 +11,6 @@ import {
   ErrorBanner,
   IconBadge,
   ListRow,
-  QueryPlaceholder,
   RowGroup,
   Section,
   SkeletonRows,
@@ -32,15 +31,14 @@ type Props = {
 export function ReportJobList({jobs, selectedJobId, onSelect}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const errorBanner = (
+    <ErrorBanner error={jobs.error} onRetry={() => jobs.refetch()} />
+  );
   return (
     <>
       <Section title={t('reports.recent')}>
-        {!jobs.data && (
-          <QueryPlaceholder
-            query={jobs}
-            skeleton={<SkeletonRows rowCount={3} />}
-          />
-        )}
+        {!jobs.data &&
+          (jobs.error ? errorBanner : <SkeletonRows rowCount={3} />)}
         <RowGroup>
           {jobs.data?.length === 0 && (
             <ListRow
@@ -59,9 +57,7 @@ export function ReportJobList({jobs, selectedJobId, onSelect}: Props) {
           ))}
         </RowGroup>
       </Section>
-      {jobs.data && jobs.error && isOnline && (
-        <ErrorBanner error={jobs.error} />
-      )}
+      {jobs.data && jobs.error && isOnline && errorBanner}
       {jobs.hasNextPage && (
         <Button
           label={t('reports.showOlder')}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ReportType} from '../../domain/reportForm';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {colors, spacing} from '../../theme';
 import {AppText, inputStyles, Touchable} from '../common';
 import {Icon, type IconName} from '../icons';
@@ -21,6 +22,7 @@ type Props = {
 
 export function ReportTypePicker({types, value, onChange}: Props) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={t('reports.type')} style={styles.grid}>
       {types.map(type => {
@@ -37,6 +39,7 @@ export function ReportTypePicker({types, value, onChange}: Props) {
             style={[
               inputStyles.box,
               styles.option,
+              isLargeText && styles.largeTextOption,
               isSelected && styles.selected,
             ]}
           >
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     backgroundColor: 'transparent',
   },
+  largeTextOption: {flexBasis: 272},
   selected: {
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,

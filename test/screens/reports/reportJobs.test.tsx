@@ -79,6 +79,17 @@ describe('the jobs list', () => {
     expect(screen.getByText('Mail server unreachable')).toBeOnTheScreen();
   });
 
+  it('loads again on request after a failure', async () => {
+    const {server} = await openReports();
+    server.refuse('GET /report-jobs', 'INTERNAL_ERROR');
+    await advanceTime(POLL_INTERVAL_MS);
+    server.respond('GET /report-jobs', buildPage([buildReportJob()]));
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+  });
+
   it('loads older jobs on request', async () => {
     const {server} = await openReports();
     server.respond('GET /report-jobs', ({params}) =>

@@ -24,7 +24,7 @@ export const reports = {
   recipients: {
     label: 'Recipients',
     usage: '{{recipientCount}} of {{maxCount}}',
-    placeholder: 'Type or paste e-mail addresses',
+    placeholder: 'E-mail addresses',
     addAnother: 'Add another',
     correct: 'Invalid address {{address}}, edit',
   },
@@ -48,7 +48,7 @@ export const reports = {
   showOlder: 'Show older reports',
   empty: {
     title: 'No reports yet',
-    message: 'Send one, and follow it here. Its file can be saved for 7 days.',
+    message: 'Each report that you send stays here, with its file for 7 days.',
   },
   statuses: {
     queued: 'Queued',

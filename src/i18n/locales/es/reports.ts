@@ -25,7 +25,7 @@ export const reports = {
   recipients: {
     label: 'Destinatarios',
     usage: '{{recipientCount}} de {{maxCount}}',
-    placeholder: 'Escriba o pegue direcciones',
+    placeholder: 'Direcciones de correo',
     addAnother: 'Añadir otra',
     correct: 'Dirección no válida {{address}}, editar',
   },

@@ -24,7 +24,7 @@ export const reports = {
   recipients: {
     label: 'Destinataires',
     usage: '{{recipientCount}} sur {{maxCount}}',
-    placeholder: 'Saisir ou coller des adresses',
+    placeholder: 'Adresses e-mail',
     addAnother: 'Ajouter',
     correct: 'Adresse non valide {{address}}, modifier',
   },
