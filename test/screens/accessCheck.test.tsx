@@ -34,6 +34,7 @@ function buildCheck(overrides: Partial<AccessCheck> = {}): AccessCheck {
     expiresOn: null,
     isSynced: true,
     grants: [GRANT],
+    otherGrants: [],
     ...overrides,
   };
 }
@@ -107,6 +108,34 @@ describe('access check', () => {
 
     expect(screen.getByText('Does not open')).toBeOnTheScreen();
     expect(screen.getByText(explanation)).toBeOnTheScreen();
+  });
+
+  it('opens the card from a denial', async () => {
+    await runCheck({denialReason: 'cardSuspended'});
+
+    await pressButton('View card');
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Mei');
+  });
+
+  it('opens a level that would allow the door', async () => {
+    await runCheck({
+      denialReason: 'noAccessLevel',
+      grants: [],
+      otherGrants: [GRANT],
+    });
+
+    await pressButton(/^Engineering/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Engineering');
+  });
+
+  it('names the weekday of the chosen date', async () => {
+    await runCheck();
+
+    await pickDateTime('Date', '2027-07-04');
+
+    expect(screen.getByText('Sunday')).toBeOnTheScreen();
   });
 
   it("reads the chosen date and time on the site's clock", async () => {

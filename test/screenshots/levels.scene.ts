@@ -4,12 +4,13 @@ import {expect, test} from '../e2e/support/fixtures';
 import {createLevel} from '../e2e/support/levelSteps';
 import {captureScreenshot} from './captureScreenshot';
 
-test('access levels', async ({app, api, page, context}) => {
+test('access levels', async ({app, api, page, context, simulator}) => {
   const leaveScreen = () =>
     app
       .getButton(/^(Back|Close)$/)
       .last()
       .click();
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
   await app.signIn();
   await app.openArea('Levels');
   await expect(app.getButton(/^Engineering/)).toBeVisible();
@@ -71,10 +72,10 @@ test('access levels', async ({app, api, page, context}) => {
   await captureScreenshot(page, 'level-cards');
 
   await app.getButton(/^Changes/).click();
-  await app.getButton(/Remove from 1 card/).click();
+  await app.getButton('Save 2 changes').click();
   await captureScreenshot(page, 'level-cards-confirmation');
 
-  await app.confirmSheet(/Remove from 1 card/);
+  await app.confirmSheet('Save 2 changes');
   await expect(app.getField('Name')).toBeVisible();
   await context.setOffline(true);
   await expect(app.getButton('Add doors')).toBeHidden();
@@ -93,6 +94,22 @@ test('access levels', async ({app, api, page, context}) => {
     .first()
     .click();
   await captureScreenshot(page, 'level-floor-picker');
+});
+
+test.describe('without levels', () => {
+  test.use({seed: 'minimal'});
+
+  test('first level', async ({app, api, page}) => {
+    await app.signIn();
+    await app.openArea('Levels');
+    await expect(app.getText('No access levels yet')).toBeVisible();
+    await captureScreenshot(page, 'levels-empty');
+
+    await createLevel(api, 'Data center', 'd12', 'office-hours');
+    await app.getButton(/^Data center/).click();
+    await app.getButton('Delete level').click();
+    await captureScreenshot(page, 'level-delete');
+  });
 });
 
 test('access check and card history', async ({app, api, page, simulator}) => {
@@ -126,6 +143,16 @@ test('access check and card history', async ({app, api, page, simulator}) => {
   await app.pickDateTime('Time', '19:30');
   await expect(app.getText('Does not open')).toBeVisible();
   await captureScreenshot(page, 'access-check-denied');
+
+  await app.getButton(/^Server room/).click();
+  await page.getByRole('radio', {name: 'Cafeteria'}).click();
+  await expect(app.getText('Levels that would allow it')).toBeVisible();
+  await captureScreenshot(page, 'access-check-no-level');
+
+  await page.route('**/access-check?*', route => route.abort());
+  await app.getButton('Use current time').click();
+  await expect(app.getButton('Try again')).toBeVisible();
+  await captureScreenshot(page, 'access-check-error');
 });
 
 test('card import', async ({app, page}) => {

@@ -1,10 +1,17 @@
 import type {Queryable} from '../db/pool.js';
 import type {AccessGrant} from './decideAccess.js';
 
-type LevelGrant = AccessGrant & {
+export type LevelGrant = AccessGrant & {
   accessLevelId: string;
   accessLevelName: string;
 };
+
+const GRANT_SELECT = `SELECT access_point_id AS "accessPointId",
+    access_level_id AS "accessLevelId", access_levels.name AS "accessLevelName",
+    json_build_object('id', schedule_id, 'name', schedules.name, 'intervals', schedules.intervals) AS schedule
+  FROM access_grants
+  JOIN access_levels ON access_levels.id = access_level_id
+  JOIN schedules ON schedules.id = schedule_id`;
 
 export async function findLevelGrants(
   database: Queryable,
@@ -12,15 +19,24 @@ export async function findLevelGrants(
   accessPointId: string,
 ): Promise<LevelGrant[]> {
   const {rows} = await database.query<LevelGrant>(
-    `SELECT access_point_id AS "accessPointId",
-       access_level_id AS "accessLevelId", access_levels.name AS "accessLevelName",
-       json_build_object('id', schedule_id, 'name', schedules.name, 'intervals', schedules.intervals) AS schedule
-     FROM access_grants
-     JOIN access_levels ON access_levels.id = access_level_id
-     JOIN schedules ON schedules.id = schedule_id
+    `${GRANT_SELECT}
      WHERE access_level_id = ANY($1) AND access_point_id = $2
      ORDER BY normalized_name`,
     [accessLevelIds, accessPointId],
+  );
+  return rows;
+}
+
+/** Returns the grants of every level, those of the levels with the fewest doors and floors first. */
+export async function findAccessPointGrants(
+  database: Queryable,
+  accessPointId: string,
+): Promise<LevelGrant[]> {
+  const {rows} = await database.query<LevelGrant>(
+    `${GRANT_SELECT}
+     WHERE access_point_id = $1
+     ORDER BY door_count + floor_count, normalized_name`,
+    [accessPointId],
   );
   return rows;
 }

@@ -4,6 +4,8 @@ import {equipmentIdSchema, timestampSchema} from '../http/schemas.js';
 import {denialReasonSchema} from './decideAccess.js';
 import {scheduleSchema} from './schedule.js';
 
+export const MAX_OTHER_GRANT_COUNT = 5;
+
 export const accessCheckQuerySchema = z.object({
   doorId: equipmentIdSchema.describe('The id of a door or a floor'),
   time: timestampSchema.optional().describe('Defaults to now'),
@@ -13,6 +15,15 @@ export const accessCheckQuerySchema = z.object({
       "The number presented, from a denied event. It can be one that the holder no longer has. Defaults to the card's number.",
     ),
 });
+
+const grantSchema = z
+  .object({
+    accessLevelId: z.uuid(),
+    accessLevelName: z.string(),
+    schedule: scheduleSchema,
+    isActive: z.boolean().describe('Whether schedule covers time'),
+  })
+  .meta({id: 'AccessCheckGrant'});
 
 export const accessCheckSchema = z
   .object({
@@ -28,17 +39,13 @@ export const accessCheckSchema = z
       .boolean()
       .describe('False while a controller may still decide differently'),
     grants: z
-      .array(
-        z
-          .object({
-            accessLevelId: z.uuid(),
-            accessLevelName: z.string(),
-            schedule: scheduleSchema,
-            isActive: z.boolean().describe('Whether schedule covers time'),
-          })
-          .meta({id: 'AccessCheckGrant'}),
-      )
+      .array(grantSchema)
       .describe("The card's levels that include this door, by name"),
+    otherGrants: z
+      .array(grantSchema)
+      .describe(
+        `After noAccessLevel or outsideSchedule, up to ${MAX_OTHER_GRANT_COUNT} other levels that allow this door at time, those with the fewest doors and floors first. Empty without cards.view.`,
+      ),
   })
   .meta({id: 'AccessCheck'});
 

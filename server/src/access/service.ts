@@ -1,13 +1,22 @@
-import {requirePermission, type Actor} from '../auth/actor.js';
+import {hasPermission, requirePermission, type Actor} from '../auth/actor.js';
 import {findNumberOwners} from '../cards/readRepository.js';
 import {getCard} from '../cards/readService.js';
 import type {BaseContext} from '../context.js';
 import {createNotFoundProblem} from '../http/problem.js';
 import {listAccessPoints} from '../site/definition.js';
 import {decideAccess} from './decideAccess.js';
-import {findLevelGrants, hasDeniedEvent} from './repository.js';
+import {
+  findAccessPointGrants,
+  findLevelGrants,
+  hasDeniedEvent,
+  type LevelGrant,
+} from './repository.js';
 import {convertToSiteTime, isScheduleActive} from './schedule.js';
-import type {AccessCheck, AccessCheckQuery} from './schemas.js';
+import {
+  MAX_OTHER_GRANT_COUNT,
+  type AccessCheck,
+  type AccessCheckQuery,
+} from './schemas.js';
 
 /** Decides a swipe at `query.time` from the card and its levels as they are now. */
 export async function checkAccess(
@@ -43,10 +52,27 @@ export async function checkAccess(
           siteTime,
         )
       : ({isGranted: false, denialReason: 'unknownCard'} as const);
+  const denialReason = decision.isGranted ? undefined : decision.denialReason;
+  const isLevelMissing =
+    denialReason === 'noAccessLevel' || denialReason === 'outsideSchedule';
+  const otherGrants =
+    isLevelMissing && hasPermission(actor, 'cards.view')
+      ? await findAccessPointGrants(database, door.id)
+      : [];
+  const createGrantResult = ({
+    accessLevelId,
+    accessLevelName,
+    schedule,
+  }: LevelGrant) => ({
+    accessLevelId,
+    accessLevelName,
+    schedule,
+    isActive: isScheduleActive(schedule, siteTime),
+  });
 
   return {
     isGranted: decision.isGranted,
-    denialReason: decision.isGranted ? undefined : decision.denialReason,
+    denialReason,
     time: time.toISOString(),
     doorName: door.name,
     cardholderName: `${card.firstName} ${card.lastName}`,
@@ -54,11 +80,10 @@ export async function checkAccess(
     validFrom: card.validFrom,
     expiresOn: card.expiresOn,
     isSynced: card.syncStatus === 'synced',
-    grants: grants.map(({accessLevelId, accessLevelName, schedule}) => ({
-      accessLevelId,
-      accessLevelName,
-      schedule,
-      isActive: isScheduleActive(schedule, siteTime),
-    })),
+    grants: grants.map(createGrantResult),
+    otherGrants: otherGrants
+      .map(createGrantResult)
+      .filter(({isActive}) => isActive)
+      .slice(0, MAX_OTHER_GRANT_COUNT),
   };
 }

@@ -73,6 +73,44 @@ describe('the access check', () => {
     },
   );
 
+  it('lists the other levels that allow the door at that time, the smallest first', async () => {
+    await createLevel(
+      api,
+      [createDoorEntry('d10'), createDoorEntry('d1')],
+      'Archive and lobby',
+    );
+    await createLevel(api, [createDoorEntry('d10')], 'Records');
+    await createLevel(api, [createDoorEntry('d10', 'cleaning')], 'Evenings');
+    const card = await createCard(api);
+
+    const response = await getCheck(api, card, {doorId: 'd10'});
+
+    expect(response.body.otherGrants).toMatchObject([
+      {accessLevelName: 'Records'},
+      {accessLevelName: 'Archive and lobby'},
+    ]);
+  });
+
+  it('lists no other level for a card that is itself invalid', async () => {
+    await createLevel(api);
+    const card = await createCard(api, {state: 'suspended'});
+
+    const response = await getCheck(api, card);
+
+    expect(response.body.otherGrants).toEqual([]);
+  });
+
+  it('lists no other level to an operator without cards.view', async () => {
+    const guard = await signInOperator(server, ['events.view']);
+    await createLevel(api);
+    const card = await createCard(api);
+    await server.simulator.swipeCard('d12', card.number);
+
+    const response = await getCheck(guard.api, card);
+
+    expect(response.body.otherGrants).toEqual([]);
+  });
+
   it('explains a replaced number as a lost card', async () => {
     const {card} = await createSyncedCard(api);
     await postReplacement(api, card);

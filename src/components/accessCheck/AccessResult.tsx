@@ -1,11 +1,16 @@
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {AccessCheck} from '../../api/accessCheck';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
+import type {AccessCheckInput} from '../../queries/accessCheck';
+import {useIsPermitted} from '../../session/sessionScope';
 import type {Tone} from '../../theme';
 import {
   Banner,
+  Button,
   QueryPlaceholder,
   Skeleton,
   SkeletonBlock,
@@ -19,15 +24,16 @@ const PANEL_HEIGHT = 206;
 type Props = {
   check: AccessCheck | undefined;
   query: {error: unknown; refetch: () => unknown};
-  /** False until the card and the door are chosen. */
-  hasInput: boolean;
+  input: AccessCheckInput;
 };
 
-export function AccessResult({check, query, hasInput}: Props) {
+export function AccessResult({check, query, input: {cardId, doorId}}: Props) {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const openDetail = useOpenLinkedDetail();
+  const canViewCards = useIsPermitted('cards.view');
 
-  if (!hasInput) {
+  if (!cardId || !doorId) {
     return (
       <ResultPanel
         icon="searchCheck"
@@ -59,7 +65,17 @@ export function AccessResult({check, query, hasInput}: Props) {
           check.isGranted ? 'accessCheck.granted' : 'accessCheck.denied',
         )}
         message={explainAccess(t, formatter, check)}
-      />
+      >
+        {!check.isGranted && canViewCards && (
+          <Button
+            label={t('accessCheck.viewCard')}
+            icon="card"
+            variant="secondary"
+            isCompact
+            onPress={() => openDetail({name: 'CardEditor', params: {cardId}})}
+          />
+        )}
+      </ResultPanel>
       {!check.isSynced && (
         <Banner
           tone="warning"
@@ -71,11 +87,18 @@ export function AccessResult({check, query, hasInput}: Props) {
   );
 }
 
-type PanelProps = {icon: IconName; tone: Tone; title: string; message: string};
+type PanelProps = PropsWithChildren<{
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+}>;
 
-function ResultPanel({icon, tone, title, message}: PanelProps) {
+function ResultPanel({icon, tone, title, message, children}: PanelProps) {
   useAnnouncement(`${title}. ${message}`);
   return (
-    <StatusPanel badge={icon} tone={tone} title={title} details={message} />
+    <StatusPanel badge={icon} tone={tone} title={title} details={message}>
+      {children}
+    </StatusPanel>
   );
 }

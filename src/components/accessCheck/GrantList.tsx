@@ -1,13 +1,20 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {AccessCheck} from '../../api/accessCheck';
 import {useFormatSchedule} from '../../i18n/scheduleText';
+import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useIsPermitted} from '../../session/sessionScope';
 import {ListRow, RowGroup, Section, StatusPill} from '../common';
 
-export function GrantList({grants}: Pick<AccessCheck, 'grants'>) {
+type Props = {
+  title: string;
+  grants: AccessCheck['grants'];
+  /** Shows whether each grant's schedule covers the checked time. */
+  hasStatus?: boolean;
+};
+
+export function GrantList({title, grants, hasStatus}: Props) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openDetail = useOpenLinkedDetail();
   const formatSchedule = useFormatSchedule();
   const canViewLevels = useIsPermitted('levels.view');
 
@@ -15,7 +22,7 @@ export function GrantList({grants}: Pick<AccessCheck, 'grants'>) {
     return null;
   }
   return (
-    <Section title={t('accessCheck.grants')}>
+    <Section title={title}>
       <RowGroup>
         {grants.map(({accessLevelId, accessLevelName, schedule, isActive}) => (
           <ListRow
@@ -23,18 +30,25 @@ export function GrantList({grants}: Pick<AccessCheck, 'grants'>) {
             title={accessLevelName}
             subtitle={formatSchedule(schedule)}
             trailing={
-              <StatusPill
-                label={t(
-                  isActive ? 'accessCheck.inHours' : 'accessCheck.outsideHours',
-                )}
-                tone={isActive ? 'secure' : 'neutral'}
-              />
+              hasStatus && (
+                <StatusPill
+                  label={t(
+                    isActive
+                      ? 'accessCheck.inHours'
+                      : 'accessCheck.outsideHours',
+                  )}
+                  tone={isActive ? 'secure' : 'neutral'}
+                />
+              )
             }
             hasChevron={canViewLevels}
             onPress={
               canViewLevels
                 ? () =>
-                    navigation.navigate('LevelEditor', {levelId: accessLevelId})
+                    openDetail({
+                      name: 'LevelEditor',
+                      params: {levelId: accessLevelId},
+                    })
                 : undefined
             }
           />

@@ -1,10 +1,14 @@
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {convertFromSiteClock, type SiteClock} from '../../domain/siteTime';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSession} from '../../session/sessionScope';
 import {colors, spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
 import {AppText, DateTimeField, Section, TextButton} from '../common';
 
 type Props = {
@@ -16,9 +20,11 @@ type Props = {
 export function TimeChoice({time, onChange}: Props) {
   const {t} = useTranslation();
   const {timeZone} = useSession();
-  const {getSiteDate, formatTime} = useFormatter();
+  const {dateLocale, getSiteDate, formatTime} = useFormatter();
   const now = useServerTime();
   const clock = {date: getSiteDate(time ?? now), time: formatTime(time ?? now)};
+  const weekday = format(parseISO(clock.date), 'EEEE', {locale: dateLocale});
+  const isLargeText = useIsLargeText();
   const changeClock = (change: Partial<SiteClock>) =>
     onChange(
       convertFromSiteClock({...clock, ...change}, timeZone).toISOString(),
@@ -26,7 +32,10 @@ export function TimeChoice({time, onChange}: Props) {
 
   return (
     <Section
-      title={t(time ? 'accessCheck.chosenTime' : 'accessCheck.currentTime')}
+      title={joinDetails(
+        time === undefined && t('accessCheck.currentTime'),
+        weekday,
+      )}
       action={
         time !== undefined && (
           <TextButton
@@ -36,20 +45,20 @@ export function TimeChoice({time, onChange}: Props) {
         )
       }
     >
-      <View style={styles.fields}>
+      <View style={[styles.fields, !isLargeText && styles.row]}>
         <DateTimeField
           mode="date"
           label={t('accessCheck.date')}
           value={clock.date}
           onChange={date => changeClock({date})}
-          style={styles.date}
+          style={!isLargeText && styles.date}
         />
         <DateTimeField
           mode="time"
           label={t('accessCheck.time')}
           value={clock.time}
           onChange={value => changeClock({time: value})}
-          style={styles.time}
+          style={!isLargeText && styles.time}
         />
       </View>
       <AppText
@@ -64,7 +73,8 @@ export function TimeChoice({time, onChange}: Props) {
 }
 
 const styles = StyleSheet.create({
-  fields: {flexDirection: 'row', gap: 10},
+  fields: {gap: 10},
+  row: {flexDirection: 'row'},
   date: {flex: 3},
   time: {flex: 2},
   note: {paddingTop: spacing.sm},

@@ -34,6 +34,7 @@ export function EntrySheet({
     <BottomSheet
       isVisible={row !== undefined}
       icon="schedule"
+      hasCloseButton
       title={row?.name ?? ''}
       message={t('levels.entry.message')}
       onClose={onClose}

@@ -25,11 +25,7 @@ export function AccessCheckScreen({
   return (
     <DetailScreen title={t('accessCheck.title')}>
       <ScrollContent>
-        <AccessResult
-          check={currentCheck}
-          query={query}
-          hasInput={Boolean(cardId && doorId)}
-        />
+        <AccessResult check={currentCheck} query={query} input={route.params} />
         <RowGroup>
           <CardChoice
             cardId={cardId}
@@ -48,7 +44,15 @@ export function AccessCheckScreen({
           time={time}
           onChange={value => navigation.setParams({time: value})}
         />
-        {currentCheck && <GrantList grants={currentCheck.grants} />}
+        <GrantList
+          title={t('accessCheck.grants')}
+          grants={currentCheck?.grants ?? []}
+          hasStatus
+        />
+        <GrantList
+          title={t('accessCheck.otherGrants')}
+          grants={currentCheck?.otherGrants ?? []}
+        />
       </ScrollContent>
     </DetailScreen>
   );

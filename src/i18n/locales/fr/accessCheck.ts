@@ -1,7 +1,7 @@
 export const accessCheck = {
   title: 'Vérifier l’accès',
   prompt: {
-    title: 'Accès autorisé ?',
+    title: 'Ce badge ouvre-t-il ?',
     message:
       'Choisissez un badge et une porte pour connaître la réponse et sa raison.',
   },
@@ -28,16 +28,17 @@ export const accessCheck = {
     message:
       'Certaines portes n’ont pas encore les dernières modifications de ce badge.',
   },
+  viewCard: 'Voir le badge',
   chooseCard: 'Choisir un badge',
   chooseDoor: 'Choisir une porte ou un étage',
   searchDoors: 'Porte ou étage',
   currentTime: 'Maintenant',
-  chosenTime: 'Quand',
   useCurrentTime: 'Heure actuelle',
   date: 'Date',
   time: 'Heure',
   note: 'La réponse s’appuie sur le badge et ses niveaux tels qu’ils sont aujourd’hui. Elle ne vérifie pas le code PIN.',
   grants: 'Niveaux du badge ici',
+  otherGrants: 'Niveaux qui l’autoriseraient',
   inHours: 'En horaire',
   outsideHours: 'Hors horaire',
 };
