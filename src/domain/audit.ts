@@ -2,12 +2,15 @@ import type {AuditEntry, AuditQuery} from '../api/audit';
 import type {Schemas} from '../api/types';
 import {getRangeEnd, getRangeStart, type DateRange} from './dateRange';
 
-export type AuditValue = Schemas['AuditSnapshot'][string];
+type AuditValue = Schemas['AuditSnapshot'][string];
+
+export type AuditScalar = Exclude<AuditValue, string[]>;
 
 export type AuditChange = {field: string} & (
-  | {type: 'value'; value: AuditValue}
-  | {type: 'update'; before: AuditValue; after: AuditValue}
-  | {type: 'list'; addedItems: string[]; removedItems: string[]}
+  | {type: 'value'; value: AuditScalar}
+  | {type: 'items'; items: string[]}
+  | {type: 'update'; before: AuditScalar; after: AuditScalar}
+  | {type: 'listUpdate'; addedItems: string[]; removedItems: string[]}
 );
 
 export type AuditFilter = {
@@ -54,16 +57,30 @@ function compareValues(
   after: AuditValue | undefined,
 ): AuditChange | undefined {
   if (Array.isArray(before) && Array.isArray(after)) {
-    const addedItems = after.filter(item => !before.includes(item));
-    const removedItems = before.filter(item => !after.includes(item));
+    const addedItems = subtractItems(after, before);
+    const removedItems = subtractItems(before, after);
     return addedItems.length + removedItems.length > 0
-      ? {field, type: 'list', addedItems, removedItems}
+      ? {field, type: 'listUpdate', addedItems, removedItems}
       : undefined;
   }
   // eventType never changes; it names the alarm that was acknowledged.
-  if (before === undefined || after === undefined || field === 'eventType') {
-    const value = after ?? before ?? '';
-    return String(value) === '' ? undefined : {field, type: 'value', value};
+  if (isScalar(before) && isScalar(after) && field !== 'eventType') {
+    return before === after
+      ? undefined
+      : {field, type: 'update', before, after};
   }
-  return before === after ? undefined : {field, type: 'update', before, after};
+  const value = after ?? before ?? '';
+  if (Array.isArray(value)) {
+    return value.length > 0 ? {field, type: 'items', items: value} : undefined;
+  }
+  return value === '' ? undefined : {field, type: 'value', value};
+}
+
+function isScalar(value: AuditValue | undefined): value is AuditScalar {
+  return value !== undefined && !Array.isArray(value);
+}
+
+function subtractItems(items: string[], excludedItems: string[]): string[] {
+  const excludedSet = new Set(excludedItems);
+  return items.filter(item => !excludedSet.has(item));
 }

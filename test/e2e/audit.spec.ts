@@ -17,7 +17,7 @@ test('finds a card change and shows its values before and after', async ({
   await app.getButton('Area').click();
   await page.getByRole('radio', {name: 'Cards'}).click();
   await expect(app.getButton(/^Signed in/)).toHaveCount(0);
-  await app.getButton(/^Card changed Dana Whitfield · Mei Lin/).click();
+  await app.getButton(/^Card changed.*Mei Lin.*Dana Whitfield/).click();
 
   await expect(app.getText(/^Before\s*Active$/)).toBeVisible();
   await expect(app.getText(/^After\s*Suspended$/)).toBeVisible();

@@ -1,22 +1,17 @@
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AuditEntry} from '../../api/audit';
 import {
   listAuditChanges,
   type AuditChange,
-  type AuditValue,
+  type AuditScalar,
 } from '../../domain/audit';
 import {useFormatter} from '../../i18n/useFormatter';
-import {
-  colors,
-  getToneTextColor,
-  getToneTint,
-  radii,
-  spacing,
-  type Tone,
-} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {AppText, FactRow, RowGroup, Section} from '../common';
 import {formatAuditValue, getFieldLabels} from './presentation';
+import {ValueBox} from './ValueBox';
 
 /** Renders nothing for an entry without recorded values, such as a sign-in. */
 export function AuditChanges({entry}: {entry: AuditEntry}) {
@@ -30,7 +25,9 @@ export function AuditChanges({entry}: {entry: AuditEntry}) {
   if (changes.length === 0) {
     return null;
   }
-  const hasUpdate = changes.some(change => change.type !== 'value');
+  const hasUpdate = changes.some(
+    ({type}) => type === 'update' || type === 'listUpdate',
+  );
 
   return (
     <Section title={t(hasUpdate ? 'audit.changes' : 'audit.details')}>
@@ -50,79 +47,61 @@ export function AuditChanges({entry}: {entry: AuditEntry}) {
 function ChangeRow({label, change}: {label: string; change: AuditChange}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const formatValue = (value: AuditValue) =>
+  const formatValue = (value: AuditScalar) =>
     formatAuditValue(t, formatter, change.field, value);
 
-  if (change.type === 'value') {
-    return <FactRow label={label} value={formatValue(change.value)} />;
+  switch (change.type) {
+    case 'value':
+      return <FactRow label={label} value={formatValue(change.value)} />;
+    case 'items':
+      return (
+        <BoxRow label={label}>
+          <ValueBox tone="neutral" lines={change.items} />
+        </BoxRow>
+      );
+    case 'update':
+      return (
+        <BoxRow label={label}>
+          <ValueBox
+            label={t('audit.before')}
+            tone="neutral"
+            lines={[formatValue(change.before)]}
+          />
+          <ValueBox
+            label={t('audit.after')}
+            tone="primary"
+            lines={[formatValue(change.after)]}
+          />
+        </BoxRow>
+      );
+    case 'listUpdate':
+      return (
+        <BoxRow label={label}>
+          <ValueBox
+            label={t('audit.removed')}
+            tone="critical"
+            lines={change.removedItems}
+          />
+          <ValueBox
+            label={t('audit.added')}
+            tone="secure"
+            lines={change.addedItems}
+          />
+        </BoxRow>
+      );
   }
-  return (
-    <View accessible style={styles.row}>
-      <AppText color={colors.foregroundSecondary}>{label}</AppText>
-      <View style={styles.values}>
-        {change.type === 'update' ? (
-          <>
-            <ValueBox
-              label={t('audit.before')}
-              tone="neutral"
-              text={formatValue(change.before)}
-            />
-            <ValueBox
-              label={t('audit.after')}
-              tone="primary"
-              text={formatValue(change.after)}
-            />
-          </>
-        ) : (
-          <>
-            <ValueBox
-              label={t('audit.removed')}
-              tone="critical"
-              text={formatValue(change.removedItems)}
-            />
-            <ValueBox
-              label={t('audit.added')}
-              tone="secure"
-              text={formatValue(change.addedItems)}
-            />
-          </>
-        )}
-      </View>
-    </View>
-  );
 }
 
-function ValueBox({
-  label,
-  tone,
-  text,
-}: {
-  label: string;
-  tone: Tone;
-  text: string;
-}) {
-  if (text === '') {
-    return null;
-  }
-  const labelColor = getToneTextColor(tone);
+function BoxRow({label, children}: PropsWithChildren<{label: string}>) {
   return (
-    <View style={[styles.valueBox, {backgroundColor: getToneTint(tone, 0.1)}]}>
-      <AppText variant="captionStrong" color={labelColor}>
-        {label}
-      </AppText>
-      <AppText>{text}</AppText>
+    <View style={styles.row}>
+      <AppText color={colors.foregroundSecondary}>{label}</AppText>
+      <View style={styles.boxes}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md},
-  values: {flexDirection: 'row', gap: spacing.sm},
-  valueBox: {
-    flex: 1,
-    gap: 2,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.input,
-  },
+  boxes: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

@@ -1,13 +1,19 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {AuditEntry} from '../../api/audit';
-import {useIsNarrowWindow} from '../../hooks/useLayout';
+import {useIsNarrowWindow, useTextColumnStyle} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useArea} from '../../navigation/areaContext';
-import {colors} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, IconBadge, ListRow} from '../common';
-import {getEntryBadge, getEntryTitle, getOperatorName} from './presentation';
+import {AppText, IconBadge, Touchable} from '../common';
+import {
+  getEntryBadge,
+  getEntryTitle,
+  getOperatorName,
+  summarizeChanges,
+} from './presentation';
 
 type Props = {
   entry: AuditEntry;
@@ -18,27 +24,77 @@ type Props = {
 
 export const AuditEntryRow = memo(({entry, isTargetHidden, onPress}: Props) => {
   const {t} = useTranslation();
-  const {formatTimeWithSeconds} = useFormatter();
+  const formatter = useFormatter();
   const {selectedRoute} = useArea();
   const isNarrow = useIsNarrowWindow();
-  return (
-    <ListRow
-      title={getEntryTitle(t, entry)}
-      subtitle={joinDetails(
-        getOperatorName(t, entry),
-        !isTargetHidden && entry.targetName,
-      )}
-      leading={!isNarrow && <IconBadge {...getEntryBadge(entry)} />}
-      trailing={
-        <AppText variant="caption" color={colors.foregroundTertiary} isTabular>
-          {formatTimeWithSeconds(entry.time)}
-        </AppText>
-      }
-      isHighlighted={
-        selectedRoute?.name === 'AuditEntryDetail' &&
-        selectedRoute.params.entry.id === entry.id
-      }
-      onPress={() => onPress(entry)}
-    />
+  const titleStyle = useTextColumnStyle();
+  const isHighlighted =
+    selectedRoute?.name === 'AuditEntryDetail' &&
+    selectedRoute.params.entry.id === entry.id;
+  const subtitle = joinDetails(
+    !isTargetHidden && entry.targetName,
+    summarizeChanges(t, formatter, entry),
   );
+
+  return (
+    <Touchable
+      onPress={() => onPress(entry)}
+      style={[styles.row, isHighlighted && styles.highlighted]}
+      pressedStyle={styles.pressed}
+    >
+      {!isNarrow && <IconBadge {...getEntryBadge(entry)} />}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" style={titleStyle}>
+            {getEntryTitle(t, entry)}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={colors.foregroundTertiary}
+            isTabular
+          >
+            {formatter.formatTimeWithSeconds(entry.time)}
+          </AppText>
+        </View>
+        {subtitle !== '' && (
+          <AppText
+            variant="secondary"
+            color={colors.foregroundSecondary}
+            numberOfLines={3}
+          >
+            {subtitle}
+          </AppText>
+        )}
+        <AppText
+          variant="caption"
+          color={colors.foregroundTertiary}
+          numberOfLines={1}
+        >
+          {entry.operatorName === null
+            ? getOperatorName(t, entry)
+            : t('audit.byOperator', {name: entry.operatorName})}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  highlighted: {backgroundColor: colors.primaryContainer},
+  pressed: {backgroundColor: colors.surfaceActive},
+  text: {flex: 1, gap: 1},
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AuditEntry} from '../../api/audit';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, spacing} from '../../theme';
 import {AppText, FactRow, IconBadge, RowGroup} from '../common';
@@ -9,10 +10,11 @@ import {getEntryBadge, getEntryTitle, getOperatorName} from './presentation';
 export function AuditEntrySummary({entry}: {entry: AuditEntry}) {
   const {t} = useTranslation();
   const {formatDate, formatTimeWithSeconds, getSiteDate} = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   return (
     <RowGroup>
       <View style={styles.heading}>
-        <IconBadge {...getEntryBadge(entry)} size={52} />
+        {!isNarrow && <IconBadge {...getEntryBadge(entry)} size={52} />}
         <View style={styles.headingText}>
           <AppText variant="heading">{getEntryTitle(t, entry)}</AppText>
           {entry.targetName !== null && (

@@ -1,8 +1,10 @@
 import type {TFunction} from 'i18next';
 import type {AuditEntry} from '../../api/audit';
-import type {AuditValue} from '../../domain/audit';
+import {listAuditChanges, type AuditScalar} from '../../domain/audit';
 import type {Formatter} from '../../i18n/formatter';
+import {formatNameList} from '../../i18n/nameList';
 import type {Tone} from '../../theme';
+import {joinDetails} from '../../utils/text';
 import type {IconName} from '../icons';
 
 type Labels = Partial<Record<string, string>>;
@@ -30,6 +32,12 @@ const TONE_BY_ACTION: Partial<Record<AuditEntry['action'], Tone>> = {
   startLockdown: 'critical',
 };
 
+const SUMMARIZED_ACTIONS: AuditEntry['action'][] = [
+  'updateCard',
+  'updateAccessLevel',
+  'updateOperator',
+];
+
 export function getEntryBadge({area, action}: AuditEntry) {
   return {icon: ICON_BY_AUDIT_AREA[area], tone: TONE_BY_ACTION[action]};
 }
@@ -52,6 +60,39 @@ export function getFieldLabels(t: TFunction): Labels {
   return t('audit.fields', {returnObjects: true});
 }
 
+/** "State: Lost" or "Added: Engineering" for an update of one field, and the fields' labels for an update of several. */
+export function summarizeChanges(
+  t: TFunction,
+  formatter: Formatter,
+  entry: AuditEntry,
+): string {
+  if (!SUMMARIZED_ACTIONS.includes(entry.action)) {
+    return '';
+  }
+  const labels = getFieldLabels(t);
+  const getLabel = ({field}: {field: string}) => labels[field] ?? field;
+  const describeItems = (label: string, items: string[]) =>
+    items.length > 0 &&
+    t('audit.labeledValue', {label, value: formatNameList(t, items, 1)});
+  const changes = listAuditChanges(entry);
+  const change = changes.length === 1 ? changes[0] : undefined;
+
+  switch (change?.type) {
+    case 'update':
+      return t('audit.labeledValue', {
+        label: getLabel(change),
+        value: formatAuditValue(t, formatter, change.field, change.after),
+      });
+    case 'listUpdate':
+      return joinDetails(
+        describeItems(t('audit.added'), change.addedItems),
+        describeItems(t('audit.removed'), change.removedItems),
+      );
+    default:
+      return changes.map(getLabel).join(', ');
+  }
+}
+
 function getStateLabels(t: TFunction): Labels {
   return {
     ...t('doors.states', {returnObjects: true}),
@@ -66,16 +107,13 @@ export function formatAuditValue(
   t: TFunction,
   formatter: Formatter,
   field: string,
-  value: AuditValue,
+  value: AuditScalar,
 ): string {
   if (value === null) {
     return t('audit.noValue');
   }
   if (typeof value === 'boolean') {
     return t(value ? 'audit.yes' : 'audit.no');
-  }
-  if (Array.isArray(value)) {
-    return value.join('\n');
   }
   const text = String(value);
   const findLabel = (labels: Labels) => labels[text] ?? text;

@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {AuditChanges, AuditEntrySummary} from '../../components/audit';
+import {
+  AuditChanges,
+  AuditEntrySummary,
+  AuditTargetLink,
+} from '../../components/audit';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import type {DetailScreenProps} from '../../navigation/routes';
 
@@ -13,6 +17,7 @@ export function AuditEntryScreen({
       <ScrollContent>
         <AuditEntrySummary entry={entry} />
         <AuditChanges entry={entry} />
+        <AuditTargetLink entry={entry} />
       </ScrollContent>
     </DetailScreen>
   );

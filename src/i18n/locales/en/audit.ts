@@ -34,6 +34,21 @@ export const audit = {
   yes: 'Yes',
   no: 'No',
   commandLine: 'Command line',
+  byOperator: 'by {{name}}',
+  labeledValue: '{{label}}: {{value}}',
+  viewTargets: {
+    cards: 'View card',
+    levels: 'View access level',
+    doors: 'View door',
+    elevators: 'View elevator',
+    events: 'View alarm',
+  },
+  deletedTargets: {
+    cards: 'This card has been deleted.',
+    levels: 'This access level has been deleted.',
+    doors: 'This door has been removed from the site.',
+    elevators: 'This floor has been removed from the site.',
+  },
   areas: {
     doors: 'Doors',
     elevators: 'Elevators',

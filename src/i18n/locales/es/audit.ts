@@ -35,6 +35,21 @@ export const audit = {
   yes: 'Sí',
   no: 'No',
   commandLine: 'Línea de comandos',
+  byOperator: 'por {{name}}',
+  labeledValue: '{{label}}: {{value}}',
+  viewTargets: {
+    cards: 'Ver tarjeta',
+    levels: 'Ver nivel de acceso',
+    doors: 'Ver puerta',
+    elevators: 'Ver ascensor',
+    events: 'Ver alarma',
+  },
+  deletedTargets: {
+    cards: 'Esta tarjeta se ha eliminado.',
+    levels: 'Este nivel de acceso se ha eliminado.',
+    doors: 'Esta puerta se ha retirado de la sede.',
+    elevators: 'Esta planta se ha retirado de la sede.',
+  },
   areas: {
     doors: 'Puertas',
     elevators: 'Ascensores',

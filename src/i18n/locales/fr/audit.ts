@@ -8,7 +8,7 @@ export const audit = {
   },
   noMatches: {
     title: 'Aucune entrée ne correspond',
-    message: 'Essayez un autre opérateur, domaine ou période.',
+    message: 'Essayez un autre opérateur, un autre domaine ou d’autres dates.',
   },
   noSelection: {
     title: 'Sélectionnez une entrée',
@@ -35,6 +35,21 @@ export const audit = {
   yes: 'Oui',
   no: 'Non',
   commandLine: 'Ligne de commande',
+  byOperator: 'par {{name}}',
+  labeledValue: '{{label}} : {{value}}',
+  viewTargets: {
+    cards: 'Voir le badge',
+    levels: 'Voir le niveau d’accès',
+    doors: 'Voir la porte',
+    elevators: 'Voir l’ascenseur',
+    events: 'Voir l’alarme',
+  },
+  deletedTargets: {
+    cards: 'Ce badge a été supprimé.',
+    levels: 'Ce niveau d’accès a été supprimé.',
+    doors: 'Cette porte a été retirée du site.',
+    elevators: 'Cet étage a été retiré du site.',
+  },
   areas: {
     doors: 'Portes',
     elevators: 'Ascenseurs',
