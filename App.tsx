@@ -58,7 +58,10 @@ function AppContent({services, transport = networkTransport}: Props) {
           <QueryClientProvider client={queryClient}>
             <LanguageProvider>
               <SessionGuard>
-                <ErrorBoundary onError={services.crashReporter.reportError}>
+                <ErrorBoundary
+                  onError={services.crashReporter.reportError}
+                  onRestart={sessionManager.eraseCache}
+                >
                   <RootNavigator />
                 </ErrorBoundary>
                 <ToastHost />

@@ -63,6 +63,12 @@ export function createSessionManager(
     requestSignOut(createApiClient(transport, credentials)).catch(() => {});
   }
 
+  function eraseCache(): Promise<void> {
+    return Promise.resolve(cachePersister.removeClient()).catch(
+      services.crashReporter.reportError,
+    );
+  }
+
   async function eraseSession(): Promise<void> {
     stores.session.setState({
       session: null,
@@ -71,7 +77,7 @@ export function createSessionManager(
     });
     await Promise.allSettled([
       credentialStorage.deleteCredentials(),
-      cachePersister.removeClient(),
+      eraseCache(),
     ]);
   }
 
@@ -244,6 +250,7 @@ export function createSessionManager(
     cachePersister,
     credentialStorage,
     isCurrentSession,
+    eraseCache,
     restoreSession,
     recordActivity,
     endSessionIfOverdue,

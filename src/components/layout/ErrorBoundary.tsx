@@ -4,7 +4,11 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../theme';
 import {EmptyState} from '../common';
 
-type Props = PropsWithChildren<{onError: (error: unknown) => void}>;
+type Props = PropsWithChildren<{
+  onError: (error: unknown) => void;
+  /** Removes stored data that could cause the error again. The children mount after it resolves. */
+  onRestart: () => Promise<void>;
+}>;
 type State = {hasFailed: boolean};
 
 /** React offers error boundaries only as classes. */
@@ -19,9 +23,14 @@ export class ErrorBoundary extends Component<Props, State> {
     this.props.onError(error);
   }
 
+  private async restartChildren() {
+    await this.props.onRestart();
+    this.setState({hasFailed: false});
+  }
+
   override render() {
     return this.state.hasFailed ? (
-      <RecoveryScreen onRetry={() => this.setState({hasFailed: false})} />
+      <RecoveryScreen onRetry={() => this.restartChildren()} />
     ) : (
       this.props.children
     );
