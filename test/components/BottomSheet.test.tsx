@@ -7,7 +7,10 @@ import {
 } from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {Dimensions, Modal, ScrollView, Text, TextInput} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
+import {
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import {BottomSheet} from '../../src/components/common';
 import {createI18n} from '../../src/i18n';
 import {createStores, StoresContext} from '../../src/stores';
@@ -18,7 +21,7 @@ import {advanceTime} from '../support/steps';
 const TITLE = 'Acknowledge';
 const FOOTER_TEXT = 'Confirm';
 
-function renderSheet() {
+function renderSheet({hasCloseButton = true} = {}) {
   const stores = createStores(createFakeServices());
   const i18n = createI18n('en');
   const onHidden = jest.fn();
@@ -28,6 +31,7 @@ function renderSheet() {
       <I18nextProvider i18n={i18n}>
         <BottomSheet
           isVisible={isVisible}
+          hasCloseButton={hasCloseButton}
           title={TITLE}
           footer={<Text>{FOOTER_TEXT}</Text>}
           onClose={onClose}
@@ -143,6 +147,17 @@ describe('with the keyboard open', () => {
       expect(scrollView.queryByText(FOOTER_TEXT) !== null).toBe(expected);
     },
   );
+
+  it('a press on the backdrop dismisses only the keyboard', async () => {
+    const {setVisible, onClose} = renderSheet({hasCloseButton: false});
+    await setVisible(true);
+    jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+
+    fireEvent.press(screen.getByRole('button', {name: 'Close'}));
+
+    expect(KeyboardController.dismiss).toHaveBeenCalledTimes(1);
+    expect(onClose).not.toHaveBeenCalled();
+  });
 
   it('scrolls the focused field into the remaining height', async () => {
     setKeyboardHeight(260);

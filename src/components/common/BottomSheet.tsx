@@ -7,7 +7,10 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardController,
+} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -66,6 +69,15 @@ export function BottomSheet({
     return null;
   }
 
+  // A press beside the keyboard is the usual way to dismiss it, and must not discard what was typed.
+  function dismissKeyboardOrClose() {
+    if (KeyboardController.isVisible()) {
+      KeyboardController.dismiss();
+    } else {
+      onClose();
+    }
+  }
+
   const shownProps = isVisible ? contentProps : lastContentPropsRef.current;
   const hasCloseButton = isCloseButtonRequested ?? !shownProps.icon;
 
@@ -108,7 +120,7 @@ export function BottomSheet({
             {...(hasCloseButton
               ? {accessible: false, tabIndex: -1}
               : {role: 'button', 'aria-label': t('common.close')})}
-            onPress={onClose}
+            onPress={dismissKeyboardOrClose}
             style={StyleSheet.absoluteFill}
           />
           <SheetContent
