@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import type {IconName} from '../icons';
 import {Button} from './Button';
 import {ButtonStack} from './ButtonStack';
 import {BottomSheet, type BottomSheetProps} from './BottomSheet';
@@ -10,7 +9,6 @@ type Props = Omit<
 > & {
   /** Names the action, never "OK". */
   confirmLabel: string;
-  confirmIcon?: IconName;
   cancelLabel?: string;
   onConfirm: () => void;
   isDestructive?: boolean;
@@ -21,7 +19,6 @@ type Props = Omit<
 /** `title` names the target and `message` the consequence. */
 export function ConfirmationSheet({
   confirmLabel,
-  confirmIcon,
   cancelLabel,
   onConfirm,
   isDestructive,
@@ -39,7 +36,6 @@ export function ConfirmationSheet({
         <ButtonStack>
           <Button
             label={confirmLabel}
-            icon={confirmIcon}
             variant={isDestructive ? 'destructive' : 'primary'}
             isDisabled={isConfirmDisabled}
             isBusy={isBusy}

@@ -1,12 +1,15 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useIsShortWindow, useIsTablet} from '../../hooks/useLayout';
+import {useIsTablet} from '../../hooks/useLayout';
 import {colors, sizes, spacing} from '../../theme';
 import {AppText, IconButton} from '../common';
 import {Logo} from '../icons';
 import {ScrollContent} from './Content';
 import {ScreenColumn} from './Screen';
+
+/** In a lower window, a stacked heading would push the Sign in button out of view. */
+const MIN_STACKED_HEADING_HEIGHT = 700;
 
 type Props = PropsWithChildren<{
   title: string;
@@ -18,16 +21,20 @@ type Props = PropsWithChildren<{
 export function WelcomeLayout({title, subtitle, onBack, children}: Props) {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
-  const isShort = useIsShortWindow();
+  const isInline = height < MIN_STACKED_HEADING_HEIGHT;
   const paddingTop = useIsTablet() ? height / 8 : spacing.md;
 
   return (
     <ScreenColumn maxWidth={sizes.sheetMaxWidth}>
       <ScrollContent>
         <View
-          style={[styles.heading, isShort && styles.shortHeading, {paddingTop}]}
+          style={[
+            styles.heading,
+            isInline && styles.inlineHeading,
+            {paddingTop},
+          ]}
         >
-          {(onBack || !isShort) && (
+          {(onBack || !isInline) && (
             <View style={styles.backButton}>
               {onBack && (
                 <IconButton
@@ -38,7 +45,9 @@ export function WelcomeLayout({title, subtitle, onBack, children}: Props) {
               )}
             </View>
           )}
-          <Logo size={isShort ? sizes.touchTarget : 56} />
+          {!(isInline && onBack) && (
+            <Logo size={isInline ? sizes.touchTarget : 56} />
+          )}
           <View style={styles.text}>
             <AppText role="heading" variant="title">
               {title}
@@ -54,7 +63,7 @@ export function WelcomeLayout({title, subtitle, onBack, children}: Props) {
 
 const styles = StyleSheet.create({
   heading: {gap: 20, paddingBottom: spacing.md},
-  shortHeading: {
+  inlineHeading: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,6 +1,5 @@
-import type {PropsWithChildren} from 'react';
+import {useEffect, type PropsWithChildren} from 'react';
 import {Keyboard, Modal, Platform} from 'react-native';
-import {useEffect} from 'react';
 import {FullWindowOverlay} from 'react-native-screens';
 
 type Props = PropsWithChildren<{

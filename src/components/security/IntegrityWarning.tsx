@@ -2,8 +2,8 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../services/services';
 import {useSessionStore, useStores} from '../../stores';
-import {AppText, BottomSheet, Button} from '../common';
 import {colors} from '../../theme';
+import {AppText, BottomSheet, Button} from '../common';
 
 /** Warns once per session, restarts included, on a rooted or jailbroken device. */
 export function IntegrityWarning() {

@@ -41,6 +41,7 @@ export function LockScreen({session}: {session: Session}) {
   }, [isIdle, isInBackground, requestUnlock]);
 
   const canRetry = failure !== 'invalidated' && failure !== 'notEnrolled';
+  const isPasswordPrimary = !canRetry || failure === 'lockedOut';
 
   return (
     <WindowOverlay
@@ -69,6 +70,7 @@ export function LockScreen({session}: {session: Session}) {
         <BiometricFailureBanner failure={failure} context="lock" />
         {canRetry && (
           <Button
+            variant={isPasswordPrimary ? 'secondary' : 'primary'}
             icon={biometryType === 'faceId' ? 'faceScan' : 'fingerprint'}
             label={t('security.lock.unlock', {
               method: t(`security.biometryTypes.${biometryType}`),
@@ -78,7 +80,7 @@ export function LockScreen({session}: {session: Session}) {
           />
         )}
         <Button
-          variant={canRetry ? 'secondary' : 'primary'}
+          variant={isPasswordPrimary ? 'primary' : 'secondary'}
           label={t('security.lock.usePassword')}
           onPress={() => endSession('passwordRequested')}
         />

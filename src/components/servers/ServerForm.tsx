@@ -1,7 +1,7 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {Controller, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {
   getBaseUrl,
@@ -16,9 +16,13 @@ import {
 import {useIsShortWindow} from '../../hooks/useLayout';
 import {useConnectionTest} from '../../queries/signIn';
 import {useServices} from '../../services/services';
-import {spacing} from '../../theme';
+import {MAX_FONT_SCALE, spacing} from '../../theme';
 import {Banner, Button, FormTextField, SwitchField} from '../common';
 import {ConnectionTestResult} from './ConnectionTestResult';
+
+/** Fits five digits. */
+const PORT_TEXT_WIDTH = 52;
+const PORT_PADDING = 32;
 
 export type ServerDetails = ServerAddress &
   Schemas['ServerInfo'] & {name: string};
@@ -34,6 +38,9 @@ export function ServerForm({server, isSignedIn, onSave}: Props) {
   const {t} = useTranslation();
   const {isCleartextAllowed} = useServices().deviceInfo;
   const isShort = useIsShortWindow();
+  const {fontScale} = useWindowDimensions();
+  const minPortWidth =
+    PORT_PADDING + PORT_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const connectionTest = useConnectionTest();
   const {control, handleSubmit, setFocus, setValue} = useForm<ServerFormValues>(
     {
@@ -111,7 +118,7 @@ export function ServerForm({server, isSignedIn, onSave}: Props) {
             label={t('servers.port')}
             inputMode="numeric"
             maxLength={5}
-            style={styles.port}
+            style={[styles.port, {minWidth: minPortWidth}]}
           />
         </View>
       </View>
@@ -150,5 +157,5 @@ const styles = StyleSheet.create({
   name: {flex: 2},
   address: {flex: 3},
   host: {flex: 3},
-  port: {flex: 1, minWidth: 84},
+  port: {flex: 1},
 });

@@ -8,6 +8,7 @@ import {createUuid} from '../../utils/uuid';
 import {
   BottomSheet,
   Button,
+  ButtonStack,
   EmptyState,
   IconBadge,
   IconButton,
@@ -127,21 +128,24 @@ function ServerSheet({sheet, currentServerId, onChange}: ServerSheetProps) {
         tone="critical"
         title={t('servers.delete.title', {name: sheet.server.name})}
         message={t('servers.delete.message')}
-      >
-        <Button
-          variant="destructive"
-          label={t('servers.delete.action')}
-          onPress={() => {
-            closeSheet();
-            deleteServer(sheet.server.id);
-          }}
-        />
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={closeSheet}
-        />
-      </BottomSheet>
+        footer={
+          <ButtonStack>
+            <Button
+              variant="destructive"
+              label={t('servers.delete.action')}
+              onPress={() => {
+                closeSheet();
+                deleteServer(sheet.server.id);
+              }}
+            />
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={closeSheet}
+            />
+          </ButtonStack>
+        }
+      />
     );
   }
   return (

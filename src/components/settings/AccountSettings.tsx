@@ -5,7 +5,6 @@ import {useArea} from '../../navigation/areaContext';
 import {useSessionManager} from '../../session/sessionManager';
 import {useServerName, useSession} from '../../session/sessionScope';
 import {useServersStore} from '../../stores';
-import {joinDetails} from '../../utils/text';
 import {
   Button,
   ConfirmationSheet,
@@ -16,7 +15,7 @@ import {
 
 export function AccountSettings() {
   const {t} = useTranslation();
-  const {displayName, version} = useSession();
+  const {displayName} = useSession();
   const serverName = useServerName();
   const serverCount = useServersStore(state => state.servers.length);
   const {openDetail} = useArea();
@@ -28,28 +27,34 @@ export function AccountSettings() {
     <>
       <RowGroup>
         <ListRow
-          leading={!isNarrow && <IconBadge icon="user" />}
+          leading={<IconBadge icon="user" />}
           title={displayName}
-          subtitle={joinDetails(
-            serverName,
-            t('settings.serverVersion', {version}),
-          )}
+          subtitle={serverName}
           action={
-            <Button
-              variant="secondary"
-              isCompact
-              label={t('settings.signOut.action')}
-              onPress={() => setIsConfirmingSignOut(true)}
-            />
+            !isNarrow && (
+              <Button
+                variant="secondary"
+                isCompact
+                label={t('settings.signOut.action')}
+                onPress={() => setIsConfirmingSignOut(true)}
+              />
+            )
           }
         />
         <ListRow
-          leading={!isNarrow && <IconBadge icon="server" tone="neutral" />}
+          leading={<IconBadge icon="server" tone="neutral" />}
           title={t('servers.listTitle')}
           subtitle={t('settings.serverCount', {count: serverCount})}
           hasChevron
           onPress={() => openDetail({name: 'Servers', params: undefined})}
         />
+        {isNarrow && (
+          <ListRow
+            leading={<IconBadge icon="exit" tone="neutral" />}
+            title={t('settings.signOut.action')}
+            onPress={() => setIsConfirmingSignOut(true)}
+          />
+        )}
       </RowGroup>
       <ConfirmationSheet
         isVisible={isConfirmingSignOut}

@@ -1,6 +1,5 @@
 export const settings = {
   title: 'Settings',
-  serverVersion: 'version {{version}}',
   serverCount_one: '{{count}} saved',
   serverCount_other: '{{count}} saved',
   signOut: {

@@ -1,6 +1,5 @@
 export const settings = {
   title: 'Ajustes',
-  serverVersion: 'versión {{version}}',
   serverCount_one: '{{count}} guardado',
   serverCount_other: '{{count}} guardados',
   signOut: {

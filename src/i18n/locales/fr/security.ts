@@ -18,9 +18,10 @@ export const security = {
         'Verrouillez l’appareil, déverrouillez-le avec son code, puis réessayez.',
     },
     notEnrolled: {
-      title: 'Aucun visage ni empreinte enregistré',
+      title: 'Biométrie non configurée',
       lock: 'Utilisez votre mot de passe pour continuer.',
-      settings: 'Ajoutez-en dans les réglages de l’appareil, puis réessayez.',
+      settings:
+        'Ajoutez un visage ou une empreinte dans les réglages de l’appareil, puis réessayez.',
     },
     invalidated: {
       title: 'La biométrie de cet appareil a changé',

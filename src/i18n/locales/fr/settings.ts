@@ -1,6 +1,5 @@
 export const settings = {
   title: 'Réglages',
-  serverVersion: 'version {{version}}',
   serverCount_one: '{{count}} enregistré',
   serverCount_other: '{{count}} enregistrés',
   signOut: {
