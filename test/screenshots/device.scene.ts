@@ -1,6 +1,10 @@
 import {expect, test} from '../e2e/support/fixtures';
 import {captureScreenshot} from './captureScreenshot';
 
+test.beforeEach(async ({simulator}) => {
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
+});
+
 test('settings and alerts', async ({app, page, simulator}) => {
   await app.signIn('guard');
   await app.openArea('Settings');

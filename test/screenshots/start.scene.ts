@@ -24,6 +24,13 @@ test('connect', async ({app, page}) => {
   await app.confirmSheet('Save server');
   await captureScreenshot(page, 'connect-list');
 
+  await app.getButton(/^Edit Research campus/).click();
+  await captureScreenshot(page, 'connect-edit');
+
+  await app.getButton('Delete server').click();
+  await captureScreenshot(page, 'connect-delete');
+
+  await app.confirmSheet('Cancel');
   await app.getButton(/^Research campus/).click();
   await app.submitSignIn({username: 'frontdesk', password: 'wrong password'});
   await expect(app.getText('Invalid credentials')).toBeVisible();

@@ -1,0 +1,67 @@
+import {createAppDriver} from '../e2e/support/appDriver';
+import {expect, test} from '../e2e/support/fixtures';
+import {captureScreenshot} from './captureScreenshot';
+
+test.use({seed: 'minimal'});
+
+test.afterEach(({page}) => page.unrouteAll({behavior: 'ignoreErrors'}));
+
+test('launch', async ({app, page}) => {
+  // The preview's storage awaits the result, so the stores never finish loading.
+  await page.addInitScript(
+    'Storage.prototype.getItem = () => new Promise(() => {})',
+  );
+  await app.openPreview({hasDefaultServer: false});
+  await expect(page.locator('#loading')).toBeHidden();
+  await captureScreenshot(page, 'launch');
+});
+
+test('few permissions', async ({app, page}) => {
+  let permissions = ['doors.view'];
+  await page.route(/\/(sign-in|session)$/, async route => {
+    const response = await route.fetch();
+    const json = {...(await response.json()), permissions};
+    await route.fulfill({response, json});
+  });
+  await page.route(/\/doors$/, async route =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 403,
+      json: {status: 403, title: 'Not permitted', code: 'NOT_PERMITTED'},
+    }),
+  );
+  await app.signIn('observer');
+  await captureScreenshot(page, 'home-one-permission');
+
+  await app.openArea('Doors');
+  await expect(app.getText('Not permitted')).toBeVisible();
+  await captureScreenshot(page, 'not-permitted');
+
+  permissions = [];
+  await page.reload();
+  await expect(app.getText('Connected')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(2);
+  await captureScreenshot(page, 'home-no-permissions');
+
+  await app.openArea('Settings');
+  await captureScreenshot(page, 'settings-no-permissions');
+});
+
+test('recovery', async ({page, server}) => {
+  // The `app` fixture fails a test that logs an error.
+  const app = createAppDriver(page, server.apiUrl);
+  await app.signIn();
+  await page.route(/\/doors$/, async route =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: {items: [null], nextCursor: null},
+    }),
+  );
+  await page.reload();
+  await expect(app.getButton('Restart Lintel')).toBeVisible();
+  await captureScreenshot(page, 'recovery');
+
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+  await app.getButton('Restart Lintel').click();
+  await expect(app.getText('Connected')).toBeVisible();
+});
