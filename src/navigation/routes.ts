@@ -47,12 +47,12 @@ type AreaParams = NavigatorScreenParams<AreaStackParamList> | undefined;
 export type AreaParamList = {
   Home: AreaParams;
   /** `filter` replaces the list's filter and search. */
-  Doors: (AreaParams & {filter?: DoorFilter}) | undefined;
+  Doors: (Partial<AreaParams> & {filter?: DoorFilter}) | undefined;
   Elevators: AreaParams;
   /** `selection` replaces the list's filters. */
-  Events: (AreaParams & {selection?: EventSelection}) | undefined;
+  Events: (Partial<AreaParams> & {selection?: EventSelection}) | undefined;
   /** `filter` replaces the list's filters and search. */
-  Cards: (AreaParams & {filter?: CardFilter}) | undefined;
+  Cards: (Partial<AreaParams> & {filter?: CardFilter}) | undefined;
   Levels: AreaParams;
   Reports: AreaParams;
   Video: AreaParams;
