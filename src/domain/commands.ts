@@ -21,6 +21,8 @@ export type CommandResult =
 export type CommandDraft = Omit<Schemas['CommandRequest'], 'id' | 'sentAt'> & {
   /** Names all targets in a sentence, such as "Server room" or "3 doors". */
   targetName: string;
+  /** The confirmation lists them when `targetName` is only a count. */
+  targetNames?: string[];
 };
 
 export type Command = CommandDraft & {
@@ -54,6 +56,19 @@ const REASON_BY_ERROR_CODE: Partial<Record<ApiErrorCode, RejectionReason>> = {
   LOCKDOWN_ACTIVE: 'lockdown',
   COMMAND_EXPIRED: 'deadlineExceeded',
 };
+
+export function createGroupDraft({
+  targets,
+  ...fields
+}: Pick<CommandDraft, 'targetType' | 'action' | 'targetName'> & {
+  targets: {id: string; name: string}[];
+}): CommandDraft {
+  return {
+    ...fields,
+    targetIds: targets.map(target => target.id),
+    targetNames: targets.map(target => target.name),
+  };
+}
 
 export function isUnlockingAction(action: CommandAction): boolean {
   return UNLOCKING_ACTIONS.includes(action);

@@ -1,5 +1,6 @@
 import type {Schemas} from '../api/types';
 import {matchesSearch} from '../utils/text';
+import type {CommandAction, CommandDraft} from './commands';
 import {selectByState} from './equipment';
 
 export type Door = Schemas['Door'];
@@ -25,6 +26,44 @@ const PREDICATE_BY_FILTER: Record<DoorFilter, (door: Door) => boolean> = {
 
 export function needsAttention(door: Door): boolean {
   return ATTENTION_STATES.includes(door.state);
+}
+
+/** True while the door stands open when it should not. */
+export function isOpenAbnormally(
+  state: Door['state'],
+): state is 'forced' | 'heldOpen' {
+  return state === 'forced' || state === 'heldOpen';
+}
+
+/** The action of a door's primary button. No command closes an open door. */
+export function getSuggestedDoorAction(door: Door): CommandAction | undefined {
+  if (isOpenAbnormally(door.state)) {
+    return undefined;
+  }
+  return door.isOverridden ? 'returnToSchedule' : 'unlockMomentary';
+}
+
+/** A momentary unlock would end a timed one, and lock out the person for whom it was set. */
+export function isDoorActionApplicable(
+  door: Door,
+  action: CommandAction,
+): boolean {
+  return (
+    door.state !== 'offline' &&
+    !(action === 'unlockMomentary' && door.unlockUntil !== null)
+  );
+}
+
+export function createDoorDraft(
+  door: Door,
+  action: CommandAction,
+): CommandDraft {
+  return {
+    targetType: 'door',
+    targetIds: [door.id],
+    targetName: door.name,
+    action,
+  };
 }
 
 export function listAttentionDoors(doors: Door[]): Door[] {

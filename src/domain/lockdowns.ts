@@ -1,11 +1,11 @@
 import type {Schemas, SocketMessage} from '../api/types';
 import {listAttentionDoors, needsAttention, type Door} from './doors';
+import type {ElevatorCab, Floor} from './elevators';
 
 export type Lockdown = Schemas['Lockdown'];
 
 export type LockdownTarget = {id: string; isSecured: boolean} & (
-  | {type: 'door'; door: Door}
-  | {type: 'floor'; floor: Schemas['Floor']; cabName: string}
+  {type: 'door'; door: Door} | {type: 'floor'; floor: Floor; cabName: string}
 );
 
 /** A site has at most one active lockdown. */
@@ -30,7 +30,7 @@ export function applyLockdownMessages(
 export function listLockdownTargets(
   siteId: string,
   doors: Door[],
-  cabs: Schemas['ElevatorCab'][],
+  cabs: ElevatorCab[],
 ): LockdownTarget[] {
   const siteDoors = doors.filter(door => door.siteId === siteId);
   const doorTargets = [

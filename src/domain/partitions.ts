@@ -22,8 +22,13 @@ export function listPartitionActions(
   if (state === 'armed' || state === 'alarm') {
     return ['disarm'];
   }
-  const mayBeArming =
+  return isArming(command) ? ['arm', 'disarm'] : ['arm'];
+}
+
+/** An exit delay can exceed the command timeout, so an unconfirmed Arm may still be in progress. */
+export function isArming(command: TargetCommand | undefined): boolean {
+  return (
     command?.action === 'arm' &&
-    (command.status === 'pending' || command.status === 'unconfirmed');
-  return mayBeArming ? ['arm', 'disarm'] : ['arm'];
+    (command.status === 'pending' || command.status === 'unconfirmed')
+  );
 }

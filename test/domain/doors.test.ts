@@ -1,4 +1,16 @@
-import {formatCountdown} from '../../src/domain/doors';
+import {formatCountdown, getSuggestedDoorAction} from '../../src/domain/doors';
+import {buildDoor} from '../support/equipmentBuilders';
+
+describe('getSuggestedDoorAction', () => {
+  it.each([
+    ['unlockMomentary', {}],
+    ['returnToSchedule', {isOverridden: true}],
+    [undefined, {state: 'forced', isOverridden: true}],
+    [undefined, {state: 'heldOpen'}],
+  ] as const)('is %s for %j', (expectedAction, changes) => {
+    expect(getSuggestedDoorAction(buildDoor(changes))).toBe(expectedAction);
+  });
+});
 
 describe('formatCountdown', () => {
   it.each([

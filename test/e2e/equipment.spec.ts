@@ -9,12 +9,12 @@ test('an operator frees one floor, then secures all floors', async ({app}) => {
   await app.getButton(/Finance/).click();
   await app.confirmSheet('Set free access');
 
-  await expect(app.getButton(/Finance.*Free access$/)).toBeVisible();
+  await expect(app.getButton(/Finance.*Free access Overridden$/)).toBeVisible();
 
   await app.getButton('All floors: Secured').click();
   await app.confirmSheet('Secure');
 
-  await expect(app.getButton(/^(\d|G|P1).*Secured$/)).toHaveCount(8);
+  await expect(app.getButton(/^(\d|G|P1).*Secured Overridden$/)).toHaveCount(8);
 });
 
 test('an operator disarms a partition that goes into alarm', async ({
@@ -30,7 +30,7 @@ test('an operator disarms a partition that goes into alarm', async ({
 
   await expect(app.getText('In alarm')).toBeVisible();
   await expect(
-    page.getByRole('button', {name: /^(Arm|Disarm) /}).first(),
+    page.getByRole('button', {name: /^(Arm|Disarm) (?!all)/}).first(),
   ).toHaveAccessibleName('Disarm Warehouse');
 
   await app.getButton('Disarm Warehouse').click();

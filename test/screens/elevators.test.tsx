@@ -48,6 +48,28 @@ describe('Elevators', () => {
     expect(getButton(/^North elevator/)).toHaveTextContent(/2 floors1 free/);
   });
 
+  it.each([
+    ['Offline', true],
+    ['1 offline', false],
+  ])('marks a cab as %s', async (expectedText, isOffline) => {
+    await openElevators([
+      buildCab([
+        {...SALES, isOffline: true},
+        {...LOBBY, isOffline},
+      ]),
+    ]);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('marks an overridden floor', async () => {
+    await openCab([
+      buildCab([{...SALES, state: 'secured', isOverridden: true}]),
+    ]);
+
+    expect(getButton(/Sales/)).toHaveTextContent(/Overridden/);
+  });
+
   it('says when the site has no elevators', async () => {
     await openElevators([]);
 

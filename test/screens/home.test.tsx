@@ -1,10 +1,15 @@
 import {act, screen} from '@testing-library/react-native';
+import {startNewCard} from '../support/cardFixtures';
+import {createEquipmentServer} from '../support/equipmentFixtures';
 import {createFakeServer} from '../support/fakeServer';
 import {acceptSignIn, renderSignedInApp, startApp} from '../support/renderApp';
 import {
   advanceTime,
   deliverMessages,
+  fillField,
+  openArea,
   pressButton,
+  setWindowSize,
   signOut,
   submitSignIn,
 } from '../support/steps';
@@ -40,6 +45,88 @@ describe('Home tiles', () => {
     expect(screen.getByText('1,285 active')).toBeOnTheScreen();
   });
 
+  it.each([
+    [
+      'Doors · 20 of 24 locked · 1 forced · 2 offline · 3 overridden',
+      {
+        doors: {
+          totalCount: 24,
+          lockedCount: 20,
+          forcedCount: 1,
+          heldOpenCount: 0,
+          offlineCount: 2,
+          overriddenCount: 3,
+        },
+      },
+    ],
+    [
+      'Elevators · 1 cab · 1 floor free · 3 floors offline · 1 overridden',
+      {
+        elevators: {
+          cabCount: 1,
+          freeFloorCount: 1,
+          offlineFloorCount: 3,
+          overriddenFloorCount: 1,
+        },
+      },
+    ],
+    [
+      'Intrusion · 1 of 4 armed · 1 in alarm · 2 in trouble',
+      {
+        intrusion: {
+          totalCount: 4,
+          armedCount: 1,
+          alarmCount: 1,
+          troubleCount: 2,
+        },
+      },
+    ],
+    [
+      'Reports · None running · 1 failed today',
+      {reports: {unfinishedCount: 0, failedTodayCount: 1}},
+    ],
+  ])('names what is abnormal: %s', async (expectedName, counts) => {
+    const server = createFakeServer();
+    server.respond('GET /dashboard-counts', counts);
+
+    await renderSignedInApp({server});
+
+    expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
+  });
+
+  it('shows figures that were cached without the counts of abnormal states', async () => {
+    const server = createFakeServer();
+    server.respond('GET /dashboard-counts', {
+      doors: {totalCount: 24, lockedCount: 20, attentionCount: 1},
+    });
+
+    await renderSignedInApp({server});
+
+    expect(queryTile('Doors')).toHaveAccessibleName('Doors · 20 of 24 locked');
+  });
+
+  it('opens the list instead of the detail that was last open', async () => {
+    await renderSignedInApp({server: createEquipmentServer()});
+    await openArea('Doors');
+    await pressButton(/^Server room/);
+    await openArea('Home');
+
+    await pressButton(/^Doors/);
+
+    expect(screen.getByLabelText('Search doors')).toBeOnTheScreen();
+  });
+
+  it('opens Doors without an earlier search', async () => {
+    await renderSignedInApp({server: createEquipmentServer()});
+    await openArea('Doors');
+    fillField('Search doors', 'Lobby');
+    await openArea('Home');
+
+    await pressButton(/^Doors/);
+
+    expect(screen.getByText('Server room')).toBeOnTheScreen();
+  });
+
   it('offers a retry when the figures fail to load', async () => {
     const server = createFakeServer();
     server.refuse('GET /dashboard-counts', 'NOT_FOUND');
@@ -73,6 +160,20 @@ describe('Home tiles', () => {
     await deliverMessages(server, {kind: 'session'});
 
     expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Home tiles in the wide layout', () => {
+  beforeEach(() => setWindowSize(1194, 834));
+  afterEach(() => act(() => setWindowSize(390, 844)));
+
+  it('ask before they close an editor with unsaved changes', async () => {
+    await startNewCard();
+    await openArea('Home');
+
+    await pressButton(/^Cards/);
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 });
 

@@ -7,8 +7,10 @@ import {
   getLastCommandId,
   listCommands,
 } from '../support/equipmentFixtures';
+import {createFakeEventLog} from '../support/fakeEventLog';
 import {renderSignedInApp} from '../support/renderApp';
 import {
+  advanceTime,
   deliverMessages,
   disconnectServer,
   getButton,
@@ -65,6 +67,44 @@ describe('Intrusion', () => {
 
     expect(getButton('Arming… Offices')).toBeBusy();
     expect(getButton('Disarm Offices')).toBeEnabled();
+  });
+
+  it('arms all disarmed partitions with one command', async () => {
+    const server = await openIntrusion([
+      buildPartition(),
+      buildPartition({id: 'p2', name: 'Records', state: 'armed'}),
+      buildPartition({id: 'p3', name: 'Roof', state: 'trouble'}),
+      buildPartition({id: 'p4', name: 'Warehouse'}),
+    ]);
+
+    await pressButton('Arm all');
+    await pressButton('Arm');
+
+    expect(listCommands(server)).toMatchObject([
+      {action: 'arm', targetIds: ['p1', 'p4']},
+    ]);
+  });
+
+  it('explains an unconfirmed arming by the exit delay', async () => {
+    await openIntrusion();
+    await armOffices();
+
+    await advanceTime(10_000);
+
+    expect(
+      screen.getByText('The panel confirms at the end of its exit delay.'),
+    ).toBeOnTheScreen();
+  });
+
+  it("opens a partition's events", async () => {
+    const server = await openIntrusion();
+    createFakeEventLog(server);
+
+    await pressButton('Events of Offices');
+
+    expect(server.listRequests('GET /events').at(-1)).toMatchObject({
+      params: {sourceId: 'p1'},
+    });
   });
 
   it('shows the confirmed state', async () => {

@@ -60,7 +60,7 @@ describe('starting a lockdown', () => {
     expect(server.listRequests('POST /lockdowns')).toMatchObject([
       {body: {siteId: 'office'}},
     ]);
-    expect(screen.getByText('Head office locked down')).toBeOnTheScreen();
+    expect(screen.getByText('Locked down')).toBeOnTheScreen();
   });
 
   it('shows a refusal', async () => {
@@ -113,7 +113,7 @@ describe('the lockdown banner', () => {
     expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
   });
 
-  it('disappears when another operator ends it', async () => {
+  it('is replaced by a toast when another operator ends it', async () => {
     const server = await renderHome([buildLockdown()]);
 
     await deliverMessages(server, {
@@ -123,6 +123,7 @@ describe('the lockdown banner', () => {
     });
 
     expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+    expect(screen.getByText('Lockdown ended: Head office')).toBeOnTheScreen();
   });
 
   it('tells an operator without equipment permissions that the exits work', async () => {
@@ -142,7 +143,7 @@ describe('the lockdown banner', () => {
     await pressButton('Lockdown: 2 sites');
     await pressButton(/^Warehouse$/);
 
-    expect(screen.getByText('Warehouse locked down')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', {name: 'Warehouse'})).toBeOnTheScreen();
   });
 });
 
@@ -169,6 +170,16 @@ describe('lockdown results', () => {
     await deliverMessages(server, buildDoorMessage({state: 'locked'}));
 
     expect(screen.getByText('2 of 2 doors secured')).toBeOnTheScreen();
+  });
+
+  it("open a floor's cab", async () => {
+    await openLockdown();
+
+    await pressButton(/Sales/);
+
+    expect(
+      screen.getByRole('heading', {name: 'North elevator'}),
+    ).toBeOnTheScreen();
   });
 
   it('do not count a floor that is offline', async () => {

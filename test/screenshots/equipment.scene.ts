@@ -61,11 +61,11 @@ test('doors', async ({app, page, api, simulator, context}) => {
     await returnToList(app);
   }
 
+  await openDoor(app, page, 'Staff entrance');
+  await app.getButton('Add to favorites').click();
+  await returnToList(app);
   await app.openArea('Home');
-  await app
-    .getButton(/^Boardroom/)
-    .last()
-    .scrollIntoViewIfNeeded();
+  await app.getButton(/^Momentary unlock: /).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'home-favorites');
 
   await app.openArea('Doors');
@@ -124,6 +124,35 @@ test('several doors and lockdown', async ({app, page, simulator}) => {
 
   await app.confirmSheet('End lockdown');
   await captureScreenshot(page, 'lockdown-ended');
+});
+
+test('handover', async ({app, page, api, simulator}) => {
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
+  await simulator.put('/partitions/p2', {data: {state: 'disarmed'}});
+  await simulator.put('/partitions/p1', {data: {state: 'disarmed'}});
+  await sendCommand(api, {
+    targetType: 'door',
+    targetIds: ['d4', 'd16'],
+    action: 'unlock',
+  });
+  await sendCommand(api, {
+    targetType: 'floor',
+    targetIds: ['north-5'],
+    action: 'setFree',
+  });
+  await app.signIn('guard');
+  await captureScreenshot(page, 'home-guard');
+
+  await app.getButton('Return 1 floor to schedule').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'home-overrides');
+
+  await app.openArea('Intrusion');
+  await app.getButton('Arm all').click();
+  await captureScreenshot(page, 'intrusion-arm-all');
+
+  await simulator.patch('/settings', {data: {isConfirmationEnabled: false}});
+  await app.confirmSheet('Arm');
+  await captureScreenshot(page, 'intrusion-pending');
 });
 
 test('elevators and intrusion', async ({app, page, api, simulator}) => {

@@ -6,15 +6,18 @@ import {
   type CommandDraft,
 } from '../../domain/commands';
 import {useServerTime} from '../../hooks/useServerTime';
+import {formatNameList} from '../../i18n/nameList';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSendCommand} from '../../queries/commands';
 import {useIsOnline} from '../../realtime/hooks';
-import {ConfirmationSheet} from '../common';
+import {colors} from '../../theme';
+import {AppText, ConfirmationSheet, Panel} from '../common';
 import {ACTION_ICONS} from './actionIcons';
 import {ControlNotice} from './ControlNotice';
 import {DurationPicker} from './DurationPicker';
 
 const DEFAULT_DURATION_TEXT = '15';
+const MAX_LISTED_NAME_COUNT = 12;
 
 type Props = PropsWithChildren<{
   /** Null hides the sheet. */
@@ -32,6 +35,7 @@ export function CommandSheet({
   isConfirmDisabled,
   children,
 }: Props) {
+  const {t} = useTranslation();
   const isOnline = useIsOnline();
   const sendCommand = useSendCommand();
   const [durationText, setDurationText] = useState(DEFAULT_DURATION_TEXT);
@@ -66,6 +70,13 @@ export function CommandSheet({
       onConfirm={confirmCommand}
       onClose={closeSheet}
     >
+      {draft?.targetNames && (
+        <Panel>
+          <AppText color={colors.foregroundSecondary}>
+            {formatNameList(t, draft.targetNames, MAX_LISTED_NAME_COUNT)}
+          </AppText>
+        </Panel>
+      )}
       {children}
       {isTimed && (
         <DurationPicker text={durationText} onChangeText={setDurationText} />

@@ -3,3 +3,4 @@ export {CommandFailures} from './CommandFailures';
 export {CommandRow} from './CommandRow';
 export {CommandSheet} from './CommandSheet';
 export {ControlNotice} from './ControlNotice';
+export {StateBadge} from './StateBadge';

@@ -1,23 +1,26 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {CommandAction} from '../../domain/commands';
-import {useIsNarrowWindow, useIsShortWindow} from '../../hooks/useLayout';
+import {
+  useIsLargeText,
+  useIsNarrowWindow,
+  useIsShortWindow,
+} from '../../hooks/useLayout';
 import {spacing} from '../../theme';
 import {ACTION_ICONS} from '../commands';
 import {Button} from '../common';
 
-const SECONDARY_ACTIONS: CommandAction[] = [
+const MODE_ACTIONS: CommandAction[] = [
   'lock',
   'unlock',
   'unlockTimed',
   'returnToSchedule',
 ];
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 type Props = {
   /** For several doors: lower buttons, and no momentary unlock. */
   isCompact?: boolean;
+  primaryAction?: CommandAction;
   pendingAction?: CommandAction;
   isActionAvailable: (action: CommandAction) => boolean;
   onChoose: (action: CommandAction) => void;
@@ -26,28 +29,26 @@ type Props = {
 /** A pending action leaves the others enabled, so that Lock never waits for an Unlock. */
 export function DoorActionGrid({
   isCompact,
+  primaryAction,
   pendingAction,
   isActionAvailable,
   onChoose,
 }: Props) {
   const {t} = useTranslation();
-  const hasTwoColumns =
-    useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowWindow();
-  const secondaryStyle = useIsShortWindow()
-    ? styles.contentWidth
-    : styles.halfWidth;
+  const cellStyle = useIsShortWindow() ? styles.contentWidth : styles.halfWidth;
   const actions: CommandAction[] = isCompact
-    ? SECONDARY_ACTIONS
-    : ['unlockMomentary', ...SECONDARY_ACTIONS];
+    ? MODE_ACTIONS
+    : ['unlockMomentary', ...MODE_ACTIONS];
 
   return (
     <View style={styles.grid}>
       {actions.map(action => {
-        const isPrimary = action === 'unlockMomentary';
+        const isMomentary = action === 'unlockMomentary';
         const isBusy = action === pendingAction;
         const hasIcon =
-          isPrimary || (!isNarrow && action !== 'returnToSchedule');
+          isMomentary || (!isNarrow && action !== 'returnToSchedule');
         return (
           <Button
             key={action}
@@ -55,14 +56,12 @@ export function DoorActionGrid({
               `commands.actions.${action}.${isBusy ? 'pending' : 'label'}`,
             )}
             icon={hasIcon ? ACTION_ICONS[action] : undefined}
-            variant={isPrimary ? 'primary' : 'secondary'}
+            variant={action === primaryAction ? 'primary' : 'secondary'}
             isCompact={isCompact}
             isBusy={isBusy}
             isDisabled={!isActionAvailable(action)}
             onPress={() => onChoose(action)}
-            style={
-              hasTwoColumns && !isPrimary ? secondaryStyle : styles.fullWidth
-            }
+            style={isLargeText || isMomentary ? styles.fullWidth : cellStyle}
           />
         );
       })}

@@ -1,6 +1,11 @@
 import {useState} from 'react';
 import type {CommandAction} from '../../domain/commands';
-import type {Door} from '../../domain/doors';
+import {
+  createDoorDraft,
+  getSuggestedDoorAction,
+  isDoorActionApplicable,
+  type Door,
+} from '../../domain/doors';
 import {useActionAvailability, useTargetCommand} from '../../queries/commands';
 import {useIsPermitted} from '../../session/sessionScope';
 import {CommandFailures, CommandSheet, ControlNotice} from '../commands';
@@ -10,7 +15,6 @@ export function DoorControls({door}: {door: Door}) {
   const [chosenAction, setChosenAction] = useState<CommandAction | null>(null);
   const command = useTargetCommand('door', door.id);
   const {isUnlockBlocked, isActionAvailable} = useActionAvailability([door]);
-  const isControllerOffline = door.state === 'offline';
 
   if (!useIsPermitted('doors.control')) {
     return <ControlNotice reason="viewOnly" />;
@@ -18,29 +22,23 @@ export function DoorControls({door}: {door: Door}) {
   return (
     <>
       <CommandFailures targetType="door" targetIds={[door.id]} />
-      {isControllerOffline ? (
+      {door.state === 'offline' ? (
         <ControlNotice reason="controllerOffline" />
       ) : (
         isUnlockBlocked && <ControlNotice reason="lockdown" />
       )}
       <DoorActionGrid
+        primaryAction={getSuggestedDoorAction(door)}
         pendingAction={
           command?.status === 'pending' ? command.action : undefined
         }
         isActionAvailable={action =>
-          !isControllerOffline && isActionAvailable(action)
+          isDoorActionApplicable(door, action) && isActionAvailable(action)
         }
         onChoose={setChosenAction}
       />
       <CommandSheet
-        draft={
-          chosenAction && {
-            targetType: 'door',
-            targetIds: [door.id],
-            targetName: door.name,
-            action: chosenAction,
-          }
-        }
+        draft={chosenAction && createDoorDraft(door, chosenAction)}
         onClose={() => setChosenAction(null)}
       />
     </>

@@ -10,8 +10,8 @@ import type {Door} from '../../domain/doors';
 import {getConfirmedCountText} from '../../i18n/commandText';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {ACTION_ICONS, CommandRow} from '../commands';
-import {GroupedList, IconBadge, StatusPanel} from '../common';
+import {ACTION_ICONS, CommandRow, StateBadge} from '../commands';
+import {GroupedList, StatusPanel} from '../common';
 import {DoorStatePill} from './DoorRow';
 
 const APPEARANCE_BY_STATUS = {
@@ -60,7 +60,7 @@ export function DoorResultList({command, doors, onPressDoor}: Props) {
                 : t('commands.duration.confirm', {
                     count: command.durationMinutes,
                   }),
-              command.targetName,
+              t('doors.doorCount', {count: command.targetIds.length}),
             )}
           />
         </View>
@@ -70,7 +70,7 @@ export function DoorResultList({command, doors, onPressDoor}: Props) {
           command={getTargetCommand(command, door.id)}
           title={door.name}
           subtitle={t(`commands.actions.${command.action}.confirmed`)}
-          leading={<IconBadge {...APPEARANCE_BY_STATUS[status]} />}
+          leading={<StateBadge {...APPEARANCE_BY_STATUS[status]} />}
           trailing={<DoorStatePill door={door} />}
           onPress={() => onPressDoor(door.id)}
         />

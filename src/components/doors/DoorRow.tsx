@@ -1,13 +1,12 @@
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Door} from '../../domain/doors';
-import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
 import {joinDetails} from '../../utils/text';
-import {CommandRow} from '../commands';
-import {IconBadge, StatusPill} from '../common';
+import {CommandRow, StateBadge} from '../commands';
+import {StatusPill} from '../common';
 import {CountdownPill} from './CountdownPill';
 import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
 
@@ -18,15 +17,15 @@ type Props = {
   /** Makes the row a checkbox. */
   isSelected?: boolean;
   isHighlighted?: boolean;
+  action?: ReactNode;
 };
 
 export const DoorRow = memo(
-  ({door, onPress, onLongPress, isSelected, isHighlighted}: Props) => {
+  ({door, onPress, onLongPress, isSelected, isHighlighted, action}: Props) => {
     const {t} = useTranslation();
     const {formatRecentTime} = useFormatter();
     const command = useTargetCommand('door', door.id);
     useServerTime();
-    const isIconVisible = !useIsNarrowWindow();
     const isSelectable = isSelected !== undefined;
     const details = joinDetails(
       door.siteName,
@@ -40,14 +39,14 @@ export const DoorRow = memo(
         command={command}
         title={door.name}
         subtitle={details}
-        note={isOverrideShown ? t('doors.overridden') : undefined}
+        note={isOverrideShown ? t('commands.overridden') : undefined}
         leading={
-          isIconVisible &&
           !isSelectable && (
-            <IconBadge {...APPEARANCE_BY_DOOR_STATE[door.state]} />
+            <StateBadge {...APPEARANCE_BY_DOOR_STATE[door.state]} />
           )
         }
         trailing={<DoorStatePill door={door} />}
+        action={action}
         toggle={
           isSelectable ? {role: 'checkbox', isChecked: isSelected} : undefined
         }

@@ -1,11 +1,17 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import type {Door} from '../../domain/doors';
+import {isOpenAbnormally, needsAttention, type Door} from '../../domain/doors';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLastContactTime} from '../../queries/lastContact';
 import {useIsOnline} from '../../realtime/hooks';
 import {joinDetails} from '../../utils/text';
-import {Skeleton, SkeletonBlock, StatusPanel, StatusPill} from '../common';
+import {
+  AppText,
+  Skeleton,
+  SkeletonBlock,
+  StatusPanel,
+  StatusPill,
+} from '../common';
 import {CountdownPill} from './CountdownPill';
 import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
 
@@ -36,6 +42,11 @@ export function DoorStatus({door}: {door: Door}) {
       title={t(`doors.states.${door.state}`)}
       details={isOnline ? liveDetails : cachedDetails}
     >
+      {isOnline && isOpenAbnormally(door.state) && (
+        <AppText variant="labelStrong" isCentered>
+          {t('doors.openHint')}
+        </AppText>
+      )}
       {unlockUntil ? (
         <CountdownPill unlockUntil={unlockUntil} />
       ) : (
@@ -51,7 +62,7 @@ function getModeText(t: TFunction, door: Door): string | undefined {
   if (door.isLockedDown) {
     return t('doors.lockedDown');
   }
-  if (door.isOverridden) {
+  if (door.isOverridden || needsAttention(door)) {
     return undefined;
   }
   return door.unlockScheduleName === null

@@ -1,15 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {CommandAction} from '../../domain/commands';
+import {createGroupDraft, type CommandAction} from '../../domain/commands';
 import type {Door} from '../../domain/doors';
-import {formatNameList} from '../../i18n/nameList';
 import {useActionAvailability} from '../../queries/commands';
-import {colors} from '../../theme';
 import {CommandSheet, ControlNotice} from '../commands';
-import {AppText, Panel} from '../common';
 import {DoorActionGrid} from './DoorActionGrid';
-
-const MAX_NAMED_DOOR_COUNT = 12;
 
 type Props = {doors: Door[]; onSent: (commandId: string) => void};
 
@@ -29,26 +24,17 @@ export function SelectionControls({doors, onSent}: Props) {
       />
       <CommandSheet
         draft={
-          chosenAction && {
+          chosenAction &&
+          createGroupDraft({
             targetType: 'door',
-            targetIds: doors.map(door => door.id),
+            targets: doors,
             targetName: t('doors.doorCount', {count: doors.length}),
             action: chosenAction,
-          }
+          })
         }
         onClose={() => setChosenAction(null)}
         onSent={onSent}
-      >
-        <Panel>
-          <AppText color={colors.foregroundSecondary}>
-            {formatNameList(
-              t,
-              doors.map(door => door.name),
-              MAX_NAMED_DOOR_COUNT,
-            )}
-          </AppText>
-        </Panel>
-      </CommandSheet>
+      />
     </>
   );
 }

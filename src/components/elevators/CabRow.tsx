@@ -1,12 +1,13 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import type {Schemas} from '../../api/types';
+import type {ElevatorCab, Floor} from '../../domain/elevators';
 import type {Tone} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {IconBadge, ListRow, StatusPill} from '../common';
+import {StateBadge} from '../commands';
+import {ListRow, StatusPill} from '../common';
 
 type Props = {
-  cab: Schemas['ElevatorCab'];
+  cab: ElevatorCab;
   isHighlighted: boolean;
   onPress: () => void;
 };
@@ -28,7 +29,7 @@ export function CabRow({cab, isHighlighted, onPress}: Props) {
           ? t('elevators.overriddenCount', {count: overriddenCount})
           : undefined
       }
-      leading={<IconBadge icon="elevator" tone={summary.tone} />}
+      leading={<StateBadge icon="elevator" tone={summary.tone} />}
       trailing={<StatusPill {...summary} />}
       isHighlighted={isHighlighted}
       onPress={onPress}
@@ -38,13 +39,16 @@ export function CabRow({cab, isHighlighted, onPress}: Props) {
 
 function summarizeFloors(
   t: TFunction,
-  floors: Schemas['Floor'][],
+  floors: Floor[],
 ): {label: string; tone: Tone} {
   const offlineCount = floors.filter(floor => floor.isOffline).length;
   const freeCount = floors.filter(floor => floor.isFree).length;
   if (offlineCount > 0) {
     return {
-      label: t('elevators.offlineCount', {count: offlineCount}),
+      label:
+        offlineCount === floors.length
+          ? t('elevators.states.offline')
+          : t('elevators.offlineCount', {count: offlineCount}),
       tone: 'neutral',
     };
   }

@@ -1,7 +1,13 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Schemas} from '../../api/types';
+import {
+  FLOOR_ACTIONS,
+  getSuggestedFloorAction,
+  type ElevatorCab,
+  type Floor,
+  type FloorAction,
+} from '../../domain/elevators';
 import {useActionAvailability} from '../../queries/commands';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -10,8 +16,6 @@ import {CommandFailures, CommandSheet, ControlNotice} from '../commands';
 import {Button, GroupedList, Section, SegmentedControl} from '../common';
 import {FloorRow} from './FloorRow';
 
-const FLOOR_ACTIONS = ['setFree', 'setSecured', 'returnToSchedule'] as const;
-
 const STATE_BY_ACTION = {
   setFree: 'free',
   setSecured: 'secured',
@@ -19,12 +23,9 @@ const STATE_BY_ACTION = {
 } as const;
 
 /** Without `floor`, the action applies to all floors. */
-type FloorChoice = {
-  action: (typeof FLOOR_ACTIONS)[number];
-  floor?: Schemas['Floor'];
-};
+type FloorChoice = {action: FloorAction; floor?: Floor};
 
-type Props = {cab: Schemas['ElevatorCab']; onRefresh: () => Promise<unknown>};
+type Props = {cab: ElevatorCab; onRefresh: () => Promise<unknown>};
 
 export function FloorList({cab, onRefresh}: Props) {
   const {t} = useTranslation();
@@ -37,11 +38,8 @@ export function FloorList({cab, onRefresh}: Props) {
   const floorIds = cab.floors.map(floor => floor.id);
 
   const chooseFloor = useCallback(
-    (floor: Schemas['Floor']) =>
-      setChoice({
-        floor,
-        action: floor.isFree || floor.isLockedDown ? 'setSecured' : 'setFree',
-      }),
+    (floor: Floor) =>
+      setChoice({floor, action: getSuggestedFloorAction(floor)}),
     [],
   );
 

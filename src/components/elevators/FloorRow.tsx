@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Schemas} from '../../api/types';
+import type {Floor} from '../../domain/elevators';
 import {useTargetCommand} from '../../queries/commands';
 import {getToneTextColor, getToneTint, radii, sizes} from '../../theme';
 import {joinDetails} from '../../utils/text';
@@ -17,10 +17,10 @@ const APPEARANCE_BY_STATE = {
 } as const;
 
 type Props = {
-  floor: Schemas['Floor'];
+  floor: Floor;
   /** For a list that mixes the floors of several cabs. */
   cabName?: string;
-  onPress?: (floor: Schemas['Floor']) => void;
+  onPress?: (floor: Floor) => void;
 };
 
 export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
@@ -42,6 +42,7 @@ export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
         state === 'schedule' &&
           t(isFreeBySchedule ? 'elevators.freeNow' : 'elevators.cardNeeded'),
       )}
+      note={floor.isOverridden ? t('commands.overridden') : undefined}
       leading={
         <View style={[styles.label, {backgroundColor: getToneTint(tone)}]}>
           <AppText

@@ -21,7 +21,6 @@ export function HomeHeader() {
         <AppText
           role="heading"
           variant={isWide ? 'title' : 'heading'}
-          numberOfLines={1}
           maxFontSizeMultiplier={1.4}
         >
           {serverName}
@@ -29,7 +28,7 @@ export function HomeHeader() {
         <AppText
           variant="caption"
           color={colors.foregroundTertiary}
-          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
         >
           {t('home.signedInAs', {name: displayName})}
         </AppText>

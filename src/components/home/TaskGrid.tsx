@@ -1,10 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsLargeText, useIsShortWindow} from '../../hooks/useLayout';
 import {usePermittedAreas} from '../../navigation/areas';
+import {useOpenArea} from '../../navigation/useOpenArea';
 import {useDashboardCounts} from '../../queries/dashboard';
 import {EmptyState} from '../common';
-import {getTaskFigure, TASK_NAMES} from './taskFigures';
+import {getTaskFigure, TASK_NAMES, type TaskName} from './taskFigures';
 import {TaskTile} from './TaskTile';
 
 const MIN_THREE_COLUMN_WIDTH = 600;
@@ -12,14 +13,31 @@ const TILE_GAP = 10;
 
 export function TaskGrid() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openArea = useOpenArea();
   const {data: counts, isPending} = useDashboardCounts();
   const areas = usePermittedAreas();
-  const columnCount =
+  const isLargeText = useIsLargeText();
+  const isShort = useIsShortWindow();
+  const regularColumnCount =
     useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const columnCount = isLargeText ? regularColumnCount - 1 : regularColumnCount;
   const tasks = TASK_NAMES.flatMap(name =>
     areas.filter(area => area.name === name).map(({icon}) => ({name, icon})),
   );
+
+  // A tile's figure counts the whole area, so its list opens without earlier filters.
+  function openTask(name: TaskName) {
+    switch (name) {
+      case 'Doors':
+        return openArea(name, {filter: 'all'});
+      case 'Cards':
+        return openArea(name, {filter: {}});
+      case 'Events':
+        return openArea(name, {selection: {}});
+      default:
+        return openArea(name);
+    }
+  }
 
   if (tasks.length === 0) {
     return (
@@ -32,25 +50,30 @@ export function TaskGrid() {
   }
   return (
     <View style={styles.grid}>
-      {tasks.map(({name, icon}) => (
-        <View
-          key={name}
-          style={[styles.cell, {width: `${100 / columnCount}%`}]}
-        >
-          <TaskTile
-            title={t(`home.taskTitles.${name}`)}
-            icon={icon}
-            figure={getTaskFigure(t, name, counts ?? {})}
-            isLoading={isPending}
-            onPress={() => navigation.navigate(name)}
-          />
-        </View>
-      ))}
+      {tasks.map(({name, icon}, index) => {
+        const isAloneInRow =
+          index % columnCount === 0 && index === tasks.length - 1;
+        return (
+          <View
+            key={name}
+            style={[styles.cell, {width: `${100 / columnCount}%`}]}
+          >
+            <TaskTile
+              title={t(`home.taskTitles.${name}`)}
+              icon={icon}
+              figure={getTaskFigure(t, name, counts ?? {})}
+              isLoading={isPending}
+              isHorizontal={isShort || columnCount === 1 || isAloneInRow}
+              onPress={() => openTask(name)}
+            />
+          </View>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2},
-  cell: {padding: TILE_GAP / 2},
+  cell: {flexGrow: 1, padding: TILE_GAP / 2},
 });

@@ -1,14 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, spacing} from '../../theme';
+import {colors, getToneTint, radii, spacing, toneColors} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {
-  AppText,
-  IconBadge,
-  SkeletonBlock,
-  StatusPill,
-  Touchable,
-} from '../common';
+import {AppText, IconBadge, SkeletonBlock, Touchable} from '../common';
 import type {IconName} from '../icons';
 import type {TaskFigure} from './taskFigures';
 
@@ -17,38 +10,60 @@ type Props = {
   icon: IconName;
   figure: TaskFigure | undefined;
   isLoading: boolean;
+  /** Puts the icon beside the text, for a tile that is much wider than high. */
+  isHorizontal: boolean;
   onPress: () => void;
 };
 
-export function TaskTile({title, icon, figure, isLoading, onPress}: Props) {
-  const {t} = useTranslation();
-  const attentionCount = figure?.attentionCount ?? 0;
+export function TaskTile({
+  title,
+  icon,
+  figure,
+  isLoading,
+  isHorizontal,
+  onPress,
+}: Props) {
+  const flags = figure?.flags ?? [];
+  const [mostUrgentFlag] = flags;
   return (
     <Touchable
       aria-label={joinDetails(
         title,
         figure?.text,
-        attentionCount > 0 && t('home.attentionCount', {count: attentionCount}),
+        ...flags.map(flag => flag.text),
       )}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[
+        styles.tile,
+        isHorizontal && styles.horizontalTile,
+        mostUrgentFlag?.tone === 'critical' && styles.criticalTile,
+      ]}
       pressedStyle={styles.pressed}
     >
-      <View style={styles.badges}>
-        <IconBadge icon={icon} size={36} />
-        {attentionCount > 0 && (
-          <StatusPill tone="critical" label={String(attentionCount)} />
-        )}
-      </View>
-      <AppText variant="bodyStrong">{title}</AppText>
-      <View style={styles.figure}>
-        {figure ? (
-          <AppText variant="secondary" color={colors.foregroundSecondary}>
-            {figure.text}
-          </AppText>
-        ) : (
-          isLoading && <SkeletonBlock width="60%" height={10} />
-        )}
+      <IconBadge icon={icon} tone={mostUrgentFlag?.tone} size={36} />
+      <View style={isHorizontal && styles.horizontalText}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <View style={styles.figure}>
+          {figure ? (
+            <AppText variant="secondary" color={colors.foregroundSecondary}>
+              {figure.text}
+            </AppText>
+          ) : (
+            isLoading && <SkeletonBlock width="60%" height={10} />
+          )}
+        </View>
+        <View style={styles.flags}>
+          {flags.map(({text, tone}) => (
+            <AppText
+              key={text}
+              variant="label"
+              color={toneColors[tone]}
+              style={styles.flag}
+            >
+              {text}
+            </AppText>
+          ))}
+        </View>
       </View>
     </Touchable>
   );
@@ -57,18 +72,22 @@ export function TaskTile({title, icon, figure, isLoading, onPress}: Props) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    rowGap: spacing.sm,
+    columnGap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surfaceLow,
   },
-  pressed: {backgroundColor: colors.surfaceActive},
-  badges: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    marginBottom: spacing.sm,
+  horizontalTile: {flexDirection: 'row'},
+  criticalTile: {
+    borderColor: getToneTint('critical', 0.3),
+    backgroundColor: getToneTint('critical', 0.09),
   },
+  pressed: {backgroundColor: colors.surfaceActive},
+  horizontalText: {flex: 1},
   figure: {minHeight: 18, justifyContent: 'center'},
+  flags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
+  flag: {flexShrink: 1},
 });

@@ -1,2 +1,3 @@
+export {HomeEquipment} from './HomeEquipment';
 export {HomeHeader} from './HomeHeader';
 export {TaskGrid} from './TaskGrid';

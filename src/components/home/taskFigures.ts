@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Schemas} from '../../api/types';
 import type {AreaName} from '../../navigation/routes';
+import type {Tone} from '../../theme';
 import {joinDetails} from '../../utils/text';
 
 export const TASK_NAMES = [
@@ -15,9 +16,35 @@ export const TASK_NAMES = [
   'Audit',
 ] satisfies AreaName[];
 
-type TaskName = (typeof TASK_NAMES)[number];
+export type TaskName = (typeof TASK_NAMES)[number];
 
-export type TaskFigure = {text: string; attentionCount?: number};
+const TONE_BY_FLAG = {
+  forced: 'critical',
+  heldOpen: 'warning',
+  offlineDoors: 'warning',
+  offlineFloors: 'warning',
+  overridden: 'warning',
+  failedReports: 'warning',
+  alarm: 'critical',
+  trouble: 'warning',
+} as const;
+
+type FlagName = keyof typeof TONE_BY_FLAG;
+
+export type TaskFigure = {
+  text: string;
+  /** What is abnormal, most urgent first. */
+  flags?: {text: string; tone: Tone}[];
+};
+
+function listFlags(t: TFunction, flagCounts: [FlagName, number][]) {
+  return flagCounts
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => ({
+      text: t(`home.flags.${name}`, {count}),
+      tone: TONE_BY_FLAG[name],
+    }));
+}
 
 /** Returns undefined while `counts` lacks the task's section. */
 export function getTaskFigure(
@@ -35,7 +62,12 @@ export function getTaskFigure(
             count: doors.lockedCount,
             totalCount: doors.totalCount,
           }),
-          attentionCount: doors.attentionCount,
+          flags: listFlags(t, [
+            ['forced', doors.forcedCount],
+            ['heldOpen', doors.heldOpenCount],
+            ['offlineDoors', doors.offlineCount],
+            ['overridden', doors.overriddenCount],
+          ]),
         }
       );
     case 'Elevators':
@@ -45,6 +77,10 @@ export function getTaskFigure(
             t('home.figures.cabs', {count: elevators.cabCount}),
             t('home.figures.freeFloors', {count: elevators.freeFloorCount}),
           ),
+          flags: listFlags(t, [
+            ['offlineFloors', elevators.offlineFloorCount],
+            ['overridden', elevators.overriddenFloorCount],
+          ]),
         }
       );
     case 'Cards':
@@ -63,6 +99,7 @@ export function getTaskFigure(
       return (
         reports && {
           text: t('home.figures.reports', {count: reports.unfinishedCount}),
+          flags: listFlags(t, [['failedReports', reports.failedTodayCount]]),
         }
       );
     case 'Video':
@@ -72,11 +109,14 @@ export function getTaskFigure(
     case 'Intrusion':
       return (
         intrusion && {
-          text: t('home.figures.partitions', {
+          text: t('intrusion.armedCount', {
             count: intrusion.armedCount,
             totalCount: intrusion.totalCount,
           }),
-          attentionCount: intrusion.alarmCount,
+          flags: listFlags(t, [
+            ['alarm', intrusion.alarmCount],
+            ['trouble', intrusion.troubleCount],
+          ]),
         }
       );
     case 'Audit':

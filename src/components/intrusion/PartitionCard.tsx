@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  isArming,
   listPartitionActions,
   type Partition,
   type PartitionAction,
@@ -10,13 +11,12 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
-import {colors, spacing} from '../../theme';
+import {colors, sizes, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {CommandFailures} from '../commands';
+import {CommandFailures, StateBadge} from '../commands';
 import {
   AppText,
   Button,
-  IconBadge,
   IconButton,
   ListRow,
   Panel,
@@ -43,6 +43,7 @@ export function PartitionCard({partition, onChoose}: Props) {
   const isOnline = useIsOnline();
   const canControl = useIsPermitted('intrusion.control');
   const cameraId = useIsPermitted('video.view') ? partition.cameraId : null;
+  const canViewEvents = useIsPermitted('events.view');
   const {name, state} = partition;
   const {icon, tone} = APPEARANCE_BY_STATE[state];
   const actions = canControl ? listPartitionActions(partition, command) : [];
@@ -58,7 +59,7 @@ export function PartitionCard({partition, onChoose}: Props) {
               time: formatTimeAndDate(partition.updatedAt),
             }),
           )}
-          leading={<IconBadge icon={icon} tone={tone} />}
+          leading={<StateBadge icon={icon} tone={tone} />}
           trailing={
             <StatusPill label={t(`intrusion.states.${state}`)} tone={tone} />
           }
@@ -69,8 +70,13 @@ export function PartitionCard({partition, onChoose}: Props) {
           {t('intrusion.troubleHint')}
         </AppText>
       )}
+      {state === 'disarmed' && isArming(command) && (
+        <AppText variant="secondary" color={colors.foregroundSecondary}>
+          {t('intrusion.exitDelayHint')}
+        </AppText>
+      )}
       <CommandFailures targetType="partition" targetIds={[partition.id]} />
-      {(canControl || cameraId !== null) && (
+      {(canControl || canViewEvents || cameraId !== null) && (
         <View style={styles.row}>
           {actions.map(action => {
             const isBusy =
@@ -98,6 +104,18 @@ export function PartitionCard({partition, onChoose}: Props) {
               onPress={() => navigation.navigate('VideoPlayer', {cameraId})}
             />
           )}
+          {canViewEvents && (
+            <IconButton
+              icon="history"
+              label={t('intrusion.history', {name})}
+              onPress={() =>
+                navigation.navigate('EventHistory', {
+                  title: name,
+                  sourceId: partition.id,
+                })
+              }
+            />
+          )}
         </View>
       )}
     </Panel>
@@ -108,6 +126,12 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, justifyContent: 'space-between'},
   // Cancels the row's own padding.
   header: {marginHorizontal: -14, marginVertical: -10},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  button: {flex: 1, minHeight: 44},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  button: {flexGrow: 1, minHeight: sizes.touchTarget},
 });

@@ -1,21 +1,45 @@
-import {useState} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import type {CommandDraft} from '../../domain/commands';
+import {createGroupDraft, type CommandDraft} from '../../domain/commands';
+import {selectByState} from '../../domain/equipment';
 import {sortPartitions, type Partition} from '../../domain/partitions';
+import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import {CommandSheet, ControlNotice} from '../commands';
-import {EmptyState, Skeleton, SkeletonBlock} from '../common';
+import {
+  EmptyState,
+  Panel,
+  Section,
+  Skeleton,
+  SkeletonBlock,
+  TextButton,
+} from '../common';
 import {PartitionCard} from './PartitionCard';
 
 const MIN_TWO_COLUMN_WIDTH = 740;
+const SKELETON_CARD_COUNT = 4;
 
 export function PartitionGrid({partitions}: {partitions: Partition[]}) {
   const {t} = useTranslation();
   const [draft, setDraft] = useState<CommandDraft | null>(null);
   const canControl = useIsPermitted('intrusion.control');
-  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
+  const isOnline = useIsOnline();
+  const disarmedPartitions = selectByState(partitions, ['disarmed']);
+
+  function chooseArmAll() {
+    setDraft(
+      createGroupDraft({
+        targetType: 'partition',
+        action: 'arm',
+        targets: disarmedPartitions,
+        targetName: t('intrusion.partitionCount', {
+          count: disarmedPartitions.length,
+        }),
+      }),
+    );
+  }
 
   if (partitions.length === 0) {
     return (
@@ -29,26 +53,41 @@ export function PartitionGrid({partitions}: {partitions: Partition[]}) {
   return (
     <>
       {!canControl && <ControlNotice reason="viewOnly" />}
-      <View style={styles.grid}>
-        {sortPartitions(partitions).map(partition => (
-          <View
-            key={partition.id}
-            style={[styles.cell, hasTwoColumns && styles.halfCell]}
-          >
-            <PartitionCard
-              partition={partition}
-              onChoose={action =>
-                setDraft({
-                  targetType: 'partition',
-                  targetIds: [partition.id],
-                  targetName: partition.name,
-                  action,
-                })
-              }
+      <Section
+        title={t('intrusion.armedCount', {
+          count: selectByState(partitions, ['armed']).length,
+          totalCount: partitions.length,
+        })}
+        action={
+          canControl &&
+          disarmedPartitions.length > 1 && (
+            <TextButton
+              icon="shieldCheck"
+              label={t('intrusion.armAll')}
+              isDisabled={!isOnline}
+              onPress={chooseArmAll}
             />
-          </View>
-        ))}
-      </View>
+          )
+        }
+      >
+        <View style={styles.grid}>
+          {sortPartitions(partitions).map(partition => (
+            <GridCell key={partition.id}>
+              <PartitionCard
+                partition={partition}
+                onChoose={action =>
+                  setDraft({
+                    targetType: 'partition',
+                    targetIds: [partition.id],
+                    targetName: partition.name,
+                    action,
+                  })
+                }
+              />
+            </GridCell>
+          ))}
+        </View>
+      </Section>
       <CommandSheet draft={draft} onClose={() => setDraft(null)} />
     </>
   );
@@ -57,10 +96,28 @@ export function PartitionGrid({partitions}: {partitions: Partition[]}) {
 export function PartitionSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={126} />
-      <SkeletonBlock height={126} />
-      <SkeletonBlock height={126} />
+      <SkeletonBlock width={96} height={18} />
+      <View style={styles.grid}>
+        {Array.from({length: SKELETON_CARD_COUNT}, (_, index) => (
+          <GridCell key={index}>
+            <Panel>
+              <SkeletonBlock width="50%" height={14} />
+              <SkeletonBlock width="35%" height={12} />
+              <SkeletonBlock height={sizes.touchTarget} />
+            </Panel>
+          </GridCell>
+        ))}
+      </View>
     </Skeleton>
+  );
+}
+
+function GridCell({children}: PropsWithChildren) {
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
+  return (
+    <View style={[styles.cell, hasTwoColumns && styles.halfCell]}>
+      {children}
+    </View>
   );
 }
 

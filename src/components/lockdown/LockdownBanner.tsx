@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useLockdowns} from '../../queries/lockdowns';
+import {useSocketMessages} from '../../realtime/hooks';
+import {useToastStore} from '../../stores';
 import {colors, sizes, spacing} from '../../theme';
 import {AppText, Touchable} from '../common';
 import {Icon} from '../icons';
 
-/** Renders above every screen while a site is locked down, and opens the results in the current area. */
+/** Renders above every screen while a site is locked down, and opens the results in the current area. A toast reports the end. */
 export function LockdownBanner() {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -20,6 +22,12 @@ export function LockdownBanner() {
       site: firstLockdown.siteName,
     });
   useAnnouncement(title);
+  const showToast = useToastStore(state => state.showToast);
+  useSocketMessages('lockdown', messages => {
+    for (const {siteName} of messages.filter(message => !message.isActive)) {
+      showToast(t('lockdown.ended', {site: siteName}), 'secure');
+    }
+  });
 
   return (
     title !== undefined && (
@@ -32,7 +40,7 @@ export function LockdownBanner() {
         <AppText
           variant="bodyStrong"
           color={colors.onFill}
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >

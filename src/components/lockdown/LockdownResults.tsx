@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {Floor} from '../../domain/elevators';
 import type {Lockdown} from '../../domain/lockdowns';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLockdownTargets} from '../../queries/lockdowns';
@@ -18,6 +19,10 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
   const targets = useLockdownTargets(lockdown.siteId);
   const openDoor = useCallback(
     (doorId: string) => navigation.navigate('DoorDetail', {doorId}),
+    [navigation],
+  );
+  const openCab = useCallback(
+    ({cabId}: Floor) => navigation.navigate('CabDetail', {cabId}),
     [navigation],
   );
 
@@ -39,7 +44,11 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
         target.type === 'door' ? (
           <DoorRow door={target.door} onPress={openDoor} />
         ) : (
-          <FloorRow floor={target.floor} cabName={target.cabName} />
+          <FloorRow
+            floor={target.floor}
+            cabName={target.cabName}
+            onPress={openCab}
+          />
         )
       }
       ListHeaderComponent={
@@ -47,7 +56,7 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
           <StatusPanel
             badge="shieldAlert"
             tone="critical"
-            title={t('lockdown.status', {site: lockdown.siteName})}
+            title={t('lockdown.status')}
             details={t('lockdown.started', {
               time: formatTimeAndDate(lockdown.startedAt),
               name: lockdown.startedBy,

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {
-  EmptyState,
   NoResultsState,
   QueryPlaceholder,
   SearchField,
@@ -8,6 +7,7 @@ import {
 import {
   DoorFilters,
   DoorList,
+  EmptyDoorList,
   SelectionButtons,
   SelectionControls,
 } from '../../components/doors';
@@ -92,10 +92,9 @@ export function DoorListScreen({
           onRefresh={query.refetch}
           emptyState={
             search === '' ? (
-              <EmptyState
-                icon={filter === 'all' ? 'door' : 'checkCircle'}
-                tone={filter === 'all' ? 'neutral' : 'secure'}
-                {...t(`doors.empty.${filter}`, {returnObjects: true})}
+              <EmptyDoorList
+                filter={filter}
+                onShowAll={() => setFilter('all')}
               />
             ) : (
               <NoResultsState onClear={() => setSearch('')} />

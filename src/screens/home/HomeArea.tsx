@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ErrorBanner, Section} from '../../components/common';
-import {FavoriteDoors, FlaggedDoors} from '../../components/doors';
 import {AlarmSummary, RecentEvents} from '../../components/events';
-import {HomeHeader, TaskGrid} from '../../components/home';
+import {HomeEquipment, HomeHeader, TaskGrid} from '../../components/home';
 import {
   OfflineBanner,
   ScreenColumn,
@@ -34,6 +33,7 @@ function HomeScreen() {
   const isWide = useIsWideLayout();
   const isTablet = useIsTablet();
   const canViewDoors = useIsPermitted('doors.view');
+  const canViewFloors = useIsPermitted('elevators.view');
 
   return (
     <ScreenColumn maxWidth={MAX_WIDTH}>
@@ -49,11 +49,9 @@ function HomeScreen() {
             </Section>
             {isWide && <RecentEvents />}
           </View>
-          {canViewDoors && (
-            <View style={[styles.column, isWide && styles.doorColumn]}>
-              {isTablet && <FlaggedDoors filter="attention" />}
-              <FlaggedDoors filter="overridden" />
-              <FavoriteDoors />
+          {(canViewDoors || canViewFloors) && (
+            <View style={[styles.column, isWide && styles.equipmentColumn]}>
+              <HomeEquipment />
             </View>
           )}
           {isTablet && !isWide && <RecentEvents />}
@@ -67,5 +65,5 @@ const styles = StyleSheet.create({
   columns: {flexDirection: 'row', gap: spacing.xl},
   column: {gap: spacing.md},
   taskColumn: {flex: 3},
-  doorColumn: {flex: 2},
+  equipmentColumn: {flex: 2},
 });

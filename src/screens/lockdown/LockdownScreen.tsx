@@ -50,7 +50,7 @@ export function LockdownScreen({
 
   return (
     <DetailScreen
-      title={t('lockdown.title')}
+      title={lockdown.siteName}
       footer={<EndLockdownButton key={lockdown.id} lockdown={lockdown} />}
     >
       {lockdowns.length > 1 && (

@@ -136,6 +136,15 @@ describe('availability', () => {
     expect(screen.getByText('Controller offline')).toBeOnTheScreen();
   });
 
+  it('disables the momentary unlock, which would end a timed one', async () => {
+    await openDoor({
+      state: 'unlockedTimed',
+      unlockUntil: '2027-01-11T09:56:00.000Z',
+    });
+
+    expect(getButton('Momentary unlock')).toBeDisabled();
+  });
+
   it('hides the actions without doors.control', async () => {
     await openDoor({}, omitPermissions('doors.control'));
 

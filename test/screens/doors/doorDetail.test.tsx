@@ -23,6 +23,16 @@ describe('Door detail', () => {
     expect(screen.getByText('Schedule overridden')).toBeOnTheScreen();
   });
 
+  it('says that a forced door must be closed', async () => {
+    await openDoors();
+
+    await pressButton(/^Loading dock/);
+
+    expect(
+      screen.getByText('It cannot lock until someone closes it.'),
+    ).toBeOnTheScreen();
+  });
+
   it("lists the door's recent events", async () => {
     const server = createEquipmentServer();
     const eventLog = createFakeEventLog(server);

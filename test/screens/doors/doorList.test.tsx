@@ -97,6 +97,15 @@ describe('Doors list', () => {
     expect(listDoorNames()).toEqual(expectedNames);
   });
 
+  it('leads from an empty filter to all doors', async () => {
+    await openDoors(createEquipmentServer());
+    await pressButton('Overridden 0');
+
+    await pressButton('Show all doors');
+
+    expect(listDoorNames()).toEqual(['Server room']);
+  });
+
   it('says when the site has no doors', async () => {
     await openDoors(createEquipmentServer({doors: []}));
 

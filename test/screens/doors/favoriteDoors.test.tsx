@@ -1,10 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {buildServerProfile} from '../../support/builders';
 import {buildDoorMessage} from '../../support/equipmentBuilders';
-import {createEquipmentServer} from '../../support/equipmentFixtures';
+import {
+  createEquipmentServer,
+  listCommands,
+} from '../../support/equipmentFixtures';
 import {renderSignedInApp, type TestApp} from '../../support/renderApp';
 import {
   deliverMessages,
+  getButton,
   openArea,
   pressButton,
   signOut,
@@ -28,14 +32,39 @@ function signInAgain(
 }
 
 describe('favorite doors', () => {
-  it('stand on Home with their live state', async () => {
+  it('appear on Home with their live state', async () => {
     const {server} = await addFavorite();
 
     await deliverMessages(server, buildDoorMessage({state: 'unlocked'}));
 
-    expect(screen.getByRole('button', {name: 'Server room'})).toHaveTextContent(
-      /Unlocked/,
-    );
+    expect(getButton(/^Server room/)).toHaveTextContent(/Unlocked/);
+  });
+
+  it('unlock momentarily from Home', async () => {
+    const {server} = await addFavorite();
+
+    await pressButton('Momentary unlock: Server room');
+    await pressButton('Momentary unlock');
+
+    expect(listCommands(server)).toMatchObject([
+      {action: 'unlockMomentary', targetIds: ['d12']},
+    ]);
+  });
+
+  it('cannot be unlocked from Home while they are unlocked', async () => {
+    const {server} = await addFavorite();
+
+    await deliverMessages(server, buildDoorMessage({state: 'unlocked'}));
+
+    expect(getButton('Momentary unlock: Server room')).toBeDisabled();
+  });
+
+  it('have no section while another section lists all of them', async () => {
+    const {server} = await addFavorite();
+
+    await deliverMessages(server, buildDoorMessage({isOverridden: true}));
+
+    expect(screen.queryByText('Favorite doors')).toBeNull();
   });
 
   it('leave Home when their star is removed', async () => {

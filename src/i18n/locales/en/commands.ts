@@ -100,7 +100,7 @@ export const commands = {
   notices: {
     viewOnly: {
       title: 'View only',
-      message: 'Your account may not send these commands.',
+      message: 'Your account cannot send these commands.',
     },
     offline: {
       title: 'No connection to the server',
@@ -112,7 +112,7 @@ export const commands = {
     },
     lockdown: {
       title: 'Locked down',
-      message: 'Only an operator who may end the lockdown can unlock.',
+      message: 'Only an operator who can end the lockdown can unlock.',
     },
   },
   duration: {
@@ -130,5 +130,6 @@ export const commands = {
   summary: '{{result}}: {{target}}',
   confirmedCount:
     '{{confirmedCount, number}} of {{totalCount, number}} confirmed',
+  overridden: 'Overridden',
   dismiss: 'Dismiss',
 };

@@ -25,11 +25,11 @@ export const doors = {
   until: 'Until {{time}}',
   onSchedule: 'On schedule',
   onNamedSchedule: 'Schedule: {{name}}',
-  overridden: 'Overridden',
-  overriddenDoors: 'Overridden doors',
   scheduleOverridden: 'Schedule overridden',
   lockedDown: 'Locked down',
   lastKnownState: 'Last known state',
+  openHint: 'It cannot lock until someone closes it.',
+  showAll: 'Show all doors',
   liveView: 'Live view',
   noSelection: {
     title: 'Select a door',
@@ -57,6 +57,7 @@ export const doors = {
     title: 'Favorite doors',
     add: 'Add to favorites',
     remove: 'Remove from favorites',
+    unlock: 'Momentary unlock: {{name}}',
     empty: {
       title: 'No favorites yet',
       subtitle: 'Tap a door’s star to keep it here.',

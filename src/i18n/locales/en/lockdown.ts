@@ -2,7 +2,8 @@ export const lockdown = {
   title: 'Lockdown',
   banner_one: 'Lockdown: {{site}}',
   banner_other: 'Lockdown: {{count, number}} sites',
-  status: '{{site}} locked down',
+  status: 'Locked down',
+  ended: 'Lockdown ended: {{site}}',
   started: 'Since {{time}} · Started by {{name}}',
   exitsWork: 'Valid cards and exits still work',
   progress: {
@@ -25,8 +26,7 @@ export const lockdown = {
     question: 'End the lockdown of {{site}}?',
     consequence:
       'Every door and floor returns to its schedule, so some may unlock.',
-    notPermitted:
-      'Your account may not end a lockdown. Ask your administrator.',
+    notPermitted: 'Your account cannot end a lockdown. Ask your administrator.',
   },
   inactive: {
     title: 'No lockdown in progress',

@@ -17,7 +17,7 @@ export const commands = {
       confirmed: 'Desbloqueo confirmado',
     },
     unlockTimed: {
-      label: 'Desbloquear por…',
+      label: 'Abrir durante…',
       question: '¿Desbloquear {{target}}?',
       consequence: 'Cualquiera podrá entrar durante el tiempo elegido.',
       pending: 'Abriendo…',
@@ -125,11 +125,12 @@ export const commands = {
     invalid: 'Introduzca de {{min}} a {{max}} minutos.',
     consequence:
       'Cualquiera podrá entrar hasta las {{time}}. Después vuelve el ajuste anterior.',
-    confirm_one: 'Desbloquear {{count}} minuto',
-    confirm_other: 'Desbloquear {{count}} minutos',
+    confirm_one: 'Abrir durante {{count}} minuto',
+    confirm_other: 'Abrir durante {{count}} minutos',
   },
   summary: '{{result}}: {{target}}',
   confirmedCount:
     'Confirmado: {{confirmedCount, number}} de {{totalCount, number}}',
+  overridden: 'En manual',
   dismiss: 'Descartar',
 };

@@ -25,11 +25,11 @@ export const doors = {
   until: 'Hasta {{time}}',
   onSchedule: 'Según horario',
   onNamedSchedule: 'Horario: {{name}}',
-  overridden: 'Manual',
-  overriddenDoors: 'Puertas en manual',
-  scheduleOverridden: 'Horario anulado a mano',
+  scheduleOverridden: 'En modo manual',
   lockedDown: 'Cierre de emergencia',
   lastKnownState: 'Último estado conocido',
+  openHint: 'No se bloqueará hasta que alguien la cierre.',
+  showAll: 'Ver todas las puertas',
   liveView: 'Ver en directo',
   noSelection: {
     title: 'Seleccione una puerta',
@@ -58,6 +58,7 @@ export const doors = {
     title: 'Puertas favoritas',
     add: 'Añadir a favoritas',
     remove: 'Quitar de favoritas',
+    unlock: 'Apertura momentánea: {{name}}',
     empty: {
       title: 'Aún no hay favoritas',
       subtitle: 'Toque la estrella de una puerta para tenerla aquí.',
@@ -69,8 +70,8 @@ export const doors = {
     selectAll: 'Seleccionar todas',
     clear: 'Deseleccionar todas',
     title_zero: 'Selección',
-    title_one: '{{count, number}} elegida',
-    title_other: '{{count, number}} elegidas',
+    title_one: '{{count, number}} puerta',
+    title_other: '{{count, number}} puertas',
   },
   results: {
     title: 'Resultados',

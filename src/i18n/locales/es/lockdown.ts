@@ -2,7 +2,8 @@ export const lockdown = {
   title: 'Cierre de emergencia',
   banner_one: 'Cierre de emergencia: {{site}}',
   banner_other: 'Cierre de emergencia: {{count, number}} sedes',
-  status: '{{site}} en cierre de emergencia',
+  status: 'Cierre activo',
+  ended: 'Cierre finalizado: {{site}}',
   started: 'Desde {{time}} · Iniciado por {{name}}',
   exitsWork: 'Las tarjetas válidas y las salidas funcionan',
   progress: {

@@ -13,14 +13,14 @@ export const commands = {
       question: 'Déverrouiller {{target}} ?',
       consequence:
         'Tout le monde peut entrer jusqu’au verrouillage ou au retour à l’horaire.',
-      pending: 'En cours…',
+      pending: 'Ouverture…',
       confirmed: 'Déverrouillage confirmé',
     },
     unlockTimed: {
-      label: 'Déverrouiller pour…',
+      label: 'Ouvrir pendant…',
       question: 'Déverrouiller {{target}} ?',
       consequence: 'Tout le monde peut entrer pendant la durée choisie.',
-      pending: 'En cours…',
+      pending: 'Ouverture…',
       confirmed: 'Ouverture temporaire confirmée',
     },
     unlockMomentary: {
@@ -129,11 +129,12 @@ export const commands = {
     invalid: 'Saisissez de {{min}} à {{max}} minutes.',
     consequence:
       'Tout le monde peut entrer jusqu’à {{time}}. Le réglage précédent reprend ensuite.',
-    confirm_one: 'Déverrouiller {{count}} minute',
-    confirm_other: 'Déverrouiller {{count}} minutes',
+    confirm_one: 'Ouvrir pendant {{count}} minute',
+    confirm_other: 'Ouvrir pendant {{count}} minutes',
   },
   summary: '{{result}} : {{target}}',
   confirmedCount:
     'Confirmé : {{confirmedCount, number}} sur {{totalCount, number}}',
+  overridden: 'En dérogation',
   dismiss: 'Ignorer',
 };

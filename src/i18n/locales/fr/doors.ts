@@ -25,11 +25,11 @@ export const doors = {
   until: 'Jusqu’à {{time}}',
   onSchedule: 'Selon l’horaire',
   onNamedSchedule: 'Horaire : {{name}}',
-  overridden: 'Dérogation',
-  overriddenDoors: 'Portes en dérogation',
   scheduleOverridden: 'Dérogation à l’horaire',
   lockedDown: 'Confinement',
   lastKnownState: 'Dernier état connu',
+  openHint: 'Elle ne se verrouillera qu’une fois refermée.',
+  showAll: 'Voir toutes les portes',
   liveView: 'Voir en direct',
   noSelection: {
     title: 'Sélectionnez une porte',
@@ -60,6 +60,7 @@ export const doors = {
     title: 'Portes favorites',
     add: 'Ajouter aux favoris',
     remove: 'Retirer des favoris',
+    unlock: 'Ouverture momentanée : {{name}}',
     empty: {
       title: 'Aucun favori',
       subtitle: 'Touchez l’étoile d’une porte pour la garder ici.',
@@ -71,8 +72,8 @@ export const doors = {
     selectAll: 'Tout sélectionner',
     clear: 'Tout désélectionner',
     title_zero: 'Sélection',
-    title_one: '{{count, number}} choisie',
-    title_other: '{{count, number}} choisies',
+    title_one: '{{count, number}} porte',
+    title_other: '{{count, number}} portes',
   },
   results: {
     title: 'Résultats',

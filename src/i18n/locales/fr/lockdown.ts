@@ -2,7 +2,8 @@ export const lockdown = {
   title: 'Confinement',
   banner_one: 'Confinement : {{site}}',
   banner_other: 'Confinement : {{count, number}} sites',
-  status: '{{site}} en confinement',
+  status: 'En confinement',
+  ended: 'Confinement levé : {{site}}',
   started: 'Depuis {{time}} · Déclenché par {{name}}',
   exitsWork: 'Les badges valides et les sorties fonctionnent',
   progress: {

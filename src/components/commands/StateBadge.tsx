@@ -1,0 +1,8 @@
+import type {ComponentProps} from 'react';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
+import {IconBadge} from '../common';
+
+/** The icon of a row whose pill names the same state. A narrow window gives its width to the text. */
+export function StateBadge(props: ComponentProps<typeof IconBadge>) {
+  return !useIsNarrowWindow() && <IconBadge {...props} />;
+}
