@@ -16,24 +16,28 @@ const UNKNOWN_REPORT: PartitionReport = {
  * online, and not if it dates from before the panel went offline.
  */
 export function createPanelState() {
-  let availability: 'unknown' | 'online' | 'offline' = 'unknown';
+  let isOnline = false;
+  let hasBeenOffline = false;
   const reportsByPartitionId = new Map<string, PartitionReport>();
 
   return {
     reset(): void {
-      availability = 'unknown';
+      isOnline = false;
+      hasBeenOffline = false;
       reportsByPartitionId.clear();
     },
 
-    applyAvailability(isOnline: boolean): void {
-      availability = isOnline ? 'online' : 'offline';
+    applyAvailability(isNowOnline: boolean): void {
+      isOnline = isNowOnline;
       if (!isOnline) {
+        hasBeenOffline = true;
         reportsByPartitionId.clear();
       }
     },
 
     applyState(partitionId: string, payload: string, isRetained: boolean) {
-      if (isRetained && availability === 'offline') {
+      // A broker may deliver the returning panel's "online" before the old retained state.
+      if (isRetained && hasBeenOffline) {
         return;
       }
       const previousReport =
@@ -48,7 +52,7 @@ export function createPanelState() {
 
     getReport(partitionId: string): PartitionReport {
       const report = reportsByPartitionId.get(partitionId);
-      return availability === 'online' && report ? report : UNKNOWN_REPORT;
+      return isOnline && report ? report : UNKNOWN_REPORT;
     },
   };
 }

@@ -110,6 +110,27 @@ describe('panel state', () => {
     expect(panelState.getReport('p1').state).toBe('trouble');
   });
 
+  it('discards a retained state that a returning panel has overtaken', () => {
+    const panelState = createPanelState();
+    panelState.applyAvailability(false);
+    panelState.applyAvailability(true);
+
+    panelState.applyState('p1', 'disarmed', true);
+
+    expect(panelState.getReport('p1').state).toBe('trouble');
+  });
+
+  it('accepts a retained state on a new connection after the panel was offline', () => {
+    const panelState = createPanelState();
+    panelState.applyAvailability(false);
+    panelState.reset();
+
+    panelState.applyAvailability(true);
+    panelState.applyState('p1', 'armed_away', true);
+
+    expect(panelState.getReport('p1').state).toBe('armed');
+  });
+
   it('accepts a state that a returning panel publishes before "online"', () => {
     const panelState = createPanelState();
     panelState.applyAvailability(false);
