@@ -4,6 +4,7 @@ export {DoorList} from './DoorList';
 export {DoorResultList} from './DoorResultList';
 export {DoorRow, DoorStatePill} from './DoorRow';
 export {DoorSkeleton, DoorStatus} from './DoorStatus';
+export {EmptyDoorDetail} from './EmptyDoorDetail';
 export {EmptyDoorList} from './EmptyDoorList';
 export {SelectionButtons} from './SelectionButtons';
 export {SelectionControls} from './SelectionControls';

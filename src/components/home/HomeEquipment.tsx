@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {CommandDraft} from '../../domain/commands';
 import {useIsPermitted} from '../../session/sessionScope';
 import {CommandSheet} from '../commands';
+import {DoorsPlaceholder} from './DoorsPlaceholder';
 import {FavoriteDoors} from './FavoriteDoors';
 import {
   AttentionDoors,
@@ -17,6 +18,7 @@ export function HomeEquipment() {
 
   return (
     <>
+      {canViewDoors && <DoorsPlaceholder />}
       {canViewDoors && <AttentionDoors />}
       {canViewDoors && <OverriddenDoors onChoose={setDraft} />}
       {canViewFloors && <OverriddenFloors onChoose={setDraft} />}

@@ -13,14 +13,17 @@ import {useElevatorCabs} from '../../queries/equipment';
 
 export function ElevatorsArea() {
   const {t} = useTranslation();
+  const hasCabs = Boolean(useElevatorCabs().data?.length);
   return (
     <AreaStack
       emptyDetail={
-        <EmptyState
-          icon="elevator"
-          tone="neutral"
-          {...t('elevators.noSelection', {returnObjects: true})}
-        />
+        hasCabs && (
+          <EmptyState
+            icon="elevator"
+            tone="neutral"
+            {...t('elevators.noSelection', {returnObjects: true})}
+          />
+        )
       }
     >
       <CabListScreen />

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import type {Schemas} from '../../../src/api/types';
-import {omitPermissions} from '../../support/builders';
+import {buildPage, omitPermissions} from '../../support/builders';
 import {
   buildCab,
   buildDoor,
@@ -54,6 +54,17 @@ describe('doors on Home', () => {
     await deliverMessages(server, buildDoorMessage(changes));
 
     expect(screen.getByText(sectionTitle)).toBeOnTheScreen();
+    expect(screen.getByText('Server room')).toBeOnTheScreen();
+  });
+
+  it('load again after an error', async () => {
+    const server = createEquipmentServer();
+    server.refuse('GET /doors', 'INTERNAL_ERROR');
+    await renderSignedInApp({server});
+    server.respond('GET /doors', buildPage([buildDoor({state: 'forced'})]));
+
+    await pressButton(/^States unavailable/);
+
     expect(screen.getByText('Server room')).toBeOnTheScreen();
   });
 

@@ -68,6 +68,7 @@ export const doors = {
     cancel: 'Stop selecting',
     selectAll: 'Select all',
     clear: 'Deselect all',
+    hint: 'Choose an action below the list. Each door’s result appears here.',
     title_zero: 'Select doors',
     title_one: '{{count, number}} selected',
     title_other: '{{count, number}} selected',

@@ -6,6 +6,10 @@ export const home = {
   overriddenDoors: 'Overridden doors',
   overriddenFloors: 'Overridden floors',
   returnToSchedule: 'Return {{target}} to schedule',
+  doorsUnavailable: {
+    title: 'States unavailable',
+    subtitle: 'Tap to load the doors again.',
+  },
   noTasks: {
     title: 'No tasks yet',
     message: 'Ask your administrator for the permissions you need.',

@@ -69,6 +69,7 @@ export const doors = {
     cancel: 'Salir de la selección',
     selectAll: 'Seleccionar todas',
     clear: 'Deseleccionar todas',
+    hint: 'Elija una acción bajo la lista. Aquí aparece el resultado de cada puerta.',
     title_zero: 'Selección',
     title_one: '{{count, number}} puerta',
     title_other: '{{count, number}} puertas',

@@ -6,6 +6,10 @@ export const home = {
   overriddenDoors: 'Puertas en manual',
   overriddenFloors: 'Plantas en manual',
   returnToSchedule: 'Devolver {{target}} al horario',
+  doorsUnavailable: {
+    title: 'Estados no disponibles',
+    subtitle: 'Toque para volver a cargar las puertas.',
+  },
   noTasks: {
     title: 'Aún no hay tareas',
     message: 'Pida a su administrador los permisos que necesita.',

@@ -71,6 +71,7 @@ export const doors = {
     cancel: 'Quitter la sélection',
     selectAll: 'Tout sélectionner',
     clear: 'Tout désélectionner',
+    hint: 'Choisissez une action sous la liste. Le résultat de chaque porte s’affiche ici.',
     title_zero: 'Sélection',
     title_one: '{{count, number}} porte',
     title_other: '{{count, number}} portes',

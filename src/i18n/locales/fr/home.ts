@@ -6,6 +6,10 @@ export const home = {
   overriddenDoors: 'Portes en dérogation',
   overriddenFloors: 'Étages en dérogation',
   returnToSchedule: 'Remettre {{target}} à l’horaire',
+  doorsUnavailable: {
+    title: 'États indisponibles',
+    subtitle: 'Touchez pour recharger les portes.',
+  },
   noTasks: {
     title: 'Aucune tâche',
     message: 'Demandez à votre administrateur les autorisations nécessaires.',

@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {useDoors} from '../../queries/equipment';
+import {EmptyState} from '../common';
+
+/** Fills the detail pane of the wide layout. */
+export function EmptyDoorDetail({isSelecting}: {isSelecting: boolean}) {
+  const {t} = useTranslation();
+  if (!useDoors().data?.length) {
+    return null;
+  }
+  return !isSelecting ? (
+    <EmptyState
+      icon="door"
+      tone="neutral"
+      {...t('doors.noSelection', {returnObjects: true})}
+    />
+  ) : (
+    <EmptyState
+      icon="checklist"
+      tone="neutral"
+      title={t('doors.selection.start')}
+      message={t('doors.selection.hint')}
+    />
+  );
+}

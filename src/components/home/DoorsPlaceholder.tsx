@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {useDoors} from '../../queries/equipment';
+import {IconBadge, ListRow, RowGroup, Section, SkeletonRows} from '../common';
+
+/** Until the doors have loaded, the absence of their sections must not read as "nothing is wrong". */
+export function DoorsPlaceholder() {
+  const {t} = useTranslation();
+  const {data, error, refetch} = useDoors();
+  return (
+    !data && (
+      <Section title={t('areas.Doors')}>
+        {error ? (
+          <RowGroup>
+            <ListRow
+              leading={<IconBadge icon="refresh" tone="warning" />}
+              {...t('home.doorsUnavailable', {returnObjects: true})}
+              onPress={refetch}
+            />
+          </RowGroup>
+        ) : (
+          <SkeletonRows rowCount={2} />
+        )}
+      </Section>
+    )
+  );
+}
