@@ -17,7 +17,7 @@ const HEADERS_BY_COLUMN: Record<ImportColumn, string> = {
   state:
     'state, current state, status, état, état actuel, statut, estado, estado actual',
   validFrom:
-    'valid from, start date, valide du, valide à partir du, date de début, ' +
+    'valid from, start date, valide du, valide dès le, valide à partir du, date de début, ' +
     'válida desde, válido desde, fecha de inicio',
   expiresOn:
     'expires, expires on, expiry, expiry date, expiration, expiration date, valid until, valid to, end date, ' +
