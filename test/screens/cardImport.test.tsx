@@ -137,6 +137,11 @@ describe('import preview', () => {
     value: '0042',
     firstRowNumber: 2,
   });
+  const ambiguousRow = buildRow(2, {
+    code: 'ambiguousDate',
+    column: 'expiresOn',
+    value: '03/04/2028',
+  });
 
   it("names a problem's row and cause", async () => {
     await previewFile(buildPreview([buildRow(2), problemRow]));
@@ -180,16 +185,15 @@ describe('import preview', () => {
     expect(screen.getAllByText(/^Row \d/).length).toBeLessThan(60);
   });
 
+  it('asks for no change to a file whose only problem is the date order', async () => {
+    await previewFile(buildPreview([ambiguousRow]));
+
+    expect(screen.getByText('Choose how to read the dates')).toBeOnTheScreen();
+    expect(screen.queryByText(/Fix the file/)).toBeNull();
+  });
+
   it('imports with the date order that the operator chose', async () => {
-    const {server} = await previewFile(
-      buildPreview([
-        buildRow(2, {
-          code: 'ambiguousDate',
-          column: 'expiresOn',
-          value: '03/04/2028',
-        }),
-      ]),
-    );
+    const {server} = await previewFile(buildPreview([ambiguousRow]));
     server.respond(IMPORT_ROUTE, buildPreview([buildRow(2)]));
 
     await pressButton('March 4 (month first)');

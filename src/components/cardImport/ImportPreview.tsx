@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CardImport, ImportRow} from '../../api/cardImports';
 import {hasAmbiguousDates} from '../../domain/cardImport';
+import {useIsLargeText} from '../../hooks/useLayout';
 import type {CardImportFlow, ImportInput} from '../../queries/cardImports';
 import {useIsOnline} from '../../realtime/hooks';
 import {spacing} from '../../theme';
@@ -23,6 +24,7 @@ import {
 import {ScrollContent} from '../layout';
 import {ColumnGuide} from './ImportGuide';
 import {ImportPreviewRow} from './ImportPreviewRow';
+import {ImportSummary} from './ImportSummary';
 import {getFileRefusalText} from './importText';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
@@ -63,7 +65,7 @@ export function ImportPreview({input, flow}: Props) {
       ListHeaderComponent={
         <View style={styles.header}>
           <FileRow input={input} flow={flow} />
-          <SummaryBanners result={result} />
+          <ImportSummary result={result} />
           {(input.dateOrder !== undefined || hasAmbiguousDates(result)) && (
             <DateOrderField input={input} flow={flow} />
           )}
@@ -125,6 +127,7 @@ function renderRow({row}: {row: ImportRow}) {
 
 function FileRow({input, flow: {picker, preview, submission}}: Props) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const rowCountText =
     preview.data && t('cardImport.rowCount', {count: preview.data.rowCount});
   return (
@@ -132,7 +135,7 @@ function FileRow({input, flow: {picker, preview, submission}}: Props) {
       <ListRow
         title={input.file.name}
         subtitle={preview.isPending ? t('cardImport.checking') : rowCountText}
-        leading={<IconBadge icon="table" />}
+        leading={!isLargeText && <IconBadge icon="table" />}
         action={
           preview.data?.problemRowCount === 0 && (
             <TextButton
@@ -144,39 +147,6 @@ function FileRow({input, flow: {picker, preview, submission}}: Props) {
         }
       />
     </RowGroup>
-  );
-}
-
-function SummaryBanners({
-  result: {problemRowCount, ignoredHeaders},
-}: {
-  result: CardImport;
-}) {
-  const {t} = useTranslation();
-  return (
-    <>
-      {problemRowCount > 0 ? (
-        <Banner
-          tone="critical"
-          title={t('cardImport.summary.problems', {count: problemRowCount})}
-          message={t('cardImport.summary.fixHint')}
-        />
-      ) : (
-        <Banner
-          tone="secure"
-          {...t('cardImport.summary.ready', {returnObjects: true})}
-        />
-      )}
-      {ignoredHeaders.length > 0 && (
-        <Banner
-          tone="warning"
-          title={t('cardImport.summary.ignoredColumns', {
-            count: ignoredHeaders.length,
-          })}
-          message={ignoredHeaders.join(', ')}
-        />
-      )}
-    </>
   );
 }
 

@@ -31,7 +31,7 @@ export const ImportPreviewRow = memo(({row}: {row: ImportRow}) => {
       />
       <View style={styles.text}>
         <View style={styles.heading}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          <AppText variant="bodyStrong" style={styles.name}>
             {getCardholderName(row) || t('cardImport.noName')}
           </AppText>
           <AppText variant="label" color={colors.foregroundSecondary} isTabular>
@@ -39,11 +39,7 @@ export const ImportPreviewRow = memo(({row}: {row: ImportRow}) => {
           </AppText>
         </View>
         {details !== '' && (
-          <AppText
-            variant="secondary"
-            color={colors.foregroundSecondary}
-            numberOfLines={3}
-          >
+          <AppText variant="secondary" color={colors.foregroundSecondary}>
             {details}
           </AppText>
         )}

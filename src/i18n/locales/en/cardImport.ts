@@ -3,7 +3,7 @@ export const cardImport = {
   guide: {
     title: 'Add many cards from a spreadsheet',
     message:
-      'Save it as CSV UTF-8, with the headers below in any order. Up to {{maxRowCount, number}} rows and {{maxMegabyteCount}} MB. You see a preview before anything is imported.',
+      'Save it as CSV UTF-8, with the headers below in any order. Up to {{maxRowCount, number}} rows and {{maxMegabyteCount}} MB. You see a preview before anything is imported.',
     required: 'Required columns',
     optional: 'Optional columns',
   },
@@ -38,6 +38,10 @@ export const cardImport = {
     ready: {
       title: 'Ready to import',
       message: 'No row has a problem. Nothing is imported until you confirm.',
+    },
+    dateOrder: {
+      title: 'Choose how to read the dates',
+      message: 'The file itself needs no change.',
     },
     problems_one: '{{count, number}} row needs fixing',
     problems_other: '{{count, number}} rows need fixing',
@@ -89,7 +93,7 @@ export const cardImport = {
   },
   refusals: {
     BODY_TOO_LARGE: {
-      title: 'The file is larger than {{maxMegabyteCount}} MB',
+      title: 'The file is larger than {{maxMegabyteCount}} MB',
       message: 'Split it, and import one part at a time.',
     },
     IMPORT_TOO_MANY_ROWS: {
@@ -139,5 +143,6 @@ export const cardImport = {
     title_other: '{{count, number}} cards imported',
     message:
       'The doors are receiving them now. A card shows “Sync pending” until they have it.',
+    addPhotos: 'Add photos',
   },
 };

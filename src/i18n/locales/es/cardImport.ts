@@ -3,7 +3,7 @@ export const cardImport = {
   guide: {
     title: 'Añada tarjetas desde una hoja de cálculo',
     message:
-      'Guárdela como CSV UTF-8, con los encabezados de abajo en cualquier orden. Hasta {{maxRowCount, number}} filas y {{maxMegabyteCount}} MB. Verá una vista previa antes de importar.',
+      'Guárdela como CSV UTF-8, con los encabezados de abajo en cualquier orden. Hasta {{maxRowCount, number}} filas y {{maxMegabyteCount}} MB. Verá una vista previa antes de importar.',
     required: 'Columnas obligatorias',
     optional: 'Columnas opcionales',
   },
@@ -39,6 +39,10 @@ export const cardImport = {
       title: 'Listo para importar',
       message:
         'Ninguna fila tiene problemas. No se importa nada hasta que confirme.',
+    },
+    dateOrder: {
+      title: 'Indique cómo leer las fechas',
+      message: 'No hace falta modificar el archivo.',
     },
     problems_one: '{{count, number}} fila por corregir',
     problems_other: '{{count, number}} filas por corregir',
@@ -91,7 +95,7 @@ export const cardImport = {
   },
   refusals: {
     BODY_TOO_LARGE: {
-      title: 'El archivo supera los {{maxMegabyteCount}} MB',
+      title: 'El archivo supera los {{maxMegabyteCount}} MB',
       message: 'Divídalo e importe una parte cada vez.',
     },
     IMPORT_TOO_MANY_ROWS: {
@@ -141,5 +145,6 @@ export const cardImport = {
     title_other: '{{count, number}} tarjetas importadas',
     message:
       'Las puertas las están recibiendo. Mientras tanto, cada tarjeta indica que su sincronización está pendiente.',
+    addPhotos: 'Añadir fotos',
   },
 };

@@ -3,7 +3,7 @@ export const cardImport = {
   guide: {
     title: 'Ajoutez des badges depuis un tableur',
     message:
-      'Enregistrez-le en CSV UTF-8, avec les en-têtes ci-dessous dans l’ordre de votre choix. Jusqu’à {{maxRowCount, number}} lignes et {{maxMegabyteCount}} Mo. Un aperçu précède l’import.',
+      'Enregistrez-le en CSV UTF-8, avec les en-têtes ci-dessous dans l’ordre de votre choix. Jusqu’à {{maxRowCount, number}} lignes et {{maxMegabyteCount}} Mo. Un aperçu précède l’import.',
     required: 'Colonnes obligatoires',
     optional: 'Colonnes facultatives',
   },
@@ -39,6 +39,10 @@ export const cardImport = {
       title: 'Prêt à importer',
       message:
         'Aucune ligne ne pose problème. Rien n’est importé avant votre confirmation.',
+    },
+    dateOrder: {
+      title: 'Indiquez comment lire les dates',
+      message: 'Inutile de modifier le fichier.',
     },
     problems_one: '{{count, number}} ligne à corriger',
     problems_other: '{{count, number}} lignes à corriger',
@@ -91,7 +95,7 @@ export const cardImport = {
   },
   refusals: {
     BODY_TOO_LARGE: {
-      title: 'Le fichier dépasse {{maxMegabyteCount}} Mo',
+      title: 'Le fichier dépasse {{maxMegabyteCount}} Mo',
       message: 'Divisez-le et importez une partie à la fois.',
     },
     IMPORT_TOO_MANY_ROWS: {
@@ -142,5 +146,6 @@ export const cardImport = {
     title_other: '{{count, number}} badges importés',
     message:
       'Les portes les reçoivent en ce moment. D’ici là, un badge affiche « Synchro en attente ».',
+    addPhotos: 'Ajouter les photos',
   },
 };
