@@ -5,6 +5,7 @@ import {createJpegUri} from '../../api/cardPhotos';
 import type {Card} from '../../api/cards';
 import {getCardholderName, getDisplayState} from '../../domain/card';
 import type {CardFormValues, PhotoChange} from '../../domain/cardForm';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useCardPhotoUri} from '../../queries/cardPhotos';
 import {colors, getToneTint, radii, spacing} from '../../theme';
@@ -15,6 +16,7 @@ import {CardStatePill} from './CardStatePill';
 const MAX_PHOTO_SIZE = 96;
 /** The screen's margins, the badge's padding and the photo controls. The photo takes the rest of a narrow window. */
 const RESERVED_WIDTH = 264;
+const MAX_HEADING_LENGTH = 40;
 
 type Props = PropsWithChildren<{
   card: Card | undefined;
@@ -27,7 +29,10 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
   const {t} = useTranslation();
   const {getSiteDate} = useFormatter();
   const {width} = useWindowDimensions();
-  const photoSize = Math.min(MAX_PHOTO_SIZE, width - RESERVED_WIDTH);
+  const isStacked = useIsLargeText();
+  const photoSize = isStacked
+    ? MAX_PHOTO_SIZE
+    : Math.min(MAX_PHOTO_SIZE, width - RESERVED_WIDTH);
   const cardId = card?.id ?? '';
   const photoId = photoChange === undefined ? (card?.photoId ?? null) : null;
   const thumbnailUri = useCardPhotoUri(cardId, photoId, 'thumbnail');
@@ -37,7 +42,7 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
   const state = getDisplayState(values, getSiteDate());
 
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, !isStacked && styles.sideBySide]}>
       <View style={[styles.photoFrame, {width: photoSize, height: photoSize}]}>
         {uri ? (
           <Image
@@ -51,11 +56,10 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
           <Icon name="user" size={photoSize / 2} color={colors.primary} />
         )}
       </View>
-      <View style={styles.details}>
+      <View style={[styles.details, !isStacked && styles.flexible]}>
         <AppText
-          variant="heading"
+          variant={name.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'}
           color={name ? colors.foreground : colors.foregroundSecondary}
-          numberOfLines={2}
         >
           {name || t('cards.namePlaceholder')}
         </AppText>
@@ -64,7 +68,6 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
             variant="secondary"
             color={colors.foregroundSecondary}
             isTabular
-            numberOfLines={2}
             style={styles.number}
           >
             {values.number
@@ -81,8 +84,6 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
 
 const styles = StyleSheet.create({
   badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
     borderColor: getToneTint('primary', 0.25),
     backgroundColor: colors.primaryContainer,
   },
+  sideBySide: {flexDirection: 'row'},
   photoFrame: {
     overflow: 'hidden',
     alignItems: 'center',
@@ -97,7 +99,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: getToneTint('primary'),
   },
-  details: {flex: 1, gap: 2},
+  details: {justifyContent: 'center', gap: 2},
+  flexible: {flex: 1},
   numberLine: {
     minHeight: 24,
     flexDirection: 'row',
@@ -105,6 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
+    paddingBottom: 2,
   },
   number: {flexShrink: 1},
 });

@@ -11,6 +11,7 @@ import {
   Chip,
   ChipGroup,
   DateTimeField,
+  Field,
   FormTextField,
   SegmentedControl,
 } from '../common';
@@ -108,16 +109,18 @@ export function CardFields({
           />
         </ChipGroup>
       )}
-      <SegmentedControl
-        label={t('cards.fields.state')}
-        options={CARD_STATES.map(value => ({
-          value,
-          label: t(`cards.states.${value}`),
-        }))}
-        value={values.state}
-        isDisabled={isReadOnly}
-        onChange={state => setValue('state', state)}
-      />
+      <Field label={t('cards.fields.state')}>
+        <SegmentedControl
+          label={t('cards.fields.state')}
+          options={CARD_STATES.map(value => ({
+            value,
+            label: t(`cards.states.${value}`),
+          }))}
+          value={values.state}
+          isDisabled={isReadOnly}
+          onChange={state => setValue('state', state)}
+        />
+      </Field>
       {values.state === 'lost' && onReplace && (
         <Banner
           tone="warning"

@@ -25,6 +25,9 @@ export function LevelField({
   const getLevelName = useLevelNames();
   const canAssign = useIsPermitted('levels.assign');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const sortedLevelIds = [...levelIds].sort((first, second) =>
+    getLevelName(first).localeCompare(getLevelName(second)),
+  );
   const emptyHint = levelIds.length === 0 ? t('cards.levels.none') : undefined;
 
   function toggleLevel(levelId: string) {
@@ -43,7 +46,8 @@ export function LevelField({
         hint={isReadOnly ? emptyHint : t('cards.levels.notPermitted')}
       >
         <AppText>
-          {levelIds.map(getLevelName).join(', ') || t('cards.levels.noLevels')}
+          {sortedLevelIds.map(getLevelName).join(', ') ||
+            t('cards.levels.noLevels')}
         </AppText>
       </Field>
     );
@@ -52,7 +56,7 @@ export function LevelField({
     <>
       <Field label={label} error={error} hint={emptyHint}>
         <ChipGroup>
-          {levelIds.map(levelId => (
+          {sortedLevelIds.map(levelId => (
             <Chip
               key={levelId}
               label={getLevelName(levelId)}

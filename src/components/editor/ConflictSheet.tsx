@@ -25,6 +25,7 @@ export function ConflictSheet({onMerge, onDiscard, ...sheetProps}: Props) {
       {...sheetProps}
       icon="users"
       tone="warning"
+      hasCloseButton
       footer={
         <ButtonStack>
           <Button
