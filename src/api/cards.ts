@@ -3,7 +3,11 @@ import type {QueryOf, Schemas} from './types';
 
 export type Card = Schemas['Card'];
 
-export async function listCards(api: ApiClient, params: QueryOf<'listCards'>) {
+export type CardListQuery = Omit<QueryOf<'listCards'>, 'isWithoutPhoto'> & {
+  isWithoutPhoto?: boolean;
+};
+
+export async function listCards(api: ApiClient, params: CardListQuery) {
   const {data} = await api.get<Schemas['CardPage']>('/cards', {params});
   return data;
 }

@@ -1,13 +1,9 @@
-import type {Card} from '../api/cards';
-import type {QueryOf} from '../api/types';
+import type {Card, CardListQuery} from '../api/cards';
 import {matchesSearch} from '../utils/text';
 
 export const CARD_STATES = ['active', 'suspended', 'expired', 'lost'] as const;
 
-export type CardFilter = Pick<
-  QueryOf<'listCards'>,
-  'search' | 'state' | 'accessLevelId'
->;
+export type CardFilter = Omit<CardListQuery, 'cursor' | 'limit'>;
 
 type CardValidity = Pick<Card, 'state' | 'validFrom' | 'expiresOn'>;
 
@@ -33,7 +29,7 @@ export function getDisplayState(
 /** The offline counterpart of the server's search and filters. */
 export function matchesCardFilter(
   card: Card,
-  {search = '', state, accessLevelId}: CardFilter,
+  {search = '', state, accessLevelId, isWithoutPhoto}: CardFilter,
   siteDate: string,
 ): boolean {
   const displayState = getDisplayState(card, siteDate);
@@ -42,6 +38,7 @@ export function matchesCardFilter(
     (state === undefined || state === filterState) &&
     (accessLevelId === undefined ||
       card.accessLevelIds.includes(accessLevelId)) &&
+    (!isWithoutPhoto || card.photoId === null) &&
     matchesSearch(`${getCardholderName(card)} ${card.number}`, search)
   );
 }

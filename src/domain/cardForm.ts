@@ -3,10 +3,12 @@ import {hasErrorCode} from '../api/apiError';
 import type {Card} from '../api/cards';
 import type {Schemas} from '../api/types';
 import {listKeys} from '../utils/records';
+import {createUuid} from '../utils/uuid';
 import {CARD_STATES} from './card';
 
 export const MAX_NAME_LENGTH = 50;
 export const MAX_LEVEL_COUNT = 100;
+export const FIRST_REVISION = 1;
 export const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 export const PIN_PATTERN = /^\d{4,6}$/;
 
@@ -62,11 +64,32 @@ export type PhotoChange = string | null | undefined;
 /** What the operator's edits started from. A new card has revision 0. */
 export type CardFormBase = {values: CardFormValues; revision: number};
 
+/** Every attempt to create one card sends the same `id`, so the server stores it once. */
+export type CardCreation = {
+  id: string;
+  /** The input of the attempts that failed, any of which the server may have stored. */
+  unconfirmedAttempts: CardFormValues[];
+};
+
 export type CardDraft = {
+  creation: CardCreation;
   base: CardFormBase;
   values: CardFormValues;
   photoChange: PhotoChange;
 };
+
+export function startCardCreation(): CardCreation {
+  return {id: createUuid(), unconfirmedAttempts: []};
+}
+
+export function isEditedSinceAttempt(
+  {unconfirmedAttempts}: CardCreation,
+  values: CardFormValues,
+): boolean {
+  return unconfirmedAttempts.some(
+    attempt => listChangedFields(attempt, values).length > 0,
+  );
+}
 
 export function createFormBase(card: Partial<Card> = {}): CardFormBase {
   return {
@@ -139,7 +162,7 @@ export function mergeFormValues(
   };
 }
 
-export type CardInput = Omit<Schemas['CardUpdate'], 'revision'>;
+type CardInput = Omit<Schemas['CardUpdate'], 'revision'>;
 
 export function convertToCardInput({
   pin,

@@ -8,7 +8,7 @@ import {
   updateCard,
   type Card,
 } from '../api/cards';
-import type {CardInput} from '../domain/cardForm';
+import type {Schemas} from '../api/types';
 import {useApi} from '../session/sessionScope';
 import {CARD_SEARCH_QUERY_KEY, CARDS_QUERY_KEY, getCardQueryKey} from './cards';
 import {reloadQueries} from './queryClient';
@@ -33,15 +33,20 @@ function useCardCacheUpdates() {
   };
 }
 
-/** Creates a card when `cardId` is undefined. */
-export function useSaveCard(cardId: string | undefined) {
+export function useCreateCard() {
   const api = useApi();
   return useMutation({
     ...useCardCacheUpdates(),
-    mutationFn: ({input, revision}: {input: CardInput; revision: number}) =>
-      cardId === undefined
-        ? createCard(api, input)
-        : updateCard(api, cardId, {...input, revision}),
+    mutationFn: (card: Schemas['NewCard']) => createCard(api, card),
+  });
+}
+
+export function useUpdateCard() {
+  const api = useApi();
+  return useMutation({
+    ...useCardCacheUpdates(),
+    mutationFn: ({id, ...update}: Schemas['CardUpdate'] & {id: string}) =>
+      updateCard(api, id, update),
   });
 }
 

@@ -47,13 +47,23 @@ export function createOfflineCardsQuery(api: ApiClient) {
 export type CardSearch = ReturnType<typeof useCardSearch>;
 
 /** Searches on the server page by page, and offline among the cached cards. `cards` is undefined until either has a result. */
-export function useCardSearch({search, state, accessLevelId}: CardFilter) {
+export function useCardSearch({
+  search,
+  state,
+  accessLevelId,
+  isWithoutPhoto,
+}: CardFilter) {
   const api = useApi();
   const isOnline = useIsOnline();
   const siteDate = useFormatter().getSiteDate();
   const filter = useMemo(
-    () => ({search: search?.trim() || undefined, state, accessLevelId}),
-    [search, state, accessLevelId],
+    () => ({
+      search: search?.trim() || undefined,
+      state,
+      accessLevelId,
+      isWithoutPhoto,
+    }),
+    [search, state, accessLevelId, isWithoutPhoto],
   );
   const query = useInfiniteQuery({
     ...CURSOR_PAGING_OPTIONS,
@@ -68,10 +78,15 @@ export function useCardSearch({search, state, accessLevelId}: CardFilter) {
   });
   const offlinePages = isOnline ? undefined : offlineQuery.data;
 
-  const loadedCards = useMemo(
-    () => query.data && flattenPages(query.data),
-    [query.data],
-  );
+  const loadedCards = useMemo(() => {
+    const cards = query.data && flattenPages(query.data);
+    // The previous filter's rows must not appear under a filter that excludes them.
+    return query.isPlaceholderData
+      ? cards?.filter(card =>
+          matchesCardFilter(card, {...filter, search: ''}, siteDate),
+        )
+      : cards;
+  }, [query.data, query.isPlaceholderData, filter, siteDate]);
   const offlineCards = useMemo(
     () =>
       offlinePages &&

@@ -22,6 +22,7 @@ describe('matchesCardFilter', () => {
     lastName: 'O’Brien',
     validFrom: '2027-02-01',
     accessLevelIds: ['level-1'],
+    photoId: 'photo-1',
   });
 
   it.each([
@@ -32,6 +33,7 @@ describe('matchesCardFilter', () => {
     [{state: 'lost'}, false],
     [{accessLevelId: 'level-1'}, true],
     [{accessLevelId: 'level-2'}, false],
+    [{isWithoutPhoto: true}, false],
   ] as const)('returns for %j %s', (filter, isMatch) => {
     expect(matchesCardFilter(card, filter, TODAY)).toBe(isMatch);
   });

@@ -1,4 +1,4 @@
-import {fillCardholder} from '../e2e/support/cardSteps';
+import {createCard, fillCardholder} from '../e2e/support/cardSteps';
 import {expect, test} from '../e2e/support/fixtures';
 import {captureScreenshot} from './captureScreenshot';
 
@@ -18,6 +18,11 @@ test('cards', async ({app, api, page, context}) => {
   await captureScreenshot(page, 'cards-no-results');
 
   await search.fill('');
+  await app.getButton('No photo').click();
+  await expect(app.getButton(/^Take photo of/).first()).toBeVisible();
+  await captureScreenshot(page, 'cards-without-photo');
+
+  await app.getButton('No photo').click();
   await app.getButton(new RegExp(card.number)).click();
   await captureScreenshot(page, 'card-editor');
 
@@ -30,10 +35,12 @@ test('cards', async ({app, api, page, context}) => {
   await captureScreenshot(page, 'card-delete');
   await app.confirmSheet('Cancel');
 
+  await app.getButton(/^Replace lost card/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'card-editor-actions');
+
   await app.getButton(/^Replace lost card/).click();
   await captureScreenshot(page, 'card-replace');
   await app.confirmSheet('Cancel');
-  await captureScreenshot(page, 'card-editor-actions');
 
   await app.getField('Last name').fill('Marino');
   await api.put(`/cards/${card.id}`, {
@@ -133,10 +140,22 @@ test('new card', async ({app, api, page}) => {
 test.describe('without cards', () => {
   test.use({seed: 'minimal'});
 
-  test('empty list', async ({app, page}) => {
+  test('empty lists', async ({app, api, page}) => {
     await app.signIn('hr');
     await app.openArea('Cards');
     await expect(app.getButton('Create card')).toBeVisible();
     await captureScreenshot(page, 'cards-empty');
+
+    await createCard(api, '1001', 'Mei Lin');
+    await app.getButton('Lost').click();
+    await expect(app.getButton('Show all cards')).toBeVisible();
+    await captureScreenshot(page, 'cards-empty-filter');
+
+    await app.getButton('Show all cards').click();
+    await app.getButton('No photo').click();
+    await app.getButton('Take photo of Mei Lin').click();
+    await app.getButton('Use photo').click();
+    await expect(app.getText('Every card has a photo')).toBeVisible();
+    await captureScreenshot(page, 'cards-all-photos');
   });
 });

@@ -44,6 +44,7 @@ export function serveCards(server: FakeServer, cards: Card[]): void {
     const storedCard = {
       ...card,
       ...fields,
+      id: card.id,
       hasPin: Boolean(pin),
       revision: card.revision + 1,
     };

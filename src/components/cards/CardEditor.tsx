@@ -2,11 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
-import {
-  createNextFormBase,
-  getNextCardNumber,
-  type PhotoChange,
-} from '../../domain/cardForm';
+import {getNextCardNumber, type PhotoChange} from '../../domain/cardForm';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -28,6 +24,7 @@ import {CardConflictSheet} from './CardConflictSheet';
 import {DeleteCardButton} from './DeleteCardButton';
 import {ReplaceCardSheet} from './ReplaceCardSheet';
 import {SyncNotice} from './SyncNotice';
+import {useCameraShortcut} from './useCameraShortcut';
 import {useCardForm} from './useCardForm';
 import {useCardSubmission, type SaveIntent} from './useCardSubmission';
 
@@ -35,11 +32,17 @@ type Props = {
   /** Undefined for a new card. */
   card: Card | undefined;
   isDeleted: boolean;
-  /** The card was saved without its photo, and the editor stays open for a retry. */
-  onPhotoFailed: (cardId: string) => void;
+  startsWithCamera: boolean;
+  /** A save stored the card but did not complete, so the editor continues with the stored card. */
+  onStored: (cardId: string) => void;
 };
 
-export function CardEditor({card, isDeleted, onPhotoFailed}: Props) {
+export function CardEditor({
+  card,
+  isDeleted,
+  startsWithCamera,
+  onStored,
+}: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
@@ -56,9 +59,10 @@ export function CardEditor({card, isDeleted, onPhotoFailed}: Props) {
     card,
     form,
     onSaved: handleSaved,
-    onPhotoFailed,
+    onStored,
     onConflict: () => setIsConflictOpen(true),
   });
+  useCameraShortcut({isRequested: startsWithCamera, form, capture, submission});
 
   function changePhoto(photoChange: PhotoChange) {
     form.setPhotoChange(photoChange);
@@ -71,14 +75,20 @@ export function CardEditor({card, isDeleted, onPhotoFailed}: Props) {
       closeEditor();
       return;
     }
-    form.restartFrom(createNextFormBase(savedCard));
-    form.setPhotoChange(undefined);
+    form.startNextCard(savedCard);
     setPreviousCard(savedCard);
   }
 
   if (capture.pickedPhoto) {
     const photo = capture.pickedPhoto;
-    return <CropView key={photo.uri} photo={photo} capture={capture} />;
+    return (
+      <CropView
+        key={photo.uri}
+        photo={photo}
+        cardholderName={getCardholderName(form.values)}
+        capture={capture}
+      />
+    );
   }
 
   const isSaving = submission.activeIntent !== null || isClosing;

@@ -14,7 +14,7 @@ export function CardFilters({filter, onChange}: Props) {
         value={filter.search ?? ''}
         onChangeText={search => onChange({...filter, search})}
       />
-      <ChipRow>
+      <ChipRow isLastChipSelected={filter.isWithoutPhoto}>
         {[undefined, ...CARD_STATES].map(state => (
           <Chip
             key={state ?? 'all'}
@@ -23,6 +23,17 @@ export function CardFilters({filter, onChange}: Props) {
             onPress={() => onChange({...filter, state})}
           />
         ))}
+        <Chip
+          label={t('cards.withoutPhoto')}
+          leadingIcon="cameraOff"
+          isSelected={filter.isWithoutPhoto}
+          onPress={() =>
+            onChange({
+              ...filter,
+              isWithoutPhoto: !filter.isWithoutPhoto || undefined,
+            })
+          }
+        />
       </ChipRow>
     </FixedContent>
   );

@@ -16,6 +16,8 @@ type Props = {
   isChecked?: (card: Card) => boolean;
   noResults: ReactElement;
   onPress: (card: Card) => void;
+  /** Gives each row a camera button. */
+  onTakePhoto?: (card: Card) => void;
 };
 
 export function CardList({
@@ -25,6 +27,7 @@ export function CardList({
   isChecked,
   noResults,
   onPress,
+  onTakePhoto,
 }: Props) {
   const {t} = useTranslation();
   const {cards, total, isIncomplete, isOutdated} = cardSearch;
@@ -47,9 +50,10 @@ export function CardList({
         isHighlighted={card.id === selectedCardId}
         isChecked={isChecked?.(card)}
         onPress={onPress}
+        onTakePhoto={onTakePhoto}
       />
     ),
-    [selectedCardId, isChecked, onPress],
+    [selectedCardId, isChecked, onPress, onTakePhoto],
   );
 
   if (cards === undefined) {

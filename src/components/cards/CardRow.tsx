@@ -4,7 +4,7 @@ import type {Card} from '../../api/cards';
 import {getCardholderName, getDisplayState} from '../../domain/card';
 import {useFormatter} from '../../i18n/useFormatter';
 import {joinDetails} from '../../utils/text';
-import {ListRow} from '../common';
+import {IconButton, ListRow} from '../common';
 import {CardPhoto} from './CardPhoto';
 import {CardStatePill} from './CardStatePill';
 
@@ -13,19 +13,22 @@ const PHOTO_SIZE = 44;
 type Props = {
   card: Card;
   onPress?: (card: Card) => void;
-  /** Makes the row a checkbox, which shows the card's state only when it is not active. */
+  onTakePhoto?: (card: Card) => void;
+  /** Makes the row a checkbox. */
   isChecked?: boolean;
   isHighlighted?: boolean;
   isDisabled?: boolean;
 };
 
 export const CardRow = memo(
-  ({card, onPress, isChecked, ...rowProps}: Props) => {
+  ({card, onPress, onTakePhoto, isChecked, ...rowProps}: Props) => {
     const {t} = useTranslation();
     const {formatDate, getSiteDate} = useFormatter();
     const name = getCardholderName(card);
     const state = getDisplayState(card, getSiteDate());
     const isCheckbox = isChecked !== undefined;
+    // A row with a control has room for the state only when that needs attention.
+    const isStateShown = state !== 'active' || !(isCheckbox || onTakePhoto);
 
     return (
       <ListRow
@@ -47,8 +50,16 @@ export const CardRow = memo(
             size={PHOTO_SIZE}
           />
         }
-        trailing={
-          !(isCheckbox && state === 'active') && <CardStatePill state={state} />
+        trailing={isStateShown && <CardStatePill state={state} />}
+        action={
+          onTakePhoto && (
+            <IconButton
+              icon="camera"
+              variant="selected"
+              label={t('photo.takeOf', {name})}
+              onPress={() => onTakePhoto(card)}
+            />
+          )
         }
         toggle={isCheckbox ? {role: 'checkbox', isChecked} : undefined}
         onPress={onPress && (() => onPress(card))}

@@ -6,3 +6,4 @@ export {CardPhoto} from './CardPhoto';
 export {CardPickerSheet} from './CardPickerSheet';
 export {CardRow} from './CardRow';
 export {LevelField} from './LevelField';
+export {NoMatchingCards} from './NoMatchingCards';

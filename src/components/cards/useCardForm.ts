@@ -5,8 +5,10 @@ import type {Card} from '../../api/cards';
 import {
   cardFormSchema,
   createFormBase,
+  createNextFormBase,
   listChangedFields,
   mergeFormValues,
+  startCardCreation,
   type CardFormBase,
   type CardFormValues,
 } from '../../domain/cardForm';
@@ -20,6 +22,9 @@ export function useCardForm(card: Card | undefined) {
   const keptDraft = useKeptDraft(draftName);
   const [base, setBase] = useState(keptDraft?.base ?? createFormBase(card));
   const [photoChange, setPhotoChange] = useState(keptDraft?.photoChange);
+  const [creation, setCreation] = useState(
+    keptDraft?.creation ?? startCardCreation,
+  );
   const methods = useForm<CardFormValues>({
     resolver: yupResolver(cardFormSchema),
     defaultValues: keptDraft?.values ?? base.values,
@@ -36,6 +41,19 @@ export function useCardForm(card: Card | undefined) {
   function restartFrom(nextBase: CardFormBase, nextValues = nextBase.values) {
     setBase(nextBase);
     methods.reset(nextValues);
+  }
+
+  function startNextCard(previousCard: Card) {
+    restartFrom(createNextFormBase(previousCard));
+    setPhotoChange(undefined);
+    setCreation(startCardCreation());
+  }
+
+  function addUnconfirmedAttempt(sentValues: CardFormValues) {
+    setCreation({
+      ...creation,
+      unconfirmedAttempts: [...creation.unconfirmedAttempts, sentValues],
+    });
   }
 
   /** Keeps the operator's edits on top of a newer version of the card. */
@@ -68,13 +86,15 @@ export function useCardForm(card: Card | undefined) {
   useOpenDraft(
     draftName,
     useMemo(
-      () => (hasUnsavedChanges ? {base, values, photoChange} : undefined),
-      [hasUnsavedChanges, base, values, photoChange],
+      () =>
+        hasUnsavedChanges ? {creation, base, values, photoChange} : undefined,
+      [hasUnsavedChanges, creation, base, values, photoChange],
     ),
   );
 
   return {
     methods,
+    creation,
     base,
     values,
     photoChange,
@@ -84,6 +104,8 @@ export function useCardForm(card: Card | undefined) {
     hasConflict: isOutdated && hasFieldChanges,
     isRestored: keptDraft !== undefined && keptDraft.base === base,
     restartFrom,
+    startNextCard,
+    addUnconfirmedAttempt,
     mergeWith,
     adoptReplacement,
   };

@@ -6,9 +6,15 @@ import {
   convertToCardInput,
   createFormBase,
   findNumberErrorKey,
+  FIRST_REVISION,
+  isEditedSinceAttempt,
   type CardFormValues,
 } from '../../domain/cardForm';
-import {useSaveCard, useSaveCardPhoto} from '../../queries/cardMutations';
+import {
+  useCreateCard,
+  useSaveCardPhoto,
+  useUpdateCard,
+} from '../../queries/cardMutations';
 import type {CardForm} from './useCardForm';
 
 export type SaveIntent = 'close' | 'addNext';
@@ -19,8 +25,8 @@ type Options = {
   card: Card | undefined;
   form: CardForm;
   onSaved: (card: Card, intent: SaveIntent) => void;
-  /** The card is stored, and only its photo remains to be saved. */
-  onPhotoFailed: (cardId: string) => void;
+  /** The card exists on the server, but the save is incomplete and the editor stays open. */
+  onStored: (cardId: string) => void;
   onConflict: () => void;
 };
 
@@ -29,10 +35,11 @@ export function useCardSubmission({
   card,
   form,
   onSaved,
-  onPhotoFailed,
+  onStored,
   onConflict,
 }: Options) {
-  const cardMutation = useSaveCard(card?.id);
+  const creationMutation = useCreateCard();
+  const updateMutation = useUpdateCard();
   const photoMutation = useSaveCardPhoto();
   const [activeIntent, setActiveIntent] = useState<SaveIntent | null>(null);
   const [failure, setFailure] = useState<SaveFailure | null>(null);
@@ -41,7 +48,7 @@ export function useCardSubmission({
   const needsCardRequest =
     card === undefined || form.hasFieldChanges || card.syncStatus === 'failed';
 
-  function showCardRefusal(error: unknown) {
+  function handleCardError(error: unknown, values: CardFormValues) {
     const {setError} = form.methods;
     const numberErrorKey = findNumberErrorKey(error);
     if (numberErrorKey) {
@@ -49,24 +56,45 @@ export function useCardSubmission({
     } else if (hasErrorCode(error, 'UNKNOWN_ACCESS_LEVEL')) {
       setError('accessLevelIds', {message: 'cards.errors.levelDeleted'});
     } else if (hasErrorCode(error, 'REVISION_CONFLICT')) {
+      onStored(card?.id ?? form.creation.id);
       onConflict();
     } else {
       setFailure({step: 'card', error});
+      form.addUnconfirmedAttempt(values);
     }
+  }
+
+  /** A repeated creation returns the card as an earlier attempt stored it, so edits since then follow as an update. */
+  async function createCard(values: CardFormValues): Promise<Card> {
+    const input = {...convertToCardInput(values), id: form.creation.id};
+    const createdCard = await creationMutation.mutateAsync(input);
+    if (!isEditedSinceAttempt(form.creation, values)) {
+      return createdCard;
+    }
+    return updateMutation.mutateAsync({
+      ...input,
+      id: createdCard.id,
+      pin: input.pin ?? null,
+      revision: FIRST_REVISION,
+    });
   }
 
   async function saveFields(values: CardFormValues): Promise<Card | undefined> {
     try {
-      return await cardMutation.mutateAsync({
-        input: convertToCardInput(values),
-        revision: form.base.revision,
-      });
+      return await (card
+        ? updateMutation.mutateAsync({
+            ...convertToCardInput(values),
+            id: card.id,
+            revision: form.base.revision,
+          })
+        : createCard(values));
     } catch (error) {
-      showCardRefusal(error);
+      handleCardError(error, values);
       return undefined;
     } finally {
-      // The mutation's variables hold the PIN.
-      cardMutation.reset();
+      // The mutations' variables hold the PIN.
+      creationMutation.reset();
+      updateMutation.reset();
     }
   }
 
@@ -89,7 +117,7 @@ export function useCardSubmission({
     } catch (error) {
       form.restartFrom(createFormBase(savedCard));
       setFailure({step: 'photo', error});
-      onPhotoFailed(savedCard.id);
+      onStored(savedCard.id);
     }
   }
 

@@ -14,13 +14,18 @@ import {PhotoFailureNotice} from './PhotoFailureNotice';
 import type {PhotoCapture} from './usePhotoCapture';
 import {ZoomControl} from './ZoomControl';
 
-type Props = {photo: PickedPhoto; capture: PhotoCapture};
+type Props = {
+  photo: PickedPhoto;
+  /** Empty until a name is typed. */
+  cardholderName: string;
+  capture: PhotoCapture;
+};
 
 /**
  * Replaces the editor's content instead of opening a modal, which iOS cannot present
  * while its picker closes. Give it a `key` per photo, so that the framing starts anew.
  */
-export function CropView({photo, capture}: Props) {
+export function CropView({photo, cardholderName, capture}: Props) {
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
   const isLandscapePhone = !useIsWideLayout() && width > height;
@@ -31,7 +36,7 @@ export function CropView({photo, capture}: Props) {
   return (
     <ScreenColumn>
       <ScreenHeader
-        title={t('photo.title')}
+        title={cardholderName || t('photo.title')}
         backIcon="close"
         onBack={capture.cancelCapture}
         actions={

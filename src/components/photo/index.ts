@@ -1,4 +1,4 @@
 export {CropView} from './CropView';
 export {PhotoButtons} from './PhotoButtons';
 export {PhotoFailureNotice} from './PhotoFailureNotice';
-export {usePhotoCapture} from './usePhotoCapture';
+export {usePhotoCapture, type PhotoCapture} from './usePhotoCapture';

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   ImportFooter,
@@ -6,13 +7,11 @@ import {
 } from '../../components/cardImport';
 import {Button, EmptyState} from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
-import type {DetailScreenProps} from '../../navigation/routes';
 import {useCardImport} from '../../queries/cardImports';
 
-export function CardImportScreen({
-  navigation,
-}: DetailScreenProps<'CardImport'>) {
+export function CardImportScreen() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const flow = useCardImport();
   const input = flow.preview.variables;
   const result = flow.submission.data;
@@ -30,6 +29,17 @@ export function CardImportScreen({
             tone="secure"
             title={t('cardImport.done.title', {count: result.importedCount})}
             message={t('cardImport.done.message')}
+            action={{
+              label: t('cardImport.done.addPhotos'),
+              icon: 'camera',
+              variant: 'secondary',
+              onPress: () =>
+                navigation.navigate('Cards', {
+                  screen: 'AreaRoot',
+                  pop: true,
+                  filter: {isWithoutPhoto: true},
+                }),
+            }}
           />
         </ScrollContent>
       </DetailScreen>

@@ -11,7 +11,7 @@ export function CardEditorScreen({
   navigation,
 }: DetailScreenProps<'CardEditor'>) {
   const {t} = useTranslation();
-  const {cardId} = route.params;
+  const {cardId, startsWithCamera = false} = route.params;
   const cardQuery = useCard(cardId);
 
   if (cardId !== undefined && cardQuery.data === undefined) {
@@ -30,7 +30,8 @@ export function CardEditorScreen({
     <CardEditor
       card={cardQuery.data}
       isDeleted={hasErrorCode(cardQuery.error, 'NOT_FOUND')}
-      onPhotoFailed={savedCardId => navigation.setParams({cardId: savedCardId})}
+      startsWithCamera={startsWithCamera}
+      onStored={storedCardId => navigation.setParams({cardId: storedCardId})}
     />
   );
 }

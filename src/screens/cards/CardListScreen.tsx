@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
-import {CardFilters, CardList} from '../../components/cards';
-import {EmptyState, IconButton, NoResultsState} from '../../components/common';
+import {CardFilters, CardList, NoMatchingCards} from '../../components/cards';
+import {EmptyState, IconButton} from '../../components/common';
 import {AreaScreen, ScrollContent} from '../../components/layout';
 import type {CardFilter} from '../../domain/card';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
@@ -19,14 +19,22 @@ export function CardListScreen({filter, onFilterChange}: Props) {
   const isOnline = useIsOnline();
   const canEdit = useIsPermitted('cards.edit');
   const search = useDebouncedValue(filter.search);
-  const cardSearch = useCardSearch({search, state: filter.state});
-  const isFiltered = Boolean(search || filter.search || filter.state);
+  const cardSearch = useCardSearch({...filter, search});
+  const isFiltered = [search, ...Object.values(filter)].some(Boolean);
   const hasNoCards =
     !isFiltered && !cardSearch.isOutdated && cardSearch.cards?.length === 0;
 
   const openEditor = useCallback(
     (card?: Card) =>
       openDetail({name: 'CardEditor', params: {cardId: card?.id}}),
+    [openDetail],
+  );
+  const openCamera = useCallback(
+    (card: Card) =>
+      openDetail({
+        name: 'CardEditor',
+        params: {cardId: card.id, startsWithCamera: true},
+      }),
     [openDetail],
   );
   const createAction = {
@@ -74,15 +82,22 @@ export function CardListScreen({filter, onFilterChange}: Props) {
         <>
           <CardFilters filter={filter} onChange={onFilterChange} />
           <CardList
-            filterKey={`${filter.state} ${search}`}
+            filterKey={JSON.stringify({...filter, search})}
             cardSearch={cardSearch}
             selectedCardId={
               selectedRoute?.name === 'CardEditor'
                 ? selectedRoute.params.cardId
                 : undefined
             }
-            noResults={<NoResultsState onClear={() => onFilterChange({})} />}
+            noResults={
+              <NoMatchingCards filter={filter} onChange={onFilterChange} />
+            }
             onPress={openEditor}
+            onTakePhoto={
+              filter.isWithoutPhoto && canEdit && isOnline
+                ? openCamera
+                : undefined
+            }
           />
         </>
       )}

@@ -1,13 +1,23 @@
-import {useState} from 'react';
+import {useRoute, type RouteProp} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/common';
 import type {CardFilter} from '../../domain/card';
 import {AreaStack} from '../../navigation/AreaStack';
+import type {AreaParamList} from '../../navigation/routes';
 import {CardListScreen} from './CardListScreen';
 
 export function CardsArea() {
   const {t} = useTranslation();
   const [filter, setFilter] = useState<CardFilter>({});
+  const requestedFilter =
+    useRoute<RouteProp<AreaParamList, 'Cards'>>().params?.filter;
+  useEffect(() => {
+    if (requestedFilter) {
+      setFilter(requestedFilter);
+    }
+  }, [requestedFilter]);
+
   return (
     <AreaStack
       emptyDetail={

@@ -34,6 +34,7 @@ describe('a new card', () => {
     await pressButton('Save card');
 
     expect(getLastBody(server, 'POST /cards')).toEqual({
+      id: expect.any(String),
       firstName: 'Sam',
       lastName: 'Marino',
       number: '00345678901234567890',
@@ -67,11 +68,11 @@ describe('a new card', () => {
     await startNewCard();
     await pickDateTime('Expires', '2027-02-01');
     await pickDateTime('Valid from', '2027-02-02');
-    expect(screen.getByText(/^Expiry must be on or after/)).toBeOnTheScreen();
+    const error = screen.getByText(/^Expiry must be on or after/);
 
     await pressButton('Clear Valid from');
 
-    expect(screen.queryByText(/^Expiry must be on or after/)).toBeNull();
+    expect(error).not.toBeOnTheScreen();
   });
 
   it.each([
@@ -118,6 +119,7 @@ describe('a new card', () => {
     await pressButton('Save card');
 
     expect(getLastBody(server, 'POST /cards')).toEqual({
+      id: expect.any(String),
       firstName: 'Amara',
       lastName: 'Okafor',
       number: '2003',
@@ -230,10 +232,17 @@ describe('an existing card', () => {
     expect(server.listRequests(expectedRoute)).not.toEqual([]);
   });
 
-  it('is deleted only after the confirmation', async () => {
+  it('is not deleted before the confirmation', async () => {
+    const {server} = await openCard();
+
+    await pressButton('Delete card');
+
+    expect(server.listRequests('DELETE /cards/card-1')).toEqual([]);
+  });
+
+  it('is deleted after the confirmation', async () => {
     const {server} = await openCard();
     await pressButton('Delete card');
-    expect(server.listRequests('DELETE /cards/card-1')).toEqual([]);
 
     await pressButton('Delete card');
     await advanceTime();

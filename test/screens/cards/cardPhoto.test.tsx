@@ -53,6 +53,12 @@ describe('the crop view', () => {
     ]);
   });
 
+  it('names the cardholder', async () => {
+    await openCropView();
+
+    expect(screen.getByRole('heading', {name: 'Sam Marino'})).toBeOnTheScreen();
+  });
+
   it('follows a drag', async () => {
     const {services} = await openCropView();
 
@@ -154,6 +160,17 @@ describe('saving a photo', () => {
     );
   });
 
+  it('reports a failed upload separately from the saved card', async () => {
+    const {server} = await openCard();
+    server.refuse('PUT /cards/card-1/photo', 'INTERNAL_ERROR');
+    await pressButton('Take photo');
+    await pressButton('Use photo');
+
+    await pressButton('Save card');
+
+    expect(screen.getByText('Card saved, but not its photo')).toBeOnTheScreen();
+  });
+
   it('retries the photo alone after a failed upload', async () => {
     const {server} = await startCardWithPhoto();
     const createdCard = buildCard({id: 'new-card'});
@@ -161,7 +178,6 @@ describe('saving a photo', () => {
     server.respond('GET /cards/new-card', createdCard);
     server.refuse(UPLOAD_ROUTE, 'INTERNAL_ERROR');
     await pressButton('Save card');
-    expect(screen.getByText('Card saved, but not its photo')).toBeOnTheScreen();
     server.respond(UPLOAD_ROUTE, createdCard);
 
     await pressButton('Retry photo');

@@ -13,6 +13,12 @@ export const cards = {
     message: 'A card gives a person access to the doors and floors you choose.',
     action: 'Create card',
   },
+  withoutPhoto: 'No photo',
+  noMatches: {
+    filtered: 'No cards match this filter',
+    withoutPhoto: 'Every card has a photo',
+    showAll: 'Show all cards',
+  },
   noSelection: {
     title: 'Select a card',
     message: 'See its holder, access levels and history.',
@@ -90,7 +96,7 @@ export const cards = {
     levelDeleted: 'One of these levels was deleted. Remove it and save again.',
   },
   sync: {
-    synced: {title: 'The doors have the saved version of this card'},
+    synced: {title: 'The doors have the saved version'},
     pending: {
       title: 'Sync pending',
       message:
@@ -136,7 +142,7 @@ export const cards = {
   },
   delete: {
     action: 'Delete card',
-    title: 'Delete the card of {{name}}?',
+    title: 'Delete {{name}}’s card?',
     message:
       'Card {{number}} stops opening doors, and its photo is erased. This cannot be undone.',
     done: 'Card deleted',

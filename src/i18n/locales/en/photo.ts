@@ -1,6 +1,7 @@
 export const photo = {
   title: 'Badge photo',
   take: 'Take photo',
+  takeOf: 'Take photo of {{name}}',
   choose: 'Choose from gallery',
   change: 'Change photo',
   remove: 'Remove photo',

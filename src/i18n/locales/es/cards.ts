@@ -14,6 +14,12 @@ export const cards = {
       'Una tarjeta da a una persona acceso a las puertas y plantas que usted elija.',
     action: 'Crear tarjeta',
   },
+  withoutPhoto: 'Sin foto',
+  noMatches: {
+    filtered: 'Ninguna tarjeta coincide con el filtro',
+    withoutPhoto: 'Todas las tarjetas tienen foto',
+    showAll: 'Ver todas las tarjetas',
+  },
   noSelection: {
     title: 'Seleccione una tarjeta',
     message: 'Verá su titular, sus niveles de acceso y su historial.',
@@ -116,9 +122,9 @@ export const cards = {
   conflict: {
     title: 'Otra persona cambió esta tarjeta',
     message:
-      'Al combinar se conservan sus cambios, salvo en los campos que usted también cambió.',
-    theirValue: 'Su versión: {{value}}',
-    yourValue: 'La de usted: {{value}}',
+      'Al combinar se conservan los cambios de la otra persona, salvo en los campos que usted también cambió.',
+    theirValue: 'Otra persona: {{value}}',
+    yourValue: 'Usted: {{value}}',
   },
   actions: {
     title: 'Más',

@@ -1,6 +1,7 @@
 export const photo = {
   title: 'Foto de la tarjeta',
   take: 'Tomar foto',
+  takeOf: 'Tomar foto de {{name}}',
   choose: 'Elegir de la galería',
   change: 'Cambiar foto',
   remove: 'Quitar foto',

@@ -14,6 +14,12 @@ export const cards = {
       'Un badge donne à une personne l’accès aux portes et aux étages de votre choix.',
     action: 'Créer un badge',
   },
+  withoutPhoto: 'Sans photo',
+  noMatches: {
+    filtered: 'Aucun badge pour ce filtre',
+    withoutPhoto: 'Tous les badges ont une photo',
+    showAll: 'Afficher tous les badges',
+  },
   noSelection: {
     title: 'Sélectionnez un badge',
     message: 'Voyez son titulaire, ses niveaux d’accès et son historique.',

@@ -1,6 +1,7 @@
 export const photo = {
   title: 'Photo du badge',
   take: 'Photographier',
+  takeOf: 'Photographier {{name}}',
   choose: 'Choisir dans la galerie',
   change: 'Changer la photo',
   remove: 'Retirer la photo',
