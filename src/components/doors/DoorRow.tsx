@@ -27,12 +27,13 @@ export const DoorRow = memo(
     const command = useTargetCommand('door', door.id);
     useServerTime();
     const isSelectable = isSelected !== undefined;
+    const hasTrailingControl = isSelectable || Boolean(action);
     const details = joinDetails(
       door.siteName,
       formatRecentTime(door.updatedAt),
     );
     // The countdown of a timed unlock already says that it is an override.
-    const isOverrideShown = door.isOverridden && door.unlockUntil === null;
+    const isOverrideShown = door.isOverridden && door.state !== 'unlockedTimed';
 
     return (
       <CommandRow
@@ -41,7 +42,7 @@ export const DoorRow = memo(
         subtitle={details}
         note={isOverrideShown ? t('commands.overridden') : undefined}
         leading={
-          !isSelectable && (
+          !hasTrailingControl && (
             <StateBadge {...APPEARANCE_BY_DOOR_STATE[door.state]} />
           )
         }

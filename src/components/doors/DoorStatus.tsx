@@ -26,7 +26,7 @@ export function DoorStatus({door}: {door: Door}) {
   const liveDetails = joinDetails(
     door.siteName,
     getModeText(t, door),
-    unlockUntil
+    door.state === 'unlockedTimed' && unlockUntil
       ? t('doors.until', {time: formatTimeAndDate(unlockUntil)})
       : t('doors.since', {time: formatTimeAndDate(door.updatedAt)}),
   );
@@ -61,6 +61,9 @@ export function DoorStatus({door}: {door: Door}) {
 function getModeText(t: TFunction, door: Door): string | undefined {
   if (door.isLockedDown) {
     return t('doors.lockedDown');
+  }
+  if (needsAttention(door) && door.unlockUntil !== null) {
+    return t('doors.states.unlockedTimed');
   }
   if (door.isOverridden || needsAttention(door)) {
     return undefined;

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import type {Schemas} from '../../../src/api/types';
 import {buildPage} from '../../support/builders';
-import {openDoors} from '../../support/doorFixtures';
+import {openDoor, openDoors} from '../../support/doorFixtures';
 import {buildDoor} from '../../support/equipmentBuilders';
 import {createEquipmentServer} from '../../support/equipmentFixtures';
 import {createFakeEventLog} from '../../support/fakeEventLog';
@@ -21,6 +21,18 @@ describe('Door detail', () => {
     await pressButton(/^Café/);
 
     expect(screen.getByText('Schedule overridden')).toBeOnTheScreen();
+  });
+
+  it('says since when a door is offline during a timed unlock', async () => {
+    await openDoor({
+      state: 'offline',
+      isOverridden: true,
+      unlockUntil: '2027-01-11T09:56:00.000Z',
+    });
+
+    expect(
+      screen.getByText('Head office · Timed unlock · Since 08:30'),
+    ).toBeOnTheScreen();
   });
 
   it('says that a forced door must be closed', async () => {

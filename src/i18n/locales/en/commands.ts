@@ -108,7 +108,8 @@ export const commands = {
     },
     controllerOffline: {
       title: 'Controller offline',
-      message: 'It takes no commands until it reconnects.',
+      message:
+        'It keeps its last setting, and takes no commands until it reconnects.',
     },
     lockdown: {
       title: 'Locked down',

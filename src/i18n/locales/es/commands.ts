@@ -109,7 +109,8 @@ export const commands = {
     },
     controllerOffline: {
       title: 'Controlador sin conexión',
-      message: 'No acepta órdenes hasta que vuelva a conectarse.',
+      message:
+        'Mantiene su último ajuste y no acepta órdenes hasta que vuelva a conectarse.',
     },
     lockdown: {
       title: 'Cierre de emergencia activo',

@@ -113,7 +113,8 @@ export const commands = {
     },
     controllerOffline: {
       title: 'Contrôleur hors ligne',
-      message: 'Il n’accepte aucune commande avant de se reconnecter.',
+      message:
+        'Il garde son dernier réglage et n’accepte aucune commande avant de se reconnecter.',
     },
     lockdown: {
       title: 'Confinement en cours',
