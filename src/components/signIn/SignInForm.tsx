@@ -33,7 +33,6 @@ export function SignInForm({server}: {server: ServerProfile}) {
     <>
       <SignInNotice serverId={server.id} error={signIn.error} />
       <View style={[styles.fields, isRow && styles.row]}>
-        {' '}
         <FormTextField
           control={control}
           name="username"
