@@ -1,6 +1,7 @@
 import type {AccessPoint} from '../api/accessPoints';
 import {groupIntoSections} from '../utils/sections';
 import {joinDetails, matchesSearch} from '../utils/text';
+import {sortByName} from './equipment';
 
 /** "Front lobby" for a door, "3 · Engineering" for a floor. */
 export function getAccessPointName({label, name}: AccessPoint): string {
@@ -31,5 +32,12 @@ export function groupAccessPoints(points: AccessPoint[]) {
     points,
     point => `${point.type} ${point.cabId ?? point.siteId}`,
     point => joinDetails(point.cabName, point.siteName),
+  );
+}
+
+/** Sorts each site's doors by name. Floors keep the order of their cab. */
+export function sortAccessPoints(points: AccessPoint[]): AccessPoint[] {
+  return groupAccessPoints(points).flatMap(({items}) =>
+    items[0]?.type === 'door' ? sortByName(items) : items,
   );
 }

@@ -1,5 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {listAccessPoints, listSchedules} from '../api/accessPoints';
+import {sortAccessPoints} from '../domain/accessPoint';
 import {useApi} from '../session/sessionScope';
 import {PERSISTED_QUERY_OPTIONS} from './persistence';
 
@@ -11,7 +12,7 @@ export function useAccessPoints() {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: [...SITE_DEFINITION_QUERY_KEY, 'accessPoints'],
-    queryFn: () => listAccessPoints(api),
+    queryFn: () => listAccessPoints(api).then(sortAccessPoints),
   });
 }
 

@@ -20,7 +20,7 @@ test('acceptance check 7: a new level is listed by both cards that it is assigne
   await app.confirmSheet('Add 1 door');
   await expect(app.getText('On weekdays, 08:00 to 18:00')).toBeVisible();
   await app.getButton('Save level').click();
-  await app.getButton(/Assign to cards/).click();
+  await app.getButton('Assign this level').click();
   await page.getByRole('checkbox', {name: /Mei Lin/}).click();
   await page.getByRole('checkbox', {name: /Sam Marino/}).click();
   await app.getButton('Assign to 2 cards').click();

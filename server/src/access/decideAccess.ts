@@ -32,16 +32,15 @@ export type CardValidity = {
 /** One entry of one of a card's access levels. */
 export type AccessGrant = {accessPointId: string; schedule: Schedule};
 
-type AccessDecision<Grant> =
-  | {isGranted: true; grant: Grant}
-  | {isGranted: false; denialReason: DenialReason};
+type AccessDecision =
+  {isGranted: true} | {isGranted: false; denialReason: DenialReason};
 
-export function decideAccess<Grant extends AccessGrant>(
+export function decideAccess(
   card: CardValidity,
-  grants: Grant[],
+  grants: AccessGrant[],
   accessPointId: string,
   siteTime: SiteTime,
-): AccessDecision<Grant> {
+): AccessDecision {
   const cardDenialReason = getCardDenialReason(card, siteTime.date);
   if (cardDenialReason) {
     return {isGranted: false, denialReason: cardDenialReason};
@@ -52,11 +51,10 @@ export function decideAccess<Grant extends AccessGrant>(
   if (accessPointGrants.length === 0) {
     return {isGranted: false, denialReason: 'noAccessLevel'};
   }
-  const grant = accessPointGrants.find(({schedule}) =>
+  return accessPointGrants.some(({schedule}) =>
     isScheduleActive(schedule, siteTime),
-  );
-  return grant
-    ? {isGranted: true, grant}
+  )
+    ? {isGranted: true}
     : {isGranted: false, denialReason: 'outsideSchedule'};
 }
 

@@ -45,7 +45,7 @@ export function AuditFilterBar({filter, onChange}: Props) {
 
   return (
     <FixedContent>
-      <ChipRow>
+      <ChipRow isLastChipSelected={filter.range !== undefined}>
         <Chip
           label={t('common.all')}
           isSelected={!Object.values(filter).some(Boolean)}

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, type ReactElement} from 'react';
+import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Card} from '../../api/cards';
@@ -14,6 +14,8 @@ type Props = {
   selectedCardId?: string;
   /** Makes the rows checkboxes. */
   isChecked?: (card: Card) => boolean;
+  /** Beside the number of cards. */
+  action?: ReactNode;
   noResults: ReactElement;
   onPress: (card: Card) => void;
   /** Gives each row a camera button. */
@@ -25,6 +27,7 @@ export function CardList({
   filterKey,
   selectedCardId,
   isChecked,
+  action,
   noResults,
   onPress,
   onTakePhoto,
@@ -40,8 +43,8 @@ export function CardList({
   // The rows of the previous filter stay until the new ones arrive.
   const title = isOutdated ? t('common.loading') : countText;
   const sections = useMemo(
-    () => [{key: 'cards', title, items: cards ?? []}],
-    [title, cards],
+    () => [{key: 'cards', title, action, items: cards ?? []}],
+    [title, action, cards],
   );
   const renderRow = useCallback(
     (card: Card) => (

@@ -12,17 +12,24 @@ import {
   useMemo,
   useRef,
   type ReactElement,
+  type ReactNode,
   type Ref,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import {RowFrame} from './RowGroup';
 import {SectionLabel} from './Section';
 import {Spinner} from './Spinner';
 
-export type ListSection<Item> = {key: string; title?: string; items: Item[]};
+export type ListSection<Item> = {
+  key: string;
+  title?: string;
+  /** A TextButton beside `title`. It is recycled like a row. */
+  action?: ReactNode;
+  items: Item[];
+};
 
 export type GroupedListHandle = {
   scrollToTop(): void;
@@ -30,8 +37,10 @@ export type GroupedListHandle = {
   scrollToItem(id: string): void;
 };
 
+type LabelProps = {title: string; action: ReactNode; isFirst: boolean};
+
 type ListCell<Item> =
-  | {type: 'label'; key: string; title: string; isFirst: boolean}
+  | ({type: 'label'; key: string} & LabelProps)
   | {type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean};
 
 export type GroupedListProps<Item> = Pick<
@@ -91,7 +100,11 @@ export function GroupedList<Item extends {id: string}>({
   const renderCell: ListRenderItem<ListCell<Item>> = useCallback(
     ({item: cell}) =>
       cell.type === 'label' ? (
-        <LabelCell title={cell.title} isFirst={cell.isFirst} />
+        <LabelCell
+          title={cell.title}
+          action={cell.action}
+          isFirst={cell.isFirst}
+        />
       ) : (
         <RowFrame isFirst={cell.isFirst} isLast={cell.isLast}>
           {renderRow(cell.item)}
@@ -122,13 +135,13 @@ export function GroupedList<Item extends {id: string}>({
   );
 }
 
-const LabelCell = memo(
-  ({title, isFirst}: {title: string; isFirst: boolean}) => (
-    <View style={!isFirst && styles.laterLabel}>
-      <SectionLabel title={title} />
-    </View>
-  ),
-);
+const LabelCell = memo(({title, action, isFirst}: LabelProps) => (
+  <View
+    style={[!isFirst && styles.laterLabel, action ? styles.actionLabel : null]}
+  >
+    <SectionLabel title={title} action={action} />
+  </View>
+));
 
 function getCellKey(cell: ListCell<unknown>): string {
   return cell.key;
@@ -142,12 +155,13 @@ function flattenSections<Item extends {id: string}>(
   sections: ListSection<Item>[],
 ): ListCell<Item>[] {
   const cells: ListCell<Item>[] = [];
-  for (const {key, title, items} of sections) {
+  for (const {key, title, action, items} of sections) {
     if (title !== undefined && items.length > 0) {
       cells.push({
         type: 'label',
         key: `label ${key}`,
         title,
+        action,
         isFirst: cells.length === 0,
       });
     }
@@ -171,6 +185,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   empty: {flexGrow: 1},
+  // The neighboring cells would cover an action's hitSlop.
+  actionLabel: {minHeight: sizes.touchTarget, justifyContent: 'center'},
   laterLabel: {paddingTop: spacing.md},
   footer: {paddingTop: spacing.lg},
 });

@@ -8,6 +8,7 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAccessLevel} from '../../queries/accessLevels';
 import {useCardSearch} from '../../queries/cards';
+import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {CardList, CardRow} from '../cards';
 import {
@@ -18,12 +19,13 @@ import {
   GroupedList,
   NoResultsState,
   SearchField,
+  TextButton,
 } from '../common';
 import {EditorNotices} from '../editor';
 import {DetailScreen, FixedContent} from '../layout';
 import {AssignmentFooter} from './AssignmentFooter';
-import {SelectAllButton} from './SelectAllButton';
 import {usePendingAssignments} from './usePendingAssignments';
+import {useSetAllCards} from './useSetAllCards';
 
 const VIEWS = ['all', 'assigned', 'changed'] as const;
 
@@ -35,9 +37,11 @@ export function AssignmentEditor({levelId, initialView}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const siteDate = useFormatter().getSiteDate();
+  const isOnline = useIsOnline();
   const canAssign = useIsPermitted('levels.assign');
   const level = useAccessLevel(levelId).data;
   const selection = usePendingAssignments(levelId);
+  const {setAllCards, isLoadingAllCards} = useSetAllCards(selection.setCards);
   const {isClosing, closeEditor} = useEditorExit();
   const [view, setView] = useState(initialView);
   const [searchText, setSearchText] = useState('');
@@ -53,7 +57,8 @@ export function AssignmentEditor({levelId, initialView}: Props) {
     view === 'changed'
       ? changedCards.filter(card => matchesCardFilter(card, {search}, siteDate))
       : (cardSearch.cards ?? []);
-  const areAllChecked = listedCards.length > 0 && listedCards.every(isChecked);
+  const areAllChecked = listedCards.every(isChecked);
+  const isListCurrent = !cardSearch.isOutdated && search === searchText;
   const countByView = {
     all: undefined,
     assigned: level?.cardCount ?? 0,
@@ -85,21 +90,6 @@ export function AssignmentEditor({levelId, initialView}: Props) {
           : t('cards.title')
       }
       isEditor
-      actions={
-        canAssign &&
-        view !== 'changed' && (
-          <SelectAllButton
-            filter={filter}
-            areAllChecked={areAllChecked}
-            isDisabled={
-              listedCards.length === 0 ||
-              cardSearch.isOutdated ||
-              search !== searchText
-            }
-            onChange={selection.setCards}
-          />
-        )
-      }
       footer={
         canAssign &&
         level && (
@@ -161,6 +151,19 @@ export function AssignmentEditor({levelId, initialView}: Props) {
           cardSearch={cardSearch}
           filterKey={`${view} ${search}`}
           isChecked={canAssign ? isChecked : undefined}
+          action={
+            canAssign && (
+              <TextButton
+                label={t(
+                  areAllChecked
+                    ? 'levels.assignment.clearAll'
+                    : 'levels.assignment.selectAll',
+                )}
+                isDisabled={!isOnline || !isListCurrent || isLoadingAllCards}
+                onPress={() => setAllCards(filter, !areAllChecked)}
+              />
+            )
+          }
           noResults={emptyState}
           onPress={canAssign ? selection.toggleCard : openCard}
         />

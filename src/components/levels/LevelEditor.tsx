@@ -74,7 +74,7 @@ export function LevelEditor({
           <LevelEditorFooter
             form={form}
             submission={submission}
-            isNewLevel={!level}
+            level={level}
             onReviewConflict={
               hasConflict ? () => setIsConflictOpen(true) : undefined
             }

@@ -1,7 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import type {AccessLevel} from '../../api/accessLevels';
 import {hasErrorCode} from '../../api/apiError';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useIsOnline} from '../../realtime/hooks';
+import {useIsPermitted} from '../../session/sessionScope';
 import {Banner, Button, ErrorBanner} from '../common';
 import {ConflictFooter} from '../editor';
 import type {LevelForm} from './useLevelForm';
@@ -10,7 +13,8 @@ import type {LevelSubmission} from './useLevelSubmission';
 type Props = {
   form: LevelForm;
   submission: LevelSubmission;
-  isNewLevel: boolean;
+  /** Undefined for a new level. */
+  level: AccessLevel | undefined;
   /** Set while someone else's change blocks the save. */
   onReviewConflict: (() => void) | undefined;
 };
@@ -18,10 +22,13 @@ type Props = {
 export function LevelEditorFooter({
   form,
   submission,
-  isNewLevel,
+  level,
   onReviewConflict,
 }: Props) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const canViewCards = useIsPermitted('cards.view');
+  const canAssign = useIsPermitted('levels.assign') && canViewCards;
   const isOnline = useIsOnline();
   const entriesError = getFieldErrorText(t, form.entriesError);
 
@@ -33,6 +40,21 @@ export function LevelEditorFooter({
       />
     );
   }
+  // The cards section is below the entries, often out of view when a level has just been created.
+  if (level?.cardCount === 0 && canAssign && !form.hasUnsavedChanges) {
+    return (
+      <Button
+        label={t('levels.assignment.start')}
+        isDisabled={!isOnline}
+        onPress={() =>
+          navigation.navigate('LevelCards', {
+            levelId: level.id,
+            initialView: 'all',
+          })
+        }
+      />
+    );
+  }
   return (
     <>
       {entriesError !== undefined && (
@@ -41,7 +63,7 @@ export function LevelEditorFooter({
       {submission.error && <SaveErrorBanner error={submission.error} />}
       <Button
         label={t('levels.save')}
-        isDisabled={!isOnline || !(isNewLevel || form.hasUnsavedChanges)}
+        isDisabled={!isOnline || (level && !form.hasUnsavedChanges)}
         isBusy={submission.isSaving}
         onPress={submission.submitLevel}
       />

@@ -110,10 +110,21 @@ describe('level assignment', () => {
   it('selects all listed cards, without those that have the level', async () => {
     await openAssignment();
 
-    await pressButton('Select the listed cards');
+    await pressButton('Select all');
 
     expect(
       screen.getByRole('button', {name: 'Assign to 2 cards'}),
+    ).toBeEnabled();
+  });
+
+  it('clears all cards that have the level', async () => {
+    await openAssignment();
+    await pressButton(/^Assigned/);
+
+    await pressButton('Clear all');
+
+    expect(
+      screen.getByRole('button', {name: 'Remove from 1 card'}),
     ).toBeEnabled();
   });
 
@@ -151,7 +162,7 @@ describe('level assignment', () => {
 
   it('drops a selected card that another console deletes', async () => {
     const {server} = await openAssignment();
-    await pressButton('Select the listed cards');
+    await pressButton('Select all');
 
     await deliverMessages(server, {kind: 'card', id: 'sam', change: 'deleted'});
 
@@ -163,7 +174,7 @@ describe('level assignment', () => {
   it('selects cards beyond the loaded page, up to 1,000', async () => {
     await openAssignment(MANY_CARDS);
 
-    await pressButton('Select the listed cards');
+    await pressButton('Select all');
 
     expect(
       screen.getByRole('button', {name: 'Assign to 1,000 cards'}),
@@ -175,7 +186,7 @@ describe('level assignment', () => {
 
   it('refuses more than 1,000 additions', async () => {
     await openAssignment(MANY_CARDS);
-    await pressButton('Select the listed cards');
+    await pressButton('Select all');
 
     await searchCards('sam');
     await pressToggle('checkbox', /Sam Marino/);

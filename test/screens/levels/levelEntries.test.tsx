@@ -25,6 +25,16 @@ describe('level entries', () => {
     expect(screen.getByText('On weekdays, 08:00 to 18:00')).toBeOnTheScreen();
   });
 
+  it('are listed by name', async () => {
+    await openLevel({
+      levels: [buildLevel({entries: [buildEntry('d1'), buildEntry('d3')]})],
+    });
+
+    const [firstName] = screen.getAllByText(/^(Front lobby|Cafeteria)$/);
+
+    expect(firstName).toHaveTextContent('Cafeteria');
+  });
+
   it('get the chosen schedule only when newly added', async () => {
     const {server} = await openLevel();
 
@@ -38,8 +48,8 @@ describe('level entries', () => {
       revision: 1,
       entries: [
         buildEntry('d12', 'office-hours'),
-        buildEntry('d1'),
         buildEntry('d3'),
+        buildEntry('d1'),
       ],
     });
   });

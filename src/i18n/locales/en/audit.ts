@@ -11,7 +11,7 @@ export const audit = {
   },
   noSelection: {
     title: 'Select an entry',
-    message: 'See who did it, and the values before and after.',
+    message: 'See who did it and what changed.',
   },
   filters: {
     operator: 'Operator',

@@ -96,6 +96,7 @@ export const levels = {
     showCards_other: 'Show the cards',
   },
   assignment: {
+    start: 'Assign this level',
     open: 'Assign to cards',
     view: 'See who has it',
     title: 'Assign {{name}}',
@@ -122,8 +123,8 @@ export const levels = {
     },
     added: 'Gain the level',
     removed: 'Lose the level',
-    selectListed: 'Select the listed cards',
-    clearListed: 'Clear the listed cards',
+    selectAll: 'Select all',
+    clearAll: 'Clear all',
     firstOnly: 'Applied to the first {{cardCount, number}} cards',
     selectCards: 'Select or clear cards',
     add_one: 'Assign to {{count, number}} card',

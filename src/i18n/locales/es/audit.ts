@@ -12,7 +12,7 @@ export const audit = {
   },
   noSelection: {
     title: 'Seleccione una entrada',
-    message: 'Verá quién lo hizo y los valores de antes y después.',
+    message: 'Verá quién lo hizo y qué cambió.',
   },
   filters: {
     operator: 'Operador',

@@ -97,6 +97,7 @@ export const levels = {
     showCards_other: 'Ver las tarjetas',
   },
   assignment: {
+    start: 'Asignar este nivel',
     open: 'Asignar a tarjetas',
     view: 'Ver quién lo tiene',
     title: 'Asignar {{name}}',
@@ -123,8 +124,8 @@ export const levels = {
     },
     added: 'Reciben el nivel',
     removed: 'Pierden el nivel',
-    selectListed: 'Marcar las tarjetas listadas',
-    clearListed: 'Desmarcar las tarjetas listadas',
+    selectAll: 'Marcar todas',
+    clearAll: 'Desmarcar todas',
     firstOnly: 'Aplicado a las primeras {{cardCount, number}} tarjetas',
     selectCards: 'Marque o desmarque tarjetas',
     add_one: 'Asignar a {{count, number}} tarjeta',

@@ -12,7 +12,7 @@ export const audit = {
   },
   noSelection: {
     title: 'Sélectionnez une entrée',
-    message: 'Voyez son auteur et les valeurs avant et après.',
+    message: 'Voyez son auteur et ce qui a changé.',
   },
   filters: {
     operator: 'Opérateur',

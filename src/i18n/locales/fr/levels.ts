@@ -98,6 +98,7 @@ export const levels = {
     showCards_other: 'Voir les badges',
   },
   assignment: {
+    start: 'Attribuer ce niveau',
     open: 'Attribuer à des badges',
     view: 'Voir qui l’a',
     title: 'Attribuer {{name}}',
@@ -124,8 +125,8 @@ export const levels = {
     },
     added: 'Reçoivent le niveau',
     removed: 'Perdent le niveau',
-    selectListed: 'Cocher les badges listés',
-    clearListed: 'Décocher les badges listés',
+    selectAll: 'Tout cocher',
+    clearAll: 'Tout décocher',
     firstOnly: 'Appliqué aux {{cardCount, number}} premiers badges',
     selectCards: 'Cochez ou décochez des badges',
     add_one: 'Attribuer à {{count, number}} badge',
