@@ -4,6 +4,7 @@ import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
 import {photos} from '../../src/native/photos';
+import {consumeSystemActivityLaunch} from '../../src/native/systemActivity';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -52,6 +53,30 @@ beforeEach(() => {
 });
 
 describe('pickPhoto', () => {
+  it.each([
+    ['camera', launchCamera],
+    ['gallery', launchImageLibrary],
+  ] as const)(
+    'opens the %s as a system activity on Android',
+    async (source, launchPicker) => {
+      const platformReplacement = jest.replaceProperty(
+        Platform,
+        'OS',
+        'android',
+      );
+      let isLaunchReported = false;
+      jest.mocked(launchPicker).mockImplementationOnce(async () => {
+        isLaunchReported = consumeSystemActivityLaunch();
+        return {didCancel: true};
+      });
+
+      await photos.pickPhoto(source);
+      platformReplacement.restore();
+
+      expect(isLaunchReported).toBe(true);
+    },
+  );
+
   it.each([
     ['ios', 'ios.permission.CAMERA'],
     ['android', 'android.permission.CAMERA'],
