@@ -4,6 +4,7 @@ import {sentryDsn} from '../../app.json';
 import type {Services} from '../services/services';
 import {createStreamPushService} from '../services/streamPushService';
 import {biometricStorage} from './biometricStorage';
+import {createChunkedStorage} from './chunkedStorage';
 import {createConnectivity} from './connectivity';
 import {startCrashReporter} from './crashReporter';
 import {AndroidDatePicker, IosDatePicker} from './DatePicker';
@@ -24,7 +25,7 @@ export function createNativeServices(): Services {
   return {
     // AppDelegate.swift and data_extraction_rules.xml exclude both databases from backups.
     settingsStorage,
-    cacheStorage: createAsyncStorage('cache'),
+    cacheStorage: createChunkedStorage(createAsyncStorage('cache')),
     secureStorage,
     biometricStorage,
     localNotifications,
