@@ -135,9 +135,9 @@ describe('the names of the scope', () => {
   it('are in the job', async () => {
     const {id: cardId} = await createCard();
 
-    const {body} = await postReportJob(api, {doorId: 'd12', cardId});
+    const job = await runReport(api, {doorId: 'd12', cardId});
 
-    expect(body.scope).toEqual({
+    expect(job.scope).toEqual({
       door: {id: 'd12', name: 'Server room'},
       cardholder: {cardId, name: 'Zoë Lin'},
     });
@@ -184,7 +184,7 @@ describe('the names of the scope', () => {
     const {id: cardId} = await createCard();
     const operator = await signInOperator(server);
 
-    await postReportJob(operator.api, {doorId: 'd12', cardId});
+    await runReport(operator.api, {doorId: 'd12', cardId});
 
     const {body} = await api
       .get('/audit-entries')
@@ -198,9 +198,9 @@ describe('the names of the scope', () => {
     const card = await createCardWithEvent();
     await api.delete(`/cards/${card.id}`).expect(204);
 
-    const {body} = await postReportJob(api, {cardId: card.id});
+    const job = await runReport(api, {cardId: card.id});
 
-    expect(body.scope.cardholder.name).toBe('Zoë Lin');
+    expect(job.scope?.cardholder?.name).toBe('Zoë Lin');
   });
 });
 
@@ -245,9 +245,9 @@ describe('an operator without cards.view', () => {
       .expect(200);
     const viewer = await signInEventViewer();
 
-    const {body} = await postReportJob(viewer.api, {cardId: card.id});
+    const job = await runReport(viewer.api, {cardId: card.id});
 
-    expect(body.scope.cardholder.name).toBe('Zoë Lin');
+    expect(job.scope?.cardholder?.name).toBe('Zoë Lin');
   });
 
   it('cannot tell a card without events from an unknown one', async () => {
