@@ -1,6 +1,5 @@
 import type {StoredReportJob} from './jobRepository.js';
 import type {ReportFormat} from './schemas.js';
-import {listScopeNames} from './scope.js';
 
 const MAX_SLUG_LENGTH = 40;
 
@@ -18,13 +17,14 @@ export const REPORT_FORMATS = {
 export function getReportFileName(job: StoredReportJob): string {
   const slugs = [
     job.type.replaceAll(/[A-Z]/g, ' $&'),
-    ...listScopeNames(job.scope),
+    job.scope.door?.name,
+    job.scope.cardholder?.name,
   ].map(createSlug);
   return `${[...slugs.filter(Boolean), job.from, job.to].join('_')}.${job.format}`;
 }
 
 /** ASCII only, which every mail client and file system accepts. Empty for a name in another script. */
-function createSlug(name: string): string {
+function createSlug(name = ''): string {
   const unaccentedName = name.normalize('NFKD').replaceAll(/\p{Mark}/gu, '');
   const words = unaccentedName.toLowerCase().match(/[a-z\d]+/g) ?? [];
   return words.join('-').slice(0, MAX_SLUG_LENGTH);

@@ -46,7 +46,3 @@ async function resolveDoor(database: Queryable, id: string) {
   }
   return {id, name};
 }
-
-export function listScopeNames({door, cardholder}: ReportScope): string[] {
-  return [door?.name, cardholder?.name].filter(name => name !== undefined);
-}

@@ -1,16 +1,17 @@
 import {DateTime} from 'luxon';
 import {listAccessPoints, type SiteDefinition} from '../site/definition.js';
 import type {StoredReportJob} from './jobRepository.js';
-import {listScopeNames} from './scope.js';
 import {TEXT_BY_LANGUAGE} from './text/index.js';
+
+export type ReportFact = {label: string; value: string};
 
 /** What a file's first page and the mail say about a report, in the job's language. */
 export type ReportSummary = {
   title: string;
-  /** The names of the door and the cardholder that limit the report. */
-  scopeNames: string[];
+  /** The door and the cardholder that limit the report. */
+  scope: ReportFact[];
   period: string;
-  facts: {label: string; value: string}[];
+  facts: ReportFact[];
 };
 
 export function summarizeReport(
@@ -33,11 +34,12 @@ export function summarizeReport(
 
   return {
     title: text.titles[job.type],
-    scopeNames: listScopeNames(job.scope),
-    period,
-    facts: [
+    scope: [
       door && {label: text.columns.door, value: door.name},
       cardholder && {label: text.columns.cardholder, value: cardholder.name},
+    ].filter(fact => fact !== undefined),
+    period,
+    facts: [
       {label: text.facts.site, value: listSiteNames(site, door?.id).join(', ')},
       {
         label: isCardReport ? text.facts.validityPeriod : text.facts.period,
@@ -49,7 +51,7 @@ export function summarizeReport(
         label: text.facts.requestTime,
         value: requestTime.toFormat('yyyy-MM-dd HH:mm'),
       },
-    ].filter(fact => fact !== undefined),
+    ],
   };
 }
 

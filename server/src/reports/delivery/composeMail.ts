@@ -6,7 +6,8 @@ import {TEXT_BY_LANGUAGE} from '../text/index.js';
 
 export function composeMail(job: StoredReportJob, site: SiteDefinition) {
   const text = TEXT_BY_LANGUAGE[job.language];
-  const {title, scopeNames, period, facts} = summarizeReport(job, site);
+  const {title, scope, period, ...summary} = summarizeReport(job, site);
+  const facts = [...scope, ...summary.facts];
   const introduction = job.rowCount
     ? text.formatAttachmentNote(job.rowCount)
     : text.noRows;
@@ -17,7 +18,7 @@ export function composeMail(job: StoredReportJob, site: SiteDefinition) {
   );
 
   return {
-    subject: [title, ...scopeNames, period].join(', '),
+    subject: [title, ...scope.map(({value}) => value), period].join(', '),
     text: [title, '', introduction, '', ...factLines].join('\n'),
     html: `<div lang="${job.language}" style="font:15px/1.4 system-ui,sans-serif;color:#12151d">
 <p style="margin:0;color:#6d51e6;font-weight:600">Lintel</p>

@@ -2,6 +2,7 @@ import {createRequire} from 'node:module';
 import {pipeline} from 'node:stream/promises';
 import {setImmediate} from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
+import {drawFooter, drawHeading} from './pdfHeading.js';
 import {
   distributeColumnWidths,
   getRowHeight,
@@ -13,14 +14,21 @@ import {
   type WrappedRow,
 } from './pdfLayout.js';
 import {createLineDrawer, type DrawLine} from './pdfLineDrawer.js';
+import {
+  applyTextStyle,
+  createTextMeasurer,
+  MARGIN,
+  PAGE_HEIGHT,
+  PAGE_WIDTH,
+  TABLE_WIDTH,
+  TEXT_STYLES,
+  type Pdf,
+} from './pdfStyle.js';
 import type {
   ReportDocument,
   ReportRow,
   ReportWriter,
 } from './reportDocument.js';
-
-type Pdf = PDFKit.PDFDocument;
-type TextStyle = {font: 'regular' | 'bold'; size: number; color: string};
 
 const {resolve} = createRequire(import.meta.url);
 const REGULAR_FONT_PATH = resolve(
@@ -30,27 +38,10 @@ const BOLD_FONT_PATH = resolve(
   'dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf',
 );
 
-// A4 landscape, in points.
-const PAGE_WIDTH = 842;
-const PAGE_HEIGHT = 595;
-const MARGIN = 36;
-const TABLE_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 const TABLE_BOTTOM = PAGE_HEIGHT - MARGIN - 12;
 const CELL_PADDING = 6;
-const FACT_GAP = 24;
-const LOGO_SIZE = 34;
-const PAGE_NUMBER_WIDTH = 90;
-
-const ACCENT_COLOR = '#6d51e6';
 const HEADER_FILL_COLOR = '#ece8fd';
 const STRIPE_FILL_COLOR = '#f6f7fa';
-const TEXT_STYLES = {
-  title: {font: 'bold', size: 18, color: '#12151d'},
-  fact: {font: 'regular', size: 9, color: '#12151d'},
-  label: {font: 'regular', size: 7.5, color: '#5b6475'},
-  header: {font: 'bold', size: 8, color: '#2f2178'},
-  cell: {font: 'regular', size: 8, color: '#12151d'},
-} satisfies Record<string, TextStyle>;
 
 /** Holds all rows, which the PDF row limit bounds, because "Page 1 of 40" needs the page count first. */
 export const writePdf: ReportWriter = async (document, output) => {
@@ -109,30 +100,6 @@ async function drawPages(
   pdf.end();
 }
 
-function applyTextStyle(pdf: Pdf, {font, size, color}: TextStyle) {
-  pdf.font(font).fontSize(size).fillColor(color);
-}
-
-function drawLine(pdf: Pdf, text: string, left: number, top: number) {
-  pdf.text(text, left, top, {lineBreak: false});
-}
-
-/** Sums cached character widths. Shaping each cell would double the time, for a difference of kerning only. */
-function createTextMeasurer(pdf: Pdf, {font, size}: TextStyle): MeasureText {
-  const widthByCharacter = new Map<string, number>();
-  return text => {
-    let textWidth = 0;
-    for (const character of text) {
-      const width =
-        widthByCharacter.get(character) ??
-        pdf.font(font).fontSize(size).widthOfString(character);
-      widthByCharacter.set(character, width);
-      textWidth += width;
-    }
-    return textWidth;
-  };
-}
-
 function layOutTable(pdf: Pdf, {columns}: ReportDocument, rows: ReportRow[]) {
   const measureHeader = createTextMeasurer(pdf, TEXT_STYLES.header);
   const measureCell = createTextMeasurer(pdf, TEXT_STYLES.cell);
@@ -184,87 +151,4 @@ function drawRow(
     );
     left += width + 2 * CELL_PADDING;
   }
-}
-
-/** Returns the top of the table below the heading. */
-function drawHeading(
-  pdf: Pdf,
-  {summary, text}: ReportDocument,
-  rowCount: number,
-): number {
-  drawLogo(pdf);
-  const titleLeft = MARGIN + LOGO_SIZE + 12;
-  applyTextStyle(pdf, {...TEXT_STYLES.header, color: ACCENT_COLOR});
-  drawLine(pdf, 'Lintel', titleLeft, MARGIN + 1);
-  applyTextStyle(pdf, TEXT_STYLES.title);
-  drawLine(pdf, summary.title, titleLeft, MARGIN + 12);
-
-  const facts = [
-    ...summary.facts,
-    {label: text.facts.rowCount, value: rowCount.toLocaleString(text.locale)},
-  ];
-  const measureFact = createTextMeasurer(pdf, TEXT_STYLES.fact);
-  const factWidths = distributeColumnWidths(
-    facts.map(({label, value}) =>
-      Math.max(measureFact(label), measureFact(value)),
-    ),
-    TABLE_WIDTH - (facts.length - 1) * FACT_GAP,
-  );
-  const factTop = MARGIN + LOGO_SIZE + 16;
-  let left = MARGIN;
-  let bottom = factTop;
-  for (const [index, {label, value}] of facts.entries()) {
-    const width = (factWidths[index] ?? 0) + FACT_GAP;
-    applyTextStyle(pdf, TEXT_STYLES.label);
-    drawLine(pdf, label, left, factTop);
-    applyTextStyle(pdf, TEXT_STYLES.fact);
-    pdf.text(value, left, factTop + 12, {
-      width: width - FACT_GAP / 2,
-      height: 120,
-      ellipsis: true,
-    });
-    bottom = Math.max(bottom, pdf.y);
-    left += width;
-  }
-  return bottom + 16;
-}
-
-/** The shapes of the app's logo.svg, in its 64-unit coordinates. */
-function drawLogo(pdf: Pdf) {
-  pdf
-    .save()
-    .translate(MARGIN, MARGIN)
-    .scale(LOGO_SIZE / 64);
-  pdf.roundedRect(0, 0, 64, 64, 17).fill(ACCENT_COLOR);
-  pdf.roundedRect(13, 15, 38, 8, 2.5).fill('#ffffff');
-  pdf
-    .roundedRect(18, 26, 7, 24, 2)
-    .roundedRect(39, 26, 7, 24, 2)
-    .fill('#cbbfff');
-  pdf.restore();
-}
-
-function drawFooter(
-  pdf: Pdf,
-  {summary, text, timeZone}: ReportDocument,
-  pageNumber: number,
-  pageCount: number,
-) {
-  const top = PAGE_HEIGHT - MARGIN;
-  applyTextStyle(pdf, TEXT_STYLES.label);
-  const details = [
-    summary.title,
-    summary.period,
-    timeZone,
-    ...summary.scopeNames,
-  ];
-  pdf.text(details.join(' · '), MARGIN, top, {
-    width: TABLE_WIDTH - PAGE_NUMBER_WIDTH,
-    height: LINE_HEIGHT,
-    ellipsis: true,
-  });
-  pdf.text(text.formatPageNumber(pageNumber, pageCount), MARGIN, top, {
-    width: TABLE_WIDTH,
-    align: 'right',
-  });
 }

@@ -44,6 +44,9 @@ async function renderReport<Type extends ReportType>(
     }
   }
 
+  const output = new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false});
+  // A broken pipe means that the server has died or is ending this process, and exceljs does not listen for it.
+  output.on('error', () => {});
   await writeReport(
     {
       summary: task.summary,
@@ -55,23 +58,16 @@ async function renderReport<Type extends ReportType>(
       })),
       rowBatches: formatRowBatches(),
     },
-    new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false}).on(
-      'error',
-      exitAsOrphan,
-    ),
+    output,
   );
   return {rowCount};
 }
 
-/** The channel and the pipe close when the server dies, and nobody would read the file. */
-function exitAsOrphan(): never {
-  process.exit(1);
-}
-
-// The channel may have closed while the modules were loading, before this listener existed.
-process.on('disconnect', exitAsOrphan);
+// The channel closes when the server dies, and nobody would read the file.
+// It may have closed already, while the modules were loading.
+process.on('disconnect', () => process.exit(1));
 if (!process.connected) {
-  exitAsOrphan();
+  process.exit(1);
 }
 
 const [task] = (await once(process, 'message')) as [RenderTask];

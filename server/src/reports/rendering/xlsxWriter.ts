@@ -120,13 +120,14 @@ function writeSummarySheet(
   workbook: ExcelJS.Workbook,
   {summary, text}: ReportDocument,
 ) {
+  const facts = [...summary.scope, ...summary.facts];
   const sheet = workbook.addWorksheet(text.summarySheetName);
   sheet.columns = [
-    {width: calculateColumnWidth(summary.facts.map(fact => fact.label))},
-    {width: calculateColumnWidth(summary.facts.map(fact => fact.value))},
+    {width: calculateColumnWidth(facts.map(fact => fact.label))},
+    {width: calculateColumnWidth(facts.map(fact => fact.value))},
   ];
   sheet.addRow([summary.title]).font = {name: 'Calibri', size: 14, bold: true};
-  for (const {label, value} of summary.facts) {
+  for (const {label, value} of facts) {
     sheet.addRow([label, value]);
   }
   sheet.commit();

@@ -1,0 +1,115 @@
+import type {ReportFact} from '../summary.js';
+import {distributeColumnWidths, LINE_HEIGHT} from './pdfLayout.js';
+import {
+  applyTextStyle,
+  createTextMeasurer,
+  drawLine,
+  MARGIN,
+  PAGE_HEIGHT,
+  TABLE_WIDTH,
+  TEXT_STYLES,
+  type Pdf,
+  type TextStyle,
+} from './pdfStyle.js';
+import type {ReportDocument} from './reportDocument.js';
+
+const FACT_GAP = 24;
+const LOGO_SIZE = 34;
+const PAGE_NUMBER_WIDTH = 90;
+const ACCENT_COLOR = '#6d51e6';
+
+/** Returns the top of the table below the heading. */
+export function drawHeading(
+  pdf: Pdf,
+  {summary, text}: ReportDocument,
+  rowCount: number,
+): number {
+  drawLogo(pdf);
+  const titleLeft = MARGIN + LOGO_SIZE + 12;
+  applyTextStyle(pdf, {...TEXT_STYLES.header, color: ACCENT_COLOR});
+  drawLine(pdf, 'Lintel', titleLeft, MARGIN + 1);
+  applyTextStyle(pdf, TEXT_STYLES.title);
+  drawLine(pdf, summary.title, titleLeft, MARGIN + 12);
+
+  const facts = [
+    ...summary.facts,
+    {label: text.facts.rowCount, value: rowCount.toLocaleString(text.locale)},
+  ];
+  let top = MARGIN + LOGO_SIZE + 16;
+  if (summary.scope.length > 0) {
+    top = drawFacts(pdf, summary.scope, TEXT_STYLES.scope, top) + 10;
+  }
+  return drawFacts(pdf, facts, TEXT_STYLES.fact, top) + 16;
+}
+
+/** Draws labels over their values in one row, and returns its bottom. */
+function drawFacts(
+  pdf: Pdf,
+  facts: ReportFact[],
+  valueStyle: TextStyle,
+  top: number,
+): number {
+  const measureFact = createTextMeasurer(pdf, valueStyle);
+  const factWidths = distributeColumnWidths(
+    facts.map(({label, value}) =>
+      Math.max(measureFact(label), measureFact(value)),
+    ),
+    TABLE_WIDTH - (facts.length - 1) * FACT_GAP,
+  );
+  let left = MARGIN;
+  let bottom = top;
+  for (const [index, {label, value}] of facts.entries()) {
+    const width = (factWidths[index] ?? 0) + FACT_GAP;
+    applyTextStyle(pdf, TEXT_STYLES.label);
+    drawLine(pdf, label, left, top);
+    applyTextStyle(pdf, valueStyle);
+    pdf.text(value, left, top + 12, {
+      width: width - FACT_GAP / 2,
+      height: 120,
+      ellipsis: true,
+    });
+    bottom = Math.max(bottom, pdf.y);
+    left += width;
+  }
+  return bottom;
+}
+
+/** The shapes of the app's logo.svg, in its 64-unit coordinates. */
+function drawLogo(pdf: Pdf) {
+  pdf
+    .save()
+    .translate(MARGIN, MARGIN)
+    .scale(LOGO_SIZE / 64);
+  pdf.roundedRect(0, 0, 64, 64, 17).fill(ACCENT_COLOR);
+  pdf.roundedRect(13, 15, 38, 8, 2.5).fill('#ffffff');
+  pdf
+    .roundedRect(18, 26, 7, 24, 2)
+    .roundedRect(39, 26, 7, 24, 2)
+    .fill('#cbbfff');
+  pdf.restore();
+}
+
+export function drawFooter(
+  pdf: Pdf,
+  {summary, text, timeZone}: ReportDocument,
+  pageNumber: number,
+  pageCount: number,
+) {
+  const top = PAGE_HEIGHT - MARGIN;
+  applyTextStyle(pdf, TEXT_STYLES.label);
+  const details = [
+    summary.title,
+    summary.period,
+    timeZone,
+    ...summary.scope.map(({value}) => value),
+  ];
+  pdf.text(details.join(' · '), MARGIN, top, {
+    width: TABLE_WIDTH - PAGE_NUMBER_WIDTH,
+    height: LINE_HEIGHT,
+    ellipsis: true,
+  });
+  pdf.text(text.formatPageNumber(pageNumber, pageCount), MARGIN, top, {
+    width: TABLE_WIDTH,
+    align: 'right',
+  });
+}
