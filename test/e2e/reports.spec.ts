@@ -54,7 +54,7 @@ test('mails the events of one door', async ({app, page, simulator}) => {
   await page.getByRole('radio', {name: 'CSV'}).click();
   await app.getField('Recipients').fill('ops@example.com');
   await app.getButton('Send report').click();
-  await app.getButton(/^Door events · Server room/).click();
+  await app.getButton(/^Door events.+Server room/).click();
 
   await expect(app.getText('E-mailed to 1 recipient')).toBeVisible({
     timeout: STATUS_TIMEOUT_MS,

@@ -78,18 +78,18 @@ type RowProps = {job: ReportJob; isHighlighted: boolean; onPress: () => void};
 function ReportJobRow({job, ...rowProps}: RowProps) {
   const {t} = useTranslation();
   const {formatDateRange} = useFormatter();
+  const summary =
+    getFailureText(t, job)?.title ??
+    joinDetails(job.format.toUpperCase(), formatDateRange(job));
+  const scopeText = joinDetails(
+    job.scope?.door?.name,
+    job.scope?.cardholder?.name,
+  );
   return (
     <ListRow
       {...rowProps}
-      title={joinDetails(
-        t(`reports.types.${job.type}`),
-        job.scope?.door?.name,
-        job.scope?.cardholder?.name,
-      )}
-      subtitle={
-        getFailureText(t, job)?.title ??
-        joinDetails(job.format.toUpperCase(), formatDateRange(job))
-      }
+      title={t(`reports.types.${job.type}`)}
+      subtitle={scopeText ? `${summary}\n${scopeText}` : summary}
       leading={<IconBadge icon={getFormatIcon(job.format)} />}
       trailing={
         <StatusPill

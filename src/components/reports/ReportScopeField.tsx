@@ -110,12 +110,7 @@ function ScopeChip({
 }: ScopeChipProps) {
   const {t} = useTranslation();
   return name === undefined ? (
-    <Chip
-      label={placeholder}
-      leadingIcon={icon}
-      trailingIcon="chevronDown"
-      onPress={onChoose}
-    />
+    <Chip label={placeholder} trailingIcon="chevronDown" onPress={onChoose} />
   ) : (
     <Chip
       label={name}

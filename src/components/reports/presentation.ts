@@ -37,7 +37,7 @@ export function getFailureText(
 export function describeStatus(t: TFunction, job: ReportJob): string {
   const failure = getFailureText(t, job);
   if (failure) {
-    return `${failure.title}. ${failure.message}`;
+    return `${failure.title}.\n${failure.message}`;
   }
   return job.status === 'sent'
     ? t('reports.job.sentTo', {count: job.recipients.length})

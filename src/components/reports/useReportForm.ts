@@ -1,4 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useEffect} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {getPresetRange} from '../../domain/dateRange';
 import {
@@ -24,7 +25,7 @@ export function useReportForm(
   const keptValues = useKeptDraft(`report:${routeKey}`);
   const form = useForm<ReportFormValues>({
     resolver: yupResolver(reportFormSchema),
-    defaultValues: keptValues ?? {
+    defaultValues: {
       type: type ?? getDefaultReportType(permittedTypes),
       scope: {doorId, cardholder},
       format: format ?? 'pdf',
@@ -32,6 +33,12 @@ export function useReportForm(
       recipients: {addresses: recipients ?? [], text: ''},
     },
   });
+  // Not as default values, so that the restored input still counts as unsaved.
+  useEffect(() => {
+    if (keptValues) {
+      form.reset(keptValues, {keepDefaultValues: true});
+    }
+  }, [form, keptValues]);
   const values = form.watch();
   useOpenDraft(
     `report:${routeKey}`,

@@ -5,7 +5,7 @@ import {DetailScreen, ScrollContent} from '../../components/layout';
 import {ReportForm, useReportForm} from '../../components/reports';
 import type {DetailScreenProps} from '../../navigation/routes';
 
-/** The form, prefilled from an event history or an earlier job. The queued job takes its place. */
+/** The form, prefilled from an event history or an earlier job. The queued job's screen replaces it. */
 export function ReportRequestScreen({
   route,
   navigation,

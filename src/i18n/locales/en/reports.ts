@@ -48,7 +48,7 @@ export const reports = {
   showOlder: 'Show older reports',
   empty: {
     title: 'No reports yet',
-    message: 'Each report that you send stays here, with its file for 7 days.',
+    message: 'Sent reports appear here. Their files are kept for 7 days.',
   },
   statuses: {
     queued: 'Queued',
@@ -83,7 +83,7 @@ export const reports = {
     partlyDelivered: {
       title: 'Some recipients refused',
       message:
-        'It went to the others. Sending again goes only to the refused addresses.',
+        'The others received it. Sending again goes only to the refused addresses.',
     },
     fileTooLarge: {
       title: 'Too large to e-mail',

@@ -50,7 +50,7 @@ export const reports = {
   showOlder: 'Afficher les plus anciens',
   empty: {
     title: 'Aucun rapport',
-    message: 'Chaque fichier envoyé reste disponible ici 7 jours.',
+    message: 'Chaque fichier envoyé reste disponible ici 7 jours.',
   },
   statuses: {
     queued: 'En attente',
@@ -85,7 +85,7 @@ export const reports = {
     partlyDelivered: {
       title: 'Certains destinataires refusés',
       message:
-        'Il est parti vers les autres. Un renvoi ne concerne que les adresses refusées.',
+        'Les autres l’ont reçu. Un renvoi ne concerne que les adresses refusées.',
     },
     fileTooLarge: {
       title: 'Trop volumineux pour un e-mail',
