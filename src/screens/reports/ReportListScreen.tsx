@@ -1,16 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/common';
 import {AreaScreen, ScrollContent} from '../../components/layout';
 import {ReportJobList} from '../../components/reports';
 import {useArea} from '../../navigation/areaContext';
+import {useOpenArea} from '../../navigation/useOpenArea';
 import {useReportJobs} from '../../queries/reports';
 
 /** The recent jobs, below `children`. */
 export function ReportListScreen({children}: PropsWithChildren) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openArea = useOpenArea();
   const {openDetail, selectedRoute} = useArea();
   const jobs = useReportJobs();
 
@@ -23,9 +23,7 @@ export function ReportListScreen({children}: PropsWithChildren) {
             icon="add"
             variant="primary"
             label={t('reports.newReport')}
-            onPress={() =>
-              navigation.navigate('Reports', {screen: 'AreaRoot', pop: true})
-            }
+            onPress={() => openArea('Reports')}
           />
         )
       }
