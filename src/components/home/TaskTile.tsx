@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {colors, getToneTint, radii, spacing, toneColors} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, IconBadge, SkeletonBlock, Touchable} from '../common';
@@ -23,6 +24,7 @@ export function TaskTile({
   isHorizontal,
   onPress,
 }: Props) {
+  const isLargeText = useIsLargeText();
   const flags = figure?.flags ?? [];
   const [mostUrgentFlag] = flags;
   return (
@@ -52,7 +54,7 @@ export function TaskTile({
             isLoading && <SkeletonBlock width="60%" height={10} />
           )}
         </View>
-        <View style={styles.flags}>
+        <View style={!isLargeText && styles.flags}>
           {flags.map(({text, tone}) => (
             <AppText
               key={text}

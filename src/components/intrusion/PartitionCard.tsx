@@ -104,7 +104,8 @@ export function PartitionCard({partition, onChoose}: Props) {
               onPress={() => navigation.navigate('VideoPlayer', {cameraId})}
             />
           )}
-          {canViewEvents && (
+          {/* Arm and Disarm together fill the row of a small phone. */}
+          {canViewEvents && actions.length < 2 && (
             <IconButton
               icon="history"
               label={t('intrusion.history', {name})}
