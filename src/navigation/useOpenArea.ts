@@ -13,13 +13,13 @@ export function useOpenArea() {
     params?: AreaParamList[Name],
   ) => {
     const tabNavigation = navigation.getParent() ?? navigation;
-    const stackKey = tabNavigation
+    const stack = tabNavigation
       .getState()
-      ?.routes.find(route => route.name === areaName)?.state?.key;
+      ?.routes.find(route => route.name === areaName)?.state;
     navigation.dispatch(CommonActions.navigate(areaName, params));
     // The nested params `screen` and `pop` would close an editor without its discard prompt.
-    if (stackKey !== undefined) {
-      navigation.dispatch({...StackActions.popToTop(), target: stackKey});
+    if (stack && stack.routes.length > 1) {
+      navigation.dispatch({...StackActions.popToTop(), target: stack.key});
     }
   };
 }

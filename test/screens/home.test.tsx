@@ -34,6 +34,8 @@ function queryTile(title: string) {
   return screen.queryByRole('button', {name: new RegExp(`^${title}`)});
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('Home tiles', () => {
   it('shows a live figure', async () => {
     const {server} = await renderCachedHome();
@@ -114,6 +116,19 @@ describe('Home tiles', () => {
     await pressButton(/^Doors/);
 
     expect(screen.getByLabelText('Search doors')).toBeOnTheScreen();
+  });
+
+  it('dispatches no unhandled action for an area that is back at its list', async () => {
+    await renderSignedInApp({server: createEquipmentServer()});
+    await openArea('Doors');
+    await pressButton(/^Server room/);
+    await pressButton('Back');
+    await openArea('Home');
+    const logError = jest.spyOn(console, 'error');
+
+    await pressButton(/^Doors/);
+
+    expect(logError).not.toHaveBeenCalled();
   });
 
   it('opens Doors without an earlier search', async () => {
