@@ -9,8 +9,8 @@ import {PlayerOverlay} from './PlayerOverlay';
 import type {Player} from './usePlayer';
 
 const ASPECT_RATIO = 16 / 9;
-/** The screen's header and the system bars, which a rotated phone shows along with the whole picture. */
-const RESERVED_HEIGHT = 110;
+/** The screen's header, the system bars and a clip's slider, which a rotated phone shows along with the whole picture. */
+const RESERVED_HEIGHT = 135;
 
 type Props = {
   player: Player;

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PlaybackSource} from '../../api/video';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {SegmentedControl} from '../common';
 import {ClipTimeline} from './ClipTimeline';
 import {PlayerFrame} from './PlayerFrame';
@@ -17,6 +18,15 @@ export function VideoPlayer({cameraId, eventId, cameraName, eventTime}: Props) {
   const [selectedView, setSelectedView] = useState<'clip' | 'live'>('clip');
   const isLive = eventId === undefined || selectedView === 'live';
   const player = usePlayer({cameraId, eventId: isLive ? undefined : eventId});
+  const isShortWindow = useIsShortWindow();
+  const timeline = !isLive && eventTime !== undefined && (
+    <ClipTimeline
+      eventTime={eventTime}
+      positionSeconds={player.positionSeconds}
+      isDisabled={!player.webViewProps}
+      onSeek={player.seekTo}
+    />
+  );
 
   return (
     <>
@@ -27,6 +37,8 @@ export function VideoPlayer({cameraId, eventId, cameraName, eventTime}: Props) {
         eventTime={eventTime}
         onWatchLive={() => setSelectedView('live')}
       />
+      {/* A rotated phone has room for one control in view with the picture. */}
+      {isShortWindow && timeline}
       {eventId !== undefined && (
         <SegmentedControl
           label={t('video.view')}
@@ -38,14 +50,7 @@ export function VideoPlayer({cameraId, eventId, cameraName, eventTime}: Props) {
           onChange={setSelectedView}
         />
       )}
-      {!isLive && eventTime !== undefined && (
-        <ClipTimeline
-          eventTime={eventTime}
-          positionSeconds={player.positionSeconds}
-          isDisabled={!player.webViewProps}
-          onSeek={player.seekTo}
-        />
-      )}
+      {!isShortWindow && timeline}
     </>
   );
 }
