@@ -39,18 +39,21 @@ export function EventListPlaceholder({
       <QueryPlaceholder query={{error: olderPageError, refetch: loadOlder}} />
     );
   }
-  if (onIncludeAcknowledged && !isOffline) {
+  const includeAction = onIncludeAcknowledged && {
+    label: t('events.includeAcknowledged'),
+    variant: 'secondary' as const,
+    onPress: onIncludeAcknowledged,
+  };
+  // Offline or with a second filter, an empty list does not show that every alarm is acknowledged.
+  const filterCount = Object.values(list.filter).filter(Boolean).length;
+  if (includeAction && filterCount === 1 && !isOffline) {
     return (
       <EmptyState
         icon="shieldCheck"
         tone="secure"
         title={t('events.noAlarms.title')}
         message={t('events.noAlarms.online')}
-        action={{
-          label: t('events.includeAcknowledged'),
-          variant: 'secondary',
-          onPress: onIncludeAcknowledged,
-        }}
+        action={includeAction}
       />
     );
   }
@@ -68,11 +71,12 @@ export function EventListPlaceholder({
           : onlineMessage
       }
       action={
-        onClearFilters && {
+        includeAction ??
+        (onClearFilters && {
           label: t('events.empty.clearFilters'),
           variant: 'secondary',
           onPress: onClearFilters,
-        }
+        })
       }
     />
   );

@@ -219,6 +219,16 @@ describe('Event filters', () => {
     });
   });
 
+  it('does not call all alarms acknowledged when a second filter hides one', async () => {
+    await openEvents({seedEvents: eventLog => eventLog.addAlarm()});
+    await pressButton('Alarms 1');
+    await pressButton('Time');
+
+    await pressButton('Yesterday');
+
+    expect(screen.getByText('No events match.')).toBeOnTheScreen();
+  });
+
   it('clears the filters from the empty state', async () => {
     await openEvents({seedEvents: eventLog => eventLog.addEvents(1)});
     await pressButton('Time');
