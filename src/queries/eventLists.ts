@@ -40,6 +40,8 @@ type LiveListOptions = {
   minEventCount?: number;
   /** Makes `minEventCount` count only the events that are older than this one. */
   anchor?: EventSortKey;
+  /** Changes still reach the cache, but cause no render and so no photo request. */
+  isOffScreen?: boolean;
 };
 
 /** The newest events that match `filter`. */
@@ -49,6 +51,7 @@ export function useLiveEventList(
     capacity = MAX_LIVE_EVENT_COUNT,
     minEventCount = DEFAULT_MIN_EVENT_COUNT,
     anchor,
+    isOffScreen = false,
   }: LiveListOptions = {},
 ) {
   const queryClient = useQueryClient();
@@ -57,6 +60,7 @@ export function useLiveEventList(
     queryKey: createLiveListKey(filter, capacity),
     definition,
     isEnabled: true,
+    isOffScreen,
     getInitialList() {
       const unfilteredList = queryClient.getQueryData<EventList>(
         UNFILTERED_LIST_QUERY_KEY,
@@ -85,7 +89,10 @@ export function useLiveEventList(
 }
 
 /** The events of `snapshot` in their fixed order. They still receive acknowledgements, and older pages have no limit. */
-export function useFrozenEventList(snapshot: EventListSnapshot | undefined) {
+export function useFrozenEventList(
+  snapshot: EventListSnapshot | undefined,
+  isOffScreen: boolean,
+) {
   const definition = {
     filter: snapshot?.list.filter ?? {},
     capacity: MAX_LIVE_EVENT_COUNT,
@@ -95,6 +102,7 @@ export function useFrozenEventList(snapshot: EventListSnapshot | undefined) {
     queryKey: [...EVENT_LISTS_QUERY_KEY, 'frozen', snapshot?.id],
     definition,
     isEnabled: snapshot !== undefined,
+    isOffScreen,
     getInitialList: () => snapshot && {...snapshot.list, ...definition},
   });
 }
@@ -107,11 +115,13 @@ function useEventListQuery({
   queryKey,
   definition,
   isEnabled,
+  isOffScreen,
   getInitialList,
 }: {
   queryKey: QueryKey;
   definition: EventListDefinition;
   isEnabled: boolean;
+  isOffScreen: boolean;
   getInitialList: () => EventList | undefined;
 }) {
   const queryClient = useQueryClient();
@@ -137,6 +147,8 @@ function useEventListQuery({
       getCachedList()?.isCaughtUp === false,
     // Structural sharing matches by index, so each arrival would copy every event and render every row.
     structuralSharing: false,
+    // Unsubscribing instead would drop a list with gcTime 0, and its older pages with it.
+    notifyOnChangeProps: isOffScreen ? [] : undefined,
   });
 
   const olderPage = useMutation({

@@ -6,6 +6,7 @@ import {
   getFollowUpEnd,
   selectSurroundingEvents,
 } from '../../domain/investigation';
+import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLiveEventList} from '../../queries/eventLists';
 import {useIsOnline} from '../../realtime/hooks';
@@ -27,7 +28,7 @@ export function EventTimeline({anchor}: {anchor: SiteEvent}) {
   const {sourceId} = anchor;
   const {list, error, olderPageError, refetch, loadOlder} = useLiveEventList(
     {sourceId, to: new Date(getFollowUpEnd(anchor, {sourceId})).toISOString()},
-    {anchor, minEventCount: NEIGHBOR_COUNT},
+    {anchor, minEventCount: NEIGHBOR_COUNT, isOffScreen: !useIsOnScreen()},
   );
   const events = selectSurroundingEvents(
     list?.events ?? [],

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {EventFilter} from '../../domain/event';
+import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLiveEventList} from '../../queries/eventLists';
@@ -19,7 +20,7 @@ export function ShortEventList({filter, eventCount}: Props) {
   const isOffline = useConnectionStatus() === 'offline';
   const {list, error, olderPageError, refetch, loadOlder} = useLiveEventList(
     filter,
-    {capacity: eventCount},
+    {capacity: eventCount, isOffScreen: !useIsOnScreen()},
   );
   useServerTime();
 

@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import type {EventFilter, EventSortKey} from '../../domain/event';
 import {countArrivals} from '../../domain/eventList';
+import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {
   useFrozenEventList,
   useLiveEventList,
@@ -19,8 +20,9 @@ export function useEventListView(filter: EventFilter, anchor?: EventSortKey) {
   const [isScrolled, setIsScrolled] = useState(false);
   const [isTouched, setIsTouched] = useState(false);
   const [snapshot, setSnapshot] = useState<EventListSnapshot>();
-  const liveQuery = useLiveEventList(filter, {anchor});
-  const frozenQuery = useFrozenEventList(snapshot);
+  const isOffScreen = !useIsOnScreen();
+  const liveQuery = useLiveEventList(filter, {anchor, isOffScreen});
+  const frozenQuery = useFrozenEventList(snapshot, isOffScreen);
   const liveList = liveQuery.list;
   const frozenList = frozenQuery.list;
 

@@ -2,16 +2,24 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import * as groupedListModule from '../../../src/components/common/GroupedList';
 import * as eventPresentation from '../../../src/components/events/eventPresentation';
+import {setAppState} from '../../support/appState';
 import {
   changeServer,
   listRowTexts,
   openEvents,
+  renderAppWithEvents,
   ROW_HEIGHT,
   scrollEventList,
   SOURCE_NAME,
 } from '../../support/eventFixtures';
-import {advanceTime, pressButton} from '../../support/steps';
+import {
+  advanceTime,
+  openArea,
+  pressButton,
+  setWindowSize,
+} from '../../support/steps';
 
+beforeEach(() => setWindowSize(390, 844));
 afterEach(() => jest.restoreAllMocks());
 
 describe('Events list', () => {
@@ -200,6 +208,57 @@ describe('Events list while the operator reads it', () => {
     await advanceTime(2000);
 
     expect(listRowTexts(SOURCE_NAME)[0]).toBe('Loading dock · Critical');
+  });
+});
+
+describe('Events list off screen', () => {
+  const ANY_VISIBILITY = {includeHiddenElements: true};
+
+  it.each([
+    ['behind another tab', () => openArea('Settings')],
+    ['behind an event', () => pressButton(/^Access granted/)],
+    ['in the background', () => setAppState('background')],
+  ])('renders no arrival %s', async (_, hideList) => {
+    const {eventLog} = await openEvents({seedEvents: log => log.addEvents(1)});
+    await hideList();
+
+    await changeServer(() => eventLog.addEvents(1, {sourceId: 'd2'}));
+
+    expect(screen.queryByText('Door 2', ANY_VISIBILITY)).toBeNull();
+  });
+
+  it('shows the arrivals on return, and the later ones live', async () => {
+    const {eventLog} = await openEvents({seedEvents: log => log.addEvents(1)});
+    await openArea('Settings');
+    await changeServer(() => eventLog.addEvents(1));
+
+    await openArea('Events');
+    await changeServer(() => eventLog.addEvents(1));
+
+    expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 3', 'Door 2', 'Door 1']);
+  });
+
+  it("renders no arrival in the recent events of a tablet's covered Home", async () => {
+    setWindowSize(1194, 834);
+    const {eventLog} = await renderAppWithEvents({
+      seedEvents: log => log.addEvents(1),
+    });
+    await openArea('Settings');
+
+    await changeServer(() => eventLog.addEvents(1));
+
+    expect(screen.getByText('Door 1', ANY_VISIBILITY)).toBeTruthy();
+    expect(screen.queryByText('Door 2', ANY_VISIBILITY)).toBeNull();
+  });
+
+  it('stays live beside an open event on a tablet', async () => {
+    setWindowSize(1194, 834);
+    const {eventLog} = await openEvents({seedEvents: log => log.addEvents(1)});
+    await pressButton(/^Access granted/);
+
+    await changeServer(() => eventLog.addEvents(1, {sourceId: 'd2'}));
+
+    expect(screen.getByText('Door 2')).toBeOnTheScreen();
   });
 });
 
