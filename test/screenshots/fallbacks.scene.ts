@@ -50,18 +50,19 @@ test('few permissions', async ({app, page}) => {
 test('recovery', async ({page, server}) => {
   // The `app` fixture fails a test that logs an error.
   const app = createAppDriver(page, server.apiUrl);
-  await app.signIn();
   await page.route(/\/doors$/, async route =>
     route.fulfill({
       response: await route.fetch(),
-      json: {items: [null], nextCursor: null},
+      json: {items: [{id: 'd1', state: 'malformed'}]},
     }),
   );
-  await page.reload();
+  await app.signIn();
+  await app.openArea('Doors');
   await expect(app.getButton('Restart Lintel')).toBeVisible();
   await captureScreenshot(page, 'recovery');
 
   await page.unrouteAll({behavior: 'ignoreErrors'});
   await app.getButton('Restart Lintel').click();
-  await expect(app.getText('Connected')).toBeVisible();
+  await app.openArea('Doors');
+  await expect(app.getButton(/^Bike storage/)).toBeVisible();
 });
