@@ -39,11 +39,14 @@ export function useIsNarrowWindow(): boolean {
 }
 
 /** The style of a column of text in a row with `flexWrap`. Its siblings wrap before its words break. */
-export function useTextColumnStyle(): ViewStyle {
+export function useTextColumnStyle({isTextLong = false} = {}): ViewStyle {
   const {fontScale} = useWindowDimensions();
+  const scale = isTextLong
+    ? MAX_TEXT_WIDTH_SCALE
+    : Math.min(fontScale, MAX_TEXT_WIDTH_SCALE);
   return {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_TEXT_WIDTH * Math.min(fontScale, MAX_TEXT_WIDTH_SCALE),
+    flexBasis: MIN_TEXT_WIDTH * scale,
   };
 }

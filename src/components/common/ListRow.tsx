@@ -8,6 +8,9 @@ import {CheckIndicator} from './CheckIndicator';
 import {SwitchIndicator} from './Switch';
 import {Touchable} from './Touchable';
 
+/** A longer title takes more than two lines beside `trailing` on a phone. */
+const MAX_SHORT_TITLE_LENGTH = 36;
+
 type Props = {
   title: string;
   subtitle?: string;
@@ -45,7 +48,9 @@ export function ListRow({
   isHighlighted,
   isDisabled,
 }: Props) {
-  const textColumnStyle = useTextColumnStyle();
+  const textColumnStyle = useTextColumnStyle({
+    isTextLong: title.length > MAX_SHORT_TITLE_LENGTH,
+  });
   const maxSubtitleLineCount = useIsLargeText() ? 6 : 4;
   const content = (
     <>
