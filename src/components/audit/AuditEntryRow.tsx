@@ -9,9 +9,9 @@ import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, IconBadge, Touchable} from '../common';
 import {
+  getByline,
   getEntryBadge,
   getEntryTitle,
-  getOperatorName,
   summarizeChanges,
 } from './presentation';
 
@@ -70,9 +70,7 @@ export const AuditEntryRow = memo(({entry, isTargetHidden, onPress}: Props) => {
           color={colors.foregroundTertiary}
           numberOfLines={1}
         >
-          {entry.operatorName === null
-            ? getOperatorName(t, entry)
-            : t('audit.byOperator', {name: entry.operatorName})}
+          {getByline(t, entry)}
         </AppText>
       </View>
     </Touchable>

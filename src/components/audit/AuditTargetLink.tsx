@@ -13,7 +13,7 @@ export function AuditTargetLink({entry}: {entry: AuditEntry}) {
   if (!target) {
     return null;
   }
-  if (target.isDeleted) {
+  if (target.route === null) {
     return <EmptyPanel message={t(`audit.deletedTargets.${target.area}`)} />;
   }
   return (

@@ -55,6 +55,13 @@ export function getOperatorName(t: TFunction, entry: AuditEntry): string {
   return entry.operatorName ?? t('audit.commandLine');
 }
 
+/** "by Dana Whitfield". A sign-in or a lockout happens to its operator, so it has the name alone. */
+export function getByline(t: TFunction, entry: AuditEntry): string {
+  return entry.operatorName === null || entry.area === 'sessions'
+    ? getOperatorName(t, entry)
+    : t('audit.byOperator', {name: entry.operatorName});
+}
+
 /** Also gives the order in which fields are shown. */
 export function getFieldLabels(t: TFunction): Labels {
   return t('audit.fields', {returnObjects: true});

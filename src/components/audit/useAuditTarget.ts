@@ -19,88 +19,52 @@ const PERMISSION_BY_LINKED_AREA = {
 type LinkedArea = keyof typeof PERMISSION_BY_LINKED_AREA;
 
 type AuditTarget =
-  | {isDeleted: false; area: LinkedArea; route: DetailRoute}
-  | {isDeleted: true; area: Exclude<LinkedArea, 'events'>};
+  | {area: LinkedArea; route: DetailRoute}
+  | {area: Exclude<LinkedArea, 'events'>; route: null};
 
-/** Returns undefined when the entry's target has no screen, the operator may not view it, or its list has not loaded. */
+/** `route` is null for a deleted target. Returns undefined when the target has no screen, the operator may not view it, or its list has not loaded. */
 export function useAuditTarget({
   area,
-  action,
   targetId,
 }: AuditEntry): AuditTarget | undefined {
   const session = useSession();
   const canView =
-    isLinkedArea(area) && isPermitted(session, PERMISSION_BY_LINKED_AREA[area]);
-  const card = useCard(
-    canView && area === 'cards' ? (targetId ?? undefined) : undefined,
-  );
+    targetId !== null &&
+    isLinkedArea(area) &&
+    isPermitted(session, PERMISSION_BY_LINKED_AREA[area]);
+  const card = useCard(canView && area === 'cards' ? targetId : undefined);
   const levels = useAccessLevels().data;
   const doors = useDoors().data;
   const cabs = useElevatorCabs().data;
 
-  if (!canView || targetId === null) {
+  if (!canView) {
     return undefined;
   }
   const isTarget = ({id}: {id: string}) => id === targetId;
   switch (area) {
     case 'cards':
-      return createTarget(
-        area,
-        action !== 'deleteCard' &&
-          !hasErrorCode(card.error, 'NOT_FOUND') && {
-            name: 'CardEditor',
-            params: {cardId: targetId},
-          },
-      );
+      return hasErrorCode(card.error, 'NOT_FOUND')
+        ? {area, route: null}
+        : {area, route: {name: 'CardEditor', params: {cardId: targetId}}};
     case 'levels':
-      return (
-        levels &&
-        createTarget(
-          area,
-          levels.some(isTarget) && {
-            name: 'LevelEditor',
-            params: {levelId: targetId},
-          },
-        )
-      );
+      return levels?.some(isTarget)
+        ? {area, route: {name: 'LevelEditor', params: {levelId: targetId}}}
+        : levels && {area, route: null};
     case 'doors':
-      return (
-        doors &&
-        createTarget(
-          area,
-          doors.some(isTarget) && {
-            name: 'DoorDetail',
-            params: {doorId: targetId},
-          },
-        )
-      );
+      return doors?.some(isTarget)
+        ? {area, route: {name: 'DoorDetail', params: {doorId: targetId}}}
+        : doors && {area, route: null};
     case 'elevators': {
       const cab = cabs?.find(({floors}) => floors.some(isTarget));
-      return (
-        cabs &&
-        createTarget(
-          area,
-          cab !== undefined && {name: 'CabDetail', params: {cabId: cab.id}},
-        )
-      );
+      return cab
+        ? {area, route: {name: 'CabDetail', params: {cabId: cab.id}}}
+        : cabs && {area, route: null};
     }
     case 'events':
-      return {
-        isDeleted: false,
-        area,
-        route: {name: 'EventDetail', params: {eventId: targetId}},
-      };
+      return {area, route: {name: 'EventDetail', params: {eventId: targetId}}};
   }
 }
 
 function isLinkedArea(area: AuditEntry['area']): area is LinkedArea {
   return area in PERMISSION_BY_LINKED_AREA;
-}
-
-/** `route` is false for a target that no longer exists. */
-function createTarget(
-  area: Exclude<LinkedArea, 'events'>,
-  route: DetailRoute | false,
-): AuditTarget {
-  return route ? {isDeleted: false, area, route} : {isDeleted: true, area};
 }

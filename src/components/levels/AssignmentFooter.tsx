@@ -97,14 +97,14 @@ function describeChange(
   const lossText = t('levels.assignment.lose', {count: removeCount});
   if (removeCount === 0) {
     return {
-      title: t('levels.assignment.confirmAdd', {name}),
+      title: t('levels.assignment.confirmAdd', {name, count: addCount}),
       message: gainText,
       actionLabel: t('levels.assignment.add', {count: addCount}),
     };
   }
   if (addCount === 0) {
     return {
-      title: t('levels.assignment.confirmRemove', {name}),
+      title: t('levels.assignment.confirmRemove', {name, count: removeCount}),
       message: lossText,
       actionLabel: t('levels.assignment.remove', {count: removeCount}),
     };

@@ -94,7 +94,7 @@ describe('level assignment', () => {
 
     await pressButton('Cancel');
 
-    expect(screen.getByText('Assign Engineering?')).toBeOnTheScreen();
+    expect(screen.getByText('Assign Engineering to 1 card?')).toBeOnTheScreen();
   });
 
   it('says that a refused save changed no card', async () => {

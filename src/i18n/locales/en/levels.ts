@@ -89,7 +89,7 @@ export const levels = {
     done: '{{name}} deleted',
     inUse_one: '{{name}} is assigned to {{count, number}} card',
     inUse_other: '{{name}} is assigned to {{count, number}} cards',
-    removeFirst: 'Remove the level from its cards first, then delete it.',
+    removeFirst: 'To delete it, first remove it from its cards.',
     askToRemove:
       'Ask a card administrator to remove the level from its cards first.',
     showCards_one: 'Show the card',
@@ -132,8 +132,10 @@ export const levels = {
     remove_one: 'Remove from {{count, number}} card',
     remove_other: 'Remove from {{count, number}} cards',
     saveChanges: 'Save {{changeCount, number}} changes',
-    confirmAdd: 'Assign {{name}}?',
-    confirmRemove: 'Remove {{name}}?',
+    confirmAdd_one: 'Assign {{name}} to {{count, number}} card?',
+    confirmAdd_other: 'Assign {{name}} to {{count, number}} cards?',
+    confirmRemove_one: 'Remove {{name}} from {{count, number}} card?',
+    confirmRemove_other: 'Remove {{name}} from {{count, number}} cards?',
     confirmChange: 'Change who has {{name}}?',
     gain_one:
       '{{count, number}} card gets access to the level’s doors and floors.',

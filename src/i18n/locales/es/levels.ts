@@ -133,8 +133,10 @@ export const levels = {
     remove_one: 'Quitar de {{count, number}} tarjeta',
     remove_other: 'Quitar de {{count, number}} tarjetas',
     saveChanges: 'Guardar {{changeCount, number}} cambios',
-    confirmAdd: '¿Asignar {{name}}?',
-    confirmRemove: '¿Quitar {{name}}?',
+    confirmAdd_one: '¿Asignar {{name}} a {{count, number}} tarjeta?',
+    confirmAdd_other: '¿Asignar {{name}} a {{count, number}} tarjetas?',
+    confirmRemove_one: '¿Quitar {{name}} de {{count, number}} tarjeta?',
+    confirmRemove_other: '¿Quitar {{name}} de {{count, number}} tarjetas?',
     confirmChange: '¿Cambiar quién tiene {{name}}?',
     gain_one:
       '{{count, number}} tarjeta obtiene acceso a las puertas y plantas del nivel.',

@@ -134,8 +134,10 @@ export const levels = {
     remove_one: 'Retirer de {{count, number}} badge',
     remove_other: 'Retirer de {{count, number}} badges',
     saveChanges: 'Enregistrer {{changeCount, number}} modifications',
-    confirmAdd: 'Attribuer {{name}} ?',
-    confirmRemove: 'Retirer {{name}} ?',
+    confirmAdd_one: 'Attribuer {{name}} à {{count, number}} badge ?',
+    confirmAdd_other: 'Attribuer {{name}} à {{count, number}} badges ?',
+    confirmRemove_one: 'Retirer {{name}} de {{count, number}} badge ?',
+    confirmRemove_other: 'Retirer {{name}} de {{count, number}} badges ?',
     confirmChange: 'Modifier l’attribution de {{name}} ?',
     gain_one:
       '{{count, number}} badge obtient l’accès aux portes et aux étages du niveau.',
