@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {getAccessPointLocation} from '../../domain/accessPoint';
-import {useIsNarrowWindow} from '../../hooks/useLayout';
+import {useIsLargeText, useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatSchedule} from '../../i18n/scheduleText';
 import {colors, spacing} from '../../theme';
 import {AppText, Chip, IconBadge} from '../common';
@@ -19,6 +19,7 @@ export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
   const {t} = useTranslation();
   const formatSchedule = useFormatSchedule();
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const {entry, name, point, schedule} = row;
   const isValid = point !== undefined && schedule !== undefined;
   const scheduleName = schedule?.name ?? t('levels.entry.chooseSchedule');
@@ -33,7 +34,10 @@ export const EntryRow = memo(({row, onPress, isDisabled}: Props) => {
       )}
       <View style={styles.body}>
         <View style={styles.columns}>
-          <View accessible style={styles.names}>
+          <View
+            accessible
+            style={[styles.names, isLargeText && styles.fullWidth]}
+          >
             <AppText variant="bodyStrong">{name}</AppText>
             {point && (
               <AppText variant="secondary" color={colors.foregroundSecondary}>
@@ -102,5 +106,6 @@ const styles = StyleSheet.create({
     rowGap: 6,
   },
   names: {flexGrow: 1, flexShrink: 1},
+  fullWidth: {width: '100%'},
   scheduleName: {flexShrink: 1},
 });

@@ -76,7 +76,7 @@ export const levels = {
   conflict: {
     title: 'Someone else changed this level',
     message:
-      'Combining keeps both sets of changes. Where they differ, yours are kept.',
+      'Combining keeps both sets of changes. Where they conflict, yours are kept.',
     renamed: 'New name',
     added: 'Added',
     removed: 'Removed',

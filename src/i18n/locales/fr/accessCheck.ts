@@ -1,7 +1,7 @@
 export const accessCheck = {
   title: 'Vérifier l’accès',
   prompt: {
-    title: 'Ce badge ouvre-t-il ?',
+    title: 'Autorisé ou non ?',
     message:
       'Choisissez un badge et une porte pour connaître la réponse et sa raison.',
   },
