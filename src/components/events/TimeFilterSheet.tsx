@@ -8,6 +8,7 @@ import {
   type CustomRange,
   type EventSelection,
 } from '../../domain/eventSelection';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSessionScope} from '../../session/sessionScope';
 import {spacing} from '../../theme';
@@ -35,6 +36,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
   const {t} = useTranslation();
   const {getSiteDate, formatTime} = useFormatter();
   const {getServerTime} = useSessionScope();
+  const isLargeText = useIsLargeText();
   const [editedRange, setEditedRange] = useState<CustomRange>();
   const range =
     editedRange ?? (typeof timeRange === 'object' ? timeRange : EMPTY_RANGE);
@@ -62,7 +64,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
     const editBound = (date: string | null, time: string | null) =>
       setEditedRange({...range, [dateKey]: date, [timeKey]: time});
     return (
-      <View style={styles.bound}>
+      <View style={[styles.bound, !isLargeText && styles.row]}>
         <DateTimeField
           mode="date"
           label={t(`events.filters.${dateKey}`)}
@@ -71,7 +73,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
           error={error}
           onChange={date => editBound(date, range[timeKey])}
           onClear={() => editBound(null, null)}
-          style={styles.dateField}
+          style={!isLargeText && styles.dateField}
         />
         <DateTimeField
           mode="time"
@@ -79,7 +81,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
           placeholder={bound === 'from' ? '00:00' : '23:59'}
           value={range[timeKey]}
           onChange={time => editBound(range[dateKey] ?? getSiteDate(), time)}
-          style={styles.timeField}
+          style={!isLargeText && styles.timeField}
         />
       </View>
     );
@@ -128,7 +130,8 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
 
 const styles = StyleSheet.create({
   bounds: {gap: spacing.md},
-  bound: {flexDirection: 'row', gap: spacing.sm},
+  bound: {gap: spacing.sm},
+  row: {flexDirection: 'row'},
   dateField: {flex: 3},
   timeField: {flex: 2},
 });

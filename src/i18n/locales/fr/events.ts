@@ -126,8 +126,8 @@ export const events = {
     anyDate: 'Sans limite',
     reversedRange: 'La fin précède le début',
     applyRange: 'Appliquer la période',
-    since: 'Depuis {{from}}',
-    until: 'Jusqu’à {{to}}',
+    since: 'Début : {{from}}',
+    until: 'Fin : {{to}}',
   },
   sheet: {
     comment: 'Commentaire (facultatif)',
