@@ -71,16 +71,18 @@ export function getSurroundingDays(
   };
 }
 
-/** The whole days of a time filter. Undefined without one, and a single day without a start. */
+/** The whole days of a time filter. Without a start they begin on `anchorDate`, or are a single day. */
 export function getSelectedDays(
   {timeRange}: EventSelection,
   today: string,
+  anchorDate?: string,
 ): DateRange | undefined {
   if (typeof timeRange !== 'object') {
     return timeRange && getPresetRange(timeRange, today);
   }
   const to = timeRange.toDate ?? today;
-  return {from: timeRange.fromDate ?? to, to};
+  const defaultFrom = anchorDate && anchorDate < to ? anchorDate : to;
+  return {from: timeRange.fromDate ?? defaultFrom, to};
 }
 
 /** A report can be limited to these sources only. */

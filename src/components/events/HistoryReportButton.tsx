@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import type {EventScope} from '../../domain/event';
+import type {EventScope, EventSortKey} from '../../domain/event';
 import type {EventSelection} from '../../domain/eventSelection';
 import {getSelectedDays, isAccessPointType} from '../../domain/investigation';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -13,10 +13,11 @@ type Props = {
   name: string;
   scope: EventScope;
   selection: EventSelection;
+  anchor: EventSortKey | undefined;
 };
 
 /** Opens the report form for the history of a door, a floor or a card. */
-export function HistoryReportButton({name, scope, selection}: Props) {
+export function HistoryReportButton({name, scope, selection, anchor}: Props) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {getSiteDate} = useFormatter();
@@ -38,7 +39,11 @@ export function HistoryReportButton({name, scope, selection}: Props) {
           type: hasOnlyAlarms && !cardId ? 'alarmHistory' : 'doorEvents',
           doorId: sourceId,
           cardholder: cardId ? {cardId, name} : undefined,
-          range: getSelectedDays(selection, getSiteDate()),
+          range: getSelectedDays(
+            selection,
+            getSiteDate(),
+            anchor && getSiteDate(anchor.time),
+          ),
         })
       }
     />

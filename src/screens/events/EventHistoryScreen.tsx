@@ -38,7 +38,12 @@ export function EventHistoryScreen({
     <DetailScreen
       title={title}
       actions={
-        <HistoryReportButton name={title} scope={scope} selection={selection} />
+        <HistoryReportButton
+          name={title}
+          anchor={anchor}
+          scope={scope}
+          selection={selection}
+        />
       }
     >
       <FilteredEvents

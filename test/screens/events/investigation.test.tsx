@@ -226,6 +226,22 @@ describe('Report about an event', () => {
     });
   });
 
+  it("includes the event's day when the history ends on the next", async () => {
+    const {server} = await openEvents({
+      seedEvents: eventLog =>
+        eventLog.addEvent({...CARD, time: '2027-01-09T22:00:00.000Z'}),
+    });
+    await pressButton(/Access granted/);
+    await pressButton(/^Where else this card was used/);
+
+    await pressButton('Send a report');
+
+    expect(await sendReport(server)).toMatchObject({
+      from: '2027-01-09',
+      to: '2027-01-10',
+    });
+  });
+
   it("takes the card of a card's history", async () => {
     const {server} = await openEvents({
       seedEvents: eventLog => eventLog.addEvent(CARD),
