@@ -30,7 +30,7 @@ export function CardPhoto({
         <Image source={{uri}} style={StyleSheet.absoluteFill} />
       ) : (
         <AppText
-          variant="labelStrong"
+          variant={size > 1.5 * sizes.rowIcon ? 'title' : 'labelStrong'}
           color={colors.onPrimaryContainer}
           maxFontSizeMultiplier={1}
         >
