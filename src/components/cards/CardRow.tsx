@@ -27,8 +27,9 @@ export const CardRow = memo(
     const name = getCardholderName(card);
     const state = getDisplayState(card, getSiteDate());
     const isCheckbox = isChecked !== undefined;
-    // A row with a control has room for the state only when that needs attention.
-    const isStateShown = state !== 'active' || !(isCheckbox || onTakePhoto);
+    const needsAttention = state !== 'active' && state !== 'notYetValid';
+    // A row with a control has little room for the state.
+    const isStateShown = needsAttention || !(isCheckbox || onTakePhoto);
 
     return (
       <ListRow
