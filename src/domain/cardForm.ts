@@ -65,7 +65,7 @@ export type PhotoChange = string | null | undefined;
 export type CardFormBase = {values: CardFormValues; revision: number};
 
 /** Every attempt to create one card sends the same `id`, so the server stores it once. */
-export type CardCreation = {
+type CardCreation = {
   id: string;
   /** The input of the attempts that failed, any of which the server may have stored. */
   unconfirmedAttempts: CardFormValues[];

@@ -217,12 +217,17 @@ describe('a denied camera permission', () => {
     return app;
   }
 
-  it('is explained, and the settings open on request', async () => {
+  it('is explained', async () => {
+    await denyCamera();
+
+    expect(screen.getByText(/uses the camera only to/)).toBeOnTheScreen();
+  });
+
+  it('offers to open the settings', async () => {
     const {services} = await denyCamera();
 
     await pressButton('Open settings');
 
-    expect(screen.getByText(/uses the camera only to/)).toBeOnTheScreen();
     expect(services.photos.openPermissionSettings).toHaveBeenCalledTimes(1);
   });
 

@@ -22,9 +22,14 @@ describe('the sync status', () => {
     syncFailure: {reason: 'cardMemoryFull', controllerName: 'Lobby panel'},
   });
 
+  it('is shown while it is pending', async () => {
+    await openCard(buildCard({syncStatus: 'pending'}));
+
+    expect(screen.getByText('Sync pending')).toBeOnTheScreen();
+  });
+
   it('changes from pending to synced while the card is open', async () => {
     const {server} = await openCard(buildCard({syncStatus: 'pending'}));
-    expect(screen.getByText('Sync pending')).toBeOnTheScreen();
     serveCards(server, [buildCard()]);
 
     server.emitMessages({kind: 'card', id: 'card-1', change: 'syncStatus'});
