@@ -10,10 +10,12 @@ export async function getCardPhotoUri(
   api: ApiClient,
   cardId: string,
   size: PhotoSize,
+  signal: AbortSignal,
 ): Promise<string> {
   const {data} = await api.get<ArrayBuffer>(`/cards/${cardId}/photo`, {
     params: {size},
     responseType: 'arraybuffer',
+    signal,
   });
   return createJpegUri(fromByteArray(new Uint8Array(data)));
 }

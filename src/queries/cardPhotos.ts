@@ -1,9 +1,15 @@
 import {useQuery} from '@tanstack/react-query';
 import {getCardPhotoUri, type PhotoSize} from '../api/cardPhotos';
+import {useDebouncedValue} from '../hooks/useDebouncedValue';
 import {useIsOnline} from '../realtime/hooks';
 import {useApi} from '../session/sessionScope';
 
-/** A new photo has a new `photoId`, so a cached one never goes stale. */
+const RECYCLED_ROW_DELAY_MS = 300;
+
+/**
+ * A new photo has a new `photoId`, so a cached one never goes stale. A phone opens few connections
+ * per host, so a row that only passes through a list must leave no request ahead of a door command.
+ */
 export function useCardPhotoUri(
   cardId: string,
   photoId: string | null,
@@ -11,10 +17,11 @@ export function useCardPhotoUri(
 ): string | undefined {
   const api = useApi();
   const isOnline = useIsOnline();
+  const settledPhotoId = useDebouncedValue(photoId, RECYCLED_ROW_DELAY_MS);
   return useQuery({
     queryKey: ['cardPhoto', photoId, size],
-    queryFn: () => getCardPhotoUri(api, cardId, size),
-    enabled: photoId !== null && isOnline,
+    queryFn: ({signal}) => getCardPhotoUri(api, cardId, size, signal),
+    enabled: photoId !== null && photoId === settledPhotoId && isOnline,
     staleTime: Infinity,
     meta: {isExemptFromReconnect: true},
   }).data;

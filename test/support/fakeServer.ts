@@ -13,6 +13,7 @@ export type FakeRequest = {
   authorization: unknown;
   params: Record<string, unknown>;
   body: unknown;
+  signal: InternalAxiosRequestConfig['signal'];
 };
 
 type Responder = (request: FakeRequest) => unknown;
@@ -52,6 +53,7 @@ export function createFakeServer() {
       authorization: config.headers.Authorization,
       params: config.params ?? {},
       body: isJson ? JSON.parse(config.data) : config.data,
+      signal: config.signal,
     };
     requests.push(request);
 
