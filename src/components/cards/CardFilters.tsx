@@ -15,10 +15,15 @@ export function CardFilters({filter, onChange}: Props) {
         onChangeText={search => onChange({...filter, search})}
       />
       <ChipRow isLastChipSelected={filter.isWithoutPhoto}>
-        {[undefined, ...CARD_STATES].map(state => (
+        <Chip
+          label={t('common.all')}
+          isSelected={!filter.state && !filter.isWithoutPhoto}
+          onPress={() => onChange({search: filter.search})}
+        />
+        {CARD_STATES.map(state => (
           <Chip
-            key={state ?? 'all'}
-            label={t(state ? `cards.states.${state}` : 'common.all')}
+            key={state}
+            label={t(`cards.states.${state}`)}
             isSelected={state === filter.state}
             onPress={() => onChange({...filter, state})}
           />

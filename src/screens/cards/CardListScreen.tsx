@@ -19,7 +19,8 @@ export function CardListScreen({filter, onFilterChange}: Props) {
   const isOnline = useIsOnline();
   const canEdit = useIsPermitted('cards.edit');
   const search = useDebouncedValue(filter.search);
-  const cardSearch = useCardSearch({...filter, search});
+  const appliedFilter = {...filter, search};
+  const cardSearch = useCardSearch(appliedFilter);
   const isFiltered = [search, ...Object.values(filter)].some(Boolean);
   const hasNoCards =
     !isFiltered && !cardSearch.isOutdated && cardSearch.cards?.length === 0;
@@ -82,7 +83,7 @@ export function CardListScreen({filter, onFilterChange}: Props) {
         <>
           <CardFilters filter={filter} onChange={onFilterChange} />
           <CardList
-            filterKey={JSON.stringify({...filter, search})}
+            filterKey={JSON.stringify(appliedFilter)}
             cardSearch={cardSearch}
             selectedCardId={
               selectedRoute?.name === 'CardEditor'
@@ -90,7 +91,10 @@ export function CardListScreen({filter, onFilterChange}: Props) {
                 : undefined
             }
             noResults={
-              <NoMatchingCards filter={filter} onChange={onFilterChange} />
+              <NoMatchingCards
+                filter={appliedFilter}
+                onChange={onFilterChange}
+              />
             }
             onPress={openEditor}
             onTakePhoto={

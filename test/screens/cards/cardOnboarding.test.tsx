@@ -118,6 +118,14 @@ describe('the "No photo" filter', () => {
     });
   });
 
+  it('is turned off by "All"', async () => {
+    await listWithoutPhoto();
+
+    await pressButton('All');
+
+    expect(screen.getByRole('button', {name: 'No photo'})).not.toBeSelected();
+  });
+
   it('stays on when a search without results is cleared', async () => {
     const {server} = await listWithoutPhoto();
     server.respond('GET /cards', buildCardPage([]));
