@@ -7,7 +7,7 @@ import {signInOperator} from '../support/operators.js';
 import {startTestServer, type TestServer} from '../support/testServer.js';
 
 /** The demo site is in Europe/London, where July is UTC+1. */
-export const REPORT_REQUEST = {
+const REPORT_REQUEST = {
   type: 'doorEvents',
   from: '2026-07-01',
   to: '2026-07-31',
