@@ -138,7 +138,7 @@ export const levels = {
     confirmAdd_other: 'Attribuer {{name}} à {{count, number}} badges ?',
     confirmRemove_one: 'Retirer {{name}} de {{count, number}} badge ?',
     confirmRemove_other: 'Retirer {{name}} de {{count, number}} badges ?',
-    confirmChange: 'Modifier l’attribution de {{name}} ?',
+    confirmChange: 'Modifier l’attribution du niveau {{name}} ?',
     gain_one:
       '{{count, number}} badge obtient l’accès aux portes et aux étages du niveau.',
     gain_other:
