@@ -24,7 +24,7 @@ export type DetailParamList = {
   Servers: undefined;
   EventDetail: {eventId: string};
   /** The events of one source, one card or the site. With `anchor`, it opens at that event. */
-  EventHistory: EventScope & {title: string; anchor?: EventSortKey};
+  EventHistory: EventScope & {title?: string; anchor?: EventSortKey};
   /** Without `cardId`, creates a card. */
   CardEditor: {cardId?: string; startsWithCamera?: boolean};
   CardHistory: {cardId: string};

@@ -41,12 +41,7 @@ export function InvestigationLinks({anchor}: {anchor: SiteEvent}) {
         <LinkRow
           icon="building"
           {...t('events.investigation.site', {returnObjects: true})}
-          onPress={() =>
-            navigate('EventHistory', {
-              title: t('events.investigation.siteTitle'),
-              anchor,
-            })
-          }
+          onPress={() => navigate('EventHistory', {anchor})}
         />
         {canViewAudit && (
           <LinkRow

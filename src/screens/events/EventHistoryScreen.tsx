@@ -1,5 +1,6 @@
 import {CommonActions} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
 import {
   AcknowledgementSheet,
@@ -17,7 +18,12 @@ export function EventHistoryScreen({
   route,
   navigation,
 }: DetailScreenProps<'EventHistory'>) {
-  const {title, anchor, ...scope} = route.params;
+  const {t} = useTranslation();
+  const {
+    title = t('events.investigation.siteTitle'),
+    anchor,
+    ...scope
+  } = route.params;
   const {timeZone} = useSession();
   const {getServerTime} = useSessionScope();
   const [initialSelection] = useState<EventSelection>(() =>
