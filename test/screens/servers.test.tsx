@@ -43,6 +43,28 @@ describe('Connect', () => {
     expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
   });
 
+  it('keeps the input of a new server when its sheet is closed', async () => {
+    await fillNewServerForm();
+    await pressButton('Close');
+
+    await pressButton('Add server');
+
+    expect(screen.getByLabelText('Host')).toHaveDisplayValue(
+      'depot.example.com',
+    );
+  });
+
+  it('starts empty after a server was saved', async () => {
+    const {server} = await fillNewServerForm();
+    server.respond('GET /server-info', SERVER_INFO);
+    await pressButton('Test connection');
+    await pressButton('Save server');
+
+    await pressButton('Add server');
+
+    expect(screen.getByLabelText('Host')).toHaveDisplayValue('');
+  });
+
   it('reports a timeout', async () => {
     const {server} = await fillNewServerForm();
     server.respond('GET /server-info', () =>

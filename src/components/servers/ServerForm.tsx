@@ -1,4 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useEffect} from 'react';
 import {Controller, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -30,11 +31,20 @@ export type ServerDetails = ServerAddress &
 type Props = {
   server: ServerProfile | undefined;
   isSignedIn: boolean;
+  /** The input that `onChangeDraft` last reported. */
+  draft?: ServerFormValues;
+  onChangeDraft?: (draft: ServerFormValues) => void;
   onSave: (details: ServerDetails) => void;
 };
 
 /** A new or changed address must pass the connection test before it can be saved. */
-export function ServerForm({server, isSignedIn, onSave}: Props) {
+export function ServerForm({
+  server,
+  isSignedIn,
+  draft,
+  onChangeDraft,
+  onSave,
+}: Props) {
   const {t} = useTranslation();
   const {isCleartextAllowed} = useServices().deviceInfo;
   const isShort = useIsShortWindow();
@@ -42,16 +52,23 @@ export function ServerForm({server, isSignedIn, onSave}: Props) {
   const minPortWidth =
     PORT_PADDING + PORT_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const connectionTest = useConnectionTest();
-  const {control, handleSubmit, setFocus, setValue} = useForm<ServerFormValues>(
-    {
+  const {control, handleSubmit, setFocus, setValue, subscribe} =
+    useForm<ServerFormValues>({
       resolver: yupResolver(serverFormSchema),
-      defaultValues: {
+      defaultValues: draft ?? {
         name: server?.name ?? '',
         host: server?.host ?? '',
         port: String(server?.port ?? HTTPS_PORT),
         useTls: server?.useTls ?? true,
       },
-    },
+    });
+  useEffect(
+    () =>
+      subscribe({
+        formState: {values: true},
+        callback: ({values}) => onChangeDraft?.(values),
+      }),
+    [subscribe, onChangeDraft],
   );
 
   const address = useWatch({

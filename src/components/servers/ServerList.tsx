@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ServerProfile} from '../../domain/serverProfile';
+import type {ServerFormValues, ServerProfile} from '../../domain/serverProfile';
 import {useSessionManager} from '../../session/sessionManager';
 import {useServersStore, useSessionStore} from '../../stores';
 import {joinDetails} from '../../utils/text';
@@ -103,12 +103,15 @@ function ServerSheet({sheet, currentServerId, onChange}: ServerSheetProps) {
   const {updateServer, deleteServer} = useSessionManager();
   const server = sheet?.server;
   const closeSheet = () => onChange(null);
+  // A press on the backdrop closes the sheet, which must not lose a new server's address.
+  const [newServerDraft, setNewServerDraft] = useState<ServerFormValues>();
 
   function saveServer(details: ServerDetails) {
     closeSheet();
     if (server) {
       updateServer({...server, ...details});
     } else {
+      setNewServerDraft(undefined);
       addServer({
         ...details,
         id: createUuid(),
@@ -157,6 +160,8 @@ function ServerSheet({sheet, currentServerId, onChange}: ServerSheetProps) {
       <ServerForm
         server={server}
         isSignedIn={server !== undefined && server.id === currentServerId}
+        draft={server ? undefined : newServerDraft}
+        onChangeDraft={server ? undefined : setNewServerDraft}
         onSave={saveServer}
       />
       {server && (
