@@ -7,11 +7,13 @@ import {
 } from '../../components/cardImport';
 import {Button, EmptyState} from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
+import {useOpenArea} from '../../navigation/useOpenArea';
 import {useCardImport} from '../../queries/cardImports';
 
 export function CardImportScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const openArea = useOpenArea();
   const flow = useCardImport();
   const input = flow.preview.variables;
   const result = flow.submission.data;
@@ -34,11 +36,7 @@ export function CardImportScreen() {
               icon: 'camera',
               variant: 'secondary',
               onPress: () =>
-                navigation.navigate('Cards', {
-                  screen: 'AreaRoot',
-                  pop: true,
-                  filter: {isWithoutPhoto: true},
-                }),
+                openArea('Cards', {filter: {isWithoutPhoto: true}}),
             }}
           />
         </ScrollContent>
