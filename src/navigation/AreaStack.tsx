@@ -12,6 +12,7 @@ import {
   type ReactNode,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
+import {DiscardPromptProvider} from '../components/common';
 import {useIsWideLayout} from '../hooks/useLayout';
 import {colors, sizes} from '../theme';
 import {AreaContext, type AreaState} from './areaContext';
@@ -103,10 +104,12 @@ function AreaLayout({
 
   return (
     <AreaContext value={areaState}>
-      <View style={styles.panes}>
-        {listPane ? <View style={styles.listPane}>{listPane}</View> : null}
-        <View style={styles.stackPane}>{children}</View>
-      </View>
+      <DiscardPromptProvider>
+        <View style={styles.panes}>
+          {listPane ? <View style={styles.listPane}>{listPane}</View> : null}
+          <View style={styles.stackPane}>{children}</View>
+        </View>
+      </DiscardPromptProvider>
     </AreaContext>
   );
 }

@@ -1,7 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildCard} from '../support/cardBuilders';
 import {openCardList, startNewCard} from '../support/cardFixtures';
-import {advanceTime, fillField, setWindowSize} from '../support/steps';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  setWindowSize,
+} from '../support/steps';
 
 const SEARCH_LABEL = 'Search name or card number';
 
@@ -29,5 +34,34 @@ describe('a rotation to the wide layout', () => {
     await rotateToWideLayout();
 
     expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('mei');
+  });
+});
+
+describe('an edited card that another detail covers', () => {
+  async function pressOtherCard() {
+    await openCardList([
+      buildCard(),
+      buildCard({id: 'card-2', firstName: 'Ada', number: '7001'}),
+    ]);
+    await rotateToWideLayout();
+    await pressButton(/Mei Lin/);
+    fillField('First name', 'Mia');
+    await pressButton(/^Check access/);
+    await pressButton(/7001/);
+  }
+
+  it('asks before another row of the list replaces it', async () => {
+    await pressOtherCard();
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('is replaced once the operator discards the edit', async () => {
+    await pressOtherCard();
+
+    await pressButton('Discard');
+    await advanceTime();
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Ada');
   });
 });

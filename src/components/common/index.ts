@@ -7,7 +7,7 @@ export {Chip, ChipGroup, ChipRow, FilterChip} from './Chip';
 export {ConfirmationSheet} from './ConfirmationSheet';
 export {DateRangeField} from './DateRangeField';
 export {DateTimeField} from './DateTimeField';
-export {DiscardGuard} from './DiscardGuard';
+export {DiscardGuard, DiscardPromptProvider} from './DiscardGuard';
 export {EmptyState, NoResultsState, UnavailableState} from './EmptyState';
 export {FactRow} from './FactRow';
 export {Field, inputStyles} from './Field';
