@@ -1,6 +1,9 @@
 import {Platform} from 'react-native';
 
-let isLaunchPending = false;
+/** Android blocks a launch from the background, for example after a download, and its promise may never settle. */
+const MAX_LAUNCH_DURATION_MS = 5000;
+
+let launchedAt: number | null = null;
 
 /**
  * Wraps a call that opens the system's camera, picker, share dialog or permission prompt.
@@ -9,17 +12,18 @@ let isLaunchPending = false;
 export async function runSystemActivity<Result>(
   launchActivity: () => Promise<Result>,
 ): Promise<Result> {
-  isLaunchPending = Platform.OS === 'android';
+  launchedAt = Platform.OS === 'android' ? Date.now() : null;
   try {
     return await launchActivity();
   } finally {
-    isLaunchPending = false;
+    launchedAt = null;
   }
 }
 
-/** True once per launch, so a library promise that never settles cannot exempt later moves to the background. */
+/** True once per launch and only just after it, so that a launch cannot exempt an unrelated move to the background. */
 export function consumeSystemActivityLaunch(): boolean {
-  const wasLaunchPending = isLaunchPending;
-  isLaunchPending = false;
-  return wasLaunchPending;
+  const isLaunchPending =
+    launchedAt !== null && Date.now() - launchedAt <= MAX_LAUNCH_DURATION_MS;
+  launchedAt = null;
+  return isLaunchPending;
 }

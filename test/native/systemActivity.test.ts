@@ -33,6 +33,17 @@ it('reports a launch only once', async () => {
   expect(results).toEqual([true, false]);
 });
 
+it('does not report a launch that caused no move to the background within 5 seconds', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  const isLaunchReported = await runSystemActivity(async () => {
+    jest.advanceTimersByTime(5001);
+    return consumeSystemActivityLaunch();
+  });
+
+  expect(isLaunchReported).toBe(false);
+});
+
 it('does not report a launch that failed', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
