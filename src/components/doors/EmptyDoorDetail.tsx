@@ -8,18 +8,18 @@ export function EmptyDoorDetail({isSelecting}: {isSelecting: boolean}) {
   if (!useDoors().data?.length) {
     return null;
   }
-  return !isSelecting ? (
-    <EmptyState
-      icon="door"
-      tone="neutral"
-      {...t('doors.noSelection', {returnObjects: true})}
-    />
-  ) : (
+  return isSelecting ? (
     <EmptyState
       icon="checklist"
       tone="neutral"
       title={t('doors.selection.start')}
       message={t('doors.selection.hint')}
+    />
+  ) : (
+    <EmptyState
+      icon="door"
+      tone="neutral"
+      {...t('doors.noSelection', {returnObjects: true})}
     />
   );
 }

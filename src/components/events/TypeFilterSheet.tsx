@@ -10,12 +10,12 @@ import {
 
 const EVENT_TYPES = listKeys(PRESENTATION_BY_EVENT_TYPE);
 
-type Types = EventSelection['types'];
+type TypeSelection = EventSelection['types'];
 
 type Props = {
   isVisible: boolean;
-  types: Types;
-  onChange: (types: Types) => void;
+  types: TypeSelection;
+  onChange: (types: TypeSelection) => void;
   onClose: () => void;
 };
 
@@ -30,7 +30,7 @@ export function TypeFilterSheet({types, onChange, ...sheetProps}: Props) {
     onChange(nextTypes.length > 0 ? nextTypes : undefined);
   }
 
-  function renderPresetChip(label: string, presetTypes: Types) {
+  function renderPresetChip(label: string, presetTypes: TypeSelection) {
     return (
       <Chip
         label={label}
