@@ -18,6 +18,7 @@ import {colors, sizes} from '../theme';
 import {AreaContext, type AreaState} from './areaContext';
 import {isPhoneTab} from './areas';
 import {renderDetailScreens, Stack} from './detailScreens';
+import {isSameRoute} from './routes';
 
 type Props = PropsWithChildren<{
   /** Makes `children` a list pane in the wide layout, and fills the detail pane while nothing is selected. */
@@ -80,8 +81,7 @@ function AreaLayout({
     route => {
       const {routes} = navigation.getState();
       const isAlreadyOpen =
-        routes[1]?.name === route.name &&
-        JSON.stringify(routes[1].params) === JSON.stringify(route.params);
+        routes[1] !== undefined && isSameRoute(routes[1], route);
       const nextRoutes = isAlreadyOpen
         ? routes.slice(0, 2)
         : [...routes.slice(0, 1), route];

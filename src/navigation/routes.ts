@@ -92,3 +92,12 @@ export function isAreaFullScreen(areaRoute: Route<string>): boolean {
   const screenName = getFocusedRouteNameFromRoute(areaRoute);
   return FULL_SCREEN_ROUTE_NAMES.some(name => name === screenName);
 }
+
+type RouteTarget = {name: string; params?: object};
+
+export function isSameRoute(first: RouteTarget, second: RouteTarget): boolean {
+  return (
+    first.name === second.name &&
+    JSON.stringify(first.params) === JSON.stringify(second.params)
+  );
+}

@@ -10,6 +10,7 @@ import {renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
   deliverMessages,
+  fillField,
   openArea,
   pressButton,
 } from '../support/steps';
@@ -27,7 +28,11 @@ async function openHistory(
 ) {
   const server = createFakeServer();
   const eventLog = createFakeEventLog(server);
-  eventLog.addEvent({cardId: 'card-1', message: 'Server room'});
+  eventLog.addEvent({
+    cardId: 'card-1',
+    cardNumber: '1001',
+    message: 'Server room',
+  });
   eventLog.addEvent({cardId: 'card-2', message: 'Cafeteria'});
   server.respond('GET /cards', buildCardPage([buildCard()]));
   server.respond('GET /cards/card-1', buildCard());
@@ -69,6 +74,18 @@ describe('card history', () => {
     await pressButton(/^Card changed/);
 
     expect(screen.getByText('Suspended')).toBeOnTheScreen();
+  });
+
+  it("returns from an event's card to the open editor and its input", async () => {
+    await openHistory([]);
+    await pressButton('Back');
+    fillField('First name', 'Mia');
+    await pressButton(/^History/);
+    await pressButton(/Server room/);
+
+    await pressButton(/Card 1001/);
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Mia');
   });
 
   it("adds another console's change", async () => {

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent, SourceType} from '../../api/events';
+import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useDoor} from '../../queries/equipment';
 import {useIsOnline} from '../../realtime/hooks';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -22,6 +23,7 @@ const ICON_BY_SOURCE_TYPE: Record<SourceType, IconName> = {
 export function EventLinks({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
+  const openDetail = useOpenLinkedDetail();
   const canViewDoors = useIsPermitted('doors.view');
   const canViewCards = useIsPermitted('cards.view');
   const {sourceType, sourceId, message, cardId, cardNumber, operatorName} =
@@ -69,7 +71,7 @@ export function EventLinks({event}: {event: SiteEvent}) {
             subtitle={t('events.cardNumber', {cardNumber})}
             onPress={
               cardId !== null && canViewCards
-                ? () => navigate('CardEditor', {cardId})
+                ? () => openDetail({name: 'CardEditor', params: {cardId}})
                 : undefined
             }
           />

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
@@ -6,6 +5,7 @@ import {matchesCardFilter} from '../../domain/card';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useAccessLevel} from '../../queries/accessLevels';
 import {useCardSearch} from '../../queries/cards';
 import {useIsOnline} from '../../realtime/hooks';
@@ -35,7 +35,7 @@ type Props = {levelId: string; initialView: AssignmentView};
 /** A checked card has the level after the save. Without levels.assign, lists the level's cards. */
 export function AssignmentEditor({levelId, initialView}: Props) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openDetail = useOpenLinkedDetail();
   const siteDate = useFormatter().getSiteDate();
   const isOnline = useIsOnline();
   const canAssign = useIsPermitted('levels.assign');
@@ -65,7 +65,7 @@ export function AssignmentEditor({levelId, initialView}: Props) {
     changed: changedCards.length,
   };
   const openCard = ({id}: Card) =>
-    navigation.navigate('CardEditor', {cardId: id});
+    openDetail({name: 'CardEditor', params: {cardId: id}});
   const emptyState =
     search === '' ? (
       <EmptyState

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import type {Camera} from '../../api/video';
+import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useDoors} from '../../queries/equipment';
 import {RowGroup, Section} from '../common';
 import {DoorRow} from '../doors';
 import {RecentEvents} from '../events';
-import {useLeavePlayer} from './useLeavePlayer';
 
 /** What a live view covers: its doors with their states, and the events of an only door. */
 export function CameraActivity({camera: {doors}}: {camera: Camera}) {
@@ -21,7 +21,7 @@ export function CameraActivity({camera: {doors}}: {camera: Camera}) {
 
 function CoveredDoors({doorIds}: {doorIds: string[]}) {
   const {t} = useTranslation();
-  const leavePlayer = useLeavePlayer();
+  const openDetail = useOpenLinkedDetail();
   const doors = useDoors().data?.filter(door => doorIds.includes(door.id));
 
   if (!doors?.length) {
@@ -35,7 +35,7 @@ function CoveredDoors({doorIds}: {doorIds: string[]}) {
             key={door.id}
             door={door}
             onPress={doorId =>
-              leavePlayer({name: 'DoorDetail', params: {doorId}})
+              openDetail({name: 'DoorDetail', params: {doorId}})
             }
           />
         ))}

@@ -1,20 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
+import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useIsPermitted} from '../../session/sessionScope';
 import {EventButton, EventSummary} from '../events';
-import {useLeavePlayer} from './useLeavePlayer';
 
 /** The event that a clip shows, with the actions that follow from watching it. */
 export function ClipEvent({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
-  const leavePlayer = useLeavePlayer();
+  const openDetail = useOpenLinkedDetail();
   const canGoToDoor =
     useIsPermitted('doors.view') && event.sourceType === 'door';
   return (
     <EventSummary
       event={event}
       onPress={() =>
-        leavePlayer({name: 'EventDetail', params: {eventId: event.id}})
+        openDetail({name: 'EventDetail', params: {eventId: event.id}})
       }
       extraAction={
         canGoToDoor && (
@@ -24,7 +24,7 @@ export function ClipEvent({event}: {event: SiteEvent}) {
             icon="door"
             label={t('video.goToDoor')}
             onPress={() =>
-              leavePlayer({
+              openDetail({
                 name: 'DoorDetail',
                 params: {doorId: event.sourceId},
               })

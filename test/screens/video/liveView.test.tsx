@@ -1,5 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {setAppState} from '../../support/appState';
+import {buildPage} from '../../support/builders';
+import {buildDoor} from '../../support/equipmentBuilders';
 import {renderSignedInApp} from '../../support/renderApp';
 import {
   advanceTime,
@@ -166,6 +168,26 @@ describe('live view', () => {
     await pressButton('See all');
 
     expect(queryPicture()).toBeNull();
+  });
+});
+
+describe('a live view that a door opened', () => {
+  it("is still open after a visit to the camera's other door", async () => {
+    const doors = [
+      buildDoor({id: 'd18', name: 'Dock gate', cameraId: DOCK_CAMERA.id}),
+      buildDoor({id: 'd19', name: 'Side door', cameraId: DOCK_CAMERA.id}),
+    ];
+    const server = createVideoServer([{...DOCK_CAMERA, doors}]);
+    server.respond('GET /doors', buildPage(doors));
+    await renderSignedInApp({server});
+    await openArea('Doors');
+    await pressButton(/^Dock gate/);
+    await pressButton('Live view');
+    await pressButton(/^Side door/);
+
+    await pressButton('Back');
+
+    expect(queryPicture()).toBeOnTheScreen();
   });
 });
 
