@@ -69,6 +69,19 @@ export async function findAuditEntries(
   return rows.map(row => ({...row, time: row.time.toISOString()}));
 }
 
+/** Returns the id of the operator who created the card, even if it has been deleted. */
+export async function findCardCreatorId(
+  database: Queryable,
+  cardId: string,
+): Promise<string | undefined> {
+  const {rows} = await database.query<{operatorId: string}>(
+    `SELECT operator_id AS "operatorId" FROM audit_entries
+     WHERE target_id = $1 AND action IN ('createCard', 'importCard')`,
+    [cardId],
+  );
+  return rows[0]?.operatorId;
+}
+
 /** Includes disabled operators, whose entries remain. */
 export async function findAuditOperators(
   database: Queryable,

@@ -1,14 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {insertAuditEntries} from '../audit/repository.js';
+import {findCardCreatorId, insertAuditEntries} from '../audit/repository.js';
 import {requirePermission, type Actor} from '../auth/actor.js';
 import {enqueueCards} from '../cardSync/queueRepository.js';
 import type {AppContext} from '../context.js';
 import type {Queryable} from '../db/pool.js';
+import {ProblemError} from '../http/problem.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
 import {getLevelNames, requireAvailableNumber} from './checks.js';
 import {announceCardChange} from './messages.js';
 import {encryptPin} from './pinEncryption.js';
-import {findCards} from './readRepository.js';
 import {getCard} from './readService.js';
 import type {Card, NewCard} from './schemas.js';
 import {runCardTransaction} from './transaction.js';
@@ -16,7 +16,7 @@ import {insertCards, type CardFields} from './writeRepository.js';
 
 type IdentifiedCard = NewCard & {id: string};
 
-/** Returns the stored card for a repeated `input.id`, whose first response was lost. */
+/** An `input.id` that `actor` has used is a retry: it returns the stored card, or NOT_FOUND once that is deleted. */
 export async function createCard(
   actor: Actor,
   context: AppContext,
@@ -24,8 +24,8 @@ export async function createCard(
 ): Promise<Card> {
   const newCard = {...input, id: input.id ?? randomUUID()};
   const card = await runCardTransaction(context.database, async transaction => {
-    const [storedCard] = await findCards(transaction, [newCard.id]);
-    if (!storedCard) {
+    const creatorId = await findCardCreatorId(transaction, newCard.id);
+    if (creatorId === undefined) {
       await requireAvailableNumber(transaction, input.number);
       await storeCards(actor, context, transaction, [newCard], 'createCard');
       await enqueueCards(
@@ -33,6 +33,11 @@ export async function createCard(
         'enrollment',
         [newCard],
         input.accessLevelIds,
+      );
+    } else if (creatorId !== actor.operatorId) {
+      throw new ProblemError(
+        'CARD_ID_IN_USE',
+        `Another operator created the card with id "${newCard.id}"`,
       );
     }
     return getCard(context, newCard.id, transaction);

@@ -127,7 +127,7 @@ export const newCardSchema = z
       .toLowerCase()
       .optional()
       .describe(
-        'Makes a retry safe: if a card has this id, it is returned unchanged.',
+        'Makes a retry safe: the card that the operator created with this id is returned unchanged.',
       ),
     ...cardFields,
     state: cardFields.state.default('active'),

@@ -102,6 +102,24 @@ describe('a creation that repeats an id', () => {
     expect(repeatedCard).toEqual(card);
   });
 
+  it("does not reveal another operator's card", async () => {
+    const {id} = await createCard(api);
+    const editor = await signInOperator(server, ['cards.edit']);
+
+    const response = await postCard(editor.api, {id});
+
+    expect(response.body).toMatchObject({status: 409, code: 'CARD_ID_IN_USE'});
+  });
+
+  it('does not restore a card that has been deleted', async () => {
+    const card = await createCard(api, {id: randomUUID()});
+    await api.delete(`/cards/${card.id}`).expect(204);
+
+    const response = await postCard(api, card);
+
+    expect(response.body).toMatchObject({status: 404, code: 'NOT_FOUND'});
+  });
+
   it('is recorded once when both requests arrive together', async () => {
     const fields = {id: randomUUID(), number: createCardNumber()};
 
