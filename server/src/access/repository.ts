@@ -32,9 +32,10 @@ export async function findAccessPointGrants(
   database: Queryable,
   accessPointId: string,
 ): Promise<LevelGrant[]> {
+  // Listing the levels makes each a primary key lookup. No index starts with access_point_id.
   const {rows} = await database.query<LevelGrant>(
     `${GRANT_SELECT}
-     WHERE access_point_id = $1
+     WHERE access_level_id = ANY (ARRAY(SELECT id FROM access_levels)) AND access_point_id = $1
      ORDER BY door_count + floor_count, normalized_name`,
     [accessPointId],
   );

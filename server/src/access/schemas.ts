@@ -44,7 +44,7 @@ export const accessCheckSchema = z
     otherGrants: z
       .array(grantSchema)
       .describe(
-        `After noAccessLevel or outsideSchedule, up to ${MAX_OTHER_GRANT_COUNT} other levels that allow this door at time, those with the fewest doors and floors first. Empty without cards.view.`,
+        `After noAccessLevel or outsideSchedule, up to ${MAX_OTHER_GRANT_COUNT} other levels that allow this door at time, those with the fewest doors and floors first. Empty without levels.view.`,
       ),
   })
   .meta({id: 'AccessCheck'});

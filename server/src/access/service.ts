@@ -55,8 +55,8 @@ export async function checkAccess(
   const denialReason = decision.isGranted ? undefined : decision.denialReason;
   const isLevelMissing =
     denialReason === 'noAccessLevel' || denialReason === 'outsideSchedule';
-  const otherGrants =
-    isLevelMissing && hasPermission(actor, 'cards.view')
+  const doorGrants =
+    isLevelMissing && hasPermission(actor, 'levels.view')
       ? await findAccessPointGrants(database, door.id)
       : [];
   const createGrantResult = ({
@@ -81,7 +81,7 @@ export async function checkAccess(
     expiresOn: card.expiresOn,
     isSynced: card.syncStatus === 'synced',
     grants: grants.map(createGrantResult),
-    otherGrants: otherGrants
+    otherGrants: doorGrants
       .map(createGrantResult)
       .filter(({isActive}) => isActive)
       .slice(0, MAX_OTHER_GRANT_COUNT),

@@ -100,13 +100,12 @@ describe('the access check', () => {
     expect(response.body.otherGrants).toEqual([]);
   });
 
-  it('lists no other level to an operator without cards.view', async () => {
-    const guard = await signInOperator(server, ['events.view']);
+  it('lists no other level to an operator without levels.view', async () => {
+    const viewer = await signInOperator(server, ['cards.view']);
     await createLevel(api);
     const card = await createCard(api);
-    await server.simulator.swipeCard('d12', card.number);
 
-    const response = await getCheck(guard.api, card);
+    const response = await getCheck(viewer.api, card);
 
     expect(response.body.otherGrants).toEqual([]);
   });
