@@ -14,6 +14,21 @@ export function readDevEnvironment(): NodeJS.ProcessEnv {
   };
 }
 
+/** The variables of a server under test or benchmark. Only `overrides` can set SMTP_URL, because .env may name a real mail server. */
+export function createTestEnvironment(
+  databaseUrl: string,
+  overrides?: NodeJS.ProcessEnv,
+): NodeJS.ProcessEnv {
+  return {
+    ...readDevEnvironment(),
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    SMTP_URL: undefined,
+    ...overrides,
+  };
+}
+
 function readEnvironmentFile(relativePath: string): object {
   const fileUrl = new URL(relativePath, import.meta.url);
   return existsSync(fileUrl) ? parseEnv(readFileSync(fileUrl, 'utf8')) : {};

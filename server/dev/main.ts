@@ -35,9 +35,10 @@ async function startDevServer(): Promise<ReadyMessage> {
 
   const environment = {
     LOG_LEVEL: 'warn',
-    SMTP_URL: mailSink.smtpUrl,
     MAIL_FROM: 'reports@lintel.example',
     ...readDevEnvironment(),
+    // The browser tests send reports, and .env may name a real mail server.
+    SMTP_URL: mailSink.smtpUrl,
   };
   const settings = parseDevSettings(environment);
   const config = parseConfig(environment);

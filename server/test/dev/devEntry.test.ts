@@ -6,8 +6,10 @@ import pg from 'pg';
 import supertest from 'supertest';
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {dropDatabase} from '../../dev/databaseAdministration.js';
+import {startMailSink} from '../../dev/mail/mailSink.js';
 import {readDevLogins} from '../../dev/seed/operators.js';
 import {closeHttpServer, listenOnPort} from '../../src/http/listener.js';
+import {createMailEnvironment, runReport} from '../reports/support.js';
 import {createEmptyDatabase} from '../support/emptyDatabase.js';
 
 const TEST_TIMEOUT_MS = 120_000;
@@ -45,7 +47,7 @@ async function startDevEntry(environment: NodeJS.ProcessEnv) {
       Promise.reject(new Error(`The dev entry exited: ${errorOutput}`)),
     ),
   ]);
-  return {...entry, api: supertest(apiUrl)};
+  return {...entry, apiUrl, api: supertest(apiUrl)};
 }
 
 async function createDatabase() {
@@ -88,6 +90,24 @@ describe('the dev entry', {timeout: TEST_TIMEOUT_MS}, () => {
     expect(
       responses.map(response => response.get('Access-Control-Allow-Origin')),
     ).toEqual([origins[0], origins[1], undefined]);
+  });
+
+  it('mails a report to its own sink although SMTP_URL is set', async () => {
+    const otherSink = await startMailSink();
+    onTestFinished(otherSink.stop);
+    const {apiUrl, api} = await startDevEntry({
+      DEV_DATABASE: 'temporary',
+      ...createMailEnvironment(otherSink.smtpUrl),
+    });
+    const login = readDevLogins().find(({role}) => role === 'administrator');
+    const {body: session} = await api.post('/sign-in').send(login);
+
+    const job = await runReport(
+      supertest.agent(apiUrl).auth(session.token, {type: 'bearer'}),
+    );
+
+    expect(job.status).toBe('sent');
+    expect(otherSink.messages).toEqual([]);
   });
 
   it('exits when its parent disconnects', async () => {

@@ -2,7 +2,7 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import pg from 'pg';
 import {onTestFinished} from 'vitest';
-import {readDevEnvironment} from '../../dev/environment.js';
+import {createTestEnvironment} from '../../dev/environment.js';
 import {ADVISORY_LOCK_KEYS} from '../../src/db/advisoryLocks.js';
 import type {TestServer} from './testServer.js';
 
@@ -21,13 +21,10 @@ export function crashServer(
   return server.restart(async () => {
     const child = fork(new URL('serverProcess.ts', import.meta.url), {
       execArgv: ['--import', 'tsx'],
-      env: {
-        ...readDevEnvironment(),
+      env: createTestEnvironment(databaseUrl, {
         ...environment,
-        DATABASE_URL: databaseUrl,
-        HOST: '127.0.0.1',
         PORT: new URL(server.url).port,
-      },
+      }),
     });
     onTestFinished(() => void child.kill('SIGKILL'));
     await once(child, 'message');

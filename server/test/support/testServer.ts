@@ -4,7 +4,7 @@ import {
   dropDatabase,
 } from '../../dev/databaseAdministration.js';
 import {demoSite} from '../../dev/demoSite.js';
-import {readDevEnvironment} from '../../dev/environment.js';
+import {createTestEnvironment} from '../../dev/environment.js';
 import {
   createSiteSimulator,
   type SiteSimulator,
@@ -76,15 +76,12 @@ async function createTestServer(
 
   async function startOnPort(port: number) {
     return startServer({
-      config: parseConfig({
-        ...readDevEnvironment(),
-        DATABASE_URL: databaseUrl,
-        HOST: '127.0.0.1',
-        PORT: String(port),
-        // A developer's .env may name a real mail server.
-        SMTP_URL: undefined,
-        ...options.environment,
-      }),
+      config: parseConfig(
+        createTestEnvironment(databaseUrl, {
+          PORT: String(port),
+          ...options.environment,
+        }),
+      ),
       logger: createLogger('info', {write: line => logLines.push(line)}),
       site,
       adapters: {...simulator.adapters, ...options.adapters},
