@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
 import {fileURLToPath} from 'node:url';
 import type {Response} from 'express';
@@ -14,13 +13,48 @@ export const playerAssetNameSchema = z.enum([
 
 type PlayerAssetName = z.infer<typeof playerAssetNameSchema>;
 
+const PLAYER_PAGES = {
+  clip: {
+    title: 'Clip',
+    sourceAttribute: 'data-clip-url="clip.mp4"',
+    scriptNames: ['player.js'],
+  },
+  live: {
+    title: 'Live view',
+    sourceAttribute: 'data-live-url="live/index.m3u8"',
+    scriptNames: ['hls.js', 'player.js'],
+  },
+};
+
+type PlayerPageName = keyof typeof PLAYER_PAGES;
+
+function renderPlayerPage(pageName: PlayerPageName): string {
+  const {title, sourceAttribute, scriptNames} = PLAYER_PAGES[pageName];
+  const scripts = scriptNames.map(
+    name => `<script src="/player-assets/${name}"></script>`,
+  );
+  // The empty poster replaces the gray play button of Android's web view.
+  return `<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>${title}</title>
+    <link rel="stylesheet" href="/player-assets/player.css" />
+  </head>
+  <body>
+    <video ${sourceAttribute} poster="data:," autoplay muted playsinline disableremoteplayback></video>
+    ${scripts.join('')}
+  </body>
+</html>`;
+}
+
 /** `frameOrigins` may embed the page in a frame. A web view needs none. */
-export async function sendPlayerPage(
+export function sendPlayerPage(
   response: Response,
-  pageName: 'clip' | 'live',
+  pageName: PlayerPageName,
   frameOrigins: string[],
-): Promise<void> {
-  const page = await readFile(new URL(`${pageName}.html`, PLAYER_DIRECTORY));
+): void {
   const policy = [
     "default-src 'none'",
     "script-src 'self'",
@@ -36,7 +70,7 @@ export async function sendPlayerPage(
   response
     .set('Content-Security-Policy', policy.join('; '))
     .type('html')
-    .send(page);
+    .send(renderPlayerPage(pageName));
 }
 
 export function sendPlayerAsset(

@@ -59,7 +59,7 @@ export const videoRoutes = [
     rawResultContentTypes: ['text/html'],
     async handle({context, params, response}) {
       const {clipStart} = await authorizePlayback(context, params.token);
-      await sendPlayerPage(
+      sendPlayerPage(
         response,
         clipStart ? 'clip' : 'live',
         context.browserOrigins,

@@ -182,6 +182,19 @@ describe('player page', () => {
     expect(response.headers).not.toHaveProperty('x-frame-options');
   });
 
+  it.each(['clip', 'live'] as const)(
+    'names a %s source that the server has',
+    async view => {
+      const {getFile} = await openPlayback(server, view);
+      const page = await getFile('player');
+      const sourceUrl = page.text.match(`data-${view}-url="([^"]+)"`)?.[1];
+
+      const response = await getFile(String(sourceUrl));
+
+      expect(response.status).toBe(200);
+    },
+  );
+
   it('gets each of its scripts and styles from this server', async () => {
     const {getFile} = await openPlayback(server, 'live');
     const page = await getFile('player');
