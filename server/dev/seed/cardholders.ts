@@ -91,12 +91,12 @@ const WEIGHTED_CONDITIONS: CardCondition[] = [
 
 /** People whom the documentation and the browser tests can name. */
 const FIXED_CARDHOLDERS: [
-  string,
-  string,
-  'f' | 'm',
-  string,
-  Team,
-  CardCondition,
+  firstName: string,
+  lastName: string,
+  sex: 'f' | 'm',
+  number: string,
+  team: Team,
+  condition: CardCondition,
 ][] = [
   ['Priya', 'Anand', 'f', '10452', TEAMS.it, 'active'],
   ['Noah', 'Bergström', 'm', '10877', TEAMS.sales, 'suspended'],

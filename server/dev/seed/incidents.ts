@@ -53,6 +53,7 @@ const PAST_INCIDENTS: Incident[] = [
   ).map(([daysAgo, type, sourceId, comment, resolvedBy]) => ({
     type,
     sourceId,
+    // The fraction gives each incident different seconds.
     minutesAgo: daysAgo * MINUTES_PER_DAY + (daysAgo % 1),
     comment,
     resolvedBy,

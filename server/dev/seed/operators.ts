@@ -5,14 +5,14 @@ import {
   insertOperator,
 } from '../../src/auth/operatorRepository.js';
 import {hashPassword} from '../../src/auth/passwords.js';
-import {PERMISSIONS_BY_ROLE, type Role} from '../../src/auth/permissions.js';
+import {PERMISSIONS_BY_ROLE, roleSchema} from '../../src/auth/permissions.js';
 import type {Queryable} from '../../src/db/pool.js';
 
 const loginSchema = z.object({
   username: z.string(),
   password: z.string(),
   displayName: z.string(),
-  role: z.enum(Object.keys(PERMISSIONS_BY_ROLE) as Role[]),
+  role: roleSchema,
 });
 
 export type SeedOperator = {operatorId: string; displayName: string};

@@ -49,4 +49,6 @@ export const PERMISSIONS_BY_ROLE = {
   observer: ['doors.view', 'elevators.view', 'events.view', 'intrusion.view'],
 } satisfies Record<string, Permission[]>;
 
-export type Role = keyof typeof PERMISSIONS_BY_ROLE;
+type Role = keyof typeof PERMISSIONS_BY_ROLE;
+
+export const roleSchema = z.enum(Object.keys(PERMISSIONS_BY_ROLE) as Role[]);

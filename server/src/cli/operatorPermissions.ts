@@ -1,14 +1,11 @@
-import {z} from 'zod';
 import {
   permissionSchema,
   PERMISSIONS_BY_ROLE,
+  roleSchema,
   type Permission,
-  type Role,
 } from '../auth/permissions.js';
 import {StartupError} from '../startupError.js';
 import {parseValue} from './command.js';
-
-const roleSchema = z.enum(Object.keys(PERMISSIONS_BY_ROLE) as Role[]);
 
 export const PERMISSION_OPTIONS = {
   role: {type: 'string', multiple: true},

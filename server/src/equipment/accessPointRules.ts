@@ -27,7 +27,7 @@ export type ObservedState = {
   status: AccessPointStatus | null;
 };
 
-export function isTimedUnlockActive({unlockUntil}: Override, now: Date) {
+function isTimedUnlockActive({unlockUntil}: Override, now: Date) {
   return unlockUntil !== null && unlockUntil > now;
 }
 

@@ -5,7 +5,7 @@ export const CLIP_DURATION_SECONDS = SECONDS_BEFORE_EVENT + SECONDS_AFTER_EVENT;
 /** A recorder writes to disk about a second late, and truncates a clip that it has not written in full. */
 const RECORDER_WRITE_DELAY_SECONDS = 2;
 
-export type ClipRange = {start: Date; end: Date; availableAt: Date};
+type ClipRange = {start: Date; end: Date; availableAt: Date};
 
 export function getClipRange(eventTime: Date): ClipRange {
   const addSeconds = (seconds: number) =>

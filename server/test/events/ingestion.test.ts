@@ -1,6 +1,6 @@
-import {randomInt, randomUUID} from 'node:crypto';
 import {beforeAll, describe, expect, it} from 'vitest';
 import type {Card, NewCard} from '../../src/cards/schemas.js';
+import {createCard, createDoorEntry, createLevel} from '../cards/fixtures.js';
 import {createEvent, storeEvent} from '../support/events.js';
 import {signInOperator, type SignedInOperator} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';
@@ -16,23 +16,16 @@ beforeAll(async () => {
 });
 
 /** Creates a card that opens d12 in office hours. */
-async function createCard(fields?: Partial<NewCard>): Promise<Card> {
-  const entry = {
-    targetType: 'door',
-    targetId: 'd12',
-    scheduleId: 'office-hours',
-  };
-  const level = await api
-    .post('/access-levels')
-    .send({name: randomUUID(), entries: [entry]});
-  const response = await api.post('/cards').send({
-    number: String(randomInt(10_000, 1_000_000_000)),
+async function createOfficeCard(fields?: Partial<NewCard>): Promise<Card> {
+  const level = await createLevel(api, [
+    createDoorEntry('d12', 'office-hours'),
+  ]);
+  return createCard(api, {
     firstName: 'Mei',
     lastName: 'Lin',
-    accessLevelIds: [level.body.id],
+    accessLevelIds: [level.id],
     ...fields,
   });
-  return response.body;
 }
 
 describe('a stored event', () => {
@@ -61,7 +54,7 @@ describe('a stored event', () => {
   });
 
   it('names the holder of a number that the reader reports without leading zeros', async () => {
-    const card = await createCard({number: '001001'});
+    const card = await createOfficeCard({number: '001001'});
 
     const event = await storeEvent(server, {
       type: 'AccessGranted',
@@ -93,7 +86,7 @@ describe('a stored event', () => {
   );
 
   it("keeps the cardholder's name and denial reason after the card is deleted", async () => {
-    const card = await createCard({state: 'suspended'});
+    const card = await createOfficeCard({state: 'suspended'});
     const {id} = await storeEvent(server, {
       type: 'AccessDenied',
       cardNumber: card.number,
@@ -120,7 +113,7 @@ describe("a denial's reason", () => {
   ] as const)(
     'for a card with %j, reported at night as %s, is %s',
     async (fields, denialReason, expectedReason) => {
-      const {number: cardNumber} = await createCard(fields);
+      const {number: cardNumber} = await createOfficeCard(fields);
 
       const event = await storeEvent(server, {
         type: 'AccessDenied',
@@ -134,7 +127,7 @@ describe("a denial's reason", () => {
   );
 
   it('is noAccessLevel at a door that none of the levels lists', async () => {
-    const {number: cardNumber} = await createCard();
+    const {number: cardNumber} = await createOfficeCard();
 
     const event = await storeEvent(server, {
       type: 'AccessDenied',
@@ -147,7 +140,7 @@ describe("a denial's reason", () => {
   });
 
   it("stays the controller's when the card record would grant access", async () => {
-    const {number: cardNumber} = await createCard();
+    const {number: cardNumber} = await createOfficeCard();
 
     const event = await storeEvent(server, {
       type: 'AccessDenied',
@@ -160,7 +153,7 @@ describe("a denial's reason", () => {
   });
 
   it('stays outsideSchedule when the card was suspended before the controller uploaded the event', async () => {
-    const {number: cardNumber} = await createCard({state: 'suspended'});
+    const {number: cardNumber} = await createOfficeCard({state: 'suspended'});
 
     const event = await storeEvent(server, {
       type: 'AccessDenied',

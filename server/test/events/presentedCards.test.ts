@@ -6,12 +6,16 @@ import {startTestServer} from '../support/testServer.js';
 /** PostgreSQL may keep one plan for a prepared statement after five executions. */
 const LOOKUP_COUNT = 10;
 
-function insertCards(database: Queryable, first: number, last: number) {
+function insertCards(
+  database: Queryable,
+  firstNumber: number,
+  lastNumber: number,
+) {
   return database.query(
     `INSERT INTO cards (number, first_name, last_name, search_name, state, updated_at)
      SELECT number, 'Sam', 'Marino', 'marino sam', 'active', now()
      FROM generate_series($1::int, $2::int) AS number`,
-    [first, last],
+    [firstNumber, lastNumber],
   );
 }
 

@@ -1,6 +1,7 @@
-import {randomInt, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {beforeAll, describe, expect, it} from 'vitest';
 import type {NewEvent} from '../../src/events/writer.js';
+import {createCard} from '../cards/fixtures.js';
 import {signInOperator, type SignedInOperator} from '../support/operators.js';
 import {shareTestServer, startTestServer} from '../support/testServer.js';
 import {readCsvRows, readPdfPages} from './fileReaders.js';
@@ -22,13 +23,8 @@ beforeAll(async () => {
   ({api} = await signInOperator(server));
 });
 
-async function createCard(firstName = 'Zoë', lastName = 'Lin') {
-  const number = String(randomInt(1, 2 ** 40));
-  const {body} = await api
-    .post('/cards')
-    .send({number, firstName, lastName})
-    .expect(201);
-  return body;
+function createNamedCard(firstName = 'Zoë', lastName = 'Lin') {
+  return createCard(api, {firstName, lastName});
 }
 
 function ingestEvents(
@@ -45,7 +41,7 @@ function ingestEvents(
 }
 
 async function createCardWithEvent() {
-  const card = await createCard();
+  const card = await createNamedCard();
   await ingestEvents(['AccessGranted', 'd1', card.number]);
   return card;
 }
@@ -54,7 +50,10 @@ describe('the rows of a report with a scope', () => {
   let cardId: string;
 
   beforeAll(async () => {
-    const [card, otherCard] = [await createCard(), await createCard('Omar')];
+    const [card, otherCard] = [
+      await createNamedCard(),
+      await createNamedCard('Omar'),
+    ];
     cardId = card.id;
     await ingestEvents(
       ['AccessGranted', 'd12', card.number],
@@ -133,7 +132,7 @@ describe('the rows of a report with a scope', () => {
 
 describe('the names of the scope', () => {
   it('are in the job', async () => {
-    const {id: cardId} = await createCard();
+    const {id: cardId} = await createNamedCard();
 
     const job = await runReport(api, {doorId: 'd12', cardId});
 
@@ -144,7 +143,7 @@ describe('the names of the scope', () => {
   });
 
   it("are in a PDF's heading and footer", async () => {
-    const {id: cardId} = await createCard();
+    const {id: cardId} = await createNamedCard();
 
     const [page] = await readPdfPages(
       await renderReport(api, {format: 'pdf', doorId: 'd12', cardId}),
@@ -166,13 +165,28 @@ describe('the names of the scope', () => {
     });
   });
 
+  it('stay text in the headers and the HTML of the mail', async () => {
+    const {api: mailApi, sink} = await startServerWithMailSink();
+    const {id: cardId} = await createCard(mailApi, {
+      firstName: '<b>Zoë',
+      lastName: 'Lin\r\nCc: other@example.com',
+    });
+
+    await runReport(mailApi, {cardId});
+
+    expect(sink.messages[0]?.content).toMatchObject({
+      subject: expect.stringContaining('<b>Zoë Lin Cc: other@example.com'),
+      html: expect.stringContaining('&lt;b&gt;Zoë'),
+    });
+  });
+
   it.each([
     ['Zoë', '"O’Neil"/..', 'door-events_zoe-o-neil_2026-07-01_2026-07-31.csv'],
     ['Анна', 'Иванова', 'door-events_2026-07-01_2026-07-31.csv'],
   ])(
     'are in the file name as ASCII, for %s %s',
     async (firstName, lastName, fileName) => {
-      const {id: cardId} = await createCard(firstName, lastName);
+      const {id: cardId} = await createNamedCard(firstName, lastName);
 
       const job = await runReport(api, {cardId});
 
@@ -181,7 +195,7 @@ describe('the names of the scope', () => {
   );
 
   it('are in the audit trail', async () => {
-    const {id: cardId} = await createCard();
+    const {id: cardId} = await createNamedCard();
     const operator = await signInOperator(server);
 
     await runReport(operator.api, {doorId: 'd12', cardId});
@@ -251,7 +265,7 @@ describe('an operator without cards.view', () => {
   });
 
   it('cannot tell a card without events from an unknown one', async () => {
-    const {id: cardId} = await createCard();
+    const {id: cardId} = await createNamedCard();
     const viewer = await signInEventViewer();
 
     const {body} = await postReportJob(viewer.api, {cardId});
@@ -261,7 +275,7 @@ describe('an operator without cards.view', () => {
 
   it.each([
     [200, 'with events', createCardWithEvent],
-    [403, 'without events', () => createCard()],
+    [403, 'without events', () => createNamedCard()],
   ])(
     "gets %i for another operator's file of a card %s",
     async (status, _, arrangeCard) => {

@@ -1,5 +1,6 @@
 import supertest from 'supertest';
 import type {Playback} from '../../src/video/schemas.js';
+import {storeEvent} from '../support/events.js';
 import {signInOperator, type SignedInOperator} from '../support/operators.js';
 import type {TestServer} from '../support/testServer.js';
 
@@ -11,19 +12,11 @@ export async function recordCameraEvent(
   server: TestServer,
   time = new Date(Date.now() - 60_000),
 ): Promise<string> {
-  await server.context.events.ingest([
-    {type: 'DoorForced', sourceId: 'd18', time},
-  ]);
-  const {api} = await signInOperator(server);
-  const response = await api.get('/events').query({
-    type: 'DoorForced',
-    to: time.toISOString(),
-    from: time.toISOString(),
-  });
-  return response.body.items[0].id;
+  return (await storeEvent(server, {type: 'DoorForced', sourceId: 'd18', time}))
+    .id;
 }
 
-export type OpenPlayback = Playback & {
+type OpenPlayback = Playback & {
   operator: SignedInOperator;
   /** Requests a URL relative to the player page, without a bearer token, as the page does. */
   getFile: (relativeUrl: string) => supertest.Test;
