@@ -27,7 +27,10 @@ export async function checkAccess(
 ): Promise<AccessCheck> {
   const {database, site} = context;
   // An operator who only watches events may ask why a card was denied, not browse all cards.
-  if (!(await hasDeniedEvent(database, cardId))) {
+  if (
+    !hasPermission(actor, 'cards.view') &&
+    !(await hasDeniedEvent(database, cardId))
+  ) {
     requirePermission(actor, 'cards.view');
   }
   const card = await getCard(context, cardId);
@@ -39,10 +42,11 @@ export async function checkAccess(
   const time = query.time ? new Date(query.time) : new Date();
   const siteTime = convertToSiteTime(time, site.timeZone);
   const cardNumber = query.cardNumber ?? card.number;
-  const owner = (await findNumberOwners(database, [cardNumber])).get(
-    cardNumber,
-  );
-  const grants = await findLevelGrants(database, card.accessLevelIds, door.id);
+  const [owners, grants] = await Promise.all([
+    findNumberOwners(database, [cardNumber]),
+    findLevelGrants(database, card.accessLevelIds, door.id),
+  ]);
+  const owner = owners.get(cardNumber);
   const decision =
     owner?.cardId === card.id
       ? decideAccess(
