@@ -100,7 +100,7 @@ export const commands = {
   notices: {
     viewOnly: {
       title: 'View only',
-      message: 'Your account cannot send these commands.',
+      message: 'Your account cannot control this equipment.',
     },
     offline: {
       title: 'No connection to the server',

@@ -12,13 +12,13 @@ export const commands = {
       label: 'Desbloquear',
       question: '¿Desbloquear {{target}}?',
       consequence:
-        'Cualquiera podrá entrar hasta bloquear o volver al horario.',
+        'Cualquiera podrá entrar hasta el bloqueo o la vuelta al horario.',
       pending: 'Abriendo…',
       confirmed: 'Desbloqueo confirmado',
     },
     unlockTimed: {
       label: 'Abrir durante…',
-      question: '¿Desbloquear {{target}}?',
+      question: '¿Abrir {{target}}?',
       consequence: 'Cualquiera podrá entrar durante el tiempo elegido.',
       pending: 'Abriendo…',
       confirmed: 'Desbloqueo temporal confirmado',
@@ -101,7 +101,7 @@ export const commands = {
   notices: {
     viewOnly: {
       title: 'Solo consulta',
-      message: 'Su cuenta no puede enviar estas órdenes.',
+      message: 'Su cuenta no puede controlar este equipo.',
     },
     offline: {
       title: 'Sin conexión con el servidor',

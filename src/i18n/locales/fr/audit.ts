@@ -93,8 +93,8 @@ export const audit = {
   commands: {
     lock: 'Verrouiller',
     unlock: 'Déverrouiller',
-    unlockTimed: 'Déverrouillage temporisé',
-    unlockMomentary: 'Déverrouillage momentané',
+    unlockTimed: 'Ouverture temporaire',
+    unlockMomentary: 'Ouverture momentanée',
     returnToSchedule: 'Retour à l’horaire',
     setFree: 'Accès libre',
     setSecured: 'Sécuriser',

@@ -18,7 +18,7 @@ export const commands = {
     },
     unlockTimed: {
       label: 'Ouvrir pendant…',
-      question: 'Déverrouiller {{target}} ?',
+      question: 'Ouvrir {{target}} ?',
       consequence: 'Tout le monde peut entrer pendant la durée choisie.',
       pending: 'Ouverture…',
       confirmed: 'Ouverture temporaire confirmée',
@@ -105,7 +105,7 @@ export const commands = {
   notices: {
     viewOnly: {
       title: 'Consultation seule',
-      message: 'Votre compte ne peut pas envoyer ces commandes.',
+      message: 'Votre compte ne peut pas commander cet équipement.',
     },
     offline: {
       title: 'Pas de connexion au serveur',
