@@ -70,11 +70,13 @@ export function DoorListScreen({
       }
     >
       <FixedContent>
-        <SearchField
-          label={t('doors.search')}
-          value={search}
-          onChangeText={setSearch}
-        />
+        {!query.isLoadingError && (
+          <SearchField
+            label={t('doors.search')}
+            value={search}
+            onChangeText={setSearch}
+          />
+        )}
         {doors.length > 0 && (
           <DoorFilters
             doors={matchingDoors}

@@ -112,6 +112,16 @@ describe('Doors list', () => {
     expect(screen.getByText('No doors yet')).toBeOnTheScreen();
   });
 
+  it('shows "Not permitted" without a search field when the server refuses the list', async () => {
+    const server = createEquipmentServer();
+    server.refuse('GET /doors', 'NOT_PERMITTED');
+
+    await openDoors(server);
+
+    expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Search doors')).toBeNull();
+  });
+
   it('loads again after an error', async () => {
     const server = createEquipmentServer();
     server.refuse('GET /doors', 'INTERNAL_ERROR');
