@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsLargeText, useIsShortWindow} from '../../hooks/useLayout';
-import {usePermittedAreas} from '../../navigation/areas';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useDashboardCounts} from '../../queries/dashboard';
-import {EmptyState} from '../common';
-import {getTaskFigure, TASK_NAMES, type TaskName} from './taskFigures';
+import {getTaskFigure, type TaskName} from './taskFigures';
 import {TaskTile} from './TaskTile';
+import {usePermittedTasks} from './usePermittedTasks';
 
 const MIN_THREE_COLUMN_WIDTH = 600;
 const TILE_GAP = 10;
@@ -15,15 +14,12 @@ export function TaskGrid() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
   const {data: counts, isPending} = useDashboardCounts();
-  const areas = usePermittedAreas();
+  const tasks = usePermittedTasks();
   const isLargeText = useIsLargeText();
   const isShort = useIsShortWindow();
   const regularColumnCount =
     useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
   const columnCount = isLargeText ? regularColumnCount - 1 : regularColumnCount;
-  const tasks = TASK_NAMES.flatMap(name =>
-    areas.filter(area => area.name === name).map(({icon}) => ({name, icon})),
-  );
 
   // A tile's figure counts the whole area, so its list opens without earlier filters.
   function openTask(name: TaskName) {
@@ -39,15 +35,6 @@ export function TaskGrid() {
     }
   }
 
-  if (tasks.length === 0) {
-    return (
-      <EmptyState
-        icon="denied"
-        tone="neutral"
-        {...t('home.noTasks', {returnObjects: true})}
-      />
-    );
-  }
   return (
     <View style={styles.grid}>
       {tasks.map(({name, icon}, index) => {

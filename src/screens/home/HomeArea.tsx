@@ -1,8 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ErrorBanner, Section} from '../../components/common';
+import {EmptyState, ErrorBanner, Section} from '../../components/common';
 import {AlarmSummary, RecentEvents} from '../../components/events';
-import {HomeEquipment, HomeHeader, TaskGrid} from '../../components/home';
+import {
+  HomeEquipment,
+  HomeHeader,
+  TaskGrid,
+  usePermittedTasks,
+} from '../../components/home';
 import {
   OfflineBanner,
   ScreenColumn,
@@ -32,6 +37,7 @@ function HomeScreen() {
   const isOnline = useIsOnline();
   const isWide = useIsWideLayout();
   const isTablet = useIsTablet();
+  const hasTasks = usePermittedTasks().length > 0;
   const canViewDoors = useIsPermitted('doors.view');
   const canViewFloors = useIsPermitted('elevators.view');
 
@@ -56,6 +62,13 @@ function HomeScreen() {
           )}
           {isTablet && !isWide && <RecentEvents />}
         </View>
+        {!hasTasks && (
+          <EmptyState
+            icon="denied"
+            tone="neutral"
+            {...t('home.noTasks', {returnObjects: true})}
+          />
+        )}
       </ScrollContent>
     </ScreenColumn>
   );
