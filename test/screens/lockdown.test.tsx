@@ -15,6 +15,7 @@ import {
   disconnectServer,
   openArea,
   pressButton,
+  setWindowSize,
 } from '../support/steps';
 
 const BANNER_TEXT = 'Lockdown: Head office';
@@ -47,6 +48,8 @@ async function confirmEnd() {
   await pressButton('End lockdown');
   await pressButton('End lockdown');
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 describe('starting a lockdown', () => {
   it('takes two taps from Home and opens the results', async () => {
@@ -171,6 +174,20 @@ describe('lockdown results', () => {
 
     expect(screen.getByText('2 of 2 doors secured')).toBeOnTheScreen();
   });
+
+  it.each([
+    [390, 844],
+    [844, 390],
+  ])(
+    'say once that exits work, in a window of %d x %d',
+    async (width, height) => {
+      setWindowSize(width, height);
+
+      await openLockdown();
+
+      expect(screen.getAllByText(/exits still work$/)).toHaveLength(1);
+    },
+  );
 
   it("open a floor's cab", async () => {
     await openLockdown();

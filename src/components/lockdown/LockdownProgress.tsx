@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {countSecuredTargets, type LockdownTarget} from '../../domain/lockdowns';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {colors, radii, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText} from '../common';
 
 export function LockdownProgress({targets}: {targets: LockdownTarget[]}) {
   const {t} = useTranslation();
+  const isRow = useIsShortWindow();
   const [doorText, floorText] = (['door', 'floor'] as const).map(type => {
     const typeTargets = targets.filter(target => target.type === type);
     return (
@@ -24,9 +26,9 @@ export function LockdownProgress({targets}: {targets: LockdownTarget[]}) {
       accessible
       role="progressbar"
       aria-label={joinDetails(doorText, floorText)}
-      style={styles.progress}
+      style={[styles.progress, isRow && styles.row]}
     >
-      <View style={styles.track}>
+      <View style={[styles.track, isRow && styles.rowTrack]}>
         <View style={[styles.fill, {width: `${securedPercent}%`}]} />
       </View>
       <View style={styles.counts}>
@@ -51,14 +53,22 @@ export function LockdownProgress({targets}: {targets: LockdownTarget[]}) {
 
 const styles = StyleSheet.create({
   progress: {alignSelf: 'stretch', gap: 10, paddingTop: spacing.xs},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingTop: 0,
+  },
   track: {
     height: 6,
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
+  rowTrack: {flexGrow: 1, minWidth: 96},
   fill: {height: '100%', backgroundColor: colors.statusSecure},
   counts: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

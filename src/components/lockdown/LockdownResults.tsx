@@ -4,9 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Floor} from '../../domain/elevators';
 import type {Lockdown} from '../../domain/lockdowns';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLockdownTargets} from '../../queries/lockdowns';
 import {spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
 import {AppText, GroupedList, StatusPanel} from '../common';
 import {DoorRow} from '../doors';
 import {FloorRow} from '../elevators';
@@ -17,6 +19,8 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
   const navigation = useNavigation();
   const {formatTimeAndDate} = useFormatter();
   const targets = useLockdownTargets(lockdown.siteId);
+  // On a rotated phone, each line of the panel takes height from the unsecured doors.
+  const isShort = useIsShortWindow();
   const openDoor = useCallback(
     (doorId: string) => navigation.navigate('DoorDetail', {doorId}),
     [navigation],
@@ -57,14 +61,19 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
             badge="shieldAlert"
             tone="critical"
             title={t('lockdown.status')}
-            details={t('lockdown.started', {
-              time: formatTimeAndDate(lockdown.startedAt),
-              name: lockdown.startedBy,
-            })}
+            details={joinDetails(
+              t('lockdown.started', {
+                time: formatTimeAndDate(lockdown.startedAt),
+                name: lockdown.startedBy,
+              }),
+              isShort && t('lockdown.exitsWork'),
+            )}
           >
-            <AppText variant="labelStrong" isCentered>
-              {t('lockdown.exitsWork')}
-            </AppText>
+            {!isShort && (
+              <AppText variant="labelStrong" isCentered>
+                {t('lockdown.exitsWork')}
+              </AppText>
+            )}
             {targets.length > 0 && <LockdownProgress targets={targets} />}
           </StatusPanel>
         </View>
