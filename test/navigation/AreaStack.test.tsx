@@ -1,6 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildCard} from '../support/cardBuilders';
 import {openCardList, startNewCard} from '../support/cardFixtures';
+import {buildLevel} from '../support/levelBuilders';
+import {openLevelList} from '../support/levelFixtures';
 import {
   advanceTime,
   fillField,
@@ -34,6 +36,30 @@ describe('a rotation to the wide layout', () => {
     await rotateToWideLayout();
 
     expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('mei');
+  });
+});
+
+describe('the detail pane without a selection', () => {
+  it.each([
+    ['Select a card', () => openCardList([buildCard()])],
+    ['Select a level', () => openLevelList({levels: [buildLevel()]})],
+  ])('shows "%s" beside a list with rows', async (prompt, openList) => {
+    await openList();
+
+    await rotateToWideLayout();
+
+    expect(screen.getByText(prompt)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Select a card', () => openCardList([])],
+    ['Select a level', () => openLevelList({levels: []})],
+  ])('omits "%s" beside an empty list', async (prompt, openList) => {
+    await openList();
+
+    await rotateToWideLayout();
+
+    expect(screen.queryByText(prompt)).toBeNull();
   });
 });
 

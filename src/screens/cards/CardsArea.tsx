@@ -1,14 +1,12 @@
 import {useRoute, type RouteProp} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/common';
+import {EmptyCardDetail} from '../../components/cards';
 import type {CardFilter} from '../../domain/card';
 import {AreaStack} from '../../navigation/AreaStack';
 import type {AreaParamList} from '../../navigation/routes';
 import {CardListScreen} from './CardListScreen';
 
 export function CardsArea() {
-  const {t} = useTranslation();
   const [filter, setFilter] = useState<CardFilter>({});
   const requestedFilter =
     useRoute<RouteProp<AreaParamList, 'Cards'>>().params?.filter;
@@ -19,15 +17,7 @@ export function CardsArea() {
   }, [requestedFilter]);
 
   return (
-    <AreaStack
-      emptyDetail={
-        <EmptyState
-          icon="card"
-          tone="neutral"
-          {...t('cards.noSelection', {returnObjects: true})}
-        />
-      }
-    >
+    <AreaStack emptyDetail={<EmptyCardDetail />}>
       <CardListScreen filter={filter} onFilterChange={setFilter} />
     </AreaStack>
   );
