@@ -83,6 +83,6 @@ export async function confirmAction(label: string) {
   await pressButton(label);
 }
 
-export function setWindowSize(width: number, height: number) {
-  Dimensions.set({window: {width, height, scale: 2, fontScale: 1}});
+export function setWindowSize(width: number, height: number, fontScale = 1) {
+  Dimensions.set({window: {width, height, scale: 2, fontScale}});
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {colors, MAX_FONT_SCALE} from '../../theme';
 import {Icon} from '../icons';
 import {inputStyles} from './Field';
@@ -17,6 +18,8 @@ type Props = {
 export function SearchField({label, value, onChangeText}: Props) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  // A placeholder cannot wrap, and with large text `label` is wider than a phone.
+  const placeholder = useIsLargeText() ? t('common.search') : label;
   return (
     <View
       style={[inputStyles.box, styles.box, isFocused && inputStyles.focused]}
@@ -25,7 +28,7 @@ export function SearchField({label, value, onChangeText}: Props) {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

@@ -8,6 +8,7 @@ import {
   fillField,
   openArea,
   pressButton,
+  setWindowSize,
 } from '../../support/steps';
 
 const SEARCH_LABEL = 'Search name or card number';
@@ -45,6 +46,8 @@ async function openListAfterOfflineRestart(server: FakeServer) {
   await openArea('Cards');
 }
 
+beforeEach(() => setWindowSize(390, 844));
+
 describe('Cards list', () => {
   it("shows each card's name, number and state under the count", async () => {
     await openCardList([MEI, NOAH]);
@@ -72,6 +75,17 @@ describe('Cards list', () => {
 
     expect(screen.getByText('No cards yet — create one.')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Create card'})).toBeEnabled();
+  });
+
+  it('shortens the search placeholder at a font scale of 2', async () => {
+    setWindowSize(390, 844, 2);
+
+    await openCardList([MEI]);
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveProp(
+      'placeholder',
+      'Search',
+    );
   });
 
   it('hides the add button without cards.edit', async () => {

@@ -7,6 +7,7 @@ export const common = {
   seeAll: 'See all',
   tryAgain: 'Try again',
   loading: 'Loading',
+  search: 'Search',
   clearSearch: 'Clear search',
   clearField: 'Clear {{label}}',
   remove: 'Remove {{name}}',

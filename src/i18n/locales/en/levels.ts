@@ -17,7 +17,7 @@ export const levels = {
   },
   newTitle: 'New level',
   name: 'Name',
-  namePlaceholder: 'For example, Engineering',
+  namePlaceholder: 'e.g. Engineering',
   save: 'Save level',
   saved: '{{name}} saved',
   showMore: 'Show more ({{hiddenRowCount, number}})',

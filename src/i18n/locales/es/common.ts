@@ -7,6 +7,7 @@ export const common = {
   seeAll: 'Ver todo',
   tryAgain: 'Reintentar',
   loading: 'Cargando',
+  search: 'Buscar',
   clearSearch: 'Borrar la búsqueda',
   clearField: 'Borrar {{label}}',
   remove: 'Quitar {{name}}',
@@ -18,7 +19,7 @@ export const common = {
   },
   discard: {
     title: '¿Descartar los cambios?',
-    message: 'Lo que ha escrito no se ha guardado.',
+    message: 'Sus cambios no se han guardado.',
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },

@@ -18,7 +18,7 @@ export const levels = {
   },
   newTitle: 'Nuevo nivel',
   name: 'Nombre',
-  namePlaceholder: 'Por ejemplo, Ingeniería',
+  namePlaceholder: 'p. ej., Ingeniería',
   save: 'Guardar nivel',
   saved: '{{name}} guardado',
   showMore: 'Mostrar más ({{hiddenRowCount, number}})',

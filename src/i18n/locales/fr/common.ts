@@ -7,6 +7,7 @@ export const common = {
   seeAll: 'Tout voir',
   tryAgain: 'Réessayer',
   loading: 'Chargement',
+  search: 'Rechercher',
   clearSearch: 'Effacer la recherche',
   clearField: 'Effacer {{label}}',
   remove: 'Retirer {{name}}',

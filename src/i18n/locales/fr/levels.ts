@@ -18,7 +18,7 @@ export const levels = {
   },
   newTitle: 'Nouveau niveau',
   name: 'Nom',
-  namePlaceholder: 'Par exemple, Ingénierie',
+  namePlaceholder: 'p. ex. Ingénierie',
   save: 'Enregistrer le niveau',
   saved: '{{name}} enregistré',
   showMore: 'Afficher plus ({{hiddenRowCount, number}})',
