@@ -61,7 +61,7 @@ export const cardImport = {
   defaultLevels_other:
     'Access levels for the {{count, number}} cards that have none',
   dateOrder: {
-    label: 'In this file, 03/04/2027 means',
+    label: 'In this file, a date like 03/04/2027 means',
     dayFirst: '3 April (day first)',
     monthFirst: 'March 4 (month first)',
   },

@@ -58,11 +58,11 @@ export const cardImport = {
     ready_other: '{{count, number}} filas listas',
     partial: '{{title}} · se muestran las primeras {{listedCount, number}}',
   },
-  defaultLevels_one: 'Niveles de acceso para la tarjeta que no tiene',
+  defaultLevels_one: 'Niveles de acceso para la tarjeta que no tiene ninguno',
   defaultLevels_other:
-    'Niveles de acceso para las {{count, number}} tarjetas que no tienen',
+    'Niveles de acceso para las {{count, number}} tarjetas que no tienen ninguno',
   dateOrder: {
-    label: 'En este archivo, 03/04/2027 significa',
+    label: 'En este archivo, una fecha como 03/04/2027 significa',
     dayFirst: '3 de abril (día primero)',
     monthFirst: '4 de marzo (mes primero)',
   },

@@ -62,7 +62,7 @@ export const cardImport = {
   defaultLevels_other:
     'Niveaux d’accès des {{count, number}} badges qui n’en ont pas',
   dateOrder: {
-    label: 'Dans ce fichier, 03/04/2027 signifie',
+    label: 'Ici, une date comme 03/04/2027 signifie',
     dayFirst: '3 avril (jour d’abord)',
     monthFirst: '4 mars (mois d’abord)',
   },
@@ -145,7 +145,7 @@ export const cardImport = {
     title_one: '{{count, number}} badge importé',
     title_other: '{{count, number}} badges importés',
     message:
-      'Les portes les reçoivent en ce moment. D’ici là, un badge affiche « Synchro en attente ».',
+      'Les portes les reçoivent en ce moment. En attendant, chaque badge affiche « Synchro en attente ».',
     addPhotos: 'Ajouter les photos',
   },
 };
