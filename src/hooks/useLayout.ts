@@ -8,7 +8,7 @@ const MAX_NARROW_WIDTH = 350;
 const MAX_REGULAR_FONT_SCALE = 1.3;
 const MIN_TEXT_WIDTH = 128;
 /** Leaves room for an icon on each side of the text on a phone. */
-const MAX_TEXT_WIDTH_SCALE = 1.6;
+const WIDE_TEXT_SCALE = 1.6;
 
 /** True for the rail with list and detail side by side. Both dimensions count, so a rotated phone stays a phone. */
 export function useIsWideLayout(): boolean {
@@ -42,8 +42,8 @@ export function useIsNarrowWindow(): boolean {
 export function useTextColumnStyle({isTextLong = false} = {}): ViewStyle {
   const {fontScale} = useWindowDimensions();
   const scale = isTextLong
-    ? MAX_TEXT_WIDTH_SCALE
-    : Math.min(fontScale, MAX_TEXT_WIDTH_SCALE);
+    ? Math.max(fontScale, WIDE_TEXT_SCALE)
+    : Math.min(fontScale, WIDE_TEXT_SCALE);
   return {
     flexGrow: 1,
     flexShrink: 1,

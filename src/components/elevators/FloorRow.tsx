@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Floor} from '../../domain/elevators';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useTargetCommand} from '../../queries/commands';
 import {getToneTextColor, getToneTint, radii, sizes} from '../../theme';
 import {joinDetails} from '../../utils/text';
@@ -26,6 +27,7 @@ type Props = {
 export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
   const {t} = useTranslation();
   const command = useTargetCommand('floor', floor.id);
+  const isNarrow = useIsNarrowWindow();
   const state = floor.isOffline ? 'offline' : floor.state;
   const {icon, tone: stateTone} = APPEARANCE_BY_STATE[state];
   const isFreeBySchedule = state === 'schedule' && floor.isFree;
@@ -55,7 +57,7 @@ export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
           </AppText>
         </View>
       }
-      trailing={<Icon name={icon} color={color} />}
+      trailing={!isNarrow && <Icon name={icon} color={color} />}
       onPress={onPress && (() => onPress(floor))}
     />
   );
