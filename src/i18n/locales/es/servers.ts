@@ -1,6 +1,6 @@
 export const servers = {
   title: 'Elija un servidor',
-  subtitle: 'Lintel se conecta al control de accesos de su centro.',
+  subtitle: 'Lintel se conecta al control de accesos de su sede.',
   listTitle: 'Servidores',
   saved: 'Servidores guardados',
   current: 'En uso',
@@ -35,7 +35,7 @@ export const servers = {
     },
     timeout: {
       title: 'El servidor no respondió a tiempo',
-      message: 'Compruebe que está en la red o la VPN del centro.',
+      message: 'Compruebe que está en la red o la VPN de la sede.',
     },
     notLintel: {
       title: 'No es un servidor Lintel',

@@ -3,7 +3,7 @@ export const settings = {
   serverCount_one: '{{count}} enregistré',
   serverCount_other: '{{count}} enregistrés',
   signOut: {
-    action: 'Déconnexion',
+    action: 'Se déconnecter',
     title: 'Se déconnecter de {{name}} ?',
     message:
       'Les alertes s’arrêtent et les données hors ligne sont effacées de cet appareil.',
