@@ -1,6 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {useCardPhotoUri} from '../../queries/cardPhotos';
-import {colors, sizes} from '../../theme';
+import {colors, getToneTint, sizes} from '../../theme';
 import {AppText} from '../common';
 
 type Props = {
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: getToneTint('primary'),
   },
 });

@@ -43,6 +43,9 @@ export function DateTimeField({
     value !== null && isDate ? formatDate(value) : (value ?? placeholder);
   const isClearable = onClear !== undefined && value !== null && !isReadOnly;
   const hasIcon = !useIsNarrowWindow() && !isClearable && !isReadOnly;
+  const valueColor = isReadOnly
+    ? colors.foregroundSecondary
+    : colors.foreground;
 
   return (
     <Field {...fieldProps}>
@@ -62,9 +65,7 @@ export function DateTimeField({
           style={[styles.button, isClearable && styles.clearableButton]}
         >
           <AppText
-            color={
-              value === null ? colors.foregroundTertiary : colors.foreground
-            }
+            color={value === null ? colors.foregroundTertiary : valueColor}
             style={styles.text}
           >
             {text}
