@@ -14,7 +14,7 @@ import {
   type ServerFormValues,
   type ServerProfile,
 } from '../../domain/serverProfile';
-import {useIsShortWindow} from '../../hooks/useLayout';
+import {useIsLargeText, useIsShortWindow} from '../../hooks/useLayout';
 import {useConnectionTest} from '../../queries/signIn';
 import {useServices} from '../../services/services';
 import {MAX_FONT_SCALE, spacing} from '../../theme';
@@ -48,6 +48,7 @@ export function ServerForm({
   const {t} = useTranslation();
   const {isCleartextAllowed} = useServices().deviceInfo;
   const isShort = useIsShortWindow();
+  const isAddressStacked = useIsLargeText() && !isShort;
   const {fontScale} = useWindowDimensions();
   const minPortWidth =
     PORT_PADDING + PORT_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
@@ -116,7 +117,12 @@ export function ServerForm({
           onSubmitEditing={() => setFocus('host')}
           style={isShort && styles.name}
         />
-        <View style={[styles.fieldRow, isShort && styles.address]}>
+        <View
+          style={[
+            isAddressStacked ? styles.fieldColumn : styles.fieldRow,
+            isShort && styles.address,
+          ]}
+        >
           <FormTextField
             control={control}
             name="host"
@@ -127,7 +133,7 @@ export function ServerForm({
             autoCorrect={false}
             enterKeyHint="go"
             onSubmitEditing={() => submitForm()}
-            style={styles.host}
+            style={!isAddressStacked && styles.host}
           />
           <FormTextField
             control={control}
@@ -135,7 +141,7 @@ export function ServerForm({
             label={t('servers.port')}
             inputMode="numeric"
             maxLength={5}
-            style={[styles.port, {minWidth: minPortWidth}]}
+            style={!isAddressStacked && [styles.port, {minWidth: minPortWidth}]}
           />
         </View>
       </View>
