@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ReportJob} from '../../api/reports';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useAccessPoints} from '../../queries/accessPoints';
 import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, FactRow, RowGroup, StatusPanel} from '../common';
@@ -34,9 +35,7 @@ function JobFacts({job}: {job: ReportJob}) {
   const isFileExpired = job.file === null && rowCount !== null;
   return (
     <RowGroup>
-      {scope?.door && (
-        <FactRow label={t('reports.scope.door')} value={scope.door.name} />
-      )}
+      {scope?.door && <AccessPointFact {...scope.door} />}
       {scope?.cardholder && (
         <FactRow
           label={t('reports.scope.cardholder')}
@@ -80,6 +79,14 @@ function RecipientRow({job}: {job: ReportJob}) {
       )}
     </View>
   );
+}
+
+/** `scope.door` can be a floor, and the job does not carry its type. */
+function AccessPointFact({id, name}: {id: string; name: string}) {
+  const {t} = useTranslation();
+  const type =
+    useAccessPoints().data?.find(point => point.id === id)?.type ?? 'door';
+  return <FactRow label={t(`reports.scope.${type}`)} value={name} />;
 }
 
 const styles = StyleSheet.create({

@@ -112,6 +112,18 @@ describe('a job', () => {
     expect(screen.getByText('Mei Lin')).toBeOnTheScreen();
   });
 
+  it('labels a floor in its scope as a floor', async () => {
+    const floor = {id: 'north-3', name: 'North elevator · 3 Design'};
+
+    await openJob({
+      type: 'doorEvents',
+      scope: {door: floor},
+    });
+
+    expect(screen.getByText('Floor')).toBeOnTheScreen();
+    expect(screen.queryByText('Door')).toBeNull();
+  });
+
   it('shows its file as soon as it is finished', async () => {
     const {server} = await openJob({
       status: 'running',

@@ -12,6 +12,7 @@ export const reports = {
     allDoors: 'All doors',
     allCardholders: 'All cardholders',
     door: 'Door',
+    floor: 'Floor',
     cardholder: 'Cardholder',
     unknown: {
       title: 'Door or cardholder not found',

@@ -12,6 +12,7 @@ export const reports = {
     allDoors: 'Todas las puertas',
     allCardholders: 'Todos los titulares',
     door: 'Puerta',
+    floor: 'Planta',
     cardholder: 'Titular',
     unknown: {
       title: 'Puerta o titular no encontrado',

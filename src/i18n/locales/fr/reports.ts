@@ -12,6 +12,7 @@ export const reports = {
     allDoors: 'Toutes les portes',
     allCardholders: 'Tous les titulaires',
     door: 'Porte',
+    floor: 'Étage',
     cardholder: 'Titulaire',
     unknown: {
       title: 'Porte ou titulaire introuvable',
