@@ -8,6 +8,7 @@ import {
   fillField,
   openArea,
   pressButton,
+  setWindowSize,
 } from '../../support/steps';
 import {
   acceptPlayback,
@@ -42,6 +43,8 @@ async function openLiveView(server = createVideoServer()) {
   await pressButton(/^Loading dock camera/);
   return app;
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 describe('camera list', () => {
   it('groups the cameras by site', async () => {
@@ -83,6 +86,15 @@ describe('camera list', () => {
     await openCameraList(createVideoServer([]));
 
     expect(screen.getByText('No cameras')).toBeOnTheScreen();
+  });
+
+  it('omits the selection prompt beside an empty list', async () => {
+    setWindowSize(1194, 834);
+
+    await openCameraList(createVideoServer([]));
+
+    expect(screen.getByText('No cameras')).toBeOnTheScreen();
+    expect(screen.queryByText('Select a camera')).toBeNull();
   });
 
   it('shows "Not permitted" when the server refuses the list', async () => {
