@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SourceType} from '../../api/events';
+import {sortByName} from '../../domain/equipment';
 import type {EventSelection} from '../../domain/eventSelection';
 import {useEventSources} from '../../queries/events';
 import {matchesSearch} from '../../utils/text';
@@ -62,11 +63,15 @@ function SourceOptions({
       </FixedContent>
     );
   }
-  const sections = SOURCE_TYPES.map(type => ({
-    key: type,
-    title: t(`events.sourceTypes.${type}`),
-    items: sources.data.filter(source => source.type === type),
-  }));
+  const sections = SOURCE_TYPES.map(type => {
+    const items = sources.data.filter(source => source.type === type);
+    return {
+      key: type,
+      title: t(`events.sourceTypes.${type}`),
+      // Floors keep the order of their cab.
+      items: type === 'floor' ? items : sortByName(items),
+    };
+  });
   return (
     <SearchableList
       searchLabel={t('events.filters.searchSources')}

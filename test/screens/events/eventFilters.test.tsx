@@ -163,6 +163,31 @@ describe('Event filters', () => {
     expect(listRowTexts(SOURCE_NAME)).toEqual(['Door 2']);
   });
 
+  it("lists doors by name, and floors in the server's order", async () => {
+    await openEvents({
+      seedEvents(_eventLog, server) {
+        server.respond(
+          'GET /event-sources',
+          buildPage([
+            {id: 'd1', type: 'door', name: 'Server room'},
+            {id: 'd2', type: 'door', name: 'Cafeteria'},
+            {id: 'f1', type: 'floor', name: 'G Lobby'},
+            {id: 'f2', type: 'floor', name: '1 Sales'},
+          ]),
+        );
+      },
+    });
+
+    await pressButton('Source');
+
+    expect(listRowTexts(/^(Server room|Cafeteria|G Lobby|1 Sales)$/)).toEqual([
+      'Cafeteria',
+      'Server room',
+      'G Lobby',
+      '1 Sales',
+    ]);
+  });
+
   describe('by time', () => {
     async function openTimeFilter() {
       await openEvents({
