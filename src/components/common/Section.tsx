@@ -32,9 +32,12 @@ export function Section({children, ...labelProps}: PropsWithChildren<Props>) {
 
 const styles = StyleSheet.create({
   label: {
+    // The height with a TextButton, so that sections side by side align.
+    minHeight: 32,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: spacing.md,
     rowGap: spacing.xs,
     paddingHorizontal: 2,

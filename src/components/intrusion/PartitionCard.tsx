@@ -124,10 +124,11 @@ export function PartitionCard({partition, onChoose}: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, justifyContent: 'space-between'},
+  card: {flexGrow: 1},
   // Cancels the row's own padding.
   header: {marginHorizontal: -14, marginVertical: -10},
   row: {
+    marginTop: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
