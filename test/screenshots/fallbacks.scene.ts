@@ -1,10 +1,21 @@
+import type {Page} from '@playwright/test';
+import type {Permission} from '../../src/api/types';
 import {createAppDriver} from '../e2e/support/appDriver';
+import {openDoor} from '../e2e/support/equipmentSteps';
 import {expect, test} from '../e2e/support/fixtures';
 import {captureScreenshot} from './captureScreenshot';
 
 test.use({seed: 'minimal'});
 
 test.afterEach(({page}) => page.unrouteAll({behavior: 'ignoreErrors'}));
+
+async function routePermissions(page: Page, permissions: Permission[]) {
+  await page.route(/\/(sign-in|session)$/, async route => {
+    const response = await route.fetch();
+    const json = {...(await response.json()), permissions};
+    await route.fulfill({response, json});
+  });
+}
 
 test('launch', async ({app, page}) => {
   // The preview's storage awaits the result, so the stores never finish loading.
@@ -17,12 +28,7 @@ test('launch', async ({app, page}) => {
 });
 
 test('few permissions', async ({app, page}) => {
-  let permissions = ['doors.view'];
-  await page.route(/\/(sign-in|session)$/, async route => {
-    const response = await route.fetch();
-    const json = {...(await response.json()), permissions};
-    await route.fulfill({response, json});
-  });
+  await routePermissions(page, ['doors.view']);
   await page.route(/\/doors$/, async route =>
     route.fulfill({
       response: await route.fetch(),
@@ -37,7 +43,7 @@ test('few permissions', async ({app, page}) => {
   await expect(app.getText('Not permitted')).toBeVisible();
   await captureScreenshot(page, 'not-permitted');
 
-  permissions = [];
+  await routePermissions(page, []);
   await page.reload();
   await expect(app.getText('Connected')).toBeVisible();
   await expect(page.getByRole('tab')).toHaveCount(2);
@@ -45,6 +51,15 @@ test('few permissions', async ({app, page}) => {
 
   await app.openArea('Settings');
   await captureScreenshot(page, 'settings-no-permissions');
+});
+
+test('door permissions only', async ({app, page}) => {
+  await routePermissions(page, ['doors.view', 'doors.control']);
+  await app.signIn('guard');
+  await openDoor(app, page, 'Staff entrance');
+  await app.getButton('Add to favorites').click();
+  await app.openArea('Home');
+  await captureScreenshot(page, 'home-doors-only');
 });
 
 test('recovery', async ({page, server}) => {
