@@ -10,7 +10,12 @@ import {
 } from '../api/cards';
 import type {Schemas} from '../api/types';
 import {useApi} from '../session/sessionScope';
-import {CARD_SEARCH_QUERY_KEY, CARDS_QUERY_KEY, getCardQueryKey} from './cards';
+import {
+  CARD_SEARCH_QUERY_KEY,
+  CARDS_QUERY_KEY,
+  getCardQueryKey,
+  removeFromListsWithoutPhoto,
+} from './cards';
 import {reloadQueries} from './queryClient';
 
 /** Also reloads after a success, because the sync status can change before the response arrives. */
@@ -53,8 +58,10 @@ export function useUpdateCard() {
 /** A `jpegBase64` of null removes the photo. */
 export function useSaveCardPhoto() {
   const api = useApi();
+  const queryClient = useQueryClient();
+  const cacheUpdates = useCardCacheUpdates();
   return useMutation({
-    ...useCardCacheUpdates(),
+    ...cacheUpdates,
     mutationFn: ({
       cardId,
       jpegBase64,
@@ -65,6 +72,12 @@ export function useSaveCardPhoto() {
       jpegBase64 === null
         ? removeCardPhoto(api, cardId)
         : setCardPhoto(api, cardId, jpegBase64),
+    onSuccess(card) {
+      if (card) {
+        removeFromListsWithoutPhoto(queryClient, card.id);
+      }
+      cacheUpdates.onSuccess(card);
+    },
   });
 }
 

@@ -128,6 +128,24 @@ export function useCard(cardId: string | undefined) {
   });
 }
 
+/** Precedes the refetch, which would move the rows just as the operator presses the next camera button. */
+export function removeFromListsWithoutPhoto(
+  queryClient: QueryClient,
+  cardId: string,
+): void {
+  queryClient.setQueriesData<CardPages>(
+    {queryKey: [...CARD_SEARCH_QUERY_KEY, {isWithoutPhoto: true}]},
+    data =>
+      data && {
+        ...data,
+        pages: data.pages.map(page => ({
+          ...page,
+          items: page.items.filter(card => card.id !== cardId),
+        })),
+      },
+  );
+}
+
 function findListedCard(
   queryClient: QueryClient,
   cardId: string | undefined,

@@ -164,6 +164,17 @@ describe('the "No photo" filter', () => {
     expect(isCardEditorOpen()).toBe(false);
   });
 
+  it('drops the photographed card before the list has reloaded', async () => {
+    const {server} = await listWithoutPhoto();
+    await pressButton('Take photo of Mei Lin');
+    server.respond('GET /cards', () => new Promise(() => {}));
+
+    await pressButton('Use photo');
+    await advanceTime();
+
+    expect(screen.queryByText('Mei Lin')).toBeNull();
+  });
+
   it('leaves the save to the operator after a field was edited', async () => {
     const {server} = await listWithoutPhoto();
     await pressButton('Take photo of Mei Lin');
