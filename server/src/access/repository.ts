@@ -18,12 +18,13 @@ export async function findLevelGrants(
   accessLevelIds: string[],
   accessPointId: string,
 ): Promise<LevelGrant[]> {
-  const {rows} = await database.query<LevelGrant>(
-    `${GRANT_SELECT}
+  const {rows} = await database.query<LevelGrant>({
+    name: 'findLevelGrants',
+    text: `${GRANT_SELECT}
      WHERE access_level_id = ANY($1) AND access_point_id = $2
      ORDER BY normalized_name`,
-    [accessLevelIds, accessPointId],
-  );
+    values: [accessLevelIds, accessPointId],
+  });
   return rows;
 }
 
@@ -33,12 +34,13 @@ export async function findAccessPointGrants(
   accessPointId: string,
 ): Promise<LevelGrant[]> {
   // Listing the levels makes each a primary key lookup. No index starts with access_point_id.
-  const {rows} = await database.query<LevelGrant>(
-    `${GRANT_SELECT}
+  const {rows} = await database.query<LevelGrant>({
+    name: 'findAccessPointGrants',
+    text: `${GRANT_SELECT}
      WHERE access_level_id = ANY (ARRAY(SELECT id FROM access_levels)) AND access_point_id = $1
      ORDER BY door_count + floor_count, normalized_name`,
-    [accessPointId],
-  );
+    values: [accessPointId],
+  });
   return rows;
 }
 

@@ -60,6 +60,12 @@ export async function findEvents(
   } else if (query.isUnacknowledged || query.cardId) {
     // The indexes of these filters lack the type, so a scan per type would read the same rows again.
     selections = [selectNewestKeys(`type = ANY (${bindValue(types)})`)];
+  } else if (query.sourceId) {
+    // events_source_and_type_index suits every type, so one plan serves them all.
+    selections = [
+      `SELECT time, id FROM unnest(${bindValue(types)}::text[]) AS listed_type,
+         LATERAL ${selectNewestKeys('type = listed_type')} AS type_keys`,
+    ];
   } else {
     // `type = ANY (...)` cannot read an index with the type in time order, so each type is read alone and merged.
     selections = types.map(type =>
