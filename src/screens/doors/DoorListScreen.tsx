@@ -70,7 +70,7 @@ export function DoorListScreen({
       }
     >
       <FixedContent>
-        {!query.isLoadingError && (
+        {(query.isPending || doors.length > 0) && (
           <SearchField
             label={t('doors.search')}
             value={search}

@@ -110,6 +110,7 @@ describe('Doors list', () => {
     await openDoors(createEquipmentServer({doors: []}));
 
     expect(screen.getByText('No doors yet')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Search doors')).toBeNull();
   });
 
   it('shows "Not permitted" without a search field when the server refuses the list', async () => {
