@@ -4,31 +4,10 @@ import type {AccessGrant} from './decideAccess.js';
 export type LevelGrant = AccessGrant & {
   accessLevelId: string;
   accessLevelName: string;
+  levelAccessPointCount: number;
 };
 
-const GRANT_SELECT = `SELECT access_point_id AS "accessPointId",
-    access_level_id AS "accessLevelId", access_levels.name AS "accessLevelName",
-    json_build_object('id', schedule_id, 'name', schedules.name, 'intervals', schedules.intervals) AS schedule
-  FROM access_grants
-  JOIN access_levels ON access_levels.id = access_level_id
-  JOIN schedules ON schedules.id = schedule_id`;
-
-export async function findLevelGrants(
-  database: Queryable,
-  accessLevelIds: string[],
-  accessPointId: string,
-): Promise<LevelGrant[]> {
-  const {rows} = await database.query<LevelGrant>({
-    name: 'findLevelGrants',
-    text: `${GRANT_SELECT}
-     WHERE access_level_id = ANY($1) AND access_point_id = $2
-     ORDER BY normalized_name`,
-    values: [accessLevelIds, accessPointId],
-  });
-  return rows;
-}
-
-/** Returns the grants of every level, those of the levels with the fewest doors and floors first. */
+/** Returns the grants of every level, ordered by the level's name. */
 export async function findAccessPointGrants(
   database: Queryable,
   accessPointId: string,
@@ -36,9 +15,14 @@ export async function findAccessPointGrants(
   // Listing the levels makes each a primary key lookup. No index starts with access_point_id.
   const {rows} = await database.query<LevelGrant>({
     name: 'findAccessPointGrants',
-    text: `${GRANT_SELECT}
-     WHERE access_level_id = ANY (ARRAY(SELECT id FROM access_levels)) AND access_point_id = $1
-     ORDER BY door_count + floor_count, normalized_name`,
+    text: `SELECT access_point_id AS "accessPointId", access_level_id AS "accessLevelId",
+         access_levels.name AS "accessLevelName", door_count + floor_count AS "levelAccessPointCount",
+         json_build_object('id', schedule_id, 'name', schedules.name, 'intervals', schedules.intervals) AS schedule
+       FROM access_grants
+       JOIN access_levels ON access_levels.id = access_level_id
+       JOIN schedules ON schedules.id = schedule_id
+       WHERE access_level_id = ANY (ARRAY(SELECT id FROM access_levels)) AND access_point_id = $1
+       ORDER BY normalized_name`,
     values: [accessPointId],
   });
   return rows;

@@ -7,7 +7,6 @@ import {listAccessPoints} from '../site/definition.js';
 import {decideAccess} from './decideAccess.js';
 import {
   findAccessPointGrants,
-  findLevelGrants,
   hasDeniedEvent,
   type LevelGrant,
 } from './repository.js';
@@ -33,20 +32,25 @@ export async function checkAccess(
   ) {
     requirePermission(actor, 'cards.view');
   }
-  const card = await getCard(context, cardId);
   const door = listAccessPoints(site).find(({id}) => id === query.doorId);
   if (!door) {
     throw createNotFoundProblem('door or floor', query.doorId);
   }
 
+  const [card, doorGrants] = await Promise.all([
+    getCard(context, cardId),
+    findAccessPointGrants(database, door.id),
+  ]);
+  const grants = doorGrants.filter(({accessLevelId}) =>
+    card.accessLevelIds.includes(accessLevelId),
+  );
   const time = query.time ? new Date(query.time) : new Date();
   const siteTime = convertToSiteTime(time, site.timeZone);
   const cardNumber = query.cardNumber ?? card.number;
-  const [owners, grants] = await Promise.all([
-    findNumberOwners(database, [cardNumber]),
-    findLevelGrants(database, card.accessLevelIds, door.id),
-  ]);
-  const owner = owners.get(cardNumber);
+  const owner =
+    cardNumber === card.number
+      ? {cardId: card.id, isReplaced: false}
+      : (await findNumberOwners(database, [cardNumber])).get(cardNumber);
   const decision =
     owner?.cardId === card.id
       ? decideAccess(
@@ -59,9 +63,15 @@ export async function checkAccess(
   const denialReason = decision.isGranted ? undefined : decision.denialReason;
   const isLevelMissing =
     denialReason === 'noAccessLevel' || denialReason === 'outsideSchedule';
-  const doorGrants =
+  const otherGrants =
     isLevelMissing && hasPermission(actor, 'levels.view')
-      ? await findAccessPointGrants(database, door.id)
+      ? doorGrants
+          .filter(({schedule}) => isScheduleActive(schedule, siteTime))
+          .sort(
+            (first, second) =>
+              first.levelAccessPointCount - second.levelAccessPointCount,
+          )
+          .slice(0, MAX_OTHER_GRANT_COUNT)
       : [];
   const createGrantResult = ({
     accessLevelId,
@@ -85,9 +95,6 @@ export async function checkAccess(
     expiresOn: card.expiresOn,
     isSynced: card.syncStatus === 'synced',
     grants: grants.map(createGrantResult),
-    otherGrants: doorGrants
-      .map(createGrantResult)
-      .filter(({isActive}) => isActive)
-      .slice(0, MAX_OTHER_GRANT_COUNT),
+    otherGrants: otherGrants.map(createGrantResult),
   };
 }
