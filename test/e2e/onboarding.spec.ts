@@ -35,6 +35,8 @@ test('new starters who are typed in or imported all get a level and a photo', as
     await app.getButton(`Take photo of ${name}`).click();
     await app.getButton('Use photo').click();
     await expect(app.getText(`Card saved for ${name}`)).toBeVisible();
+    // The toast of this card's first save can still be showing.
+    await expect(app.getButton(`Take photo of ${name}`)).toBeHidden();
   }
 
   await expect(app.getText('Every card has a photo')).toBeVisible();
