@@ -38,6 +38,48 @@ const BARREL_IMPORTS = [
   message: 'Import the single module: Metro bundles the whole barrel.',
 }));
 
+const IMPURE_IMPORTS = {
+  group: [
+    'react',
+    'react-*',
+    'zustand',
+    'i18next',
+    '@react-navigation/*',
+    '@tanstack/*',
+    '../services/**',
+  ],
+  message: 'src/domain/ holds pure functions, without React or device access.',
+};
+
+/** The directories of src/, lowest first. A directory imports only from its own entry and earlier ones. */
+const LAYERS = [
+  ['utils'],
+  ['theme'],
+  ['services'],
+  ['api'],
+  ['domain'],
+  ['stores'],
+  ['session'],
+  ['i18n'],
+  ['hooks'],
+  ['queries'],
+  ['realtime'],
+  ['components', 'screens', 'navigation'],
+];
+const EXTRA_PATTERNS_BY_DIRECTORY = {
+  domain: [IMPURE_IMPORTS, TRANSPORT_IMPORTS],
+  components: [TRANSPORT_IMPORTS],
+  screens: [TRANSPORT_IMPORTS],
+};
+
+function listHigherLayerPatterns(directory, layerIndex) {
+  const group = LAYERS.slice(layerIndex + 1)
+    .flat()
+    .flatMap(name => [`../${name}`, `../../${name}`, `../../../${name}`]);
+  const message = `src/${directory}/ must not import a higher layer. See docs/architecture.md.`;
+  return group.length > 0 ? [{group, message}] : [];
+}
+
 function restrictImports(...patterns) {
   return {
     'no-restricted-imports': ['error', {paths: BARREL_IMPORTS, patterns}],
@@ -65,14 +107,17 @@ module.exports = {
       files: ['App.tsx', 'src/**'],
       rules: restrictImports(NON_PRODUCTION_IMPORTS, NATIVE_IMPORTS),
     },
-    {
-      files: ['src/components/**', 'src/screens/**'],
-      rules: restrictImports(
-        NON_PRODUCTION_IMPORTS,
-        NATIVE_IMPORTS,
-        TRANSPORT_IMPORTS,
-      ),
-    },
+    ...LAYERS.flatMap((directories, layerIndex) =>
+      directories.map(directory => ({
+        files: [`src/${directory}/**`],
+        rules: restrictImports(
+          NON_PRODUCTION_IMPORTS,
+          NATIVE_IMPORTS,
+          ...listHigherLayerPatterns(directory, layerIndex),
+          ...(EXTRA_PATTERNS_BY_DIRECTORY[directory] ?? []),
+        ),
+      })),
+    ),
     {
       files: ['index.js', 'src/native/**'],
       rules: restrictImports(NON_PRODUCTION_IMPORTS),

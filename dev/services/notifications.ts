@@ -3,7 +3,7 @@ import type {
   LocalNotifications,
 } from '../../src/services/notifications';
 import type {PushService} from '../../src/services/push';
-import {createStreamPushService} from '../../src/services/streamPushService';
+import {createStreamPushService} from '../../src/native/streamPushService';
 
 function logNotification({title, body}: LocalNotification) {
   console.info(`Notification: ${title}: ${body}`);

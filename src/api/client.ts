@@ -8,6 +8,9 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** Every failed request rejects with an ApiError. */
 export type ApiClient = AxiosInstance;
 
+/** The token, and the only address that it may be sent to. */
+export type SessionCredentials = {baseUrl: string; token: string};
+
 type ApiClientOptions = {
   baseUrl: string;
   token?: string;

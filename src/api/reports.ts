@@ -1,6 +1,5 @@
 import type {RemoteFile} from '../services/fileExporter';
-import type {SessionCredentials} from '../stores/sessionStore';
-import type {ApiClient} from './client';
+import type {ApiClient, SessionCredentials} from './client';
 import type {QueryOf, ResultOf, Schemas} from './types';
 
 export type ReportJob = Schemas['ReportJob'];

@@ -1,5 +1,3 @@
-import type {Session} from '../stores/sessionStore';
-
 const INACTIVITY_TIMEOUT_MS = 15 * 60_000;
 /** Allows for a time synchronization that moves the device's clock backward. */
 const CLOCK_ADJUSTMENT_TOLERANCE_MS = 60_000;
@@ -12,7 +10,7 @@ export type SessionDeadline = {
 
 /** Returns the earlier of the server's expiry and the inactivity timeout. */
 export function getSessionDeadline(
-  {expiresAt, clockOffsetMs}: Pick<Session, 'expiresAt' | 'clockOffsetMs'>,
+  {expiresAt, clockOffsetMs}: {expiresAt: string; clockOffsetMs: number},
   lastActivityAt: number,
   now: number,
 ): SessionDeadline {

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {BiometryType} from '../services/biometrics';
 import {useServices} from '../services/services';
-import {useIsInBackground} from './useIsInBackground';
+import {useIsInBackground} from '../utils/appState';
 
 /** Returns null when no biometric is enrolled, and undefined until the device has responded. */
 export function useBiometryType(): BiometryType | null | undefined {

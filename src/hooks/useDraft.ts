@@ -3,13 +3,18 @@ import {useStores} from '../stores';
 import type {Drafts} from '../stores/draftsStore';
 
 /** Returns, once, the input that the editor held when the previous session expired. */
-export function useKeptDraft<Name extends keyof Drafts>(
+export function useRestoredDraft<Name extends keyof Drafts>(
   name: Name,
 ): Partial<Drafts>[Name] {
   const {drafts} = useStores();
-  const [keptDraft] = useState(() => drafts.getState().keptDrafts[name]);
-  useEffect(() => drafts.getState().discardKeptDraft(name), [drafts, name]);
-  return keptDraft;
+  const [restoredDraft] = useState(
+    () => drafts.getState().suspendedDrafts[name],
+  );
+  useEffect(
+    () => drafts.getState().discardSuspendedDraft(name),
+    [drafts, name],
+  );
+  return restoredDraft;
 }
 
 /** Registers the editor's unsaved input, or undefined while it has none, to be kept if the session expires. */

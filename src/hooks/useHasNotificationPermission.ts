@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useServices} from '../services/services';
-import {useIsInBackground} from './useIsInBackground';
+import {useIsInBackground} from '../utils/appState';
 
 /** Checks again on each return to the app, since the permission changes in the system settings. */
 export function useHasNotificationPermission(): boolean {

@@ -7,7 +7,7 @@ import {parseISO} from 'date-fns/parseISO';
 import type {TFunction} from 'i18next';
 import type {DateRange} from '../domain/dateRange';
 import {addDaysToDate, convertToSiteClock} from '../domain/siteTime';
-import type {Language} from './languages';
+import type {Language} from '../domain/languages';
 
 const MINUTE_MS = 60_000;
 

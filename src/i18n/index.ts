@@ -1,7 +1,7 @@
 import {createInstance, type i18n} from 'i18next';
 import {useServices} from '../services/services';
 import {useSettingsStore} from '../stores';
-import {findDeviceLanguage, type Language} from './languages';
+import {findDeviceLanguage, type Language} from '../domain/languages';
 import * as en from './locales/en';
 import * as es from './locales/es';
 import * as fr from './locales/fr';

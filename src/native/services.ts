@@ -2,7 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 import {sentryDsn} from '../../app.json';
 import type {Services} from '../services/services';
-import {createStreamPushService} from '../services/streamPushService';
+import {createStreamPushService} from './streamPushService';
 import {biometricStorage} from './biometricStorage';
 import {createChunkedStorage} from './chunkedStorage';
 import {createConnectivity} from './connectivity';

@@ -1,6 +1,6 @@
 import {LaunchScreen} from '../components/layout';
 import {IntegrityWarning} from '../components/security';
-import {SessionProvider} from '../session/SessionProvider';
+import {SessionProvider} from './SessionProvider';
 import {useSessionStore} from '../stores';
 import {SignedInNavigator} from './SignedInNavigator';
 import {SignedOutNavigator} from './SignedOutNavigator';

@@ -8,7 +8,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {AlertHost} from '../components/alerts';
 import {NavigationRail, TabBar} from '../components/layout';
 import {LockdownBanner} from '../components/lockdown';
-import {useKeptDraft} from '../hooks/useDraft';
+import {useRestoredDraft} from '../hooks/useDraft';
 import {useIsShortWindow, useIsWideLayout} from '../hooks/useLayout';
 import {useStores} from '../stores';
 import {sizes} from '../theme';
@@ -24,13 +24,13 @@ export function SignedInNavigator() {
   const isShort = useIsShortWindow();
   const areas = usePermittedAreas();
   const {setOpenDraft} = useStores().drafts.getState();
-  const keptNavigationState = useKeptDraft('navigationState');
+  const restoredNavigationState = useRestoredDraft('navigationState');
 
   return (
     <NavigationContainer
       theme={navigationTheme}
       documentTitle={{enabled: false}}
-      initialState={keptNavigationState}
+      initialState={restoredNavigationState}
       onStateChange={state => setOpenDraft('navigationState', state)}
     >
       {/* A horizontal tab bar pads the bottom edge itself. */}

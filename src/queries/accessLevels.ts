@@ -1,7 +1,7 @@
 import {skipToken, useQuery, type QueryClient} from '@tanstack/react-query';
 import {getAccessLevel, listAccessLevels} from '../api/accessLevels';
 import {useApi, useIsPermitted} from '../session/sessionScope';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** Covers the list and every single level. */
 export const LEVELS_QUERY_KEY = ['accessLevels'];

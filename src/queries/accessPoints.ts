@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {listAccessPoints, listSchedules} from '../api/accessPoints';
 import {sortAccessPoints} from '../domain/accessPoint';
 import {useApi} from '../session/sessionScope';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** Covers both queries. They change only with the server's site definition. */
 export const SITE_DEFINITION_QUERY_KEY = ['siteDefinition'];

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {getCardPhotoUri, type PhotoSize} from '../api/cardPhotos';
 import {useDebouncedValue} from '../hooks/useDebouncedValue';
-import {useIsOnline} from '../realtime/hooks';
+import {useIsOnline} from '../session/connectionHooks';
 import {useApi} from '../session/sessionScope';
 
 const RECYCLED_ROW_DELAY_MS = 300;

@@ -14,10 +14,10 @@ import type {ApiClient} from '../api/client';
 import type {Schemas} from '../api/types';
 import {matchesCardFilter, type CardFilter} from '../domain/card';
 import {useFormatter} from '../i18n/useFormatter';
-import {useIsOnline} from '../realtime/hooks';
+import {useIsOnline} from '../session/connectionHooks';
 import {useApi} from '../session/sessionScope';
 import {CURSOR_PAGING_OPTIONS, flattenPages, loadNextPage} from './paging';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** Covers every search and every single card. */
 export const CARDS_QUERY_KEY = ['cards'];

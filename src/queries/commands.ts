@@ -10,7 +10,7 @@ import {
   type CommandResult,
   type TargetType,
 } from '../domain/commands';
-import {useIsOnline} from '../realtime/hooks';
+import {useIsOnline} from '../session/connectionHooks';
 import {useIsPermitted, useSessionScope} from '../session/sessionScope';
 import {selectTargetCommand} from '../stores/commandsStore';
 import {createUuid} from '../utils/uuid';

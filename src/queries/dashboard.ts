@@ -2,7 +2,7 @@ import {queryOptions, useQuery} from '@tanstack/react-query';
 import type {ApiClient} from '../api/client';
 import {getDashboardCounts} from '../api/dashboard';
 import {useApi} from '../session/sessionScope';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 export const DASHBOARD_QUERY_KEY = ['dashboardCounts'];
 

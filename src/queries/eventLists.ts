@@ -17,11 +17,11 @@ import {
   type EventList,
   type EventListDefinition,
 } from '../domain/eventList';
-import {fetchOlderPageUpdate, synchronizeList} from '../realtime/eventSync';
-import {useIsOnline} from '../realtime/hooks';
+import {fetchOlderPageUpdate, synchronizeList} from './eventSync';
+import {useIsOnline} from '../session/connectionHooks';
 import {useIsPermitted, useSessionScope} from '../session/sessionScope';
 import {EVENT_LISTS_QUERY_KEY} from './eventCache';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** Fills the tallest screen, so that a list which has more events can be scrolled to load them. */
 const DEFAULT_MIN_EVENT_COUNT = 25;

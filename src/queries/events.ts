@@ -7,8 +7,8 @@ import {
 import {hasErrorCode} from '../api/apiError';
 import {acknowledgeAlarm, getEvent, listEventSources} from '../api/events';
 import {selectLatestRevision} from '../domain/event';
-import {extractEvents} from '../realtime/eventSync';
-import {requestWithLiveChanges} from '../realtime/liveChanges';
+import {extractEvents} from './eventSync';
+import {requestWithLiveChanges} from './liveChanges';
 import {useApi, useIsPermitted, useSessionScope} from '../session/sessionScope';
 import {DASHBOARD_QUERY_KEY} from './dashboard';
 import {
@@ -16,7 +16,7 @@ import {
   findListedEvent,
   storeEventChanges,
 } from './eventCache';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** One event, kept current by the socket. An event that is in a cached list shows at once, also offline. */
 export function useEvent(eventId: string | undefined) {

@@ -3,9 +3,9 @@ import {isConnectionError} from '../api/apiError';
 import type {ApiClient} from '../api/client';
 import type {Permission, SocketMessage} from '../api/types';
 import {isPermitted} from '../domain/capabilities';
-import {requestWithLiveChanges} from '../realtime/liveChanges';
+import {requestWithLiveChanges} from './liveChanges';
 import {useSession, useSessionScope} from '../session/sessionScope';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 const MAX_RETRY_COUNT = 3;
 

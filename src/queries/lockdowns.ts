@@ -16,7 +16,7 @@ import {
 import {useApi, useIsPermitted} from '../session/sessionScope';
 import {useDoors, useElevatorCabs} from './equipment';
 import {useLiveListOptions, type LiveList} from './liveList';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 import {reloadQueries} from './queryClient';
 
 export const LOCKDOWN_LIST: LiveList<Lockdown> = {

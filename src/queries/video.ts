@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
 import {createPlayback, listCameras, type PlaybackSource} from '../api/video';
 import {useApi, useSessionScope} from '../session/sessionScope';
-import {PERSISTED_QUERY_OPTIONS} from './persistence';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** How long before its URL expires a live view moves to a new one. */
 const RENEWAL_MARGIN_MS = 5000;

@@ -1,5 +1,5 @@
 import {LEVELS_QUERY_KEY, useAccessLevels} from '../queries/accessLevels';
-import {useSocketMessages} from './hooks';
+import {useSocketMessages} from '../session/connectionHooks';
 import {useDelayedRefetch} from './useDelayedRefetch';
 
 const REFETCH_DELAY_MS = 500;

@@ -6,9 +6,9 @@ import {
   OFFLINE_CARDS_QUERY_KEY,
 } from '../queries/cards';
 import {flattenPages} from '../queries/paging';
-import {MAX_PERSISTED_ITEM_COUNT} from '../queries/persistence';
+import {MAX_PERSISTED_ITEM_COUNT} from '../session/offlineCache';
 import {useApi, useIsPermitted} from '../session/sessionScope';
-import {useSocketMessages} from './hooks';
+import {useSocketMessages} from '../session/connectionHooks';
 import {useDelayedRefetch} from './useDelayedRefetch';
 
 const REFETCH_DELAY_MS = 500;

@@ -2,7 +2,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {CAB_LIST, DOOR_LIST, PARTITION_LIST} from '../queries/equipment';
 import {useLiveListOptions, type LiveList} from '../queries/liveList';
 import {LOCKDOWN_LIST} from '../queries/lockdowns';
-import {useSocketMessages} from './hooks';
+import {useSocketMessages} from '../session/connectionHooks';
 
 /** Loads the doors, cabs, partitions and lockdowns at session start, so that they are there offline, and keeps them current. */
 export function useLiveEquipment(): void {

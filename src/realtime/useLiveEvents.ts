@@ -6,7 +6,7 @@ import {storeEventChanges, updateEventLists} from '../queries/eventCache';
 import {useLiveEventList} from '../queries/eventLists';
 import {useEventSources} from '../queries/events';
 import {useSessionScope} from '../session/sessionScope';
-import {extractEvents} from './eventSync';
+import {extractEvents} from '../queries/eventSync';
 
 /** A list commits up to twice per write, once to measure its rows, so this allows 10 commits a second. */
 const WRITE_INTERVAL_MS = 200;

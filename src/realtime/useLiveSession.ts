@@ -5,7 +5,7 @@ import {reloadQueries} from '../queries/queryClient';
 import {useSessionManager} from '../session/sessionManager';
 import {useSessionScope} from '../session/sessionScope';
 import {useStores} from '../stores';
-import {useOnConnect, useSocketMessages} from './hooks';
+import {useOnConnect, useSocketMessages} from '../session/connectionHooks';
 
 /** Refetches what changed during a disconnection, and applies permission changes. */
 export function useLiveSession(): void {

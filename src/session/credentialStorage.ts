@@ -1,5 +1,5 @@
 import type {Services} from '../services/services';
-import type {SessionCredentials} from '../stores/sessionStore';
+import type {SessionCredentials} from '../api/client';
 
 /** `token` is null while biometric storage holds it. */
 type StoredCredentials = {baseUrl: string; token: string | null};

@@ -1,4 +1,8 @@
-import {createApiClient, type ApiClient} from '../api/client';
+import {
+  createApiClient,
+  type ApiClient,
+  type SessionCredentials,
+} from '../api/client';
 import {
   getServerInfo,
   getSession,
@@ -14,14 +18,10 @@ import {
 } from '../domain/serverProfile';
 import {getSessionDeadline} from '../domain/sessionDeadline';
 import type {SignInFormValues} from '../domain/signInForm';
-import {createCachePersister} from '../queries/persistence';
+import {createCachePersister} from './offlineCache';
 import type {Services} from '../services/services';
 import type {Stores} from '../stores';
-import type {
-  Session,
-  SessionCredentials,
-  SessionEndReason,
-} from '../stores/sessionStore';
+import type {Session, SessionEndReason} from '../stores/sessionStore';
 import type {SettingsState} from '../stores/settingsStore';
 import {createRequiredContext} from '../utils/requiredContext';
 import {createCredentialStorage} from './credentialStorage';
@@ -92,7 +92,7 @@ export function createSessionManager(
       endReason === 'inactive' ||
       endReason === 'passwordRequested'
     ) {
-      stores.drafts.getState().keepOpenDrafts(getAccountKey(session));
+      stores.drafts.getState().suspendOpenDrafts(getAccountKey(session));
     } else {
       stores.drafts.getState().discardDraftsOfOtherAccounts(null);
     }
@@ -205,8 +205,8 @@ export function createSessionManager(
     }
   }
 
-  /** A late refusal of an earlier session's request must not end the current one. */
-  function handleSessionRefusal(credentials: SessionCredentials): void {
+  /** Ignores a late SESSION_ENDED response to the `credentials` of an earlier session. */
+  function handleSessionEndedError(credentials: SessionCredentials): void {
     if (isCurrentSession(credentials)) {
       endSession('expired');
     }
@@ -257,7 +257,7 @@ export function createSessionManager(
     signIn,
     refreshSession,
     endSession,
-    handleSessionRefusal,
+    handleSessionEndedError,
     testConnection,
     updateServer,
     deleteServer,

@@ -1,10 +1,10 @@
-import type {ApiClient} from '../api/client';
+import type {ApiClient, SessionCredentials} from '../api/client';
 import type {Permission} from '../api/types';
 import {isPermitted} from '../domain/capabilities';
-import type {Connection} from '../realtime/connection';
+import type {Connection} from './connection';
 import {useServersStore} from '../stores';
 import type {CommandsStore} from '../stores/commandsStore';
-import type {Session, SessionCredentials} from '../stores/sessionStore';
+import type {Session} from '../stores/sessionStore';
 import {createRequiredContext} from '../utils/requiredContext';
 
 /** Objects that exist for exactly one session. */

@@ -4,7 +4,7 @@ import {
   getSessionDeadline,
   type SessionDeadline,
 } from '../domain/sessionDeadline';
-import {useIsInBackground} from '../hooks/useIsInBackground';
+import {useIsInBackground} from '../utils/appState';
 import type {LocalNotification} from '../services/notifications';
 import {useServices} from '../services/services';
 import {useStores} from '../stores';

@@ -23,13 +23,13 @@ type DraftsState = {
   /** Input of the editors that are open now. */
   openDrafts: Partial<Drafts>;
   /** Input of the editors that were open when the previous session expired. */
-  keptDrafts: Partial<Drafts>;
+  suspendedDrafts: Partial<Drafts>;
   setOpenDraft<Name extends keyof Drafts>(
     name: Name,
     draft: Drafts[Name] | undefined,
   ): void;
-  discardKeptDraft(name: keyof Drafts): void;
-  keepOpenDrafts(accountKey: string): void;
+  discardSuspendedDraft(name: keyof Drafts): void;
+  suspendOpenDrafts(accountKey: string): void;
   discardDraftsOfOtherAccounts(accountKey: string | null): void;
 };
 
@@ -38,20 +38,22 @@ export function createDraftsStore() {
   return createStore<DraftsState>()((set, get) => ({
     accountKey: null,
     openDrafts: {},
-    keptDrafts: {},
+    suspendedDrafts: {},
     setOpenDraft: (name, draft) =>
       set(({openDrafts}) => ({openDrafts: {...openDrafts, [name]: draft}})),
-    discardKeptDraft: name =>
-      set(({keptDrafts}) => ({keptDrafts: {...keptDrafts, [name]: undefined}})),
-    keepOpenDrafts: accountKey =>
+    discardSuspendedDraft: name =>
+      set(({suspendedDrafts}) => ({
+        suspendedDrafts: {...suspendedDrafts, [name]: undefined},
+      })),
+    suspendOpenDrafts: accountKey =>
       set(({openDrafts}) => ({
         accountKey,
-        keptDrafts: openDrafts,
+        suspendedDrafts: openDrafts,
         openDrafts: {},
       })),
     discardDraftsOfOtherAccounts(accountKey) {
       if (accountKey !== get().accountKey) {
-        set({accountKey, openDrafts: {}, keptDrafts: {}});
+        set({accountKey, openDrafts: {}, suspendedDrafts: {}});
       }
     },
   }));

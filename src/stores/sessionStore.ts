@@ -1,5 +1,6 @@
 import {createStore} from 'zustand';
 import {persist} from 'zustand/middleware';
+import type {SessionCredentials} from '../api/client';
 import type {Schemas} from '../api/types';
 import type {KeyValueStorage} from '../services/storage';
 import {createPersistOptions} from './persistOptions';
@@ -9,9 +10,6 @@ export type Session = Omit<Schemas['Session'], 'serverTime'> & {
   /** The server's clock minus the device's. */
   clockOffsetMs: number;
 };
-
-/** The token, and the only address that it may be sent to. */
-export type SessionCredentials = {baseUrl: string; token: string};
 
 export type SessionEndReason =
   'signedOut' | 'expired' | 'inactive' | 'serverChanged' | 'passwordRequested';

@@ -1,6 +1,6 @@
 import {createStore} from 'zustand';
 import {persist} from 'zustand/middleware';
-import type {Language} from '../i18n/languages';
+import type {Language} from '../domain/languages';
 import type {KeyValueStorage} from '../services/storage';
 import {createPersistOptions} from './persistOptions';
 

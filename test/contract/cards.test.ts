@@ -1,5 +1,5 @@
 import openApiDocument from '../../server/openapi.json';
-import {MAX_PHOTO_BYTE_COUNT} from '../../src/domain/badgePhoto';
+import {MAX_PHOTO_BYTE_COUNT} from '../../src/components/photo/badgePhoto';
 import {CARD_STATES} from '../../src/domain/card';
 import {
   CARD_NUMBER_PATTERN,

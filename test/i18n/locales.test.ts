@@ -1,5 +1,5 @@
 import {messagesByLanguage} from '../../src/i18n';
-import {findDeviceLanguage} from '../../src/i18n/languages';
+import {findDeviceLanguage} from '../../src/domain/languages';
 
 function listMessages(
   messages: object,

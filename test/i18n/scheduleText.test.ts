@@ -1,7 +1,7 @@
 import type {Schemas} from '../../src/api/types';
 import {createI18n} from '../../src/i18n';
 import {getDateLocale} from '../../src/i18n/formatter';
-import type {Language} from '../../src/i18n/languages';
+import type {Language} from '../../src/domain/languages';
 import {describeSchedule} from '../../src/i18n/scheduleText';
 
 type Interval = Schemas['ScheduleInterval'];

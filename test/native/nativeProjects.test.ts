@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {version} from '../../package.json';
-import {LANGUAGES} from '../../src/i18n/languages';
+import {LANGUAGES} from '../../src/domain/languages';
 import {fonts} from '../../src/theme';
 
 // No build runs in CI, so these tests hold the native projects in step with the JavaScript side.

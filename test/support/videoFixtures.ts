@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import type {Camera} from '../../src/api/video';
-import type {PlayerReport} from '../../src/domain/video';
+import type {PlayerReport} from '../../src/components/video/playerModel';
 import {buildPage} from './builders';
 import {createFakeServer, type FakeServer} from './fakeServer';
 

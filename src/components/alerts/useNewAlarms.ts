@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import type {SiteEvent} from '../../api/events';
 import {isAlarm} from '../../domain/event';
-import {isAppInBackground} from '../../hooks/useIsInBackground';
-import {useSocketMessages} from '../../realtime/hooks';
+import {isAppInBackground} from '../../utils/appState';
+import {useSocketMessages} from '../../session/connectionHooks';
 
 const DISPLAY_DURATION_MS = 8000;
 

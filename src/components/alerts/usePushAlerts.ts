@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isAppInBackground} from '../../hooks/useIsInBackground';
-import {useSocketMessages} from '../../realtime/hooks';
+import {isAppInBackground} from '../../utils/appState';
+import {useSocketMessages} from '../../session/connectionHooks';
 import {useServices} from '../../services/services';
 import {getAccountKey} from '../../session/sessionManager';
 import {useIsPermitted, useSession} from '../../session/sessionScope';

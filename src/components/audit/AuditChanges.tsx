@@ -6,10 +6,10 @@ import {
   listAuditChanges,
   type AuditChange,
   type AuditScalar,
-} from '../../domain/audit';
+} from './auditModel';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, spacing} from '../../theme';
-import {AppText, FactRow, RowGroup, Section} from '../common';
+import {AppText, DetailRow, RowGroup, Section} from '../common';
 import {formatAuditValue, getFieldLabels} from './presentation';
 import {ValueBox} from './ValueBox';
 
@@ -52,7 +52,7 @@ function ChangeRow({label, change}: {label: string; change: AuditChange}) {
 
   switch (change.type) {
     case 'value':
-      return <FactRow label={label} value={formatValue(change.value)} />;
+      return <DetailRow label={label} value={formatValue(change.value)} />;
     case 'items':
       return (
         <BoxRow label={label}>

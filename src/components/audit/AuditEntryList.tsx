@@ -1,12 +1,12 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AuditEntry} from '../../api/audit';
-import {convertToAuditQuery, type AuditFilter} from '../../domain/audit';
-import {useDaySections} from '../../hooks/useDaySections';
+import {convertToAuditQuery, type AuditFilter} from './auditModel';
+import {useDaySections} from '../common/useDaySections';
 import {useArea} from '../../navigation/areaContext';
 import {useAuditEntries} from '../../queries/audit';
 import {loadNextPage} from '../../queries/paging';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useSession} from '../../session/sessionScope';
 import {
   EmptyState,

@@ -9,7 +9,7 @@ import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, IconBadge, Touchable} from '../common';
 import {
-  getByline,
+  getOperatorLabel,
   getEntryBadge,
   getEntryTitle,
   summarizeChanges,
@@ -70,7 +70,7 @@ export const AuditEntryRow = memo(({entry, isTargetHidden, onPress}: Props) => {
           color={colors.foregroundTertiary}
           numberOfLines={1}
         >
-          {getByline(t, entry)}
+          {getOperatorLabel(t, entry)}
         </AppText>
       </View>
     </Touchable>

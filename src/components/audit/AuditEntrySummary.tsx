@@ -4,7 +4,7 @@ import type {AuditEntry} from '../../api/audit';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, spacing} from '../../theme';
-import {AppText, FactRow, IconBadge, RowGroup} from '../common';
+import {AppText, DetailRow, IconBadge, RowGroup} from '../common';
 import {getEntryBadge, getEntryTitle, getOperatorName} from './presentation';
 
 export function AuditEntrySummary({entry}: {entry: AuditEntry}) {
@@ -24,15 +24,15 @@ export function AuditEntrySummary({entry}: {entry: AuditEntry}) {
           )}
         </View>
       </View>
-      <FactRow
+      <DetailRow
         label={t('audit.filters.operator')}
         value={getOperatorName(t, entry)}
       />
-      <FactRow
+      <DetailRow
         label={t('audit.filters.time')}
         value={`${formatDate(getSiteDate(entry.time))}, ${formatTimeWithSeconds(entry.time)}`}
       />
-      <FactRow
+      <DetailRow
         label={t('audit.filters.area')}
         value={t(`audit.areas.${entry.area}`)}
       />

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {AuditFilter} from '../../domain/audit';
+import type {AuditFilter} from './auditModel';
 import {findMatchingPreset, type DateRange} from '../../domain/dateRange';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAuditOperators} from '../../queries/audit';

@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {AuditEntry} from '../../api/audit';
-import {listAuditChanges, type AuditScalar} from '../../domain/audit';
+import {listAuditChanges, type AuditScalar} from './auditModel';
 import type {Formatter} from '../../i18n/formatter';
 import {formatNameList} from '../../i18n/nameList';
 import type {Tone} from '../../theme';
@@ -56,7 +56,7 @@ export function getOperatorName(t: TFunction, entry: AuditEntry): string {
 }
 
 /** "by Dana Whitfield". A sign-in or a lockout happens to its operator, so it has the name alone. */
-export function getByline(t: TFunction, entry: AuditEntry): string {
+export function getOperatorLabel(t: TFunction, entry: AuditEntry): string {
   return entry.operatorName === null || entry.area === 'sessions'
     ? getOperatorName(t, entry)
     : t('audit.byOperator', {name: entry.operatorName});

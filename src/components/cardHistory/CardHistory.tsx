@@ -8,7 +8,7 @@ import {getCardholderName} from '../../domain/card';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAuditEntries} from '../../queries/audit';
 import {loadNextPage} from '../../queries/paging';
-import {useSocketMessages} from '../../realtime/hooks';
+import {useSocketMessages} from '../../session/connectionHooks';
 import {spacing} from '../../theme';
 import {groupIntoSections} from '../../utils/sections';
 import {joinDetails} from '../../utils/text';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode, isConnectionError} from '../../api/apiError';
 import type {CardImportFlow} from '../../queries/cardImports';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {Banner, Button, ErrorBanner} from '../common';
 
 export function ImportFooter({

@@ -6,7 +6,7 @@ import type {CardImport, ImportRow} from '../../api/cardImports';
 import {hasAmbiguousDates} from '../../domain/cardImport';
 import {useIsLargeText} from '../../hooks/useLayout';
 import type {CardImportFlow, ImportInput} from '../../queries/cardImports';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {spacing} from '../../theme';
 import {LevelField} from '../cards';
 import {
@@ -25,7 +25,7 @@ import {ScrollContent} from '../layout';
 import {ColumnGuide} from './ImportGuide';
 import {ImportPreviewRow} from './ImportPreviewRow';
 import {ImportSummary} from './ImportSummary';
-import {getFileRefusalText} from './importText';
+import {getFileErrorText} from './importText';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 
@@ -41,7 +41,7 @@ export function ImportPreview({input, flow}: Props) {
   );
 
   if (!result) {
-    const refusalText = getFileRefusalText(t, preview.error);
+    const refusalText = getFileErrorText(t, preview.error);
     return (
       <ScrollContent>
         <FileRow input={input} flow={flow} />

@@ -18,7 +18,7 @@ const FILE_REFUSAL_CODES = [
 ] as const;
 
 /** Returns undefined for an error that is not about the file, such as a lost connection. */
-export function getFileRefusalText(
+export function getFileErrorText(
   t: TFunction,
   error: unknown,
 ): ErrorText | undefined {

@@ -4,7 +4,7 @@ import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
 import {getNextCardNumber, type PhotoChange} from '../../domain/cardForm';
 import {useEditorExit} from '../../hooks/useEditorExit';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
 import {DiscardGuard} from '../common';
@@ -173,7 +173,7 @@ export function CardEditor({
           <ReplaceCardSheet
             isVisible={isReplacementOpen}
             card={card}
-            onReplaced={form.adoptReplacement}
+            onReplaced={form.applyReplacedCard}
             onClose={() => setIsReplacementOpen(false)}
           />
           <CardConflictSheet

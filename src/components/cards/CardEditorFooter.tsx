@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {hasErrorCode} from '../../api/apiError';
 import {getErrorText} from '../../i18n/errorText';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {Banner, Button, ErrorBanner} from '../common';
 import {ConflictFooter} from '../editor';
 import type {CardSubmission} from './useCardSubmission';

@@ -4,7 +4,7 @@ import {Keyboard} from 'react-native';
 import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
 import {useDeleteCard} from '../../queries/cardMutations';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
 import {ConfirmationSheet, ErrorBanner, IconButton} from '../common';
 

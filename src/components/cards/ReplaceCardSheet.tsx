@@ -6,7 +6,7 @@ import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
 import {findNumberErrorKey, replacementFormSchema} from '../../domain/cardForm';
 import {useReplaceCard} from '../../queries/cardMutations';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
 import {Banner, ConfirmationSheet, ErrorBanner, FormTextField} from '../common';
 

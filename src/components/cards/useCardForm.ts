@@ -12,22 +12,22 @@ import {
   type CardFormBase,
   type CardFormValues,
 } from '../../domain/cardForm';
-import {useKeptDraft, useOpenDraft} from '../../hooks/useDraft';
+import {useRestoredDraft, useOpenDraft} from '../../hooks/useDraft';
 
 export type CardForm = ReturnType<typeof useCardForm>;
 
 /** Holds the operator's input and the revision that it started from. `card` is the latest version, or undefined for a new card. */
 export function useCardForm(card: Card | undefined) {
   const draftName = `card:${card?.id ?? 'new'}` as const;
-  const keptDraft = useKeptDraft(draftName);
-  const [base, setBase] = useState(keptDraft?.base ?? createFormBase(card));
-  const [photoChange, setPhotoChange] = useState(keptDraft?.photoChange);
+  const restoredDraft = useRestoredDraft(draftName);
+  const [base, setBase] = useState(restoredDraft?.base ?? createFormBase(card));
+  const [photoChange, setPhotoChange] = useState(restoredDraft?.photoChange);
   const [creation, setCreation] = useState(
-    keptDraft?.creation ?? startCardCreation,
+    restoredDraft?.creation ?? startCardCreation,
   );
   const methods = useForm<CardFormValues>({
     resolver: yupResolver(cardFormSchema),
-    defaultValues: keptDraft?.values ?? base.values,
+    defaultValues: restoredDraft?.values ?? base.values,
   });
   const values = useWatch({
     control: methods.control,
@@ -66,7 +66,7 @@ export function useCardForm(card: Card | undefined) {
   }
 
   /** An unsaved number or "lost" state describes the old card, and must not pass to its replacement. */
-  function adoptReplacement(replacedCard: Card) {
+  function applyReplacedCard(replacedCard: Card) {
     const editedValues = methods.getValues();
     mergeWith(replacedCard, {
       ...editedValues,
@@ -102,11 +102,11 @@ export function useCardForm(card: Card | undefined) {
     hasFieldChanges,
     hasUnsavedChanges,
     hasConflict: isOutdated && hasFieldChanges,
-    isRestored: keptDraft !== undefined && keptDraft.base === base,
+    isRestored: restoredDraft !== undefined && restoredDraft.base === base,
     restartFrom,
     startNextCard,
     addUnconfirmedAttempt,
     mergeWith,
-    adoptReplacement,
+    applyReplacedCard,
   };
 }

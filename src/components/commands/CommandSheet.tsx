@@ -9,7 +9,7 @@ import {useServerTime} from '../../hooks/useServerTime';
 import {formatNameList} from '../../i18n/nameList';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSendCommand} from '../../queries/commands';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {colors} from '../../theme';
 import {AppText, ConfirmationSheet, Panel} from '../common';
 import {ACTION_ICONS} from './actionIcons';

@@ -9,7 +9,7 @@ export {DateRangeField} from './DateRangeField';
 export {DateTimeField} from './DateTimeField';
 export {DiscardGuard, DiscardPromptProvider} from './DiscardGuard';
 export {EmptyState, NoResultsState, UnavailableState} from './EmptyState';
-export {FactRow} from './FactRow';
+export {DetailRow} from './DetailRow';
 export {Field, inputStyles} from './Field';
 export {FormTextField} from './FormTextField';
 export {

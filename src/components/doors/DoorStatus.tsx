@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {isOpenAbnormally, needsAttention, type Door} from '../../domain/doors';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLastContactTime} from '../../queries/lastContact';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {joinDetails} from '../../utils/text';
 import {
   AppText,

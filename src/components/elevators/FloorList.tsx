@@ -9,7 +9,7 @@ import {
   type FloorAction,
 } from '../../domain/elevators';
 import {useActionAvailability} from '../../queries/commands';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
 import {CommandFailures, CommandSheet, ControlNotice} from '../commands';

@@ -5,7 +5,7 @@ import type {SiteEvent} from '../../api/events';
 import {MAX_COMMENT_LENGTH} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAcknowledgeAlarm, useEvent} from '../../queries/events';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
 import {joinDetails} from '../../utils/text';
 import {

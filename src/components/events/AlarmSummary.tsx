@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useDashboardCounts} from '../../queries/dashboard';
-import {useConnectionStatus} from '../../realtime/hooks';
+import {useConnectionStatus} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {joinDetails} from '../../utils/text';
 import {Banner, Skeleton, SkeletonBlock} from '../common';

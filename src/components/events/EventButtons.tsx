@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {Button} from '../common';
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {SiteEvent, SourceType} from '../../api/events';
 import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useDoor} from '../../queries/equipment';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {RowGroup, Section} from '../common';
 import {DoorStatePill} from '../doors';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {SiteEvent} from '../../api/events';
 import type {EventFilter, EventSortKey} from '../../domain/event';
 import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
-import {useDaySections} from '../../hooks/useDaySections';
+import {useDaySections} from '../common/useDaySections';
 import type {DetailRoute} from '../../navigation/areaContext';
 import {radii, spacing} from '../../theme';
 import {Button, GroupedList, type GroupedListHandle} from '../common';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
 import type {EventListQuery} from '../../queries/eventLists';
-import {useConnectionStatus, useIsOnline} from '../../realtime/hooks';
+import {useConnectionStatus, useIsOnline} from '../../session/connectionHooks';
 import {colors} from '../../theme';
 import {
   AppText,

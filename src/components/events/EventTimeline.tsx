@@ -2,14 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SiteEvent} from '../../api/events';
-import {
-  getFollowUpEnd,
-  selectSurroundingEvents,
-} from '../../domain/investigation';
+import {getFollowUpEnd, selectSurroundingEvents} from './investigation';
 import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLiveEventList} from '../../queries/eventLists';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {spacing} from '../../theme';
 import {ErrorBanner, RowGroup, Section, TextButton} from '../common';
 import {describeOtherDayTime} from './eventPresentation';

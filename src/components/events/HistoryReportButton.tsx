@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {EventScope, EventSortKey} from '../../domain/event';
 import type {EventSelection} from '../../domain/eventSelection';
-import {getSelectedDays, isAccessPointType} from '../../domain/investigation';
+import {getSelectedDays, isAccessPointType} from './investigation';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useEventSources} from '../../queries/events';
 import {useIsPermitted} from '../../session/sessionScope';

@@ -2,10 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
 import {isAlarm} from '../../domain/event';
-import {
-  getSurroundingDays,
-  isAccessPointType,
-} from '../../domain/investigation';
+import {getSurroundingDays, isAccessPointType} from './investigation';
 import {
   useIsPermitted,
   useSession,

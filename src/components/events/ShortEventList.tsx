@@ -4,7 +4,7 @@ import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLiveEventList} from '../../queries/eventLists';
-import {useConnectionStatus} from '../../realtime/hooks';
+import {useConnectionStatus} from '../../session/connectionHooks';
 import {EmptyPanel, ErrorBanner, RowGroup, SkeletonRows} from '../common';
 import {getOmittedDetail} from './eventPresentation';
 import {EventRow} from './EventRow';

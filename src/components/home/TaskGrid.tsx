@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsLargeText, useIsShortWindow} from '../../hooks/useLayout';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useDashboardCounts} from '../../queries/dashboard';
-import {getTaskFigure, type TaskName} from './taskFigures';
+import {getTaskSummary, type TaskName} from './taskSummaries';
 import {TaskTile} from './TaskTile';
 import {usePermittedTasks} from './usePermittedTasks';
 
@@ -21,7 +21,7 @@ export function TaskGrid() {
     useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
   const columnCount = isLargeText ? regularColumnCount - 1 : regularColumnCount;
 
-  // A tile's figure counts the whole area, so its list opens without earlier filters.
+  // A tile's summary counts the whole area, so its list opens without earlier filters.
   function openTask(name: TaskName) {
     switch (name) {
       case 'Doors':
@@ -48,7 +48,7 @@ export function TaskGrid() {
             <TaskTile
               title={t(`home.taskTitles.${name}`)}
               icon={icon}
-              figure={getTaskFigure(t, name, counts ?? {})}
+              summary={getTaskSummary(t, name, counts ?? {})}
               isLoading={isPending}
               isHorizontal={isShort || columnCount === 1 || isAloneInRow}
               onPress={() => openTask(name)}

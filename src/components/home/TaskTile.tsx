@@ -4,12 +4,12 @@ import {colors, getToneTint, radii, spacing, toneColors} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, IconBadge, SkeletonBlock, Touchable} from '../common';
 import type {IconName} from '../icons';
-import type {TaskFigure} from './taskFigures';
+import type {TaskSummary} from './taskSummaries';
 
 type Props = {
   title: string;
   icon: IconName;
-  figure: TaskFigure | undefined;
+  summary: TaskSummary | undefined;
   isLoading: boolean;
   /** Puts the icon beside the text, for a tile that is much wider than high. */
   isHorizontal: boolean;
@@ -19,19 +19,19 @@ type Props = {
 export function TaskTile({
   title,
   icon,
-  figure,
+  summary,
   isLoading,
   isHorizontal,
   onPress,
 }: Props) {
   const isLargeText = useIsLargeText();
-  const flags = figure?.flags ?? [];
+  const flags = summary?.flags ?? [];
   const [mostUrgentFlag] = flags;
   return (
     <Touchable
       aria-label={joinDetails(
         title,
-        figure?.text,
+        summary?.text,
         ...flags.map(flag => flag.text),
       )}
       onPress={() => onPress()}
@@ -45,10 +45,10 @@ export function TaskTile({
       <IconBadge icon={icon} tone={mostUrgentFlag?.tone} size={36} />
       <View style={isHorizontal && styles.horizontalText}>
         <AppText variant="bodyStrong">{title}</AppText>
-        <View style={styles.figure}>
-          {figure ? (
+        <View style={styles.summary}>
+          {summary ? (
             <AppText variant="secondary" color={colors.foregroundSecondary}>
-              {figure.text}
+              {summary.text}
             </AppText>
           ) : (
             isLoading && <SkeletonBlock width="60%" height={10} />
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   },
   pressed: {backgroundColor: colors.surfaceActive},
   horizontalText: {flex: 1},
-  figure: {minHeight: 18, justifyContent: 'center'},
+  summary: {minHeight: 18, justifyContent: 'center'},
   flags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
   flag: {flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {groupHomeDoors} from '../../domain/homeDoors';
+import {groupHomeDoors} from './homeDoors';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import {useDoors} from '../../queries/equipment';
 

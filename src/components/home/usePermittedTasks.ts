@@ -1,5 +1,5 @@
 import {usePermittedAreas} from '../../navigation/areas';
-import {TASK_NAMES} from './taskFigures';
+import {TASK_NAMES} from './taskSummaries';
 
 export function usePermittedTasks() {
   const areas = usePermittedAreas();

@@ -6,10 +6,10 @@ import {
   listPartitionActions,
   type Partition,
   type PartitionAction,
-} from '../../domain/partitions';
+} from './partitions';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {colors, sizes, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';

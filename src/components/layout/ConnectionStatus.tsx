@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLastContactTime} from '../../queries/lastContact';
-import {useConnectionStatus} from '../../realtime/hooks';
+import {useConnectionStatus} from '../../session/connectionHooks';
 import {Banner, StatusPill} from '../common';
 import {FixedContent} from './Content';
 

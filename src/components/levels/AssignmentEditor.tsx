@@ -8,7 +8,7 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useAccessLevel} from '../../queries/accessLevels';
 import {useCardSearch} from '../../queries/cards';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {CardList, CardRow} from '../cards';
 import {

@@ -11,7 +11,7 @@ import {
 } from '../../domain/assignment';
 import {getErrorText} from '../../i18n/errorText';
 import {useChangeAssignments} from '../../queries/accessLevelMutations';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
 import {Banner, Button, ConfirmationSheet} from '../common';
 

@@ -5,7 +5,7 @@ import {Keyboard} from 'react-native';
 import type {AccessLevel} from '../../api/accessLevels';
 import {hasErrorCode} from '../../api/apiError';
 import {useDeleteLevel} from '../../queries/accessLevelMutations';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
 import {ConfirmationSheet, ErrorBanner, IconButton} from '../common';

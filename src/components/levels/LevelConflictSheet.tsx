@@ -4,7 +4,7 @@ import type {AccessPoint} from '../../api/accessPoints';
 import {getAccessPointName} from '../../domain/accessPoint';
 import {compareEntries} from '../../domain/levelForm';
 import {formatNameList} from '../../i18n/nameList';
-import {FactRow, RowGroup} from '../common';
+import {DetailRow, RowGroup} from '../common';
 import {ConflictSheet} from '../editor';
 import type {LevelForm} from './useLevelForm';
 
@@ -64,10 +64,10 @@ function LevelChanges({before, after, points}: LevelChangesProps) {
   return (
     <RowGroup>
       {before.name !== after.name && (
-        <FactRow label={t('levels.conflict.renamed')} value={after.name} />
+        <DetailRow label={t('levels.conflict.renamed')} value={after.name} />
       )}
       {CHANGE_TYPES.filter(type => changes[type].length > 0).map(type => (
-        <FactRow
+        <DetailRow
           key={type}
           label={t(`levels.conflict.${type}`)}
           value={formatNames(changes[type])}

@@ -4,7 +4,7 @@ import type {AccessLevel} from '../../api/accessLevels';
 import type {AccessPoint, Schedule} from '../../api/accessPoints';
 import {MAX_LEVEL_NAME_LENGTH} from '../../domain/levelForm';
 import {useEditorExit} from '../../hooks/useEditorExit';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
 import {DiscardGuard, FormTextField} from '../common';

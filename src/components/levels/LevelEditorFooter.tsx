@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {AccessLevel} from '../../api/accessLevels';
 import {hasErrorCode} from '../../api/apiError';
 import {getFieldErrorText} from '../../i18n/errorText';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {Banner, Button, ErrorBanner} from '../common';
 import {ConflictFooter} from '../editor';

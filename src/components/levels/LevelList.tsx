@@ -3,7 +3,7 @@ import type {AccessLevelSummary} from '../../api/accessLevels';
 import {describeLevelTargets} from '../../i18n/levelText';
 import {useArea} from '../../navigation/areaContext';
 import {useAccessLevels} from '../../queries/accessLevels';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {joinDetails, matchesSearch} from '../../utils/text';
 import {EmptyState, IconBadge, ListRow, QueryPlaceholder} from '../common';

@@ -9,20 +9,20 @@ import {
   mergeLevelValues,
   type LevelFormValues,
 } from '../../domain/levelForm';
-import {useKeptDraft, useOpenDraft} from '../../hooks/useDraft';
+import {useRestoredDraft, useOpenDraft} from '../../hooks/useDraft';
 
 export type LevelForm = ReturnType<typeof useLevelForm>;
 
 /** Holds the operator's input and the revision that it started from. `level` is the latest version, or undefined for a new level. */
 export function useLevelForm(level: AccessLevel | undefined) {
   const draftName = `level:${level?.id ?? 'new'}` as const;
-  const keptDraft = useKeptDraft(draftName);
+  const restoredDraft = useRestoredDraft(draftName);
   const [base, setBase] = useState(
-    keptDraft?.base ?? createLevelFormBase(level),
+    restoredDraft?.base ?? createLevelFormBase(level),
   );
   const methods = useForm<LevelFormValues>({
     resolver: yupResolver(levelFormSchema),
-    defaultValues: keptDraft?.values ?? base.values,
+    defaultValues: restoredDraft?.values ?? base.values,
   });
   const name = useWatch({control: methods.control, name: 'name'});
   const entriesController = useController({
@@ -70,7 +70,7 @@ export function useLevelForm(level: AccessLevel | undefined) {
       entriesController.field.onChange(nextEntries),
     hasUnsavedChanges,
     hasConflict: isOutdated && hasUnsavedChanges,
-    isRestored: keptDraft?.base === base,
+    isRestored: restoredDraft?.base === base,
     restartFrom,
     mergeWith,
   };

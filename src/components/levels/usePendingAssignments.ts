@@ -1,14 +1,14 @@
 import {useCallback, useState} from 'react';
 import type {Card} from '../../api/cards';
 import {isAssignedAfterSave, setAssignments} from '../../domain/assignment';
-import {useKeptDraft, useOpenDraft} from '../../hooks/useDraft';
-import {useSocketMessages} from '../../realtime/hooks';
+import {useRestoredDraft, useOpenDraft} from '../../hooks/useDraft';
+import {useSocketMessages} from '../../session/connectionHooks';
 
 /** Holds the unsaved additions and removals across searches. */
 export function usePendingAssignments(levelId: string) {
   const draftName = `assignment:${levelId}` as const;
-  const keptDraft = useKeptDraft(draftName);
-  const [pending, setPending] = useState(keptDraft ?? {});
+  const restoredDraft = useRestoredDraft(draftName);
+  const [pending, setPending] = useState(restoredDraft ?? {});
   const changedCards = Object.values(pending).map(({card}) => card);
   useOpenDraft(draftName, changedCards.length > 0 ? pending : undefined);
 
@@ -29,7 +29,7 @@ export function usePendingAssignments(levelId: string) {
   return {
     pending,
     changedCards,
-    isRestored: pending === keptDraft,
+    isRestored: pending === restoredDraft,
     isChecked: useCallback(
       (card: Card) => isAssignedAfterSave(pending, levelId, card),
       [pending, levelId],

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Lockdown} from '../../domain/lockdowns';
 import {useEndLockdown} from '../../queries/lockdowns';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {colors} from '../../theme';
 import {AppText, Button, ConfirmationSheet, ErrorBanner} from '../common';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useLockdowns} from '../../queries/lockdowns';
-import {useSocketMessages} from '../../realtime/hooks';
+import {useSocketMessages} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
 import {colors, sizes, spacing} from '../../theme';
 import {AppText, Touchable} from '../common';

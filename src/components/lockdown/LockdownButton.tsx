@@ -7,7 +7,7 @@ import {
   useLockdownSites,
   useStartLockdown,
 } from '../../queries/lockdowns';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {colors, spacing} from '../../theme';
 import {ControlNotice} from '../commands';

@@ -11,16 +11,20 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import {clampFraming, getCropSide, type Framing} from '../../domain/badgePhoto';
+import {
+  clampCropTransform,
+  getCropSide,
+  type CropTransform,
+} from './badgePhoto';
 import type {PickedPhoto} from '../../services/photos';
 import {colors, radii} from '../../theme';
 
 const MAX_SQUARE_SIDE = 440;
 
-type Props = {photo: PickedPhoto; framing: SharedValue<Framing>};
+type Props = {photo: PickedPhoto; cropTransform: SharedValue<CropTransform>};
 
 /** Fills the space that it is given with the largest square that fits. */
-export function CropSquare({photo, framing}: Props) {
+export function CropSquare({photo, cropTransform}: Props) {
   const {t} = useTranslation();
   const [squareSide, setSquareSide] = useState(0);
   const pointsPerPixel = squareSide / getCropSide(photo, 1);
@@ -30,9 +34,9 @@ export function CropSquare({photo, framing}: Props) {
     averageTouches: true,
     onUpdate({changeX, changeY}) {
       'worklet';
-      const {centerX, centerY, zoom} = framing.get();
-      framing.set(
-        clampFraming(photo, {
+      const {centerX, centerY, zoom} = cropTransform.get();
+      cropTransform.set(
+        clampCropTransform(photo, {
           centerX: centerX - changeX / (pointsPerPixel * zoom),
           centerY: centerY - changeY / (pointsPerPixel * zoom),
           zoom,
@@ -44,15 +48,18 @@ export function CropSquare({photo, framing}: Props) {
     testID: 'cropPinch',
     onUpdate({scaleChange}) {
       'worklet';
-      const current = framing.get();
-      framing.set(
-        clampFraming(photo, {...current, zoom: current.zoom * scaleChange}),
+      const current = cropTransform.get();
+      cropTransform.set(
+        clampCropTransform(photo, {
+          ...current,
+          zoom: current.zoom * scaleChange,
+        }),
       );
     },
   });
   const gesture = useSimultaneousGestures(panGesture, pinchGesture);
   const imageStyle = useAnimatedStyle(() => {
-    const {centerX, centerY, zoom} = framing.get();
+    const {centerX, centerY, zoom} = cropTransform.get();
     return {
       transform: [
         {scale: zoom},

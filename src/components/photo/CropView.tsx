@@ -2,7 +2,7 @@ import {usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
-import {createInitialFraming} from '../../domain/badgePhoto';
+import {createInitialCropTransform} from './badgePhoto';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import type {PickedPhoto} from '../../services/photos';
@@ -23,13 +23,13 @@ type Props = {
 
 /**
  * Replaces the editor's content instead of opening a modal, which iOS cannot present
- * while its picker closes. Give it a `key` per photo, so that the framing starts anew.
+ * while its picker closes. Give it a `key` per photo, so that the cropTransform starts anew.
  */
 export function CropView({photo, cardholderName, capture}: Props) {
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
   const isLandscapePhone = !useIsWideLayout() && width > height;
-  const framing = useSharedValue(createInitialFraming(photo));
+  const cropTransform = useSharedValue(createInitialCropTransform(photo));
   usePreventRemove(true, capture.cancelCapture);
   useAnnouncement(t('photo.title'));
 
@@ -49,7 +49,7 @@ export function CropView({photo, cardholderName, capture}: Props) {
       />
       <View style={[styles.body, isLandscapePhone && styles.landscapeBody]}>
         <View style={styles.flexible}>
-          <CropSquare photo={photo} framing={framing} />
+          <CropSquare photo={photo} cropTransform={cropTransform} />
         </View>
         <View style={[styles.controls, isLandscapePhone && styles.flexible]}>
           {capture.failure === null && (
@@ -58,7 +58,7 @@ export function CropView({photo, cardholderName, capture}: Props) {
             </AppText>
           )}
           <PhotoFailureNotice capture={capture} />
-          <ZoomControl photo={photo} framing={framing} />
+          <ZoomControl photo={photo} cropTransform={cropTransform} />
           <View style={styles.buttons}>
             <Button
               label={t('photo.retake')}
@@ -71,7 +71,7 @@ export function CropView({photo, cardholderName, capture}: Props) {
               label={t('photo.use')}
               icon="check"
               isBusy={capture.isBusy}
-              onPress={() => capture.confirmCrop(photo, framing.get())}
+              onPress={() => capture.confirmCrop(photo, cropTransform.get())}
               style={styles.flexible}
             />
           </View>

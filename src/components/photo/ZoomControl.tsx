@@ -9,11 +9,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {
-  clampFraming,
+  clampCropTransform,
   MAX_ZOOM,
   MIN_ZOOM,
-  type Framing,
-} from '../../domain/badgePhoto';
+  type CropTransform,
+} from './badgePhoto';
 import type {PickedPhoto} from '../../services/photos';
 import {colors, radii, sizes} from '../../theme';
 import {IconButton} from '../common';
@@ -22,16 +22,18 @@ const ZOOM_STEP = 0.25;
 const ZOOM_RANGE = MAX_ZOOM - MIN_ZOOM;
 const THUMB_SIZE = 22;
 
-type Props = {photo: PickedPhoto; framing: SharedValue<Framing>};
+type Props = {photo: PickedPhoto; cropTransform: SharedValue<CropTransform>};
 
-export function ZoomControl({photo, framing}: Props) {
+export function ZoomControl({photo, cropTransform}: Props) {
   const {t} = useTranslation();
   const [thumbTravel, setThumbTravel] = useState(1);
   const [zoomPercent, setZoomPercent] = useState(MIN_ZOOM * 100);
 
   function setZoom(zoom: number) {
     'worklet';
-    framing.set(clampFraming(photo, {...framing.get(), zoom}));
+    cropTransform.set(
+      clampCropTransform(photo, {...cropTransform.get(), zoom}),
+    );
   }
 
   function moveThumb({x}: {x: number}) {
@@ -40,20 +42,20 @@ export function ZoomControl({photo, framing}: Props) {
   }
 
   function stepZoom(direction: 1 | -1) {
-    setZoom(framing.get().zoom + direction * ZOOM_STEP);
+    setZoom(cropTransform.get().zoom + direction * ZOOM_STEP);
   }
 
   const panGesture = usePanGesture({onBegin: moveThumb, onUpdate: moveThumb});
   // Rounded to steps, so that a pinch renders the component a few times rather than on every frame.
   useAnimatedReaction(
-    () => Math.round(framing.get().zoom / ZOOM_STEP) * ZOOM_STEP * 100,
+    () => Math.round(cropTransform.get().zoom / ZOOM_STEP) * ZOOM_STEP * 100,
     percent => scheduleOnRN(setZoomPercent, percent),
   );
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
         translateX:
-          ((framing.get().zoom - MIN_ZOOM) / ZOOM_RANGE) * thumbTravel,
+          ((cropTransform.get().zoom - MIN_ZOOM) / ZOOM_RANGE) * thumbTravel,
       },
     ],
   }));

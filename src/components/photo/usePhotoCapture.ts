@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {encodeBadgePhoto, type Framing} from '../../domain/badgePhoto';
+import {encodeBadgePhoto, type CropTransform} from './badgePhoto';
 import type {PhotoSource, PickedPhoto} from '../../services/photos';
 import {useServices} from '../../services/services';
 
@@ -68,9 +68,9 @@ export function usePhotoCapture(onCropped: (jpegBase64: string) => void) {
     }, `${source}Unavailable`);
   }
 
-  function confirmCrop(photo: PickedPhoto, framing: Framing) {
+  function confirmCrop(photo: PickedPhoto, cropTransform: CropTransform) {
     return runStep(async () => {
-      onCropped(await encodeBadgePhoto(photos, photo, framing));
+      onCropped(await encodeBadgePhoto(photos, photo, cropTransform));
       cancelCapture();
     }, 'encodingFailed');
   }

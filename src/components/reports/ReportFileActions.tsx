@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {ReportFile} from '../../api/reports';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useExportReportFile} from '../../queries/reports';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {joinDetails} from '../../utils/text';
 import {Banner, IconBadge, ListRow, RowGroup, Spinner} from '../common';
 import {formatFileSize} from './presentation';

@@ -9,7 +9,7 @@ import {
 } from '../../domain/reportForm';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useRequestReport} from '../../queries/reports';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useSession} from '../../session/sessionScope';
 import {Button, DateRangeField, EmptyState, SegmentedControl} from '../common';
 import {RecipientField} from './RecipientField';

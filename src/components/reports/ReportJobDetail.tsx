@@ -6,7 +6,7 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useAccessPoints} from '../../queries/accessPoints';
 import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, FactRow, RowGroup, StatusPanel} from '../common';
+import {AppText, DetailRow, RowGroup, StatusPanel} from '../common';
 import {APPEARANCE_BY_STATUS, describeStatus} from './presentation';
 import {ReportFileActions} from './ReportFileActions';
 
@@ -23,27 +23,27 @@ export function ReportJobDetail({job}: {job: ReportJob}) {
       {job.scope && job.file && (
         <ReportFileActions jobId={job.id} file={job.file} />
       )}
-      <JobFacts job={job} />
+      <JobParameters job={job} />
     </>
   );
 }
 
-function JobFacts({job}: {job: ReportJob}) {
+function JobParameters({job}: {job: ReportJob}) {
   const {t} = useTranslation();
   const {formatDateRange, formatTimeAndDate} = useFormatter();
   const {scope, rowCount} = job;
   const isFileExpired = job.file === null && rowCount !== null;
   return (
     <RowGroup>
-      {scope?.door && <AccessPointFact {...scope.door} />}
+      {scope?.door && <AccessPointDetail {...scope.door} />}
       {scope?.cardholder && (
-        <FactRow
+        <DetailRow
           label={t('reports.scope.cardholder')}
           value={scope.cardholder.name}
         />
       )}
-      <FactRow label={t('reports.job.period')} value={formatDateRange(job)} />
-      <FactRow
+      <DetailRow label={t('reports.job.period')} value={formatDateRange(job)} />
+      <DetailRow
         label={t('reports.job.file')}
         value={joinDetails(
           job.format.toUpperCase(),
@@ -51,7 +51,7 @@ function JobFacts({job}: {job: ReportJob}) {
           isFileExpired && t('reports.job.fileExpired'),
         )}
       />
-      <FactRow
+      <DetailRow
         label={t('reports.job.requested')}
         value={joinDetails(formatTimeAndDate(job.createdAt), job.requesterName)}
       />
@@ -82,11 +82,11 @@ function RecipientRow({job}: {job: ReportJob}) {
 }
 
 /** `scope.door` can be a floor, and the job does not carry its type. */
-function AccessPointFact({id, name}: {id: string; name: string}) {
+function AccessPointDetail({id, name}: {id: string; name: string}) {
   const {t} = useTranslation();
   const type =
     useAccessPoints().data?.find(point => point.id === id)?.type ?? 'door';
-  return <FactRow label={t(`reports.scope.${type}`)} value={name} />;
+  return <DetailRow label={t(`reports.scope.${type}`)} value={name} />;
 }
 
 const styles = StyleSheet.create({

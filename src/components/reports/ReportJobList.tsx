@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import type {ReportJob} from '../../api/reports';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {useReportJobs} from '../../queries/reports';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {

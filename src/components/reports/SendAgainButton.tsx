@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {ReportJob} from '../../api/reports';
 import {getResendParameters} from '../../domain/reportForm';
 import {useRequestReport} from '../../queries/reports';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {Button} from '../common';
 import {RequestErrorBanner} from './RequestErrorBanner';
 

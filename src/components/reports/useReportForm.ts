@@ -9,7 +9,7 @@ import {
   type ReportFormValues,
   type ReportPreset,
 } from '../../domain/reportForm';
-import {useKeptDraft, useOpenDraft} from '../../hooks/useDraft';
+import {useRestoredDraft, useOpenDraft} from '../../hooks/useDraft';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSession} from '../../session/sessionScope';
 
@@ -22,7 +22,7 @@ export function useReportForm(
 ): ReportFormState {
   const {getSiteDate} = useFormatter();
   const permittedTypes = listPermittedReportTypes(useSession().permissions);
-  const keptValues = useKeptDraft(`report:${routeKey}`);
+  const restoredValues = useRestoredDraft(`report:${routeKey}`);
   const form = useForm<ReportFormValues>({
     resolver: yupResolver(reportFormSchema),
     defaultValues: {
@@ -35,10 +35,10 @@ export function useReportForm(
   });
   // Not as default values, so that the restored input still counts as unsaved.
   useEffect(() => {
-    if (keptValues) {
-      form.reset(keptValues, {keepDefaultValues: true});
+    if (restoredValues) {
+      form.reset(restoredValues, {keepDefaultValues: true});
     }
-  }, [form, keptValues]);
+  }, [form, restoredValues]);
   const values = form.watch();
   useOpenDraft(
     `report:${routeKey}`,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {BackHandler, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBiometryType} from '../../hooks/useBiometryType';
-import {useIsInBackground} from '../../hooks/useIsInBackground';
+import {useIsInBackground} from '../../utils/appState';
 import {useIsShortWindow} from '../../hooks/useLayout';
 import {useUnlockSession} from '../../queries/biometrics';
 import {useSessionManager} from '../../session/sessionManager';

@@ -1,6 +1,6 @@
 import {useEffect, useReducer, useState} from 'react';
 import {getSessionDeadline} from '../../domain/sessionDeadline';
-import {useIsInBackground} from '../../hooks/useIsInBackground';
+import {useIsInBackground} from '../../utils/appState';
 import {useSessionManager} from '../../session/sessionManager';
 import {useSessionStore} from '../../stores';
 import type {Session} from '../../stores/sessionStore';

@@ -5,7 +5,7 @@ import {
   findDeviceLanguage,
   LANGUAGE_NAMES,
   LANGUAGES,
-} from '../../i18n/languages';
+} from '../../domain/languages';
 import {useServices} from '../../services/services';
 import {useSession} from '../../session/sessionScope';
 import {useSettingsStore} from '../../stores';

@@ -6,7 +6,7 @@ import {
   CLIP_DURATION_SECONDS,
   EVENT_POSITION_SECONDS,
   getClipTime,
-} from '../../domain/video';
+} from './playerModel';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, radii, sizes} from '../../theme';

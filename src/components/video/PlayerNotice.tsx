@@ -87,11 +87,11 @@ function describeFailure(t: TFunction, failure: PlayerFailure): Notice {
         }),
       };
     case 'refused':
-      return describeRefusal(t, failure.error);
+      return describeRequestError(t, failure.error);
   }
 }
 
-function describeRefusal(t: TFunction, error: unknown): Notice {
+function describeRequestError(t: TFunction, error: unknown): Notice {
   if (hasErrorCode(error, 'RECORDER_UNREACHABLE')) {
     return {
       icon: 'videoOff',

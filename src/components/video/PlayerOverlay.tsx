@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {getClipTime} from '../../domain/video';
+import {getClipTime} from './playerModel';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, radii, sizes, spacing} from '../../theme';
 import {AppText, Touchable} from '../common';

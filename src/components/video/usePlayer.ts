@@ -4,10 +4,10 @@ import {
   parsePlayerReport,
   type PlayerCommand,
   type PlayerReport,
-} from '../../domain/video';
+} from './playerModel';
 import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {getClipDelayMs, usePlayback} from '../../queries/video';
-import {useConnectionStatus} from '../../realtime/hooks';
+import {useConnectionStatus} from '../../session/connectionHooks';
 import type {VideoWebViewHandle} from '../../services/videoWebView';
 
 /** A stream can stall without an error. */

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AuditEntryList, AuditFilterBar} from '../../components/audit';
 import {EmptyState} from '../../components/common';
 import {AreaScreen} from '../../components/layout';
-import type {AuditFilter} from '../../domain/audit';
+import type {AuditFilter} from '../../components/audit/auditModel';
 import {AreaStack} from '../../navigation/AreaStack';
 
 export function AuditArea() {

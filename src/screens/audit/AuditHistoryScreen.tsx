@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AuditEntryList, AuditFilterBar} from '../../components/audit';
 import {DetailScreen} from '../../components/layout';
-import type {AuditFilter} from '../../domain/audit';
+import type {AuditFilter} from '../../components/audit/auditModel';
 import type {DetailScreenProps} from '../../navigation/routes';
 
 export function AuditHistoryScreen({

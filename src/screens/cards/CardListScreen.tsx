@@ -8,7 +8,7 @@ import type {CardFilter} from '../../domain/card';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useArea} from '../../navigation/areaContext';
 import {useCardSearch} from '../../queries/cards';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 
 type Props = {filter: CardFilter; onFilterChange: (filter: CardFilter) => void};

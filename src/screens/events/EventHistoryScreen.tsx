@@ -9,7 +9,7 @@ import {
 } from '../../components/events';
 import {DetailScreen} from '../../components/layout';
 import type {EventSelection} from '../../domain/eventSelection';
-import {createAnchoredSelection} from '../../domain/investigation';
+import {createAnchoredSelection} from '../../components/events/investigation';
 import type {DetailRoute} from '../../navigation/areaContext';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useSession, useSessionScope} from '../../session/sessionScope';

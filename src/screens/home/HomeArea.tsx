@@ -17,7 +17,7 @@ import {LockdownButton} from '../../components/lockdown';
 import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
 import {useDashboardCounts} from '../../queries/dashboard';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
 

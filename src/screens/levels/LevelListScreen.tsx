@@ -3,7 +3,7 @@ import {IconButton} from '../../components/common';
 import {AreaScreen} from '../../components/layout';
 import {LevelList} from '../../components/levels';
 import {useArea} from '../../navigation/areaContext';
-import {useIsOnline} from '../../realtime/hooks';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 
 type Props = {search: string; onChangeSearch: (search: string) => void};

@@ -43,7 +43,7 @@ export const home = {
     trouble_one: '{{count, number}} in trouble',
     trouble_other: '{{count, number}} in trouble',
   },
-  figures: {
+  summaries: {
     doors_one: '{{count, number}} of {{totalCount, number}} locked',
     doors_other: '{{count, number}} of {{totalCount, number}} locked',
     cabs_one: '{{count, number}} cab',

@@ -43,7 +43,7 @@ export const home = {
     trouble_one: '{{count, number}} con avería',
     trouble_other: '{{count, number}} con avería',
   },
-  figures: {
+  summaries: {
     doors_one: '{{count, number}} de {{totalCount, number}} bloqueada',
     doors_other: '{{count, number}} de {{totalCount, number}} bloqueadas',
     cabs_one: '{{count, number}} cabina',

@@ -43,7 +43,7 @@ export const home = {
     trouble_one: '{{count, number}} en défaut',
     trouble_other: '{{count, number}} en défaut',
   },
-  figures: {
+  summaries: {
     doors_one: '{{count, number}} verrouillée sur {{totalCount, number}}',
     doors_other: '{{count, number}} verrouillées sur {{totalCount, number}}',
     cabs_one: '{{count, number}} cabine',

@@ -1,22 +1,22 @@
 import {useIsRestoring} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type PropsWithChildren} from 'react';
-import {createApiClient} from '../api/client';
-import {shouldPersistQuery} from '../queries/persistence';
+import {createApiClient, type SessionCredentials} from '../api/client';
+import {shouldPersistQuery} from '../session/offlineCache';
 import {createQueryClient} from '../queries/queryClient';
-import {createConnection} from '../realtime/connection';
+import {createConnection} from '../session/connection';
 import {LiveUpdates} from '../realtime/LiveUpdates';
 import {useServices} from '../services/services';
 import {useStores} from '../stores';
 import {createCommandsStore} from '../stores/commandsStore';
-import type {Session, SessionCredentials} from '../stores/sessionStore';
-import {getAccountKey, useSessionManager} from './sessionManager';
+import type {Session} from '../stores/sessionStore';
+import {getAccountKey, useSessionManager} from '../session/sessionManager';
 import {
   SessionContext,
   SessionScopeContext,
   useSessionScope,
   type SessionScope,
-} from './sessionScope';
+} from '../session/sessionScope';
 
 type Props = PropsWithChildren<{
   session: Session;
@@ -27,11 +27,12 @@ type Props = PropsWithChildren<{
 export function SessionProvider({session, credentials, children}: Props) {
   const {connectivity, deviceInfo} = useServices();
   const sessionStore = useStores().session;
-  const {transport, cachePersister, handleSessionRefusal} = useSessionManager();
+  const {transport, cachePersister, handleSessionEndedError} =
+    useSessionManager();
 
   const [queryClient] = useState(createQueryClient);
   const [scope] = useState((): SessionScope => {
-    const onSessionEnded = () => handleSessionRefusal(credentials);
+    const onSessionEnded = () => handleSessionEndedError(credentials);
     return {
       credentials,
       api: createApiClient(transport, {...credentials, onSessionEnded}),

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
-import type {ListSection} from '../components/common';
-import {useFormatter} from '../i18n/useFormatter';
-import {groupIntoSections} from '../utils/sections';
-import {useServerTime} from './useServerTime';
+import type {ListSection} from './GroupedList';
+import {useFormatter} from '../../i18n/useFormatter';
+import {groupIntoSections} from '../../utils/sections';
+import {useServerTime} from '../../hooks/useServerTime';
 
 /** Groups time-ordered `items` by the site's day. The labels "Today" and "Yesterday" move at midnight. */
 export function useDaySections<Item extends {time: string}>(

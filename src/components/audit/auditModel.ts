@@ -1,6 +1,10 @@
-import type {AuditEntry, AuditQuery} from '../api/audit';
-import type {Schemas} from '../api/types';
-import {getRangeEnd, getRangeStart, type DateRange} from './dateRange';
+import type {AuditEntry, AuditQuery} from '../../api/audit';
+import type {Schemas} from '../../api/types';
+import {
+  getRangeEnd,
+  getRangeStart,
+  type DateRange,
+} from '../../domain/dateRange';
 
 type AuditValue = Schemas['AuditSnapshot'][string];
 

@@ -1,4 +1,4 @@
-import {groupHomeDoors} from '../../src/domain/homeDoors';
+import {groupHomeDoors} from '../../src/components/home/homeDoors';
 import {buildDoor} from '../support/equipmentBuilders';
 
 describe('groupHomeDoors', () => {

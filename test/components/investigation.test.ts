@@ -4,7 +4,7 @@ import {
   getSelectedDays,
   getSurroundingDays,
   selectSurroundingEvents,
-} from '../../src/domain/investigation';
+} from '../../src/components/events/investigation';
 import {buildEvent} from '../support/eventBuilders';
 
 const TIME_ZONE = 'Europe/Paris';

@@ -2,9 +2,9 @@ import {AppState} from 'react-native';
 import {createStore} from 'zustand';
 import type {Transport} from '../api/transport';
 import type {SocketMessage} from '../api/types';
-import {isAppInBackground} from '../hooks/useIsInBackground';
+import {isAppInBackground} from '../utils/appState';
 import type {Connectivity} from '../services/device';
-import type {SessionCredentials} from '../stores/sessionStore';
+import type {SessionCredentials} from '../api/client';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;

@@ -1,5 +1,9 @@
 import {byteLength} from 'base64-js';
-import type {CropRegion, PhotoService, PickedPhoto} from '../services/photos';
+import type {
+  CropRegion,
+  PhotoService,
+  PickedPhoto,
+} from '../../services/photos';
 
 const PHOTO_SIDE_PX = 600;
 export const MAX_PHOTO_BYTE_COUNT = 200_000;
@@ -11,9 +15,12 @@ const JPEG_QUALITIES = [0.85, 0.7, 0.5, 0.3];
 type PhotoSize = Pick<PickedPhoto, 'width' | 'height'>;
 
 /** The crop square's center in the picture's pixels. At zoom 1 the square spans the shorter side. */
-export type Framing = {centerX: number; centerY: number; zoom: number};
+export type CropTransform = {centerX: number; centerY: number; zoom: number};
 
-export function createInitialFraming({width, height}: PhotoSize): Framing {
+export function createInitialCropTransform({
+  width,
+  height,
+}: PhotoSize): CropTransform {
   return {centerX: width / 2, centerY: height / 2, zoom: MIN_ZOOM};
 }
 
@@ -23,22 +30,34 @@ export function getCropSide({width, height}: PhotoSize, zoom: number): number {
 }
 
 /** Keeps the zoom within its limits and the square inside the picture. */
-export function clampFraming(size: PhotoSize, framing: Framing): Framing {
+export function clampCropTransform(
+  size: PhotoSize,
+  cropTransform: CropTransform,
+): CropTransform {
   'worklet';
-  const zoom = Math.min(Math.max(framing.zoom, MIN_ZOOM), MAX_ZOOM);
+  const zoom = Math.min(Math.max(cropTransform.zoom, MIN_ZOOM), MAX_ZOOM);
   const margin = getCropSide(size, zoom) / 2;
   return {
-    centerX: Math.min(Math.max(framing.centerX, margin), size.width - margin),
-    centerY: Math.min(Math.max(framing.centerY, margin), size.height - margin),
+    centerX: Math.min(
+      Math.max(cropTransform.centerX, margin),
+      size.width - margin,
+    ),
+    centerY: Math.min(
+      Math.max(cropTransform.centerY, margin),
+      size.height - margin,
+    ),
     zoom,
   };
 }
 
-export function getCropRegion(size: PhotoSize, framing: Framing): CropRegion {
-  const side = getCropSide(size, framing.zoom);
+export function getCropRegion(
+  size: PhotoSize,
+  cropTransform: CropTransform,
+): CropRegion {
+  const side = getCropSide(size, cropTransform.zoom);
   return {
-    x: Math.floor(framing.centerX - side / 2),
-    y: Math.floor(framing.centerY - side / 2),
+    x: Math.floor(cropTransform.centerX - side / 2),
+    y: Math.floor(cropTransform.centerY - side / 2),
     side: Math.floor(side),
   };
 }
@@ -47,9 +66,9 @@ export function getCropRegion(size: PhotoSize, framing: Framing): CropRegion {
 export async function encodeBadgePhoto(
   photoService: PhotoService,
   photo: PickedPhoto,
-  framing: Framing,
+  cropTransform: CropTransform,
 ): Promise<string> {
-  const region = getCropRegion(photo, framing);
+  const region = getCropRegion(photo, cropTransform);
   for (const quality of JPEG_QUALITIES) {
     const jpegBase64 = await photoService.cropPhoto(photo, region, {
       sidePx: PHOTO_SIDE_PX,

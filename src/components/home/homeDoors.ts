@@ -1,4 +1,4 @@
-import {filterDoors, listAttentionDoors, type Door} from './doors';
+import {filterDoors, listAttentionDoors, type Door} from '../../domain/doors';
 
 export const MAX_HOME_ROW_COUNT = 4;
 

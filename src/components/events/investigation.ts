@@ -1,8 +1,8 @@
-import type {SiteEvent, SourceType} from '../api/events';
-import {getPresetRange, type DateRange} from './dateRange';
-import type {EventScope, EventSortKey} from './event';
-import {EMPTY_RANGE, type EventSelection} from './eventSelection';
-import {convertToSiteClock} from './siteTime';
+import type {SiteEvent, SourceType} from '../../api/events';
+import {getPresetRange, type DateRange} from '../../domain/dateRange';
+import type {EventScope, EventSortKey} from '../../domain/event';
+import {EMPTY_RANGE, type EventSelection} from '../../domain/eventSelection';
+import {convertToSiteClock} from '../../domain/siteTime';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -15,7 +15,7 @@ const FOLLOW_UP_DURATIONS_MS = {
 };
 
 /** The site's time zone, and the current time in epoch milliseconds. */
-type SiteTime = {timeZone: string; now: number};
+type SiteTimeContext = {timeZone: string; now: number};
 
 /** Returns the epoch milliseconds at which the list of `scope` around `anchor` ends. */
 export function getFollowUpEnd(
@@ -33,7 +33,7 @@ export function getFollowUpEnd(
 export function createAnchoredSelection(
   anchor: EventSortKey,
   scope: EventScope,
-  {timeZone, now}: SiteTime,
+  {timeZone, now}: SiteTimeContext,
 ): EventSelection {
   const end = getFollowUpEnd(anchor, scope);
   if (end > now) {
@@ -61,7 +61,7 @@ export function selectSurroundingEvents(
 /** The day of `anchor`, with the adjacent day when midnight is less than an hour away. */
 export function getSurroundingDays(
   anchor: EventSortKey,
-  {timeZone, now}: SiteTime,
+  {timeZone, now}: SiteTimeContext,
 ): DateRange {
   const time = Date.parse(anchor.time);
   const end = Math.max(time, Math.min(time + HOUR_MS, now));

@@ -31,7 +31,7 @@ const TONE_BY_FLAG = {
 
 type FlagName = keyof typeof TONE_BY_FLAG;
 
-export type TaskFigure = {
+export type TaskSummary = {
   text: string;
   /** What is abnormal, most urgent first. */
   flags?: {text: string; tone: Tone}[];
@@ -47,18 +47,18 @@ function listFlags(t: TFunction, flagCounts: [FlagName, number][]) {
 }
 
 /** Returns undefined while `counts` lacks the task's section. */
-export function getTaskFigure(
+export function getTaskSummary(
   t: TFunction,
   taskName: TaskName,
   counts: Schemas['DashboardCounts'],
-): TaskFigure | undefined {
+): TaskSummary | undefined {
   const {doors, elevators, cards, levels, events, reports, video, intrusion} =
     counts;
   switch (taskName) {
     case 'Doors':
       return (
         doors && {
-          text: t('home.figures.doors', {
+          text: t('home.summaries.doors', {
             count: doors.lockedCount,
             totalCount: doors.totalCount,
           }),
@@ -74,8 +74,8 @@ export function getTaskFigure(
       return (
         elevators && {
           text: joinDetails(
-            t('home.figures.cabs', {count: elevators.cabCount}),
-            t('home.figures.freeFloors', {count: elevators.freeFloorCount}),
+            t('home.summaries.cabs', {count: elevators.cabCount}),
+            t('home.summaries.freeFloors', {count: elevators.freeFloorCount}),
           ),
           flags: listFlags(t, [
             ['offlineFloors', elevators.offlineFloorCount],
@@ -85,26 +85,26 @@ export function getTaskFigure(
       );
     case 'Cards':
       return (
-        cards && {text: t('home.figures.cards', {count: cards.activeCount})}
+        cards && {text: t('home.summaries.cards', {count: cards.activeCount})}
       );
     case 'Levels':
       return (
-        levels && {text: t('home.figures.levels', {count: levels.totalCount})}
+        levels && {text: t('home.summaries.levels', {count: levels.totalCount})}
       );
     case 'Events':
       return (
-        events && {text: t('home.figures.events', {count: events.todayCount})}
+        events && {text: t('home.summaries.events', {count: events.todayCount})}
       );
     case 'Reports':
       return (
         reports && {
-          text: t('home.figures.reports', {count: reports.unfinishedCount}),
+          text: t('home.summaries.reports', {count: reports.unfinishedCount}),
           flags: listFlags(t, [['failedReports', reports.failedTodayCount]]),
         }
       );
     case 'Video':
       return (
-        video && {text: t('home.figures.cameras', {count: video.cameraCount})}
+        video && {text: t('home.summaries.cameras', {count: video.cameraCount})}
       );
     case 'Intrusion':
       return (
@@ -120,6 +120,6 @@ export function getTaskFigure(
         }
       );
     case 'Audit':
-      return {text: t('home.figures.audit')};
+      return {text: t('home.summaries.audit')};
   }
 }

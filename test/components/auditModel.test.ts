@@ -1,4 +1,7 @@
-import {convertToAuditQuery, listAuditChanges} from '../../src/domain/audit';
+import {
+  convertToAuditQuery,
+  listAuditChanges,
+} from '../../src/components/audit/auditModel';
 
 describe('convertToAuditQuery', () => {
   it('covers a whole site day on which daylight saving starts', () => {

@@ -7,7 +7,7 @@ import {AppText} from './AppText';
 type Props = PropsWithChildren<{label: string; value?: string}>;
 
 /** A label with its value, or with `children`, as one row of a RowGroup. Large text puts the value below the label. */
-export function FactRow({label, value, children}: Props) {
+export function DetailRow({label, value, children}: Props) {
   const layout = useIsLargeText() ? stackedStyles : inlineStyles;
   return (
     <View accessible style={[styles.row, layout.row]}>

@@ -1,5 +1,5 @@
 import type {SocketMessage} from '../api/types';
-import type {Connection} from './connection';
+import type {Connection} from '../session/connection';
 
 /** Also returns the changes that the socket delivered during `request`, which its response may predate. */
 export async function requestWithLiveChanges<Result, Change>(

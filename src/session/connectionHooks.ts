@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useStore} from 'zustand';
 import type {SocketMessage} from '../api/types';
-import {useSessionScope} from '../session/sessionScope';
+import {useSessionScope} from './sessionScope';
 import type {ConnectionStatus} from './connection';
 
 type MessageOfKind<Kind extends SocketMessage['kind']> = Extract<

@@ -1,10 +1,10 @@
 import {fromByteArray} from 'base64-js';
 import {
-  clampFraming,
-  createInitialFraming,
+  clampCropTransform,
+  createInitialCropTransform,
   encodeBadgePhoto,
   getCropRegion,
-} from '../../src/domain/badgePhoto';
+} from '../../src/components/photo/badgePhoto';
 import {createFakePhotos} from '../support/fakePhotos';
 
 describe('the badge photo', () => {
@@ -26,14 +26,19 @@ describe('the badge photo', () => {
       {centerX: 9000, centerY: 9000, zoom: 9},
       {x: 1300, y: 900, side: 300},
     ],
-  ])('stays inside the picture for the framing %j', (framing, region) => {
-    expect(getCropRegion(photo, clampFraming(photo, framing))).toEqual(region);
-  });
+  ])(
+    'stays inside the picture for the cropTransform %j',
+    (cropTransform, region) => {
+      expect(
+        getCropRegion(photo, clampCropTransform(photo, cropTransform)),
+      ).toEqual(region);
+    },
+  );
 
   it('is encoded at 600 px with lower quality until it is under 200 KB', async () => {
     const photos = createCropperWithSizes(200_000, 199_999);
 
-    await encodeBadgePhoto(photos, photo, createInitialFraming(photo));
+    await encodeBadgePhoto(photos, photo, createInitialCropTransform(photo));
 
     expect(photos.cropPhoto).toHaveBeenLastCalledWith(
       photo,
@@ -46,7 +51,7 @@ describe('the badge photo', () => {
     const photos = createCropperWithSizes();
 
     await expect(
-      encodeBadgePhoto(photos, photo, createInitialFraming(photo)),
+      encodeBadgePhoto(photos, photo, createInitialCropTransform(photo)),
     ).rejects.toThrow('exceeds 200000 bytes');
   });
 });

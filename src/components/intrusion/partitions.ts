@@ -1,6 +1,6 @@
-import type {Schemas} from '../api/types';
-import type {TargetCommand} from './commands';
-import {selectByState} from './equipment';
+import type {Schemas} from '../../api/types';
+import type {TargetCommand} from '../../domain/commands';
+import {selectByState} from '../../domain/equipment';
 
 export type Partition = Schemas['Partition'];
 export type PartitionAction = 'arm' | 'disarm';

@@ -1,7 +1,10 @@
 import {joinDetails} from '../utils/text';
-import type {CrashReporter} from './crashReporter';
-import type {LocalNotifications, NotificationChannel} from './notifications';
-import type {PushAlert, PushRegistration, PushService} from './push';
+import type {CrashReporter} from '../services/crashReporter';
+import type {
+  LocalNotifications,
+  NotificationChannel,
+} from '../services/notifications';
+import type {PushAlert, PushRegistration, PushService} from '../services/push';
 
 const BURST_WINDOW_MS = 10_000;
 const IMPORTANCE_BY_PRIORITY: NotificationChannel['importance'][] = [

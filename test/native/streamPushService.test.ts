@@ -1,5 +1,5 @@
 import type {PushAlert} from '../../src/services/push';
-import {createStreamPushService} from '../../src/services/streamPushService';
+import {createStreamPushService} from '../../src/native/streamPushService';
 import {createFakeLocalNotifications} from '../support/fakeDeviceServices';
 
 function buildAlert(eventId: string, priority = 3): PushAlert {

@@ -1,5 +1,5 @@
 import {AppState} from 'react-native';
-import {createConnection} from '../../src/realtime/connection';
+import {createConnection} from '../../src/session/connection';
 import {createFakeServer} from '../support/fakeServer';
 import {createFakeServices} from '../support/fakeServices';
 
