@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import pg from 'pg';
-import {parseConfig} from '../src/config.js';
+import {parseConfig} from '../src/runtime/config.js';
 import {createConnectionError} from '../src/db/connectionError.js';
 import {readDevEnvironment} from './environment.js';
 

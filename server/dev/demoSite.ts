@@ -1,10 +1,10 @@
-import {WEEKDAYS, type Weekday} from '../src/access/schedule.js';
+import {WEEKDAYS, type Weekday} from '../src/schedules/schedule.js';
 import type {
   DoorDefinition,
   ElevatorCabDefinition,
   FloorDefinition,
-  SiteDefinition,
-} from '../src/site/definition.js';
+  Installation,
+} from '../src/installation/definition.js';
 
 const WORKDAYS: Weekday[] = ['mon', 'tue', 'wed', 'thu', 'fri'];
 
@@ -50,7 +50,7 @@ const OFFICE_FLOORS: FloorRow[] = [
   ['6', 'Executive'],
 ];
 
-export const demoSite: SiteDefinition = {
+export const demoInstallation: Installation = {
   timeZone: 'Europe/London',
   sites: [
     {id: 'office', name: 'Head office'},

@@ -1,18 +1,18 @@
 import {createServer} from 'node:http';
-import {parseConfig} from '../src/config.js';
+import {parseConfig} from '../src/runtime/config.js';
 import {closeHttpServer, listenOnPort} from '../src/http/listener.js';
-import {createLogger} from '../src/logger.js';
+import {createLogger} from '../src/runtime/logger.js';
 import {
   exitOnInstanceLockLost,
   exitWithError,
   stopOnSignal,
-} from '../src/processLifecycle.js';
+} from '../src/runtime/processLifecycle.js';
 import {startServer} from '../src/server.js';
 import {
   createTemporaryDatabase,
   dropDatabase,
 } from './databaseAdministration.js';
-import {demoSite} from './demoSite.js';
+import {demoInstallation} from './demoSite.js';
 import {readDevEnvironment} from './environment.js';
 import {startMailSink} from './mail/mailSink.js';
 import {createMailRouter} from './mail/routes.js';
@@ -49,11 +49,11 @@ async function startDevServer(): Promise<ReadyMessage> {
   }
   const {isSeeded} = await prepareDevDatabase(config.databaseUrl);
 
-  const simulator = createSiteSimulator(demoSite);
+  const simulator = createSiteSimulator(demoInstallation);
   const server = await startServer({
     config,
     logger: createLogger(config.logLevel),
-    site: demoSite,
+    installation: demoInstallation,
     adapters: simulator.adapters,
     onInstanceLockLost: exitOnInstanceLockLost,
     browserOrigins: settings.browserOrigins,
@@ -69,7 +69,7 @@ async function startDevServer(): Promise<ReadyMessage> {
     await markSeedFinished(server.context.database);
   }
 
-  const generator = createActivityGenerator(demoSite, simulator);
+  const generator = createActivityGenerator(demoInstallation, simulator);
   generator.setEnabled(settings.hasDemoData);
   cleanupSteps.push(() => generator.setEnabled(false));
 

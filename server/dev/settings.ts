@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {parseEnvironment, portVariableSchema} from '../src/config.js';
+import {parseEnvironment, portVariableSchema} from '../src/runtime/config.js';
 
 const devEnvironmentSchema = z.object({
   SIMULATOR_PORT: portVariableSchema.default(8090),

@@ -2,10 +2,10 @@ import {
   OpenApiGeneratorV31,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
-import {problemSchema} from '../src/http/problem.js';
-import type {Route} from '../src/http/route.js';
+import {problemSchema} from '../src/common/problem.js';
+import type {Route} from '../src/api/route.js';
 import {socketMessageSchema} from '../src/realtime/messages.js';
-import {routes} from '../src/routes.js';
+import {routes} from '../src/api/routes/index.js';
 import {API_VERSION} from '../src/system/version.js';
 
 const BINARY_CONTENT = {schema: {type: 'string', format: 'binary'}} as const;

@@ -1,7 +1,7 @@
 import {createPasswordReader} from './cli/passwordPrompt.js';
 import {runCli} from './cli/runCli.js';
-import {loadEnvironmentFile} from './environmentFile.js';
-import {exitWithError} from './processLifecycle.js';
+import {loadEnvironmentFile} from './runtime/environmentFile.js';
+import {exitWithError} from './runtime/processLifecycle.js';
 
 loadEnvironmentFile();
 await runCli(process.argv.slice(2), {

@@ -1,15 +1,15 @@
 import {createUhppoteAdapter} from './adapters/uhppote/adapter.js';
 import {createCardDigestRepository} from './adapters/uhppote/repository.js';
-import {parseConfig} from './config.js';
 import {createPool} from './db/pool.js';
-import {loadEnvironmentFile} from './environmentFile.js';
 import {loadTransportSecurity} from './http/transportSecurity.js';
-import {createLogger} from './logger.js';
+import {parseConfig} from './runtime/config.js';
+import {loadEnvironmentFile} from './runtime/environmentFile.js';
+import {createLogger} from './runtime/logger.js';
 import {
   exitOnInstanceLockLost,
   exitWithError,
   stopOnSignal,
-} from './processLifecycle.js';
+} from './runtime/processLifecycle.js';
 import {startServer} from './server.js';
 import {
   createSiteDefinition,
@@ -36,7 +36,7 @@ async function startProductionServer() {
   const server = await startServer({
     config,
     logger,
-    site: createSiteDefinition(siteFile),
+    installation: createSiteDefinition(siteFile),
     adapters: {
       accessControl: createUhppoteAdapter(
         createUhppoteSettings(siteFile),

@@ -1,12 +1,12 @@
 import {createServer as createHttpServer} from 'node:http';
 import {createServer as createHttpsServer} from 'node:https';
 import type {Logger} from 'pino';
+import {refreshAllLevelGrants} from './accessLevels/grantRefresh.js';
 import type {Adapters} from './adapters/types.js';
-import {createApp} from './app.js';
+import {createApp} from './api/app.js';
+import type {AppContext} from './api/context.js';
 import {createUnknownUsernameLockouts} from './auth/lockout.js';
 import {startCardSync} from './cardSync/cardSync.js';
-import type {Config} from './config.js';
-import type {AppContext, BaseContext} from './context.js';
 import {acquireInstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
@@ -17,10 +17,11 @@ import {
 import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
+import type {Installation} from './installation/definition.js';
+import {saveInstallation} from './installation/repository.js';
 import {createRealtime} from './realtime/socketServer.js';
 import {startReportQueue} from './reports/queue.js';
-import type {SiteDefinition} from './site/definition.js';
-import {saveSiteDefinition} from './site/repository.js';
+import type {Config} from './runtime/config.js';
 import {API_VERSION} from './system/version.js';
 import {createClipCache} from './video/clipCache.js';
 import {createPlaybackGrants} from './video/playbackGrants.js';
@@ -28,7 +29,7 @@ import {createPlaybackGrants} from './video/playbackGrants.js';
 type ServerOptions = TransportSecurity & {
   config: Config;
   logger: Logger;
-  site: SiteDefinition;
+  installation: Installation;
   adapters: Adapters;
   /** Called when this process no longer owns the equipment, once it has secured the doors. It must exit. */
   onInstanceLockLost: (error: Error) => void;
@@ -45,7 +46,7 @@ type RunningServer = {
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
-  const {config, logger, site, adapters} = options;
+  const {config, logger, installation, adapters} = options;
   const cleanupSteps: (() => Promise<void>)[] = [];
   let equipment: EquipmentSupervisor | undefined;
 
@@ -74,14 +75,15 @@ export async function startServer(
     const database = createPool(config.databaseUrl, logger);
     cleanupSteps.push(() => database.end());
     await runMigrations(database);
-    await saveSiteDefinition(database, site);
+    await saveInstallation(database, installation);
+    await refreshAllLevelGrants(database);
 
     const realtime = createRealtime(database, logger);
-    const baseContext: BaseContext = {
+    const baseContext = {
       config,
       logger,
       database,
-      site,
+      installation,
       adapters,
       realtime,
       clipCache: createClipCache(),

@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {parseConfig} from '../src/config.js';
+import {parseConfig} from '../src/runtime/config.js';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://lintel:secret@localhost/lintel',

@@ -1,5 +1,5 @@
 import express from 'express';
-import {createSinglePage} from '../../src/http/pagination.js';
+import {createSinglePage} from '../../src/common/pagination.js';
 import {renderInboxPage} from './inboxPage.js';
 import type {MailSink, ReceivedMail} from './mailSink.js';
 

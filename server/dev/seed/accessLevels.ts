@@ -3,10 +3,10 @@ import {refreshLevelGrants} from '../../src/accessLevels/grantRefresh.js';
 import {insertAccessLevel} from '../../src/accessLevels/repository.js';
 import type {AccessLevelEntry} from '../../src/accessLevels/schemas.js';
 import type {Queryable} from '../../src/db/pool.js';
-import {listAccessPoints} from '../../src/site/definition.js';
-import {demoSite} from '../demoSite.js';
+import {listAccessPoints} from '../../src/installation/definition.js';
+import {demoInstallation} from '../demoSite.js';
 
-const accessPoints = listAccessPoints(demoSite);
+const accessPoints = listAccessPoints(demoInstallation);
 
 /** For each level, the ids of its doors and floors by schedule id. */
 const TARGET_IDS_BY_LEVEL = {
@@ -36,7 +36,7 @@ export type LevelName = keyof typeof TARGET_IDS_BY_LEVEL;
 export function listLevelGrants(levelName: LevelName): AccessGrant[] {
   const targetIdsBySchedule: Record<string, string> =
     TARGET_IDS_BY_LEVEL[levelName];
-  return demoSite.schedules.flatMap(
+  return demoInstallation.schedules.flatMap(
     schedule =>
       targetIdsBySchedule[schedule.id]
         ?.split(' ')
@@ -59,7 +59,7 @@ export async function seedAccessLevels(
 }
 
 function createEntry({accessPointId, schedule}: AccessGrant): AccessLevelEntry {
-  const isDoor = demoSite.doors.some(({id}) => id === accessPointId);
+  const isDoor = demoInstallation.doors.some(({id}) => id === accessPointId);
   return {
     targetType: isDoor ? 'door' : 'floor',
     targetId: accessPointId,

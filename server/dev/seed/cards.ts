@@ -5,10 +5,10 @@ import {
 } from '../../src/cards/audit.js';
 import {encodePhoto} from '../../src/cards/photoEncoding.js';
 import {upsertPhoto} from '../../src/cards/photoRepository.js';
-import {encryptPin} from '../../src/cards/pinEncryption.js';
-import {runCardTransaction} from '../../src/cards/transaction.js';
+import {encryptPin} from '../../src/secrets/pinEncryption.js';
+import {runCardTransaction} from '../../src/cardSync/transaction.js';
 import {insertCards} from '../../src/cards/writeRepository.js';
-import type {AppContext} from '../../src/context.js';
+import type {AppContext} from '../../src/api/context.js';
 import {seedAccessLevels} from './accessLevels.js';
 import type {Cardholder} from './cardholders.js';
 import type {SeedOperator} from './operators.js';
@@ -17,7 +17,7 @@ import {renderPortrait} from './portrait.js';
 /** Uses the repositories rather than the services, so that the audit entries can be backdated. */
 export async function seedLevelsAndCards(
   operator: SeedOperator,
-  {cardSync, config, database, site}: AppContext,
+  {cardSync, config, database, installation}: AppContext,
   cardholders: Cardholder[],
 ): Promise<void> {
   await runCardTransaction(database, async transaction => {
@@ -54,7 +54,7 @@ export async function seedLevelsAndCards(
       }
     }
   });
-  for (const controller of site.controllers) {
+  for (const controller of installation.controllers) {
     await cardSync.handleCredentialsLost(controller.id);
   }
 }

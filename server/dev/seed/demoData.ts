@@ -1,6 +1,6 @@
 import {setTimeout} from 'node:timers/promises';
 import {DateTime} from 'luxon';
-import type {AppContext} from '../../src/context.js';
+import type {AppContext} from '../../src/api/context.js';
 import type {SiteSimulator} from '../simulator/siteSimulator.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
 import {seedLevelsAndCards, seedPortraits} from './cards.js';
@@ -19,8 +19,8 @@ export async function seedDemoData(
   context: AppContext,
   simulator: SiteSimulator,
 ): Promise<void> {
-  const {database, site} = context;
-  const today = DateTime.now().setZone(site.timeZone).startOf('day');
+  const {database, installation} = context;
+  const today = DateTime.now().setZone(installation.timeZone).startOf('day');
   const cardholders = createCardholders(createRandom(CARDHOLDER_SEED), today);
 
   await seedLevelsAndCards(

@@ -3,8 +3,8 @@ import {createConnectionError} from '../../src/db/connectionError.js';
 import {acquireInstanceLock} from '../../src/db/instanceLock.js';
 import {runMigrations} from '../../src/db/migrate.js';
 import {getOnlyRow, type Queryable} from '../../src/db/pool.js';
-import {exitOnInstanceLockLost} from '../../src/processLifecycle.js';
-import {StartupError} from '../../src/startupError.js';
+import {exitOnInstanceLockLost} from '../../src/runtime/processLifecycle.js';
+import {StartupError} from '../../src/runtime/startupError.js';
 import {createDatabaseIfMissing} from '../databaseAdministration.js';
 
 /** The table dev_seed exists only in a database of the dev entry, and has a row once seeding has finished. */

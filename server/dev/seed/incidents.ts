@@ -1,5 +1,5 @@
 import {insertAuditEntries} from '../../src/audit/repository.js';
-import type {AppContext} from '../../src/context.js';
+import type {AppContext} from '../../src/api/context.js';
 import type {Queryable} from '../../src/db/pool.js';
 import type {EventType} from '../../src/events/eventTypes.js';
 import {

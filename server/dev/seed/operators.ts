@@ -5,7 +5,10 @@ import {
   insertOperator,
 } from '../../src/auth/operatorRepository.js';
 import {hashPassword} from '../../src/auth/passwords.js';
-import {PERMISSIONS_BY_ROLE, roleSchema} from '../../src/auth/permissions.js';
+import {
+  PERMISSIONS_BY_ROLE,
+  roleSchema,
+} from '../../src/authorization/permissions.js';
 import type {Queryable} from '../../src/db/pool.js';
 
 const loginSchema = z.object({

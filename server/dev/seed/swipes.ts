@@ -1,8 +1,8 @@
 import type {DateTime} from 'luxon';
 import {decideAccess} from '../../src/access/decideAccess.js';
-import {convertToSiteTime} from '../../src/access/schedule.js';
+import {convertToLocalTime} from '../../src/common/localTime.js';
 import type {NewEvent} from '../../src/events/writer.js';
-import {demoSite} from '../demoSite.js';
+import {demoInstallation} from '../demoSite.js';
 import {listLevelGrants} from './accessLevels.js';
 import type {Cardholder} from './cardholders.js';
 import type {Random} from './random.js';
@@ -14,7 +14,7 @@ const EXIT_BUTTON_RATE = 0.25;
 /** Its controller is offline in the seeded site, so it reports nothing. */
 const ROOF_DOOR_ID = 'd17';
 
-const DOOR_IDS = demoSite.doors
+const DOOR_IDS = demoInstallation.doors
   .map(door => door.id)
   .filter(id => id !== ROOF_DOOR_ID);
 
@@ -57,7 +57,7 @@ function createShiftSwipes(
       isRevoked ? cardholder : {...cardholder, state: 'active'},
       grants,
       sourceId,
-      convertToSiteTime(time, demoSite.timeZone),
+      convertToLocalTime(time, demoInstallation.timeZone),
     );
     const swipe = {time, sourceId, cardNumber: cardholder.number};
     return decision.isGranted

@@ -1,10 +1,10 @@
 import {randomInt} from 'node:crypto';
 import {decideAccess} from '../../src/access/decideAccess.js';
-import {convertToSiteTime} from '../../src/access/schedule.js';
+import {convertToLocalTime} from '../../src/common/localTime.js';
 import type {
   DoorDefinition,
-  SiteDefinition,
-} from '../../src/site/definition.js';
+  Installation,
+} from '../../src/installation/definition.js';
 import type {SiteSimulator} from './siteSimulator.js';
 
 const MIN_INTERVAL_MS = 4000;
@@ -17,14 +17,14 @@ export type ActivityGenerator = ReturnType<typeof createActivityGenerator>;
 
 /** Produces a few swipes and exits a minute, and a door held open every few minutes. It starts disabled. */
 export function createActivityGenerator(
-  site: SiteDefinition,
+  installation: Installation,
   simulator: SiteSimulator,
 ) {
-  const doors = site.doors.filter(({id}) => id !== IDLE_DOOR_ID);
+  const doors = installation.doors.filter(({id}) => id !== IDLE_DOOR_ID);
   let timer: NodeJS.Timeout | undefined;
 
   async function swipeRandomCard(door: DoorDefinition, isGranted: boolean) {
-    const siteTime = convertToSiteTime(new Date(), site.timeZone);
+    const localTime = convertToLocalTime(new Date(), installation.timeZone);
     const credential = pickRandomItem(
       simulator
         .listCredentials(door.controllerId)
@@ -34,7 +34,7 @@ export function createActivityGenerator(
               {...candidate, state: 'active'},
               candidate.grants,
               door.id,
-              siteTime,
+              localTime,
             ).isGranted === isGranted,
         ),
     );

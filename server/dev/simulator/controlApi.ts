@@ -6,8 +6,8 @@ import {denialReasonSchema} from '../../src/access/decideAccess.js';
 import {partitionSchema} from '../../src/equipment/schemas.js';
 import {eventTypeSchema} from '../../src/events/eventTypes.js';
 import {handleError} from '../../src/http/errorHandler.js';
-import {parseInput} from '../../src/http/router.js';
-import {equipmentIdSchema, timestampSchema} from '../../src/http/schemas.js';
+import {parseInput} from '../../src/api/router.js';
+import {equipmentIdSchema, timestampSchema} from '../../src/common/schemas.js';
 import type {ActivityGenerator} from './activityGenerator.js';
 import type {SiteSimulator} from './siteSimulator.js';
 

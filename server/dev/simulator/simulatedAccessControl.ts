@@ -2,18 +2,18 @@ import {
   decideAccess,
   type DenialReason,
 } from '../../src/access/decideAccess.js';
-import {convertToSiteTime} from '../../src/access/schedule.js';
+import {convertToLocalTime} from '../../src/common/localTime.js';
 import type {
   AccessControlAdapter,
   AccessControlListener,
   AccessPointStatus,
-  EquipmentEvent,
 } from '../../src/adapters/accessControl.js';
-import {createNotFoundProblem} from '../../src/http/problem.js';
+import type {EquipmentEvent} from '../../src/events/equipmentEvent.js';
+import {createNotFoundProblem} from '../../src/common/problem.js';
 import {
   listAccessPoints,
-  type SiteDefinition,
-} from '../../src/site/definition.js';
+  type Installation,
+} from '../../src/installation/definition.js';
 import type {ConfirmationGate} from './confirmationGate.js';
 import {createSimulatedController} from './simulatedController.js';
 
@@ -29,12 +29,12 @@ type SimulatedDoorState = 'forced' | 'heldOpen' | 'offline' | 'normal';
 
 /** Each method that reports an event resolves once the server has stored it, or the controller has buffered it. */
 export function createSimulatedAccessControl(
-  site: SiteDefinition,
+  installation: Installation,
   gate: ConfirmationGate,
 ) {
-  const definitions = listAccessPoints(site);
+  const definitions = listAccessPoints(installation);
   const controllersById = new Map(
-    site.controllers.map(({id}) => [
+    installation.controllers.map(({id}) => [
       id,
       createSimulatedController(
         id,
@@ -113,7 +113,7 @@ export function createSimulatedAccessControl(
       {...credential, state: 'active'},
       credential.grants,
       accessPointId,
-      convertToSiteTime(time, site.timeZone),
+      convertToLocalTime(time, installation.timeZone),
     );
     return decision.isGranted ? undefined : decision.denialReason;
   }

@@ -2,8 +2,8 @@ import type {
   AccessControlListener,
   AccessPointStatus,
   Credential,
-  EquipmentEvent,
 } from '../../src/adapters/accessControl.js';
+import type {EquipmentEvent} from '../../src/events/equipmentEvent.js';
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
 
 /** A door controller. It keeps its memory and its event log while it is offline or the server is stopped. */

@@ -4,17 +4,17 @@ import type {
   IntrusionListener,
   PartitionState,
 } from '../../src/adapters/intrusion.js';
-import {createNotFoundProblem} from '../../src/http/problem.js';
-import type {SiteDefinition} from '../../src/site/definition.js';
+import {createNotFoundProblem} from '../../src/common/problem.js';
+import type {Installation} from '../../src/installation/definition.js';
 import type {ConfirmationGate} from './confirmationGate.js';
 
 /** An intrusion panel whose partitions start disarmed. */
 export function createSimulatedIntrusion(
-  site: SiteDefinition,
+  installation: Installation,
   gate: ConfirmationGate,
 ) {
   const statesById = new Map<string, PartitionState>(
-    site.partitions.map(({id}) => [id, 'disarmed']),
+    installation.partitions.map(({id}) => [id, 'disarmed']),
   );
   let listener: IntrusionListener | null = null;
 

@@ -1,5 +1,5 @@
 import type {Adapters} from '../../src/adapters/types.js';
-import type {SiteDefinition} from '../../src/site/definition.js';
+import type {Installation} from '../../src/installation/definition.js';
 import {API_VERSION} from '../../src/system/version.js';
 import {createDevRecorder} from '../recorder/devRecorder.js';
 import {createConfirmationGate} from './confirmationGate.js';
@@ -9,12 +9,12 @@ import {createSimulatedIntrusion} from './simulatedIntrusion.js';
 export type SiteSimulator = ReturnType<typeof createSiteSimulator>;
 
 /** Simulates the site's equipment in memory. Its state outlives a stop and start of the adapters. */
-export function createSiteSimulator(site: SiteDefinition) {
+export function createSiteSimulator(installation: Installation) {
   const gate = createConfirmationGate();
   const {adapter: accessControl, ...accessControlMethods} =
-    createSimulatedAccessControl(site, gate);
+    createSimulatedAccessControl(installation, gate);
   const {adapter: intrusion, ...intrusionMethods} = createSimulatedIntrusion(
-    site,
+    installation,
     gate,
   );
   let isRecorderOnline = true;

@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {isScheduleActive, type Schedule, type SiteTime} from './schedule.js';
+import type {LocalTime} from '../common/localTime.js';
+import {isScheduleActive, type Schedule} from '../schedules/schedule.js';
 
 export const cardStateSchema = z
   .enum(['active', 'suspended', 'lost', 'expired'])
@@ -39,9 +40,9 @@ export function decideAccess(
   card: CardValidity,
   grants: AccessGrant[],
   accessPointId: string,
-  siteTime: SiteTime,
+  localTime: LocalTime,
 ): AccessDecision {
-  const cardDenialReason = getCardDenialReason(card, siteTime.date);
+  const cardDenialReason = getCardDenialReason(card, localTime.date);
   if (cardDenialReason) {
     return {isGranted: false, denialReason: cardDenialReason};
   }
@@ -52,30 +53,30 @@ export function decideAccess(
     return {isGranted: false, denialReason: 'noAccessLevel'};
   }
   return accessPointGrants.some(({schedule}) =>
-    isScheduleActive(schedule, siteTime),
+    isScheduleActive(schedule, localTime),
   )
     ? {isGranted: true}
     : {isGranted: false, denialReason: 'outsideSchedule'};
 }
 
-/** Returns why the card opens nothing on `siteDate`, or null when it is valid. */
+/** Returns why the card opens nothing on `localDate`, or null when it is valid. */
 function getCardDenialReason(
   card: CardValidity,
-  siteDate: string,
+  localDate: string,
 ): DenialReason | null {
   if (card.state === 'lost') {
     return 'cardLost';
   }
   if (
     card.state === 'expired' ||
-    (card.expiresOn !== null && card.expiresOn < siteDate)
+    (card.expiresOn !== null && card.expiresOn < localDate)
   ) {
     return 'cardExpired';
   }
   if (card.state === 'suspended') {
     return 'cardSuspended';
   }
-  if (card.validFrom !== null && card.validFrom > siteDate) {
+  if (card.validFrom !== null && card.validFrom > localDate) {
     return 'cardNotYetValid';
   }
   return null;

@@ -1,6 +1,6 @@
 import type {Pool} from 'pg';
-import {runCardTransaction} from '../cards/transaction.js';
 import {enqueueLevelChange} from '../cardSync/queueRepository.js';
+import {runCardTransaction} from '../cardSync/transaction.js';
 import type {Queryable} from '../db/pool.js';
 import {findAccessLevels, updateTargetCounts} from './repository.js';
 

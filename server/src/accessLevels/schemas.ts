@@ -1,6 +1,10 @@
 import {z} from 'zod';
-import {createIdListSchema, revisionSchema} from '../cards/schemas.js';
-import {createTextSchema, equipmentIdSchema} from '../http/schemas.js';
+import {revisionSchema} from '../common/revision.js';
+import {
+  createIdListSchema,
+  createTextSchema,
+  equipmentIdSchema,
+} from '../common/schemas.js';
 
 const MAX_ENTRY_COUNT = 2000;
 const MAX_ASSIGNMENT_COUNT = 1000;
@@ -83,3 +87,4 @@ export type AccessLevel = z.infer<typeof accessLevelSchema>;
 export type NewAccessLevel = z.infer<typeof newAccessLevelSchema>;
 export type AccessLevelUpdate = z.infer<typeof accessLevelUpdateSchema>;
 export type AssignmentChange = z.infer<typeof assignmentChangeSchema>;
+export type AccessLevelMessage = z.infer<typeof accessLevelMessageSchema>;

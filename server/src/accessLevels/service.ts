@@ -1,27 +1,48 @@
+import type {Pool} from 'pg';
 import {insertAuditEntry, type AuditSnapshot} from '../audit/repository.js';
-import type {Actor} from '../auth/actor.js';
-import {
-  requireCurrentRevision,
-  runCardTransaction,
-} from '../cards/transaction.js';
-import type {AppContext} from '../context.js';
+import type {Actor} from '../authorization/actor.js';
+import type {CardSync} from '../cardSync/cardSync.js';
+import type {CardListMessage} from '../cardSync/schemas.js';
+import {runCardTransaction} from '../cardSync/transaction.js';
+import {createSinglePage, type Page} from '../common/pagination.js';
+import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import type {Publisher} from '../common/publisher.js';
+import {requireCurrentRevision} from '../common/revision.js';
 import type {Queryable} from '../db/pool.js';
-import {createNotFoundProblem, ProblemError} from '../http/problem.js';
-import {listAccessPoints, type SiteDefinition} from '../site/definition.js';
+import {
+  listAccessPoints,
+  type Installation,
+} from '../installation/definition.js';
 import {refreshLevelGrants} from './grantRefresh.js';
 import {
   deleteAccessLevelRow,
   findAccessLevel,
+  findAccessLevels,
   findLevelIdByName,
   insertAccessLevel,
   updateAccessLevelRow,
 } from './repository.js';
 import type {
+  AccessLevelMessage,
   AccessLevel,
   AccessLevelEntry,
+  AccessLevelSummary,
   AccessLevelUpdate,
   NewAccessLevel,
 } from './schemas.js';
+
+type AccessLevelContext = {
+  database: Pool;
+  installation: Installation;
+  cardSync: CardSync;
+  realtime: Publisher<AccessLevelMessage | CardListMessage>;
+};
+
+export async function listAccessLevels(
+  database: Queryable,
+): Promise<Page<AccessLevelSummary>> {
+  return createSinglePage(await findAccessLevels(database));
+}
 
 export async function getAccessLevel(
   database: Queryable,
@@ -36,10 +57,10 @@ export async function getAccessLevel(
 
 export async function createAccessLevel(
   actor: Actor,
-  {database, realtime, site}: AppContext,
+  {database, realtime, installation}: AccessLevelContext,
   input: NewAccessLevel,
 ): Promise<AccessLevel> {
-  requireKnownEntries(site, input.entries);
+  requireKnownEntries(installation, input.entries);
   const level = await runCardTransaction(database, async transaction => {
     await requireAvailableName(transaction, input.name);
     const id = await insertAccessLevel(transaction, input);
@@ -48,7 +69,7 @@ export async function createAccessLevel(
       action: 'createAccessLevel',
       targetId: id,
       targetName: input.name,
-      after: createLevelSnapshot(site, input),
+      after: createLevelSnapshot(installation, input),
     });
     return getAccessLevel(transaction, id);
   });
@@ -58,11 +79,11 @@ export async function createAccessLevel(
 
 export async function updateAccessLevel(
   actor: Actor,
-  {database, realtime, site, cardSync}: AppContext,
+  {database, realtime, installation, cardSync}: AccessLevelContext,
   accessLevelId: string,
   update: AccessLevelUpdate,
 ): Promise<AccessLevel> {
-  requireKnownEntries(site, update.entries);
+  requireKnownEntries(installation, update.entries);
   const level = await runCardTransaction(database, async transaction => {
     const before = await getAccessLevel(transaction, accessLevelId);
     requireCurrentRevision(before.revision, update.revision);
@@ -73,8 +94,8 @@ export async function updateAccessLevel(
       action: 'updateAccessLevel',
       targetId: before.id,
       targetName: update.name,
-      before: createLevelSnapshot(site, before),
-      after: createLevelSnapshot(site, update),
+      before: createLevelSnapshot(installation, before),
+      after: createLevelSnapshot(installation, update),
     });
     return getAccessLevel(transaction, before.id);
   });
@@ -89,7 +110,7 @@ export async function updateAccessLevel(
 
 export async function deleteAccessLevel(
   actor: Actor,
-  {database, realtime, site}: AppContext,
+  {database, realtime, installation}: AccessLevelContext,
   accessLevelId: string,
 ): Promise<void> {
   const {id} = await runCardTransaction(database, async transaction => {
@@ -106,7 +127,7 @@ export async function deleteAccessLevel(
       action: 'deleteAccessLevel',
       targetId: level.id,
       targetName: level.name,
-      before: createLevelSnapshot(site, level),
+      before: createLevelSnapshot(installation, level),
     });
     return level;
   });
@@ -128,11 +149,11 @@ async function requireAvailableName(
 }
 
 function requireKnownEntries(
-  site: SiteDefinition,
+  installation: Installation,
   entries: AccessLevelEntry[],
 ): void {
   const typeById = new Map(
-    listAccessPoints(site).map(({id, type}) => [id, type]),
+    listAccessPoints(installation).map(({id, type}) => [id, type]),
   );
   for (const {targetType, targetId, scheduleId} of entries) {
     if (typeById.get(targetId) !== targetType) {
@@ -141,7 +162,7 @@ function requireKnownEntries(
         `No ${targetType} has id "${targetId}"`,
       );
     }
-    if (!site.schedules.some(schedule => schedule.id === scheduleId)) {
+    if (!installation.schedules.some(schedule => schedule.id === scheduleId)) {
       throw new ProblemError(
         'UNKNOWN_LEVEL_ENTRY',
         `No schedule has id "${scheduleId}"`,
@@ -151,11 +172,11 @@ function requireKnownEntries(
 }
 
 function createLevelSnapshot(
-  site: SiteDefinition,
+  installation: Installation,
   {name, entries}: NewAccessLevel,
 ): AuditSnapshot {
-  const nameById = new Map(listAccessPoints(site).map(getIdAndName));
-  const scheduleNameById = new Map(site.schedules.map(getIdAndName));
+  const nameById = new Map(listAccessPoints(installation).map(getIdAndName));
+  const scheduleNameById = new Map(installation.schedules.map(getIdAndName));
   return {
     name,
     entries: entries

@@ -1,5 +1,8 @@
-import type {AccessGrant, DenialReason} from '../access/decideAccess.js';
-import type {EventType} from '../events/eventTypes.js';
+import type {AccessGrant} from '../access/decideAccess.js';
+import type {
+  EquipmentEvent,
+  EventCheckpoint,
+} from '../events/equipmentEvent.js';
 
 /** `controlled` opens for valid cards and the exit button; `open` lets anyone through. */
 export type AccessPointMode = 'controlled' | 'open';
@@ -11,18 +14,6 @@ export type AccessPointStatus = {
   isRelayActive: boolean;
   alarm: 'forced' | 'heldOpen' | null;
 };
-
-export type EquipmentEvent = {
-  type: EventType;
-  time: Date;
-  /** The id of a door, floor, controller, partition or site. */
-  sourceId: string;
-  cardNumber?: string;
-  denialReason?: DenialReason;
-};
-
-/** The position of the last event read from a controller's log. */
-export type EventCheckpoint = {controllerId: string; eventIndex: number};
 
 /** An active card as one controller holds it. `grants` lists only that controller's access points. */
 export type Credential = {

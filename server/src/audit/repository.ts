@@ -1,4 +1,4 @@
-import type {Actor} from '../auth/actor.js';
+import type {Actor} from '../authorization/actor.js';
 import type {Queryable} from '../db/pool.js';
 import {createTimeOrderedFilter} from '../db/timeOrderedPage.js';
 import {AREA_BY_AUDIT_ACTION, type AuditAction} from './actions.js';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
+import {equipmentIdSchema} from '../common/schemas.js';
 import {timeOrderedQuerySchema} from '../db/timeOrderedPage.js';
-import {equipmentIdSchema} from '../http/schemas.js';
 import {AREA_BY_AUDIT_ACTION, type AuditAction} from './actions.js';
 
 const auditAreaSchema = z

@@ -1,13 +1,19 @@
-import {requirePermission, type Actor} from '../auth/actor.js';
-import type {BaseContext} from '../context.js';
+import type {Pool} from 'pg';
+import {requirePermission, type Actor} from '../authorization/actor.js';
+import {
+  createKeysetPage,
+  createSinglePage,
+  type Page,
+} from '../common/pagination.js';
 import {getTimeSortKey} from '../db/timeOrderedPage.js';
-import {createKeysetPage, type Page} from '../http/pagination.js';
-import {findAuditEntries} from './repository.js';
+import {findAuditEntries, findAuditOperators} from './repository.js';
 import type {AuditEntry, AuditQuery} from './schemas.js';
+
+type AuditContext = {database: Pool};
 
 export async function listAuditEntries(
   actor: Actor,
-  context: BaseContext,
+  context: AuditContext,
   query: AuditQuery,
 ): Promise<Page<AuditEntry>> {
   // An operator who may view a card may also view that card's changes.
@@ -17,4 +23,8 @@ export async function listAuditEntries(
   }
   const entries = await findAuditEntries(context.database, query);
   return createKeysetPage(entries, query.limit, getTimeSortKey);
+}
+
+export async function listAuditOperators({database}: AuditContext) {
+  return createSinglePage(await findAuditOperators(database));
 }

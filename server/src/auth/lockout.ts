@@ -1,5 +1,5 @@
 import {LRUCache} from 'lru-cache';
-import {ProblemError} from '../http/problem.js';
+import {ProblemError} from '../common/problem.js';
 
 const MAX_FAILED_SIGN_IN_COUNT = 5;
 const LOCKOUT_DURATION_MS = 15 * 60_000;

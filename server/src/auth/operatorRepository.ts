@@ -1,6 +1,6 @@
+import type {Permission} from '../authorization/permissions.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {Lockout} from './lockout.js';
-import type {Permission} from './permissions.js';
 
 export type Operator = Lockout & {
   id: string;

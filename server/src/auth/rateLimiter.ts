@@ -1,6 +1,6 @@
 import {rateLimit} from 'express-rate-limit';
-import type {Config} from '../config.js';
-import {ProblemError} from '../http/problem.js';
+import {ProblemError} from '../common/problem.js';
+import type {Config} from '../runtime/config.js';
 
 /** Only failures count, because a whole shift may sign in from one address. */
 export function createSignInRateLimiter(config: Config) {

@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {createTextSchema} from '../http/schemas.js';
+import {permissionSchema} from '../authorization/permissions.js';
+import {createTextSchema} from '../common/schemas.js';
 import {serverInfoSchema} from '../system/serverInfo.js';
-import {permissionSchema} from './permissions.js';
 
 export const usernameSchema = createTextSchema(1, 64).toLowerCase();
 

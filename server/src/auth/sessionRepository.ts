@@ -1,5 +1,5 @@
+import type {Actor} from '../authorization/actor.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
-import type {Actor} from './actor.js';
 
 const IDLE_TIMEOUT = "interval '15 minutes'";
 
@@ -66,7 +66,7 @@ export async function refreshLiveSessions(
   return rows;
 }
 
-export async function findSeatedOperatorIds(
+export async function findSignedInOperatorIds(
   database: Queryable,
   now: Date,
 ): Promise<string[]> {

@@ -1,9 +1,10 @@
 import {createHash, randomBytes} from 'node:crypto';
+import type {Pool} from 'pg';
 import {insertAuditEntry} from '../audit/repository.js';
-import type {BaseContext} from '../context.js';
+import type {Actor} from '../authorization/actor.js';
 import {runInTransaction, type Queryable} from '../db/pool.js';
-import {getServerInfo} from '../system/serverInfo.js';
-import type {Actor} from './actor.js';
+import type {Installation} from '../installation/definition.js';
+import {getServerInfo, type ServerInfoContext} from '../system/serverInfo.js';
 import type {Operator} from './operatorRepository.js';
 import type {Session} from './schemas.js';
 import {
@@ -12,6 +13,12 @@ import {
   insertSession,
   refreshLiveSessions,
 } from './sessionRepository.js';
+
+export type SessionContext = ServerInfoContext & {
+  database: Pool;
+  installation: Installation;
+  realtime: {disconnectSession: (sessionId: string) => void};
+};
 
 const TOKEN_BYTE_COUNT = 32;
 /** Bounds how often a busy session writes its last_seen_at. */
@@ -60,14 +67,17 @@ export async function authenticateToken(
   return actor;
 }
 
-export function describeSession(actor: Actor, context: BaseContext): Session {
+export function describeSession(
+  actor: Actor,
+  context: SessionContext,
+): Session {
   return {
     operatorId: actor.operatorId,
     username: actor.username,
     displayName: actor.displayName,
     permissions: actor.permissions,
     expiresAt: actor.expiresAt.toISOString(),
-    timeZone: context.site.timeZone,
+    timeZone: context.installation.timeZone,
     serverTime: new Date().toISOString(),
     ...getServerInfo(context),
   };
@@ -75,7 +85,7 @@ export function describeSession(actor: Actor, context: BaseContext): Session {
 
 export async function signOut(
   actor: Actor,
-  context: BaseContext,
+  context: SessionContext,
 ): Promise<void> {
   await runInTransaction(context.database, async transaction => {
     await deleteSession(transaction, actor.sessionId);

@@ -1,9 +1,14 @@
 import {insertAuditEntry} from '../audit/repository.js';
-import type {BaseContext} from '../context.js';
+import {ProblemError} from '../common/problem.js';
 import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import type {Queryable} from '../db/pool.js';
-import {ProblemError} from '../http/problem.js';
-import {addSignInFailure, NO_LOCKOUT, requireNoLockout} from './lockout.js';
+import type {Config} from '../runtime/config.js';
+import {
+  addSignInFailure,
+  NO_LOCKOUT,
+  requireNoLockout,
+  type UnknownUsernameLockouts,
+} from './lockout.js';
 import {
   findOperatorForUpdate,
   findPasswordHash,
@@ -14,12 +19,21 @@ import {verifyPassword} from './passwords.js';
 import type {SignInRequest, SignInResult} from './schemas.js';
 import {
   deleteExpiredSessions,
-  findSeatedOperatorIds,
+  findSignedInOperatorIds,
 } from './sessionRepository.js';
-import {createSession, describeSession} from './sessionService.js';
+import {
+  createSession,
+  describeSession,
+  type SessionContext,
+} from './sessionService.js';
+
+type SignInContext = SessionContext & {
+  config: Config;
+  unknownUsernameLockouts: UnknownUsernameLockouts;
+};
 
 export async function signIn(
-  context: BaseContext,
+  context: SignInContext,
   {username, password}: SignInRequest,
 ): Promise<SignInResult> {
   const {database, unknownUsernameLockouts} = context;
@@ -81,13 +95,13 @@ async function recordSignInFailure(
 }
 
 async function startSession(
-  context: BaseContext,
+  context: SignInContext,
   transaction: Queryable,
   operator: Operator,
 ): Promise<SignInResult> {
   const {licenseSeatCount, sessionLifetimeMs} = context.config;
   const now = new Date();
-  const seatedOperatorIds = await findSeatedOperatorIds(transaction, now);
+  const seatedOperatorIds = await findSignedInOperatorIds(transaction, now);
   if (
     !seatedOperatorIds.includes(operator.id) &&
     seatedOperatorIds.length >= licenseSeatCount

@@ -1,4 +1,4 @@
-import {dateSchema} from '../http/schemas.js';
+import {dateSchema} from '../common/schemas.js';
 import type {DateOrder} from './schemas.js';
 import {findMonth} from './vocabulary.js';
 

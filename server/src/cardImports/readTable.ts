@@ -2,7 +2,7 @@ import {pipeline} from 'node:stream/promises';
 import {setImmediate} from 'node:timers/promises';
 import {CsvError, parse, type Info} from 'csv-parse';
 import {parse as parseSync} from 'csv-parse/sync';
-import {ProblemError} from '../http/problem.js';
+import {ProblemError} from '../common/problem.js';
 import {MAX_IMPORT_ROW_COUNT, type ImportColumn} from './schemas.js';
 import {findColumn} from './vocabulary.js';
 

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {cardStateSchema} from '../access/decideAccess.js';
-import {createIdListSchema, MAX_LEVELS_PER_CARD} from '../cards/schemas.js';
-import {booleanQuerySchema} from '../http/schemas.js';
-import {importColumnSchema} from './columnSchema.js';
+import {MAX_LEVELS_PER_CARD} from '../cards/schemas.js';
+import {importColumnSchema} from '../common/importColumn.js';
+import {createIdListSchema, booleanQuerySchema} from '../common/schemas.js';
 
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 20_000;

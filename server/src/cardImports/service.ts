@@ -1,13 +1,13 @@
 import {setImmediate} from 'node:timers/promises';
 import {findAccessLevels} from '../accessLevels/repository.js';
-import {hasPermission, type Actor} from '../auth/actor.js';
+import {hasPermission, type Actor} from '../authorization/actor.js';
 import {getNumberValue} from '../cards/cardNumber.js';
+import type {CardWriteContext} from '../cards/context.js';
 import {createCardsInBulk} from '../cards/creationService.js';
 import {findNumberOwners} from '../cards/readRepository.js';
 import type {NewCard} from '../cards/schemas.js';
-import type {AppContext} from '../context.js';
+import {ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
-import {ProblemError} from '../http/problem.js';
 import {checkRow, type RowRules} from './checkRow.js';
 import {createLevelMatcher} from './matchLevels.js';
 import {readTable, type TableRow} from './readTable.js';
@@ -24,7 +24,7 @@ const ROWS_PER_EVENT_LOOP_TURN = 200;
 /** Imports every row of `file` or none. A dry run only reports the rows' problems. */
 export async function importCards(
   actor: Actor,
-  context: AppContext,
+  context: CardWriteContext,
   file: Buffer,
   {dryRun, dateOrder, defaultLevelId = []}: ImportQuery,
 ): Promise<CardImport> {

@@ -1,7 +1,7 @@
 import {Info} from 'luxon';
 import {cardStateSchema, type CardState} from '../access/decideAccess.js';
 import {splitSearchWords} from '../cards/searchText.js';
-import {importColumnSchema} from './columnSchema.js';
+import {importColumnSchema} from '../common/importColumn.js';
 import type {ImportColumn} from './schemas.js';
 
 // Each list has English, French and Spanish terms, those of the card list report included.

@@ -1,11 +1,10 @@
-import {refreshAllLevelGrants} from '../accessLevels/grantRefresh.js';
-import {runCardTransaction} from '../cards/transaction.js';
-import type {BaseContext} from '../context.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
+import type {CardSyncContext} from './context.js';
 import {createControllerWorker, type TaskStore} from './controllerWorker.js';
 import {enqueueControllerReload} from './queueRepository.js';
 import {createStatusPublisher} from './statusPublisher.js';
 import {findNextChunk, saveSyncResults} from './taskRepository.js';
+import {runCardTransaction} from './transaction.js';
 
 export type CardSync = {
   /** Call after a transaction that queued cards has committed. */
@@ -18,9 +17,10 @@ export type CardSync = {
 };
 
 /** Keeps the controllers' cards in step with the database. Each has its own worker, so a dead one delays no other. */
-export async function startCardSync(context: BaseContext): Promise<CardSync> {
-  const {database, realtime, site} = context;
-  await refreshAllLevelGrants(database);
+export async function startCardSync(
+  context: CardSyncContext,
+): Promise<CardSync> {
+  const {database, realtime, installation} = context;
 
   const statusPublisher = createStatusPublisher(realtime);
   // Hundreds of workers hold one pooled connection between them,
@@ -40,7 +40,7 @@ export async function startCardSync(context: BaseContext): Promise<CardSync> {
     },
   };
   const workers = new Map(
-    site.controllers.map(({id}) => [
+    installation.controllers.map(({id}) => [
       id,
       createControllerWorker(context, store, id),
     ]),

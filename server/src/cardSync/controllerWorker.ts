@@ -1,4 +1,4 @@
-import type {BaseContext} from '../context.js';
+import type {CardSyncContext} from './context.js';
 import {sendItem} from './sendItem.js';
 import type {SyncChunk, SyncResult} from './taskRepository.js';
 
@@ -19,7 +19,7 @@ type ControllerWorker = {
 
 /** Sends one controller its queue, one request at a time. */
 export function createControllerWorker(
-  context: BaseContext,
+  context: CardSyncContext,
   store: TaskStore,
   controllerId: string,
 ): ControllerWorker {

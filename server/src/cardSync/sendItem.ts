@@ -1,7 +1,7 @@
 import {EquipmentError} from '../adapters/equipmentError.js';
-import {decryptPin} from '../cards/pinEncryption.js';
-import type {SyncFailureReason} from '../cards/schemas.js';
-import type {BaseContext} from '../context.js';
+import {decryptPin} from '../secrets/pinEncryption.js';
+import type {CardSyncContext} from './context.js';
+import type {SyncFailureReason} from './schemas.js';
 import type {SyncItem} from './taskRepository.js';
 
 /**
@@ -9,7 +9,7 @@ import type {SyncItem} from './taskRepository.js';
  * reason when it cannot hold the card, and rejects when the request must be repeated.
  */
 export async function sendItem(
-  {adapters: {accessControl}, config, site}: BaseContext,
+  {adapters: {accessControl}, config, installation}: CardSyncContext,
   controllerId: string,
   item: SyncItem,
 ): Promise<SyncFailureReason | null> {
@@ -33,7 +33,7 @@ export async function sendItem(
   }
 
   const grants = item.grants.flatMap(([accessPointId, scheduleId]) =>
-    site.schedules
+    installation.schedules
       .filter(schedule => schedule.id === scheduleId)
       .map(schedule => ({accessPointId, schedule})),
   );

@@ -1,5 +1,6 @@
-import {createCardMessages, MAX_CARD_MESSAGE_COUNT} from '../cards/messages.js';
-import type {Realtime} from '../realtime/socketServer.js';
+import type {Publisher} from '../common/publisher.js';
+import {createCardMessages, MAX_CARD_MESSAGE_COUNT} from './cardMessages.js';
+import type {CardListMessage, CardMessage} from './schemas.js';
 
 const BATCH_INTERVAL_MS = 200;
 /** Every console refetches its cards after a `cardList` message, so a long upload sends few. */
@@ -11,7 +12,9 @@ type StatusPublisher = {
 };
 
 /** Merges the progress of all controllers into few socket messages. */
-export function createStatusPublisher(realtime: Realtime): StatusPublisher {
+export function createStatusPublisher(
+  realtime: Publisher<CardMessage | CardListMessage>,
+): StatusPublisher {
   const changedCardIds = new Set<string>();
   let timer: NodeJS.Timeout | undefined;
 

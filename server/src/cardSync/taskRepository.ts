@@ -1,6 +1,6 @@
 import type {Pool} from 'pg';
-import type {SyncFailureReason} from '../cards/schemas.js';
 import {runInTransaction, type Queryable} from '../db/pool.js';
+import type {SyncFailureReason} from './schemas.js';
 
 const CHUNK_SIZE = 200;
 

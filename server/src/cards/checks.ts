@@ -1,6 +1,6 @@
 import {findLevelNames, type LevelNames} from '../accessLevels/repository.js';
+import {ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
-import {ProblemError} from '../http/problem.js';
 import {findNumberOwners} from './readRepository.js';
 
 /** Refuses a number that identifies any holder other than the one of `cardId`. */

@@ -1,17 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import {findCardCreatorId, insertAuditEntries} from '../audit/repository.js';
-import {requirePermission, type Actor} from '../auth/actor.js';
+import {requirePermission, type Actor} from '../authorization/actor.js';
 import {enqueueCards} from '../cardSync/queueRepository.js';
-import type {AppContext} from '../context.js';
+import {runCardTransaction} from '../cardSync/transaction.js';
+import {ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
-import {ProblemError} from '../http/problem.js';
+import {encryptPin} from '../secrets/pinEncryption.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
 import {getLevelNames, requireAvailableNumber} from './checks.js';
-import {announceCardChange} from './messages.js';
-import {encryptPin} from './pinEncryption.js';
+import type {CardWriteContext} from './context.js';
+import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
 import type {Card, NewCard} from './schemas.js';
-import {runCardTransaction} from './transaction.js';
 import {insertCards, type CardFields} from './writeRepository.js';
 
 type IdentifiedCard = NewCard & {id: string};
@@ -19,7 +19,7 @@ type IdentifiedCard = NewCard & {id: string};
 /** An `input.id` that `actor` has used is a retry: it returns the stored card, or NOT_FOUND once that is deleted. */
 export async function createCard(
   actor: Actor,
-  context: AppContext,
+  context: CardWriteContext,
   input: NewCard,
 ): Promise<Card> {
   const newCard = {...input, id: input.id ?? randomUUID()};
@@ -42,14 +42,14 @@ export async function createCard(
     }
     return getCard(context, newCard.id, transaction);
   });
-  announceCardChange(context, 'created', [card.id], card.accessLevelIds);
+  publishCardChange(context, 'created', [card.id], card.accessLevelIds);
   return card;
 }
 
 /** Creates all of the cards or none. `getNewCards` runs under the write lock, so the numbers that it finds free stay free. */
 export async function createCardsInBulk(
   actor: Actor,
-  context: AppContext,
+  context: CardWriteContext,
   getNewCards: (transaction: Queryable) => Promise<NewCard[]>,
 ): Promise<CardFields[]> {
   const cards = await runCardTransaction(
@@ -68,13 +68,13 @@ export async function createCardsInBulk(
     },
   );
   const cardIds = cards.map(card => card.id);
-  announceCardChange(context, 'created', cardIds, listLevelIds(cards));
+  publishCardChange(context, 'created', cardIds, listLevelIds(cards));
   return cards;
 }
 
 async function storeCards(
   actor: Actor,
-  {config}: AppContext,
+  {config}: CardWriteContext,
   transaction: Queryable,
   cards: IdentifiedCard[],
   action: 'createCard' | 'importCard',

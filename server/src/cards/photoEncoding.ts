@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {ProblemError} from '../http/problem.js';
+import {ProblemError} from '../common/problem.js';
 
 export const MAX_PHOTO_BYTE_COUNT = 200 * 1024;
 

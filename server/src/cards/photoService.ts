@@ -1,17 +1,17 @@
 import {insertAuditEntry} from '../audit/repository.js';
-import type {Actor} from '../auth/actor.js';
-import type {BaseContext} from '../context.js';
-import {createNotFoundProblem} from '../http/problem.js';
+import type {Actor} from '../authorization/actor.js';
+import {createCardMessages} from '../cardSync/cardMessages.js';
+import {runCardTransaction} from '../cardSync/transaction.js';
+import {createNotFoundProblem} from '../common/problem.js';
 import {createCardAuditTarget} from './audit.js';
-import {createCardMessages} from './messages.js';
+import type {CardWriteContext} from './context.js';
 import {encodePhoto} from './photoEncoding.js';
 import {deletePhoto, findPhoto, upsertPhoto} from './photoRepository.js';
 import {getCard} from './readService.js';
 import type {Card, PhotoSize} from './schemas.js';
-import {runCardTransaction} from './transaction.js';
 
 export async function getCardPhoto(
-  context: BaseContext,
+  context: CardWriteContext,
   cardId: string,
   size: PhotoSize,
 ): Promise<Buffer> {
@@ -24,7 +24,7 @@ export async function getCardPhoto(
 
 export async function setCardPhoto(
   actor: Actor,
-  context: BaseContext,
+  context: CardWriteContext,
   cardId: string,
   upload: Buffer,
 ): Promise<Card> {
@@ -44,7 +44,7 @@ export async function setCardPhoto(
 
 export async function removeCardPhoto(
   actor: Actor,
-  context: BaseContext,
+  context: CardWriteContext,
   cardId: string,
 ): Promise<void> {
   const {id} = await runCardTransaction(context.database, async transaction => {

@@ -12,7 +12,7 @@ export type CardFilter = {
   state?: CardState;
   accessLevelId?: string;
   isWithoutPhoto?: boolean;
-  siteDate: string;
+  localDate: string;
 };
 
 type CardSortKey = [searchName: string, id: string];
@@ -123,11 +123,11 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
       OR number_value = ${bindValue(word)})`;
   });
   if (filter.state) {
-    const siteDate = bindValue(filter.siteDate);
+    const localDate = bindValue(filter.localDate);
     conditions.push(
       filter.state === 'expired'
-        ? `${EFFECTIVE_EXPIRY} < ${siteDate}`
-        : `state = ${bindValue(filter.state)} AND (expires_on IS NULL OR expires_on >= ${siteDate})`,
+        ? `${EFFECTIVE_EXPIRY} < ${localDate}`
+        : `state = ${bindValue(filter.state)} AND (expires_on IS NULL OR expires_on >= ${localDate})`,
     );
   }
   if (filter.isWithoutPhoto) {

@@ -1,12 +1,13 @@
+import type {Pool} from 'pg';
 import {z} from 'zod';
 import type {CardValidity} from '../access/decideAccess.js';
-import {convertToSiteTime} from '../access/schedule.js';
 import {countLevelCards} from '../accessLevels/repository.js';
-import type {BaseContext} from '../context.js';
+import {convertToLocalTime} from '../common/localTime.js';
+import {createKeysetPage, decodeCursor} from '../common/pagination.js';
+import {createNotFoundProblem} from '../common/problem.js';
+import {createTextSchema} from '../common/schemas.js';
 import type {Queryable} from '../db/pool.js';
-import {createKeysetPage, decodeCursor} from '../http/pagination.js';
-import {createNotFoundProblem} from '../http/problem.js';
-import {createTextSchema} from '../http/schemas.js';
+import type {Installation} from '../installation/definition.js';
 import {
   countCards,
   findCards,
@@ -23,16 +24,18 @@ import {
 } from './schemas.js';
 import {splitSearchWords} from './searchText.js';
 
+export type CardReadContext = {database: Pool; installation: Installation};
+
 const sortKeySchema = z.tuple([createTextSchema(0, 2000), z.uuid()]);
 
 export async function listCards(
-  context: BaseContext,
+  context: CardReadContext,
   {search = '', cursor, limit, ...criteria}: CardListQuery,
 ): Promise<CardPage> {
   const afterSortKey = decodeCursor(cursor, sortKeySchema);
-  const siteDate = getSiteDate(context);
+  const localDate = getLocalDate(context);
   const searchWords = splitSearchWords(search);
-  const filter = {...criteria, searchWords, siteDate};
+  const filter = {...criteria, searchWords, localDate};
 
   const [cards, total] = await Promise.all([
     searchCards(context.database, filter, afterSortKey, limit + 1),
@@ -43,7 +46,7 @@ export async function listCards(
     card.id,
   ]);
   return {
-    items: page.items.map(card => convertToCard(card, siteDate)),
+    items: page.items.map(card => convertToCard(card, localDate)),
     nextCursor: page.nextCursor,
     total,
   };
@@ -65,7 +68,7 @@ async function getTotal(
 }
 
 export async function getCard(
-  context: BaseContext,
+  context: CardReadContext,
   cardId: string,
   database: Queryable = context.database,
 ): Promise<Card> {
@@ -73,22 +76,22 @@ export async function getCard(
   if (!card) {
     throw createNotFoundProblem('card', cardId);
   }
-  return convertToCard(card, getSiteDate(context));
+  return convertToCard(card, getLocalDate(context));
 }
 
 export function getDisplayState(
   card: CardValidity,
-  siteDate: string,
+  localDate: string,
 ): Card['displayState'] {
-  if (card.expiresOn !== null && card.expiresOn < siteDate) {
+  if (card.expiresOn !== null && card.expiresOn < localDate) {
     return 'expired';
   }
-  const isNotYetValid = card.validFrom !== null && card.validFrom > siteDate;
+  const isNotYetValid = card.validFrom !== null && card.validFrom > localDate;
   return card.state === 'active' && isNotYetValid ? 'notYetValid' : card.state;
 }
 
-function getSiteDate(context: BaseContext): string {
-  return convertToSiteTime(new Date(), context.site.timeZone).date;
+function getLocalDate(context: CardReadContext): string {
+  return convertToLocalTime(new Date(), context.installation.timeZone).date;
 }
 
 function getSyncStatus(card: StoredCard): Card['syncStatus'] {
@@ -98,14 +101,14 @@ function getSyncStatus(card: StoredCard): Card['syncStatus'] {
   return card.isSyncPending ? 'pending' : 'synced';
 }
 
-function convertToCard(card: StoredCard, siteDate: string): Card {
+function convertToCard(card: StoredCard, localDate: string): Card {
   return {
     id: card.id,
     number: card.number,
     firstName: card.firstName,
     lastName: card.lastName,
     state: card.state,
-    displayState: getDisplayState(card, siteDate),
+    displayState: getDisplayState(card, localDate),
     validFrom: card.validFrom,
     expiresOn: card.expiresOn,
     accessLevelIds: card.accessLevelIds,

@@ -1,11 +1,14 @@
 import {z} from 'zod';
 import {cardStateSchema} from '../access/decideAccess.js';
-import {createPageSchema, pageQuerySchema} from '../http/pagination.js';
+import {syncFailureReasonSchema} from '../cardSync/schemas.js';
+import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
+import {revisionSchema} from '../common/revision.js';
 import {
+  createIdListSchema,
   booleanQuerySchema,
   createTextSchema,
   dateSchema,
-} from '../http/schemas.js';
+} from '../common/schemas.js';
 
 export const MAX_NAME_LENGTH = 50;
 export const MAX_LEVELS_PER_CARD = 100;
@@ -18,28 +21,6 @@ export const cardNumberSchema = z
   .regex(/^\d{1,20}$/, 'Expected 1 to 20 digits');
 
 const cardholderNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
-
-export const revisionSchema = z
-  .int()
-  .describe('The revision that the client last read');
-
-/** Lower-cased and without duplicates, so that they compare equal to stored ids. */
-export function createIdListSchema(maxLength: number) {
-  return z
-    .array(z.uuid().toLowerCase())
-    .max(maxLength)
-    .overwrite(ids => [...new Set(ids)]);
-}
-
-const syncFailureReasonSchema = z
-  .enum([
-    'cardNumberUnsupported',
-    'pinUnsupported',
-    'pinUnreadable',
-    'cardMemoryFull',
-    'scheduleMemoryFull',
-  ])
-  .meta({id: 'SyncFailureReason'});
 
 export const cardSchema = z
   .object({
@@ -151,26 +132,10 @@ export const photoQuerySchema = z.object({
   size: z.enum(['full', 'thumbnail']).default('full'),
 });
 
-export const cardMessageSchema = z
-  .object({
-    kind: z.literal('card'),
-    id: z.uuid(),
-    change: z.enum(['created', 'updated', 'deleted', 'syncStatus']),
-  })
-  .describe('One card changed; GET /cards/{id} has its current fields.')
-  .meta({id: 'CardMessage'});
-
-export const cardListMessageSchema = z
-  .object({kind: z.literal('cardList')})
-  .describe('Many cards changed; any card that the client holds may be stale.')
-  .meta({id: 'CardListMessage'});
-
 export type Card = z.infer<typeof cardSchema>;
 export type CardPage = z.infer<typeof cardPageSchema>;
 export type CardListQuery = z.infer<typeof cardListQuerySchema>;
 export type NewCard = z.infer<typeof newCardSchema>;
 export type CardUpdate = z.infer<typeof cardUpdateSchema>;
 export type CardReplacement = z.infer<typeof cardReplacementSchema>;
-export type CardMessage = z.infer<typeof cardMessageSchema>;
 export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];
-export type SyncFailureReason = z.infer<typeof syncFailureReasonSchema>;

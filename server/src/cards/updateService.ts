@@ -1,17 +1,18 @@
 import {insertAuditEntry} from '../audit/repository.js';
-import {requirePermission, type Actor} from '../auth/actor.js';
+import {requirePermission, type Actor} from '../authorization/actor.js';
 import {enqueueCards} from '../cardSync/queueRepository.js';
-import type {AppContext} from '../context.js';
+import {runCardTransaction} from '../cardSync/transaction.js';
+import {ProblemError} from '../common/problem.js';
+import {requireCurrentRevision} from '../common/revision.js';
 import type {Queryable} from '../db/pool.js';
-import {ProblemError} from '../http/problem.js';
+import {encryptPin} from '../secrets/pinEncryption.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
 import {getNumberValue} from './cardNumber.js';
 import {getLevelNames, requireAvailableNumber} from './checks.js';
-import {announceCardChange} from './messages.js';
-import {encryptPin} from './pinEncryption.js';
+import type {CardWriteContext} from './context.js';
+import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
 import type {Card, CardReplacement, CardUpdate} from './schemas.js';
-import {requireCurrentRevision, runCardTransaction} from './transaction.js';
 import {
   deleteCardRow,
   insertReplacedNumber,
@@ -27,7 +28,7 @@ type CardEdit = {
 
 export async function updateCard(
   actor: Actor,
-  context: AppContext,
+  context: CardWriteContext,
   cardId: string,
   update: CardUpdate,
 ): Promise<Card> {
@@ -40,14 +41,14 @@ export async function updateCard(
         update,
       }),
   );
-  announceCardChange(context, 'updated', [card.id], changedLevelIds);
+  publishCardChange(context, 'updated', [card.id], changedLevelIds);
   return card;
 }
 
 /** Gives the holder a new number and reserves the old one as lost. A suspension stays in force. */
 export async function replaceCard(
   actor: Actor,
-  context: AppContext,
+  context: CardWriteContext,
   cardId: string,
   {number, revision}: CardReplacement,
 ): Promise<Card> {
@@ -71,13 +72,13 @@ export async function replaceCard(
       return result;
     },
   );
-  announceCardChange(context, 'updated', [card.id], []);
+  publishCardChange(context, 'updated', [card.id], []);
   return card;
 }
 
 export async function deleteCard(
   actor: Actor,
-  context: AppContext,
+  context: CardWriteContext,
   cardId: string,
 ): Promise<void> {
   const {id, accessLevelIds} = await runCardTransaction(
@@ -100,12 +101,12 @@ export async function deleteCard(
       return card;
     },
   );
-  announceCardChange(context, 'deleted', [id], accessLevelIds);
+  publishCardChange(context, 'deleted', [id], accessLevelIds);
 }
 
 async function applyEdit(
   actor: Actor,
-  context: AppContext,
+  context: CardWriteContext,
   transaction: Queryable,
   edit: CardEdit,
 ): Promise<{card: Card; changedLevelIds: string[]}> {

@@ -1,6 +1,6 @@
 import {parseArgs, type ParseArgsConfig} from 'node:util';
 import type {z} from 'zod';
-import {StartupError} from '../startupError.js';
+import {StartupError} from '../runtime/startupError.js';
 
 export type CliContext = {
   environment: NodeJS.ProcessEnv;

@@ -1,12 +1,12 @@
 import pg from 'pg';
-import {parseDatabaseUrl} from '../config.js';
 import {createConnectionError} from '../db/connectionError.js';
 import {acquireInstanceLock} from '../db/instanceLock.js';
 import {runMigrations} from '../db/migrate.js';
 import {createPool} from '../db/pool.js';
-import {createLogger} from '../logger.js';
-import {exitOnInstanceLockLost} from '../processLifecycle.js';
-import {StartupError} from '../startupError.js';
+import {parseDatabaseUrl} from '../runtime/config.js';
+import {createLogger} from '../runtime/logger.js';
+import {exitOnInstanceLockLost} from '../runtime/processLifecycle.js';
+import {StartupError} from '../runtime/startupError.js';
 import {parseArguments, type CliCommand, type CliContext} from './command.js';
 
 const UNDEFINED_TABLE_CODE = '42P01';

@@ -2,7 +2,7 @@ import {NO_LOCKOUT} from '../auth/lockout.js';
 import {listOperators} from '../auth/operatorRepository.js';
 import {hashPassword} from '../auth/passwords.js';
 import {signInRequestSchema, usernameSchema} from '../auth/schemas.js';
-import {createTextSchema} from '../http/schemas.js';
+import {createTextSchema} from '../common/schemas.js';
 import {
   parseArguments,
   parseValue,

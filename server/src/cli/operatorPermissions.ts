@@ -3,8 +3,8 @@ import {
   PERMISSIONS_BY_ROLE,
   roleSchema,
   type Permission,
-} from '../auth/permissions.js';
-import {StartupError} from '../startupError.js';
+} from '../authorization/permissions.js';
+import {StartupError} from '../runtime/startupError.js';
 import {parseValue} from './command.js';
 
 export const PERMISSION_OPTIONS = {

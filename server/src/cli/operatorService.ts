@@ -9,7 +9,7 @@ import {
 } from '../auth/operatorRepository.js';
 import {deleteOperatorSessions} from '../auth/sessionRepository.js';
 import {isConstraintViolation, runInTransaction} from '../db/pool.js';
-import {StartupError} from '../startupError.js';
+import {StartupError} from '../runtime/startupError.js';
 
 export async function createOperator(
   database: Pool,

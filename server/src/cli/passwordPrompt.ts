@@ -1,6 +1,6 @@
 import {createInterface} from 'node:readline';
 import type {Readable, Writable} from 'node:stream';
-import {StartupError} from '../startupError.js';
+import {StartupError} from '../runtime/startupError.js';
 
 /** Asks twice without echo on a terminal. From a pipe it reads one line, for scripts. */
 export function createPasswordReader(

@@ -1,5 +1,5 @@
-import {PERMISSIONS_BY_ROLE} from '../auth/permissions.js';
-import {StartupError} from '../startupError.js';
+import {PERMISSIONS_BY_ROLE} from '../authorization/permissions.js';
+import {StartupError} from '../runtime/startupError.js';
 import type {CliContext} from './command.js';
 import {migrateCommand} from './database.js';
 import {operatorCommands} from './operatorCommands.js';

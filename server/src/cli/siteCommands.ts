@@ -1,8 +1,8 @@
-import {createLogger} from '../logger.js';
+import {createLogger} from '../runtime/logger.js';
+import {StartupError} from '../runtime/startupError.js';
 import {createUhppoteSettings} from '../siteFile/conversion.js';
 import {loadSiteFile} from '../siteFile/load.js';
 import {createOptionalAdapters} from '../siteFile/optionalAdapters.js';
-import {StartupError} from '../startupError.js';
 import {parseArguments, type CliCommand} from './command.js';
 import {
   checkCameras,

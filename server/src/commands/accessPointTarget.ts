@@ -1,6 +1,6 @@
-import {convertToSiteTime} from '../access/schedule.js';
-import {hasPermission, type Actor} from '../auth/actor.js';
-import type {AppContext} from '../context.js';
+import {hasPermission, type Actor} from '../authorization/actor.js';
+import {convertToLocalTime} from '../common/localTime.js';
+import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {
   createStateMessage,
   type AccessPointRecord,
@@ -11,8 +11,8 @@ import {
   type Override,
 } from '../equipment/accessPointRules.js';
 import type {EventType} from '../events/eventTypes.js';
-import {createNotFoundProblem, ProblemError} from '../http/problem.js';
 import type {Command, CommandTarget} from './commandTarget.js';
+import type {CommandContext} from './context.js';
 import type {CommandAction} from './schemas.js';
 
 const UNLOCKING_ACTIONS: CommandAction[] = [
@@ -26,7 +26,7 @@ type CommandEffect = {eventType: EventType; fields: Partial<Override>};
 
 export function createAccessPointTarget(
   actor: Actor,
-  context: AppContext,
+  context: CommandContext,
   command: Command,
   accessPointId: string,
 ): CommandTarget {
@@ -93,7 +93,7 @@ export function createAccessPointTarget(
 }
 
 function transmitCommand(
-  {adapters, site}: AppContext,
+  {adapters, installation}: CommandContext,
   {action, deadline}: Command,
   record: AccessPointRecord,
   fields: Partial<Override>,
@@ -106,7 +106,7 @@ function transmitCommand(
   const mode = getRequiredMode(
     {...record, override: {...record.override, ...fields}},
     now,
-    convertToSiteTime(now, site.timeZone),
+    convertToLocalTime(now, installation.timeZone),
   );
   return adapters.accessControl.setMode(id, mode, deadline);
 }

@@ -1,10 +1,10 @@
-import type {AppContext} from '../context.js';
-import {createNotFoundProblem} from '../http/problem.js';
+import {createNotFoundProblem} from '../common/problem.js';
 import type {Command, CommandTarget} from './commandTarget.js';
+import type {CommandContext} from './context.js';
 
 /** Requests to a partition are not queued: a disarm must not wait for the exit delay of an arm. */
 export function createPartitionTarget(
-  {adapters, equipment}: AppContext,
+  {adapters, equipment}: CommandContext,
   command: Command,
   partitionId: string,
 ): CommandTarget {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {equipmentIdSchema, timestampSchema} from '../http/schemas.js';
+import {equipmentIdSchema, timestampSchema} from '../common/schemas.js';
 
 const MAX_TARGET_COUNT = 5000;
 
@@ -76,3 +76,6 @@ export type CommandTargetType = CommandRequest['targetType'];
 export type CommandRejectionReason = z.infer<
   typeof commandRejectionMessageSchema
 >['reason'];
+export type CommandRejectionMessage = z.infer<
+  typeof commandRejectionMessageSchema
+>;

@@ -1,13 +1,13 @@
 import {EquipmentError} from '../adapters/equipmentError.js';
 import type {AuditAction} from '../audit/actions.js';
 import {insertAuditEntries, type NewAuditEntry} from '../audit/repository.js';
-import {requirePermission, type Actor} from '../auth/actor.js';
-import type {Permission} from '../auth/permissions.js';
-import type {AppContext} from '../context.js';
+import {requirePermission, type Actor} from '../authorization/actor.js';
+import type {Permission} from '../authorization/permissions.js';
+import {ProblemError} from '../common/problem.js';
 import {runInTransaction} from '../db/pool.js';
-import {ProblemError} from '../http/problem.js';
 import {createAccessPointTarget} from './accessPointTarget.js';
 import type {Command, CommandTarget} from './commandTarget.js';
+import type {CommandContext} from './context.js';
 import {createPartitionTarget} from './partitionTarget.js';
 import {insertCommandId} from './repository.js';
 import type {
@@ -34,7 +34,7 @@ const AUDIT_ACTION_BY_TARGET_TYPE: Record<CommandTargetType, AuditAction> = {
 /** Resolves once the command is accepted. Each target's result follows on the socket. */
 export async function submitCommand(
   actor: Actor,
-  context: AppContext,
+  context: CommandContext,
   request: CommandRequest,
 ): Promise<{id: string}> {
   requirePermission(actor, PERMISSION_BY_TARGET_TYPE[request.targetType]);
@@ -98,7 +98,7 @@ function createAuditEntry(
 /** A failure with an unknown effect publishes nothing, which the console shows as unconfirmed. */
 async function executeOnTarget(
   actor: Actor,
-  {logger, realtime}: AppContext,
+  {logger, realtime}: CommandContext,
   {id: commandId, targetType}: Command,
   {id: targetId, executeCommand}: CommandTarget,
 ): Promise<void> {

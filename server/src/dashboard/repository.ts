@@ -2,7 +2,7 @@ import {getOnlyRow, type Queryable} from '../db/pool.js';
 
 type CountScope = {
   /** The current day at the site, as a date and as its first and last instants. */
-  siteDate: string;
+  localDate: string;
   dayStart: Date;
   dayEnd: Date;
   /** Null counts the report jobs of every operator. */
@@ -19,7 +19,7 @@ type StoredCounts = {
 
 export async function findStoredCounts(
   database: Queryable,
-  {siteDate, dayStart, dayEnd, reportOperatorId}: CountScope,
+  {localDate, dayStart, dayEnd, reportOperatorId}: CountScope,
 ): Promise<StoredCounts> {
   return getOnlyRow(
     await database.query<StoredCounts>({
@@ -32,7 +32,7 @@ export async function findStoredCounts(
           WHERE status IN ('queued', 'running') AND ($4::uuid IS NULL OR operator_id = $4)) AS "unfinishedReportCount",
          (SELECT count(*)::int FROM report_jobs
           WHERE status = 'failed' AND created_at BETWEEN $2 AND $3 AND ($4::uuid IS NULL OR operator_id = $4)) AS "failedTodayReportCount"`,
-      values: [siteDate, dayStart, dayEnd, reportOperatorId],
+      values: [localDate, dayStart, dayEnd, reportOperatorId],
     }),
   );
 }

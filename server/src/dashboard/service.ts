@@ -1,17 +1,27 @@
 import {DateTime} from 'luxon';
-import {convertToSiteTime} from '../access/schedule.js';
-import {hasPermission, type Actor} from '../auth/actor.js';
-import type {AppContext} from '../context.js';
+import type {Pool} from 'pg';
+import type {Adapters} from '../adapters/types.js';
+import {hasPermission, type Actor} from '../authorization/actor.js';
+import {convertToLocalTime} from '../common/localTime.js';
 import {getDoorState, isOverridden} from '../equipment/accessPointRules.js';
+import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import {summarizeUnacknowledgedAlarms} from '../events/repository.js';
+import type {Installation} from '../installation/definition.js';
 import {findStoredCounts} from './repository.js';
 import type {DashboardCounts} from './schemas.js';
 
+type DashboardContext = {
+  adapters: Adapters;
+  database: Pool;
+  equipment: EquipmentSupervisor;
+  installation: Installation;
+};
+
 export async function getDashboardCounts(
   actor: Actor,
-  context: AppContext,
+  context: DashboardContext,
 ): Promise<DashboardCounts> {
-  const {adapters, database, site} = context;
+  const {adapters, database, installation} = context;
   const storedCounts = await getStoredCounts(actor, context);
   const counts: DashboardCounts = {};
   if (hasPermission(actor, 'doors.view')) {
@@ -41,7 +51,7 @@ export async function getDashboardCounts(
     };
   }
   if (hasPermission(actor, 'video.view') && adapters.video) {
-    counts.video = {cameraCount: site.cameras.length};
+    counts.video = {cameraCount: installation.cameras.length};
   }
   if (hasPermission(actor, 'intrusion.view') && adapters.intrusion) {
     counts.intrusion = getPartitionCounts(context);
@@ -49,11 +59,14 @@ export async function getDashboardCounts(
   return counts;
 }
 
-function getStoredCounts(actor: Actor, {database, site}: AppContext) {
+function getStoredCounts(
+  actor: Actor,
+  {database, installation}: DashboardContext,
+) {
   const now = new Date();
-  const localNow = DateTime.fromJSDate(now, {zone: site.timeZone});
+  const localNow = DateTime.fromJSDate(now, {zone: installation.timeZone});
   return findStoredCounts(database, {
-    siteDate: convertToSiteTime(now, site.timeZone).date,
+    localDate: convertToLocalTime(now, installation.timeZone).date,
     dayStart: localNow.startOf('day').toJSDate(),
     dayEnd: localNow.endOf('day').toJSDate(),
     reportOperatorId: hasPermission(actor, 'reports.administer')
@@ -62,7 +75,7 @@ function getStoredCounts(actor: Actor, {database, site}: AppContext) {
   });
 }
 
-function getDoorCounts({equipment}: AppContext) {
+function getDoorCounts({equipment}: DashboardContext) {
   const now = new Date();
   const doors = equipment.accessPoints.records.filter(
     record => record.definition.type === 'door',
@@ -80,7 +93,7 @@ function getDoorCounts({equipment}: AppContext) {
   };
 }
 
-function getElevatorCounts({equipment}: AppContext) {
+function getElevatorCounts({equipment}: DashboardContext) {
   const cabs = equipment.listElevatorCabs();
   const floors = cabs.flatMap(cab => cab.floors);
   return {
@@ -91,7 +104,7 @@ function getElevatorCounts({equipment}: AppContext) {
   };
 }
 
-function getPartitionCounts({equipment}: AppContext) {
+function getPartitionCounts({equipment}: DashboardContext) {
   const states = equipment.listPartitions().map(partition => partition.state);
   return {
     totalCount: states.length,

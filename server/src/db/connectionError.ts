@@ -1,4 +1,4 @@
-import {StartupError} from '../startupError.js';
+import {StartupError} from '../runtime/startupError.js';
 
 /** SQLSTATE values for a lost connection, a full server, a shutdown and a missing database, then socket errors. */
 const UNAVAILABLE_CODE =

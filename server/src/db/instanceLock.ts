@@ -1,5 +1,5 @@
 import pg from 'pg';
-import {StartupError} from '../startupError.js';
+import {StartupError} from '../runtime/startupError.js';
 import {ADVISORY_LOCK_KEYS} from './advisoryLocks.js';
 import {createConnectionError} from './connectionError.js';
 import {getOnlyRow} from './pool.js';

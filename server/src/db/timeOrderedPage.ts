@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {decodeCursor, pageQuerySchema} from '../http/pagination.js';
-import {numericIdSchema, timestampSchema} from '../http/schemas.js';
+import {decodeCursor, pageQuerySchema} from '../common/pagination.js';
+import {numericIdSchema, timestampSchema} from '../common/schemas.js';
 
 const sortKeySchema = z.tuple([timestampSchema, numericIdSchema]);
 

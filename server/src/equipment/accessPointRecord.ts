@@ -1,5 +1,5 @@
-import type {BroadcastMessage} from '../realtime/messages.js';
-import type {AccessPoint} from '../site/definition.js';
+import type {SerialQueue} from '../concurrency/serialQueue.js';
+import type {AccessPoint} from '../installation/definition.js';
 import {
   getDoorState,
   getFloorState,
@@ -7,8 +7,12 @@ import {
   type ObservedState,
   type RequestedState,
 } from './accessPointRules.js';
-import type {AccessPointSummary, Door, Floor} from './schemas.js';
-import type {SerialQueue} from '../concurrency/serialQueue.js';
+import type {
+  AccessPointMessage,
+  AccessPointSummary,
+  Door,
+  Floor,
+} from './schemas.js';
 
 /** The live state of one door or floor. */
 export type AccessPointRecord = RequestedState &
@@ -65,7 +69,7 @@ export function describeFloor(record: AccessPointRecord): Floor {
 export function createStateMessage(
   record: AccessPointRecord,
   commandId?: string,
-): Extract<BroadcastMessage, {kind: 'door' | 'floor'}> {
+): AccessPointMessage {
   return record.definition.type === 'door'
     ? {kind: 'door', ...describeDoor(record), commandId}
     : {kind: 'floor', ...describeFloor(record), commandId};

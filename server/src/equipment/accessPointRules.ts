@@ -1,13 +1,10 @@
-import {
-  isScheduleActive,
-  type Schedule,
-  type SiteTime,
-} from '../access/schedule.js';
 import type {
   AccessPointMode,
   AccessPointStatus,
 } from '../adapters/accessControl.js';
-import type {Lockdown} from '../lockdowns/schemas.js';
+import type {LocalTime} from '../common/localTime.js';
+import {isScheduleActive, type Schedule} from '../schedules/schedule.js';
+import type {Lockdown} from './lockdownSchemas.js';
 import type {DoorState, Floor} from './schemas.js';
 
 /** What operators requested. `mode` stays in place during a timed unlock, and applies again after it. */
@@ -39,7 +36,7 @@ export function isOverridden(override: Override, now: Date): boolean {
 export function getRequiredMode(
   {override, lockdown, unlockSchedule}: RequestedState,
   now: Date,
-  siteTime: SiteTime,
+  localTime: LocalTime,
 ): AccessPointMode {
   if (isTimedUnlockActive(override, now)) {
     return 'open';
@@ -49,7 +46,7 @@ export function getRequiredMode(
   }
   return !lockdown &&
     unlockSchedule &&
-    isScheduleActive(unlockSchedule, siteTime)
+    isScheduleActive(unlockSchedule, localTime)
     ? 'open'
     : 'controlled';
 }

@@ -1,24 +1,24 @@
 import type {AccessPointStatus} from '../adapters/accessControl.js';
-import {createNotFoundProblem} from '../http/problem.js';
-import {findLockdowns} from '../lockdowns/repository.js';
-import {listAccessPoints} from '../site/definition.js';
+import {createNotFoundProblem} from '../common/problem.js';
+import {createSerialQueue} from '../concurrency/serialQueue.js';
+import {listAccessPoints} from '../installation/definition.js';
 import {
   createStateMessage,
   type AccessPointRecord,
 } from './accessPointRecord.js';
 import {NO_OVERRIDE} from './accessPointRules.js';
+import {listAccessPointSummaries} from './accessPointSummaries.js';
 import type {EquipmentContext} from './equipmentContext.js';
+import {findLockdowns} from './lockdownRepository.js';
 import {clearRemovedOverrides, findOverrides} from './repository.js';
 import {getNextRevision} from './revision.js';
-import {createSerialQueue} from '../concurrency/serialQueue.js';
-import {listAccessPointSummaries} from './siteCatalog.js';
 import {loadStateLog} from './stateLog.js';
 
 export type AccessPointStore = Awaited<ReturnType<typeof loadAccessPointStore>>;
 
 /** Holds the live state of every door and floor, applies what the controllers report, and publishes changes. */
 export async function loadAccessPointStore(context: EquipmentContext) {
-  const {database, site, realtime} = context;
+  const {database, installation, realtime} = context;
   const statusLog = await loadStateLog<AccessPointStatus>(
     context,
     'access_points',
@@ -30,10 +30,13 @@ export async function loadAccessPointStore(context: EquipmentContext) {
   const startTime = new Date();
 
   const summariesById = new Map(
-    listAccessPointSummaries(site).map(summary => [summary.id, summary]),
+    listAccessPointSummaries(installation).map(summary => [
+      summary.id,
+      summary,
+    ]),
   );
   const recordsById = new Map<string, AccessPointRecord>();
-  for (const definition of listAccessPoints(site)) {
+  for (const definition of listAccessPoints(installation)) {
     const summary = summariesById.get(definition.id);
     if (!summary) {
       throw createNotFoundProblem('door or floor', definition.id);
@@ -45,8 +48,9 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       lockdown:
         lockdowns.find(({siteId}) => siteId === definition.siteId) ?? null,
       unlockSchedule:
-        site.schedules.find(({id}) => id === definition.unlockScheduleId) ??
-        null,
+        installation.schedules.find(
+          ({id}) => id === definition.unlockScheduleId,
+        ) ?? null,
       isOnline: false,
       status: statusLog.findState(definition.id)?.state ?? null,
       updatedAt: startTime,

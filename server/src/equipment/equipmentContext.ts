@@ -1,9 +1,18 @@
+import type {Pool} from 'pg';
+import type {Logger} from 'pino';
+import type {Adapters} from '../adapters/types.js';
 import type {CardSync} from '../cardSync/cardSync.js';
-import type {BaseContext} from '../context.js';
+import type {Publisher} from '../common/publisher.js';
 import type {EventPipeline} from '../events/pipeline.js';
+import type {Installation} from '../installation/definition.js';
+import type {AccessPointMessage, PartitionMessage} from './schemas.js';
 
-/** What exists when the equipment supervisor starts. */
-export type EquipmentContext = BaseContext & {
-  events: EventPipeline;
+export type EquipmentContext = {
+  adapters: Adapters;
   cardSync: CardSync;
+  database: Pool;
+  events: EventPipeline;
+  installation: Installation;
+  logger: Logger;
+  realtime: Publisher<AccessPointMessage | PartitionMessage>;
 };

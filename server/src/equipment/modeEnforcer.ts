@@ -1,5 +1,5 @@
-import {convertToSiteTime} from '../access/schedule.js';
 import type {AccessPointMode} from '../adapters/accessControl.js';
+import {convertToLocalTime} from '../common/localTime.js';
 import type {AccessPointRecord} from './accessPointRecord.js';
 import {getRequiredMode} from './accessPointRules.js';
 import type {AccessPointStore} from './accessPointStore.js';
@@ -13,7 +13,7 @@ const RELOCK_OVERDUE_MS = 30_000;
  * until it is confirmed. Opening is attempted once per open period and controller connection.
  */
 export function createModeEnforcer(
-  {adapters, events, logger, site}: EquipmentContext,
+  {adapters, events, logger, installation}: EquipmentContext,
   store: AccessPointStore,
   writeOverride: WriteOverride,
 ) {
@@ -115,9 +115,9 @@ export function createModeEnforcer(
         return;
       }
       const now = new Date();
-      const siteTime = convertToSiteTime(now, site.timeZone);
+      const localTime = convertToLocalTime(now, installation.timeZone);
       for (const record of records) {
-        enforceMode(record, getRequiredMode(record, now, siteTime), now);
+        enforceMode(record, getRequiredMode(record, now, localTime), now);
       }
     },
     /** Stops enforcing, and secures the timed and scheduled unlocks that a stopped server could not end. */

@@ -1,10 +1,10 @@
 import type {PartitionState, PartitionStatus} from '../adapters/intrusion.js';
+import {createNotFoundProblem} from '../common/problem.js';
 import type {EventType} from '../events/eventTypes.js';
-import {createNotFoundProblem} from '../http/problem.js';
+import {getSiteName} from '../installation/definition.js';
 import type {EquipmentContext} from './equipmentContext.js';
 import {getNextRevision} from './revision.js';
 import type {Partition} from './schemas.js';
-import {getSiteName} from './siteCatalog.js';
 import {loadStateLog} from './stateLog.js';
 
 /** An adapter reports trouble until it has connected, which is no reason for an alarm. */
@@ -21,15 +21,15 @@ type PendingRequest = PartitionStatus & {operatorName: string};
 
 /** Holds the live state of every partition, and turns its changes into events. */
 export async function loadPartitionStore(context: EquipmentContext) {
-  const {adapters, realtime, site} = context;
+  const {adapters, realtime, installation} = context;
   const stateLog = await loadStateLog<PartitionState>(context, 'partitions');
   const startTime = new Date();
-  const partitions = (adapters.intrusion ? site.partitions : []).map(
+  const partitions = (adapters.intrusion ? installation.partitions : []).map(
     ({id, name, siteId, cameraId}): Partition => ({
       id,
       name,
       siteId,
-      siteName: getSiteName(site, siteId),
+      siteName: getSiteName(installation, siteId),
       state: 'trouble',
       cameraId: cameraId ?? null,
       updatedAt: (stateLog.findState(id)?.changedAt ?? startTime).toISOString(),

@@ -132,3 +132,7 @@ export type Floor = z.infer<typeof floorSchema>;
 export type ElevatorCab = z.infer<typeof elevatorCabSchema>;
 export type Partition = z.infer<typeof partitionSchema>;
 export type AccessPointSummary = z.infer<typeof accessPointSummarySchema>;
+export type AccessPointMessage = z.infer<
+  typeof doorMessageSchema | typeof floorMessageSchema
+>;
+export type PartitionMessage = z.infer<typeof partitionMessageSchema>;

@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {createSerialQueue} from '../concurrency/serialQueue.js';
 import type {NewEvent} from '../events/writer.js';
 import type {EquipmentContext} from './equipmentContext.js';
 import {
@@ -7,7 +8,6 @@ import {
   type EquipmentTableName,
   type ReportedState,
 } from './repository.js';
-import {createSerialQueue} from '../concurrency/serialQueue.js';
 
 type StateEvent = Pick<NewEvent, 'type' | 'operatorName'>;
 

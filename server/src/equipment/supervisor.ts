@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import {getSiteName} from '../installation/definition.js';
 import {describeDoor, describeFloor} from './accessPointRecord.js';
 import {loadAccessPointStore} from './accessPointStore.js';
 import type {EquipmentContext} from './equipmentContext.js';
@@ -6,7 +7,6 @@ import {createModeEnforcer} from './modeEnforcer.js';
 import {createOverrideWriter} from './overrideWriter.js';
 import {loadPartitionStore} from './partitionStore.js';
 import type {Door, ElevatorCab, Partition} from './schemas.js';
-import {getSiteName} from './siteCatalog.js';
 
 /** Polling the clock, unlike a timer per boundary, also follows clock steps and daylight-saving changes. */
 const CHECK_INTERVAL_MS = 500;
@@ -18,7 +18,7 @@ export type EquipmentSupervisor = Awaited<
 
 /** Starts the adapters, tracks what they report, and keeps doors and floors in their required modes. */
 export async function startEquipmentSupervisor(context: EquipmentContext) {
-  const {adapters, cardSync, events, site} = context;
+  const {adapters, cardSync, events, installation} = context;
   const accessPoints = await loadAccessPointStore(context);
   const partitions = await loadPartitionStore(context);
   const writeOverride = createOverrideWriter(context, accessPoints);
@@ -74,13 +74,15 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     enforceModes: enforcer.enforceModes,
     isStopped: () => isStopped,
     listDoors: (): Door[] =>
-      site.doors.map(({id}) => describeDoor(accessPoints.getRecord(id))),
+      installation.doors.map(({id}) =>
+        describeDoor(accessPoints.getRecord(id)),
+      ),
     listElevatorCabs: (): ElevatorCab[] =>
-      site.elevatorCabs.map(({id, name, siteId, floors}) => ({
+      installation.elevatorCabs.map(({id, name, siteId, floors}) => ({
         id,
         name,
         siteId,
-        siteName: getSiteName(site, siteId),
+        siteName: getSiteName(installation, siteId),
         floors: floors
           .toReversed()
           .map(floor => describeFloor(accessPoints.getRecord(floor.id))),

@@ -1,10 +1,10 @@
 import type {PoolClient} from 'pg';
-import type {EventCheckpoint} from '../adapters/accessControl.js';
-import type {BaseContext} from '../context.js';
 import {runInLockedTransaction} from '../db/advisoryLocks.js';
-import {startEventPublisher} from './publisher.js';
-import {findLastEventIndex, updateCheckpoints} from './writeRepository.js';
+import type {Installation} from '../installation/definition.js';
+import type {EventCheckpoint} from './equipmentEvent.js';
+import {startEventPublisher, type EventPublisherContext} from './publisher.js';
 import {createEventWriter, type NewEvent} from './writer.js';
+import {findLastEventIndex, updateCheckpoints} from './writeRepository.js';
 
 type WriteEvents = (events: NewEvent[]) => Promise<void>;
 
@@ -36,11 +36,11 @@ type Submission = {
 const MAX_GROUP_SUBMISSION_COUNT = 1000;
 
 export async function startEventPipeline(
-  context: BaseContext,
+  context: EventPublisherContext & {installation: Installation},
 ): Promise<EventPipeline> {
   const {database} = context;
   const publisher = await startEventPublisher(context);
-  const writeEvents = createEventWriter(context.site);
+  const writeEvents = createEventWriter(context.installation);
   const queuedSubmissions: Submission[] = [];
   let currentRun: Promise<void> | undefined;
 

@@ -1,13 +1,24 @@
+import type {Pool} from 'pg';
+import type {Logger} from 'pino';
+import type {Publisher} from '../common/publisher.js';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
-import type {BaseContext} from '../context.js';
 import {createPool} from '../db/pool.js';
+import type {Config} from '../runtime/config.js';
 import {findChangedEvents, findLatestChangeSequence} from './repository.js';
+import type {EventMessage} from './schemas.js';
+
+export type EventPublisherContext = {
+  config: Config;
+  database: Pool;
+  logger: Logger;
+  realtime: Publisher<EventMessage>;
+};
 
 const MAX_READ_ROW_COUNT = 1000;
 const RETRY_DELAY_MS = 1000;
 
 /** Emits committed event rows in change_sequence order, whichever transaction wrote them. */
-export async function startEventPublisher(context: BaseContext) {
+export async function startEventPublisher(context: EventPublisherContext) {
   const {config, logger, realtime} = context;
   let publishedSequence = await findLatestChangeSequence(context.database);
   // A connection of its own, so that publishing never queues behind requests or waiting writers.

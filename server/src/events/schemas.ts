@@ -1,13 +1,13 @@
 import {z} from 'zod';
 import {denialReasonSchema} from '../access/decideAccess.js';
-import {timeOrderedQuerySchema} from '../db/timeOrderedPage.js';
-import {createPageSchema, pageQuerySchema} from '../http/pagination.js';
+import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
 import {
   booleanQuerySchema,
   createTextSchema,
   equipmentIdSchema,
   numericIdSchema,
-} from '../http/schemas.js';
+} from '../common/schemas.js';
+import {timeOrderedQuerySchema} from '../db/timeOrderedPage.js';
 import {eventTypeSchema} from './eventTypes.js';
 
 const sourceTypeSchema = z
@@ -128,3 +128,4 @@ export type EventChangesQuery = z.output<typeof eventChangesQuerySchema>;
 export type EventChanges = z.infer<typeof eventChangesSchema>;
 export type SiteEvent = z.infer<typeof eventSchema>;
 export type SourceType = z.infer<typeof sourceTypeSchema>;
+export type EventMessage = z.infer<typeof eventMessageSchema>;

@@ -1,11 +1,12 @@
+import type {Pool} from 'pg';
 import {insertAuditEntry, type NewAuditEntry} from '../audit/repository.js';
-import type {Actor} from '../auth/actor.js';
-import type {AppContext} from '../context.js';
+import type {Actor} from '../authorization/actor.js';
+import {createKeysetPage} from '../common/pagination.js';
+import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
 import {getTimeSortKey} from '../db/timeOrderedPage.js';
-import {createKeysetPage} from '../http/pagination.js';
-import {createNotFoundProblem, ProblemError} from '../http/problem.js';
 import {MIN_ALARM_PRIORITY} from './eventTypes.js';
+import type {EventPipeline} from './pipeline.js';
 import {
   findChangedEvents,
   findEvent,
@@ -21,8 +22,10 @@ import type {
   SiteEvent,
 } from './schemas.js';
 
+type EventContext = {database: Pool; events: EventPipeline};
+
 export async function listEvents(
-  {database}: AppContext,
+  {database}: EventContext,
   query: EventQuery,
 ): Promise<EventPage> {
   // Read first: a change that commits between the two queries is then repeated by catch-up, not missed.
@@ -35,7 +38,7 @@ export async function listEvents(
 }
 
 export async function listEventChanges(
-  {database}: AppContext,
+  {database}: EventContext,
   {afterSequence, limit}: EventChangesQuery,
 ): Promise<EventChanges> {
   const latestSequence = await findLatestChangeSequence(database);
@@ -62,7 +65,7 @@ export async function getEvent(
 
 export function acknowledgeAlarm(
   actor: Actor,
-  context: AppContext,
+  context: EventContext,
   input: {id: string; comment?: string},
 ): Promise<SiteEvent> {
   // The event writer lock serializes acknowledgements, so the first one wins.

@@ -1,4 +1,7 @@
-import {listAccessPoints, type SiteDefinition} from '../site/definition.js';
+import {
+  listAccessPoints,
+  type Installation,
+} from '../installation/definition.js';
 import type {SourceType} from './schemas.js';
 
 export type EventSource = {
@@ -9,21 +12,21 @@ export type EventSource = {
 };
 
 /** Lists everything in `site` that can be the source of an event. */
-export function listEventSources(site: SiteDefinition): EventSource[] {
+export function listEventSources(installation: Installation): EventSource[] {
   const createSources = (
     type: SourceType,
     definitions: Omit<EventSource, 'type'>[],
   ) => definitions.map(({id, name, cameraId}) => ({id, type, name, cameraId}));
 
   return [
-    ...listAccessPoints(site).map(({id, type, name, cameraId}) => ({
+    ...listAccessPoints(installation).map(({id, type, name, cameraId}) => ({
       id,
       type,
       name,
       cameraId,
     })),
-    ...createSources('partition', site.partitions),
-    ...createSources('panel', site.controllers),
-    ...createSources('site', site.sites),
+    ...createSources('partition', installation.partitions),
+    ...createSources('panel', installation.controllers),
+    ...createSources('site', installation.sites),
   ];
 }

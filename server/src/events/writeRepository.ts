@@ -3,8 +3,8 @@ import type {
   CardValidity,
   DenialReason,
 } from '../access/decideAccess.js';
-import type {EventCheckpoint} from '../adapters/accessControl.js';
 import type {Queryable} from '../db/pool.js';
+import type {EventCheckpoint} from './equipmentEvent.js';
 import type {EventType} from './eventTypes.js';
 import type {SourceType} from './schemas.js';
 

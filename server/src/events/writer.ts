@@ -1,8 +1,8 @@
 import {decideAccess, type DenialReason} from '../access/decideAccess.js';
-import {convertToSiteTime} from '../access/schedule.js';
-import type {EquipmentEvent} from '../adapters/accessControl.js';
+import {convertToLocalTime} from '../common/localTime.js';
 import type {Queryable} from '../db/pool.js';
-import type {SiteDefinition} from '../site/definition.js';
+import type {Installation} from '../installation/definition.js';
+import type {EquipmentEvent} from './equipmentEvent.js';
 import {PRIORITY_BY_EVENT_TYPE} from './eventTypes.js';
 import {listEventSources} from './sources.js';
 import {
@@ -20,9 +20,9 @@ export type NewEvent = EquipmentEvent & {
 const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 
 /** Returns a function that stores events with the names of their moment. Its `transaction` must hold the event writer lock. */
-export function createEventWriter(site: SiteDefinition) {
+export function createEventWriter(installation: Installation) {
   const sourcesById = new Map(
-    listEventSources(site).map(source => [source.id, source]),
+    listEventSources(installation).map(source => [source.id, source]),
   );
 
   function createRow(event: NewEvent, card?: PresentedCard): NewEventRow {
@@ -39,7 +39,7 @@ export function createEventWriter(site: SiteDefinition) {
       cardId: card?.id,
       cardNumber: card?.number ?? event.cardNumber,
       cardholderName: card?.cardholderName,
-      denialReason: refineDenialReason(event, card, site.timeZone),
+      denialReason: refineDenialReason(event, card, installation.timeZone),
       operatorName: event.operatorName,
     };
   }
@@ -100,7 +100,7 @@ function refineDenialReason(
     {...card, state},
     card.grants,
     event.sourceId,
-    convertToSiteTime(event.time, timeZone),
+    convertToLocalTime(event.time, timeZone),
   );
   return decision.isGranted ? denialReason : decision.denialReason;
 }

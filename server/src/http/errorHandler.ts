@@ -1,7 +1,7 @@
 import {STATUS_CODES} from 'node:http';
 import type {ErrorRequestHandler} from 'express';
+import {ProblemError} from '../common/problem.js';
 import {isDatabaseUnavailableError} from '../db/connectionError.js';
-import {ProblemError} from './problem.js';
 
 export const handleError: ErrorRequestHandler = (
   error,

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import {StartupError} from '../startupError.js';
+import {StartupError} from '../runtime/startupError.js';
 
 const DRAIN_TIMEOUT_MS = 5000;
 

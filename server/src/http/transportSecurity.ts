@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
 import {z} from 'zod';
-import {parseEnvironment} from '../config.js';
-import {StartupError} from '../startupError.js';
+import {parseEnvironment} from '../runtime/config.js';
+import {StartupError} from '../runtime/startupError.js';
 
 export type TransportSecurity = {
   /** Without it the server speaks plain HTTP. */

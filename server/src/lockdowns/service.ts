@@ -1,22 +1,34 @@
 import {randomUUID} from 'node:crypto';
 import {insertAuditEntry} from '../audit/repository.js';
-import type {Actor} from '../auth/actor.js';
-import type {AppContext} from '../context.js';
+import type {Actor} from '../authorization/actor.js';
+import {createNotFoundProblem} from '../common/problem.js';
+import type {Publisher} from '../common/publisher.js';
 import {NO_OVERRIDE} from '../equipment/accessPointRules.js';
+import {
+  deleteLockdown,
+  insertLockdown,
+} from '../equipment/lockdownRepository.js';
+import type {LockdownMessage, Lockdown} from '../equipment/lockdownSchemas.js';
 import {clearSiteOverrides} from '../equipment/repository.js';
-import {getSiteName} from '../equipment/siteCatalog.js';
-import {createNotFoundProblem} from '../http/problem.js';
-import {deleteLockdown, insertLockdown} from './repository.js';
-import type {Lockdown} from './schemas.js';
+import type {EquipmentSupervisor} from '../equipment/supervisor.js';
+import type {EventPipeline} from '../events/pipeline.js';
+import {getSiteName, type Installation} from '../installation/definition.js';
 
-export function listLockdowns({equipment}: AppContext): Lockdown[] {
+type LockdownContext = {
+  installation: Installation;
+  equipment: EquipmentSupervisor;
+  events: EventPipeline;
+  realtime: Publisher<LockdownMessage>;
+};
+
+export function listLockdowns({equipment}: LockdownContext): Lockdown[] {
   return [...equipment.accessPoints.lockdownsBySiteId.values()];
 }
 
 /** Returns the site's active lockdown if it has one, so that the second of two operators sees no error. */
 export function startLockdown(
   actor: Actor,
-  context: AppContext,
+  context: LockdownContext,
   {siteId}: {siteId: string},
 ): Promise<Lockdown> {
   const {writeQueue, lockdownsBySiteId} = context.equipment.accessPoints;
@@ -28,7 +40,7 @@ export function startLockdown(
     const lockdown: Lockdown = {
       id: randomUUID(),
       siteId,
-      siteName: getSiteName(context.site, siteId),
+      siteName: getSiteName(context.installation, siteId),
       startedAt: new Date().toISOString(),
       startedBy: actor.displayName,
     };
@@ -40,7 +52,7 @@ export function startLockdown(
 
 export function endLockdown(
   actor: Actor,
-  context: AppContext,
+  context: LockdownContext,
   lockdownId: string,
 ): Promise<void> {
   return context.equipment.accessPoints.writeQueue.runTask(async () => {
@@ -55,7 +67,7 @@ export function endLockdown(
 
 function commitLockdownChange(
   actor: Actor,
-  {events}: AppContext,
+  {events}: LockdownContext,
   lockdown: Lockdown,
   isActive: boolean,
 ): Promise<void> {
@@ -83,7 +95,7 @@ function commitLockdownChange(
 }
 
 function applyLockdownChange(
-  {equipment, realtime}: AppContext,
+  {equipment, realtime}: LockdownContext,
   lockdown: Lockdown,
   isActive: boolean,
 ): void {

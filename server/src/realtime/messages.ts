@@ -1,15 +1,15 @@
 import {z} from 'zod';
 import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
-import type {Permission} from '../auth/permissions.js';
-import {cardListMessageSchema, cardMessageSchema} from '../cards/schemas.js';
+import type {Permission} from '../authorization/permissions.js';
+import {cardListMessageSchema, cardMessageSchema} from '../cardSync/schemas.js';
 import {commandRejectionMessageSchema} from '../commands/schemas.js';
+import {lockdownMessageSchema} from '../equipment/lockdownSchemas.js';
 import {
   doorMessageSchema,
   floorMessageSchema,
   partitionMessageSchema,
 } from '../equipment/schemas.js';
 import {eventMessageSchema} from '../events/schemas.js';
-import {lockdownMessageSchema} from '../lockdowns/schemas.js';
 
 const sessionMessageSchema = z
   .object({kind: z.literal('session')})

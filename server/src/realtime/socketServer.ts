@@ -2,9 +2,9 @@ import type {Server as HttpServer} from 'node:http';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
-import type {Actor} from '../auth/actor.js';
 import {refreshLiveSessions} from '../auth/sessionRepository.js';
 import {authenticateToken} from '../auth/sessionService.js';
+import type {Actor} from '../authorization/actor.js';
 import {convertToProblem} from '../http/errorHandler.js';
 import {
   ACCESS_BY_MESSAGE_KIND,

@@ -1,4 +1,4 @@
-import type {Actor} from '../auth/actor.js';
+import type {Actor} from '../authorization/actor.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {ReportFailure, ReportJob, ReportRequest} from './schemas.js';
 import type {ResolvedScope} from './scope.js';

@@ -1,4 +1,3 @@
-import type {BaseContext} from '../context.js';
 import type {Queryable} from '../db/pool.js';
 import {deliverReport} from './delivery/deliverReport.js';
 import {
@@ -9,12 +8,13 @@ import {
   type StoredReportJob,
 } from './jobRepository.js';
 import {renderReportFile} from './rendering/renderReportFile.js';
+import type {ReportWorkerContext} from './workerContext.js';
 
 export const MAX_ATTEMPT_COUNT = 3;
 
 /** Renders and mails a queued job. Rejects, and leaves the job running, when `signal` aborts. */
 export async function runReportJob(
-  context: BaseContext,
+  context: ReportWorkerContext,
   jobId: string,
   signal: AbortSignal,
 ): Promise<{shouldRetry: boolean}> {
@@ -28,7 +28,7 @@ export async function runReportJob(
 }
 
 async function renderAndDeliver(
-  context: BaseContext,
+  context: ReportWorkerContext,
   claimedJob: StoredReportJob,
   signal: AbortSignal,
 ): Promise<ReportOutcome> {

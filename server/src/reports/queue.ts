@@ -1,6 +1,5 @@
 import PgBoss from 'pg-boss';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
-import type {BaseContext} from '../context.js';
 import type {Queryable} from '../db/pool.js';
 import {deleteObsoleteReportFiles} from './fileRepository.js';
 import {
@@ -8,6 +7,7 @@ import {
   recoverUnfinishedJobs,
   runReportJob,
 } from './jobRunner.js';
+import type {ReportWorkerContext} from './workerContext.js';
 
 const QUEUE_NAME = 'reports';
 const POLL_INTERVAL_MS = 2000;
@@ -19,7 +19,7 @@ export type ReportQueue = Awaited<ReturnType<typeof startReportQueue>>;
  * Runs report jobs one at a time. It calls `fetch` rather than `work`, whose
  * completion queries are not awaited and would crash the process on an error.
  */
-export async function startReportQueue(context: BaseContext) {
+export async function startReportQueue(context: ReportWorkerContext) {
   const {database, logger, config} = context;
   const boss = new PgBoss({db: createBossDatabase(database), schedule: false});
   boss.on('error', error => logger.error({err: error}, 'pg-boss failed'));

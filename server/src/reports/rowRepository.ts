@@ -24,9 +24,9 @@ export type CardRow = CardValidity & {
   lastName: string;
 };
 
-type EventRow = {siteTime: string; type: EventType; sourceName: string};
+type EventRow = {localTime: string; type: EventType; sourceName: string};
 
-/** `siteTime` and `acknowledgedAt` are `YYYY-MM-DD HH:mm:ss` at the site. */
+/** `localTime` and `acknowledgedAt` are `YYYY-MM-DD HH:mm:ss` at the site. */
 export type RowByReportType = {
   cardList: CardRow & {accessLevelNames: string | null};
   accessLevelMembers: CardRow & {accessLevelName: string};
@@ -43,7 +43,7 @@ export type RowByReportType = {
     comment: string | null;
   };
   auditTrail: {
-    siteTime: string;
+    localTime: string;
     operatorName: string | null;
     action: AuditAction;
     targetName: string | null;
@@ -67,7 +67,7 @@ function formatSiteTimeColumn(columnName: string): string {
   return `to_char(${columnName} AT TIME ZONE $3, 'YYYY-MM-DD HH24:MI:SS')`;
 }
 
-const SITE_TIME_COLUMN = `${formatSiteTimeColumn('time')} AS "siteTime"`;
+const SITE_TIME_COLUMN = `${formatSiteTimeColumn('time')} AS "localTime"`;
 const EVENT_COLUMNS = `${SITE_TIME_COLUMN}, type, source_name AS "sourceName"`;
 const TIME_CONDITION = 'time >= $1 AND time < $2';
 const CARD_COLUMNS = `number, first_name AS "firstName", last_name AS "lastName", state,

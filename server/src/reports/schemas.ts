@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {dateSchema, equipmentIdSchema} from '../http/schemas.js';
+import {dateSchema, equipmentIdSchema} from '../common/schemas.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
 const ADDRESS_PATTERN =

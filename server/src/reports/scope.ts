@@ -1,7 +1,7 @@
-import {hasPermission, type Actor} from '../auth/actor.js';
-import type {Permission} from '../auth/permissions.js';
+import {hasPermission, type Actor} from '../authorization/actor.js';
+import type {Permission} from '../authorization/permissions.js';
+import {ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
-import {ProblemError} from '../http/problem.js';
 import type {ReportRequest, ReportScope} from './schemas.js';
 import {findAccessPointName, findCardholderNames} from './scopeRepository.js';
 

@@ -1,12 +1,21 @@
+import type {Pool} from 'pg';
 import {z} from 'zod';
 import {insertAuditEntry} from '../audit/repository.js';
-import {hasPermission, requirePermission, type Actor} from '../auth/actor.js';
-import type {Permission} from '../auth/permissions.js';
-import type {AppContext} from '../context.js';
+import {
+  hasPermission,
+  requirePermission,
+  type Actor,
+} from '../authorization/actor.js';
+import type {Permission} from '../authorization/permissions.js';
+import {
+  createKeysetPage,
+  decodeCursor,
+  type Page,
+} from '../common/pagination.js';
+import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import {timestampSchema} from '../common/schemas.js';
 import {runInTransaction} from '../db/pool.js';
-import {createKeysetPage, decodeCursor, type Page} from '../http/pagination.js';
-import {createNotFoundProblem, ProblemError} from '../http/problem.js';
-import {timestampSchema} from '../http/schemas.js';
+import type {Installation} from '../installation/definition.js';
 import {readReportFile} from './fileRepository.js';
 import {getReportFileName, REPORT_FORMATS} from './formats.js';
 import {
@@ -15,6 +24,7 @@ import {
   findReportJobs,
   type StoredReportJob,
 } from './jobRepository.js';
+import type {ReportQueue} from './queue.js';
 import {exceedsRowCount} from './rowRepository.js';
 import type {
   ReportJob,
@@ -23,6 +33,12 @@ import type {
   ReportType,
 } from './schemas.js';
 import {resolveScope} from './scope.js';
+
+type ReportContext = {
+  database: Pool;
+  installation: Installation;
+  reportQueue: ReportQueue;
+};
 
 const PERMISSIONS_BY_REPORT_TYPE: Record<ReportType, Permission[]> = {
   cardList: ['cards.view'],
@@ -36,7 +52,7 @@ const sortKeySchema = z.tuple([timestampSchema, z.uuid()]);
 
 export async function requestReport(
   actor: Actor,
-  context: AppContext,
+  context: ReportContext,
   input: ReportRequest,
 ): Promise<ReportJob> {
   requireAllPermissions(actor, PERMISSIONS_BY_REPORT_TYPE[input.type]);
@@ -74,7 +90,7 @@ export async function requestReport(
 
 export async function listReportJobs(
   actor: Actor,
-  context: AppContext,
+  context: ReportContext,
   {cursor, limit}: {cursor?: string; limit: number},
 ): Promise<Page<ReportJob>> {
   const jobs = await findReportJobs(
@@ -92,7 +108,7 @@ export async function listReportJobs(
 
 export async function getReportJob(
   actor: Actor,
-  context: AppContext,
+  context: ReportContext,
   jobId: string,
 ): Promise<ReportJob> {
   return describeJob(actor, await getPermittedJob(actor, context, jobId));
@@ -100,7 +116,7 @@ export async function getReportJob(
 
 export async function openReportFile(
   actor: Actor,
-  context: AppContext,
+  context: ReportContext,
   jobId: string,
 ) {
   const job = await getPermittedJob(actor, context, jobId);
@@ -125,7 +141,7 @@ export async function openReportFile(
 
 async function getPermittedJob(
   actor: Actor,
-  {database}: AppContext,
+  {database}: ReportContext,
   jobId: string,
 ): Promise<StoredReportJob> {
   const job = await findReportJob(database, jobId);
@@ -149,12 +165,12 @@ function requireAllPermissions(actor: Actor, permissions: Permission[]): void {
 }
 
 async function requireRowCountWithinLimit(
-  {database, site}: AppContext,
+  {database, installation}: ReportContext,
   {type, from, to, format}: ReportRequest,
   scope: ReportScope,
 ): Promise<void> {
   const {maxRowCount} = REPORT_FORMATS[format];
-  const filter = {from, to, timeZone: site.timeZone, scope};
+  const filter = {from, to, timeZone: installation.timeZone, scope};
   if (await exceedsRowCount(database, type, filter, maxRowCount)) {
     throw new ProblemError(
       'REPORT_TOO_LARGE',

@@ -1,22 +1,25 @@
 import {DateTime} from 'luxon';
-import {listAccessPoints, type SiteDefinition} from '../site/definition.js';
+import {
+  listAccessPoints,
+  type Installation,
+} from '../installation/definition.js';
 import type {StoredReportJob} from './jobRepository.js';
 import {TEXT_BY_LANGUAGE} from './text/index.js';
 
-export type ReportFact = {label: string; value: string};
+export type ReportSummaryField = {label: string; value: string};
 
 /** What a file's first page and the mail say about a report, in the job's language. */
 export type ReportSummary = {
   title: string;
   /** The door and the cardholder that limit the report. */
-  scope: ReportFact[];
+  scope: ReportSummaryField[];
   period: string;
-  facts: ReportFact[];
+  facts: ReportSummaryField[];
 };
 
 export function summarizeReport(
   job: StoredReportJob,
-  site: SiteDefinition,
+  installation: Installation,
 ): ReportSummary {
   const text = TEXT_BY_LANGUAGE[job.language];
   const formatDate = (date: string) =>
@@ -29,7 +32,9 @@ export function summarizeReport(
       : `${formatDate(job.from)} – ${formatDate(job.to)}`;
   const isCardReport =
     job.type === 'cardList' || job.type === 'accessLevelMembers';
-  const requestTime = DateTime.fromJSDate(job.createdAt, {zone: site.timeZone});
+  const requestTime = DateTime.fromJSDate(job.createdAt, {
+    zone: installation.timeZone,
+  });
   const {door, cardholder} = job.scope;
 
   return {
@@ -40,12 +45,15 @@ export function summarizeReport(
     ].filter(fact => fact !== undefined),
     period,
     facts: [
-      {label: text.facts.site, value: listSiteNames(site, door?.id).join(', ')},
+      {
+        label: text.facts.site,
+        value: listSiteNames(installation, door?.id).join(', '),
+      },
       {
         label: isCardReport ? text.facts.validityPeriod : text.facts.period,
         value: period,
       },
-      {label: text.facts.timeZone, value: site.timeZone},
+      {label: text.facts.timeZone, value: installation.timeZone},
       {label: text.facts.requester, value: job.requesterName},
       {
         label: text.facts.requestTime,
@@ -57,11 +65,11 @@ export function summarizeReport(
 
 /** Returns the site of `doorId`, or all sites without one or when the door has left the definition. */
 function listSiteNames(
-  site: SiteDefinition,
+  installation: Installation,
   doorId: string | undefined,
 ): string[] {
-  const door = listAccessPoints(site).find(({id}) => id === doorId);
-  return site.sites
+  const door = listAccessPoints(installation).find(({id}) => id === doorId);
+  return installation.sites
     .filter(({id}) => !door || id === door.siteId)
     .map(({name}) => name);
 }

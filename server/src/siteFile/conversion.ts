@@ -2,11 +2,11 @@ import {
   wiringSettingsSchema,
   type UhppoteSettings,
 } from '../adapters/uhppote/settings.js';
-import type {SiteDefinition} from '../site/definition.js';
+import type {Installation} from '../installation/definition.js';
 import type {SiteFile} from './schema.js';
 
 /** Copies fields by name, so that no address or topic can reach an API response. */
-export function createSiteDefinition(siteFile: SiteFile): SiteDefinition {
+export function createSiteDefinition(siteFile: SiteFile): Installation {
   return {
     timeZone: siteFile.timeZone,
     sites: siteFile.sites,

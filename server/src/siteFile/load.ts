@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {z} from 'zod';
-import {parseEnvironment} from '../config.js';
-import {StartupError} from '../startupError.js';
+import {parseEnvironment} from '../runtime/config.js';
+import {StartupError} from '../runtime/startupError.js';
 import {findReferenceIssues} from './references.js';
 import {siteFileSchema, type SiteFile, type SiteFileIssue} from './schema.js';
 

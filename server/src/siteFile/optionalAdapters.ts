@@ -3,7 +3,7 @@ import type {EndpointCredentials} from '../adapters/endpoint.js';
 import {createMediaMtxAdapter} from '../adapters/mediamtx/adapter.js';
 import {createMqttAdapter} from '../adapters/mqtt/adapter.js';
 import type {Adapters} from '../adapters/types.js';
-import {StartupError} from '../startupError.js';
+import {StartupError} from '../runtime/startupError.js';
 import type {SiteFile} from './schema.js';
 
 /** Creates an adapter for each optional section that the site file has. */

@@ -1,6 +1,5 @@
 import {IANAZone} from 'luxon';
 import {z} from 'zod';
-import {scheduleSchema} from '../access/schedule.js';
 import {
   mediaMtxCameraSchema,
   mediaMtxSettingsSchema,
@@ -14,7 +13,8 @@ import {
   networkSettingsSchema,
   wiringSettingsSchema,
 } from '../adapters/uhppote/settings.js';
-import {createTextSchema, equipmentIdSchema} from '../http/schemas.js';
+import {createTextSchema, equipmentIdSchema} from '../common/schemas.js';
+import {scheduleSchema} from '../schedules/schedule.js';
 
 const identityShape = {id: equipmentIdSchema, name: createTextSchema(1, 60)};
 

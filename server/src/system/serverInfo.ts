@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import type {BaseContext} from '../context.js';
+import type {Adapters} from '../adapters/types.js';
+
+export type ServerInfoContext = {
+  adapters: Adapters;
+  getApiVersion: () => string;
+};
 
 const MODULES = ['video', 'intrusion'] as const;
 
@@ -11,7 +16,7 @@ export const serverInfoSchema = z
   .meta({id: 'ServerInfo'});
 
 export function getServerInfo(
-  context: BaseContext,
+  context: ServerInfoContext,
 ): z.infer<typeof serverInfoSchema> {
   return {
     version: context.getApiVersion(),

@@ -1,5 +1,5 @@
 import type {Request, Response} from 'express';
-import {ProblemError} from '../http/problem.js';
+import {ProblemError} from '../common/problem.js';
 
 /** iOS plays a file only from a server that answers a Range request with 206. */
 export function sendByteRange(

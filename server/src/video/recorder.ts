@@ -1,10 +1,18 @@
+import type {Logger} from 'pino';
 import {EquipmentError} from '../adapters/equipmentError.js';
+import type {Adapters} from '../adapters/types.js';
 import type {LiveFileRequest, VideoAdapter} from '../adapters/video.js';
-import type {AppContext} from '../context.js';
-import {ProblemError} from '../http/problem.js';
+import {ProblemError} from '../common/problem.js';
+import type {ClipCache} from './clipCache.js';
+
+export type RecorderContext = {
+  adapters: Adapters;
+  clipCache: ClipCache;
+  logger: Logger;
+};
 
 export async function readClip(
-  context: AppContext,
+  context: RecorderContext,
   cameraId: string,
   start: Date,
 ): Promise<Buffer> {
@@ -21,7 +29,7 @@ export async function readClip(
 }
 
 export async function readLiveFile(
-  context: AppContext,
+  context: RecorderContext,
   cameraId: string,
   request: LiveFileRequest,
 ): Promise<Buffer> {
@@ -38,7 +46,7 @@ export async function readLiveFile(
 }
 
 async function callRecorder<Result>(
-  context: AppContext,
+  context: RecorderContext,
   operation: (recorder: VideoAdapter) => Promise<Result>,
 ): Promise<Result> {
   const recorder = context.adapters.video;

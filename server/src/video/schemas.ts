@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {equipmentIdSchema, numericIdSchema} from '../http/schemas.js';
+import {equipmentIdSchema, numericIdSchema} from '../common/schemas.js';
 
 export const cameraSchema = z
   .object({

@@ -1,23 +1,33 @@
+import type {Pool} from 'pg';
 import {LIVE_PLAYLIST_FILE_NAME} from '../adapters/video.js';
 import {insertAuditEntry} from '../audit/repository.js';
-import {hasPermission, requirePermission, type Actor} from '../auth/actor.js';
 import {findLiveSessionById} from '../auth/sessionRepository.js';
-import type {AppContext} from '../context.js';
-import {getSiteName} from '../equipment/siteCatalog.js';
-import {createNotFoundProblem, ProblemError} from '../http/problem.js';
+import {
+  hasPermission,
+  requirePermission,
+  type Actor,
+} from '../authorization/actor.js';
+import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import {getSiteName, type Installation} from '../installation/definition.js';
 import {getClipRange} from './clipRange.js';
-import type {PlaybackGrant} from './playbackGrants.js';
-import {readClip, readLiveFile} from './recorder.js';
+import type {PlaybackGrants, PlaybackGrant} from './playbackGrants.js';
+import {readClip, readLiveFile, type RecorderContext} from './recorder.js';
 import {findCameraEventTime} from './repository.js';
 import type {Camera, Playback, PlaybackRequest} from './schemas.js';
 
-export function listCameras({site}: AppContext): Camera[] {
-  return site.cameras.map(({id, name, siteId}) => ({
+type VideoContext = RecorderContext & {
+  database: Pool;
+  installation: Installation;
+  playbackGrants: PlaybackGrants;
+};
+
+export function listCameras({installation}: VideoContext): Camera[] {
+  return installation.cameras.map(({id, name, siteId}) => ({
     id,
     name,
     siteId,
-    siteName: getSiteName(site, siteId),
-    doors: site.doors
+    siteName: getSiteName(installation, siteId),
+    doors: installation.doors
       .filter(door => door.cameraId === id)
       .map(door => ({id: door.id, name: door.name})),
   }));
@@ -26,10 +36,10 @@ export function listCameras({site}: AppContext): Camera[] {
 /** Asks the recorder first, so that the app learns of a failure as a problem code rather than from the player. */
 export async function createPlayback(
   actor: Actor,
-  context: AppContext,
+  context: VideoContext,
   {cameraId, eventId}: PlaybackRequest & {cameraId: string},
 ): Promise<Playback> {
-  const camera = context.site.cameras.find(({id}) => id === cameraId);
+  const camera = context.installation.cameras.find(({id}) => id === cameraId);
   if (!camera) {
     throw createNotFoundProblem('camera', cameraId);
   }
@@ -64,7 +74,7 @@ export async function createPlayback(
 
 async function prepareClip(
   actor: Actor,
-  context: AppContext,
+  context: VideoContext,
   {cameraId, eventId}: {cameraId: string; eventId: string},
 ): Promise<Playback['clip']> {
   requirePermission(actor, 'events.view');
@@ -96,7 +106,7 @@ async function prepareClip(
 
 /** A playback URL also stops working when its operator signs out or loses the permission. */
 export async function authorizePlayback(
-  context: AppContext,
+  context: VideoContext,
   token: string,
 ): Promise<PlaybackGrant> {
   const grant = context.playbackGrants.findGrant(token);

@@ -5,11 +5,8 @@ import {
   type AccessGrant,
   type CardValidity,
 } from '../../src/access/decideAccess.js';
-import {
-  convertToSiteTime,
-  WEEKDAYS,
-  type ScheduleInterval,
-} from '../../src/access/schedule.js';
+import {WEEKDAYS, type ScheduleInterval} from '../../src/schedules/schedule.js';
+import {convertToLocalTime} from '../../src/common/localTime.js';
 
 const PROPERTY_OPTIONS = {seed: 604, numRuns: 500};
 const MINUTES_PER_DAY = 24 * 60;
@@ -35,8 +32,8 @@ function isGranted(
   time: Date | string,
   timeZone = 'Europe/London',
 ): boolean {
-  const siteTime = convertToSiteTime(new Date(time), timeZone);
-  return decideAccess(card, grants, 'd1', siteTime).isGranted;
+  const localTime = convertToLocalTime(new Date(time), timeZone);
+  return decideAccess(card, grants, 'd1', localTime).isGranted;
 }
 
 function formatMinutes(minutes: number): string {
@@ -153,7 +150,7 @@ describe('decideAccess', () => {
       dayOffsetArbitrary,
       dayOffsetArbitrary,
       (time, timeZone, firstDayOffset, lastDayOffset) => {
-        const getSiteDate = (dayOffset: number) =>
+        const getLocalDate = (dayOffset: number) =>
           new Date(
             Number(getWallClock(time, timeZone)) + dayOffset * 86_400_000,
           )
@@ -161,8 +158,8 @@ describe('decideAccess', () => {
             .slice(0, 10);
         const card = {
           ...ACTIVE_CARD,
-          validFrom: getSiteDate(firstDayOffset),
-          expiresOn: getSiteDate(lastDayOffset),
+          validFrom: getLocalDate(firstDayOffset),
+          expiresOn: getLocalDate(lastDayOffset),
         };
 
         expect(isGranted(card, [ALWAYS_GRANT], time, timeZone)).toBe(

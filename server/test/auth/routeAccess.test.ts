@@ -1,8 +1,8 @@
 import supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
-import {PERMISSIONS_BY_ROLE} from '../../src/auth/permissions.js';
-import type {Route} from '../../src/http/route.js';
-import {routes} from '../../src/routes.js';
+import {PERMISSIONS_BY_ROLE} from '../../src/authorization/permissions.js';
+import type {Route} from '../../src/api/route.js';
+import {routes} from '../../src/api/routes/index.js';
 import {signInOperator} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';
 

@@ -1,7 +1,7 @@
 import type supertest from 'supertest';
 import {beforeEach, describe, expect, it} from 'vitest';
-import {demoSite} from '../../dev/demoSite.js';
-import type {SiteDefinition} from '../../src/site/definition.js';
+import {demoInstallation} from '../../dev/demoSite.js';
+import type {Installation} from '../../src/installation/definition.js';
 import {
   createDoorEntry,
   createSyncedCard,
@@ -13,15 +13,15 @@ import {signInOperator} from '../support/operators.js';
 import {startTestServer, type TestServer} from '../support/testServer.js';
 
 // Each start reads `site` and `environment` again, so a test edits them while the server is stopped.
-let site: SiteDefinition;
+let installation: Installation;
 let environment: NodeJS.ProcessEnv;
 let server: TestServer;
 let api: supertest.Agent;
 
 beforeEach(async () => {
-  site = structuredClone(demoSite);
+  installation = structuredClone(demoInstallation);
   environment = {};
-  server = await startTestServer({site, environment});
+  server = await startTestServer({installation, environment});
   ({api} = await signInOperator(server));
   suppressStatusReports();
 });
@@ -47,7 +47,7 @@ describe('a start with a changed site definition', () => {
     const intervals = [{days: ['sun' as const], start: '09:00', end: '10:00'}];
 
     await server.restart(() => {
-      site.schedules = site.schedules.map(schedule =>
+      installation.schedules = installation.schedules.map(schedule =>
         schedule.id === 'cleaning' ? {...schedule, intervals} : schedule,
       );
     });
@@ -62,7 +62,9 @@ describe('a start with a changed site definition', () => {
     ]);
 
     await server.restart(() => {
-      site.schedules = site.schedules.filter(({id}) => id !== 'cleaning');
+      installation.schedules = installation.schedules.filter(
+        ({id}) => id !== 'cleaning',
+      );
     });
     await waitForSyncStatus(api, card);
 
@@ -73,7 +75,7 @@ describe('a start with a changed site definition', () => {
     const {card} = await createSyncedCard(api);
 
     await server.restart(() => {
-      site.doors = site.doors.map(door =>
+      installation.doors = installation.doors.map(door =>
         door.id === 'd12' ? {...door, controllerId: 'c5'} : door,
       );
     });
@@ -88,7 +90,7 @@ describe('a start with a changed site definition', () => {
     const {level} = await createSyncedCard(api, {}, entries);
 
     await server.restart(() => {
-      site.doors = site.doors.filter(({id}) => id !== 'd12');
+      installation.doors = installation.doors.filter(({id}) => id !== 'd12');
     });
 
     const response = await api.get(`/access-levels/${level.id}`);
@@ -107,8 +109,12 @@ describe('a start with a changed site definition', () => {
 
 describe('a controller removed from the site definition', () => {
   function removeRoofController() {
-    site.controllers = site.controllers.filter(({id}) => id !== 'c5');
-    site.doors = site.doors.filter(door => door.controllerId !== 'c5');
+    installation.controllers = installation.controllers.filter(
+      ({id}) => id !== 'c5',
+    );
+    installation.doors = installation.doors.filter(
+      door => door.controllerId !== 'c5',
+    );
   }
 
   it('leaves no card pending', async () => {
@@ -124,7 +130,7 @@ describe('a controller removed from the site definition', () => {
     await server.restart(removeRoofController);
     await api.delete(`/cards/${card.id}`);
 
-    await server.restart(() => Object.assign(site, demoSite));
+    await server.restart(() => Object.assign(installation, demoInstallation));
 
     await expect.poll(() => listGrants('c5')).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import type supertest from 'supertest';
 import {beforeEach, describe, expect, it} from 'vitest';
-import {decryptPin, encryptPin} from '../../src/cards/pinEncryption.js';
+import {decryptPin, encryptPin} from '../../src/secrets/pinEncryption.js';
 import type {Card} from '../../src/cards/schemas.js';
 import {signInOperator} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';

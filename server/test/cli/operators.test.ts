@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
-import {PERMISSIONS_BY_ROLE} from '../../src/auth/permissions.js';
+import {PERMISSIONS_BY_ROLE} from '../../src/authorization/permissions.js';
 import {signInOperator, TEST_PASSWORD} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';
 import {NEW_PASSWORD, runCommandLine} from './support.js';

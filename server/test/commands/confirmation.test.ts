@@ -1,5 +1,5 @@
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
-import {demoSite} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoSite.js';
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
 import {setClock} from '../support/clock.js';
 import {
@@ -132,7 +132,9 @@ describe('command confirmation', () => {
       siteId: 'office',
       controllerId: `c${(index % 7) + 1}`,
     }));
-    const server = await startTestServer({site: {...demoSite, doors}});
+    const server = await startTestServer({
+      installation: {...demoInstallation, doors},
+    });
     const client = await connectConsole(server);
 
     const results = await client.executeCommand({

@@ -1,7 +1,7 @@
 import {describe, expect, it} from 'vitest';
-import type {Permission} from '../../src/auth/permissions.js';
+import type {Permission} from '../../src/authorization/permissions.js';
 import type {DashboardCounts} from '../../src/dashboard/schemas.js';
-import {demoSite} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoSite.js';
 import {setClock} from '../support/clock.js';
 import {
   BEFORE_OFFICE_HOURS,
@@ -134,8 +134,10 @@ describe('the figures of GET /dashboard-counts', () => {
 
   it('count a card as active through its expiry day at the site', async () => {
     setClock('2027-01-12T03:00:00Z');
-    const site = {...demoSite, timeZone: 'America/New_York'};
-    const {api, getCounts} = await openDashboard(await startTestServer({site}));
+    const installation = {...demoInstallation, timeZone: 'America/New_York'};
+    const {api, getCounts} = await openDashboard(
+      await startTestServer({installation}),
+    );
     const cards = [
       {number: '1'},
       {number: '2', expiresOn: '2027-01-11'},
@@ -210,7 +212,9 @@ describe('the figures of GET /dashboard-counts', () => {
     "count the events of a site's day %s",
     async (_, timeZone, dayStart, nextDayStart) => {
       setClock('2026-10-25T12:00:00Z');
-      const server = await startTestServer({site: {...demoSite, timeZone}});
+      const server = await startTestServer({
+        installation: {...demoInstallation, timeZone},
+      });
       const {getCounts} = await openDashboard(server);
       const timesAroundMidnight = [dayStart, nextDayStart].flatMap(text => [
         Date.parse(text) - 1,

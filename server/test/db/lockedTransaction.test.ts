@@ -2,7 +2,7 @@ import {EventEmitter, once} from 'node:events';
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {runInLockedTransaction} from '../../src/db/advisoryLocks.js';
 import {createPool} from '../../src/db/pool.js';
-import {createLogger} from '../../src/logger.js';
+import {createLogger} from '../../src/runtime/logger.js';
 import {startDatabaseProxy} from '../support/tcpProxy.js';
 
 async function createFixture() {

@@ -1,5 +1,5 @@
 import {describe, expect, it, vi} from 'vitest';
-import {demoSite} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoSite.js';
 import type {IntrusionAdapter} from '../../src/adapters/intrusion.js';
 import {advanceClockByMinutes, setClock} from '../support/clock.js';
 import {
@@ -95,15 +95,15 @@ describe('start-up', () => {
   });
 
   it('drops the override of a door that left the site definition', async () => {
-    const site = {...demoSite};
-    const server = await startTestServer({site});
+    const installation = {...demoInstallation};
+    const server = await startTestServer({installation});
     const client = await connectConsole(server);
     await client.executeCommand({action: 'unlock', targetIds: ['d12']});
     const {accessControl} = server.simulator.adapters;
     vi.spyOn(accessControl, 'start').mockResolvedValueOnce();
 
-    await server.restart(() => (site.doors = []));
-    await server.restart(() => (site.doors = demoSite.doors));
+    await server.restart(() => (installation.doors = []));
+    await server.restart(() => (installation.doors = demoInstallation.doors));
 
     expect(await client.getDoor('d12')).toMatchObject({isOverridden: false});
   });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
-import {routes} from '../../src/routes.js';
+import {routes} from '../../src/api/routes/index.js';
 import {createCard, createImage, createLevel} from '../cards/fixtures.js';
 import {storeEvent} from '../support/events.js';
 import {signInOperator} from '../support/operators.js';

@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import {describe, expect, it, onTestFinished} from 'vitest';
-import {createApp} from '../../src/app.js';
+import {createApp} from '../../src/api/app.js';
 import {createPool} from '../../src/db/pool.js';
 import {setClock} from '../support/clock.js';
 import {

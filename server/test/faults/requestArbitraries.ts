@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createOpenApiDocument} from '../../scripts/openApiDocument.js';
-import type {Route} from '../../src/http/route.js';
+import type {Route} from '../../src/api/route.js';
 
 type Schema = {
   $ref?: string;

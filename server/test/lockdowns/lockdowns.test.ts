@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
-import {PERMISSIONS_BY_ROLE} from '../../src/auth/permissions.js';
-import type {Lockdown} from '../../src/lockdowns/schemas.js';
+import {PERMISSIONS_BY_ROLE} from '../../src/authorization/permissions.js';
+import type {Lockdown} from '../../src/equipment/lockdownSchemas.js';
 import {advanceClockByMinutes, setClock} from '../support/clock.js';
 import {
   BEFORE_OFFICE_HOURS,

@@ -1,7 +1,7 @@
 import supertest from 'supertest';
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {dropDatabase} from '../../dev/databaseAdministration.js';
-import {createApp} from '../../src/app.js';
+import {createApp} from '../../src/api/app.js';
 import {createPool} from '../../src/db/pool.js';
 import {createEmptyDatabase} from '../support/emptyDatabase.js';
 import {shareTestServer} from '../support/testServer.js';

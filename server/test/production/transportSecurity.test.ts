@@ -1,7 +1,7 @@
 import {createServer} from 'node:http';
 import supertest from 'supertest';
 import {describe, expect, it, onTestFinished} from 'vitest';
-import {createApp} from '../../src/app.js';
+import {createApp} from '../../src/api/app.js';
 import {closeHttpServer, listenOnPort} from '../../src/http/listener.js';
 import {loadTransportSecurity} from '../../src/http/transportSecurity.js';
 import {shareTestServer} from '../support/testServer.js';

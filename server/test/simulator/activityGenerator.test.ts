@@ -1,15 +1,15 @@
 import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
-import {demoSite} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoSite.js';
 import {createActivityGenerator} from '../../dev/simulator/activityGenerator.js';
 import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
 
 const HOUR_MS = 3_600_000;
 
 function createObservedGenerator() {
-  const simulator = createSiteSimulator(demoSite);
+  const simulator = createSiteSimulator(demoInstallation);
   return {
     reportEvent: vi.spyOn(simulator, 'reportEvent'),
-    generator: createActivityGenerator(demoSite, simulator),
+    generator: createActivityGenerator(demoInstallation, simulator),
   };
 }
 

@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
-import {demoSite} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoSite.js';
 import {createActivityGenerator} from '../../dev/simulator/activityGenerator.js';
 import {createControlApi} from '../../dev/simulator/controlApi.js';
 import {connectConsole} from '../support/equipment.js';
@@ -10,7 +10,7 @@ const server = shareTestServer();
 
 function createControlClient() {
   const {simulator, context} = server;
-  const generator = createActivityGenerator(demoSite, simulator);
+  const generator = createActivityGenerator(demoInstallation, simulator);
   return supertest(createControlApi(simulator, generator, context.logger));
 }
 

@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import {describe, expect, it} from 'vitest';
 import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
-import {createLogger} from '../../src/logger.js';
+import {createLogger} from '../../src/runtime/logger.js';
 import {
   createSiteDefinition,
   createUhppoteSettings,
@@ -136,17 +136,20 @@ describe('createOptionalAdapters', () => {
 
 describe('removing a door', () => {
   it('keeps its events', async () => {
-    const site = createSiteDefinition(example);
+    const installation = createSiteDefinition(example);
     const {accessControl} = createSiteSimulator({
-      ...site,
-      doors: site.doors.slice(0, 1),
+      ...installation,
+      doors: installation.doors.slice(0, 1),
     }).adapters;
-    const server = await startTestServer({site, adapters: {accessControl}});
+    const server = await startTestServer({
+      installation,
+      adapters: {accessControl},
+    });
     await server.context.events.ingest([
       {type: 'AccessDenied', time: new Date(), sourceId: 'server-room'},
     ]);
 
-    await server.restart(() => site.doors.pop());
+    await server.restart(() => installation.doors.pop());
 
     const operator = await connectConsole(server);
     expect(await operator.getDoor('server-room')).toBeUndefined();

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
-import type {Permission} from '../../src/auth/permissions.js';
+import type {Permission} from '../../src/authorization/permissions.js';
 import type {CommandRequest} from '../../src/commands/schemas.js';
 import type {
   Door,
@@ -108,7 +108,7 @@ export function writeCredentialForAllHours(
       pin: null,
       validFrom: null,
       expiresOn: null,
-      grants: context.site.schedules.map(schedule => ({
+      grants: context.installation.schedules.map(schedule => ({
         accessPointId: doorId,
         schedule,
       })),

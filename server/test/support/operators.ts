@@ -8,7 +8,7 @@ import {hashPassword} from '../../src/auth/passwords.js';
 import {
   PERMISSIONS_BY_ROLE,
   type Permission,
-} from '../../src/auth/permissions.js';
+} from '../../src/authorization/permissions.js';
 import {createSession} from '../../src/auth/sessionService.js';
 import type {TestServer} from './testServer.js';
 

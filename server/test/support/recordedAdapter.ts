@@ -1,12 +1,12 @@
 import {expect, onTestFinished, vi} from 'vitest';
-import type {Schedule} from '../../src/access/schedule.js';
+import type {Schedule} from '../../src/schedules/schedule.js';
 import type {
   AccessControlAdapter,
   AccessControlListener,
   AccessPointStatus,
   Credential,
-  EquipmentEvent,
 } from '../../src/adapters/accessControl.js';
+import type {EquipmentEvent} from '../../src/events/equipmentEvent.js';
 import {CONTROLLER_ID} from './uhppote/testSiteFile.js';
 
 export const createDeadline = () => new Date(Date.now() + 60_000);

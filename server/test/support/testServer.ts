@@ -3,24 +3,24 @@ import {
   createTemporaryDatabase,
   dropDatabase,
 } from '../../dev/databaseAdministration.js';
-import {demoSite} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoSite.js';
 import {createTestEnvironment} from '../../dev/environment.js';
 import {
   createSiteSimulator,
   type SiteSimulator,
 } from '../../dev/simulator/siteSimulator.js';
 import type {Adapters} from '../../src/adapters/types.js';
-import {parseConfig} from '../../src/config.js';
-import type {AppContext} from '../../src/context.js';
-import {createLogger} from '../../src/logger.js';
+import {parseConfig} from '../../src/runtime/config.js';
+import type {AppContext} from '../../src/api/context.js';
+import {createLogger} from '../../src/runtime/logger.js';
 import {startServer} from '../../src/server.js';
-import type {SiteDefinition} from '../../src/site/definition.js';
+import type {Installation} from '../../src/installation/definition.js';
 
 type TestServerOptions = {
   /** An empty database that the caller drops. Defaults to a new one. */
   databaseUrl?: string;
   environment?: NodeJS.ProcessEnv;
-  site?: SiteDefinition;
+  installation?: Installation;
   /** Replaces the simulator's adapters. */
   adapters?: Partial<Adapters>;
   browserOrigins?: string[];
@@ -64,8 +64,8 @@ async function createTestServer(
   options: TestServerOptions = {},
 ): Promise<TestServer> {
   const databaseUrl = options.databaseUrl ?? (await createTemporaryDatabase());
-  const site = options.site ?? demoSite;
-  const simulator = createSiteSimulator(site);
+  const installation = options.installation ?? demoInstallation;
+  const simulator = createSiteSimulator(installation);
   const logLines: string[] = [];
 
   async function dropOwnDatabase() {
@@ -83,7 +83,7 @@ async function createTestServer(
         }),
       ),
       logger: createLogger('info', {write: line => logLines.push(line)}),
-      site,
+      installation,
       adapters: {...simulator.adapters, ...options.adapters},
       browserOrigins: options.browserOrigins,
       onInstanceLockLost: error => {

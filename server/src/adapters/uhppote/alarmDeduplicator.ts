@@ -1,4 +1,4 @@
-import type {EquipmentEvent} from '../accessControl.js';
+import type {EquipmentEvent} from '../../events/equipmentEvent.js';
 
 const SAME_ALARM_WINDOW_MS = 60_000;
 

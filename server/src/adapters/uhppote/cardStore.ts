@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {createTaskQueue} from '../../concurrency/taskQueue.js';
 import type {Credential} from '../accessControl.js';
 import {EquipmentError} from '../equipmentError.js';
 import {clampValidity, parseCardNumber, parsePin} from './cardFields.js';
@@ -15,7 +16,6 @@ import {
 import type {ControllerContext} from './controllerContext.js';
 import {writeTimeProfiles} from './profileWriter.js';
 import type {SendRequest} from './request.js';
-import {createTaskQueue} from '../../concurrency/taskQueue.js';
 
 /** Keeps one controller's cards equal to what the server wrote. */
 export function createCardStore(

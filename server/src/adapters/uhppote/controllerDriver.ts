@@ -1,17 +1,17 @@
+import {createCoalescedJob} from '../../concurrency/coalescedJob.js';
+import {
+  createTaskQueue,
+  type TaskPriority,
+} from '../../concurrency/taskQueue.js';
 import {EquipmentError} from '../equipmentError.js';
 import {createCardStore} from './cardStore.js';
 import {hasClockDrifted} from './clock.js';
-import {createCoalescedJob} from '../../concurrency/coalescedJob.js';
 import type {ControllerContext} from './controllerContext.js';
 import {configureController, setClock} from './controllerSetup.js';
 import {createDoorCommands} from './doorCommands.js';
 import {createDoorMonitor} from './doorMonitor.js';
 import {createEventReader} from './eventReader.js';
 import type {SendRequest} from './request.js';
-import {
-  createTaskQueue,
-  type TaskPriority,
-} from '../../concurrency/taskQueue.js';
 import {createTransport} from './transport.js';
 
 export type ControllerDriver = ReturnType<typeof startControllerDriver>;

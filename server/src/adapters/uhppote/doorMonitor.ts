@@ -1,9 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {
-  AccessPointMode,
-  AccessPointStatus,
-  EquipmentEvent,
-} from '../accessControl.js';
+import type {EquipmentEvent} from '../../events/equipmentEvent.js';
+import type {AccessPointMode, AccessPointStatus} from '../accessControl.js';
 import type {ControllerContext} from './controllerContext.js';
 import {
   createGetDoorControlRequest,
@@ -11,7 +8,7 @@ import {
   createSetDoorControlRequest,
   DOOR_MODE_CODES,
 } from './controllerRequests.js';
-import {deriveDoorState, type DoorState} from './doorState.js';
+import {deriveDoorState, type TrackedDoor} from './doorState.js';
 import type {SendRequest} from './request.js';
 import type {Wiring} from './settings.js';
 
@@ -28,7 +25,7 @@ export function createDoorMonitor(
   sendRequest: SendRequest,
   onAlarmEvent: (event: EquipmentEvent) => void,
 ) {
-  const statesByWiring = new Map<Wiring, DoorState>();
+  const statesByWiring = new Map<Wiring, TrackedDoor>();
   const reportedStatusesByWiring = new Map<Wiring, AccessPointStatus>();
 
   /** Also corrects the unlock time, and the "normally closed" mode, which would block the exit button. */
@@ -77,8 +74,8 @@ export function createDoorMonitor(
 
   function reportAlarmChange(
     wiring: Wiring,
-    previous: DoorState | undefined,
-    state: DoorState,
+    previous: TrackedDoor | undefined,
+    state: TrackedDoor,
   ) {
     const event = {time: new Date(state.time), sourceId: wiring.accessPointId};
     if (state.alarm && !previous?.alarm) {

@@ -8,7 +8,7 @@ export type DoorReading = {
   isContactOpen: boolean;
 };
 
-export type DoorState = DoorReading & {
+export type TrackedDoor = DoorReading & {
   alarm: AccessPointStatus['alarm'];
   /** Since when the door has stood open in controlled mode. */
   openSince: number | null;
@@ -17,9 +17,9 @@ export type DoorState = DoorReading & {
 /** Derives the alarms from the contact and the relay, because no request makes a controller report them. */
 export function deriveDoorState(
   wiring: Wiring,
-  previous: DoorState | undefined,
+  previous: TrackedDoor | undefined,
   reading: DoorReading,
-): DoorState {
+): TrackedDoor {
   if (
     !wiring.hasDoorContact ||
     !reading.isContactOpen ||

@@ -1,4 +1,4 @@
-import type {EquipmentEvent} from '../accessControl.js';
+import type {EquipmentEvent} from '../../events/equipmentEvent.js';
 import {createAlarmDeduplicator} from './alarmDeduplicator.js';
 import type {ControllerContext} from './controllerContext.js';
 import {

@@ -1,6 +1,6 @@
 import type {DenialReason} from '../../access/decideAccess.js';
+import type {EquipmentEvent} from '../../events/equipmentEvent.js';
 import type {EventType} from '../../events/eventTypes.js';
-import type {EquipmentEvent} from '../accessControl.js';
 import {convertLocalTime} from './clock.js';
 import type {EventRecord} from './controllerRequests.js';
 import type {ControllerSettings} from './settings.js';

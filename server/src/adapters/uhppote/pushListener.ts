@@ -1,7 +1,7 @@
 import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
 import type {Logger} from 'pino';
-import {StartupError} from '../../startupError.js';
+import {StartupError} from '../../runtime/startupError.js';
 import {isExpectedPacket, STATUS_FUNCTION_CODE} from './packet.js';
 import type {ControllerSettings} from './settings.js';
 

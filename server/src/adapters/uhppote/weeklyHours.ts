@@ -2,7 +2,7 @@ import {
   isScheduleActive,
   WEEKDAYS,
   type Schedule,
-} from '../../access/schedule.js';
+} from '../../schedules/schedule.js';
 import {
   MAX_DATE,
   MIN_DATE,

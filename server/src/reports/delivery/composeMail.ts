@@ -1,12 +1,12 @@
 import escapeHtml from 'escape-html';
-import type {SiteDefinition} from '../../site/definition.js';
+import type {Installation} from '../../installation/definition.js';
 import type {StoredReportJob} from '../jobRepository.js';
 import {summarizeReport} from '../summary.js';
 import {TEXT_BY_LANGUAGE} from '../text/index.js';
 
-export function composeMail(job: StoredReportJob, site: SiteDefinition) {
+export function composeMail(job: StoredReportJob, installation: Installation) {
   const text = TEXT_BY_LANGUAGE[job.language];
-  const {title, scope, period, ...summary} = summarizeReport(job, site);
+  const {title, scope, period, ...summary} = summarizeReport(job, installation);
   const facts = [...scope, ...summary.facts];
   const introduction = job.rowCount
     ? text.formatAttachmentNote(job.rowCount)

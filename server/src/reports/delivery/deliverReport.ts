@@ -1,11 +1,11 @@
 import {Readable} from 'node:stream';
 import {createTransport} from 'nodemailer';
 import {z} from 'zod';
-import type {BaseContext} from '../../context.js';
 import {readReportFile} from '../fileRepository.js';
 import {getReportFileName, REPORT_FORMATS} from '../formats.js';
 import type {StoredReportJob} from '../jobRepository.js';
 import type {ReportFailure} from '../schemas.js';
+import type {ReportWorkerContext} from '../workerContext.js';
 import {composeMail} from './composeMail.js';
 
 const MAX_ATTACHMENT_BYTE_COUNT = 15_000_000;
@@ -29,7 +29,7 @@ const smtpErrorSchema = z
 
 /** Returns null when the mail server accepted the mail for every recipient. */
 export async function deliverReport(
-  context: BaseContext,
+  context: ReportWorkerContext,
   job: StoredReportJob,
   signal: AbortSignal,
 ): Promise<DeliveryFailure | null> {
@@ -52,7 +52,7 @@ export async function deliverReport(
       from: {name: 'Lintel', address: senderAddress},
       to: job.recipients,
       signal,
-      ...composeMail(job, context.site),
+      ...composeMail(job, context.installation),
       attachments: [
         {
           filename: getReportFileName(job),

@@ -8,13 +8,13 @@ import type {ReportColumn} from './reportDocument.js';
 type ColumnDefinition<Row> = {
   name: keyof ReportText['columns'];
   valueType?: ReportColumn['valueType'];
-  getValue: (row: Row, text: ReportText, siteDate: string) => string | null;
+  getValue: (row: Row, text: ReportText, localDate: string) => string | null;
 };
 
-const TIME_COLUMN: ColumnDefinition<{siteTime: string}> = {
+const TIME_COLUMN: ColumnDefinition<{localTime: string}> = {
   name: 'time',
   valueType: 'dateTime',
-  getValue: row => row.siteTime,
+  getValue: row => row.localTime,
 };
 
 const CARD_COLUMNS: ColumnDefinition<CardRow>[] = [
@@ -23,8 +23,8 @@ const CARD_COLUMNS: ColumnDefinition<CardRow>[] = [
   {name: 'cardNumber', getValue: row => row.number},
   {
     name: 'state',
-    getValue: (row, text, siteDate) =>
-      text.cardStates[getDisplayState(row, siteDate)],
+    getValue: (row, text, localDate) =>
+      text.cardStates[getDisplayState(row, localDate)],
   },
   {name: 'validFrom', valueType: 'date', getValue: row => row.validFrom},
   {name: 'expiresOn', valueType: 'date', getValue: row => row.expiresOn},

@@ -1,4 +1,4 @@
-import type {ReportFact} from '../summary.js';
+import type {ReportSummaryField} from '../summary.js';
 import {distributeColumnWidths, LINE_HEIGHT} from './pdfLayout.js';
 import {
   applyTextStyle,
@@ -45,7 +45,7 @@ export function drawHeading(
 /** Draws labels over their values in one row, and returns its bottom. */
 function drawFacts(
   pdf: Pdf,
-  facts: ReportFact[],
+  facts: ReportSummaryField[],
   valueStyle: TextStyle,
   top: number,
 ): number {

@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {Socket} from 'node:net';
 import {inspect} from 'node:util';
 import {createPool} from '../../db/pool.js';
-import {createLogger} from '../../logger.js';
+import {createLogger} from '../../runtime/logger.js';
 import {readRowBatches} from '../rowRepository.js';
 import type {ReportFormat, ReportType} from '../schemas.js';
 import {TEXT_BY_LANGUAGE} from '../text/index.js';
@@ -39,7 +39,7 @@ async function renderReport<Type extends ReportType>(
     for await (const rows of readRowBatches(client, type, task.filter)) {
       rowCount += rows.length;
       yield rows.map(row =>
-        columns.map(column => column.getValue(row, text, task.siteDate)),
+        columns.map(column => column.getValue(row, text, task.localDate)),
       );
     }
   }

@@ -2,14 +2,14 @@ import assert from 'node:assert';
 import {fork} from 'node:child_process';
 import {extname} from 'node:path';
 import {Readable} from 'node:stream';
-import {convertToSiteTime} from '../../access/schedule.js';
-import type {BaseContext} from '../../context.js';
+import {convertToLocalTime} from '../../common/localTime.js';
 import {deleteReportFile, writeReportFile} from '../fileRepository.js';
 import {
   markReportFileComplete,
   type StoredReportJob,
 } from '../jobRepository.js';
 import {summarizeReport} from '../summary.js';
+import type {ReportWorkerContext} from '../workerContext.js';
 import {
   OUTPUT_FILE_DESCRIPTOR,
   type RenderResult,
@@ -32,7 +32,7 @@ const RENDER_PROCESS_URL = new URL(
  * free, and the renderer's memory returns to the system when it exits.
  */
 export async function renderReportFile(
-  {config, database, site}: BaseContext,
+  {config, database, installation}: ReportWorkerContext,
   job: StoredReportJob,
   signal: AbortSignal,
 ): Promise<StoredReportJob> {
@@ -69,11 +69,11 @@ export async function renderReportFile(
       filter: {
         from: job.from,
         to: job.to,
-        timeZone: site.timeZone,
+        timeZone: installation.timeZone,
         scope: job.scope,
       },
-      siteDate: convertToSiteTime(new Date(), site.timeZone).date,
-      summary: summarizeReport(job, site),
+      localDate: convertToLocalTime(new Date(), installation.timeZone).date,
+      summary: summarizeReport(job, installation),
     } satisfies RenderTask);
     const [rowCount, byteCount] = await Promise.all([
       rowCountPromise,

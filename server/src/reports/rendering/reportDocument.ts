@@ -15,7 +15,7 @@ export type RenderTask = {
   language: ReportLanguage;
   filter: RowFilter;
   /** The current date at the site, which decides whether a card has expired. */
-  siteDate: string;
+  localDate: string;
   summary: ReportSummary;
 };
 

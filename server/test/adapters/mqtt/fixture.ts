@@ -6,7 +6,7 @@ import {
   mqttSettingsSchema,
   type MqttSettings,
 } from '../../../src/adapters/mqtt/settings.js';
-import {createLogger} from '../../../src/logger.js';
+import {createLogger} from '../../../src/runtime/logger.js';
 import {startTestBroker, type TestBroker} from './testBroker.js';
 
 const AVAILABILITY_TOPIC = 'panel/availability';

@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import type {Schedule} from '../../../src/access/schedule.js';
+import type {Schedule} from '../../../src/schedules/schedule.js';
 import {setClock} from '../../support/clock.js';
 import {startRecordedAdapter} from '../../support/recordedAdapter.js';
 import {

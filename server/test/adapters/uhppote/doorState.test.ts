@@ -2,7 +2,7 @@ import {describe, expect, it} from 'vitest';
 import {
   deriveDoorState,
   type DoorReading,
-  type DoorState,
+  type TrackedDoor,
 } from '../../../src/adapters/uhppote/doorState.js';
 import type {Wiring} from '../../../src/adapters/uhppote/settings.js';
 
@@ -19,7 +19,7 @@ const OPEN = {isContactOpen: true};
 
 /** Readings are one second apart unless they give a time. */
 function deriveAlarm(readings: Partial<DoorReading>[], wiring = WIRING) {
-  return readings.reduce<DoorState | undefined>(
+  return readings.reduce<TrackedDoor | undefined>(
     (state, reading, index) =>
       deriveDoorState(wiring, state, {
         time: index * 1000,

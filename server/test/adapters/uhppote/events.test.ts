@@ -1,7 +1,7 @@
 import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
-import type {EquipmentEvent} from '../../../src/adapters/accessControl.js';
+import type {EquipmentEvent} from '../../../src/events/equipmentEvent.js';
 import {advanceClockByMinutes} from '../../support/clock.js';
 import {startUhppoteFixture} from '../../support/uhppote/adapterFixture.js';
 import {REASON_CODES} from '../../support/uhppote/controllerModel.js';

@@ -16,7 +16,7 @@ async function startFixture() {
   const controller = await startFakeController();
   const siteFileInput = createSiteFileInput(controller.connection);
   const server = await startTestServer({
-    site: createSiteDefinition(siteFileSchema.parse(siteFileInput)),
+    installation: createSiteDefinition(siteFileSchema.parse(siteFileInput)),
     adapters: {accessControl: createTestAdapter(siteFileInput)},
   });
   await expect

@@ -4,7 +4,7 @@ import {
   isScheduleActive,
   WEEKDAYS,
   type Schedule,
-} from '../../../src/access/schedule.js';
+} from '../../../src/schedules/schedule.js';
 import {convertToWeeklyHours} from '../../../src/adapters/uhppote/weeklyHours.js';
 import {OFFICE_HOURS} from '../../support/uhppote/testSiteFile.js';
 

@@ -1,6 +1,6 @@
 import {createUhppoteAdapter} from '../../../src/adapters/uhppote/adapter.js';
 import type {CardDigestRepository} from '../../../src/adapters/uhppote/repository.js';
-import {createLogger} from '../../../src/logger.js';
+import {createLogger} from '../../../src/runtime/logger.js';
 import {createUhppoteSettings} from '../../../src/siteFile/conversion.js';
 import {siteFileSchema} from '../../../src/siteFile/schema.js';
 import {startRecordedAdapter} from '../recordedAdapter.js';

@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import {WEEKDAYS, type Schedule} from '../../../src/access/schedule.js';
+import {WEEKDAYS, type Schedule} from '../../../src/schedules/schedule.js';
 import type {ConnectionSettings} from '../../../src/adapters/uhppote/settings.js';
 import type {siteFileSchema} from '../../../src/siteFile/schema.js';
 

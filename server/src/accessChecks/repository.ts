@@ -1,0 +1,40 @@
+import type {AccessGrant} from '../access/decideAccess.js';
+import type {Queryable} from '../db/pool.js';
+
+export type LevelGrant = AccessGrant & {
+  accessLevelId: string;
+  accessLevelName: string;
+  levelAccessPointCount: number;
+};
+
+/** Returns the grants of every level, ordered by the level's name. */
+export async function findAccessPointGrants(
+  database: Queryable,
+  accessPointId: string,
+): Promise<LevelGrant[]> {
+  // Listing the levels makes each a primary key lookup. No index starts with access_point_id.
+  const {rows} = await database.query<LevelGrant>({
+    name: 'findAccessPointGrants',
+    text: `SELECT access_point_id AS "accessPointId", access_level_id AS "accessLevelId",
+         access_levels.name AS "accessLevelName", door_count + floor_count AS "levelAccessPointCount",
+         json_build_object('id', schedule_id, 'name', schedules.name, 'intervals', schedules.intervals) AS schedule
+       FROM access_grants
+       JOIN access_levels ON access_levels.id = access_level_id
+       JOIN schedules ON schedules.id = schedule_id
+       WHERE access_level_id = ANY (ARRAY(SELECT id FROM access_levels)) AND access_point_id = $1
+       ORDER BY normalized_name`,
+    values: [accessPointId],
+  });
+  return rows;
+}
+
+export async function hasDeniedEvent(
+  database: Queryable,
+  cardId: string,
+): Promise<boolean> {
+  const {rows} = await database.query(
+    "SELECT FROM events WHERE card_id = $1 AND type = 'AccessDenied' LIMIT 1",
+    [cardId],
+  );
+  return rows.length > 0;
+}

@@ -1,0 +1,106 @@
+import {decideAccess} from '../access/decideAccess.js';
+import {
+  hasPermission,
+  requirePermission,
+  type Actor,
+} from '../authorization/actor.js';
+import {findNumberOwners} from '../cards/readRepository.js';
+import {getCard, type CardReadContext} from '../cards/readService.js';
+import {convertToLocalTime} from '../common/localTime.js';
+import {createNotFoundProblem} from '../common/problem.js';
+import {listAccessPoints} from '../installation/definition.js';
+import {isScheduleActive} from '../schedules/schedule.js';
+import {
+  findAccessPointGrants,
+  hasDeniedEvent,
+  type LevelGrant,
+} from './repository.js';
+import {
+  MAX_OTHER_GRANT_COUNT,
+  type AccessCheck,
+  type AccessCheckQuery,
+} from './schemas.js';
+
+/** Decides a swipe at `query.time` from the card and its levels as they are now. */
+export async function checkAccess(
+  actor: Actor,
+  context: CardReadContext,
+  cardId: string,
+  query: AccessCheckQuery,
+): Promise<AccessCheck> {
+  const {database, installation} = context;
+  // An operator who only watches events may ask why a card was denied, not browse all cards.
+  if (
+    !hasPermission(actor, 'cards.view') &&
+    !(await hasDeniedEvent(database, cardId))
+  ) {
+    requirePermission(actor, 'cards.view');
+  }
+  const door = listAccessPoints(installation).find(
+    ({id}) => id === query.doorId,
+  );
+  if (!door) {
+    throw createNotFoundProblem('door or floor', query.doorId);
+  }
+
+  const [card, doorGrants] = await Promise.all([
+    getCard(context, cardId),
+    findAccessPointGrants(database, door.id),
+  ]);
+  const grants = doorGrants.filter(({accessLevelId}) =>
+    card.accessLevelIds.includes(accessLevelId),
+  );
+  const time = query.time ? new Date(query.time) : new Date();
+  const localTime = convertToLocalTime(time, installation.timeZone);
+  const cardNumber = query.cardNumber ?? card.number;
+  const owner =
+    cardNumber === card.number
+      ? {cardId: card.id, isReplaced: false}
+      : (await findNumberOwners(database, [cardNumber])).get(cardNumber);
+  const decision =
+    owner?.cardId === card.id
+      ? decideAccess(
+          {...card, state: owner.isReplaced ? 'lost' : card.state},
+          grants,
+          door.id,
+          localTime,
+        )
+      : ({isGranted: false, denialReason: 'unknownCard'} as const);
+  const denialReason = decision.isGranted ? undefined : decision.denialReason;
+  const isLevelMissing =
+    denialReason === 'noAccessLevel' || denialReason === 'outsideSchedule';
+  const otherGrants =
+    isLevelMissing && hasPermission(actor, 'levels.view')
+      ? doorGrants
+          .filter(({schedule}) => isScheduleActive(schedule, localTime))
+          .sort(
+            (first, second) =>
+              first.levelAccessPointCount - second.levelAccessPointCount,
+          )
+          .slice(0, MAX_OTHER_GRANT_COUNT)
+      : [];
+  const createGrantResult = ({
+    accessLevelId,
+    accessLevelName,
+    schedule,
+  }: LevelGrant) => ({
+    accessLevelId,
+    accessLevelName,
+    schedule,
+    isActive: isScheduleActive(schedule, localTime),
+  });
+
+  return {
+    isGranted: decision.isGranted,
+    denialReason,
+    time: time.toISOString(),
+    doorName: door.name,
+    cardholderName: `${card.firstName} ${card.lastName}`,
+    cardNumber,
+    validFrom: card.validFrom,
+    expiresOn: card.expiresOn,
+    isSynced: card.syncStatus === 'synced',
+    grants: grants.map(createGrantResult),
+    otherGrants: otherGrants.map(createGrantResult),
+  };
+}

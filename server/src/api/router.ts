@@ -1,0 +1,104 @@
+import {promisify} from 'node:util';
+import express, {type Request, type RequestHandler} from 'express';
+import type {z} from 'zod';
+import {authenticateToken} from '../auth/sessionService.js';
+import {requirePermission, type Actor} from '../authorization/actor.js';
+import {ProblemError} from '../common/problem.js';
+import type {AppContext} from './context.js';
+import type {Route} from './route.js';
+
+const MAX_JSON_BYTE_COUNT = 512 * 1024;
+const MAX_INVALID_FIELD_COUNT = 20;
+
+export function createRouter(
+  context: AppContext,
+  routes: Route[],
+): express.Router {
+  const router = express.Router();
+  for (const route of routes) {
+    const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
+    router[route.method](expressPath, createRequestHandler(context, route));
+  }
+  return router;
+}
+
+function createRequestHandler(
+  context: AppContext,
+  route: Route,
+): RequestHandler {
+  const contentType = route.rawBody?.contentType ?? 'application/json';
+  const readBody = promisify(
+    route.rawBody
+      ? express.raw({type: contentType, limit: route.rawBody.maxByteCount})
+      : express.json({limit: MAX_JSON_BYTE_COUNT}),
+  );
+
+  return async (request, response) => {
+    // Authorization comes first, so the body of a refused request is never buffered.
+    const actor = await authorizeRequest(context, route, request);
+    if (route.body) {
+      if (request.is(contentType) === false) {
+        throw new ProblemError(
+          'UNSUPPORTED_MEDIA_TYPE',
+          `Content-Type must be ${contentType}`,
+        );
+      }
+      await readBody(request, response);
+    }
+
+    const result = await route.handle({
+      context,
+      actor,
+      params: route.params ? parseInput(route.params, request.params) : {},
+      query: route.query ? parseInput(route.query, request.query) : {},
+      body: route.body && parseInput(route.body, request.body),
+      request,
+      response,
+    });
+
+    if (route.result) {
+      response.status(route.status).json(result);
+    } else if (!route.rawResultContentTypes) {
+      response.status(route.status).end();
+    }
+  };
+}
+
+async function authorizeRequest(
+  context: AppContext,
+  route: Route,
+  request: Request,
+): Promise<Actor | null> {
+  if (route.access === 'public') {
+    return null;
+  }
+  const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  const actor = token ? await authenticateToken(context.database, token) : null;
+  if (!actor) {
+    throw new ProblemError(
+      'SESSION_ENDED',
+      'The bearer token is missing, unknown or expired',
+    );
+  }
+  if (route.access !== 'signedIn') {
+    requirePermission(actor, ...route.access);
+  }
+  return actor;
+}
+
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): Output {
+  const result = schema.safeParse(input);
+  if (result.success) {
+    return result.data;
+  }
+  const invalidFields = result.error.issues
+    .slice(0, MAX_INVALID_FIELD_COUNT)
+    .map(issue => ({path: issue.path.join('.'), message: issue.message}));
+  const detail = invalidFields
+    .map(field => `${field.path || 'body'}: ${field.message}`)
+    .join('; ');
+  throw new ProblemError('INVALID_REQUEST', detail, {invalidFields});
+}

@@ -1,0 +1,139 @@
+import {z} from 'zod';
+import {createCard} from '../../cards/creationService.js';
+import {MAX_PHOTO_BYTE_COUNT} from '../../cards/photoEncoding.js';
+import {
+  getCardPhoto,
+  removeCardPhoto,
+  setCardPhoto,
+} from '../../cards/photoService.js';
+import {getCard, listCards} from '../../cards/readService.js';
+import {
+  cardListQuerySchema,
+  cardPageSchema,
+  cardReplacementSchema,
+  cardSchema,
+  cardUpdateSchema,
+  newCardSchema,
+  photoQuerySchema,
+} from '../../cards/schemas.js';
+import {
+  deleteCard,
+  replaceCard,
+  updateCard,
+} from '../../cards/updateService.js';
+import {uuidParamsSchema} from '../../common/schemas.js';
+import {defineRoute} from '../route.js';
+
+export const cardRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/cards',
+    operationId: 'listCards',
+    summary: 'List or search the cards, by last name',
+    access: ['cards.view'],
+    query: cardListQuerySchema,
+    status: 200,
+    result: cardPageSchema,
+    handle: ({context, query}) => listCards(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/cards',
+    operationId: 'createCard',
+    summary: 'Create a card. Giving it access levels also needs levels.assign.',
+    access: ['cards.edit'],
+    body: newCardSchema,
+    status: 201,
+    result: cardSchema,
+    handle: ({actor, context, body}) => createCard(actor, context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/cards/{id}',
+    operationId: 'getCard',
+    summary: 'Read a card',
+    access: ['cards.view'],
+    params: uuidParamsSchema,
+    status: 200,
+    result: cardSchema,
+    handle: ({context, params}) => getCard(context, params.id),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/cards/{id}',
+    operationId: 'updateCard',
+    summary:
+      'Edit a card. Changing its access levels also needs levels.assign.',
+    access: ['cards.edit'],
+    params: uuidParamsSchema,
+    body: cardUpdateSchema,
+    status: 200,
+    result: cardSchema,
+    handle: ({actor, context, params, body}) =>
+      updateCard(actor, context, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/cards/{id}',
+    operationId: 'deleteCard',
+    summary: 'Delete a card',
+    access: ['cards.edit'],
+    params: uuidParamsSchema,
+    status: 204,
+    handle: ({actor, context, params}) => deleteCard(actor, context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/cards/{id}/replacement',
+    operationId: 'replaceCard',
+    summary:
+      'Give the holder of a lost card a new number and revoke the old one',
+    access: ['cards.edit'],
+    params: uuidParamsSchema,
+    body: cardReplacementSchema,
+    status: 200,
+    result: cardSchema,
+    handle: ({actor, context, params, body}) =>
+      replaceCard(actor, context, params.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/cards/{id}/photo',
+    operationId: 'getCardPhoto',
+    summary: "Read a card's photo: up to 600 px, or 160 px as a thumbnail",
+    access: ['cards.view', 'events.view'],
+    params: uuidParamsSchema,
+    query: photoQuerySchema,
+    status: 200,
+    rawResultContentTypes: ['image/jpeg'],
+    async handle({context, params, query, response}) {
+      const photo = await getCardPhoto(context, params.id, query.size);
+      response.type('image/jpeg').send(photo);
+    },
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/cards/{id}/photo',
+    operationId: 'setCardPhoto',
+    summary: "Set a card's photo",
+    access: ['cards.edit'],
+    params: uuidParamsSchema,
+    body: z.instanceof(Buffer),
+    rawBody: {contentType: 'image/jpeg', maxByteCount: MAX_PHOTO_BYTE_COUNT},
+    status: 200,
+    result: cardSchema,
+    handle: ({actor, context, params, body}) =>
+      setCardPhoto(actor, context, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/cards/{id}/photo',
+    operationId: 'removeCardPhoto',
+    summary: "Remove a card's photo",
+    access: ['cards.edit'],
+    params: uuidParamsSchema,
+    status: 204,
+    handle: ({actor, context, params}) =>
+      removeCardPhoto(actor, context, params.id),
+  }),
+];

@@ -1,0 +1,54 @@
+import {createPageSchema, createSinglePage} from '../../common/pagination.js';
+import {listAccessPointSummaries} from '../../equipment/accessPointSummaries.js';
+import {
+  accessPointSummarySchema,
+  doorSchema,
+  elevatorCabSchema,
+  partitionSchema,
+} from '../../equipment/schemas.js';
+import {defineRoute} from '../route.js';
+
+export const equipmentRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/doors',
+    operationId: 'listDoors',
+    summary: 'List the doors with their live states',
+    access: ['doors.view'],
+    status: 200,
+    result: createPageSchema(doorSchema),
+    handle: ({context}) => createSinglePage(context.equipment.listDoors()),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/elevator-cabs',
+    operationId: 'listElevatorCabs',
+    summary: 'List the elevator cabs with the live states of their floors',
+    access: ['elevators.view'],
+    status: 200,
+    result: createPageSchema(elevatorCabSchema),
+    handle: ({context}) =>
+      createSinglePage(context.equipment.listElevatorCabs()),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/partitions',
+    operationId: 'listPartitions',
+    summary: 'List the intrusion partitions with their live states',
+    access: ['intrusion.view'],
+    status: 200,
+    result: createPageSchema(partitionSchema),
+    handle: ({context}) => createSinglePage(context.equipment.listPartitions()),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/access-points',
+    operationId: 'listAccessPoints',
+    summary: 'List the names of the doors and floors, without their states',
+    access: ['levels.view', 'levels.edit', 'cards.view', 'events.view'],
+    status: 200,
+    result: createPageSchema(accessPointSummarySchema),
+    handle: ({context}) =>
+      createSinglePage(listAccessPointSummaries(context.installation)),
+  }),
+];

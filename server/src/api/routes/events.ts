@@ -1,0 +1,86 @@
+import {createPageSchema, createSinglePage} from '../../common/pagination.js';
+import {
+  acknowledgementRequestSchema,
+  eventChangesQuerySchema,
+  eventChangesSchema,
+  eventPageSchema,
+  eventParamsSchema,
+  eventQuerySchema,
+  eventSchema,
+  eventSourceSchema,
+} from '../../events/schemas.js';
+import {
+  acknowledgeAlarm,
+  getEvent,
+  listEventChanges,
+  listEvents,
+} from '../../events/service.js';
+import {listEventSources} from '../../events/sources.js';
+import {defineRoute} from '../route.js';
+
+export const eventRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/events',
+    operationId: 'listEvents',
+    summary: 'List events, newest first',
+    access: ['events.view'],
+    query: eventQuerySchema,
+    status: 200,
+    result: eventPageSchema,
+    handle: ({context, query}) => listEvents(context, query),
+  }),
+  // Declared before /events/{id}, which would match this path too.
+  defineRoute({
+    method: 'get',
+    path: '/events/changes',
+    operationId: 'listEventChanges',
+    summary: 'List the events added or acknowledged after a change sequence',
+    access: ['events.view'],
+    query: eventChangesQuerySchema,
+    status: 200,
+    result: eventChangesSchema,
+    handle: ({context, query}) => listEventChanges(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/events/{id}',
+    operationId: 'getEvent',
+    summary: 'Get an event',
+    access: ['events.view'],
+    params: eventParamsSchema,
+    status: 200,
+    result: eventSchema,
+    handle: ({context, params}) => getEvent(context.database, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/{id}/acknowledgement',
+    operationId: 'acknowledgeAlarm',
+    summary: 'Acknowledge an alarm',
+    access: ['events.acknowledge'],
+    params: eventParamsSchema,
+    body: acknowledgementRequestSchema,
+    status: 200,
+    result: eventSchema,
+    handle: ({actor, context, params, body}) =>
+      acknowledgeAlarm(actor, context, {...params, ...body}),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/event-sources',
+    operationId: 'listEventSources',
+    summary: 'List the values of the sourceId filter',
+    access: ['events.view'],
+    status: 200,
+    result: createPageSchema(eventSourceSchema),
+    handle: ({context}) =>
+      createSinglePage(
+        listEventSources(context.installation).map(({id, type, name}) => ({
+          id,
+          type,
+          name,
+        })),
+      ),
+  }),
+];

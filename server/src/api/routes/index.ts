@@ -1,0 +1,34 @@
+import type {Route} from '../route.js';
+import {accessRoutes} from './accessChecks.js';
+import {accessLevelRoutes} from './accessLevels.js';
+import {auditRoutes} from './audit.js';
+import {authRoutes} from './auth.js';
+import {cardImportRoutes} from './cardImports.js';
+import {cardRoutes} from './cards.js';
+import {commandRoutes} from './commands.js';
+import {dashboardRoutes} from './dashboard.js';
+import {equipmentRoutes} from './equipment.js';
+import {eventRoutes} from './events.js';
+import {siteRoutes} from './installation.js';
+import {lockdownRoutes} from './lockdowns.js';
+import {reportRoutes} from './reports.js';
+import {systemRoutes} from './system.js';
+import {videoRoutes} from './video.js';
+
+export const routes: Route[] = [
+  ...systemRoutes,
+  ...authRoutes,
+  ...siteRoutes,
+  ...dashboardRoutes,
+  ...cardRoutes,
+  ...cardImportRoutes,
+  ...accessLevelRoutes,
+  ...accessRoutes,
+  ...equipmentRoutes,
+  ...commandRoutes,
+  ...lockdownRoutes,
+  ...eventRoutes,
+  ...auditRoutes,
+  ...reportRoutes,
+  ...videoRoutes,
+];

@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import {createPageSchema, createSinglePage} from '../../common/pagination.js';
+import {scheduleSchema} from '../../schedules/schedule.js';
+import {defineRoute} from '../route.js';
+
+const siteSchema = z
+  .object({id: z.string(), name: z.string()})
+  .meta({id: 'Site'});
+
+export const siteRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/sites',
+    operationId: 'listSites',
+    summary: 'List the buildings',
+    access: 'signedIn',
+    status: 200,
+    result: createPageSchema(siteSchema),
+    handle: ({context}) =>
+      createSinglePage(
+        context.installation.sites.map(({id, name}) => ({id, name})),
+      ),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/schedules',
+    operationId: 'listSchedules',
+    summary: 'List the schedules',
+    access: ['levels.view', 'doors.view', 'elevators.view'],
+    status: 200,
+    result: createPageSchema(scheduleSchema),
+    handle: ({context}) => createSinglePage(context.installation.schedules),
+  }),
+];

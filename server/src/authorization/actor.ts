@@ -1,0 +1,32 @@
+import {ProblemError} from '../common/problem.js';
+import type {Permission} from './permissions.js';
+
+/** The signed-in operator behind a request or a socket. */
+export type Actor = {
+  sessionId: string;
+  expiresAt: Date;
+  operatorId: string;
+  username: string;
+  displayName: string;
+  permissions: Permission[];
+};
+
+/** True when the actor has at least one of `permissions`. */
+export function hasPermission(
+  actor: Actor,
+  ...permissions: Permission[]
+): boolean {
+  return permissions.some(permission => actor.permissions.includes(permission));
+}
+
+export function requirePermission(
+  actor: Actor,
+  ...permissions: Permission[]
+): void {
+  if (!hasPermission(actor, ...permissions)) {
+    throw new ProblemError(
+      'NOT_PERMITTED',
+      `Operator "${actor.username}" lacks permission ${permissions.join(' or ')}`,
+    );
+  }
+}

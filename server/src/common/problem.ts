@@ -1,0 +1,107 @@
+import {z} from 'zod';
+import {importColumnSchema} from './importColumn.js';
+
+const STATUS_BY_PROBLEM_CODE = {
+  INVALID_REQUEST: 400,
+  INVALID_CREDENTIALS: 401,
+  SESSION_ENDED: 401,
+  NOT_PERMITTED: 403,
+  NOT_FOUND: 404,
+  NO_RECORDING: 404,
+  NO_LIVE_STREAM: 404,
+  LICENSE_SEATS_FULL: 409,
+  REVISION_CONFLICT: 409,
+  COMMAND_EXPIRED: 409,
+  LOCKDOWN_ACTIVE: 409,
+  ALREADY_ACKNOWLEDGED: 409,
+  EVENT_NOT_ALARM: 409,
+  CLIP_NOT_READY: 409,
+  PLAYBACK_EXPIRED: 410,
+  CARD_ID_IN_USE: 409,
+  CARD_NUMBER_IN_USE: 409,
+  CARD_NUMBER_REPORTED_LOST: 409,
+  ACCESS_LEVEL_NAME_IN_USE: 409,
+  ACCESS_LEVEL_IN_USE: 409,
+  REPORT_FILE_UNAVAILABLE: 409,
+  BODY_TOO_LARGE: 413,
+  IMPORT_TOO_MANY_ROWS: 413,
+  UNSUPPORTED_MEDIA_TYPE: 415,
+  RANGE_NOT_SATISFIABLE: 416,
+  UNKNOWN_ACCESS_LEVEL: 422,
+  UNKNOWN_CARD: 422,
+  UNKNOWN_DOOR: 422,
+  UNKNOWN_LEVEL_ENTRY: 422,
+  INVALID_PHOTO: 422,
+  PHOTO_DIMENSIONS_TOO_LARGE: 422,
+  REPORT_TOO_LARGE: 422,
+  IMPORT_EMPTY: 422,
+  IMPORT_NOT_UTF8: 422,
+  IMPORT_COLUMNS_MISSING: 422,
+  IMPORT_COLUMN_REPEATED: 422,
+  IMPORT_QUOTE_NOT_CLOSED: 422,
+  IMPORT_HAS_PROBLEMS: 422,
+  ACCOUNT_LOCKED: 423,
+  TOO_MANY_REQUESTS: 429,
+  INTERNAL_ERROR: 500,
+  RECORDER_UNREACHABLE: 502,
+  DATABASE_UNAVAILABLE: 503,
+} as const;
+
+type ProblemCode = keyof typeof STATUS_BY_PROBLEM_CODE;
+
+/** RFC 9457 extension members. Each belongs to the codes that its description names. */
+const problemExtensionsSchema = z
+  .object({
+    invalidFields: z
+      .array(z.object({path: z.string(), message: z.string()}))
+      .describe('INVALID_REQUEST'),
+    maxRowCount: z.int().describe('REPORT_TOO_LARGE'),
+    lockedUntil: z.iso.datetime().describe('ACCOUNT_LOCKED'),
+    cardCount: z.int().describe('ACCESS_LEVEL_IN_USE'),
+    columns: z
+      .array(importColumnSchema)
+      .describe('IMPORT_COLUMNS_MISSING, IMPORT_COLUMN_REPEATED'),
+    rowNumber: z
+      .int()
+      .describe(
+        'IMPORT_NOT_UTF8, IMPORT_COLUMN_REPEATED, IMPORT_QUOTE_NOT_CLOSED, IMPORT_HAS_PROBLEMS',
+      ),
+    ackAt: z.iso.datetime().describe('ALREADY_ACKNOWLEDGED'),
+    ackBy: z.string().describe('ALREADY_ACKNOWLEDGED'),
+    ackComment: z.string().nullable().describe('ALREADY_ACKNOWLEDGED'),
+    retryAfterSeconds: z.int().describe('CLIP_NOT_READY'),
+  })
+  .partial();
+
+export const problemSchema = z
+  .object({
+    title: z.string(),
+    status: z.int(),
+    code: z
+      .enum(Object.keys(STATUS_BY_PROBLEM_CODE) as ProblemCode[])
+      .meta({id: 'ProblemCode'}),
+    detail: z.string(),
+    ...problemExtensionsSchema.shape,
+  })
+  .meta({id: 'Problem'});
+
+/** A refusal that the error handler sends as a problem response. */
+export class ProblemError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ProblemCode,
+    detail: string,
+    readonly extensions: z.infer<typeof problemExtensionsSchema> = {},
+  ) {
+    super(detail);
+    this.status = STATUS_BY_PROBLEM_CODE[code];
+  }
+}
+
+export function createNotFoundProblem(
+  resourceName: string,
+  id: string,
+): ProblemError {
+  return new ProblemError('NOT_FOUND', `No ${resourceName} has id "${id}"`);
+}

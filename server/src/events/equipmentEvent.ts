@@ -1,0 +1,14 @@
+import type {DenialReason} from '../access/decideAccess.js';
+import type {EventType} from './eventTypes.js';
+
+export type EquipmentEvent = {
+  type: EventType;
+  time: Date;
+  /** The id of a door, floor, controller, partition or site. */
+  sourceId: string;
+  cardNumber?: string;
+  denialReason?: DenialReason;
+};
+
+/** The position of the last event read from a controller's log. */
+export type EventCheckpoint = {controllerId: string; eventIndex: number};

@@ -1,0 +1,88 @@
+import {createNotFoundProblem} from '../common/problem.js';
+import type {Schedule} from '../schedules/schedule.js';
+
+/**
+ * The buildings and their equipment, without manufacturer details. It is fixed
+ * while the server runs. Ids are unique across the whole definition.
+ */
+export type Installation = {
+  timeZone: string;
+  sites: {id: string; name: string}[];
+  schedules: Schedule[];
+  controllers: {id: string; name: string}[];
+  doors: DoorDefinition[];
+  elevatorCabs: ElevatorCabDefinition[];
+  partitions: PartitionDefinition[];
+  cameras: CameraDefinition[];
+};
+
+export type DoorDefinition = {
+  id: string;
+  name: string;
+  siteId: string;
+  controllerId: string;
+  unlockScheduleId?: string;
+  cameraId?: string;
+};
+
+export type ElevatorCabDefinition = {
+  id: string;
+  name: string;
+  siteId: string;
+  /** Lowest floor first. */
+  floors: FloorDefinition[];
+};
+
+export type FloorDefinition = {
+  id: string;
+  /** The text on the cab's button, such as "G" or "3". */
+  label: string;
+  name: string;
+  controllerId: string;
+  unlockScheduleId?: string;
+};
+
+type PartitionDefinition = {
+  id: string;
+  name: string;
+  siteId: string;
+  cameraId?: string;
+};
+
+type CameraDefinition = {id: string; name: string; siteId: string};
+
+/** A door or an elevator floor: one relay of a controller. */
+export type AccessPoint = DoorDefinition & {
+  type: 'door' | 'floor';
+  cabId?: string;
+};
+
+export function listAccessPoints(installation: Installation): AccessPoint[] {
+  const doors = installation.doors.map((door): AccessPoint => ({
+    ...door,
+    type: 'door',
+  }));
+  const floors = installation.elevatorCabs.flatMap(cab =>
+    cab.floors.map((floor): AccessPoint => ({
+      id: floor.id,
+      type: 'floor',
+      name: `${cab.name} · ${floor.label} ${floor.name}`,
+      siteId: cab.siteId,
+      cabId: cab.id,
+      controllerId: floor.controllerId,
+      unlockScheduleId: floor.unlockScheduleId,
+    })),
+  );
+  return [...doors, ...floors];
+}
+
+export function getSiteName(
+  installation: Installation,
+  siteId: string,
+): string {
+  const site = installation.sites.find(({id}) => id === siteId);
+  if (!site) {
+    throw createNotFoundProblem('site', siteId);
+  }
+  return site.name;
+}

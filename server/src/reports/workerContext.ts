@@ -1,0 +1,11 @@
+import type {Pool} from 'pg';
+import type {Logger} from 'pino';
+import type {Installation} from '../installation/definition.js';
+import type {Config} from '../runtime/config.js';
+
+export type ReportWorkerContext = {
+  config: Config;
+  database: Pool;
+  installation: Installation;
+  logger: Logger;
+};
