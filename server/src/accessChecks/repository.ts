@@ -1,7 +1,8 @@
-import type {AccessGrant} from '../access/decideAccess.js';
 import type {Queryable} from '../db/pool.js';
 
-export type LevelGrant = AccessGrant & {
+type LevelGrant = {
+  accessPointId: string;
+  scheduleId: string;
   accessLevelId: string;
   accessLevelName: string;
   levelAccessPointCount: number;
@@ -17,10 +18,9 @@ export async function findAccessPointGrants(
     name: 'findAccessPointGrants',
     text: `SELECT access_point_id AS "accessPointId", access_level_id AS "accessLevelId",
          access_levels.name AS "accessLevelName", door_count + floor_count AS "levelAccessPointCount",
-         json_build_object('id', schedule_id, 'name', schedules.name, 'intervals', schedules.intervals) AS schedule
+         schedule_id AS "scheduleId"
        FROM access_grants
        JOIN access_levels ON access_levels.id = access_level_id
-       JOIN schedules ON schedules.id = schedule_id
        WHERE access_level_id = ANY (ARRAY(SELECT id FROM access_levels)) AND access_point_id = $1
        ORDER BY normalized_name`,
     values: [accessPointId],

@@ -10,11 +10,8 @@ import {convertToLocalTime} from '../common/localTime.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import {listAccessPoints} from '../installation/definition.js';
 import {isScheduleActive} from '../schedules/schedule.js';
-import {
-  findAccessPointGrants,
-  hasDeniedEvent,
-  type LevelGrant,
-} from './repository.js';
+import {resolveSchedules} from '../schedules/catalog.js';
+import {findAccessPointGrants, hasDeniedEvent} from './repository.js';
 import {
   MAX_OTHER_GRANT_COUNT,
   type AccessCheck,
@@ -36,18 +33,19 @@ export async function checkAccess(
   ) {
     requirePermission(actor, 'cards.view');
   }
-  const door = listAccessPoints(installation).find(
+  const accessPoint = listAccessPoints(installation).find(
     ({id}) => id === query.doorId,
   );
-  if (!door) {
+  if (!accessPoint) {
     throw createNotFoundProblem('door or floor', query.doorId);
   }
 
-  const [card, doorGrants] = await Promise.all([
+  const [card, grantRows] = await Promise.all([
     getCard(context, cardId),
-    findAccessPointGrants(database, door.id),
+    findAccessPointGrants(database, accessPoint.id),
   ]);
-  const grants = doorGrants.filter(({accessLevelId}) =>
+  const accessPointGrants = resolveSchedules(installation, grantRows);
+  const grants = accessPointGrants.filter(({accessLevelId}) =>
     card.accessLevelIds.includes(accessLevelId),
   );
   const time = query.time ? new Date(query.time) : new Date();
@@ -62,7 +60,7 @@ export async function checkAccess(
       ? decideAccess(
           {...card, state: owner.isReplaced ? 'lost' : card.state},
           grants,
-          door.id,
+          accessPoint.id,
           localTime,
         )
       : ({isGranted: false, denialReason: 'unknownCard'} as const);
@@ -71,7 +69,7 @@ export async function checkAccess(
     denialReason === 'noAccessLevel' || denialReason === 'outsideSchedule';
   const otherGrants =
     isLevelMissing && hasPermission(actor, 'levels.view')
-      ? doorGrants
+      ? accessPointGrants
           .filter(({schedule}) => isScheduleActive(schedule, localTime))
           .sort(
             (first, second) =>
@@ -83,7 +81,7 @@ export async function checkAccess(
     accessLevelId,
     accessLevelName,
     schedule,
-  }: LevelGrant) => ({
+  }: (typeof accessPointGrants)[number]) => ({
     accessLevelId,
     accessLevelName,
     schedule,
@@ -94,7 +92,7 @@ export async function checkAccess(
     isGranted: decision.isGranted,
     denialReason,
     time: time.toISOString(),
-    doorName: door.name,
+    doorName: accessPoint.name,
     cardholderName: `${card.firstName} ${card.lastName}`,
     cardNumber,
     validFrom: card.validFrom,

@@ -13,6 +13,7 @@ import {
   listAccessPoints,
   type Installation,
 } from '../installation/definition.js';
+import {findSchedule} from '../schedules/catalog.js';
 import {refreshLevelGrants} from './grantRefresh.js';
 import {
   deleteAccessLevelRow,
@@ -162,7 +163,7 @@ function requireKnownEntries(
         `No ${targetType} has id "${targetId}"`,
       );
     }
-    if (!installation.schedules.some(schedule => schedule.id === scheduleId)) {
+    if (!findSchedule(installation, scheduleId)) {
       throw new ProblemError(
         'UNKNOWN_LEVEL_ENTRY',
         `No schedule has id "${scheduleId}"`,
@@ -176,13 +177,12 @@ function createLevelSnapshot(
   {name, entries}: NewAccessLevel,
 ): AuditSnapshot {
   const nameById = new Map(listAccessPoints(installation).map(getIdAndName));
-  const scheduleNameById = new Map(installation.schedules.map(getIdAndName));
   return {
     name,
     entries: entries
       .map(
         ({targetId, scheduleId}) =>
-          `${nameById.get(targetId)} (${scheduleNameById.get(scheduleId)})`,
+          `${nameById.get(targetId)} (${findSchedule(installation, scheduleId)?.name})`,
       )
       .sort(),
   };

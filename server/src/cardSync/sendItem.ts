@@ -1,4 +1,5 @@
 import {EquipmentError} from '../adapters/equipmentError.js';
+import {resolveSchedules} from '../schedules/catalog.js';
 import {decryptPin} from '../secrets/pinEncryption.js';
 import type {CardSyncContext} from './context.js';
 import type {SyncFailureReason} from './schemas.js';
@@ -32,10 +33,12 @@ export async function sendItem(
     return 'pinUnreadable';
   }
 
-  const grants = item.grants.flatMap(([accessPointId, scheduleId]) =>
-    installation.schedules
-      .filter(schedule => schedule.id === scheduleId)
-      .map(schedule => ({accessPointId, schedule})),
+  const grants = resolveSchedules(
+    installation,
+    item.grants.map(([accessPointId, scheduleId]) => ({
+      accessPointId,
+      scheduleId,
+    })),
   );
   return accessControl
     .writeCredential(controllerId, {

@@ -2,6 +2,7 @@ import type {AccessPointStatus} from '../adapters/accessControl.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {listAccessPoints} from '../installation/definition.js';
+import {findSchedule} from '../schedules/catalog.js';
 import {
   createStateMessage,
   type AccessPointRecord,
@@ -48,9 +49,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       lockdown:
         lockdowns.find(({siteId}) => siteId === definition.siteId) ?? null,
       unlockSchedule:
-        installation.schedules.find(
-          ({id}) => id === definition.unlockScheduleId,
-        ) ?? null,
+        findSchedule(installation, definition.unlockScheduleId) ?? null,
       isOnline: false,
       status: statusLog.findState(definition.id)?.state ?? null,
       updatedAt: startTime,

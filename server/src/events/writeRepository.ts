@@ -1,8 +1,4 @@
-import type {
-  AccessGrant,
-  CardValidity,
-  DenialReason,
-} from '../access/decideAccess.js';
+import type {CardValidity, DenialReason} from '../access/decideAccess.js';
 import type {Queryable} from '../db/pool.js';
 import type {EventCheckpoint} from './equipmentEvent.js';
 import type {EventType} from './eventTypes.js';
@@ -29,7 +25,7 @@ export type PresentedCard = CardValidity & {
   id: string;
   number: string;
   cardholderName: string;
-  grants: AccessGrant[];
+  grants: {accessPointId: string; scheduleId: string}[];
 };
 
 /** `transaction` must hold the event writer lock. */
@@ -65,11 +61,9 @@ export async function findPresentedCards(
          CASE WHEN is_replaced THEN 'lost' ELSE state END AS state,
          valid_from AS "validFrom", expires_on AS "expiresOn",
          ARRAY(
-           SELECT json_build_object('accessPointId', access_point_id, 'schedule', schedules)
-           FROM card_access_levels
-           JOIN access_level_entries USING (access_level_id)
-           JOIN schedules ON schedules.id = schedule_id
-           WHERE card_id = cards.id AND access_point_id = ANY($2) AND NOT schedules.is_removed
+           SELECT json_build_object('accessPointId', access_point_id, 'scheduleId', schedule_id)
+           FROM card_access_levels JOIN access_grants USING (access_level_id)
+           WHERE card_id = cards.id AND access_point_id = ANY($2)
          ) AS grants
        FROM unnest($1::text[]) AS presented (number)
        CROSS JOIN LATERAL (

@@ -2,6 +2,7 @@ import {decideAccess, type DenialReason} from '../access/decideAccess.js';
 import {convertToLocalTime} from '../common/localTime.js';
 import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
+import {resolveSchedules} from '../schedules/catalog.js';
 import type {EquipmentEvent} from './equipmentEvent.js';
 import {PRIORITY_BY_EVENT_TYPE} from './eventTypes.js';
 import {listEventSources} from './sources.js';
@@ -19,7 +20,7 @@ export type NewEvent = EquipmentEvent & {
 
 const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 
-/** Returns a function that stores events with the names of their moment. Its `transaction` must hold the event writer lock. */
+/** Returns a function that stores events with the `sourceName` and `cardholderName` that are current when it runs. Its `transaction` must hold the event writer lock. */
 export function createEventWriter(installation: Installation) {
   const sourcesById = new Map(
     listEventSources(installation).map(source => [source.id, source]),
@@ -39,7 +40,7 @@ export function createEventWriter(installation: Installation) {
       cardId: card?.id,
       cardNumber: card?.number ?? event.cardNumber,
       cardholderName: card?.cardholderName,
-      denialReason: refineDenialReason(event, card, installation.timeZone),
+      denialReason: refineDenialReason(event, card, installation),
       operatorName: event.operatorName,
     };
   }
@@ -88,7 +89,7 @@ async function findCardsByNumber(
 function refineDenialReason(
   event: NewEvent,
   card: PresentedCard | undefined,
-  timeZone: string,
+  installation: Installation,
 ): DenialReason | undefined {
   const {denialReason} = event;
   if (!card || event.type !== 'AccessDenied' || denialReason === 'wrongPin') {
@@ -98,9 +99,9 @@ function refineDenialReason(
   const state = denialReason === 'outsideSchedule' ? 'active' : card.state;
   const decision = decideAccess(
     {...card, state},
-    card.grants,
+    resolveSchedules(installation, card.grants),
     event.sourceId,
-    convertToLocalTime(event.time, timeZone),
+    convertToLocalTime(event.time, installation.timeZone),
   );
   return decision.isGranted ? denialReason : decision.denialReason;
 }
