@@ -1,5 +1,3 @@
-import {createUhppoteAdapter} from './adapters/uhppote/adapter.js';
-import {createCardDigestRepository} from './adapters/uhppote/repository.js';
 import {createPool} from './db/pool.js';
 import {loadTransportSecurity} from './http/transportSecurity.js';
 import {parseConfig} from './runtime/config.js';
@@ -11,12 +9,9 @@ import {
   stopOnSignal,
 } from './runtime/processLifecycle.js';
 import {startServer} from './server.js';
-import {
-  createSiteDefinition,
-  createUhppoteSettings,
-} from './siteFile/conversion.js';
+import {createAdapters} from './siteFile/adapters.js';
+import {createSiteDefinition} from './siteFile/conversion.js';
 import {loadSiteFile} from './siteFile/load.js';
-import {createOptionalAdapters} from './siteFile/optionalAdapters.js';
 
 const ADAPTER_CONNECTION_COUNT = 2;
 
@@ -37,14 +32,10 @@ async function startProductionServer() {
     config,
     logger,
     installation: createSiteDefinition(siteFile),
-    adapters: {
-      accessControl: createUhppoteAdapter(
-        createUhppoteSettings(siteFile),
-        createCardDigestRepository(adapterDatabase),
-        logger,
-      ),
-      ...createOptionalAdapters(siteFile, process.env, logger),
-    },
+    adapters: createAdapters(siteFile, process.env, {
+      database: adapterDatabase,
+      logger,
+    }),
     onInstanceLockLost: exitOnInstanceLockLost,
     ...transportSecurity,
   });

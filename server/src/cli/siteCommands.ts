@@ -1,14 +1,8 @@
 import {createLogger} from '../runtime/logger.js';
 import {StartupError} from '../runtime/startupError.js';
-import {createUhppoteSettings} from '../siteFile/conversion.js';
+import {checkEquipment} from '../siteFile/adapters.js';
 import {loadSiteFile} from '../siteFile/load.js';
-import {createOptionalAdapters} from '../siteFile/optionalAdapters.js';
 import {parseArguments, type CliCommand} from './command.js';
-import {
-  checkCameras,
-  checkControllers,
-  checkPartitions,
-} from './equipmentChecks.js';
 import {formatTable} from './table.js';
 
 export const siteCommands: CliCommand[] = [
@@ -28,18 +22,11 @@ export const siteCommands: CliCommand[] = [
     async run({environment, printLine}, args) {
       parseArguments(args, 0, {});
       const siteFile = loadSiteFile(environment);
-      const {intrusion, video} = createOptionalAdapters(
+      const results = await checkEquipment(
         siteFile,
         environment,
         createLogger('warn', process.stderr),
       );
-
-      const resultGroups = await Promise.all([
-        checkControllers(createUhppoteSettings(siteFile)),
-        intrusion ? checkPartitions(intrusion) : [],
-        video ? checkCameras(video, siteFile.video?.cameras ?? []) : [],
-      ]);
-      const results = resultGroups.flat();
       printLine(
         formatTable(
           results.map(({id, isPassed, detail}) => [

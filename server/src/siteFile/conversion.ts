@@ -1,7 +1,6 @@
-import {
-  wiringSettingsSchema,
-  type UhppoteSettings,
-} from '../adapters/uhppote/settings.js';
+import type {DriverConfiguration} from '../adapters/driver.js';
+import type {DriverName} from '../adapters/drivers.js';
+import {wiringSchema} from '../adapters/wiring.js';
 import type {Installation} from '../installation/definition.js';
 import type {SiteFile} from './schema.js';
 
@@ -45,24 +44,30 @@ export function createSiteDefinition(siteFile: SiteFile): Installation {
   };
 }
 
-export function createUhppoteSettings(siteFile: SiteFile): UhppoteSettings {
+export function createDriverConfiguration(
+  siteFile: SiteFile,
+  driverName: DriverName,
+): DriverConfiguration {
   const accessPoints = [
     ...siteFile.doors,
     ...siteFile.elevatorCabs.flatMap(cab => cab.floors),
   ];
   // Parsing drops the fields that are not wiring, and gives floors the defaults of a door with no contact.
-  const wiringSchema = wiringSettingsSchema.strip();
+  const strippingSchema = wiringSchema.strip();
   return {
-    ...siteFile.uhppote,
     timeZone: siteFile.timeZone,
-    controllers: siteFile.controllers.map(controller => ({
-      ...controller,
-      wirings: accessPoints
-        .filter(accessPoint => accessPoint.controllerId === controller.id)
-        .map(accessPoint => ({
-          ...wiringSchema.parse(accessPoint),
-          accessPointId: accessPoint.id,
-        })),
-    })),
+    settings: siteFile[driverName],
+    controllers: siteFile.controllers
+      .filter(controller => controller.driver === driverName)
+      .map(({id, connection}) => ({
+        id,
+        connection,
+        wirings: accessPoints
+          .filter(accessPoint => accessPoint.controllerId === id)
+          .map(accessPoint => ({
+            ...strippingSchema.parse(accessPoint),
+            accessPointId: accessPoint.id,
+          })),
+      })),
   };
 }

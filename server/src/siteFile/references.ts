@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DRIVERS_BY_NAME} from '../adapters/drivers.js';
 import type {SiteFile, SiteFileIssue} from './schema.js';
 
 type Entry<Item> = {path: PropertyKey[]; item: Item};
@@ -13,10 +14,17 @@ const REFERENCE_FIELDS = [
 type ReferenceField = (typeof REFERENCE_FIELDS)[number];
 type Item = {id: string} & Partial<Record<ReferenceField, string>>;
 
-/** Finds what the schema cannot: values that must be unique, and references to ids that do not exist. */
+/** Finds what the schema cannot: duplicate values, references to undefined ids, and wirings beyond their driver's limits. */
 export function findReferenceIssues(siteFile: SiteFile): SiteFileIssue[] {
   const cameras = siteFile.video?.cameras ?? [];
-  const controllers = listEntries(['controllers'], siteFile.controllers);
+  const controllers = listEntries(
+    ['controllers'],
+    siteFile.controllers.map(({id, driver, connection}) => ({
+      id,
+      driver,
+      serialNumber: connection.serialNumber,
+    })),
+  );
   const partitions = listEntries(
     ['intrusion', 'partitions'],
     siteFile.intrusion?.partitions ?? [],
@@ -39,7 +47,7 @@ export function findReferenceIssues(siteFile: SiteFile): SiteFileIssue[] {
 
   return [
     ...findDuplicates(entries, 'id'),
-    ...findDuplicates(controllers, 'serialNumber'),
+    ...findDuplicates(controllers, 'serialNumber', item => item.driver),
     ...findDuplicates(accessPoints, 'relayNumber', item => item.controllerId),
     ...findDuplicates(partitions, 'stateTopic'),
     ...findDuplicates(partitions, 'commandTopic'),
@@ -49,6 +57,7 @@ export function findReferenceIssues(siteFile: SiteFile): SiteFileIssue[] {
       unlockScheduleId: siteFile.schedules,
       cameraId: cameras,
     }),
+    ...findWiringIssues(accessPoints, siteFile.controllers),
   ];
 }
 
@@ -92,5 +101,23 @@ function findUnknownReferences(
         ? []
         : {path: [...path, field], message: 'No such id is defined', input};
     });
+  });
+}
+
+function findWiringIssues(
+  accessPoints: Entry<Item>[],
+  controllers: SiteFile['controllers'],
+): SiteFileIssue[] {
+  return accessPoints.flatMap(({path, item}) => {
+    const controller = controllers.find(({id}) => id === item.controllerId);
+    const result =
+      controller &&
+      DRIVERS_BY_NAME[controller.driver].wiringLimitsSchema.safeParse(item, {
+        reportInput: true,
+      });
+    return (result?.error?.issues ?? []).map(issue => ({
+      ...issue,
+      path: [...path, ...issue.path],
+    }));
   });
 }

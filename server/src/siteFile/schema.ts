@@ -1,6 +1,12 @@
 import {IANAZone} from 'luxon';
 import {z} from 'zod';
 import {
+  DEFAULT_DRIVER_NAME,
+  driverNameSchema,
+  DRIVERS_BY_NAME,
+  driverSettingsShape,
+} from '../adapters/drivers.js';
+import {
   mediaMtxCameraSchema,
   mediaMtxSettingsSchema,
 } from '../adapters/mediamtx/settings.js';
@@ -8,15 +14,31 @@ import {
   mqttPartitionSchema,
   mqttSettingsSchema,
 } from '../adapters/mqtt/settings.js';
-import {
-  connectionSettingsSchema,
-  networkSettingsSchema,
-  wiringSettingsSchema,
-} from '../adapters/uhppote/settings.js';
+import {wiringSchema} from '../adapters/wiring.js';
 import {createTextSchema, equipmentIdSchema} from '../common/schemas.js';
 import {scheduleSchema} from '../schedules/schedule.js';
 
 const identityShape = {id: equipmentIdSchema, name: createTextSchema(1, 60)};
+
+/** Every key besides `id`, `name` and `driver` belongs to the driver, and ends up in `connection`. */
+const controllerSchema = z
+  .looseObject({
+    ...identityShape,
+    driver: driverNameSchema.default(DEFAULT_DRIVER_NAME),
+  })
+  .transform(({id, name, driver, ...driverKeys}, context) => {
+    const result = DRIVERS_BY_NAME[driver].connectionSchema.safeParse(
+      driverKeys,
+      {reportInput: true},
+    );
+    if (result.success) {
+      return {id, name, driver, connection: result.data};
+    }
+    for (const {path, message, input} of result.error.issues) {
+      context.addIssue({code: 'custom', path, message, input});
+    }
+    return z.NEVER;
+  });
 
 const accessPointShape = {
   ...identityShape,
@@ -24,13 +46,13 @@ const accessPointShape = {
   unlockScheduleId: equipmentIdSchema.optional(),
 };
 
-const doorSchema = wiringSettingsSchema.extend({
+const doorSchema = wiringSchema.extend({
   ...accessPointShape,
   siteId: equipmentIdSchema,
   cameraId: equipmentIdSchema.optional(),
 });
 
-const floorSchema = wiringSettingsSchema
+const floorSchema = wiringSchema
   .pick({relayNumber: true, unlockSeconds: true, hasKeypad: true})
   .extend({...accessPointShape, label: createTextSchema(1, 4)});
 
@@ -60,8 +82,8 @@ export const siteFileSchema = z.strictObject({
     ),
   sites: z.array(z.strictObject(identityShape)).min(1),
   schedules: z.array(scheduleSchema).min(1),
-  uhppote: networkSettingsSchema.prefault({}),
-  controllers: z.array(connectionSettingsSchema.extend(identityShape)),
+  ...driverSettingsShape,
+  controllers: z.array(controllerSchema),
   doors: z.array(doorSchema),
   elevatorCabs: z.array(elevatorCabSchema).default([]),
   intrusion: z

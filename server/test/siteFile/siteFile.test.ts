@@ -5,10 +5,10 @@ import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
 import {createLogger} from '../../src/runtime/logger.js';
 import {
   createSiteDefinition,
-  createUhppoteSettings,
+  createDriverConfiguration,
 } from '../../src/siteFile/conversion.js';
 import {loadSiteFile} from '../../src/siteFile/load.js';
-import {createOptionalAdapters} from '../../src/siteFile/optionalAdapters.js';
+import {createOptionalAdapters} from '../../src/siteFile/adapters.js';
 import {connectConsole} from '../support/equipment.js';
 import {writeTemporaryFile} from '../support/files.js';
 import {startTestServer} from '../support/testServer.js';
@@ -25,11 +25,11 @@ function loadText(text: string) {
 
 describe('the example site file', () => {
   it('wires doors and floors to their controllers', () => {
-    const {controllers} = createUhppoteSettings(example);
+    const {controllers} = createDriverConfiguration(example, 'uhppote');
 
     expect(controllers).toMatchObject([
       {
-        port: 60000,
+        connection: {port: 60000},
         wirings: [
           {accessPointId: 'main-entrance', relayNumber: 1, unlockSeconds: 5},
           {accessPointId: 'server-room', relayNumber: 2, hasKeypad: true},
@@ -90,6 +90,16 @@ describe('loadSiteFile', () => {
       '"unlockScheduleId": "lobby-camera"',
       'elevatorCabs[0].floors[0].unlockScheduleId = "lobby-camera": No such id',
     ],
+    [
+      '"serialNumber"',
+      '"driver": "acme", "serialNumber"',
+      'controllers[0].driver = "acme": ',
+    ],
+    [
+      '"serialNumber"',
+      '"prot": 1, "serialNumber"',
+      'controllers[0]: Unrecognized key: "prot"',
+    ],
     ['"hasKeypad"', '"hasKeyPad"', 'doors[1]: Unrecognized key: "hasKeyPad"'],
     [
       'mqtts://',
@@ -101,6 +111,15 @@ describe('loadSiteFile', () => {
     const text = exampleText.replace(original, replacement);
 
     expect(() => loadText(text)).toThrow(expectedMessage);
+  });
+
+  it('defaults a controller to the driver uhppote', () => {
+    const text = exampleText.replaceAll(
+      '"serialNumber"',
+      '"driver": "uhppote", "serialNumber"',
+    );
+
+    expect(loadText(text)).toEqual(example);
   });
 
   it('accepts a byte order mark', () => {

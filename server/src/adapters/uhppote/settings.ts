@@ -1,4 +1,8 @@
 import {z} from 'zod';
+import type {ControllerConfiguration, DriverConfiguration} from '../driver.js';
+import type {Wiring} from '../wiring.js';
+
+export type {Wiring};
 
 export const RELAY_NUMBERS = [1, 2, 3, 4] as const;
 
@@ -27,21 +31,14 @@ export const connectionSettingsSchema = z.strictObject({
   port: portSchema.default(60000),
 });
 
-export const wiringSettingsSchema = z.strictObject({
+export const wiringLimitsSchema = z.object({
   relayNumber: z.literal(RELAY_NUMBERS),
   // A pulse must outlast the longest poll interval, or an entry would look forced.
-  unlockSeconds: z.int().min(3).max(255).default(5),
-  hasKeypad: z.boolean().default(false),
-  hasDoorContact: z.boolean().default(false),
-  heldOpenSeconds: z.int().min(5).max(3600).default(30),
+  unlockSeconds: z.int().min(3).max(255),
 });
 
 type NetworkSettings = z.infer<typeof networkSettingsSchema>;
 export type ConnectionSettings = z.infer<typeof connectionSettingsSchema>;
-
-export type Wiring = z.infer<typeof wiringSettingsSchema> & {
-  accessPointId: string;
-};
 
 export type ControllerSettings = ConnectionSettings & {
   id: string;
@@ -52,3 +49,23 @@ export type UhppoteSettings = NetworkSettings & {
   timeZone: string;
   controllers: ControllerSettings[];
 };
+
+export function parseControllerSettings({
+  id,
+  connection,
+  wirings,
+}: ControllerConfiguration): ControllerSettings {
+  return {...connectionSettingsSchema.parse(connection), id, wirings};
+}
+
+export function parseUhppoteSettings({
+  timeZone,
+  settings,
+  controllers,
+}: DriverConfiguration): UhppoteSettings {
+  return {
+    ...networkSettingsSchema.parse(settings),
+    timeZone,
+    controllers: controllers.map(parseControllerSettings),
+  };
+}

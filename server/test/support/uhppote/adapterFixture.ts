@@ -1,7 +1,8 @@
 import {createUhppoteAdapter} from '../../../src/adapters/uhppote/adapter.js';
 import type {CardDigestRepository} from '../../../src/adapters/uhppote/repository.js';
+import {parseUhppoteSettings} from '../../../src/adapters/uhppote/settings.js';
 import {createLogger} from '../../../src/runtime/logger.js';
-import {createUhppoteSettings} from '../../../src/siteFile/conversion.js';
+import {createDriverConfiguration} from '../../../src/siteFile/conversion.js';
 import {siteFileSchema} from '../../../src/siteFile/schema.js';
 import {startRecordedAdapter} from '../recordedAdapter.js';
 import {startFakeController, type FakeController} from './fakeController.js';
@@ -30,7 +31,9 @@ export function createTestAdapter(
   digestRepository = createMemoryDigestRepository(),
 ) {
   return createUhppoteAdapter(
-    createUhppoteSettings(siteFileSchema.parse(siteFileInput)),
+    parseUhppoteSettings(
+      createDriverConfiguration(siteFileSchema.parse(siteFileInput), 'uhppote'),
+    ),
     digestRepository,
     createLogger('silent'),
   );

@@ -1,0 +1,43 @@
+import type {Pool} from 'pg';
+import type {Logger} from 'pino';
+import type {z} from 'zod';
+import type {AccessControlAdapter} from './accessControl.js';
+import type {Wiring} from './wiring.js';
+
+export type ControllerConnection = {serialNumber: number | string};
+
+export type ControllerConfiguration = {
+  id: string;
+  /** The output of the driver's `connectionSchema`. */
+  connection: ControllerConnection;
+  wirings: Wiring[];
+};
+
+/** The part of the site file that concerns one driver. */
+export type DriverConfiguration = {
+  timeZone: string;
+  /** The output of the driver's `settingsSchema`. */
+  settings: unknown;
+  controllers: ControllerConfiguration[];
+};
+
+export type DriverDependencies = {database: Pool; logger: Logger};
+
+/** Everything that is specific to one brand of controller. Its schemas must accept their own output. */
+export type AccessControlDriver = {
+  /** The top-level section of the site file that has the driver's name. */
+  settingsSchema: z.ZodType;
+  /** A controller's keys besides `id`, `name` and `driver`. */
+  connectionSchema: z.ZodType<ControllerConnection>;
+  /** Refuses a wiring that the controllers cannot hold. */
+  wiringLimitsSchema: z.ZodType;
+  createAdapter(
+    configuration: DriverConfiguration,
+    dependencies: DriverDependencies,
+  ): AccessControlAdapter;
+  /** Describes the controller without changing it. Rejects when it does not answer. */
+  checkController(
+    controller: ControllerConfiguration,
+    settings: unknown,
+  ): Promise<string>;
+};
