@@ -14,7 +14,7 @@ const LAYERS = [
   ['auth', 'equipment', 'accessLevels'],
   ['cards', 'commands', 'lockdowns', 'video'],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],
-  ['realtime'],
+  ['realtime', 'pruning'],
   ['api', 'cli'],
 ];
 

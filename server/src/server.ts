@@ -19,6 +19,8 @@ import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
 import type {Installation} from './installation/definition.js';
 import {saveInstallation} from './installation/repository.js';
+import {startJobs} from './jobs/jobs.js';
+import {startPruning} from './pruning/pruning.js';
 import {createRealtime} from './realtime/socketServer.js';
 import {startReportQueue} from './reports/queue.js';
 import type {Config} from './runtime/config.js';
@@ -93,14 +95,17 @@ export async function startServer(
       getApiVersion: options.getApiVersion ?? (() => API_VERSION),
     };
 
+    const jobs = await startJobs(baseContext);
+    cleanupSteps.push(jobs.stop);
+
     const events = await startEventPipeline(baseContext);
     cleanupSteps.push(events.stop);
 
     const cardSync = await startCardSync(baseContext);
     cleanupSteps.push(cardSync.stop);
 
-    const reportQueue = await startReportQueue(baseContext);
-    cleanupSteps.push(reportQueue.stop);
+    const reportQueue = await startReportQueue(baseContext, jobs);
+    await startPruning(database, jobs);
 
     // Started last, so that a shutdown secures the doors before it waits for other workers.
     equipment = await startEquipmentSupervisor({

@@ -6,6 +6,8 @@ const UNAVAILABLE_CODE =
 /** The errors that pg raises itself have no code. */
 const UNAVAILABLE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+/** SQLSTATE read_only_sql_transaction, disk_full and io_error. */
+const UNWRITABLE_CODES = ['25006', '53100', '58030'];
 
 /** True when a query failed for lack of a connection, so the same request may succeed later. */
 export function isDatabaseUnavailableError(error: unknown): boolean {
@@ -15,6 +17,20 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
       ? UNAVAILABLE_CODE.test(String(error.code))
       : UNAVAILABLE_MESSAGE.test(error.message))
   );
+}
+
+/** True when PostgreSQL refused a write because it is read-only, or its disk is full or failing. */
+export function isDatabaseUnwritableError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'code' in error &&
+    UNWRITABLE_CODES.includes(String(error.code))
+  );
+}
+
+/** True when the state of PostgreSQL, and not the statement, caused the failure. */
+export function isDatabaseOutageError(error: unknown): boolean {
+  return isDatabaseUnavailableError(error) || isDatabaseUnwritableError(error);
 }
 
 /** Describes a failed connection or statement in one line, without the password in `databaseUrl`. */

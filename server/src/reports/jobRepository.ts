@@ -10,7 +10,8 @@ export type StoredReportJob = NewReportJob & {
   operatorId: string;
   requesterName: string;
   status: ReportJob['status'];
-  attemptCount: number;
+  /** True from the start of an SMTP attempt until its outcome is stored. */
+  isSending: boolean;
   error: ReportFailure | null;
   refusedRecipients: string[];
   rowCount: number | null;
@@ -19,17 +20,19 @@ export type StoredReportJob = NewReportJob & {
   createdAt: Date;
 };
 
-export type ReportOutcome =
-  | {status: 'queued' | 'sent'}
+type ReportOutcome =
+  | {status: 'sent'}
   | {status: 'failed'; error: ReportFailure; refusedRecipients?: string[]};
 
 const JOB_COLUMNS = `
   id, operator_id AS "operatorId", requester_name AS "requesterName", type,
   from_date AS "from", to_date AS "to", scope, scope_permissions AS "scopePermissions",
   format, language, recipients, status,
-  attempt_count AS "attemptCount", error, refused_recipients AS "refusedRecipients",
+  is_sending AS "isSending", error, refused_recipients AS "refusedRecipients",
   row_count AS "rowCount", file_byte_count AS "fileByteCount",
   file_expires_at AS "fileExpiresAt", created_at AS "createdAt"`;
+
+const IS_UNFINISHED = "status IN ('queued', 'running')";
 
 export async function insertReportJob(
   transaction: Queryable,
@@ -88,14 +91,13 @@ export async function findReportJobs(
   return rows;
 }
 
-/** Returns undefined unless the job was queued, so a repeated queue message runs nothing. */
-export async function claimReportJob(
+/** Returns undefined for a job that is sent or has failed. */
+export async function markReportJobRunning(
   database: Queryable,
   id: string,
 ): Promise<StoredReportJob | undefined> {
   const {rows} = await database.query<StoredReportJob>(
-    `UPDATE report_jobs SET status = 'running', attempt_count = attempt_count + 1
-     WHERE id = $1 AND status = 'queued'
+    `UPDATE report_jobs SET status = 'running' WHERE id = $1 AND ${IS_UNFINISHED}
      RETURNING ${JOB_COLUMNS}`,
     [id],
   );
@@ -106,17 +108,25 @@ export async function markReportFileComplete(
   database: Queryable,
   id: string,
   file: {rowCount: number; byteCount: number; expiresAt: Date},
-): Promise<StoredReportJob> {
-  return getOnlyRow(
-    await database.query<StoredReportJob>(
-      `UPDATE report_jobs SET row_count = $2, file_byte_count = $3, file_expires_at = $4
-       WHERE id = $1
-       RETURNING ${JOB_COLUMNS}`,
-      [id, file.rowCount, file.byteCount, file.expiresAt],
-    ),
+): Promise<void> {
+  await database.query(
+    'UPDATE report_jobs SET row_count = $2, file_byte_count = $3, file_expires_at = $4 WHERE id = $1',
+    [id, file.rowCount, file.byteCount, file.expiresAt],
   );
 }
 
+export async function updateIsSending(
+  database: Queryable,
+  id: string,
+  isSending: boolean,
+): Promise<void> {
+  await database.query('UPDATE report_jobs SET is_sending = $2 WHERE id = $1', [
+    id,
+    isSending,
+  ]);
+}
+
+/** Leaves an earlier outcome unchanged. */
 export async function saveReportOutcome(
   database: Queryable,
   id: string,
@@ -124,18 +134,17 @@ export async function saveReportOutcome(
 ): Promise<void> {
   const failure = outcome.status === 'failed' ? outcome : undefined;
   await database.query(
-    'UPDATE report_jobs SET status = $2, error = $3, refused_recipients = $4 WHERE id = $1',
+    `UPDATE report_jobs SET status = $2, error = $3, refused_recipients = $4, is_sending = false
+     WHERE id = $1 AND ${IS_UNFINISHED}`,
     [id, outcome.status, failure?.error, failure?.refusedRecipients ?? []],
   );
 }
 
-export async function findUnfinishedReportJobs(
+export async function findUnfinishedReportJobIds(
   database: Queryable,
-): Promise<StoredReportJob[]> {
-  const {rows} = await database.query<StoredReportJob>(
-    `SELECT ${JOB_COLUMNS} FROM report_jobs
-     WHERE status IN ('queued', 'running')
-     ORDER BY created_at`,
+): Promise<string[]> {
+  const {rows} = await database.query<{id: string}>(
+    `SELECT id FROM report_jobs WHERE ${IS_UNFINISHED}`,
   );
-  return rows;
+  return rows.map(row => row.id);
 }

@@ -1,78 +1,71 @@
-import type {Queryable} from '../db/pool.js';
+import {isDatabaseOutageError} from '../db/connectionError.js';
+import type {JobAttempt} from '../jobs/jobs.js';
 import {deliverReport} from './delivery/deliverReport.js';
 import {
-  claimReportJob,
+  markReportJobRunning,
   saveReportOutcome,
-  findUnfinishedReportJobs,
-  type ReportOutcome,
-  type StoredReportJob,
+  updateIsSending,
 } from './jobRepository.js';
 import {renderReportFile} from './rendering/renderReportFile.js';
 import type {ReportWorkerContext} from './workerContext.js';
 
-export const MAX_ATTEMPT_COUNT = 3;
-
-/** Renders and mails a queued job. Rejects, and leaves the job running, when `signal` aborts. */
-export async function runReportJob(
+/** Returns whether the job has a file to deliver. Rejects to request a retry. */
+export async function runRendering(
   context: ReportWorkerContext,
   jobId: string,
   signal: AbortSignal,
-): Promise<{shouldRetry: boolean}> {
-  const job = await claimReportJob(context.database, jobId);
+): Promise<boolean> {
+  const {database, logger} = context;
+  const job = await markReportJobRunning(database, jobId);
   if (!job) {
-    return {shouldRetry: false};
+    return false;
   }
-  const outcome = await renderAndDeliver(context, job, signal);
-  await saveReportOutcome(context.database, jobId, outcome);
-  return {shouldRetry: outcome.status === 'queued'};
+  try {
+    if (job.fileByteCount === null) {
+      await renderReportFile(context, job, signal);
+    }
+    return true;
+  } catch (error) {
+    if (signal.aborted || isDatabaseOutageError(error)) {
+      throw error;
+    }
+    logger.error({err: error, jobId}, 'Rendering failed');
+    await saveReportOutcome(database, jobId, {
+      status: 'failed',
+      error: 'renderingFailed',
+    });
+    return false;
+  }
 }
 
-async function renderAndDeliver(
+/** Mails the job's file at most once. Rejects to request a retry. */
+export async function runDelivery(
   context: ReportWorkerContext,
-  claimedJob: StoredReportJob,
-  signal: AbortSignal,
-): Promise<ReportOutcome> {
-  let job = claimedJob;
-  if (job.fileByteCount === null) {
-    try {
-      job = await renderReportFile(context, job, signal);
-    } catch (error) {
-      signal.throwIfAborted();
-      context.logger.error({err: error, jobId: job.id}, 'Rendering failed');
-      return {status: 'failed', error: 'renderingFailed'};
-    }
+  jobId: string,
+  {signal, isLastAttempt}: JobAttempt,
+): Promise<void> {
+  const {database} = context;
+  const job = await markReportJobRunning(database, jobId);
+  if (!job) {
+    return;
+  }
+  // The mail server may have accepted the mail of an attempt that stored no outcome.
+  if (job.isSending) {
+    return saveReportOutcome(database, jobId, {
+      status: 'failed',
+      error: 'interrupted',
+    });
   }
 
+  await updateIsSending(database, jobId, true);
   const failure = await deliverReport(context, job, signal);
-  if (!failure) {
-    return {status: 'sent'};
+  if (failure?.isTemporary && !isLastAttempt) {
+    await updateIsSending(database, jobId, false);
+    throw new Error(`Delivery of report job ${jobId} failed: ${failure.error}`);
   }
-  return failure.isTemporary && job.attemptCount < MAX_ATTEMPT_COUNT
-    ? {status: 'queued'}
-    : {status: 'failed', ...failure};
-}
-
-/**
- * Settles the jobs that a stop, a crash or a database error left running, and
- * returns the ids of all queued jobs. Call it only while no job runs.
- */
-export async function recoverUnfinishedJobs(
-  database: Queryable,
-): Promise<string[]> {
-  const queuedJobIds: string[] = [];
-  for (const job of await findUnfinishedReportJobs(database)) {
-    // With a complete file the mail may have gone out, and a retry could send it twice.
-    const canRun =
-      job.status === 'queued' ||
-      (job.fileByteCount === null && job.attemptCount < MAX_ATTEMPT_COUNT);
-    await saveReportOutcome(
-      database,
-      job.id,
-      canRun ? {status: 'queued'} : {status: 'failed', error: 'interrupted'},
-    );
-    if (canRun) {
-      queuedJobIds.push(job.id);
-    }
-  }
-  return queuedJobIds;
+  await saveReportOutcome(
+    database,
+    jobId,
+    failure ? {status: 'failed', ...failure} : {status: 'sent'},
+  );
 }

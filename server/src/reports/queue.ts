@@ -1,106 +1,72 @@
-import PgBoss from 'pg-boss';
-import {createSerialQueue} from '../concurrency/serialQueue.js';
 import type {Queryable} from '../db/pool.js';
-import {deleteObsoleteReportFiles} from './fileRepository.js';
+import type {Jobs} from '../jobs/jobs.js';
 import {
-  MAX_ATTEMPT_COUNT,
-  recoverUnfinishedJobs,
-  runReportJob,
-} from './jobRunner.js';
+  findUnfinishedReportJobIds,
+  saveReportOutcome,
+} from './jobRepository.js';
+import {runDelivery, runRendering} from './jobRunner.js';
 import type {ReportWorkerContext} from './workerContext.js';
 
-const QUEUE_NAME = 'reports';
-const POLL_INTERVAL_MS = 2000;
-const FILE_CLEANUP_INTERVAL_MS = 10 * 60_000;
+const RETRY_LIMIT = 2;
+const DEAD_LETTER_QUEUE_NAME = 'report-failure';
+
+type ReportMessage = {jobId: string};
 
 export type ReportQueue = Awaited<ReturnType<typeof startReportQueue>>;
 
-/**
- * Runs report jobs one at a time. It calls `fetch` rather than `work`, whose
- * completion queries are not awaited and would crash the process on an error.
- */
-export async function startReportQueue(context: ReportWorkerContext) {
-  const {database, logger, config} = context;
-  const boss = new PgBoss({db: createBossDatabase(database), schedule: false});
-  boss.on('error', error => logger.error({err: error}, 'pg-boss failed'));
-  await boss.start();
-  await boss.createQueue(QUEUE_NAME);
+/** Rendering and delivery are separate queues, so a mail server that hangs delays only deliveries. */
+export async function startReportQueue(
+  context: ReportWorkerContext,
+  jobs: Jobs,
+) {
+  const {config, database} = context;
+  const retryOptions = {
+    retryLimit: RETRY_LIMIT,
+    deadLetter: DEAD_LETTER_QUEUE_NAME,
+  };
 
-  const stopController = new AbortController();
-  const {signal} = stopController;
-  const tasks = createSerialQueue();
-  let isRecoveryDue = true;
-
-  async function enqueueJob(transaction: Queryable, jobId: string) {
-    await boss.send(
-      QUEUE_NAME,
-      {jobId},
-      {
-        db: createBossDatabase(transaction),
-        retryLimit: MAX_ATTEMPT_COUNT - 1,
-        retryDelay: config.mail.retryDelaySeconds,
-      },
-    );
-  }
-
-  async function processMessages() {
-    if (isRecoveryDue) {
-      for (const jobId of await recoverUnfinishedJobs(database)) {
-        await enqueueJob(database, jobId);
+  await jobs.startQueue<ReportMessage>(
+    {name: DEAD_LETTER_QUEUE_NAME},
+    ({jobId}) =>
+      saveReportOutcome(database, jobId, {
+        status: 'failed',
+        error: 'interrupted',
+      }),
+  );
+  const deliveryQueue = await jobs.startQueue<ReportMessage>(
+    {
+      name: 'report-delivery',
+      ...retryOptions,
+      retryDelay: config.mail.retryDelaySeconds,
+    },
+    ({jobId}, attempt) => runDelivery(context, jobId, attempt),
+  );
+  const renderingQueue = await jobs.startQueue<ReportMessage>(
+    {name: 'report-rendering', ...retryOptions},
+    async ({jobId}, {signal}) => {
+      if (await runRendering(context, jobId, signal)) {
+        await deliveryQueue.enqueueJobs(database, [createMessage(jobId)]);
+        deliveryQueue.notifyWorkers();
       }
-      isRecoveryDue = false;
-    }
-    while (!signal.aborted) {
-      const [message] = await boss.fetch<{jobId: string}>(QUEUE_NAME);
-      if (!message) {
-        return;
-      }
-      const {shouldRetry} = await runReportJob(
-        context,
-        message.data.jobId,
-        signal,
-      );
-      await (shouldRetry
-        ? boss.fail(QUEUE_NAME, message.id)
-        : boss.complete(QUEUE_NAME, message.id));
-    }
-  }
+    },
+  );
 
-  function scheduleTask(task: () => Promise<void>) {
-    tasks
-      .runTask(async () => (signal.aborted ? undefined : task()))
-      .catch((error: unknown) => {
-        isRecoveryDue = true;
-        if (!signal.aborted) {
-          logger.error({err: error}, 'Report queue task failed');
-        }
-      });
-  }
-
-  const notifyWorker = () => scheduleTask(processMessages);
-  const scheduleFileCleanup = () =>
-    scheduleTask(() => deleteObsoleteReportFiles(database));
-  const timers = [
-    setInterval(notifyWorker, POLL_INTERVAL_MS),
-    setInterval(scheduleFileCleanup, FILE_CLEANUP_INTERVAL_MS),
-  ];
-  scheduleFileCleanup();
-  notifyWorker();
+  // A job has no message if release 1.0 queued it, or if it waited beyond pg-boss's retention of 14 days.
+  const unfinishedJobIds = await findUnfinishedReportJobIds(database);
+  await renderingQueue.enqueueJobs(
+    database,
+    unfinishedJobIds.map(createMessage),
+  );
+  renderingQueue.notifyWorkers();
 
   return {
-    enqueueJob,
-    /** Call after the transaction of `enqueueJob` commits, to skip the poll interval. */
-    notifyWorker,
-    /** Abandons the running job, which the next start recovers. */
-    async stop() {
-      timers.forEach(clearInterval);
-      stopController.abort();
-      await tasks.waitUntilIdle();
-      await boss.stop({graceful: false});
-    },
+    enqueueJob: (transaction: Queryable, jobId: string) =>
+      renderingQueue.enqueueJobs(transaction, [createMessage(jobId)]),
+    notifyWorker: renderingQueue.notifyWorkers,
   };
 }
 
-function createBossDatabase(database: Queryable): PgBoss.Db {
-  return {executeSql: (text, values) => database.query(text, values)};
+/** With the report job's id as its own, a message enters each queue once. */
+function createMessage(jobId: string) {
+  return {id: jobId, data: {jobId}};
 }

@@ -6,6 +6,7 @@ import {
   createMailEnvironment,
   getReportFile,
   insertDoorEvents,
+  postReportJob,
   runReport,
   startServerWithMailSink,
 } from './support.js';
@@ -131,6 +132,19 @@ describe('report delivery', () => {
       expect(onMailFrom).toHaveBeenCalledTimes(attemptCount);
     },
   );
+
+  it('renders later reports while the mail server hangs', async () => {
+    const onData = vi.fn();
+    const {api} = await startServerWithMailSink({onData});
+    await postReportJob(api);
+    await expect.poll(() => onData).toHaveBeenCalled();
+
+    const {body: job} = await postReportJob(api);
+
+    await expect
+      .poll(async () => (await getReportFile(api, job)).status)
+      .toBe(200);
+  });
 
   it('keeps the file when no mail server is configured', async () => {
     const {api} = await signInOperator(await startTestServer());

@@ -1,14 +1,23 @@
 import {randomUUID} from 'node:crypto';
-import {describe, expect, it} from 'vitest';
+import PgBoss from 'pg-boss';
+import {describe, expect, it, onTestFinished} from 'vitest';
+import {startMailSink} from '../../dev/mail/mailSink.js';
 import {createDatabaseAtMigration} from '../support/migrations.js';
 import {signInOperator} from '../support/operators.js';
 import {startTestServer} from '../support/testServer.js';
-import {getReportFile, waitForJobStatus} from './support.js';
+import {
+  createMailEnvironment,
+  getReportFile,
+  waitForJobStatus,
+} from './support.js';
 
 const FILE = Buffer.from('Time,Door');
 
 /** Stores a job under the schema of release 1.0.0, then starts the server on it. */
-async function upgradeWithJob(status: 'queued' | 'sent') {
+async function upgradeWithJob(
+  status: 'queued' | 'running' | 'sent',
+  hasFile = status === 'sent',
+) {
   const {databaseUrl, database} = await createDatabaseAtMigration(7);
   const id = randomUUID();
   await database.query(
@@ -21,7 +30,7 @@ async function upgradeWithJob(status: 'queued' | 'sent') {
      FROM operator`,
     [id, status],
   );
-  if (status === 'sent') {
+  if (hasFile) {
     await database.query(
       "UPDATE report_jobs SET row_count = 0, file_byte_count = $1, file_expires_at = now() + interval '1 day'",
       [FILE.length],
@@ -31,8 +40,26 @@ async function upgradeWithJob(status: 'queued' | 'sent') {
       FILE,
     ]);
   }
-  const {api} = await signInOperator(await startTestServer({databaseUrl}));
-  return {api, id};
+  if (status !== 'sent') {
+    await enqueueAsRelease1(databaseUrl, id);
+  }
+  const sink = await startMailSink();
+  onTestFinished(sink.stop);
+  const {api} = await signInOperator(
+    await startTestServer({
+      databaseUrl,
+      environment: createMailEnvironment(sink.smtpUrl),
+    }),
+  );
+  return {api, id, sink};
+}
+
+async function enqueueAsRelease1(databaseUrl: string, jobId: string) {
+  const boss = new PgBoss({connectionString: databaseUrl, schedule: false});
+  await boss.start();
+  await boss.createQueue('reports');
+  await boss.send('reports', {jobId});
+  await boss.stop({graceful: false});
 }
 
 describe('a job stored before report scopes', () => {
@@ -60,12 +87,28 @@ describe('a job stored before report scopes', () => {
 
     expect(body).toEqual(FILE);
   });
+});
 
-  it('is rendered when it was still queued', async () => {
-    const {api, id} = await upgradeWithJob('queued');
+describe('a job that release 1.0 left unfinished', () => {
+  it.each([
+    ['waiting to be rendered', 'queued', false],
+    ['being rendered', 'running', false],
+    ['waiting for a delivery retry', 'queued', true],
+  ] as const)('is sent once if it was %s', async (_step, status, hasFile) => {
+    const {api, id, sink} = await upgradeWithJob(status, hasFile);
 
     const job = await waitForJobStatus(api, id);
 
-    expect(job.file).not.toBeNull();
+    expect(job.status).toBe('sent');
+    expect(sink.messages).toHaveLength(1);
+  });
+
+  it('fails without a second mail if it was being sent', async () => {
+    const {api, id, sink} = await upgradeWithJob('running', true);
+
+    const job = await waitForJobStatus(api, id);
+
+    expect(job.error).toBe('interrupted');
+    expect(sink.messages).toEqual([]);
   });
 });

@@ -35,7 +35,7 @@ export async function renderReportFile(
   {config, database, installation}: ReportWorkerContext,
   job: StoredReportJob,
   signal: AbortSignal,
-): Promise<StoredReportJob> {
+): Promise<void> {
   // An interrupted attempt leaves chunks behind.
   await deleteReportFile(database, job.id);
   const child = fork(RENDER_PROCESS_URL, {
@@ -79,7 +79,7 @@ export async function renderReportFile(
       rowCountPromise,
       writeReportFile(database, job.id, output),
     ]);
-    return await markReportFileComplete(database, job.id, {
+    await markReportFileComplete(database, job.id, {
       rowCount,
       byteCount,
       expiresAt: new Date(Date.now() + FILE_RETENTION_MS),
