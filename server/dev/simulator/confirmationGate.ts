@@ -1,4 +1,5 @@
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
+import type {Deadline} from '../../src/concurrency/deadline.js';
 
 export type ConfirmationGate = ReturnType<typeof createConfirmationGate>;
 
@@ -14,11 +15,11 @@ export function createConfirmationGate() {
         waiters.splice(0).forEach(({resolve}) => resolve());
       }
     },
-    async transmitRequest(targetId: string, deadline?: Date) {
-      if (deadline && deadline < new Date()) {
+    async transmitRequest(targetId: string, deadline?: Deadline) {
+      if (deadline?.hasPassed()) {
         throw new EquipmentError(
           'deadlineExceeded',
-          `Deadline ${deadline.toISOString()} of the request to "${targetId}" has passed`,
+          `The deadline of the request to "${targetId}" has passed`,
         );
       }
       if (!isEnabled) {

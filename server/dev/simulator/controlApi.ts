@@ -27,8 +27,10 @@ const swipeRequestSchema = z.object({
 });
 
 const doorRequestSchema = z.object({
-  state: z.enum(['forced', 'heldOpen', 'offline', 'normal']),
+  state: z.enum(['forced', 'heldOpen', 'open', 'offline', 'normal']),
 });
+
+const relayRequestSchema = z.object({isStuck: z.boolean()});
 
 const partitionRequestSchema = partitionSchema.pick({state: true});
 
@@ -38,6 +40,7 @@ const settingsRequestSchema = z
   .strictObject({
     isEventGeneratorEnabled: z.boolean(),
     isConfirmationEnabled: z.boolean(),
+    isRelockAvailable: z.boolean(),
     isRecorderOnline: z.boolean(),
     version: z.string().regex(/^\d+(\.\d+)*$/),
   })
@@ -70,6 +73,12 @@ export function createControlApi(
     response.sendStatus(204);
   });
 
+  app.put('/relays/:id', (request, response) => {
+    const {isStuck} = parseInput(relayRequestSchema, request.body);
+    simulator.setRelayStuck(request.params.id, isStuck);
+    response.sendStatus(204);
+  });
+
   app.put('/controllers/:id', async (request, response) => {
     const {isOnline} = parseInput(controllerRequestSchema, request.body);
     await simulator.setControllerOnline(request.params.id, isOnline);
@@ -89,6 +98,9 @@ export function createControlApi(
     }
     if (settings.isConfirmationEnabled !== undefined) {
       simulator.setConfirmationEnabled(settings.isConfirmationEnabled);
+    }
+    if (settings.isRelockAvailable !== undefined) {
+      simulator.setRelockAvailable(settings.isRelockAvailable);
     }
     if (settings.isRecorderOnline !== undefined) {
       simulator.setRecorderOnline(settings.isRecorderOnline);

@@ -2,6 +2,7 @@ import {
   decideAccess,
   type DenialReason,
 } from '../../src/access/decideAccess.js';
+import {EquipmentError} from '../../src/adapters/equipmentError.js';
 import {convertToLocalTime} from '../../src/common/localTime.js';
 import type {
   AccessControlAdapter,
@@ -15,9 +16,10 @@ import {
   type Installation,
 } from '../../src/installation/definition.js';
 import type {ConfirmationGate} from './confirmationGate.js';
-import {createSimulatedController} from './simulatedController.js';
-
-const RELAY_PULSE_MS = 5000;
+import {
+  createSimulatedController,
+  UNLOCK_SECONDS,
+} from './simulatedController.js';
 
 const EVENT_TYPE_BY_DOOR_STATE = {
   forced: 'DoorForced',
@@ -25,7 +27,8 @@ const EVENT_TYPE_BY_DOOR_STATE = {
   normal: 'DoorClosed',
 } as const;
 
-type SimulatedDoorState = 'forced' | 'heldOpen' | 'offline' | 'normal';
+/** `open` is an open contact without an alarm, as while someone passes. */
+type SimulatedDoorState = 'forced' | 'heldOpen' | 'open' | 'offline' | 'normal';
 
 /** Each method that reports an event resolves once the server has stored it, or the controller has buffered it. */
 export function createSimulatedAccessControl(
@@ -38,9 +41,7 @@ export function createSimulatedAccessControl(
       id,
       createSimulatedController(
         id,
-        definitions
-          .filter(definition => definition.controllerId === id)
-          .map(definition => definition.id),
+        definitions.filter(definition => definition.controllerId === id),
       ),
     ]),
   );
@@ -54,6 +55,8 @@ export function createSimulatedAccessControl(
     ),
   );
   const pulseTimersById = new Map<string, NodeJS.Timeout>();
+  const stuckRelayIds = new Set<string>();
+  let isRelockAvailable = true;
   let listener: AccessControlListener | null = null;
 
   function getController(controllerId: string) {
@@ -69,6 +72,7 @@ export function createSimulatedAccessControl(
     if (!accessPoint) {
       throw createNotFoundProblem('door or floor', accessPointId);
     }
+    accessPoint.controller.applyDueRelocks();
     return accessPoint;
   }
 
@@ -79,7 +83,9 @@ export function createSimulatedAccessControl(
     const {controller, status} = getAccessPoint(accessPointId);
     Object.assign(status, changes);
     status.isRelayActive =
-      status.mode === 'open' || pulseTimersById.has(accessPointId);
+      status.mode === 'open' ||
+      pulseTimersById.has(accessPointId) ||
+      stuckRelayIds.has(accessPointId);
     controller.reportStatus(status);
     return {...status};
   }
@@ -94,7 +100,7 @@ export function createSimulatedAccessControl(
     const timer = setTimeout(() => {
       cancelPulse(accessPointId);
       updateStatus(accessPointId);
-    }, RELAY_PULSE_MS);
+    }, UNLOCK_SECONDS * 1000);
     pulseTimersById.set(accessPointId, timer.unref());
     return updateStatus(accessPointId);
   }
@@ -135,11 +141,26 @@ export function createSimulatedAccessControl(
       gate.dropPendingRequests();
       await Promise.all(controllers.map(({disconnect}) => disconnect()));
     },
-    async setMode(accessPointId, mode, deadline) {
-      getAccessPoint(accessPointId).controller.requireOnline();
+    async setMode(accessPointId, mode, {deadline, relockAt} = {}) {
+      const {controller, status} = getAccessPoint(accessPointId);
+      controller.requireOnline();
       await gate.transmitRequest(accessPointId, deadline);
+      if (relockAt && !isRelockAvailable) {
+        throw new EquipmentError(
+          'relockUnavailable',
+          `The controller refused the relock of "${accessPointId}"`,
+        );
+      }
+      controller.setRelockTime(status, relockAt);
       cancelPulse(accessPointId);
-      return updateStatus(accessPointId, {mode});
+      const newStatus = updateStatus(accessPointId, {mode});
+      if (newStatus.isRelayActive !== (mode === 'open')) {
+        throw new EquipmentError(
+          'unconfirmed',
+          `The relay of "${accessPointId}" stayed active`,
+        );
+      }
+      return newStatus;
     },
     async pulseRelay(accessPointId, deadline) {
       getAccessPoint(accessPointId).controller.requireOnline();
@@ -179,15 +200,32 @@ export function createSimulatedAccessControl(
     async setDoorState(doorId: string, state: SimulatedDoorState) {
       const {controller, status} = getAccessPoint(doorId);
       await controller.setOnline(state !== 'offline');
-      if (state === 'offline' || state === (status.alarm ?? 'normal')) {
+      if (state === 'offline') {
         return;
       }
-      updateStatus(doorId, {alarm: state === 'normal' ? null : state});
-      await reportEvent({
-        type: EVENT_TYPE_BY_DOOR_STATE[state],
-        time: new Date(),
-        sourceId: doorId,
-      });
+      const previousAlarm = status.alarm;
+      const alarm = state === 'forced' || state === 'heldOpen' ? state : null;
+      updateStatus(doorId, {alarm, isContactOpen: state !== 'normal'});
+      if (state !== 'open' && alarm !== previousAlarm) {
+        await reportEvent({
+          type: EVENT_TYPE_BY_DOOR_STATE[state],
+          time: new Date(),
+          sourceId: doorId,
+        });
+      }
+    },
+    /** A stuck relay stays active in every mode. */
+    setRelayStuck(accessPointId: string, isStuck: boolean) {
+      if (isStuck) {
+        stuckRelayIds.add(accessPointId);
+      } else {
+        stuckRelayIds.delete(accessPointId);
+      }
+      updateStatus(accessPointId);
+    },
+    /** While false, every controller refuses to arm a relock, as firmware without that function does. */
+    setRelockAvailable(isAvailable: boolean) {
+      isRelockAvailable = isAvailable;
     },
     isControllerOnline: (controllerId: string) =>
       getController(controllerId).isOnline(),

@@ -5,18 +5,26 @@ import type {
 } from '../../src/adapters/accessControl.js';
 import type {EquipmentEvent} from '../../src/events/equipmentEvent.js';
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
+import type {AccessPoint} from '../../src/installation/definition.js';
+
+export const UNLOCK_SECONDS = 5;
+/** A controller's relock follows the requested time, so that a running server secures first. */
+const RELOCK_DELAY_MS = 30_000;
 
 /** A door controller. It keeps its memory and its event log while it is offline or the server is stopped. */
 export function createSimulatedController(
   controllerId: string,
-  accessPointIds: string[],
+  accessPoints: AccessPoint[],
 ) {
-  const statuses = accessPointIds.map((accessPointId): AccessPointStatus => ({
-    accessPointId,
+  const statuses = accessPoints.map(({id, type}): AccessPointStatus => ({
+    accessPointId: id,
     mode: 'controlled',
     isRelayActive: false,
+    unlockSeconds: UNLOCK_SECONDS,
+    isContactOpen: type === 'door' ? false : null,
     alarm: null,
   }));
+  const relockTimesByStatus = new Map<AccessPointStatus, Date | undefined>();
   const credentialsByNumber = new Map<bigint, Credential>();
   const undeliveredEvents: EquipmentEvent[] = [];
   let listener: AccessControlListener | null = null;
@@ -45,11 +53,23 @@ export function createSimulatedController(
     return delivery;
   }
 
+  /** Runs when the state is read rather than on a timer, so that it follows a test's clock. */
+  function applyDueRelocks() {
+    for (const [status, relockAt] of relockTimesByStatus) {
+      if (relockAt && Date.now() >= relockAt.getTime() + RELOCK_DELAY_MS) {
+        relockTimesByStatus.delete(status);
+        Object.assign(status, {mode: 'controlled', isRelayActive: false});
+        reportStatus(status);
+      }
+    }
+  }
+
   async function reportConnection() {
     listener?.onConnectionChange(controllerId, isOnline);
     if (!listener || !isOnline) {
       return;
     }
+    applyDueRelocks();
     statuses.forEach(reportStatus);
     if (isMemoryBlank) {
       await listener.onCredentialsLost(controllerId);
@@ -77,6 +97,10 @@ export function createSimulatedController(
     statuses,
     reportStatus,
     requireOnline,
+    applyDueRelocks,
+    setRelockTime(status: AccessPointStatus, relockAt: Date | undefined) {
+      relockTimesByStatus.set(status, relockAt);
+    },
     isOnline: () => isOnline,
     connect(newListener: AccessControlListener) {
       listener = newListener;

@@ -1,4 +1,5 @@
 import type {AccessGrant} from '../access/decideAccess.js';
+import type {Deadline} from '../concurrency/deadline.js';
 import type {
   EquipmentEvent,
   EventCheckpoint,
@@ -12,7 +13,22 @@ export type AccessPointStatus = {
   mode: AccessPointMode;
   /** True in `open` mode, and for a few seconds after a valid card or a pulse. */
   isRelayActive: boolean;
+  /** How long a valid card or a pulse keeps the relay active. */
+  unlockSeconds: number;
+  /** Null without a door contact. */
+  isContactOpen: boolean | null;
   alarm: 'forced' | 'heldOpen' | null;
+};
+
+export type SetModeOptions = {
+  /** Nothing is transmitted after it. */
+  deadline?: Deadline;
+  /**
+   * With mode `open`: the controller itself secures the access point within 2 minutes after
+   * this time. It may do so at the end of the local day instead, so the server repeats the
+   * request after midnight. Without it, an earlier relock is withdrawn.
+   */
+  relockAt?: Date;
 };
 
 /** An active card as one controller holds it. `grants` lists only that controller's access points. */
@@ -36,6 +52,8 @@ export type AccessControlListener = {
   ): Promise<void>;
   /** Reports that the controller holds no credentials, so the server writes them all again. */
   onCredentialsLost(controllerId: string): Promise<void>;
+  /** The last status that the server received, also before a restart. */
+  getLastStatus(accessPointId: string): AccessPointStatus | null;
   getLastEventIndex(controllerId: string): Promise<number | null>;
 };
 
@@ -44,14 +62,17 @@ export type AccessControlAdapter = {
   /** Resolves without waiting for unreachable controllers. */
   start(listener: AccessControlListener): Promise<void>;
   stop(): Promise<void>;
-  /** Resolves with the status read back once the mode is in effect. Transmits nothing after `deadline`. */
+  /** Resolves with the status read back once the mode is in effect. Rejects with `relockUnavailable`, without opening, when it cannot arm `relockAt`. */
   setMode(
     accessPointId: string,
     mode: AccessPointMode,
-    deadline?: Date,
+    options?: SetModeOptions,
   ): Promise<AccessPointStatus>;
   /** Releases the lock for a few seconds. Transmits at most once, and not after `deadline`. */
-  pulseRelay(accessPointId: string, deadline: Date): Promise<AccessPointStatus>;
+  pulseRelay(
+    accessPointId: string,
+    deadline: Deadline,
+  ): Promise<AccessPointStatus>;
   /** Idempotent. When the controller cannot hold `credential`, its card number is left granting nothing. */
   writeCredential(controllerId: string, credential: Credential): Promise<void>;
   /** Idempotent. */

@@ -5,6 +5,8 @@ export type EquipmentFailure =
   | 'deadlineExceeded'
   /** The request was transmitted and its effect was not observed. */
   | 'unconfirmed'
+  /** The controller did not accept its relock, so no opening was transmitted. */
+  | 'relockUnavailable'
   | 'cardNumberUnsupported'
   | 'pinUnsupported'
   | 'cardMemoryFull'

@@ -1,3 +1,5 @@
+import type {Deadline} from '../concurrency/deadline.js';
+
 export type PartitionState = 'armed' | 'disarmed' | 'alarm' | 'trouble';
 
 /** An unreachable panel or an unknown state is `trouble`, never `disarmed`. */
@@ -16,6 +18,6 @@ export type IntrusionAdapter = {
   setPartitionState(
     partitionId: string,
     state: 'armed' | 'disarmed',
-    deadline: Date,
+    deadline: Deadline,
   ): Promise<PartitionStatus>;
 };

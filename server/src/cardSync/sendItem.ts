@@ -66,6 +66,7 @@ function getPermanentFailure(error: unknown): SyncFailureReason {
     case 'offline':
     case 'deadlineExceeded':
     case 'unconfirmed':
+    case 'relockUnavailable':
       throw error;
     default:
       return error.failure;

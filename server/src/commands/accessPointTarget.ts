@@ -108,7 +108,7 @@ function transmitCommand(
     now,
     convertToLocalTime(now, installation.timeZone),
   );
-  return adapters.accessControl.setMode(id, mode, deadline);
+  return adapters.accessControl.setMode(id, mode, {deadline});
 }
 
 /** Every command replaces or cancels a timed unlock in progress. */

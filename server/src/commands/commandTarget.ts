@@ -1,8 +1,9 @@
+import type {Deadline} from '../concurrency/deadline.js';
 import type {CommandRequest} from './schemas.js';
 
 export type Command = CommandRequest & {
   /** Nothing is transmitted to the equipment after this time. */
-  deadline: Date;
+  deadline: Deadline;
   receivedAt: Date;
   operatorName: string;
 };

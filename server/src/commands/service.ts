@@ -4,6 +4,7 @@ import {insertAuditEntries, type NewAuditEntry} from '../audit/repository.js';
 import {requirePermission, type Actor} from '../authorization/actor.js';
 import type {Permission} from '../authorization/permissions.js';
 import {ProblemError} from '../common/problem.js';
+import {createDeadline} from '../concurrency/deadline.js';
 import {runInTransaction} from '../db/pool.js';
 import {createAccessPointTarget} from './accessPointTarget.js';
 import type {Command, CommandTarget} from './commandTarget.js';
@@ -42,7 +43,7 @@ export async function submitCommand(
   const command: Command = {
     ...request,
     receivedAt,
-    deadline: getDeadline(request.sentAt, receivedAt),
+    deadline: createDeadline(getDeadline(request.sentAt, receivedAt)),
     operatorName: actor.displayName,
   };
   const targets = [...new Set(command.targetIds)].map(targetId =>

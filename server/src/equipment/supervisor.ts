@@ -46,6 +46,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     },
     onEvents: events.ingest,
     onCredentialsLost: cardSync.handleCredentialsLost,
+    getLastStatus: id => accessPoints.getRecord(id).status,
     getLastEventIndex: events.getLastEventIndex,
   });
   await adapters.intrusion?.start({onStatus: partitions.applyStatus});

@@ -15,6 +15,7 @@ type Equipment = {
   swipeCard: (cardNumber: string) => unknown;
   setForcedOpen: (isOpen: boolean) => unknown;
   setOnline: (isOnline: boolean) => unknown;
+  refuseRelocks: () => void;
   isRelayActive: () => boolean;
 };
 
@@ -30,6 +31,7 @@ export async function createSimulatedEquipment(): Promise<Equipment> {
       simulator.setDoorState('front', isOpen ? 'forced' : 'normal'),
     setOnline: isOnline =>
       simulator.setControllerOnline(CONTROLLER_ID, isOnline),
+    refuseRelocks: () => simulator.setRelockAvailable(false),
     isRelayActive: () => simulator.getAccessPointStatus('front').isRelayActive,
   };
 }
@@ -41,6 +43,13 @@ export async function createUhppoteEquipment(): Promise<Equipment> {
     swipeCard: cardNumber => controller.swipeCard(1, Number(cardNumber)),
     setForcedOpen: isOpen => controller.setContactOpen(1, isOpen),
     setOnline: controller.setOnline,
+    refuseRelocks: () =>
+      controller.setInterceptor(({functionName, packet, sendReply}) => {
+        if (functionName === 'setFirstCardWindow') {
+          sendReply(Buffer.from(packet).fill(0, 8));
+        }
+        return functionName === 'setFirstCardWindow';
+      }),
     isRelayActive: () => controller.isRelayActive(1),
   };
 }

@@ -1,4 +1,5 @@
 import {expect, onTestFinished, vi} from 'vitest';
+import {createDeadline} from '../../src/concurrency/deadline.js';
 import type {Schedule} from '../../src/schedules/schedule.js';
 import type {
   AccessControlAdapter,
@@ -9,7 +10,8 @@ import type {
 import type {EquipmentEvent} from '../../src/events/equipmentEvent.js';
 import {CONTROLLER_ID} from './uhppote/testSiteFile.js';
 
-export const createDeadline = () => new Date(Date.now() + 60_000);
+export const createFutureDeadline = () =>
+  createDeadline(new Date(Date.now() + 60_000));
 
 function createCredential(
   cardNumber: string,
@@ -48,6 +50,8 @@ export async function startRecordedAdapter(adapter: AccessControlAdapter) {
       },
     ),
     onCredentialsLost: vi.fn(async () => {}),
+    getLastStatus: (accessPointId: string) =>
+      statusesById.get(accessPointId) ?? null,
     getLastEventIndex: vi.fn(
       async (controllerId: string) =>
         eventIndexesById.get(controllerId) ?? null,

@@ -121,10 +121,10 @@ export function createMqttAdapter({
           `The broker or the panel of partition "${partitionId}" is offline`,
         );
       }
-      if (new Date() > deadline) {
+      if (deadline.hasPassed()) {
         throw new EquipmentError(
           'deadlineExceeded',
-          `The deadline ${deadline.toISOString()} for partition "${partitionId}" has passed`,
+          `The deadline of the request to partition "${partitionId}" has passed`,
         );
       }
 

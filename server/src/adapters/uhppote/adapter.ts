@@ -74,9 +74,9 @@ export function createUhppoteAdapter(
       pushListener = undefined;
     },
 
-    async setMode(accessPointId, mode, deadline) {
+    async setMode(accessPointId, mode, options) {
       const {controllerId, wiring} = getLocation(accessPointId);
-      return getDriver(controllerId).setMode(wiring, mode, deadline);
+      return getDriver(controllerId).setMode(wiring, mode, options);
     },
 
     async pulseRelay(accessPointId, deadline) {

@@ -122,7 +122,7 @@ export function startControllerDriver(context: ControllerContext) {
   pollJob.requestRun();
 
   return {
-    ...createDoorCommands(monitor, sendRequest, task =>
+    ...createDoorCommands(context, monitor, sendRequest, task =>
       runWhileOnline('high', task),
     ),
     writeCredential: cardStore.writeCredential,

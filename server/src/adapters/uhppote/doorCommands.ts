@@ -1,11 +1,18 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import type {AccessPointMode, AccessPointStatus} from '../accessControl.js';
+import type {Deadline} from '../../concurrency/deadline.js';
+import type {
+  AccessPointMode,
+  AccessPointStatus,
+  SetModeOptions,
+} from '../accessControl.js';
 import {EquipmentError} from '../equipmentError.js';
+import type {ControllerContext} from './controllerContext.js';
 import {
   createOpenDoorRequest,
   createSetDoorControlRequest,
 } from './controllerRequests.js';
 import type {DoorMonitor} from './doorMonitor.js';
+import {planRelockWindow, writeRelockWindow} from './relock.js';
 import type {SendRequest} from './request.js';
 import type {Wiring} from './settings.js';
 
@@ -17,6 +24,7 @@ type RunCommandTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** A controller acknowledges a command that has no effect, so only the relay confirms one. */
 export function createDoorCommands(
+  {settings}: ControllerContext,
   monitor: DoorMonitor,
   sendRequest: SendRequest,
   runCommandTask: RunCommandTask,
@@ -61,20 +69,57 @@ export function createDoorCommands(
     );
   }
 
-  return {
-    setMode(wiring: Wiring, mode: AccessPointMode, deadline?: Date) {
-      const request = createSetDoorControlRequest(
-        wiring.relayNumber,
-        mode,
-        wiring.unlockSeconds,
+  /** A window that cannot be withdrawn only ends an unlock early, so that failure does not prevent the opening. */
+  async function prepareOpening(
+    {accessPointId, relayNumber}: Wiring,
+    {deadline, relockAt}: SetModeOptions,
+  ) {
+    if (deadline?.hasPassed()) {
+      throw new EquipmentError(
+        'deadlineExceeded',
+        `The deadline passed before opening access point ${accessPointId}`,
       );
-      return executeCommand(wiring, () => sendRequest(request, deadline), {
+    }
+    const window = relockAt
+      ? planRelockWindow(new Date(), relockAt, settings.timeZone)
+      : null;
+    const isWritten = await writeRelockWindow(sendRequest, relayNumber, window);
+    if (window && !isWritten) {
+      throw new EquipmentError(
+        'relockUnavailable',
+        `The controller did not accept the first-card window (function 0xAA) of access point ${accessPointId}`,
+      );
+    }
+  }
+
+  return {
+    setMode(
+      wiring: Wiring,
+      mode: AccessPointMode,
+      options: SetModeOptions = {},
+    ) {
+      // Securing leaves the window in place: it can only secure, and each opening replaces it.
+      // The mode follows the window, because firmware may apply the window's start mode at once.
+      async function transmitCommand() {
+        if (mode === 'open') {
+          await prepareOpening(wiring, options);
+        }
+        await sendRequest(
+          createSetDoorControlRequest(
+            wiring.relayNumber,
+            mode,
+            wiring.unlockSeconds,
+          ),
+          options.deadline,
+        );
+      }
+      return executeCommand(wiring, transmitCommand, {
         mode,
         isRelayActive: mode === 'open',
       });
     },
 
-    pulseRelay(wiring: Wiring, deadline: Date) {
+    pulseRelay(wiring: Wiring, deadline: Deadline) {
       async function transmitCommand() {
         const request = createOpenDoorRequest(wiring.relayNumber);
         if (!(await sendRequest(request, deadline))) {

@@ -8,7 +8,11 @@ import {
   createSetDoorControlRequest,
   DOOR_MODE_CODES,
 } from './controllerRequests.js';
-import {deriveDoorState, type TrackedDoor} from './doorState.js';
+import {
+  deriveDoorState,
+  type DoorReading,
+  type TrackedDoor,
+} from './doorState.js';
 import type {SendRequest} from './request.js';
 import type {Wiring} from './settings.js';
 
@@ -47,10 +51,19 @@ export function createDoorMonitor(
     return mode;
   }
 
+  /** A controller does not report an alarm, so the one from before a restart comes from the server. */
+  function restoreAlarm(
+    {accessPointId}: Wiring,
+    reading: DoorReading,
+  ): TrackedDoor | undefined {
+    const alarm = listener.getLastStatus(accessPointId)?.alarm;
+    return alarm ? {...reading, alarm, openSince: reading.time} : undefined;
+  }
+
   /** A mode change emits no event, so a mode is read when the relay disagrees with it, and for `staleWirings`. */
   async function readDoors(staleWirings: Wiring[]) {
     const controllerStatus = await sendRequest(createGetStatusRequest());
-    const time = Date.now();
+    const time = performance.now();
     for (const wiring of controller.wirings) {
       const {relayNumber} = wiring;
       const previous = statesByWiring.get(wiring);
@@ -59,15 +72,17 @@ export function createDoorMonitor(
       const isModeCurrent =
         previous?.mode === (isRelayActive ? 'open' : 'controlled') &&
         !staleWirings.includes(wiring);
-      const state = deriveDoorState(wiring, previous, {
+      const reading = {
         time,
         mode: isModeCurrent ? previous.mode : await readMode(wiring),
         isRelayActive,
         isContactOpen:
           controllerStatus.openContactNumbers.includes(relayNumber),
-      });
+      };
+      const baseline = previous ?? restoreAlarm(wiring, reading);
+      const state = deriveDoorState(wiring, baseline, reading);
       statesByWiring.set(wiring, state);
-      reportAlarmChange(wiring, previous, state);
+      reportAlarmChange(wiring, baseline, state);
     }
     return controllerStatus;
   }
@@ -77,7 +92,7 @@ export function createDoorMonitor(
     previous: TrackedDoor | undefined,
     state: TrackedDoor,
   ) {
-    const event = {time: new Date(state.time), sourceId: wiring.accessPointId};
+    const event = {time: new Date(), sourceId: wiring.accessPointId};
     if (state.alarm && !previous?.alarm) {
       onAlarmEvent({...event, type: EVENT_TYPE_BY_ALARM[state.alarm]});
     } else if (previous?.alarm && !state.isContactOpen) {
@@ -86,9 +101,15 @@ export function createDoorMonitor(
   }
 
   function reportChangedStatuses() {
-    for (const [wiring, {mode, isRelayActive, alarm}] of statesByWiring) {
-      const {accessPointId} = wiring;
-      const status = {accessPointId, mode, isRelayActive, alarm};
+    for (const [wiring, state] of statesByWiring) {
+      const status: AccessPointStatus = {
+        accessPointId: wiring.accessPointId,
+        mode: state.mode,
+        isRelayActive: state.isRelayActive,
+        unlockSeconds: wiring.unlockSeconds,
+        isContactOpen: wiring.hasDoorContact ? state.isContactOpen : null,
+        alarm: state.alarm,
+      };
       if (!isDeepStrictEqual(status, reportedStatusesByWiring.get(wiring))) {
         reportedStatusesByWiring.set(wiring, status);
         listener.onStatus(status);

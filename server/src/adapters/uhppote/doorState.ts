@@ -2,6 +2,7 @@ import type {AccessPointMode, AccessPointStatus} from '../accessControl.js';
 import type {Wiring} from './settings.js';
 
 export type DoorReading = {
+  /** Of the monotonic clock, in milliseconds. */
   time: number;
   mode: AccessPointMode;
   isRelayActive: boolean;
@@ -10,7 +11,7 @@ export type DoorReading = {
 
 export type TrackedDoor = DoorReading & {
   alarm: AccessPointStatus['alarm'];
-  /** Since when the door has stood open in controlled mode. */
+  /** The `time` of the first reading with the contact open and no unlock in effect. */
   openSince: number | null;
 };
 
@@ -23,7 +24,7 @@ export function deriveDoorState(
   if (
     !wiring.hasDoorContact ||
     !reading.isContactOpen ||
-    reading.mode === 'open'
+    (reading.mode === 'open' && reading.isRelayActive)
   ) {
     return {...reading, alarm: null, openSince: null};
   }

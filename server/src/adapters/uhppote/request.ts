@@ -1,3 +1,4 @@
+import type {Deadline} from '../../concurrency/deadline.js';
 import {createPacket, isExpectedPacket} from './packet.js';
 
 /** One function of the protocol, with its arguments. */
@@ -13,7 +14,7 @@ export type Request<Reply> = {
 /** Resolves with the reply, or rejects with an EquipmentError. Transmits nothing after `deadline`. */
 export type SendRequest = <Reply>(
   request: Request<Reply>,
-  deadline?: Date,
+  deadline?: Deadline,
 ) => Promise<Reply>;
 
 export function encodeRequest(

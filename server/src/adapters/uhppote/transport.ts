@@ -1,4 +1,5 @@
 import {createSocket} from 'node:dgram';
+import type {Deadline} from '../../concurrency/deadline.js';
 import {EquipmentError} from '../equipmentError.js';
 import {
   decodeReply,
@@ -20,7 +21,7 @@ export function createTransport(
   requestTimeoutMs: number,
   stopSignal?: AbortSignal,
 ): SendRequest {
-  return <Reply>(request: Request<Reply>, deadline?: Date) =>
+  return <Reply>(request: Request<Reply>, deadline?: Deadline) =>
     new Promise<Reply>((resolve, reject) => {
       const description = `function 0x${request.functionCode.toString(16)} of controller ${serialNumber} at ${address}:${port}`;
       if (stopSignal?.aborted) {
@@ -43,13 +44,13 @@ export function createTransport(
       }
 
       function startAttempt() {
-        const isPastDeadline = deadline !== undefined && new Date() > deadline;
+        const isPastDeadline = deadline?.hasPassed();
         if (attemptCount === 0 && isPastDeadline) {
           closeSocket();
           reject(
             new EquipmentError(
               'deadlineExceeded',
-              `Deadline ${deadline.toISOString()} passed before ${description}`,
+              `The deadline passed before ${description}`,
             ),
           );
           return;

@@ -6,6 +6,7 @@ import {
   mqttSettingsSchema,
   type MqttSettings,
 } from '../../../src/adapters/mqtt/settings.js';
+import {createDeadline} from '../../../src/concurrency/deadline.js';
 import {createLogger} from '../../../src/runtime/logger.js';
 import {startTestBroker, type TestBroker} from './testBroker.js';
 
@@ -49,7 +50,7 @@ export async function startAdapter(
     requestState: (
       state: 'armed' | 'disarmed',
       deadline = new Date(Date.now() + 60_000),
-    ) => adapter.setPartitionState('p1', state, deadline),
+    ) => adapter.setPartitionState('p1', state, createDeadline(deadline)),
   };
 }
 

@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
-import {createDeadline} from '../../support/recordedAdapter.js';
+import {setClock} from '../../support/clock.js';
+import {createFutureDeadline} from '../../support/recordedAdapter.js';
 import {startUhppoteFixture} from '../../support/uhppote/adapterFixture.js';
 import {MODE_CODES} from '../../support/uhppote/controllerModel.js';
 import {
@@ -49,7 +50,7 @@ describe('confirmation', () => {
     const {adapter, controller} = await startUhppoteFixture();
     controller.getDoor(1).isRelayStuck = true;
 
-    const command = adapter.pulseRelay('front', createDeadline());
+    const command = adapter.pulseRelay('front', createFutureDeadline());
 
     await expect(command).rejects.toMatchObject(UNCONFIRMED);
   });
@@ -58,7 +59,7 @@ describe('confirmation', () => {
     const {adapter, controller} = await startUhppoteFixture();
     interceptFunction(controller, 'openDoor', () => controller.startPulse(1));
 
-    const command = adapter.pulseRelay('front', createDeadline());
+    const command = adapter.pulseRelay('front', createFutureDeadline());
 
     await expect(command).rejects.toMatchObject(UNCONFIRMED);
   });
@@ -83,12 +84,76 @@ describe('confirmation', () => {
   });
 });
 
+describe('the relock', () => {
+  const createRelockOptions = () => ({relockAt: new Date(Date.now() + 60_000)});
+
+  it('is armed before the door opens', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    controller.requests.length = 0;
+
+    await adapter.setMode('front', 'open', createRelockOptions());
+
+    expect(
+      controller.requests
+        .map(request => request.functionName)
+        .filter(name => !name.startsWith('get')),
+    ).toEqual(['setFirstCardWindow', 'refreshTasks', 'setDoorControl']);
+  });
+
+  it('ends at midnight when the unlock lasts into the next day', async () => {
+    setClock('2026-01-05T23:50:00+01:00');
+    const {adapter, controller} = await startUhppoteFixture();
+    const relockAt = new Date('2026-01-06T00:20:00+01:00');
+    await adapter.setMode('front', 'open', {relockAt});
+    await adapter.stop();
+
+    setClock('2026-01-06T00:00:10+01:00');
+
+    expect(controller.isRelayActive(1)).toBe(false);
+  });
+
+  it('keeps its duration across the end of daylight saving', async () => {
+    setClock('2026-10-25T02:50:00+02:00');
+    const {adapter, controller} = await startUhppoteFixture();
+    const relockAt = new Date('2026-10-25T02:20:00+01:00');
+    await adapter.setMode('front', 'open', {relockAt});
+    await adapter.stop();
+
+    const relayStates = ['02:19', '02:22'].map(time => {
+      setClock(`2026-10-25T${time}:00+01:00`);
+      return controller.isRelayActive(1);
+    });
+
+    expect(relayStates).toEqual([true, false]);
+  });
+
+  it('is reported as unavailable when the firmware ignores the function', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    interceptFunction(controller, 'setFirstCardWindow');
+
+    const command = adapter.setMode('front', 'open', createRelockOptions());
+
+    await expect(command).rejects.toMatchObject({failure: 'relockUnavailable'});
+  });
+
+  it('is not blamed for an outage', async () => {
+    const {adapter, controller} = await startUhppoteFixture();
+    interceptFunction(controller, 'setFirstCardWindow', () =>
+      controller.setOnline(false),
+    );
+
+    const command = adapter.setMode('front', 'open', createRelockOptions());
+
+    await expect(command).rejects.toMatchObject({failure: 'offline'});
+  });
+});
+
 describe('an unreliable network', () => {
   it('never repeats open-door when its reply is lost', async () => {
     const {adapter, controller} = await startUhppoteFixture();
     interceptFunction(controller, 'openDoor', request => request.execute());
 
-    const command = adapter.pulseRelay('front', createDeadline());
+    const command = adapter.pulseRelay('front', createFutureDeadline());
 
     await expect(command).rejects.toMatchObject(UNCONFIRMED);
     expect(controller.listRequests('openDoor')).toHaveLength(1);
@@ -107,12 +172,12 @@ describe('an unreliable network', () => {
 
   it('does not repeat a mode change after its deadline', async () => {
     const {adapter, controller} = await startUhppoteFixture();
-    const deadline = createDeadline();
-    interceptFunction(controller, 'setDoorControl', () =>
-      deadline.setTime(Date.now() - 1),
-    );
+    interceptFunction(controller, 'setDoorControl');
+    const deadline = {
+      hasPassed: () => controller.listRequests('setDoorControl').length > 0,
+    };
 
-    const command = adapter.setMode('front', 'open', deadline);
+    const command = adapter.setMode('front', 'open', {deadline});
 
     await expect(command).rejects.toMatchObject(UNCONFIRMED);
     expect(controller.listRequests('setDoorControl')).toHaveLength(1);
@@ -126,9 +191,9 @@ describe('an unreliable network', () => {
       sendLateReply?.();
       sendLateReply = () => request.sendReply(reply);
     });
-    await adapter.pulseRelay('front', createDeadline()).catch(() => {});
+    await adapter.pulseRelay('front', createFutureDeadline()).catch(() => {});
 
-    const command = adapter.pulseRelay('front', createDeadline());
+    const command = adapter.pulseRelay('front', createFutureDeadline());
 
     await expect(command).rejects.toMatchObject(UNCONFIRMED);
   });
@@ -144,7 +209,7 @@ describe('an unreliable network', () => {
       ),
     );
 
-    const command = adapter.pulseRelay('front', createDeadline());
+    const command = adapter.pulseRelay('front', createFutureDeadline());
 
     await expect(command).rejects.toMatchObject(UNCONFIRMED);
   });

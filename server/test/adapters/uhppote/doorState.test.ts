@@ -16,6 +16,7 @@ const WIRING: Wiring = {
 };
 
 const OPEN = {isContactOpen: true};
+const UNLOCKED = {mode: 'open', isRelayActive: true} as const;
 
 /** Readings are one second apart unless they give a time. */
 function deriveAlarm(readings: Partial<DoorReading>[], wiring = WIRING) {
@@ -43,12 +44,12 @@ describe('deriveDoorState', () => {
     ['before the first reading', [OPEN]],
     [
       'while unlocked',
-      [{}, {...OPEN, mode: 'open'}, {...OPEN, mode: 'open', time: 60_000}],
+      [{}, {...OPEN, ...UNLOCKED}, {...OPEN, ...UNLOCKED, time: 60_000}],
     ],
     [
       'shortly before its unlock ends',
       [
-        {...OPEN, mode: 'open'},
+        {...OPEN, ...UNLOCKED},
         {...OPEN, time: 60_000},
       ],
     ],

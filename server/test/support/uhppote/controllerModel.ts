@@ -1,5 +1,7 @@
 // The fake shares no code with the adapter, so that an encoding mistake cannot cancel itself out.
 
+import {createFirstCardWindow} from './firstCardWindow.js';
+
 export const MODE_CODES = {open: 1, closed: 2, controlled: 3};
 
 export const REASON_CODES = {
@@ -32,6 +34,7 @@ export function createControllerModel(onEvent: () => void) {
     isKeypadActive: false,
     /** The relay stays off whatever the controller acknowledges. */
     isRelayStuck: false,
+    firstCardWindow: createFirstCardWindow(),
   }));
   const memory = {
     /** A deleted card leaves null in its slot. */
@@ -50,6 +53,9 @@ export function createControllerModel(onEvent: () => void) {
     if (!door) {
       throw new Error(`Expected a doorNumber from 1 to 4, got ${doorNumber}`);
     }
+    door.modeCode =
+      door.firstCardWindow.takeModeChange(getClock().getTime()) ??
+      door.modeCode;
     return door;
   }
 

@@ -16,6 +16,8 @@ export const FUNCTION_CODES = {
   setListener: 0x90,
   getTimeProfile: 0x98,
   activateKeypads: 0xa4,
+  setFirstCardWindow: 0xaa,
+  refreshTasks: 0xac,
   getEvent: 0xb0,
 } as const;
 
@@ -24,6 +26,7 @@ export type FunctionName = keyof typeof FUNCTION_CODES;
 /** Takes and returns the bytes that follow the 8-byte header. */
 type Handler = (model: ControllerModel, payload: Buffer) => ArrayLike<number>;
 
+const MAGIC_WORD = 0x55aaaa55;
 const SUCCESS = [1];
 const FAILURE = [0];
 const NOT_FOUND: number[] = [];
@@ -134,6 +137,21 @@ export const HANDLERS_BY_FUNCTION: Record<FunctionName, Handler> = {
     model.doors.forEach((door, doorIndex) => {
       door.isKeypadActive = payload[doorIndex] === 1;
     });
+    return SUCCESS;
+  },
+
+  setFirstCardWindow(model, payload) {
+    model.getDoor(payload.readUInt8(0)).firstCardWindow.setPayload(payload);
+    return SUCCESS;
+  },
+
+  refreshTasks(model, payload) {
+    if (payload.readUInt32LE(0) !== MAGIC_WORD) {
+      return FAILURE;
+    }
+    for (const door of model.doors) {
+      door.firstCardWindow.activate(model.getClock().getTime());
+    }
     return SUCCESS;
   },
 
