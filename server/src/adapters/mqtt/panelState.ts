@@ -1,7 +1,11 @@
 import type {PartitionState} from '../intrusion.js';
 
-/** The panel is between two states, during an exit or entry delay. */
-const TRANSITION_PAYLOADS = ['arming', 'pending', 'disarming'];
+/** The payloads of an exit or entry delay, each with the state that the delay starts from. */
+const ORIGIN_STATES_BY_TRANSITION = new Map<string, PartitionState>([
+  ['arming', 'disarmed'],
+  ['pending', 'armed'],
+  ['disarming', 'armed'],
+]);
 
 export type PartitionReport = {state: PartitionState; isInTransition: boolean};
 
@@ -11,9 +15,9 @@ const UNKNOWN_REPORT: PartitionReport = {
 };
 
 /**
- * What the current broker connection has shown of the panel. The broker retains
- * a state after the panel has gone, so a state counts only while the panel is
- * online, and not if it dates from before the panel went offline.
+ * Holds the partition states received on the current broker connection. The broker
+ * retains a state after the panel disconnects, so a state is valid only while the
+ * panel is online, and only if it was published after the panel's last "offline".
  */
 export function createPanelState() {
   let isOnline = false;
@@ -40,14 +44,8 @@ export function createPanelState() {
       if (isRetained && hasBeenOffline) {
         return;
       }
-      const previousReport =
-        reportsByPartitionId.get(partitionId) ?? UNKNOWN_REPORT;
-      reportsByPartitionId.set(
-        partitionId,
-        TRANSITION_PAYLOADS.includes(payload)
-          ? {state: previousReport.state, isInTransition: true}
-          : {state: parseState(payload), isInTransition: false},
-      );
+      const previousState = reportsByPartitionId.get(partitionId)?.state;
+      reportsByPartitionId.set(partitionId, parseReport(payload, previousState));
     },
 
     getReport(partitionId: string): PartitionReport {
@@ -55,6 +53,16 @@ export function createPanelState() {
       return isOnline && report ? report : UNKNOWN_REPORT;
     },
   };
+}
+
+function parseReport(payload: string, previousState: PartitionState = 'trouble'): PartitionReport {
+  const originState = ORIGIN_STATES_BY_TRANSITION.get(payload);
+  if (!originState) {
+    return {state: parseState(payload), isInTransition: false};
+  }
+  // After a connection during the delay, 'trouble' would refuse the Disarm that ends it.
+  const state = previousState === 'trouble' ? originState : previousState;
+  return {state, isInTransition: true};
 }
 
 function parseState(payload: string): PartitionState {

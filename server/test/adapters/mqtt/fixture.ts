@@ -10,7 +10,7 @@ import {createDeadline} from '../../../src/concurrency/deadline.js';
 import {createLogger} from '../../../src/runtime/logger.js';
 import {startTestBroker, type TestBroker} from './testBroker.js';
 
-const AVAILABILITY_TOPIC = 'panel/availability';
+export const AVAILABILITY_TOPIC = 'panel/availability';
 export const STATE_TOPIC = 'panel/offices/state';
 export const COMMAND_TOPIC = 'panel/offices/set';
 

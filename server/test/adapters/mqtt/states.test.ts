@@ -1,7 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {createPanelState} from '../../../src/adapters/mqtt/panelState.js';
 import {mqttPartitionSchema} from '../../../src/adapters/mqtt/settings.js';
-import {connectToPanel, startAdapter, STATE_TOPIC} from './fixture.js';
+import {AVAILABILITY_TOPIC, connectToPanel, startAdapter, STATE_TOPIC} from './fixture.js';
 import {startTestBroker} from './testBroker.js';
 
 describe('MQTT partition states', () => {
@@ -65,6 +65,35 @@ describe('MQTT partition states', () => {
 
     await expect.poll(() => logLines.join()).toContain('Not authorized');
     expect(logLines.join()).not.toContain('broker-secret');
+  });
+});
+
+describe('an MQTT connection during a delay', () => {
+  async function connectDuringDelay(payload: string) {
+    const broker = await startTestBroker();
+    await broker.publishRetained(AVAILABILITY_TOPIC, 'online');
+    await broker.publishRetained(STATE_TOPIC, payload);
+    return {broker, ...(await startAdapter(broker))};
+  }
+
+  it.each([
+    ['pending', 'armed'],
+    ['disarming', 'armed'],
+    ['arming', 'disarmed'],
+  ])('reports "%s" as %s', async (payload, state) => {
+    const {states} = await connectDuringDelay(payload);
+
+    expect(states).toEqual([state]);
+  });
+
+  it.each(['pending', 'arming'])('transmits Disarm during "%s"', async payload => {
+    const {broker, requestState} = await connectDuringDelay(payload);
+
+    const confirmation = requestState('disarmed');
+    await expect.poll(() => broker.clientMessages).toMatchObject([{payload: 'DISARM'}]);
+    await broker.publishRetained(STATE_TOPIC, 'disarmed');
+
+    await expect(confirmation).resolves.toMatchObject({state: 'disarmed'});
   });
 });
 
