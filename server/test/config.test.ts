@@ -21,6 +21,8 @@ describe('parseConfig', () => {
     ['SESSION_LIFETIME_MINUTES', '0'],
     ['SESSION_LIFETIME_MINUTES', '999999999999'],
     ['LICENSE_SEAT_COUNT', '1.5'],
+    ['SMTP_URL', 'smtp://lintel:2024/secret@mail.example.com'],
+    ['SMTP_URL', 'smtp://lintel:se#cret@mail.example.com'],
   ])('refuses %s="%s"', (name, value) => {
     const environment = {...REQUIRED_VARIABLES, [name]: value};
 

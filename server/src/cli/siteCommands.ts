@@ -1,9 +1,23 @@
+import type {CheckResult} from '../adapters/checkResult.js';
+import {verifyMailServer} from '../mail/transport.js';
+import {parseSmtpUrl} from '../runtime/config.js';
 import {createLogger} from '../runtime/logger.js';
 import {StartupError} from '../runtime/startupError.js';
 import {checkEquipment} from '../siteFile/adapters.js';
 import {loadSiteFile} from '../siteFile/load.js';
 import {parseArguments, type CliCommand} from './command.js';
 import {formatTable} from './table.js';
+
+async function checkMail(smtpUrl?: string): Promise<CheckResult[]> {
+  if (!smtpUrl) {
+    return [];
+  }
+  const failure = await verifyMailServer(smtpUrl);
+  const detail = failure
+    ? `${failure.cause}: ${failure.detail}`
+    : `${new URL(smtpUrl).host} accepts the connection`;
+  return [{id: 'mail', isPassed: !failure, detail}];
+}
 
 export const siteCommands: CliCommand[] = [
   {
@@ -18,15 +32,18 @@ export const siteCommands: CliCommand[] = [
   {
     name: 'site check',
     summary:
-      'Read each controller, partition and camera of the site file. Changes nothing.',
+      'Read each controller, partition and camera, and log in to the mail server. Changes nothing.',
     async run({environment, printLine}, args) {
       parseArguments(args, 0, {});
       const siteFile = loadSiteFile(environment);
-      const results = await checkEquipment(
-        siteFile,
-        environment,
-        createLogger('warn', process.stderr),
-      );
+      const smtpUrl = parseSmtpUrl(environment);
+      const logger = createLogger('warn', process.stderr);
+
+      const resultGroups = await Promise.all([
+        checkEquipment(siteFile, environment, logger),
+        checkMail(smtpUrl),
+      ]);
+      const results = resultGroups.flat();
       printLine(
         formatTable(
           results.map(({id, isPassed, detail}) => [

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {dateSchema, equipmentIdSchema} from '../common/schemas.js';
+import {MAIL_FAILURE_CAUSES} from '../mail/failure.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
 const ADDRESS_PATTERN =
@@ -29,16 +30,7 @@ const reportFormatSchema = z
 const reportLanguageSchema = z.enum(['en', 'fr', 'es']);
 
 const reportFailureSchema = z
-  .enum([
-    'mailNotConfigured',
-    'mailServerUnreachable',
-    'mailLoginRefused',
-    'messageRefused',
-    'recipientsRefused',
-    'fileTooLarge',
-    'renderingFailed',
-    'interrupted',
-  ])
+  .enum([...MAIL_FAILURE_CAUSES, 'renderingFailed', 'interrupted'])
   .meta({id: 'ReportFailure'});
 
 export const reportRequestSchema = z

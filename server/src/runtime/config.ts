@@ -13,8 +13,26 @@ export const portVariableSchema = createNumberVariableSchema(
   z.int().min(0).max(65535),
 );
 
+const ESCAPING_HINT =
+  'Percent-encode special characters in the password, such as / ? # and %';
+
+// An unescaped "/", "?" or "#" ends the host early, so a part of the password would be used as the address.
+const smtpUrlSchema = z
+  .url({
+    protocol: /^smtps?$/,
+    abort: true,
+    error: `Expected an smtp:// or smtps:// URL. ${ESCAPING_HINT}`,
+  })
+  .refine(url => {
+    const {pathname, search, hash} = new URL(url);
+    return !`${pathname}${search}${hash}`.includes('@');
+  }, ESCAPING_HINT);
+
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: `Expected a postgres:// URL. ${ESCAPING_HINT}`,
+  }),
   // Node listens on every interface when the host is empty.
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: portVariableSchema.default(8080),
@@ -27,7 +45,7 @@ const environmentSchema = z.object({
   SESSION_LIFETIME_MINUTES: createNumberVariableSchema(
     z.number().positive().max(MAX_SESSION_LIFETIME_MINUTES),
   ).default(12 * 60),
-  SMTP_URL: z.url({protocol: /^smtps?$/}).optional(),
+  SMTP_URL: smtpUrlSchema.optional(),
   MAIL_FROM: z.email().optional(),
   MAIL_RETRY_DELAY_SECONDS: createNumberVariableSchema(z.int().min(0)).default(
     30,
@@ -58,6 +76,13 @@ export function parseEnvironment<Variables>(
 export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   const schema = environmentSchema.pick({DATABASE_URL: true});
   return parseEnvironment(schema, environment).DATABASE_URL;
+}
+
+export function parseSmtpUrl(
+  environment: NodeJS.ProcessEnv,
+): string | undefined {
+  const schema = environmentSchema.pick({SMTP_URL: true});
+  return parseEnvironment(schema, environment).SMTP_URL;
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv) {

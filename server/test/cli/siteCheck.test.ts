@@ -1,4 +1,5 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, onTestFinished} from 'vitest';
+import {startMailSink} from '../../dev/mail/mailSink.js';
 import {
   CREDENTIALS,
   startFakeRecorder,
@@ -37,11 +38,12 @@ async function startEquipment() {
       cameras: [{id: 'lobby', name: 'Lobby', siteId: 'office', path: 'lobby'}],
     },
   };
-  const checkSite = (password = CREDENTIALS.password) =>
+  const checkSite = (environment?: NodeJS.ProcessEnv) =>
     runCommandLine('site check', {
       SITE_CONFIG_PATH: writeTemporaryFile(JSON.stringify(siteFile)),
       MEDIAMTX_USERNAME: CREDENTIALS.username,
-      MEDIAMTX_PASSWORD: password,
+      MEDIAMTX_PASSWORD: CREDENTIALS.password,
+      ...environment,
     });
   return {controller, broker, checkSite};
 }
@@ -74,12 +76,34 @@ describe('site check', () => {
     ]);
   });
 
+  it('connects to the mail server', async () => {
+    const {checkSite} = await startEquipment();
+    const sink = await startMailSink();
+    onTestFinished(sink.stop);
+
+    const {output} = await checkSite({SMTP_URL: sink.smtpUrl});
+
+    expect(output).toMatch(/^ok +mail +127\.0\.0\.1:\d+ accepts/m);
+  });
+
+  it("fails when the mail server's certificate is not trusted", async () => {
+    const {checkSite} = await startEquipment();
+    const sink = await startMailSink({disabledCommands: ['AUTH']});
+    onTestFinished(sink.stop);
+
+    const {output} = await checkSite({SMTP_URL: sink.smtpUrl});
+
+    expect(output).toMatch(/^FAILED +mail +mailCertificateInvalid: /m);
+  });
+
   it('fails with the cause for each piece that does not answer', async () => {
     const {checkSite, controller, broker} = await startEquipment();
     controller.setOnline(false);
     await broker.publishRetained('availability', 'offline');
 
-    const {output, errorMessage} = await checkSite('wrong password');
+    const {output, errorMessage} = await checkSite({
+      MEDIAMTX_PASSWORD: 'wrong password',
+    });
 
     expect(errorMessage).toBe('3 of 3 checks failed.');
     expect(output).toMatch(/No reply.*\n.*No state.*\n.*status 401/);

@@ -45,7 +45,10 @@ export function createPanelState() {
         return;
       }
       const previousState = reportsByPartitionId.get(partitionId)?.state;
-      reportsByPartitionId.set(partitionId, parseReport(payload, previousState));
+      reportsByPartitionId.set(
+        partitionId,
+        parseReport(payload, previousState),
+      );
     },
 
     getReport(partitionId: string): PartitionReport {
@@ -55,7 +58,10 @@ export function createPanelState() {
   };
 }
 
-function parseReport(payload: string, previousState: PartitionState = 'trouble'): PartitionReport {
+function parseReport(
+  payload: string,
+  previousState: PartitionState = 'trouble',
+): PartitionReport {
   const originState = ORIGIN_STATES_BY_TRANSITION.get(payload);
   if (!originState) {
     return {state: parseState(payload), isInTransition: false};

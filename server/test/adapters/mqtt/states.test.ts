@@ -1,7 +1,12 @@
 import {describe, expect, it} from 'vitest';
 import {createPanelState} from '../../../src/adapters/mqtt/panelState.js';
 import {mqttPartitionSchema} from '../../../src/adapters/mqtt/settings.js';
-import {AVAILABILITY_TOPIC, connectToPanel, startAdapter, STATE_TOPIC} from './fixture.js';
+import {
+  AVAILABILITY_TOPIC,
+  connectToPanel,
+  startAdapter,
+  STATE_TOPIC,
+} from './fixture.js';
 import {startTestBroker} from './testBroker.js';
 
 describe('MQTT partition states', () => {
@@ -86,15 +91,20 @@ describe('an MQTT connection during a delay', () => {
     expect(states).toEqual([state]);
   });
 
-  it.each(['pending', 'arming'])('transmits Disarm during "%s"', async payload => {
-    const {broker, requestState} = await connectDuringDelay(payload);
+  it.each(['pending', 'arming'])(
+    'transmits Disarm during "%s"',
+    async payload => {
+      const {broker, requestState} = await connectDuringDelay(payload);
 
-    const confirmation = requestState('disarmed');
-    await expect.poll(() => broker.clientMessages).toMatchObject([{payload: 'DISARM'}]);
-    await broker.publishRetained(STATE_TOPIC, 'disarmed');
+      const confirmation = requestState('disarmed');
+      await expect
+        .poll(() => broker.clientMessages)
+        .toMatchObject([{payload: 'DISARM'}]);
+      await broker.publishRetained(STATE_TOPIC, 'disarmed');
 
-    await expect(confirmation).resolves.toMatchObject({state: 'disarmed'});
-  });
+      await expect(confirmation).resolves.toMatchObject({state: 'disarmed'});
+    },
+  );
 });
 
 describe('MQTT reconnect', () => {

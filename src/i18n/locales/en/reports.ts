@@ -67,6 +67,16 @@ export const reports = {
       title: 'Mail server unreachable',
       message: 'Send it again later, or save the file.',
     },
+    mailEncryptionUnavailable: {
+      title: 'Mail server offers no encryption',
+      message:
+        'Nothing was sent. Ask your administrator to check the mail settings. You can still save the file.',
+    },
+    mailCertificateInvalid: {
+      title: 'Mail server’s certificate not trusted',
+      message:
+        'Nothing was sent. Ask your administrator to check the certificate. You can still save the file.',
+    },
     mailLoginRefused: {
       title: 'Mail server refused the login',
       message:

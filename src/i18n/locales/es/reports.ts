@@ -68,6 +68,16 @@ export const reports = {
       title: 'Servidor de correo inaccesible',
       message: 'Reenvíelo más tarde o guarde el archivo.',
     },
+    mailEncryptionUnavailable: {
+      title: 'El servidor de correo no ofrece cifrado',
+      message:
+        'No se envió nada. Pida a su administrador que revise la configuración del correo. Aún puede guardar el archivo.',
+    },
+    mailCertificateInvalid: {
+      title: 'Certificado del correo no confiable',
+      message:
+        'No se envió nada. Pida a su administrador que revise el certificado. Aún puede guardar el archivo.',
+    },
     mailLoginRefused: {
       title: 'El correo rechazó el acceso',
       message:

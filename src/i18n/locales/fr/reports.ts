@@ -69,6 +69,16 @@ export const reports = {
       title: 'Serveur de messagerie injoignable',
       message: 'Renvoyez-le plus tard ou enregistrez le fichier.',
     },
+    mailEncryptionUnavailable: {
+      title: 'Messagerie sans chiffrement',
+      message:
+        'Rien n’a été envoyé. Demandez à votre administrateur de vérifier les réglages de messagerie. Le fichier peut être enregistré.',
+    },
+    mailCertificateInvalid: {
+      title: 'Certificat de la messagerie non reconnu',
+      message:
+        'Rien n’a été envoyé. Demandez à votre administrateur de vérifier le certificat. Le fichier peut être enregistré.',
+    },
     mailLoginRefused: {
       title: 'Connexion à la messagerie refusée',
       message:
