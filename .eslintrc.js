@@ -53,6 +53,7 @@ const IMPURE_IMPORTS = {
 
 /** The directories of src/, lowest first. A directory imports only from its own entry and earlier ones. */
 const LAYERS = [
+  ['generated'],
   ['utils'],
   ['theme'],
   ['services'],

@@ -4,7 +4,7 @@ import typescriptEslint from 'typescript-eslint';
 
 /** The directories of src/, lowest layer first. Each imports only from the layers before its own. */
 const LAYERS = [
-  ['common', 'concurrency'],
+  ['common', 'concurrency', 'sharedRules'],
   ['runtime', 'secrets', 'authorization', 'schedules'],
   ['db', 'access'],
   ['http', 'installation', 'audit', 'jobs', 'mail'],
@@ -80,6 +80,14 @@ export default defineConfig(
     files: [`src/${name}/**/*.ts`],
     rules: restrictImports(createLayerImportPattern(name)),
   })),
+  {
+    files: ['src/sharedRules/*.ts'],
+    rules: restrictImports({
+      regex: '.',
+      message:
+        'The app receives a copy of this file, so it must import nothing.',
+    }),
+  },
   {
     files: ['src/api/routes/*.ts'],
     rules: restrictImports(createLayerImportPattern('api'), {

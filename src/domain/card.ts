@@ -1,5 +1,5 @@
 import type {Card, CardListQuery} from '../api/cards';
-import {matchesSearch} from '../utils/text';
+import {createSearchName, splitSearchWords} from '../generated/searchText';
 
 export const CARD_STATES = ['active', 'suspended', 'expired', 'lost'] as const;
 
@@ -39,6 +39,23 @@ export function matchesCardFilter(
     (accessLevelId === undefined ||
       card.accessLevelIds.includes(accessLevelId)) &&
     (!isWithoutPhoto || card.photoId === null) &&
-    matchesSearch(`${getCardholderName(card)} ${card.number}`, search)
+    matchesCardSearch(card, search)
   );
+}
+
+/** Each word is a part of the name, or the start of the number with or without its leading zeros. */
+function matchesCardSearch(card: Card, search: string): boolean {
+  const searchName = createSearchName(card.firstName, card.lastName);
+  const numberValue = trimLeadingZeros(card.number);
+  return splitSearchWords(search).every(
+    word =>
+      searchName.includes(word) ||
+      card.number.startsWith(word) ||
+      numberValue.startsWith(word) ||
+      numberValue === trimLeadingZeros(word),
+  );
+}
+
+function trimLeadingZeros(digits: string): string {
+  return digits.replace(/^0+/, '');
 }

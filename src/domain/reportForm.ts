@@ -1,6 +1,10 @@
 import * as yup from 'yup';
 import type {Permission, Schemas} from '../api/types';
-import {listKeys} from '../utils/records';
+import {
+  hasScopeField,
+  REPORT_TYPE_NAMES,
+  REPORT_TYPES,
+} from '../generated/reportTypes';
 import type {DateRange} from './dateRange';
 import {
   isValidAddress,
@@ -32,29 +36,13 @@ export type ReportPreset = ScopeInput & {
   recipients?: string[];
 };
 
-export const REPORT_TYPES_BY_SCOPE_FIELD: Record<
-  'doorId' | 'cardId',
-  ReportType[]
-> = {
-  doorId: ['doorEvents', 'alarmHistory'],
-  cardId: ['doorEvents'],
-};
-
 export const REPORT_FORMATS: ReportFormat[] = ['pdf', 'csv', 'xlsx'];
-
-const PERMISSIONS_BY_REPORT_TYPE: Record<ReportType, Permission[]> = {
-  cardList: ['cards.view'],
-  doorEvents: ['events.view'],
-  accessLevelMembers: ['cards.view', 'levels.view'],
-  alarmHistory: ['events.view'],
-  auditTrail: ['audit.view'],
-};
 
 export function listPermittedReportTypes(
   permissions: Permission[],
 ): ReportType[] {
-  return listKeys(PERMISSIONS_BY_REPORT_TYPE).filter(type =>
-    PERMISSIONS_BY_REPORT_TYPE[type].every(permission =>
+  return REPORT_TYPE_NAMES.filter(type =>
+    REPORT_TYPES[type].permissions.every(permission =>
       permissions.includes(permission),
     ),
   );
@@ -66,11 +54,6 @@ export function getDefaultReportType(
   return permittedTypes.includes('doorEvents')
     ? 'doorEvents'
     : permittedTypes[0];
-}
-
-/** For these, the range selects the cards that are valid at some time in it. */
-export function isCardReport(type: ReportType): boolean {
-  return type === 'cardList' || type === 'accessLevelMembers';
 }
 
 /** Messages are translation keys. */
@@ -115,13 +98,14 @@ export function convertToReportParameters({
   range,
   recipients,
 }: ReportFormValues): ReportParameters {
-  const {doorId: doorTypes, cardId: cardTypes} = REPORT_TYPES_BY_SCOPE_FIELD;
   return {
     type,
     format,
     ...range,
-    doorId: doorTypes.includes(type) ? scope.doorId : undefined,
-    cardId: cardTypes.includes(type) ? scope.cardholder?.cardId : undefined,
+    doorId: hasScopeField(type, 'doorId') ? scope.doorId : undefined,
+    cardId: hasScopeField(type, 'cardId')
+      ? scope.cardholder?.cardId
+      : undefined,
     recipients: listRecipients(recipients),
   };
 }

@@ -1,6 +1,7 @@
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {createI18n, useLanguage} from '.';
+import {createI18n} from './createI18n';
+import {useLanguage} from './useLanguage';
 
 export function LanguageProvider({children}: PropsWithChildren) {
   const language = useLanguage();

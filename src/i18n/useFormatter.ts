@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useLanguage} from '.';
+import {useLanguage} from './useLanguage';
 import {useServices} from '../services/services';
 import {useSession, useSessionScope} from '../session/sessionScope';
 import {createFormatter, getDateLocale, type Formatter} from './formatter';

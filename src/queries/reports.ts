@@ -16,7 +16,7 @@ import {
 import type {Page} from '../api/types';
 import {isJobFinished, type ReportParameters} from '../domain/reportForm';
 import {useIsOnScreen} from '../hooks/useIsOnScreen';
-import {useLanguage} from '../i18n';
+import {useLanguage} from '../i18n/useLanguage';
 import type {FileExporter} from '../services/fileExporter';
 import {useServices} from '../services/services';
 import {useApi, useSessionScope} from '../session/sessionScope';

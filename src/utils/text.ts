@@ -1,13 +1,4 @@
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  đ: 'd',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-};
+import {splitSearchWords} from '../generated/searchText';
 
 /** Joins the parts of a subtitle, skipping those that are absent. */
 export function joinDetails(
@@ -16,18 +7,8 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** True when `text` contains every word of `search`, ignoring case, accents, apostrophes and word order. */
+/** True when `text` contains every word of `search`, ignoring case, accents, punctuation and word order. */
 export function matchesSearch(text: string, search: string): boolean {
-  const normalizedText = normalizeForSearch(text);
-  return normalizeForSearch(search)
-    .split(/\s+/)
-    .every(word => normalizedText.includes(word));
-}
-
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase()
-    .replace(/[^a-z]/g, letter => BASE_LETTERS[letter] ?? letter);
+  const normalizedText = splitSearchWords(text).join(' ');
+  return splitSearchWords(search).every(word => normalizedText.includes(word));
 }

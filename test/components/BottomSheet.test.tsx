@@ -12,7 +12,7 @@ import {
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import {BottomSheet} from '../../src/components/common';
-import {createI18n} from '../../src/i18n';
+import {createI18n} from '../../src/i18n/createI18n';
 import {createStores, StoresContext} from '../../src/stores';
 import {DISMISSAL_DELAY_MS} from '../support/FakeModal';
 import {createFakeServices} from '../support/fakeServices';

@@ -38,3 +38,22 @@ describe('matchesCardFilter', () => {
     expect(matchesCardFilter(card, filter, TODAY)).toBe(isMatch);
   });
 });
+
+describe('card search', () => {
+  const card = buildCard({
+    firstName: 'Zoë Jean Pierre',
+    lastName: 'Okafor',
+    number: '004217',
+  });
+
+  it.each(['Okafor, Zoe', 'jean-pierre', '0042', '421', '04217'])(
+    'finds the card by "%s", as the server does',
+    search => {
+      expect(matchesCardFilter(card, {search}, TODAY)).toBe(true);
+    },
+  );
+
+  it('does not match the middle of a number, as the server does not', () => {
+    expect(matchesCardFilter(card, {search: '217'}, TODAY)).toBe(false);
+  });
+});

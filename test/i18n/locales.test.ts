@@ -1,4 +1,4 @@
-import {messagesByLanguage} from '../../src/i18n';
+import {messagesByLanguage} from '../../src/i18n/createI18n';
 import {findDeviceLanguage} from '../../src/domain/languages';
 
 function listMessages(

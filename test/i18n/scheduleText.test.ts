@@ -1,5 +1,5 @@
 import type {Schemas} from '../../src/api/types';
-import {createI18n} from '../../src/i18n';
+import {createI18n} from '../../src/i18n/createI18n';
 import {getDateLocale} from '../../src/i18n/formatter';
 import type {Language} from '../../src/domain/languages';
 import {describeSchedule} from '../../src/i18n/scheduleText';

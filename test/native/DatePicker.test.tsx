@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
-import {createI18n} from '../../src/i18n';
+import {createI18n} from '../../src/i18n/createI18n';
 import {AndroidDatePicker, IosDatePicker} from '../../src/native/DatePicker';
 import {createStores, StoresContext} from '../../src/stores';
 import {createFakeServices} from '../support/fakeServices';

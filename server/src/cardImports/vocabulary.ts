@@ -1,6 +1,6 @@
 import {Info} from 'luxon';
 import {cardStateSchema, type CardState} from '../access/decideAccess.js';
-import {splitSearchWords} from '../cards/searchText.js';
+import {splitSearchWords} from '../sharedRules/searchText.js';
 import {importColumnSchema} from '../common/importColumn.js';
 import type {ImportColumn} from './schemas.js';
 
@@ -29,7 +29,7 @@ const HEADERS_BY_COLUMN: Record<ImportColumn, string> = {
 };
 
 const WORDS_BY_STATE: Record<CardState, string> = {
-  active: 'active, actif, activa, activo',
+  active: 'active, actif, activa, activo, upcoming, à venir, próxima',
   suspended: 'suspended, suspendu, suspendue, suspendida, suspendido',
   lost: 'lost, perdu, perdue, perdida, perdido',
   expired: 'expired, expiré, expirée, caducada, caducado, vencida, vencido',

@@ -22,7 +22,7 @@ import {
   type CardListQuery,
   type CardPage,
 } from './schemas.js';
-import {splitSearchWords} from './searchText.js';
+import {splitSearchWords} from '../sharedRules/searchText.js';
 
 export type CardReadContext = {database: Pool; installation: Installation};
 

@@ -1,6 +1,6 @@
 import type {Queryable} from '../db/pool.js';
 import type {NewCard} from './schemas.js';
-import {createSearchName} from './searchText.js';
+import {createSearchName} from '../sharedRules/searchText.js';
 
 export type CardFields = Omit<NewCard, 'pin'> & {id: string};
 

@@ -1,27 +1,14 @@
 import {z} from 'zod';
 import {dateSchema, equipmentIdSchema} from '../common/schemas.js';
 import {MAIL_FAILURE_CAUSES} from '../mail/failure.js';
+import {hasScopeField, REPORT_TYPE_NAMES} from '../sharedRules/reportTypes.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
 const ADDRESS_PATTERN =
   /^[\w%&'+=-]+(\.[\w%&'+=-]+)*@([A-Za-z\d-]+\.)+[A-Za-z\d-]{2,}$/;
 const MS_PER_DAY = 86_400_000;
 
-const reportTypeSchema = z
-  .enum([
-    'cardList',
-    'doorEvents',
-    'accessLevelMembers',
-    'alarmHistory',
-    'auditTrail',
-  ])
-  .meta({id: 'ReportType'});
-
-/** The report types that accept each field. No alarm has a card. */
-const REPORT_TYPES_BY_SCOPE_FIELD: Record<'doorId' | 'cardId', ReportType[]> = {
-  doorId: ['doorEvents', 'alarmHistory'],
-  cardId: ['doorEvents'],
-};
+const reportTypeSchema = z.enum(REPORT_TYPE_NAMES).meta({id: 'ReportType'});
 
 const reportFormatSchema = z
   .enum(['pdf', 'csv', 'xlsx'])
@@ -77,7 +64,9 @@ export const reportRequestSchema = z
   )
   .superRefine((request, context) => {
     for (const field of ['doorId', 'cardId'] as const) {
-      const types = REPORT_TYPES_BY_SCOPE_FIELD[field];
+      const types = REPORT_TYPE_NAMES.filter(type =>
+        hasScopeField(type, field),
+      );
       if (request[field] !== undefined && !types.includes(request.type)) {
         context.addIssue({
           code: 'custom',
@@ -90,7 +79,6 @@ export const reportRequestSchema = z
   .meta({
     id: 'ReportRequest',
     'x-maxRangeDayCount': MAX_RANGE_DAY_COUNT,
-    'x-typesByScopeField': REPORT_TYPES_BY_SCOPE_FIELD,
   });
 
 const reportScopeSchema = z.object({

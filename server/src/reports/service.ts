@@ -16,6 +16,7 @@ import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {timestampSchema} from '../common/schemas.js';
 import {runInTransaction} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
+import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
 import {readReportFile} from './fileRepository.js';
 import {getReportFileName, REPORT_FORMATS} from './formats.js';
 import {
@@ -26,26 +27,13 @@ import {
 } from './jobRepository.js';
 import type {ReportQueue} from './queue.js';
 import {exceedsRowCount} from './rowRepository.js';
-import type {
-  ReportJob,
-  ReportRequest,
-  ReportScope,
-  ReportType,
-} from './schemas.js';
+import type {ReportJob, ReportRequest, ReportScope} from './schemas.js';
 import {resolveScope} from './scope.js';
 
 type ReportContext = {
   database: Pool;
   installation: Installation;
   reportQueue: ReportQueue;
-};
-
-const PERMISSIONS_BY_REPORT_TYPE: Record<ReportType, Permission[]> = {
-  cardList: ['cards.view'],
-  doorEvents: ['events.view'],
-  accessLevelMembers: ['cards.view', 'levels.view'],
-  alarmHistory: ['events.view'],
-  auditTrail: ['audit.view'],
 };
 
 const sortKeySchema = z.tuple([timestampSchema, z.uuid()]);
@@ -55,7 +43,7 @@ export async function requestReport(
   context: ReportContext,
   input: ReportRequest,
 ): Promise<ReportJob> {
-  requireAllPermissions(actor, PERMISSIONS_BY_REPORT_TYPE[input.type]);
+  requireAllPermissions(actor, REPORT_TYPES[input.type].permissions);
   const {scope, scopePermissions} = await resolveScope(
     actor,
     context.database,
@@ -155,10 +143,13 @@ async function getPermittedJob(
 }
 
 function listDataPermissions(job: StoredReportJob): Permission[] {
-  return [...PERMISSIONS_BY_REPORT_TYPE[job.type], ...job.scopePermissions];
+  return [...REPORT_TYPES[job.type].permissions, ...job.scopePermissions];
 }
 
-function requireAllPermissions(actor: Actor, permissions: Permission[]): void {
+function requireAllPermissions(
+  actor: Actor,
+  permissions: readonly Permission[],
+): void {
   for (const permission of permissions) {
     requirePermission(actor, permission);
   }

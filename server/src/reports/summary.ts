@@ -3,6 +3,7 @@ import {
   listAccessPoints,
   type Installation,
 } from '../installation/definition.js';
+import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
 import type {StoredReportJob} from './jobRepository.js';
 import {TEXT_BY_LANGUAGE} from './text/index.js';
 
@@ -14,7 +15,7 @@ export type ReportSummary = {
   /** The door and the cardholder that limit the report. */
   scope: ReportSummaryField[];
   period: string;
-  facts: ReportSummaryField[];
+  fields: ReportSummaryField[];
 };
 
 export function summarizeReport(
@@ -30,8 +31,6 @@ export function summarizeReport(
     job.from === job.to
       ? formatDate(job.from)
       : `${formatDate(job.from)} – ${formatDate(job.to)}`;
-  const isCardReport =
-    job.type === 'cardList' || job.type === 'accessLevelMembers';
   const requestTime = DateTime.fromJSDate(job.createdAt, {
     zone: installation.timeZone,
   });
@@ -42,34 +41,39 @@ export function summarizeReport(
     scope: [
       door && {label: text.columns.door, value: door.name},
       cardholder && {label: text.columns.cardholder, value: cardholder.name},
-    ].filter(fact => fact !== undefined),
+    ].filter(field => field !== undefined),
     period,
-    facts: [
+    fields: [
       {
-        label: text.facts.site,
+        label: text.summaryFields.site,
         value: listSiteNames(installation, door?.id).join(', '),
       },
       {
-        label: isCardReport ? text.facts.validityPeriod : text.facts.period,
+        label:
+          REPORT_TYPES[job.type].periodType === 'validity'
+            ? text.summaryFields.validityPeriod
+            : text.summaryFields.period,
         value: period,
       },
-      {label: text.facts.timeZone, value: installation.timeZone},
-      {label: text.facts.requester, value: job.requesterName},
+      {label: text.summaryFields.timeZone, value: installation.timeZone},
+      {label: text.summaryFields.requester, value: job.requesterName},
       {
-        label: text.facts.requestTime,
+        label: text.summaryFields.requestTime,
         value: requestTime.toFormat('yyyy-MM-dd HH:mm'),
       },
     ],
   };
 }
 
-/** Returns the site of `doorId`, or all sites without one or when the door has left the definition. */
+/** Returns the site of `accessPointId`, or all sites without one or when the site file no longer has it. */
 function listSiteNames(
   installation: Installation,
-  doorId: string | undefined,
+  accessPointId: string | undefined,
 ): string[] {
-  const door = listAccessPoints(installation).find(({id}) => id === doorId);
+  const accessPoint = listAccessPoints(installation).find(
+    ({id}) => id === accessPointId,
+  );
   return installation.sites
-    .filter(({id}) => !door || id === door.siteId)
+    .filter(({id}) => !accessPoint || id === accessPoint.siteId)
     .map(({name}) => name);
 }

@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
-import {describeAuditChanges} from '../../src/reports/rendering/auditChanges.js';
-import {en} from '../../src/reports/text/en.js';
+import {describeAuditChanges} from '../../src/reports/contents/auditChanges.js';
+import {TEXT_BY_LANGUAGE} from '../../src/reports/text/index.js';
 
 describe('describeAuditChanges', () => {
   it.each([
@@ -14,7 +14,7 @@ describe('describeAuditChanges', () => {
       'a cleared value',
       {expiresOn: '2026-07-01'},
       {expiresOn: null},
-      'Expires: 2026-07-01 → —',
+      'Expiry date: 2026-07-01 → Not set',
     ],
     [
       'added and removed items',
@@ -34,7 +34,19 @@ describe('describeAuditChanges', () => {
       {lastName: 'free'},
       'Last name: free',
     ],
+    [
+      'an instant in the time zone of the installation',
+      null,
+      {eventTime: '2026-07-01T22:30:00.000Z'},
+      'Time of the event: 2026-07-02 00:30:00',
+    ],
   ])('shows %s', (_, before, after, expected) => {
-    expect(describeAuditChanges(before, after, en)).toBe(expected);
+    expect(
+      describeAuditChanges(
+        {before, after},
+        TEXT_BY_LANGUAGE.en.audit,
+        'Europe/Paris',
+      ),
+    ).toBe(expected);
   });
 });

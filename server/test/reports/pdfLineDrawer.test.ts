@@ -1,40 +1,32 @@
+import {buffer} from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import {describe, expect, it, vi} from 'vitest';
+import {describe, expect, it} from 'vitest';
 import {createLineDrawer} from '../../src/reports/rendering/pdfLineDrawer.js';
+import {readPdfPages} from './fileReaders.js';
 
-function createDrawerWithFullCache() {
+const CACHE_FILLING_TEXT = Array.from(
+  {length: 5000},
+  (_, index) => `word${index}`,
+).join(' ');
+
+/** Fills the layout cache on the first page, and returns the text of a second page with `text`. */
+async function drawAfterFullCache(text: string) {
   const pdf = new PDFDocument();
   const drawLine = createLineDrawer(pdf);
-  drawLine(
-    Array.from({length: 5000}, (_, index) => `word${index}`).join(' '),
-    0,
-    0,
-  );
-  return {drawLine, drawText: vi.spyOn(pdf, 'text')};
+  drawLine(CACHE_FILLING_TEXT, 0, 0);
+  pdf.addPage();
+  drawLine(text, 50, 50);
+  pdf.end();
+  return (await readPdfPages(await buffer(pdf)))[1];
 }
 
 describe('createLineDrawer with a full cache', () => {
   it.each([
-    ['uses the cache for known words', 'word1 word2', undefined],
-    ['bypasses the cache for a new word', 'word1 other', []],
-  ])('%s', (_, text, features) => {
-    const {drawLine, drawText} = createDrawerWithFullCache();
-
-    drawLine(text, 0, 0);
-
-    expect(drawText.mock.calls).toEqual([
-      [text, 0, 0, {lineBreak: false, features}],
-    ]);
-  });
-
-  it.each([
-    ['2026-07-01 09:30:15', ['2026-07-01 09:', '30:', '15']],
-    ['0012345', ['001', '234', '5']],
-  ])('draws %s in segments that other rows share', (text, segments) => {
-    const {drawLine, drawText} = createDrawerWithFullCache();
-
-    drawLine(text, 0, 0);
-
-    expect(drawText.mock.calls.map(([segment]) => segment)).toEqual(segments);
+    ['cached words', 'word1 word2'],
+    ['a new word', 'word1 other'],
+    ['a date and time', '2026-07-01 09:30:15'],
+    ['a card number', '0012345'],
+  ])('prints %s without gaps or losses', async (_, text) => {
+    expect(await drawAfterFullCache(text)).toBe(text);
   });
 });

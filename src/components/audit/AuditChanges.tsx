@@ -3,25 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AuditEntry} from '../../api/audit';
 import {
+  formatAuditValue,
   listAuditChanges,
   type AuditChange,
   type AuditScalar,
-} from './auditModel';
+} from '../../generated/auditChanges';
+import {getAuditLabels} from '../../i18n/auditLabels';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, spacing} from '../../theme';
 import {AppText, DetailRow, RowGroup, Section} from '../common';
-import {formatAuditValue, getFieldLabels} from './presentation';
 import {ValueBox} from './ValueBox';
 
 /** Renders nothing for an entry without recorded values, such as a sign-in. */
 export function AuditChanges({entry}: {entry: AuditEntry}) {
   const {t} = useTranslation();
-  const labels = getFieldLabels(t);
-  const fieldOrder = Object.keys(labels);
-  const changes = listAuditChanges(entry).sort(
-    (left, right) =>
-      fieldOrder.indexOf(left.field) - fieldOrder.indexOf(right.field),
-  );
+  const labels = getAuditLabels(t);
+  const changes = listAuditChanges(entry, labels);
   if (changes.length === 0) {
     return null;
   }
@@ -35,7 +32,7 @@ export function AuditChanges({entry}: {entry: AuditEntry}) {
         {changes.map(change => (
           <ChangeRow
             key={change.field}
-            label={labels[change.field] ?? change.field}
+            label={labels.fields[change.field] ?? change.field}
             change={change}
           />
         ))}
@@ -48,7 +45,7 @@ function ChangeRow({label, change}: {label: string; change: AuditChange}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const formatValue = (value: AuditScalar) =>
-    formatAuditValue(t, formatter, change.field, value);
+    formatAuditValue(change.field, value, getAuditLabels(t), formatter);
 
   switch (change.type) {
     case 'value':

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {AuditEntry} from '../../api/audit';
-import {listAuditChanges, type AuditScalar} from './auditModel';
+import {formatAuditValue, listAuditChanges} from '../../generated/auditChanges';
+import {getAuditLabels} from '../../i18n/auditLabels';
 import type {Formatter} from '../../i18n/formatter';
 import {formatNameList} from '../../i18n/nameList';
 import type {Tone} from '../../theme';
@@ -62,11 +63,6 @@ export function getOperatorLabel(t: TFunction, entry: AuditEntry): string {
     : t('audit.byOperator', {name: entry.operatorName});
 }
 
-/** Also gives the order in which fields are shown. */
-export function getFieldLabels(t: TFunction): Labels {
-  return t('audit.fields', {returnObjects: true});
-}
-
 /** "State: Lost" or "Added: Engineering" for an update of one field, and the fields' labels for an update of several. */
 export function summarizeChanges(
   t: TFunction,
@@ -76,19 +72,19 @@ export function summarizeChanges(
   if (!SUMMARIZED_ACTIONS.includes(entry.action)) {
     return '';
   }
-  const labels = getFieldLabels(t);
-  const getLabel = ({field}: {field: string}) => labels[field] ?? field;
+  const labels = getAuditLabels(t);
+  const getLabel = ({field}: {field: string}) => labels.fields[field] ?? field;
   const describeItems = (label: string, items: string[]) =>
     items.length > 0 &&
     t('audit.labeledValue', {label, value: formatNameList(t, items, 1)});
-  const changes = listAuditChanges(entry);
+  const changes = listAuditChanges(entry, labels);
   const change = changes.length === 1 ? changes[0] : undefined;
 
   switch (change?.type) {
     case 'update':
       return t('audit.labeledValue', {
         label: getLabel(change),
-        value: formatAuditValue(t, formatter, change.field, change.after),
+        value: formatAuditValue(change.field, change.after, labels, formatter),
       });
     case 'listUpdate':
       return joinDetails(
@@ -97,49 +93,5 @@ export function summarizeChanges(
       );
     default:
       return changes.map(getLabel).join(', ');
-  }
-}
-
-function getStateLabels(t: TFunction): Labels {
-  return {
-    ...t('doors.states', {returnObjects: true}),
-    ...t('elevators.states', {returnObjects: true}),
-    ...t('intrusion.states', {returnObjects: true}),
-    ...t('cards.states', {returnObjects: true}),
-    disabled: t('audit.operatorDisabled'),
-  };
-}
-
-export function formatAuditValue(
-  t: TFunction,
-  formatter: Formatter,
-  field: string,
-  value: AuditScalar,
-): string {
-  if (value === null) {
-    return t('audit.noValue');
-  }
-  if (typeof value === 'boolean') {
-    return t(value ? 'audit.yes' : 'audit.no');
-  }
-  const text = String(value);
-  const findLabel = (labels: Labels) => labels[text] ?? text;
-  switch (field) {
-    case 'validFrom':
-    case 'expiresOn':
-      return formatter.formatDate(text);
-    case 'eventTime':
-      return formatter.formatTimeAndDate(text);
-    case 'state':
-    case 'previousState':
-      return findLabel(getStateLabels(t));
-    case 'command':
-      return findLabel(t('audit.commands', {returnObjects: true}));
-    case 'view':
-      return findLabel(t('audit.views', {returnObjects: true}));
-    case 'eventType':
-      return findLabel(t('events.types', {returnObjects: true}));
-    default:
-      return text;
   }
 }

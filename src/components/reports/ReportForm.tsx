@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {
   convertToReportParameters,
-  isCardReport,
   listPermittedReportTypes,
   REPORT_FORMATS,
 } from '../../domain/reportForm';
+import {REPORT_TYPES} from '../../generated/reportTypes';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useRequestReport} from '../../queries/reports';
 import {useIsOnline} from '../../session/connectionHooks';
@@ -74,7 +74,7 @@ export function ReportForm({form, onQueued}: Props) {
         }}
         error={getFieldErrorText(t, range.fieldState.error)}
         hint={
-          isCardReport(type.field.value)
+          REPORT_TYPES[type.field.value].periodType === 'validity'
             ? t('reports.cardRangeHint')
             : undefined
         }

@@ -2,11 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getAccessPointName} from '../../domain/accessPoint';
 import {getCardholderName} from '../../domain/card';
-import {
-  REPORT_TYPES_BY_SCOPE_FIELD,
-  type ReportType,
-  type ScopeInput,
-} from '../../domain/reportForm';
+import type {ReportType, ScopeInput} from '../../domain/reportForm';
+import {hasScopeField} from '../../generated/reportTypes';
 import {useAccessPoints} from '../../queries/accessPoints';
 import {useIsPermitted} from '../../session/sessionScope';
 import {joinDetails} from '../../utils/text';
@@ -23,10 +20,10 @@ export function ReportScopeField({
   ...choiceProps
 }: ChoiceProps & {type: ReportType}) {
   const canViewCards = useIsPermitted('cards.view');
-  const hasDoor = REPORT_TYPES_BY_SCOPE_FIELD.doorId.includes(type);
+  const hasDoor = hasScopeField(type, 'doorId');
   // An operator who may not search the cards can still come from a cardholder's events.
   const hasCardholder =
-    REPORT_TYPES_BY_SCOPE_FIELD.cardId.includes(type) &&
+    hasScopeField(type, 'cardId') &&
     (canViewCards || choiceProps.value.cardholder !== undefined);
 
   return (

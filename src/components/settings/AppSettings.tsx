@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useLanguage} from '../../i18n';
+import {useLanguage} from '../../i18n/useLanguage';
 import {
   findDeviceLanguage,
   LANGUAGE_NAMES,

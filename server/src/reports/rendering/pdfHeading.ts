@@ -31,34 +31,37 @@ export function drawHeading(
   applyTextStyle(pdf, TEXT_STYLES.title);
   drawLine(pdf, summary.title, titleLeft, MARGIN + 12);
 
-  const facts = [
-    ...summary.facts,
-    {label: text.facts.rowCount, value: rowCount.toLocaleString(text.locale)},
+  const fields = [
+    ...summary.fields,
+    {
+      label: text.summaryFields.rowCount,
+      value: rowCount.toLocaleString(text.locale),
+    },
   ];
   let top = MARGIN + LOGO_SIZE + 16;
   if (summary.scope.length > 0) {
-    top = drawFacts(pdf, summary.scope, TEXT_STYLES.scope, top) + 10;
+    top = drawFields(pdf, summary.scope, TEXT_STYLES.scope, top) + 10;
   }
-  return drawFacts(pdf, facts, TEXT_STYLES.fact, top) + 16;
+  return drawFields(pdf, fields, TEXT_STYLES.field, top) + 16;
 }
 
 /** Draws labels over their values in one row, and returns its bottom. */
-function drawFacts(
+function drawFields(
   pdf: Pdf,
-  facts: ReportSummaryField[],
+  fields: ReportSummaryField[],
   valueStyle: TextStyle,
   top: number,
 ): number {
-  const measureFact = createTextMeasurer(pdf, valueStyle);
+  const measureField = createTextMeasurer(pdf, valueStyle);
   const factWidths = distributeColumnWidths(
-    facts.map(({label, value}) =>
-      Math.max(measureFact(label), measureFact(value)),
+    fields.map(({label, value}) =>
+      Math.max(measureField(label), measureField(value)),
     ),
-    TABLE_WIDTH - (facts.length - 1) * FACT_GAP,
+    TABLE_WIDTH - (fields.length - 1) * FACT_GAP,
   );
   let left = MARGIN;
   let bottom = top;
-  for (const [index, {label, value}] of facts.entries()) {
+  for (const [index, {label, value}] of fields.entries()) {
     const width = (factWidths[index] ?? 0) + FACT_GAP;
     applyTextStyle(pdf, TEXT_STYLES.label);
     drawLine(pdf, label, left, top);

@@ -12,7 +12,7 @@ export const TABLE_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 export const TEXT_STYLES = {
   title: {font: 'bold', size: 18, color: '#12151d'},
   scope: {font: 'bold', size: 12, color: '#12151d'},
-  fact: {font: 'regular', size: 9, color: '#12151d'},
+  field: {font: 'regular', size: 9, color: '#12151d'},
   label: {font: 'regular', size: 7.5, color: '#5b6475'},
   header: {font: 'bold', size: 8, color: '#2f2178'},
   cell: {font: 'regular', size: 8, color: '#12151d'},

@@ -87,7 +87,7 @@ async function drawPages(
       top += getRowHeight(row);
     }
     if (rows.length === 0) {
-      applyTextStyle(pdf, TEXT_STYLES.fact);
+      applyTextStyle(pdf, TEXT_STYLES.field);
       pdf.text(document.text.noRows, MARGIN, top + 32, {
         width: TABLE_WIDTH,
         align: 'center',

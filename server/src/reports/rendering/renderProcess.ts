@@ -4,10 +4,10 @@ import {Socket} from 'node:net';
 import {inspect} from 'node:util';
 import {createPool} from '../../db/pool.js';
 import {createLogger} from '../../runtime/logger.js';
+import {CONTENT_BY_REPORT_TYPE} from '../contents/index.js';
 import {readRowBatches} from '../rowRepository.js';
 import type {ReportFormat, ReportType} from '../schemas.js';
 import {TEXT_BY_LANGUAGE} from '../text/index.js';
-import {COLUMNS_BY_REPORT_TYPE} from './columns.js';
 import {
   OUTPUT_FILE_DESCRIPTOR,
   type RenderResult,
@@ -27,7 +27,9 @@ async function renderReport<Type extends ReportType>(
 ): Promise<RenderResult> {
   const type: Type = task.type;
   const text = TEXT_BY_LANGUAGE[task.language];
-  const columns = COLUMNS_BY_REPORT_TYPE[type];
+  const {columns} = CONTENT_BY_REPORT_TYPE[type];
+  const {timeZone} = task.filter;
+  const cellContext = {text, localDate: task.localDate, timeZone};
   const pool = createPool(task.databaseUrl, createLogger('silent'), 1);
   const [client, writeReport] = await Promise.all([
     pool.connect(),
@@ -39,7 +41,7 @@ async function renderReport<Type extends ReportType>(
     for await (const rows of readRowBatches(client, type, task.filter)) {
       rowCount += rows.length;
       yield rows.map(row =>
-        columns.map(column => column.getValue(row, text, task.localDate)),
+        columns.map(column => column.getValue(row, cellContext)),
       );
     }
   }
@@ -51,7 +53,7 @@ async function renderReport<Type extends ReportType>(
     {
       summary: task.summary,
       text,
-      timeZone: task.filter.timeZone,
+      timeZone,
       columns: columns.map(({name, valueType = 'text'}) => ({
         header: text.columns[name],
         valueType,

@@ -120,14 +120,14 @@ function writeSummarySheet(
   workbook: ExcelJS.Workbook,
   {summary, text}: ReportDocument,
 ) {
-  const facts = [...summary.scope, ...summary.facts];
+  const fields = [...summary.scope, ...summary.fields];
   const sheet = workbook.addWorksheet(text.summarySheetName);
   sheet.columns = [
-    {width: calculateColumnWidth(facts.map(fact => fact.label))},
-    {width: calculateColumnWidth(facts.map(fact => fact.value))},
+    {width: calculateColumnWidth(fields.map(field => field.label))},
+    {width: calculateColumnWidth(fields.map(field => field.value))},
   ];
   sheet.addRow([summary.title]).font = {name: 'Calibri', size: 14, bold: true};
-  for (const {label, value} of facts) {
+  for (const {label, value} of fields) {
     sheet.addRow([label, value]);
   }
   sheet.commit();

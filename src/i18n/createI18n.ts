@@ -1,7 +1,5 @@
 import {createInstance, type i18n} from 'i18next';
-import {useServices} from '../services/services';
-import {useSettingsStore} from '../stores';
-import {findDeviceLanguage, type Language} from '../domain/languages';
+import type {Language} from '../domain/languages';
 import * as en from './locales/en';
 import * as es from './locales/es';
 import * as fr from './locales/fr';
@@ -30,12 +28,4 @@ export function createI18n(language: Language): i18n {
     interpolation: {escapeValue: false},
   });
   return instance;
-}
-
-export function useLanguage(): Language {
-  const {languageTags} = useServices().deviceInfo;
-  return (
-    useSettingsStore(state => state.language) ??
-    findDeviceLanguage(languageTags)
-  );
 }

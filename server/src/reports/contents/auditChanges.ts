@@ -1,0 +1,51 @@
+import {DateTime} from 'luxon';
+import type {AuditSnapshot} from '../../audit/repository.js';
+import {
+  formatAuditValue,
+  listAuditChanges,
+  type AuditChange,
+  type AuditLabels,
+  type AuditScalar,
+} from '../../sharedRules/auditChanges.js';
+
+/** "State: Active → Lost · Access levels: + Staff, − Visitors" */
+export function describeAuditChanges(
+  entry: {before: AuditSnapshot | null; after: AuditSnapshot | null},
+  labels: AuditLabels,
+  timeZone: string,
+): string {
+  const formatter = {
+    formatDate: (date: string) => date,
+    formatTimeAndDate: (instant: string) =>
+      DateTime.fromISO(instant, {zone: timeZone}).toFormat(
+        'yyyy-MM-dd HH:mm:ss',
+      ),
+  };
+  return listAuditChanges(entry, labels)
+    .map(change => {
+      const description = describeChange(change, value =>
+        formatAuditValue(change.field, value, labels, formatter),
+      );
+      return `${labels.fields[change.field] ?? change.field}: ${description}`;
+    })
+    .join(' · ');
+}
+
+function describeChange(
+  change: AuditChange,
+  formatValue: (value: AuditScalar) => string,
+): string {
+  switch (change.type) {
+    case 'value':
+      return formatValue(change.value);
+    case 'items':
+      return change.items.join(', ');
+    case 'update':
+      return `${formatValue(change.before)} → ${formatValue(change.after)}`;
+    case 'listUpdate':
+      return [
+        ...change.addedItems.map(item => `+ ${item}`),
+        ...change.removedItems.map(item => `− ${item}`),
+      ].join(', ');
+  }
+}

@@ -1,0 +1,57 @@
+import type {CardValidity} from '../../access/decideAccess.js';
+import {getDisplayState} from '../../cards/readService.js';
+import type {ColumnDefinition, ReportContent} from './content.js';
+
+type CardRow = CardValidity & {
+  number: string;
+  firstName: string;
+  lastName: string;
+};
+
+const CARD_SELECT_LIST = `number, first_name AS "firstName", last_name AS "lastName", state,
+  valid_from AS "validFrom", expires_on AS "expiresOn"`;
+const VALIDITY_CONDITION =
+  '(expires_on IS NULL OR expires_on >= $1) AND (valid_from IS NULL OR valid_from <= $2)';
+
+const CARD_COLUMNS: ColumnDefinition<CardRow>[] = [
+  {name: 'firstName', getValue: row => row.firstName},
+  {name: 'lastName', getValue: row => row.lastName},
+  {name: 'cardNumber', getValue: row => row.number},
+  {
+    name: 'state',
+    getValue: (row, {text, localDate}) =>
+      text.cardStates[getDisplayState(row, localDate)],
+  },
+  {name: 'validFrom', valueType: 'date', getValue: row => row.validFrom},
+  {name: 'expiresOn', valueType: 'date', getValue: row => row.expiresOn},
+];
+
+export const cardList: ReportContent<
+  CardRow & {accessLevelNames: string | null}
+> = {
+  selectList: `${CARD_SELECT_LIST},
+    (SELECT string_agg(name, ', ' ORDER BY normalized_name)
+     FROM card_access_levels JOIN access_levels ON access_levels.id = access_level_id
+     WHERE card_id = cards.id) AS "accessLevelNames"`,
+  source: `cards WHERE ${VALIDITY_CONDITION}`,
+  order: 'cards.search_name, id',
+  columns: [
+    ...CARD_COLUMNS,
+    {name: 'accessLevels', getValue: row => row.accessLevelNames},
+  ],
+};
+
+export const accessLevelMembers: ReportContent<
+  CardRow & {accessLevelName: string}
+> = {
+  selectList: `${CARD_SELECT_LIST}, access_levels.name AS "accessLevelName"`,
+  source: `card_access_levels
+    JOIN cards ON cards.id = card_id
+    JOIN access_levels ON access_levels.id = access_level_id
+    WHERE ${VALIDITY_CONDITION}`,
+  order: 'normalized_name, cards.search_name, cards.id',
+  columns: [
+    {name: 'accessLevel', getValue: row => row.accessLevelName},
+    ...CARD_COLUMNS,
+  ],
+};

@@ -1,0 +1,24 @@
+import type {ReportColumn} from '../rendering/reportDocument.js';
+import type {ReportText} from '../text/index.js';
+
+/** $1 and $2 are the bounds of the period. With `periodType` `time`, `selectList` has the time zone in $3. */
+export type RowQuery = {
+  selectList: string;
+  /** Ends in a WHERE clause, to which the conditions of the scope are added. */
+  source: string;
+  /** Applies only to a report without a scope. */
+  unscopedCondition?: string;
+  order: string;
+};
+
+/** `localDate` is the date of the request, which decides whether a card has expired. */
+type CellContext = {text: ReportText; localDate: string; timeZone: string};
+
+export type ColumnDefinition<Row> = {
+  name: keyof ReportText['columns'];
+  valueType?: ReportColumn['valueType'];
+  getValue: (row: Row, context: CellContext) => string | null;
+};
+
+/** The query of a report type, and the columns that its rows fill. */
+export type ReportContent<Row> = RowQuery & {columns: ColumnDefinition<Row>[]};

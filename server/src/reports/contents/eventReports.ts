@@ -1,0 +1,73 @@
+import type {DenialReason} from '../../access/decideAccess.js';
+import {MIN_ALARM_PRIORITY, type EventType} from '../../events/eventTypes.js';
+import type {ReportContent} from './content.js';
+import {
+  buildLocalTimeExpression,
+  TIME_COLUMN,
+  TIME_CONDITION,
+  TIME_SELECT_ITEM,
+  type TimedRow,
+} from './timeColumn.js';
+
+type EventRow = TimedRow & {type: EventType; sourceName: string};
+
+type DoorEventRow = EventRow & {
+  cardNumber: string | null;
+  cardholderName: string | null;
+  denialReason: DenialReason | null;
+  operatorName: string | null;
+};
+
+type AlarmRow = EventRow & {
+  priority: number;
+  acknowledgedAt: string | null;
+  acknowledgedBy: string | null;
+  comment: string | null;
+};
+
+const EVENT_SELECT_LIST = `${TIME_SELECT_ITEM}, type, source_name AS "sourceName"`;
+
+export const doorEvents: ReportContent<DoorEventRow> = {
+  selectList: `${EVENT_SELECT_LIST}, card_number AS "cardNumber", cardholder_name AS "cardholderName",
+    denial_reason AS "denialReason", operator_name AS "operatorName"`,
+  source: `events WHERE ${TIME_CONDITION}`,
+  // The report of a cardholder also has the elevator floors, or it would misstate where the card was used.
+  unscopedCondition: "source_type = 'door'",
+  order: 'time, id',
+  columns: [
+    TIME_COLUMN,
+    {name: 'door', getValue: row => row.sourceName},
+    {name: 'event', getValue: (row, {text}) => text.eventTypes[row.type]},
+    {name: 'cardholder', getValue: row => row.cardholderName},
+    {name: 'cardNumber', getValue: row => row.cardNumber},
+    {
+      name: 'denialReason',
+      getValue: (row, {text}) =>
+        row.denialReason && text.denialReasons[row.denialReason],
+    },
+    {name: 'operator', getValue: row => row.operatorName},
+  ],
+};
+
+export const alarmHistory: ReportContent<AlarmRow> = {
+  selectList: `${EVENT_SELECT_LIST}, priority, ${buildLocalTimeExpression('acknowledged_at')} AS "acknowledgedAt",
+    acknowledged_by AS "acknowledgedBy", acknowledgement_comment AS comment`,
+  source: `events WHERE priority >= ${MIN_ALARM_PRIORITY} AND ${TIME_CONDITION}`,
+  order: 'time, id',
+  columns: [
+    TIME_COLUMN,
+    {name: 'alarm', getValue: (row, {text}) => text.eventTypes[row.type]},
+    {
+      name: 'priority',
+      getValue: (row, {text}) => text.priorities[row.priority] ?? null,
+    },
+    {name: 'source', getValue: row => row.sourceName},
+    {
+      name: 'acknowledgedAt',
+      valueType: 'dateTime',
+      getValue: row => row.acknowledgedAt,
+    },
+    {name: 'acknowledgedBy', getValue: row => row.acknowledgedBy},
+    {name: 'comment', getValue: row => row.comment},
+  ],
+};

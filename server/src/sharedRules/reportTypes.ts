@@ -1,0 +1,44 @@
+/**
+ * What the server and the app need to know of each report type.
+ * - `permissions`: all are required to request the report or read its file.
+ * - `scopeFields`: the request fields that may limit it.
+ * - `periodType`: whether the period selects rows by their time, or cards by their validity.
+ */
+export const REPORT_TYPES = {
+  cardList: {
+    permissions: ['cards.view'],
+    scopeFields: [],
+    periodType: 'validity',
+  },
+  doorEvents: {
+    permissions: ['events.view'],
+    scopeFields: ['doorId', 'cardId'],
+    periodType: 'time',
+  },
+  accessLevelMembers: {
+    permissions: ['cards.view', 'levels.view'],
+    scopeFields: [],
+    periodType: 'validity',
+  },
+  alarmHistory: {
+    permissions: ['events.view'],
+    scopeFields: ['doorId'],
+    periodType: 'time',
+  },
+  auditTrail: {
+    permissions: ['audit.view'],
+    scopeFields: [],
+    periodType: 'time',
+  },
+} as const;
+
+export type ReportType = keyof typeof REPORT_TYPES;
+
+export const REPORT_TYPE_NAMES = Object.keys(REPORT_TYPES) as ReportType[];
+
+export function hasScopeField(
+  type: ReportType,
+  field: 'doorId' | 'cardId',
+): boolean {
+  return REPORT_TYPES[type].scopeFields.some(name => name === field);
+}

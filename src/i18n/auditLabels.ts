@@ -1,0 +1,26 @@
+import type {TFunction} from 'i18next';
+import type {AuditLabels} from '../generated/auditChanges';
+
+/** Serves the audit screens and, through `npm run generate`, the audit trail report. */
+export function getAuditLabels(t: TFunction): AuditLabels {
+  const states = {
+    ...t('doors.states', {returnObjects: true}),
+    ...t('elevators.states', {returnObjects: true}),
+    ...t('intrusion.states', {returnObjects: true}),
+    ...t('cards.states', {returnObjects: true}),
+    disabled: t('audit.operatorDisabled'),
+  };
+  return {
+    fields: t('audit.fields', {returnObjects: true}),
+    valuesByField: {
+      state: states,
+      previousState: states,
+      command: t('audit.commands', {returnObjects: true}),
+      view: t('audit.views', {returnObjects: true}),
+      eventType: t('events.types', {returnObjects: true}),
+    },
+    yes: t('audit.yes'),
+    no: t('audit.no'),
+    noValue: t('audit.noValue'),
+  };
+}
