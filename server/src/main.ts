@@ -1,6 +1,8 @@
+import type {Logger} from 'pino';
+import {waitForInstanceLock, type InstanceLock} from './db/instanceLock.js';
 import {createPool} from './db/pool.js';
 import {loadTransportSecurity} from './http/transportSecurity.js';
-import {parseConfig} from './runtime/config.js';
+import {parseConfig, type Config} from './runtime/config.js';
 import {loadEnvironmentFile} from './runtime/environmentFile.js';
 import {createLogger} from './runtime/logger.js';
 import {
@@ -15,12 +17,13 @@ import {loadSiteFile} from './siteFile/load.js';
 
 const ADAPTER_CONNECTION_COUNT = 2;
 
-async function startProductionServer() {
-  loadEnvironmentFile();
-  const config = parseConfig(process.env);
+async function startProductionServer(
+  config: Config,
+  logger: Logger,
+  instanceLock?: InstanceLock,
+) {
   const transportSecurity = loadTransportSecurity(process.env);
   const siteFile = loadSiteFile(process.env);
-  const logger = createLogger(config.logLevel);
 
   // A pool of its own, so that a large card upload cannot take the API's connections.
   const adapterDatabase = createPool(
@@ -36,6 +39,7 @@ async function startProductionServer() {
       database: adapterDatabase,
       logger,
     }),
+    instanceLock,
     onInstanceLockLost: exitOnInstanceLockLost,
     ...transportSecurity,
   });
@@ -51,5 +55,28 @@ async function startProductionServer() {
   };
 }
 
-const startup = startProductionServer().catch(exitWithError);
-stopOnSignal(async () => (await startup).stop());
+/** Validates the files now, so that a mistake shows before a failover. The start reads them again, as they may be months newer. */
+function waitAsStandby(config: Config, logger: Logger) {
+  loadTransportSecurity(process.env);
+  loadSiteFile(process.env);
+  logger.info('Waiting for the instance lock');
+  return waitForInstanceLock(config.databaseUrl, logger);
+}
+
+async function main() {
+  loadEnvironmentFile();
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  // A standby that still waits has nothing to stop.
+  let stopServer = async () => {};
+  stopOnSignal(() => stopServer());
+
+  const instanceLock = config.isStandby
+    ? await waitAsStandby(config, logger)
+    : undefined;
+  const startup = startProductionServer(config, logger, instanceLock);
+  stopServer = async () => (await startup).stop();
+  await startup;
+}
+
+main().catch(exitWithError);

@@ -7,7 +7,7 @@ import {createApp} from './api/app.js';
 import type {AppContext} from './api/context.js';
 import {createUnknownUsernameLockouts} from './auth/lockout.js';
 import {startCardSync} from './cardSync/cardSync.js';
-import {acquireInstanceLock} from './db/instanceLock.js';
+import {acquireInstanceLock, type InstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
 import {
@@ -33,6 +33,8 @@ type ServerOptions = TransportSecurity & {
   logger: Logger;
   installation: Installation;
   adapters: Adapters;
+  /** The lock that a standby has acquired. Without it, the start fails if another process holds the lock. */
+  instanceLock?: InstanceLock;
   /** Called when this process no longer owns the equipment, once it has secured the doors. It must exit. */
   onInstanceLockLost: (error: Error) => void;
   browserOrigins?: string[];
@@ -68,10 +70,9 @@ export async function startServer(
   }
 
   try {
-    const instanceLock = await acquireInstanceLock(
-      config.databaseUrl,
-      error => void handleInstanceLockLost(error),
-    );
+    const instanceLock =
+      options.instanceLock ?? (await acquireInstanceLock(config.databaseUrl));
+    void instanceLock.loss.then(handleInstanceLockLost);
     cleanupSteps.push(instanceLock.release);
 
     const database = createPool(config.databaseUrl, logger);

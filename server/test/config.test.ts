@@ -15,6 +15,7 @@ describe('parseConfig', () => {
 
   it.each([
     ['HOST', ''],
+    ['STANDBY', 'yes'],
     ['PORT', ''],
     ['PORT', '65536'],
     ['MAIL_RETRY_DELAY_SECONDS', ''],

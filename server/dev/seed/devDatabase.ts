@@ -16,7 +16,8 @@ export async function prepareDevDatabase(
 ): Promise<{isSeeded: boolean}> {
   await createDatabaseIfMissing(databaseUrl);
   // The lock keeps this process from resetting a database that another is still seeding.
-  const lock = await acquireInstanceLock(databaseUrl, exitOnInstanceLockLost);
+  const lock = await acquireInstanceLock(databaseUrl);
+  void lock.loss.then(exitOnInstanceLockLost);
   const database = new pg.Pool({connectionString: databaseUrl, max: 1});
   try {
     const status = await readSeedStatus(database);

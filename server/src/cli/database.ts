@@ -43,8 +43,8 @@ export const migrateCommand: CliCommand = {
     // The lock keeps the schema from changing under a running server.
     const instanceLock = await acquireInstanceLock(
       parseDatabaseUrl(context.environment),
-      exitOnInstanceLockLost,
     );
+    void instanceLock.loss.then(exitOnInstanceLockLost);
     const migrationNames = await runWithDatabase(
       context,
       runMigrations,

@@ -5,7 +5,7 @@ const UNAVAILABLE_CODE =
   /^(08...|53300|57P..|3D000|ECONN[A-Z]+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 /** The errors that pg raises itself have no code. */
 const UNAVAILABLE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout expired|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
 /** SQLSTATE read_only_sql_transaction, disk_full and io_error. */
 const UNWRITABLE_CODES = ['25006', '53100', '58030'];
 

@@ -36,6 +36,7 @@ const environmentSchema = z.object({
   // Node listens on every interface when the host is empty.
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: portVariableSchema.default(8080),
+  STANDBY: z.enum(['true', 'false']).default('false'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -96,6 +97,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv) {
     databaseUrl: variables.DATABASE_URL,
     host: variables.HOST,
     port: variables.PORT,
+    isStandby: variables.STANDBY === 'true',
     logLevel: variables.LOG_LEVEL,
     pinEncryptionKey: Buffer.from(variables.PIN_ENCRYPTION_KEY, 'hex'),
     sessionLifetimeMs: variables.SESSION_LIFETIME_MINUTES * 60_000,

@@ -3,9 +3,17 @@ import {expect} from 'vitest';
 import type {AuditEntry} from '../../src/audit/schemas.js';
 import type {Card} from '../../src/cards/schemas.js';
 import {NEW_PASSWORD} from '../cli/support.js';
-import {installSite, spawnServer} from '../production/siteInstallation.js';
+import {
+  installSite,
+  PROCESS_TEST_OPTIONS,
+  spawnServer,
+} from '../production/siteInstallation.js';
 import {createCommand} from '../support/equipment.js';
-import {startTcpProxy} from '../support/tcpProxy.js';
+import {
+  findFreePort,
+  startFailoverProxy,
+  startTcpProxy,
+} from '../support/tcpProxy.js';
 import {MODE_CODES} from '../support/uhppote/controllerModel.js';
 import {enrollCard} from '../support/uhppote/cardSetup.js';
 import {readEventChanges, startLiveConsole} from './liveConsole.js';
@@ -24,21 +32,33 @@ export async function startBusySite(databaseUrl?: string) {
   let serverPort = 0;
   const getServerEndpoint = () => ({host: '127.0.0.1', port: serverPort});
   const consoleLink = await startTcpProxy(getServerEndpoint);
-  // It gives the other clients an address that outlasts a restart.
+  // The server's port changes at a restart, and `editorLink.host` does not.
   const editorLink = await startTcpProxy(getServerEndpoint);
 
-  const spawnInstance = () =>
+  const spawnInstance = (overrides?: NodeJS.ProcessEnv) =>
     spawnServer({
       ...environment,
       TLS_CERTIFICATE_PATH: undefined,
       TLS_KEY_PATH: undefined,
       TRUSTED_PROXIES: '127.0.0.1',
+      ...overrides,
     });
 
   async function startServer() {
     const instance = spawnInstance();
     serverPort = await instance.waitForPort();
     return instance;
+  }
+
+  /** Resolves once the standby waits for the lock. New connections then pass through a failover proxy. */
+  async function startStandby() {
+    const port = await findFreePort();
+    const standby = spawnInstance({STANDBY: 'true', PORT: String(port)});
+    serverPort = await startFailoverProxy([serverPort, port]);
+    await expect
+      .poll(() => standby.logLines.join(), PROCESS_TEST_OPTIONS)
+      .toContain('Waiting for the instance lock');
+    return {...standby, port};
   }
 
   const server = await startServer();
@@ -74,12 +94,18 @@ export async function startBusySite(databaseUrl?: string) {
     server,
     spawnInstance,
     startServer,
+    startStandby,
     workload,
   };
 }
 
 export function createVaultUnlock() {
   return createCommand({action: 'unlock', targetIds: ['vault']});
+}
+
+/** The driver sends `recordDoorEvents` once per connection. */
+export function countControllerConnections({controller}: BusySite): number {
+  return controller.listRequests('recordDoorEvents').length;
 }
 
 export function countVaultUnlocks({controller}: BusySite): number {

@@ -3,12 +3,11 @@ import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {existsSync} from 'node:fs';
 import {chown, mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {createServer} from 'node:http';
 import {tmpdir} from 'node:os';
 import {delimiter, join} from 'node:path';
 import {promisify} from 'node:util';
 import {expect, onTestFinished} from 'vitest';
-import {closeHttpServer, listenOnPort} from '../../src/http/listener.js';
+import {findFreePort} from '../support/tcpProxy.js';
 
 /** `immediate` writes no checkpoint, so the next start goes through crash recovery. */
 type ShutdownMode = 'fast' | 'immediate';
@@ -26,13 +25,6 @@ const programDirectory = [
 ].find(directory => directory && existsSync(join(directory, 'initdb')));
 
 export const hasServerPrograms = programDirectory !== undefined;
-
-async function findFreePort(): Promise<number> {
-  const server = createServer();
-  const port = await listenOnPort(server, '127.0.0.1', 0);
-  await closeHttpServer(server);
-  return port;
-}
 
 /** Creates and starts a PostgreSQL cluster that only the current test uses, and deletes it when the test ends. */
 export async function startDatabaseCluster() {
@@ -97,6 +89,10 @@ export async function startDatabaseCluster() {
   return {
     databaseUrl: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     start: startCluster,
+    async startAsReplica() {
+      await writeFile(join(options.env.PGDATA, 'standby.signal'), '');
+      await startCluster();
+    },
     async stop(mode: ShutdownMode) {
       await runProgram('pg_ctl', ['stop', `--mode=${mode}`]);
       await exit;

@@ -3,6 +3,7 @@ import {PROCESS_TEST_OPTIONS} from '../production/siteInstallation.js';
 import {createCommand} from '../support/equipment.js';
 import {startDatabaseProxy} from '../support/tcpProxy.js';
 import {
+  countControllerConnections,
   countVaultUnlocks,
   createVaultUnlock,
   expectConsistentState,
@@ -76,9 +77,7 @@ describe('a busy site', PROCESS_TEST_OPTIONS, () => {
 
   it('keeps one owner when a second instance starts', async () => {
     const site = await startBusySite();
-    const countConnections = () =>
-      site.controller.listRequests('recordDoorEvents').length;
-    const connectionCount = countConnections();
+    const connectionCount = countControllerConnections(site);
 
     const exit = await site.spawnInstance().exit;
 
@@ -87,7 +86,7 @@ describe('a busy site', PROCESS_TEST_OPTIONS, () => {
       errorOutput:
         'Another Lintel server is already running on this database.\n',
     });
-    expect(countConnections()).toBe(connectionCount);
+    expect(countControllerConnections(site)).toBe(connectionCount);
     await expectConsistentState(site);
   });
 });

@@ -22,8 +22,10 @@ export function spawnServer(environment: NodeJS.ProcessEnv) {
     cwd: fileURLToPath(new URL('../..', import.meta.url)),
     env: environment,
   });
+  const logLines: string[] = [];
   const port = new Promise<number>(resolve =>
     createInterface(child.stdout).on('line', line => {
+      logLines.push(line);
       if (line.includes('"msg":"Listening"')) {
         resolve(JSON.parse(line).port);
       }
@@ -41,6 +43,7 @@ export function spawnServer(environment: NodeJS.ProcessEnv) {
 
   return {
     exit,
+    logLines,
     sendSignal,
     waitForPort: () =>
       Promise.race([

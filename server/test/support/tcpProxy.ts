@@ -1,5 +1,12 @@
 import {once} from 'node:events';
-import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
+import {
+  connect,
+  createServer,
+  type AddressInfo,
+  type Server,
+  type Socket,
+} from 'node:net';
+import {pipeline} from 'node:stream/promises';
 import {onTestFinished} from 'vitest';
 import {createEmptyDatabase} from './emptyDatabase.js';
 
@@ -63,14 +70,14 @@ export async function startTcpProxy(getTarget: () => Endpoint) {
     delayedActions.splice(0).forEach(runWhenOpen);
   }
 
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnFreePort(server);
   onTestFinished(() => {
     setState('refusing');
     server.close();
   });
 
   return {
-    host: `127.0.0.1:${(server.address() as AddressInfo).port}`,
+    host: `127.0.0.1:${port}`,
     setState,
     /** Delivers the bytes that next complete `pattern` on a connection, and closes it before the reply. */
     dropReplyTo(pattern: RegExp) {
@@ -78,6 +85,36 @@ export async function startTcpProxy(getTarget: () => Endpoint) {
     },
     hasDroppedReply: () => lostReplyPattern === undefined,
   };
+}
+
+/** Forwards each connection to the first of `ports` that accepts it, as the proxy before a server and its standby does. */
+export async function startFailoverProxy(ports: number[]): Promise<number> {
+  async function forwardConnection(client: Socket) {
+    client.on('error', () => {});
+    for (const port of ports) {
+      const target = connect({host: '127.0.0.1', port, noDelay: true});
+      if (await once(target, 'connect').catch(() => false)) {
+        return pipeline(client, target, client).catch(() => {});
+      }
+    }
+    client.destroy();
+  }
+
+  const server = createServer({noDelay: true}, forwardConnection);
+  onTestFinished(() => void server.close());
+  return listenOnFreePort(server);
+}
+
+export async function findFreePort(): Promise<number> {
+  const server = createServer();
+  const port = await listenOnFreePort(server);
+  await once(server.close(), 'close');
+  return port;
+}
+
+async function listenOnFreePort(server: Server): Promise<number> {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return (server.address() as AddressInfo).port;
 }
 
 /** Puts a proxy before `directUrl`, which defaults to a new empty database. */
