@@ -1,4 +1,4 @@
-import axios, {AxiosError, type AxiosInstance} from 'axios';
+import axios, {AxiosError, type AxiosInstance, type AxiosResponse} from 'axios';
 import {ApiError} from './apiError';
 import type {Transport} from './transport';
 import type {Schemas} from './types';
@@ -9,7 +9,12 @@ const REQUEST_TIMEOUT_MS = 15_000;
 export type ApiClient = AxiosInstance;
 
 /** The token, and the only address that it may be sent to. */
-export type SessionCredentials = {baseUrl: string; token: string};
+export type SessionCredentials = {
+  baseUrl: string;
+  token: string;
+  /** Ends the session while biometric storage withholds `token`. A 1.0 server issues none. */
+  revocationToken?: string;
+};
 
 type ApiClientOptions = {
   baseUrl: string;
@@ -32,7 +37,7 @@ export function createApiClient(
     paramsSerializer: {indexes: null},
     ...(transport.httpAdapter && {adapter: transport.httpAdapter}),
   });
-  client.interceptors.response.use(undefined, (error: AxiosError) => {
+  client.interceptors.response.use(rejectWebPage, (error: AxiosError) => {
     const apiError = convertToApiError(error);
     if (apiError.code === 'SESSION_ENDED') {
       onSessionEnded?.();
@@ -40,6 +45,17 @@ export function createApiClient(
     throw apiError;
   });
   return client;
+}
+
+/** A proxy's maintenance page or a captive portal can have status 200. axios passes a body that is not JSON as a string. */
+function rejectWebPage(response: AxiosResponse): AxiosResponse {
+  if (
+    (typeof response.data === 'string' && response.data !== '') ||
+    String(response.headers['content-type']).startsWith('text/html')
+  ) {
+    throw new ApiError('UNEXPECTED_RESPONSE');
+  }
+  return response;
 }
 
 function convertToApiError({code, response}: AxiosError): ApiError {

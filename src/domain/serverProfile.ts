@@ -43,6 +43,13 @@ export function getBaseUrl({host, port, useTls}: ServerAddress): string {
   return `${useTls ? 'https' : 'http'}://${host}:${port}`;
 }
 
+export function findServerByAddress(
+  servers: ServerProfile[],
+  address: ServerAddress,
+): ServerProfile | undefined {
+  return servers.find(server => getBaseUrl(server) === getBaseUrl(address));
+}
+
 /** Messages are translation keys. */
 export const serverFormSchema = yup.object({
   name: yup

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
+import {useStore} from 'zustand';
 import {useStores} from '../stores';
-import type {Drafts} from '../stores/draftsStore';
+import {selectHasUnsavedInput, type Drafts} from '../stores/draftsStore';
 
 /** Returns, once, the input that the editor held when the previous session expired. */
 export function useRestoredDraft<Name extends keyof Drafts>(
@@ -17,7 +18,7 @@ export function useRestoredDraft<Name extends keyof Drafts>(
   return restoredDraft;
 }
 
-/** Registers the editor's unsaved input, or undefined while it has none, to be kept if the session expires. */
+/** Registers the editor's unsaved input, or undefined while it has none, which `useRestoredDraft` returns after an expiry. */
 export function useOpenDraft<Name extends keyof Drafts>(
   name: Name,
   draft: Drafts[Name] | undefined,
@@ -27,4 +28,8 @@ export function useOpenDraft<Name extends keyof Drafts>(
     setOpenDraft(name, draft);
     return () => setOpenDraft(name, undefined);
   }, [setOpenDraft, name, draft]);
+}
+
+export function useHasUnsavedInput(): boolean {
+  return useStore(useStores().drafts, selectHasUnsavedInput);
 }

@@ -2,7 +2,10 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {AlertHost} from '../components/alerts';
@@ -24,14 +27,21 @@ export function SignedInNavigator() {
   const isShort = useIsShortWindow();
   const areas = usePermittedAreas();
   const {setOpenDraft} = useStores().drafts.getState();
-  const restoredNavigationState = useRestoredDraft('navigationState');
+  const restoredState = useRestoredDraft('navigationState');
+  const navigationRef = useNavigationContainerRef();
+
+  function storeNavigationState() {
+    setOpenDraft('navigationState', navigationRef.getRootState());
+  }
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{enabled: false}}
-      initialState={restoredNavigationState}
-      onStateChange={state => setOpenDraft('navigationState', state)}
+      initialState={restoredState}
+      onReady={storeNavigationState}
+      onStateChange={storeNavigationState}
     >
       {/* A horizontal tab bar pads the bottom edge itself. */}
       <SafeAreaView
@@ -44,6 +54,10 @@ export function SignedInNavigator() {
           safeAreaInsets={{top: 0, right: 0, bottom: 0, left: 0}}
           screenOptions={({route}) => ({
             headerShown: false,
+            // getRootState omits the stack of a tab that has not mounted, so a second expiry would close its editor.
+            lazy: !restoredState?.routes.some(
+              ({name, state}) => name === route.name && state,
+            ),
             // A change of tabBarPosition reinserts the screens, which resets their scroll offsets.
             // A rotated phone therefore keeps it, and its tabs overlay the scene's padding.
             tabBarPosition: isWide ? 'left' : 'bottom',

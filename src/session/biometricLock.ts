@@ -61,7 +61,7 @@ function createBiometricLock(
       stores.session.setState({
         isLocked: false,
         credentials: credentials ?? {
-          baseUrl: storedCredentials.baseUrl,
+          ...storedCredentials,
           token: result.token,
         },
       });

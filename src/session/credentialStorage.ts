@@ -2,7 +2,9 @@ import type {Services} from '../services/services';
 import type {SessionCredentials} from '../api/client';
 
 /** `token` is null while biometric storage holds it. */
-type StoredCredentials = {baseUrl: string; token: string | null};
+export type StoredCredentials = Omit<SessionCredentials, 'token'> & {
+  token: string | null;
+};
 
 /** Keeps the token in exactly one of the two keychain entries. */
 export function createCredentialStorage({
@@ -26,12 +28,11 @@ export function createCredentialStorage({
   }
 
   /** Resolves to false when the device cannot protect the token, which is then not stored at all. */
-  async function saveProtected({
-    baseUrl,
-    token,
-  }: SessionCredentials): Promise<boolean> {
-    await writeEntry({baseUrl, token: null});
-    return biometricStorage.writeToken(token).catch(() => false);
+  async function saveProtected(
+    credentials: SessionCredentials,
+  ): Promise<boolean> {
+    await writeEntry({...credentials, token: null});
+    return biometricStorage.writeToken(credentials.token).catch(() => false);
   }
 
   async function deleteCredentials(): Promise<void> {

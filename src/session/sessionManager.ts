@@ -4,18 +4,15 @@ import {
   type SessionCredentials,
 } from '../api/client';
 import {
-  getServerInfo,
   getSession,
+  requestRevocation,
   requestSignIn,
   requestSignOut,
+  storedSessionSchema,
 } from '../api/session';
 import type {Transport} from '../api/transport';
 import type {Schemas} from '../api/types';
-import {
-  getBaseUrl,
-  type ServerAddress,
-  type ServerProfile,
-} from '../domain/serverProfile';
+import {getBaseUrl, type ServerProfile} from '../domain/serverProfile';
 import {getSessionDeadline} from '../domain/sessionDeadline';
 import type {SignInFormValues} from '../domain/signInForm';
 import {createCachePersister} from './offlineCache';
@@ -24,9 +21,13 @@ import type {Stores} from '../stores';
 import type {Session, SessionEndReason} from '../stores/sessionStore';
 import type {SettingsState} from '../stores/settingsStore';
 import {createRequiredContext} from '../utils/requiredContext';
-import {createCredentialStorage} from './credentialStorage';
+import {
+  createCredentialStorage,
+  type StoredCredentials,
+} from './credentialStorage';
+import {createServerActions} from './serverActions';
 
-/** Limits the storage writes that touches cause. */
+/** The minimum interval between two writes of `lastActivityAt` to storage. */
 const ACTIVITY_RESOLUTION_MS = 5000;
 
 export type SessionManager = ReturnType<typeof createSessionManager>;
@@ -45,7 +46,7 @@ export function isBiometricUnlockEnabled(
   return biometricAccountKeys.includes(getAccountKey(session));
 }
 
-/** Starts, restores and ends the session, keeping the stores and the device's storage in step. */
+/** Starts, restores and ends the session, in the stores and in the device's storage. */
 export function createSessionManager(
   services: Services,
   stores: Stores,
@@ -53,14 +54,28 @@ export function createSessionManager(
 ) {
   const credentialStorage = createCredentialStorage(services);
   const cachePersister = createCachePersister(services.cacheStorage);
+  /** What `restoreSession` read, for a session that ends before the lock screen releases its token. */
+  let restoredCredentials: StoredCredentials | null = null;
 
   function isCurrentSession(credentials: SessionCredentials): boolean {
     return stores.session.getState().credentials === credentials;
   }
 
-  function revokeToken(credentials: SessionCredentials): void {
+  function revokeSession({
+    baseUrl,
+    token,
+    revocationToken,
+  }: StoredCredentials): void {
+    const api = createApiClient(transport, {
+      baseUrl,
+      token: token ?? undefined,
+    });
     // An unreachable server ends the session by its own idle timeout.
-    requestSignOut(createApiClient(transport, credentials)).catch(() => {});
+    if (token !== null) {
+      requestSignOut(api).catch(() => {});
+    } else if (revocationToken) {
+      requestRevocation(api, {revocationToken}).catch(() => {});
+    }
   }
 
   function eraseCache(): Promise<void> {
@@ -70,6 +85,7 @@ export function createSessionManager(
   }
 
   async function eraseSession(): Promise<void> {
+    restoredCredentials = null;
     stores.session.setState({
       session: null,
       credentials: null,
@@ -92,12 +108,13 @@ export function createSessionManager(
       endReason === 'inactive' ||
       endReason === 'passwordRequested'
     ) {
-      stores.drafts.getState().suspendOpenDrafts(getAccountKey(session));
+      stores.drafts.getState().suspendDrafts(getAccountKey(session));
     } else {
-      stores.drafts.getState().discardDraftsOfOtherAccounts(null);
+      stores.drafts.getState().discardDrafts();
     }
-    if (credentials) {
-      revokeToken(credentials);
+    const endedCredentials = credentials ?? restoredCredentials;
+    if (endedCredentials) {
+      revokeSession(endedCredentials);
     }
     stores.session.setState({
       signInPrompt: {serverId: session.serverId, endReason},
@@ -126,17 +143,22 @@ export function createSessionManager(
   }
 
   async function restoreSession(): Promise<void> {
-    const storedCredentials =
-      stores.session.getState().session &&
-      (await credentialStorage.readCredentials());
-    if (!storedCredentials) {
+    // Release 1.0 stored any response to a sign-in as the session.
+    restoredCredentials = storedSessionSchema.isValidSync(
+      stores.session.getState().session,
+    )
+      ? await credentialStorage.readCredentials()
+      : null;
+    if (!restoredCredentials) {
       // The iOS keychain survives an uninstall, and a restored backup lacks it.
       await eraseSession();
       return;
     }
-    const {baseUrl, token} = storedCredentials;
+    const {token} = restoredCredentials;
     stores.session.setState(
-      token === null ? {isLocked: true} : {credentials: {baseUrl, token}},
+      token === null
+        ? {isLocked: true}
+        : {credentials: {...restoredCredentials, token}},
     );
     endSessionIfOverdue();
   }
@@ -158,16 +180,30 @@ export function createSessionManager(
     return session;
   }
 
+  function isServerSaved(server: ServerProfile): boolean {
+    return stores.servers
+      .getState()
+      .servers.some(
+        saved =>
+          saved.id === server.id && getBaseUrl(saved) === getBaseUrl(server),
+      );
+  }
+
   async function signIn(
     server: ServerProfile,
     {username, password, isUsernameRemembered}: SignInFormValues,
   ) {
     const baseUrl = getBaseUrl(server);
-    const {token, ...details} = await requestSignIn(
+    const {token, revocationToken, ...details} = await requestSignIn(
       createApiClient(transport, {baseUrl}),
       {username, password},
     );
-    const credentials = {baseUrl, token};
+    const credentials = {baseUrl, token, revocationToken};
+    // During the request, the operator can go back and delete or edit the server, or sign in to another.
+    if (stores.session.getState().session || !isServerSaved(server)) {
+      revokeSession(credentials);
+      return;
+    }
     stores.session.setState({
       lastActivityAt: Date.now(),
       isIntegrityWarningDismissed: false,
@@ -178,7 +214,7 @@ export function createSessionManager(
         ? credentialStorage.saveProtected(credentials)
         : credentialStorage.saveUnprotected(credentials));
     } catch (error) {
-      revokeToken(credentials);
+      revokeSession(credentials);
       await eraseSession();
       throw error;
     }
@@ -187,9 +223,7 @@ export function createSessionManager(
       lastUsedAt: new Date().toISOString(),
       rememberedUsername: isUsernameRemembered ? username : null,
     });
-    stores.drafts
-      .getState()
-      .discardDraftsOfOtherAccounts(getAccountKey(session));
+    stores.drafts.getState().resumeDrafts(getAccountKey(session));
     stores.session.setState({credentials, signInPrompt: null});
   }
 
@@ -212,39 +246,6 @@ export function createSessionManager(
     }
   }
 
-  function testConnection(address: ServerAddress, signal: AbortSignal) {
-    return getServerInfo(
-      createApiClient(transport, {baseUrl: getBaseUrl(address)}),
-      signal,
-    );
-  }
-
-  async function updateServer(server: ServerProfile): Promise<void> {
-    const {session, credentials} = stores.session.getState();
-    stores.servers.getState().updateServer(server.id, server);
-    if (
-      session?.serverId === server.id &&
-      credentials?.baseUrl !== getBaseUrl(server)
-    ) {
-      await endSession('serverChanged');
-    }
-  }
-
-  async function deleteServer(serverId: string): Promise<void> {
-    const endOfSession =
-      stores.session.getState().session?.serverId === serverId &&
-      endSession('signedOut');
-    stores.servers.getState().deleteServer(serverId);
-    stores.favorites.getState().deleteServerFavorites(serverId);
-    await endOfSession;
-  }
-
-  async function switchServer(serverId: string): Promise<void> {
-    const endOfSession = endSession('signedOut');
-    stores.session.setState({signInPrompt: {serverId, endReason: 'signedOut'}});
-    await endOfSession;
-  }
-
   return {
     transport,
     cachePersister,
@@ -258,9 +259,6 @@ export function createSessionManager(
     refreshSession,
     endSession,
     handleSessionEndedError,
-    testConnection,
-    updateServer,
-    deleteServer,
-    switchServer,
+    ...createServerActions(stores, transport, endSession),
   };
 }

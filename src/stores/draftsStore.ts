@@ -18,43 +18,63 @@ export type Drafts = {
 };
 
 type DraftsState = {
-  /** Identifies the server and operator that the drafts belong to. */
-  accountKey: string | null;
   /** Input of the editors that are open now. */
   openDrafts: Partial<Drafts>;
-  /** Input of the editors that were open when the previous session expired. */
+  /** Input from the operator's expired sessions that no editor has restored yet. */
   suspendedDrafts: Partial<Drafts>;
+  /** Input of the operators whose sessions expired, until each signs in again. */
+  draftsByAccountKey: Partial<Record<string, Partial<Drafts>>>;
   setOpenDraft<Name extends keyof Drafts>(
     name: Name,
     draft: Drafts[Name] | undefined,
   ): void;
   discardSuspendedDraft(name: keyof Drafts): void;
-  suspendOpenDrafts(accountKey: string): void;
-  discardDraftsOfOtherAccounts(accountKey: string | null): void;
+  suspendDrafts(accountKey: string): void;
+  resumeDrafts(accountKey: string): void;
+  discardDrafts(): void;
 };
 
 /** Drafts stay in memory because they can hold a PIN. */
 export function createDraftsStore() {
-  return createStore<DraftsState>()((set, get) => ({
-    accountKey: null,
+  return createStore<DraftsState>()(set => ({
     openDrafts: {},
     suspendedDrafts: {},
+    draftsByAccountKey: {},
     setOpenDraft: (name, draft) =>
       set(({openDrafts}) => ({openDrafts: {...openDrafts, [name]: draft}})),
     discardSuspendedDraft: name =>
       set(({suspendedDrafts}) => ({
         suspendedDrafts: {...suspendedDrafts, [name]: undefined},
       })),
-    suspendOpenDrafts: accountKey =>
-      set(({openDrafts}) => ({
-        accountKey,
-        suspendedDrafts: openDrafts,
+    suspendDrafts: accountKey =>
+      set(state => ({
         openDrafts: {},
+        suspendedDrafts: {},
+        draftsByAccountKey: {
+          ...state.draftsByAccountKey,
+          [accountKey]: selectAllDrafts(state),
+        },
       })),
-    discardDraftsOfOtherAccounts(accountKey) {
-      if (accountKey !== get().accountKey) {
-        set({accountKey, openDrafts: {}, suspendedDrafts: {}});
-      }
-    },
+    resumeDrafts: accountKey =>
+      set(({draftsByAccountKey}) => ({
+        openDrafts: {},
+        suspendedDrafts: draftsByAccountKey[accountKey] ?? {},
+        draftsByAccountKey: {...draftsByAccountKey, [accountKey]: undefined},
+      })),
+    discardDrafts: () => set({openDrafts: {}, suspendedDrafts: {}}),
   }));
+}
+
+/** Includes `suspendedDrafts`, because an editor that is still loading has not restored its input. */
+function selectAllDrafts({
+  suspendedDrafts,
+  openDrafts,
+}: DraftsState): Partial<Drafts> {
+  return {...suspendedDrafts, ...openDrafts};
+}
+
+export function selectHasUnsavedInput(state: DraftsState): boolean {
+  return Object.entries(selectAllDrafts(state)).some(
+    ([name, draft]) => name !== 'navigationState' && draft !== undefined,
+  );
 }

@@ -1,11 +1,12 @@
 import {createStore} from 'zustand';
 import {persist} from 'zustand/middleware';
-import type {ServerProfile} from '../domain/serverProfile';
+import {findServerByAddress, type ServerProfile} from '../domain/serverProfile';
 import type {KeyValueStorage} from '../services/storage';
 import {createPersistOptions} from './persistOptions';
 
 export type ServersState = {
   servers: ServerProfile[];
+  /** Ignores a `server` whose address is saved, as after a double tap on Save. */
   addServer(server: ServerProfile): void;
   updateServer(id: string, changes: Partial<ServerProfile>): void;
   deleteServer(id: string): void;
@@ -17,7 +18,11 @@ export function createServersStore(storage: KeyValueStorage) {
       set => ({
         servers: [],
         addServer: server =>
-          set(({servers}) => ({servers: [...servers, server]})),
+          set(({servers}) => ({
+            servers: findServerByAddress(servers, server)
+              ? servers
+              : [...servers, server],
+          })),
         updateServer: (id, changes) =>
           set(({servers}) => ({
             servers: servers.map(server =>

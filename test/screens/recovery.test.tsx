@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
+import {isCardEditorOpen, startNewCard} from '../support/cardFixtures';
 import {DOORS} from '../support/doorFixtures';
 import {createEquipmentServer} from '../support/equipmentFixtures';
 import {createFakeServer} from '../support/fakeServer';
 import {renderSignedInApp, startApp} from '../support/renderApp';
-import {advanceTime, pressButton} from '../support/steps';
+import {advanceTime, disconnectServer, pressButton} from '../support/steps';
 
 const CACHE_WRITE_DELAY_MS = 5000;
 
@@ -53,6 +54,15 @@ describe('a rendering error', () => {
     expect(screen.getByText('Signed in as Front desk')).toBeOnTheScreen();
   });
 
+  it('lets the operator sign out', async () => {
+    const {server} = await renderFailingApp();
+
+    await pressButton('Sign out');
+
+    expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+    expect(server.listRequests('POST /sign-out')).toHaveLength(1);
+  });
+
   it('does not repeat when the offline cache caused it', async () => {
     const app = await renderSignedInApp({
       server: createEquipmentServer({doors: DOORS}),
@@ -66,5 +76,27 @@ describe('a rendering error', () => {
     await advanceTime();
 
     expect(screen.getByText('Signed in as Front desk')).toBeOnTheScreen();
+  });
+});
+
+describe('a web page in place of a response', () => {
+  it('leaves the session unchanged', async () => {
+    const {server} = await renderSignedInApp();
+    await disconnectServer(server);
+    server.respond('GET /session', '<html>Down for maintenance</html>');
+
+    server.setIsReachable(true);
+    await advanceTime(2000);
+
+    expect(screen.getByText('Signed in as Front desk')).toBeOnTheScreen();
+  });
+
+  it('is not taken as the success of a write', async () => {
+    const {server} = await startNewCard();
+    server.respond('POST /cards', '<html>Down for maintenance</html>');
+
+    await pressButton('Save card');
+
+    expect(isCardEditorOpen()).toBe(true);
   });
 });

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
 import {buildServerProfile} from '../support/builders';
 import {createFakeServices} from '../support/fakeServices';
@@ -7,7 +7,7 @@ import {
   renderSignedOutApp,
   TEST_TOKEN,
 } from '../support/renderApp';
-import {fillField, openArea, pressButton} from '../support/steps';
+import {fillField, getButton, openArea, pressButton} from '../support/steps';
 
 const SERVER_INFO = {version: '6.04', modules: ['video']};
 
@@ -115,6 +115,41 @@ describe('Connect', () => {
     await pressButton('Save server');
 
     expect(screen.getByText('Main campus')).toBeOnTheScreen();
+  });
+
+  it('tests a saved server again', async () => {
+    const {server} = await renderSignedOutApp();
+    server.respond('GET /server-info', {...SERVER_INFO, version: '6.05'});
+    await pressButton('Edit Head office');
+
+    await pressButton('Test connection');
+
+    expect(screen.getByText('Connected · version 6.05')).toBeOnTheScreen();
+  });
+
+  it('refuses an address that is already saved', async () => {
+    await renderSignedOutApp();
+    await pressButton('Add server');
+
+    fillField('Host', 'https://Access.example.com/');
+
+    expect(
+      screen.getByText('This address is already saved as Head office.'),
+    ).toBeOnTheScreen();
+    expect(getButton('Test connection')).toBeDisabled();
+  });
+
+  it('saves one server on a double tap', async () => {
+    const {server} = await fillNewServerForm();
+    server.respond('GET /server-info', SERVER_INFO);
+    await pressButton('Test connection');
+
+    fireEvent.press(getButton('Save server'));
+    await pressButton('Save server');
+
+    expect(
+      screen.getAllByRole('button', {name: 'Edit North depot'}),
+    ).toHaveLength(1);
   });
 
   it('deletes a server after confirmation', async () => {

@@ -1,11 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {buildServerProfile} from '../support/builders';
+import {errors} from '../../src/i18n/locales/en/errors';
+import {buildServerProfile, buildSession} from '../support/builders';
+import {delayResponses} from '../support/eventFixtures';
 import {
   acceptSignIn,
   renderSignedOutApp,
   TEST_TOKEN,
 } from '../support/renderApp';
-import {pressButton, submitSignIn} from '../support/steps';
+import {confirmAction, pressButton, submitSignIn} from '../support/steps';
 
 async function openSignIn(serverProfile = buildServerProfile()) {
   const app = await renderSignedOutApp({servers: [serverProfile]});
@@ -34,6 +36,52 @@ describe('Sign in', () => {
     await submitSignIn();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says that the account is locked on the failure that locks it', async () => {
+    const {server} = await openSignIn();
+    server.refuse('POST /sign-in', 'INVALID_CREDENTIALS', {
+      lockedUntil: '2027-01-11T09:56:00.000Z',
+    });
+
+    await submitSignIn();
+
+    expect(screen.getByText('Account locked')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a web page', '<html>Down for maintenance</html>'],
+    ['JSON without a session', {status: 'maintenance'}],
+    ['an empty body', ''],
+  ])(
+    'reports %s as an error, and stores no session',
+    async (_description, body) => {
+      const {server, services} = await openSignIn();
+      server.respond('POST /sign-in', body);
+
+      await submitSignIn();
+
+      expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+      expect(screen.getByText(errors.unexpected.title)).toBeOnTheScreen();
+      expect(await services.secureStorage.readSession()).toBeNull();
+    },
+  );
+
+  it('revokes a session whose server was deleted during the request', async () => {
+    const {server, services} = await openSignIn();
+    const sendResponse = delayResponses(server, 'POST /sign-in', () => ({
+      token: TEST_TOKEN,
+      ...buildSession(),
+    }));
+    await submitSignIn();
+    await pressButton('Back');
+    await pressButton('Edit Head office');
+    await confirmAction('Delete server');
+
+    await sendResponse();
+
+    expect(server.listRequests('POST /sign-out')).toHaveLength(1);
+    expect(await services.secureStorage.readSession()).toBeNull();
   });
 
   it('reports an unreachable server', async () => {

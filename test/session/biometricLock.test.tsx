@@ -4,6 +4,7 @@ import {
   acceptSignIn,
   renderSignedInApp,
   startApp,
+  TEST_REVOCATION_TOKEN,
   TEST_TOKEN,
   type TestApp,
 } from '../support/renderApp';
@@ -243,6 +244,18 @@ describe('at start', () => {
     await restartApp(app);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('ends the session on the server after "Use password"', async () => {
+    const app = await enableBiometricUnlock();
+    app.biometrics.failure = 'canceled';
+    await restartApp(app);
+
+    await pressButton('Use password');
+
+    expect(app.server.listRequests('POST /session-revocations')).toMatchObject([
+      {body: {revocationToken: TEST_REVOCATION_TOKEN}},
+    ]);
   });
 
   it('accepts the password when the device has lost its biometrics, and stores no token', async () => {

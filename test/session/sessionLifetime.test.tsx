@@ -1,8 +1,10 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {setAppState, skipTime} from '../support/appState';
+import {startNewCard} from '../support/cardFixtures';
 import {acceptSignIn, renderSignedInApp, startApp} from '../support/renderApp';
 import {
   advanceTime,
+  fillField,
   openArea,
   pressButton,
   signOut,
@@ -74,6 +76,26 @@ describe('inactivity', () => {
     await advanceTime(10 * MINUTE_MS);
 
     touchScreen();
+    await advanceTime(10 * MINUTE_MS);
+
+    expect(screen.getByText(HOME_TEXT)).toBeOnTheScreen();
+  });
+
+  it('restarts the timeout on typing', async () => {
+    await startNewCard();
+    skipTime(10 * MINUTE_MS);
+
+    fillField('First name', 'Samuel');
+    await advanceTime(10 * MINUTE_MS);
+
+    expect(screen.getByLabelText('First name')).toBeOnTheScreen();
+  });
+
+  it('restarts the timeout on a press without a touch, as by a screen reader', async () => {
+    await renderSignedInApp();
+    skipTime(10 * MINUTE_MS);
+
+    fireEvent.press(screen.getByRole('tab', {name: 'Home'}));
     await advanceTime(10 * MINUTE_MS);
 
     expect(screen.getByText(HOME_TEXT)).toBeOnTheScreen();

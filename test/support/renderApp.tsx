@@ -10,6 +10,7 @@ import {createFakeServices, type FakeServices} from './fakeServices';
 import {advanceTime} from './steps';
 
 export const TEST_TOKEN = 'test-token';
+export const TEST_REVOCATION_TOKEN = 'test-revocation-token';
 
 export type TestApp = {server: FakeServer; services: FakeServices};
 
@@ -63,6 +64,7 @@ export function acceptSignIn(
   const {expiresAt} = buildSession();
   server.respond('POST /sign-in', () => ({
     token: TEST_TOKEN,
+    revocationToken: TEST_REVOCATION_TOKEN,
     ...buildSession({expiresAt, ...overrides}),
   }));
   server.respond('GET /session', () => buildSession({expiresAt, ...overrides}));

@@ -23,8 +23,18 @@ export const sessionSchema = z
   .meta({id: 'Session'});
 
 export const signInResultSchema = z
-  .object({token: z.string(), ...sessionSchema.shape})
+  .object({
+    token: z.string(),
+    revocationToken: z
+      .string()
+      .describe('Can only end this session, through POST /session-revocations'),
+    ...sessionSchema.shape,
+  })
   .meta({id: 'SignInResult'});
+
+export const sessionRevocationSchema = z
+  .object({revocationToken: z.string().min(1).max(256)})
+  .meta({id: 'SessionRevocation'});
 
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type Session = z.infer<typeof sessionSchema>;

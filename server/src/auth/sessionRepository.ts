@@ -14,13 +14,24 @@ const ACTOR_COLUMNS = `sessions.id AS "sessionId", expires_at AS "expiresAt", op
 
 export async function insertSession(
   database: Queryable,
-  session: {tokenHash: Buffer; operatorId: string; expiresAt: Date},
+  session: {
+    tokenHash: Buffer;
+    revocationTokenHash: Buffer;
+    operatorId: string;
+    expiresAt: Date;
+  },
   now: Date,
 ): Promise<string> {
   const result = await database.query<{id: string}>(
-    `INSERT INTO sessions (token_hash, operator_id, expires_at, last_seen_at)
-     VALUES ($1, $2, $3, $4) RETURNING id`,
-    [session.tokenHash, session.operatorId, session.expiresAt, now],
+    `INSERT INTO sessions (token_hash, revocation_token_hash, operator_id, expires_at, last_seen_at)
+     VALUES ($1, $2, $3, $4, $5) RETURNING id`,
+    [
+      session.tokenHash,
+      session.revocationTokenHash,
+      session.operatorId,
+      session.expiresAt,
+      now,
+    ],
   );
   return getOnlyRow(result).id;
 }
@@ -47,6 +58,18 @@ export async function findLiveSessionById(
   const {rows} = await database.query<Actor>(
     `SELECT ${ACTOR_COLUMNS} FROM ${LIVE_SESSIONS} WHERE sessions.id = $2`,
     [now, sessionId],
+  );
+  return rows[0];
+}
+
+export async function findLiveSessionByRevocationToken(
+  database: Queryable,
+  revocationTokenHash: Buffer,
+  now: Date,
+): Promise<Actor | undefined> {
+  const {rows} = await database.query<Actor>(
+    `SELECT ${ACTOR_COLUMNS} FROM ${LIVE_SESSIONS} WHERE revocation_token_hash = $2`,
+    [now, revocationTokenHash],
   );
   return rows[0];
 }

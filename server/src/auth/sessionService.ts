@@ -10,6 +10,7 @@ import type {Session} from './schemas.js';
 import {
   deleteSession,
   findLiveSession,
+  findLiveSessionByRevocationToken,
   insertSession,
   refreshLiveSessions,
 } from './sessionRepository.js';
@@ -28,18 +29,25 @@ export async function createSession(
   database: Queryable,
   operator: Operator,
   lifetimeMs: number,
-): Promise<{token: string; actor: Actor}> {
+): Promise<{token: string; revocationToken: string; actor: Actor}> {
   const now = new Date();
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = createToken();
+  const revocationToken = createToken();
   const expiresAt = new Date(now.getTime() + lifetimeMs);
   const {id: operatorId, username, displayName, permissions} = operator;
   const sessionId = await insertSession(
     database,
-    {tokenHash: hashToken(token), operatorId, expiresAt},
+    {
+      tokenHash: hashToken(token),
+      revocationTokenHash: hashToken(revocationToken),
+      operatorId,
+      expiresAt,
+    },
     now,
   );
   return {
     token,
+    revocationToken,
     actor: {
       sessionId,
       expiresAt,
@@ -92,6 +100,25 @@ export async function signOut(
     await insertAuditEntry(transaction, actor, {action: 'signOut'});
   });
   context.realtime.disconnectSession(actor.sessionId);
+}
+
+/** Succeeds for an unknown `revocationToken` too, because its session has ended either way. */
+export async function revokeSession(
+  context: SessionContext,
+  revocationToken: string,
+): Promise<void> {
+  const actor = await findLiveSessionByRevocationToken(
+    context.database,
+    hashToken(revocationToken),
+    new Date(),
+  );
+  if (actor) {
+    await signOut(actor, context);
+  }
+}
+
+function createToken(): string {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
 }
 
 function hashToken(token: string): Buffer {

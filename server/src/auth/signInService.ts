@@ -7,6 +7,7 @@ import {
   addSignInFailure,
   NO_LOCKOUT,
   requireNoLockout,
+  type Lockout,
   type UnknownUsernameLockouts,
 } from './lockout.js';
 import {
@@ -42,23 +43,23 @@ export async function signIn(
   const isPasswordCorrect = await verifyPassword(passwordHash, password);
 
   // The lock makes parallel attempts count, and take seats, one by one.
-  // A failure returns null instead of throwing, so that its count commits.
+  // A failure returns its Lockout instead of throwing, so that its count commits.
   const result = await runInLockedTransaction(
     database,
     'signIn',
-    async transaction => {
+    async (transaction): Promise<SignInResult | Lockout> => {
       const operator = await findOperatorForUpdate(transaction, username);
       const lockout =
         operator ?? unknownUsernameLockouts.get(username) ?? NO_LOCKOUT;
       requireNoLockout(username, lockout);
       if (!operator) {
-        unknownUsernameLockouts.set(username, addSignInFailure(lockout));
-        return null;
+        const nextLockout = addSignInFailure(lockout);
+        unknownUsernameLockouts.set(username, nextLockout);
+        return nextLockout;
       }
       // The hashes differ when the password was reset during the verification.
       if (!isPasswordCorrect || operator.passwordHash !== passwordHash) {
-        await recordSignInFailure(transaction, operator);
-        return null;
+        return recordSignInFailure(transaction, operator);
       }
       if (operator.isDisabled) {
         throw new ProblemError(
@@ -70,10 +71,11 @@ export async function signIn(
     },
   );
 
-  if (!result) {
+  if ('failedSignInCount' in result) {
     throw new ProblemError(
       'INVALID_CREDENTIALS',
       'The username or the password is incorrect',
+      {lockedUntil: result.lockedUntil?.toISOString()},
     );
   }
   return result;
@@ -82,7 +84,7 @@ export async function signIn(
 async function recordSignInFailure(
   transaction: Queryable,
   operator: Operator,
-): Promise<void> {
+): Promise<Lockout> {
   const lockout = addSignInFailure(operator);
   await updateLockout(transaction, operator.id, lockout);
   if (lockout.lockedUntil) {
@@ -92,6 +94,7 @@ async function recordSignInFailure(
       {action: 'lockAccount'},
     );
   }
+  return lockout;
 }
 
 async function startSession(
@@ -101,10 +104,10 @@ async function startSession(
 ): Promise<SignInResult> {
   const {licenseSeatCount, sessionLifetimeMs} = context.config;
   const now = new Date();
-  const seatedOperatorIds = await findSignedInOperatorIds(transaction, now);
+  const signedInOperatorIds = await findSignedInOperatorIds(transaction, now);
   if (
-    !seatedOperatorIds.includes(operator.id) &&
-    seatedOperatorIds.length >= licenseSeatCount
+    !signedInOperatorIds.includes(operator.id) &&
+    signedInOperatorIds.length >= licenseSeatCount
   ) {
     throw new ProblemError(
       'LICENSE_SEATS_FULL',
@@ -114,11 +117,11 @@ async function startSession(
 
   await deleteExpiredSessions(transaction, now);
   await updateLockout(transaction, operator.id, NO_LOCKOUT);
-  const {token, actor} = await createSession(
+  const {actor, ...tokens} = await createSession(
     transaction,
     operator,
     sessionLifetimeMs,
   );
   await insertAuditEntry(transaction, actor, {action: 'signIn'});
-  return {token, ...describeSession(actor, context)};
+  return {...tokens, ...describeSession(actor, context)};
 }

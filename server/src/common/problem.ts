@@ -56,7 +56,11 @@ const problemExtensionsSchema = z
       .array(z.object({path: z.string(), message: z.string()}))
       .describe('INVALID_REQUEST'),
     maxRowCount: z.int().describe('REPORT_TOO_LARGE'),
-    lockedUntil: z.iso.datetime().describe('ACCOUNT_LOCKED'),
+    lockedUntil: z.iso
+      .datetime()
+      .describe(
+        'ACCOUNT_LOCKED, and the INVALID_CREDENTIALS that locks the account',
+      ),
     cardCount: z.int().describe('ACCESS_LEVEL_IN_USE'),
     columns: z
       .array(importColumnSchema)

@@ -28,6 +28,7 @@ describe('route access', () => {
       'get /playbacks/{token}/player',
       'get /player-assets/{name}',
       'get /server-info',
+      'post /session-revocations',
       'post /sign-in',
     ]);
   });

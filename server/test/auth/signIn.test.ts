@@ -92,6 +92,24 @@ describe('POST /sign-in', () => {
     expect(response.body.code).toBe('ACCOUNT_LOCKED');
   });
 
+  it.each([
+    ['an operator', async () => (await createOperator(server)).username],
+    ['an unknown username', async () => 'nobody.else'],
+  ])(
+    'reports the lockout of %s with the fifth failure',
+    async (_description, getUsername) => {
+      const username = await getUsername();
+      await failSignIn(server, username, 4);
+
+      const response = await requestSignIn(server, username, 'wrong');
+
+      expect(response.body).toMatchObject({
+        code: 'INVALID_CREDENTIALS',
+        lockedUntil: expect.any(String),
+      });
+    },
+  );
+
   it('locks an unknown username in the same way', async () => {
     await failSignIn(server, 'unknown', 5);
 
@@ -200,5 +218,58 @@ describe('license seats', () => {
     const response = await requestSignIn(server, otherOperator.username);
 
     expect(response.status).toBe(200);
+  });
+});
+
+describe('a revocation token', () => {
+  const server = shareTestServer();
+
+  async function startSession() {
+    const {username} = await createOperator(server);
+    return (await requestSignIn(server, username)).body;
+  }
+
+  function requestRevocation(revocationToken: string) {
+    return supertest(server.url)
+      .post('/session-revocations')
+      .send({revocationToken});
+  }
+
+  function requestSession(token: string) {
+    return supertest(server.url).get('/session').auth(token, {type: 'bearer'});
+  }
+
+  it('ends its session', async () => {
+    const {token, revocationToken} = await startSession();
+
+    await requestRevocation(revocationToken);
+
+    expect((await requestSession(token)).body.code).toBe('SESSION_ENDED');
+  });
+
+  it('leaves other sessions open', async () => {
+    const {token} = await startSession();
+    const {revocationToken} = await startSession();
+
+    await requestRevocation(revocationToken);
+
+    expect((await requestSession(token)).status).toBe(200);
+  });
+
+  it('is accepted again after its session has ended', async () => {
+    const {revocationToken} = await startSession();
+    await requestRevocation(revocationToken);
+
+    const response = await requestRevocation(revocationToken);
+
+    expect(response.status).toBe(204);
+  });
+
+  it('does not authenticate a request', async () => {
+    const {revocationToken} = await startSession();
+
+    const response = await requestSession(revocationToken);
+
+    expect(response.status).toBe(401);
   });
 });

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   MAX_UNLOCK_MINUTES,
   MIN_UNLOCK_MINUTES,
   parseUnlockMinutes,
 } from '../../domain/commands';
 import {colors, spacing, typography} from '../../theme';
-import {AppText, Chip, IconButton} from '../common';
+import {AppTextInput, AppText, Chip, IconButton} from '../common';
 
 const PRESET_MINUTES = [5, 15, 30, 60, 120];
 
@@ -36,17 +36,15 @@ export function DurationPicker({text, onChangeText}: Props) {
             isDisabled={minuteCount === MIN_UNLOCK_MINUTES}
             onPress={() => stepDuration(-1)}
           />
-          <TextInput
+          <AppTextInput
             aria-label={t('commands.duration.label')}
             value={text}
             onChangeText={onChangeText}
             inputMode="numeric"
             enterKeyHint="done"
-            keyboardAppearance="dark"
             maxLength={String(MAX_UNLOCK_MINUTES).length}
             maxFontSizeMultiplier={1.2}
             selectTextOnFocus
-            selectionColor={colors.primary}
             style={styles.input}
           />
           <IconButton

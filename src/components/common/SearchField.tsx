@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from '../../hooks/useLayout';
-import {colors, MAX_FONT_SCALE} from '../../theme';
+import {colors} from '../../theme';
 import {Icon} from '../icons';
+import {AppTextInput} from './AppTextInput';
 import {inputStyles} from './Field';
 import {IconButton} from './IconButton';
 
@@ -25,7 +26,7 @@ export function SearchField({label, value, onChangeText}: Props) {
       style={[inputStyles.box, styles.box, isFocused && inputStyles.focused]}
     >
       <Icon name="search" size={18} color={colors.foregroundTertiary} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
@@ -36,11 +37,7 @@ export function SearchField({label, value, onChangeText}: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance="dark"
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.foregroundTertiary}
-        selectionColor={colors.primary}
         style={[inputStyles.text, styles.text]}
       />
       {value !== '' && (

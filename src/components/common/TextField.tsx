@@ -1,7 +1,13 @@
 import {useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
-import {colors, MAX_FONT_SCALE, spacing} from '../../theme';
+import {
+  StyleSheet,
+  type TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
+import {colors, spacing} from '../../theme';
+import {AppTextInput} from './AppTextInput';
 import {Field, inputStyles, type FieldProps} from './Field';
 import {IconButton} from './IconButton';
 
@@ -35,13 +41,9 @@ export function TextField({
           error !== undefined && inputStyles.invalid,
         ]}
       >
-        <TextInput
+        <AppTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.foregroundTertiary}
-          selectionColor={colors.primary}
           secureTextEntry={isSecret && !isRevealed}
           style={[
             inputStyles.text,

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useRecordActivity} from '../../session/activity';
 import {DISABLED_OPACITY} from '../../theme';
 
 type Props = Omit<PressableProps, 'style' | 'disabled'> & {
@@ -19,12 +20,22 @@ export function Touchable({
   style,
   pressedStyle = styles.pressed,
   isDisabled,
+  onPress,
   ...pressableProps
 }: Props) {
+  const recordActivity = useRecordActivity();
   return (
     <Pressable
       role="button"
       disabled={isDisabled}
+      // A screen reader or a keyboard presses without a touch.
+      onPress={
+        onPress &&
+        (event => {
+          recordActivity();
+          onPress(event);
+        })
+      }
       style={({pressed}) => [
         style,
         pressed && pressedStyle,

@@ -1,4 +1,5 @@
 export {AppText} from './AppText';
+export {AppTextInput} from './AppTextInput';
 export {Banner, ErrorBanner} from './Banner';
 export {BottomSheet} from './BottomSheet';
 export {Button} from './Button';
@@ -36,3 +37,4 @@ export {SwitchField} from './Switch';
 export {TextButton} from './TextButton';
 export {TextField} from './TextField';
 export {Touchable} from './Touchable';
+export {UnsavedInputWarning} from './UnsavedInputWarning';

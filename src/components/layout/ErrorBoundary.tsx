@@ -1,8 +1,11 @@
 import {Component, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {spacing} from '../../theme';
-import {EmptyState} from '../common';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSessionManager} from '../../session/sessionManager';
+import {useSessionStore} from '../../stores';
+import {sizes, spacing} from '../../theme';
+import {Button, EmptyState} from '../common';
 
 type Props = PropsWithChildren<{
   onError: (error: unknown) => void;
@@ -39,10 +42,16 @@ export class ErrorBoundary extends Component<Props, State> {
 
 function RecoveryScreen({onRetry}: {onRetry: () => void}) {
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const {endSession} = useSessionManager();
+  const isSignedIn = useSessionStore(state => state.session !== null);
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.screen}
+      contentContainerStyle={[
+        styles.screen,
+        {paddingBottom: insets.bottom + spacing.xl},
+      ]}
     >
       <EmptyState
         icon="warning"
@@ -55,10 +64,23 @@ function RecoveryScreen({onRetry}: {onRetry: () => void}) {
           onPress: onRetry,
         }}
       />
+      {isSignedIn && (
+        <Button
+          variant="secondary"
+          label={t('settings.signOut.action')}
+          onPress={() => endSession('signedOut').then(onRetry)}
+        />
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {flexGrow: 1, padding: spacing.xl},
+  screen: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    alignSelf: 'center',
+    padding: spacing.xl,
+  },
 });

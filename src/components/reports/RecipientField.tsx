@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, type TextInput, View} from 'react-native';
 import {
   applyRecipientText,
   isValidAddress,
@@ -8,9 +8,9 @@ import {
   MAX_RECIPIENT_COUNT,
   type RecipientInput,
 } from '../../domain/recipients';
-import {colors, MAX_FONT_SCALE, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {Chip, Field, inputStyles} from '../common';
+import {AppTextInput, Chip, Field, inputStyles} from '../common';
 
 /** Bounds the chips that pasting a whole document would create. */
 const MAX_TEXT_LENGTH = 3000;
@@ -82,7 +82,7 @@ export function RecipientField({value, onChange, error}: Props) {
         ]}
       >
         {addresses.map(renderChip)}
-        <TextInput
+        <AppTextInput
           ref={inputRef}
           aria-label={t('reports.recipients.label')}
           accessibilityHint={error}
@@ -99,11 +99,7 @@ export function RecipientField({value, onChange, error}: Props) {
           // Keeps the keyboard open for the next address.
           blurOnSubmit={text === ''}
           returnKeyType="done"
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           maxLength={MAX_TEXT_LENGTH}
-          placeholderTextColor={colors.foregroundTertiary}
-          selectionColor={colors.primary}
           onChangeText={nextText =>
             onChange(applyRecipientText(addresses, nextText))
           }

@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import type {SessionDeadline} from '../../domain/sessionDeadline';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors, radii, spacing} from '../../theme';
-import {AppText, Button, IconBadge} from '../common';
+import {AppText, Button, IconBadge, UnsavedInputWarning} from '../common';
 import {WindowOverlay} from '../layout';
 
 type Props = {
@@ -49,6 +49,7 @@ export function SessionEndWarning({
               {text.message}
             </AppText>
           </View>
+          {reason === 'inactive' && <UnsavedInputWarning />}
           <Button label={text.continueLabel} onPress={onContinue} />
           <Button label={text.endLabel} variant="secondary" onPress={onEnd} />
         </View>

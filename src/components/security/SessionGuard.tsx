@@ -1,5 +1,6 @@
 import {useEffect, type PropsWithChildren} from 'react';
 import {AppState, StyleSheet, View} from 'react-native';
+import {ActivityContext} from '../../session/activity';
 import {useSessionManager} from '../../session/sessionManager';
 import {useBackgroundLock} from '../../session/useBackgroundLock';
 import {useSessionEndNotification} from '../../session/useSessionEndNotification';
@@ -24,9 +25,9 @@ export function SessionGuard({children}: PropsWithChildren) {
     return () => subscription.remove();
   }, [endSessionIfOverdue]);
 
-  function observeTouch() {
+  function recordTouch() {
     recordActivity();
-    // Leaves the touch to its target.
+    // False declines the responder role, so the touch reaches its target.
     return false;
   }
 
@@ -34,10 +35,10 @@ export function SessionGuard({children}: PropsWithChildren) {
     <>
       <View
         aria-hidden={isLocked}
-        onStartShouldSetResponderCapture={observeTouch}
+        onStartShouldSetResponderCapture={recordTouch}
         style={styles.content}
       >
-        {children}
+        <ActivityContext value={recordActivity}>{children}</ActivityContext>
       </View>
       {session && (
         <SessionCountdown session={session} isWarningHidden={isLocked} />

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {
+  findServerByAddress,
   getBaseUrl,
   HTTPS_PORT,
   MAX_SERVER_NAME_LENGTH,
@@ -17,8 +18,15 @@ import {
 import {useIsLargeText, useIsShortWindow} from '../../hooks/useLayout';
 import {useConnectionTest} from '../../queries/signIn';
 import {useServices} from '../../services/services';
+import {useServersStore} from '../../stores';
 import {MAX_FONT_SCALE, spacing} from '../../theme';
-import {Banner, Button, FormTextField, SwitchField} from '../common';
+import {
+  Banner,
+  Button,
+  FormTextField,
+  SwitchField,
+  UnsavedInputWarning,
+} from '../common';
 import {ConnectionTestResult} from './ConnectionTestResult';
 
 /** Fits five digits. */
@@ -78,6 +86,9 @@ export function ServerForm({
   });
   const isSavedAddress =
     server !== undefined && getBaseUrl(server) === getBaseUrl(address);
+  const duplicateServer = useServersStore(({servers}) =>
+    isSavedAddress ? undefined : findServerByAddress(servers, address),
+  );
   const currentTest =
     connectionTest.variables &&
     getBaseUrl(connectionTest.variables) === getBaseUrl(address)
@@ -86,6 +97,9 @@ export function ServerForm({
   const serverInfo = currentTest?.data ?? (isSavedAddress ? server : undefined);
 
   const submitForm = handleSubmit(({name}) => {
+    if (duplicateServer) {
+      return;
+    }
     if (serverInfo) {
       onSave({
         name,
@@ -162,14 +176,32 @@ export function ServerForm({
         serverInfo={currentTest?.data}
         error={currentTest?.error}
       />
-      {isSignedIn && !isSavedAddress && (
-        <Banner tone="warning" title={t('servers.addressChangeWarning')} />
+      {duplicateServer && (
+        <Banner
+          tone="warning"
+          title={t('servers.duplicate', {name: duplicateServer.name})}
+        />
+      )}
+      {isSignedIn && !isSavedAddress && !duplicateServer && (
+        <>
+          <Banner tone="warning" title={t('servers.addressChangeWarning')} />
+          <UnsavedInputWarning />
+        </>
       )}
       <Button
         label={t(serverInfo ? 'servers.save' : 'servers.test')}
-        isBusy={currentTest?.isPending}
+        isBusy={!isSavedAddress && currentTest?.isPending}
+        isDisabled={duplicateServer !== undefined}
         onPress={submitForm}
       />
+      {isSavedAddress && (
+        <Button
+          variant="secondary"
+          label={t('servers.test')}
+          isBusy={currentTest?.isPending}
+          onPress={() => connectionTest.mutate(address)}
+        />
+      )}
     </>
   );
 }

@@ -15,6 +15,7 @@ import {
   ListRow,
   RowGroup,
   Section,
+  UnsavedInputWarning,
 } from '../common';
 import {ServerForm, type ServerDetails} from './ServerForm';
 
@@ -148,7 +149,9 @@ function ServerSheet({sheet, currentServerId, onChange}: ServerSheetProps) {
             />
           </ButtonStack>
         }
-      />
+      >
+        {sheet.server.id === currentServerId && <UnsavedInputWarning />}
+      </BottomSheet>
     );
   }
   return (

@@ -11,6 +11,7 @@ import {
   IconBadge,
   ListRow,
   RowGroup,
+  UnsavedInputWarning,
 } from '../common';
 
 export function AccountSettings() {
@@ -64,7 +65,9 @@ export function AccountSettings() {
         confirmLabel={t('settings.signOut.action')}
         onConfirm={() => endSession('signedOut')}
         onClose={() => setIsConfirmingSignOut(false)}
-      />
+      >
+        <UnsavedInputWarning />
+      </ConfirmationSheet>
     </>
   );
 }

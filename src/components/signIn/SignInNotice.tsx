@@ -30,7 +30,10 @@ export function SignInNotice({
       />
     );
   }
-  const refusalCode = REFUSAL_CODES.find(code => hasErrorCode(error, code));
+  const refusalCode =
+    hasErrorCode(error, 'INVALID_CREDENTIALS') && error.problem?.lockedUntil
+      ? 'ACCOUNT_LOCKED'
+      : REFUSAL_CODES.find(code => hasErrorCode(error, code));
   if (refusalCode) {
     return (
       <Banner

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmationSheet} from '../../components/common';
+import {ConfirmationSheet, UnsavedInputWarning} from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import {ServerList} from '../../components/servers';
 import type {ServerProfile} from '../../domain/serverProfile';
@@ -31,7 +31,9 @@ export function ServersScreen({navigation}: DetailScreenProps<'Servers'>) {
         confirmLabel={t('servers.switch.action')}
         onConfirm={() => nextServer && switchServer(nextServer.id)}
         onClose={() => setNextServer(null)}
-      />
+      >
+        <UnsavedInputWarning />
+      </ConfirmationSheet>
     </DetailScreen>
   );
 }

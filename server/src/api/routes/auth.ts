@@ -1,9 +1,14 @@
 import {
+  sessionRevocationSchema,
   sessionSchema,
   signInRequestSchema,
   signInResultSchema,
 } from '../../auth/schemas.js';
-import {describeSession, signOut} from '../../auth/sessionService.js';
+import {
+  describeSession,
+  revokeSession,
+  signOut,
+} from '../../auth/sessionService.js';
 import {signIn} from '../../auth/signInService.js';
 import {defineRoute} from '../route.js';
 
@@ -37,5 +42,15 @@ export const authRoutes = [
     access: 'signedIn',
     status: 204,
     handle: ({actor, context}) => signOut(actor, context),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/session-revocations',
+    operationId: 'revokeSession',
+    summary: 'End a session without its token',
+    access: 'public',
+    body: sessionRevocationSchema,
+    status: 204,
+    handle: ({context, body}) => revokeSession(context, body.revocationToken),
   }),
 ];

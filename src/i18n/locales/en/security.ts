@@ -51,6 +51,10 @@ export const security = {
       endLabel: 'Sign in again now',
     },
   },
+  unsavedInput: {
+    title: 'You have unsaved input',
+    message: 'Signing out discards it.',
+  },
   endNotification: {
     channel: 'Session ended',
     body: 'Alerts have stopped. Open Lintel to sign in again.',

@@ -26,6 +26,7 @@ export const servers = {
     video: 'Video',
     intrusion: 'Intrusion',
   },
+  duplicate: 'This address is already saved as {{name}}.',
   addressChangeWarning: 'Saving a new address signs you out.',
   failures: {
     unreachable: {

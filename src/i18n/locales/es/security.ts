@@ -52,6 +52,10 @@ export const security = {
       endLabel: 'Volver a iniciar sesión',
     },
   },
+  unsavedInput: {
+    title: 'Hay datos sin guardar',
+    message: 'Se perderán al cerrar la sesión.',
+  },
   endNotification: {
     channel: 'Fin de la sesión',
     body: 'Las alertas se han detenido. Abra Lintel para volver a iniciar sesión.',

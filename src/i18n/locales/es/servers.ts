@@ -26,6 +26,7 @@ export const servers = {
     video: 'Vídeo',
     intrusion: 'Intrusión',
   },
+  duplicate: 'Esta dirección ya está guardada como {{name}}.',
   addressChangeWarning: 'Al guardar una dirección nueva se cierra la sesión.',
   failures: {
     unreachable: {

@@ -52,6 +52,10 @@ export const security = {
       endLabel: 'Se reconnecter maintenant',
     },
   },
+  unsavedInput: {
+    title: 'Une saisie n’est pas enregistrée',
+    message: 'Elle sera perdue si vous vous déconnectez.',
+  },
   endNotification: {
     channel: 'Fin de session',
     body: 'Les alertes sont arrêtées. Ouvrez Lintel pour vous reconnecter.',

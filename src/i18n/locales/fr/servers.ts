@@ -26,6 +26,7 @@ export const servers = {
     video: 'Vidéo',
     intrusion: 'Intrusion',
   },
+  duplicate: 'Cette adresse est déjà enregistrée sous le nom {{name}}.',
   addressChangeWarning: 'Enregistrer une nouvelle adresse vous déconnecte.',
   failures: {
     unreachable: {
