@@ -102,7 +102,7 @@ export async function startServer(
     const events = await startEventPipeline(baseContext);
     cleanupSteps.push(events.stop);
 
-    const cardSync = await startCardSync(baseContext);
+    const cardSync = startCardSync({...baseContext, events});
     cleanupSteps.push(cardSync.stop);
 
     const reportQueue = await startReportQueue(baseContext, jobs);

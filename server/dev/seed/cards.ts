@@ -55,7 +55,7 @@ export async function seedLevelsAndCards(
     }
   });
   for (const controller of installation.controllers) {
-    await cardSync.handleCredentialsLost(controller.id);
+    await cardSync.requestReconciliation(controller.id);
   }
 }
 

@@ -171,6 +171,10 @@ export function createSimulatedAccessControl(
       getController(controllerId).writeCredential(credential),
     deleteCredential: async (controllerId, cardNumber) =>
       getController(controllerId).deleteCredential(cardNumber),
+    scanCredentials: async controllerId =>
+      getController(controllerId).scanCredentials(),
+    // As on UHPPOTE controllers, where the number 0 means that a card has no PIN.
+    isPinSupported: pin => Number(pin) !== 0,
   };
 
   return {

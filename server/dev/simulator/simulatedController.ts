@@ -1,7 +1,9 @@
+import {isDeepStrictEqual} from 'node:util';
 import type {
   AccessControlListener,
   AccessPointStatus,
   Credential,
+  CredentialScan,
 } from '../../src/adapters/accessControl.js';
 import type {EquipmentEvent} from '../../src/events/equipmentEvent.js';
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
@@ -29,7 +31,6 @@ export function createSimulatedController(
   const undeliveredEvents: EquipmentEvent[] = [];
   let listener: AccessControlListener | null = null;
   let isOnline = true;
-  let isMemoryBlank = true;
   let lastEventIndex: number | null = null;
   let lastDelivery = Promise.resolve();
 
@@ -71,10 +72,7 @@ export function createSimulatedController(
     }
     applyDueRelocks();
     statuses.forEach(reportStatus);
-    if (isMemoryBlank) {
-      await listener.onCredentialsLost(controllerId);
-      isMemoryBlank = false;
-    }
+    await listener.onCredentialsUncertain(controllerId);
     await deliverEvents();
   }
 
@@ -125,7 +123,21 @@ export function createSimulatedController(
     listCredentials: () => [...credentialsByNumber.values()],
     writeCredential(credential: Credential) {
       requireOnline();
-      credentialsByNumber.set(BigInt(credential.cardNumber), credential);
+      const numberValue = BigInt(credential.cardNumber);
+      const previousCredential = credentialsByNumber.get(numberValue);
+      credentialsByNumber.set(numberValue, credential);
+      return !isDeepStrictEqual(previousCredential, credential);
+    },
+    scanCredentials(): CredentialScan {
+      requireOnline();
+      const numberValues = credentialsByNumber.keys();
+      return {
+        credentialCount: credentialsByNumber.size,
+        async readNextNumber() {
+          requireOnline();
+          return numberValues.next().value?.toString() ?? null;
+        },
+      };
     },
     deleteCredential(cardNumber: string) {
       requireOnline();

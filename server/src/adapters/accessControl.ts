@@ -40,6 +40,14 @@ export type Credential = {
   grants: AccessGrant[];
 };
 
+/** A pass over the card numbers that a controller holds. Cards may be written and deleted meanwhile. */
+export type CredentialScan = {
+  /** At the start of the scan. */
+  credentialCount: number;
+  /** Resolves with null after the last number. A call that rejects can be repeated. */
+  readNextNumber: () => Promise<string | null>;
+};
+
 export type AccessControlListener = {
   /** Reports the first contact or failure after `start`, and each later change. */
   onConnectionChange(controllerId: string, isOnline: boolean): void;
@@ -50,8 +58,8 @@ export type AccessControlListener = {
     events: EquipmentEvent[],
     checkpoint?: EventCheckpoint,
   ): Promise<void>;
-  /** Reports that the controller holds no credentials, so the server writes them all again. */
-  onCredentialsLost(controllerId: string): Promise<void>;
+  /** Reports a connection or a controller restart, after which the server compares all of the controller's cards. */
+  onCredentialsUncertain(controllerId: string): Promise<void>;
   /** The last status that the server received, also before a restart. */
   getLastStatus(accessPointId: string): AccessPointStatus | null;
   getLastEventIndex(controllerId: string): Promise<number | null>;
@@ -73,8 +81,17 @@ export type AccessControlAdapter = {
     accessPointId: string,
     deadline: Deadline,
   ): Promise<AccessPointStatus>;
-  /** Idempotent. When the controller cannot hold `credential`, its card number is left granting nothing. */
-  writeCredential(controllerId: string, credential: Credential): Promise<void>;
-  /** Idempotent. */
+  /**
+   * Idempotent. Resolves with false when the controller already held `credential`. When
+   * it cannot hold it, the card number is left granting nothing.
+   */
+  writeCredential(
+    controllerId: string,
+    credential: Credential,
+  ): Promise<boolean>;
+  /** Idempotent. It must not wait for writes or scans. The server sends one request at a time for a number. */
   deleteCredential(controllerId: string, cardNumber: string): Promise<void>;
+  scanCredentials(controllerId: string): Promise<CredentialScan>;
+  /** `pin` has 4 to 6 digits. */
+  isPinSupported(pin: string): boolean;
 };

@@ -44,5 +44,8 @@ export function combineAdapters(
       getAdapter(id).writeCredential(id, ...args),
     deleteCredential: async (id, ...args) =>
       getAdapter(id).deleteCredential(id, ...args),
+    scanCredentials: async id => getAdapter(id).scanCredentials(id),
+    isPinSupported: pin =>
+      driverAdapters.every(({adapter}) => adapter.isPinSupported(pin)),
   };
 }

@@ -1,6 +1,7 @@
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {z} from 'zod';
+import type {Queryable} from '../db/pool.js';
 import type {AccessControlAdapter} from './accessControl.js';
 import type {Wiring} from './wiring.js';
 
@@ -19,6 +20,16 @@ export type DriverConfiguration = {
   /** The output of the driver's `settingsSchema`. */
   settings: unknown;
   controllers: ControllerConfiguration[];
+};
+
+/** A card as any software may have left it on a controller. The dates are not validated. */
+export type StoredCredential = {
+  cardNumber: string;
+  validFrom: string;
+  expiresOn: string;
+  hasPin: boolean;
+  /** The relays that the card opens at some time. */
+  relayNumbers: number[];
 };
 
 export type DriverDependencies = {database: Pool; logger: Logger};
@@ -40,4 +51,20 @@ export type AccessControlDriver = {
     controller: ControllerConfiguration,
     settings: unknown,
   ): Promise<string>;
+  /** Reads every card without changing the controller. */
+  readCredentials(
+    controller: ControllerConfiguration,
+    settings: unknown,
+  ): Promise<StoredCredential[]>;
+  /** What the adapter overwrites on a managed controller, besides its cards. */
+  resetSettingNames: string[];
+  isControllerManaged(
+    controller: ControllerConfiguration,
+    database: Queryable,
+  ): Promise<boolean>;
+  /** Lets the adapter write to the device, also while it runs. Transmits nothing. */
+  adoptController(
+    controller: ControllerConfiguration,
+    database: Queryable,
+  ): Promise<void>;
 };

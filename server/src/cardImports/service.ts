@@ -3,7 +3,7 @@ import {findAccessLevels} from '../accessLevels/repository.js';
 import {hasPermission, type Actor} from '../authorization/actor.js';
 import {getNumberValue} from '../cards/cardNumber.js';
 import type {CardWriteContext} from '../cards/context.js';
-import {createCardsInBulk} from '../cards/creationService.js';
+import {createCardsInBulk} from '../cards/bulkCreationService.js';
 import {findNumberOwners} from '../cards/readRepository.js';
 import type {NewCard} from '../cards/schemas.js';
 import {ProblemError} from '../common/problem.js';

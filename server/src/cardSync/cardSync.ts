@@ -1,64 +1,108 @@
+import {setImmediate} from 'node:timers/promises';
+import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
+import {createTaskQueue} from '../concurrency/taskQueue.js';
 import type {CardSyncContext} from './context.js';
-import {createControllerWorker, type TaskStore} from './controllerWorker.js';
-import {enqueueControllerReload} from './queueRepository.js';
+import {createControllerWorker} from './controllerWorker.js';
+import type {RunQuery} from './lane.js';
+import {LANES, PRIORITIES_BY_LANE, type Lane} from './priorities.js';
+import {insertReconciliation} from './reconciliationRepository.js';
 import {createStatusPublisher} from './statusPublisher.js';
-import {findNextChunk, saveSyncResults} from './taskRepository.js';
-import {runCardTransaction} from './transaction.js';
+import {findQueuedPriorities} from './taskRepository.js';
+
+/** Paces the retries of failed lanes, and finds the tasks that the command-line tool queued. */
+const CHECK_INTERVAL_MS = 1000;
 
 export type CardSync = {
   /** Call after a transaction that queued cards has committed. */
   processQueue: () => void;
   /** A controller receives nothing until it is reported online. */
   handleConnectionChange: (controllerId: string, isOnline: boolean) => void;
-  /** Resolves once all of the controller's cards are durably queued. */
-  handleCredentialsLost: (controllerId: string) => Promise<void>;
+  /** Has the controller's cards compared with the database's. Resolves once the request is durable. */
+  requestReconciliation: (controllerId: string) => Promise<void>;
   stop: () => Promise<void>;
 };
 
-/** Keeps the controllers' cards in step with the database. Each has its own worker, so a dead one delays no other. */
-export async function startCardSync(
-  context: CardSyncContext,
-): Promise<CardSync> {
-  const {database, realtime, installation} = context;
+/** Keeps the controllers' cards equal to the database's. Each has its own worker, so a silent one delays no other. */
+export function startCardSync(context: CardSyncContext): CardSync {
+  const {database, events, installation, logger} = context;
+  const statusPublisher = createStatusPublisher(context.realtime);
 
-  const statusPublisher = createStatusPublisher(realtime);
-  // Hundreds of workers hold one pooled connection between them,
-  // and the last worker to finish a batch sees that the others have.
-  const {runTask} = createSerialQueue();
-  const store: TaskStore = {
-    findNextChunk: controllerId =>
-      runTask(() => findNextChunk(database, controllerId)),
-    async saveResults(chunk, results) {
-      await runTask(() => saveSyncResults(database, chunk, results));
-      statusPublisher.addCardIds(
-        results.flatMap(({item}) => [
-          item.queuedCardId,
-          item.cardId ?? item.queuedCardId,
-        ]),
-      );
-    },
+  // Hundreds of workers share two pooled connections, one of them for background work alone.
+  const runForegroundTask = createTaskQueue();
+  const backgroundQueue = createSerialQueue();
+  const runQueryByLane: Record<Lane, RunQuery> = {
+    revocation: query => runForegroundTask('high', () => query(database)),
+    edit: query => runForegroundTask('low', () => query(database)),
+    background: query => backgroundQueue.runTask(() => query(database)),
   };
-  const workers = new Map(
+  // One background card starts per event loop iteration, which keeps the iterations short for other requests.
+  const turnQueue = createSerialQueue();
+  const waitForBackgroundTurn = () => turnQueue.runTask(() => setImmediate());
+
+  const workersById = new Map(
     installation.controllers.map(({id}) => [
       id,
-      createControllerWorker(context, store, id),
+      createControllerWorker({
+        ...context,
+        controllerId: id,
+        runQueryByLane,
+        waitForBackgroundTurn,
+        publishStatus: statusPublisher.addCardIds,
+        publishAllStatuses: statusPublisher.addAllCards,
+      }),
     ]),
   );
 
-  return {
-    processQueue: () => workers.forEach(worker => worker.processQueue()),
-    handleConnectionChange(controllerId, isOnline) {
-      workers.get(controllerId)?.setOnline(isOnline);
-    },
-    async handleCredentialsLost(controllerId) {
-      await runCardTransaction(database, transaction =>
-        enqueueControllerReload(transaction, controllerId),
+  async function startLanesWithWork() {
+    const queued = await runQueryByLane.revocation(findQueuedPriorities);
+    for (const lane of LANES) {
+      for (const {controllerId, priority} of queued) {
+        if (PRIORITIES_BY_LANE[lane].includes(priority)) {
+          workersById.get(controllerId)?.requestRun(lane);
+        }
+      }
+    }
+  }
+
+  function reportStall(controllerId: string) {
+    events
+      .ingest([
+        {type: 'CardSyncStalled', time: new Date(), sourceId: controllerId},
+      ])
+      .catch((error: unknown) =>
+        logger.error({err: error, controllerId}, 'Card sync stalled'),
       );
-      workers.get(controllerId)?.processQueue();
+  }
+
+  const dispatchJob = createCoalescedJob(startLanesWithWork, error =>
+    logger.warn({err: error}, 'Reading the card queue failed'),
+  );
+  const checkTimer = setInterval(() => {
+    dispatchJob.requestRun();
+    for (const [controllerId, worker] of workersById) {
+      if (worker.checkForNewStall(CHECK_INTERVAL_MS)) {
+        reportStall(controllerId);
+      }
+    }
+  }, CHECK_INTERVAL_MS);
+
+  return {
+    processQueue: dispatchJob.requestRun,
+    handleConnectionChange(controllerId, isOnline) {
+      workersById.get(controllerId)?.setOnline(isOnline);
+      dispatchJob.requestRun();
+    },
+    async requestReconciliation(controllerId) {
+      await runQueryByLane.background(queryable =>
+        insertReconciliation(queryable, controllerId),
+      );
+      workersById.get(controllerId)?.requestRun('background');
     },
     async stop() {
-      await Promise.all([...workers.values()].map(worker => worker.stop()));
+      clearInterval(checkTimer);
+      await Promise.all([...workersById.values()].map(({stop}) => stop()));
+      await dispatchJob.waitUntilIdle();
       statusPublisher.stop();
     },
   };

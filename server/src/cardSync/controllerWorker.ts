@@ -1,93 +1,121 @@
-import type {CardSyncContext} from './context.js';
-import {sendItem} from './sendItem.js';
-import type {SyncChunk, SyncResult} from './taskRepository.js';
+import {EquipmentError} from '../adapters/equipmentError.js';
+import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import type {LaneContext, LaneStep, RunQuery} from './lane.js';
+import {PRIORITIES_BY_LANE, type Lane} from './priorities.js';
+import {createReconciliationStep} from './reconciliationStep.js';
+import {createSendCoordinator} from './sendCoordinator.js';
+import {createTaskStep} from './taskStep.js';
 
-const MIN_RETRY_DELAY_MS = 250;
-const MAX_RETRY_DELAY_MS = 10_000;
+export const STALL_TIMEOUT_MS = 60_000;
 
-export type TaskStore = {
-  findNextChunk: (controllerId: string) => Promise<SyncChunk | null>;
-  saveResults: (chunk: SyncChunk, results: SyncResult[]) => Promise<void>;
+export type WorkerContext = Omit<
+  LaneContext,
+  'runQuery' | 'waitForTurn' | 'reportProgress'
+> & {
+  runQueryByLane: Record<Lane, RunQuery>;
+  waitForBackgroundTurn: () => Promise<void>;
 };
 
-type ControllerWorker = {
-  /** Reads the queue again, so that an urgent task overtakes the chunk in progress. */
-  processQueue: () => void;
-  setOnline: (isOnline: boolean) => void;
-  stop: () => Promise<void>;
-};
-
-/** Sends one controller its queue, one request at a time. */
-export function createControllerWorker(
-  context: CardSyncContext,
-  store: TaskStore,
-  controllerId: string,
-): ControllerWorker {
+/** Sends one controller its cards. A lane that fails waits for the next `requestRun`. */
+export function createControllerWorker(context: WorkerContext) {
+  const {controllerId, logger} = context;
+  const coordinator = createSendCoordinator();
   let isOnline = false;
   let isStopped = false;
-  let hasQueueChanged = false;
-  let activeRun: Promise<void> | undefined;
-  let retryTimer: NodeJS.Timeout | undefined;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let isStallReported = false;
 
   const canSend = () => isOnline && !isStopped;
 
-  async function sendChunk(chunk: SyncChunk) {
-    const results: SyncResult[] = [];
-    try {
-      for (const item of chunk.items) {
-        const failure = await sendItem(context, controllerId, item);
-        results.push({item, failure});
-        if (hasQueueChanged || !canSend()) {
-          break;
+  function createLane(lane: Lane) {
+    /** The time online without progress. Null while the lane has no work. */
+    let stalledMs: number | null = null;
+    let hasFailed = false;
+
+    const step = createStep(lane, {
+      ...context,
+      runQuery: context.runQueryByLane[lane],
+      async waitForTurn() {
+        if (lane === 'background') {
+          await context.waitForBackgroundTurn();
+        }
+        if (!canSend()) {
+          throw new EquipmentError(
+            'offline',
+            `Controller ${controllerId} is offline`,
+          );
+        }
+      },
+      reportProgress() {
+        stalledMs = 0;
+        hasFailed = false;
+      },
+    });
+
+    async function runSteps() {
+      stalledMs ??= 0;
+      while (canSend()) {
+        if (!(await coordinator.runWithSnapshot(step))) {
+          stalledMs = null;
+          return;
         }
       }
-    } finally {
-      await store.saveResults(chunk, results);
     }
+
+    const job = createCoalescedJob(runSteps, error => {
+      if (canSend() && !hasFailed) {
+        hasFailed = true;
+        logger.warn({err: error, controllerId, lane}, 'Card sync interrupted');
+      }
+    });
+
+    return {
+      ...job,
+      addElapsedTime(elapsedMs: number) {
+        stalledMs = stalledMs === null ? null : stalledMs + elapsedMs;
+      },
+      isStalled: () => stalledMs !== null && stalledMs >= STALL_TIMEOUT_MS,
+    };
   }
 
-  async function drainQueue() {
-    try {
-      let chunk;
-      do {
-        hasQueueChanged = false;
-        chunk = await store.findNextChunk(controllerId);
-        if (chunk && canSend()) {
-          await sendChunk(chunk);
-          retryDelayMs = MIN_RETRY_DELAY_MS;
-        }
-      } while ((chunk || hasQueueChanged) && canSend());
-    } catch (error) {
-      context.logger.warn(
-        {err: error, controllerId, retryDelayMs},
-        'Card sync interrupted',
-      );
-      retryTimer = setTimeout(processQueue, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    } finally {
-      activeRun = undefined;
-    }
-  }
-
-  function processQueue() {
-    hasQueueChanged = true;
-    if (canSend() && !activeRun) {
-      clearTimeout(retryTimer);
-      activeRun = drainQueue();
-    }
-  }
+  const lanesByName = {
+    revocation: createLane('revocation'),
+    edit: createLane('edit'),
+    background: createLane('background'),
+  };
+  const lanes = Object.values(lanesByName);
 
   return {
-    processQueue,
-    setOnline(isNowOnline) {
+    requestRun(lane: Lane) {
+      if (canSend()) {
+        lanesByName[lane].requestRun();
+      }
+    },
+    setOnline(isNowOnline: boolean) {
       isOnline = isNowOnline;
-      processQueue();
+    },
+    /** Returns true once per stall. Time offline does not count, because that has its own alarm. */
+    checkForNewStall(elapsedMs: number): boolean {
+      if (canSend()) {
+        lanes.forEach(lane => lane.addElapsedTime(elapsedMs));
+      }
+      const wasStallReported = isStallReported;
+      isStallReported = lanes.some(lane => lane.isStalled());
+      return isStallReported && !wasStallReported;
     },
     async stop() {
       isStopped = true;
-      await activeRun;
-      clearTimeout(retryTimer);
+      await Promise.all(lanes.map(lane => lane.waitUntilIdle()));
     },
   };
+}
+
+/** A reconciliation runs when the background lane has no task. */
+function createStep(lane: Lane, context: LaneContext): LaneStep {
+  const sendTasks = createTaskStep(context, PRIORITIES_BY_LANE[lane]);
+  if (lane !== 'background') {
+    return sendTasks;
+  }
+  const reconcileCards = createReconciliationStep(context);
+  return async sendIfCurrent =>
+    (await sendTasks(sendIfCurrent)) || reconcileCards(sendIfCurrent);
 }

@@ -1,40 +1,37 @@
 import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {getPriority, PRIORITY_BY_CAUSE, type SyncCause} from './priorities.js';
 
-/** A controller takes the lowest value first, and equal values in the order queued. */
-const PRIORITY_BY_CAUSE = {
-  /** An edit that may take access away from specific cards. */
-  revocation: 0,
-  enrollment: 1,
-  levelChange: 2,
-  bulkLoad: 3,
-} as const;
+type QueuedCard = {id: string; number: string};
 
-type SyncCause = keyof typeof PRIORITY_BY_CAUSE;
-
-/** Queues the numbers of `cards` for every controller on which one of `accessLevelIds` grants access. */
+/**
+ * Queues the numbers of `cards` for every controller on which one of `accessLevelIds`
+ * grants access. Returns the id of the batch, or null when nothing was queued.
+ */
 export async function enqueueCards(
   transaction: Queryable,
   cause: SyncCause,
-  cards: {id: string; number: string}[],
+  cards: QueuedCard[],
   accessLevelIds: string[],
-): Promise<void> {
-  const {rows} = await transaction.query<{id: string}>(
-    'SELECT DISTINCT controller_id AS id FROM access_level_controllers WHERE access_level_id = ANY($1)',
-    [accessLevelIds],
-  );
-  if (rows.length === 0 || cards.length === 0) {
-    return;
+): Promise<string | null> {
+  if (cards.length === 0) {
+    return null;
   }
-  const controllerIds = rows.map(row => row.id);
-  await transaction.query(
-    `INSERT INTO card_sync_items (batch_id, number_value, card_id)
-     SELECT DISTINCT $1::bigint, * FROM unnest($2::numeric[], $3::uuid[])`,
-    [
-      await insertBatchTasks(transaction, cause, controllerIds),
-      cards.map(card => card.number),
-      cards.map(card => card.id),
-    ],
+  const controllerIds = await findLevelControllerIds(
+    transaction,
+    accessLevelIds,
   );
+  if (controllerIds.length === 0) {
+    return null;
+  }
+  const batchId = await createBatchId(transaction);
+  await insertBatchItems(transaction, batchId, cards);
+  await insertBatchTasks(
+    transaction,
+    batchId,
+    getPriority(cause, cards.length),
+    controllerIds,
+  );
+  return batchId;
 }
 
 /** Queues a level's cards for each controller on which its grants differ from those last queued. */
@@ -46,65 +43,69 @@ export async function enqueueLevelChange(
     transaction,
     accessLevelId,
   );
-  if (controllerIds.length > 0) {
-    await enqueueMembers(
+  if (controllerIds.length === 0) {
+    return;
+  }
+  const batchId = await createBatchId(transaction);
+  // A card that is not active is off the controllers, or its revocation is already queued.
+  const {rowCount} = await transaction.query(
+    `INSERT INTO card_sync_items (batch_id, number_value, card_id)
+     SELECT $1, number_value, id FROM cards
+     WHERE state = 'active'
+       AND id IN (SELECT card_id FROM card_access_levels WHERE access_level_id = $2)`,
+    [batchId, accessLevelId],
+  );
+  if (rowCount !== 0) {
+    await insertBatchTasks(
       transaction,
-      'levelChange',
-      [accessLevelId],
+      batchId,
+      PRIORITY_BY_CAUSE.bulkEdit,
       controllerIds,
     );
   }
 }
 
-/** Queues every card that `controllerId` should hold. */
-export async function enqueueControllerReload(
+async function findLevelControllerIds(
   transaction: Queryable,
-  controllerId: string,
-): Promise<void> {
-  const {rows} = await transaction.query<{id: string}>(
-    'SELECT access_level_id AS id FROM access_level_controllers WHERE controller_id = $1',
-    [controllerId],
-  );
-  const accessLevelIds = rows.map(row => row.id);
-  await enqueueMembers(transaction, 'bulkLoad', accessLevelIds, [controllerId]);
-}
-
-/** Takes active cards only. A card in another state is off the controllers, or its removal is already queued. */
-async function enqueueMembers(
-  transaction: Queryable,
-  cause: SyncCause,
   accessLevelIds: string[],
-  controllerIds: string[],
-): Promise<void> {
-  const {rowCount} = await transaction.query(
-    'SELECT FROM access_levels WHERE id = ANY($1) AND card_count > 0',
+): Promise<string[]> {
+  const {rows} = await transaction.query<{id: string}>(
+    'SELECT DISTINCT controller_id AS id FROM access_level_controllers WHERE access_level_id = ANY($1)',
     [accessLevelIds],
   );
-  if (rowCount === 0) {
-    return;
-  }
+  return rows.map(row => row.id);
+}
+
+async function createBatchId(transaction: Queryable): Promise<string> {
+  const result = await transaction.query<{id: string}>(
+    "SELECT nextval('card_sync_batch_sequence') AS id",
+  );
+  return getOnlyRow(result).id;
+}
+
+async function insertBatchItems(
+  transaction: Queryable,
+  batchId: string,
+  cards: QueuedCard[],
+): Promise<void> {
   await transaction.query(
     `INSERT INTO card_sync_items (batch_id, number_value, card_id)
-     SELECT $1, number_value, id FROM cards
-     WHERE state = 'active'
-       AND id IN (SELECT card_id FROM card_access_levels WHERE access_level_id = ANY($2))`,
-    [await insertBatchTasks(transaction, cause, controllerIds), accessLevelIds],
+     SELECT DISTINCT $1::bigint, * FROM unnest($2::numeric[], $3::uuid[])`,
+    [batchId, cards.map(card => card.number), cards.map(card => card.id)],
   );
 }
 
-/** Returns the id of the new batch. */
 async function insertBatchTasks(
   transaction: Queryable,
-  cause: SyncCause,
+  batchId: string,
+  priority: number,
   controllerIds: string[],
-): Promise<string> {
-  const result = await transaction.query<{batchId: string}>(
+): Promise<void> {
+  await transaction.query(
     `INSERT INTO card_sync_tasks (batch_id, priority, controller_id)
-     SELECT (SELECT nextval('card_sync_batch_sequence')), $1, unnest($2::text[])
-     RETURNING batch_id AS "batchId"`,
-    [PRIORITY_BY_CAUSE[cause], controllerIds],
+     SELECT $1, $2, unnest($3::text[])`,
+    [batchId, priority, controllerIds],
   );
-  return getOnlyRow(result).batchId;
 }
 
 /** Stores the level's current grants per controller, and returns the controllers whose grants changed. */

@@ -1,19 +1,39 @@
 import {EquipmentError} from '../adapters/equipmentError.js';
 import {resolveSchedules} from '../schedules/catalog.js';
 import {decryptPin} from '../secrets/pinEncryption.js';
-import type {CardSyncContext} from './context.js';
+import type {LaneContext} from './lane.js';
 import type {SyncFailureReason} from './schemas.js';
-import type {SyncItem} from './taskRepository.js';
+import type {SyncItem} from './syncItem.js';
+import {saveFailure} from './taskRepository.js';
+
+type SendOptions = {keepIfPinUnreadable: boolean};
+
+type SendResult = {wasWritten: boolean; failure: SyncFailureReason | null};
 
 /**
- * Makes the controller hold what the item's number should open now. Resolves with the
- * reason when it cannot hold the card, and rejects when the request must be repeated.
+ * Makes the controller hold what the item's number should open now, or records why it
+ * cannot. Returns whether a card was written, and rejects when the request must be repeated.
  */
 export async function sendItem(
-  {adapters: {accessControl}, config, installation}: CardSyncContext,
-  controllerId: string,
+  context: LaneContext,
   item: SyncItem,
-): Promise<SyncFailureReason | null> {
+  options: SendOptions,
+): Promise<boolean> {
+  const {wasWritten, failure} = await applyItem(context, item, options);
+  if (failure !== item.storedFailure) {
+    await context.runQuery(database =>
+      saveFailure(database, context.controllerId, item.numberValue, failure),
+    );
+    context.publishStatus([item.cardId ?? item.queuedCardId]);
+  }
+  return wasWritten;
+}
+
+async function applyItem(
+  {adapters: {accessControl}, config, installation, controllerId}: LaneContext,
+  item: SyncItem,
+  {keepIfPinUnreadable}: SendOptions,
+): Promise<SendResult> {
   const {numberValue, cardId, encryptedPin, validFrom, expiresOn} = item;
   const deleteCredential = () =>
     accessControl
@@ -22,15 +42,17 @@ export async function sendItem(
 
   if (cardId === null || item.grants.length === 0) {
     await deleteCredential();
-    return null;
+    return {wasWritten: false, failure: null};
   }
 
   const pin =
     encryptedPin && decryptPin(config.pinEncryptionKey, cardId, encryptedPin);
   if (encryptedPin && pin === null) {
     // Written without its PIN, the card would open more easily than intended.
-    await deleteCredential();
-    return 'pinUnreadable';
+    if (!keepIfPinUnreadable) {
+      await deleteCredential();
+    }
+    return {wasWritten: false, failure: 'pinUnreadable'};
   }
 
   const grants = resolveSchedules(
@@ -48,7 +70,13 @@ export async function sendItem(
       expiresOn,
       grants,
     })
-    .then(() => null, getPermanentFailure);
+    .then(
+      wasWritten => ({wasWritten, failure: null}),
+      (error: unknown) => ({
+        wasWritten: false,
+        failure: getPermanentFailure(error),
+      }),
+    );
 }
 
 /** A controller never held a number that it cannot represent. */

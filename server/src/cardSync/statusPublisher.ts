@@ -8,6 +8,7 @@ const BULK_INTERVAL_MS = 5000;
 
 type StatusPublisher = {
   addCardIds: (cardIds: string[]) => void;
+  addAllCards: () => void;
   stop: () => void;
 };
 
@@ -16,19 +17,34 @@ export function createStatusPublisher(
   realtime: Publisher<CardMessage | CardListMessage>,
 ): StatusPublisher {
   const changedCardIds = new Set<string>();
+  let haveAllCardsChanged = false;
   let timer: NodeJS.Timeout | undefined;
 
   function publishChanges() {
-    const isBulk = changedCardIds.size > MAX_CARD_MESSAGE_COUNT;
-    realtime.publish(createCardMessages('syncStatus', [...changedCardIds]));
+    const isBulk =
+      haveAllCardsChanged || changedCardIds.size > MAX_CARD_MESSAGE_COUNT;
+    realtime.publish(
+      isBulk
+        ? [{kind: 'cardList'}]
+        : createCardMessages('syncStatus', [...changedCardIds]),
+    );
     changedCardIds.clear();
+    haveAllCardsChanged = false;
     timer = isBulk ? setTimeout(publishChanges, BULK_INTERVAL_MS) : undefined;
+  }
+
+  function schedulePublication() {
+    timer ??= setTimeout(publishChanges, BATCH_INTERVAL_MS);
   }
 
   return {
     addCardIds(cardIds) {
       cardIds.forEach(id => changedCardIds.add(id));
-      timer ??= setTimeout(publishChanges, BATCH_INTERVAL_MS);
+      schedulePublication();
+    },
+    addAllCards() {
+      haveAllCardsChanged = true;
+      schedulePublication();
     },
     stop: () => clearTimeout(timer),
   };

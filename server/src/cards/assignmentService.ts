@@ -87,7 +87,7 @@ async function removeCards(
     card.accessLevelIds.includes(accessLevelId),
   );
   await deleteLevelAssignments(transaction, accessLevelId, cardIds);
-  await enqueueCards(transaction, 'revocation', removedCards, [accessLevelId]);
+  await enqueueCards(transaction, 'cardEdit', removedCards, [accessLevelId]);
   return removedCards;
 }
 

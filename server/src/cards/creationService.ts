@@ -12,7 +12,7 @@ import type {CardWriteContext} from './context.js';
 import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
 import type {Card, NewCard} from './schemas.js';
-import {insertCards, type CardFields} from './writeRepository.js';
+import {insertCards} from './writeRepository.js';
 
 type IdentifiedCard = NewCard & {id: string};
 
@@ -46,33 +46,7 @@ export async function createCard(
   return card;
 }
 
-/** Creates all of the cards or none. `getNewCards` runs under the write lock, so the numbers that it finds free stay free. */
-export async function createCardsInBulk(
-  actor: Actor,
-  context: CardWriteContext,
-  getNewCards: (transaction: Queryable) => Promise<NewCard[]>,
-): Promise<CardFields[]> {
-  const cards = await runCardTransaction(
-    context.database,
-    async transaction => {
-      const inputs = await getNewCards(transaction);
-      const newCards = inputs.map(input => ({...input, id: randomUUID()}));
-      await storeCards(actor, context, transaction, newCards, 'importCard');
-      for (const levelId of listLevelIds(newCards)) {
-        const members = newCards.filter(card =>
-          card.accessLevelIds.includes(levelId),
-        );
-        await enqueueCards(transaction, 'bulkLoad', members, [levelId]);
-      }
-      return newCards;
-    },
-  );
-  const cardIds = cards.map(card => card.id);
-  publishCardChange(context, 'created', cardIds, listLevelIds(cards));
-  return cards;
-}
-
-async function storeCards(
+export async function storeCards(
   actor: Actor,
   {config}: CardWriteContext,
   transaction: Queryable,
@@ -107,6 +81,6 @@ async function storeCards(
   );
 }
 
-function listLevelIds(cards: NewCard[]): string[] {
+export function listLevelIds(cards: NewCard[]): string[] {
   return [...new Set(cards.flatMap(card => card.accessLevelIds))];
 }

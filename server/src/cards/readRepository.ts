@@ -42,6 +42,16 @@ function buildPendingCondition(itemCondition: string, taskCondition = 'true') {
   )`;
 }
 
+/** True while a reconciliation that has found differences has yet to reach the card. */
+const IS_AWAITING_RECONCILIATION = `(state = 'active' AND EXISTS (
+  SELECT FROM card_reconciliations AS reconciliation
+  WHERE has_differences AND (last_number_value < cards.number_value OR is_repeat_required)
+    AND EXISTS (
+      SELECT FROM card_access_levels JOIN access_level_controllers USING (access_level_id)
+      WHERE card_id = cards.id AND controller_id = reconciliation.controller_id
+    )
+))`;
+
 // A failure is hidden while its controller has a newer write of that number queued.
 const CARD_COLUMNS = `
   cards.id, number, first_name AS "firstName", last_name AS "lastName",
@@ -50,7 +60,8 @@ const CARD_COLUMNS = `
   ARRAY(
     SELECT access_level_id FROM card_access_levels WHERE card_id = cards.id ORDER BY 1
   ) AS "accessLevelIds",
-  ${buildPendingCondition('item.card_id = cards.id OR item.number_value = cards.number_value')} AS "isSyncPending",
+  ${buildPendingCondition('item.card_id = cards.id OR item.number_value = cards.number_value')}
+    OR ${IS_AWAITING_RECONCILIATION} AS "isSyncPending",
   (
     SELECT json_build_object('reason', reason, 'controllerName', controllers.name)
     FROM card_sync_failures AS failure
@@ -160,4 +171,16 @@ export async function findNumberOwners(
     [cardNumbers],
   );
   return new Map(rows.map(({number, ...owner}) => [number, owner]));
+}
+
+/** Returns one of `cardNumbers` that is reserved as lost. */
+export async function findLostNumber(
+  database: Queryable,
+  cardNumbers: string[],
+): Promise<string | undefined> {
+  const {rows} = await database.query<{number: string}>(
+    'SELECT number_value AS number FROM card_numbers WHERE is_replaced AND number_value = ANY($1) LIMIT 1',
+    [cardNumbers],
+  );
+  return rows[0]?.number;
 }

@@ -137,7 +137,14 @@ async function applyEdit(
     await updateCardPin(transaction, after.id, encryptedPin);
   }
   if (changedLevelIds.length > 0 || isCredentialOutdated(edit)) {
-    await enqueueCards(transaction, 'revocation', [before, after], levelIds);
+    const isRevocation =
+      after.state !== 'active' || after.number !== before.number;
+    await enqueueCards(
+      transaction,
+      isRevocation ? 'revocation' : 'cardEdit',
+      [before, after],
+      levelIds,
+    );
   }
   await insertAuditEntry(transaction, actor, {
     action,

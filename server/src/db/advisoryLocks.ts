@@ -5,12 +5,13 @@ import {
 } from '../concurrency/serialQueue.js';
 import {getOnlyRow, runInTransaction, type Queryable} from './pool.js';
 
-/** Keys of every PostgreSQL advisory lock that the server takes. No transaction takes two. */
+/** Keys of every PostgreSQL advisory lock that the server takes. Only `bulkCardWriter` is held while taking another, `cardWriter`. */
 export const ADVISORY_LOCK_KEYS = {
   instance: 7_604_001,
   eventWriter: 7_604_002,
   signIn: 7_604_003,
   cardWriter: 7_604_004,
+  bulkCardWriter: 7_604_005,
 } as const;
 
 type LockName = Exclude<keyof typeof ADVISORY_LOCK_KEYS, 'instance'>;
@@ -55,8 +56,8 @@ function getQueue(pool: Pool, lockName: LockName): SerialQueue {
   return queue;
 }
 
-/** Returns the id of the transaction. */
-async function acquireLock(
+/** Holds the lock until the transaction ends, and returns the id of the transaction. */
+export async function acquireLock(
   transaction: Queryable,
   lockName: LockName,
 ): Promise<string> {

@@ -78,3 +78,10 @@ export function isConstraintViolation(
     error instanceof pg.DatabaseError && error.constraint === constraintName
   );
 }
+
+/** True for a unique, foreign key or check violation (SQLSTATE class 23). */
+export function isIntegrityViolation(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError && error.code?.startsWith('23') === true
+  );
+}

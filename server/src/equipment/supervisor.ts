@@ -45,7 +45,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
       enforcer.enforceModes([accessPoints.getRecord(status.accessPointId)]);
     },
     onEvents: events.ingest,
-    onCredentialsLost: cardSync.handleCredentialsLost,
+    onCredentialsUncertain: cardSync.requestReconciliation,
     getLastStatus: id => accessPoints.getRecord(id).status,
     getLastEventIndex: events.getLastEventIndex,
   });

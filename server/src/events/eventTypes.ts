@@ -20,6 +20,7 @@ export const PRIORITY_BY_EVENT_TYPE = {
   ControllerOffline: 2,
   ControllerOnline: 0,
   ControllerRestarted: 1,
+  CardSyncStalled: 2,
   PanelTamper: 2,
   FireAlarm: 3,
   PartitionArmed: 0,

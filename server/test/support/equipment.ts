@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
+import {hasQueuedTasks} from '../../dev/seed/syncQueue.js';
 import type {Permission} from '../../src/authorization/permissions.js';
 import type {CommandRequest} from '../../src/commands/schemas.js';
 import type {
@@ -95,13 +96,15 @@ export function getRelayMode(
 }
 
 /** Puts a card directly into the memory of the door's controller. */
-export function writeCredentialForAllHours(
+export async function writeCredentialForAllHours(
   {context}: TestServer,
   doorId: string,
   cardNumber: string,
 ): Promise<void> {
   const {definition} = context.equipment.accessPoints.getRecord(doorId);
-  return context.adapters.accessControl.writeCredential(
+  // A reconciliation would delete the card, which is not in the database.
+  await expect.poll(() => hasQueuedTasks(context.database)).toBe(false);
+  await context.adapters.accessControl.writeCredential(
     definition.controllerId,
     {
       cardNumber,

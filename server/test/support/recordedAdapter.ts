@@ -49,7 +49,7 @@ export async function startRecordedAdapter(adapter: AccessControlAdapter) {
         }
       },
     ),
-    onCredentialsLost: vi.fn(async () => {}),
+    onCredentialsUncertain: vi.fn(async () => {}),
     getLastStatus: (accessPointId: string) =>
       statusesById.get(accessPointId) ?? null,
     getLastEventIndex: vi.fn(
@@ -65,8 +65,6 @@ export async function startRecordedAdapter(adapter: AccessControlAdapter) {
     onlineFlagsById.clear();
     await adapter.start(listener);
     await waitUntilOnline(true);
-    // A credential request waits for whatever the adapter does with cards on connecting.
-    await adapter.deleteCredential(CONTROLLER_ID, '999999');
   }
 
   onTestFinished(() => adapter.stop());

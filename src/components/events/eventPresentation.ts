@@ -45,6 +45,7 @@ export const PRESENTATION_BY_EVENT_TYPE: Record<
   FireAlarm: {icon: 'fire', category: 'system'},
   LockdownStarted: {icon: 'shieldAlert', category: 'system'},
   LockdownEnded: {icon: 'shield', category: 'system'},
+  CardSyncStalled: {icon: 'panel', category: 'system'},
   PanelTamper: {icon: 'panel', category: 'system'},
   ControllerOffline: {icon: 'wifiOff', category: 'system'},
   ControllerOnline: {icon: 'panel', category: 'system'},

@@ -1,17 +1,18 @@
 import type {Logger} from 'pino';
 import type {AccessControlAdapter} from '../accessControl.js';
 import {EquipmentError} from '../equipmentError.js';
+import {isPinSupported} from './cardFields.js';
 import {
   startControllerDriver,
   type ControllerDriver,
 } from './controllerDriver.js';
 import {startPushListener} from './pushListener.js';
-import type {CardDigestRepository} from './repository.js';
+import type {ManagedControllerRepository} from './repository.js';
 import type {UhppoteSettings} from './settings.js';
 
 export function createUhppoteAdapter(
   settings: UhppoteSettings,
-  digestRepository: CardDigestRepository,
+  managedControllers: ManagedControllerRepository,
   logger: Logger,
 ): AccessControlAdapter {
   const locationsByAccessPointId = new Map(
@@ -59,7 +60,7 @@ export function createUhppoteAdapter(
           settings,
           controller,
           listener,
-          digestRepository,
+          managedControllers,
           logger: logger.child({controllerId: controller.id}),
         });
         driversByControllerId.set(controller.id, driver);
@@ -89,5 +90,10 @@ export function createUhppoteAdapter(
 
     deleteCredential: async (controllerId, cardNumber) =>
       getDriver(controllerId).deleteCredential(cardNumber),
+
+    scanCredentials: async controllerId =>
+      getDriver(controllerId).scanCredentials(),
+
+    isPinSupported,
   };
 }

@@ -14,18 +14,19 @@ export function parseCardNumber(cardNumber: string): number | null {
     : null;
 }
 
+/** A controller stores a PIN as a number, and 0 means none. */
+export function isPinSupported(pin: string): boolean {
+  return Number(pin) >= 1 && Number(pin) <= MAX_PIN;
+}
+
 export function parsePin(pin: string | null): number {
-  if (pin === null) {
-    return 0;
-  }
-  const value = Number(pin);
-  if (value < 1 || value > MAX_PIN) {
+  if (pin !== null && !isPinSupported(pin)) {
     throw new EquipmentError(
       'pinUnsupported',
       `The controller holds only PINs from 1 to ${MAX_PIN}`,
     );
   }
-  return value;
+  return Number(pin ?? 0);
 }
 
 /** Limits the validity to the controller's calendar. Returns null when no day remains. */

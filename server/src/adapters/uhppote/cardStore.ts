@@ -1,97 +1,47 @@
 import {isDeepStrictEqual} from 'node:util';
-import {createTaskQueue} from '../../concurrency/taskQueue.js';
-import type {Credential} from '../accessControl.js';
+import {createSerialQueue} from '../../concurrency/serialQueue.js';
+import type {Credential, CredentialScan} from '../accessControl.js';
 import {EquipmentError} from '../equipmentError.js';
 import {clampValidity, parseCardNumber, parsePin} from './cardFields.js';
-import {
-  computeCardDigest,
-  readCardInventory,
-  type CardInventory,
-} from './cardInventory.js';
 import {
   createDeleteCardRequest,
   createGetCardRequest,
   createPutCardRequest,
+  MIN_DATE,
+  type CardRecord,
 } from './cardRequests.js';
-import type {ControllerContext} from './controllerContext.js';
-import {writeTimeProfiles} from './profileWriter.js';
+import {startCardScan} from './cardScan.js';
+import {createProfileTable} from './profileTable.js';
 import type {SendRequest} from './request.js';
+import type {ControllerSettings} from './settings.js';
 
-/** Keeps one controller's cards equal to what the server wrote. */
+/** Writes and deletes one controller's cards. It keeps no copy of them. */
 export function createCardStore(
-  {controller, listener, digestRepository, logger}: ControllerContext,
+  controller: ControllerSettings,
   sendRequest: SendRequest,
 ) {
-  const runTask = createTaskQueue();
-  /** Undefined until reconciled, and again whenever the controller's contents are uncertain. */
-  let currentInventory: CardInventory | undefined;
+  /** Writes share the profile table. A deletion needs no profile, so it waits for none of them. */
+  const writeQueue = createSerialQueue();
+  let profileTable = createProfileTable(sendRequest, controller.wirings);
+  let addedCount = 0;
 
-  function runWithInventory(
-    operation?: (inventory: CardInventory) => Promise<void>,
-  ) {
-    return runTask('low', async () => {
-      try {
-        currentInventory ??= await reconcileCards();
-        await operation?.(currentInventory);
-      } catch (error) {
-        if (!isCapacityError(error)) {
-          currentInventory = undefined;
-        }
-        throw error;
-      }
-    });
-  }
-
-  /** Deletes each card that the server did not write as it stands, and has missing ones written again. */
-  async function reconcileCards(): Promise<CardInventory> {
-    const digests = await digestRepository.listDigests(controller.id);
-    const inventory = await readCardInventory(sendRequest);
-    const cardNumbers = new Set([
-      ...inventory.cardsByNumber.keys(),
-      ...digests.keys(),
-    ]);
-    const mismatchedNumbers = [...cardNumbers].filter(cardNumber => {
-      const card = inventory.cardsByNumber.get(cardNumber);
-      const digest =
-        card && computeCardDigest(card, inventory, controller.wirings);
-      return digest !== digests.get(cardNumber);
-    });
-
-    // Reported before the deletions, which remove the evidence that a crash would need.
-    if (mismatchedNumbers.length > 0 || digests.size === 0) {
-      await listener.onCredentialsLost(controller.id);
-    }
-    for (const cardNumber of mismatchedNumbers) {
-      await deleteCard(inventory, cardNumber);
-    }
-    logger.info(
-      {
-        matchedCardCount: inventory.cardsByNumber.size,
-        mismatchedCardCount: mismatchedNumbers.length,
-      },
-      'Cards reconciled',
-    );
-    return inventory;
-  }
-
-  async function putCard(
-    inventory: CardInventory,
+  async function createCardRecord(
     cardNumber: number,
     credential: Credential,
-  ) {
+  ): Promise<CardRecord> {
     const validity = clampValidity(credential);
-    if (!validity) {
-      return deleteCard(inventory, cardNumber);
-    }
-    const pin = parsePin(credential.pin);
-    const permissions = await writeTimeProfiles(
-      sendRequest,
-      inventory,
-      controller.wirings,
-      credential.grants,
-    );
-    const card = {cardNumber, ...validity, permissions, pin};
+    return {
+      cardNumber,
+      ...(validity ?? {validFrom: MIN_DATE, expiresOn: MIN_DATE}),
+      pin: parsePin(credential.pin),
+      permissions: await profileTable.storePermissions(
+        validity ? credential.grants : [],
+      ),
+    };
+  }
 
+  async function putCard(card: CardRecord) {
+    const {cardNumber} = card;
     // The fields are within the controller's limits, so a refusal means that its memory is full.
     if (!(await sendRequest(createPutCardRequest(card)))) {
       throw new EquipmentError(
@@ -100,7 +50,7 @@ export function createCardStore(
       );
     }
     const storedCard = await sendRequest(createGetCardRequest(cardNumber));
-    if (storedCard && storedCard.pin !== pin) {
+    if (storedCard && storedCard.pin !== card.pin) {
       throw new EquipmentError(
         'pinUnsupported',
         `Controller ${controller.id} did not store the PIN of card ${cardNumber}`,
@@ -112,15 +62,9 @@ export function createCardStore(
         `Card ${cardNumber} differs when read back from controller ${controller.id}`,
       );
     }
-    inventory.cardsByNumber.set(cardNumber, card);
-    await digestRepository.saveDigest(
-      controller.id,
-      cardNumber,
-      computeCardDigest(card, inventory, controller.wirings),
-    );
   }
 
-  async function deleteCard(inventory: CardInventory, cardNumber: number) {
+  async function deleteCard(cardNumber: number) {
     // The reply is a refusal when the card is already absent, so only the read confirms.
     await sendRequest(createDeleteCardRequest(cardNumber));
     if (await sendRequest(createGetCardRequest(cardNumber))) {
@@ -129,20 +73,38 @@ export function createCardStore(
         `Controller ${controller.id} still holds card ${cardNumber}`,
       );
     }
-    inventory.cardsByNumber.delete(cardNumber);
-    await digestRepository.deleteDigest(controller.id, cardNumber);
+  }
+
+  async function writeCard(cardNumber: number, credential: Credential) {
+    const previousCard = await sendRequest(createGetCardRequest(cardNumber));
+    try {
+      const card = await createCardRecord(cardNumber, credential);
+      if (isDeepStrictEqual(previousCard, card)) {
+        return false;
+      }
+      await putCard(card);
+    } catch (error) {
+      // The stored record may grant more than the credential does.
+      if (error instanceof EquipmentError) {
+        await deleteCard(cardNumber);
+      }
+      throw error;
+    }
+    if (previousCard) {
+      profileTable.notifyOfRelease();
+    } else {
+      addedCount += 1;
+    }
+    return true;
   }
 
   return {
-    /** Makes the next operation reconcile first. */
-    invalidateInventory: () =>
-      void runTask('high', async () => {
-        currentInventory = undefined;
-      }),
+    /** Call when the controller's profiles may have changed unseen. */
+    invalidateProfiles() {
+      profileTable = createProfileTable(sendRequest, controller.wirings);
+    },
 
-    reconcileIfInvalidated: () => runWithInventory(),
-
-    async writeCredential(credential: Credential): Promise<void> {
+    async writeCredential(credential: Credential): Promise<boolean> {
       const cardNumber = parseCardNumber(credential.cardNumber);
       if (cardNumber === null) {
         throw new EquipmentError(
@@ -150,34 +112,28 @@ export function createCardStore(
           `Card number ${credential.cardNumber} is reserved or exceeds 32 bits`,
         );
       }
-      await runWithInventory(inventory =>
-        putCard(inventory, cardNumber, credential).catch(
-          async (error: unknown) => {
-            // The previous record may grant more than the credential does.
-            if (error instanceof EquipmentError) {
-              await deleteCard(inventory, cardNumber);
-            }
-            throw error;
-          },
-        ),
-      );
+      return writeQueue.runTask(() => writeCard(cardNumber, credential));
     },
 
     async deleteCredential(cardNumberText: string): Promise<void> {
       const cardNumber = parseCardNumber(cardNumberText);
       if (cardNumber !== null) {
-        await runWithInventory(inventory => deleteCard(inventory, cardNumber));
+        await deleteCard(cardNumber);
+        profileTable.notifyOfRelease();
       }
     },
-  };
-}
 
-/** After such an error the card is known to be absent, so the inventory still holds. */
-function isCapacityError(error: unknown): boolean {
-  return (
-    error instanceof EquipmentError &&
-    ['pinUnsupported', 'cardMemoryFull', 'scheduleMemoryFull'].includes(
-      error.failure,
-    )
-  );
+    async scanCredentials(): Promise<CredentialScan> {
+      const initialAddedCount = addedCount;
+      const scan = await startCardScan(
+        sendRequest,
+        () => addedCount - initialAddedCount,
+      );
+      return {
+        credentialCount: scan.cardCount,
+        readNextNumber: async () =>
+          (await scan.readNextCard())?.cardNumber.toString() ?? null,
+      };
+    },
+  };
 }

@@ -1,6 +1,6 @@
 import type {Logger} from 'pino';
 import type {AccessControlListener} from '../accessControl.js';
-import type {CardDigestRepository} from './repository.js';
+import type {ManagedControllerRepository} from './repository.js';
 import type {ControllerSettings, UhppoteSettings} from './settings.js';
 
 /** What the parts that drive one controller share. */
@@ -8,6 +8,6 @@ export type ControllerContext = {
   settings: UhppoteSettings;
   controller: ControllerSettings;
   listener: AccessControlListener;
-  digestRepository: CardDigestRepository;
+  managedControllers: ManagedControllerRepository;
   logger: Logger;
 };

@@ -4,6 +4,7 @@ import {
   type TaskPriority,
 } from '../../concurrency/taskQueue.js';
 import {EquipmentError} from '../equipmentError.js';
+import {adoptIfBlank} from './adoption.js';
 import {createCardStore} from './cardStore.js';
 import {hasClockDrifted} from './clock.js';
 import type {ControllerContext} from './controllerContext.js';
@@ -11,6 +12,7 @@ import {configureController, setClock} from './controllerSetup.js';
 import {createDoorCommands} from './doorCommands.js';
 import {createDoorMonitor} from './doorMonitor.js';
 import {createEventReader} from './eventReader.js';
+import {createForeignSettingsCleaner} from './foreignSettings.js';
 import type {SendRequest} from './request.js';
 import {createTransport} from './transport.js';
 
@@ -32,7 +34,9 @@ export function startControllerDriver(context: ControllerContext) {
   const runTask = createTaskQueue();
   /** Undefined until the first poll ends. */
   let isOnline: boolean | undefined;
+  let isManaged = false;
   let isConfigured = false;
+  let areCardsUncertain = false;
   let lastEventIndex = 0;
 
   function requireOnline() {
@@ -59,7 +63,11 @@ export function startControllerDriver(context: ControllerContext) {
   const sendBackgroundRequest: SendRequest = request =>
     runWhileOnline('low', () => sendRequest(request));
 
-  const cardStore = createCardStore(context, sendBackgroundRequest);
+  const cardStore = createCardStore(controller, sendBackgroundRequest);
+  const clearForeignSettings = createForeignSettingsCleaner(
+    context,
+    sendRequest,
+  );
   const eventReader = createEventReader(context, sendBackgroundRequest, () => {
     isConfigured = false;
   });
@@ -78,19 +86,32 @@ export function startControllerDriver(context: ControllerContext) {
   const eventJob = createJob('Event delivery', () =>
     eventReader.deliverEvents(lastEventIndex),
   );
-  const cardJob = createJob(
-    'Card reconciliation',
-    cardStore.reconcileIfInvalidated,
-  );
+  const cardJob = createJob('Card reconciliation request', async () => {
+    if (areCardsUncertain) {
+      areCardsUncertain = false;
+      await listener.onCredentialsUncertain(controller.id).catch(error => {
+        areCardsUncertain = true;
+        throw error;
+      });
+    }
+  });
   const pollJob = createJob('Poll', () =>
     runTask('high', () => pollController().catch(handlePollFailure)),
   );
 
   async function pollController() {
+    isManaged ||= await adoptIfBlank(context, sendRequest);
+    if (!isManaged) {
+      throw new Error(
+        `Controller ${controller.id} holds cards and is not adopted`,
+      );
+    }
     const staleWirings = isConfigured ? [] : controller.wirings;
     if (!isConfigured) {
       await configureController(context, sendRequest);
-      cardStore.invalidateInventory();
+      await clearForeignSettings();
+      cardStore.invalidateProfiles();
+      areCardsUncertain = true;
       isConfigured = true;
     }
     const status = await monitor.readDoors(staleWirings);
@@ -127,6 +148,7 @@ export function startControllerDriver(context: ControllerContext) {
     ),
     writeCredential: cardStore.writeCredential,
     deleteCredential: cardStore.deleteCredential,
+    scanCredentials: cardStore.scanCredentials,
     requestPoll: pollJob.requestRun,
     async stop() {
       clearInterval(pollTimer);

@@ -1,7 +1,9 @@
 import type {AccessControlDriver} from '../driver.js';
 import {createUhppoteAdapter} from './adapter.js';
+import {readStoredCredentials} from './adoption.js';
+import {FOREIGN_SETTING_NAMES} from './foreignSettings.js';
 import {probeController} from './probe.js';
-import {createCardDigestRepository} from './repository.js';
+import {createManagedControllerRepository} from './repository.js';
 import {
   connectionSettingsSchema,
   networkSettingsSchema,
@@ -17,12 +19,26 @@ export const uhppoteDriver = {
   createAdapter: (configuration, {database, logger}) =>
     createUhppoteAdapter(
       parseUhppoteSettings(configuration),
-      createCardDigestRepository(database),
+      createManagedControllerRepository(database),
       logger,
     ),
   checkController: (controller, settings) =>
     probeController(
       parseControllerSettings(controller),
       networkSettingsSchema.parse(settings).requestTimeoutMs,
+    ),
+  readCredentials: (controller, settings) =>
+    readStoredCredentials(
+      parseControllerSettings(controller),
+      networkSettingsSchema.parse(settings).requestTimeoutMs,
+    ),
+  resetSettingNames: ['clock', 'door modes', ...FOREIGN_SETTING_NAMES],
+  isControllerManaged: (controller, database) =>
+    createManagedControllerRepository(database).isManaged(
+      parseControllerSettings(controller),
+    ),
+  adoptController: (controller, database) =>
+    createManagedControllerRepository(database).markManaged(
+      parseControllerSettings(controller),
     ),
 } satisfies AccessControlDriver;

@@ -5,6 +5,8 @@ const ALTERNATE_START_BYTE = 0x19;
 const SERIAL_NUMBER_OFFSET = 4;
 
 export const STATUS_FUNCTION_CODE = 0x20;
+/** Destructive functions require this value at offset 8. */
+export const MAGIC_WORD = 0x55aaaa55;
 
 export function createPacket(
   functionCode: number,

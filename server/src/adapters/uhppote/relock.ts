@@ -1,10 +1,9 @@
 import {DateTime} from 'luxon';
 import {EquipmentError} from '../equipmentError.js';
 import {createGetStatusRequest} from './controllerRequests.js';
-import {writeBcd} from './packet.js';
+import {MAGIC_WORD, writeBcd} from './packet.js';
 import {createWriteRequest, type Request, type SendRequest} from './request.js';
 
-const MAGIC_WORD = 0x55aaaa55;
 /** The controller's clock may be this far ahead before the adapter sets it. */
 const CLOCK_MARGIN_SECONDS = 5;
 

@@ -1,38 +1,35 @@
 import type {Queryable} from '../../db/pool.js';
 
-/** Records what the server wrote to each controller, as one digest per card number. */
-export type CardDigestRepository = {
-  listDigests: (controllerId: string) => Promise<Map<number, string>>;
-  saveDigest: (
-    controllerId: string,
-    cardNumber: number,
-    digest: string,
-  ) => Promise<void>;
-  deleteDigest: (controllerId: string, cardNumber: number) => Promise<void>;
+type ControllerIdentity = {id: string; serialNumber: number};
+
+/** Records, by serial number, which devices this database may write to. */
+export type ManagedControllerRepository = {
+  isManaged: (controller: ControllerIdentity) => Promise<boolean>;
+  markManaged: (controller: ControllerIdentity) => Promise<void>;
 };
 
-export function createCardDigestRepository(
+export function createManagedControllerRepository(
   database: Queryable,
-): CardDigestRepository {
+): ManagedControllerRepository {
   return {
-    async listDigests(controllerId) {
-      const {rows} = await database.query<{cardNumber: string; digest: string}>(
-        'SELECT card_number AS "cardNumber", digest FROM uhppote_card_digests WHERE controller_id = $1',
-        [controllerId],
+    async isManaged({id, serialNumber}) {
+      const managedRows = await database.query(
+        'SELECT FROM uhppote_managed_controllers WHERE serial_number = $1',
+        [serialNumber],
       );
-      return new Map(rows.map(row => [Number(row.cardNumber), row.digest]));
-    },
-    async saveDigest(controllerId, cardNumber, digest) {
-      await database.query(
-        `INSERT INTO uhppote_card_digests (controller_id, card_number, digest) VALUES ($1, $2, $3)
-         ON CONFLICT (controller_id, card_number) DO UPDATE SET digest = excluded.digest`,
-        [controllerId, cardNumber, digest],
+      if (managedRows.rowCount !== 0) {
+        return true;
+      }
+      const upgradedRows = await database.query(
+        'UPDATE uhppote_managed_controllers SET serial_number = $2 WHERE controller_id = $1 AND serial_number IS NULL',
+        [id, serialNumber],
       );
+      return upgradedRows.rowCount !== 0;
     },
-    async deleteDigest(controllerId, cardNumber) {
+    async markManaged({id, serialNumber}) {
       await database.query(
-        'DELETE FROM uhppote_card_digests WHERE controller_id = $1 AND card_number = $2',
-        [controllerId, cardNumber],
+        'INSERT INTO uhppote_managed_controllers (controller_id, serial_number) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+        [id, serialNumber],
       );
     },
   };

@@ -6,6 +6,7 @@ export const MODE_CODES = {open: 1, closed: 2, controlled: 3};
 
 export const REASON_CODES = {
   granted: 1,
+  hostControl: 5,
   noRight: 6,
   wrongPin: 7,
   doorClosedMode: 11,
@@ -34,6 +35,9 @@ export function createControllerModel(onEvent: () => void) {
     isKeypadActive: false,
     /** The relay stays off whatever the controller acknowledges. */
     isRelayStuck: false,
+    passcodes: [] as number[],
+    /** A task that has fired holds until the tasks are cleared, while the mode still reads as set. */
+    firedTask: null as 'unlock' | 'disablePin' | null,
     firstCardWindow: createFirstCardWindow(),
   }));
   const memory = {
@@ -44,6 +48,9 @@ export function createControllerModel(onEvent: () => void) {
     events: [] as Buffer[],
     oldestEventIndex: 1,
     isRecordingDoorEvents: false,
+    isHostControlEnabled: false,
+    interlockCode: 0,
+    antiPassbackCode: 0,
     clockOffsetMs: 0,
     listener: undefined as {address: string; port: number} | undefined,
   };
@@ -128,6 +135,9 @@ export function createControllerModel(onEvent: () => void) {
   function decideSwipe(doorNumber: number, cardNumber: number, pin: number) {
     const door = getDoor(doorNumber);
     const card = findCard(cardNumber);
+    if (memory.isHostControlEnabled) {
+      return REASON_CODES.hostControl;
+    }
     if (!card) {
       return REASON_CODES.unknownCard;
     }
@@ -141,7 +151,8 @@ export function createControllerModel(onEvent: () => void) {
     ) {
       return REASON_CODES.outsideHours;
     }
-    if (door.isKeypadActive && ![0, pin].includes(card.readUIntLE(16, 3))) {
+    const isPinChecked = door.isKeypadActive && door.firedTask !== 'disablePin';
+    if (isPinChecked && ![0, pin].includes(card.readUIntLE(16, 3))) {
       return REASON_CODES.wrongPin;
     }
     return door.modeCode === MODE_CODES.closed
@@ -163,10 +174,14 @@ export function createControllerModel(onEvent: () => void) {
       memory.cardSlots.flatMap(card => (card ? card.readUInt32LE(0) : [])),
 
     isRelayActive(doorNumber: number): boolean {
-      const {modeCode, pulseEndTime, isRelayStuck} = getDoor(doorNumber);
+      const {modeCode, pulseEndTime, isRelayStuck, firedTask} =
+        getDoor(doorNumber);
       const isPulsing =
         modeCode === MODE_CODES.controlled && Date.now() < pulseEndTime;
-      return !isRelayStuck && (modeCode === MODE_CODES.open || isPulsing);
+      return (
+        !isRelayStuck &&
+        (modeCode === MODE_CODES.open || isPulsing || firedTask === 'unlock')
+      );
     },
 
     /** Returns whether the door unlocked. */
@@ -177,6 +192,25 @@ export function createControllerModel(onEvent: () => void) {
       }
       logEvent(reasonCode, doorNumber, cardNumber);
       return reasonCode === REASON_CODES.granted;
+    },
+
+    /** Returns whether the door unlocked. */
+    enterPasscode(doorNumber: number, passcode: number): boolean {
+      const isAccepted = getDoor(doorNumber).passcodes.includes(passcode);
+      if (isAccepted) {
+        startPulse(doorNumber);
+      }
+      return isAccepted;
+    },
+
+    /** Stores a card as other software would: valid from 2020 to 2040 at all hours on `doorNumbers`. */
+    storeForeignCard(cardNumber: number, doorNumbers = [1], pin = 0) {
+      const card = Buffer.alloc(56);
+      card.writeUInt32LE(cardNumber, 0);
+      card.write('2020010120401231', 4, 'hex');
+      doorNumbers.forEach(doorNumber => card.writeUInt8(1, 11 + doorNumber));
+      card.writeUIntLE(pin, 16, 3);
+      memory.cardSlots.push(card);
     },
 
     setContactOpen(doorNumber: number, isOpen: boolean) {

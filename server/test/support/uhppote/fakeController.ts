@@ -81,7 +81,10 @@ export async function startFakeController(serialNumber = 423100001) {
       sendReply: datagram => socket.send(datagram, sender.port, sender.address),
     };
     requests.push(request);
-    if (!interceptor?.(request)) {
+    const isPastLastSlot =
+      functionName === 'getCardByIndex' &&
+      packet.readUInt32LE(8) > model.memory.maxCardCount;
+    if (!isPastLastSlot && !interceptor?.(request)) {
       request.sendReply(request.execute());
     }
   });

@@ -11,11 +11,16 @@ export const FUNCTION_CODES = {
   getCardByIndex: 0x5c,
   setDoorControl: 0x80,
   getDoorControl: 0x82,
+  setAntiPassback: 0x84,
   setTimeProfile: 0x88,
+  setPasscodes: 0x8c,
   recordDoorEvents: 0x8e,
   setListener: 0x90,
   getTimeProfile: 0x98,
+  setHostControl: 0xa0,
+  setInterlock: 0xa2,
   activateKeypads: 0xa4,
+  clearTasks: 0xa6,
   setFirstCardWindow: 0xaa,
   refreshTasks: 0xac,
   getEvent: 0xb0,
@@ -152,6 +157,41 @@ export const HANDLERS_BY_FUNCTION: Record<FunctionName, Handler> = {
     for (const door of model.doors) {
       door.firstCardWindow.activate(model.getClock().getTime());
     }
+    return SUCCESS;
+  },
+
+  setPasscodes(model, payload) {
+    model.getDoor(payload.readUInt8(0)).passcodes = [4, 8, 12, 16]
+      .map(offset => payload.readUInt32LE(offset))
+      .filter(passcode => passcode !== 0);
+    return SUCCESS;
+  },
+
+  clearTasks(model, payload) {
+    if (payload.readUInt32LE(0) !== MAGIC_WORD) {
+      return FAILURE;
+    }
+    for (const door of model.doors) {
+      door.firedTask = null;
+    }
+    return SUCCESS;
+  },
+
+  setHostControl(model, payload) {
+    if (payload.readUInt32LE(0) !== MAGIC_WORD) {
+      return FAILURE;
+    }
+    model.memory.isHostControlEnabled = payload[4] === 1;
+    return SUCCESS;
+  },
+
+  setInterlock(model, payload) {
+    model.memory.interlockCode = payload.readUInt8(0);
+    return SUCCESS;
+  },
+
+  setAntiPassback(model, payload) {
+    model.memory.antiPassbackCode = payload.readUInt8(0);
     return SUCCESS;
   },
 

@@ -63,6 +63,7 @@ export const events = {
     FireAlarm: 'Fire alarm',
     LockdownStarted: 'Lockdown started',
     LockdownEnded: 'Lockdown ended',
+    CardSyncStalled: 'Card updates stalled',
     PanelTamper: 'Panel tamper',
     ControllerOffline: 'Controller offline',
     ControllerOnline: 'Controller back online',

@@ -64,6 +64,7 @@ export const events = {
     FireAlarm: 'Alarma de incendio',
     LockdownStarted: 'Cierre de emergencia iniciado',
     LockdownEnded: 'Cierre de emergencia finalizado',
+    CardSyncStalled: 'Actualización de tarjetas detenida',
     PanelTamper: 'Sabotaje del panel',
     ControllerOffline: 'Controlador sin conexión',
     ControllerOnline: 'Controlador reconectado',

@@ -64,6 +64,7 @@ export const events = {
     FireAlarm: 'Alarme incendie',
     LockdownStarted: 'Confinement déclenché',
     LockdownEnded: 'Confinement levé',
+    CardSyncStalled: 'Mise à jour des badges bloquée',
     PanelTamper: 'Sabotage de centrale',
     ControllerOffline: 'Contrôleur hors ligne',
     ControllerOnline: 'Contrôleur de nouveau en ligne',

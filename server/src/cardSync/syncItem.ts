@@ -1,0 +1,39 @@
+import type {SyncFailureReason} from './schemas.js';
+
+/** The number of items that one query reads. Every busy lane holds one chunk in memory. */
+export const CHUNK_SIZE = 100;
+
+/** A card number, with what it must open on one controller now. */
+export type SyncItem = {
+  numberValue: string;
+  /** The card that was queued; the number may have moved to `cardId` since. */
+  queuedCardId: string;
+  /** The active card that has the number. */
+  cardId: string | null;
+  encryptedPin: Buffer | null;
+  validFrom: string | null;
+  expiresOn: string | null;
+  /** Empty when the number must open nothing. */
+  grants: [accessPointId: string, scheduleId: string][];
+  /** Why the last attempt on this controller failed. */
+  storedFailure: SyncFailureReason | null;
+};
+
+// In these SQL fragments, $1 is the controller's id and `cards` is an active card.
+
+export const WITH_CONTROLLER_GRANTS = `WITH controller_grants AS MATERIALIZED (
+  SELECT access_level_id, access_point_id, schedule_id FROM access_grants WHERE controller_id = $1
+)`;
+
+export const FROM_CARD_GRANTS = `FROM card_access_levels JOIN controller_grants USING (access_level_id)
+  WHERE card_id = cards.id`;
+
+/** The fields of a SyncItem, for a relation `item (number_value, card_id)`. */
+export const SYNC_ITEM_COLUMNS = `
+  item.number_value AS "numberValue", item.card_id AS "queuedCardId", cards.id AS "cardId",
+  encrypted_pin AS "encryptedPin", valid_from AS "validFrom", expires_on AS "expiresOn",
+  ARRAY(SELECT DISTINCT ARRAY[access_point_id, schedule_id] ${FROM_CARD_GRANTS}) AS grants,
+  (
+    SELECT reason FROM card_sync_failures
+    WHERE controller_id = $1 AND number_value = item.number_value
+  ) AS "storedFailure"`;
