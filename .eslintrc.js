@@ -102,6 +102,14 @@ module.exports = {
     // A render prop is called as a function, so a new identity remounts nothing.
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     '@typescript-eslint/no-explicit-any': 'error',
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+        message:
+          'Use accessibilityRole="adjustable": iOS maps role="slider" to no trait.',
+      },
+    ],
   },
   overrides: [
     {

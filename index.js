@@ -4,11 +4,12 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name as appName} from './app.json';
 import {createNativeServices} from './src/native/services';
+import {useCurrentServices} from './src/native/useCurrentServices';
 
 const services = createNativeServices();
 
 function Root() {
-  return <App services={services} />;
+  return <App services={useCurrentServices(services)} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

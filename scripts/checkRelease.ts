@@ -4,6 +4,7 @@ import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import {dependencies} from '../package.json';
+import {checkNativeProjects} from './checkNativeProjects';
 import {findNonProductionSources} from './nonProductionSources';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
@@ -33,12 +34,11 @@ function hasNativeCode(packageName: string): boolean {
   return fs.existsSync(path.join(PACKAGES_DIRECTORY, packageName, 'android'));
 }
 
-function checkAutolinking() {
+function checkAutolinking(packageNames: string[]) {
   const config: AutolinkingConfig = JSON.parse(
     runCommand(process.execPath, [REACT_NATIVE_CLI, 'config']),
   );
-  const nativePackageNames = Object.keys(dependencies).filter(hasNativeCode);
-  for (const packageName of nativePackageNames) {
+  for (const packageName of packageNames) {
     for (const platform of PLATFORMS) {
       assert(
         config.dependencies[packageName]?.platforms[platform],
@@ -46,7 +46,7 @@ function checkAutolinking() {
       );
     }
   }
-  console.log(`autolinking: ${nativePackageNames.length} native packages`);
+  console.log(`autolinking: ${packageNames.length} native packages`);
 }
 
 function checkCodegen() {
@@ -110,6 +110,8 @@ function checkBundle(platform: Platform) {
 
 fs.rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
 fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-checkAutolinking();
+const nativePackageNames = Object.keys(dependencies).filter(hasNativeCode);
+checkNativeProjects(PROJECT_ROOT, nativePackageNames.map(name => path.join(PACKAGES_DIRECTORY, name)));
+checkAutolinking(nativePackageNames);
 checkCodegen();
 PLATFORMS.forEach(checkBundle);

@@ -11,4 +11,5 @@ export const connectivity: Connectivity = {
       window.removeEventListener('offline', notifyListener);
     };
   },
+  waitForAccessPrompt: async () => false,
 };

@@ -2,6 +2,21 @@ const DAY_MS = 24 * 60 * 60_000;
 /** Every time zone transition falls on a multiple of 15 minutes. */
 const TRANSITION_STEP_MS = 15 * 60_000;
 
+/** The zones added to the IANA database since Android 7, each with an older zone that has the same offsets today. */
+export const OLDER_ZONE_BY_TIME_ZONE: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'Etc/GMT+3',
+  'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'Etc/GMT+3',
+  'Asia/Atyrau': 'Etc/GMT-5',
+  'Asia/Famagusta': 'Asia/Nicosia',
+  'Asia/Qostanay': 'Etc/GMT-5',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Etc/GMT-4',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 /** An instant as the site's calendar and wall clock show it: YYYY-MM-DD and HH:mm:ss. */
 export type SiteClock = {date: string; time: string};
 
@@ -47,10 +62,10 @@ function getOffsetMs(epochMs: number, timeZone: string): number {
   return offsetMs;
 }
 
-function computeOffsetMs(epochMs: number, timeZone: string): number {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
+/** An undefined `timeZone` selects the device's, which is the last resort for a zone that Intl rejects. */
+function createClockFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: 'numeric',
@@ -59,6 +74,16 @@ function computeOffsetMs(epochMs: number, timeZone: string): number {
       minute: 'numeric',
       hour12: false,
     });
+  } catch (error) {
+    if (timeZone === undefined) {
+      throw error;
+    }
+    return createClockFormatter(OLDER_ZONE_BY_TIME_ZONE[timeZone]);
+  }
+}
+
+function computeOffsetMs(epochMs: number, timeZone: string): number {
+  const formatter = formattersByTimeZone.get(timeZone) ?? createClockFormatter(timeZone);
   formattersByTimeZone.set(timeZone, formatter);
 
   const text = formatter.format(epochMs);

@@ -1,3 +1,5 @@
+import {authenticateWithOptions, BiometricStrength} from '@sbaiahmed1/react-native-biometrics';
+import {Platform} from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
@@ -12,6 +14,7 @@ import {
 } from 'react-native-keychain';
 import type {
   BiometricFailure,
+  BiometricPrompt,
   BiometricStorage,
   BiometryType,
 } from '../services/biometrics';
@@ -34,6 +37,14 @@ const FAILURES_BY_ERROR_CODE = new Map<unknown, BiometricFailure>([
   [ERROR_CODE.BIOMETRIC_UNAVAILABLE, 'notEnrolled'],
   [ERROR_CODE.PASSCODE_NOT_SET, 'notEnrolled'],
   [ERROR_CODE.AUTH_INVALIDATED, 'invalidated'],
+  // The codes of authenticateWithOptions.
+  ['USER_CANCELED', 'canceled'],
+  ['SYSTEM_CANCELED', 'canceled'],
+  ['BIOMETRIC_TIMEOUT', 'canceled'],
+  ['BIOMETRIC_LOCKOUT', 'lockedOut'],
+  ['BIOMETRIC_LOCKOUT_PERMANENT', 'lockedOut'],
+  ['NO_BIOMETRICS_ENROLLED', 'notEnrolled'],
+  ['NO_BIOMETRIC_HARDWARE', 'notEnrolled'],
 ]);
 
 function getFailure(error: unknown): BiometricFailure {
@@ -57,6 +68,23 @@ async function getBiometryType(): Promise<BiometryType | null> {
     default:
       return 'generic';
   }
+}
+
+/**
+ * The keychain's Android key decrypts without a prompt for 5 s after any authentication, the phone's
+ * PIN included (react-native-keychain issue 518). This prompt always shows, and starts those 5 s.
+ */
+async function verifyAndroidBiometrics({title, cancelLabel}: BiometricPrompt): Promise<boolean> {
+  const {success, biometricStrength} = await authenticateWithOptions({
+    title,
+    // The default subtitle is in English.
+    subtitle: '',
+    cancelLabel,
+    allowDeviceCredentials: false,
+    biometricStrength: BiometricStrength.Strong,
+  });
+  // The library falls back to a weak biometric when no strong one is available.
+  return success && biometricStrength === BiometricStrength.Strong;
 }
 
 async function deleteToken() {
@@ -85,11 +113,14 @@ export const biometricStorage: BiometricStorage = {
     return false;
   },
 
-  async readToken({title, cancelLabel}) {
+  async readToken(prompt) {
     try {
+      if (Platform.OS === 'android' && !(await verifyAndroidBiometrics(prompt))) {
+        return {failure: 'failed'};
+      }
       const entry = await getGenericPassword({
         ...ENTRY_OPTIONS,
-        authenticationPrompt: {title, cancel: cancelLabel},
+        authenticationPrompt: {title: prompt.title, cancel: prompt.cancelLabel},
       });
       return entry ? {token: entry.password} : {failure: 'invalidated'};
     } catch (error) {

@@ -43,6 +43,7 @@ function convertToNotifeeNotification({
   title,
   body,
   isSilentUpdate = false,
+  isTimeSensitive = false,
   data = {},
 }: LocalNotification): Notification {
   const hasSound = channel.importance !== 'low' && !isSilentUpdate;
@@ -60,7 +61,10 @@ function convertToNotifeeNotification({
       // Without a press action, a press does not open the app.
       pressAction: {id: 'default'},
     },
-    ios: hasSound ? {sound: 'default'} : {},
+    ios: {
+...(hasSound && {sound: 'default'}),
+...(isTimeSensitive && {interruptionLevel: 'timeSensitive'}),
+},
   };
 }
 
@@ -119,6 +123,7 @@ export function createLocalNotifications(
       }
     },
     openSystemSettings: () => Linking.openSettings(),
+    openChannelSettings: channelId => Platform.OS === 'android' ? notifee.openNotificationSettings(channelId) : Linking.openSettings(),
 
     createChannels,
 

@@ -13,6 +13,7 @@ import {documentPicker} from './documentPicker';
 import {createFileExporter} from './fileExporter';
 import {createLocalNotifications} from './localNotifications';
 import {photos} from './photos';
+import {keepScreenAwake} from './screenWakeLock';
 import {secureStorage} from './secureStorage';
 import {consumeSystemActivityLaunch} from './systemActivity';
 import {VideoWebView} from './VideoWebView';
@@ -33,6 +34,7 @@ export function createNativeServices(): Services {
     crashReporter,
     isDeviceCompromised,
     consumeSystemActivityLaunch,
+    keepScreenAwake,
     connectivity: createConnectivity(),
     deviceInfo: readDeviceInfo(),
     photos,

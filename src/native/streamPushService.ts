@@ -7,6 +7,7 @@ import type {
 import type {PushAlert, PushRegistration, PushService} from '../services/push';
 
 const BURST_WINDOW_MS = 10_000;
+const CRITICAL_PRIORITY = 3;
 const IMPORTANCE_BY_PRIORITY: NotificationChannel['importance'][] = [
   'low',
   'default',
@@ -39,12 +40,16 @@ function addToBurst(burst: Burst | null, alert: PushAlert, now: number): Burst {
   };
 }
 
+function getChannelId(priority: number): string {
+  return `priority-${priority}`;
+}
+
 function createChannel(
   {getChannelName}: PushRegistration,
   priority: number,
 ): NotificationChannel {
   return {
-    id: `priority-${priority}`,
+    id: getChannelId(priority),
     name: getChannelName(priority),
     importance: IMPORTANCE_BY_PRIORITY[priority] ?? 'high',
   };
@@ -106,6 +111,7 @@ export function createStreamPushService(
       .display({
         id: notificationId,
         channel: createChannel(registration, topAlert.priority),
+        isTimeSensitive: topAlert.priority === CRITICAL_PRIORITY,
         // A burst sounds once, and again only when its priority rises.
         isSilentUpdate:
           notificationId === previousBurst?.notificationId &&
@@ -132,6 +138,7 @@ export function createStreamPushService(
   return {
     register: registerAccount,
     setEnabledPriorities,
+    openCriticalAlertSettings: () => notifications.openChannelSettings(getChannelId(CRITICAL_PRIORITY)),
     receive: receiveAlerts,
   };
 }

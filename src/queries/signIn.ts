@@ -1,7 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
+import {isConnectionError} from '../api/apiError';
 import type {ServerAddress, ServerProfile} from '../domain/serverProfile';
 import type {SignInFormValues} from '../domain/signInForm';
+import {useServices} from '../services/services';
 import {useSessionManager} from '../session/sessionManager';
 
 export function useSignIn(server: ServerProfile) {
@@ -14,14 +16,24 @@ export function useSignIn(server: ServerProfile) {
 /** A newer test, or unmounting, cancels the one in progress. */
 export function useConnectionTest() {
   const {testConnection} = useSessionManager();
+  const {connectivity} = useServices();
   const abortControllerRef = useRef<AbortController>(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   return useMutation({
-    mutationFn(address: ServerAddress) {
+    async mutationFn(address: ServerAddress) {
       abortControllerRef.current?.abort();
       abortControllerRef.current = new AbortController();
-      return testConnection(address, abortControllerRef.current.signal);
+      const {signal} = abortControllerRef.current;
+      try {
+        return await testConnection(address, signal);
+      } catch (error) {
+        // iOS fails the request that raises its prompt for local network access.
+        if (!signal.aborted && isConnectionError(error) && (await connectivity.waitForAccessPrompt())) {
+          return testConnection(address, signal);
+        }
+        throw error;
+      }
     },
   });
 }

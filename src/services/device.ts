@@ -3,6 +3,8 @@ import type {ComponentType} from 'react';
 export type Connectivity = {
   /** Calls `listener` with the current state and on each change. Returns a function that unsubscribes. */
   subscribe(listener: (hasNetwork: boolean) => void): () => void;
+  /** Call after a failed request. Resolves to true once the user has answered the iOS prompt for local network access, or to false if none shows. */
+  waitForAccessPrompt(): Promise<boolean>;
 };
 
 export type DeviceInfo = {

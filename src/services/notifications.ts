@@ -13,6 +13,8 @@ export type LocalNotification = {
   body: string;
   /** Suppresses the sound when the notification replaces another. */
   isSilentUpdate?: boolean;
+  /** Lets the notification through an iOS Focus. On Android the user allows that per channel. */
+  isTimeSensitive?: boolean;
   /** Passed to the press listener. */
   data?: Record<string, string>;
 };
@@ -24,6 +26,8 @@ export type LocalNotifications = {
   /** Shows the system prompt, once per installation. */
   requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Opens the page with the Do Not Disturb override: the channel's on Android, the app's on iOS. */
+  openChannelSettings(channelId: string): Promise<void>;
   /** Lists the channels in Android's settings before their first notification. */
   createChannels(channels: NotificationChannel[]): Promise<void>;
   display(notification: LocalNotification): Promise<void>;

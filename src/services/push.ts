@@ -19,6 +19,8 @@ export type PushService = {
   /** Asks for permission. Returns a function that unregisters and removes the displayed alerts. */
   register(registration: PushRegistration): () => void;
   setEnabledPriorities(priorities: number[]): void;
+  /** Opens the system page that lets critical alerts through Do Not Disturb. */
+  openCriticalAlertSettings(): Promise<void>;
   /** Takes the alerts that arrived on the event stream while the app was in the background. */
   receive(alerts: PushAlert[]): void;
 };

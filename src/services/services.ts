@@ -24,6 +24,8 @@ export type Services = {
   isDeviceCompromised: () => boolean;
   /** Called on a move to the background. True if a camera, picker or dialog that the app opened caused it. */
   consumeSystemActivityLaunch: () => boolean;
+  /** Suspends the screen's automatic lock. Returns a function that resumes it. */
+  keepScreenAwake: () => () => void;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   documentPicker: DocumentPicker;

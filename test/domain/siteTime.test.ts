@@ -2,6 +2,7 @@ import {
   addDaysToDate,
   convertFromSiteClock,
   convertToSiteClock,
+  OLDER_ZONE_BY_TIME_ZONE,
 } from '../../src/domain/siteTime';
 
 describe.each([
@@ -25,5 +26,32 @@ describe.each([
 describe('addDaysToDate', () => {
   it('counts a leap day', () => {
     expect(addDaysToDate('2028-03-01', -1)).toBe('2028-02-29');
+  });
+});
+
+describe('a time zone that the device lacks', () => {
+  const WINTER = '2027-01-11T12:00:00Z';
+  const SUMMER = '2027-07-11T12:00:00Z';
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is replaced by its older name', () => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => {
+      throw new RangeError('Invalid timezone name!');
+    });
+
+    expect(convertToSiteClock(SUMMER, 'Europe/Kyiv').time).toBe('15:00:00');
+  });
+
+  it("is replaced by the device's zone when it has no older name", () => {
+    const deviceTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+    expect(convertToSiteClock(SUMMER, 'Europe/Unknown')).toEqual(convertToSiteClock(SUMMER, deviceTimeZone));
+  });
+
+  it.each(Object.entries(OLDER_ZONE_BY_TIME_ZONE))('%s shows the same times as %s', (timeZone, olderZone) => {
+    for (const instant of [WINTER, SUMMER]) {
+      expect(convertToSiteClock(instant, olderZone)).toEqual(convertToSiteClock(instant, timeZone));
+    }
   });
 });

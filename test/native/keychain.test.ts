@@ -1,3 +1,5 @@
+import {authenticateWithOptions, BiometricStrength} from '@sbaiahmed1/react-native-biometrics';
+import {Platform} from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import {biometricStorage} from '../../src/native/biometricStorage';
 import {secureStorage} from '../../src/native/secureStorage';
@@ -8,6 +10,11 @@ jest.mock('react-native-keychain', () => ({
   getSupportedBiometryType: jest.fn(),
   resetGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
+}));
+
+jest.mock('@sbaiahmed1/react-native-biometrics', () => ({
+  BiometricStrength: {Strong: 'strong', Weak: 'weak'},
+  authenticateWithOptions: jest.fn(),
 }));
 
 const {ACCESS_CONTROL, BIOMETRY_TYPE, ERROR_CODE, STORAGE_TYPE} = Keychain;
@@ -116,6 +123,12 @@ describe('biometricStorage', () => {
     });
   });
 
+  it('leaves the prompt to the keychain on iOS', async () => {
+    await biometricStorage.readToken(PROMPT);
+
+    expect(authenticateWithOptions).not.toHaveBeenCalled();
+  });
+
   it('reports a missing entry as invalidated', async () => {
     expect(await biometricStorage.readToken(PROMPT)).toEqual({
       failure: 'invalidated',
@@ -146,5 +159,39 @@ describe('biometricStorage', () => {
     keychain.getSupportedBiometryType.mockResolvedValue(supportedType);
 
     expect(await biometricStorage.getBiometryType()).toBe(expected);
+  });
+});
+
+describe('biometricStorage on Android, while the key needs no prompt', () => {
+  const authenticate = jest.mocked(authenticateWithOptions);
+
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await biometricStorage.writeToken('token');
+  });
+  afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  it('returns the token after a prompt that accepts no PIN', async () => {
+    authenticate.mockResolvedValue({success: true, biometricStrength: BiometricStrength.Strong});
+
+    expect(await biometricStorage.readToken(PROMPT)).toEqual({token: 'token'});
+    expect(authenticate.mock.lastCall?.[0]).toMatchObject({...PROMPT, allowDeviceCredentials: false});
+  });
+
+  it('withholds the token after a weak biometric', async () => {
+    authenticate.mockResolvedValue({success: true, biometricStrength: BiometricStrength.Weak});
+
+    expect(await biometricStorage.readToken(PROMPT)).toEqual({failure: 'failed'});
+  });
+
+  it.each([
+    ['USER_CANCELED', 'canceled'],
+    ['BIOMETRIC_LOCKOUT', 'lockedOut'],
+    ['NO_BIOMETRICS_ENROLLED', 'notEnrolled'],
+    ['NO_ACTIVITY', 'failed'],
+  ])('withholds the token after %s', async (code, failure) => {
+    authenticate.mockRejectedValue(Object.assign(new Error(code), {code}));
+
+    expect(await biometricStorage.readToken(PROMPT)).toEqual({failure});
   });
 });

@@ -157,3 +157,20 @@ it('delivers the press that launched the app to the first subscriber only', asyn
   expect(firstListener).toHaveBeenCalledWith(DATA);
   expect(secondListener).not.toHaveBeenCalled();
 });
+
+it.each([
+  [true, 'timeSensitive'],
+  [false, undefined],
+])('maps isTimeSensitive %s to the iOS interruption level %s', async (isTimeSensitive, expected) => {
+  await createNotifications().display({...NOTIFICATION, isTimeSensitive});
+
+  expect(library.displayNotification.mock.lastCall?.[0].ios?.interruptionLevel).toBe(expected);
+});
+
+it("opens a channel's own settings on Android", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await createNotifications().openChannelSettings('priority-3');
+
+  expect(library.openNotificationSettings).toHaveBeenCalledWith('priority-3');
+});

@@ -132,3 +132,22 @@ it('removes its notifications when it is unregistered', () => {
 
   expect(notifications.listDisplayed()).toEqual([]);
 });
+
+it.each([
+  [3, true],
+  [2, false],
+])('sets isTimeSensitive of priority %i to %s', (priority, isTimeSensitive) => {
+  const {notifications, push} = registerPushService();
+
+  push.receive([buildAlert('e1', priority)]);
+
+  expect(notifications.listDisplayed()).toMatchObject([{isTimeSensitive}]);
+});
+
+it('opens the settings of the critical channel', async () => {
+  const {notifications, push} = registerPushService();
+
+  await push.openCriticalAlertSettings();
+
+  expect(notifications.openChannelSettings).toHaveBeenCalledWith('priority-3');
+});

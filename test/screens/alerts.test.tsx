@@ -222,6 +222,15 @@ describe('the alert settings', () => {
     expect(services.localNotifications.openSystemSettings).toHaveBeenCalled();
   });
 
+  it('lead to the override of Do Not Disturb', async () => {
+    const {services} = await renderSignedInApp();
+    await openArea('Settings');
+
+    await pressButton(/^Do Not Disturb/);
+
+    expect(services.push.openCriticalAlertSettings).toHaveBeenCalled();
+  });
+
   it('are absent without the permission to view events', async () => {
     await renderSignedInApp({session: {permissions: ['cards.view']}});
 

@@ -43,6 +43,20 @@ describe('Connect', () => {
     expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
   });
 
+  it('repeats the test after the iOS prompt for local network access', async () => {
+    const {server, services} = await fillNewServerForm();
+    server.respond('GET /server-info', SERVER_INFO);
+    server.setIsReachable(false);
+    services.connectivity.waitForAccessPrompt.mockImplementation(async () => {
+      server.setIsReachable(true);
+      return true;
+    });
+
+    await pressButton('Test connection');
+
+    expect(screen.getByRole('button', {name: 'Save server'})).toBeOnTheScreen();
+  });
+
   it('keeps the input of a new server when its sheet is closed', async () => {
     await fillNewServerForm();
     await pressButton('Close');

@@ -49,6 +49,7 @@ export function createFakeLocalNotifications() {
     hasPermission: jest.fn<Promise<boolean>, []>(async () => true),
     requestPermission: jest.fn(async () => {}),
     openSystemSettings: jest.fn(async () => {}),
+    openChannelSettings: jest.fn(async () => {}),
     createChannels: jest.fn(async () => {}),
     async display(notification) {
       displayed.set(notification.id, notification);
@@ -90,6 +91,7 @@ export function createFakePushService() {
     setEnabledPriorities(priorities) {
       state.enabledPriorities = priorities;
     },
+    openCriticalAlertSettings: jest.fn(async () => {}),
     receive: alerts => state.receivedAlerts.push(...alerts),
   };
   return {...service, state};

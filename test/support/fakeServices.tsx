@@ -29,6 +29,7 @@ export function createFakeServices() {
     crashReporter: {reportError: jest.fn()},
     isDeviceCompromised: jest.fn(() => false),
     consumeSystemActivityLaunch: jest.fn(() => false),
+    ...createFakeWakeLock(),
     connectivity: createFakeConnectivity(),
     deviceInfo,
     photos: createFakePhotos(),
@@ -71,6 +72,17 @@ function createFakeSecureStorage() {
   };
 }
 
+function createFakeWakeLock() {
+  let holderCount = 0;
+  return {
+    keepScreenAwake() {
+      holderCount++;
+      return () => holderCount--;
+    },
+    isScreenKeptAwake: () => holderCount > 0,
+  };
+}
+
 function createFakeConnectivity() {
   const listeners = new Set<(hasNetwork: boolean) => void>();
   return {
@@ -78,6 +90,7 @@ function createFakeConnectivity() {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    waitForAccessPrompt: jest.fn(async () => false),
     setHasNetwork: (hasNetwork: boolean) =>
       listeners.forEach(listener => listener(hasNetwork)),
   };

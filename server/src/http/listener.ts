@@ -4,6 +4,11 @@ import type {AddressInfo} from 'node:net';
 import {StartupError} from '../runtime/startupError.js';
 
 const DRAIN_TIMEOUT_MS = 5000;
+/**
+ * Exceeds the clients' idle timeouts, of which OkHttp's 300 s is the longest. With Node's 5 s, a POST
+ * can reach a connection that is closing, and iOS does not send it again.
+ */
+const KEEP_ALIVE_TIMEOUT_MS = 310_000;
 
 /** Returns the bound port, which the system chooses when `port` is 0. */
 export async function listenOnPort(
@@ -11,6 +16,7 @@ export async function listenOnPort(
   host: string,
   port: number,
 ): Promise<number> {
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server.listen(port, host), 'listening').catch((error: Error) => {
     throw new StartupError(
       `Cannot listen on ${host}:${port}: ${error.message}`,

@@ -72,7 +72,7 @@ export function ZoomControl({photo, cropTransform}: Props) {
         <GestureDetector gesture={panGesture}>
           <View
             accessible
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={t('photo.zoom')}
             aria-valuemin={MIN_ZOOM * 100}
             aria-valuemax={MAX_ZOOM * 100}

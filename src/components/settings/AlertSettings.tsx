@@ -12,7 +12,7 @@ const PRIORITIES = [3, 2, 1, 0];
 
 export function AlertSettings() {
   const {t} = useTranslation();
-  const {localNotifications} = useServices();
+  const {localNotifications, push} = useServices();
   const hasPermission = useHasNotificationPermission();
   const alertPriorities = useSettingsStore(state => state.alertPriorities);
   const setAlertPriority = useSettingsStore(state => state.setAlertPriority);
@@ -51,6 +51,13 @@ export function AlertSettings() {
               />
             );
           })}
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            {...t('alerts.settings.doNotDisturb', {returnObjects: true})}
+            hasChevron
+            onPress={push.openCriticalAlertSettings}
+          />
         </RowGroup>
         <AppText
           variant="caption"

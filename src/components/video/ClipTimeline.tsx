@@ -71,7 +71,7 @@ export function ClipTimeline({
     <Panel style={styles.panel}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('video.timeline', {
           time: formatPosition(EVENT_POSITION_SECONDS),
         })}

@@ -8,6 +8,7 @@ import {
 import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {getClipDelayMs, usePlayback} from '../../queries/video';
 import {useConnectionStatus} from '../../session/connectionHooks';
+import {useServices} from '../../services/services';
 import type {VideoWebViewHandle} from '../../services/videoWebView';
 
 /** A stream can stall without an error. */
@@ -35,6 +36,10 @@ export function usePlayer(source: PlaybackSource) {
       ? playback.data.url
       : undefined;
   const {webViewProps, report, sendCommand} = usePlayerPage(url);
+
+  const {keepScreenAwake} = useServices();
+  const isStreaming = url !== undefined && (report.status === 'loading' || report.status === 'playing');
+  useEffect(() => (isStreaming ? keepScreenAwake() : undefined), [isStreaming, keepScreenAwake]);
 
   function getFailure(): PlayerFailure | undefined {
     if (isOffline) {

@@ -84,12 +84,12 @@ describe('the crop view', () => {
   it("zooms through a screen reader's slider action", async () => {
     await openCropView();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: {actionName: 'increment'},
     });
     await advanceTime();
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({text: '125%'});
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '125%'});
   });
 
   it('opens for a gallery picture too', async () => {

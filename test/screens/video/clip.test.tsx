@@ -40,7 +40,7 @@ async function openClip(server = createServerWithAlarm()) {
 }
 
 function getTimeline() {
-  return screen.getByRole('slider', {name: 'Clip position, event at 09:39:12'});
+  return screen.getByRole('adjustable', {name: 'Clip position, event at 09:39:12'});
 }
 
 describe('clip', () => {
@@ -122,7 +122,7 @@ describe('clip', () => {
     await advanceTime();
 
     expect(server.listRequests(PLAYBACK_ROUTE)[1]?.body).toEqual({});
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   it("opens the event's door", async () => {

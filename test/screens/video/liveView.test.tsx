@@ -265,3 +265,29 @@ describe('live view failures', () => {
     expect(getPlayerUrl()).toContain('/playbacks/2/');
   });
 });
+
+describe('screen lock', () => {
+  it('is suspended while the picture plays', async () => {
+    const {services} = await openLiveView();
+
+    reportFromPage('playing');
+
+    expect(services.isScreenKeptAwake()).toBe(true);
+  });
+
+  it.each(['paused', 'error'] as const)('resumes when the page reports %s', async status => {
+    const {services} = await openLiveView();
+
+    reportFromPage(status);
+
+    expect(services.isScreenKeptAwake()).toBe(false);
+  });
+
+  it('resumes after leaving the player', async () => {
+    const {services} = await openLiveView();
+
+    await pressButton('Back');
+
+    expect(services.isScreenKeptAwake()).toBe(false);
+  });
+});
