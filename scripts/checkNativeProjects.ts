@@ -37,25 +37,39 @@ function readLibraryManifest(filePath: string): string {
 
 function checkXmlSyntax(filePath: string): string[] {
   const result = XMLValidator.validate(readText(filePath));
-  return result === true ? [] : [`${filePath}:${result.err.line}: ${result.err.msg}`];
+  return result === true
+    ? []
+    : [`${filePath}:${result.err.line}: ${result.err.msg}`];
 }
 
-export function checkNativeProjects(projectRoot: string, libraryDirectories: string[]): void {
+export function checkNativeProjects(
+  projectRoot: string,
+  libraryDirectories: string[],
+): void {
   const resolvePath = (file: string) => path.join(projectRoot, file);
   const listLibraryFiles = (pattern: RegExp) =>
     libraryDirectories.flatMap(directory => listFiles(directory, pattern));
   const infoPlist = readText(resolvePath('ios/Lintel/Info.plist'));
-  const xcodeProject = readText(resolvePath('ios/Lintel.xcodeproj/project.pbxproj'));
-  const swiftSources = listFiles(resolvePath('ios/Lintel'), /\.swift$/).map(file => [path.basename(file), readText(file)]);
+  const xcodeProject = readText(
+    resolvePath('ios/Lintel.xcodeproj/project.pbxproj'),
+  );
+  const swiftSources = listFiles(resolvePath('ios/Lintel'), /\.swift$/).map(
+    file => [path.basename(file), readText(file)],
+  );
 
   const violations = [
     ...[
       ...listFiles(resolvePath('android/app/src'), /\.xml$/),
-      ...listFiles(resolvePath('ios/Lintel'), /\.(plist|entitlements|storyboard|xcprivacy)$/),
+      ...listFiles(
+        resolvePath('ios/Lintel'),
+        /\.(plist|entitlements|storyboard|xcprivacy)$/,
+      ),
     ].flatMap(checkXmlSyntax),
     ...checkAndroidPermissions(
       readText(resolvePath(`android/app/src/main/${MANIFEST_NAME}`)),
-      listLibraryFiles(/^android\/(src\/main\/AndroidManifest\w*\.xml|libs\/.*\.aar)$/).map(readLibraryManifest),
+      listLibraryFiles(
+        /^android\/(src\/main\/AndroidManifest\w*\.xml|libs\/.*\.aar)$/,
+      ).map(readLibraryManifest),
     ),
     ...checkUsageDescriptions(
       infoPlist,
@@ -67,8 +81,15 @@ export function checkNativeProjects(projectRoot: string, libraryDirectories: str
       readText(resolvePath('ios/Podfile')),
       listLibraryFiles(/^[^/]+\.podspec$/).map(readText),
     ),
-    ...checkSceneDelegate(infoPlist, xcodeProject, Object.fromEntries(swiftSources)),
-    ...checkEntitlements(xcodeProject, readText(resolvePath('ios/Lintel/Lintel.entitlements'))),
+    ...checkSceneDelegate(
+      infoPlist,
+      xcodeProject,
+      Object.fromEntries(swiftSources),
+    ),
+    ...checkEntitlements(
+      xcodeProject,
+      readText(resolvePath('ios/Lintel/Lintel.entitlements')),
+    ),
   ];
   assert(violations.length === 0, violations.join('\n'));
   console.log('native projects: consistent with the libraries');

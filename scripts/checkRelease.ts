@@ -111,7 +111,10 @@ function checkBundle(platform: Platform) {
 fs.rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
 fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
 const nativePackageNames = Object.keys(dependencies).filter(hasNativeCode);
-checkNativeProjects(PROJECT_ROOT, nativePackageNames.map(name => path.join(PACKAGES_DIRECTORY, name)));
+checkNativeProjects(
+  PROJECT_ROOT,
+  nativePackageNames.map(name => path.join(PACKAGES_DIRECTORY, name)),
+);
 checkAutolinking(nativePackageNames);
 checkCodegen();
 PLATFORMS.forEach(checkBundle);

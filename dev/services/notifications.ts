@@ -19,7 +19,8 @@ export function createConsoleNotifications(
     requestPermission: async () => {},
     openSystemSettings: async () =>
       console.info('A phone opens the system settings.'),
-    openChannelSettings: async channelId => console.info(`A phone opens the settings of ${channelId}.`),
+    openChannelSettings: async channelId =>
+      console.info(`A phone opens the settings of ${channelId}.`),
     createChannels: async () => {},
     display: async notification => logNotification(notification),
     async schedule(notification, timestamp) {

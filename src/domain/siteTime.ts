@@ -63,7 +63,9 @@ function getOffsetMs(epochMs: number, timeZone: string): number {
 }
 
 /** An undefined `timeZone` selects the device's, which is the last resort for a zone that Intl rejects. */
-function createClockFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+function createClockFormatter(
+  timeZone: string | undefined,
+): Intl.DateTimeFormat {
   try {
     return new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -83,7 +85,8 @@ function createClockFormatter(timeZone: string | undefined): Intl.DateTimeFormat
 }
 
 function computeOffsetMs(epochMs: number, timeZone: string): number {
-  const formatter = formattersByTimeZone.get(timeZone) ?? createClockFormatter(timeZone);
+  const formatter =
+    formattersByTimeZone.get(timeZone) ?? createClockFormatter(timeZone);
   formattersByTimeZone.set(timeZone, formatter);
 
   const text = formatter.format(epochMs);

@@ -1,4 +1,7 @@
-import {authenticateWithOptions, BiometricStrength} from '@sbaiahmed1/react-native-biometrics';
+import {
+  authenticateWithOptions,
+  BiometricStrength,
+} from '@sbaiahmed1/react-native-biometrics';
 import {Platform} from 'react-native';
 import {
   ACCESS_CONTROL,
@@ -74,7 +77,10 @@ async function getBiometryType(): Promise<BiometryType | null> {
  * The keychain's Android key decrypts without a prompt for 5 s after any authentication, the phone's
  * PIN included (react-native-keychain issue 518). This prompt always shows, and starts those 5 s.
  */
-async function verifyAndroidBiometrics({title, cancelLabel}: BiometricPrompt): Promise<boolean> {
+async function verifyAndroidBiometrics({
+  title,
+  cancelLabel,
+}: BiometricPrompt): Promise<boolean> {
   const {success, biometricStrength} = await authenticateWithOptions({
     title,
     // The default subtitle is in English.
@@ -115,7 +121,10 @@ export const biometricStorage: BiometricStorage = {
 
   async readToken(prompt) {
     try {
-      if (Platform.OS === 'android' && !(await verifyAndroidBiometrics(prompt))) {
+      if (
+        Platform.OS === 'android' &&
+        !(await verifyAndroidBiometrics(prompt))
+      ) {
         return {failure: 'failed'};
       }
       const entry = await getGenericPassword({

@@ -62,9 +62,9 @@ function convertToNotifeeNotification({
       pressAction: {id: 'default'},
     },
     ios: {
-...(hasSound && {sound: 'default'}),
-...(isTimeSensitive && {interruptionLevel: 'timeSensitive'}),
-},
+      ...(hasSound && {sound: 'default'}),
+      ...(isTimeSensitive && {interruptionLevel: 'timeSensitive'}),
+    },
   };
 }
 
@@ -123,7 +123,10 @@ export function createLocalNotifications(
       }
     },
     openSystemSettings: () => Linking.openSettings(),
-    openChannelSettings: channelId => Platform.OS === 'android' ? notifee.openNotificationSettings(channelId) : Linking.openSettings(),
+    openChannelSettings: channelId =>
+      Platform.OS === 'android'
+        ? notifee.openNotificationSettings(channelId)
+        : Linking.openSettings(),
 
     createChannels,
 

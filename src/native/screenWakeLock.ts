@@ -1,4 +1,7 @@
-import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 
 /** The library sets one flag for the whole app, so only the last release may clear it. */
 let holderCount = 0;

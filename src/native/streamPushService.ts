@@ -138,7 +138,8 @@ export function createStreamPushService(
   return {
     register: registerAccount,
     setEnabledPriorities,
-    openCriticalAlertSettings: () => notifications.openChannelSettings(getChannelId(CRITICAL_PRIORITY)),
+    openCriticalAlertSettings: () =>
+      notifications.openChannelSettings(getChannelId(CRITICAL_PRIORITY)),
     receive: receiveAlerts,
   };
 }

@@ -11,7 +11,9 @@ export function useCurrentServices(services: Services): Services {
     const subscription = AppState.addEventListener('change', () => {
       const current = readDeviceInfo();
       setDeviceInfo(previous =>
-        previous.languageTags.join() === current.languageTags.join() ? previous : current,
+        previous.languageTags.join() === current.languageTags.join()
+          ? previous
+          : current,
       );
     });
     return () => subscription.remove();

@@ -29,7 +29,11 @@ export function useConnectionTest() {
         return await testConnection(address, signal);
       } catch (error) {
         // iOS fails the request that raises its prompt for local network access.
-        if (!signal.aborted && isConnectionError(error) && (await connectivity.waitForAccessPrompt())) {
+        if (
+          !signal.aborted &&
+          isConnectionError(error) &&
+          (await connectivity.waitForAccessPrompt())
+        ) {
           return testConnection(address, signal);
         }
         throw error;

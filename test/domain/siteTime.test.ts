@@ -46,12 +46,19 @@ describe('a time zone that the device lacks', () => {
   it("is replaced by the device's zone when it has no older name", () => {
     const deviceTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-    expect(convertToSiteClock(SUMMER, 'Europe/Unknown')).toEqual(convertToSiteClock(SUMMER, deviceTimeZone));
+    expect(convertToSiteClock(SUMMER, 'Europe/Unknown')).toEqual(
+      convertToSiteClock(SUMMER, deviceTimeZone),
+    );
   });
 
-  it.each(Object.entries(OLDER_ZONE_BY_TIME_ZONE))('%s shows the same times as %s', (timeZone, olderZone) => {
-    for (const instant of [WINTER, SUMMER]) {
-      expect(convertToSiteClock(instant, olderZone)).toEqual(convertToSiteClock(instant, timeZone));
-    }
-  });
+  it.each(Object.entries(OLDER_ZONE_BY_TIME_ZONE))(
+    '%s shows the same times as %s',
+    (timeZone, olderZone) => {
+      for (const instant of [WINTER, SUMMER]) {
+        expect(convertToSiteClock(instant, olderZone)).toEqual(
+          convertToSiteClock(instant, timeZone),
+        );
+      }
+    },
+  );
 });

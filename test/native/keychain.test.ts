@@ -1,4 +1,7 @@
-import {authenticateWithOptions, BiometricStrength} from '@sbaiahmed1/react-native-biometrics';
+import {
+  authenticateWithOptions,
+  BiometricStrength,
+} from '@sbaiahmed1/react-native-biometrics';
 import {Platform} from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import {biometricStorage} from '../../src/native/biometricStorage';
@@ -172,16 +175,27 @@ describe('biometricStorage on Android, while the key needs no prompt', () => {
   afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
   it('returns the token after a prompt that accepts no PIN', async () => {
-    authenticate.mockResolvedValue({success: true, biometricStrength: BiometricStrength.Strong});
+    authenticate.mockResolvedValue({
+      success: true,
+      biometricStrength: BiometricStrength.Strong,
+    });
 
     expect(await biometricStorage.readToken(PROMPT)).toEqual({token: 'token'});
-    expect(authenticate.mock.lastCall?.[0]).toMatchObject({...PROMPT, allowDeviceCredentials: false});
+    expect(authenticate.mock.lastCall?.[0]).toMatchObject({
+      ...PROMPT,
+      allowDeviceCredentials: false,
+    });
   });
 
   it('withholds the token after a weak biometric', async () => {
-    authenticate.mockResolvedValue({success: true, biometricStrength: BiometricStrength.Weak});
+    authenticate.mockResolvedValue({
+      success: true,
+      biometricStrength: BiometricStrength.Weak,
+    });
 
-    expect(await biometricStorage.readToken(PROMPT)).toEqual({failure: 'failed'});
+    expect(await biometricStorage.readToken(PROMPT)).toEqual({
+      failure: 'failed',
+    });
   });
 
   it.each([

@@ -161,11 +161,16 @@ it('delivers the press that launched the app to the first subscriber only', asyn
 it.each([
   [true, 'timeSensitive'],
   [false, undefined],
-])('maps isTimeSensitive %s to the iOS interruption level %s', async (isTimeSensitive, expected) => {
-  await createNotifications().display({...NOTIFICATION, isTimeSensitive});
+])(
+  'maps isTimeSensitive %s to the iOS interruption level %s',
+  async (isTimeSensitive, expected) => {
+    await createNotifications().display({...NOTIFICATION, isTimeSensitive});
 
-  expect(library.displayNotification.mock.lastCall?.[0].ios?.interruptionLevel).toBe(expected);
-});
+    expect(
+      library.displayNotification.mock.lastCall?.[0].ios?.interruptionLevel,
+    ).toBe(expected);
+  },
+);
 
 it("opens a channel's own settings on Android", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');

@@ -1,4 +1,7 @@
-import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import {keepScreenAwake} from '../../src/native/screenWakeLock';
 
 jest.mock('@sayem314/react-native-keep-awake', () => ({

@@ -33,7 +33,9 @@ describe('GET /health', () => {
 
 describe('an idle connection', () => {
   it("stays open longer than a client's 300 s", async () => {
-    const response = await supertest(server.url).get('/health').set('Connection', 'keep-alive');
+    const response = await supertest(server.url)
+      .get('/health')
+      .set('Connection', 'keep-alive');
 
     expect(response.headers['keep-alive']).toBe('timeout=310');
   });

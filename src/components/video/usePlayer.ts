@@ -38,8 +38,13 @@ export function usePlayer(source: PlaybackSource) {
   const {webViewProps, report, sendCommand} = usePlayerPage(url);
 
   const {keepScreenAwake} = useServices();
-  const isStreaming = url !== undefined && (report.status === 'loading' || report.status === 'playing');
-  useEffect(() => (isStreaming ? keepScreenAwake() : undefined), [isStreaming, keepScreenAwake]);
+  const isStreaming =
+    url !== undefined &&
+    (report.status === 'loading' || report.status === 'playing');
+  useEffect(
+    () => (isStreaming ? keepScreenAwake() : undefined),
+    [isStreaming, keepScreenAwake],
+  );
 
   function getFailure(): PlayerFailure | undefined {
     if (isOffline) {

@@ -89,7 +89,9 @@ describe('the crop view', () => {
     });
     await advanceTime();
 
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '125%'});
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: '125%',
+    });
   });
 
   it('opens for a gallery picture too', async () => {

@@ -40,7 +40,9 @@ async function openClip(server = createServerWithAlarm()) {
 }
 
 function getTimeline() {
-  return screen.getByRole('adjustable', {name: 'Clip position, event at 09:39:12'});
+  return screen.getByRole('adjustable', {
+    name: 'Clip position, event at 09:39:12',
+  });
 }
 
 describe('clip', () => {

@@ -275,13 +275,16 @@ describe('screen lock', () => {
     expect(services.isScreenKeptAwake()).toBe(true);
   });
 
-  it.each(['paused', 'error'] as const)('resumes when the page reports %s', async status => {
-    const {services} = await openLiveView();
+  it.each(['paused', 'error'] as const)(
+    'resumes when the page reports %s',
+    async status => {
+      const {services} = await openLiveView();
 
-    reportFromPage(status);
+      reportFromPage(status);
 
-    expect(services.isScreenKeptAwake()).toBe(false);
-  });
+      expect(services.isScreenKeptAwake()).toBe(false);
+    },
+  );
 
   it('resumes after leaving the player', async () => {
     const {services} = await openLiveView();

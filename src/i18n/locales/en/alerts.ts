@@ -8,7 +8,10 @@ export const alerts = {
     title: 'Push alerts',
     limit:
       'Alerts need a live connection, so they stop when your device suspends Lintel: on iPhone and iPad, seconds after you leave it. While Lintel is open, every alarm shows a banner.',
-    doNotDisturb: {title: 'Do Not Disturb', subtitle: 'Let critical alerts through'},
+    doNotDisturb: {
+      title: 'Do Not Disturb',
+      subtitle: 'Let critical alerts through',
+    },
     blocked: {
       title: 'Notifications are off',
       message: 'Allow them in your device’s settings to get alerts.',

@@ -8,7 +8,10 @@ export const alerts = {
     title: 'Alertas push',
     limit:
       'Las alertas necesitan una conexión activa y se detienen cuando el dispositivo suspende Lintel: en iPhone y iPad, segundos después de salir. Con Lintel abierto, cada alarma muestra un aviso.',
-    doNotDisturb: {title: 'No molestar', subtitle: 'Permitir las alertas críticas'},
+    doNotDisturb: {
+      title: 'No molestar',
+      subtitle: 'Permitir las alertas críticas',
+    },
     blocked: {
       title: 'Notificaciones desactivadas',
       message:

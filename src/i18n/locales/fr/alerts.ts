@@ -8,7 +8,10 @@ export const alerts = {
     title: 'Alertes push',
     limit:
       'Les alertes exigent une connexion active et s’arrêtent quand l’appareil suspend Lintel : sur iPhone et iPad, quelques secondes après l’avoir quitté. Quand Lintel est ouvert, chaque alarme affiche une bannière.',
-    doNotDisturb: {title: 'Ne pas déranger', subtitle: 'Laisser passer les alertes critiques'},
+    doNotDisturb: {
+      title: 'Ne pas déranger',
+      subtitle: 'Laisser passer les alertes critiques',
+    },
     blocked: {
       title: 'Notifications désactivées',
       message:
