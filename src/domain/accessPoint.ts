@@ -1,11 +1,12 @@
 import type {AccessPoint} from '../api/accessPoints';
+import {formatFloorName} from '../generated/floorName';
 import {groupIntoSections} from '../utils/sections';
 import {joinDetails, matchesSearch} from '../utils/text';
 import {sortByName} from './equipment';
 
-/** "Front lobby" for a door, "3 · Engineering" for a floor. */
+/** "Front lobby" for a door, "3 Engineering" for a floor. */
 export function getAccessPointName({label, name}: AccessPoint): string {
-  return joinDetails(label, name);
+  return label === null ? name : formatFloorName({label, name});
 }
 
 /** A floor's cab or a door's site. */

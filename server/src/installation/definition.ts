@@ -1,5 +1,6 @@
 import {createNotFoundProblem} from '../common/problem.js';
 import type {Schedule} from '../schedules/schedule.js';
+import {formatFloorName} from '../sharedRules/floorName.js';
 
 /**
  * The buildings and their equipment, without manufacturer details. It is fixed
@@ -66,7 +67,7 @@ export function listAccessPoints(installation: Installation): AccessPoint[] {
     cab.floors.map((floor): AccessPoint => ({
       id: floor.id,
       type: 'floor',
-      name: `${cab.name} · ${floor.label} ${floor.name}`,
+      name: `${cab.name} · ${formatFloorName(floor)}`,
       siteId: cab.siteId,
       cabId: cab.id,
       controllerId: floor.controllerId,

@@ -44,7 +44,6 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
 
   function applyTimeRange(nextTimeRange: TimeRange) {
     onChange(nextTimeRange);
-    setEditedRange(undefined);
     sheetProps.onClose();
   }
 
@@ -90,6 +89,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
   return (
     <BottomSheet
       {...sheetProps}
+      onHidden={() => setEditedRange(undefined)}
       title={t('events.filters.timeTitle')}
       footer={
         <Button

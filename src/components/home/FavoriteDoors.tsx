@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import type {CommandDraft} from '../../domain/commands';
-import {createDoorDraft, type Door} from '../../domain/doors';
-import {useActionAvailability} from '../../queries/commands';
 import {useIsPermitted} from '../../session/sessionScope';
-import {IconBadge, IconButton, ListRow, RowGroup, Section} from '../common';
+import {IconBadge, ListRow, RowGroup, Section} from '../common';
 import {DoorRow, useOpenDoor} from '../doors';
+import {UnlockButton} from './UnlockButton';
 import {useHomeDoors} from './useHomeDoors';
 
 type Props = {onChoose: (draft: CommandDraft) => void};
@@ -39,21 +38,5 @@ export function FavoriteDoors({onChoose}: Props) {
         </RowGroup>
       </Section>
     )
-  );
-}
-
-function UnlockButton({door, onChoose}: Props & {door: Door}) {
-  const {t} = useTranslation();
-  const {isActionAvailable} = useActionAvailability([door]);
-  return (
-    <IconButton
-      icon="momentary"
-      variant="selected"
-      label={t('doors.favorites.unlock', {name: door.name})}
-      isDisabled={
-        door.state !== 'locked' || !isActionAvailable('unlockMomentary')
-      }
-      onPress={() => onChoose(createDoorDraft(door, 'unlockMomentary'))}
-    />
   );
 }

@@ -4,16 +4,20 @@ import {StyleSheet} from 'react-native';
 import {createGroupDraft, type CommandDraft} from '../../domain/commands';
 import {filterDoors} from '../../domain/doors';
 import {listOverriddenFloors} from '../../domain/elevators';
-import {MAX_HOME_ROW_COUNT} from './homeDoors';
+import {formatFloorName} from '../../generated/floorName';
+import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import {useArea} from '../../navigation/areaContext';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useElevatorCabs} from '../../queries/equipment';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
 import {Button, RowGroup, Section, TextButton} from '../common';
 import {DoorRow, useOpenDoor} from '../doors';
 import {FloorRow} from '../elevators';
+import {MAX_HOME_ROW_COUNT} from './homeDoors';
+import {UnlockButton} from './UnlockButton';
 import {useHomeDoors} from './useHomeDoors';
 
 type Props = {onChoose: (draft: CommandDraft) => void};
@@ -43,6 +47,7 @@ export function OverriddenDoors({onChoose}: Props) {
   const openDoor = useOpenDoor();
   const canControl = useIsPermitted('doors.control');
   const {doors, overridden} = useHomeDoors();
+  const {favoriteDoorIds} = useFavoriteDoors();
   const targets = filterDoors(doors, 'overridden');
   const draft = createGroupDraft({
     targetType: 'door',
@@ -59,7 +64,7 @@ export function OverriddenDoors({onChoose}: Props) {
       footer={canControl && <ReturnButton draft={draft} onChoose={onChoose} />}
     >
       {overridden.map(door => (
-        <DoorRow key={door.id} door={door} onPress={openDoor} />
+        <DoorRow key={door.id} door={door} onPress={openDoor} action={canControl && favoriteDoorIds.includes(door.id) && <UnlockButton door={door} onChoose={onChoose} />} />
       ))}
     </FlaggedSection>
   );
@@ -76,7 +81,7 @@ export function OverriddenFloors({onChoose}: Props) {
     action: 'returnToSchedule',
     targets: floors.map(({floor, cabName}) => ({
       id: floor.id,
-      name: `${floor.name} (${cabName})`,
+      name: joinDetails(cabName, formatFloorName(floor)),
     })),
     targetName: t('elevators.floorCount', {count: floors.length}),
   });

@@ -233,6 +233,16 @@ describe('Event filters', () => {
       expect(screen.getByText('Until 10 Jan 2027, 17:00')).toBeOnTheScreen();
     });
 
+    it('discards a range that was closed without applying it', async () => {
+      await openTimeFilter();
+      await pickDateTime('End date', '2027-01-10');
+      await pressButton('Close');
+
+      await pressButton('Time');
+
+      expect(screen.getByRole('button', {name: 'Apply range'})).toBeDisabled();
+    });
+
     it('refuses a range that ends before it starts', async () => {
       await openTimeFilter();
 

@@ -86,7 +86,7 @@ describe('level entries', () => {
     await pressButton('Add floors');
     await disconnectServer(server);
 
-    await pressToggle('checkbox', '3 · Design');
+    await pressToggle('checkbox', '3 Design');
 
     expect(screen.getByRole('button', {name: 'Add 1 floor'})).toBeOnTheScreen();
   });
