@@ -3,7 +3,7 @@ import type {Card} from '../api/cards';
 /** Applies to additions and to removals separately. */
 export const MAX_ASSIGNMENT_COUNT = 1000;
 
-/** By card id. The intent is stored, so that another operator's change to the card cannot invert it. */
+/** By card id. Stores the requested value instead of a toggle, which another operator's change to the card would invert. */
 export type PendingAssignments = Record<
   string,
   {card: Card; isAssigned: boolean}

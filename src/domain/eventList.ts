@@ -53,7 +53,7 @@ export function applyChanges(
     : deriveList({...list, events}, list);
 }
 
-/** Socket messages have no gaps, so they move the cursor, but only once the catch-up has closed the gap before them. */
+/** Advances `changeSequence` only while `isCaughtUp`; earlier, the catch-up would skip the changes missed before `changes`. */
 export function applyLiveChanges(
   list: EventList,
   changes: ReceivedEvent[],

@@ -8,7 +8,7 @@ import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useApi} from '../session/sessionScope';
 import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
 
-/** No socket message announces an entry, so the list reloads whenever its screen comes into view. */
+/** No socket message reports a new audit entry, so the list reloads whenever its screen comes into view. */
 export function useAuditEntries(query: AuditQuery) {
   const api = useApi();
   return useInfiniteQuery({

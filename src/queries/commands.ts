@@ -15,7 +15,7 @@ import {useIsPermitted, useSessionScope} from '../session/sessionScope';
 import {selectTargetCommand} from '../stores/commandsStore';
 import {createUuid} from '../utils/uuid';
 
-/** After this, a failure no longer covers the target's live details. */
+/** After this duration, the target's row shows its live state again instead of the failure. */
 const RESULT_DISPLAY_DURATION_MS = 5 * 60_000;
 
 /** Returns a function that makes exactly one request, and returns the command's id. Its results go to the commands store. */

@@ -12,7 +12,7 @@ export function flattenPages<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap(page => page.items);
 }
 
-/** A list reports its end only once, so the request follows a refetch in progress instead of being dropped. */
+/** `onEndReached` fires only once, so the request waits for a refetch in progress instead of being dropped. */
 export async function loadNextPage(
   query: UseInfiniteQueryResult,
 ): Promise<void> {

@@ -24,7 +24,7 @@ const MIN_FIELD_WIDTH = 150;
 
 const NAME_INPUT_PROPS = {
   autoCapitalize: 'words',
-  // The names are someone else's, so the operator's own contact card must not be suggested.
+  // Autofill is off because it would suggest the operator's name for the cardholder.
   autoComplete: 'off',
   autoCorrect: false,
   enterKeyHint: 'next',

@@ -40,7 +40,7 @@ export function PinField({methods, hasPin, isPinRemoved, isReadOnly}: Props) {
           isSecret
           inputMode="numeric"
           enterKeyHint="done"
-          // Both keep password managers from offering to store the cardholder's PIN.
+          // Both props keep password managers from offering to store the cardholder's PIN.
           textContentType="oneTimeCode"
           importantForAutofill="no"
         />

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radii} from '../../theme';
 import {Icon} from '../icons';
 
-/** The picture of a checkbox or radio button. The row around it has the role and handles the press. */
+/** Draws a checkbox or radio button. The row around it has the role and handles the press. */
 export function CheckIndicator({
   isChecked,
   isRound,

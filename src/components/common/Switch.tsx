@@ -6,7 +6,7 @@ import {Touchable} from './Touchable';
 
 const THUMB_TRAVEL = 18;
 
-/** The picture of a switch. The row around it has the role and handles the press. */
+/** Draws a switch. The row around it has the role and handles the press. */
 export function SwitchIndicator({isOn}: {isOn: boolean}) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [

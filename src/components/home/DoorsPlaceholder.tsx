@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDoors} from '../../queries/equipment';
 import {IconBadge, ListRow, RowGroup, Section, SkeletonRows} from '../common';
 
-/** Until the doors have loaded, the absence of their sections must not read as "nothing is wrong". */
+/** Shows a skeleton or the error until the doors have loaded, because missing sections would imply that no door needs attention. */
 export function DoorsPlaceholder() {
   const {t} = useTranslation();
   const {data, error, refetch} = useDoors();

@@ -20,7 +20,7 @@ type Props = {
   onRemove: () => void;
 };
 
-/** A first photo is one tap away; an existing one is changed through a sheet. */
+/** Without a photo the sources are direct buttons; with one they are in a sheet. */
 export function PhotoButtons({capture, hasPhoto, isDisabled, onRemove}: Props) {
   const {t} = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -5,7 +5,7 @@ import {spacing} from '../../theme';
 import {Banner, Button} from '../common';
 import type {PhotoCapture} from './usePhotoCapture';
 
-/** Explains why no photo arrived, and offers what still works. */
+/** Shows why the pick failed, with buttons for the sources that remain available. */
 export function PhotoFailureNotice({capture}: {capture: PhotoCapture}) {
   const {t} = useTranslation();
   const {photos} = useServices();

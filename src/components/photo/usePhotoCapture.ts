@@ -12,7 +12,7 @@ type PhotoFailure =
 
 export type PhotoCapture = ReturnType<typeof usePhotoCapture>;
 
-/** Leads from the camera or gallery through the crop view to a JPEG in memory, and deletes the picked file on every path. */
+/** Picks a photo, crops it and encodes it as a JPEG in memory. Deletes the picked file after success, cancellation or failure. */
 export function usePhotoCapture(onCropped: (jpegBase64: string) => void) {
   const {photos, crashReporter} = useServices();
   const [pickedPhoto, setPickedPhoto] = useState<PickedPhoto | null>(null);

@@ -6,7 +6,7 @@ import {RowGroup, Section} from '../common';
 import {DoorRow} from '../doors';
 import {RecentEvents} from '../events';
 
-/** What a live view covers: its doors with their states, and the events of an only door. */
+/** The camera's doors with their states and, if there is exactly one door, its events. */
 export function CameraActivity({camera: {doors}}: {camera: Camera}) {
   const onlyDoor = doors.length === 1 ? doors[0] : undefined;
   return (

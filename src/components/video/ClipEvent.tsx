@@ -4,7 +4,7 @@ import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useIsPermitted} from '../../session/sessionScope';
 import {EventButton, EventSummary} from '../events';
 
-/** The event that a clip shows, with the actions that follow from watching it. */
+/** The clip's event with its action buttons. */
 export function ClipEvent({event}: {event: SiteEvent}) {
   const {t} = useTranslation();
   const openDetail = useOpenLinkedDetail();

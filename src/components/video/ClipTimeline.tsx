@@ -24,7 +24,7 @@ type Props = {
   onSeek: (positionSeconds: number) => void;
 };
 
-/** A slider over the clip, with the event's moment marked. */
+/** A slider over the clip, with a marker at `eventTime`. */
 export function ClipTimeline({
   eventTime,
   positionSeconds,

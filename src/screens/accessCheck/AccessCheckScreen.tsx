@@ -11,7 +11,7 @@ import {DetailScreen, ScrollContent} from '../../components/layout';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useAccessCheck} from '../../queries/accessCheck';
 
-/** The input lives in the route's params, so it also returns after an expired session. */
+/** The input is in `route.params`, so it is restored after an expired session. */
 export function AccessCheckScreen({
   route,
   navigation,

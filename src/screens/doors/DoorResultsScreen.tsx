@@ -23,7 +23,7 @@ export function DoorResultsScreen({
           onPressDoor={doorId => navigation.navigate('DoorDetail', {doorId})}
         />
       ) : (
-        // The route returns after an expired session, whose commands do not.
+        // The route is restored after an expired session, but that session's commands store is not.
         <EmptyState
           icon="history"
           tone="neutral"
