@@ -26,10 +26,16 @@ describe('groupHomeDoors', () => {
   });
 
   it('lists a door that needs attention once when another is overridden', () => {
-    const forcedDoor = buildDoor({id: '1', state: 'forced', isOverridden: true});
+    const forcedDoor = buildDoor({
+      id: '1',
+      state: 'forced',
+      isOverridden: true,
+    });
     const lockedDoor = buildDoor({id: '2', isOverridden: true});
 
-    expect(groupHomeDoors([forcedDoor, lockedDoor], []).overridden).toEqual([lockedDoor]);
+    expect(groupHomeDoors([forcedDoor, lockedDoor], []).overridden).toEqual([
+      lockedDoor,
+    ]);
   });
 
   it('keeps a favorite for which an earlier section has no row left', () => {

@@ -64,7 +64,17 @@ export function OverriddenDoors({onChoose}: Props) {
       footer={canControl && <ReturnButton draft={draft} onChoose={onChoose} />}
     >
       {overridden.map(door => (
-        <DoorRow key={door.id} door={door} onPress={openDoor} action={canControl && favoriteDoorIds.includes(door.id) && <UnlockButton door={door} onChoose={onChoose} />} />
+        <DoorRow
+          key={door.id}
+          door={door}
+          onPress={openDoor}
+          action={
+            canControl &&
+            favoriteDoorIds.includes(door.id) && (
+              <UnlockButton door={door} onChoose={onChoose} />
+            )
+          }
+        />
       ))}
     </FlaggedSection>
   );

@@ -8,7 +8,10 @@ export function groupHomeDoors(doors: Door[], favoriteDoorIds: string[]) {
   const allOverridden = filterDoors(doors, 'overridden');
   const unlisted = allOverridden.filter(door => !attention.includes(door));
   // The section shows while any door is overridden, so it repeats rows of `attention` rather than have none.
-  const overridden = (unlisted.length > 0 ? unlisted : allOverridden).slice(0, MAX_HOME_ROW_COUNT);
+  const overridden = (unlisted.length > 0 ? unlisted : allOverridden).slice(
+    0,
+    MAX_HOME_ROW_COUNT,
+  );
   const favorites = doors.filter(
     door =>
       favoriteDoorIds.includes(door.id) &&

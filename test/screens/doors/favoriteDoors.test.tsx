@@ -67,6 +67,14 @@ describe('favorite doors', () => {
     expect(screen.queryByText('Favorite doors')).toBeNull();
   });
 
+  it('keep their shortcut under a Lock', async () => {
+    const {server} = await addFavorite();
+
+    await deliverMessages(server, buildDoorMessage({isOverridden: true}));
+
+    expect(getButton('Momentary unlock: Server room')).toBeEnabled();
+  });
+
   it('leave Home when their star is removed', async () => {
     await addFavorite();
     await pressButton(/^Server room/);
