@@ -3,6 +3,7 @@ import {
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
 import {problemSchema} from '../src/common/problem.js';
+import {idempotencyHeadersSchema} from '../src/api/idempotency.js';
 import type {Route} from '../src/api/route.js';
 import {socketMessageSchema} from '../src/realtime/messages.js';
 import {routes} from '../src/api/routes/index.js';
@@ -43,6 +44,7 @@ function describeRoute(route: Route): RouteConfig {
     request: {
       params: route.params,
       query: route.query,
+      headers: route.isIdempotent ? idempotencyHeadersSchema : undefined,
       body: describeRequestBody(route),
     },
     responses: {

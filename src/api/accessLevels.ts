@@ -1,5 +1,6 @@
 import type {ApiClient} from './client';
 import type {ResultOf, Schemas} from './types';
+import type {WriteClient} from './writeClient';
 
 export type AccessLevel = Schemas['AccessLevel'];
 export type AccessLevelSummary = Schemas['AccessLevelSummary'];
@@ -16,7 +17,7 @@ export async function getAccessLevel(api: ApiClient, levelId: string) {
 }
 
 export async function createAccessLevel(
-  api: ApiClient,
+  api: WriteClient,
   level: Schemas['NewAccessLevel'],
 ) {
   const {data} = await api.post<AccessLevel>('/access-levels', level);
@@ -24,7 +25,7 @@ export async function createAccessLevel(
 }
 
 export async function updateAccessLevel(
-  api: ApiClient,
+  api: WriteClient,
   levelId: string,
   update: Schemas['AccessLevelUpdate'],
 ) {
@@ -35,12 +36,12 @@ export async function updateAccessLevel(
   return data;
 }
 
-export async function deleteAccessLevel(api: ApiClient, levelId: string) {
+export async function deleteAccessLevel(api: WriteClient, levelId: string) {
   await api.delete(`/access-levels/${levelId}`);
 }
 
 export async function changeAssignments(
-  api: ApiClient,
+  api: WriteClient,
   levelId: string,
   change: Schemas['AssignmentChange'],
 ) {

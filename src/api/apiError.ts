@@ -17,6 +17,9 @@ export class ApiError extends Error {
   }
 }
 
+/** A write that got no response from the server, and is safe to send again with its idempotency key. */
+export class UnconfirmedWriteError extends ApiError {}
+
 export function hasErrorCode(
   error: unknown,
   ...codes: ApiErrorCode[]

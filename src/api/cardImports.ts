@@ -1,5 +1,5 @@
-import type {ApiClient} from './client';
 import type {QueryOf, Schemas} from './types';
+import type {WriteClient} from './writeClient';
 
 export type CardImport = Schemas['CardImport'];
 export type ImportRow = Schemas['ImportRow'];
@@ -9,7 +9,7 @@ export type DateOrder = QueryOf<'importCards'>['dateOrder'];
 const IMPORT_TIMEOUT_MS = 180_000;
 
 export async function importCards(
-  api: ApiClient,
+  api: WriteClient,
   content: ArrayBuffer,
   params: QueryOf<'importCards'>,
 ) {

@@ -2,6 +2,7 @@ import {fromByteArray, toByteArray} from 'base64-js';
 import type {Card} from './cards';
 import type {ApiClient} from './client';
 import type {QueryOf} from './types';
+import type {WriteClient} from './writeClient';
 
 export type PhotoSize = QueryOf<'getCardPhoto'>['size'];
 
@@ -24,22 +25,32 @@ export function createJpegUri(jpegBase64: string): string {
   return `data:image/jpeg;base64,${jpegBase64}`;
 }
 
+/** Refused with REVISION_CONFLICT unless the stored photo is still that of `card`. */
 export async function setCardPhoto(
-  api: ApiClient,
-  cardId: string,
+  api: WriteClient,
+  card: Card,
   jpegBase64: string,
 ): Promise<Card> {
   const {data} = await api.put<Card>(
-    `/cards/${cardId}/photo`,
+    `/cards/${card.id}/photo`,
     toByteArray(jpegBase64).buffer,
-    {headers: {'Content-Type': 'image/jpeg'}},
+    {
+      params: createPhotoPrecondition(card),
+      headers: {'Content-Type': 'image/jpeg'},
+    },
   );
   return data;
 }
 
 export async function removeCardPhoto(
-  api: ApiClient,
-  cardId: string,
+  api: WriteClient,
+  card: Card,
 ): Promise<void> {
-  await api.delete(`/cards/${cardId}/photo`);
+  await api.delete(`/cards/${card.id}/photo`, {
+    params: createPhotoPrecondition(card),
+  });
+}
+
+function createPhotoPrecondition(card: Card): QueryOf<'setCardPhoto'> {
+  return {expectedPhotoId: card.photoId ?? 'none'};
 }

@@ -1,5 +1,6 @@
 import type {ApiClient} from './client';
 import type {QueryOf, Schemas} from './types';
+import type {WriteClient} from './writeClient';
 
 export type Card = Schemas['Card'];
 
@@ -17,13 +18,13 @@ export async function getCard(api: ApiClient, cardId: string) {
   return data;
 }
 
-export async function createCard(api: ApiClient, card: Schemas['NewCard']) {
+export async function createCard(api: WriteClient, card: Schemas['NewCard']) {
   const {data} = await api.post<Card>('/cards', card);
   return data;
 }
 
 export async function updateCard(
-  api: ApiClient,
+  api: WriteClient,
   cardId: string,
   update: Schemas['CardUpdate'],
 ) {
@@ -32,7 +33,7 @@ export async function updateCard(
 }
 
 export async function replaceCard(
-  api: ApiClient,
+  api: WriteClient,
   cardId: string,
   replacement: Schemas['CardReplacement'],
 ) {
@@ -43,6 +44,6 @@ export async function replaceCard(
   return data;
 }
 
-export async function deleteCard(api: ApiClient, cardId: string) {
+export async function deleteCard(api: WriteClient, cardId: string) {
   await api.delete(`/cards/${cardId}`);
 }

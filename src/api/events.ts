@@ -1,5 +1,6 @@
 import type {ApiClient} from './client';
 import type {QueryOf, ResultOf, Schemas} from './types';
+import type {WriteClient} from './writeClient';
 
 export type SiteEvent = Schemas['SiteEvent'];
 export type EventType = Schemas['EventType'];
@@ -35,7 +36,7 @@ export async function getEvent(api: ApiClient, id: string): Promise<SiteEvent> {
 }
 
 export async function acknowledgeAlarm(
-  api: ApiClient,
+  api: WriteClient,
   id: string,
   request: Schemas['AcknowledgementRequest'],
 ): Promise<SiteEvent> {

@@ -1,6 +1,7 @@
 import type {RemoteFile} from '../services/fileExporter';
 import type {ApiClient, SessionCredentials} from './client';
 import type {QueryOf, ResultOf, Schemas} from './types';
+import type {WriteClient} from './writeClient';
 
 export type ReportJob = Schemas['ReportJob'];
 export type ReportFile = NonNullable<ReportJob['file']>;
@@ -21,7 +22,7 @@ export async function getReportJob(api: ApiClient, jobId: string) {
 }
 
 export async function requestReport(
-  api: ApiClient,
+  api: WriteClient,
   request: Schemas['ReportRequest'],
 ) {
   const {data} = await api.post<ReportJob>('/report-jobs', request);

@@ -2,13 +2,11 @@ import * as yup from 'yup';
 import {hasErrorCode} from '../api/apiError';
 import type {Card} from '../api/cards';
 import type {Schemas} from '../api/types';
-import {listKeys} from '../utils/records';
-import {createUuid} from '../utils/uuid';
 import {CARD_STATES} from './card';
+import {listChangedFields, mergeFields, mergeIds} from './formValues';
 
 export const MAX_NAME_LENGTH = 50;
 export const MAX_LEVEL_COUNT = 100;
-export const FIRST_REVISION = 1;
 export const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 export const PIN_PATTERN = /^\d{4,6}$/;
 
@@ -51,67 +49,45 @@ export const cardFormSchema = yup.object({
     excludeEmptyString: true,
   }),
   isPinRemoved: yup.boolean().required(),
+  /** A new JPEG in base64. Empty keeps the stored photo. */
+  photo: yup.string().defined(),
+  isPhotoRemoved: yup.boolean().required(),
 });
 
 export const replacementFormSchema = cardFormSchema.pick(['number']);
 
 export type CardFormValues = yup.InferType<typeof cardFormSchema>;
-type CardFieldName = keyof CardFormValues;
 
 /** A new JPEG in base64, null to remove the photo, or undefined to keep it. */
 export type PhotoChange = string | null | undefined;
 
-/** What the operator's edits started from. A new card has revision 0. */
-export type CardFormBase = {values: CardFormValues; revision: number};
-
-/** Every attempt to create one card sends the same `id`, so the server stores it once. */
-type CardCreation = {
-  id: string;
-  /** The input of the attempts that failed, any of which the server may have stored. */
-  unconfirmedAttempts: CardFormValues[];
-};
-
-export type CardDraft = {
-  creation: CardCreation;
-  base: CardFormBase;
-  values: CardFormValues;
-  photoChange: PhotoChange;
-};
-
-export function startCardCreation(): CardCreation {
-  return {id: createUuid(), unconfirmedAttempts: []};
+export function getPhotoChange({
+  photo,
+  isPhotoRemoved,
+}: CardFormValues): PhotoChange {
+  return isPhotoRemoved ? null : photo || undefined;
 }
 
-export function isEditedSinceAttempt(
-  {unconfirmedAttempts}: CardCreation,
-  values: CardFormValues,
-): boolean {
-  return unconfirmedAttempts.some(
-    attempt => listChangedFields(attempt, values).length > 0,
-  );
-}
-
-export function createFormBase(card: Partial<Card> = {}): CardFormBase {
+export function getCardFormValues(card: Partial<Card> = {}): CardFormValues {
   return {
-    revision: card.revision ?? 0,
-    values: {
-      firstName: card.firstName ?? '',
-      lastName: card.lastName ?? '',
-      number: card.number ?? '',
-      state: card.state ?? 'active',
-      validFrom: card.validFrom ?? null,
-      expiresOn: card.expiresOn ?? null,
-      accessLevelIds: card.accessLevelIds ?? [],
-      pin: '',
-      isPinRemoved: false,
-    },
+    firstName: card.firstName ?? '',
+    lastName: card.lastName ?? '',
+    number: card.number ?? '',
+    state: card.state ?? 'active',
+    validFrom: card.validFrom ?? null,
+    expiresOn: card.expiresOn ?? null,
+    accessLevelIds: card.accessLevelIds ?? [],
+    pin: '',
+    isPinRemoved: false,
+    photo: '',
+    isPhotoRemoved: false,
   };
 }
 
 /** People who are enrolled one after another usually share their dates and levels. */
-export function createNextFormBase(previousCard: Card): CardFormBase {
-  const {state, validFrom, expiresOn, accessLevelIds} = previousCard;
-  return createFormBase({state, validFrom, expiresOn, accessLevelIds});
+export function getNextCardFormValues(previousCard: Card): CardFormValues {
+  const {validFrom, expiresOn, accessLevelIds} = previousCard;
+  return getCardFormValues({validFrom, expiresOn, accessLevelIds});
 }
 
 /** Keeps leading zeros. Returns undefined after the highest number. */
@@ -123,53 +99,62 @@ export function getNextCardNumber(number: string): string | undefined {
   return CARD_NUMBER_PATTERN.test(nextNumber) ? nextNumber : undefined;
 }
 
-export function listChangedFields(
-  before: CardFormValues,
-  after: CardFormValues,
-): CardFieldName[] {
-  return listKeys(before).filter(
-    name => serializeValue(before[name]) !== serializeValue(after[name]),
+/** The photo is left out, because it has a request of its own. */
+export function hasCardFieldChanges(
+  base: CardFormValues,
+  edited: CardFormValues,
+): boolean {
+  return listChangedFields(base, edited).some(
+    name => name !== 'photo' && name !== 'isPhotoRemoved',
   );
 }
 
-function serializeValue(value: CardFormValues[CardFieldName]): string {
-  return JSON.stringify(Array.isArray(value) ? [...value].sort() : value);
+/** A new photo changes `photoId` and `updatedAt`, but not `revision`. */
+export function isNewerCard(latest: Card, base: Card): boolean {
+  return (
+    latest.revision > base.revision ||
+    (latest.photoId !== base.photoId && latest.updatedAt >= base.updatedAt)
+  );
 }
 
-/** Applies the operator's edits since `base` to the `latest` values. Levels merge one by one. */
-export function mergeFormValues(
+/**
+ * Applies the operator's edits since `base` to the `latest` values. An edited state gives way in two
+ * cases: "lost" describes a number that has since been replaced, or it would undo a report of a loss.
+ */
+export function mergeCardValues(
   base: CardFormValues,
   edited: CardFormValues,
   latest: CardFormValues,
 ): CardFormValues {
-  const editedEntries = listChangedFields(base, edited).map(name => [
-    name,
-    edited[name],
-  ]);
-  const levelIds = new Set([
-    ...latest.accessLevelIds,
-    ...edited.accessLevelIds,
-  ]);
+  const merged = mergeFields(base, edited, latest);
+  const isStateObsolete =
+    edited.state === 'lost'
+      ? latest.number !== base.number
+      : latest.state === 'lost' && base.state !== 'lost';
   return {
-    ...latest,
-    ...Object.fromEntries(editedEntries),
-    accessLevelIds: [...levelIds].filter(
-      id =>
-        !base.accessLevelIds.includes(id) ||
-        (latest.accessLevelIds.includes(id) &&
-          edited.accessLevelIds.includes(id)),
+    ...merged,
+    state: isStateObsolete ? latest.state : merged.state,
+    accessLevelIds: mergeIds(
+      base.accessLevelIds,
+      edited.accessLevelIds,
+      latest.accessLevelIds,
     ),
   };
 }
 
 type CardInput = Omit<Schemas['CardUpdate'], 'revision'>;
 
-export function convertToCardInput({
-  pin,
-  isPinRemoved,
-  ...fields
-}: CardFormValues): CardInput {
-  return {...fields, pin: isPinRemoved ? null : pin || undefined};
+export function convertToCardInput(values: CardFormValues): CardInput {
+  return {
+    firstName: values.firstName,
+    lastName: values.lastName,
+    number: values.number,
+    state: values.state,
+    validFrom: values.validFrom,
+    expiresOn: values.expiresOn,
+    accessLevelIds: values.accessLevelIds,
+    pin: values.isPinRemoved ? null : values.pin || undefined,
+  };
 }
 
 /** Returns the translation key of a refusal that belongs beside the card number. */

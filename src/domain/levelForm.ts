@@ -8,11 +8,6 @@ export const MAX_ENTRY_COUNT = 2000;
 
 export type LevelFormValues = {name: string; entries: LevelEntry[]};
 
-/** The version of the level that the operator's edits started from. */
-type LevelFormBase = {revision: number; values: LevelFormValues};
-
-export type LevelDraft = {base: LevelFormBase; values: LevelFormValues};
-
 /** Messages are translation keys. */
 export const levelFormSchema = yup.object({
   name: yup
@@ -27,13 +22,8 @@ export const levelFormSchema = yup.object({
     .max(MAX_ENTRY_COUNT, 'levels.errors.tooManyEntries'),
 });
 
-export function createLevelFormBase(
-  level: AccessLevel | undefined,
-): LevelFormBase {
-  return {
-    revision: level?.revision ?? 0,
-    values: {name: level?.name ?? '', entries: level?.entries ?? []},
-  };
+export function getLevelFormValues(level?: AccessLevel): LevelFormValues {
+  return {name: level?.name ?? '', entries: level?.entries ?? []};
 }
 
 /** Ignores the order of the entries. */

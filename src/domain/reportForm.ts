@@ -48,12 +48,11 @@ export function listPermittedReportTypes(
   );
 }
 
-export function getDefaultReportType(
-  permittedTypes: ReportType[],
-): ReportType | undefined {
+/** Without a permitted type the form is not shown, so the result is then unused. */
+export function getDefaultReportType(permittedTypes: ReportType[]): ReportType {
   return permittedTypes.includes('doorEvents')
     ? 'doorEvents'
-    : permittedTypes[0];
+    : (permittedTypes[0] ?? 'doorEvents');
 }
 
 /** Messages are translation keys. */

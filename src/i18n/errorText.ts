@@ -1,5 +1,9 @@
 import type {ParseKeys, TFunction} from 'i18next';
-import {hasErrorCode, isConnectionError} from '../api/apiError';
+import {
+  hasErrorCode,
+  isConnectionError,
+  UnconfirmedWriteError,
+} from '../api/apiError';
 
 export type ErrorText = {title: string; message: string};
 
@@ -9,6 +13,12 @@ export function getErrorText(t: TFunction, error: unknown): ErrorText {
 }
 
 function classifyError(error: unknown) {
+  if (error instanceof UnconfirmedWriteError) {
+    return 'unconfirmed';
+  }
+  if (hasErrorCode(error, 'IDEMPOTENCY_KEY_REUSED')) {
+    return 'earlierWrite';
+  }
   if (isConnectionError(error)) {
     return 'unreachable';
   }

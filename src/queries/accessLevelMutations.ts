@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {
   changeAssignments,
   createAccessLevel,
@@ -8,11 +8,12 @@ import {
 } from '../api/accessLevels';
 import {hasErrorCode} from '../api/apiError';
 import type {Schemas} from '../api/types';
-import {useApi} from '../session/sessionScope';
+import type {LevelFormValues} from '../domain/levelForm';
 import {getLevelQueryKey, LEVELS_QUERY_KEY} from './accessLevels';
 import {SITE_DEFINITION_QUERY_KEY} from './accessPoints';
 import {CARDS_QUERY_KEY} from './cards';
 import {reloadQueries} from './queryClient';
+import {useWrite, type FormSubmission} from './useWrite';
 
 function useLevelCacheUpdates() {
   const queryClient = useQueryClient();
@@ -42,31 +43,29 @@ function useLevelCacheUpdates() {
   };
 }
 
-/** Creates a level when `levelId` is undefined. */
-export function useSaveLevel(levelId: string | undefined) {
-  const api = useApi();
-  return useMutation({
+export function useSaveLevel(levelId = 'new') {
+  return useWrite<AccessLevel, FormSubmission<AccessLevel, LevelFormValues>>({
     ...useLevelCacheUpdates(),
-    mutationFn: ({revision, ...level}: Schemas['AccessLevelUpdate']) =>
-      levelId === undefined
-        ? createAccessLevel(api, level)
-        : updateAccessLevel(api, levelId, {...level, revision}),
+    name: `level:${levelId}`,
+    send: (api, {base, values}) =>
+      base
+        ? updateAccessLevel(api, base.id, {...values, revision: base.revision})
+        : createAccessLevel(api, values),
   });
 }
 
 export function useDeleteLevel(levelId: string) {
-  const api = useApi();
-  return useMutation({
+  return useWrite<void>({
     ...useLevelCacheUpdates(),
-    mutationFn: () => deleteAccessLevel(api, levelId),
+    name: `levelDeletion:${levelId}`,
+    send: api => deleteAccessLevel(api, levelId),
   });
 }
 
 export function useChangeAssignments(levelId: string) {
-  const api = useApi();
-  return useMutation({
+  return useWrite<AccessLevel, Schemas['AssignmentChange']>({
     ...useLevelCacheUpdates(),
-    mutationFn: (change: Schemas['AssignmentChange']) =>
-      changeAssignments(api, levelId, change),
+    name: `assignments:${levelId}`,
+    send: (api, change) => changeAssignments(api, levelId, change),
   });
 }

@@ -1,7 +1,8 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
-import {ApiError} from '../api/apiError';
+import {ApiError, UnconfirmedWriteError} from '../api/apiError';
 import {importCards, type DateOrder} from '../api/cardImports';
+import type {WriteClient} from '../api/writeClient';
 import {MAX_IMPORT_BYTE_COUNT} from '../domain/cardImport';
 import type {PickedFile} from '../services/documentPicker';
 import {useServices} from '../services/services';
@@ -9,6 +10,7 @@ import {useApi} from '../session/sessionScope';
 import {LEVELS_QUERY_KEY} from './accessLevels';
 import {CARDS_QUERY_KEY} from './cards';
 import {reloadQueries} from './queryClient';
+import {useWrite} from './useWrite';
 
 export type ImportInput = {file: PickedFile; dateOrder?: DateOrder};
 export type CardImportFlow = ReturnType<typeof useCardImport>;
@@ -20,11 +22,15 @@ export function useCardImport() {
   const {documentPicker} = useServices();
   const [defaultLevelIds, setDefaultLevelIds] = useState<string[]>([]);
 
-  async function sendFile({file, dateOrder}: ImportInput, isDryRun: boolean) {
+  async function sendFile(
+    client: WriteClient,
+    {file, dateOrder}: ImportInput,
+    isDryRun: boolean,
+  ) {
     if (file.content === null) {
       throw new ApiError('BODY_TOO_LARGE');
     }
-    return importCards(api, file.content, {
+    return importCards(client, file.content, {
       dryRun: `${isDryRun}`,
       dateOrder,
       defaultLevelId: defaultLevelIds,
@@ -32,16 +38,21 @@ export function useCardImport() {
   }
 
   const preview = useMutation({
-    mutationFn: (input: ImportInput) => sendFile(input, true),
+    mutationFn: (input: ImportInput) => sendFile(api, input, true),
   });
-  const submission = useMutation({
-    mutationFn: (input: ImportInput) => sendFile(input, false),
+  const submission = useWrite({
+    name: 'cardImport',
+    send: (client, input: ImportInput) => sendFile(client, input, false),
     onSuccess() {
       reloadQueries(queryClient, {queryKey: CARDS_QUERY_KEY});
       reloadQueries(queryClient, {queryKey: LEVELS_QUERY_KEY});
     },
-    // The server may have changed since the preview, or imported the file without the response arriving.
-    onError: (_error, input) => preview.mutate(input),
+    onError(error, input) {
+      // After an import whose response was lost, a preview would report the imported numbers as problems.
+      if (!(error instanceof UnconfirmedWriteError)) {
+        preview.mutate(input);
+      }
+    },
   });
   const picker = useMutation({
     mutationFn: () => documentPicker.pickCsvFile(MAX_IMPORT_BYTE_COUNT),

@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
 import {removeCardPhoto, setCardPhoto} from '../api/cardPhotos';
 import {
@@ -8,8 +8,7 @@ import {
   updateCard,
   type Card,
 } from '../api/cards';
-import type {Schemas} from '../api/types';
-import {useApi} from '../session/sessionScope';
+import {convertToCardInput, type CardFormValues} from '../domain/cardForm';
 import {
   CARD_SEARCH_QUERY_KEY,
   CARDS_QUERY_KEY,
@@ -17,6 +16,7 @@ import {
   removeFromListsWithoutPhoto,
 } from './cards';
 import {reloadQueries} from './queryClient';
+import {useWrite, type FormSubmission} from './useWrite';
 
 /** Also reloads after a success, because the sync status can change before the response arrives. */
 function useCardCacheUpdates() {
@@ -25,10 +25,8 @@ function useCardCacheUpdates() {
     reloadQueries(queryClient, {queryKey: CARDS_QUERY_KEY});
 
   return {
-    onSuccess(card: Card | void) {
-      if (card) {
-        queryClient.setQueryData(getCardQueryKey(card.id), card);
-      }
+    onSuccess(card: Card) {
+      queryClient.setQueryData(getCardQueryKey(card.id), card);
       reloadCards();
     },
     onError: (error: Error) =>
@@ -38,42 +36,39 @@ function useCardCacheUpdates() {
   };
 }
 
-export function useCreateCard() {
-  const api = useApi();
-  return useMutation({
+export function useSaveCard(cardId = 'new') {
+  return useWrite({
     ...useCardCacheUpdates(),
-    mutationFn: (card: Schemas['NewCard']) => createCard(api, card),
+    name: `card:${cardId}`,
+    send: (api, {base, values}: FormSubmission<Card, CardFormValues>) =>
+      base
+        ? updateCard(api, base.id, {
+            ...convertToCardInput(values),
+            revision: base.revision,
+          })
+        : createCard(api, convertToCardInput(values)),
   });
 }
 
-export function useUpdateCard() {
-  const api = useApi();
-  return useMutation({
-    ...useCardCacheUpdates(),
-    mutationFn: ({id, ...update}: Schemas['CardUpdate'] & {id: string}) =>
-      updateCard(api, id, update),
-  });
-}
-
-/** A `jpegBase64` of null removes the photo. */
-export function useSaveCardPhoto() {
-  const api = useApi();
+/** Replaces the photo that `card` has, or removes it when `jpegBase64` is null. */
+export function useSaveCardPhoto(cardId = 'new') {
   const queryClient = useQueryClient();
   const cacheUpdates = useCardCacheUpdates();
-  return useMutation({
+  return useWrite({
     ...cacheUpdates,
-    mutationFn: ({
-      cardId,
-      jpegBase64,
-    }: {
-      cardId: string;
-      jpegBase64: string | null;
-    }): Promise<Card | void> =>
-      jpegBase64 === null
-        ? removeCardPhoto(api, cardId)
-        : setCardPhoto(api, cardId, jpegBase64),
+    name: `cardPhoto:${cardId}`,
+    async send(
+      api,
+      {card, jpegBase64}: {card: Card; jpegBase64: string | null},
+    ): Promise<Card> {
+      if (jpegBase64 !== null) {
+        return setCardPhoto(api, card, jpegBase64);
+      }
+      await removeCardPhoto(api, card);
+      return {...card, photoId: null};
+    },
     onSuccess(card) {
-      if (card) {
+      if (card.photoId) {
         removeFromListsWithoutPhoto(queryClient, card.id);
       }
       cacheUpdates.onSuccess(card);
@@ -82,18 +77,18 @@ export function useSaveCardPhoto() {
 }
 
 export function useReplaceCard({id, revision}: Card) {
-  const api = useApi();
-  return useMutation({
+  return useWrite({
     ...useCardCacheUpdates(),
-    mutationFn: (number: string) => replaceCard(api, id, {number, revision}),
+    name: `cardReplacement:${id}`,
+    send: (api, number: string) => replaceCard(api, id, {number, revision}),
   });
 }
 
 export function useDeleteCard(cardId: string) {
-  const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => deleteCard(api, cardId),
+  return useWrite({
+    name: `cardDeletion:${cardId}`,
+    send: api => deleteCard(api, cardId),
     // Reloading the card itself would report it as missing while its editor closes.
     onSuccess() {
       reloadQueries(queryClient, {queryKey: CARD_SEARCH_QUERY_KEY});

@@ -1,9 +1,4 @@
-import {
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
 import {acknowledgeAlarm, getEvent, listEventSources} from '../api/events';
 import {selectLatestRevision} from '../domain/event';
@@ -16,6 +11,7 @@ import {
   findListedEvent,
   storeEventChanges,
 } from './eventCache';
+import {useWrite} from './useWrite';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** One event, kept current by the socket. An event that is in a cached list shows at once, also offline. */
@@ -42,17 +38,18 @@ export function useEvent(eventId: string | undefined) {
   });
 }
 
-export function useAcknowledgeAlarm() {
+export function useAcknowledgeAlarm(eventId = 'none') {
   const queryClient = useQueryClient();
   const api = useApi();
-  return useMutation({
-    mutationFn: ({eventId, comment}: {eventId: string; comment: string}) =>
-      acknowledgeAlarm(api, eventId, {comment: comment.trim() || undefined}),
+  return useWrite({
+    name: `acknowledgement:${eventId}`,
+    send: (client, comment: string) =>
+      acknowledgeAlarm(client, eventId, {comment: comment.trim() || undefined}),
     onSuccess(event) {
       storeEventChanges(queryClient, [event]);
       queryClient.invalidateQueries({queryKey: DASHBOARD_QUERY_KEY});
     },
-    onError(error, {eventId}) {
+    onError(error) {
       if (hasErrorCode(error, 'ALREADY_ACKNOWLEDGED')) {
         // If this request fails, the socket or the next catch-up delivers the change.
         getEvent(api, eventId).then(

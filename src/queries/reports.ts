@@ -1,6 +1,5 @@
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -21,6 +20,8 @@ import type {FileExporter} from '../services/fileExporter';
 import {useServices} from '../services/services';
 import {useApi, useSessionScope} from '../session/sessionScope';
 import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
+import {useGuardedMutation} from './useGuardedMutation';
+import {useWrite} from './useWrite';
 
 /** Covers the list and every single job. */
 const REPORT_JOBS_QUERY_KEY = ['reportJobs'];
@@ -74,12 +75,13 @@ export function useReportJob(jobId: string) {
   });
 }
 
-export function useRequestReport() {
-  const api = useApi();
+/** `formKey` distinguishes the forms and buttons that are open at once. */
+export function useRequestReport(formKey: string) {
   const language = useLanguage();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (parameters: ReportParameters) =>
+  return useWrite({
+    name: `report:${formKey}`,
+    send: (api, parameters: ReportParameters) =>
       requestReport(api, {...parameters, language}),
     async onSuccess(job) {
       queryClient.setQueryData(getJobQueryKey(job.id), job);
@@ -116,7 +118,7 @@ export function useExportReportFile(jobId: string, file: ReportFile) {
   const {credentials} = useSessionScope();
   const {fileExporter} = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: (method: keyof FileExporter) =>
       fileExporter[method](getRemoteReportFile(credentials, jobId, file)),
     // A refetch reveals the two likely causes: an expired file and an ended session.

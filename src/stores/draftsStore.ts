@@ -1,19 +1,15 @@
 import type {NavigationState} from '@react-navigation/native';
 import {createStore} from 'zustand';
 import type {PendingAssignments} from '../domain/assignment';
-import type {CardDraft} from '../domain/cardForm';
-import type {LevelDraft} from '../domain/levelForm';
-import type {ReportFormValues} from '../domain/reportForm';
 
 /** The unsaved input of each editor, by editor name. */
 export type Drafts = {
   /** Reopens the editors. */
   navigationState: NavigationState;
-  /** By route key. */
-  [name: `report:${string}`]: ReportFormValues;
-  /** By card id, because each area can have a card open. */
-  [name: `card:${string}`]: CardDraft;
-  [name: `level:${string}`]: LevelDraft;
+  /** Typed by `useDraftForm`. */
+  [name: `form:${string}`]: unknown;
+  /** The idempotency key of an unconfirmed write. */
+  [name: `write:${string}`]: string;
   [name: `assignment:${string}`]: PendingAssignments;
 };
 

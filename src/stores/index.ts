@@ -6,6 +6,7 @@ import {createFavoritesStore} from './favoritesStore';
 import {createServersStore, type ServersState} from './serversStore';
 import {createSessionStore, type SessionState} from './sessionStore';
 import {createSettingsStore, type SettingsState} from './settingsStore';
+import {createSheetsStore} from './sheetsStore';
 import {createToastStore, type ToastState} from './toastStore';
 
 /** The stores that outlive a session. */
@@ -16,6 +17,7 @@ export function createStores({settingsStorage}: Services) {
     session: createSessionStore(settingsStorage),
     favorites: createFavoritesStore(settingsStorage),
     drafts: createDraftsStore(),
+    sheets: createSheetsStore(),
     toast: createToastStore(),
   };
 }

@@ -1,14 +1,15 @@
 import {
   cardFormSchema,
-  createFormBase,
+  getCardFormValues,
+  getNextCardFormValues,
   getNextCardNumber,
-  listChangedFields,
-  mergeFormValues,
+  hasCardFieldChanges,
+  mergeCardValues,
 } from '../../src/domain/cardForm';
 import {buildCard} from '../support/cardBuilders';
 
 const TODAY = '2027-01-11';
-const {values: validValues} = createFormBase(buildCard());
+const validValues = getCardFormValues(buildCard());
 
 describe('cardFormSchema', () => {
   it.each([
@@ -55,8 +56,8 @@ describe('access levels in a form', () => {
 
   it('are unchanged in another order', () => {
     expect(
-      listChangedFields(buildValues('a', 'b'), buildValues('b', 'a')),
-    ).toEqual([]);
+      hasCardFieldChanges(buildValues('a', 'b'), buildValues('b', 'a')),
+    ).toBe(false);
   });
 
   it("merge with both sides' additions and removals", () => {
@@ -64,8 +65,36 @@ describe('access levels in a form', () => {
     const edited = buildValues('kept', 'removedThere', 'addedHere');
     const latest = buildValues('kept', 'removedHere', 'addedThere');
 
-    expect(mergeFormValues(base, edited, latest)).toEqual(
+    expect(mergeCardValues(base, edited, latest)).toEqual(
       buildValues('kept', 'addedThere', 'addedHere'),
     );
   });
+});
+
+describe('getNextCardFormValues', () => {
+  it('starts active after a suspended card', () => {
+    const values = getNextCardFormValues(buildCard({state: 'suspended'}));
+
+    expect(values.state).toBe('active');
+  });
+});
+
+describe('an edited state in a merge', () => {
+  it.each([
+    ['lost', {number: '2002'}, 'active'],
+    ['lost', {lastName: 'Chen'}, 'lost'],
+    ['suspended', {state: 'lost'}, 'lost'],
+    ['suspended', {number: '2002'}, 'suspended'],
+  ] as const)(
+    'of %s with %j gives %s',
+    (state, theirChanges, expectedState) => {
+      const merged = mergeCardValues(
+        validValues,
+        {...validValues, state},
+        {...validValues, ...theirChanges},
+      );
+
+      expect(merged.state).toBe(expectedState);
+    },
+  );
 });

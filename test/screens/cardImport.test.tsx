@@ -252,9 +252,7 @@ describe('importing', () => {
       new AxiosError('Network Error', AxiosError.ERR_NETWORK),
     );
 
-    expect(
-      screen.getByText('Import sent, result unconfirmed'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Not confirmed')).toBeOnTheScreen();
   });
 
   it('is disabled offline', async () => {

@@ -34,7 +34,7 @@ export function serveCards(server: FakeServer, cards: Card[]): void {
     server.respond(`POST ${path}/replacement`, ({body}) =>
       storeCard(card, body),
     );
-    server.respond(`PUT ${path}/photo`, card);
+    server.respond(`PUT ${path}/photo`, {...card, photoId: 'new-photo'});
     server.respond(`DELETE ${path}/photo`, '');
     server.respond(`DELETE ${path}`, '');
   }

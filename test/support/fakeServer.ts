@@ -11,6 +11,7 @@ export type FakeRequest = {
   route: string;
   baseUrl: string | undefined;
   authorization: unknown;
+  idempotencyKey: unknown;
   params: Record<string, unknown>;
   body: unknown;
   signal: InternalAxiosRequestConfig['signal'];
@@ -34,6 +35,7 @@ export function createFakeServer() {
     ['GET /dashboard-counts', () => ({})],
   ]);
   const requests: FakeRequest[] = [];
+  const lostResponseRoutes = new Set<string>();
   const socketAttemptTimes: number[] = [];
   let socket: SocketHandlers | undefined;
   let isReachable = true;
@@ -51,11 +53,15 @@ export function createFakeServer() {
       route: `${config.method?.toUpperCase()} ${config.url}`,
       baseUrl: config.baseURL,
       authorization: config.headers.Authorization,
+      idempotencyKey: config.headers['Idempotency-Key'],
       params: config.params ?? {},
       body: isJson ? JSON.parse(config.data) : config.data,
       signal: config.signal,
     };
     requests.push(request);
+    if (lostResponseRoutes.delete(request.route)) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    }
 
     const response = {status: 200, statusText: '', headers: {}, config};
     try {
@@ -116,6 +122,10 @@ export function createFakeServer() {
         Promise.reject(new FakeProblem(code, extensions)),
       );
     },
+    /** The next request of `route` gets no response. Later ones reach its responder. */
+    loseNextResponse(route: string) {
+      lostResponseRoutes.add(route);
+    },
     listRequests: (route: string) =>
       requests.filter(request => request.route === route),
     emitMessages: (...messages: SocketMessage[]) =>
@@ -133,4 +143,8 @@ export function createFakeServer() {
 
 export function getLastBody(server: FakeServer, route: string) {
   return server.listRequests(route).at(-1)?.body;
+}
+
+export function listIdempotencyKeys(server: FakeServer, route: string) {
+  return server.listRequests(route).map(request => request.idempotencyKey);
 }

@@ -8,6 +8,7 @@ import {createSinglePage, type Page} from '../common/pagination.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import type {Publisher} from '../common/publisher.js';
 import {requireCurrentRevision} from '../common/revision.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {
   listAccessPoints,
@@ -72,7 +73,11 @@ export async function createAccessLevel(
       targetName: input.name,
       after: createLevelSnapshot(installation, input),
     });
-    return getAccessLevel(transaction, id);
+    return storeWriteResult(
+      transaction,
+      actor,
+      await getAccessLevel(transaction, id),
+    );
   });
   realtime.publish([{kind: 'accessLevel', id: level.id, change: 'created'}]);
   return level;
@@ -98,7 +103,11 @@ export async function updateAccessLevel(
       before: createLevelSnapshot(installation, before),
       after: createLevelSnapshot(installation, update),
     });
-    return getAccessLevel(transaction, before.id);
+    return storeWriteResult(
+      transaction,
+      actor,
+      await getAccessLevel(transaction, before.id),
+    );
   });
   realtime.publish([
     {kind: 'accessLevel', id: level.id, change: 'updated'},
@@ -130,6 +139,7 @@ export async function deleteAccessLevel(
       targetName: level.name,
       before: createLevelSnapshot(installation, level),
     });
+    await storeWriteResult(transaction, actor, null);
     return level;
   });
   realtime.publish([{kind: 'accessLevel', id, change: 'deleted'}]);

@@ -35,6 +35,8 @@ export type Route<
   body?: Body;
   /** Accepts bytes instead of JSON. `body` is then `z.instanceof(Buffer)`. */
   rawBody?: {contentType: string; maxByteCount: number};
+  /** Accepts an Idempotency-Key. The service must call `storeWriteResult` in its transaction. */
+  isIdempotent?: boolean;
   status: 200 | 201 | 202 | 204;
   /** The JSON that `handle` returns. */
   result?: Result;

@@ -5,6 +5,7 @@ import {authenticateToken} from '../auth/sessionService.js';
 import {requirePermission, type Actor} from '../authorization/actor.js';
 import {ProblemError} from '../common/problem.js';
 import type {AppContext} from './context.js';
+import {handleRequestOnce, idempotencyHeadersSchema} from './idempotency.js';
 import type {Route} from './route.js';
 
 const MAX_JSON_BYTE_COUNT = 512 * 1024;
@@ -46,15 +47,22 @@ function createRequestHandler(
       await readBody(request, response);
     }
 
-    const result = await route.handle({
+    const input = {
       context,
-      actor,
       params: route.params ? parseInput(route.params, request.params) : {},
       query: route.query ? parseInput(route.query, request.query) : {},
       body: route.body && parseInput(route.body, request.body),
       request,
       response,
-    });
+    };
+    const key =
+      route.isIdempotent &&
+      parseInput(idempotencyHeadersSchema, request.headers)['idempotency-key'];
+    const result = await (actor && key
+      ? handleRequestOnce(context.database, {actor, request, key}, keyedActor =>
+          route.handle({...input, actor: keyedActor}),
+        )
+      : route.handle({...input, actor}));
 
     if (route.result) {
       response.status(route.status).json(result);

@@ -9,6 +9,8 @@ export type Actor = {
   username: string;
   displayName: string;
   permissions: Permission[];
+  /** Set for a request with an Idempotency-Key, and read by `storeWriteResult`. */
+  idempotency?: {keyHash: Buffer; requestHash: Buffer};
 };
 
 /** True when the actor has at least one of `permissions`. */

@@ -7,6 +7,7 @@ import {createCardsInBulk} from '../cards/bulkCreationService.js';
 import {findNumberOwners} from '../cards/readRepository.js';
 import type {NewCard} from '../cards/schemas.js';
 import {ProblemError} from '../common/problem.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {checkRow, type RowRules} from './checkRow.js';
 import {createLevelMatcher} from './matchLevels.js';
@@ -34,17 +35,7 @@ export async function importCards(
     canAssignLevels: hasPermission(actor, 'levels.assign'),
     matchLevels: createLevelMatcher(await findAccessLevels(context.database)),
   });
-
-  if (dryRun) {
-    await addNumberConflicts(context.database, rows);
-  } else {
-    await createCardsInBulk(actor, context, async transaction => {
-      await addNumberConflicts(transaction, rows);
-      requireNoProblems(rows);
-      return rows.map(row => convertToNewCard(row, defaultLevelId));
-    });
-  }
-  return {
+  const summarizeImport = (): CardImport => ({
     rowCount: rows.length,
     problemRowCount: rows.filter(hasProblems).length,
     rowWithoutLevelCount: rows.filter(row => row.accessLevels.length === 0)
@@ -52,7 +43,19 @@ export async function importCards(
     importedCount: dryRun ? 0 : rows.length,
     ignoredHeaders: table.ignoredHeaders,
     rows: selectListedRows(rows),
-  };
+  });
+
+  if (dryRun) {
+    await addNumberConflicts(context.database, rows);
+  } else {
+    await createCardsInBulk(actor, context, async transaction => {
+      await addNumberConflicts(transaction, rows);
+      requireNoProblems(rows);
+      await storeWriteResult(transaction, actor, summarizeImport());
+      return rows.map(row => convertToNewCard(row, defaultLevelId));
+    });
+  }
+  return summarizeImport();
 }
 
 async function checkRows(tableRows: TableRow[], rules: RowRules) {

@@ -6,6 +6,7 @@ import type {Actor} from '../authorization/actor.js';
 import {enqueueCards} from '../cardSync/queueRepository.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
 import type {CardWriteContext} from './context.js';
@@ -38,7 +39,11 @@ export async function changeAssignments(
       await incrementCardRevisions(transaction, changedCardIds);
       await auditAssignments(transaction, actor, id, changedCards);
       return {
-        level: await getAccessLevel(transaction, id),
+        level: await storeWriteResult(
+          transaction,
+          actor,
+          await getAccessLevel(transaction, id),
+        ),
         cardIds: changedCardIds,
       };
     },

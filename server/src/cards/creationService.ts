@@ -4,6 +4,7 @@ import {requirePermission, type Actor} from '../authorization/actor.js';
 import {enqueueCards} from '../cardSync/queueRepository.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {encryptPin} from '../secrets/pinEncryption.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
@@ -40,7 +41,11 @@ export async function createCard(
         `Another operator created the card with id "${newCard.id}"`,
       );
     }
-    return getCard(context, newCard.id, transaction);
+    return storeWriteResult(
+      transaction,
+      actor,
+      await getCard(context, newCard.id, transaction),
+    );
   });
   publishCardChange(context, 'created', [card.id], card.accessLevelIds);
   return card;

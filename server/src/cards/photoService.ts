@@ -2,13 +2,14 @@ import {insertAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {createCardMessages} from '../cardSync/cardMessages.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
-import {createNotFoundProblem} from '../common/problem.js';
+import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
 import {createCardAuditTarget} from './audit.js';
 import type {CardWriteContext} from './context.js';
 import {encodePhoto} from './photoEncoding.js';
 import {deletePhoto, findPhoto, upsertPhoto} from './photoRepository.js';
 import {getCard} from './readService.js';
-import type {Card, PhotoSize} from './schemas.js';
+import type {Card, PhotoPrecondition, PhotoSize} from './schemas.js';
 
 export async function getCardPhoto(
   context: CardWriteContext,
@@ -27,16 +28,22 @@ export async function setCardPhoto(
   context: CardWriteContext,
   cardId: string,
   upload: Buffer,
+  precondition: PhotoPrecondition = {},
 ): Promise<Card> {
   const photo = await encodePhoto(upload);
   const card = await runCardTransaction(context.database, async transaction => {
     const before = await getCard(context, cardId, transaction);
+    requireExpectedPhoto(before, precondition);
     await upsertPhoto(transaction, cardId, photo);
     await insertAuditEntry(transaction, actor, {
       action: 'setCardPhoto',
       ...createCardAuditTarget(before),
     });
-    return getCard(context, cardId, transaction);
+    return storeWriteResult(
+      transaction,
+      actor,
+      await getCard(context, cardId, transaction),
+    );
   });
   context.realtime.publish(createCardMessages('updated', [card.id]));
   return card;
@@ -46,9 +53,11 @@ export async function removeCardPhoto(
   actor: Actor,
   context: CardWriteContext,
   cardId: string,
+  precondition: PhotoPrecondition,
 ): Promise<void> {
   const {id} = await runCardTransaction(context.database, async transaction => {
     const card = await getCard(context, cardId, transaction);
+    requireExpectedPhoto(card, precondition);
     if (card.photoId) {
       await deletePhoto(transaction, cardId);
       await insertAuditEntry(transaction, actor, {
@@ -56,7 +65,21 @@ export async function removeCardPhoto(
         ...createCardAuditTarget(card),
       });
     }
+    await storeWriteResult(transaction, actor, null);
     return card;
   });
   context.realtime.publish(createCardMessages('updated', [id]));
+}
+
+function requireExpectedPhoto(
+  card: Card,
+  {expectedPhotoId}: PhotoPrecondition,
+): void {
+  const photoId = card.photoId ?? 'none';
+  if (expectedPhotoId !== undefined && expectedPhotoId !== photoId) {
+    throw new ProblemError(
+      'REVISION_CONFLICT',
+      `expectedPhotoId is ${expectedPhotoId}, but the current photoId is ${photoId}`,
+    );
+  }
 }

@@ -4,8 +4,13 @@ import type {Card} from './schemas.js';
 
 export type StoredCard = Omit<
   Card,
-  'displayState' | 'syncStatus' | 'updatedAt'
-> & {searchName: string; isSyncPending: boolean; updatedAt: Date};
+  'displayState' | 'pinRevision' | 'syncStatus' | 'updatedAt'
+> & {
+  searchName: string;
+  pinRevision: number | null;
+  isSyncPending: boolean;
+  updatedAt: Date;
+};
 
 export type CardFilter = {
   searchWords: string[];
@@ -56,7 +61,8 @@ const IS_AWAITING_RECONCILIATION = `(state = 'active' AND EXISTS (
 const CARD_COLUMNS = `
   cards.id, number, first_name AS "firstName", last_name AS "lastName",
   search_name AS "searchName", state, valid_from AS "validFrom", expires_on AS "expiresOn",
-  encrypted_pin IS NOT NULL AS "hasPin", photo_id AS "photoId", revision, updated_at AS "updatedAt",
+  encrypted_pin IS NOT NULL AS "hasPin", pin_revision AS "pinRevision",
+  photo_id AS "photoId", revision, updated_at AS "updatedAt",
   ARRAY(
     SELECT access_level_id FROM card_access_levels WHERE card_id = cards.id ORDER BY 1
   ) AS "accessLevelIds",

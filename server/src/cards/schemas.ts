@@ -37,6 +37,10 @@ export const cardSchema = z
     expiresOn: z.iso.date().nullable(),
     accessLevelIds: z.array(z.uuid()),
     hasPin: z.boolean(),
+    pinRevision: z
+      .int()
+      .optional()
+      .describe('The revision that last changed the PIN, if an edit has'),
     photoId: z.uuid().nullable().describe('Changes with each new photo'),
     syncStatus: z
       .enum(['synced', 'pending', 'failed'])
@@ -128,6 +132,15 @@ export const cardReplacementSchema = z
   .object({number: cardNumberSchema, revision: revisionSchema})
   .meta({id: 'CardReplacement'});
 
+export const photoPreconditionSchema = z.object({
+  expectedPhotoId: z
+    .union([z.uuid().toLowerCase(), z.literal('none')])
+    .optional()
+    .describe(
+      'The photoId that the client last read. Another stored one gives REVISION_CONFLICT.',
+    ),
+});
+
 export const photoQuerySchema = z.object({
   size: z.enum(['full', 'thumbnail']).default('full'),
 });
@@ -138,4 +151,5 @@ export type CardListQuery = z.infer<typeof cardListQuerySchema>;
 export type NewCard = z.infer<typeof newCardSchema>;
 export type CardUpdate = z.infer<typeof cardUpdateSchema>;
 export type CardReplacement = z.infer<typeof cardReplacementSchema>;
+export type PhotoPrecondition = z.infer<typeof photoPreconditionSchema>;
 export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];

@@ -4,6 +4,7 @@ import {enqueueCards} from '../cardSync/queueRepository.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
 import {requireCurrentRevision} from '../common/revision.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {encryptPin} from '../secrets/pinEncryption.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
@@ -98,6 +99,7 @@ export async function deleteCard(
         ...createCardAuditTarget(card),
         before: createCardSnapshot(card, levelNames),
       });
+      await storeWriteResult(transaction, actor, null);
       return card;
     },
   );
@@ -155,7 +157,9 @@ async function applyEdit(
       ...(before.hasPin && pin ? {isPinChanged: true} : {}),
     },
   });
-  return {card: await getCard(context, after.id, transaction), changedLevelIds};
+  const card = await getCard(context, after.id, transaction);
+  await storeWriteResult(transaction, actor, card);
+  return {card, changedLevelIds};
 }
 
 /** Controllers hold no names, so a corrected name does not wait for an offline one. */

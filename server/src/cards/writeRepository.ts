@@ -69,10 +69,10 @@ export async function updateCardPin(
   cardId: string,
   encryptedPin: Buffer | null,
 ): Promise<void> {
-  await transaction.query('UPDATE cards SET encrypted_pin = $2 WHERE id = $1', [
-    cardId,
-    encryptedPin,
-  ]);
+  await transaction.query(
+    'UPDATE cards SET encrypted_pin = $2, pin_revision = revision WHERE id = $1',
+    [cardId, encryptedPin],
+  );
 }
 
 export async function incrementCardRevisions(

@@ -27,6 +27,7 @@ const STATUS_BY_PROBLEM_CODE = {
   IMPORT_TOO_MANY_ROWS: 413,
   UNSUPPORTED_MEDIA_TYPE: 415,
   RANGE_NOT_SATISFIABLE: 416,
+  IDEMPOTENCY_KEY_REUSED: 422,
   UNKNOWN_ACCESS_LEVEL: 422,
   UNKNOWN_CARD: 422,
   UNKNOWN_DOOR: 422,
@@ -55,6 +56,7 @@ const problemExtensionsSchema = z
     invalidFields: z
       .array(z.object({path: z.string(), message: z.string()}))
       .describe('INVALID_REQUEST'),
+    earlierResult: z.unknown().describe('IDEMPOTENCY_KEY_REUSED'),
     maxRowCount: z.int().describe('REPORT_TOO_LARGE'),
     lockedUntil: z.iso
       .datetime()

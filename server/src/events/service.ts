@@ -3,6 +3,7 @@ import {insertAuditEntry, type NewAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {createKeysetPage} from '../common/pagination.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {getTimeSortKey} from '../db/timeOrderedPage.js';
 import {MIN_ALARM_PRIORITY} from './eventTypes.js';
@@ -79,11 +80,16 @@ export function acknowledgeAlarm(
       actor,
       createAcknowledgementAuditEntry(event, comment),
     );
-    return updateAcknowledgement(transaction, event.id, {
-      time: new Date(),
-      operatorName: actor.displayName,
-      comment,
-    });
+    const acknowledgedEvent = await updateAcknowledgement(
+      transaction,
+      event.id,
+      {
+        time: new Date(),
+        operatorName: actor.displayName,
+        comment,
+      },
+    );
+    return storeWriteResult(transaction, actor, acknowledgedEvent);
   });
 }
 

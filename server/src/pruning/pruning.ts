@@ -1,3 +1,4 @@
+import {deleteExpiredIdempotencyKeys} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import type {Jobs} from '../jobs/jobs.js';
 import {deleteObsoleteReportFiles} from '../reports/fileRepository.js';
@@ -11,6 +12,7 @@ export async function startPruning(
     {name: 'pruning', cron: '*/10 * * * *', retryLimit: 0},
     async () => {
       await deleteObsoleteReportFiles(database);
+      await deleteExpiredIdempotencyKeys(database);
     },
   );
 }

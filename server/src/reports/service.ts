@@ -14,6 +14,7 @@ import {
 } from '../common/pagination.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {timestampSchema} from '../common/schemas.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
 import {runInTransaction} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
@@ -70,10 +71,14 @@ export async function requestReport(
       },
     });
     await context.reportQueue.enqueueJob(transaction, insertedJob.id);
-    return insertedJob;
+    return storeWriteResult(
+      transaction,
+      actor,
+      describeJob(actor, insertedJob),
+    );
   });
   context.reportQueue.notifyWorker();
-  return describeJob(actor, job);
+  return job;
 }
 
 export async function listReportJobs(

@@ -136,3 +136,43 @@ describe('a refused upload', async () => {
     },
   );
 });
+
+describe('expectedPhotoId', () => {
+  async function createCardWithPhoto() {
+    const card = await createCard(api);
+    const photo = await createImage().jpeg().toBuffer();
+    const {photoId} = (await putPhoto(api, card, photo)).body;
+    return {card, photo, photoId};
+  }
+
+  it('lets the photo that was read be replaced', async () => {
+    const {card, photo, photoId} = await createCardWithPhoto();
+
+    const response = await putPhoto(api, card, photo).query({
+      expectedPhotoId: photoId,
+    });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('protects a newer photo from an upload', async () => {
+    const {card, photo} = await createCardWithPhoto();
+
+    const response = await putPhoto(api, card, photo).query({
+      expectedPhotoId: 'none',
+    });
+
+    expect(response.body.code).toBe('REVISION_CONFLICT');
+  });
+
+  it('protects a newer photo from a removal', async () => {
+    const {card, photo, photoId} = await createCardWithPhoto();
+    await putPhoto(api, card, photo);
+
+    const response = await api
+      .delete(`/cards/${card.id}/photo`)
+      .query({expectedPhotoId: photoId});
+
+    expect(response.body.code).toBe('REVISION_CONFLICT');
+  });
+});

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {hasErrorCode, isConnectionError} from '../../api/apiError';
+import {hasErrorCode} from '../../api/apiError';
 import type {CardImportFlow} from '../../queries/cardImports';
 import {useIsOnline} from '../../session/connectionHooks';
 import {Banner, Button, ErrorBanner} from '../common';
@@ -48,14 +48,6 @@ export function ImportFooter({
 
 function SubmissionErrorBanner({error}: {error: Error}) {
   const {t} = useTranslation();
-  if (isConnectionError(error)) {
-    return (
-      <Banner
-        tone="warning"
-        {...t('cardImport.failures.unconfirmed', {returnObjects: true})}
-      />
-    );
-  }
   return hasErrorCode(error, 'IMPORT_HAS_PROBLEMS', 'UNKNOWN_ACCESS_LEVEL') ? (
     <Banner
       tone="critical"

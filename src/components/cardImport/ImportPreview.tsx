@@ -75,7 +75,7 @@ export function ImportPreview({input, flow}: Props) {
                 count: result.rowWithoutLevelCount,
               })}
               levelIds={flow.defaultLevelIds}
-              isReadOnly={flow.submission.isPending}
+              isReadOnly={flow.submission.isUnconfirmed}
               onChange={flow.setDefaultLevelIds}
             />
           )}
@@ -161,7 +161,7 @@ function DateOrderField({input, flow: {preview, submission}}: Props) {
             key={dateOrder}
             label={t(`cardImport.dateOrder.${dateOrder}`)}
             isSelected={dateOrder === input.dateOrder}
-            isDisabled={!isOnline || submission.isPending}
+            isDisabled={!isOnline || submission.isUnconfirmed}
             onPress={() => preview.mutate({...input, dateOrder})}
           />
         ))}

@@ -1,85 +1,159 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Card} from '../../api/cards';
+import {getCardholderName} from '../../domain/card';
 import {
-  createFormBase,
-  listChangedFields,
+  getCardFormValues,
+  mergeCardValues,
   type CardFormValues,
 } from '../../domain/cardForm';
+import {listChangedFields} from '../../domain/formValues';
 import {useFormatter} from '../../i18n/useFormatter';
-import {colors} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {AppText, Panel} from '../common';
 import {ConflictSheet} from '../editor';
+import {CardPhoto} from './CardPhoto';
 import type {CardForm} from './useCardForm';
 import {useLevelNames} from './useLevelNames';
 
+const PHOTO_SIZE = 56;
+
 type Props = {
-  isVisible: boolean;
   /** The version that someone else saved. */
   card: Card;
   form: CardForm;
-  onClose: () => void;
 };
 
-export function CardConflictSheet({isVisible, card, form, onClose}: Props) {
+export function CardConflictSheet({card, form}: Props) {
   const {t} = useTranslation();
-  const {formatDate} = useFormatter();
-  const getLevelName = useLevelNames();
-  const latest = createFormBase(card);
-  const editedFieldNames = listChangedFields(form.base.values, form.values);
-  const changedFieldNames = listChangedFields(
-    form.base.values,
-    latest.values,
-  ).filter(name => name !== 'pin' && name !== 'isPinRemoved');
-
-  function formatValues(values: CardFormValues) {
-    const {state, validFrom, expiresOn, accessLevelIds} = values;
-    return {
-      ...values,
-      state: t(`cards.states.${state}`),
-      validFrom: validFrom ? formatDate(validFrom) : t('cards.validNow'),
-      expiresOn: expiresOn ? formatDate(expiresOn) : t('cards.neverExpires'),
-      accessLevelIds:
-        accessLevelIds.map(getLevelName).join(', ') ||
-        t('cards.levels.noLevels'),
-    };
-  }
-
   return (
     <ConflictSheet
-      isVisible={isVisible}
+      form={form}
       title={t('cards.conflict.title')}
       message={t('cards.conflict.message')}
-      onClose={onClose}
-      onMerge={() => form.mergeWith(card)}
-      onDiscard={() => {
-        form.restartFrom(latest);
-        form.setPhotoChange(undefined);
-      }}
     >
-      {changedFieldNames.length > 0 && (
-        <Panel>
-          {changedFieldNames.map(name => (
-            <View key={name} accessible>
-              <AppText variant="label" color={colors.foregroundSecondary}>
-                {t(`cards.fields.${name}`)}
-              </AppText>
-              <AppText>
-                {t('cards.conflict.theirValue', {
-                  value: formatValues(latest.values)[name],
-                })}
-              </AppText>
-              {editedFieldNames.includes(name) && (
-                <AppText color={colors.statusWarning}>
-                  {t('cards.conflict.yourValue', {
-                    value: formatValues(form.values)[name],
-                  })}
-                </AppText>
-              )}
-            </View>
-          ))}
-        </Panel>
-      )}
+      <CardChanges card={card} form={form} />
     </ConflictSheet>
   );
 }
+
+function CardChanges({card, form: {base, values, photoChange}}: Props) {
+  const {t} = useTranslation();
+  const formatValues = useFormatValues();
+  const latestValues = getCardFormValues(card);
+  const theirTexts = formatValues(latestValues);
+  const yourTexts = formatValues(values);
+  const editedNames = listChangedFields(formatValues(base.values), yourTexts);
+  const changedNames = listChangedFields(formatValues(base.values), theirTexts);
+  const isStateDropped =
+    editedNames.includes('state') &&
+    mergeCardValues(base.values, values, latestValues).state !== values.state;
+  const isPinChanged =
+    card.hasPin !== base.record?.hasPin ||
+    card.pinRevision !== base.record.pinRevision;
+  const isPhotoChanged = card.photoId !== base.record?.photoId;
+  const isPinEdited = values.pin !== '' || values.isPinRemoved;
+
+  if (changedNames.length === 0 && !isPinChanged && !isPhotoChanged) {
+    return null;
+  }
+  const describeChange = (isSet: boolean) =>
+    t(isSet ? 'cards.conflict.changed' : 'cards.conflict.removed');
+  return (
+    <Panel>
+      {changedNames.map(name => (
+        <FieldChange
+          key={name}
+          label={t(`cards.fields.${name}`)}
+          theirValue={theirTexts[name]}
+          yourValue={editedNames.includes(name) && yourTexts[name]}
+        />
+      ))}
+      {isPinChanged && (
+        <FieldChange
+          label={t('cards.pin.label')}
+          theirValue={describeChange(card.hasPin)}
+          yourValue={isPinEdited && describeChange(!values.isPinRemoved)}
+        />
+      )}
+      {isPhotoChanged && (
+        <View style={styles.photoRow}>
+          <FieldChange
+            label={t('cards.conflict.photo')}
+            theirValue={describeChange(card.photoId !== null)}
+            yourValue={
+              photoChange !== undefined && describeChange(photoChange !== null)
+            }
+          />
+          <CardPhoto
+            cardId={card.id}
+            photoId={card.photoId}
+            name={getCardholderName(card)}
+            size={PHOTO_SIZE}
+          />
+        </View>
+      )}
+      {isStateDropped && (
+        <AppText color={colors.statusWarning}>
+          {t('cards.conflict.stateDropped', {
+            number: card.number,
+            theirState: theirTexts.state,
+            yourState: yourTexts.state,
+          })}
+        </AppText>
+      )}
+    </Panel>
+  );
+}
+
+function useFormatValues() {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatter();
+  const getLevelName = useLevelNames();
+
+  return ({validFrom, expiresOn, ...values}: CardFormValues) => ({
+    firstName: values.firstName,
+    lastName: values.lastName,
+    number: values.number,
+    state: t(`cards.states.${values.state}`),
+    validFrom: validFrom ? formatDate(validFrom) : t('cards.validNow'),
+    expiresOn: expiresOn ? formatDate(expiresOn) : t('cards.neverExpires'),
+    accessLevelIds:
+      values.accessLevelIds.map(getLevelName).sort().join(', ') ||
+      t('cards.levels.noLevels'),
+  });
+}
+
+type FieldChangeProps = {
+  label: string;
+  theirValue: string;
+  /** False when the operator has not edited the field. */
+  yourValue: string | false;
+};
+
+function FieldChange({label, theirValue, yourValue}: FieldChangeProps) {
+  const {t} = useTranslation();
+  return (
+    <View accessible style={styles.change}>
+      <AppText variant="label" color={colors.foregroundSecondary}>
+        {label}
+      </AppText>
+      <AppText>{t('cards.conflict.theirValue', {value: theirValue})}</AppText>
+      {yourValue !== false && (
+        <AppText color={colors.statusWarning}>
+          {t('cards.conflict.yourValue', {value: yourValue})}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: {flexShrink: 1},
+  photoRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+});

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
-import {getNextCardNumber, type PhotoChange} from '../../domain/cardForm';
+import {getNextCardNumber} from '../../domain/cardForm';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -25,8 +25,7 @@ import {DeleteCardButton} from './DeleteCardButton';
 import {ReplaceCardSheet} from './ReplaceCardSheet';
 import {SyncNotice} from './SyncNotice';
 import {useCameraShortcut} from './useCameraShortcut';
-import {useCardForm} from './useCardForm';
-import {useCardSubmission, type SaveIntent} from './useCardSubmission';
+import {useCardForm, type SaveIntent} from './useCardForm';
 
 type Props = {
   /** Undefined for a new card. */
@@ -34,14 +33,14 @@ type Props = {
   isDeleted: boolean;
   startsWithCamera: boolean;
   /** A save stored the card but did not complete, so the editor continues with the stored card. */
-  onStored: (cardId: string) => void;
+  onCreated: (cardId: string) => void;
 };
 
 export function CardEditor({
   card,
   isDeleted,
   startsWithCamera,
-  onStored,
+  onCreated,
 }: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
@@ -49,25 +48,17 @@ export function CardEditor({
   const hasEditPermission = useIsPermitted('cards.edit');
   const canEdit = hasEditPermission && !isDeleted;
   const [previousCard, setPreviousCard] = useState<Card>();
-  const [isConflictOpen, setIsConflictOpen] = useState(false);
   const [isReplacementOpen, setIsReplacementOpen] = useState(false);
   const {isClosing, closeEditor} = useEditorExit();
 
-  const form = useCardForm(card);
-  const capture = usePhotoCapture(changePhoto);
-  const submission = useCardSubmission({
+  const capture = usePhotoCapture(photo => form.setPhotoChange(photo));
+  const form = useCardForm({
     card,
-    form,
+    isCapturingPhoto: capture.isBusy || capture.pickedPhoto !== null,
     onSaved: handleSaved,
-    onStored,
-    onConflict: () => setIsConflictOpen(true),
+    onCreated,
   });
-  useCameraShortcut({isRequested: startsWithCamera, form, capture, submission});
-
-  function changePhoto(photoChange: PhotoChange) {
-    form.setPhotoChange(photoChange);
-    submission.clearFailure();
-  }
+  useCameraShortcut({isRequested: startsWithCamera, form, capture});
 
   function handleSaved(savedCard: Card, intent: SaveIntent) {
     showToast(t('cards.saved', {name: getCardholderName(savedCard)}));
@@ -91,12 +82,11 @@ export function CardEditor({
     );
   }
 
-  const isSaving = submission.activeIntent !== null || isClosing;
+  const isSaving = form.activeIntent !== null || isClosing;
   // A short outage must not interrupt an operator who is typing.
   const isEditable = canEdit && (isOnline || form.hasUnsavedChanges || !card);
-  const hasConflict = form.hasConflict && !isSaving;
   const openReplacement =
-    card && canEdit && isOnline && !hasConflict
+    card && canEdit && isOnline && !form.conflict && !isSaving
       ? () => setIsReplacementOpen(true)
       : undefined;
   const existingTitle = t(canEdit ? 'cards.editTitle' : 'cards.viewTitle');
@@ -118,12 +108,9 @@ export function CardEditor({
       footer={
         canEdit && (
           <CardEditorFooter
-            submission={submission}
+            form={form}
             isNewCard={!card}
             isClosing={isClosing}
-            onReviewConflict={
-              hasConflict ? () => setIsConflictOpen(true) : undefined
-            }
           />
         )
       }
@@ -148,7 +135,9 @@ export function CardEditor({
                   : form.photoChange,
               )}
               isDisabled={isSaving}
-              onRemove={() => changePhoto(card?.photoId ? null : undefined)}
+              onRemove={() =>
+                form.setPhotoChange(card?.photoId ? null : undefined)
+              }
             />
           )}
         </BadgePreview>
@@ -173,15 +162,11 @@ export function CardEditor({
           <ReplaceCardSheet
             isVisible={isReplacementOpen}
             card={card}
+            baseCard={form.base.record ?? card}
             onReplaced={form.applyReplacedCard}
             onClose={() => setIsReplacementOpen(false)}
           />
-          <CardConflictSheet
-            isVisible={isConflictOpen && hasConflict}
-            card={card}
-            form={form}
-            onClose={() => setIsConflictOpen(false)}
-          />
+          <CardConflictSheet card={card} form={form} />
         </>
       )}
       <DiscardGuard

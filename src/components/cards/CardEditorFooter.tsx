@@ -1,64 +1,47 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {hasErrorCode} from '../../api/apiError';
+import {hasErrorCode, UnconfirmedWriteError} from '../../api/apiError';
 import {getErrorText} from '../../i18n/errorText';
 import {useIsOnline} from '../../session/connectionHooks';
-import {Banner, Button, ErrorBanner} from '../common';
-import {ConflictFooter} from '../editor';
-import type {CardSubmission} from './useCardSubmission';
+import {Banner, Button} from '../common';
+import {EditorFooter} from '../editor';
+import type {CardForm} from './useCardForm';
 
 type Props = {
-  submission: CardSubmission;
+  form: CardForm;
   isNewCard: boolean;
   /** True while the editor closes after a save or a deletion. */
   isClosing: boolean;
-  /** Set while someone else's change blocks the save. */
-  onReviewConflict: (() => void) | undefined;
 };
 
-export function CardEditorFooter({
-  submission,
-  isNewCard,
-  isClosing,
-  onReviewConflict,
-}: Props) {
+export function CardEditorFooter({form, isNewCard, isClosing}: Props) {
   const {t} = useTranslation();
-  const {submitCard, activeIntent, failure, hasChangesToSave} = submission;
-  const isDisabled = !useIsOnline() || !hasChangesToSave || isClosing;
-  const isPhotoRetry = failure?.step === 'photo';
+  const {submitCard, activeIntent, photoError} = form;
+  const isDisabled = !useIsOnline() || !form.canSave || isClosing;
 
-  if (onReviewConflict) {
-    return (
-      <ConflictFooter
-        title={t('cards.conflict.title')}
-        onReview={onReviewConflict}
-      />
-    );
-  }
   return (
-    <>
-      {failure?.step === 'card' && <ErrorBanner error={failure.error} />}
-      {isPhotoRetry && <PhotoUploadBanner error={failure.error} />}
+    <EditorFooter form={form} conflictTitle={t('cards.conflict.title')}>
+      {photoError && <PhotoUploadBanner error={photoError} />}
       <View style={styles.buttons}>
         {isNewCard && (
           <Button
             label={t('cards.saveAndAddNext')}
             variant="secondary"
-            isDisabled={isDisabled}
+            isDisabled={isDisabled || activeIntent === 'close'}
             isBusy={activeIntent === 'addNext'}
             onPress={() => submitCard('addNext')}
             style={styles.button}
           />
         )}
         <Button
-          label={t(isPhotoRetry ? 'cards.photoFailure.retry' : 'cards.save')}
-          isDisabled={isDisabled}
+          label={t(photoError ? 'cards.photoFailure.retry' : 'cards.save')}
+          isDisabled={isDisabled || activeIntent === 'addNext'}
           isBusy={activeIntent === 'close'}
           onPress={() => submitCard('close')}
           style={styles.button}
         />
       </View>
-    </>
+    </EditorFooter>
   );
 }
 
@@ -74,7 +57,11 @@ function PhotoUploadBanner({error}: {error: unknown}) {
     <Banner
       tone="warning"
       icon="cameraOff"
-      title={t('cards.photoFailure.title')}
+      title={t(
+        error instanceof UnconfirmedWriteError
+          ? 'cards.photoFailure.unconfirmed'
+          : 'cards.photoFailure.title',
+      )}
       message={
         isRejected
           ? t('cards.photoFailure.rejected')

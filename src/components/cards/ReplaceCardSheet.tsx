@@ -12,7 +12,10 @@ import {Banner, ConfirmationSheet, ErrorBanner, FormTextField} from '../common';
 
 type Props = {
   isVisible: boolean;
+  /** The latest version. */
   card: Card;
+  /** The version that the editor showed when the sheet opened. */
+  baseCard: Card;
   onReplaced: (card: Card) => void;
   onClose: () => void;
 };
@@ -20,32 +23,40 @@ type Props = {
 export function ReplaceCardSheet({
   isVisible,
   card,
+  baseCard,
   onReplaced,
   onClose,
 }: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const showToast = useToastStore(state => state.showToast);
-  const replacement = useReplaceCard(card);
-  const {control, handleSubmit, setError, reset, formState} = useForm({
+  const replacement = useReplaceCard(baseCard);
+  const {control, handleSubmit, setError, reset} = useForm({
     resolver: yupResolver(replacementFormSchema),
     defaultValues: {number: ''},
   });
-  const {error} = replacement;
-  const isConflict = hasErrorCode(error, 'REVISION_CONFLICT');
+  const {error, isUnconfirmed, isSuccess} = replacement;
+  const isReplacedEarlier = hasErrorCode(error, 'IDEMPOTENCY_KEY_REUSED');
+  const isOutdated =
+    isReplacedEarlier ||
+    hasErrorCode(error, 'REVISION_CONFLICT') ||
+    (card.revision > baseCard.revision && !isUnconfirmed && !isSuccess);
 
-  const submitReplacement = handleSubmit(async ({number}) => {
-    try {
-      onReplaced(await replacement.mutateAsync(number));
-      showToast(t('cards.replace.done', {number}));
-      onClose();
-    } catch (refusal) {
-      const message = findNumberErrorKey(refusal);
-      if (message) {
-        setError('number', {message}, {shouldFocus: true});
-      }
-    }
-  });
+  const submitReplacement = handleSubmit(({number}) =>
+    replacement.mutate(number, {
+      onSuccess(replacedCard) {
+        onReplaced(replacedCard);
+        showToast(t('cards.replace.done', {number}));
+        onClose();
+      },
+      onError(refusal) {
+        const message = findNumberErrorKey(refusal);
+        if (message) {
+          setError('number', {message}, {shouldFocus: true});
+        }
+      },
+    }),
+  );
 
   return (
     <ConfirmationSheet
@@ -55,15 +66,18 @@ export function ReplaceCardSheet({
       title={t('cards.replace.title')}
       message={t('cards.replace.message', {
         name: getCardholderName(card),
-        number: card.number,
+        number: baseCard.number,
       })}
       confirmLabel={t('cards.replace.confirm')}
-      isConfirmDisabled={!isOnline}
-      isBusy={formState.isSubmitting}
+      isConfirmDisabled={!isOnline || isOutdated}
+      isBusy={replacement.isPending}
       onConfirm={submitReplacement}
-      onClose={onClose}
+      onClose={() => !replacement.isPending && onClose()}
       onHidden={() => {
-        reset();
+        // The operator may return with the same number after checking the card.
+        if (isSuccess) {
+          reset();
+        }
         replacement.reset();
       }}
     >
@@ -75,14 +89,22 @@ export function ReplaceCardSheet({
         autoComplete="off"
         autoFocus
       />
-      {isConflict && (
+      {isOutdated && (
         <Banner
           tone="warning"
-          title={t('cards.conflict.title')}
-          message={t('cards.replace.conflict')}
+          title={t(
+            isReplacedEarlier
+              ? 'errors.earlierWrite.title'
+              : 'cards.conflict.title',
+          )}
+          message={
+            card.number === baseCard.number
+              ? t('cards.replace.conflict')
+              : t('cards.replace.outdated', {number: card.number})
+          }
         />
       )}
-      {error && !isConflict && !findNumberErrorKey(error) && (
+      {error && !isOutdated && !findNumberErrorKey(error) && (
         <ErrorBanner error={error} />
       )}
     </ConfirmationSheet>

@@ -3,22 +3,15 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import type {DetailScreenProps} from '../../navigation/routes';
 import type {PhotoCapture} from '../photo';
 import type {CardForm} from './useCardForm';
-import type {CardSubmission} from './useCardSubmission';
 
 type Options = {
   isRequested: boolean;
   form: CardForm;
   capture: PhotoCapture;
-  submission: CardSubmission;
 };
 
 /** Opens the camera with the editor, and saves the framed photo at once unless a field was edited too. */
-export function useCameraShortcut({
-  isRequested,
-  form,
-  capture,
-  submission,
-}: Options): void {
+export function useCameraShortcut({isRequested, form, capture}: Options): void {
   const navigation =
     useNavigation<DetailScreenProps<'CardEditor'>['navigation']>();
   const [isActive] = useState(isRequested);
@@ -35,7 +28,7 @@ export function useCameraShortcut({
   }, [isActive]);
 
   const savePhoto = useEffectEvent(
-    () => !form.hasFieldChanges && submission.submitCard('close'),
+    () => !form.hasFieldChanges && form.submitCard('close'),
   );
   useEffect(() => {
     if (isActive && form.photoChange) {

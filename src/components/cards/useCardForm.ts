@@ -1,112 +1,150 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useState} from 'react';
+import {hasErrorCode} from '../../api/apiError';
 import type {Card} from '../../api/cards';
+import {getCardholderName} from '../../domain/card';
 import {
   cardFormSchema,
-  createFormBase,
-  createNextFormBase,
-  listChangedFields,
-  mergeFormValues,
-  startCardCreation,
-  type CardFormBase,
+  findNumberErrorKey,
+  getCardFormValues,
+  getNextCardFormValues,
+  getPhotoChange,
+  hasCardFieldChanges,
+  isNewerCard,
+  mergeCardValues,
   type CardFormValues,
+  type PhotoChange,
 } from '../../domain/cardForm';
-import {useRestoredDraft, useOpenDraft} from '../../hooks/useDraft';
+import {useSaveCard, useSaveCardPhoto} from '../../queries/cardMutations';
+import {findEarlierResult} from '../../queries/useWrite';
+import {useRevisionedForm, type FormModel} from '../editor';
 
+const CARD_FORM_MODEL: FormModel<Card, CardFormValues> = {
+  kind: 'card',
+  resolver: yupResolver(cardFormSchema),
+  getValues: getCardFormValues,
+  getName: getCardholderName,
+  mergeValues: mergeCardValues,
+  isNewer: isNewerCard,
+  findFieldError(error) {
+    if (hasErrorCode(error, 'UNKNOWN_ACCESS_LEVEL')) {
+      return {name: 'accessLevelIds', message: 'cards.errors.levelDeleted'};
+    }
+    const message = findNumberErrorKey(error);
+    return message ? {name: 'number', message} : undefined;
+  },
+};
+
+export type SaveIntent = 'close' | 'addNext';
 export type CardForm = ReturnType<typeof useCardForm>;
 
-/** Holds the operator's input and the revision that it started from. `card` is the latest version, or undefined for a new card. */
-export function useCardForm(card: Card | undefined) {
-  const draftName = `card:${card?.id ?? 'new'}` as const;
-  const restoredDraft = useRestoredDraft(draftName);
-  const [base, setBase] = useState(restoredDraft?.base ?? createFormBase(card));
-  const [photoChange, setPhotoChange] = useState(restoredDraft?.photoChange);
-  const [creation, setCreation] = useState(
-    restoredDraft?.creation ?? startCardCreation,
-  );
-  const methods = useForm<CardFormValues>({
-    resolver: yupResolver(cardFormSchema),
-    defaultValues: restoredDraft?.values ?? base.values,
+type Options = {
+  /** The latest version, or undefined for a new card. */
+  card: Card | undefined;
+  isCapturingPhoto: boolean;
+  onSaved: (card: Card, intent: SaveIntent) => void;
+  onCreated: (cardId: string) => void;
+};
+
+/** Saves the card's fields, then its photo. */
+export function useCardForm({
+  card,
+  isCapturingPhoto,
+  onSaved,
+  onCreated,
+}: Options) {
+  const photoWrite = useSaveCardPhoto(card?.id);
+  const form = useRevisionedForm({
+    model: CARD_FORM_MODEL,
+    record: card,
+    write: useSaveCard(card?.id),
+    onCreated,
+    isPaused: isCapturingPhoto || photoWrite.isUnconfirmed,
   });
-  const values = useWatch({
-    control: methods.control,
-    compute: currentValues => currentValues,
-  });
+  const {methods, base, values} = form;
+  const [lastIntent, setLastIntent] = useState<SaveIntent>('close');
+  const photoChange = getPhotoChange(values);
+  const hasFieldChanges = hasCardFieldChanges(base.values, values);
+  const needsCardRequest =
+    hasFieldChanges ||
+    form.write.isUnconfirmed ||
+    card?.syncStatus === 'failed';
 
-  const hasFieldChanges = listChangedFields(base.values, values).length > 0;
-  const hasUnsavedChanges = hasFieldChanges || photoChange !== undefined;
-  const isOutdated = card !== undefined && card.revision > base.revision;
-
-  function restartFrom(nextBase: CardFormBase, nextValues = nextBase.values) {
-    setBase(nextBase);
-    methods.reset(nextValues);
-  }
-
-  function startNextCard(previousCard: Card) {
-    restartFrom(createNextFormBase(previousCard));
-    setPhotoChange(undefined);
-    setCreation(startCardCreation());
-  }
-
-  function addUnconfirmedAttempt(sentValues: CardFormValues) {
-    setCreation({
-      ...creation,
-      unconfirmedAttempts: [...creation.unconfirmedAttempts, sentValues],
+  function rebaseWithUnsavedPhoto(storedCard: Card) {
+    const {photo, isPhotoRemoved} = values;
+    form.rebaseForm(storedCard, {
+      ...getCardFormValues(storedCard),
+      photo,
+      isPhotoRemoved,
     });
   }
 
-  /** Keeps the operator's edits on top of a newer version of the card. */
-  function mergeWith(latestCard: Card, editedValues = methods.getValues()) {
-    const latest = createFormBase(latestCard);
-    restartFrom(
-      latest,
-      mergeFormValues(base.values, editedValues, latest.values),
+  function savePhoto(storedCard: Card, intent: SaveIntent) {
+    if (photoChange === undefined) {
+      onSaved(storedCard, intent);
+      return;
+    }
+    // `storedCard` can have a photo that the operator has not seen, which must not be replaced.
+    const seenCard = {...storedCard, photoId: base.record?.photoId ?? null};
+    rebaseWithUnsavedPhoto(seenCard);
+    photoWrite.mutate(
+      {card: seenCard, jpegBase64: photoChange},
+      {
+        onSuccess(savedCard) {
+          photoWrite.reset();
+          form.rebaseForm(savedCard);
+          onSaved(savedCard, intent);
+        },
+        onError(error) {
+          const earlierResult = findEarlierResult<Card>(error);
+          if (earlierResult) {
+            rebaseWithUnsavedPhoto(earlierResult);
+          }
+          if (!card) {
+            onCreated(storedCard.id);
+          }
+        },
+      },
     );
   }
 
-  /** An unsaved number or "lost" state describes the old card, and must not pass to its replacement. */
-  function applyReplacedCard(replacedCard: Card) {
-    const editedValues = methods.getValues();
-    mergeWith(replacedCard, {
-      ...editedValues,
-      number: base.values.number,
-      state:
-        editedValues.state === 'lost' ? base.values.state : editedValues.state,
-    });
+  function submitCard(intent: SaveIntent) {
+    setLastIntent(intent);
+    if (base.record && !needsCardRequest) {
+      savePhoto(base.record, intent);
+    } else {
+      form.saveForm(savedCard => savePhoto(savedCard, intent));
+    }
   }
 
-  const adoptLatestCard = useEffectEvent(() => card && mergeWith(card));
-  useEffect(() => {
-    if (isOutdated && !hasFieldChanges) {
-      adoptLatestCard();
+  function setPhotoChange(change: PhotoChange) {
+    methods.setValue('photo', change ?? '');
+    methods.setValue('isPhotoRemoved', change === null);
+    if (!photoWrite.isUnconfirmed) {
+      photoWrite.reset();
     }
-  }, [isOutdated, hasFieldChanges]);
+  }
 
-  useOpenDraft(
-    draftName,
-    useMemo(
-      () =>
-        hasUnsavedChanges ? {creation, base, values, photoChange} : undefined,
-      [hasUnsavedChanges, creation, base, values, photoChange],
-    ),
-  );
+  const isSaving = form.write.isPending || photoWrite.isPending;
+  // The conflict footer reports a refusal for another operator's photo.
+  const isPhotoErrorShown =
+    photoChange !== undefined &&
+    !hasErrorCode(photoWrite.error, 'REVISION_CONFLICT');
 
   return {
-    methods,
-    creation,
-    base,
-    values,
+    ...form,
     photoChange,
-    setPhotoChange,
     hasFieldChanges,
-    hasUnsavedChanges,
-    hasConflict: isOutdated && hasFieldChanges,
-    isRestored: restoredDraft !== undefined && restoredDraft.base === base,
-    restartFrom,
-    startNextCard,
-    addUnconfirmedAttempt,
-    mergeWith,
-    applyReplacedCard,
+    canSave: form.canSave || needsCardRequest,
+    /** Null unless a save is in progress. */
+    activeIntent: isSaving ? lastIntent : null,
+    photoError: isPhotoErrorShown ? photoWrite.error : null,
+    setPhotoChange,
+    submitCard,
+    startNextCard: (previousCard: Card) =>
+      form.resetForm({values: getNextCardFormValues(previousCard)}),
+    /** An unsaved number describes the old card, and must not pass to its replacement. */
+    applyReplacedCard: (replacedCard: Card) =>
+      form.mergeWith(replacedCard, {...values, number: base.values.number}),
   };
 }

@@ -15,8 +15,9 @@ import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsTablet} from '../../hooks/useLayout';
-import {useSessionStore} from '../../stores';
+import {useSessionStore, useStores} from '../../stores';
 import {colors, MOTION_DURATION_MS, spacing} from '../../theme';
+import {FieldErrorContext} from './fieldErrors';
 import {SheetContent, type SheetContentProps} from './SheetContent';
 
 const DIALOG_ANIMATION = {
@@ -51,6 +52,12 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const isDialog = useIsTablet();
   const duration = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+
+  const {registerOpenSheet} = useStores().sheets.getState();
+  useEffect(
+    () => (isVisible ? registerOpenSheet() : undefined),
+    [isVisible, registerOpenSheet],
+  );
 
   // While it closes, the sheet shows what it last showed, so a caller may clear its state at once.
   const lastContentPropsRef = useRef(contentProps);
@@ -123,10 +130,13 @@ export function BottomSheet({
             onPress={dismissKeyboardOrClose}
             style={StyleSheet.absoluteFill}
           />
-          <SheetContent
-            {...shownProps}
-            onClose={hasCloseButton ? onClose : undefined}
-          />
+          {/* An error in the sheet must not scroll the screen behind it. */}
+          <FieldErrorContext value={null}>
+            <SheetContent
+              {...shownProps}
+              onClose={hasCloseButton ? onClose : undefined}
+            />
+          </FieldErrorContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -12,6 +12,7 @@ import {spacing} from '../../theme';
 import {Chip, ChipGroup, ChipRow} from './Chip';
 import {DateTimeField} from './DateTimeField';
 import {FieldNote} from './Field';
+import {useInvalidFieldRef} from './fieldErrors';
 
 type Props = {
   value: DateRange;
@@ -27,9 +28,10 @@ export function DateRangeField({value, onChange, error, hint}: Props) {
   const selectedPreset = findMatchingPreset(value, today);
   const dateStyle = useTextColumnStyle();
   const PresetChips = useIsTablet() ? ChipGroup : ChipRow;
+  const viewRef = useInvalidFieldRef(error);
 
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} collapsable={false} style={styles.field}>
       <View style={styles.dates}>
         {(['from', 'to'] as const).map(bound => (
           <DateTimeField

@@ -3,6 +3,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors, radii, sizes, typography} from '../../theme';
 import {AppText} from './AppText';
+import {useInvalidFieldRef} from './fieldErrors';
 
 export type FieldProps = {
   label: string;
@@ -19,8 +20,10 @@ export function Field({
   style,
   children,
 }: PropsWithChildren<FieldProps>) {
+  const viewRef = useInvalidFieldRef(error);
   return (
-    <View style={[styles.field, style]}>
+    // A flattened view cannot be measured.
+    <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
       <AppText variant="label" color={colors.foregroundSecondary}>
         {label}
       </AppText>

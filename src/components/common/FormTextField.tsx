@@ -6,6 +6,7 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getFieldErrorText} from '../../i18n/errorText';
+import {useScrollToFirstError} from './fieldErrors';
 import {TextField, type TextFieldProps} from './TextField';
 
 type Props<Values extends FieldValues> = Omit<
@@ -26,6 +27,7 @@ export function FormTextField<Values extends FieldValues>({
 }: Props<Values>) {
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name});
+  useScrollToFirstError(control);
   return (
     <TextField
       ref={field.ref}

@@ -12,6 +12,7 @@ export {DiscardGuard, DiscardPromptProvider} from './DiscardGuard';
 export {EmptyState, NoResultsState, UnavailableState} from './EmptyState';
 export {DetailRow} from './DetailRow';
 export {Field, inputStyles} from './Field';
+export {FieldErrorContext, useScrollToFirstError} from './fieldErrors';
 export {FormTextField} from './FormTextField';
 export {
   GroupedList,

@@ -1,41 +1,35 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet, Button, ButtonStack} from '../common';
+import type {EditorStatus} from './useRevisionedForm';
 
 type Props = PropsWithChildren<{
-  isVisible: boolean;
+  form: EditorStatus;
   title: string;
   message: string;
-  onMerge: () => void;
-  onDiscard: () => void;
-  onClose: () => void;
 }>;
 
 /** `children` show what another operator changed. Neither choice saves: the operator sees the result in the form first. */
-export function ConflictSheet({onMerge, onDiscard, ...sheetProps}: Props) {
+export function ConflictSheet({form: {conflict}, ...sheetProps}: Props) {
   const {t} = useTranslation();
-
-  function resolveConflict(applyChoice: () => void) {
-    applyChoice();
-    sheetProps.onClose();
-  }
-
   return (
     <BottomSheet
       {...sheetProps}
+      isVisible={conflict?.isSheetOpen ?? false}
       icon="users"
       tone="warning"
       hasCloseButton
+      onClose={() => conflict?.setIsSheetOpen(false)}
       footer={
         <ButtonStack>
           <Button
             label={t('common.conflict.merge')}
-            onPress={() => resolveConflict(onMerge)}
+            onPress={() => conflict?.mergeChanges()}
           />
           <Button
             label={t('common.conflict.discard')}
             variant="destructiveSecondary"
-            onPress={() => resolveConflict(onDiscard)}
+            onPress={() => conflict?.discardChanges()}
           />
         </ButtonStack>
       }

@@ -44,7 +44,8 @@ export function AcknowledgementSheet({event, onClose}: Props) {
   const {formatDay, formatTimeWithSeconds, getSiteDate} = useFormatter();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
-  const {mutate, reset, isPending, isSuccess, error} = useAcknowledgeAlarm();
+  const {mutate, reset, isPending, isUnconfirmed, isSuccess, error} =
+    useAcknowledgeAlarm(event?.id);
   const currentEvent = useEvent(event?.id).data;
 
   // The draft outlives the sheet, so that a tap on the backdrop loses no text.
@@ -56,7 +57,7 @@ export function AcknowledgementSheet({event, onClose}: Props) {
     setDraft({eventId: event?.id, comment: text});
 
   // The socket can deliver the operator's own acknowledgement before its response.
-  const isSubmitted = isPending || isSuccess;
+  const isSubmitted = isUnconfirmed || isSuccess;
   const conflict = hasErrorCode(error, 'ALREADY_ACKNOWLEDGED')
     ? error.problem
     : currentEvent?.acknowledged && !isSubmitted && currentEvent;
@@ -66,16 +67,13 @@ export function AcknowledgementSheet({event, onClose}: Props) {
     onClose();
   }
 
-  function submitAcknowledgement(eventId: string) {
-    mutate(
-      {eventId, comment},
-      {
-        onSuccess() {
-          showToast(t('events.sheet.success'));
-          closeSheet();
-        },
+  function submitAcknowledgement() {
+    mutate(comment, {
+      onSuccess() {
+        showToast(t('events.sheet.success'));
+        closeSheet();
       },
-    );
+    });
   }
 
   // Closing during the request would hide its failure.
@@ -103,7 +101,7 @@ export function AcknowledgementSheet({event, onClose}: Props) {
               icon="check"
               isBusy={isPending}
               isDisabled={!isOnline}
-              onPress={() => submitAcknowledgement(event.id)}
+              onPress={submitAcknowledgement}
             />
           )}
           <Button

@@ -12,30 +12,19 @@ const CHANGE_TYPES = ['added', 'removed', 'rescheduled'] as const;
 const MAX_LISTED_NAME_COUNT = 5;
 
 type Props = {
-  isVisible: boolean;
   level: AccessLevel;
   points: AccessPoint[];
   form: LevelForm;
-  onClose: () => void;
 };
 
-export function LevelConflictSheet({
-  isVisible,
-  level,
-  points,
-  form,
-  onClose,
-}: Props) {
+export function LevelConflictSheet({level, points, form}: Props) {
   const {t} = useTranslation();
 
   return (
     <ConflictSheet
-      isVisible={isVisible}
+      form={form}
       title={t('levels.conflict.title')}
       message={t('levels.conflict.message')}
-      onClose={onClose}
-      onMerge={() => form.mergeWith(level)}
-      onDiscard={() => form.restartFrom(level)}
     >
       <LevelChanges before={form.base.values} after={level} points={points} />
     </ConflictSheet>

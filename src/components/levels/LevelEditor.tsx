@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AccessLevel} from '../../api/accessLevels';
 import type {AccessPoint, Schedule} from '../../api/accessPoints';
@@ -16,7 +15,6 @@ import {LevelCardsSection} from './LevelCardsSection';
 import {LevelConflictSheet} from './LevelConflictSheet';
 import {LevelEditorFooter} from './LevelEditorFooter';
 import {useLevelForm} from './useLevelForm';
-import {useLevelSubmission} from './useLevelSubmission';
 
 const TARGET_TYPES = ['door', 'floor'] as const;
 
@@ -40,23 +38,23 @@ export function LevelEditor({
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
-  const canEdit = useIsPermitted('levels.edit') && !isDeleted;
+  const hasEditPermission = useIsPermitted('levels.edit');
+  const canEdit = hasEditPermission && !isDeleted;
   const {isClosing, closeEditor} = useEditorExit();
-  const [isConflictOpen, setIsConflictOpen] = useState(false);
+  const form = useLevelForm(level, onCreated);
 
-  const form = useLevelForm(level);
-  const submission = useLevelSubmission(level?.id, form, savedLevel => {
+  function handleSaved(savedLevel: AccessLevel) {
     showToast(t('levels.saved', {name: savedLevel.name}));
     if (level) {
       closeEditor();
     } else {
       onCreated(savedLevel.id);
     }
-  });
+  }
 
   // A short outage must not interrupt an operator who is editing.
   const isEditable = canEdit && (isOnline || form.hasUnsavedChanges || !level);
-  const hasConflict = form.hasConflict && !submission.isSaving;
+  const isSaving = form.write.isPending;
   const cardsSection = level && !isDeleted && (
     <LevelCardsSection level={level} />
   );
@@ -67,17 +65,20 @@ export function LevelEditor({
       isEditor
       actions={
         level &&
-        canEdit && <DeleteLevelButton level={level} onDeleted={closeEditor} />
+        hasEditPermission && (
+          <DeleteLevelButton
+            level={level}
+            isDisabled={isDeleted || isSaving}
+            onDeleted={closeEditor}
+          />
+        )
       }
       footer={
         canEdit && (
           <LevelEditorFooter
             form={form}
-            submission={submission}
             level={level}
-            onReviewConflict={
-              hasConflict ? () => setIsConflictOpen(true) : undefined
-            }
+            onSave={() => form.saveForm(handleSaved)}
           />
         )
       }
@@ -97,7 +98,7 @@ export function LevelEditor({
             placeholder={t('levels.namePlaceholder')}
             maxLength={MAX_LEVEL_NAME_LENGTH}
             enterKeyHint="done"
-            readOnly={!isEditable || submission.isSaving}
+            readOnly={!isEditable || isSaving}
           />
         )}
         {TARGET_TYPES.map(targetType => (
@@ -109,22 +110,13 @@ export function LevelEditor({
             entries={form.entries}
             onChange={form.setEntries}
             isReadOnly={!isEditable}
-            isDisabled={submission.isSaving}
+            isDisabled={isSaving}
           />
         ))}
         {canEdit && cardsSection}
       </ScrollContent>
       {level && (
-        <LevelConflictSheet
-          isVisible={isConflictOpen && hasConflict}
-          level={level}
-          points={points}
-          form={form}
-          onClose={() => {
-            setIsConflictOpen(false);
-            submission.clearError();
-          }}
-        />
+        <LevelConflictSheet level={level} points={points} form={form} />
       )}
       <DiscardGuard
         hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isClosing}

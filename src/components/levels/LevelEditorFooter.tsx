@@ -5,26 +5,18 @@ import {hasErrorCode} from '../../api/apiError';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
-import {Banner, Button, ErrorBanner} from '../common';
-import {ConflictFooter} from '../editor';
+import {Banner, Button} from '../common';
+import {EditorFooter} from '../editor';
 import type {LevelForm} from './useLevelForm';
-import type {LevelSubmission} from './useLevelSubmission';
 
 type Props = {
   form: LevelForm;
-  submission: LevelSubmission;
   /** Undefined for a new level. */
   level: AccessLevel | undefined;
-  /** Set while someone else's change blocks the save. */
-  onReviewConflict: (() => void) | undefined;
+  onSave: () => void;
 };
 
-export function LevelEditorFooter({
-  form,
-  submission,
-  level,
-  onReviewConflict,
-}: Props) {
+export function LevelEditorFooter({form, level, onSave}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const canViewCards = useIsPermitted('cards.view');
@@ -32,16 +24,8 @@ export function LevelEditorFooter({
   const isOnline = useIsOnline();
   const entriesError = getFieldErrorText(t, form.entriesError);
 
-  if (onReviewConflict) {
-    return (
-      <ConflictFooter
-        title={t('levels.conflict.title')}
-        onReview={onReviewConflict}
-      />
-    );
-  }
   // The cards section is below the entries, often out of view when a level has just been created.
-  if (level?.cardCount === 0 && canAssign && !form.hasUnsavedChanges) {
+  if (level?.cardCount === 0 && canAssign && !form.canSave) {
     return (
       <Button
         label={t('levels.assignment.start')}
@@ -56,29 +40,24 @@ export function LevelEditorFooter({
     );
   }
   return (
-    <>
+    <EditorFooter
+      form={form}
+      conflictTitle={t('levels.conflict.title')}
+      errorText={
+        hasErrorCode(form.saveError, 'UNKNOWN_LEVEL_ENTRY')
+          ? t('levels.errors.unknownEntry', {returnObjects: true})
+          : undefined
+      }
+    >
       {entriesError !== undefined && (
         <Banner tone="critical" title={entriesError} />
       )}
-      {submission.error && <SaveErrorBanner error={submission.error} />}
       <Button
         label={t('levels.save')}
-        isDisabled={!isOnline || (level && !form.hasUnsavedChanges)}
-        isBusy={submission.isSaving}
-        onPress={submission.submitLevel}
+        isDisabled={!isOnline || !form.canSave}
+        isBusy={form.write.isPending}
+        onPress={onSave}
       />
-    </>
-  );
-}
-
-function SaveErrorBanner({error}: {error: Error}) {
-  const {t} = useTranslation();
-  return hasErrorCode(error, 'UNKNOWN_LEVEL_ENTRY') ? (
-    <Banner
-      tone="critical"
-      {...t('levels.errors.unknownEntry', {returnObjects: true})}
-    />
-  ) : (
-    <ErrorBanner error={error} />
+    </EditorFooter>
   );
 }

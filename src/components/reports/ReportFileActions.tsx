@@ -40,7 +40,7 @@ export function ReportFileActions({jobId, file}: Props) {
           onPress={() => fileExport.mutate('shareFile')}
         />
       </RowGroup>
-      {fileExport.isError && (
+      {fileExport.error && (
         <Banner
           tone="critical"
           {...t('reports.job.exportFailed', {returnObjects: true})}

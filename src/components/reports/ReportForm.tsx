@@ -1,17 +1,20 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {
-  convertToReportParameters,
   listPermittedReportTypes,
   REPORT_FORMATS,
 } from '../../domain/reportForm';
 import {REPORT_TYPES} from '../../generated/reportTypes';
 import {getFieldErrorText} from '../../i18n/errorText';
-import {useRequestReport} from '../../queries/reports';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useSession} from '../../session/sessionScope';
-import {Button, DateRangeField, EmptyState, SegmentedControl} from '../common';
+import {
+  Button,
+  DateRangeField,
+  EmptyState,
+  SegmentedControl,
+  useScrollToFirstError,
+} from '../common';
 import {RecipientField} from './RecipientField';
 import {ReportScopeField} from './ReportScopeField';
 import {ReportTypePicker} from './ReportTypePicker';
@@ -24,25 +27,14 @@ export function ReportForm({form, onQueued}: Props) {
   const {t} = useTranslation();
   const types = listPermittedReportTypes(useSession().permissions);
   const isOnline = useIsOnline();
-  const request = useRequestReport();
-  const {control} = form;
+  const {request} = form;
+  const {control, trigger} = form.methods;
   const type = useController({control, name: 'type'});
   const scope = useController({control, name: 'scope'});
   const range = useController({control, name: 'range'});
   const format = useController({control, name: 'format'});
   const recipients = useController({control, name: 'recipients'});
-
-  const submitForm = form.handleSubmit(values => {
-    const parameters = convertToReportParameters(values);
-    Keyboard.dismiss();
-    recipients.field.onChange({addresses: parameters.recipients, text: ''});
-    request.mutate(parameters, {
-      onSuccess(job) {
-        form.reset(form.getValues());
-        onQueued(job.id);
-      },
-    });
-  });
+  useScrollToFirstError(control);
 
   if (types.length === 0) {
     return (
@@ -70,7 +62,7 @@ export function ReportForm({form, onQueued}: Props) {
         value={range.field.value}
         onChange={value => {
           range.field.onChange(value);
-          form.trigger('range');
+          trigger('range');
         }}
         error={getFieldErrorText(t, range.fieldState.error)}
         hint={
@@ -99,7 +91,7 @@ export function ReportForm({form, onQueued}: Props) {
         icon="send"
         isBusy={request.isPending}
         isDisabled={!isOnline}
-        onPress={submitForm}
+        onPress={() => form.submitReport(onQueued)}
       />
     </>
   );

@@ -13,7 +13,8 @@ export function RequestErrorBanner({
 }) {
   const {t} = useTranslation();
   return (
-    request.isError && (
+    request.error &&
+    request.variables && (
       <Banner
         tone="critical"
         {...getRequestErrorText(t, request.error, request.variables.format)}

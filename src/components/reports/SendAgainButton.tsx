@@ -11,7 +11,7 @@ type Props = {job: ReportJob; onQueued: (jobId: string) => void};
 export function SendAgainButton({job, onQueued}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const request = useRequestReport();
+  const request = useRequestReport(job.id);
   return (
     <>
       <RequestErrorBanner request={request} />

@@ -1,48 +1,60 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useEffect} from 'react';
-import {useForm, type UseFormReturn} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import {getPresetRange} from '../../domain/dateRange';
 import {
+  convertToReportParameters,
   getDefaultReportType,
   listPermittedReportTypes,
   reportFormSchema,
   type ReportFormValues,
   type ReportPreset,
 } from '../../domain/reportForm';
-import {useRestoredDraft, useOpenDraft} from '../../hooks/useDraft';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useRequestReport} from '../../queries/reports';
 import {useSession} from '../../session/sessionScope';
+import {useDraftForm} from '../editor';
 
-export type ReportFormState = UseFormReturn<ReportFormValues>;
+export type ReportFormState = ReturnType<typeof useReportForm>;
 
 /** `routeKey` separates the drafts of forms that are open in several areas. */
 export function useReportForm(
   routeKey: string,
   {type, format, range, recipients, doorId, cardholder}: ReportPreset = {},
-): ReportFormState {
+) {
   const {getSiteDate} = useFormatter();
   const permittedTypes = listPermittedReportTypes(useSession().permissions);
-  const restoredValues = useRestoredDraft(`report:${routeKey}`);
-  const form = useForm<ReportFormValues>({
+  const request = useRequestReport(routeKey);
+  const form = useDraftForm<ReportFormValues>({
+    name: `report:${routeKey}`,
     resolver: yupResolver(reportFormSchema),
-    defaultValues: {
-      type: type ?? getDefaultReportType(permittedTypes),
-      scope: {doorId, cardholder},
-      format: format ?? 'pdf',
-      range: range ?? getPresetRange('last7Days', getSiteDate()),
-      recipients: {addresses: recipients ?? [], text: ''},
+    initialBase: {
+      values: {
+        type: type ?? getDefaultReportType(permittedTypes),
+        scope: {doorId, cardholder},
+        format: format ?? 'pdf',
+        range: range ?? getPresetRange('last7Days', getSiteDate()),
+        recipients: {addresses: recipients ?? [], text: ''},
+      },
     },
   });
-  // Not as default values, so that the restored input still counts as unsaved.
-  useEffect(() => {
-    if (restoredValues) {
-      form.reset(restoredValues, {keepDefaultValues: true});
-    }
-  }, [form, restoredValues]);
-  const values = form.watch();
-  useOpenDraft(
-    `report:${routeKey}`,
-    form.formState.isDirty ? values : undefined,
-  );
-  return form;
+  const {methods} = form;
+
+  function submitReport(onQueued: (jobId: string) => void) {
+    return methods.handleSubmit(values => {
+      const parameters = convertToReportParameters(values);
+      Keyboard.dismiss();
+      methods.setValue('recipients', {
+        addresses: parameters.recipients,
+        text: '',
+      });
+      request.mutate(parameters, {
+        onSuccess(job) {
+          form.resetForm({values: {...methods.getValues()}});
+          onQueued(job.id);
+        },
+      });
+    })();
+  }
+
+  return {...form, request, submitReport};
 }

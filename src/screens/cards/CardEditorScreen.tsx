@@ -31,7 +31,7 @@ export function CardEditorScreen({
       card={cardQuery.data}
       isDeleted={hasErrorCode(cardQuery.error, 'NOT_FOUND')}
       startsWithCamera={startsWithCamera}
-      onStored={storedCardId => navigation.setParams({cardId: storedCardId})}
+      onCreated={storedCardId => navigation.setParams({cardId: storedCardId})}
     />
   );
 }

@@ -26,7 +26,7 @@ export function ReportRequestScreen({
         <ReportForm form={form} onQueued={setQueuedJobId} />
       </ScrollContent>
       <DiscardGuard
-        hasUnsavedChanges={form.formState.isDirty && !queuedJobId}
+        hasUnsavedChanges={form.hasUnsavedChanges && !queuedJobId}
       />
     </DetailScreen>
   );

@@ -1,6 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {AxiosError} from 'axios';
-import type {Card} from '../../../src/api/cards';
 import type {Schemas} from '../../../src/api/types';
 import {buildCard, buildCardPage} from '../../support/cardBuilders';
 import {
@@ -9,7 +7,7 @@ import {
   serveCards,
   startNewCard,
 } from '../../support/cardFixtures';
-import {getLastBody, type FakeServer} from '../../support/fakeServer';
+import {getLastBody, listIdempotencyKeys} from '../../support/fakeServer';
 import {
   advanceTime,
   fillField,
@@ -17,77 +15,83 @@ import {
   submitSignIn,
 } from '../../support/steps';
 
-function listCreationIds(server: FakeServer) {
-  return server
-    .listRequests('POST /cards')
-    .map(({body}) => (body as Schemas['NewCard']).id);
-}
+const CREATION_ROUTE = 'POST /cards';
 
 describe('a creation whose response was lost', () => {
-  /** The server then returns the card of the first attempt, with `laterChanges` by another operator. */
-  async function loseResponse(laterChanges: Partial<Card> = {}) {
-    const {server} = await startNewCard();
-    server.respond('POST /cards', () =>
-      Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK)),
-    );
-    await pressButton('Save card');
-    const storedCard = buildCard({
-      id: listCreationIds(server)[0],
-      firstName: 'Sam',
-      lastName: 'Marino',
-      number: '2002',
-      ...laterChanges,
-    });
-    serveCards(server, [storedCard]);
-    server.respond('POST /cards', storedCard);
-    return {server, id: storedCard.id};
-  }
-
-  it('is repeated with the same id and no update', async () => {
-    const {server, id} = await loseResponse();
-
-    await pressButton('Save card');
-
-    expect(listCreationIds(server)).toEqual([id, id]);
-    expect(server.listRequests(`PUT /cards/${id}`)).toEqual([]);
+  const earlierCard = buildCard({
+    id: 'earlier-card',
+    firstName: 'Sam',
+    lastName: 'Marino',
+    number: '2002',
   });
 
-  it('keeps its id across an expired session', async () => {
-    const {server, id} = await loseResponse();
+  async function loseResponse() {
+    const {server} = await startNewCard();
+    server.loseNextResponse(CREATION_ROUTE);
+    await pressButton('Save card');
+    return server;
+  }
+
+  async function retryWithLastName(lastName: string) {
+    const server = await loseResponse();
+    server.refuse(CREATION_ROUTE, 'IDEMPOTENCY_KEY_REUSED', {
+      earlierResult: earlierCard,
+    });
+    fillField('Last name', lastName);
+    await pressButton('Save card');
+    serveCards(server, [earlierCard]);
+    return server;
+  }
+
+  it('is reported as not confirmed', async () => {
+    await loseResponse();
+
+    expect(screen.getByText('Not confirmed')).toBeOnTheScreen();
+  });
+
+  it('keeps its idempotency key across an expired session', async () => {
+    const server = await loseResponse();
     await advanceTime(15 * 60_000);
     await submitSignIn();
 
     await pressButton('Save card');
 
-    expect(listCreationIds(server)).toEqual([id, id]);
+    const [key, retryKey] = listIdempotencyKeys(server, CREATION_ROUTE);
+    expect(retryKey).toBe(key);
   });
 
-  it('saves the edits that were made before the retry', async () => {
-    const {server, id} = await loseResponse();
-    fillField('PIN (optional)', '0123');
+  it('is named, not overwritten, when the retry has other input', async () => {
+    const server = await retryWithLastName('Rossi');
+
+    expect(screen.getByText(/^“Sam Marino” was saved/)).toBeOnTheScreen();
+    expect(server.listRequests('PUT /cards/earlier-card')).toEqual([]);
+  });
+
+  it('leaves the other input to be saved as a second card', async () => {
+    const server = await retryWithLastName('Rossi');
 
     await pressButton('Save card');
 
-    expect(getLastBody(server, `PUT /cards/${id}`)).toMatchObject({
-      pin: '0123',
+    const [key, , secondKey] = listIdempotencyKeys(server, CREATION_ROUTE);
+    expect(secondKey).not.toBe(key);
+    expect(isCardEditorOpen()).toBe(false);
+  });
+
+  it('takes the other input as a correction on request', async () => {
+    const server = await retryWithLastName('Rossi');
+
+    await pressButton('Change the saved one instead');
+    await pressButton('Save card');
+
+    expect(getLastBody(server, 'PUT /cards/earlier-card')).toMatchObject({
+      lastName: 'Rossi',
       revision: 1,
     });
-  });
-
-  it("shows another operator's change instead of overwriting it with those edits", async () => {
-    const {server, id} = await loseResponse({state: 'suspended', revision: 2});
-    server.refuse(`PUT /cards/${id}`, 'REVISION_CONFLICT');
-    fillField('Last name', 'Rossi');
-
-    await pressButton('Save card');
-    await advanceTime();
-
-    expect(screen.getByText('Theirs: Suspended')).toBeOnTheScreen();
   });
 });
 
 describe('"Save, add next"', () => {
-  it('gives the next card an id of its own', async () => {
+  it('gives the next card an idempotency key of its own', async () => {
     const {server} = await startNewCard();
     await pressButton('Save, add next');
     fillField('First name', 'Amara');
@@ -96,7 +100,7 @@ describe('"Save, add next"', () => {
 
     await pressButton('Save card');
 
-    expect(new Set(listCreationIds(server)).size).toBe(2);
+    expect(new Set(listIdempotencyKeys(server, CREATION_ROUTE)).size).toBe(2);
   });
 });
 

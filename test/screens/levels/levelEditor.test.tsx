@@ -140,13 +140,36 @@ describe("another operator's change", () => {
     await pressButton('Save level');
     serveLevels(server, [changedLevel]);
 
-    await pressButton('Review changes');
     await pressButton('Combine with my changes');
 
     expect(await saveAndGetUpdate(server)).toMatchObject({
       revision: 2,
       entries: [buildEntry('d3'), buildEntry('d1', 'office-hours')],
     });
+  });
+
+  it('becomes a conflict when it arrives behind the door picker', async () => {
+    const {server} = await openLevel();
+    await pressButton('Add doors');
+    await announceLevel(server, changedLevel);
+
+    await pressToggle('checkbox', 'Front lobby');
+    await pressButton('Add 1 door');
+
+    expect(
+      screen.getByText('Someone else changed this level'),
+    ).toBeOnTheScreen();
+  });
+
+  it('appears once the door picker closes without an edit', async () => {
+    const {server} = await openLevel();
+    await pressButton('Add doors');
+    await announceLevel(server, changedLevel);
+
+    await pressButton('Done');
+    await advanceTime();
+
+    expect(screen.queryByText('Server room')).toBeNull();
   });
 
   it('replaces the edits on request', async () => {

@@ -35,6 +35,7 @@ export const accessLevelRoutes = [
     summary: 'Create an access level',
     access: ['levels.edit'],
     body: newAccessLevelSchema,
+    isIdempotent: true,
     status: 201,
     result: accessLevelSchema,
     handle: ({actor, context, body}) => createAccessLevel(actor, context, body),
@@ -58,6 +59,7 @@ export const accessLevelRoutes = [
     access: ['levels.edit'],
     params: uuidParamsSchema,
     body: accessLevelUpdateSchema,
+    isIdempotent: true,
     status: 200,
     result: accessLevelSchema,
     handle: ({actor, context, params, body}) =>
@@ -70,6 +72,7 @@ export const accessLevelRoutes = [
     summary: 'Delete an access level that no card has',
     access: ['levels.edit'],
     params: uuidParamsSchema,
+    isIdempotent: true,
     status: 204,
     handle: ({actor, context, params}) =>
       deleteAccessLevel(actor, context, params.id),
@@ -82,6 +85,7 @@ export const accessLevelRoutes = [
     access: ['levels.assign'],
     params: uuidParamsSchema,
     body: assignmentChangeSchema,
+    isIdempotent: true,
     status: 200,
     result: accessLevelSchema,
     handle: ({actor, context, params, body}) =>

@@ -17,6 +17,7 @@ export const cardImportRoutes = [
     query: importQuerySchema,
     body: z.instanceof(Buffer).default(Buffer.alloc(0)),
     rawBody: {contentType: 'text/csv', maxByteCount: MAX_IMPORT_BYTE_COUNT},
+    isIdempotent: true,
     status: 200,
     result: cardImportSchema,
     handle: ({actor, context, query, body}) =>

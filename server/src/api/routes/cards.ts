@@ -14,6 +14,7 @@ import {
   cardSchema,
   cardUpdateSchema,
   newCardSchema,
+  photoPreconditionSchema,
   photoQuerySchema,
 } from '../../cards/schemas.js';
 import {
@@ -43,6 +44,7 @@ export const cardRoutes = [
     summary: 'Create a card. Giving it access levels also needs levels.assign.',
     access: ['cards.edit'],
     body: newCardSchema,
+    isIdempotent: true,
     status: 201,
     result: cardSchema,
     handle: ({actor, context, body}) => createCard(actor, context, body),
@@ -67,6 +69,7 @@ export const cardRoutes = [
     access: ['cards.edit'],
     params: uuidParamsSchema,
     body: cardUpdateSchema,
+    isIdempotent: true,
     status: 200,
     result: cardSchema,
     handle: ({actor, context, params, body}) =>
@@ -79,6 +82,7 @@ export const cardRoutes = [
     summary: 'Delete a card',
     access: ['cards.edit'],
     params: uuidParamsSchema,
+    isIdempotent: true,
     status: 204,
     handle: ({actor, context, params}) => deleteCard(actor, context, params.id),
   }),
@@ -91,6 +95,7 @@ export const cardRoutes = [
     access: ['cards.edit'],
     params: uuidParamsSchema,
     body: cardReplacementSchema,
+    isIdempotent: true,
     status: 200,
     result: cardSchema,
     handle: ({actor, context, params, body}) =>
@@ -118,12 +123,14 @@ export const cardRoutes = [
     summary: "Set a card's photo",
     access: ['cards.edit'],
     params: uuidParamsSchema,
+    query: photoPreconditionSchema,
     body: z.instanceof(Buffer),
     rawBody: {contentType: 'image/jpeg', maxByteCount: MAX_PHOTO_BYTE_COUNT},
+    isIdempotent: true,
     status: 200,
     result: cardSchema,
-    handle: ({actor, context, params, body}) =>
-      setCardPhoto(actor, context, params.id, body),
+    handle: ({actor, context, params, query, body}) =>
+      setCardPhoto(actor, context, params.id, body, query),
   }),
   defineRoute({
     method: 'delete',
@@ -132,8 +139,10 @@ export const cardRoutes = [
     summary: "Remove a card's photo",
     access: ['cards.edit'],
     params: uuidParamsSchema,
+    query: photoPreconditionSchema,
+    isIdempotent: true,
     status: 204,
-    handle: ({actor, context, params}) =>
-      removeCardPhoto(actor, context, params.id),
+    handle: ({actor, context, params, query}) =>
+      removeCardPhoto(actor, context, params.id, query),
   }),
 ];

@@ -61,6 +61,7 @@ export const eventRoutes = [
     access: ['events.acknowledge'],
     params: eventParamsSchema,
     body: acknowledgementRequestSchema,
+    isIdempotent: true,
     status: 200,
     result: eventSchema,
     handle: ({actor, context, params, body}) =>

@@ -30,6 +30,7 @@ export const reportRoutes = [
     summary: 'Queue a report to be rendered and mailed',
     access: ['reports.request'],
     body: reportRequestSchema,
+    isIdempotent: true,
     status: 201,
     result: reportJobSchema,
     handle: ({actor, context, body}) => requestReport(actor, context, body),

@@ -130,11 +130,6 @@ export const cardImport = {
       title: 'Nothing was imported',
       message: 'Cards or levels changed since the preview.',
     },
-    unconfirmed: {
-      title: 'Import sent, result unconfirmed',
-      message:
-        'If the preview now shows every number in use, the import succeeded.',
-    },
   },
   submit_one: 'Import {{count, number}} card',
   submit_other: 'Import {{count, number}} cards',

@@ -80,6 +80,7 @@ export const cards = {
   saved: 'Card saved for {{name}}',
   photoFailure: {
     title: 'Card saved, but not its photo',
+    unconfirmed: 'Card saved, photo not confirmed',
     rejected: 'The server could not use this picture. Take another one.',
     retry: 'Retry photo',
   },
@@ -119,6 +120,11 @@ export const cards = {
     title: 'Someone else changed this card',
     message:
       'Combining keeps their changes, except in the fields that you changed too.',
+    photo: 'Photo',
+    changed: 'Changed',
+    removed: 'Removed',
+    stateDropped:
+      'Card {{number}} stays “{{theirState}}”. Combining does not apply your “{{yourState}}”.',
     theirValue: 'Theirs: {{value}}',
     yourValue: 'Yours: {{value}}',
   },
@@ -138,6 +144,8 @@ export const cards = {
     number: 'New card number',
     confirm: 'Replace card',
     conflict: 'Check the card, then replace it again.',
+    outdated:
+      'Its number is now {{number}}. Close this and check the card before you replace it.',
     done: 'Card replaced. The new number is {{number}}.',
   },
   delete: {

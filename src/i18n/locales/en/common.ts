@@ -29,6 +29,11 @@ export const common = {
     merge: 'Combine with my changes',
     discard: 'Discard my changes',
   },
+  earlierRecord: {
+    title: '“{{name}}” was saved by your earlier attempt',
+    message: 'Saving now adds a second one.',
+    edit: 'Change the saved one instead',
+  },
   namesAndMore_one: '{{names}} and {{count, number}} more',
   namesAndMore_other: '{{names}} and {{count, number}} more',
   draftRestored: 'Your unsaved input is back.',

@@ -3,6 +3,15 @@ export const errors = {
     title: 'Server unreachable',
     message: 'Check your connection and try again.',
   },
+  unconfirmed: {
+    title: 'Not confirmed',
+    message:
+      'The server did not answer, so this may have gone through. Try again: it will not happen twice.',
+  },
+  earlierWrite: {
+    title: 'Your earlier attempt went through',
+    message: 'What you changed since then is not part of it.',
+  },
   notPermitted: {
     title: 'Not permitted',
     message: 'Ask your administrator for this permission.',

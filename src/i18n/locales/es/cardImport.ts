@@ -132,11 +132,6 @@ export const cardImport = {
       title: 'No se importó nada',
       message: 'Las tarjetas o los niveles cambiaron desde la vista previa.',
     },
-    unconfirmed: {
-      title: 'Importación enviada, resultado sin confirmar',
-      message:
-        'Si la vista previa indica que todos los números están en uso, se importó.',
-    },
   },
   submit_one: 'Importar {{count, number}} tarjeta',
   submit_other: 'Importar {{count, number}} tarjetas',

@@ -81,6 +81,7 @@ export const cards = {
   saved: 'Tarjeta de {{name}} guardada',
   photoFailure: {
     title: 'Tarjeta guardada, pero no su foto',
+    unconfirmed: 'Tarjeta guardada, foto sin confirmar',
     rejected: 'El servidor no pudo usar esta imagen. Tome otra.',
     retry: 'Reintentar la foto',
   },
@@ -123,6 +124,11 @@ export const cards = {
     title: 'Otra persona cambió esta tarjeta',
     message:
       'Al combinar se conservan los cambios de la otra persona, salvo en los campos que usted también cambió.',
+    photo: 'Foto',
+    changed: 'Cambio',
+    removed: 'Eliminación',
+    stateDropped:
+      'La tarjeta {{number}} sigue como «{{theirState}}». Al combinar no se aplica su elección «{{yourState}}».',
     theirValue: 'Otra persona: {{value}}',
     yourValue: 'Usted: {{value}}',
   },
@@ -142,6 +148,8 @@ export const cards = {
     number: 'Nuevo número de tarjeta',
     confirm: 'Sustituir tarjeta',
     conflict: 'Revise la tarjeta y vuelva a sustituirla.',
+    outdated:
+      'Su número es ahora {{number}}. Cierre y compruebe la tarjeta antes de sustituirla.',
     done: 'Tarjeta sustituida. El nuevo número es {{number}}.',
   },
   delete: {

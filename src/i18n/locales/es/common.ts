@@ -29,6 +29,11 @@ export const common = {
     merge: 'Combinar con mis cambios',
     discard: 'Descartar mis cambios',
   },
+  earlierRecord: {
+    title: 'Su intento anterior guardó «{{name}}»',
+    message: 'Si guarda ahora, se crea una segunda ficha.',
+    edit: 'Modificar la ya guardada',
+  },
   namesAndMore_one: '{{names}} y {{count, number}} más',
   namesAndMore_other: '{{names}} y {{count, number}} más',
   draftRestored: 'Se han recuperado los datos sin guardar.',

@@ -3,6 +3,15 @@ export const errors = {
     title: 'Servidor inaccesible',
     message: 'Compruebe la conexión y vuelva a intentarlo.',
   },
+  unconfirmed: {
+    title: 'Sin confirmar',
+    message:
+      'El servidor no ha respondido, así que puede que se haya realizado. Vuelva a intentarlo: no se hará dos veces.',
+  },
+  earlierWrite: {
+    title: 'Su intento anterior se realizó',
+    message: 'No incluye lo que ha cambiado desde entonces.',
+  },
   notPermitted: {
     title: 'No permitido',
     message: 'Pida este permiso a su administrador.',

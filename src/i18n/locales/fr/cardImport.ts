@@ -133,11 +133,6 @@ export const cardImport = {
       title: 'Rien n’a été importé',
       message: 'Des badges ou des niveaux ont changé depuis l’aperçu.',
     },
-    unconfirmed: {
-      title: 'Import envoyé, résultat non confirmé',
-      message:
-        'Si l’aperçu indique que tous les numéros sont utilisés, l’import a réussi.',
-    },
   },
   submit_one: 'Importer {{count, number}} badge',
   submit_other: 'Importer {{count, number}} badges',

@@ -83,6 +83,7 @@ export const cards = {
   saved: 'Badge de {{name}} enregistré',
   photoFailure: {
     title: 'Badge enregistré, mais pas sa photo',
+    unconfirmed: 'Badge enregistré, photo non confirmée',
     rejected:
       'Le serveur n’a pas pu utiliser cette image. Prenez-en une autre.',
     retry: 'Renvoyer la photo',
@@ -126,6 +127,11 @@ export const cards = {
     title: 'Quelqu’un d’autre a modifié ce badge',
     message:
       'La fusion garde ses modifications, sauf dans les champs que vous avez aussi modifiés.',
+    photo: 'Photo',
+    changed: 'Modification',
+    removed: 'Suppression',
+    stateDropped:
+      'Le badge {{number}} reste « {{theirState}} ». La fusion n’applique pas votre choix « {{yourState}} ».',
     theirValue: 'Sa version : {{value}}',
     yourValue: 'La vôtre : {{value}}',
   },
@@ -145,6 +151,8 @@ export const cards = {
     number: 'Nouveau numéro de badge',
     confirm: 'Remplacer le badge',
     conflict: 'Vérifiez le badge, puis remplacez-le à nouveau.',
+    outdated:
+      'Son numéro est maintenant {{number}}. Fermez et vérifiez le badge avant de le remplacer.',
     done: 'Badge remplacé. Le nouveau numéro est {{number}}.',
   },
   delete: {

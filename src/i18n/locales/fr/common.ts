@@ -30,6 +30,11 @@ export const common = {
     merge: 'Fusionner avec ma saisie',
     discard: 'Abandonner ma saisie',
   },
+  earlierRecord: {
+    title: 'Votre tentative précédente a enregistré « {{name}} »',
+    message: 'Enregistrer maintenant crée une seconde fiche.',
+    edit: 'Modifier plutôt la première',
+  },
   namesAndMore_one: '{{names}} et {{count, number}} autre',
   namesAndMore_other: '{{names}} et {{count, number}} autres',
   draftRestored: 'Votre saisie non enregistrée est rétablie.',

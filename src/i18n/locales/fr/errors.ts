@@ -3,6 +3,15 @@ export const errors = {
     title: 'Serveur injoignable',
     message: 'Vérifiez votre connexion et réessayez.',
   },
+  unconfirmed: {
+    title: 'Non confirmé',
+    message:
+      'Le serveur n’a pas répondu, l’action a donc peut-être abouti. Réessayez, elle n’aura pas lieu deux fois.',
+  },
+  earlierWrite: {
+    title: 'Votre tentative précédente a abouti',
+    message: 'Ce que vous avez modifié depuis n’en fait pas partie.',
+  },
   notPermitted: {
     title: 'Non autorisé',
     message: 'Demandez cette autorisation à votre administrateur.',

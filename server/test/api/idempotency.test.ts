@@ -1,0 +1,193 @@
+import {randomUUID} from 'node:crypto';
+import type supertest from 'supertest';
+import {describe, expect, it} from 'vitest';
+import {routes} from '../../src/api/routes/index.js';
+import {deleteExpiredIdempotencyKeys} from '../../src/db/idempotencyKeys.js';
+import {
+  createCard,
+  createCardNumber,
+  createDoorEntry,
+  createImage,
+  createLevel,
+  postAssignments,
+  postCard,
+  postImport,
+  postReplacement,
+  putCard,
+  putPhoto,
+} from '../cards/fixtures.js';
+import {storeEvent} from '../support/events.js';
+import {signInOperator} from '../support/operators.js';
+import {shareTestServer} from '../support/testServer.js';
+
+const KEY_HEADER = 'Idempotency-Key';
+const server = shareTestServer();
+
+type RequestFactory = () => supertest.Test;
+type Setup = (api: supertest.Agent) => Promise<RequestFactory> | RequestFactory;
+
+/** By operationId. Each creates what its request needs, and returns a function that builds that request. */
+const SETUPS: Record<string, Setup> = {
+  createCard(api) {
+    const number = createCardNumber();
+    return () => postCard(api, {number});
+  },
+  async updateCard(api) {
+    const card = await createCard(api);
+    return () => putCard(api, card, {lastName: 'Chen'});
+  },
+  async deleteCard(api) {
+    const {id} = await createCard(api);
+    return () => api.delete(`/cards/${id}`);
+  },
+  async replaceCard(api) {
+    const card = await createCard(api);
+    const number = createCardNumber();
+    return () => postReplacement(api, card, number);
+  },
+  async setCardPhoto(api) {
+    const card = await createCard(api);
+    const photo = await createImage(16, 16).jpeg().toBuffer();
+    return () => putPhoto(api, card, photo);
+  },
+  async removeCardPhoto(api) {
+    const card = await createCard(api);
+    const photo = await createImage(16, 16).jpeg().toBuffer();
+    const {photoId} = (await putPhoto(api, card, photo)).body;
+    return () =>
+      api.delete(`/cards/${card.id}/photo?expectedPhotoId=${photoId}`);
+  },
+  importCards(api) {
+    const file = `card,first name,last name\n${createCardNumber()},Ann,Reed`;
+    return () => postImport(api, file);
+  },
+  createAccessLevel(api) {
+    const level = {name: randomUUID(), entries: [createDoorEntry('d12')]};
+    return () => api.post('/access-levels').send(level);
+  },
+  async updateAccessLevel(api) {
+    const level = await createLevel(api);
+    return () => api.put(`/access-levels/${level.id}`).send(level);
+  },
+  async deleteAccessLevel(api) {
+    const {id} = await createLevel(api);
+    return () => api.delete(`/access-levels/${id}`);
+  },
+  async changeAssignments(api) {
+    const level = await createLevel(api);
+    const {id} = await createCard(api);
+    return () => postAssignments(api, level, {addCardIds: [id]});
+  },
+  async acknowledgeAlarm(api) {
+    const {id} = await storeEvent(server);
+    return () => api.post(`/events/${id}/acknowledgement`).send({});
+  },
+  requestReport: api => () =>
+    api.post('/report-jobs').send({
+      type: 'alarmHistory',
+      from: '2020-01-01',
+      to: '2020-01-01',
+      format: 'csv',
+      recipients: ['audit@example.com'],
+    }),
+};
+
+async function countKeys(): Promise<number | null> {
+  const {database} = server.context;
+  return (await database.query('SELECT FROM idempotency_keys')).rowCount;
+}
+
+describe('two concurrent requests with one key', () => {
+  it.each(routes.filter(route => route.isIdempotent))(
+    'get the result of one $operationId',
+    async ({operationId, status}) => {
+      const {api} = await signInOperator(server);
+      const buildRequest = await SETUPS[operationId]?.(api);
+      const key = randomUUID();
+      const previousKeyCount = await countKeys();
+
+      const [first, second] = await Promise.all([
+        buildRequest?.().set(KEY_HEADER, key),
+        buildRequest?.().set(KEY_HEADER, key),
+      ]);
+
+      expect([first?.status, second?.status]).toEqual([status, status]);
+      expect(second?.body).toEqual(first?.body);
+      expect(await countKeys()).toBe(Number(previousKeyCount) + 1);
+    },
+  );
+});
+
+describe('an idempotency key', () => {
+  async function createCardWithKey() {
+    const {api} = await signInOperator(server);
+    const key = randomUUID();
+    const number = createCardNumber();
+    const {body: card} = await postCard(api, {number}).set(KEY_HEADER, key);
+    return {api, key, number, card};
+  }
+
+  it('returns the first result after the card has changed', async () => {
+    const {api, key, number, card} = await createCardWithKey();
+    await putCard(api, card, {lastName: 'Chen'});
+
+    const retry = await postCard(api, {number}).set(KEY_HEADER, key);
+
+    expect(retry.body).toEqual(card);
+  });
+
+  it('refuses other input, and returns the earlier result', async () => {
+    const {api, key, card} = await createCardWithKey();
+
+    const retry = await postCard(api).set(KEY_HEADER, key);
+
+    expect(retry.body).toMatchObject({
+      code: 'IDEMPOTENCY_KEY_REUSED',
+      earlierResult: card,
+    });
+  });
+
+  it("does not return another operator's result", async () => {
+    const {key, number} = await createCardWithKey();
+    const {api} = await signInOperator(server);
+
+    const response = await postCard(api, {number}).set(KEY_HEADER, key);
+
+    expect(response.body.code).toBe('CARD_NUMBER_IN_USE');
+  });
+
+  it('stays unused after a refusal', async () => {
+    const {api, number} = await createCardWithKey();
+    const key = randomUUID();
+    await postCard(api, {number}).set(KEY_HEADER, key).expect(409);
+
+    const response = await postCard(api).set(KEY_HEADER, key);
+
+    expect(response.status).toBe(201);
+  });
+
+  it.each([
+    ['23 hours', 201],
+    ['25 hours', 409],
+  ])('after %s gives a retry status %d', async (age, expectedStatus) => {
+    const {api, key, number} = await createCardWithKey();
+    const {database} = server.context;
+    await database.query(
+      'UPDATE idempotency_keys SET created_at = created_at - $1::interval',
+      [age],
+    );
+
+    await deleteExpiredIdempotencyKeys(database);
+
+    const retry = await postCard(api, {number}).set(KEY_HEADER, key);
+    expect(retry.status).toBe(expectedStatus);
+  });
+
+  it('is refused when it is too short to be random', async () => {
+    const {api} = await signInOperator(server);
+
+    const response = await postCard(api).set(KEY_HEADER, '1');
+
+    expect(response.body.code).toBe('INVALID_REQUEST');
+  });
+});
