@@ -19,6 +19,8 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
   ],
+  // The other cores run the server or browser tests.
+  maxWorkers: '50%',
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 60_000,
 };

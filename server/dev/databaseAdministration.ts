@@ -4,7 +4,10 @@ import {parseConfig} from '../src/runtime/config.js';
 import {createConnectionError} from '../src/db/connectionError.js';
 import {readDevEnvironment} from './environment.js';
 
-export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export function createDatabaseIfMissing(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
   return runOnMaintenanceDatabase(databaseUrl, async (client, databaseName) => {
     const {rowCount} = await client.query(
       'SELECT FROM pg_database WHERE datname = $1',
@@ -12,7 +15,7 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
     );
     if (rowCount === 0) {
       await client.query(
-        `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE template0`,
+        `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(templateName)}`,
       );
     }
   });
@@ -26,11 +29,13 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   });
 }
 
-/** Creates an empty database with a random name beside the dev database, and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database with a random name beside the dev database, and returns its URL. Without `templateName` it is empty. */
+export async function createTemporaryDatabase(
+  templateName?: string,
+): Promise<string> {
   const url = new URL(parseConfig(readDevEnvironment()).databaseUrl);
   url.pathname = `lintel_test_${randomBytes(6).toString('hex')}`;
-  await createDatabaseIfMissing(url.href);
+  await createDatabaseIfMissing(url.href, templateName);
   return url.href;
 }
 

@@ -1,8 +1,17 @@
 import type {TFunction} from 'i18next';
 import type {AuditLabels} from '../generated/auditChanges';
 
+/** `t` copies each object that it returns, and a list asks for the labels in every row. */
+const labelsByTranslator = new WeakMap<TFunction, AuditLabels>();
+
 /** Serves the audit screens and, through `npm run generate`, the audit trail report. */
 export function getAuditLabels(t: TFunction): AuditLabels {
+  const labels = labelsByTranslator.get(t) ?? createAuditLabels(t);
+  labelsByTranslator.set(t, labels);
+  return labels;
+}
+
+function createAuditLabels(t: TFunction): AuditLabels {
   const states = {
     ...t('doors.states', {returnObjects: true}),
     ...t('elevators.states', {returnObjects: true}),

@@ -4,35 +4,35 @@ import {createLevel} from './support/levelSteps';
 
 const DOOR_ID = 'd12';
 
-test('acceptance check 5: a card with a camera photo and a level appears in the list with a thumbnail', async ({
-  app,
-  api,
-  page,
-}) => {
-  const levelId = await createLevel(api, 'All staff', DOOR_ID, 'always');
-  await app.signIn('hr');
-  await app.openArea('Cards');
-  await expect(app.getText('No cards yet — create one.')).toBeVisible();
+test(
+  'a card with a camera photo and a level appears in the list with a thumbnail',
+  {tag: '@layout'},
+  async ({app, api, page}) => {
+    const levelId = await createLevel(api, 'All staff', DOOR_ID, 'always');
+    await app.signIn('hr');
+    await app.openArea('Cards');
+    await expect(app.getText('No cards yet — create one.')).toBeVisible();
 
-  await app.getButton('Create card').click();
-  await fillCardholder(app, 'Sam', 'Marino', '1001');
-  await app.getButton('Take photo').click();
-  await app.getButton('Zoom in').click();
-  await app.getButton('Use photo').click();
-  await app.getButton('Add access level').click();
-  await page.getByRole('checkbox', {name: 'All staff'}).click();
-  await app.confirmSheet('Done');
-  await app.getButton('Save card').click();
+    await app.getButton('Create card').click();
+    await fillCardholder(app, 'Sam', 'Marino', '1001');
+    await app.getButton('Take photo').click();
+    await app.getButton('Zoom in').click();
+    await app.getButton('Use photo').click();
+    await app.getButton('Add access level').click();
+    await page.getByRole('checkbox', {name: 'All staff'}).click();
+    await app.confirmSheet('Done');
+    await app.getButton('Save card').click();
 
-  await expect(
-    app.getButton(/^Sam Marino 1001/).locator('img'),
-  ).toHaveAttribute('src', /^data:image\/jpeg/);
-  expect(await (await api.get('/cards')).json()).toMatchObject({
-    items: [{accessLevelIds: [levelId]}],
-  });
-});
+    await expect(
+      app.getButton(/^Sam Marino 1001/).locator('img'),
+    ).toHaveAttribute('src', /^data:image\/jpeg/);
+    expect(await (await api.get('/cards')).json()).toMatchObject({
+      items: [{accessLevelIds: [levelId]}],
+    });
+  },
+);
 
-test('acceptance check 6: a duplicate number shows "Card number in use" and keeps the form', async ({
+test('a duplicate number shows "Card number in use" and keeps the form', async ({
   app,
   api,
 }) => {

@@ -34,20 +34,20 @@ test('signs out 15 minutes after the last press', async ({app, page}) => {
   ).toBeVisible();
 });
 
-test('shows a new alarm on another screen and opens it', async ({
-  app,
-  page,
-  simulator,
-}) => {
-  await app.signIn('guard');
-  await app.openArea('Settings');
+test(
+  'shows a new alarm on another screen and opens it',
+  {tag: '@layout'},
+  async ({app, page, simulator}) => {
+    await app.signIn('guard');
+    await app.openArea('Settings');
 
-  await simulator.post('/events', {
-    data: {type: 'DoorForced', sourceId: 'd12'},
-  });
-  await app.getButton(/^New alarm/).click();
+    await simulator.post('/events', {
+      data: {type: 'DoorForced', sourceId: 'd12'},
+    });
+    await app.getButton(/^New alarm/).click();
 
-  await expect(
-    page.getByRole('button', {name: 'Acknowledge'}).first(),
-  ).toBeVisible();
-});
+    await expect(
+      page.getByRole('button', {name: 'Acknowledge'}).first(),
+    ).toBeVisible();
+  },
+);

@@ -1,24 +1,24 @@
 import {getServerDoor, openDoor, selectDoors} from './support/equipmentSteps';
 import {expect, test} from './support/fixtures';
 
-test('acceptance check 3: an unlocked door shows as unlocked', async ({
-  app,
-  page,
-  api,
-}) => {
-  await app.signIn('guard');
-  await openDoor(app, page, 'Server room');
-  await expect(app.getText('Locked').last()).toBeVisible();
+test(
+  'an unlocked door shows as unlocked',
+  {tag: '@layout'},
+  async ({app, page, api}) => {
+    await app.signIn('guard');
+    await openDoor(app, page, 'Server room');
+    await expect(app.getText('Locked').last()).toBeVisible();
 
-  await app.getButton('Unlock').click();
-  await app.confirmSheet('Unlock');
+    await app.getButton('Unlock').click();
+    await app.confirmSheet('Unlock');
 
-  await expect(app.getText('Schedule overridden')).toBeVisible();
-  await expect(app.getText('Unlocked').last()).toBeVisible();
-  expect(await getServerDoor(api, 'd12')).toMatchObject({state: 'unlocked'});
-});
+    await expect(app.getText('Schedule overridden')).toBeVisible();
+    await expect(app.getText('Unlocked').last()).toBeVisible();
+    expect(await getServerDoor(api, 'd12')).toMatchObject({state: 'unlocked'});
+  },
+);
 
-test('acceptance check 4: a command without a confirmation becomes unconfirmed', async ({
+test('a command without a confirmation becomes unconfirmed', async ({
   app,
   page,
   simulator,
@@ -37,7 +37,7 @@ test('acceptance check 4: a command without a confirmation becomes unconfirmed',
   await expect(app.getText('Locked').last()).toBeVisible();
 });
 
-test('acceptance check 12: cached doors are read-only after the network is cut', async ({
+test('cached doors are read-only after the network is cut', async ({
   app,
   page,
   context,
@@ -53,7 +53,7 @@ test('acceptance check 12: cached doors are read-only after the network is cut',
   await expect(app.getButton('Lock')).toBeDisabled();
 });
 
-test('acceptance check 12: cached doors survive a restart without the server', async ({
+test('cached doors survive a restart without the server', async ({
   app,
   page,
   server,
@@ -75,7 +75,7 @@ test('acceptance check 12: cached doors survive a restart without the server', a
   await expect(app.getButton('Lock')).toBeDisabled();
 });
 
-test('several doors take one command, and a favorite shows it on Home', async ({
+test('several doors take one command, with a result for each', async ({
   app,
   page,
   simulator,
@@ -92,10 +92,14 @@ test('several doors take one command, and a favorite shows it on Home', async ({
   await expect(
     app.getButton(/^Roof access.*Equipment unreachable/).last(),
   ).toBeVisible();
+});
 
-  await app.getButton(/^Server room.*Unlock confirmed/).click();
+test('a favorite door shows its state on Home', async ({app, page}) => {
+  await app.signIn('guard');
+  await openDoor(app, page, 'Server room');
+
   await app.getButton('Add to favorites').click();
   await app.openArea('Home');
 
-  await expect(app.getButton(/^Server room.*Unlocked$/).last()).toBeVisible();
+  await expect(app.getButton(/^Server room.*Locked$/).last()).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import {getServerDoor} from './support/equipmentSteps';
 import {expect, test} from './support/fixtures';
 
-test('an operator frees one floor, then secures all floors', async ({app}) => {
+test('an operator frees one floor', async ({app}) => {
   await app.signIn('guard');
   await app.openArea('Elevators');
   await app.getButton(/^North elevator/).click();
@@ -10,6 +10,12 @@ test('an operator frees one floor, then secures all floors', async ({app}) => {
   await app.confirmSheet('Set free access');
 
   await expect(app.getButton(/Finance.*Free access Overridden$/)).toBeVisible();
+});
+
+test('an operator secures all floors', {tag: '@layout'}, async ({app}) => {
+  await app.signIn('guard');
+  await app.openArea('Elevators');
+  await app.getButton(/^North elevator/).click();
 
   await app.getButton('All floors: Secured').click();
   await app.confirmSheet('Secure');
@@ -40,22 +46,27 @@ test('an operator disarms a partition that goes into alarm', async ({
   await expect(app.getText('In alarm')).toBeHidden();
 });
 
-test('a lockdown secures a site in two taps, and its end restores the schedules', async ({
-  app,
-  api,
-  simulator,
-}) => {
-  await simulator.put('/doors/d18', {data: {state: 'heldOpen'}});
+test(
+  'a lockdown secures a site in two taps',
+  {tag: '@layout'},
+  async ({app, simulator}) => {
+    await simulator.put('/doors/d18', {data: {state: 'heldOpen'}});
+    await app.signIn('admin');
+
+    await app.getButton('Lockdown').click();
+    await app.confirmSheet('Lock down Warehouse');
+
+    await expect(app.getText('6 of 7 doors secured')).toBeVisible();
+    await expect(app.getText('3 of 3 floors secured')).toBeVisible();
+    await expect(app.getButton(/^Loading dock.*Held open$/)).toBeVisible();
+  },
+);
+
+test('ending a lockdown restores the schedules', async ({app, api}) => {
+  const door = await getServerDoor(api, 'd24');
+  await api.post('/lockdowns', {data: {siteId: door?.siteId}});
   await app.signIn('admin');
 
-  await app.getButton('Lockdown').click();
-  await app.confirmSheet('Lock down Warehouse');
-
-  await expect(app.getText('6 of 7 doors secured')).toBeVisible();
-  await expect(app.getText('3 of 3 floors secured')).toBeVisible();
-  await expect(app.getButton(/^Loading dock.*Held open$/)).toBeVisible();
-
-  await app.getButton('Back').click();
   await app.openArea('Settings');
   await app.getButton('Lockdown: Warehouse').click();
   await app.getButton('End lockdown').click();

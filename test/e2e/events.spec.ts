@@ -15,37 +15,38 @@ test.beforeEach(async ({simulator}) => {
   await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
 });
 
-test('acceptance check 10: an alarm appears at the top and is acknowledged with a comment', async ({
-  app,
-  simulator,
-}) => {
-  await reportEvent(simulator, 'ExitRequested');
-  await app.signIn('guard');
-  await app.openArea('Events');
-  const earlierRow = app.getButton(/^Exit button pressed/);
-  await expect(earlierRow).toBeVisible();
+test(
+  'an alarm appears at the top and is acknowledged with a comment',
+  {tag: '@layout'},
+  async ({app, simulator}) => {
+    await reportEvent(simulator, 'ExitRequested');
+    await app.signIn('guard');
+    await app.openArea('Events');
+    const earlierRow = app.getButton(/^Exit button pressed/);
+    await expect(earlierRow).toBeVisible();
 
-  await reportEvent(simulator, 'DoorForced');
+    await reportEvent(simulator, 'DoorForced');
 
-  const alarmRow = app.getButton(/^Door forced open/);
-  await expect(alarmRow).toBeInViewport();
-  await expect
-    .poll(async () => {
-      const alarmBox = await alarmRow.boundingBox();
-      const earlierBox = await earlierRow.boundingBox();
-      return alarmBox && earlierBox && alarmBox.y < earlierBox.y;
-    })
-    .toBe(true);
+    const alarmRow = app.getButton(/^Door forced open/);
+    await expect(alarmRow).toBeInViewport();
+    await expect
+      .poll(async () => {
+        const alarmBox = await alarmRow.boundingBox();
+        const earlierBox = await earlierRow.boundingBox();
+        return alarmBox && earlierBox && alarmBox.y < earlierBox.y;
+      })
+      .toBe(true);
 
-  await app.getButton('Acknowledge').click();
-  await app.getField('Comment (optional)').fill('Engineer on site');
-  await app.confirmSheet('Acknowledge alarm');
+    await app.getButton('Acknowledge').click();
+    await app.getField('Comment (optional)').fill('Engineer on site');
+    await app.confirmSheet('Acknowledge alarm');
 
-  await expect(alarmRow).toContainText(
-    /Acknowledged by Front desk.*“Engineer on site”/,
-  );
-  await expect(app.getButton('Acknowledge')).toBeHidden();
-});
+    await expect(alarmRow).toContainText(
+      /Acknowledged by Front desk.*“Engineer on site”/,
+    );
+    await expect(app.getButton('Acknowledge')).toBeHidden();
+  },
+);
 
 test('a backdated event and an acknowledgement made during a disconnect both arrive', async ({
   app,
@@ -91,24 +92,24 @@ test('shows the cached events after a restart without a server', async ({
   await expect(app.getButton(/^Exit button pressed/)).toBeVisible();
 });
 
-test('keeps a scrolled list still until its new events are requested', async ({
-  app,
-  page,
-  simulator,
-}) => {
-  for (let eventIndex = 0; eventIndex < 30; eventIndex++) {
-    await reportEvent(simulator, 'DoorClosed');
-  }
-  await app.signIn('guard');
-  await app.openArea('Events');
-  await page.getByTestId('event-list').hover();
-  await page.mouse.wheel(0, 400);
-  await expect(app.getText('Today')).not.toBeInViewport();
+test(
+  'keeps a scrolled list still until its new events are requested',
+  {tag: '@layout'},
+  async ({app, page, simulator}) => {
+    for (let eventIndex = 0; eventIndex < 30; eventIndex++) {
+      await reportEvent(simulator, 'DoorClosed');
+    }
+    await app.signIn('guard');
+    await app.openArea('Events');
+    await page.getByTestId('event-list').hover();
+    await page.mouse.wheel(0, 400);
+    await expect(app.getText('Today')).not.toBeInViewport();
 
-  await reportEvent(simulator, 'ExitRequested');
+    await reportEvent(simulator, 'ExitRequested');
 
-  await expect(app.getButton('1 new event')).toBeVisible();
-  await expect(app.getButton(/^Exit button pressed/)).toBeHidden();
-  await app.getButton('1 new event').click();
-  await expect(app.getButton(/^Exit button pressed/)).toBeInViewport();
-});
+    await expect(app.getButton('1 new event')).toBeVisible();
+    await expect(app.getButton(/^Exit button pressed/)).toBeHidden();
+    await app.getButton('1 new event').click();
+    await expect(app.getButton(/^Exit button pressed/)).toBeInViewport();
+  },
+);

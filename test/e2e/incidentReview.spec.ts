@@ -1,23 +1,40 @@
 import {expect, test} from './support/fixtures';
 import {recordPastIncident} from './support/incidentSteps';
 
-test("a manager follows last night's alarm to a cardholder, and reports on that card", async ({
+test(
+  "a manager follows last night's alarm to a cardholder",
+  {tag: '@layout'},
+  async ({app, api, simulator}) => {
+    await recordPastIncident(simulator, api);
+    await app.signIn();
+
+    await app.getButton(/^No unacknowledged alarms/).click();
+    await app.getButton(/^Door forced open.*“Nobody found”/).click();
+    await expect(app.getButton(/^Door closed/)).toBeVisible();
+    await app.getButton(/^What happened elsewhere/).click();
+    const denialRow = app.getButton(/Access denied.*Loading dock · Mei Lin/);
+    await expect(denialRow).toBeInViewport();
+    await denialRow.click();
+    await app.getButton(/^Where else this card was used/).click();
+    await expect(app.getButton(/^Access denied.*Server room/)).toBeVisible();
+  },
+);
+
+test('a manager reports on a card from one of its events', async ({
   app,
   api,
   simulator,
 }) => {
   await recordPastIncident(simulator, api);
   await app.signIn();
-
   await app.getButton(/^No unacknowledged alarms/).click();
   await app.getButton(/^Door forced open.*“Nobody found”/).click();
-  await expect(app.getButton(/^Door closed/)).toBeVisible();
-  await app.getButton(/^What happened elsewhere/).click();
-  const denialRow = app.getButton(/Access denied.*Loading dock · Mei Lin/);
-  await expect(denialRow).toBeInViewport();
-  await denialRow.click();
+  await app
+    .getButton(/^Access denied/)
+    .last()
+    .click();
   await app.getButton(/^Where else this card was used/).click();
-  await expect(app.getButton(/^Access denied.*Server room/)).toBeVisible();
+
   await app.getButton('Send a report').click();
   await app.getField('Recipients').fill('security@example.com');
   await app.getButton('Send report').click();

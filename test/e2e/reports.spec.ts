@@ -5,40 +5,40 @@ import {expect, test} from './support/fixtures';
 /** A job's status changes on screen with a poll, which comes every 15 s. */
 const STATUS_TIMEOUT_MS = 50_000;
 
-test('acceptance check 8: mails a PDF of door events to two recipients and saves it', async ({
-  app,
-  page,
-  simulator,
-}) => {
-  test.slow();
-  await simulator.post('/events', {
-    data: {type: 'DoorForced', sourceId: 'd12'},
-  });
-  await app.signIn();
-  await app.openArea('Reports');
+test(
+  'mails a PDF of door events to two recipients and saves it',
+  {tag: '@layout'},
+  async ({app, page, simulator}) => {
+    test.slow();
+    await simulator.post('/events', {
+      data: {type: 'DoorForced', sourceId: 'd12'},
+    });
+    await app.signIn();
+    await app.openArea('Reports');
 
-  await page.getByRole('radio', {name: 'Door events'}).click();
-  await page.getByRole('radio', {name: 'PDF'}).click();
-  await app.getField('Recipients').fill('ops@example.com; hr@example.com');
-  await app.getButton('Send report').click();
+    await page.getByRole('radio', {name: 'Door events'}).click();
+    await page.getByRole('radio', {name: 'PDF'}).click();
+    await app.getField('Recipients').fill('ops@example.com; hr@example.com');
+    await app.getButton('Send report').click();
 
-  const jobRow = app.getButton(/^Door events/);
-  await expect(jobRow).toContainText('Queued');
-  await expect(jobRow).toContainText('Sent', {timeout: STATUS_TIMEOUT_MS});
-  const [mail] = (await (await simulator.get('/mail')).json()).items;
-  expect(mail.recipients).toEqual(['ops@example.com', 'hr@example.com']);
-  const attachment = await (
-    await simulator.get(mail.attachments[0].path)
-  ).body();
-  const [firstPage] = await readPdfPages(attachment);
-  expect(firstPage).toContain('Server room Door forced open');
+    const jobRow = app.getButton(/^Door events/);
+    await expect(jobRow).toContainText('Queued');
+    await expect(jobRow).toContainText('Sent', {timeout: STATUS_TIMEOUT_MS});
+    const [mail] = (await (await simulator.get('/mail')).json()).items;
+    expect(mail.recipients).toEqual(['ops@example.com', 'hr@example.com']);
+    const attachment = await (
+      await simulator.get(mail.attachments[0].path)
+    ).body();
+    const [firstPage] = await readPdfPages(attachment);
+    expect(firstPage).toContain('Server room Door forced open');
 
-  await jobRow.click();
-  const download = page.waitForEvent('download');
-  await app.getButton(/^Save file/).click();
+    await jobRow.click();
+    const download = page.waitForEvent('download');
+    await app.getButton(/^Save file/).click();
 
-  expect(await readFile(await (await download).path())).toEqual(attachment);
-});
+    expect(await readFile(await (await download).path())).toEqual(attachment);
+  },
+);
 
 test('mails the events of one door', async ({app, page, simulator}) => {
   test.slow();
@@ -65,7 +65,7 @@ test('mails the events of one door', async ({app, page, simulator}) => {
   expect(csv).not.toContain('Sales floor');
 });
 
-test('acceptance check 9: blocks a range of 400 days', async ({app, api}) => {
+test('blocks a range of 400 days', async ({app, api}) => {
   await app.signIn();
   await app.openArea('Reports');
 

@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
 
-test('acceptance check 1: adds a server after a test that shows its version and modules', async ({
+test('adds a server after a test that shows its version and modules', async ({
   app,
 }) => {
   await app.openPreview({hasDefaultServer: false});
@@ -19,7 +19,7 @@ test('acceptance check 1: adds a server after a test that shows its version and 
   );
 });
 
-test('acceptance check 2: a wrong password shows "Invalid credentials" and stores no session', async ({
+test('a wrong password shows "Invalid credentials" and stores no session', async ({
   app,
   page,
 }) => {

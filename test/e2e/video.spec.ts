@@ -60,27 +60,27 @@ for (const {version, isAvailable} of [
   {version: '6.03', isAvailable: false},
   {version: '6.04', isAvailable: true},
 ]) {
-  test(`acceptance check 11: version ${version} ${isAvailable ? 'shows' : 'hides'} video and intrusion`, async ({
-    app,
-    page,
-    simulator,
-  }, {project}) => {
-    const expectedCount = isAvailable ? 1 : 0;
-    const expectedRailCount = project.name === 'tablet' ? expectedCount : 0;
-    await simulator.patch('/settings', {data: {version}});
-    await reportDockAlarm(simulator, 60);
+  test(
+    `version ${version} ${isAvailable ? 'shows' : 'hides'} video and intrusion`,
+    {tag: '@layout'},
+    async ({app, page, simulator}, {project}) => {
+      const expectedCount = isAvailable ? 1 : 0;
+      const expectedRailCount = project.name === 'tablet' ? expectedCount : 0;
+      await simulator.patch('/settings', {data: {version}});
+      await reportDockAlarm(simulator, 60);
 
-    await app.signIn('guard');
+      await app.signIn('guard');
 
-    await expect(app.getButton(/^Elevators/)).toBeVisible();
-    for (const name of [/^Video/, /^Intrusion/]) {
-      await expect(app.getButton(name)).toHaveCount(expectedCount);
-      await expect(page.getByRole('tab', {name})).toHaveCount(
-        expectedRailCount,
-      );
-    }
-    await app.openArea('Events');
-    await expect(app.getButton('Acknowledge')).toBeVisible();
-    await expect(app.getButton('View video')).toHaveCount(expectedCount);
-  });
+      await expect(app.getButton(/^Elevators/)).toBeVisible();
+      for (const name of [/^Video/, /^Intrusion/]) {
+        await expect(app.getButton(name)).toHaveCount(expectedCount);
+        await expect(page.getByRole('tab', {name})).toHaveCount(
+          expectedRailCount,
+        );
+      }
+      await app.openArea('Events');
+      await expect(app.getButton('Acknowledge')).toBeVisible();
+      await expect(app.getButton('View video')).toHaveCount(expectedCount);
+    },
+  );
 }

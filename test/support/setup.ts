@@ -21,6 +21,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 62}),
 }));
 
+// React's development build captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 8;
+
 // The preset's window has a fontScale of 2.
 Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});
 

@@ -1,4 +1,4 @@
-import {afterAll, beforeAll, onTestFinished} from 'vitest';
+import {afterAll, beforeAll, inject, onTestFinished} from 'vitest';
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -63,7 +63,9 @@ export function shareTestServer(options?: TestServerOptions): TestServer {
 async function createTestServer(
   options: TestServerOptions = {},
 ): Promise<TestServer> {
-  const databaseUrl = options.databaseUrl ?? (await createTemporaryDatabase());
+  const databaseUrl =
+    options.databaseUrl ??
+    (await createTemporaryDatabase(inject('templateDatabaseName')));
   const installation = options.installation ?? demoInstallation;
   const simulator = createSiteSimulator(installation);
   const logLines: string[] = [];
