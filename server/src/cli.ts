@@ -1,3 +1,4 @@
+import {createConfirmationPrompt} from './cli/confirmationPrompt.js';
 import {createPasswordReader} from './cli/passwordPrompt.js';
 import {runCli} from './cli/runCli.js';
 import {loadEnvironmentFile} from './runtime/environmentFile.js';
@@ -8,4 +9,5 @@ await runCli(process.argv.slice(2), {
   environment: process.env,
   printLine: console.log,
   readPassword: createPasswordReader(process.stdin, process.stderr),
+  confirm: createConfirmationPrompt(process.stdin, process.stderr),
 }).catch(exitWithError);

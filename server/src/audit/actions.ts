@@ -13,6 +13,8 @@ export const AREA_BY_AUDIT_ACTION = {
   startLockdown: 'lockdown',
   endLockdown: 'lockdown',
 
+  adoptController: 'equipment',
+
   acknowledgeAlarm: 'events',
 
   createCard: 'cards',

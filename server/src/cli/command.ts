@@ -6,6 +6,7 @@ export type CliContext = {
   environment: NodeJS.ProcessEnv;
   printLine: (line: string) => void;
   readPassword: () => Promise<string>;
+  confirm: (question: string) => Promise<boolean>;
 };
 
 export type CliCommand = {

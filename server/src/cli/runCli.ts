@@ -1,11 +1,17 @@
 import {PERMISSIONS_BY_ROLE} from '../authorization/permissions.js';
 import {StartupError} from '../runtime/startupError.js';
 import type {CliContext} from './command.js';
+import {controllerCommands} from './controllerCommands.js';
 import {migrateCommand} from './database.js';
 import {operatorCommands} from './operatorCommands.js';
 import {siteCommands} from './siteCommands.js';
 
-const commands = [migrateCommand, ...operatorCommands, ...siteCommands];
+const commands = [
+  migrateCommand,
+  ...operatorCommands,
+  ...siteCommands,
+  ...controllerCommands,
+];
 
 export async function runCli(
   args: string[],

@@ -13,6 +13,7 @@ export async function runCommandLine(
     environment,
     printLine: line => lines.push(line),
     readPassword: async () => password,
+    confirm: async () => false,
   }).catch((error: Error) => error.message);
   return {output: lines.join('\n'), errorMessage};
 }

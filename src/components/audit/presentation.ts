@@ -20,6 +20,7 @@ export const ICON_BY_AUDIT_AREA: Record<AuditEntry['area'], IconName> = {
   levels: 'key',
   reports: 'file',
   video: 'video',
+  equipment: 'panel',
   sessions: 'user',
   operators: 'users',
 };

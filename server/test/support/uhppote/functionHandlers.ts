@@ -78,7 +78,12 @@ export const HANDLERS_BY_FUNCTION: Record<FunctionName, Handler> = {
     if (storedCard) {
       payload.copy(storedCard);
     } else if (model.listCardNumbers().length < maxCardCount) {
-      cardSlots.push(Buffer.from(payload));
+      // A full slot list reuses a deleted card's slot.
+      const slotIndex =
+        cardSlots.length < maxCardCount
+          ? cardSlots.length
+          : cardSlots.indexOf(null);
+      cardSlots[slotIndex] = Buffer.from(payload);
     } else {
       return FAILURE;
     }

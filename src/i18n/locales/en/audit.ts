@@ -59,6 +59,7 @@ export const audit = {
     levels: 'Access levels',
     reports: 'Reports',
     video: 'Video',
+    equipment: 'Equipment',
     sessions: 'Sign-ins',
     operators: 'Operators',
   },
@@ -74,6 +75,7 @@ export const audit = {
     commandPartition: 'Partition command',
     startLockdown: 'Lockdown started',
     endLockdown: 'Lockdown ended',
+    adoptController: 'Controller adopted',
     acknowledgeAlarm: 'Alarm acknowledged',
     createCard: 'Card created',
     updateCard: 'Card changed',
@@ -130,6 +132,7 @@ export const audit = {
     permissions: 'Permissions',
     door: 'Door',
     cardholder: 'Cardholder',
+    removedCardCount: 'Cards that stop working',
     recipients: 'Recipients',
   },
 };

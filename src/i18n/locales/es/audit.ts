@@ -60,6 +60,7 @@ export const audit = {
     levels: 'Niveles de acceso',
     reports: 'Informes',
     video: 'Vídeo',
+    equipment: 'Equipos',
     sessions: 'Inicios de sesión',
     operators: 'Operadores',
   },
@@ -75,6 +76,7 @@ export const audit = {
     commandPartition: 'Orden de partición',
     startLockdown: 'Cierre de emergencia iniciado',
     endLockdown: 'Cierre de emergencia finalizado',
+    adoptController: 'Controlador adoptado',
     acknowledgeAlarm: 'Alarma confirmada',
     createCard: 'Tarjeta creada',
     updateCard: 'Tarjeta modificada',
@@ -131,6 +133,7 @@ export const audit = {
     permissions: 'Permisos',
     door: 'Puerta',
     cardholder: 'Titular',
+    removedCardCount: 'Tarjetas que dejan de funcionar',
     recipients: 'Destinatarios',
   },
 };

@@ -60,6 +60,7 @@ export const audit = {
     levels: 'Niveaux d’accès',
     reports: 'Rapports',
     video: 'Vidéo',
+    equipment: 'Équipements',
     sessions: 'Connexions',
     operators: 'Opérateurs',
   },
@@ -75,6 +76,7 @@ export const audit = {
     commandPartition: 'Commande de secteur',
     startLockdown: 'Confinement déclenché',
     endLockdown: 'Confinement levé',
+    adoptController: 'Contrôleur repris',
     acknowledgeAlarm: 'Alarme acquittée',
     createCard: 'Badge créé',
     updateCard: 'Badge modifié',
@@ -131,6 +133,7 @@ export const audit = {
     permissions: 'Autorisations',
     door: 'Porte',
     cardholder: 'Titulaire',
+    removedCardCount: 'Badges qui cessent de fonctionner',
     recipients: 'Destinataires',
   },
 };
