@@ -237,6 +237,7 @@ describe('Event filters', () => {
       await openTimeFilter();
       await pickDateTime('End date', '2027-01-10');
       await pressButton('Close');
+      await advanceTime();
 
       await pressButton('Time');
 
