@@ -11,11 +11,23 @@ export type TargetType = Schemas['CommandTargetType'];
 type RejectionReason =
   Schemas['CommandRejectionReason'] | 'notPermitted' | 'notFound' | 'refused';
 
-export type CommandFailure = RejectionReason | 'unconfirmed';
+const FAILURE_BY_REVERSAL_REASON = {
+  deadlineExceeded: 'revertedAfterDeadline',
+  lockdown: 'revertedByLockdown',
+  superseded: 'revertedByCommand',
+} as const;
+
+type ReversalReason = Schemas['CommandReversalReason'];
+
+export type CommandFailure =
+  | RejectionReason
+  | (typeof FAILURE_BY_REVERSAL_REASON)[ReversalReason]
+  | 'unconfirmed';
 
 export type CommandResult =
   | {status: 'pending' | 'confirmed' | 'unconfirmed'}
-  | {status: 'rejected'; reason: RejectionReason};
+  | {status: 'rejected'; reason: RejectionReason}
+  | {status: 'reverted'; reason: ReversalReason};
 
 /** A command that the operator has chosen and not yet sent. */
 export type CommandDraft = Omit<Schemas['CommandRequest'], 'id' | 'sentAt'> & {
@@ -104,6 +116,10 @@ export function listResultUpdates(messages: SocketMessage[]): ResultUpdate[] {
         const {commandId, targetId, reason} = message;
         return [{commandId, targetId, result: {status: 'rejected', reason}}];
       }
+      case 'commandReversal': {
+        const {commandId, targetId, reason} = message;
+        return [{commandId, targetId, result: {status: 'reverted', reason}}];
+      }
       case 'door':
       case 'floor':
       case 'partition': {
@@ -138,7 +154,7 @@ export function applyResultUpdates(
       };
 }
 
-/** Confirmed and rejected are final. A late one of either replaces unconfirmed. */
+/** A result from the server is final, and replaces `unconfirmed` also when it arrives late. */
 function canReplaceResult(
   current: CommandResult | undefined,
   next: CommandResult,
@@ -152,6 +168,9 @@ function canReplaceResult(
 export function getFailure(result: CommandResult): CommandFailure | undefined {
   if (result.status === 'rejected') {
     return result.reason;
+  }
+  if (result.status === 'reverted') {
+    return FAILURE_BY_REVERSAL_REASON[result.reason];
   }
   return result.status === 'unconfirmed' ? 'unconfirmed' : undefined;
 }

@@ -5,6 +5,9 @@ import {selectByState} from './equipment';
 
 export type Door = Schemas['Door'];
 
+/** `contactOpen` is a door that stands open with its lock engaged and no alarm yet. */
+export type DisplayedDoorState = Door['state'] | 'contactOpen';
+
 /** Most urgent first. */
 const ATTENTION_STATES: Door['state'][] = ['forced', 'heldOpen', 'offline'];
 
@@ -20,15 +23,29 @@ export type DoorFilter = (typeof DOOR_FILTERS)[number];
 const PREDICATE_BY_FILTER: Record<DoorFilter, (door: Door) => boolean> = {
   all: () => true,
   attention: needsAttention,
-  unlocked: ({state}) => state === 'unlocked' || state === 'unlockedTimed',
+  unlocked: door =>
+    door.state === 'unlocked' ||
+    door.state === 'unlockedTimed' ||
+    isLeftUnlocked(door),
   overridden: door => door.isOverridden,
 };
 
 export function needsAttention(door: Door): boolean {
-  return ATTENTION_STATES.includes(door.state);
+  return ATTENTION_STATES.includes(door.state) || Boolean(door.fault);
 }
 
-/** True while the door stands open when it should not. */
+export function getDisplayedState(door: Door): DisplayedDoorState {
+  return door.state === 'locked' && door.isContactOpen
+    ? 'contactOpen'
+    : door.state;
+}
+
+/** True for an offline door that was unlocked when its controller last reported. */
+export function isLeftUnlocked(door: Door): boolean {
+  return door.state === 'offline' && door.reportedMode === 'open';
+}
+
+/** True for the two alarms of an open contact. */
 export function isOpenAbnormally(
   state: Door['state'],
 ): state is 'forced' | 'heldOpen' {
@@ -41,17 +58,6 @@ export function getSuggestedDoorAction(door: Door): CommandAction | undefined {
     return undefined;
   }
   return door.isOverridden ? 'returnToSchedule' : 'unlockMomentary';
-}
-
-/** A momentary unlock would end a timed one, and lock out the person for whom it was set. */
-export function isDoorActionApplicable(
-  door: Door,
-  action: CommandAction,
-): boolean {
-  return (
-    door.state !== 'offline' &&
-    !(action === 'unlockMomentary' && door.unlockUntil !== null)
-  );
 }
 
 export function createDoorDraft(
@@ -67,7 +73,12 @@ export function createDoorDraft(
 }
 
 export function listAttentionDoors(doors: Door[]): Door[] {
-  return selectByState(doors, ATTENTION_STATES);
+  return [
+    ...selectByState(doors, ATTENTION_STATES),
+    ...doors.filter(
+      door => door.fault && !ATTENTION_STATES.includes(door.state),
+    ),
+  ];
 }
 
 export function filterDoors(doors: Door[], filter: DoorFilter): Door[] {

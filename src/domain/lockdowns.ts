@@ -26,7 +26,7 @@ export function applyLockdownMessages(
   return [...lockdownsBySiteId.values()];
 }
 
-/** Lists a site's doors, most urgent first, then its floors. Equipment that is offline does not count as secured. */
+/** Lists a site's doors, most urgent first, then its floors. */
 export function listLockdownTargets(
   siteId: string,
   doors: Door[],
@@ -39,7 +39,7 @@ export function listLockdownTargets(
   ].map((door): LockdownTarget => ({
     type: 'door',
     id: door.id,
-    isSecured: door.state === 'locked',
+    isSecured: door.isSecured,
     door,
   }));
   const floorTargets = cabs
@@ -48,12 +48,19 @@ export function listLockdownTargets(
       cab.floors.map((floor): LockdownTarget => ({
         type: 'floor',
         id: floor.id,
-        isSecured: !floor.isFree && !floor.isOffline,
+        isSecured: floor.isSecured,
         floor,
         cabName: cab.name,
       })),
     );
   return [...doorTargets, ...floorTargets];
+}
+
+/** A Lock outlasts a lockdown, and every other override ends with it. */
+export function willUnlockAfterLockdown(target: LockdownTarget): boolean {
+  const {isUnlockPlanned, overrideMode} =
+    target.type === 'door' ? target.door : target.floor;
+  return isUnlockPlanned && overrideMode !== 'controlled';
 }
 
 export function countSecuredTargets(targets: LockdownTarget[]): number {

@@ -25,6 +25,8 @@ function createAuditLabels(t: TFunction): AuditLabels {
       state: states,
       previousState: states,
       command: t('audit.commands', {returnObjects: true}),
+      outcome: t('audit.outcomes', {returnObjects: true}),
+      outcomeReason: t('audit.outcomeReasons', {returnObjects: true}),
       view: t('audit.views', {returnObjects: true}),
       eventType: t('events.types', {returnObjects: true}),
     },

@@ -9,7 +9,9 @@ import {
 import type {Toast} from '../stores/toastStore';
 
 export function getFailureTone(failure: CommandFailure) {
-  return failure === 'unconfirmed' ? 'warning' : 'critical';
+  return failure === 'unconfirmed' || failure === 'superseded'
+    ? 'warning'
+    : 'critical';
 }
 
 /** Returns undefined for a confirmed command, whose target shows its new state instead. */

@@ -20,7 +20,7 @@ export type DetailParamList = {
   DoorDetail: {doorId: string};
   DoorResults: {commandId: string};
   CabDetail: {cabId: string};
-  Lockdown: {siteId: string} | undefined;
+  Lockdown: {siteId: string};
   Servers: undefined;
   EventDetail: {eventId: string};
   /** The events of one source, one card or the site. With `anchor`, it opens at that event. */

@@ -1,6 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 import {listDoors, listElevatorCabs, listPartitions} from '../api/equipment';
 import type {Schemas} from '../api/types';
+import type {CommandDraft} from '../domain/commands';
+import type {CommandTarget} from '../domain/commandTargets';
 import {
   applyDoorMessages,
   applyFloorMessages,
@@ -51,6 +53,25 @@ export function useElevatorCab(cabId: string) {
 
 export function usePartitions() {
   return useQuery(useLiveListOptions(PARTITION_LIST));
+}
+
+/** The live states of the draft's targets, as far as the operator may view them. */
+export function useCommandTargets(draft: CommandDraft | null): CommandTarget[] {
+  const targetIds = new Set(draft?.targetIds);
+  const selectTargets = (items: CommandTarget[]) =>
+    items.filter(item => targetIds.has(item.id));
+  const queriesByType = {
+    door: useQuery({...useLiveListOptions(DOOR_LIST), select: selectTargets}),
+    floor: useQuery({
+      ...useLiveListOptions(CAB_LIST),
+      select: cabs => selectTargets(cabs.flatMap(cab => cab.floors)),
+    }),
+    partition: useQuery({
+      ...useLiveListOptions(PARTITION_LIST),
+      select: selectTargets,
+    }),
+  };
+  return queriesByType[draft?.targetType ?? 'door'].data ?? [];
 }
 
 /** `data` is null when the list has no item with `id`. */

@@ -1,3 +1,4 @@
+import {useFailureExpiry} from './useFailureExpiry';
 import {useLiveAccessLevels} from './useLiveAccessLevels';
 import {useLiveCards} from './useLiveCards';
 import {useLiveCommands} from './useLiveCommands';
@@ -12,6 +13,7 @@ export function LiveUpdates() {
   useLiveDashboard();
   useLiveEquipment();
   useLiveCommands();
+  useFailureExpiry();
   useLiveCards();
   useLiveAccessLevels();
   useLiveEvents();

@@ -5,7 +5,7 @@ import {summarizeCommand} from '../i18n/commandText';
 import {useSessionScope} from '../session/sessionScope';
 import {useToastStore} from '../stores';
 
-/** Records confirmations and rejections, and announces each command's result on whichever screen is open. */
+/** Records the results of commands, and shows a toast for each command that has no pending target. */
 export function useLiveCommands(): void {
   const {t} = useTranslation();
   const {connection, commandsStore} = useSessionScope();

@@ -4,9 +4,14 @@ const OFFICE = {siteId: 'office', siteName: 'Head office'};
 const LIVE_STATE = {updatedAt: '2027-01-11T08:30:00.000Z', revision: 1};
 const ON_SCHEDULE = {
   unlockScheduleName: null,
+  controllerName: 'Controller 3',
+  isUnlockPlanned: false,
   isOverridden: false,
+  overrideMode: null,
+  reportedMode: 'controlled',
   isLockedDown: false,
-};
+  fault: null,
+} as const;
 
 export function buildDoor(
   overrides: Partial<Schemas['Door']> = {},
@@ -15,6 +20,9 @@ export function buildDoor(
     id: 'd12',
     name: 'Server room',
     state: 'locked',
+    isContactOpen: false,
+    isSecured:
+      (overrides.state ?? 'locked') === 'locked' && !overrides.isContactOpen,
     unlockUntil: null,
     cameraId: null,
     ...OFFICE,
@@ -35,6 +43,7 @@ export function buildFloor(
     state: 'schedule',
     isFree: false,
     isOffline: false,
+    isSecured: !overrides.isFree && !overrides.isOffline,
     ...ON_SCHEDULE,
     ...LIVE_STATE,
     ...overrides,

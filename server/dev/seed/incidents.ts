@@ -130,8 +130,7 @@ async function putEquipmentInDemoState(
   await simulator.setDoorState('d17', 'offline');
   await simulator.setDoorState('d8', 'heldOpen');
   await simulator.setDoorState('d18', 'forced');
-  await equipment.partitions.savePendingStates();
-  await equipment.accessPoints.savePendingStates();
+  await equipment.savePendingStates();
 }
 
 async function acknowledgeIncident(

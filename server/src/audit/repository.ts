@@ -21,30 +21,51 @@ export type NewAuditEntry = {
 /** Null for an action taken with the command-line tool. */
 type AuditActor = Pick<Actor, 'operatorId' | 'displayName'> | null;
 
-export function insertAuditEntry(
+export type AuditOutcome = {entryId: string; fields: AuditSnapshot};
+
+/** Selects the column `after` of audit_entries with the entry's outcome merged in. */
+export const AUDIT_AFTER_COLUMN = `CASE WHEN after ? 'outcome'
+  THEN after || coalesce((SELECT fields FROM audit_outcomes WHERE entry_id = audit_entries.id), '{}')
+  ELSE after END AS after`;
+
+export async function insertAuditEntry(
   transaction: Queryable,
   actor: AuditActor,
   entry: NewAuditEntry,
 ): Promise<void> {
-  return insertAuditEntries(transaction, actor, [entry]);
+  await insertAuditEntries(transaction, actor, [entry]);
 }
 
+/** Resolves with the ids, in the order of `entries`. */
 export async function insertAuditEntries(
   transaction: Queryable,
   actor: AuditActor,
   entries: NewAuditEntry[],
   time = new Date(),
-): Promise<void> {
+): Promise<string[]> {
   const rows = entries.map(entry => ({
     ...entry,
     area: AREA_BY_AUDIT_ACTION[entry.action],
   }));
-  await transaction.query(
+  const result = await transaction.query<{id: string}>(
     `INSERT INTO audit_entries (time, operator_id, operator_name, area, action, target_id, target_name, before, after)
      SELECT $1, $2, $3, area, action, "targetId", "targetName", before, after
      FROM jsonb_to_recordset($4)
-       AS entry (area text, action text, "targetId" text, "targetName" text, before jsonb, after jsonb)`,
+       AS entry (area text, action text, "targetId" text, "targetName" text, before jsonb, after jsonb)
+     RETURNING id`,
     [time, actor?.operatorId, actor?.displayName, JSON.stringify(rows)],
+  );
+  return result.rows.map(row => row.id);
+}
+
+export async function insertAuditOutcomes(
+  database: Queryable,
+  outcomes: AuditOutcome[],
+): Promise<void> {
+  await database.query(
+    `INSERT INTO audit_outcomes (entry_id, fields)
+     SELECT "entryId", fields FROM jsonb_to_recordset($1) AS outcome ("entryId" bigint, fields jsonb)`,
+    [JSON.stringify(outcomes)],
   );
 }
 
@@ -61,7 +82,7 @@ export async function findAuditEntries(
 
   const {rows} = await database.query<Omit<AuditEntry, 'time'> & {time: Date}>(
     `SELECT id, time, operator_id AS "operatorId", operator_name AS "operatorName", area, action,
-       target_id AS "targetId", target_name AS "targetName", before, after
+       target_id AS "targetId", target_name AS "targetName", before, ${AUDIT_AFTER_COLUMN}
      FROM audit_entries WHERE ${conditions.join(' AND ')}
      ORDER BY time DESC, id DESC LIMIT ${bindValue(query.limit + 1)}`,
     values,

@@ -1,114 +1,41 @@
-import {hasPermission, type Actor} from '../authorization/actor.js';
-import {convertToLocalTime} from '../common/localTime.js';
-import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import {createDeadline} from '../concurrency/deadline.js';
+import {createStateMessage} from '../equipment/accessPointRecord.js';
 import {
-  createStateMessage,
-  type AccessPointRecord,
-} from '../equipment/accessPointRecord.js';
-import {
-  getRequiredMode,
+  dropOpeningOverride,
   NO_OVERRIDE,
-  type Override,
 } from '../equipment/accessPointRules.js';
-import type {EventType} from '../events/eventTypes.js';
+import type {AccessPointCommand} from '../equipment/commandExecutor.js';
 import type {Command, CommandTarget} from './commandTarget.js';
 import type {CommandContext} from './context.js';
-import type {CommandAction} from './schemas.js';
 
-const UNLOCKING_ACTIONS: CommandAction[] = [
-  'unlock',
-  'unlockTimed',
-  'unlockMomentary',
-  'setFree',
-];
+type CommandEffect = Pick<
+  AccessPointCommand,
+  'kind' | 'eventType' | 'getOverride'
+>;
 
-type CommandEffect = {eventType: EventType; fields: Partial<Override>};
-
-export function createAccessPointTarget(
-  actor: Actor,
-  context: CommandContext,
+export function findAccessPointTarget(
+  {equipment}: CommandContext,
   command: Command,
   accessPointId: string,
-): CommandTarget {
-  const {equipment} = context;
-  const record = equipment.accessPoints.getRecord(accessPointId);
-  const {type, name, siteId} = record.definition;
-  if (type !== command.targetType) {
-    throw createNotFoundProblem(command.targetType, accessPointId);
+): CommandTarget | undefined {
+  const record = equipment.findAccessPoint(accessPointId);
+  if (record?.definition.type !== command.targetType) {
+    return undefined;
   }
-  const isUnlocking = UNLOCKING_ACTIONS.includes(command.action);
-  const lockdownAtReceipt = record.lockdown;
-  if (
-    isUnlocking &&
-    lockdownAtReceipt &&
-    !hasPermission(actor, 'lockdown.end')
-  ) {
-    throw new ProblemError(
-      'LOCKDOWN_ACTIVE',
-      `Site "${siteId}" is locked down; action ${command.action} requires permission lockdown.end`,
-    );
-  }
-
-  /** A lockdown overrides every unlock sent before it, whoever sent it. */
-  const isSuperseded = () =>
-    isUnlocking && ![null, lockdownAtReceipt].includes(record.lockdown);
-
-  // The override is stored only after the confirmation, so an unconfirmed unlock is never
-  // applied later, and one that took effect without being stored is secured again.
-  async function transmitAndCommit() {
-    if (equipment.isStopped()) {
-      return 'offline';
-    }
-    if (isSuperseded()) {
-      return 'lockdown';
-    }
-    const {eventType, fields} = getCommandEffect(command);
-    equipment.accessPoints.applyStatus(
-      await transmitCommand(context, command, record, fields),
-    );
-    const isCommitted = await equipment.writeOverride({
-      record,
-      fields,
-      event: {
-        type: eventType,
-        time: new Date(),
-        sourceId: accessPointId,
-        operatorName: command.operatorName,
-      },
-      commandId: command.id,
-      isSuperseded,
-    });
-    return isCommitted ? 'confirmed' : 'lockdown';
-  }
-
+  const effect = getCommandEffect(command);
+  const {lockdown} = record;
   return {
     id: accessPointId,
-    name,
+    name: record.definition.name,
     state: createStateMessage(record).state,
+    blockingSiteId: effect.kind === 'securing' ? undefined : lockdown?.siteId,
     executeCommand: () =>
-      record.requestQueue
-        .runTask(transmitAndCommit)
-        .finally(() => equipment.enforceModes([record])),
+      equipment.executeAccessPointCommand(accessPointId, {
+        ...command,
+        ...effect,
+        lockdownId: lockdown?.id,
+      }),
   };
-}
-
-function transmitCommand(
-  {adapters, installation}: CommandContext,
-  {action, deadline}: Command,
-  record: AccessPointRecord,
-  fields: Partial<Override>,
-) {
-  const {id} = record.definition;
-  if (action === 'unlockMomentary') {
-    return adapters.accessControl.pulseRelay(id, deadline);
-  }
-  const now = new Date();
-  const mode = getRequiredMode(
-    {...record, override: {...record.override, ...fields}},
-    now,
-    convertToLocalTime(now, installation.timeZone),
-  );
-  return adapters.accessControl.setMode(id, mode, {deadline});
 }
 
 /** Every command replaces or cancels a timed unlock in progress. */
@@ -116,39 +43,49 @@ function getCommandEffect({
   targetType,
   action,
   durationMinutes = 0,
-  receivedAt,
 }: Command): CommandEffect {
   const isDoor = targetType === 'door';
   switch (action) {
     case 'lock':
     case 'setSecured':
       return {
+        kind: 'securing',
         eventType: isDoor ? 'DoorLocked' : 'FloorSecured',
-        fields: {mode: 'controlled', unlockUntil: null},
+        getOverride: () => ({mode: 'controlled', unlockDeadline: null}),
       };
     case 'unlock':
     case 'setFree':
       return {
+        kind: 'opening',
         eventType: isDoor ? 'DoorUnlocked' : 'FloorFreed',
-        fields: {mode: 'open', unlockUntil: null},
+        getOverride: () => ({mode: 'open', unlockDeadline: null}),
       };
-    case 'unlockTimed':
+    case 'unlockTimed': {
+      const unlockDeadline = createDeadline(
+        new Date(Date.now() + durationMinutes * 60_000),
+      );
       return {
+        kind: 'opening',
         eventType: 'DoorUnlockedTimed',
-        fields: {
-          unlockUntil: new Date(
-            receivedAt.getTime() + durationMinutes * 60_000,
-          ),
-        },
+        getOverride: previous => ({
+          ...dropOpeningOverride(previous),
+          unlockDeadline,
+        }),
       };
+    }
     case 'unlockMomentary':
-      return {eventType: 'DoorUnlockedMomentary', fields: {unlockUntil: null}};
+      return {
+        kind: 'pulse',
+        eventType: 'DoorUnlockedMomentary',
+        getOverride: previous => ({...previous, unlockDeadline: null}),
+      };
     case 'returnToSchedule':
       return {
+        kind: 'securing',
         eventType: isDoor
           ? 'DoorReturnedToSchedule'
           : 'FloorReturnedToSchedule',
-        fields: NO_OVERRIDE,
+        getOverride: () => NO_OVERRIDE,
       };
     default:
       throw new RangeError(

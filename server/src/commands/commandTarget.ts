@@ -1,21 +1,18 @@
-import type {Deadline} from '../concurrency/deadline.js';
+import type {
+  EquipmentCommand,
+  ExecutionResult,
+} from '../equipment/commandExecutor.js';
 import type {CommandRequest} from './schemas.js';
 
-export type Command = CommandRequest & {
-  /** Nothing is transmitted to the equipment after this time. */
-  deadline: Deadline;
-  receivedAt: Date;
-  operatorName: string;
-};
+export type Command = CommandRequest & EquipmentCommand;
 
 /** One door, floor or partition that a command may be executed on. */
 export type CommandTarget = {
   id: string;
   name: string;
   state: string;
-  /**
-   * Publishes the confirmation once the equipment has reported the requested state.
-   * Resolves with the cause when the server withdrew the command, and rejects when the adapter does.
-   */
-  executeCommand: () => Promise<'confirmed' | 'lockdown' | 'offline'>;
+  /** The site whose lockdown makes the command need permission lockdown.end. */
+  blockingSiteId?: string;
+  /** Publishes the confirmation once the equipment has reported the requested state. Rejects when the adapter does. */
+  executeCommand: () => Promise<ExecutionResult>;
 };

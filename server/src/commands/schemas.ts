@@ -55,14 +55,24 @@ export const commandReceiptSchema = z
   .object({id: z.string()})
   .meta({id: 'CommandReceipt'});
 
+const CANCELLATION_REASONS = [
+  'deadlineExceeded',
+  'lockdown',
+  'superseded',
+] as const;
+
+const resultShape = {
+  commandId: z.string(),
+  targetType: targetTypeSchema,
+  targetId: z.string(),
+};
+
 export const commandRejectionMessageSchema = z
   .object({
     kind: z.literal('commandRejection'),
-    commandId: z.string(),
-    targetType: targetTypeSchema,
-    targetId: z.string(),
+    ...resultShape,
     reason: z
-      .enum(['offline', 'deadlineExceeded', 'lockdown'])
+      .enum(['offline', 'relockUnavailable', ...CANCELLATION_REASONS])
       .meta({id: 'CommandRejectionReason'}),
   })
   .describe(
@@ -70,12 +80,23 @@ export const commandRejectionMessageSchema = z
   )
   .meta({id: 'CommandRejectionMessage'});
 
+export const commandReversalMessageSchema = z
+  .object({
+    kind: z.literal('commandReversal'),
+    ...resultShape,
+    reason: z.enum(CANCELLATION_REASONS).meta({id: 'CommandReversalReason'}),
+  })
+  .describe(
+    'A command opened this target too late, and the server undoes it. Only the session that sent it receives this.',
+  )
+  .meta({id: 'CommandReversalMessage'});
+
 export type CommandRequest = z.infer<typeof commandRequestSchema>;
 export type CommandAction = CommandRequest['action'];
 export type CommandTargetType = CommandRequest['targetType'];
 export type CommandRejectionReason = z.infer<
   typeof commandRejectionMessageSchema
 >['reason'];
-export type CommandRejectionMessage = z.infer<
-  typeof commandRejectionMessageSchema
+export type CommandResultMessage = z.infer<
+  typeof commandRejectionMessageSchema | typeof commandReversalMessageSchema
 >;

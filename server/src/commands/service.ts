@@ -1,36 +1,32 @@
 import {EquipmentError} from '../adapters/equipmentError.js';
-import type {AuditAction} from '../audit/actions.js';
-import {insertAuditEntries, type NewAuditEntry} from '../audit/repository.js';
-import {requirePermission, type Actor} from '../authorization/actor.js';
+import {insertAuditEntries} from '../audit/repository.js';
+import {hasPermission, type Actor} from '../authorization/actor.js';
 import type {Permission} from '../authorization/permissions.js';
-import {ProblemError} from '../common/problem.js';
+import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {createDeadline} from '../concurrency/deadline.js';
 import {runInTransaction} from '../db/pool.js';
-import {createAccessPointTarget} from './accessPointTarget.js';
+import {findAccessPointTarget} from './accessPointTarget.js';
+import {
+  createAuditEntry,
+  createOutcomeWriter,
+  type CommandOutcome,
+  type OutcomeReason,
+} from './auditTrail.js';
 import type {Command, CommandTarget} from './commandTarget.js';
 import type {CommandContext} from './context.js';
-import {createPartitionTarget} from './partitionTarget.js';
+import {findPartitionTarget} from './partitionTarget.js';
 import {insertCommandId} from './repository.js';
-import type {
-  CommandRejectionReason,
-  CommandRequest,
-  CommandTargetType,
-} from './schemas.js';
+import type {CommandRequest, CommandTargetType} from './schemas.js';
 
 const COMMAND_LIFETIME_MS = 10_000;
 
-export const PERMISSION_BY_TARGET_TYPE: Record<CommandTargetType, Permission> =
-  {
-    door: 'doors.control',
-    floor: 'elevators.control',
-    partition: 'intrusion.control',
-  };
-
-const AUDIT_ACTION_BY_TARGET_TYPE: Record<CommandTargetType, AuditAction> = {
-  door: 'commandDoor',
-  floor: 'commandFloor',
-  partition: 'commandPartition',
+const PERMISSION_BY_TARGET_TYPE: Record<CommandTargetType, Permission> = {
+  door: 'doors.control',
+  floor: 'elevators.control',
+  partition: 'intrusion.control',
 };
+
+type Refusal = {reason: OutcomeReason; problem: ProblemError};
 
 /** Resolves once the command is accepted. Each target's result follows on the socket. */
 export async function submitCommand(
@@ -38,87 +34,141 @@ export async function submitCommand(
   context: CommandContext,
   request: CommandRequest,
 ): Promise<{id: string}> {
-  requirePermission(actor, PERMISSION_BY_TARGET_TYPE[request.targetType]);
-  const receivedAt = new Date();
-  const command: Command = {
-    ...request,
-    receivedAt,
-    deadline: createDeadline(getDeadline(request.sentAt, receivedAt)),
-    operatorName: actor.displayName,
-  };
-  const targets = [...new Set(command.targetIds)].map(targetId =>
+  const command = createCommand(actor, request);
+  const findTarget =
     command.targetType === 'partition'
-      ? createPartitionTarget(context, command, targetId)
-      : createAccessPointTarget(actor, context, command, targetId),
+      ? findPartitionTarget
+      : findAccessPointTarget;
+  const targets = [...new Set(command.targetIds)].flatMap(
+    targetId => findTarget(context, command, targetId) ?? [],
   );
 
-  const isNew = await runInTransaction(context.database, async transaction => {
-    if (!(await insertCommandId(transaction, command.id, actor.operatorId))) {
-      return false;
-    }
-    await insertAuditEntries(
-      transaction,
-      actor,
-      targets.map(target => createAuditEntry(command, target)),
-    );
-    return true;
-  });
-  if (isNew) {
-    for (const target of targets) {
-      void executeOnTarget(actor, context, command, target);
-    }
+  const refusal = findRefusal(actor, command, targets);
+  if (refusal) {
+    await recordRefusal(actor, context, command, targets, refusal.reason);
+    throw refusal.problem;
+  }
+
+  const entryIds = await recordCommand(actor, context, command, targets);
+  if (entryIds) {
+    const writeOutcome = createOutcomeWriter(context);
+    targets.forEach((target, index) => {
+      void executeOnTarget(context, command, target).then(outcome => {
+        const entryId = entryIds[index];
+        if (entryId && outcome.status !== 'unconfirmed') {
+          writeOutcome(entryId, outcome);
+        }
+      });
+    });
   }
   return {id: command.id};
 }
 
-function getDeadline(sentAt: string, receivedAt: Date): Date {
-  const sentTime = Date.parse(sentAt);
-  const receivedTime = receivedAt.getTime();
-  if (Math.abs(receivedTime - sentTime) > COMMAND_LIFETIME_MS) {
-    throw new ProblemError(
-      'COMMAND_EXPIRED',
-      `sentAt ${sentAt} is more than ${COMMAND_LIFETIME_MS} ms from the server time ${receivedAt.toISOString()}`,
-    );
-  }
-  return new Date(Math.min(sentTime, receivedTime) + COMMAND_LIFETIME_MS);
+function createCommand(actor: Actor, request: CommandRequest): Command {
+  const sentTimeMs = Date.parse(request.sentAt);
+  return {
+    ...request,
+    operatorName: actor.displayName,
+    sessionId: actor.sessionId,
+    sentTimeMs,
+    receivedTimeMs: performance.now(),
+    deadline: createDeadline(
+      new Date(Math.min(sentTimeMs, Date.now()) + COMMAND_LIFETIME_MS),
+    ),
+  };
 }
 
-function createAuditEntry(
-  {targetType, action, durationMinutes}: Command,
-  target: CommandTarget,
-): NewAuditEntry {
-  return {
-    action: AUDIT_ACTION_BY_TARGET_TYPE[targetType],
-    targetId: target.id,
-    targetName: target.name,
-    before: {state: target.state},
-    after: {command: action, ...(durationMinutes && {durationMinutes})},
-  };
+function findRefusal(
+  actor: Actor,
+  {action, sentAt, sentTimeMs, targetIds, targetType}: Command,
+  targets: CommandTarget[],
+): Refusal | undefined {
+  const permission = PERMISSION_BY_TARGET_TYPE[targetType];
+  if (!hasPermission(actor, permission)) {
+    const detail = `A command to a ${targetType} requires permission ${permission}`;
+    const problem = new ProblemError('NOT_PERMITTED', detail);
+    return {reason: 'notPermitted', problem};
+  }
+  if (Math.abs(Date.now() - sentTimeMs) > COMMAND_LIFETIME_MS) {
+    const detail = `sentAt ${sentAt} is more than ${COMMAND_LIFETIME_MS} ms from the server time ${new Date().toISOString()}`;
+    const problem = new ProblemError('COMMAND_EXPIRED', detail);
+    return {reason: 'deadlineExceeded', problem};
+  }
+  const knownIds = new Set(targets.map(target => target.id));
+  const unknownId = targetIds.find(id => !knownIds.has(id));
+  if (unknownId !== undefined) {
+    const problem = createNotFoundProblem(targetType, unknownId);
+    return {reason: 'notFound', problem};
+  }
+  const siteId = targets.find(target => target.blockingSiteId)?.blockingSiteId;
+  if (siteId && !hasPermission(actor, 'lockdown.end')) {
+    const detail = `Site "${siteId}" is locked down; action ${action} requires permission lockdown.end`;
+    const problem = new ProblemError('LOCKDOWN_ACTIVE', detail);
+    return {reason: 'lockdown', problem};
+  }
+  return undefined;
+}
+
+/** Never rejects, so that the sender receives the refusal itself. */
+async function recordRefusal(
+  actor: Actor,
+  {database, logger}: CommandContext,
+  command: Command,
+  targets: CommandTarget[],
+  reason: OutcomeReason,
+): Promise<void> {
+  const entries = targets.map(target =>
+    createAuditEntry(command, target, {status: 'rejected', reason}),
+  );
+  await insertAuditEntries(database, actor, entries).catch((error: unknown) =>
+    logger.error(
+      {err: error, commandId: command.id},
+      'Storing a refused command failed',
+    ),
+  );
+}
+
+/** Resolves with the ids of the targets' audit entries, or with null when `command.id` was received before. */
+function recordCommand(
+  actor: Actor,
+  {database}: CommandContext,
+  command: Command,
+  targets: CommandTarget[],
+): Promise<string[] | null> {
+  const entries = targets.map(target =>
+    createAuditEntry(command, target, {status: 'unconfirmed'}),
+  );
+  return runInTransaction(database, async transaction =>
+    (await insertCommandId(transaction, command.id, actor.operatorId))
+      ? insertAuditEntries(transaction, actor, entries)
+      : null,
+  );
 }
 
 /** A failure with an unknown effect publishes nothing, which the console shows as unconfirmed. */
 async function executeOnTarget(
-  actor: Actor,
   {logger, realtime}: CommandContext,
-  {id: commandId, targetType}: Command,
+  {id: commandId, sessionId, targetType}: Command,
   {id: targetId, executeCommand}: CommandTarget,
-): Promise<void> {
-  function publishRejection(reason: CommandRejectionReason) {
-    realtime.publishToSession(actor.sessionId, [
-      {kind: 'commandRejection', commandId, targetType, targetId, reason},
+): Promise<CommandOutcome> {
+  const result = await executeCommand().catch((error: unknown) => {
+    logger.warn({err: error, commandId, targetId}, 'Command not confirmed');
+    const reason = error instanceof EquipmentError && error.failure;
+    return reason === 'offline' ||
+      reason === 'deadlineExceeded' ||
+      reason === 'relockUnavailable'
+      ? ({status: 'rejected', reason} as const)
+      : ({status: 'unconfirmed'} as const);
+  });
+  const fields = {commandId, targetType, targetId};
+  if (result.status === 'rejected') {
+    realtime.publishToSession(sessionId, [
+      {kind: 'commandRejection', ...fields, reason: result.reason},
+    ]);
+  } else if (result.status === 'reverted') {
+    realtime.publishToSession(sessionId, [
+      {kind: 'commandReversal', ...fields, reason: result.reason},
     ]);
   }
-
-  try {
-    const outcome = await executeCommand();
-    if (outcome !== 'confirmed') {
-      publishRejection(outcome);
-    }
-  } catch (error) {
-    logger.warn({err: error, commandId, targetId}, 'Command not confirmed');
-    const failure = error instanceof EquipmentError && error.failure;
-    if (failure === 'offline' || failure === 'deadlineExceeded') {
-      publishRejection(failure);
-    }
-  }
+  return result;
 }

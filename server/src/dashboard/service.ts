@@ -3,12 +3,20 @@ import type {Pool} from 'pg';
 import type {Adapters} from '../adapters/types.js';
 import {hasPermission, type Actor} from '../authorization/actor.js';
 import {convertToLocalTime} from '../common/localTime.js';
-import {getDoorState, isOverridden} from '../equipment/accessPointRules.js';
+import {getFault} from '../equipment/accessPointRecord.js';
+import {
+  getDoorState,
+  isOverridden,
+  isSecured,
+} from '../equipment/accessPointRules.js';
+import type {DoorState} from '../equipment/schemas.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import {summarizeUnacknowledgedAlarms} from '../events/repository.js';
 import type {Installation} from '../installation/definition.js';
 import {findStoredCounts} from './repository.js';
 import type {DashboardCounts} from './schemas.js';
+
+const ATTENTION_STATES: DoorState[] = ['forced', 'heldOpen', 'offline'];
 
 type DashboardContext = {
   adapters: Adapters;
@@ -76,20 +84,20 @@ function getStoredCounts(
 }
 
 function getDoorCounts({equipment}: DashboardContext) {
-  const now = new Date();
-  const doors = equipment.accessPoints.records.filter(
-    record => record.definition.type === 'door',
-  );
-  const states = doors.map(record => getDoorState(record, now));
+  const doors = equipment
+    .listAccessPoints()
+    .filter(record => record.definition.type === 'door');
+  const states = doors.map(getDoorState);
   return {
     totalCount: states.length,
-    lockedCount: countMatches(states, ['locked']),
-    attentionCount: countMatches(states, ['forced', 'heldOpen', 'offline']),
+    lockedCount: doors.filter(isSecured).length,
+    attentionCount: doors.filter(
+      door => getFault(door) || ATTENTION_STATES.includes(getDoorState(door)),
+    ).length,
     forcedCount: countMatches(states, ['forced']),
     heldOpenCount: countMatches(states, ['heldOpen']),
     offlineCount: countMatches(states, ['offline']),
-    overriddenCount: doors.filter(door => isOverridden(door.override, now))
-      .length,
+    overriddenCount: doors.filter(door => isOverridden(door.override)).length,
   };
 }
 

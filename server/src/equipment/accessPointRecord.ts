@@ -1,73 +1,95 @@
+import type {Deadline} from '../concurrency/deadline.js';
 import type {SerialQueue} from '../concurrency/serialQueue.js';
 import type {AccessPoint} from '../installation/definition.js';
+import type {Schedule} from '../schedules/schedule.js';
 import {
+  findUnlockEnd,
   getDoorState,
   getFloorState,
   isOverridden,
+  isSecured,
   type ObservedState,
   type RequestedState,
 } from './accessPointRules.js';
 import type {
+  AccessPointFault,
   AccessPointMessage,
   AccessPointSummary,
   Door,
   Floor,
 } from './schemas.js';
 
-/** The live state of one door or floor. */
-export type AccessPointRecord = RequestedState &
-  ObservedState & {
-    definition: AccessPoint;
-    summary: AccessPointSummary;
-    updatedAt: Date;
-    revision: number;
-    /** Orders the requests to this relay, without delaying those to any other. */
-    requestQueue: SerialQueue;
-  };
+/** The live state of one door or floor. Only the store changes it. */
+export type AccessPointView = Readonly<
+  RequestedState &
+    ObservedState & {
+      definition: AccessPoint;
+      summary: AccessPointSummary;
+      controllerName: string;
+      unlockSchedule: Schedule | null;
+      /** Set when the controller refuses its relock, and cleared when this passes. */
+      relockFaultDeadline: Deadline | null;
+      updatedAt: Date;
+      revision: number;
+    }
+>;
 
-function describeAccessPoint(record: AccessPointRecord, now: Date) {
+export type AccessPointRecord = AccessPointView & {
+  /** Orders the requests to this relay, without delaying those to any other. */
+  readonly requestQueue: SerialQueue;
+};
+
+export function getFault(record: AccessPointView): AccessPointFault | null {
+  return record.relockFaultDeadline ? 'relockUnavailable' : null;
+}
+
+function describeAccessPoint(record: AccessPointView) {
   return {
     id: record.summary.id,
     name: record.summary.name,
+    controllerName: record.controllerName,
     unlockScheduleName: record.unlockSchedule?.name ?? null,
-    isOverridden: isOverridden(record.override, now),
+    isUnlockPlanned: record.plannedUnlock !== null,
+    isOverridden: isOverridden(record.override),
+    overrideMode: record.override.mode,
+    reportedMode: record.status?.mode ?? null,
     isLockedDown: record.lockdown !== null,
+    isSecured: isSecured(record),
+    fault: getFault(record),
     updatedAt: record.updatedAt.toISOString(),
     revision: record.revision,
   };
 }
 
-export function describeDoor(record: AccessPointRecord): Door {
-  const now = new Date();
-  const {unlockUntil} = record.override;
+export function describeDoor(record: AccessPointView): Door {
   return {
-    ...describeAccessPoint(record, now),
+    ...describeAccessPoint(record),
     siteId: record.summary.siteId,
     siteName: record.summary.siteName,
-    state: getDoorState(record, now),
-    unlockUntil:
-      unlockUntil && unlockUntil > now ? unlockUntil.toISOString() : null,
+    state: getDoorState(record),
+    isContactOpen: record.status?.isContactOpen ?? null,
+    unlockUntil: findUnlockEnd(record.override)?.toISOString() ?? null,
     cameraId: record.definition.cameraId ?? null,
   };
 }
 
-export function describeFloor(record: AccessPointRecord): Floor {
+export function describeFloor(record: AccessPointView): Floor {
   const {id, cabId, label} = record.summary;
   if (cabId === null || label === null) {
     throw new TypeError(`Access point "${id}" is not a floor`);
   }
   return {
-    ...describeAccessPoint(record, new Date()),
+    ...describeAccessPoint(record),
     cabId,
     label,
     state: getFloorState(record),
-    isFree: record.status?.mode === 'open',
+    isFree: record.status?.isRelayActive ?? false,
     isOffline: !record.isOnline,
   };
 }
 
 export function createStateMessage(
-  record: AccessPointRecord,
+  record: AccessPointView,
   commandId?: string,
 ): AccessPointMessage {
   return record.definition.type === 'door'

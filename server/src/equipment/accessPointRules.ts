@@ -2,69 +2,89 @@ import type {
   AccessPointMode,
   AccessPointStatus,
 } from '../adapters/accessControl.js';
-import type {LocalTime} from '../common/localTime.js';
-import {isScheduleActive, type Schedule} from '../schedules/schedule.js';
+import type {ClockDeadline} from '../concurrency/deadline.js';
 import type {Lockdown} from './lockdownSchemas.js';
 import type {DoorState, Floor} from './schemas.js';
+import type {PlannedUnlock} from './unlockPlan.js';
 
-/** What operators requested. `mode` stays in place during a timed unlock, and applies again after it. */
-export type Override = {mode: AccessPointMode | null; unlockUntil: Date | null};
+/** What operators requested. Mode `controlled` stays during a timed unlock, and applies again after `unlockDeadline`. */
+export type Override = Readonly<{
+  mode: AccessPointMode | null;
+  unlockDeadline: ClockDeadline | null;
+}>;
 
-export const NO_OVERRIDE: Override = {mode: null, unlockUntil: null};
+export const NO_OVERRIDE: Override = {mode: null, unlockDeadline: null};
 
 export type RequestedState = {
   override: Override;
   lockdown: Lockdown | null;
-  unlockSchedule: Schedule | null;
+  /** What applies without an override and a lockdown. */
+  plannedUnlock: PlannedUnlock | null;
 };
 
 export type ObservedState = {
   isOnline: boolean;
   /** The last one reported, which is kept while the controller is offline. */
-  status: AccessPointStatus | null;
+  status: Readonly<AccessPointStatus> | null;
 };
 
-function isTimedUnlockActive({unlockUntil}: Override, now: Date) {
-  return unlockUntil !== null && unlockUntil > now;
+/** An opening with `relockAt` requires the controller's own relock. */
+export type RequiredMode = {mode: AccessPointMode; relockAt?: Date};
+
+/** Returns the end of the timed unlock in progress. */
+export function findUnlockEnd({unlockDeadline}: Override): Date | undefined {
+  return unlockDeadline?.hasPassed() ? undefined : unlockDeadline?.time;
 }
 
-export function isOverridden(override: Override, now: Date): boolean {
-  return override.mode !== null || isTimedUnlockActive(override, now);
+export function isOverridden(override: Override): boolean {
+  return override.mode !== null || findUnlockEnd(override) !== undefined;
 }
 
-/** A lockdown clears every override as it starts, so one that exists beside it was permitted during it. */
-export function getRequiredMode(
-  {override, lockdown, unlockSchedule}: RequestedState,
-  now: Date,
-  localTime: LocalTime,
-): AccessPointMode {
-  if (isTimedUnlockActive(override, now)) {
-    return 'open';
+/** Keeps a Lock, and drops an Unlock and a timed unlock. */
+export function dropOpeningOverride({mode}: Override): Override {
+  return {mode: mode === 'open' ? null : mode, unlockDeadline: null};
+}
+
+/** A lockdown drops the opening overrides as it starts, so one that exists beside it was permitted during it. */
+export function getRequiredMode({
+  override,
+  lockdown,
+  plannedUnlock,
+}: RequestedState): RequiredMode {
+  const unlockEnd = findUnlockEnd(override);
+  if (unlockEnd) {
+    return {mode: 'open', relockAt: unlockEnd};
   }
   if (override.mode) {
-    return override.mode;
+    return {mode: override.mode};
   }
-  return !lockdown &&
-    unlockSchedule &&
-    isScheduleActive(unlockSchedule, localTime)
-    ? 'open'
-    : 'controlled';
+  return plannedUnlock && !lockdown
+    ? {mode: 'open', relockAt: plannedUnlock.endsAt ?? undefined}
+    : {mode: 'controlled'};
 }
 
-export function getDoorState(
-  {isOnline, status, override}: ObservedState & RequestedState,
-  now: Date,
-): DoorState {
+/** The mode does not count, because a controller can report one that its relay does not follow. */
+export function isSecured({isOnline, status}: ObservedState): boolean {
+  return isOnline && !!status && !status.isRelayActive && !status.isContactOpen;
+}
+
+export function getDoorState({
+  isOnline,
+  status,
+  override,
+}: ObservedState & RequestedState): DoorState {
   if (!isOnline || !status) {
     return 'offline';
   }
   if (status.alarm) {
     return status.alarm;
   }
-  if (status.mode === 'open' && isTimedUnlockActive(override, now)) {
-    return 'unlockedTimed';
+  if (!status.isRelayActive) {
+    return 'locked';
   }
-  return status.mode === 'open' || status.isRelayActive ? 'unlocked' : 'locked';
+  return status.mode === 'open' && findUnlockEnd(override)
+    ? 'unlockedTimed'
+    : 'unlocked';
 }
 
 export function getFloorState({
@@ -75,5 +95,16 @@ export function getFloorState({
   if (!override.mode && !lockdown) {
     return 'schedule';
   }
-  return status?.mode === 'open' ? 'free' : 'secured';
+  return status?.isRelayActive ? 'free' : 'secured';
+}
+
+/** Whether a console shows both statuses as one state, so that its start time stays. */
+export function isSameDisplayedState(
+  previous: AccessPointStatus,
+  next: AccessPointStatus,
+): boolean {
+  const getStateKey = (status: AccessPointStatus) =>
+    status.alarm ??
+    (status.isRelayActive ? 'unlocked' : Boolean(status.isContactOpen));
+  return getStateKey(previous) === getStateKey(next);
 }

@@ -1,5 +1,7 @@
+import {isDeepStrictEqual} from 'node:util';
 import type {AccessPointStatus} from '../adapters/accessControl.js';
 import {createNotFoundProblem} from '../common/problem.js';
+import {createDeadline} from '../concurrency/deadline.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {listAccessPoints} from '../installation/definition.js';
 import {findSchedule} from '../schedules/catalog.js';
@@ -7,13 +9,14 @@ import {
   createStateMessage,
   type AccessPointRecord,
 } from './accessPointRecord.js';
-import {NO_OVERRIDE} from './accessPointRules.js';
+import {isSameDisplayedState} from './accessPointRules.js';
 import {listAccessPointSummaries} from './accessPointSummaries.js';
 import type {EquipmentContext} from './equipmentContext.js';
 import {findLockdowns} from './lockdownRepository.js';
 import {clearRemovedOverrides, findOverrides} from './repository.js';
 import {getNextRevision} from './revision.js';
 import {loadStateLog} from './stateLog.js';
+import {createUnlockPlan} from './unlockPlan.js';
 
 export type AccessPointStore = Awaited<ReturnType<typeof loadAccessPointStore>>;
 
@@ -23,12 +26,19 @@ export async function loadAccessPointStore(context: EquipmentContext) {
   const statusLog = await loadStateLog<AccessPointStatus>(
     context,
     'access_points',
+    isSameDisplayedState,
   );
   const connectionLog = await loadStateLog<boolean>(context, 'controllers');
   await clearRemovedOverrides(database);
-  const overrides = await findOverrides(database);
+  const overridesById = new Map(
+    (await findOverrides(database)).map(override => [override.id, override]),
+  );
   const lockdowns = await findLockdowns(database);
   const startTime = new Date();
+  const findPlannedUnlock = createUnlockPlan(installation.timeZone);
+  const controllerNamesById = new Map(
+    installation.controllers.map(({id, name}) => [id, name]),
+  );
 
   const summariesById = new Map(
     listAccessPointSummaries(installation).map(summary => [
@@ -42,14 +52,24 @@ export async function loadAccessPointStore(context: EquipmentContext) {
     if (!summary) {
       throw createNotFoundProblem('door or floor', definition.id);
     }
+    const {mode = null, unlockUntil} = overridesById.get(definition.id) ?? {};
+    const unlockSchedule =
+      findSchedule(installation, definition.unlockScheduleId) ?? null;
     recordsById.set(definition.id, {
       definition,
       summary,
-      override: overrides.find(({id}) => id === definition.id) ?? NO_OVERRIDE,
+      controllerName:
+        controllerNamesById.get(definition.controllerId) ??
+        definition.controllerId,
+      override: {
+        mode,
+        unlockDeadline: unlockUntil ? createDeadline(unlockUntil) : null,
+      },
       lockdown:
         lockdowns.find(({siteId}) => siteId === definition.siteId) ?? null,
-      unlockSchedule:
-        findSchedule(installation, definition.unlockScheduleId) ?? null,
+      unlockSchedule,
+      plannedUnlock: findPlannedUnlock(unlockSchedule, startTime),
+      relockFaultDeadline: null,
       isOnline: false,
       status: statusLog.findState(definition.id)?.state ?? null,
       updatedAt: startTime,
@@ -57,7 +77,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       requestQueue: createSerialQueue(),
     });
   }
-  const records = [...recordsById.values()];
+  const records: readonly AccessPointRecord[] = [...recordsById.values()];
 
   function getRecord(accessPointId: string): AccessPointRecord {
     const record = recordsById.get(accessPointId);
@@ -67,34 +87,54 @@ export async function loadAccessPointStore(context: EquipmentContext) {
     return record;
   }
 
-  function publishState(record: AccessPointRecord, commandId?: string) {
-    record.revision = getNextRevision(record.revision);
+  /** Changes `record` and publishes it. */
+  function updateRecord(
+    record: AccessPointRecord,
+    fields: Partial<AccessPointRecord>,
+    commandId?: string,
+  ) {
+    Object.assign(record, fields, {revision: getNextRevision(record.revision)});
     realtime.publish([createStateMessage(record, commandId)]);
   }
 
-  function publishReportedChange(record: AccessPointRecord) {
+  /** An alarm keeps its start time across an outage. */
+  function applyReport(record: AccessPointRecord, isOnline: boolean) {
     const {id, controllerId} = record.definition;
-    const reports = [
-      statusLog.findState(id),
-      connectionLog.findState(controllerId),
-    ];
-    record.updatedAt = new Date(
-      Math.max(...reports.map(report => report?.changedAt.getTime() ?? 0)),
-    );
-    publishState(record);
+    const report = statusLog.findState(id);
+    const reports =
+      isOnline && report?.state.alarm
+        ? [report]
+        : [report, connectionLog.findState(controllerId)];
+    updateRecord(record, {
+      isOnline,
+      status: report?.state ?? null,
+      updatedAt: new Date(
+        Math.max(...reports.map(item => item?.changedAt.getTime() ?? 0)),
+      ),
+    });
   }
 
   return {
     records,
     getRecord,
-    publishState,
+    findRecord: (accessPointId: string) => recordsById.get(accessPointId),
+    updateRecord,
+    publishState: (record: AccessPointRecord) => updateRecord(record, {}),
+    recordEvent: statusLog.recordEvent,
+    updatePlannedUnlock(record: AccessPointRecord) {
+      const plannedUnlock = findPlannedUnlock(
+        record.unlockSchedule,
+        new Date(),
+      );
+      if (!isDeepStrictEqual(plannedUnlock, record.plannedUnlock)) {
+        updateRecord(record, {plannedUnlock});
+      }
+    },
     applyStatus(status: AccessPointStatus) {
       const record = getRecord(status.accessPointId);
       const hasChanged = statusLog.recordState(status.accessPointId, status);
       if (hasChanged || !record.isOnline) {
-        record.status = status;
-        record.isOnline = true;
-        publishReportedChange(record);
+        applyReport(record, true);
       }
     },
     /** An access point counts as online only once its status has followed the connection. */
@@ -112,8 +152,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       }
       for (const record of records) {
         if (record.definition.controllerId === controllerId) {
-          record.isOnline = false;
-          publishReportedChange(record);
+          applyReport(record, false);
         }
       }
     },

@@ -5,6 +5,7 @@ import type {CardSync} from '../cardSync/cardSync.js';
 import type {Publisher} from '../common/publisher.js';
 import type {EventPipeline} from '../events/pipeline.js';
 import type {Installation} from '../installation/definition.js';
+import type {LockdownMessage} from './lockdownSchemas.js';
 import type {AccessPointMessage, PartitionMessage} from './schemas.js';
 
 export type EquipmentContext = {
@@ -14,5 +15,5 @@ export type EquipmentContext = {
   events: EventPipeline;
   installation: Installation;
   logger: Logger;
-  realtime: Publisher<AccessPointMessage | PartitionMessage>;
+  realtime: Publisher<AccessPointMessage | LockdownMessage | PartitionMessage>;
 };

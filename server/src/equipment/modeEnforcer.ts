@@ -1,30 +1,38 @@
-import type {AccessPointMode} from '../adapters/accessControl.js';
-import {convertToLocalTime} from '../common/localTime.js';
+import {createDeadline, type Deadline} from '../concurrency/deadline.js';
+import type {EventType} from '../events/eventTypes.js';
 import type {AccessPointRecord} from './accessPointRecord.js';
-import {getRequiredMode} from './accessPointRules.js';
+import {
+  getRequiredMode,
+  NO_OVERRIDE,
+  type Override,
+} from './accessPointRules.js';
 import type {AccessPointStore} from './accessPointStore.js';
 import type {EquipmentContext} from './equipmentContext.js';
+import {isRelockUnavailable, type ModeWriter} from './modeWriter.js';
 import type {WriteOverride} from './overrideWriter.js';
+import type {RelockMonitor} from './relockMonitor.js';
 
-const RELOCK_OVERDUE_MS = 30_000;
+const MIN_CLOCK_STEP_MS = 2000;
 
-/**
- * Brings relays to the mode that schedules, overrides and lockdowns require. Securing repeats
- * until it is confirmed. Opening is attempted once per open period and controller connection.
- */
+type Parts = {
+  store: AccessPointStore;
+  modeWriter: ModeWriter;
+  relockMonitor: RelockMonitor;
+  writeOverride: WriteOverride;
+};
+
+export type ModeEnforcer = ReturnType<typeof createModeEnforcer>;
+
+/** Brings relays to the mode that planned unlocks, overrides and lockdowns require. No relay waits for the database. */
 export function createModeEnforcer(
-  {adapters, events, logger, installation}: EquipmentContext,
-  store: AccessPointStore,
-  writeOverride: WriteOverride,
+  {logger}: EquipmentContext,
+  {store, modeWriter, relockMonitor, writeOverride}: Parts,
 ) {
-  const dueRelocks = new Map<
-    AccessPointRecord,
-    {dueAt: Date; isAlarmRaised: boolean}
-  >();
-  const openedRecords = new Set<AccessPointRecord>();
+  const recordsBeingSaved = new Set<AccessPointRecord>();
+  const publishedUnlockEnds = new WeakSet<Deadline>();
   let isEnabled = true;
 
-  function logFailure(record: AccessPointRecord, task: Promise<void>) {
+  function logFailure(record: AccessPointRecord, task: Promise<unknown>) {
     return task.catch((error: unknown) =>
       logger.warn(
         {err: error, accessPointId: record.definition.id},
@@ -37,90 +45,105 @@ export function createModeEnforcer(
     return logFailure(record, record.requestQueue.runTask(task));
   }
 
-  async function setMode(record: AccessPointRecord, mode: AccessPointMode) {
-    store.applyStatus(
-      await adapters.accessControl.setMode(record.definition.id, mode),
-    );
+  const secureAccessPoint = (record: AccessPointRecord) =>
+    modeWriter.writeMode(record, {mode: 'controlled'});
+
+  async function applyRequiredMode(record: AccessPointRecord) {
+    try {
+      await modeWriter.writeMode(record, getRequiredMode(record));
+    } catch (error) {
+      // An access point that is already open would otherwise have no relock.
+      if (isRelockUnavailable(error) && record.status?.mode === 'open') {
+        await secureAccessPoint(record);
+      }
+      throw error;
+    }
   }
 
-  function trackDueRelock(record: AccessPointRecord, now: Date) {
-    const relock = dueRelocks.get(record);
-    if (!relock) {
-      dueRelocks.set(record, {dueAt: now, isAlarmRaised: false});
-      if (record.override.unlockUntil) {
-        // Ends the consoles' countdown even if the relock is never confirmed.
-        store.publishState(record);
-      }
+  function saveOverride(
+    record: AccessPointRecord,
+    fields: Partial<Override>,
+    eventType?: EventType,
+  ) {
+    const sourceId = record.definition.id;
+    const event = eventType && {type: eventType, time: new Date(), sourceId};
+    const getOverride = (previous: Override) => ({...previous, ...fields});
+    recordsBeingSaved.add(record);
+    void logFailure(
+      record,
+      writeOverride({record, getOverride, event}),
+    ).finally(() => recordsBeingSaved.delete(record));
+  }
+
+  /** Keeps the consoles' countdown, the stored end and the controller's relock true to the time that remains. */
+  function updateTimedUnlock(record: AccessPointRecord) {
+    const {unlockDeadline} = record.override;
+    if (!unlockDeadline || publishedUnlockEnds.has(unlockDeadline)) {
       return;
     }
-    const delayMs = now.getTime() - relock.dueAt.getTime();
-    if (!relock.isAlarmRaised && delayMs >= RELOCK_OVERDUE_MS) {
-      relock.isAlarmRaised = true;
-      const sourceId = record.definition.id;
-      events
-        .ingest([{type: 'RelockOverdue', time: now, sourceId}])
-        .catch((error: unknown) => {
-          relock.isAlarmRaised = false;
-          logger.error({err: error, sourceId}, 'Storing RelockOverdue failed');
-        });
+    const stepMs = unlockDeadline.getClockStepMs();
+    if (stepMs <= -MIN_CLOCK_STEP_MS) {
+      const end = new Date(unlockDeadline.time.getTime() + stepMs);
+      store.updateRecord(record, {
+        override: {...record.override, unlockDeadline: createDeadline(end)},
+      });
+      saveOverride(record, {});
+    } else if (unlockDeadline.hasPassed()) {
+      publishedUnlockEnds.add(unlockDeadline);
+      store.publishState(record);
     }
   }
 
-  async function finishTimedUnlock(record: AccessPointRecord) {
-    const sourceId = record.definition.id;
-    await writeOverride({
-      record,
-      fields: {unlockUntil: null},
-      event:
-        record.status?.mode === 'controlled'
-          ? {type: 'DoorLocked', time: new Date(), sourceId}
-          : undefined,
-    });
-  }
-
-  function enforceMode(
-    record: AccessPointRecord,
-    requiredMode: AccessPointMode,
-    now: Date,
-  ) {
-    const isRelockDue =
-      requiredMode === 'controlled' && record.status?.mode === 'open';
-    if (isRelockDue) {
-      trackDueRelock(record, now);
-    } else {
-      dueRelocks.delete(record);
+  function enforceMode(record: AccessPointRecord) {
+    store.updatePlannedUnlock(record);
+    updateTimedUnlock(record);
+    if (record.relockFaultDeadline?.hasPassed()) {
+      store.updateRecord(record, {relockFaultDeadline: null});
     }
-    if (requiredMode === 'controlled' || !record.isOnline) {
-      openedRecords.delete(record);
+    const required = getRequiredMode(record);
+    relockMonitor.checkRelay(record, required);
+    if (required.mode === 'controlled' || !record.isOnline) {
+      modeWriter.clearOpening(record);
     }
     if (!record.isOnline || !record.requestQueue.isIdle()) {
       return;
     }
 
-    const isOpeningDue = requiredMode === 'open' && !openedRecords.has(record);
-    if (isOpeningDue) {
-      openedRecords.add(record);
-    }
-    const {unlockUntil} = record.override;
-    if (isRelockDue || (isOpeningDue && record.status?.mode !== 'open')) {
-      void enqueueTask(record, () => setMode(record, requiredMode));
-    } else if (unlockUntil && unlockUntil <= now) {
-      void enqueueTask(record, () => finishTimedUnlock(record));
+    const isOpen = record.status?.mode === 'open';
+    // Only a command starts an Unlock, so a restored backup cannot open a door.
+    const isUnlockLost = record.override.mode === 'open' && !isOpen;
+    const isModeChangeDue =
+      required.mode === 'open'
+        ? !isUnlockLost && modeWriter.isOpeningDue(record, required)
+        : isOpen;
+    if (isModeChangeDue) {
+      void enqueueTask(record, () => applyRequiredMode(record));
+    } else if (recordsBeingSaved.has(record)) {
+      return;
+    } else if (isUnlockLost) {
+      saveOverride(record, NO_OVERRIDE, 'UnlockDropped');
+    } else if (record.override.unlockDeadline?.hasPassed()) {
+      const eventType = isOpen ? undefined : 'DoorLocked';
+      saveOverride(record, {unlockDeadline: null}, eventType);
     }
   }
 
   return {
-    enforceModes(records: AccessPointRecord[]) {
-      if (!isEnabled) {
-        return;
-      }
-      const now = new Date();
-      const localTime = convertToLocalTime(now, installation.timeZone);
-      for (const record of records) {
-        enforceMode(record, getRequiredMode(record, now, localTime), now);
+    enforceModes(records: readonly AccessPointRecord[]) {
+      if (isEnabled) {
+        records.forEach(enforceMode);
       }
     },
-    /** Stops enforcing, and secures the timed and scheduled unlocks that a stopped server could not end. */
+    /** Sets the controlled mode again, which ends a pulse on equipment that allows it. */
+    endPulse(record: AccessPointRecord) {
+      void enqueueTask(record, async () => {
+        if (getRequiredMode(record).mode === 'controlled') {
+          await secureAccessPoint(record);
+        }
+      });
+    },
+    isEnabled: () => isEnabled,
+    /** Stops enforcing, and secures the timed and planned unlocks, which a stopped server could not lock down. */
     async secureForShutdown(abortSignal: AbortSignal) {
       isEnabled = false;
 
@@ -128,7 +151,7 @@ export function createModeEnforcer(
         const isTemporarilyOpen =
           record.status?.mode === 'open' && record.override.mode !== 'open';
         if (isTemporarilyOpen && !abortSignal.aborted) {
-          await setMode(record, 'controlled');
+          await secureAccessPoint(record);
         }
       }
 

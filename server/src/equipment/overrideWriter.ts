@@ -7,7 +7,8 @@ import {updateOverrides} from './repository.js';
 
 type OverrideChange = {
   record: AccessPointRecord;
-  fields: Partial<Override>;
+  /** Receives the override as it is at the write. */
+  getOverride: (previous: Override) => Override;
   event?: NewEvent;
   commandId?: string;
   /** Evaluated just before the write, when no lockdown can start until it has committed. */
@@ -30,20 +31,25 @@ export function createOverrideWriter(
     const changes = pendingChanges
       .splice(0)
       .filter(change => !change.isSuperseded?.());
+    const overridesByRecord = new Map<AccessPointRecord, Override>();
+    for (const {record, getOverride} of changes) {
+      const previous = overridesByRecord.get(record) ?? record.override;
+      overridesByRecord.set(record, getOverride(previous));
+    }
     await events.runInTransaction(async (transaction, writeEvents) => {
       await updateOverrides(
         transaction,
-        changes.map(({record, fields}) => ({
-          ...record.override,
-          ...fields,
+        [...overridesByRecord].map(([record, {mode, unlockDeadline}]) => ({
           id: record.definition.id,
+          mode,
+          unlockUntil: unlockDeadline?.time ?? null,
         })),
       );
       await writeEvents(changes.flatMap(({event}) => event ?? []));
     });
-    for (const {record, fields, commandId} of changes) {
-      record.override = {...record.override, ...fields};
-      store.publishState(record, commandId);
+    for (const {record, getOverride, commandId} of changes) {
+      const override = getOverride(record.override);
+      store.updateRecord(record, {override}, commandId);
     }
     return new Set(changes);
   }

@@ -2,6 +2,7 @@ import type {PartitionState, PartitionStatus} from '../adapters/intrusion.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import type {EventType} from '../events/eventTypes.js';
 import {getSiteName} from '../installation/definition.js';
+import type {EquipmentCommand} from './commandExecutor.js';
 import type {EquipmentContext} from './equipmentContext.js';
 import {getNextRevision} from './revision.js';
 import type {Partition} from './schemas.js';
@@ -37,7 +38,7 @@ export async function loadPartitionStore(context: EquipmentContext) {
     }),
   );
   const connectingPartitions = new Set(partitions);
-  /** Requests that await the panel. A matching change is attributed to their operator. */
+  /** Requests that await the panel. The event of a matching state gets their `operatorName`. */
   const pendingRequests = new Set<PendingRequest>();
 
   function getPartition(partitionId: string): Partition {
@@ -70,17 +71,40 @@ export async function loadPartitionStore(context: EquipmentContext) {
     publishState(partition);
   }
 
+  function applyStatus({partitionId, state}: PartitionStatus) {
+    const partition = getPartition(partitionId);
+    if (partition.state !== state) {
+      partition.state = state;
+      recordState(partition);
+    }
+  }
+
   return {
-    partitions,
-    pendingRequests,
-    getPartition,
-    publishState,
-    applyStatus({partitionId, state}: PartitionStatus) {
-      const partition = getPartition(partitionId);
-      if (partition.state !== state) {
-        partition.state = state;
-        recordState(partition);
+    listPartitions: (): Readonly<Partition>[] => [...partitions],
+    applyStatus,
+    /** Requests are not queued: a disarm must not wait for the exit delay of an arm. */
+    async requestState(
+      partitionId: string,
+      state: 'armed' | 'disarmed',
+      {id, deadline, operatorName}: EquipmentCommand,
+    ) {
+      if (!adapters.intrusion) {
+        throw createNotFoundProblem('partition', partitionId);
       }
+      const request = {partitionId, state, operatorName};
+      pendingRequests.add(request);
+      try {
+        applyStatus(
+          await adapters.intrusion.setPartitionState(
+            partitionId,
+            state,
+            deadline,
+          ),
+        );
+      } finally {
+        pendingRequests.delete(request);
+      }
+      publishState(getPartition(partitionId), id);
     },
     /** Records the trouble of partitions that the panel has not reported within the grace period. */
     checkStartupTimeout() {

@@ -1,12 +1,16 @@
+import type {AccessPointMode} from '../adapters/accessControl.js';
 import type {Queryable} from '../db/pool.js';
-import type {Override} from './accessPointRules.js';
 
 /** Interpolated into SQL. */
 export type EquipmentTableName = 'access_points' | 'controllers' | 'partitions';
 
 export type ReportedState<State> = {id: string; state: State; changedAt: Date};
 
-type OverrideRow = Override & {id: string};
+type OverrideRow = {
+  id: string;
+  mode: AccessPointMode | null;
+  unlockUntil: Date | null;
+};
 
 export async function findReportedStates<State>(
   database: Queryable,
@@ -56,12 +60,13 @@ export async function updateOverrides(
   );
 }
 
-export async function clearSiteOverrides(
+export async function clearOpeningOverrides(
   transaction: Queryable,
   siteId: string,
 ): Promise<void> {
   await transaction.query(
-    'UPDATE access_points SET override_mode = NULL, unlock_until = NULL WHERE site_id = $1',
+    `UPDATE access_points SET override_mode = nullif(override_mode, 'open'), unlock_until = NULL
+     WHERE site_id = $1 AND (override_mode = 'open' OR unlock_until IS NOT NULL)`,
     [siteId],
   );
 }

@@ -7,12 +7,39 @@ const liveStateShape = {
     .describe('Rises with each change; values are not consecutive'),
 };
 
+const accessPointModeSchema = z
+  .enum(['controlled', 'open'])
+  .meta({id: 'AccessPointMode'});
+
+const accessPointFaultSchema = z
+  .enum(['relockUnavailable'])
+  .describe(
+    'relockUnavailable: the controller refused its own relock, so timed and scheduled unlocks do not open',
+  )
+  .meta({id: 'AccessPointFault'});
+
 const accessPointShape = {
+  controllerName: z.string(),
   unlockScheduleName: z.string().nullable(),
+  isUnlockPlanned: z
+    .boolean()
+    .describe('It would be open now without an override and a lockdown'),
   isOverridden: z
     .boolean()
     .describe("An operator's command replaces the schedule"),
+  overrideMode: z
+    .union([accessPointModeSchema, z.null()])
+    .describe(
+      'The override without an end, which applies again after a timed unlock',
+    ),
+  reportedMode: z
+    .union([accessPointModeSchema, z.null()])
+    .describe('The last known setting, also while offline'),
   isLockedDown: z.boolean().describe('The site has an active lockdown'),
+  isSecured: z
+    .boolean()
+    .describe('Online, with the relay off and no open contact'),
+  fault: z.union([accessPointFaultSchema, z.null()]),
 };
 
 const doorStateSchema = z
@@ -33,6 +60,10 @@ export const doorSchema = z
     siteId: z.string(),
     siteName: z.string(),
     state: doorStateSchema,
+    isContactOpen: z
+      .boolean()
+      .nullable()
+      .describe('As last reported. Null without a door contact.'),
     unlockUntil: z.iso
       .datetime()
       .nullable()
@@ -52,7 +83,7 @@ export const floorSchema = z
     state: z.enum(['secured', 'free', 'schedule']).meta({id: 'FloorState'}),
     isFree: z
       .boolean()
-      .describe('The controller last reported that no card is needed'),
+      .describe('The relay was last reported active, so no card is needed'),
     isOffline: z.boolean(),
     ...accessPointShape,
     ...liveStateShape,
@@ -126,6 +157,7 @@ export const partitionMessageSchema = z
   })
   .meta({id: 'PartitionMessage'});
 
+export type AccessPointFault = z.infer<typeof accessPointFaultSchema>;
 export type Door = z.infer<typeof doorSchema>;
 export type DoorState = z.infer<typeof doorStateSchema>;
 export type Floor = z.infer<typeof floorSchema>;

@@ -15,18 +15,25 @@ type StateLog<State> = {
   findState: (id: string) => ReportedState<State> | undefined;
   /** Returns whether `state` differs from the last one. Only then is `event` stored, at once and in the same transaction. */
   recordState: (id: string, state: State, event?: StateEvent) => boolean;
+  /** Stores an event that belongs to no change of state, and repeats a failed write. */
+  recordEvent: (event: NewEvent) => void;
   /** Never rejects. What it fails to save stays pending for the next call. */
   savePendingStates: () => Promise<void>;
 };
 
-/** Keeps the last reported states across restarts, so that start-up raises events for real changes only. */
+/**
+ * Keeps the last reported states across restarts, so that start-up raises events for real changes only.
+ * `changedAt` stays when `isSameState` holds for two reports that differ.
+ */
 export async function loadStateLog<State>(
   {database, events, logger}: EquipmentContext,
   tableName: EquipmentTableName,
+  isSameState?: (previous: State, next: State) => boolean,
 ): Promise<StateLog<State>> {
   const storedStates = await findReportedStates<State>(database, tableName);
   const statesById = new Map(storedStates.map(state => [state.id, state]));
-  const pendingChanges: {report: ReportedState<State>; event?: NewEvent}[] = [];
+  const pendingChanges: {report?: ReportedState<State>; event?: NewEvent}[] =
+    [];
   const writeQueue = createSerialQueue();
 
   async function writePendingChanges() {
@@ -35,7 +42,7 @@ export async function loadStateLog<State>(
       return;
     }
     const latestReports = new Map(
-      changes.map(({report}) => [report.id, report]),
+      changes.flatMap(({report}) => (report ? [[report.id, report]] : [])),
     );
     await events.runInTransaction(async (transaction, writeEvents) => {
       await updateReportedStates(transaction, tableName, [
@@ -57,10 +64,15 @@ export async function loadStateLog<State>(
   return {
     findState: id => statesById.get(id),
     recordState(id, state, event) {
-      if (isDeepStrictEqual(statesById.get(id)?.state, state)) {
+      const previous = statesById.get(id);
+      if (isDeepStrictEqual(previous?.state, state)) {
         return false;
       }
-      const report = {id, state, changedAt: new Date()};
+      const changedAt =
+        previous && isSameState?.(previous.state, state)
+          ? previous.changedAt
+          : new Date();
+      const report = {id, state, changedAt};
       statesById.set(id, report);
       pendingChanges.push({
         report,
@@ -70,6 +82,10 @@ export async function loadStateLog<State>(
         void savePendingStates();
       }
       return true;
+    },
+    recordEvent(event) {
+      pendingChanges.push({event});
+      void savePendingStates();
     },
     savePendingStates,
   };

@@ -1,12 +1,24 @@
 import {once} from 'node:events';
 import {getSiteName} from '../installation/definition.js';
-import {describeDoor, describeFloor} from './accessPointRecord.js';
+import {
+  describeDoor,
+  describeFloor,
+  type AccessPointView,
+} from './accessPointRecord.js';
 import {loadAccessPointStore} from './accessPointStore.js';
+import {
+  createCommandExecutor,
+  type EquipmentCommand,
+  type ExecutionResult,
+} from './commandExecutor.js';
 import type {EquipmentContext} from './equipmentContext.js';
+import {createLockdownWriter} from './lockdownWriter.js';
 import {createModeEnforcer} from './modeEnforcer.js';
+import {createModeWriter} from './modeWriter.js';
 import {createOverrideWriter} from './overrideWriter.js';
 import {loadPartitionStore} from './partitionStore.js';
-import type {Door, ElevatorCab, Partition} from './schemas.js';
+import {createRelockMonitor} from './relockMonitor.js';
+import type {Door, ElevatorCab} from './schemas.js';
 
 /** Polling the clock, unlike a timer per boundary, also follows clock steps and daylight-saving changes. */
 const CHECK_INTERVAL_MS = 500;
@@ -21,14 +33,25 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
   const {adapters, cardSync, events, installation} = context;
   const accessPoints = await loadAccessPointStore(context);
   const partitions = await loadPartitionStore(context);
-  const writeOverride = createOverrideWriter(context, accessPoints);
-  const enforcer = createModeEnforcer(context, accessPoints, writeOverride);
-  let isStopped = false;
+  const parts = {
+    store: accessPoints,
+    modeWriter: createModeWriter(context, accessPoints),
+    relockMonitor: createRelockMonitor(accessPoints),
+    writeOverride: createOverrideWriter(context, accessPoints),
+  };
+  const enforcer = createModeEnforcer(context, parts);
 
   async function savePendingStates() {
     await accessPoints.savePendingStates();
     await partitions.savePendingStates();
   }
+
+  const waitForRequests = () =>
+    Promise.all(
+      accessPoints.records.map(({requestQueue}) =>
+        requestQueue.waitUntilIdle(),
+      ),
+    );
 
   await adapters.accessControl.start({
     onConnectionChange(controllerId, isOnline) {
@@ -44,7 +67,10 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
       accessPoints.applyStatus(status);
       enforcer.enforceModes([accessPoints.getRecord(status.accessPointId)]);
     },
-    onEvents: events.ingest,
+    onEvents(newEvents, checkpoint) {
+      parts.relockMonitor.handleEvents(newEvents);
+      return events.ingest(newEvents, checkpoint);
+    },
     onCredentialsUncertain: cardSync.requestReconciliation,
     getLastStatus: id => accessPoints.getRecord(id).status,
     getLastEventIndex: events.getLastEventIndex,
@@ -59,7 +85,6 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
 
   /** Refuses further commands and secures the timed and scheduled unlocks. It needs no database. */
   async function secureForShutdown() {
-    isStopped = true;
     clearInterval(checkTimer);
     const timeoutSignal = AbortSignal.timeout(SHUTDOWN_TIMEOUT_MS);
     await Promise.race([
@@ -69,11 +94,10 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
   }
 
   return {
-    accessPoints,
-    partitions,
-    writeOverride,
-    enforceModes: enforcer.enforceModes,
-    isStopped: () => isStopped,
+    findAccessPoint: (id: string): AccessPointView | undefined =>
+      accessPoints.findRecord(id),
+    listAccessPoints: (): readonly AccessPointView[] => accessPoints.records,
+    listLockdowns: () => [...accessPoints.lockdownsBySiteId.values()],
     listDoors: (): Door[] =>
       installation.doors.map(({id}) =>
         describeDoor(accessPoints.getRecord(id)),
@@ -88,7 +112,32 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
           .toReversed()
           .map(floor => describeFloor(accessPoints.getRecord(floor.id))),
       })),
-    listPartitions: (): Partition[] => partitions.partitions,
+    listPartitions: partitions.listPartitions,
+    executeAccessPointCommand: createCommandExecutor(context, {
+      ...parts,
+      enforcer,
+    }),
+    async executePartitionCommand(
+      partitionId: string,
+      state: 'armed' | 'disarmed',
+      command: EquipmentCommand,
+    ): Promise<ExecutionResult> {
+      if (!enforcer.isEnabled()) {
+        return {status: 'rejected', reason: 'offline'};
+      }
+      await partitions.requestState(partitionId, state, command);
+      return {status: 'confirmed'};
+    },
+    changeLockdown: createLockdownWriter(context, accessPoints, enforcer),
+    /** Runs the periodic check now, and resolves once its requests and writes have ended. */
+    async checkModes() {
+      await waitForRequests();
+      enforcer.enforceModes(accessPoints.records);
+      await waitForRequests();
+      await accessPoints.writeQueue.waitUntilIdle();
+      await savePendingStates();
+    },
+    savePendingStates,
     secureForShutdown,
     async stop() {
       await secureForShutdown();

@@ -13,6 +13,8 @@ export const PRIORITY_BY_EVENT_TYPE = {
   DoorUnlockedTimed: 0,
   DoorUnlockedMomentary: 0,
   DoorReturnedToSchedule: 0,
+  UnlockReverted: 1,
+  UnlockDropped: 1,
   RelockOverdue: 3,
   FloorFreed: 0,
   FloorSecured: 0,

@@ -2,7 +2,10 @@ import {z} from 'zod';
 import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
 import type {Permission} from '../authorization/permissions.js';
 import {cardListMessageSchema, cardMessageSchema} from '../cardSync/schemas.js';
-import {commandRejectionMessageSchema} from '../commands/schemas.js';
+import {
+  commandRejectionMessageSchema,
+  commandReversalMessageSchema,
+} from '../commands/schemas.js';
 import {lockdownMessageSchema} from '../equipment/lockdownSchemas.js';
 import {
   doorMessageSchema,
@@ -27,6 +30,7 @@ export const socketMessageSchema = z
     floorMessageSchema,
     partitionMessageSchema,
     commandRejectionMessageSchema,
+    commandReversalMessageSchema,
     lockdownMessageSchema,
     cardMessageSchema,
     cardListMessageSchema,
@@ -39,7 +43,7 @@ export type SocketMessage = z.infer<typeof socketMessageSchema>;
 /** A message for every socket whose operator may view its kind. */
 export type BroadcastMessage = Exclude<
   SocketMessage,
-  {kind: 'session' | 'commandRejection'}
+  {kind: 'session' | 'commandRejection' | 'commandReversal'}
 >;
 
 export const ACCESS_BY_MESSAGE_KIND: Record<

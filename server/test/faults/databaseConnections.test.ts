@@ -38,7 +38,7 @@ describe('a COMMIT whose response is lost', () => {
 
     await server.simulator.setControllerOnline('c3', false);
     await expect.poll(proxy.hasDroppedReply).toBe(true);
-    await server.context.equipment.accessPoints.savePendingStates();
+    await server.context.equipment.savePendingStates();
 
     expect(await client.listEvents('ControllerOffline')).toHaveLength(1);
   });

@@ -114,12 +114,13 @@ describe('starting a lockdown', () => {
       action: 'unlock',
       targetIds: ['d12'],
     });
+    await expect.poll(server.simulator.countPendingRequests).toBe(1);
     await lockDownOffice(client);
 
     server.simulator.setConfirmationEnabled(true);
 
     expect(await client.waitForResults(commandId)).toMatchObject([
-      {kind: 'commandRejection', reason: 'lockdown'},
+      {kind: 'commandReversal', reason: 'lockdown'},
     ]);
     await expect.poll(() => getRelayMode(server, 'd12')).toBe('controlled');
   });

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {expect} from 'vitest';
+import {assert, expect} from 'vitest';
 import {hasQueuedTasks} from '../../dev/seed/syncQueue.js';
 import type {Permission} from '../../src/authorization/permissions.js';
 import type {CommandRequest} from '../../src/commands/schemas.js';
@@ -101,11 +101,12 @@ export async function writeCredentialForAllHours(
   doorId: string,
   cardNumber: string,
 ): Promise<void> {
-  const {definition} = context.equipment.accessPoints.getRecord(doorId);
+  const door = context.equipment.findAccessPoint(doorId);
+  assert(door);
   // A reconciliation would delete the card, which is not in the database.
   await expect.poll(() => hasQueuedTasks(context.database)).toBe(false);
   await context.adapters.accessControl.writeCredential(
-    definition.controllerId,
+    door.definition.controllerId,
     {
       cardNumber,
       pin: null,
@@ -119,14 +120,6 @@ export async function writeCredentialForAllHours(
   );
 }
 
-/** Runs the periodic check of the required modes now, and waits for the requests that it starts. */
-export async function runModeCheck({context}: TestServer): Promise<void> {
-  const {accessPoints, enforceModes} = context.equipment;
-  const waitForRequests = () =>
-    Promise.all(
-      accessPoints.records.map(record => record.requestQueue.waitUntilIdle()),
-    );
-  await waitForRequests();
-  enforceModes(accessPoints.records);
-  await waitForRequests();
+export function runModeCheck({context}: TestServer): Promise<void> {
+  return context.equipment.checkModes();
 }

@@ -40,8 +40,17 @@ const SUMMARIZED_ACTIONS: AuditEntry['action'][] = [
   'updateOperator',
 ];
 
-export function getEntryBadge({area, action}: AuditEntry) {
-  return {icon: ICON_BY_AUDIT_AREA[area], tone: TONE_BY_ACTION[action]};
+const TONE_BY_OUTCOME: Partial<Record<string, Tone>> = {
+  unconfirmed: 'warning',
+  rejected: 'critical',
+  reverted: 'critical',
+};
+
+export function getEntryBadge({area, action, after}: AuditEntry) {
+  return {
+    icon: ICON_BY_AUDIT_AREA[area],
+    tone: TONE_BY_OUTCOME[String(after?.outcome)] ?? TONE_BY_ACTION[action],
+  };
 }
 
 /** A command is titled by what was ordered, such as "Unlock". */
@@ -70,6 +79,9 @@ export function summarizeChanges(
   formatter: Formatter,
   entry: AuditEntry,
 ): string {
+  if (entry.after?.outcome) {
+    return summarizeOutcome(t, entry.after);
+  }
   if (!SUMMARIZED_ACTIONS.includes(entry.action)) {
     return '';
   }
@@ -95,4 +107,16 @@ export function summarizeChanges(
     default:
       return changes.map(getLabel).join(', ');
   }
+}
+
+/** "Confirmed", or "Not carried out · Equipment unreachable". */
+function summarizeOutcome(
+  t: TFunction,
+  {outcome, outcomeReason}: NonNullable<AuditEntry['after']>,
+): string {
+  const {valuesByField} = getAuditLabels(t);
+  return joinDetails(
+    valuesByField.outcome?.[String(outcome)],
+    valuesByField.outcomeReason?.[String(outcomeReason)],
+  );
 }

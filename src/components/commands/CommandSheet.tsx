@@ -5,16 +5,25 @@ import {
   parseUnlockMinutes,
   type CommandDraft,
 } from '../../domain/commands';
+import {
+  getTimedUnlockSequel,
+  isAccessPoint,
+  isActionApplicable,
+  type CommandTarget,
+} from '../../domain/commandTargets';
 import {useServerTime} from '../../hooks/useServerTime';
 import {formatNameList} from '../../i18n/nameList';
 import {useFormatter} from '../../i18n/useFormatter';
-import {useSendCommand} from '../../queries/commands';
+import {useActionAvailability, useSendCommand} from '../../queries/commands';
+import {useCommandTargets} from '../../queries/equipment';
 import {useIsOnline} from '../../session/connectionHooks';
 import {colors} from '../../theme';
 import {AppText, ConfirmationSheet, Panel} from '../common';
 import {ACTION_ICONS} from './actionIcons';
 import {ControlNotice} from './ControlNotice';
 import {DurationPicker} from './DurationPicker';
+import {TargetChangeNotice} from './TargetChangeNotice';
+import {useTargetChanges} from './useTargetChanges';
 
 const DEFAULT_DURATION_TEXT = '15';
 const MAX_LISTED_NAME_COUNT = 12;
@@ -24,17 +33,10 @@ type Props = PropsWithChildren<{
   draft: CommandDraft | null;
   onClose: () => void;
   onSent?: (commandId: string) => void;
-  isConfirmDisabled?: boolean;
 }>;
 
 /** Asks for confirmation, then sends the command. Every door, floor and partition command goes through it. */
-export function CommandSheet({
-  draft,
-  onClose,
-  onSent,
-  isConfirmDisabled,
-  children,
-}: Props) {
+export function CommandSheet({draft, onClose, onSent, children}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const sendCommand = useSendCommand();
@@ -43,7 +45,16 @@ export function CommandSheet({
   const durationMinutes = isTimed
     ? parseUnlockMinutes(durationText)
     : undefined;
-  const confirmation = useConfirmationContent(draft, durationMinutes);
+  const targets = useCommandTargets(draft);
+  const confirmation = useConfirmationContent(draft, targets, durationMinutes);
+  const {changedTargets, isChangeRecent} = useTargetChanges(draft, targets);
+  const {isUnlockBlocked} = useActionAvailability(
+    targets.filter(isAccessPoint),
+  );
+  const isBlockedByLockdown =
+    isUnlockBlocked && draft !== null && isUnlockingAction(draft.action);
+  // Securing never waits for the operator to read a change.
+  const isSecuring = draft?.action === 'lock' || draft?.action === 'setSecured';
 
   function closeSheet() {
     setDurationText(DEFAULT_DURATION_TEXT);
@@ -63,13 +74,16 @@ export function CommandSheet({
       {...confirmation}
       isVisible={draft !== null}
       isConfirmDisabled={
-        isConfirmDisabled ||
         !isOnline ||
+        isBlockedByLockdown ||
+        (isChangeRecent && !isSecuring) ||
+        (draft !== null && !isActionApplicable(targets, draft.action)) ||
         (isTimed && durationMinutes === undefined)
       }
       onConfirm={confirmCommand}
       onClose={closeSheet}
     >
+      <TargetChangeNotice targets={changedTargets} />
       {draft?.targetNames && (
         <Panel>
           <AppText color={colors.foregroundSecondary}>
@@ -81,6 +95,7 @@ export function CommandSheet({
       {isTimed && (
         <DurationPicker text={durationText} onChangeText={setDurationText} />
       )}
+      {isBlockedByLockdown && <ControlNotice reason="lockdown" />}
       {!isOnline && <ControlNotice reason="offline" />}
     </ConfirmationSheet>
   );
@@ -88,6 +103,7 @@ export function CommandSheet({
 
 function useConfirmationContent(
   draft: CommandDraft | null,
+  targets: CommandTarget[],
   durationMinutes: number | undefined,
 ) {
   const {t} = useTranslation();
@@ -109,9 +125,12 @@ function useConfirmationContent(
     ? content
     : {
         ...content,
-        message: t('commands.duration.consequence', {
-          time: formatTime(serverTime + durationMinutes * 60_000),
-        }),
+        message: t(
+          `commands.duration.consequences.${getTimedUnlockSequel(targets)}`,
+          {
+            time: formatTime(serverTime + durationMinutes * 60_000),
+          },
+        ),
         confirmLabel: t('commands.duration.confirm', {count: durationMinutes}),
       };
 }

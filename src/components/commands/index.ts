@@ -3,4 +3,5 @@ export {CommandFailures} from './CommandFailures';
 export {CommandRow} from './CommandRow';
 export {CommandSheet} from './CommandSheet';
 export {ControlNotice} from './ControlNotice';
+export {FaultBanner} from './FaultBanner';
 export {StateBadge} from './StateBadge';

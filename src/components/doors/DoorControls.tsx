@@ -1,14 +1,19 @@
 import {useState} from 'react';
 import type {CommandAction} from '../../domain/commands';
+import {isActionApplicable} from '../../domain/commandTargets';
 import {
   createDoorDraft,
   getSuggestedDoorAction,
-  isDoorActionApplicable,
   type Door,
 } from '../../domain/doors';
 import {useActionAvailability, useTargetCommand} from '../../queries/commands';
 import {useIsPermitted} from '../../session/sessionScope';
-import {CommandFailures, CommandSheet, ControlNotice} from '../commands';
+import {
+  CommandFailures,
+  CommandSheet,
+  ControlNotice,
+  FaultBanner,
+} from '../commands';
 import {DoorActionGrid} from './DoorActionGrid';
 
 export function DoorControls({door}: {door: Door}) {
@@ -16,11 +21,22 @@ export function DoorControls({door}: {door: Door}) {
   const command = useTargetCommand('door', door.id);
   const {isUnlockBlocked, isActionAvailable} = useActionAvailability([door]);
 
+  // The failure of a command names the same cause.
+  const faultBanner = door.fault && door.fault !== command?.failure && (
+    <FaultBanner fault={door.fault} />
+  );
+
   if (!useIsPermitted('doors.control')) {
-    return <ControlNotice reason="viewOnly" />;
+    return (
+      <>
+        {faultBanner}
+        <ControlNotice reason="viewOnly" />
+      </>
+    );
   }
   return (
     <>
+      {faultBanner}
       <CommandFailures targetType="door" targetIds={[door.id]} />
       {door.state === 'offline' ? (
         <ControlNotice reason="controllerOffline" />
@@ -33,7 +49,7 @@ export function DoorControls({door}: {door: Door}) {
           command?.status === 'pending' ? command.action : undefined
         }
         isActionAvailable={action =>
-          isDoorActionApplicable(door, action) && isActionAvailable(action)
+          isActionApplicable([door], action) && isActionAvailable(action)
         }
         onChoose={setChosenAction}
       />

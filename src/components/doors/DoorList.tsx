@@ -21,7 +21,7 @@ type Props = {
   emptyState: ReactElement;
 };
 
-/** Only the need for attention moves a row: a swipe unlocks a door for seconds, and must not reorder the list under a finger. */
+/** Rows are grouped by `needsAttention` only, so that a swipe's brief unlock does not reorder the list during a press. */
 export function DoorList({
   doors,
   filterKey,

@@ -16,12 +16,14 @@ import {DoorStatePill} from './DoorRow';
 
 const APPEARANCE_BY_STATUS = {
   rejected: {icon: 'denied', tone: 'critical'},
+  reverted: {icon: 'doorOpen', tone: 'critical'},
   unconfirmed: {icon: 'warning', tone: 'warning'},
   pending: {icon: 'clock', tone: 'primary'},
   confirmed: {icon: 'check', tone: 'secure'},
 } as const;
 
 const SECTION_STATUSES: CommandResult['status'][] = [
+  'reverted',
   'rejected',
   'unconfirmed',
   'pending',

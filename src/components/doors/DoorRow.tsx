@@ -1,6 +1,6 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Door} from '../../domain/doors';
+import {getDisplayedState, isLeftUnlocked, type Door} from '../../domain/doors';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
@@ -30,20 +30,28 @@ export const DoorRow = memo(
     const hasTrailingControl = isSelectable || Boolean(action);
     const details = joinDetails(
       door.siteName,
+      door.state === 'offline' && door.controllerName,
       formatRecentTime(door.updatedAt),
     );
     // The countdown of a timed unlock already says that it is an override.
     const isOverrideShown = door.isOverridden && door.state !== 'unlockedTimed';
+    const note = joinDetails(
+      isLeftUnlocked(door) && t('doors.leftUnlocked'),
+      door.fault && t(`commands.faults.${door.fault}.title`),
+      isOverrideShown && t('commands.overridden'),
+    );
 
     return (
       <CommandRow
         command={command}
         title={door.name}
         subtitle={details}
-        note={isOverrideShown ? t('commands.overridden') : undefined}
+        note={note || undefined}
         leading={
           !hasTrailingControl && (
-            <StateBadge {...APPEARANCE_BY_DOOR_STATE[door.state]} />
+            <StateBadge
+              {...APPEARANCE_BY_DOOR_STATE[getDisplayedState(door)]}
+            />
           )
         }
         trailing={<DoorStatePill door={door} />}
@@ -59,8 +67,10 @@ export const DoorRow = memo(
   },
 );
 
-export function DoorStatePill({door: {state, unlockUntil}}: {door: Door}) {
+export function DoorStatePill({door}: {door: Door}) {
   const {t} = useTranslation();
+  const {unlockUntil} = door;
+  const state = getDisplayedState(door);
   return state === 'unlockedTimed' && unlockUntil ? (
     <CountdownPill unlockUntil={unlockUntil} />
   ) : (

@@ -1,6 +1,12 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import {isOpenAbnormally, needsAttention, type Door} from '../../domain/doors';
+import {
+  getDisplayedState,
+  isLeftUnlocked,
+  isOpenAbnormally,
+  needsAttention,
+  type Door,
+} from '../../domain/doors';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLastContactTime} from '../../queries/lastContact';
 import {useIsOnline} from '../../session/connectionHooks';
@@ -20,11 +26,14 @@ export function DoorStatus({door}: {door: Door}) {
   const {formatTimeAndDate} = useFormatter();
   const isOnline = useIsOnline();
   const lastContactTime = useLastContactTime();
-  const {icon, tone} = APPEARANCE_BY_DOOR_STATE[door.state];
+  const state = getDisplayedState(door);
+  const {icon, tone} = APPEARANCE_BY_DOOR_STATE[state];
+  const liveTone = isLeftUnlocked(door) ? 'warning' : tone;
   const {unlockUntil} = door;
 
   const liveDetails = joinDetails(
     door.siteName,
+    state === 'offline' && door.controllerName,
     getModeText(t, door),
     door.state === 'unlockedTimed' && unlockUntil
       ? t('doors.until', {time: formatTimeAndDate(unlockUntil)})
@@ -38,15 +47,21 @@ export function DoorStatus({door}: {door: Door}) {
   return (
     <StatusPanel
       badge={icon}
-      tone={isOnline ? tone : 'neutral'}
-      title={t(`doors.states.${door.state}`)}
+      tone={isOnline ? liveTone : 'neutral'}
+      title={t(`doors.states.${state}`)}
       details={isOnline ? liveDetails : cachedDetails}
     >
-      {isOnline && isOpenAbnormally(door.state) && (
+      {state === 'offline' && door.reportedMode && (
         <AppText variant="labelStrong" isCentered>
-          {t('doors.openHint')}
+          {t(`doors.lastKnownSettings.${door.reportedMode}`)}
         </AppText>
       )}
+      {isOnline &&
+        (state === 'contactOpen' || isOpenAbnormally(door.state)) && (
+          <AppText variant="labelStrong" isCentered>
+            {t('doors.openHint')}
+          </AppText>
+        )}
       {unlockUntil ? (
         <CountdownPill unlockUntil={unlockUntil} />
       ) : (

@@ -12,7 +12,12 @@ import {useActionAvailability} from '../../queries/commands';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
-import {CommandFailures, CommandSheet, ControlNotice} from '../commands';
+import {
+  CommandFailures,
+  CommandSheet,
+  ControlNotice,
+  FaultBanner,
+} from '../commands';
 import {Button, GroupedList, Section, SegmentedControl} from '../common';
 import {FloorRow} from './FloorRow';
 
@@ -36,6 +41,7 @@ export function FloorList({cab, onRefresh}: Props) {
   const {isUnlockBlocked, isActionAvailable} =
     useActionAvailability(reachableFloors);
   const floorIds = cab.floors.map(floor => floor.id);
+  const faults = [...new Set(cab.floors.flatMap(floor => floor.fault ?? []))];
 
   const chooseFloor = useCallback(
     (floor: Floor) =>
@@ -94,6 +100,9 @@ export function FloorList({cab, onRefresh}: Props) {
         onRefresh={onRefresh}
         ListHeaderComponent={
           <View style={styles.header}>
+            {faults.map(fault => (
+              <FaultBanner key={fault} fault={fault} />
+            ))}
             {canControl ? controls : <ControlNotice reason="viewOnly" />}
           </View>
         }
@@ -112,7 +121,6 @@ export function FloorList({cab, onRefresh}: Props) {
             action: choice.action,
           }
         }
-        isConfirmDisabled={choice !== null && !isActionAvailable(choice.action)}
         onClose={() => setChoice(null)}
       >
         {choice?.floor && (
@@ -125,9 +133,6 @@ export function FloorList({cab, onRefresh}: Props) {
             value={choice.action}
             onChange={action => setChoice({...choice, action})}
           />
-        )}
-        {isUnlockBlocked && choice?.action === 'setFree' && (
-          <ControlNotice reason="lockdown" />
         )}
       </CommandSheet>
     </>

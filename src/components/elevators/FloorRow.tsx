@@ -41,10 +41,19 @@ export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
       subtitle={joinDetails(
         cabName,
         t(`elevators.states.${state}`),
+        floor.isOffline && floor.controllerName,
         state === 'schedule' &&
           t(isFreeBySchedule ? 'elevators.freeNow' : 'elevators.cardNeeded'),
       )}
-      note={floor.isOverridden ? t('commands.overridden') : undefined}
+      note={
+        joinDetails(
+          floor.isOffline &&
+            floor.reportedMode === 'open' &&
+            t('elevators.leftFree'),
+          floor.fault && t(`commands.faults.${floor.fault}.title`),
+          floor.isOverridden && t('commands.overridden'),
+        ) || undefined
+      }
       leading={
         <View style={[styles.label, {backgroundColor: getToneTint(tone)}]}>
           <AppText

@@ -28,6 +28,8 @@ export const PRESENTATION_BY_EVENT_TYPE: Record<
   ExitRequested: {icon: 'exit', category: 'access'},
   DoorForced: {icon: 'alarm', category: 'doors'},
   DoorHeldOpen: {icon: 'doorOpen', category: 'doors'},
+  UnlockReverted: {icon: 'lock', category: 'doors'},
+  UnlockDropped: {icon: 'lock', category: 'doors'},
   RelockOverdue: {icon: 'warning', category: 'doors'},
   DoorClosed: {icon: 'door', category: 'doors'},
   DoorLocked: {icon: 'lock', category: 'doors'},

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Lockdown} from '../../domain/lockdowns';
 import {useEndLockdown} from '../../queries/lockdowns';
@@ -6,6 +6,7 @@ import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {colors} from '../../theme';
 import {AppText, Button, ConfirmationSheet, ErrorBanner} from '../common';
+import {UnlockPreview} from './UnlockPreview';
 
 /** Give it the lockdown's id as `key`, so that an open confirmation cannot pass to another site's lockdown. */
 export function EndLockdownButton({lockdown}: {lockdown: Lockdown}) {
@@ -13,6 +14,13 @@ export function EndLockdownButton({lockdown}: {lockdown: Lockdown}) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isOnline = useIsOnline();
   const endMutation = useEndLockdown(lockdown);
+  const {reset: resetMutation} = endMutation;
+  // After a reconnection, the error of a request from before it is out of date.
+  useEffect(() => {
+    if (isOnline) {
+      resetMutation();
+    }
+  }, [isOnline, resetMutation]);
 
   if (!useIsPermitted('lockdown.end')) {
     return (
@@ -47,7 +55,9 @@ export function EndLockdownButton({lockdown}: {lockdown: Lockdown}) {
           setIsSheetVisible(false);
           endMutation.mutate();
         }}
-      />
+      >
+        <UnlockPreview siteId={lockdown.siteId} />
+      </ConfirmationSheet>
     </>
   );
 }

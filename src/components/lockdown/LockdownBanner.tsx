@@ -30,10 +30,12 @@ export function LockdownBanner() {
   });
 
   return (
-    title !== undefined && (
+    firstLockdown && (
       <Touchable
         aria-label={title}
-        onPress={() => navigation.navigate('Lockdown')}
+        onPress={() =>
+          navigation.navigate('Lockdown', {siteId: firstLockdown.siteId})
+        }
         style={styles.banner}
       >
         <Icon name="shieldAlert" color={colors.onFill} />

@@ -19,7 +19,7 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
   const navigation = useNavigation();
   const {formatTimeAndDate} = useFormatter();
   const targets = useLockdownTargets(lockdown.siteId);
-  // On a rotated phone, each line of the panel takes height from the unsecured doors.
+  // In a short window the panel has fewer lines, which leaves room for the unsecured doors.
   const isShort = useIsShortWindow();
   const openDoor = useCallback(
     (doorId: string) => navigation.navigate('DoorDetail', {doorId}),

@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {
   Chip,
@@ -11,6 +12,7 @@ import {
   ScrollContent,
 } from '../../components/layout';
 import {EndLockdownButton, LockdownResults} from '../../components/lockdown';
+import type {Lockdown} from '../../domain/lockdowns';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useLockdowns} from '../../queries/lockdowns';
 
@@ -21,19 +23,33 @@ export function LockdownScreen({
   const {t} = useTranslation();
   const query = useLockdowns();
   const lockdowns = query.data ?? [];
-  const lockdown =
-    lockdowns.find(({siteId}) => siteId === route.params?.siteId) ??
-    lockdowns[0];
+  // The screen stays on a site whose lockdown has ended, so that a repeated press cannot end another site's.
+  const lockdown = lockdowns.find(({siteId}) => siteId === route.params.siteId);
+  const siteChips = lockdowns.some(item => item !== lockdown) && (
+    <FixedContent>
+      <ChipRow>
+        {lockdowns.map(({siteId, siteName}) => (
+          <Chip
+            key={siteId}
+            label={siteName}
+            isSelected={siteId === lockdown?.siteId}
+            onPress={() => navigation.setParams({siteId})}
+          />
+        ))}
+      </ChipRow>
+    </FixedContent>
+  );
 
   if (!lockdown) {
     return (
       <DetailScreen title={t('lockdown.title')}>
+        {siteChips}
         <ScrollContent>
           {query.data ? (
             <EmptyState
               icon="shieldCheck"
               tone="secure"
-              {...t('lockdown.inactive', {returnObjects: true})}
+              {...getEndedText(t, lockdowns)}
               action={{
                 label: t('common.done'),
                 variant: 'secondary',
@@ -53,21 +69,19 @@ export function LockdownScreen({
       title={lockdown.siteName}
       footer={<EndLockdownButton key={lockdown.id} lockdown={lockdown} />}
     >
-      {lockdowns.length > 1 && (
-        <FixedContent>
-          <ChipRow>
-            {lockdowns.map(({siteId, siteName}) => (
-              <Chip
-                key={siteId}
-                label={siteName}
-                isSelected={siteId === lockdown.siteId}
-                onPress={() => navigation.setParams({siteId})}
-              />
-            ))}
-          </ChipRow>
-        </FixedContent>
-      )}
+      {siteChips}
       <LockdownResults lockdown={lockdown} />
     </DetailScreen>
   );
+}
+
+function getEndedText(t: TFunction, activeLockdowns: Lockdown[]) {
+  return activeLockdowns.length === 0
+    ? t('lockdown.inactive', {returnObjects: true})
+    : {
+        title: t('lockdown.othersActive.title'),
+        message: t('lockdown.othersActive.message', {
+          sites: activeLockdowns.map(({siteName}) => siteName).join(', '),
+        }),
+      };
 }

@@ -31,7 +31,9 @@ describe('Door detail', () => {
     });
 
     expect(
-      screen.getByText('Head office · Timed unlock · Since 08:30'),
+      screen.getByText(
+        'Head office · Controller 3 · Timed unlock · Since 08:30',
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -2,10 +2,7 @@ import {
   commandReceiptSchema,
   commandRequestSchema,
 } from '../../commands/schemas.js';
-import {
-  PERMISSION_BY_TARGET_TYPE,
-  submitCommand,
-} from '../../commands/service.js';
+import {submitCommand} from '../../commands/service.js';
 import {defineRoute} from '../route.js';
 
 export const commandRoutes = [
@@ -14,8 +11,9 @@ export const commandRoutes = [
     path: '/commands',
     operationId: 'submitCommand',
     summary:
-      "Command doors, floors or partitions. Each target's confirmation or rejection follows on the socket.",
-    access: Object.values(PERMISSION_BY_TARGET_TYPE),
+      "Command doors, floors or partitions, with permission doors.control, elevators.control or intrusion.control. Each target's result follows on the socket.",
+    // The service checks the permission, so that a refused attempt reaches the audit trail.
+    access: 'signedIn',
     body: commandRequestSchema,
     status: 202,
     result: commandReceiptSchema,

@@ -1,5 +1,8 @@
 import type {AuditAction} from '../../audit/actions.js';
-import type {AuditSnapshot} from '../../audit/repository.js';
+import {
+  AUDIT_AFTER_COLUMN,
+  type AuditSnapshot,
+} from '../../audit/repository.js';
 import {describeAuditChanges} from './auditChanges.js';
 import type {ReportContent} from './content.js';
 import {
@@ -19,7 +22,7 @@ type AuditRow = TimedRow & {
 
 export const auditTrail: ReportContent<AuditRow> = {
   selectList: `${TIME_SELECT_ITEM}, operator_name AS "operatorName", action,
-    target_name AS "targetName", before, after`,
+    target_name AS "targetName", before, ${AUDIT_AFTER_COLUMN}`,
   source: `audit_entries WHERE ${TIME_CONDITION}`,
   order: 'time, id',
   columns: [

@@ -68,8 +68,7 @@ export const commands = {
   failures: {
     unconfirmed: {
       title: 'Command sent, state unconfirmed',
-      message:
-        'It may or may not have taken effect. It will not be sent again.',
+      message: 'It may or may not have taken effect. Check the current state.',
     },
     notPermitted: {
       title: 'Not permitted',
@@ -87,6 +86,28 @@ export const commands = {
       title: 'Refused during lockdown',
       message: 'A lockdown keeps this site secured.',
     },
+    relockUnavailable: {
+      title: 'Timed unlock not possible',
+      message:
+        'The controller did not accept the time to lock by itself, so nothing was unlocked.',
+    },
+    superseded: {
+      title: 'Canceled by a later command',
+      message: 'It was not carried out.',
+    },
+    revertedAfterDeadline: {
+      title: 'Opened too late, then undone',
+      message:
+        'The equipment answered after the time limit, so the unlock was not kept.',
+    },
+    revertedByLockdown: {
+      title: 'Opened, then secured by the lockdown',
+      message: 'The command was already on its way when the lockdown started.',
+    },
+    revertedByCommand: {
+      title: 'Opened, then canceled by a later command',
+      message: 'The command was already on its way, so it unlocked briefly.',
+    },
     notFound: {
       title: 'No longer available',
       message: 'This equipment was removed from the server. Nothing changed.',
@@ -96,6 +117,17 @@ export const commands = {
       message:
         'Nothing changed. If it keeps happening, tell your administrator.',
     },
+  },
+  faults: {
+    relockUnavailable: {
+      title: 'Timed unlocks unavailable',
+      message:
+        'The controller did not accept the time to lock by itself, so timed and scheduled unlocks stay locked. Tell your administrator.',
+    },
+  },
+  changed: {
+    title: 'This has just changed',
+    target: '{{name}} is now: {{state}}',
   },
   notices: {
     viewOnly: {
@@ -109,7 +141,7 @@ export const commands = {
     controllerOffline: {
       title: 'Controller offline',
       message:
-        'It keeps its last setting, and takes no commands until it reconnects.',
+        'It takes no commands until it reconnects. It ends a timed or scheduled unlock by itself.',
     },
     lockdown: {
       title: 'Locked down',
@@ -123,8 +155,13 @@ export const commands = {
     unit_one: 'minute',
     unit_other: 'minutes',
     invalid: 'Enter {{min}} to {{max}} minutes.',
-    consequence:
-      'Anyone can enter until {{time}}. Then the previous setting applies again.',
+    consequences: {
+      lock: 'Anyone can enter until {{time}}. Then the earlier Lock applies again.',
+      schedule:
+        'Anyone can enter until {{time}}. Then the schedule applies again.',
+      mixed:
+        'Anyone can enter until {{time}}. Then each door returns to its earlier Lock, or else to its schedule.',
+    },
     confirm_one: 'Unlock for {{count}} minute',
     confirm_other: 'Unlock for {{count}} minutes',
   },

@@ -9,6 +9,7 @@ export const doors = {
     locked: 'Locked',
     unlocked: 'Unlocked',
     unlockedTimed: 'Timed unlock',
+    contactOpen: 'Open',
     forced: 'Forced',
     heldOpen: 'Held open',
     offline: 'Offline',
@@ -28,6 +29,11 @@ export const doors = {
   scheduleOverridden: 'Schedule overridden',
   lockedDown: 'Locked down',
   lastKnownState: 'Last known state',
+  leftUnlocked: 'Left unlocked',
+  lastKnownSettings: {
+    controlled: 'Last known setting: locked',
+    open: 'Last known setting: unlocked',
+  },
   openHint: 'It cannot lock until someone closes it.',
   showAll: 'Show all doors',
   liveView: 'Live view',
@@ -75,6 +81,7 @@ export const doors = {
   },
   results: {
     title: 'Results',
+    reverted: 'Opened, then undone',
     rejected: 'Not carried out',
     unconfirmed: 'Unconfirmed',
     pending: 'Waiting',

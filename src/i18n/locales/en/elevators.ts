@@ -7,6 +7,7 @@ export const elevators = {
     offline: 'Offline',
   },
   freeNow: 'Free now',
+  leftFree: 'Left on free access',
   cardNeeded: 'Card needed',
   floorCount_one: '{{count, number}} floor',
   floorCount_other: '{{count, number}} floors',

@@ -46,6 +46,8 @@ export const events = {
     ExitRequested: 'Exit button pressed',
     DoorForced: 'Door forced open',
     DoorHeldOpen: 'Door held open',
+    UnlockReverted: 'Late unlock undone',
+    UnlockDropped: 'Unlock dropped: found locked',
     RelockOverdue: 'Door failed to relock',
     DoorClosed: 'Door closed',
     DoorLocked: 'Door locked',

@@ -25,8 +25,17 @@ export const lockdown = {
     label: 'End lockdown',
     question: 'End the lockdown of {{site}}?',
     consequence:
-      'Every door and floor returns to its schedule, so some may unlock.',
+      'Doors and floors return to their schedules. Those that an operator locked stay locked.',
+    noUnlock: 'Nothing will unlock now',
+    doorUnlock_one: '{{count, number}} door will unlock',
+    doorUnlock_other: '{{count, number}} doors will unlock',
+    floorUnlock_one: '{{count, number}} floor will need no card',
+    floorUnlock_other: '{{count, number}} floors will need no card',
     notPermitted: 'Your account cannot end a lockdown. Ask your administrator.',
+  },
+  othersActive: {
+    title: 'This lockdown has ended',
+    message: 'Still locked down: {{sites}}',
   },
   inactive: {
     title: 'No lockdown in progress',

@@ -71,7 +71,7 @@ export const commands = {
   failures: {
     unconfirmed: {
       title: 'Orden enviada, estado sin confirmar',
-      message: 'Puede haberse aplicado o no. No se enviará de nuevo.',
+      message: 'Puede haberse aplicado o no. Compruebe el estado actual.',
     },
     notPermitted: {
       title: 'No permitido',
@@ -89,6 +89,28 @@ export const commands = {
       title: 'Rechazada por el cierre de emergencia',
       message: 'Un cierre de emergencia mantiene esta sede asegurada.',
     },
+    relockUnavailable: {
+      title: 'Desbloqueo temporal imposible',
+      message:
+        'El controlador no aceptó la hora para bloquear por sí solo, así que no se desbloqueó nada.',
+    },
+    superseded: {
+      title: 'Anulada por una orden posterior',
+      message: 'No se ha ejecutado.',
+    },
+    revertedAfterDeadline: {
+      title: 'Abrió tarde y se deshizo',
+      message:
+        'El equipo respondió fuera de plazo, así que el desbloqueo no se mantuvo.',
+    },
+    revertedByLockdown: {
+      title: 'Abrió y el cierre de emergencia lo aseguró',
+      message: 'La orden ya estaba en camino cuando empezó el cierre.',
+    },
+    revertedByCommand: {
+      title: 'Abrió y una orden posterior lo anuló',
+      message: 'La orden ya estaba en camino, así que desbloqueó un instante.',
+    },
     notFound: {
       title: 'Ya no está disponible',
       message: 'Este equipo se ha retirado del servidor. No ha cambiado nada.',
@@ -97,6 +119,17 @@ export const commands = {
       title: 'Orden rechazada',
       message: 'No ha cambiado nada. Si continúa, avise a su administrador.',
     },
+  },
+  faults: {
+    relockUnavailable: {
+      title: 'Desbloqueos temporales no disponibles',
+      message:
+        'El controlador no aceptó la hora para bloquear por sí solo, así que no hay desbloqueos temporales ni por horario. Avise a su administrador.',
+    },
+  },
+  changed: {
+    title: 'Esto acaba de cambiar',
+    target: '{{name}} está ahora: {{state}}',
   },
   notices: {
     viewOnly: {
@@ -110,7 +143,7 @@ export const commands = {
     controllerOffline: {
       title: 'Controlador sin conexión',
       message:
-        'Mantiene su último ajuste y no acepta órdenes hasta que vuelva a conectarse.',
+        'No acepta órdenes hasta que vuelva a conectarse. Termina por sí solo un desbloqueo temporal o por horario.',
     },
     lockdown: {
       title: 'Cierre de emergencia activo',
@@ -124,8 +157,13 @@ export const commands = {
     unit_one: 'minuto',
     unit_other: 'minutos',
     invalid: 'Introduzca de {{min}} a {{max}} minutos.',
-    consequence:
-      'Cualquiera podrá entrar hasta las {{time}}. Después vuelve el ajuste anterior.',
+    consequences: {
+      lock: 'Cualquiera podrá entrar hasta las {{time}}. Después vuelve el bloqueo anterior.',
+      schedule:
+        'Cualquiera podrá entrar hasta las {{time}}. Después vuelve el horario.',
+      mixed:
+        'Cualquiera podrá entrar hasta las {{time}}. Después cada puerta vuelve a su bloqueo anterior o, si no lo tenía, a su horario.',
+    },
     confirm_one: 'Abrir durante {{count}} minuto',
     confirm_other: 'Abrir durante {{count}} minutos',
   },

@@ -9,6 +9,7 @@ export const doors = {
     locked: 'Bloqueada',
     unlocked: 'Desbloqueada',
     unlockedTimed: 'Desbloqueo temporal',
+    contactOpen: 'Abierta',
     forced: 'Forzada',
     heldOpen: 'Sigue abierta',
     offline: 'Sin conexión',
@@ -28,6 +29,11 @@ export const doors = {
   scheduleOverridden: 'En modo manual',
   lockedDown: 'Cierre de emergencia',
   lastKnownState: 'Último estado conocido',
+  leftUnlocked: 'Quedó desbloqueada',
+  lastKnownSettings: {
+    controlled: 'Último ajuste conocido: bloqueada',
+    open: 'Último ajuste conocido: desbloqueada',
+  },
   openHint: 'No se bloqueará hasta que alguien la cierre.',
   showAll: 'Ver todas las puertas',
   liveView: 'Ver en directo',
@@ -76,6 +82,7 @@ export const doors = {
   },
   results: {
     title: 'Resultados',
+    reverted: 'Abrió y se deshizo',
     rejected: 'Sin ejecutar',
     unconfirmed: 'Sin confirmar',
     pending: 'En espera',

@@ -7,6 +7,7 @@ export const elevators = {
     offline: 'Sin conexión',
   },
   freeNow: 'Libre ahora',
+  leftFree: 'Quedó en acceso libre',
   cardNeeded: 'Con tarjeta',
   floorCount_one: '{{count, number}} planta',
   floorCount_other: '{{count, number}} plantas',

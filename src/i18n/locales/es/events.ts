@@ -47,6 +47,8 @@ export const events = {
     ExitRequested: 'Botón de salida pulsado',
     DoorForced: 'Puerta forzada',
     DoorHeldOpen: 'Puerta mantenida abierta',
+    UnlockReverted: 'Desbloqueo tardío deshecho',
+    UnlockDropped: 'Desbloqueo descartado: acceso bloqueado',
     RelockOverdue: 'La puerta no se bloqueó',
     DoorClosed: 'Puerta cerrada',
     DoorLocked: 'Puerta bloqueada',

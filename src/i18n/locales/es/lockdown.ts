@@ -27,9 +27,18 @@ export const lockdown = {
     label: 'Finalizar el cierre',
     question: '¿Finalizar el cierre de {{site}}?',
     consequence:
-      'Las puertas y plantas vuelven a su horario, y algunas pueden desbloquearse.',
+      'Las puertas y plantas vuelven a su horario. Las que bloqueó un operador siguen bloqueadas.',
+    noUnlock: 'Ahora no se desbloqueará nada',
+    doorUnlock_one: 'Se desbloqueará {{count, number}} puerta',
+    doorUnlock_other: 'Se desbloquearán {{count, number}} puertas',
+    floorUnlock_one: '{{count, number}} planta quedará en acceso libre',
+    floorUnlock_other: '{{count, number}} plantas quedarán en acceso libre',
     notPermitted:
       'Su cuenta no puede finalizar un cierre. Avise a su administrador.',
+  },
+  othersActive: {
+    title: 'Este cierre ha finalizado',
+    message: 'Sigue el cierre en: {{sites}}',
   },
   inactive: {
     title: 'No hay ningún cierre activo',

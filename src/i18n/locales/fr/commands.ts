@@ -73,7 +73,7 @@ export const commands = {
   failures: {
     unconfirmed: {
       title: 'Commande envoyée, état non confirmé',
-      message: 'Elle a pu prendre effet ou non. Elle ne sera pas renvoyée.',
+      message: 'Elle a pu prendre effet ou non. Vérifiez l’état actuel.',
     },
     notPermitted: {
       title: 'Non autorisé',
@@ -92,6 +92,29 @@ export const commands = {
       title: 'Refusé pendant le confinement',
       message: 'Un confinement maintient ce site sécurisé.',
     },
+    relockUnavailable: {
+      title: 'Ouverture temporaire impossible',
+      message:
+        'Le contrôleur n’a pas accepté l’heure à laquelle se reverrouiller seul. Rien n’a été déverrouillé.',
+    },
+    superseded: {
+      title: 'Annulée par une commande ultérieure',
+      message: 'Elle n’a pas été exécutée.',
+    },
+    revertedAfterDeadline: {
+      title: 'Ouverture tardive, puis annulée',
+      message:
+        'L’équipement a répondu après le délai : le déverrouillage n’a pas été maintenu.',
+    },
+    revertedByLockdown: {
+      title: 'Ouverture, puis sécurisation par le confinement',
+      message: 'La commande était déjà en route au début du confinement.',
+    },
+    revertedByCommand: {
+      title: 'Ouverture, puis annulation par une autre commande',
+      message:
+        'La commande était déjà en route : elle a déverrouillé un court instant.',
+    },
     notFound: {
       title: 'N’est plus disponible',
       message: 'Cet équipement a été retiré du serveur. Rien n’a changé.',
@@ -101,6 +124,17 @@ export const commands = {
       message:
         'Rien n’a changé. Si cela persiste, prévenez votre administrateur.',
     },
+  },
+  faults: {
+    relockUnavailable: {
+      title: 'Ouvertures temporaires indisponibles',
+      message:
+        'Le contrôleur n’a pas accepté l’heure à laquelle se reverrouiller seul : les ouvertures temporaires et horaires n’ont pas lieu. Prévenez votre administrateur.',
+    },
+  },
+  changed: {
+    title: 'La situation vient de changer',
+    target: '{{name}} est maintenant : {{state}}',
   },
   notices: {
     viewOnly: {
@@ -114,7 +148,7 @@ export const commands = {
     controllerOffline: {
       title: 'Contrôleur hors ligne',
       message:
-        'Il garde son dernier réglage et n’accepte aucune commande avant de se reconnecter.',
+        'Il n’accepte aucune commande avant de se reconnecter. Il met fin seul à une ouverture temporaire ou horaire.',
     },
     lockdown: {
       title: 'Confinement en cours',
@@ -128,8 +162,13 @@ export const commands = {
     unit_one: 'minute',
     unit_other: 'minutes',
     invalid: 'Saisissez de {{min}} à {{max}} minutes.',
-    consequence:
-      'Tout le monde peut entrer jusqu’à {{time}}. Le réglage précédent reprend ensuite.',
+    consequences: {
+      lock: 'Tout le monde peut entrer jusqu’à {{time}}. Le verrouillage précédent reprend ensuite.',
+      schedule:
+        'Tout le monde peut entrer jusqu’à {{time}}. L’horaire reprend ensuite.',
+      mixed:
+        'Tout le monde peut entrer jusqu’à {{time}}. Chaque porte reprend ensuite son verrouillage précédent, ou à défaut son horaire.',
+    },
     confirm_one: 'Ouvrir pendant {{count}} minute',
     confirm_other: 'Ouvrir pendant {{count}} minutes',
   },

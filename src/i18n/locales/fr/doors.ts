@@ -9,6 +9,7 @@ export const doors = {
     locked: 'Verrouillée',
     unlocked: 'Déverrouillée',
     unlockedTimed: 'Ouverture temporaire',
+    contactOpen: 'Ouverte',
     forced: 'Forcée',
     heldOpen: 'Restée ouverte',
     offline: 'Hors ligne',
@@ -28,6 +29,11 @@ export const doors = {
   scheduleOverridden: 'Dérogation à l’horaire',
   lockedDown: 'Confinement',
   lastKnownState: 'Dernier état connu',
+  leftUnlocked: 'Laissée déverrouillée',
+  lastKnownSettings: {
+    controlled: 'Dernier réglage connu : verrouillée',
+    open: 'Dernier réglage connu : déverrouillée',
+  },
   openHint: 'Elle ne se verrouillera qu’une fois refermée.',
   showAll: 'Voir toutes les portes',
   liveView: 'Voir en direct',
@@ -78,6 +84,7 @@ export const doors = {
   },
   results: {
     title: 'Résultats',
+    reverted: 'Ouvert, puis annulé',
     rejected: 'Non exécuté',
     unconfirmed: 'Non confirmé',
     pending: 'En attente',

@@ -7,6 +7,7 @@ export const elevators = {
     offline: 'Hors ligne',
   },
   freeNow: 'Libre actuellement',
+  leftFree: 'Laissé en accès libre',
   cardNeeded: 'Badge requis',
   floorCount_one: '{{count, number}} étage',
   floorCount_other: '{{count, number}} étages',

@@ -47,6 +47,8 @@ export const events = {
     ExitRequested: 'Bouton de sortie actionné',
     DoorForced: 'Porte forcée',
     DoorHeldOpen: 'Porte restée ouverte',
+    UnlockReverted: 'Ouverture tardive annulée',
+    UnlockDropped: 'Déverrouillage abandonné : accès verrouillé',
     RelockOverdue: 'Porte non reverrouillée',
     DoorClosed: 'Porte fermée',
     DoorLocked: 'Porte verrouillée',

@@ -29,9 +29,18 @@ export const lockdown = {
     label: 'Lever le confinement',
     question: 'Lever le confinement de {{site}} ?',
     consequence:
-      'Les portes et les étages reprennent leur horaire : certains peuvent se déverrouiller.',
+      'Les portes et les étages reprennent leur horaire. Ceux qu’un opérateur a verrouillés le restent.',
+    noUnlock: 'Rien ne se déverrouillera maintenant',
+    doorUnlock_one: '{{count, number}} porte va se déverrouiller',
+    doorUnlock_other: '{{count, number}} portes vont se déverrouiller',
+    floorUnlock_one: '{{count, number}} étage passera en accès libre',
+    floorUnlock_other: '{{count, number}} étages passeront en accès libre',
     notPermitted:
       'Votre compte ne peut pas lever un confinement. Contactez votre administrateur.',
+  },
+  othersActive: {
+    title: 'Ce confinement est levé',
+    message: 'Toujours en confinement : {{sites}}',
   },
   inactive: {
     title: 'Aucun confinement en cours',
