@@ -22,9 +22,8 @@ export type ReportParameters = Omit<Schemas['ReportRequest'], 'language'>;
 
 type ReportJob = Schemas['ReportJob'];
 
-/** `doorId` is a door or an elevator floor. */
 export type ScopeInput = {
-  doorId?: string;
+  accessPointId?: string;
   cardholder?: {cardId: string; name: string};
 };
 
@@ -101,7 +100,7 @@ export function convertToReportParameters({
     type,
     format,
     ...range,
-    doorId: hasScopeField(type, 'doorId') ? scope.doorId : undefined,
+    doorId: hasScopeField(type, 'doorId') ? scope.accessPointId : undefined,
     cardId: hasScopeField(type, 'cardId')
       ? scope.cardholder?.cardId
       : undefined,
@@ -138,7 +137,7 @@ export function getResendPreset(job: ReportJob): ReportPreset {
     type,
     format,
     range: {from, to},
-    doorId,
+    accessPointId: doorId,
     cardholder: job.scope?.cardholder,
     recipients,
   };

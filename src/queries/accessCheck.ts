@@ -11,16 +11,16 @@ export type AccessCheckInput = {
   /** A denied event passes the number that was presented, which the holder may no longer have. */
   cardNumber?: string;
   /** The id of a door or a floor. */
-  doorId?: string;
+  accessPointId?: string;
   /** Undefined means now. */
   time?: string;
 };
 
-/** Disabled until `cardId` and `doorId` are set. While `isPlaceholderData` is true, `data` is the result for the previous input. */
+/** Disabled until `cardId` and `accessPointId` are set. While `isPlaceholderData` is true, `data` is the result for the previous input. */
 export function useAccessCheck({
   cardId,
   cardNumber,
-  doorId,
+  accessPointId,
   time,
 }: AccessCheckInput) {
   const api = useApi();
@@ -29,11 +29,12 @@ export function useAccessCheck({
     queryKey: [
       ...CARDS_QUERY_KEY,
       'accessCheck',
-      {cardId, cardNumber, doorId, time},
+      {cardId, cardNumber, accessPointId, time},
     ],
     queryFn:
-      cardId && doorId
-        ? () => checkAccess(api, cardId, {cardNumber, doorId, time})
+      cardId && accessPointId
+        ? () =>
+            checkAccess(api, cardId, {cardNumber, doorId: accessPointId, time})
         : skipToken,
     placeholderData: keepPreviousData,
     refetchInterval: REFETCH_INTERVAL_MS,

@@ -16,7 +16,7 @@ export function createTextSchema(minLength: number, maxLength: number) {
     );
 }
 
-/** The id of anything in the site definition. */
+/** The id of anything in the site file. */
 export const equipmentIdSchema = z
   .string()
   .regex(

@@ -17,7 +17,7 @@ export async function resolveScope(
   database: Queryable,
   {doorId, cardId}: ReportRequest,
 ): Promise<ResolvedScope> {
-  const door = doorId ? await resolveDoor(database, doorId) : undefined;
+  const door = doorId ? await resolveAccessPoint(database, doorId) : undefined;
   if (!cardId) {
     return {scope: {door}, scopePermissions: []};
   }
@@ -39,7 +39,7 @@ export async function resolveScope(
   };
 }
 
-async function resolveDoor(database: Queryable, id: string) {
+async function resolveAccessPoint(database: Queryable, id: string) {
   const name = await findAccessPointName(database, id);
   if (name === undefined) {
     throw new ProblemError('UNKNOWN_DOOR', `No door or floor has id "${id}"`);

@@ -1,6 +1,6 @@
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 
-/** Includes the doors and floors that have left the site definition, whose events remain. */
+/** Includes the doors and floors that have left the site file, whose events remain. */
 export async function findAccessPointName(
   database: Queryable,
   id: string,

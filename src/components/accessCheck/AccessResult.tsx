@@ -27,13 +27,17 @@ type Props = {
   input: AccessCheckInput;
 };
 
-export function AccessResult({check, query, input: {cardId, doorId}}: Props) {
+export function AccessResult({
+  check,
+  query,
+  input: {cardId, accessPointId},
+}: Props) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const openDetail = useOpenLinkedDetail();
   const canViewCards = useIsPermitted('cards.view');
 
-  if (!cardId || !doorId) {
+  if (!cardId || !accessPointId) {
     return (
       <ResultPanel
         icon="searchCheck"

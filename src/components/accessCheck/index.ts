@@ -1,5 +1,5 @@
 export {AccessResult} from './AccessResult';
 export {CardChoice} from './CardChoice';
-export {DoorChoice} from './DoorChoice';
+export {AccessPointChoice} from './AccessPointChoice';
 export {GrantList} from './GrantList';
 export {TimeChoice} from './TimeChoice';

@@ -43,7 +43,7 @@ export function EventLinks({event}: {event: SiteEvent}) {
               navigate('AccessCheck', {
                 cardId,
                 cardNumber: cardNumber ?? undefined,
-                doorId: sourceId,
+                accessPointId: sourceId,
                 time: event.time,
               })
             }

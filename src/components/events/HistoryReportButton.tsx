@@ -37,7 +37,7 @@ export function HistoryReportButton({name, scope, selection, anchor}: Props) {
       onPress={() =>
         navigate('ReportRequest', {
           type: hasOnlyAlarms && !cardId ? 'alarmHistory' : 'doorEvents',
-          doorId: sourceId,
+          accessPointId: sourceId,
           cardholder: cardId ? {cardId, name} : undefined,
           range: getSelectedDays(
             selection,

@@ -60,7 +60,7 @@ export function InvestigationLinks({anchor}: {anchor: SiteEvent}) {
               navigate(
                 'ReportRequest',
                 isAtAccessPoint
-                  ? {doorId: sourceId, range}
+                  ? {accessPointId: sourceId, range}
                   : {type: 'alarmHistory', range},
               )
             }

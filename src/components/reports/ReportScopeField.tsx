@@ -20,27 +20,30 @@ export function ReportScopeField({
   ...choiceProps
 }: ChoiceProps & {type: ReportType}) {
   const canViewCards = useIsPermitted('cards.view');
-  const hasDoor = hasScopeField(type, 'doorId');
+  const hasAccessPoint = hasScopeField(type, 'doorId');
   // An operator who may not search the cards can still come from a cardholder's events.
   const hasCardholder =
     hasScopeField(type, 'cardId') &&
     (canViewCards || choiceProps.value.cardholder !== undefined);
 
   return (
-    (hasDoor || hasCardholder) && (
+    (hasAccessPoint || hasCardholder) && (
       <ChipGroup>
-        {hasDoor && <DoorScope {...choiceProps} />}
+        {hasAccessPoint && <AccessPointScope {...choiceProps} />}
         {hasCardholder && <CardholderScope {...choiceProps} />}
       </ChipGroup>
     )
   );
 }
 
-function DoorScope({value, onChange}: ChoiceProps) {
+function AccessPointScope({value, onChange}: ChoiceProps) {
   const {t} = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const point = useAccessPoints().data?.find(({id}) => id === value.doorId);
-  const changeDoor = (doorId?: string) => onChange({...value, doorId});
+  const point = useAccessPoints().data?.find(
+    ({id}) => id === value.accessPointId,
+  );
+  const changeAccessPoint = (accessPointId?: string) =>
+    onChange({...value, accessPointId});
   return (
     <>
       <ScopeChip
@@ -49,15 +52,15 @@ function DoorScope({value, onChange}: ChoiceProps) {
         name={
           point
             ? joinDetails(point.cabName, getAccessPointName(point))
-            : value.doorId
+            : value.accessPointId
         }
         onChoose={() => setIsPickerOpen(true)}
-        onClear={changeDoor}
+        onClear={changeAccessPoint}
       />
       <AccessPointPickerSheet
         isVisible={isPickerOpen}
-        selectedId={value.doorId}
-        onPick={changeDoor}
+        selectedId={value.accessPointId}
+        onPick={changeAccessPoint}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

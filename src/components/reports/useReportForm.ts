@@ -19,7 +19,14 @@ export type ReportFormState = ReturnType<typeof useReportForm>;
 /** `routeKey` separates the drafts of forms that are open in several areas. */
 export function useReportForm(
   routeKey: string,
-  {type, format, range, recipients, doorId, cardholder}: ReportPreset = {},
+  {
+    type,
+    format,
+    range,
+    recipients,
+    accessPointId,
+    cardholder,
+  }: ReportPreset = {},
 ) {
   const {getSiteDate} = useFormatter();
   const permittedTypes = listPermittedReportTypes(useSession().permissions);
@@ -30,7 +37,7 @@ export function useReportForm(
     initialBase: {
       values: {
         type: type ?? getDefaultReportType(permittedTypes),
-        scope: {doorId, cardholder},
+        scope: {accessPointId, cardholder},
         format: format ?? 'pdf',
         range: range ?? getPresetRange('last7Days', getSiteDate()),
         recipients: {addresses: recipients ?? [], text: ''},

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {
   AccessResult,
   CardChoice,
-  DoorChoice,
+  AccessPointChoice,
   GrantList,
   TimeChoice,
 } from '../../components/accessCheck';
@@ -17,7 +17,7 @@ export function AccessCheckScreen({
   navigation,
 }: DetailScreenProps<'AccessCheck'>) {
   const {t} = useTranslation();
-  const {cardId, cardNumber, doorId, time} = route.params;
+  const {cardId, cardNumber, accessPointId, time} = route.params;
   const query = useAccessCheck(route.params);
   const currentCheck =
     query.isPlaceholderData || query.error ? undefined : query.data;
@@ -35,9 +35,9 @@ export function AccessCheckScreen({
               navigation.setParams({cardId: card.id, cardNumber: undefined})
             }
           />
-          <DoorChoice
-            doorId={doorId}
-            onChange={id => navigation.setParams({doorId: id})}
+          <AccessPointChoice
+            accessPointId={accessPointId}
+            onChange={id => navigation.setParams({accessPointId: id})}
           />
         </RowGroup>
         <TimeChoice

@@ -9,15 +9,15 @@ import {IconBadge, ListRow} from '../common';
 import {AccessPointPickerSheet} from '../levels';
 
 type Props = {
-  doorId: string | undefined;
-  onChange: (doorId: string | undefined) => void;
+  accessPointId: string | undefined;
+  onChange: (accessPointId: string | undefined) => void;
 };
 
-export function DoorChoice({doorId, onChange}: Props) {
+export function AccessPointChoice({accessPointId, onChange}: Props) {
   const {t} = useTranslation();
   const points = useAccessPoints();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const point = points.data?.find(({id}) => id === doorId);
+  const point = points.data?.find(({id}) => id === accessPointId);
 
   return (
     <>
@@ -32,7 +32,7 @@ export function DoorChoice({doorId, onChange}: Props) {
       />
       <AccessPointPickerSheet
         isVisible={isPickerOpen}
-        selectedId={doorId}
+        selectedId={accessPointId}
         onPick={onChange}
         onClose={() => setIsPickerOpen(false)}
       />
