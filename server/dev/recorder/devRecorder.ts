@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
 import {
   LIVE_PLAYLIST_FILE_NAME,
@@ -22,7 +23,7 @@ export function createDevRecorder(isOnline: () => boolean): VideoAdapter {
   return {
     async fetchClip(_cameraId, start) {
       requireOnline();
-      return Date.now() - start.getTime() > RETENTION_MS ? null : file;
+      return Date.now() - start.getTime() > RETENTION_MS ? null : Readable.from([file]);
     },
 
     async fetchLiveFile(_cameraId, {fileName}) {

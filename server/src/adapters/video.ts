@@ -1,6 +1,6 @@
 export const LIVE_PLAYLIST_FILE_NAME = 'index.m3u8';
 
-/** Holds 30 s at 32 Mbit/s. An adapter rejects a larger file, because the server keeps each one in memory. */
+/** Holds 30 s at 32 Mbit/s. An adapter rejects a larger file. */
 export const MAX_VIDEO_FILE_BYTE_COUNT = 128 * 1024 * 1024;
 
 export type LiveFileRequest = {
@@ -12,12 +12,12 @@ export type LiveFileRequest = {
 
 /** Reads from a video recorder. An unreachable recorder rejects with an EquipmentError. */
 export type VideoAdapter = {
-  /** Resolves with an MP4 file, or null when nothing was recorded in the range. */
+  /** Resolves with the chunks of an MP4 file, or null when nothing was recorded in the range. The caller must iterate over them. */
   fetchClip(
     cameraId: string,
     start: Date,
     durationSeconds: number,
-  ): Promise<Buffer | null>;
+  ): Promise<AsyncIterable<Uint8Array> | null>;
   /** Resolves with a playlist or segment of the camera's HLS stream, or null when the stream has no such file. */
   fetchLiveFile(
     cameraId: string,

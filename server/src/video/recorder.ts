@@ -3,6 +3,7 @@ import {EquipmentError} from '../adapters/equipmentError.js';
 import type {Adapters} from '../adapters/types.js';
 import type {LiveFileRequest, VideoAdapter} from '../adapters/video.js';
 import {ProblemError} from '../common/problem.js';
+import type {ByteSource} from './byteRange.js';
 import type {ClipCache} from './clipCache.js';
 
 export type RecorderContext = {
@@ -11,21 +12,24 @@ export type RecorderContext = {
   logger: Logger;
 };
 
-export async function readClip(
+/** Downloads the clip unless it is cached, and keeps its file open until `readFile` ends. */
+export function readClip(
   context: RecorderContext,
   cameraId: string,
   start: Date,
-): Promise<Buffer> {
-  const clip = await callRecorder(context, recorder =>
-    context.clipCache.getClip({recorder, cameraId, start}),
+  readFile?: (file: ByteSource) => Promise<void>,
+): Promise<void> {
+  return callRecorder(context, recorder =>
+    context.clipCache.useClip({recorder, cameraId, start}, async file => {
+      if (!file) {
+        throw new ProblemError(
+          'NO_RECORDING',
+          `Camera "${cameraId}" has no recording at ${start.toISOString()}`,
+        );
+      }
+      await readFile?.(file);
+    }),
   );
-  if (!clip) {
-    throw new ProblemError(
-      'NO_RECORDING',
-      `Camera "${cameraId}" has no recording at ${start.toISOString()}`,
-    );
-  }
-  return clip;
 }
 
 export async function readLiveFile(

@@ -33,7 +33,7 @@ export function listCameras({installation}: VideoContext): Camera[] {
   }));
 }
 
-/** Asks the recorder first, so that the app learns of a failure as a problem code rather than from the player. */
+/** Requests the video first, so that the app receives a failure as a problem code rather than from the player. */
 export async function createPlayback(
   actor: Actor,
   context: VideoContext,

@@ -1,16 +1,28 @@
-import {describe, expect, it, vi} from 'vitest';
+import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
+import {setImmediate} from 'node:timers/promises';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import type {VideoAdapter} from '../../src/adapters/video.js';
+import type {ByteSource} from '../../src/video/byteRange.js';
 import {createClipCache} from '../../src/video/clipCache.js';
 
-const CLIP = Buffer.alloc(100);
+/** Longer than one read of a cached file. */
+const CLIP = Buffer.alloc(300_000, 'clip bytes ');
+
+const readWholeFile = async (file: ByteSource | undefined) =>
+  file && buffer(Readable.from(file.readRange(0, file.byteCount - 1)));
 
 function createFixture(maxByteCount?: number) {
-  const fetchClip = vi.fn<VideoAdapter['fetchClip']>().mockResolvedValue(CLIP);
+  const fetchClip = vi.fn<VideoAdapter['fetchClip']>(async () =>
+    Readable.from([CLIP]),
+  );
   const recorder = {fetchClip, fetchLiveFile: async () => null};
   const cache = createClipCache(maxByteCount);
-  const getClip = (cameraId: string) =>
-    cache.getClip({recorder, cameraId, start: new Date(0)});
-  return {fetchClip, getClip};
+  onTestFinished(cache.clear);
+  const useClip = (cameraId: string, readFile: typeof readWholeFile) =>
+    cache.useClip({recorder, cameraId, start: new Date(0)}, readFile);
+  const getClip = (cameraId: string) => useClip(cameraId, readWholeFile);
+  return {fetchClip, useClip, getClip};
 }
 
 describe('clip cache', () => {
@@ -43,7 +55,40 @@ describe('clip cache', () => {
 
     const clips = await Promise.all(['a', 'b', 'c'].map(getClip));
 
-    expect(clips).toEqual([CLIP, CLIP, CLIP]);
+    expect(clips.map(clip => clip?.equals(CLIP))).toEqual([true, true, true]);
+  });
+
+  it('keeps a clip readable that is evicted while it is in use', async () => {
+    const {useClip, getClip} = createFixture(CLIP.length);
+
+    const clip = await useClip('a', async file => {
+      await getClip('b');
+      return readWholeFile(file);
+    });
+
+    expect(clip?.equals(CLIP)).toBe(true);
+  });
+
+  it('closes the file of an evicted clip that has no reader', async () => {
+    const {useClip, getClip} = createFixture(CLIP.length);
+    const readFile = vi.fn(readWholeFile);
+    await useClip('a', readFile);
+
+    await getClip('b');
+
+    await expect(readWholeFile(readFile.mock.lastCall?.[0])).rejects.toThrow(
+      'file closed',
+    );
+  });
+
+  it('downloads two clips at a time', async () => {
+    const {fetchClip, getClip} = createFixture();
+    fetchClip.mockReturnValue(new Promise(() => {}));
+
+    ['a', 'b', 'c'].forEach(cameraId => void getClip(cameraId));
+    await setImmediate();
+
+    expect(fetchClip).toHaveBeenCalledTimes(2);
   });
 
   it('asks the recorder again after a failure', async () => {
@@ -53,12 +98,12 @@ describe('clip cache', () => {
 
     const clip = await getClip('a');
 
-    expect(clip).toBe(CLIP);
+    expect(clip?.equals(CLIP)).toBe(true);
   });
 
   it('treats an empty file as no recording', async () => {
     const {fetchClip, getClip} = createFixture();
-    fetchClip.mockResolvedValue(Buffer.alloc(0));
+    fetchClip.mockResolvedValue(Readable.from([]));
 
     const clip = await getClip('a');
 

@@ -1,6 +1,7 @@
+import {buffer} from 'node:stream/consumers';
 import type {EndpointCredentials} from '../endpoint.js';
 import {LIVE_PLAYLIST_FILE_NAME, type VideoAdapter} from '../video.js';
-import {downloadFile} from './download.js';
+import {openDownload} from './download.js';
 import type {MediaMtxCamera, MediaMtxSettings} from './settings.js';
 
 /**
@@ -43,7 +44,7 @@ export function createMediaMtxAdapter({
         duration: String(durationSeconds),
         format: 'mp4',
       }).toString();
-      return downloadFile(url, credentials);
+      return openDownload(url, credentials);
     },
 
     async fetchLiveFile(cameraId, {fileName, query}) {
@@ -61,7 +62,8 @@ export function createMediaMtxAdapter({
         // no cookie it puts the session id in the playlist. 1.17 ignores it.
         url.searchParams.set('cookieCheck', '1');
       }
-      return downloadFile(url, credentials);
+      const chunks = await openDownload(url, credentials);
+      return chunks && buffer(chunks);
     },
   };
 }

@@ -1,3 +1,4 @@
+import {buffer} from 'node:stream/consumers';
 import {runCheck, type CheckResult} from '../checkResult.js';
 import {LIVE_PLAYLIST_FILE_NAME, type VideoAdapter} from '../video.js';
 
@@ -16,7 +17,8 @@ export function checkCameras(
         if (!(await adapter.fetchLiveFile(id, playlistRequest))) {
           throw new Error('No live stream');
         }
-        if (!(await adapter.fetchClip(id, start, 1))) {
+        const clipChunks = await adapter.fetchClip(id, start, 1);
+        if (!clipChunks || (await buffer(clipChunks)).length === 0) {
           throw new Error(`No recording at ${start.toISOString()}`);
         }
         return 'live and recording';

@@ -5,11 +5,11 @@ import {MAX_VIDEO_FILE_BYTE_COUNT} from '../video.js';
 /** MediaMTX holds the first playlist request of a stream until it has segments, which takes a few key frame intervals. */
 const DOWNLOAD_TIMEOUT_MS = 20_000;
 
-/** Resolves with null for status 404. Any other failure rejects with an EquipmentError. */
-export async function downloadFile(
+/** Resolves with null for status 404. Any other failure, also during the iteration, is an EquipmentError. */
+export async function openDownload(
   url: URL,
   credentials: EndpointCredentials | undefined,
-): Promise<Buffer | null> {
+): Promise<AsyncIterable<Uint8Array> | null> {
   try {
     const response = await fetch(url, {
       headers: createAuthorizationHeaders(credentials),
@@ -18,7 +18,7 @@ export async function downloadFile(
       signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
     });
     if (response.status === 200 && response.body) {
-      return await readBoundedBody(response.body);
+      return readBoundedBody(url, response.body);
     }
     await response.body?.cancel();
     if (response.status === 404) {
@@ -26,10 +26,7 @@ export async function downloadFile(
     }
     throw new Error(`status ${response.status}`);
   } catch (error) {
-    throw new EquipmentError(
-      'offline',
-      `GET ${url.origin}${url.pathname} failed: ${describeFailure(error)}`,
-    );
+    throw createDownloadError(url, error);
   }
 }
 
@@ -44,22 +41,26 @@ function createAuthorizationHeaders(
 }
 
 /** MediaMTX sends clips chunked, so their size is not known in advance. */
-async function readBoundedBody(
-  body: AsyncIterable<Uint8Array>,
-): Promise<Buffer> {
-  const chunks: Uint8Array[] = [];
+async function* readBoundedBody(url: URL, body: AsyncIterable<Uint8Array>) {
   let byteCount = 0;
-  for await (const chunk of body) {
-    byteCount += chunk.byteLength;
-    if (byteCount > MAX_VIDEO_FILE_BYTE_COUNT) {
-      throw new Error(`body exceeds ${MAX_VIDEO_FILE_BYTE_COUNT} bytes`);
+  try {
+    for await (const chunk of body) {
+      byteCount += chunk.byteLength;
+      if (byteCount > MAX_VIDEO_FILE_BYTE_COUNT) {
+        throw new Error(`body exceeds ${MAX_VIDEO_FILE_BYTE_COUNT} bytes`);
+      }
+      yield chunk;
     }
-    chunks.push(chunk);
+  } catch (error) {
+    throw createDownloadError(url, error);
   }
-  return Buffer.concat(chunks);
 }
 
-/** `fetch` reports every network error as "fetch failed" and puts the reason in `cause`. */
-function describeFailure(error: unknown): string {
-  return String(error instanceof Error ? (error.cause ?? error) : error);
+function createDownloadError(url: URL, error: unknown): EquipmentError {
+  // `fetch` reports every network error as "fetch failed" and puts the reason in `cause`.
+  const cause = error instanceof Error ? (error.cause ?? error) : error;
+  return new EquipmentError(
+    'offline',
+    `GET ${url.origin}${url.pathname} failed: ${String(cause)}`,
+  );
 }

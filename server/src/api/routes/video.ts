@@ -2,7 +2,7 @@ import {extname} from 'node:path';
 import {z} from 'zod';
 import {createPageSchema, createSinglePage} from '../../common/pagination.js';
 import {ProblemError} from '../../common/problem.js';
-import {sendByteRange} from '../../video/byteRange.js';
+import {createBufferSource, sendByteRange} from '../../video/byteRange.js';
 import {
   playerAssetNameSchema,
   sendPlayerAsset,
@@ -87,8 +87,7 @@ export const videoRoutes = [
       if (!clipStart) {
         throw new ProblemError('NOT_FOUND', 'A live playback has no clip');
       }
-      const clip = await readClip(context, cameraId, clipStart);
-      sendByteRange(request, response, 'video/mp4', clip);
+      await readClip(context, cameraId, clipStart, file => sendByteRange(request, response, 'video/mp4', file));
     },
   }),
   defineRoute({
@@ -120,7 +119,7 @@ export const videoRoutes = [
         );
       }
       const file = await readLiveFile(context, cameraId, {fileName, query});
-      sendByteRange(request, response, extname(fileName), file);
+      await sendByteRange(request, response, extname(fileName), createBufferSource(file));
     },
   }),
   defineRoute({

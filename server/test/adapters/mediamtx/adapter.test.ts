@@ -1,10 +1,11 @@
 import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
 import {describe, expect, it} from 'vitest';
 import {
   mediaMtxCameraSchema,
   mediaMtxSettingsSchema,
 } from '../../../src/adapters/mediamtx/settings.js';
-import {MAX_VIDEO_FILE_BYTE_COUNT} from '../../../src/adapters/video.js';
+import {MAX_VIDEO_FILE_BYTE_COUNT, type VideoAdapter} from '../../../src/adapters/video.js';
 import {signInOperator} from '../../support/operators.js';
 import {startTestServer} from '../../support/testServer.js';
 import {CAMERA_ID, openPlayback, PLAYBACK_PATH} from '../../video/support.js';
@@ -12,11 +13,16 @@ import {CREDENTIALS, FILE, startFakeRecorder} from './fakeRecorder.js';
 
 const START = new Date('2027-03-01T09:39:02Z');
 
+async function downloadClip(adapter: VideoAdapter) {
+  const chunks = await adapter.fetchClip(CAMERA_ID, START, 30);
+  return chunks && buffer(chunks);
+}
+
 describe('MediaMTX clips', () => {
   it("downloads the range of the camera's path as MP4", async () => {
     const {adapter, requests} = await startFakeRecorder();
 
-    const clip = await adapter.fetchClip(CAMERA_ID, START, 30);
+    const clip = await downloadClip(adapter);
 
     expect(clip).toEqual(FILE);
     expect(requests).toEqual([
@@ -37,7 +43,7 @@ describe('MediaMTX clips', () => {
       response.sendStatus(404),
     );
 
-    const clip = await adapter.fetchClip(CAMERA_ID, START, 30);
+    const clip = await downloadClip(adapter);
 
     expect(clip).toBeNull();
   });
@@ -49,7 +55,7 @@ describe('MediaMTX clips', () => {
         response.sendStatus(status),
       );
 
-      const download = adapter.fetchClip(CAMERA_ID, START, 30);
+      const download = downloadClip(adapter);
 
       await expect(download).rejects.toMatchObject({
         failure: 'offline',
@@ -62,7 +68,7 @@ describe('MediaMTX clips', () => {
     const {adapter, stop} = await startFakeRecorder();
     await stop();
 
-    const download = adapter.fetchClip(CAMERA_ID, START, 30);
+    const download = downloadClip(adapter);
 
     await expect(download).rejects.toMatchObject({failure: 'offline'});
   });
@@ -72,7 +78,7 @@ describe('MediaMTX clips', () => {
       response.write(FILE, () => response.destroy()),
     );
 
-    const download = adapter.fetchClip(CAMERA_ID, START, 30);
+    const download = downloadClip(adapter);
 
     await expect(download).rejects.toMatchObject({failure: 'offline'});
   });
@@ -83,7 +89,7 @@ describe('MediaMTX clips', () => {
       Readable.from(Array(129).fill(chunk)).pipe(response),
     );
 
-    const download = adapter.fetchClip(CAMERA_ID, START, 30);
+    const download = downloadClip(adapter);
 
     await expect(download).rejects.toThrow('body exceeds');
   });
@@ -93,7 +99,7 @@ describe('MediaMTX clips', () => {
       response.redirect('/other'),
     );
 
-    await expect(adapter.fetchClip(CAMERA_ID, START, 30)).rejects.toThrow(
+    await expect(downloadClip(adapter)).rejects.toThrow(
       'redirect',
     );
 
