@@ -6,6 +6,7 @@ import type {Adapters} from './adapters/types.js';
 import {createApp} from './api/app.js';
 import type {AppContext} from './api/context.js';
 import {createUnknownUsernameLockouts} from './auth/lockout.js';
+import {createSignInLimiter} from './auth/rateLimiter.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import {acquireInstanceLock, type InstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
@@ -27,6 +28,9 @@ import type {Config} from './runtime/config.js';
 import {API_VERSION} from './system/version.js';
 import {createClipCache} from './video/clipCache.js';
 import {createPlaybackGrants} from './video/playbackGrants.js';
+
+/** With Node's default of 5 s, most commands would wait for a new connection. It also exceeds the usual 60 s of a proxy. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 type ServerOptions = TransportSecurity & {
   config: Config;
@@ -81,6 +85,9 @@ export async function startServer(
     await saveInstallation(database, installation);
     await refreshAllLevelGrants(database);
 
+    const readDatabase = createPool(config.databaseUrl, logger);
+    cleanupSteps.push(() => readDatabase.end());
+
     const realtime = createRealtime(database, logger);
     const baseContext = {
       config,
@@ -89,12 +96,15 @@ export async function startServer(
       installation,
       adapters,
       realtime,
+      signInLimiter: createSignInLimiter(config.signInFailuresPerMinute),
       clipCache: createClipCache(),
       playbackGrants: createPlaybackGrants(),
       unknownUsernameLockouts: createUnknownUsernameLockouts(),
       browserOrigins: options.browserOrigins ?? [],
       getApiVersion: options.getApiVersion ?? (() => API_VERSION),
     };
+
+    cleanupSteps.push(async () => baseContext.clipCache.clear());
 
     const jobs = await startJobs(baseContext);
     cleanupSteps.push(jobs.stop);
@@ -124,10 +134,11 @@ export async function startServer(
       reportQueue,
     };
 
-    const app = createApp(context, options.trustedProxies);
+    const app = createApp(context, options.trustedProxies, readDatabase);
     const httpServer = options.tls
       ? createHttpsServer(options.tls, app)
       : createHttpServer(app);
+    httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
     const port = await listenOnPort(httpServer, config.host, config.port);
     realtime.attach(httpServer);
     cleanupSteps.push(async () => {

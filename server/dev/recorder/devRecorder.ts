@@ -23,7 +23,9 @@ export function createDevRecorder(isOnline: () => boolean): VideoAdapter {
   return {
     async fetchClip(_cameraId, start) {
       requireOnline();
-      return Date.now() - start.getTime() > RETENTION_MS ? null : Readable.from([file]);
+      return Date.now() - start.getTime() > RETENTION_MS
+        ? null
+        : Readable.from([file]);
     },
 
     async fetchLiveFile(_cameraId, {fileName}) {

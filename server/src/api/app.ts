@@ -2,21 +2,24 @@ import cors from 'cors';
 import express, {type Request, type Response} from 'express';
 import helmet from 'helmet';
 import {pinoHttp} from 'pino-http';
-import {createSignInRateLimiter} from '../auth/rateLimiter.js';
 import {ProblemError} from '../common/problem.js';
 import {handleError} from '../http/errorHandler.js';
+import {createReadQueue} from '../http/readQueue.js';
 import type {AppContext} from './context.js';
 import {createRouter} from './router.js';
 import {routes} from './routes/index.js';
 
+/** GET routes use `readDatabase`, so that slow reads cannot take the connections of commands and edits. */
 export function createApp(
   context: AppContext,
   trustedProxies?: string[],
+  readDatabase = context.database,
 ): express.Express {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', trustedProxies ?? false);
 
+  app.use(createReadQueue());
   app.use(
     pinoHttp({
       logger: context.logger,
@@ -44,8 +47,10 @@ export function createApp(
     next();
   });
 
-  app.post('/sign-in', createSignInRateLimiter(context.config));
-  app.use(createRouter(context, routes));
+  const readRoutes = routes.filter(route => route.method === 'get');
+  const writeRoutes = routes.filter(route => route.method !== 'get');
+  app.use(createRouter(context, writeRoutes));
+  app.use(createRouter({...context, database: readDatabase}, readRoutes));
   app.use(request => {
     throw new ProblemError(
       'NOT_FOUND',

@@ -2,6 +2,7 @@ import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Adapters} from '../adapters/types.js';
 import type {UnknownUsernameLockouts} from '../auth/lockout.js';
+import type {SignInLimiter} from '../auth/rateLimiter.js';
 import type {CardSync} from '../cardSync/cardSync.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {EventPipeline} from '../events/pipeline.js';
@@ -20,6 +21,7 @@ export type AppContext = {
   installation: Installation;
   adapters: Adapters;
   realtime: Realtime;
+  signInLimiter: SignInLimiter;
   clipCache: ClipCache;
   playbackGrants: PlaybackGrants;
   unknownUsernameLockouts: UnknownUsernameLockouts;

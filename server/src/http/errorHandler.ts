@@ -17,6 +17,10 @@ export const handleError: ErrorRequestHandler = (
   if (problem !== error && problem.status >= 500) {
     request.log.error({err: error}, 'Request failed');
   }
+  const {retryAfterSeconds} = problem.extensions;
+  if (retryAfterSeconds !== undefined) {
+    response.set('Retry-After', String(retryAfterSeconds));
+  }
   response
     .status(problem.status)
     .type('application/problem+json')

@@ -2,6 +2,7 @@ import {createServer} from 'node:http';
 import supertest from 'supertest';
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {createApp} from '../../src/api/app.js';
+import {createSignInLimiter} from '../../src/auth/rateLimiter.js';
 import {closeHttpServer, listenOnPort} from '../../src/http/listener.js';
 import {loadTransportSecurity} from '../../src/http/transportSecurity.js';
 import {shareTestServer} from '../support/testServer.js';
@@ -33,16 +34,15 @@ describe('loadTransportSecurity', () => {
 });
 
 describe('the sign-in rate limit', () => {
-  const server = shareTestServer({
-    environment: {SIGN_IN_FAILURES_PER_MINUTE: '1'},
-  });
+  const server = shareTestServer();
 
   /** Sends one failing sign-in from loopback for each X-Forwarded-For value. */
   async function listStatuses(proxyList: string, forwardedAddresses: string[]) {
     const {trustedProxies} = loadTransportSecurity({
       TRUSTED_PROXIES: proxyList,
     });
-    const httpServer = createServer(createApp(server.context, trustedProxies));
+    const context = {...server.context, signInLimiter: createSignInLimiter(1)};
+    const httpServer = createServer(createApp(context, trustedProxies));
     await listenOnPort(httpServer, '127.0.0.1', 0);
     onTestFinished(() => closeHttpServer(httpServer));
     const statuses: number[] = [];

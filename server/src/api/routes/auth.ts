@@ -22,7 +22,10 @@ export const authRoutes = [
     body: signInRequestSchema,
     status: 200,
     result: signInResultSchema,
-    handle: ({context, body}) => signIn(context, body),
+    handle: ({context, body, request}) =>
+      context.signInLimiter.runAttempt(request.ip ?? '', () =>
+        signIn(context, body),
+      ),
   }),
   defineRoute({
     method: 'get',

@@ -87,7 +87,9 @@ export const videoRoutes = [
       if (!clipStart) {
         throw new ProblemError('NOT_FOUND', 'A live playback has no clip');
       }
-      await readClip(context, cameraId, clipStart, file => sendByteRange(request, response, 'video/mp4', file));
+      await readClip(context, cameraId, clipStart, file =>
+        sendByteRange(request, response, 'video/mp4', file),
+      );
     },
   }),
   defineRoute({
@@ -119,7 +121,12 @@ export const videoRoutes = [
         );
       }
       const file = await readLiveFile(context, cameraId, {fileName, query});
-      await sendByteRange(request, response, extname(fileName), createBufferSource(file));
+      await sendByteRange(
+        request,
+        response,
+        extname(fileName),
+        createBufferSource(file),
+      );
     },
   }),
   defineRoute({

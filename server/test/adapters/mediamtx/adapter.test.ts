@@ -5,7 +5,10 @@ import {
   mediaMtxCameraSchema,
   mediaMtxSettingsSchema,
 } from '../../../src/adapters/mediamtx/settings.js';
-import {MAX_VIDEO_FILE_BYTE_COUNT, type VideoAdapter} from '../../../src/adapters/video.js';
+import {
+  MAX_VIDEO_FILE_BYTE_COUNT,
+  type VideoAdapter,
+} from '../../../src/adapters/video.js';
 import {signInOperator} from '../../support/operators.js';
 import {startTestServer} from '../../support/testServer.js';
 import {CAMERA_ID, openPlayback, PLAYBACK_PATH} from '../../video/support.js';
@@ -99,9 +102,7 @@ describe('MediaMTX clips', () => {
       response.redirect('/other'),
     );
 
-    await expect(downloadClip(adapter)).rejects.toThrow(
-      'redirect',
-    );
+    await expect(downloadClip(adapter)).rejects.toThrow('redirect');
 
     expect(requests).toHaveLength(1);
   });

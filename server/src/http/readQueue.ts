@@ -1,0 +1,42 @@
+import {setImmediate} from 'node:timers/promises';
+import type {RequestHandler, Response} from 'express';
+import pLimit from 'p-limit';
+
+const MAX_RUNNING_READ_COUNT = 4;
+/** After this time a slow query or a download stops counting as running, so that it does not block other reads. */
+const MAX_SLOT_DURATION_MS = 250;
+
+/**
+ * Runs a few authenticated reads at a time, and everything else at once. A command takes about
+ * 20 event loop iterations, each of which would otherwise include every read that has arrived.
+ * Requests without a token are the health check and video, which must not wait either.
+ */
+export function createReadQueue(): RequestHandler {
+  const limitReads = pLimit(MAX_RUNNING_READ_COUNT);
+  return (request, response, next) => {
+    if (request.method !== 'GET' || !request.get('Authorization')) {
+      next();
+      return;
+    }
+    void limitReads(async () => {
+      // A read that needs no query would otherwise start the next in the same iteration.
+      await setImmediate();
+      if (!request.socket.destroyed) {
+        const responseEnd = waitForResponseEnd(response);
+        next();
+        await responseEnd;
+      }
+    });
+  };
+}
+
+/** Unlike `finish`, `prefinish` does not wait for a slow client to receive the body. */
+function waitForResponseEnd(response: Response): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, MAX_SLOT_DURATION_MS);
+    response.once('prefinish', () => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
