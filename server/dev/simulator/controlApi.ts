@@ -5,6 +5,7 @@ import {z} from 'zod';
 import {denialReasonSchema} from '../../src/access/decideAccess.js';
 import {partitionSchema} from '../../src/equipment/schemas.js';
 import {eventTypeSchema} from '../../src/events/eventTypes.js';
+import {eventDetailsSchema} from '../../src/events/schemas.js';
 import {handleError} from '../../src/http/errorHandler.js';
 import {parseInput} from '../../src/api/router.js';
 import {equipmentIdSchema, timestampSchema} from '../../src/common/schemas.js';
@@ -19,10 +20,16 @@ const eventRequestSchema = z.object({
   time: timestampSchema.optional(),
   cardNumber: cardNumberSchema.optional(),
   denialReason: denialReasonSchema.optional(),
+  details: eventDetailsSchema.optional(),
 });
 
 const swipeRequestSchema = z.object({
   doorId: equipmentIdSchema,
+  cardNumber: cardNumberSchema,
+});
+
+const cabSwipeRequestSchema = z.object({
+  cabId: equipmentIdSchema,
   cardNumber: cardNumberSchema,
 });
 
@@ -65,6 +72,13 @@ export function createControlApi(
   app.post('/swipes', async (request, response) => {
     const {doorId, cardNumber} = parseInput(swipeRequestSchema, request.body);
     response.status(201).json(await simulator.swipeCard(doorId, cardNumber));
+  });
+
+  app.post('/cab-swipes', async (request, response) => {
+    const {cabId, cardNumber} = parseInput(cabSwipeRequestSchema, request.body);
+    response
+      .status(201)
+      .json(await simulator.swipeCardInCab(cabId, cardNumber));
   });
 
   app.put('/doors/:id', async (request, response) => {

@@ -1,4 +1,5 @@
 import type {Adapters} from '../../src/adapters/types.js';
+import {createNotFoundProblem} from '../../src/common/problem.js';
 import type {Installation} from '../../src/installation/definition.js';
 import {API_VERSION} from '../../src/system/version.js';
 import {createDevRecorder} from '../recorder/devRecorder.js';
@@ -26,6 +27,18 @@ export function createSiteSimulator(installation: Installation) {
     adapters,
     ...accessControlMethods,
     ...intrusionMethods,
+    /** A cab's reader is wired to every floor, so each floor logs the swipe. */
+    swipeCardInCab(cabId: string, cardNumber: string) {
+      const cab = installation.elevatorCabs.find(({id}) => id === cabId);
+      if (!cab) {
+        throw createNotFoundProblem('elevator cab', cabId);
+      }
+      return Promise.all(
+        cab.floors.map(({id}) =>
+          accessControlMethods.swipeCard(id, cardNumber),
+        ),
+      );
+    },
     /** While disabled, requests stay pending. Enabling applies and confirms them late. */
     setConfirmationEnabled: gate.setEnabled,
     countPendingRequests: gate.countPendingRequests,

@@ -11,6 +11,9 @@ const PULSE_MARGIN_MS = 10_000;
 const STATUS_TIMEOUT_MS = 15_000;
 
 const PULSE_EVENT_TYPES: EventType[] = [
+  'DoorOpenedByPasscode',
+  'UnexpectedRemoteOpen',
+  'Duress',
   'AccessGranted',
   'ExitRequested',
   'DoorUnlockedMomentary',

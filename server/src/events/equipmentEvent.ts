@@ -1,5 +1,6 @@
 import type {DenialReason} from '../access/decideAccess.js';
 import type {EventType} from './eventTypes.js';
+import type {EventDetails} from './schemas.js';
 
 export type EquipmentEvent = {
   type: EventType;
@@ -8,6 +9,7 @@ export type EquipmentEvent = {
   sourceId: string;
   cardNumber?: string;
   denialReason?: DenialReason;
+  details?: EventDetails;
 };
 
 /** The position of the last event read from a controller's log. */

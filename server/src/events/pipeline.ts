@@ -1,7 +1,13 @@
 import type {PoolClient} from 'pg';
+import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import type {Installation} from '../installation/definition.js';
 import type {EventCheckpoint} from './equipmentEvent.js';
+import {findPendingDenials} from './logRecordRepository.js';
+import {
+  createLogRecordWriter,
+  FLOOR_DENIAL_TIMEOUT_MS,
+} from './logRecordWriter.js';
 import {startEventPublisher, type EventPublisherContext} from './publisher.js';
 import {createEventWriter, type NewEvent} from './writer.js';
 import {findLastEventIndex, updateCheckpoints} from './writeRepository.js';
@@ -9,7 +15,7 @@ import {findLastEventIndex, updateCheckpoints} from './writeRepository.js';
 type WriteEvents = (events: NewEvent[]) => Promise<void>;
 
 export type EventPipeline = {
-  /** Resolves once `events` and `checkpoint` have committed together. Concurrent calls share a transaction. */
+  /** Resolves once `events` and `checkpoint` have committed together; a floor's denial with a `checkpoint` may stay pending (logRecordWriter.ts). Concurrent calls share a transaction. */
   ingest: (events: NewEvent[], checkpoint?: EventCheckpoint) => Promise<void>;
   getLastEventIndex: (controllerId: string) => Promise<number | null>;
   /**
@@ -38,9 +44,14 @@ const MAX_GROUP_SUBMISSION_COUNT = 1000;
 export async function startEventPipeline(
   context: EventPublisherContext & {installation: Installation},
 ): Promise<EventPipeline> {
-  const {database} = context;
+  const {database, logger} = context;
+  let hasPendingDenials = (await findPendingDenials(database)).length > 0;
   const publisher = await startEventPublisher(context);
   const writeEvents = createEventWriter(context.installation);
+  const logRecordWriter = createLogRecordWriter(
+    context.installation,
+    writeEvents,
+  );
   const queuedSubmissions: Submission[] = [];
   let currentRun: Promise<void> | undefined;
 
@@ -53,10 +64,12 @@ export async function startEventPipeline(
 
   function commitGroup(group: Submission[]): Promise<void> {
     return runInWriterTransaction(async transaction => {
-      await writeEvents(
+      const isDenialPending = await logRecordWriter.writeRecords(
         transaction,
         group.flatMap(submission => submission.events),
+        group.flatMap(({events, checkpoint}) => (checkpoint ? events : [])),
       );
+      hasPendingDenials ||= isDenialPending;
       const checkpoints = group.flatMap(({checkpoint}) => checkpoint ?? []);
       const latestCheckpoints = new Map(
         checkpoints.map(checkpoint => [checkpoint.controllerId, checkpoint]),
@@ -77,6 +90,23 @@ export async function startEventPipeline(
     currentRun = undefined;
   }
 
+  const denialJob = createCoalescedJob(
+    () =>
+      runInWriterTransaction(async transaction => {
+        hasPendingDenials =
+          await logRecordWriter.resolvePendingDenials(transaction);
+      }),
+    error => {
+      hasPendingDenials = true;
+      logger.warn({err: error}, 'Resolving pending floor denials failed');
+    },
+  );
+  const denialTimer = setInterval(() => {
+    if (hasPendingDenials) {
+      denialJob.requestRun();
+    }
+  }, FLOOR_DENIAL_TIMEOUT_MS / 3);
+
   return {
     async ingest(events, checkpoint) {
       // Checked here so that one invalid event does not fail the rest of its group.
@@ -95,6 +125,8 @@ export async function startEventPipeline(
       findLastEventIndex(database, controllerId),
     runInTransaction: runInWriterTransaction,
     async stop() {
+      clearInterval(denialTimer);
+      await denialJob.waitUntilIdle();
       await currentRun;
       await publisher.stop();
     },

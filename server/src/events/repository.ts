@@ -7,11 +7,15 @@ import {
   MIN_ALARM_PRIORITY,
   type EventType,
 } from './eventTypes.js';
-import type {EventQuery, SiteEvent} from './schemas.js';
+import type {EventDetails, EventQuery, SiteEvent} from './schemas.js';
 
-type EventRow = Omit<SiteEvent, 'time' | 'denialReason' | 'ackAt'> & {
+type EventRow = Omit<
+  SiteEvent,
+  'time' | 'denialReason' | 'details' | 'ackAt'
+> & {
   time: Date;
   denialReason: DenialReason | null;
+  details: EventDetails | null;
   ackAt: Date | null;
 };
 
@@ -20,7 +24,7 @@ const EVENT_COLUMNS = `id, change_sequence::float8 AS "changeSequence", time, ty
   source_type AS "sourceType", source_id AS "sourceId", source_name AS message,
   card_id AS "cardId", card_number AS "cardNumber", cardholder_name AS "cardholderName",
   (SELECT photo_id FROM cards WHERE cards.id = card_id) AS "cardPhotoId",
-  denial_reason AS "denialReason", operator_name AS "operatorName", camera_id AS "cameraId",
+  denial_reason AS "denialReason", details, operator_name AS "operatorName", camera_id AS "cameraId",
   acknowledged_at IS NOT NULL AS acknowledged, acknowledged_at AS "ackAt",
   acknowledged_by AS "ackBy", acknowledgement_comment AS "ackComment"`;
 
@@ -169,6 +173,7 @@ function convertRowToEvent(row: EventRow): SiteEvent {
     ...row,
     time: row.time.toISOString(),
     denialReason: row.denialReason ?? undefined,
+    details: row.details ?? undefined,
     ackAt: row.ackAt?.toISOString() ?? null,
   };
 }

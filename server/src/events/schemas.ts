@@ -14,6 +14,25 @@ const sourceTypeSchema = z
   .enum(['door', 'card', 'panel', 'floor', 'partition', 'site'])
   .meta({id: 'SourceType'});
 
+export const eventDetailsSchema = z
+  .object({
+    controllerTime: z
+      .string()
+      .describe(
+        "The record's impossible time, as YYYY-MM-DDTHH:mm:ss with unvalidated digits. `time` is then the time of arrival.",
+      ),
+    recordCode: z
+      .int()
+      .describe("UnknownControllerEvent: the controller's reason code"),
+    lostRecordCount: z.int().describe('EventsOverwritten'),
+    accessLevelCount: z.int().describe('LevelEntriesDisabled'),
+    scheduleName: z
+      .string()
+      .describe('LevelEntriesDisabled: the removed schedule'),
+  })
+  .partial()
+  .meta({id: 'EventDetails'});
+
 export const eventSchema = z
   .object({
     id: z.string(),
@@ -37,6 +56,7 @@ export const eventSchema = z
     cardholderName: z.string().nullable(),
     cardPhotoId: z.uuid().nullable(),
     denialReason: denialReasonSchema.optional(),
+    details: eventDetailsSchema.optional(),
     operatorName: z
       .string()
       .nullable()
@@ -122,6 +142,7 @@ export const eventSourceSchema = z
   .object({id: z.string(), type: sourceTypeSchema, name: z.string()})
   .meta({id: 'EventSource'});
 
+export type EventDetails = z.infer<typeof eventDetailsSchema>;
 export type EventQuery = z.output<typeof eventQuerySchema>;
 export type EventPage = z.infer<typeof eventPageSchema>;
 export type EventChangesQuery = z.output<typeof eventChangesQuerySchema>;

@@ -11,7 +11,7 @@ export type EventSource = {
   cameraId?: string;
 };
 
-/** Lists everything in `site` that can be the source of an event. */
+/** Lists everything in `installation` that can be the source of an event. */
 export function listEventSources(installation: Installation): EventSource[] {
   const createSources = (
     type: SourceType,

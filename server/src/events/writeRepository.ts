@@ -2,7 +2,7 @@ import type {CardValidity, DenialReason} from '../access/decideAccess.js';
 import type {Queryable} from '../db/pool.js';
 import type {EventCheckpoint} from './equipmentEvent.js';
 import type {EventType} from './eventTypes.js';
-import type {SourceType} from './schemas.js';
+import type {EventDetails, SourceType} from './schemas.js';
 
 export type NewEventRow = {
   time: Date;
@@ -17,6 +17,7 @@ export type NewEventRow = {
   denialReason?: DenialReason;
   operatorName?: string;
   cameraId?: string;
+  details?: EventDetails;
 };
 
 export type PresentedCard = CardValidity & {
@@ -36,11 +37,11 @@ export async function insertEvents(
   await transaction.query({
     name: 'insertEvents',
     text: `INSERT INTO events (change_sequence, time, type, priority, source_type, source_id, source_name,
-         card_id, card_number, cardholder_name, denial_reason, operator_name, camera_id)
+         card_id, card_number, cardholder_name, denial_reason, operator_name, camera_id, details)
        SELECT nextval('event_change_sequence'), event.*
        FROM jsonb_to_recordset($1) AS event (time timestamptz, type text, priority smallint,
          "sourceType" text, "sourceId" text, "sourceName" text, "cardId" uuid, "cardNumber" text,
-         "cardholderName" text, "denialReason" text, "operatorName" text, "cameraId" text)`,
+         "cardholderName" text, "denialReason" text, "operatorName" text, "cameraId" text, details jsonb)`,
     values: [JSON.stringify(rows)],
   });
 }

@@ -42,6 +42,7 @@ export function createEventWriter(installation: Installation) {
       cardholderName: card?.cardholderName,
       denialReason: refineDenialReason(event, card, installation),
       operatorName: event.operatorName,
+      details: event.details,
     };
   }
 

@@ -74,6 +74,21 @@ describe('a site with cards and events', () => {
     ]);
   });
 
+  it("names the controller's time of an event that was filed at its arrival", async () => {
+    await server.context.events.ingest([
+      {
+        ...createEvent('ExitRequested', '2026-09-01T12:00:00Z'),
+        details: {controllerTime: '2000-01-01T00:04:10'},
+      },
+    ]);
+
+    const rows = readCsvRows(
+      await renderReport(api, {from: '2026-09-01', to: '2026-09-01'}),
+    );
+
+    expect(rows[1]?.[2]).toContain('clock read 2000-01-01 00:04:10');
+  });
+
   it('lists only alarms in the alarm history, with their acknowledgement', async () => {
     const {body} = await api.get('/events').query({type: 'DoorForced'});
     await api

@@ -16,6 +16,7 @@ import {
   ViewVideoButton,
 } from './EventButtons';
 import {EventLinks} from './EventLinks';
+import {EventNotes} from './EventNotes';
 import {
   describeAcknowledgement,
   getEventTitle,
@@ -58,6 +59,7 @@ export function EventDetail({event}: {event: SiteEvent}) {
           />
         )}
       </ButtonStack>
+      <EventNotes event={event} />
       <EventLinks event={event} />
       <EventTimeline anchor={event} />
       <InvestigationLinks anchor={event} />

@@ -48,6 +48,33 @@ describe('Event detail', () => {
     expect(screen.getByText('Acknowledged by Night desk')).toBeOnTheScreen();
   });
 
+  it("shows the controller's own time when it was impossible", async () => {
+    await openEvents({
+      seedEvents: log =>
+        log.addEvent({details: {controllerTime: '2000-01-01T00:04:10'}}),
+    });
+
+    await pressButton(/^Access granted/);
+
+    expect(
+      screen.getByText(/^It recorded 2000-01-01 00:04:10/),
+    ).toBeOnTheScreen();
+  });
+
+  it('counts the events that a controller overwrote', async () => {
+    await openEvents({
+      seedEvents: log =>
+        log.addAlarm({
+          type: 'EventsOverwritten',
+          details: {lostRecordCount: 1200},
+        }),
+    });
+
+    await pressButton(/^Events lost/);
+
+    expect(screen.getByText('1,200 events were overwritten')).toBeOnTheScreen();
+  });
+
   it('opens from the cache while offline', async () => {
     const {server} = await openEvents({seedEvents: log => log.addAlarm()});
     await changeServer(() => server.setIsReachable(false));

@@ -1,10 +1,18 @@
 import type {EquipmentEvent} from '../../events/equipmentEvent.js';
+import type {EventType} from '../../events/eventTypes.js';
 
+const DERIVED_TYPES: EventType[] = [
+  'DoorForced',
+  'DoorHeldOpen',
+  'DoorClosed',
+  'FireAlarm',
+  'ForcedLockInput',
+];
 const SAME_ALARM_WINDOW_MS = 60_000;
 
 type AlarmOrigin = 'derived' | 'logged';
 
-/** Some controllers log the door alarms that the adapter also derives. The first origin to report one wins. */
+/** A controller may log an event that the adapter also derives from its status. Only the first report is kept. */
 export function createAlarmDeduplicator() {
   const lastReportsByAlarm = new Map<
     string,
@@ -12,7 +20,7 @@ export function createAlarmDeduplicator() {
   >();
 
   return function isFirstReport(event: EquipmentEvent, origin: AlarmOrigin) {
-    if (event.type !== 'DoorForced' && event.type !== 'DoorHeldOpen') {
+    if (!DERIVED_TYPES.includes(event.type)) {
       return true;
     }
     const key = `${event.type} ${event.sourceId}`;

@@ -1,7 +1,8 @@
 import {DateTime} from 'luxon';
-import {MIN_DATE} from './cardRequests.js';
 
-const MAX_DRIFT_MS = 5000;
+export const MAX_DRIFT_MS = 5000;
+/** A clock that lost its backup power restarts in the year 2000. */
+const MIN_RECORD_DATE = '2020-01-01';
 /** A record this recent was written after the last daylight-saving change. */
 const RECENT_RECORD_AGE_MS = 5 * 60_000;
 
@@ -20,18 +21,20 @@ export function hasClockDrifted(localTime: string, timeZone: string): boolean {
   return Number.isNaN(driftMs) || Math.abs(driftMs) > MAX_DRIFT_MS;
 }
 
-/** Returns the instant of a record. An invalid, impossibly old or future `localTime` gives the current time. */
-export function convertLocalTime(localTime: string, timeZone: string): Date {
+/** Returns the instant of a record, or null when `localTime` is invalid, before MIN_RECORD_DATE, or in the future by more than MAX_DRIFT_MS. */
+export function convertLocalTime(
+  localTime: string,
+  timeZone: string,
+): Date | null {
   const now = Date.now();
   const parsedTime = DateTime.fromISO(localTime, {zone: timeZone});
-  // PostgreSQL rejects year 0, so one corrupt record would block all later ones.
-  if (!parsedTime.isValid || localTime < MIN_DATE) {
-    return new Date(now);
+  if (!parsedTime.isValid || localTime < MIN_RECORD_DATE) {
+    return null;
   }
   // The hour that repeats when daylight saving ends has two instants.
   const instants = parsedTime.getPossibleOffsets().map(time => time.toMillis());
   const instant =
     instants.find(time => Math.abs(now - time) < RECENT_RECORD_AGE_MS) ??
     Math.min(...instants);
-  return new Date(Math.min(instant, now));
+  return instant > now + MAX_DRIFT_MS ? null : new Date(Math.min(instant, now));
 }

@@ -1,4 +1,5 @@
 import {createCoalescedJob} from '../../concurrency/coalescedJob.js';
+import type {Deadline} from '../../concurrency/deadline.js';
 import {
   createTaskQueue,
   type TaskPriority,
@@ -14,6 +15,7 @@ import {createDoorMonitor} from './doorMonitor.js';
 import {createEventReader} from './eventReader.js';
 import {createForeignSettingsCleaner} from './foreignSettings.js';
 import type {SendRequest} from './request.js';
+import type {Wiring} from './settings.js';
 import {createTransport} from './transport.js';
 
 export type ControllerDriver = ReturnType<typeof startControllerDriver>;
@@ -37,7 +39,6 @@ export function startControllerDriver(context: ControllerContext) {
   let isManaged = false;
   let isConfigured = false;
   let areCardsUncertain = false;
-  let lastEventIndex = 0;
 
   function requireOnline() {
     if (!isOnline) {
@@ -83,9 +84,7 @@ export function startControllerDriver(context: ControllerContext) {
         logger.warn({err: error}, `${description} failed`);
       }
     });
-  const eventJob = createJob('Event delivery', () =>
-    eventReader.deliverEvents(lastEventIndex),
-  );
+  const eventJob = createJob('Event delivery', eventReader.deliverEvents);
   const cardJob = createJob('Card reconciliation request', async () => {
     if (areCardsUncertain) {
       areCardsUncertain = false;
@@ -125,7 +124,7 @@ export function startControllerDriver(context: ControllerContext) {
       listener.onConnectionChange(controller.id, true);
     }
     monitor.reportChangedStatuses();
-    lastEventIndex = status.lastEventIndex;
+    eventReader.applyStatus(status);
     eventJob.requestRun();
     cardJob.requestRun();
   }
@@ -142,10 +141,17 @@ export function startControllerDriver(context: ControllerContext) {
   const pollTimer = setInterval(pollJob.requestRun, settings.pollIntervalMs);
   pollJob.requestRun();
 
+  const doorCommands = createDoorCommands(context, monitor, sendRequest, task =>
+    runWhileOnline('high', task),
+  );
+
   return {
-    ...createDoorCommands(context, monitor, sendRequest, task =>
-      runWhileOnline('high', task),
-    ),
+    ...doorCommands,
+    pulseRelay: (wiring: Wiring, deadline: Deadline) =>
+      eventReader.trackPulse(
+        wiring.accessPointId,
+        doorCommands.pulseRelay(wiring, deadline),
+      ),
     writeCredential: cardStore.writeCredential,
     deleteCredential: cardStore.deleteCredential,
     scanCredentials: cardStore.scanCredentials,

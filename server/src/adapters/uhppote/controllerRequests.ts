@@ -6,12 +6,14 @@ export const DOOR_MODE_CODES = {open: 1, controlled: 3} as const;
 export const OLDEST_EVENT_INDEX = 0;
 export const NEWEST_EVENT_INDEX = 0xffffffff;
 
-type ControllerStatus = {
+export type ControllerStatus = {
   lastEventIndex: number;
   /** ISO 8601 without a zone, as the controller's clock shows it. */
   localTime: string;
   activeRelayNumbers: number[];
   openContactNumbers: number[];
+  isForcedLockInputActive: boolean;
+  isFireInputActive: boolean;
 };
 
 type DoorControl = {modeCode: number; unlockSeconds: number};
@@ -20,6 +22,7 @@ export type EventRecord = {
   /** 0 when the log has no such record. */
   index: number;
   isOverwritten: boolean;
+  isSwipe: boolean;
   relayNumber: number;
   cardNumber: number;
   localTime: string;
@@ -39,6 +42,8 @@ export function createGetStatusRequest(): Request<ControllerStatus> {
       openContactNumbers: RELAY_NUMBERS.filter(
         relayNumber => packet[27 + relayNumber] === 1,
       ),
+      isForcedLockInputActive: (packet.readUInt8(50) & 0b01) !== 0,
+      isFireInputActive: (packet.readUInt8(50) & 0b10) !== 0,
     }),
   };
 }
@@ -121,6 +126,7 @@ export function createGetEventRequest(index: number): Request<EventRecord> {
       const record = {
         index: packet.readUInt32LE(8),
         isOverwritten: packet[12] === 0xff,
+        isSwipe: packet[12] === 1,
         relayNumber: packet.readUInt8(14),
         cardNumber: packet.readUInt32LE(16),
         localTime: readBcd(packet, 20, '####-##-##T##:##:##'),

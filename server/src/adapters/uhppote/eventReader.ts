@@ -5,23 +5,32 @@ import {
   createGetEventRequest,
   NEWEST_EVENT_INDEX,
   OLDEST_EVENT_INDEX,
+  type ControllerStatus,
   type EventRecord,
 } from './controllerRequests.js';
-import {convertEventRecord} from './eventRecords.js';
+import {convertEventRecord, REMOTE_OPEN_REASON_CODE} from './eventRecords.js';
 import type {SendRequest} from './request.js';
+import {createSentPulses} from './sentPulses.js';
 
 const MAX_BATCH_SIZE = 100;
 
+const EVENT_TYPES_BY_INPUT = [
+  ['isFireInputActive', 'FireAlarm'],
+  ['isForcedLockInputActive', 'ForcedLockInput'],
+] as const;
+
 /** Reads one controller's log by index. `onRestart` reports that the controller may have lost its configuration. */
 export function createEventReader(
-  {settings, controller, listener, logger}: ControllerContext,
+  {settings, controller, listener}: ControllerContext,
   sendRequest: SendRequest,
   onRestart: () => void,
 ) {
   const isFirstReport = createAlarmDeduplicator();
+  const sentPulses = createSentPulses();
   const derivedEvents: EquipmentEvent[] = [];
   /** Undefined until read from the listener, and again after a commit whose outcome is unknown. */
   let committedIndex: number | undefined;
+  let lastStatus: ControllerStatus | undefined;
 
   const readRecord = (index: number) =>
     sendRequest(createGetEventRequest(index));
@@ -40,18 +49,50 @@ export function createEventReader(
     }
   }
 
+  function addDerivedEvent(event: EquipmentEvent) {
+    if (isFirstReport(event, 'derived')) {
+      derivedEvents.push(event);
+    }
+  }
+
+  function createOverwriteEvent(lostRecordCount: number): EquipmentEvent {
+    return {
+      type: 'EventsOverwritten',
+      time: new Date(),
+      sourceId: controller.id,
+      details: {lostRecordCount},
+    };
+  }
+
+  async function convertRecords(records: EventRecord[]) {
+    const readableRecords = records.filter(
+      record => record.index !== 0 && !record.isOverwritten,
+    );
+    const lostRecordCount = records.length - readableRecords.length;
+    const events =
+      lostRecordCount > 0 ? [createOverwriteEvent(lostRecordCount)] : [];
+    for (const record of readableRecords) {
+      const event = convertEventRecord(record, controller, settings.timeZone);
+      const attributedEvent =
+        record.reasonCode === REMOTE_OPEN_REASON_CODE
+          ? await sentPulses.attributeRemoteOpen(event, record.index)
+          : event;
+      if (attributedEvent) {
+        events.push(attributedEvent);
+      }
+    }
+    return events;
+  }
+
   async function readBatch(firstIndex: number, lastIndex: number) {
     const records: EventRecord[] = [];
     for (let index = firstIndex; index <= lastIndex; index++) {
       records.push(await readRecord(index));
     }
-    // Filtered after the last read: a batch that a failed read repeats must reach the deduplicator once.
-    const events = records
-      .flatMap(
-        record =>
-          convertEventRecord(record, controller, settings.timeZone) ?? [],
-      )
-      .filter(event => isFirstReport(event, 'logged'));
+    // Filtered after the last read, because a failed read repeats the batch and the deduplicator has state.
+    const events = (await convertRecords(records)).filter(event =>
+      isFirstReport(event, 'logged'),
+    );
     await commitEvents(events, lastIndex);
     if (events.some(event => event.type === 'ControllerRestarted')) {
       onRestart();
@@ -62,13 +103,15 @@ export function createEventReader(
     let lastIndex =
       committedIndex ?? (await listener.getLastEventIndex(controller.id));
     if (lastIndex === null) {
-      // Records from before the first contact belong to whatever managed the controller then.
+      // Records from before the first contact with this serial number belong to another system.
       return commitEvents([], statusIndex);
     }
     const {index: newestIndex} = await readRecord(NEWEST_EVENT_INDEX);
     if (newestIndex < lastIndex) {
-      logger.warn({lastIndex, newestIndex}, 'Event log was reset');
-      await commitEvents([], 0);
+      await commitEvents(
+        [{type: 'EventLogReset', time: new Date(), sourceId: controller.id}],
+        0,
+      );
       lastIndex = 0;
       onRestart();
     }
@@ -76,9 +119,9 @@ export function createEventReader(
 
     const {index: oldestIndex} = await readRecord(OLDEST_EVENT_INDEX);
     if (oldestIndex > lastIndex + 1) {
-      logger.warn(
-        {lastIndex, oldestIndex},
-        'Events were overwritten before they were read',
+      await commitEvents(
+        [createOverwriteEvent(oldestIndex - lastIndex - 1)],
+        oldestIndex - 1,
       );
     }
     const firstIndex = Math.max(lastIndex + 1, oldestIndex);
@@ -95,17 +138,25 @@ export function createEventReader(
 
   return {
     /** Keeps an event that is in no log until `deliverEvents` commits it. */
-    addDerivedEvent(event: EquipmentEvent) {
-      if (isFirstReport(event, 'derived')) {
-        derivedEvents.push(event);
+    addDerivedEvent,
+    trackPulse: sentPulses.trackPulse,
+
+    /** Notes the log's last index, and derives an event for each input that has become active. */
+    applyStatus(status: ControllerStatus) {
+      for (const [input, type] of EVENT_TYPES_BY_INPUT) {
+        if (status[input] && !lastStatus?.[input]) {
+          addDerivedEvent({type, time: new Date(), sourceId: controller.id});
+        }
       }
+      lastStatus = status;
     },
 
-    /** `statusIndex` is the last event index in the latest status. The log may have grown since. */
-    async deliverEvents(statusIndex: number) {
+    async deliverEvents() {
       await commitDerivedEvents();
-      if (statusIndex !== committedIndex) {
-        await readLog(statusIndex);
+      if (lastStatus && lastStatus.lastEventIndex !== committedIndex) {
+        await readLog(lastStatus.lastEventIndex);
+      } else {
+        sentPulses.deleteExpiredPulses();
       }
     },
   };

@@ -5,7 +5,8 @@ import {convertLocalTime} from './clock.js';
 import type {EventRecord} from './controllerRequests.js';
 import type {ControllerSettings} from './settings.js';
 
-const GRANTED_REASON_CODE = 1;
+/** The reason that function 0x40 logs, whichever host sent it. */
+export const REMOTE_OPEN_REASON_CODE = 44;
 
 const DENIAL_REASON_BY_CODE: Record<number, DenialReason> = {
   5: 'other',
@@ -21,50 +22,84 @@ const DENIAL_REASON_BY_CODE: Record<number, DenialReason> = {
   18: 'unknownCard',
 };
 
-// Contact changes (23, 24) are followed through the status, and a remote open (44) is the server's own command.
+const GRANTED_REASON_CODES = [1, 2, 3];
+
 const DOOR_EVENT_TYPE_BY_CODE: Record<number, EventType> = {
   20: 'ExitRequested',
-  // A passcode stored by other software opens the door without a card.
-  25: 'AccessGranted',
+  23: 'DoorOpened',
+  24: 'DoorClosed',
+  25: 'DoorOpenedByPasscode',
+  31: 'ExitRefused',
+  32: 'ExitRefused',
+  33: 'ExitRefused',
+  34: 'Duress',
   37: 'DoorHeldOpen',
   38: 'DoorForced',
+  [REMOTE_OPEN_REASON_CODE]: 'UnexpectedRemoteOpen',
+  45: 'UnexpectedRemoteOpen',
 };
 
 const CONTROLLER_EVENT_TYPE_BY_CODE: Record<number, EventType> = {
   28: 'ControllerRestarted',
   29: 'ControllerRestarted',
   39: 'FireAlarm',
+  40: 'ForcedLockInput',
+  41: 'ZoneAlarm',
+  42: 'ZoneAlarm',
+  43: 'EmergencyAlarm',
 };
 
-/** Classifies by reason, which is more reliable than a record's type. Returns null for a record of no interest. */
 export function convertEventRecord(
   record: EventRecord,
   controller: ControllerSettings,
   timeZone: string,
-): EquipmentEvent | null {
-  if (record.index === 0 || record.isOverwritten) {
-    return null;
-  }
+): EquipmentEvent {
+  const event = classifyRecord(record, controller);
   const time = convertLocalTime(record.localTime, timeZone);
-  const controllerEventType = CONTROLLER_EVENT_TYPE_BY_CODE[record.reasonCode];
+  return time
+    ? {...event, time}
+    : {
+        ...event,
+        time: new Date(),
+        details: {...event.details, controllerTime: record.localTime},
+      };
+}
+
+/** Classifies by `reasonCode`, which is more reliable than a record's type. */
+function classifyRecord(
+  {reasonCode, relayNumber, ...record}: EventRecord,
+  controller: ControllerSettings,
+): Omit<EquipmentEvent, 'time'> {
+  const controllerEventType = CONTROLLER_EVENT_TYPE_BY_CODE[reasonCode];
   if (controllerEventType) {
-    return {type: controllerEventType, time, sourceId: controller.id};
+    return {type: controllerEventType, sourceId: controller.id};
   }
 
   const wiring = controller.wirings.find(
-    ({relayNumber}) => relayNumber === record.relayNumber,
+    item => item.relayNumber === relayNumber,
   );
   const sourceId = wiring?.accessPointId ?? controller.id;
-  const doorEventType = DOOR_EVENT_TYPE_BY_CODE[record.reasonCode];
-  if (doorEventType) {
-    // The record's card number is a placeholder.
-    return {type: doorEventType, time, sourceId};
+  const cardNumber = String(record.cardNumber);
+  if (GRANTED_REASON_CODES.includes(reasonCode)) {
+    return {type: 'AccessGranted', sourceId, cardNumber};
+  }
+  const denialReason = DENIAL_REASON_BY_CODE[reasonCode];
+  if (denialReason) {
+    return {type: 'AccessDenied', sourceId, cardNumber, denialReason};
   }
 
-  const swipe = {time, sourceId, cardNumber: String(record.cardNumber)};
-  if (record.reasonCode === GRANTED_REASON_CODE) {
-    return {type: 'AccessGranted', ...swipe};
+  // Other records hold a placeholder or a passcode in the card number's field.
+  const subject = {
+    sourceId,
+    cardNumber: record.isSwipe ? cardNumber : undefined,
+  };
+  const type = DOOR_EVENT_TYPE_BY_CODE[reasonCode];
+  if (!type) {
+    return {
+      type: 'UnknownControllerEvent',
+      ...subject,
+      details: {recordCode: reasonCode},
+    };
   }
-  const denialReason = DENIAL_REASON_BY_CODE[record.reasonCode];
-  return denialReason ? {type: 'AccessDenied', ...swipe, denialReason} : null;
+  return type === 'Duress' ? {type, ...subject} : {type, sourceId};
 }

@@ -1,5 +1,6 @@
 import type {DenialReason} from '../../access/decideAccess.js';
 import {MIN_ALARM_PRIORITY, type EventType} from '../../events/eventTypes.js';
+import type {ReportText} from '../text/index.js';
 import type {ReportContent} from './content.js';
 import {
   buildLocalTimeExpression,
@@ -9,7 +10,11 @@ import {
   type TimedRow,
 } from './timeColumn.js';
 
-type EventRow = TimedRow & {type: EventType; sourceName: string};
+type EventRow = TimedRow & {
+  type: EventType;
+  sourceName: string;
+  controllerTime: string | null;
+};
 
 type DoorEventRow = EventRow & {
   cardNumber: string | null;
@@ -25,7 +30,18 @@ type AlarmRow = EventRow & {
   comment: string | null;
 };
 
-const EVENT_SELECT_LIST = `${TIME_SELECT_ITEM}, type, source_name AS "sourceName"`;
+const EVENT_SELECT_LIST = `${TIME_SELECT_ITEM}, type, source_name AS "sourceName",
+  details->>'controllerTime' AS "controllerTime"`;
+
+/** The time column has the arrival of a record with `controllerTime`, so its title says so. */
+function getEventTitle(
+  {type, controllerTime}: EventRow,
+  {text}: {text: ReportText},
+): string {
+  return controllerTime === null
+    ? text.eventTypes[type]
+    : `${text.eventTypes[type]} (${text.formatControllerTime(controllerTime.replace('T', ' '))})`;
+}
 
 export const doorEvents: ReportContent<DoorEventRow> = {
   selectList: `${EVENT_SELECT_LIST}, card_number AS "cardNumber", cardholder_name AS "cardholderName",
@@ -37,7 +53,7 @@ export const doorEvents: ReportContent<DoorEventRow> = {
   columns: [
     TIME_COLUMN,
     {name: 'door', getValue: row => row.sourceName},
-    {name: 'event', getValue: (row, {text}) => text.eventTypes[row.type]},
+    {name: 'event', getValue: getEventTitle},
     {name: 'cardholder', getValue: row => row.cardholderName},
     {name: 'cardNumber', getValue: row => row.cardNumber},
     {
@@ -56,7 +72,7 @@ export const alarmHistory: ReportContent<AlarmRow> = {
   order: 'time, id',
   columns: [
     TIME_COLUMN,
-    {name: 'alarm', getValue: (row, {text}) => text.eventTypes[row.type]},
+    {name: 'alarm', getValue: getEventTitle},
     {
       name: 'priority',
       getValue: (row, {text}) => text.priorities[row.priority] ?? null,

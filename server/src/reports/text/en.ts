@@ -6,6 +6,8 @@ export const en = {
     `Page ${pageNumber} of ${pageCount}`,
   formatAttachmentNote: (rowCount: number) =>
     `The report is attached. It has ${rowCount.toLocaleString('en-GB')} ${rowCount === 1 ? 'row' : 'rows'}.`,
+  formatControllerTime: (time: string) =>
+    `time of arrival; the controller’s clock read ${time}`,
   summaryFields: {
     validityPeriod: 'Cards valid at some time in',
     timeZone: 'Time zone',

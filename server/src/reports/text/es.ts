@@ -8,6 +8,8 @@ export const es: typeof en = {
     `Página ${pageNumber} de ${pageCount}`,
   formatAttachmentNote: rowCount =>
     `El informe va adjunto. Tiene ${rowCount.toLocaleString('es')} ${rowCount === 1 ? 'fila' : 'filas'}.`,
+  formatControllerTime: time =>
+    `hora de llegada; el reloj del controlador marcaba ${time}`,
   summaryFields: {
     validityPeriod: 'Tarjetas válidas durante',
     timeZone: 'Zona horaria',

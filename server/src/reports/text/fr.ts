@@ -8,6 +8,8 @@ export const fr: typeof en = {
     `Page ${pageNumber} sur ${pageCount}`,
   formatAttachmentNote: rowCount =>
     `Le rapport est en pièce jointe. Il contient ${rowCount.toLocaleString('fr')} ${rowCount === 1 ? 'ligne' : 'lignes'}.`,
+  formatControllerTime: time =>
+    `heure de réception ; l’horloge du contrôleur indiquait ${time}`,
   summaryFields: {
     validityPeriod: 'Badges valides durant',
     timeZone: 'Fuseau horaire',

@@ -49,24 +49,26 @@ describe('convertLocalTime', () => {
 
       const time = convertLocalTime('2026-10-25T02:30:00', 'Europe/Paris');
 
-      expect(time.toISOString()).toBe(instant);
+      expect(time?.toISOString()).toBe(instant);
     },
   );
 
-  it.each(['0000-00-00T00:00:00', '0000-01-01T00:00:00'])(
-    'gives the corrupt time %s the current date',
-    localTime => {
-      setClock('2026-06-15T12:00:00Z');
+  it.each([
+    '0000-00-00T00:00:00',
+    '2026-1f-01T00:00:00',
+    '2000-01-01T00:04:10',
+    '2026-06-15T14:01:00',
+  ])('refuses the impossible time %s', localTime => {
+    setClock('2026-06-15T12:00:00Z');
 
-      const time = convertLocalTime(localTime, 'Europe/Paris');
+    expect(convertLocalTime(localTime, 'Europe/Paris')).toBeNull();
+  });
 
-      expect(time.toISOString()).toMatch(/^2026-06-15/);
-    },
-  );
+  it('limits a time within the allowed drift to the present', () => {
+    setClock('2026-06-15T12:00:00Z');
 
-  it('does not date a record in the future', () => {
-    const time = convertLocalTime('2099-01-01T00:00:00', 'Europe/Paris');
+    const time = convertLocalTime('2026-06-15T14:00:04', 'Europe/Paris');
 
-    expect(time.getTime()).toBeLessThanOrEqual(Date.now());
+    expect(time?.getTime()).toBeLessThanOrEqual(Date.now());
   });
 });

@@ -2,7 +2,9 @@ import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import type {EquipmentEvent} from '../../../src/events/equipmentEvent.js';
+import {isAlarmType} from '../../../src/events/eventTypes.js';
 import {advanceClockByMinutes} from '../../support/clock.js';
+import {createFutureDeadline} from '../../support/recordedAdapter.js';
 import {startUhppoteFixture} from '../../support/uhppote/adapterFixture.js';
 import {REASON_CODES} from '../../support/uhppote/controllerModel.js';
 import {
@@ -13,9 +15,12 @@ import {
 import {CONTROLLER_ID} from '../../support/uhppote/testSiteFile.js';
 
 const listCardNumbers = (events: EquipmentEvent[]) =>
-  events.map(event => Number(event.cardNumber));
+  events.flatMap(({cardNumber}) => (cardNumber ? Number(cardNumber) : []));
 
 const listTypes = (events: EquipmentEvent[]) => events.map(event => event.type);
+
+const listAlarmTypes = (events: EquipmentEvent[]) =>
+  listTypes(events).filter(isAlarmType);
 
 function swipeCards(controller: FakeController, cardNumbers: number[]) {
   cardNumbers.forEach(cardNumber => controller.swipeCard(1, cardNumber));
@@ -71,7 +76,7 @@ describe('the event log', () => {
     await expect.poll(() => listCardNumbers(events)).toEqual([1, 2]);
   });
 
-  it('continues from the oldest record when unread ones were overwritten', async () => {
+  it('counts the unread records that were overwritten, and continues after them', async () => {
     const {controller, events, restart} = await startUhppoteFixture();
 
     await restart(() => {
@@ -79,7 +84,13 @@ describe('the event log', () => {
       controller.memory.oldestEventIndex = 3;
     });
 
-    await expect.poll(() => listCardNumbers(events)).toEqual([3, 4]);
+    await expect
+      .poll(() => events)
+      .toMatchObject([
+        {type: 'EventsOverwritten', details: {lostRecordCount: 2}},
+        {cardNumber: '3'},
+        {cardNumber: '4'},
+      ]);
   });
 
   it('starts again when the index falls after a reset', async () => {
@@ -91,6 +102,31 @@ describe('the event log', () => {
     swipeCards(controller, [4]);
 
     await expect.poll(() => listCardNumbers(events)).toEqual([1, 2, 3, 4]);
+    expect(listTypes(events)).toContain('EventLogReset');
+  });
+
+  it('yields one event for each of the 256 reason codes', async () => {
+    const {controller, events} = await startUhppoteFixture();
+
+    for (let reasonCode = 0; reasonCode < 256; reasonCode++) {
+      controller.logEvent(reasonCode, 3);
+    }
+
+    await expect.poll(() => events).toHaveLength(256);
+  });
+
+  it('keeps the time of a record from before a reset clock was set', async () => {
+    const {controller, events, restart} = await startUhppoteFixture();
+
+    await restart(() => {
+      controller.memory.clockOffsetMs =
+        Date.parse('2000-01-01T00:00:30Z') - Date.now();
+      swipeCards(controller, [1]);
+    });
+
+    await expect
+      .poll(() => events[0]?.details?.controllerTime)
+      .toMatch(/^2000-01-01T00:00/);
   });
 
   it.each([
@@ -118,6 +154,61 @@ describe('the event log', () => {
     await expect
       .poll(() => events)
       .toEqual([{...expectedEvent, time: expect.any(Date)}]);
+  });
+});
+
+describe('a remote open', () => {
+  it("is an alarm only beyond the adapter's own pulse", async () => {
+    const {adapter, controller, events} = await startUhppoteFixture();
+
+    await adapter.pulseRelay('front', createFutureDeadline());
+    controller.logEvent(REASON_CODES.exitButton, 1);
+    controller.logEvent(REASON_CODES.remoteOpen, 1);
+
+    await expect
+      .poll(() => listTypes(events))
+      .toEqual(['ExitRequested', 'UnexpectedRemoteOpen']);
+  });
+
+  it('is a momentary unlock when the reply to the pulse was lost', async () => {
+    const {adapter, controller, events} = await startUhppoteFixture();
+    controller.setInterceptor(
+      ({functionName, execute}) =>
+        functionName === 'openDoor' && execute().length > 0,
+    );
+
+    await expect(
+      adapter.pulseRelay('front', createFutureDeadline()),
+    ).rejects.toMatchObject({failure: 'unconfirmed'});
+
+    await expect
+      .poll(() => listTypes(events))
+      .toEqual(['DoorUnlockedMomentary']);
+  });
+});
+
+describe("a controller's inputs", () => {
+  it.each([
+    ['isFireInputActive', 'FireAlarm'],
+    ['isForcedLockInputActive', 'ForcedLockInput'],
+  ] as const)('report %s without a record as %s', async (input, type) => {
+    const {controller, events} = await startUhppoteFixture();
+
+    controller.memory[input] = true;
+
+    await expect.poll(() => listTypes(events)).toEqual([type]);
+  });
+
+  it('report a fire once when it is logged too', async () => {
+    const {controller, events} = await startUhppoteFixture();
+
+    controller.memory.isFireInputActive = true;
+    controller.logEvent(REASON_CODES.fire);
+    controller.logEvent(REASON_CODES.exitButton);
+
+    await expect
+      .poll(() => listTypes(events))
+      .toEqual(['FireAlarm', 'ExitRequested']);
   });
 });
 
@@ -173,7 +264,7 @@ describe('door alarms', () => {
 
     advanceClockByMinutes(1);
 
-    await expect.poll(() => listTypes(events)).toEqual(['DoorHeldOpen']);
+    await expect.poll(() => listAlarmTypes(events)).toEqual(['DoorHeldOpen']);
     expect(statusesById.get('front')?.alarm).toBe('heldOpen');
   });
 
@@ -185,7 +276,7 @@ describe('door alarms', () => {
     controller.logEvent(REASON_CODES.fire);
 
     await expect
-      .poll(() => listTypes(events))
+      .poll(() => listAlarmTypes(events))
       .toEqual(['DoorForced', 'FireAlarm']);
   });
 
@@ -205,7 +296,7 @@ describe('door alarms', () => {
     controller.logEvent(REASON_CODES.fire);
 
     await expect
-      .poll(() => listTypes(events))
+      .poll(() => listAlarmTypes(events))
       .toEqual(['DoorForced', 'FireAlarm']);
   });
 
@@ -215,6 +306,6 @@ describe('door alarms', () => {
 
     controller.setContactOpen(1, true);
 
-    await expect.poll(() => listTypes(events)).toEqual(['DoorForced']);
+    await expect.poll(() => listAlarmTypes(events)).toEqual(['DoorForced']);
   });
 });

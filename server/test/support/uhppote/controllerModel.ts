@@ -52,6 +52,8 @@ export function createControllerModel(onEvent: () => void) {
     interlockCode: 0,
     antiPassbackCode: 0,
     clockOffsetMs: 0,
+    isForcedLockInputActive: false,
+    isFireInputActive: false,
     listener: undefined as {address: string; port: number} | undefined,
   };
 

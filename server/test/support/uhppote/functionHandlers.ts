@@ -52,6 +52,9 @@ export const HANDLERS_BY_FUNCTION: Record<FunctionName, Handler> = {
       relayBits += Number(model.isRelayActive(doorIndex + 1)) * 2 ** doorIndex;
     });
     status[41] = relayBits;
+    status[42] =
+      Number(model.memory.isForcedLockInputActive) +
+      2 * Number(model.memory.isFireInputActive);
     status.write(model.getClockDigits().slice(8), 29, 'hex');
     status.write(model.getClockDigits().slice(2, 8), 43, 'hex');
     return status;

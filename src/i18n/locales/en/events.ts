@@ -44,10 +44,15 @@ export const events = {
     AccessGranted: 'Access granted',
     AccessDenied: 'Access denied',
     ExitRequested: 'Exit button pressed',
+    ExitRefused: 'Exit button refused',
+    Duress: 'Duress alarm',
     DoorForced: 'Door forced open',
     DoorHeldOpen: 'Door held open',
     UnlockReverted: 'Late unlock undone',
     UnlockDropped: 'Unlock dropped: found locked',
+    UnexpectedRemoteOpen: 'Opened by other software',
+    DoorOpenedByPasscode: 'Opened with a keypad code',
+    DoorOpened: 'Door opened',
     RelockOverdue: 'Door failed to relock',
     DoorClosed: 'Door closed',
     DoorLocked: 'Door locked',
@@ -59,10 +64,13 @@ export const events = {
     FloorSecured: 'Floor secured',
     FloorReturnedToSchedule: 'Floor back on schedule',
     IntrusionAlarm: 'Intrusion alarm',
+    ZoneAlarm: 'Alarm input triggered',
     PartitionTrouble: 'Partition trouble',
     PartitionArmed: 'Partition armed',
     PartitionDisarmed: 'Partition disarmed',
     FireAlarm: 'Fire alarm',
+    EmergencyAlarm: 'Emergency call',
+    ForcedLockInput: 'Forced lock triggered',
     LockdownStarted: 'Lockdown started',
     LockdownEnded: 'Lockdown ended',
     CardSyncStalled: 'Card updates stalled',
@@ -70,6 +78,39 @@ export const events = {
     ControllerOffline: 'Controller offline',
     ControllerOnline: 'Controller back online',
     ControllerRestarted: 'Controller restarted',
+    EventsOverwritten: 'Events lost',
+    EventLogReset: 'Controller log reset',
+    UnknownControllerEvent: 'Other controller event',
+  },
+  notes: {
+    DoorOpenedByPasscode: {
+      title: 'No card was used',
+      message:
+        'Lintel sets no such codes. Ask your installer what else can reach this controller.',
+    },
+    UnexpectedRemoteOpen: {
+      title: 'Lintel did not send this command',
+      message:
+        'Something else can reach this controller. Check the door, then tell your installer.',
+    },
+    ForcedLockInput: {
+      title: 'The controller’s forced-lock input is active',
+      message: 'Cards and exit buttons may be refused until it is released.',
+    },
+    EventLogReset: {
+      title: 'The controller’s log started again',
+      message: 'Events that Lintel had not read by then are lost.',
+    },
+    lostRecords_one: '{{count, number}} event was overwritten',
+    lostRecords_other: '{{count, number}} events were overwritten',
+    lostRecordsCause:
+      'The controller’s log filled up before Lintel could read it.',
+    recordCode: 'Controller code {{recordCode}}',
+    recordCodeAdvice:
+      'Lintel has no name for this code. Your installer can look it up.',
+    wrongClock: 'The controller’s clock was wrong',
+    controllerTime:
+      'It recorded {{controllerTime}}. The time above is when the event reached Lintel.',
   },
   denialReasons: {
     unknownCard: 'unknown card',

@@ -45,10 +45,15 @@ export const events = {
     AccessGranted: 'Acceso concedido',
     AccessDenied: 'Acceso denegado',
     ExitRequested: 'Botón de salida pulsado',
+    ExitRefused: 'Botón de salida rechazado',
+    Duress: 'Alarma de coacción',
     DoorForced: 'Puerta forzada',
     DoorHeldOpen: 'Puerta mantenida abierta',
     UnlockReverted: 'Desbloqueo tardío deshecho',
     UnlockDropped: 'Desbloqueo descartado: acceso bloqueado',
+    UnexpectedRemoteOpen: 'Abierta por otro software',
+    DoorOpenedByPasscode: 'Abierta con un código de teclado',
+    DoorOpened: 'Puerta abierta',
     RelockOverdue: 'La puerta no se bloqueó',
     DoorClosed: 'Puerta cerrada',
     DoorLocked: 'Puerta bloqueada',
@@ -60,10 +65,13 @@ export const events = {
     FloorSecured: 'Planta restringida',
     FloorReturnedToSchedule: 'Planta de vuelta al horario',
     IntrusionAlarm: 'Alarma de intrusión',
+    ZoneAlarm: 'Entrada de alarma activada',
     PartitionTrouble: 'Avería en la partición',
     PartitionArmed: 'Partición armada',
     PartitionDisarmed: 'Partición desarmada',
     FireAlarm: 'Alarma de incendio',
+    EmergencyAlarm: 'Llamada de emergencia',
+    ForcedLockInput: 'Bloqueo forzado activado',
     LockdownStarted: 'Cierre de emergencia iniciado',
     LockdownEnded: 'Cierre de emergencia finalizado',
     CardSyncStalled: 'Actualización de tarjetas detenida',
@@ -71,6 +79,40 @@ export const events = {
     ControllerOffline: 'Controlador sin conexión',
     ControllerOnline: 'Controlador reconectado',
     ControllerRestarted: 'Controlador reiniciado',
+    EventsOverwritten: 'Eventos perdidos',
+    EventLogReset: 'Registro del controlador reiniciado',
+    UnknownControllerEvent: 'Otro evento del controlador',
+  },
+  notes: {
+    DoorOpenedByPasscode: {
+      title: 'No se usó ninguna tarjeta',
+      message:
+        'Lintel no define estos códigos. Pregunte a su instalador qué más puede acceder a este controlador.',
+    },
+    UnexpectedRemoteOpen: {
+      title: 'Lintel no envió esta orden',
+      message:
+        'Otro sistema puede acceder a este controlador. Revise la puerta y avise a su instalador.',
+    },
+    ForcedLockInput: {
+      title: 'La entrada de bloqueo forzado está activa',
+      message:
+        'Las tarjetas y los botones de salida pueden rechazarse mientras siga activa.',
+    },
+    EventLogReset: {
+      title: 'El registro del controlador empezó de cero',
+      message: 'Los eventos que Lintel aún no había leído se han perdido.',
+    },
+    lostRecords_one: 'Se sobrescribió {{count, number}} evento',
+    lostRecords_other: 'Se sobrescribieron {{count, number}} eventos',
+    lostRecordsCause:
+      'El registro del controlador se llenó antes de que Lintel pudiera leerlo.',
+    recordCode: 'Código del controlador {{recordCode}}',
+    recordCodeAdvice:
+      'Lintel no conoce este código. Su instalador puede consultarlo.',
+    wrongClock: 'El reloj del controlador estaba mal',
+    controllerTime:
+      'Registró {{controllerTime}}. La hora de arriba es la de llegada a Lintel.',
   },
   denialReasons: {
     unknownCard: 'tarjeta desconocida',

@@ -45,10 +45,15 @@ export const events = {
     AccessGranted: 'Accès autorisé',
     AccessDenied: 'Accès refusé',
     ExitRequested: 'Bouton de sortie actionné',
+    ExitRefused: 'Bouton de sortie refusé',
+    Duress: 'Alarme sous contrainte',
     DoorForced: 'Porte forcée',
     DoorHeldOpen: 'Porte restée ouverte',
     UnlockReverted: 'Ouverture tardive annulée',
     UnlockDropped: 'Déverrouillage abandonné : accès verrouillé',
+    UnexpectedRemoteOpen: 'Ouverte par un autre logiciel',
+    DoorOpenedByPasscode: 'Ouverte par un code clavier',
+    DoorOpened: 'Porte ouverte',
     RelockOverdue: 'Porte non reverrouillée',
     DoorClosed: 'Porte fermée',
     DoorLocked: 'Porte verrouillée',
@@ -60,10 +65,13 @@ export const events = {
     FloorSecured: 'Étage sécurisé',
     FloorReturnedToSchedule: 'Étage remis à l’horaire',
     IntrusionAlarm: 'Alarme intrusion',
+    ZoneAlarm: 'Entrée d’alarme déclenchée',
     PartitionTrouble: 'Secteur en défaut',
     PartitionArmed: 'Secteur armé',
     PartitionDisarmed: 'Secteur désarmé',
     FireAlarm: 'Alarme incendie',
+    EmergencyAlarm: 'Appel d’urgence',
+    ForcedLockInput: 'Verrouillage forcé déclenché',
     LockdownStarted: 'Confinement déclenché',
     LockdownEnded: 'Confinement levé',
     CardSyncStalled: 'Mise à jour des badges bloquée',
@@ -71,6 +79,40 @@ export const events = {
     ControllerOffline: 'Contrôleur hors ligne',
     ControllerOnline: 'Contrôleur de nouveau en ligne',
     ControllerRestarted: 'Contrôleur redémarré',
+    EventsOverwritten: 'Événements perdus',
+    EventLogReset: 'Journal du contrôleur réinitialisé',
+    UnknownControllerEvent: 'Autre événement du contrôleur',
+  },
+  notes: {
+    DoorOpenedByPasscode: {
+      title: 'Aucun badge n’a été utilisé',
+      message:
+        'Lintel ne définit pas de tels codes. Demandez à votre installateur ce qui peut accéder à ce contrôleur.',
+    },
+    UnexpectedRemoteOpen: {
+      title: 'Lintel n’a pas envoyé cette commande',
+      message:
+        'Un autre système peut accéder à ce contrôleur. Vérifiez la porte, puis prévenez votre installateur.',
+    },
+    ForcedLockInput: {
+      title: 'L’entrée de verrouillage forcé est active',
+      message:
+        'Les badges et les boutons de sortie peuvent être refusés tant qu’elle le reste.',
+    },
+    EventLogReset: {
+      title: 'Le journal du contrôleur est reparti de zéro',
+      message: 'Les événements que Lintel n’avait pas encore lus sont perdus.',
+    },
+    lostRecords_one: '{{count, number}} événement a été écrasé',
+    lostRecords_other: '{{count, number}} événements ont été écrasés',
+    lostRecordsCause:
+      'Le journal du contrôleur s’est rempli avant que Lintel puisse le lire.',
+    recordCode: 'Code du contrôleur {{recordCode}}',
+    recordCodeAdvice:
+      'Lintel ne connaît pas ce code. Votre installateur peut l’identifier.',
+    wrongClock: 'L’horloge du contrôleur était fausse',
+    controllerTime:
+      'Elle indiquait {{controllerTime}}. L’heure ci-dessus est celle de la réception par Lintel.',
   },
   denialReasons: {
     unknownCard: 'badge inconnu',

@@ -1,0 +1,51 @@
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import type {SiteEvent} from '../../api/events';
+import {Banner} from '../common';
+
+/** Explains the event types whose title does not say what to do. */
+function getExplanation(t: TFunction, {type, details = {}}: SiteEvent) {
+  switch (type) {
+    case 'DoorOpenedByPasscode':
+    case 'UnexpectedRemoteOpen':
+    case 'ForcedLockInput':
+    case 'EventLogReset':
+      return t(`events.notes.${type}`, {returnObjects: true});
+    case 'EventsOverwritten':
+      return {
+        title: t('events.notes.lostRecords', {
+          count: details.lostRecordCount ?? 0,
+        }),
+        message: t('events.notes.lostRecordsCause'),
+      };
+    case 'UnknownControllerEvent':
+      return {
+        title: t('events.notes.recordCode', {recordCode: details.recordCode}),
+        message: t('events.notes.recordCodeAdvice'),
+      };
+    default:
+      return undefined;
+  }
+}
+
+export function EventNotes({event}: {event: SiteEvent}) {
+  const {t} = useTranslation();
+  const explanation = getExplanation(t, event);
+  const controllerTime = event.details?.controllerTime;
+  return (
+    <>
+      {explanation && <Banner tone="neutral" {...explanation} />}
+      {controllerTime && (
+        <Banner
+          tone="warning"
+          icon="clock"
+          title={t('events.notes.wrongClock')}
+          // The digits may form no valid date, so they are shown as recorded.
+          message={t('events.notes.controllerTime', {
+            controllerTime: controllerTime.replace('T', ' '),
+          })}
+        />
+      )}
+    </>
+  );
+}
