@@ -89,6 +89,10 @@ describe('access check', () => {
       'The card has no access level that includes Server room.',
       {denialReason: 'noAccessLevel', grants: []},
     ],
+    [
+      'Server room requires a PIN, and the card has none.',
+      {denialReason: 'pinMissing'},
+    ],
     ['Card 1001 is suspended.', {denialReason: 'cardSuspended'}],
     ['Card 1001 was reported lost.', {denialReason: 'cardLost'}],
     [

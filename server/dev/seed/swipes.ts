@@ -54,9 +54,13 @@ function createShiftSwipes(
   function createSwipe(sourceId: string, time: Date): NewEvent {
     const isRevoked = revokedAt !== null && revokedAt.toJSDate() <= time;
     const decision = decideAccess(
-      isRevoked ? cardholder : {...cardholder, state: 'active'},
+      {
+        ...cardholder,
+        state: isRevoked ? cardholder.state : 'active',
+        hasPin: cardholder.pin !== null,
+      },
       grants,
-      sourceId,
+      {id: sourceId},
       convertToLocalTime(time, demoInstallation.timeZone),
     );
     const swipe = {time, sourceId, cardNumber: cardholder.number};

@@ -31,9 +31,9 @@ export function createActivityGenerator(
         .filter(
           candidate =>
             decideAccess(
-              {...candidate, state: 'active'},
+              {...candidate, state: 'active', hasPin: candidate.pin !== null},
               candidate.grants,
-              door.id,
+              door,
               localTime,
             ).isGranted === isGranted,
         ),

@@ -116,9 +116,9 @@ export function createSimulatedAccessControl(
       return 'unknownCard';
     }
     const decision = decideAccess(
-      {...credential, state: 'active'},
+      {...credential, state: 'active', hasPin: credential.pin !== null},
       credential.grants,
-      accessPointId,
+      {id: accessPointId},
       convertToLocalTime(time, installation.timeZone),
     );
     return decision.isGranted ? undefined : decision.denialReason;

@@ -15,6 +15,7 @@ export const denialReasonSchema = z
     'cardNotYetValid',
     'noAccessLevel',
     'outsideSchedule',
+    'pinMissing',
     'wrongPin',
     'other',
   ])
@@ -37,9 +38,9 @@ type AccessDecision =
   {isGranted: true} | {isGranted: false; denialReason: DenialReason};
 
 export function decideAccess(
-  card: CardValidity,
+  card: CardValidity & {hasPin: boolean},
   grants: AccessGrant[],
-  accessPointId: string,
+  accessPoint: {id: string; isPinRequired?: boolean},
   localTime: LocalTime,
 ): AccessDecision {
   const cardDenialReason = getCardDenialReason(card, localTime.date);
@@ -47,10 +48,13 @@ export function decideAccess(
     return {isGranted: false, denialReason: cardDenialReason};
   }
   const accessPointGrants = grants.filter(
-    grant => grant.accessPointId === accessPointId,
+    grant => grant.accessPointId === accessPoint.id,
   );
   if (accessPointGrants.length === 0) {
     return {isGranted: false, denialReason: 'noAccessLevel'};
+  }
+  if (accessPoint.isPinRequired && !card.hasPin) {
+    return {isGranted: false, denialReason: 'pinMissing'};
   }
   return accessPointGrants.some(({schedule}) =>
     isScheduleActive(schedule, localTime),

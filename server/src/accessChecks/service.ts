@@ -60,7 +60,7 @@ export async function checkAccess(
       ? decideAccess(
           {...card, state: owner.isReplaced ? 'lost' : card.state},
           grants,
-          accessPoint.id,
+          accessPoint,
           localTime,
         )
       : ({isGranted: false, denialReason: 'unknownCard'} as const);

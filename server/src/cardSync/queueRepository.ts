@@ -115,8 +115,12 @@ async function updateLevelControllers(
 ): Promise<string[]> {
   const {rows} = await transaction.query<{id: string}>(
     `WITH current_grants AS (
-       SELECT controller_id, jsonb_object_agg(access_point_id, intervals) AS grants
-       FROM access_grants WHERE access_level_id = $1 GROUP BY controller_id
+       SELECT access_grants.controller_id, jsonb_object_agg(
+           access_point_id,
+           CASE WHEN is_pin_required THEN jsonb_build_object('intervalsWithPin', intervals) ELSE intervals END
+         ) AS grants
+       FROM access_grants JOIN access_points ON access_points.id = access_point_id
+       WHERE access_level_id = $1 GROUP BY 1
      ), deleted AS (
        DELETE FROM access_level_controllers
        WHERE access_level_id = $1 AND controller_id NOT IN (SELECT controller_id FROM current_grants)

@@ -22,11 +22,13 @@ export type SyncItem = {
 // In these SQL fragments, $1 is the controller's id and `cards` is an active card.
 
 export const WITH_CONTROLLER_GRANTS = `WITH controller_grants AS MATERIALIZED (
-  SELECT access_level_id, access_point_id, schedule_id FROM access_grants WHERE controller_id = $1
+  SELECT access_level_id, access_point_id, schedule_id, is_pin_required
+  FROM access_grants JOIN access_points ON access_points.id = access_point_id
+  WHERE access_grants.controller_id = $1
 )`;
 
 export const FROM_CARD_GRANTS = `FROM card_access_levels JOIN controller_grants USING (access_level_id)
-  WHERE card_id = cards.id`;
+  WHERE card_id = cards.id AND (encrypted_pin IS NOT NULL OR NOT is_pin_required)`;
 
 /** The fields of a SyncItem, for a relation `item (number_value, card_id)`. */
 export const SYNC_ITEM_COLUMNS = `

@@ -1,4 +1,5 @@
 import {findLevelNames, type LevelNames} from '../accessLevels/repository.js';
+import type {Adapters} from '../adapters/types.js';
 import {ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
 import {findNumberOwners} from './readRepository.js';
@@ -23,6 +24,19 @@ export async function requireAvailableNumber(
         'CARD_NUMBER_IN_USE',
         `Another card has number ${cardNumber}`,
       );
+}
+
+/** A card whose PIN a controller cannot hold would open none of its doors. */
+export function requireSupportedPin(
+  {accessControl}: Adapters,
+  pin: string | null | undefined,
+): void {
+  if (pin && !accessControl.isPinSupported(pin)) {
+    throw new ProblemError(
+      'PIN_UNSUPPORTED',
+      'The door controllers cannot hold this pin, such as one of zeros only',
+    );
+  }
 }
 
 export async function getLevelNames(

@@ -8,7 +8,11 @@ import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {encryptPin} from '../secrets/pinEncryption.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
-import {getLevelNames, requireAvailableNumber} from './checks.js';
+import {
+  getLevelNames,
+  requireAvailableNumber,
+  requireSupportedPin,
+} from './checks.js';
 import type {CardWriteContext} from './context.js';
 import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
@@ -53,7 +57,7 @@ export async function createCard(
 
 export async function storeCards(
   actor: Actor,
-  {config}: CardWriteContext,
+  {adapters, config}: CardWriteContext,
   transaction: Queryable,
   cards: IdentifiedCard[],
   action: 'createCard' | 'importCard',
@@ -62,6 +66,7 @@ export async function storeCards(
   if (levelIds.length > 0) {
     requirePermission(actor, 'levels.assign');
   }
+  cards.forEach(card => requireSupportedPin(adapters, card.pin));
   const levelNames = await getLevelNames(transaction, levelIds);
   await insertCards(
     transaction,

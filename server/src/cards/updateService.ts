@@ -9,7 +9,11 @@ import type {Queryable} from '../db/pool.js';
 import {encryptPin} from '../secrets/pinEncryption.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
 import {getNumberValue} from './cardNumber.js';
-import {getLevelNames, requireAvailableNumber} from './checks.js';
+import {
+  getLevelNames,
+  requireAvailableNumber,
+  requireSupportedPin,
+} from './checks.js';
 import type {CardWriteContext} from './context.js';
 import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
@@ -128,6 +132,7 @@ async function applyEdit(
   if (changedLevelIds.length > 0) {
     requirePermission(actor, 'levels.assign');
   }
+  requireSupportedPin(context.adapters, pin);
   await requireAvailableNumber(transaction, after.number, after.id);
   const levelNames = await getLevelNames(transaction, levelIds);
 

@@ -26,6 +26,7 @@ export type PresentedCard = CardValidity & {
   id: string;
   number: string;
   cardholderName: string;
+  hasPin: boolean;
   grants: {accessPointId: string; scheduleId: string}[];
 };
 
@@ -60,7 +61,7 @@ export async function findPresentedCards(
          CASE WHEN is_replaced THEN presented.number ELSE cards.number END AS number,
          first_name || ' ' || last_name AS "cardholderName",
          CASE WHEN is_replaced THEN 'lost' ELSE state END AS state,
-         valid_from AS "validFrom", expires_on AS "expiresOn",
+         valid_from AS "validFrom", expires_on AS "expiresOn", encrypted_pin IS NOT NULL AS "hasPin",
          ARRAY(
            SELECT json_build_object('accessPointId', access_point_id, 'scheduleId', schedule_id)
            FROM card_access_levels JOIN access_grants USING (access_level_id)

@@ -101,7 +101,9 @@ function refineDenialReason(
   const decision = decideAccess(
     {...card, state},
     resolveSchedules(installation, card.grants),
-    event.sourceId,
+    installation.doors.find(({id}) => id === event.sourceId) ?? {
+      id: event.sourceId,
+    },
     convertToLocalTime(event.time, installation.timeZone),
   );
   return decision.isGranted ? denialReason : decision.denialReason;

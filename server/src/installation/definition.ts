@@ -24,6 +24,8 @@ export type DoorDefinition = {
   controllerId: string;
   unlockScheduleId?: string;
   cameraId?: string;
+  /** A card without a PIN gets no access here. */
+  isPinRequired?: boolean;
 };
 
 export type ElevatorCabDefinition = {

@@ -46,15 +46,16 @@ export function saveInstallation(
     await replaceRows(
       transaction,
       'access_points',
-      ['type', 'name', 'site_id', 'controller_id', 'cab_id'],
+      ['type', 'name', 'site_id', 'controller_id', 'cab_id', 'is_pin_required'],
       listAccessPoints(installation).map(
-        ({id, type, name, siteId, controllerId, cabId}) => ({
+        ({id, type, name, siteId, controllerId, cabId, isPinRequired}) => ({
           id,
           type,
           name,
           site_id: siteId,
           controller_id: controllerId,
           cab_id: cabId,
+          is_pin_required: isPinRequired ?? false,
         }),
       ),
     );

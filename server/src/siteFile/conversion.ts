@@ -12,13 +12,22 @@ export function createSiteDefinition(siteFile: SiteFile): Installation {
     schedules: siteFile.schedules,
     controllers: siteFile.controllers.map(({id, name}) => ({id, name})),
     doors: siteFile.doors.map(
-      ({id, name, siteId, controllerId, unlockScheduleId, cameraId}) => ({
+      ({
         id,
         name,
         siteId,
         controllerId,
         unlockScheduleId,
         cameraId,
+        isPinRequired,
+      }) => ({
+        id,
+        name,
+        siteId,
+        controllerId,
+        unlockScheduleId,
+        cameraId,
+        isPinRequired,
       }),
     ),
     elevatorCabs: siteFile.elevatorCabs.map(cab => ({

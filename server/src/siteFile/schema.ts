@@ -46,11 +46,17 @@ const accessPointShape = {
   unlockScheduleId: equipmentIdSchema.optional(),
 };
 
-const doorSchema = wiringSchema.extend({
-  ...accessPointShape,
-  siteId: equipmentIdSchema,
-  cameraId: equipmentIdSchema.optional(),
-});
+const doorSchema = wiringSchema
+  .extend({
+    ...accessPointShape,
+    siteId: equipmentIdSchema,
+    cameraId: equipmentIdSchema.optional(),
+    isPinRequired: z.boolean().default(false),
+  })
+  .refine(door => door.hasKeypad || !door.isPinRequired, {
+    path: ['isPinRequired'],
+    message: 'Requires hasKeypad: true, or no PIN would be asked for',
+  });
 
 const floorSchema = wiringSchema
   .pick({relayNumber: true, unlockSeconds: true, hasKeypad: true})

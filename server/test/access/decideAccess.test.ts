@@ -33,7 +33,8 @@ function isGranted(
   timeZone = 'Europe/London',
 ): boolean {
   const localTime = convertToLocalTime(new Date(time), timeZone);
-  return decideAccess(card, grants, 'd1', localTime).isGranted;
+  return decideAccess({...card, hasPin: false}, grants, {id: 'd1'}, localTime)
+    .isGranted;
 }
 
 function formatMinutes(minutes: number): string {

@@ -137,6 +137,17 @@ describe('a controller removed from the site definition', () => {
 });
 
 describe('a start with the wrong PIN_ENCRYPTION_KEY', () => {
+  it('leaves an unedited card on its controller', async () => {
+    const {card} = await createSyncedCard(api, {pin: '0123'});
+
+    await server.restart(() => {
+      environment.PIN_ENCRYPTION_KEY = 'f'.repeat(64);
+    });
+    await waitForSyncStatus(api, card, 'failed');
+
+    expect(listGrants('c3')).toHaveLength(1);
+  });
+
   it('fails an edited card rather than write it without its PIN', async () => {
     const {card} = await createSyncedCard(api, {pin: '0123'});
     await server.restart(() => {

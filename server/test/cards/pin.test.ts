@@ -37,6 +37,21 @@ describe("a card's PIN", () => {
     expect(getControllerPin(card)).toBe('0123');
   });
 
+  it('is refused on enrollment when the controllers cannot hold it', async () => {
+    const response = await postCard(api, {pin: '0000'});
+
+    expect(response.body).toMatchObject({status: 422, code: 'PIN_UNSUPPORTED'});
+  });
+
+  it('stays in force when the controllers cannot hold the new one', async () => {
+    const {card} = await createSyncedCard(api, {pin: '0123'});
+
+    const response = await putCard(api, card, {pin: '000000'});
+
+    expect(response.body.code).toBe('PIN_UNSUPPORTED');
+    expect(getControllerPin(card)).toBe('0123');
+  });
+
   it.each([
     ['is kept by an edit that leaves it out', undefined, '0123'],
     ['is replaced by a new one', '456789', '456789'],

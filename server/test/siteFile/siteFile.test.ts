@@ -100,6 +100,7 @@ describe('loadSiteFile', () => {
       '"prot": 1, "serialNumber"',
       'controllers[0]: Unrecognized key: "prot"',
     ],
+    ['"hasKeypad"', '"isPinRequired"', 'Requires hasKeypad: true'],
     ['"hasKeypad"', '"hasKeyPad"', 'doors[1]: Unrecognized key: "hasKeyPad"'],
     [
       'mqtts://',

@@ -38,7 +38,8 @@ export function explainAccess(
         date: validFrom && formatDate(validFrom),
       });
     case 'noAccessLevel':
-      return t('accessCheck.reasons.noAccessLevel', {doorName});
+    case 'pinMissing':
+      return t(`accessCheck.reasons.${denialReason}`, {doorName});
     case 'cardSuspended':
     case 'cardLost':
     case 'unknownCard':

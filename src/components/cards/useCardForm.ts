@@ -30,6 +30,9 @@ const CARD_FORM_MODEL: FormModel<Card, CardFormValues> = {
     if (hasErrorCode(error, 'UNKNOWN_ACCESS_LEVEL')) {
       return {name: 'accessLevelIds', message: 'cards.errors.levelDeleted'};
     }
+    if (hasErrorCode(error, 'PIN_UNSUPPORTED')) {
+      return {name: 'pin', message: 'cards.errors.pinUnsupported'};
+    }
     const message = findNumberErrorKey(error);
     return message ? {name: 'number', message} : undefined;
   },

@@ -78,6 +78,7 @@ describe('a new card', () => {
     ['CARD_NUMBER_IN_USE', 'Card number in use'],
     ['CARD_NUMBER_REPORTED_LOST', /reported lost/],
     ['UNKNOWN_ACCESS_LEVEL', /levels was deleted/],
+    ['PIN_UNSUPPORTED', /cannot use this PIN/],
     ['NOT_PERMITTED', 'Not permitted'],
   ] as const)('keeps the form after %s', async (code, expectedText) => {
     const {server} = await startNewCard();

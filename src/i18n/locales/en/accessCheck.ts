@@ -12,6 +12,7 @@ export const accessCheck = {
     outsideSchedule:
       'None of the card’s levels allows {{doorName}} at this time.',
     noAccessLevel: 'The card has no access level that includes {{doorName}}.',
+    pinMissing: '{{doorName}} requires a PIN, and the card has none.',
     cardSuspended: 'Card {{cardNumber}} is suspended.',
     cardLost: 'Card {{cardNumber}} was reported lost.',
     unknownCard: 'Number {{cardNumber}} no longer belongs to this cardholder.',
@@ -32,7 +33,7 @@ export const accessCheck = {
   useCurrentTime: 'Use current time',
   date: 'Date',
   time: 'Time',
-  note: 'The answer uses the card and its levels as they are today. It does not check a PIN.',
+  note: 'The answer uses the card and its levels as they are today. It assumes that the right PIN is entered.',
   grants: 'The card’s levels here',
   otherGrants: 'Levels that would allow it',
   inHours: 'In hours',

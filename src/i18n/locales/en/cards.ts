@@ -92,6 +92,8 @@ export const cards = {
     numberInUse: 'Card number in use',
     numberReportedLost: 'This number belongs to a card that was reported lost',
     expiryBeforeStart: 'Expiry must be on or after the valid-from date',
+    pinUnsupported:
+      'The doors cannot use this PIN. Choose one that is not all zeros.',
     pinInvalid: 'Enter 4 to 6 digits',
     tooManyLevels: 'Choose at most 100 levels',
     levelDeleted: 'One of these levels was deleted. Remove it and save again.',

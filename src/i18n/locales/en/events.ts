@@ -120,6 +120,7 @@ export const events = {
     cardNotYetValid: 'card not yet valid',
     noAccessLevel: 'no access here',
     outsideSchedule: 'outside schedule',
+    pinMissing: 'card has no PIN',
     wrongPin: 'wrong PIN',
   },
   categories: {

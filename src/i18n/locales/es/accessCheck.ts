@@ -14,6 +14,7 @@ export const accessCheck = {
       'Ningún nivel de la tarjeta da acceso a {{doorName}} a esta hora.',
     noAccessLevel:
       'La tarjeta no tiene ningún nivel de acceso que incluya {{doorName}}.',
+    pinMissing: '{{doorName}} exige un PIN y la tarjeta no tiene ninguno.',
     cardSuspended: 'La tarjeta {{cardNumber}} está suspendida.',
     cardLost: 'La tarjeta {{cardNumber}} se declaró perdida.',
     unknownCard: 'El número {{cardNumber}} ya no pertenece a este titular.',
@@ -35,7 +36,7 @@ export const accessCheck = {
   useCurrentTime: 'Usar la hora actual',
   date: 'Fecha',
   time: 'Hora',
-  note: 'La respuesta usa la tarjeta y sus niveles tal como están hoy. No comprueba el PIN.',
+  note: 'La respuesta usa la tarjeta y sus niveles tal como están hoy. Supone que se introduce el PIN correcto.',
   grants: 'Niveles de la tarjeta aquí',
   otherGrants: 'Niveles que lo permitirían',
   inHours: 'En horario',

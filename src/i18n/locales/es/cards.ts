@@ -94,6 +94,8 @@ export const cards = {
     numberReportedLost: 'Este número es de una tarjeta declarada perdida',
     expiryBeforeStart:
       'La caducidad no puede ser anterior al inicio de validez',
+    pinUnsupported:
+      'Las puertas no pueden usar este PIN. Elija uno que no sea solo de ceros.',
     pinInvalid: 'Escriba de 4 a 6 dígitos',
     tooManyLevels: 'Máximo 100 niveles',
     levelDeleted:

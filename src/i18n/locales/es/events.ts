@@ -122,6 +122,7 @@ export const events = {
     cardNotYetValid: 'tarjeta aún no válida',
     noAccessLevel: 'sin permiso aquí',
     outsideSchedule: 'fuera de horario',
+    pinMissing: 'tarjeta sin PIN',
     wrongPin: 'PIN incorrecto',
   },
   categories: {

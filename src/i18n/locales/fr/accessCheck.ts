@@ -15,6 +15,7 @@ export const accessCheck = {
       'Aucun niveau du badge ne donne accès à {{doorName}} à cette heure.',
     noAccessLevel:
       'Le badge n’a aucun niveau d’accès qui comprend {{doorName}}.',
+    pinMissing: '{{doorName}} exige un code PIN, et le badge n’en a pas.',
     cardSuspended: 'Le badge {{cardNumber}} est suspendu.',
     cardLost: 'Le badge {{cardNumber}} a été déclaré perdu.',
     unknownCard: 'Le numéro {{cardNumber}} n’appartient plus à ce titulaire.',
@@ -36,7 +37,7 @@ export const accessCheck = {
   useCurrentTime: 'Heure actuelle',
   date: 'Date',
   time: 'Heure',
-  note: 'La réponse s’appuie sur le badge et ses niveaux tels qu’ils sont aujourd’hui. Elle ne vérifie pas le code PIN.',
+  note: 'La réponse s’appuie sur le badge et ses niveaux tels qu’ils sont aujourd’hui. Elle suppose que le bon code PIN est saisi.',
   grants: 'Niveaux du badge ici',
   otherGrants: 'Niveaux qui l’autoriseraient',
   inHours: 'En horaire',

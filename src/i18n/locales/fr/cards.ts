@@ -96,6 +96,8 @@ export const cards = {
     numberInUse: 'Numéro de badge déjà utilisé',
     numberReportedLost: 'Ce numéro est celui d’un badge déclaré perdu',
     expiryBeforeStart: 'L’expiration ne peut pas précéder le début de validité',
+    pinUnsupported:
+      'Les portes ne peuvent pas utiliser ce code PIN. Évitez un code composé uniquement de zéros.',
     pinInvalid: 'Saisissez de 4 à 6 chiffres',
     tooManyLevels: '100 niveaux au maximum',
     levelDeleted:

@@ -122,6 +122,7 @@ export const events = {
     cardNotYetValid: 'badge pas encore valide',
     noAccessLevel: 'aucun droit ici',
     outsideSchedule: 'hors horaire',
+    pinMissing: 'badge sans code PIN',
     wrongPin: 'code PIN erroné',
   },
   categories: {
