@@ -53,6 +53,13 @@ async function runCheck(overrides?: Partial<AccessCheck>) {
 }
 
 describe('access check', () => {
+  it('says that an unlocked door opens without the card', async () => {
+    await runCheck({denialReason: 'cardLost', unlockCause: 'schedule'});
+
+    expect(screen.getByText('Open to everyone')).toBeOnTheScreen();
+    expect(screen.getByText('A schedule unlocks Server room at this time. The card alone would not open it. Card 1001 was reported lost.')).toBeOnTheScreen();
+  });
+
   it('names the level whose hours allow the door', async () => {
     await runCheck({
       grants: [

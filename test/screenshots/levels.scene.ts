@@ -146,6 +146,11 @@ test('access check and card history', async ({app, api, page, simulator}) => {
 
   await app.getButton(/^Server room/).click();
   await page.getByRole('radio', {name: 'Cafeteria'}).click();
+  await expect(app.getText('Open to everyone')).toBeVisible();
+  await captureScreenshot(page, 'access-check-unlocked');
+
+  await app.pickDateTime('Time', '21:00');
+  await expect(app.getText('Does not open')).toBeVisible();
   await expect(app.getText('Levels that would allow it')).toBeVisible();
   await captureScreenshot(page, 'access-check-no-level');
 

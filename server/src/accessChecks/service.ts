@@ -8,7 +8,7 @@ import {findNumberOwners} from '../cards/readRepository.js';
 import {getCard, type CardReadContext} from '../cards/readService.js';
 import {convertToLocalTime} from '../common/localTime.js';
 import {createNotFoundProblem} from '../common/problem.js';
-import {listAccessPoints} from '../installation/definition.js';
+import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import {isScheduleActive} from '../schedules/schedule.js';
 import {resolveSchedules} from '../schedules/catalog.js';
 import {findAccessPointGrants, hasDeniedEvent} from './repository.js';
@@ -17,11 +17,15 @@ import {
   type AccessCheck,
   type AccessCheckQuery,
 } from './schemas.js';
+import {findUnlockCause} from './unlockCause.js';
+
+type AccessCheckContext = CardReadContext & {
+ equipment: Pick<EquipmentSupervisor, 'findAccessPoint'>};
 
 /** Decides a swipe at `query.time` from the card and its levels as they are now. */
 export async function checkAccess(
   actor: Actor,
-  context: CardReadContext,
+  context: AccessCheckContext,
   cardId: string,
   query: AccessCheckQuery,
 ): Promise<AccessCheck> {
@@ -33,12 +37,11 @@ export async function checkAccess(
   ) {
     requirePermission(actor, 'cards.view');
   }
-  const accessPoint = listAccessPoints(installation).find(
-    ({id}) => id === query.doorId,
-  );
-  if (!accessPoint) {
+  const accessPointView = context.equipment.findAccessPoint(query.doorId);
+  if (!accessPointView) {
     throw createNotFoundProblem('door or floor', query.doorId);
   }
+  const accessPoint = accessPointView.definition;
 
   const [card, grantRows] = await Promise.all([
     getCard(context, cardId),
@@ -48,7 +51,8 @@ export async function checkAccess(
   const grants = accessPointGrants.filter(({accessLevelId}) =>
     card.accessLevelIds.includes(accessLevelId),
   );
-  const time = query.time ? new Date(query.time) : new Date();
+  const now = new Date();
+  const time = query.time ? new Date(query.time) : now;
   const localTime = convertToLocalTime(time, installation.timeZone);
   const cardNumber = query.cardNumber ?? card.number;
   const owner =
@@ -91,6 +95,7 @@ export async function checkAccess(
   return {
     isGranted: decision.isGranted,
     denialReason,
+    unlockCause: findUnlockCause(accessPointView, {time, now, timeZone: installation.timeZone}),
     time: time.toISOString(),
     doorName: accessPoint.name,
     cardholderName: `${card.firstName} ${card.lastName}`,

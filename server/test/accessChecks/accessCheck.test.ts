@@ -29,6 +29,14 @@ function getCheck(agent: supertest.Agent, card: Card, query: object = {}) {
 }
 
 describe('the access check', () => {
+  it('reports the unlock schedule of a door that refuses the card', async () => {
+    const card = await createCard(api, {});
+
+    const response = await getCheck(api, card, {doorId: 'd1'});
+
+    expect(response.body).toMatchObject({isGranted: false, unlockCause: 'schedule'});
+  });
+
   it('names the levels and schedules that include the door', async () => {
     const levels = [
       await createLevel(api, OFFICE_HOURS_ENTRIES, 'Engineering'),

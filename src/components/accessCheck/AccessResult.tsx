@@ -1,8 +1,10 @@
+import type {TFunction} from 'i18next';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {AccessCheck} from '../../api/accessCheck';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import type {Formatter} from '../../i18n/formatter';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import type {AccessCheckInput} from '../../queries/accessCheck';
@@ -63,12 +65,7 @@ export function AccessResult({
   return (
     <>
       <ResultPanel
-        icon={check.isGranted ? 'checkCircle' : 'denied'}
-        tone={check.isGranted ? 'secure' : 'critical'}
-        title={t(
-          check.isGranted ? 'accessCheck.granted' : 'accessCheck.denied',
-        )}
-        message={explainAccess(t, formatter, check)}
+        {...describeResult(t, formatter, check)}
       >
         {!check.isGranted && canViewCards && (
           <Button
@@ -89,6 +86,22 @@ export function AccessResult({
       )}
     </>
   );
+}
+
+function describeResult(t: TFunction, formatter: Formatter, check: AccessCheck): PanelProps {
+  const {isGranted, unlockCause, doorName} = check;
+  const message = explainAccess(t, formatter, check);
+  if (isGranted) {
+    return {icon: 'checkCircle', tone: 'secure', title: t('accessCheck.granted'), message};
+  }
+  return unlockCause
+    ? {
+        icon: 'unlock',
+        tone: 'open',
+        title: t('accessCheck.unlocked.title'),
+        message: t(`accessCheck.unlocked.${unlockCause}`, {doorName, reason: message}),
+      }
+    : {icon: 'denied', tone: 'critical', title: t('accessCheck.denied'), message};
 }
 
 type PanelProps = PropsWithChildren<{
