@@ -5,10 +5,11 @@ import type {ServerAddress, ServerProfile} from '../domain/serverProfile';
 import type {SignInFormValues} from '../domain/signInForm';
 import {useServices} from '../services/services';
 import {useSessionManager} from '../session/sessionManager';
+import {useGuardedMutation} from './useGuardedMutation';
 
 export function useSignIn(server: ServerProfile) {
   const {signIn} = useSessionManager();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: (values: SignInFormValues) => signIn(server, values),
   });
 }

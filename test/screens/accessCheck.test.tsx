@@ -57,7 +57,11 @@ describe('access check', () => {
     await runCheck({denialReason: 'cardLost', unlockCause: 'schedule'});
 
     expect(screen.getByText('Open to everyone')).toBeOnTheScreen();
-    expect(screen.getByText('A schedule unlocks Server room at this time. The card alone would not open it. Card 1001 was reported lost.')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        'A schedule unlocks Server room at this time. The card alone would not open it. Card 1001 was reported lost.',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('names the level whose hours allow the door', async () => {

@@ -32,7 +32,9 @@ export const accessCheckSchema = z
     unlockCause: z
       .enum(['schedule', 'override'])
       .optional()
-      .describe('Present when the door is unlocked at time, so that it opens whatever isGranted says. For a past time only the unlock schedule counts.'),
+      .describe(
+        'Present when the door is unlocked at time, so that it opens whatever isGranted says. For a past time only the unlock schedule counts.',
+      ),
     time: z.iso.datetime(),
     doorName: z.string(),
     cardholderName: z.string(),

@@ -20,7 +20,8 @@ import {
 import {findUnlockCause} from './unlockCause.js';
 
 type AccessCheckContext = CardReadContext & {
- equipment: Pick<EquipmentSupervisor, 'findAccessPoint'>};
+  equipment: Pick<EquipmentSupervisor, 'findAccessPoint'>;
+};
 
 /** Decides a swipe at `query.time` from the card and its levels as they are now. */
 export async function checkAccess(
@@ -95,7 +96,11 @@ export async function checkAccess(
   return {
     isGranted: decision.isGranted,
     denialReason,
-    unlockCause: findUnlockCause(accessPointView, {time, now, timeZone: installation.timeZone}),
+    unlockCause: findUnlockCause(accessPointView, {
+      time,
+      now,
+      timeZone: installation.timeZone,
+    }),
     time: time.toISOString(),
     doorName: accessPoint.name,
     cardholderName: `${card.firstName} ${card.lastName}`,

@@ -1,5 +1,8 @@
 import {convertToLocalTime} from '../common/localTime.js';
-import {NO_OVERRIDE, type RequestedState} from '../equipment/accessPointRules.js';
+import {
+  NO_OVERRIDE,
+  type RequestedState,
+} from '../equipment/accessPointRules.js';
 import {isScheduleActive, type Schedule} from '../schedules/schedule.js';
 import type {AccessCheck} from './schemas.js';
 
@@ -12,10 +15,16 @@ export function findUnlockCause(
   state: UnlockState,
   {time, now, timeZone}: {time: Date; now: Date; timeZone: string},
 ): AccessCheck['unlockCause'] {
-  const {override, lockdown} = time < now ? {override: NO_OVERRIDE, lockdown: null} : state;
-  if (override.mode === 'open' || (override.unlockDeadline && time < override.unlockDeadline.time)) {
+  const {override, lockdown} =
+    time < now ? {override: NO_OVERRIDE, lockdown: null} : state;
+  if (
+    override.mode === 'open' ||
+    (override.unlockDeadline && time < override.unlockDeadline.time)
+  ) {
     return 'override';
   }
-  const isScheduled = state.unlockSchedule && isScheduleActive(state.unlockSchedule, convertToLocalTime(time, timeZone));
+  const isScheduled =
+    state.unlockSchedule &&
+    isScheduleActive(state.unlockSchedule, convertToLocalTime(time, timeZone));
   return isScheduled && !override.mode && !lockdown ? 'schedule' : undefined;
 }

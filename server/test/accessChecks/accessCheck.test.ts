@@ -34,7 +34,10 @@ describe('the access check', () => {
 
     const response = await getCheck(api, card, {doorId: 'd1'});
 
-    expect(response.body).toMatchObject({isGranted: false, unlockCause: 'schedule'});
+    expect(response.body).toMatchObject({
+      isGranted: false,
+      unlockCause: 'schedule',
+    });
   });
 
   it('names the levels and schedules that include the door', async () => {

@@ -12,7 +12,15 @@ const UNLOCK = {override: {...NO_OVERRIDE, mode: 'open'}} as const;
 const UNLOCK_UNTIL_20 = {
   override: {mode: null, unlockDeadline: createDeadline(getTime('20:00'))},
 };
-const LOCKDOWN = {lockdown: {id: 'lockdown-1', siteId: 'office', siteName: 'Main building', startedAt: '2027-01-11T11:00:00Z', startedBy: 'Night desk'}};
+const LOCKDOWN = {
+  lockdown: {
+    id: 'lockdown-1',
+    siteId: 'office',
+    siteName: 'Main building',
+    startedAt: '2027-01-11T11:00:00Z',
+    startedBy: 'Night desk',
+  },
+};
 
 describe('findUnlockCause at 12:00, for a door unlocked from 08:00 to 18:00', () => {
   it.each<[string, string, Partial<UnlockState>, string | undefined]>([
@@ -29,11 +37,19 @@ describe('findUnlockCause at 12:00, for a door unlocked from 08:00 to 18:00', ()
     const state: UnlockState = {
       override: NO_OVERRIDE,
       lockdown: null,
-      unlockSchedule: {id: 'day', name: 'Day', intervals: [{days: [...WEEKDAYS], start: '08:00', end: '18:00'}]},
+      unlockSchedule: {
+        id: 'day',
+        name: 'Day',
+        intervals: [{days: [...WEEKDAYS], start: '08:00', end: '18:00'}],
+      },
       ...changes,
     };
 
-    const cause = findUnlockCause(state, {time: getTime(time), now: getTime('12:00'), timeZone: 'UTC'});
+    const cause = findUnlockCause(state, {
+      time: getTime(time),
+      now: getTime('12:00'),
+      timeZone: 'UTC',
+    });
 
     expect(cause).toBe(expected);
   });

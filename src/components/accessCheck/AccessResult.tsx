@@ -64,9 +64,7 @@ export function AccessResult({
   }
   return (
     <>
-      <ResultPanel
-        {...describeResult(t, formatter, check)}
-      >
+      <ResultPanel {...describeResult(t, formatter, check)}>
         {!check.isGranted && canViewCards && (
           <Button
             label={t('accessCheck.viewCard')}
@@ -88,20 +86,37 @@ export function AccessResult({
   );
 }
 
-function describeResult(t: TFunction, formatter: Formatter, check: AccessCheck): PanelProps {
+function describeResult(
+  t: TFunction,
+  formatter: Formatter,
+  check: AccessCheck,
+): PanelProps {
   const {isGranted, unlockCause, doorName} = check;
   const message = explainAccess(t, formatter, check);
   if (isGranted) {
-    return {icon: 'checkCircle', tone: 'secure', title: t('accessCheck.granted'), message};
+    return {
+      icon: 'checkCircle',
+      tone: 'secure',
+      title: t('accessCheck.granted'),
+      message,
+    };
   }
   return unlockCause
     ? {
         icon: 'unlock',
         tone: 'open',
         title: t('accessCheck.unlocked.title'),
-        message: t(`accessCheck.unlocked.${unlockCause}`, {doorName, reason: message}),
+        message: t(`accessCheck.unlocked.${unlockCause}`, {
+          doorName,
+          reason: message,
+        }),
       }
-    : {icon: 'denied', tone: 'critical', title: t('accessCheck.denied'), message};
+    : {
+        icon: 'denied',
+        tone: 'critical',
+        title: t('accessCheck.denied'),
+        message,
+      };
 }
 
 type PanelProps = PropsWithChildren<{

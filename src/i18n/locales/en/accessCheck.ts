@@ -7,7 +7,12 @@ export const accessCheck = {
   granted: 'Opens',
   denied: 'Does not open',
   unlocked: {
-title: 'Open to everyone', schedule: 'A schedule unlocks {{doorName}} at this time. The card alone would not open it. {{reason}}', override: 'An operator has unlocked {{doorName}}. The card alone would not open it. {{reason}}'},
+    title: 'Open to everyone',
+    schedule:
+      'A schedule unlocks {{doorName}} at this time. The card alone would not open it. {{reason}}',
+    override:
+      'An operator has unlocked {{doorName}}. The card alone would not open it. {{reason}}',
+  },
   reasons: {
     granted: '{{levelName}} allows {{doorName}} {{hours}}.',
     outsideOnlySchedule: '{{levelName}} allows {{doorName}} only {{hours}}.',

@@ -7,7 +7,12 @@ export const accessCheck = {
   granted: 'Se abre',
   denied: 'No se abre',
   unlocked: {
-title: 'Acceso libre', schedule: 'Un horario desbloquea {{doorName}} a esta hora. La tarjeta sola sería rechazada. {{reason}}', override: 'Un operador ha desbloqueado {{doorName}}. La tarjeta sola sería rechazada. {{reason}}'},
+    title: 'Acceso libre',
+    schedule:
+      'Un horario desbloquea {{doorName}} a esta hora. La tarjeta sola sería rechazada. {{reason}}',
+    override:
+      'Un operador ha desbloqueado {{doorName}}. La tarjeta sola sería rechazada. {{reason}}',
+  },
   reasons: {
     granted: '{{levelName}} da acceso a {{doorName}} {{hours}}.',
     outsideOnlySchedule:

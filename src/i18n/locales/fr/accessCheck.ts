@@ -8,7 +8,12 @@ export const accessCheck = {
   granted: 'Accès autorisé',
   denied: 'Accès refusé',
   unlocked: {
-title: 'Accès libre', schedule: 'Un horaire déverrouille {{doorName}} à cette heure. Le badge seul serait refusé. {{reason}}', override: 'Un opérateur a déverrouillé {{doorName}}. Le badge seul serait refusé. {{reason}}'},
+    title: 'Accès libre',
+    schedule:
+      'Un horaire déverrouille {{doorName}} à cette heure. Le badge seul serait refusé. {{reason}}',
+    override:
+      'Un opérateur a déverrouillé {{doorName}}. Le badge seul serait refusé. {{reason}}',
+  },
   reasons: {
     granted: '{{levelName}} donne accès à {{doorName}} {{hours}}.',
     outsideOnlySchedule:
