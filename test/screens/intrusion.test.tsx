@@ -50,6 +50,20 @@ describe('Intrusion', () => {
     ]);
   });
 
+  it('does not arm a partition whose alarm began behind the confirmation', async () => {
+    const server = await openIntrusion();
+    await pressButton('Arm Offices');
+
+    await deliverMessages(server, {
+      kind: 'partition',
+      ...buildPartition({state: 'alarm', revision: 2}),
+    });
+    await advanceTime(2000);
+
+    expect(screen.getByText('Offices is now: In alarm')).toBeOnTheScreen();
+    expect(getButton(/^Arm$/)).toBeDisabled();
+  });
+
   it('sends Arm once it is confirmed', async () => {
     const server = await openIntrusion();
 

@@ -199,6 +199,14 @@ describe('lockdown results', () => {
     ).toBeOnTheScreen();
   });
 
+  it('do not count a door that stands open', async () => {
+    const server = await openLockdown();
+
+    await deliverMessages(server, buildDoorMessage({isContactOpen: true}));
+
+    expect(screen.getByText('1 of 2 doors secured')).toBeOnTheScreen();
+  });
+
   it('do not count a floor that is offline', async () => {
     await openLockdown();
 
@@ -216,6 +224,42 @@ describe('ending a lockdown', () => {
 
     expect(server.listRequests(END_ROUTE)).toHaveLength(1);
     expect(screen.getByText('No lockdown in progress')).toBeOnTheScreen();
+  });
+
+  it('names the doors that will unlock, without those under a Lock', async () => {
+    const server = await openLockdown();
+    await deliverMessages(
+      server,
+      buildDoorMessage({isUnlockPlanned: true}),
+      buildDoorMessage({
+        id: 'd4',
+        name: 'Mail room',
+        isUnlockPlanned: true,
+        overrideMode: 'controlled',
+      }),
+    );
+
+    await pressButton('End lockdown');
+
+    expect(screen.getByText('1 door will unlock')).toBeOnTheScreen();
+    expect(screen.getAllByText('Server room')).toHaveLength(2);
+  });
+
+  it("does not put another site's button in its place", async () => {
+    const otherLockdown = buildLockdown({
+      id: 'l2',
+      siteId: 'warehouse',
+      siteName: 'Warehouse',
+    });
+    const server = await renderHome([buildLockdown(), otherLockdown]);
+    await pressButton('Lockdown: 2 sites');
+    server.respond(END_ROUTE, '');
+    server.respond('GET /lockdowns', buildPage([otherLockdown]));
+
+    await confirmEnd();
+
+    expect(screen.getByText('Still locked down: Warehouse')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'End lockdown'})).toBeNull();
   });
 
   it('succeeds when another operator ended it first', async () => {

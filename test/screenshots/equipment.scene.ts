@@ -126,6 +126,62 @@ test('several doors and lockdown', async ({app, page, simulator}) => {
   await captureScreenshot(page, 'lockdown-ended');
 });
 
+test('doors that are not as they should be', async ({
+  app,
+  page,
+  api,
+  simulator,
+}) => {
+  const sendDoorCommand = (doorId: string, action: 'unlock' | 'unlockTimed') =>
+    sendCommand(api, {
+      targetType: 'door',
+      targetIds: [doorId],
+      action,
+      durationMinutes: action === 'unlockTimed' ? 15 : undefined,
+    });
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
+  await sendDoorCommand('d17', 'unlock');
+  await app.signIn();
+  await simulator.put('/doors/d17', {data: {state: 'offline'}});
+  await simulator.put('/doors/d8', {data: {state: 'open'}});
+  await openDoor(app, page, 'Roof access');
+  await captureScreenshot(page, 'door-left-unlocked');
+
+  await returnToList(app);
+  await openDoor(app, page, 'Boardroom');
+  await app.getButton('Momentary unlock').click();
+  await sendDoorCommand('d15', 'unlockTimed');
+  await expect(app.getText('This has just changed')).toBeVisible();
+  await captureScreenshot(page, 'door-confirmation-changed');
+
+  await app.confirmSheet('Cancel');
+  await simulator.patch('/settings', {data: {isRelockAvailable: false}});
+  await sendDoorCommand('d12', 'unlockTimed');
+  await returnToList(app);
+  await openDoor(app, page, 'Server room');
+  await captureScreenshot(page, 'door-relock-unavailable');
+
+  await returnToList(app);
+  await app.getButton('Clear search').click();
+  await captureScreenshot(page, 'doors-faults');
+
+  await simulator.patch('/settings', {data: {isRelockAvailable: true}});
+  await app.openArea('Audit');
+  await captureScreenshot(page, 'audit-outcomes');
+
+  await api.post('/lockdowns', {data: {siteId: 'office'}});
+  await api.post('/lockdowns', {data: {siteId: 'warehouse'}});
+  await app.getButton('Lockdown: 2 sites').click();
+  await captureScreenshot(page, 'lockdown-open-door');
+
+  await app.getButton('End lockdown').click();
+  await captureScreenshot(page, 'lockdown-end-preview');
+
+  await app.confirmSheet('End lockdown');
+  await expect(app.getText('This lockdown has ended')).toBeVisible();
+  await captureScreenshot(page, 'lockdown-one-ended');
+});
+
 test('handover', async ({app, page, api, simulator}) => {
   await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
   await simulator.put('/partitions/p2', {data: {state: 'disarmed'}});

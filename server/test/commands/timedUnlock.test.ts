@@ -77,6 +77,20 @@ describe('timed unlock', () => {
       .toMatchObject({state: 'locked', isOverridden: true});
   });
 
+  it('replaces an Unlock, and then returns to the schedule', async () => {
+    const {server, client} = await startTimedUnlock();
+    await client.executeCommand({action: 'unlock', targetIds: ['d12']});
+    await unlockForMinutes(client, 'd12', 1);
+
+    advanceClockByMinutes(1);
+    await runModeCheck(server);
+
+    expect(await client.getDoor('d12')).toMatchObject({
+      state: 'locked',
+      isOverridden: false,
+    });
+  });
+
   it('is canceled by a later command', async () => {
     const {server, client} = await startTimedUnlock();
     await client.executeCommand({action: 'unlock', targetIds: ['d12']});

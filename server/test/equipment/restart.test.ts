@@ -6,7 +6,9 @@ import {
   connectConsole,
   DURING_OFFICE_HOURS,
   getRelayMode,
+  runModeCheck,
 } from '../support/equipment.js';
+import {createDatabaseAtMigration} from '../support/migrations.js';
 import {startTestServer} from '../support/testServer.js';
 
 /** An adapter that reports partition p1 in trouble, as one does before it connects. */
@@ -91,6 +93,58 @@ describe('start-up', () => {
     expect(await client.getDoor('d24')).toMatchObject({
       state: 'locked',
       isOverridden: true,
+    });
+  });
+
+  it('keeps an Unlock whose door is still open', async () => {
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+    await client.executeCommand({action: 'unlock', targetIds: ['d12']});
+
+    await server.restart();
+    await runModeCheck(server);
+
+    expect(await client.getDoor('d12')).toMatchObject({
+      state: 'unlocked',
+      overrideMode: 'open',
+    });
+  });
+
+  it('drops an Unlock whose door is found secured, with an event', async () => {
+    const server = await startTestServer();
+    const client = await connectConsole(server);
+    await client.executeCommand({action: 'unlock', targetIds: ['d12']});
+
+    await server.restart(() =>
+      server.simulator.adapters.accessControl.setMode('d12', 'controlled'),
+    );
+    await runModeCheck(server);
+
+    expect(await client.getDoor('d12')).toMatchObject({
+      state: 'locked',
+      isOverridden: false,
+    });
+    expect(await client.listEvents('UnlockDropped')).toMatchObject([
+      {sourceId: 'd12'},
+    ]);
+  });
+
+  it('drops the Unlock beneath a timed unlock of release 1.0', async () => {
+    const {database, databaseUrl} = await createDatabaseAtMigration(9);
+    await database.query(
+      `INSERT INTO sites (id, name) VALUES ('office', 'Office');
+       INSERT INTO controllers (id, name) VALUES ('c3', 'Controller');
+       INSERT INTO access_points (id, type, name, site_id, controller_id, override_mode, unlock_until)
+       VALUES ('d12', 'door', 'Door', 'office', 'c3', 'open', now() + interval '1 hour')`,
+    );
+
+    const server = await startTestServer({databaseUrl});
+    await runModeCheck(server);
+
+    const client = await connectConsole(server);
+    expect(await client.getDoor('d12')).toMatchObject({
+      state: 'unlockedTimed',
+      overrideMode: null,
     });
   });
 

@@ -69,6 +69,46 @@ describe('reported states', () => {
       .toContainEqual(expect.objectContaining({kind: 'door', id, state}));
   });
 
+  it('does not count a door with an open contact as secured', async () => {
+    const client = await connectConsole(server);
+
+    await server.simulator.setDoorState('d13', 'open');
+
+    expect(await client.getDoor('d13')).toMatchObject({
+      state: 'locked',
+      isContactOpen: true,
+      isSecured: false,
+    });
+  });
+
+  it('keeps the start time of an alarm when the relay changes', async () => {
+    const client = await connectConsole(server);
+    await server.simulator.setDoorState('d12', 'forced');
+    const doorBefore = await client.getDoor('d12');
+
+    const results = await client.executeCommand({
+      action: 'unlockMomentary',
+      targetIds: ['d12'],
+    });
+
+    expect(results).toMatchObject([
+      {state: 'forced', updatedAt: doorBefore?.updatedAt},
+    ]);
+  });
+
+  it('keeps the last setting of an offline door', async () => {
+    const client = await connectConsole(server);
+    await client.executeCommand({action: 'unlock', targetIds: ['d24']});
+
+    await server.simulator.setDoorState('d24', 'offline');
+
+    expect(await client.getDoor('d24')).toMatchObject({
+      state: 'offline',
+      reportedMode: 'open',
+      isSecured: false,
+    });
+  });
+
   it('marks the floors of an offline controller', async () => {
     const client = await connectConsole(server);
 

@@ -1,5 +1,9 @@
 import {describe, expect, it} from 'vitest';
-import {PROCESS_TEST_OPTIONS} from '../production/siteInstallation.js';
+import {
+  installSite,
+  PROCESS_TEST_OPTIONS,
+} from '../production/siteInstallation.js';
+import {advanceClockByMinutes} from '../support/clock.js';
 import {createCommand} from '../support/equipment.js';
 import {startDatabaseProxy} from '../support/tcpProxy.js';
 import {
@@ -88,5 +92,24 @@ describe('a busy site', PROCESS_TEST_OPTIONS, () => {
     });
     expect(countControllerConnections(site)).toBe(connectionCount);
     await expectConsistentState(site);
+  });
+});
+
+describe('a killed server', PROCESS_TEST_OPTIONS, () => {
+  it('leaves a door that is secured within 2 minutes of the end of its unlock', async () => {
+    const {controller, startServer} = await installSite();
+    const server = await startServer();
+    const command = createCommand({
+      action: 'unlockTimed',
+      targetIds: ['front'],
+      durationMinutes: 1,
+    });
+    await server.api.post('/commands').send(command).expect(202);
+    await expect.poll(() => controller.isRelayActive(1)).toBe(true);
+
+    await server.sendSignal('SIGKILL');
+    advanceClockByMinutes(3);
+
+    expect(controller.isRelayActive(1)).toBe(false);
   });
 });

@@ -247,6 +247,24 @@ describe('ending a lockdown', () => {
     expect(getRelayMode(server, 'd12')).toBe('controlled');
   });
 
+  it('keeps a Lock from before it, also across a restart', async () => {
+    const {server, client} = await startSite();
+    await client.executeCommand({action: 'lock', targetIds: ['d1']});
+    const {id} = await lockDownOffice(client);
+
+    await client.api.delete(`/lockdowns/${id}`).expect(204);
+    await runModeCheck(server);
+    const modeBeforeRestart = getRelayMode(server, 'd1');
+    await server.restart();
+
+    expect(modeBeforeRestart).toBe('controlled');
+    expect(await client.getDoor('d1')).toMatchObject({
+      state: 'locked',
+      overrideMode: 'controlled',
+      isUnlockPlanned: true,
+    });
+  });
+
   it('tells the consoles', async () => {
     const {client} = await startSite();
     const lockdown = await lockDownOffice(client);

@@ -1,6 +1,7 @@
 import {beforeAll, describe, expect, it} from 'vitest';
 import type {NewEvent} from '../../src/events/writer.js';
 import {setClock} from '../support/clock.js';
+import {createCommand} from '../support/equipment.js';
 import {signInOperator, type SignedInOperator} from '../support/operators.js';
 import {shareTestServer, startTestServer} from '../support/testServer.js';
 import {readCsvRows, readPdfPages, readXlsxSheet} from './fileReaders.js';
@@ -282,5 +283,25 @@ describe('the audit trail report', () => {
       expect.stringContaining('Mei Lin'),
       'State: Active → Suspended',
     ]);
+  });
+
+  it("shows a command's outcome", async () => {
+    setClock('2026-07-10T12:00:00Z');
+    const server = await startTestServer();
+    const {api} = await signInOperator(server);
+    await server.simulator.setDoorState('d17', 'offline');
+    const command = createCommand({action: 'unlock', targetIds: ['d17']});
+    await api.post('/commands').send(command).expect(202);
+    await expect
+      .poll(
+        async () => (await api.get('/audit-entries?targetId=d17')).body.items,
+      )
+      .toMatchObject([{after: {outcome: 'rejected'}}]);
+
+    const rows = readCsvRows(await renderReport(api, {type: 'auditTrail'}));
+
+    expect(rows.flat()).toContain(
+      'Previous state: Offline · Command: Unlock · Outcome: Not carried out · Reason: Equipment unreachable',
+    );
   });
 });

@@ -26,6 +26,22 @@ describe('the audit trail', () => {
     ).toHaveTextContent(/09:30:15.*Mei Lin.*by Inès Moreau/);
   });
 
+  it("shows a command's outcome and its reason", async () => {
+    const after = {
+      command: 'unlock',
+      outcome: 'rejected',
+      outcomeReason: 'offline',
+    };
+
+    await openAuditTrail(
+      createAuditServer([buildAuditEntry({action: 'commandDoor', after})]),
+    );
+
+    expect(
+      screen.getByText(/Not carried out · Equipment unreachable/),
+    ).toBeOnTheScreen();
+  });
+
   it('titles a command by what was ordered', async () => {
     await openAuditTrail(
       createAuditServer([
