@@ -8,6 +8,8 @@ import type {AppContext} from './api/context.js';
 import {createUnknownUsernameLockouts} from './auth/lockout.js';
 import {createSignInLimiter} from './auth/rateLimiter.js';
 import {startCardSync} from './cardSync/cardSync.js';
+import {createAlarmSummaryCache} from './dashboard/alarmSummaryCache.js';
+import {startDashboardPublisher} from './dashboard/publisher.js';
 import {acquireInstanceLock, type InstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
@@ -22,6 +24,7 @@ import type {Installation} from './installation/definition.js';
 import {saveInstallation} from './installation/repository.js';
 import {startJobs} from './jobs/jobs.js';
 import {startPruning} from './pruning/pruning.js';
+import {addCardPayloads} from './realtime/cardPayloads.js';
 import {createRealtime} from './realtime/socketServer.js';
 import {startReportQueue} from './reports/queue.js';
 import type {Config} from './runtime/config.js';
@@ -88,7 +91,11 @@ export async function startServer(
     const readDatabase = createPool(config.databaseUrl, logger);
     cleanupSteps.push(() => readDatabase.end());
 
-    const realtime = createRealtime(database, logger);
+    const realtime = addCardPayloads(createRealtime(database, logger), {
+      database,
+      installation,
+      logger,
+    });
     const baseContext = {
       config,
       logger,
@@ -96,6 +103,7 @@ export async function startServer(
       installation,
       adapters,
       realtime,
+      alarmSummaryCache: createAlarmSummaryCache(),
       signInLimiter: createSignInLimiter(config.signInFailuresPerMinute),
       clipCache: createClipCache(),
       playbackGrants: createPlaybackGrants(),
@@ -133,6 +141,12 @@ export async function startServer(
       cardSync,
       reportQueue,
     };
+
+    const dashboardPublisher = startDashboardPublisher({
+      ...context,
+      database: readDatabase,
+    });
+    cleanupSteps.push(dashboardPublisher.stop);
 
     const app = createApp(context, options.trustedProxies, readDatabase);
     const httpServer = options.tls

@@ -1,24 +1,28 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import type {Card} from './cards';
 import type {ApiClient} from './client';
-import type {QueryOf} from './types';
+import type {QueryOf, ResultOf} from './types';
 import type {WriteClient} from './writeClient';
-
-export type PhotoSize = QueryOf<'getCardPhoto'>['size'];
 
 /** Returns a data URI, so that no Image needs the token in a header or a URL and no disk cache keeps the photo. */
 export async function getCardPhotoUri(
   api: ApiClient,
   cardId: string,
-  size: PhotoSize,
   signal: AbortSignal,
 ): Promise<string> {
   const {data} = await api.get<ArrayBuffer>(`/cards/${cardId}/photo`, {
-    params: {size},
     responseType: 'arraybuffer',
     signal,
   });
   return createJpegUri(fromByteArray(new Uint8Array(data)));
+}
+
+export async function listCardThumbnails(api: ApiClient, cardIds: string[]) {
+  const {data} = await api.get<ResultOf<'listCardThumbnails'>>(
+    '/card-thumbnails',
+    {params: {cardId: cardIds}},
+  );
+  return data.items;
 }
 
 export function createJpegUri(jpegBase64: string): string {

@@ -1,7 +1,7 @@
 import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import {checkAccess} from '../api/accessCheck';
 import {useApi} from '../session/sessionScope';
-import {CARDS_QUERY_KEY} from './cards';
+import {ACCESS_CHECK_QUERY_KEY} from './cards';
 
 /** The result for "now" changes at a schedule's boundary without any socket message. */
 const REFETCH_INTERVAL_MS = 15_000;
@@ -27,8 +27,7 @@ export function useAccessCheck({
   return useQuery({
     // Under the cards' key, so that a change to a card or a level refetches it.
     queryKey: [
-      ...CARDS_QUERY_KEY,
-      'accessCheck',
+      ...ACCESS_CHECK_QUERY_KEY,
       {cardId, cardNumber, accessPointId, time},
     ],
     queryFn:

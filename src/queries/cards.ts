@@ -23,21 +23,23 @@ import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 export const CARDS_QUERY_KEY = ['cards'];
 export const OFFLINE_CARDS_QUERY_KEY = ['offlineCards'];
 export const CARD_SEARCH_QUERY_KEY = [...CARDS_QUERY_KEY, 'search'];
+export const ACCESS_CHECK_QUERY_KEY = [...CARDS_QUERY_KEY, 'accessCheck'];
 
 const SEARCH_PAGE_SIZE = 50;
 const OFFLINE_PAGE_SIZE = 200;
 
-type CardPages = InfiniteData<Schemas['CardPage']>;
+export type CardPages = InfiniteData<Schemas['CardPage']>;
 
 export function getCardQueryKey(cardId: string | undefined) {
   return [...CARDS_QUERY_KEY, 'detail', cardId];
 }
 
-/** Separate from the visible list, so that a change to one card refetches one small page at once and these large ones less often. */
+/** The first cards by name, for offline use. useLiveCards applies single changes to them and delays their refetches. */
 export function createOfflineCardsQuery(api: ApiClient) {
   return infiniteQueryOptions({
     ...PERSISTED_QUERY_OPTIONS,
     ...CURSOR_PAGING_OPTIONS,
+    meta: {...PERSISTED_QUERY_OPTIONS.meta, isExemptFromReconnect: true},
     queryKey: OFFLINE_CARDS_QUERY_KEY,
     queryFn: ({pageParam}) =>
       listCards(api, {cursor: pageParam, limit: OFFLINE_PAGE_SIZE}),
@@ -68,6 +70,7 @@ export function useCardSearch({
   const query = useInfiniteQuery({
     ...CURSOR_PAGING_OPTIONS,
     queryKey: [...CARD_SEARCH_QUERY_KEY, filter],
+    meta: {cardFilter: filter},
     queryFn: ({pageParam}) =>
       listCards(api, {...filter, cursor: pageParam, limit: SEARCH_PAGE_SIZE}),
     placeholderData: isOnline ? keepPreviousData : undefined,
@@ -128,7 +131,7 @@ export function useCard(cardId: string | undefined) {
   });
 }
 
-/** Precedes the refetch, which would move the rows just as the operator presses the next camera button. */
+/** Removes the row before the refetch does, so that the list does not shift under the operator's next tap. */
 export function removeFromListsWithoutPhoto(
   queryClient: QueryClient,
   cardId: string,

@@ -6,22 +6,18 @@ import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 export const DASHBOARD_QUERY_KEY = ['dashboardCounts'];
 
-/** Covers the figures that change without a socket message, such as today's count at midnight. */
-const REFETCH_INTERVAL_MS = 30_000;
-
 function createDashboardQuery(api: ApiClient) {
   return queryOptions({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: DASHBOARD_QUERY_KEY,
     queryFn: () => getDashboardCounts(api),
+    // useLiveDashboard stores each change.
+    staleTime: Infinity,
   });
 }
 
 export function useDashboardCounts() {
-  return useQuery({
-    ...createDashboardQuery(useApi()),
-    refetchInterval: REFETCH_INTERVAL_MS,
-  });
+  return useQuery(createDashboardQuery(useApi()));
 }
 
 export function useUnacknowledgedAlarmCount(): number {

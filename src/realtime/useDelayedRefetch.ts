@@ -1,10 +1,11 @@
 import {useQueryClient, type QueryKey} from '@tanstack/react-query';
 import {useCallback, useEffect, useRef} from 'react';
+import {applyJitter} from '../utils/jitter';
 
-/** Returns a function that refetches the queries under `queryKey`, one request at a time and at most once per `delayMs`. */
+/** Returns a function that refetches the queries under `queryKey` within `maxDelayMs`, one request at a time. Calls during the delay share its refetch. */
 export function useDelayedRefetch(
   queryKey: QueryKey,
-  delayMs: number,
+  maxDelayMs: number,
 ): () => void {
   const queryClient = useQueryClient();
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -19,8 +20,8 @@ export function useDelayedRefetch(
         } else {
           queryClient.invalidateQueries({queryKey});
         }
-      }, delayMs);
+      }, applyJitter(maxDelayMs));
     },
-    [queryClient, queryKey, delayMs],
+    [queryClient, queryKey, maxDelayMs],
   );
 }

@@ -1,37 +1,66 @@
-import {useInfiniteQuery} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
+import {useFormatter} from '../i18n/useFormatter';
+import {storeCardMessage} from '../queries/cardCache';
 import {
+  ACCESS_CHECK_QUERY_KEY,
+  CARD_SEARCH_QUERY_KEY,
   CARDS_QUERY_KEY,
   createOfflineCardsQuery,
   OFFLINE_CARDS_QUERY_KEY,
 } from '../queries/cards';
 import {flattenPages} from '../queries/paging';
+import {reloadQueries} from '../queries/queryClient';
 import {MAX_PERSISTED_ITEM_COUNT} from '../session/offlineCache';
 import {useApi, useIsPermitted} from '../session/sessionScope';
-import {useSocketMessages} from '../session/connectionHooks';
+import {useOnConnect, useSocketMessages} from '../session/connectionHooks';
 import {useDelayedRefetch} from './useDelayedRefetch';
 
-const REFETCH_DELAY_MS = 500;
-const OFFLINE_REFETCH_DELAY_MS = 5000;
+const MAX_REFETCH_DELAY_MS = 1000;
+/** The offline cards are three large pages, which every console requests after the same import or outage. */
+const MAX_OFFLINE_REFETCH_DELAY_MS = 120_000;
 
-/** Card messages carry no fields, so each one leads to a refetch. */
+/** Stores the card that a message carries, and refetches only what cannot be derived from it. */
 export function useLiveCards(): void {
-  const refetchCards = useDelayedRefetch(CARDS_QUERY_KEY, REFETCH_DELAY_MS);
-  const refetchOfflineCards = useDelayedRefetch(
-    OFFLINE_CARDS_QUERY_KEY,
-    OFFLINE_REFETCH_DELAY_MS,
+  const queryClient = useQueryClient();
+  const {getSiteDate} = useFormatter();
+  const refetchCards = useDelayedRefetch(CARDS_QUERY_KEY, MAX_REFETCH_DELAY_MS);
+  const refetchSearches = useDelayedRefetch(
+    CARD_SEARCH_QUERY_KEY,
+    MAX_REFETCH_DELAY_MS,
   );
-  function handleMessages() {
+  const refetchAccessChecks = useDelayedRefetch(
+    ACCESS_CHECK_QUERY_KEY,
+    MAX_REFETCH_DELAY_MS,
+  );
+  const invalidateOfflineCards = useOfflineCards();
+
+  function refetchAllCards() {
     refetchCards();
-    refetchOfflineCards();
+    invalidateOfflineCards();
   }
 
-  useSocketMessages('card', handleMessages);
-  useSocketMessages('cardList', handleMessages);
-  useLoadOfflineCards();
+  useSocketMessages('cardList', refetchAllCards);
+  useSocketMessages('card', messages => {
+    for (const message of messages) {
+      if (message.card) {
+        if (!storeCardMessage(queryClient, message, getSiteDate())) {
+          refetchSearches();
+        }
+        refetchAccessChecks();
+      } else if (message.change === 'deleted') {
+        storeCardMessage(queryClient, message, getSiteDate());
+        refetchCards();
+      } else {
+        refetchAllCards();
+      }
+    }
+  });
 }
 
-function useLoadOfflineCards(): void {
+/** Loads the offline cards. Returns a function that marks them as outdated and schedules their refetch. */
+function useOfflineCards(): () => void {
+  const queryClient = useQueryClient();
   const isPermitted = useIsPermitted('cards.view');
   const {data, hasNextPage, isFetching, isError, fetchNextPage} =
     useInfiniteQuery({
@@ -46,4 +75,28 @@ function useLoadOfflineCards(): void {
       fetchNextPage();
     }
   }, [canLoadMore, cardCount, fetchNextPage]);
+
+  const refetchOfflineCards = useDelayedRefetch(
+    OFFLINE_CARDS_QUERY_KEY,
+    MAX_OFFLINE_REFETCH_DELAY_MS,
+  );
+  function invalidateOfflineCards() {
+    queryClient.invalidateQueries({
+      queryKey: OFFLINE_CARDS_QUERY_KEY,
+      refetchType: 'none',
+    });
+    refetchOfflineCards();
+  }
+
+  // Consoles start at different times, so only a reconnection has to be delayed.
+  const hasConnectedRef = useRef(false);
+  useOnConnect(() => {
+    if (hasConnectedRef.current && data) {
+      invalidateOfflineCards();
+    } else {
+      reloadQueries(queryClient, {queryKey: OFFLINE_CARDS_QUERY_KEY});
+    }
+    hasConnectedRef.current = true;
+  });
+  return invalidateOfflineCards;
 }

@@ -1,19 +1,13 @@
-import {useEffect} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
 import {DASHBOARD_QUERY_KEY} from '../queries/dashboard';
-import {useSessionScope} from '../session/sessionScope';
-import {useDelayedRefetch} from './useDelayedRefetch';
+import {useSocketMessages} from '../session/connectionHooks';
 
-const REFETCH_DELAY_MS = 1000;
-
-/** Refetches the counts after socket messages of any kind. */
+/** Stores the counts that the server sends after each change, at most once a second. */
 export function useLiveDashboard(): void {
-  const {connection} = useSessionScope();
-  const refetchCounts = useDelayedRefetch(
-    DASHBOARD_QUERY_KEY,
-    REFETCH_DELAY_MS,
-  );
-  useEffect(
-    () => connection.subscribe({onMessages: refetchCounts}),
-    [connection, refetchCounts],
-  );
+  const queryClient = useQueryClient();
+  useSocketMessages('dashboardCounts', async messages => {
+    // A response in progress may be older than the message, and unchanged counts are not sent again.
+    await queryClient.cancelQueries({queryKey: DASHBOARD_QUERY_KEY});
+    queryClient.setQueryData(DASHBOARD_QUERY_KEY, messages.at(-1)?.counts);
+  });
 }

@@ -5,6 +5,7 @@ import type {SocketMessage} from '../api/types';
 import {isAppInBackground} from '../utils/appState';
 import type {Connectivity} from '../services/device';
 import type {SessionCredentials} from '../api/client';
+import {applyJitter} from '../utils/jitter';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -30,7 +31,7 @@ type ConnectionOptions = {
 
 export type Connection = ReturnType<typeof createConnection>;
 
-/** Owns the session's socket. It retries after 1, 2, 4 ... 30 s, and at once on foreground or network return. */
+/** Owns the session's socket. It retries within 1, 2, 4 ... 30 s, and at once on foreground or network return. */
 export function createConnection({
   transport,
   connectivity,
@@ -86,7 +87,7 @@ export function createConnection({
 
   function scheduleRetry() {
     releaseSocket();
-    retryTimer = setTimeout(openSocket, retryDelayMs);
+    retryTimer = setTimeout(openSocket, applyJitter(retryDelayMs));
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     const wasConnected = statusStore.getState() === 'connected';
     statusStore.setState('offline');

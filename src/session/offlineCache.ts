@@ -2,6 +2,7 @@ import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persist
 import type {DehydratedState, InfiniteData, Query} from '@tanstack/react-query';
 import type {PersistedClient} from '@tanstack/react-query-persist-client';
 import type {Page} from '../api/types';
+import type {CardFilter} from '../domain/card';
 import type {KeyValueStorage} from '../services/storage';
 
 const WRITE_INTERVAL_MS = 2000;
@@ -14,6 +15,8 @@ declare module '@tanstack/react-query' {
       isPersisted?: boolean;
       /** Exempts the query from the refetch that follows each connection. */
       isExemptFromReconnect?: boolean;
+      /** The filter of a card search, against which a changed card is matched. */
+      cardFilter?: CardFilter;
     };
   }
 }

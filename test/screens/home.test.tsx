@@ -39,10 +39,11 @@ afterEach(() => jest.restoreAllMocks());
 describe('Home tiles', () => {
   it('shows a live figure', async () => {
     const {server} = await renderCachedHome();
-    server.respond('GET /dashboard-counts', {cards: {activeCount: 1285}});
 
-    act(() => server.emitMessages({kind: 'session'}));
-    await advanceTime(1500);
+    await deliverMessages(server, {
+      kind: 'dashboardCounts',
+      counts: {cards: {activeCount: 1285}},
+    });
 
     expect(screen.getByText('1,285 active')).toBeOnTheScreen();
   });

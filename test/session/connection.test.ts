@@ -25,7 +25,7 @@ async function startConnection() {
   };
 }
 
-/** Leaves the next retry about 30 s away, with the server reachable again. */
+/** Leaves a retry pending, with the server reachable again. */
 async function startConnectionAfterOutage() {
   const context = await startConnection();
   context.server.setIsReachable(false);
@@ -35,17 +35,26 @@ async function startConnectionAfterOutage() {
 }
 
 describe('connection', () => {
-  it('retries after 1, 2, 4, 8, 16, 30 and 30 seconds', async () => {
-    const {server} = await startConnection();
+  afterEach(() => jest.spyOn(Math, 'random').mockRestore());
 
-    server.setIsReachable(false);
-    await jest.advanceTimersByTimeAsync(91_000);
+  it.each([
+    [1, [1, 2, 4, 8, 16, 30, 30]],
+    [0, [0.5, 1, 2, 4, 8, 15, 15]],
+  ])(
+    'with a random value of %i retries after %j seconds',
+    async (randomValue, expectedDelays) => {
+      jest.spyOn(Math, 'random').mockReturnValue(randomValue);
+      const {server} = await startConnection();
 
-    const times = server.socketAttemptTimes;
-    expect(
-      times.slice(1).map((time, index) => (time - times[index]!) / 1000),
-    ).toEqual([1, 2, 4, 8, 16, 30, 30]);
-  });
+      server.setIsReachable(false);
+      await jest.advanceTimersByTimeAsync(91_000);
+
+      const times = server.socketAttemptTimes;
+      expect(
+        times.slice(1, 8).map((time, index) => (time - times[index]!) / 1000),
+      ).toEqual(expectedDelays);
+    },
+  );
 
   it('is offline while the network is up and the server is unreachable', async () => {
     const {server, getStatus} = await startConnection();

@@ -21,7 +21,10 @@ export function createFakeEventLog(server: FakeServer) {
   function storeEvent(event: Omit<SiteEvent, 'changeSequence'>): SiteEvent {
     const storedEvent = {...event, changeSequence: ++changeSequence};
     eventsById.set(event.id, storedEvent);
-    server.emitMessages({kind: 'event', ...storedEvent});
+    server.emitMessages(
+      {kind: 'event', ...storedEvent},
+      {kind: 'dashboardCounts', counts: getCounts()},
+    );
     return storedEvent;
   }
 
@@ -52,6 +55,17 @@ export function createFakeEventLog(server: FakeServer) {
     return {
       ...buildPage(items, changes.length > limit ? `${lastSequence}` : null),
       changeSequence: lastSequence,
+    };
+  }
+
+  function getCounts(): Schemas['DashboardCounts'] {
+    const alarms = listNewestFirst().filter(isUnacknowledgedAlarm);
+    return {
+      events: {
+        todayCount: eventsById.size,
+        unacknowledgedAlarmCount: alarms.length,
+        latestUnacknowledgedAlarm: alarms[0] ?? null,
+      },
     };
   }
 
@@ -91,16 +105,7 @@ export function createFakeEventLog(server: FakeServer) {
 
   server.respond('GET /events', getPage);
   server.respond('GET /events/changes', getChanges);
-  server.respond('GET /dashboard-counts', (): Schemas['DashboardCounts'] => {
-    const alarms = listNewestFirst().filter(isUnacknowledgedAlarm);
-    return {
-      events: {
-        todayCount: eventsById.size,
-        unacknowledgedAlarmCount: alarms.length,
-        latestUnacknowledgedAlarm: alarms[0] ?? null,
-      },
-    };
-  });
+  server.respond('GET /dashboard-counts', getCounts);
 
   return {
     getPage,

@@ -126,6 +126,7 @@ export function createFakeServer() {
     loseNextResponse(route: string) {
       lostResponseRoutes.add(route);
     },
+    requests,
     listRequests: (route: string) =>
       requests.filter(request => request.route === route),
     emitMessages: (...messages: SocketMessage[]) =>

@@ -4,6 +4,7 @@ import type {Adapters} from '../adapters/types.js';
 import type {UnknownUsernameLockouts} from '../auth/lockout.js';
 import type {SignInLimiter} from '../auth/rateLimiter.js';
 import type {CardSync} from '../cardSync/cardSync.js';
+import type {AlarmSummaryCache} from '../dashboard/alarmSummaryCache.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {EventPipeline} from '../events/pipeline.js';
 import type {Installation} from '../installation/definition.js';
@@ -21,6 +22,7 @@ export type AppContext = {
   installation: Installation;
   adapters: Adapters;
   realtime: Realtime;
+  alarmSummaryCache: AlarmSummaryCache;
   signInLimiter: SignInLimiter;
   clipCache: ClipCache;
   playbackGrants: PlaybackGrants;

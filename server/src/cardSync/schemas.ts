@@ -10,14 +10,11 @@ export const syncFailureReasonSchema = z
   ])
   .meta({id: 'SyncFailureReason'});
 
-export const cardMessageSchema = z
-  .object({
-    kind: z.literal('card'),
-    id: z.uuid(),
-    change: z.enum(['created', 'updated', 'deleted', 'syncStatus']),
-  })
-  .describe('One card changed; GET /cards/{id} has its current fields.')
-  .meta({id: 'CardMessage'});
+export const cardMessageSchema = z.object({
+  kind: z.literal('card'),
+  id: z.uuid(),
+  change: z.enum(['created', 'updated', 'deleted', 'syncStatus']),
+});
 
 export const cardListMessageSchema = z
   .object({kind: z.literal('cardList')})

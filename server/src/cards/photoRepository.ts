@@ -15,6 +15,14 @@ export async function findPhoto(
   return rows[0]?.bytes;
 }
 
+export async function findThumbnails(database: Queryable, cardIds: string[]) {
+  const {rows} = await database.query<{cardId: string; bytes: Buffer}>(
+    'SELECT card_id AS "cardId", thumbnail AS bytes FROM card_photos WHERE card_id = ANY($1)',
+    [cardIds],
+  );
+  return rows;
+}
+
 export async function upsertPhoto(
   transaction: Queryable,
   cardId: string,

@@ -79,6 +79,16 @@ export async function getCard(
   return convertToCard(card, getLocalDate(context));
 }
 
+/** Leaves out the cards that do not exist. */
+export async function getCards(
+  context: CardReadContext,
+  cardIds: string[],
+): Promise<Card[]> {
+  const localDate = getLocalDate(context);
+  const cards = await findCards(context.database, cardIds);
+  return cards.map(card => convertToCard(card, localDate));
+}
+
 export function getDisplayState(
   card: CardValidity,
   localDate: string,

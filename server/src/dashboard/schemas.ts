@@ -45,4 +45,11 @@ export const dashboardCountsSchema = z
   )
   .meta({id: 'DashboardCounts'});
 
+export const dashboardCountsMessageSchema = z
+  .object({kind: z.literal('dashboardCounts'), counts: dashboardCountsSchema})
+  .describe(
+    'Sent after a change, at most once a second, to a socket whose handshake has includeCounts.',
+  )
+  .meta({id: 'DashboardCountsMessage'});
+
 export type DashboardCounts = z.infer<typeof dashboardCountsSchema>;

@@ -2,6 +2,7 @@ import {DateTime} from 'luxon';
 import type {Pool} from 'pg';
 import type {Adapters} from '../adapters/types.js';
 import {hasPermission, type Actor} from '../authorization/actor.js';
+import type {Permission} from '../authorization/permissions.js';
 import {convertToLocalTime} from '../common/localTime.js';
 import {getFault} from '../equipment/accessPointRecord.js';
 import {
@@ -11,76 +12,97 @@ import {
 } from '../equipment/accessPointRules.js';
 import type {DoorState} from '../equipment/schemas.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
-import {summarizeUnacknowledgedAlarms} from '../events/repository.js';
 import type {Installation} from '../installation/definition.js';
-import {findStoredCounts} from './repository.js';
+import type {AlarmSummaryCache} from './alarmSummaryCache.js';
+import {findStoredCounts, type ReportCounts} from './repository.js';
 import type {DashboardCounts} from './schemas.js';
 
 const ATTENTION_STATES: DoorState[] = ['forced', 'heldOpen', 'offline'];
 
-type DashboardContext = {
+const NO_REPORTS: ReportCounts = {unfinishedCount: 0, failedTodayCount: 0};
+
+export type DashboardContext = {
   adapters: Adapters;
+  alarmSummaryCache: AlarmSummaryCache;
   database: Pool;
   equipment: EquipmentSupervisor;
   installation: Installation;
 };
 
+type Snapshot = Awaited<ReturnType<typeof loadSnapshot>>;
+
 export async function getDashboardCounts(
   actor: Actor,
   context: DashboardContext,
 ): Promise<DashboardCounts> {
-  const {adapters, database, installation} = context;
-  const storedCounts = await getStoredCounts(actor, context);
-  const counts: DashboardCounts = {};
-  if (hasPermission(actor, 'doors.view')) {
-    counts.doors = getDoorCounts(context);
-  }
-  if (hasPermission(actor, 'elevators.view')) {
-    counts.elevators = getElevatorCounts(context);
-  }
-  if (hasPermission(actor, 'cards.view')) {
-    counts.cards = {activeCount: storedCounts.activeCardCount};
-  }
-  if (hasPermission(actor, 'levels.view')) {
-    counts.levels = {totalCount: storedCounts.levelCount};
-  }
-  if (hasPermission(actor, 'events.view')) {
-    const alarms = await summarizeUnacknowledgedAlarms(database);
-    counts.events = {
+  return selectCounts(actor, await loadSnapshot(context));
+}
+
+/** Computes what any operator may need, so that one snapshot serves every console. */
+export async function loadSnapshot(context: DashboardContext) {
+  const {adapters, alarmSummaryCache, database, installation} = context;
+  const storedCounts = await getStoredCounts(context);
+  const alarms = await alarmSummaryCache.getSummary(database);
+  const {reportCountsByOperatorId} = storedCounts;
+  return {
+    doors: getDoorCounts(context),
+    elevators: getElevatorCounts(context),
+    cards: {activeCount: storedCounts.activeCardCount},
+    levels: {totalCount: storedCounts.levelCount},
+    events: {
       todayCount: storedCounts.todayEventCount,
       unacknowledgedAlarmCount: alarms.count,
       latestUnacknowledgedAlarm: alarms.latest,
-    };
-  }
-  if (hasPermission(actor, 'reports.request')) {
-    counts.reports = {
-      unfinishedCount: storedCounts.unfinishedReportCount,
-      failedTodayCount: storedCounts.failedTodayReportCount,
-    };
-  }
-  if (hasPermission(actor, 'video.view') && adapters.video) {
-    counts.video = {cameraCount: installation.cameras.length};
-  }
-  if (hasPermission(actor, 'intrusion.view') && adapters.intrusion) {
-    counts.intrusion = getPartitionCounts(context);
-  }
-  return counts;
+    },
+    reports: sumReportCounts(Object.values(reportCountsByOperatorId)),
+    reportCountsByOperatorId,
+    video: adapters.video && {cameraCount: installation.cameras.length},
+    intrusion: adapters.intrusion && getPartitionCounts(context),
+  };
 }
 
-function getStoredCounts(
+/** Runs for every connected console each second, so it must not query. */
+export function selectCounts(
   actor: Actor,
-  {database, installation}: DashboardContext,
-) {
+  snapshot: Snapshot,
+): DashboardCounts {
+  const selectIfPermitted = <Section>(
+    permission: Permission,
+    section: Section,
+  ) => (hasPermission(actor, permission) ? section : undefined);
+  const reports = hasPermission(actor, 'reports.administer')
+    ? snapshot.reports
+    : (snapshot.reportCountsByOperatorId[actor.operatorId] ?? NO_REPORTS);
+  return {
+    doors: selectIfPermitted('doors.view', snapshot.doors),
+    elevators: selectIfPermitted('elevators.view', snapshot.elevators),
+    cards: selectIfPermitted('cards.view', snapshot.cards),
+    levels: selectIfPermitted('levels.view', snapshot.levels),
+    events: selectIfPermitted('events.view', snapshot.events),
+    reports: selectIfPermitted('reports.request', reports),
+    video: selectIfPermitted('video.view', snapshot.video),
+    intrusion: selectIfPermitted('intrusion.view', snapshot.intrusion),
+  };
+}
+
+function getStoredCounts({database, installation}: DashboardContext) {
   const now = new Date();
   const localNow = DateTime.fromJSDate(now, {zone: installation.timeZone});
   return findStoredCounts(database, {
     localDate: convertToLocalTime(now, installation.timeZone).date,
     dayStart: localNow.startOf('day').toJSDate(),
     dayEnd: localNow.endOf('day').toJSDate(),
-    reportOperatorId: hasPermission(actor, 'reports.administer')
-      ? null
-      : actor.operatorId,
   });
+}
+
+function sumReportCounts(operatorCounts: ReportCounts[]): ReportCounts {
+  return operatorCounts.reduce(
+    (sum, counts) => ({
+      unfinishedCount: sum.unfinishedCount + counts.unfinishedCount,
+      failedTodayCount: sum.failedTodayCount + counts.failedTodayCount,
+    }),
+    NO_REPORTS,
+  );
 }
 
 function getDoorCounts({equipment}: DashboardContext) {

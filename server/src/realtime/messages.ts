@@ -1,11 +1,13 @@
 import {z} from 'zod';
 import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
 import type {Permission} from '../authorization/permissions.js';
+import {cardSchema} from '../cards/schemas.js';
 import {cardListMessageSchema, cardMessageSchema} from '../cardSync/schemas.js';
 import {
   commandRejectionMessageSchema,
   commandReversalMessageSchema,
 } from '../commands/schemas.js';
+import {dashboardCountsMessageSchema} from '../dashboard/schemas.js';
 import {lockdownMessageSchema} from '../equipment/lockdownSchemas.js';
 import {
   doorMessageSchema,
@@ -21,6 +23,13 @@ const sessionMessageSchema = z
   )
   .meta({id: 'SessionMessage'});
 
+const cardMessageWithPayloadSchema = cardMessageSchema
+  .extend({card: cardSchema.optional()})
+  .describe(
+    'One card changed. `card` is absent when it was deleted or could not be read.',
+  )
+  .meta({id: 'CardMessage'});
+
 /** One element of the array that the Socket.IO event `messageBatch` carries. */
 export const socketMessageSchema = z
   .discriminatedUnion('kind', [
@@ -32,7 +41,8 @@ export const socketMessageSchema = z
     commandRejectionMessageSchema,
     commandReversalMessageSchema,
     lockdownMessageSchema,
-    cardMessageSchema,
+    dashboardCountsMessageSchema,
+    cardMessageWithPayloadSchema,
     cardListMessageSchema,
     accessLevelMessageSchema,
   ])
@@ -43,7 +53,7 @@ export type SocketMessage = z.infer<typeof socketMessageSchema>;
 /** A message for every socket whose operator may view its kind. */
 export type BroadcastMessage = Exclude<
   SocketMessage,
-  {kind: 'session' | 'commandRejection' | 'commandReversal'}
+  {kind: 'session' | 'dashboardCounts' | 'commandRejection' | 'commandReversal'}
 >;
 
 export const ACCESS_BY_MESSAGE_KIND: Record<

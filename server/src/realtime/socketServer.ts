@@ -5,6 +5,7 @@ import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import {refreshLiveSessions} from '../auth/sessionRepository.js';
 import {authenticateToken} from '../auth/sessionService.js';
 import type {Actor} from '../authorization/actor.js';
+import type {CountsPublisher} from '../dashboard/publisher.js';
 import {convertToProblem} from '../http/errorHandler.js';
 import {
   ACCESS_BY_MESSAGE_KIND,
@@ -19,7 +20,11 @@ const SESSION_CHECK_INTERVAL_MS = 5000;
 const MAX_INCOMING_BYTE_COUNT = 4096;
 
 type ServerEvents = {messageBatch: (messages: SocketMessage[]) => void};
-type SocketData = {actor: Actor};
+type SocketData = {
+  actor: Actor;
+  /** The dashboard counts that the socket last received, as JSON. */
+  countsJson?: string;
+};
 type ConsoleSocket = Socket<
   DefaultEventsMap,
   ServerEvents,
@@ -27,7 +32,7 @@ type ConsoleSocket = Socket<
   SocketData
 >;
 
-export type Realtime = {
+export type Realtime = CountsPublisher & {
   /** Call only after the change has committed. */
   publish: (messages: BroadcastMessage[]) => void;
   publishToSession: (sessionId: string, messages: SocketMessage[]) => void;
@@ -123,7 +128,31 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
     }
   }
 
+  const listCountsSubscribers = () =>
+    [...io.sockets.sockets.values()].filter(
+      socket => socket.handshake.auth.includeCounts === true,
+    );
+
   return {
+    hasCountsSubscribers: () => listCountsSubscribers().length > 0,
+    publishCounts(getCounts) {
+      // Sockets with equal counts share one encoded packet.
+      const socketIdsByJson = new Map<string, string[]>();
+      for (const {id, data} of listCountsSubscribers()) {
+        const json = JSON.stringify(getCounts(data.actor));
+        if (json !== data.countsJson) {
+          data.countsJson = json;
+          const socketIds = socketIdsByJson.get(json) ?? [];
+          socketIdsByJson.set(json, socketIds);
+          socketIds.push(id);
+        }
+      }
+      for (const [json, socketIds] of socketIdsByJson) {
+        io.to(socketIds).emit('messageBatch', [
+          {kind: 'dashboardCounts', counts: JSON.parse(json)},
+        ]);
+      }
+    },
     publish(messages) {
       for (const message of messages) {
         enqueueMessage(ACCESS_BY_MESSAGE_KIND[message.kind], message);

@@ -242,7 +242,7 @@ describe('live updates', () => {
       .poll(() =>
         messages.filter(message => 'id' in message && message.id === card.id),
       )
-      .toEqual(
+      .toMatchObject(
         ['created', 'updated', 'deleted'].map(change => ({
           kind: 'card',
           id: card.id,
@@ -258,6 +258,28 @@ describe('live updates', () => {
 
     await expect
       .poll(() => messages)
-      .toContainEqual({kind: 'card', id: card.id, change: 'syncStatus'});
+      .toContainEqual(
+        expect.objectContaining({
+          kind: 'card',
+          id: card.id,
+          change: 'syncStatus',
+        }),
+      );
+  });
+
+  it('sends the edited card in its message', async () => {
+    const card = await createCard(api);
+    const {messages} = await connectSocket(server, token);
+
+    const {body: editedCard} = await putCard(api, card, {lastName: 'Rossi'});
+
+    await expect
+      .poll(() => messages)
+      .toContainEqual({
+        kind: 'card',
+        id: card.id,
+        change: 'updated',
+        card: editedCard,
+      });
   });
 });

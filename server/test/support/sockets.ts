@@ -8,9 +8,10 @@ type TestSocket = {socket: Socket; messages: SocketMessage[]};
 export async function connectSocket(
   server: {url: string},
   token: unknown,
+  handshake?: {includeCounts: boolean},
 ): Promise<TestSocket> {
   const socket = io(server.url, {
-    auth: {token},
+    auth: {token, ...handshake},
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,

@@ -239,9 +239,13 @@ describe('Cards offline', () => {
     const server = createFakeServer();
     serveCards(server, [MEI]);
     await renderSignedInApp({server});
-    serveCards(server, [{...MEI, state: 'lost'}]);
-    server.emitMessages({kind: 'card', id: MEI.id, change: 'updated'});
-    await advanceTime(6000);
+    server.emitMessages({
+      kind: 'card',
+      id: MEI.id,
+      change: 'updated',
+      card: {...MEI, state: 'lost'},
+    });
+    await advanceTime();
 
     act(() => server.setIsReachable(false));
     await openArea('Cards');

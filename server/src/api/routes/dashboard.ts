@@ -7,7 +7,7 @@ export const dashboardRoutes = [
     method: 'get',
     path: '/dashboard-counts',
     operationId: 'getDashboardCounts',
-    summary: 'Get the figure of each task that the operator may open',
+    summary: 'Get the counts of each task that the operator may open',
     access: 'signedIn',
     status: 200,
     result: dashboardCountsSchema,

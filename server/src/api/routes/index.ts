@@ -5,6 +5,7 @@ import {auditRoutes} from './audit.js';
 import {authRoutes} from './auth.js';
 import {cardImportRoutes} from './cardImports.js';
 import {cardRoutes} from './cards.js';
+import {cardThumbnailRoutes} from './cardThumbnails.js';
 import {commandRoutes} from './commands.js';
 import {dashboardRoutes} from './dashboard.js';
 import {equipmentRoutes} from './equipment.js';
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...siteRoutes,
   ...dashboardRoutes,
   ...cardRoutes,
+  ...cardThumbnailRoutes,
   ...cardImportRoutes,
   ...accessLevelRoutes,
   ...accessRoutes,
