@@ -12,7 +12,7 @@ const LAYERS = [
   ['adapters'],
   ['cardSync', 'system', 'siteFile'],
   ['auth', 'equipment', 'accessLevels'],
-  ['cards', 'commands', 'lockdowns', 'video'],
+  ['cards', 'removals', 'commands', 'lockdowns', 'video'],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],
   ['realtime', 'pruning'],
   ['api', 'cli'],

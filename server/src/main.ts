@@ -12,7 +12,7 @@ import {
 } from './runtime/processLifecycle.js';
 import {startServer} from './server.js';
 import {createAdapters} from './siteFile/adapters.js';
-import {createSiteDefinition} from './siteFile/conversion.js';
+import {createHardware, createSiteDefinition} from './siteFile/conversion.js';
 import {loadSiteFile} from './siteFile/load.js';
 
 const ADAPTER_CONNECTION_COUNT = 2;
@@ -35,6 +35,7 @@ async function startProductionServer(
     config,
     logger,
     installation: createSiteDefinition(siteFile),
+    hardware: createHardware(siteFile),
     adapters: createAdapters(siteFile, process.env, {
       database: adapterDatabase,
       logger,

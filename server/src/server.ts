@@ -21,11 +21,12 @@ import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
 import type {Installation} from './installation/definition.js';
-import {saveInstallation} from './installation/repository.js';
+import {NO_HARDWARE, type Hardware} from './installation/hardware.js';
 import {startJobs} from './jobs/jobs.js';
 import {startPruning} from './pruning/pruning.js';
 import {addCardPayloads} from './realtime/cardPayloads.js';
 import {createRealtime} from './realtime/socketServer.js';
+import {applyInstallation} from './removals/applyInstallation.js';
 import {startReportQueue} from './reports/queue.js';
 import type {Config} from './runtime/config.js';
 import {API_VERSION} from './system/version.js';
@@ -39,6 +40,7 @@ type ServerOptions = TransportSecurity & {
   config: Config;
   logger: Logger;
   installation: Installation;
+  hardware?: Hardware;
   adapters: Adapters;
   /** The lock that a standby has acquired. Without it, the start fails if another process holds the lock. */
   instanceLock?: InstanceLock;
@@ -85,8 +87,6 @@ export async function startServer(
     const database = createPool(config.databaseUrl, logger);
     cleanupSteps.push(() => database.end());
     await runMigrations(database);
-    await saveInstallation(database, installation);
-    await refreshAllLevelGrants(database);
 
     const readDatabase = createPool(config.databaseUrl, logger);
     cleanupSteps.push(() => readDatabase.end());
@@ -119,6 +119,12 @@ export async function startServer(
 
     const events = await startEventPipeline(baseContext);
     cleanupSteps.push(events.stop);
+    await applyInstallation(
+      events,
+      installation,
+      options.hardware ?? NO_HARDWARE,
+    );
+    await refreshAllLevelGrants(database);
 
     const cardSync = startCardSync({...baseContext, events});
     cleanupSteps.push(cardSync.stop);

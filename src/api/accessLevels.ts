@@ -4,6 +4,7 @@ import type {WriteClient} from './writeClient';
 
 export type AccessLevel = Schemas['AccessLevel'];
 export type AccessLevelSummary = Schemas['AccessLevelSummary'];
+export type DisabledEntry = Schemas['DisabledEntry'];
 export type LevelEntry = Schemas['AccessLevelEntry'];
 
 export async function listAccessLevels(api: ApiClient) {
@@ -38,6 +39,14 @@ export async function updateAccessLevel(
 
 export async function deleteAccessLevel(api: WriteClient, levelId: string) {
   await api.delete(`/access-levels/${levelId}`);
+}
+
+export async function deleteDisabledEntry(
+  api: WriteClient,
+  levelId: string,
+  targetId: string,
+) {
+  await api.delete(`/access-levels/${levelId}/disabled-entries/${targetId}`);
 }
 
 export async function changeAssignments(

@@ -3,6 +3,7 @@ import {
   changeAssignments,
   createAccessLevel,
   deleteAccessLevel,
+  deleteDisabledEntry,
   updateAccessLevel,
   type AccessLevel,
 } from '../api/accessLevels';
@@ -59,6 +60,14 @@ export function useDeleteLevel(levelId: string) {
     ...useLevelCacheUpdates(),
     name: `levelDeletion:${levelId}`,
     send: api => deleteAccessLevel(api, levelId),
+  });
+}
+
+export function useDeleteDisabledEntry(levelId: string) {
+  return useWrite<void, string>({
+    ...useLevelCacheUpdates(),
+    name: `disabledEntryDeletion:${levelId}`,
+    send: (api, targetId) => deleteDisabledEntry(api, levelId, targetId),
   });
 }
 

@@ -15,6 +15,7 @@ const LEVELS: Schemas['AccessLevelSummary'][] = [
   doorCount: 1,
   floorCount: 0,
   cardCount: 0,
+  disabledEntryCount: 0,
   revision: 1,
 }));
 

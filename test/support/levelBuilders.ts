@@ -73,8 +73,10 @@ export function buildLevel(overrides: Partial<AccessLevel> = {}): AccessLevel {
     doorCount: 1,
     floorCount: 0,
     cardCount: 0,
+    disabledEntryCount: 0,
     revision: 1,
     entries: [buildEntry('d12', 'office-hours')],
+    disabledEntries: [],
     ...overrides,
   };
 }

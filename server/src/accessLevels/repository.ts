@@ -11,7 +11,8 @@ import type {
 export type LevelNames = Map<string, string>;
 
 const SUMMARY_COLUMNS = `id, name, door_count AS "doorCount", floor_count AS "floorCount",
-  card_count AS "cardCount", revision`;
+  card_count AS "cardCount", revision,
+  (SELECT count(*)::int FROM disabled_level_entries WHERE access_level_id = id) AS "disabledEntryCount"`;
 
 export async function findAccessLevels(
   database: Queryable,
@@ -32,7 +33,13 @@ export async function findAccessLevel(
          'targetType', access_point_type, 'targetId', access_point_id, 'scheduleId', schedule_id
        ) ORDER BY access_point_type, access_point_id), '[]')
        FROM access_grants WHERE access_level_id = $1
-     ) AS entries
+     ) AS entries, (
+       SELECT coalesce(json_agg(json_build_object(
+         'targetType', target_type, 'targetId', target_id, 'targetName', target_name,
+         'scheduleId', schedule_id, 'scheduleName', schedule_name, 'isTargetMissing', is_target_missing
+       ) ORDER BY target_type, target_name), '[]')
+       FROM disabled_level_entries WHERE access_level_id = $1
+     ) AS "disabledEntries"
      FROM access_levels WHERE id = $1`,
     [accessLevelId],
   );
@@ -121,11 +128,27 @@ export async function updateTargetCounts(
   );
 }
 
+export async function deleteDisabledEntryRows(
+  transaction: Queryable,
+  accessLevelId: string,
+  targetIds: string[],
+): Promise<void> {
+  await transaction.query(
+    'DELETE FROM disabled_level_entries WHERE access_level_id = $1 AND target_id = ANY($2)',
+    [accessLevelId, targetIds],
+  );
+}
+
 async function replaceEntries(
   transaction: Queryable,
   accessLevelId: string,
   entries: AccessLevelEntry[],
 ): Promise<void> {
+  await deleteDisabledEntryRows(
+    transaction,
+    accessLevelId,
+    entries.map(entry => entry.targetId),
+  );
   await transaction.query(
     'DELETE FROM access_level_entries WHERE access_level_id = $1',
     [accessLevelId],

@@ -17,6 +17,22 @@ const entrySchema = z
   })
   .meta({id: 'AccessLevelEntry'});
 
+const disabledEntrySchema = z
+  .object({
+    ...entrySchema.shape,
+    targetName: z.string(),
+    scheduleName: z.string(),
+    isTargetMissing: z
+      .boolean()
+      .describe('False when only the schedule is missing'),
+  })
+  .meta({id: 'DisabledEntry'});
+
+export const disabledEntryParamsSchema = z.object({
+  id: z.uuid(),
+  targetId: equipmentIdSchema,
+});
+
 export const accessLevelSummarySchema = z
   .object({
     id: z.uuid(),
@@ -24,6 +40,7 @@ export const accessLevelSummarySchema = z
     doorCount: z.int(),
     floorCount: z.int(),
     cardCount: z.int(),
+    disabledEntryCount: z.int(),
     revision: z.int().describe('Rises with each edit, except an assignment'),
   })
   .meta({id: 'AccessLevelSummary'});
@@ -31,10 +48,11 @@ export const accessLevelSummarySchema = z
 export const accessLevelSchema = z
   .object({
     ...accessLevelSummarySchema.shape,
-    entries: z
-      .array(entrySchema)
+    entries: z.array(entrySchema),
+    disabledEntries: z
+      .array(disabledEntrySchema)
       .describe(
-        'Leaves out an entry whose door, floor or schedule no longer exists',
+        'Entries whose door, floor or schedule has left the site file. They grant nothing. An update keeps each, unless `entries` has its targetId.',
       ),
   })
   .meta({id: 'AccessLevel'});
@@ -82,6 +100,7 @@ export const accessLevelMessageSchema = z
   .meta({id: 'AccessLevelMessage'});
 
 export type AccessLevelEntry = z.infer<typeof entrySchema>;
+export type DisabledEntry = z.infer<typeof disabledEntrySchema>;
 export type AccessLevelSummary = z.infer<typeof accessLevelSummarySchema>;
 export type AccessLevel = z.infer<typeof accessLevelSchema>;
 export type NewAccessLevel = z.infer<typeof newAccessLevelSchema>;

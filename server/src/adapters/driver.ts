@@ -67,4 +67,14 @@ export type AccessControlDriver = {
     controller: ControllerConfiguration,
     database: Queryable,
   ): Promise<void>;
+  /** Undoes `adoptController`. Transmits nothing. */
+  releaseController(
+    controller: ControllerConfiguration,
+    database: Queryable,
+  ): Promise<void>;
+  /** Secures every relay and deletes every card. Resolves with the number of cards, or rejects with an EquipmentError. */
+  clearController(
+    controller: ControllerConfiguration,
+    settings: unknown,
+  ): Promise<number>;
 };

@@ -14,6 +14,7 @@ export const AREA_BY_AUDIT_ACTION = {
   endLockdown: 'lockdown',
 
   adoptController: 'equipment',
+  removeController: 'equipment',
 
   acknowledgeAlarm: 'events',
 
@@ -28,6 +29,7 @@ export const AREA_BY_AUDIT_ACTION = {
   createAccessLevel: 'levels',
   updateAccessLevel: 'levels',
   deleteAccessLevel: 'levels',
+  deleteDisabledEntries: 'levels',
 
   requestReport: 'reports',
   downloadReport: 'reports',

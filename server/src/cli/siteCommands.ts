@@ -5,7 +5,10 @@ import {createLogger} from '../runtime/logger.js';
 import {StartupError} from '../runtime/startupError.js';
 import {checkEquipment} from '../siteFile/adapters.js';
 import {loadSiteFile} from '../siteFile/load.js';
-import {parseArguments, type CliCommand} from './command.js';
+import type {SiteFile} from '../siteFile/schema.js';
+import {parseArguments, type CliCommand, type CliContext} from './command.js';
+import {runWithDatabase} from './database.js';
+import {checkRemovals, removeCommand} from './removalCommands.js';
 import {formatTable} from './table.js';
 
 async function checkMail(smtpUrl?: string): Promise<CheckResult[]> {
@@ -17,6 +20,25 @@ async function checkMail(smtpUrl?: string): Promise<CheckResult[]> {
     ? `${failure.cause}: ${failure.detail}`
     : `${new URL(smtpUrl).host} accepts the connection`;
   return [{id: 'mail', isPassed: !failure, detail}];
+}
+
+/** The equipment can be checked before the database exists, so an unreadable database is no failure. */
+async function checkDatabase(
+  context: CliContext,
+  siteFile: SiteFile,
+): Promise<CheckResult[]> {
+  if (!context.environment.DATABASE_URL) {
+    return [];
+  }
+  return runWithDatabase(context, database =>
+    checkRemovals(database, siteFile),
+  ).catch((error: unknown) => {
+    if (!(error instanceof StartupError)) {
+      throw error;
+    }
+    context.printLine(`The access levels were not checked. ${error.message}`);
+    return [];
+  });
 }
 
 export const siteCommands: CliCommand[] = [
@@ -32,8 +54,9 @@ export const siteCommands: CliCommand[] = [
   {
     name: 'site check',
     summary:
-      'Read each controller, partition and camera, and log in to the mail server. Changes nothing.',
-    async run({environment, printLine}, args) {
+      'Read the equipment, log in to the mail server, and list the removed ids that are still in use. Changes nothing.',
+    async run(context, args) {
+      const {environment, printLine} = context;
       parseArguments(args, 0, {});
       const siteFile = loadSiteFile(environment);
       const smtpUrl = parseSmtpUrl(environment);
@@ -42,6 +65,7 @@ export const siteCommands: CliCommand[] = [
       const resultGroups = await Promise.all([
         checkEquipment(siteFile, environment, logger),
         checkMail(smtpUrl),
+        checkDatabase(context, siteFile),
       ]);
       const results = resultGroups.flat();
       printLine(
@@ -62,4 +86,5 @@ export const siteCommands: CliCommand[] = [
       }
     },
   },
+  removeCommand,
 ];

@@ -26,6 +26,8 @@ export const PRIORITY_BY_EVENT_TYPE = {
   FloorReturnedToSchedule: 0,
   ControllerOffline: 2,
   ControllerOnline: 0,
+  ControllerRemoved: 2,
+  LevelEntriesDisabled: 2,
   ControllerRestarted: 1,
   EventsOverwritten: 2,
   EventLogReset: 1,

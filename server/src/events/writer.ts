@@ -5,7 +5,7 @@ import type {Installation} from '../installation/definition.js';
 import {resolveSchedules} from '../schedules/catalog.js';
 import type {EquipmentEvent} from './equipmentEvent.js';
 import {PRIORITY_BY_EVENT_TYPE} from './eventTypes.js';
-import {listEventSources} from './sources.js';
+import {listEventSources, type EventSource} from './sources.js';
 import {
   findPresentedCards,
   insertEvents,
@@ -16,6 +16,8 @@ import {
 export type NewEvent = EquipmentEvent & {
   /** The display name of the operator whose action caused the event. */
   operatorName?: string;
+  /** Describes `sourceId` when the installation no longer does. */
+  removedSource?: Omit<EventSource, 'id'>;
 };
 
 const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
@@ -27,8 +29,8 @@ export function createEventWriter(installation: Installation) {
   );
 
   function createRow(event: NewEvent, card?: PresentedCard): NewEventRow {
-    // An event from equipment that the site definition lacks is kept under its id.
-    const source = sourcesById.get(event.sourceId);
+    // An event from equipment that `installation` lacks gets its `sourceId` as `sourceName`.
+    const source = event.removedSource ?? sourcesById.get(event.sourceId);
     return {
       time: event.time,
       type: event.type,

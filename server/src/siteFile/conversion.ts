@@ -2,6 +2,7 @@ import type {DriverConfiguration} from '../adapters/driver.js';
 import type {DriverName} from '../adapters/drivers.js';
 import {wiringSchema} from '../adapters/wiring.js';
 import type {Installation} from '../installation/definition.js';
+import type {Hardware} from '../installation/hardware.js';
 import type {SiteFile} from './schema.js';
 
 /** Copies fields by name, so that no address or topic can reach an API response. */
@@ -53,14 +54,32 @@ export function createSiteDefinition(siteFile: SiteFile): Installation {
   };
 }
 
+function listWiredAccessPoints({doors, elevatorCabs}: SiteFile) {
+  return [...doors, ...elevatorCabs.flatMap(cab => cab.floors)];
+}
+
+export function createHardware(siteFile: SiteFile): Hardware {
+  return {
+    devicesByControllerId: new Map(
+      siteFile.controllers.map(({id, driver, connection}) => [
+        id,
+        {driver, connection},
+      ]),
+    ),
+    relayNumbersByAccessPointId: new Map(
+      listWiredAccessPoints(siteFile).map(({id, relayNumber}) => [
+        id,
+        relayNumber,
+      ]),
+    ),
+  };
+}
+
 export function createDriverConfiguration(
   siteFile: SiteFile,
   driverName: DriverName,
 ): DriverConfiguration {
-  const accessPoints = [
-    ...siteFile.doors,
-    ...siteFile.elevatorCabs.flatMap(cab => cab.floors),
-  ];
+  const accessPoints = listWiredAccessPoints(siteFile);
   // Parsing drops the fields that are not wiring, and gives floors the defaults of a door with no contact.
   const strippingSchema = wiringSchema.strip();
   return {

@@ -49,6 +49,7 @@ describe('an access level', () => {
       doorCount: 2,
       floorCount: 1,
       cardCount: 1,
+      disabledEntryCount: 0,
       revision: 1,
     });
   });

@@ -15,12 +15,14 @@ import type {AppContext} from '../../src/api/context.js';
 import {createLogger} from '../../src/runtime/logger.js';
 import {startServer} from '../../src/server.js';
 import type {Installation} from '../../src/installation/definition.js';
+import type {Hardware} from '../../src/installation/hardware.js';
 
 type TestServerOptions = {
   /** An empty database that the caller drops. Defaults to a new one. */
   databaseUrl?: string;
   environment?: NodeJS.ProcessEnv;
   installation?: Installation;
+  hardware?: Hardware;
   /** Replaces the simulator's adapters. */
   adapters?: Partial<Adapters>;
   browserOrigins?: string[];
@@ -86,6 +88,7 @@ async function createTestServer(
       ),
       logger: createLogger('info', {write: line => logLines.push(line)}),
       installation,
+      hardware: options.hardware,
       adapters: {...simulator.adapters, ...options.adapters},
       browserOrigins: options.browserOrigins,
       onInstanceLockLost: error => {

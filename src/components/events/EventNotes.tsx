@@ -10,6 +10,7 @@ function getExplanation(t: TFunction, {type, details = {}}: SiteEvent) {
     case 'UnexpectedRemoteOpen':
     case 'ForcedLockInput':
     case 'EventLogReset':
+    case 'ControllerRemoved':
       return t(`events.notes.${type}`, {returnObjects: true});
     case 'EventsOverwritten':
       return {
@@ -22,6 +23,17 @@ function getExplanation(t: TFunction, {type, details = {}}: SiteEvent) {
       return {
         title: t('events.notes.recordCode', {recordCode: details.recordCode}),
         message: t('events.notes.recordCodeAdvice'),
+      };
+    case 'LevelEntriesDisabled':
+      return {
+        title: t('events.notes.affectedLevels', {
+          count: details.accessLevelCount ?? 0,
+        }),
+        message: details.scheduleName
+          ? t('events.notes.scheduleRemoved', {
+              scheduleName: details.scheduleName,
+            })
+          : t('events.notes.targetRemoved'),
       };
     default:
       return undefined;

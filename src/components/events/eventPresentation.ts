@@ -59,6 +59,8 @@ export const PRESENTATION_BY_EVENT_TYPE: Record<
   PanelTamper: {icon: 'panel', category: 'system'},
   ControllerOffline: {icon: 'wifiOff', category: 'system'},
   ControllerOnline: {icon: 'panel', category: 'system'},
+  ControllerRemoved: {icon: 'panel', category: 'system'},
+  LevelEntriesDisabled: {icon: 'key', category: 'system'},
   ControllerRestarted: {icon: 'refresh', category: 'system'},
   EventsOverwritten: {icon: 'history', category: 'system'},
   EventLogReset: {icon: 'history', category: 'system'},

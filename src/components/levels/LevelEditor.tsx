@@ -10,6 +10,7 @@ import {DiscardGuard, FormTextField} from '../common';
 import {EditorNotices} from '../editor';
 import {DetailScreen, ScrollContent} from '../layout';
 import {DeleteLevelButton} from './DeleteLevelButton';
+import {DisabledEntrySection} from './DisabledEntrySection';
 import {EntrySection} from './EntrySection';
 import {LevelCardsSection} from './LevelCardsSection';
 import {LevelConflictSheet} from './LevelConflictSheet';
@@ -113,6 +114,13 @@ export function LevelEditor({
             isDisabled={isSaving}
           />
         ))}
+        {level && (
+          <DisabledEntrySection
+            levelId={level.id}
+            entries={level.disabledEntries}
+            canDelete={canEdit}
+          />
+        )}
         {canEdit && cardsSection}
       </ScrollContent>
       {level && (

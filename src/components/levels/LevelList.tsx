@@ -86,6 +86,11 @@ function LevelRow({level}: {level: AccessLevelSummary}) {
         describeLevelTargets(t, level),
         t('cards.count', {count: level.cardCount}),
       )}
+      note={
+        level.disabledEntryCount > 0
+          ? t('levels.disabled.count', {count: level.disabledEntryCount})
+          : undefined
+      }
       leading={<IconBadge icon="key" />}
       isHighlighted={
         selectedRoute?.name === 'LevelEditor' &&

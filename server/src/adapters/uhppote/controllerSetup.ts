@@ -47,7 +47,7 @@ export async function configureController(
 }
 
 /** A door that left the site file while unlocked would otherwise stay unlocked, unseen. */
-async function secureUnwiredRelays(
+export async function secureUnwiredRelays(
   sendRequest: SendRequest,
   wirings: Wiring[],
 ) {

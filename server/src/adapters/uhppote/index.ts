@@ -1,9 +1,13 @@
 import type {AccessControlDriver} from '../driver.js';
 import {createUhppoteAdapter} from './adapter.js';
 import {readStoredCredentials} from './adoption.js';
+import {clearController} from './clearController.js';
 import {FOREIGN_SETTING_NAMES} from './foreignSettings.js';
 import {probeController} from './probe.js';
-import {createManagedControllerRepository} from './repository.js';
+import {
+  createManagedControllerRepository,
+  deleteManagedController,
+} from './repository.js';
 import {
   connectionSettingsSchema,
   networkSettingsSchema,
@@ -11,6 +15,7 @@ import {
   parseUhppoteSettings,
   wiringLimitsSchema,
 } from './settings.js';
+import {createTransport} from './transport.js';
 
 export const uhppoteDriver = {
   settingsSchema: networkSettingsSchema.prefault({}),
@@ -40,5 +45,14 @@ export const uhppoteDriver = {
   adoptController: (controller, database) =>
     createManagedControllerRepository(database).markManaged(
       parseControllerSettings(controller),
+    ),
+  releaseController: (controller, database) =>
+    deleteManagedController(database, parseControllerSettings(controller)),
+  clearController: (controller, settings) =>
+    clearController(
+      createTransport(
+        parseControllerSettings(controller),
+        networkSettingsSchema.parse(settings).requestTimeoutMs,
+      ),
     ),
 } satisfies AccessControlDriver;

@@ -34,3 +34,13 @@ export function createManagedControllerRepository(
     },
   };
 }
+
+export async function deleteManagedController(
+  database: Queryable,
+  {serialNumber}: ControllerIdentity,
+): Promise<void> {
+  await database.query(
+    'DELETE FROM uhppote_managed_controllers WHERE serial_number = $1',
+    [serialNumber],
+  );
+}

@@ -1,8 +1,10 @@
+import {deleteDisabledEntry} from '../../accessLevels/disabledEntries.js';
 import {
   accessLevelSchema,
   accessLevelSummarySchema,
   accessLevelUpdateSchema,
   assignmentChangeSchema,
+  disabledEntryParamsSchema,
   newAccessLevelSchema,
 } from '../../accessLevels/schemas.js';
 import {
@@ -76,6 +78,18 @@ export const accessLevelRoutes = [
     status: 204,
     handle: ({actor, context, params}) =>
       deleteAccessLevel(actor, context, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/access-levels/{id}/disabled-entries/{targetId}',
+    operationId: 'deleteDisabledEntry',
+    summary: 'Delete a disabled entry, so that it cannot return',
+    access: ['levels.edit'],
+    params: disabledEntryParamsSchema,
+    isIdempotent: true,
+    status: 204,
+    handle: ({actor, context, params}) =>
+      deleteDisabledEntry(actor, context, params.id, params.targetId),
   }),
   defineRoute({
     method: 'post',

@@ -77,6 +77,8 @@ export const events = {
     PanelTamper: 'Panel tamper',
     ControllerOffline: 'Controller offline',
     ControllerOnline: 'Controller back online',
+    ControllerRemoved: 'Controller no longer managed',
+    LevelEntriesDisabled: 'Access disabled in levels',
     ControllerRestarted: 'Controller restarted',
     EventsOverwritten: 'Events lost',
     EventLogReset: 'Controller log reset',
@@ -101,6 +103,17 @@ export const events = {
       title: 'The controller’s log started again',
       message: 'Events that Lintel had not read by then are lost.',
     },
+    ControllerRemoved: {
+      title: 'It keeps its cards and door modes',
+      message:
+        'It is no longer in the site file, so card changes and lockdowns do not reach it. Ask your installer to put it back or empty it.',
+    },
+    affectedLevels_one: '{{count, number}} access level is affected',
+    affectedLevels_other: '{{count, number}} access levels are affected',
+    targetRemoved:
+      'It is no longer in the site file. Ask your installer to put it back, or to confirm its removal.',
+    scheduleRemoved:
+      'The schedule “{{scheduleName}}” is no longer in the site file, so the entries that use it open nothing. Ask your installer to put it back, or choose another in each level.',
     lostRecords_one: '{{count, number}} event was overwritten',
     lostRecords_other: '{{count, number}} events were overwritten',
     lostRecordsCause:

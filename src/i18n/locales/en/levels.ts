@@ -62,6 +62,22 @@ export const levels = {
     targetRemoved: 'No longer exists. Remove it from the level.',
     scheduleRemoved: 'Its schedule no longer exists. Choose another.',
   },
+  disabled: {
+    count_one: '{{count, number}} disabled entry',
+    count_other: '{{count, number}} disabled entries',
+    causes: {
+      door: 'Door removed from the site',
+      floor: 'Floor removed from the site',
+      schedule: 'Schedule removed from the site',
+    },
+    explanation:
+      'Disabled entries open nothing, and saving keeps them. They return if your installer puts the same door, floor or schedule back.',
+    remove: 'Remove {{name}}',
+    removeTitle: 'Remove {{name}} from this level?',
+    removeMessage:
+      'It will not return, even if your installer undoes the change.',
+    removed: '{{name}} removed',
+  },
   errors: {
     nameRequired: 'Enter a name',
     nameTooLong: 'Use at most 40 characters',

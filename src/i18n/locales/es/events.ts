@@ -78,6 +78,8 @@ export const events = {
     PanelTamper: 'Sabotaje del panel',
     ControllerOffline: 'Controlador sin conexión',
     ControllerOnline: 'Controlador reconectado',
+    ControllerRemoved: 'Controlador ya no gestionado',
+    LevelEntriesDisabled: 'Accesos desactivados en niveles',
     ControllerRestarted: 'Controlador reiniciado',
     EventsOverwritten: 'Eventos perdidos',
     EventLogReset: 'Registro del controlador reiniciado',
@@ -103,6 +105,17 @@ export const events = {
       title: 'El registro del controlador empezó de cero',
       message: 'Los eventos que Lintel aún no había leído se han perdido.',
     },
+    ControllerRemoved: {
+      title: 'Conserva sus tarjetas y modos de puerta',
+      message:
+        'Ya no está en el archivo del sitio, así que no recibe cambios de tarjetas ni cierres de emergencia. Pida a su instalador que lo restaure o lo vacíe.',
+    },
+    affectedLevels_one: 'Afecta a {{count, number}} nivel de acceso',
+    affectedLevels_other: 'Afecta a {{count, number}} niveles de acceso',
+    targetRemoved:
+      'Este acceso ya no está en el archivo del sitio. Pida a su instalador que lo restaure o confirme su retirada.',
+    scheduleRemoved:
+      'El horario «{{scheduleName}}» ya no está en el archivo del sitio, así que los accesos que lo usan no abren. Pida a su instalador que lo restaure o elija otro en cada nivel.',
     lostRecords_one: 'Se sobrescribió {{count, number}} evento',
     lostRecords_other: 'Se sobrescribieron {{count, number}} eventos',
     lostRecordsCause:

@@ -63,6 +63,21 @@ export const levels = {
     targetRemoved: 'Ya no existe. Quítela del nivel.',
     scheduleRemoved: 'Su horario ya no existe. Elija otro.',
   },
+  disabled: {
+    count_one: '{{count, number}} acceso desactivado',
+    count_other: '{{count, number}} accesos desactivados',
+    causes: {
+      door: 'Puerta retirada del sitio',
+      floor: 'Planta retirada del sitio',
+      schedule: 'Horario retirado del sitio',
+    },
+    explanation:
+      'Los accesos desactivados no abren nada y se conservan al guardar. Vuelven si su instalador restaura la misma puerta, planta u horario.',
+    remove: 'Quitar {{name}}',
+    removeTitle: '¿Quitar {{name}} de este nivel?',
+    removeMessage: 'No volverá aunque su instalador deshaga el cambio.',
+    removed: 'Acceso quitado: {{name}}',
+  },
   errors: {
     nameRequired: 'Escriba un nombre',
     nameTooLong: 'Use 40 caracteres como máximo',

@@ -64,6 +64,22 @@ export const levels = {
     targetRemoved: 'N’existe plus. À retirer du niveau.',
     scheduleRemoved: 'Son horaire n’existe plus. Choisissez-en un autre.',
   },
+  disabled: {
+    count_one: '{{count, number}} accès désactivé',
+    count_other: '{{count, number}} accès désactivés',
+    causes: {
+      door: 'Porte retirée du site',
+      floor: 'Étage retiré du site',
+      schedule: 'Horaire retiré du site',
+    },
+    explanation:
+      'Les accès désactivés n’ouvrent rien et sont conservés à l’enregistrement. Ils reviennent si votre installateur rétablit la même porte, le même étage ou le même horaire.',
+    remove: 'Retirer {{name}}',
+    removeTitle: 'Retirer {{name}} de ce niveau ?',
+    removeMessage:
+      'Cet accès ne reviendra pas, même si votre installateur annule le changement.',
+    removed: 'Accès retiré : {{name}}',
+  },
   errors: {
     nameRequired: 'Saisissez un nom',
     nameTooLong: '40 caractères au maximum',
