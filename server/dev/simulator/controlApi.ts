@@ -99,6 +99,11 @@ export function createControlApi(
     response.sendStatus(204);
   });
 
+  app.delete('/controllers/:id/adoption', async (request, response) => {
+    await simulator.setControllerNotAdopted(request.params.id);
+    response.sendStatus(204);
+  });
+
   app.put('/partitions/:id', (request, response) => {
     const {state} = parseInput(partitionRequestSchema, request.body);
     simulator.setPartitionState(request.params.id, state);

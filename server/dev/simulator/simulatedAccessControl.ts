@@ -235,6 +235,8 @@ export function createSimulatedAccessControl(
       getController(controllerId).isOnline(),
     setControllerOnline: (controllerId: string, isOnline: boolean) =>
       getController(controllerId).setOnline(isOnline),
+    setControllerNotAdopted: (controllerId: string) =>
+      getController(controllerId).setOnline(false, 'notAdopted'),
     /** The physical state, which is readable while the controller is offline or the server is stopped. */
     getAccessPointStatus: (accessPointId: string): AccessPointStatus => ({
       ...getAccessPoint(accessPointId).status,

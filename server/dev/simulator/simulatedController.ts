@@ -2,6 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import type {
   AccessControlListener,
   AccessPointStatus,
+  ControllerFault,
   Credential,
   CredentialScan,
 } from '../../src/adapters/accessControl.js';
@@ -31,6 +32,7 @@ export function createSimulatedController(
   const undeliveredEvents: EquipmentEvent[] = [];
   let listener: AccessControlListener | null = null;
   let isOnline = true;
+  let fault: ControllerFault | undefined;
   let lastEventIndex: number | null = null;
   let lastDelivery = Promise.resolve();
 
@@ -66,7 +68,7 @@ export function createSimulatedController(
   }
 
   async function reportConnection() {
-    listener?.onConnectionChange(controllerId, isOnline);
+    listener?.onConnectionChange(controllerId, isOnline, fault);
     if (!listener || !isOnline) {
       return;
     }
@@ -108,8 +110,9 @@ export function createSimulatedController(
       listener = null;
       await lastDelivery;
     },
-    async setOnline(isNowOnline: boolean) {
-      if (isOnline !== isNowOnline) {
+    async setOnline(isNowOnline: boolean, newFault?: ControllerFault) {
+      if (isOnline !== isNowOnline || fault !== newFault) {
+        fault = newFault;
         isOnline = isNowOnline;
         await reportConnection();
       }

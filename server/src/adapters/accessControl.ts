@@ -48,9 +48,16 @@ export type CredentialScan = {
   readNextNumber: () => Promise<string | null>;
 };
 
+/** `notAdopted`: the controller holds cards and this database has never managed it, so nothing is written to it. */
+export type ControllerFault = 'notAdopted';
+
 export type AccessControlListener = {
-  /** Reports the first contact or failure after `start`, and each later change. */
-  onConnectionChange(controllerId: string, isOnline: boolean): void;
+  /** Reports the first contact or failure after `start`, and each later change. A controller with a `fault` answers, but counts as offline. */
+  onConnectionChange(
+    controllerId: string,
+    isOnline: boolean,
+    fault?: ControllerFault,
+  ): void;
   /** Reports every access point after its controller comes online, and each later change. */
   onStatus(status: AccessPointStatus): void;
   /** Resolves once the events and the checkpoint have committed together. */

@@ -1,3 +1,4 @@
+import type {ControllerFault} from '../adapters/accessControl.js';
 import type {Deadline} from '../concurrency/deadline.js';
 import type {SerialQueue} from '../concurrency/serialQueue.js';
 import type {AccessPoint} from '../installation/definition.js';
@@ -29,6 +30,7 @@ export type AccessPointView = Readonly<
       unlockSchedule: Schedule | null;
       /** Set when the controller refuses its relock, and cleared when this passes. */
       relockFaultDeadline: Deadline | null;
+      controllerFault: ControllerFault | null;
       updatedAt: Date;
       revision: number;
     }
@@ -40,7 +42,10 @@ export type AccessPointRecord = AccessPointView & {
 };
 
 export function getFault(record: AccessPointView): AccessPointFault | null {
-  return record.relockFaultDeadline ? 'relockUnavailable' : null;
+  return (
+    record.controllerFault ??
+    (record.relockFaultDeadline ? 'relockUnavailable' : null)
+  );
 }
 
 function describeAccessPoint(record: AccessPointView) {

@@ -1,5 +1,8 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {AccessPointStatus} from '../adapters/accessControl.js';
+import type {
+  AccessPointStatus,
+  ControllerFault,
+} from '../adapters/accessControl.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import {createDeadline} from '../concurrency/deadline.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
@@ -70,6 +73,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       unlockSchedule,
       plannedUnlock: findPlannedUnlock(unlockSchedule, startTime),
       relockFaultDeadline: null,
+      controllerFault: null,
       isOnline: false,
       status: statusLog.findState(definition.id)?.state ?? null,
       updatedAt: startTime,
@@ -98,7 +102,11 @@ export async function loadAccessPointStore(context: EquipmentContext) {
   }
 
   /** An alarm keeps its start time across an outage. */
-  function applyReport(record: AccessPointRecord, isOnline: boolean) {
+  function applyReport(
+    record: AccessPointRecord,
+    isOnline: boolean,
+    controllerFault: ControllerFault | null = null,
+  ) {
     const {id, controllerId} = record.definition;
     const report = statusLog.findState(id);
     const reports =
@@ -107,6 +115,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
         : [report, connectionLog.findState(controllerId)];
     updateRecord(record, {
       isOnline,
+      controllerFault,
       status: report?.state ?? null,
       updatedAt: new Date(
         Math.max(...reports.map(item => item?.changedAt.getTime() ?? 0)),
@@ -138,7 +147,11 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       }
     },
     /** An access point counts as online only once its status has followed the connection. */
-    applyConnectionChange(controllerId: string, isOnline: boolean) {
+    applyConnectionChange(
+      controllerId: string,
+      isOnline: boolean,
+      fault?: ControllerFault,
+    ) {
       const isFirstContact = isOnline && !connectionLog.findState(controllerId);
       connectionLog.recordState(
         controllerId,
@@ -152,7 +165,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       }
       for (const record of records) {
         if (record.definition.controllerId === controllerId) {
-          applyReport(record, false);
+          applyReport(record, false, fault);
         }
       }
     },

@@ -12,9 +12,10 @@ const accessPointModeSchema = z
   .meta({id: 'AccessPointMode'});
 
 const accessPointFaultSchema = z
-  .enum(['relockUnavailable'])
+  .enum(['relockUnavailable', 'notAdopted'])
   .describe(
-    'relockUnavailable: the controller refused its own relock, so timed and scheduled unlocks do not open',
+    'relockUnavailable: the controller refused its own relock, so timed and scheduled unlocks do not open. ' +
+      "notAdopted: the controller holds another system's cards, and counts as offline until `site adopt`.",
   )
   .meta({id: 'AccessPointFault'});
 

@@ -54,8 +54,8 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     );
 
   await adapters.accessControl.start({
-    onConnectionChange(controllerId, isOnline) {
-      accessPoints.applyConnectionChange(controllerId, isOnline);
+    onConnectionChange(controllerId, isOnline, fault) {
+      accessPoints.applyConnectionChange(controllerId, isOnline, fault);
       cardSync.handleConnectionChange(controllerId, isOnline);
       enforcer.enforceModes(
         accessPoints.records.filter(

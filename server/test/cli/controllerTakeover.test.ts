@@ -47,6 +47,19 @@ describe('a controller that holds cards and was never managed', () => {
     expect(listWriteNames(controller)).toEqual([]);
   });
 
+  it('shows the reason on its doors until it is adopted', async () => {
+    const {getFrontDoor, runCommand} = await startTakeover();
+    await expect
+      .poll(getFrontDoor)
+      .toMatchObject({state: 'offline', fault: 'notAdopted'});
+
+    await runCommand('site adopt controller --yes');
+
+    await expect
+      .poll(getFrontDoor)
+      .toMatchObject({state: 'locked', fault: null});
+  });
+
   it('counts as managed when release 1.0 drove it', async () => {
     const {databaseUrl, database} = await createDatabaseAtMigration(9);
     await database.query(

@@ -38,11 +38,11 @@ export function DoorControls({door}: {door: Door}) {
     <>
       {faultBanner}
       <CommandFailures targetType="door" targetIds={[door.id]} />
-      {door.state === 'offline' ? (
-        <ControlNotice reason="controllerOffline" />
-      ) : (
-        isUnlockBlocked && <ControlNotice reason="lockdown" />
-      )}
+      {door.state === 'offline'
+        ? door.fault !== 'notAdopted' && (
+            <ControlNotice reason="controllerOffline" />
+          )
+        : isUnlockBlocked && <ControlNotice reason="lockdown" />}
       <DoorActionGrid
         primaryAction={getSuggestedDoorAction(door)}
         pendingAction={

@@ -52,9 +52,9 @@ export function FloorList({cab, onRefresh}: Props) {
   const controls = (
     <>
       <CommandFailures targetType="floor" targetIds={floorIds} />
-      {reachableFloors.length < cab.floors.length && (
-        <ControlNotice reason="controllerOffline" />
-      )}
+      {cab.floors.some(
+        floor => floor.isOffline && floor.fault !== 'notAdopted',
+      ) && <ControlNotice reason="controllerOffline" />}
       {isUnlockBlocked && <ControlNotice reason="lockdown" />}
       <Section title={t('elevators.allFloors')}>
         <View style={styles.buttons}>

@@ -4,6 +4,7 @@ import {
   createTaskQueue,
   type TaskPriority,
 } from '../../concurrency/taskQueue.js';
+import type {ControllerFault} from '../accessControl.js';
 import {EquipmentError} from '../equipmentError.js';
 import {adoptIfBlank} from './adoption.js';
 import {createCardStore} from './cardStore.js';
@@ -36,6 +37,7 @@ export function startControllerDriver(context: ControllerContext) {
   const runTask = createTaskQueue();
   /** Undefined until the first poll ends. */
   let isOnline: boolean | undefined;
+  let reportedFault: ControllerFault | undefined;
   let isManaged = false;
   let isConfigured = false;
   let areCardsUncertain = false;
@@ -95,14 +97,19 @@ export function startControllerDriver(context: ControllerContext) {
     }
   });
   const pollJob = createJob('Poll', () =>
-    runTask('high', () => pollController().catch(handlePollFailure)),
+    runTask('high', () =>
+      pollController().catch(error => reportOffline(error)),
+    ),
   );
 
   async function pollController() {
     isManaged ||= await adoptIfBlank(context, sendRequest);
     if (!isManaged) {
-      throw new Error(
-        `Controller ${controller.id} holds cards and is not adopted`,
+      return reportOffline(
+        new Error(
+          `Run "site adopt ${controller.id}": it holds another system's cards`,
+        ),
+        'notAdopted',
       );
     }
     const staleWirings = isConfigured ? [] : controller.wirings;
@@ -129,12 +136,14 @@ export function startControllerDriver(context: ControllerContext) {
     cardJob.requestRun();
   }
 
-  function handlePollFailure(error: unknown) {
+  function reportOffline(error: unknown, fault?: ControllerFault) {
     isConfigured = false;
-    if (isOnline !== false && !stopSignal.aborted) {
+    const hasChanged = isOnline !== false || fault !== reportedFault;
+    if (hasChanged && !stopSignal.aborted) {
       isOnline = false;
+      reportedFault = fault;
       logger.warn({err: error}, 'Controller is offline');
-      listener.onConnectionChange(controller.id, false);
+      listener.onConnectionChange(controller.id, false, fault);
     }
   }
 

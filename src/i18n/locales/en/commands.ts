@@ -119,6 +119,11 @@ export const commands = {
     },
   },
   faults: {
+    notAdopted: {
+      title: 'Controller not adopted',
+      message:
+        'The controller still follows the previous system’s cards and settings. Lintel cannot control it, even in a lockdown, until your administrator adopts it.',
+    },
     relockUnavailable: {
       title: 'Timed unlocks unavailable',
       message:

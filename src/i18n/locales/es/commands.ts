@@ -121,6 +121,11 @@ export const commands = {
     },
   },
   faults: {
+    notAdopted: {
+      title: 'Controlador sin adoptar',
+      message:
+        'El controlador aún sigue las tarjetas y los ajustes del sistema anterior. Lintel no puede controlarlo, ni en un cierre de emergencia, hasta que su administrador lo adopte.',
+    },
     relockUnavailable: {
       title: 'Desbloqueos temporales no disponibles',
       message:

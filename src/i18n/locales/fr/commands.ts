@@ -126,6 +126,11 @@ export const commands = {
     },
   },
   faults: {
+    notAdopted: {
+      title: 'Contrôleur non repris',
+      message:
+        'Le contrôleur suit encore les badges et les réglages de l’ancien système. Lintel ne peut pas le commander, même en confinement, tant que votre administrateur ne l’a pas repris.',
+    },
     relockUnavailable: {
       title: 'Ouvertures temporaires indisponibles',
       message:
