@@ -18,6 +18,8 @@ export type AccessPointStatus = {
   /** Null without a door contact. */
   isContactOpen: boolean | null;
   alarm: 'forced' | 'heldOpen' | null;
+  /** When the latest period in `open` mode ended, or its relock ends it, as ISO 8601. For an adapter that judges logged openings after a restart. */
+  openUntil?: string;
 };
 
 export type SetModeOptions = {

@@ -33,12 +33,13 @@ describe('route access', () => {
     ]);
   });
 
-  it('needs no permission for these routes only', () => {
+  it('leaves the permission to the service, or needs none, for these routes only', () => {
     expect(listRouteNames('signedIn')).toEqual([
       'get /dashboard-counts',
       'get /lockdowns',
       'get /session',
       'get /sites',
+      'post /commands',
       'post /sign-out',
     ]);
   });

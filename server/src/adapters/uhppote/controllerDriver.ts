@@ -14,6 +14,7 @@ import {configureController, setClock} from './controllerSetup.js';
 import {createDoorCommands} from './doorCommands.js';
 import {createDoorMonitor} from './doorMonitor.js';
 import {createEventReader} from './eventReader.js';
+import {createForcedOpeningDetector} from './forcedOpenings.js';
 import {createForeignSettingsCleaner} from './foreignSettings.js';
 import type {SendRequest} from './request.js';
 import type {Wiring} from './settings.js';
@@ -71,13 +72,23 @@ export function startControllerDriver(context: ControllerContext) {
     context,
     sendRequest,
   );
-  const eventReader = createEventReader(context, sendBackgroundRequest, () => {
-    isConfigured = false;
-  });
+  const eventReader = createEventReader(
+    context,
+    sendBackgroundRequest,
+    () => {
+      isConfigured = false;
+    },
+    batch => forcedOpenings.findForcedEvents(batch),
+  );
   const monitor = createDoorMonitor(
     context,
     sendRequest,
     eventReader.addDerivedEvent,
+  );
+  const forcedOpenings = createForcedOpeningDetector(
+    context,
+    sendBackgroundRequest,
+    monitor,
   );
 
   const createJob = (description: string, job: () => Promise<void>) =>
@@ -127,6 +138,7 @@ export function startControllerDriver(context: ControllerContext) {
 
     if (!isOnline) {
       isOnline = true;
+      forcedOpenings.handleConnection(status.lastEventIndex);
       monitor.clearReportedStatuses();
       listener.onConnectionChange(controller.id, true);
     }

@@ -12,7 +12,11 @@ import {
   createSetDoorControlRequest,
 } from './controllerRequests.js';
 import type {DoorMonitor} from './doorMonitor.js';
-import {planRelockWindow, writeRelockWindow} from './relock.js';
+import {
+  MAX_RELOCK_DELAY_MS,
+  planRelockWindow,
+  writeRelockWindow,
+} from './relock.js';
 import type {SendRequest} from './request.js';
 import type {Wiring} from './settings.js';
 
@@ -71,9 +75,10 @@ export function createDoorCommands(
 
   /** A window that cannot be withdrawn only ends an unlock early, so that failure does not prevent the opening. */
   async function prepareOpening(
-    {accessPointId, relayNumber}: Wiring,
+    wiring: Wiring,
     {deadline, relockAt}: SetModeOptions,
   ) {
+    const {accessPointId, relayNumber} = wiring;
     if (deadline?.hasPassed()) {
       throw new EquipmentError(
         'deadlineExceeded',
@@ -90,6 +95,10 @@ export function createDoorCommands(
         `The controller did not accept the first-card window (function 0xAA) of access point ${accessPointId}`,
       );
     }
+    monitor.setRelockEnd(
+      wiring,
+      relockAt && new Date(relockAt.getTime() + MAX_RELOCK_DELAY_MS),
+    );
   }
 
   return {

@@ -31,6 +31,12 @@ export function createDoorMonitor(
 ) {
   const statesByWiring = new Map<Wiring, TrackedDoor>();
   const reportedStatusesByWiring = new Map<Wiring, AccessPointStatus>();
+  const openEndsByWiring = new Map(
+    controller.wirings.map(wiring => [
+      wiring,
+      listener.getLastStatus(wiring.accessPointId)?.openUntil,
+    ]),
+  );
 
   /** Also corrects the unlock time, and the "normally closed" mode, which would block the exit button. */
   async function readMode({
@@ -83,8 +89,23 @@ export function createDoorMonitor(
       const state = deriveDoorState(wiring, baseline, reading);
       statesByWiring.set(wiring, state);
       reportAlarmChange(wiring, baseline, state);
+      updateOpenEnd(wiring, previous, state);
     }
     return controllerStatus;
+  }
+
+  function updateOpenEnd(
+    wiring: Wiring,
+    previous: TrackedDoor | undefined,
+    state: TrackedDoor,
+  ) {
+    const {mode} =
+      previous ?? listener.getLastStatus(wiring.accessPointId) ?? {};
+    if (mode === 'open' && state.mode === 'controlled') {
+      const now = new Date().toISOString();
+      const relockEnd = openEndsByWiring.get(wiring) ?? now;
+      openEndsByWiring.set(wiring, relockEnd < now ? relockEnd : now);
+    }
   }
 
   function reportAlarmChange(
@@ -109,6 +130,7 @@ export function createDoorMonitor(
         unlockSeconds: wiring.unlockSeconds,
         isContactOpen: wiring.hasDoorContact ? state.isContactOpen : null,
         alarm: state.alarm,
+        openUntil: openEndsByWiring.get(wiring),
       };
       if (!isDeepStrictEqual(status, reportedStatusesByWiring.get(wiring))) {
         reportedStatusesByWiring.set(wiring, status);
@@ -120,6 +142,18 @@ export function createDoorMonitor(
   return {
     readDoors,
     reportChangedStatuses,
+    getMode: (wiring: Wiring) => statesByWiring.get(wiring)?.mode,
+    /** `end` is the time by which the controller's relock has secured the door. */
+    setRelockEnd(wiring: Wiring, end: Date | undefined) {
+      openEndsByWiring.set(wiring, end?.toISOString());
+    },
+    /** Gives an open door the alarm whose event came from the log. The next poll reports it. */
+    setForced(wiring: Wiring) {
+      const state = statesByWiring.get(wiring);
+      if (state?.isContactOpen) {
+        state.alarm = 'forced';
+      }
+    },
     getReportedStatus: (wiring: Wiring) => reportedStatusesByWiring.get(wiring),
     clearReportedStatuses: () => reportedStatusesByWiring.clear(),
   };

@@ -24,6 +24,9 @@ export function createEventReader(
   {settings, controller, listener}: ControllerContext,
   sendRequest: SendRequest,
   onRestart: () => void,
+  findForcedEvents: (
+    batch: EventRecord[],
+  ) => Promise<Map<EventRecord, EquipmentEvent>>,
 ) {
   const isFirstReport = createAlarmDeduplicator();
   const sentPulses = createSentPulses();
@@ -64,7 +67,10 @@ export function createEventReader(
     };
   }
 
-  async function convertRecords(records: EventRecord[]) {
+  async function convertRecords(
+    records: EventRecord[],
+    forcedEvents: Map<EventRecord, EquipmentEvent>,
+  ) {
     const readableRecords = records.filter(
       record => record.index !== 0 && !record.isOverwritten,
     );
@@ -77,9 +83,11 @@ export function createEventReader(
         record.reasonCode === REMOTE_OPEN_REASON_CODE
           ? await sentPulses.attributeRemoteOpen(event, record.index)
           : event;
-      if (attributedEvent) {
-        events.push(attributedEvent);
-      }
+      events.push(
+        ...[attributedEvent, forcedEvents.get(record)].flatMap(
+          item => item ?? [],
+        ),
+      );
     }
     return events;
   }
@@ -89,9 +97,11 @@ export function createEventReader(
     for (let index = firstIndex; index <= lastIndex; index++) {
       records.push(await readRecord(index));
     }
+    const forcedEvents = await findForcedEvents(records);
+    const inferredEvents = new Set(forcedEvents.values());
     // Filtered after the last read, because a failed read repeats the batch and the deduplicator has state.
-    const events = (await convertRecords(records)).filter(event =>
-      isFirstReport(event, 'logged'),
+    const events = (await convertRecords(records, forcedEvents)).filter(event =>
+      isFirstReport(event, inferredEvents.has(event) ? 'derived' : 'logged'),
     );
     await commitEvents(events, lastIndex);
     if (events.some(event => event.type === 'ControllerRestarted')) {

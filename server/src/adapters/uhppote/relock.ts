@@ -1,11 +1,12 @@
 import {DateTime} from 'luxon';
 import {EquipmentError} from '../equipmentError.js';
+import {MAX_DRIFT_MS} from './clock.js';
 import {createGetStatusRequest} from './controllerRequests.js';
 import {MAGIC_WORD, writeBcd} from './packet.js';
 import {createWriteRequest, type Request, type SendRequest} from './request.js';
 
-/** The controller's clock may be this far ahead before the adapter sets it. */
-const CLOCK_MARGIN_SECONDS = 5;
+/** The window's last minute, and the margin for a clock that is ahead. */
+export const MAX_RELOCK_DELAY_MS = 60_000 + MAX_DRIFT_MS;
 
 /** `start` and `end` are HH:mm on the controller's clock. `weekdayIndex` 0 is Monday. */
 type RelockWindow = {weekdayIndex: number; start: string; end: string};
@@ -49,7 +50,7 @@ export function planRelockWindow(
     .setZone('utc', {keepLocalTime: true});
   const remainingMs = Math.max(0, relockAt.getTime() - now.getTime());
   const end = DateTime.min(
-    start.plus({milliseconds: remainingMs, seconds: CLOCK_MARGIN_SECONDS}),
+    start.plus(remainingMs + MAX_DRIFT_MS),
     start.endOf('day'),
   );
   return {
