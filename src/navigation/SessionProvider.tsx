@@ -2,7 +2,10 @@ import {useIsRestoring} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {createApiClient, type SessionCredentials} from '../api/client';
-import {shouldPersistQuery} from '../session/offlineCache';
+import {
+  CACHE_FORMAT_VERSION,
+  shouldPersistQuery,
+} from '../session/offlineCache';
 import {createQueryClient} from '../queries/queryClient';
 import {createConnection} from '../session/connection';
 import {LiveUpdates} from '../realtime/LiveUpdates';
@@ -25,7 +28,7 @@ type Props = PropsWithChildren<{
 
 /** Give it a `key` per session: the API client, socket and query cache are created once. */
 export function SessionProvider({session, credentials, children}: Props) {
-  const {connectivity, deviceInfo} = useServices();
+  const {connectivity} = useServices();
   const sessionStore = useStores().session;
   const {transport, cachePersister, handleSessionEndedError} =
     useSessionManager();
@@ -61,7 +64,7 @@ export function SessionProvider({session, credentials, children}: Props) {
               : undefined,
         },
         // A cache with another buster is erased unread.
-        buster: `${getAccountKey(session)}/${deviceInfo.appVersion}`,
+        buster: `${getAccountKey(session)}/${CACHE_FORMAT_VERSION}`,
         maxAge: Infinity,
         dehydrateOptions: {
           shouldDehydrateQuery: shouldPersistQuery,

@@ -7,20 +7,22 @@ import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 /** Covers both queries. They change only with the server's site definition. */
 export const SITE_DEFINITION_QUERY_KEY = ['siteDefinition'];
 
-export function useAccessPoints() {
+export function useAccessPoints({isEnabled = true} = {}) {
   const api = useApi();
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: [...SITE_DEFINITION_QUERY_KEY, 'accessPoints'],
     queryFn: () => listAccessPoints(api).then(sortAccessPoints),
+    enabled: isEnabled,
   });
 }
 
-export function useSchedules() {
+export function useSchedules({isEnabled = true} = {}) {
   const api = useApi();
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: [...SITE_DEFINITION_QUERY_KEY, 'schedules'],
     queryFn: () => listSchedules(api),
+    enabled: isEnabled,
   });
 }

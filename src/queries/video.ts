@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
 import {createPlayback, listCameras, type PlaybackSource} from '../api/video';
-import {useApi, useSessionScope} from '../session/sessionScope';
+import {useApi, useIsPermitted, useSessionScope} from '../session/sessionScope';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** How long before its URL expires a live view moves to a new one. */
@@ -14,6 +14,7 @@ export function useCameras() {
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['cameras'],
     queryFn: () => listCameras(api),
+    enabled: useIsPermitted('video.view'),
   });
 }
 

@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {recordContact} from '../queries/lastContact';
+import {trackCacheAge} from '../queries/cacheAge';
 import {reloadQueries} from '../queries/queryClient';
 import {useSessionManager} from '../session/sessionManager';
 import {useSessionScope} from '../session/sessionScope';
@@ -28,10 +28,7 @@ export function useLiveSession(): void {
   });
 
   useEffect(
-    () =>
-      connection.subscribe({
-        onContact: () => recordContact(queryClient, getServerTime()),
-      }),
+    () => trackCacheAge(queryClient, {connection, getServerTime}),
     [connection, queryClient, getServerTime],
   );
 

@@ -5,6 +5,8 @@ import type {Page} from '../api/types';
 import type {CardFilter} from '../domain/card';
 import type {KeyValueStorage} from '../services/storage';
 
+/** The release that defined the stored queries' keys and data. Change it, to erase older caches, when the app can no longer read them. */
+export const CACHE_FORMAT_VERSION = '1.0.0';
 const WRITE_INTERVAL_MS = 2000;
 export const MAX_PERSISTED_ITEM_COUNT = 500;
 
@@ -21,7 +23,10 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Spread into the options of a query that must be readable offline, also after a restart. */
+/**
+ * Spread into the options of a query that must be readable offline, also after a restart.
+ * Observe the query in LiveUpdates, because each connection removes the queries that have no observer.
+ */
 export const PERSISTED_QUERY_OPTIONS = {
   meta: {isPersisted: true},
   gcTime: Infinity,

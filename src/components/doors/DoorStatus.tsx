@@ -8,7 +8,7 @@ import {
   type Door,
 } from '../../domain/doors';
 import {useFormatter} from '../../i18n/useFormatter';
-import {useLastContactTime} from '../../queries/lastContact';
+import {useLastUpdateTime} from '../../queries/cacheAge';
 import {useIsOnline} from '../../session/connectionHooks';
 import {joinDetails} from '../../utils/text';
 import {
@@ -25,7 +25,7 @@ export function DoorStatus({door}: {door: Door}) {
   const {t} = useTranslation();
   const {formatTimeAndDate} = useFormatter();
   const isOnline = useIsOnline();
-  const lastContactTime = useLastContactTime();
+  const lastUpdateTime = useLastUpdateTime();
   const state = getDisplayedState(door);
   const {icon, tone} = APPEARANCE_BY_DOOR_STATE[state];
   const liveTone = isLeftUnlocked(door) ? 'warning' : tone;
@@ -41,7 +41,7 @@ export function DoorStatus({door}: {door: Door}) {
   );
   const cachedDetails = joinDetails(
     t('doors.lastKnownState'),
-    lastContactTime !== undefined && formatTimeAndDate(lastContactTime),
+    lastUpdateTime !== undefined && formatTimeAndDate(lastUpdateTime),
   );
 
   return (

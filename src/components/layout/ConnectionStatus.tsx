@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../i18n/useFormatter';
-import {useLastContactTime} from '../../queries/lastContact';
+import {useLastUpdateTime} from '../../queries/cacheAge';
 import {useConnectionStatus} from '../../session/connectionHooks';
 import {Banner, StatusPill} from '../common';
 import {FixedContent} from './Content';
@@ -25,16 +25,16 @@ export function ConnectionPill({connectedLabel}: {connectedLabel?: string}) {
 export function OfflineBanner() {
   const {t} = useTranslation();
   const {formatTimeAndDate} = useFormatter();
-  const lastContactTime = useLastContactTime();
+  const lastUpdateTime = useLastUpdateTime();
 
   if (useConnectionStatus() !== 'offline') {
     return null;
   }
   const title =
-    lastContactTime === undefined
+    lastUpdateTime === undefined
       ? t('connection.offline')
       : t('connection.offlineSince', {
-          time: formatTimeAndDate(lastContactTime),
+          time: formatTimeAndDate(lastUpdateTime),
         });
   return (
     <FixedContent>

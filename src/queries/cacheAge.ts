@@ -1,0 +1,123 @@
+import {
+  queryOptions,
+  skipToken,
+  useQuery,
+  type Query,
+  type QueryCacheNotifyEvent,
+  type QueryClient,
+} from '@tanstack/react-query';
+import {hasErrorCode} from '../api/apiError';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import type {SessionScope} from '../session/sessionScope';
+
+const MINUTE_MS = 60_000;
+
+/** A query, so that the time is stored and erased together with the offline cache. */
+const lastUpdateQuery = queryOptions<number>({
+  ...PERSISTED_QUERY_OPTIONS,
+  queryKey: ['lastContactTime'],
+  queryFn: skipToken,
+});
+
+/** The last minute, in epoch milliseconds on the server's clock, in which all cached data was current. */
+export function useLastUpdateTime(): number | undefined {
+  return useQuery(lastUpdateQuery).data;
+}
+
+/**
+ * A query is outdated from each connection or invalidation until its next successful fetch. With an
+ * observer, it keeps the last update time from advancing. Without one, it is removed when the connection
+ * opens or closes, so that no screen opens it offline. Returns a function that stops the tracking.
+ */
+export function trackCacheAge(
+  queryClient: QueryClient,
+  {
+    connection,
+    getServerTime,
+  }: Pick<SessionScope, 'connection' | 'getServerTime'>,
+): () => void {
+  const cache = queryClient.getQueryCache();
+  const outdatedQueries = new Set<Query>();
+  // The connection's status changes before `onConnect` has marked the queries.
+  let isConnected = false;
+
+  function markOutdated(query: Query) {
+    if (
+      query.meta?.isExemptFromReconnect ||
+      query.queryKey[0] === lastUpdateQuery.queryKey[0]
+    ) {
+      return;
+    }
+    if (!isConnected && query.getObserversCount() === 0) {
+      cache.remove(query);
+    } else {
+      outdatedQueries.add(query);
+    }
+  }
+
+  function advanceUpdateTime() {
+    // Whole minutes limit the storage writes that an idle connection causes.
+    const time = Math.floor(getServerTime() / MINUTE_MS) * MINUTE_MS;
+    if (
+      isConnected &&
+      queryClient.getQueryData(lastUpdateQuery.queryKey) !== time &&
+      ![...outdatedQueries].some(
+        query => query.isActive() && query.state.data !== undefined,
+      )
+    ) {
+      queryClient.setQueryData(lastUpdateQuery.queryKey, time);
+    }
+  }
+
+  function handleCacheEvent(event: QueryCacheNotifyEvent) {
+    const {query} = event;
+    if (event.type === 'removed') {
+      outdatedQueries.delete(query);
+    } else if (event.type === 'observerRemoved' && outdatedQueries.has(query)) {
+      markOutdated(query);
+    } else if (event.type === 'updated') {
+      const {action} = event;
+      if (isFetchCompleted(event)) {
+        outdatedQueries.delete(query);
+        advanceUpdateTime();
+      } else if (
+        action.type === 'invalidate' ||
+        (action.type === 'error' && isConnected)
+      ) {
+        markOutdated(query);
+      }
+    }
+  }
+
+  queryClient.setQueryDefaults(
+    lastUpdateQuery.queryKey,
+    PERSISTED_QUERY_OPTIONS,
+  );
+  const unsubscribeFromCache = cache.subscribe(handleCacheEvent);
+  const unsubscribeFromConnection = connection.subscribe({
+    onConnect() {
+      cache.getAll().forEach(markOutdated);
+      isConnected = true;
+    },
+    onDisconnect() {
+      isConnected = false;
+      outdatedQueries.forEach(markOutdated);
+    },
+    onContact: advanceUpdateTime,
+  });
+  return () => {
+    unsubscribeFromCache();
+    unsubscribeFromConnection();
+  };
+}
+
+/** True when the server has answered for all of the query's data. A `setQueryData` or a further page covers only a part. */
+function isFetchCompleted({
+  action,
+  query,
+}: Extract<QueryCacheNotifyEvent, {type: 'updated'}>): boolean {
+  return action.type === 'success'
+    ? !action.manual && !query.state.fetchMeta?.fetchMore
+    : action.type === 'error' &&
+        hasErrorCode(action.error, 'NOT_FOUND', 'NOT_PERMITTED');
+}

@@ -1,0 +1,164 @@
+import {screen} from '@testing-library/react-native';
+import {skipTime} from '../support/appState';
+import {buildCard} from '../support/cardBuilders';
+import {openCardList, serveCards} from '../support/cardFixtures';
+import {openDoors} from '../support/doorFixtures';
+import type {FakeServer} from '../support/fakeServer';
+import {buildEntry, buildLevel} from '../support/levelBuilders';
+import {
+  announceLevel,
+  openLevel,
+  openLevelList,
+  renderAppWithLevels,
+  serveLevels,
+} from '../support/levelFixtures';
+import {startApp} from '../support/renderApp';
+import {
+  advanceTime,
+  deliverMessages,
+  disconnectServer,
+  fillField,
+  openArea,
+  pressButton,
+} from '../support/steps';
+
+const MINUTE_MS = 60_000;
+const CACHE_WRITE_DELAY_MS = 5000;
+const CAFETERIA_LEVEL = buildLevel({revision: 2, entries: [buildEntry('d3')]});
+
+async function searchCards(text: string) {
+  fillField('Search name or card number', text);
+  await advanceTime(500);
+  await advanceTime();
+}
+
+async function reconnectServer(server: FakeServer) {
+  server.setIsReachable(true);
+  await advanceTime(2000);
+}
+
+describe('a card that changed after it was last shown', () => {
+  async function loseCardAndDisconnect(server: FakeServer) {
+    serveCards(server, [
+      buildCard({state: 'lost', displayState: 'lost', revision: 2}),
+    ]);
+    await deliverMessages(server, {
+      kind: 'card',
+      id: 'card-1',
+      change: 'updated',
+    });
+    await advanceTime(30_000);
+    await disconnectServer(server);
+  }
+
+  it('has its new state in a repeated search offline', async () => {
+    const {server} = await openCardList([buildCard()]);
+    await searchCards('mei');
+    await searchCards('');
+    await loseCardAndDisconnect(server);
+
+    await searchCards('mei');
+
+    expect(screen.getByRole('button', {name: /Mei Lin/})).toHaveTextContent(
+      /Lost/,
+    );
+  });
+
+  it('has its new state when it is opened again offline', async () => {
+    const {server} = await openCardList([buildCard()]);
+    await pressButton(/Mei Lin/);
+    await pressButton('Back');
+    await loseCardAndDisconnect(server);
+
+    await pressButton(/Mei Lin/);
+
+    expect(screen.getByRole('radio', {name: 'Lost'})).toBeChecked();
+  });
+});
+
+describe('a level offline', () => {
+  it('has its entries although it was never opened, also after a restart', async () => {
+    const app = await renderAppWithLevels();
+    await advanceTime(CACHE_WRITE_DELAY_MS);
+    screen.unmount();
+    app.server.setIsReachable(false);
+    await startApp(app);
+    await openArea('Levels');
+
+    await pressButton(/^Engineering/);
+
+    expect(screen.getByText('Server room')).toBeOnTheScreen();
+  });
+
+  it('lacks a door that was removed after the level was last opened', async () => {
+    const {server} = await openLevel();
+    await pressButton('Back');
+    await announceLevel(server, CAFETERIA_LEVEL);
+    await disconnectServer(server);
+
+    await pressButton(/^Engineering/);
+
+    expect(screen.getByText('Cafeteria')).toBeOnTheScreen();
+    expect(screen.queryByText('Server room')).not.toBeOnTheScreen();
+  });
+
+  it('is requested again after a reconnection only if it changed', async () => {
+    const otherLevel = buildLevel({id: 'level-2', name: 'Cleaning'});
+    const {server} = await openLevelList({levels: [buildLevel(), otherLevel]});
+    const countRequests = () =>
+      ['level-1', 'level-2'].map(
+        id => server.listRequests(`GET /access-levels/${id}`).length,
+      );
+    await disconnectServer(server);
+    serveLevels(server, [CAFETERIA_LEVEL, otherLevel]);
+
+    await reconnectServer(server);
+
+    expect(countRequests()).toEqual([2, 1]);
+  });
+});
+
+describe('the time of the last update', () => {
+  async function openDoorsAndReconnectLater(
+    arrangeServer: (server: FakeServer) => void,
+  ) {
+    const {server} = await openDoors();
+    await disconnectServer(server);
+    skipTime(5 * MINUTE_MS);
+    arrangeServer(server);
+    await reconnectServer(server);
+    await deliverMessages(server);
+    await disconnectServer(server);
+  }
+
+  it('advances once a reconnection has refreshed the data', async () => {
+    await openDoorsAndReconnectLater(() => {});
+
+    expect(screen.getByText('Offline — last updated 09:46')).toBeOnTheScreen();
+  });
+
+  it('stays when a reconnection fails to refresh the data', async () => {
+    await openDoorsAndReconnectLater(server =>
+      server.refuse('GET /doors', 'INTERNAL_ERROR'),
+    );
+
+    expect(screen.getByText('Offline — last updated 09:41')).toBeOnTheScreen();
+  });
+
+  it('stays when the refetch after a message fails', async () => {
+    const {server} = await openLevelList();
+    server.refuse('GET /access-levels', 'INTERNAL_ERROR');
+    await deliverMessages(server, {
+      kind: 'accessLevel',
+      id: 'level-1',
+      change: 'updated',
+    });
+    await advanceTime(1000);
+    skipTime(5 * MINUTE_MS);
+    await deliverMessages(server);
+
+    await disconnectServer(server);
+
+    expect(screen.getByText('Offline — last updated 09:41')).toBeOnTheScreen();
+  });
+});
