@@ -1,10 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler} from 'react-native';
+import {useIsScreenFocused} from './useIsOnScreen';
 
 /** While `isEnabled` and the screen has the focus, Android's back button calls `onBack` instead of navigating. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
-  const isActive = useIsFocused() && isEnabled;
+  const isActive = useIsScreenFocused() && isEnabled;
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {

@@ -8,37 +8,49 @@ import {
 import {
   useCallback,
   useMemo,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {DiscardPromptProvider} from '../components/common';
-import {useIsWideLayout} from '../hooks/useLayout';
-import {colors, sizes} from '../theme';
+import {ListPaneContext} from '../components/common/listPaneContext';
+import {useIsTablet, useIsWideLayout} from '../hooks/useLayout';
+import {colors} from '../theme';
 import {AreaContext, type AreaState} from './areaContext';
+import {AreaPanes} from './AreaPanes';
 import {isPhoneTab} from './areas';
 import {renderDetailScreens, Stack} from './detailScreens';
 import {isSameRoute} from './routes';
 
 type Props = PropsWithChildren<{
-  /** Makes `children` a list pane in the wide layout, and fills the detail pane while nothing is selected. */
+  /** Makes `children` a list pane in the wide layout, and fills the detail pane while the list has rows and none is selected. */
   emptyDetail?: ReactNode;
+  /** For an area whose first screen is a form: the list that the wide layout shows beside the stack. */
+  sidePane?: ReactNode;
 }>;
 
 /**
- * The stack of one area, with `children` as its first screen. A rotation between the
- * two layouts keeps the details mounted but remounts `children`, so the component
+ * The stack of one area, with `children` as its first screen. A rotation remounts nothing. A window
+ * that changes between phone and tablet size, as in Split View, remounts a list, so the component
  * that renders AreaStack holds the list's search text and filters.
  */
-export function AreaStack({emptyDetail, children}: Props) {
+export function AreaStack({emptyDetail, sidePane, children}: Props) {
   const isWide = useIsWideLayout();
-  const isSplit = isWide && emptyDetail !== undefined;
+  const hasListPane = useIsTablet() && emptyDetail !== undefined;
+  const [hasRows, setHasRows] = useState(false);
+  const listPane = hasListPane ? (
+    <ListPaneContext value={setHasRows}>{children}</ListPaneContext>
+  ) : (
+    isWide && sidePane
+  );
   const areaName = useRoute().name;
 
   return (
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
+        contentStyle: styles.screen,
         animation: isWide ? 'none' : 'default',
         // On iOS 26 the default goes back on any drag to the right, also on a slider or the crop square.
         fullScreenGestureEnabled: false,
@@ -46,13 +58,17 @@ export function AreaStack({emptyDetail, children}: Props) {
       layout={layoutProps => (
         <AreaLayout
           {...layoutProps}
-          listPane={isSplit ? children : null}
+          listPane={listPane}
+          isWide={isWide}
           isTopLevel={isWide || isPhoneTab(areaName)}
         />
       )}
     >
-      <Stack.Screen name="AreaRoot">
-        {() => (isSplit ? emptyDetail : children)}
+      <Stack.Screen
+        name="AreaRoot"
+        options={hasListPane ? {contentStyle: undefined} : undefined}
+      >
+        {() => (hasListPane ? isWide && hasRows && emptyDetail : children)}
       </Stack.Screen>
       {renderDetailScreens()}
     </Stack.Navigator>
@@ -63,6 +79,7 @@ type AreaLayoutProps = PropsWithChildren<{
   state: StackNavigationState<ParamListBase>;
   navigation: NavigationHelpers<ParamListBase>;
   listPane: ReactNode;
+  isWide: boolean;
   isTopLevel: boolean;
 }>;
 
@@ -70,12 +87,13 @@ function AreaLayout({
   state,
   navigation,
   listPane,
+  isWide,
   isTopLevel,
   children,
 }: AreaLayoutProps) {
   // The navigator's layout callback types its routes loosely.
   const selectedRoute = (
-    listPane ? state.routes[1] : undefined
+    listPane && isWide ? state.routes[1] : undefined
   ) as AreaState['selectedRoute'];
   const openDetail: AreaState['openDetail'] = useCallback(
     route => {
@@ -105,21 +123,18 @@ function AreaLayout({
   return (
     <AreaContext value={areaState}>
       <DiscardPromptProvider>
-        <View style={styles.panes}>
-          {listPane ? <View style={styles.listPane}>{listPane}</View> : null}
-          <View style={styles.stackPane}>{children}</View>
-        </View>
+        <AreaPanes
+          listPane={listPane}
+          isWide={isWide}
+          hasDetail={state.routes.length > 1}
+        >
+          {children}
+        </AreaPanes>
       </DiscardPromptProvider>
     </AreaContext>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: {flex: 1, flexDirection: 'row'},
-  listPane: {
-    width: sizes.listPaneWidth,
-    borderRightWidth: 1,
-    borderColor: colors.divider,
-  },
-  stackPane: {flex: 1},
+  screen: {backgroundColor: colors.background},
 });

@@ -58,11 +58,11 @@ export function SignedInNavigator() {
             lazy: !restoredState?.routes.some(
               ({name, state}) => name === route.name && state,
             ),
-            // A change of tabBarPosition reinserts the screens, which resets their scroll offsets.
-            // A rotated phone therefore keeps it, and its tabs overlay the scene's padding.
-            tabBarPosition: isWide ? 'left' : 'bottom',
+            // A change of tabBarPosition reinserts the native screens, which resets their scroll offsets.
+            // The rail and a rotated phone's tabs therefore overlay the scene's padding.
             sceneStyle:
-              isShort && !isAreaFullScreen(route) && styles.insetScene,
+              (isWide || (isShort && !isAreaFullScreen(route))) &&
+              styles.insetScene,
           })}
         >
           {areas.map(({name}) => (

@@ -1,11 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildCard} from '../support/cardBuilders';
 import {openCardList, startNewCard} from '../support/cardFixtures';
+import {openDoors} from '../support/doorFixtures';
+import {delayResponses, openEvents} from '../support/eventFixtures';
+import {FakeProblem} from '../support/fakeServer';
 import {buildLevel} from '../support/levelBuilders';
 import {openLevelList} from '../support/levelFixtures';
+import {renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
   fillField,
+  openArea,
   pressButton,
   setWindowSize,
 } from '../support/steps';
@@ -37,6 +42,38 @@ describe('a rotation to the wide layout', () => {
 
     expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('mei');
   });
+
+  it("keeps a list's sheet open", async () => {
+    await openEvents({seedEvents: log => log.addEvent()});
+    await pressButton(/^Type/);
+
+    await rotateToWideLayout();
+
+    expect(
+      screen.getByRole('heading', {name: 'Event type'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the error of a report request that was pending', async () => {
+    const {server} = await renderSignedInApp();
+    await openArea('Reports');
+    let refuseRequest = () => {};
+    server.respond(
+      'POST /report-jobs',
+      () =>
+        new Promise((_resolve, reject) => {
+          refuseRequest = () => reject(new FakeProblem('NOT_PERMITTED'));
+        }),
+    );
+    fillField('Recipients', 'security@example.com');
+    await pressButton('Send report');
+    await rotateToWideLayout();
+
+    refuseRequest();
+    await advanceTime();
+
+    expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+  });
 });
 
 describe('the detail pane without a selection', () => {
@@ -61,6 +98,24 @@ describe('the detail pane without a selection', () => {
 
     expect(screen.queryByText(prompt)).toBeNull();
   });
+
+  it('omits "Select an event" beside a list without events', async () => {
+    await openEvents();
+
+    await rotateToWideLayout();
+
+    expect(screen.queryByText(/^Select an/)).toBeNull();
+  });
+
+  it('omits "Select a door" beside a search without a match', async () => {
+    await openDoors();
+    await rotateToWideLayout();
+
+    fillField('Search doors', 'no such door');
+    await advanceTime();
+
+    expect(screen.queryByText(/^Select a /)).toBeNull();
+  });
 });
 
 describe('an edited card that another detail covers', () => {
@@ -84,6 +139,44 @@ describe('an edited card that another detail covers', () => {
 
   it('is replaced once the operator discards the edit', async () => {
     await pressOtherCard();
+
+    await pressButton('Discard');
+    await advanceTime();
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Ada');
+  });
+});
+
+describe('a press on another row', () => {
+  async function openFirstOfTwoCards() {
+    const app = await openCardList([
+      buildCard(),
+      buildCard({id: 'card-2', firstName: 'Ada', number: '7001'}),
+    ]);
+    await rotateToWideLayout();
+    await pressButton(/Mei Lin/);
+    return app;
+  }
+
+  it('opens that row once a pending save completes', async () => {
+    const {server} = await openFirstOfTwoCards();
+    const sendResponse = delayResponses(server, 'PUT /cards/card-1', () =>
+      buildCard({firstName: 'Mia', revision: 2}),
+    );
+    fillField('First name', 'Mia');
+    await pressButton('Save card');
+    await pressButton(/7001/);
+
+    await sendResponse();
+    await advanceTime();
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Ada');
+  });
+
+  it('asks during a crop, and then opens that row', async () => {
+    await openFirstOfTwoCards();
+    await pressButton('Take photo');
+    await pressButton(/7001/);
 
     await pressButton('Discard');
     await advanceTime();

@@ -5,6 +5,5 @@ export {CardList} from './CardList';
 export {CardPhoto} from './CardPhoto';
 export {CardPickerSheet} from './CardPickerSheet';
 export {CardRow} from './CardRow';
-export {EmptyCardDetail} from './EmptyCardDetail';
 export {LevelField} from './LevelField';
 export {NoMatchingCards} from './NoMatchingCards';

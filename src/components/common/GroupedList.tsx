@@ -7,6 +7,7 @@ import {
 import {
   memo,
   useCallback,
+  useContext,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -19,6 +20,7 @@ import {StyleSheet, View} from 'react-native';
 import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {sizes, spacing} from '../../theme';
+import {ListPaneContext} from './listPaneContext';
 import {RowFrame} from './RowGroup';
 import {SectionLabel} from './Section';
 import {Spinner} from './Spinner';
@@ -80,6 +82,12 @@ export function GroupedList<Item extends {id: string}>({
   useEffect(scrollToTop, [scrollToTop, filterKey]);
 
   const cells = useMemo(() => flattenSections(sections), [sections]);
+  const hasRows = cells.length > 0;
+  const setPaneHasRows = useContext(ListPaneContext);
+  useEffect(() => {
+    setPaneHasRows?.(hasRows);
+    return () => setPaneHasRows?.(false);
+  }, [setPaneHasRows, hasRows]);
   useImperativeHandle(
     ref,
     () => ({

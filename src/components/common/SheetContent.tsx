@@ -20,6 +20,7 @@ import type {IconName} from '../icons';
 import {AppText} from './AppText';
 import {IconBadge} from './IconBadge';
 import {IconButton} from './IconButton';
+import {ListPaneContext} from './listPaneContext';
 
 /** The height above the keyboard that a field and a footer of two buttons need together. */
 const MIN_HEIGHT_WITH_FIXED_FOOTER = 380;
@@ -109,7 +110,9 @@ export function SheetContent({
         <>
           <View style={styles.content}>{header}</View>
           <View style={[styles.listArea, isFooterBeside && styles.listRow]}>
-            <View style={styles.list}>{children}</View>
+            <View style={styles.list}>
+              <ListPaneContext value={null}>{children}</ListPaneContext>
+            </View>
             {isFooterFixed && footerView}
           </View>
         </>

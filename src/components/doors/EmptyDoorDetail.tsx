@@ -1,13 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useDoors} from '../../queries/equipment';
 import {EmptyState} from '../common';
 
 /** Fills the detail pane of the wide layout. */
 export function EmptyDoorDetail({isSelecting}: {isSelecting: boolean}) {
   const {t} = useTranslation();
-  if (!useDoors().data?.length) {
-    return null;
-  }
   return isSelecting ? (
     <EmptyState
       icon="checklist"

@@ -42,6 +42,10 @@ export function NavigationRail({state, navigation}: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
     width: sizes.railWidth,
     borderRightWidth: 1,
     borderColor: colors.divider,

@@ -25,10 +25,22 @@ export function AreaScreen({
   maxWidth,
   children,
 }: ScreenProps & {maxWidth?: number}) {
+  return (
+    <ScreenColumn footer={footer} maxWidth={maxWidth}>
+      <AreaHeader title={title} actions={actions} />
+      {children}
+    </ScreenColumn>
+  );
+}
+
+export function AreaHeader({
+  title,
+  actions,
+}: Pick<ScreenProps, 'title' | 'actions'>) {
   const navigation = useNavigation();
   const {isTopLevel} = useArea();
   return (
-    <ScreenColumn footer={footer} maxWidth={maxWidth}>
+    <>
       <ScreenHeader
         title={title}
         isLarge={isTopLevel}
@@ -36,8 +48,7 @@ export function AreaScreen({
         onBack={isTopLevel ? undefined : () => navigation.navigate('Home')}
       />
       <OfflineBanner />
-      {children}
-    </ScreenColumn>
+    </>
   );
 }
 

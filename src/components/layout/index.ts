@@ -3,7 +3,7 @@ export {FixedContent, ScrollContent} from './Content';
 export {ErrorBoundary} from './ErrorBoundary';
 export {LaunchScreen} from './LaunchScreen';
 export {NavigationRail} from './NavigationRail';
-export {AreaScreen, DetailScreen, ScreenColumn} from './Screen';
+export {AreaHeader, AreaScreen, DetailScreen, ScreenColumn} from './Screen';
 export {ScreenHeader} from './ScreenHeader';
 export {SearchableList} from './SearchableList';
 export {TabBar} from './TabBar';

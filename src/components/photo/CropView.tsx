@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
@@ -7,7 +6,7 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import type {PickedPhoto} from '../../services/photos';
 import {colors, spacing} from '../../theme';
-import {AppText, Button, IconButton} from '../common';
+import {AppText, Button, DiscardGuard, IconButton} from '../common';
 import {ScreenColumn, ScreenHeader} from '../layout';
 import {CropSquare} from './CropSquare';
 import {PhotoFailureNotice} from './PhotoFailureNotice';
@@ -30,7 +29,6 @@ export function CropView({photo, cardholderName, capture}: Props) {
   const {width, height} = useWindowDimensions();
   const isLandscapePhone = !useIsWideLayout() && width > height;
   const cropTransform = useSharedValue(createInitialCropTransform(photo));
-  usePreventRemove(true, capture.cancelCapture);
   useAnnouncement(t('photo.title'));
 
   return (
@@ -77,6 +75,7 @@ export function CropView({photo, cardholderName, capture}: Props) {
           </View>
         </View>
       </View>
+      <DiscardGuard hasUnsavedChanges onBack={capture.cancelCapture} />
     </ScreenColumn>
   );
 }

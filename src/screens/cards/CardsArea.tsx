@@ -1,12 +1,14 @@
 import {useRoute, type RouteProp} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {EmptyCardDetail} from '../../components/cards';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/common';
 import type {CardFilter} from '../../domain/card';
 import {AreaStack} from '../../navigation/AreaStack';
 import type {AreaParamList} from '../../navigation/routes';
 import {CardListScreen} from './CardListScreen';
 
 export function CardsArea() {
+  const {t} = useTranslation();
   const [filter, setFilter] = useState<CardFilter>({});
   const requestedFilter =
     useRoute<RouteProp<AreaParamList, 'Cards'>>().params?.filter;
@@ -17,7 +19,15 @@ export function CardsArea() {
   }, [requestedFilter]);
 
   return (
-    <AreaStack emptyDetail={<EmptyCardDetail />}>
+    <AreaStack
+      emptyDetail={
+        <EmptyState
+          icon="card"
+          tone="neutral"
+          {...t('cards.noSelection', {returnObjects: true})}
+        />
+      }
+    >
       <CardListScreen filter={filter} onFilterChange={setFilter} />
     </AreaStack>
   );

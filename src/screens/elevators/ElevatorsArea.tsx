@@ -13,17 +13,14 @@ import {useElevatorCabs} from '../../queries/equipment';
 
 export function ElevatorsArea() {
   const {t} = useTranslation();
-  const hasCabs = Boolean(useElevatorCabs().data?.length);
   return (
     <AreaStack
       emptyDetail={
-        hasCabs && (
-          <EmptyState
-            icon="elevator"
-            tone="neutral"
-            {...t('elevators.noSelection', {returnObjects: true})}
-          />
-        )
+        <EmptyState
+          icon="elevator"
+          tone="neutral"
+          {...t('elevators.noSelection', {returnObjects: true})}
+        />
       }
     >
       <CabListScreen />

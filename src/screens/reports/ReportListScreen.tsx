@@ -1,4 +1,3 @@
-import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/common';
 import {AreaScreen, ScrollContent} from '../../components/layout';
@@ -7,11 +6,11 @@ import {useArea} from '../../navigation/areaContext';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useReportJobs} from '../../queries/reports';
 
-/** The recent jobs, below `children`. */
-export function ReportListScreen({children}: PropsWithChildren) {
+/** The recent jobs, as the wide layout shows them beside the form. */
+export function ReportListScreen() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
-  const {openDetail, selectedRoute} = useArea();
+  const {selectedRoute} = useArea();
   const jobs = useReportJobs();
 
   return (
@@ -29,17 +28,23 @@ export function ReportListScreen({children}: PropsWithChildren) {
       }
     >
       <ScrollContent onRefresh={jobs.refetch}>
-        {children}
-        <ReportJobList
-          jobs={jobs}
-          selectedJobId={
-            selectedRoute?.name === 'ReportJob'
-              ? selectedRoute.params.jobId
-              : undefined
-          }
-          onSelect={jobId => openDetail({name: 'ReportJob', params: {jobId}})}
-        />
+        <RecentJobs jobs={jobs} />
       </ScrollContent>
     </AreaScreen>
+  );
+}
+
+export function RecentJobs({jobs}: {jobs: ReturnType<typeof useReportJobs>}) {
+  const {openDetail, selectedRoute} = useArea();
+  return (
+    <ReportJobList
+      jobs={jobs}
+      selectedJobId={
+        selectedRoute?.name === 'ReportJob'
+          ? selectedRoute.params.jobId
+          : undefined
+      }
+      onSelect={jobId => openDetail({name: 'ReportJob', params: {jobId}})}
+    />
   );
 }

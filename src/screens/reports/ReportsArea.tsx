@@ -1,6 +1,6 @@
-import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
+  AreaHeader,
   ScreenColumn,
   ScreenHeader,
   ScrollContent,
@@ -8,29 +8,41 @@ import {
 import {ReportForm, useReportForm} from '../../components/reports';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
+import {useReportJobs} from '../../queries/reports';
 import {useToastStore} from '../../stores';
-import {ReportListScreen} from './ReportListScreen';
+import {RecentJobs, ReportListScreen} from './ReportListScreen';
 
-/** The form is above the recent jobs, or in the wide layout beside them while no job is open. */
+/** The form is the stack's first screen in both layouts, so a rotation keeps its sheets and its pending request. */
 export function ReportsArea() {
+  return (
+    <AreaStack sidePane={<ReportListScreen />}>
+      <ReportFormScreen />
+    </AreaStack>
+  );
+}
+
+/** Has the recent jobs below the form, unless the wide layout shows them beside it. */
+function ReportFormScreen() {
   const {t} = useTranslation();
   const isWide = useIsWideLayout();
   const showToast = useToastStore(state => state.showToast);
-  const form = useReportForm(useRoute().key);
-  const formElement = (
-    <ReportForm form={form} onQueued={() => showToast(t('reports.queued'))} />
-  );
+  const form = useReportForm('area');
+  const jobs = useReportJobs();
 
   return (
-    <AreaStack
-      emptyDetail={
-        <ScreenColumn>
-          <ScreenHeader title={t('reports.newReport')} />
-          <ScrollContent>{formElement}</ScrollContent>
-        </ScreenColumn>
-      }
-    >
-      <ReportListScreen>{!isWide && formElement}</ReportListScreen>
-    </AreaStack>
+    <ScreenColumn>
+      {isWide ? (
+        <ScreenHeader title={t('reports.newReport')} />
+      ) : (
+        <AreaHeader title={t('areas.Reports')} />
+      )}
+      <ScrollContent onRefresh={jobs.refetch}>
+        <ReportForm
+          form={form}
+          onQueued={() => showToast(t('reports.queued'))}
+        />
+        {!isWide && <RecentJobs jobs={jobs} />}
+      </ScrollContent>
+    </ScreenColumn>
   );
 }

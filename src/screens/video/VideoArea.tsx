@@ -4,22 +4,18 @@ import {EmptyState} from '../../components/common';
 import {AreaScreen} from '../../components/layout';
 import {CameraList} from '../../components/video';
 import {AreaStack} from '../../navigation/AreaStack';
-import {useCameras} from '../../queries/video';
 
 export function VideoArea() {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
-  const hasCameras = Boolean(useCameras().data?.length);
   return (
     <AreaStack
       emptyDetail={
-        hasCameras && (
-          <EmptyState
-            icon="video"
-            tone="neutral"
-            {...t('video.noSelection', {returnObjects: true})}
-          />
-        )
+        <EmptyState
+          icon="video"
+          tone="neutral"
+          {...t('video.noSelection', {returnObjects: true})}
+        />
       }
     >
       <AreaScreen title={t('video.title')}>
