@@ -5,7 +5,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {networkTransport, type Transport} from './src/api/transport';
-import {ErrorBoundary, LaunchScreen, ToastHost} from './src/components/layout';
+import {NoticeProvider} from './src/components/alerts';
+import {ErrorBoundary, LaunchScreen} from './src/components/layout';
 import {SessionGuard} from './src/components/security';
 import {LanguageProvider} from './src/i18n/LanguageProvider';
 import {RootNavigator} from './src/navigation/RootNavigator';
@@ -57,15 +58,16 @@ function AppContent({services, transport = networkTransport}: Props) {
         <SessionManagerContext value={sessionManager}>
           <QueryClientProvider client={queryClient}>
             <LanguageProvider>
-              <SessionGuard>
-                <ErrorBoundary
-                  onError={services.crashReporter.reportError}
-                  onRestart={sessionManager.eraseCache}
-                >
-                  <RootNavigator />
-                </ErrorBoundary>
-                <ToastHost />
-              </SessionGuard>
+              <NoticeProvider>
+                <SessionGuard>
+                  <ErrorBoundary
+                    onError={services.crashReporter.reportError}
+                    onRestart={sessionManager.eraseCache}
+                  >
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </SessionGuard>
+              </NoticeProvider>
             </LanguageProvider>
           </QueryClientProvider>
         </SessionManagerContext>

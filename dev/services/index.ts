@@ -29,6 +29,7 @@ export function createPreviewServices(): Services {
     crashReporter: {reportError: console.error},
     isDeviceCompromised: () => parameters.has('rooted'),
     consumeSystemActivityLaunch: () => false,
+    systemActivity: {isOpen: () => false, subscribe: () => () => {}},
     keepScreenAwake: () => () => {},
     connectivity,
     deviceInfo: {

@@ -15,7 +15,7 @@ import {createLocalNotifications} from './localNotifications';
 import {photos} from './photos';
 import {keepScreenAwake} from './screenWakeLock';
 import {secureStorage} from './secureStorage';
-import {consumeSystemActivityLaunch} from './systemActivity';
+import {consumeSystemActivityLaunch, systemActivity} from './systemActivity';
 import {VideoWebView} from './VideoWebView';
 
 export function createNativeServices(): Services {
@@ -34,6 +34,7 @@ export function createNativeServices(): Services {
     crashReporter,
     isDeviceCompromised,
     consumeSystemActivityLaunch,
+    systemActivity,
     keepScreenAwake,
     connectivity: createConnectivity(),
     deviceInfo: readDeviceInfo(),

@@ -31,13 +31,18 @@ type Props = PropsWithChildren<{
 }>;
 
 /**
- * The stack of one area, with `children` as its first screen. A rotation remounts nothing. A window
- * that changes between phone and tablet size, as in Split View, remounts a list, so the component
- * that renders AreaStack holds the list's search text and filters.
+ * The stack of one area, with `children` as its first screen. A rotation remounts nothing. A
+ * phone-sized window that grows to the wide layout, as out of Split View, remounts a list once,
+ * so the component that renders AreaStack holds the list's search text and filters.
  */
 export function AreaStack({emptyDetail, sidePane, children}: Props) {
   const isWide = useIsWideLayout();
-  const hasListPane = useIsTablet() && emptyDetail !== undefined;
+  // A phone keeps its list in the native stack, for the platform's transitions.
+  const [canBeWide, setCanBeWide] = useState(useIsTablet());
+  if (isWide && !canBeWide) {
+    setCanBeWide(true);
+  }
+  const hasListPane = canBeWide && emptyDetail !== undefined;
   const [hasRows, setHasRows] = useState(false);
   const listPane = hasListPane ? (
     <ListPaneContext value={setHasRows}>{children}</ListPaneContext>

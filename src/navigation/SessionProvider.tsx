@@ -1,7 +1,9 @@
 import {useIsRestoring} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type PropsWithChildren} from 'react';
+import {createStore} from 'zustand';
 import {createApiClient, type SessionCredentials} from '../api/client';
+import type {SiteEvent} from '../api/events';
 import {
   CACHE_FORMAT_VERSION,
   shouldPersistQuery,
@@ -12,8 +14,8 @@ import {LiveUpdates} from '../realtime/LiveUpdates';
 import {useServices} from '../services/services';
 import {useStores} from '../stores';
 import {createCommandsStore} from '../stores/commandsStore';
-import type {Session} from '../stores/sessionStore';
-import {getAccountKey, useSessionManager} from '../session/sessionManager';
+import {getAccountKey, type Session} from '../stores/sessionStore';
+import {useSessionManager} from '../session/sessionManager';
 import {
   SessionContext,
   SessionScopeContext,
@@ -46,6 +48,7 @@ export function SessionProvider({session, credentials, children}: Props) {
         onSessionEnded,
       }),
       commandsStore: createCommandsStore(),
+      missedEventsStore: createStore<SiteEvent[]>(() => []),
       getServerTime: () =>
         Date.now() + (sessionStore.getState().session?.clockOffsetMs ?? 0),
     };

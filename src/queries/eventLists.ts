@@ -1,11 +1,12 @@
 import {
   hashKey,
+  notifyManager,
   useMutation,
   useQuery,
   useQueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useCallback, useEffect, useSyncExternalStore} from 'react';
 import {
   compareNewestFirst,
   type EventFilter,
@@ -107,6 +108,28 @@ export function useFrozenEventList(
   });
 }
 
+/** True while a list in use has failed to load, or lacks the changes of a disconnection. */
+export function useIsAnyEventListBehind(): boolean {
+  const queryClient = useQueryClient();
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+    [queryClient],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    queryClient
+      .getQueriesData<EventList>({
+        queryKey: EVENT_LISTS_QUERY_KEY,
+        type: 'active',
+      })
+      .some(([queryKey, list]) =>
+        list
+          ? !list.isCaughtUp
+          : queryClient.getQueryState(queryKey)?.status === 'error',
+      ),
+  );
+}
+
 function createLiveListKey(filter: EventFilter, capacity: number): QueryKey {
   return [...EVENT_LISTS_QUERY_KEY, 'live', filter, capacity];
 }
@@ -131,14 +154,22 @@ function useEventListQuery({
   const isOfflineCache =
     hashKey(queryKey) === hashKey(UNFILTERED_LIST_QUERY_KEY);
 
-  const {data, error, refetch} = useQuery({
+  const {data, error, failureCount, refetch} = useQuery({
     ...(isOfflineCache
       ? PERSISTED_QUERY_OPTIONS
       : {gcTime: 0, initialData: getInitialList}),
     queryKey,
     // The refetch that follows each connection is the catch-up.
     queryFn: ({signal}) =>
-      synchronizeList(scope, definition, getCachedList, signal),
+      synchronizeList(
+        scope,
+        definition,
+        getCachedList,
+        signal,
+        isOfflineCache
+          ? events => scope.missedEventsStore.setState(events, true)
+          : undefined,
+      ),
     enabled: useIsPermitted('events.view') && isEnabled,
     staleTime: query => (query.state.data?.isCaughtUp ? Infinity : 0),
     // A list that missed changes must not stay on screen as a live one.
@@ -171,6 +202,8 @@ function useEventListQuery({
     list: data,
     error,
     refetch,
+    isCatchUpFailing:
+      isOnline && failureCount > 0 && data?.isCaughtUp === false,
     isLoadingOlder,
     olderPageError: isOlderPageOfThisList ? olderPage.error : null,
     requestOlderPage: olderPage.mutate,

@@ -23,12 +23,16 @@ export function extractEvents(messages: SocketMessage[]): ReceivedEvent[] {
     .map(message => ({...message, receivedAt}));
 }
 
-/** Catches a cached list up from its cursor. Without one, or where that is not possible, loads the first page. */
+/**
+ * Catches a cached list up from its cursor. Without one, or where that is not possible, loads the first page.
+ * `onMissedEvents` gets the changes since the cursor or, when they are too many, the unacknowledged alarms among them.
+ */
 export async function synchronizeList(
   scope: Scope,
   definition: EventListDefinition,
   getCachedList: () => EventList | undefined,
   signal: AbortSignal,
+  onMissedEvents?: (events: SiteEvent[]) => void,
 ): Promise<EventList> {
   const {result, liveChanges} = await requestWithLiveChanges(
     scope.connection,
@@ -38,8 +42,13 @@ export async function synchronizeList(
       const catchUp =
         initialList && (await fetchMissedChanges(scope, initialList, signal));
       if (!catchUp) {
-        return fetchFirstPage(scope, definition, signal);
+        const firstPage = await fetchFirstPage(scope, definition, signal);
+        if (initialList && onMissedEvents) {
+          onMissedEvents(await fetchMissedAlarms(scope, initialList, signal));
+        }
+        return firstPage;
       }
+      onMissedEvents?.(catchUp.changes);
       // An older page may have been appended during the requests.
       const list = applyChanges(
         getCachedList() ?? initialList,
@@ -97,6 +106,23 @@ async function fetchMissedChanges(
     }
   }
   return undefined;
+}
+
+async function fetchMissedAlarms(
+  {api}: Scope,
+  {changeSequence}: EventList,
+  signal: AbortSignal,
+): Promise<SiteEvent[]> {
+  const page = await listEvents(
+    api,
+    {isUnacknowledged: 'true', limit: CHANGES_PAGE_SIZE},
+    signal,
+  );
+  // After a database restore, the sequences cannot be compared.
+  const isRestored = page.changeSequence < changeSequence;
+  return page.items
+    .filter(alarm => isRestored || alarm.changeSequence > changeSequence)
+    .reverse();
 }
 
 async function fetchFirstPage(

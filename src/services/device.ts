@@ -7,6 +7,13 @@ export type Connectivity = {
   waitForAccessPrompt(): Promise<boolean>;
 };
 
+/** The system's camera, picker, share dialog or permission prompt. On iOS it covers the app, which stays active. */
+export type SystemActivity = {
+  isOpen(): boolean;
+  /** Calls `listener` when `isOpen` changes. Returns a function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+};
+
 export type DeviceInfo = {
   appVersion: string;
   /** BCP 47 tags in the user's order of preference. */

@@ -21,6 +21,6 @@ export type PushService = {
   setEnabledPriorities(priorities: number[]): void;
   /** Opens the system page that lets critical alerts through Do Not Disturb. */
   openCriticalAlertSettings(): Promise<void>;
-  /** Takes the alerts that arrived on the event stream while the app was in the background. */
+  /** Takes the alerts that arrived on the event stream while the app was in the background or covered. */
   receive(alerts: PushAlert[]): void;
 };

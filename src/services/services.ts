@@ -1,7 +1,12 @@
 import {createRequiredContext} from '../utils/requiredContext';
 import type {BiometricStorage} from './biometrics';
 import type {CrashReporter} from './crashReporter';
-import type {Connectivity, DatePicker, DeviceInfo} from './device';
+import type {
+  Connectivity,
+  DatePicker,
+  DeviceInfo,
+  SystemActivity,
+} from './device';
 import type {DocumentPicker} from './documentPicker';
 import type {FileExporter} from './fileExporter';
 import type {LocalNotifications} from './notifications';
@@ -24,6 +29,7 @@ export type Services = {
   isDeviceCompromised: () => boolean;
   /** Called on a move to the background. True if a camera, picker or dialog that the app opened caused it. */
   consumeSystemActivityLaunch: () => boolean;
+  systemActivity: SystemActivity;
   /** Suspends the screen's automatic lock. Returns a function that resumes it. */
   keepScreenAwake: () => () => void;
   connectivity: Connectivity;

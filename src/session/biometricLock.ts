@@ -6,8 +6,8 @@ import type {
 } from '../services/biometrics';
 import {useServices, type Services} from '../services/services';
 import {useStores, type Stores} from '../stores';
+import {getAccountKey} from '../stores/sessionStore';
 import {
-  getAccountKey,
   isBiometricUnlockEnabled,
   useSessionManager,
   type SessionManager,

@@ -18,7 +18,11 @@ import type {SignInFormValues} from '../domain/signInForm';
 import {createCachePersister} from './offlineCache';
 import type {Services} from '../services/services';
 import type {Stores} from '../stores';
-import type {Session, SessionEndReason} from '../stores/sessionStore';
+import {
+  getAccountKey,
+  type Session,
+  type SessionEndReason,
+} from '../stores/sessionStore';
 import type {SettingsState} from '../stores/settingsStore';
 import {createRequiredContext} from '../utils/requiredContext';
 import {
@@ -34,10 +38,6 @@ export type SessionManager = ReturnType<typeof createSessionManager>;
 
 export const [SessionManagerContext, useSessionManager] =
   createRequiredContext<SessionManager>('SessionManagerContext');
-
-export function getAccountKey({serverId, operatorId}: Session): string {
-  return `${serverId}/${operatorId}`;
-}
 
 export function isBiometricUnlockEnabled(
   {biometricAccountKeys}: SettingsState,
@@ -86,6 +86,7 @@ export function createSessionManager(
 
   async function eraseSession(): Promise<void> {
     restoredCredentials = null;
+    stores.toast.getState().hideToast();
     stores.session.setState({
       session: null,
       credentials: null,

@@ -1,4 +1,6 @@
+import type {StoreApi} from 'zustand';
 import type {ApiClient, SessionCredentials} from '../api/client';
+import type {SiteEvent} from '../api/events';
 import type {Permission} from '../api/types';
 import {isPermitted} from '../domain/capabilities';
 import type {Connection} from './connection';
@@ -13,6 +15,8 @@ export type SessionScope = {
   api: ApiClient;
   connection: Connection;
   commandsStore: CommandsStore;
+  /** The events that the latest catch-up found, oldest first. */
+  missedEventsStore: StoreApi<SiteEvent[]>;
   /** Epoch milliseconds on the server's clock, whatever the device's clock says. */
   getServerTime: () => number;
 };

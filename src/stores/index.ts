@@ -1,6 +1,7 @@
 import {useStore} from 'zustand';
 import type {Services} from '../services/services';
 import {createRequiredContext} from '../utils/requiredContext';
+import {createAlertsStore, type AlertsState} from './alertsStore';
 import {createDraftsStore} from './draftsStore';
 import {createFavoritesStore} from './favoritesStore';
 import {createServersStore, type ServersState} from './serversStore';
@@ -12,6 +13,7 @@ import {createToastStore, type ToastState} from './toastStore';
 /** The stores that outlive a session. */
 export function createStores({settingsStorage}: Services) {
   return {
+    alerts: createAlertsStore(),
     servers: createServersStore(settingsStorage),
     settings: createSettingsStore(settingsStorage),
     session: createSessionStore(settingsStorage),
@@ -62,4 +64,10 @@ export function useToastStore<Value>(
   selector: (state: ToastState) => Value,
 ): Value {
   return useStore(useStores().toast, selector);
+}
+
+export function useAlertsStore<Value>(
+  selector: (state: AlertsState) => Value,
+): Value {
+  return useStore(useStores().alerts, selector);
 }

@@ -27,6 +27,10 @@ export type SessionState = {
   signInPrompt: {serverId: string; endReason: SessionEndReason} | null;
 };
 
+export function getAccountKey({serverId, operatorId}: Session): string {
+  return `${serverId}/${operatorId}`;
+}
+
 /** The functions in src/session/ change this state, together with the device's storage. */
 export function createSessionStore(storage: KeyValueStorage) {
   return createStore<SessionState>()(

@@ -1,20 +1,66 @@
 import {createStore} from 'zustand';
-import {persist} from 'zustand/middleware';
+import {createJSONStorage, persist} from 'zustand/middleware';
 import type {Language} from '../domain/languages';
 import type {KeyValueStorage} from '../services/storage';
 import {createPersistOptions} from './persistOptions';
+import {getAccountKey, type SessionState} from './sessionStore';
+
+const DEFAULT_ALERT_PRIORITIES = [2, 3];
 
 export type SettingsState = {
   /** Null follows the device. */
   language: Language | null;
   /** The accounts that use biometric unlock. On a shared device, each operator opts in. */
   biometricAccountKeys: string[];
-  /** The event priorities that raise a push alert. */
-  alertPriorities: number[];
+  /** The event priorities that raise a push alert, for each account that has changed them. */
+  alertPrioritiesByAccountKey: Partial<Record<string, number[]>>;
+  defaultAlertPriorities: number[];
   setLanguage(language: Language | null): void;
   setBiometricUnlock(accountKey: string, isEnabled: boolean): void;
-  setAlertPriority(priority: number, isEnabled: boolean): void;
+  setAlertPriority(
+    accountKey: string,
+    priority: number,
+    isEnabled: boolean,
+  ): void;
 };
+
+type Version1Settings = Pick<
+  SettingsState,
+  'language' | 'biometricAccountKeys'
+> & {alertPriorities: number[]};
+
+export function selectAlertPriorities(
+  state: SettingsState,
+  accountKey: string,
+): number[] {
+  return (
+    state.alertPrioritiesByAccountKey[accountKey] ??
+    state.defaultAlertPriorities
+  );
+}
+
+/**
+ * Version 1 had one `alertPriorities` for the device. The signed-in operator keeps it. Other
+ * operators get the priorities that it turned on, but none that it turned off stays off.
+ */
+async function migrateVersion1(
+  {alertPriorities, ...settings}: Version1Settings,
+  storage: KeyValueStorage,
+) {
+  const stored = await createJSONStorage<SessionState>(() => storage)?.getItem(
+    'session',
+  );
+  const session = stored?.state.session;
+  return {
+    ...settings,
+    alertPrioritiesByAccountKey: session
+      ? {[getAccountKey(session)]: alertPriorities}
+      : {},
+    defaultAlertPriorities: [
+      ...new Set([...alertPriorities, ...DEFAULT_ALERT_PRIORITIES]),
+    ],
+  };
+}
 
 function setMembership<Item>(
   items: Item[],
@@ -31,7 +77,8 @@ export function createSettingsStore(storage: KeyValueStorage) {
       set => ({
         language: null,
         biometricAccountKeys: [],
-        alertPriorities: [2, 3],
+        alertPrioritiesByAccountKey: {},
+        defaultAlertPriorities: DEFAULT_ALERT_PRIORITIES,
         setLanguage: language => set({language}),
         setBiometricUnlock: (accountKey, isEnabled) =>
           set(state => ({
@@ -41,16 +88,24 @@ export function createSettingsStore(storage: KeyValueStorage) {
               isEnabled,
             ),
           })),
-        setAlertPriority: (priority, isEnabled) =>
+        setAlertPriority: (accountKey, priority, isEnabled) =>
           set(state => ({
-            alertPriorities: setMembership(
-              state.alertPriorities,
-              priority,
-              isEnabled,
-            ),
+            alertPrioritiesByAccountKey: {
+              ...state.alertPrioritiesByAccountKey,
+              [accountKey]: setMembership(
+                selectAlertPriorities(state, accountKey),
+                priority,
+                isEnabled,
+              ),
+            },
           })),
       }),
-      createPersistOptions('settings', storage),
+      {
+        ...createPersistOptions('settings', storage),
+        version: 2,
+        migrate: settings =>
+          migrateVersion1(settings as Version1Settings, storage),
+      },
     ),
   );
 }

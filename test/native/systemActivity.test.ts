@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import {
   consumeSystemActivityLaunch,
   runSystemActivity,
+  systemActivity,
 } from '../../src/native/systemActivity';
 
 afterEach(() => jest.restoreAllMocks());
@@ -53,4 +54,12 @@ it('does not report a launch that failed', async () => {
 
   await expect(launch).rejects.toThrow('No camera');
   expect(consumeSystemActivityLaunch()).toBe(false);
+});
+
+it('is open on iOS until the activity ends', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  const wasOpen = await runSystemActivity(async () => systemActivity.isOpen());
+
+  expect([wasOpen, systemActivity.isOpen()]).toEqual([true, false]);
 });

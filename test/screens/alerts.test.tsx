@@ -4,12 +4,15 @@ import {setAppState} from '../support/appState';
 import {buildAlarm, buildEvent} from '../support/eventBuilders';
 import {createFakeServer, type FakeServer} from '../support/fakeServer';
 import {createFakeServices} from '../support/fakeServices';
-import {renderSignedInApp} from '../support/renderApp';
+import {acceptSignIn, renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
   deliverMessages,
   openArea,
   pressButton,
+  pressToggle,
+  signOut,
+  submitSignIn,
 } from '../support/steps';
 
 async function emitEvents(server: FakeServer, ...events: SiteEvent[]) {
@@ -210,6 +213,24 @@ describe('the alert settings', () => {
 
     expect(services.push.state.enabledPriorities).toEqual([3, 0]);
   });
+
+  it.each([
+    ['another operator', 'operator-2', [2, 3]],
+    ['the same operator', 'operator-1', [2]],
+  ])(
+    'at the next sign-in of %s are theirs',
+    async (_description, operatorId, expectedPriorities) => {
+      const {server, services} = await renderSignedInApp();
+      await openArea('Settings');
+      await pressToggle('switch', 'Critical');
+      await signOut();
+      acceptSignIn(server, {operatorId});
+
+      await submitSignIn();
+
+      expect(services.push.state.enabledPriorities).toEqual(expectedPriorities);
+    },
+  );
 
   it('lead to the system settings while notifications are off', async () => {
     const services = createFakeServices();

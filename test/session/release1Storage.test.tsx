@@ -1,8 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeServer} from '../support/fakeServer';
 import {createFakeServices} from '../support/fakeServices';
-import {startApp} from '../support/renderApp';
-import {advanceTime, openArea, pressButton} from '../support/steps';
+import {acceptSignIn, startApp} from '../support/renderApp';
+import {
+  advanceTime,
+  openArea,
+  pressButton,
+  signOut,
+  submitSignIn,
+} from '../support/steps';
 // Written by release 1.0.0 at the time at which each test starts.
 import storage from './release1Storage.json';
 
@@ -54,6 +60,17 @@ describe('the storage of release 1.0, opened offline', () => {
     const {services} = await startUpgradedApp();
 
     expect(services.push.state.enabledPriorities).toEqual([3, 0]);
+  });
+
+  it('turns no alarm priority off for another operator', async () => {
+    const {server, services} = await startUpgradedApp();
+    await signOut();
+    server.setIsReachable(true);
+    acceptSignIn(server, {operatorId: 'operator-2'});
+
+    await submitSignIn('hr');
+
+    expect(services.push.state.enabledPriorities).toEqual([3, 0, 2]);
   });
 
   it.each([

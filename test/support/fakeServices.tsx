@@ -1,5 +1,6 @@
 import {parseISO} from 'date-fns/parseISO';
 import {TextInput} from 'react-native';
+import {createStore} from 'zustand';
 import type {DatePickerProps, DeviceInfo} from '../../src/services/device';
 import type {DocumentPicker} from '../../src/services/documentPicker';
 import type {Services} from '../../src/services/services';
@@ -30,6 +31,7 @@ export function createFakeServices() {
     isDeviceCompromised: jest.fn(() => false),
     consumeSystemActivityLaunch: jest.fn(() => false),
     ...createFakeWakeLock(),
+    systemActivity: createFakeSystemActivity(),
     connectivity: createFakeConnectivity(),
     deviceInfo,
     photos: createFakePhotos(),
@@ -80,6 +82,15 @@ function createFakeWakeLock() {
       return () => holderCount--;
     },
     isScreenKeptAwake: () => holderCount > 0,
+  };
+}
+
+function createFakeSystemActivity() {
+  const store = createStore(() => false);
+  return {
+    isOpen: store.getState,
+    subscribe: store.subscribe,
+    setIsOpen: store.setState,
   };
 }
 

@@ -1,88 +1,80 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Animated, {FadeInUp} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Animated, {FadeInDown} from 'react-native-reanimated';
 import type {SiteEvent} from '../../api/events';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useAlertsStore} from '../../stores';
 import {
   colors,
   getToneTint,
   MOTION_DURATION_MS,
   radii,
-  sizes,
-  spacing,
+  toneColors,
 } from '../../theme';
-import {joinDetails} from '../../utils/text';
 import {IconBadge, IconButton, ListRow} from '../common';
-import {
-  getEventIcon,
-  getEventTitle,
-  getPriorityTone,
-} from '../events/eventPresentation';
+import {getEventIcon, getPriorityTone} from '../events/eventPresentation';
+import {useOpenEventsArea} from '../events/useOpenEventsArea';
+import {describeAlarms} from './alarmText';
+import {useOpenAlert} from './useOpenAlert';
 
 type Props = {
+  /** The most urgent of the new alarms. */
   alarm: SiteEvent;
-  alarmCount: number;
-  onPress: () => void;
-  onDismiss: () => void;
 };
 
-export function AlarmBanner({alarm, alarmCount, onPress, onDismiss}: Props) {
+/** Opens the alarm or, when there are several, the list of unacknowledged ones. */
+export function PressableAlarmBanner({alarm}: Props) {
+  const openAlert = useOpenAlert();
+  const openEventsArea = useOpenEventsArea();
+  const alarmCount = useAlertsStore(state => state.alarms.length);
+  const clearAlarms = useAlertsStore(state => state.clearAlarms);
+
+  function openAlarms() {
+    clearAlarms();
+    if (alarmCount === 1) {
+      openAlert(alarm.id);
+    } else {
+      openEventsArea({isUnacknowledged: true});
+    }
+  }
+
+  return <AlarmBanner alarm={alarm} onPress={openAlarms} />;
+}
+
+export function AlarmBanner({alarm, onPress}: Props & {onPress?: () => void}) {
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
+  const alarmCount = useAlertsStore(state => state.alarms.length);
+  const clearAlarms = useAlertsStore(state => state.clearAlarms);
   const tone = getPriorityTone(alarm.priority);
-  const title = t('alerts.banner', {count: alarmCount});
-  const subtitle = joinDetails(getEventTitle(t, alarm), alarm.message);
-  useAnnouncement(joinDetails(title, subtitle));
 
   return (
-    <View
-      style={[
-        styles.host,
-        {
-          top: insets.top + spacing.sm,
-          left: insets.left + spacing.md,
-          right: insets.right + spacing.md,
-        },
-      ]}
+    <Animated.View
+      entering={FadeInDown.duration(MOTION_DURATION_MS)}
+      style={[styles.banner, {borderColor: toneColors[tone]}]}
     >
-      <Animated.View
-        entering={FadeInUp.duration(MOTION_DURATION_MS)}
-        style={[styles.banner, {borderColor: getToneTint(tone, 0.6)}]}
-      >
+      <View style={{backgroundColor: getToneTint(tone, 0.11)}}>
         <ListRow
+          {...describeAlarms(t, alarm, alarmCount)}
           leading={<IconBadge icon={getEventIcon(alarm)} tone={tone} />}
-          title={title}
-          subtitle={subtitle}
           onPress={onPress}
           action={
             <IconButton
               variant="plain"
               icon="close"
               label={t('alerts.dismiss')}
-              onPress={onDismiss}
+              onPress={clearAlarms}
             />
           }
         />
-      </Animated.View>
-    </View>
+      </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    // On a tablet the banner leaves the screen's title visible.
-    alignItems: 'flex-end',
-    pointerEvents: 'box-none',
-  },
   banner: {
-    width: '100%',
-    maxWidth: sizes.sheetMaxWidth,
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,
     backgroundColor: colors.surfaceHigh,
-    boxShadow: `0 8px 24px ${colors.backdrop}`,
   },
 });

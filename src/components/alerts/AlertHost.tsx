@@ -1,37 +1,62 @@
-import {useOpenEventsArea} from '../events/useOpenEventsArea';
-import {AlarmBanner} from './AlarmBanner';
-import {useNewAlarms} from './useNewAlarms';
-import {useOpenAlert} from './useOpenAlert';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isAlarm} from '../../domain/event';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useAlertsStore, useStores} from '../../stores';
+import {selectTopAlarm, selectTopSlot} from '../../stores/alertsStore';
+import {joinDetails} from '../../utils/text';
+import {describeAlarms} from './alarmText';
+import {useArrivedEvents} from './useArrivedEvents';
+import {useIsAppCovered} from './useIsAppCovered';
 import {usePushAlerts} from './usePushAlerts';
 
-/** Render it after the navigator, which must be mounted before a press that launched the app is delivered. */
-export function AlertHost() {
-  const openAlert = useOpenAlert();
-  const openEventsArea = useOpenEventsArea();
-  const {alarms, clearAlarms} = useNewAlarms();
-  usePushAlerts();
+const BANNER_DURATION_MS = 8000;
 
-  const highestPriority = alarms.reduce(
-    (priority, alarm) => Math.max(priority, alarm.priority),
-    0,
+/**
+ * Passes each new alarm to the banner and, while the app is covered, to the PushService.
+ * Render it after the navigator, which must be mounted before a press that launched the app is delivered.
+ */
+export function AlertHost() {
+  const {t} = useTranslation();
+  const {addAlarms, removeAlarms, clearAlarms} = useStores().alerts.getState();
+  const alarms = useAlertsStore(state => state.alarms);
+  const topAlarm = useAlertsStore(selectTopAlarm);
+  const isModalOpen = useAlertsStore(
+    state => selectTopSlot(state)?.isModal ?? false,
   );
-  const topAlarm = alarms.find(alarm => alarm.priority === highestPriority);
-  if (!topAlarm) {
-    return null;
-  }
-  return (
-    <AlarmBanner
-      alarm={topAlarm}
-      alarmCount={alarms.length}
-      onDismiss={clearAlarms}
-      onPress={() => {
-        clearAlarms();
-        if (alarms.length === 1) {
-          openAlert(topAlarm.id);
-        } else {
-          openEventsArea({isUnacknowledged: true});
-        }
-      }}
-    />
-  );
+  const isCovered = useIsAppCovered();
+  const isScreenVisible = !isCovered && !isModalOpen;
+  const sendPushAlerts = usePushAlerts();
+
+  useArrivedEvents(({newEvents, acknowledgedIds}) => {
+    removeAlarms(acknowledgedIds);
+    // On a visible screen, LockdownBanner announces a lockdown.
+    addAlarms(
+      newEvents.filter(
+        event =>
+          isAlarm(event) &&
+          !(isScreenVisible && event.type === 'LockdownStarted'),
+      ),
+    );
+    if (isCovered) {
+      sendPushAlerts(newEvents);
+    }
+  });
+
+  const text = topAlarm && describeAlarms(t, topAlarm, alarms.length);
+  useAnnouncement(text && joinDetails(text.title, text.subtitle));
+
+  // The duration counts only while the operator can see the banner and press it.
+  const newestAlarmId = alarms[0]?.id;
+  useEffect(() => {
+    const timer =
+      newestAlarmId !== undefined && isScreenVisible
+        ? setTimeout(clearAlarms, BANNER_DURATION_MS)
+        : undefined;
+    return () => clearTimeout(timer);
+  }, [newestAlarmId, isScreenVisible, clearAlarms]);
+
+  useEffect(() => clearAlarms, [clearAlarms]);
+
+  return null;
 }

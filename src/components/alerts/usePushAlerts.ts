@@ -1,23 +1,31 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isAppInBackground} from '../../utils/appState';
-import {useSocketMessages} from '../../session/connectionHooks';
+import type {SiteEvent} from '../../api/events';
 import {useServices} from '../../services/services';
-import {getAccountKey} from '../../session/sessionManager';
+import {getAccountKey} from '../../stores/sessionStore';
 import {useIsPermitted, useSession} from '../../session/sessionScope';
-import {useSettingsStore} from '../../stores';
+import {useSettingsStore, useStores} from '../../stores';
+import {selectAlertPriorities} from '../../stores/settingsStore';
 import {getEventTitle, getPriorityLabel} from '../events/eventPresentation';
 import {useOpenAlert} from './useOpenAlert';
 
-/** Registers the session with the PushService, and feeds it the events that arrive in the background. */
-export function usePushAlerts(): void {
+/** Registers the session with the PushService, and returns a function that passes events to it. */
+export function usePushAlerts(): (events: SiteEvent[]) => void {
   const {t} = useTranslation();
   const {push} = useServices();
   const accountKey = getAccountKey(useSession());
-  const alertPriorities = useSettingsStore(state => state.alertPriorities);
+  const alertPriorities = useSettingsStore(state =>
+    selectAlertPriorities(state, accountKey),
+  );
   const canViewEvents = useIsPermitted('events.view');
+  const {removeAlarms, clearAlarms} = useStores().alerts.getState();
   const openAlert = useOpenAlert();
   const handleOpen = useEffectEvent((eventId: string | null) => {
+    if (eventId === null) {
+      clearAlarms();
+    } else {
+      removeAlarms([eventId]);
+    }
     if (canViewEvents) {
       openAlert(eventId);
     }
@@ -39,20 +47,14 @@ export function usePushAlerts(): void {
     [push, accountKey, t],
   );
 
-  useSocketMessages('event', events => {
-    if (isAppInBackground()) {
-      push.receive(
-        events
-          // The server sends an alarm again when it is acknowledged.
-          .filter(event => !event.acknowledged)
-          // The phone's lock screen shows this text, so it names no cardholder.
-          .map(event => ({
-            eventId: event.id,
-            priority: event.priority,
-            title: getEventTitle(t, event),
-            body: event.message,
-          })),
-      );
-    }
-  });
+  return events =>
+    push.receive(
+      // The phone's lock screen shows this text, so it names no cardholder.
+      events.map(event => ({
+        eventId: event.id,
+        priority: event.priority,
+        title: getEventTitle(t, event),
+        body: event.message,
+      })),
+    );
 }

@@ -85,7 +85,9 @@ export function BottomSheet({
     }
   }
 
-  const shownProps = isVisible ? contentProps : lastContentPropsRef.current;
+  const shownProps = isVisible
+    ? {...contentProps, hasNoticeSlot: !isInline}
+    : lastContentPropsRef.current;
   const hasCloseButton = isCloseButtonRequested ?? !shownProps.icon;
 
   return (

@@ -1,4 +1,4 @@
-import {useRef, type PropsWithChildren, type ReactNode} from 'react';
+import {useRef, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ScrollView,
@@ -21,6 +21,7 @@ import {AppText} from './AppText';
 import {IconBadge} from './IconBadge';
 import {IconButton} from './IconButton';
 import {ListPaneContext} from './listPaneContext';
+import {NoticeSlot} from './NoticeSlot';
 
 /** The height above the keyboard that a field and a footer of two buttons need together. */
 const MIN_HEIGHT_WITH_FIXED_FOOTER = 380;
@@ -45,9 +46,12 @@ export function SheetContent({
   tone,
   footer,
   hasOwnList,
+  hasNoticeSlot,
   onClose,
   children,
 }: SheetContentProps & {
+  /** Shows the alarm banner and the toast above the sheet, where the backdrop does not dim them. */
+  hasNoticeSlot?: boolean;
   /** Adds a close button to the header. */
   onClose: (() => void) | undefined;
 }) {
@@ -58,6 +62,7 @@ export function SheetContent({
   const isLargeText = useIsLargeText();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardHeight();
+  const [noticeHeight, setNoticeHeight] = useState(0);
   const isFooterFixed =
     keyboardHeight === 0 ||
     windowHeight - keyboardHeight >= MIN_HEIGHT_WITH_FIXED_FOOTER;
@@ -98,37 +103,49 @@ export function SheetContent({
   );
 
   return (
-    <View
-      style={[
-        styles.sheet,
-        isShort && styles.shortSheet,
-        hasOwnList && styles.tallSheet,
-        isDialog ? styles.dialog : {paddingBottom: insets.bottom + spacing.lg},
-      ]}
-    >
-      {hasOwnList ? (
-        <>
-          <View style={styles.content}>{header}</View>
-          <View style={[styles.listArea, isFooterBeside && styles.listRow]}>
-            <View style={styles.list}>
-              <ListPaneContext value={null}>{children}</ListPaneContext>
+    <>
+      <View
+        style={styles.notices}
+        onLayout={({nativeEvent}) => setNoticeHeight(nativeEvent.layout.height)}
+      >
+        {hasNoticeSlot && <NoticeSlot isModal />}
+      </View>
+      <View
+        style={[
+          styles.sheet,
+          isShort && styles.shortSheet,
+          hasOwnList && styles.tallSheet,
+          isDialog
+            ? styles.dialog
+            : {paddingBottom: insets.bottom + spacing.lg},
+        ]}
+      >
+        {hasOwnList ? (
+          <>
+            <View style={styles.content}>{header}</View>
+            <View style={[styles.listArea, isFooterBeside && styles.listRow]}>
+              <View style={styles.list}>
+                <ListPaneContext value={null}>{children}</ListPaneContext>
+              </View>
+              {isFooterFixed && footerView}
             </View>
+          </>
+        ) : (
+          <>
+            <ScrollingBody isKeyboardVisible={keyboardHeight > 0}>
+              <View style={styles.content}>
+                {header}
+                {children}
+              </View>
+              {!isFooterFixed && footerView}
+            </ScrollingBody>
             {isFooterFixed && footerView}
-          </View>
-        </>
-      ) : (
-        <>
-          <ScrollingBody isKeyboardVisible={keyboardHeight > 0}>
-            <View style={styles.content}>
-              {header}
-              {children}
-            </View>
-            {!isFooterFixed && footerView}
-          </ScrollingBody>
-          {isFooterFixed && footerView}
-        </>
-      )}
-    </View>
+          </>
+        )}
+      </View>
+      {/* Keeps a dialog centered, so that a notice moves none of its buttons. */}
+      {isDialog && <View style={[styles.spacer, {height: noticeHeight}]} />}
+    </>
   );
 }
 
@@ -190,6 +207,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingTop: spacing.lg - CLOSE_BUTTON_OVERHANG,
   },
+  notices: {width: '100%', maxWidth: sizes.sheetMaxWidth, pointerEvents: 'box-none'},
+  spacer: {flexShrink: 1},
   tallSheet: {height: 720},
   dialog: {
     paddingBottom: spacing.lg,

@@ -23,6 +23,7 @@ export {
 export {IconBadge} from './IconBadge';
 export {IconButton} from './IconButton';
 export {ListRow} from './ListRow';
+export {NoticesContext, NoticeSlot} from './NoticeSlot';
 export {OptionSheet} from './OptionSheet';
 export {EmptyPanel, Panel} from './Panel';
 export {ItemPlaceholder, QueryPlaceholder} from './QueryPlaceholder';

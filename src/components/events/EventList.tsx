@@ -7,8 +7,8 @@ import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
 import {useDaySections} from '../common/useDaySections';
 import type {DetailRoute} from '../../navigation/areaContext';
 import {radii, spacing} from '../../theme';
-import {Button, GroupedList, type GroupedListHandle} from '../common';
-import {ScrollContent} from '../layout';
+import {Banner, Button, GroupedList, type GroupedListHandle} from '../common';
+import {FixedContent, ScrollContent} from '../layout';
 import {
   EventListFooter,
   EventListPlaceholder,
@@ -74,15 +74,25 @@ export function EventList({
     view.unfreezeList();
   }
 
+  const catchUpWarning = listQuery.isCatchUpFailing && (
+    <Banner
+      tone="warning"
+      {...t('events.catchUpFailing', {returnObjects: true})}
+    />
+  );
+
   if (sections.length === 0) {
     return (
       <ScrollContent onRefresh={view.refetch}>
-        <EventListPlaceholder listQuery={listQuery} {...filterActions} />
+        {catchUpWarning || (
+          <EventListPlaceholder listQuery={listQuery} {...filterActions} />
+        )}
       </ScrollContent>
     );
   }
   return (
     <View style={styles.container}>
+      {catchUpWarning && <FixedContent>{catchUpWarning}</FixedContent>}
       <View style={styles.container} {...view.touchHandlers}>
         <GroupedList
           ref={listRef}

@@ -6,3 +6,4 @@ export {EventSummary} from './EventSummary';
 export {FilteredEvents} from './FilteredEvents';
 export {HistoryReportButton} from './HistoryReportButton';
 export {RecentEvents} from './RecentEvents';
+export {LivePill} from './LivePill';

@@ -11,6 +11,8 @@ import {createUuid} from '../../utils/uuid';
 
 /** Covers the interval between two taps, and between the end of a drag and the next press. */
 const TOUCH_RELEASE_DELAY_MS = 1500;
+/** A touch whose target unmounts reports no end, so a touch that has not moved for this long counts as ended. */
+const TOUCH_TIMEOUT_MS = 4000;
 
 /**
  * Shows the live list, or a frozen copy of it while the operator has scrolled down or touches
@@ -40,18 +42,13 @@ export function useEventListView(filter: EventFilter, anchor?: EventSortKey) {
   const releaseTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(releaseTimerRef.current), []);
 
-  function startTouch() {
+  function freezeListFor(durationMs: number) {
     clearTimeout(releaseTimerRef.current);
+    releaseTimerRef.current = setTimeout(() => setIsTouched(false), durationMs);
     setIsTouched(true);
   }
-
-  function endTouch() {
-    clearTimeout(releaseTimerRef.current);
-    releaseTimerRef.current = setTimeout(
-      () => setIsTouched(false),
-      TOUCH_RELEASE_DELAY_MS,
-    );
-  }
+  const startTouch = () => freezeListFor(TOUCH_TIMEOUT_MS);
+  const endTouch = () => freezeListFor(TOUCH_RELEASE_DELAY_MS);
 
   function unfreezeList() {
     setIsScrolled(false);
@@ -69,6 +66,7 @@ export function useEventListView(filter: EventFilter, anchor?: EventSortKey) {
     unfreezeList,
     touchHandlers: {
       onTouchStart: startTouch,
+      onTouchMove: startTouch,
       onTouchEnd: endTouch,
       onTouchCancel: endTouch,
     },

@@ -3,9 +3,11 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsScreenFocused} from '../../hooks/useIsOnScreen';
 import {useIsShortWindow} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
 import {colors, sizes, spacing} from '../../theme';
+import {NoticeSlot} from '../common';
 import {ConnectionPill, OfflineBanner} from './ConnectionStatus';
 import {ScreenHeader} from './ScreenHeader';
 
@@ -98,18 +100,22 @@ export function ScreenColumn({
 }: ScreenColumnProps) {
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
+  const isFocused = useIsScreenFocused();
   return (
     <View style={styles.screen}>
       <View style={[styles.column, {maxWidth}]}>{children}</View>
-      {footer ? (
-        <KeyboardStickyView
-          enabled={!isShortWindow}
-          offset={{opened: insets.bottom}}
-          style={styles.footer}
-        >
-          <View style={[styles.footerContent, {maxWidth}]}>{footer}</View>
-        </KeyboardStickyView>
-      ) : null}
+      <KeyboardStickyView
+        enabled={!isShortWindow}
+        offset={{opened: insets.bottom}}
+      >
+        {/* Takes its height from the end of the content, so that no row or button moves under a finger. */}
+        {isFocused && <NoticeSlot />}
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[styles.footerContent, {maxWidth}]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardStickyView>
     </View>
   );
 }

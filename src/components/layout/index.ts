@@ -7,6 +7,5 @@ export {AreaHeader, AreaScreen, DetailScreen, ScreenColumn} from './Screen';
 export {ScreenHeader} from './ScreenHeader';
 export {SearchableList} from './SearchableList';
 export {TabBar} from './TabBar';
-export {ToastHost} from './ToastHost';
 export {WelcomeLayout} from './WelcomeLayout';
 export {WindowOverlay} from './WindowOverlay';

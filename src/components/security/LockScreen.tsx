@@ -7,11 +7,11 @@ import {useIsInBackground} from '../../utils/appState';
 import {useIsShortWindow} from '../../hooks/useLayout';
 import {useUnlockSession} from '../../queries/biometrics';
 import {useSessionManager} from '../../session/sessionManager';
-import {useServersStore} from '../../stores';
+import {useServersStore, useSessionStore} from '../../stores';
 import type {Session} from '../../stores/sessionStore';
 import {colors, sizes, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, Button} from '../common';
+import {AppText, Banner, Button, NoticeSlot} from '../common';
 import {Logo} from '../icons';
 import {WindowOverlay} from '../layout';
 import {BiometricFailureBanner} from './BiometricFailureBanner';
@@ -24,6 +24,7 @@ export function LockScreen({session}: {session: Session}) {
   const serverName = useServersStore(
     state => state.servers.find(({id}) => id === session.serverId)?.name,
   );
+  const hasToken = useSessionStore(state => state.credentials !== null);
   const biometryType = useBiometryType() ?? 'generic';
   const isInBackground = useIsInBackground();
   const {
@@ -67,6 +68,16 @@ export function LockScreen({session}: {session: Session}) {
             </AppText>
           </View>
         </View>
+        <View style={styles.notices}>
+          <NoticeSlot isModal />
+        </View>
+        {!hasToken && (
+          <Banner
+            tone="neutral"
+            icon="bellOff"
+            title={t('security.lock.alertsPaused')}
+          />
+        )}
         <BiometricFailureBanner failure={failure} context="lock" />
         {canRetry && (
           <Button
@@ -109,6 +120,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.xl,
   },
+  notices: {marginHorizontal: -spacing.lg},
   shortIdentity: {gap: spacing.md, paddingVertical: spacing.sm},
   text: {gap: spacing.xs},
 });

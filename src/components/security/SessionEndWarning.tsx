@@ -3,7 +3,13 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import type {SessionDeadline} from '../../domain/sessionDeadline';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors, radii, spacing} from '../../theme';
-import {AppText, Button, IconBadge, UnsavedInputWarning} from '../common';
+import {
+  AppText,
+  Button,
+  IconBadge,
+  NoticeSlot,
+  UnsavedInputWarning,
+} from '../common';
 import {WindowOverlay} from '../layout';
 
 type Props = {
@@ -30,6 +36,7 @@ export function SessionEndWarning({
         style={styles.backdrop}
         contentContainerStyle={styles.dialogArea}
       >
+        <NoticeSlot isModal />
         <View style={styles.dialog}>
           <View style={styles.summary}>
             <IconBadge icon="timer" tone="warning" size={56} />

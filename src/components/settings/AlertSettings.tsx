@@ -2,8 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useHasNotificationPermission} from '../../hooks/useHasNotificationPermission';
 import {useServices} from '../../services/services';
-import {useIsPermitted} from '../../session/sessionScope';
+import {useIsPermitted, useSession} from '../../session/sessionScope';
 import {useSettingsStore} from '../../stores';
+import {getAccountKey} from '../../stores/sessionStore';
+import {selectAlertPriorities} from '../../stores/settingsStore';
 import {colors, radii, spacing, toneColors} from '../../theme';
 import {AppText, Banner, ListRow, RowGroup, Section} from '../common';
 import {getPriorityLabel, getPriorityTone} from '../events/eventPresentation';
@@ -14,7 +16,10 @@ export function AlertSettings() {
   const {t} = useTranslation();
   const {localNotifications, push} = useServices();
   const hasPermission = useHasNotificationPermission();
-  const alertPriorities = useSettingsStore(state => state.alertPriorities);
+  const accountKey = getAccountKey(useSession());
+  const alertPriorities = useSettingsStore(state =>
+    selectAlertPriorities(state, accountKey),
+  );
   const setAlertPriority = useSettingsStore(state => state.setAlertPriority);
 
   if (!useIsPermitted('events.view')) {
@@ -47,7 +52,9 @@ export function AlertSettings() {
                 }
                 title={getPriorityLabel(t, priority)}
                 toggle={{role: 'switch', isChecked: isEnabled}}
-                onPress={() => setAlertPriority(priority, !isEnabled)}
+                onPress={() =>
+                  setAlertPriority(accountKey, priority, !isEnabled)
+                }
               />
             );
           })}

@@ -3,8 +3,12 @@ import {useEffect, useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
 import {EmptyState} from '../../components/common';
-import {AcknowledgementSheet, FilteredEvents} from '../../components/events';
-import {AreaScreen, ConnectionPill} from '../../components/layout';
+import {
+  AcknowledgementSheet,
+  FilteredEvents,
+  LivePill,
+} from '../../components/events';
+import {AreaScreen} from '../../components/layout';
 import type {EventSelection} from '../../domain/eventSelection';
 import {useArea} from '../../navigation/areaContext';
 import {AreaStack} from '../../navigation/AreaStack';
@@ -60,10 +64,7 @@ function EventsScreen(
     selectedRoute?.name === 'VideoPlayer';
 
   return (
-    <AreaScreen
-      title={t('events.title')}
-      actions={<ConnectionPill connectedLabel={t('events.live')} />}
-    >
+    <AreaScreen title={t('events.title')} actions={<LivePill />}>
       <FilteredEvents
         {...listProps}
         highlightedEventId={

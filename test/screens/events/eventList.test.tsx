@@ -209,6 +209,16 @@ describe('Events list while the operator reads it', () => {
 
     expect(listRowTexts(SOURCE_NAME)[0]).toBe('Loading dock · Critical');
   });
+
+  it('shows arrivals after a touch that reports no end', async () => {
+    const {eventLog} = await openEvents({seedEvents: log => log.addAlarm()});
+    fireEvent(screen.getByTestId('event-list'), 'touchStart');
+    await changeServer(() => eventLog.addAlarm({message: 'Loading dock'}));
+
+    await advanceTime(4000);
+
+    expect(listRowTexts(SOURCE_NAME)[0]).toBe('Loading dock · Critical');
+  });
 });
 
 describe('Events list off screen', () => {

@@ -1,5 +1,10 @@
 export const events = {
   title: 'Events',
+  notLive: 'Not up to date',
+  catchUpFailing: {
+    title: 'Some events may be missing',
+    message: 'Lintel keeps trying to load what happened while it was offline.',
+  },
   live: 'Live',
   acknowledge: 'Acknowledge',
   acknowledgedBy: 'Acknowledged by {{name}}',

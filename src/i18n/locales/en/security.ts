@@ -8,6 +8,7 @@ export const security = {
     title: 'Lintel is locked',
     prompt: 'Unlock Lintel',
     unlock: 'Unlock with {{method}}',
+    alertsPaused: 'Alerts resume when you unlock.',
     usePassword: 'Use password',
   },
   biometricFailures: {

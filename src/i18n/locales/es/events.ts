@@ -1,5 +1,10 @@
 export const events = {
   title: 'Eventos',
+  notLive: 'Sin actualizar',
+  catchUpFailing: {
+    title: 'Pueden faltar eventos',
+    message: 'Lintel sigue intentando cargar lo ocurrido sin conexión.',
+  },
   live: 'En directo',
   acknowledge: 'Confirmar',
   acknowledgedBy: 'Confirmada por {{name}}',

@@ -8,6 +8,7 @@ export const security = {
     title: 'Lintel está bloqueado',
     prompt: 'Desbloquear Lintel',
     unlock: 'Desbloquear con {{method}}',
+    alertsPaused: 'Las alertas se reanudan al desbloquear.',
     usePassword: 'Usar la contraseña',
   },
   biometricFailures: {

@@ -1,5 +1,11 @@
 export const events = {
   title: 'Événements',
+  notLive: 'Pas à jour',
+  catchUpFailing: {
+    title: 'Des événements peuvent manquer',
+    message:
+      'Lintel essaie encore de charger ce qui s’est passé hors connexion.',
+  },
   live: 'En direct',
   acknowledge: 'Acquitter',
   acknowledgedBy: 'Acquittée par {{name}}',

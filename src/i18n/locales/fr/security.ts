@@ -8,6 +8,7 @@ export const security = {
     title: 'Lintel est verrouillé',
     prompt: 'Déverrouiller Lintel',
     unlock: 'Déverrouiller avec {{method}}',
+    alertsPaused: 'Les alertes reprennent au déverrouillage.',
     usePassword: 'Utiliser le mot de passe',
   },
   biometricFailures: {

@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {useIsAnyEventListBehind} from '../../queries/eventLists';
+import {useIsOnline} from '../../session/connectionHooks';
+import {StatusPill} from '../common';
+import {ConnectionPill} from '../layout';
+
+/** Says "Live" only while the socket is open and no event is missing. */
+export function LivePill() {
+  const {t} = useTranslation();
+  const isBehind = useIsAnyEventListBehind();
+  return useIsOnline() && isBehind ? (
+    <StatusPill label={t('events.notLive')} tone="warning" />
+  ) : (
+    <ConnectionPill connectedLabel={t('events.live')} />
+  );
+}
