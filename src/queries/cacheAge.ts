@@ -42,10 +42,7 @@ export function trackCacheAge(
   let isConnected = false;
 
   function markOutdated(query: Query) {
-    if (
-      query.meta?.isExemptFromReconnect ||
-      query.queryKey[0] === lastUpdateQuery.queryKey[0]
-    ) {
+    if (!isTracked(query)) {
       return;
     }
     if (!isConnected && query.getObserversCount() === 0) {
@@ -77,7 +74,7 @@ export function trackCacheAge(
       markOutdated(query);
     } else if (event.type === 'updated') {
       const {action} = event;
-      if (isFetchCompleted(event)) {
+      if (isCompleteUpdate(event)) {
         outdatedQueries.delete(query);
         advanceUpdateTime();
       } else if (
@@ -111,13 +108,23 @@ export function trackCacheAge(
   };
 }
 
-/** True when the server has answered for all of the query's data. A `setQueryData` or a further page covers only a part. */
-function isFetchCompleted({
+/** Leaves out data that never changes, such as a photo, which no connection refetches. */
+function isTracked({meta, queryKey}: Query): boolean {
+  return (
+    queryKey[0] !== lastUpdateQuery.queryKey[0] &&
+    Boolean(meta?.isPersisted || !meta?.isExemptFromReconnect)
+  );
+}
+
+/** True when the server has answered for all of the query's data. A further page, and most messages, cover only a part. */
+function isCompleteUpdate({
   action,
   query,
 }: Extract<QueryCacheNotifyEvent, {type: 'updated'}>): boolean {
   return action.type === 'success'
-    ? !action.manual && !query.state.fetchMeta?.fetchMore
+    ? action.manual
+      ? Boolean(query.meta?.isReplacedByMessages)
+      : !query.state.fetchMeta?.fetchMore
     : action.type === 'error' &&
         hasErrorCode(action.error, 'NOT_FOUND', 'NOT_PERMITTED');
 }

@@ -56,6 +56,7 @@ export function useCardSearch({
   isWithoutPhoto,
 }: CardFilter) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const siteDate = useFormatter().getSiteDate();
   const filter = useMemo(
@@ -90,14 +91,16 @@ export function useCardSearch({
         )
       : cards;
   }, [query.data, query.isPlaceholderData, filter, siteDate]);
-  const offlineCards = useMemo(
-    () =>
-      offlinePages &&
-      flattenPages(offlinePages).filter(card =>
-        matchesCardFilter(card, filter, siteDate),
-      ),
-    [offlinePages, filter, siteDate],
-  );
+  const offlineCards = useMemo(() => {
+    if (!offlinePages) {
+      return undefined;
+    }
+    // After a reconnection, a search is refetched up to 2 minutes before `offlinePages`.
+    const newestCards = indexNewestCards(queryClient);
+    return flattenPages(offlinePages)
+      .map(card => newestCards.get(card.id) ?? card)
+      .filter(card => matchesCardFilter(card, filter, siteDate));
+  }, [queryClient, offlinePages, filter, siteDate]);
   const isFromOfflineCache =
     offlineCards !== undefined &&
     (loadedCards === undefined ||
@@ -126,7 +129,8 @@ export function useCard(cardId: string | undefined) {
   return useQuery({
     queryKey: getCardQueryKey(cardId),
     queryFn: cardId ? () => getCard(api, cardId) : skipToken,
-    initialData: () => findListedCard(queryClient, cardId),
+    initialData: () =>
+      cardId ? indexNewestCards(queryClient).get(cardId) : undefined,
     staleTime: 0,
   });
 }
@@ -149,13 +153,11 @@ export function removeFromListsWithoutPhoto(
   );
 }
 
-function findListedCard(
-  queryClient: QueryClient,
-  cardId: string | undefined,
-): Card | undefined {
-  return [CARD_SEARCH_QUERY_KEY, OFFLINE_CARDS_QUERY_KEY]
+/** The highest revision of each card in any cached list, by id. */
+function indexNewestCards(queryClient: QueryClient): Map<string, Card> {
+  const cards = [OFFLINE_CARDS_QUERY_KEY, CARD_SEARCH_QUERY_KEY]
     .flatMap(queryKey => queryClient.getQueriesData<CardPages>({queryKey}))
     .flatMap(([, pages]) => (pages ? flattenPages(pages) : []))
-    .filter(card => card.id === cardId)
-    .sort((first, second) => second.revision - first.revision)[0];
+    .sort((first, second) => first.revision - second.revision);
+  return new Map(cards.map(card => [card.id, card]));
 }

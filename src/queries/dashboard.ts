@@ -9,6 +9,7 @@ export const DASHBOARD_QUERY_KEY = ['dashboardCounts'];
 function createDashboardQuery(api: ApiClient) {
   return queryOptions({
     ...PERSISTED_QUERY_OPTIONS,
+    meta: {...PERSISTED_QUERY_OPTIONS.meta, isReplacedByMessages: true},
     queryKey: DASHBOARD_QUERY_KEY,
     queryFn: () => getDashboardCounts(api),
     // useLiveDashboard stores each change.

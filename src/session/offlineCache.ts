@@ -17,6 +17,8 @@ declare module '@tanstack/react-query' {
       isPersisted?: boolean;
       /** Exempts the query from the refetch that follows each connection. */
       isExemptFromReconnect?: boolean;
+      /** Each `setQueryData` stores a message with the server's complete data. */
+      isReplacedByMessages?: boolean;
       /** The filter of a card search, against which a changed card is matched. */
       cardFilter?: CardFilter;
     };

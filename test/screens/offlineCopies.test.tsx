@@ -24,6 +24,7 @@ import {
 
 const MINUTE_MS = 60_000;
 const CACHE_WRITE_DELAY_MS = 5000;
+const MAX_OFFLINE_REFETCH_DELAY_MS = 2 * MINUTE_MS;
 const CAFETERIA_LEVEL = buildLevel({revision: 2, entries: [buildEntry('d3')]});
 
 async function searchCards(text: string) {
@@ -47,7 +48,7 @@ describe('a card that changed after it was last shown', () => {
       id: 'card-1',
       change: 'updated',
     });
-    await advanceTime(30_000);
+    await advanceTime(MAX_OFFLINE_REFETCH_DELAY_MS);
     await disconnectServer(server);
   }
 
@@ -56,6 +57,22 @@ describe('a card that changed after it was last shown', () => {
     await searchCards('mei');
     await searchCards('');
     await loseCardAndDisconnect(server);
+
+    await searchCards('mei');
+
+    expect(screen.getByRole('button', {name: /Mei Lin/})).toHaveTextContent(
+      /Lost/,
+    );
+  });
+
+  it('has its new state offline when only the visible list has been refetched', async () => {
+    const {server} = await openCardList([buildCard()]);
+    await disconnectServer(server);
+    serveCards(server, [
+      buildCard({state: 'lost', displayState: 'lost', revision: 2}),
+    ]);
+    await reconnectServer(server);
+    await disconnectServer(server);
 
     await searchCards('mei');
 
@@ -141,6 +158,17 @@ describe('the time of the last update', () => {
     await openDoorsAndReconnectLater(server =>
       server.refuse('GET /doors', 'INTERNAL_ERROR'),
     );
+
+    expect(screen.getByText('Offline — last updated 09:41')).toBeOnTheScreen();
+  });
+
+  it('stays until the offline cards have been refetched', async () => {
+    const {server} = await openCardList([buildCard()]);
+    await disconnectServer(server);
+    skipTime(5 * MINUTE_MS);
+    await reconnectServer(server);
+
+    await disconnectServer(server);
 
     expect(screen.getByText('Offline — last updated 09:41')).toBeOnTheScreen();
   });

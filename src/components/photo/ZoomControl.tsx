@@ -15,6 +15,7 @@ import {
   type CropTransform,
 } from './badgePhoto';
 import type {PickedPhoto} from '../../services/photos';
+import {useRecordActivity} from '../../session/activity';
 import {colors, radii, sizes} from '../../theme';
 import {IconButton} from '../common';
 
@@ -26,6 +27,7 @@ type Props = {photo: PickedPhoto; cropTransform: SharedValue<CropTransform>};
 
 export function ZoomControl({photo, cropTransform}: Props) {
   const {t} = useTranslation();
+  const recordActivity = useRecordActivity();
   const [thumbTravel, setThumbTravel] = useState(1);
   const [zoomPercent, setZoomPercent] = useState(MIN_ZOOM * 100);
 
@@ -79,9 +81,10 @@ export function ZoomControl({photo, cropTransform}: Props) {
             aria-valuenow={zoomPercent}
             aria-valuetext={t('photo.zoomValue', {percent: zoomPercent})}
             accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-            onAccessibilityAction={({nativeEvent}) =>
-              stepZoom(nativeEvent.actionName === 'increment' ? 1 : -1)
-            }
+            onAccessibilityAction={({nativeEvent}) => {
+              recordActivity();
+              stepZoom(nativeEvent.actionName === 'increment' ? 1 : -1);
+            }}
             onLayout={({nativeEvent}) =>
               setThumbTravel(nativeEvent.layout.width - THUMB_SIZE)
             }

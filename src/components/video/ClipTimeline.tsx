@@ -9,6 +9,7 @@ import {
 } from './playerModel';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useRecordActivity} from '../../session/activity';
 import {colors, radii, sizes} from '../../theme';
 import {AppText, Panel} from '../common';
 
@@ -32,6 +33,7 @@ export function ClipTimeline({
   onSeek,
 }: Props) {
   const {t} = useTranslation();
+  const recordActivity = useRecordActivity();
   const {formatTimeWithSeconds} = useFormatter();
   const isNarrow = useIsNarrowWindow();
   const trackLayout = useRef({pageX: 0, width: 1});
@@ -81,9 +83,10 @@ export function ClipTimeline({
         aria-valuenow={Math.floor(displayedSeconds)}
         aria-valuetext={formatPosition(displayedSeconds)}
         accessibilityActions={isDisabled ? undefined : ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={event =>
-          seekByStep(event.nativeEvent.actionName)
-        }
+        onAccessibilityAction={event => {
+          recordActivity();
+          seekByStep(event.nativeEvent.actionName);
+        }}
         onLayout={event =>
           (trackLayout.current.width = event.nativeEvent.layout.width)
         }
