@@ -172,7 +172,7 @@ function useEventListQuery({
       ),
     enabled: useIsPermitted('events.view') && isEnabled,
     staleTime: query => (query.state.data?.isCaughtUp ? Infinity : 0),
-    // A list that missed changes must not stay on screen as a live one.
+    // Repeats a failed catch-up, because no reconnection would while the socket stays open.
     retry: () =>
       scope.connection.statusStore.getState() === 'connected' &&
       getCachedList()?.isCaughtUp === false,

@@ -18,7 +18,7 @@ type ConnectionListener = {
   onConnect?(): void;
   onDisconnect?(): void;
   onMessages?(messages: SocketMessage[]): void;
-  /** Called whenever the server proves reachable, pings included. */
+  /** Called for each connection, message batch and ping. */
   onContact?(): void;
 };
 

@@ -123,7 +123,7 @@ export function createSessionManager(
     await eraseSession();
   }
 
-  /** Compares timestamps, because timers stop while the app is suspended. */
+  /** Compares the deadline with `Date.now()`, because timers stop while the app is suspended. */
   function endSessionIfOverdue(): void {
     const {session, lastActivityAt} = stores.session.getState();
     const now = Date.now();

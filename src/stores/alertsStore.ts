@@ -1,7 +1,7 @@
 import {createStore} from 'zustand';
 import type {SiteEvent} from '../api/events';
 
-/** A place that can show the alarm banner and the toast. */
+/** A mounted NoticeSlot, which can show the alarm banner and the toast. */
 export type NoticeSlotEntry = {id: string; isModal: boolean};
 
 export type AlertsState = {

@@ -40,8 +40,8 @@ export function selectAlertPriorities(
 }
 
 /**
- * Version 1 had one `alertPriorities` for the device. The signed-in operator keeps it. Other
- * operators get the priorities that it turned on, but none that it turned off stays off.
+ * Version 1 had one `alertPriorities` for the device. The account of the stored session keeps it.
+ * Other accounts start from its union with DEFAULT_ALERT_PRIORITIES, so that they miss no alarm.
  */
 async function migrateVersion1(
   {alertPriorities, ...settings}: Version1Settings,

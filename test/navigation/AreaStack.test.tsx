@@ -49,9 +49,7 @@ describe('a rotation to the wide layout', () => {
 
     await rotateToWideLayout();
 
-    expect(
-      screen.getByRole('heading', {name: 'Event type'}),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('heading', {name: 'Event type'})).toBeOnTheScreen();
   });
 
   it('shows the error of a report request that was pending', async () => {

@@ -207,7 +207,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingTop: spacing.lg - CLOSE_BUTTON_OVERHANG,
   },
-  notices: {width: '100%', maxWidth: sizes.sheetMaxWidth, pointerEvents: 'box-none'},
+  notices: {
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    pointerEvents: 'box-none',
+  },
   spacer: {flexShrink: 1},
   tallSheet: {height: 720},
   dialog: {

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Logo} from '../icons';
 
-/** Continues the native launch screen while stored data loads. */
+/** Matches the native launch screen, and shows while the stores hydrate. */
 export function LaunchScreen() {
   return (
     <View style={styles.screen}>

@@ -39,7 +39,7 @@ export function SessionCountdown({session, isWarningHidden}: Props) {
   }
 
   const remainingSeconds = Math.max(Math.ceil((endsAt - now) / 1000), 0);
-  // The server's lifetime cannot be extended: only a new sign-in continues the work.
+  // `expiresAt` cannot be extended, so the warning for it offers a new sign-in.
   return reason === 'inactive' ? (
     <SessionEndWarning
       reason={reason}

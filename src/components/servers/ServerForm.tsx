@@ -109,7 +109,7 @@ export function ServerForm({
       });
       return;
     }
-    // Shows how a pasted URL was understood.
+    // Splits a pasted URL into the host, port and TLS fields.
     setValue('host', address.host);
     setValue('port', String(address.port));
     setValue('useTls', address.useTls);

@@ -23,7 +23,7 @@ type SheetState =
   | {step: 'edit'; server?: ServerProfile}
   | {step: 'delete'; server: ServerProfile};
 
-/** The saved servers, with adding, editing and deleting. */
+/** Lists the saved servers, with sheets that add, edit and delete one. */
 export function ServerList({
   onSelect,
 }: {

@@ -3,14 +3,14 @@ import {hasErrorCode} from '../../api/apiError';
 import {useSessionStore} from '../../stores';
 import {Banner, ErrorBanner} from '../common';
 
-const REFUSAL_CODES = [
+const SIGN_IN_ERROR_CODES = [
   'INVALID_CREDENTIALS',
   'ACCOUNT_LOCKED',
   'LICENSE_SEATS_FULL',
   'TOO_MANY_REQUESTS',
 ] as const;
 
-/** Explains the last refusal or, before any attempt, why the previous session ended. */
+/** Shows the last attempt's `error` or, before any attempt, why the previous session ended. */
 export function SignInNotice({
   serverId,
   error,
@@ -30,15 +30,15 @@ export function SignInNotice({
       />
     );
   }
-  const refusalCode =
+  const errorCode =
     hasErrorCode(error, 'INVALID_CREDENTIALS') && error.problem?.lockedUntil
       ? 'ACCOUNT_LOCKED'
-      : REFUSAL_CODES.find(code => hasErrorCode(error, code));
-  if (refusalCode) {
+      : SIGN_IN_ERROR_CODES.find(code => hasErrorCode(error, code));
+  if (errorCode) {
     return (
       <Banner
         tone="critical"
-        {...t(`signIn.refusals.${refusalCode}`, {returnObjects: true})}
+        {...t(`signIn.refusals.${errorCode}`, {returnObjects: true})}
       />
     );
   }
