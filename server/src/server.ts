@@ -7,9 +7,11 @@ import {createApp} from './api/app.js';
 import type {AppContext} from './api/context.js';
 import {createUnknownUsernameLockouts} from './auth/lockout.js';
 import {createSignInLimiter} from './auth/rateLimiter.js';
+import {startSessionTracker} from './auth/sessionTracker.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import {createAlarmSummaryCache} from './dashboard/alarmSummaryCache.js';
 import {startDashboardPublisher} from './dashboard/publisher.js';
+import {startDeferredWrites} from './db/deferredWrites.js';
 import {acquireInstanceLock, type InstanceLock} from './db/instanceLock.js';
 import {runMigrations} from './db/migrate.js';
 import {createPool} from './db/pool.js';
@@ -29,6 +31,8 @@ import {createRealtime} from './realtime/socketServer.js';
 import {applyInstallation} from './removals/applyInstallation.js';
 import {startReportQueue} from './reports/queue.js';
 import type {Config} from './runtime/config.js';
+import {startClockMonitor} from './system/clockMonitor.js';
+import {startDatabaseMonitor} from './system/databaseMonitor.js';
 import {API_VERSION} from './system/version.js';
 import {createClipCache} from './video/clipCache.js';
 import {createPlaybackGrants} from './video/playbackGrants.js';
@@ -91,15 +95,33 @@ export async function startServer(
     const readDatabase = createPool(config.databaseUrl, logger);
     cleanupSteps.push(() => readDatabase.end());
 
-    const realtime = addCardPayloads(createRealtime(database, logger), {
+    const clockMonitor = startClockMonitor(logger);
+    cleanupSteps.push(clockMonitor.stop);
+    const databaseMonitor = startDatabaseMonitor(database, logger);
+    cleanupSteps.push(databaseMonitor.stop);
+    const deferredWrites = startDeferredWrites(
+      logger,
+      databaseMonitor.requestProbe,
+    );
+    cleanupSteps.push(deferredWrites.stop);
+    const sessions = startSessionTracker(database, clockMonitor, logger);
+    cleanupSteps.push(sessions.stop);
+
+    const realtime = addCardPayloads(createRealtime(sessions, logger), {
       database,
       installation,
       logger,
     });
+    const publishSessionChange = () => realtime.publish([{kind: 'session'}]);
+    clockMonitor.onStep(publishSessionChange);
+    databaseMonitor.onChange(publishSessionChange);
     const baseContext = {
       config,
       logger,
       database,
+      databaseMonitor,
+      deferredWrites,
+      sessions,
       installation,
       adapters,
       realtime,

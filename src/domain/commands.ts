@@ -9,7 +9,11 @@ export type CommandAction = Schemas['CommandRequest']['action'];
 export type TargetType = Schemas['CommandTargetType'];
 
 type RejectionReason =
-  Schemas['CommandRejectionReason'] | 'notPermitted' | 'notFound' | 'refused';
+  | Schemas['CommandRejectionReason']
+  | 'notPermitted'
+  | 'notFound'
+  | 'notWritable'
+  | 'refused';
 
 const FAILURE_BY_REVERSAL_REASON = {
   deadlineExceeded: 'revertedAfterDeadline',
@@ -67,6 +71,7 @@ const REASON_BY_ERROR_CODE: Partial<Record<ApiErrorCode, RejectionReason>> = {
   NOT_FOUND: 'notFound',
   LOCKDOWN_ACTIVE: 'lockdown',
   COMMAND_EXPIRED: 'deadlineExceeded',
+  DATABASE_NOT_WRITABLE: 'notWritable',
 };
 
 export function createGroupDraft({
@@ -96,11 +101,11 @@ export function parseUnlockMinutes(text: string): number | undefined {
     : undefined;
 }
 
-/** Only a 4xx problem proves that the command did not execute. */
+/** Only a 4xx problem or DATABASE_NOT_WRITABLE proves that the command did not execute. */
 export function getRequestErrorResult(error: unknown): CommandResult {
   return error instanceof ApiError &&
     error.problem &&
-    error.problem.status < 500
+    (error.problem.status < 500 || error.code === 'DATABASE_NOT_WRITABLE')
     ? {
         status: 'rejected',
         reason: REASON_BY_ERROR_CODE[error.code] ?? 'refused',

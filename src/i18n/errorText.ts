@@ -22,6 +22,9 @@ function classifyError(error: unknown) {
   if (isConnectionError(error)) {
     return 'unreachable';
   }
+  if (hasErrorCode(error, 'DATABASE_NOT_WRITABLE')) {
+    return 'notWritable';
+  }
   if (hasErrorCode(error, 'NOT_PERMITTED')) {
     return 'notPermitted';
   }

@@ -19,7 +19,7 @@ export function RootNavigator() {
   }
   return (
     <SessionProvider
-      key={session.expiresAt}
+      key={credentials.token}
       session={session}
       credentials={credentials}
     >

@@ -5,23 +5,18 @@ import {reloadQueries} from '../queries/queryClient';
 import {useSessionManager} from '../session/sessionManager';
 import {useSessionScope} from '../session/sessionScope';
 import {useStores} from '../stores';
-import {useOnConnect, useSocketMessages} from '../session/connectionHooks';
+import {useOnConnect} from '../session/connectionHooks';
+import {useSessionRefresh} from './useSessionRefresh';
 
 /** Refetches what changed during a disconnection, and applies permission changes. */
 export function useLiveSession(): void {
   const queryClient = useQueryClient();
   const sessionStore = useStores().session;
   const sessionManager = useSessionManager();
-  const {api, connection, credentials, getServerTime} = useSessionScope();
+  const {connection, getServerTime} = useSessionScope();
 
-  function refreshSession() {
-    // A failure means that the connection dropped, and the next one repeats the request.
-    sessionManager.refreshSession(api, credentials).catch(() => {});
-  }
-
-  useSocketMessages('session', refreshSession);
+  useSessionRefresh();
   useOnConnect(() => {
-    refreshSession();
     reloadQueries(queryClient, {
       predicate: query => !query.meta?.isExemptFromReconnect,
     });

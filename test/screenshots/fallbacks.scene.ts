@@ -81,3 +81,25 @@ test('recovery', async ({page, server}) => {
   await app.openArea('Doors');
   await expect(app.getButton(/^Bike storage/)).toBeVisible();
 });
+
+test('database not writable', async ({app, page}) => {
+  await app.signIn('guard');
+  await app.getButton('Lockdown').click();
+  await app.confirmSheet('Lock down Head office');
+  await expect(app.getButton(/^Lockdown: /)).toBeVisible();
+  await page.route(/\/(session|lockdowns)$/, async route => {
+    const response = await route.fetch();
+    const body = await response.json();
+    const json = body.items
+      ? {...body, items: [{...body.items[0], isRecorded: false}]}
+      : {...body, isDatabaseWritable: false};
+    await route.fulfill({response, json});
+  });
+  await page.reload();
+  await expect(app.getText('The server cannot save')).toBeVisible();
+  await captureScreenshot(page, 'home-database-not-writable');
+
+  await app.getButton(/^Lockdown: /).click();
+  await expect(page.getByText(/^In effect, not recorded yet/)).toBeVisible();
+  await captureScreenshot(page, 'lockdown-not-recorded');
+});

@@ -39,6 +39,7 @@ export function buildSession(
     permissions: ALL_PERMISSIONS,
     expiresAt: new Date(Date.now() + 12 * 60 * 60_000).toISOString(),
     timeZone: 'Europe/London',
+    isDatabaseWritable: true,
     serverTime: new Date().toISOString(),
     version: '6.04',
     modules: ['video', 'intrusion'],

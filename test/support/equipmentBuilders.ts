@@ -74,6 +74,7 @@ export function buildLockdown(
   return {
     id: 'lockdown-1',
     startedAt: '2027-01-11T09:30:00.000Z',
+    isRecorded: true,
     startedBy: 'Night desk',
     ...OFFICE,
     ...overrides,

@@ -3,14 +3,17 @@ import type {Logger} from 'pino';
 import type {Adapters} from '../adapters/types.js';
 import type {UnknownUsernameLockouts} from '../auth/lockout.js';
 import type {SignInLimiter} from '../auth/rateLimiter.js';
+import type {SessionTracker} from '../auth/sessionTracker.js';
 import type {CardSync} from '../cardSync/cardSync.js';
 import type {AlarmSummaryCache} from '../dashboard/alarmSummaryCache.js';
+import type {DeferredWrites} from '../db/deferredWrites.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {EventPipeline} from '../events/pipeline.js';
 import type {Installation} from '../installation/definition.js';
 import type {Realtime} from '../realtime/socketServer.js';
 import type {ReportQueue} from '../reports/queue.js';
 import type {Config} from '../runtime/config.js';
+import type {DatabaseMonitor} from '../system/databaseMonitor.js';
 import type {ClipCache} from '../video/clipCache.js';
 import type {PlaybackGrants} from '../video/playbackGrants.js';
 
@@ -19,6 +22,9 @@ export type AppContext = {
   config: Config;
   logger: Logger;
   database: Pool;
+  databaseMonitor: DatabaseMonitor;
+  deferredWrites: DeferredWrites;
+  sessions: SessionTracker;
   installation: Installation;
   adapters: Adapters;
   realtime: Realtime;

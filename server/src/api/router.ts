@@ -1,7 +1,6 @@
 import {promisify} from 'node:util';
 import express, {type Request, type RequestHandler} from 'express';
 import type {z} from 'zod';
-import {authenticateToken} from '../auth/sessionService.js';
 import {requirePermission, type Actor} from '../authorization/actor.js';
 import {ProblemError} from '../common/problem.js';
 import type {AppContext} from './context.js';
@@ -81,7 +80,9 @@ async function authorizeRequest(
     return null;
   }
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const actor = token ? await authenticateToken(context.database, token) : null;
+  const actor = token
+    ? await context.sessions.authenticateToken(token, context.database)
+    : null;
   if (!actor) {
     throw new ProblemError(
       'SESSION_ENDED',

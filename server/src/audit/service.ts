@@ -5,8 +5,14 @@ import {
   createSinglePage,
   type Page,
 } from '../common/pagination.js';
+import type {DeferredWrites} from '../db/deferredWrites.js';
 import {getTimeSortKey} from '../db/timeOrderedPage.js';
-import {findAuditEntries, findAuditOperators} from './repository.js';
+import {
+  findAuditEntries,
+  findAuditOperators,
+  insertAuditEntries,
+  type NewAuditEntry,
+} from './repository.js';
 import type {AuditEntry, AuditQuery} from './schemas.js';
 
 type AuditContext = {database: Pool};
@@ -27,4 +33,17 @@ export async function listAuditEntries(
 
 export async function listAuditOperators({database}: AuditContext) {
   return createSinglePage(await findAuditOperators(database));
+}
+
+/** Records that `actor` read data. Reading continues while the database cannot write, and the entry follows later. */
+export async function auditReading(
+  actor: Actor,
+  {database, deferredWrites}: AuditContext & {deferredWrites: DeferredWrites},
+  entry: NewAuditEntry,
+): Promise<void> {
+  const time = new Date();
+  await deferredWrites.writeOrDefer(
+    `${entry.action} of ${entry.targetId} by ${actor.username}`,
+    () => insertAuditEntries(database, actor, [entry], time),
+  );
 }

@@ -18,6 +18,9 @@ export const sessionSchema = z
     expiresAt: z.iso.datetime(),
     timeZone: z.string().describe('IANA time zone of the site'),
     serverTime: z.iso.datetime(),
+    isDatabaseWritable: z
+      .boolean()
+      .describe('While false, only reading and securing work'),
     ...serverInfoSchema.shape,
   })
   .meta({id: 'Session'});

@@ -1,16 +1,15 @@
 import type {Actor} from '../authorization/actor.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 
-const IDLE_TIMEOUT = "interval '15 minutes'";
+export const IDLE_TIMEOUT_MS = 15 * 60_000;
 
-/** Expects the current time as parameter $1. */
-const LIVE_SESSIONS = `sessions JOIN operators ON operators.id = sessions.operator_id
-  AND NOT operators.is_disabled
-  AND sessions.expires_at > $1
-  AND sessions.last_seen_at > $1::timestamptz - ${IDLE_TIMEOUT}`;
+/** `actor.expiresAt` and `lastSeenAt` can be behind the values in the session tracker. */
+export type StoredSession = {actor: Actor; lastSeenAt: Date};
 
-const ACTOR_COLUMNS = `sessions.id AS "sessionId", expires_at AS "expiresAt", operator_id AS "operatorId",
-  username, display_name AS "displayName", permissions`;
+const ENABLED_SESSIONS =
+  'sessions JOIN operators ON operators.id = sessions.operator_id AND NOT operators.is_disabled';
+
+const END_TIME = `least(expires_at, last_seen_at + interval '${IDLE_TIMEOUT_MS} milliseconds')`;
 
 export async function insertSession(
   database: Queryable,
@@ -36,57 +35,71 @@ export async function insertSession(
   return getOnlyRow(result).id;
 }
 
-export async function findLiveSession(
+/** Every request runs one of these statements; `name` makes each connection plan it once. */
+async function findSessions(
+  database: Queryable,
+  name: string,
+  condition: string,
+  value: unknown,
+): Promise<StoredSession[]> {
+  const {rows} = await database.query<Actor & {lastSeenAt: Date}>({
+    name,
+    text: `SELECT sessions.id AS "sessionId", expires_at AS "expiresAt", last_seen_at AS "lastSeenAt",
+        operator_id AS "operatorId", username, display_name AS "displayName", permissions
+      FROM ${ENABLED_SESSIONS} WHERE ${condition}`,
+    values: [value],
+  });
+  return rows.map(({lastSeenAt, ...actor}) => ({actor, lastSeenAt}));
+}
+
+export async function findSessionByTokenHash(
   database: Queryable,
   tokenHash: Buffer,
-  now: Date,
-) {
-  const {rows} = await database.query<Actor & {lastSeenAt: Date}>({
-    // Every request runs this statement; the name makes each connection plan it once.
-    name: 'findLiveSession',
-    text: `SELECT ${ACTOR_COLUMNS}, last_seen_at AS "lastSeenAt" FROM ${LIVE_SESSIONS} WHERE token_hash = $2`,
-    values: [now, tokenHash],
-  });
-  return rows[0];
-}
-
-export async function findLiveSessionById(
-  database: Queryable,
-  sessionId: string,
-  now: Date,
-): Promise<Actor | undefined> {
-  const {rows} = await database.query<Actor>(
-    `SELECT ${ACTOR_COLUMNS} FROM ${LIVE_SESSIONS} WHERE sessions.id = $2`,
-    [now, sessionId],
+): Promise<StoredSession | undefined> {
+  const [session] = await findSessions(
+    database,
+    'findSessionByTokenHash',
+    'token_hash = $1',
+    tokenHash,
   );
-  return rows[0];
+  return session;
 }
 
-export async function findLiveSessionByRevocationToken(
+export async function findSessionByRevocationTokenHash(
   database: Queryable,
   revocationTokenHash: Buffer,
-  now: Date,
-): Promise<Actor | undefined> {
-  const {rows} = await database.query<Actor>(
-    `SELECT ${ACTOR_COLUMNS} FROM ${LIVE_SESSIONS} WHERE revocation_token_hash = $2`,
-    [now, revocationTokenHash],
+): Promise<StoredSession | undefined> {
+  const [session] = await findSessions(
+    database,
+    'findSessionByRevocationTokenHash',
+    'revocation_token_hash = $1',
+    revocationTokenHash,
   );
-  return rows[0];
+  return session;
 }
 
-/** Records activity on those of `sessionIds` that are still live, and returns their actors. */
-export async function refreshLiveSessions(
+export function findSessionsById(
   database: Queryable,
   sessionIds: string[],
-  now: Date,
-): Promise<Actor[]> {
-  const {rows} = await database.query<Actor>(
-    `WITH live AS (SELECT ${ACTOR_COLUMNS} FROM ${LIVE_SESSIONS} WHERE sessions.id = ANY($2))
-     UPDATE sessions SET last_seen_at = $1 FROM live WHERE sessions.id = live."sessionId"
-     RETURNING live.*`,
-    [now, sessionIds],
+): Promise<StoredSession[]> {
+  return findSessions(
+    database,
+    'findSessionsById',
+    'sessions.id = ANY($1)',
+    sessionIds,
   );
-  return rows;
+}
+
+export async function updateSessionTimes(
+  database: Queryable,
+  sessions: {id: string; expiresAt: Date; lastSeenAt: Date}[],
+): Promise<void> {
+  await database.query(
+    `UPDATE sessions SET expires_at = times."expiresAt", last_seen_at = times."lastSeenAt"
+     FROM jsonb_to_recordset($1) AS times (id uuid, "expiresAt" timestamptz, "lastSeenAt" timestamptz)
+     WHERE sessions.id = times.id`,
+    [JSON.stringify(sessions)],
+  );
 }
 
 export async function findSignedInOperatorIds(
@@ -94,7 +107,7 @@ export async function findSignedInOperatorIds(
   now: Date,
 ): Promise<string[]> {
   const {rows} = await database.query<{operatorId: string}>(
-    `SELECT DISTINCT operator_id AS "operatorId" FROM ${LIVE_SESSIONS}`,
+    `SELECT DISTINCT operator_id AS "operatorId" FROM ${ENABLED_SESSIONS} WHERE ${END_TIME} > $1`,
     [now],
   );
   return rows.map(row => row.operatorId);
@@ -107,11 +120,11 @@ export async function deleteSession(
   await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
-export async function deleteExpiredSessions(
+export async function deleteSessionsEndedBefore(
   database: Queryable,
-  now: Date,
+  time: Date,
 ): Promise<void> {
-  await database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+  await database.query(`DELETE FROM sessions WHERE ${END_TIME} < $1`, [time]);
 }
 
 export async function deleteOperatorSessions(

@@ -1,29 +1,27 @@
-import {createHash, randomBytes} from 'node:crypto';
 import type {Pool} from 'pg';
 import {insertAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {runInTransaction, type Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
+import type {DatabaseMonitor} from '../system/databaseMonitor.js';
 import {getServerInfo, type ServerInfoContext} from '../system/serverInfo.js';
 import type {Operator} from './operatorRepository.js';
 import type {Session} from './schemas.js';
 import {
   deleteSession,
-  findLiveSession,
-  findLiveSessionByRevocationToken,
+  findSessionByRevocationTokenHash,
   insertSession,
-  refreshLiveSessions,
 } from './sessionRepository.js';
+import type {SessionTracker} from './sessionTracker.js';
+import {createToken, hashToken} from './tokens.js';
 
 export type SessionContext = ServerInfoContext & {
   database: Pool;
+  databaseMonitor: DatabaseMonitor;
   installation: Installation;
+  sessions: SessionTracker;
   realtime: {disconnectSession: (sessionId: string) => void};
 };
-
-const TOKEN_BYTE_COUNT = 32;
-/** Bounds how often a busy session writes its last_seen_at. */
-const ACTIVITY_WRITE_INTERVAL_MS = 10_000;
 
 export async function createSession(
   database: Queryable,
@@ -59,22 +57,6 @@ export async function createSession(
   };
 }
 
-export async function authenticateToken(
-  database: Queryable,
-  token: string,
-): Promise<Actor | null> {
-  const now = new Date();
-  const session = await findLiveSession(database, hashToken(token), now);
-  if (!session) {
-    return null;
-  }
-  const {lastSeenAt, ...actor} = session;
-  if (now.getTime() - lastSeenAt.getTime() > ACTIVITY_WRITE_INTERVAL_MS) {
-    await refreshLiveSessions(database, [actor.sessionId], now);
-  }
-  return actor;
-}
-
 export function describeSession(
   actor: Actor,
   context: SessionContext,
@@ -87,6 +69,7 @@ export function describeSession(
     expiresAt: actor.expiresAt.toISOString(),
     timeZone: context.installation.timeZone,
     serverTime: new Date().toISOString(),
+    isDatabaseWritable: context.databaseMonitor.isWritable(),
     ...getServerInfo(context),
   };
 }
@@ -107,20 +90,13 @@ export async function revokeSession(
   context: SessionContext,
   revocationToken: string,
 ): Promise<void> {
-  const actor = await findLiveSessionByRevocationToken(
+  const session = await findSessionByRevocationTokenHash(
     context.database,
     hashToken(revocationToken),
-    new Date(),
   );
+  const actor =
+    session && (await context.sessions.findLiveActor(session.actor.sessionId));
   if (actor) {
     await signOut(actor, context);
   }
-}
-
-function createToken(): string {
-  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-}
-
-function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
 }

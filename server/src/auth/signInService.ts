@@ -18,10 +18,7 @@ import {
 } from './operatorRepository.js';
 import {verifyPassword} from './passwords.js';
 import type {SignInRequest, SignInResult} from './schemas.js';
-import {
-  deleteExpiredSessions,
-  findSignedInOperatorIds,
-} from './sessionRepository.js';
+import {findSignedInOperatorIds} from './sessionRepository.js';
 import {
   createSession,
   describeSession,
@@ -103,8 +100,10 @@ async function startSession(
   operator: Operator,
 ): Promise<SignInResult> {
   const {licenseSeatCount, sessionLifetimeMs} = context.config;
-  const now = new Date();
-  const signedInOperatorIds = await findSignedInOperatorIds(transaction, now);
+  const signedInOperatorIds = await findSignedInOperatorIds(
+    transaction,
+    new Date(),
+  );
   if (
     !signedInOperatorIds.includes(operator.id) &&
     signedInOperatorIds.length >= licenseSeatCount
@@ -115,7 +114,6 @@ async function startSession(
     );
   }
 
-  await deleteExpiredSessions(transaction, now);
   await updateLockout(transaction, operator.id, NO_LOCKOUT);
   const {actor, ...tokens} = await createSession(
     transaction,

@@ -48,14 +48,30 @@ export function createAuditEntry(
 }
 
 /** Outcomes that arrive during one write share the next. An entry whose outcome is not stored stays unconfirmed. */
-export function createOutcomeWriter({database, logger}: CommandContext) {
+export function recordOutcomes(
+  {database, deferredWrites, logger}: CommandContext,
+  command: Command,
+  entryIds: string[],
+  outcomePromises: Promise<CommandOutcome>[],
+): void {
   const pendingOutcomes: AuditOutcome[] = [];
-  const job = createCoalescedJob(
-    () => insertAuditOutcomes(database, pendingOutcomes.splice(0)),
-    error => logger.error({err: error}, 'Storing command outcomes failed'),
+
+  async function writePendingOutcomes() {
+    const outcomes = pendingOutcomes.splice(0);
+    await deferredWrites.writeOrDefer(`outcomes of command ${command.id}`, () =>
+      insertAuditOutcomes(database, outcomes),
+    );
+  }
+
+  const job = createCoalescedJob(writePendingOutcomes, error =>
+    logger.error({err: error}, 'Storing command outcomes failed'),
   );
-  return function writeOutcome(entryId: string, outcome: CommandOutcome) {
-    pendingOutcomes.push({entryId, fields: createOutcomeFields(outcome)});
-    job.requestRun();
-  };
+  entryIds.forEach((entryId, index) => {
+    void outcomePromises[index]?.then(outcome => {
+      if (outcome.status !== 'unconfirmed') {
+        pendingOutcomes.push({entryId, fields: createOutcomeFields(outcome)});
+        job.requestRun();
+      }
+    });
+  });
 }

@@ -13,3 +13,10 @@ export async function insertCommandId(
   );
   return rowCount === 1;
 }
+
+export async function deleteCommandIdsReceivedBefore(
+  database: Queryable,
+  time: Date,
+): Promise<void> {
+  await database.query('DELETE FROM commands WHERE received_at < $1', [time]);
+}

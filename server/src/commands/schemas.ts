@@ -52,7 +52,14 @@ export const commandRequestSchema = z
   .meta({id: 'CommandRequest'});
 
 export const commandReceiptSchema = z
-  .object({id: z.string()})
+  .object({
+    id: z.string(),
+    isRecorded: z
+      .boolean()
+      .describe(
+        'False for a securing command that the database could not store yet',
+      ),
+  })
   .meta({id: 'CommandReceipt'});
 
 const CANCELLATION_REASONS = [
@@ -92,6 +99,7 @@ export const commandReversalMessageSchema = z
   .meta({id: 'CommandReversalMessage'});
 
 export type CommandRequest = z.infer<typeof commandRequestSchema>;
+export type CommandReceipt = z.infer<typeof commandReceiptSchema>;
 export type CommandAction = CommandRequest['action'];
 export type CommandTargetType = CommandRequest['targetType'];
 export type CommandRejectionReason = z.infer<

@@ -4,11 +4,12 @@ import {hasPermission, type Actor} from '../authorization/actor.js';
 import type {Permission} from '../authorization/permissions.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {createDeadline} from '../concurrency/deadline.js';
+import {isDatabaseOutageError} from '../db/connectionError.js';
 import {runInTransaction} from '../db/pool.js';
 import {findAccessPointTarget} from './accessPointTarget.js';
 import {
   createAuditEntry,
-  createOutcomeWriter,
+  recordOutcomes,
   type CommandOutcome,
   type OutcomeReason,
 } from './auditTrail.js';
@@ -16,9 +17,17 @@ import type {Command, CommandTarget} from './commandTarget.js';
 import type {CommandContext} from './context.js';
 import {findPartitionTarget} from './partitionTarget.js';
 import {insertCommandId} from './repository.js';
-import type {CommandRequest, CommandTargetType} from './schemas.js';
+import type {
+  CommandAction,
+  CommandReceipt,
+  CommandRequest,
+  CommandTargetType,
+} from './schemas.js';
 
 const COMMAND_LIFETIME_MS = 10_000;
+
+/** These execute although the database cannot write. */
+const SECURING_ACTIONS: CommandAction[] = ['lock', 'setSecured', 'arm'];
 
 const PERMISSION_BY_TARGET_TYPE: Record<CommandTargetType, Permission> = {
   door: 'doors.control',
@@ -33,7 +42,7 @@ export async function submitCommand(
   actor: Actor,
   context: CommandContext,
   request: CommandRequest,
-): Promise<{id: string}> {
+): Promise<CommandReceipt> {
   const command = createCommand(actor, request);
   const findTarget =
     command.targetType === 'partition'
@@ -49,19 +58,45 @@ export async function submitCommand(
     throw refusal.problem;
   }
 
-  const entryIds = await recordCommand(actor, context, command, targets);
-  if (entryIds) {
-    const writeOutcome = createOutcomeWriter(context);
-    targets.forEach((target, index) => {
-      void executeOnTarget(context, command, target).then(outcome => {
-        const entryId = entryIds[index];
-        if (entryId && outcome.status !== 'unconfirmed') {
-          writeOutcome(entryId, outcome);
-        }
-      });
-    });
+  const isRecorded = await recordAndExecute(actor, context, command, targets);
+  return {id: command.id, isRecorded};
+}
+
+/** Executes `command` unless its id was received before. Resolves with false when its record is deferred. */
+async function recordAndExecute(
+  actor: Actor,
+  context: CommandContext,
+  command: Command,
+  targets: CommandTarget[],
+): Promise<boolean> {
+  const {deferredWrites} = context;
+  const storeCommand = prepareCommandRecord(actor, context, command, targets);
+  const execute = () =>
+    targets.map(target => executeOnTarget(context, command, target));
+  try {
+    await deferredWrites.flush();
+    const entryIds = await storeCommand();
+    if (entryIds) {
+      recordOutcomes(context, command, entryIds, execute());
+    }
+    return true;
+  } catch (error) {
+    if (
+      !SECURING_ACTIONS.includes(command.action) ||
+      !isDatabaseOutageError(error)
+    ) {
+      throw error;
+    }
   }
-  return {id: command.id};
+
+  const description = `command ${command.id}: ${command.action} of ${command.targetIds.join()} by ${actor.username}`;
+  if (!deferredWrites.isDeferred(description)) {
+    const outcomes = execute();
+    deferredWrites.deferWrite(description, async () =>
+      recordOutcomes(context, command, (await storeCommand()) ?? [], outcomes),
+    );
+  }
+  return false;
 }
 
 function createCommand(actor: Actor, request: CommandRequest): Command {
@@ -128,21 +163,26 @@ async function recordRefusal(
   );
 }
 
-/** Resolves with the ids of the targets' audit entries, or with null when `command.id` was received before. */
-function recordCommand(
+/**
+ * Captures the time and the targets' states now. The returned function stores them, and resolves
+ * with the ids of the targets' audit entries, or with null when `command.id` was received before.
+ */
+function prepareCommandRecord(
   actor: Actor,
   {database}: CommandContext,
   command: Command,
   targets: CommandTarget[],
-): Promise<string[] | null> {
+): () => Promise<string[] | null> {
+  const time = new Date();
   const entries = targets.map(target =>
     createAuditEntry(command, target, {status: 'unconfirmed'}),
   );
-  return runInTransaction(database, async transaction =>
-    (await insertCommandId(transaction, command.id, actor.operatorId))
-      ? insertAuditEntries(transaction, actor, entries)
-      : null,
-  );
+  return () =>
+    runInTransaction(database, async transaction =>
+      (await insertCommandId(transaction, command.id, actor.operatorId))
+        ? insertAuditEntries(transaction, actor, entries, time)
+        : null,
+    );
 }
 
 /** A failure with an unknown effect publishes nothing, which the console shows as unconfirmed. */

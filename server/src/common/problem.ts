@@ -47,6 +47,7 @@ const STATUS_BY_PROBLEM_CODE = {
   INTERNAL_ERROR: 500,
   RECORDER_UNREACHABLE: 502,
   DATABASE_UNAVAILABLE: 503,
+  DATABASE_NOT_WRITABLE: 503,
 } as const;
 
 type ProblemCode = keyof typeof STATUS_BY_PROBLEM_CODE;
@@ -111,4 +112,11 @@ export function createNotFoundProblem(
   id: string,
 ): ProblemError {
   return new ProblemError('NOT_FOUND', `No ${resourceName} has id "${id}"`);
+}
+
+export function createDatabaseNotWritableProblem(): ProblemError {
+  return new ProblemError(
+    'DATABASE_NOT_WRITABLE',
+    'PostgreSQL cannot write: it is read-only, or its disk is full or failing',
+  );
 }

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type {Logger} from 'pino';
+import {isDatabaseUnwritableError} from './connectionError.js';
 
 /** A pool, or the client of an open transaction. */
 export type Queryable = Pick<pg.Pool, 'query'>;
@@ -52,7 +53,8 @@ export async function runInTransaction<Result>(
     return result;
   } catch (error) {
     await client.query('ROLLBACK').then(
-      () => client.release(),
+      // A connection keeps the default_transaction_read_only that it started with, so it is closed.
+      () => client.release(isDatabaseUnwritableError(error)),
       (rollbackError: Error) => client.release(rollbackError),
     );
     throw error;

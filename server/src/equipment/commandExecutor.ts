@@ -8,7 +8,7 @@ import type {AccessPointStore} from './accessPointStore.js';
 import type {EquipmentContext} from './equipmentContext.js';
 import type {ModeEnforcer} from './modeEnforcer.js';
 import type {ModeWriter} from './modeWriter.js';
-import type {WriteOverride} from './overrideWriter.js';
+import type {OverrideChange, WriteOverride} from './overrideWriter.js';
 import type {RelockMonitor} from './relockMonitor.js';
 
 export type EquipmentCommand = {
@@ -103,14 +103,14 @@ export function createCommandExecutor(
   function commitCommand(
     record: AccessPointRecord,
     command: AccessPointCommand,
-    isSuperseded?: () => boolean,
+    options?: Pick<OverrideChange, 'isSecuring' | 'isSuperseded'>,
   ) {
     return writeOverride({
       record,
       getOverride: command.getOverride,
       event: createEvent(record, command),
       commandId: command.id,
-      isSuperseded,
+      ...options,
     });
   }
 
@@ -123,11 +123,15 @@ export function createCommandExecutor(
       await modeWriter.writeMode(record, {mode: 'controlled'});
     } catch (error) {
       if (error instanceof EquipmentError && error.failure === 'unconfirmed') {
-        await writeOverride({record, getOverride: command.getOverride});
+        await writeOverride({
+          record,
+          getOverride: command.getOverride,
+          isSecuring: true,
+        });
       }
       throw error;
     }
-    await commitCommand(record, command);
+    await commitCommand(record, command, {isSecuring: true});
     return {status: 'confirmed'};
   }
 
@@ -170,11 +174,9 @@ export function createCommandExecutor(
       );
       const isCommitted =
         !deadline.hasPassed() &&
-        (await commitCommand(
-          record,
-          command,
-          () => findConflict(record, command) !== undefined,
-        ));
+        (await commitCommand(record, command, {
+          isSuperseded: () => findConflict(record, command) !== undefined,
+        }));
       if (isCommitted) {
         return {status: 'confirmed'};
       }

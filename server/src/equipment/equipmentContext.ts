@@ -3,6 +3,7 @@ import type {Logger} from 'pino';
 import type {Adapters} from '../adapters/types.js';
 import type {CardSync} from '../cardSync/cardSync.js';
 import type {Publisher} from '../common/publisher.js';
+import type {DeferredWrites} from '../db/deferredWrites.js';
 import type {EventPipeline} from '../events/pipeline.js';
 import type {Installation} from '../installation/definition.js';
 import type {LockdownMessage} from './lockdownSchemas.js';
@@ -12,6 +13,7 @@ export type EquipmentContext = {
   adapters: Adapters;
   cardSync: CardSync;
   database: Pool;
+  deferredWrites: DeferredWrites;
   events: EventPipeline;
   installation: Installation;
   logger: Logger;

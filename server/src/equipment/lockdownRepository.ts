@@ -6,7 +6,7 @@ export async function findLockdowns(database: Queryable): Promise<Lockdown[]> {
     Omit<Lockdown, 'startedAt'> & {startedAt: Date}
   >(
     `SELECT lockdowns.id, site_id AS "siteId", sites.name AS "siteName",
-       started_at AS "startedAt", started_by AS "startedBy"
+       started_at AS "startedAt", started_by AS "startedBy", true AS "isRecorded"
      FROM lockdowns JOIN sites ON sites.id = site_id
      ORDER BY started_at`,
   );

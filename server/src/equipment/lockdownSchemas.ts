@@ -12,6 +12,11 @@ export const lockdownSchema = z
     siteName: z.string(),
     startedAt: z.iso.datetime(),
     startedBy: z.string(),
+    isRecorded: z
+      .boolean()
+      .describe(
+        'False while the lockdown is in effect and the database could not store it yet',
+      ),
   })
   .meta({id: 'Lockdown'});
 

@@ -12,12 +12,12 @@ export type LockdownChange = {
   lockdown: Lockdown;
   isActive: boolean;
   event: NewEvent;
-  writeAuditEntry: (transaction: Queryable) => Promise<void>;
+  writeAuditEntry: (transaction: Queryable) => Promise<unknown>;
 };
 
 /** Starts and ends lockdowns. Both drop the site's opening overrides and keep its Locks. */
 export function createLockdownWriter(
-  {events, realtime}: EquipmentContext,
+  {deferredWrites, events, realtime}: EquipmentContext,
   store: AccessPointStore,
   enforcer: ModeEnforcer,
 ) {
@@ -53,6 +53,34 @@ export function createLockdownWriter(
     enforcer.enforceModes(siteRecords);
   }
 
+  function updateIsRecorded(lockdown: Lockdown, isRecorded: boolean) {
+    if (lockdown.isRecorded !== isRecorded) {
+      lockdown.isRecorded = isRecorded;
+      realtime.publish([{kind: 'lockdown', ...lockdown, isActive: true}]);
+    }
+  }
+
+  /** Secures the site before the commit, which may be slow or fail. */
+  async function startLockdown(change: LockdownChange) {
+    const {lockdown} = change;
+    applyChange(change);
+    let isRecorded = false;
+    try {
+      isRecorded = await deferredWrites.writeOrDefer(
+        `lockdown of site ${lockdown.siteId} by ${lockdown.startedBy}`,
+        () => commitChange(change).then(() => updateIsRecorded(lockdown, true)),
+      );
+    } finally {
+      updateIsRecorded(lockdown, isRecorded);
+    }
+  }
+
+  async function endLockdown(change: LockdownChange) {
+    await deferredWrites.flush();
+    await commitChange(change);
+    applyChange(change);
+  }
+
   /** Resolves with the site's lockdown from before the call. `change` is made only if that is another state, and for an end the same lockdown. */
   return function changeLockdown(
     change: LockdownChange,
@@ -60,8 +88,7 @@ export function createLockdownWriter(
     return store.writeQueue.runTask(async () => {
       const previous = store.lockdownsBySiteId.get(change.lockdown.siteId);
       if (change.isActive ? !previous : previous?.id === change.lockdown.id) {
-        await commitChange(change);
-        applyChange(change);
+        await (change.isActive ? startLockdown(change) : endLockdown(change));
       }
       return previous;
     });

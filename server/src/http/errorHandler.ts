@@ -1,7 +1,13 @@
 import {STATUS_CODES} from 'node:http';
 import type {ErrorRequestHandler} from 'express';
-import {ProblemError} from '../common/problem.js';
-import {isDatabaseUnavailableError} from '../db/connectionError.js';
+import {
+  createDatabaseNotWritableProblem,
+  ProblemError,
+} from '../common/problem.js';
+import {
+  isDatabaseUnavailableError,
+  isDatabaseUnwritableError,
+} from '../db/connectionError.js';
 
 export const handleError: ErrorRequestHandler = (
   error,
@@ -58,6 +64,9 @@ export function convertToProblem(error: unknown): ProblemError {
       'INVALID_REQUEST',
       'The request URL or body is malformed',
     );
+  }
+  if (isDatabaseUnwritableError(error)) {
+    return createDatabaseNotWritableProblem();
   }
   if (isDatabaseUnavailableError(error)) {
     return new ProblemError(

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {insertAuditEntry} from '../audit/repository.js';
+import {insertAuditEntries} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import type {Lockdown} from '../equipment/lockdownSchemas.js';
@@ -28,6 +28,7 @@ export async function startLockdown(
     siteName: getSiteName(installation, siteId),
     startedAt: new Date().toISOString(),
     startedBy: actor.displayName,
+    isRecorded: true,
   };
   const previous = await equipment.changeLockdown(
     createLockdownChange(actor, lockdown, true),
@@ -56,22 +57,30 @@ function createLockdownChange(
   lockdown: Lockdown,
   isActive: boolean,
 ): LockdownChange {
+  const time = isActive ? new Date(lockdown.startedAt) : new Date();
   return {
     lockdown,
     isActive,
     event: {
       type: isActive ? 'LockdownStarted' : 'LockdownEnded',
-      time: new Date(),
+      time,
       sourceId: lockdown.siteId,
       operatorName: actor.displayName,
     },
     writeAuditEntry: transaction =>
-      insertAuditEntry(transaction, actor, {
-        action: isActive ? 'startLockdown' : 'endLockdown',
-        targetId: lockdown.siteId,
-        targetName: lockdown.siteName,
-        before: {isLockedDown: !isActive},
-        after: {isLockedDown: isActive},
-      }),
+      insertAuditEntries(
+        transaction,
+        actor,
+        [
+          {
+            action: isActive ? 'startLockdown' : 'endLockdown',
+            targetId: lockdown.siteId,
+            targetName: lockdown.siteName,
+            before: {isLockedDown: !isActive},
+            after: {isLockedDown: isActive},
+          },
+        ],
+        time,
+      ),
   };
 }

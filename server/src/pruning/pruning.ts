@@ -1,7 +1,12 @@
+import {deleteSessionsEndedBefore} from '../auth/sessionRepository.js';
+import {deleteCommandIdsReceivedBefore} from '../commands/repository.js';
 import {deleteExpiredIdempotencyKeys} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import type {Jobs} from '../jobs/jobs.js';
 import {deleteObsoleteReportFiles} from '../reports/fileRepository.js';
+
+/** Long enough that a clock step or a database outage cannot make a live session look ended. */
+const RETENTION_MS = 7 * 24 * 60 * 60_000;
 
 /** Deletes the rows that nothing reads any more, at start and every 10 minutes. */
 export async function startPruning(
@@ -11,6 +16,9 @@ export async function startPruning(
   await jobs.startQueue(
     {name: 'pruning', cron: '*/10 * * * *', retryLimit: 0},
     async () => {
+      const cutoffTime = new Date(Date.now() - RETENTION_MS);
+      await deleteSessionsEndedBefore(database, cutoffTime);
+      await deleteCommandIdsReceivedBefore(database, cutoffTime);
       await deleteObsoleteReportFiles(database);
       await deleteExpiredIdempotencyKeys(database);
     },

@@ -19,7 +19,7 @@ import {eventMessageSchema} from '../events/schemas.js';
 const sessionMessageSchema = z
   .object({kind: z.literal('session')})
   .describe(
-    "The operator's permissions changed; GET /session has the new ones.",
+    'GET /session has changed: the permissions, isDatabaseWritable, or serverTime after a clock step.',
   )
   .meta({id: 'SessionMessage'});
 
@@ -53,7 +53,7 @@ export type SocketMessage = z.infer<typeof socketMessageSchema>;
 /** A message for every socket whose operator may view its kind. */
 export type BroadcastMessage = Exclude<
   SocketMessage,
-  {kind: 'session' | 'dashboardCounts' | 'commandRejection' | 'commandReversal'}
+  {kind: 'dashboardCounts' | 'commandRejection' | 'commandReversal'}
 >;
 
 export const ACCESS_BY_MESSAGE_KIND: Record<
@@ -64,6 +64,7 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   door: 'doors.view',
   floor: 'elevators.view',
   partition: 'intrusion.view',
+  session: 'signedIn',
   lockdown: 'signedIn',
   card: 'cards.view',
   cardList: 'cards.view',

@@ -1,9 +1,7 @@
 import type {Server as HttpServer} from 'node:http';
-import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
-import {refreshLiveSessions} from '../auth/sessionRepository.js';
-import {authenticateToken} from '../auth/sessionService.js';
+import type {SessionTracker} from '../auth/sessionTracker.js';
 import type {Actor} from '../authorization/actor.js';
 import type {CountsPublisher} from '../dashboard/publisher.js';
 import {convertToProblem} from '../http/errorHandler.js';
@@ -41,7 +39,10 @@ export type Realtime = CountsPublisher & {
   close: () => void;
 };
 
-export function createRealtime(database: Pool, logger: Logger): Realtime {
+export function createRealtime(
+  sessions: SessionTracker,
+  logger: Logger,
+): Realtime {
   const io = new Server<
     DefaultEventsMap,
     ServerEvents,
@@ -65,7 +66,7 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
       next(new Error('SESSION_ENDED'));
       return;
     }
-    authenticateToken(database, token).then(
+    sessions.authenticateToken(token).then(
       actor => {
         if (!actor) {
           next(new Error('SESSION_ENDED'));
@@ -109,7 +110,7 @@ export function createRealtime(database: Pool, logger: Logger): Realtime {
       return;
     }
     const sessionIds = sockets.map(socket => socket.data.actor.sessionId);
-    const actors = await refreshLiveSessions(database, sessionIds, new Date());
+    const actors = await sessions.refreshSessions(sessionIds);
     const actorsBySessionId = new Map(
       actors.map(actor => [actor.sessionId, actor]),
     );

@@ -1,6 +1,7 @@
 import type {Pool} from 'pg';
 import {z} from 'zod';
 import {insertAuditEntry} from '../audit/repository.js';
+import {auditReading} from '../audit/service.js';
 import {
   hasPermission,
   requirePermission,
@@ -14,6 +15,7 @@ import {
 } from '../common/pagination.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {timestampSchema} from '../common/schemas.js';
+import type {DeferredWrites} from '../db/deferredWrites.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import {runInTransaction} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
@@ -33,6 +35,7 @@ import {resolveScope} from './scope.js';
 
 type ReportContext = {
   database: Pool;
+  deferredWrites: DeferredWrites;
   installation: Installation;
   reportQueue: ReportQueue;
 };
@@ -121,7 +124,7 @@ export async function openReportFile(
       `The file of report job ${jobId} is not complete or has expired`,
     );
   }
-  await insertAuditEntry(context.database, actor, {
+  await auditReading(actor, context, {
     action: 'downloadReport',
     targetId: jobId,
     targetName: file.name,

@@ -1,13 +1,14 @@
 import type {Pool} from 'pg';
 import {LIVE_PLAYLIST_FILE_NAME} from '../adapters/video.js';
-import {insertAuditEntry} from '../audit/repository.js';
-import {findLiveSessionById} from '../auth/sessionRepository.js';
+import {auditReading} from '../audit/service.js';
+import type {SessionTracker} from '../auth/sessionTracker.js';
 import {
   hasPermission,
   requirePermission,
   type Actor,
 } from '../authorization/actor.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import type {DeferredWrites} from '../db/deferredWrites.js';
 import {getSiteName, type Installation} from '../installation/definition.js';
 import {getClipRange} from './clipRange.js';
 import type {PlaybackGrants, PlaybackGrant} from './playbackGrants.js';
@@ -19,6 +20,8 @@ type VideoContext = RecorderContext & {
   database: Pool;
   installation: Installation;
   playbackGrants: PlaybackGrants;
+  sessions: SessionTracker;
+  deferredWrites: DeferredWrites;
 };
 
 export function listCameras({installation}: VideoContext): Camera[] {
@@ -54,7 +57,7 @@ export async function createPlayback(
     });
   }
 
-  await insertAuditEntry(context.database, actor, {
+  await auditReading(actor, context, {
     action: 'viewVideo',
     targetId: camera.id,
     targetName: camera.name,
@@ -111,8 +114,7 @@ export async function authorizePlayback(
 ): Promise<PlaybackGrant> {
   const grant = context.playbackGrants.findGrant(token);
   const actor =
-    grant &&
-    (await findLiveSessionById(context.database, grant.sessionId, new Date()));
+    grant && (await context.sessions.findLiveActor(grant.sessionId));
   if (!grant || !actor || !hasPermission(actor, 'video.view')) {
     throw new ProblemError(
       'PLAYBACK_EXPIRED',

@@ -1,8 +1,8 @@
 import {describe, expect, it} from 'vitest';
-import {advanceClockByMinutes} from '../support/clock.js';
+import {advanceClockByMinutes, stepClockByMinutes} from '../support/clock.js';
 import {signInOperator} from '../support/operators.js';
 import {connectSocket} from '../support/sockets.js';
-import {shareTestServer} from '../support/testServer.js';
+import {shareTestServer, startTestServer} from '../support/testServer.js';
 
 const server = shareTestServer({environment: {SESSION_LIFETIME_MINUTES: '25'}});
 
@@ -45,6 +45,54 @@ describe('session lifetime', () => {
     const response = await api.get('/session');
 
     expect(response.body.code).toBe('SESSION_ENDED');
+  });
+});
+
+describe('a session across a clock step', () => {
+  async function signInAndStepClock(minuteCount: number, testServer = server) {
+    const {api, token} = await signInOperator(testServer);
+    const {messages} = await connectSocket(testServer, token);
+    stepClockByMinutes(minuteCount);
+    return {api, messages};
+  }
+
+  it.each([-60, 20, 600])(
+    'keeps its remaining lifetime after %i minutes',
+    async minuteCount => {
+      const {api} = await signInAndStepClock(minuteCount);
+
+      const {body} = await api.get('/session').expect(200);
+
+      const remainingMs =
+        Date.parse(body.expiresAt) - Date.parse(body.serverTime);
+      expect(remainingMs / 60_000).toBeCloseTo(25, 0);
+    },
+  );
+
+  it('still ends after 15 idle minutes', async () => {
+    const {api} = await signInOperator(server);
+    await api.get('/session');
+    stepClockByMinutes(-60);
+    advanceClockByMinutes(15.1);
+
+    const response = await api.get('/session');
+
+    expect(response.body.code).toBe('SESSION_ENDED');
+  });
+
+  it('tells its console to read the server time again', async () => {
+    const {messages} = await signInAndStepClock(-60, await startTestServer());
+
+    await expect.poll(() => messages).toContainEqual({kind: 'session'});
+  });
+
+  it('survives a restart after the step', async () => {
+    const ownServer = await startTestServer();
+    const {api} = await signInAndStepClock(20, ownServer);
+
+    await ownServer.restart();
+
+    expect((await api.get('/session')).status).toBe(200);
   });
 });
 

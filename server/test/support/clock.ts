@@ -23,3 +23,7 @@ export function advanceClock(durationMs: number): void {
 export function advanceClockByMinutes(minuteCount: number): void {
   advanceClock(minuteCount * 60_000);
 }
+
+export function stepClockByMinutes(minuteCount: number): void {
+  setClock(Date.now() + minuteCount * 60_000);
+}

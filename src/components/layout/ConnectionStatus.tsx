@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLastUpdateTime} from '../../queries/cacheAge';
 import {useConnectionStatus} from '../../session/connectionHooks';
+import {useSession} from '../../session/sessionScope';
 import {Banner, StatusPill} from '../common';
 import {FixedContent} from './Content';
 
@@ -22,14 +24,22 @@ export function ConnectionPill({connectedLabel}: {connectedLabel?: string}) {
   return <StatusPill label={label} tone={TONE_BY_STATUS[status]} />;
 }
 
-export function OfflineBanner() {
+/** Shows why the server takes no changes, if it does not. */
+export function ServerStatusBanner() {
+  const status = useConnectionStatus();
+  // A server or a stored session of release 1.0 has no `isDatabaseWritable`.
+  const {isDatabaseWritable = true} = useSession();
+  if (status === 'offline') {
+    return <OfflineBanner />;
+  }
+  return status === 'connected' && !isDatabaseWritable && <DatabaseBanner />;
+}
+
+function OfflineBanner() {
   const {t} = useTranslation();
   const {formatTimeAndDate} = useFormatter();
   const lastUpdateTime = useLastUpdateTime();
 
-  if (useConnectionStatus() !== 'offline') {
-    return null;
-  }
   const title =
     lastUpdateTime === undefined
       ? t('connection.offline')
@@ -39,6 +49,22 @@ export function OfflineBanner() {
   return (
     <FixedContent>
       <Banner tone="warning" icon="cloudOff" title={title} />
+    </FixedContent>
+  );
+}
+
+function DatabaseBanner() {
+  const {t} = useTranslation();
+  const isShortWindow = useIsShortWindow();
+  return (
+    <FixedContent>
+      <Banner
+        tone="critical"
+        title={t('connection.notWritable.title')}
+        message={
+          isShortWindow ? undefined : t('connection.notWritable.message')
+        }
+      />
     </FixedContent>
   );
 }

@@ -8,7 +8,7 @@ import {useIsShortWindow} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
 import {colors, sizes, spacing} from '../../theme';
 import {NoticeSlot} from '../common';
-import {ConnectionPill, OfflineBanner} from './ConnectionStatus';
+import {ConnectionPill, ServerStatusBanner} from './ConnectionStatus';
 import {ScreenHeader} from './ScreenHeader';
 
 type ScreenProps = PropsWithChildren<{
@@ -49,7 +49,7 @@ export function AreaHeader({
         actions={actions}
         onBack={isTopLevel ? undefined : () => navigation.navigate('Home')}
       />
-      <OfflineBanner />
+      <ServerStatusBanner />
     </>
   );
 }
@@ -81,7 +81,7 @@ export function DetailScreen({
           </>
         }
       />
-      {!isListVisible && <OfflineBanner />}
+      {!isListVisible && <ServerStatusBanner />}
       {children}
     </ScreenColumn>
   );

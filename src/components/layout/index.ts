@@ -1,4 +1,4 @@
-export {ConnectionPill, OfflineBanner} from './ConnectionStatus';
+export {ConnectionPill, ServerStatusBanner} from './ConnectionStatus';
 export {FixedContent, ScrollContent} from './Content';
 export {ErrorBoundary} from './ErrorBoundary';
 export {LaunchScreen} from './LaunchScreen';

@@ -9,7 +9,7 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useLockdownTargets} from '../../queries/lockdowns';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, GroupedList, StatusPanel} from '../common';
+import {AppText, Banner, GroupedList, StatusPanel} from '../common';
 import {DoorRow} from '../doors';
 import {FloorRow} from '../elevators';
 import {LockdownProgress} from './LockdownProgress';
@@ -76,10 +76,15 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
             )}
             {targets.length > 0 && <LockdownProgress targets={targets} />}
           </StatusPanel>
+          {lockdown.isRecorded === false && (
+            <Banner tone="warning" title={t('lockdown.notRecorded')} />
+          )}
         </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({header: {paddingBottom: spacing.md}});
+const styles = StyleSheet.create({
+  header: {gap: spacing.md, paddingBottom: spacing.md},
+});

@@ -9,7 +9,7 @@ import {
   usePermittedTasks,
 } from '../../components/home';
 import {
-  OfflineBanner,
+  ServerStatusBanner,
   ScreenColumn,
   ScrollContent,
 } from '../../components/layout';
@@ -44,7 +44,7 @@ function HomeScreen() {
   return (
     <ScreenColumn maxWidth={MAX_WIDTH}>
       <HomeHeader />
-      <OfflineBanner />
+      <ServerStatusBanner />
       <ScrollContent onRefresh={refetch}>
         {isOnline && error && <ErrorBanner error={error} onRetry={refetch} />}
         <AlarmSummary />

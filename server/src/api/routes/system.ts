@@ -18,10 +18,10 @@ export const systemRoutes = [
     method: 'get',
     path: '/health',
     operationId: 'getHealth',
-    summary: 'Check that the server reaches its database',
+    summary: 'Check that the server reaches its database and can write to it',
     access: 'public',
     status: 200,
     result: z.object({status: z.literal('ok')}),
-    handle: ({context}) => checkHealth(context.database),
+    handle: ({context}) => checkHealth(context),
   }),
 ];

@@ -112,6 +112,10 @@ export const commands = {
       title: 'No longer available',
       message: 'This equipment was removed from the server. Nothing changed.',
     },
+    notWritable: {
+      title: 'Refused: the server cannot save',
+      message: 'Nothing changed. Only locking works until it can.',
+    },
     refused: {
       title: 'Command refused',
       message:

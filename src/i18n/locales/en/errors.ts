@@ -12,6 +12,11 @@ export const errors = {
     title: 'Your earlier attempt went through',
     message: 'What you changed since then is not part of it.',
   },
+  notWritable: {
+    title: 'The server cannot save',
+    message:
+      'Nothing was changed. Tell your administrator, and try again later.',
+  },
   notPermitted: {
     title: 'Not permitted',
     message: 'Ask your administrator for this permission.',

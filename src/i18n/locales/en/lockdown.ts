@@ -5,6 +5,7 @@ export const lockdown = {
   status: 'Locked down',
   ended: 'Lockdown ended: {{site}}',
   started: 'Since {{time}} · Started by {{name}}',
+  notRecorded: 'In effect, not recorded yet. A server restart would end it.',
   exitsWork: 'Valid cards and exits still work',
   progress: {
     door_one: '{{securedCount, number}} of {{count, number}} door secured',

@@ -115,6 +115,10 @@ export const commands = {
       title: 'Ya no está disponible',
       message: 'Este equipo se ha retirado del servidor. No ha cambiado nada.',
     },
+    notWritable: {
+      title: 'Rechazado: el servidor no puede guardar',
+      message: 'No ha cambiado nada. Mientras tanto, solo funciona el bloqueo.',
+    },
     refused: {
       title: 'Orden rechazada',
       message: 'No ha cambiado nada. Si continúa, avise a su administrador.',

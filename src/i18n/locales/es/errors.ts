@@ -12,6 +12,11 @@ export const errors = {
     title: 'Su intento anterior se realizó',
     message: 'No incluye lo que ha cambiado desde entonces.',
   },
+  notWritable: {
+    title: 'El servidor no puede guardar',
+    message:
+      'No se ha cambiado nada. Avise a su administrador e inténtelo más tarde.',
+  },
   notPermitted: {
     title: 'No permitido',
     message: 'Pida este permiso a su administrador.',

@@ -5,6 +5,8 @@ export const lockdown = {
   status: 'Cierre activo',
   ended: 'Cierre finalizado: {{site}}',
   started: 'Desde {{time}} · Iniciado por {{name}}',
+  notRecorded:
+    'En vigor, aún sin registrar. Un reinicio del servidor lo terminaría.',
   exitsWork: 'Las tarjetas válidas y las salidas funcionan',
   progress: {
     door_one: '{{securedCount, number}} de {{count, number}} puerta asegurada',

@@ -119,6 +119,10 @@ export const commands = {
       title: 'N’est plus disponible',
       message: 'Cet équipement a été retiré du serveur. Rien n’a changé.',
     },
+    notWritable: {
+      title: 'Refusé : le serveur ne peut rien enregistrer',
+      message: 'Rien n’a changé. Seul le verrouillage fonctionne d’ici là.',
+    },
     refused: {
       title: 'Commande refusée',
       message:

@@ -12,6 +12,11 @@ export const errors = {
     title: 'Votre tentative précédente a abouti',
     message: 'Ce que vous avez modifié depuis n’en fait pas partie.',
   },
+  notWritable: {
+    title: 'Le serveur ne peut rien enregistrer',
+    message:
+      'Rien n’a été modifié. Prévenez votre administrateur et réessayez plus tard.',
+  },
   notPermitted: {
     title: 'Non autorisé',
     message: 'Demandez cette autorisation à votre administrateur.',

@@ -5,6 +5,8 @@ export const lockdown = {
   status: 'En confinement',
   ended: 'Confinement levé : {{site}}',
   started: 'Depuis {{time}} · Déclenché par {{name}}',
+  notRecorded:
+    'En vigueur, pas encore enregistré. Un redémarrage du serveur y mettrait fin.',
   exitsWork: 'Les badges valides et les sorties fonctionnent',
   progress: {
     door_one:

@@ -1,0 +1,199 @@
+import supertest from 'supertest';
+import {describe, expect, it} from 'vitest';
+import type {AuditEntry} from '../../src/audit/schemas.js';
+import type {Lockdown} from '../../src/equipment/lockdownSchemas.js';
+import {advanceClockByMinutes} from '../support/clock.js';
+import {
+  connectConsole,
+  createCommand,
+  getRelayMode,
+} from '../support/equipment.js';
+import {setDatabaseReadOnly} from '../support/readOnlyDatabase.js';
+import {startTestServer, type TestServer} from '../support/testServer.js';
+
+const NOT_WRITABLE = {status: 503, body: {code: 'DATABASE_NOT_WRITABLE'}};
+const LOCK = {action: 'lock' as const, targetIds: ['d12']};
+
+type FaultSwitch = (server: TestServer, isActive: boolean) => Promise<unknown>;
+
+const setReadOnly: FaultSwitch = async ({context}, isActive) => {
+  await setDatabaseReadOnly(context.config.databaseUrl, isActive);
+  await expect
+    .poll(() => {
+      context.databaseMonitor.requestProbe();
+      return context.databaseMonitor.isWritable();
+    })
+    .toBe(!isActive);
+};
+
+/** A full disk fails only the statements that need a new page, such as an insert into a large table. */
+const setEventsTableFull: FaultSwitch = ({context}, isActive) =>
+  context.database.query(
+    isActive
+      ? `CREATE FUNCTION raise_disk_full() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE disk_full; END';
+         CREATE TRIGGER disk_full BEFORE INSERT ON events FOR EACH ROW EXECUTE FUNCTION raise_disk_full()`
+      : 'DROP TRIGGER disk_full ON events',
+  );
+
+/** Unlocks door d12, then starts the fault. */
+async function startFault(setFault = setReadOnly) {
+  const server = await startTestServer();
+  const operator = await connectConsole(server);
+  await operator.executeCommand({action: 'unlock', targetIds: ['d12']});
+  const siteId = (await operator.getDoor('d12'))?.siteId;
+  await setFault(server, true);
+  return {
+    ...operator,
+    server,
+    endFault: () => setFault(server, false),
+    startLockdown: () => operator.api.post('/lockdowns').send({siteId}),
+    listAuditEntries: async (action: string) =>
+      (await operator.listItems<AuditEntry>('/audit-entries')).filter(
+        entry => entry.action === action,
+      ),
+  };
+}
+
+describe.each([
+  ['read-only', setReadOnly],
+  ['out of disk space', setEventsTableFull],
+])('a database that is %s', (_fault, setFault) => {
+  it('lets a lockdown secure the doors, which is reported as not recorded', async () => {
+    const {server, startLockdown} = await startFault(setFault);
+
+    const response = await startLockdown();
+
+    expect(response).toMatchObject({ok: true, body: {isRecorded: false}});
+    await expect.poll(() => getRelayMode(server, 'd12')).toBe('controlled');
+  });
+
+  it('records that lockdown once, with its own time, when it can write again', async () => {
+    const site = await startFault(setFault);
+    const {body: lockdown} = await site.startLockdown();
+    advanceClockByMinutes(5);
+
+    await site.endFault();
+
+    await expect
+      .poll(() => site.messages)
+      .toContainEqual(
+        expect.objectContaining({id: lockdown.id, isRecorded: true}),
+      );
+    await site.server.restart();
+    expect(await site.listItems<Lockdown>('/lockdowns')).toEqual([
+      {...lockdown, isRecorded: true},
+    ]);
+    const time = lockdown.startedAt;
+    expect(await site.listEvents('LockdownStarted')).toMatchObject([{time}]);
+    expect(await site.listAuditEntries('startLockdown')).toMatchObject([
+      {time},
+    ]);
+  });
+
+  it('lets Lock secure a door, and records it when it can write again', async () => {
+    const site = await startFault(setFault);
+
+    const results = await site.executeCommand(LOCK);
+    await site.endFault();
+
+    expect(results).toMatchObject([{kind: 'door', state: 'locked'}]);
+    await expect.poll(() => site.listEvents('DoorLocked')).toHaveLength(1);
+    await expect
+      .poll(async () => (await site.listAuditEntries('commandDoor'))[0]?.after)
+      .toEqual({command: 'lock', outcome: 'confirmed'});
+  });
+});
+
+describe('a read-only database', () => {
+  it('fails /health until it can write again', async () => {
+    const {server, endFault} = await startFault();
+    const getHealth = () => supertest(server.url).get('/health');
+
+    const response = await getHealth();
+    await endFault();
+
+    expect(response).toMatchObject(NOT_WRITABLE);
+    expect((await getHealth()).status).toBe(200);
+  });
+
+  it('is announced to the consoles', async () => {
+    const {api, messages} = await startFault();
+
+    await expect.poll(() => messages).toContainEqual({kind: 'session'});
+
+    expect((await api.get('/session')).body.isDatabaseWritable).toBe(false);
+  });
+
+  it('serves reads for longer than the idle timeout', async () => {
+    const {api} = await startFault();
+    advanceClockByMinutes(10);
+    await api.get('/doors').expect(200);
+    advanceClockByMinutes(10);
+
+    const responses = await Promise.all(
+      ['/doors', '/events', '/cards', '/dashboard-counts'].map(path =>
+        api.get(path),
+      ),
+    );
+
+    expect(responses.map(({status}) => status)).toEqual([200, 200, 200, 200]);
+  });
+
+  it('refuses an edit', async () => {
+    const {api} = await startFault();
+
+    const response = await api
+      .post('/cards')
+      .send({number: '1', firstName: 'Zoë', lastName: 'Okafor'});
+
+    expect(response).toMatchObject(NOT_WRITABLE);
+  });
+
+  it('refuses an unlock, and leaves the door secured', async () => {
+    const {api, server} = await startFault();
+
+    const response = await api
+      .post('/commands')
+      .send(createCommand({action: 'unlock', targetIds: ['d18']}));
+
+    expect(response).toMatchObject(NOT_WRITABLE);
+    expect(getRelayMode(server, 'd18')).toBe('controlled');
+  });
+
+  it('refuses to end a lockdown', async () => {
+    const {api, listItems, startLockdown} = await startFault();
+    const {body: lockdown} = await startLockdown();
+
+    const response = await api.delete(`/lockdowns/${lockdown.id}`);
+
+    expect(response).toMatchObject(NOT_WRITABLE);
+    expect(await listItems('/lockdowns')).toHaveLength(1);
+  });
+
+  it('executes a repeated Lock once, and reports it as not recorded', async () => {
+    const site = await startFault();
+    const command = createCommand(LOCK);
+    await site.api.post('/commands').send(command).expect(202);
+
+    const {body} = await site.api.post('/commands').send(command);
+    await site.waitForResults(command.id);
+    await site.endFault();
+    await site.server.context.deferredWrites.flush();
+
+    expect(body).toEqual({id: command.id, isRecorded: false});
+    expect(await site.listEvents('DoorLocked')).toHaveLength(1);
+  });
+
+  it('stores a deferred Lock before an Unlock that follows the recovery', async () => {
+    const site = await startFault();
+    await site.executeCommand(LOCK);
+    await site.endFault();
+
+    await site.executeCommand({action: 'unlock', targetIds: ['d12']});
+    await site.server.restart();
+
+    await expect
+      .poll(() => site.getDoor('d12'))
+      .toMatchObject({state: 'unlocked'});
+  });
+});
