@@ -11,6 +11,8 @@ export function readDevEnvironment(): NodeJS.ProcessEnv {
     ...readEnvironmentFile('../.env.example'),
     ...readEnvironmentFile('../.env'),
     ...process.env,
+    // It names the key of a real site.
+    PIN_ENCRYPTION_KEY_PATH: undefined,
   };
 }
 

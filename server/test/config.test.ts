@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {parseConfig} from '../src/runtime/config.js';
+import {writeTemporaryFile} from './support/files.js';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://lintel:secret@localhost/lintel',
@@ -34,6 +35,21 @@ describe('parseConfig', () => {
     const environment = {...REQUIRED_VARIABLES, SMTP_URL: 'smtp://localhost'};
 
     expect(() => parseConfig(environment)).toThrow('MAIL_FROM: Required');
+  });
+
+  it('reads the PIN key from PIN_ENCRYPTION_KEY_PATH', () => {
+    const config = parseConfig({
+      DATABASE_URL: REQUIRED_VARIABLES.DATABASE_URL,
+      PIN_ENCRYPTION_KEY_PATH: writeTemporaryFile(`${'ab'.repeat(32)}\n`),
+    });
+
+    expect(config.pinEncryptionKey).toEqual(Buffer.alloc(32, 0xab));
+  });
+
+  it('refuses a PIN key beside a key file', () => {
+    const environment = {...REQUIRED_VARIABLES, PIN_ENCRYPTION_KEY_PATH: 'pin.key'};
+
+    expect(() => parseConfig(environment)).toThrow('Set either');
   });
 
   it('names an invalid secret without its value', () => {

@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {z} from 'zod';
 import {StartupError} from './startupError.js';
 
@@ -86,8 +87,20 @@ export function parseSmtpUrl(
   return parseEnvironment(schema, environment).SMTP_URL;
 }
 
+/** The file keeps the key out of .env, which is backed up with the database. */
+function readPinKey({PIN_ENCRYPTION_KEY: key, PIN_ENCRYPTION_KEY_PATH: keyPath}: NodeJS.ProcessEnv): string | undefined {
+  if ((key === undefined) === (keyPath === undefined)) {
+    throw new StartupError('Invalid configuration. Set either PIN_ENCRYPTION_KEY or PIN_ENCRYPTION_KEY_PATH');
+  }
+  try {
+    return keyPath === undefined ? key : readFileSync(keyPath, 'utf8').trim();
+  } catch (error) {
+    throw new StartupError(`Cannot read PIN_ENCRYPTION_KEY_PATH: ${error}`);
+  }
+}
+
 export function parseConfig(environment: NodeJS.ProcessEnv) {
-  const variables = parseEnvironment(environmentSchema, environment);
+  const variables = parseEnvironment(environmentSchema, {...environment, PIN_ENCRYPTION_KEY: readPinKey(environment)});
   if (variables.SMTP_URL && !variables.MAIL_FROM) {
     throw new StartupError(
       'Invalid configuration. MAIL_FROM: Required with SMTP_URL',
