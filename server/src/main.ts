@@ -12,7 +12,7 @@ import {
 } from './runtime/processLifecycle.js';
 import {startServer} from './server.js';
 import {createAdapters} from './siteFile/adapters.js';
-import {createHardware, createSiteDefinition} from './siteFile/conversion.js';
+import {createHardware, createInstallation} from './siteFile/conversion.js';
 import {loadSiteFile} from './siteFile/load.js';
 
 const ADAPTER_CONNECTION_COUNT = 2;
@@ -34,7 +34,7 @@ async function startProductionServer(
   const server = await startServer({
     config,
     logger,
-    installation: createSiteDefinition(siteFile),
+    installation: createInstallation(siteFile),
     hardware: createHardware(siteFile),
     adapters: createAdapters(siteFile, process.env, {
       database: adapterDatabase,

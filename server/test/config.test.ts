@@ -47,7 +47,10 @@ describe('parseConfig', () => {
   });
 
   it('refuses a PIN key beside a key file', () => {
-    const environment = {...REQUIRED_VARIABLES, PIN_ENCRYPTION_KEY_PATH: 'pin.key'};
+    const environment = {
+      ...REQUIRED_VARIABLES,
+      PIN_ENCRYPTION_KEY_PATH: 'pin.key',
+    };
 
     expect(() => parseConfig(environment)).toThrow('Set either');
   });

@@ -13,7 +13,7 @@ export async function refreshLevelGrants(
   await enqueueLevelChange(transaction, accessLevelId);
 }
 
-/** Applies the schedules and equipment that changed in the site definition since the last start. */
+/** Applies the schedules and equipment that changed in the site file since the last start. */
 export function refreshAllLevelGrants(database: Pool): Promise<void> {
   return runCardTransaction(database, async transaction => {
     for (const level of await findAccessLevels(transaction)) {

@@ -9,7 +9,7 @@ import {insertAuditEntries, insertAuditEntry} from '../audit/repository.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
 import {runInTransaction, type Queryable} from '../db/pool.js';
 import {getDeviceKey, hasDevice} from '../installation/hardware.js';
-import {createHardware, createSiteDefinition} from '../siteFile/conversion.js';
+import {createHardware, createInstallation} from '../siteFile/conversion.js';
 import type {SiteFile} from '../siteFile/schema.js';
 import {
   checkEntries,
@@ -31,7 +31,7 @@ export async function findEntriesByMissingId(
   database: Queryable,
   siteFile: SiteFile,
 ) {
-  const installation = createSiteDefinition(siteFile);
+  const installation = createInstallation(siteFile);
   const entries = await findAffectedEntries(database, installation);
   return groupEntries(
     checkEntries(entries, installation, createHardware(siteFile)),
@@ -47,7 +47,7 @@ export async function findRemovedControllers(
   const hardware = createHardware(siteFile);
   const controllers = await findAbsentControllers(
     database,
-    createSiteDefinition(siteFile),
+    createInstallation(siteFile),
   );
   return controllers.filter(
     ({device}) => !(device && hasDevice(hardware, device)),

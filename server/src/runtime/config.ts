@@ -88,9 +88,14 @@ export function parseSmtpUrl(
 }
 
 /** The file keeps the key out of .env, which is backed up with the database. */
-function readPinKey({PIN_ENCRYPTION_KEY: key, PIN_ENCRYPTION_KEY_PATH: keyPath}: NodeJS.ProcessEnv): string | undefined {
+function readPinKey({
+  PIN_ENCRYPTION_KEY: key,
+  PIN_ENCRYPTION_KEY_PATH: keyPath,
+}: NodeJS.ProcessEnv): string | undefined {
   if ((key === undefined) === (keyPath === undefined)) {
-    throw new StartupError('Invalid configuration. Set either PIN_ENCRYPTION_KEY or PIN_ENCRYPTION_KEY_PATH');
+    throw new StartupError(
+      'Invalid configuration. Set either PIN_ENCRYPTION_KEY or PIN_ENCRYPTION_KEY_PATH',
+    );
   }
   try {
     return keyPath === undefined ? key : readFileSync(keyPath, 'utf8').trim();
@@ -100,7 +105,10 @@ function readPinKey({PIN_ENCRYPTION_KEY: key, PIN_ENCRYPTION_KEY_PATH: keyPath}:
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv) {
-  const variables = parseEnvironment(environmentSchema, {...environment, PIN_ENCRYPTION_KEY: readPinKey(environment)});
+  const variables = parseEnvironment(environmentSchema, {
+    ...environment,
+    PIN_ENCRYPTION_KEY: readPinKey(environment),
+  });
   if (variables.SMTP_URL && !variables.MAIL_FROM) {
     throw new StartupError(
       'Invalid configuration. MAIL_FROM: Required with SMTP_URL',

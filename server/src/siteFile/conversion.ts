@@ -6,7 +6,7 @@ import type {Hardware} from '../installation/hardware.js';
 import type {SiteFile} from './schema.js';
 
 /** Copies fields by name, so that no address or topic can reach an API response. */
-export function createSiteDefinition(siteFile: SiteFile): Installation {
+export function createInstallation(siteFile: SiteFile): Installation {
   return {
     timeZone: siteFile.timeZone,
     sites: siteFile.sites,

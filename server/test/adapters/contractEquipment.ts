@@ -1,6 +1,6 @@
 import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
 import type {AccessControlAdapter} from '../../src/adapters/accessControl.js';
-import {createSiteDefinition} from '../../src/siteFile/conversion.js';
+import {createInstallation} from '../../src/siteFile/conversion.js';
 import {siteFileSchema} from '../../src/siteFile/schema.js';
 import {createTestAdapter} from '../support/uhppote/adapterFixture.js';
 import {startFakeController} from '../support/uhppote/fakeController.js';
@@ -22,7 +22,7 @@ type Equipment = {
 export async function createSimulatedEquipment(): Promise<Equipment> {
   const connection = {serialNumber: 1, address: '127.0.0.1', port: 1};
   const simulator = createSiteSimulator(
-    createSiteDefinition(siteFileSchema.parse(createSiteFileInput(connection))),
+    createInstallation(siteFileSchema.parse(createSiteFileInput(connection))),
   );
   return {
     adapter: simulator.adapters.accessControl,

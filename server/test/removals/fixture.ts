@@ -8,7 +8,7 @@ import {createPool} from '../../src/db/pool.js';
 import {createAdapters} from '../../src/siteFile/adapters.js';
 import {
   createHardware,
-  createSiteDefinition,
+  createInstallation,
 } from '../../src/siteFile/conversion.js';
 import {siteFileSchema} from '../../src/siteFile/schema.js';
 import {runCommandLine} from '../cli/support.js';
@@ -44,7 +44,7 @@ export async function startEditableSite() {
     const parsedFile = siteFileSchema.parse(siteFile);
     const server = await startTestServer({
       databaseUrl,
-      installation: createSiteDefinition(parsedFile),
+      installation: createInstallation(parsedFile),
       hardware: createHardware(parsedFile),
       adapters: createAdapters(parsedFile, {}, {database, logger}),
     });

@@ -1,10 +1,16 @@
 import {describe, expect, it} from 'vitest';
-import {createHardware, createSiteDefinition} from '../../src/siteFile/conversion.js';
+import {
+  createHardware,
+  createInstallation,
+} from '../../src/siteFile/conversion.js';
 import {siteFileSchema} from '../../src/siteFile/schema.js';
 import {createDatabaseAtMigration} from '../support/migrations.js';
 import {signInOperator} from '../support/operators.js';
 import {startTestServer} from '../support/testServer.js';
-import {CONTROLLER_ID, createSiteFileInput} from '../support/uhppote/testSiteFile.js';
+import {
+  CONTROLLER_ID,
+  createSiteFileInput,
+} from '../support/uhppote/testSiteFile.js';
 
 const LEVEL_ID = '00000000-0000-4000-8000-000000000001';
 
@@ -21,8 +27,14 @@ async function startUpgradedServer() {
      INSERT INTO access_levels (id, name, normalized_name) VALUES ('${LEVEL_ID}', 'Staff', 'staff');
      INSERT INTO access_level_entries VALUES ('${LEVEL_ID}', 'front', 'always'), ('${LEVEL_ID}', 'vault', 'always')`,
   );
-  const siteFile = siteFileSchema.parse(createSiteFileInput({serialNumber: 1, address: '127.0.0.1', port: 1}));
-  return startTestServer({databaseUrl, installation: createSiteDefinition(siteFile), hardware: createHardware(siteFile)});
+  const siteFile = siteFileSchema.parse(
+    createSiteFileInput({serialNumber: 1, address: '127.0.0.1', port: 1}),
+  );
+  return startTestServer({
+    databaseUrl,
+    installation: createInstallation(siteFile),
+    hardware: createHardware(siteFile),
+  });
 }
 
 describe('a database of release 1.0', () => {
@@ -37,6 +49,9 @@ describe('a database of release 1.0', () => {
 
     const {body: level} = await api.get(`/access-levels/${LEVEL_ID}`);
 
-    expect(level).toMatchObject({entries: [{targetId: 'front'}], disabledEntries: [{targetName: 'Old vault'}]});
+    expect(level).toMatchObject({
+      entries: [{targetId: 'front'}],
+      disabledEntries: [{targetName: 'Old vault'}],
+    });
   });
 });

@@ -4,7 +4,7 @@ import {describe, expect, it} from 'vitest';
 import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
 import {createLogger} from '../../src/runtime/logger.js';
 import {
-  createSiteDefinition,
+  createInstallation,
   createDriverConfiguration,
 } from '../../src/siteFile/conversion.js';
 import {loadSiteFile} from '../../src/siteFile/load.js';
@@ -44,8 +44,8 @@ describe('the example site file', () => {
     ]);
   });
 
-  it('gives a site definition without manufacturer details', () => {
-    const definitionText = JSON.stringify(createSiteDefinition(example));
+  it('gives an installation without manufacturer details', () => {
+    const definitionText = JSON.stringify(createInstallation(example));
 
     expect(definitionText).toContain('offices-partition');
     expect(definitionText).not.toMatch(/192\.0\.2|Topic|relay|serial|path/);
@@ -156,7 +156,7 @@ describe('createOptionalAdapters', () => {
 
 describe('removing a door', () => {
   it('keeps its events', async () => {
-    const installation = createSiteDefinition(example);
+    const installation = createInstallation(example);
     const {accessControl} = createSiteSimulator({
       ...installation,
       doors: installation.doors.slice(0, 1),

@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {createSiteDefinition} from '../../../src/siteFile/conversion.js';
+import {createInstallation} from '../../../src/siteFile/conversion.js';
 import {siteFileSchema} from '../../../src/siteFile/schema.js';
 import {advanceClockByMinutes, setClock} from '../../support/clock.js';
 import {connectConsole, runModeCheck} from '../../support/equipment.js';
@@ -16,7 +16,7 @@ async function startFixture() {
   const controller = await startFakeController();
   const siteFileInput = createSiteFileInput(controller.connection);
   const server = await startTestServer({
-    installation: createSiteDefinition(siteFileSchema.parse(siteFileInput)),
+    installation: createInstallation(siteFileSchema.parse(siteFileInput)),
     adapters: {accessControl: createTestAdapter(siteFileInput)},
   });
   await expect

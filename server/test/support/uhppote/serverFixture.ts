@@ -3,7 +3,7 @@ import {hasQueuedTasks} from '../../../dev/seed/syncQueue.js';
 import {createManagedControllerRepository} from '../../../src/adapters/uhppote/repository.js';
 import {createPool} from '../../../src/db/pool.js';
 import {createLogger} from '../../../src/runtime/logger.js';
-import {createSiteDefinition} from '../../../src/siteFile/conversion.js';
+import {createInstallation} from '../../../src/siteFile/conversion.js';
 import {siteFileSchema} from '../../../src/siteFile/schema.js';
 import {runCommandLine} from '../../cli/support.js';
 import {createEmptyDatabase} from '../emptyDatabase.js';
@@ -27,7 +27,7 @@ export async function startUhppoteServer(
   onTestFinished(() => database.end());
   const server = await startTestServer({
     databaseUrl,
-    installation: createSiteDefinition(siteFileSchema.parse(siteFileInput)),
+    installation: createInstallation(siteFileSchema.parse(siteFileInput)),
     adapters: {
       accessControl: createTestAdapter(
         siteFileInput,
