@@ -1,17 +1,20 @@
 import {setImmediate} from 'node:timers/promises';
+import pLimit from 'p-limit';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {createTaskQueue} from '../concurrency/taskQueue.js';
 import type {CardSyncContext} from './context.js';
 import {createControllerWorker} from './controllerWorker.js';
-import type {RunQuery} from './lane.js';
-import {LANES, PRIORITIES_BY_LANE, type Lane} from './priorities.js';
+import {createLaneStore} from './laneStore.js';
+import {LANES, PRIORITIES_BY_LANE} from './priorities.js';
 import {insertReconciliation} from './reconciliationRepository.js';
 import {createStatusPublisher} from './statusPublisher.js';
 import {findQueuedPriorities} from './taskRepository.js';
 
 /** Paces the retries of failed lanes, and finds the tasks that the command-line tool queued. */
 const CHECK_INTERVAL_MS = 1000;
+/** Bounds the chunks in memory and the requests in flight. At 5 ms a reply, more would only saturate the CPU. */
+const MAX_BACKGROUND_CONTROLLER_COUNT = 16;
 
 export type CardSync = {
   /** Call after a transaction that queued cards has committed. */
@@ -31,11 +34,21 @@ export function startCardSync(context: CardSyncContext): CardSync {
   // Hundreds of workers share two pooled connections, one of them for background work alone.
   const runForegroundTask = createTaskQueue();
   const backgroundQueue = createSerialQueue();
-  const runQueryByLane: Record<Lane, RunQuery> = {
-    revocation: query => runForegroundTask('high', () => query(database)),
-    edit: query => runForegroundTask('low', () => query(database)),
-    background: query => backgroundQueue.runTask(() => query(database)),
+  const storesByLane = {
+    revocation: createLaneStore(database, PRIORITIES_BY_LANE.revocation, task =>
+      runForegroundTask('high', task),
+    ),
+    edit: createLaneStore(database, PRIORITIES_BY_LANE.edit, task =>
+      runForegroundTask('low', task),
+    ),
+    background: createLaneStore(
+      database,
+      PRIORITIES_BY_LANE.background,
+      backgroundQueue.runTask,
+    ),
   };
+  const scheduleBulkStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
+  const scheduleReconciliationStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
   // One background card starts per event loop iteration, which keeps the iterations short for other requests.
   const turnQueue = createSerialQueue();
   const waitForBackgroundTurn = () => turnQueue.runTask(() => setImmediate());
@@ -46,7 +59,9 @@ export function startCardSync(context: CardSyncContext): CardSync {
       createControllerWorker({
         ...context,
         controllerId: id,
-        runQueryByLane,
+        storesByLane,
+        scheduleBulkStep,
+        scheduleReconciliationStep,
         waitForBackgroundTurn,
         publishStatus: statusPublisher.addCardIds,
         publishAllStatuses: statusPublisher.addAllCards,
@@ -55,7 +70,7 @@ export function startCardSync(context: CardSyncContext): CardSync {
   );
 
   async function startLanesWithWork() {
-    const queued = await runQueryByLane.revocation(findQueuedPriorities);
+    const queued = await storesByLane.revocation.runQuery(findQueuedPriorities);
     for (const lane of LANES) {
       for (const {controllerId, priority} of queued) {
         if (PRIORITIES_BY_LANE[lane].includes(priority)) {
@@ -94,7 +109,7 @@ export function startCardSync(context: CardSyncContext): CardSync {
       dispatchJob.requestRun();
     },
     async requestReconciliation(controllerId) {
-      await runQueryByLane.background(queryable =>
+      await storesByLane.background.runQuery(queryable =>
         insertReconciliation(queryable, controllerId),
       );
       workersById.get(controllerId)?.requestRun('background');

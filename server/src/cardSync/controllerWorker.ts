@@ -1,7 +1,9 @@
 import {EquipmentError} from '../adapters/equipmentError.js';
+import type {ScheduleTask} from '../concurrency/batchedCall.js';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
-import type {LaneContext, LaneStep, RunQuery} from './lane.js';
-import {PRIORITIES_BY_LANE, type Lane} from './priorities.js';
+import type {LaneContext, LaneStep} from './lane.js';
+import type {LaneStore} from './laneStore.js';
+import type {Lane} from './priorities.js';
 import {createReconciliationStep} from './reconciliationStep.js';
 import {createSendCoordinator} from './sendCoordinator.js';
 import {createTaskStep} from './taskStep.js';
@@ -10,9 +12,12 @@ export const STALL_TIMEOUT_MS = 60_000;
 
 export type WorkerContext = Omit<
   LaneContext,
-  'runQuery' | 'waitForTurn' | 'reportProgress'
+  'store' | 'waitForTurn' | 'reportProgress'
 > & {
-  runQueryByLane: Record<Lane, RunQuery>;
+  storesByLane: Record<Lane, LaneStore>;
+  /** These two limit the number of controllers that work on a background chunk at once. */
+  scheduleBulkStep: ScheduleTask;
+  scheduleReconciliationStep: ScheduleTask;
   waitForBackgroundTurn: () => Promise<void>;
 };
 
@@ -30,10 +35,11 @@ export function createControllerWorker(context: WorkerContext) {
     /** The time online without progress. Null while the lane has no work. */
     let stalledMs: number | null = null;
     let hasFailed = false;
+    let isWaitingForSlot = false;
 
-    const step = createStep(lane, {
+    const laneContext: LaneContext = {
       ...context,
-      runQuery: context.runQueryByLane[lane],
+      store: context.storesByLane[lane],
       async waitForTurn() {
         if (lane === 'background') {
           await context.waitForBackgroundTurn();
@@ -49,12 +55,30 @@ export function createControllerWorker(context: WorkerContext) {
         stalledMs = 0;
         hasFailed = false;
       },
-    });
+    };
+    const taskStep = createTaskStep(laneContext);
+    const reconciliationStep = createReconciliationStep(laneContext);
+
+    function runInSlot(scheduleStep: ScheduleTask, step: LaneStep) {
+      isWaitingForSlot = true;
+      return scheduleStep(async () => {
+        isWaitingForSlot = false;
+        return canSend() && coordinator.runWithSnapshot(step);
+      });
+    }
+
+    /** A reconciliation runs when the background lane has no task. */
+    async function runStep() {
+      return lane === 'background'
+        ? (await runInSlot(context.scheduleBulkStep, taskStep)) ||
+            runInSlot(context.scheduleReconciliationStep, reconciliationStep)
+        : coordinator.runWithSnapshot(taskStep);
+    }
 
     async function runSteps() {
       stalledMs ??= 0;
       while (canSend()) {
-        if (!(await coordinator.runWithSnapshot(step))) {
+        if (!(await runStep())) {
           stalledMs = null;
           return;
         }
@@ -71,7 +95,9 @@ export function createControllerWorker(context: WorkerContext) {
     return {
       ...job,
       addElapsedTime(elapsedMs: number) {
-        stalledMs = stalledMs === null ? null : stalledMs + elapsedMs;
+        if (stalledMs !== null && !isWaitingForSlot) {
+          stalledMs += elapsedMs;
+        }
       },
       isStalled: () => stalledMs !== null && stalledMs >= STALL_TIMEOUT_MS,
     };
@@ -107,15 +133,4 @@ export function createControllerWorker(context: WorkerContext) {
       await Promise.all(lanes.map(lane => lane.waitUntilIdle()));
     },
   };
-}
-
-/** A reconciliation runs when the background lane has no task. */
-function createStep(lane: Lane, context: LaneContext): LaneStep {
-  const sendTasks = createTaskStep(context, PRIORITIES_BY_LANE[lane]);
-  if (lane !== 'background') {
-    return sendTasks;
-  }
-  const reconcileCards = createReconciliationStep(context);
-  return async sendIfCurrent =>
-    (await sendTasks(sendIfCurrent)) || reconcileCards(sendIfCurrent);
 }

@@ -1,10 +1,6 @@
-import type {Queryable} from '../db/pool.js';
 import type {CardSyncContext} from './context.js';
+import type {LaneStore} from './laneStore.js';
 import type {SendIfCurrent} from './sendCoordinator.js';
-
-export type RunQuery = <Result>(
-  query: (database: Queryable) => Promise<Result>,
-) => Promise<Result>;
 
 /** What one lane of one controller works with. */
 export type LaneContext = Pick<
@@ -12,8 +8,7 @@ export type LaneContext = Pick<
   'adapters' | 'config' | 'installation' | 'logger'
 > & {
   controllerId: string;
-  /** Runs the query in the lane's database queue. */
-  runQuery: RunQuery;
+  store: LaneStore;
   /** Resolves when the lane may send its next card, and rejects once the controller is offline. */
   waitForTurn: () => Promise<void>;
   /** Resets the stall timeout. */

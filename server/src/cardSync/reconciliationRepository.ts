@@ -1,9 +1,9 @@
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {
+  buildControllerGrants,
+  buildSyncItemColumns,
   CHUNK_SIZE,
   FROM_CARD_GRANTS,
-  SYNC_ITEM_COLUMNS,
-  WITH_CONTROLLER_GRANTS,
   type SyncItem,
 } from './syncItem.js';
 
@@ -12,6 +12,8 @@ export type ReconciliationChunk = {
   /** Empty once every required card has been compared. */
   items: SyncItem[];
 };
+
+const WITH_CONTROLLER_GRANTS = buildControllerGrants('$1');
 
 /** True for a row of `cards` that controller $1 must hold. */
 const IS_REQUIRED = `state = 'active' AND EXISTS (SELECT ${FROM_CARD_GRANTS})`;
@@ -46,7 +48,7 @@ export async function findReconciliationChunk(
   }
   const {rows: items} = await database.query<SyncItem>(
     `${WITH_CONTROLLER_GRANTS}
-     SELECT ${SYNC_ITEM_COLUMNS}
+     SELECT ${buildSyncItemColumns('$1')}
      FROM (
        SELECT number_value, id AS card_id FROM cards
        WHERE number_value > $2 AND ${IS_REQUIRED} ORDER BY number_value LIMIT $3

@@ -26,7 +26,8 @@ type Cleanup = {
  * differ before it deletes any other, so that no holder is locked out meanwhile.
  */
 export function createReconciliationStep(context: LaneContext): LaneStep {
-  const {controllerId, runQuery, logger} = context;
+  const {controllerId, logger} = context;
+  const {runQuery} = context.store;
   const {accessControl} = context.adapters;
   let cleanup: Cleanup | undefined;
 

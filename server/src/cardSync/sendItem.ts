@@ -21,7 +21,7 @@ export async function sendItem(
 ): Promise<boolean> {
   const {wasWritten, failure} = await applyItem(context, item, options);
   if (failure !== item.storedFailure) {
-    await context.runQuery(database =>
+    await context.store.runQuery(database =>
       saveFailure(database, context.controllerId, item.numberValue, failure),
     );
     context.publishStatus([item.cardId ?? item.queuedCardId]);

@@ -19,23 +19,26 @@ export type SyncItem = {
   storedFailure: SyncFailureReason | null;
 };
 
-// In these SQL fragments, $1 is the controller's id and `cards` is an active card.
+// In these SQL fragments, `controllerSql` is an expression for the controller's id, and `cards` is an active card.
 
-export const WITH_CONTROLLER_GRANTS = `WITH controller_grants AS MATERIALIZED (
-  SELECT access_level_id, access_point_id, schedule_id, is_pin_required
-  FROM access_grants JOIN access_points ON access_points.id = access_point_id
-  WHERE access_grants.controller_id = $1
-)`;
+export const buildControllerGrants = (controllerSql: string) =>
+  `WITH controller_grants AS MATERIALIZED (
+    SELECT access_level_id, access_point_id, schedule_id, is_pin_required
+    FROM access_grants JOIN access_points ON access_points.id = access_point_id
+    WHERE access_grants.controller_id = ${controllerSql}
+  )`;
 
 export const FROM_CARD_GRANTS = `FROM card_access_levels JOIN controller_grants USING (access_level_id)
   WHERE card_id = cards.id AND (encrypted_pin IS NOT NULL OR NOT is_pin_required)`;
 
-/** The fields of a SyncItem, for a relation `item (number_value, card_id)`. */
-export const SYNC_ITEM_COLUMNS = `
+/** Returns the fields of a SyncItem, for a relation `item (number_value, card_id)`. */
+export const buildSyncItemColumns = (controllerSql: string) => `
   item.number_value AS "numberValue", item.card_id AS "queuedCardId", cards.id AS "cardId",
   encrypted_pin AS "encryptedPin", valid_from AS "validFrom", expires_on AS "expiresOn",
-  ARRAY(SELECT DISTINCT ARRAY[access_point_id, schedule_id] ${FROM_CARD_GRANTS}) AS grants,
+  CASE WHEN cards.id IS NULL THEN '{}'
+    ELSE ARRAY(SELECT DISTINCT ARRAY[access_point_id, schedule_id] ${FROM_CARD_GRANTS})
+  END AS grants,
   (
     SELECT reason FROM card_sync_failures
-    WHERE controller_id = $1 AND number_value = item.number_value
+    WHERE controller_id = ${controllerSql} AND number_value = item.number_value
   ) AS "storedFailure"`;

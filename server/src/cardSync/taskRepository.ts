@@ -2,18 +2,26 @@ import type {Queryable} from '../db/pool.js';
 import {PRIORITY_BY_CAUSE} from './priorities.js';
 import type {SyncFailureReason} from './schemas.js';
 import {
+  buildControllerGrants,
+  buildSyncItemColumns,
   CHUNK_SIZE,
-  SYNC_ITEM_COLUMNS,
-  WITH_CONTROLLER_GRANTS,
   type SyncItem,
 } from './syncItem.js';
 
 /** The next items of one controller's task. */
-export type SyncChunk = {
+export type SyncChunk = {batchId: string; items: SyncItem[]};
+
+export type TaskProgress = {
   controllerId: string;
   batchId: string;
-  items: SyncItem[];
+  /** The last number sent, or null when the task is complete. */
+  lastNumberValue: string | null;
 };
+
+/** A task without further items yields one row whose `numberValue` is null. */
+type ChunkRow = {controllerId: string; batchId: string} & (
+  SyncItem | {numberValue: null}
+);
 
 /** Returns each pair for which a task is queued. A reconciliation counts as a bulk load. */
 export async function findQueuedPriorities(
@@ -35,58 +43,71 @@ export async function findQueuedPriorities(
   return rows;
 }
 
-/** Reads the most urgent task that has one of `priorities`. */
-export async function findNextChunk(
+/** Reads each controller's most urgent task that has one of `priorities`, and returns the chunks by controller id. */
+export async function findNextChunks(
   database: Queryable,
-  controllerId: string,
+  controllerIds: string[],
   priorities: number[],
-): Promise<SyncChunk | null> {
-  const tasks = await database.query<{batchId: string; lastValue: string}>(
-    `SELECT batch_id AS "batchId", last_number_value AS "lastValue" FROM card_sync_tasks
-     WHERE controller_id = $1 AND priority = ANY($2) ORDER BY priority, batch_id LIMIT 1`,
-    [controllerId, priorities],
+): Promise<Map<string, SyncChunk>> {
+  const {rows} = await database.query<ChunkRow>(
+    `SELECT controller.id AS "controllerId", task.batch_id AS "batchId", chunk.*
+     FROM unnest($1::text[]) AS controller (id)
+     CROSS JOIN LATERAL (
+       SELECT batch_id, last_number_value FROM card_sync_tasks
+       WHERE controller_id = controller.id AND priority = ANY($2) ORDER BY priority, batch_id LIMIT 1
+     ) AS task
+     LEFT JOIN LATERAL (
+       ${buildControllerGrants('controller.id')}
+       SELECT ${buildSyncItemColumns('controller.id')}
+       FROM (
+         SELECT number_value, card_id FROM card_sync_items
+         WHERE batch_id = task.batch_id AND number_value > task.last_number_value
+         ORDER BY number_value LIMIT $3
+       ) AS item
+       LEFT JOIN LATERAL (
+         SELECT * FROM cards WHERE number_value = item.number_value AND state = 'active' LIMIT 1
+       ) AS cards ON true
+     ) AS chunk ON true
+     ORDER BY chunk."numberValue"`,
+    [controllerIds, priorities, CHUNK_SIZE],
   );
-  const [task] = tasks.rows;
-  if (!task) {
-    return null;
+  const chunksByControllerId = new Map<string, SyncChunk>();
+  for (const row of rows) {
+    const chunk = chunksByControllerId.get(row.controllerId) ?? {
+      batchId: row.batchId,
+      items: [],
+    };
+    chunksByControllerId.set(row.controllerId, chunk);
+    if (row.numberValue !== null) {
+      chunk.items.push(row);
+    }
   }
-  const {rows: items} = await database.query<SyncItem>(
-    `${WITH_CONTROLLER_GRANTS}
-     SELECT ${SYNC_ITEM_COLUMNS}
-     FROM (
-       SELECT number_value, card_id FROM card_sync_items
-       WHERE batch_id = $2 AND number_value > $3 ORDER BY number_value LIMIT $4
-     ) AS item
-     LEFT JOIN cards ON cards.number_value = item.number_value AND state = 'active'
-     ORDER BY item.number_value`,
-    [controllerId, task.batchId, task.lastValue, CHUNK_SIZE],
-  );
-  return {controllerId, batchId: task.batchId, items};
+  return chunksByControllerId;
 }
 
-/**
- * Records that the first `sentCount` items of `chunk` were sent. The last task of a
- * batch deletes the batch's items, so calls for one batch must not run concurrently.
- */
+/** The last task of a batch deletes the batch's items, so calls for one batch must not run concurrently. */
 export async function saveTaskProgress(
   database: Queryable,
-  {controllerId, batchId, items}: SyncChunk,
-  sentCount: number,
+  progress: TaskProgress[],
 ): Promise<void> {
-  if (sentCount === items.length && items.length < CHUNK_SIZE) {
-    await database.query(
-      `WITH deleted_task AS (DELETE FROM card_sync_tasks WHERE batch_id = $1 AND controller_id = $2)
-       DELETE FROM card_sync_items
-       WHERE batch_id = $1
-         AND NOT EXISTS (SELECT FROM card_sync_tasks WHERE batch_id = $1 AND controller_id <> $2)`,
-      [batchId, controllerId],
-    );
-  } else if (sentCount > 0) {
-    await database.query(
-      'UPDATE card_sync_tasks SET last_number_value = $3 WHERE batch_id = $1 AND controller_id = $2',
-      [batchId, controllerId, items[sentCount - 1]?.numberValue],
-    );
-  }
+  await database.query(
+    `WITH progress AS (
+       SELECT * FROM jsonb_to_recordset($1)
+         AS progress ("controllerId" text, "batchId" bigint, "lastNumberValue" numeric)
+     ), updated AS (
+       UPDATE card_sync_tasks SET last_number_value = "lastNumberValue" FROM progress
+       WHERE batch_id = "batchId" AND controller_id = "controllerId" AND "lastNumberValue" IS NOT NULL
+     ), deleted AS (
+       DELETE FROM card_sync_tasks USING progress
+       WHERE batch_id = "batchId" AND controller_id = "controllerId" AND "lastNumberValue" IS NULL
+       RETURNING batch_id
+     )
+     DELETE FROM card_sync_items WHERE batch_id = ANY (ARRAY(
+       SELECT batch_id FROM deleted GROUP BY batch_id
+       HAVING count(*) = (SELECT count(*) FROM card_sync_tasks WHERE batch_id = deleted.batch_id)
+     ))`,
+    [JSON.stringify(progress)],
+  );
 }
 
 /** A null `reason` clears the failure. */
