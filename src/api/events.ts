@@ -47,6 +47,15 @@ export async function acknowledgeAlarm(
   return data;
 }
 
+export async function commentOnAlarm(
+  api: WriteClient,
+  id: string,
+  request: Schemas['CommentRequest'],
+): Promise<SiteEvent> {
+  const {data} = await api.post<SiteEvent>(`/events/${id}/comments`, request);
+  return data;
+}
+
 export async function listEventSources(api: ApiClient) {
   const {data} = await api.get<ResultOf<'listEventSources'>>('/event-sources');
   return data.items;

@@ -35,7 +35,9 @@ export function matchesCardFilter(
   const displayState = getDisplayState(card, siteDate);
   const filterState = displayState === 'notYetValid' ? 'active' : displayState;
   return (
-    (state === undefined || state === filterState) &&
+    (state === undefined ||
+      state === filterState ||
+      (state === 'lost' && card.state === 'lost')) &&
     (accessLevelId === undefined ||
       card.accessLevelIds.includes(accessLevelId)) &&
     (!isWithoutPhoto || card.photoId === null) &&
@@ -43,7 +45,7 @@ export function matchesCardFilter(
   );
 }
 
-/** Each word is a part of the name, or the start of the number with or without its leading zeros. */
+/** Each word is a part of the name, the start of the number with or without its leading zeros, or a lost number. */
 function matchesCardSearch(card: Card, search: string): boolean {
   const searchName = createSearchName(card.firstName, card.lastName);
   const numberValue = trimLeadingZeros(card.number);
@@ -52,10 +54,25 @@ function matchesCardSearch(card: Card, search: string): boolean {
       searchName.includes(word) ||
       card.number.startsWith(word) ||
       numberValue.startsWith(word) ||
-      numberValue === trimLeadingZeros(word),
+      numberValue === trimLeadingZeros(word) ||
+      card.lostNumbers?.includes(trimLeadingZeros(word)),
   );
 }
 
 function trimLeadingZeros(digits: string): string {
   return digits.replace(/^0+/, '');
+}
+
+/** The number of a lost card, then its former numbers. Only the first has a state to return to. */
+export function listLostNumbers(card: Card) {
+  const formerNumbers = (card.lostNumbers ?? []).map(number => ({
+    number,
+    restoredState: null,
+  }));
+  return card.state === 'lost'
+    ? [
+        {number: card.number, restoredState: card.stateBeforeLoss ?? 'active'},
+        ...formerNumbers,
+      ]
+    : formerNumbers;
 }

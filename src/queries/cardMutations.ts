@@ -8,6 +8,7 @@ import {
   updateCard,
   type Card,
 } from '../api/cards';
+import {reportCardFound} from '../api/revocations';
 import {convertToCardInput, type CardFormValues} from '../domain/cardForm';
 import {
   CARD_SEARCH_QUERY_KEY,
@@ -81,6 +82,23 @@ export function useReplaceCard({id, revision}: Card) {
     ...useCardCacheUpdates(),
     name: `cardReplacement:${id}`,
     send: (api, number: string) => replaceCard(api, id, {number, revision}),
+  });
+}
+
+export function useReportCardFound(number = 'none') {
+  const queryClient = useQueryClient();
+  const cacheUpdates = useCardCacheUpdates();
+  return useWrite({
+    ...cacheUpdates,
+    name: `cardRecovery:${number}`,
+    send: api => reportCardFound(api, number),
+    onSuccess({card}) {
+      if (card) {
+        cacheUpdates.onSuccess(card);
+      } else {
+        reloadQueries(queryClient, {queryKey: CARDS_QUERY_KEY});
+      }
+    },
   });
 }
 

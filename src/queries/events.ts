@@ -1,6 +1,11 @@
 import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
-import {acknowledgeAlarm, getEvent, listEventSources} from '../api/events';
+import {
+  acknowledgeAlarm,
+  commentOnAlarm,
+  getEvent,
+  listEventSources,
+} from '../api/events';
 import {selectLatestRevision} from '../domain/event';
 import {extractEvents} from './eventSync';
 import {requestWithLiveChanges} from './liveChanges';
@@ -58,6 +63,15 @@ export function useAcknowledgeAlarm(eventId = 'none') {
         );
       }
     },
+  });
+}
+
+export function useCommentOnAlarm(eventId = 'none') {
+  const queryClient = useQueryClient();
+  return useWrite({
+    name: `alarmComment:${eventId}`,
+    send: (api, comment: string) => commentOnAlarm(api, eventId, {comment}),
+    onSuccess: event => storeEventChanges(queryClient, [event]),
   });
 }
 

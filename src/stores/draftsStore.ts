@@ -10,6 +10,8 @@ export type Drafts = {
   [name: `form:${string}`]: unknown;
   /** The idempotency key of an unconfirmed write. */
   [name: `write:${string}`]: string;
+  /** By route key. */
+  [name: `comment:${string}`]: {eventId: string; comment: string};
   [name: `assignment:${string}`]: PendingAssignments;
 };
 

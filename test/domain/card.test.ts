@@ -57,3 +57,17 @@ describe('card search', () => {
     expect(matchesCardFilter(card, {search: '217'}, TODAY)).toBe(false);
   });
 });
+
+describe('a lost card in the offline list', () => {
+  it('matches the Lost filter past its expiry', () => {
+    const card = buildCard({state: 'lost', expiresOn: '2020-01-01'});
+
+    expect(matchesCardFilter(card, {state: 'lost'}, '2027-01-11')).toBe(true);
+  });
+
+  it('leads from its number to the replacement', () => {
+    const card = buildCard({lostNumbers: ['2002']});
+
+    expect(matchesCardFilter(card, {search: '02002'}, '2027-01-11')).toBe(true);
+  });
+});

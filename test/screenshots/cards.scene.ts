@@ -44,7 +44,7 @@ test('cards', async ({app, api, page, context}) => {
 
   await app.getField('Last name').fill('Marino');
   await api.put(`/cards/${card.id}`, {
-    data: {...card, lastName: 'Okafor', state: 'suspended'},
+    data: {...card, lastName: 'Okafor', state: 'suspended', pin: '4821'},
   });
   await expect(app.getButton('Review changes')).toBeVisible();
   await captureScreenshot(page, 'card-conflict');

@@ -48,9 +48,10 @@ test('events', async ({app, page, context, simulator, api}) => {
     data: {comment: 'Engineer on site'},
   });
   await expect(app.getText(/^Already acknowledged/)).toBeVisible();
+  await app.getField('Comment').fill('The latch is loose');
   await captureScreenshot(page, 'events-acknowledge-conflict');
 
-  await app.confirmSheet('Done');
+  await app.confirmSheet('Add comment');
   await captureScreenshot(page, 'events-no-alarms');
 
   await app.getButton('All').click();

@@ -17,11 +17,13 @@ export const AREA_BY_AUDIT_ACTION = {
   removeController: 'equipment',
 
   acknowledgeAlarm: 'events',
+  commentOnAlarm: 'events',
 
   createCard: 'cards',
   updateCard: 'cards',
   deleteCard: 'cards',
   replaceCard: 'cards',
+  reportCardFound: 'cards',
   importCard: 'cards',
   setCardPhoto: 'cards',
   removeCardPhoto: 'cards',

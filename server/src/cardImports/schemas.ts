@@ -50,6 +50,10 @@ const rowProblemSchema = z
       .meta({id: 'ImportProblemCode'}),
     column: importColumnSchema.optional(),
     value: z.string().describe('The text at fault, shortened when long'),
+    cardholderName: z
+      .string()
+      .optional()
+      .describe('For numberReportedLost: who lost the number'),
     firstRowNumber: z
       .int()
       .optional()

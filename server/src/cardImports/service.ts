@@ -2,6 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 import {findAccessLevels} from '../accessLevels/repository.js';
 import {hasPermission, type Actor} from '../authorization/actor.js';
 import {getNumberValue} from '../cards/cardNumber.js';
+import {getVisibleOwnerName} from '../cards/checks.js';
 import type {CardWriteContext} from '../cards/context.js';
 import {createCardsInBulk} from '../cards/bulkCreationService.js';
 import {findNumberOwners} from '../cards/readRepository.js';
@@ -46,10 +47,10 @@ export async function importCards(
   });
 
   if (dryRun) {
-    await addNumberConflicts(context.database, rows);
+    await addNumberConflicts(actor, context.database, rows);
   } else {
     await createCardsInBulk(actor, context, async transaction => {
-      await addNumberConflicts(transaction, rows);
+      await addNumberConflicts(actor, transaction, rows);
       requireNoProblems(rows);
       await storeWriteResult(transaction, actor, summarizeImport());
       return rows.map(row => convertToNewCard(row, defaultLevelId));
@@ -69,7 +70,11 @@ async function checkRows(tableRows: TableRow[], rules: RowRules) {
   return rows;
 }
 
-async function addNumberConflicts(database: Queryable, rows: ImportRow[]) {
+async function addNumberConflicts(
+  actor: Actor,
+  database: Queryable,
+  rows: ImportRow[],
+) {
   const numberedRows = rows.filter(row =>
     row.problems.every(problem => problem.column !== 'number'),
   );
@@ -85,7 +90,11 @@ async function addNumberConflicts(database: Queryable, rows: ImportRow[]) {
     const firstRowNumber = firstRowNumbers.get(getNumberValue(number));
     if (owner) {
       const code = owner.isReplaced ? 'numberReportedLost' : 'numberInUse';
-      problems.unshift({code, ...cell});
+      problems.unshift({
+        code,
+        ...cell,
+        cardholderName: getVisibleOwnerName(actor, owner),
+      });
     } else if (firstRowNumber) {
       problems.unshift({code: 'duplicateNumber', ...cell, firstRowNumber});
     } else {

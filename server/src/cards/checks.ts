@@ -1,29 +1,41 @@
 import {findLevelNames, type LevelNames} from '../accessLevels/repository.js';
 import type {Adapters} from '../adapters/types.js';
+import {hasPermission, type Actor} from '../authorization/actor.js';
 import {ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
-import {findNumberOwners} from './readRepository.js';
+import {findNumberOwners, type NumberOwner} from './readRepository.js';
 
-/** Refuses a number that identifies any holder other than the one of `cardId`. */
+/** Refuses the number of a card other than `cardId`, and any former number that was lost. */
 export async function requireAvailableNumber(
+  actor: Actor,
   transaction: Queryable,
   cardNumber: string,
   cardId?: string,
 ): Promise<void> {
   const owners = await findNumberOwners(transaction, [cardNumber]);
   const owner = owners.get(cardNumber);
-  if (!owner || owner.cardId === cardId) {
-    return;
+  if (owner?.isReplaced) {
+    throw new ProblemError(
+      'CARD_NUMBER_REPORTED_LOST',
+      `number ${cardNumber} is reported lost. POST /lost-numbers/${cardNumber}/recovery frees it.`,
+      {cardholderName: getVisibleOwnerName(actor, owner)},
+    );
   }
-  throw owner.isReplaced
-    ? new ProblemError(
-        'CARD_NUMBER_REPORTED_LOST',
-        `number ${cardNumber} belongs to a card that was replaced as lost`,
-      )
-    : new ProblemError(
-        'CARD_NUMBER_IN_USE',
-        `Another card has number ${cardNumber}`,
-      );
+  if (owner && owner.cardId !== cardId) {
+    throw new ProblemError(
+      'CARD_NUMBER_IN_USE',
+      `Another card has number ${cardNumber}`,
+    );
+  }
+}
+
+export function getVisibleOwnerName(
+  actor: Actor,
+  {lostCardholderName}: NumberOwner,
+): string | undefined {
+  return hasPermission(actor, 'cards.view')
+    ? (lostCardholderName ?? undefined)
+    : undefined;
 }
 
 /** A card whose PIN a controller cannot hold would open none of its doors. */

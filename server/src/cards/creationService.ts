@@ -31,7 +31,7 @@ export async function createCard(
   const card = await runCardTransaction(context.database, async transaction => {
     const creatorId = await findCardCreatorId(transaction, newCard.id);
     if (creatorId === undefined) {
-      await requireAvailableNumber(transaction, input.number);
+      await requireAvailableNumber(actor, transaction, input.number);
       await storeCards(actor, context, transaction, [newCard], 'createCard');
       await enqueueCards(
         transaction,

@@ -4,10 +4,17 @@ import type {Card} from './schemas.js';
 
 export type StoredCard = Omit<
   Card,
-  'displayState' | 'pinRevision' | 'syncStatus' | 'updatedAt'
+  | 'displayState'
+  | 'pinRevision'
+  | 'stateBeforeLoss'
+  | 'lostNumbers'
+  | 'syncStatus'
+  | 'updatedAt'
 > & {
   searchName: string;
   pinRevision: number | null;
+  stateBeforeLoss: CardState | null;
+  lostNumbers: string[] | null;
   isSyncPending: boolean;
   updatedAt: Date;
 };
@@ -22,7 +29,13 @@ export type CardFilter = {
 
 type CardSortKey = [searchName: string, id: string];
 
-type NumberOwner = {cardId: string; isReplaced: boolean};
+export type NumberOwner = {
+  cardId: string;
+  /** True for a lost number that is no longer that of its card, which may be deleted. */
+  isReplaced: boolean;
+  /** Set with `isReplaced`. */
+  lostCardholderName: string | null;
+};
 
 /** The expression of cards_expiry_index. */
 const EFFECTIVE_EXPIRY =
@@ -62,7 +75,10 @@ const CARD_COLUMNS = `
   cards.id, number, first_name AS "firstName", last_name AS "lastName",
   search_name AS "searchName", state, valid_from AS "validFrom", expires_on AS "expiresOn",
   encrypted_pin IS NOT NULL AS "hasPin", pin_revision AS "pinRevision",
-  photo_id AS "photoId", revision, updated_at AS "updatedAt",
+  photo_id AS "photoId", revision, updated_at AS "updatedAt", state_before_loss AS "stateBeforeLoss",
+  (
+    SELECT array_agg(number_value::text ORDER BY number_value) FROM lost_card_numbers WHERE card_id = cards.id
+  ) AS "lostNumbers",
   ARRAY(
     SELECT access_level_id FROM card_access_levels WHERE card_id = cards.id ORDER BY 1
   ) AS "accessLevelIds",
@@ -135,11 +151,15 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
         : `${nameCondition} AND list_short_ngrams(search_name) @> ARRAY[${bindValue(word)}]`;
     }
     const prefix = bindValue(`${word}%`);
+    const numberValue = bindValue(word);
     return `(${nameCondition} AND search_name ~ '[0-9]'
       OR number LIKE ${prefix} OR ltrim(number, '0') LIKE ${prefix}
-      OR number_value = ${bindValue(word)})`;
+      OR number_value = ${numberValue}
+      OR id = (SELECT card_id FROM lost_card_numbers WHERE number_value = ${numberValue}))`;
   });
-  if (filter.state) {
+  if (filter.state === 'lost') {
+    conditions.push("state = 'lost'");
+  } else if (filter.state) {
     const localDate = bindValue(filter.localDate);
     conditions.push(
       filter.state === 'expired'
@@ -171,7 +191,12 @@ export async function findNumberOwners(
   cardNumbers: string[],
 ): Promise<Map<string, NumberOwner>> {
   const {rows} = await database.query<NumberOwner & {number: string}>(
-    `SELECT number, card_id AS "cardId", is_replaced AS "isReplaced"
+    `SELECT number, card_id AS "cardId", is_replaced AS "isReplaced",
+       CASE WHEN is_replaced THEN (
+         SELECT coalesce(first_name || ' ' || last_name, deleted_cardholder_name)
+         FROM lost_card_numbers AS lost LEFT JOIN cards ON cards.id = lost.card_id
+         WHERE lost.number_value = card_numbers.number_value
+       ) END AS "lostCardholderName"
      FROM unnest($1::text[]) AS number
      JOIN card_numbers ON number_value = number::numeric`,
     [cardNumbers],

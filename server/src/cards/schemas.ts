@@ -33,6 +33,17 @@ export const cardSchema = z
       .enum([...cardStateSchema.options, 'notYetValid'])
       .describe("The state on the site's current date")
       .meta({id: 'CardDisplayState'}),
+    stateBeforeLoss: cardStateSchema
+      .optional()
+      .describe(
+        'The state that a replacement or a recovery restores, by default active',
+      ),
+    lostNumbers: z
+      .array(z.string())
+      .optional()
+      .describe(
+        "The holder's former numbers that are blocked as lost, without leading zeros",
+      ),
     validFrom: z.iso.date().nullable(),
     expiresOn: z.iso.date().nullable(),
     accessLevelIds: z.array(z.uuid()),
@@ -51,7 +62,9 @@ export const cardSchema = z
       .describe('Set when syncStatus is failed. Saving the card retries.'),
     revision: z
       .int()
-      .describe('Rises with each edit, except a photo or a sync status'),
+      .describe(
+        'Rises with each edit, except a photo, a sync status or lostNumbers',
+      ),
     updatedAt: z.iso.datetime(),
   })
   .meta({id: 'Card'});
@@ -71,7 +84,9 @@ export const cardListQuerySchema = pageQuerySchema.extend({
   search: createTextSchema(0, 120).optional(),
   state: cardStateSchema
     .optional()
-    .describe('Matches displayState; active includes notYetValid'),
+    .describe(
+      'Matches displayState; active includes notYetValid, and lost includes a lost card that has expired',
+    ),
   accessLevelId: z.uuid().optional(),
   isWithoutPhoto: booleanQuerySchema
     .optional()

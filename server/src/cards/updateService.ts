@@ -15,22 +15,27 @@ import {
   requireSupportedPin,
 } from './checks.js';
 import type {CardWriteContext} from './context.js';
+import {
+  insertLostNumber,
+  updateDeletedCardholderName,
+} from './lostNumberRepository.js';
 import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
+import {markRevocation} from './revocationRepository.js';
 import type {Card, CardReplacement, CardUpdate} from './schemas.js';
 import {
   deleteCardRow,
-  insertReplacedNumber,
   updateCardFields,
   updateCardPin,
 } from './writeRepository.js';
 
 type CardEdit = {
-  action: 'updateCard' | 'replaceCard';
+  action: 'updateCard' | 'replaceCard' | 'reportCardFound';
   before: Card;
   update: CardUpdate;
 };
 
+/** Changing the state of a lost number counts as finding it, and is audited as such. */
 export async function updateCard(
   actor: Actor,
   context: CardWriteContext,
@@ -39,18 +44,26 @@ export async function updateCard(
 ): Promise<Card> {
   const {card, changedLevelIds} = await runCardTransaction(
     context.database,
-    async transaction =>
-      applyEdit(actor, context, transaction, {
-        action: 'updateCard',
-        before: await getCard(context, cardId, transaction),
+    async transaction => {
+      const before = await getCard(context, cardId, transaction);
+      const isFound =
+        before.state === 'lost' &&
+        update.state !== 'lost' &&
+        !isRenumbered(before, update);
+      const result = await applyEdit(actor, context, transaction, {
+        action: isFound ? 'reportCardFound' : 'updateCard',
+        before,
         update,
-      }),
+      });
+      await storeWriteResult(transaction, actor, result.card);
+      return result;
+    },
   );
   publishCardChange(context, 'updated', [card.id], changedLevelIds);
   return card;
 }
 
-/** Gives the holder a new number and reserves the old one as lost. A suspension stays in force. */
+/** Gives the holder a new number and reserves the old one as lost. A suspension stays in force, also one from before the loss. */
 export async function replaceCard(
   actor: Actor,
   context: CardWriteContext,
@@ -61,19 +74,22 @@ export async function replaceCard(
     context.database,
     async transaction => {
       const before = await getCard(context, cardId, transaction);
-      const state = before.state === 'lost' ? 'active' : before.state;
+      const state =
+        before.state === 'lost'
+          ? (before.stateBeforeLoss ?? 'active')
+          : before.state;
       const result = await applyEdit(actor, context, transaction, {
         action: 'replaceCard',
         before,
         update: {...before, number, state, revision},
       });
-      if (getNumberValue(number) === getNumberValue(before.number)) {
+      if (!isRenumbered(before, {number})) {
         throw new ProblemError(
           'CARD_NUMBER_IN_USE',
           `number ${number} is the number being replaced`,
         );
       }
-      await insertReplacedNumber(transaction, before.id, before.number);
+      await storeWriteResult(transaction, actor, result.card);
       return result;
     },
   );
@@ -92,12 +108,23 @@ export async function deleteCard(
       const card = await getCard(context, cardId, transaction);
       const levelNames = await getLevelNames(transaction, card.accessLevelIds);
       await deleteCardRow(transaction, card.id);
-      await enqueueCards(
+      if (card.state === 'lost') {
+        await insertLostNumber(transaction, card);
+      }
+      await updateDeletedCardholderName(
+        transaction,
+        card.id,
+        createCardAuditTarget(card).targetName,
+      );
+      const batchId = await enqueueCards(
         transaction,
         'revocation',
         [card],
         card.accessLevelIds,
       );
+      if (batchId && canOpenDoors(card)) {
+        await markRevocation(transaction, batchId, card);
+      }
       await insertAuditEntry(transaction, actor, {
         action: 'deleteCard',
         ...createCardAuditTarget(card),
@@ -110,7 +137,7 @@ export async function deleteCard(
   publishCardChange(context, 'deleted', [id], accessLevelIds);
 }
 
-async function applyEdit(
+export async function applyEdit(
   actor: Actor,
   context: CardWriteContext,
   transaction: Queryable,
@@ -133,26 +160,34 @@ async function applyEdit(
     requirePermission(actor, 'levels.assign');
   }
   requireSupportedPin(context.adapters, pin);
-  await requireAvailableNumber(transaction, after.number, after.id);
+  await requireAvailableNumber(actor, transaction, after.number, after.id);
   const levelNames = await getLevelNames(transaction, levelIds);
 
   await updateCardFields(transaction, after);
+  const isLoss =
+    action === 'replaceCard' ||
+    before.state === 'lost' ||
+    after.state === 'lost';
+  if (isLoss && isRenumbered(before, after)) {
+    await insertLostNumber(transaction, before);
+  }
   if (pin !== undefined) {
     const {pinEncryptionKey} = context.config;
     const encryptedPin =
       pin === null ? null : encryptPin(pinEncryptionKey, after.id, pin);
     await updateCardPin(transaction, after.id, encryptedPin);
   }
-  if (changedLevelIds.length > 0 || isCredentialOutdated(edit)) {
-    const isRevocation =
-      after.state !== 'active' || after.number !== before.number;
-    await enqueueCards(
-      transaction,
-      isRevocation ? 'revocation' : 'cardEdit',
-      [before, after],
-      levelIds,
-    );
-  }
+  const isRevocation =
+    after.state !== 'active' || after.number !== before.number;
+  const batchId =
+    changedLevelIds.length > 0 || isCredentialOutdated(edit)
+      ? await enqueueCards(
+          transaction,
+          isRevocation ? 'revocation' : 'cardEdit',
+          [before, after],
+          levelIds,
+        )
+      : null;
   await insertAuditEntry(transaction, actor, {
     action,
     ...createCardAuditTarget(after),
@@ -163,8 +198,23 @@ async function applyEdit(
     },
   });
   const card = await getCard(context, after.id, transaction);
-  await storeWriteResult(transaction, actor, card);
+  if (
+    batchId &&
+    canOpenDoors(before) &&
+    (isRenumbered(before, card) || !canOpenDoors(card))
+  ) {
+    await markRevocation(transaction, batchId, before);
+  }
   return {card, changedLevelIds};
+}
+
+function isRenumbered(before: Card, after: {number: string}): boolean {
+  return getNumberValue(before.number) !== getNumberValue(after.number);
+}
+
+/** A controller that holds a card which is not yet valid admits it once it is. */
+function canOpenDoors({displayState}: Card): boolean {
+  return displayState === 'active' || displayState === 'notYetValid';
 }
 
 /** Controllers hold no names, so a corrected name does not wait for an offline one. */

@@ -38,7 +38,8 @@ export async function updateCardFields(
   await transaction.query(
     `UPDATE cards
      SET number = $2, first_name = $3, last_name = $4, search_name = $5, state = $6,
-       valid_from = $7, expires_on = $8, updated_at = $9, revision = revision + 1
+       valid_from = $7, expires_on = $8, updated_at = $9, revision = revision + 1,
+       state_before_loss = CASE WHEN $6 = 'lost' THEN coalesce(nullif(state, 'lost'), state_before_loss) END
      WHERE id = $1`,
     [
       card.id,
@@ -57,11 +58,6 @@ export async function updateCardFields(
     [card.id, card.accessLevelIds],
   );
   await insertLevelAssignments(transaction, listAssignments(card));
-  // A holder who finds a replaced card may take its number back.
-  await transaction.query(
-    'DELETE FROM replaced_card_numbers WHERE card_id = $1 AND number_value = $2',
-    [card.id, card.number],
-  );
 }
 
 export async function updateCardPin(
@@ -90,17 +86,6 @@ export async function deleteCardRow(
   cardId: string,
 ): Promise<void> {
   await transaction.query('DELETE FROM cards WHERE id = $1', [cardId]);
-}
-
-export async function insertReplacedNumber(
-  transaction: Queryable,
-  cardId: string,
-  cardNumber: string,
-): Promise<void> {
-  await transaction.query(
-    'INSERT INTO replaced_card_numbers (card_id, number_value) VALUES ($1, $2)',
-    [cardId, cardNumber],
-  );
 }
 
 export async function insertLevelAssignments(

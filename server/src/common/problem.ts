@@ -15,6 +15,8 @@ const STATUS_BY_PROBLEM_CODE = {
   LOCKDOWN_ACTIVE: 409,
   ALREADY_ACKNOWLEDGED: 409,
   EVENT_NOT_ALARM: 409,
+  ALARM_NOT_ACKNOWLEDGED: 409,
+  TOO_MANY_COMMENTS: 409,
   CLIP_NOT_READY: 409,
   PLAYBACK_EXPIRED: 410,
   CARD_ID_IN_USE: 409,
@@ -65,6 +67,9 @@ const problemExtensionsSchema = z
       .describe(
         'ACCOUNT_LOCKED, and the INVALID_CREDENTIALS that locks the account',
       ),
+    cardholderName: z
+      .string()
+      .describe('CARD_NUMBER_REPORTED_LOST, with cards.view'),
     cardCount: z.int().describe('ACCESS_LEVEL_IN_USE'),
     columns: z
       .array(importColumnSchema)

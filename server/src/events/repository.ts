@@ -7,16 +7,22 @@ import {
   MIN_ALARM_PRIORITY,
   type EventType,
 } from './eventTypes.js';
-import type {EventDetails, EventQuery, SiteEvent} from './schemas.js';
+import type {
+  AlarmComment,
+  EventDetails,
+  EventQuery,
+  SiteEvent,
+} from './schemas.js';
 
 type EventRow = Omit<
   SiteEvent,
-  'time' | 'denialReason' | 'details' | 'ackAt'
+  'comments' | 'time' | 'denialReason' | 'details' | 'ackAt'
 > & {
   time: Date;
   denialReason: DenialReason | null;
   details: EventDetails | null;
   ackAt: Date | null;
+  comments: AlarmComment[] | null;
 };
 
 // pg returns a bigint as a string; a float8 is exact up to 2^53.
@@ -26,7 +32,7 @@ const EVENT_COLUMNS = `id, change_sequence::float8 AS "changeSequence", time, ty
   (SELECT photo_id FROM cards WHERE cards.id = card_id) AS "cardPhotoId",
   denial_reason AS "denialReason", details, operator_name AS "operatorName", camera_id AS "cameraId",
   acknowledged_at IS NOT NULL AS acknowledged, acknowledged_at AS "ackAt",
-  acknowledged_by AS "ackBy", acknowledgement_comment AS "ackComment"`;
+  acknowledged_by AS "ackBy", acknowledgement_comment AS "ackComment", comments`;
 
 /** The predicate of events_unacknowledged_index. */
 const IS_UNACKNOWLEDGED_ALARM = `priority >= ${MIN_ALARM_PRIORITY} AND acknowledged_at IS NULL`;
@@ -168,12 +174,28 @@ export async function updateAcknowledgement(
   return convertRowToEvent(getOnlyRow(result));
 }
 
+/** `transaction` must hold the event writer lock. */
+export async function appendComment(
+  transaction: Queryable,
+  id: string,
+  comment: AlarmComment,
+): Promise<SiteEvent> {
+  const result = await transaction.query<EventRow>(
+    `UPDATE events
+     SET change_sequence = nextval('event_change_sequence'), comments = coalesce(comments, '[]') || $2::jsonb
+     WHERE id = $1 RETURNING ${EVENT_COLUMNS}`,
+    [id, JSON.stringify([comment])],
+  );
+  return convertRowToEvent(getOnlyRow(result));
+}
+
 function convertRowToEvent(row: EventRow): SiteEvent {
   return {
     ...row,
     time: row.time.toISOString(),
     denialReason: row.denialReason ?? undefined,
     details: row.details ?? undefined,
+    comments: row.comments ?? undefined,
     ackAt: row.ackAt?.toISOString() ?? null,
   };
 }

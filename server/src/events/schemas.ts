@@ -33,13 +33,24 @@ export const eventDetailsSchema = z
   .partial()
   .meta({id: 'EventDetails'});
 
+export const MAX_COMMENT_COUNT = 20;
+const MAX_COMMENT_LENGTH = 500;
+
+const alarmCommentSchema = z
+  .object({
+    time: z.iso.datetime(),
+    operatorName: z.string(),
+    comment: z.string(),
+  })
+  .meta({id: 'AlarmComment'});
+
 export const eventSchema = z
   .object({
     id: z.string(),
     changeSequence: z
       .int()
       .describe(
-        'Rises with each new or acknowledged event; values are not consecutive',
+        'Rises with each new, acknowledged or commented event; values are not consecutive',
       ),
     time: z.iso.datetime(),
     type: eventTypeSchema,
@@ -66,6 +77,10 @@ export const eventSchema = z
     ackAt: z.iso.datetime().nullable(),
     ackBy: z.string().nullable(),
     ackComment: z.string().nullable(),
+    comments: z
+      .array(alarmCommentSchema)
+      .optional()
+      .describe('Added after the acknowledgement, oldest first'),
   })
   .meta({id: 'SiteEvent'});
 
@@ -135,14 +150,19 @@ export const eventChangesSchema = z
   .meta({id: 'EventChanges'});
 
 export const acknowledgementRequestSchema = z
-  .strictObject({comment: createTextSchema(0, 500).optional()})
+  .strictObject({comment: createTextSchema(0, MAX_COMMENT_LENGTH).optional()})
   .meta({id: 'AcknowledgementRequest'});
+
+export const commentRequestSchema = z
+  .strictObject({comment: createTextSchema(1, MAX_COMMENT_LENGTH)})
+  .meta({id: 'CommentRequest'});
 
 export const eventSourceSchema = z
   .object({id: z.string(), type: sourceTypeSchema, name: z.string()})
   .meta({id: 'EventSource'});
 
 export type EventDetails = z.infer<typeof eventDetailsSchema>;
+export type AlarmComment = z.infer<typeof alarmCommentSchema>;
 export type EventQuery = z.output<typeof eventQuerySchema>;
 export type EventPage = z.infer<typeof eventPageSchema>;
 export type EventChangesQuery = z.output<typeof eventChangesQuerySchema>;

@@ -57,9 +57,11 @@ export async function findPresentedCards(
   // group, which delays the next group and makes it large too. The statement has no
   // name, because a plan cached for a few cards would keep scanning after an import.
   const {rows} = await database.query<PresentedCard>(
-    `SELECT presented.number AS "presentedNumber", cards.id,
+    `SELECT presented.number AS "presentedNumber", owner_id AS id,
          CASE WHEN is_replaced THEN presented.number ELSE cards.number END AS number,
-         first_name || ' ' || last_name AS "cardholderName",
+         coalesce(first_name || ' ' || last_name, (
+           SELECT deleted_cardholder_name FROM lost_card_numbers WHERE number_value = presented.number::numeric
+         )) AS "cardholderName",
          CASE WHEN is_replaced THEN 'lost' ELSE state END AS state,
          valid_from AS "validFrom", expires_on AS "expiresOn", encrypted_pin IS NOT NULL AS "hasPin",
          ARRAY(
@@ -69,7 +71,8 @@ export async function findPresentedCards(
          ) AS grants
        FROM unnest($1::text[]) AS presented (number)
        CROSS JOIN LATERAL (
-         SELECT cards.*, is_replaced FROM card_numbers JOIN cards ON cards.id = card_id
+         SELECT cards.*, card_id AS owner_id, is_replaced
+         FROM card_numbers LEFT JOIN cards ON cards.id = card_id
          WHERE card_numbers.number_value = presented.number::numeric LIMIT 1
        ) AS cards`,
     [cardNumbers, accessPointIds],

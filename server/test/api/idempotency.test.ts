@@ -82,6 +82,15 @@ const SETUPS: Record<string, Setup> = {
     const {id} = await storeEvent(server);
     return () => api.post(`/events/${id}/acknowledgement`).send({});
   },
+  async commentOnAlarm(api) {
+    const {id} = await storeEvent(server);
+    await api.post(`/events/${id}/acknowledgement`).send({});
+    return () => api.post(`/events/${id}/comments`).send({comment: 'Wind'});
+  },
+  async reportCardFound(api) {
+    const {number} = await createCard(api, {state: 'lost'});
+    return () => api.post(`/lost-numbers/${number}/recovery`);
+  },
   requestReport: api => () =>
     api.post('/report-jobs').send({
       type: 'alarmHistory',

@@ -28,3 +28,16 @@ it.each(['en', 'fr', 'es'] as const)(
     expect((await api.get('/cards')).body.items).toMatchObject([fields]);
   },
 );
+
+it('exports a lost card past its expiry as lost', async () => {
+  const {api} = await startServerWithMailSink();
+  await createCard(api, {state: 'lost', expiresOn: '2020-01-01'});
+
+  const report = await renderReport(api, {
+    type: 'cardList',
+    from: '2020-01-01',
+    to: '2020-01-01',
+  });
+
+  expect(String(report)).toContain('Lost');
+});

@@ -40,7 +40,7 @@ describe('a row', () => {
     const {rows} = await getPreview(api, `Title\n${HEADER}\n\n${line}`);
 
     expect(rows[0]?.rowNumber).toBe(4);
-    expect(rows[0]?.problems).toEqual([{code, column, value}]);
+    expect(rows[0]?.problems).toMatchObject([{code, column, value}]);
   });
 
   it('that repeats a number names the earlier row', async () => {

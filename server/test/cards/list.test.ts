@@ -94,7 +94,7 @@ describe('the card list', () => {
   it.each([
     ['active', ['Lin', 'Żak']],
     ['suspended', ['O’Brien']],
-    ['lost', ['Петрова']],
+    ['lost', ['Strauß', 'Петрова']],
     ['expired', ['Abara', 'Éluard', 'Strauß']],
   ])('filtered by %s has %j', async (state, expectedNames) => {
     expect(await listLastNames({state})).toEqual(expectedNames);

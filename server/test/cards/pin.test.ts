@@ -120,3 +120,12 @@ describe('PIN encryption', () => {
     expect(decryptPin(key, randomUUID(), encryptedPin)).toBeNull();
   });
 });
+
+it('reports the revision that last changed the PIN', async () => {
+  const card = await createCard(api, {pin: '1234'});
+  const {body: changedCard} = await putCard(api, card, {pin: '5678'});
+
+  const response = await putCard(api, changedCard, {lastName: 'Chen'});
+
+  expect(response.body).toMatchObject({revision: 3, pinRevision: 2});
+});

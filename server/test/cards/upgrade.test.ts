@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {expect, it} from 'vitest';
 import {createDatabaseAtMigration} from '../support/migrations.js';
 import {signInOperator} from '../support/operators.js';
@@ -16,5 +17,41 @@ it('filters the cards that were stored before the photo index existed', async ()
 
   expect(response.body.items).toMatchObject([
     {number: '0042', firstName: 'Mei', lastName: 'Lin', state: 'suspended'},
+  ]);
+});
+
+it('restores lost numbers and suspensions from the audit trail of release 1.0', async () => {
+  const {databaseUrl, database} = await createDatabaseAtMigration(9);
+  const [deletedId, reusedId, storedId] = [1, 2, 3].map(() => randomUUID());
+  await database.query(
+    `INSERT INTO cards (id, number, first_name, last_name, search_name, state, updated_at)
+     VALUES ($1, '3003', 'Sam', 'Marino', 'marino sam', 'lost', now())`,
+    [storedId],
+  );
+  await database.query('INSERT INTO replaced_card_numbers VALUES (4004, $1)', [
+    storedId,
+  ]);
+  await database.query(
+    `INSERT INTO audit_entries (time, area, action, target_id, target_name, before, after) VALUES
+       (now(), 'cards', 'deleteCard', $1, 'Mei Lin', '{"number": "01001", "state": "lost"}', NULL),
+       (now(), 'cards', 'deleteCard', $2, 'Ann Reed', '{"number": "2002", "state": "lost"}', NULL),
+       (now(), 'cards', 'deleteCard', $2, 'Bo Kim', '{"number": "2002", "state": "active"}', NULL),
+       (now(), 'cards', 'replaceCard', $3, 'Sam Marino', '{"number": "4004", "state": "suspended"}', '{"number": "3003", "state": "suspended"}'),
+       (now(), 'cards', 'updateCard', $3, 'Sam Marino', '{"number": "3003", "state": "suspended"}', '{"number": "3003", "state": "lost"}')`,
+    [deletedId, reusedId, storedId],
+  );
+  const {api} = await signInOperator(await startTestServer({databaseUrl}));
+
+  const responses = await Promise.all(
+    ['1001', '2002', '3003', '4004'].map(number =>
+      api.get('/lost-numbers').query({number}),
+    ),
+  );
+
+  expect(responses.map(({body}) => body.items)).toMatchObject([
+    [{cardholderName: 'Mei Lin', isCardDeleted: true}],
+    [],
+    [{restoredState: 'suspended'}],
+    [{cardholderName: 'Sam Marino', isCardDeleted: false}],
   ]);
 });

@@ -42,8 +42,20 @@ export function getFileErrorText(
 
 export function getProblemText(
   t: TFunction,
-  {code, column, value, firstRowNumber}: Schemas['ImportProblem'],
+  {
+    code,
+    column,
+    value,
+    firstRowNumber,
+    cardholderName,
+  }: Schemas['ImportProblem'],
 ): string {
+  if (cardholderName) {
+    return t('cardImport.problems.numberLostByHolder', {
+      name: cardholderName,
+      value,
+    });
+  }
   return t(`cardImport.problems.${code}`, {
     column: column && t(`cardImport.columns.${column}`),
     value,

@@ -1,16 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
+import {listLostNumbers} from '../../domain/card';
 import {useIsPermitted} from '../../session/sessionScope';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
+import type {FoundCard} from './CardFoundSheet';
 
 type Props = {
   card: Card;
-  /** Undefined while the card cannot be replaced. */
+  /** Undefined while the card can be neither replaced nor reported found. */
   onReplace: (() => void) | undefined;
+  onReportFound: (foundCard: FoundCard) => void;
 };
 
-export function CardActions({card, onReplace}: Props) {
+export function CardActions({card, onReplace, onReportFound}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const canEdit = useIsPermitted('cards.edit');
@@ -42,6 +45,18 @@ export function CardActions({card, onReplace}: Props) {
             onPress={() => onReplace?.()}
           />
         )}
+        {canEdit &&
+          listLostNumbers(card).map(lostNumber => (
+            <ListRow
+              key={lostNumber.number}
+              title={t('cards.found.action')}
+              subtitle={t('cards.found.hint', {number: lostNumber.number})}
+              leading={<IconBadge icon="card" tone="warning" />}
+              hasChevron
+              isDisabled={!onReplace}
+              onPress={() => onReportFound(lostNumber)}
+            />
+          ))}
       </RowGroup>
     </Section>
   );

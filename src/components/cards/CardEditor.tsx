@@ -20,6 +20,7 @@ import {BadgePreview} from './BadgePreview';
 import {CardActions} from './CardActions';
 import {CardEditorFooter} from './CardEditorFooter';
 import {CardFields} from './CardFields';
+import {CardFoundSheet, type FoundCard} from './CardFoundSheet';
 import {CardConflictSheet} from './CardConflictSheet';
 import {DeleteCardButton} from './DeleteCardButton';
 import {ReplaceCardSheet} from './ReplaceCardSheet';
@@ -49,6 +50,7 @@ export function CardEditor({
   const canEdit = hasEditPermission && !isDeleted;
   const [previousCard, setPreviousCard] = useState<Card>();
   const [isReplacementOpen, setIsReplacementOpen] = useState(false);
+  const [foundCard, setFoundCard] = useState<FoundCard>();
   const {isClosing, closeEditor} = useEditorExit();
 
   const capture = usePhotoCapture(photo => form.setPhotoChange(photo));
@@ -152,9 +154,14 @@ export function CardEditor({
             previousCard && getNextCardNumber(previousCard.number)
           }
           onReplace={openReplacement}
+          onReportFound={setFoundCard}
         />
         {card && !isDeleted && (
-          <CardActions card={card} onReplace={openReplacement} />
+          <CardActions
+            card={card}
+            onReplace={openReplacement}
+            onReportFound={setFoundCard}
+          />
         )}
       </ScrollContent>
       {card && (
@@ -169,6 +176,11 @@ export function CardEditor({
           <CardConflictSheet card={card} form={form} />
         </>
       )}
+      <CardFoundSheet
+        foundCard={foundCard}
+        onFound={form.applyFoundCard}
+        onClose={() => setFoundCard(undefined)}
+      />
       <DiscardGuard
         hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isClosing}
       />

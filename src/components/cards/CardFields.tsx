@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Controller, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {CARD_STATES} from '../../domain/card';
+import {CARD_STATES, listLostNumbers} from '../../domain/card';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
@@ -15,7 +15,9 @@ import {
   FormTextField,
   SegmentedControl,
 } from '../common';
+import type {FoundCard} from './CardFoundSheet';
 import {LevelField} from './LevelField';
+import {LostNumberBanner} from './LostNumberBanner';
 import {PinField} from './PinField';
 import type {CardForm} from './useCardForm';
 
@@ -39,15 +41,17 @@ type Props = {
   suggestedNumber: string | undefined;
   /** Undefined while the card cannot be replaced. */
   onReplace: (() => void) | undefined;
+  onReportFound: (foundCard: FoundCard) => void;
 };
 
 export function CardFields({
-  form: {methods, values},
+  form: {methods, base, values, lostNumberRefusal},
   hasPin,
   isReadOnly,
   isSaving,
   suggestedNumber,
   onReplace,
+  onReportFound,
 }: Props) {
   const {t} = useTranslation();
   const {getSiteDate} = useFormatter();
@@ -60,6 +64,20 @@ export function CardFields({
   function setDate(name: 'validFrom' | 'expiresOn', date: string | null) {
     setValue(name, date);
     trigger('expiresOn');
+  }
+
+  /** A number that is stored as lost leaves that state only through "Card found". */
+  function changeState(state: CardForm['values']['state']) {
+    const lostNumber =
+      base.record &&
+      listLostNumbers(base.record).find(
+        ({number}) => number === values.number.trim(),
+      );
+    if (lostNumber && state !== 'lost') {
+      onReportFound(lostNumber);
+    } else {
+      setValue('state', state);
+    }
   }
 
   return (
@@ -98,6 +116,17 @@ export function CardFields({
         enterKeyHint="done"
         readOnly={isReadOnly}
       />
+      {lostNumberRefusal && (
+        <LostNumberBanner
+          {...lostNumberRefusal}
+          onReportFound={() =>
+            onReportFound({
+              number: lostNumberRefusal.number,
+              restoredState: null,
+            })
+          }
+        />
+      )}
       {suggestedNumber !== undefined && values.number === '' && (
         <ChipGroup>
           <Chip
@@ -118,7 +147,7 @@ export function CardFields({
           }))}
           value={values.state}
           isDisabled={isReadOnly}
-          onChange={state => setValue('state', state)}
+          onChange={changeState}
         />
       </Field>
       {values.state === 'lost' && onReplace && (

@@ -16,7 +16,11 @@ export function DeleteCardButton({card, ...buttonProps}: Props) {
       label={t('cards.delete.action')}
       title={t('cards.delete.title', {name: getCardholderName(card)})}
       message={t('cards.delete.message', {number: card.number})}
-      successMessage={t('cards.delete.done')}
+      successMessage={t(
+        card.accessLevelIds.length > 0
+          ? 'cards.delete.doneWithAccess'
+          : 'cards.delete.done',
+      )}
     />
   );
 }

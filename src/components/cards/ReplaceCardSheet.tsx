@@ -9,6 +9,7 @@ import {useReplaceCard} from '../../queries/cardMutations';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
 import {Banner, ConfirmationSheet, ErrorBanner, FormTextField} from '../common';
+import {LostNumberBanner} from './LostNumberBanner';
 
 type Props = {
   isVisible: boolean;
@@ -41,6 +42,11 @@ export function ReplaceCardSheet({
     isReplacedEarlier ||
     hasErrorCode(error, 'REVISION_CONFLICT') ||
     (card.revision > baseCard.revision && !isUnconfirmed && !isSuccess);
+
+  const nextState =
+    baseCard.state === 'lost'
+      ? (baseCard.stateBeforeLoss ?? 'active')
+      : baseCard.state;
 
   const submitReplacement = handleSubmit(({number}) =>
     replacement.mutate(number, {
@@ -89,6 +95,21 @@ export function ReplaceCardSheet({
         autoComplete="off"
         autoFocus
       />
+      {nextState !== 'active' && (
+        <Banner
+          tone="neutral"
+          title={t('cards.replace.keepsState', {
+            state: t(`cards.states.${nextState}`),
+          })}
+        />
+      )}
+      {hasErrorCode(error, 'CARD_NUMBER_REPORTED_LOST') &&
+        replacement.variables && (
+          <LostNumberBanner
+            number={replacement.variables}
+            cardholderName={error.problem?.cardholderName}
+          />
+        )}
       {isOutdated && (
         <Banner
           tone="warning"

@@ -6,4 +6,6 @@ export {CardPhoto} from './CardPhoto';
 export {CardPickerSheet} from './CardPickerSheet';
 export {CardRow} from './CardRow';
 export {LevelField} from './LevelField';
+export {LostNumberNotice} from './LostNumberNotice';
+export {PendingRevocations} from './PendingRevocations';
 export {NoMatchingCards} from './NoMatchingCards';

@@ -73,6 +73,16 @@ export function useCardForm({
     form.write.isUnconfirmed ||
     card?.syncStatus === 'failed';
 
+  const {error, variables} = form.write;
+  const lostNumberRefusal =
+    hasErrorCode(error, 'CARD_NUMBER_REPORTED_LOST') &&
+    variables?.values.number === values.number.trim()
+      ? {
+          number: variables.values.number,
+          cardholderName: error.problem?.cardholderName,
+        }
+      : undefined;
+
   function rebaseWithUnsavedPhoto(storedCard: Card) {
     const {photo, isPhotoRemoved} = values;
     form.rebaseForm(storedCard, {
@@ -98,8 +108,8 @@ export function useCardForm({
           form.rebaseForm(savedCard);
           onSaved(savedCard, intent);
         },
-        onError(error) {
-          const earlierResult = findEarlierResult<Card>(error);
+        onError(photoError) {
+          const earlierResult = findEarlierResult<Card>(photoError);
           if (earlierResult) {
             rebaseWithUnsavedPhoto(earlierResult);
           }
@@ -128,6 +138,23 @@ export function useCardForm({
     }
   }
 
+  /** Merges only when the recovery is the one change since `base`, so that another operator's is still reviewed. */
+  function applyFoundCard(foundCard: Card | undefined) {
+    if (
+      base.record &&
+      foundCard?.id === base.record.id &&
+      base.record.state === 'lost' &&
+      foundCard.state !== 'lost' &&
+      foundCard.revision === base.record.revision + 1
+    ) {
+      form.mergeWith(foundCard);
+    }
+    if (lostNumberRefusal) {
+      form.write.reset();
+      methods.clearErrors('number');
+    }
+  }
+
   const isSaving = form.write.isPending || photoWrite.isPending;
   // The conflict footer reports a refusal for another operator's photo.
   const isPhotoErrorShown =
@@ -142,7 +169,9 @@ export function useCardForm({
     /** Null unless a save is in progress. */
     activeIntent: isSaving ? lastIntent : null,
     photoError: isPhotoErrorShown ? photoWrite.error : null,
+    lostNumberRefusal,
     setPhotoChange,
+    applyFoundCard,
     submitCard,
     startNextCard: (previousCard: Card) =>
       form.resetForm({values: getNextCardFormValues(previousCard)}),

@@ -1,91 +1,44 @@
-import {useState} from 'react';
+import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
 import type {SiteEvent} from '../../api/events';
-import {MAX_COMMENT_LENGTH} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
-import {useAcknowledgeAlarm, useEvent} from '../../queries/events';
 import {useIsOnline} from '../../session/connectionHooks';
-import {useToastStore} from '../../stores';
 import {joinDetails} from '../../utils/text';
-import {
-  Banner,
-  BottomSheet,
-  Button,
-  ButtonStack,
-  Chip,
-  ChipGroup,
-  ErrorBanner,
-  TextField,
-} from '../common';
+import {Banner, BottomSheet, Button, ButtonStack, ErrorBanner} from '../common';
+import {CommentInput} from './CommentInput';
 import {
   describeAcknowledgement,
   getEventIcon,
   getEventTitle,
   getPriorityTone,
-  type Acknowledgement,
 } from './eventPresentation';
-
-const QUICK_PHRASES = [
-  'falseAlarm',
-  'guardDispatched',
-  'maintenance',
-  'checked',
-] as const;
+import {useAcknowledgementForm} from './useAcknowledgementForm';
 
 type Props = {
-  /** The alarm to acknowledge, or null while the sheet is closed. */
+  /** The alarm to acknowledge or comment on, or null while the sheet is closed. */
   event: SiteEvent | null;
   onClose: () => void;
 };
 
 export function AcknowledgementSheet({event, onClose}: Props) {
   const {t} = useTranslation();
-  const {formatDay, formatTimeWithSeconds, getSiteDate} = useFormatter();
-  const showToast = useToastStore(state => state.showToast);
+  const formatter = useFormatter();
+  const {formatDay, formatTimeWithSeconds, getSiteDate} = formatter;
   const isOnline = useIsOnline();
-  const {mutate, reset, isPending, isUnconfirmed, isSuccess, error} =
-    useAcknowledgeAlarm(event?.id);
-  const currentEvent = useEvent(event?.id).data;
-
-  // The draft outlives the sheet, so that a tap on the backdrop loses no text.
-  const [draft, setDraft] = useState<{eventId?: string; comment: string}>({
-    comment: '',
-  });
-  const comment = draft.eventId === event?.id ? draft.comment : '';
-  const setComment = (text: string) =>
-    setDraft({eventId: event?.id, comment: text});
-
-  // The socket can deliver the operator's own acknowledgement before its response.
-  const isSubmitted = isUnconfirmed || isSuccess;
-  const conflict = hasErrorCode(error, 'ALREADY_ACKNOWLEDGED')
-    ? error.problem
-    : currentEvent?.acknowledged && !isSubmitted && currentEvent;
-
-  function closeSheet() {
-    reset();
-    onClose();
-  }
-
-  function submitAcknowledgement() {
-    mutate(comment, {
-      onSuccess() {
-        showToast(t('events.sheet.success'));
-        closeSheet();
-      },
-    });
-  }
-
-  // Closing during the request would hide its failure.
-  const requestClose = isPending ? () => {} : closeSheet;
+  const form = useAcknowledgementForm(useRoute().key, event?.id, onClose);
+  const {existingAcknowledgement, isCommentAdded, isPending, error} = form;
 
   if (!event) {
     return <BottomSheet isVisible={false} title="" onClose={onClose} />;
   }
+  const isAcknowledged = existingAcknowledgement !== undefined;
+  const hasNoInput = isAcknowledged && form.comment.trim() === '';
   return (
     <BottomSheet
       isVisible
-      onClose={requestClose}
+      // Closing during the request would hide its failure.
+      onClose={() => !isPending && form.closeSheet()}
       icon={getEventIcon(event)}
       tone={getPriorityTone(event.priority)}
       title={getEventTitle(t, event)}
@@ -95,96 +48,68 @@ export function AcknowledgementSheet({event, onClose}: Props) {
       )}
       footer={
         <ButtonStack>
-          {!conflict && (
+          {!isCommentAdded && (
             <Button
-              label={t('events.sheet.confirm')}
-              icon="check"
+              label={t(
+                isAcknowledged ? 'alarmComments.add' : 'events.sheet.confirm',
+              )}
+              icon={isAcknowledged ? 'add' : 'check'}
               isBusy={isPending}
-              isDisabled={!isOnline}
-              onPress={submitAcknowledgement}
+              isDisabled={!isOnline || hasNoInput}
+              onPress={form.submitForm}
             />
           )}
           <Button
-            label={t(conflict ? 'common.done' : 'common.cancel')}
+            label={t(hasNoInput ? 'common.done' : 'common.cancel')}
             variant="secondary"
             isDisabled={isPending}
-            onPress={closeSheet}
+            onPress={form.closeSheet}
           />
         </ButtonStack>
       }
     >
-      {conflict ? (
-        <ConflictBanner {...conflict} />
-      ) : (
-        <>
-          {!isOnline && (
-            <Banner
-              tone="warning"
-              icon="cloudOff"
-              {...t('events.sheet.offline', {returnObjects: true})}
-            />
+      {existingAcknowledgement && (
+        <Banner
+          tone="open"
+          icon="checkDouble"
+          title={t('events.sheet.conflict', {
+            name: existingAcknowledgement.ackBy,
+          })}
+          message={describeAcknowledgement(
+            t,
+            formatter,
+            existingAcknowledgement,
           )}
-          {isOnline && error && <ErrorBanner error={error} />}
-          <CommentInput value={comment} onChange={setComment} />
-        </>
+        />
+      )}
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloudOff"
+          {...t('events.sheet.offline', {returnObjects: true})}
+        />
+      )}
+      {isOnline && error && <SubmitErrorBanner error={error} />}
+      {isCommentAdded ? (
+        <Banner tone="secure" title={t('alarmComments.addedInstead')} />
+      ) : (
+        <CommentInput
+          label={t(
+            isAcknowledged ? 'alarmComments.label' : 'events.sheet.comment',
+          )}
+          value={form.comment}
+          onChange={form.setComment}
+        />
       )}
     </BottomSheet>
   );
 }
 
-function CommentInput({
-  value,
-  onChange,
-}: {
-  value: string;
-  onChange: (comment: string) => void;
-}) {
+function SubmitErrorBanner({error}: {error: Error}) {
   const {t} = useTranslation();
-  const phrases = QUICK_PHRASES.map(key => t(`events.sheet.phrases.${key}`));
-
-  /** A phrase replaces another phrase, and is appended to typed text. */
-  function selectPhrase(phrase: string) {
-    if (value === phrase) {
-      onChange('');
-    } else if (value.trim() === '' || phrases.some(other => other === value)) {
-      onChange(phrase);
-    } else {
-      onChange(`${value.trimEnd()} ${phrase}`.slice(0, MAX_COMMENT_LENGTH));
-    }
-  }
-
-  return (
-    <>
-      <ChipGroup>
-        {phrases.map(phrase => (
-          <Chip
-            key={phrase}
-            label={phrase}
-            isSelected={value === phrase}
-            onPress={() => selectPhrase(phrase)}
-          />
-        ))}
-      </ChipGroup>
-      <TextField
-        label={t('events.sheet.comment')}
-        value={value}
-        onChangeText={onChange}
-        maxLength={MAX_COMMENT_LENGTH}
-        multiline
-      />
-    </>
-  );
-}
-
-function ConflictBanner(acknowledgement: Acknowledgement) {
-  const {t} = useTranslation();
-  const formatter = useFormatter();
-  return (
-    <Banner
-      tone="open"
-      icon="checkDouble"
-      title={t('events.sheet.conflict', {name: acknowledgement.ackBy})}
-      message={describeAcknowledgement(t, formatter, acknowledgement)}
-    />
+  return hasErrorCode(error, 'TOO_MANY_COMMENTS') ? (
+    <Banner tone="critical" title={t('alarmComments.tooMany')} />
+  ) : (
+    <ErrorBanner error={error} />
   );
 }

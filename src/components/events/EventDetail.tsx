@@ -9,6 +9,7 @@ import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {Banner, ButtonStack, StatusPanel, StatusPill} from '../common';
 import {AcknowledgementSheet} from './AcknowledgementSheet';
+import {AlarmComments} from './AlarmComments';
 import {EventBadge} from './EventBadge';
 import {
   AcknowledgeButton,
@@ -43,6 +44,9 @@ export function EventDetail({event}: {event: SiteEvent}) {
           title={t('events.acknowledgedBy', {name: event.ackBy})}
           message={describeAcknowledgement(t, formatter, event)}
         />
+      )}
+      {event.acknowledged && (
+        <AlarmComments event={event} onAdd={() => setIsSheetOpen(true)} />
       )}
       <ButtonStack>
         {canAcknowledge && (

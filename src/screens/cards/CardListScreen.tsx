@@ -1,7 +1,13 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
-import {CardFilters, CardList, NoMatchingCards} from '../../components/cards';
+import {
+  CardFilters,
+  CardList,
+  LostNumberNotice,
+  NoMatchingCards,
+  PendingRevocations,
+} from '../../components/cards';
 import {EmptyState, IconButton} from '../../components/common';
 import {AreaScreen, ScrollContent} from '../../components/layout';
 import type {CardFilter} from '../../domain/card';
@@ -70,6 +76,7 @@ export function CardListScreen({filter, onFilterChange}: Props) {
         )
       }
     >
+      <PendingRevocations />
       {hasNoCards ? (
         <ScrollContent onRefresh={cardSearch.refetch}>
           <EmptyState
@@ -82,6 +89,7 @@ export function CardListScreen({filter, onFilterChange}: Props) {
       ) : (
         <>
           <CardFilters filter={filter} onChange={onFilterChange} />
+          <LostNumberNotice search={search} />
           <CardList
             filterKey={JSON.stringify(appliedFilter)}
             cardSearch={cardSearch}

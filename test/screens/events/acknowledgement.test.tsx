@@ -12,6 +12,7 @@ import {
   openArea,
   pressButton,
   setWindowSize,
+  submitSignIn,
 } from '../../support/steps';
 
 const ACKNOWLEDGEMENT_ROUTE = 'POST /events/1/acknowledgement';
@@ -140,6 +141,78 @@ describe('Acknowledgement', () => {
       screen.getByText('Already acknowledged by Night desk'),
     ).toBeOnTheScreen();
     expect(screen.queryByText('Acknowledge alarm')).toBeNull();
+  });
+
+  describe('after another operator', () => {
+    const commentRoute = 'POST /events/1/comments';
+
+    async function typeComment() {
+      const app = await openSheet();
+      app.server.respond(commentRoute, () => {
+        const alarm = buildAlarm({
+          acknowledged: true,
+          ackBy: 'Night desk',
+          changeSequence: 3,
+          comments: [
+            {
+              time: '2027-01-11T09:41:00.000Z',
+              operatorName: 'Front desk',
+              comment: 'Delivery',
+            },
+          ],
+        });
+        app.server.respond('GET /events/1', alarm);
+        return alarm;
+      });
+      fillField(COMMENT_LABEL, 'Delivery');
+      return app;
+    }
+
+    it('turns a refused comment into a further comment', async () => {
+      const {server} = await typeComment();
+      server.refuse(ACKNOWLEDGEMENT_ROUTE, 'ALREADY_ACKNOWLEDGED', {
+        ackBy: 'Night desk',
+      });
+
+      await pressButton('Acknowledge alarm');
+
+      expect(server.listRequests(commentRoute)).toMatchObject([
+        {body: {comment: 'Delivery'}},
+      ]);
+      expect(screen.getByText(/^Your comment was added/)).toBeOnTheScreen();
+    });
+
+    it('offers to add the comment that is being typed', async () => {
+      const {server, eventLog} = await typeComment();
+      await changeServer(() => eventLog.acknowledgeAlarm('1', 'Night desk'));
+
+      await pressButton('Add comment');
+
+      expect(server.listRequests(commentRoute)).toMatchObject([
+        {body: {comment: 'Delivery'}},
+      ]);
+    });
+
+    it("shows the further comment in the alarm's detail", async () => {
+      const {eventLog} = await typeComment();
+      await changeServer(() => eventLog.acknowledgeAlarm('1', 'Night desk'));
+      await pressButton('Add comment');
+
+      await pressButton(/^Door forced open/);
+
+      expect(screen.getByText('Delivery')).toBeOnTheScreen();
+    });
+  });
+
+  it('keeps the comment across an expired session', async () => {
+    await openSheet();
+    fillField(COMMENT_LABEL, 'Delivery');
+    await advanceTime(15 * 60_000);
+    await submitSignIn();
+
+    await pressButton('Acknowledge');
+
+    expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('Delivery');
   });
 
   it("reports no conflict for the operator's own message that precedes the response", async () => {

@@ -8,6 +8,17 @@ import {
 } from '../../cards/photoService.js';
 import {getCard, listCards} from '../../cards/readService.js';
 import {
+  cardRecoverySchema,
+  lostNumberParamsSchema,
+  lostNumberSchema,
+  pendingRevocationSchema,
+} from '../../cards/revocationSchemas.js';
+import {
+  listLostNumbers,
+  listPendingRevocations,
+  reportCardFound,
+} from '../../cards/revocationService.js';
+import {
   cardListQuerySchema,
   cardPageSchema,
   cardReplacementSchema,
@@ -22,6 +33,7 @@ import {
   replaceCard,
   updateCard,
 } from '../../cards/updateService.js';
+import {createPageSchema, pageQuerySchema} from '../../common/pagination.js';
 import {uuidParamsSchema} from '../../common/schemas.js';
 import {defineRoute} from '../route.js';
 
@@ -144,5 +156,40 @@ export const cardRoutes = [
     status: 204,
     handle: ({actor, context, params, query}) =>
       removeCardPhoto(actor, context, params.id, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/lost-numbers',
+    operationId: 'listLostNumbers',
+    summary: 'Find the holder who lost a number, even if deleted',
+    access: ['cards.view'],
+    query: lostNumberParamsSchema,
+    status: 200,
+    result: createPageSchema(lostNumberSchema),
+    handle: ({context, query}) => listLostNumbers(context, query.number),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/lost-numbers/{number}/recovery',
+    operationId: 'reportCardFound',
+    summary: 'Report a lost card as found, which unblocks its number',
+    access: ['cards.edit'],
+    params: lostNumberParamsSchema,
+    isIdempotent: true,
+    status: 200,
+    result: cardRecoverySchema,
+    handle: ({actor, context, params}) =>
+      reportCardFound(actor, context, params.number),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/pending-revocations',
+    operationId: 'listPendingRevocations',
+    summary: 'List the revoked numbers that a controller still holds',
+    access: ['cards.view'],
+    query: pageQuerySchema,
+    status: 200,
+    result: createPageSchema(pendingRevocationSchema),
+    handle: ({context, query}) => listPendingRevocations(context, query),
   }),
 ];

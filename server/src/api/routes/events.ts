@@ -1,6 +1,8 @@
 import {createPageSchema, createSinglePage} from '../../common/pagination.js';
+import {commentOnAlarm} from '../../events/commentService.js';
 import {
   acknowledgementRequestSchema,
+  commentRequestSchema,
   eventChangesQuerySchema,
   eventChangesSchema,
   eventPageSchema,
@@ -66,6 +68,20 @@ export const eventRoutes = [
     result: eventSchema,
     handle: ({actor, context, params, body}) =>
       acknowledgeAlarm(actor, context, {...params, ...body}),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/{id}/comments',
+    operationId: 'commentOnAlarm',
+    summary: 'Add a comment to an acknowledged alarm',
+    access: ['events.acknowledge'],
+    params: eventParamsSchema,
+    body: commentRequestSchema,
+    isIdempotent: true,
+    status: 200,
+    result: eventSchema,
+    handle: ({actor, context, params, body}) =>
+      commentOnAlarm(actor, context, {...params, ...body}),
   }),
   defineRoute({
     method: 'get',

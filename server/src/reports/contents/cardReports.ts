@@ -19,8 +19,11 @@ const CARD_COLUMNS: ColumnDefinition<CardRow>[] = [
   {name: 'cardNumber', getValue: row => row.number},
   {
     name: 'state',
+    // An export that showed a lost card as expired would unblock it when imported.
     getValue: (row, {text, localDate}) =>
-      text.cardStates[getDisplayState(row, localDate)],
+      text.cardStates[
+        row.state === 'lost' ? 'lost' : getDisplayState(row, localDate)
+      ],
   },
   {name: 'validFrom', valueType: 'date', getValue: row => row.validFrom},
   {name: 'expiresOn', valueType: 'date', getValue: row => row.expiresOn},

@@ -1,6 +1,7 @@
 import type {DenialReason} from '../../access/decideAccess.js';
 import {MIN_ALARM_PRIORITY, type EventType} from '../../events/eventTypes.js';
 import type {ReportText} from '../text/index.js';
+import type {AlarmComment} from '../../events/schemas.js';
 import type {ReportContent} from './content.js';
 import {
   buildLocalTimeExpression,
@@ -28,6 +29,7 @@ type AlarmRow = EventRow & {
   acknowledgedAt: string | null;
   acknowledgedBy: string | null;
   comment: string | null;
+  comments: AlarmComment[] | null;
 };
 
 const EVENT_SELECT_LIST = `${TIME_SELECT_ITEM}, type, source_name AS "sourceName",
@@ -67,7 +69,7 @@ export const doorEvents: ReportContent<DoorEventRow> = {
 
 export const alarmHistory: ReportContent<AlarmRow> = {
   selectList: `${EVENT_SELECT_LIST}, priority, ${buildLocalTimeExpression('acknowledged_at')} AS "acknowledgedAt",
-    acknowledged_by AS "acknowledgedBy", acknowledgement_comment AS comment`,
+    acknowledged_by AS "acknowledgedBy", acknowledgement_comment AS comment, comments`,
   source: `events WHERE priority >= ${MIN_ALARM_PRIORITY} AND ${TIME_CONDITION}`,
   order: 'time, id',
   columns: [
@@ -84,6 +86,14 @@ export const alarmHistory: ReportContent<AlarmRow> = {
       getValue: row => row.acknowledgedAt,
     },
     {name: 'acknowledgedBy', getValue: row => row.acknowledgedBy},
-    {name: 'comment', getValue: row => row.comment},
+    {name: 'comment', getValue: joinComments},
   ],
 };
+
+/** The acknowledgement's comment, then each further one after its author's name. */
+function joinComments({comment, comments}: AlarmRow): string | null {
+  const furtherComments = (comments ?? []).map(
+    further => `${further.operatorName}: ${further.comment}`,
+  );
+  return [comment, ...furtherComments].filter(Boolean).join('; ') || null;
+}

@@ -72,6 +72,8 @@ export const cardImport = {
       'The spreadsheet shortened the card number to {{value}}. Format the column as text and enter it again.',
     duplicateNumber: 'Card number {{value}} is also in row {{firstRowNumber}}.',
     numberInUse: 'Card number in use: {{value}}.',
+    numberLostByHolder:
+      '{{name}} lost card {{value}}, so its number is blocked.',
     numberReportedLost:
       'Number {{value}} belongs to a card that was reported lost.',
     nameTooLong: '{{column}} is longer than 50 characters.',

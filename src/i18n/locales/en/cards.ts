@@ -144,17 +144,45 @@ export const cards = {
     message:
       'Card {{number}} stops opening doors. {{name}} keeps the photo, access levels, PIN and history.',
     number: 'New card number',
+    keepsState: 'The new card will be “{{state}}” too.',
     confirm: 'Replace card',
     conflict: 'Check the card, then replace it again.',
     outdated:
       'Its number is now {{number}}. Close this and check the card before you replace it.',
     done: 'Card replaced. The new number is {{number}}.',
   },
+  lost: {
+    title: 'Card {{number}} is reported lost',
+    byHolder: '{{name}} lost card {{number}}',
+    blocked: 'The number stays blocked until the card is found.',
+    holderDeleted:
+      'This cardholder was deleted. The number stays blocked until the card is found.',
+  },
+  found: {
+    action: 'Card found',
+    hint: 'Unblock lost card {{number}}',
+    title: 'Was card {{number}} found?',
+    restoresCard:
+      'Confirm only if it is back in the right hands. It returns to “{{state}}”.',
+    freesNumber:
+      'Confirm only if you have it back. Its number can then be enrolled again, and opens no door until it is.',
+    done: 'Card {{number}} is no longer reported lost',
+  },
+  revocations: {
+    count_one: '{{count, number}} revoked card can still open doors',
+    count_other: '{{count, number}} revoked cards can still open doors',
+    cappedCount: '{{count, number}}+ revoked cards can still open doors',
+    title: 'Pending revocations',
+    message:
+      'These doors have not received the change. An offline door gets it when it reconnects.',
+    none: 'Every door has received its revocations',
+  },
   delete: {
     action: 'Delete card',
     title: 'Delete {{name}}’s card?',
     message:
       'Card {{number}} stops opening doors, and its photo is erased. This cannot be undone.',
+    doneWithAccess: 'Card deleted. Sending the change to the doors.',
     done: 'Card deleted',
   },
 };

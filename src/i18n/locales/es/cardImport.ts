@@ -74,6 +74,8 @@ export const cardImport = {
     duplicateNumber:
       'El número {{value}} también está en la fila {{firstRowNumber}}.',
     numberInUse: 'Número de tarjeta en uso: {{value}}.',
+    numberLostByHolder:
+      '{{name}} perdió la tarjeta {{value}}, por lo que su número está bloqueado.',
     numberReportedLost:
       'El número {{value}} es de una tarjeta declarada perdida.',
     nameTooLong: '{{column}}: más de 50 caracteres.',

@@ -148,17 +148,47 @@ export const cards = {
     message:
       'La tarjeta {{number}} dejará de abrir puertas. {{name}} conserva la foto, los niveles de acceso, el PIN y el historial.',
     number: 'Nuevo número de tarjeta',
+    keepsState: 'La tarjeta nueva también quedará como «{{state}}».',
     confirm: 'Sustituir tarjeta',
     conflict: 'Revise la tarjeta y vuelva a sustituirla.',
     outdated:
       'Su número es ahora {{number}}. Cierre y compruebe la tarjeta antes de sustituirla.',
     done: 'Tarjeta sustituida. El nuevo número es {{number}}.',
   },
+  lost: {
+    title: 'La tarjeta {{number}} consta como perdida',
+    byHolder: '{{name}} perdió la tarjeta {{number}}',
+    blocked: 'El número sigue bloqueado hasta que se encuentre la tarjeta.',
+    holderDeleted:
+      'Este titular se eliminó. El número sigue bloqueado hasta que se encuentre la tarjeta.',
+  },
+  found: {
+    action: 'Tarjeta encontrada',
+    hint: 'Desbloquear la tarjeta perdida {{number}}',
+    title: '¿Se ha encontrado la tarjeta {{number}}?',
+    restoresCard:
+      'Confirme solo si vuelve a estar en buenas manos. Vuelve al estado «{{state}}».',
+    freesNumber:
+      'Confirme solo si la ha recuperado. Su número podrá asignarse de nuevo, y hasta entonces no abre ninguna puerta.',
+    done: 'La tarjeta {{number}} ya no consta como perdida',
+  },
+  revocations: {
+    count_one: '{{count, number}} tarjeta revocada aún puede abrir puertas',
+    count_other:
+      '{{count, number}} tarjetas revocadas aún pueden abrir puertas',
+    cappedCount:
+      'Más de {{count, number}} tarjetas revocadas aún pueden abrir puertas',
+    title: 'Revocaciones pendientes',
+    message:
+      'Estas puertas no han recibido el cambio. Una puerta sin conexión lo recibe al reconectarse.',
+    none: 'Todas las puertas han recibido sus revocaciones',
+  },
   delete: {
     action: 'Eliminar tarjeta',
     title: '¿Eliminar la tarjeta de {{name}}?',
     message:
       'La tarjeta {{number}} dejará de abrir puertas y se borrará su foto. No se puede deshacer.',
+    doneWithAccess: 'Tarjeta eliminada. Enviando el cambio a las puertas.',
     done: 'Tarjeta eliminada',
   },
 };

@@ -74,6 +74,8 @@ export const cardImport = {
     duplicateNumber:
       'Le numéro {{value}} figure aussi à la ligne {{firstRowNumber}}.',
     numberInUse: 'Numéro de badge déjà utilisé : {{value}}.',
+    numberLostByHolder:
+      '{{name}} a perdu le badge {{value}} : son numéro est bloqué.',
     numberReportedLost:
       'Le numéro {{value}} est celui d’un badge déclaré perdu.',
     nameTooLong: '{{column}} : plus de 50 caractères.',

@@ -151,17 +151,47 @@ export const cards = {
     message:
       'Le badge {{number}} n’ouvrira plus aucune porte. {{name}} garde sa photo, ses niveaux d’accès, son code et son historique.',
     number: 'Nouveau numéro de badge',
+    keepsState: 'Le nouveau badge sera aussi à l’état « {{state}} ».',
     confirm: 'Remplacer le badge',
     conflict: 'Vérifiez le badge, puis remplacez-le à nouveau.',
     outdated:
       'Son numéro est maintenant {{number}}. Fermez et vérifiez le badge avant de le remplacer.',
     done: 'Badge remplacé. Le nouveau numéro est {{number}}.',
   },
+  lost: {
+    title: 'Le badge {{number}} est déclaré perdu',
+    byHolder: '{{name}} a perdu le badge {{number}}',
+    blocked: 'Le numéro reste bloqué tant que le badge n’est pas retrouvé.',
+    holderDeleted:
+      'Ce titulaire a été supprimé. Le numéro reste bloqué tant que le badge n’est pas retrouvé.',
+  },
+  found: {
+    action: 'Badge retrouvé',
+    hint: 'Débloquer le badge perdu {{number}}',
+    title: 'Le badge {{number}} a-t-il été retrouvé ?',
+    restoresCard:
+      'Ne confirmez que s’il est entre de bonnes mains. Il repasse à l’état « {{state}} ».',
+    freesNumber:
+      'Ne confirmez que si vous l’avez récupéré. Son numéro pourra être attribué à nouveau, et n’ouvre aucune porte d’ici là.',
+    done: 'Le badge {{number}} n’est plus déclaré perdu',
+  },
+  revocations: {
+    count_one: '{{count, number}} badge révoqué peut encore ouvrir des portes',
+    count_other:
+      '{{count, number}} badges révoqués peuvent encore ouvrir des portes',
+    cappedCount:
+      'Plus de {{count, number}} badges révoqués peuvent encore ouvrir des portes',
+    title: 'Révocations en attente',
+    message:
+      'Ces portes n’ont pas reçu la modification. Une porte hors ligne la reçoit à sa reconnexion.',
+    none: 'Toutes les portes ont reçu leurs révocations',
+  },
   delete: {
     action: 'Supprimer le badge',
     title: 'Supprimer le badge de {{name}} ?',
     message:
       'Le badge {{number}} n’ouvrira plus aucune porte et sa photo sera effacée. Cette action est définitive.',
+    doneWithAccess: 'Badge supprimé. Envoi aux portes en cours.',
     done: 'Badge supprimé',
   },
 };

@@ -1,4 +1,5 @@
 export {accessCheck} from './accessCheck';
+export {alarmComments} from './alarmComments';
 export {alerts} from './alerts';
 export {areas} from './areas';
 export {audit} from './audit';

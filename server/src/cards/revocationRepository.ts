@@ -1,0 +1,59 @@
+import type {Queryable} from '../db/pool.js';
+import type {PendingRevocation} from './revocationSchemas.js';
+import type {Card} from './schemas.js';
+
+/** Records on the queued item what `card`, as it was before the change, opens until the item is sent. */
+export async function markRevocation(
+  transaction: Queryable,
+  batchId: string,
+  card: Card,
+): Promise<void> {
+  await transaction.query(
+    `UPDATE card_sync_items
+     SET revoked_cardholder_name = $3, revoked_access_point_ids = ARRAY(
+       SELECT DISTINCT access_point_id FROM access_grants WHERE access_level_id = ANY($4)
+     )
+     WHERE batch_id = $1 AND number_value = $2`,
+    [
+      batchId,
+      card.number,
+      `${card.firstName} ${card.lastName}`,
+      card.accessLevelIds,
+    ],
+  );
+}
+
+/** In the order of the numbers. Leaves out the access points that a number has been granted again. */
+export async function findPendingRevocations(
+  database: Queryable,
+  {
+    afterNumber,
+    limit,
+    localDate,
+  }: {afterNumber: string; limit: number; localDate: string},
+): Promise<PendingRevocation[]> {
+  const {rows} = await database.query<PendingRevocation>(
+    `SELECT number_value AS number, min(cardholder_name) AS "cardholderName",
+       json_agg(json_build_object('id', id, 'name', name) ORDER BY name, id) AS "accessPoints"
+     FROM (
+       SELECT DISTINCT ON (number_value, point.id)
+         number_value, revoked_cardholder_name AS cardholder_name, point.id, point.name
+       FROM card_sync_items AS item
+       JOIN card_sync_tasks AS task USING (batch_id)
+       JOIN access_points AS point
+         ON point.controller_id = task.controller_id AND point.id = ANY(revoked_access_point_ids)
+       WHERE revoked_access_point_ids IS NOT NULL AND number_value > $1
+         AND task.last_number_value < number_value AND NOT point.is_removed
+         AND NOT EXISTS (
+           SELECT FROM cards
+           JOIN card_access_levels ON card_access_levels.card_id = cards.id
+           JOIN access_grants USING (access_level_id)
+           WHERE cards.number_value = item.number_value AND access_point_id = point.id
+             AND state = 'active' AND (expires_on IS NULL OR expires_on >= $3)
+         )
+     ) AS open_points
+     GROUP BY number_value ORDER BY number_value LIMIT $2`,
+    [afterNumber, limit, localDate],
+  );
+  return rows;
+}

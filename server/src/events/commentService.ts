@@ -1,0 +1,52 @@
+import {insertAuditEntry} from '../audit/repository.js';
+import type {Actor} from '../authorization/actor.js';
+import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import {storeWriteResult} from '../db/idempotencyKeys.js';
+import type {EventPipeline} from './pipeline.js';
+import {appendComment, findEvent} from './repository.js';
+import {MAX_COMMENT_COUNT, type SiteEvent} from './schemas.js';
+
+export function commentOnAlarm(
+  actor: Actor,
+  {events}: {events: EventPipeline},
+  {id, comment}: {id: string; comment: string},
+): Promise<SiteEvent> {
+  return events.runInTransaction(async transaction => {
+    const event = await findEvent(transaction, id);
+    if (!event) {
+      throw createNotFoundProblem('event', id);
+    }
+    requireCommentableAlarm(event);
+    await insertAuditEntry(transaction, actor, {
+      action: 'commentOnAlarm',
+      targetId: event.id,
+      targetName: event.message,
+      after: {eventType: event.type, comment},
+    });
+    const commentedEvent = await appendComment(transaction, event.id, {
+      time: new Date().toISOString(),
+      operatorName: actor.displayName,
+      comment,
+    });
+    return storeWriteResult(transaction, actor, commentedEvent);
+  });
+}
+
+function requireCommentableAlarm({
+  id,
+  acknowledged,
+  comments = [],
+}: SiteEvent): void {
+  if (!acknowledged) {
+    throw new ProblemError(
+      'ALARM_NOT_ACKNOWLEDGED',
+      `Event ${id} is not an acknowledged alarm`,
+    );
+  }
+  if (comments.length >= MAX_COMMENT_COUNT) {
+    throw new ProblemError(
+      'TOO_MANY_COMMENTS',
+      `Event ${id} already has the maximum of ${MAX_COMMENT_COUNT} comments`,
+    );
+  }
+}
