@@ -9,7 +9,8 @@ export default defineConfig({
     // No test mocks a module, so a worker loads the server once for all its files.
     isolate: false,
     // The report renderer is a child process, which inherits this loader.
-    execArgv: ['--import', 'tsx'],
+    // pg-boss warns when a test's Date differs from PostgreSQL's clock.
+    execArgv: ['--import', 'tsx', '--disable-warning=pg-boss-w02'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 15_000}},

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useIsShortWindow} from '../../hooks/useLayout';
+import {useIsLargeText, useIsShortWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLastUpdateTime} from '../../queries/cacheAge';
 import {useConnectionStatus} from '../../session/connectionHooks';
@@ -56,14 +56,15 @@ function OfflineBanner() {
 function DatabaseBanner() {
   const {t} = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  // The banner does not scroll, so its message would cover the screen's content.
+  const isCompact = isShortWindow || isLargeText;
   return (
     <FixedContent>
       <Banner
         tone="critical"
         title={t('connection.notWritable.title')}
-        message={
-          isShortWindow ? undefined : t('connection.notWritable.message')
-        }
+        message={isCompact ? undefined : t('connection.notWritable.message')}
       />
     </FixedContent>
   );
