@@ -109,7 +109,7 @@ export function listOutdatedFailures(
 }
 
 /** What applies to the doors after a timed unlock. */
-export function getTimedUnlockSequel(
+export function getSettingAfterTimedUnlock(
   targets: CommandTarget[],
 ): 'lock' | 'schedule' | 'mixed' {
   const lockCount = targets.filter(

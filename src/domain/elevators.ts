@@ -11,7 +11,7 @@ export const FLOOR_ACTIONS = [
 
 export type FloorAction = (typeof FLOOR_ACTIONS)[number];
 
-/** The action that a floor's confirmation preselects. The opposite state would only replace one override with another. */
+/** The action that a floor's confirmation preselects: `returnToSchedule` for an overridden floor, otherwise the opposite state. */
 export function getSuggestedFloorAction(floor: Floor): FloorAction {
   if (floor.isOverridden) {
     return 'returnToSchedule';

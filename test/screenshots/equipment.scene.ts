@@ -140,6 +140,7 @@ test('doors that are not as they should be', async ({
       durationMinutes: action === 'unlockTimed' ? 15 : undefined,
     });
   await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
+  await simulator.put('/doors/d17', {data: {state: 'normal'}});
   await sendDoorCommand('d17', 'unlock');
   await app.signIn();
   await simulator.put('/doors/d17', {data: {state: 'offline'}});

@@ -146,7 +146,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
         applyReport(record, true);
       }
     },
-    /** An access point counts as online only once its status has followed the connection. */
+    /** A connection does not set a record's `isOnline`; its first status afterwards does. */
     applyConnectionChange(
       controllerId: string,
       isOnline: boolean,

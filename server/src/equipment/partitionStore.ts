@@ -8,7 +8,7 @@ import {getNextRevision} from './revision.js';
 import type {Partition} from './schemas.js';
 import {loadStateLog} from './stateLog.js';
 
-/** An adapter reports trouble until it has connected, which is no reason for an alarm. */
+/** An adapter reports `trouble` until it has connected, so that state raises no alarm for this long after the start. */
 const STARTUP_GRACE_PERIOD_MS = 15_000;
 
 const EVENT_TYPE_BY_STATE: Record<PartitionState, EventType> = {

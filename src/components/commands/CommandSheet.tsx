@@ -6,7 +6,7 @@ import {
   type CommandDraft,
 } from '../../domain/commands';
 import {
-  getTimedUnlockSequel,
+  getSettingAfterTimedUnlock,
   isAccessPoint,
   isActionApplicable,
   type CommandTarget,
@@ -126,7 +126,7 @@ function useConfirmationContent(
     : {
         ...content,
         message: t(
-          `commands.duration.consequences.${getTimedUnlockSequel(targets)}`,
+          `commands.duration.consequences.${getSettingAfterTimedUnlock(targets)}`,
           {
             time: formatTime(serverTime + durationMinutes * 60_000),
           },

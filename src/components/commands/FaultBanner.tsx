@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
 import {Banner} from '../common';
 
-/** Explains why a door or floor cannot do all that it should. */
+/** Explains the `fault` of a door or floor. */
 export function FaultBanner({fault}: {fault: Schemas['AccessPointFault']}) {
   const {t} = useTranslation();
   return (

@@ -5,7 +5,7 @@ import {
   type CommandTarget,
 } from '../../domain/commandTargets';
 
-/** Longer than a tap that was already under way when the notice appeared. */
+/** How long `isChangeRecent` stays true, so that a press which began before the change confirms nothing. */
 const RECENT_CHANGE_DURATION_MS = 1500;
 
 /** Compares `targets` with their states when the confirmation of `draft` opened. */

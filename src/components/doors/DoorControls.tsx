@@ -21,7 +21,7 @@ export function DoorControls({door}: {door: Door}) {
   const command = useTargetCommand('door', door.id);
   const {isUnlockBlocked, isActionAvailable} = useActionAvailability([door]);
 
-  // The failure of a command names the same cause.
+  // Omitted when `CommandFailures` shows the same cause.
   const faultBanner = door.fault && door.fault !== command?.failure && (
     <FaultBanner fault={door.fault} />
   );

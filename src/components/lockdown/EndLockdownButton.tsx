@@ -8,7 +8,7 @@ import {colors} from '../../theme';
 import {AppText, Button, ConfirmationSheet, ErrorBanner} from '../common';
 import {UnlockPreview} from './UnlockPreview';
 
-/** Give it the lockdown's id as `key`, so that an open confirmation cannot pass to another site's lockdown. */
+/** Needs `lockdown.id` as its `key`, so that an open confirmation closes when `lockdown` changes. */
 export function EndLockdownButton({lockdown}: {lockdown: Lockdown}) {
   const {t} = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

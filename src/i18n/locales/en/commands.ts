@@ -150,7 +150,7 @@ export const commands = {
     controllerOffline: {
       title: 'Controller offline',
       message:
-        'It takes no commands until it reconnects. It ends a timed or scheduled unlock by itself.',
+        'It takes no commands until it reconnects. It keeps its last setting, but ends a timed or scheduled unlock by itself.',
     },
     lockdown: {
       title: 'Locked down',

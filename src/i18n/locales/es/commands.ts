@@ -152,7 +152,7 @@ export const commands = {
     controllerOffline: {
       title: 'Controlador sin conexión',
       message:
-        'No acepta órdenes hasta que vuelva a conectarse. Termina por sí solo un desbloqueo temporal o por horario.',
+        'No acepta órdenes hasta que vuelva a conectarse. Mantiene su último ajuste, pero termina por sí solo un desbloqueo temporal o por horario.',
     },
     lockdown: {
       title: 'Cierre de emergencia activo',

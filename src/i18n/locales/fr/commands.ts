@@ -157,7 +157,7 @@ export const commands = {
     controllerOffline: {
       title: 'Contrôleur hors ligne',
       message:
-        'Il n’accepte aucune commande avant de se reconnecter. Il met fin seul à une ouverture temporaire ou horaire.',
+        'Il n’accepte aucune commande avant de se reconnecter. Il garde son dernier réglage, mais met fin seul à une ouverture temporaire ou horaire.',
     },
     lockdown: {
       title: 'Confinement en cours',
