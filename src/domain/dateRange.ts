@@ -66,7 +66,7 @@ function getFirstOfQuarter(date: string): string {
   return format(startOfQuarter(parseISO(date)), 'yyyy-MM-dd');
 }
 
-/** The first instant of the minute `time` (HH:mm) at the site, or without it of the day. */
+/** The first instant of the minute or second `time` (HH:mm or HH:mm:ss) at the site, or without it of the day. */
 export function getRangeStart(
   date: string,
   time: string | null,
@@ -87,7 +87,8 @@ export function getRangeEnd(
   const exclusiveEndMs =
     time === null
       ? Date.parse(getRangeStart(addDaysToDate(date, 1), null, timeZone))
-      : Date.parse(getRangeStart(date, time, timeZone)) + MINUTE_MS;
+      : Date.parse(getRangeStart(date, time, timeZone)) +
+        (time.length > 'HH:mm'.length ? 1000 : MINUTE_MS);
   return new Date(exclusiveEndMs - 1).toISOString();
 }
 

@@ -12,7 +12,10 @@ export type PriorityName = (typeof PRIORITY_NAMES)[number];
 export type ReceivedEvent = SiteEvent & {receivedAt?: number};
 
 /** `from` and `to` are inclusive, in the form of Date.toISOString. */
-export type EventFilter = Omit<QueryOf<'listEvents'>, 'cursor' | 'limit'>;
+export type EventFilter = Omit<
+  QueryOf<'listEvents'>,
+  'cursor' | 'limit' | 'order'
+>;
 
 /** Limits a list to one source or one card. */
 export type EventScope = Pick<EventFilter, 'sourceId' | 'cardId'>;

@@ -7,7 +7,7 @@ import {
 } from './dateRange';
 import type {EventFilter} from './event';
 
-/** The bounds are on the site's clock: YYYY-MM-DD and HH:mm. A date without a time means the whole day. */
+/** The bounds are on the site's clock: YYYY-MM-DD and HH:mm or HH:mm:ss. A date without a time means the whole day. */
 export type CustomRange = {
   fromDate: string | null;
   fromTime: string | null;
@@ -51,7 +51,7 @@ export function isRangeReversed(range: CustomRange): boolean {
     range.fromDate !== null &&
     range.toDate !== null &&
     `${range.fromDate} ${range.fromTime ?? '00:00'}` >
-      `${range.toDate} ${range.toTime ?? '23:59'}`
+      `${range.toDate} ${range.toTime ?? '23:59:59'}`
   );
 }
 

@@ -26,7 +26,7 @@ function useLevelCacheUpdates() {
       reloadQueries(queryClient, {queryKey: LEVELS_QUERY_KEY});
       reloadQueries(queryClient, {queryKey: CARDS_QUERY_KEY});
     },
-    /** These refusals mean that the cache is outdated. The mutation stays pending until it is current. */
+    /** These error codes mean that the cache is outdated. The mutation stays pending until the refetch ends. */
     async onError(error: Error) {
       if (
         hasErrorCode(

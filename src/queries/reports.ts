@@ -121,7 +121,7 @@ export function useExportReportFile(jobId: string, file: ReportFile) {
   return useGuardedMutation({
     mutationFn: (method: keyof FileExporter) =>
       fileExporter[method](getRemoteReportFile(credentials, jobId, file)),
-    // A refetch reveals the two likely causes: an expired file and an ended session.
+    // The refetch detects an expired file or an ended session, which the download's error does not identify.
     onError() {
       queryClient.invalidateQueries({queryKey: REPORT_JOBS_QUERY_KEY});
     },

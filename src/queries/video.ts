@@ -43,7 +43,7 @@ export function usePlayback(source: PlaybackSource, isEnabled: boolean) {
   });
 }
 
-/** For the refusal of a clip that is still being recorded, how long it was from being complete. */
+/** Returns the milliseconds until the clip is complete, if `error` says that it is still being recorded. */
 export function getClipDelayMs(error: unknown): number | undefined {
   const seconds = hasErrorCode(error, 'CLIP_NOT_READY')
     ? error.problem?.retryAfterSeconds

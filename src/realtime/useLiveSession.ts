@@ -33,7 +33,7 @@ export function useLiveSession(): void {
     [connection, sessionManager],
   );
 
-  // Cached data must not outlive the permission to view it.
+  // Erases cached data after the operator loses the permission to view it.
   useEffect(
     () =>
       sessionStore.subscribe(({session}, {session: previousSession}) => {

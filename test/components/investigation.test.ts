@@ -9,6 +9,7 @@ import {buildEvent} from '../support/eventBuilders';
 
 const TIME_ZONE = 'Europe/Paris';
 const ANCHOR = {id: '1', time: '2027-01-10T22:45:30.000Z'};
+const NO_EVENTS = {events: [], hasMore: false};
 const NEXT_WEEK = {timeZone: TIME_ZONE, now: Date.parse('2027-01-17')};
 const AT_ANCHOR = {timeZone: TIME_ZONE, now: Date.parse(ANCHOR.time)};
 
@@ -20,14 +21,30 @@ describe('createAnchoredSelection', () => {
   ])(
     "ends the list of %j on %s at %s on the site's clock",
     (scope, toDate, toTime) => {
-      expect(createAnchoredSelection(ANCHOR, scope, NEXT_WEEK)).toEqual({
+      expect(
+        createAnchoredSelection(ANCHOR, scope, NO_EVENTS, NEXT_WEEK),
+      ).toEqual({
         timeRange: {...EMPTY_RANGE, toDate, toTime},
       });
     },
   );
 
+  it.each([
+    ['2027-01-10T22:45:42.500Z', '23:45:42'],
+    ['2027-01-10T22:55:50.000Z', '23:55:50'],
+    ['2027-01-10T22:58:00.000Z', '23:55'],
+  ])('ends a list that fills up at %s at %s', (time, toTime) => {
+    const laterEvents = {events: [buildEvent({time})], hasMore: true};
+
+    expect(
+      createAnchoredSelection(ANCHOR, {}, laterEvents, NEXT_WEEK),
+    ).toMatchObject({timeRange: {toTime}});
+  });
+
   it('sets no end that is in the future', () => {
-    expect(createAnchoredSelection(ANCHOR, {}, AT_ANCHOR)).toEqual({});
+    expect(createAnchoredSelection(ANCHOR, {}, NO_EVENTS, AT_ANCHOR)).toEqual(
+      {},
+    );
   });
 });
 

@@ -65,7 +65,9 @@ test('doors', async ({app, page, api, simulator, context}) => {
   await app.getButton('Add to favorites').click();
   await returnToList(app);
   await app.openArea('Home');
-  await app.getButton(/^Momentary unlock: /).scrollIntoViewIfNeeded();
+  await app
+    .getButton('Momentary unlock: Staff entrance')
+    .scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'home-favorites');
 
   await app.openArea('Doors');

@@ -33,12 +33,21 @@ export function createFakeEventLog(server: FakeServer) {
   }
 
   function getPage({params}: FakeRequest) {
-    const {cursor, limit = 50, ...filter} = params as QueryOf<'listEvents'>;
+    const {
+      cursor,
+      limit = 50,
+      order,
+      ...filter
+    } = params as QueryOf<'listEvents'>;
     const cursorEvent = eventsById.get(cursor ?? '');
-    const events = listNewestFirst().filter(
+    const direction = order === 'oldestFirst' ? -1 : 1;
+    const events = (
+      direction === 1 ? listNewestFirst() : listNewestFirst().reverse()
+    ).filter(
       event =>
         matchesEventFilter(event, filter) &&
-        (!cursorEvent || compareNewestFirst(event, cursorEvent) > 0),
+        (!cursorEvent ||
+          direction * compareNewestFirst(event, cursorEvent) > 0),
     );
     const items = events.slice(0, limit);
     const nextCursor = events.length > limit ? items.at(-1)?.id : null;

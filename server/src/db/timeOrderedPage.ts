@@ -16,7 +16,11 @@ export const timeOrderedQuerySchema = z
     message: 'Must not be before from',
   });
 
-type TimeOrderedQuery = z.output<typeof timeOrderedQuerySchema>;
+export const timeOrderSchema = z.enum(['newestFirst', 'oldestFirst']);
+
+type TimeOrderedQuery = z.output<typeof timeOrderedQuerySchema> & {
+  order?: z.output<typeof timeOrderSchema>;
+};
 
 export function getTimeSortKey(item: {time: string; id: string}): string[] {
   return [item.time, item.id];
@@ -26,7 +30,13 @@ export function getTimeSortKey(item: {time: string; id: string}): string[] {
  * Collects the WHERE conditions of such a list, starting with its time range and cursor.
  * An absent filter adds no condition, so the planner can choose the index of those present.
  */
-export function createTimeOrderedFilter({from, to, cursor}: TimeOrderedQuery) {
+export function createTimeOrderedFilter({
+  from,
+  to,
+  cursor,
+  order,
+}: TimeOrderedQuery) {
+  const isAscending = order === 'oldestFirst';
   const conditions = ['true'];
   const values: unknown[] = [];
 
@@ -48,8 +58,11 @@ export function createTimeOrderedFilter({from, to, cursor}: TimeOrderedQuery) {
   if (sortKey) {
     const [time, id] = sortKey;
     conditions.push(
-      `(time, id) < (${bindValue(new Date(time))}, ${bindValue(id)})`,
+      `(time, id) ${isAscending ? '>' : '<'} (${bindValue(new Date(time))}, ${bindValue(id)})`,
     );
   }
-  return {conditions, values, bindValue, addComparison};
+  const orderClause = isAscending
+    ? 'ORDER BY time, id'
+    : 'ORDER BY time DESC, id DESC';
+  return {orderClause, conditions, values, bindValue, addComparison};
 }

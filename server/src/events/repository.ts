@@ -48,7 +48,7 @@ export async function findEvents(
   if (types?.length === 0) {
     return [];
   }
-  const {conditions, values, bindValue, addComparison} =
+  const {orderClause, conditions, values, bindValue, addComparison} =
     createTimeOrderedFilter(query);
   addComparison('source_id', '=', query.sourceId);
   addComparison('card_id', '=', query.cardId);
@@ -62,31 +62,31 @@ export async function findEvents(
   }
 
   const limit = bindValue(query.limit + 1);
-  const selectNewestKeys = (typeCondition = 'true') =>
-    `(SELECT time, id FROM events WHERE ${[...conditions, typeCondition].join(' AND ')} ${NEWEST_FIRST} LIMIT ${limit})`;
+  const selectFirstKeys = (typeCondition = 'true') =>
+    `(SELECT time, id FROM events WHERE ${[...conditions, typeCondition].join(' AND ')} ${orderClause} LIMIT ${limit})`;
   let selections: string[];
   if (!types) {
-    selections = [selectNewestKeys()];
+    selections = [selectFirstKeys()];
   } else if (query.isUnacknowledged || query.cardId) {
     // The indexes of these filters lack the type, so a scan per type would read the same rows again.
-    selections = [selectNewestKeys(`type = ANY (${bindValue(types)})`)];
+    selections = [selectFirstKeys(`type = ANY (${bindValue(types)})`)];
   } else if (query.sourceId) {
     // events_source_and_type_index suits every type, so one plan serves them all.
     selections = [
       `SELECT time, id FROM unnest(${bindValue(types)}::text[]) AS listed_type,
-         LATERAL ${selectNewestKeys('type = listed_type')} AS type_keys`,
+         LATERAL ${selectFirstKeys('type = listed_type')} AS type_keys`,
     ];
   } else {
     // `type = ANY (...)` cannot read an index with the type in time order, so each type is read alone and merged.
     selections = types.map(type =>
-      selectNewestKeys(`type = ${bindValue(type)}`),
+      selectFirstKeys(`type = ${bindValue(type)}`),
     );
   }
 
   const {rows} = await database.query<EventRow>(
     `SELECT ${EVENT_COLUMNS} FROM events
-     WHERE id = ANY (ARRAY(SELECT id FROM (${selections.join(' UNION ALL ')}) AS keys ${NEWEST_FIRST} LIMIT ${limit}))
-     ${NEWEST_FIRST}`,
+     WHERE id = ANY (ARRAY(SELECT id FROM (${selections.join(' UNION ALL ')}) AS keys ${orderClause} LIMIT ${limit}))
+     ${orderClause}`,
     values,
   );
   return rows.map(convertRowToEvent);

@@ -7,7 +7,10 @@ import {
   equipmentIdSchema,
   numericIdSchema,
 } from '../common/schemas.js';
-import {timeOrderedQuerySchema} from '../db/timeOrderedPage.js';
+import {
+  timeOrderedQuerySchema,
+  timeOrderSchema,
+} from '../db/timeOrderedPage.js';
 import {eventTypeSchema} from './eventTypes.js';
 
 const sourceTypeSchema = z
@@ -91,6 +94,7 @@ export const eventMessageSchema = z
 export const eventParamsSchema = z.object({id: numericIdSchema});
 
 export const eventQuerySchema = timeOrderedQuerySchema.safeExtend({
+  order: timeOrderSchema.optional().describe('Defaults to newestFirst'),
   type: z
     .preprocess(
       value => [value].flat().flatMap(text => String(text).split(',')),

@@ -43,6 +43,22 @@ async function listFixtureNames(query: string) {
 }
 
 describe('GET /events', () => {
+  it('lists events oldest first on request', async () => {
+    expect(await listFixtureNames('order=oldestFirst')).toEqual(
+      Object.keys(FIXTURES),
+    );
+  });
+
+  it('continues an oldest-first list of several types from its cursor', async () => {
+    const query =
+      'order=oldestFirst&type=DoorForced,AccessGranted,ExitRequested&limit=1';
+    const {body} = await api.get(`/events?${query}`).expect(200);
+
+    expect(
+      await listFixtureNames(`${query}&cursor=${body.nextCursor}`),
+    ).toEqual(['acknowledgedAlarm']);
+  });
+
   it('lists events newest first', async () => {
     expect(await listFixtureNames('')).toEqual(Object.keys(FIXTURES).reverse());
   });

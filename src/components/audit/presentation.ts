@@ -53,7 +53,7 @@ export function getEntryBadge({area, action, after}: AuditEntry) {
   };
 }
 
-/** A command is titled by what was ordered, such as "Unlock". */
+/** A command's title is its action, such as "Unlock". */
 export function getEntryTitle(
   t: TFunction,
   {action, after}: AuditEntry,
@@ -66,7 +66,7 @@ export function getOperatorName(t: TFunction, entry: AuditEntry): string {
   return entry.operatorName ?? t('audit.commandLine');
 }
 
-/** "by Dana Whitfield". A sign-in or a lockout happens to its operator, so it has the name alone. */
+/** "by Dana Whitfield". An entry of the `sessions` area has the name without "by". */
 export function getOperatorLabel(t: TFunction, entry: AuditEntry): string {
   return entry.operatorName === null || entry.area === 'sessions'
     ? getOperatorName(t, entry)

@@ -117,7 +117,7 @@ export function CardEditor({
         )
       }
     >
-      {/* The key returns to the top and the first field for the next person. */}
+      {/* A new `key` resets the scroll offset and the focus for the next card. */}
       <ScrollContent key={previousCard?.id}>
         <EditorNotices
           isDraftRestored={form.isRestored}

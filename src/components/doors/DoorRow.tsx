@@ -33,7 +33,7 @@ export const DoorRow = memo(
       door.state === 'offline' && door.controllerName,
       formatRecentTime(door.updatedAt),
     );
-    // The countdown of a timed unlock already says that it is an override.
+    // A timed unlock shows its countdown instead of the override label.
     const isOverrideShown = door.isOverridden && door.state !== 'unlockedTimed';
     const note = joinDetails(
       isLeftUnlocked(door) && t('doors.leftUnlocked'),

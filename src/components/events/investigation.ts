@@ -3,11 +3,15 @@ import {getPresetRange, type DateRange} from '../../domain/dateRange';
 import type {EventScope, EventSortKey} from '../../domain/event';
 import {EMPTY_RANGE, type EventSelection} from '../../domain/eventSelection';
 import {convertToSiteClock} from '../../domain/siteTime';
+import type {LaterEvents} from '../../queries/laterEvents';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
-/** How far a list continues after its anchor. The busier the list, the shorter, so that the anchor is within its capacity. */
+/** The events on each side of the anchor in an event's timeline. */
+export const NEIGHBOR_COUNT = 3;
+
+/** How far a list continues after its anchor, unless it fills up earlier. */
 const FOLLOW_UP_DURATIONS_MS = {
   site: 10 * MINUTE_MS,
   source: 30 * MINUTE_MS,
@@ -17,30 +21,43 @@ const FOLLOW_UP_DURATIONS_MS = {
 /** The site's time zone, and the current time in epoch milliseconds. */
 type SiteTimeContext = {timeZone: string; now: number};
 
-/** Returns the epoch milliseconds at which the list of `scope` around `anchor` ends. */
-export function getFollowUpEnd(
+/** Returns the epoch milliseconds at which the history of `scope` around `anchor` ends. */
+function getFollowUpEnd(
   anchor: EventSortKey,
   {sourceId, cardId}: EventScope,
+  laterEvents: SiteEvent[],
 ): number {
   const sourceOrSite = sourceId ? 'source' : 'site';
-  return (
+  const end =
     Date.parse(anchor.time) +
-    FOLLOW_UP_DURATIONS_MS[cardId ? 'card' : sourceOrSite]
-  );
+    FOLLOW_UP_DURATIONS_MS[cardId ? 'card' : sourceOrSite];
+  // A source's history continues the timeline, so it must have the timeline's rows.
+  const lastNeighbor = sourceId && laterEvents.slice(0, NEIGHBOR_COUNT).at(-1);
+  return lastNeighbor ? Math.max(end, Date.parse(lastNeighbor.time)) : end;
 }
 
-/** Selects the events up to shortly after `anchor`. Until then, the list needs no end. */
+/** Selects the events up to shortly after `anchor`, and few enough that the list reaches `anchor`. */
 export function createAnchoredSelection(
   anchor: EventSortKey,
   scope: EventScope,
+  {events, hasMore}: LaterEvents,
   {timeZone, now}: SiteTimeContext,
 ): EventSelection {
-  const end = getFollowUpEnd(anchor, scope);
-  if (end > now) {
+  const end = getFollowUpEnd(anchor, scope, events);
+  const lastTime = Date.parse((events.at(-1) ?? anchor).time);
+  // The filter includes the whole minute of `end`.
+  const isFull = hasMore && lastTime < end + MINUTE_MS;
+  if (!isFull && end > now) {
     return {};
   }
-  const {date, time} = convertToSiteClock(end, timeZone);
-  return {timeRange: {...EMPTY_RANGE, toDate: date, toTime: time.slice(0, 5)}};
+  const {date, time} = convertToSiteClock(isFull ? lastTime : end, timeZone);
+  return {
+    timeRange: {
+      ...EMPTY_RANGE,
+      toDate: date,
+      toTime: isFull ? time : time.slice(0, 5),
+    },
+  };
 }
 
 /** Returns `anchor` with up to `neighborCount` of `events` on each side, or alone when `events` lacks it. */

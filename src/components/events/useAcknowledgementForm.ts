@@ -21,7 +21,7 @@ export function useAcknowledgementForm(
   const commentWrite = useCommentOnAlarm(eventId);
   const event = useEvent(eventId).data;
 
-  // The draft outlives the sheet, so that a tap on the backdrop loses no text.
+  // The draft is stored outside the sheet, so that a tap on the backdrop loses no text.
   const [draft, setDraft] = useState(useRestoredDraft(`comment:${draftKey}`));
   useOpenDraft(`comment:${draftKey}`, draft?.comment ? draft : undefined);
   const comment = draft && draft.eventId === eventId ? draft.comment : '';

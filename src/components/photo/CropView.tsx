@@ -22,7 +22,7 @@ type Props = {
 
 /**
  * Replaces the editor's content instead of opening a modal, which iOS cannot present
- * while its picker closes. Give it a `key` per photo, so that the cropTransform starts anew.
+ * while its picker closes. Give it a `key` per photo, which resets `cropTransform`.
  */
 export function CropView({photo, cardholderName, capture}: Props) {
   const {t} = useTranslation();

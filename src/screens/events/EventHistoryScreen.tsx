@@ -2,16 +2,18 @@ import {CommonActions} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SiteEvent} from '../../api/events';
+import {SkeletonRows} from '../../components/common';
 import {
   AcknowledgementSheet,
   FilteredEvents,
   HistoryReportButton,
 } from '../../components/events';
-import {DetailScreen} from '../../components/layout';
+import {DetailScreen, ScrollContent} from '../../components/layout';
 import type {EventSelection} from '../../domain/eventSelection';
 import {createAnchoredSelection} from '../../components/events/investigation';
 import type {DetailRoute} from '../../navigation/areaContext';
 import type {DetailScreenProps} from '../../navigation/routes';
+import {useLaterEvents} from '../../queries/laterEvents';
 import {useSession, useSessionScope} from '../../session/sessionScope';
 
 export function EventHistoryScreen({
@@ -26,12 +28,14 @@ export function EventHistoryScreen({
   } = route.params;
   const {timeZone} = useSession();
   const {getServerTime} = useSessionScope();
-  const [initialSelection] = useState<EventSelection>(() =>
-    anchor
-      ? createAnchoredSelection(anchor, scope, {timeZone, now: getServerTime()})
-      : {},
-  );
-  const [selection, setSelection] = useState(initialSelection);
+  const [now] = useState(getServerTime);
+  const laterEvents = useLaterEvents(anchor, scope);
+  const [editedSelection, setEditedSelection] = useState<EventSelection>();
+  const selection =
+    editedSelection ??
+    (anchor && laterEvents
+      ? createAnchoredSelection(anchor, scope, laterEvents, {timeZone, now})
+      : {});
   const [alarmToAcknowledge, setAlarmToAcknowledge] =
     useState<SiteEvent | null>(null);
   const openDetail = useCallback(
@@ -52,15 +56,21 @@ export function EventHistoryScreen({
         />
       }
     >
-      <FilteredEvents
-        scope={scope.sourceId || scope.cardId ? scope : undefined}
-        anchor={selection === initialSelection ? anchor : undefined}
-        highlightedEventId={anchor?.id}
-        selection={selection}
-        onChangeSelection={setSelection}
-        onOpenDetail={openDetail}
-        onAcknowledge={setAlarmToAcknowledge}
-      />
+      {laterEvents ? (
+        <FilteredEvents
+          scope={scope.sourceId || scope.cardId ? scope : undefined}
+          anchor={editedSelection ? undefined : anchor}
+          highlightedEventId={anchor?.id}
+          selection={selection}
+          onChangeSelection={setEditedSelection}
+          onOpenDetail={openDetail}
+          onAcknowledge={setAlarmToAcknowledge}
+        />
+      ) : (
+        <ScrollContent>
+          <SkeletonRows />
+        </ScrollContent>
+      )}
       <AcknowledgementSheet
         event={alarmToAcknowledge}
         onClose={() => setAlarmToAcknowledge(null)}

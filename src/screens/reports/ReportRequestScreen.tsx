@@ -13,7 +13,7 @@ export function ReportRequestScreen({
   const {t} = useTranslation();
   const form = useReportForm(route.key, route.params);
   const [queuedJobId, setQueuedJobId] = useState<string>();
-  // Leaves one render later, when the DiscardGuard is inactive.
+  // Navigates one render later, when the DiscardGuard is inactive.
   useEffect(() => {
     if (queuedJobId) {
       navigation.popTo('ReportJob', {jobId: queuedJobId});

@@ -73,6 +73,14 @@ describe('Timeline of an event', () => {
     ]);
   });
 
+  it('has the next events, however much later', async () => {
+    await openAlarm(eventLog =>
+      eventLog.addEvent({time: getTimeAfterAlarm(5 * 3600)}),
+    );
+
+    expect(listRowTexts(ROW_TIME)).toEqual(['07:14:00', '02:14:00']);
+  });
+
   it('has an event of the same instant', async () => {
     await openAlarm(eventLog => eventLog.addEvent({...CARD, time: ALARM_TIME}));
 
@@ -110,14 +118,30 @@ describe('Timeline of an event', () => {
 
   it("continues in its source's history, which ends 30 minutes later", async () => {
     await openAlarm(eventLog => {
-      eventLog.addEvent({time: getTimeAfterAlarm(30 * 60)});
-      eventLog.addEvent({time: getTimeAfterAlarm(31 * 60)});
+      for (const minuteCount of [1, 2, 30, 31]) {
+        eventLog.addEvent({time: getTimeAfterAlarm(minuteCount * 60)});
+      }
     });
 
     await pressButton('See all');
 
-    expect(listRowTexts(ROW_TIME)).toEqual(['02:44:00', '02:14:00']);
+    expect(listRowTexts(ROW_TIME)).toEqual([
+      '02:44:00',
+      '02:16:00',
+      '02:15:00',
+      '02:14:00',
+    ]);
     expect(screen.getByText('Until 10 Jan 2027, 02:44')).toBeOnTheScreen();
+  });
+
+  it("keeps its later events in its source's history", async () => {
+    await openAlarm(eventLog =>
+      eventLog.addEvent({time: getTimeAfterAlarm(5 * 3600)}),
+    );
+
+    await pressButton('See all');
+
+    expect(listRowTexts(ROW_TIME)).toEqual(['07:14:00', '02:14:00']);
   });
 });
 
@@ -136,6 +160,23 @@ describe('Investigation of an event', () => {
       'Front lobby · Critical',
       'Door 2',
     ]);
+  });
+
+  it('ends early enough to reach the event in a minute with 600 others', async () => {
+    await openAlarm(eventLog => {
+      for (let secondCount = 1; secondCount <= 30; secondCount++) {
+        eventLog.addEvents(20, {
+          sourceId: 'd2',
+          time: getTimeAfterAlarm(secondCount),
+        });
+      }
+    });
+
+    await pressButton(/^What happened elsewhere/);
+    await advanceTime();
+
+    expect(screen.getByText('Until 10 Jan 2027, 02:14:10')).toBeOnTheScreen();
+    expect(screen.getByText(/^No older events/)).toBeOnTheScreen();
   });
 
   it("lists its card's events for an operator who may not view cards", async () => {

@@ -25,7 +25,7 @@ export const eventRoutes = [
     method: 'get',
     path: '/events',
     operationId: 'listEvents',
-    summary: 'List events, newest first',
+    summary: 'List events, by default newest first',
     access: ['events.view'],
     query: eventQuerySchema,
     status: 200,
