@@ -88,7 +88,7 @@ export const reportFormSchema = yup.object({
 
 export type ReportFormValues = yup.InferType<typeof reportFormSchema>;
 
-/** Leaves out the part of the scope that the type lacks, which the form keeps but does not show. */
+/** Omits the `scope` fields that the report type does not support. The form keeps their values. */
 export function convertToReportParameters({
   type,
   scope,

@@ -40,7 +40,9 @@ describe('a row', () => {
     const {rows} = await getPreview(api, `Title\n${HEADER}\n\n${line}`);
 
     expect(rows[0]?.rowNumber).toBe(4);
-    expect(rows[0]?.problems).toMatchObject([{code, column, value}]);
+    const cardholderName =
+      code === 'numberReportedLost' ? 'Sam Marino' : undefined;
+    expect(rows[0]?.problems).toEqual([{code, column, value, cardholderName}]);
   });
 
   it('that repeats a number names the earlier row', async () => {

@@ -31,7 +31,7 @@ export const common = {
   },
   earlierRecord: {
     title: '“{{name}}” was saved by your earlier attempt',
-    message: 'Saving now adds a second one.',
+    message: 'This form is not saved yet. Saving it adds a second one.',
     edit: 'Change the saved one instead',
   },
   namesAndMore_one: '{{names}} and {{count, number}} more',

@@ -31,7 +31,8 @@ export const common = {
   },
   earlierRecord: {
     title: 'Su intento anterior guardó «{{name}}»',
-    message: 'Si guarda ahora, se crea una segunda ficha.',
+    message:
+      'Este formulario no está guardado. Si lo guarda, se crea una segunda ficha.',
     edit: 'Modificar la ya guardada',
   },
   namesAndMore_one: '{{names}} y {{count, number}} más',

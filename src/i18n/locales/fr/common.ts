@@ -32,7 +32,8 @@ export const common = {
   },
   earlierRecord: {
     title: 'Votre tentative précédente a enregistré « {{name}} »',
-    message: 'Enregistrer maintenant crée une seconde fiche.',
+    message:
+      'Cette saisie n’est pas enregistrée. L’enregistrer crée une seconde fiche.',
     edit: 'Modifier plutôt la première',
   },
   namesAndMore_one: '{{names}} et {{count, number}} autre',
