@@ -1,5 +1,5 @@
-import {setImmediate} from 'node:timers/promises';
 import pLimit from 'p-limit';
+import {createBackgroundPacer} from '../concurrency/backgroundPacer.js';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {createTaskQueue} from '../concurrency/taskQueue.js';
@@ -49,9 +49,7 @@ export function startCardSync(context: CardSyncContext): CardSync {
   };
   const scheduleBulkStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
   const scheduleReconciliationStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
-  // One background card starts per event loop iteration, which keeps the iterations short for other requests.
-  const turnQueue = createSerialQueue();
-  const waitForBackgroundTurn = () => turnQueue.runTask(() => setImmediate());
+  const waitForBackgroundTurn = createBackgroundPacer();
 
   const workersById = new Map(
     installation.controllers.map(({id}) => [
