@@ -33,7 +33,7 @@ type Props = {
   card: Card | undefined;
   isDeleted: boolean;
   startsWithCamera: boolean;
-  /** A save stored the card but did not complete, so the editor continues with the stored card. */
+  /** Called when a new card is stored but the editor stays open, as after a failed photo upload. */
   onCreated: (cardId: string) => void;
 };
 
