@@ -8,7 +8,7 @@ const LAYERS = [
   ['runtime', 'secrets', 'authorization', 'schedules'],
   ['db', 'access'],
   ['http', 'installation', 'audit', 'jobs', 'mail'],
-  ['events'],
+  ['events', 'calendar'],
   ['adapters'],
   ['cardSync', 'system', 'siteFile'],
   ['auth', 'equipment', 'accessLevels'],

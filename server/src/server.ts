@@ -8,6 +8,7 @@ import type {AppContext} from './api/context.js';
 import {createUnknownUsernameLockouts} from './auth/lockout.js';
 import {createSignInLimiter} from './auth/rateLimiter.js';
 import {startSessionTracker} from './auth/sessionTracker.js';
+import {loadCalendar} from './calendar/calendar.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import {createAlarmSummaryCache} from './dashboard/alarmSummaryCache.js';
 import {startDashboardPublisher} from './dashboard/publisher.js';
@@ -125,6 +126,7 @@ export async function startServer(
       installation,
       adapters,
       realtime,
+      calendar: await loadCalendar(database),
       alarmSummaryCache: createAlarmSummaryCache(),
       signInLimiter: createSignInLimiter(config.signInFailuresPerMinute),
       clipCache: createClipCache(),

@@ -4,6 +4,7 @@ import type {Adapters} from '../adapters/types.js';
 import type {UnknownUsernameLockouts} from '../auth/lockout.js';
 import type {SignInLimiter} from '../auth/rateLimiter.js';
 import type {SessionTracker} from '../auth/sessionTracker.js';
+import type {Calendar} from '../calendar/calendar.js';
 import type {CardSync} from '../cardSync/cardSync.js';
 import type {AlarmSummaryCache} from '../dashboard/alarmSummaryCache.js';
 import type {DeferredWrites} from '../db/deferredWrites.js';
@@ -28,6 +29,7 @@ export type AppContext = {
   installation: Installation;
   adapters: Adapters;
   realtime: Realtime;
+  calendar: Calendar;
   alarmSummaryCache: AlarmSummaryCache;
   signInLimiter: SignInLimiter;
   clipCache: ClipCache;

@@ -39,6 +39,12 @@ export const scheduleSchema = z
     id: equipmentIdSchema,
     name: createTextSchema(1, 60),
     intervals: z.array(scheduleIntervalSchema),
+    isActiveOnClosedDays: z
+      .boolean()
+      .optional()
+      .describe(
+        'Whether it applies on closed days. A round-the-clock schedule always does.',
+      ),
   })
   .meta({id: 'Schedule'});
 
@@ -49,6 +55,14 @@ export type Schedule = z.infer<typeof scheduleSchema>;
 export function isScheduleActive(
   schedule: Schedule,
   {weekdayIndex, timeOfDay}: LocalTime,
+): boolean {
+  return isActiveAt(schedule, weekdayIndex, timeOfDay);
+}
+
+function isActiveAt(
+  schedule: Schedule,
+  weekdayIndex: number,
+  timeOfDay: string,
 ): boolean {
   return schedule.intervals.some(({days, start, end}) => {
     const startsToday = days.some(day => day === WEEKDAYS.at(weekdayIndex));
@@ -63,4 +77,17 @@ export function isScheduleActive(
       (startedYesterday && timeOfDay < end)
     );
   });
+}
+
+/** A gap starts at an interval's end, so testing those times and midnight covers the week. */
+export function isRoundTheClock(schedule: Schedule): boolean {
+  const timesOfDay = schedule.intervals
+    .map(({end}) => end)
+    .filter(end => end !== '24:00')
+    .concat('00:00');
+  return WEEKDAYS.every((_weekday, weekdayIndex) =>
+    timesOfDay.every(timeOfDay =>
+      isActiveAt(schedule, weekdayIndex, timeOfDay),
+    ),
+  );
 }
