@@ -3,18 +3,35 @@ import type {RequestHandler, Response} from 'express';
 import pLimit from 'p-limit';
 
 const MAX_RUNNING_READ_COUNT = 4;
+/** For this long after a write arrives, reads run one at a time. A command reaches its controller after its response. */
+const WRITE_PRIORITY_MS = 200;
 /** After this time a slow query or a download stops counting as running, so that it does not block other reads. */
 const MAX_SLOT_DURATION_MS = 250;
 
 /**
  * Runs a few authenticated reads at a time, and everything else at once. A command takes about
  * 20 event loop iterations, each of which would otherwise include every read that has arrived.
- * Requests without a token are the health check and video, which must not wait either.
+ * Requests without a token are sign-ins, the health check and video, which must not wait either.
  */
 export function createReadQueue(): RequestHandler {
   const limitReads = pLimit(MAX_RUNNING_READ_COUNT);
+  let priorityTimer: NodeJS.Timeout | undefined;
+
+  function prioritizeWrite() {
+    limitReads.concurrency = 1;
+    clearTimeout(priorityTimer);
+    priorityTimer = setTimeout(() => {
+      limitReads.concurrency = MAX_RUNNING_READ_COUNT;
+    }, WRITE_PRIORITY_MS).unref();
+  }
+
   return (request, response, next) => {
-    if (request.method !== 'GET' || !request.get('Authorization')) {
+    if (!request.get('Authorization')) {
+      next();
+      return;
+    }
+    if (request.method !== 'GET') {
+      prioritizeWrite();
       next();
       return;
     }

@@ -52,14 +52,14 @@ describe('read queue', () => {
     expect(response.status).toBe(200);
   });
 
-  it('starts a waiting read when a response ends', async () => {
+  it('starts only one waiting read when responses end just after a write', async () => {
     const {heldResponses, sendWrite} = await startServerWithHeldReads();
     const startedCount = heldResponses.length;
 
     heldResponses.forEach(response => response.end());
     await sendWrite();
 
-    expect(heldResponses.length).toBeGreaterThan(startedCount);
+    expect(heldResponses).toHaveLength(startedCount + 1);
   });
 
   it('starts the waiting reads although slow ones never end', async () => {

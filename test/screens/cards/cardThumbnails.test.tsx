@@ -1,8 +1,9 @@
+import {act} from '@testing-library/react-native';
 import {buildPage} from '../../support/builders';
 import {buildCard} from '../../support/cardBuilders';
 import {openCardList} from '../../support/cardFixtures';
 import type {FakeServer} from '../../support/fakeServer';
-import {advanceTime, deliverMessages} from '../../support/steps';
+import {advanceTime} from '../../support/steps';
 
 const ROUTE = 'GET /card-thumbnails';
 
@@ -19,12 +20,12 @@ async function openListWithPhotos(...cardIds: string[]) {
 }
 
 const changePhoto = (server: FakeServer, id: string) =>
-  deliverMessages(server, {
+  act(async () => server.emitMessages({
     kind: 'card',
     id,
     change: 'updated',
     card: buildCard({id, photoId: `new-${id}`}),
-  });
+  }));
 
 describe('thumbnails', () => {
   it('of the visible rows share one request', async () => {
@@ -42,6 +43,7 @@ describe('thumbnails', () => {
       const server = await openListWithPhotos('a');
       await advanceTime(2000);
       await changePhoto(server, 'a');
+      await advanceTime(10);
 
       await advanceTime(durationMs);
       await advanceTime(10);
