@@ -1,5 +1,6 @@
 import axios, {AxiosError, type AxiosInstance, type AxiosResponse} from 'axios';
 import {ApiError} from './apiError';
+import {limitConcurrentReads} from './readLimiter';
 import type {Transport} from './transport';
 import type {Schemas} from './types';
 
@@ -35,7 +36,7 @@ export function createApiClient(
     headers: token ? {Authorization: `Bearer ${token}`} : {},
     // Arrays become type=a&type=b.
     paramsSerializer: {indexes: null},
-    ...(transport.httpAdapter && {adapter: transport.httpAdapter}),
+    adapter: transport.httpAdapter ?? limitConcurrentReads(axios.getAdapter(axios.defaults.adapter)),
   });
   client.interceptors.response.use(rejectWebPage, (error: AxiosError) => {
     const apiError = convertToApiError(error);

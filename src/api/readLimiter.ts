@@ -1,0 +1,45 @@
+import {AxiosError, type AxiosAdapter} from 'axios';
+
+/** iOS opens 4 connections to a host and Android 5. Further requests wait on the device, in order. */
+const MAX_RUNNING_READ_COUNT = 3;
+
+/** Keeps a connection free for commands while the server holds a console's reads in its queue, as after a reconnection. */
+export function limitConcurrentReads(sendRequest: AxiosAdapter): AxiosAdapter {
+  const waitingReads: (() => void)[] = [];
+  let runningCount = 0;
+
+  function startWaitingRead() {
+    if (runningCount < MAX_RUNNING_READ_COUNT) {
+      waitingReads.shift()?.();
+    }
+  }
+
+  return async config => {
+    if (config.method !== 'get') {
+      return sendRequest(config);
+    }
+    const queuedAt = performance.now();
+    await new Promise<void>(resolve => {
+      waitingReads.push(() => {
+        runningCount++;
+        resolve();
+      });
+      startWaitingRead();
+    });
+    try {
+      // The wait counts toward the timeout, so that the reads of a silent server fail together.
+      const waitMs = Math.round(performance.now() - queuedAt);
+      if (config.timeout && waitMs >= config.timeout) {
+        throw new AxiosError(
+          `The read waited ${waitMs} ms for a connection`,
+          AxiosError.ETIMEDOUT,
+        );
+      }
+      const timeout = config.timeout && config.timeout - waitMs;
+      return await sendRequest({...config, timeout});
+    } finally {
+      runningCount--;
+      startWaitingRead();
+    }
+  };
+}
