@@ -82,7 +82,7 @@ const problemExtensionsSchema = z
     ackAt: z.iso.datetime().describe('ALREADY_ACKNOWLEDGED'),
     ackBy: z.string().describe('ALREADY_ACKNOWLEDGED'),
     ackComment: z.string().nullable().describe('ALREADY_ACKNOWLEDGED'),
-    retryAfterSeconds: z.int().describe('CLIP_NOT_READY'),
+    retryAfterSeconds: z.int().describe('CLIP_NOT_READY, TOO_MANY_REQUESTS'),
   })
   .partial();
 
