@@ -36,7 +36,9 @@ export function createApiClient(
     headers: token ? {Authorization: `Bearer ${token}`} : {},
     // Arrays become type=a&type=b.
     paramsSerializer: {indexes: null},
-    adapter: transport.httpAdapter ?? limitConcurrentReads(axios.getAdapter(axios.defaults.adapter)),
+    adapter:
+      transport.httpAdapter ??
+      limitConcurrentReads(axios.getAdapter(axios.defaults.adapter)),
   });
   client.interceptors.response.use(rejectWebPage, (error: AxiosError) => {
     const apiError = convertToApiError(error);

@@ -5,12 +5,13 @@ const TIMEOUT_MS = 15_000;
 
 /** Sends five reads to a server that answers each request after `responseDelayMs`. */
 async function sendReads(responseDelayMs: number) {
-  const sendRequest = jest.fn<ReturnType<AxiosAdapter>, Parameters<AxiosAdapter>>(
-    async config => {
-      await new Promise<void>(resolve => setTimeout(resolve, responseDelayMs));
-      return {config, data: '', status: 200, statusText: 'OK', headers: {}};
-    },
-  );
+  const sendRequest = jest.fn<
+    ReturnType<AxiosAdapter>,
+    Parameters<AxiosAdapter>
+  >(async config => {
+    await new Promise<void>(resolve => setTimeout(resolve, responseDelayMs));
+    return {config, data: '', status: 200, statusText: 'OK', headers: {}};
+  });
   const client = axios.create({
     adapter: limitConcurrentReads(sendRequest),
     timeout: TIMEOUT_MS,
@@ -19,7 +20,8 @@ async function sendReads(responseDelayMs: number) {
     ['1', '2', '3', '4', '5'].map(url => client.get(url)),
   );
   await jest.advanceTimersByTimeAsync(0);
-  const listSentRequests = () => sendRequest.mock.calls.map(([config]) => config);
+  const listSentRequests = () =>
+    sendRequest.mock.calls.map(([config]) => config);
   return {client, results, listSentRequests};
 }
 

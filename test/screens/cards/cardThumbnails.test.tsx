@@ -20,12 +20,14 @@ async function openListWithPhotos(...cardIds: string[]) {
 }
 
 const changePhoto = (server: FakeServer, id: string) =>
-  act(async () => server.emitMessages({
-    kind: 'card',
-    id,
-    change: 'updated',
-    card: buildCard({id, photoId: `new-${id}`}),
-  }));
+  act(async () =>
+    server.emitMessages({
+      kind: 'card',
+      id,
+      change: 'updated',
+      card: buildCard({id, photoId: `new-${id}`}),
+    }),
+  );
 
 describe('thumbnails', () => {
   it('of the visible rows share one request', async () => {
