@@ -18,7 +18,7 @@ export function limitConcurrentReads(sendRequest: AxiosAdapter): AxiosAdapter {
     if (config.method !== 'get') {
       return sendRequest(config);
     }
-    const queuedAt = performance.now();
+    const queuedAt = Date.now();
     await new Promise<void>(resolve => {
       waitingReads.push(() => {
         runningCount++;
@@ -28,7 +28,7 @@ export function limitConcurrentReads(sendRequest: AxiosAdapter): AxiosAdapter {
     });
     try {
       // The wait counts toward the timeout, so that the reads of a silent server fail together.
-      const waitMs = Math.round(performance.now() - queuedAt);
+      const waitMs = Math.max(0, Date.now() - queuedAt);
       if (config.timeout && waitMs >= config.timeout) {
         throw new AxiosError(
           `The read waited ${waitMs} ms for a connection`,
