@@ -12,7 +12,7 @@ const LAYERS = [
   ['adapters'],
   ['cardSync', 'system', 'siteFile'],
   ['auth', 'equipment', 'accessLevels'],
-  ['cards', 'removals', 'commands', 'lockdowns', 'video'],
+  ['operators', 'cards', 'removals', 'commands', 'lockdowns', 'video'],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],
   ['realtime', 'pruning'],
   ['api', 'cli'],

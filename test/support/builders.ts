@@ -37,6 +37,7 @@ export function buildSession(
     username: 'guard',
     displayName: 'Front desk',
     permissions: ALL_PERMISSIONS,
+    siteIds: null,
     expiresAt: new Date(Date.now() + 12 * 60 * 60_000).toISOString(),
     timeZone: 'Europe/London',
     isDatabaseWritable: true,

@@ -1,15 +1,10 @@
 import {readFileSync} from 'node:fs';
 import {z} from 'zod';
-import {
-  findOperatorForUpdate,
-  insertOperator,
-} from '../../src/auth/operatorRepository.js';
+import {findOperatorForUpdate} from '../../src/auth/operatorRepository.js';
 import {hashPassword} from '../../src/auth/passwords.js';
-import {
-  PERMISSIONS_BY_ROLE,
-  roleSchema,
-} from '../../src/authorization/permissions.js';
+import {roleSchema} from '../../src/authorization/permissions.js';
 import type {Queryable} from '../../src/db/pool.js';
+import {insertOperator} from '../../src/operators/repository.js';
 
 const loginSchema = z.object({
   username: z.string(),
@@ -32,7 +27,7 @@ export async function seedOperators(database: Queryable): Promise<void> {
         username,
         displayName,
         passwordHash: await hashPassword(password),
-        permissions: PERMISSIONS_BY_ROLE[role],
+        roles: [role],
       }),
     ),
   );

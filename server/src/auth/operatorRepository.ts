@@ -1,40 +1,22 @@
-import type {Permission} from '../authorization/permissions.js';
-import {getOnlyRow, type Queryable} from '../db/pool.js';
+import type {Grants} from '../authorization/permissions.js';
+import type {Queryable} from '../db/pool.js';
 import type {Lockout} from './lockout.js';
 
-export type Operator = Lockout & {
-  id: string;
-  username: string;
-  displayName: string;
-  passwordHash: string;
-  permissions: Permission[];
-  isDisabled: boolean;
-};
+export type Operator = Lockout &
+  Grants & {
+    id: string;
+    username: string;
+    displayName: string;
+    passwordHash: string;
+    /** Null is all sites. */
+    siteIds: string[] | null;
+    revision: number;
+    isDisabled: boolean;
+  };
 
-const OPERATOR_COLUMNS = `id, username, display_name AS "displayName", password_hash AS "passwordHash",
-  permissions, is_disabled AS "isDisabled", failed_sign_in_count AS "failedSignInCount",
-  locked_until AS "lockedUntil"`;
-
-export async function insertOperator(
-  database: Queryable,
-  operator: Pick<
-    Operator,
-    'username' | 'displayName' | 'passwordHash' | 'permissions'
-  >,
-): Promise<Operator> {
-  return getOnlyRow(
-    await database.query<Operator>(
-      `INSERT INTO operators (username, display_name, password_hash, permissions)
-       VALUES ($1, $2, $3, $4) RETURNING ${OPERATOR_COLUMNS}`,
-      [
-        operator.username,
-        operator.displayName,
-        operator.passwordHash,
-        operator.permissions,
-      ],
-    ),
-  );
-}
+export const OPERATOR_COLUMNS = `id, username, display_name AS "displayName", password_hash AS "passwordHash",
+  roles, permissions, site_ids AS "siteIds", revision, is_disabled AS "isDisabled",
+  failed_sign_in_count AS "failedSignInCount", locked_until AS "lockedUntil"`;
 
 export async function findPasswordHash(
   database: Queryable,
@@ -66,31 +48,5 @@ export async function updateLockout(
   await database.query(
     'UPDATE operators SET failed_sign_in_count = $2, locked_until = $3 WHERE id = $1',
     [operatorId, failedSignInCount, lockedUntil],
-  );
-}
-
-export async function listOperators(database: Queryable): Promise<Operator[]> {
-  const {rows} = await database.query<Operator>(
-    `SELECT ${OPERATOR_COLUMNS} FROM operators ORDER BY username`,
-  );
-  return rows;
-}
-
-export async function updateOperator(
-  database: Queryable,
-  operator: Operator,
-): Promise<void> {
-  await database.query(
-    `UPDATE operators
-     SET password_hash = $2, permissions = $3, is_disabled = $4, failed_sign_in_count = $5, locked_until = $6
-     WHERE id = $1`,
-    [
-      operator.id,
-      operator.passwordHash,
-      operator.permissions,
-      operator.isDisabled,
-      operator.failedSignInCount,
-      operator.lockedUntil,
-    ],
   );
 }

@@ -15,6 +15,7 @@ export const sessionSchema = z
     username: z.string(),
     displayName: z.string(),
     permissions: z.array(permissionSchema),
+    siteIds: z.array(z.string()).nullable().describe('Null is all sites'),
     expiresAt: z.iso.datetime(),
     timeZone: z.string().describe('IANA time zone of the site'),
     serverTime: z.iso.datetime(),

@@ -1,4 +1,5 @@
 import type {Actor} from '../authorization/actor.js';
+import {resolvePermissions, type Grants} from '../authorization/permissions.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 
 export const IDLE_TIMEOUT_MS = 15 * 60_000;
@@ -42,14 +43,18 @@ async function findSessions(
   condition: string,
   value: unknown,
 ): Promise<StoredSession[]> {
-  const {rows} = await database.query<Actor & {lastSeenAt: Date}>({
+  const {rows} = await database.query<Actor & Grants & {lastSeenAt: Date}>({
     name,
     text: `SELECT sessions.id AS "sessionId", expires_at AS "expiresAt", last_seen_at AS "lastSeenAt",
-        operator_id AS "operatorId", username, display_name AS "displayName", permissions
+        operator_id AS "operatorId", username, display_name AS "displayName", roles, permissions,
+        site_ids AS "siteIds"
       FROM ${ENABLED_SESSIONS} WHERE ${condition}`,
     values: [value],
   });
-  return rows.map(({lastSeenAt, ...actor}) => ({actor, lastSeenAt}));
+  return rows.map(({lastSeenAt, roles, permissions, ...actor}) => ({
+    actor: {...actor, permissions: resolvePermissions({roles, permissions})},
+    lastSeenAt,
+  }));
 }
 
 export async function findSessionByTokenHash(

@@ -1,6 +1,7 @@
 import type {Pool} from 'pg';
 import {insertAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
+import {resolvePermissions} from '../authorization/permissions.js';
 import {runInTransaction, type Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import type {DatabaseMonitor} from '../system/databaseMonitor.js';
@@ -32,7 +33,7 @@ export async function createSession(
   const token = createToken();
   const revocationToken = createToken();
   const expiresAt = new Date(now.getTime() + lifetimeMs);
-  const {id: operatorId, username, displayName, permissions} = operator;
+  const {id: operatorId, username, displayName, siteIds} = operator;
   const sessionId = await insertSession(
     database,
     {
@@ -52,7 +53,8 @@ export async function createSession(
       operatorId,
       username,
       displayName,
-      permissions,
+      permissions: resolvePermissions(operator),
+      siteIds,
     },
   };
 }
@@ -66,6 +68,7 @@ export function describeSession(
     username: actor.username,
     displayName: actor.displayName,
     permissions: actor.permissions,
+    siteIds: actor.siteIds,
     expiresAt: actor.expiresAt.toISOString(),
     timeZone: context.installation.timeZone,
     serverTime: new Date().toISOString(),

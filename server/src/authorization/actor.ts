@@ -8,7 +8,10 @@ export type Actor = {
   operatorId: string;
   username: string;
   displayName: string;
+  /** Those of the operator's roles, and the single ones. */
   permissions: Permission[];
+  /** Null is all sites. Decide with `hasSiteAccess`. */
+  siteIds: string[] | null;
   /** Set for a request with an Idempotency-Key, and read by `storeWriteResult`. */
   idempotency?: {keyHash: Buffer; requestHash: Buffer};
 };

@@ -49,6 +49,17 @@ export const PERMISSIONS_BY_ROLE = {
   observer: ['doors.view', 'elevators.view', 'events.view', 'intrusion.view'],
 } satisfies Record<string, Permission[]>;
 
-type Role = keyof typeof PERMISSIONS_BY_ROLE;
+export type Role = keyof typeof PERMISSIONS_BY_ROLE;
 
 export const roleSchema = z.enum(Object.keys(PERMISSIONS_BY_ROLE) as Role[]);
+
+/** What is stored for an operator. `permissions` adds to those of `roles`. */
+export type Grants = {roles: Role[]; permissions: Permission[]};
+
+export function resolvePermissions({roles, permissions}: Grants): Permission[] {
+  const granted = new Set([
+    ...roles.flatMap(role => PERMISSIONS_BY_ROLE[role]),
+    ...permissions,
+  ]);
+  return permissionSchema.options.filter(permission => granted.has(permission));
+}

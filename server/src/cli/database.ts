@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {ProblemError} from '../common/problem.js';
 import {createConnectionError} from '../db/connectionError.js';
 import {acquireInstanceLock} from '../db/instanceLock.js';
 import {runMigrations} from '../db/migrate.js';
@@ -24,6 +25,9 @@ export async function runWithDatabase<Result>(
     client.release();
     return await operation(database);
   } catch (error) {
+    if (error instanceof ProblemError) {
+      throw new StartupError(`${error.message}.`);
+    }
     if (!(error instanceof pg.DatabaseError)) {
       throw error;
     }

@@ -1,8 +1,15 @@
 import {NO_LOCKOUT} from '../auth/lockout.js';
-import {listOperators} from '../auth/operatorRepository.js';
 import {hashPassword} from '../auth/passwords.js';
 import {signInRequestSchema, usernameSchema} from '../auth/schemas.js';
 import {createTextSchema} from '../common/schemas.js';
+import {findOperators} from '../operators/repository.js';
+import {
+  changeOperator,
+  createOperator,
+  getOperatorState,
+  type OperatorChanges,
+} from '../operators/service.js';
+import {StartupError} from '../runtime/startupError.js';
 import {
   parseArguments,
   parseValue,
@@ -11,15 +18,11 @@ import {
 } from './command.js';
 import {runWithDatabase} from './database.js';
 import {
-  describePermissions,
-  parsePermissions,
-  PERMISSION_OPTIONS,
-} from './operatorPermissions.js';
-import {
-  changeOperator,
-  createOperator,
-  getOperatorState,
-} from './operatorService.js';
+  GRANT_OPTIONS,
+  parseGrants,
+  parseSiteIds,
+  SITE_OPTIONS,
+} from './operatorRights.js';
 import {formatTable} from './table.js';
 
 const MIN_PASSWORD_LENGTH = 12;
@@ -31,51 +34,73 @@ const newPasswordSchema =
 export const operatorCommands: CliCommand[] = [
   {
     name: 'operator create',
-    argumentUsage: `USERNAME --name NAME ${PERMISSION_USAGE}`,
-    summary: 'Create an operator. Prompts for the password.',
+    argumentUsage: `USERNAME --name NAME ${PERMISSION_USAGE} [--site ID...]`,
+    summary:
+      'Create an operator, for all sites unless --site is given. Prompts for the password.',
     async run(context, args) {
       const {positionals, values} = parseArguments(args, 1, {
         name: {type: 'string'},
-        ...PERMISSION_OPTIONS,
+        ...GRANT_OPTIONS,
+        ...SITE_OPTIONS,
       });
       const fields = {
         username: parseUsername(positionals),
         displayName: parseValue('--name', createTextSchema(1, 50), values.name),
-        permissions: parsePermissions(values),
+        ...parseGrants(values),
+        siteIds: parseSiteIds(values),
         passwordHash: await readPasswordHash(context),
       };
       await runWithDatabase(context, database =>
-        createOperator(database, fields),
+        createOperator(null, {database}, fields),
       );
       context.printLine(`Created operator "${fields.username}".`);
     },
   },
   {
     name: 'operator list',
-    summary: 'List the operators with their states and permissions.',
+    summary: 'List the operators with their states, sites and permissions.',
     async run(context, args) {
       parseArguments(args, 0, {});
-      const operators = await runWithDatabase(context, listOperators);
+      const operators = await runWithDatabase(context, findOperators);
       const rows = operators.map(operator => [
         operator.username,
         operator.displayName,
         getOperatorState(operator),
-        describePermissions(operator.permissions),
+        [...operator.roles, ...operator.permissions].join(', '),
+        operator.siteIds?.join(', ') ?? 'all',
       ]);
       context.printLine(
-        formatTable([['USERNAME', 'NAME', 'STATE', 'PERMISSIONS'], ...rows]),
+        formatTable([
+          ['USERNAME', 'NAME', 'STATE', 'PERMISSIONS', 'SITES'],
+          ...rows,
+        ]),
       );
     },
   },
   {
     name: 'operator set-permissions',
     argumentUsage: `USERNAME ${PERMISSION_USAGE}`,
-    summary: "Replace an operator's permissions.",
+    summary: "Replace an operator's roles and permissions.",
     async run(context, args) {
-      const {positionals, values} = parseArguments(args, 1, PERMISSION_OPTIONS);
-      await applyChanges(context, parseUsername(positionals), {
-        permissions: parsePermissions(values),
-      });
+      const {positionals, values} = parseArguments(args, 1, GRANT_OPTIONS);
+      await applyChanges(
+        context,
+        parseUsername(positionals),
+        parseGrants(values),
+      );
+    },
+  },
+  {
+    name: 'operator set-sites',
+    argumentUsage: 'USERNAME (--site ID... | --all-sites)',
+    summary: "Replace an operator's sites.",
+    async run(context, args) {
+      const {positionals, values} = parseArguments(args, 1, SITE_OPTIONS);
+      const siteIds = parseSiteIds(values);
+      if (siteIds === undefined) {
+        throw new StartupError('--site or --all-sites is required.');
+      }
+      await applyChanges(context, parseUsername(positionals), {siteIds});
     },
   },
   defineChangeCommand(
@@ -101,8 +126,6 @@ export const operatorCommands: CliCommand[] = [
   ),
 ];
 
-type OperatorChanges = Parameters<typeof changeOperator>[2];
-
 function defineChangeCommand(
   verb: string,
   summary: string,
@@ -127,7 +150,7 @@ async function applyChanges(
   changes: OperatorChanges,
 ) {
   await runWithDatabase(context, database =>
-    changeOperator(database, username, changes),
+    changeOperator(null, {database}, username, changes),
   );
   context.printLine(`Updated operator "${username}".`);
 }

@@ -1,7 +1,11 @@
 import supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
 import {PERMISSIONS_BY_ROLE} from '../../src/authorization/permissions.js';
-import {signInOperator, TEST_PASSWORD} from '../support/operators.js';
+import {
+  signInOperator,
+  signInSiteOperator,
+  TEST_PASSWORD,
+} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';
 import {NEW_PASSWORD, runCommandLine} from './support.js';
 
@@ -61,6 +65,9 @@ describe('operator create', () => {
   it.each([
     ['create ben --name Ben --role boss', 'Invalid role "boss"'],
     ['create ben --name Ben', '--role or --permission is required'],
+    ['create ben --name Ben --role guard --site moon', 'No site has id "moon"'],
+    ['set-sites ben', '--site or --all-sites is required'],
+    ['set-sites ben --site office --all-sites', 'exclude each other'],
     ['create ben --role guard', 'Invalid --name'],
     [
       'create ben --name Ben --role guard --password secret',
@@ -84,7 +91,7 @@ describe('operator list', () => {
     const {output} = await runOperatorCommand('list');
 
     expect(output).toMatch(
-      /^chen +Chen +disabled +guard, cardAdministrator, audit.view$/m,
+      /^chen +Chen +disabled +guard, cardAdministrator, audit.view +all$/m,
     );
   });
 });
@@ -151,9 +158,27 @@ describe('changing an operator', () => {
     await api.get('/cards').expect(403);
   });
 
+  it.each([
+    ['--site warehouse', ['warehouse']],
+    ['--all-sites', null],
+  ])('applies "set-sites %s" to a live session', async (option, expected) => {
+    const {api, username} = await signInSiteOperator(server, ['office']);
+
+    await runOperatorCommand(`set-sites ${username} ${option}`);
+
+    expect((await api.get('/session')).body.siteIds).toEqual(expected);
+  });
+
   it('writes an audit entry without the password', async () => {
     const {id, username} = await signInOperator(server, ['doors.view']);
-    const snapshot = {username, state: 'active', permissions: ['doors.view']};
+    const snapshot = {
+      username,
+      state: 'active',
+      roles: [],
+      permissions: ['doors.view'],
+      hasAllSites: true,
+      sites: [],
+    };
 
     await runOperatorCommand(`reset-password ${username}`);
 

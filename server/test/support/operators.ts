@@ -1,15 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import supertest from 'supertest';
-import {
-  insertOperator,
-  type Operator,
-} from '../../src/auth/operatorRepository.js';
+import type {Operator} from '../../src/auth/operatorRepository.js';
 import {hashPassword} from '../../src/auth/passwords.js';
 import {
   PERMISSIONS_BY_ROLE,
   type Permission,
 } from '../../src/authorization/permissions.js';
 import {createSession} from '../../src/auth/sessionService.js';
+import {insertOperator} from '../../src/operators/repository.js';
 import type {TestServer} from './testServer.js';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -22,12 +20,14 @@ export function createOperator(
   server: TestServer,
   permissions: Permission[] = PERMISSIONS_BY_ROLE.administrator,
   displayName = 'Test operator',
+  siteIds: string[] | null = null,
 ): Promise<Operator> {
   return insertOperator(server.context.database, {
     username: randomUUID(),
     displayName,
     passwordHash,
     permissions,
+    siteIds,
   });
 }
 
@@ -36,8 +36,14 @@ export async function signInOperator(
   server: TestServer,
   permissions?: Permission[],
   displayName?: string,
+  siteIds?: string[] | null,
 ): Promise<SignedInOperator> {
-  const operator = await createOperator(server, permissions, displayName);
+  const operator = await createOperator(
+    server,
+    permissions,
+    displayName,
+    siteIds,
+  );
   const {database, config} = server.context;
   const {token} = await createSession(
     database,
@@ -49,4 +55,13 @@ export async function signInOperator(
     token,
     api: supertest.agent(server.url).auth(token, {type: 'bearer'}),
   };
+}
+
+/** Like `signInOperator`, for an operator who has only `siteIds`. */
+export function signInSiteOperator(
+  server: TestServer,
+  siteIds: string[],
+  permissions?: Permission[],
+): Promise<SignedInOperator> {
+  return signInOperator(server, permissions, undefined, siteIds);
 }
