@@ -30,7 +30,7 @@ describe('a surname corrected on another console', () => {
     expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Okafor');
   });
 
-  it('shows in the list without a request', async () => {
+  it('shows in the list with no request but the one for pending revocations', async () => {
     const {server} = await openCardList([CARD]);
     const requestCount = server.requests.length;
 
@@ -38,7 +38,9 @@ describe('a surname corrected on another console', () => {
     await advanceTime(MAX_OFFLINE_REFETCH_DELAY_MS);
 
     expect(screen.getByText('Mei Okafor')).toBeOnTheScreen();
-    expect(server.requests.slice(requestCount)).toEqual([]);
+    expect(server.requests.slice(requestCount)).toMatchObject([
+      {route: 'GET /pending-revocations'},
+    ]);
   });
 
   it('outlasts a response that predates it', async () => {
