@@ -3,9 +3,9 @@ import type {AccessControlAdapter} from '../accessControl.js';
 import {EquipmentError} from '../equipmentError.js';
 import {isPinSupported} from './cardFields.js';
 import {
-  startControllerDriver,
-  type ControllerDriver,
-} from './controllerDriver.js';
+  startControllerClient,
+  type ControllerClient,
+} from './controllerClient.js';
 import {startPushListener} from './pushListener.js';
 import type {ManagedControllerRepository} from './repository.js';
 import type {UhppoteSettings} from './settings.js';
@@ -20,18 +20,18 @@ export function createUhppoteAdapter(
       wirings.map(wiring => [wiring.accessPointId, {controllerId: id, wiring}]),
     ),
   );
-  const driversByControllerId = new Map<string, ControllerDriver>();
+  const clientsByControllerId = new Map<string, ControllerClient>();
   let pushListener: {close: () => Promise<unknown>} | undefined;
 
-  function getDriver(controllerId: string) {
-    const driver = driversByControllerId.get(controllerId);
-    if (!driver) {
+  function getClient(controllerId: string) {
+    const client = clientsByControllerId.get(controllerId);
+    if (!client) {
       throw new EquipmentError(
         'offline',
-        `No driver is running for controller ${controllerId}`,
+        `No client is running for controller ${controllerId}`,
       );
     }
-    return driver;
+    return client;
   }
 
   function getLocation(accessPointId: string) {
@@ -53,46 +53,46 @@ export function createUhppoteAdapter(
           settings.controllers,
           logger,
           controllerId =>
-            driversByControllerId.get(controllerId)?.requestPoll(),
+            clientsByControllerId.get(controllerId)?.requestPoll(),
         ));
       for (const controller of settings.controllers) {
-        const driver = startControllerDriver({
+        const client = startControllerClient({
           settings,
           controller,
           listener,
           managedControllers,
           logger: logger.child({controllerId: controller.id}),
         });
-        driversByControllerId.set(controller.id, driver);
+        clientsByControllerId.set(controller.id, client);
       }
     },
 
     async stop() {
-      const drivers = [...driversByControllerId.values()];
-      driversByControllerId.clear();
-      await Promise.all(drivers.map(driver => driver.stop()));
+      const clients = [...clientsByControllerId.values()];
+      clientsByControllerId.clear();
+      await Promise.all(clients.map(client => client.stop()));
       await pushListener?.close();
       pushListener = undefined;
     },
 
     async setMode(accessPointId, mode, options) {
       const {controllerId, wiring} = getLocation(accessPointId);
-      return getDriver(controllerId).setMode(wiring, mode, options);
+      return getClient(controllerId).setMode(wiring, mode, options);
     },
 
     async pulseRelay(accessPointId, deadline) {
       const {controllerId, wiring} = getLocation(accessPointId);
-      return getDriver(controllerId).pulseRelay(wiring, deadline);
+      return getClient(controllerId).pulseRelay(wiring, deadline);
     },
 
     writeCredential: async (controllerId, credential) =>
-      getDriver(controllerId).writeCredential(credential),
+      getClient(controllerId).writeCredential(credential),
 
     deleteCredential: async (controllerId, cardNumber) =>
-      getDriver(controllerId).deleteCredential(cardNumber),
+      getClient(controllerId).deleteCredential(cardNumber),
 
     scanCredentials: async controllerId =>
-      getDriver(controllerId).scanCredentials(),
+      getClient(controllerId).scanCredentials(),
 
     isPinSupported,
   };

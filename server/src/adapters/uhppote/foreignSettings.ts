@@ -10,7 +10,7 @@ import {
   createSetRelockWindowRequest,
 } from './relock.js';
 import {createWriteRequest, type Request, type SendRequest} from './request.js';
-import {RELAY_NUMBERS} from './settings.js';
+import {RELAY_NUMBERS, type Wiring} from './settings.js';
 
 /** What `clearForeignSettings` resets, as `site adopt` lists it. */
 export const FOREIGN_SETTING_NAMES = [
@@ -37,12 +37,14 @@ const createDisableInterlockRequest = () => createWriteRequest(0xa2, () => {});
 const createDisableAntiPassbackRequest = () =>
   createWriteRequest(0x84, () => {});
 
-/** Returns a function that resets what other software may have left on the controller. */
+/** Resets what other software may have left on the controller. */
 export function createForeignSettingsCleaner(
   {settings, controller, logger}: ControllerContext,
   sendRequest: SendRequest,
 ) {
   const missingFunctionCodes = new Set<number>();
+  /** The relays that may still have a first-card window of other software. */
+  let unclearedRelayNumbers: number[] = [];
 
   /** Returns null when the controller answers a status request but not `request`. */
   function sendOrProbe(request: Request<boolean>) {
@@ -70,7 +72,7 @@ export function createForeignSettingsCleaner(
     return isAccepted ?? true;
   }
 
-  return async function clearForeignSettings(): Promise<void> {
+  async function clearForeignSettings(): Promise<void> {
     const requiredRequests = [
       createClearTasksRequest(),
       createDisableHostControlRequest(),
@@ -87,7 +89,6 @@ export function createForeignSettingsCleaner(
       }
     }
 
-    const {activeRelayNumbers} = await sendRequest(createGetStatusRequest());
     // A model with fewer relays refuses some of these.
     const optionalRequests = [
       ...RELAY_NUMBERS.filter(relayNumber =>
@@ -96,14 +97,32 @@ export function createForeignSettingsCleaner(
       createDisableInterlockRequest(),
       createDisableAntiPassbackRequest(),
       ...(settings.listener ? [] : [createSetListenerRequest('0.0.0.0', 0)]),
-      // The window of an active relay may be the server's relock.
-      ...RELAY_NUMBERS.filter(
-        relayNumber => !activeRelayNumbers.includes(relayNumber),
-      ).map(relayNumber => createSetRelockWindowRequest(relayNumber, null)),
       createRefreshTasksRequest(),
     ];
     for (const request of optionalRequests) {
       await clearSetting(request);
     }
-  };
+    unclearedRelayNumbers = [...RELAY_NUMBERS];
+  }
+
+  /** The window of a door in the open mode may be the server's relock, so it stays until a call finds that door secured. */
+  async function clearForeignWindows(isOpen: (wiring: Wiring) => boolean) {
+    const isRelayOpen = (relayNumber: number) =>
+      controller.wirings.some(
+        wiring => wiring.relayNumber === relayNumber && isOpen(wiring),
+      );
+    const relayNumbers = unclearedRelayNumbers.filter(
+      relayNumber => !isRelayOpen(relayNumber),
+    );
+    if (relayNumbers.length === 0) {
+      return;
+    }
+    for (const relayNumber of relayNumbers) {
+      await clearSetting(createSetRelockWindowRequest(relayNumber, null));
+    }
+    await clearSetting(createRefreshTasksRequest());
+    unclearedRelayNumbers = unclearedRelayNumbers.filter(isRelayOpen);
+  }
+
+  return {clearForeignSettings, clearForeignWindows};
 }

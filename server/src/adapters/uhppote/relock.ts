@@ -39,19 +39,24 @@ export function createRefreshTasksRequest(): Request<boolean> {
 /**
  * A window lies within one day, so it ends at midnight at the latest. The end uses the
  * current UTC offset, because a controller without the server misses a daylight-saving change.
+ * The start is MAX_DRIFT_MS early: a clock that is behind would reach it after the opening, and secure the door.
  */
 export function planRelockWindow(
   now: Date,
   relockAt: Date,
   timeZone: string,
 ): RelockWindow {
-  const start = DateTime.fromJSDate(now, {zone: timeZone})
+  const localNow = DateTime.fromJSDate(now, {zone: timeZone})
     .setLocale('en-US')
     .setZone('utc', {keepLocalTime: true});
   const remainingMs = Math.max(0, relockAt.getTime() - now.getTime());
+  const start = DateTime.max(
+    localNow.minus(MAX_DRIFT_MS),
+    localNow.startOf('day'),
+  );
   const end = DateTime.min(
-    start.plus(remainingMs + MAX_DRIFT_MS),
-    start.endOf('day'),
+    localNow.plus(remainingMs + MAX_DRIFT_MS),
+    localNow.endOf('day'),
   );
   return {
     weekdayIndex: start.weekday - 1,

@@ -100,6 +100,18 @@ describe('the relock', () => {
     ).toEqual(['setFirstCardWindow', 'refreshTasks', 'setDoorControl']);
   });
 
+  it('leaves the door open when a slow controller clock reaches the minute of the opening', async () => {
+    setClock('2026-01-05T08:00:00+01:00');
+    const {adapter, controller} = await startUhppoteFixture();
+    controller.memory.clockOffsetMs -= 4000;
+    await adapter.setMode('front', 'open', createRelockOptions());
+    await adapter.stop();
+
+    setClock('2026-01-05T08:00:20+01:00');
+
+    expect(controller.isRelayActive(1)).toBe(true);
+  });
+
   it('ends at midnight when the unlock lasts into the next day', async () => {
     setClock('2026-01-05T23:50:00+01:00');
     const {adapter, controller} = await startUhppoteFixture();

@@ -1,7 +1,17 @@
 import {describe, expect, it} from 'vitest';
 import {advanceClockByMinutes, setClock} from '../../support/clock.js';
 import {startUhppoteFixture} from '../../support/uhppote/adapterFixture.js';
+import type {FakeController} from '../../support/uhppote/fakeController.js';
 import {ALWAYS} from '../../support/uhppote/testSiteFile.js';
+
+/** Door 1: open from 08:00 and controlled after 18:00, every day from 07:00 on 12 January 2026. */
+function setForeignWindow({getDoor}: FakeController) {
+  const {firstCardWindow} = getDoor(1);
+  firstCardWindow.setPayload(
+    Buffer.from('0108000118000001010101010101', 'hex'),
+  );
+  firstCardWindow.activate(Date.parse('2026-01-12T07:00:00Z'));
+}
 
 describe('on connecting, the adapter', () => {
   it('clears keypad passcodes', async () => {
@@ -58,19 +68,28 @@ describe('on connecting, the adapter', () => {
 
   it('withdraws a first-card window that would open a door', async () => {
     setClock('2026-01-12T07:00:00+01:00');
-    const {adapter, controller} = await startUhppoteFixture(({getDoor}) => {
-      const {firstCardWindow} = getDoor(1);
-      // Door 1: open from 08:00, controlled after 18:00, on every weekday.
-      firstCardWindow.setPayload(
-        Buffer.from('0108000118000001010101010101', 'hex'),
-      );
-      firstCardWindow.activate(Date.parse('2026-01-12T07:00:00Z'));
-    });
+    const {adapter, controller} = await startUhppoteFixture(setForeignWindow);
     await adapter.stop();
 
     advanceClockByMinutes(120);
 
     expect(controller.isRelayActive(1)).toBe(false);
+  });
+
+  it('withdraws the first-card window of an open door once that is secured', async () => {
+    setClock('2026-01-12T12:00:00+01:00');
+    const {adapter, controller} = await startUhppoteFixture(setForeignWindow);
+    const wasOpen = controller.isRelayActive(1);
+    controller.requests.length = 0;
+
+    await adapter.setMode('front', 'controlled');
+    await expect
+      .poll(() => controller.listRequests('refreshTasks'))
+      .toHaveLength(1);
+    await adapter.stop();
+    setClock('2026-01-13T09:00:00+01:00');
+
+    expect([wasOpen, controller.isRelayActive(1)]).toEqual([true, false]);
   });
 
   it("keeps an open door's relock armed", async () => {

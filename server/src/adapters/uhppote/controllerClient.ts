@@ -20,13 +20,13 @@ import type {SendRequest} from './request.js';
 import type {Wiring} from './settings.js';
 import {createTransport} from './transport.js';
 
-export type ControllerDriver = ReturnType<typeof startControllerDriver>;
+export type ControllerClient = ReturnType<typeof startControllerClient>;
 
 /**
  * Polls one controller and serializes its requests. A poll or a command is one
  * high-priority task; card and event traffic yields to them after every request.
  */
-export function startControllerDriver(context: ControllerContext) {
+export function startControllerClient(context: ControllerContext) {
   const {settings, controller, listener, logger} = context;
   const stopController = new AbortController();
   const stopSignal = stopController.signal;
@@ -68,7 +68,7 @@ export function startControllerDriver(context: ControllerContext) {
     runWhileOnline('low', () => sendRequest(request));
 
   const cardStore = createCardStore(controller, sendBackgroundRequest);
-  const clearForeignSettings = createForeignSettingsCleaner(
+  const {clearForeignSettings, clearForeignWindows} = createForeignSettingsCleaner(
     context,
     sendRequest,
   );
@@ -132,6 +132,7 @@ export function startControllerDriver(context: ControllerContext) {
       isConfigured = true;
     }
     const status = await monitor.readDoors(staleWirings);
+    await clearForeignWindows(wiring => monitor.getMode(wiring) === 'open');
     if (hasClockDrifted(status.localTime, settings.timeZone)) {
       await setClock(sendRequest, settings.timeZone);
     }
