@@ -16,8 +16,9 @@ export async function enqueueCards(
   if (cards.length === 0) {
     return null;
   }
-  const controllerIds = await findLevelControllerIds(
+  const controllerIds = await findAffectedControllerIds(
     transaction,
+    cause === 'revocation' ? cards : [],
     accessLevelIds,
   );
   if (controllerIds.length === 0) {
@@ -65,13 +66,18 @@ export async function enqueueLevelChange(
   }
 }
 
-async function findLevelControllerIds(
+/** A controller that a level has lost holds the level's cards until its background lane reaches them, so it counts for `revokedCards`. */
+async function findAffectedControllerIds(
   transaction: Queryable,
+  revokedCards: QueuedCard[],
   accessLevelIds: string[],
 ): Promise<string[]> {
   const {rows} = await transaction.query<{id: string}>(
-    'SELECT DISTINCT controller_id AS id FROM access_level_controllers WHERE access_level_id = ANY($1)',
-    [accessLevelIds],
+    `SELECT controller_id AS id FROM access_level_controllers WHERE access_level_id = ANY($1)
+     UNION
+     SELECT controller_id FROM card_sync_items JOIN card_sync_tasks USING (batch_id)
+     WHERE number_value = ANY($2::numeric[]) AND number_value > last_number_value`,
+    [accessLevelIds, revokedCards.map(card => card.number)],
   );
   return rows.map(row => row.id);
 }

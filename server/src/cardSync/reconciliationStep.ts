@@ -72,15 +72,21 @@ export function createReconciliationStep(context: LaneContext): LaneStep {
     );
   }
 
-  /** Equal counts prove that the controller holds no other card, which saves one request per card. */
+  /**
+   * Equal counts prove that the controller holds no other card, which saves one request per card.
+   * Its count is read before and after the query, because one concurrent revocation would hide one such card.
+   */
   async function startCleanup(): Promise<Cleanup> {
+    const earlierScan = await accessControl.scanCredentials(controllerId);
     const syncedCount = await runQuery(database =>
       countSyncedCards(database, controllerId),
     );
     const scan = await accessControl.scanCredentials(controllerId);
     return {
       scan,
-      isScanComplete: scan.credentialCount === syncedCount,
+      isScanComplete: [earlierScan, scan].every(
+        ({credentialCount}) => credentialCount === syncedCount,
+      ),
       uncheckedNumbers: [],
       deletedCount: 0,
     };

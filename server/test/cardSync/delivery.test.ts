@@ -107,6 +107,28 @@ describe('a card that a controller cannot hold', () => {
 });
 
 describe('the sync queue', () => {
+  it("sends a revocation to a controller that is still deleting a level's cards", async () => {
+    const {card: firstCard, level} = await createSyncedCard(api);
+    const card = await createCard(api, {accessLevelIds: [level.id]});
+    await waitForSyncStatus(api, card);
+    const blockedDeletion = new Promise<void>(resolve =>
+      onTestFinished(() => resolve()),
+    );
+    const deleteSpy =
+      spyOnAdapter('deleteCredential').mockReturnValueOnce(blockedDeletion);
+    await api
+      .put(`/access-levels/${level.id}`)
+      .send({...level, entries: [createDoorEntry('d1')]})
+      .expect(200);
+    await expect.poll(() => deleteSpy).toHaveBeenCalled();
+
+    await putCard(api, card, {state: 'lost'}).expect(200);
+
+    await expect
+      .poll(() => server.simulator.listCredentials('c3'))
+      .toMatchObject([{cardNumber: firstCard.number}]);
+  });
+
   it.each([createFailure('unconfirmed'), new Error('Unexpected')])(
     'repeats a deletion that failed with "%s"',
     async error => {

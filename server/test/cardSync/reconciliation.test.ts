@@ -1,4 +1,4 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
 import {
   createDoorEntry,
   createLevel,
@@ -10,6 +10,7 @@ import {
 import {enrollCard} from '../support/uhppote/cardSetup.js';
 import {REASON_CODES} from '../support/uhppote/controllerModel.js';
 import {startUhppoteServer} from '../support/uhppote/serverFixture.js';
+import {CONTROLLER_ID} from '../support/uhppote/testSiteFile.js';
 
 async function startWithCard() {
   const fixture = await startUhppoteServer();
@@ -85,6 +86,24 @@ describe('after a restart, the server', () => {
     });
 
     await expect.poll(controller.listCardNumbers).toEqual([1001]);
+  });
+
+  it('deletes an unknown card although a revocation makes the counts equal', async () => {
+    const {api, card, controller, server} = await startWithCard();
+    const {accessControl} = server.context.adapters;
+    const {scanCredentials} = accessControl;
+    vi.spyOn(accessControl, 'scanCredentials').mockImplementationOnce(
+      async controllerId => {
+        await putCard(api, card, {state: 'lost'}).expect(200);
+        await vi.waitUntil(() => !controller.findCard(1001), 10_000);
+        return scanCredentials(controllerId);
+      },
+    );
+    controller.storeForeignCard(666);
+
+    await server.context.cardSync.requestReconciliation(CONTROLLER_ID);
+
+    await expect.poll(controller.listCardNumbers).toEqual([]);
   });
 
   it('reads each card of an intact controller once, and writes none', async () => {
