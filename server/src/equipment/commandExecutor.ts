@@ -103,7 +103,7 @@ export function createCommandExecutor(
   function commitCommand(
     record: AccessPointRecord,
     command: AccessPointCommand,
-    options?: Pick<OverrideChange, 'isSecuring' | 'isSuperseded'>,
+    options?: Pick<OverrideChange, 'isDeferrable' | 'isSuperseded'>,
   ) {
     return writeOverride({
       record,
@@ -126,12 +126,12 @@ export function createCommandExecutor(
         await writeOverride({
           record,
           getOverride: command.getOverride,
-          isSecuring: true,
+          isDeferrable: true,
         });
       }
       throw error;
     }
-    await commitCommand(record, command, {isSecuring: true});
+    await commitCommand(record, command, {isDeferrable: true});
     return {status: 'confirmed'};
   }
 
@@ -154,7 +154,7 @@ export function createCommandExecutor(
       relockMonitor.recordRevertedOpening(event);
       return {status: 'reverted', reason};
     }
-    await commitCommand(record, command);
+    await commitCommand(record, command, {isDeferrable: true});
     return {status: 'confirmed'};
   }
 

@@ -71,7 +71,7 @@ export function createModeEnforcer(
     recordsBeingSaved.add(record);
     void logFailure(
       record,
-      writeOverride({record, getOverride, event, isSecuring: true}),
+      writeOverride({record, getOverride, event, isDeferrable: true}),
     ).finally(() => recordsBeingSaved.delete(record));
   }
 

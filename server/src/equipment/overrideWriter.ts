@@ -12,8 +12,8 @@ export type OverrideChange = {
   getOverride: (previous: Override) => Override;
   event?: NewEvent;
   commandId?: string;
-  /** A change that opens nothing takes effect during a database outage too, and is stored afterwards. */
-  isSecuring?: boolean;
+  /** Takes effect during a database outage too, and is stored afterwards. Only for a change that keeps nothing open. */
+  isDeferrable?: boolean;
   /** Evaluated just before the write, when no lockdown can start until it has committed. */
   isSuperseded?: () => boolean;
 };
@@ -69,16 +69,16 @@ export function createOverrideWriter(
       await deferredWrites.flush();
       await prepareCommit(changes)();
     } catch (error) {
-      const securingChanges = changes.filter(change => change.isSecuring);
-      if (securingChanges.length === 0 || !isDatabaseOutageError(error)) {
+      const deferrableChanges = changes.filter(change => change.isDeferrable);
+      if (deferrableChanges.length === 0 || !isDatabaseOutageError(error)) {
         throw error;
       }
-      const ids = securingChanges.map(({record}) => record.definition.id);
+      const ids = deferrableChanges.map(({record}) => record.definition.id);
       deferredWrites.deferWrite(
         `overrides of ${ids.join()}`,
-        prepareCommit(securingChanges),
+        prepareCommit(deferrableChanges),
       );
-      return {appliedChanges: applyChanges(securingChanges), error};
+      return {appliedChanges: applyChanges(deferrableChanges), error};
     }
     return {appliedChanges: applyChanges(changes)};
   }

@@ -102,6 +102,41 @@ describe.each([
       .poll(async () => (await site.listAuditEntries('commandDoor'))[0]?.after)
       .toEqual({command: 'lock', outcome: 'confirmed'});
   });
+
+  it.each([
+    ['floor', 'setSecured', 'north-g', 'secured', 'FloorSecured'],
+    ['partition', 'arm', 'p1', 'armed', 'PartitionArmed'],
+  ] as const)(
+    'lets a %s take %s, and records it when it can write again',
+    async (targetType, action, targetId, state, eventType) => {
+      const site = await startFault(setFault);
+
+      const results = await site.executeCommand({
+        targetType,
+        action,
+        targetIds: [targetId],
+      });
+      await site.endFault();
+
+      expect(results).toMatchObject([{kind: targetType, state}]);
+      await expect
+        .poll(() => site.listEvents(eventType))
+        .toMatchObject([{sourceId: targetId, operatorName: 'Night desk'}]);
+    },
+  );
+});
+
+describe('a disk that is full after a momentary unlock was accepted', () => {
+  it('delays the event of the opening, and does not lose it', async () => {
+    const site = await startFault(setEventsTableFull);
+
+    await site.executeCommand({action: 'unlockMomentary', targetIds: ['d18']});
+    await site.endFault();
+
+    await expect
+      .poll(() => site.listEvents('DoorUnlockedMomentary'))
+      .toMatchObject([{sourceId: 'd18', operatorName: 'Night desk'}]);
+  });
 });
 
 describe('a read-only database', () => {
