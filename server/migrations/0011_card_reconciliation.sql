@@ -23,7 +23,9 @@ CREATE TABLE uhppote_managed_controllers (
 );
 INSERT INTO uhppote_managed_controllers (controller_id)
   SELECT id FROM controllers
-  WHERE last_event_index IS NOT NULL
-    OR EXISTS (SELECT FROM uhppote_card_digests WHERE controller_id = controllers.id);
+  WHERE NOT is_removed AND (
+    last_event_index IS NOT NULL
+    OR EXISTS (SELECT FROM uhppote_card_digests WHERE controller_id = controllers.id)
+  );
 
 DROP TABLE uhppote_card_digests;

@@ -73,6 +73,20 @@ describe('a controller that holds cards and was never managed', () => {
 
     await expect.poll(controller.listCardNumbers).toEqual([]);
   });
+
+  it('is not adopted through an id that release 1.0 had removed', async () => {
+    const {databaseUrl, database} = await createDatabaseAtMigration(9);
+    await database.query(
+      "INSERT INTO controllers (id, name, last_event_index, is_removed) VALUES ('controller', 'Controller', 0, true)",
+    );
+
+    const {getFrontDoor} = await startUhppoteServer(
+      storeForeignCards,
+      databaseUrl,
+    );
+
+    await expect.poll(getFrontDoor).toMatchObject({fault: 'notAdopted'});
+  });
 });
 
 describe('site export-cards', () => {

@@ -68,10 +68,8 @@ export function startControllerClient(context: ControllerContext) {
     runWhileOnline('low', () => sendRequest(request));
 
   const cardStore = createCardStore(controller, sendBackgroundRequest);
-  const {clearForeignSettings, clearForeignWindows} = createForeignSettingsCleaner(
-    context,
-    sendRequest,
-  );
+  const {clearForeignSettings, clearForeignWindows} =
+    createForeignSettingsCleaner(context, sendRequest);
   const eventReader = createEventReader(
     context,
     sendBackgroundRequest,
