@@ -27,6 +27,7 @@ function createAuditLabels(t: TFunction): AuditLabels {
       command: t('audit.commands', {returnObjects: true}),
       outcome: t('audit.outcomes', {returnObjects: true}),
       outcomeReason: t('audit.outcomeReasons', {returnObjects: true}),
+      entryKind: t('audit.entryKinds', {returnObjects: true}),
       view: t('audit.views', {returnObjects: true}),
       eventType: t('events.types', {returnObjects: true}),
     },

@@ -5,6 +5,8 @@ const LIVE_STATE = {updatedAt: '2027-01-11T08:30:00.000Z', revision: 1};
 const ON_SCHEDULE = {
   unlockScheduleName: null,
   controllerName: 'Controller 3',
+  unlockScheduleId: null,
+  plan: {mode: 'controlled', cause: null, nextChange: null},
   isUnlockPlanned: false,
   isOverridden: false,
   overrideMode: null,

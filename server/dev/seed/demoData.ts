@@ -2,6 +2,7 @@ import {setTimeout} from 'node:timers/promises';
 import {DateTime} from 'luxon';
 import type {AppContext} from '../../src/api/context.js';
 import type {SiteSimulator} from '../simulator/siteSimulator.js';
+import {seedCalendar} from './calendar.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
 import {seedLevelsAndCards, seedPortraits} from './cards.js';
 import {seedIncidents} from './incidents.js';
@@ -32,6 +33,7 @@ export async function seedDemoData(
     seedPortraits(context, cardholders),
     seedSwipes(context, cardholders, today),
   ]);
+  await seedCalendar(context, today);
   // An incident takes a controller offline, which would leave its cards pending.
   while (await hasQueuedTasks(database)) {
     await setTimeout(SYNC_POLL_INTERVAL_MS);

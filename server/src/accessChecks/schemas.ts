@@ -30,10 +30,10 @@ export const accessCheckSchema = z
     isGranted: z.boolean(),
     denialReason: denialReasonSchema.optional(),
     unlockCause: z
-      .enum(['schedule', 'override'])
+      .enum(['schedule', 'calendar', 'override'])
       .optional()
       .describe(
-        'Present when the door is unlocked at time, so that it opens whatever isGranted says. For a past time only the unlock schedule counts.',
+        'Present when the door is unlocked at time, so that it opens whatever isGranted says. For a past time only the unlock schedule and the calendar count.',
       ),
     time: z.iso.datetime(),
     doorName: z.string(),

@@ -96,11 +96,7 @@ export async function checkAccess(
   return {
     isGranted: decision.isGranted,
     denialReason,
-    unlockCause: findUnlockCause(accessPointView, {
-      time,
-      now,
-      timeZone: installation.timeZone,
-    }),
+    unlockCause: findUnlockCause(accessPointView, {time, now}),
     time: time.toISOString(),
     doorName: accessPoint.name,
     cardholderName: `${card.firstName} ${card.lastName}`,

@@ -1,19 +1,14 @@
-import {convertToLocalTime} from '../common/localTime.js';
-import {
-  NO_OVERRIDE,
-  type RequestedState,
-} from '../equipment/accessPointRules.js';
-import {isScheduleActive, type Schedule} from '../schedules/schedule.js';
+import {getPlannedState} from '../calendar/plan.js';
+import type {AccessPointView} from '../equipment/accessPointRecord.js';
+import {NO_OVERRIDE} from '../equipment/accessPointRules.js';
 import type {AccessCheck} from './schemas.js';
 
-type UnlockState = Pick<RequestedState, 'override' | 'lockdown'> & {
-  unlockSchedule: Schedule | null;
-};
+type UnlockState = Pick<AccessPointView, 'override' | 'lockdown' | 'getPlan'>;
 
 /** Why an access point needs no card at `time`. The current override and lockdown apply only from `now` on. */
 export function findUnlockCause(
   state: UnlockState,
-  {time, now, timeZone}: {time: Date; now: Date; timeZone: string},
+  {time, now}: {time: Date; now: Date},
 ): AccessCheck['unlockCause'] {
   const {override, lockdown} =
     time < now ? {override: NO_OVERRIDE, lockdown: null} : state;
@@ -23,8 +18,9 @@ export function findUnlockCause(
   ) {
     return 'override';
   }
-  const isScheduled =
-    state.unlockSchedule &&
-    isScheduleActive(state.unlockSchedule, convertToLocalTime(time, timeZone));
-  return isScheduled && !override.mode && !lockdown ? 'schedule' : undefined;
+  const {mode, cause} = getPlannedState(state.getPlan(), time);
+  if (mode !== 'open' || override.mode || lockdown) {
+    return undefined;
+  }
+  return cause?.kind === 'unlocked' ? 'calendar' : 'schedule';
 }

@@ -33,6 +33,10 @@ export const AREA_BY_AUDIT_ACTION = {
   deleteAccessLevel: 'levels',
   deleteDisabledEntries: 'levels',
 
+  createCalendarEntry: 'calendar',
+  updateCalendarEntry: 'calendar',
+  deleteCalendarEntry: 'calendar',
+
   requestReport: 'reports',
   downloadReport: 'reports',
 

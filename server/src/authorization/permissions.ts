@@ -13,6 +13,7 @@ export const permissionSchema = z
     'levels.view',
     'levels.edit',
     'levels.assign',
+    'calendar.edit',
     'reports.request',
     'reports.administer',
     'video.view',

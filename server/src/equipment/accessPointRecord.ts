@@ -1,4 +1,5 @@
 import type {ControllerFault} from '../adapters/accessControl.js';
+import type {Plan} from '../calendar/plan.js';
 import type {Deadline} from '../concurrency/deadline.js';
 import type {SerialQueue} from '../concurrency/serialQueue.js';
 import type {AccessPoint} from '../installation/definition.js';
@@ -28,6 +29,7 @@ export type AccessPointView = Readonly<
       summary: AccessPointSummary;
       controllerName: string;
       unlockSchedule: Schedule | null;
+      getPlan: () => Plan;
       /** Set when the controller refuses its relock, and cleared when this passes. */
       relockFaultDeadline: Deadline | null;
       controllerFault: ControllerFault | null;
@@ -54,7 +56,9 @@ function describeAccessPoint(record: AccessPointView) {
     name: record.summary.name,
     controllerName: record.controllerName,
     unlockScheduleName: record.unlockSchedule?.name ?? null,
-    isUnlockPlanned: record.plannedUnlock !== null,
+    unlockScheduleId: record.unlockSchedule?.id ?? null,
+    plan: record.planStatus,
+    isUnlockPlanned: record.planStatus.mode === 'open',
     isOverridden: isOverridden(record.override),
     overrideMode: record.override.mode,
     reportedMode: record.status?.mode ?? null,

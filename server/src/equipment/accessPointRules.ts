@@ -2,10 +2,10 @@ import type {
   AccessPointMode,
   AccessPointStatus,
 } from '../adapters/accessControl.js';
+import type {PlanStatus} from '../calendar/planSchemas.js';
 import type {ClockDeadline} from '../concurrency/deadline.js';
 import type {Lockdown} from './lockdownSchemas.js';
 import type {DoorState, Floor} from './schemas.js';
-import type {PlannedUnlock} from './unlockPlan.js';
 
 /** What operators requested. Mode `controlled` stays during a timed unlock, and applies again after `unlockDeadline`. */
 export type Override = Readonly<{
@@ -19,7 +19,7 @@ export type RequestedState = {
   override: Override;
   lockdown: Lockdown | null;
   /** What applies without an override and a lockdown. */
-  plannedUnlock: PlannedUnlock | null;
+  planStatus: PlanStatus;
 };
 
 export type ObservedState = {
@@ -49,7 +49,7 @@ export function dropOpeningOverride({mode}: Override): Override {
 export function getRequiredMode({
   override,
   lockdown,
-  plannedUnlock,
+  planStatus,
 }: RequestedState): RequiredMode {
   const unlockEnd = findUnlockEnd(override);
   if (unlockEnd) {
@@ -58,8 +58,12 @@ export function getRequiredMode({
   if (override.mode) {
     return {mode: override.mode};
   }
-  return plannedUnlock && !lockdown
-    ? {mode: 'open', relockAt: plannedUnlock.endsAt ?? undefined}
+  const {mode, nextChange} = planStatus;
+  return mode === 'open' && !lockdown
+    ? {
+        mode: 'open',
+        relockAt: nextChange ? new Date(nextChange.time) : undefined,
+      }
     : {mode: 'controlled'};
 }
 

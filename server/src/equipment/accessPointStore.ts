@@ -3,9 +3,11 @@ import type {
   AccessPointStatus,
   ControllerFault,
 } from '../adapters/accessControl.js';
+import {deleteRemovedUnlockTargets} from '../calendar/repository.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import {createDeadline} from '../concurrency/deadline.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
+import type {EquipmentEvent} from '../events/equipmentEvent.js';
 import {listAccessPoints} from '../installation/definition.js';
 import {findSchedule} from '../schedules/catalog.js';
 import {
@@ -16,16 +18,20 @@ import {isSameDisplayedState} from './accessPointRules.js';
 import {listAccessPointSummaries} from './accessPointSummaries.js';
 import type {EquipmentContext} from './equipmentContext.js';
 import {findLockdowns} from './lockdownRepository.js';
-import {clearRemovedOverrides, findOverrides} from './repository.js';
+import {
+  clearRemovedOverrides,
+  findLastGrantTimes,
+  findOverrides,
+} from './repository.js';
 import {getNextRevision} from './revision.js';
 import {loadStateLog} from './stateLog.js';
-import {createUnlockPlan} from './unlockPlan.js';
+import {createUnlockPlanner} from './unlockPlan.js';
 
 export type AccessPointStore = Awaited<ReturnType<typeof loadAccessPointStore>>;
 
 /** Holds the live state of every door and floor, applies what the controllers report, and publishes changes. */
 export async function loadAccessPointStore(context: EquipmentContext) {
-  const {database, installation, realtime} = context;
+  const {calendar, database, installation, realtime} = context;
   const statusLog = await loadStateLog<AccessPointStatus>(
     context,
     'access_points',
@@ -33,12 +39,22 @@ export async function loadAccessPointStore(context: EquipmentContext) {
   );
   const connectionLog = await loadStateLog<boolean>(context, 'controllers');
   await clearRemovedOverrides(database);
+  await calendar.runTransaction(deleteRemovedUnlockTargets);
   const overridesById = new Map(
     (await findOverrides(database)).map(override => [override.id, override]),
   );
   const lockdowns = await findLockdowns(database);
   const startTime = new Date();
-  const findPlannedUnlock = createUnlockPlan(installation.timeZone);
+  const planner = createUnlockPlanner(
+    installation,
+    calendar,
+    await findLastGrantTimes(
+      database,
+      installation.doors
+        .filter(door => door.isFirstPersonInRequired)
+        .map(({id}) => id),
+    ),
+  );
   const controllerNamesById = new Map(
     installation.controllers.map(({id, name}) => [id, name]),
   );
@@ -71,7 +87,8 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       lockdown:
         lockdowns.find(({siteId}) => siteId === definition.siteId) ?? null,
       unlockSchedule,
-      plannedUnlock: findPlannedUnlock(unlockSchedule, startTime),
+      getPlan: () => planner.getPlan(definition),
+      planStatus: planner.getStatus(definition),
       relockFaultDeadline: null,
       controllerFault: null,
       isOnline: false,
@@ -130,13 +147,18 @@ export async function loadAccessPointStore(context: EquipmentContext) {
     updateRecord,
     publishState: (record: AccessPointRecord) => updateRecord(record, {}),
     recordEvent: statusLog.recordEvent,
-    updatePlannedUnlock(record: AccessPointRecord) {
-      const plannedUnlock = findPlannedUnlock(
-        record.unlockSchedule,
-        new Date(),
-      );
-      if (!isDeepStrictEqual(plannedUnlock, record.plannedUnlock)) {
-        updateRecord(record, {plannedUnlock});
+    updatePlanStatus(record: AccessPointRecord) {
+      const planStatus = planner.getStatus(record.definition);
+      if (!isDeepStrictEqual(planStatus, record.planStatus)) {
+        updateRecord(record, {planStatus});
+      }
+    },
+    recordGrants(events: EquipmentEvent[]) {
+      for (const {type, sourceId, time} of events) {
+        const record = recordsById.get(sourceId);
+        if (record && type === 'AccessGranted') {
+          planner.recordGrant(record.definition, time);
+        }
       }
     },
     applyStatus(status: AccessPointStatus) {

@@ -207,7 +207,7 @@ export function createCommandExecutor(
     if (!enforcer.isEnabled()) {
       return {status: 'rejected', reason: 'offline'};
     }
-    store.updatePlannedUnlock(record);
+    store.updatePlanStatus(record);
     if (
       command.kind === 'securing' &&
       getRequiredModeAfter(record, command).mode === 'controlled'

@@ -1,6 +1,7 @@
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Adapters} from '../adapters/types.js';
+import type {Calendar} from '../calendar/calendar.js';
 import type {CardSync} from '../cardSync/cardSync.js';
 import type {Publisher} from '../common/publisher.js';
 import type {DeferredWrites} from '../db/deferredWrites.js';
@@ -11,6 +12,7 @@ import type {AccessPointMessage, PartitionMessage} from './schemas.js';
 
 export type EquipmentContext = {
   adapters: Adapters;
+  calendar: Calendar;
   cardSync: CardSync;
   database: Pool;
   deferredWrites: DeferredWrites;

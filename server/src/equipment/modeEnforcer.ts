@@ -95,7 +95,7 @@ export function createModeEnforcer(
   }
 
   function enforceMode(record: AccessPointRecord) {
-    store.updatePlannedUnlock(record);
+    store.updatePlanStatus(record);
     updateTimedUnlock(record);
     if (record.relockFaultDeadline?.hasPassed()) {
       store.updateRecord(record, {relockFaultDeadline: null});

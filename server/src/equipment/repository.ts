@@ -79,3 +79,18 @@ export async function clearRemovedOverrides(
     'UPDATE access_points SET override_mode = NULL, unlock_until = NULL WHERE is_removed',
   );
 }
+
+export async function findLastGrantTimes(
+  database: Queryable,
+  doorIds: string[],
+): Promise<Map<string, Date>> {
+  const {rows} = await database.query<{id: string; time: Date}>(
+    `SELECT id, time FROM unnest($1::text[]) AS door (id), LATERAL (
+       SELECT time FROM events
+       WHERE source_id = door.id AND type = 'AccessGranted' AND time <= $2
+       ORDER BY time DESC LIMIT 1
+     ) AS last_grant`,
+    [doorIds, new Date()],
+  );
+  return new Map(rows.map(({id, time}) => [id, time]));
+}

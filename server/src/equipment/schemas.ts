@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {planStatusSchema} from '../calendar/planSchemas.js';
 
 const liveStateShape = {
   updatedAt: z.iso.datetime().describe('When the reported state last changed'),
@@ -22,6 +23,8 @@ const accessPointFaultSchema = z
 const accessPointShape = {
   controllerName: z.string(),
   unlockScheduleName: z.string().nullable(),
+  unlockScheduleId: z.string().nullable(),
+  plan: planStatusSchema,
   isUnlockPlanned: z
     .boolean()
     .describe('It would be open now without an override and a lockdown'),

@@ -69,6 +69,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     },
     onEvents(newEvents, checkpoint) {
       parts.relockMonitor.handleEvents(newEvents);
+      accessPoints.recordGrants(newEvents);
       return events.ingest(newEvents, checkpoint);
     },
     onCredentialsUncertain: cardSync.requestReconciliation,
@@ -77,6 +78,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
   });
   await adapters.intrusion?.start({onStatus: partitions.applyStatus});
 
+  context.calendar.onChange(() => enforcer.enforceModes(accessPoints.records));
   const checkTimer = setInterval(() => {
     enforcer.enforceModes(accessPoints.records);
     partitions.checkStartupTimeout();

@@ -26,6 +26,8 @@ export type DoorDefinition = {
   cameraId?: string;
   /** A card without a PIN gets no access here. */
   isPinRequired?: boolean;
+  /** A scheduled unlock waits for a granted card at this door. */
+  isFirstPersonInRequired?: boolean;
 };
 
 export type ElevatorCabDefinition = {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
 import type {Permission} from '../authorization/permissions.js';
+import {calendarMessageSchema} from '../calendar/schemas.js';
 import {cardSchema} from '../cards/schemas.js';
 import {cardListMessageSchema, cardMessageSchema} from '../cardSync/schemas.js';
 import {
@@ -45,6 +46,7 @@ export const socketMessageSchema = z
     cardMessageWithPayloadSchema,
     cardListMessageSchema,
     accessLevelMessageSchema,
+    calendarMessageSchema,
   ])
   .meta({id: 'SocketMessage'});
 
@@ -66,6 +68,7 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   partition: 'intrusion.view',
   session: 'signedIn',
   lockdown: 'signedIn',
+  calendar: 'signedIn',
   card: 'cards.view',
   cardList: 'cards.view',
   accessLevel: 'levels.view',

@@ -21,6 +21,7 @@ export function createInstallation(siteFile: SiteFile): Installation {
         unlockScheduleId,
         cameraId,
         isPinRequired,
+        isFirstPersonInRequired,
       }) => ({
         id,
         name,
@@ -29,6 +30,7 @@ export function createInstallation(siteFile: SiteFile): Installation {
         unlockScheduleId,
         cameraId,
         isPinRequired,
+        isFirstPersonInRequired,
       }),
     ),
     elevatorCabs: siteFile.elevatorCabs.map(cab => ({

@@ -52,6 +52,11 @@ const doorSchema = wiringSchema
     siteId: equipmentIdSchema,
     cameraId: equipmentIdSchema.optional(),
     isPinRequired: z.boolean().default(false),
+    isFirstPersonInRequired: z.boolean().optional(),
+  })
+  .refine(door => door.unlockScheduleId || !door.isFirstPersonInRequired, {
+    path: ['isFirstPersonInRequired'],
+    message: 'Requires unlockScheduleId, since only a scheduled unlock waits',
   })
   .refine(door => door.hasKeypad || !door.isPinRequired, {
     path: ['isPinRequired'],

@@ -1,5 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {findUnlockCause} from '../../src/accessChecks/unlockCause.js';
+import {createPlan} from '../../src/calendar/plan.js';
+import type {TimedEntry} from '../../src/calendar/schemas.js';
 import {createDeadline} from '../../src/concurrency/deadline.js';
 import {NO_OVERRIDE} from '../../src/equipment/accessPointRules.js';
 import {WEEKDAYS} from '../../src/schedules/schedule.js';
@@ -7,6 +9,20 @@ import {WEEKDAYS} from '../../src/schedules/schedule.js';
 type UnlockState = Parameters<typeof findUnlockCause>[0];
 
 const getTime = (time: string) => new Date(`2027-01-11T${time}Z`);
+const DAY_SCHEDULE = {
+  id: 'day',
+  name: 'Day',
+  intervals: [{days: [...WEEKDAYS], start: '08:00', end: '18:00'}],
+};
+const EVENING: TimedEntry = {
+  id: 'evening',
+  revision: 1,
+  name: 'Evening',
+  kind: 'unlocked',
+  accessPointIds: ['door'],
+  startsAt: getTime('21:00').toISOString(),
+  endsAt: getTime('22:00').toISOString(),
+};
 const LOCK = {override: {...NO_OVERRIDE, mode: 'controlled'}} as const;
 const UNLOCK = {override: {...NO_OVERRIDE, mode: 'open'}} as const;
 const UNLOCK_UNTIL_20 = {
@@ -27,6 +43,7 @@ describe('findUnlockCause at 12:00, for a door unlocked from 08:00 to 18:00', ()
   it.each<[string, string, Partial<UnlockState>, string | undefined]>([
     ['no override', '14:00', {}, 'schedule'],
     ['no override', '19:00', {}, undefined],
+    ['an unlocked entry', '21:00', {}, 'calendar'],
     ['a Lock', '12:00', LOCK, undefined],
     ['a Lock', '09:00', LOCK, 'schedule'],
     ['a lockdown', '12:00', LOCKDOWN, undefined],
@@ -38,18 +55,18 @@ describe('findUnlockCause at 12:00, for a door unlocked from 08:00 to 18:00', ()
     const state: UnlockState = {
       override: NO_OVERRIDE,
       lockdown: null,
-      unlockSchedule: {
-        id: 'day',
-        name: 'Day',
-        intervals: [{days: [...WEEKDAYS], start: '08:00', end: '18:00'}],
-      },
+      getPlan: () =>
+        createPlan({timeZone: 'UTC', schedules: [DAY_SCHEDULE]}, [EVENING], {
+          id: 'door',
+          siteId: 'office',
+          unlockScheduleId: 'day',
+        }),
       ...changes,
     };
 
     const cause = findUnlockCause(state, {
       time: getTime(time),
       now: getTime('12:00'),
-      timeZone: 'UTC',
     });
 
     expect(cause).toBe(expected);

@@ -4,6 +4,11 @@ import {describe, expect, it} from 'vitest';
 import {routes} from '../../src/api/routes/index.js';
 import {deleteExpiredIdempotencyKeys} from '../../src/db/idempotencyKeys.js';
 import {
+  buildClosedEntry,
+  createEntry,
+  postEntry,
+} from '../calendar/fixtures.js';
+import {
   createCard,
   createCardNumber,
   createDoorEntry,
@@ -21,6 +26,10 @@ import {signInOperator} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';
 
 const KEY_HEADER = 'Idempotency-Key';
+const CLOSED_ENTRY = buildClosedEntry({
+  firstDate: '2999-01-01',
+  lastDate: '2999-01-01',
+});
 const server = shareTestServer();
 
 type RequestFactory = () => supertest.Test;
@@ -77,6 +86,17 @@ const SETUPS: Record<string, Setup> = {
     const level = await createLevel(api);
     const {id} = await createCard(api);
     return () => postAssignments(api, level, {addCardIds: [id]});
+  },
+  createCalendarEntry: api => () => postEntry(api, CLOSED_ENTRY),
+  createCalendarEntries: api => () =>
+    api.post('/calendar-entry-batches').send({entries: [CLOSED_ENTRY]}),
+  async updateCalendarEntry(api) {
+    const entry = await createEntry(api, CLOSED_ENTRY);
+    return () => api.put(`/calendar-entries/${entry.id}`).send(entry);
+  },
+  async deleteCalendarEntry(api) {
+    const {id} = await createEntry(api, CLOSED_ENTRY);
+    return () => api.delete(`/calendar-entries/${id}`);
   },
   async acknowledgeAlarm(api) {
     const {id} = await storeEvent(server);

@@ -18,6 +18,7 @@ export const ICON_BY_AUDIT_AREA: Record<AuditEntry['area'], IconName> = {
   events: 'alarm',
   cards: 'card',
   levels: 'key',
+  calendar: 'calendar',
   reports: 'file',
   video: 'video',
   equipment: 'panel',

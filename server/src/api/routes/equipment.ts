@@ -45,7 +45,15 @@ export const equipmentRoutes = [
     path: '/access-points',
     operationId: 'listAccessPoints',
     summary: 'List the names of the doors and floors, without their states',
-    access: ['levels.view', 'levels.edit', 'cards.view', 'events.view'],
+    access: [
+      'levels.view',
+      'levels.edit',
+      'cards.view',
+      'events.view',
+      'calendar.edit',
+      'doors.view',
+      'elevators.view',
+    ],
     status: 200,
     result: createPageSchema(accessPointSummarySchema),
     handle: ({context}) =>

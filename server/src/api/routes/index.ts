@@ -3,6 +3,7 @@ import {accessRoutes} from './accessChecks.js';
 import {accessLevelRoutes} from './accessLevels.js';
 import {auditRoutes} from './audit.js';
 import {authRoutes} from './auth.js';
+import {calendarRoutes} from './calendar.js';
 import {cardImportRoutes} from './cardImports.js';
 import {cardRoutes} from './cards.js';
 import {cardThumbnailRoutes} from './cardThumbnails.js';
@@ -29,6 +30,7 @@ export const routes: Route[] = [
   ...equipmentRoutes,
   ...commandRoutes,
   ...lockdownRoutes,
+  ...calendarRoutes,
   ...eventRoutes,
   ...auditRoutes,
   ...reportRoutes,

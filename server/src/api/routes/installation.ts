@@ -26,7 +26,7 @@ export const siteRoutes = [
     path: '/schedules',
     operationId: 'listSchedules',
     summary: 'List the schedules',
-    access: ['levels.view', 'doors.view', 'elevators.view'],
+    access: ['levels.view', 'doors.view', 'elevators.view', 'calendar.edit'],
     status: 200,
     result: createPageSchema(scheduleSchema),
     handle: ({context}) => createSinglePage(context.installation.schedules),

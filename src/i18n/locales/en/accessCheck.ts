@@ -10,6 +10,8 @@ export const accessCheck = {
     title: 'Open to everyone',
     schedule:
       'A schedule unlocks {{doorName}} at this time. The card alone would not open it. {{reason}}',
+    calendar:
+      'A calendar entry unlocks {{doorName}} at this time. The card alone would not open it. {{reason}}',
     override:
       'An operator has unlocked {{doorName}}. The card alone would not open it. {{reason}}',
   },

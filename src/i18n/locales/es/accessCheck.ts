@@ -10,6 +10,8 @@ export const accessCheck = {
     title: 'Acceso libre',
     schedule:
       'Un horario desbloquea {{doorName}} a esta hora. La tarjeta sola sería rechazada. {{reason}}',
+    calendar:
+      'Una entrada del calendario desbloquea {{doorName}} a esta hora. La tarjeta sola sería rechazada. {{reason}}',
     override:
       'Un operador ha desbloqueado {{doorName}}. La tarjeta sola sería rechazada. {{reason}}',
   },

@@ -11,6 +11,8 @@ export const accessCheck = {
     title: 'Accès libre',
     schedule:
       'Un horaire déverrouille {{doorName}} à cette heure. Le badge seul serait refusé. {{reason}}',
+    calendar:
+      'Une entrée du calendrier déverrouille {{doorName}} à cette heure. Le badge seul serait refusé. {{reason}}',
     override:
       'Un opérateur a déverrouillé {{doorName}}. Le badge seul serait refusé. {{reason}}',
   },

@@ -1,10 +1,10 @@
 import {describe, expect, it} from 'vitest';
 import {WEEKDAYS, type ScheduleInterval} from '../../src/schedules/schedule.js';
-import {findScheduleEnd} from '../../src/schedules/scheduleEnd.js';
+import {findScheduleChange} from '../../src/schedules/scheduleChange.js';
 
 const MONDAY_NOON = new Date('2026-01-05T12:00:00+01:00');
 
-describe('findScheduleEnd', () => {
+describe('findScheduleChange', () => {
   it.each<[string, ScheduleInterval[], string | null]>([
     [
       'one interval',
@@ -32,7 +32,7 @@ describe('findScheduleEnd', () => {
   ])('finds the end of %s', (_name, intervals, expectedEnd) => {
     const schedule = {id: 'schedule', name: 'Schedule', intervals};
 
-    const end = findScheduleEnd(schedule, MONDAY_NOON, 'Europe/Paris');
+    const end = findScheduleChange(schedule, MONDAY_NOON, 'Europe/Paris');
 
     expect(end).toEqual(expectedEnd && new Date(`${expectedEnd}+01:00`));
   });
