@@ -9,6 +9,7 @@ import {createUnknownUsernameLockouts} from './auth/lockout.js';
 import {createSignInLimiter} from './auth/rateLimiter.js';
 import {startSessionTracker} from './auth/sessionTracker.js';
 import {loadCalendar} from './calendar/calendar.js';
+import {startTimeLimits} from './cards/timeLimits.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import {createAlarmSummaryCache} from './dashboard/alarmSummaryCache.js';
 import {startDashboardPublisher} from './dashboard/publisher.js';
@@ -152,6 +153,7 @@ export async function startServer(
 
     const cardSync = startCardSync({...baseContext, events});
     cleanupSteps.push(cardSync.stop);
+    cleanupSteps.push(startTimeLimits({...baseContext, cardSync}).stop);
 
     const reportQueue = await startReportQueue(baseContext, jobs);
     await startPruning(database, jobs);

@@ -45,6 +45,12 @@ export function serveCards(server: FakeServer, cards: Card[]): void {
     const storedCard = {
       ...card,
       ...fields,
+      validFromTime: fields.validFromTime ?? undefined,
+      expiryTime: fields.expiryTime ?? undefined,
+      department: fields.department ?? undefined,
+      email: fields.email ?? undefined,
+      notes: fields.notes ?? undefined,
+      suspensionReason: fields.suspensionReason ?? undefined,
       id: card.id,
       hasPin: Boolean(pin),
       revision: card.revision + 1,

@@ -5,6 +5,7 @@ import {
 } from '../../src/cards/audit.js';
 import {encodePhoto} from '../../src/cards/photoEncoding.js';
 import {upsertPhoto} from '../../src/cards/photoRepository.js';
+import {getLocalTime} from '../../src/cards/readService.js';
 import {encryptPin} from '../../src/secrets/pinEncryption.js';
 import {runCardTransaction} from '../../src/cardSync/transaction.js';
 import {insertCards} from '../../src/cards/writeRepository.js';
@@ -32,7 +33,7 @@ export async function seedLevelsAndCards(
         ? encryptPin(config.pinEncryptionKey, cardholder.id, cardholder.pin)
         : null,
     }));
-    await insertCards(transaction, cards);
+    await insertCards(transaction, cards, getLocalTime({installation}));
 
     for (const card of cards) {
       const target = createCardAuditTarget(card);

@@ -1,6 +1,11 @@
 import {z} from 'zod';
 import type {LocalTime} from '../common/localTime.js';
 import {isScheduleActive, type Schedule} from '../schedules/schedule.js';
+import {
+  isAfterPeriod,
+  isBeforePeriod,
+  type ValidityPeriod,
+} from './validityPeriod.js';
 
 export const cardStateSchema = z
   .enum(['active', 'suspended', 'lost', 'expired'])
@@ -24,12 +29,7 @@ export const denialReasonSchema = z
 export type CardState = z.infer<typeof cardStateSchema>;
 export type DenialReason = z.infer<typeof denialReasonSchema>;
 
-/** Both dates are inclusive, as YYYY-MM-DD at the site. */
-export type CardValidity = {
-  state: CardState;
-  validFrom: string | null;
-  expiresOn: string | null;
-};
+export type CardValidity = ValidityPeriod & {state: CardState};
 
 /** One entry of one of a card's access levels. */
 export type AccessGrant = {accessPointId: string; schedule: Schedule};
@@ -43,7 +43,7 @@ export function decideAccess(
   accessPoint: {id: string; isPinRequired?: boolean},
   localTime: LocalTime,
 ): AccessDecision {
-  const cardDenialReason = getCardDenialReason(card, localTime.date);
+  const cardDenialReason = getCardDenialReason(card, localTime);
   if (cardDenialReason) {
     return {isGranted: false, denialReason: cardDenialReason};
   }
@@ -63,24 +63,21 @@ export function decideAccess(
     : {isGranted: false, denialReason: 'outsideSchedule'};
 }
 
-/** Returns why the card opens nothing on `localDate`, or null when it is valid. */
+/** Returns why the card opens nothing at `localTime`, or null when it is valid. */
 function getCardDenialReason(
   card: CardValidity,
-  localDate: string,
+  localTime: LocalTime,
 ): DenialReason | null {
   if (card.state === 'lost') {
     return 'cardLost';
   }
-  if (
-    card.state === 'expired' ||
-    (card.expiresOn !== null && card.expiresOn < localDate)
-  ) {
+  if (card.state === 'expired' || isAfterPeriod(card, localTime)) {
     return 'cardExpired';
   }
   if (card.state === 'suspended') {
     return 'cardSuspended';
   }
-  if (card.validFrom !== null && card.validFrom > localDate) {
+  if (isBeforePeriod(card, localTime)) {
     return 'cardNotYetValid';
   }
   return null;

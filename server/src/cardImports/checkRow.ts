@@ -1,6 +1,6 @@
+import {hasOrderedDates} from '../access/validityPeriod.js';
 import {
   cardNumberSchema,
-  hasOrderedDates,
   MAX_LEVELS_PER_CARD,
   MAX_NAME_LENGTH,
 } from '../cards/schemas.js';

@@ -48,12 +48,11 @@ export async function enqueueLevelChange(
     return;
   }
   const batchId = await createBatchId(transaction);
-  // A card that is not active is off the controllers, or its revocation is already queued.
+  // A card without a credential is off the controllers, or its revocation is already queued.
   const {rowCount} = await transaction.query(
     `INSERT INTO card_sync_items (batch_id, number_value, card_id)
-     SELECT $1, number_value, id FROM cards
-     WHERE state = 'active'
-       AND id IN (SELECT card_id FROM card_access_levels WHERE access_level_id = $2)`,
+     SELECT $1, number_value, id FROM card_credentials
+     WHERE id IN (SELECT card_id FROM card_access_levels WHERE access_level_id = $2)`,
     [batchId, accessLevelId],
   );
   if (rowCount !== 0) {

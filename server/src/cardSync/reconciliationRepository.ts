@@ -15,8 +15,8 @@ export type ReconciliationChunk = {
 
 const WITH_CONTROLLER_GRANTS = buildControllerGrants('$1');
 
-/** True for a row of `cards` that controller $1 must hold. */
-const IS_REQUIRED = `state = 'active' AND EXISTS (SELECT ${FROM_CARD_GRANTS})`;
+/** True for a row of `card_credentials AS cards` that controller $1 must hold. */
+const IS_REQUIRED = `EXISTS (SELECT ${FROM_CARD_GRANTS})`;
 
 /** A reconciliation in progress continues from its position, and then runs once more. */
 export async function insertReconciliation(
@@ -50,10 +50,10 @@ export async function findReconciliationChunk(
     `${WITH_CONTROLLER_GRANTS}
      SELECT ${buildSyncItemColumns('$1')}
      FROM (
-       SELECT number_value, id AS card_id FROM cards
+       SELECT number_value, id AS card_id FROM card_credentials AS cards
        WHERE number_value > $2 AND ${IS_REQUIRED} ORDER BY number_value LIMIT $3
      ) AS item
-     JOIN cards ON cards.id = item.card_id
+     JOIN card_credentials AS cards ON cards.id = item.card_id
      ORDER BY item.number_value`,
     [controllerId, reconciliation.lastValue, CHUNK_SIZE],
   );
@@ -107,7 +107,7 @@ export async function countSyncedCards(
   const result = await database.query<{count: number}>(
     `${WITH_CONTROLLER_GRANTS}
      SELECT count(*)::integer FROM (
-       SELECT number_value FROM cards WHERE ${IS_REQUIRED}
+       SELECT number_value FROM card_credentials AS cards WHERE ${IS_REQUIRED}
        EXCEPT SELECT number_value FROM card_sync_failures WHERE controller_id = $1
        EXCEPT SELECT number_value FROM card_sync_tasks JOIN card_sync_items USING (batch_id)
          WHERE controller_id = $1 AND number_value > last_number_value
@@ -126,7 +126,7 @@ export async function findUnexpectedNumbers(
   const {rows} = await database.query<{cardNumber: string}>(
     `${WITH_CONTROLLER_GRANTS}
      SELECT card_number AS "cardNumber" FROM unnest($2::numeric[]) AS card_number
-     WHERE NOT EXISTS (SELECT FROM cards WHERE number_value = card_number AND ${IS_REQUIRED})`,
+     WHERE NOT EXISTS (SELECT FROM card_credentials AS cards WHERE number_value = card_number AND ${IS_REQUIRED})`,
     [controllerId, cardNumbers],
   );
   return rows.map(row => row.cardNumber);

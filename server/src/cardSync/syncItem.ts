@@ -19,7 +19,7 @@ export type SyncItem = {
   storedFailure: SyncFailureReason | null;
 };
 
-// In these SQL fragments, `controllerSql` is an expression for the controller's id, and `cards` is an active card.
+// In these SQL fragments, `controllerSql` is an expression for the controller's id, and `cards` is a row of card_credentials.
 
 export const buildControllerGrants = (controllerSql: string) =>
   `WITH controller_grants AS MATERIALIZED (

@@ -65,7 +65,7 @@ export async function findNextChunks(
          ORDER BY number_value LIMIT $3
        ) AS item
        LEFT JOIN LATERAL (
-         SELECT * FROM cards WHERE number_value = item.number_value AND state = 'active' LIMIT 1
+         SELECT * FROM card_credentials WHERE number_value = item.number_value LIMIT 1
        ) AS cards ON true
      ) AS chunk ON true
      ORDER BY chunk."numberValue"`,

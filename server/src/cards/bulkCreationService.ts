@@ -1,19 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import {findAccessLevels} from '../accessLevels/repository.js';
 import type {Actor} from '../authorization/actor.js';
-import {enqueueCards} from '../cardSync/queueRepository.js';
 import {runBulkCardTransaction} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
 import {isIntegrityViolation, type Queryable} from '../db/pool.js';
+import {CARDS_PER_STATEMENT, enqueueByLevel} from './bulkQueue.js';
+import {listLevelIds, type CardFields} from './cardFields.js';
 import type {CardWriteContext} from './context.js';
-import {listLevelIds, storeCards} from './creationService.js';
+import {storeCards} from './creationService.js';
 import {publishCardChange} from './messages.js';
 import {findLostNumber} from './readRepository.js';
 import type {NewCard} from './schemas.js';
-import type {CardFields} from './writeRepository.js';
-
-/** Serializing one statement's rows blocks the event loop. */
-const CARDS_PER_STATEMENT = 500;
 
 /**
  * Creates all of the cards or none, while other card changes go on. `getNewCards` checks
@@ -28,7 +24,11 @@ export async function createCardsInBulk(
     runBulkCardTransaction(context.database, async (transaction, lockCards) => {
       const inputs = await getNewCards(transaction);
       const cards = await storeInChunks(actor, context, transaction, inputs);
-      await enqueueByLevel(transaction, cards, lockCards);
+      await enqueueByLevel(
+        transaction,
+        cards.map(card => ({card, cause: 'bulkLoad'})),
+        lockCards,
+      );
       return cards;
     });
 
@@ -69,27 +69,4 @@ async function storeInChunks(
     cards.push(...chunk);
   }
   return cards;
-}
-
-/** A concurrent level edit cannot see `cards`, so its level is queued again under the lock. */
-async function enqueueByLevel(
-  transaction: Queryable,
-  cards: CardFields[],
-  lockCards: () => Promise<unknown>,
-): Promise<void> {
-  const enqueuedRevisions = new Map<string, number>();
-
-  async function enqueueChangedLevels() {
-    for (const {id, revision} of await findAccessLevels(transaction)) {
-      if (enqueuedRevisions.get(id) !== revision) {
-        enqueuedRevisions.set(id, revision);
-        const members = cards.filter(card => card.accessLevelIds.includes(id));
-        await enqueueCards(transaction, 'bulkLoad', members, [id]);
-      }
-    }
-  }
-
-  await enqueueChangedLevels();
-  await lockCards();
-  await enqueueChangedLevels();
 }

@@ -2,3 +2,10 @@
 export function getNumberValue(cardNumber: string): string {
   return BigInt(cardNumber).toString();
 }
+
+export function isRenumbered(
+  before: {number: string},
+  after: {number: string},
+): boolean {
+  return getNumberValue(before.number) !== getNumberValue(after.number);
+}

@@ -8,6 +8,7 @@ import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {encryptPin} from '../secrets/pinEncryption.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
+import {listLevelIds, requireValidPeriod} from './cardFields.js';
 import {
   getLevelNames,
   requireAvailableNumber,
@@ -15,7 +16,7 @@ import {
 } from './checks.js';
 import type {CardWriteContext} from './context.js';
 import {publishCardChange} from './messages.js';
-import {getCard} from './readService.js';
+import {getCard, getLocalTime} from './readService.js';
 import type {Card, NewCard} from './schemas.js';
 import {insertCards} from './writeRepository.js';
 
@@ -57,7 +58,7 @@ export async function createCard(
 
 export async function storeCards(
   actor: Actor,
-  {adapters, config}: CardWriteContext,
+  context: CardWriteContext,
   transaction: Queryable,
   cards: IdentifiedCard[],
   action: 'createCard' | 'importCard',
@@ -66,16 +67,20 @@ export async function storeCards(
   if (levelIds.length > 0) {
     requirePermission(actor, 'levels.assign');
   }
-  cards.forEach(card => requireSupportedPin(adapters, card.pin));
+  for (const card of cards) {
+    requireSupportedPin(context.adapters, card.pin);
+    requireValidPeriod(card);
+  }
   const levelNames = await getLevelNames(transaction, levelIds);
   await insertCards(
     transaction,
     cards.map(({pin, ...card}) => ({
       ...card,
       encryptedPin: pin
-        ? encryptPin(config.pinEncryptionKey, card.id, pin)
+        ? encryptPin(context.config.pinEncryptionKey, card.id, pin)
         : null,
     })),
+    getLocalTime(context),
   );
   await insertAuditEntries(
     transaction,
@@ -89,8 +94,4 @@ export async function storeCards(
       ),
     })),
   );
-}
-
-export function listLevelIds(cards: NewCard[]): string[] {
-  return [...new Set(cards.flatMap(card => card.accessLevelIds))];
 }

@@ -1,30 +1,41 @@
 import type {CardState} from '../access/decideAccess.js';
+import type {LocalTime} from '../common/localTime.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {Card} from './schemas.js';
 
+type OptionalTextField =
+  | 'validFromTime'
+  | 'expiryTime'
+  | 'department'
+  | 'email'
+  | 'notes'
+  | 'suspensionReason';
+
 export type StoredCard = Omit<
   Card,
+  | OptionalTextField
   | 'displayState'
   | 'pinRevision'
   | 'stateBeforeLoss'
   | 'lostNumbers'
   | 'syncStatus'
   | 'updatedAt'
-> & {
-  searchName: string;
-  pinRevision: number | null;
-  stateBeforeLoss: CardState | null;
-  lostNumbers: string[] | null;
-  isSyncPending: boolean;
-  updatedAt: Date;
-};
+> &
+  Record<OptionalTextField, string | null> & {
+    searchName: string;
+    pinRevision: number | null;
+    stateBeforeLoss: CardState | null;
+    lostNumbers: string[] | null;
+    isSyncPending: boolean;
+    updatedAt: Date;
+  };
 
 export type CardFilter = {
   searchWords: string[];
   state?: CardState;
   accessLevelId?: string;
   isWithoutPhoto?: boolean;
-  localDate: string;
+  localTime: LocalTime;
 };
 
 type CardSortKey = [searchName: string, id: string];
@@ -74,6 +85,8 @@ const IS_AWAITING_RECONCILIATION = `(state = 'active' AND EXISTS (
 const CARD_COLUMNS = `
   cards.id, number, first_name AS "firstName", last_name AS "lastName",
   search_name AS "searchName", state, valid_from AS "validFrom", expires_on AS "expiresOn",
+  valid_from_time AS "validFromTime", expiry_time AS "expiryTime",
+  department, email, notes, suspension_reason AS "suspensionReason",
   encrypted_pin IS NOT NULL AS "hasPin", pin_revision AS "pinRevision",
   photo_id AS "photoId", revision, updated_at AS "updatedAt", state_before_loss AS "stateBeforeLoss",
   (
@@ -160,11 +173,14 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   if (filter.state === 'lost') {
     conditions.push("state = 'lost'");
   } else if (filter.state) {
-    const localDate = bindValue(filter.localDate);
+    const localDate = bindValue(filter.localTime.date);
+    const expiredTodayIds = `(SELECT id FROM cards
+      WHERE expires_on = ${localDate} AND expiry_time <= ${bindValue(filter.localTime.timeOfDay)})`;
     conditions.push(
       filter.state === 'expired'
-        ? `${EFFECTIVE_EXPIRY} < ${localDate}`
-        : `state = ${bindValue(filter.state)} AND (expires_on IS NULL OR expires_on >= ${localDate})`,
+        ? `${EFFECTIVE_EXPIRY} <= ${localDate} AND (${EFFECTIVE_EXPIRY} < ${localDate} OR id IN ${expiredTodayIds})`
+        : `state = ${bindValue(filter.state)} AND (expires_on IS NULL OR expires_on >= ${localDate})
+          AND id NOT IN ${expiredTodayIds}`,
     );
   }
   if (filter.isWithoutPhoto) {

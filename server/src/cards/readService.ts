@@ -1,8 +1,9 @@
 import type {Pool} from 'pg';
 import {z} from 'zod';
 import type {CardValidity} from '../access/decideAccess.js';
+import {isAfterPeriod, isBeforePeriod} from '../access/validityPeriod.js';
 import {countLevelCards} from '../accessLevels/repository.js';
-import {convertToLocalTime} from '../common/localTime.js';
+import {convertToLocalTime, type LocalTime} from '../common/localTime.js';
 import {createKeysetPage, decodeCursor} from '../common/pagination.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import {createTextSchema} from '../common/schemas.js';
@@ -33,9 +34,9 @@ export async function listCards(
   {search = '', cursor, limit, ...criteria}: CardListQuery,
 ): Promise<CardPage> {
   const afterSortKey = decodeCursor(cursor, sortKeySchema);
-  const localDate = getLocalDate(context);
+  const localTime = getLocalTime(context);
   const searchWords = splitSearchWords(search);
-  const filter = {...criteria, searchWords, localDate};
+  const filter = {...criteria, searchWords, localTime};
 
   const [cards, total] = await Promise.all([
     searchCards(context.database, filter, afterSortKey, limit + 1),
@@ -46,7 +47,7 @@ export async function listCards(
     card.id,
   ]);
   return {
-    items: page.items.map(card => convertToCard(card, localDate)),
+    items: page.items.map(card => convertToCard(card, localTime)),
     nextCursor: page.nextCursor,
     total,
   };
@@ -76,32 +77,33 @@ export async function getCard(
   if (!card) {
     throw createNotFoundProblem('card', cardId);
   }
-  return convertToCard(card, getLocalDate(context));
+  return convertToCard(card, getLocalTime(context));
 }
 
 /** Leaves out the cards that do not exist. */
 export async function getCards(
   context: CardReadContext,
   cardIds: string[],
+  database: Queryable = context.database,
 ): Promise<Card[]> {
-  const localDate = getLocalDate(context);
-  const cards = await findCards(context.database, cardIds);
-  return cards.map(card => convertToCard(card, localDate));
+  const localTime = getLocalTime(context);
+  const cards = await findCards(database, cardIds);
+  return cards.map(card => convertToCard(card, localTime));
 }
 
 export function getDisplayState(
   card: CardValidity,
-  localDate: string,
+  localTime: LocalTime,
 ): Card['displayState'] {
-  if (card.expiresOn !== null && card.expiresOn < localDate) {
+  if (isAfterPeriod(card, localTime)) {
     return 'expired';
   }
-  const isNotYetValid = card.validFrom !== null && card.validFrom > localDate;
+  const isNotYetValid = isBeforePeriod(card, localTime);
   return card.state === 'active' && isNotYetValid ? 'notYetValid' : card.state;
 }
 
-function getLocalDate(context: CardReadContext): string {
-  return convertToLocalTime(new Date(), context.installation.timeZone).date;
+export function getLocalTime(context: {installation: Installation}): LocalTime {
+  return convertToLocalTime(new Date(), context.installation.timeZone);
 }
 
 function getSyncStatus(card: StoredCard): Card['syncStatus'] {
@@ -111,16 +113,22 @@ function getSyncStatus(card: StoredCard): Card['syncStatus'] {
   return card.isSyncPending ? 'pending' : 'synced';
 }
 
-function convertToCard(card: StoredCard, localDate: string): Card {
+function convertToCard(card: StoredCard, localTime: LocalTime): Card {
   return {
     id: card.id,
     number: card.number,
     firstName: card.firstName,
     lastName: card.lastName,
     state: card.state,
-    displayState: getDisplayState(card, localDate),
+    displayState: getDisplayState(card, localTime),
     validFrom: card.validFrom,
+    validFromTime: card.validFromTime ?? undefined,
     expiresOn: card.expiresOn,
+    expiryTime: card.expiryTime ?? undefined,
+    department: card.department ?? undefined,
+    email: card.email ?? undefined,
+    notes: card.notes ?? undefined,
+    suspensionReason: card.suspensionReason ?? undefined,
     accessLevelIds: card.accessLevelIds,
     hasPin: card.hasPin,
     pinRevision: card.pinRevision ?? undefined,

@@ -1,24 +1,31 @@
 import type {Queryable} from '../db/pool.js';
+import type {CardFields} from './cardFields.js';
+import {getNumberValue} from './cardNumber.js';
 import type {PendingRevocation} from './revocationSchemas.js';
-import type {Card} from './schemas.js';
 
-/** Records on the queued item what `card`, as it was before the change, opens until the item is sent. */
-export async function markRevocation(
+/** Records on the queued items what `cards`, as they were before the change, open through `accessLevelIds` until the items are sent. */
+export async function markRevocations(
   transaction: Queryable,
   batchId: string,
-  card: Card,
+  cards: Pick<CardFields, 'number' | 'firstName' | 'lastName'>[],
+  accessLevelIds: string[],
 ): Promise<void> {
   await transaction.query(
     `UPDATE card_sync_items
-     SET revoked_cardholder_name = $3, revoked_access_point_ids = ARRAY(
+     SET revoked_cardholder_name = $3::jsonb ->> number_value::text, revoked_access_point_ids = ARRAY(
        SELECT DISTINCT access_point_id FROM access_grants WHERE access_level_id = ANY($4)
      )
-     WHERE batch_id = $1 AND number_value = $2`,
+     WHERE batch_id = $1 AND number_value = ANY($2)`,
     [
       batchId,
-      card.number,
-      `${card.firstName} ${card.lastName}`,
-      card.accessLevelIds,
+      cards.map(card => card.number),
+      Object.fromEntries(
+        cards.map(card => [
+          getNumberValue(card.number),
+          `${card.firstName} ${card.lastName}`,
+        ]),
+      ),
+      accessLevelIds,
     ],
   );
 }
@@ -45,11 +52,11 @@ export async function findPendingRevocations(
        WHERE revoked_access_point_ids IS NOT NULL AND number_value > $1
          AND task.last_number_value < number_value AND NOT point.is_removed
          AND NOT EXISTS (
-           SELECT FROM cards
+           SELECT FROM card_credentials AS cards
            JOIN card_access_levels ON card_access_levels.card_id = cards.id
            JOIN access_grants USING (access_level_id)
            WHERE cards.number_value = item.number_value AND access_point_id = point.id
-             AND state = 'active' AND (expires_on IS NULL OR expires_on >= $3)
+             AND (expires_on IS NULL OR expires_on >= $3)
          )
      ) AS open_points
      GROUP BY number_value ORDER BY number_value LIMIT $2`,

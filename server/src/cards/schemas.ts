@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {cardStateSchema} from '../access/decideAccess.js';
+import {hasOrderedDates} from '../access/validityPeriod.js';
 import {syncFailureReasonSchema} from '../cardSync/schemas.js';
 import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
 import {revisionSchema} from '../common/revision.js';
@@ -11,6 +12,8 @@ import {
 } from '../common/schemas.js';
 
 export const MAX_NAME_LENGTH = 50;
+export const MAX_DEPARTMENT_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 1000;
 export const MAX_LEVELS_PER_CARD = 100;
 export const MAX_COUNTED_CARDS = 2000;
 /** Lower, because a search can read many rows for each match. */
@@ -22,6 +25,17 @@ export const cardNumberSchema = z
 
 const cardholderNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 
+export const timeOfDaySchema = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time from 00:00 to 23:59');
+
+export const departmentSchema = createTextSchema(1, MAX_DEPARTMENT_LENGTH);
+export const suspensionReasonSchema = createTextSchema(1, 200);
+export const cardEmailSchema = createTextSchema(1, 254).regex(
+  /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
+  'Expected an e-mail address',
+);
+
 export const cardSchema = z
   .object({
     id: z.uuid(),
@@ -31,7 +45,7 @@ export const cardSchema = z
     state: cardStateSchema,
     displayState: z
       .enum([...cardStateSchema.options, 'notYetValid'])
-      .describe("The state on the site's current date")
+      .describe("The state at the site's current time")
       .meta({id: 'CardDisplayState'}),
     stateBeforeLoss: cardStateSchema
       .optional()
@@ -45,7 +59,13 @@ export const cardSchema = z
         "The holder's former numbers that are blocked as lost, without leading zeros",
       ),
     validFrom: z.iso.date().nullable(),
+    validFromTime: z.string().optional(),
     expiresOn: z.iso.date().nullable(),
+    expiryTime: z.string().optional(),
+    department: z.string().optional(),
+    email: z.string().optional(),
+    notes: z.string().optional(),
+    suspensionReason: z.string().optional(),
     accessLevelIds: z.array(z.uuid()),
     hasPin: z.boolean(),
     pinRevision: z
@@ -93,7 +113,24 @@ export const cardListQuerySchema = pageQuerySchema.extend({
     .describe('`true` matches only cards that have no photo'),
 });
 
+/** In an update, null clears one of these and leaving it out keeps it. */
+const optionalCardFields = {
+  validFromTime: timeOfDaySchema
+    .nullish()
+    .describe("The site's time on validFrom at which the card starts to work"),
+  expiryTime: timeOfDaySchema
+    .nullish()
+    .describe("The site's time on expiresOn at which the card stops working"),
+  department: departmentSchema.nullish(),
+  email: cardEmailSchema.nullish(),
+  notes: createTextSchema(1, MAX_NOTES_LENGTH).nullish(),
+  suspensionReason: suspensionReasonSchema
+    .nullish()
+    .describe('Cleared when the suspension ends'),
+};
+
 const cardFields = {
+  ...optionalCardFields,
   number: cardNumberSchema,
   firstName: cardholderNameSchema,
   lastName: cardholderNameSchema,
@@ -107,13 +144,6 @@ const cardFields = {
     .nullish()
     .describe('Write-only. Null removes the PIN; leaving it out keeps it.'),
 };
-
-export function hasOrderedDates(card: {
-  validFrom: string | null;
-  expiresOn: string | null;
-}): boolean {
-  return !card.validFrom || !card.expiresOn || card.expiresOn >= card.validFrom;
-}
 
 const DATE_ORDER_ISSUE = {
   path: ['expiresOn'],

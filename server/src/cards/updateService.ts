@@ -1,33 +1,26 @@
 import {insertAuditEntry} from '../audit/repository.js';
-import {requirePermission, type Actor} from '../authorization/actor.js';
+import type {Actor} from '../authorization/actor.js';
 import {enqueueCards} from '../cardSync/queueRepository.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
 import {requireCurrentRevision} from '../common/revision.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
-import {encryptPin} from '../secrets/pinEncryption.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
-import {getNumberValue} from './cardNumber.js';
-import {
-  getLevelNames,
-  requireAvailableNumber,
-  requireSupportedPin,
-} from './checks.js';
+import {listLevelIds} from './cardFields.js';
+import {isRenumbered} from './cardNumber.js';
+import {getLevelNames, requireAvailableNumber} from './checks.js';
 import type {CardWriteContext} from './context.js';
+import {canOpenDoors, prepareEdit, storeEdits} from './edit.js';
 import {
   insertLostNumber,
   updateDeletedCardholderName,
 } from './lostNumberRepository.js';
 import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
-import {markRevocation} from './revocationRepository.js';
+import {markRevocations} from './revocationRepository.js';
 import type {Card, CardReplacement, CardUpdate} from './schemas.js';
-import {
-  deleteCardRow,
-  updateCardFields,
-  updateCardPin,
-} from './writeRepository.js';
+import {deleteCardRow} from './writeRepository.js';
 
 type CardEdit = {
   action: 'updateCard' | 'replaceCard' | 'reportCardFound';
@@ -58,6 +51,7 @@ export async function updateCard(
       await storeWriteResult(transaction, actor, result.card);
       return result;
     },
+    {isRevocation: update.state !== 'active'},
   );
   publishCardChange(context, 'updated', [card.id], changedLevelIds);
   return card;
@@ -92,6 +86,7 @@ export async function replaceCard(
       await storeWriteResult(transaction, actor, result.card);
       return result;
     },
+    {isRevocation: true},
   );
   publishCardChange(context, 'updated', [card.id], []);
   return card;
@@ -123,7 +118,12 @@ export async function deleteCard(
         card.accessLevelIds,
       );
       if (batchId && canOpenDoors(card)) {
-        await markRevocation(transaction, batchId, card);
+        await markRevocations(
+          transaction,
+          batchId,
+          [card],
+          card.accessLevelIds,
+        );
       }
       await insertAuditEntry(transaction, actor, {
         action: 'deleteCard',
@@ -133,6 +133,7 @@ export async function deleteCard(
       await storeWriteResult(transaction, actor, null);
       return card;
     },
+    {isRevocation: true},
   );
   publishCardChange(context, 'deleted', [id], accessLevelIds);
 }
@@ -141,29 +142,14 @@ export async function applyEdit(
   actor: Actor,
   context: CardWriteContext,
   transaction: Queryable,
-  edit: CardEdit,
+  {action, before, update}: CardEdit,
 ): Promise<{card: Card; changedLevelIds: string[]}> {
-  const {action, before} = edit;
-  const {pin, revision, ...fields} = edit.update;
-  const hasPin = pin === undefined ? before.hasPin : pin !== null;
-  const after = {...fields, id: before.id, hasPin};
-  const levelIds = [
-    ...new Set([...before.accessLevelIds, ...after.accessLevelIds]),
-  ];
-  const changedLevelIds = levelIds.filter(
-    id =>
-      before.accessLevelIds.includes(id) !== after.accessLevelIds.includes(id),
-  );
-
-  requireCurrentRevision(before.revision, revision);
-  if (changedLevelIds.length > 0) {
-    requirePermission(actor, 'levels.assign');
-  }
-  requireSupportedPin(context.adapters, pin);
+  requireCurrentRevision(before.revision, update.revision);
+  const edit = prepareEdit(actor, context, before, update);
+  const {after, changedLevelIds} = edit;
   await requireAvailableNumber(actor, transaction, after.number, after.id);
-  const levelNames = await getLevelNames(transaction, levelIds);
+  await storeEdits(actor, context, transaction, [edit], action);
 
-  await updateCardFields(transaction, after);
   const isLoss =
     action === 'replaceCard' ||
     before.state === 'lost' ||
@@ -171,60 +157,21 @@ export async function applyEdit(
   if (isLoss && isRenumbered(before, after)) {
     await insertLostNumber(transaction, before);
   }
-  if (pin !== undefined) {
-    const {pinEncryptionKey} = context.config;
-    const encryptedPin =
-      pin === null ? null : encryptPin(pinEncryptionKey, after.id, pin);
-    await updateCardPin(transaction, after.id, encryptedPin);
+  if (edit.syncCause) {
+    const batchId = await enqueueCards(
+      transaction,
+      edit.syncCause,
+      [before, after],
+      listLevelIds([before, after]),
+    );
+    if (batchId && edit.isRevocation) {
+      await markRevocations(
+        transaction,
+        batchId,
+        [before],
+        before.accessLevelIds,
+      );
+    }
   }
-  const isRevocation =
-    after.state !== 'active' || after.number !== before.number;
-  const batchId =
-    changedLevelIds.length > 0 || isCredentialOutdated(edit)
-      ? await enqueueCards(
-          transaction,
-          isRevocation ? 'revocation' : 'cardEdit',
-          [before, after],
-          levelIds,
-        )
-      : null;
-  await insertAuditEntry(transaction, actor, {
-    action,
-    ...createCardAuditTarget(after),
-    before: createCardSnapshot(before, levelNames),
-    after: {
-      ...createCardSnapshot(after, levelNames),
-      ...(before.hasPin && pin ? {isPinChanged: true} : {}),
-    },
-  });
-  const card = await getCard(context, after.id, transaction);
-  if (
-    batchId &&
-    canOpenDoors(before) &&
-    (isRenumbered(before, card) || !canOpenDoors(card))
-  ) {
-    await markRevocation(transaction, batchId, before);
-  }
-  return {card, changedLevelIds};
-}
-
-function isRenumbered(before: Card, after: {number: string}): boolean {
-  return getNumberValue(before.number) !== getNumberValue(after.number);
-}
-
-/** A controller that holds a card which is not yet valid admits it once it is. */
-function canOpenDoors({displayState}: Card): boolean {
-  return displayState === 'active' || displayState === 'notYetValid';
-}
-
-/** Controllers hold no names, so a corrected name does not wait for an offline one. */
-function isCredentialOutdated({before, update}: CardEdit): boolean {
-  return (
-    before.syncStatus === 'failed' ||
-    update.pin !== undefined ||
-    update.number !== before.number ||
-    update.state !== before.state ||
-    update.validFrom !== before.validFrom ||
-    update.expiresOn !== before.expiresOn
-  );
+  return {card: await getCard(context, after.id, transaction), changedLevelIds};
 }

@@ -1,74 +1,103 @@
+import {isOutsideTimes} from '../access/validityPeriod.js';
+import type {LocalTime} from '../common/localTime.js';
 import type {Queryable} from '../db/pool.js';
-import type {NewCard} from './schemas.js';
 import {createSearchName} from '../sharedRules/searchText.js';
+import type {CardFields} from './cardFields.js';
 
-export type CardFields = Omit<NewCard, 'pin'> & {id: string};
+/** In an update, an undefined `encryptedPin` keeps the stored one. */
+type CardRow = CardFields & {encryptedPin?: Buffer | null};
 
 type LevelAssignment = {cardId: string; accessLevelId: string};
 
+/** Reads the result of `serializeRows` from $1. */
+const INPUT_ROWS = `jsonb_to_recordset($1) AS input (
+  id uuid, number text, "firstName" text, "lastName" text, "searchName" text, state text,
+  "validFrom" date, "validFromTime" text, "expiresOn" date, "expiryTime" text, "isOutsideTimes" boolean,
+  department text, email text, notes text, "suspensionReason" text, "encryptedPin" text, "isPinSet" boolean
+)`;
+
+function serializeRows(cards: CardRow[], localTime: LocalTime): string {
+  return JSON.stringify(
+    cards.map(card => ({
+      ...card,
+      searchName: createSearchName(card.firstName, card.lastName),
+      isOutsideTimes: isOutsideTimes(card, localTime),
+      encryptedPin: card.encryptedPin?.toString('hex'),
+      isPinSet: card.encryptedPin !== undefined,
+    })),
+  );
+}
+
 export async function insertCards(
   transaction: Queryable,
-  cards: (CardFields & {encryptedPin: Buffer | null})[],
+  cards: CardRow[],
+  localTime: LocalTime,
 ): Promise<void> {
   await transaction.query(
-    `INSERT INTO cards (id, number, first_name, last_name, search_name, state, valid_from, expires_on, encrypted_pin, updated_at)
-     SELECT *, $10::timestamptz FROM unnest(
-       $1::uuid[], $2::text[], $3::text[], $4::text[], $5::text[], $6::text[], $7::date[], $8::date[], $9::bytea[]
-     )`,
-    [
-      cards.map(card => card.id),
-      cards.map(card => card.number),
-      cards.map(card => card.firstName),
-      cards.map(card => card.lastName),
-      cards.map(card => createSearchName(card.firstName, card.lastName)),
-      cards.map(card => card.state),
-      cards.map(card => card.validFrom),
-      cards.map(card => card.expiresOn),
-      cards.map(card => card.encryptedPin),
-      new Date(),
-    ],
+    `INSERT INTO cards (id, number, first_name, last_name, search_name, state,
+       valid_from, valid_from_time, expires_on, expiry_time, is_outside_times,
+       department, email, notes, suspension_reason, encrypted_pin, updated_at)
+     SELECT id, number, "firstName", "lastName", "searchName", state,
+       "validFrom", "validFromTime", "expiresOn", "expiryTime", "isOutsideTimes",
+       department, email, notes, "suspensionReason", decode("encryptedPin", 'hex'), $2
+     FROM ${INPUT_ROWS}`,
+    [serializeRows(cards, localTime), new Date()],
   );
   await insertLevelAssignments(transaction, cards.flatMap(listAssignments));
 }
 
-export async function updateCardFields(
+/** Leaves the cards' levels to `replaceLevelAssignments`. */
+export async function updateCards(
   transaction: Queryable,
-  card: CardFields,
+  cards: CardRow[],
+  localTime: LocalTime,
 ): Promise<void> {
+  // The planner expects 100 input rows; $3 keeps it on the primary key for any number.
   await transaction.query(
     `UPDATE cards
-     SET number = $2, first_name = $3, last_name = $4, search_name = $5, state = $6,
-       valid_from = $7, expires_on = $8, updated_at = $9, revision = revision + 1,
-       state_before_loss = CASE WHEN $6 = 'lost' THEN coalesce(nullif(state, 'lost'), state_before_loss) END
-     WHERE id = $1`,
-    [
-      card.id,
-      card.number,
-      card.firstName,
-      card.lastName,
-      createSearchName(card.firstName, card.lastName),
-      card.state,
-      card.validFrom,
-      card.expiresOn,
-      new Date(),
-    ],
+     SET number = input.number, first_name = "firstName", last_name = "lastName", search_name = "searchName",
+       state = input.state, valid_from = "validFrom", valid_from_time = "validFromTime",
+       expires_on = "expiresOn", expiry_time = "expiryTime", is_outside_times = "isOutsideTimes",
+       department = input.department, email = input.email, notes = input.notes,
+       suspension_reason = "suspensionReason", updated_at = $2, revision = revision + 1,
+       encrypted_pin = CASE WHEN "isPinSet" THEN decode("encryptedPin", 'hex') ELSE encrypted_pin END,
+       pin_revision = CASE WHEN "isPinSet" THEN revision + 1 ELSE pin_revision END,
+       state_before_loss = CASE WHEN input.state = 'lost' THEN coalesce(nullif(cards.state, 'lost'), state_before_loss) END
+     FROM ${INPUT_ROWS} WHERE cards.id = input.id AND cards.id = ANY($3)`,
+    [serializeRows(cards, localTime), new Date(), cards.map(card => card.id)],
   );
-  await transaction.query(
-    'DELETE FROM card_access_levels WHERE card_id = $1 AND access_level_id <> ALL($2)',
-    [card.id, card.accessLevelIds],
-  );
-  await insertLevelAssignments(transaction, listAssignments(card));
 }
 
-export async function updateCardPin(
+export async function replaceLevelAssignments(
   transaction: Queryable,
-  cardId: string,
-  encryptedPin: Buffer | null,
+  cards: CardFields[],
 ): Promise<void> {
+  if (cards.length === 0) {
+    return;
+  }
+  const assignments = cards.flatMap(listAssignments);
   await transaction.query(
-    'UPDATE cards SET encrypted_pin = $2, pin_revision = revision WHERE id = $1',
-    [cardId, encryptedPin],
+    `DELETE FROM card_access_levels WHERE card_id = ANY($1)
+       AND (card_id, access_level_id) NOT IN (SELECT * FROM unnest($2::uuid[], $3::uuid[]))`,
+    [
+      cards.map(card => card.id),
+      assignments.map(assignment => assignment.cardId),
+      assignments.map(assignment => assignment.accessLevelId),
+    ],
   );
+  await insertLevelAssignments(transaction, assignments);
+}
+
+/** Locks the rows until the transaction ends, and returns the revision of each card that exists. */
+export async function lockCardRows(
+  transaction: Queryable,
+  cardIds: string[],
+): Promise<Map<string, number>> {
+  const {rows} = await transaction.query<{id: string; revision: number}>(
+    'SELECT id, revision FROM cards WHERE id = ANY($1) FOR UPDATE',
+    [cardIds],
+  );
+  return new Map(rows.map(row => [row.id, row.revision]));
 }
 
 export async function incrementCardRevisions(

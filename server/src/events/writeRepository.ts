@@ -63,7 +63,8 @@ export async function findPresentedCards(
            SELECT deleted_cardholder_name FROM lost_card_numbers WHERE number_value = presented.number::numeric
          )) AS "cardholderName",
          CASE WHEN is_replaced THEN 'lost' ELSE state END AS state,
-         valid_from AS "validFrom", expires_on AS "expiresOn", encrypted_pin IS NOT NULL AS "hasPin",
+         valid_from AS "validFrom", valid_from_time AS "validFromTime",
+         expires_on AS "expiresOn", expiry_time AS "expiryTime", encrypted_pin IS NOT NULL AS "hasPin",
          ARRAY(
            SELECT json_build_object('accessPointId', access_point_id, 'scheduleId', schedule_id)
            FROM card_access_levels JOIN access_grants USING (access_level_id)

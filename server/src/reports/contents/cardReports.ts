@@ -9,7 +9,7 @@ type CardRow = CardValidity & {
 };
 
 const CARD_SELECT_LIST = `number, first_name AS "firstName", last_name AS "lastName", state,
-  valid_from AS "validFrom", expires_on AS "expiresOn"`;
+  valid_from AS "validFrom", valid_from_time AS "validFromTime", expires_on AS "expiresOn", expiry_time AS "expiryTime"`;
 const VALIDITY_CONDITION =
   '(expires_on IS NULL OR expires_on >= $1) AND (valid_from IS NULL OR valid_from <= $2)';
 
@@ -20,9 +20,9 @@ const CARD_COLUMNS: ColumnDefinition<CardRow>[] = [
   {
     name: 'state',
     // An export that showed a lost card as expired would unblock it when imported.
-    getValue: (row, {text, localDate}) =>
+    getValue: (row, {text, localTime}) =>
       text.cardStates[
-        row.state === 'lost' ? 'lost' : getDisplayState(row, localDate)
+        row.state === 'lost' ? 'lost' : getDisplayState(row, localTime)
       ],
   },
   {name: 'validFrom', valueType: 'date', getValue: row => row.validFrom},

@@ -1,3 +1,4 @@
+import type {LocalTime} from '../../common/localTime.js';
 import type {ReportColumn} from '../rendering/reportDocument.js';
 import type {ReportText} from '../text/index.js';
 
@@ -11,8 +12,8 @@ export type RowQuery = {
   order: string;
 };
 
-/** `localDate` is the date of the request, which decides whether a card has expired. */
-type CellContext = {text: ReportText; localDate: string; timeZone: string};
+/** `localTime` is the time of the request, which decides whether a card has expired. */
+type CellContext = {text: ReportText; localTime: LocalTime; timeZone: string};
 
 export type ColumnDefinition<Row> = {
   name: keyof ReportText['columns'];

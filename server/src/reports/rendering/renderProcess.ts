@@ -29,7 +29,7 @@ async function renderReport<Type extends ReportType>(
   const text = TEXT_BY_LANGUAGE[task.language];
   const {columns} = CONTENT_BY_REPORT_TYPE[type];
   const {timeZone} = task.filter;
-  const cellContext = {text, localDate: task.localDate, timeZone};
+  const cellContext = {text, localTime: task.localTime, timeZone};
   const pool = createPool(task.databaseUrl, createLogger('silent'), 1);
   const [client, writeReport] = await Promise.all([
     pool.connect(),

@@ -72,7 +72,7 @@ export async function renderReportFile(
         timeZone: installation.timeZone,
         scope: job.scope,
       },
-      localDate: convertToLocalTime(new Date(), installation.timeZone).date,
+      localTime: convertToLocalTime(new Date(), installation.timeZone),
       summary: summarizeReport(job, installation),
     } satisfies RenderTask);
     const [rowCount, byteCount] = await Promise.all([

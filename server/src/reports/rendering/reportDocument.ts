@@ -1,3 +1,4 @@
+import type {LocalTime} from '../../common/localTime.js';
 import type {Writable} from 'node:stream';
 import type {RowFilter} from '../rowRepository.js';
 import type {ReportFormat, ReportLanguage, ReportType} from '../schemas.js';
@@ -15,7 +16,7 @@ export type RenderTask = {
   language: ReportLanguage;
   filter: RowFilter;
   /** The current date at the site, which decides whether a card has expired. */
-  localDate: string;
+  localTime: LocalTime;
   summary: ReportSummary;
 };
 
