@@ -13,7 +13,7 @@ import type {LevelFormValues} from '../domain/levelForm';
 import {getLevelQueryKey, LEVELS_QUERY_KEY} from './accessLevels';
 import {SITE_DEFINITION_QUERY_KEY} from './accessPoints';
 import {CARDS_QUERY_KEY} from './cards';
-import {reloadQueries} from './queryClient';
+import {reloadQueries, storeWrittenRecord} from './queryClient';
 import {useWrite, type FormSubmission} from './useWrite';
 
 function useLevelCacheUpdates() {
@@ -21,7 +21,7 @@ function useLevelCacheUpdates() {
   return {
     onSuccess(level: AccessLevel | void) {
       if (level) {
-        queryClient.setQueryData(getLevelQueryKey(level.id), level);
+        storeWrittenRecord(queryClient, getLevelQueryKey(level.id), level);
       }
       reloadQueries(queryClient, {queryKey: LEVELS_QUERY_KEY});
       reloadQueries(queryClient, {queryKey: CARDS_QUERY_KEY});

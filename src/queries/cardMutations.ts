@@ -16,7 +16,7 @@ import {
   getCardQueryKey,
   removeFromListsWithoutPhoto,
 } from './cards';
-import {reloadQueries} from './queryClient';
+import {reloadQueries, storeWrittenRecord} from './queryClient';
 import {useWrite, type FormSubmission} from './useWrite';
 
 /** Also reloads after a success, because the sync status can change before the response arrives. */
@@ -27,7 +27,7 @@ function useCardCacheUpdates() {
 
   return {
     onSuccess(card: Card) {
-      queryClient.setQueryData(getCardQueryKey(card.id), card);
+      storeWrittenRecord(queryClient, getCardQueryKey(card.id), card);
       reloadCards();
     },
     onError: (error: Error) =>

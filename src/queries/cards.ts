@@ -23,6 +23,7 @@ import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 export const CARDS_QUERY_KEY = ['cards'];
 export const OFFLINE_CARDS_QUERY_KEY = ['offlineCards'];
 export const CARD_SEARCH_QUERY_KEY = [...CARDS_QUERY_KEY, 'search'];
+const CARD_DETAILS_QUERY_KEY = [...CARDS_QUERY_KEY, 'detail'];
 export const ACCESS_CHECK_QUERY_KEY = [...CARDS_QUERY_KEY, 'accessCheck'];
 
 const SEARCH_PAGE_SIZE = 50;
@@ -31,7 +32,7 @@ const OFFLINE_PAGE_SIZE = 200;
 export type CardPages = InfiniteData<Schemas['CardPage']>;
 
 export function getCardQueryKey(cardId: string | undefined) {
-  return [...CARDS_QUERY_KEY, 'detail', cardId];
+  return [...CARD_DETAILS_QUERY_KEY, cardId];
 }
 
 /** The first cards by name, for offline use. useLiveCards applies single changes to them and delays their refetches. */
@@ -153,11 +154,16 @@ export function removeFromListsWithoutPhoto(
   );
 }
 
-/** The highest revision of each card in any cached list, by id. */
+/** The highest revision of each cached card, by id. */
 function indexNewestCards(queryClient: QueryClient): Map<string, Card> {
-  const cards = [OFFLINE_CARDS_QUERY_KEY, CARD_SEARCH_QUERY_KEY]
+  const listedCards = [OFFLINE_CARDS_QUERY_KEY, CARD_SEARCH_QUERY_KEY]
     .flatMap(queryKey => queryClient.getQueriesData<CardPages>({queryKey}))
-    .flatMap(([, pages]) => (pages ? flattenPages(pages) : []))
-    .sort((first, second) => first.revision - second.revision);
+    .flatMap(([, pages]) => (pages ? flattenPages(pages) : []));
+  const openedCards = queryClient
+    .getQueriesData<Card>({queryKey: CARD_DETAILS_QUERY_KEY})
+    .flatMap(([, card]) => card ?? []);
+  const cards = [...openedCards, ...listedCards].sort(
+    (first, second) => first.revision - second.revision,
+  );
   return new Map(cards.map(card => [card.id, card]));
 }

@@ -1,4 +1,8 @@
-import {QueryClient, type QueryFilters} from '@tanstack/react-query';
+import {
+  QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -24,4 +28,17 @@ export async function reloadQueries(
 ): Promise<void> {
   await queryClient.cancelQueries({...filters, type: 'active'});
   await queryClient.invalidateQueries(filters);
+}
+
+/** Keeps a cached record with a higher revision, because the response to a retry is that of the first attempt. */
+export function storeWrittenRecord<Stored extends {revision: number}>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  record: Stored,
+): void {
+  queryClient.setQueryData<Stored>(queryKey, cachedRecord =>
+    cachedRecord && cachedRecord.revision > record.revision
+      ? undefined
+      : record,
+  );
 }

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {skipTime} from '../support/appState';
 import {buildCard} from '../support/cardBuilders';
-import {openCardList, serveCards} from '../support/cardFixtures';
+import {openCard, openCardList, serveCards} from '../support/cardFixtures';
 import {openDoors} from '../support/doorFixtures';
 import type {FakeServer} from '../support/fakeServer';
 import {buildEntry, buildLevel} from '../support/levelBuilders';
@@ -73,6 +73,24 @@ describe('a card that changed after it was last shown', () => {
     ]);
     await reconnectServer(server);
     await disconnectServer(server);
+
+    await searchCards('mei');
+
+    expect(screen.getByRole('button', {name: /Mei Lin/})).toHaveTextContent(
+      /Lost/,
+    );
+  });
+
+  it('has its new state offline when only the open card has been refetched', async () => {
+    const {server} = await openCard();
+    await disconnectServer(server);
+    serveCards(server, [
+      buildCard({state: 'lost', displayState: 'lost', revision: 2}),
+    ]);
+    server.refuse('GET /cards', 'INTERNAL_ERROR');
+    await reconnectServer(server);
+    await disconnectServer(server);
+    await pressButton('Back');
 
     await searchCards('mei');
 
