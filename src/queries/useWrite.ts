@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {
   hasErrorCode,
   isConnectionError,
@@ -39,8 +39,10 @@ export function useWrite<Result, Input = void>({
     useRestoredDraft(`write:${name}`),
   );
   useOpenDraft(`write:${name}`, unconfirmedKey);
+  const isRetryRef = useRef(false);
 
   async function sendWithKey(input: Input): Promise<Result> {
+    isRetryRef.current = unconfirmedKey !== undefined;
     const key = unconfirmedKey ?? createUuid();
     setUnconfirmedKey(key);
     try {
@@ -67,7 +69,9 @@ export function useWrite<Result, Input = void>({
         : onSuccess?.(earlierResult);
     },
     onSettled(_result, error) {
-      if (!isOutcomeUnknown(error)) {
+      const isEarlierOutcomeUnknown =
+        isRetryRef.current && isRefusedBeforeKeyLookup(error);
+      if (!isOutcomeUnknown(error) && !isEarlierOutcomeUnknown) {
         setUnconfirmedKey(undefined);
       }
     },
@@ -77,6 +81,8 @@ export function useWrite<Result, Input = void>({
     ...mutation,
     /** True from a request until the server states its outcome. A change that arrives meanwhile may be this write's own. */
     isUnconfirmed: unconfirmedKey !== undefined,
+    /** Clears the error. The next call repeats the key of an unconfirmed write. */
+    clearError: mutation.reset,
     /** Clears the error, and makes the next call a new write. */
     reset() {
       mutation.reset();
@@ -104,5 +110,14 @@ function isOutcomeUnknown(error: Error | null): boolean {
       'DATABASE_UNAVAILABLE',
       'SESSION_ENDED',
     )
+  );
+}
+
+function isRefusedBeforeKeyLookup(error: Error | null): boolean {
+  return hasErrorCode(
+    error,
+    'NOT_PERMITTED',
+    'INVALID_REQUEST',
+    'BODY_TOO_LARGE',
   );
 }

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {errors} from '../../src/i18n/locales/en/errors';
 import {buildServerProfile, buildSession} from '../support/builders';
 import {delayResponses} from '../support/eventFixtures';
@@ -7,7 +7,14 @@ import {
   renderSignedOutApp,
   TEST_TOKEN,
 } from '../support/renderApp';
-import {confirmAction, pressButton, submitSignIn} from '../support/steps';
+import {
+  advanceTime,
+  confirmAction,
+  fillField,
+  getButton,
+  pressButton,
+  submitSignIn,
+} from '../support/steps';
 
 async function openSignIn(serverProfile = buildServerProfile()) {
   const app = await renderSignedOutApp({servers: [serverProfile]});
@@ -23,6 +30,22 @@ describe('Sign in', () => {
     await submitSignIn();
 
     expect(screen.getByText('Signed in as Front desk')).toBeOnTheScreen();
+  });
+
+  it('opens one session for two taps before a render', async () => {
+    const {server} = await openSignIn();
+    acceptSignIn(server);
+    fillField('Username', 'guard');
+    fillField('Password', 'password');
+    const button = getButton('Sign in');
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime();
+
+    expect(server.listRequests('POST /sign-in')).toHaveLength(1);
   });
 
   it.each([

@@ -102,3 +102,22 @@ describe('a second tap after the response', () => {
     expect(new Set(keys).size).toBe(expectedCount);
   });
 });
+
+describe('a retry that is refused before the server looks its key up', () => {
+  it('keeps the key of the unconfirmed attempt', async () => {
+    const {server} = await openReports();
+    fillField('Recipients', 'audit@example.com');
+    server.loseNextResponse('POST /report-jobs');
+    server.refuse('POST /report-jobs', 'INVALID_REQUEST');
+    await pressButton('Send report');
+    await pressButton('Send report');
+
+    await pressButton('Send report');
+
+    const [key, ...retryKeys] = listIdempotencyKeys(
+      server,
+      'POST /report-jobs',
+    );
+    expect(retryKeys).toEqual([key, key]);
+  });
+});

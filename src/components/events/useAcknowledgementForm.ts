@@ -39,7 +39,8 @@ export function useAcknowledgementForm(
 
   function closeSheet() {
     acknowledgement.reset();
-    commentWrite.reset();
+    // `draft` outlasts the sheet, so its idempotency key must too.
+    commentWrite.clearError();
     onClose();
   }
 

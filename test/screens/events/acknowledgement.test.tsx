@@ -6,6 +6,7 @@ import {
   openEvents,
   renderAppWithEvents,
 } from '../../support/eventFixtures';
+import {listIdempotencyKeys} from '../../support/fakeServer';
 import {
   advanceTime,
   fillField,
@@ -191,6 +192,24 @@ describe('Acknowledgement', () => {
       expect(server.listRequests(commentRoute)).toMatchObject([
         {body: {comment: 'Delivery'}},
       ]);
+    });
+
+    it("repeats an unconfirmed comment's key after the sheet is reopened", async () => {
+      const {server, eventLog} = await typeComment();
+      await changeServer(() => eventLog.acknowledgeAlarm('1', 'Night desk'));
+      await pressButton('Cancel');
+      await pressButton(/^Door forced open/);
+      await pressButton('Add comment');
+      fillField('Comment', 'Delivery');
+      server.loseNextResponse(commentRoute);
+      await pressButton('Add comment');
+      await pressButton('Cancel');
+      await pressButton('Add comment');
+
+      await pressButton('Add comment');
+
+      const [key, ...retryKeys] = listIdempotencyKeys(server, commentRoute);
+      expect(retryKeys).toEqual([key]);
     });
 
     it("shows the further comment in the alarm's detail", async () => {
