@@ -18,9 +18,10 @@ export async function reportCardFound(api: WriteClient, number: string) {
   return data;
 }
 
-export async function listPendingRevocations(api: ApiClient) {
+export async function listPendingRevocations(api: ApiClient, cursor?: string) {
   const {data} = await api.get<ResultOf<'listPendingRevocations'>>(
     '/pending-revocations',
+    {params: {cursor}},
   );
   return data;
 }

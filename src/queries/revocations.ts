@@ -1,9 +1,12 @@
-import {skipToken, useQuery} from '@tanstack/react-query';
+import {skipToken, useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import {findLostNumber, listPendingRevocations} from '../api/revocations';
 import {CARD_NUMBER_PATTERN} from '../domain/cardForm';
 import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useApi} from '../session/sessionScope';
 import {CARDS_QUERY_KEY} from './cards';
+import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
+
+export const LOST_NUMBERS_QUERY_KEY = [...CARDS_QUERY_KEY, 'lostNumber'];
 
 /** Not under CARDS_QUERY_KEY: a reload directly after a save would list the doors that are about to receive it. */
 export const PENDING_REVOCATIONS_QUERY_KEY = ['pendingRevocations'];
@@ -14,7 +17,7 @@ export function useLostNumber(search = '') {
   const api = useApi();
   const number = search.trim();
   return useQuery({
-    queryKey: [...CARDS_QUERY_KEY, 'lostNumber', number],
+    queryKey: [...LOST_NUMBERS_QUERY_KEY, number],
     queryFn: CARD_NUMBER_PATTERN.test(number)
       ? () => findLostNumber(api, number)
       : skipToken,
@@ -22,15 +25,17 @@ export function useLostNumber(search = '') {
   }).data;
 }
 
-/** The first page. It is polled while it has items, which leave it as their controllers return. */
+/** Polled while it has items, because no message reports that a controller has received one. */
 export function usePendingRevocations() {
   const api = useApi();
-  return useQuery({
+  return useInfiniteQuery({
+    ...CURSOR_PAGING_OPTIONS,
     queryKey: PENDING_REVOCATIONS_QUERY_KEY,
-    queryFn: () => listPendingRevocations(api),
+    queryFn: ({pageParam}) => listPendingRevocations(api, pageParam),
+    select: data => flattenPages(data),
     enabled: useIsOnScreen(),
     staleTime: 0,
     refetchInterval: ({state: {data}}) =>
-      Boolean(data?.items.length) && PENDING_POLL_INTERVAL_MS,
-  }).data;
+      Boolean(data?.pages[0]?.items.length) && PENDING_POLL_INTERVAL_MS,
+  });
 }

@@ -11,6 +11,7 @@ import {
 } from '../queries/cards';
 import {flattenPages} from '../queries/paging';
 import {reloadQueries} from '../queries/queryClient';
+import {LOST_NUMBERS_QUERY_KEY} from '../queries/revocations';
 import {MAX_PERSISTED_ITEM_COUNT} from '../session/offlineCache';
 import {useApi, useIsPermitted} from '../session/sessionScope';
 import {useOnConnect, useSocketMessages} from '../session/connectionHooks';
@@ -33,6 +34,10 @@ export function useLiveCards(): void {
     ACCESS_CHECK_QUERY_KEY,
     MAX_REFETCH_DELAY_MS,
   );
+  const refetchLostNumbers = useDelayedRefetch(
+    LOST_NUMBERS_QUERY_KEY,
+    MAX_REFETCH_DELAY_MS,
+  );
   const invalidateOfflineCards = useOfflineCards();
 
   function refetchAllCards() {
@@ -48,6 +53,7 @@ export function useLiveCards(): void {
           refetchSearches();
         }
         refetchAccessChecks();
+        refetchLostNumbers();
       } else if (message.change === 'deleted') {
         storeCardMessage(queryClient, message, getSiteDate());
         refetchCards();

@@ -2,15 +2,23 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatNameList} from '../../i18n/nameList';
+import {loadNextPage} from '../../queries/paging';
 import {
   PENDING_REVOCATIONS_QUERY_KEY,
   usePendingRevocations,
 } from '../../queries/revocations';
 import {useDelayedRefetch} from '../../realtime/useDelayedRefetch';
-import {useSocketMessages} from '../../session/connectionHooks';
+import {useIsOnline, useSocketMessages} from '../../session/connectionHooks';
 import {colors} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, Banner, BottomSheet, Panel} from '../common';
+import {
+  AppText,
+  Banner,
+  BottomSheet,
+  Button,
+  ErrorBanner,
+  Panel,
+} from '../common';
 import {FixedContent} from '../layout';
 
 /** An online controller usually has a revocation by then. */
@@ -20,7 +28,9 @@ const MAX_LISTED_DOOR_COUNT = 12;
 /** Warns of revoked cards that a door still admits, and lists those doors. */
 export function PendingRevocations() {
   const {t} = useTranslation();
-  const {items = [], nextCursor} = usePendingRevocations() ?? {};
+  const isOnline = useIsOnline();
+  const query = usePendingRevocations();
+  const {data: items = [], hasNextPage} = query;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const scheduleRefetch = useDelayedRefetch(
     PENDING_REVOCATIONS_QUERY_KEY,
@@ -43,7 +53,7 @@ export function PendingRevocations() {
             tone="critical"
             icon="clock"
             title={t(
-              nextCursor
+              hasNextPage
                 ? 'cards.revocations.cappedCount'
                 : 'cards.revocations.count',
               {count: items.length},
@@ -80,6 +90,16 @@ export function PendingRevocations() {
               </View>
             ))}
           </Panel>
+        )}
+        {isOnline && query.error && <ErrorBanner error={query.error} />}
+        {hasNextPage && (
+          <Button
+            label={t('cards.revocations.showMore')}
+            variant="secondary"
+            isBusy={query.isFetchingNextPage}
+            isDisabled={!isOnline}
+            onPress={() => loadNextPage(query)}
+          />
         )}
       </BottomSheet>
     </>

@@ -79,13 +79,13 @@ describe('a lost number', () => {
     expect(screen.queryByText(/lost card 2002|was reported lost/)).toBeNull();
   });
 
-  it('leads a search to its deleted holder', async () => {
+  async function searchLostNumber(isCardDeleted: boolean) {
     const {server} = await openCardList([buildCard()]);
     const lostNumber: LostNumber = {
       number: '2002',
       cardId: 'card-2',
       cardholderName: 'Ann Reed',
-      isCardDeleted: true,
+      isCardDeleted,
       restoredState: null,
     };
     server.respond('GET /lost-numbers', buildPage([lostNumber]));
@@ -93,8 +93,29 @@ describe('a lost number', () => {
     fillField('Search name or card number', '2002');
     await advanceTime();
     await advanceTime();
+    return server;
+  }
+
+  it('leads a search to its deleted holder', async () => {
+    await searchLostNumber(true);
 
     expect(screen.getByText('Ann Reed lost card 2002')).toBeOnTheScreen();
+  });
+
+  it('leaves an open search when another operator reports it found', async () => {
+    const server = await searchLostNumber(false);
+    server.respond('GET /lost-numbers', buildPage([]));
+    const card = buildCard({id: 'card-2', number: '3003'});
+
+    await deliverMessages(server, {
+      kind: 'card',
+      id: card.id,
+      change: 'updated',
+      card,
+    });
+    await advanceTime(1500);
+
+    expect(screen.queryByText('Ann Reed lost card 2002')).toBeNull();
   });
 });
 
@@ -121,6 +142,26 @@ describe('a pending revocation', () => {
     await pressButton('1 revoked card can still open doors');
 
     expect(screen.getByText('Loading dock')).toBeOnTheScreen();
+  });
+
+  it('is listed on request when it is beyond the first page', async () => {
+    const server = await deleteCardElsewhere();
+    server.respond('GET /pending-revocations', ({params: {cursor}}) => ({
+      items: [
+        {
+          number: cursor ? '3003' : '2002',
+          cardholderName: 'Ann Reed',
+          accessPoints: [],
+        },
+      ],
+      nextCursor: cursor ? null : 'page-2',
+    }));
+    await advanceTime(6000);
+    await pressButton('1+ revoked cards can still open doors');
+
+    await pressButton('Show more');
+
+    expect(screen.getByText('Ann Reed · 3003')).toBeOnTheScreen();
   });
 
   it('disappears once it is delivered', async () => {

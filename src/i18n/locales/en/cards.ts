@@ -175,6 +175,7 @@ export const cards = {
     title: 'Pending revocations',
     message:
       'These doors have not received the change. An offline door gets it when it reconnects.',
+    showMore: 'Show more',
     none: 'Every door has received its revocations',
   },
   delete: {

@@ -181,6 +181,7 @@ export const cards = {
     title: 'Revocaciones pendientes',
     message:
       'Estas puertas no han recibido el cambio. Una puerta sin conexión lo recibe al reconectarse.',
+    showMore: 'Mostrar más',
     none: 'Todas las puertas han recibido sus revocaciones',
   },
   delete: {

@@ -184,6 +184,7 @@ export const cards = {
     title: 'Révocations en attente',
     message:
       'Ces portes n’ont pas reçu la modification. Une porte hors ligne la reçoit à sa reconnexion.',
+    showMore: 'Afficher plus',
     none: 'Toutes les portes ont reçu leurs révocations',
   },
   delete: {
