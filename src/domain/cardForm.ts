@@ -118,7 +118,7 @@ export function isNewerCard(latest: Card, base: Card): boolean {
 }
 
 /**
- * Applies the operator's edits since `base` to the `latest` values. An edited state gives way in two
+ * Applies the operator's edits since `base` to the `latest` values. The edited `state` is discarded in two
  * cases: "lost" describes a number that has since been replaced, or it would undo a report of a loss.
  */
 export function mergeCardValues(

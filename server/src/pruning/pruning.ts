@@ -5,7 +5,7 @@ import type {Queryable} from '../db/pool.js';
 import type {Jobs} from '../jobs/jobs.js';
 import {deleteObsoleteReportFiles} from '../reports/fileRepository.js';
 
-/** Long enough that a clock step or a database outage cannot make a live session look ended. */
+/** Allows for a clock step or a database outage, after which an active session's stored times are outdated. */
 const RETENTION_MS = 7 * 24 * 60 * 60_000;
 
 /** Deletes the rows that nothing reads any more, at start and every 10 minutes. */

@@ -38,7 +38,7 @@ export type StoredEntry = EntryBinding & {
   storedIntervals: Schedule['intervals'];
 };
 
-/** An id that has been removed counts as missing until it stands for the same relay, or the same hours, again. */
+/** A removed id counts as missing until the site file maps it to its former relay or hours again. */
 export function checkEntries(
   entries: StoredEntry[],
   installation: Installation,
