@@ -12,6 +12,7 @@ export function buildAuditEntry(
     action: 'updateCard',
     targetId: 'card-1',
     targetName: 'Mei Lin',
+    siteIds: [],
     before: null,
     after: null,
     ...overrides,

@@ -40,6 +40,7 @@ export function buildFloor(
   return {
     id: 'north-1',
     cabId: 'north',
+    siteId: OFFICE.siteId,
     label: '1',
     name: 'Sales',
     state: 'schedule',

@@ -11,6 +11,7 @@ export function buildEvent(overrides: Partial<SiteEvent> = {}): SiteEvent {
     sourceType: 'door',
     sourceId: 'd12',
     message: 'Front lobby',
+    siteId: 'office',
     cardId: null,
     cardNumber: null,
     cardholderName: null,

@@ -1,5 +1,6 @@
 import {insertAuditEntries} from '../../src/audit/repository.js';
 import type {AppContext} from '../../src/api/context.js';
+import {ALL_SITES} from '../../src/authorization/siteAccess.js';
 import type {Queryable} from '../../src/db/pool.js';
 import type {EventType} from '../../src/events/eventTypes.js';
 import {
@@ -139,12 +140,16 @@ async function acknowledgeIncident(
   {type, sourceId, comment}: Incident,
   time: Date,
 ) {
-  const [event] = await findEvents(transaction, {
-    type: [type],
-    sourceId,
-    to: time.toISOString(),
-    limit: 1,
-  });
+  const [event] = await findEvents(
+    transaction,
+    {
+      type: [type],
+      sourceId,
+      to: time.toISOString(),
+      limit: 1,
+    },
+    ALL_SITES,
+  );
   if (event && comment) {
     await updateAcknowledgement(transaction, event.id, {
       time,

@@ -1,4 +1,6 @@
+import type {SiteScope} from '../authorization/siteAccess.js';
 import type {Queryable} from '../db/pool.js';
+import {createSiteCondition} from '../db/siteCondition.js';
 
 type LevelGrant = {
   accessPointId: string;
@@ -6,6 +8,7 @@ type LevelGrant = {
   accessLevelId: string;
   accessLevelName: string;
   levelAccessPointCount: number;
+  levelSiteIds: string[];
 };
 
 /** Returns the grants of every level, ordered by the level's name. */
@@ -18,7 +21,7 @@ export async function findAccessPointGrants(
     name: 'findAccessPointGrants',
     text: `SELECT access_point_id AS "accessPointId", access_level_id AS "accessLevelId",
          access_levels.name AS "accessLevelName", door_count + floor_count AS "levelAccessPointCount",
-         schedule_id AS "scheduleId"
+         access_levels.site_ids AS "levelSiteIds", schedule_id AS "scheduleId"
        FROM access_grants
        JOIN access_levels ON access_levels.id = access_level_id
        WHERE access_level_id = ANY (ARRAY(SELECT id FROM access_levels)) AND access_point_id = $1
@@ -31,10 +34,11 @@ export async function findAccessPointGrants(
 export async function hasDeniedEvent(
   database: Queryable,
   cardId: string,
+  scope: SiteScope,
 ): Promise<boolean> {
   const {rows} = await database.query(
-    "SELECT FROM events WHERE card_id = $1 AND type = 'AccessDenied' LIMIT 1",
-    [cardId],
+    `SELECT FROM events WHERE card_id = $1 AND type = 'AccessDenied' AND ${createSiteCondition('site_id', '$2')} LIMIT 1`,
+    [cardId, scope.siteIds],
   );
   return rows.length > 0;
 }

@@ -4,6 +4,7 @@ import {
   requirePermission,
   type Actor,
 } from '../authorization/actor.js';
+import {hasSiteAccess} from '../authorization/siteAccess.js';
 import {findNumberOwners} from '../cards/readRepository.js';
 import {getCard, type CardReadContext} from '../cards/readService.js';
 import {convertToLocalTime} from '../common/localTime.js';
@@ -34,12 +35,15 @@ export async function checkAccess(
   // An operator who only watches events may ask why a card was denied, not browse all cards.
   if (
     !hasPermission(actor, 'cards.view') &&
-    !(await hasDeniedEvent(database, cardId))
+    !(await hasDeniedEvent(database, cardId, actor))
   ) {
     requirePermission(actor, 'cards.view');
   }
   const accessPointView = context.equipment.findAccessPoint(query.doorId);
-  if (!accessPointView) {
+  if (
+    !accessPointView ||
+    !hasSiteAccess(actor, accessPointView.definition.siteId)
+  ) {
     throw createNotFoundProblem('door or floor', query.doorId);
   }
   const accessPoint = accessPointView.definition;
@@ -75,6 +79,7 @@ export async function checkAccess(
   const otherGrants =
     isLevelMissing && hasPermission(actor, 'levels.view')
       ? accessPointGrants
+          .filter(({levelSiteIds}) => hasSiteAccess(actor, levelSiteIds))
           .filter(({schedule}) => isScheduleActive(schedule, localTime))
           .sort(
             (first, second) =>

@@ -5,9 +5,9 @@ import {runCardTransaction} from '../cardSync/transaction.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import type {Publisher} from '../common/publisher.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
-import {deleteDisabledEntryRows} from './repository.js';
+import {deleteDisabledEntryRows, updateTargetSummary} from './repository.js';
 import type {AccessLevelMessage, DisabledEntry} from './schemas.js';
-import {getAccessLevel} from './service.js';
+import {getEditableLevel} from './service.js';
 
 export function createEntryDeletionAudit(
   level: {id: string; name: string},
@@ -36,7 +36,11 @@ export async function deleteDisabledEntry(
   targetId: string,
 ): Promise<void> {
   const {id} = await runCardTransaction(database, async transaction => {
-    const level = await getAccessLevel(transaction, accessLevelId);
+    const {level, siteIds} = await getEditableLevel(
+      actor,
+      transaction,
+      accessLevelId,
+    );
     const entry = level.disabledEntries.find(
       item => item.targetId === targetId,
     );
@@ -44,11 +48,11 @@ export async function deleteDisabledEntry(
       throw createNotFoundProblem('disabled entry', targetId);
     }
     await deleteDisabledEntryRows(transaction, level.id, [targetId]);
-    await insertAuditEntry(
-      transaction,
-      actor,
-      createEntryDeletionAudit(level, [entry]),
-    );
+    await updateTargetSummary(transaction, level.id);
+    await insertAuditEntry(transaction, actor, {
+      ...createEntryDeletionAudit(level, [entry]),
+      siteIds,
+    });
     await storeWriteResult(transaction, actor, null);
     return level;
   });

@@ -2,14 +2,14 @@ import type {Pool} from 'pg';
 import {enqueueLevelChange} from '../cardSync/queueRepository.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
 import type {Queryable} from '../db/pool.js';
-import {findAccessLevels, updateTargetCounts} from './repository.js';
+import {findAccessLevels, updateTargetSummary} from './repository.js';
 
-/** Updates what derives from a level's grants: its counts, and its cards on the controllers. */
+/** Updates what derives from a level's grants: its counts and sites, and its cards on the controllers. */
 export async function refreshLevelGrants(
   transaction: Queryable,
   accessLevelId: string,
 ): Promise<void> {
-  await updateTargetCounts(transaction, accessLevelId);
+  await updateTargetSummary(transaction, accessLevelId);
   await enqueueLevelChange(transaction, accessLevelId);
 }
 

@@ -1,23 +1,35 @@
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {normalizeLevelName} from './levelName.js';
 import type {
-  AccessLevel,
   AccessLevelEntry,
   AccessLevelSummary,
+  DisabledEntry,
   NewAccessLevel,
 } from './schemas.js';
 
 /** Names by level id. */
 export type LevelNames = Map<string, string>;
 
+/** Site ids by level id. */
+export type LevelSites = Map<string, string[]>;
+
+export type StoredLevelSummary = Omit<AccessLevelSummary, 'otherSites'> & {
+  siteIds: string[];
+};
+
+export type StoredLevel = StoredLevelSummary & {
+  entries: {siteId: string; entry: AccessLevelEntry}[];
+  disabledEntries: {siteId: string; entry: DisabledEntry}[];
+};
+
 const SUMMARY_COLUMNS = `id, name, door_count AS "doorCount", floor_count AS "floorCount",
-  card_count AS "cardCount", revision,
+  card_count AS "cardCount", revision, site_ids AS "siteIds",
   (SELECT count(*)::int FROM disabled_level_entries WHERE access_level_id = id) AS "disabledEntryCount"`;
 
 export async function findAccessLevels(
   database: Queryable,
-): Promise<AccessLevelSummary[]> {
-  const {rows} = await database.query<AccessLevelSummary>(
+): Promise<StoredLevelSummary[]> {
+  const {rows} = await database.query<StoredLevelSummary>(
     `SELECT ${SUMMARY_COLUMNS} FROM access_levels ORDER BY normalized_name`,
   );
   return rows;
@@ -26,18 +38,18 @@ export async function findAccessLevels(
 export async function findAccessLevel(
   database: Queryable,
   accessLevelId: string,
-): Promise<AccessLevel | undefined> {
-  const {rows} = await database.query<AccessLevel>(
+): Promise<StoredLevel | undefined> {
+  const {rows} = await database.query<StoredLevel>(
     `SELECT ${SUMMARY_COLUMNS}, (
-       SELECT coalesce(json_agg(json_build_object(
+       SELECT coalesce(json_agg(json_build_object('siteId', site_id, 'entry', json_build_object(
          'targetType', access_point_type, 'targetId', access_point_id, 'scheduleId', schedule_id
-       ) ORDER BY access_point_type, access_point_id), '[]')
-       FROM access_grants WHERE access_level_id = $1
+       )) ORDER BY access_point_type, access_point_id), '[]')
+       FROM access_grants JOIN access_points ON access_points.id = access_point_id WHERE access_level_id = $1
      ) AS entries, (
-       SELECT coalesce(json_agg(json_build_object(
+       SELECT coalesce(json_agg(json_build_object('siteId', site_id, 'entry', json_build_object(
          'targetType', target_type, 'targetId', target_id, 'targetName', target_name,
          'scheduleId', schedule_id, 'scheduleName', schedule_name, 'isTargetMissing', is_target_missing
-       ) ORDER BY target_type, target_name), '[]')
+       )) ORDER BY target_type, target_name), '[]')
        FROM disabled_level_entries WHERE access_level_id = $1
      ) AS "disabledEntries"
      FROM access_levels WHERE id = $1`,
@@ -55,6 +67,13 @@ export async function findLevelNames(
     [accessLevelIds],
   );
   return new Map(rows.map(({id, name}) => [id, name]));
+}
+
+export async function findLevelSites(database: Queryable): Promise<LevelSites> {
+  const {rows} = await database.query<{id: string; siteIds: string[]}>(
+    'SELECT id, site_ids AS "siteIds" FROM access_levels',
+  );
+  return new Map(rows.map(({id, siteIds}) => [id, siteIds]));
 }
 
 export async function countLevelCards(
@@ -113,7 +132,7 @@ export async function deleteAccessLevelRow(
   ]);
 }
 
-export async function updateTargetCounts(
+export async function updateTargetSummary(
   transaction: Queryable,
   accessLevelId: string,
 ): Promise<void> {
@@ -122,6 +141,10 @@ export async function updateTargetCounts(
        SELECT count(*) FILTER (WHERE access_point_type = 'door'),
          count(*) FILTER (WHERE access_point_type = 'floor')
        FROM access_grants WHERE access_level_id = $1
+     ), site_ids = ARRAY(
+       SELECT site_id FROM access_level_entries JOIN access_points ON access_points.id = access_point_id
+       WHERE access_level_id = $1
+       UNION SELECT site_id FROM disabled_level_entries WHERE access_level_id = $1
      )
      WHERE id = $1`,
     [accessLevelId],

@@ -41,6 +41,12 @@ export const accessLevelSummarySchema = z
     floorCount: z.int(),
     cardCount: z.int(),
     disabledEntryCount: z.int(),
+    otherSites: z
+      .enum(['some', 'only'])
+      .optional()
+      .describe(
+        "Present when the level reaches beyond the operator's sites, in part or wholly. The operator can then neither edit nor assign it, and does not receive the entries of other sites.",
+      ),
     revision: z.int().describe('Rises with each edit, except an assignment'),
   })
   .meta({id: 'AccessLevelSummary'});

@@ -1,6 +1,7 @@
 import type {Pool} from 'pg';
 import {insertAuditEntry, type AuditSnapshot} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
+import {requireSiteAccess} from '../authorization/siteAccess.js';
 import type {CardSync} from '../cardSync/cardSync.js';
 import type {CardListMessage} from '../cardSync/schemas.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
@@ -23,6 +24,7 @@ import {
   findLevelIdByName,
   insertAccessLevel,
   updateAccessLevelRow,
+  type StoredLevel,
 } from './repository.js';
 import type {
   AccessLevelMessage,
@@ -32,6 +34,7 @@ import type {
   AccessLevelUpdate,
   NewAccessLevel,
 } from './schemas.js';
+import {describeLevel, describeLevelSummary} from './siteView.js';
 
 type AccessLevelContext = {
   database: Pool;
@@ -41,15 +44,38 @@ type AccessLevelContext = {
 };
 
 export async function listAccessLevels(
+  actor: Actor,
   database: Queryable,
 ): Promise<Page<AccessLevelSummary>> {
-  return createSinglePage(await findAccessLevels(database));
+  const levels = await findAccessLevels(database);
+  return createSinglePage(
+    levels.map(level => describeLevelSummary(actor, level)),
+  );
 }
 
 export async function getAccessLevel(
+  actor: Actor,
   database: Queryable,
   accessLevelId: string,
 ): Promise<AccessLevel> {
+  return describeLevel(actor, await getStoredLevel(database, accessLevelId));
+}
+
+/** Refuses a level that reaches beyond the actor's sites. */
+export async function getEditableLevel(
+  actor: Actor,
+  database: Queryable,
+  accessLevelId: string,
+): Promise<{level: AccessLevel; siteIds: string[]}> {
+  const level = await getStoredLevel(database, accessLevelId);
+  requireSiteAccess(actor, level.siteIds);
+  return {level: describeLevel(actor, level), siteIds: level.siteIds};
+}
+
+async function getStoredLevel(
+  database: Queryable,
+  accessLevelId: string,
+): Promise<StoredLevel> {
   const level = await findAccessLevel(database, accessLevelId);
   if (!level) {
     throw createNotFoundProblem('access level', accessLevelId);
@@ -62,7 +88,7 @@ export async function createAccessLevel(
   {database, realtime, installation}: AccessLevelContext,
   input: NewAccessLevel,
 ): Promise<AccessLevel> {
-  requireKnownEntries(installation, input.entries);
+  const siteIds = getEntrySiteIds(actor, installation, input.entries);
   const level = await runCardTransaction(database, async transaction => {
     await requireAvailableName(transaction, input.name);
     const id = await insertAccessLevel(transaction, input);
@@ -71,12 +97,13 @@ export async function createAccessLevel(
       action: 'createAccessLevel',
       targetId: id,
       targetName: input.name,
+      siteIds,
       after: createLevelSnapshot(installation, input),
     });
     return storeWriteResult(
       transaction,
       actor,
-      await getAccessLevel(transaction, id),
+      await getAccessLevel(actor, transaction, id),
     );
   });
   realtime.publish([{kind: 'accessLevel', id: level.id, change: 'created'}]);
@@ -89,9 +116,13 @@ export async function updateAccessLevel(
   accessLevelId: string,
   update: AccessLevelUpdate,
 ): Promise<AccessLevel> {
-  requireKnownEntries(installation, update.entries);
   const level = await runCardTransaction(database, async transaction => {
-    const before = await getAccessLevel(transaction, accessLevelId);
+    const {level: before, siteIds: oldSiteIds} = await getEditableLevel(
+      actor,
+      transaction,
+      accessLevelId,
+    );
+    const siteIds = getEntrySiteIds(actor, installation, update.entries);
     requireCurrentRevision(before.revision, update.revision);
     await requireAvailableName(transaction, update.name, before.id);
     await updateAccessLevelRow(transaction, before.id, update);
@@ -100,13 +131,14 @@ export async function updateAccessLevel(
       action: 'updateAccessLevel',
       targetId: before.id,
       targetName: update.name,
+      siteIds: [...oldSiteIds, ...siteIds],
       before: createLevelSnapshot(installation, before),
       after: createLevelSnapshot(installation, update),
     });
     return storeWriteResult(
       transaction,
       actor,
-      await getAccessLevel(transaction, before.id),
+      await getAccessLevel(actor, transaction, before.id),
     );
   });
   realtime.publish([
@@ -124,7 +156,11 @@ export async function deleteAccessLevel(
   accessLevelId: string,
 ): Promise<void> {
   const {id} = await runCardTransaction(database, async transaction => {
-    const level = await getAccessLevel(transaction, accessLevelId);
+    const {level, siteIds} = await getEditableLevel(
+      actor,
+      transaction,
+      accessLevelId,
+    );
     if (level.cardCount > 0) {
       throw new ProblemError(
         'ACCESS_LEVEL_IN_USE',
@@ -137,6 +173,7 @@ export async function deleteAccessLevel(
       action: 'deleteAccessLevel',
       targetId: level.id,
       targetName: level.name,
+      siteIds,
       before: createLevelSnapshot(installation, level),
     });
     await storeWriteResult(transaction, actor, null);
@@ -159,15 +196,18 @@ async function requireAvailableName(
   }
 }
 
-function requireKnownEntries(
+/** Refuses an entry whose target or schedule is unknown, or whose target is at another site. */
+function getEntrySiteIds(
+  actor: Actor,
   installation: Installation,
   entries: AccessLevelEntry[],
-): void {
-  const typeById = new Map(
-    listAccessPoints(installation).map(({id, type}) => [id, type]),
+): string[] {
+  const accessPointsById = new Map(
+    listAccessPoints(installation).map(point => [point.id, point]),
   );
-  for (const {targetType, targetId, scheduleId} of entries) {
-    if (typeById.get(targetId) !== targetType) {
+  return entries.map(({targetType, targetId, scheduleId}) => {
+    const accessPoint = accessPointsById.get(targetId);
+    if (accessPoint?.type !== targetType) {
       throw new ProblemError(
         'UNKNOWN_LEVEL_ENTRY',
         `No ${targetType} has id "${targetId}"`,
@@ -179,7 +219,9 @@ function requireKnownEntries(
         `No schedule has id "${scheduleId}"`,
       );
     }
-  }
+    requireSiteAccess(actor, accessPoint.siteId);
+    return accessPoint.siteId;
+  });
 }
 
 function createLevelSnapshot(

@@ -35,6 +35,12 @@ export const auditEntrySchema = z
       .meta({id: 'AuditAction'}),
     targetId: z.string().nullable(),
     targetName: z.string().nullable(),
+    siteIds: z
+      .array(z.string())
+      .nullable()
+      .describe(
+        'A reader needs every one. Null is the whole installation; empty is shared by all sites.',
+      ),
     before: z.union([auditSnapshotSchema, z.null()]),
     after: z.union([auditSnapshotSchema, z.null()]),
   })

@@ -27,12 +27,15 @@ export async function listAuditEntries(
   if (!isCardHistory) {
     requirePermission(actor, 'audit.view');
   }
-  const entries = await findAuditEntries(context.database, query);
+  const entries = await findAuditEntries(context.database, query, actor);
   return createKeysetPage(entries, query.limit, getTimeSortKey);
 }
 
-export async function listAuditOperators({database}: AuditContext) {
-  return createSinglePage(await findAuditOperators(database));
+export async function listAuditOperators(
+  actor: Actor,
+  {database}: AuditContext,
+) {
+  return createSinglePage(await findAuditOperators(database, actor));
 }
 
 /** Records that `actor` read data. Reading continues while the database cannot write, and the entry follows later. */

@@ -62,3 +62,8 @@ export function filterBySite<Resource extends {siteId: string | null}>(
 ): Resource[] {
   return resources.filter(({siteId}) => hasSiteAccess(scope, siteId));
 }
+
+/** Equal for scopes with the same sites, which can then share a room or a result. */
+export function getScopeKey({siteIds}: SiteScope): string {
+  return JSON.stringify(siteIds && [...siteIds].sort());
+}

@@ -14,6 +14,7 @@ import type {Calendar} from './calendar.js';
 import {
   filterAccessPoints,
   getEditableEntry,
+  listEntrySiteIds,
   listVisibleEntries,
   requireValidEntry,
 } from './entryAccess.js';
@@ -182,6 +183,9 @@ function auditChange(
     action,
     targetId: entry.id,
     targetName: entry.name,
+    siteIds: [entry, previous ?? entry].flatMap(version =>
+      listEntrySiteIds(installation, version),
+    ),
     before: previous && createSnapshot(installation, previous),
     after:
       action === 'deleteCalendarEntry'

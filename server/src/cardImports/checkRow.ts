@@ -93,6 +93,10 @@ export function checkRow(
     for (const name of unknownNames.slice(0, MAX_UNKNOWN_LEVEL_COUNT)) {
       addProblem('unknownLevel', 'accessLevels', name);
     }
+    const otherLevel = levels.find(level => level.otherSites);
+    if (otherLevel) {
+      addProblem('levelOfOtherSite', 'accessLevels', otherLevel.name);
+    }
     if (levels.length > MAX_LEVELS_PER_CARD) {
       addProblem('tooManyLevels', 'accessLevels');
     } else if (levels.length > 0 && !canAssignLevels) {

@@ -45,6 +45,7 @@ const rowProblemSchema = z
         'unknownLevel',
         'tooManyLevels',
         'levelsNotPermitted',
+        'levelOfOtherSite',
         'extraCell',
       ])
       .meta({id: 'ImportProblemCode'}),

@@ -1,5 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
-import {findAccessLevels} from '../accessLevels/repository.js';
+import {listAccessLevels} from '../accessLevels/service.js';
 import {hasPermission, type Actor} from '../authorization/actor.js';
 import {getNumberValue} from '../cards/cardNumber.js';
 import {getVisibleOwnerName} from '../cards/checks.js';
@@ -34,7 +34,9 @@ export async function importCards(
   const rows = await checkRows(table.rows, {
     dateOrder,
     canAssignLevels: hasPermission(actor, 'levels.assign'),
-    matchLevels: createLevelMatcher(await findAccessLevels(context.database)),
+    matchLevels: createLevelMatcher(
+      (await listAccessLevels(actor, context.database)).items,
+    ),
   });
   const summarizeImport = (): CardImport => ({
     rowCount: rows.length,

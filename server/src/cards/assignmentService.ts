@@ -1,6 +1,6 @@
 import {findLevelNames} from '../accessLevels/repository.js';
 import type {AccessLevel, AssignmentChange} from '../accessLevels/schemas.js';
-import {getAccessLevel} from '../accessLevels/service.js';
+import {getAccessLevel, getEditableLevel} from '../accessLevels/service.js';
 import {insertAuditEntries} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {enqueueCards} from '../cardSync/queueRepository.js';
@@ -29,7 +29,9 @@ export async function changeAssignments(
   const {level, cardIds} = await runCardTransaction(
     context.database,
     async transaction => {
-      const {id} = await getAccessLevel(transaction, accessLevelId);
+      const {
+        level: {id},
+      } = await getEditableLevel(actor, transaction, accessLevelId);
       const changedCards = [
         ...(await addCards(transaction, id, change.addCardIds)),
         ...(await removeCards(transaction, id, change.removeCardIds)),
@@ -42,7 +44,7 @@ export async function changeAssignments(
         level: await storeWriteResult(
           transaction,
           actor,
-          await getAccessLevel(transaction, id),
+          await getAccessLevel(actor, transaction, id),
         ),
         cardIds: changedCardIds,
       };

@@ -18,6 +18,7 @@ import type {CardWriteContext} from './context.js';
 import {publishCardChange} from './messages.js';
 import {getCard, getLocalTime} from './readService.js';
 import type {Card, NewCard} from './schemas.js';
+import {requireCardChangeSites} from './siteRules.js';
 import {insertCards} from './writeRepository.js';
 
 type IdentifiedCard = NewCard & {id: string};
@@ -67,6 +68,11 @@ export async function storeCards(
   if (levelIds.length > 0) {
     requirePermission(actor, 'levels.assign');
   }
+  await requireCardChangeSites(
+    actor,
+    transaction,
+    cards.map(after => ({before: null, after})),
+  );
   for (const card of cards) {
     requireSupportedPin(context.adapters, card.pin);
     requireValidPeriod(card);

@@ -19,6 +19,7 @@ import {getLevelNames, requireSupportedPin} from './checks.js';
 import type {CardWriteContext} from './context.js';
 import {getDisplayState, getLocalTime} from './readService.js';
 import type {Card} from './schemas.js';
+import {requireCardChangeSites} from './siteRules.js';
 import {replaceLevelAssignments, updateCards} from './writeRepository.js';
 
 export type PreparedEdit = {
@@ -75,6 +76,7 @@ export async function storeEdits(
   edits: PreparedEdit[],
   action: AuditAction,
 ): Promise<void> {
+  await requireCardChangeSites(actor, transaction, edits);
   const levelNames = await getLevelNames(
     transaction,
     listLevelIds(edits.flatMap(({before, after}) => [before, after])),

@@ -10,6 +10,7 @@ import {encodePhoto} from './photoEncoding.js';
 import {deletePhoto, findPhoto, upsertPhoto} from './photoRepository.js';
 import {getCard} from './readService.js';
 import type {Card, PhotoPrecondition, PhotoSize} from './schemas.js';
+import {requireCardSites} from './siteRules.js';
 
 export async function getCardPhoto(
   context: CardWriteContext,
@@ -33,6 +34,7 @@ export async function setCardPhoto(
   const photo = await encodePhoto(upload);
   const card = await runCardTransaction(context.database, async transaction => {
     const before = await getCard(context, cardId, transaction);
+    await requireCardSites(actor, transaction, before, 'some');
     requireExpectedPhoto(before, precondition);
     await upsertPhoto(transaction, cardId, photo);
     await insertAuditEntry(transaction, actor, {
@@ -57,6 +59,7 @@ export async function removeCardPhoto(
 ): Promise<void> {
   const {id} = await runCardTransaction(context.database, async transaction => {
     const card = await getCard(context, cardId, transaction);
+    await requireCardSites(actor, transaction, card, 'some');
     requireExpectedPhoto(card, precondition);
     if (card.photoId) {
       await deletePhoto(transaction, cardId);

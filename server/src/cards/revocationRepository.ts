@@ -1,4 +1,6 @@
+import type {SiteScope} from '../authorization/siteAccess.js';
 import type {Queryable} from '../db/pool.js';
+import {createSiteCondition} from '../db/siteCondition.js';
 import type {CardFields} from './cardFields.js';
 import {getNumberValue} from './cardNumber.js';
 import type {PendingRevocation} from './revocationSchemas.js';
@@ -33,6 +35,7 @@ export async function markRevocations(
 /** In the order of the numbers. Leaves out the access points that a number has been granted again. */
 export async function findPendingRevocations(
   database: Queryable,
+  scope: SiteScope,
   {
     afterNumber,
     limit,
@@ -51,6 +54,7 @@ export async function findPendingRevocations(
          ON point.controller_id = task.controller_id AND point.id = ANY(revoked_access_point_ids)
        WHERE revoked_access_point_ids IS NOT NULL AND number_value > $1
          AND task.last_number_value < number_value AND NOT point.is_removed
+         AND ${createSiteCondition('point.site_id', '$4')}
          AND NOT EXISTS (
            SELECT FROM card_credentials AS cards
            JOIN card_access_levels ON card_access_levels.card_id = cards.id
@@ -60,7 +64,7 @@ export async function findPendingRevocations(
          )
      ) AS open_points
      GROUP BY number_value ORDER BY number_value LIMIT $2`,
-    [afterNumber, limit, localDate],
+    [afterNumber, limit, localDate, scope.siteIds],
   );
   return rows;
 }

@@ -26,6 +26,7 @@ import type {
   PendingRevocation,
 } from './revocationSchemas.js';
 import {cardNumberSchema, type Card} from './schemas.js';
+import {requireCardSites} from './siteRules.js';
 import {applyEdit} from './updateService.js';
 
 export async function listLostNumbers(
@@ -77,6 +78,10 @@ async function releaseNumber(
     });
     return card;
   }
+  if (!isCardDeleted) {
+    const card = await getCard(context, cardId, transaction);
+    await requireCardSites(actor, transaction, card, 'every');
+  }
   await deleteLostNumber(transaction, number);
   await insertAuditEntry(transaction, actor, {
     action: 'reportCardFound',
@@ -88,13 +93,14 @@ async function releaseNumber(
 }
 
 export async function listPendingRevocations(
+  actor: Actor,
   {database, installation}: Pick<CardWriteContext, 'database' | 'installation'>,
   {cursor, limit}: {cursor?: string; limit: number},
 ): Promise<Page<PendingRevocation>> {
   const [afterNumber] = decodeCursor(cursor, z.tuple([cardNumberSchema])) ?? [
     '-1',
   ];
-  const revocations = await findPendingRevocations(database, {
+  const revocations = await findPendingRevocations(database, actor, {
     afterNumber,
     limit: limit + 1,
     localDate: convertToLocalTime(new Date(), installation.timeZone).date,

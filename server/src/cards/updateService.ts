@@ -20,6 +20,7 @@ import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
 import {markRevocations} from './revocationRepository.js';
 import type {Card, CardReplacement, CardUpdate} from './schemas.js';
+import {requireCardChangeSites} from './siteRules.js';
 import {deleteCardRow} from './writeRepository.js';
 
 type CardEdit = {
@@ -101,6 +102,9 @@ export async function deleteCard(
     context.database,
     async transaction => {
       const card = await getCard(context, cardId, transaction);
+      await requireCardChangeSites(actor, transaction, [
+        {before: card, after: null},
+      ]);
       const levelNames = await getLevelNames(transaction, card.accessLevelIds);
       await deleteCardRow(transaction, card.id);
       if (card.state === 'lost') {

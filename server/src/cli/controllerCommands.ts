@@ -3,8 +3,12 @@ import {insertAuditEntry} from '../audit/repository.js';
 import {findUnexpectedNumbers} from '../cardSync/reconciliationRepository.js';
 import {DRIVERS_BY_NAME} from '../adapters/drivers.js';
 import {runInTransaction} from '../db/pool.js';
+import {mapControllerSiteIds} from '../installation/definition.js';
 import {StartupError} from '../runtime/startupError.js';
-import {createDriverConfiguration} from '../siteFile/conversion.js';
+import {
+  createDriverConfiguration,
+  createInstallation,
+} from '../siteFile/conversion.js';
 import {loadSiteFile} from '../siteFile/load.js';
 import {formatCardExport} from './cardExport.js';
 import {parseArguments, type CliCommand} from './command.js';
@@ -28,6 +32,9 @@ function findController(environment: NodeJS.ProcessEnv, controllerId: string) {
   const driver = DRIVERS_BY_NAME[entry.driver];
   return {
     name: entry.name,
+    siteIds: mapControllerSiteIds(createInstallation(siteFile)).get(
+      controllerId,
+    ),
     driver,
     configuration,
     readCredentials: () =>
@@ -119,6 +126,7 @@ const adoptCommand: CliCommand = {
           action: 'adoptController',
           targetId: controllerId,
           targetName: controller.name,
+          siteIds: controller.siteIds,
           after: {removedCardCount},
         });
       });

@@ -27,6 +27,7 @@ export function findAccessPointTarget(
   return {
     id: accessPointId,
     name: record.definition.name,
+    siteId: record.definition.siteId,
     state: createStateMessage(record).state,
     blockingSiteId: effect.kind === 'securing' ? undefined : lockdown?.siteId,
     executeCommand: () =>

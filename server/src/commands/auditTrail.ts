@@ -38,6 +38,7 @@ export function createAuditEntry(
     action: AUDIT_ACTION_BY_TARGET_TYPE[targetType],
     targetId: target.id,
     targetName: target.name,
+    siteIds: target.siteId,
     before: {state: target.state},
     after: {
       command: action,

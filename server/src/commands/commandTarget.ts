@@ -10,6 +10,7 @@ export type Command = CommandRequest & EquipmentCommand;
 export type CommandTarget = {
   id: string;
   name: string;
+  siteId: string;
   state: string;
   /** The site whose lockdown makes the command need permission lockdown.end. */
   blockingSiteId?: string;

@@ -14,6 +14,7 @@ export function findPartitionTarget(
     partition && {
       id: partitionId,
       name: partition.name,
+      siteId: partition.siteId,
       state: partition.state,
       executeCommand: () =>
         equipment.executePartitionCommand(partitionId, state, command),

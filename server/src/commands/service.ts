@@ -2,6 +2,7 @@ import {EquipmentError} from '../adapters/equipmentError.js';
 import {insertAuditEntries} from '../audit/repository.js';
 import {hasPermission, type Actor} from '../authorization/actor.js';
 import type {Permission} from '../authorization/permissions.js';
+import {filterBySite} from '../authorization/siteAccess.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {createDeadline} from '../concurrency/deadline.js';
 import {isDatabaseOutageError} from '../db/connectionError.js';
@@ -129,11 +130,15 @@ function findRefusal(
     const problem = new ProblemError('COMMAND_EXPIRED', detail);
     return {reason: 'deadlineExceeded', problem};
   }
-  const knownIds = new Set(targets.map(target => target.id));
+  const knownIds = new Set(
+    filterBySite(actor, targets).map(target => target.id),
+  );
   const unknownId = targetIds.find(id => !knownIds.has(id));
   if (unknownId !== undefined) {
     const problem = createNotFoundProblem(targetType, unknownId);
-    return {reason: 'notFound', problem};
+    // The sender cannot tell a target of another site from an unknown one, but the audit trail can.
+    const isOfOtherSite = targets.some(({id}) => id === unknownId);
+    return {reason: isOfOtherSite ? 'notPermitted' : 'notFound', problem};
   }
   const siteId = targets.find(target => target.blockingSiteId)?.blockingSiteId;
   if (siteId && !hasPermission(actor, 'lockdown.end')) {

@@ -7,13 +7,18 @@ type CountScope = {
   dayEnd: Date;
 };
 
-export type ReportCounts = {unfinishedCount: number; failedTodayCount: number};
+export type ReportCounts = {
+  operatorId: string;
+  siteIds: string[] | null;
+  unfinishedCount: number;
+  failedTodayCount: number;
+};
 
 type StoredCounts = {
   activeCardCount: number;
   levelCount: number;
-  todayEventCount: number;
-  reportCountsByOperatorId: Record<string, ReportCounts>;
+  todayEventCounts: {siteId: string | null; count: number}[];
+  reportCounts: ReportCounts[];
 };
 
 export async function findStoredCounts(
@@ -26,14 +31,16 @@ export async function findStoredCounts(
       text: `SELECT
          (SELECT coalesce(sum(card_count), 0)::int FROM active_card_counts WHERE expires_on >= $1) AS "activeCardCount",
          (SELECT count(*)::int FROM access_levels) AS "levelCount",
-         (SELECT coalesce(sum(event_count), 0)::int FROM event_counts WHERE quarter_hour BETWEEN $2 AND $3) AS "todayEventCount",
-         (SELECT coalesce(json_object_agg(operator_id, counts), '{}') FROM (
-            SELECT operator_id, json_build_object(
-              'unfinishedCount', count(*) FILTER (WHERE status <> 'failed'),
-              'failedTodayCount', count(*) FILTER (WHERE status = 'failed')) AS counts
+         (SELECT coalesce(json_agg(counts), '[]') FROM (
+            SELECT site_id AS "siteId", sum(event_count) AS count
+            FROM event_counts WHERE quarter_hour BETWEEN $2 AND $3 GROUP BY 1) AS counts) AS "todayEventCounts",
+         (SELECT coalesce(json_agg(counts), '[]') FROM (
+            SELECT operator_id AS "operatorId", site_ids AS "siteIds",
+              count(*) FILTER (WHERE status <> 'failed') AS "unfinishedCount",
+              count(*) FILTER (WHERE status = 'failed') AS "failedTodayCount"
             FROM report_jobs
             WHERE status IN ('queued', 'running') OR (status = 'failed' AND created_at BETWEEN $2 AND $3)
-            GROUP BY operator_id) AS operator_counts) AS "reportCountsByOperatorId"`,
+            GROUP BY 1, 2) AS counts) AS "reportCounts"`,
       values: [localDate, dayStart, dayEnd],
     }),
   );

@@ -3,6 +3,12 @@ import type {Pool} from 'pg';
 import type {Adapters} from '../adapters/types.js';
 import {hasPermission, type Actor} from '../authorization/actor.js';
 import type {Permission} from '../authorization/permissions.js';
+import {
+  filterBySite,
+  getScopeKey,
+  hasSiteAccess,
+  type SiteScope,
+} from '../authorization/siteAccess.js';
 import {convertToLocalTime} from '../common/localTime.js';
 import {getFault} from '../equipment/accessPointRecord.js';
 import {
@@ -14,12 +20,10 @@ import type {DoorState} from '../equipment/schemas.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {Installation} from '../installation/definition.js';
 import type {AlarmSummaryCache} from './alarmSummaryCache.js';
-import {findStoredCounts, type ReportCounts} from './repository.js';
+import {findStoredCounts} from './repository.js';
 import type {DashboardCounts} from './schemas.js';
 
 const ATTENTION_STATES: DoorState[] = ['forced', 'heldOpen', 'offline'];
-
-const NO_REPORTS: ReportCounts = {unfinishedCount: 0, failedTodayCount: 0};
 
 export type DashboardContext = {
   adapters: Adapters;
@@ -38,26 +42,47 @@ export async function getDashboardCounts(
   return selectCounts(actor, await loadSnapshot(context));
 }
 
-/** Computes what any operator may need, so that one snapshot serves every console. */
+/** Queries what any operator may need, so that one snapshot serves every console. */
 export async function loadSnapshot(context: DashboardContext) {
   const {adapters, alarmSummaryCache, database, installation} = context;
   const storedCounts = await getStoredCounts(context);
-  const alarms = await alarmSummaryCache.getSummary(database);
-  const {reportCountsByOperatorId} = storedCounts;
+  const alarmSummaries = await alarmSummaryCache.getSummaries(database);
+
+  function computeSections(scope: SiteScope) {
+    const alarms = filterBySite(scope, alarmSummaries);
+    const eventCounts = filterBySite(scope, storedCounts.todayEventCounts);
+    return {
+      doors: getDoorCounts(scope, context),
+      elevators: getElevatorCounts(scope, context),
+      cards: {activeCount: storedCounts.activeCardCount},
+      levels: {totalCount: storedCounts.levelCount},
+      events: {
+        todayCount: sumField(eventCounts, 'count'),
+        unacknowledgedAlarmCount: sumField(alarms, 'count'),
+        latestUnacknowledgedAlarm: alarms[0]?.latest ?? null,
+      },
+      reportCounts: storedCounts.reportCounts.filter(({siteIds}) =>
+        hasSiteAccess(scope, siteIds),
+      ),
+      video: adapters.video && {
+        cameraCount: filterBySite(scope, installation.cameras).length,
+      },
+      intrusion: adapters.intrusion && getPartitionCounts(scope, context),
+    };
+  }
+
+  const sectionsByScopeKey = new Map<
+    string,
+    ReturnType<typeof computeSections>
+  >();
   return {
-    doors: getDoorCounts(context),
-    elevators: getElevatorCounts(context),
-    cards: {activeCount: storedCounts.activeCardCount},
-    levels: {totalCount: storedCounts.levelCount},
-    events: {
-      todayCount: storedCounts.todayEventCount,
-      unacknowledgedAlarmCount: alarms.count,
-      latestUnacknowledgedAlarm: alarms.latest,
+    /** Computes once for all operators with the same sites. */
+    getSections(scope: SiteScope) {
+      const key = getScopeKey(scope);
+      const sections = sectionsByScopeKey.get(key) ?? computeSections(scope);
+      sectionsByScopeKey.set(key, sections);
+      return sections;
     },
-    reports: sumReportCounts(Object.values(reportCountsByOperatorId)),
-    reportCountsByOperatorId,
-    video: adapters.video && {cameraCount: installation.cameras.length},
-    intrusion: adapters.intrusion && getPartitionCounts(context),
   };
 }
 
@@ -70,18 +95,24 @@ export function selectCounts(
     permission: Permission,
     section: Section,
   ) => (hasPermission(actor, permission) ? section : undefined);
-  const reports = hasPermission(actor, 'reports.administer')
-    ? snapshot.reports
-    : (snapshot.reportCountsByOperatorId[actor.operatorId] ?? NO_REPORTS);
+  const sections = snapshot.getSections(actor);
+  const reportCounts = hasPermission(actor, 'reports.administer')
+    ? sections.reportCounts
+    : sections.reportCounts.filter(
+        ({operatorId}) => operatorId === actor.operatorId,
+      );
   return {
-    doors: selectIfPermitted('doors.view', snapshot.doors),
-    elevators: selectIfPermitted('elevators.view', snapshot.elevators),
-    cards: selectIfPermitted('cards.view', snapshot.cards),
-    levels: selectIfPermitted('levels.view', snapshot.levels),
-    events: selectIfPermitted('events.view', snapshot.events),
-    reports: selectIfPermitted('reports.request', reports),
-    video: selectIfPermitted('video.view', snapshot.video),
-    intrusion: selectIfPermitted('intrusion.view', snapshot.intrusion),
+    doors: selectIfPermitted('doors.view', sections.doors),
+    elevators: selectIfPermitted('elevators.view', sections.elevators),
+    cards: selectIfPermitted('cards.view', sections.cards),
+    levels: selectIfPermitted('levels.view', sections.levels),
+    events: selectIfPermitted('events.view', sections.events),
+    reports: selectIfPermitted('reports.request', {
+      unfinishedCount: sumField(reportCounts, 'unfinishedCount'),
+      failedTodayCount: sumField(reportCounts, 'failedTodayCount'),
+    }),
+    video: selectIfPermitted('video.view', sections.video),
+    intrusion: selectIfPermitted('intrusion.view', sections.intrusion),
   };
 }
 
@@ -95,20 +126,20 @@ function getStoredCounts({database, installation}: DashboardContext) {
   });
 }
 
-function sumReportCounts(operatorCounts: ReportCounts[]): ReportCounts {
-  return operatorCounts.reduce(
-    (sum, counts) => ({
-      unfinishedCount: sum.unfinishedCount + counts.unfinishedCount,
-      failedTodayCount: sum.failedTodayCount + counts.failedTodayCount,
-    }),
-    NO_REPORTS,
-  );
+function sumField<Field extends string>(
+  rows: Record<Field, number>[],
+  field: Field,
+): number {
+  return rows.reduce((sum, row) => sum + row[field], 0);
 }
 
-function getDoorCounts({equipment}: DashboardContext) {
+function getDoorCounts(scope: SiteScope, {equipment}: DashboardContext) {
   const doors = equipment
     .listAccessPoints()
-    .filter(record => record.definition.type === 'door');
+    .filter(
+      ({definition}) =>
+        definition.type === 'door' && hasSiteAccess(scope, definition.siteId),
+    );
   const states = doors.map(getDoorState);
   return {
     totalCount: states.length,
@@ -123,8 +154,8 @@ function getDoorCounts({equipment}: DashboardContext) {
   };
 }
 
-function getElevatorCounts({equipment}: DashboardContext) {
-  const cabs = equipment.listElevatorCabs();
+function getElevatorCounts(scope: SiteScope, {equipment}: DashboardContext) {
+  const cabs = filterBySite(scope, equipment.listElevatorCabs());
   const floors = cabs.flatMap(cab => cab.floors);
   return {
     cabCount: cabs.length,
@@ -134,8 +165,10 @@ function getElevatorCounts({equipment}: DashboardContext) {
   };
 }
 
-function getPartitionCounts({equipment}: DashboardContext) {
-  const states = equipment.listPartitions().map(partition => partition.state);
+function getPartitionCounts(scope: SiteScope, {equipment}: DashboardContext) {
+  const states = filterBySite(scope, equipment.listPartitions()).map(
+    partition => partition.state,
+  );
   return {
     totalCount: states.length,
     armedCount: countMatches(states, ['armed']),

@@ -5,3 +5,11 @@
 export function createSiteCondition(column: string, parameter: string): string {
   return `(${parameter}::text[] IS NULL OR ${column} = ANY(${parameter}::text[]))`;
 }
+
+/** The same for a column of site ids, of which the operator needs every one. */
+export function createSiteListCondition(
+  column: string,
+  parameter: string,
+): string {
+  return `(${parameter}::text[] IS NULL OR ${column} <@ ${parameter}::text[])`;
+}

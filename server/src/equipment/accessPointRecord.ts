@@ -83,13 +83,14 @@ export function describeDoor(record: AccessPointView): Door {
 }
 
 export function describeFloor(record: AccessPointView): Floor {
-  const {id, cabId, label} = record.summary;
+  const {id, cabId, siteId, label} = record.summary;
   if (cabId === null || label === null) {
     throw new TypeError(`Access point "${id}" is not a floor`);
   }
   return {
     ...describeAccessPoint(record),
     cabId,
+    siteId,
     label,
     state: getFloorState(record),
     isFree: record.status?.isRelayActive ?? false,

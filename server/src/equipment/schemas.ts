@@ -82,6 +82,7 @@ export const floorSchema = z
   .object({
     id: z.string(),
     cabId: z.string(),
+    siteId: z.string(),
     label: z.string(),
     name: z.string(),
     state: z.enum(['secured', 'free', 'schedule']).meta({id: 'FloorState'}),

@@ -1,10 +1,11 @@
 import {insertAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
-import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import {ProblemError} from '../common/problem.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {EventPipeline} from './pipeline.js';
-import {appendComment, findEvent} from './repository.js';
+import {appendComment} from './repository.js';
 import {MAX_COMMENT_COUNT, type SiteEvent} from './schemas.js';
+import {getEvent} from './service.js';
 
 export function commentOnAlarm(
   actor: Actor,
@@ -12,15 +13,13 @@ export function commentOnAlarm(
   {id, comment}: {id: string; comment: string},
 ): Promise<SiteEvent> {
   return events.runInTransaction(async transaction => {
-    const event = await findEvent(transaction, id);
-    if (!event) {
-      throw createNotFoundProblem('event', id);
-    }
+    const event = await getEvent(actor, transaction, id);
     requireCommentableAlarm(event);
     await insertAuditEntry(transaction, actor, {
       action: 'commentOnAlarm',
       targetId: event.id,
       targetName: event.message,
+      siteIds: event.siteId,
       after: {eventType: event.type, comment},
     });
     const commentedEvent = await appendComment(transaction, event.id, {

@@ -1,5 +1,7 @@
 import type {DenialReason} from '../access/decideAccess.js';
+import {ALL_SITES, type SiteScope} from '../authorization/siteAccess.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {createSiteCondition} from '../db/siteCondition.js';
 import {createTimeOrderedFilter} from '../db/timeOrderedPage.js';
 import {
   eventTypeSchema,
@@ -27,7 +29,7 @@ type EventRow = Omit<
 
 // pg returns a bigint as a string; a float8 is exact up to 2^53.
 const EVENT_COLUMNS = `id, change_sequence::float8 AS "changeSequence", time, type, priority,
-  source_type AS "sourceType", source_id AS "sourceId", source_name AS message,
+  source_type AS "sourceType", source_id AS "sourceId", source_name AS message, site_id AS "siteId",
   card_id AS "cardId", card_number AS "cardNumber", cardholder_name AS "cardholderName",
   (SELECT photo_id FROM cards WHERE cards.id = card_id) AS "cardPhotoId",
   denial_reason AS "denialReason", details, operator_name AS "operatorName", camera_id AS "cameraId",
@@ -43,6 +45,7 @@ const NEWEST_FIRST = 'ORDER BY time DESC, id DESC';
 export async function findEvents(
   database: Queryable,
   query: EventQuery,
+  {siteIds}: SiteScope,
 ): Promise<SiteEvent[]> {
   const types = listMatchingTypes(query);
   if (types?.length === 0) {
@@ -61,17 +64,31 @@ export async function findEvents(
     conditions.push(IS_UNACKNOWLEDGED_ALARM);
   }
 
+  // `site_id = ANY (...)` cannot read an index in time order, so each site is read alone and merged.
+  // The indexes of a source and of a card are narrower than those of a site.
+  const listedSites = siteIds && `${bindValue(siteIds)}::text[]`;
+  const isReadBySite = listedSites && !query.sourceId && !query.cardId;
+  if (listedSites) {
+    conditions.push(
+      isReadBySite ? 'site_id = listed_site' : `site_id = ANY (${listedSites})`,
+    );
+  }
+
   const limit = bindValue(query.limit + 1);
-  const selectFirstKeys = (typeCondition = 'true') =>
-    `(SELECT time, id FROM events WHERE ${[...conditions, typeCondition].join(' AND ')} ${orderClause} LIMIT ${limit})`;
+  function selectFirstKeys(typeCondition = 'true') {
+    const keys = `(SELECT time, id FROM events WHERE ${[...conditions, typeCondition].join(' AND ')} ${orderClause} LIMIT ${limit})`;
+    return isReadBySite
+      ? `(SELECT time, id FROM unnest(${listedSites}) AS listed_site, LATERAL ${keys} AS site_keys)`
+      : keys;
+  }
   let selections: string[];
   if (!types) {
     selections = [selectFirstKeys()];
   } else if (query.isUnacknowledged || query.cardId) {
     // The indexes of these filters lack the type, so a scan per type would read the same rows again.
     selections = [selectFirstKeys(`type = ANY (${bindValue(types)})`)];
-  } else if (query.sourceId) {
-    // events_source_and_type_index suits every type, so one plan serves them all.
+  } else if (query.sourceId || (isReadBySite && !query.sourceType)) {
+    // events_source_and_type_index and events_site_and_type_index suit every type, so one plan serves them all.
     selections = [
       `SELECT time, id FROM unnest(${bindValue(types)}::text[]) AS listed_type,
          LATERAL ${selectFirstKeys('type = listed_type')} AS type_keys`,
@@ -118,10 +135,12 @@ export async function findChangedEvents(
   database: Queryable,
   afterSequence: number,
   limit: number,
+  {siteIds} = ALL_SITES,
 ): Promise<SiteEvent[]> {
   const {rows} = await database.query<EventRow>(
-    `SELECT ${EVENT_COLUMNS} FROM events WHERE change_sequence > $1 ORDER BY change_sequence LIMIT $2`,
-    [afterSequence, limit],
+    `SELECT ${EVENT_COLUMNS} FROM events
+     WHERE change_sequence > $1 AND ${createSiteCondition('site_id', '$3')} ORDER BY change_sequence LIMIT $2`,
+    [afterSequence, limit, siteIds],
   );
   return rows.map(convertRowToEvent);
 }
@@ -138,19 +157,31 @@ export async function findLatestChangeSequence(
   ).changeSequence;
 }
 
+export type AlarmSummary = {
+  siteId: string | null;
+  count: number;
+  latest: SiteEvent;
+};
+
+/** Returns one summary for each site that has an alarm, the site with the latest first. */
 export async function summarizeUnacknowledgedAlarms(
   database: Queryable,
-): Promise<{count: number; latest: SiteEvent | null}> {
+): Promise<AlarmSummary[]> {
+  const selectLatestId = (siteCondition: string) =>
+    `(SELECT id FROM events WHERE ${IS_UNACKNOWLEDGED_ALARM} AND ${siteCondition} ${NEWEST_FIRST} LIMIT 1)`;
   const {rows} = await database.query<EventRow & {count: number}>({
     name: 'summarizeUnacknowledgedAlarms',
-    text: `SELECT ${EVENT_COLUMNS}, (SELECT count(*)::int FROM events WHERE ${IS_UNACKNOWLEDGED_ALARM}) AS count
-       FROM events WHERE ${IS_UNACKNOWLEDGED_ALARM} ${NEWEST_FIRST} LIMIT 1`,
+    text: `SELECT ${EVENT_COLUMNS}, count
+       FROM (SELECT site_id AS counted_site, count(*)::int FROM events WHERE ${IS_UNACKNOWLEDGED_ALARM} GROUP BY 1) AS counts
+       JOIN events ON id = CASE WHEN counted_site IS NULL THEN ${selectLatestId('site_id IS NULL')}
+         ELSE ${selectLatestId('site_id = counted_site')} END
+       ${NEWEST_FIRST}`,
   });
-  if (!rows[0]) {
-    return {count: 0, latest: null};
-  }
-  const {count, ...row} = rows[0];
-  return {count, latest: convertRowToEvent(row)};
+  return rows.map(({count, ...row}) => ({
+    siteId: row.siteId,
+    count,
+    latest: convertRowToEvent(row),
+  }));
 }
 
 /** `transaction` must hold the event writer lock. */

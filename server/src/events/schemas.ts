@@ -65,6 +65,12 @@ export const eventSchema = z
     sourceType: sourceTypeSchema,
     sourceId: z.string(),
     message: z.string().describe('Name of the source when the event occurred'),
+    siteId: z
+      .string()
+      .nullable()
+      .describe(
+        'Null when the source has no site. Only operators of all sites see such an event.',
+      ),
     cardId: z.uuid().nullable(),
     cardNumber: z.string().nullable(),
     cardholderName: z.string().nullable(),

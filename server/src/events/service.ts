@@ -1,11 +1,17 @@
 import type {Pool} from 'pg';
 import {insertAuditEntry, type NewAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
+import {
+  hasSiteAccess,
+  requireVisibleResource,
+  type SiteScope,
+} from '../authorization/siteAccess.js';
 import {createKeysetPage} from '../common/pagination.js';
-import {createNotFoundProblem, ProblemError} from '../common/problem.js';
+import {ProblemError} from '../common/problem.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {getTimeSortKey} from '../db/timeOrderedPage.js';
+import type {Installation} from '../installation/definition.js';
 import {MIN_ALARM_PRIORITY} from './eventTypes.js';
 import type {EventPipeline} from './pipeline.js';
 import {
@@ -22,16 +28,18 @@ import type {
   EventQuery,
   SiteEvent,
 } from './schemas.js';
+import {listEventSources} from './sources.js';
 
 type EventContext = {database: Pool; events: EventPipeline};
 
 export async function listEvents(
+  scope: SiteScope,
   {database}: EventContext,
   query: EventQuery,
 ): Promise<EventPage> {
   // Read first: a change that commits between the two queries is then repeated by catch-up, not missed.
   const changeSequence = await findLatestChangeSequence(database);
-  const events = await findEvents(database, query);
+  const events = await findEvents(database, query, scope);
   return {
     ...createKeysetPage(events, query.limit, getTimeSortKey),
     changeSequence,
@@ -39,29 +47,51 @@ export async function listEvents(
 }
 
 export async function listEventChanges(
+  actor: Actor,
   {database}: EventContext,
   {afterSequence, limit}: EventChangesQuery,
 ): Promise<EventChanges> {
   const latestSequence = await findLatestChangeSequence(database);
-  const events = await findChangedEvents(database, afterSequence, limit + 1);
+  const events = await findChangedEvents(
+    database,
+    afterSequence,
+    limit + 1,
+    actor,
+  );
   const items = events.slice(0, limit);
-  const changeSequence = items.at(-1)?.changeSequence ?? latestSequence;
+  const hasMore = events.length > limit;
+  // The last page also passes the events of other sites, so that the next catch-up does not read them again.
+  const changeSequence = Math.max(
+    items.at(-1)?.changeSequence ?? 0,
+    hasMore ? 0 : latestSequence,
+  );
   return {
     items,
-    nextCursor: events.length > limit ? String(changeSequence) : null,
+    nextCursor: hasMore ? String(changeSequence) : null,
     changeSequence,
   };
 }
 
 export async function getEvent(
+  actor: Actor,
   database: Queryable,
   id: string,
 ): Promise<SiteEvent> {
-  const event = await findEvent(database, id);
-  if (!event) {
-    throw createNotFoundProblem('event', id);
-  }
-  return event;
+  return requireVisibleResource(
+    actor,
+    await findEvent(database, id),
+    'event',
+    id,
+  );
+}
+
+export function listVisibleEventSources(
+  actor: Actor,
+  installation: Installation,
+) {
+  return listEventSources(installation)
+    .filter(({siteIds}) => hasSiteAccess(actor, siteIds, 'some'))
+    .map(({id, type, name}) => ({id, type, name}));
 }
 
 export function acknowledgeAlarm(
@@ -71,7 +101,7 @@ export function acknowledgeAlarm(
 ): Promise<SiteEvent> {
   // The event writer lock serializes acknowledgements, so the first one wins.
   return context.events.runInTransaction(async transaction => {
-    const event = await getEvent(transaction, input.id);
+    const event = await getEvent(actor, transaction, input.id);
     requireUnacknowledgedAlarm(event);
 
     const comment = input.comment || null;
@@ -101,6 +131,7 @@ export function createAcknowledgementAuditEntry(
     action: 'acknowledgeAlarm',
     targetId: event.id,
     targetName: event.message,
+    siteIds: event.siteId,
     before: {eventType: event.type, acknowledged: false},
     after: {eventType: event.type, acknowledged: true, comment},
   };

@@ -11,6 +11,7 @@ export type NewEventRow = {
   sourceType: SourceType;
   sourceId: string;
   sourceName: string;
+  siteId: string | null;
   cardId?: string;
   cardNumber?: string;
   cardholderName?: string;
@@ -38,11 +39,12 @@ export async function insertEvents(
   await transaction.query({
     name: 'insertEvents',
     text: `INSERT INTO events (change_sequence, time, type, priority, source_type, source_id, source_name,
-         card_id, card_number, cardholder_name, denial_reason, operator_name, camera_id, details)
+         card_id, card_number, cardholder_name, denial_reason, operator_name, camera_id, details, site_id)
        SELECT nextval('event_change_sequence'), event.*
        FROM jsonb_to_recordset($1) AS event (time timestamptz, type text, priority smallint,
          "sourceType" text, "sourceId" text, "sourceName" text, "cardId" uuid, "cardNumber" text,
-         "cardholderName" text, "denialReason" text, "operatorName" text, "cameraId" text, details jsonb)`,
+         "cardholderName" text, "denialReason" text, "operatorName" text, "cameraId" text, details jsonb,
+         "siteId" text)`,
     values: [JSON.stringify(rows)],
   });
 }

@@ -28,10 +28,12 @@ export function createEventWriter(installation: Installation) {
     listEventSources(installation).map(source => [source.id, source]),
   );
 
-  function createRow(event: NewEvent, card?: PresentedCard): NewEventRow {
+  /** A controller that serves several sites has a row at each, so that the guards of each receive its alarms. */
+  function createRows(event: NewEvent, card?: PresentedCard): NewEventRow[] {
     // An event from equipment that `installation` lacks gets its `sourceId` as `sourceName`.
     const source = event.removedSource ?? sourcesById.get(event.sourceId);
-    return {
+    return (source?.siteIds ?? [null]).map(siteId => ({
+      siteId,
       time: event.time,
       type: event.type,
       priority: PRIORITY_BY_EVENT_TYPE[event.type],
@@ -45,7 +47,7 @@ export function createEventWriter(installation: Installation) {
       denialReason: refineDenialReason(event, card, installation),
       operatorName: event.operatorName,
       details: event.details,
-    };
+    }));
   }
 
   return async function writeEvents(
@@ -55,8 +57,8 @@ export function createEventWriter(installation: Installation) {
     const cardsByNumber = await findCardsByNumber(transaction, events);
     await insertEvents(
       transaction,
-      events.map(event =>
-        createRow(event, cardsByNumber.get(event.cardNumber ?? '')),
+      events.flatMap(event =>
+        createRows(event, cardsByNumber.get(event.cardNumber ?? '')),
       ),
     );
   };

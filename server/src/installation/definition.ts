@@ -91,3 +91,15 @@ export function getSiteName(
   }
   return site.name;
 }
+
+/** Returns the sites of each controller's doors and floors. */
+export function mapControllerSiteIds(
+  installation: Installation,
+): Map<string, string[]> {
+  const siteIdsByControllerId = new Map<string, string[]>();
+  for (const {controllerId, siteId} of listAccessPoints(installation)) {
+    const siteIds = siteIdsByControllerId.get(controllerId) ?? [];
+    siteIdsByControllerId.set(controllerId, [...new Set([...siteIds, siteId])]);
+  }
+  return siteIdsByControllerId;
+}

@@ -1,6 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {insertAuditEntries} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
+import {
+  filterBySite,
+  requireVisibleResource,
+} from '../authorization/siteAccess.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import type {Lockdown} from '../equipment/lockdownSchemas.js';
 import type {LockdownChange} from '../equipment/lockdownWriter.js';
@@ -12,8 +16,11 @@ type LockdownContext = {
   equipment: EquipmentSupervisor;
 };
 
-export function listLockdowns({equipment}: LockdownContext): Lockdown[] {
-  return equipment.listLockdowns();
+export function listLockdowns(
+  actor: Actor,
+  {equipment}: LockdownContext,
+): Lockdown[] {
+  return filterBySite(actor, equipment.listLockdowns());
 }
 
 /** Returns the site's active lockdown if it has one, so that the second of two operators sees no error. */
@@ -22,6 +29,7 @@ export async function startLockdown(
   {equipment, installation}: LockdownContext,
   {siteId}: {siteId: string},
 ): Promise<Lockdown> {
+  requireVisibleResource(actor, {siteId}, 'site', siteId);
   const lockdown: Lockdown = {
     id: randomUUID(),
     siteId,
@@ -41,7 +49,9 @@ export async function endLockdown(
   {equipment}: LockdownContext,
   lockdownId: string,
 ): Promise<void> {
-  const lockdown = equipment.listLockdowns().find(({id}) => id === lockdownId);
+  const lockdown = filterBySite(actor, equipment.listLockdowns()).find(
+    ({id}) => id === lockdownId,
+  );
   const previous =
     lockdown &&
     (await equipment.changeLockdown(
@@ -76,6 +86,7 @@ function createLockdownChange(
             action: isActive ? 'startLockdown' : 'endLockdown',
             targetId: lockdown.siteId,
             targetName: lockdown.siteName,
+            siteIds: lockdown.siteId,
             before: {isLockedDown: !isActive},
             after: {isLockedDown: isActive},
           },

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
 import type {Permission} from '../authorization/permissions.js';
+import type {ResourceSites} from '../authorization/siteAccess.js';
 import {calendarMessageSchema} from '../calendar/schemas.js';
 import {cardSchema} from '../cards/schemas.js';
 import {cardListMessageSchema, cardMessageSchema} from '../cardSync/schemas.js';
@@ -20,7 +21,7 @@ import {eventMessageSchema} from '../events/schemas.js';
 const sessionMessageSchema = z
   .object({kind: z.literal('session')})
   .describe(
-    'GET /session has changed: the permissions, isDatabaseWritable, or serverTime after a clock step.',
+    'GET /session has changed: the permissions, siteIds, isDatabaseWritable, or serverTime after a clock step.',
   )
   .meta({id: 'SessionMessage'});
 
@@ -73,3 +74,21 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   cardList: 'cards.view',
   accessLevel: 'levels.view',
 };
+
+/** A socket receives `message` when its operator has one of these sites. */
+export function getMessageSites(message: BroadcastMessage): ResourceSites {
+  switch (message.kind) {
+    case 'event':
+    case 'door':
+    case 'floor':
+    case 'partition':
+    case 'lockdown':
+      return message.siteId;
+    case 'session':
+    case 'card':
+    case 'cardList':
+    case 'accessLevel':
+    case 'calendar':
+      return [];
+  }
+}

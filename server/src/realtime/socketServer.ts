@@ -3,10 +3,16 @@ import type {Logger} from 'pino';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {SessionTracker} from '../auth/sessionTracker.js';
 import type {Actor} from '../authorization/actor.js';
+import {
+  getScopeKey,
+  hasSiteAccess,
+  type SiteScope,
+} from '../authorization/siteAccess.js';
 import type {CountsPublisher} from '../dashboard/publisher.js';
 import {convertToProblem} from '../http/errorHandler.js';
 import {
   ACCESS_BY_MESSAGE_KIND,
+  getMessageSites,
   type BroadcastMessage,
   type SocketMessage,
 } from './messages.js';
@@ -34,6 +40,8 @@ export type Realtime = CountsPublisher & {
   /** Call only after the change has committed. */
   publish: (messages: BroadcastMessage[]) => void;
   publishToSession: (sessionId: string, messages: SocketMessage[]) => void;
+  /** Applies changed permissions and sites to the open sockets now, instead of within SESSION_CHECK_INTERVAL_MS. */
+  checkSessions: () => Promise<void>;
   disconnectSession: (sessionId: string) => void;
   attach: (httpServer: HttpServer) => void;
   close: () => void;
@@ -56,6 +64,8 @@ export function createRealtime(
     maxHttpBufferSize: MAX_INCOMING_BYTE_COUNT,
   });
   const pendingMessagesByRoom = new Map<string, SocketMessage[]>();
+  /** One for each distinct `siteIds` that a socket has had. */
+  const scopesByKey = new Map<string, SiteScope>();
   let batchTimer: NodeJS.Timeout | undefined;
   let lastFlushTime = 0;
   let sessionCheckTimer: NodeJS.Timeout | undefined;
@@ -83,6 +93,40 @@ export function createRealtime(
   });
   io.on('connection', joinPermittedRooms);
 
+  /**
+   * A room is named after the permission that its messages require and the operator's sites. A room for
+   * each single site would deliver the events of two sites out of changeSequence order.
+   */
+  function joinPermittedRooms(socket: ConsoleSocket): void {
+    const {sessionId, permissions, siteIds} = socket.data.actor;
+    const scopeKey = getScopeKey({siteIds});
+    scopesByKey.set(scopeKey, {siteIds});
+    const permittedRooms = [
+      socket.id,
+      sessionId,
+      ...['signedIn', ...permissions].map(access => `${access} ${scopeKey}`),
+    ];
+    for (const room of socket.rooms) {
+      if (!permittedRooms.includes(room)) {
+        void socket.leave(room);
+      }
+    }
+    void socket.join(permittedRooms);
+  }
+
+  function enqueueBroadcast(message: BroadcastMessage) {
+    const sites = getMessageSites(message);
+    for (const [scopeKey, scope] of scopesByKey) {
+      const room = `${ACCESS_BY_MESSAGE_KIND[message.kind]} ${scopeKey}`;
+      if (
+        io.sockets.adapter.rooms.has(room) &&
+        hasSiteAccess(scope, sites, 'some')
+      ) {
+        enqueueMessage(room, message);
+      }
+    }
+  }
+
   function enqueueMessage(room: string, message: SocketMessage) {
     const pendingMessages = pendingMessagesByRoom.get(room) ?? [];
     pendingMessages.push(message);
@@ -103,7 +147,7 @@ export function createRealtime(
     pendingMessagesByRoom.clear();
   }
 
-  /** Keeps connected sessions alive, and applies an expiry, a disabled operator or changed permissions. */
+  /** Keeps connected sessions alive, and applies an expiry, a disabled operator or changed permissions or sites. */
   async function checkSessions() {
     const sockets = [...io.sockets.sockets.values()];
     if (sockets.length === 0) {
@@ -120,7 +164,8 @@ export function createRealtime(
       if (!actor) {
         socket.disconnect(true);
       } else if (
-        actor.permissions.join() !== socket.data.actor.permissions.join()
+        actor.permissions.join() !== socket.data.actor.permissions.join() ||
+        getScopeKey(actor) !== getScopeKey(socket.data.actor)
       ) {
         socket.data.actor = actor;
         joinPermittedRooms(socket);
@@ -154,16 +199,13 @@ export function createRealtime(
         ]);
       }
     },
-    publish(messages) {
-      for (const message of messages) {
-        enqueueMessage(ACCESS_BY_MESSAGE_KIND[message.kind], message);
-      }
-    },
+    publish: messages => messages.forEach(enqueueBroadcast),
     publishToSession(sessionId, messages) {
       for (const message of messages) {
         enqueueMessage(sessionId, message);
       }
     },
+    checkSessions,
     disconnectSession(sessionId) {
       io.in(sessionId).disconnectSockets(true);
     },
@@ -182,16 +224,4 @@ export function createRealtime(
       io.engine.close();
     },
   };
-}
-
-/** A room is named after the permission that its messages require. */
-function joinPermittedRooms(socket: ConsoleSocket): void {
-  const {sessionId, permissions} = socket.data.actor;
-  const permittedRooms = [socket.id, sessionId, 'signedIn', ...permissions];
-  for (const room of socket.rooms) {
-    if (!permittedRooms.includes(room)) {
-      void socket.leave(room);
-    }
-  }
-  void socket.join(permittedRooms);
 }

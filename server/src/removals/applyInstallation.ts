@@ -91,18 +91,26 @@ function createEntryAlarms(entries: CheckedEntry[]): NewEvent[] {
       ? {
           ...alarm,
           sourceId: targetId,
-          removedSource: {type: targetType, name: targetName},
+          removedSource: {
+            type: targetType,
+            name: targetName,
+            siteIds: [siteId],
+          },
           details: {accessLevelCount},
         }
       : {...alarm, sourceId: siteId, details: {accessLevelCount, scheduleName}};
   });
 }
 
-function createControllerAlarm({id, name}: AbsentController): NewEvent {
+function createControllerAlarm({
+  id,
+  name,
+  siteIds,
+}: AbsentController): NewEvent {
   return {
     type: 'ControllerRemoved',
     time: new Date(),
     sourceId: id,
-    removedSource: {type: 'panel', name},
+    removedSource: {type: 'panel', name, siteIds},
   };
 }

@@ -13,6 +13,8 @@ export type AbsentController = {
   device: Device | null;
   /** False until a server has started without the controller. */
   isRemoved: boolean;
+  /** The sites of the doors and floors last stored with it. */
+  siteIds: string[] | null;
 };
 
 /** Returns the disabled entries, and the enabled ones whose target or schedule is removed or absent from `installation`. */
@@ -109,7 +111,9 @@ export async function findAbsentControllers(
   installation: Installation,
 ): Promise<AbsentController[]> {
   const {rows} = await database.query<AbsentController>(
-    `SELECT id, name, device, is_removed AS "isRemoved" FROM controllers
+    `SELECT id, name, device, is_removed AS "isRemoved",
+       (SELECT array_agg(DISTINCT site_id) FROM access_points WHERE controller_id = controllers.id) AS "siteIds"
+     FROM controllers
      WHERE id <> ALL($1) AND (NOT is_removed OR device IS NOT NULL) ORDER BY id`,
     [installation.controllers.map(({id}) => id)],
   );

@@ -91,7 +91,7 @@ export function deleteMissingEntries(
 export async function removeController(
   database: Pool,
   siteFile: SiteFile,
-  {id, name, device}: AbsentController,
+  {id, name, device, siteIds}: AbsentController,
   isDeviceSkipped: boolean,
 ): Promise<number | null> {
   const driverName = driverNameSchema.parse(
@@ -115,6 +115,7 @@ export async function removeController(
       action: 'removeController',
       targetId: id,
       targetName: name,
+      siteIds,
       after: {isEmptied: deletedCardCount !== null, deletedCardCount},
     });
   });

@@ -1,5 +1,7 @@
 import type {Actor} from '../authorization/actor.js';
+import type {SiteScope} from '../authorization/siteAccess.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {createSiteListCondition} from '../db/siteCondition.js';
 import type {ReportFailure, ReportJob, ReportRequest} from './schemas.js';
 import type {ResolvedScope} from './scope.js';
 
@@ -9,6 +11,8 @@ export type StoredReportJob = NewReportJob & {
   id: string;
   operatorId: string;
   requesterName: string;
+  /** The requester's sites, which limit the rows. */
+  siteIds: string[] | null;
   status: ReportJob['status'];
   /** True from the start of an SMTP attempt until its outcome is stored. */
   isSending: boolean;
@@ -25,7 +29,7 @@ type ReportOutcome =
   | {status: 'failed'; error: ReportFailure; refusedRecipients?: string[]};
 
 const JOB_COLUMNS = `
-  id, operator_id AS "operatorId", requester_name AS "requesterName", type,
+  id, operator_id AS "operatorId", requester_name AS "requesterName", site_ids AS "siteIds", type,
   from_date AS "from", to_date AS "to", scope, scope_permissions AS "scopePermissions",
   format, language, recipients, status,
   is_sending AS "isSending", error, refused_recipients AS "refusedRecipients",
@@ -42,8 +46,8 @@ export async function insertReportJob(
   return getOnlyRow(
     await transaction.query<StoredReportJob>(
       `INSERT INTO report_jobs (operator_id, requester_name, type, from_date, to_date,
-         scope, scope_permissions, format, language, recipients, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+         scope, scope_permissions, format, language, recipients, created_at, site_ids)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
        RETURNING ${JOB_COLUMNS}`,
       [
         actor.operatorId,
@@ -57,6 +61,7 @@ export async function insertReportJob(
         job.language,
         job.recipients,
         new Date(),
+        actor.siteIds,
       ],
     ),
   );
@@ -76,17 +81,24 @@ export async function findReportJob(
 /** Newest first. A null `operatorId` selects the jobs of all operators. */
 export async function findReportJobs(
   database: Queryable,
+  scope: SiteScope,
   operatorId: string | null,
   beforeKey: [createdAt: string, id: string] | null,
   limit: number,
 ): Promise<StoredReportJob[]> {
   const {rows} = await database.query<StoredReportJob>(
     `SELECT ${JOB_COLUMNS} FROM report_jobs
-     WHERE ($1::uuid IS NULL OR operator_id = $1)
+     WHERE ($1::uuid IS NULL OR operator_id = $1) AND ${createSiteListCondition('site_ids', '$5')}
        AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
      ORDER BY created_at DESC, id DESC
      LIMIT $4`,
-    [operatorId, beforeKey && new Date(beforeKey[0]), beforeKey?.[1], limit],
+    [
+      operatorId,
+      beforeKey && new Date(beforeKey[0]),
+      beforeKey?.[1],
+      limit,
+      scope.siteIds,
+    ],
   );
   return rows;
 }

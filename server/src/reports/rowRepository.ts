@@ -15,6 +15,7 @@ export type RowFilter = {
   to: string;
   timeZone: string;
   scope: ReportScope;
+  siteIds: string[] | null;
 };
 
 function getRangeBounds(type: ReportType, {from, to, timeZone}: RowFilter) {
@@ -29,13 +30,14 @@ function getRangeBounds(type: ReportType, {from, to, timeZone}: RowFilter) {
 /** Appends the ids of `scope` to `values`. events_source_index and events_card_index serve its conditions. */
 function buildSource(
   query: RowQuery,
-  {door, cardholder}: ReportScope,
+  {scope: {door, cardholder}, siteIds}: RowFilter,
   values: unknown[],
 ): string {
   const conditions = [
     door && `source_id = $${values.push(door.id)}`,
     cardholder && `card_id = $${values.push(cardholder.cardId)}`,
     !door && !cardholder && query.unscopedCondition,
+    siteIds && query.createSiteCondition?.(`$${values.push(siteIds)}`),
   ];
   return [query.source, ...conditions.filter(Boolean)].join(' AND ');
 }
@@ -49,7 +51,7 @@ export async function exceedsRowCount(
 ): Promise<boolean> {
   const query = CONTENT_BY_REPORT_TYPE[type];
   const values = [...getRangeBounds(type, filter), maxRowCount];
-  const source = buildSource(query, filter.scope, values);
+  const source = buildSource(query, filter, values);
   return getOnlyRow(
     await database.query<{isExceeded: boolean}>(
       `SELECT EXISTS (SELECT FROM ${source} OFFSET $3) AS "isExceeded"`,
@@ -69,7 +71,7 @@ export async function* readRowBatches<Type extends ReportType>(
     REPORT_TYPES[type].periodType === 'validity'
       ? bounds
       : [...bounds, filter.timeZone];
-  const source = buildSource(query, filter.scope, values);
+  const source = buildSource(query, filter, values);
   const cursor = client.query(
     new Cursor<RowOf<Type>>(
       `SELECT ${query.selectList} FROM ${source} ORDER BY ${query.order}`,

@@ -17,7 +17,9 @@ export async function resolveScope(
   database: Queryable,
   {doorId, cardId}: ReportRequest,
 ): Promise<ResolvedScope> {
-  const door = doorId ? await resolveAccessPoint(database, doorId) : undefined;
+  const door = doorId
+    ? await resolveAccessPoint(actor, database, doorId)
+    : undefined;
   if (!cardId) {
     return {scope: {door}, scopePermissions: []};
   }
@@ -25,6 +27,7 @@ export async function resolveScope(
   const {currentName, latestEventName} = await findCardholderNames(
     database,
     cardId,
+    actor,
   );
   // An operator without cards.view knows a cardholder only from the events.
   const name =
@@ -39,8 +42,12 @@ export async function resolveScope(
   };
 }
 
-async function resolveAccessPoint(database: Queryable, id: string) {
-  const name = await findAccessPointName(database, id);
+async function resolveAccessPoint(
+  actor: Actor,
+  database: Queryable,
+  id: string,
+) {
+  const name = await findAccessPointName(database, id, actor);
   if (name === undefined) {
     throw new ProblemError('UNKNOWN_DOOR', `No door or floor has id "${id}"`);
   }

@@ -1,19 +1,26 @@
+import type {SiteScope} from '../authorization/siteAccess.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {createSiteCondition} from '../db/siteCondition.js';
 
 /** Includes the doors and floors that have left the site file, whose events remain. */
 export async function findAccessPointName(
   database: Queryable,
   id: string,
+  {siteIds}: SiteScope,
 ): Promise<string | undefined> {
   const {rows} = await database.query<{name: string}>(
-    'SELECT name FROM access_points WHERE id = $1',
-    [id],
+    `SELECT name FROM access_points WHERE id = $1 AND ${createSiteCondition('site_id', '$2')}`,
+    [id, siteIds],
   );
   return rows[0]?.name;
 }
 
 /** `currentName` is null for a deleted card, and `latestEventName` for a card without events. */
-export async function findCardholderNames(database: Queryable, cardId: string) {
+export async function findCardholderNames(
+  database: Queryable,
+  cardId: string,
+  {siteIds}: SiteScope,
+) {
   return getOnlyRow(
     await database.query<{
       currentName: string | null;
@@ -21,8 +28,9 @@ export async function findCardholderNames(database: Queryable, cardId: string) {
     }>(
       `SELECT
          (SELECT first_name || ' ' || last_name FROM cards WHERE id = $1) AS "currentName",
-         (SELECT cardholder_name FROM events WHERE card_id = $1 ORDER BY time DESC, id DESC LIMIT 1) AS "latestEventName"`,
-      [cardId],
+         (SELECT cardholder_name FROM events WHERE card_id = $1 AND ${createSiteCondition('site_id', '$2')}
+           ORDER BY time DESC, id DESC LIMIT 1) AS "latestEventName"`,
+      [cardId, siteIds],
     ),
   );
 }

@@ -8,6 +8,7 @@ import {
   type Actor,
 } from '../authorization/actor.js';
 import type {Permission} from '../authorization/permissions.js';
+import {hasSiteAccess} from '../authorization/siteAccess.js';
 import {
   createKeysetPage,
   decodeCursor,
@@ -53,7 +54,7 @@ export async function requestReport(
     context.database,
     input,
   );
-  await requireRowCountWithinLimit(context, input, scope);
+  await requireRowCountWithinLimit(actor, context, input, scope);
   const recipients = removeDuplicates(input.recipients);
 
   const job = await runInTransaction(context.database, async transaction => {
@@ -91,6 +92,7 @@ export async function listReportJobs(
 ): Promise<Page<ReportJob>> {
   const jobs = await findReportJobs(
     context.database,
+    actor,
     hasPermission(actor, 'reports.administer') ? null : actor.operatorId,
     decodeCursor(cursor, sortKeySchema),
     limit + 1,
@@ -128,6 +130,7 @@ export async function openReportFile(
     action: 'downloadReport',
     targetId: jobId,
     targetName: file.name,
+    siteIds: job.siteIds,
   });
   return {
     ...file,
@@ -141,7 +144,7 @@ async function getPermittedJob(
   jobId: string,
 ): Promise<StoredReportJob> {
   const job = await findReportJob(database, jobId);
-  if (!job) {
+  if (!job || !hasSiteAccess(actor, job.siteIds)) {
     throw createNotFoundProblem('report job', jobId);
   }
   if (job.operatorId !== actor.operatorId) {
@@ -164,12 +167,13 @@ function requireAllPermissions(
 }
 
 async function requireRowCountWithinLimit(
+  {siteIds}: Actor,
   {database, installation}: ReportContext,
   {type, from, to, format}: ReportRequest,
   scope: ReportScope,
 ): Promise<void> {
   const {maxRowCount} = REPORT_FORMATS[format];
-  const filter = {from, to, timeZone: installation.timeZone, scope};
+  const filter = {from, to, timeZone: installation.timeZone, scope, siteIds};
   if (await exceedsRowCount(database, type, filter, maxRowCount)) {
     throw new ProblemError(
       'REPORT_TOO_LARGE',

@@ -1,4 +1,5 @@
 import {DateTime} from 'luxon';
+import {hasSiteAccess} from '../authorization/siteAccess.js';
 import {
   listAccessPoints,
   type Installation,
@@ -35,6 +36,7 @@ export function summarizeReport(
     zone: installation.timeZone,
   });
   const {door, cardholder} = job.scope;
+  const isCardReport = REPORT_TYPES[job.type].periodType === 'validity';
 
   return {
     title: text.titles[job.type],
@@ -44,15 +46,19 @@ export function summarizeReport(
     ].filter(field => field !== undefined),
     period,
     fields: [
+      // A card report has the cardholders of all sites, which the requester's own sites would misstate.
+      ...(isCardReport && job.siteIds
+        ? []
+        : [
+            {
+              label: text.summaryFields.site,
+              value: listSiteNames(installation, job).join(', '),
+            },
+          ]),
       {
-        label: text.summaryFields.site,
-        value: listSiteNames(installation, door?.id).join(', '),
-      },
-      {
-        label:
-          REPORT_TYPES[job.type].periodType === 'validity'
-            ? text.summaryFields.validityPeriod
-            : text.summaryFields.period,
+        label: isCardReport
+          ? text.summaryFields.validityPeriod
+          : text.summaryFields.period,
         value: period,
       },
       {label: text.summaryFields.timeZone, value: installation.timeZone},
@@ -65,15 +71,17 @@ export function summarizeReport(
   };
 }
 
-/** Returns the site of `accessPointId`, or all sites without one or when the site file no longer has it. */
+/** Returns the site of the job's door, or all of the job's sites without one or when the site file no longer has it. */
 function listSiteNames(
   installation: Installation,
-  accessPointId: string | undefined,
+  job: StoredReportJob,
 ): string[] {
   const accessPoint = listAccessPoints(installation).find(
-    ({id}) => id === accessPointId,
+    ({id}) => id === job.scope.door?.id,
   );
   return installation.sites
-    .filter(({id}) => !accessPoint || id === accessPoint.siteId)
+    .filter(({id}) =>
+      accessPoint ? id === accessPoint.siteId : hasSiteAccess(job, id),
+    )
     .map(({name}) => name);
 }

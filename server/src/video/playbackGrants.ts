@@ -9,6 +9,7 @@ const TOKEN_BYTE_COUNT = 32;
 export type PlaybackGrant = {
   sessionId: string;
   cameraId: string;
+  siteId: string;
   /** Undefined for the live view. */
   clipStart?: Date;
 };

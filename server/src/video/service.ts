@@ -7,6 +7,11 @@ import {
   requirePermission,
   type Actor,
 } from '../authorization/actor.js';
+import {
+  filterBySite,
+  hasSiteAccess,
+  requireVisibleResource,
+} from '../authorization/siteAccess.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import type {DeferredWrites} from '../db/deferredWrites.js';
 import {getSiteName, type Installation} from '../installation/definition.js';
@@ -24,16 +29,21 @@ type VideoContext = RecorderContext & {
   deferredWrites: DeferredWrites;
 };
 
-export function listCameras({installation}: VideoContext): Camera[] {
-  return installation.cameras.map(({id, name, siteId}) => ({
-    id,
-    name,
-    siteId,
-    siteName: getSiteName(installation, siteId),
-    doors: installation.doors
-      .filter(door => door.cameraId === id)
-      .map(door => ({id: door.id, name: door.name})),
-  }));
+export function listCameras(
+  actor: Actor,
+  {installation}: VideoContext,
+): Camera[] {
+  return filterBySite(actor, installation.cameras).map(
+    ({id, name, siteId}) => ({
+      id,
+      name,
+      siteId,
+      siteName: getSiteName(installation, siteId),
+      doors: filterBySite(actor, installation.doors)
+        .filter(door => door.cameraId === id)
+        .map(door => ({id: door.id, name: door.name})),
+    }),
+  );
 }
 
 /** Requests the video first, so that the app receives a failure as a problem code rather than from the player. */
@@ -42,10 +52,12 @@ export async function createPlayback(
   context: VideoContext,
   {cameraId, eventId}: PlaybackRequest & {cameraId: string},
 ): Promise<Playback> {
-  const camera = context.installation.cameras.find(({id}) => id === cameraId);
-  if (!camera) {
-    throw createNotFoundProblem('camera', cameraId);
-  }
+  const camera = requireVisibleResource(
+    actor,
+    context.installation.cameras.find(({id}) => id === cameraId),
+    'camera',
+    cameraId,
+  );
 
   let clip: Playback['clip'];
   if (eventId) {
@@ -61,11 +73,13 @@ export async function createPlayback(
     action: 'viewVideo',
     targetId: camera.id,
     targetName: camera.name,
+    siteIds: camera.siteId,
     after: clip ? {view: 'clip', eventTime: clip.eventTime} : {view: 'live'},
   });
   const {token, expiresAt} = context.playbackGrants.issueToken({
     sessionId: actor.sessionId,
     cameraId,
+    siteId: camera.siteId,
     clipStart: clip && new Date(clip.start),
   });
   return {
@@ -85,6 +99,7 @@ async function prepareClip(
     context.database,
     cameraId,
     eventId,
+    actor,
   );
   if (!eventTime) {
     throw createNotFoundProblem(`event of camera "${cameraId}"`, eventId);
@@ -107,7 +122,7 @@ async function prepareClip(
   };
 }
 
-/** A playback URL also stops working when its operator signs out or loses the permission. */
+/** A playback URL also stops working when its operator signs out or loses the permission or the site. */
 export async function authorizePlayback(
   context: VideoContext,
   token: string,
@@ -115,7 +130,12 @@ export async function authorizePlayback(
   const grant = context.playbackGrants.findGrant(token);
   const actor =
     grant && (await context.sessions.findLiveActor(grant.sessionId));
-  if (!grant || !actor || !hasPermission(actor, 'video.view')) {
+  if (
+    !grant ||
+    !actor ||
+    !hasPermission(actor, 'video.view') ||
+    !hasSiteAccess(actor, grant.siteId)
+  ) {
     throw new ProblemError(
       'PLAYBACK_EXPIRED',
       'The playback token is unknown, expired or revoked',

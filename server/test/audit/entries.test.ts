@@ -51,6 +51,7 @@ describe('GET /audit-entries', () => {
     expect(response.body.items).toEqual([
       {
         id: expect.any(String),
+        siteIds: [],
         time: '2026-01-03T10:00:00.000Z',
         operatorId: dana.id,
         operatorName: 'Dana',

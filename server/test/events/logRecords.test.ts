@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import type {DenialReason} from '../../src/access/decideAccess.js';
+import {ALL_SITES} from '../../src/authorization/siteAccess.js';
 import type {EquipmentEvent} from '../../src/events/equipmentEvent.js';
 import {findPendingDenials} from '../../src/events/logRecordRepository.js';
 import {listEvents} from '../../src/events/service.js';
@@ -34,7 +35,7 @@ function createCabCard() {
       await expect
         .poll(() => findPendingDenials(server.context.database))
         .toEqual([]);
-      const {items} = await listEvents(server.context, {limit: 100});
+      const {items} = await listEvents(ALL_SITES, server.context, {limit: 100});
       return items
         .filter(event => event.cardNumber === cardNumber)
         .map(({type, sourceId}) => `${type} ${sourceId}`)
@@ -127,7 +128,7 @@ describe('a swipe in an elevator cab', () => {
 describe('a remote open that the adapter did not send', () => {
   const listAlarms = async (sourceId: string) =>
     (
-      await listEvents(server.context, {
+      await listEvents(ALL_SITES, server.context, {
         limit: 10,
         sourceId,
         type: ['UnexpectedRemoteOpen'],
@@ -169,7 +170,7 @@ describe("a record's details", () => {
       details,
     });
 
-    const {items} = await listEvents(server.context, {
+    const {items} = await listEvents(ALL_SITES, server.context, {
       limit: 1,
       type: ['UnknownControllerEvent'],
     });

@@ -28,7 +28,7 @@ export const accessLevelRoutes = [
     access: ['levels.view', 'cards.view'],
     status: 200,
     result: createPageSchema(accessLevelSummarySchema),
-    handle: ({context}) => listAccessLevels(context.database),
+    handle: ({actor, context}) => listAccessLevels(actor, context.database),
   }),
   defineRoute({
     method: 'post',
@@ -51,7 +51,8 @@ export const accessLevelRoutes = [
     params: uuidParamsSchema,
     status: 200,
     result: accessLevelSchema,
-    handle: ({context, params}) => getAccessLevel(context.database, params.id),
+    handle: ({actor, context, params}) =>
+      getAccessLevel(actor, context.database, params.id),
   }),
   defineRoute({
     method: 'put',

@@ -29,6 +29,6 @@ export const auditRoutes = [
     access: ['audit.view'],
     status: 200,
     result: createPageSchema(auditOperatorSchema),
-    handle: ({context}) => listAuditOperators(context),
+    handle: ({actor, context}) => listAuditOperators(actor, context),
   }),
 ];

@@ -190,6 +190,7 @@ export const cardRoutes = [
     query: pageQuerySchema,
     status: 200,
     result: createPageSchema(pendingRevocationSchema),
-    handle: ({context, query}) => listPendingRevocations(context, query),
+    handle: ({actor, context, query}) =>
+      listPendingRevocations(actor, context, query),
   }),
 ];

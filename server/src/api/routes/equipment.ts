@@ -1,3 +1,4 @@
+import {filterBySite} from '../../authorization/siteAccess.js';
 import {createPageSchema, createSinglePage} from '../../common/pagination.js';
 import {listAccessPointSummaries} from '../../equipment/accessPointSummaries.js';
 import {
@@ -17,7 +18,8 @@ export const equipmentRoutes = [
     access: ['doors.view'],
     status: 200,
     result: createPageSchema(doorSchema),
-    handle: ({context}) => createSinglePage(context.equipment.listDoors()),
+    handle: ({actor, context}) =>
+      createSinglePage(filterBySite(actor, context.equipment.listDoors())),
   }),
   defineRoute({
     method: 'get',
@@ -27,8 +29,10 @@ export const equipmentRoutes = [
     access: ['elevators.view'],
     status: 200,
     result: createPageSchema(elevatorCabSchema),
-    handle: ({context}) =>
-      createSinglePage(context.equipment.listElevatorCabs()),
+    handle: ({actor, context}) =>
+      createSinglePage(
+        filterBySite(actor, context.equipment.listElevatorCabs()),
+      ),
   }),
   defineRoute({
     method: 'get',
@@ -38,7 +42,8 @@ export const equipmentRoutes = [
     access: ['intrusion.view'],
     status: 200,
     result: createPageSchema(partitionSchema),
-    handle: ({context}) => createSinglePage(context.equipment.listPartitions()),
+    handle: ({actor, context}) =>
+      createSinglePage(filterBySite(actor, context.equipment.listPartitions())),
   }),
   defineRoute({
     method: 'get',
@@ -56,7 +61,9 @@ export const equipmentRoutes = [
     ],
     status: 200,
     result: createPageSchema(accessPointSummarySchema),
-    handle: ({context}) =>
-      createSinglePage(listAccessPointSummaries(context.installation)),
+    handle: ({actor, context}) =>
+      createSinglePage(
+        filterBySite(actor, listAccessPointSummaries(context.installation)),
+      ),
   }),
 ];

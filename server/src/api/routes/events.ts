@@ -16,8 +16,8 @@ import {
   getEvent,
   listEventChanges,
   listEvents,
+  listVisibleEventSources,
 } from '../../events/service.js';
-import {listEventSources} from '../../events/sources.js';
 import {defineRoute} from '../route.js';
 
 export const eventRoutes = [
@@ -30,7 +30,7 @@ export const eventRoutes = [
     query: eventQuerySchema,
     status: 200,
     result: eventPageSchema,
-    handle: ({context, query}) => listEvents(context, query),
+    handle: ({actor, context, query}) => listEvents(actor, context, query),
   }),
   // Declared before /events/{id}, which would match this path too.
   defineRoute({
@@ -42,7 +42,8 @@ export const eventRoutes = [
     query: eventChangesQuerySchema,
     status: 200,
     result: eventChangesSchema,
-    handle: ({context, query}) => listEventChanges(context, query),
+    handle: ({actor, context, query}) =>
+      listEventChanges(actor, context, query),
   }),
   defineRoute({
     method: 'get',
@@ -53,7 +54,8 @@ export const eventRoutes = [
     params: eventParamsSchema,
     status: 200,
     result: eventSchema,
-    handle: ({context, params}) => getEvent(context.database, params.id),
+    handle: ({actor, context, params}) =>
+      getEvent(actor, context.database, params.id),
   }),
   defineRoute({
     method: 'post',
@@ -91,13 +93,7 @@ export const eventRoutes = [
     access: ['events.view'],
     status: 200,
     result: createPageSchema(eventSourceSchema),
-    handle: ({context}) =>
-      createSinglePage(
-        listEventSources(context.installation).map(({id, type, name}) => ({
-          id,
-          type,
-          name,
-        })),
-      ),
+    handle: ({actor, context}) =>
+      createSinglePage(listVisibleEventSources(actor, context.installation)),
   }),
 ];

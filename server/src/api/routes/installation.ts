@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {hasSiteAccess} from '../../authorization/siteAccess.js';
 import {createPageSchema, createSinglePage} from '../../common/pagination.js';
 import {scheduleSchema} from '../../schedules/schedule.js';
 import {defineRoute} from '../route.js';
@@ -12,13 +13,15 @@ export const siteRoutes = [
     method: 'get',
     path: '/sites',
     operationId: 'listSites',
-    summary: 'List the buildings',
+    summary: "List the operator's sites",
     access: 'signedIn',
     status: 200,
     result: createPageSchema(siteSchema),
-    handle: ({context}) =>
+    handle: ({actor, context}) =>
       createSinglePage(
-        context.installation.sites.map(({id, name}) => ({id, name})),
+        context.installation.sites
+          .filter(({id}) => hasSiteAccess(actor, id))
+          .map(({id, name}) => ({id, name})),
       ),
   }),
   defineRoute({

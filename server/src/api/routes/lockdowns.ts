@@ -20,7 +20,8 @@ export const lockdownRoutes = [
     access: 'signedIn',
     status: 200,
     result: createPageSchema(lockdownSchema),
-    handle: ({context}) => createSinglePage(listLockdowns(context)),
+    handle: ({actor, context}) =>
+      createSinglePage(listLockdowns(actor, context)),
   }),
   defineRoute({
     method: 'post',

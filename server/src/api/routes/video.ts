@@ -36,7 +36,7 @@ export const videoRoutes = [
     access: ['video.view'],
     status: 200,
     result: createPageSchema(cameraSchema),
-    handle: ({context}) => createSinglePage(listCameras(context)),
+    handle: ({actor, context}) => createSinglePage(listCameras(actor, context)),
   }),
   defineRoute({
     method: 'post',

@@ -3,6 +3,7 @@ import {
   AUDIT_AFTER_COLUMN,
   type AuditSnapshot,
 } from '../../audit/repository.js';
+import {createSiteListCondition} from '../../db/siteCondition.js';
 import {describeAuditChanges} from './auditChanges.js';
 import type {ReportContent} from './content.js';
 import {
@@ -24,6 +25,8 @@ export const auditTrail: ReportContent<AuditRow> = {
   selectList: `${TIME_SELECT_ITEM}, operator_name AS "operatorName", action,
     target_name AS "targetName", before, ${AUDIT_AFTER_COLUMN}`,
   source: `audit_entries WHERE ${TIME_CONDITION}`,
+  createSiteCondition: parameter =>
+    createSiteListCondition('site_ids', parameter),
   order: 'time, id',
   columns: [
     TIME_COLUMN,

@@ -37,6 +37,7 @@ export const cardList: ReportContent<
      FROM card_access_levels JOIN access_levels ON access_levels.id = access_level_id
      WHERE card_id = cards.id) AS "accessLevelNames"`,
   source: `cards WHERE ${VALIDITY_CONDITION}`,
+  createSiteCondition: null,
   order: 'cards.search_name, id',
   columns: [
     ...CARD_COLUMNS,
@@ -52,6 +53,7 @@ export const accessLevelMembers: ReportContent<
     JOIN cards ON cards.id = card_id
     JOIN access_levels ON access_levels.id = access_level_id
     WHERE ${VALIDITY_CONDITION}`,
+  createSiteCondition: null,
   order: 'normalized_name, cards.search_name, cards.id',
   columns: [
     {name: 'accessLevel', getValue: row => row.accessLevelName},

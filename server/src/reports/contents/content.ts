@@ -9,6 +9,8 @@ export type RowQuery = {
   source: string;
   /** Applies only to a report without a scope. */
   unscopedCondition?: string;
+  /** Limits the rows to the site ids in `parameter`. Null for rows that all sites share. */
+  createSiteCondition: ((parameter: string) => string) | null;
   order: string;
 };
 

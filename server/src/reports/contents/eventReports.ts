@@ -1,4 +1,5 @@
 import type {DenialReason} from '../../access/decideAccess.js';
+import {createSiteCondition} from '../../db/siteCondition.js';
 import {MIN_ALARM_PRIORITY, type EventType} from '../../events/eventTypes.js';
 import type {ReportText} from '../text/index.js';
 import type {AlarmComment} from '../../events/schemas.js';
@@ -51,6 +52,7 @@ export const doorEvents: ReportContent<DoorEventRow> = {
   source: `events WHERE ${TIME_CONDITION}`,
   // The report of a cardholder also has the elevator floors, or it would misstate where the card was used.
   unscopedCondition: "source_type = 'door'",
+  createSiteCondition: parameter => createSiteCondition('site_id', parameter),
   order: 'time, id',
   columns: [
     TIME_COLUMN,
@@ -71,6 +73,7 @@ export const alarmHistory: ReportContent<AlarmRow> = {
   selectList: `${EVENT_SELECT_LIST}, priority, ${buildLocalTimeExpression('acknowledged_at')} AS "acknowledgedAt",
     acknowledged_by AS "acknowledgedBy", acknowledgement_comment AS comment, comments`,
   source: `events WHERE priority >= ${MIN_ALARM_PRIORITY} AND ${TIME_CONDITION}`,
+  createSiteCondition: parameter => createSiteCondition('site_id', parameter),
   order: 'time, id',
   columns: [
     TIME_COLUMN,

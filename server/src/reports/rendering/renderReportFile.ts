@@ -71,6 +71,7 @@ export async function renderReportFile(
         to: job.to,
         timeZone: installation.timeZone,
         scope: job.scope,
+        siteIds: job.siteIds,
       },
       localTime: convertToLocalTime(new Date(), installation.timeZone),
       summary: summarizeReport(job, installation),

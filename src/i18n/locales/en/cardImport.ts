@@ -88,6 +88,8 @@ export const cardImport = {
     expiryBeforeValidFrom: 'The expiry is before the valid-from date.',
     unknownLevel: 'No access level is named “{{value}}”.',
     tooManyLevels: 'A card can have at most 100 access levels.',
+    levelOfOtherSite:
+      'The access level “{{value}}” reaches beyond your sites, so you may not assign it.',
     levelsNotPermitted:
       'You may not assign access levels. Leave that column empty.',
     extraCell:

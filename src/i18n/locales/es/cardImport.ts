@@ -90,6 +90,8 @@ export const cardImport = {
     expiryBeforeValidFrom: 'La caducidad es anterior a la fecha de inicio.',
     unknownLevel: 'Ningún nivel de acceso se llama «{{value}}».',
     tooManyLevels: 'Una tarjeta admite hasta 100 niveles de acceso.',
+    levelOfOtherSite:
+      'El nivel de acceso «{{value}}» abarca otras sedes, así que no puede asignarlo.',
     levelsNotPermitted:
       'No puede asignar niveles de acceso. Deje vacía esa columna.',
     extraCell:

@@ -1,0 +1,61 @@
+import {findLevelSites, type LevelSites} from '../accessLevels/repository.js';
+import {
+  requireSiteAccess,
+  type SiteScope,
+} from '../authorization/siteAccess.js';
+import type {Queryable} from '../db/pool.js';
+import {getRequiredCardSites} from '../sharedRules/cardSiteRules.js';
+import type {CardFields} from './cardFields.js';
+
+/** `before` is null for a new card, and `after` for a deletion. A `pin` other than undefined changes the PIN. */
+type CardTransition = {
+  before: CardFields | null;
+  after: CardFields | null;
+  pin?: string | null;
+};
+
+/** Refuses all of `changes` unless `scope` has the sites of each. Every write of cards calls this or `requireCardSites`. */
+export async function requireCardChangeSites(
+  scope: SiteScope,
+  transaction: Queryable,
+  changes: CardTransition[],
+): Promise<void> {
+  if (scope.siteIds === null) {
+    return;
+  }
+  const levelSites = await findLevelSites(transaction);
+  for (const {before, after, pin} of changes) {
+    const oldLevelIds = before?.accessLevelIds ?? [];
+    const newLevelIds = after?.accessLevelIds ?? [];
+    const changedLevelIds = [...oldLevelIds, ...newLevelIds].filter(
+      id => oldLevelIds.includes(id) !== newLevelIds.includes(id),
+    );
+    requireSiteAccess(scope, listSiteIds(levelSites, changedLevelIds));
+    // The old levels decide, so that adding one of the operator's own gains nothing in the same request.
+    const quantifier =
+      before &&
+      (after ? getRequiredCardSites(before, {...after, pin}) : 'every');
+    if (quantifier) {
+      const siteIds = listSiteIds(levelSites, oldLevelIds);
+      requireSiteAccess(scope, siteIds, quantifier);
+    }
+  }
+}
+
+/** For an action that changes none of the card's fields: `every` to lend it, `some` to change its photo. */
+export async function requireCardSites(
+  scope: SiteScope,
+  transaction: Queryable,
+  {accessLevelIds}: Pick<CardFields, 'accessLevelIds'>,
+  quantifier: 'every' | 'some',
+): Promise<void> {
+  if (scope.siteIds !== null) {
+    const levelSites = await findLevelSites(transaction);
+    const siteIds = listSiteIds(levelSites, accessLevelIds);
+    requireSiteAccess(scope, siteIds, quantifier);
+  }
+}
+
+function listSiteIds(levelSites: LevelSites, levelIds: string[]): string[] {
+  return levelIds.flatMap(id => levelSites.get(id) ?? []);
+}

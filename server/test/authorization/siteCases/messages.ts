@@ -1,0 +1,53 @@
+import type {SocketMessage} from '../../../src/realtime/messages.js';
+import {createCommand} from '../../support/equipment.js';
+import {storeEvent} from '../../support/events.js';
+import {startOtherLockdown} from './equipment.js';
+import {
+  OTHER_DOOR_ID,
+  OWN_SESSION,
+  SHARED_CARDS,
+  type CaseContext,
+} from './support.js';
+
+export type MessageCase =
+  /** Causes a message of this kind that has an id of the other site. */
+  {cause: (context: CaseContext) => Promise<unknown>} | {exemption: string};
+
+const SENDER_ONLY = {exemption: "Goes only to the command's sender"};
+
+const OTHER_ALARM: MessageCase = {
+  cause: ({server}) => storeEvent(server, {sourceId: OTHER_DOOR_ID}),
+};
+
+function causeByCommand(
+  fields: Parameters<typeof createCommand>[0],
+): MessageCase {
+  return {
+    cause: ({admin}) =>
+      admin.post('/commands').send(createCommand(fields)).expect(202),
+  };
+}
+
+export const MESSAGE_CASES: Record<SocketMessage['kind'], MessageCase> = {
+  session: OWN_SESSION,
+  event: OTHER_ALARM,
+  dashboardCounts: OTHER_ALARM,
+  door: causeByCommand({action: 'lock', targetIds: [OTHER_DOOR_ID]}),
+  floor: causeByCommand({
+    targetType: 'floor',
+    action: 'setSecured',
+    targetIds: ['north-2'],
+  }),
+  partition: causeByCommand({
+    targetType: 'partition',
+    action: 'arm',
+    targetIds: ['p1'],
+  }),
+  commandRejection: SENDER_ONLY,
+  commandReversal: SENDER_ONLY,
+  lockdown: {cause: startOtherLockdown},
+  card: SHARED_CARDS,
+  cardList: SHARED_CARDS,
+  calendar: {exemption: 'Has no fields'},
+  accessLevel: {exemption: 'Has only the id of a level'},
+};
