@@ -6,6 +6,11 @@ export async function submitCommand(
   api: ApiClient,
   request: Schemas['CommandRequest'],
   timeoutMs: number,
-): Promise<void> {
-  await api.post('/commands', request, {timeout: timeoutMs});
+): Promise<Schemas['CommandReceipt']> {
+  const response = await api.post<Schemas['CommandReceipt']>(
+    '/commands',
+    request,
+    {timeout: timeoutMs},
+  );
+  return response.data;
 }

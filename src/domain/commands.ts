@@ -44,6 +44,8 @@ export type CommandDraft = Omit<Schemas['CommandRequest'], 'id' | 'sentAt'> & {
 export type Command = CommandDraft & {
   id: string;
   resultsByTargetId: ReadonlyMap<string, CommandResult>;
+  /** The server accepted the command while its database could not write. */
+  isRecordDeferred?: boolean;
 };
 
 export type ResultUpdate = {

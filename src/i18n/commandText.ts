@@ -34,6 +34,16 @@ export function getConfirmedCountText(t: TFunction, command: Command): string {
 
 /** Describes a command that has no pending target. */
 export function summarizeCommand(t: TFunction, command: Command): Toast {
+  const toast = summarizeResults(t, command);
+  return command.isRecordDeferred && countResults(command, 'confirmed') > 0
+    ? {
+        message: t('commands.notRecorded', {summary: toast.message}),
+        tone: 'warning',
+      }
+    : toast;
+}
+
+function summarizeResults(t: TFunction, command: Command): Toast {
   const [failure, ...otherOutcomes] = new Set(
     [...command.resultsByTargetId.values()].map(getFailure),
   );

@@ -21,7 +21,8 @@ const RESULT_DISPLAY_DURATION_MS = 5 * 60_000;
 /** Returns a function that makes exactly one request, and returns the command's id. Its results go to the commands store. */
 export function useSendCommand(): (draft: CommandDraft) => string {
   const {api, commandsStore, getServerTime} = useSessionScope();
-  const {addCommand, recordResults, dismissCommand} = commandsStore.getState();
+  const {addCommand, recordResults, markRecordDeferred, dismissCommand} =
+    commandsStore.getState();
 
   return draft => {
     const id = createUuid();
@@ -52,7 +53,15 @@ export function useSendCommand(): (draft: CommandDraft) => string {
       api,
       {id, targetType, targetIds, action, durationMinutes, sentAt},
       COMMAND_TIMEOUT_MS,
-    ).catch(error => recordResultOfAllTargets(getRequestErrorResult(error)));
+    ).then(
+      // A server of release 1.0 sends no `isRecorded`.
+      ({isRecorded}) => {
+        if (isRecorded === false) {
+          markRecordDeferred(id);
+        }
+      },
+      error => recordResultOfAllTargets(getRequestErrorResult(error)),
+    );
     return id;
   };
 }

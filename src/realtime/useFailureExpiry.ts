@@ -1,11 +1,16 @@
 import {useEffect, useMemo, useRef} from 'react';
+import type {Permission} from '../api/types';
 import type {TargetType} from '../domain/commands';
 import {
   listOutdatedFailures,
   type CommandTarget,
 } from '../domain/commandTargets';
 import {useDoors, useElevatorCabs, usePartitions} from '../queries/equipment';
-import {useSessionScope} from '../session/sessionScope';
+import {
+  useIsPermitted,
+  useSession,
+  useSessionScope,
+} from '../session/sessionScope';
 import {selectTargetCommand} from '../stores/commandsStore';
 
 /** Stops showing a command's failure once its cause has ended, whether a message or a reload reports that. */
@@ -15,6 +20,30 @@ export function useFailureExpiry(): void {
   useTargetFailureExpiry('door', useDoors().data);
   useTargetFailureExpiry('floor', floors);
   useTargetFailureExpiry('partition', usePartitions().data);
+  useSessionFailureExpiry('door', 'doors.control');
+  useSessionFailureExpiry('floor', 'elevators.control');
+  useSessionFailureExpiry('partition', 'intrusion.control');
+}
+
+function useSessionFailureExpiry(
+  targetType: TargetType,
+  permission: Permission,
+): void {
+  const {commandsStore} = useSessionScope();
+  const {isDatabaseWritable} = useSession();
+  const isPermitted = useIsPermitted(permission);
+
+  useEffect(() => {
+    if (isPermitted) {
+      commandsStore.getState().dismissFailure(targetType, 'notPermitted');
+    }
+  }, [commandsStore, targetType, isPermitted]);
+
+  useEffect(() => {
+    if (isDatabaseWritable) {
+      commandsStore.getState().dismissFailure(targetType, 'notWritable');
+    }
+  }, [commandsStore, targetType, isDatabaseWritable]);
 }
 
 function useTargetFailureExpiry(

@@ -3,6 +3,7 @@ import {
   applyResultUpdates,
   getTargetCommand,
   type Command,
+  type CommandFailure,
   type ResultUpdate,
   type TargetCommand,
   type TargetType,
@@ -14,6 +15,9 @@ type CommandsState = {
   commandIdsByTargetKey: ReadonlyMap<string, string>;
   addCommand(command: Command): void;
   recordResults(updates: ResultUpdate[]): void;
+  markRecordDeferred(commandId: string): void;
+  /** Stops showing `failure` on every target of the type. */
+  dismissFailure(targetType: TargetType, failure: CommandFailure): void;
   /** Stops showing a result on these targets. */
   dismissTargets(targetType: TargetType, targetIds: string[]): void;
   /** Stops showing the command's result on the targets that have had no later command. */
@@ -28,7 +32,7 @@ function getTargetKey(targetType: TargetType, targetId: string): string {
 
 /** Holds one session's commands in memory only, so that no restart can send one again. */
 export function createCommandsStore() {
-  return createStore<CommandsState>()(set => ({
+  return createStore<CommandsState>()((set, get) => ({
     commandsById: new Map(),
     commandIdsByTargetKey: new Map(),
     addCommand: command =>
@@ -54,6 +58,27 @@ export function createCommandsStore() {
           ]),
         ),
       })),
+    markRecordDeferred(commandId) {
+      const {commandsById} = get();
+      const command = commandsById.get(commandId);
+      if (command) {
+        set({
+          commandsById: new Map(commandsById).set(commandId, {
+            ...command,
+            isRecordDeferred: true,
+          }),
+        });
+      }
+    },
+    dismissFailure(targetType, failure) {
+      const state = get();
+      const targetIds = [...state.commandsById.values()]
+        .flatMap(command => command.targetIds)
+        .filter(
+          id => selectTargetCommand(state, targetType, id)?.failure === failure,
+        );
+      state.dismissTargets(targetType, targetIds);
+    },
     dismissTargets: (targetType, targetIds) =>
       set(state => {
         const commandIdsByTargetKey = new Map(state.commandIdsByTargetKey);

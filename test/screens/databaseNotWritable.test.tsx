@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {openDoor} from '../support/doorFixtures';
-import {buildLockdown} from '../support/equipmentBuilders';
-import {createEquipmentServer} from '../support/equipmentFixtures';
+import {buildDoorMessage, buildLockdown} from '../support/equipmentBuilders';
+import {
+  createEquipmentServer,
+  getLastCommandId,
+} from '../support/equipmentFixtures';
 import {
   acceptSignIn,
   renderSignedInApp,
@@ -45,6 +48,32 @@ describe('a database that cannot write', () => {
 
     expect(
       screen.getByText('Refused: the server cannot save'),
+    ).toBeOnTheScreen();
+  });
+
+  it('stops showing that refusal once it can write again', async () => {
+    const server = await openDoor({}, {isDatabaseWritable: false});
+    server.refuse('POST /commands', 'DATABASE_NOT_WRITABLE', {status: 503});
+    await confirmAction('Unlock');
+    acceptSignIn(server, {isDatabaseWritable: true});
+
+    await deliverMessages(server, {kind: 'session'});
+
+    expect(screen.queryByText('Refused: the server cannot save')).toBeNull();
+  });
+
+  it('says that a confirmed Lock is not recorded yet', async () => {
+    const server = await openDoor({state: 'unlocked'});
+    server.respond('POST /commands', {isRecorded: false});
+    await confirmAction('Lock');
+
+    await deliverMessages(
+      server,
+      buildDoorMessage({commandId: getLastCommandId(server)}),
+    );
+
+    expect(
+      screen.getByText(/Server room\. Not recorded yet\.$/),
     ).toBeOnTheScreen();
   });
 

@@ -8,7 +8,7 @@ import {
   listCommands,
 } from '../support/equipmentFixtures';
 import {createFakeEventLog} from '../support/fakeEventLog';
-import {renderSignedInApp} from '../support/renderApp';
+import {acceptSignIn, renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
   deliverMessages,
@@ -142,6 +142,19 @@ describe('Intrusion', () => {
     await armOffices();
 
     expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+  });
+
+  it('stops showing a refusal once the permission is back', async () => {
+    const server = await openIntrusion();
+    server.refuse('POST /commands', 'NOT_PERMITTED');
+    await armOffices();
+    acceptSignIn(server, {permissions: ['intrusion.view']});
+    await deliverMessages(server, {kind: 'session'});
+    acceptSignIn(server);
+
+    await deliverMessages(server, {kind: 'session'});
+
+    expect(screen.queryByText('Not permitted')).toBeNull();
   });
 
   it('disables the command of a partition in trouble', async () => {

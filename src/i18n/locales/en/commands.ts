@@ -175,6 +175,7 @@ export const commands = {
     confirm_other: 'Unlock for {{count}} minutes',
   },
   summary: '{{result}}: {{target}}',
+  notRecorded: '{{summary}}. Not recorded yet.',
   confirmedCount:
     '{{confirmedCount, number}} of {{totalCount, number}} confirmed',
   overridden: 'Overridden',

@@ -177,6 +177,7 @@ export const commands = {
     confirm_other: 'Abrir durante {{count}} minutos',
   },
   summary: '{{result}}: {{target}}',
+  notRecorded: '{{summary}}. Aún sin registrar.',
   confirmedCount:
     'Confirmado: {{confirmedCount, number}} de {{totalCount, number}}',
   overridden: 'En manual',

@@ -182,6 +182,7 @@ export const commands = {
     confirm_other: 'Ouvrir pendant {{count}} minutes',
   },
   summary: '{{result}} : {{target}}',
+  notRecorded: '{{summary}}. Pas encore enregistré.',
   confirmedCount:
     'Confirmé : {{confirmedCount, number}} sur {{totalCount, number}}',
   overridden: 'En dérogation',
