@@ -10,6 +10,7 @@ import {createSignInLimiter} from './auth/rateLimiter.js';
 import {startSessionTracker} from './auth/sessionTracker.js';
 import {loadCalendar} from './calendar/calendar.js';
 import {startTimeLimits} from './cards/timeLimits.js';
+import {startUsageTracking} from './cards/usageTracking.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import {createAlarmSummaryCache} from './dashboard/alarmSummaryCache.js';
 import {startDashboardPublisher} from './dashboard/publisher.js';
@@ -156,6 +157,7 @@ export async function startServer(
     cleanupSteps.push(startTimeLimits({...baseContext, cardSync}).stop);
 
     const reportQueue = await startReportQueue(baseContext, jobs);
+    await startUsageTracking(database, jobs);
     await startPruning(database, jobs);
 
     // Started last, so that a shutdown secures the doors before it waits for other workers.

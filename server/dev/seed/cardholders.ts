@@ -8,6 +8,7 @@ import type {Random} from './random.js';
 const CARDHOLDER_COUNT = 300;
 
 type Team = {
+  department: string;
   levelNames: LevelName[];
   /** The relative number of members. */
   weight: number;
@@ -30,11 +31,13 @@ export type Cardholder = Person &
   };
 
 function defineTeam(
+  department: string,
   weight: number,
   levelNames: LevelName[],
   shift?: Partial<Team>,
 ): Team {
   return {
+    department,
     weight,
     levelNames,
     shiftStartHours: [8, 9],
@@ -45,33 +48,35 @@ function defineTeam(
 }
 
 const TEAMS = {
-  engineering: defineTeam(28, ['All staff', 'Engineering']),
-  sales: defineTeam(17, ['All staff', 'Sales']),
-  finance: defineTeam(8, ['All staff', 'Finance']),
-  executive: defineTeam(2, ['All staff', 'Executive']),
-  it: defineTeam(4, ['All staff', 'Engineering', 'IT operations']),
-  facilities: defineTeam(4, ['All staff', 'Facilities'], {
+  engineering: defineTeam('Engineering', 28, ['All staff', 'Engineering']),
+  sales: defineTeam('Sales', 17, ['All staff', 'Sales']),
+  finance: defineTeam('Finance', 8, ['All staff', 'Finance']),
+  executive: defineTeam('Management', 2, ['All staff', 'Executive']),
+  it: defineTeam('IT', 4, ['All staff', 'Engineering', 'IT operations']),
+  facilities: defineTeam('Facilities', 4, ['All staff', 'Facilities'], {
     weekendAttendanceRate: 0.4,
   }),
-  security: defineTeam(5, ['Security'], {
+  security: defineTeam('Security', 5, ['Security'], {
     shiftStartHours: [6, 14, 22],
     weekendAttendanceRate: 0.85,
   }),
-  warehouseDay: defineTeam(15, ['Warehouse day shift'], {
+  warehouseDay: defineTeam('Warehouse', 15, ['Warehouse day shift'], {
     shiftStartHours: [7, 11],
     weekendAttendanceRate: 0.6,
   }),
-  warehouseNight: defineTeam(6, ['Warehouse night shift'], {
+  warehouseNight: defineTeam('Warehouse', 6, ['Warehouse night shift'], {
     shiftStartHours: [22],
     shiftHourCount: 7,
     weekendAttendanceRate: 0,
   }),
-  cleaning: defineTeam(4, ['Cleaning crew'], {
+  cleaning: defineTeam('Cleaning', 4, ['Cleaning crew'], {
     shiftStartHours: [18],
     shiftHourCount: 3,
     weekendAttendanceRate: 0,
   }),
-  contractors: defineTeam(7, ['Contractors'], {weekendAttendanceRate: 0}),
+  contractors: defineTeam('Contractors', 7, ['Contractors'], {
+    weekendAttendanceRate: 0,
+  }),
 };
 
 const WEIGHTED_TEAMS = Object.values(TEAMS).flatMap(team =>
@@ -167,7 +172,7 @@ function drawCard(
   const isFuture = condition === 'notYetValid';
   const enrolledAt = isFuture ? drawOfficeTime(1, 6) : drawOfficeTime(60, 900);
   const hasExpiry = team === TEAMS.contractors || random.drawBoolean(0.3);
-  const futureExpiry = hasExpiry ? drawDate(30, 500) : null;
+  const futureExpiry = hasExpiry ? drawDate(3, 473) : null;
   return {
     id: randomUUID(),
     team,

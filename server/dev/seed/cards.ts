@@ -25,6 +25,7 @@ export async function seedLevelsAndCards(
     const levelNames = await seedAccessLevels(transaction);
     const cards = cardholders.map(cardholder => ({
       ...cardholder,
+      department: cardholder.team.department,
       accessLevelIds: [...levelNames]
         .filter(([, name]) => cardholder.team.levelNames.includes(name))
         .map(([id]) => id),
@@ -34,6 +35,14 @@ export async function seedLevelsAndCards(
         : null,
     }));
     await insertCards(transaction, cards, getLocalTime({installation}));
+    await transaction.query(
+      `UPDATE cards SET created_at = time FROM unnest($1::uuid[], $2::timestamptz[]) AS enrollment (card_id, time)
+       WHERE id = card_id`,
+      [
+        cards.map(card => card.id),
+        cards.map(card => card.enrolledAt.toJSDate()),
+      ],
+    );
 
     for (const card of cards) {
       const target = createCardAuditTarget(card);

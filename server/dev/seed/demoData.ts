@@ -1,6 +1,7 @@
 import {setTimeout} from 'node:timers/promises';
 import {DateTime} from 'luxon';
 import type {AppContext} from '../../src/api/context.js';
+import {updateCardUsage} from '../../src/cards/usageRepository.js';
 import type {SiteSimulator} from '../simulator/siteSimulator.js';
 import {seedCalendar} from './calendar.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
@@ -43,6 +44,7 @@ export async function seedDemoData(
     context,
     simulator,
   );
+  await updateCardUsage(database);
   await database.query('ANALYZE');
 }
 

@@ -15,6 +15,7 @@ export const denialReasonSchema = z
   .enum([
     'unknownCard',
     'cardSuspended',
+    'cardPaused',
     'cardLost',
     'cardExpired',
     'cardNotYetValid',
@@ -29,7 +30,11 @@ export const denialReasonSchema = z
 export type CardState = z.infer<typeof cardStateSchema>;
 export type DenialReason = z.infer<typeof denialReasonSchema>;
 
-export type CardValidity = ValidityPeriod & {state: CardState};
+export type CardValidity = ValidityPeriod & {
+  state: CardState;
+  /** True for the card's own number while its holder has a spare. */
+  isPaused?: boolean;
+};
 
 /** One entry of one of a card's access levels. */
 export type AccessGrant = {accessPointId: string; schedule: Schedule};
@@ -80,5 +85,5 @@ function getCardDenialReason(
   if (isBeforePeriod(card, localTime)) {
     return 'cardNotYetValid';
   }
-  return null;
+  return card.isPaused ? 'cardPaused' : null;
 }

@@ -59,15 +59,23 @@ export async function checkAccess(
   const now = new Date();
   const time = query.time ? new Date(query.time) : now;
   const localTime = convertToLocalTime(time, installation.timeZone);
-  const cardNumber = query.cardNumber ?? card.number;
+  const isOnLoan = card.loan !== undefined && time < new Date(card.loan.endsAt);
+  const cardNumber =
+    query.cardNumber ??
+    (isOnLoan ? card.loan?.number : undefined) ??
+    card.number;
   const owner =
     cardNumber === card.number
-      ? {cardId: card.id, isReplaced: false}
+      ? {cardId: card.id, isReplaced: false, isSpare: false}
       : (await findNumberOwners(database, [cardNumber])).get(cardNumber);
   const decision =
     owner?.cardId === card.id
       ? decideAccess(
-          {...card, state: owner.isReplaced ? 'lost' : card.state},
+          {
+            ...card,
+            state: owner.isReplaced ? 'lost' : card.state,
+            isPaused: !owner.isSpare && isOnLoan,
+          },
           grants,
           accessPoint,
           localTime,

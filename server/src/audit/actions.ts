@@ -24,6 +24,8 @@ export const AREA_BY_AUDIT_ACTION = {
   deleteCard: 'cards',
   replaceCard: 'cards',
   reportCardFound: 'cards',
+  lendSpare: 'cards',
+  endLoan: 'cards',
   importCard: 'cards',
   setCardPhoto: 'cards',
   removeCardPhoto: 'cards',

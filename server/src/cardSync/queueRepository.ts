@@ -4,7 +4,7 @@ import {getPriority, PRIORITY_BY_CAUSE, type SyncCause} from './priorities.js';
 type QueuedCard = {id: string; number: string};
 
 /**
- * Queues the numbers of `cards` for every controller on which one of `accessLevelIds`
+ * Queues the numbers of `cards`, and the spares lent to them, for every controller on which one of `accessLevelIds`
  * grants access. Returns the id of the batch, or null when nothing was queued.
  */
 export async function enqueueCards(
@@ -95,7 +95,10 @@ async function insertBatchItems(
 ): Promise<void> {
   await transaction.query(
     `INSERT INTO card_sync_items (batch_id, number_value, card_id)
-     SELECT DISTINCT $1::bigint, * FROM unnest($2::numeric[], $3::uuid[])`,
+     SELECT DISTINCT ON (number_value) $1::bigint, * FROM (
+       SELECT * FROM unnest($2::numeric[], $3::uuid[])
+       UNION ALL SELECT loan_number, id FROM cards WHERE loan_number IS NOT NULL AND id = ANY($3)
+     ) AS items (number_value, card_id)`,
     [batchId, cards.map(card => card.number), cards.map(card => card.id)],
   );
 }

@@ -82,7 +82,18 @@ function createQueueEntries({
   after,
   syncCause,
   isRevocation,
+  isLoanEnded,
 }: PreparedEdit): BulkQueueEntry[] {
   const card = {...before, accessLevelIds: listLevelIds([before, after])};
-  return syncCause ? [{card, cause: syncCause, isRevocation}] : [];
+  if (!syncCause) {
+    return [];
+  }
+  // An ended loan's spare is already queued, but not for a controller that a level gains meanwhile.
+  const spares =
+    isLoanEnded && before.loan ? [{...card, number: before.loan.number}] : [];
+  return [card, ...spares].map(queuedCard => ({
+    card: queuedCard,
+    cause: syncCause,
+    isRevocation,
+  }));
 }

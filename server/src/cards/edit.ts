@@ -17,6 +17,7 @@ import {
 import {isRenumbered} from './cardNumber.js';
 import {getLevelNames, requireSupportedPin} from './checks.js';
 import type {CardWriteContext} from './context.js';
+import {releaseSpares} from './loanRelease.js';
 import {getDisplayState, getLocalTime} from './readService.js';
 import type {Card} from './schemas.js';
 import {requireCardChangeSites} from './siteRules.js';
@@ -31,6 +32,8 @@ export type PreparedEdit = {
   syncCause: SyncCause | null;
   /** True when `before.number` opened doors and must not any more. */
   isRevocation: boolean;
+  /** Revoking a card revokes its spare. */
+  isLoanEnded: boolean;
 };
 
 /** Checks what needs no query. Single edits and bulk changes share it. */
@@ -65,6 +68,7 @@ export function prepareEdit(
     changedLevelIds,
     syncCause: isSyncRequired ? syncCause : null,
     isRevocation: isNumberBlocked && canOpenDoors(before),
+    isLoanEnded: isNumberBlocked && before.loan !== undefined,
   };
 }
 
@@ -80,6 +84,10 @@ export async function storeEdits(
   const levelNames = await getLevelNames(
     transaction,
     listLevelIds(edits.flatMap(({before, after}) => [before, after])),
+  );
+  await releaseSpares(
+    transaction,
+    edits.filter(edit => edit.isLoanEnded).map(edit => edit.before),
   );
   const {pinEncryptionKey} = context.config;
   await updateCards(

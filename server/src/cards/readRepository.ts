@@ -14,6 +14,9 @@ type OptionalTextField =
 export type StoredCard = Omit<
   Card,
   | OptionalTextField
+  | 'createdAt'
+  | 'lastUsedAt'
+  | 'loan'
   | 'displayState'
   | 'pinRevision'
   | 'stateBeforeLoss'
@@ -27,6 +30,10 @@ export type StoredCard = Omit<
     stateBeforeLoss: CardState | null;
     lostNumbers: string[] | null;
     isSyncPending: boolean;
+    loanNumber: string | null;
+    loanEndsAt: Date | null;
+    lastUsedAt: Date | null;
+    createdAt: Date;
     updatedAt: Date;
   };
 
@@ -35,6 +42,10 @@ export type CardFilter = {
   state?: CardState;
   accessLevelId?: string;
   isWithoutPhoto?: boolean;
+  department?: string;
+  expiresWithinDays?: number;
+  /** Matches cards that were created before this time and not used since. */
+  unusedSince?: Date;
   localTime: LocalTime;
 };
 
@@ -44,6 +55,8 @@ export type NumberOwner = {
   cardId: string;
   /** True for a lost number that is no longer that of its card, which may be deleted. */
   isReplaced: boolean;
+  /** True for a spare number that is lent to the card's holder. */
+  isSpare: boolean;
   /** Set with `isReplaced`. */
   lostCardholderName: string | null;
 };
@@ -87,6 +100,8 @@ const CARD_COLUMNS = `
   search_name AS "searchName", state, valid_from AS "validFrom", expires_on AS "expiresOn",
   valid_from_time AS "validFromTime", expiry_time AS "expiryTime",
   department, email, notes, suspension_reason AS "suspensionReason",
+  loan_number AS "loanNumber", loan_ends_at AS "loanEndsAt", created_at AS "createdAt",
+  (SELECT last_used_at FROM card_usage WHERE card_id = cards.id) AS "lastUsedAt",
   encrypted_pin IS NOT NULL AS "hasPin", pin_revision AS "pinRevision",
   photo_id AS "photoId", revision, updated_at AS "updatedAt", state_before_loss AS "stateBeforeLoss",
   (
@@ -101,7 +116,7 @@ const CARD_COLUMNS = `
     SELECT json_build_object('reason', reason, 'controllerName', controllers.name)
     FROM card_sync_failures AS failure
     JOIN controllers ON controllers.id = failure.controller_id
-    WHERE failure.number_value = cards.number_value AND NOT controllers.is_removed
+    WHERE failure.number_value = coalesce(loan_number, cards.number_value) AND NOT controllers.is_removed
       AND NOT ${buildPendingCondition('item.number_value = failure.number_value', 'task.controller_id = failure.controller_id')}
     ORDER BY failure.controller_id LIMIT 1
   ) AS "syncFailure"`;
@@ -136,6 +151,19 @@ export async function searchCards(
   return rows;
 }
 
+export async function findCardIds(
+  database: Queryable,
+  filter: CardFilter,
+  limit: number,
+): Promise<string[]> {
+  const {fromClause, values} = buildFromClause(filter, null);
+  const {rows} = await database.query<{id: string}>(
+    `SELECT id ${fromClause} LIMIT $${values.length + 1}`,
+    [...values, limit],
+  );
+  return rows.map(row => row.id);
+}
+
 export async function countCards(
   database: Queryable,
   filter: CardFilter,
@@ -153,6 +181,8 @@ export async function countCards(
 function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   const values: string[] = [];
   const bindValue = (value: string) => `$${values.push(value)}`;
+  const buildExpiredTodayIds = () => `(SELECT id FROM cards
+    WHERE expires_on = ${bindValue(filter.localTime.date)} AND expiry_time <= ${bindValue(filter.localTime.timeOfDay)})`;
 
   const hasTrigram = filter.searchWords.some(word => [...word].length >= 3);
   const conditions = filter.searchWords.map(word => {
@@ -167,15 +197,14 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
     const numberValue = bindValue(word);
     return `(${nameCondition} AND search_name ~ '[0-9]'
       OR number LIKE ${prefix} OR ltrim(number, '0') LIKE ${prefix}
-      OR number_value = ${numberValue}
+      OR number_value = ${numberValue} OR loan_number = ${numberValue}
       OR id = (SELECT card_id FROM lost_card_numbers WHERE number_value = ${numberValue}))`;
   });
   if (filter.state === 'lost') {
     conditions.push("state = 'lost'");
   } else if (filter.state) {
     const localDate = bindValue(filter.localTime.date);
-    const expiredTodayIds = `(SELECT id FROM cards
-      WHERE expires_on = ${localDate} AND expiry_time <= ${bindValue(filter.localTime.timeOfDay)})`;
+    const expiredTodayIds = buildExpiredTodayIds();
     conditions.push(
       filter.state === 'expired'
         ? `${EFFECTIVE_EXPIRY} <= ${localDate} AND (${EFFECTIVE_EXPIRY} < ${localDate} OR id IN ${expiredTodayIds})`
@@ -185,6 +214,23 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   }
   if (filter.isWithoutPhoto) {
     conditions.push('photo_id IS NULL');
+  }
+  if (filter.department) {
+    conditions.push(`department = ${bindValue(filter.department)}`);
+  }
+  if (filter.expiresWithinDays) {
+    const localDate = bindValue(filter.localTime.date);
+    const dayCount = bindValue(String(filter.expiresWithinDays));
+    conditions.push(
+      `state = 'active' AND ${EFFECTIVE_EXPIRY} BETWEEN ${localDate} AND ${localDate}::date + ${dayCount}::integer
+        AND id NOT IN ${buildExpiredTodayIds()}`,
+    );
+  }
+  if (filter.unusedSince) {
+    const time = bindValue(filter.unusedSince.toISOString());
+    conditions.push(
+      `created_at < ${time} AND NOT EXISTS (SELECT FROM card_usage WHERE card_id = id AND last_used_at >= ${time})`,
+    );
   }
   if (afterSortKey) {
     conditions.push(
@@ -207,7 +253,7 @@ export async function findNumberOwners(
   cardNumbers: string[],
 ): Promise<Map<string, NumberOwner>> {
   const {rows} = await database.query<NumberOwner & {number: string}>(
-    `SELECT number, card_id AS "cardId", is_replaced AS "isReplaced",
+    `SELECT number, card_id AS "cardId", is_replaced AS "isReplaced", is_spare AS "isSpare",
        CASE WHEN is_replaced THEN (
          SELECT coalesce(first_name || ' ' || last_name, deleted_cardholder_name)
          FROM lost_card_numbers AS lost LEFT JOIN cards ON cards.id = lost.card_id

@@ -20,6 +20,7 @@ import {
   MAX_COUNTED_CARDS,
   MAX_COUNTED_SEARCH_MATCHES,
   type Card,
+  type CardCriteria,
   type CardListQuery,
   type CardPage,
 } from './schemas.js';
@@ -27,16 +28,17 @@ import {splitSearchWords} from '../sharedRules/searchText.js';
 
 export type CardReadContext = {database: Pool; installation: Installation};
 
+const DAY_MS = 24 * 60 * 60_000;
+
 const sortKeySchema = z.tuple([createTextSchema(0, 2000), z.uuid()]);
 
 export async function listCards(
   context: CardReadContext,
-  {search = '', cursor, limit, ...criteria}: CardListQuery,
+  {cursor, limit, ...criteria}: CardListQuery,
 ): Promise<CardPage> {
   const afterSortKey = decodeCursor(cursor, sortKeySchema);
-  const localTime = getLocalTime(context);
-  const searchWords = splitSearchWords(search);
-  const filter = {...criteria, searchWords, localTime};
+  const filter = createCardFilter(context, criteria);
+  const {localTime} = filter;
 
   const [cards, total] = await Promise.all([
     searchCards(context.database, filter, afterSortKey, limit + 1),
@@ -53,12 +55,32 @@ export async function listCards(
   };
 }
 
+export function createCardFilter(
+  context: CardReadContext,
+  {search = '', unusedForDays, ...criteria}: CardCriteria,
+): CardFilter {
+  return {
+    ...criteria,
+    searchWords: splitSearchWords(search),
+    unusedSince: unusedForDays
+      ? new Date(Date.now() - unusedForDays * DAY_MS)
+      : undefined,
+    localTime: getLocalTime(context),
+  };
+}
+
 async function getTotal(
   database: Queryable,
   filter: CardFilter,
 ): Promise<CardPage['total']> {
   const isSearch = filter.searchWords.length > 0;
-  const isNarrowed = isSearch || filter.state || filter.isWithoutPhoto;
+  const isNarrowed =
+    isSearch ||
+    filter.state ||
+    filter.isWithoutPhoto ||
+    filter.department ||
+    filter.expiresWithinDays ||
+    filter.unusedSince;
   if (filter.accessLevelId && !isNarrowed) {
     const count = await countLevelCards(database, filter.accessLevelId);
     return {count, isCapped: false};
@@ -129,6 +151,12 @@ function convertToCard(card: StoredCard, localTime: LocalTime): Card {
     email: card.email ?? undefined,
     notes: card.notes ?? undefined,
     suspensionReason: card.suspensionReason ?? undefined,
+    loan:
+      card.loanNumber && card.loanEndsAt
+        ? {number: card.loanNumber, endsAt: card.loanEndsAt.toISOString()}
+        : undefined,
+    lastUsedAt: card.lastUsedAt?.toISOString(),
+    createdAt: card.createdAt.toISOString(),
     accessLevelIds: card.accessLevelIds,
     hasPin: card.hasPin,
     pinRevision: card.pinRevision ?? undefined,

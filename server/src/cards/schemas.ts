@@ -66,6 +66,17 @@ export const cardSchema = z
     email: z.string().optional(),
     notes: z.string().optional(),
     suspensionReason: z.string().optional(),
+    loan: z
+      .object({number: z.string(), endsAt: z.iso.datetime()})
+      .optional()
+      .describe("The spare number that works in place of the card's own"),
+    lastUsedAt: z.iso
+      .datetime()
+      .optional()
+      .describe(
+        'The last granted access, up to 2 minutes late. No socket message announces it.',
+      ),
+    createdAt: z.iso.datetime().optional(),
     accessLevelIds: z.array(z.uuid()),
     hasPin: z.boolean(),
     pinRevision: z
@@ -83,7 +94,7 @@ export const cardSchema = z
     revision: z
       .int()
       .describe(
-        'Rises with each edit, except a photo, a sync status or lostNumbers',
+        'Rises with each edit, except a photo, a sync status, lostNumbers or lastUsedAt',
       ),
     updatedAt: z.iso.datetime(),
   })
@@ -100,7 +111,9 @@ export const cardPageSchema = createPageSchema(cardSchema)
   })
   .meta({id: 'CardPage'});
 
-export const cardListQuerySchema = pageQuerySchema.extend({
+const dayCountSchema = z.coerce.number().int().min(1).max(3650);
+
+export const cardFilterSchema = z.object({
   search: createTextSchema(0, 120).optional(),
   state: cardStateSchema
     .optional()
@@ -108,6 +121,21 @@ export const cardListQuerySchema = pageQuerySchema.extend({
       'Matches displayState; active includes notYetValid, and lost includes a lost card that has expired',
     ),
   accessLevelId: z.uuid().optional(),
+  department: departmentSchema.optional(),
+  expiresWithinDays: dayCountSchema
+    .optional()
+    .describe(
+      'Matches active cards whose expiresOn is from today to this many days ahead',
+    ),
+  unusedForDays: dayCountSchema
+    .optional()
+    .describe(
+      'Matches cards that have existed, and opened nothing, for this many days',
+    ),
+});
+
+export const cardListQuerySchema = pageQuerySchema.extend({
+  ...cardFilterSchema.shape,
   isWithoutPhoto: booleanQuerySchema
     .optional()
     .describe('`true` matches only cards that have no photo'),
@@ -193,6 +221,7 @@ export const photoQuerySchema = z.object({
 export type Card = z.infer<typeof cardSchema>;
 export type CardPage = z.infer<typeof cardPageSchema>;
 export type CardListQuery = z.infer<typeof cardListQuerySchema>;
+export type CardCriteria = Omit<CardListQuery, 'cursor' | 'limit'>;
 export type NewCard = z.infer<typeof newCardSchema>;
 export type CardUpdate = z.infer<typeof cardUpdateSchema>;
 export type CardReplacement = z.infer<typeof cardReplacementSchema>;

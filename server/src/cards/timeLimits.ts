@@ -5,6 +5,7 @@ import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import {listLevelIds} from './cardFields.js';
 import type {CardWriteContext} from './context.js';
 import {canOpenDoors} from './edit.js';
+import {endDueLoans} from './loanService.js';
 import {publishCardChange} from './messages.js';
 import {getCards, getLocalTime} from './readService.js';
 import {markRevocations} from './revocationRepository.js';
@@ -18,12 +19,13 @@ const CHECK_INTERVAL_MS = 1000;
 const CARDS_PER_TRANSACTION = 100;
 
 /**
- * Controllers enforce only dates. This queues a card when its start or end time passes. It compares
- * the stored cards with the clock, so a restart or a clock step loses nothing.
+ * Controllers enforce only dates. This queues a card when its start or end time passes, and ends
+ * loans. It compares the stored cards with the clock, so a restart or a clock step loses nothing.
  */
 export function startTimeLimits(context: CardWriteContext & {logger: Logger}) {
   const job = createCoalescedJob(
     async () => {
+      await endDueLoans(context, CARDS_PER_TRANSACTION);
       const cardIds = await findCardIdsWithCrossedTime(
         context.database,
         getLocalTime(context),
@@ -76,7 +78,7 @@ async function applyCardTimes(context: CardWriteContext, cardIds: string[]) {
           await markRevocations(
             transaction,
             batchId,
-            [card],
+            [{...card, number: card.loan?.number ?? card.number}],
             card.accessLevelIds,
           );
         }

@@ -12,6 +12,7 @@ import {isRenumbered} from './cardNumber.js';
 import {getLevelNames, requireAvailableNumber} from './checks.js';
 import type {CardWriteContext} from './context.js';
 import {canOpenDoors, prepareEdit, storeEdits} from './edit.js';
+import {releaseSpares} from './loanRelease.js';
 import {
   insertLostNumber,
   updateDeletedCardholderName,
@@ -106,6 +107,7 @@ export async function deleteCard(
         {before: card, after: null},
       ]);
       const levelNames = await getLevelNames(transaction, card.accessLevelIds);
+      await releaseSpares(transaction, [card]);
       await deleteCardRow(transaction, card.id);
       if (card.state === 'lost') {
         await insertLostNumber(transaction, card);

@@ -36,10 +36,10 @@ export async function insertCards(
   await transaction.query(
     `INSERT INTO cards (id, number, first_name, last_name, search_name, state,
        valid_from, valid_from_time, expires_on, expiry_time, is_outside_times,
-       department, email, notes, suspension_reason, encrypted_pin, updated_at)
+       department, email, notes, suspension_reason, encrypted_pin, updated_at, created_at)
      SELECT id, number, "firstName", "lastName", "searchName", state,
        "validFrom", "validFromTime", "expiresOn", "expiryTime", "isOutsideTimes",
-       department, email, notes, "suspensionReason", decode("encryptedPin", 'hex'), $2
+       department, email, notes, "suspensionReason", decode("encryptedPin", 'hex'), $2, $2
      FROM ${INPUT_ROWS}`,
     [serializeRows(cards, localTime), new Date()],
   );
@@ -115,6 +115,9 @@ export async function deleteCardRow(
   cardId: string,
 ): Promise<void> {
   await transaction.query('DELETE FROM cards WHERE id = $1', [cardId]);
+  await transaction.query('DELETE FROM card_usage WHERE card_id = $1', [
+    cardId,
+  ]);
 }
 
 export async function insertLevelAssignments(

@@ -60,7 +60,8 @@ export async function findPresentedCards(
   // name, because a plan cached for a few cards would keep scanning after an import.
   const {rows} = await database.query<PresentedCard>(
     `SELECT presented.number AS "presentedNumber", owner_id AS id,
-         CASE WHEN is_replaced THEN presented.number ELSE cards.number END AS number,
+         loan_number IS NOT NULL AND NOT is_spare AS "isPaused",
+         CASE WHEN is_replaced OR is_spare THEN presented.number ELSE cards.number END AS number,
          coalesce(first_name || ' ' || last_name, (
            SELECT deleted_cardholder_name FROM lost_card_numbers WHERE number_value = presented.number::numeric
          )) AS "cardholderName",
@@ -74,7 +75,7 @@ export async function findPresentedCards(
          ) AS grants
        FROM unnest($1::text[]) AS presented (number)
        CROSS JOIN LATERAL (
-         SELECT cards.*, card_id AS owner_id, is_replaced
+         SELECT cards.*, card_id AS owner_id, is_replaced, is_spare
          FROM card_numbers LEFT JOIN cards ON cards.id = card_id
          WHERE card_numbers.number_value = presented.number::numeric LIMIT 1
        ) AS cards`,

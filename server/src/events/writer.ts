@@ -3,6 +3,8 @@ import {convertToLocalTime} from '../common/localTime.js';
 import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import {resolveSchedules} from '../schedules/catalog.js';
+import type {Borrower} from './borrowerRepository.js';
+import {findLateBorrowers} from './borrowers.js';
 import type {EquipmentEvent} from './equipmentEvent.js';
 import {PRIORITY_BY_EVENT_TYPE} from './eventTypes.js';
 import {listEventSources, type EventSource} from './sources.js';
@@ -29,7 +31,13 @@ export function createEventWriter(installation: Installation) {
   );
 
   /** A controller that serves several sites has a row at each, so that the guards of each receive its alarms. */
-  function createRows(event: NewEvent, card?: PresentedCard): NewEventRow[] {
+  function createRows(
+    event: NewEvent,
+    currentCard?: PresentedCard,
+    borrower?: Borrower,
+  ): NewEventRow[] {
+    const card = borrower ? undefined : currentCard;
+    const holder = borrower ?? card;
     // An event from equipment that `installation` lacks gets its `sourceId` as `sourceName`.
     const source = event.removedSource ?? sourcesById.get(event.sourceId);
     return (source?.siteIds ?? [null]).map(siteId => ({
@@ -41,9 +49,9 @@ export function createEventWriter(installation: Installation) {
       sourceId: event.sourceId,
       sourceName: source?.name ?? event.sourceId,
       cameraId: source?.cameraId,
-      cardId: card?.id,
+      cardId: holder?.id,
       cardNumber: card?.number ?? event.cardNumber,
-      cardholderName: card?.cardholderName,
+      cardholderName: holder?.cardholderName,
       denialReason: refineDenialReason(event, card, installation),
       operatorName: event.operatorName,
       details: event.details,
@@ -55,10 +63,19 @@ export function createEventWriter(installation: Installation) {
     events: NewEvent[],
   ): Promise<void> {
     const cardsByNumber = await findCardsByNumber(transaction, events);
+    const borrowers = await findLateBorrowers(
+      transaction,
+      events.filter(event => CARD_NUMBER_PATTERN.test(event.cardNumber ?? '')),
+      cardNumber => cardsByNumber.has(cardNumber),
+    );
     await insertEvents(
       transaction,
       events.flatMap(event =>
-        createRows(event, cardsByNumber.get(event.cardNumber ?? '')),
+        createRows(
+          event,
+          cardsByNumber.get(event.cardNumber ?? ''),
+          borrowers.get(event),
+        ),
       ),
     );
   };

@@ -15,8 +15,10 @@ import {
   createImage,
   createLevel,
   postAssignments,
+  postBatch,
   postCard,
   postImport,
+  postLoan,
   postReplacement,
   putCard,
   putPhoto,
@@ -53,6 +55,20 @@ const SETUPS: Record<string, Setup> = {
     const card = await createCard(api);
     const number = createCardNumber();
     return () => postReplacement(api, card, number);
+  },
+  async lendSpare(api) {
+    const card = await createCard(api);
+    const number = createCardNumber();
+    return () => postLoan(api, card, {number});
+  },
+  async endLoan(api) {
+    const card = await createCard(api);
+    await postLoan(api, card);
+    return () => api.delete(`/cards/${card.id}/loan`);
+  },
+  async applyCardBatch(api) {
+    const card = await createCard(api);
+    return () => postBatch(api, [card], {type: 'suspend'});
   },
   async setCardPhoto(api) {
     const card = await createCard(api);

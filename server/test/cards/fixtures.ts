@@ -115,3 +115,24 @@ export function createImage(width = 600, height = 600) {
 export function putPhoto(api: supertest.Agent, card: Card, bytes: Buffer) {
   return api.put(`/cards/${card.id}/photo`).type('image/jpeg').send(bytes);
 }
+
+export function postLoan(
+  api: supertest.Agent,
+  card: Card,
+  loan: {number?: string; endsAt?: string} = {},
+) {
+  return api
+    .post(`/cards/${card.id}/loan`)
+    .send({number: createCardNumber(), revision: card.revision, ...loan});
+}
+
+export function postBatch(
+  api: supertest.Agent,
+  cards: {id: string}[],
+  change: object,
+  path = '/card-batches',
+) {
+  return api
+    .post(path)
+    .send({selection: {cardIds: cards.map(card => card.id)}, change});
+}

@@ -40,6 +40,7 @@ export function explainAccess(
     case 'noAccessLevel':
     case 'pinMissing':
       return t(`accessCheck.reasons.${denialReason}`, {doorName});
+    case 'cardPaused':
     case 'cardSuspended':
     case 'cardLost':
     case 'unknownCard':

@@ -6,7 +6,7 @@ import {
   removeCardPhoto,
   setCardPhoto,
 } from '../../cards/photoService.js';
-import {getCard, listCards} from '../../cards/readService.js';
+import {getVisibleCard, listVisibleCards} from '../../cards/profileService.js';
 import {
   cardRecoverySchema,
   lostNumberParamsSchema,
@@ -42,12 +42,14 @@ export const cardRoutes = [
     method: 'get',
     path: '/cards',
     operationId: 'listCards',
-    summary: 'List or search the cards, by last name',
-    access: ['cards.view'],
+    summary:
+      'List or search the cards, by last name. cards.lookup allows only a search.',
+    access: ['cards.view', 'cards.lookup'],
     query: cardListQuerySchema,
     status: 200,
     result: cardPageSchema,
-    handle: ({context, query}) => listCards(context, query),
+    handle: ({actor, context, query}) =>
+      listVisibleCards(actor, context, query),
   }),
   defineRoute({
     method: 'post',
@@ -65,12 +67,14 @@ export const cardRoutes = [
     method: 'get',
     path: '/cards/{id}',
     operationId: 'getCard',
-    summary: 'Read a card',
-    access: ['cards.view'],
+    summary:
+      'Read a card. Its email, notes and suspensionReason need cards.view.',
+    access: ['cards.view', 'cards.lookup'],
     params: uuidParamsSchema,
     status: 200,
     result: cardSchema,
-    handle: ({context, params}) => getCard(context, params.id),
+    handle: ({actor, context, params}) =>
+      getVisibleCard(actor, context, params.id),
   }),
   defineRoute({
     method: 'put',
@@ -118,7 +122,7 @@ export const cardRoutes = [
     path: '/cards/{id}/photo',
     operationId: 'getCardPhoto',
     summary: "Read a card's photo: up to 600 px, or 160 px as a thumbnail",
-    access: ['cards.view', 'events.view'],
+    access: ['cards.view', 'cards.lookup', 'events.view'],
     params: uuidParamsSchema,
     query: photoQuerySchema,
     status: 200,

@@ -4,7 +4,9 @@ import {accessLevelRoutes} from './accessLevels.js';
 import {auditRoutes} from './audit.js';
 import {authRoutes} from './auth.js';
 import {calendarRoutes} from './calendar.js';
+import {cardBatchRoutes} from './cardBatches.js';
 import {cardImportRoutes} from './cardImports.js';
+import {cardProfileRoutes} from './cardProfiles.js';
 import {cardRoutes} from './cards.js';
 import {cardThumbnailRoutes} from './cardThumbnails.js';
 import {commandRoutes} from './commands.js';
@@ -23,6 +25,8 @@ export const routes: Route[] = [
   ...siteRoutes,
   ...dashboardRoutes,
   ...cardRoutes,
+  ...cardProfileRoutes,
+  ...cardBatchRoutes,
   ...cardThumbnailRoutes,
   ...cardImportRoutes,
   ...accessLevelRoutes,

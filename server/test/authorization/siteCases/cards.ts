@@ -9,8 +9,10 @@ import {
   createLevel,
   createSyncedCard,
   postAssignments,
+  postBatch,
   postCard,
   postImport,
+  postLoan,
   postReplacement,
   putCard,
   putPhoto,
@@ -60,6 +62,43 @@ export const CARD_CASES: Record<string, RouteCase> = {
   ),
   deleteCard: refusesOtherCard(card => api => api.delete(`/cards/${card.id}`)),
   replaceCard: refusesOtherCard(card => api => postReplacement(api, card)),
+  listUnknownCards: {
+    async filters({server}) {
+      const time = new Date();
+      await server.context.events.ingest([
+        {
+          type: 'AccessDenied',
+          sourceId: OTHER_DOOR_ID,
+          cardNumber: createCardNumber(),
+          time,
+        },
+      ]);
+      return api =>
+        api
+          .get('/unknown-cards')
+          .query({doorId: OTHER_DOOR_ID, since: time.toISOString()});
+    },
+  },
+  listDepartments: SHARED_CARDS,
+  getCardAccess: {
+    async filters({admin}) {
+      const {id} = await createLevel(admin, MIXED_ENTRIES);
+      const card = await createCard(admin, {accessLevelIds: [id]});
+      return api => api.get(`/cards/${card.id}/grants`);
+    },
+  },
+  lendSpare: refusesOtherCard(card => api => postLoan(api, card)),
+  endLoan: refusesOtherCard(async (card, {admin}) => {
+    await postLoan(admin, card).expect(200);
+    return api => api.delete(`/cards/${card.id}/loan`);
+  }),
+  applyCardBatch: refusesOtherCard(
+    card => api => postBatch(api, [card], {type: 'suspend'}),
+  ),
+  previewCardBatch: refusesOtherCard(
+    card => api =>
+      postBatch(api, [card], {type: 'suspend'}, '/card-batches/preview'),
+  ),
   setCardPhoto: refusesOtherCard(card => api => putPhoto(api, card, photo)),
   removeCardPhoto: refusesOtherCard(
     card => api => api.delete(`/cards/${card.id}/photo`),

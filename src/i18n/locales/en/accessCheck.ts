@@ -22,6 +22,8 @@ export const accessCheck = {
       'None of the card’s levels allows {{doorName}} at this time.',
     noAccessLevel: 'The card has no access level that includes {{doorName}}.',
     pinMissing: '{{doorName}} requires a PIN, and the card has none.',
+    cardPaused:
+      'Card {{cardNumber}} is paused while its holder has a spare badge.',
     cardSuspended: 'Card {{cardNumber}} is suspended.',
     cardLost: 'Card {{cardNumber}} was reported lost.',
     unknownCard: 'Number {{cardNumber}} no longer belongs to this cardholder.',

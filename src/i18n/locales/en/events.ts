@@ -132,6 +132,7 @@ export const events = {
   },
   denialReasons: {
     unknownCard: 'unknown card',
+    cardPaused: 'card paused for a spare',
     cardSuspended: 'card suspended',
     cardLost: 'card reported lost',
     cardExpired: 'card expired',

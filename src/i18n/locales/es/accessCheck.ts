@@ -24,6 +24,8 @@ export const accessCheck = {
     noAccessLevel:
       'La tarjeta no tiene ningún nivel de acceso que incluya {{doorName}}.',
     pinMissing: '{{doorName}} exige un PIN y la tarjeta no tiene ninguno.',
+    cardPaused:
+      'La tarjeta {{cardNumber}} está en pausa mientras su titular tiene una de repuesto.',
     cardSuspended: 'La tarjeta {{cardNumber}} está suspendida.',
     cardLost: 'La tarjeta {{cardNumber}} se declaró perdida.',
     unknownCard: 'El número {{cardNumber}} ya no pertenece a este titular.',

@@ -134,6 +134,7 @@ export const events = {
   },
   denialReasons: {
     unknownCard: 'tarjeta desconocida',
+    cardPaused: 'tarjeta en pausa por un préstamo',
     cardSuspended: 'tarjeta suspendida',
     cardLost: 'tarjeta perdida',
     cardExpired: 'tarjeta caducada',

@@ -25,6 +25,8 @@ export const accessCheck = {
     noAccessLevel:
       'Le badge n’a aucun niveau d’accès qui comprend {{doorName}}.',
     pinMissing: '{{doorName}} exige un code PIN, et le badge n’en a pas.',
+    cardPaused:
+      'Le badge {{cardNumber}} est en pause tant que son titulaire a un badge de prêt.',
     cardSuspended: 'Le badge {{cardNumber}} est suspendu.',
     cardLost: 'Le badge {{cardNumber}} a été déclaré perdu.',
     unknownCard: 'Le numéro {{cardNumber}} n’appartient plus à ce titulaire.',

@@ -135,6 +135,7 @@ export const events = {
   },
   denialReasons: {
     unknownCard: 'badge inconnu',
+    cardPaused: 'badge en pause pendant un prêt',
     cardSuspended: 'badge suspendu',
     cardLost: 'badge déclaré perdu',
     cardExpired: 'badge expiré',

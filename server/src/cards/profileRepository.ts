@@ -1,0 +1,95 @@
+import type {SiteScope} from '../authorization/siteAccess.js';
+import type {Queryable} from '../db/pool.js';
+import {createSiteCondition} from '../db/siteCondition.js';
+import type {
+  CardAccess,
+  UnknownCard,
+  UnknownCardQuery,
+} from './profileSchemas.js';
+
+export async function findDepartments(
+  database: Queryable,
+  limit: number,
+): Promise<string[]> {
+  // The recursion probes the index once per department, where DISTINCT would read every card.
+  const {rows} = await database.query<{name: string}>(
+    `WITH RECURSIVE departments (name) AS (
+       SELECT min(department) FROM cards
+       UNION ALL
+       SELECT (SELECT min(department) FROM cards WHERE department > name) FROM departments WHERE name IS NOT NULL
+     )
+     SELECT name FROM departments WHERE name IS NOT NULL LIMIT $1`,
+    [limit],
+  );
+  return rows.map(row => row.name);
+}
+
+/** Lists only the doors and floors of `scope`. */
+export async function findLevelGrants(
+  database: Queryable,
+  scope: SiteScope,
+  accessLevelIds: string[],
+): Promise<CardAccess['levels']> {
+  const {rows} = await database.query<CardAccess['levels'][number]>(
+    `SELECT id, name, ARRAY(
+       SELECT json_build_object(
+         'scheduleId', schedule_id, 'scheduleName', schedules.name,
+         'doorNames', coalesce(array_agg(point.name ORDER BY point.name) FILTER (WHERE point.type = 'door'), '{}'),
+         'floorNames', coalesce(array_agg(point.name ORDER BY point.name) FILTER (WHERE point.type = 'floor'), '{}')
+       )
+       FROM access_grants
+       JOIN access_points AS point ON point.id = access_point_id
+       JOIN schedules ON schedules.id = schedule_id
+       WHERE access_level_id = access_levels.id AND ${createSiteCondition('point.site_id', '$2')}
+       GROUP BY schedule_id, schedules.name ORDER BY count(*) DESC, schedules.name
+     ) AS grants
+     FROM access_levels WHERE id = ANY($1) ORDER BY normalized_name`,
+    [accessLevelIds, scope.siteIds],
+  );
+  return rows;
+}
+
+/** Returns the doors and floors that the card opens, or opened before a revocation, whose controller has a change of it queued. */
+export async function findUnsyncedAccessPointNames(
+  database: Queryable,
+  scope: SiteScope,
+  card: {id: string; accessLevelIds: string[]},
+): Promise<string[]> {
+  const {rows} = await database.query<{name: string}>(
+    `SELECT DISTINCT point.name
+     FROM card_sync_items AS item
+     JOIN card_sync_tasks AS task USING (batch_id)
+     JOIN access_points AS point ON point.controller_id = task.controller_id
+     WHERE item.card_id = $1 AND task.last_number_value < item.number_value
+       AND NOT point.is_removed AND ${createSiteCondition('point.site_id', '$3')}
+       AND (point.id = ANY(revoked_access_point_ids)
+         OR point.id IN (SELECT access_point_id FROM access_grants WHERE access_level_id = ANY($2)))
+     ORDER BY 1`,
+    [card.id, card.accessLevelIds, scope.siteIds],
+  );
+  return rows.map(row => row.name);
+}
+
+/** Returns the earliest swipes of numbers that have no holder, then or now. */
+export async function findUnknownCards(
+  database: Queryable,
+  scope: SiteScope,
+  {doorId, since}: UnknownCardQuery,
+  limit: number,
+): Promise<UnknownCard[]> {
+  // CASE keeps the cast from running on a number that a reader garbled.
+  const {rows} = await database.query<{number: string; time: Date}>(
+    `SELECT card_number AS number, time FROM events
+     WHERE source_id = $1 AND type = 'AccessDenied' AND time >= $2 AND card_id IS NULL
+       AND ${createSiteCondition('site_id', '$3')}
+       AND CASE WHEN card_number ~ '^[0-9]{1,20}$'
+         THEN NOT EXISTS (SELECT FROM card_numbers WHERE number_value = card_number::numeric) END
+     ORDER BY time, id LIMIT $4`,
+    [doorId, since, scope.siteIds, limit],
+  );
+  return rows.map(({number, time}) => ({
+    doorId,
+    number,
+    time: time.toISOString(),
+  }));
+}

@@ -1,0 +1,29 @@
+import {getOnlyRow, type Queryable} from '../db/pool.js';
+
+const EVENTS_PER_STATEMENT = 50_000;
+
+/** Copies the time of each card's latest granted event to card_usage. Event ids commit in ascending order. */
+export async function updateCardUsage(database: Queryable): Promise<void> {
+  let hasMoreEvents = true;
+  while (hasMoreEvents) {
+    // least() keeps a controller with a wrong clock from marking a card as used for years.
+    const result = await database.query<{eventCount: number}>(
+      `WITH new_events AS (
+         SELECT id, card_id, type, time FROM events
+         WHERE id > (SELECT last_event_id FROM card_usage_position) ORDER BY id LIMIT $1
+       ), stored_usage AS (
+         INSERT INTO card_usage
+         SELECT card_id, least(max(time), $2) FROM new_events
+         WHERE type = 'AccessGranted' AND card_id IS NOT NULL GROUP BY card_id ORDER BY card_id
+         ON CONFLICT (card_id) DO UPDATE SET last_used_at = excluded.last_used_at
+         WHERE card_usage.last_used_at < excluded.last_used_at
+       ), stored_position AS (
+         UPDATE card_usage_position SET last_event_id = (SELECT max(id) FROM new_events)
+         WHERE EXISTS (SELECT FROM new_events)
+       )
+       SELECT count(*)::integer AS "eventCount" FROM new_events`,
+      [EVENTS_PER_STATEMENT, new Date()],
+    );
+    hasMoreEvents = getOnlyRow(result).eventCount === EVENTS_PER_STATEMENT;
+  }
+}
