@@ -6,12 +6,13 @@ import {useSessionManager} from '../session/sessionManager';
 import {useSessionScope} from '../session/sessionScope';
 import {useStores} from '../stores';
 import {useOnConnect} from '../session/connectionHooks';
+import type {Session} from '../stores/sessionStore';
 import {useSessionRefresh} from './useSessionRefresh';
 
-/** Refetches what changed during a disconnection, and applies permission changes. */
+/** Refetches what changed during a disconnection, and applies changed permissions and sites. */
 export function useLiveSession(): void {
   const queryClient = useQueryClient();
-  const sessionStore = useStores().session;
+  const {session: sessionStore, alerts: alertsStore} = useStores();
   const sessionManager = useSessionManager();
   const {connection, getServerTime} = useSessionScope();
 
@@ -33,18 +34,25 @@ export function useLiveSession(): void {
     [connection, sessionManager],
   );
 
-  // Erases cached data after the operator loses the permission to view it.
+  // Erases cached data after the operator loses the permission or the site. Event lists also restart, because
+  // catch-up would not bring the earlier events of an added site.
   useEffect(
     () =>
       sessionStore.subscribe(({session}, {session: previousSession}) => {
         if (
           session &&
           previousSession &&
-          session.permissions.join() !== previousSession.permissions.join()
+          getRightsKey(session) !== getRightsKey(previousSession)
         ) {
           queryClient.resetQueries();
+          alertsStore.getState().clearAlarms();
         }
       }),
-    [sessionStore, queryClient],
+    [sessionStore, alertsStore, queryClient],
   );
+}
+
+/** A session that release 1.0 stored has no `siteIds`, and had all sites. */
+function getRightsKey({permissions, siteIds}: Session): string {
+  return JSON.stringify([permissions, siteIds ?? null]);
 }

@@ -11,6 +11,7 @@ const loginSchema = z.object({
   password: z.string(),
   displayName: z.string(),
   role: roleSchema,
+  siteIds: z.array(z.string()).optional(),
 });
 
 export type SeedOperator = {operatorId: string; displayName: string};
@@ -22,13 +23,15 @@ export function readDevLogins() {
 
 export async function seedOperators(database: Queryable): Promise<void> {
   await Promise.all(
-    readDevLogins().map(async ({username, password, displayName, role}) =>
-      insertOperator(database, {
-        username,
-        displayName,
-        passwordHash: await hashPassword(password),
-        roles: [role],
-      }),
+    readDevLogins().map(
+      async ({username, password, displayName, role, siteIds}) =>
+        insertOperator(database, {
+          username,
+          displayName,
+          passwordHash: await hashPassword(password),
+          roles: [role],
+          siteIds,
+        }),
     ),
   );
 }

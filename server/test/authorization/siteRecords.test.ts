@@ -1,4 +1,4 @@
-import {beforeAll, describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, it, vi} from 'vitest';
 import {demoInstallation} from '../../dev/demoSite.js';
 import type {AuditEntry} from '../../src/audit/schemas.js';
 import type {SiteEvent} from '../../src/events/schemas.js';
@@ -54,9 +54,10 @@ beforeAll(async () => {
     const command = createCommand({action: 'lock', targetIds: [doorId]});
     await limited.api.post('/commands').send(command);
   }
-  await expect
-    .poll(() => listItems(admin, '/events?type=DoorLocked'))
-    .toHaveLength(1);
+  await vi.waitUntil(
+    async () => (await listItems(admin, '/events?type=DoorLocked')).length > 0,
+    {timeout: 10_000},
+  );
 });
 
 describe("a limited operator's", () => {

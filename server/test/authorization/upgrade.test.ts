@@ -24,15 +24,34 @@ it('gives the events and audit entries of release 1.0 their sites, and stays app
 
   expect(
     await selectRows('SELECT site_id FROM events WHERE id <= 6 ORDER BY id'),
-  ).toEqual([['warehouse'], ['office'], ['office'], ['warehouse'], [null], [null]]);
+  ).toEqual([
+    ['warehouse'],
+    ['office'],
+    ['office'],
+    ['warehouse'],
+    [null],
+    [null],
+  ]);
   expect(
     await selectRows('SELECT site_ids FROM audit_entries ORDER BY id'),
-  ).toEqual([[['office']], [['warehouse']], [['office']], [null], [['warehouse']], [[]], [null]]);
+  ).toEqual([
+    [['office']],
+    [['warehouse']],
+    [['office']],
+    [null],
+    [['warehouse']],
+    [[]],
+    [null],
+  ]);
   expect(
     await selectRows(
       "SELECT site_id, event_count FROM event_counts WHERE quarter_hour < '2026-02-01' ORDER BY 1",
     ),
-  ).toEqual([['office', 2], ['warehouse', 2], [null, 2]]);
+  ).toEqual([
+    ['office', 2],
+    ['warehouse', 2],
+    [null, 2],
+  ]);
   await expect(database.query('DELETE FROM audit_entries')).rejects.toThrow(
     'append-only',
   );

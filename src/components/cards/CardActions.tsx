@@ -5,6 +5,7 @@ import {listLostNumbers} from '../../domain/card';
 import {useIsPermitted} from '../../session/sessionScope';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
 import type {FoundCard} from './CardFoundSheet';
+import {useCardSiteAccess} from './useCardSiteAccess';
 
 type Props = {
   card: Card;
@@ -16,7 +17,8 @@ type Props = {
 export function CardActions({card, onReplace, onReportFound}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const canEdit = useIsPermitted('cards.edit');
+  const siteAccess = useCardSiteAccess(card);
+  const canEdit = useIsPermitted('cards.edit') && siteAccess === 'every';
 
   return (
     <Section title={t('cards.actions.title')}>

@@ -7,7 +7,7 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {DiscardGuard} from '../common';
+import {Banner, DiscardGuard} from '../common';
 import {EditorNotices} from '../editor';
 import {DetailScreen, ScrollContent} from '../layout';
 import {
@@ -27,6 +27,7 @@ import {ReplaceCardSheet} from './ReplaceCardSheet';
 import {SyncNotice} from './SyncNotice';
 import {useCameraShortcut} from './useCameraShortcut';
 import {useCardForm, type SaveIntent} from './useCardForm';
+import {useCardSiteAccess} from './useCardSiteAccess';
 
 type Props = {
   /** Undefined for a new card. */
@@ -48,6 +49,7 @@ export function CardEditor({
   const isOnline = useIsOnline();
   const hasEditPermission = useIsPermitted('cards.edit');
   const canEdit = hasEditPermission && !isDeleted;
+  const siteAccess = useCardSiteAccess(card);
   const [previousCard, setPreviousCard] = useState<Card>();
   const [isReplacementOpen, setIsReplacementOpen] = useState(false);
   const [foundCard, setFoundCard] = useState<FoundCard>();
@@ -88,7 +90,12 @@ export function CardEditor({
   // A short outage must not interrupt an operator who is typing.
   const isEditable = canEdit && (isOnline || form.hasUnsavedChanges || !card);
   const openReplacement =
-    card && canEdit && isOnline && !form.conflict && !isSaving
+    card &&
+    canEdit &&
+    siteAccess === 'every' &&
+    isOnline &&
+    !form.conflict &&
+    !isSaving
       ? () => setIsReplacementOpen(true)
       : undefined;
   const existingTitle = t(canEdit ? 'cards.editTitle' : 'cards.viewTitle');
@@ -99,7 +106,8 @@ export function CardEditor({
       isEditor
       actions={
         card &&
-        hasEditPermission && (
+        hasEditPermission &&
+        siteAccess === 'every' && (
           <DeleteCardButton
             card={card}
             isDisabled={isDeleted || isSaving}
@@ -123,12 +131,18 @@ export function CardEditor({
           isDraftRestored={form.isRestored}
           isDeleted={isDeleted && !isClosing}
         />
+        {canEdit && siteAccess !== 'every' && (
+          <Banner
+            tone="neutral"
+            {...t(`siteAccess.card.${siteAccess}`, {returnObjects: true})}
+          />
+        )}
         <BadgePreview
           card={card}
           values={form.values}
           photoChange={form.photoChange}
         >
-          {isEditable && (
+          {isEditable && siteAccess !== 'none' && (
             <PhotoButtons
               capture={capture}
               hasPhoto={Boolean(
@@ -149,6 +163,7 @@ export function CardEditor({
           form={form}
           hasPin={card?.hasPin ?? false}
           isReadOnly={!isEditable}
+          siteAccess={siteAccess}
           isSaving={isSaving}
           suggestedNumber={
             previousCard && getNextCardNumber(previousCard.number)

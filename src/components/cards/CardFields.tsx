@@ -3,6 +3,8 @@ import {Controller, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {CARD_STATES, listLostNumbers} from '../../domain/card';
+import type {CardSiteAccess} from '../../domain/siteAccess';
+import {isBlockingStateChange} from '../../generated/cardSiteRules';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
@@ -37,6 +39,7 @@ type Props = {
   form: CardForm;
   hasPin: boolean;
   isReadOnly: boolean;
+  siteAccess: CardSiteAccess;
   isSaving: boolean;
   suggestedNumber: string | undefined;
   /** Undefined while the card cannot be replaced. */
@@ -48,6 +51,7 @@ export function CardFields({
   form: {methods, base, values, lostNumberRefusal},
   hasPin,
   isReadOnly,
+  siteAccess,
   isSaving,
   suggestedNumber,
   onReplace,
@@ -60,6 +64,15 @@ export function CardFields({
   const {errors} = useFormState({control});
   const [isInitiallyBlank] = useState(values.firstName === '');
   const columnStyle = [styles.column, {flexBasis: MIN_FIELD_WIDTH * fontScale}];
+  const areDetailsReadOnly = isReadOnly || siteAccess === 'none';
+  const isCredentialReadOnly = isReadOnly || siteAccess !== 'every';
+  const storedState = base.record?.state ?? values.state;
+  const states = CARD_STATES.filter(
+    state =>
+      siteAccess !== 'some' ||
+      state === storedState ||
+      isBlockingStateChange(storedState, state),
+  );
 
   function setDate(name: 'validFrom' | 'expiresOn', date: string | null) {
     setValue(name, date);
@@ -93,7 +106,7 @@ export function CardFields({
           name="firstName"
           label={t('cards.fields.firstName')}
           autoFocus={isInitiallyBlank}
-          readOnly={isReadOnly}
+          readOnly={areDetailsReadOnly}
           onSubmitEditing={() => setFocus('lastName')}
           style={columnStyle}
         />
@@ -102,7 +115,7 @@ export function CardFields({
           control={control}
           name="lastName"
           label={t('cards.fields.lastName')}
-          readOnly={isReadOnly}
+          readOnly={areDetailsReadOnly}
           onSubmitEditing={() => setFocus('number')}
           style={columnStyle}
         />
@@ -114,7 +127,7 @@ export function CardFields({
         inputMode="numeric"
         autoComplete="off"
         enterKeyHint="done"
-        readOnly={isReadOnly}
+        readOnly={isCredentialReadOnly}
       />
       {lostNumberRefusal && (
         <LostNumberBanner
@@ -141,12 +154,12 @@ export function CardFields({
       <Field label={t('cards.fields.state')}>
         <SegmentedControl
           label={t('cards.fields.state')}
-          options={CARD_STATES.map(value => ({
+          options={states.map(value => ({
             value,
             label: t(`cards.states.${value}`),
           }))}
           value={values.state}
-          isDisabled={isReadOnly}
+          isDisabled={areDetailsReadOnly}
           onChange={changeState}
         />
       </Field>
@@ -165,7 +178,7 @@ export function CardFields({
           label={t('cards.fields.validFrom')}
           placeholder={t('cards.validNow')}
           value={values.validFrom}
-          isReadOnly={isReadOnly}
+          isReadOnly={isCredentialReadOnly}
           onChange={date => setDate('validFrom', date)}
           onClear={() => setDate('validFrom', null)}
           style={columnStyle}
@@ -181,7 +194,7 @@ export function CardFields({
               ? t('cards.pastExpiry')
               : undefined
           }
-          isReadOnly={isReadOnly}
+          isReadOnly={isCredentialReadOnly}
           onChange={date => setDate('expiresOn', date)}
           onClear={() => setDate('expiresOn', null)}
           style={columnStyle}
@@ -204,7 +217,7 @@ export function CardFields({
         methods={methods}
         hasPin={hasPin}
         isPinRemoved={values.isPinRemoved}
-        isReadOnly={isReadOnly}
+        isReadOnly={isCredentialReadOnly}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {useAccessLevels} from '../../queries/accessLevels';
 import {useIsPermitted} from '../../session/sessionScope';
 import {AppText, Chip, ChipGroup, Field} from '../common';
 import {LevelPickerSheet} from './LevelPickerSheet';
@@ -29,6 +30,9 @@ export function LevelField({
     getLevelName(first).localeCompare(getLevelName(second)),
   );
   const emptyHint = levelIds.length === 0 ? t('cards.levels.none') : undefined;
+  const levels = useAccessLevels().data;
+  const isFixed = (levelId: string) =>
+    levels?.some(({id, otherSites}) => id === levelId && otherSites);
 
   function toggleLevel(levelId: string) {
     onChange(
@@ -54,20 +58,32 @@ export function LevelField({
   }
   return (
     <>
-      <Field label={label} error={error} hint={emptyHint}>
+      <Field
+        label={label}
+        error={error}
+        hint={levelIds.some(isFixed) ? t('siteAccess.fixedLevels') : emptyHint}
+      >
         <ChipGroup>
-          {sortedLevelIds.map(levelId => (
-            <Chip
-              key={levelId}
-              label={getLevelName(levelId)}
-              accessibilityLabel={t('common.remove', {
-                name: getLevelName(levelId),
-              })}
-              trailingIcon="close"
-              isSelected
-              onPress={() => toggleLevel(levelId)}
-            />
-          ))}
+          {sortedLevelIds.map(levelId =>
+            isFixed(levelId) ? (
+              <Chip
+                key={levelId}
+                label={getLevelName(levelId)}
+                trailingIcon="lock"
+              />
+            ) : (
+              <Chip
+                key={levelId}
+                label={getLevelName(levelId)}
+                accessibilityLabel={t('common.remove', {
+                  name: getLevelName(levelId),
+                })}
+                trailingIcon="close"
+                isSelected
+                onPress={() => toggleLevel(levelId)}
+              />
+            ),
+          )}
           <Chip
             label={t('cards.levels.add')}
             accessibilityLabel={t('cards.levels.addLabel')}

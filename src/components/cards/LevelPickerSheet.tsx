@@ -41,7 +41,10 @@ function LevelChecklist({
 }: Pick<Props, 'levelIds' | 'onToggle'>) {
   const {t} = useTranslation();
   const levelsQuery = useAccessLevels();
-  const levels = levelsQuery.data;
+  const levels = useMemo(
+    () => levelsQuery.data?.filter(level => !level.otherSites),
+    [levelsQuery.data],
+  );
   const [search, setSearch] = useState('');
   const sections = useMemo(
     () => [

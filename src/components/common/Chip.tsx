@@ -7,7 +7,8 @@ import {Touchable} from './Touchable';
 
 type Props = {
   label: string;
-  onPress: () => void;
+  /** Without it the chip is a label. */
+  onPress?: () => void;
   isSelected?: boolean;
   isInvalid?: boolean;
   isDisabled?: boolean;
@@ -30,19 +31,13 @@ export function Chip({
     ? colors.onPrimaryContainer
     : colors.foregroundSecondary;
   const color = isInvalid ? colors.statusCritical : validColor;
-  return (
-    <Touchable
-      aria-label={accessibilityLabel ?? label}
-      accessibilityState={{selected: isSelected}}
-      isDisabled={isDisabled}
-      onPress={() => onPress()}
-      hitSlop={{top: 5, bottom: 5}}
-      style={[
-        styles.chip,
-        isSelected && styles.selected,
-        isInvalid && styles.invalid,
-      ]}
-    >
+  const style = [
+    styles.chip,
+    isSelected && styles.selected,
+    isInvalid && styles.invalid,
+  ];
+  const content = (
+    <>
       {leadingIcon && <Icon name={leadingIcon} size={14} color={color} />}
       <AppText
         variant="label"
@@ -53,6 +48,21 @@ export function Chip({
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+    </>
+  );
+  if (!onPress) {
+    return <View style={style}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      accessibilityState={{selected: isSelected}}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      hitSlop={{top: 5, bottom: 5}}
+      style={style}
+    >
+      {content}
     </Touchable>
   );
 }
@@ -62,7 +72,9 @@ export function FilterChip({
   label,
   valueText,
   onPress,
-}: Pick<Props, 'label' | 'onPress'> & {valueText: string | undefined}) {
+}: Required<Pick<Props, 'label' | 'onPress'>> & {
+  valueText: string | undefined;
+}) {
   return (
     <Chip
       label={valueText ?? label}

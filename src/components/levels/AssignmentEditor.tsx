@@ -9,7 +9,6 @@ import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useAccessLevel} from '../../queries/accessLevels';
 import {useCardSearch} from '../../queries/cards';
 import {useIsOnline} from '../../session/connectionHooks';
-import {useIsPermitted} from '../../session/sessionScope';
 import {CardList, CardRow} from '../cards';
 import {
   Chip,
@@ -24,6 +23,7 @@ import {
 import {EditorNotices} from '../editor';
 import {DetailScreen, FixedContent} from '../layout';
 import {AssignmentFooter} from './AssignmentFooter';
+import {useLevelPermission} from './useLevelPermission';
 import {usePendingAssignments} from './usePendingAssignments';
 import {useSetAllCards} from './useSetAllCards';
 
@@ -38,8 +38,8 @@ export function AssignmentEditor({levelId, initialView}: Props) {
   const openDetail = useOpenLinkedDetail();
   const siteDate = useFormatter().getSiteDate();
   const isOnline = useIsOnline();
-  const canAssign = useIsPermitted('levels.assign');
   const level = useAccessLevel(levelId).data;
+  const canAssign = useLevelPermission('levels.assign', level);
   const selection = usePendingAssignments(levelId);
   const {setAllCards, isLoadingAllCards} = useSetAllCards(selection.setCards);
   const {isClosing, closeEditor} = useEditorExit();

@@ -7,6 +7,7 @@ import {useCardSearch} from '../../queries/cards';
 import {useIsPermitted} from '../../session/sessionScope';
 import {CardPhoto} from '../cards';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
+import {useLevelPermission} from './useLevelPermission';
 
 const PHOTO_COUNT = 3;
 const PHOTO_SIZE = 32;
@@ -15,7 +16,7 @@ export function LevelCardsSection({level}: {level: AccessLevel}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const canViewCards = useIsPermitted('cards.view');
-  const canAssign = useIsPermitted('levels.assign');
+  const canAssign = useLevelPermission('levels.assign', level);
   const title = t('cards.count', {count: level.cardCount});
 
   return (

@@ -4,9 +4,8 @@ import type {AccessPoint, Schedule} from '../../api/accessPoints';
 import {MAX_LEVEL_NAME_LENGTH} from '../../domain/levelForm';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../session/connectionHooks';
-import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {DiscardGuard, FormTextField} from '../common';
+import {Banner, DiscardGuard, FormTextField} from '../common';
 import {EditorNotices} from '../editor';
 import {DetailScreen, ScrollContent} from '../layout';
 import {DeleteLevelButton} from './DeleteLevelButton';
@@ -16,6 +15,7 @@ import {LevelCardsSection} from './LevelCardsSection';
 import {LevelConflictSheet} from './LevelConflictSheet';
 import {LevelEditorFooter} from './LevelEditorFooter';
 import {useLevelForm} from './useLevelForm';
+import {useLevelPermission} from './useLevelPermission';
 
 const TARGET_TYPES = ['door', 'floor'] as const;
 
@@ -39,7 +39,7 @@ export function LevelEditor({
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
-  const hasEditPermission = useIsPermitted('levels.edit');
+  const hasEditPermission = useLevelPermission('levels.edit', level);
   const canEdit = hasEditPermission && !isDeleted;
   const {isClosing, closeEditor} = useEditorExit();
   const form = useLevelForm(level, onCreated);
@@ -89,6 +89,14 @@ export function LevelEditor({
           isDraftRestored={form.isRestored}
           isDeleted={isDeleted && !isClosing}
         />
+        {level?.otherSites && (
+          <Banner
+            tone="neutral"
+            {...t(`siteAccess.level.${level.otherSites}`, {
+              returnObjects: true,
+            })}
+          />
+        )}
         {/* Assigning is all that an operator without levels.edit can do here. */}
         {!canEdit && cardsSection}
         {canEdit && (

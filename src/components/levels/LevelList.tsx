@@ -89,7 +89,7 @@ function LevelRow({level}: {level: AccessLevelSummary}) {
       note={
         level.disabledEntryCount > 0
           ? t('levels.disabled.count', {count: level.disabledEntryCount})
-          : undefined
+          : level.otherSites && t(`siteAccess.level.${level.otherSites}.title`)
       }
       leading={<IconBadge icon="key" />}
       isHighlighted={

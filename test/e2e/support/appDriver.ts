@@ -3,7 +3,7 @@ import operators from '../../../server/dev/operators.json';
 import {areas} from '../../../src/i18n/locales/en/areas';
 import {home} from '../../../src/i18n/locales/en/home';
 
-type Username = 'admin' | 'guard' | 'hr' | 'observer';
+type Username = 'admin' | 'guard' | 'hr' | 'observer' | 'warehouse';
 
 export function getLogin(username: Username) {
   const password =

@@ -25,5 +25,6 @@ export {security} from './security';
 export {servers} from './servers';
 export {settings} from './settings';
 export {signIn} from './signIn';
+export {siteAccess} from './siteAccess';
 export {time} from './time';
 export {video} from './video';

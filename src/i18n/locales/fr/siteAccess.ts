@@ -1,0 +1,27 @@
+export const siteAccess = {
+  card: {
+    some: {
+      title: 'Donne aussi accès à d’autres sites',
+      message:
+        'Vous pouvez suspendre cette carte ou la déclarer perdue. Pour changer son numéro, son code PIN ou ses dates, l’activer ou la supprimer, adressez-vous à un opérateur qui a tous ses sites.',
+    },
+    none: {
+      title: 'Ne donne accès qu’à d’autres sites',
+      message:
+        'Vous pouvez ajouter les niveaux de vos sites. Pour toute autre modification, adressez-vous à un opérateur de ces sites.',
+    },
+  },
+  level: {
+    some: {
+      title: 'Comprend d’autres sites',
+      message:
+        'Seuls les portes et les étages de vos sites sont affichés. Pour modifier ou attribuer ce niveau, adressez-vous à un opérateur qui a tous ses sites.',
+    },
+    only: {
+      title: 'Appartient à d’autres sites',
+      message:
+        'Pour voir ses portes, le modifier ou l’attribuer, adressez-vous à un opérateur de ces sites.',
+    },
+  },
+  fixedLevels: 'Les niveaux d’autres sites ne peuvent pas être retirés ici.',
+};
