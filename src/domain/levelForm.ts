@@ -26,6 +26,14 @@ export function getLevelFormValues(level?: AccessLevel): LevelFormValues {
   return {name: level?.name ?? '', entries: level?.entries ?? []};
 }
 
+export function getCopyValues(
+  {name, entries}: AccessLevel,
+  suffix: string,
+): LevelFormValues {
+  const prefix = name.slice(0, MAX_LEVEL_NAME_LENGTH - suffix.length - 1);
+  return {name: `${prefix.trim()} ${suffix}`, entries};
+}
+
 /** Ignores the order of the entries. */
 export function compareEntries(before: LevelEntry[], after: LevelEntry[]) {
   const beforeById = indexByTargetId(before);

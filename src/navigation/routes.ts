@@ -31,7 +31,8 @@ export type DetailParamList = {
   CardImport: undefined;
   AccessCheck: AccessCheckInput;
   /** Without `levelId`, creates a level. */
-  LevelEditor: {levelId?: string};
+  /** A new level starts with the entries of `sourceLevelId`. */
+  LevelEditor: {levelId?: string; sourceLevelId?: string};
   LevelCards: {levelId: string; initialView: 'all' | 'assigned'};
   ReportRequest: ReportPreset;
   ReportJob: {jobId: string};

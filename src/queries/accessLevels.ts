@@ -5,6 +5,7 @@ import {
   useQueryClient,
   type QueryFunctionContext,
 } from '@tanstack/react-query';
+import {useMemo} from 'react';
 import {
   getAccessLevel,
   listAccessLevels,
@@ -13,8 +14,10 @@ import {
 } from '../api/accessLevels';
 import {hasErrorCode} from '../api/apiError';
 import type {ApiClient} from '../api/client';
+import {searchLevels, type LevelMatch} from '../domain/levelSearch';
 import {useApi, useIsPermitted} from '../session/sessionScope';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import {useAccessPoints} from './accessPoints';
 
 /** Covers the list, the offline copies and every single level. */
 export const LEVELS_QUERY_KEY = ['accessLevels'];
@@ -63,16 +66,40 @@ export function useAccessLevel(levelId: string | undefined) {
   });
 }
 
-/** Keeps every level, with its entries, in the offline cache. */
-export function useOfflineLevels(): void {
-  const api = useApi();
-  useQuery({
+function createOfflineLevelsQuery(api: ApiClient) {
+  return queryOptions({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: OFFLINE_LEVELS_QUERY_KEY,
     queryFn: context => fetchChangedLevels(api, context),
+  });
+}
+
+/** Keeps every level, with its entries, in the offline cache. */
+export function useOfflineLevels(): void {
+  useQuery({
+    ...createOfflineLevelsQuery(useApi()),
     enabled: useIsPermitted('levels.view'),
     notifyOnChangeProps: [],
   });
+}
+
+/** Searches the offline copies, so it sends no request. Without levels.view it knows only the levels' names. */
+export function useLevelMatches(levels: AccessLevelSummary[] | undefined, search: string): LevelMatch[] {
+  const points = useAccessPoints({isEnabled: false}).data;
+  const levelsById = useQuery({
+    ...createOfflineLevelsQuery(useApi()),
+    enabled: false,
+  }).data;
+  return useMemo(
+    () =>
+      searchLevels(
+        levels ?? [],
+        id => levelsById?.[id]?.entries.map(entry => entry.targetId) ?? [],
+        points ?? [],
+        search,
+      ),
+    [levels, levelsById, points, search],
+  );
 }
 
 /** Shares the list's request, and then requests only the levels whose entries differ from their copy's. */

@@ -16,7 +16,10 @@ test('access levels', async ({app, api, page, context, simulator}) => {
   await expect(app.getButton(/^Engineering/)).toBeVisible();
   await captureScreenshot(page, 'levels');
 
-  await page.getByRole('searchbox').fill('Rooftop');
+  await page.getByRole('searchbox').fill('server room');
+  await captureScreenshot(page, 'levels-by-door');
+
+  await page.getByRole('searchbox').fill('Helipad');
   await captureScreenshot(page, 'levels-no-results');
 
   await page.getByRole('searchbox').clear();

@@ -1,8 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {describeLevelTargets} from '../../i18n/levelText';
-import {useAccessLevels} from '../../queries/accessLevels';
-import {matchesSearch} from '../../utils/text';
+import {describeLevelTargets, describePoints} from '../../i18n/levelText';
+import {useAccessLevels, useLevelMatches} from '../../queries/accessLevels';
 import {
   BottomSheet,
   Button,
@@ -46,15 +45,8 @@ function LevelChecklist({
     [levelsQuery.data],
   );
   const [search, setSearch] = useState('');
-  const sections = useMemo(
-    () => [
-      {
-        key: 'levels',
-        items: (levels ?? []).filter(({name}) => matchesSearch(name, search)),
-      },
-    ],
-    [levels, search],
-  );
+  const items = useLevelMatches(levels, search);
+  const sections = useMemo(() => [{key: 'levels', items}], [items]);
 
   if (levels === undefined) {
     return (
@@ -80,7 +72,7 @@ function LevelChecklist({
       renderRow={level => (
         <ListRow
           title={level.name}
-          subtitle={describeLevelTargets(t, level)}
+          subtitle={describePoints(t, level.points) || describeLevelTargets(t, level)}
           leading={<IconBadge icon="key" />}
           toggle={{role: 'checkbox', isChecked: levelIds.includes(level.id)}}
           onPress={() => onToggle(level.id)}

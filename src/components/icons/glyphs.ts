@@ -20,6 +20,7 @@ export {default as chevronRight} from 'lucide-react-native/icons/chevron-right';
 export {default as clock} from 'lucide-react-native/icons/clock';
 export {default as close} from 'lucide-react-native/icons/x';
 export {default as cloudOff} from 'lucide-react-native/icons/cloud-off';
+export {default as copy} from 'lucide-react-native/icons/copy';
 export {default as denied} from 'lucide-react-native/icons/ban';
 export {default as door} from 'lucide-react-native/icons/door-closed';
 export {default as doorOpen} from 'lucide-react-native/icons/door-open';

@@ -5,7 +5,7 @@ import {MAX_LEVEL_NAME_LENGTH} from '../../domain/levelForm';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
-import {Banner, DiscardGuard, FormTextField} from '../common';
+import {Banner, DiscardGuard, FormTextField, IconButton} from '../common';
 import {EditorNotices} from '../editor';
 import {DetailScreen, ScrollContent} from '../layout';
 import {DeleteLevelButton} from './DeleteLevelButton';
@@ -22,19 +22,24 @@ const TARGET_TYPES = ['door', 'floor'] as const;
 type Props = {
   /** Undefined for a new level. */
   level: AccessLevel | undefined;
+  /** The level that a new one copies. */
+  sourceLevel: AccessLevel | undefined;
   points: AccessPoint[];
   schedules: Schedule[];
   isDeleted: boolean;
   /** The editor stays open for a new level, because assigning it is the next step. */
   onCreated: (levelId: string) => void;
+  onDuplicate: () => void;
 };
 
 export function LevelEditor({
   level,
+  sourceLevel,
   points,
   schedules,
   isDeleted,
   onCreated,
+  onDuplicate,
 }: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
@@ -42,7 +47,7 @@ export function LevelEditor({
   const hasEditPermission = useLevelPermission('levels.edit', level);
   const canEdit = hasEditPermission && !isDeleted;
   const {isClosing, closeEditor} = useEditorExit();
-  const form = useLevelForm(level, onCreated);
+  const form = useLevelForm(level, sourceLevel, onCreated);
 
   function handleSaved(savedLevel: AccessLevel) {
     showToast(t('levels.saved', {name: savedLevel.name}));
@@ -67,11 +72,19 @@ export function LevelEditor({
       actions={
         level &&
         hasEditPermission && (
+          <>
+          <IconButton
+            icon="copy"
+            label={t('levels.duplicate')}
+            isDisabled={!isOnline || isDeleted || isSaving}
+            onPress={onDuplicate}
+          />
           <DeleteLevelButton
             level={level}
             isDisabled={isDeleted || isSaving}
             onDeleted={closeEditor}
           />
+          </>
         )
       }
       footer={

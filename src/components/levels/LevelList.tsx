@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import type {AccessLevelSummary} from '../../api/accessLevels';
-import {describeLevelTargets} from '../../i18n/levelText';
+import type {LevelMatch} from '../../domain/levelSearch';
+import {describeLevelTargets, describePoints} from '../../i18n/levelText';
 import {useArea} from '../../navigation/areaContext';
-import {useAccessLevels} from '../../queries/accessLevels';
+import {useAccessLevels, useLevelMatches} from '../../queries/accessLevels';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
-import {joinDetails, matchesSearch} from '../../utils/text';
+import {joinDetails} from '../../utils/text';
 import {EmptyState, IconBadge, ListRow, QueryPlaceholder} from '../common';
 import {ScrollContent, SearchableList} from '../layout';
 
@@ -18,6 +18,7 @@ type Props = {
 export function LevelList({search, onChangeSearch, onCreate}: Props) {
   const {t} = useTranslation();
   const levels = useAccessLevels();
+  const items = useLevelMatches(levels.data, search);
 
   if (!levels.data?.length) {
     return (
@@ -30,7 +31,6 @@ export function LevelList({search, onChangeSearch, onCreate}: Props) {
       </ScrollContent>
     );
   }
-  const items = levels.data.filter(({name}) => matchesSearch(name, search));
   return (
     <SearchableList
       searchLabel={t('levels.search')}
@@ -72,18 +72,18 @@ function NoLevelsState({onCreate}: Pick<Props, 'onCreate'>) {
   );
 }
 
-function renderLevelRow(level: AccessLevelSummary) {
+function renderLevelRow(level: LevelMatch) {
   return <LevelRow level={level} />;
 }
 
-function LevelRow({level}: {level: AccessLevelSummary}) {
+function LevelRow({level}: {level: LevelMatch}) {
   const {t} = useTranslation();
   const {selectedRoute, openDetail} = useArea();
   return (
     <ListRow
       title={level.name}
       subtitle={joinDetails(
-        describeLevelTargets(t, level),
+        level.isMatchedByPoint ? describePoints(t, level.points) : describeLevelTargets(t, level),
         t('cards.count', {count: level.cardCount}),
       )}
       note={

@@ -1,8 +1,11 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useMemo} from 'react';
 import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type {AccessLevel} from '../../api/accessLevels';
 import {hasErrorCode} from '../../api/apiError';
 import {
+  getCopyValues,
   getLevelFormValues,
   hasLevelChanges,
   levelFormSchema,
@@ -12,10 +15,9 @@ import {
 import {useSaveLevel} from '../../queries/accessLevelMutations';
 import {useRevisionedForm, type FormModel} from '../editor';
 
-const LEVEL_FORM_MODEL: FormModel<AccessLevel, LevelFormValues> = {
+const LEVEL_FORM_MODEL: Omit<FormModel<AccessLevel, LevelFormValues>, 'getValues'> = {
   kind: 'level',
   resolver: yupResolver(levelFormSchema),
-  getValues: getLevelFormValues,
   getName: level => level.name,
   hasChanges: hasLevelChanges,
   mergeValues: mergeLevelValues,
@@ -29,10 +31,22 @@ export type LevelForm = ReturnType<typeof useLevelForm>;
 
 export function useLevelForm(
   level: AccessLevel | undefined,
+  sourceLevel: AccessLevel | undefined,
   onCreated: (levelId: string) => void,
 ) {
+  const {t} = useTranslation();
+  const model = useMemo(
+    () => ({
+      ...LEVEL_FORM_MODEL,
+      getValues: (record?: AccessLevel) =>
+        sourceLevel && !record
+          ? getCopyValues(sourceLevel, t('levels.copySuffix'))
+          : getLevelFormValues(record),
+    }),
+    [sourceLevel, t],
+  );
   const form = useRevisionedForm({
-    model: LEVEL_FORM_MODEL,
+    model,
     record: level,
     write: useSaveLevel(level?.id),
     onCreated,

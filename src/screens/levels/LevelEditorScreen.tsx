@@ -12,18 +12,20 @@ export function LevelEditorScreen({
   navigation,
 }: DetailScreenProps<'LevelEditor'>) {
   const {t} = useTranslation();
-  const {levelId} = route.params;
+  const {levelId, sourceLevelId} = route.params;
   const summary = useAccessLevels().data?.find(({id}) => id === levelId);
   const level = useAccessLevel(levelId);
+  const sourceLevel = useAccessLevel(sourceLevelId);
   const points = useAccessPoints();
   const schedules = useSchedules();
 
   if (
     !points.data ||
     !schedules.data ||
-    (levelId !== undefined && !level.data)
+    (levelId !== undefined && !level.data) ||
+    (sourceLevelId !== undefined && !sourceLevel.data)
   ) {
-    const failedQueries = [level, points, schedules].filter(({error}) => error);
+    const failedQueries = [level, sourceLevel, points, schedules].filter(({error}) => error);
     return (
       <DetailScreen
         title={summary?.name ?? t(levelId ? 'levels.level' : 'levels.newTitle')}
@@ -44,12 +46,14 @@ export function LevelEditorScreen({
   return (
     <LevelEditor
       level={level.data}
+      sourceLevel={sourceLevel.data}
       points={points.data}
       schedules={schedules.data}
       isDeleted={hasErrorCode(level.error, 'NOT_FOUND')}
       onCreated={createdLevelId =>
-        navigation.setParams({levelId: createdLevelId})
+        navigation.setParams({levelId: createdLevelId, sourceLevelId: undefined})
       }
+      onDuplicate={() => navigation.replace('LevelEditor', {sourceLevelId: levelId})}
     />
   );
 }

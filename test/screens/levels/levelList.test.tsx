@@ -32,11 +32,44 @@ describe('level list', () => {
       levels: [buildLevel(), buildLevel({id: 'level-2', name: 'Sécurité'})],
     });
 
-    fillField('Search access levels', 'securite');
+    fillField('Search level or door', 'securite');
     await advanceTime();
 
     expect(screen.getByText('Sécurité')).toBeOnTheScreen();
     expect(screen.queryByText('Engineering')).toBeNull();
+  });
+
+  it('finds the levels that open a door, and names it', async () => {
+    await openLevelList({
+      levels: [buildLevel(), buildLevel({id: 'level-2', name: 'Empty', entries: []})],
+    });
+
+    fillField('Search level or door', 'Server room');
+    await advanceTime();
+
+    expect(screen.getByText(/^Server room · /)).toBeOnTheScreen();
+    expect(screen.queryByText('Empty')).toBeNull();
+  });
+
+  it('duplicates a level as a new one', async () => {
+    const {server} = await openLevel();
+
+    await pressButton('Duplicate level');
+    await pressButton('Save level');
+
+    expect(server.listRequests('POST /access-levels')).toMatchObject([
+      {body: {name: 'Engineering (copy)', entries: buildLevel().entries}},
+    ]);
+  });
+
+  it("names each level's doors in the card editor's picker", async () => {
+    await renderAppWithLevels();
+    await openArea('Cards');
+    await pressButton('Add card');
+
+    await pressButton('Add access level');
+
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/Server room/);
   });
 
   it('offers to create the first level', async () => {

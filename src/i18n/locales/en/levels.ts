@@ -1,7 +1,10 @@
 export const levels = {
   title: 'Access levels',
   level: 'Access level',
-  search: 'Search access levels',
+  search: 'Search level or door',
+  duplicate: 'Duplicate level',
+  copySuffix: '(copy)',
+  namesAndMore: '{{names}} and {{hiddenCount, number}} more',
   add: 'Add access level',
   count_one: '{{count, number}} level',
   count_other: '{{count, number}} levels',

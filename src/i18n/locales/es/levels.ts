@@ -1,7 +1,10 @@
 export const levels = {
   title: 'Niveles de acceso',
   level: 'Nivel de acceso',
-  search: 'Buscar un nivel',
+  search: 'Buscar nivel o puerta',
+  duplicate: 'Duplicar nivel',
+  copySuffix: '(copia)',
+  namesAndMore: '{{names}} y {{hiddenCount, number}} más',
   add: 'Añadir nivel de acceso',
   count_one: '{{count, number}} nivel',
   count_other: '{{count, number}} niveles',

@@ -1,7 +1,10 @@
 export const levels = {
   title: 'Niveaux d’accès',
   level: 'Niveau d’accès',
-  search: 'Rechercher un niveau',
+  search: 'Rechercher un niveau ou une porte',
+  duplicate: 'Dupliquer le niveau',
+  copySuffix: '(copie)',
+  namesAndMore: '{{names}} et {{hiddenCount, number}} de plus',
   add: 'Ajouter un niveau d’accès',
   count_one: '{{count, number}} niveau',
   count_other: '{{count, number}} niveaux',
