@@ -1,7 +1,7 @@
 import type {DocumentPicker} from '../../src/services/documentPicker';
 
 export const documentPicker: DocumentPicker = {
-  async pickCsvFile(maxByteCount) {
+  async pickSpreadsheet(maxByteCount) {
     const file = await chooseFile();
     return file
       ? {
@@ -15,7 +15,7 @@ export const documentPicker: DocumentPicker = {
 function chooseFile(): Promise<File | undefined> {
   const input = document.createElement('input');
   input.type = 'file';
-  input.accept = '.csv,.tsv,.txt';
+  input.accept = '.csv,.tsv,.txt,.xlsx';
   return new Promise(resolve => {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();

@@ -14,7 +14,7 @@ import {runSystemActivity} from './systemActivity';
 const LOCAL_FILE_NAME = 'import.csv';
 
 export const documentPicker: DocumentPicker = {
-  async pickCsvFile(maxByteCount) {
+  async pickSpreadsheet(maxByteCount) {
     const pickedDocument = await pickDocument();
     if (!pickedDocument) {
       return null;
@@ -35,7 +35,7 @@ async function pickDocument() {
     // Android's providers label a CSV file with many media types, application/octet-stream included.
     const [pickedDocument] = await runSystemActivity(() =>
       pick({
-        type: Platform.OS === 'ios' ? 'public.text' : types.allFiles,
+        type: Platform.OS === 'ios' ? ['public.text', types.xlsx] : types.allFiles,
       }),
     );
     return pickedDocument;

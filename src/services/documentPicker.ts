@@ -6,5 +6,5 @@ export type PickedFile = {
 
 export type DocumentPicker = {
   /** Resolves to null when the operator cancels. */
-  pickCsvFile(maxByteCount: number): Promise<PickedFile | null>;
+  pickSpreadsheet(maxByteCount: number): Promise<PickedFile | null>;
 };

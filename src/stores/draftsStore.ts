@@ -1,11 +1,13 @@
 import type {NavigationState} from '@react-navigation/native';
 import {createStore} from 'zustand';
 import type {PendingAssignments} from '../domain/assignment';
+import type {ImportDraft} from '../domain/cardImport';
 
 /** The unsaved input of each editor, by editor name. */
 export type Drafts = {
   /** Reopens the editors. */
   navigationState: NavigationState;
+  cardImport: ImportDraft;
   /** Typed by `useDraftForm`. */
   [name: `form:${string}`]: unknown;
   /** The idempotency key of an unconfirmed write. */

@@ -1,4 +1,4 @@
-import {chooseCsvFile} from './support/cardSteps';
+import {chooseCsvFile, chooseImportOption} from './support/cardSteps';
 import {expect, test} from './support/fixtures';
 import {createLevel} from './support/levelSteps';
 
@@ -9,7 +9,7 @@ test('a file is imported once its problems are fixed', async ({
 }) => {
   await createLevel(api, 'Engineering', 'd9', 'always');
   const validRows =
-    '\uFEFFCard number;First name;Last name;Access levels\r\n0042;Łukasz;Nowak;engineering\r\n';
+    '\uFEFFCard number;First name;Last name;Groups\r\n0042;Łukasz;Nowak;engineering\r\n';
   await app.signIn('hr');
   await app.openArea('Cards');
   await app.getButton('Import cards').click();
@@ -20,10 +20,13 @@ test('a file is imported once its problems are fixed', async ({
   );
   await expect(app.getText('Row 2 is not UTF-8 text')).toBeVisible();
   await chooseCsvFile(page, `${validRows}43;Mei;Lin;Finance\r\n`);
+  await chooseImportOption(page, 'Groups', 'Access levels');
+  await app.getButton('Review changes').click();
   await expect(
     app.getText('No access level is named “Finance”.'),
   ).toBeVisible();
   await chooseCsvFile(page, `${validRows}43;Mei;Lin;\r\n`);
+  await app.getButton('Review changes').click();
   await app.getButton('Import 2 cards').click();
 
   await expect(app.getText('2 cards imported')).toBeVisible();

@@ -40,6 +40,7 @@ test(
       page,
       'Card number,First name,Last name\n1002,Omar,Haddad\n1003,Mei,Lin',
     );
+    await app.getButton('Review changes').click();
     await app.getButton('Import 2 cards').click();
 
     await app.getButton('Add photos').click();

@@ -41,7 +41,7 @@ describe('documentPicker', () => {
   it('returns the bytes without decoding them', async () => {
     mockDocument(MAX_BYTE_COUNT);
 
-    const file = await documentPicker.pickCsvFile(MAX_BYTE_COUNT);
+    const file = await documentPicker.pickSpreadsheet(MAX_BYTE_COUNT);
 
     expect(readFile).toHaveBeenCalledWith(COPY_PATH, 'base64');
     expect([...new Uint8Array(file?.content ?? new ArrayBuffer(0))]).toEqual([
@@ -57,7 +57,7 @@ describe('documentPicker', () => {
     async (_case, reportedByteCount) => {
       mockDocument(reportedByteCount, MAX_BYTE_COUNT + 1);
 
-      expect(await documentPicker.pickCsvFile(MAX_BYTE_COUNT)).toEqual({
+      expect(await documentPicker.pickSpreadsheet(MAX_BYTE_COUNT)).toEqual({
         name: 'starters.csv',
         content: null,
       });
@@ -69,7 +69,7 @@ describe('documentPicker', () => {
     mockDocument(MAX_BYTE_COUNT);
     jest.mocked(readFile).mockRejectedValue(new Error('EIO'));
 
-    await expect(documentPicker.pickCsvFile(MAX_BYTE_COUNT)).rejects.toThrow(
+    await expect(documentPicker.pickSpreadsheet(MAX_BYTE_COUNT)).rejects.toThrow(
       'EIO',
     );
 
@@ -82,7 +82,7 @@ describe('documentPicker', () => {
       {status: 'error', copyError: 'Offline'},
     ]);
 
-    await expect(documentPicker.pickCsvFile(MAX_BYTE_COUNT)).rejects.toThrow(
+    await expect(documentPicker.pickSpreadsheet(MAX_BYTE_COUNT)).rejects.toThrow(
       'keepLocalCopy failed',
     );
   });
@@ -90,6 +90,6 @@ describe('documentPicker', () => {
   it('returns null when the operator cancels', async () => {
     (pick as jest.Mock).mockRejectedValue({code: 'OPERATION_CANCELED'});
 
-    expect(await documentPicker.pickCsvFile(MAX_BYTE_COUNT)).toBeNull();
+    expect(await documentPicker.pickSpreadsheet(MAX_BYTE_COUNT)).toBeNull();
   });
 });

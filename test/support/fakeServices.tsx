@@ -40,8 +40,8 @@ export function createFakeServices() {
       shareFile: jest.fn(async () => true),
     },
     documentPicker: {
-      pickCsvFile: jest.fn<
-        ReturnType<DocumentPicker['pickCsvFile']>,
+      pickSpreadsheet: jest.fn<
+        ReturnType<DocumentPicker['pickSpreadsheet']>,
         [maxByteCount: number]
       >(async () => null),
     },

@@ -27,9 +27,10 @@ function createRequestHandler(
   route: Route,
 ): RequestHandler {
   const contentType = route.rawBody?.contentType ?? 'application/json';
+  const contentTypes = [contentType, route.rawBody?.otherContentType ?? []].flat();
   const readBody = promisify(
     route.rawBody
-      ? express.raw({type: contentType, limit: route.rawBody.maxByteCount})
+      ? express.raw({type: contentTypes, limit: route.rawBody.maxByteCount})
       : express.json({limit: MAX_JSON_BYTE_COUNT}),
   );
 
@@ -37,10 +38,10 @@ function createRequestHandler(
     // Authorization comes first, so the body of a refused request is never buffered.
     const actor = await authorizeRequest(context, route, request);
     if (route.body) {
-      if (request.is(contentType) === false) {
+      if (request.is(contentTypes) === false) {
         throw new ProblemError(
           'UNSUPPORTED_MEDIA_TYPE',
-          `Content-Type must be ${contentType}`,
+          `Content-Type must be ${contentTypes.join(' or ')}`,
         );
       }
       await readBody(request, response);

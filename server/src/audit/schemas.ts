@@ -7,7 +7,7 @@ const auditAreaSchema = z
   .enum([...new Set(Object.values(AREA_BY_AUDIT_ACTION))])
   .meta({id: 'AuditArea'});
 
-const auditSnapshotSchema = z
+export const auditSnapshotSchema = z
   .record(
     z.string(),
     z.union([

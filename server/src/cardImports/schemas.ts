@@ -1,15 +1,77 @@
 import {z} from 'zod';
 import {cardStateSchema} from '../access/decideAccess.js';
+import {auditSnapshotSchema} from '../audit/schemas.js';
 import {MAX_LEVELS_PER_CARD} from '../cards/schemas.js';
 import {importColumnSchema} from '../common/importColumn.js';
-import {createIdListSchema, booleanQuerySchema} from '../common/schemas.js';
+import {createIdListSchema, createTextSchema, booleanQuerySchema} from '../common/schemas.js';
+import {MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, MAX_STATE_VALUE_COUNT} from './limits.js';
 
-export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
-export const MAX_IMPORT_ROW_COUNT = 20_000;
-export const MAX_LISTED_PROBLEM_ROW_COUNT = 1000;
-export const MAX_LISTED_VALID_ROW_COUNT = 100;
+export const MAX_LISTED_ROW_COUNTS = {
+  problem: 1000,
+  changed: 1000,
+  keptLost: 1000,
+  new: 100,
+  unchanged: 0,
+};
 
-export const importQuerySchema = z.object({
+const columnChoiceSchema = z
+  .enum([...importColumnSchema.options, 'ignore'])
+  .meta({id: 'ImportColumnChoice'});
+
+/** A repeatable parameter of the form `text:option`. `text` can contain colons. */
+function createPairListSchema<Option extends string>(
+  options: Option[],
+  maxLength: number,
+) {
+  const pattern = new RegExp(`^([^]{1,200}):(${options.join('|')})$`);
+  return z.preprocess(
+    value => [value].flat(),
+    z
+      .array(
+        z
+          .string()
+          .regex(pattern, `Expected text, a colon and one of ${options}`)
+          .transform(pair => ({
+            text: pair.slice(0, pair.lastIndexOf(':')),
+            option: z.enum(options).parse(pair.split(':').at(-1)),
+          })),
+      )
+      .max(maxLength),
+  );
+}
+
+export const inspectionQuerySchema = z.object({
+  sheet: createTextSchema(1, 100)
+    .optional()
+    .describe('The name of the sheet to read. By default the first.'),
+  column: createPairListSchema(columnChoiceSchema.options, MAX_COLUMN_COUNT)
+    .optional()
+    .describe(
+      'What a column holds, by header or by position from 1: `Desk:ignore`, `4:state`. Repeat the parameter.',
+    ),
+});
+
+export const importQuerySchema = inspectionQuerySchema.extend({
+  stateValue: createPairListSchema(
+    cardStateSchema.options,
+    MAX_STATE_VALUE_COUNT,
+  )
+    .optional()
+    .describe(
+      'What a cell of the state column means: `Disabled:suspended`. Repeat the parameter.',
+    ),
+  updateExisting: booleanQuerySchema
+    .default(false)
+    .describe(
+      'Updates the card that has the number of a row. Needs cards.view.',
+    ),
+  expectedChangeHash: z
+    .string()
+    .max(100)
+    .optional()
+    .describe(
+      "A dry run's changeHash. Another effect on existing cards gives REVISION_CONFLICT.",
+    ),
   dryRun: booleanQuerySchema.default(false),
   dateOrder: z
     .enum(['dayFirst', 'monthFirst'])
@@ -22,7 +84,7 @@ export const importQuerySchema = z.object({
     )
     .optional()
     .describe(
-      'Levels for the rows that name none: repeat the parameter. A dry run ignores it.',
+      'Levels for the new cards that name none: repeat the parameter. A dry run ignores it.',
     ),
 });
 
@@ -33,11 +95,15 @@ const rowProblemSchema = z
         'missingValue',
         'invalidNumber',
         'scientificNumber',
+        'invalidFacilityCode',
         'duplicateNumber',
         'numberInUse',
         'numberReportedLost',
         'nameTooLong',
         'controlCharacterInName',
+        'incompleteName',
+        'invalidValue',
+        'invalidPin',
         'unknownState',
         'invalidDate',
         'ambiguousDate',
@@ -46,11 +112,12 @@ const rowProblemSchema = z
         'tooManyLevels',
         'levelsNotPermitted',
         'levelOfOtherSite',
+        'cardNotPermitted',
         'extraCell',
       ])
       .meta({id: 'ImportProblemCode'}),
     column: importColumnSchema.optional(),
-    value: z.string().describe('The text at fault, shortened when long'),
+    value: z.string().describe('The text at fault, shortened when long. Empty for a PIN.'),
     cardholderName: z
       .string()
       .optional()
@@ -68,32 +135,94 @@ const importRowSchema = z
     number: z.string(),
     firstName: z.string(),
     lastName: z.string(),
-    state: cardStateSchema.optional(),
+    state: cardStateSchema,
     validFrom: z.iso.date().nullable(),
     expiresOn: z.iso.date().nullable(),
     accessLevels: z.array(z.object({id: z.uuid(), name: z.string()})),
+    validFromTime: z.string().optional(),
+    expiryTime: z.string().optional(),
+    department: z.string().optional(),
+    hasPin: z.boolean(),
+    outcome: z.enum(['new', 'changed', 'unchanged']),
+    change: z
+      .object({before: auditSnapshotSchema, after: auditSnapshotSchema})
+      .optional()
+      .describe('The fields that change, as the audit trail records them'),
+    isKeptLost: z
+      .boolean()
+      .describe("The card is lost, so the row's state is not applied"),
     problems: z.array(rowProblemSchema),
   })
   .meta({id: 'ImportRow'});
 
 export const cardImportSchema = z
   .object({
-    rowCount: z.int().max(MAX_IMPORT_ROW_COUNT),
+    rowCount: z
+      .int()
+      .max(MAX_IMPORT_ROW_COUNT)
+      .describe('The rows that are not skipped'),
+    skippedRowCount: z.int().describe('Rows without a card number'),
     problemRowCount: z.int(),
-    rowWithoutLevelCount: z.int().describe('Rows that name no access level'),
-    importedCount: z.int().describe('0 for a dry run'),
-    ignoredHeaders: z
-      .array(z.string())
-      .describe('Headers that name no known column'),
+    newRowCount: z.int(),
+    changedRowCount: z.int(),
+    unchangedRowCount: z.int(),
+    keptLostRowCount: z.int().describe('Unchanged rows with isKeptLost'),
+    rowWithoutLevelCount: z
+      .int()
+      .describe('New cards that name no access level'),
+    importedCount: z.int().describe('New and changed cards; 0 for a dry run'),
+    changeHash: z.string(),
+    ignoredHeaders: z.array(z.string()),
     rows: z
       .array(importRowSchema)
       .describe(
-        `In file order: the first ${MAX_LISTED_PROBLEM_ROW_COUNT} rows with problems and the first ${MAX_LISTED_VALID_ROW_COUNT} without`,
+        `In file order, and at most this many of each kind: ${JSON.stringify(MAX_LISTED_ROW_COUNTS)}`,
       ),
   })
   .meta({id: 'CardImport'});
 
+const inspectedColumnSchema = z
+  .object({
+    position: z.int().describe('From 1'),
+    header: z.string(),
+    sampleValues: z.array(z.string()),
+    choice: z
+      .union([columnChoiceSchema, z.null()])
+      .describe('The proposal, or null when the operator must choose'),
+    stateValues: z
+      .array(
+        z.object({
+          value: z.string(),
+          state: z.union([cardStateSchema, z.null()]),
+        }),
+      )
+      .nullable()
+      .describe(
+        'The distinct cells with their proposed state, for use as the state column. Null when they are too many or too long.',
+      ),
+  })
+  .meta({id: 'ImportInspectionColumn'});
+
+export const importInspectionSchema = z
+  .object({
+    rowCount: z.int(),
+    enrolledCount: z
+      .int()
+      .describe('Rows whose number, by the proposal, is that of a card'),
+    isRemembered: z
+      .boolean()
+      .describe('The proposal is from the last import with these headers'),
+    sheetNames: z.array(z.string()).describe('Empty for a CSV file'),
+    columns: z
+      .array(inspectedColumnSchema)
+      .describe('Those with a header or a value'),
+  })
+  .meta({id: 'ImportInspection'});
+
 export type ImportColumn = z.infer<typeof importColumnSchema>;
+export type ColumnChoice = z.infer<typeof columnChoiceSchema>;
+export type InspectionQuery = z.output<typeof inspectionQuerySchema>;
+export type ImportInspection = z.infer<typeof importInspectionSchema>;
 export type ImportQuery = z.output<typeof importQuerySchema>;
 export type DateOrder = ImportQuery['dateOrder'];
 export type ImportProblem = z.infer<typeof rowProblemSchema>;

@@ -1,116 +1,105 @@
-import {setImmediate} from 'node:timers/promises';
 import {listAccessLevels} from '../accessLevels/service.js';
-import {hasPermission, type Actor} from '../authorization/actor.js';
-import {getNumberValue} from '../cards/cardNumber.js';
-import {getVisibleOwnerName} from '../cards/checks.js';
+import {requirePermission, type Actor} from '../authorization/actor.js';
+import {writeCardsInBulk} from '../cards/bulkCreationService.js';
 import type {CardWriteContext} from '../cards/context.js';
-import {createCardsInBulk} from '../cards/bulkCreationService.js';
-import {findNumberOwners} from '../cards/readRepository.js';
-import type {NewCard} from '../cards/schemas.js';
 import {ProblemError} from '../common/problem.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
-import {checkRow, type RowRules} from './checkRow.js';
+import {createStateLookup, resolveColumns} from './columnMapping.js';
+import {shortenValue} from './limits.js';
+import {mapInChunks} from './mapInChunks.js';
+import {upsertMapping} from './mappingRepository.js';
 import {createLevelMatcher} from './matchLevels.js';
-import {readTable, type TableRow} from './readTable.js';
-import {
-  MAX_LISTED_PROBLEM_ROW_COUNT,
-  MAX_LISTED_VALID_ROW_COUNT,
-  type CardImport,
-  type ImportQuery,
-  type ImportRow,
-} from './schemas.js';
+import {parseRow} from './parseRow.js';
+import {planImport} from './planImport.js';
+import type {RowPlan} from './planRow.js';
+import {readTable} from './readTable.js';
+import type {CardImport, ImportQuery} from './schemas.js';
+import {summarizePlan} from './summarizePlan.js';
 
-const ROWS_PER_EVENT_LOOP_TURN = 200;
-
-/** Imports every row of `file` or none. A dry run only reports the rows' problems. */
+/** Imports every row of `file` or none. A dry run only reports what would happen. */
 export async function importCards(
   actor: Actor,
   context: CardWriteContext,
   file: Buffer,
-  {dryRun, dateOrder, defaultLevelId = []}: ImportQuery,
+  query: ImportQuery,
 ): Promise<CardImport> {
-  const table = await readTable(file);
-  const rows = await checkRows(table.rows, {
-    dateOrder,
-    canAssignLevels: hasPermission(actor, 'levels.assign'),
-    matchLevels: createLevelMatcher(
-      (await listAccessLevels(actor, context.database)).items,
-    ),
-  });
-  const summarizeImport = (): CardImport => ({
-    rowCount: rows.length,
-    problemRowCount: rows.filter(hasProblems).length,
-    rowWithoutLevelCount: rows.filter(row => row.accessLevels.length === 0)
-      .length,
-    importedCount: dryRun ? 0 : rows.length,
-    ignoredHeaders: table.ignoredHeaders,
-    rows: selectListedRows(rows),
-  });
+  const {updateExisting, stateValue: stateValues = []} = query;
+  if (updateExisting) {
+    requirePermission(actor, 'cards.view');
+  }
+  const {columns, choices, rows, ...fileSummary} = await parseFile(
+    actor,
+    context,
+    file,
+    query,
+  );
 
-  if (dryRun) {
-    await addNumberConflicts(actor, context.database, rows);
-  } else {
-    await createCardsInBulk(actor, context, async transaction => {
-      await addNumberConflicts(actor, transaction, rows);
-      requireNoProblems(rows);
-      await storeWriteResult(transaction, actor, summarizeImport());
-      return rows.map(row => convertToNewCard(row, defaultLevelId));
+  async function createPreview(database: Queryable) {
+    const plans = await planImport(actor, context, database, {
+      rows,
+      updateExisting,
     });
+    const summary = await summarizePlan(plans);
+    return {plans, preview: {...summary, ...fileSummary, importedCount: 0}};
   }
-  return summarizeImport();
+
+  if (query.dryRun) {
+    return (await createPreview(context.database)).preview;
+  }
+  return writeCardsInBulk(actor, context, async transaction => {
+    const {plans, preview} = await createPreview(transaction);
+    requireImportable(preview, query);
+    await upsertMapping(transaction, columns, {choices, stateValues});
+    const result = await storeWriteResult(transaction, actor, {
+      ...preview,
+      importedCount: preview.newRowCount + preview.changedRowCount,
+    });
+    return {result, ...listWrites(plans, query)};
+  });
 }
 
-async function checkRows(tableRows: TableRow[], rules: RowRules) {
-  const rows: ImportRow[] = [];
-  for (const tableRow of tableRows) {
-    rows.push(checkRow(tableRow, rules));
-    if (rows.length % ROWS_PER_EVENT_LOOP_TURN === 0) {
-      await setImmediate();
-    }
-  }
-  return rows;
-}
-
-async function addNumberConflicts(
+async function parseFile(
   actor: Actor,
-  database: Queryable,
-  rows: ImportRow[],
+  {database, installation, adapters}: CardWriteContext,
+  file: Buffer,
+  query: ImportQuery,
 ) {
-  const numberedRows = rows.filter(row =>
-    row.problems.every(problem => problem.column !== 'number'),
-  );
-  const owners = await findNumberOwners(
-    database,
-    numberedRows.map(row => row.number),
-  );
-  const firstRowNumbers = new Map<string, number>();
-
-  for (const {number, rowNumber, problems} of numberedRows) {
-    const cell = {column: 'number', value: number} as const;
-    const owner = owners.get(number);
-    const firstRowNumber = firstRowNumbers.get(getNumberValue(number));
-    if (owner) {
-      const code = owner.isReplaced ? 'numberReportedLost' : 'numberInUse';
-      problems.unshift({
-        code,
-        ...cell,
-        cardholderName: getVisibleOwnerName(actor, owner),
-      });
-    } else if (firstRowNumber) {
-      problems.unshift({code: 'duplicateNumber', ...cell, firstRowNumber});
-    } else {
-      firstRowNumbers.set(getNumberValue(number), rowNumber);
-    }
+  const table = await readTable(file, query.sheet);
+  const choices = resolveColumns(table.columns, query);
+  const levels = await listAccessLevels(actor, database);
+  const rules = {
+    choices,
+    dateOrder: query.dateOrder,
+    timeZone: installation.timeZone,
+    lookUpState: createStateLookup(query.stateValue),
+    matchLevels: createLevelMatcher(levels.items),
+    isPinSupported: (pin: string) => adapters.accessControl.isPinSupported(pin),
+  };
+  const rows = (
+    await mapInChunks(table.rows, row => parseRow(row, rules))
+  ).filter(row => row !== null);
+  if (rows.length === 0) {
+    throw new ProblemError('IMPORT_EMPTY', 'No row has a card number');
   }
+  return {
+    columns: table.columns,
+    choices,
+    rows,
+    skippedRowCount: table.rows.length - rows.length,
+    ignoredHeaders: table.columns.flatMap(({header, values}, index) =>
+      choices[index] === 'ignore' && values.size > 0
+        ? shortenValue(header || `#${index + 1}`)
+        : [],
+    ),
+  };
 }
 
-function hasProblems(row: ImportRow): boolean {
-  return row.problems.length > 0;
-}
-
-function requireNoProblems(rows: ImportRow[]): void {
-  const row = rows.find(hasProblems);
+function requireImportable(
+  {rows, changeHash}: CardImport,
+  {expectedChangeHash = changeHash}: ImportQuery,
+): void {
+  const row = rows.find(({problems}) => problems.length > 0);
   if (row) {
     const codes = row.problems.map(problem => problem.code).join(', ');
     throw new ProblemError(
@@ -119,28 +108,25 @@ function requireNoProblems(rows: ImportRow[]): void {
       {rowNumber: row.rowNumber},
     );
   }
+  if (changeHash !== expectedChangeHash) {
+    throw new ProblemError(
+      'REVISION_CONFLICT',
+      'Nothing was imported. Cards changed since the dry run that gave expectedChangeHash.',
+    );
+  }
 }
 
-function convertToNewCard(row: ImportRow, defaultLevelIds: string[]): NewCard {
+function listWrites(plans: RowPlan[], {defaultLevelId = []}: ImportQuery) {
   return {
-    number: row.number,
-    firstName: row.firstName,
-    lastName: row.lastName,
-    state: row.state ?? 'active',
-    validFrom: row.validFrom,
-    expiresOn: row.expiresOn,
-    accessLevelIds:
-      row.accessLevels.length > 0
-        ? row.accessLevels.map(level => level.id)
-        : defaultLevelIds,
+    newCards: plans
+      .filter(plan => !plan.before)
+      .map(({after, changes}) => ({
+        ...after,
+        pin: changes.pin,
+        accessLevelIds: changes.accessLevelIds ?? defaultLevelId,
+      })),
+    cardChanges: plans.flatMap(({before, changes, preview}) =>
+      before && preview.change ? {before, changes} : [],
+    ),
   };
-}
-
-function selectListedRows(rows: ImportRow[]): ImportRow[] {
-  return [
-    ...rows.filter(hasProblems).slice(0, MAX_LISTED_PROBLEM_ROW_COUNT),
-    ...rows
-      .filter(row => !hasProblems(row))
-      .slice(0, MAX_LISTED_VALID_ROW_COUNT),
-  ].sort((a, b) => a.rowNumber - b.rowNumber);
 }

@@ -6,11 +6,13 @@ import type {ImportColumn} from './schemas.js';
 
 // Each list has English, French and Spanish terms, those of the card list report included.
 
-const HEADERS_BY_COLUMN: Record<ImportColumn, string> = {
+/** No header tells the order of a full name, so those columns are always mapped. */
+const HEADERS_BY_COLUMN: Partial<Record<ImportColumn, string>> = {
   number:
-    'card number, number, card, card no, badge, badge number, badge no, ' +
+    'card number, number, card, card no, card id, badge, badge number, badge no, badge id, ' +
     'numéro de badge, numéro de carte, n° de badge, n° badge, numéro, carte, ' +
     'número de tarjeta, nº de tarjeta, tarjeta',
+  facilityCode: 'facility code, fc, code site, código de instalación',
   firstName: 'first name, given name, forename, prénom, nombre',
   lastName:
     'last name, surname, family name, nom, nom de famille, apellido, apellidos',
@@ -26,6 +28,10 @@ const HEADERS_BY_COLUMN: Record<ImportColumn, string> = {
   accessLevels:
     'access levels, access level, levels, level, niveaux d’accès, niveau d’accès, niveaux, ' +
     'niveles de acceso, nivel de acceso, niveles',
+  pin: 'pin, code pin',
+  department: 'department, service, departamento',
+  email: 'e-mail, courriel, correo electrónico',
+  notes: 'notes, notas',
 };
 
 const WORDS_BY_STATE: Record<CardState, string> = {
@@ -54,8 +60,9 @@ function createTermLookup<Value>(
   return text => valuesByKey.get(createTermKey(text));
 }
 
-export const findColumn = createTermLookup(importColumnSchema.options, column =>
-  HEADERS_BY_COLUMN[column].split(','),
+export const findColumn = createTermLookup(
+  importColumnSchema.options,
+  column => HEADERS_BY_COLUMN[column]?.split(',') ?? [],
 );
 
 export const findState = createTermLookup(cardStateSchema.options, state =>

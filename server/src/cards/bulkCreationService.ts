@@ -4,6 +4,7 @@ import {runBulkCardTransaction} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
 import {isIntegrityViolation, type Queryable} from '../db/pool.js';
 import {CARDS_PER_STATEMENT, enqueueByLevel} from './bulkQueue.js';
+import {applyCardChanges, type CardChange} from './bulkUpdateService.js';
 import {listLevelIds, type CardFields} from './cardFields.js';
 import type {CardWriteContext} from './context.js';
 import {storeCards} from './creationService.js';
@@ -11,36 +12,55 @@ import {publishCardChange} from './messages.js';
 import {findLostNumber} from './readRepository.js';
 import type {NewCard} from './schemas.js';
 
+type BulkWrite<Result> = {
+  newCards: NewCard[];
+  cardChanges: CardChange[];
+  result: Result;
+};
+
 /**
- * Creates all of the cards or none, while other card changes go on. `getNewCards` checks
- * the numbers, and runs again when one of those changes took a number or deleted a level.
+ * Creates and changes all of the cards or none, while other card changes go on. `planWrite` checks
+ * the numbers, and runs again when one of those changes took a number, edited a card or deleted a level.
  */
-export async function createCardsInBulk(
+export async function writeCardsInBulk<Result>(
   actor: Actor,
   context: CardWriteContext,
-  getNewCards: (transaction: Queryable) => Promise<NewCard[]>,
-): Promise<CardFields[]> {
-  const createCards = () =>
+  planWrite: (transaction: Queryable) => Promise<BulkWrite<Result>>,
+): Promise<Result> {
+  const writeCards = () =>
     runBulkCardTransaction(context.database, async (transaction, lockCards) => {
-      const inputs = await getNewCards(transaction);
-      const cards = await storeInChunks(actor, context, transaction, inputs);
+      const {newCards, cardChanges, result} = await planWrite(transaction);
+      const cards = await storeInChunks(actor, context, transaction, newCards);
+      // Last, so that a revocation waits for a changed card's row as briefly as possible.
+      const {queueEntries, changedLevelIds} = await applyCardChanges(
+        actor,
+        context,
+        transaction,
+        cardChanges,
+      );
       await enqueueByLevel(
         transaction,
-        cards.map(card => ({card, cause: 'bulkLoad'})),
+        [
+          ...queueEntries,
+          ...cards.map(card => ({card, cause: 'bulkLoad' as const})),
+        ],
         lockCards,
       );
-      return cards;
+      return {result, cards, cardChanges, changedLevelIds};
     });
 
-  const cards = await createCards().catch((error: unknown) => {
-    if (!isIntegrityViolation(error)) {
-      throw error;
-    }
-    return createCards();
-  });
-  const cardIds = cards.map(card => card.id);
-  publishCardChange(context, 'created', cardIds, listLevelIds(cards));
-  return cards;
+  const {result, cards, cardChanges, changedLevelIds} =
+    await writeCards().catch((error: unknown) => {
+      if (!isIntegrityViolation(error)) {
+        throw error;
+      }
+      return writeCards();
+    });
+  const createdIds = cards.map(card => card.id);
+  const updatedIds = cardChanges.map(({before}) => before.id);
+  publishCardChange(context, 'created', createdIds, listLevelIds(cards));
+  publishCardChange(context, 'updated', updatedIds, changedLevelIds);
+  return result;
 }
 
 async function storeInChunks(

@@ -29,6 +29,8 @@ export const timeOfDaySchema = z
   .string()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time from 00:00 to 23:59');
 
+export const pinSchema = z.string().regex(/^\d{4,6}$/, 'Expected 4 to 6 digits');
+export const notesSchema = createTextSchema(1, MAX_NOTES_LENGTH);
 export const departmentSchema = createTextSchema(1, MAX_DEPARTMENT_LENGTH);
 export const suspensionReasonSchema = createTextSchema(1, 200);
 export const cardEmailSchema = createTextSchema(1, 254).regex(
@@ -151,7 +153,7 @@ const optionalCardFields = {
     .describe("The site's time on expiresOn at which the card stops working"),
   department: departmentSchema.nullish(),
   email: cardEmailSchema.nullish(),
-  notes: createTextSchema(1, MAX_NOTES_LENGTH).nullish(),
+  notes: notesSchema.nullish(),
   suspensionReason: suspensionReasonSchema
     .nullish()
     .describe('Cleared when the suspension ends'),
@@ -166,9 +168,7 @@ const cardFields = {
   validFrom: dateSchema.nullable(),
   expiresOn: dateSchema.nullable(),
   accessLevelIds: createIdListSchema(MAX_LEVELS_PER_CARD),
-  pin: z
-    .string()
-    .regex(/^\d{4,6}$/, 'Expected 4 to 6 digits')
+  pin: pinSchema
     .nullish()
     .describe('Write-only. Null removes the PIN; leaving it out keeps it.'),
 };

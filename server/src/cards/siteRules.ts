@@ -1,5 +1,6 @@
 import {findLevelSites, type LevelSites} from '../accessLevels/repository.js';
 import {
+  hasSiteAccess,
   requireSiteAccess,
   type SiteScope,
 } from '../authorization/siteAccess.js';
@@ -8,7 +9,7 @@ import {getRequiredCardSites} from '../sharedRules/cardSiteRules.js';
 import type {CardFields} from './cardFields.js';
 
 /** `before` is null for a new card, and `after` for a deletion. A `pin` other than undefined changes the PIN. */
-type CardTransition = {
+export type CardTransition = {
   before: CardFields | null;
   after: CardFields | null;
   pin?: string | null;
@@ -24,22 +25,43 @@ export async function requireCardChangeSites(
     return;
   }
   const levelSites = await findLevelSites(transaction);
-  for (const {before, after, pin} of changes) {
-    const oldLevelIds = before?.accessLevelIds ?? [];
-    const newLevelIds = after?.accessLevelIds ?? [];
-    const changedLevelIds = [...oldLevelIds, ...newLevelIds].filter(
-      id => oldLevelIds.includes(id) !== newLevelIds.includes(id),
-    );
-    requireSiteAccess(scope, listSiteIds(levelSites, changedLevelIds));
-    // The old levels decide, so that adding one of the operator's own gains nothing in the same request.
-    const quantifier =
-      before &&
-      (after ? getRequiredCardSites(before, {...after, pin}) : 'every');
-    if (quantifier) {
-      const siteIds = listSiteIds(levelSites, oldLevelIds);
+  for (const change of changes) {
+    for (const {siteIds, quantifier} of listRequiredSites(levelSites, change)) {
       requireSiteAccess(scope, siteIds, quantifier);
     }
   }
+}
+
+/** Returns the rule of `requireCardChangeSites` as a predicate, for a preview. */
+export async function createCardChangeCheck(
+  scope: SiteScope,
+  database: Queryable,
+): Promise<(change: CardTransition) => boolean> {
+  const levelSites = await findLevelSites(database);
+  return change =>
+    listRequiredSites(levelSites, change).every(({siteIds, quantifier}) =>
+      hasSiteAccess(scope, siteIds, quantifier),
+    );
+}
+
+function listRequiredSites(
+  levelSites: LevelSites,
+  {before, after, pin}: CardTransition,
+): {siteIds: string[]; quantifier: 'every' | 'some'}[] {
+  const oldLevelIds = before?.accessLevelIds ?? [];
+  const newLevelIds = after?.accessLevelIds ?? [];
+  const changedLevelIds = [...oldLevelIds, ...newLevelIds].filter(
+    id => oldLevelIds.includes(id) !== newLevelIds.includes(id),
+  );
+  // The old levels decide, so that adding one of the operator's own gains nothing in the same request.
+  const quantifier =
+    before && (after ? getRequiredCardSites(before, {...after, pin}) : 'every');
+  return [
+    {siteIds: listSiteIds(levelSites, changedLevelIds), quantifier: 'every'},
+    ...(quantifier
+      ? [{siteIds: listSiteIds(levelSites, oldLevelIds), quantifier}]
+      : []),
+  ];
 }
 
 /** For an action that changes none of the card's fields: `every` to lend it, `some` to change its photo. */

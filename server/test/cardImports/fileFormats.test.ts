@@ -99,6 +99,16 @@ describe('a file is refused', () => {
       {code: 'IMPORT_QUOTE_NOT_CLOSED', rowNumber: 4},
     ],
     [
+      'with an unclosed quote that a later quoted cell would close',
+      'Number,First name,Last name,Notes\n1,Al,Bo,"Temp\n2,Cy,Di,\n3,Ed,Fu,"Night, B"',
+      {code: 'IMPORT_QUOTE_NOT_CLOSED', rowNumber: 2},
+    ],
+    [
+      'with an unclosed quote that a later inch mark would close',
+      'Number,First name,Last name,Notes\n1,Al,Bo,"Temp\n2,Cy,Di,\n3,Ed,Fu,Screen 27"',
+      {code: 'IMPORT_QUOTE_NOT_CLOSED', rowNumber: 2},
+    ],
+    [
       'with 20,001 rows',
       createLongFile(20_001),
       {code: 'IMPORT_TOO_MANY_ROWS'},

@@ -7,7 +7,7 @@ export const HEADER =
 
 export async function getPreview(
   api: supertest.Agent,
-  file: string,
+  file: string | Buffer,
   query = {},
 ): Promise<CardImport> {
   return (await postImport(api, file, {dryRun: true, ...query}).expect(200))

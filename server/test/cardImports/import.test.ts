@@ -64,6 +64,25 @@ describe('an import', () => {
     expect(response.body.code).toBe('UNKNOWN_ACCESS_LEVEL');
   });
 
+  it('stores the facility code, PIN, details and times of a row', async () => {
+    const file =
+      'firstName,lastName,facilityCode,cardNumber,PIN,Department,E-mail,Notes,Valid from,Expires\n' +
+      'Ann,Detailed,77,30211,0471,Sales,ann@example.com,"Two\nlines",2027-01-04 1:00 PM,9999-12-31';
+
+    const response = await postImport(api, file);
+
+    expect(response.text).not.toContain('"0471"');
+    expect((await searchCards('detailed')).items).toMatchObject([
+      {number: '7730211', hasPin: true, department: 'Sales', email: 'ann@example.com', notes: 'Two\nlines', validFromTime: '13:00', expiresOn: null},
+    ]);
+  });
+
+  it('skips and counts the rows without a card number', async () => {
+    const preview = await getPreview(api, `${HEADER}\n7,Al,Bo\n,Cy,Di`);
+
+    expect(preview).toMatchObject({rowCount: 1, skippedRowCount: 1, problemRowCount: 0});
+  });
+
   it('creates nothing in a dry run', async () => {
     const preview = await getPreview(api, `${HEADER}\n77003,Al,Previewed`);
 
@@ -105,8 +124,8 @@ describe('an import', () => {
   });
 
   it('reports the headers that it ignores', async () => {
-    const preview = await getPreview(api, `${HEADER},Department\n7,Al,Bo`);
+    const preview = await getPreview(api, `${HEADER},Desk\n7,Al,Bo,,,,,4.12`, {column: 'Desk:ignore'});
 
-    expect(preview.ignoredHeaders).toEqual(['Department']);
+    expect(preview.ignoredHeaders).toEqual(['Desk']);
   });
 });

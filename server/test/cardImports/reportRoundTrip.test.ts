@@ -2,9 +2,9 @@ import {expect, it} from 'vitest';
 import {createCard, createLevel, postImport} from '../cards/fixtures.js';
 import {renderReport, startServerWithMailSink} from '../reports/support.js';
 
-it.each(['en', 'fr', 'es'] as const)(
-  'restores a deleted card from the card list report in %s',
-  async language => {
+it.each([['en', 'csv'], ['fr', 'csv'], ['es', 'csv'], ['en', 'xlsx']] as const)(
+  'restores a deleted card from the card list report in %s as %s',
+  async (language, format) => {
     const {api} = await startServerWithMailSink();
     const levels = [
       await createLevel(api, undefined, '+ Night; weekend'),
@@ -20,7 +20,7 @@ it.each(['en', 'fr', 'es'] as const)(
       accessLevelIds: levels.map(level => level.id).sort(),
     };
     const card = await createCard(api, fields);
-    const report = await renderReport(api, {type: 'cardList', language});
+    const report = await renderReport(api, {type: 'cardList', language, format});
     await api.delete(`/cards/${card.id}`);
 
     await postImport(api, report).expect(200);

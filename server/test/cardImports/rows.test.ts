@@ -34,6 +34,7 @@ describe('a row', () => {
       'expiresOn',
       '2027-03-01',
     ],
+    ['7,Al,Bo,,9999-12-31', 'invalidDate', 'validFrom', '9999-12-31'],
     ['7,Al,Bo,,,,Engineering; Roof', 'unknownLevel', 'accessLevels', 'Roof'],
     ['7,Al,Bo,,,,Engineering,Roof', 'extraCell', undefined, 'Roof'],
   ])('%j has the problem %s', async (line, code, column, value) => {

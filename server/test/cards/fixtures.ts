@@ -81,7 +81,7 @@ export function postAssignments(
 export function postImport(
   api: supertest.Agent,
   file: string | Buffer,
-  query: Record<string, string | boolean> = {},
+  query: Record<string, string | string[] | boolean> = {},
 ) {
   return api.post('/card-imports').query(query).type('text/csv').send(file);
 }

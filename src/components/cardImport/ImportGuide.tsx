@@ -9,7 +9,7 @@ import {AppText, IconBadge, ListRow, Panel, RowGroup, Section} from '../common';
 
 const COLUMNS_BY_GROUP = {
   required: ['number', 'firstName', 'lastName'],
-  optional: ['state', 'validFrom', 'expiresOn', 'accessLevels'],
+  optional: ['facilityCode', 'state', 'validFrom', 'expiresOn', 'accessLevels', 'pin', 'department', 'email', 'notes'],
 } as const;
 
 export function ImportGuide() {
@@ -33,7 +33,7 @@ export function ImportGuide() {
   );
 }
 
-export function ColumnGuide() {
+function ColumnGuide() {
   const {t} = useTranslation();
   return (['required', 'optional'] as const).map(group => (
     <Section key={group} title={t(`cardImport.guide.${group}`)}>

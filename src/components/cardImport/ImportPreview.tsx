@@ -3,35 +3,23 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CardImport, ImportRow} from '../../api/cardImports';
-import {hasAmbiguousDates} from '../../domain/cardImport';
-import {useIsLargeText} from '../../hooks/useLayout';
-import type {CardImportFlow, ImportInput} from '../../queries/cardImports';
+import {hasAmbiguousDates, type ImportDraft} from '../../domain/cardImport';
+import type {CardImportFlow} from '../../queries/cardImports';
 import {useIsOnline} from '../../session/connectionHooks';
 import {spacing} from '../../theme';
 import {LevelField} from '../cards';
-import {
-  Banner,
-  Chip,
-  ChipGroup,
-  Field,
-  GroupedList,
-  IconBadge,
-  ListRow,
-  QueryPlaceholder,
-  RowGroup,
-  TextButton,
-} from '../common';
-import {ScrollContent} from '../layout';
-import {ColumnGuide} from './ImportGuide';
+import {Chip, ChipGroup, Field, GroupedList} from '../common';
+import {FilePlaceholder} from './FilePlaceholder';
+import {FileRow} from './FileRow';
 import {ImportPreviewRow} from './ImportPreviewRow';
 import {ImportSummary} from './ImportSummary';
-import {getFileErrorText} from './importText';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+const SECTION_KEYS = ['problem', 'keptLost', 'changed', 'new'] as const;
 
-type Props = {input: ImportInput; flow: CardImportFlow};
+type Props = {draft: ImportDraft; flow: CardImportFlow};
 
-export function ImportPreview({input, flow}: Props) {
+export function ImportPreview({draft, flow}: Props) {
   const {t} = useTranslation();
   const {preview} = flow;
   const result = preview.data;
@@ -41,21 +29,13 @@ export function ImportPreview({input, flow}: Props) {
   );
 
   if (!result) {
-    const refusalText = getFileErrorText(t, preview.error);
     return (
-      <ScrollContent>
-        <FileRow input={input} flow={flow} />
-        {refusalText ? (
-          <>
-            <Banner tone="critical" {...refusalText} />
-            <ColumnGuide />
-          </>
-        ) : (
-          <QueryPlaceholder
-            query={{error: preview.error, refetch: () => preview.mutate(input)}}
-          />
-        )}
-      </ScrollContent>
+      <FilePlaceholder
+        name={draft.file.name}
+        flow={flow}
+        error={preview.error}
+        onRetry={() => preview.mutate(draft)}
+      />
     );
   }
   return (
@@ -64,19 +44,19 @@ export function ImportPreview({input, flow}: Props) {
       renderRow={renderRow}
       ListHeaderComponent={
         <View style={styles.header}>
-          <FileRow input={input} flow={flow} />
+          <FileRow name={draft.file.name} flow={flow} />
           <ImportSummary result={result} />
-          {(input.dateOrder !== undefined || hasAmbiguousDates(result)) && (
-            <DateOrderField input={input} flow={flow} />
+          {(draft.dateOrder !== undefined || hasAmbiguousDates(result)) && (
+            <DateOrderField draft={draft} flow={flow} />
           )}
           {result.problemRowCount === 0 && result.rowWithoutLevelCount > 0 && (
             <LevelField
               label={t('cardImport.defaultLevels', {
                 count: result.rowWithoutLevelCount,
               })}
-              levelIds={flow.defaultLevelIds}
+              levelIds={draft.defaultLevelIds}
               isReadOnly={flow.submission.isUnconfirmed}
-              onChange={flow.setDefaultLevelIds}
+              onChange={defaultLevelIds => flow.editDraft({defaultLevelIds})}
             />
           )}
         </View>
@@ -85,72 +65,35 @@ export function ImportPreview({input, flow}: Props) {
   );
 }
 
-function createSections(
-  t: TFunction,
-  {rows, rowCount, problemRowCount}: CardImport,
-) {
-  function createSection(
-    key: 'problems' | 'ready',
-    listedRows: ImportRow[],
-    totalCount: number,
-  ) {
-    const title = t(`cardImport.sections.${key}`, {count: totalCount});
+/** A lost card with other changes is listed with the changed ones. */
+function getSectionKey({problems, outcome}: ImportRow) {
+  if (problems.length > 0) {
+    return 'problem';
+  }
+  return outcome === 'unchanged' ? 'keptLost' : outcome;
+}
+
+function createSections(t: TFunction, result: CardImport) {
+  return SECTION_KEYS.map(key => {
+    const rows = result.rows.filter(row => getSectionKey(row) === key);
+    const count = result[`${key}RowCount`];
+    const title = t(`cardImport.sections.${key}`, {count});
     return {
       key,
       title:
-        listedRows.length < totalCount
-          ? t('cardImport.sections.partial', {
-              title,
-              listedCount: listedRows.length,
-            })
+        rows.length < count
+          ? t('cardImport.sections.partial', {title, listedCount: rows.length})
           : title,
-      items: listedRows.map(row => ({id: String(row.rowNumber), row})),
+      items: rows.map(row => ({id: String(row.rowNumber), row})),
     };
-  }
-  return [
-    createSection(
-      'problems',
-      rows.filter(row => row.problems.length > 0),
-      problemRowCount,
-    ),
-    createSection(
-      'ready',
-      rows.filter(row => row.problems.length === 0),
-      rowCount - problemRowCount,
-    ),
-  ];
+  });
 }
 
 function renderRow({row}: {row: ImportRow}) {
   return <ImportPreviewRow row={row} />;
 }
 
-function FileRow({input, flow: {picker, preview, submission}}: Props) {
-  const {t} = useTranslation();
-  const isLargeText = useIsLargeText();
-  const rowCountText =
-    preview.data && t('cardImport.rowCount', {count: preview.data.rowCount});
-  return (
-    <RowGroup>
-      <ListRow
-        title={input.file.name}
-        subtitle={preview.isPending ? t('cardImport.checking') : rowCountText}
-        leading={!isLargeText && <IconBadge icon="table" />}
-        action={
-          preview.data?.problemRowCount === 0 && (
-            <TextButton
-              label={t('cardImport.changeFile')}
-              isDisabled={picker.isPending || submission.isPending}
-              onPress={picker.mutate}
-            />
-          )
-        }
-      />
-    </RowGroup>
-  );
-}
-
-function DateOrderField({input, flow: {preview, submission}}: Props) {
+function DateOrderField({draft, flow}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   return (
@@ -160,9 +103,12 @@ function DateOrderField({input, flow: {preview, submission}}: Props) {
           <Chip
             key={dateOrder}
             label={t(`cardImport.dateOrder.${dateOrder}`)}
-            isSelected={dateOrder === input.dateOrder}
-            isDisabled={!isOnline || submission.isUnconfirmed}
-            onPress={() => preview.mutate({...input, dateOrder})}
+            isSelected={dateOrder === draft.dateOrder}
+            isDisabled={!isOnline || flow.submission.isUnconfirmed}
+            onPress={() => {
+              flow.editDraft({dateOrder});
+              flow.preview.mutate({...draft, dateOrder});
+            }}
           />
         ))}
       </ChipGroup>

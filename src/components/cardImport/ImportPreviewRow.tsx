@@ -9,26 +9,28 @@ import {joinDetails} from '../../utils/text';
 import {AppText} from '../common';
 import {Icon} from '../icons';
 import {getProblemText} from './importText';
+import {describeChanges, describeNewCard} from './rowText';
+
+const ICONS = {
+  problem: {name: 'alert', color: colors.statusCritical},
+  new: {name: 'add', color: colors.statusSecure},
+  changed: {name: 'edit', color: colors.statusOpen},
+  unchanged: {name: 'warning', color: colors.statusWarning},
+} as const;
 
 export const ImportPreviewRow = memo(({row}: {row: ImportRow}) => {
   const {t} = useTranslation();
-  const {formatDate} = useFormatter();
+  const formatter = useFormatter();
   const hasProblems = row.problems.length > 0;
+  const icon = hasProblems ? ICONS.problem : ICONS[row.outcome];
   const details = joinDetails(
     row.number && t('cards.numberLabel', {number: row.number}),
-    row.state && row.state !== 'active' && t(`cards.states.${row.state}`),
-    row.validFrom && t('cards.startsOn', {date: formatDate(row.validFrom)}),
-    row.expiresOn &&
-      t('cardImport.expiresOn', {date: formatDate(row.expiresOn)}),
-    row.accessLevels.map(({name}) => name).join(', '),
+    row.outcome === 'new' && describeNewCard(t, formatter, row),
   );
 
   return (
     <View accessible style={styles.row}>
-      <Icon
-        name={hasProblems ? 'alert' : 'checkCircle'}
-        color={hasProblems ? colors.statusCritical : colors.statusSecure}
-      />
+      <Icon {...icon} />
       <View style={styles.text}>
         <View style={styles.heading}>
           <AppText variant="bodyStrong" style={styles.name}>
@@ -41,6 +43,16 @@ export const ImportPreviewRow = memo(({row}: {row: ImportRow}) => {
         {details !== '' && (
           <AppText variant="secondary" color={colors.foregroundSecondary}>
             {details}
+          </AppText>
+        )}
+        {describeChanges(t, formatter, row).map(line => (
+          <AppText key={line} variant="secondary">
+            {line}
+          </AppText>
+        ))}
+        {row.isKeptLost && (
+          <AppText variant="label" color={colors.statusWarning}>
+            {t('cardImport.keptLost')}
           </AppText>
         )}
         {row.problems.map((problem, index) => (

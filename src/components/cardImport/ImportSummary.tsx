@@ -1,17 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import type {CardImport} from '../../api/cardImports';
-import {needsOnlyDateOrder} from '../../domain/cardImport';
+import {countAffectedCards, needsOnlyDateOrder} from '../../domain/cardImport';
+import {joinDetails} from '../../utils/text';
 import {Banner} from '../common';
 
 export function ImportSummary({result}: {result: CardImport}) {
   const {t} = useTranslation();
-  const {ignoredHeaders} = result;
+  const {ignoredHeaders, skippedRowCount} = result;
   return (
     <>
       <StatusBanner result={result} />
-      {ignoredHeaders.length > 0 && (
+      {skippedRowCount > 0 && (
         <Banner
           tone="warning"
+          title={t('cardImport.summary.skipped', {count: skippedRowCount})}
+        />
+      )}
+      {ignoredHeaders.length > 0 && (
+        <Banner
+          tone="neutral"
           title={t('cardImport.summary.ignoredColumns', {
             count: ignoredHeaders.length,
           })}
@@ -25,10 +32,16 @@ export function ImportSummary({result}: {result: CardImport}) {
 function StatusBanner({result}: {result: CardImport}) {
   const {t} = useTranslation();
   if (result.problemRowCount === 0) {
+    const hasEffect = countAffectedCards(result) > 0;
     return (
       <Banner
-        tone="secure"
-        {...t('cardImport.summary.ready', {returnObjects: true})}
+        tone={hasEffect ? 'secure' : 'neutral'}
+        title={t(`cardImport.summary.${hasEffect ? 'ready' : 'noEffect'}`)}
+        message={joinDetails(
+          t('cardImport.counts.new', {count: result.newRowCount}),
+          t('cardImport.counts.changed', {count: result.changedRowCount}),
+          t('cardImport.counts.unchanged', {count: result.unchangedRowCount}),
+        )}
       />
     );
   }

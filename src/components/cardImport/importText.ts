@@ -12,8 +12,8 @@ const FILE_REFUSAL_CODES = [
   'IMPORT_TOO_MANY_ROWS',
   'IMPORT_EMPTY',
   'IMPORT_NOT_UTF8',
-  'IMPORT_COLUMNS_MISSING',
-  'IMPORT_COLUMN_REPEATED',
+  'IMPORT_WORKBOOK_UNREADABLE',
+  'IMPORT_WORKBOOK_TOO_LARGE',
   'IMPORT_QUOTE_NOT_CLOSED',
 ] as const;
 
@@ -28,13 +28,9 @@ export function getFileErrorText(
   if (!code || !hasErrorCode(error, code)) {
     return undefined;
   }
-  const {rowNumber, columns = []} = error.problem ?? {};
   return t(`cardImport.refusals.${code}`, {
     returnObjects: true,
-    rowNumber,
-    columns: columns
-      .map(column => t(`cardImport.columns.${column}`))
-      .join(', '),
+    rowNumber: error.problem?.rowNumber,
     maxRowCount: MAX_IMPORT_ROW_COUNT,
     maxMegabyteCount: MAX_IMPORT_MEGABYTE_COUNT,
   });

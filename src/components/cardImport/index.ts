@@ -1,3 +1,2 @@
 export {ImportFooter} from './ImportFooter';
-export {ImportGuide} from './ImportGuide';
-export {ImportPreview} from './ImportPreview';
+export {ImportStep} from './ImportStep';

@@ -5,6 +5,12 @@ import {Icon, type IconName} from '../icons';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
+const COLOR_BY_TONE = {
+  neutral: colors.foregroundSecondary,
+  primary: colors.onPrimaryContainer,
+  warning: colors.statusWarning,
+};
+
 type Props = {
   label: string;
   /** Without it the chip is a label. */
@@ -12,6 +18,8 @@ type Props = {
   isSelected?: boolean;
   isInvalid?: boolean;
   isDisabled?: boolean;
+  /** For a chip that shows a choice: `primary` when it is made, `warning` while it is needed. */
+  tone?: keyof typeof COLOR_BY_TONE;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
@@ -23,17 +31,17 @@ export function Chip({
   isSelected,
   isInvalid,
   isDisabled,
+  tone = 'neutral',
   leadingIcon,
   trailingIcon,
   accessibilityLabel,
 }: Props) {
-  const validColor = isSelected
-    ? colors.onPrimaryContainer
-    : colors.foregroundSecondary;
+  const validColor = COLOR_BY_TONE[isSelected ? 'primary' : tone];
   const color = isInvalid ? colors.statusCritical : validColor;
   const style = [
     styles.chip,
     isSelected && styles.selected,
+    tone === 'warning' && styles.warning,
     isInvalid && styles.invalid,
   ];
   const content = (
@@ -140,6 +148,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryContainer,
     borderColor: colors.primary,
   },
+  warning: {borderColor: colors.statusWarning},
   invalid: {
     backgroundColor: getToneTint('critical'),
     borderColor: colors.statusCritical,

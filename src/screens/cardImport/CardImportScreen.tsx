@@ -2,10 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   ImportFooter,
-  ImportGuide,
-  ImportPreview,
+  ImportStep,
 } from '../../components/cardImport';
-import {Button, EmptyState} from '../../components/common';
+import {Button, DiscardGuard, EmptyState} from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useCardImport} from '../../queries/cardImports';
@@ -15,8 +14,9 @@ export function CardImportScreen() {
   const navigation = useNavigation();
   const openArea = useOpenArea();
   const flow = useCardImport();
-  const input = flow.preview.variables;
-  const result = flow.submission.data;
+  const {draft, preview, submission} = flow;
+  const result = submission.data;
+  const canReturnToColumns = !preview.isIdle && !submission.isUnconfirmed;
 
   if (result) {
     return (
@@ -31,13 +31,13 @@ export function CardImportScreen() {
             tone="secure"
             title={t('cardImport.done.title', {count: result.importedCount})}
             message={t('cardImport.done.message')}
-            action={{
+            action={result.newRowCount > 0 ? {
               label: t('cardImport.done.addPhotos'),
               icon: 'camera',
               variant: 'secondary',
               onPress: () =>
                 openArea('Cards', {filter: {isWithoutPhoto: true}}),
-            }}
+            } : undefined}
           />
         </ScrollContent>
       </DetailScreen>
@@ -49,13 +49,14 @@ export function CardImportScreen() {
       isEditor
       footer={<ImportFooter flow={flow} />}
     >
-      {input ? (
-        <ImportPreview input={input} flow={flow} />
-      ) : (
-        <ScrollContent>
-          <ImportGuide />
-        </ScrollContent>
-      )}
+      <ImportStep flow={flow} />
+      <DiscardGuard
+        hasUnsavedChanges={
+          canReturnToColumns ||
+          (draft?.isEdited === true && !submission.isUnconfirmed)
+        }
+        onBack={canReturnToColumns ? flow.closePreview : undefined}
+      />
     </DetailScreen>
   );
 }

@@ -43,3 +43,14 @@ export async function chooseCsvFile(
     buffer: Buffer.from(content),
   });
 }
+
+export async function chooseImportOption(
+  page: Page,
+  rowTitle: string,
+  optionName: string,
+): Promise<void> {
+  const option = page.getByRole('radio', {name: optionName, exact: true});
+  await page.getByRole('button', {name: `${rowTitle}, Choose`}).click();
+  await option.click();
+  await option.waitFor({state: 'hidden'});
+}

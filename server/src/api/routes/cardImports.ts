@@ -1,22 +1,46 @@
 import {z} from 'zod';
+import {inspectFile} from '../../cardImports/inspectionService.js';
+import {MAX_IMPORT_BYTE_COUNT} from '../../cardImports/limits.js';
 import {
   cardImportSchema,
+  importInspectionSchema,
   importQuerySchema,
-  MAX_IMPORT_BYTE_COUNT,
+  inspectionQuerySchema,
 } from '../../cardImports/schemas.js';
 import {importCards} from '../../cardImports/service.js';
 import {defineRoute} from '../route.js';
 
+const FILE_BODY = {
+  body: z.instanceof(Buffer).default(Buffer.alloc(0)),
+  rawBody: {
+    contentType: 'text/csv',
+    otherContentType:
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    maxByteCount: MAX_IMPORT_BYTE_COUNT,
+  },
+};
+
 export const cardImportRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/card-import-inspections',
+    operationId: 'inspectImportFile',
+    summary: "List a CSV or XLSX file's columns, and propose what each holds",
+    access: ['cards.edit'],
+    query: inspectionQuerySchema,
+    ...FILE_BODY,
+    status: 200,
+    result: importInspectionSchema,
+    handle: ({context, query, body}) => inspectFile(context, body, query),
+  }),
   defineRoute({
     method: 'post',
     path: '/card-imports',
     operationId: 'importCards',
-    summary: 'Preview a CSV file of cards, or import all of its rows',
+    summary: 'Preview a CSV or XLSX file of cards, or import all of its rows',
     access: ['cards.edit'],
     query: importQuerySchema,
-    body: z.instanceof(Buffer).default(Buffer.alloc(0)),
-    rawBody: {contentType: 'text/csv', maxByteCount: MAX_IMPORT_BYTE_COUNT},
+    ...FILE_BODY,
     isIdempotent: true,
     status: 200,
     result: cardImportSchema,

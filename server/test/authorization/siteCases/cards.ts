@@ -111,6 +111,9 @@ export const CARD_CASES: Record<string, RouteCase> = {
     card => api =>
       api.get(`/cards/${card.id}/access-check`).query({doorId: OTHER_DOOR_ID}),
   ),
+  inspectImportFile: {
+    exemption: 'Describes the uploaded file, and counts the shared cards',
+  },
   importCards: {
     async refuses({admin}) {
       const {id} = await createLevel(admin, OTHER_ENTRIES);

@@ -1,9 +1,8 @@
 export const cardImport = {
   title: 'Importer des badges',
   guide: {
-    title: 'Ajoutez des badges depuis un tableur',
-    message:
-      'Enregistrez-le en CSV UTF-8, avec les en-têtes ci-dessous dans l’ordre de votre choix. Jusqu’à {{maxRowCount, number}} lignes et {{maxMegabyteCount}} Mo. Un aperçu précède l’import.',
+    title: 'Ajoutez ou modifiez des badges depuis un tableur',
+    message: 'XLSX ou CSV UTF-8, jusqu’à {{maxRowCount, number}} lignes et {{maxMegabyteCount}} Mo. Vous indiquez le contenu de chaque colonne, puis vérifiez les modifications avant l’import.',
     required: 'Colonnes obligatoires',
     optional: 'Colonnes facultatives',
   },
@@ -15,15 +14,30 @@ export const cardImport = {
     validFrom: 'Date de début',
     expiresOn: 'Date d’expiration',
     accessLevels: 'Niveaux d’accès',
+    facilityCode: 'Code site',
+    firstLastName: 'Prénom Nom',
+    lastFirstName: 'Nom, prénom',
+    pin: 'Code PIN',
+    department: 'Service',
+    email: 'E-mail',
+    notes: 'Notes',
+    ignore: 'Ignorer',
   },
   columnHints: {
     number: '1 à 20 chiffres. Le format Texte conserve les zéros de tête.',
-    firstName: '50 caractères au maximum',
+    firstName: '50 caractères au maximum. Une colonne peut contenir le nom complet.',
     lastName: '50 caractères au maximum',
-    state: 'Actif (si vide), suspendu, perdu ou expiré',
+    state: 'Actif si vide. Vous indiquez le sens des autres mots.',
     validFrom: 'Le premier jour de validité, par exemple 2027-03-01',
-    expiresOn: 'Le dernier jour de validité, par exemple 2027-12-31',
+    expiresOn: 'Le dernier jour de validité, par exemple 2027-12-31, avec ou sans heure',
     accessLevels: 'Noms de niveaux existants, séparés par des points-virgules',
+    facilityCode: 'Joint au numéro : 12 et 345 donnent 1200345',
+    firstLastName: 'Un nom complet, comme Anne Roy',
+    lastFirstName: 'Un nom complet, comme Roy, Anne',
+    pin: '4 à 6 chiffres',
+    department: 'Texte libre',
+    email: 'Une adresse',
+    notes: 'Texte libre',
   },
   chooseFile: 'Choisir un fichier',
   chooseAnotherFile: 'Choisir un autre fichier',
@@ -34,12 +48,33 @@ export const cardImport = {
   row: 'Ligne {{rowNumber}}',
   noName: 'Sans nom',
   expiresOn: 'Expire le {{date}}',
+review: 'Vérifier les modifications',
+change: '{{field}} : {{value}}',
+keptLost: 'Déclaré perdu : il reste bloqué, quoi qu’indique le fichier.',
+mapping: {
+columns: 'Contenu de chaque colonne',
+remembered: 'Contenu de chaque colonne · comme la dernière fois',
+states: 'Sens de chaque état',
+sheet: 'Feuille',
+choose: 'Choisir',
+unnamedColumn: 'Colonne {{position}}',
+emptyColumn: 'Vide',
+missing: 'Choisissez une colonne pour : {{columns}}',
+updateExisting: 'Mettre à jour les badges existants',
+updateHint: 'Par numéro de badge. Une cellule vide ne change rien.',
+enrolled_one: '{{count, number}} numéro est déjà enregistré',
+enrolled_other: '{{count, number}} numéros sont déjà enregistrés',
+},
+counts: {
+new_one: '{{count, number}} nouveau',
+new_other: '{{count, number}} nouveaux',
+changed_one: '{{count, number}} modifié',
+changed_other: '{{count, number}} modifiés',
+unchanged_one: '{{count, number}} inchangé',
+unchanged_other: '{{count, number}} inchangés',
+},
   summary: {
-    ready: {
-      title: 'Prêt à importer',
-      message:
-        'Aucune ligne ne pose problème. Rien n’est importé avant votre confirmation.',
-    },
+    ready: 'Prêt à importer',
     dateOrder: {
       title: 'Indiquez comment lire les dates',
       message: 'Inutile de modifier le fichier.',
@@ -50,17 +85,23 @@ export const cardImport = {
       'Les lignes sont importées toutes ensemble ou pas du tout. Corrigez le fichier, puis choisissez-le à nouveau.',
     ignoredColumns_one: 'Cette colonne n’est pas importée',
     ignoredColumns_other: 'Ces colonnes ne sont pas importées',
+    noEffect: 'Rien à modifier',
+    skipped_one: '{{count, number}} ligne sans numéro de badge est ignorée',
+    skipped_other: '{{count, number}} lignes sans numéro de badge sont ignorées',
   },
   sections: {
-    problems_one: '{{count, number}} ligne en erreur',
-    problems_other: '{{count, number}} lignes en erreur',
-    ready_one: '{{count, number}} ligne prête',
-    ready_other: '{{count, number}} lignes prêtes',
+    problem_one: '{{count, number}} ligne en erreur',
+    problem_other: '{{count, number}} lignes en erreur',
     partial: '{{title}} · {{listedCount, number}} premières affichées',
+    keptLost_one: '{{count, number}} badge reste perdu',
+    keptLost_other: '{{count, number}} badges restent perdus',
+    changed_one: '{{count, number}} badge modifié',
+    changed_other: '{{count, number}} badges modifiés',
+    new_one: '{{count, number}} nouveau badge',
+    new_other: '{{count, number}} nouveaux badges',
   },
-  defaultLevels_one: 'Niveaux d’accès du badge qui n’en a pas',
-  defaultLevels_other:
-    'Niveaux d’accès des {{count, number}} badges qui n’en ont pas',
+  defaultLevels_one: 'Niveaux d’accès du nouveau badge qui n’en a pas',
+  defaultLevels_other: 'Niveaux d’accès des {{count, number}} nouveaux badges qui n’en ont pas',
   dateOrder: {
     label: 'Ici, une date comme 03/04/2027 signifie',
     dayFirst: '3 avril (jour d’abord)',
@@ -73,7 +114,7 @@ export const cardImport = {
       'Le tableur a abrégé le numéro en {{value}}. Mettez la colonne au format Texte et ressaisissez-le.',
     duplicateNumber:
       'Le numéro {{value}} figure aussi à la ligne {{firstRowNumber}}.',
-    numberInUse: 'Numéro de badge déjà utilisé : {{value}}.',
+    numberInUse: 'Numéro de badge déjà utilisé : {{value}}. Pour modifier ce badge, revenez en arrière et activez « Mettre à jour les badges existants ».',
     numberLostByHolder:
       '{{name}} a perdu le badge {{value}} : son numéro est bloqué.',
     numberReportedLost:
@@ -96,6 +137,11 @@ export const cardImport = {
       'Vous ne pouvez pas attribuer de niveaux d’accès. Laissez cette colonne vide.',
     extraCell:
       '« {{value}} » n’est sous aucun en-tête. Mettez entre guillemets une valeur qui contient le séparateur.',
+    invalidFacilityCode: '« {{value}} » n’est pas un code site (0 à 255) suivi d’un numéro (0 à 65535).',
+    incompleteName: '« {{value}} » doit comporter un prénom et un nom.',
+    invalidValue: '{{column}} : « {{value}} » est trop long ou n’est pas valide.',
+    invalidPin: 'Le code PIN doit avoir 4 à 6 chiffres, et pas seulement des zéros.',
+    cardNotPermitted: 'Ce badge ou ses niveaux dépassent vos sites.',
   },
   refusals: {
     BODY_TOO_LARGE: {
@@ -115,18 +161,18 @@ export const cardImport = {
       message:
         'Dans votre tableur, choisissez Enregistrer sous, puis CSV UTF-8.',
     },
-    IMPORT_COLUMNS_MISSING: {
-      title: 'Colonnes manquantes : {{columns}}',
-      message: 'Nommez les en-têtes comme ci-dessous.',
-    },
-    IMPORT_COLUMN_REPEATED: {
-      title: 'La ligne {{rowNumber}} a deux en-têtes pour {{columns}}',
-      message: 'Supprimez ou renommez l’un des deux.',
-    },
     IMPORT_QUOTE_NOT_CLOSED: {
       title: 'Un guillemet de la ligne {{rowNumber}} n’est pas fermé',
       message: 'Fermez-le ou supprimez-le.',
     },
+    IMPORT_WORKBOOK_UNREADABLE: {
+title: 'Impossible de lire le classeur',
+message: 'Enregistrez-le en XLSX sans mot de passe, ou en CSV UTF-8.',
+},
+    IMPORT_WORKBOOK_TOO_LARGE: {
+title: 'Le classeur est trop volumineux',
+message: 'Copiez les badges dans un nouveau classeur, {{maxRowCount, number}} lignes au plus à la fois.',
+},
   },
   failures: {
     unreadable: {

@@ -1,0 +1,93 @@
+import {listAccessLevels} from '../accessLevels/service.js';
+import {hasPermission, type Actor} from '../authorization/actor.js';
+import {CARDS_PER_STATEMENT} from '../cards/bulkQueue.js';
+import {getNumberValue} from '../cards/cardNumber.js';
+import {getVisibleOwnerName} from '../cards/checks.js';
+import {findNumberOwners} from '../cards/readRepository.js';
+import {
+  getCards,
+  getLocalTime,
+  type CardReadContext,
+} from '../cards/readService.js';
+import type {Card} from '../cards/schemas.js';
+import {createCardChangeCheck} from '../cards/siteRules.js';
+import type {Queryable} from '../db/pool.js';
+import {mapInChunks} from './mapInChunks.js';
+import type {ParsedRow} from './parseRow.js';
+import {planRow, type PlanRules, type RowPlan} from './planRow.js';
+import type {ImportProblem} from './schemas.js';
+
+/** Compares `rows` with the stored cards. It changes neither, because a bulk transaction can run it again. */
+export async function planImport(
+  actor: Actor,
+  context: CardReadContext,
+  database: Queryable,
+  {rows, updateExisting}: {rows: ParsedRow[]; updateExisting: boolean},
+): Promise<RowPlan[]> {
+  const owners = await findNumberOwners(
+    database,
+    rows.filter(row => row.isNumberValid).map(row => row.number),
+  );
+  const cardIds = [...owners.values()]
+    .filter(owner => updateExisting && !owner.isReplaced)
+    .map(owner => owner.cardId);
+  const cardsById = await loadCards(context, database, cardIds);
+  const rules = await loadRules(actor, context, database);
+  const firstRowNumbers = new Map<string, number>();
+
+  function findConflict(
+    {number, rowNumber}: ParsedRow,
+    card: Card | undefined,
+  ): ImportProblem | undefined {
+    const cell = {column: 'number', value: number} as const;
+    const owner = owners.get(number);
+    if (owner && !card) {
+      const code = owner.isReplaced ? 'numberReportedLost' : 'numberInUse';
+      return {code, ...cell, cardholderName: getVisibleOwnerName(actor, owner)};
+    }
+    const firstRowNumber = firstRowNumbers.get(getNumberValue(number));
+    firstRowNumbers.set(getNumberValue(number), firstRowNumber ?? rowNumber);
+    return firstRowNumber
+      ? {code: 'duplicateNumber', ...cell, firstRowNumber}
+      : undefined;
+  }
+
+  return mapInChunks(rows, row => {
+    const owner = owners.get(row.number);
+    const card =
+      owner && !owner.isReplaced ? cardsById.get(owner.cardId) : undefined;
+    const conflict = row.isNumberValid && findConflict(row, card);
+    const problems = conflict ? [conflict, ...row.problems] : row.problems;
+    return planRow({...row, problems}, card, rules);
+  });
+}
+
+async function loadCards(
+  context: CardReadContext,
+  database: Queryable,
+  cardIds: string[],
+): Promise<Map<string, Card>> {
+  const cardsById = new Map<string, Card>();
+  for (let index = 0; index < cardIds.length; index += CARDS_PER_STATEMENT) {
+    const chunk = cardIds.slice(index, index + CARDS_PER_STATEMENT);
+    for (const card of await getCards(context, chunk, database)) {
+      cardsById.set(card.id, card);
+    }
+  }
+  return cardsById;
+}
+
+async function loadRules(
+  actor: Actor,
+  context: CardReadContext,
+  database: Queryable,
+): Promise<PlanRules> {
+  const {items: levels} = await listAccessLevels(actor, database);
+  return {
+    localTime: getLocalTime(context),
+    levelNames: new Map(levels.map(({id, name}) => [id, name])),
+    otherSiteLevels: levels.filter(level => level.otherSites),
+    canAssignLevels: hasPermission(actor, 'levels.assign'),
+    isChangePermitted: await createCardChangeCheck(actor, database),
+  };
+}

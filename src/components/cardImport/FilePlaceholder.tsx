@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import type {CardImportFlow} from '../../queries/cardImports';
+import {Banner, QueryPlaceholder} from '../common';
+import {ScrollContent} from '../layout';
+import {FileRow} from './FileRow';
+import {getFileErrorText} from './importText';
+
+type Props = {
+  name: string;
+  flow: CardImportFlow;
+  error: Error | null;
+  onRetry: () => void;
+};
+
+/** Stands in while the server reads the file, and after it has refused it. */
+export function FilePlaceholder({name, flow, error, onRetry}: Props) {
+  const {t} = useTranslation();
+  const refusalText = getFileErrorText(t, error);
+  return (
+    <ScrollContent>
+      <FileRow name={name} flow={flow} />
+      {refusalText ? (
+        <Banner tone="critical" {...refusalText} />
+      ) : (
+        <QueryPlaceholder query={{error, refetch: onRetry}} />
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {useIsLargeText} from '../../hooks/useLayout';
+import type {CardImportFlow} from '../../queries/cardImports';
+import {useIsOnline} from '../../session/connectionHooks';
+import {IconBadge, ListRow, RowGroup, TextButton} from '../common';
+
+type Props = {name: string; flow: CardImportFlow};
+
+export function FileRow({name, flow}: Props) {
+  const {t} = useTranslation();
+  const {draft, picker, inspection, preview} = flow;
+  const isLargeText = useIsLargeText();
+  const isOnline = useIsOnline();
+  const rowCountText =
+    draft && t('cardImport.rowCount', {count: draft.rowCount});
+  const isChecking = inspection.isPending || preview.isPending;
+  return (
+    <RowGroup>
+      <ListRow
+        title={name}
+        subtitle={isChecking ? t('cardImport.checking') : rowCountText}
+        leading={!isLargeText && <IconBadge icon="table" />}
+        action={
+          draft &&
+          preview.isIdle && (
+            <TextButton
+              label={t('cardImport.changeFile')}
+              isDisabled={!isOnline || picker.isPending}
+              onPress={picker.mutate}
+            />
+          )
+        }
+      />
+    </RowGroup>
+  );
+}
