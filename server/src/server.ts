@@ -11,6 +11,7 @@ import {startSessionTracker} from './auth/sessionTracker.js';
 import {loadCalendar} from './calendar/calendar.js';
 import {startTimeLimits} from './cards/timeLimits.js';
 import {startUsageTracking} from './cards/usageTracking.js';
+import {refreshSearchNames} from './cards/searchNameRepository.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import {createAlarmSummaryCache} from './dashboard/alarmSummaryCache.js';
 import {startDashboardPublisher} from './dashboard/publisher.js';
@@ -151,6 +152,7 @@ export async function startServer(
       options.hardware ?? NO_HARDWARE,
     );
     await refreshAllLevelGrants(database);
+    await refreshSearchNames(database);
 
     const cardSync = startCardSync({...baseContext, events});
     cleanupSteps.push(cardSync.stop);

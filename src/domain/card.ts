@@ -1,5 +1,5 @@
 import type {Card, CardListQuery} from '../api/cards';
-import {createSearchName, splitSearchWords} from '../generated/searchText';
+import {createSearchName, parseCardSearch} from '../generated/searchText';
 
 export const CARD_STATES = ['active', 'suspended', 'expired', 'lost'] as const;
 
@@ -49,7 +49,8 @@ export function matchesCardFilter(
 function matchesCardSearch(card: Card, search: string): boolean {
   const searchName = createSearchName(card.firstName, card.lastName);
   const numberValue = trimLeadingZeros(card.number);
-  return splitSearchWords(search).every(
+  const {words} = parseCardSearch(search);
+  return words !== null && words.every(
     word =>
       searchName.includes(word) ||
       card.number.startsWith(word) ||
@@ -57,6 +58,24 @@ function matchesCardSearch(card: Card, search: string): boolean {
       numberValue === trimLeadingZeros(word) ||
       card.lostNumbers?.includes(trimLeadingZeros(word)),
   );
+}
+
+/** The server lists this card before the other matches of `search`. */
+export function hasExactNumber(card: Card, search = ''): boolean {
+  const {exactNumber} = parseCardSearch(search);
+  return (
+    exactNumber !== null &&
+    [card.number, ...(card.lostNumbers ?? [])]
+      .map(trimLeadingZeros)
+      .includes(trimLeadingZeros(exactNumber))
+  );
+}
+
+export function moveExactNumberFirst(cards: Card[], search?: string): Card[] {
+  const exactCard = cards.find(card => hasExactNumber(card, search));
+  return exactCard
+    ? [exactCard, ...cards.filter(card => card !== exactCard)]
+    : cards;
 }
 
 function trimLeadingZeros(digits: string): string {

@@ -40,7 +40,7 @@ export function storeCardMessage(
     const wasListed = isListed();
     updateQuery<CardPages>(queryClient, query, data => ({
       ...data,
-      pages: replaceCardInPages(data.pages, id, matchingCard),
+      pages: replaceCardInPages(data.pages, id, matchingCard, filter.search),
     }));
     const isUnchangedInTotal = wasListed
       ? isListed()

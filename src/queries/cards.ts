@@ -12,7 +12,7 @@ import {useMemo} from 'react';
 import {getCard, listCards, type Card} from '../api/cards';
 import type {ApiClient} from '../api/client';
 import type {Schemas} from '../api/types';
-import {matchesCardFilter, type CardFilter} from '../domain/card';
+import {matchesCardFilter, moveExactNumberFirst, type CardFilter} from '../domain/card';
 import {useFormatter} from '../i18n/useFormatter';
 import {useIsOnline} from '../session/connectionHooks';
 import {useApi} from '../session/sessionScope';
@@ -98,9 +98,10 @@ export function useCardSearch({
     }
     // After a reconnection, a search is refetched up to 2 minutes before `offlinePages`.
     const newestCards = indexNewestCards(queryClient);
-    return flattenPages(offlinePages)
+    const matches = flattenPages(offlinePages)
       .map(card => newestCards.get(card.id) ?? card)
       .filter(card => matchesCardFilter(card, filter, siteDate));
+    return moveExactNumberFirst(matches, filter.search);
   }, [queryClient, offlinePages, filter, siteDate]);
   const isFromOfflineCache =
     offlineCards !== undefined &&

@@ -1,4 +1,4 @@
-import {splitSearchWords} from '../generated/searchText';
+import {parseSearch, splitSearchWords} from '../generated/searchText';
 
 /** Joins the parts of a subtitle, skipping those that are absent. */
 export function joinDetails(
@@ -10,5 +10,5 @@ export function joinDetails(
 /** True when `text` contains every word of `search`, ignoring case, accents, punctuation and word order. */
 export function matchesSearch(text: string, search: string): boolean {
   const normalizedText = splitSearchWords(text).join(' ');
-  return splitSearchWords(search).every(word => normalizedText.includes(word));
+  return parseSearch(search)?.every(word => normalizedText.includes(word)) ?? false;
 }

@@ -1,4 +1,4 @@
-import {getDisplayState, matchesCardFilter} from '../../src/domain/card';
+import {getDisplayState, matchesCardFilter, moveExactNumberFirst} from '../../src/domain/card';
 import {buildCard} from '../support/cardBuilders';
 
 const TODAY = '2027-01-11';
@@ -52,6 +52,29 @@ describe('card search', () => {
       expect(matchesCardFilter(card, {search}, TODAY)).toBe(true);
     },
   );
+
+  it.each([
+    ['张伟', '伟', '张', true],
+    ['김민수', '민수', '김', true],
+    ['عبدالله', 'عبد الله', 'حسن', true],
+    ['عبدالله', 'عبد', 'الله', true],
+    ['عبد الله', 'عبدالله', 'حسن', true],
+    ['احمد', 'أَحْمَد', 'حسن', true],
+    ['राम', 'राम', 'सिंह', true],
+    ['राम', 'अनिल', 'शर्मा', false],
+    ['vanderberg', 'Ann', 'van der Berg', true],
+    ['da', 'Ann', 'Reed', false],
+    ['%', 'Ann', 'Reed', false],
+    ['❤️', 'Ann', 'Reed', false],
+  ])('for "%s" matches %s / %s: %s', (search, firstName, lastName, isMatch) => {
+    expect(matchesCardFilter(buildCard({firstName, lastName}), {search}, TODAY)).toBe(isMatch);
+  });
+
+  it('puts the exact number first', () => {
+    const cards = [buildCard({number: '42170'}), card];
+
+    expect(moveExactNumberFirst(cards, '4217')[0]).toBe(card);
+  });
 
   it('does not match the middle of a number, as the server does not', () => {
     expect(matchesCardFilter(card, {search: '217'}, TODAY)).toBe(false);

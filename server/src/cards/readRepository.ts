@@ -38,7 +38,10 @@ export type StoredCard = Omit<
   };
 
 export type CardFilter = {
-  searchWords: string[];
+  /** Null matches no card. */
+  searchWords: string[] | null;
+  /** Selects only the holder of `number`, or everyone else. */
+  numberHolder?: {number: string; isExcluded: boolean};
   state?: CardState;
   accessLevelId?: string;
   isWithoutPhoto?: boolean;
@@ -184,8 +187,9 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   const buildExpiredTodayIds = () => `(SELECT id FROM cards
     WHERE expires_on = ${bindValue(filter.localTime.date)} AND expiry_time <= ${bindValue(filter.localTime.timeOfDay)})`;
 
-  const hasTrigram = filter.searchWords.some(word => [...word].length >= 3);
-  const conditions = filter.searchWords.map(word => {
+  const searchWords = filter.searchWords ?? [];
+  const hasTrigram = searchWords.some(word => [...word].length >= 3);
+  const conditions = searchWords.map(word => {
     const nameCondition = `search_name LIKE ${bindValue(`%${word}%`)}`;
     if (!/^\d+$/.test(word)) {
       // Repeats the condition in the form that cards_name_ngram_index serves.
@@ -200,6 +204,15 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
       OR number_value = ${numberValue} OR loan_number = ${numberValue}
       OR id = (SELECT card_id FROM lost_card_numbers WHERE number_value = ${numberValue}))`;
   });
+  if (filter.searchWords === null) {
+    conditions.push('false');
+  }
+  if (filter.numberHolder) {
+    const {number, isExcluded} = filter.numberHolder;
+    conditions.push(
+      `id ${isExcluded ? 'IS DISTINCT FROM' : '='} (SELECT card_id FROM card_numbers WHERE number_value = ${bindValue(number)} LIMIT 1)`,
+    );
+  }
   if (filter.state === 'lost') {
     conditions.push("state = 'lost'");
   } else if (filter.state) {

@@ -24,13 +24,16 @@ import {
   type CardListQuery,
   type CardPage,
 } from './schemas.js';
-import {splitSearchWords} from '../sharedRules/searchText.js';
+import {parseCardNumber} from '../sharedRules/facilityCode.js';
+import {parseSearch} from '../sharedRules/searchText.js';
 
 export type CardReadContext = {database: Pool; installation: Installation};
 
 const DAY_MS = 24 * 60 * 60_000;
 
 const sortKeySchema = z.tuple([createTextSchema(0, 2000), z.uuid()]);
+/** The card with the exact number of a search precedes every name. */
+const FIRST_SORT_KEY = ['', '00000000-0000-0000-0000-000000000000'];
 
 export async function listCards(
   context: CardReadContext,
@@ -39,15 +42,22 @@ export async function listCards(
   const afterSortKey = decodeCursor(cursor, sortKeySchema);
   const filter = createCardFilter(context, criteria);
   const {localTime} = filter;
+  const exactNumber = parseCardNumber(criteria.search ?? '');
+  const selectHolder = (isExcluded: boolean) =>
+    exactNumber === null
+      ? filter
+      : {...filter, numberHolder: {number: exactNumber, isExcluded}};
 
-  const [cards, total] = await Promise.all([
-    searchCards(context.database, filter, afterSortKey, limit + 1),
+  const [exactCards, otherCards, total] = await Promise.all([
+    exactNumber === null || afterSortKey
+      ? []
+      : searchCards(context.database, selectHolder(false), null, 1),
+    searchCards(context.database, selectHolder(true), afterSortKey, limit + 1),
     afterSortKey ? null : getTotal(context.database, filter),
   ]);
-  const page = createKeysetPage(cards, limit, card => [
-    card.searchName,
-    card.id,
-  ]);
+  const page = createKeysetPage([...exactCards, ...otherCards], limit, card =>
+    card === exactCards[0] ? FIRST_SORT_KEY : [card.searchName, card.id],
+  );
   return {
     items: page.items.map(card => convertToCard(card, localTime)),
     nextCursor: page.nextCursor,
@@ -61,7 +71,7 @@ export function createCardFilter(
 ): CardFilter {
   return {
     ...criteria,
-    searchWords: splitSearchWords(search),
+    searchWords: parseSearch(parseCardNumber(search) ?? search),
     unusedSince: unusedForDays
       ? new Date(Date.now() - unusedForDays * DAY_MS)
       : undefined,
@@ -73,7 +83,7 @@ async function getTotal(
   database: Queryable,
   filter: CardFilter,
 ): Promise<CardPage['total']> {
-  const isSearch = filter.searchWords.length > 0;
+  const isSearch = filter.searchWords?.length !== 0;
   const isNarrowed =
     isSearch ||
     filter.state ||

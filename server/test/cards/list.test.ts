@@ -83,10 +83,31 @@ describe('card search', () => {
     ['421', ['Lin']],
     ['mei 0042118', ['Lin']],
     ['l%n', ['Éluard', 'Lin']],
+    ['%', []],
+    ['🙂', []],
+    ['jeanluc', ['Éluard']],
+    ['0-1001', ['Żak']],
     ['mei zak', []],
     ['9'.repeat(120), []],
   ])('for "%s" finds %j', async (search, expectedNames) => {
     expect(await listLastNames({search})).toEqual(expectedNames);
+  });
+});
+
+describe('a search for a whole number', () => {
+  it('lists its card first, and on no later page', async () => {
+    const {api: ownApi} = await signInOperator(await startTestServer());
+    await postImport(ownApi, 'number,first name,last name\n10011,Al,Abe\n01001,Al,Moe\n10012,Al,Zed');
+    const numbers: string[] = [];
+
+    let cursor: string | undefined;
+    do {
+      const page: CardPage = (await ownApi.get('/cards').query({search: '1001', limit: 1, cursor})).body;
+      numbers.push(...page.items.map(card => card.number));
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+
+    expect(numbers).toEqual(['01001', '10011', '10012']);
   });
 });
 

@@ -55,3 +55,26 @@ it('restores lost numbers and suspensions from the audit trail of release 1.0', 
     [{cardholderName: 'Sam Marino', isCardDeleted: false}],
   ]);
 });
+
+it('finds the cards of release 1.0 by the names that people write, also within a level', async () => {
+  const {databaseUrl, database} = await createDatabaseAtMigration(9);
+  const accessLevelId = randomUUID();
+  await database.query(
+    `INSERT INTO cards (number, first_name, last_name, search_name, state, updated_at)
+     VALUES ('1', '伟', '张', '张 伟', 'active', now()), ('2', 'عبد الله', 'حسن', 'حسن عبد الله', 'active', now()),
+       ('3', 'राम', 'सिंह', 'सह रम', 'active', now()), ('4', 'अनिल', 'शर्मा', 'शरम अनल', 'active', now());
+     INSERT INTO access_levels (id, name, normalized_name) VALUES ('${accessLevelId}', 'Staff', 'staff');
+     INSERT INTO card_access_levels SELECT id, '${accessLevelId}', search_name FROM cards`,
+  );
+  const {api} = await signInOperator(await startTestServer({databaseUrl}));
+
+  const responses = await Promise.all(
+    ['张伟', 'عبدالله', 'राम'].map(search =>
+      api.get('/cards').query({search, accessLevelId}),
+    ),
+  );
+
+  expect(responses.map(({body}) => body.items)).toMatchObject(
+    ['1', '2', '3'].map(number => [{number, revision: 1}]),
+  );
+});
