@@ -65,7 +65,12 @@ function describeRequestBody({body, rawBody}: Route) {
     return {
       required: true,
       description: `At most ${rawBody.maxByteCount} bytes.`,
-      content: {[rawBody.contentType]: BINARY_CONTENT, ...(rawBody.otherContentType && {[rawBody.otherContentType]: BINARY_CONTENT})},
+      content: {
+        [rawBody.contentType]: BINARY_CONTENT,
+        ...(rawBody.otherContentType && {
+          [rawBody.otherContentType]: BINARY_CONTENT,
+        }),
+      },
     };
   }
   return (

@@ -50,13 +50,16 @@ function matchesCardSearch(card: Card, search: string): boolean {
   const searchName = createSearchName(card.firstName, card.lastName);
   const numberValue = trimLeadingZeros(card.number);
   const {words} = parseCardSearch(search);
-  return words !== null && words.every(
-    word =>
-      searchName.includes(word) ||
-      card.number.startsWith(word) ||
-      numberValue.startsWith(word) ||
-      numberValue === trimLeadingZeros(word) ||
-      card.lostNumbers?.includes(trimLeadingZeros(word)),
+  return (
+    words !== null &&
+    words.every(
+      word =>
+        searchName.includes(word) ||
+        card.number.startsWith(word) ||
+        numberValue.startsWith(word) ||
+        numberValue === trimLeadingZeros(word) ||
+        card.lostNumbers?.includes(trimLeadingZeros(word)),
+    )
   );
 }
 

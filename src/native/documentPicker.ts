@@ -35,7 +35,8 @@ async function pickDocument() {
     // Android's providers label a CSV file with many media types, application/octet-stream included.
     const [pickedDocument] = await runSystemActivity(() =>
       pick({
-        type: Platform.OS === 'ios' ? ['public.text', types.xlsx] : types.allFiles,
+        type:
+          Platform.OS === 'ios' ? ['public.text', types.xlsx] : types.allFiles,
       }),
     );
     return pickedDocument;

@@ -12,7 +12,11 @@ import {useMemo} from 'react';
 import {getCard, listCards, type Card} from '../api/cards';
 import type {ApiClient} from '../api/client';
 import type {Schemas} from '../api/types';
-import {matchesCardFilter, moveExactNumberFirst, type CardFilter} from '../domain/card';
+import {
+  matchesCardFilter,
+  moveExactNumberFirst,
+  type CardFilter,
+} from '../domain/card';
 import {useFormatter} from '../i18n/useFormatter';
 import {useIsOnline} from '../session/connectionHooks';
 import {useApi} from '../session/sessionScope';

@@ -10,5 +10,7 @@ export function joinDetails(
 /** True when `text` contains every word of `search`, ignoring case, accents, punctuation and word order. */
 export function matchesSearch(text: string, search: string): boolean {
   const normalizedText = splitSearchWords(text).join(' ');
-  return parseSearch(search)?.every(word => normalizedText.includes(word)) ?? false;
+  return (
+    parseSearch(search)?.every(word => normalizedText.includes(word)) ?? false
+  );
 }

@@ -1,4 +1,8 @@
-import {getDisplayState, matchesCardFilter, moveExactNumberFirst} from '../../src/domain/card';
+import {
+  getDisplayState,
+  matchesCardFilter,
+  moveExactNumberFirst,
+} from '../../src/domain/card';
 import {buildCard} from '../support/cardBuilders';
 
 const TODAY = '2027-01-11';
@@ -67,7 +71,9 @@ describe('card search', () => {
     ['%', 'Ann', 'Reed', false],
     ['❤️', 'Ann', 'Reed', false],
   ])('for "%s" matches %s / %s: %s', (search, firstName, lastName, isMatch) => {
-    expect(matchesCardFilter(buildCard({firstName, lastName}), {search}, TODAY)).toBe(isMatch);
+    expect(
+      matchesCardFilter(buildCard({firstName, lastName}), {search}, TODAY),
+    ).toBe(isMatch);
   });
 
   it('puts the exact number first', () => {

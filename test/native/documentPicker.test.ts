@@ -69,9 +69,9 @@ describe('documentPicker', () => {
     mockDocument(MAX_BYTE_COUNT);
     jest.mocked(readFile).mockRejectedValue(new Error('EIO'));
 
-    await expect(documentPicker.pickSpreadsheet(MAX_BYTE_COUNT)).rejects.toThrow(
-      'EIO',
-    );
+    await expect(
+      documentPicker.pickSpreadsheet(MAX_BYTE_COUNT),
+    ).rejects.toThrow('EIO');
 
     expect(unlink).toHaveBeenCalledWith(COPY_PATH);
   });
@@ -82,9 +82,9 @@ describe('documentPicker', () => {
       {status: 'error', copyError: 'Offline'},
     ]);
 
-    await expect(documentPicker.pickSpreadsheet(MAX_BYTE_COUNT)).rejects.toThrow(
-      'keepLocalCopy failed',
-    );
+    await expect(
+      documentPicker.pickSpreadsheet(MAX_BYTE_COUNT),
+    ).rejects.toThrow('keepLocalCopy failed');
   });
 
   it('returns null when the operator cancels', async () => {

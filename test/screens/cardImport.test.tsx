@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
-import type {CardImport, ImportInspection, ImportRow, InspectedColumn} from '../../src/api/cardImports';
+import type {
+  CardImport,
+  ImportInspection,
+  ImportRow,
+  InspectedColumn,
+} from '../../src/api/cardImports';
 import type {Schemas} from '../../src/api/types';
 import {FakeProblem} from '../support/fakeServer';
 import {renderAppWithLevels} from '../support/levelFixtures';
@@ -143,7 +148,9 @@ describe('choosing a file', () => {
 
   it('reports one that cannot be read', async () => {
     const {services} = await openImport();
-    services.documentPicker.pickSpreadsheet.mockRejectedValue(new Error('ENOENT'));
+    services.documentPicker.pickSpreadsheet.mockRejectedValue(
+      new Error('ENOENT'),
+    );
 
     await pressButton('Choose file');
 
@@ -182,7 +189,8 @@ describe('mapping the columns', () => {
     await pressToggle('radio', optionName);
   }
 
-  const getReviewButton = () => screen.getByRole('button', {name: 'Review changes'});
+  const getReviewButton = () =>
+    screen.getByRole('button', {name: 'Review changes'});
 
   it('allows no review while a column or a state value is open', async () => {
     await chooseFile(buildInspection(enabledColumn));
@@ -214,7 +222,9 @@ describe('mapping the columns', () => {
 
     await chooseOption('Credential, Choose', 'Card number');
 
-    expect(screen.getByRole('button', {name: 'Badge, Choose'})).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: 'Badge, Choose'}),
+    ).toBeOnTheScreen();
     expect(screen.getByText('1 number is already enrolled')).toBeOnTheScreen();
   });
 
@@ -224,11 +234,15 @@ describe('mapping the columns', () => {
 
     await pressButton('Change');
 
-    expect(screen.getByRole('button', {name: 'Desk, Ignore'})).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: 'Desk, Ignore'}),
+    ).toBeOnTheScreen();
   });
 
   it('hides the samples of a PIN column', async () => {
-    await chooseFile(buildInspection({header: 'PIN', choice: 'pin', sampleValues: ['4711']}));
+    await chooseFile(
+      buildInspection({header: 'PIN', choice: 'pin', sampleValues: ['4711']}),
+    );
 
     expect(screen.queryByText('4711')).toBeNull();
   });
@@ -276,11 +290,21 @@ describe('import preview', () => {
       },
     };
 
-    await previewFile(buildPreview([row], {newRowCount: 0, changedRowCount: 1, unchangedRowCount: 4}));
+    await previewFile(
+      buildPreview([row], {
+        newRowCount: 0,
+        changedRowCount: 1,
+        unchangedRowCount: 4,
+      }),
+    );
 
-    expect(screen.getByText('0 new · 1 changed · 4 unchanged')).toBeOnTheScreen();
+    expect(
+      screen.getByText('0 new · 1 changed · 4 unchanged'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Last name: Li → Lin')).toBeOnTheScreen();
-    expect(screen.getByText('Access levels: + Roof, − Staff')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Access levels: + Roof, − Staff'),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/stays blocked/)).toBeOnTheScreen();
   });
 
@@ -367,7 +391,11 @@ describe('importing', () => {
     await pressButton('Import 1 card');
 
     expect(server.listRequests(IMPORT_ROUTE).at(-1)).toMatchObject({
-      params: {dryRun: 'false', expectedChangeHash: 'hash-1', defaultLevelId: ['level-1']},
+      params: {
+        dryRun: 'false',
+        expectedChangeHash: 'hash-1',
+        defaultLevelId: ['level-1'],
+      },
     });
   });
 

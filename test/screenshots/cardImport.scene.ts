@@ -1,4 +1,8 @@
-import {chooseCsvFile, chooseImportOption, createCard} from '../e2e/support/cardSteps';
+import {
+  chooseCsvFile,
+  chooseImportOption,
+  createCard,
+} from '../e2e/support/cardSteps';
 import {expect, test} from '../e2e/support/fixtures';
 import {captureScreenshot} from './captureScreenshot';
 
@@ -6,7 +10,14 @@ const HEADER = 'Badge ID,FC,Name,Enabled,To,Desk\n';
 
 test('card import', async ({app, api, page}) => {
   await createCard(api, '7730211', 'Ann Reed');
-  await api.post('/cards', {data: {number: '7730212', firstName: 'Omar', lastName: 'Haddad', state: 'lost'}});
+  await api.post('/cards', {
+    data: {
+      number: '7730212',
+      firstName: 'Omar',
+      lastName: 'Haddad',
+      state: 'lost',
+    },
+  });
   await app.signIn('hr');
   await app.openArea('Cards');
   await app.getButton('Import cards').click();

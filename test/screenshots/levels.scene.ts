@@ -162,4 +162,3 @@ test('access check and card history', async ({app, api, page, simulator}) => {
   await expect(app.getButton('Try again')).toBeVisible();
   await captureScreenshot(page, 'access-check-error');
 });
-

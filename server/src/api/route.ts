@@ -34,7 +34,11 @@ export type Route<
   query?: Query;
   body?: Body;
   /** Accepts bytes instead of JSON. `body` is then `z.instanceof(Buffer)`. */
-  rawBody?: {contentType: string; otherContentType?: string; maxByteCount: number};
+  rawBody?: {
+    contentType: string;
+    otherContentType?: string;
+    maxByteCount: number;
+  };
   /** Accepts an Idempotency-Key. The service must call `storeWriteResult` in its transaction. */
   isIdempotent?: boolean;
   status: 200 | 201 | 202 | 204;

@@ -27,7 +27,10 @@ function createRequestHandler(
   route: Route,
 ): RequestHandler {
   const contentType = route.rawBody?.contentType ?? 'application/json';
-  const contentTypes = [contentType, route.rawBody?.otherContentType ?? []].flat();
+  const contentTypes = [
+    contentType,
+    route.rawBody?.otherContentType ?? [],
+  ].flat();
   const readBody = promisify(
     route.rawBody
       ? express.raw({type: contentTypes, limit: route.rawBody.maxByteCount})

@@ -3,8 +3,16 @@ import {cardStateSchema} from '../access/decideAccess.js';
 import {auditSnapshotSchema} from '../audit/schemas.js';
 import {MAX_LEVELS_PER_CARD} from '../cards/schemas.js';
 import {importColumnSchema} from '../common/importColumn.js';
-import {createIdListSchema, createTextSchema, booleanQuerySchema} from '../common/schemas.js';
-import {MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, MAX_STATE_VALUE_COUNT} from './limits.js';
+import {
+  createIdListSchema,
+  createTextSchema,
+  booleanQuerySchema,
+} from '../common/schemas.js';
+import {
+  MAX_COLUMN_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_STATE_VALUE_COUNT,
+} from './limits.js';
 
 export const MAX_LISTED_ROW_COUNTS = {
   problem: 1000,
@@ -117,7 +125,9 @@ const rowProblemSchema = z
       ])
       .meta({id: 'ImportProblemCode'}),
     column: importColumnSchema.optional(),
-    value: z.string().describe('The text at fault, shortened when long. Empty for a PIN.'),
+    value: z
+      .string()
+      .describe('The text at fault, shortened when long. Empty for a PIN.'),
     cardholderName: z
       .string()
       .optional()

@@ -29,7 +29,9 @@ export const timeOfDaySchema = z
   .string()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time from 00:00 to 23:59');
 
-export const pinSchema = z.string().regex(/^\d{4,6}$/, 'Expected 4 to 6 digits');
+export const pinSchema = z
+  .string()
+  .regex(/^\d{4,6}$/, 'Expected 4 to 6 digits');
 export const notesSchema = createTextSchema(1, MAX_NOTES_LENGTH);
 export const departmentSchema = createTextSchema(1, MAX_DEPARTMENT_LENGTH);
 export const suspensionReasonSchema = createTextSchema(1, 200);

@@ -49,7 +49,10 @@ describe('an import', () => {
       column: 'Enabled:state',
     });
 
-    expect(body).toMatchObject({code: 'IMPORT_COLUMNS_MISSING', columns: ['state']});
+    expect(body).toMatchObject({
+      code: 'IMPORT_COLUMNS_MISSING',
+      columns: ['state'],
+    });
   });
 
   it('needs no mapping for an empty column', async () => {
@@ -59,15 +62,30 @@ describe('an import', () => {
   });
 
   it('follows the mapped columns and state values', async () => {
-    const file = 'Row;Holder;Credential;State;;To\n1;Reed, Ann;7;NY;0;2020-01-31';
+    const file =
+      'Row;Holder;Credential;State;;To\n1;Reed, Ann;7;NY;0;2020-01-31';
 
     const {rows} = await getPreview(api, file, {
-      column: ['row:ignore', 'Holder:lastFirstName', '3:number', 'State:ignore', '5:state', 'To:expiresOn'],
+      column: [
+        'row:ignore',
+        'Holder:lastFirstName',
+        '3:number',
+        'State:ignore',
+        '5:state',
+        'To:expiresOn',
+      ],
       stateValue: '0:suspended',
     });
 
     expect(rows).toMatchObject([
-      {number: '7', firstName: 'Ann', lastName: 'Reed', state: 'suspended', expiresOn: '2020-01-31', problems: []},
+      {
+        number: '7',
+        firstName: 'Ann',
+        lastName: 'Reed',
+        state: 'suspended',
+        expiresOn: '2020-01-31',
+        problems: [],
+      },
     ]);
   });
 
@@ -82,9 +100,18 @@ describe('an import', () => {
 
 describe('an inspection', () => {
   it.each([
-    ['Number,Card ID,Desk,Spare\n1,70100101,4.12,', [null, null, null, 'ignore']],
-    ['Badge,Name,State,Card status\n7,"Reed, Ann",NY,Lost', ['number', 'lastFirstName', null, 'state']],
-    ['Staff export\n\nBadge\tName\tTo\n7\tAnn Reed\t2020-01-01', ['number', null, null]],
+    [
+      'Number,Card ID,Desk,Spare\n1,70100101,4.12,',
+      [null, null, null, 'ignore'],
+    ],
+    [
+      'Badge,Name,State,Card status\n7,"Reed, Ann",NY,Lost',
+      ['number', 'lastFirstName', null, 'state'],
+    ],
+    [
+      'Staff export\n\nBadge\tName\tTo\n7\tAnn Reed\t2020-01-01',
+      ['number', null, null],
+    ],
   ])('of %j proposes %j', async (file, expectedChoices) => {
     expect(await listProposals(file)).toEqual(expectedChoices);
   });
@@ -104,14 +131,22 @@ describe('an inspection', () => {
       stateValue: 'no:suspended',
     }).expect(200);
 
-    const inspection = await inspectFile(`${header}\n52,Al Bo,No,x\n53,Cy Di,yes,`);
+    const inspection = await inspectFile(
+      `${header}\n52,Al Bo,No,x\n53,Cy Di,yes,`,
+    );
 
     expect(inspection).toMatchObject({
       isRemembered: true,
       columns: [
         {choice: 'number', sampleValues: ['52', '53']},
         {choice: 'firstLastName'},
-        {choice: 'state', stateValues: [{value: 'No', state: 'suspended'}, {value: 'yes', state: null}]},
+        {
+          choice: 'state',
+          stateValues: [
+            {value: 'No', state: 'suspended'},
+            {value: 'yes', state: null},
+          ],
+        },
         {choice: null},
       ],
     });

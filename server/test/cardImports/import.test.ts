@@ -73,14 +73,26 @@ describe('an import', () => {
 
     expect(response.text).not.toContain('"0471"');
     expect((await searchCards('detailed')).items).toMatchObject([
-      {number: '7730211', hasPin: true, department: 'Sales', email: 'ann@example.com', notes: 'Two\nlines', validFromTime: '13:00', expiresOn: null},
+      {
+        number: '7730211',
+        hasPin: true,
+        department: 'Sales',
+        email: 'ann@example.com',
+        notes: 'Two\nlines',
+        validFromTime: '13:00',
+        expiresOn: null,
+      },
     ]);
   });
 
   it('skips and counts the rows without a card number', async () => {
     const preview = await getPreview(api, `${HEADER}\n7,Al,Bo\n,Cy,Di`);
 
-    expect(preview).toMatchObject({rowCount: 1, skippedRowCount: 1, problemRowCount: 0});
+    expect(preview).toMatchObject({
+      rowCount: 1,
+      skippedRowCount: 1,
+      problemRowCount: 0,
+    });
   });
 
   it('creates nothing in a dry run', async () => {
@@ -124,7 +136,9 @@ describe('an import', () => {
   });
 
   it('reports the headers that it ignores', async () => {
-    const preview = await getPreview(api, `${HEADER},Desk\n7,Al,Bo,,,,,4.12`, {column: 'Desk:ignore'});
+    const preview = await getPreview(api, `${HEADER},Desk\n7,Al,Bo,,,,,4.12`, {
+      column: 'Desk:ignore',
+    });
 
     expect(preview.ignoredHeaders).toEqual(['Desk']);
   });

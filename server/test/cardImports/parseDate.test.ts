@@ -51,7 +51,9 @@ describe('parseDate', () => {
   });
 
   it('refuses a date that contradicts dateOrder', () => {
-    expect(parseDate('13/02/2027', {...RULES, dateOrder: 'monthFirst'})).toEqual({
+    expect(
+      parseDate('13/02/2027', {...RULES, dateOrder: 'monthFirst'}),
+    ).toEqual({
       problemCode: 'invalidDate',
     });
   });

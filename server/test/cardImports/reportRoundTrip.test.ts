@@ -2,7 +2,12 @@ import {expect, it} from 'vitest';
 import {createCard, createLevel, postImport} from '../cards/fixtures.js';
 import {renderReport, startServerWithMailSink} from '../reports/support.js';
 
-it.each([['en', 'csv'], ['fr', 'csv'], ['es', 'csv'], ['en', 'xlsx']] as const)(
+it.each([
+  ['en', 'csv'],
+  ['fr', 'csv'],
+  ['es', 'csv'],
+  ['en', 'xlsx'],
+] as const)(
   'restores a deleted card from the card list report in %s as %s',
   async (language, format) => {
     const {api} = await startServerWithMailSink();
@@ -20,7 +25,11 @@ it.each([['en', 'csv'], ['fr', 'csv'], ['es', 'csv'], ['en', 'xlsx']] as const)(
       accessLevelIds: levels.map(level => level.id).sort(),
     };
     const card = await createCard(api, fields);
-    const report = await renderReport(api, {type: 'cardList', language, format});
+    const report = await renderReport(api, {
+      type: 'cardList',
+      language,
+      format,
+    });
     await api.delete(`/cards/${card.id}`);
 
     await postImport(api, report).expect(200);

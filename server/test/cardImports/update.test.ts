@@ -30,11 +30,16 @@ describe('the preview of an update', () => {
   it('counts new, changed and unchanged cards, and lists each change', async () => {
     await createCard(api, {number: '101', department: 'Sales'});
     await createCard(api, {number: '102'});
-    const file = 'Card number,First name,Last name,Department\n0101,Sam,Reed,Legal\n102,Sam,Marino,\n103,Al,Bo,';
+    const file =
+      'Card number,First name,Last name,Department\n0101,Sam,Reed,Legal\n102,Sam,Marino,\n103,Al,Bo,';
 
     const preview = await getPreview(api, file, UPDATE);
 
-    expect(preview).toMatchObject({newRowCount: 1, changedRowCount: 1, unchangedRowCount: 1});
+    expect(preview).toMatchObject({
+      newRowCount: 1,
+      changedRowCount: 1,
+      unchangedRowCount: 1,
+    });
     expect(preview.rows[0]?.change).toEqual({
       before: {lastName: 'Marino', department: 'Sales'},
       after: {lastName: 'Reed', department: 'Legal'},
@@ -44,7 +49,11 @@ describe('the preview of an update', () => {
   it('finds no change in a card that is exported as expired', async () => {
     await createCard(api, {number: '111', expiresOn: '2020-01-01'});
 
-    const preview = await getPreview(api, `${HEADER}\n111,Sam,Marino,Expired,,2020-01-01`, UPDATE);
+    const preview = await getPreview(
+      api,
+      `${HEADER}\n111,Sam,Marino,Expired,,2020-01-01`,
+      UPDATE,
+    );
 
     expect(preview.unchangedRowCount).toBe(1);
   });
@@ -52,7 +61,10 @@ describe('the preview of an update', () => {
   it('finds no change in a full name that would be split elsewhere', async () => {
     await createCard(api, {number: '112', firstName: 'Mary Ann'});
 
-    const preview = await getPreview(api, 'Badge,Name\n112,Mary Ann Marino', {...UPDATE, column: 'Name:firstLastName'});
+    const preview = await getPreview(api, 'Badge,Name\n112,Mary Ann Marino', {
+      ...UPDATE,
+      column: 'Name:firstLastName',
+    });
 
     expect(preview.unchangedRowCount).toBe(1);
   });
@@ -70,7 +82,11 @@ describe('the preview of an update', () => {
     await createCard(api, {number: '114', accessLevelIds: [level.id]});
     const operator = await signInSiteOperator(server, ['warehouse']);
 
-    const {rows} = await getPreview(operator.api, 'Badge,Expires\n114,2099-01-01', UPDATE);
+    const {rows} = await getPreview(
+      operator.api,
+      'Badge,Expires\n114,2099-01-01',
+      UPDATE,
+    );
 
     expect(rows[0]?.problems).toMatchObject([{code: 'cardNotPermitted'}]);
   });
@@ -79,16 +95,30 @@ describe('the preview of an update', () => {
 describe('an update', () => {
   it('changes nothing for an empty cell or an absent column', async () => {
     const level = await createLevel(api);
-    const fields = {number: '201', state: 'suspended' as const, expiresOn: '2099-01-01', accessLevelIds: [level.id], department: 'Sales'};
+    const fields = {
+      number: '201',
+      state: 'suspended' as const,
+      expiresOn: '2099-01-01',
+      accessLevelIds: [level.id],
+      department: 'Sales',
+    };
     const card = await createCard(api, {...fields, pin: '4711'});
 
     await postImport(api, `${HEADER}\n201,,Reed,,,,`, UPDATE).expect(200);
 
-    expect(await reloadCard(card)).toMatchObject({...fields, firstName: 'Sam', lastName: 'Reed', hasPin: true});
+    expect(await reloadCard(card)).toMatchObject({
+      ...fields,
+      firstName: 'Sam',
+      lastName: 'Reed',
+      hasPin: true,
+    });
   });
 
   it('clears an expiry with 9999-12-31', async () => {
-    const card = await createCard(api, {number: '202', expiresOn: '2099-01-01'});
+    const card = await createCard(api, {
+      number: '202',
+      expiresOn: '2099-01-01',
+    });
 
     await postImport(api, 'Badge,Expires\n202,9999-12-31', UPDATE).expect(200);
 
@@ -107,7 +137,10 @@ describe('an update', () => {
   it('takes a suspended card off its controller', async () => {
     const {card} = await createSyncedCard(api);
 
-    await postImport(api, `Badge,Status\n${card.number},Terminated`, {...UPDATE, stateValue: 'Terminated:suspended'}).expect(200);
+    await postImport(api, `Badge,Status\n${card.number},Terminated`, {
+      ...UPDATE,
+      stateValue: 'Terminated:suspended',
+    }).expect(200);
 
     await expect
       .poll(() => JSON.stringify(server.simulator.listCredentials('c3')))
@@ -117,7 +150,11 @@ describe('an update', () => {
   it('changes no card when a new row has a problem', async () => {
     const card = await createCard(api, {number: '204'});
 
-    await postImport(api, 'Badge,State\n204,Suspended\n205,Active', UPDATE).expect(422);
+    await postImport(
+      api,
+      'Badge,State\n204,Suspended\n205,Active',
+      UPDATE,
+    ).expect(422);
 
     expect((await reloadCard(card)).state).toBe('active');
   });
@@ -128,7 +165,10 @@ describe('an update', () => {
     const {changeHash} = await getPreview(api, file, UPDATE);
     await putCard(api, card, {state: 'suspended'}).expect(200);
 
-    const {body} = await postImport(api, file, {...UPDATE, expectedChangeHash: changeHash});
+    const {body} = await postImport(api, file, {
+      ...UPDATE,
+      expectedChangeHash: changeHash,
+    });
 
     expect(body.code).toBe('REVISION_CONFLICT');
   });

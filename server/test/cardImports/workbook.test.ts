@@ -5,7 +5,9 @@ import {MAX_UNPACKED_BYTE_COUNT} from '../../src/cardImports/limits.js';
 import {readTable} from '../../src/cardImports/readTable.js';
 import {convertSheet} from '../../src/cardImports/workbook/convertSheet.js';
 
-async function createWorkbook(fillWorkbook: (workbook: ExcelJS.Workbook) => void) {
+async function createWorkbook(
+  fillWorkbook: (workbook: ExcelJS.Workbook) => void,
+) {
   const workbook = new ExcelJS.Workbook();
   fillWorkbook(workbook);
   return Buffer.from(await workbook.xlsx.writeBuffer());
@@ -16,7 +18,12 @@ describe('a cell', () => {
     ['a number with leading zeros', 42, '000000', '000042'],
     ['a number whose digits are lost', 1.23e19, '0', '1.23E+19'],
     ['a date', new Date('2027-12-31'), 'dd/mm/yy', '2027-12-31'],
-    ['a time', new Date('2027-12-31T17:00Z'), 'dd/mm/yy hh:mm', '2027-12-31 17:00:00'],
+    [
+      'a time',
+      new Date('2027-12-31T17:00Z'),
+      'dd/mm/yy hh:mm',
+      '2027-12-31 17:00:00',
+    ],
     ['an error', {formula: 'NA()', result: {error: '#N/A'}}, '', '#N/A'],
     ['a formula that gives 0', {formula: '1-1', result: 0}, '', '0'],
     ['styled text', {richText: [{text: 'Re'}, {text: 'ed'}]}, '', 'Reed'],
@@ -26,7 +33,9 @@ describe('a cell', () => {
       Object.assign(workbook.addWorksheet().getCell('A1'), {value, numFmt}),
     );
 
-    expect(await convertSheet({file})).toMatchObject({csvText: `${expectedText}\n`});
+    expect(await convertSheet({file})).toMatchObject({
+      csvText: `${expectedText}\n`,
+    });
   });
 });
 
@@ -51,7 +60,9 @@ describe('a workbook', () => {
   it('is refused in the old XLS format', async () => {
     const file = Buffer.from('d0cf11e0a1b11ae1', 'hex');
 
-    await expect(readTable(file)).rejects.toMatchObject({code: 'IMPORT_WORKBOOK_UNREADABLE'});
+    await expect(readTable(file)).rejects.toMatchObject({
+      code: 'IMPORT_WORKBOOK_UNREADABLE',
+    });
   });
 
   it('is refused when it unpacks past the limit', async () => {

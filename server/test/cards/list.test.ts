@@ -97,12 +97,17 @@ describe('card search', () => {
 describe('a search for a whole number', () => {
   it('lists its card first, and on no later page', async () => {
     const {api: ownApi} = await signInOperator(await startTestServer());
-    await postImport(ownApi, 'number,first name,last name\n10011,Al,Abe\n01001,Al,Moe\n10012,Al,Zed');
+    await postImport(
+      ownApi,
+      'number,first name,last name\n10011,Al,Abe\n01001,Al,Moe\n10012,Al,Zed',
+    );
     const numbers: string[] = [];
 
     let cursor: string | undefined;
     do {
-      const page: CardPage = (await ownApi.get('/cards').query({search: '1001', limit: 1, cursor})).body;
+      const page: CardPage = (
+        await ownApi.get('/cards').query({search: '1001', limit: 1, cursor})
+      ).body;
       numbers.push(...page.items.map(card => card.number));
       cursor = page.nextCursor ?? undefined;
     } while (cursor);

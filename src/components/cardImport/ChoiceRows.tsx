@@ -3,7 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useIsLargeText} from '../../hooks/useLayout';
 import {Chip, ListRow, OptionSheet, RowGroup, Section} from '../common';
 
-type Row<Value> = {title: string; subtitle?: string; value: Value | null; onChange: (value: Value) => void};
+type Row<Value> = {
+  title: string;
+  subtitle?: string;
+  value: Value | null;
+  onChange: (value: Value) => void;
+};
 
 type Props<Value> = {
   title: string;

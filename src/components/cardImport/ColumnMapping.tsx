@@ -59,7 +59,8 @@ export function ColumnMapping({draft, flow}: Props) {
             t('cardImport.mapping.unnamedColumn', {position: column.position}),
           subtitle: formatSamples(t, column),
           value: column.choice,
-          onChange: choice => flow.setColumns(setColumnChoice(columns, column.position, choice)),
+          onChange: choice =>
+            flow.setColumns(setColumnChoice(columns, column.position, choice)),
         }))}
         options={COLUMN_CHOICES.map(value => ({
           value,
@@ -77,7 +78,8 @@ export function ColumnMapping({draft, flow}: Props) {
           rows={stateValues.map(({value, state}) => ({
             title: value,
             value: state,
-            onChange: choice => flow.setColumns(setStateValue(columns, value, choice)),
+            onChange: choice =>
+              flow.setColumns(setStateValue(columns, value, choice)),
           }))}
           options={CARD_STATES.map(value => ({
             value,

@@ -9,7 +9,17 @@ import {AppText, IconBadge, ListRow, Panel, RowGroup, Section} from '../common';
 
 const COLUMNS_BY_GROUP = {
   required: ['number', 'firstName', 'lastName'],
-  optional: ['facilityCode', 'state', 'validFrom', 'expiresOn', 'accessLevels', 'pin', 'department', 'email', 'notes'],
+  optional: [
+    'facilityCode',
+    'state',
+    'validFrom',
+    'expiresOn',
+    'accessLevels',
+    'pin',
+    'department',
+    'email',
+    'notes',
+  ],
 } as const;
 
 export function ImportGuide() {

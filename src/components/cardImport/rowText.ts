@@ -22,7 +22,9 @@ export function describeNewCard(
     row.state && row.state !== 'active' && t(`cards.states.${row.state}`),
     row.department,
     row.validFrom &&
-      t('cards.startsOn', {date: formatMoment(row.validFrom, row.validFromTime)}),
+      t('cards.startsOn', {
+        date: formatMoment(row.validFrom, row.validFromTime),
+      }),
     row.expiresOn &&
       t('cardImport.expiresOn', {
         date: formatMoment(row.expiresOn, row.expiryTime),

@@ -72,7 +72,9 @@ function LevelChecklist({
       renderRow={level => (
         <ListRow
           title={level.name}
-          subtitle={describePoints(t, level.points) || describeLevelTargets(t, level)}
+          subtitle={
+            describePoints(t, level.points) || describeLevelTargets(t, level)
+          }
           leading={<IconBadge icon="key" />}
           toggle={{role: 'checkbox', isChecked: levelIds.includes(level.id)}}
           onPress={() => onToggle(level.id)}

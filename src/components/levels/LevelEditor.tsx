@@ -73,17 +73,17 @@ export function LevelEditor({
         level &&
         hasEditPermission && (
           <>
-          <IconButton
-            icon="copy"
-            label={t('levels.duplicate')}
-            isDisabled={!isOnline || isDeleted || isSaving}
-            onPress={onDuplicate}
-          />
-          <DeleteLevelButton
-            level={level}
-            isDisabled={isDeleted || isSaving}
-            onDeleted={closeEditor}
-          />
+            <IconButton
+              icon="copy"
+              label={t('levels.duplicate')}
+              isDisabled={!isOnline || isDeleted || isSaving}
+              onPress={onDuplicate}
+            />
+            <DeleteLevelButton
+              level={level}
+              isDisabled={isDeleted || isSaving}
+              onDeleted={closeEditor}
+            />
           </>
         )
       }

@@ -83,7 +83,9 @@ function LevelRow({level}: {level: LevelMatch}) {
     <ListRow
       title={level.name}
       subtitle={joinDetails(
-        level.isMatchedByPoint ? describePoints(t, level.points) : describeLevelTargets(t, level),
+        level.isMatchedByPoint
+          ? describePoints(t, level.points)
+          : describeLevelTargets(t, level),
         t('cards.count', {count: level.cardCount}),
       )}
       note={

@@ -15,7 +15,10 @@ import {
 import {useSaveLevel} from '../../queries/accessLevelMutations';
 import {useRevisionedForm, type FormModel} from '../editor';
 
-const LEVEL_FORM_MODEL: Omit<FormModel<AccessLevel, LevelFormValues>, 'getValues'> = {
+const LEVEL_FORM_MODEL: Omit<
+  FormModel<AccessLevel, LevelFormValues>,
+  'getValues'
+> = {
   kind: 'level',
   resolver: yupResolver(levelFormSchema),
   getName: level => level.name,

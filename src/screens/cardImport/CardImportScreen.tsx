@@ -1,9 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {
-  ImportFooter,
-  ImportStep,
-} from '../../components/cardImport';
+import {ImportFooter, ImportStep} from '../../components/cardImport';
 import {Button, DiscardGuard, EmptyState} from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import {useOpenArea} from '../../navigation/useOpenArea';
@@ -31,13 +28,17 @@ export function CardImportScreen() {
             tone="secure"
             title={t('cardImport.done.title', {count: result.importedCount})}
             message={t('cardImport.done.message')}
-            action={result.newRowCount > 0 ? {
-              label: t('cardImport.done.addPhotos'),
-              icon: 'camera',
-              variant: 'secondary',
-              onPress: () =>
-                openArea('Cards', {filter: {isWithoutPhoto: true}}),
-            } : undefined}
+            action={
+              result.newRowCount > 0
+                ? {
+                    label: t('cardImport.done.addPhotos'),
+                    icon: 'camera',
+                    variant: 'secondary',
+                    onPress: () =>
+                      openArea('Cards', {filter: {isWithoutPhoto: true}}),
+                  }
+                : undefined
+            }
           />
         </ScrollContent>
       </DetailScreen>

@@ -25,7 +25,9 @@ export function LevelEditorScreen({
     (levelId !== undefined && !level.data) ||
     (sourceLevelId !== undefined && !sourceLevel.data)
   ) {
-    const failedQueries = [level, sourceLevel, points, schedules].filter(({error}) => error);
+    const failedQueries = [level, sourceLevel, points, schedules].filter(
+      ({error}) => error,
+    );
     return (
       <DetailScreen
         title={summary?.name ?? t(levelId ? 'levels.level' : 'levels.newTitle')}
@@ -51,9 +53,14 @@ export function LevelEditorScreen({
       schedules={schedules.data}
       isDeleted={hasErrorCode(level.error, 'NOT_FOUND')}
       onCreated={createdLevelId =>
-        navigation.setParams({levelId: createdLevelId, sourceLevelId: undefined})
+        navigation.setParams({
+          levelId: createdLevelId,
+          sourceLevelId: undefined,
+        })
       }
-      onDuplicate={() => navigation.replace('LevelEditor', {sourceLevelId: levelId})}
+      onDuplicate={() =>
+        navigation.replace('LevelEditor', {sourceLevelId: levelId})
+      }
     />
   );
 }

@@ -41,7 +41,10 @@ describe('level list', () => {
 
   it('finds the levels that open a door, and names it', async () => {
     await openLevelList({
-      levels: [buildLevel(), buildLevel({id: 'level-2', name: 'Empty', entries: []})],
+      levels: [
+        buildLevel(),
+        buildLevel({id: 'level-2', name: 'Empty', entries: []}),
+      ],
     });
 
     fillField('Search level or door', 'Server room');

@@ -2,7 +2,8 @@ export const cardImport = {
   title: 'Import cards',
   guide: {
     title: 'Add or update cards from a spreadsheet',
-    message: 'XLSX or CSV UTF-8, up to {{maxRowCount, number}} rows and {{maxMegabyteCount}} MB. You say what each column holds, and review the changes before anything is imported.',
+    message:
+      'XLSX or CSV UTF-8, up to {{maxRowCount, number}} rows and {{maxMegabyteCount}} MB. You say what each column holds, and review the changes before anything is imported.',
     required: 'Required columns',
     optional: 'Optional columns',
   },
@@ -48,31 +49,31 @@ export const cardImport = {
   row: 'Row {{rowNumber}}',
   noName: 'No name',
   expiresOn: 'Expires {{date}}',
-review: 'Review changes',
-change: '{{field}}: {{value}}',
-keptLost: 'Reported lost, so it stays blocked whatever the file says.',
-mapping: {
-columns: 'What each column holds',
-remembered: 'What each column holds · as last time',
-states: 'What each state means',
-sheet: 'Sheet',
-choose: 'Choose',
-unnamedColumn: 'Column {{position}}',
-emptyColumn: 'Empty',
-missing: 'Choose a column for: {{columns}}',
-updateExisting: 'Update existing cards',
-updateHint: 'By card number. Empty cells change nothing.',
-enrolled_one: '{{count, number}} number is already enrolled',
-enrolled_other: '{{count, number}} numbers are already enrolled',
-},
-counts: {
-new_one: '{{count, number}} new',
-new_other: '{{count, number}} new',
-changed_one: '{{count, number}} changed',
-changed_other: '{{count, number}} changed',
-unchanged_one: '{{count, number}} unchanged',
-unchanged_other: '{{count, number}} unchanged',
-},
+  review: 'Review changes',
+  change: '{{field}}: {{value}}',
+  keptLost: 'Reported lost, so it stays blocked whatever the file says.',
+  mapping: {
+    columns: 'What each column holds',
+    remembered: 'What each column holds · as last time',
+    states: 'What each state means',
+    sheet: 'Sheet',
+    choose: 'Choose',
+    unnamedColumn: 'Column {{position}}',
+    emptyColumn: 'Empty',
+    missing: 'Choose a column for: {{columns}}',
+    updateExisting: 'Update existing cards',
+    updateHint: 'By card number. Empty cells change nothing.',
+    enrolled_one: '{{count, number}} number is already enrolled',
+    enrolled_other: '{{count, number}} numbers are already enrolled',
+  },
+  counts: {
+    new_one: '{{count, number}} new',
+    new_other: '{{count, number}} new',
+    changed_one: '{{count, number}} changed',
+    changed_other: '{{count, number}} changed',
+    unchanged_one: '{{count, number}} unchanged',
+    unchanged_other: '{{count, number}} unchanged',
+  },
   summary: {
     ready: 'Ready to import',
     dateOrder: {
@@ -101,7 +102,8 @@ unchanged_other: '{{count, number}} unchanged',
     new_other: '{{count, number}} new cards',
   },
   defaultLevels_one: 'Access levels for the new card that has none',
-  defaultLevels_other: 'Access levels for the {{count, number}} new cards that have none',
+  defaultLevels_other:
+    'Access levels for the {{count, number}} new cards that have none',
   dateOrder: {
     label: 'In this file, a date like 03/04/2027 means',
     dayFirst: '3 April (day first)',
@@ -113,7 +115,8 @@ unchanged_other: '{{count, number}} unchanged',
     scientificNumber:
       'The spreadsheet shortened the card number to {{value}}. Format the column as text and enter it again.',
     duplicateNumber: 'Card number {{value}} is also in row {{firstRowNumber}}.',
-    numberInUse: 'Card number in use: {{value}}. To change that card, go back and turn on “Update existing cards”.',
+    numberInUse:
+      'Card number in use: {{value}}. To change that card, go back and turn on “Update existing cards”.',
     numberLostByHolder:
       '{{name}} lost card {{value}}, so its number is blocked.',
     numberReportedLost:
@@ -136,7 +139,8 @@ unchanged_other: '{{count, number}} unchanged',
       'You may not assign access levels. Leave that column empty.',
     extraCell:
       '“{{value}}” is under no header. Put a value that contains the separator in quotation marks.',
-    invalidFacilityCode: '“{{value}}” is not a facility code (0 to 255) with a card number (0 to 65535).',
+    invalidFacilityCode:
+      '“{{value}}” is not a facility code (0 to 255) with a card number (0 to 65535).',
     incompleteName: '“{{value}}” needs both a first and a last name.',
     invalidValue: '{{column}}: “{{value}}” is too long or not valid.',
     invalidPin: 'The PIN must have 4 to 6 digits, and not only zeros.',
@@ -164,13 +168,14 @@ unchanged_other: '{{count, number}} unchanged',
       message: 'Close it or remove it.',
     },
     IMPORT_WORKBOOK_UNREADABLE: {
-title: 'The workbook cannot be read',
-message: 'Save it as XLSX without a password, or as CSV UTF-8.',
-},
+      title: 'The workbook cannot be read',
+      message: 'Save it as XLSX without a password, or as CSV UTF-8.',
+    },
     IMPORT_WORKBOOK_TOO_LARGE: {
-title: 'The workbook is too large',
-message: 'Copy the cards to a new workbook, at most {{maxRowCount, number}} rows at a time.',
-},
+      title: 'The workbook is too large',
+      message:
+        'Copy the cards to a new workbook, at most {{maxRowCount, number}} rows at a time.',
+    },
   },
   failures: {
     unreadable: {

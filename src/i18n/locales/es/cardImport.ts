@@ -2,7 +2,8 @@ export const cardImport = {
   title: 'Importar tarjetas',
   guide: {
     title: 'Añada o actualice tarjetas desde una hoja de cálculo',
-    message: 'XLSX o CSV UTF-8, hasta {{maxRowCount, number}} filas y {{maxMegabyteCount}} MB. Usted indica qué contiene cada columna y revisa los cambios antes de importar.',
+    message:
+      'XLSX o CSV UTF-8, hasta {{maxRowCount, number}} filas y {{maxMegabyteCount}} MB. Usted indica qué contiene cada columna y revisa los cambios antes de importar.',
     required: 'Columnas obligatorias',
     optional: 'Columnas opcionales',
   },
@@ -25,7 +26,8 @@ export const cardImport = {
   },
   columnHints: {
     number: 'De 1 a 20 dígitos. El formato Texto conserva los ceros iniciales.',
-    firstName: 'Hasta 50 caracteres. Una columna puede contener el nombre completo.',
+    firstName:
+      'Hasta 50 caracteres. Una columna puede contener el nombre completo.',
     lastName: 'Hasta 50 caracteres',
     state: 'Activa si está vacío. Usted indica qué significan otras palabras.',
     validFrom: 'El primer día de validez, como 2027-03-01',
@@ -48,31 +50,31 @@ export const cardImport = {
   row: 'Fila {{rowNumber}}',
   noName: 'Sin nombre',
   expiresOn: 'Caduca el {{date}}',
-review: 'Revisar cambios',
-change: '{{field}}: {{value}}',
-keptLost: 'Declarada perdida: sigue bloqueada, diga lo que diga el archivo.',
-mapping: {
-columns: 'Qué contiene cada columna',
-remembered: 'Qué contiene cada columna · como la última vez',
-states: 'Qué significa cada estado',
-sheet: 'Hoja',
-choose: 'Elegir',
-unnamedColumn: 'Columna {{position}}',
-emptyColumn: 'Vacía',
-missing: 'Elija una columna para: {{columns}}',
-updateExisting: 'Actualizar las tarjetas existentes',
-updateHint: 'Por número de tarjeta. Las celdas vacías no cambian nada.',
-enrolled_one: '{{count, number}} número ya está registrado',
-enrolled_other: '{{count, number}} números ya están registrados',
-},
-counts: {
-new_one: '{{count, number}} nueva',
-new_other: '{{count, number}} nuevas',
-changed_one: '{{count, number}} modificada',
-changed_other: '{{count, number}} modificadas',
-unchanged_one: '{{count, number}} sin cambios',
-unchanged_other: '{{count, number}} sin cambios',
-},
+  review: 'Revisar cambios',
+  change: '{{field}}: {{value}}',
+  keptLost: 'Declarada perdida: sigue bloqueada, diga lo que diga el archivo.',
+  mapping: {
+    columns: 'Qué contiene cada columna',
+    remembered: 'Qué contiene cada columna · como la última vez',
+    states: 'Qué significa cada estado',
+    sheet: 'Hoja',
+    choose: 'Elegir',
+    unnamedColumn: 'Columna {{position}}',
+    emptyColumn: 'Vacía',
+    missing: 'Elija una columna para: {{columns}}',
+    updateExisting: 'Actualizar las tarjetas existentes',
+    updateHint: 'Por número de tarjeta. Las celdas vacías no cambian nada.',
+    enrolled_one: '{{count, number}} número ya está registrado',
+    enrolled_other: '{{count, number}} números ya están registrados',
+  },
+  counts: {
+    new_one: '{{count, number}} nueva',
+    new_other: '{{count, number}} nuevas',
+    changed_one: '{{count, number}} modificada',
+    changed_other: '{{count, number}} modificadas',
+    unchanged_one: '{{count, number}} sin cambios',
+    unchanged_other: '{{count, number}} sin cambios',
+  },
   summary: {
     ready: 'Listo para importar',
     dateOrder: {
@@ -100,8 +102,10 @@ unchanged_other: '{{count, number}} sin cambios',
     new_one: '{{count, number}} tarjeta nueva',
     new_other: '{{count, number}} tarjetas nuevas',
   },
-  defaultLevels_one: 'Niveles de acceso para la tarjeta nueva que no tiene ninguno',
-  defaultLevels_other: 'Niveles de acceso para las {{count, number}} tarjetas nuevas que no tienen ninguno',
+  defaultLevels_one:
+    'Niveles de acceso para la tarjeta nueva que no tiene ninguno',
+  defaultLevels_other:
+    'Niveles de acceso para las {{count, number}} tarjetas nuevas que no tienen ninguno',
   dateOrder: {
     label: 'En este archivo, una fecha como 03/04/2027 significa',
     dayFirst: '3 de abril (día primero)',
@@ -114,7 +118,8 @@ unchanged_other: '{{count, number}} sin cambios',
       'La hoja de cálculo abrevió el número como {{value}}. Ponga la columna en formato Texto y escríbalo de nuevo.',
     duplicateNumber:
       'El número {{value}} también está en la fila {{firstRowNumber}}.',
-    numberInUse: 'Número de tarjeta en uso: {{value}}. Para modificar esa tarjeta, vuelva atrás y active «Actualizar las tarjetas existentes».',
+    numberInUse:
+      'Número de tarjeta en uso: {{value}}. Para modificar esa tarjeta, vuelva atrás y active «Actualizar las tarjetas existentes».',
     numberLostByHolder:
       '{{name}} perdió la tarjeta {{value}}, por lo que su número está bloqueado.',
     numberReportedLost:
@@ -137,7 +142,8 @@ unchanged_other: '{{count, number}} sin cambios',
       'No puede asignar niveles de acceso. Deje vacía esa columna.',
     extraCell:
       '«{{value}}» no está bajo ningún encabezado. Ponga entre comillas un valor que contenga el separador.',
-    invalidFacilityCode: '«{{value}}» no es un código de instalación (0 a 255) con un número (0 a 65535).',
+    invalidFacilityCode:
+      '«{{value}}» no es un código de instalación (0 a 255) con un número (0 a 65535).',
     incompleteName: '«{{value}}» necesita nombre y apellidos.',
     invalidValue: '{{column}}: «{{value}}» es demasiado largo o no es válido.',
     invalidPin: 'El PIN debe tener de 4 a 6 dígitos, y no solo ceros.',
@@ -165,13 +171,14 @@ unchanged_other: '{{count, number}} sin cambios',
       message: 'Ciérrelas o quítelas.',
     },
     IMPORT_WORKBOOK_UNREADABLE: {
-title: 'No se puede leer el libro',
-message: 'Guárdelo como XLSX sin contraseña, o como CSV UTF-8.',
-},
+      title: 'No se puede leer el libro',
+      message: 'Guárdelo como XLSX sin contraseña, o como CSV UTF-8.',
+    },
     IMPORT_WORKBOOK_TOO_LARGE: {
-title: 'El libro es demasiado grande',
-message: 'Copie las tarjetas a un libro nuevo, como máximo {{maxRowCount, number}} filas cada vez.',
-},
+      title: 'El libro es demasiado grande',
+      message:
+        'Copie las tarjetas a un libro nuevo, como máximo {{maxRowCount, number}} filas cada vez.',
+    },
   },
   failures: {
     unreadable: {

@@ -2,7 +2,8 @@ export const cardImport = {
   title: 'Importer des badges',
   guide: {
     title: 'Ajoutez ou modifiez des badges depuis un tableur',
-    message: 'XLSX ou CSV UTF-8, jusqu’à {{maxRowCount, number}} lignes et {{maxMegabyteCount}} Mo. Vous indiquez le contenu de chaque colonne, puis vérifiez les modifications avant l’import.',
+    message:
+      'XLSX ou CSV UTF-8, jusqu’à {{maxRowCount, number}} lignes et {{maxMegabyteCount}} Mo. Vous indiquez le contenu de chaque colonne, puis vérifiez les modifications avant l’import.',
     required: 'Colonnes obligatoires',
     optional: 'Colonnes facultatives',
   },
@@ -25,11 +26,13 @@ export const cardImport = {
   },
   columnHints: {
     number: '1 à 20 chiffres. Le format Texte conserve les zéros de tête.',
-    firstName: '50 caractères au maximum. Une colonne peut contenir le nom complet.',
+    firstName:
+      '50 caractères au maximum. Une colonne peut contenir le nom complet.',
     lastName: '50 caractères au maximum',
     state: 'Actif si vide. Vous indiquez le sens des autres mots.',
     validFrom: 'Le premier jour de validité, par exemple 2027-03-01',
-    expiresOn: 'Le dernier jour de validité, par exemple 2027-12-31, avec ou sans heure',
+    expiresOn:
+      'Le dernier jour de validité, par exemple 2027-12-31, avec ou sans heure',
     accessLevels: 'Noms de niveaux existants, séparés par des points-virgules',
     facilityCode: 'Joint au numéro : 12 et 345 donnent 1200345',
     firstLastName: 'Un nom complet, comme Anne Roy',
@@ -48,31 +51,31 @@ export const cardImport = {
   row: 'Ligne {{rowNumber}}',
   noName: 'Sans nom',
   expiresOn: 'Expire le {{date}}',
-review: 'Vérifier les modifications',
-change: '{{field}} : {{value}}',
-keptLost: 'Déclaré perdu : il reste bloqué, quoi qu’indique le fichier.',
-mapping: {
-columns: 'Contenu de chaque colonne',
-remembered: 'Contenu de chaque colonne · comme la dernière fois',
-states: 'Sens de chaque état',
-sheet: 'Feuille',
-choose: 'Choisir',
-unnamedColumn: 'Colonne {{position}}',
-emptyColumn: 'Vide',
-missing: 'Choisissez une colonne pour : {{columns}}',
-updateExisting: 'Mettre à jour les badges existants',
-updateHint: 'Par numéro de badge. Une cellule vide ne change rien.',
-enrolled_one: '{{count, number}} numéro est déjà enregistré',
-enrolled_other: '{{count, number}} numéros sont déjà enregistrés',
-},
-counts: {
-new_one: '{{count, number}} nouveau',
-new_other: '{{count, number}} nouveaux',
-changed_one: '{{count, number}} modifié',
-changed_other: '{{count, number}} modifiés',
-unchanged_one: '{{count, number}} inchangé',
-unchanged_other: '{{count, number}} inchangés',
-},
+  review: 'Vérifier les modifications',
+  change: '{{field}} : {{value}}',
+  keptLost: 'Déclaré perdu : il reste bloqué, quoi qu’indique le fichier.',
+  mapping: {
+    columns: 'Contenu de chaque colonne',
+    remembered: 'Contenu de chaque colonne · comme la dernière fois',
+    states: 'Sens de chaque état',
+    sheet: 'Feuille',
+    choose: 'Choisir',
+    unnamedColumn: 'Colonne {{position}}',
+    emptyColumn: 'Vide',
+    missing: 'Choisissez une colonne pour : {{columns}}',
+    updateExisting: 'Mettre à jour les badges existants',
+    updateHint: 'Par numéro de badge. Une cellule vide ne change rien.',
+    enrolled_one: '{{count, number}} numéro est déjà enregistré',
+    enrolled_other: '{{count, number}} numéros sont déjà enregistrés',
+  },
+  counts: {
+    new_one: '{{count, number}} nouveau',
+    new_other: '{{count, number}} nouveaux',
+    changed_one: '{{count, number}} modifié',
+    changed_other: '{{count, number}} modifiés',
+    unchanged_one: '{{count, number}} inchangé',
+    unchanged_other: '{{count, number}} inchangés',
+  },
   summary: {
     ready: 'Prêt à importer',
     dateOrder: {
@@ -87,7 +90,8 @@ unchanged_other: '{{count, number}} inchangés',
     ignoredColumns_other: 'Ces colonnes ne sont pas importées',
     noEffect: 'Rien à modifier',
     skipped_one: '{{count, number}} ligne sans numéro de badge est ignorée',
-    skipped_other: '{{count, number}} lignes sans numéro de badge sont ignorées',
+    skipped_other:
+      '{{count, number}} lignes sans numéro de badge sont ignorées',
   },
   sections: {
     problem_one: '{{count, number}} ligne en erreur',
@@ -101,7 +105,8 @@ unchanged_other: '{{count, number}} inchangés',
     new_other: '{{count, number}} nouveaux badges',
   },
   defaultLevels_one: 'Niveaux d’accès du nouveau badge qui n’en a pas',
-  defaultLevels_other: 'Niveaux d’accès des {{count, number}} nouveaux badges qui n’en ont pas',
+  defaultLevels_other:
+    'Niveaux d’accès des {{count, number}} nouveaux badges qui n’en ont pas',
   dateOrder: {
     label: 'Ici, une date comme 03/04/2027 signifie',
     dayFirst: '3 avril (jour d’abord)',
@@ -114,7 +119,8 @@ unchanged_other: '{{count, number}} inchangés',
       'Le tableur a abrégé le numéro en {{value}}. Mettez la colonne au format Texte et ressaisissez-le.',
     duplicateNumber:
       'Le numéro {{value}} figure aussi à la ligne {{firstRowNumber}}.',
-    numberInUse: 'Numéro de badge déjà utilisé : {{value}}. Pour modifier ce badge, revenez en arrière et activez « Mettre à jour les badges existants ».',
+    numberInUse:
+      'Numéro de badge déjà utilisé : {{value}}. Pour modifier ce badge, revenez en arrière et activez « Mettre à jour les badges existants ».',
     numberLostByHolder:
       '{{name}} a perdu le badge {{value}} : son numéro est bloqué.',
     numberReportedLost:
@@ -137,10 +143,13 @@ unchanged_other: '{{count, number}} inchangés',
       'Vous ne pouvez pas attribuer de niveaux d’accès. Laissez cette colonne vide.',
     extraCell:
       '« {{value}} » n’est sous aucun en-tête. Mettez entre guillemets une valeur qui contient le séparateur.',
-    invalidFacilityCode: '« {{value}} » n’est pas un code site (0 à 255) suivi d’un numéro (0 à 65535).',
+    invalidFacilityCode:
+      '« {{value}} » n’est pas un code site (0 à 255) suivi d’un numéro (0 à 65535).',
     incompleteName: '« {{value}} » doit comporter un prénom et un nom.',
-    invalidValue: '{{column}} : « {{value}} » est trop long ou n’est pas valide.',
-    invalidPin: 'Le code PIN doit avoir 4 à 6 chiffres, et pas seulement des zéros.',
+    invalidValue:
+      '{{column}} : « {{value}} » est trop long ou n’est pas valide.',
+    invalidPin:
+      'Le code PIN doit avoir 4 à 6 chiffres, et pas seulement des zéros.',
     cardNotPermitted: 'Ce badge ou ses niveaux dépassent vos sites.',
   },
   refusals: {
@@ -166,13 +175,14 @@ unchanged_other: '{{count, number}} inchangés',
       message: 'Fermez-le ou supprimez-le.',
     },
     IMPORT_WORKBOOK_UNREADABLE: {
-title: 'Impossible de lire le classeur',
-message: 'Enregistrez-le en XLSX sans mot de passe, ou en CSV UTF-8.',
-},
+      title: 'Impossible de lire le classeur',
+      message: 'Enregistrez-le en XLSX sans mot de passe, ou en CSV UTF-8.',
+    },
     IMPORT_WORKBOOK_TOO_LARGE: {
-title: 'Le classeur est trop volumineux',
-message: 'Copiez les badges dans un nouveau classeur, {{maxRowCount, number}} lignes au plus à la fois.',
-},
+      title: 'Le classeur est trop volumineux',
+      message:
+        'Copiez les badges dans un nouveau classeur, {{maxRowCount, number}} lignes au plus à la fois.',
+    },
   },
   failures: {
     unreadable: {
