@@ -7,13 +7,15 @@ import type {
 } from '../api/cardImports';
 import type {Card} from '../api/cards';
 import {listMissingColumns, overlapsColumn} from '../generated/importColumns';
-import type {PickedFile} from '../services/documentPicker';
 
 export const MAX_IMPORT_MEGABYTE_COUNT = 5;
 export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTE_COUNT * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 20_000;
 
-export type ImportSource = {file: PickedFile; sheet?: string};
+export type ImportSource = {
+  file: {name: string; content: ArrayBuffer | null};
+  sheet?: string;
+};
 
 /** An inspected file, with the operator's choices in place of the proposals. */
 export type ImportDraft = ImportSource &
