@@ -18,10 +18,6 @@ for (const fileName of readdirSync(sourceDirectory)) {
   writeFileSync(
     path.join(outputDirectory, fileName),
     `// Generated from ${SOURCE_PATH}/${fileName} by "npm run generate". Do not edit.\n\n` +
-      // Node needs the extension in an import of another rule, and Metro cannot resolve it.
-      readFileSync(path.join(sourceDirectory, fileName), 'utf8').replaceAll(
-        ".js';",
-        "';",
-      ),
+      readFileSync(path.join(sourceDirectory, fileName), 'utf8'),
   );
 }

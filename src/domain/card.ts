@@ -1,5 +1,6 @@
 import type {Card, CardListQuery} from '../api/cards';
-import {createSearchName, parseCardSearch} from '../generated/searchText';
+import {parseCardNumber} from '../generated/facilityCode';
+import {createSearchName, parseSearch} from '../generated/searchText';
 
 export const CARD_STATES = ['active', 'suspended', 'expired', 'lost'] as const;
 
@@ -49,7 +50,7 @@ export function matchesCardFilter(
 function matchesCardSearch(card: Card, search: string): boolean {
   const searchName = createSearchName(card.firstName, card.lastName);
   const numberValue = trimLeadingZeros(card.number);
-  const {words} = parseCardSearch(search);
+  const words = parseSearch(parseCardNumber(search.trim()) ?? search);
   return (
     words !== null &&
     words.every(
@@ -65,7 +66,7 @@ function matchesCardSearch(card: Card, search: string): boolean {
 
 /** The server lists this card before the other matches of `search`. */
 export function hasExactNumber(card: Card, search = ''): boolean {
-  const {exactNumber} = parseCardSearch(search);
+  const exactNumber = parseCardNumber(search.trim());
   return (
     exactNumber !== null &&
     [card.number, ...(card.lostNumbers ?? [])]

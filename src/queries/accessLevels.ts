@@ -84,7 +84,10 @@ export function useOfflineLevels(): void {
 }
 
 /** Searches the offline copies, so it sends no request. Without levels.view it knows only the levels' names. */
-export function useLevelMatches(levels: AccessLevelSummary[] | undefined, search: string): LevelMatch[] {
+export function useLevelMatches(
+  levels: AccessLevelSummary[] | undefined,
+  search: string,
+): LevelMatch[] {
   const points = useAccessPoints({isEnabled: false}).data;
   const levelsById = useQuery({
     ...createOfflineLevelsQuery(useApi()),

@@ -1,5 +1,3 @@
-import {parseCardNumber} from './facilityCode.js';
-
 /** Letters that Unicode does not decompose into a base letter and an accent, and Arabic letters that are typed for each other. */
 const BASE_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -49,15 +47,6 @@ export function splitSearchWords(text: string): string[] {
 export function parseSearch(search: string): string[] | null {
   const words = splitSearchWords(search);
   return words.length === 0 && search.trim() !== '' ? null : words;
-}
-
-/** A search for a whole card number, also as `12-345`, has that number as `exactNumber`. */
-export function parseCardSearch(search: string) {
-  const exactNumber = parseCardNumber(search.trim());
-  return {
-    exactNumber,
-    words: exactNumber === null ? parseSearch(search) : [exactNumber],
-  };
 }
 
 /**
