@@ -34,6 +34,7 @@ export function createPreviewServices(): Services {
     connectivity,
     deviceInfo: {
       appVersion: version,
+      modelName: 'Browser preview',
       languageTags: [...navigator.languages],
       isCleartextAllowed: true,
     },

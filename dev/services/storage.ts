@@ -17,5 +17,8 @@ export function createSecureStorage(): SecureStorage {
     writeSession: serializedSession =>
       storage.setItem('session', serializedSession),
     deleteSession: () => storage.removeItem('session'),
+    readDeviceTokens: () => storage.getItem('deviceTokens'),
+    writeDeviceTokens: serializedTokens =>
+      storage.setItem('deviceTokens', serializedTokens),
   };
 }

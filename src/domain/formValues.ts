@@ -39,11 +39,11 @@ export function mergeFields<Values extends Record<string, unknown>>(
 }
 
 /** Keeps the additions and removals that `edited` and `latest` each made to `base`. */
-export function mergeIds(
-  base: string[],
-  edited: string[],
-  latest: string[],
-): string[] {
+export function mergeIds<Id extends string>(
+  base: Id[],
+  edited: Id[],
+  latest: Id[],
+): Id[] {
   return [...new Set([...latest, ...edited])].filter(
     id => !base.includes(id) || (latest.includes(id) && edited.includes(id)),
   );

@@ -7,27 +7,33 @@ import {
 } from 'react-native-keychain';
 import type {SecureStorage} from '../services/storage';
 
-const SERVICE = 'app.lintel.console.session';
+const SESSION_SERVICE = 'app.lintel.console.session';
+const DEVICE_TOKENS_SERVICE = 'app.lintel.console.deviceTokens';
+
+async function readEntry(service: string): Promise<string | null> {
+  const entry = await getGenericPassword({service});
+  return entry ? entry.password : null;
+}
+
+async function writeEntry(service: string, account: string, value: string) {
+  const result = await setGenericPassword(account, value, {
+    service,
+    // A session can end, and its entry change, while the phone is locked.
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+  });
+  if (!result) {
+    throw new Error(`setGenericPassword returned false for ${service}`);
+  }
+}
 
 export const secureStorage: SecureStorage = {
-  async readSession() {
-    const entry = await getGenericPassword({service: SERVICE});
-    return entry ? entry.password : null;
-  },
-
-  async writeSession(serializedSession) {
-    const result = await setGenericPassword('session', serializedSession, {
-      service: SERVICE,
-      // A session can end, and its entry change, while the phone is locked.
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-    if (!result) {
-      throw new Error(`setGenericPassword returned false for ${SERVICE}`);
-    }
-  },
-
+  readSession: () => readEntry(SESSION_SERVICE),
+  writeSession: value => writeEntry(SESSION_SERVICE, 'session', value),
   async deleteSession() {
-    await resetGenericPassword({service: SERVICE});
+    await resetGenericPassword({service: SESSION_SERVICE});
   },
+  readDeviceTokens: () => readEntry(DEVICE_TOKENS_SERVICE),
+  writeDeviceTokens: value =>
+    writeEntry(DEVICE_TOKENS_SERVICE, 'device', value),
 };

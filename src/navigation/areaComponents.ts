@@ -7,6 +7,7 @@ import {EventsArea} from '../screens/events/EventsArea';
 import {HomeArea} from '../screens/home/HomeArea';
 import {IntrusionArea} from '../screens/intrusion/IntrusionArea';
 import {LevelsArea} from '../screens/levels/LevelsArea';
+import {OperatorsArea} from '../screens/operators/OperatorsArea';
 import {ReportsArea} from '../screens/reports/ReportsArea';
 import {SettingsArea} from '../screens/settings/SettingsArea';
 import {VideoArea} from '../screens/video/VideoArea';
@@ -23,5 +24,6 @@ export const COMPONENT_BY_AREA_NAME: Record<AreaName, ComponentType> = {
   Video: VideoArea,
   Intrusion: IntrusionArea,
   Audit: AuditArea,
+  Operators: OperatorsArea,
   Settings: SettingsArea,
 };

@@ -18,6 +18,7 @@ const AREAS: Area[] = [
   {name: 'Video', icon: 'video', permission: 'video.view'},
   {name: 'Intrusion', icon: 'shield', permission: 'intrusion.view'},
   {name: 'Audit', icon: 'audit', permission: 'audit.view'},
+  {name: 'Operators', icon: 'users', permission: 'operators.edit'},
   {name: 'Settings', icon: 'settings'},
 ];
 

@@ -1,5 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {AccessCheckScreen} from '../screens/accessCheck/AccessCheckScreen';
+import {AccountScreen} from '../screens/account/AccountScreen';
+import {PasswordChangeScreen} from '../screens/account/PasswordChangeScreen';
+import {TwoStepScreen} from '../screens/account/TwoStepScreen';
 import {AuditEntryScreen} from '../screens/audit/AuditEntryScreen';
 import {AuditHistoryScreen} from '../screens/audit/AuditHistoryScreen';
 import {CardHistoryScreen} from '../screens/cardHistory/CardHistoryScreen';
@@ -13,6 +16,7 @@ import {EventHistoryScreen} from '../screens/events/EventHistoryScreen';
 import {LevelCardsScreen} from '../screens/levels/LevelCardsScreen';
 import {LevelEditorScreen} from '../screens/levels/LevelEditorScreen';
 import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
+import {OperatorEditorScreen} from '../screens/operators/OperatorEditorScreen';
 import {ReportJobScreen} from '../screens/reports/ReportJobScreen';
 import {ReportRequestScreen} from '../screens/reports/ReportRequestScreen';
 import {ServersScreen} from '../screens/settings/ServersScreen';
@@ -33,6 +37,10 @@ export function renderDetailScreens() {
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="EventHistory" component={EventHistoryScreen} />
       <Stack.Screen name="Servers" component={ServersScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="PasswordChange" component={PasswordChangeScreen} />
+      <Stack.Screen name="TwoStep" component={TwoStepScreen} />
+      <Stack.Screen name="OperatorEditor" component={OperatorEditorScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
       <Stack.Screen name="CardEditor" component={CardEditorScreen} />
       <Stack.Screen name="CardHistory" component={CardHistoryScreen} />

@@ -22,6 +22,11 @@ export type DetailParamList = {
   CabDetail: {cabId: string};
   Lockdown: {siteId: string};
   Servers: undefined;
+  Account: undefined;
+  PasswordChange: undefined;
+  TwoStep: undefined;
+  /** Without `operatorId`, creates an operator. */
+  OperatorEditor: {operatorId?: string};
   EventDetail: {eventId: string};
   /** The events of one source, one card or the site. With `anchor`, it opens at that event. */
   EventHistory: EventScope & {title?: string; anchor?: EventSortKey};
@@ -59,6 +64,7 @@ export type AreaParamList = {
   Video: AreaParams;
   Intrusion: AreaParams;
   Audit: AreaParams;
+  Operators: AreaParams;
   Settings: AreaParams;
 };
 
@@ -85,7 +91,10 @@ const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
   'LevelEditor',
   'LevelCards',
   'Lockdown',
+  'OperatorEditor',
+  'PasswordChange',
   'ReportRequest',
+  'TwoStep',
   'VideoPlayer',
 ];
 

@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {isConnectionError} from '../api/apiError';
 import type {ServerAddress, ServerProfile} from '../domain/serverProfile';
-import type {SignInFormValues} from '../domain/signInForm';
+import type {SignInInput} from '../domain/signInForm';
 import {useServices} from '../services/services';
 import {useSessionManager} from '../session/sessionManager';
 import {useGuardedMutation} from './useGuardedMutation';
@@ -10,7 +10,7 @@ import {useGuardedMutation} from './useGuardedMutation';
 export function useSignIn(server: ServerProfile) {
   const {signIn} = useSessionManager();
   return useGuardedMutation({
-    mutationFn: (values: SignInFormValues) => signIn(server, values),
+    mutationFn: (input: SignInInput) => signIn(server, input),
   });
 }
 

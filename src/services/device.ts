@@ -16,6 +16,8 @@ export type SystemActivity = {
 
 export type DeviceInfo = {
   appVersion: string;
+  /** Such as "Pixel 9". Names the device in the operator's list of sessions. */
+  modelName: string;
   /** BCP 47 tags in the user's order of preference. */
   languageTags: string[];
   /** True in debug builds and the preview. Release builds require TLS. */

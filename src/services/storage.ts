@@ -4,9 +4,11 @@ export type KeyValueStorage = {
   removeItem(key: string): Promise<void>;
 };
 
-/** Holds the one stored session, token included, in the device's keychain. */
+/** Holds the one stored session, token included, and the servers' device tokens in the device's keychain. */
 export type SecureStorage = {
   readSession(): Promise<string | null>;
   writeSession(serializedSession: string): Promise<void>;
   deleteSession(): Promise<void>;
+  readDeviceTokens(): Promise<string | null>;
+  writeDeviceTokens(serializedTokens: string): Promise<void>;
 };

@@ -14,7 +14,7 @@ import type {Transport} from '../api/transport';
 import type {Schemas} from '../api/types';
 import {getBaseUrl, type ServerProfile} from '../domain/serverProfile';
 import {getSessionDeadline} from '../domain/sessionDeadline';
-import type {SignInFormValues} from '../domain/signInForm';
+import type {SignInInput} from '../domain/signInForm';
 import {createCachePersister} from './offlineCache';
 import type {Services} from '../services/services';
 import type {Stores} from '../stores';
@@ -29,6 +29,7 @@ import {
   createCredentialStorage,
   type StoredCredentials,
 } from './credentialStorage';
+import {createDeviceTokenStorage} from './deviceTokens';
 import {createServerActions} from './serverActions';
 
 /** The minimum interval between two writes of `lastActivityAt` to storage. */
@@ -53,6 +54,7 @@ export function createSessionManager(
   transport: Transport,
 ) {
   const credentialStorage = createCredentialStorage(services);
+  const deviceTokens = createDeviceTokenStorage(services);
   const cachePersister = createCachePersister(services.cacheStorage);
   /** What `restoreSession` read, for a session that ends before the lock screen releases its token. */
   let restoredCredentials: StoredCredentials | null = null;
@@ -192,13 +194,21 @@ export function createSessionManager(
 
   async function signIn(
     server: ServerProfile,
-    {username, password, isUsernameRemembered}: SignInFormValues,
+    {isUsernameRemembered, ...input}: SignInInput,
   ) {
     const baseUrl = getBaseUrl(server);
-    const {token, revocationToken, ...details} = await requestSignIn(
-      createApiClient(transport, {baseUrl}),
-      {username, password},
-    );
+    const device = {
+      name: services.deviceInfo.modelName,
+      token: await deviceTokens.readToken(baseUrl),
+    };
+    const {token, revocationToken, deviceToken, ...details} =
+      await requestSignIn(createApiClient(transport, {baseUrl}), {
+        ...input,
+        device,
+      });
+    if (deviceToken && deviceToken !== device.token) {
+      await deviceTokens.saveToken(baseUrl, deviceToken);
+    }
     const credentials = {baseUrl, token, revocationToken};
     // During the request, the operator can go back and delete or edit the server, or sign in to another.
     if (stores.session.getState().session || !isServerSaved(server)) {
@@ -222,7 +232,7 @@ export function createSessionManager(
 
     stores.servers.getState().updateServer(server.id, {
       lastUsedAt: new Date().toISOString(),
-      rememberedUsername: isUsernameRemembered ? username : null,
+      rememberedUsername: isUsernameRemembered ? input.username : null,
     });
     stores.drafts.getState().resumeDrafts(getAccountKey(session));
     stores.session.setState({credentials, signInPrompt: null});

@@ -2,16 +2,20 @@ import JailMonkey from 'jail-monkey';
 import {isDeviceCompromised, readDeviceInfo} from '../../src/native/deviceInfo';
 
 jest.mock('jail-monkey', () => ({isJailBroken: jest.fn()}));
-jest.mock('react-native-device-info', () => ({getVersion: () => '1.2.3'}));
+jest.mock('react-native-device-info', () => ({
+  getVersion: () => '1.2.3',
+  getModel: () => 'Pixel 9',
+}));
 jest.mock('react-native-localize', () => ({
   getLocales: () => [{languageTag: 'fr-CA'}, {languageTag: 'en-US'}],
 }));
 
 afterEach(() => Object.assign(globalThis, {__DEV__: true}));
 
-it('reads the app version and the languages in order of preference', () => {
+it('reads the app version, the model and the languages in order of preference', () => {
   expect(readDeviceInfo()).toMatchObject({
     appVersion: '1.2.3',
+    modelName: 'Pixel 9',
     languageTags: ['fr-CA', 'en-US'],
   });
 });

@@ -17,6 +17,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 export function createFakeServices() {
   const deviceInfo: DeviceInfo = {
     appVersion: '1.0.0',
+    modelName: 'Pixel 9',
     languageTags: ['en-GB'],
     isCleartextAllowed: true,
   };
@@ -71,6 +72,9 @@ function createFakeSecureStorage() {
     writeSession: (serializedSession: string) =>
       storage.setItem('session', serializedSession),
     deleteSession: () => storage.removeItem('session'),
+    readDeviceTokens: () => storage.getItem('deviceTokens'),
+    writeDeviceTokens: (serializedTokens: string) =>
+      storage.setItem('deviceTokens', serializedTokens),
   };
 }
 

@@ -38,6 +38,8 @@ export async function openArea(areaName: keyof typeof areas): Promise<void> {
   });
   if (tab) {
     fireEvent.press(tab);
+  } else if (areaName === 'Operators') {
+    await pressButton(new RegExp(`^${areas[areaName]}`));
   } else if (areaName !== 'Home' && areaName !== 'Settings') {
     await pressButton(new RegExp(`^${home.taskTitles[areaName]}`));
   }

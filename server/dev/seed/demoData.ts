@@ -6,6 +6,7 @@ import type {SiteSimulator} from '../simulator/siteSimulator.js';
 import {seedCalendar} from './calendar.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
 import {seedLevelsAndCards, seedPortraits} from './cards.js';
+import {seedColleagues} from './colleagues.js';
 import {seedIncidents} from './incidents.js';
 import {getSeedOperator} from './operators.js';
 import {createRandom} from './random.js';
@@ -45,6 +46,7 @@ export async function seedDemoData(
     simulator,
   );
   await updateCardUsage(database);
+  await seedColleagues(context);
   await database.query('ANALYZE');
 }
 

@@ -6,6 +6,12 @@ export const AREA_BY_AUDIT_ACTION = {
   createOperator: 'operators',
   updateOperator: 'operators',
   resetPassword: 'operators',
+  changePassword: 'operators',
+  enableTwoStep: 'operators',
+  disableTwoStep: 'operators',
+  resetTwoStep: 'operators',
+  useRecoveryCode: 'operators',
+  endSessions: 'operators',
 
   commandDoor: 'doors',
   commandFloor: 'elevators',

@@ -24,7 +24,7 @@ export function addSignInFailure({failedSignInCount}: Lockout): Lockout {
       };
 }
 
-export function isLockedOut({lockedUntil}: Lockout): boolean {
+function isLockedOut({lockedUntil}: Lockout): boolean {
   return lockedUntil !== null && lockedUntil > new Date();
 }
 

@@ -8,6 +8,9 @@ export type Operator = Lockout &
     username: string;
     displayName: string;
     passwordHash: string;
+    /** Null unless the password is temporary. */
+    passwordExpiresAt: Date | null;
+    isTwoStepRequired: boolean;
     /** Null is all sites. */
     siteIds: string[] | null;
     revision: number;
@@ -15,6 +18,7 @@ export type Operator = Lockout &
   };
 
 export const OPERATOR_COLUMNS = `id, username, display_name AS "displayName", password_hash AS "passwordHash",
+  password_expires_at AS "passwordExpiresAt", is_two_step_required AS "isTwoStepRequired",
   roles, permissions, site_ids AS "siteIds", revision, is_disabled AS "isDisabled",
   failed_sign_in_count AS "failedSignInCount", locked_until AS "lockedUntil"`;
 
@@ -49,4 +53,37 @@ export async function updateLockout(
     'UPDATE operators SET failed_sign_in_count = $2, locked_until = $3 WHERE id = $1',
     [operatorId, failedSignInCount, lockedUntil],
   );
+}
+
+export async function updatePassword(
+  database: Queryable,
+  operatorId: string,
+  passwordHash: string,
+  expiresAt: Date | null = null,
+): Promise<void> {
+  await database.query(
+    'UPDATE operators SET password_hash = $2, password_expires_at = $3 WHERE id = $1',
+    [operatorId, passwordHash, expiresAt],
+  );
+}
+
+export async function updateLastSignInTime(
+  database: Queryable,
+  operatorId: string,
+): Promise<void> {
+  await database.query(
+    'UPDATE operators SET last_sign_in_at = $2 WHERE id = $1',
+    [operatorId, new Date()],
+  );
+}
+
+export async function isTwoStepRequired(
+  database: Queryable,
+  operatorId: string,
+): Promise<boolean> {
+  const {rows} = await database.query(
+    'SELECT FROM operators WHERE id = $1 AND is_two_step_required',
+    [operatorId],
+  );
+  return rows.length > 0;
 }

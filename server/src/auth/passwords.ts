@@ -1,4 +1,5 @@
 import {hash, verify} from '@node-rs/argon2';
+import {ProblemError} from '../common/problem.js';
 
 // Normalization makes an accented password match whichever keyboard composed it.
 const UNICODE_FORM = 'NFKC';
@@ -18,4 +19,32 @@ export async function verifyPassword(
     return false;
   }
   return verify(passwordHash, password.normalize(UNICODE_FORM));
+}
+
+/** Hashes a password that an operator has chosen in place of `current.password`, unless it is easy to guess. */
+export async function hashNewPassword(
+  newPassword: string,
+  current: {username: string; password: string},
+): Promise<string> {
+  const normalizedPassword = newPassword.normalize(UNICODE_FORM);
+  if (normalizedPassword === current.password.normalize(UNICODE_FORM)) {
+    throw new ProblemError(
+      'PASSWORD_UNCHANGED',
+      'newPassword equals the current password',
+    );
+  }
+  // Imported on first use, because the import decompresses 49,000 entries.
+  const {dictionary} = await import('@zxcvbn-ts/language-common');
+  const lowerCasePassword = normalizedPassword.toLowerCase();
+  if (
+    lowerCasePassword === current.username ||
+    /^(.{1,4})\1+$/u.test(lowerCasePassword) ||
+    dictionary['passwords-common'].includes(lowerCasePassword)
+  ) {
+    throw new ProblemError(
+      'PASSWORD_TOO_COMMON',
+      'newPassword is a common password, a repetition or the username',
+    );
+  }
+  return hashPassword(newPassword);
 }

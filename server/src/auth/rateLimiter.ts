@@ -14,7 +14,7 @@ const FAILURE_STATUSES = [401, 423];
 export type SignInLimiter = ReturnType<typeof createSignInLimiter>;
 
 /**
- * Limits the failed sign-ins of each client address. A whole shift may sign in from one address,
+ * Limits the failed sign-ins of each client address, or of each known device. A whole shift may sign in from one address,
  * so attempts wait for their turn, and no more run at once than the address may still fail.
  */
 export function createSignInLimiter(maxFailuresPerMinute: number) {

@@ -5,8 +5,32 @@ import {serverInfoSchema} from '../system/serverInfo.js';
 
 export const usernameSchema = createTextSchema(1, 64).toLowerCase();
 
+export const passwordSchema = z.string().min(1).max(256);
+export const newPasswordSchema = z.string().min(12).max(256);
+export const codeSchema = z.string().min(1).max(64);
+
 export const signInRequestSchema = z
-  .object({username: usernameSchema, password: z.string().min(1).max(256)})
+  .object({
+    username: usernameSchema,
+    password: passwordSchema,
+    newPassword: newPasswordSchema
+      .optional()
+      .describe('After PASSWORD_CHANGE_REQUIRED'),
+    code: codeSchema
+      .optional()
+      .describe('After CODE_REQUIRED or TWO_STEP_SETUP_REQUIRED'),
+    device: z
+      .object({
+        name: createTextSchema(1, 64).describe('Shown in the list of sessions'),
+        token: z
+          .string()
+          .min(1)
+          .max(256)
+          .optional()
+          .describe('The `deviceToken` of the last sign-in on this device'),
+      })
+      .optional(),
+  })
   .meta({id: 'SignInRequest'});
 
 export const sessionSchema = z
@@ -32,6 +56,10 @@ export const signInResultSchema = z
     revocationToken: z
       .string()
       .describe('Can only end this session, through POST /session-revocations'),
+    deviceToken: z
+      .string()
+      .optional()
+      .describe('With `device`. Gives this device a failure count of its own.'),
     ...sessionSchema.shape,
   })
   .meta({id: 'SignInResult'});

@@ -10,11 +10,13 @@ export type StoredSession = {actor: Actor; lastSeenAt: Date};
 const ENABLED_SESSIONS =
   'sessions JOIN operators ON operators.id = sessions.operator_id AND NOT operators.is_disabled';
 
-const END_TIME = `least(expires_at, last_seen_at + interval '${IDLE_TIMEOUT_MS} milliseconds')`;
+export const SESSION_END_TIME = `least(expires_at, last_seen_at + interval '${IDLE_TIMEOUT_MS} milliseconds')`;
+
+export type SessionDevice = {deviceName?: string; deviceTokenHash?: Buffer};
 
 export async function insertSession(
   database: Queryable,
-  session: {
+  session: SessionDevice & {
     tokenHash: Buffer;
     revocationTokenHash: Buffer;
     operatorId: string;
@@ -23,14 +25,17 @@ export async function insertSession(
   now: Date,
 ): Promise<string> {
   const result = await database.query<{id: string}>(
-    `INSERT INTO sessions (token_hash, revocation_token_hash, operator_id, expires_at, last_seen_at)
-     VALUES ($1, $2, $3, $4, $5) RETURNING id`,
+    `INSERT INTO sessions (token_hash, revocation_token_hash, operator_id, expires_at, last_seen_at,
+       created_at, device_name, device_token_hash)
+     VALUES ($1, $2, $3, $4, $5, $5, $6, $7) RETURNING id`,
     [
       session.tokenHash,
       session.revocationTokenHash,
       session.operatorId,
       session.expiresAt,
       now,
+      session.deviceName,
+      session.deviceTokenHash,
     ],
   );
   return getOnlyRow(result).id;
@@ -112,7 +117,7 @@ export async function findSignedInOperatorIds(
   now: Date,
 ): Promise<string[]> {
   const {rows} = await database.query<{operatorId: string}>(
-    `SELECT DISTINCT operator_id AS "operatorId" FROM ${ENABLED_SESSIONS} WHERE ${END_TIME} > $1`,
+    `SELECT DISTINCT operator_id AS "operatorId" FROM ${ENABLED_SESSIONS} WHERE ${SESSION_END_TIME} > $1`,
     [now],
   );
   return rows.map(row => row.operatorId);
@@ -129,14 +134,65 @@ export async function deleteSessionsEndedBefore(
   database: Queryable,
   time: Date,
 ): Promise<void> {
-  await database.query(`DELETE FROM sessions WHERE ${END_TIME} < $1`, [time]);
+  await database.query(`DELETE FROM sessions WHERE ${SESSION_END_TIME} < $1`, [
+    time,
+  ]);
 }
 
+/** Resolves with the number of deleted sessions. */
 export async function deleteOperatorSessions(
   database: Queryable,
   operatorId: string,
-): Promise<void> {
-  await database.query('DELETE FROM sessions WHERE operator_id = $1', [
-    operatorId,
-  ]);
+  keptSessionId?: string,
+): Promise<number> {
+  const {rowCount} = await database.query(
+    'DELETE FROM sessions WHERE operator_id = $1 AND id IS DISTINCT FROM $2',
+    [operatorId, keptSessionId],
+  );
+  return rowCount ?? 0;
+}
+
+/** Resolves with 0 when `sessionId` is no session of `operatorId`. */
+export async function deleteOperatorSession(
+  database: Queryable,
+  operatorId: string,
+  sessionId: string,
+): Promise<number> {
+  const {rowCount} = await database.query(
+    'DELETE FROM sessions WHERE operator_id = $1 AND id = $2',
+    [operatorId, sessionId],
+  );
+  return rowCount ?? 0;
+}
+
+type SessionSummary = {
+  id: string;
+  deviceName: string | null;
+  createdAt: Date | null;
+  lastSeenAt: Date;
+};
+
+/** Returns the actor's session, then the operator's other live ones, the most recently used first. */
+export async function findOperatorSessions(
+  database: Queryable,
+  {operatorId, sessionId}: Actor,
+): Promise<SessionSummary[]> {
+  const {rows} = await database.query<SessionSummary>(
+    `SELECT id, device_name AS "deviceName", created_at AS "createdAt", last_seen_at AS "lastSeenAt"
+     FROM sessions WHERE operator_id = $1 AND (id = $2 OR ${SESSION_END_TIME} > $3)
+     ORDER BY id = $2 DESC, last_seen_at DESC`,
+    [operatorId, sessionId, new Date()],
+  );
+  return rows;
+}
+
+export async function findDeviceTokenHash(
+  database: Queryable,
+  sessionId: string,
+): Promise<Buffer | undefined> {
+  const {rows} = await database.query<{tokenHash: Buffer | null}>(
+    'SELECT device_token_hash AS "tokenHash" FROM sessions WHERE id = $1',
+    [sessionId],
+  );
+  return rows[0]?.tokenHash ?? undefined;
 }

@@ -12,6 +12,7 @@ import {
   deleteSession,
   findSessionByRevocationTokenHash,
   insertSession,
+  type SessionDevice,
 } from './sessionRepository.js';
 import type {SessionTracker} from './sessionTracker.js';
 import {createToken, hashToken} from './tokens.js';
@@ -24,10 +25,18 @@ export type SessionContext = ServerInfoContext & {
   realtime: {disconnectSession: (sessionId: string) => void};
 };
 
+export type SocketContext = {realtime: {checkSessions: () => Promise<void>}};
+
+/** Applies a committed change to the open sockets. A failure must not fail the write, and the periodic check repeats it. */
+export function applySessionChanges({realtime}: SocketContext): Promise<void> {
+  return realtime.checkSessions().catch(() => {});
+}
+
 export async function createSession(
   database: Queryable,
   operator: Operator,
   lifetimeMs: number,
+  device?: SessionDevice,
 ): Promise<{token: string; revocationToken: string; actor: Actor}> {
   const now = new Date();
   const token = createToken();
@@ -37,6 +46,7 @@ export async function createSession(
   const sessionId = await insertSession(
     database,
     {
+      ...device,
       tokenHash: hashToken(token),
       revocationTokenHash: hashToken(revocationToken),
       operatorId,

@@ -1,22 +1,24 @@
 import {insertAuditEntry} from '../audit/repository.js';
 import {ProblemError} from '../common/problem.js';
-import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import type {Queryable} from '../db/pool.js';
 import type {Config} from '../runtime/config.js';
+import {insertAccountAuditEntry} from './accountAudit.js';
 import {
-  addSignInFailure,
-  NO_LOCKOUT,
-  requireNoLockout,
-  type Lockout,
-  type UnknownUsernameLockouts,
-} from './lockout.js';
+  runAuthenticated,
+  type AuthenticationContext,
+} from './authentication.js';
 import {
-  findOperatorForUpdate,
-  findPasswordHash,
-  updateLockout,
+  findDeviceLockout,
+  isDeviceTokenIssued,
+  upsertDevice,
+} from './deviceRepository.js';
+import {
+  updateLastSignInTime,
+  updatePassword,
   type Operator,
 } from './operatorRepository.js';
-import {verifyPassword} from './passwords.js';
+import {hashNewPassword} from './passwords.js';
+import type {SignInLimiter} from './rateLimiter.js';
 import type {SignInRequest, SignInResult} from './schemas.js';
 import {findSignedInOperatorIds} from './sessionRepository.js';
 import {
@@ -24,80 +26,126 @@ import {
   describeSession,
   type SessionContext,
 } from './sessionService.js';
+import {createToken, hashToken} from './tokens.js';
+import {
+  confirmTwoStepSetup,
+  consumeCode,
+  startTwoStepSetup,
+} from './twoStep.js';
+import {findTwoStepKey} from './twoStepRepository.js';
 
-type SignInContext = SessionContext & {
-  config: Config;
-  unknownUsernameLockouts: UnknownUsernameLockouts;
-};
+type SignInContext = SessionContext &
+  AuthenticationContext & {config: Config; signInLimiter: SignInLimiter};
 
+/** A further step is a refusal that names the missing field. No session exists until one request has them all. */
 export async function signIn(
   context: SignInContext,
-  {username, password}: SignInRequest,
+  address: string,
+  request: SignInRequest,
 ): Promise<SignInResult> {
-  const {database, unknownUsernameLockouts} = context;
-  // Hashing is slow and anyone can request it, so it must not hold a connection.
-  const passwordHash = await findPasswordHash(database, username);
-  const isPasswordCorrect = await verifyPassword(passwordHash, password);
-
-  // The lock makes parallel attempts count, and take seats, one by one.
-  // A failure returns its Lockout instead of throwing, so that its count commits.
-  const result = await runInLockedTransaction(
-    database,
-    'signIn',
-    async (transaction): Promise<SignInResult | Lockout> => {
-      const operator = await findOperatorForUpdate(transaction, username);
-      const lockout =
-        operator ?? unknownUsernameLockouts.get(username) ?? NO_LOCKOUT;
-      requireNoLockout(username, lockout);
-      if (!operator) {
-        const nextLockout = addSignInFailure(lockout);
-        unknownUsernameLockouts.set(username, nextLockout);
-        return nextLockout;
-      }
-      // The hashes differ when the password was reset during the verification.
-      if (!isPasswordCorrect || operator.passwordHash !== passwordHash) {
-        return recordSignInFailure(transaction, operator);
-      }
-      if (operator.isDisabled) {
-        throw new ProblemError(
-          'ACCOUNT_LOCKED',
-          `Operator "${username}" is disabled`,
-        );
-      }
-      return startSession(context, transaction, operator);
-    },
+  const token = request.device?.token;
+  const deviceTokenHash = token === undefined ? undefined : hashToken(token);
+  const isKnownDevice =
+    deviceTokenHash &&
+    (await findDeviceLockout(
+      context.database,
+      request.username,
+      deviceTokenHash,
+    ));
+  // A stranger on the same network must not use up the failures of a known device.
+  return context.signInLimiter.runAttempt(
+    isKnownDevice ? deviceTokenHash.toString('hex') : address,
+    () => attemptSignIn(context, request, deviceTokenHash),
   );
-
-  if ('failedSignInCount' in result) {
-    throw new ProblemError(
-      'INVALID_CREDENTIALS',
-      'The username or the password is incorrect',
-      {lockedUntil: result.lockedUntil?.toISOString()},
-    );
-  }
-  return result;
 }
 
-async function recordSignInFailure(
-  transaction: Queryable,
-  operator: Operator,
-): Promise<Lockout> {
-  const lockout = addSignInFailure(operator);
-  await updateLockout(transaction, operator.id, lockout);
-  if (lockout.lockedUntil) {
-    await insertAuditEntry(
-      transaction,
-      {operatorId: operator.id, displayName: operator.displayName},
-      {action: 'lockAccount'},
+async function attemptSignIn(
+  context: SignInContext,
+  {username, password, newPassword, code, device}: SignInRequest,
+  deviceTokenHash: Buffer | undefined,
+): Promise<SignInResult> {
+  const newPasswordHash =
+    newPassword && (await hashNewPassword(newPassword, {username, password}));
+
+  return runAuthenticated<SignInResult>(
+    context,
+    {username, password, deviceTokenHash},
+    async (transaction, operator, resetFailureCount) => {
+      requireUsablePassword(operator, newPasswordHash !== undefined);
+      const refusal = await checkSecondStep(
+        context,
+        transaction,
+        operator,
+        code,
+      );
+      if (refusal) {
+        return refusal;
+      }
+      if (newPasswordHash) {
+        await updatePassword(transaction, operator.id, newPasswordHash);
+        await insertAccountAuditEntry(transaction, operator, 'changePassword');
+      }
+      await resetFailureCount();
+      return startSession(context, transaction, operator, device);
+    },
+  );
+}
+
+function requireUsablePassword(
+  {passwordExpiresAt}: Operator,
+  hasNewPassword: boolean,
+): void {
+  if (passwordExpiresAt === null) {
+    if (hasNewPassword) {
+      throw new ProblemError(
+        'INVALID_REQUEST',
+        'newPassword only replaces a temporary password. Use POST /account/password',
+      );
+    }
+  } else if (passwordExpiresAt <= new Date()) {
+    throw new ProblemError(
+      'TEMPORARY_PASSWORD_EXPIRED',
+      `The temporary password expired at ${passwordExpiresAt.toISOString()}`,
+    );
+  } else if (!hasNewPassword) {
+    throw new ProblemError(
+      'PASSWORD_CHANGE_REQUIRED',
+      'The password is temporary. Repeat the request with newPassword',
     );
   }
-  return lockout;
+}
+
+async function checkSecondStep(
+  context: SignInContext,
+  transaction: Queryable,
+  operator: Operator,
+  code: string | undefined,
+): Promise<ProblemError | undefined> {
+  const key = await findTwoStepKey(transaction, operator.id, 'confirmed');
+  if (key) {
+    return consumeCode(context, transaction, operator, {key, code});
+  }
+  if (!operator.isTwoStepRequired) {
+    return undefined;
+  }
+  if (
+    code !== undefined &&
+    (await findTwoStepKey(transaction, operator.id, 'pending'))
+  ) {
+    return confirmTwoStepSetup(context, transaction, operator, {code});
+  }
+  return new ProblemError(
+    'TWO_STEP_SETUP_REQUIRED',
+    'Add twoStepSetup to an authenticator app, and repeat the request with its code',
+    {twoStepSetup: await startTwoStepSetup(context, transaction, operator)},
+  );
 }
 
 async function startSession(
   context: SignInContext,
   transaction: Queryable,
   operator: Operator,
+  device: SignInRequest['device'],
 ): Promise<SignInResult> {
   const {licenseSeatCount, sessionLifetimeMs} = context.config;
   const signedInOperatorIds = await findSignedInOperatorIds(
@@ -114,12 +162,33 @@ async function startSession(
     );
   }
 
-  await updateLockout(transaction, operator.id, NO_LOCKOUT);
+  const deviceToken =
+    device && (await registerDevice(transaction, operator.id, device.token));
   const {actor, ...tokens} = await createSession(
     transaction,
     operator,
     sessionLifetimeMs,
+    {
+      deviceName: device?.name,
+      deviceTokenHash: deviceToken ? hashToken(deviceToken) : undefined,
+    },
   );
+  await updateLastSignInTime(transaction, operator.id);
   await insertAuditEntry(transaction, actor, {action: 'signIn'});
-  return {...tokens, ...describeSession(actor, context)};
+  return {...tokens, deviceToken, ...describeSession(actor, context)};
+}
+
+/** Returns the device's token. One that this server did not issue could be guessable, and is replaced. */
+async function registerDevice(
+  transaction: Queryable,
+  operatorId: string,
+  presentedToken: string | undefined,
+): Promise<string> {
+  const token =
+    presentedToken &&
+    (await isDeviceTokenIssued(transaction, hashToken(presentedToken)))
+      ? presentedToken
+      : createToken();
+  await upsertDevice(transaction, operatorId, hashToken(token));
+  return token;
 }

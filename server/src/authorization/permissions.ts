@@ -23,6 +23,7 @@ export const permissionSchema = z
     'lockdown.start',
     'lockdown.end',
     'audit.view',
+    'operators.edit',
   ])
   .meta({id: 'Permission'});
 

@@ -1,14 +1,16 @@
-import {NO_LOCKOUT} from '../auth/lockout.js';
-import {hashPassword} from '../auth/passwords.js';
-import {signInRequestSchema, usernameSchema} from '../auth/schemas.js';
-import {createTextSchema} from '../common/schemas.js';
-import {findOperators} from '../operators/repository.js';
+import {newPasswordSchema, usernameSchema} from '../auth/schemas.js';
+import type {OperatorKey} from '../operators/repository.js';
+import {displayNameSchema} from '../operators/schemas.js';
 import {
-  changeOperator,
   createOperator,
-  getOperatorState,
-  type OperatorChanges,
+  listOperators,
+  resetPassword,
+  resetTwoStep,
+  setOperatorState,
+  unlockOperator,
+  updateOperator,
 } from '../operators/service.js';
+import type {OperatorContext} from '../operators/transaction.js';
 import {StartupError} from '../runtime/startupError.js';
 import {
   parseArguments,
@@ -25,11 +27,7 @@ import {
 } from './operatorRights.js';
 import {formatTable} from './table.js';
 
-const MIN_PASSWORD_LENGTH = 12;
 const PERMISSION_USAGE = '--role ROLE... [--permission PERMISSION...]';
-
-const newPasswordSchema =
-  signInRequestSchema.shape.password.min(MIN_PASSWORD_LENGTH);
 
 export const operatorCommands: CliCommand[] = [
   {
@@ -45,13 +43,13 @@ export const operatorCommands: CliCommand[] = [
       });
       const fields = {
         username: parseUsername(positionals),
-        displayName: parseValue('--name', createTextSchema(1, 50), values.name),
+        displayName: parseValue('--name', displayNameSchema, values.name),
         ...parseGrants(values),
-        siteIds: parseSiteIds(values),
-        passwordHash: await readPasswordHash(context),
+        siteIds: parseSiteIds(values) ?? null,
       };
+      const password = await readNewPassword(context);
       await runWithDatabase(context, database =>
-        createOperator(null, {database}, fields),
+        createOperator(null, {database}, fields, password),
       );
       context.printLine(`Created operator "${fields.username}".`);
     },
@@ -61,11 +59,13 @@ export const operatorCommands: CliCommand[] = [
     summary: 'List the operators with their states, sites and permissions.',
     async run(context, args) {
       parseArguments(args, 0, {});
-      const operators = await runWithDatabase(context, findOperators);
+      const operators = await runWithDatabase(context, database =>
+        listOperators(null, {database}),
+      );
       const rows = operators.map(operator => [
         operator.username,
         operator.displayName,
-        getOperatorState(operator),
+        operator.state,
         [...operator.roles, ...operator.permissions].join(', '),
         operator.siteIds?.join(', ') ?? 'all',
       ]);
@@ -83,10 +83,9 @@ export const operatorCommands: CliCommand[] = [
     summary: "Replace an operator's roles and permissions.",
     async run(context, args) {
       const {positionals, values} = parseArguments(args, 1, GRANT_OPTIONS);
-      await applyChanges(
-        context,
-        parseUsername(positionals),
-        parseGrants(values),
+      const grants = parseGrants(values);
+      await runChange(context, parseUsername(positionals), (...target) =>
+        updateOperator(...target, grants),
       );
     },
   },
@@ -100,38 +99,56 @@ export const operatorCommands: CliCommand[] = [
       if (siteIds === undefined) {
         throw new StartupError('--site or --all-sites is required.');
       }
-      await applyChanges(context, parseUsername(positionals), {siteIds});
+      await runChange(context, parseUsername(positionals), (...target) =>
+        updateOperator(...target, {siteIds}),
+      );
+    },
+  },
+  {
+    name: 'operator reset-password',
+    argumentUsage: 'USERNAME',
+    summary:
+      "Prompt for a new password, unlock the operator and end the operator's sessions.",
+    async run(context, args) {
+      const username = parseUsername(parseArguments(args, 1, {}).positionals);
+      const password = await readNewPassword(context);
+      await runChange(context, username, (...target) =>
+        resetPassword(...target, password),
+      );
     },
   },
   defineChangeCommand(
-    'reset-password',
-    "Prompt for a new password, unlock the operator and end the operator's sessions.",
-    async context => ({
-      passwordHash: await readPasswordHash(context),
-      ...NO_LOCKOUT,
-    }),
+    'reset-two-step',
+    "Remove an operator's second step, unlock the operator and end the operator's sessions.",
+    resetTwoStep,
   ),
   defineChangeCommand(
     'disable',
     "Refuse an operator's sign-ins and end the operator's sessions.",
-    () => ({isDisabled: true}),
+    (...target) => setOperatorState(...target, {isDisabled: true}),
   ),
-  defineChangeCommand('enable', 'Let a disabled operator sign in.', () => ({
-    isDisabled: false,
-  })),
+  defineChangeCommand(
+    'enable',
+    'Let a disabled operator sign in.',
+    (...target) => setOperatorState(...target, {isDisabled: false}),
+  ),
   defineChangeCommand(
     'unlock',
-    'End the lockout that follows repeated wrong passwords.',
-    () => NO_LOCKOUT,
+    'End the lockouts that follow repeated wrong passwords or codes.',
+    unlockOperator,
   ),
 ];
+
+type OperatorChange = (
+  actor: null,
+  context: OperatorContext,
+  key: OperatorKey,
+) => Promise<unknown>;
 
 function defineChangeCommand(
   verb: string,
   summary: string,
-  getChanges: (
-    context: CliContext,
-  ) => OperatorChanges | Promise<OperatorChanges>,
+  applyChange: OperatorChange,
 ): CliCommand {
   return {
     name: `operator ${verb}`,
@@ -139,18 +156,18 @@ function defineChangeCommand(
     summary,
     async run(context, args) {
       const username = parseUsername(parseArguments(args, 1, {}).positionals);
-      await applyChanges(context, username, await getChanges(context));
+      await runChange(context, username, applyChange);
     },
   };
 }
 
-async function applyChanges(
+async function runChange(
   context: CliContext,
   username: string,
-  changes: OperatorChanges,
+  applyChange: OperatorChange,
 ) {
   await runWithDatabase(context, database =>
-    changeOperator(null, {database}, username, changes),
+    applyChange(null, {database}, {username}),
   );
   context.printLine(`Updated operator "${username}".`);
 }
@@ -159,7 +176,10 @@ function parseUsername([username]: string[]): string {
   return parseValue('username', usernameSchema, username);
 }
 
-async function readPasswordHash(context: CliContext): Promise<string> {
-  const password = await context.readPassword();
-  return hashPassword(parseValue('password', newPasswordSchema, password));
+async function readNewPassword(context: CliContext): Promise<string> {
+  return parseValue(
+    'password',
+    newPasswordSchema,
+    await context.readPassword(),
+  );
 }

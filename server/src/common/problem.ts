@@ -1,15 +1,23 @@
 import {z} from 'zod';
 import {importColumnSchema} from './importColumn.js';
+import {twoStepSetupSchema} from './twoStepSetup.js';
 
 const STATUS_BY_PROBLEM_CODE = {
   INVALID_REQUEST: 400,
   INVALID_CREDENTIALS: 401,
+  INVALID_CODE: 401,
   SESSION_ENDED: 401,
+  CODE_REQUIRED: 403,
+  PASSWORD_CHANGE_REQUIRED: 403,
+  TEMPORARY_PASSWORD_EXPIRED: 403,
+  TWO_STEP_SETUP_REQUIRED: 403,
   NOT_PERMITTED: 403,
   NOT_FOUND: 404,
   NO_RECORDING: 404,
   NO_LIVE_STREAM: 404,
   LICENSE_SEATS_FULL: 409,
+  USERNAME_IN_USE: 409,
+  LAST_ADMINISTRATOR: 409,
   REVISION_CONFLICT: 409,
   COMMAND_EXPIRED: 409,
   LOCKDOWN_ACTIVE: 409,
@@ -34,6 +42,8 @@ const STATUS_BY_PROBLEM_CODE = {
   UNSUPPORTED_MEDIA_TYPE: 415,
   RANGE_NOT_SATISFIABLE: 416,
   IDEMPOTENCY_KEY_REUSED: 422,
+  PASSWORD_TOO_COMMON: 422,
+  PASSWORD_UNCHANGED: 422,
   PIN_UNSUPPORTED: 422,
   UNKNOWN_ACCESS_LEVEL: 422,
   UNKNOWN_CALENDAR_TARGET: 422,
@@ -72,8 +82,9 @@ const problemExtensionsSchema = z
     lockedUntil: z.iso
       .datetime()
       .describe(
-        'ACCOUNT_LOCKED, and the INVALID_CREDENTIALS that locks the account',
+        'ACCOUNT_LOCKED, and the INVALID_CREDENTIALS or INVALID_CODE that locks the account',
       ),
+    twoStepSetup: twoStepSetupSchema.describe('TWO_STEP_SETUP_REQUIRED'),
     cardholderName: z
       .string()
       .describe('CARD_NUMBER_REPORTED_LOST, with cards.view'),

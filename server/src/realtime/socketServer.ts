@@ -165,6 +165,7 @@ export function createRealtime(
         socket.disconnect(true);
       } else if (
         actor.permissions.join() !== socket.data.actor.permissions.join() ||
+        actor.displayName !== socket.data.actor.displayName ||
         getScopeKey(actor) !== getScopeKey(socket.data.actor)
       ) {
         socket.data.actor = actor;

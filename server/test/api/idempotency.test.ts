@@ -23,8 +23,19 @@ import {
   putCard,
   putPhoto,
 } from '../cards/fixtures.js';
+import {
+  createOperatorByApi,
+  postOperator,
+  putOperator,
+} from '../operators/fixtures.js';
+import {insertDisabledEntry} from '../support/disabledEntries.js';
 import {storeEvent} from '../support/events.js';
-import {signInOperator} from '../support/operators.js';
+import {signInOperator, TEST_PASSWORD} from '../support/operators.js';
+import {
+  CHOSEN_PASSWORD,
+  generateCode,
+  postTwoStepSetup,
+} from '../support/signIn.js';
 import {shareTestServer} from '../support/testServer.js';
 
 const KEY_HEADER = 'Idempotency-Key';
@@ -37,8 +48,42 @@ const server = shareTestServer();
 type RequestFactory = () => supertest.Test;
 type Setup = (api: supertest.Agent) => Promise<RequestFactory> | RequestFactory;
 
+function defineOperatorSetup(
+  method: 'post' | 'put' | 'delete',
+  resource: string,
+  body?: object,
+): Setup {
+  return async api => {
+    const {id} = await createOperatorByApi(api);
+    return () => api[method](`/operators/${id}/${resource}`).send(body);
+  };
+}
+
 /** By operationId. Each creates what its request needs, and returns a function that builds that request. */
 const SETUPS: Record<string, Setup> = {
+  createOperator(api) {
+    const username = randomUUID();
+    return () => postOperator(api, {username});
+  },
+  async updateOperator(api) {
+    const operator = await createOperatorByApi(api);
+    return () => putOperator(api, operator, {displayName: 'Sam'});
+  },
+  setOperatorState: defineOperatorSetup('put', 'state', {isDisabled: true}),
+  resetPassword: defineOperatorSetup('post', 'password-reset'),
+  resetTwoStep: defineOperatorSetup('delete', 'two-step'),
+  unlockOperator: defineOperatorSetup('delete', 'lockout'),
+  endOperatorSessions: defineOperatorSetup('delete', 'sessions'),
+  changePassword: api => () =>
+    api
+      .post('/account/password')
+      .send({currentPassword: TEST_PASSWORD, newPassword: CHOSEN_PASSWORD}),
+  async enableTwoStep(api) {
+    const code = generateCode(await postTwoStepSetup(api));
+    return () => api.post('/account/two-step-confirmation').send({code});
+  },
+  disableTwoStep: api => () =>
+    api.post('/account/two-step-removal').send({password: TEST_PASSWORD}),
   createCard(api) {
     const number = createCardNumber();
     return () => postCard(api, {number});
@@ -97,6 +142,11 @@ const SETUPS: Record<string, Setup> = {
   async deleteAccessLevel(api) {
     const {id} = await createLevel(api);
     return () => api.delete(`/access-levels/${id}`);
+  },
+  async deleteDisabledEntry(api) {
+    const {id} = await createLevel(api);
+    await insertDisabledEntry(server, id);
+    return () => api.delete(`/access-levels/${id}/disabled-entries/vault`);
   },
   async changeAssignments(api) {
     const level = await createLevel(api);
@@ -157,7 +207,11 @@ describe('two concurrent requests with one key', () => {
       ]);
 
       expect([first?.status, second?.status]).toEqual([status, status]);
-      expect(second?.body).toEqual(first?.body);
+      // Only the request that took effect gets a temporary password.
+      expect({...second?.body, temporaryPassword: null}).toEqual({
+        ...first?.body,
+        temporaryPassword: null,
+      });
       expect(await countKeys()).toBe(Number(previousKeyCount) + 1);
     },
   );

@@ -35,10 +35,17 @@ describe('route access', () => {
 
   it('leaves the permission to the service, or needs none, for these routes only', () => {
     expect(listRouteNames('signedIn')).toEqual([
+      'delete /account/sessions',
+      'delete /account/sessions/{id}',
+      'get /account',
       'get /dashboard-counts',
       'get /lockdowns',
       'get /session',
       'get /sites',
+      'post /account/password',
+      'post /account/two-step-confirmation',
+      'post /account/two-step-removal',
+      'post /account/two-step-setup',
       'post /commands',
       'post /sign-out',
     ]);

@@ -10,7 +10,7 @@ describe('migrate', () => {
     await runCommandLine('migrate', environment);
 
     const {output} = await runCommandLine('operator list', environment);
-    expect(output).toBe('USERNAME  NAME  STATE  PERMISSIONS');
+    expect(output).toBe('USERNAME  NAME  STATE  PERMISSIONS  SITES');
   });
 
   it('is suggested when the schema is missing', async () => {

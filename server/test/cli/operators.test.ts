@@ -176,6 +176,8 @@ describe('changing an operator', () => {
       state: 'active',
       roles: [],
       permissions: ['doors.view'],
+      name: 'Test operator',
+      isTwoStepRequired: false,
       hasAllSites: true,
       sites: [],
     };

@@ -11,7 +11,7 @@ export {DateTimeField} from './DateTimeField';
 export {DiscardGuard, DiscardPromptProvider} from './DiscardGuard';
 export {EmptyState, NoResultsState, UnavailableState} from './EmptyState';
 export {DetailRow} from './DetailRow';
-export {Field, inputStyles} from './Field';
+export {Field, FieldNote, inputStyles} from './Field';
 export {FieldErrorContext, useScrollToFirstError} from './fieldErrors';
 export {FormTextField} from './FormTextField';
 export {

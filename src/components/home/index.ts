@@ -1,4 +1,5 @@
 export {HomeEquipment} from './HomeEquipment';
 export {HomeHeader} from './HomeHeader';
+export {ManageRows} from './ManageRows';
 export {TaskGrid} from './TaskGrid';
 export {usePermittedTasks} from './usePermittedTasks';

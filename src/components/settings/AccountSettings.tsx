@@ -43,6 +43,13 @@ export function AccountSettings() {
           }
         />
         <ListRow
+          leading={<IconBadge icon="key" tone="neutral" />}
+          title={t('account.title')}
+          subtitle={t('account.summary')}
+          hasChevron
+          onPress={() => openDetail({name: 'Account', params: undefined})}
+        />
+        <ListRow
           leading={<IconBadge icon="server" tone="neutral" />}
           title={t('servers.listTitle')}
           subtitle={t('settings.serverCount', {count: serverCount})}

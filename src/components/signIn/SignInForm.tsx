@@ -4,34 +4,42 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ServerProfile} from '../../domain/serverProfile';
 import {
-  MAX_PASSWORD_LENGTH,
   MAX_USERNAME_LENGTH,
   signInFormSchema,
   type SignInFormValues,
 } from '../../domain/signInForm';
 import {useIsShortWindow} from '../../hooks/useLayout';
-import {useSignIn} from '../../queries/signIn';
 import {spacing} from '../../theme';
 import {Button, FormTextField, SwitchField} from '../common';
+import {PasswordField} from '../credentials';
+import {SignInHelp} from './SignInHelp';
 import {SignInNotice} from './SignInNotice';
+import type {SignInFlow} from './useSignInFlow';
 
-export function SignInForm({server}: {server: ServerProfile}) {
+type Props = {server: ServerProfile; flow: SignInFlow};
+
+export function SignInForm({server, flow}: Props) {
   const {t} = useTranslation();
   const isRow = useIsShortWindow();
-  const signIn = useSignIn(server);
+  const {request: signIn, lastUser} = flow;
   const {control, handleSubmit, setFocus} = useForm<SignInFormValues>({
     resolver: yupResolver(signInFormSchema),
     defaultValues: {
-      username: server.rememberedUsername ?? '',
+      username: lastUser?.username ?? server.rememberedUsername ?? '',
       password: '',
-      isUsernameRemembered: server.rememberedUsername !== null,
+      isUsernameRemembered:
+        lastUser?.isUsernameRemembered ?? server.rememberedUsername !== null,
     },
   });
-  const submitForm = handleSubmit(values => signIn.mutate(values));
+  const submitForm = handleSubmit(values => flow.submitInput(values));
 
   return (
     <>
-      <SignInNotice serverId={server.id} error={signIn.error} />
+      <SignInNotice
+        serverId={server.id}
+        error={signIn.error}
+        hasSentNewPassword={signIn.variables?.newPassword !== undefined}
+      />
       <View style={[styles.fields, isRow && styles.row]}>
         <FormTextField
           control={control}
@@ -46,16 +54,10 @@ export function SignInForm({server}: {server: ServerProfile}) {
           onSubmitEditing={() => setFocus('password')}
           style={isRow && styles.cell}
         />
-        <FormTextField
+        <PasswordField
           control={control}
           name="password"
           label={t('signIn.password')}
-          isSecret
-          maxLength={MAX_PASSWORD_LENGTH}
-          autoCapitalize="none"
-          autoComplete="current-password"
-          autoCorrect={false}
-          enterKeyHint="go"
           onSubmitEditing={signIn.isPending ? undefined : () => submitForm()}
           style={isRow && styles.cell}
         />
@@ -76,6 +78,7 @@ export function SignInForm({server}: {server: ServerProfile}) {
         isBusy={signIn.isPending}
         onPress={submitForm}
       />
+      <SignInHelp text={t('signIn.forgottenPassword')} />
     </>
   );
 }

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
+import {isLockoutError} from '../../domain/signInForm';
 import {useSessionStore} from '../../stores';
 import {Banner, ErrorBanner} from '../common';
 
 const SIGN_IN_ERROR_CODES = [
   'INVALID_CREDENTIALS',
-  'ACCOUNT_LOCKED',
+  'TEMPORARY_PASSWORD_EXPIRED',
   'LICENSE_SEATS_FULL',
   'TOO_MANY_REQUESTS',
 ] as const;
@@ -14,9 +15,11 @@ const SIGN_IN_ERROR_CODES = [
 export function SignInNotice({
   serverId,
   error,
+  hasSentNewPassword,
 }: {
   serverId: string;
   error: unknown;
+  hasSentNewPassword: boolean;
 }) {
   const {t} = useTranslation();
   const prompt = useSessionStore(state => state.signInPrompt);
@@ -30,10 +33,18 @@ export function SignInNotice({
       />
     );
   }
-  const errorCode =
-    hasErrorCode(error, 'INVALID_CREDENTIALS') && error.problem?.lockedUntil
-      ? 'ACCOUNT_LOCKED'
-      : SIGN_IN_ERROR_CODES.find(code => hasErrorCode(error, code));
+  const errorCode = isLockoutError(error)
+    ? 'ACCOUNT_LOCKED'
+    : SIGN_IN_ERROR_CODES.find(code => hasErrorCode(error, code));
+  // The temporary password was accepted a step earlier, so a request whose response was lost may have replaced it.
+  if (errorCode === 'INVALID_CREDENTIALS' && hasSentNewPassword) {
+    return (
+      <Banner
+        tone="warning"
+        {...t('signIn.replacedPassword', {returnObjects: true})}
+      />
+    );
+  }
   if (errorCode) {
     return (
       <Banner

@@ -1,1 +1,3 @@
 export {SignInForm} from './SignInForm';
+export {SignInStepForm} from './SignInStepForm';
+export {useSignInFlow} from './useSignInFlow';

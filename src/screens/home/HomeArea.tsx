@@ -5,6 +5,7 @@ import {AlarmSummary, RecentEvents} from '../../components/events';
 import {
   HomeEquipment,
   HomeHeader,
+  ManageRows,
   TaskGrid,
   usePermittedTasks,
 } from '../../components/home';
@@ -38,6 +39,7 @@ function HomeScreen() {
   const isWide = useIsWideLayout();
   const isTablet = useIsTablet();
   const hasTasks = usePermittedTasks().length > 0;
+  const canManage = useIsPermitted('operators.edit');
   const canViewDoors = useIsPermitted('doors.view');
   const canViewFloors = useIsPermitted('elevators.view');
 
@@ -62,7 +64,8 @@ function HomeScreen() {
           )}
           {isTablet && !isWide && <RecentEvents />}
         </View>
-        {!hasTasks && (
+        <ManageRows />
+        {!hasTasks && !canManage && (
           <EmptyState
             icon="denied"
             tone="neutral"

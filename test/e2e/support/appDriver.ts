@@ -74,7 +74,9 @@ export function createAppDriver(page: Page, apiUrl: string) {
       return;
     }
     await page.getByRole('tab', {name: areas.Home}).click();
-    await getButton(new RegExp(`^${home.taskTitles[areaName]}`)).click();
+    const title =
+      areaName === 'Operators' ? areas[areaName] : home.taskTitles[areaName];
+    await getButton(new RegExp(`^${title}`)).click();
   }
 
   /** Presses the sheet's button and waits for the sheet to close. */

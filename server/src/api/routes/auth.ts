@@ -23,9 +23,7 @@ export const authRoutes = [
     status: 200,
     result: signInResultSchema,
     handle: ({context, body, request}) =>
-      context.signInLimiter.runAttempt(request.ip ?? '', () =>
-        signIn(context, body),
-      ),
+      signIn(context, request.ip ?? '', body),
   }),
   defineRoute({
     method: 'get',

@@ -1,6 +1,7 @@
 import type {Route} from '../route.js';
 import {accessRoutes} from './accessChecks.js';
 import {accessLevelRoutes} from './accessLevels.js';
+import {accountRoutes} from './account.js';
 import {auditRoutes} from './audit.js';
 import {authRoutes} from './auth.js';
 import {calendarRoutes} from './calendar.js';
@@ -15,6 +16,7 @@ import {equipmentRoutes} from './equipment.js';
 import {eventRoutes} from './events.js';
 import {siteRoutes} from './installation.js';
 import {lockdownRoutes} from './lockdowns.js';
+import {operatorRoutes} from './operators.js';
 import {reportRoutes} from './reports.js';
 import {systemRoutes} from './system.js';
 import {videoRoutes} from './video.js';
@@ -22,6 +24,8 @@ import {videoRoutes} from './video.js';
 export const routes: Route[] = [
   ...systemRoutes,
   ...authRoutes,
+  ...accountRoutes,
+  ...operatorRoutes,
   ...siteRoutes,
   ...dashboardRoutes,
   ...cardRoutes,

@@ -17,6 +17,7 @@ import {
   putCard,
   putPhoto,
 } from '../../cards/fixtures.js';
+import {insertDisabledEntry} from '../../support/disabledEntries.js';
 import {
   OTHER_DOOR_ID,
   OWN_DOOR_ID,
@@ -165,12 +166,7 @@ export const CARD_CASES: Record<string, RouteCase> = {
   deleteDisabledEntry: {
     async refuses({admin, server}) {
       const {id} = await createLevel(admin, MIXED_ENTRIES);
-      await server.context.database.query(
-        `INSERT INTO disabled_level_entries (access_level_id, target_id, target_type, target_name, site_id,
-           controller_id, schedule_id, schedule_name, is_target_missing)
-         VALUES ($1, 'vault', 'door', 'Vault', 'office', 'c3', 'always', 'Always', true)`,
-        [id],
-      );
+      await insertDisabledEntry(server, id);
       return api => api.delete(`/access-levels/${id}/disabled-entries/vault`);
     },
   },

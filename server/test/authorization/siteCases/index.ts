@@ -1,6 +1,7 @@
 import {CALENDAR_CASES} from './calendar.js';
 import {CARD_CASES} from './cards.js';
 import {EQUIPMENT_CASES} from './equipment.js';
+import {OPERATOR_CASES} from './operators.js';
 import {RECORD_CASES} from './records.js';
 import {OWN_SESSION, type RouteCase} from './support.js';
 
@@ -18,5 +19,6 @@ export const ROUTE_CASES: Partial<Record<string, RouteCase>> = {
   ...CALENDAR_CASES,
   ...CARD_CASES,
   ...EQUIPMENT_CASES,
+  ...OPERATOR_CASES,
   ...RECORD_CASES,
 };

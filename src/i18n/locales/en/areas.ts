@@ -9,5 +9,6 @@ export const areas = {
   Video: 'Video',
   Intrusion: 'Intrusion',
   Audit: 'Audit',
+  Operators: 'Operators',
   Settings: 'Settings',
 };

@@ -1,5 +1,6 @@
 export const home = {
   signedInAs: 'Signed in as {{name}}',
+  manage: 'Manage',
   tasks: 'Tasks',
   alarmCount_one: '{{count, number}} unacknowledged alarm',
   alarmCount_other: '{{count, number}} unacknowledged alarms',

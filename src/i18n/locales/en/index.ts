@@ -1,4 +1,5 @@
 export {accessCheck} from './accessCheck';
+export {account} from './account';
 export {alarmComments} from './alarmComments';
 export {alerts} from './alerts';
 export {areas} from './areas';
@@ -18,6 +19,7 @@ export {home} from './home';
 export {intrusion} from './intrusion';
 export {levels} from './levels';
 export {lockdown} from './lockdown';
+export {operators} from './operators';
 export {photo} from './photo';
 export {reports} from './reports';
 export {schedules} from './schedules';

@@ -4,6 +4,30 @@ export const signIn = {
   username: 'Username',
   password: 'Password',
   rememberUsername: 'Remember username',
+  continue: 'Continue',
+  forgottenPassword:
+    'Forgot your password? Your Lintel administrator can give you a one-time password.',
+  lostPhone:
+    'No phone and no recovery code? Your Lintel administrator can reset two-step sign-in.',
+  steps: {
+    newPassword: {
+      title: 'Choose your password',
+      message: 'It replaces your one-time password.',
+    },
+    code: {
+      title: 'Enter your code',
+      message: 'Find it under Lintel in your authenticator app.',
+    },
+    setup: {
+      title: 'Set up two-step sign-in',
+      message: 'Your administrator requires it for your account.',
+    },
+  },
+  replacedPassword: {
+    title: 'The one-time password no longer works',
+    message:
+      'An earlier attempt may have saved your new password. Sign in with that one.',
+  },
   errors: {
     usernameRequired: 'Enter your username',
     passwordRequired: 'Enter your password',
@@ -17,6 +41,10 @@ export const signIn = {
       title: 'Account locked',
       message:
         'Try again in 15 minutes, or ask your administrator to unlock it.',
+    },
+    TEMPORARY_PASSWORD_EXPIRED: {
+      title: 'The one-time password has expired',
+      message: 'Ask your administrator for a new one.',
     },
     LICENSE_SEATS_FULL: {
       title: 'License seats full',

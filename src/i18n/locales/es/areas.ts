@@ -9,5 +9,6 @@ export const areas = {
   Video: 'Vídeo',
   Intrusion: 'Intrusión',
   Audit: 'Auditoría',
+  Operators: 'Operadores',
   Settings: 'Ajustes',
 };

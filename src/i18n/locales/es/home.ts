@@ -1,5 +1,6 @@
 export const home = {
   signedInAs: 'Sesión de {{name}}',
+  manage: 'Gestionar',
   tasks: 'Tareas',
   alarmCount_one: '{{count, number}} alarma sin confirmar',
   alarmCount_other: '{{count, number}} alarmas sin confirmar',

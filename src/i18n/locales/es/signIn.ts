@@ -4,6 +4,30 @@ export const signIn = {
   username: 'Usuario',
   password: 'Contraseña',
   rememberUsername: 'Recordar el usuario',
+  continue: 'Continuar',
+  forgottenPassword:
+    '¿Olvidó su contraseña? Su administrador de Lintel puede darle una de un solo uso.',
+  lostPhone:
+    '¿Sin teléfono ni código de recuperación? Su administrador de Lintel puede restablecer la verificación.',
+  steps: {
+    newPassword: {
+      title: 'Elija su contraseña',
+      message: 'Sustituye a su contraseña de un solo uso.',
+    },
+    code: {
+      title: 'Escriba su código',
+      message: 'Está bajo Lintel en su aplicación de autenticación.',
+    },
+    setup: {
+      title: 'Configure la verificación en dos pasos',
+      message: 'Su administrador la exige para su cuenta.',
+    },
+  },
+  replacedPassword: {
+    title: 'La contraseña de un solo uso ya no funciona',
+    message:
+      'Puede que un intento anterior guardara su contraseña nueva. Inicie sesión con ella.',
+  },
   errors: {
     usernameRequired: 'Escriba su usuario',
     passwordRequired: 'Escriba su contraseña',
@@ -17,6 +41,10 @@ export const signIn = {
       title: 'Cuenta bloqueada',
       message:
         'Vuelva a intentarlo en 15 minutos o pida a su administrador que la desbloquee.',
+    },
+    TEMPORARY_PASSWORD_EXPIRED: {
+      title: 'La contraseña de un solo uso ha caducado',
+      message: 'Pida otra a su administrador.',
     },
     LICENSE_SEATS_FULL: {
       title: 'Todas las licencias están en uso',

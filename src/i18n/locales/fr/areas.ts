@@ -9,5 +9,6 @@ export const areas = {
   Video: 'Vidéo',
   Intrusion: 'Intrusion',
   Audit: 'Audit',
+  Operators: 'Opérateurs',
   Settings: 'Réglages',
 };

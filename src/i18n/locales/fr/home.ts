@@ -1,5 +1,6 @@
 export const home = {
   signedInAs: 'Session de {{name}}',
+  manage: 'Gérer',
   tasks: 'Tâches',
   alarmCount_one: '{{count, number}} alarme non acquittée',
   alarmCount_other: '{{count, number}} alarmes non acquittées',

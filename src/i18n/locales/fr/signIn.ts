@@ -4,6 +4,31 @@ export const signIn = {
   username: 'Identifiant',
   password: 'Mot de passe',
   rememberUsername: 'Mémoriser l’identifiant',
+  continue: 'Continuer',
+  forgottenPassword:
+    'Mot de passe oublié ? Votre administrateur Lintel peut vous en donner un à usage unique.',
+  lostPhone:
+    'Ni téléphone ni code de secours ? Votre administrateur Lintel peut réinitialiser la double authentification.',
+  steps: {
+    newPassword: {
+      title: 'Choisissez votre mot de passe',
+      message: 'Il remplace votre mot de passe à usage unique.',
+    },
+    code: {
+      title: 'Saisissez votre code',
+      message:
+        'Il figure sous Lintel dans votre application d’authentification.',
+    },
+    setup: {
+      title: 'Configurez la double authentification',
+      message: 'Votre administrateur l’exige pour votre compte.',
+    },
+  },
+  replacedPassword: {
+    title: 'Le mot de passe à usage unique ne fonctionne plus',
+    message:
+      'Une tentative précédente a peut-être enregistré votre nouveau mot de passe. Connectez-vous avec celui-ci.',
+  },
   errors: {
     usernameRequired: 'Saisissez votre identifiant',
     passwordRequired: 'Saisissez votre mot de passe',
@@ -17,6 +42,10 @@ export const signIn = {
       title: 'Compte verrouillé',
       message:
         'Réessayez dans 15 minutes, ou demandez à votre administrateur de le déverrouiller.',
+    },
+    TEMPORARY_PASSWORD_EXPIRED: {
+      title: 'Le mot de passe à usage unique a expiré',
+      message: 'Demandez-en un autre à votre administrateur.',
     },
     LICENSE_SEATS_FULL: {
       title: 'Toutes les licences sont utilisées',

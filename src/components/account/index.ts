@@ -1,0 +1,3 @@
+export {SessionList} from './SessionList';
+export {SignInSettings} from './SignInSettings';
+export {TwoStepSettings} from './TwoStepSettings';

@@ -1,0 +1,39 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {colors, radii} from '../../theme';
+
+/** The QR standard's quiet zone, in modules. */
+const MARGIN = 4;
+const MODULE_SIZE = 4;
+
+/** Dark on white, because some scanners do not read an inverted code. */
+export function QrCode({rows, label}: {rows: string[]; label: string}) {
+  const moduleCount = rows.length + 2 * MARGIN;
+  const path = rows
+    .flatMap((row, y) =>
+      [...row].map((module, x) =>
+        module === '1' ? `M${x + MARGIN} ${y + MARGIN}h1v1h-1z` : '',
+      ),
+    )
+    .join('');
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.frame}>
+      <Svg
+        width={moduleCount * MODULE_SIZE}
+        height={moduleCount * MODULE_SIZE}
+        viewBox={`0 0 ${moduleCount} ${moduleCount}`}
+      >
+        <Path d={path} fill={colors.backdrop} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'center',
+    borderRadius: radii.input,
+    backgroundColor: colors.onFill,
+  },
+});

@@ -1,0 +1,2 @@
+export {OperatorEditor} from './OperatorEditor';
+export {OperatorList} from './OperatorList';
