@@ -16,7 +16,7 @@ export type ReportCounts = {
 
 type StoredCounts = {
   activeCardCount: number;
-  levelCount: number;
+  levelCounts: {siteIds: string[]; count: number}[];
   todayEventCounts: {siteId: string | null; count: number}[];
   reportCounts: ReportCounts[];
 };
@@ -30,7 +30,8 @@ export async function findStoredCounts(
       name: 'findStoredCounts',
       text: `SELECT
          (SELECT coalesce(sum(card_count), 0)::int FROM active_card_counts WHERE expires_on >= $1) AS "activeCardCount",
-         (SELECT count(*)::int FROM access_levels) AS "levelCount",
+         (SELECT coalesce(json_agg(counts), '[]') FROM (
+            SELECT site_ids AS "siteIds", count(*) FROM access_levels GROUP BY 1) AS counts) AS "levelCounts",
          (SELECT coalesce(json_agg(counts), '[]') FROM (
             SELECT site_id AS "siteId", sum(event_count) AS count
             FROM event_counts WHERE quarter_hour BETWEEN $2 AND $3 GROUP BY 1) AS counts) AS "todayEventCounts",

@@ -51,11 +51,14 @@ export async function loadSnapshot(context: DashboardContext) {
   function computeSections(scope: SiteScope) {
     const alarms = filterBySite(scope, alarmSummaries);
     const eventCounts = filterBySite(scope, storedCounts.todayEventCounts);
+    const levelCounts = storedCounts.levelCounts.filter(({siteIds}) =>
+      hasSiteAccess(scope, siteIds, 'some'),
+    );
     return {
       doors: getDoorCounts(scope, context),
       elevators: getElevatorCounts(scope, context),
       cards: {activeCount: storedCounts.activeCardCount},
-      levels: {totalCount: storedCounts.levelCount},
+      levels: {totalCount: sumField(levelCounts, 'count')},
       events: {
         todayCount: sumField(eventCounts, 'count'),
         unacknowledgedAlarmCount: sumField(alarms, 'count'),

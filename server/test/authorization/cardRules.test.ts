@@ -140,6 +140,17 @@ describe('a limited operator', () => {
     ).toEqual([undefined, 'some', 'only']);
   });
 
+  it('counts the levels that have one of their sites', async () => {
+    const levels: AccessLevel[] = (await limited.get('/access-levels')).body
+      .items;
+
+    const {body} = await limited.get('/dashboard-counts');
+
+    expect(body.levels.totalCount).toBe(
+      levels.filter(level => level.otherSites !== 'only').length,
+    );
+  });
+
   it("sees a row with another site's level refused in an import's preview", async () => {
     const file = `Card number,First name,Last name,Access levels\n${createCardNumber()},Sam,Marino,${otherLevel.name}`;
 

@@ -18,9 +18,10 @@ type Props = {
 export function LevelList({search, onChangeSearch, onCreate}: Props) {
   const {t} = useTranslation();
   const levels = useAccessLevels();
-  const items = useLevelMatches(levels.data, search);
+  const matches = useLevelMatches(levels.data, search);
+  const items = matches.filter(level => !level.otherSites);
 
-  if (!levels.data?.length) {
+  if (!levels.data?.some(level => level.otherSites !== 'only')) {
     return (
       <ScrollContent onRefresh={levels.refetch}>
         {levels.data ? (
@@ -41,6 +42,11 @@ export function LevelList({search, onChangeSearch, onCreate}: Props) {
           key: 'levels',
           title: t('levels.count', {count: items.length}),
           items,
+        },
+        {
+          key: 'shared',
+          title: t('siteAccess.sharedLevels'),
+          items: matches.filter(level => level.otherSites === 'some'),
         },
       ]}
       renderRow={renderLevelRow}
@@ -91,7 +97,7 @@ function LevelRow({level}: {level: LevelMatch}) {
       note={
         level.disabledEntryCount > 0
           ? t('levels.disabled.count', {count: level.disabledEntryCount})
-          : level.otherSites && t(`siteAccess.level.${level.otherSites}.title`)
+          : undefined
       }
       leading={<IconBadge icon="key" />}
       isHighlighted={

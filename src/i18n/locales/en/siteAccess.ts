@@ -23,5 +23,6 @@ export const siteAccess = {
         'To see its doors, or to change or assign it, ask an operator of those sites.',
     },
   },
+  sharedLevels: 'Shared with other sites',
   fixedLevels: 'Levels of other sites cannot be removed here.',
 };

@@ -23,5 +23,6 @@ export const siteAccess = {
         'Para ver sus puertas, cambiarlo o asignarlo, acuda a un operador de esas sedes.',
     },
   },
+  sharedLevels: 'Compartidos con otras sedes',
   fixedLevels: 'Los niveles de otras sedes no se pueden quitar aquí.',
 };

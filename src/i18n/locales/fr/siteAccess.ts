@@ -23,5 +23,6 @@ export const siteAccess = {
         'Pour voir ses portes, le modifier ou l’attribuer, adressez-vous à un opérateur de ces sites.',
     },
   },
+  sharedLevels: 'Partagés avec d’autres sites',
   fixedLevels: 'Les niveaux d’autres sites ne peuvent pas être retirés ici.',
 };
