@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {listAccessPoints, listSchedules} from '../api/accessPoints';
 import {sortAccessPoints} from '../domain/accessPoint';
 import {useApi} from '../session/sessionScope';
-import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import {INSTALLATION_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** Covers both queries. They change only with the server's site definition. */
 export const SITE_DEFINITION_QUERY_KEY = ['siteDefinition'];
@@ -10,7 +10,7 @@ export const SITE_DEFINITION_QUERY_KEY = ['siteDefinition'];
 export function useAccessPoints({isEnabled = true} = {}) {
   const api = useApi();
   return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...INSTALLATION_QUERY_OPTIONS,
     queryKey: [...SITE_DEFINITION_QUERY_KEY, 'accessPoints'],
     queryFn: () => listAccessPoints(api).then(sortAccessPoints),
     enabled: isEnabled,
@@ -20,7 +20,7 @@ export function useAccessPoints({isEnabled = true} = {}) {
 export function useSchedules({isEnabled = true} = {}) {
   const api = useApi();
   return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...INSTALLATION_QUERY_OPTIONS,
     queryKey: [...SITE_DEFINITION_QUERY_KEY, 'schedules'],
     queryFn: () => listSchedules(api),
     enabled: isEnabled,

@@ -17,7 +17,7 @@ import {
   storeEventChanges,
 } from './eventCache';
 import {useWrite} from './useWrite';
-import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import {INSTALLATION_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** One event, kept current by the socket. An event that is in a cached list shows at once, also offline. */
 export function useEvent(eventId: string | undefined) {
@@ -78,7 +78,7 @@ export function useCommentOnAlarm(eventId = 'none') {
 export function useEventSources() {
   const api = useApi();
   return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...INSTALLATION_QUERY_OPTIONS,
     queryKey: ['eventSources'],
     queryFn: () => listEventSources(api),
     enabled: useIsPermitted('events.view'),

@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
 import {createPlayback, listCameras, type PlaybackSource} from '../api/video';
 import {useApi, useIsPermitted, useSessionScope} from '../session/sessionScope';
-import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import {INSTALLATION_QUERY_OPTIONS} from '../session/offlineCache';
 
 /** How long before its URL expires a live view moves to a new one. */
 const RENEWAL_MARGIN_MS = 5000;
@@ -11,7 +11,7 @@ const MIN_RENEWAL_INTERVAL_MS = 1000;
 export function useCameras() {
   const api = useApi();
   return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...INSTALLATION_QUERY_OPTIONS,
     queryKey: ['cameras'],
     queryFn: () => listCameras(api),
     enabled: useIsPermitted('video.view'),

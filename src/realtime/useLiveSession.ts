@@ -1,12 +1,11 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {trackCacheAge} from '../queries/cacheAge';
-import {reloadQueries} from '../queries/queryClient';
 import {useSessionManager} from '../session/sessionManager';
 import {useSessionScope} from '../session/sessionScope';
 import {useStores} from '../stores';
-import {useOnConnect} from '../session/connectionHooks';
 import type {Session} from '../stores/sessionStore';
+import {useReconnectRefetch} from './useReconnectRefetch';
 import {useSessionRefresh} from './useSessionRefresh';
 
 /** Refetches what changed during a disconnection, and applies changed permissions and sites. */
@@ -17,11 +16,7 @@ export function useLiveSession(): void {
   const {connection, getServerTime} = useSessionScope();
 
   useSessionRefresh();
-  useOnConnect(() => {
-    reloadQueries(queryClient, {
-      predicate: query => !query.meta?.isExemptFromReconnect,
-    });
-  });
+  useReconnectRefetch();
 
   useEffect(
     () => trackCacheAge(queryClient, {connection, getServerTime}),

@@ -17,6 +17,8 @@ declare module '@tanstack/react-query' {
       isPersisted?: boolean;
       /** Exempts the query from the refetch that follows each connection. */
       isExemptFromReconnect?: boolean;
+      /** Changes only with the site file, so a connection refetches it after a delay. */
+      isInstallationData?: boolean;
       /** Each `setQueryData` stores a message with the server's complete data. */
       isReplacedByMessages?: boolean;
       /** The filter of a card search, against which a changed card is matched. */
@@ -32,6 +34,11 @@ declare module '@tanstack/react-query' {
 export const PERSISTED_QUERY_OPTIONS = {
   meta: {isPersisted: true},
   gcTime: Infinity,
+} as const;
+
+export const INSTALLATION_QUERY_OPTIONS = {
+  ...PERSISTED_QUERY_OPTIONS,
+  meta: {...PERSISTED_QUERY_OPTIONS.meta, isInstallationData: true},
 } as const;
 
 export function shouldPersistQuery(query: Query): boolean {

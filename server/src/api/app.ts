@@ -19,7 +19,7 @@ export function createApp(
   app.set('etag', false);
   app.set('trust proxy', trustedProxies ?? false);
 
-  app.use(createReadQueue());
+  app.use(createReadQueue(context.cardSync.waitForRevocations));
   app.use(
     pinoHttp({
       logger: context.logger,

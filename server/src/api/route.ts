@@ -41,6 +41,8 @@ export type Route<
   };
   /** Accepts an Idempotency-Key. The service must call `storeWriteResult` in its transaction. */
   isIdempotent?: boolean;
+  /** For a large result without parameters: operators with the same sites share one response until this value changes. */
+  getResultVersion?: (context: AppContext) => string;
   status: 200 | 201 | 202 | 204;
   /** The JSON that `handle` returns. */
   result?: Result;

@@ -3,6 +3,7 @@ import express, {type Request, type RequestHandler} from 'express';
 import type {z} from 'zod';
 import {requirePermission, type Actor} from '../authorization/actor.js';
 import {ProblemError} from '../common/problem.js';
+import {createJsonCache} from '../http/jsonCache.js';
 import type {AppContext} from './context.js';
 import {handleRequestOnce, idempotencyHeadersSchema} from './idempotency.js';
 import type {Route} from './route.js';
@@ -37,6 +38,8 @@ function createRequestHandler(
       : express.json({limit: MAX_JSON_BYTE_COUNT}),
   );
 
+  const sendCachedJson = createJsonCache();
+
   return async (request, response) => {
     // Authorization comes first, so the body of a refused request is never buffered.
     const actor = await authorizeRequest(context, route, request);
@@ -58,6 +61,11 @@ function createRequestHandler(
       request,
       response,
     };
+    if (route.getResultVersion) {
+      const cacheKey = JSON.stringify([route.getResultVersion(context), actor?.siteIds]);
+      return sendCachedJson(request, response, cacheKey, () => route.handle({...input, actor}));
+    }
+
     const key =
       route.isIdempotent &&
       parseInput(idempotencyHeadersSchema, request.headers)['idempotency-key'];

@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import {createBackgroundPacer} from '../concurrency/backgroundPacer.js';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
@@ -15,10 +16,14 @@ import {findQueuedPriorities} from './taskRepository.js';
 const CHECK_INTERVAL_MS = 1000;
 /** Bounds the chunks in memory and the requests in flight. At 5 ms a reply, more would only saturate the CPU. */
 const MAX_BACKGROUND_CONTROLLER_COUNT = 16;
+/** Keeps a silent controller from holding up the callers of `waitForRevocations`. */
+const MAX_REVOCATION_WAIT_MS = 500;
 
 export type CardSync = {
   /** Call after a transaction that queued cards has committed. */
   processQueue: () => void;
+  /** Resolves when the revocations of the last `processQueue` have been sent. Work that can wait calls it first. */
+  waitForRevocations: () => Promise<unknown>;
   /** A controller receives nothing until it is reported online. */
   handleConnectionChange: (controllerId: string, isOnline: boolean) => void;
   /** Has the controller's cards compared with the database's. Resolves once the request is durable. */
@@ -49,7 +54,13 @@ export function startCardSync(context: CardSyncContext): CardSync {
   };
   const scheduleBulkStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
   const scheduleReconciliationStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
-  const waitForBackgroundTurn = createBackgroundPacer();
+  const waitForIdleEventLoop = createBackgroundPacer();
+  let revocationEnd: Promise<unknown> = Promise.resolve();
+
+  async function waitForBackgroundTurn() {
+    await waitForIdleEventLoop();
+    await revocationEnd;
+  }
 
   const workersById = new Map(
     installation.controllers.map(({id}) => [
@@ -100,8 +111,20 @@ export function startCardSync(context: CardSyncContext): CardSync {
     }
   }, CHECK_INTERVAL_MS);
 
+  async function waitForRevocationLanes() {
+    await dispatchJob.waitUntilIdle();
+    await Promise.all([...workersById.values()].map(worker => worker.waitForRevocations()));
+  }
+
   return {
-    processQueue: dispatchJob.requestRun,
+    processQueue() {
+      dispatchJob.requestRun();
+      revocationEnd = Promise.race([
+        waitForRevocationLanes(),
+        setTimeout(MAX_REVOCATION_WAIT_MS, undefined, {ref: false}),
+      ]);
+    },
+    waitForRevocations: () => revocationEnd,
     handleConnectionChange(controllerId, isOnline) {
       workersById.get(controllerId)?.setOnline(isOnline);
       dispatchJob.requestRun();

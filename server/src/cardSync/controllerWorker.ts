@@ -116,6 +116,7 @@ export function createControllerWorker(context: WorkerContext) {
         lanesByName[lane].requestRun();
       }
     },
+    waitForRevocations: lanesByName.revocation.waitUntilIdle,
     setOnline(isNowOnline: boolean) {
       isOnline = isNowOnline;
     },

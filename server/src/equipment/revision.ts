@@ -5,3 +5,8 @@
 export function getNextRevision(previousRevision = 0): number {
   return Math.max(Date.now(), previousRevision + 1);
 }
+
+/** Changes with each change of a record, because revisions only rise. */
+export function combineRevisions(records: readonly {revision: number}[]): string {
+  return String(records.reduce((sum, {revision}) => sum + BigInt(revision), 0n));
+}

@@ -12,8 +12,9 @@ const MAX_SLOT_DURATION_MS = 250;
  * Runs a few authenticated reads at a time, and everything else at once. A command takes about
  * 20 event loop iterations, each of which would otherwise include every read that has arrived.
  * Requests without a token are sign-ins, the health check and video, which must not wait either.
+ * No read starts before `waitForUrgentWork` resolves.
  */
-export function createReadQueue(): RequestHandler {
+export function createReadQueue(waitForUrgentWork: () => Promise<unknown>): RequestHandler {
   const limitReads = pLimit(MAX_RUNNING_READ_COUNT);
   let priorityTimer: NodeJS.Timeout | undefined;
 
@@ -36,6 +37,7 @@ export function createReadQueue(): RequestHandler {
       return;
     }
     void limitReads(async () => {
+      await waitForUrgentWork();
       // A read that needs no query would otherwise start the next in the same iteration.
       await setImmediate();
       if (!request.socket.destroyed) {

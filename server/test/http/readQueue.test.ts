@@ -8,13 +8,13 @@ const RUNNING_READ_COUNT = 4;
 const READ_COUNT = 10;
 
 /** Sends READ_COUNT reads that the server holds until the test ends their responses. */
-async function startServerWithHeldReads() {
+async function startServerWithHeldReads(urgentWork = Promise.resolve()) {
   vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
   onTestFinished(() => void vi.useRealTimers());
   const heldResponses: Response[] = [];
   const server = createServer(
     express()
-      .use(createReadQueue())
+      .use(createReadQueue(() => urgentWork))
       .get('/held', (_request, response) => void heldResponses.push(response))
       .use((_request, response) => void response.end()),
   );
@@ -42,6 +42,12 @@ describe('read queue', () => {
 
     expect(response.status).toBe(200);
     expect(heldResponses.length).toBeLessThanOrEqual(RUNNING_READ_COUNT);
+  });
+
+  it('starts no read during urgent work', async () => {
+    const {heldResponses} = await startServerWithHeldReads(new Promise(() => {}));
+
+    expect(heldResponses).toEqual([]);
   });
 
   it('answers a read without a token while other reads wait', async () => {

@@ -1,6 +1,7 @@
 import {filterBySite} from '../../authorization/siteAccess.js';
 import {createPageSchema, createSinglePage} from '../../common/pagination.js';
 import {listAccessPointSummaries} from '../../equipment/accessPointSummaries.js';
+import {combineRevisions} from '../../equipment/revision.js';
 import {
   accessPointSummarySchema,
   doorSchema,
@@ -16,6 +17,7 @@ export const equipmentRoutes = [
     operationId: 'listDoors',
     summary: 'List the doors with their live states',
     access: ['doors.view'],
+    getResultVersion: ({equipment}) => combineRevisions(equipment.listAccessPoints()),
     status: 200,
     result: createPageSchema(doorSchema),
     handle: ({actor, context}) =>
@@ -59,6 +61,7 @@ export const equipmentRoutes = [
       'doors.view',
       'elevators.view',
     ],
+    getResultVersion: () => 'constant',
     status: 200,
     result: createPageSchema(accessPointSummarySchema),
     handle: ({actor, context}) =>

@@ -91,6 +91,7 @@ export const eventRoutes = [
     operationId: 'listEventSources',
     summary: 'List the values of the sourceId filter',
     access: ['events.view'],
+    getResultVersion: () => 'constant',
     status: 200,
     result: createPageSchema(eventSourceSchema),
     handle: ({actor, context}) =>
