@@ -18,7 +18,8 @@ export function useReconnectRefetch(): void {
 
   useOnConnect(() => {
     reloadQueries(queryClient, {
-      predicate: query => !query.meta?.isExemptFromReconnect && !isRefetchDelayed(query),
+      predicate: query =>
+        !query.meta?.isExemptFromReconnect && !isRefetchDelayed(query),
     });
     timerRef.current ??= setTimeout(() => {
       timerRef.current = undefined;

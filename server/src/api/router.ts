@@ -62,8 +62,13 @@ function createRequestHandler(
       response,
     };
     if (route.getResultVersion) {
-      const cacheKey = JSON.stringify([route.getResultVersion(context), actor?.siteIds]);
-      return sendCachedJson(request, response, cacheKey, () => route.handle({...input, actor}));
+      const cacheKey = JSON.stringify([
+        route.getResultVersion(context),
+        actor?.siteIds,
+      ]);
+      return sendCachedJson(request, response, cacheKey, () =>
+        route.handle({...input, actor}),
+      );
     }
 
     const key =

@@ -113,7 +113,9 @@ export function startCardSync(context: CardSyncContext): CardSync {
 
   async function waitForRevocationLanes() {
     await dispatchJob.waitUntilIdle();
-    await Promise.all([...workersById.values()].map(worker => worker.waitForRevocations()));
+    await Promise.all(
+      [...workersById.values()].map(worker => worker.waitForRevocations()),
+    );
   }
 
   return {

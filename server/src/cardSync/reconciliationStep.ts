@@ -36,22 +36,31 @@ export function createReconciliationStep(context: LaneContext): LaneStep {
     sendIfCurrent: SendIfCurrent,
   ) {
     let {hasDifferences} = chunk;
+    let wasWritten = false;
+
+    // The query follows the send, because a revocation of the same number waits for the send to end.
+    const sendAndRecordDifference: SendIfCurrent = async (
+      numberValue,
+      send,
+    ) => {
+      const wasSent = await sendIfCurrent(numberValue, send);
+      if (wasWritten && !hasDifferences) {
+        hasDifferences = true;
+        await runQuery(database =>
+          markDifferencesFound(database, controllerId),
+        );
+        context.publishAllStatuses();
+      }
+      return wasSent;
+    };
+
     return sendInOrder(
       context,
-      sendIfCurrent,
+      sendAndRecordDifference,
       chunk.items,
       async item => {
         // A start with the wrong PIN_ENCRYPTION_KEY must not lock out every holder of a PIN.
-        const wasWritten = await sendItem(context, item, {
-          keepIfPinUnreadable: true,
-        });
-        if (wasWritten && !hasDifferences) {
-          hasDifferences = true;
-          await runQuery(database =>
-            markDifferencesFound(database, controllerId),
-          );
-          context.publishAllStatuses();
-        }
+        wasWritten = await sendItem(context, item, {keepIfPinUnreadable: true});
       },
       async sentItems => {
         const lastItem = sentItems.at(-1);

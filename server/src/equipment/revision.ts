@@ -7,6 +7,10 @@ export function getNextRevision(previousRevision = 0): number {
 }
 
 /** Changes with each change of a record, because revisions only rise. */
-export function combineRevisions(records: readonly {revision: number}[]): string {
-  return String(records.reduce((sum, {revision}) => sum + BigInt(revision), 0n));
+export function combineRevisions(
+  records: readonly {revision: number}[],
+): string {
+  return String(
+    records.reduce((sum, {revision}) => sum + BigInt(revision), 0n),
+  );
 }

@@ -14,7 +14,9 @@ const MAX_SLOT_DURATION_MS = 250;
  * Requests without a token are sign-ins, the health check and video, which must not wait either.
  * No read starts before `waitForUrgentWork` resolves.
  */
-export function createReadQueue(waitForUrgentWork: () => Promise<unknown>): RequestHandler {
+export function createReadQueue(
+  waitForUrgentWork: () => Promise<unknown>,
+): RequestHandler {
   const limitReads = pLimit(MAX_RUNNING_READ_COUNT);
   let priorityTimer: NodeJS.Timeout | undefined;
 

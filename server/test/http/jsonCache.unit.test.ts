@@ -9,7 +9,9 @@ function createClient() {
   let buildCount = 0;
   return supertest(
     express().get('/:key', (request, response) =>
-      sendCachedJson(request, response, request.params.key, () => ({buildCount: ++buildCount})),
+      sendCachedJson(request, response, request.params.key, () => ({
+        buildCount: ++buildCount,
+      })),
     ),
   );
 }
@@ -28,10 +30,15 @@ describe('JSON cache', () => {
   it.each([
     ['gzip', 'gzip'],
     ['identity', undefined],
-  ])('answers a client that accepts %s', async (acceptedEncoding, expectedEncoding) => {
-    const response = await createClient().get('/a').set('Accept-Encoding', acceptedEncoding);
+  ])(
+    'answers a client that accepts %s',
+    async (acceptedEncoding, expectedEncoding) => {
+      const response = await createClient()
+        .get('/a')
+        .set('Accept-Encoding', acceptedEncoding);
 
-    expect(response.headers['content-encoding']).toBe(expectedEncoding);
-    expect(response.body).toEqual({buildCount: 1});
-  });
+      expect(response.headers['content-encoding']).toBe(expectedEncoding);
+      expect(response.body).toEqual({buildCount: 1});
+    },
+  );
 });

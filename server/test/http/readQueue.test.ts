@@ -45,7 +45,9 @@ describe('read queue', () => {
   });
 
   it('starts no read during urgent work', async () => {
-    const {heldResponses} = await startServerWithHeldReads(new Promise(() => {}));
+    const {heldResponses} = await startServerWithHeldReads(
+      new Promise(() => {}),
+    );
 
     expect(heldResponses).toEqual([]);
   });

@@ -17,7 +17,8 @@ export const equipmentRoutes = [
     operationId: 'listDoors',
     summary: 'List the doors with their live states',
     access: ['doors.view'],
-    getResultVersion: ({equipment}) => combineRevisions(equipment.listAccessPoints()),
+    getResultVersion: ({equipment}) =>
+      combineRevisions(equipment.listAccessPoints()),
     status: 200,
     result: createPageSchema(doorSchema),
     handle: ({actor, context}) =>
