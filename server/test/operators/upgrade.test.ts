@@ -35,3 +35,19 @@ it('gives an operator of release 1.0 the roles that its permissions cover, the o
     [[], ['cards.view'], null],
   ]);
 });
+
+it('takes the last sign-in from the audit trail of release 1.0', async () => {
+  const {databaseUrl, database} = await createDatabaseAtMigration(9);
+  await database.query(
+    `INSERT INTO operators (username, display_name, password_hash, permissions) VALUES ('a', 'a', '', '{}');
+     INSERT INTO audit_entries (time, operator_id, area, action)
+     SELECT time::timestamptz, id, 'sessions', action FROM operators, (
+       VALUES ('2026-01-01Z', 'signIn'), ('2026-01-02Z', 'signIn'), ('2026-01-03Z', 'signOut')
+     ) AS entry (time, action)`,
+  );
+
+  await startTestServer({databaseUrl});
+
+  const {rows} = await database.query('SELECT last_sign_in_at FROM operators');
+  expect(rows).toEqual([{last_sign_in_at: new Date('2026-01-02')}]);
+});
