@@ -29,6 +29,11 @@ function createAuditLabels(t: TFunction): AuditLabels {
       outcomeReason: t('audit.outcomeReasons', {returnObjects: true}),
       entryKind: t('audit.entryKinds', {returnObjects: true}),
       view: t('audit.views', {returnObjects: true}),
+      roles: Object.fromEntries(
+        Object.entries(t('operators.roles', {returnObjects: true})).map(
+          ([role, {title}]) => [role, title],
+        ),
+      ),
       eventType: t('events.types', {returnObjects: true}),
     },
     yes: t('audit.yes'),

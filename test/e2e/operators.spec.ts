@@ -26,7 +26,10 @@ test('a new guard replaces the one-time password and sets up the second step, an
   const password = await readTemporaryPassword(app);
   await app.confirmSheet('Done');
   expect(await readStorage()).not.toContain(password);
-  await app.getButton(/^(Back|Close)$/).last().click();
+  await app
+    .getButton(/^(Back|Close)$/)
+    .last()
+    .click();
   await signOut(app);
 
   await app.submitSignIn({username: 'npetrov', password});

@@ -16,6 +16,7 @@ test('operators and my account', async ({app, page, simulator}) => {
       .click();
   await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
   await app.signIn();
+  await expect(app.getText('Roof access').first()).toBeVisible();
   await app.getButton(/^Operators/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'home-manage');
 

@@ -39,11 +39,15 @@ export function listAuditChanges(
     .flatMap(field => {
       // A command records the state that it found, and no resulting state.
       const isPreviousState = field === 'state' && after && !(field in after);
+      const translateItems = (value: AuditValue | undefined) =>
+        Array.isArray(value)
+          ? value.map(item => labels.valuesByField[field]?.[item] ?? item)
+          : value;
       return (
         compareValues(
           isPreviousState ? 'previousState' : field,
-          before?.[field],
-          after?.[field],
+          translateItems(before?.[field]),
+          translateItems(after?.[field]),
         ) ?? []
       );
     })

@@ -39,7 +39,7 @@ export function TwoStepSetupForm({
           <Instruction text={t('account.setup.scan')} />
           <QrCode rows={setup.qrCodeRows} label={t('account.setup.qrCode')} />
           <Instruction text={t('account.setup.key')} />
-          <SecretText text={setup.key.replace(/.{4}(?!$)/g, '$& ')} />
+          <SecretText text={setup.key.replace(/.{4}(?!$)/g, '$& ')} isLarge />
         </Panel>
       </Section>
       <Section title={t('account.setup.recoveryTitle')}>

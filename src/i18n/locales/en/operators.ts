@@ -40,8 +40,8 @@ export const operators = {
     isTwoStepRequired: 'Require two-step sign-in',
   },
   requirement: {
-    enrolled: 'They cannot turn it off',
-    notEnrolled: 'Set up at their next sign-in',
+    enrolled: 'Stops them from turning it off',
+    notEnrolled: 'Has them set it up at sign-in',
   },
   sessionCount_one: '{{count}} open session',
   sessionCount_other: '{{count}} open sessions',

@@ -40,8 +40,8 @@ export const operators = {
     isTwoStepRequired: 'Exigir la verificación en dos pasos',
   },
   requirement: {
-    enrolled: 'No podrá desactivarla',
-    notEnrolled: 'Se configura en el próximo acceso',
+    enrolled: 'Impide desactivarla',
+    notEnrolled: 'Obliga a configurarla al entrar',
   },
   sessionCount_one: '{{count}} sesión abierta',
   sessionCount_other: '{{count}} sesiones abiertas',

@@ -41,8 +41,8 @@ export const operators = {
     isTwoStepRequired: 'Exiger la double authentification',
   },
   requirement: {
-    enrolled: 'Impossible de la désactiver',
-    notEnrolled: 'À configurer à la prochaine connexion',
+    enrolled: 'Empêche de la désactiver',
+    notEnrolled: 'Impose sa configuration à la connexion',
   },
   sessionCount_one: '{{count}} session ouverte',
   sessionCount_other: '{{count}} sessions ouvertes',
