@@ -6,8 +6,12 @@ export async function listLockdowns(api: ApiClient) {
   return data.items;
 }
 
-export async function startLockdown(api: ApiClient, siteId: string) {
-  const request: Schemas['LockdownRequest'] = {siteId};
+export async function listLockdownCardCounts(api: ApiClient) {
+  const {data} = await api.get<ResultOf<'listLockdownCardCounts'>>('/lockdown-card-counts');
+  return data.items;
+}
+
+export async function startLockdown(api: ApiClient, request: Schemas['LockdownRequest']) {
   const {data} = await api.post<Schemas['Lockdown']>('/lockdowns', request);
   return data;
 }

@@ -6,7 +6,7 @@ export const MAX_LEVEL_NAME_LENGTH = 40;
 export const MIN_ENTRY_COUNT = 1;
 export const MAX_ENTRY_COUNT = 2000;
 
-export type LevelFormValues = {name: string; entries: LevelEntry[]};
+export type LevelFormValues = {name: string; isResponder: boolean; entries: LevelEntry[]};
 
 /** Messages are translation keys. */
 export const levelFormSchema = yup.object({
@@ -15,6 +15,7 @@ export const levelFormSchema = yup.object({
     .trim()
     .required('levels.errors.nameRequired')
     .max(MAX_LEVEL_NAME_LENGTH, 'levels.errors.nameTooLong'),
+  isResponder: yup.boolean().required(),
   entries: yup
     .array<LevelEntry>()
     .required()
@@ -23,7 +24,7 @@ export const levelFormSchema = yup.object({
 });
 
 export function getLevelFormValues(level?: AccessLevel): LevelFormValues {
-  return {name: level?.name ?? '', entries: level?.entries ?? []};
+  return {name: level?.name ?? '', isResponder: level?.isResponder ?? false, entries: level?.entries ?? []};
 }
 
 export function getCopyValues(
@@ -55,6 +56,7 @@ export function hasLevelChanges(
 ): boolean {
   return (
     before.name !== after.name.trim() ||
+    before.isResponder !== after.isResponder ||
     Object.values(compareEntries(before.entries, after.entries)).some(
       entries => entries.length > 0,
     )
@@ -79,6 +81,7 @@ export function mergeLevelValues(
   removed.forEach(({targetId}) => entriesById.delete(targetId));
   return {
     name: edited.name.trim() === base.name ? latest.name : edited.name,
+    isResponder: edited.isResponder === base.isResponder ? latest.isResponder : edited.isResponder,
     entries: [...entriesById.values()],
   };
 }

@@ -4,6 +4,10 @@ import type {ElevatorCab, Floor} from './elevators';
 
 export type Lockdown = Schemas['Lockdown'];
 
+export type CardPolicy = Schemas['CardPolicy'];
+
+export const CARD_POLICIES: CardPolicy[] = ['allValid', 'respondersOnly'];
+
 export type LockdownTarget = {id: string; isSecured: boolean} & (
   {type: 'door'; door: Door} | {type: 'floor'; floor: Floor; cabName: string}
 );
@@ -24,6 +28,30 @@ export function applyLockdownMessages(
     }
   }
   return [...lockdownsBySiteId.values()];
+}
+
+/** A running lockdown can only be tightened. */
+export function getLockdownAction(
+  lockdowns: Lockdown[],
+  siteId: string,
+  cardPolicy: CardPolicy,
+): 'start' | 'tighten' | 'view' {
+  const lockdown = lockdowns.find(item => item.siteId === siteId);
+  if (!lockdown) {
+    return 'start';
+  }
+  return cardPolicy === 'respondersOnly' && lockdown.cardPolicy !== cardPolicy
+    ? 'tighten'
+    : 'view';
+}
+
+/** `siteId` is null for all sites. */
+export function getWorkingCardCount(
+  cardCounts: Schemas['LockdownCardCount'][] | undefined,
+  siteId: string | null,
+  cardPolicy: CardPolicy,
+): number | undefined {
+  return cardCounts?.find(item => item.siteId === siteId)?.[cardPolicy];
 }
 
 /** Lists a site's doors, most urgent first, then its floors. */
@@ -61,6 +89,11 @@ export function willUnlockAfterLockdown(target: LockdownTarget): boolean {
   const {isUnlockPlanned, overrideMode} =
     target.type === 'door' ? target.door : target.floor;
   return isUnlockPlanned && overrideMode !== 'controlled';
+}
+
+export function isRestoringCards(target: LockdownTarget): boolean {
+  const {cardRestrictionState} = target.type === 'door' ? target.door : target.floor;
+  return cardRestrictionState === 'restoring';
 }
 
 export function countSecuredTargets(targets: LockdownTarget[]): number {

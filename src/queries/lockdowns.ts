@@ -5,15 +5,18 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../api/apiError';
 import {listSites} from '../api/equipment';
-import {endLockdown, listLockdowns, startLockdown} from '../api/lockdowns';
+import {endLockdown, listLockdownCardCounts, listLockdowns, startLockdown} from '../api/lockdowns';
 import {
   applyLockdownMessages,
   listLockdownTargets,
+  type CardPolicy,
   type Lockdown,
 } from '../domain/lockdowns';
 import {useApi, useIsPermitted} from '../session/sessionScope';
+import {useToastStore} from '../stores';
 import {useDoors, useElevatorCabs} from './equipment';
 import {useLiveListOptions, type LiveList} from './liveList';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
@@ -41,6 +44,17 @@ export function useLockdownSites() {
   });
 }
 
+/** Read each time that a confirmation opens, because no message reports a change. */
+export function useLockdownCardCounts(isEnabled: boolean) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['lockdownCardCounts'],
+    queryFn: () => listLockdownCardCounts(api),
+    enabled: isEnabled,
+    staleTime: 0,
+  });
+}
+
 /** Lists only the doors and floors that the operator may view. */
 export function useLockdownTargets(siteId: string) {
   const {data: doors} = useDoors();
@@ -51,12 +65,31 @@ export function useLockdownTargets(siteId: string) {
   );
 }
 
+type StartVariables = {sites: {id: string; name: string}[]; cardPolicy: CardPolicy};
+
+/** Starts or tightens each site's lockdown. A site that fails does not hold back the others. */
 export function useStartLockdown() {
   const api = useApi();
   const queryClient = useQueryClient();
+  const {t} = useTranslation();
+  const showToast = useToastStore(state => state.showToast);
   return useMutation({
-    mutationFn: (siteId: string) => startLockdown(api, siteId),
-    onSuccess: lockdown => recordLockdownChange(queryClient, lockdown, true),
+    async mutationFn({sites, cardPolicy}: StartVariables) {
+      const requests = sites.map(async ({id: siteId}) => {
+        const lockdown = await startLockdown(api, {siteId, cardPolicy});
+        recordLockdownChange(queryClient, lockdown, true);
+        return lockdown;
+      });
+      const results = await Promise.allSettled(requests);
+      const failedSiteNames = sites
+        .filter((_site, index) => results[index]?.status === 'rejected')
+        .map(({name}) => name);
+      // The confirmation may have closed, or another press may have replaced this mutation's error.
+      if (failedSiteNames.length > 0) {
+        showToast(t('lockdown.notConfirmed', {sites: failedSiteNames.join(', ')}), 'critical');
+      }
+      return Promise.all(requests);
+    },
   });
 }
 

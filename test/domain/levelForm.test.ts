@@ -7,6 +7,7 @@ function buildValues(
 ) {
   return {
     name,
+    isResponder: false,
     entries: Object.entries(scheduleIdsByDoorId).map(([targetId, scheduleId]) =>
       buildEntry(targetId, scheduleId),
     ),
@@ -34,6 +35,12 @@ describe('mergeLevelValues', () => {
     expect(mergeLevelValues(base, edited, latest)).toEqual(
       buildValues({d2: 'night', d4: 'day', d3: 'day'}, 'Research'),
     );
+  });
+
+  it("keeps the other operator's change of isResponder", () => {
+    const edited = buildValues({d1: 'day'});
+
+    expect(mergeLevelValues(base, edited, {...base, isResponder: true})).toEqual({...edited, isResponder: true});
   });
 
   it('does not restore an entry that the other operator removed', () => {

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import type {Schemas} from '../../src/api/types';
 import {buildPage, omitPermissions} from '../support/builders';
 import {
@@ -49,6 +49,10 @@ async function confirmEnd() {
   await pressButton('End lockdown');
 }
 
+async function chooseRespondersOnly() {
+  await fireEvent.press(screen.getByRole('radio', {name: /Responders only/}));
+}
+
 beforeEach(() => setWindowSize(390, 844));
 
 describe('starting a lockdown', () => {
@@ -76,6 +80,16 @@ describe('starting a lockdown', () => {
     expect(screen.getByText('Not permitted')).toBeOnTheScreen();
   });
 
+  it('names the sites that failed in a toast, which outlasts the sheet', async () => {
+    const server = await renderHome();
+    server.refuse('POST /lockdowns', 'NOT_PERMITTED');
+
+    await pressButton('Lockdown');
+    await pressButton('Lock down all sites');
+
+    expect(screen.getByText('Lockdown not confirmed: Head office, Warehouse')).toBeOnTheScreen();
+  });
+
   it('is disabled offline', async () => {
     await disconnectServer(await renderHome());
 
@@ -99,6 +113,60 @@ describe('starting a lockdown', () => {
     await renderHome([], omitPermissions('lockdown.start'));
 
     expect(screen.queryByRole('button', {name: 'Lockdown'})).toBeNull();
+  });
+});
+
+describe('a responders-only lockdown', () => {
+  const RESTRICTED = buildLockdown({cardPolicy: 'respondersOnly'});
+
+  it('shows how many cards still work under each policy', async () => {
+    await renderHome();
+    await pressButton('Lockdown');
+    expect(screen.getByText('280 cards will still work')).toBeOnTheScreen();
+
+    await chooseRespondersOnly();
+
+    expect(screen.getAllByText('9 cards will still work')).toHaveLength(2);
+    expect(screen.getByText('No card will work')).toBeOnTheScreen();
+  });
+
+  it('starts at all sites, tightening the one that is locked down', async () => {
+    const server = await renderHome([buildLockdown()]);
+    server.respond('POST /lockdowns', RESTRICTED);
+    await pressButton(/^Lockdown$/);
+    await chooseRespondersOnly();
+
+    await pressButton('Lock down all sites');
+
+    expect(server.listRequests('POST /lockdowns')).toMatchObject([
+      {body: {siteId: 'office', cardPolicy: 'respondersOnly'}},
+      {body: {siteId: 'warehouse', cardPolicy: 'respondersOnly'}},
+    ]);
+  });
+
+  it('is reached from the results of a running lockdown', async () => {
+    const server = await openLockdown();
+    server.respond('POST /lockdowns', RESTRICTED);
+    server.respond('GET /lockdowns', buildPage([RESTRICTED]));
+
+    await pressButton('Restrict to responders');
+    await pressButton('Restrict to responders');
+
+    expect(screen.getByText(/^Only responders’ cards work/)).toBeOnTheScreen();
+  });
+
+  it('lists a door as not restored until the server confirms it', async () => {
+    const server = await openLockdown();
+
+    await deliverMessages(
+      server,
+      {kind: 'lockdown', ...RESTRICTED, isActive: false},
+      buildDoorMessage({cardRestrictionState: 'restoring'}),
+    );
+    expect(screen.getByText('May still refuse cards')).toBeOnTheScreen();
+
+    await deliverMessages(server, buildDoorMessage({revision: 3}));
+    expect(screen.getByText('No lockdown in progress')).toBeOnTheScreen();
   });
 });
 

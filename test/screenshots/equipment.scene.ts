@@ -128,6 +128,31 @@ test('several doors and lockdown', async ({app, page, simulator}) => {
   await captureScreenshot(page, 'lockdown-ended');
 });
 
+test('responders-only lockdown', async ({app, page, simulator}) => {
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
+  await app.signIn();
+  await app.getButton('Lockdown').click();
+  await page.getByRole('radio', {name: 'Responders only'}).click();
+  await expect(app.getText(/will still work/).first()).toBeVisible();
+  await captureScreenshot(page, 'lockdown-responders-confirmation');
+
+  await page.getByRole('radio', {name: 'All valid cards'}).click();
+  await app.confirmSheet('Lock down Head office');
+  await captureScreenshot(page, 'lockdown-all-valid');
+
+  await app.getButton('Restrict to responders').click();
+  await captureScreenshot(page, 'lockdown-tighten-confirmation');
+
+  await app.confirmSheet('Restrict to responders');
+  await expect(app.getText(/^Only responders/)).toBeVisible();
+  await captureScreenshot(page, 'lockdown-responders');
+
+  await app.getButton('End lockdown').click();
+  await app.confirmSheet('End lockdown');
+  await waitForToastEnd(page);
+  await captureScreenshot(page, 'lockdown-restoring');
+});
+
 test('doors that are not as they should be', async ({
   app,
   page,

@@ -16,6 +16,7 @@ const LEVELS: Schemas['AccessLevelSummary'][] = [
   floorCount: 0,
   cardCount: 0,
   disabledEntryCount: 0,
+  isResponder: false,
   revision: 1,
 }));
 

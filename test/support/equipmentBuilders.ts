@@ -13,6 +13,7 @@ const ON_SCHEDULE = {
   reportedMode: 'controlled',
   isLockedDown: false,
   fault: null,
+  cardRestrictionState: null,
 } as const;
 
 export function buildDoor(
@@ -78,6 +79,7 @@ export function buildLockdown(
     id: 'lockdown-1',
     startedAt: '2027-01-11T09:30:00.000Z',
     isRecorded: true,
+    cardPolicy: 'allValid',
     startedBy: 'Night desk',
     ...OFFICE,
     ...overrides,

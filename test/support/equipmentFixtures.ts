@@ -29,6 +29,14 @@ export function createEquipmentServer({
       {id: 'warehouse', name: 'Warehouse'},
     ]),
   );
+  server.respond(
+    'GET /lockdown-card-counts',
+    buildPage([
+      {siteId: 'office', allValid: 280, respondersOnly: 9},
+      {siteId: 'warehouse', allValid: 64, respondersOnly: 0},
+      {siteId: null, allValid: 312, respondersOnly: 9},
+    ]),
+  );
   server.respond('POST /commands', {});
   return server;
 }

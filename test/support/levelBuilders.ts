@@ -74,6 +74,7 @@ export function buildLevel(overrides: Partial<AccessLevel> = {}): AccessLevel {
     floorCount: 0,
     cardCount: 0,
     disabledEntryCount: 0,
+    isResponder: false,
     revision: 1,
     entries: [buildEntry('d12', 'office-hours')],
     disabledEntries: [],

@@ -33,6 +33,8 @@ const TARGET_IDS_BY_LEVEL = {
 
 export type LevelName = keyof typeof TARGET_IDS_BY_LEVEL;
 
+const RESPONDER_LEVEL_NAME: LevelName = 'Security';
+
 export function listLevelGrants(levelName: LevelName): AccessGrant[] {
   const targetIdsBySchedule: Record<string, string> =
     TARGET_IDS_BY_LEVEL[levelName];
@@ -51,7 +53,7 @@ export async function seedAccessLevels(
   const namesById = new Map<string, LevelName>();
   for (const name of Object.keys(TARGET_IDS_BY_LEVEL) as LevelName[]) {
     const entries = listLevelGrants(name).map(createEntry);
-    const id = await insertAccessLevel(transaction, {name, entries});
+    const id = await insertAccessLevel(transaction, {name, entries, isResponder: name === RESPONDER_LEVEL_NAME});
     await refreshLevelGrants(transaction, id);
     namesById.set(id, name);
   }

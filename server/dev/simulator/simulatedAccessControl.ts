@@ -115,13 +115,28 @@ export function createSimulatedAccessControl(
     if (!credential) {
       return 'unknownCard';
     }
+    const localTime = convertToLocalTime(time, installation.timeZone);
+    const {siteId = ''} = definitions.find(({id}) => id === accessPointId) ?? {};
+    const {reopeningDate, isRespondersOnly} = controller.getCardRestriction(siteId);
+    const today = localTime.date;
+    const closures =
+      reopeningDate !== null && today < reopeningDate
+        ? [{id: '', name: '', siteIds: [siteId], firstDate: today, lastDate: today}]
+        : [];
     const decision = decideAccess(
       {...credential, state: 'active', hasPin: credential.pin !== null},
       credential.grants,
       {id: accessPointId},
-      convertToLocalTime(time, installation.timeZone),
+      localTime,
+      {siteId, closures, isRespondersOnly},
     );
-    return decision.isGranted ? undefined : decision.denialReason;
+    if (decision.isGranted) {
+      return undefined;
+    }
+    // A controller cannot tell a restriction from a schedule.
+    return ['closedDay', 'lockdown'].includes(decision.denialReason)
+      ? 'outsideSchedule'
+      : decision.denialReason;
   }
 
   async function reportEvent(event: EquipmentEvent): Promise<void> {
@@ -173,6 +188,8 @@ export function createSimulatedAccessControl(
       getController(controllerId).deleteCredential(cardNumber),
     scanCredentials: async controllerId =>
       getController(controllerId).scanCredentials(),
+    applyCardRestrictions: async controllerId =>
+      getController(controllerId).applyCardRestrictions(),
     // As on UHPPOTE controllers, where the number 0 means that a card has no PIN.
     isPinSupported: pin => Number(pin) !== 0,
   };

@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {NO_RESTRICTION, type CardRestriction} from '../../src/access/cardRestriction.js';
 import type {
   AccessControlListener,
   AccessPointStatus,
@@ -29,6 +30,7 @@ export function createSimulatedController(
   }));
   const relockTimesByStatus = new Map<AccessPointStatus, Date | undefined>();
   const credentialsByNumber = new Map<bigint, Credential>();
+  const restrictionsBySiteId = new Map<string, CardRestriction>();
   const undeliveredEvents: EquipmentEvent[] = [];
   let listener: AccessControlListener | null = null;
   let isOnline = true;
@@ -93,8 +95,21 @@ export function createSimulatedController(
     }
   }
 
+  function applyCardRestrictions() {
+    requireOnline();
+    for (const {siteId} of accessPoints) {
+      restrictionsBySiteId.set(
+        siteId,
+        listener?.getCardRestriction(siteId) ?? NO_RESTRICTION,
+      );
+    }
+  }
+
   return {
     statuses,
+    applyCardRestrictions,
+    getCardRestriction: (siteId: string) =>
+      restrictionsBySiteId.get(siteId) ?? NO_RESTRICTION,
     reportStatus,
     requireOnline,
     applyDueRelocks,
@@ -125,7 +140,7 @@ export function createSimulatedController(
       credentialsByNumber.get(BigInt(cardNumber)),
     listCredentials: () => [...credentialsByNumber.values()],
     writeCredential(credential: Credential) {
-      requireOnline();
+      applyCardRestrictions();
       const numberValue = BigInt(credential.cardNumber);
       const previousCredential = credentialsByNumber.get(numberValue);
       credentialsByNumber.set(numberValue, credential);

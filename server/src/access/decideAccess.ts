@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {LocalTime} from '../common/localTime.js';
-import {isScheduleActive, type Schedule} from '../schedules/schedule.js';
+import {getScheduleState, type Closure} from '../schedules/closures.js';
+import type {Schedule} from '../schedules/schedule.js';
 import {
   isAfterPeriod,
   isBeforePeriod,
@@ -21,6 +22,8 @@ export const denialReasonSchema = z
     'cardNotYetValid',
     'noAccessLevel',
     'outsideSchedule',
+    'closedDay',
+    'lockdown',
     'pinMissing',
     'wrongPin',
     'other',
@@ -37,16 +40,22 @@ export type CardValidity = ValidityPeriod & {
 };
 
 /** One entry of one of a card's access levels. */
-export type AccessGrant = {accessPointId: string; schedule: Schedule};
+export type AccessGrant = {accessPointId: string; schedule: Schedule; isResponder?: boolean};
+
+/** What applies at the access point's site. */
+export type SiteState = {siteId: string; closures: readonly Closure[]; isRespondersOnly: boolean};
+
+const UNRESTRICTED_SITE: SiteState = {siteId: '', closures: [], isRespondersOnly: false};
 
 type AccessDecision =
-  {isGranted: true} | {isGranted: false; denialReason: DenialReason};
+  {isGranted: true} | {isGranted: false; denialReason: DenialReason; closureName?: string};
 
 export function decideAccess(
   card: CardValidity & {hasPin: boolean},
   grants: AccessGrant[],
   accessPoint: {id: string; isPinRequired?: boolean},
   localTime: LocalTime,
+  siteState = UNRESTRICTED_SITE,
 ): AccessDecision {
   const cardDenialReason = getCardDenialReason(card, localTime);
   if (cardDenialReason) {
@@ -61,11 +70,29 @@ export function decideAccess(
   if (accessPoint.isPinRequired && !card.hasPin) {
     return {isGranted: false, denialReason: 'pinMissing'};
   }
-  return accessPointGrants.some(({schedule}) =>
-    isScheduleActive(schedule, localTime),
-  )
-    ? {isGranted: true}
-    : {isGranted: false, denialReason: 'outsideSchedule'};
+  return decideGrants(accessPointGrants, localTime, siteState);
+}
+
+/** Decides for a valid card with `grants` at one access point. */
+export function decideGrants(
+  grants: AccessGrant[],
+  localTime: LocalTime,
+  {siteId, closures, isRespondersOnly}: SiteState,
+): AccessDecision {
+  const grantStates = grants.map(({schedule, isResponder}) => ({
+    isResponder,
+    ...getScheduleState(schedule, closures, siteId, localTime),
+  }));
+  const activeGrants = grantStates.filter(({isActive}) => isActive);
+  if (activeGrants.length === 0) {
+    const [closure] = grantStates.flatMap(state => state.isActive ? [] : (state.closure ?? []));
+    return closure
+      ? {isGranted: false, denialReason: 'closedDay', closureName: closure.name}
+      : {isGranted: false, denialReason: 'outsideSchedule'};
+  }
+  return isRespondersOnly && !activeGrants.some(grant => grant.isResponder)
+    ? {isGranted: false, denialReason: 'lockdown'}
+    : {isGranted: true};
 }
 
 /** Returns why the card opens nothing at `localTime`, or null when it is valid. */

@@ -5,6 +5,7 @@ import {createSiteCondition} from '../db/siteCondition.js';
 type LevelGrant = {
   accessPointId: string;
   scheduleId: string;
+  isResponder: boolean;
   accessLevelId: string;
   accessLevelName: string;
   levelAccessPointCount: number;
@@ -21,7 +22,7 @@ export async function findAccessPointGrants(
     name: 'findAccessPointGrants',
     text: `SELECT access_point_id AS "accessPointId", access_level_id AS "accessLevelId",
          access_levels.name AS "accessLevelName", door_count + floor_count AS "levelAccessPointCount",
-         access_levels.site_ids AS "levelSiteIds", schedule_id AS "scheduleId"
+         access_levels.site_ids AS "levelSiteIds", schedule_id AS "scheduleId", access_levels.is_responder AS "isResponder"
        FROM access_grants
        JOIN access_levels ON access_levels.id = access_level_id
        WHERE access_level_id = ANY (ARRAY(SELECT id FROM access_levels)) AND access_point_id = $1

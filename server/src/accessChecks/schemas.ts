@@ -21,7 +21,8 @@ const grantSchema = z
     accessLevelId: z.uuid(),
     accessLevelName: z.string(),
     schedule: scheduleSchema,
-    isActive: z.boolean().describe('Whether schedule covers time'),
+    isActive: z.boolean().describe('Whether it applies at time'),
+    denialReason: denialReasonSchema.optional().describe('Why not: outsideSchedule, closedDay or lockdown'),
   })
   .meta({id: 'AccessCheckGrant'});
 
@@ -29,6 +30,7 @@ export const accessCheckSchema = z
   .object({
     isGranted: z.boolean(),
     denialReason: denialReasonSchema.optional(),
+    closureName: z.string().optional().describe("With closedDay: the calendar entry's name"),
     unlockCause: z
       .enum(['schedule', 'calendar', 'override'])
       .optional()
@@ -50,7 +52,7 @@ export const accessCheckSchema = z
     otherGrants: z
       .array(grantSchema)
       .describe(
-        `After noAccessLevel or outsideSchedule, up to ${MAX_OTHER_GRANT_COUNT} other levels that allow this door at time, those with the fewest doors and floors first. Empty without levels.view.`,
+        `After noAccessLevel, outsideSchedule, closedDay or lockdown, up to ${MAX_OTHER_GRANT_COUNT} other levels that allow this door at time, those with the fewest doors and floors first. Empty without levels.view.`,
       ),
   })
   .meta({id: 'AccessCheck'});

@@ -1,16 +1,16 @@
-import {decideAccess} from '../access/decideAccess.js';
+import {decideAccess, decideGrants, type DenialReason, type SiteState} from '../access/decideAccess.js';
 import {
   hasPermission,
   requirePermission,
   type Actor,
 } from '../authorization/actor.js';
 import {hasSiteAccess} from '../authorization/siteAccess.js';
+import type {Calendar} from '../calendar/calendar.js';
 import {findNumberOwners} from '../cards/readRepository.js';
 import {getCard, type CardReadContext} from '../cards/readService.js';
 import {convertToLocalTime} from '../common/localTime.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
-import {isScheduleActive} from '../schedules/schedule.js';
 import {resolveSchedules} from '../schedules/catalog.js';
 import {findAccessPointGrants, hasDeniedEvent} from './repository.js';
 import {
@@ -21,8 +21,12 @@ import {
 import {findUnlockCause} from './unlockCause.js';
 
 type AccessCheckContext = CardReadContext & {
+  calendar: Pick<Calendar, 'listClosures'>;
   equipment: Pick<EquipmentSupervisor, 'findAccessPoint'>;
 };
+
+/** The reasons that another level can overcome. */
+const LEVEL_DENIAL_REASONS: DenialReason[] = ['noAccessLevel', 'outsideSchedule', 'closedDay', 'lockdown'];
 
 /** Decides a swipe at `query.time` from the card and its levels as they are now. */
 export async function checkAccess(
@@ -59,6 +63,12 @@ export async function checkAccess(
   const now = new Date();
   const time = query.time ? new Date(query.time) : now;
   const localTime = convertToLocalTime(time, installation.timeZone);
+  const {lockdown} = accessPointView;
+  const siteState: SiteState = {
+    siteId: accessPoint.siteId,
+    closures: context.calendar.listClosures(),
+    isRespondersOnly: lockdown?.cardPolicy === 'respondersOnly' && time >= new Date(lockdown.startedAt),
+  };
   const isOnLoan = card.loan !== undefined && time < new Date(card.loan.endsAt);
   const cardNumber =
     query.cardNumber ??
@@ -79,36 +89,38 @@ export async function checkAccess(
           grants,
           accessPoint,
           localTime,
+          siteState,
         )
       : ({isGranted: false, denialReason: 'unknownCard'} as const);
   const denialReason = decision.isGranted ? undefined : decision.denialReason;
   const isLevelMissing =
-    denialReason === 'noAccessLevel' || denialReason === 'outsideSchedule';
+    denialReason && LEVEL_DENIAL_REASONS.includes(denialReason);
   const otherGrants =
     isLevelMissing && hasPermission(actor, 'levels.view')
       ? accessPointGrants
           .filter(({levelSiteIds}) => hasSiteAccess(actor, levelSiteIds))
-          .filter(({schedule}) => isScheduleActive(schedule, localTime))
+          .filter(grant => decideGrants([grant], localTime, siteState).isGranted)
           .sort(
             (first, second) =>
               first.levelAccessPointCount - second.levelAccessPointCount,
           )
           .slice(0, MAX_OTHER_GRANT_COUNT)
       : [];
-  const createGrantResult = ({
-    accessLevelId,
-    accessLevelName,
-    schedule,
-  }: (typeof accessPointGrants)[number]) => ({
-    accessLevelId,
-    accessLevelName,
-    schedule,
-    isActive: isScheduleActive(schedule, localTime),
-  });
+  function createGrantResult(grant: (typeof accessPointGrants)[number]) {
+    const grantDecision = decideGrants([grant], localTime, siteState);
+    return {
+      accessLevelId: grant.accessLevelId,
+      accessLevelName: grant.accessLevelName,
+      schedule: grant.schedule,
+      isActive: grantDecision.isGranted,
+      denialReason: grantDecision.isGranted ? undefined : grantDecision.denialReason,
+    };
+  }
 
   return {
     isGranted: decision.isGranted,
     denialReason,
+    closureName: 'closureName' in decision ? decision.closureName : undefined,
     unlockCause: findUnlockCause(accessPointView, {time, now}),
     time: time.toISOString(),
     doorName: accessPoint.name,

@@ -22,7 +22,7 @@ export type StoredLevel = StoredLevelSummary & {
   disabledEntries: {siteId: string; entry: DisabledEntry}[];
 };
 
-const SUMMARY_COLUMNS = `id, name, door_count AS "doorCount", floor_count AS "floorCount",
+const SUMMARY_COLUMNS = `id, name, is_responder AS "isResponder", door_count AS "doorCount", floor_count AS "floorCount",
   card_count AS "cardCount", revision, site_ids AS "siteIds",
   (SELECT count(*)::int FROM disabled_level_entries WHERE access_level_id = id) AS "disabledEntryCount"`;
 
@@ -100,11 +100,11 @@ export async function findLevelIdByName(
 
 export async function insertAccessLevel(
   transaction: Queryable,
-  {name, entries}: NewAccessLevel,
+  {name, isResponder = false, entries}: NewAccessLevel,
 ): Promise<string> {
   const result = await transaction.query<{id: string}>(
-    'INSERT INTO access_levels (name, normalized_name) VALUES ($1, $2) RETURNING id',
-    [name, normalizeLevelName(name)],
+    'INSERT INTO access_levels (name, normalized_name, is_responder) VALUES ($1, $2, $3) RETURNING id',
+    [name, normalizeLevelName(name), isResponder],
   );
   const {id} = getOnlyRow(result);
   await replaceEntries(transaction, id, entries);
@@ -114,11 +114,13 @@ export async function insertAccessLevel(
 export async function updateAccessLevelRow(
   transaction: Queryable,
   accessLevelId: string,
-  {name, entries}: NewAccessLevel,
+  {name, isResponder, entries}: NewAccessLevel,
 ): Promise<void> {
   await transaction.query(
-    'UPDATE access_levels SET name = $2, normalized_name = $3, revision = revision + 1 WHERE id = $1',
-    [accessLevelId, name, normalizeLevelName(name)],
+    `UPDATE access_levels
+     SET name = $2, normalized_name = $3, is_responder = coalesce($4, is_responder), revision = revision + 1
+     WHERE id = $1`,
+    [accessLevelId, name, normalizeLevelName(name), isResponder],
   );
   await replaceEntries(transaction, accessLevelId, entries);
 }

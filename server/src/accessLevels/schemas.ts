@@ -37,6 +37,7 @@ export const accessLevelSummarySchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
+    isResponder: z.boolean(),
     doorCount: z.int(),
     floorCount: z.int(),
     cardCount: z.int(),
@@ -65,6 +66,7 @@ export const accessLevelSchema = z
 
 const accessLevelFields = {
   name: createTextSchema(1, 40),
+  isResponder: z.boolean().optional().describe('Whether its entries still apply in a responders-only lockdown. An update without it keeps the value.'),
   entries: z
     .array(entrySchema)
     .min(1)

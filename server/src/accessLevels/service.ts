@@ -133,7 +133,7 @@ export async function updateAccessLevel(
       targetName: update.name,
       siteIds: [...oldSiteIds, ...siteIds],
       before: createLevelSnapshot(installation, before),
-      after: createLevelSnapshot(installation, update),
+      after: createLevelSnapshot(installation, {...update, isResponder: update.isResponder ?? before.isResponder}),
     });
     return storeWriteResult(
       transaction,
@@ -226,11 +226,12 @@ function getEntrySiteIds(
 
 function createLevelSnapshot(
   installation: Installation,
-  {name, entries}: NewAccessLevel,
+  {name, isResponder = false, entries}: NewAccessLevel,
 ): AuditSnapshot {
   const nameById = new Map(listAccessPoints(installation).map(getIdAndName));
   return {
     name,
+    isResponder,
     entries: entries
       .map(
         ({targetId, scheduleId}) =>

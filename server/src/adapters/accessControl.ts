@@ -1,3 +1,4 @@
+import type {CardRestriction} from '../access/cardRestriction.js';
 import type {AccessGrant} from '../access/decideAccess.js';
 import type {Deadline} from '../concurrency/deadline.js';
 import type {
@@ -69,6 +70,8 @@ export type AccessControlListener = {
   ): Promise<void>;
   /** Reports a connection or a controller restart, after which the server compares all of the controller's cards. */
   onCredentialsUncertain(controllerId: string): Promise<void>;
+  /** The restriction that is required now. A card that is written during one must get it too. */
+  getCardRestriction(siteId: string): CardRestriction;
   /** The last status that the server received, also before a restart. */
   getLastStatus(accessPointId: string): AccessPointStatus | null;
   getLastEventIndex(controllerId: string): Promise<number | null>;
@@ -101,6 +104,12 @@ export type AccessControlAdapter = {
   /** Idempotent. It must not wait for writes or scans. The server sends one request at a time for a number. */
   deleteCredential(controllerId: string, cardNumber: string): Promise<void>;
   scanCredentials(controllerId: string): Promise<CredentialScan>;
+  /**
+   * Makes the controller enforce `getCardRestriction` of its sites by itself, and resolves once
+   * that is read back. A closure ends on its `reopeningDate` without another call. Idempotent.
+   * It rewrites no card, and waits for no write or scan.
+   */
+  applyCardRestrictions(controllerId: string): Promise<void>;
   /** `pin` has 4 to 6 digits. */
   isPinSupported(pin: string): boolean;
 };

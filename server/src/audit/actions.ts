@@ -17,6 +17,7 @@ export const AREA_BY_AUDIT_ACTION = {
   commandFloor: 'elevators',
   commandPartition: 'intrusion',
   startLockdown: 'lockdown',
+  tightenLockdown: 'lockdown',
   endLockdown: 'lockdown',
 
   adoptController: 'equipment',

@@ -116,7 +116,7 @@ async function insertBatchTasks(
   );
 }
 
-/** Stores the level's current grants per controller, and returns the controllers whose grants changed. */
+/** Stores the level's current grants per controller, and returns the controllers whose grants changed. No access point has the id "$isResponder". */
 async function updateLevelControllers(
   transaction: Queryable,
   accessLevelId: string,
@@ -126,7 +126,7 @@ async function updateLevelControllers(
        SELECT access_grants.controller_id, jsonb_object_agg(
            access_point_id,
            CASE WHEN is_pin_required THEN jsonb_build_object('intervalsWithPin', intervals) ELSE intervals END
-         ) AS grants
+         ) || CASE WHEN bool_or(is_responder) THEN '{"$isResponder": true}'::jsonb ELSE '{}' END AS grants
        FROM access_grants JOIN access_points ON access_points.id = access_point_id
        WHERE access_level_id = $1 GROUP BY 1
      ), deleted AS (

@@ -87,6 +87,13 @@ export async function endReconciliation(
   controllerId: string,
   isRepeatRequired: boolean,
 ): Promise<void> {
+  // A card with an unreadable PIN was left as the controller held it.
+  await database.query(
+    `UPDATE controllers SET reconciled_device = coalesce(device, 'null')
+     WHERE id = $1 AND reconciled_device IS DISTINCT FROM coalesce(device, 'null')
+       AND NOT EXISTS (SELECT FROM card_sync_failures WHERE controller_id = $1 AND reason = 'pinUnreadable')`,
+    [controllerId],
+  );
   await database.query(
     'DELETE FROM card_reconciliations WHERE controller_id = $1 AND NOT is_repeat_required AND NOT $2',
     [controllerId, isRepeatRequired],

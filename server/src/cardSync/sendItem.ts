@@ -57,9 +57,10 @@ async function applyItem(
 
   const grants = resolveSchedules(
     installation,
-    item.grants.map(([accessPointId, scheduleId]) => ({
+    item.grants.map(([accessPointId, scheduleId, isResponder]) => ({
       accessPointId,
       scheduleId,
+      isResponder: isResponder === 'true',
     })),
   );
   return accessControl

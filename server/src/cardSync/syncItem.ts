@@ -14,7 +14,7 @@ export type SyncItem = {
   validFrom: string | null;
   expiresOn: string | null;
   /** Empty when the number must open nothing. */
-  grants: [accessPointId: string, scheduleId: string][];
+  grants: [accessPointId: string, scheduleId: string, isResponder: `${boolean}`][];
   /** Why the last attempt on this controller failed. */
   storedFailure: SyncFailureReason | null;
 };
@@ -23,7 +23,7 @@ export type SyncItem = {
 
 export const buildControllerGrants = (controllerSql: string) =>
   `WITH controller_grants AS MATERIALIZED (
-    SELECT access_level_id, access_point_id, schedule_id, is_pin_required
+    SELECT access_level_id, access_point_id, schedule_id, is_responder, is_pin_required
     FROM access_grants JOIN access_points ON access_points.id = access_point_id
     WHERE access_grants.controller_id = ${controllerSql}
   )`;
@@ -36,7 +36,7 @@ export const buildSyncItemColumns = (controllerSql: string) => `
   item.number_value AS "numberValue", item.card_id AS "queuedCardId", cards.id AS "cardId",
   encrypted_pin AS "encryptedPin", valid_from AS "validFrom", expires_on AS "expiresOn",
   CASE WHEN cards.id IS NULL THEN '{}'
-    ELSE ARRAY(SELECT DISTINCT ARRAY[access_point_id, schedule_id] ${FROM_CARD_GRANTS})
+    ELSE ARRAY(SELECT DISTINCT ARRAY[access_point_id, schedule_id, is_responder::text] ${FROM_CARD_GRANTS})
   END AS grants,
   (
     SELECT reason FROM card_sync_failures

@@ -19,6 +19,7 @@ export function createCoalescedJob(
       isRequested = true;
       activeRuns ??= runWhileRequested();
     },
+    isIdle: () => activeRuns === undefined,
     waitUntilIdle: async () => activeRuns,
   };
 }

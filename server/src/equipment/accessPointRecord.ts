@@ -17,6 +17,7 @@ import type {
   AccessPointFault,
   AccessPointMessage,
   AccessPointSummary,
+  CardRestrictionState,
   Door,
   Floor,
 } from './schemas.js';
@@ -33,6 +34,7 @@ export type AccessPointView = Readonly<
       /** Set when the controller refuses its relock, and cleared when this passes. */
       relockFaultDeadline: Deadline | null;
       controllerFault: ControllerFault | null;
+      cardRestrictionState: CardRestrictionState | null;
       updatedAt: Date;
       revision: number;
     }
@@ -63,7 +65,8 @@ function describeAccessPoint(record: AccessPointView) {
     overrideMode: record.override.mode,
     reportedMode: record.status?.mode ?? null,
     isLockedDown: record.lockdown !== null,
-    isSecured: isSecured(record),
+    isSecured: isSecured(record) && (record.lockdown?.cardPolicy !== 'respondersOnly' || record.cardRestrictionState === 'restricted'),
+    cardRestrictionState: record.cardRestrictionState,
     fault: getFault(record),
     updatedAt: record.updatedAt.toISOString(),
     revision: record.revision,

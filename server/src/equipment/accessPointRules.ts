@@ -5,7 +5,7 @@ import type {
 import type {PlanStatus} from '../calendar/planSchemas.js';
 import type {ClockDeadline} from '../concurrency/deadline.js';
 import type {Lockdown} from './lockdownSchemas.js';
-import type {DoorState, Floor} from './schemas.js';
+import type {CardRestrictionState, DoorState, Floor} from './schemas.js';
 
 /** What operators requested. Mode `controlled` stays during a timed unlock, and applies again after `unlockDeadline`. */
 export type Override = Readonly<{
@@ -70,6 +70,17 @@ export function getRequiredMode({
 /** The mode does not count, because a controller can report one that its relay does not follow. */
 export function isSecured({isOnline, status}: ObservedState): boolean {
   return isOnline && !!status && !status.isRelayActive && !status.isContactOpen;
+}
+
+/** `isApplied`: the controller has read back the required restriction. `isReconciled`: it reaches all of its cards. */
+export function getCardRestrictionState(
+  state: Pick<RequestedState, 'lockdown'> & {cardRestrictionState: CardRestrictionState | null},
+  {isApplied, isReconciled}: {isApplied: boolean; isReconciled: boolean},
+): CardRestrictionState | null {
+  if (state.lockdown?.cardPolicy === 'respondersOnly') {
+    return isApplied && isReconciled ? 'restricted' : 'restricting';
+  }
+  return state.cardRestrictionState && !isApplied ? 'restoring' : null;
 }
 
 export function getDoorState({

@@ -91,6 +91,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       planStatus: planner.getStatus(definition),
       relockFaultDeadline: null,
       controllerFault: null,
+      cardRestrictionState: null,
       isOnline: false,
       status: statusLog.findState(definition.id)?.state ?? null,
       updatedAt: startTime,

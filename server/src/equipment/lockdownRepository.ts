@@ -6,20 +6,21 @@ export async function findLockdowns(database: Queryable): Promise<Lockdown[]> {
     Omit<Lockdown, 'startedAt'> & {startedAt: Date}
   >(
     `SELECT lockdowns.id, site_id AS "siteId", sites.name AS "siteName",
-       started_at AS "startedAt", started_by AS "startedBy", true AS "isRecorded"
+       started_at AS "startedAt", started_by AS "startedBy", card_policy AS "cardPolicy", true AS "isRecorded"
      FROM lockdowns JOIN sites ON sites.id = site_id
      ORDER BY started_at`,
   );
   return rows.map(row => ({...row, startedAt: row.startedAt.toISOString()}));
 }
 
-export async function insertLockdown(
+export async function saveLockdown(
   transaction: Queryable,
-  {id, siteId, startedAt, startedBy}: Lockdown,
+  {id, siteId, startedAt, startedBy, cardPolicy}: Lockdown,
 ): Promise<void> {
   await transaction.query(
-    'INSERT INTO lockdowns (id, site_id, started_at, started_by) VALUES ($1, $2, $3, $4)',
-    [id, siteId, startedAt, startedBy],
+    `INSERT INTO lockdowns (id, site_id, started_at, started_by, card_policy) VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (id) DO UPDATE SET card_policy = excluded.card_policy`,
+    [id, siteId, startedAt, startedBy, cardPolicy],
   );
 }
 

@@ -1,8 +1,13 @@
 import {z} from 'zod';
 import {equipmentIdSchema} from '../common/schemas.js';
 
+const cardPolicySchema = z
+  .enum(['allValid', 'respondersOnly'])
+  .describe('Which cards still work. respondersOnly: those of levels with isResponder, at the doors and hours of these levels.')
+  .meta({id: 'CardPolicy'});
+
 export const lockdownRequestSchema = z
-  .object({siteId: equipmentIdSchema})
+  .object({siteId: equipmentIdSchema, cardPolicy: cardPolicySchema.default('allValid')})
   .meta({id: 'LockdownRequest'});
 
 export const lockdownSchema = z
@@ -12,6 +17,7 @@ export const lockdownSchema = z
     siteName: z.string(),
     startedAt: z.iso.datetime(),
     startedBy: z.string(),
+    cardPolicy: cardPolicySchema,
     isRecorded: z
       .boolean()
       .describe(
@@ -28,5 +34,6 @@ export const lockdownMessageSchema = z
   })
   .meta({id: 'LockdownMessage'});
 
+export type LockdownRequest = z.infer<typeof lockdownRequestSchema>;
 export type Lockdown = z.infer<typeof lockdownSchema>;
 export type LockdownMessage = z.infer<typeof lockdownMessageSchema>;

@@ -20,6 +20,14 @@ const accessPointFaultSchema = z
   )
   .meta({id: 'AccessPointFault'});
 
+const cardRestrictionStateSchema = z
+  .enum(['restricting', 'restricted', 'restoring'])
+  .describe(
+    'restricted: the controller has confirmed a responders-only lockdown. ' +
+      'restricting and restoring: it has not yet confirmed its start or its end.',
+  )
+  .meta({id: 'CardRestrictionState'});
+
 const accessPointShape = {
   controllerName: z.string(),
   unlockScheduleName: z.string().nullable(),
@@ -42,7 +50,8 @@ const accessPointShape = {
   isLockedDown: z.boolean().describe('The site has an active lockdown'),
   isSecured: z
     .boolean()
-    .describe('Online, with the relay off and no open contact'),
+    .describe('Online, with the relay off and no open contact. In a responders-only lockdown, also restricted.'),
+  cardRestrictionState: z.union([cardRestrictionStateSchema, z.null()]),
   fault: z.union([accessPointFaultSchema, z.null()]),
 };
 
@@ -163,6 +172,7 @@ export const partitionMessageSchema = z
   .meta({id: 'PartitionMessage'});
 
 export type AccessPointFault = z.infer<typeof accessPointFaultSchema>;
+export type CardRestrictionState = z.infer<typeof cardRestrictionStateSchema>;
 export type Door = z.infer<typeof doorSchema>;
 export type DoorState = z.infer<typeof doorStateSchema>;
 export type Floor = z.infer<typeof floorSchema>;

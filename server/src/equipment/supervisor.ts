@@ -6,6 +6,7 @@ import {
   type AccessPointView,
 } from './accessPointRecord.js';
 import {loadAccessPointStore} from './accessPointStore.js';
+import {loadCardRestrictionEnforcer} from './cardRestrictionEnforcer.js';
 import {
   createCommandExecutor,
   type EquipmentCommand,
@@ -40,6 +41,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     writeOverride: createOverrideWriter(context, accessPoints),
   };
   const enforcer = createModeEnforcer(context, parts);
+  const cardRestrictions = await loadCardRestrictionEnforcer(context, accessPoints);
 
   async function savePendingStates() {
     await accessPoints.savePendingStates();
@@ -62,6 +64,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
           ({definition}) => definition.controllerId === controllerId,
         ),
       );
+      cardRestrictions.handleConnectionChange(controllerId, isOnline);
     },
     onStatus(status) {
       accessPoints.applyStatus(status);
@@ -70,17 +73,27 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     onEvents(newEvents, checkpoint) {
       parts.relockMonitor.handleEvents(newEvents);
       accessPoints.recordGrants(newEvents);
-      return events.ingest(newEvents, checkpoint);
+      return events.ingest(newEvents.map(cardRestrictions.markLockdownDenial), checkpoint);
     },
-    onCredentialsUncertain: cardSync.requestReconciliation,
+    onCredentialsUncertain(controllerId) {
+      cardRestrictions.invalidateController(controllerId);
+      return cardSync.requestReconciliation(controllerId);
+    },
+    getCardRestriction: cardRestrictions.getRestriction,
     getLastStatus: id => accessPoints.getRecord(id).status,
     getLastEventIndex: events.getLastEventIndex,
   });
   await adapters.intrusion?.start({onStatus: partitions.applyStatus});
 
-  context.calendar.onChange(() => enforcer.enforceModes(accessPoints.records));
-  const checkTimer = setInterval(() => {
+
+  function enforceRequiredStates() {
     enforcer.enforceModes(accessPoints.records);
+    cardRestrictions.enforceRestrictions();
+  }
+
+  context.calendar.onChange(enforceRequiredStates);
+  const checkTimer = setInterval(() => {
+    enforceRequiredStates();
     partitions.checkStartupTimeout();
     void savePendingStates();
   }, CHECK_INTERVAL_MS);
@@ -130,12 +143,13 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
       await partitions.requestState(partitionId, state, command);
       return {status: 'confirmed'};
     },
-    changeLockdown: createLockdownWriter(context, accessPoints, enforcer),
+    changeLockdown: createLockdownWriter(context, accessPoints, enforcer, cardRestrictions),
     /** Runs the periodic check now, and resolves once its requests and writes have ended. */
     async checkModes() {
       await waitForRequests();
-      enforcer.enforceModes(accessPoints.records);
+      enforceRequiredStates();
       await waitForRequests();
+      await cardRestrictions.waitUntilIdle();
       await accessPoints.writeQueue.waitUntilIdle();
       await savePendingStates();
     },
@@ -145,6 +159,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
       await secureForShutdown();
       await adapters.accessControl.stop();
       await adapters.intrusion?.stop();
+      await cardRestrictions.waitUntilIdle();
       await accessPoints.writeQueue.waitUntilIdle();
       await savePendingStates();
     },

@@ -43,6 +43,7 @@ export const PRIORITY_BY_EVENT_TYPE = {
   IntrusionAlarm: 3,
   ZoneAlarm: 3,
   LockdownStarted: 3,
+  LockdownTightened: 3,
   LockdownEnded: 1,
 } as const;
 

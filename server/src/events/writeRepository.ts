@@ -28,7 +28,7 @@ export type PresentedCard = CardValidity & {
   number: string;
   cardholderName: string;
   hasPin: boolean;
-  grants: {accessPointId: string; scheduleId: string}[];
+  grants: {accessPointId: string; scheduleId: string; isResponder: boolean}[];
 };
 
 /** `transaction` must hold the event writer lock. */
@@ -69,7 +69,7 @@ export async function findPresentedCards(
          valid_from AS "validFrom", valid_from_time AS "validFromTime",
          expires_on AS "expiresOn", expiry_time AS "expiryTime", encrypted_pin IS NOT NULL AS "hasPin",
          ARRAY(
-           SELECT json_build_object('accessPointId', access_point_id, 'scheduleId', schedule_id)
+           SELECT json_build_object('accessPointId', access_point_id, 'scheduleId', schedule_id, 'isResponder', is_responder)
            FROM card_access_levels JOIN access_grants USING (access_level_id)
            WHERE card_id = cards.id AND access_point_id = ANY($2)
          ) AS grants

@@ -1,8 +1,9 @@
-import {decideAccess, type DenialReason} from '../access/decideAccess.js';
+import {decideAccess, type DenialReason, type SiteState} from '../access/decideAccess.js';
 import {convertToLocalTime} from '../common/localTime.js';
 import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import {resolveSchedules} from '../schedules/catalog.js';
+import type {Closure} from '../schedules/closures.js';
 import type {Borrower} from './borrowerRepository.js';
 import {findLateBorrowers} from './borrowers.js';
 import type {EquipmentEvent} from './equipmentEvent.js';
@@ -22,10 +23,12 @@ export type NewEvent = EquipmentEvent & {
   removedSource?: Omit<EventSource, 'id'>;
 };
 
+export type ClosureSource = {listClosures: () => readonly Closure[]};
+
 const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 
 /** Returns a function that stores events with the `sourceName` and `cardholderName` that are current when it runs. Its `transaction` must hold the event writer lock. */
-export function createEventWriter(installation: Installation) {
+export function createEventWriter(installation: Installation, calendar: ClosureSource) {
   const sourcesById = new Map(
     listEventSources(installation).map(source => [source.id, source]),
   );
@@ -40,6 +43,8 @@ export function createEventWriter(installation: Installation) {
     const holder = borrower ?? card;
     // An event from equipment that `installation` lacks gets its `sourceId` as `sourceName`.
     const source = event.removedSource ?? sourcesById.get(event.sourceId);
+    const {denialReason, closureName} = refineDenial(event, card, installation, {
+ siteId: source?.siteIds?.[0] ?? '', closures: calendar.listClosures(), isRespondersOnly: event.denialReason === 'lockdown'});
     return (source?.siteIds ?? [null]).map(siteId => ({
       siteId,
       time: event.time,
@@ -52,9 +57,9 @@ export function createEventWriter(installation: Installation) {
       cardId: holder?.id,
       cardNumber: card?.number ?? event.cardNumber,
       cardholderName: holder?.cardholderName,
-      denialReason: refineDenialReason(event, card, installation),
+      denialReason,
       operatorName: event.operatorName,
-      details: event.details,
+      details: closureName ? {...event.details, closureName} : event.details,
     }));
   }
 
@@ -105,17 +110,19 @@ async function findCardsByNumber(
 }
 
 /**
- * A controller holds only the active cards that open one of its doors, so it reports
- * every other card as unknown. Its own reason stands when the card record would grant access.
+ * A controller holds only the active cards that open one of its doors, so it reports every other
+ * card as unknown, and a closed day as outside the schedule. Its own reason stands when the card
+ * record would grant access. The supervisor reports that reason as `lockdown` during a restriction.
  */
-function refineDenialReason(
+function refineDenial(
   event: NewEvent,
   card: PresentedCard | undefined,
   installation: Installation,
-): DenialReason | undefined {
-  const {denialReason} = event;
+  siteState: SiteState,
+): {denialReason?: DenialReason; closureName?: string} {
+  const denialReason = event.denialReason === 'lockdown' ? 'outsideSchedule' : event.denialReason;
   if (!card || event.type !== 'AccessDenied' || denialReason === 'wrongPin') {
-    return denialReason;
+    return {denialReason};
   }
   // A controller that checked the schedule held the card, whatever its state has become since.
   const state = denialReason === 'outsideSchedule' ? 'active' : card.state;
@@ -126,6 +133,7 @@ function refineDenialReason(
       id: event.sourceId,
     },
     convertToLocalTime(event.time, installation.timeZone),
+    siteState,
   );
-  return decision.isGranted ? denialReason : decision.denialReason;
+  return decision.isGranted ? {denialReason} : decision;
 }

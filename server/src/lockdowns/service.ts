@@ -3,13 +3,18 @@ import {insertAuditEntries} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {
   filterBySite,
+  hasSiteAccess,
   requireVisibleResource,
 } from '../authorization/siteAccess.js';
+import {convertToLocalTime} from '../common/localTime.js';
 import {createNotFoundProblem} from '../common/problem.js';
-import type {Lockdown} from '../equipment/lockdownSchemas.js';
+import type {Queryable} from '../db/pool.js';
+import type {Lockdown, LockdownRequest} from '../equipment/lockdownSchemas.js';
 import type {LockdownChange} from '../equipment/lockdownWriter.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import {getSiteName, type Installation} from '../installation/definition.js';
+import {countWorkingCards} from './cardCountRepository.js';
+import type {LockdownCardCount} from './cardCountSchemas.js';
 
 type LockdownContext = {
   installation: Installation;
@@ -23,25 +28,45 @@ export function listLockdowns(
   return filterBySite(actor, equipment.listLockdowns());
 }
 
-/** Returns the site's active lockdown if it has one, so that the second of two operators sees no error. */
+export function listLockdownCardCounts(
+  actor: Actor,
+  {database, installation}: {database: Queryable; installation: Installation},
+): Promise<LockdownCardCount[]> {
+  return countWorkingCards(
+    database,
+    installation.sites.map(({id}) => id).filter(id => hasSiteAccess(actor, id)),
+    convertToLocalTime(new Date(), installation.timeZone).date,
+  );
+}
+
+/**
+ * Returns the site's active lockdown if it has one, so that the second of two operators sees no
+ * error. `respondersOnly` tightens that lockdown, and `allValid` never loosens it.
+ */
 export async function startLockdown(
   actor: Actor,
   {equipment, installation}: LockdownContext,
-  {siteId}: {siteId: string},
+  {siteId, cardPolicy}: LockdownRequest,
 ): Promise<Lockdown> {
   requireVisibleResource(actor, {siteId}, 'site', siteId);
-  const lockdown: Lockdown = {
+  const newLockdown: Lockdown = {
     id: randomUUID(),
     siteId,
     siteName: getSiteName(installation, siteId),
     startedAt: new Date().toISOString(),
     startedBy: actor.displayName,
+    cardPolicy,
     isRecorded: true,
   };
-  const previous = await equipment.changeLockdown(
-    createLockdownChange(actor, lockdown, true),
-  );
-  return previous ?? lockdown;
+  const lockdown = await equipment.changeLockdown(siteId, active => {
+    if (!active) {
+      return createLockdownChange(actor, newLockdown, 'start');
+    }
+    return active.cardPolicy === 'allValid' && cardPolicy === 'respondersOnly'
+      ? createLockdownChange(actor, {...active, cardPolicy}, 'tighten')
+      : undefined;
+  });
+  return lockdown ?? newLockdown;
 }
 
 export async function endLockdown(
@@ -49,46 +74,54 @@ export async function endLockdown(
   {equipment}: LockdownContext,
   lockdownId: string,
 ): Promise<void> {
-  const lockdown = filterBySite(actor, equipment.listLockdowns()).find(
-    ({id}) => id === lockdownId,
+  const {siteId} = requireVisibleResource(
+    actor,
+    equipment.listLockdowns().find(({id}) => id === lockdownId),
+    'active lockdown',
+    lockdownId,
   );
-  const previous =
-    lockdown &&
-    (await equipment.changeLockdown(
-      createLockdownChange(actor, lockdown, false),
-    ));
-  if (previous?.id !== lockdownId) {
-    throw createNotFoundProblem('active lockdown', lockdownId);
-  }
+  await equipment.changeLockdown(siteId, active => {
+    if (active?.id !== lockdownId) {
+      throw createNotFoundProblem('active lockdown', lockdownId);
+    }
+    return createLockdownChange(actor, active, 'end');
+  });
+}
+
+function createAuditSnapshot(cardPolicy: Lockdown['cardPolicy'] | null) {
+  return {isLockedDown: cardPolicy !== null, isRespondersOnly: cardPolicy === 'respondersOnly'};
 }
 
 function createLockdownChange(
   actor: Actor,
   lockdown: Lockdown,
-  isActive: boolean,
+  action: LockdownChange['action'],
 ): LockdownChange {
-  const time = isActive ? new Date(lockdown.startedAt) : new Date();
+  const {cardPolicy} = lockdown;
+  const time = action === 'start' ? new Date(lockdown.startedAt) : new Date();
+  const {type, before, after} = (
+    {
+      start: {type: 'LockdownStarted', before: null, after: cardPolicy},
+      tighten: {type: 'LockdownTightened', before: 'allValid', after: cardPolicy},
+      end: {type: 'LockdownEnded', before: cardPolicy, after: null},
+    } as const
+  )[action];
   return {
+    action,
     lockdown,
-    isActive,
-    event: {
-      type: isActive ? 'LockdownStarted' : 'LockdownEnded',
-      time,
-      sourceId: lockdown.siteId,
-      operatorName: actor.displayName,
-    },
+    event: {type, time, sourceId: lockdown.siteId, operatorName: actor.displayName},
     writeAuditEntry: transaction =>
       insertAuditEntries(
         transaction,
         actor,
         [
           {
-            action: isActive ? 'startLockdown' : 'endLockdown',
+            action: `${action}Lockdown`,
             targetId: lockdown.siteId,
             targetName: lockdown.siteName,
             siteIds: lockdown.siteId,
-            before: {isLockedDown: !isActive},
-            after: {isLockedDown: isActive},
+            before: createAuditSnapshot(before),
+            after: createAuditSnapshot(after),
           },
         ],
         time,

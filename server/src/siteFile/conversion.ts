@@ -57,7 +57,7 @@ export function createInstallation(siteFile: SiteFile): Installation {
 }
 
 function listWiredAccessPoints({doors, elevatorCabs}: SiteFile) {
-  return [...doors, ...elevatorCabs.flatMap(cab => cab.floors)];
+  return [...doors, ...elevatorCabs.flatMap(({floors, siteId}) => floors.map(floor => ({...floor, siteId})))];
 }
 
 export function createHardware(siteFile: SiteFile): Hardware {
@@ -97,6 +97,7 @@ export function createDriverConfiguration(
           .map(accessPoint => ({
             ...strippingSchema.parse(accessPoint),
             accessPointId: accessPoint.id,
+            siteId: accessPoint.siteId,
           })),
       })),
   };

@@ -35,7 +35,7 @@ const LOCKDOWN = {
     siteName: 'Main building',
     startedAt: '2027-01-11T11:00:00Z',
     startedBy: 'Night desk',
-    isRecorded: true,
+    cardPolicy: 'allValid' as const, isRecorded: true,
   },
 };
 

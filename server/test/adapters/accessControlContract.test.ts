@@ -287,6 +287,74 @@ describe.each([
     );
   });
 
+  describe('restrictions', () => {
+    const RESPONDER_GRANT = {accessPointId: 'front', schedule: OFFICE_HOURS, isResponder: true};
+
+    it('holds and ends a closure while the adapter is stopped', async () => {
+      const {applyRestriction, equipment, events, restart, writeCredential} = await startFixture();
+      await writeCredential('1001', [OFFICE_HOURS]);
+      await applyRestriction({reopeningDate: '2026-01-07'});
+
+      await restart(async () => {
+        for (const date of ['2026-01-05', '2026-01-06', '2026-01-07']) {
+          setClock(`${date}T12:00:00+01:00`);
+          await equipment.swipeCard('1001');
+        }
+      });
+
+      await expect
+        .poll(() => events.map(event => event.type))
+        .toEqual(['AccessDenied', 'AccessDenied', 'AccessGranted']);
+    });
+
+    it.each([ALWAYS, {...OFFICE_HOURS, isActiveOnClosedDays: true}])(
+      'exempts $name from a closure',
+      async schedule => {
+        const {applyRestriction, getSwipeOutcome, writeCredential} = await startFixture();
+        await writeCredential('1001', [schedule]);
+
+        await applyRestriction({reopeningDate: '2026-01-07'});
+
+        expect(await getSwipeOutcome('1001')).toBe('granted');
+      },
+    );
+
+    it("admits only a responder level's hours during a responders-only restriction", async () => {
+      const {applyRestriction, getSwipeOutcome, writeCredential} = await startFixture();
+      await writeCredential('1001', [ALWAYS]);
+      await writeCredential('1002', [], {
+        grants: [RESPONDER_GRANT, {accessPointId: 'front', schedule: ALWAYS}],
+      });
+
+      await applyRestriction({isRespondersOnly: true});
+
+      expect(await getSwipeOutcome('1001')).toBe('outsideSchedule');
+      expect(await getSwipeOutcome('1002')).toBe('granted');
+      expect(await getSwipeOutcome('1002', '2026-01-05T20:00')).toBe('outsideSchedule');
+    });
+
+    it('restricts a card that is written after a restart', async () => {
+      const {applyRestriction, getSwipeOutcome, restart, writeCredential} = await startFixture();
+      await applyRestriction({isRespondersOnly: true});
+      await restart();
+
+      await writeCredential('1001', [OFFICE_HOURS]);
+
+      expect(await getSwipeOutcome('1001')).toBe('outsideSchedule');
+    });
+
+    it('lifts a restriction from before a restart', async () => {
+      const {applyRestriction, getSwipeOutcome, restart, writeCredential} = await startFixture();
+      await writeCredential('1001', [ALWAYS]);
+      await applyRestriction({isRespondersOnly: true});
+      await restart();
+
+      await applyRestriction({});
+
+      expect(await getSwipeOutcome('1001')).toBe('granted');
+    });
+  });
+
   describe('events', () => {
     it("records an unknown card's swipe as denied", async () => {
       const {equipment, events} = await startFixture();

@@ -1,4 +1,5 @@
 import {expect, onTestFinished, vi} from 'vitest';
+import {NO_RESTRICTION, type CardRestriction} from '../../src/access/cardRestriction.js';
 import {createDeadline} from '../../src/concurrency/deadline.js';
 import type {Schedule} from '../../src/schedules/schedule.js';
 import type {
@@ -34,6 +35,7 @@ export async function startRecordedAdapter(adapter: AccessControlAdapter) {
   const statusesById = new Map<string, AccessPointStatus>();
   const onlineFlagsById = new Map<string, boolean>();
   const eventIndexesById = new Map<string, number>();
+  const restrictionsBySiteId = new Map<string, CardRestriction>();
   const listener = {
     onConnectionChange: vi.fn((controllerId: string, isOnline: boolean) => {
       onlineFlagsById.set(controllerId, isOnline);
@@ -50,6 +52,8 @@ export async function startRecordedAdapter(adapter: AccessControlAdapter) {
       },
     ),
     onCredentialsUncertain: vi.fn(async () => {}),
+    getCardRestriction: (siteId: string) =>
+      restrictionsBySiteId.get(siteId) ?? NO_RESTRICTION,
     getLastStatus: (accessPointId: string) =>
       statusesById.get(accessPointId) ?? null,
     getLastEventIndex: vi.fn(
@@ -78,6 +82,11 @@ export async function startRecordedAdapter(adapter: AccessControlAdapter) {
     waitUntilOnline,
     writeCredential: (...args: Parameters<typeof createCredential>) =>
       adapter.writeCredential(CONTROLLER_ID, createCredential(...args)),
+    restrictionsBySiteId,
+    applyRestriction(fields: Partial<CardRestriction>, siteId = 'office') {
+      restrictionsBySiteId.set(siteId, {...NO_RESTRICTION, ...fields});
+      return adapter.applyCardRestrictions(CONTROLLER_ID);
+    },
     async restart(whileStopped?: () => unknown) {
       await adapter.stop();
       await whileStopped?.();

@@ -24,7 +24,7 @@ export function GrantList({title, grants, hasStatus}: Props) {
   return (
     <Section title={title}>
       <RowGroup>
-        {grants.map(({accessLevelId, accessLevelName, schedule, isActive}) => (
+        {grants.map(({accessLevelId, accessLevelName, schedule, isActive, denialReason}) => (
           <ListRow
             key={accessLevelId}
             title={accessLevelName}
@@ -35,7 +35,9 @@ export function GrantList({title, grants, hasStatus}: Props) {
                   label={t(
                     isActive
                       ? 'accessCheck.inHours'
-                      : 'accessCheck.outsideHours',
+                      : denialReason === 'closedDay' || denialReason === 'lockdown'
+                        ? `accessCheck.inactive.${denialReason}`
+                        : 'accessCheck.outsideHours',
                   )}
                   tone={isActive ? 'secure' : 'neutral'}
                 />

@@ -37,6 +37,9 @@ export function explainAccess(
       return t('accessCheck.reasons.cardNotYetValid', {
         date: validFrom && formatDate(validFrom),
       });
+    case 'closedDay':
+      return t('accessCheck.reasons.closedDay', {doorName, closureName: check.closureName});
+    case 'lockdown':
     case 'noAccessLevel':
     case 'pinMissing':
       return t(`accessCheck.reasons.${denialReason}`, {doorName});

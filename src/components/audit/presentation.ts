@@ -33,6 +33,7 @@ const TONE_BY_ACTION: Partial<Record<AuditEntry['action'], Tone>> = {
   deleteCard: 'warning',
   deleteAccessLevel: 'warning',
   startLockdown: 'critical',
+  tightenLockdown: 'critical',
 };
 
 const SUMMARIZED_ACTIONS: AuditEntry['action'][] = [

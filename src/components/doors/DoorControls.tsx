@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {CommandAction} from '../../domain/commands';
 import {isActionApplicable} from '../../domain/commandTargets';
 import {
@@ -6,6 +7,7 @@ import {
   getSuggestedDoorAction,
   type Door,
 } from '../../domain/doors';
+import {getRestrictionWarning} from '../../i18n/lockdownText';
 import {useActionAvailability, useTargetCommand} from '../../queries/commands';
 import {useIsPermitted} from '../../session/sessionScope';
 import {
@@ -14,9 +16,11 @@ import {
   ControlNotice,
   FaultBanner,
 } from '../commands';
+import {Banner} from '../common';
 import {DoorActionGrid} from './DoorActionGrid';
 
 export function DoorControls({door}: {door: Door}) {
+  const {t} = useTranslation();
   const [chosenAction, setChosenAction] = useState<CommandAction | null>(null);
   const command = useTargetCommand('door', door.id);
   const {isUnlockBlocked, isActionAvailable} = useActionAvailability([door]);
@@ -25,11 +29,16 @@ export function DoorControls({door}: {door: Door}) {
   const faultBanner = door.fault && door.fault !== command?.failure && (
     <FaultBanner fault={door.fault} />
   );
+  const restrictionWarning = getRestrictionWarning(t, door);
+  const restrictionBanner = restrictionWarning && (
+    <Banner tone="warning" title={restrictionWarning} />
+  );
 
   if (!useIsPermitted('doors.control')) {
     return (
       <>
         {faultBanner}
+        {restrictionBanner}
         <ControlNotice reason="viewOnly" />
       </>
     );
@@ -37,6 +46,7 @@ export function DoorControls({door}: {door: Door}) {
   return (
     <>
       {faultBanner}
+      {restrictionBanner}
       <CommandFailures targetType="door" targetIds={[door.id]} />
       {door.state === 'offline'
         ? door.fault !== 'notAdopted' && (

@@ -2,6 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getDisplayedState, isLeftUnlocked, type Door} from '../../domain/doors';
 import {useServerTime} from '../../hooks/useServerTime';
+import {getRestrictionWarning} from '../../i18n/lockdownText';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
 import {joinDetails} from '../../utils/text';
@@ -38,6 +39,7 @@ export const DoorRow = memo(
     const note = joinDetails(
       isLeftUnlocked(door) && t('doors.leftUnlocked'),
       door.fault && t(`commands.faults.${door.fault}.title`),
+      getRestrictionWarning(t, door),
       isOverrideShown && t('commands.overridden'),
     );
 

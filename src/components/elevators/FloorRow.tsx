@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Floor} from '../../domain/elevators';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
+import {getRestrictionWarning} from '../../i18n/lockdownText';
 import {useTargetCommand} from '../../queries/commands';
 import {getToneTextColor, getToneTint, radii, sizes} from '../../theme';
 import {joinDetails} from '../../utils/text';
@@ -51,6 +52,7 @@ export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
             floor.reportedMode === 'open' &&
             t('elevators.leftFree'),
           floor.fault && t(`commands.faults.${floor.fault}.title`),
+          getRestrictionWarning(t, floor),
           floor.isOverridden && t('commands.overridden'),
         ) || undefined
       }

@@ -54,6 +54,7 @@ export const PRESENTATION_BY_EVENT_TYPE: Record<
   EmergencyAlarm: {icon: 'alarm', category: 'system'},
   ForcedLockInput: {icon: 'lock', category: 'system'},
   LockdownStarted: {icon: 'shieldAlert', category: 'system'},
+  LockdownTightened: {icon: 'shieldAlert', category: 'system'},
   LockdownEnded: {icon: 'shield', category: 'system'},
   CardSyncStalled: {icon: 'panel', category: 'system'},
   PanelTamper: {icon: 'panel', category: 'system'},
@@ -96,12 +97,12 @@ export function getEventIcon({type}: SiteEvent): IconName {
 /** "Door forced open" or "Access denied: card expired" */
 export function getEventTitle(
   t: TFunction,
-  {type, denialReason}: SiteEvent,
+  {type, denialReason, details}: SiteEvent,
   denialKey: 'events.denial' | 'events.detail.denial' = 'events.denial',
 ): string {
   if (denialReason && denialReason !== 'other') {
     return t(denialKey, {
-      reason: t(`events.denialReasons.${denialReason}`),
+      reason: details?.closureName ? t('events.closedDenial', {name: details.closureName}) : t(`events.denialReasons.${denialReason}`),
     });
   }
   return isKnownEventType(type) ? t(`events.types.${type}`) : type;

@@ -14,6 +14,7 @@ import {EntrySection} from './EntrySection';
 import {LevelCardsSection} from './LevelCardsSection';
 import {LevelConflictSheet} from './LevelConflictSheet';
 import {LevelEditorFooter} from './LevelEditorFooter';
+import {ResponderSwitch} from './ResponderSwitch';
 import {useLevelForm} from './useLevelForm';
 import {useLevelPermission} from './useLevelPermission';
 
@@ -135,6 +136,7 @@ export function LevelEditor({
             isDisabled={isSaving}
           />
         ))}
+        <ResponderSwitch form={form} isReadOnly={!isEditable} isDisabled={isSaving} />
         {level && (
           <DisabledEntrySection
             levelId={level.id}

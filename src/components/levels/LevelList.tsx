@@ -89,6 +89,7 @@ function LevelRow({level}: {level: LevelMatch}) {
     <ListRow
       title={level.name}
       subtitle={joinDetails(
+        level.isResponder && t('levels.responder.title'),
         level.isMatchedByPoint
           ? describePoints(t, level.points)
           : describeLevelTargets(t, level),
@@ -99,7 +100,7 @@ function LevelRow({level}: {level: LevelMatch}) {
           ? t('levels.disabled.count', {count: level.disabledEntryCount})
           : undefined
       }
-      leading={<IconBadge icon="key" />}
+      leading={<IconBadge icon={level.isResponder ? 'shield' : 'key'} />}
       isHighlighted={
         selectedRoute?.name === 'LevelEditor' &&
         selectedRoute.params.levelId === level.id

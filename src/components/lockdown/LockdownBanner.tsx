@@ -6,6 +6,7 @@ import {useLockdowns} from '../../queries/lockdowns';
 import {useSocketMessages} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
 import {colors, sizes, spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
 import {AppText, Touchable} from '../common';
 import {Icon} from '../icons';
 
@@ -17,10 +18,10 @@ export function LockdownBanner() {
   const [firstLockdown] = lockdowns;
   const title =
     firstLockdown &&
-    t('lockdown.banner', {
+    joinDetails(t('lockdown.banner', {
       count: lockdowns.length,
       site: firstLockdown.siteName,
-    });
+    }), lockdowns.every(({cardPolicy}) => cardPolicy === 'respondersOnly') && t('lockdown.policies.respondersOnly.title'));
   useAnnouncement(title);
   const showToast = useToastStore(state => state.showToast);
   useSocketMessages('lockdown', messages => {

@@ -1,8 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Floor} from '../../domain/elevators';
 import type {Lockdown} from '../../domain/lockdowns';
 import {useIsShortWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -10,25 +7,18 @@ import {useLockdownTargets} from '../../queries/lockdowns';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, Banner, GroupedList, StatusPanel} from '../common';
-import {DoorRow} from '../doors';
-import {FloorRow} from '../elevators';
 import {LockdownProgress} from './LockdownProgress';
+import {LockdownTargetRow} from './LockdownTargetRow';
+import {TightenLockdownButton} from './TightenLockdownButton';
 
 export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {formatTimeAndDate} = useFormatter();
   const targets = useLockdownTargets(lockdown.siteId);
   // In a short window the panel has fewer lines, which leaves room for the unsecured doors.
   const isShort = useIsShortWindow();
-  const openDoor = useCallback(
-    (doorId: string) => navigation.navigate('DoorDetail', {doorId}),
-    [navigation],
-  );
-  const openCab = useCallback(
-    ({cabId}: Floor) => navigation.navigate('CabDetail', {cabId}),
-    [navigation],
-  );
+  const cardsText = t(
+ lockdown.cardPolicy === 'respondersOnly' ? 'lockdown.respondersWork' : 'lockdown.exitsWork');
 
   return (
     <GroupedList
@@ -44,17 +34,7 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
           items: targets.filter(target => target.isSecured),
         },
       ]}
-      renderRow={target =>
-        target.type === 'door' ? (
-          <DoorRow door={target.door} onPress={openDoor} />
-        ) : (
-          <FloorRow
-            floor={target.floor}
-            cabName={target.cabName}
-            onPress={openCab}
-          />
-        )
-      }
+      renderRow={target => <LockdownTargetRow target={target} />}
       ListHeaderComponent={
         <View style={styles.header}>
           <StatusPanel
@@ -66,18 +46,21 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
                 time: formatTimeAndDate(lockdown.startedAt),
                 name: lockdown.startedBy,
               }),
-              isShort && t('lockdown.exitsWork'),
+              isShort && cardsText,
             )}
           >
             {!isShort && (
               <AppText variant="labelStrong" isCentered>
-                {t('lockdown.exitsWork')}
+                {cardsText}
               </AppText>
             )}
             {targets.length > 0 && <LockdownProgress targets={targets} />}
           </StatusPanel>
           {lockdown.isRecorded === false && (
             <Banner tone="warning" title={t('lockdown.notRecorded')} />
+          )}
+          {lockdown.cardPolicy !== 'respondersOnly' && (
+            <TightenLockdownButton key={lockdown.id} lockdown={lockdown} />
           )}
         </View>
       }

@@ -11,10 +11,10 @@ import {
   FixedContent,
   ScrollContent,
 } from '../../components/layout';
-import {EndLockdownButton, LockdownResults} from '../../components/lockdown';
-import type {Lockdown} from '../../domain/lockdowns';
+import {EndLockdownButton, LockdownResults, PendingRestores} from '../../components/lockdown';
+import {isRestoringCards, type Lockdown} from '../../domain/lockdowns';
 import type {DetailScreenProps} from '../../navigation/routes';
-import {useLockdowns} from '../../queries/lockdowns';
+import {useLockdowns, useLockdownTargets} from '../../queries/lockdowns';
 
 export function LockdownScreen({
   route,
@@ -25,6 +25,7 @@ export function LockdownScreen({
   const lockdowns = query.data ?? [];
   // The screen stays on a site whose lockdown has ended, so that a repeated press cannot end another site's.
   const lockdown = lockdowns.find(({siteId}) => siteId === route.params.siteId);
+  const restoringTargets = useLockdownTargets(route.params.siteId).filter(isRestoringCards);
   const siteChips = lockdowns.some(item => item !== lockdown) && (
     <FixedContent>
       <ChipRow>
@@ -40,6 +41,14 @@ export function LockdownScreen({
     </FixedContent>
   );
 
+  if (!lockdown && restoringTargets.length > 0) {
+    return (
+      <DetailScreen title={t('lockdown.title')}>
+        {siteChips}
+        <PendingRestores targets={restoringTargets} />
+      </DetailScreen>
+    );
+  }
   if (!lockdown) {
     return (
       <DetailScreen title={t('lockdown.title')}>

@@ -94,6 +94,9 @@ export function createUhppoteAdapter(
     scanCredentials: async controllerId =>
       getClient(controllerId).scanCredentials(),
 
+    applyCardRestrictions: async controllerId =>
+      getClient(controllerId).applyCardRestrictions(),
+
     isPinSupported,
   };
 }

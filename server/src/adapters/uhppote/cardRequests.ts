@@ -6,7 +6,6 @@ export const MIN_DATE = '2000-01-01';
 export const MAX_DATE = '2099-12-31';
 
 export const NO_ACCESS = 0;
-export const UNRESTRICTED_ACCESS = 1;
 export const MIN_PROFILE_ID = 2;
 export const MAX_PROFILE_ID = 254;
 export const NO_LINKED_PROFILE = 0;
@@ -22,7 +21,7 @@ export type CardRecord = {
   cardNumber: number;
   validFrom: string;
   expiresOn: string;
-  /** One for each relay: NO_ACCESS, UNRESTRICTED_ACCESS or a time profile's id. */
+  /** One for each relay: NO_ACCESS or a time profile's id. The value 1 grants at all hours and cannot be restricted, so it is never written. */
   permissions: number[];
   /** 0 for none. */
   pin: number;

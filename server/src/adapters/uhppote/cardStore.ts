@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {NO_RESTRICTION} from '../../access/cardRestriction.js';
 import {createSerialQueue} from '../../concurrency/serialQueue.js';
 import type {Credential, CredentialScan} from '../accessControl.js';
 import {EquipmentError} from '../equipmentError.js';
@@ -11,18 +12,28 @@ import {
   type CardRecord,
 } from './cardRequests.js';
 import {startCardScan} from './cardScan.js';
+import type {ControllerContext} from './controllerContext.js';
+import {createProfileMemory} from './profileMemory.js';
 import {createProfileTable} from './profileTable.js';
 import type {SendRequest} from './request.js';
-import type {ControllerSettings} from './settings.js';
+import {listSiteIds} from './settings.js';
 
 /** Writes and deletes one controller's cards. It keeps no copy of them. */
 export function createCardStore(
-  controller: ControllerSettings,
+  {controller, listener}: ControllerContext,
   sendRequest: SendRequest,
 ) {
   /** Writes share the profile table. A deletion needs no profile, so it waits for none of them. */
   const writeQueue = createSerialQueue();
-  let profileTable = createProfileTable(sendRequest, controller.wirings);
+  const siteIds = listSiteIds(controller.wirings);
+  const profileMemory = createProfileMemory(sendRequest, siteIndex => {
+    // After a change of wiring, cards keep an outdated siteIndex until their reconciliation.
+    const siteId = siteIds[siteIndex] ?? siteIds[0];
+    return siteId ? listener.getCardRestriction(siteId) : NO_RESTRICTION;
+  });
+  const createTable = () =>
+    createProfileTable(sendRequest, profileMemory, controller.wirings);
+  let profileTable = createTable();
   let addedCount = 0;
 
   async function createCardRecord(
@@ -101,8 +112,11 @@ export function createCardStore(
   return {
     /** Call when the controller's profiles may have changed unseen. */
     invalidateProfiles() {
-      profileTable = createProfileTable(sendRequest, controller.wirings);
+      profileMemory.clearCache();
+      profileTable = createTable();
     },
+
+    applyCardRestrictions: profileMemory.applyRestrictions,
 
     async writeCredential(credential: Credential): Promise<boolean> {
       const cardNumber = parseCardNumber(credential.cardNumber);

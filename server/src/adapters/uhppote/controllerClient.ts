@@ -67,7 +67,7 @@ export function startControllerClient(context: ControllerContext) {
   const sendBackgroundRequest: SendRequest = request =>
     runWhileOnline('low', () => sendRequest(request));
 
-  const cardStore = createCardStore(controller, sendBackgroundRequest);
+  const cardStore = createCardStore(context, sendBackgroundRequest);
   const {clearForeignSettings, clearForeignWindows} =
     createForeignSettingsCleaner(context, sendRequest);
   const eventReader = createEventReader(
@@ -175,6 +175,7 @@ export function startControllerClient(context: ControllerContext) {
     writeCredential: cardStore.writeCredential,
     deleteCredential: cardStore.deleteCredential,
     scanCredentials: cardStore.scanCredentials,
+    applyCardRestrictions: cardStore.applyCardRestrictions,
     requestPoll: pollJob.requestRun,
     async stop() {
       clearInterval(pollTimer);

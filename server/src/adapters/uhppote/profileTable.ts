@@ -1,66 +1,49 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {AccessGrant} from '../../access/decideAccess.js';
-import type {Schedule} from '../../schedules/schedule.js';
 import {EquipmentError} from '../equipmentError.js';
 import {
-  createGetTimeProfileRequest,
-  createSetTimeProfileRequest,
-  MAX_PROFILE_ID,
-  MIN_PROFILE_ID,
+  MIN_DATE,
   NO_ACCESS,
   NO_LINKED_PROFILE,
-  UNRESTRICTED_ACCESS,
   type TimeProfile,
+  type WeeklyHours,
 } from './cardRequests.js';
 import {readAllCards} from './cardScan.js';
+import {createProfileChain} from './profileChain.js';
+import {PROFILE_IDS, type ProfileMemory} from './profileMemory.js';
 import type {SendRequest} from './request.js';
-import {RELAY_NUMBERS, type Wiring} from './settings.js';
-import {convertToWeeklyHours} from './weeklyHours.js';
+import {listSiteIds, RELAY_NUMBERS, type Wiring} from './settings.js';
 
-const PROFILE_IDS = Array.from(
-  {length: MAX_PROFILE_ID - MIN_PROFILE_ID + 1},
-  (_value, index) => MIN_PROFILE_ID + index,
-);
+/** The start date is not compared, because a restriction changes it. */
+function hasSameContents(stored: TimeProfile, unrestricted: TimeProfile) {
+  return isDeepStrictEqual(
+    {...stored, hours: {...stored.hours, validFrom: MIN_DATE}},
+    unrestricted,
+  );
+}
 
 export type ProfileTable = ReturnType<typeof createProfileTable>;
 
 /**
- * Allocates one controller's time profiles, reading each at most once. Calls must not overlap.
+ * Allocates one controller's time profiles. Calls must not overlap.
  *
  * A controller grants access at all hours when a profile or a link is missing. So
- * a chain is written from its last profile, each profile is read back, and none
- * that a card reaches is ever changed.
+ * a chain is written from its last profile, each profile is read back, and one
+ * that a card reaches changes only in its start date.
  */
 export function createProfileTable(
   sendRequest: SendRequest,
+  memory: ProfileMemory,
   wirings: Wiring[],
 ) {
-  /** Null for an id at which the controller holds no profile. */
-  const profilesById = new Map<number, TimeProfile | null>();
+  const siteIds = listSiteIds(wirings);
   const permissionsByChainKey = new Map<string, number>();
   /** Profiles that no card reached in the last scan, and that no chain has used since. */
   let unusedIds = new Set<number>();
   let canScanFreeProfiles = true;
 
-  async function readProfile(profileId: number) {
-    if (!profilesById.has(profileId)) {
-      profilesById.set(
-        profileId,
-        await sendRequest(createGetTimeProfileRequest(profileId)),
-      );
-    }
-    return profilesById.get(profileId);
-  }
-
   async function writeProfile(profileId: number, profile: TimeProfile) {
-    profilesById.delete(profileId);
-    await sendRequest(createSetTimeProfileRequest(profileId, profile));
-    if (!isDeepStrictEqual(await readProfile(profileId), profile)) {
-      throw new EquipmentError(
-        'unconfirmed',
-        `Time profile ${profileId} differs when read back`,
-      );
-    }
+    await memory.writeProfile(profileId, profile);
     return profileId;
   }
 
@@ -72,9 +55,10 @@ export function createProfileTable(
     }
     // A Set's iterator also visits the links that the loop adds.
     for (const profileId of usedIds) {
-      usedIds.add(
-        profilesById.get(profileId)?.linkedProfileId ?? NO_LINKED_PROFILE,
-      );
+      const profile = PROFILE_IDS.includes(profileId)
+        ? await memory.readProfile(profileId)
+        : null;
+      usedIds.add(profile?.linkedProfileId ?? NO_LINKED_PROFILE);
     }
     unusedIds = new Set(PROFILE_IDS.filter(id => !usedIds.has(id)));
     permissionsByChainKey.clear();
@@ -84,12 +68,9 @@ export function createProfileTable(
   /** `reservedIds` belong to the card being written, which no scan finds yet. */
   async function storeProfile(profile: TimeProfile, reservedIds: number[]) {
     for (const profileId of PROFILE_IDS) {
-      const storedProfile = await readProfile(profileId);
-      if (!storedProfile) {
+      const storedProfile = await memory.readProfile(profileId);
+      if (!storedProfile || hasSameContents(storedProfile, profile)) {
         return writeProfile(profileId, profile);
-      }
-      if (isDeepStrictEqual(storedProfile, profile)) {
-        return profileId;
       }
     }
     if (unusedIds.size === 0 && canScanFreeProfiles) {
@@ -105,11 +86,7 @@ export function createProfileTable(
     return writeProfile(unusedId, profile);
   }
 
-  async function storeChain(schedules: Schedule[], reservedIds: number[]) {
-    const chain = convertToWeeklyHours(schedules);
-    if (chain === 'unrestricted') {
-      return UNRESTRICTED_ACCESS;
-    }
+  async function storeChain(chain: WeeklyHours[], reservedIds: number[]) {
     let profileId: number | undefined;
     for (const hours of chain.toReversed()) {
       profileId = await storeProfile(
@@ -127,13 +104,14 @@ export function createProfileTable(
       const permissions: number[] = [];
       for (const relayNumber of RELAY_NUMBERS) {
         const wiring = wirings.find(item => item.relayNumber === relayNumber);
-        const schedules = grants
-          .filter(grant => grant.accessPointId === wiring?.accessPointId)
-          .map(grant => grant.schedule);
-        const chainKey = JSON.stringify(schedules);
+        const relayGrants = grants.filter(
+          grant => grant.accessPointId === wiring?.accessPointId,
+        );
+        const chainKey = JSON.stringify(relayGrants);
+        const siteIndex = wiring ? siteIds.indexOf(wiring.siteId) : 0;
         const permission =
           permissionsByChainKey.get(chainKey) ??
-          (await storeChain(schedules, permissions));
+          (await storeChain(createProfileChain(relayGrants, siteIndex), permissions));
         permissionsByChainKey.set(chainKey, permission);
         permissions.push(permission);
       }

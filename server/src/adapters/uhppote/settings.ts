@@ -50,6 +50,14 @@ export type UhppoteSettings = NetworkSettings & {
   controllers: ControllerSettings[];
 };
 
+/** The sites that `wirings` serve, in the order of their lowest relay. */
+export function listSiteIds(wirings: Wiring[]): string[] {
+  const siteIds = wirings
+    .toSorted((first, second) => first.relayNumber - second.relayNumber)
+    .map(wiring => wiring.siteId);
+  return [...new Set(siteIds)];
+}
+
 export function parseControllerSettings({
   id,
   connection,

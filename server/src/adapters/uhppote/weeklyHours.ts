@@ -15,16 +15,10 @@ const END_OF_DAY = '24:00';
 /** Returns the union of `schedules` as the contents of a chain of time profiles. */
 export function convertToWeeklyHours(
   schedules: Schedule[],
-): WeeklyHours[] | 'unrestricted' {
+): WeeklyHours[] {
   const segmentsByWeekday = WEEKDAYS.map((_weekday, weekdayIndex) =>
     listDaySegments(schedules, weekdayIndex),
   );
-  const isUnrestricted = segmentsByWeekday.every(
-    ([segment]) => segment?.start === '00:00' && segment.end === '23:59',
-  );
-  if (isUnrestricted) {
-    return 'unrestricted';
-  }
 
   // Weekdays with the same segments share a profile.
   const hoursBySegments = new Map<string, WeeklyHours>();

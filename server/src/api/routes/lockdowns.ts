@@ -4,8 +4,10 @@ import {
   lockdownRequestSchema,
   lockdownSchema,
 } from '../../equipment/lockdownSchemas.js';
+import {lockdownCardCountSchema} from '../../lockdowns/cardCountSchemas.js';
 import {
   endLockdown,
+  listLockdownCardCounts,
   listLockdowns,
   startLockdown,
 } from '../../lockdowns/service.js';
@@ -24,11 +26,21 @@ export const lockdownRoutes = [
       createSinglePage(listLockdowns(actor, context)),
   }),
   defineRoute({
+    method: 'get',
+    path: '/lockdown-card-counts',
+    operationId: 'listLockdownCardCounts',
+    summary: 'Count the cards that would still work in a lockdown',
+    access: ['lockdown.start'],
+    status: 200,
+    result: createPageSchema(lockdownCardCountSchema),
+    handle: async ({actor, context}) => createSinglePage(await listLockdownCardCounts(actor, context)),
+  }),
+  defineRoute({
     method: 'post',
     path: '/lockdowns',
     operationId: 'startLockdown',
     summary:
-      'Secure every door and floor of a site, or get its active lockdown',
+      'Secure every door and floor of a site, or tighten or get its active lockdown',
     access: ['lockdown.start'],
     body: lockdownRequestSchema,
     status: 201,

@@ -8,6 +8,7 @@ import type {Wiring} from '../../../src/adapters/uhppote/settings.js';
 
 const WIRING: Wiring = {
   accessPointId: 'front',
+  siteId: 'office',
   relayNumber: 1,
   unlockSeconds: 5,
   hasKeypad: false,

@@ -55,6 +55,9 @@ export const EQUIPMENT_CASES: Record<string, RouteCase> = {
       return api => api.get('/lockdowns');
     },
   },
+  listLockdownCardCounts: {
+    filters: async () => api => api.get('/lockdown-card-counts'),
+  },
   startLockdown: {
     refuses(context) {
       endLockdownsAfterTest(context);

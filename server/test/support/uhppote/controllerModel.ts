@@ -57,6 +57,8 @@ export function createControllerModel(onEvent: () => void) {
     listener: undefined as {address: string; port: number} | undefined,
   };
 
+  let frozenClock: Date | undefined;
+
   function getDoor(doorNumber: number) {
     const door = doors[doorNumber - 1];
     if (!door) {
@@ -69,7 +71,8 @@ export function createControllerModel(onEvent: () => void) {
   }
 
   /** The wall-clock time, as a Date to be read in UTC. */
-  const getClock = () => new Date(Date.now() + memory.clockOffsetMs);
+  const getClock = () =>
+    frozenClock ?? new Date(Date.now() + memory.clockOffsetMs);
 
   /** YYYYMMDDHHmmss */
   const getClockDigits = () =>
@@ -193,6 +196,14 @@ export function createControllerModel(onEvent: () => void) {
         startPulse(doorNumber);
       }
       logEvent(reasonCode, doorNumber, cardNumber);
+      return reasonCode === REASON_CODES.granted;
+    },
+
+    /** Decides a swipe with the clock at `clock`, without a pulse or an event. */
+    isGrantedAt(clock: Date, doorNumber: number, cardNumber: number): boolean {
+      frozenClock = clock;
+      const reasonCode = decideSwipe(doorNumber, cardNumber, 0);
+      frozenClock = undefined;
       return reasonCode === REASON_CODES.granted;
     },
 

@@ -21,6 +21,8 @@ export const accessCheck = {
     outsideSchedule:
       'None of the card’s levels allows {{doorName}} at this time.',
     noAccessLevel: 'The card has no access level that includes {{doorName}}.',
+    closedDay: 'Closed: {{closureName}}. The card’s hours at {{doorName}} do not apply on closed days.',
+    lockdown: 'The site is locked down, and only responder levels open {{doorName}}.',
     pinMissing: '{{doorName}} requires a PIN, and the card has none.',
     cardPaused:
       'Card {{cardNumber}} is paused while its holder has a spare badge.',
@@ -47,6 +49,7 @@ export const accessCheck = {
   note: 'The answer uses the card and its levels as they are today. It assumes that the right PIN is entered.',
   grants: 'The card’s levels here',
   otherGrants: 'Levels that would allow it',
+  inactive: {closedDay: 'Closed day', lockdown: 'Lockdown'},
   inHours: 'In hours',
   outsideHours: 'Off hours',
 };

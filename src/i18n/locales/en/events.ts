@@ -77,6 +77,7 @@ export const events = {
     EmergencyAlarm: 'Emergency call',
     ForcedLockInput: 'Forced lock triggered',
     LockdownStarted: 'Lockdown started',
+    LockdownTightened: 'Lockdown restricted to responders',
     LockdownEnded: 'Lockdown ended',
     CardSyncStalled: 'Card updates stalled',
     PanelTamper: 'Panel tamper',
@@ -130,6 +131,7 @@ export const events = {
     controllerTime:
       'It recorded {{controllerTime}}. The time above is when the event reached Lintel.',
   },
+  closedDenial: 'closed ({{name}})',
   denialReasons: {
     unknownCard: 'unknown card',
     cardPaused: 'card paused for a spare',
@@ -139,6 +141,8 @@ export const events = {
     cardNotYetValid: 'card not yet valid',
     noAccessLevel: 'no access here',
     outsideSchedule: 'outside schedule',
+    closedDay: 'closed day',
+    lockdown: 'lockdown',
     pinMissing: 'card has no PIN',
     wrongPin: 'wrong PIN',
   },

@@ -50,6 +50,9 @@ export const levels = {
     newSchedule: 'Schedule for the added floors',
     applyToAll: 'Apply to all {{entryCount, number}} floors',
   },
+  responder: {
+title: 'Responder level',
+message: 'Its doors and floors stay available to its cards in a responders-only lockdown.'},
   picker: {
     selectGroup: 'Select all {{pointCount, number}}',
     noSchedules: {

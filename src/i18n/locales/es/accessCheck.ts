@@ -23,6 +23,8 @@ export const accessCheck = {
       'Ningún nivel de la tarjeta da acceso a {{doorName}} a esta hora.',
     noAccessLevel:
       'La tarjeta no tiene ningún nivel de acceso que incluya {{doorName}}.',
+    closedDay: 'Cerrado: {{closureName}}. El horario de la tarjeta en {{doorName}} no se aplica los días de cierre.',
+    lockdown: 'La sede está en cierre de emergencia y solo los niveles de intervención abren {{doorName}}.',
     pinMissing: '{{doorName}} exige un PIN y la tarjeta no tiene ninguno.',
     cardPaused:
       'La tarjeta {{cardNumber}} está en pausa mientras su titular tiene una de repuesto.',
@@ -50,6 +52,7 @@ export const accessCheck = {
   note: 'La respuesta usa la tarjeta y sus niveles tal como están hoy. Supone que se introduce el PIN correcto.',
   grants: 'Niveles de la tarjeta aquí',
   otherGrants: 'Niveles que lo permitirían',
+  inactive: {closedDay: 'Día de cierre', lockdown: 'Emergencia'},
   inHours: 'En horario',
   outsideHours: 'Fuera de horario',
 };

@@ -78,6 +78,7 @@ export const events = {
     EmergencyAlarm: 'Llamada de emergencia',
     ForcedLockInput: 'Bloqueo forzado activado',
     LockdownStarted: 'Cierre de emergencia iniciado',
+    LockdownTightened: 'Cierre limitado a intervención',
     LockdownEnded: 'Cierre de emergencia finalizado',
     CardSyncStalled: 'Actualización de tarjetas detenida',
     PanelTamper: 'Sabotaje del panel',
@@ -132,6 +133,7 @@ export const events = {
     controllerTime:
       'Registró {{controllerTime}}. La hora de arriba es la de llegada a Lintel.',
   },
+  closedDenial: 'cerrado ({{name}})',
   denialReasons: {
     unknownCard: 'tarjeta desconocida',
     cardPaused: 'tarjeta en pausa por un préstamo',
@@ -141,6 +143,8 @@ export const events = {
     cardNotYetValid: 'tarjeta aún no válida',
     noAccessLevel: 'sin permiso aquí',
     outsideSchedule: 'fuera de horario',
+    closedDay: 'día de cierre',
+    lockdown: 'cierre de emergencia',
     pinMissing: 'tarjeta sin PIN',
     wrongPin: 'PIN incorrecto',
   },

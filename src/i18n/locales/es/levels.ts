@@ -51,6 +51,9 @@ export const levels = {
     newSchedule: 'Horario de las plantas añadidas',
     applyToAll: 'Aplicar a las {{entryCount, number}} plantas',
   },
+  responder: {
+title: 'Nivel de intervención',
+message: 'Sus tarjetas conservan sus puertas y plantas en un cierre limitado al personal de intervención.'},
   picker: {
     selectGroup: 'Seleccionar las {{pointCount, number}}',
     noSchedules: {

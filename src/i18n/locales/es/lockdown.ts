@@ -4,10 +4,30 @@ export const lockdown = {
   banner_other: 'Cierre de emergencia: {{count, number}} sedes',
   status: 'Cierre activo',
   ended: 'Cierre finalizado: {{site}}',
+  notConfirmed: 'Cierre sin confirmar: {{sites}}',
   started: 'Desde {{time}} · Iniciado por {{name}}',
   notRecorded:
     'En vigor, aún sin registrar. Un reinicio del servidor lo terminaría.',
   exitsWork: 'Las tarjetas válidas y las salidas funcionan',
+  respondersWork: 'Solo funcionan las tarjetas de intervención. Las salidas funcionan.',
+  policies: {
+    allValid: {title: 'Todas las tarjetas válidas', message: 'Los titulares conservan su acceso.'},
+    respondersOnly: {title: 'Solo intervención', message: 'Las puertas y los ascensores rechazan las demás tarjetas.'},
+  },
+  workingCards_one: '{{count, number}} tarjeta seguirá funcionando',
+  workingCards_other: '{{count, number}} tarjetas seguirán funcionando',
+  noWorkingCards: 'No funcionará ninguna tarjeta',
+  tighten: {
+    label: 'Limitar a intervención',
+    question: '¿Limitar {{site}} al personal de intervención?',
+    consequence: 'Las puertas y los ascensores rechazan las demás tarjetas hasta que finalice el cierre. Los pulsadores de salida funcionan siempre.',
+  },
+  warnings: {restricting: 'Puede seguir aceptando toda tarjeta válida', restoring: 'Puede seguir rechazando tarjetas'},
+  restoring: {
+    title: 'Cierre finalizado, restableciendo tarjetas',
+    message: 'Estos accesos pueden seguir limitados al personal de intervención hasta que su controlador confirme. Lintel sigue intentándolo.',
+    list: 'Sin restablecer',
+  },
   progress: {
     door_one: '{{securedCount, number}} de {{count, number}} puerta asegurada',
     door_other:
@@ -20,10 +40,12 @@ export const lockdown = {
   secured: 'Asegurado',
   start: {
     question: '¿Iniciar un cierre de emergencia?',
-    consequence:
-      'Todas las puertas y plantas de la sede se aseguran al instante y se avisa a cada operador. Las tarjetas válidas y las salidas siguen funcionando.',
-    confirm: 'Cerrar {{site}}',
-    alreadyActive: 'Ver el cierre de {{site}}',
+    consequence: 'Todas las puertas y plantas se aseguran al instante y se avisa a cada operador. Los pulsadores de salida funcionan siempre.',
+    cardPolicy: 'Tarjetas que siguen funcionando',
+    tighten: 'Limitar {{site}} a intervención',
+    allSites: 'Cerrar todas las sedes',
+    start: 'Cerrar {{site}}',
+    view: 'Ver el cierre de {{site}}',
   },
   end: {
     label: 'Finalizar el cierre',

@@ -79,6 +79,7 @@ export const events = {
     EmergencyAlarm: 'Appel d’urgence',
     ForcedLockInput: 'Verrouillage forcé déclenché',
     LockdownStarted: 'Confinement déclenché',
+    LockdownTightened: 'Confinement réservé aux intervenants',
     LockdownEnded: 'Confinement levé',
     CardSyncStalled: 'Mise à jour des badges bloquée',
     PanelTamper: 'Sabotage de centrale',
@@ -133,6 +134,7 @@ export const events = {
     controllerTime:
       'Elle indiquait {{controllerTime}}. L’heure ci-dessus est celle de la réception par Lintel.',
   },
+  closedDenial: 'fermé ({{name}})',
   denialReasons: {
     unknownCard: 'badge inconnu',
     cardPaused: 'badge en pause pendant un prêt',
@@ -142,6 +144,8 @@ export const events = {
     cardNotYetValid: 'badge pas encore valide',
     noAccessLevel: 'aucun droit ici',
     outsideSchedule: 'hors horaire',
+    closedDay: 'jour de fermeture',
+    lockdown: 'confinement',
     pinMissing: 'badge sans code PIN',
     wrongPin: 'code PIN erroné',
   },

@@ -51,6 +51,9 @@ export const levels = {
     newSchedule: 'Horaire des étages ajoutés',
     applyToAll: 'Appliquer aux {{entryCount, number}} étages',
   },
+  responder: {
+title: 'Niveau d’intervention',
+message: 'Ses badges gardent ses portes et ses étages pendant un confinement réservé aux intervenants.'},
   picker: {
     selectGroup: 'Tout sélectionner ({{pointCount, number}})',
     noSchedules: {
