@@ -46,6 +46,7 @@ describe('an access level', () => {
     expect(response.body.items).toContainEqual({
       id,
       name,
+      isResponder: false,
       doorCount: 2,
       floorCount: 1,
       cardCount: 1,
