@@ -7,11 +7,16 @@ export async function listLockdowns(api: ApiClient) {
 }
 
 export async function listLockdownCardCounts(api: ApiClient) {
-  const {data} = await api.get<ResultOf<'listLockdownCardCounts'>>('/lockdown-card-counts');
+  const {data} = await api.get<ResultOf<'listLockdownCardCounts'>>(
+    '/lockdown-card-counts',
+  );
   return data.items;
 }
 
-export async function startLockdown(api: ApiClient, request: Schemas['LockdownRequest']) {
+export async function startLockdown(
+  api: ApiClient,
+  request: Schemas['LockdownRequest'],
+) {
   const {data} = await api.post<Schemas['Lockdown']>('/lockdowns', request);
   return data;
 }

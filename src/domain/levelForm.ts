@@ -6,7 +6,11 @@ export const MAX_LEVEL_NAME_LENGTH = 40;
 export const MIN_ENTRY_COUNT = 1;
 export const MAX_ENTRY_COUNT = 2000;
 
-export type LevelFormValues = {name: string; isResponder: boolean; entries: LevelEntry[]};
+export type LevelFormValues = {
+  name: string;
+  isResponder: boolean;
+  entries: LevelEntry[];
+};
 
 /** Messages are translation keys. */
 export const levelFormSchema = yup.object({
@@ -24,7 +28,11 @@ export const levelFormSchema = yup.object({
 });
 
 export function getLevelFormValues(level?: AccessLevel): LevelFormValues {
-  return {name: level?.name ?? '', isResponder: level?.isResponder ?? false, entries: level?.entries ?? []};
+  return {
+    name: level?.name ?? '',
+    isResponder: level?.isResponder ?? false,
+    entries: level?.entries ?? [],
+  };
 }
 
 export function getCopyValues(
@@ -81,7 +89,10 @@ export function mergeLevelValues(
   removed.forEach(({targetId}) => entriesById.delete(targetId));
   return {
     name: edited.name.trim() === base.name ? latest.name : edited.name,
-    isResponder: edited.isResponder === base.isResponder ? latest.isResponder : edited.isResponder,
+    isResponder:
+      edited.isResponder === base.isResponder
+        ? latest.isResponder
+        : edited.isResponder,
     entries: [...entriesById.values()],
   };
 }

@@ -92,7 +92,8 @@ export function willUnlockAfterLockdown(target: LockdownTarget): boolean {
 }
 
 export function isRestoringCards(target: LockdownTarget): boolean {
-  const {cardRestrictionState} = target.type === 'door' ? target.door : target.floor;
+  const {cardRestrictionState} =
+    target.type === 'door' ? target.door : target.floor;
   return cardRestrictionState === 'restoring';
 }
 

@@ -8,7 +8,12 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../api/apiError';
 import {listSites} from '../api/equipment';
-import {endLockdown, listLockdownCardCounts, listLockdowns, startLockdown} from '../api/lockdowns';
+import {
+  endLockdown,
+  listLockdownCardCounts,
+  listLockdowns,
+  startLockdown,
+} from '../api/lockdowns';
 import {
   applyLockdownMessages,
   listLockdownTargets,
@@ -65,7 +70,10 @@ export function useLockdownTargets(siteId: string) {
   );
 }
 
-type StartVariables = {sites: {id: string; name: string}[]; cardPolicy: CardPolicy};
+type StartVariables = {
+  sites: {id: string; name: string}[];
+  cardPolicy: CardPolicy;
+};
 
 /** Starts or tightens each site's lockdown. A site that fails does not hold back the others. */
 export function useStartLockdown() {
@@ -86,7 +94,10 @@ export function useStartLockdown() {
         .map(({name}) => name);
       // The confirmation may have closed, or another press may have replaced this mutation's error.
       if (failedSiteNames.length > 0) {
-        showToast(t('lockdown.notConfirmed', {sites: failedSiteNames.join(', ')}), 'critical');
+        showToast(
+          t('lockdown.notConfirmed', {sites: failedSiteNames.join(', ')}),
+          'critical',
+        );
       }
       return Promise.all(requests);
     },

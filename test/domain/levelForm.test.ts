@@ -40,7 +40,9 @@ describe('mergeLevelValues', () => {
   it("keeps the other operator's change of isResponder", () => {
     const edited = buildValues({d1: 'day'});
 
-    expect(mergeLevelValues(base, edited, {...base, isResponder: true})).toEqual({...edited, isResponder: true});
+    expect(
+      mergeLevelValues(base, edited, {...base, isResponder: true}),
+    ).toEqual({...edited, isResponder: true});
   });
 
   it('does not restore an entry that the other operator removed', () => {

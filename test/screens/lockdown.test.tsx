@@ -87,7 +87,9 @@ describe('starting a lockdown', () => {
     await pressButton('Lockdown');
     await pressButton('Lock down all sites');
 
-    expect(screen.getByText('Lockdown not confirmed: Head office, Warehouse')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Lockdown not confirmed: Head office, Warehouse'),
+    ).toBeOnTheScreen();
   });
 
   it('is disabled offline', async () => {

@@ -53,7 +53,11 @@ export async function seedAccessLevels(
   const namesById = new Map<string, LevelName>();
   for (const name of Object.keys(TARGET_IDS_BY_LEVEL) as LevelName[]) {
     const entries = listLevelGrants(name).map(createEntry);
-    const id = await insertAccessLevel(transaction, {name, entries, isResponder: name === RESPONDER_LEVEL_NAME});
+    const id = await insertAccessLevel(transaction, {
+      name,
+      entries,
+      isResponder: name === RESPONDER_LEVEL_NAME,
+    });
     await refreshLevelGrants(transaction, id);
     namesById.set(id, name);
   }

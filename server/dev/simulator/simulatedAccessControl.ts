@@ -116,12 +116,22 @@ export function createSimulatedAccessControl(
       return 'unknownCard';
     }
     const localTime = convertToLocalTime(time, installation.timeZone);
-    const {siteId = ''} = definitions.find(({id}) => id === accessPointId) ?? {};
-    const {reopeningDate, isRespondersOnly} = controller.getCardRestriction(siteId);
+    const {siteId = ''} =
+      definitions.find(({id}) => id === accessPointId) ?? {};
+    const {reopeningDate, isRespondersOnly} =
+      controller.getCardRestriction(siteId);
     const today = localTime.date;
     const closures =
       reopeningDate !== null && today < reopeningDate
-        ? [{id: '', name: '', siteIds: [siteId], firstDate: today, lastDate: today}]
+        ? [
+            {
+              id: '',
+              name: '',
+              siteIds: [siteId],
+              firstDate: today,
+              lastDate: today,
+            },
+          ]
         : [];
     const decision = decideAccess(
       {...credential, state: 'active', hasPin: credential.pin !== null},

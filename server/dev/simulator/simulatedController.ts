@@ -1,5 +1,8 @@
 import {isDeepStrictEqual} from 'node:util';
-import {NO_RESTRICTION, type CardRestriction} from '../../src/access/cardRestriction.js';
+import {
+  NO_RESTRICTION,
+  type CardRestriction,
+} from '../../src/access/cardRestriction.js';
 import type {
   AccessControlListener,
   AccessPointStatus,

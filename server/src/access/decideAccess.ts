@@ -40,15 +40,28 @@ export type CardValidity = ValidityPeriod & {
 };
 
 /** One entry of one of a card's access levels. */
-export type AccessGrant = {accessPointId: string; schedule: Schedule; isResponder?: boolean};
+export type AccessGrant = {
+  accessPointId: string;
+  schedule: Schedule;
+  isResponder?: boolean;
+};
 
 /** What applies at the access point's site. */
-export type SiteState = {siteId: string; closures: readonly Closure[]; isRespondersOnly: boolean};
+export type SiteState = {
+  siteId: string;
+  closures: readonly Closure[];
+  isRespondersOnly: boolean;
+};
 
-const UNRESTRICTED_SITE: SiteState = {siteId: '', closures: [], isRespondersOnly: false};
+const UNRESTRICTED_SITE: SiteState = {
+  siteId: '',
+  closures: [],
+  isRespondersOnly: false,
+};
 
 type AccessDecision =
-  {isGranted: true} | {isGranted: false; denialReason: DenialReason; closureName?: string};
+  | {isGranted: true}
+  | {isGranted: false; denialReason: DenialReason; closureName?: string};
 
 export function decideAccess(
   card: CardValidity & {hasPin: boolean},
@@ -85,7 +98,9 @@ export function decideGrants(
   }));
   const activeGrants = grantStates.filter(({isActive}) => isActive);
   if (activeGrants.length === 0) {
-    const [closure] = grantStates.flatMap(state => state.isActive ? [] : (state.closure ?? []));
+    const [closure] = grantStates.flatMap(state =>
+      state.isActive ? [] : (state.closure ?? []),
+    );
     return closure
       ? {isGranted: false, denialReason: 'closedDay', closureName: closure.name}
       : {isGranted: false, denialReason: 'outsideSchedule'};

@@ -22,7 +22,9 @@ const grantSchema = z
     accessLevelName: z.string(),
     schedule: scheduleSchema,
     isActive: z.boolean().describe('Whether it applies at time'),
-    denialReason: denialReasonSchema.optional().describe('Why not: outsideSchedule, closedDay or lockdown'),
+    denialReason: denialReasonSchema
+      .optional()
+      .describe('Why not: outsideSchedule, closedDay or lockdown'),
   })
   .meta({id: 'AccessCheckGrant'});
 
@@ -30,7 +32,10 @@ export const accessCheckSchema = z
   .object({
     isGranted: z.boolean(),
     denialReason: denialReasonSchema.optional(),
-    closureName: z.string().optional().describe("With closedDay: the calendar entry's name"),
+    closureName: z
+      .string()
+      .optional()
+      .describe("With closedDay: the calendar entry's name"),
     unlockCause: z
       .enum(['schedule', 'calendar', 'override'])
       .optional()

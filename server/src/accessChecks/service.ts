@@ -1,4 +1,9 @@
-import {decideAccess, decideGrants, type DenialReason, type SiteState} from '../access/decideAccess.js';
+import {
+  decideAccess,
+  decideGrants,
+  type DenialReason,
+  type SiteState,
+} from '../access/decideAccess.js';
 import {
   hasPermission,
   requirePermission,
@@ -26,7 +31,12 @@ type AccessCheckContext = CardReadContext & {
 };
 
 /** The reasons that another level can overcome. */
-const LEVEL_DENIAL_REASONS: DenialReason[] = ['noAccessLevel', 'outsideSchedule', 'closedDay', 'lockdown'];
+const LEVEL_DENIAL_REASONS: DenialReason[] = [
+  'noAccessLevel',
+  'outsideSchedule',
+  'closedDay',
+  'lockdown',
+];
 
 /** Decides a swipe at `query.time` from the card and its levels as they are now. */
 export async function checkAccess(
@@ -67,7 +77,9 @@ export async function checkAccess(
   const siteState: SiteState = {
     siteId: accessPoint.siteId,
     closures: context.calendar.listClosures(),
-    isRespondersOnly: lockdown?.cardPolicy === 'respondersOnly' && time >= new Date(lockdown.startedAt),
+    isRespondersOnly:
+      lockdown?.cardPolicy === 'respondersOnly' &&
+      time >= new Date(lockdown.startedAt),
   };
   const isOnLoan = card.loan !== undefined && time < new Date(card.loan.endsAt);
   const cardNumber =
@@ -99,7 +111,9 @@ export async function checkAccess(
     isLevelMissing && hasPermission(actor, 'levels.view')
       ? accessPointGrants
           .filter(({levelSiteIds}) => hasSiteAccess(actor, levelSiteIds))
-          .filter(grant => decideGrants([grant], localTime, siteState).isGranted)
+          .filter(
+            grant => decideGrants([grant], localTime, siteState).isGranted,
+          )
           .sort(
             (first, second) =>
               first.levelAccessPointCount - second.levelAccessPointCount,
@@ -113,7 +127,9 @@ export async function checkAccess(
       accessLevelName: grant.accessLevelName,
       schedule: grant.schedule,
       isActive: grantDecision.isGranted,
-      denialReason: grantDecision.isGranted ? undefined : grantDecision.denialReason,
+      denialReason: grantDecision.isGranted
+        ? undefined
+        : grantDecision.denialReason,
     };
   }
 

@@ -66,7 +66,12 @@ export const accessLevelSchema = z
 
 const accessLevelFields = {
   name: createTextSchema(1, 40),
-  isResponder: z.boolean().optional().describe('Whether its entries still apply in a responders-only lockdown. An update without it keeps the value.'),
+  isResponder: z
+    .boolean()
+    .optional()
+    .describe(
+      'Whether its entries still apply in a responders-only lockdown. An update without it keeps the value.',
+    ),
   entries: z
     .array(entrySchema)
     .min(1)

@@ -133,7 +133,10 @@ export async function updateAccessLevel(
       targetName: update.name,
       siteIds: [...oldSiteIds, ...siteIds],
       before: createLevelSnapshot(installation, before),
-      after: createLevelSnapshot(installation, {...update, isResponder: update.isResponder ?? before.isResponder}),
+      after: createLevelSnapshot(installation, {
+        ...update,
+        isResponder: update.isResponder ?? before.isResponder,
+      }),
     });
     return storeWriteResult(
       transaction,

@@ -9,4 +9,7 @@ export const wiringSchema = z.strictObject({
   heldOpenSeconds: z.int().min(5).max(3600).default(30),
 });
 
-export type Wiring = z.infer<typeof wiringSchema> & {accessPointId: string; siteId: string};
+export type Wiring = z.infer<typeof wiringSchema> & {
+  accessPointId: string;
+  siteId: string;
+};

@@ -14,7 +14,11 @@ export type SyncItem = {
   validFrom: string | null;
   expiresOn: string | null;
   /** Empty when the number must open nothing. */
-  grants: [accessPointId: string, scheduleId: string, isResponder: `${boolean}`][];
+  grants: [
+    accessPointId: string,
+    scheduleId: string,
+    isResponder: `${boolean}`,
+  ][];
   /** Why the last attempt on this controller failed. */
   storedFailure: SyncFailureReason | null;
 };

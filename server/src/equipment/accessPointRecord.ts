@@ -65,7 +65,10 @@ function describeAccessPoint(record: AccessPointView) {
     overrideMode: record.override.mode,
     reportedMode: record.status?.mode ?? null,
     isLockedDown: record.lockdown !== null,
-    isSecured: isSecured(record) && (record.lockdown?.cardPolicy !== 'respondersOnly' || record.cardRestrictionState === 'restricted'),
+    isSecured:
+      isSecured(record) &&
+      (record.lockdown?.cardPolicy !== 'respondersOnly' ||
+        record.cardRestrictionState === 'restricted'),
     cardRestrictionState: record.cardRestrictionState,
     fault: getFault(record),
     updatedAt: record.updatedAt.toISOString(),

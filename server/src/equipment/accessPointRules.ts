@@ -74,7 +74,9 @@ export function isSecured({isOnline, status}: ObservedState): boolean {
 
 /** `isApplied`: the controller has read back the required restriction. `isReconciled`: it reaches all of its cards. */
 export function getCardRestrictionState(
-  state: Pick<RequestedState, 'lockdown'> & {cardRestrictionState: CardRestrictionState | null},
+  state: Pick<RequestedState, 'lockdown'> & {
+    cardRestrictionState: CardRestrictionState | null;
+  },
   {isApplied, isReconciled}: {isApplied: boolean; isReconciled: boolean},
 ): CardRestrictionState | null {
   if (state.lockdown?.cardPolicy === 'respondersOnly') {

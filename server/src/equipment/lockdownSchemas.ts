@@ -3,11 +3,16 @@ import {equipmentIdSchema} from '../common/schemas.js';
 
 const cardPolicySchema = z
   .enum(['allValid', 'respondersOnly'])
-  .describe('Which cards still work. respondersOnly: those of levels with isResponder, at the doors and hours of these levels.')
+  .describe(
+    'Which cards still work. respondersOnly: those of levels with isResponder, at the doors and hours of these levels.',
+  )
   .meta({id: 'CardPolicy'});
 
 export const lockdownRequestSchema = z
-  .object({siteId: equipmentIdSchema, cardPolicy: cardPolicySchema.default('allValid')})
+  .object({
+    siteId: equipmentIdSchema,
+    cardPolicy: cardPolicySchema.default('allValid'),
+  })
   .meta({id: 'LockdownRequest'});
 
 export const lockdownSchema = z

@@ -56,7 +56,10 @@ export function createLockdownWriter(
     for (const record of siteRecords) {
       store.updateRecord(record, {
         lockdown: isActive ? lockdown : null,
-        override: action === 'tighten' ? record.override : dropOpeningOverride(record.override),
+        override:
+          action === 'tighten'
+            ? record.override
+            : dropOpeningOverride(record.override),
       });
     }
     enforcer.enforceModes(siteRecords);
@@ -101,7 +104,9 @@ export function createLockdownWriter(
     return store.writeQueue.runTask(async () => {
       const change = getChange(store.lockdownsBySiteId.get(siteId));
       if (change) {
-        await (change.action === 'end' ? endLockdown(change) : secureSite(change));
+        await (change.action === 'end'
+          ? endLockdown(change)
+          : secureSite(change));
       }
       return store.lockdownsBySiteId.get(siteId);
     });

@@ -50,7 +50,9 @@ const accessPointShape = {
   isLockedDown: z.boolean().describe('The site has an active lockdown'),
   isSecured: z
     .boolean()
-    .describe('Online, with the relay off and no open contact. In a responders-only lockdown, also restricted.'),
+    .describe(
+      'Online, with the relay off and no open contact. In a responders-only lockdown, also restricted.',
+    ),
   cardRestrictionState: z.union([cardRestrictionStateSchema, z.null()]),
   fault: z.union([accessPointFaultSchema, z.null()]),
 };

@@ -41,7 +41,10 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     writeOverride: createOverrideWriter(context, accessPoints),
   };
   const enforcer = createModeEnforcer(context, parts);
-  const cardRestrictions = await loadCardRestrictionEnforcer(context, accessPoints);
+  const cardRestrictions = await loadCardRestrictionEnforcer(
+    context,
+    accessPoints,
+  );
 
   async function savePendingStates() {
     await accessPoints.savePendingStates();
@@ -73,7 +76,10 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     onEvents(newEvents, checkpoint) {
       parts.relockMonitor.handleEvents(newEvents);
       accessPoints.recordGrants(newEvents);
-      return events.ingest(newEvents.map(cardRestrictions.markLockdownDenial), checkpoint);
+      return events.ingest(
+        newEvents.map(cardRestrictions.markLockdownDenial),
+        checkpoint,
+      );
     },
     onCredentialsUncertain(controllerId) {
       cardRestrictions.invalidateController(controllerId);
@@ -84,7 +90,6 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     getLastEventIndex: events.getLastEventIndex,
   });
   await adapters.intrusion?.start({onStatus: partitions.applyStatus});
-
 
   function enforceRequiredStates() {
     enforcer.enforceModes(accessPoints.records);
@@ -143,7 +148,12 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
       await partitions.requestState(partitionId, state, command);
       return {status: 'confirmed'};
     },
-    changeLockdown: createLockdownWriter(context, accessPoints, enforcer, cardRestrictions),
+    changeLockdown: createLockdownWriter(
+      context,
+      accessPoints,
+      enforcer,
+      cardRestrictions,
+    ),
     /** Runs the periodic check now, and resolves once its requests and writes have ended. */
     async checkModes() {
       await waitForRequests();

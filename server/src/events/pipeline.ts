@@ -9,7 +9,11 @@ import {
   FLOOR_DENIAL_TIMEOUT_MS,
 } from './logRecordWriter.js';
 import {startEventPublisher, type EventPublisherContext} from './publisher.js';
-import {createEventWriter, type ClosureSource, type NewEvent} from './writer.js';
+import {
+  createEventWriter,
+  type ClosureSource,
+  type NewEvent,
+} from './writer.js';
 import {findLastEventIndex, updateCheckpoints} from './writeRepository.js';
 
 type WriteEvents = (events: NewEvent[]) => Promise<void>;
@@ -42,7 +46,10 @@ type Submission = {
 const MAX_GROUP_SUBMISSION_COUNT = 1000;
 
 export async function startEventPipeline(
-  context: EventPublisherContext & {installation: Installation; calendar: ClosureSource},
+  context: EventPublisherContext & {
+    installation: Installation;
+    calendar: ClosureSource;
+  },
 ): Promise<EventPipeline> {
   const {database, logger} = context;
   let hasPendingDenials = (await findPendingDenials(database)).length > 0;

@@ -27,7 +27,9 @@ export const eventDetailsSchema = z
     recordCode: z
       .int()
       .describe("UnknownControllerEvent: the controller's reason code"),
-    closureName: z.string().describe("AccessDenied with closedDay: the calendar entry's name"),
+    closureName: z
+      .string()
+      .describe("AccessDenied with closedDay: the calendar entry's name"),
     lostRecordCount: z.int().describe('EventsOverwritten'),
     accessLevelCount: z.int().describe('LevelEntriesDisabled'),
     scheduleName: z

@@ -1,4 +1,8 @@
-import {decideAccess, type DenialReason, type SiteState} from '../access/decideAccess.js';
+import {
+  decideAccess,
+  type DenialReason,
+  type SiteState,
+} from '../access/decideAccess.js';
 import {convertToLocalTime} from '../common/localTime.js';
 import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
@@ -28,7 +32,10 @@ export type ClosureSource = {listClosures: () => readonly Closure[]};
 const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 
 /** Returns a function that stores events with the `sourceName` and `cardholderName` that are current when it runs. Its `transaction` must hold the event writer lock. */
-export function createEventWriter(installation: Installation, calendar: ClosureSource) {
+export function createEventWriter(
+  installation: Installation,
+  calendar: ClosureSource,
+) {
   const sourcesById = new Map(
     listEventSources(installation).map(source => [source.id, source]),
   );
@@ -43,8 +50,16 @@ export function createEventWriter(installation: Installation, calendar: ClosureS
     const holder = borrower ?? card;
     // An event from equipment that `installation` lacks gets its `sourceId` as `sourceName`.
     const source = event.removedSource ?? sourcesById.get(event.sourceId);
-    const {denialReason, closureName} = refineDenial(event, card, installation, {
- siteId: source?.siteIds?.[0] ?? '', closures: calendar.listClosures(), isRespondersOnly: event.denialReason === 'lockdown'});
+    const {denialReason, closureName} = refineDenial(
+      event,
+      card,
+      installation,
+      {
+        siteId: source?.siteIds?.[0] ?? '',
+        closures: calendar.listClosures(),
+        isRespondersOnly: event.denialReason === 'lockdown',
+      },
+    );
     return (source?.siteIds ?? [null]).map(siteId => ({
       siteId,
       time: event.time,
@@ -120,7 +135,8 @@ function refineDenial(
   installation: Installation,
   siteState: SiteState,
 ): {denialReason?: DenialReason; closureName?: string} {
-  const denialReason = event.denialReason === 'lockdown' ? 'outsideSchedule' : event.denialReason;
+  const denialReason =
+    event.denialReason === 'lockdown' ? 'outsideSchedule' : event.denialReason;
   if (!card || event.type !== 'AccessDenied' || denialReason === 'wrongPin') {
     return {denialReason};
   }

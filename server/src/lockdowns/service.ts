@@ -89,7 +89,10 @@ export async function endLockdown(
 }
 
 function createAuditSnapshot(cardPolicy: Lockdown['cardPolicy'] | null) {
-  return {isLockedDown: cardPolicy !== null, isRespondersOnly: cardPolicy === 'respondersOnly'};
+  return {
+    isLockedDown: cardPolicy !== null,
+    isRespondersOnly: cardPolicy === 'respondersOnly',
+  };
 }
 
 function createLockdownChange(
@@ -102,14 +105,23 @@ function createLockdownChange(
   const {type, before, after} = (
     {
       start: {type: 'LockdownStarted', before: null, after: cardPolicy},
-      tighten: {type: 'LockdownTightened', before: 'allValid', after: cardPolicy},
+      tighten: {
+        type: 'LockdownTightened',
+        before: 'allValid',
+        after: cardPolicy,
+      },
       end: {type: 'LockdownEnded', before: cardPolicy, after: null},
     } as const
   )[action];
   return {
     action,
     lockdown,
-    event: {type, time, sourceId: lockdown.siteId, operatorName: actor.displayName},
+    event: {
+      type,
+      time,
+      sourceId: lockdown.siteId,
+      operatorName: actor.displayName,
+    },
     writeAuditEntry: transaction =>
       insertAuditEntries(
         transaction,

@@ -57,7 +57,12 @@ export function createInstallation(siteFile: SiteFile): Installation {
 }
 
 function listWiredAccessPoints({doors, elevatorCabs}: SiteFile) {
-  return [...doors, ...elevatorCabs.flatMap(({floors, siteId}) => floors.map(floor => ({...floor, siteId})))];
+  return [
+    ...doors,
+    ...elevatorCabs.flatMap(({floors, siteId}) =>
+      floors.map(floor => ({...floor, siteId})),
+    ),
+  ];
 }
 
 export function createHardware(siteFile: SiteFile): Hardware {

@@ -35,7 +35,8 @@ const LOCKDOWN = {
     siteName: 'Main building',
     startedAt: '2027-01-11T11:00:00Z',
     startedBy: 'Night desk',
-    cardPolicy: 'allValid' as const, isRecorded: true,
+    cardPolicy: 'allValid' as const,
+    isRecorded: true,
   },
 };
 

@@ -288,10 +288,15 @@ describe.each([
   });
 
   describe('restrictions', () => {
-    const RESPONDER_GRANT = {accessPointId: 'front', schedule: OFFICE_HOURS, isResponder: true};
+    const RESPONDER_GRANT = {
+      accessPointId: 'front',
+      schedule: OFFICE_HOURS,
+      isResponder: true,
+    };
 
     it('holds and ends a closure while the adapter is stopped', async () => {
-      const {applyRestriction, equipment, events, restart, writeCredential} = await startFixture();
+      const {applyRestriction, equipment, events, restart, writeCredential} =
+        await startFixture();
       await writeCredential('1001', [OFFICE_HOURS]);
       await applyRestriction({reopeningDate: '2026-01-07'});
 
@@ -310,7 +315,8 @@ describe.each([
     it.each([ALWAYS, {...OFFICE_HOURS, isActiveOnClosedDays: true}])(
       'exempts $name from a closure',
       async schedule => {
-        const {applyRestriction, getSwipeOutcome, writeCredential} = await startFixture();
+        const {applyRestriction, getSwipeOutcome, writeCredential} =
+          await startFixture();
         await writeCredential('1001', [schedule]);
 
         await applyRestriction({reopeningDate: '2026-01-07'});
@@ -320,7 +326,8 @@ describe.each([
     );
 
     it("admits only a responder level's hours during a responders-only restriction", async () => {
-      const {applyRestriction, getSwipeOutcome, writeCredential} = await startFixture();
+      const {applyRestriction, getSwipeOutcome, writeCredential} =
+        await startFixture();
       await writeCredential('1001', [ALWAYS]);
       await writeCredential('1002', [], {
         grants: [RESPONDER_GRANT, {accessPointId: 'front', schedule: ALWAYS}],
@@ -330,11 +337,14 @@ describe.each([
 
       expect(await getSwipeOutcome('1001')).toBe('outsideSchedule');
       expect(await getSwipeOutcome('1002')).toBe('granted');
-      expect(await getSwipeOutcome('1002', '2026-01-05T20:00')).toBe('outsideSchedule');
+      expect(await getSwipeOutcome('1002', '2026-01-05T20:00')).toBe(
+        'outsideSchedule',
+      );
     });
 
     it('restricts a card that is written after a restart', async () => {
-      const {applyRestriction, getSwipeOutcome, restart, writeCredential} = await startFixture();
+      const {applyRestriction, getSwipeOutcome, restart, writeCredential} =
+        await startFixture();
       await applyRestriction({isRespondersOnly: true});
       await restart();
 
@@ -344,7 +354,8 @@ describe.each([
     });
 
     it('lifts a restriction from before a restart', async () => {
-      const {applyRestriction, getSwipeOutcome, restart, writeCredential} = await startFixture();
+      const {applyRestriction, getSwipeOutcome, restart, writeCredential} =
+        await startFixture();
       await writeCredential('1001', [ALWAYS]);
       await applyRestriction({isRespondersOnly: true});
       await restart();

@@ -1,5 +1,8 @@
 import {describe, expect, it} from 'vitest';
-import {deleteCalendarEntryRow, insertCalendarEntry} from '../../src/calendar/repository.js';
+import {
+  deleteCalendarEntryRow,
+  insertCalendarEntry,
+} from '../../src/calendar/repository.js';
 import {createDoorEntry, createSyncedCard} from '../cards/fixtures.js';
 import {setClock} from '../support/clock.js';
 import {runModeCheck} from '../support/equipment.js';
@@ -14,7 +17,9 @@ async function startClosedSite(date: string) {
   setClock(MONDAY_NOON);
   const server = await startTestServer();
   const {api} = await signInOperator(server);
-  const {card} = await createSyncedCard(api, {}, [createDoorEntry('d12', 'office-hours')]);
+  const {card} = await createSyncedCard(api, {}, [
+    createDoorEntry('d12', 'office-hours'),
+  ]);
   const entry = await server.context.calendar.runTransaction(transaction =>
     insertCalendarEntry(transaction, {
       name: 'Public holiday',
@@ -25,7 +30,8 @@ async function startClosedSite(date: string) {
     }),
   );
   await runModeCheck(server);
-  const swipeCard = async () => (await server.simulator.swipeCard('d12', card.number)).type;
+  const swipeCard = async () =>
+    (await server.simulator.swipeCard('d12', card.number)).type;
   return {server, api, card, entry, swipeCard};
 }
 
@@ -37,7 +43,10 @@ describe('cards on a closed day', () => {
 
     const events = await api.get('/events').query({cardId: card.id});
     expect(events.body.items).toContainEqual(
-      expect.objectContaining({denialReason: 'closedDay', details: {closureName: 'Public holiday'}}),
+      expect.objectContaining({
+        denialReason: 'closedDay',
+        details: {closureName: 'Public holiday'},
+      }),
     );
   });
 
@@ -53,13 +62,19 @@ describe('cards on a closed day', () => {
       eventTypes.push(await swipeCard());
     });
 
-    expect(eventTypes).toEqual(['AccessGranted', 'AccessDenied', 'AccessGranted']);
+    expect(eventTypes).toEqual([
+      'AccessGranted',
+      'AccessDenied',
+      'AccessGranted',
+    ]);
   });
 
   it('are granted once the entry is deleted', async () => {
     const {server, entry, swipeCard} = await startClosedSite('2027-01-11');
 
-    await server.context.calendar.runTransaction(transaction => deleteCalendarEntryRow(transaction, entry.id));
+    await server.context.calendar.runTransaction(transaction =>
+      deleteCalendarEntryRow(transaction, entry.id),
+    );
     await runModeCheck(server);
 
     expect(await swipeCard()).toBe('AccessGranted');
@@ -68,7 +83,9 @@ describe('cards on a closed day', () => {
   it('are explained by the access check in advance', async () => {
     const {api, card} = await startClosedSite('2027-01-12');
 
-    const response = await api.get(`/cards/${card.id}/access-check`).query({doorId: 'd12', time: TUESDAY_NOON});
+    const response = await api
+      .get(`/cards/${card.id}/access-check`)
+      .query({doorId: 'd12', time: TUESDAY_NOON});
 
     expect(response.body).toMatchObject({
       denialReason: 'closedDay',

@@ -1,7 +1,12 @@
 import type supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
 import type {Lockdown} from '../../src/equipment/lockdownSchemas.js';
-import {createCard, createDoorEntry, createSyncedCard, waitForSyncStatus} from '../cards/fixtures.js';
+import {
+  createCard,
+  createDoorEntry,
+  createSyncedCard,
+  waitForSyncStatus,
+} from '../cards/fixtures.js';
 import {signInOperator, signInSiteOperator} from '../support/operators.js';
 import {setDatabaseReadOnly} from '../support/readOnlyDatabase.js';
 import {startTestServer, type TestServer} from '../support/testServer.js';
@@ -16,32 +21,59 @@ async function startSite() {
   const server = await startTestServer();
   const {api} = await signInOperator(server);
   const entries = [createDoorEntry('d12'), createDoorEntry('d18')];
-  const {card, level} = await createSyncedCard(api, {number: STAFF_NUMBER}, entries);
+  const {card, level} = await createSyncedCard(
+    api,
+    {number: STAFF_NUMBER},
+    entries,
+  );
   const {body: responderLevel} = await api
     .post('/access-levels')
     .send({name: 'Responders', isResponder: true, entries: entries.slice(0, 1)})
     .expect(201);
   await waitForSyncStatus(
     api,
-    await createCard(api, {number: RESPONDER_NUMBER, accessLevelIds: [level.id, responderLevel.id]}),
+    await createCard(api, {
+      number: RESPONDER_NUMBER,
+      accessLevelIds: [level.id, responderLevel.id],
+    }),
   );
   return {server, api, card, level, responderLevel};
 }
 
-async function postLockdown(api: supertest.Agent, cardPolicy?: string): Promise<Lockdown> {
-  return (await api.post('/lockdowns').send({siteId: 'office', cardPolicy}).expect(201)).body;
+async function postLockdown(
+  api: supertest.Agent,
+  cardPolicy?: string,
+): Promise<Lockdown> {
+  return (
+    await api
+      .post('/lockdowns')
+      .send({siteId: 'office', cardPolicy})
+      .expect(201)
+  ).body;
 }
 
 function getDoor({context}: TestServer, doorId = 'd12') {
   return context.equipment.listDoors().find(({id}) => id === doorId);
 }
 
-function waitForState(server: TestServer, state: string | null, doorId?: string) {
-  return expect.poll(() => getDoor(server, doorId)?.cardRestrictionState).toBe(state);
+function waitForState(
+  server: TestServer,
+  state: string | null,
+  doorId?: string,
+) {
+  return expect
+    .poll(() => getDoor(server, doorId)?.cardRestrictionState)
+    .toBe(state);
 }
 
-async function isGranted({simulator}: TestServer, cardNumber: string, doorId = 'd12') {
-  return (await simulator.swipeCard(doorId, cardNumber)).type === 'AccessGranted';
+async function isGranted(
+  {simulator}: TestServer,
+  cardNumber: string,
+  doorId = 'd12',
+) {
+  return (
+    (await simulator.swipeCard(doorId, cardNumber)).type === 'AccessGranted'
+  );
 }
 
 describe('a responders-only lockdown', () => {
@@ -71,8 +103,13 @@ describe('a responders-only lockdown', () => {
 
     const events = await api.get('/events').query({cardId: card.id});
     const check = await api.get(`/cards/${card.id}/access-check?doorId=d12`);
-    expect(events.body.items).toContainEqual(expect.objectContaining({denialReason: 'lockdown'}));
-    expect(check.body).toMatchObject({isGranted: false, denialReason: 'lockdown'});
+    expect(events.body.items).toContainEqual(
+      expect.objectContaining({denialReason: 'lockdown'}),
+    );
+    expect(check.body).toMatchObject({
+      isGranted: false,
+      denialReason: 'lockdown',
+    });
   });
 
   it('tightens a running lockdown, which then cannot be loosened', async () => {
@@ -87,7 +124,9 @@ describe('a responders-only lockdown', () => {
     expect(lockdown).toEqual({...started, cardPolicy: 'respondersOnly'});
     await waitForState(server, 'restricted');
     const {body: audit} = await api.get('/audit-entries');
-    expect(audit.items).toContainEqual(expect.objectContaining({action: 'tightenLockdown'}));
+    expect(audit.items).toContainEqual(
+      expect.objectContaining({action: 'tightenLockdown'}),
+    );
   });
 
   it('holds while the server is stopped', async () => {
@@ -120,8 +159,14 @@ describe('a responders-only lockdown', () => {
     await postLockdown(api, 'respondersOnly');
     const path = `/access-levels/${level.id}`;
 
-    const {body: updated} = await api.put(path).send({...level, isResponder: true}).expect(200);
-    await api.put(path).send({...updated, isResponder: undefined}).expect(200);
+    const {body: updated} = await api
+      .put(path)
+      .send({...level, isResponder: true})
+      .expect(200);
+    await api
+      .put(path)
+      .send({...updated, isResponder: undefined})
+      .expect(200);
 
     await waitForSyncStatus(api, card);
     expect(await isGranted(server, STAFF_NUMBER)).toBe(true);
@@ -139,16 +184,23 @@ describe('a responders-only lockdown', () => {
     expect(lockdown.isRecorded).toBe(false);
     expect(getDoor(server)?.isSecured).toBe(true);
     await setDatabaseReadOnly(databaseUrl, false);
-    await expect.poll(() => server.context.equipment.listLockdowns()[0]?.isRecorded).toBe(true);
+    await expect
+      .poll(() => server.context.equipment.listLockdowns()[0]?.isRecorded)
+      .toBe(true);
     await server.restart();
-    expect(server.context.equipment.listLockdowns()).toMatchObject([{cardPolicy: 'respondersOnly'}]);
+    expect(server.context.equipment.listLockdowns()).toMatchObject([
+      {cardPolicy: 'respondersOnly'},
+    ]);
   });
 });
 
 describe('the card counts', () => {
   it("count each valid card once, at the operator's sites", async () => {
     const {server, api, responderLevel} = await startSite();
-    await createCard(api, {expiresOn: '2020-01-01', accessLevelIds: [responderLevel.id]});
+    await createCard(api, {
+      expiresOn: '2020-01-01',
+      accessLevelIds: [responderLevel.id],
+    });
     const {api: warehouseApi} = await signInSiteOperator(server, ['warehouse']);
 
     const response = await api.get('/lockdown-card-counts');
@@ -168,26 +220,35 @@ describe('the card counts', () => {
 
 describe('a door on a UHPPOTE controller', () => {
   it('is not secured until the restriction is read back', async () => {
-    const {api, controller, server, waitUntilOnline} = await startUhppoteServer();
+    const {api, controller, server, waitUntilOnline} =
+      await startUhppoteServer();
     await waitUntilOnline();
     await enrollCard(api, {number: STAFF_NUMBER});
-    controller.setInterceptor(({functionName}) => functionName === 'setTimeProfile');
+    controller.setInterceptor(
+      ({functionName}) => functionName === 'setTimeProfile',
+    );
 
     await postLockdown(api, 'respondersOnly');
     await server.context.equipment.checkModes();
 
-    expect(getDoor(server, 'front')).toMatchObject({state: 'locked', isSecured: false});
+    expect(getDoor(server, 'front')).toMatchObject({
+      state: 'locked',
+      isSecured: false,
+    });
     controller.setInterceptor();
     await expect.poll(() => getDoor(server, 'front')?.isSecured).toBe(true);
     expect(controller.swipeCard(1, Number(STAFF_NUMBER))).toBe(false);
   });
 
   it('is not secured while a card without a profile awaits its rewrite', async () => {
-    const {api, controller, server, waitUntilOnline, waitUntilQueueIsEmpty} = await startUhppoteServer();
+    const {api, controller, server, waitUntilOnline, waitUntilQueueIsEmpty} =
+      await startUhppoteServer();
     await waitUntilOnline();
     await enrollCard(api, {number: STAFF_NUMBER});
     await waitUntilQueueIsEmpty();
-    await server.context.database.query('UPDATE controllers SET reconciled_device = NULL');
+    await server.context.database.query(
+      'UPDATE controllers SET reconciled_device = NULL',
+    );
     await server.restart(() => {
       controller.findCard(Number(STAFF_NUMBER))?.writeUInt8(1, 12);
       controller.setInterceptor(({functionName}) => functionName === 'getCard');

@@ -1,5 +1,8 @@
 import {expect, onTestFinished, vi} from 'vitest';
-import {NO_RESTRICTION, type CardRestriction} from '../../src/access/cardRestriction.js';
+import {
+  NO_RESTRICTION,
+  type CardRestriction,
+} from '../../src/access/cardRestriction.js';
 import {createDeadline} from '../../src/concurrency/deadline.js';
 import type {Schedule} from '../../src/schedules/schedule.js';
 import type {

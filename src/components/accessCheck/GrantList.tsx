@@ -24,37 +24,46 @@ export function GrantList({title, grants, hasStatus}: Props) {
   return (
     <Section title={title}>
       <RowGroup>
-        {grants.map(({accessLevelId, accessLevelName, schedule, isActive, denialReason}) => (
-          <ListRow
-            key={accessLevelId}
-            title={accessLevelName}
-            subtitle={formatSchedule(schedule)}
-            trailing={
-              hasStatus && (
-                <StatusPill
-                  label={t(
-                    isActive
-                      ? 'accessCheck.inHours'
-                      : denialReason === 'closedDay' || denialReason === 'lockdown'
-                        ? `accessCheck.inactive.${denialReason}`
-                        : 'accessCheck.outsideHours',
-                  )}
-                  tone={isActive ? 'secure' : 'neutral'}
-                />
-              )
-            }
-            hasChevron={canViewLevels}
-            onPress={
-              canViewLevels
-                ? () =>
-                    openDetail({
-                      name: 'LevelEditor',
-                      params: {levelId: accessLevelId},
-                    })
-                : undefined
-            }
-          />
-        ))}
+        {grants.map(
+          ({
+            accessLevelId,
+            accessLevelName,
+            schedule,
+            isActive,
+            denialReason,
+          }) => (
+            <ListRow
+              key={accessLevelId}
+              title={accessLevelName}
+              subtitle={formatSchedule(schedule)}
+              trailing={
+                hasStatus && (
+                  <StatusPill
+                    label={t(
+                      isActive
+                        ? 'accessCheck.inHours'
+                        : denialReason === 'closedDay' ||
+                            denialReason === 'lockdown'
+                          ? `accessCheck.inactive.${denialReason}`
+                          : 'accessCheck.outsideHours',
+                    )}
+                    tone={isActive ? 'secure' : 'neutral'}
+                  />
+                )
+              }
+              hasChevron={canViewLevels}
+              onPress={
+                canViewLevels
+                  ? () =>
+                      openDetail({
+                        name: 'LevelEditor',
+                        params: {levelId: accessLevelId},
+                      })
+                  : undefined
+              }
+            />
+          ),
+        )}
       </RowGroup>
     </Section>
   );

@@ -38,7 +38,10 @@ export function explainAccess(
         date: validFrom && formatDate(validFrom),
       });
     case 'closedDay':
-      return t('accessCheck.reasons.closedDay', {doorName, closureName: check.closureName});
+      return t('accessCheck.reasons.closedDay', {
+        doorName,
+        closureName: check.closureName,
+      });
     case 'lockdown':
     case 'noAccessLevel':
     case 'pinMissing':

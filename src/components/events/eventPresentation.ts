@@ -102,7 +102,9 @@ export function getEventTitle(
 ): string {
   if (denialReason && denialReason !== 'other') {
     return t(denialKey, {
-      reason: details?.closureName ? t('events.closedDenial', {name: details.closureName}) : t(`events.denialReasons.${denialReason}`),
+      reason: details?.closureName
+        ? t('events.closedDenial', {name: details.closureName})
+        : t(`events.denialReasons.${denialReason}`),
     });
   }
   return isKnownEventType(type) ? t(`events.types.${type}`) : type;

@@ -56,7 +56,10 @@ function LevelChanges({before, after, points}: LevelChangesProps) {
         <DetailRow label={t('levels.conflict.renamed')} value={after.name} />
       )}
       {before.isResponder !== after.isResponder && (
-        <DetailRow label={t('levels.responder.title')} value={t(after.isResponder ? 'audit.yes' : 'audit.no')} />
+        <DetailRow
+          label={t('levels.responder.title')}
+          value={t(after.isResponder ? 'audit.yes' : 'audit.no')}
+        />
       )}
       {CHANGE_TYPES.filter(type => changes[type].length > 0).map(type => (
         <DetailRow

@@ -136,7 +136,11 @@ export function LevelEditor({
             isDisabled={isSaving}
           />
         ))}
-        <ResponderSwitch form={form} isReadOnly={!isEditable} isDisabled={isSaving} />
+        <ResponderSwitch
+          form={form}
+          isReadOnly={!isEditable}
+          isDisabled={isSaving}
+        />
         {level && (
           <DisabledEntrySection
             levelId={level.id}

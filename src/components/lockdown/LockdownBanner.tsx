@@ -18,10 +18,14 @@ export function LockdownBanner() {
   const [firstLockdown] = lockdowns;
   const title =
     firstLockdown &&
-    joinDetails(t('lockdown.banner', {
-      count: lockdowns.length,
-      site: firstLockdown.siteName,
-    }), lockdowns.every(({cardPolicy}) => cardPolicy === 'respondersOnly') && t('lockdown.policies.respondersOnly.title'));
+    joinDetails(
+      t('lockdown.banner', {
+        count: lockdowns.length,
+        site: firstLockdown.siteName,
+      }),
+      lockdowns.every(({cardPolicy}) => cardPolicy === 'respondersOnly') &&
+        t('lockdown.policies.respondersOnly.title'),
+    );
   useAnnouncement(title);
   const showToast = useToastStore(state => state.showToast);
   useSocketMessages('lockdown', messages => {

@@ -18,7 +18,10 @@ export function LockdownResults({lockdown}: {lockdown: Lockdown}) {
   // In a short window the panel has fewer lines, which leaves room for the unsecured doors.
   const isShort = useIsShortWindow();
   const cardsText = t(
- lockdown.cardPolicy === 'respondersOnly' ? 'lockdown.respondersWork' : 'lockdown.exitsWork');
+    lockdown.cardPolicy === 'respondersOnly'
+      ? 'lockdown.respondersWork'
+      : 'lockdown.exitsWork',
+  );
 
   return (
     <GroupedList

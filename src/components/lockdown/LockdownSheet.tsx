@@ -68,7 +68,9 @@ export function LockdownSheet({isVisible, onClose, sitesQuery}: Props) {
 
   /** `siteId` is null for all sites. */
   function renderStartButton(siteId: string | null, label: string) {
-    const chosenSites = changeableSites.filter(({id}) => siteId === null || id === siteId);
+    const chosenSites = changeableSites.filter(
+      ({id}) => siteId === null || id === siteId,
+    );
     return (
       <View key={siteId} style={styles.choice}>
         <Button
@@ -78,7 +80,9 @@ export function LockdownSheet({isVisible, onClose, sitesQuery}: Props) {
           isBusy={
             startMutation.isPending &&
             startMutation.variables.cardPolicy === cardPolicy &&
-            chosenSites.every(({id}) => startMutation.variables.sites.some(site => site.id === id))
+            chosenSites.every(({id}) =>
+              startMutation.variables.sites.some(site => site.id === id),
+            )
           }
           onPress={() =>
             startMutation.mutate(

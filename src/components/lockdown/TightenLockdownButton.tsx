@@ -40,7 +40,10 @@ export function TightenLockdownButton({lockdown}: {lockdown: Lockdown}) {
         isConfirmDisabled={!isOnline}
         onConfirm={() => {
           setIsSheetVisible(false);
-          mutation.mutate({sites: [{id: siteId, name: siteName}], cardPolicy: 'respondersOnly'});
+          mutation.mutate({
+            sites: [{id: siteId, name: siteName}],
+            cardPolicy: 'respondersOnly',
+          });
         }}
       >
         <WorkingCardCount

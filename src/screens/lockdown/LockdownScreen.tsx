@@ -11,7 +11,11 @@ import {
   FixedContent,
   ScrollContent,
 } from '../../components/layout';
-import {EndLockdownButton, LockdownResults, PendingRestores} from '../../components/lockdown';
+import {
+  EndLockdownButton,
+  LockdownResults,
+  PendingRestores,
+} from '../../components/lockdown';
 import {isRestoringCards, type Lockdown} from '../../domain/lockdowns';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useLockdowns, useLockdownTargets} from '../../queries/lockdowns';
@@ -25,7 +29,9 @@ export function LockdownScreen({
   const lockdowns = query.data ?? [];
   // The screen stays on a site whose lockdown has ended, so that a repeated press cannot end another site's.
   const lockdown = lockdowns.find(({siteId}) => siteId === route.params.siteId);
-  const restoringTargets = useLockdownTargets(route.params.siteId).filter(isRestoringCards);
+  const restoringTargets = useLockdownTargets(route.params.siteId).filter(
+    isRestoringCards,
+  );
   const siteChips = lockdowns.some(item => item !== lockdown) && (
     <FixedContent>
       <ChipRow>

@@ -55,7 +55,9 @@ describe('new level', () => {
 
     expect(
       server.listRequests('POST /access-levels').map(({body}) => body),
-    ).toEqual([{name: 'Reception', entries: [buildEntry('d1')]}]);
+    ).toEqual([
+      {name: 'Reception', isResponder: false, entries: [buildEntry('d1')]},
+    ]);
   });
 
   it('leads to its assignment after the save', async () => {

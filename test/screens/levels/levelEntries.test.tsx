@@ -45,6 +45,7 @@ describe('level entries', () => {
 
     expect(await saveAndGetUpdate(server)).toEqual({
       name: 'Engineering',
+      isResponder: false,
       revision: 1,
       entries: [
         buildEntry('d12', 'office-hours'),

@@ -111,7 +111,10 @@ export function createProfileTable(
         const siteIndex = wiring ? siteIds.indexOf(wiring.siteId) : 0;
         const permission =
           permissionsByChainKey.get(chainKey) ??
-          (await storeChain(createProfileChain(relayGrants, siteIndex), permissions));
+          (await storeChain(
+            createProfileChain(relayGrants, siteIndex),
+            permissions,
+          ));
         permissionsByChainKey.set(chainKey, permission);
         permissions.push(permission);
       }

@@ -13,9 +13,7 @@ import {
 const END_OF_DAY = '24:00';
 
 /** Returns the union of `schedules` as the contents of a chain of time profiles. */
-export function convertToWeeklyHours(
-  schedules: Schedule[],
-): WeeklyHours[] {
+export function convertToWeeklyHours(schedules: Schedule[]): WeeklyHours[] {
   const segmentsByWeekday = WEEKDAYS.map((_weekday, weekdayIndex) =>
     listDaySegments(schedules, weekdayIndex),
   );

@@ -33,7 +33,8 @@ export const lockdownRoutes = [
     access: ['lockdown.start'],
     status: 200,
     result: createPageSchema(lockdownCardCountSchema),
-    handle: async ({actor, context}) => createSinglePage(await listLockdownCardCounts(actor, context)),
+    handle: async ({actor, context}) =>
+      createSinglePage(await listLockdownCardCounts(actor, context)),
   }),
   defineRoute({
     method: 'post',

@@ -10,7 +10,13 @@ const CONTROLLER = {
   serialNumber: 1,
   address: '127.0.0.1',
   port: 1,
-  wirings: [{...wiringSchema.parse({relayNumber: 1}), accessPointId: 'front', siteId: 'office'}],
+  wirings: [
+    {
+      ...wiringSchema.parse({relayNumber: 1}),
+      accessPointId: 'front',
+      siteId: 'office',
+    },
+  ],
 };
 
 function convertRecord(fields: Partial<EventRecord>) {

@@ -26,7 +26,8 @@ function moveCabToAnnex(_controller: FakeController, siteFile: SiteFileInput) {
 
 describe('a restriction', () => {
   it('writes each affected profile once and no card', async () => {
-    const {applyRestriction, controller, writeCredential} = await startUhppoteFixture();
+    const {applyRestriction, controller, writeCredential} =
+      await startUhppoteFixture();
     for (const cardNumber of ['1', '2', '3']) {
       await writeCredential(cardNumber, [OFFICE_HOURS]);
     }
@@ -43,20 +44,26 @@ describe('a restriction', () => {
 
   it('includes the cards that are written while it is applied', async () => {
     setClock(MONDAY_NOON);
-    const {applyRestriction, controller, writeCredential} = await startUhppoteFixture();
+    const {applyRestriction, controller, writeCredential} =
+      await startUhppoteFixture();
 
     await Promise.all([
       writeCredential('1', [OFFICE_HOURS, FRIDAY_NIGHT]),
       writeCredential('2', [ALWAYS]),
-      expect.poll(() => controller.memory.profilesById.size, {interval: 1}).toBeGreaterThan(0)
+      expect
+        .poll(() => controller.memory.profilesById.size, {interval: 1})
+        .toBeGreaterThan(0)
         .then(() => applyRestriction(RESPONDERS_ONLY)),
     ]);
 
-    expect([1, 2].filter(number => controller.swipeCard(1, number))).toEqual([]);
+    expect([1, 2].filter(number => controller.swipeCard(1, number))).toEqual(
+      [],
+    );
   });
 
   it('needs no new profile for a card that is written during it', async () => {
-    const {applyRestriction, controller, restart, writeCredential} = await startUhppoteFixture();
+    const {applyRestriction, controller, restart, writeCredential} =
+      await startUhppoteFixture();
     await writeCredential('1', [OFFICE_HOURS]);
     await applyRestriction(RESPONDERS_ONLY);
     await restart();
@@ -69,7 +76,8 @@ describe('a restriction', () => {
 
   it('closes a dangling link', async () => {
     setClock(MONDAY_NOON);
-    const {applyRestriction, controller, restart, writeCredential} = await startUhppoteFixture();
+    const {applyRestriction, controller, restart, writeCredential} =
+      await startUhppoteFixture();
     await writeCredential('1', [OFFICE_HOURS, FRIDAY_NIGHT]);
     await restart(() => controller.memory.profilesById.delete(2));
 
@@ -80,7 +88,8 @@ describe('a restriction', () => {
 
   it('rejects when one profile is not stored, and still restricts the others', async () => {
     setClock(MONDAY_NOON);
-    const {applyRestriction, controller, writeCredential} = await startUhppoteFixture();
+    const {applyRestriction, controller, writeCredential} =
+      await startUhppoteFixture();
     await writeCredential('1', [OFFICE_HOURS]);
     await writeCredential('2', [ALWAYS]);
     controller.setInterceptor(({functionName, packet, sendReply}) => {
@@ -91,7 +100,9 @@ describe('a restriction', () => {
       return isDropped;
     });
 
-    await expect(applyRestriction(RESPONDERS_ONLY)).rejects.toMatchObject({failure: 'unconfirmed'});
+    await expect(applyRestriction(RESPONDERS_ONLY)).rejects.toMatchObject({
+      failure: 'unconfirmed',
+    });
 
     expect(controller.swipeCard(1, 2)).toBe(false);
   });
@@ -101,9 +112,15 @@ describe('the cards of release 1.0', () => {
   /** Card 1 has OFFICE_HOURS in profile 2, and card 2 has permission 1. */
   function storeRelease1Cards(controller: FakeController) {
     const profile = Buffer.alloc(56);
-    profile.write(`02${'2000010120991231'}${'01010101010000'}${'08001759'.repeat(3)}`, 'hex');
+    profile.write(
+      `02${'2000010120991231'}${'01010101010000'}${'08001759'.repeat(3)}`,
+      'hex',
+    );
     controller.memory.profilesById.set(2, profile);
-    for (const [cardNumber, permission] of [[1, 2], [2, 1]] as const) {
+    for (const [cardNumber, permission] of [
+      [1, 2],
+      [2, 1],
+    ] as const) {
       const card = Buffer.alloc(56);
       card.writeUInt32LE(cardNumber);
       card.write('2000010120991231', 4, 'hex');
@@ -114,11 +131,14 @@ describe('the cards of release 1.0', () => {
 
   it('are rewritten only where they had no profile, and open throughout', async () => {
     setClock(MONDAY_NOON);
-    const {controller, writeCredential} = await startUhppoteFixture(storeRelease1Cards);
+    const {controller, writeCredential} =
+      await startUhppoteFixture(storeRelease1Cards);
     const outcomes = new Set<boolean>();
     controller.setInterceptor(({functionName}) => {
       if (/Card|Profile/.test(functionName)) {
-        outcomes.add(controller.swipeCard(1, 1)).add(controller.swipeCard(1, 2));
+        outcomes
+          .add(controller.swipeCard(1, 1))
+          .add(controller.swipeCard(1, 2));
       }
       return false;
     });
@@ -139,7 +159,16 @@ describe('the fake controller', () => {
     {id: 'front', siteId: 'office', relayNumber: 1},
     {id: 'floor', siteId: 'annex', relayNumber: 4},
   ];
-  const TIMES = ['00:00', '00:01', '02:00', '02:30', '03:00', '08:00', '22:00', '23:59'];
+  const TIMES = [
+    '00:00',
+    '00:01',
+    '02:00',
+    '02:30',
+    '03:00',
+    '08:00',
+    '22:00',
+    '23:59',
+  ];
 
   const scheduleArbitrary = fc.oneof(
     {weight: 1, arbitrary: fc.constant(ALWAYS)},
@@ -201,40 +230,67 @@ describe('the fake controller', () => {
 
     await fc.assert(
       fc.asyncProperty(scenarioArbitrary, async scenario => {
-        const firstDay = DateTime.fromISO(scenario.firstDate, {zone: TIME_ZONE});
+        const firstDay = DateTime.fromISO(scenario.firstDate, {
+          zone: TIME_ZONE,
+        });
         const getDay = (days: number) => firstDay.plus({days});
-        const closures = scenario.closedRanges.map(({siteIds, dayOffset, extraDayCount}) => ({
-          id: '',
-          name: '',
-          siteIds,
-          firstDate: formatDate(getDay(dayOffset)),
-          lastDate: formatDate(getDay(dayOffset + extraDayCount)),
-        }));
+        const closures = scenario.closedRanges.map(
+          ({siteIds, dayOffset, extraDayCount}) => ({
+            id: '',
+            name: '',
+            siteIds,
+            firstDate: formatDate(getDay(dayOffset)),
+            lastDate: formatDate(getDay(dayOffset + extraDayCount)),
+          }),
+        );
         await writeCredential('1', [], {grants: scenario.grants});
 
         for (const dayOffset of [0, 1, 2, 3, 4]) {
           const day = getDay(dayOffset);
           for (const {id, siteId, relayNumber} of ACCESS_POINTS) {
-            const isRespondersOnly = scenario.lockedDownSiteIds.includes(siteId);
-            const reopeningDate = findReopeningDate(closures, siteId, formatDate(day));
-            const wasClosed = findReopeningDate(closures, siteId, formatDate(getDay(dayOffset - 1)));
+            const isRespondersOnly =
+              scenario.lockedDownSiteIds.includes(siteId);
+            const reopeningDate = findReopeningDate(
+              closures,
+              siteId,
+              formatDate(day),
+            );
+            const wasClosed = findReopeningDate(
+              closures,
+              siteId,
+              formatDate(getDay(dayOffset - 1)),
+            );
             if (dayOffset === 0 || (reopeningDate && !wasClosed)) {
-              restrictionsBySiteId.set(siteId, {reopeningDate, isRespondersOnly});
+              restrictionsBySiteId.set(siteId, {
+                reopeningDate,
+                isRespondersOnly,
+              });
               await adapter.applyCardRestrictions('controller');
             }
 
             const differingTimes = listInstants(day).filter(
               time =>
-                controller.isGrantedAt(time.setZone('utc', {keepLocalTime: true}).toJSDate(), relayNumber, 1) !==
+                controller.isGrantedAt(
+                  time.setZone('utc', {keepLocalTime: true}).toJSDate(),
+                  relayNumber,
+                  1,
+                ) !==
                 decideAccess(
-                  {state: 'active', validFrom: null, expiresOn: null, hasPin: false},
+                  {
+                    state: 'active',
+                    validFrom: null,
+                    expiresOn: null,
+                    hasPin: false,
+                  },
                   scenario.grants,
                   {id},
                   convertToLocalTime(time.toJSDate(), TIME_ZONE),
                   {siteId, closures, isRespondersOnly},
                 ).isGranted,
             );
-            expect(differingTimes.map(time => `${id} ${time.toISO()}`)).toEqual([]);
+            expect(differingTimes.map(time => `${id} ${time.toISO()}`)).toEqual(
+              [],
+            );
           }
         }
       }),

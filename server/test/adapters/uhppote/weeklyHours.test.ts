@@ -51,15 +51,12 @@ describe('convertToWeeklyHours', () => {
       fc.property(schedulesArbitrary, fc.nat(6), (schedules, weekdayIndex) => {
         const chain = convertToWeeklyHours(schedules);
 
-        const grantedMinutes = MINUTES_OF_DAY.filter(
-          minute =>
-            chain.some(
-              ({weekdayFlags, segments}) =>
-                weekdayFlags[weekdayIndex] &&
-                segments.some(
-                  ({start, end}) => start <= minute && minute <= end,
-                ),
-            ),
+        const grantedMinutes = MINUTES_OF_DAY.filter(minute =>
+          chain.some(
+            ({weekdayFlags, segments}) =>
+              weekdayFlags[weekdayIndex] &&
+              segments.some(({start, end}) => start <= minute && minute <= end),
+          ),
         );
         const expectedMinutes = MINUTES_OF_DAY.filter(timeOfDay =>
           schedules.some(schedule =>
@@ -102,6 +99,7 @@ describe('convertToWeeklyHours', () => {
     ]);
 
     expect(chain).toMatchObject([
-{segments: Array(3).fill({start: '00:00', end: '23:59'})}]);
+      {segments: Array(3).fill({start: '00:00', end: '23:59'})},
+    ]);
   });
 });

@@ -21,8 +21,10 @@ export const accessCheck = {
     outsideSchedule:
       'None of the card’s levels allows {{doorName}} at this time.',
     noAccessLevel: 'The card has no access level that includes {{doorName}}.',
-    closedDay: 'Closed: {{closureName}}. The card’s hours at {{doorName}} do not apply on closed days.',
-    lockdown: 'The site is locked down, and only responder levels open {{doorName}}.',
+    closedDay:
+      'Closed: {{closureName}}. The card’s hours at {{doorName}} do not apply on closed days.',
+    lockdown:
+      'The site is locked down, and only responder levels open {{doorName}}.',
     pinMissing: '{{doorName}} requires a PIN, and the card has none.',
     cardPaused:
       'Card {{cardNumber}} is paused while its holder has a spare badge.',

@@ -51,8 +51,10 @@ export const levels = {
     applyToAll: 'Apply to all {{entryCount, number}} floors',
   },
   responder: {
-title: 'Responder level',
-message: 'Its doors and floors stay available to its cards in a responders-only lockdown.'},
+    title: 'Responder level',
+    message:
+      'Its doors and floors stay available to its cards in a responders-only lockdown.',
+  },
   picker: {
     selectGroup: 'Select all {{pointCount, number}}',
     noSchedules: {

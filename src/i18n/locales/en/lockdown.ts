@@ -10,8 +10,14 @@ export const lockdown = {
   exitsWork: 'Valid cards and exits still work',
   respondersWork: 'Only responders’ cards work. Exits still work.',
   policies: {
-    allValid: {title: 'All valid cards', message: 'Cardholders keep their access.'},
-    respondersOnly: {title: 'Responders only', message: 'Doors and elevator floors refuse all other cards.'},
+    allValid: {
+      title: 'All valid cards',
+      message: 'Cardholders keep their access.',
+    },
+    respondersOnly: {
+      title: 'Responders only',
+      message: 'Doors and elevator floors refuse all other cards.',
+    },
   },
   workingCards_one: '{{count, number}} card will still work',
   workingCards_other: '{{count, number}} cards will still work',
@@ -19,12 +25,17 @@ export const lockdown = {
   tighten: {
     label: 'Restrict to responders',
     question: 'Restrict {{site}} to responders?',
-    consequence: 'Doors and elevator floors refuse all other cards until the lockdown ends. Exit buttons always work.',
+    consequence:
+      'Doors and elevator floors refuse all other cards until the lockdown ends. Exit buttons always work.',
   },
-  warnings: {restricting: 'May still accept all valid cards', restoring: 'May still refuse cards'},
+  warnings: {
+    restricting: 'May still accept all valid cards',
+    restoring: 'May still refuse cards',
+  },
   restoring: {
     title: 'Lockdown ended, restoring cards',
-    message: 'These may accept only responders until their controllers confirm. Lintel keeps trying.',
+    message:
+      'These may accept only responders until their controllers confirm. Lintel keeps trying.',
     list: 'Not restored yet',
   },
   progress: {
@@ -37,7 +48,8 @@ export const lockdown = {
   secured: 'Secured',
   start: {
     question: 'Start a lockdown?',
-    consequence: 'Every door and floor is secured at once, and every operator is told. Exit buttons always work.',
+    consequence:
+      'Every door and floor is secured at once, and every operator is told. Exit buttons always work.',
     cardPolicy: 'Cards that still work',
     tighten: 'Restrict {{site}} to responders',
     allSites: 'Lock down all sites',

@@ -23,8 +23,10 @@ export const accessCheck = {
       'Ningún nivel de la tarjeta da acceso a {{doorName}} a esta hora.',
     noAccessLevel:
       'La tarjeta no tiene ningún nivel de acceso que incluya {{doorName}}.',
-    closedDay: 'Cerrado: {{closureName}}. El horario de la tarjeta en {{doorName}} no se aplica los días de cierre.',
-    lockdown: 'La sede está en cierre de emergencia y solo los niveles de intervención abren {{doorName}}.',
+    closedDay:
+      'Cerrado: {{closureName}}. El horario de la tarjeta en {{doorName}} no se aplica los días de cierre.',
+    lockdown:
+      'La sede está en cierre de emergencia y solo los niveles de intervención abren {{doorName}}.',
     pinMissing: '{{doorName}} exige un PIN y la tarjeta no tiene ninguno.',
     cardPaused:
       'La tarjeta {{cardNumber}} está en pausa mientras su titular tiene una de repuesto.',

@@ -52,8 +52,10 @@ export const levels = {
     applyToAll: 'Aplicar a las {{entryCount, number}} plantas',
   },
   responder: {
-title: 'Nivel de intervención',
-message: 'Sus tarjetas conservan sus puertas y plantas en un cierre limitado al personal de intervención.'},
+    title: 'Nivel de intervención',
+    message:
+      'Sus tarjetas conservan sus puertas y plantas en un cierre limitado al personal de intervención.',
+  },
   picker: {
     selectGroup: 'Seleccionar las {{pointCount, number}}',
     noSchedules: {

@@ -9,10 +9,17 @@ export const lockdown = {
   notRecorded:
     'En vigor, aún sin registrar. Un reinicio del servidor lo terminaría.',
   exitsWork: 'Las tarjetas válidas y las salidas funcionan',
-  respondersWork: 'Solo funcionan las tarjetas de intervención. Las salidas funcionan.',
+  respondersWork:
+    'Solo funcionan las tarjetas de intervención. Las salidas funcionan.',
   policies: {
-    allValid: {title: 'Todas las tarjetas válidas', message: 'Los titulares conservan su acceso.'},
-    respondersOnly: {title: 'Solo intervención', message: 'Las puertas y los ascensores rechazan las demás tarjetas.'},
+    allValid: {
+      title: 'Todas las tarjetas válidas',
+      message: 'Los titulares conservan su acceso.',
+    },
+    respondersOnly: {
+      title: 'Solo intervención',
+      message: 'Las puertas y los ascensores rechazan las demás tarjetas.',
+    },
   },
   workingCards_one: '{{count, number}} tarjeta seguirá funcionando',
   workingCards_other: '{{count, number}} tarjetas seguirán funcionando',
@@ -20,12 +27,17 @@ export const lockdown = {
   tighten: {
     label: 'Limitar a intervención',
     question: '¿Limitar {{site}} al personal de intervención?',
-    consequence: 'Las puertas y los ascensores rechazan las demás tarjetas hasta que finalice el cierre. Los pulsadores de salida funcionan siempre.',
+    consequence:
+      'Las puertas y los ascensores rechazan las demás tarjetas hasta que finalice el cierre. Los pulsadores de salida funcionan siempre.',
   },
-  warnings: {restricting: 'Puede seguir aceptando toda tarjeta válida', restoring: 'Puede seguir rechazando tarjetas'},
+  warnings: {
+    restricting: 'Puede seguir aceptando toda tarjeta válida',
+    restoring: 'Puede seguir rechazando tarjetas',
+  },
   restoring: {
     title: 'Cierre finalizado, restableciendo tarjetas',
-    message: 'Estos accesos pueden seguir limitados al personal de intervención hasta que su controlador confirme. Lintel sigue intentándolo.',
+    message:
+      'Estos accesos pueden seguir limitados al personal de intervención hasta que su controlador confirme. Lintel sigue intentándolo.',
     list: 'Sin restablecer',
   },
   progress: {
@@ -40,7 +52,8 @@ export const lockdown = {
   secured: 'Asegurado',
   start: {
     question: '¿Iniciar un cierre de emergencia?',
-    consequence: 'Todas las puertas y plantas se aseguran al instante y se avisa a cada operador. Los pulsadores de salida funcionan siempre.',
+    consequence:
+      'Todas las puertas y plantas se aseguran al instante y se avisa a cada operador. Los pulsadores de salida funcionan siempre.',
     cardPolicy: 'Tarjetas que siguen funcionando',
     tighten: 'Limitar {{site}} a intervención',
     allSites: 'Cerrar todas las sedes',

@@ -24,8 +24,10 @@ export const accessCheck = {
       'Aucun niveau du badge ne donne accès à {{doorName}} à cette heure.',
     noAccessLevel:
       'Le badge n’a aucun niveau d’accès qui comprend {{doorName}}.',
-    closedDay: 'Fermé : {{closureName}}. Les horaires du badge pour {{doorName}} ne s’appliquent pas les jours de fermeture.',
-    lockdown: 'Le site est confiné, et seuls les niveaux d’intervention ouvrent {{doorName}}.',
+    closedDay:
+      'Fermé : {{closureName}}. Les horaires du badge pour {{doorName}} ne s’appliquent pas les jours de fermeture.',
+    lockdown:
+      'Le site est confiné, et seuls les niveaux d’intervention ouvrent {{doorName}}.',
     pinMissing: '{{doorName}} exige un code PIN, et le badge n’en a pas.',
     cardPaused:
       'Le badge {{cardNumber}} est en pause tant que son titulaire a un badge de prêt.',

@@ -52,8 +52,10 @@ export const levels = {
     applyToAll: 'Appliquer aux {{entryCount, number}} étages',
   },
   responder: {
-title: 'Niveau d’intervention',
-message: 'Ses badges gardent ses portes et ses étages pendant un confinement réservé aux intervenants.'},
+    title: 'Niveau d’intervention',
+    message:
+      'Ses badges gardent ses portes et ses étages pendant un confinement réservé aux intervenants.',
+  },
   picker: {
     selectGroup: 'Tout sélectionner ({{pointCount, number}})',
     noSchedules: {

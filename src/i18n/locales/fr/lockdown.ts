@@ -9,10 +9,17 @@ export const lockdown = {
   notRecorded:
     'En vigueur, pas encore enregistré. Un redémarrage du serveur y mettrait fin.',
   exitsWork: 'Les badges valides et les sorties fonctionnent',
-  respondersWork: 'Seuls les badges des intervenants fonctionnent. Les sorties restent libres.',
+  respondersWork:
+    'Seuls les badges des intervenants fonctionnent. Les sorties restent libres.',
   policies: {
-    allValid: {title: 'Tous les badges valides', message: 'Les titulaires gardent leurs accès.'},
-    respondersOnly: {title: 'Intervenants seulement', message: 'Les portes et les ascenseurs refusent tous les autres badges.'},
+    allValid: {
+      title: 'Tous les badges valides',
+      message: 'Les titulaires gardent leurs accès.',
+    },
+    respondersOnly: {
+      title: 'Intervenants seulement',
+      message: 'Les portes et les ascenseurs refusent tous les autres badges.',
+    },
   },
   workingCards_one: '{{count, number}} badge fonctionnera encore',
   workingCards_other: '{{count, number}} badges fonctionneront encore',
@@ -20,12 +27,17 @@ export const lockdown = {
   tighten: {
     label: 'Réserver aux intervenants',
     question: 'Réserver {{site}} aux intervenants ?',
-    consequence: 'Les portes et les ascenseurs refusent tous les autres badges jusqu’à la levée du confinement. Les boutons de sortie fonctionnent toujours.',
+    consequence:
+      'Les portes et les ascenseurs refusent tous les autres badges jusqu’à la levée du confinement. Les boutons de sortie fonctionnent toujours.',
   },
-  warnings: {restricting: 'Accepte peut-être encore tous les badges valides', restoring: 'Refuse peut-être encore des badges'},
+  warnings: {
+    restricting: 'Accepte peut-être encore tous les badges valides',
+    restoring: 'Refuse peut-être encore des badges',
+  },
   restoring: {
     title: 'Confinement levé, badges en cours de rétablissement',
-    message: 'Ces accès peuvent rester réservés aux intervenants tant que leur contrôleur n’a pas confirmé. Lintel continue d’essayer.',
+    message:
+      'Ces accès peuvent rester réservés aux intervenants tant que leur contrôleur n’a pas confirmé. Lintel continue d’essayer.',
     list: 'Pas encore rétabli',
   },
   progress: {
@@ -42,7 +54,8 @@ export const lockdown = {
   secured: 'Sécurisé',
   start: {
     question: 'Déclencher un confinement ?',
-    consequence: 'Toutes les portes et tous les étages sont aussitôt sécurisés, et chaque opérateur est prévenu. Les boutons de sortie fonctionnent toujours.',
+    consequence:
+      'Toutes les portes et tous les étages sont aussitôt sécurisés, et chaque opérateur est prévenu. Les boutons de sortie fonctionnent toujours.',
     cardPolicy: 'Badges qui fonctionnent encore',
     tighten: 'Réserver {{site}} aux intervenants',
     allSites: 'Confiner tous les sites',
