@@ -36,11 +36,11 @@ export function getLevelFormValues(level?: AccessLevel): LevelFormValues {
 }
 
 export function getCopyValues(
-  {name, entries}: AccessLevel,
+  {name, isResponder = false, entries}: AccessLevel,
   suffix: string,
 ): LevelFormValues {
   const prefix = name.slice(0, MAX_LEVEL_NAME_LENGTH - suffix.length - 1);
-  return {name: `${prefix.trim()} ${suffix}`, entries};
+  return {name: `${prefix.trim()} ${suffix}`, isResponder, entries};
 }
 
 /** Ignores the order of the entries. */
