@@ -76,7 +76,7 @@ describe('a new card', () => {
 
   it.each([
     ['CARD_NUMBER_IN_USE', 'Card number in use'],
-    ['CARD_NUMBER_REPORTED_LOST', /reported lost/],
+    ['CARD_NUMBER_REPORTED_LOST', /belongs to a card that was reported lost/],
     ['UNKNOWN_ACCESS_LEVEL', /levels was deleted/],
     ['PIN_UNSUPPORTED', /cannot use this PIN/],
     ['NOT_PERMITTED', 'Not permitted'],
