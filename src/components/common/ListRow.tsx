@@ -28,6 +28,8 @@ type Props = {
   hasChevron?: boolean;
   /** Makes the row a checkbox, radio button or switch. */
   toggle?: {role: 'checkbox' | 'radio' | 'switch'; isChecked: boolean};
+  /** Puts a checkbox or radio button before the text. */
+  isCheckLeading?: boolean;
   /** Marks the row whose detail is open beside the list. */
   isHighlighted?: boolean;
   isDisabled?: boolean;
@@ -45,6 +47,7 @@ export function ListRow({
   onLongPress,
   hasChevron,
   toggle,
+  isCheckLeading,
   isHighlighted,
   isDisabled,
 }: Props) {
@@ -52,8 +55,12 @@ export function ListRow({
     isTextLong: title.length > MAX_SHORT_TITLE_LENGTH,
   });
   const maxSubtitleLineCount = useIsLargeText() ? 6 : 4;
+  const checkIndicator = toggle && toggle.role !== 'switch' && (
+<CheckIndicator isChecked={toggle.isChecked} isRound={toggle.role === 'radio'} />
+);
   const content = (
     <>
+      {isCheckLeading && checkIndicator}
       {leading}
       <View style={styles.body}>
         <View style={textColumnStyle}>
@@ -76,12 +83,7 @@ export function ListRow({
         {trailing}
       </View>
       {toggle?.role === 'switch' && <SwitchIndicator isOn={toggle.isChecked} />}
-      {toggle && toggle.role !== 'switch' && (
-        <CheckIndicator
-          isChecked={toggle.isChecked}
-          isRound={toggle.role === 'radio'}
-        />
-      )}
+      {!isCheckLeading && checkIndicator}
       {hasChevron && (
         <Icon name="chevronRight" size={18} color={colors.foregroundTertiary} />
       )}
