@@ -56,8 +56,11 @@ export function ListRow({
   });
   const maxSubtitleLineCount = useIsLargeText() ? 6 : 4;
   const checkIndicator = toggle && toggle.role !== 'switch' && (
-<CheckIndicator isChecked={toggle.isChecked} isRound={toggle.role === 'radio'} />
-);
+    <CheckIndicator
+      isChecked={toggle.isChecked}
+      isRound={toggle.role === 'radio'}
+    />
+  );
   const content = (
     <>
       {isCheckLeading && checkIndicator}
