@@ -39,6 +39,9 @@ const EVENT_COLUMNS = `id, change_sequence::float8 AS "changeSequence", time, ty
 /** The predicate of events_unacknowledged_index. */
 const IS_UNACKNOWLEDGED_ALARM = `priority >= ${MIN_ALARM_PRIORITY} AND acknowledged_at IS NULL`;
 
+/** The types that events_card_without_swipe_index leaves out. */
+const SWIPE_TYPES: EventType[] = ['AccessGranted', 'AccessDenied'];
+
 const NEWEST_FIRST = 'ORDER BY time DESC, id DESC';
 
 /** Returns up to `query.limit + 1` events, newest first. */
@@ -64,30 +67,32 @@ export async function findEvents(
     conditions.push(IS_UNACKNOWLEDGED_ALARM);
   }
 
-  // `site_id = ANY (...)` cannot read an index in time order, so each site is read alone and merged.
-  // The indexes of a source and of a card are narrower than those of a site.
   const listedSites = siteIds && `${bindValue(siteIds)}::text[]`;
-  const isReadBySite = listedSites && !query.sourceId && !query.cardId;
-  if (listedSites) {
-    conditions.push(
-      isReadBySite ? 'site_id = listed_site' : `site_id = ANY (${listedSites})`,
-    );
+  const limit = bindValue(query.limit + 1);
+
+  function selectFirstKeys(
+    typeCondition = 'true',
+    hasNarrowIndex = Boolean(query.sourceId ?? query.cardId),
+  ) {
+    const selectKeys = (siteCondition: string) =>
+      `(SELECT time, id FROM events WHERE ${[...conditions, typeCondition, siteCondition].join(' AND ')} ${orderClause} LIMIT ${limit})`;
+    if (!listedSites) {
+      return selectKeys('true');
+    }
+    // No index serves array_position, which keeps the planner on the filter's own index.
+    // Otherwise each site is read alone and merged, because `site_id = ANY (...)` loses the time order.
+    return hasNarrowIndex
+      ? selectKeys(`array_position(${listedSites}, site_id) IS NOT NULL`)
+      : `(SELECT time, id FROM unnest(${listedSites}) AS listed_site, LATERAL ${selectKeys('site_id = listed_site')} AS site_keys)`;
   }
 
-  const limit = bindValue(query.limit + 1);
-  function selectFirstKeys(typeCondition = 'true') {
-    const keys = `(SELECT time, id FROM events WHERE ${[...conditions, typeCondition].join(' AND ')} ${orderClause} LIMIT ${limit})`;
-    return isReadBySite
-      ? `(SELECT time, id FROM unnest(${listedSites}) AS listed_site, LATERAL ${keys} AS site_keys)`
-      : keys;
-  }
   let selections: string[];
   if (!types) {
     selections = [selectFirstKeys()];
   } else if (query.isUnacknowledged || query.cardId) {
     // The indexes of these filters lack the type, so a scan per type would read the same rows again.
     selections = [selectFirstKeys(`type = ANY (${bindValue(types)})`)];
-  } else if (query.sourceId || (isReadBySite && !query.sourceType)) {
+  } else if (query.sourceId || (listedSites && !query.sourceType)) {
     // events_source_and_type_index and events_site_and_type_index suit every type, so one plan serves them all.
     selections = [
       `SELECT time, id FROM unnest(${bindValue(types)}::text[]) AS listed_type,
@@ -96,7 +101,10 @@ export async function findEvents(
   } else {
     // `type = ANY (...)` cannot read an index with the type in time order, so each type is read alone and merged.
     selections = types.map(type =>
-      selectFirstKeys(`type = ${bindValue(type)}`),
+      selectFirstKeys(
+        `type = ${bindValue(type)}`,
+        query.sourceType === 'card' && !SWIPE_TYPES.includes(type),
+      ),
     );
   }
 
