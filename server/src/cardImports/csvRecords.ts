@@ -7,9 +7,9 @@ import {MAX_COLUMN_COUNT} from './limits.js';
 
 export const LINE_BREAK = /\r\n|\n|\r/;
 
-const LEADING_RECORD_COUNT = 50;
+export const LEADING_RECORD_COUNT = 50;
 const LEADING_TEXT_LENGTH = 16 * 1024;
-const CHUNK_BYTE_COUNT = 16 * 1024;
+const CHUNK_BYTE_COUNT = 4 * 1024;
 
 const PARSER_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],

@@ -1,6 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 
-const ITEMS_PER_EVENT_LOOP_TURN = 200;
+const ITEMS_PER_EVENT_LOOP_TURN = 25;
 
 /** Yields to the event loop between chunks, so that 20,000 rows delay no door command. */
 export async function mapInChunks<Item, Result>(

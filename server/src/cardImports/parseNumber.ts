@@ -16,7 +16,7 @@ export function removeZeroFraction(cell: string): string {
 
 /** Returns the number that a reader reports for the row's number and facility code. */
 export function parseNumber(cells: RowCells): NumberResult {
-  const value = removeZeroFraction(cells.number ?? '');
+  const value = removeZeroFraction(cells.number?.normalize('NFKC') ?? '');
   if (value === '') {
     return {code: 'missingValue', column: 'number', value};
   }

@@ -5,6 +5,7 @@ import {splitName} from '../../src/cardImports/splitName.js';
 describe('parseNumber', () => {
   it.each([
     [undefined, '12-345', {number: '1200345'}],
+    [undefined, '３４５', {number: '345'}],
     ['12', '345', {number: '1200345'}],
     ['12.0', '00345', {number: '1200345'}],
     ['12', '1200345', {number: '1200345'}],

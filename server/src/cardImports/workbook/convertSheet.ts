@@ -1,11 +1,14 @@
 import {stringify} from 'csv-stringify/sync';
 import ExcelJS from 'exceljs';
 import {unzipSync, zipSync} from 'fflate';
+import {LEADING_RECORD_COUNT} from '../csvRecords.js';
 import {
   MAX_COLUMN_COUNT,
+  MAX_IMPORT_ROW_COUNT,
   MAX_LINE_COUNT,
   MAX_UNPACKED_BYTE_COUNT,
 } from '../limits.js';
+import {findColumn} from '../vocabulary.js';
 import type {ConversionResult, ConversionTask} from './convertWorkbook.js';
 
 const VALUE_PART_NAME =
@@ -42,9 +45,10 @@ export async function convertSheet({
   if (workbook.worksheets.length === 0) {
     return {refusal: 'unreadable'};
   }
-  const sheets = workbook.worksheets.filter(
-    sheet => sheet.state === 'visible' && sheet.actualRowCount > 0,
-  );
+  // A cover sheet or a summary must not become the default.
+  const sheets = workbook.worksheets
+    .filter(sheet => sheet.state === 'visible' && sheet.actualRowCount > 0)
+    .sort((first, second) => rankSheet(second) - rankSheet(first));
   const sheet = sheets.find(({name}) => name === (sheetName ?? name));
   if (!sheet) {
     return {refusal: 'unknownSheet'};
@@ -68,9 +72,28 @@ function repackValueParts(file: Uint8Array): ArrayBuffer | undefined {
       return isValuePart && byteCount <= MAX_UNPACKED_BYTE_COUNT;
     },
   });
-  return byteCount > MAX_UNPACKED_BYTE_COUNT
+  return byteCount > MAX_UNPACKED_BYTE_COUNT || Object.values(parts).some(hasTooManyRows)
     ? undefined
     : new Uint8Array(zipSync(parts, {level: 0})).buffer;
+}
+
+/** Scans the XML, which takes a fraction of the time that exceljs needs to load it. */
+function hasTooManyRows(part: Uint8Array): boolean {
+  const valueRows = Buffer.from(part)
+    .toString('latin1')
+    .split('</row>')
+    .filter(rowXml => /<v>[^<]|<is>/.test(rowXml));
+  return valueRows.length > MAX_IMPORT_ROW_COUNT + LEADING_RECORD_COUNT;
+}
+
+/** The sheets with a card number header rank equally, above the others, which rank by size. */
+function rankSheet(sheet: ExcelJS.Worksheet): number {
+  const hasNumberHeader = sheet
+    .getSheetValues()
+    .slice(0, LEADING_RECORD_COUNT)
+    .flat()
+    .some(value => typeof value === 'string' && findColumn(value) === 'number');
+  return hasNumberHeader ? MAX_LINE_COUNT : sheet.actualRowCount;
 }
 
 /** Returns records of equal length, or undefined past a limit. */

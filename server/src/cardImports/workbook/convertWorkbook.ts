@@ -44,7 +44,7 @@ export function isWorkbook(file: Buffer): boolean {
   );
 }
 
-/** Converts one sheet, by default the first, to CSV. exceljs blocks for seconds, so it runs in a child process. */
+/** Converts one sheet, by default the first of `sheetNames`, to CSV. exceljs blocks for seconds, so it runs in a child process. */
 export function convertWorkbook(file: Buffer, sheetName: string | undefined) {
   return conversionQueue.runTask(() => runProcess({file, sheetName}));
 }
