@@ -308,10 +308,10 @@ describe('import preview', () => {
     expect(screen.getByText(/stays blocked/)).toBeOnTheScreen();
   });
 
-  it('returns to the columns', async () => {
+  it.each(['Back', 'Columns'])('returns to the columns with %s', async label => {
     await previewFile();
 
-    await pressButton('Back');
+    await pressButton(label);
 
     expect(screen.getByText('What each column holds')).toBeOnTheScreen();
   });

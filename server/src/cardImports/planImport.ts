@@ -3,7 +3,7 @@ import {hasPermission, type Actor} from '../authorization/actor.js';
 import {CARDS_PER_STATEMENT} from '../cards/bulkQueue.js';
 import {getNumberValue} from '../cards/cardNumber.js';
 import {getVisibleOwnerName} from '../cards/checks.js';
-import {findNumberOwners} from '../cards/readRepository.js';
+import {findNumberOwners, type NumberOwner} from '../cards/readRepository.js';
 import {
   getCards,
   getLocalTime,
@@ -29,7 +29,7 @@ export async function planImport(
     rows.filter(row => row.isNumberValid).map(row => row.number),
   );
   const cardIds = [...owners.values()]
-    .filter(owner => updateExisting && !owner.isReplaced)
+    .filter(owner => updateExisting && isOwnNumber(owner))
     .map(owner => owner.cardId);
   const cardsById = await loadCards(context, database, cardIds);
   const rules = await loadRules(actor, context, database);
@@ -42,7 +42,8 @@ export async function planImport(
     const cell = {column: 'number', value: number} as const;
     const owner = owners.get(number);
     if (owner && !card) {
-      const code = owner.isReplaced ? 'numberReportedLost' : 'numberInUse';
+      const usedCode = owner.isSpare ? 'numberLent' : 'numberInUse';
+      const code = owner.isReplaced ? 'numberReportedLost' : usedCode;
       return {code, ...cell, cardholderName: getVisibleOwnerName(actor, owner)};
     }
     const firstRowNumber = firstRowNumbers.get(getNumberValue(number));
@@ -55,11 +56,16 @@ export async function planImport(
   return mapInChunks(rows, row => {
     const owner = owners.get(row.number);
     const card =
-      owner && !owner.isReplaced ? cardsById.get(owner.cardId) : undefined;
+      owner && isOwnNumber(owner) ? cardsById.get(owner.cardId) : undefined;
     const conflict = row.isNumberValid && findConflict(row, card);
     const problems = conflict ? [conflict, ...row.problems] : row.problems;
     return planRow({...row, problems}, card, rules);
   });
+}
+
+/** A row with a lost or a lent number may be about someone else, so it updates no card. */
+function isOwnNumber({isReplaced, isSpare}: NumberOwner): boolean {
+  return !isReplaced && !isSpare;
 }
 
 async function loadCards(

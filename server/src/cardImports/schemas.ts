@@ -106,6 +106,7 @@ const rowProblemSchema = z
         'invalidFacilityCode',
         'duplicateNumber',
         'numberInUse',
+        'numberLent',
         'numberReportedLost',
         'nameTooLong',
         'controlCharacterInName',

@@ -7,6 +7,7 @@ import {
   createLevel,
   createSyncedCard,
   postImport,
+  postLoan,
   putCard,
 } from '../cards/fixtures.js';
 import {signInOperator, signInSiteOperator} from '../support/operators.js';
@@ -67,6 +68,15 @@ describe('the preview of an update', () => {
     });
 
     expect(preview.unchangedRowCount).toBe(1);
+  });
+
+  it("does not take a lent spare number for its borrower's card", async () => {
+    const endsAt = new Date(Date.now() + 60 * 60_000).toISOString();
+    await postLoan(api, await createCard(api), {number: '115', endsAt}).expect(200);
+
+    const {rows} = await getPreview(api, `${HEADER}\n115,Al,Bo`, UPDATE);
+
+    expect(rows[0]?.problems).toMatchObject([{code: 'numberLent'}]);
   });
 
   it('does not tell whether a PIN is the stored one', async () => {

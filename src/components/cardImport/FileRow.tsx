@@ -8,7 +8,7 @@ type Props = {name: string; flow: CardImportFlow};
 
 export function FileRow({name, flow}: Props) {
   const {t} = useTranslation();
-  const {draft, picker, inspection, preview} = flow;
+  const {draft, picker, inspection, preview, submission} = flow;
   const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const rowCountText =
@@ -22,13 +22,19 @@ export function FileRow({name, flow}: Props) {
         leading={!isLargeText && <IconBadge icon="table" />}
         action={
           draft &&
-          preview.isIdle && (
+          (preview.isIdle ? (
             <TextButton
               label={t('cardImport.changeFile')}
               isDisabled={!isOnline || picker.isPending}
               onPress={picker.mutate}
             />
-          )
+          ) : (
+            <TextButton
+              label={t('cardImport.editColumns')}
+              isDisabled={submission.isUnconfirmed}
+              onPress={flow.closePreview}
+            />
+          ))
         }
       />
     </RowGroup>

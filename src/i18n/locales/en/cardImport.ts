@@ -43,6 +43,7 @@ export const cardImport = {
   chooseFile: 'Choose file',
   chooseAnotherFile: 'Choose another file',
   changeFile: 'Change',
+  editColumns: 'Columns',
   checking: 'Checking…',
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
@@ -117,6 +118,7 @@ export const cardImport = {
     duplicateNumber: 'Card number {{value}} is also in row {{firstRowNumber}}.',
     numberInUse:
       'Card number in use: {{value}}. To change that card, go back and turn on “Update existing cards”.',
+    numberLent: 'Number {{value}} is lent to someone as a spare badge.',
     numberLostByHolder:
       '{{name}} lost card {{value}}, so its number is blocked.',
     numberReportedLost:

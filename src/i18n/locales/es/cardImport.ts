@@ -44,6 +44,7 @@ export const cardImport = {
   chooseFile: 'Elegir archivo',
   chooseAnotherFile: 'Elegir otro archivo',
   changeFile: 'Cambiar',
+  editColumns: 'Columnas',
   checking: 'Comprobando…',
   rowCount_one: '{{count, number}} fila',
   rowCount_other: '{{count, number}} filas',
@@ -120,6 +121,7 @@ export const cardImport = {
       'El número {{value}} también está en la fila {{firstRowNumber}}.',
     numberInUse:
       'Número de tarjeta en uso: {{value}}. Para modificar esa tarjeta, vuelva atrás y active «Actualizar las tarjetas existentes».',
+    numberLent: 'El número {{value}} está prestado como tarjeta temporal.',
     numberLostByHolder:
       '{{name}} perdió la tarjeta {{value}}, por lo que su número está bloqueado.',
     numberReportedLost:

@@ -45,6 +45,7 @@ export const cardImport = {
   chooseFile: 'Choisir un fichier',
   chooseAnotherFile: 'Choisir un autre fichier',
   changeFile: 'Changer',
+  editColumns: 'Colonnes',
   checking: 'Vérification…',
   rowCount_one: '{{count, number}} ligne',
   rowCount_other: '{{count, number}} lignes',
@@ -121,6 +122,7 @@ export const cardImport = {
       'Le numéro {{value}} figure aussi à la ligne {{firstRowNumber}}.',
     numberInUse:
       'Numéro de badge déjà utilisé : {{value}}. Pour modifier ce badge, revenez en arrière et activez « Mettre à jour les badges existants ».',
+    numberLent: 'Le numéro {{value}} est prêté comme badge temporaire.',
     numberLostByHolder:
       '{{name}} a perdu le badge {{value}} : son numéro est bloqué.',
     numberReportedLost:
