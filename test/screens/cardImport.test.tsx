@@ -308,13 +308,16 @@ describe('import preview', () => {
     expect(screen.getByText(/stays blocked/)).toBeOnTheScreen();
   });
 
-  it.each(['Back', 'Columns'])('returns to the columns with %s', async label => {
-    await previewFile();
+  it.each(['Back', 'Columns'])(
+    'returns to the columns with %s',
+    async label => {
+      await previewFile();
 
-    await pressButton(label);
+      await pressButton(label);
 
-    expect(screen.getByText('What each column holds')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('What each column holds')).toBeOnTheScreen();
+    },
+  );
 
   it('names the ignored columns', async () => {
     await previewFile(

@@ -51,7 +51,9 @@ function createPairListSchema<Option extends string>(
 export const inspectionQuerySchema = z.object({
   sheet: createTextSchema(1, 100)
     .optional()
-    .describe('The name of the sheet to read. By default the first of an inspection’s sheetNames.'),
+    .describe(
+      'The name of the sheet to read. By default the first of an inspection’s sheetNames.',
+    ),
   column: createPairListSchema(columnChoiceSchema.options, MAX_COLUMN_COUNT)
     .optional()
     .describe(
@@ -223,7 +225,9 @@ export const importInspectionSchema = z
     isRemembered: z
       .boolean()
       .describe('The proposal is from the last import with these headers'),
-    sheetNames: z.array(z.string()).describe('The default sheet first. Empty for a CSV file.'),
+    sheetNames: z
+      .array(z.string())
+      .describe('The default sheet first. Empty for a CSV file.'),
     columns: z
       .array(inspectedColumnSchema)
       .describe('Those with a header or a value'),

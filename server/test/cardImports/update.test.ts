@@ -72,7 +72,9 @@ describe('the preview of an update', () => {
 
   it("does not take a lent spare number for its borrower's card", async () => {
     const endsAt = new Date(Date.now() + 60 * 60_000).toISOString();
-    await postLoan(api, await createCard(api), {number: '115', endsAt}).expect(200);
+    await postLoan(api, await createCard(api), {number: '115', endsAt}).expect(
+      200,
+    );
 
     const {rows} = await getPreview(api, `${HEADER}\n115,Al,Bo`, UPDATE);
 

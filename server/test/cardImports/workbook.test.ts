@@ -63,7 +63,9 @@ describe('a workbook', () => {
       workbook.addWorksheet('Interns').addRow([7]);
     });
 
-    expect(await convertSheet({file, sheetName: 'Interns'})).toMatchObject({csvText: '7\n'});
+    expect(await convertSheet({file, sheetName: 'Interns'})).toMatchObject({
+      csvText: '7\n',
+    });
   });
 
   it('is refused for its row count without being loaded', async () => {

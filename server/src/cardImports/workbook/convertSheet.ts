@@ -72,7 +72,8 @@ function repackValueParts(file: Uint8Array): ArrayBuffer | undefined {
       return isValuePart && byteCount <= MAX_UNPACKED_BYTE_COUNT;
     },
   });
-  return byteCount > MAX_UNPACKED_BYTE_COUNT || Object.values(parts).some(hasTooManyRows)
+  return byteCount > MAX_UNPACKED_BYTE_COUNT ||
+    Object.values(parts).some(hasTooManyRows)
     ? undefined
     : new Uint8Array(zipSync(parts, {level: 0})).buffer;
 }
