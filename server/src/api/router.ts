@@ -42,7 +42,7 @@ function createRequestHandler(
 
   return async (request, response) => {
     // Authorization comes first, so the body of a refused request is never buffered.
-    const actor = await authorizeRequest(context, route, request);
+    let actor = await authorizeRequest(context, route, request);
     if (route.body) {
       if (request.is(contentTypes) === false) {
         throw new ProblemError(
@@ -50,7 +50,12 @@ function createRequestHandler(
           `Content-Type must be ${contentTypes.join(' or ')}`,
         );
       }
+      const isBodyPending = !request.complete;
       await readBody(request, response);
+      // A client can delay the body for 5 minutes (Node's requestTimeout), past a revocation of its rights.
+      if (isBodyPending) {
+        actor = await authorizeRequest(context, route, request);
+      }
     }
 
     const input = {
