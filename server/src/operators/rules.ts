@@ -47,24 +47,31 @@ const ADMINISTRATOR_TESTS: ((operator: Operator) => boolean)[] = [
   operator => resolvePermissions(operator).includes('operators.edit'),
 ];
 
+/** Only another administrator can replace an expired temporary password. */
+function canSignIn({isDisabled, passwordExpiresAt}: Operator): boolean {
+  return (
+    !isDisabled && (passwordExpiresAt === null || passwordExpiresAt > new Date())
+  );
+}
+
 /** `operators` are all operators after the change of `before`. */
 export function requireRemainingAdministrator(
   actor: Administrator,
   before: Operator,
   operators: Operator[],
 ): void {
-  const enabledOperators = operators.filter(({isDisabled}) => !isDisabled);
+  const usableOperators = operators.filter(canSignIn);
   if (
     actor &&
-    !before.isDisabled &&
+    canSignIn(before) &&
     ADMINISTRATOR_TESTS.some(
       isAdministrator =>
-        isAdministrator(before) && !enabledOperators.some(isAdministrator),
+        isAdministrator(before) && !usableOperators.some(isAdministrator),
     )
   ) {
     throw new ProblemError(
       'LAST_ADMINISTRATOR',
-      `Operator "${before.username}" is the last enabled administrator`,
+      `Operator "${before.username}" is the last administrator who can sign in`,
     );
   }
 }

@@ -247,6 +247,23 @@ describe('the last administrator', () => {
     expect(responses).toMatchObject([{body: {code: 'LAST_ADMINISTRATOR'}}]);
   });
 
+  it('is not replaced by one whose temporary password has expired', async () => {
+    const administrators = await signInAdministrators(2);
+    const [successor] = administrators.splice(1);
+    await ownServer.context.database.query(
+      'UPDATE operators SET password_expires_at = $2 WHERE id = $1',
+      [successor?.operator.id, new Date(0)],
+    );
+
+    const responses = await Promise.all(
+      administrators.map(({api, operator}) =>
+        putOperator(api, operator, {roles: ['guard']}),
+      ),
+    );
+
+    expect(responses).toMatchObject([{body: {code: 'LAST_ADMINISTRATOR'}}]);
+  });
+
   it('remains when the last two are disabled at once', async () => {
     const administrators = await signInAdministrators(2);
 
