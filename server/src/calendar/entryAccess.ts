@@ -45,16 +45,16 @@ function getSiteIdsByTargetId(installation: Installation): Map<string, string> {
   ]);
 }
 
+/** Null, which needs all sites, when a target has left the site file. */
 export function listEntrySiteIds(
   installation: Installation,
-  entry: NewCalendarEntry,
-): string[] {
+  entries: NewCalendarEntry[],
+): string[] | null {
   const siteIdsByTargetId = getSiteIdsByTargetId(installation);
-  return [
-    ...new Set(
-      listTargetIds(entry).flatMap(id => siteIdsByTargetId.get(id) ?? []),
-    ),
-  ];
+  const siteIds = entries
+    .flatMap(listTargetIds)
+    .map(id => siteIdsByTargetId.get(id));
+  return siteIds.every(siteId => siteId !== undefined) ? siteIds : null;
 }
 
 /** Omits the entries of other sites, and the other sites' targets of a shared entry. */

@@ -183,9 +183,7 @@ function auditChange(
     action,
     targetId: entry.id,
     targetName: entry.name,
-    siteIds: [entry, previous ?? entry].flatMap(version =>
-      listEntrySiteIds(installation, version),
-    ),
+    siteIds: listEntrySiteIds(installation, [entry, previous ?? entry]),
     before: previous && createSnapshot(installation, previous),
     after:
       action === 'deleteCalendarEntry'

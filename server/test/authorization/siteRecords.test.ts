@@ -1,6 +1,7 @@
 import {beforeAll, describe, expect, it, vi} from 'vitest';
 import {demoInstallation} from '../../dev/demoSite.js';
 import type {AuditEntry} from '../../src/audit/schemas.js';
+import {insertCalendarEntry} from '../../src/calendar/repository.js';
 import type {SiteEvent} from '../../src/events/schemas.js';
 import {readRowBatches} from '../../src/reports/rowRepository.js';
 import {createCard} from '../cards/fixtures.js';
@@ -225,4 +226,22 @@ it('raises the alarm of a controller at each site that it serves', async () => {
       {siteId},
     ]);
   }
+});
+
+it('hides the audit entry of a calendar entry whose site has left the site file', async () => {
+  const {id} = await server.context.calendar.runTransaction(transaction =>
+    insertCalendarEntry(transaction, {
+      name: 'Relocation',
+      kind: 'closed',
+      siteIds: ['removed-site'],
+      firstDate: '2099-06-01',
+      lastDate: '2099-06-01',
+    }),
+  );
+  const path = `/audit-entries?targetId=${id}`;
+
+  await admin.api.delete(`/calendar-entries/${id}`).expect(204);
+
+  expect(await listItems(admin, path)).toHaveLength(1);
+  expect(await listItems(limited, path)).toEqual([]);
 });
