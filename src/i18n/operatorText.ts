@@ -33,7 +33,7 @@ export function describePermissions(
 /** A site that has left the site file shows as its id. */
 export function describeSites(
   t: TFunction,
-  {siteIds}: Operator,
+  {siteIds}: Pick<Operator, 'siteIds'>,
   sites: Schemas['Site'][],
 ): string {
   return (

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import type {Schemas} from '../../src/api/types';
 import {buildAccount, TWO_STEP_SETUP} from '../support/accountBuilders';
-import {buildSession} from '../support/builders';
+import {buildPage, buildSession} from '../support/builders';
 import {getLastBody} from '../support/fakeServer';
 import {
   acceptSignIn,
@@ -44,8 +44,9 @@ function fillNewPassword(repeatedPassword = NEW_PASSWORD) {
   fillField('Repeat the new password', repeatedPassword);
 }
 
-async function openAccount() {
-  const {server} = await renderSignedInApp();
+async function openAccount(session?: Partial<Schemas['Session']>) {
+  const {server} = await renderSignedInApp({session});
+  server.respond('GET /sites', buildPage([{id: 'warehouse', name: 'Depot'}]));
   server.respond('GET /account', buildAccount());
   await openArea('Settings');
   await pressButton(/^My account/);
@@ -150,6 +151,12 @@ describe('the device token', () => {
 });
 
 describe('My account', () => {
+  it("names the operator's sites", async () => {
+    await openAccount({siteIds: ['warehouse']});
+
+    expect(await screen.findByText('guard · Depot')).toBeOnTheScreen();
+  });
+
   async function submitPasswordChange(repeatedPassword?: string) {
     await pressButton(/^Change password/);
     fillField('Current password', 'password');

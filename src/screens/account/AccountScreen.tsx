@@ -7,14 +7,16 @@ import {
   RowGroup,
 } from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
+import {describeSites} from '../../i18n/operatorText';
 import {useAccount} from '../../queries/account';
-import {useServerName, useSession} from '../../session/sessionScope';
+import {useSites} from '../../queries/sites';
+import {useSession} from '../../session/sessionScope';
 import {joinDetails} from '../../utils/text';
 
 export function AccountScreen() {
   const {t} = useTranslation();
-  const {displayName, username} = useSession();
-  const serverName = useServerName();
+  const session = useSession();
+  const sites = useSites().data;
   const account = useAccount();
 
   return (
@@ -23,8 +25,8 @@ export function AccountScreen() {
         <RowGroup>
           <ListRow
             leading={<IconBadge icon="user" />}
-            title={displayName}
-            subtitle={joinDetails(username, serverName)}
+            title={session.displayName}
+            subtitle={joinDetails(session.username, sites && describeSites(t, session, sites))}
           />
         </RowGroup>
         {account.data ? (
