@@ -50,7 +50,8 @@ const ADMINISTRATOR_TESTS: ((operator: Operator) => boolean)[] = [
 /** Only another administrator can replace an expired temporary password. */
 function canSignIn({isDisabled, passwordExpiresAt}: Operator): boolean {
   return (
-    !isDisabled && (passwordExpiresAt === null || passwordExpiresAt > new Date())
+    !isDisabled &&
+    (passwordExpiresAt === null || passwordExpiresAt > new Date())
   );
 }
 

@@ -26,7 +26,10 @@ export function AccountScreen() {
           <ListRow
             leading={<IconBadge icon="user" />}
             title={session.displayName}
-            subtitle={joinDetails(session.username, sites && describeSites(t, session, sites))}
+            subtitle={joinDetails(
+              session.username,
+              sites && describeSites(t, session, sites),
+            )}
           />
         </RowGroup>
         {account.data ? (
