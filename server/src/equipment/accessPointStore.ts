@@ -134,7 +134,8 @@ export async function loadAccessPointStore(context: EquipmentContext) {
     updateRecord(record, {
       isOnline,
       controllerFault,
-      status: report?.state ?? null,
+      // Another system drives an unadopted controller, and the last report may be that of the device it replaced.
+      status: controllerFault === 'notAdopted' ? null : (report?.state ?? null),
       updatedAt: new Date(
         Math.max(...reports.map(item => item?.changedAt.getTime() ?? 0)),
       ),

@@ -18,6 +18,19 @@ describe('equipment lists', () => {
     });
   });
 
+  it('claims no setting for a door whose controller is not adopted', async () => {
+    const ownServer = await startTestServer();
+    const client = await connectConsole(ownServer);
+
+    await ownServer.simulator.setControllerNotAdopted('c3');
+
+    expect(await client.getDoor('d12')).toMatchObject({
+      state: 'offline',
+      reportedMode: null,
+      isSecured: false,
+    });
+  });
+
   it('lists the top floor of a cab first', async () => {
     const client = await connectConsole(server);
 
