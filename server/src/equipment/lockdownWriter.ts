@@ -24,6 +24,11 @@ export function createLockdownWriter(
   enforcer: ModeEnforcer,
   cardRestrictions: CardRestrictionEnforcer,
 ) {
+  const pendingEndsBySiteId = new Map<string, Promise<void>>();
+
+  const listSiteRecords = (siteId: string) =>
+    store.records.filter(({definition}) => definition.siteId === siteId);
+
   function commitChange(change: LockdownChange): Promise<void> {
     const {action, lockdown} = change;
     return events.runInTransaction(async (transaction, writeEvents) => {
@@ -50,9 +55,7 @@ export function createLockdownWriter(
     }
     realtime.publish([{kind: 'lockdown', ...lockdown, isActive}]);
 
-    const siteRecords = store.records.filter(
-      ({definition}) => definition.siteId === lockdown.siteId,
-    );
+    const siteRecords = listSiteRecords(lockdown.siteId);
     for (const record of siteRecords) {
       store.updateRecord(record, {
         lockdown: isActive ? lockdown : null,
@@ -75,10 +78,24 @@ export function createLockdownWriter(
     }
   }
 
-  /** Applies a start or a tightening before the commit, which may be slow or fail. */
-  async function secureSite(change: LockdownChange) {
-    const {lockdown} = change;
-    applyChange(change);
+  /** An opening whose commit was in progress at the start has reached memory since. */
+  function dropLateOpenings({siteId}: Lockdown) {
+    const records = listSiteRecords(siteId).filter(
+      ({override}) => override.mode === 'open' || override.unlockDeadline,
+    );
+    for (const record of records) {
+      store.updateRecord(record, {
+        override: dropOpeningOverride(record.override),
+      });
+    }
+    enforcer.enforceModes(records);
+  }
+
+  async function recordSecuring(change: LockdownChange) {
+    const {action, lockdown} = change;
+    if (action === 'start') {
+      dropLateOpenings(lockdown);
+    }
     let isRecorded = false;
     try {
       isRecorded = await deferredWrites.writeOrDefer(
@@ -97,18 +114,26 @@ export function createLockdownWriter(
   }
 
   /** `getChange` receives the site's active lockdown. Resolves with the site's lockdown afterwards. */
-  return function changeLockdown(
+  return async function changeLockdown(
     siteId: string,
     getChange: (active: Lockdown | undefined) => LockdownChange | undefined,
   ): Promise<Lockdown | undefined> {
-    return store.writeQueue.runTask(async () => {
-      const change = getChange(store.lockdownsBySiteId.get(siteId));
-      if (change) {
-        await (change.action === 'end'
-          ? endLockdown(change)
-          : secureSite(change));
-      }
-      return store.lockdownsBySiteId.get(siteId);
-    });
+    while (pendingEndsBySiteId.has(siteId)) {
+      // The caller that requested the end handles its failure.
+      await pendingEndsBySiteId.get(siteId)?.catch(() => {});
+    }
+    const change = getChange(store.lockdownsBySiteId.get(siteId));
+    if (change?.action === 'end') {
+      const pendingEnd = store.writeQueue
+        .runTask(() => endLockdown(change))
+        .finally(() => pendingEndsBySiteId.delete(siteId));
+      pendingEndsBySiteId.set(siteId, pendingEnd);
+      await pendingEnd;
+    } else if (change) {
+      // Applied before its own commit and those ahead of it, which may be slow or fail.
+      applyChange(change);
+      await store.writeQueue.runTask(() => recordSecuring(change));
+    }
+    return store.lockdownsBySiteId.get(siteId);
   };
 }

@@ -14,7 +14,7 @@ export type OverrideChange = {
   commandId?: string;
   /** Takes effect during a database outage too, and is stored afterwards. Only for a change that keeps nothing open. */
   isDeferrable?: boolean;
-  /** Evaluated just before the write, when no lockdown can start until it has committed. */
+  /** Evaluated just before the write. A lockdown that starts during the write drops the change afterwards. */
   isSuperseded?: () => boolean;
 };
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import {PERMISSIONS_BY_ROLE} from '../../src/authorization/permissions.js';
 import type {Lockdown} from '../../src/equipment/lockdownSchemas.js';
 import {advanceClockByMinutes, setClock} from '../support/clock.js';
@@ -44,6 +44,47 @@ describe('starting a lockdown', () => {
       ['d1', 'd2', 'd12', 'north-g'].map(id => getRelayMode(server, id)),
     ).toEqual(Array(4).fill('controlled'));
     expect(getRelayMode(server, 'd24')).toBe('open');
+  });
+
+  /** Unlocks d12 and blocks that commit, then starts a lockdown. */
+  async function startBehindBlockedCommit() {
+    const {server, client} = await startSite();
+    await runModeCheck(server);
+    const {events} = server.context;
+    let releaseCommit = () => {};
+    const blocker = new Promise<void>(resolve => (releaseCommit = resolve));
+    onTestFinished(releaseCommit);
+    const {runInTransaction} = events;
+    vi.spyOn(events, 'runInTransaction').mockImplementation(async operation => {
+      await blocker;
+      return runInTransaction(operation);
+    });
+    await client.sendCommand({action: 'unlock', targetIds: ['d12']});
+    await expect.poll(() => getRelayMode(server, 'd12')).toBe('open');
+    const lockdown = lockDownOffice(client);
+    return {server, client, lockdown, releaseCommit};
+  }
+
+  it('secures the doors while an earlier commit is blocked', async () => {
+    const {server, lockdown, releaseCommit} = await startBehindBlockedCommit();
+
+    await expect.poll(() => getRelayMode(server, 'd1')).toBe('controlled');
+
+    releaseCommit();
+    await lockdown;
+  });
+
+  it('drops an Unlock that commits after it has started', async () => {
+    const {server, client, lockdown, releaseCommit} =
+      await startBehindBlockedCommit();
+    await expect.poll(() => client.listItems('/lockdowns')).toHaveLength(1);
+
+    releaseCommit();
+    await lockdown;
+    await runModeCheck(server);
+
+    expect(getRelayMode(server, 'd12')).toBe('controlled');
+    expect(await client.getDoor('d12')).toMatchObject({overrideMode: null});
   });
 
   it('publishes the result of each door and floor', async () => {
