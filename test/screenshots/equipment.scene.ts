@@ -153,6 +153,16 @@ test('responders-only lockdown', async ({app, page, simulator}) => {
   await captureScreenshot(page, 'lockdown-restoring');
 });
 
+test('responder level', async ({app, page}) => {
+  await app.signIn();
+  await app.openArea('Levels');
+  await app.getButton(/^Security/).click();
+  await page
+    .getByRole('switch', {name: 'Responder level'})
+    .scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'level-responder');
+});
+
 test('doors that are not as they should be', async ({
   app,
   page,

@@ -60,6 +60,18 @@ describe('new level', () => {
     ]);
   });
 
+  it('can be a responder level', async () => {
+    const {server} = await startNewLevel();
+    await addFrontLobby();
+
+    fireEvent.press(screen.getByRole('switch', {name: /Responder level/}));
+    await pressButton('Save level');
+
+    expect(server.listRequests('POST /access-levels')).toMatchObject([
+      {body: {isResponder: true}},
+    ]);
+  });
+
   it('leads to its assignment after the save', async () => {
     await startNewLevel();
     await addFrontLobby();
