@@ -4,7 +4,8 @@ import {colors, radii} from '../../theme';
 
 /** The QR standard's quiet zone, in modules. */
 const MARGIN = 4;
-const MODULE_SIZE = 4;
+/** Fits a panel in a window of 320 points, however many modules the username adds. */
+const SIZE = 220;
 
 /** Dark on white, because some scanners do not read an inverted code. */
 export function QrCode({rows, label}: {rows: string[]; label: string}) {
@@ -20,8 +21,8 @@ export function QrCode({rows, label}: {rows: string[]; label: string}) {
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
       <Svg
-        width={moduleCount * MODULE_SIZE}
-        height={moduleCount * MODULE_SIZE}
+        width={SIZE}
+        height={SIZE}
         viewBox={`0 0 ${moduleCount} ${moduleCount}`}
       >
         <Path d={path} fill={colors.backdrop} />

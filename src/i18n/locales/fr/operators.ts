@@ -6,7 +6,7 @@ export const operators = {
   create: 'Créer l’opérateur',
   save: 'Enregistrer l’opérateur',
   saved: 'Modifications enregistrées pour {{name}}',
-  search: 'Rechercher un nom ou un identifiant',
+  search: 'Nom ou identifiant',
   noSelection: {
     title: 'Sélectionnez un opérateur',
     message:
