@@ -32,6 +32,8 @@ export function getDateLocale(
   ];
 }
 
+const removeYear = (dateText: string) => dateText.replace(/,? \d{4}$/, '');
+
 /** Formats instants in the site's time zone, so that they agree with its schedules and reports. */
 export function createFormatter({
   t,
@@ -55,7 +57,20 @@ export function createFormatter({
 
   /** "11 Jan 2027" for the date "2027-01-11" */
   function formatDate(date: string): string {
-    return format(parseISO(date), 'PP', {locale: dateLocale});
+    return formatDatePattern(date, 'PP');
+  }
+
+  /** `pattern` is one of date-fns. */
+  function formatDatePattern(date: string, pattern: string): string {
+    return format(parseISO(date), pattern, {locale: dateLocale});
+  }
+
+  /** "Mon 11 Jan", followed by the year unless it is the current one */
+  function formatShortDate(date: string): string {
+    const text = formatDatePattern(date, 'EEE PP');
+    return date.slice(0, 4) === getSiteDate().slice(0, 4)
+      ? removeYear(text)
+      : text;
   }
 
   /** "4 Jan – 11 Jan 2027" */
@@ -65,7 +80,7 @@ export function createFormatter({
     }
     const isSameYear = from.slice(0, 4) === to.slice(0, 4);
     const fromText = isSameYear
-      ? formatDate(from).replace(/,? \d{4}$/, '')
+      ? removeYear(formatDate(from))
       : formatDate(from);
     return `${fromText} – ${formatDate(to)}`;
   }
@@ -108,6 +123,8 @@ export function createFormatter({
     formatTime,
     formatTimeWithSeconds,
     formatDate,
+    formatDatePattern,
+    formatShortDate,
     formatDateRange,
     formatDay,
     formatTimeAndDate,

@@ -8,7 +8,7 @@ import {useFormatter} from './useFormatter';
 type DateLocale = Formatter['dateLocale'];
 type Interval = Schemas['ScheduleInterval'];
 
-const WEEKDAYS: Schemas['Weekday'][] = [
+export const WEEKDAYS: Schemas['Weekday'][] = [
   'mon',
   'tue',
   'wed',
@@ -17,7 +17,7 @@ const WEEKDAYS: Schemas['Weekday'][] = [
   'sat',
   'sun',
 ];
-const DATE_FNS_DAYS = {
+export const DATE_FNS_DAYS = {
   mon: 1,
   tue: 2,
   wed: 3,

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import {AuditArea} from '../screens/audit/AuditArea';
+import {CalendarArea} from '../screens/calendar/CalendarArea';
 import {CardsArea} from '../screens/cards/CardsArea';
 import {DoorsArea} from '../screens/doors/DoorsArea';
 import {ElevatorsArea} from '../screens/elevators/ElevatorsArea';
@@ -20,6 +21,7 @@ export const COMPONENT_BY_AREA_NAME: Record<AreaName, ComponentType> = {
   Elevators: ElevatorsArea,
   Cards: CardsArea,
   Levels: LevelsArea,
+  Calendar: CalendarArea,
   Reports: ReportsArea,
   Video: VideoArea,
   Intrusion: IntrusionArea,

@@ -1,10 +1,16 @@
 import type {Permission} from '../api/types';
 import type {IconName} from '../components/icons';
+import {CALENDAR_PERMISSIONS} from '../domain/calendar';
 import {isPermitted} from '../domain/capabilities';
 import {useSession} from '../session/sessionScope';
 import type {AreaName} from './routes';
 
-export type Area = {name: AreaName; icon: IconName; permission?: Permission};
+export type Area = {
+  name: AreaName;
+  icon: IconName;
+  /** Of a list, any one is enough. */
+  permission?: Permission | Permission[];
+};
 
 /** In the order of the rail. */
 const AREAS: Area[] = [
@@ -14,6 +20,7 @@ const AREAS: Area[] = [
   {name: 'Events', icon: 'activity', permission: 'events.view'},
   {name: 'Cards', icon: 'card', permission: 'cards.view'},
   {name: 'Levels', icon: 'key', permission: 'levels.view'},
+  {name: 'Calendar', icon: 'calendar', permission: CALENDAR_PERMISSIONS},
   {name: 'Reports', icon: 'file', permission: 'reports.request'},
   {name: 'Video', icon: 'video', permission: 'video.view'},
   {name: 'Intrusion', icon: 'shield', permission: 'intrusion.view'},
@@ -39,6 +46,7 @@ export function usePermittedAreas(): Area[] {
   const session = useSession();
   return AREAS.filter(
     ({permission}) =>
-      permission === undefined || isPermitted(session, permission),
+      permission === undefined ||
+      [permission].flat().some(name => isPermitted(session, name)),
   );
 }

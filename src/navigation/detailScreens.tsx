@@ -5,6 +5,9 @@ import {PasswordChangeScreen} from '../screens/account/PasswordChangeScreen';
 import {TwoStepScreen} from '../screens/account/TwoStepScreen';
 import {AuditEntryScreen} from '../screens/audit/AuditEntryScreen';
 import {AuditHistoryScreen} from '../screens/audit/AuditHistoryScreen';
+import {CalendarEntryScreen} from '../screens/calendar/CalendarEntryScreen';
+import {PublicHolidaysScreen} from '../screens/calendar/PublicHolidaysScreen';
+import {SchedulesScreen} from '../screens/calendar/SchedulesScreen';
 import {CardHistoryScreen} from '../screens/cardHistory/CardHistoryScreen';
 import {CardImportScreen} from '../screens/cardImport/CardImportScreen';
 import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
@@ -48,6 +51,9 @@ export function renderDetailScreens() {
       <Stack.Screen name="AccessCheck" component={AccessCheckScreen} />
       <Stack.Screen name="LevelEditor" component={LevelEditorScreen} />
       <Stack.Screen name="LevelCards" component={LevelCardsScreen} />
+      <Stack.Screen name="CalendarEntry" component={CalendarEntryScreen} />
+      <Stack.Screen name="PublicHolidays" component={PublicHolidaysScreen} />
+      <Stack.Screen name="Schedules" component={SchedulesScreen} />
       <Stack.Screen name="ReportRequest" component={ReportRequestScreen} />
       <Stack.Screen name="ReportJob" component={ReportJobScreen} />
     </>

@@ -39,6 +39,11 @@ export type DetailParamList = {
   /** A new level starts with the entries of `sourceLevelId`. */
   LevelEditor: {levelId?: string; sourceLevelId?: string};
   LevelCards: {levelId: string; initialView: 'all' | 'assigned'};
+  /** Without `entryId`, creates an entry on `date`. */
+  CalendarEntry: {entryId?: string; date?: string};
+  PublicHolidays: undefined;
+  /** Without `scheduleId`, shows all. */
+  Schedules: {scheduleId?: string};
   ReportRequest: ReportPreset;
   ReportJob: {jobId: string};
   /** Plays the event's clip, or without `eventId` the live view. */
@@ -60,6 +65,7 @@ export type AreaParamList = {
   /** `filter` replaces the list's filters and search. */
   Cards: (Partial<AreaParams> & {filter?: CardFilter}) | undefined;
   Levels: AreaParams;
+  Calendar: AreaParams;
   Reports: AreaParams;
   Video: AreaParams;
   Intrusion: AreaParams;
@@ -90,6 +96,8 @@ const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
   'CardImport',
   'LevelEditor',
   'LevelCards',
+  'CalendarEntry',
+  'PublicHolidays',
   'Lockdown',
   'OperatorEditor',
   'PasswordChange',

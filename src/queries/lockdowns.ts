@@ -7,7 +7,6 @@ import {
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../api/apiError';
-import {listSites} from '../api/equipment';
 import {
   endLockdown,
   listLockdownCardCounts,
@@ -23,8 +22,8 @@ import {
 import {useApi, useIsPermitted} from '../session/sessionScope';
 import {useToastStore} from '../stores';
 import {useDoors, useElevatorCabs} from './equipment';
+import {useSites} from './sites';
 import {useLiveListOptions, type LiveList} from './liveList';
-import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 import {reloadQueries} from './queryClient';
 
 export const LOCKDOWN_LIST: LiveList<Lockdown> = {
@@ -40,13 +39,7 @@ export function useLockdowns() {
 
 /** The sites that the operator may lock down. */
 export function useLockdownSites() {
-  const api = useApi();
-  return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
-    queryKey: ['lockdownSites'],
-    queryFn: () => listSites(api),
-    enabled: useIsPermitted('lockdown.start'),
-  });
+  return useSites({isEnabled: useIsPermitted('lockdown.start')});
 }
 
 /** Read each time that a confirmation opens, because no message reports a change. */

@@ -1,9 +1,16 @@
 import {useQuery} from '@tanstack/react-query';
 import {listSites} from '../api/equipment';
+import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 import {useApi} from '../session/sessionScope';
+import {SITE_DEFINITION_QUERY_KEY} from './accessPoints';
 
 /** The sites of the signed-in operator. */
-export function useSites() {
+export function useSites({isEnabled = true} = {}) {
   const api = useApi();
-  return useQuery({queryKey: ['sites'], queryFn: () => listSites(api)});
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: [...SITE_DEFINITION_QUERY_KEY, 'sites'],
+    queryFn: () => listSites(api),
+    enabled: isEnabled,
+  });
 }

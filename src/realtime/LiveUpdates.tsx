@@ -1,5 +1,6 @@
 import {useFailureExpiry} from './useFailureExpiry';
 import {useLiveAccessLevels} from './useLiveAccessLevels';
+import {useLiveCalendar} from './useLiveCalendar';
 import {useLiveCards} from './useLiveCards';
 import {useLiveCommands} from './useLiveCommands';
 import {useLiveDashboard} from './useLiveDashboard';
@@ -16,6 +17,7 @@ export function LiveUpdates() {
   useFailureExpiry();
   useLiveCards();
   useLiveAccessLevels();
+  useLiveCalendar();
   useLiveEvents();
   return null;
 }

@@ -38,7 +38,7 @@ export async function openArea(areaName: keyof typeof areas): Promise<void> {
   });
   if (tab) {
     fireEvent.press(tab);
-  } else if (areaName === 'Operators') {
+  } else if (areaName === 'Operators' || areaName === 'Calendar') {
     await pressButton(new RegExp(`^${areas[areaName]}`));
   } else if (areaName !== 'Home' && areaName !== 'Settings') {
     await pressButton(new RegExp(`^${home.taskTitles[areaName]}`));

@@ -20,6 +20,8 @@ type Props = FieldProps & {
   onChange: (value: string) => void;
   /** Adds a button that empties the field. */
   onClear?: () => void;
+  /** Replaces the default format of a date. */
+  formatValue?: (date: string) => string;
   placeholder?: string;
   isReadOnly?: boolean;
 };
@@ -29,6 +31,7 @@ export function DateTimeField({
   value,
   onChange,
   onClear,
+  formatValue,
   placeholder = '',
   isReadOnly,
   ...fieldProps
@@ -40,7 +43,9 @@ export function DateTimeField({
   const {label, error} = fieldProps;
   const isDate = mode === 'date';
   const text =
-    value !== null && isDate ? formatDate(value) : (value ?? placeholder);
+    value !== null && isDate
+      ? (formatValue ?? formatDate)(value)
+      : (value ?? placeholder);
   const isClearable = onClear !== undefined && value !== null && !isReadOnly;
   const hasIcon = !useIsNarrowWindow() && !isClearable && !isReadOnly;
   const valueColor = isReadOnly

@@ -18,6 +18,7 @@ import {
   StatusPanel,
   StatusPill,
 } from '../common';
+import {describeCurrentEntry} from '../schedules';
 import {CountdownPill} from './CountdownPill';
 import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
 
@@ -82,6 +83,10 @@ function getModeText(t: TFunction, door: Door): string | undefined {
   }
   if (door.isOverridden || needsAttention(door)) {
     return undefined;
+  }
+  const entryText = describeCurrentEntry(t, door.plan);
+  if (entryText) {
+    return entryText;
   }
   return door.unlockScheduleName === null
     ? t('doors.onSchedule')

@@ -19,6 +19,7 @@ import {
   FaultBanner,
 } from '../commands';
 import {Button, GroupedList, Section, SegmentedControl} from '../common';
+import {FloorPlans} from '../schedules';
 import {FloorRow} from './FloorRow';
 
 const STATE_BY_ACTION = {
@@ -98,6 +99,7 @@ export function FloorList({cab, onRefresh}: Props) {
           />
         )}
         onRefresh={onRefresh}
+        ListFooterComponent={<FloorPlans floors={cab.floors} />}
         ListHeaderComponent={
           <View style={styles.header}>
             {faults.map(fault => (

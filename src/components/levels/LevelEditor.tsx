@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {AccessLevel} from '../../api/accessLevels';
 import type {AccessPoint, Schedule} from '../../api/accessPoints';
@@ -8,6 +9,7 @@ import {useToastStore} from '../../stores';
 import {Banner, DiscardGuard, FormTextField, IconButton} from '../common';
 import {EditorNotices} from '../editor';
 import {DetailScreen, ScrollContent} from '../layout';
+import {SchedulesLink} from '../schedules';
 import {DeleteLevelButton} from './DeleteLevelButton';
 import {DisabledEntrySection} from './DisabledEntrySection';
 import {EntrySection} from './EntrySection';
@@ -43,6 +45,7 @@ export function LevelEditor({
   onDuplicate,
 }: Props) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
   const hasEditPermission = useLevelPermission('levels.edit', level);
@@ -149,6 +152,7 @@ export function LevelEditor({
           />
         )}
         {canEdit && cardsSection}
+        <SchedulesLink onPress={() => navigation.navigate('Schedules', {})} />
       </ScrollContent>
       {level && (
         <LevelConflictSheet level={level} points={points} form={form} />

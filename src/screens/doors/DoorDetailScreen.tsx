@@ -3,6 +3,7 @@ import {IconButton, ItemPlaceholder} from '../../components/common';
 import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
 import {RecentEvents} from '../../components/events';
 import {DetailScreen, ScrollContent} from '../../components/layout';
+import {DoorPlan} from '../../components/schedules';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useDoor} from '../../queries/equipment';
@@ -56,6 +57,7 @@ export function DoorDetailScreen({
       <ScrollContent onRefresh={query.refetch}>
         <DoorStatus door={door} />
         <DoorControls door={door} />
+        <DoorPlan door={door} />
         <RecentEvents title={door.name} sourceId={doorId} />
       </ScrollContent>
     </DetailScreen>

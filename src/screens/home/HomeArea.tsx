@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ComingUp} from '../../components/calendar';
 import {EmptyState, ErrorBanner, Section} from '../../components/common';
 import {AlarmSummary, RecentEvents} from '../../components/events';
 import {
@@ -17,6 +18,7 @@ import {
 import {LockdownButton} from '../../components/lockdown';
 import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
+import {useCanViewCalendar} from '../../queries/calendar';
 import {useDashboardCounts} from '../../queries/dashboard';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -41,6 +43,7 @@ function HomeScreen() {
   const hasTasks = usePermittedTasks().length > 0;
   const canManage = useIsPermitted('operators.edit');
   const canViewDoors = useIsPermitted('doors.view');
+  const canViewCalendar = useCanViewCalendar();
   const canViewFloors = useIsPermitted('elevators.view');
 
   return (
@@ -57,15 +60,16 @@ function HomeScreen() {
             </Section>
             {isWide && <RecentEvents />}
           </View>
-          {(canViewDoors || canViewFloors) && (
+          {canViewCalendar && (
             <View style={[styles.column, isWide && styles.equipmentColumn]}>
-              <HomeEquipment />
+              {(canViewDoors || canViewFloors) && <HomeEquipment />}
+              <ComingUp />
             </View>
           )}
           {isTablet && !isWide && <RecentEvents />}
         </View>
         <ManageRows />
-        {!hasTasks && !canManage && (
+        {!hasTasks && !canManage && !canViewCalendar && (
           <EmptyState
             icon="denied"
             tone="neutral"

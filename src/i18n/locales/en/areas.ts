@@ -5,6 +5,7 @@ export const areas = {
   Events: 'Events',
   Cards: 'Cards',
   Levels: 'Levels',
+  Calendar: 'Calendar',
   Reports: 'Reports',
   Video: 'Video',
   Intrusion: 'Intrusion',

@@ -10,4 +10,11 @@ export const schedules = {
   hours: '{{start}} to {{end}}',
   overnight: '{{start}} to {{end}} the next day',
   separator: ', and ',
+  title: 'Weekly schedules',
+  schedule: 'Weekly schedule',
+  count_one: '{{count, number}} schedule',
+  count_other: '{{count, number}} schedules',
+  activeOnClosedDays: 'Also applies on closed days',
+  offOnClosedDays: 'Off on closed days',
+  readOnly: 'Your installer changes weekly schedules on the server.',
 };

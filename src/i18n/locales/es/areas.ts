@@ -5,6 +5,7 @@ export const areas = {
   Events: 'Eventos',
   Cards: 'Tarjetas',
   Levels: 'Niveles',
+  Calendar: 'Calendario',
   Reports: 'Informes',
   Video: 'Vídeo',
   Intrusion: 'Intrusión',

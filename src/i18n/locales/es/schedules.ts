@@ -10,4 +10,11 @@ export const schedules = {
   hours: 'de {{start}} a {{end}}',
   overnight: 'de {{start}} a {{end}} del día siguiente',
   separator: ', y ',
+  title: 'Horarios semanales',
+  schedule: 'Horario semanal',
+  count_one: '{{count, number}} horario',
+  count_other: '{{count, number}} horarios',
+  activeOnClosedDays: 'También se aplica en días cerrados',
+  offOnClosedDays: 'No se aplica en días cerrados',
+  readOnly: 'Su instalador modifica los horarios semanales en el servidor.',
 };

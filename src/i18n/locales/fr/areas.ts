@@ -5,6 +5,7 @@ export const areas = {
   Events: 'Événements',
   Cards: 'Badges',
   Levels: 'Niveaux',
+  Calendar: 'Calendrier',
   Reports: 'Rapports',
   Video: 'Vidéo',
   Intrusion: 'Intrusion',

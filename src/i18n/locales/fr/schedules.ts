@@ -10,4 +10,12 @@ export const schedules = {
   hours: 'de {{start}} à {{end}}',
   overnight: 'de {{start}} à {{end}} le lendemain',
   separator: ', et ',
+  title: 'Horaires hebdomadaires',
+  schedule: 'Horaire hebdomadaire',
+  count_one: '{{count, number}} horaire',
+  count_other: '{{count, number}} horaires',
+  activeOnClosedDays: 'S’applique aussi les jours fermés',
+  offOnClosedDays: 'Suspendu les jours fermés',
+  readOnly:
+    'Votre installateur modifie les horaires hebdomadaires sur le serveur.',
 };

@@ -1,0 +1,142 @@
+export const calendar = {
+  entry: 'Calendar entry',
+  newEntry: 'New entry',
+  addEntry: 'Add calendar entry',
+  comingUp: 'Coming up',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  allDay: 'All day',
+  allSites: 'All sites',
+  period: '{{start}} to {{end}}',
+  unavailable: 'The calendar could not be loaded.',
+  empty: {
+    editable:
+      'Nothing is planned. Add the public holidays, so that doors stay locked on those days.',
+    readOnly: 'Nothing is planned. The weekly schedules apply.',
+    day: 'No entries on this day.',
+  },
+  noSelection: {
+    title: 'Select an entry',
+    message: 'See when it applies and what it changes.',
+  },
+  fields: {
+    name: 'Name',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    startDay: 'Start day',
+    startTime: 'Start time',
+    endDay: 'End day',
+    endTime: 'End time',
+    period: 'When',
+    targets: 'Doors and floors',
+  },
+  chooseTargets: 'Choose doors and floors',
+  namePlaceholders: {
+    closed: 'For example, Snow day',
+    cardsOnly: 'For example, Floor cleaning',
+    unlocked: 'For example, Customer evening',
+  },
+  kindHints: {
+    closed:
+      'On closed days, weekly schedules are off for doors and cards. Round-the-clock schedules still apply.',
+    cardsOnly:
+      'The doors and floors need a card, even when their schedule would unlock them.',
+    unlocked: 'Anyone can enter without a card, also on a closed day.',
+  },
+  ended: 'This entry has ended.',
+  otherSites: 'This entry also covers other sites, so you cannot change it.',
+  save: 'Save entry',
+  saved: '“{{name}}” saved',
+  effects: {
+    title: 'What changes',
+    immediate: 'This takes effect as soon as you save.',
+    offline: 'Reconnect to see what changes.',
+    doorCount_one: '{{count, number}} door',
+    doorCount_other: '{{count, number}} doors',
+    floorCount_one: '{{count, number}} floor',
+    floorCount_other: '{{count, number}} floors',
+    doorsAndFloors: '{{doors}} and {{floors}}',
+    noTargets: 'No door or floor changes',
+    noLockHint:
+      'They are locked then anyway, or something else takes precedence.',
+    noUnlockHint:
+      'They are unlocked then anyway, or another entry takes precedence.',
+    closed: {
+      targets_one: '{{targets}} stays locked',
+      targets_other: '{{targets}} stay locked',
+      refusedCards_one: '{{count, number}} card opens nothing',
+      refusedCards_other: '{{count, number}} cards open nothing',
+    },
+    cardsOnly: {
+      targets_one: '{{targets}} needs a card',
+      targets_other: '{{targets}} need a card',
+      refusedCards_one: '{{count, number}} card is outside its hours',
+      refusedCards_other: '{{count, number}} cards are outside their hours',
+    },
+    unlocked: {
+      targets_one: '{{targets}} is open to everyone',
+      targets_other: '{{targets}} are open to everyone',
+    },
+    workingCards_one: '{{count, number}} card still works',
+    workingCards_other: '{{count, number}} cards still work',
+    outranked: {
+      title: 'A command or a lockdown takes precedence',
+      message: 'Until it ends, this entry does not apply to {{names}}.',
+    },
+  },
+  overlaps: {
+    title: 'At the same time',
+    higher: 'That entry applies where they overlap.',
+    equal: 'Both have the same effect where they overlap.',
+    lower: 'Your entry applies to the doors and floors that they share.',
+  },
+  conflict: {
+    title: 'Someone else changed this entry',
+    message: 'This is how it is saved now.',
+  },
+  deletion: {
+    label: 'Delete entry',
+    title: 'Delete “{{name}}”?',
+    closed:
+      'On those days, doors will unlock and cards will work by their weekly schedules.',
+    cardsOnly:
+      'Its doors and floors may then be unlocked by their weekly schedules.',
+    unlocked:
+      'Its doors and floors will follow their weekly schedules instead.',
+    done: '“{{name}}” deleted',
+  },
+  holidays: {
+    add: 'Add public holidays',
+    title: 'Public holidays',
+    country: 'Country',
+    chooseCountry: 'Choose a country',
+    region: 'Region',
+    wholeCountry: 'Whole country',
+    year: 'Year',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    empty: 'No public holidays are left in this year. Try the next one.',
+    addSelected: 'Add selected holidays',
+    addCount_one: 'Add {{count, number}} holiday',
+    addCount_other: 'Add {{count, number}} holidays',
+    added_one: '{{count, number}} holiday added',
+    added_other: '{{count, number}} holidays added',
+    credit: 'Dates from date-holidays and Wikipedia (CC BY-SA 3.0).',
+  },
+  errors: {
+    nameRequired: 'Enter a name',
+    nameTooLong: 'Use at most 60 characters',
+    targetsRequired: 'Choose at least one door or floor',
+    endBeforeStart: 'The end must come after the start',
+    endInPast: 'The end has already passed',
+    tooLong: 'Choose at most {{dayCount}} days',
+    unknownTarget: {
+      title: 'A site, door or floor no longer exists',
+      message: 'Check your selection, then save again.',
+    },
+    tooManyEntries: {
+      title: 'The calendar is full',
+      message: 'Delete some upcoming entries, then save again.',
+    },
+  },
+};
