@@ -32,7 +32,7 @@ test('an operator of one site', async ({app, page, request}) => {
   await app.getButton(/Ada Aalto/).click();
   await expect(app.getText('Also has access at other sites')).toBeVisible();
   await captureScreenshot(page, 'one-site-card');
-  await app.getButton('Close').click();
+  await app.getButton(/^(Back|Close)$/).click();
 
   await app.openArea('Levels');
   await expect(app.getButton(/^Facilities/)).toBeVisible();
