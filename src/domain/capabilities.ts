@@ -21,14 +21,16 @@ export function listUsableModules({
   return compareVersions(version, MIN_VERSION_WITH_MODULES) >= 0 ? modules : [];
 }
 
-/** True when the operator has `permission` and the server offers the module that it belongs to. */
+/** True when the operator has `permission` and the server offers the module that it belongs to. cards.view implies cards.lookup. */
 export function isPermitted(
   capabilities: Capabilities,
   permission: Permission,
 ): boolean {
   const moduleName = MODULE_BY_PERMISSION[permission];
+  const {permissions} = capabilities;
   return (
-    capabilities.permissions.includes(permission) &&
+    (permissions.includes(permission) ||
+      (permission === 'cards.lookup' && permissions.includes('cards.view'))) &&
     (moduleName === undefined ||
       listUsableModules(capabilities).includes(moduleName))
   );

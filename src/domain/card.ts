@@ -1,12 +1,14 @@
 import type {Card, CardListQuery} from '../api/cards';
 import {parseCardNumber} from '../generated/facilityCode';
 import {createSearchName, parseSearch} from '../generated/searchText';
+import {getDisplayState, isAfterPeriod} from '../generated/validityPeriod';
+import {addDaysToDate, DAY_MS, type SiteMinute} from './siteTime';
 
 export const CARD_STATES = ['active', 'suspended', 'expired', 'lost'] as const;
+export const EXPIRING_DAY_COUNT = 30;
+export const UNUSED_DAY_COUNTS = [30, 60, 90];
 
 export type CardFilter = Omit<CardListQuery, 'cursor' | 'limit'>;
-
-type CardValidity = Pick<Card, 'state' | 'validFrom' | 'expiresOn'>;
 
 export function getCardholderName(
   card: Pick<Card, 'firstName' | 'lastName'>,
@@ -14,26 +16,42 @@ export function getCardholderName(
   return `${card.firstName.trim()} ${card.lastName.trim()}`.trim();
 }
 
-/** Computed in the app because a cached card's `displayState` is outdated after the site's midnight. */
-export function getDisplayState(
-  {state, validFrom, expiresOn}: CardValidity,
-  siteDate: string,
-): Card['displayState'] {
-  if (expiresOn !== null && expiresOn < siteDate) {
-    return 'expired';
-  }
-  return state === 'active' && validFrom !== null && validFrom > siteDate
-    ? 'notYetValid'
-    : state;
+export function isExpiringWithin(
+  card: Card,
+  dayCount: number,
+  now: SiteMinute,
+): boolean {
+  return (
+    card.state === 'active' &&
+    card.expiresOn !== null &&
+    !isAfterPeriod(card, now) &&
+    card.expiresOn <= addDaysToDate(now.date, dayCount)
+  );
 }
 
-/** The offline counterpart of the server's search and filters. */
+function isUnusedFor(
+  {createdAt, lastUsedAt}: Card,
+  dayCount: number,
+  now: SiteMinute,
+): boolean {
+  const isOld = (time: string) =>
+    Date.parse(time) < now.epochMs - dayCount * DAY_MS;
+  return (
+    createdAt !== undefined &&
+    isOld(createdAt) &&
+    (lastUsedAt === undefined || isOld(lastUsedAt))
+  );
+}
+
+/** The offline counterpart of the server's search and filters. A cached `displayState` can be outdated. */
 export function matchesCardFilter(
   card: Card,
-  {search = '', state, accessLevelId, isWithoutPhoto}: CardFilter,
-  siteDate: string,
+  filter: CardFilter,
+  now: SiteMinute,
 ): boolean {
-  const displayState = getDisplayState(card, siteDate);
+  const {state, accessLevelId, department, expiresWithinDays, unusedForDays} =
+    filter;
+  const displayState = getDisplayState(card, now);
   const filterState = displayState === 'notYetValid' ? 'active' : displayState;
   return (
     (state === undefined ||
@@ -41,12 +59,15 @@ export function matchesCardFilter(
       (state === 'lost' && card.state === 'lost')) &&
     (accessLevelId === undefined ||
       card.accessLevelIds.includes(accessLevelId)) &&
-    (!isWithoutPhoto || card.photoId === null) &&
-    matchesCardSearch(card, search)
+    (department === undefined || card.department === department) &&
+    (!expiresWithinDays || isExpiringWithin(card, expiresWithinDays, now)) &&
+    (!unusedForDays || isUnusedFor(card, unusedForDays, now)) &&
+    (!filter.isWithoutPhoto || card.photoId === null) &&
+    matchesCardSearch(card, filter.search ?? '')
   );
 }
 
-/** Each word is a part of the name, the start of the number with or without its leading zeros, or a lost number. */
+/** Each word is a part of the name, the start of the number with or without its leading zeros, or a lent or lost number. */
 function matchesCardSearch(card: Card, search: string): boolean {
   const searchName = createSearchName(card.firstName, card.lastName);
   const numberValue = trimLeadingZeros(card.number);
@@ -59,6 +80,7 @@ function matchesCardSearch(card: Card, search: string): boolean {
         card.number.startsWith(word) ||
         numberValue.startsWith(word) ||
         numberValue === trimLeadingZeros(word) ||
+        card.loan?.number === trimLeadingZeros(word) ||
         card.lostNumbers?.includes(trimLeadingZeros(word)),
     )
   );
@@ -69,7 +91,8 @@ export function hasExactNumber(card: Card, search = ''): boolean {
   const exactNumber = parseCardNumber(search.trim());
   return (
     exactNumber !== null &&
-    [card.number, ...(card.lostNumbers ?? [])]
+    [card.number, card.loan?.number ?? [], card.lostNumbers ?? []]
+      .flat()
       .map(trimLeadingZeros)
       .includes(trimLeadingZeros(exactNumber))
   );

@@ -2,6 +2,8 @@ import * as yup from 'yup';
 import {hasErrorCode} from '../api/apiError';
 import type {Card} from '../api/cards';
 import type {Schemas} from '../api/types';
+import {parseCardNumber} from '../generated/facilityCode';
+import {hasOrderedDates} from '../generated/validityPeriod';
 import {CARD_STATES} from './card';
 import {listChangedFields, mergeFields, mergeIds} from './formValues';
 
@@ -9,6 +11,16 @@ export const MAX_NAME_LENGTH = 50;
 export const MAX_LEVEL_COUNT = 100;
 export const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 export const PIN_PATTERN = /^\d{4,6}$/;
+
+export const MAX_DEPARTMENT_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 1000;
+export const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+const MAX_EMAIL_LENGTH = 254;
+
+/** Converts "12-345" to 1200345, and only trims other text. */
+export function normalizeCardNumber(text: string): string {
+  return parseCardNumber(text.trim()) ?? text.trim();
+}
 
 function createNameSchema(requiredMessage: string) {
   return yup
@@ -24,11 +36,36 @@ export const cardFormSchema = yup.object({
   lastName: createNameSchema('cards.errors.lastNameRequired'),
   number: yup
     .string()
+    .transform(normalizeCardNumber)
+    .defined()
+    .matches(CARD_NUMBER_PATTERN, ({value}) =>
+      /^\d+-\d+$/.test(value)
+        ? 'cards.errors.facilityCodeInvalid'
+        : 'cards.errors.numberInvalid',
+    ),
+  department: yup
+    .string()
     .trim()
     .defined()
-    .matches(CARD_NUMBER_PATTERN, 'cards.errors.numberInvalid'),
+    .max(MAX_DEPARTMENT_LENGTH, 'cards.errors.departmentTooLong'),
+  email: yup
+    .string()
+    .trim()
+    .defined()
+    .max(MAX_EMAIL_LENGTH, 'cards.errors.emailInvalid')
+    .matches(EMAIL_PATTERN, {
+      message: 'cards.errors.emailInvalid',
+      excludeEmptyString: true,
+    }),
+  notes: yup
+    .string()
+    .trim()
+    .defined()
+    .max(MAX_NOTES_LENGTH, 'cards.errors.notesTooLong'),
   state: yup.string().oneOf(CARD_STATES).required(),
   validFrom: yup.string().nullable().defined(),
+  validFromTime: yup.string().nullable().defined(),
+  expiryTime: yup.string().nullable().defined(),
   expiresOn: yup
     .string()
     .nullable()
@@ -38,6 +75,12 @@ export const cardFormSchema = yup.object({
       'cards.errors.expiryBeforeStart',
       (expiresOn, {parent}) =>
         !expiresOn || !parent.validFrom || expiresOn >= parent.validFrom,
+    )
+    .test(
+      'timeOrder',
+      'cards.errors.endBeforeStart',
+      (expiresOn, {parent}) =>
+        expiresOn !== parent.validFrom || hasOrderedDates(parent),
     ),
   accessLevelIds: yup
     .array(yup.string().required())
@@ -75,7 +118,12 @@ export function getCardFormValues(card: Partial<Card> = {}): CardFormValues {
     number: card.number ?? '',
     state: card.state ?? 'active',
     validFrom: card.validFrom ?? null,
+    validFromTime: card.validFromTime ?? null,
     expiresOn: card.expiresOn ?? null,
+    expiryTime: card.expiryTime ?? null,
+    department: card.department ?? '',
+    email: card.email ?? '',
+    notes: card.notes ?? '',
     accessLevelIds: card.accessLevelIds ?? [],
     pin: '',
     isPinRemoved: false,
@@ -84,10 +132,24 @@ export function getCardFormValues(card: Partial<Card> = {}): CardFormValues {
   };
 }
 
-/** People who are enrolled one after another usually share their dates and levels. */
+/** People who are enrolled one after another usually share their department, dates and levels. */
 export function getNextCardFormValues(previousCard: Card): CardFormValues {
-  const {validFrom, expiresOn, accessLevelIds} = previousCard;
-  return getCardFormValues({validFrom, expiresOn, accessLevelIds});
+  const {
+    department,
+    validFrom,
+    validFromTime,
+    expiresOn,
+    expiryTime,
+    accessLevelIds,
+  } = previousCard;
+  return getCardFormValues({
+    department,
+    validFrom,
+    validFromTime,
+    expiresOn,
+    expiryTime,
+    accessLevelIds,
+  });
 }
 
 /** Keeps leading zeros. Returns undefined after the highest number. */
@@ -151,7 +213,12 @@ export function convertToCardInput(values: CardFormValues): CardInput {
     number: values.number,
     state: values.state,
     validFrom: values.validFrom,
+    validFromTime: values.validFrom && values.validFromTime,
     expiresOn: values.expiresOn,
+    expiryTime: values.expiresOn && values.expiryTime,
+    department: values.department || null,
+    email: values.email || null,
+    notes: values.notes || null,
     accessLevelIds: values.accessLevelIds,
     pin: values.isPinRemoved ? null : values.pin || undefined,
   };

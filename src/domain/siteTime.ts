@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60_000;
+export const DAY_MS = 24 * 60 * 60_000;
 /** Every time zone transition falls on a multiple of 15 minutes. */
 const TRANSITION_STEP_MS = 15 * 60_000;
 
@@ -19,6 +19,9 @@ export const OLDER_ZONE_BY_TIME_ZONE: Record<string, string> = {
 
 /** An instant as the site's calendar and wall clock show it: YYYY-MM-DD and HH:mm:ss. */
 export type SiteClock = {date: string; time: string};
+
+/** The start of a minute, with the site's date and HH:mm. */
+export type SiteMinute = {epochMs: number; date: string; timeOfDay: string};
 
 // On Hermes each Intl call crosses into the platform, which is too slow to repeat for every list row.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();

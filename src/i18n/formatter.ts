@@ -6,7 +6,11 @@ import {fr} from 'date-fns/locale/fr';
 import {parseISO} from 'date-fns/parseISO';
 import type {TFunction} from 'i18next';
 import type {DateRange} from '../domain/dateRange';
-import {addDaysToDate, convertToSiteClock} from '../domain/siteTime';
+import {
+  addDaysToDate,
+  convertToSiteClock,
+  type SiteMinute,
+} from '../domain/siteTime';
 import type {Language} from '../domain/languages';
 
 const MINUTE_MS = 60_000;
@@ -41,8 +45,23 @@ export function createFormatter({
   timeZone,
   getServerTime,
 }: FormatterOptions) {
+  let siteMinute: SiteMinute | undefined;
+
   function getSiteDate(instant: Instant = getServerTime()): string {
     return convertToSiteClock(instant, timeZone).date;
+  }
+
+  /** The same object until the minute ends, so that it can be a dependency of a hook. */
+  function getSiteMinute(): SiteMinute {
+    const epochMs = Math.floor(getServerTime() / MINUTE_MS) * MINUTE_MS;
+    if (siteMinute?.epochMs !== epochMs) {
+      siteMinute = {
+        epochMs,
+        date: getSiteDate(epochMs),
+        timeOfDay: formatTime(epochMs),
+      };
+    }
+    return siteMinute;
   }
 
   /** "09:41" */
@@ -73,15 +92,18 @@ export function createFormatter({
       : text;
   }
 
+  /** "11 Jan" */
+  function formatDayAndMonth(date: string): string {
+    return removeYear(formatDate(date));
+  }
+
   /** "4 Jan – 11 Jan 2027" */
   function formatDateRange({from, to}: DateRange): string {
     if (from === to) {
       return formatDate(to);
     }
     const isSameYear = from.slice(0, 4) === to.slice(0, 4);
-    const fromText = isSameYear
-      ? removeYear(formatDate(from))
-      : formatDate(from);
+    const fromText = isSameYear ? formatDayAndMonth(from) : formatDate(from);
     return `${fromText} – ${formatDate(to)}`;
   }
 
@@ -120,6 +142,8 @@ export function createFormatter({
   return {
     dateLocale,
     getSiteDate,
+    getSiteMinute,
+    formatDayAndMonth,
     formatTime,
     formatTimeWithSeconds,
     formatDate,

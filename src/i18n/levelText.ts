@@ -9,7 +9,7 @@ const MAX_NAMED_POINT_COUNT = 4;
 /** "12 doors · 3 floors" */
 export function describeLevelTargets(
   t: TFunction,
-  {doorCount, floorCount}: AccessLevelSummary,
+  {doorCount, floorCount}: Pick<AccessLevelSummary, 'doorCount' | 'floorCount'>,
 ): string {
   return joinDetails(
     doorCount > 0 && t('levels.door.count', {count: doorCount}),

@@ -18,7 +18,7 @@ const AREAS: Area[] = [
   {name: 'Doors', icon: 'door', permission: 'doors.view'},
   {name: 'Elevators', icon: 'elevator', permission: 'elevators.view'},
   {name: 'Events', icon: 'activity', permission: 'events.view'},
-  {name: 'Cards', icon: 'card', permission: 'cards.view'},
+  {name: 'Cards', icon: 'card', permission: 'cards.lookup'},
   {name: 'Levels', icon: 'key', permission: 'levels.view'},
   {name: 'Calendar', icon: 'calendar', permission: CALENDAR_PERMISSIONS},
   {name: 'Reports', icon: 'file', permission: 'reports.request'},

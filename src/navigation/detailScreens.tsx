@@ -11,6 +11,7 @@ import {SchedulesScreen} from '../screens/calendar/SchedulesScreen';
 import {CardHistoryScreen} from '../screens/cardHistory/CardHistoryScreen';
 import {CardImportScreen} from '../screens/cardImport/CardImportScreen';
 import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
+import {CardProfileScreen} from '../screens/cards/CardProfileScreen';
 import {DoorDetailScreen} from '../screens/doors/DoorDetailScreen';
 import {DoorResultsScreen} from '../screens/doors/DoorResultsScreen';
 import {CabDetailScreen} from '../screens/elevators/CabDetailScreen';
@@ -46,6 +47,7 @@ export function renderDetailScreens() {
       <Stack.Screen name="OperatorEditor" component={OperatorEditorScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
       <Stack.Screen name="CardEditor" component={CardEditorScreen} />
+      <Stack.Screen name="CardProfile" component={CardProfileScreen} />
       <Stack.Screen name="CardHistory" component={CardHistoryScreen} />
       <Stack.Screen name="CardImport" component={CardImportScreen} />
       <Stack.Screen name="AccessCheck" component={AccessCheckScreen} />

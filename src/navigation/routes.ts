@@ -30,8 +30,9 @@ export type DetailParamList = {
   EventDetail: {eventId: string};
   /** The events of one source, one card or the site. With `anchor`, it opens at that event. */
   EventHistory: EventScope & {title?: string; anchor?: EventSortKey};
-  /** Without `cardId`, creates a card. */
-  CardEditor: {cardId?: string; startsWithCamera?: boolean};
+  CardProfile: {cardId: string};
+  /** Without `cardId`, creates a card, starting from `number`. */
+  CardEditor: {cardId?: string; number?: string; startsWithCamera?: boolean};
   CardHistory: {cardId: string};
   CardImport: undefined;
   AccessCheck: AccessCheckInput;

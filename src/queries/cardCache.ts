@@ -3,6 +3,7 @@ import type {Card} from '../api/cards';
 import type {Schemas} from '../api/types';
 import {matchesCardFilter} from '../domain/card';
 import {hasCard, replaceCardInPages} from '../domain/cardPages';
+import type {SiteMinute} from '../domain/siteTime';
 import {
   CARD_SEARCH_QUERY_KEY,
   getCardQueryKey,
@@ -17,7 +18,7 @@ import {
 export function storeCardMessage(
   queryClient: QueryClient,
   {id, change, card}: Schemas['CardMessage'],
-  siteDate: string,
+  now: SiteMinute,
 ): boolean {
   const queryCache = queryClient.getQueryCache();
   const detailQuery = queryCache.find({queryKey: getCardQueryKey(id)});
@@ -31,7 +32,7 @@ export function storeCardMessage(
   function updateList(query: Query): boolean {
     const filter = query.meta?.cardFilter ?? {};
     const matchingCard =
-      card && matchesCardFilter(card, filter, siteDate) ? card : undefined;
+      card && matchesCardFilter(card, filter, now) ? card : undefined;
     const isListed = () =>
       hasCard(
         queryClient.getQueryData<CardPages>(query.queryKey)?.pages ?? [],

@@ -1,6 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
 import {removeCardPhoto, setCardPhoto} from '../api/cardPhotos';
+import {endLoan, lendSpare} from '../api/cardProfiles';
 import {
   createCard,
   deleteCard,
@@ -9,7 +10,11 @@ import {
   type Card,
 } from '../api/cards';
 import {reportCardFound} from '../api/revocations';
-import {convertToCardInput, type CardFormValues} from '../domain/cardForm';
+import {
+  convertToCardInput,
+  getCardFormValues,
+  type CardFormValues,
+} from '../domain/cardForm';
 import {
   CARD_SEARCH_QUERY_KEY,
   CARDS_QUERY_KEY,
@@ -111,5 +116,37 @@ export function useDeleteCard(cardId: string) {
     onSuccess() {
       reloadQueries(queryClient, {queryKey: CARD_SEARCH_QUERY_KEY});
     },
+  });
+}
+
+/** The input is the reason of a suspension. */
+export function useChangeCardState(card: Card, state: Card['state']) {
+  return useWrite({
+    ...useCardCacheUpdates(),
+    name: `cardState:${card.id}:${state}`,
+    send: (api, suspensionReason: string | undefined) =>
+      updateCard(api, card.id, {
+        ...convertToCardInput(getCardFormValues(card)),
+        state,
+        suspensionReason,
+        revision: card.revision,
+      }),
+  });
+}
+
+export function useLendSpare({id, revision}: Card) {
+  return useWrite({
+    ...useCardCacheUpdates(),
+    name: `cardLoan:${id}`,
+    send: (api, loan: {number: string; endsAt: string}) =>
+      lendSpare(api, id, {...loan, revision}),
+  });
+}
+
+export function useEndLoan(card: Card) {
+  return useWrite({
+    ...useCardCacheUpdates(),
+    name: `cardLoanEnd:${card.id}`,
+    send: api => endLoan(api, card),
   });
 }

@@ -17,9 +17,10 @@ import {
   moveExactNumberFirst,
   type CardFilter,
 } from '../domain/card';
+import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useFormatter} from '../i18n/useFormatter';
 import {useIsOnline} from '../session/connectionHooks';
-import {useApi} from '../session/sessionScope';
+import {useApi, useIsPermitted} from '../session/sessionScope';
 import {CURSOR_PAGING_OPTIONS, flattenPages, loadNextPage} from './paging';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 
@@ -30,6 +31,8 @@ export const CARD_SEARCH_QUERY_KEY = [...CARDS_QUERY_KEY, 'search'];
 const CARD_DETAILS_QUERY_KEY = [...CARDS_QUERY_KEY, 'detail'];
 export const ACCESS_CHECK_QUERY_KEY = [...CARDS_QUERY_KEY, 'accessCheck'];
 
+/** Only cards.view receives card messages. */
+const LOOKUP_POLL_INTERVAL_MS = 10_000;
 const SEARCH_PAGE_SIZE = 50;
 const OFFLINE_PAGE_SIZE = 200;
 
@@ -59,19 +62,35 @@ export function useCardSearch({
   state,
   accessLevelId,
   isWithoutPhoto,
+  department,
+  expiresWithinDays,
+  unusedForDays,
 }: CardFilter) {
   const api = useApi();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const siteDate = useFormatter().getSiteDate();
+  const canBrowse = useIsPermitted('cards.view');
+  const isOnScreen = useIsOnScreen();
+  const now = useFormatter().getSiteMinute();
   const filter = useMemo(
     () => ({
       search: search?.trim() || undefined,
       state,
       accessLevelId,
       isWithoutPhoto,
+      department,
+      expiresWithinDays,
+      unusedForDays,
     }),
-    [search, state, accessLevelId, isWithoutPhoto],
+    [
+      search,
+      state,
+      accessLevelId,
+      isWithoutPhoto,
+      department,
+      expiresWithinDays,
+      unusedForDays,
+    ],
   );
   const query = useInfiniteQuery({
     ...CURSOR_PAGING_OPTIONS,
@@ -79,6 +98,9 @@ export function useCardSearch({
     meta: {cardFilter: filter},
     queryFn: ({pageParam}) =>
       listCards(api, {...filter, cursor: pageParam, limit: SEARCH_PAGE_SIZE}),
+    // cards.lookup allows only a search.
+    enabled: canBrowse || filter.search !== undefined,
+    refetchInterval: !canBrowse && isOnScreen && LOOKUP_POLL_INTERVAL_MS,
     placeholderData: isOnline ? keepPreviousData : undefined,
   });
   const offlineQuery = useInfiniteQuery({
@@ -92,10 +114,10 @@ export function useCardSearch({
     // The previous filter's rows must not appear under a filter that excludes them.
     return query.isPlaceholderData
       ? cards?.filter(card =>
-          matchesCardFilter(card, {...filter, search: ''}, siteDate),
+          matchesCardFilter(card, {...filter, search: ''}, now),
         )
       : cards;
-  }, [query.data, query.isPlaceholderData, filter, siteDate]);
+  }, [query.data, query.isPlaceholderData, filter, now]);
   const offlineCards = useMemo(() => {
     if (!offlinePages) {
       return undefined;
@@ -104,9 +126,9 @@ export function useCardSearch({
     const newestCards = indexNewestCards(queryClient);
     const matches = flattenPages(offlinePages)
       .map(card => newestCards.get(card.id) ?? card)
-      .filter(card => matchesCardFilter(card, filter, siteDate));
+      .filter(card => matchesCardFilter(card, filter, now));
     return moveExactNumberFirst(matches, filter.search);
-  }, [queryClient, offlinePages, filter, siteDate]);
+  }, [queryClient, offlinePages, filter, now]);
   const isFromOfflineCache =
     offlineCards !== undefined &&
     (loadedCards === undefined ||
@@ -138,6 +160,7 @@ export function useCard(cardId: string | undefined) {
     initialData: () =>
       cardId ? indexNewestCards(queryClient).get(cardId) : undefined,
     staleTime: 0,
+    refetchInterval: !useIsPermitted('cards.view') && LOOKUP_POLL_INTERVAL_MS,
   });
 }
 

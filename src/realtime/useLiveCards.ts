@@ -24,7 +24,7 @@ const MAX_OFFLINE_REFETCH_DELAY_MS = 120_000;
 /** Stores the card that a message carries, and refetches only what cannot be derived from it. */
 export function useLiveCards(): void {
   const queryClient = useQueryClient();
-  const {getSiteDate} = useFormatter();
+  const {getSiteMinute} = useFormatter();
   const refetchCards = useDelayedRefetch(CARDS_QUERY_KEY, MAX_REFETCH_DELAY_MS);
   const refetchSearches = useDelayedRefetch(
     CARD_SEARCH_QUERY_KEY,
@@ -49,13 +49,13 @@ export function useLiveCards(): void {
   useSocketMessages('card', messages => {
     for (const message of messages) {
       if (message.card) {
-        if (!storeCardMessage(queryClient, message, getSiteDate())) {
+        if (!storeCardMessage(queryClient, message, getSiteMinute())) {
           refetchSearches();
         }
         refetchAccessChecks();
         refetchLostNumbers();
       } else if (message.change === 'deleted') {
-        storeCardMessage(queryClient, message, getSiteDate());
+        storeCardMessage(queryClient, message, getSiteMinute());
         refetchCards();
       } else {
         refetchAllCards();

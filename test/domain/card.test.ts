@@ -1,11 +1,13 @@
-import {
-  getDisplayState,
-  matchesCardFilter,
-  moveExactNumberFirst,
-} from '../../src/domain/card';
+import {matchesCardFilter, moveExactNumberFirst} from '../../src/domain/card';
+import {getDisplayState} from '../../src/generated/validityPeriod';
 import {buildCard} from '../support/cardBuilders';
 
 const TODAY = '2027-01-11';
+const NOW = {
+  epochMs: Date.parse('2027-01-11T15:00Z'),
+  date: TODAY,
+  timeOfDay: '15:00',
+};
 
 describe('getDisplayState', () => {
   it.each([
@@ -13,10 +15,12 @@ describe('getDisplayState', () => {
     [{expiresOn: '2027-01-10'}, 'expired'],
     [{expiresOn: '2027-01-10', state: 'lost'}, 'expired'],
     [{validFrom: TODAY}, 'active'],
+    [{expiresOn: TODAY, expiryTime: '15:00'}, 'expired'],
+    [{validFrom: TODAY, validFromTime: '15:01'}, 'notYetValid'],
     [{validFrom: '2027-01-12'}, 'notYetValid'],
     [{validFrom: '2027-01-12', state: 'suspended'}, 'suspended'],
   ] as const)('shows %j as %s', (overrides, expectedState) => {
-    expect(getDisplayState(buildCard(overrides), TODAY)).toBe(expectedState);
+    expect(getDisplayState(buildCard(overrides), NOW)).toBe(expectedState);
   });
 });
 
@@ -39,7 +43,7 @@ describe('matchesCardFilter', () => {
     [{accessLevelId: 'level-2'}, false],
     [{isWithoutPhoto: true}, false],
   ] as const)('returns for %j %s', (filter, isMatch) => {
-    expect(matchesCardFilter(card, filter, TODAY)).toBe(isMatch);
+    expect(matchesCardFilter(card, filter, NOW)).toBe(isMatch);
   });
 });
 
@@ -53,7 +57,7 @@ describe('card search', () => {
   it.each(['Okafor, Zoe', 'jean-pierre', '0042', '421', '04217'])(
     'finds the card by "%s", as the server does',
     search => {
-      expect(matchesCardFilter(card, {search}, TODAY)).toBe(true);
+      expect(matchesCardFilter(card, {search}, NOW)).toBe(true);
     },
   );
 
@@ -72,7 +76,7 @@ describe('card search', () => {
     ['❤️', 'Ann', 'Reed', false],
   ])('for "%s" matches %s / %s: %s', (search, firstName, lastName, isMatch) => {
     expect(
-      matchesCardFilter(buildCard({firstName, lastName}), {search}, TODAY),
+      matchesCardFilter(buildCard({firstName, lastName}), {search}, NOW),
     ).toBe(isMatch);
   });
 
@@ -83,7 +87,7 @@ describe('card search', () => {
   });
 
   it('does not match the middle of a number, as the server does not', () => {
-    expect(matchesCardFilter(card, {search: '217'}, TODAY)).toBe(false);
+    expect(matchesCardFilter(card, {search: '217'}, NOW)).toBe(false);
   });
 });
 
@@ -91,12 +95,27 @@ describe('a lost card in the offline list', () => {
   it('matches the Lost filter past its expiry', () => {
     const card = buildCard({state: 'lost', expiresOn: '2020-01-01'});
 
-    expect(matchesCardFilter(card, {state: 'lost'}, '2027-01-11')).toBe(true);
+    expect(matchesCardFilter(card, {state: 'lost'}, NOW)).toBe(true);
   });
 
   it('leads from its number to the replacement', () => {
     const card = buildCard({lostNumbers: ['2002']});
 
-    expect(matchesCardFilter(card, {search: '02002'}, '2027-01-11')).toBe(true);
+    expect(matchesCardFilter(card, {search: '02002'}, NOW)).toBe(true);
   });
+});
+
+it.each([
+  [{department: 'Sales'}, {department: 'IT'}, false],
+  [{expiresWithinDays: 30}, {expiresOn: '2027-02-10'}, true],
+  [{expiresWithinDays: 30}, {expiresOn: '2027-02-11'}, false],
+  [{unusedForDays: 30}, {createdAt: '2026-01-01T00:00Z'}, true],
+  [{unusedForDays: 30}, {createdAt: '2027-01-01T00:00Z'}, false],
+  [
+    {unusedForDays: 30},
+    {createdAt: '2026-01-01T00:00Z', lastUsedAt: '2027-01-01T00:00Z'},
+    false,
+  ],
+])('the filter %j on a card with %j gives %s', (filter, overrides, isMatch) => {
+  expect(matchesCardFilter(buildCard(overrides), filter, NOW)).toBe(isMatch);
 });

@@ -33,8 +33,8 @@ test(
     await app.openArea('Cards');
     for (const number of ['1001', '1002']) {
       await app.getButton(new RegExp(number)).click();
-      await expect(app.getButton('Remove Data center')).toBeVisible();
-      await app.getButton(/^(Back|Close)$/).click();
+      await expect(app.getButton(/^Data center/)).toBeVisible();
+      await app.showList();
     }
   },
 );

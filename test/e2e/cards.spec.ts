@@ -62,9 +62,12 @@ test('replacing a lost card lets the new number in and denies the old one', asyn
   await app.openArea('Cards');
 
   await app.getButton(/^Mei Lin/).click();
-  await app.getButton(/^Replace lost card/).click();
+  await app.getButton('Lost').click();
+  await app.confirmSheet('Report lost');
+  await app.getButton('Replace').click();
   await app.getField('New card number').fill('2002');
   await app.confirmSheet('Replace card');
+  await app.getButton('Edit card').click();
   await expect(app.getField('Card number')).toHaveValue('2002');
   await expect(app.getText(/^The doors have/)).toBeVisible();
   for (const cardNumber of ['1001', '2002']) {
@@ -79,4 +82,17 @@ test('replacing a lost card lets the new number in and denies the old one', asyn
         expect.objectContaining({type: 'AccessGranted', cardNumber: '2002'}),
       ]),
     );
+});
+
+test("an unknown card's event enrolls its number", async ({app, simulator}) => {
+  await simulator.post('/swipes', {
+    data: {doorId: DOOR_ID, cardNumber: '7700123'},
+  });
+  await app.signIn();
+  await app.openArea('Events');
+  await app.getButton(/^Access denied/).click();
+
+  await app.getButton(/^Enroll this card/).click();
+
+  await expect(app.getField('Card number')).toHaveValue('7700123');
 });

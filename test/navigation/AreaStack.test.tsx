@@ -124,6 +124,7 @@ describe('an edited card that another detail covers', () => {
     ]);
     await rotateToWideLayout();
     await pressButton(/Mei Lin/);
+    await pressButton('Edit card');
     fillField('First name', 'Mia');
     await pressButton(/^Check access/);
     await pressButton(/7001/);
@@ -141,7 +142,7 @@ describe('an edited card that another detail covers', () => {
     await pressButton('Discard');
     await advanceTime();
 
-    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Ada');
+    expect(screen.getByRole('heading', {name: 'Ada Lin'})).toBeOnTheScreen();
   });
 });
 
@@ -153,6 +154,7 @@ describe('a press on another row', () => {
     ]);
     await rotateToWideLayout();
     await pressButton(/Mei Lin/);
+    await pressButton('Edit card');
     return app;
   }
 
@@ -168,7 +170,7 @@ describe('a press on another row', () => {
     await sendResponse();
     await advanceTime();
 
-    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Ada');
+    expect(screen.getByRole('heading', {name: 'Ada Lin'})).toBeOnTheScreen();
   });
 
   it('asks during a crop, and then opens that row', async () => {
@@ -179,6 +181,6 @@ describe('a press on another row', () => {
     await pressButton('Discard');
     await advanceTime();
 
-    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Ada');
+    expect(screen.getByRole('heading', {name: 'Ada Lin'})).toBeOnTheScreen();
   });
 });

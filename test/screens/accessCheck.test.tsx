@@ -130,7 +130,7 @@ describe('access check', () => {
 
     await pressButton('View card');
 
-    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Mei');
+    expect(screen.getByRole('heading', {name: 'Mei Lin'})).toBeOnTheScreen();
   });
 
   it('opens a level that would allow the door', async () => {

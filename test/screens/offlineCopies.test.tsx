@@ -107,7 +107,7 @@ describe('a card that changed after it was last shown', () => {
 
     await pressButton(/Mei Lin/);
 
-    expect(screen.getByRole('radio', {name: 'Lost'})).toBeChecked();
+    expect(screen.getByRole('button', {name: 'Replace'})).toBeDisabled();
   });
 });
 

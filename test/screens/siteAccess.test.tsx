@@ -24,6 +24,7 @@ async function openCardWithLevels(accessLevelIds: string[]) {
   await renderSignedInApp({server, session});
   await openArea('Cards');
   await pressButton(new RegExp(card.number));
+  await pressButton('Edit card');
 }
 
 describe('a card that also has access at another site', () => {

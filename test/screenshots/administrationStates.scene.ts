@@ -54,6 +54,9 @@ test('long names in administration', async ({app, api, page, server}) => {
   await captureScreenshot(page, 'long-cards');
 
   await app.getButton(/^Aaliyah Wolf/).click();
+  await captureScreenshot(page, 'long-card-profile');
+
+  await app.getButton('Edit card').click();
   await captureScreenshot(page, 'long-card-editor');
 
   await app.getButton(/^Replace lost card/).click();
@@ -101,8 +104,9 @@ test('loading and errors in administration', async ({app, page}) => {
     app.openArea('Audit'),
   );
   await app.openArea('Cards');
+  await app.getButton('State').click();
   await captureLoadingAndError(page, 'cards', /\/cards\?.*state=/, () =>
-    app.getButton('Suspended').click(),
+    page.getByRole('radio', {name: 'Suspended'}).click(),
   );
 });
 
@@ -131,6 +135,7 @@ test('pending sync and discard prompt', async ({app, page, simulator}) => {
     .click();
   await captureScreenshot(page, 'card-sync-pending');
 
+  await app.getButton('Edit card').click();
   await page.getByRole('radio', {name: 'Lost'}).click();
   await captureScreenshot(page, 'card-lost');
 });

@@ -24,6 +24,7 @@ test('cards', async ({app, api, page, context}) => {
 
   await app.getButton('No photo').click();
   await app.getButton(new RegExp(card.number)).click();
+  await app.getButton('Edit card').click();
   await captureScreenshot(page, 'card-editor');
 
   await app.getButton('Change photo').click();
@@ -71,7 +72,9 @@ test('cards', async ({app, api, page, context}) => {
 
   await context.setOffline(true);
   await captureScreenshot(page, 'card-offline');
-  await app.getButton(/^(Back|Close)$/).click();
+  await app.getButton('Back').click();
+  await expect(app.getButton('Edit card')).toBeVisible();
+  await app.showList();
   await search.fill('an');
   await captureScreenshot(page, 'cards-offline');
 });
@@ -147,7 +150,8 @@ test.describe('without cards', () => {
     await captureScreenshot(page, 'cards-empty');
 
     await createCard(api, '1001', 'Mei Lin');
-    await app.getButton('Lost').click();
+    await app.getButton('State').click();
+    await page.getByRole('radio', {name: 'Lost'}).click();
     await expect(app.getButton('Show all cards')).toBeVisible();
     await captureScreenshot(page, 'cards-empty-filter');
 

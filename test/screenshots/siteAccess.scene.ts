@@ -30,6 +30,7 @@ test('an operator of one site', async ({app, page, request}) => {
 
   await app.openArea('Cards');
   await app.getButton(/Ada Aalto/).click();
+  await app.getButton('Edit card').click();
   await expect(app.getText('Also has access at other sites')).toBeVisible();
   await captureScreenshot(page, 'one-site-card');
   await app.getButton(/^(Back|Close)$/).click();

@@ -23,6 +23,7 @@ const LEVELS: Schemas['AccessLevelSummary'][] = [
 /** Responds to reads with `cards`, and accepts every write. A created card has the id "new-card". */
 export function serveCards(server: FakeServer, cards: Card[]): void {
   server.respond('GET /access-levels', buildPage(LEVELS));
+  server.respond('GET /departments', buildPage(['Engineering', 'Sales']));
   server.respond('GET /cards', buildCardPage(cards));
   server.respond('POST /cards', ({body}) => {
     const card = storeCard(buildCard({id: 'new-card', revision: 0}), body);
@@ -32,6 +33,10 @@ export function serveCards(server: FakeServer, cards: Card[]): void {
   for (const card of cards) {
     const path = `/cards/${card.id}`;
     server.respond(`GET ${path}`, card);
+    server.respond(`GET ${path}/grants`, {
+      levels: [],
+      unsyncedAccessPointNames: [],
+    });
     server.respond(`PUT ${path}`, ({body}) => storeCard(card, body));
     server.respond(`POST ${path}/replacement`, ({body}) =>
       storeCard(card, body),
@@ -71,9 +76,16 @@ export async function openCardList(cards: Card[], session?: Session) {
   return app;
 }
 
-export async function openCard(card = buildCard(), session?: Session) {
+export async function openProfile(card = buildCard(), session?: Session) {
   const app = await openCardList([card], session);
   await pressButton(new RegExp(card.number));
+  return app;
+}
+
+/** Opens the editor through the profile. */
+export async function openCard(card = buildCard(), session?: Session) {
+  const app = await openProfile(card, session);
+  await pressButton('Edit card');
   return app;
 }
 

@@ -6,7 +6,7 @@ import {
   isAfterPeriod,
   isBeforePeriod,
   type ValidityPeriod,
-} from './validityPeriod.js';
+} from '../sharedRules/validityPeriod.js';
 
 export const cardStateSchema = z
   .enum(['active', 'suspended', 'lost', 'expired'])

@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {hasOrderedDates, isAfterPeriod} from '../access/validityPeriod.js';
+import {hasOrderedDates, isAfterPeriod} from '../sharedRules/validityPeriod.js';
 import type {LevelNames} from '../accessLevels/repository.js';
 import type {AccessLevelSummary} from '../accessLevels/schemas.js';
 import type {AuditSnapshot} from '../audit/repository.js';

@@ -1,5 +1,8 @@
 import {createHash} from 'node:crypto';
-import {hasOrderedDates} from '../access/validityPeriod.js';
+import {
+  getDisplayState,
+  hasOrderedDates,
+} from '../sharedRules/validityPeriod.js';
 import type {LocalTime} from '../common/localTime.js';
 import type {CardBatch, CardBatchEffect} from './batchSchemas.js';
 import type {CardChange} from './bulkUpdateService.js';
@@ -8,7 +11,6 @@ import {
   mergeCardFields,
   type CardFields,
 } from './cardFields.js';
-import {getDisplayState} from './readService.js';
 import {MAX_LEVELS_PER_CARD, type Card} from './schemas.js';
 
 type Outcome = 'changed' | 'unchanged' | 'lost' | 'conflict';

@@ -1,4 +1,4 @@
-import {hasOrderedDates} from '../access/validityPeriod.js';
+import {hasOrderedDates} from '../sharedRules/validityPeriod.js';
 import {ProblemError} from '../common/problem.js';
 import type {NewCard} from './schemas.js';
 

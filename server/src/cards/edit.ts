@@ -4,6 +4,7 @@ import {requirePermission, type Actor} from '../authorization/actor.js';
 import type {SyncCause} from '../cardSync/priorities.js';
 import type {Queryable} from '../db/pool.js';
 import {encryptPin} from '../secrets/pinEncryption.js';
+import {getDisplayState} from '../sharedRules/validityPeriod.js';
 import {createCardEditEntry} from './audit.js';
 import {
   isCredentialChanged,
@@ -18,7 +19,7 @@ import {isRenumbered} from './cardNumber.js';
 import {getLevelNames, requireSupportedPin} from './checks.js';
 import type {CardWriteContext} from './context.js';
 import {releaseSpares} from './loanRelease.js';
-import {getDisplayState, getLocalTime} from './readService.js';
+import {getLocalTime} from './readService.js';
 import type {Card} from './schemas.js';
 import {requireCardChangeSites} from './siteRules.js';
 import {replaceLevelAssignments, updateCards} from './writeRepository.js';

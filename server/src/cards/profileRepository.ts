@@ -1,11 +1,13 @@
 import type {SiteScope} from '../authorization/siteAccess.js';
 import type {Queryable} from '../db/pool.js';
 import {createSiteCondition} from '../db/siteCondition.js';
-import type {
-  CardAccess,
-  UnknownCard,
-  UnknownCardQuery,
-} from './profileSchemas.js';
+import type {UnknownCard, UnknownCardQuery} from './profileSchemas.js';
+
+type LevelGrants = {
+  id: string;
+  name: string;
+  grants: {scheduleId: string; doorNames: string[]; floorNames: string[]}[];
+};
 
 export async function findDepartments(
   database: Queryable,
@@ -29,19 +31,18 @@ export async function findLevelGrants(
   database: Queryable,
   scope: SiteScope,
   accessLevelIds: string[],
-): Promise<CardAccess['levels']> {
-  const {rows} = await database.query<CardAccess['levels'][number]>(
+): Promise<LevelGrants[]> {
+  const {rows} = await database.query<LevelGrants>(
     `SELECT id, name, ARRAY(
        SELECT json_build_object(
-         'scheduleId', schedule_id, 'scheduleName', schedules.name,
+         'scheduleId', schedule_id,
          'doorNames', coalesce(array_agg(point.name ORDER BY point.name) FILTER (WHERE point.type = 'door'), '{}'),
          'floorNames', coalesce(array_agg(point.name ORDER BY point.name) FILTER (WHERE point.type = 'floor'), '{}')
        )
        FROM access_grants
        JOIN access_points AS point ON point.id = access_point_id
-       JOIN schedules ON schedules.id = schedule_id
        WHERE access_level_id = access_levels.id AND ${createSiteCondition('point.site_id', '$2')}
-       GROUP BY schedule_id, schedules.name ORDER BY count(*) DESC, schedules.name
+       GROUP BY schedule_id ORDER BY count(*) DESC, schedule_id
      ) AS grants
      FROM access_levels WHERE id = ANY($1) ORDER BY normalized_name`,
     [accessLevelIds, scope.siteIds],
@@ -85,7 +86,7 @@ export async function findUnknownCards(
        AND CASE WHEN card_number ~ '^[0-9]{1,20}$'
          THEN NOT EXISTS (SELECT FROM card_numbers WHERE number_value = card_number::numeric) END
      ORDER BY time, id LIMIT $4`,
-    [doorId, since, scope.siteIds, limit],
+    [doorId, new Date(since), scope.siteIds, limit],
   );
   return rows.map(({number, time}) => ({
     doorId,

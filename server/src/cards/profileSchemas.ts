@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {equipmentIdSchema, timestampSchema} from '../common/schemas.js';
+import {scheduleSchema} from '../schedules/schedule.js';
 
 export const cardAccessSchema = z
   .object({
@@ -10,8 +11,8 @@ export const cardAccessSchema = z
         grants: z
           .array(
             z.object({
-              scheduleId: z.string(),
-              scheduleName: z.string(),
+              schedule: scheduleSchema,
+
               doorNames: z.array(z.string()),
               floorNames: z.array(z.string()),
             }),

@@ -4,6 +4,7 @@ import {
   type Actor,
 } from '../authorization/actor.js';
 import {createSinglePage, type Page} from '../common/pagination.js';
+import {resolveSchedules} from '../schedules/catalog.js';
 import {
   findDepartments,
   findLevelGrants,
@@ -64,8 +65,22 @@ export async function getCardAccess(
   cardId: string,
 ): Promise<CardAccess> {
   const card = await getCard(context, cardId);
+  const levels = await findLevelGrants(
+    context.database,
+    actor,
+    card.accessLevelIds,
+  );
   return {
-    levels: await findLevelGrants(context.database, actor, card.accessLevelIds),
+    levels: levels.map(level => ({
+      ...level,
+      grants: resolveSchedules(context.installation, level.grants).map(
+        ({schedule, doorNames, floorNames}) => ({
+          schedule,
+          doorNames,
+          floorNames,
+        }),
+      ),
+    })),
     unsyncedAccessPointNames: await findUnsyncedAccessPointNames(
       context.database,
       actor,

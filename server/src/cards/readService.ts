@@ -1,7 +1,6 @@
 import type {Pool} from 'pg';
 import {z} from 'zod';
-import type {CardValidity} from '../access/decideAccess.js';
-import {isAfterPeriod, isBeforePeriod} from '../access/validityPeriod.js';
+import {getDisplayState} from '../sharedRules/validityPeriod.js';
 import {countLevelCards} from '../accessLevels/repository.js';
 import {convertToLocalTime, type LocalTime} from '../common/localTime.js';
 import {createKeysetPage, decodeCursor} from '../common/pagination.js';
@@ -121,17 +120,6 @@ export async function getCards(
   const localTime = getLocalTime(context);
   const cards = await findCards(database, cardIds);
   return cards.map(card => convertToCard(card, localTime));
-}
-
-export function getDisplayState(
-  card: CardValidity,
-  localTime: LocalTime,
-): Card['displayState'] {
-  if (isAfterPeriod(card, localTime)) {
-    return 'expired';
-  }
-  const isNotYetValid = isBeforePeriod(card, localTime);
-  return card.state === 'active' && isNotYetValid ? 'notYetValid' : card.state;
 }
 
 export function getLocalTime(context: {installation: Installation}): LocalTime {

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {cardStateSchema} from '../access/decideAccess.js';
-import {hasOrderedDates} from '../access/validityPeriod.js';
+import {hasOrderedDates} from '../sharedRules/validityPeriod.js';
 import {syncFailureReasonSchema} from '../cardSync/schemas.js';
 import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
 import {revisionSchema} from '../common/revision.js';

@@ -1,7 +1,7 @@
 import type {LocalTime} from '../common/localTime.js';
 import type {Queryable} from '../db/pool.js';
 
-/** `isOutsideTimes` of access/validityPeriod.ts, for the date $1 and the time of day $2. */
+/** `isOutsideTimes` of sharedRules/validityPeriod.ts, for the date $1 and the time of day $2. */
 const IS_OUTSIDE_TIMES = `(
   valid_from_time IS NOT NULL AND (valid_from, valid_from_time) > ($1, $2)
   OR expiry_time IS NOT NULL AND (expires_on, expiry_time) <= ($1, $2)

@@ -1,4 +1,4 @@
-import {isOutsideTimes} from '../access/validityPeriod.js';
+import {isOutsideTimes} from '../sharedRules/validityPeriod.js';
 import type {LocalTime} from '../common/localTime.js';
 import type {Queryable} from '../db/pool.js';
 import {createSearchName} from '../sharedRules/searchText.js';

@@ -13,6 +13,7 @@ import {
   postAssignments,
   postBatch,
   postCard,
+  postImport,
   postLoan,
   putCard,
   waitForSyncStatus,
@@ -119,6 +120,19 @@ describe('a spare', () => {
       'CARD_NUMBER_IN_USE',
       'CARD_NUMBER_IN_USE',
     ]);
+  });
+
+  it("is not taken for the borrower's card by an import", async () => {
+    const {card, spareNumber} = await createLoan();
+
+    const {body} = await postImport(
+      api,
+      `Card number,First name,Last name\n${spareNumber},Ann,Reed`,
+      {updateExisting: true},
+    );
+
+    expect(body.code).toBe('IMPORT_HAS_PROBLEMS');
+    expect((await getCard(api, card.id)).firstName).toBe('Sam');
   });
 
   it("can become the borrower's own card", async () => {

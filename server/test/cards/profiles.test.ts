@@ -134,7 +134,7 @@ describe('cards.lookup', () => {
         {
           name: level.name,
           grants: [
-            {scheduleId: 'always', doorNames: [doorName], floorNames: []},
+            {schedule: {id: 'always'}, doorNames: [doorName], floorNames: []},
           ],
         },
       ],

@@ -71,7 +71,7 @@ export function AccessResult({
             icon="card"
             variant="secondary"
             isCompact
-            onPress={() => openDetail({name: 'CardEditor', params: {cardId}})}
+            onPress={() => openDetail({name: 'CardProfile', params: {cardId}})}
           />
         )}
       </ResultPanel>

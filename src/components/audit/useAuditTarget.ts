@@ -45,7 +45,7 @@ export function useAuditTarget({
     case 'cards':
       return hasErrorCode(card.error, 'NOT_FOUND')
         ? {area, route: null}
-        : {area, route: {name: 'CardEditor', params: {cardId: targetId}}};
+        : {area, route: {name: 'CardProfile', params: {cardId: targetId}}};
     case 'levels':
       return levels?.some(isTarget)
         ? {area, route: {name: 'LevelEditor', params: {levelId: targetId}}}

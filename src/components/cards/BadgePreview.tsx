@@ -3,8 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {createJpegUri} from '../../api/cardPhotos';
 import type {Card} from '../../api/cards';
-import {getCardholderName, getDisplayState} from '../../domain/card';
-import type {CardFormValues, PhotoChange} from '../../domain/cardForm';
+import {getCardholderName} from '../../domain/card';
+import {
+  normalizeCardNumber,
+  type CardFormValues,
+  type PhotoChange,
+} from '../../domain/cardForm';
+import {getDisplayState} from '../../generated/validityPeriod';
 import {useIsLargeText} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useCardPhotoUri} from '../../queries/cardPhotos';
@@ -27,7 +32,7 @@ type Props = PropsWithChildren<{
 /** The badge as it will be after saving. `children` are the photo controls. */
 export function BadgePreview({card, values, photoChange, children}: Props) {
   const {t} = useTranslation();
-  const {getSiteDate} = useFormatter();
+  const {getSiteMinute} = useFormatter();
   const {width} = useWindowDimensions();
   const isStacked = useIsLargeText();
   const photoSize = isStacked
@@ -39,7 +44,7 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
   const storedUri = useCardPhotoUri(cardId, photoId, 'full') ?? thumbnailUri;
   const uri = photoChange ? createJpegUri(photoChange) : storedUri;
   const name = getCardholderName(values);
-  const state = getDisplayState(values, getSiteDate());
+  const state = getDisplayState(values, getSiteMinute());
 
   return (
     <View style={[styles.badge, !isStacked && styles.sideBySide]}>
@@ -71,7 +76,9 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
             style={styles.number}
           >
             {values.number
-              ? t('cards.numberLabel', {number: values.number})
+              ? t('cards.numberLabel', {
+                  number: normalizeCardNumber(values.number),
+                })
               : t('cards.noNumber')}
           </AppText>
           {state !== 'active' && <CardStatePill state={state} />}

@@ -8,6 +8,7 @@ import {
   type CardFormValues,
 } from '../../domain/cardForm';
 import {listChangedFields} from '../../domain/formValues';
+import {formatDateWithTime} from '../../i18n/cardText';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, spacing} from '../../theme';
 import {AppText, Panel} from '../common';
@@ -108,16 +109,23 @@ function CardChanges({card, form: {base, values, photoChange}}: Props) {
 
 function useFormatValues() {
   const {t} = useTranslation();
-  const {formatDate} = useFormatter();
+  const formatter = useFormatter();
   const getLevelName = useLevelNames();
 
   return ({validFrom, expiresOn, ...values}: CardFormValues) => ({
     firstName: values.firstName,
     lastName: values.lastName,
     number: values.number,
+    department: values.department || t('audit.noValue'),
+    email: values.email || t('audit.noValue'),
+    notes: values.notes || t('audit.noValue'),
     state: t(`cards.states.${values.state}`),
-    validFrom: validFrom ? formatDate(validFrom) : t('cards.validNow'),
-    expiresOn: expiresOn ? formatDate(expiresOn) : t('cards.neverExpires'),
+    validFrom: validFrom
+      ? formatDateWithTime(formatter, validFrom, values.validFromTime)
+      : t('cards.validNow'),
+    expiresOn: expiresOn
+      ? formatDateWithTime(formatter, expiresOn, values.expiryTime)
+      : t('cards.neverExpires'),
     accessLevelIds:
       values.accessLevelIds.map(getLevelName).sort().join(', ') ||
       t('cards.levels.noLevels'),

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
 import {getNextCardNumber} from '../../domain/cardForm';
@@ -23,6 +24,7 @@ import {CardFields} from './CardFields';
 import {CardFoundSheet, type FoundCard} from './CardFoundSheet';
 import {CardConflictSheet} from './CardConflictSheet';
 import {DeleteCardButton} from './DeleteCardButton';
+import {ReadCardSheet} from './ReadCardSheet';
 import {ReplaceCardSheet} from './ReplaceCardSheet';
 import {SyncNotice} from './SyncNotice';
 import {useCameraShortcut} from './useCameraShortcut';
@@ -33,16 +35,21 @@ type Props = {
   /** Undefined for a new card. */
   card: Card | undefined;
   isDeleted: boolean;
+  initialNumber: string | undefined;
   startsWithCamera: boolean;
   /** Called when a new card is stored but the editor stays open, as after a failed photo upload. */
   onCreated: (cardId: string) => void;
+  /** Called before the editor closes. */
+  onDeleted: () => void;
 };
 
 export function CardEditor({
   card,
   isDeleted,
+  initialNumber,
   startsWithCamera,
   onCreated,
+  onDeleted,
 }: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
@@ -52,12 +59,14 @@ export function CardEditor({
   const siteAccess = useCardSiteAccess(card);
   const [previousCard, setPreviousCard] = useState<Card>();
   const [isReplacementOpen, setIsReplacementOpen] = useState(false);
+  const [isReaderOpen, setIsReaderOpen] = useState(false);
   const [foundCard, setFoundCard] = useState<FoundCard>();
   const {isClosing, closeEditor} = useEditorExit();
 
   const capture = usePhotoCapture(photo => form.setPhotoChange(photo));
   const form = useCardForm({
     card,
+    initialNumber,
     isCapturingPhoto: capture.isBusy || capture.pickedPhoto !== null,
     onSaved: handleSaved,
     onCreated,
@@ -72,6 +81,11 @@ export function CardEditor({
     }
     form.startNextCard(savedCard);
     setPreviousCard(savedCard);
+  }
+
+  function openReader() {
+    Keyboard.dismiss();
+    setIsReaderOpen(true);
   }
 
   if (capture.pickedPhoto) {
@@ -111,7 +125,10 @@ export function CardEditor({
           <DeleteCardButton
             card={card}
             isDisabled={isDeleted || isSaving}
-            onDeleted={closeEditor}
+            onDeleted={() => {
+              onDeleted();
+              closeEditor();
+            }}
           />
         )
       }
@@ -169,6 +186,7 @@ export function CardEditor({
             previousCard && getNextCardNumber(previousCard.number)
           }
           onReplace={openReplacement}
+          onReadNumber={isOnline ? openReader : undefined}
           onReportFound={setFoundCard}
         />
         {card && !isDeleted && (
@@ -191,6 +209,13 @@ export function CardEditor({
           <CardConflictSheet card={card} form={form} />
         </>
       )}
+      <ReadCardSheet
+        isVisible={isReaderOpen}
+        onRead={number =>
+          form.methods.setValue('number', number, {shouldValidate: true})
+        }
+        onClose={() => setIsReaderOpen(false)}
+      />
       <CardFoundSheet
         foundCard={foundCard}
         onFound={form.applyFoundCard}

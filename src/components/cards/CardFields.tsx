@@ -1,30 +1,31 @@
 import {useState} from 'react';
-import {Controller, useFormState} from 'react-hook-form';
+import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CARD_STATES, listLostNumbers} from '../../domain/card';
+import {normalizeCardNumber} from '../../domain/cardForm';
 import type {CardSiteAccess} from '../../domain/siteAccess';
 import {isBlockingStateChange} from '../../generated/cardSiteRules';
 import {getFieldErrorText} from '../../i18n/errorText';
-import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
 import {
   Banner,
   Chip,
   ChipGroup,
-  DateTimeField,
   Field,
+  FieldColumns,
   FormTextField,
   SegmentedControl,
 } from '../common';
 import type {FoundCard} from './CardFoundSheet';
+import {CardNumberField} from './CardNumberField';
 import {LevelField} from './LevelField';
 import {LostNumberBanner} from './LostNumberBanner';
+import {PersonFields} from './PersonFields';
 import {PinField} from './PinField';
+import {SameNameNotice} from './SameNameNotice';
 import type {CardForm} from './useCardForm';
-
-/** Narrower fields wrap onto lines of their own. */
-const MIN_FIELD_WIDTH = 150;
+import {ValidityFields} from './ValidityFields';
 
 const NAME_INPUT_PROPS = {
   autoCapitalize: 'words',
@@ -44,6 +45,8 @@ type Props = {
   suggestedNumber: string | undefined;
   /** Undefined while the card cannot be replaced. */
   onReplace: (() => void) | undefined;
+  /** Undefined while offline. */
+  onReadNumber: (() => void) | undefined;
   onReportFound: (foundCard: FoundCard) => void;
 };
 
@@ -55,15 +58,12 @@ export function CardFields({
   isSaving,
   suggestedNumber,
   onReplace,
+  onReadNumber,
   onReportFound,
 }: Props) {
   const {t} = useTranslation();
-  const {getSiteDate} = useFormatter();
-  const {fontScale} = useWindowDimensions();
-  const {control, setFocus, setValue, trigger} = methods;
-  const {errors} = useFormState({control});
+  const {control, setFocus, setValue} = methods;
   const [isInitiallyBlank] = useState(values.firstName === '');
-  const columnStyle = [styles.column, {flexBasis: MIN_FIELD_WIDTH * fontScale}];
   const areDetailsReadOnly = isReadOnly || siteAccess === 'none';
   const isCredentialReadOnly = isReadOnly || siteAccess !== 'every';
   const storedState = base.record?.state ?? values.state;
@@ -74,17 +74,12 @@ export function CardFields({
       isBlockingStateChange(storedState, state),
   );
 
-  function setDate(name: 'validFrom' | 'expiresOn', date: string | null) {
-    setValue(name, date);
-    trigger('expiresOn');
-  }
-
   /** A number that is stored as lost leaves that state only through "Card found". */
   function changeState(state: CardForm['values']['state']) {
     const lostNumber =
       base.record &&
       listLostNumbers(base.record).find(
-        ({number}) => number === values.number.trim(),
+        ({number}) => number === normalizeCardNumber(values.number),
       );
     if (lostNumber && state !== 'lost') {
       onReportFound(lostNumber);
@@ -99,7 +94,7 @@ export function CardFields({
       collapsable={false}
       style={[styles.fields, isSaving && styles.saving]}
     >
-      <View style={styles.columns}>
+      <FieldColumns>
         <FormTextField
           {...NAME_INPUT_PROPS}
           control={control}
@@ -108,7 +103,6 @@ export function CardFields({
           autoFocus={isInitiallyBlank}
           readOnly={areDetailsReadOnly}
           onSubmitEditing={() => setFocus('lastName')}
-          style={columnStyle}
         />
         <FormTextField
           {...NAME_INPUT_PROPS}
@@ -117,16 +111,13 @@ export function CardFields({
           label={t('cards.fields.lastName')}
           readOnly={areDetailsReadOnly}
           onSubmitEditing={() => setFocus('number')}
-          style={columnStyle}
         />
-      </View>
-      <FormTextField
+      </FieldColumns>
+      <SameNameNotice values={values} base={base} />
+      <CardNumberField
         control={control}
         name="number"
         label={t('cards.fields.number')}
-        inputMode="numeric"
-        autoComplete="off"
-        enterKeyHint="done"
         readOnly={isCredentialReadOnly}
       />
       {lostNumberRefusal && (
@@ -140,14 +131,22 @@ export function CardFields({
           }
         />
       )}
-      {suggestedNumber !== undefined && values.number === '' && (
+      {!isCredentialReadOnly && (
         <ChipGroup>
+          {suggestedNumber !== undefined && values.number === '' && (
+            <Chip
+              label={t('cards.useNextNumber', {number: suggestedNumber})}
+              leadingIcon="arrowUp"
+              onPress={() =>
+                setValue('number', suggestedNumber, {shouldValidate: true})
+              }
+            />
+          )}
           <Chip
-            label={t('cards.useNextNumber', {number: suggestedNumber})}
-            leadingIcon="arrowUp"
-            onPress={() =>
-              setValue('number', suggestedNumber, {shouldValidate: true})
-            }
+            label={t('cardProfile.reader.title')}
+            leadingIcon="door"
+            isDisabled={!onReadNumber}
+            onPress={() => onReadNumber?.()}
           />
         </ChipGroup>
       )}
@@ -172,34 +171,11 @@ export function CardFields({
           onPress={onReplace}
         />
       )}
-      <View style={styles.columns}>
-        <DateTimeField
-          mode="date"
-          label={t('cards.fields.validFrom')}
-          placeholder={t('cards.validNow')}
-          value={values.validFrom}
-          isReadOnly={isCredentialReadOnly}
-          onChange={date => setDate('validFrom', date)}
-          onClear={() => setDate('validFrom', null)}
-          style={columnStyle}
-        />
-        <DateTimeField
-          mode="date"
-          label={t('cards.fields.expiresOn')}
-          placeholder={t('cards.neverExpires')}
-          value={values.expiresOn}
-          error={getFieldErrorText(t, errors.expiresOn)}
-          hint={
-            values.expiresOn !== null && values.expiresOn < getSiteDate()
-              ? t('cards.pastExpiry')
-              : undefined
-          }
-          isReadOnly={isCredentialReadOnly}
-          onChange={date => setDate('expiresOn', date)}
-          onClear={() => setDate('expiresOn', null)}
-          style={columnStyle}
-        />
-      </View>
+      <ValidityFields
+        methods={methods}
+        values={values}
+        isReadOnly={isCredentialReadOnly}
+      />
       <Controller
         control={control}
         name="accessLevelIds"
@@ -219,6 +195,12 @@ export function CardFields({
         isPinRemoved={values.isPinRemoved}
         isReadOnly={isCredentialReadOnly}
       />
+      <PersonFields
+        methods={methods}
+        values={values}
+        base={base}
+        isReadOnly={areDetailsReadOnly}
+      />
     </View>
   );
 }
@@ -227,11 +209,4 @@ const styles = StyleSheet.create({
   fields: {gap: spacing.md},
   // Input during the request would not be part of what is saved.
   saving: {pointerEvents: 'none'},
-  columns: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 10,
-    rowGap: spacing.md,
-  },
-  column: {flexGrow: 1},
 });

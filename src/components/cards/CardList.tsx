@@ -18,6 +18,7 @@ type Props = {
   action?: ReactNode;
   noResults: ReactElement;
   onPress: (card: Card) => void;
+  onLongPress?: (card: Card) => void;
   /** Gives each row a camera button. */
   onTakePhoto?: (card: Card) => void;
 };
@@ -30,6 +31,7 @@ export function CardList({
   action,
   noResults,
   onPress,
+  onLongPress,
   onTakePhoto,
 }: Props) {
   const {t} = useTranslation();
@@ -53,10 +55,11 @@ export function CardList({
         isHighlighted={card.id === selectedCardId}
         isChecked={isChecked?.(card)}
         onPress={onPress}
+        onLongPress={onLongPress}
         onTakePhoto={onTakePhoto}
       />
     ),
-    [selectedCardId, isChecked, onPress, onTakePhoto],
+    [selectedCardId, isChecked, onPress, onLongPress, onTakePhoto],
   );
 
   if (cards === undefined) {

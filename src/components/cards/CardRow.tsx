@@ -1,10 +1,21 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
-import {getCardholderName, getDisplayState} from '../../domain/card';
+import {
+  EXPIRING_DAY_COUNT,
+  getCardholderName,
+  isExpiringWithin,
+} from '../../domain/card';
+import {getDisplayState} from '../../generated/validityPeriod';
+import {
+  describeExpiry,
+  describeLastUse,
+  formatDateWithTime,
+} from '../../i18n/cardText';
 import {useFormatter} from '../../i18n/useFormatter';
+import {colors} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {IconButton, ListRow} from '../common';
+import {AppText, IconButton, ListRow, StatusPill} from '../common';
 import {CardPhoto} from './CardPhoto';
 import {CardStatePill} from './CardStatePill';
 
@@ -13,6 +24,7 @@ const PHOTO_SIZE = 44;
 type Props = {
   card: Card;
   onPress?: (card: Card) => void;
+  onLongPress?: (card: Card) => void;
   onTakePhoto?: (card: Card) => void;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
@@ -21,15 +33,50 @@ type Props = {
 };
 
 export const CardRow = memo(
-  ({card, onPress, onTakePhoto, isChecked, ...rowProps}: Props) => {
+  ({
+    card,
+    onPress,
+    onLongPress,
+    onTakePhoto,
+    isChecked,
+    ...rowProps
+  }: Props) => {
     const {t} = useTranslation();
-    const {formatDate, getSiteDate} = useFormatter();
+    const formatter = useFormatter();
+    const now = formatter.getSiteMinute();
     const name = getCardholderName(card);
-    const state = getDisplayState(card, getSiteDate());
+    const state = getDisplayState(card, now);
     const isCheckbox = isChecked !== undefined;
-    const needsAttention = state !== 'active' && state !== 'notYetValid';
     // A row with a control has little room for the state.
-    const isStateShown = needsAttention || !(isCheckbox || onTakePhoto);
+    const hasControl = isCheckbox || onTakePhoto !== undefined;
+
+    function renderStatus() {
+      if (state !== 'active') {
+        return (
+          !(state === 'notYetValid' && hasControl) && (
+            <CardStatePill state={state} />
+          )
+        );
+      }
+      if (card.loan) {
+        return <StatusPill tone="open" label={t('cardProfile.loan.pill')} />;
+      }
+      if (card.expiresOn && isExpiringWithin(card, EXPIRING_DAY_COUNT, now)) {
+        return (
+          <StatusPill
+            tone="warning"
+            label={describeExpiry(t, formatter, card.expiresOn)}
+          />
+        );
+      }
+      return (
+        !hasControl && (
+          <AppText variant="secondary" color={colors.foregroundTertiary}>
+            {t('cards.states.active')}
+          </AppText>
+        )
+      );
+    }
 
     return (
       <ListRow
@@ -37,9 +84,15 @@ export const CardRow = memo(
         title={name}
         subtitle={joinDetails(
           card.number,
-          state === 'notYetValid' &&
-            card.validFrom &&
-            t('cards.startsOn', {date: formatDate(card.validFrom)}),
+          state === 'notYetValid' && card.validFrom
+            ? t('cards.startsOn', {
+                date: formatDateWithTime(
+                  formatter,
+                  card.validFrom,
+                  card.validFromTime,
+                ),
+              })
+            : describeLastUse(t, formatter, card),
           card.syncStatus !== 'synced' &&
             t(`cards.sync.${card.syncStatus}.title`),
         )}
@@ -51,7 +104,7 @@ export const CardRow = memo(
             size={PHOTO_SIZE}
           />
         }
-        trailing={isStateShown && <CardStatePill state={state} />}
+        trailing={renderStatus()}
         action={
           onTakePhoto && (
             <IconButton
@@ -64,6 +117,7 @@ export const CardRow = memo(
         }
         toggle={isCheckbox ? {role: 'checkbox', isChecked} : undefined}
         onPress={onPress && (() => onPress(card))}
+        onLongPress={onLongPress && (() => onLongPress(card))}
       />
     );
   },

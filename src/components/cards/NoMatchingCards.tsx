@@ -9,7 +9,8 @@ export function NoMatchingCards({filter, onChange}: Props) {
   if (filter.search) {
     return <NoResultsState onClear={() => onChange({...filter, search: ''})} />;
   }
-  const hasAllPhotos = filter.isWithoutPhoto && !filter.state;
+  const hasAllPhotos =
+    filter.isWithoutPhoto && Object.values(filter).filter(Boolean).length === 1;
   return (
     <EmptyState
       icon={hasAllPhotos ? 'checkCircle' : 'card'}

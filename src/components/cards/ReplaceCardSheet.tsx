@@ -8,16 +8,17 @@ import {findNumberErrorKey, replacementFormSchema} from '../../domain/cardForm';
 import {useReplaceCard} from '../../queries/cardMutations';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
-import {Banner, ConfirmationSheet, ErrorBanner, FormTextField} from '../common';
+import {Banner, ConfirmationSheet, ErrorBanner} from '../common';
+import {CardNumberField} from './CardNumberField';
 import {LostNumberBanner} from './LostNumberBanner';
 
 type Props = {
   isVisible: boolean;
   /** The latest version. */
   card: Card;
-  /** The version that the editor showed when the sheet opened. */
+  /** The version that the screen showed when the sheet opened. */
   baseCard: Card;
-  onReplaced: (card: Card) => void;
+  onReplaced?: (card: Card) => void;
   onClose: () => void;
 };
 
@@ -51,7 +52,7 @@ export function ReplaceCardSheet({
   const submitReplacement = handleSubmit(({number}) =>
     replacement.mutate(number, {
       onSuccess(replacedCard) {
-        onReplaced(replacedCard);
+        onReplaced?.(replacedCard);
         showToast(t('cards.replace.done', {number}));
         onClose();
       },
@@ -87,12 +88,10 @@ export function ReplaceCardSheet({
         replacement.reset();
       }}
     >
-      <FormTextField
+      <CardNumberField
         control={control}
         name="number"
         label={t('cards.replace.number')}
-        inputMode="numeric"
-        autoComplete="off"
         autoFocus
       />
       {nextState !== 'active' && (

@@ -1,12 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Card} from '../../api/cards';
+import {formatNameList} from '../../i18n/nameList';
 import {colors, spacing} from '../../theme';
 import {AppText, Banner} from '../common';
 import {Icon} from '../icons';
 
+const MAX_NAME_COUNT = 3;
+
+type Props = {
+  card: Card;
+  /** The doors and floors that lack the change, where known. */
+  unsyncedNames?: string[];
+};
+
 /** Says whether the door controllers have the saved card. */
-export function SyncNotice({card: {syncStatus, syncFailure}}: {card: Card}) {
+export function SyncNotice({
+  card: {syncStatus, syncFailure},
+  unsyncedNames = [],
+}: Props) {
   const {t} = useTranslation();
 
   if (syncFailure) {
@@ -26,7 +38,14 @@ export function SyncNotice({card: {syncStatus, syncFailure}}: {card: Card}) {
       <Banner
         tone="warning"
         icon="clock"
-        {...t('cards.sync.pending', {returnObjects: true})}
+        {...(unsyncedNames.length === 0
+          ? t('cards.sync.pending', {returnObjects: true})
+          : {
+              title: t('cardProfile.unsynced', {count: unsyncedNames.length}),
+              message: t('cardProfile.unsyncedMessage', {
+                names: formatNameList(t, unsyncedNames, MAX_NAME_COUNT),
+              }),
+            })}
       />
     );
   }

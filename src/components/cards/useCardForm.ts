@@ -1,5 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {hasErrorCode} from '../../api/apiError';
 import type {Card} from '../../api/cards';
 import {getCardholderName} from '../../domain/card';
@@ -12,6 +12,7 @@ import {
   hasCardFieldChanges,
   isNewerCard,
   mergeCardValues,
+  normalizeCardNumber,
   type CardFormValues,
   type PhotoChange,
 } from '../../domain/cardForm';
@@ -44,6 +45,8 @@ export type CardForm = ReturnType<typeof useCardForm>;
 type Options = {
   /** The latest version, or undefined for a new card. */
   card: Card | undefined;
+  /** The number that a new card starts with. */
+  initialNumber: string | undefined;
   isCapturingPhoto: boolean;
   onSaved: (card: Card, intent: SaveIntent) => void;
   onCreated: (cardId: string) => void;
@@ -52,6 +55,7 @@ type Options = {
 /** Saves the card's fields, then its photo. */
 export function useCardForm({
   card,
+  initialNumber,
   isCapturingPhoto,
   onSaved,
   onCreated,
@@ -73,10 +77,17 @@ export function useCardForm({
     form.write.isUnconfirmed ||
     card?.syncStatus === 'failed';
 
+  const applyInitialNumber = useEffectEvent((number: string | undefined) => {
+    if (number && !card && !form.isRestored) {
+      form.resetForm({values: getCardFormValues({number})});
+    }
+  });
+  useEffect(() => applyInitialNumber(initialNumber), [initialNumber]);
+
   const {error, variables} = form.write;
   const lostNumberRefusal =
     hasErrorCode(error, 'CARD_NUMBER_REPORTED_LOST') &&
-    variables?.values.number === values.number.trim()
+    variables?.values.number === normalizeCardNumber(values.number)
       ? {
           number: variables.values.number,
           cardholderName: error.problem?.cardholderName,

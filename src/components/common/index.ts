@@ -3,6 +3,7 @@ export {AppTextInput} from './AppTextInput';
 export {Banner, ErrorBanner} from './Banner';
 export {BottomSheet} from './BottomSheet';
 export {Button} from './Button';
+export {ButtonRow} from './ButtonRow';
 export {ButtonStack} from './ButtonStack';
 export {Chip, ChipGroup, ChipRow, FilterChip} from './Chip';
 export {ConfirmationSheet} from './ConfirmationSheet';
@@ -12,6 +13,7 @@ export {DiscardGuard, DiscardPromptProvider} from './DiscardGuard';
 export {EmptyState, NoResultsState, UnavailableState} from './EmptyState';
 export {DetailRow} from './DetailRow';
 export {Field, FieldNote, inputStyles} from './Field';
+export {FieldColumns} from './FieldColumns';
 export {FieldErrorContext, useScrollToFirstError} from './fieldErrors';
 export {FormTextField} from './FormTextField';
 export {

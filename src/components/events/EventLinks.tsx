@@ -25,7 +25,8 @@ export function EventLinks({event}: {event: SiteEvent}) {
   const {navigate} = useNavigation();
   const openDetail = useOpenLinkedDetail();
   const canViewDoors = useIsPermitted('doors.view');
-  const canViewCards = useIsPermitted('cards.view');
+  const canViewCards = useIsPermitted('cards.lookup');
+  const canEnroll = useIsPermitted('cards.edit');
   const {sourceType, sourceId, message, cardId, cardNumber, operatorName} =
     event;
   const isOnline = useIsOnline();
@@ -71,8 +72,17 @@ export function EventLinks({event}: {event: SiteEvent}) {
             subtitle={t('events.cardNumber', {cardNumber})}
             onPress={
               cardId !== null && canViewCards
-                ? () => openDetail({name: 'CardEditor', params: {cardId}})
+                ? () => openDetail({name: 'CardProfile', params: {cardId}})
                 : undefined
+            }
+          />
+        )}
+        {cardNumber !== null && cardId === null && canEnroll && (
+          <LinkRow
+            icon="add"
+            {...t('cardProfile.enroll', {returnObjects: true})}
+            onPress={() =>
+              openDetail({name: 'CardEditor', params: {number: cardNumber}})
             }
           />
         )}

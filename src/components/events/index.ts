@@ -7,3 +7,4 @@ export {FilteredEvents} from './FilteredEvents';
 export {HistoryReportButton} from './HistoryReportButton';
 export {RecentEvents} from './RecentEvents';
 export {LivePill} from './LivePill';
+export {ShortEventList} from './ShortEventList';

@@ -40,6 +40,7 @@ export {default as home} from 'lucide-react-native/icons/layout-grid';
 export {default as info} from 'lucide-react-native/icons/info';
 export {default as key} from 'lucide-react-native/icons/key-round';
 export {default as language} from 'lucide-react-native/icons/languages';
+export {default as lend} from 'lucide-react-native/icons/repeat-2';
 export {default as lock} from 'lucide-react-native/icons/lock';
 export {default as minus} from 'lucide-react-native/icons/minus';
 export {default as momentary} from 'lucide-react-native/icons/zap';

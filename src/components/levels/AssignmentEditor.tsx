@@ -36,7 +36,7 @@ type Props = {levelId: string; initialView: AssignmentView};
 export function AssignmentEditor({levelId, initialView}: Props) {
   const {t} = useTranslation();
   const openDetail = useOpenLinkedDetail();
-  const siteDate = useFormatter().getSiteDate();
+  const now = useFormatter().getSiteMinute();
   const isOnline = useIsOnline();
   const level = useAccessLevel(levelId).data;
   const canAssign = useLevelPermission('levels.assign', level);
@@ -55,7 +55,7 @@ export function AssignmentEditor({levelId, initialView}: Props) {
   const {changedCards, isChecked} = selection;
   const listedCards =
     view === 'changed'
-      ? changedCards.filter(card => matchesCardFilter(card, {search}, siteDate))
+      ? changedCards.filter(card => matchesCardFilter(card, {search}, now))
       : (cardSearch.cards ?? []);
   const areAllChecked = listedCards.every(isChecked);
   const isListCurrent = !cardSearch.isOutdated && search === searchText;
@@ -65,7 +65,7 @@ export function AssignmentEditor({levelId, initialView}: Props) {
     changed: changedCards.length,
   };
   const openCard = ({id}: Card) =>
-    openDetail({name: 'CardEditor', params: {cardId: id}});
+    openDetail({name: 'CardProfile', params: {cardId: id}});
   const emptyState =
     search === '' ? (
       <EmptyState

@@ -1,6 +1,7 @@
 import {useRoute, type RouteProp} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCardSelection} from '../../components/cardSelection';
 import {EmptyState} from '../../components/common';
 import type {CardFilter} from '../../domain/card';
 import {AreaStack} from '../../navigation/AreaStack';
@@ -10,6 +11,7 @@ import {CardListScreen} from './CardListScreen';
 export function CardsArea() {
   const {t} = useTranslation();
   const [filter, setFilter] = useState<CardFilter>({});
+  const selectionState = useCardSelection(filter);
   const requestedFilter =
     useRoute<RouteProp<AreaParamList, 'Cards'>>().params?.filter;
   useEffect(() => {
@@ -28,7 +30,11 @@ export function CardsArea() {
         />
       }
     >
-      <CardListScreen filter={filter} onFilterChange={setFilter} />
+      <CardListScreen
+        filter={filter}
+        onFilterChange={setFilter}
+        selectionState={selectionState}
+      />
     </AreaStack>
   );
 }

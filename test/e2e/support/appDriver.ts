@@ -81,6 +81,13 @@ export function createAppDriver(page: Page, apiUrl: string) {
     await getButton(new RegExp(`^${title}`)).click();
   }
 
+  /** Closes the open detail on a phone. A tablet shows the list beside it. */
+  async function showList() {
+    if (await getButton('Back').isVisible()) {
+      await getButton('Back').click();
+    }
+  }
+
   /** Presses the sheet's button and waits for the sheet to close. */
   async function confirmSheet(buttonName: string | RegExp) {
     await getSheet()
@@ -111,6 +118,7 @@ export function createAppDriver(page: Page, apiUrl: string) {
     submitSignIn,
     signIn,
     openArea,
+    showList,
     confirmSheet,
     pickDateTime,
   };

@@ -3,6 +3,7 @@ import {buildCard} from '../../support/cardBuilders';
 import {
   isCardEditorOpen,
   openCard,
+  openProfile,
   startNewCard,
 } from '../../support/cardFixtures';
 import {getLastBody} from '../../support/fakeServer';
@@ -21,6 +22,14 @@ async function addLevel(name: string) {
   await pressButton('Done');
 }
 
+const EMPTY_OPTIONAL_FIELDS = {
+  department: null,
+  email: null,
+  notes: null,
+  validFromTime: null,
+  expiryTime: null,
+};
+
 describe('a new card', () => {
   it('is created with every field as typed, and the list returns', async () => {
     const {server} = await startNewCard();
@@ -36,6 +45,7 @@ describe('a new card', () => {
     expect(getLastBody(server, 'POST /cards')).toEqual({
       firstName: 'Sam',
       lastName: 'Marino',
+      ...EMPTY_OPTIONAL_FIELDS,
       number: '00345678901234567890',
       state: 'suspended',
       validFrom: '2027-02-01',
@@ -121,6 +131,7 @@ describe('a new card', () => {
     expect(getLastBody(server, 'POST /cards')).toEqual({
       firstName: 'Amara',
       lastName: 'Okafor',
+      ...EMPTY_OPTIONAL_FIELDS,
       number: '2003',
       state: 'active',
       validFrom: null,
@@ -201,13 +212,10 @@ describe('an existing card', () => {
     expect(isCardEditorOpen()).toBe(false);
   });
 
-  it('is read-only without cards.edit', async () => {
-    await openCard(buildCard(), {permissions: ['cards.view']});
+  it('has no editor without cards.edit', async () => {
+    await openProfile(buildCard(), {permissions: ['cards.view']});
 
-    expect(screen.getByLabelText('First name')).toHaveProp('readOnly', true);
-    expect(
-      screen.queryByRole('button', {name: /Save|Delete|Replace|photo/}),
-    ).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Edit card'})).toBeNull();
   });
 
   it('shows its levels without controls when levels.assign is missing', async () => {

@@ -8,6 +8,7 @@ import {
   fillField,
   openArea,
   pressButton,
+  pressToggle,
   setWindowSize,
 } from '../../support/steps';
 
@@ -107,7 +108,8 @@ describe('Cards list', () => {
   it('sends the search text and the state filter to the server', async () => {
     const {server} = await openCardList([MEI, NOAH]);
 
-    await pressButton('Lost');
+    await pressButton('State');
+    await pressToggle('radio', 'Lost');
     await typeSearch(' lin mei ');
 
     expect(getLastListParams(server)).toMatchObject({
@@ -133,7 +135,8 @@ describe('Cards list', () => {
     const {server} = await openCardList([MEI, NOAH]);
     server.respond('GET /cards', () => new Promise(() => {}));
 
-    await pressButton('Suspended');
+    await pressButton('State');
+    await pressToggle('radio', 'Suspended');
 
     expect(screen.getByText('Noah Bergström')).toBeOnTheScreen();
     expect(screen.queryByText('Mei Lin')).toBeNull();
@@ -212,6 +215,7 @@ describe('Cards offline', () => {
     await openListAfterOfflineRestart(server);
 
     await pressButton(/Mei Lin/);
+    await pressButton('Edit card');
 
     expect(screen.getByDisplayValue('1001')).toHaveProp('readOnly', true);
     expect(screen.getByRole('button', {name: 'Save card'})).toBeDisabled();

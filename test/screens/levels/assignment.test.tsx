@@ -33,7 +33,11 @@ async function openAssignment(
   const app = await openLevelList({session: {permissions}});
   app.server.respond('GET /cards', ({params}) => {
     const matches = cards.filter(card =>
-      matchesCardFilter(card, params, '2027-01-11'),
+      matchesCardFilter(card, params, {
+        epochMs: Date.parse('2027-01-11'),
+        date: '2027-01-11',
+        timeOfDay: '00:00',
+      }),
     );
     const start = Number(params.cursor ?? 0);
     const end = start + Number(params.limit);

@@ -1,5 +1,5 @@
 import type {CardValidity} from '../../access/decideAccess.js';
-import {getDisplayState} from '../../cards/readService.js';
+import {getDisplayState} from '../../sharedRules/validityPeriod.js';
 import type {ColumnDefinition, ReportContent} from './content.js';
 
 type CardRow = CardValidity & {

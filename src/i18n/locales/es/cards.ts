@@ -45,6 +45,11 @@ export const cards = {
     state: 'Estado',
     validFrom: 'Válida desde',
     expiresOn: 'Caduca',
+    validFromTime: 'Hora de inicio',
+    expiryTime: 'Hora de fin',
+    department: 'Departamento',
+    email: 'Correo electrónico',
+    notes: 'Notas',
     accessLevelIds: 'Niveles de acceso',
   },
   validNow: 'Ahora',
@@ -96,6 +101,12 @@ export const cards = {
       'La caducidad no puede ser anterior al inicio de validez',
     pinUnsupported:
       'Las puertas no pueden usar este PIN. Elija uno que no sea solo de ceros.',
+    departmentTooLong: 'Use 100 caracteres como máximo',
+    emailInvalid: 'Escriba una dirección de correo',
+    notesTooLong: 'Use 1000 caracteres como máximo',
+    endBeforeStart: 'La hora de fin debe ser posterior a la de inicio',
+    facilityCodeInvalid:
+      'El código de instalación llega a 255, y su número a 65535',
     pinInvalid: 'Escriba de 4 a 6 dígitos',
     tooManyLevels: 'Máximo 100 niveles',
     levelDeleted:

@@ -45,6 +45,11 @@ export const cards = {
     state: 'État',
     validFrom: 'Valide dès le',
     expiresOn: 'Expire le',
+    validFromTime: 'Heure de début',
+    expiryTime: 'Heure de fin',
+    department: 'Service',
+    email: 'E-mail',
+    notes: 'Notes',
     accessLevelIds: 'Niveaux d’accès',
   },
   validNow: 'Maintenant',
@@ -98,6 +103,12 @@ export const cards = {
     expiryBeforeStart: 'L’expiration ne peut pas précéder le début de validité',
     pinUnsupported:
       'Les portes ne peuvent pas utiliser ce code PIN. Évitez un code composé uniquement de zéros.',
+    departmentTooLong: 'Utilisez au plus 100 caractères',
+    emailInvalid: 'Saisissez une adresse e-mail',
+    notesTooLong: 'Utilisez au plus 1 000 caractères',
+    endBeforeStart: 'L’heure de fin doit suivre l’heure de début',
+    facilityCodeInvalid:
+      'Un code site vaut au plus 255, et son numéro au plus 65535',
     pinInvalid: 'Saisissez de 4 à 6 chiffres',
     tooManyLevels: '100 niveaux au maximum',
     levelDeleted:

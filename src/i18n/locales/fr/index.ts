@@ -7,6 +7,8 @@ export {audit} from './audit';
 export {calendar} from './calendar';
 export {cardHistory} from './cardHistory';
 export {cardImport} from './cardImport';
+export {cardProfile} from './cardProfile';
+export {cardSelection} from './cardSelection';
 export {cards} from './cards';
 export {commands} from './commands';
 export {common} from './common';

@@ -1,5 +1,3 @@
-import type {LocalTime} from '../common/localTime.js';
-
 /** Dates are YYYY-MM-DD and times HH:mm, at the site. `expiryTime` is exclusive; a date without a time counts whole. */
 export type ValidityPeriod = {
   validFrom: string | null;
@@ -8,7 +6,7 @@ export type ValidityPeriod = {
   expiryTime?: string | null;
 };
 
-type LocalMinute = Pick<LocalTime, 'date' | 'timeOfDay'>;
+type LocalMinute = {date: string; timeOfDay: string};
 
 export function isBeforePeriod(
   {validFrom, validFromTime}: ValidityPeriod,
@@ -50,4 +48,16 @@ export function isOutsideTimes(
     (Boolean(period.validFromTime) && isBeforePeriod(period, localTime)) ||
     (Boolean(period.expiryTime) && isAfterPeriod(period, localTime))
   );
+}
+
+export function getDisplayState<State extends string>(
+  card: ValidityPeriod & {state: State},
+  localTime: LocalMinute,
+): State | 'expired' | 'notYetValid' {
+  if (isAfterPeriod(card, localTime)) {
+    return 'expired';
+  }
+  return card.state === 'active' && isBeforePeriod(card, localTime)
+    ? 'notYetValid'
+    : card.state;
 }

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getCardholderName} from '../../domain/card';
+import {isAfterPeriod} from '../../generated/validityPeriod';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useChangeCardState} from '../../queries/cardMutations';
+import {useToastStore} from '../../stores';
+import {SuspensionReasonField} from '../cards';
+import {Banner} from '../common';
+import {CardWriteSheet, type CardSheetProps} from './CardWriteSheet';
+
+const ICON_BY_STATE = {
+  suspended: 'pause',
+  active: 'play',
+  lost: 'warning',
+} as const;
+
+export function StateSheet({
+  state,
+  baseCard,
+  ...sheetProps
+}: CardSheetProps & {state: keyof typeof ICON_BY_STATE}) {
+  const {t} = useTranslation();
+  const {getSiteMinute} = useFormatter();
+  const showToast = useToastStore(toasts => toasts.showToast);
+  const write = useChangeCardState(baseCard, state);
+  const [reason, setReason] = useState('');
+  const names = {name: getCardholderName(baseCard), number: baseCard.number};
+
+  function submitChange() {
+    write.mutate(reason.trim() || undefined, {
+      onSuccess() {
+        showToast(t(`cardProfile.stateChanges.${state}.done`));
+        setReason('');
+        sheetProps.onClose();
+      },
+    });
+  }
+
+  return (
+    <CardWriteSheet
+      {...sheetProps}
+      write={write}
+      icon={ICON_BY_STATE[state]}
+      isDestructive={state === 'lost'}
+      title={t(`cardProfile.stateChanges.${state}.title`, names)}
+      message={t(`cardProfile.stateChanges.${state}.message`, names)}
+      confirmLabel={t(`cardProfile.stateChanges.${state}.confirm`)}
+      onConfirm={submitChange}
+    >
+      {state === 'suspended' && (
+        <SuspensionReasonField value={reason} onChange={setReason} />
+      )}
+      {baseCard.loan && (
+        <Banner
+          tone="warning"
+          title={t('cardProfile.loan.revokedToo', {
+            number: baseCard.loan.number,
+          })}
+        />
+      )}
+      {state === 'active' && isAfterPeriod(baseCard, getSiteMinute()) && (
+        <Banner tone="warning" title={t('cardProfile.staysExpired')} />
+      )}
+    </CardWriteSheet>
+  );
+}

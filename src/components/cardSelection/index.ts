@@ -1,0 +1,2 @@
+export {BatchControls} from './BatchControls';
+export {useCardSelection, type CardSelectionState} from './useCardSelection';
