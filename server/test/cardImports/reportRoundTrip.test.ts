@@ -22,6 +22,7 @@ it.each([
       state: 'suspended' as const,
       validFrom: '2026-01-02',
       expiresOn: '2999-03-04',
+      expiryTime: '17:00',
       accessLevelIds: levels.map(level => level.id).sort(),
     };
     const card = await createCard(api, fields);

@@ -137,6 +137,23 @@ describe('an update', () => {
     expect((await reloadCard(card)).expiresOn).toBeNull();
   });
 
+  it.each([
+    ['keeps the end time of an unchanged date', '2099-01-01', '15:00'],
+    ['drops the end time for another whole day', '2099-06-30', undefined],
+  ])('%s', async (_title, expiresOn, expectedTime) => {
+    const card = await createCard(api, {
+      expiresOn: '2099-01-01',
+      expiryTime: '15:00',
+    });
+    const file = `Badge,Expires\n${card.number},${expiresOn}`;
+
+    await postImport(api, file, UPDATE).expect(200);
+
+    const updatedCard = await reloadCard(card);
+    expect(updatedCard.expiresOn).toBe(expiresOn);
+    expect(updatedCard.expiryTime).toBe(expectedTime);
+  });
+
   it('keeps a lost card lost, and says so', async () => {
     const card = await createCard(api, {number: '203', state: 'lost'});
 

@@ -102,6 +102,18 @@ describe('a card valid from 13:00 to 13:05', () => {
     await expect.poll(swipeCard).toBe('AccessDenied');
   });
 
+  it('leaves its controller although it is renamed as its end time passes', async () => {
+    setClock('2027-01-11T13:01:00Z');
+    const {card} = await createSyncedCard(api, PERIOD);
+
+    setClock('2027-01-11T13:05:00Z');
+    await putCard(api, card, {firstName: 'Samuel'}).expect(200);
+
+    await expect
+      .poll(() => JSON.stringify(server.simulator.listCredentials('c3')))
+      .not.toContain(card.number);
+  });
+
   it('is listed as expired, not as active, from its end time', async () => {
     const card = await createCard(api, PERIOD);
     const countMatches = async (state: string) =>

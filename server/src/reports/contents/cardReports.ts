@@ -25,9 +25,21 @@ const CARD_COLUMNS: ColumnDefinition<CardRow>[] = [
         row.state === 'lost' ? 'lost' : getDisplayState(row, localTime)
       ],
   },
-  {name: 'validFrom', valueType: 'date', getValue: row => row.validFrom},
-  {name: 'expiresOn', valueType: 'date', getValue: row => row.expiresOn},
+  {
+    name: 'validFrom',
+    valueType: 'date',
+    getValue: row => appendTime(row.validFrom, row.validFromTime),
+  },
+  {
+    name: 'expiresOn',
+    valueType: 'date',
+    getValue: row => appendTime(row.expiresOn, row.expiryTime),
+  },
 ];
+
+function appendTime(date: string | null, time?: string | null): string | null {
+  return date && time ? `${date} ${time}` : date;
+}
 
 export const cardList: ReportContent<
   CardRow & {accessLevelNames: string | null}

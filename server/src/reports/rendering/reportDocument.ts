@@ -25,7 +25,7 @@ export type RenderResult = {rowCount: number} | {errorText: string};
 
 export type ReportColumn = {
   header: string;
-  /** A date cell is `YYYY-MM-DD`, and a dateTime cell `YYYY-MM-DD HH:mm:ss`, at the site. */
+  /** A date cell is `YYYY-MM-DD` with an optional ` HH:mm`, and a dateTime cell `YYYY-MM-DD HH:mm:ss`, at the site. */
   valueType: 'text' | 'date' | 'dateTime';
 };
 

@@ -18,6 +18,7 @@ const STYLE_BY_VALUE_TYPE = {
   date: {numFmt: 'yyyy-mm-dd'},
   dateTime: {numFmt: 'yyyy-mm-dd hh:mm:ss'},
 };
+const DATE_WITH_TIME_STYLE = {numFmt: 'yyyy-mm-dd hh:mm'};
 
 const HEADER_STYLE: Partial<ExcelJS.Style> = {
   font: {name: 'Calibri', size: 11, bold: true, color: {argb: 'FFFFFFFF'}},
@@ -95,8 +96,14 @@ function writeRow(
     const value = values[index];
     if (value) {
       const cell = row.getCell(index + 1);
-      cell.value = convertCellValue(value, valueType);
-      cell.style = STYLE_BY_VALUE_TYPE[valueType];
+      const isDateWithTime = valueType === 'date' && value.includes(' ');
+      cell.value = convertCellValue(
+        value,
+        isDateWithTime ? 'dateTime' : valueType,
+      );
+      cell.style = isDateWithTime
+        ? DATE_WITH_TIME_STYLE
+        : STYLE_BY_VALUE_TYPE[valueType];
     }
   });
   row.commit();
