@@ -46,7 +46,10 @@ export async function insertCards(
   await insertLevelAssignments(transaction, cards.flatMap(listAssignments));
 }
 
-/** Leaves the cards' levels to `replaceLevelAssignments`. */
+/**
+ * Leaves the cards' levels to `replaceLevelAssignments`. An edit that keeps the state and the period may queue
+ * nothing, so it keeps is_outside_times, by which timeLimits.ts finds a time that has just passed.
+ */
 export async function updateCards(
   transaction: Queryable,
   cards: CardRow[],
@@ -57,7 +60,11 @@ export async function updateCards(
     `UPDATE cards
      SET number = input.number, first_name = "firstName", last_name = "lastName", search_name = "searchName",
        state = input.state, valid_from = "validFrom", valid_from_time = "validFromTime",
-       expires_on = "expiresOn", expiry_time = "expiryTime", is_outside_times = "isOutsideTimes",
+       expires_on = "expiresOn", expiry_time = "expiryTime",
+       is_outside_times = CASE
+         WHEN (cards.state, valid_from, valid_from_time, expires_on, expiry_time)
+           IS DISTINCT FROM (input.state, "validFrom", "validFromTime", "expiresOn", "expiryTime")
+         THEN "isOutsideTimes" ELSE is_outside_times END,
        department = input.department, email = input.email, notes = input.notes,
        suspension_reason = "suspensionReason", updated_at = $2, revision = revision + 1,
        encrypted_pin = CASE WHEN "isPinSet" THEN decode("encryptedPin", 'hex') ELSE encrypted_pin END,
