@@ -104,10 +104,11 @@ export function planRow(
 }
 
 function selectChanges(
-  {fields, fullName}: ParsedRow,
+  {fields: parsedFields, fullName}: ParsedRow,
   before: Card,
   {localTime}: PlanRules,
 ): ParsedRow['fields'] {
+  const fields = clearObsoleteTimes(parsedFields, before);
   // The card list report shows a card past its expiry as expired, whatever state is stored.
   const isDisplayedExpiry =
     fields.state === 'expired' &&
@@ -118,6 +119,22 @@ function selectChanges(
     ...fields,
     ...(isStateKept && {state: undefined}),
     ...(isNameKept && {firstName: undefined, lastName: undefined}),
+  };
+}
+
+/** A stored time belongs to its stored date, so another date without a time is a whole day. */
+function clearObsoleteTimes(
+  fields: ParsedRow['fields'],
+  before: Card,
+): ParsedRow['fields'] {
+  const isChanged = (name: 'validFrom' | 'expiresOn') =>
+    fields[name] !== undefined && fields[name] !== before[name];
+  return {
+    ...fields,
+    ...(isChanged('validFrom') && {
+      validFromTime: fields.validFromTime ?? null,
+    }),
+    ...(isChanged('expiresOn') && {expiryTime: fields.expiryTime ?? null}),
   };
 }
 
