@@ -3,7 +3,7 @@ import {beforeEach, describe, expect, it, onTestFinished, vi} from 'vitest';
 import type {Card, NewCard} from '../../src/cards/schemas.js';
 import {setClock} from '../support/clock.js';
 import {signInOperator} from '../support/operators.js';
-import {shareTestServer} from '../support/testServer.js';
+import {shareTestServer, startTestServer} from '../support/testServer.js';
 import {
   createCard,
   createCardNumber,
@@ -179,6 +179,20 @@ describe('a loan', () => {
     await postLoan(api, await createCard(api), {number: spareNumber}).expect(
       200,
     );
+  });
+
+  it('reverts at the start after an outage that covers its end time', async () => {
+    const ownServer = await startTestServer();
+    const {api: ownApi} = await signInOperator(ownServer);
+    const {card} = await createSyncedCard(ownApi);
+    await postLoan(ownApi, card, {endsAt: ENDS_AT}).expect(200);
+    await waitForSyncStatus(ownApi, card);
+
+    await ownServer.restart(async () => setClock(ENDS_AT));
+
+    await expect
+      .poll(() => ownServer.simulator.listCredentials('c3'))
+      .toMatchObject([{cardNumber: card.number}]);
   });
 
   it('names its borrower in a swipe that arrives during the next loan', async () => {

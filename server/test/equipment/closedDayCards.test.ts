@@ -3,7 +3,12 @@ import {
   deleteCalendarEntryRow,
   insertCalendarEntry,
 } from '../../src/calendar/repository.js';
-import {createDoorEntry, createSyncedCard} from '../cards/fixtures.js';
+import {
+  createDoorEntry,
+  createSyncedCard,
+  postLoan,
+  waitForSyncStatus,
+} from '../cards/fixtures.js';
 import {setClock} from '../support/clock.js';
 import {runModeCheck} from '../support/equipment.js';
 import {signInOperator} from '../support/operators.js';
@@ -78,6 +83,19 @@ describe('cards on a closed day', () => {
     await runModeCheck(server);
 
     expect(await swipeCard()).toBe('AccessGranted');
+  });
+
+  it('include a spare that is lent on that day', async () => {
+    const {server, api, card} = await startClosedSite('2027-01-11');
+    const {loan} = (await postLoan(api, card).expect(200)).body;
+    await waitForSyncStatus(api, card);
+
+    await server.simulator.swipeCard('d12', loan.number);
+
+    const events = await api.get('/events').query({cardId: card.id});
+    expect(events.body.items).toMatchObject([
+      {cardNumber: loan.number, denialReason: 'closedDay'},
+    ]);
   });
 
   it('are explained by the access check in advance', async () => {

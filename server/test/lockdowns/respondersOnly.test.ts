@@ -5,6 +5,7 @@ import {
   createCard,
   createDoorEntry,
   createSyncedCard,
+  postLoan,
   waitForSyncStatus,
 } from '../cards/fixtures.js';
 import {signInOperator, signInSiteOperator} from '../support/operators.js';
@@ -30,14 +31,12 @@ async function startSite() {
     .post('/access-levels')
     .send({name: 'Responders', isResponder: true, entries: entries.slice(0, 1)})
     .expect(201);
-  await waitForSyncStatus(
-    api,
-    await createCard(api, {
-      number: RESPONDER_NUMBER,
-      accessLevelIds: [level.id, responderLevel.id],
-    }),
-  );
-  return {server, api, card, level, responderLevel};
+  const responderCard = await createCard(api, {
+    number: RESPONDER_NUMBER,
+    accessLevelIds: [level.id, responderLevel.id],
+  });
+  await waitForSyncStatus(api, responderCard);
+  return {server, api, card, responderCard, level, responderLevel};
 }
 
 async function postLockdown(
@@ -127,6 +126,19 @@ describe('a responders-only lockdown', () => {
     expect(audit.items).toContainEqual(
       expect.objectContaining({action: 'tightenLockdown'}),
     );
+  });
+
+  it("admits a responder's spare and no other", async () => {
+    const {server, api, card, responderCard} = await startSite();
+    await postLockdown(api, 'respondersOnly');
+
+    await postLoan(api, card, {number: '2001'}).expect(200);
+    await postLoan(api, responderCard, {number: '2002'}).expect(200);
+    await waitForSyncStatus(api, card);
+    await waitForSyncStatus(api, responderCard);
+
+    expect(await isGranted(server, '2001')).toBe(false);
+    expect(await isGranted(server, '2002')).toBe(true);
   });
 
   it('holds while the server is stopped', async () => {
