@@ -157,6 +157,6 @@ export function LockdownSheet({isVisible, onClose, sitesQuery}: Props) {
 }
 
 const styles = StyleSheet.create({
-  sites: {gap: spacing.sm},
+  sites: {gap: spacing.lg},
   choice: {gap: spacing.xs},
 });
