@@ -76,16 +76,17 @@ describe('card history', () => {
     expect(screen.getByText('Suspended')).toBeOnTheScreen();
   });
 
-  it("returns from an event's card to the open editor and its input", async () => {
+  it("asks before an event's link to the profile closes an edited card", async () => {
     await openHistory([]);
     await pressButton('Back');
+    await pressButton('Edit card');
     fillField('First name', 'Mia');
     await pressButton(/^History/);
     await pressButton(/Server room/);
 
     await pressButton(/Card 1001/);
 
-    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Mia');
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it("adds another console's change", async () => {

@@ -91,6 +91,7 @@ describe('a card that changed after it was last shown', () => {
     await reconnectServer(server);
     await disconnectServer(server);
     await pressButton('Back');
+    await pressButton('Back');
 
     await searchCards('mei');
 

@@ -78,3 +78,24 @@ it('finds the cards of release 1.0 by the names that people write, also within a
     ['1', '2', '3'].map(number => [{number, revision: 1}]),
   );
 });
+
+it('derives the last use and the enrollment time of a card of release 1.0', async () => {
+  const {databaseUrl, database} = await createDatabaseAtMigration(9);
+  const cardId = randomUUID();
+  await database.query(
+    `INSERT INTO cards (id, number, first_name, last_name, search_name, state, updated_at)
+     VALUES ('${cardId}', '1001', 'Mei', 'Lin', 'lin mei', 'active', now());
+     INSERT INTO audit_entries (time, area, action, target_id) VALUES ('2020-01-01T09:00Z', 'cards', 'createCard', '${cardId}');
+     INSERT INTO events (change_sequence, time, type, priority, source_type, source_id, source_name, card_id) VALUES
+       (nextval('event_change_sequence'), '2020-02-01T09:00Z', 'AccessGranted', 0, 'door', 'd12', 'Server room', '${cardId}'),
+       (nextval('event_change_sequence'), '2020-03-01T09:00Z', 'AccessDenied', 1, 'door', 'd12', 'Server room', '${cardId}')`,
+  );
+  const {api} = await signInOperator(await startTestServer({databaseUrl}));
+
+  const {body} = await api.get(`/cards/${cardId}`);
+
+  expect(body).toMatchObject({
+    createdAt: '2020-01-01T09:00:00.000Z',
+    lastUsedAt: '2020-02-01T09:00:00.000Z',
+  });
+});

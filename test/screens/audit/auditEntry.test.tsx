@@ -4,7 +4,7 @@ import {buildAuditEntry} from '../../support/auditBuilders';
 import {createAuditServer, openAuditTrail} from '../../support/auditFixtures';
 import {ALL_PERMISSIONS} from '../../support/builders';
 import {buildCard} from '../../support/cardBuilders';
-import {openCard, serveCards} from '../../support/cardFixtures';
+import {openProfile, serveCards} from '../../support/cardFixtures';
 import {buildCab, buildFloor} from '../../support/equipmentBuilders';
 import {createEquipmentServer} from '../../support/equipmentFixtures';
 import {createFakeEventLog} from '../../support/fakeEventLog';
@@ -109,8 +109,8 @@ describe("an audit entry's target", () => {
     expect(server.listRequests('GET /cards/card-1')).toEqual([]);
   });
 
-  it('returns to the editor that the entry was opened from', async () => {
-    const {server} = await openCard();
+  it('returns to the profile that the entry was opened from', async () => {
+    const {server} = await openProfile();
     createAuditServer([buildAuditEntry()], server);
     await pressButton(/^History/);
     await pressButton(/^Card changed/);
@@ -118,7 +118,7 @@ describe("an audit entry's target", () => {
     await pressButton('View card');
 
     expect(
-      screen.getAllByLabelText('First name', {includeHiddenElements: true}),
-    ).toEqual([screen.getByLabelText('First name')]);
+      screen.getAllByLabelText('Edit card', {includeHiddenElements: true}),
+    ).toEqual([screen.getByLabelText('Edit card')]);
   });
 });

@@ -12,6 +12,7 @@ import {
   advanceTime,
   fillField,
   pressButton,
+  pressToggle,
   submitSignIn,
 } from '../../support/steps';
 
@@ -114,7 +115,8 @@ describe('the "No photo" filter', () => {
   it('is sent together with the state', async () => {
     const {server} = await listWithoutPhoto();
 
-    await pressButton('Active');
+    await pressButton('State');
+    await pressToggle('radio', 'Active');
 
     expect(server.listRequests('GET /cards').at(-1)?.params).toMatchObject({
       isWithoutPhoto: true,
@@ -122,10 +124,10 @@ describe('the "No photo" filter', () => {
     });
   });
 
-  it('is turned off by "All"', async () => {
+  it('is turned off by a second press', async () => {
     await listWithoutPhoto();
 
-    await pressButton('All');
+    await pressButton('No photo');
 
     expect(screen.getByRole('button', {name: 'No photo'})).not.toBeSelected();
   });
