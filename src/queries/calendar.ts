@@ -1,4 +1,9 @@
-import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
 import {
   createCalendarEntries,
@@ -68,6 +73,8 @@ export function useHolidayCountries() {
   return useQuery({
     queryKey: ['holidayCountries', language],
     queryFn: () => listHolidayCountries(api, {language}),
+    // A change of language would otherwise unmount the picker, and clear its selection.
+    placeholderData: keepPreviousData,
   });
 }
 
