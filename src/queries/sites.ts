@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {listSites} from '../api/equipment';
-import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import {INSTALLATION_QUERY_OPTIONS} from '../session/offlineCache';
 import {useApi} from '../session/sessionScope';
 import {SITE_DEFINITION_QUERY_KEY} from './accessPoints';
 
@@ -8,7 +8,7 @@ import {SITE_DEFINITION_QUERY_KEY} from './accessPoints';
 export function useSites({isEnabled = true} = {}) {
   const api = useApi();
   return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...INSTALLATION_QUERY_OPTIONS,
     queryKey: [...SITE_DEFINITION_QUERY_KEY, 'sites'],
     queryFn: () => listSites(api),
     enabled: isEnabled,

@@ -23,7 +23,14 @@ let api: supertest.Agent;
 beforeEach(async () => {
   server = await startTestServer();
   ({api} = await signInOperator(server));
+  // The comparison that follows the start also writes cards, and would consume a test's mocked write.
+  await expect.poll(countReconciliations).toBe(0);
 });
+
+async function countReconciliations() {
+  const {database} = server.context;
+  return (await database.query('SELECT FROM card_reconciliations')).rowCount;
+}
 
 function spyOnAdapter<Name extends 'writeCredential' | 'deleteCredential'>(
   name: Name,
