@@ -12,7 +12,7 @@ import {
   createTemporaryDatabase,
   dropDatabase,
 } from './databaseAdministration.js';
-import {demoInstallation} from './demoSite.js';
+import {demoInstallation} from './demoInstallation.js';
 import {readDevEnvironment} from './environment.js';
 import {startMailSink} from './mail/mailSink.js';
 import {createMailRouter} from './mail/routes.js';
@@ -22,7 +22,7 @@ import {readDevLogins, seedOperators} from './seed/operators.js';
 import {parseDevSettings} from './settings.js';
 import {createActivityGenerator} from './simulator/activityGenerator.js';
 import {createControlApi} from './simulator/controlApi.js';
-import {createSiteSimulator} from './simulator/siteSimulator.js';
+import {createEquipmentSimulator} from './simulator/equipmentSimulator.js';
 
 /** Sent to a parent process that forked this one, once both listeners are ready. */
 type ReadyMessage = {apiUrl: string; simulatorUrl: string};
@@ -49,7 +49,7 @@ async function startDevServer(): Promise<ReadyMessage> {
   }
   const {isSeeded} = await prepareDevDatabase(config.databaseUrl);
 
-  const simulator = createSiteSimulator(demoInstallation);
+  const simulator = createEquipmentSimulator(demoInstallation);
   const server = await startServer({
     config,
     logger: createLogger(config.logLevel),

@@ -2,7 +2,7 @@ import type {ApiClient} from './client';
 import type {QueryOf, ResultOf, Schemas} from './types';
 import type {WriteClient} from './writeClient';
 
-export type SiteEvent = Schemas['SiteEvent'];
+export type SecurityEvent = Schemas['SiteEvent'];
 export type EventType = Schemas['EventType'];
 export type SourceType = Schemas['SourceType'];
 
@@ -30,8 +30,11 @@ export async function listEventChanges(
   return data;
 }
 
-export async function getEvent(api: ApiClient, id: string): Promise<SiteEvent> {
-  const {data} = await api.get<SiteEvent>(`/events/${id}`);
+export async function getEvent(
+  api: ApiClient,
+  id: string,
+): Promise<SecurityEvent> {
+  const {data} = await api.get<SecurityEvent>(`/events/${id}`);
   return data;
 }
 
@@ -39,8 +42,8 @@ export async function acknowledgeAlarm(
   api: WriteClient,
   id: string,
   request: Schemas['AcknowledgementRequest'],
-): Promise<SiteEvent> {
-  const {data} = await api.post<SiteEvent>(
+): Promise<SecurityEvent> {
+  const {data} = await api.post<SecurityEvent>(
     `/events/${id}/acknowledgement`,
     request,
   );
@@ -51,8 +54,11 @@ export async function commentOnAlarm(
   api: WriteClient,
   id: string,
   request: Schemas['CommentRequest'],
-): Promise<SiteEvent> {
-  const {data} = await api.post<SiteEvent>(`/events/${id}/comments`, request);
+): Promise<SecurityEvent> {
+  const {data} = await api.post<SecurityEvent>(
+    `/events/${id}/comments`,
+    request,
+  );
   return data;
 }
 

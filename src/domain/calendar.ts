@@ -7,9 +7,9 @@ import type {Permission} from '../api/types';
 import type {DateRange} from './dateRange';
 import {
   addDaysToDate,
-  convertFromSiteClock,
-  convertToSiteClock,
-} from './siteTime';
+  convertFromLocalDateTime,
+  convertToLocalDateTime,
+} from './localTime';
 
 /** Any one of them lets an operator read the calendar. */
 export const CALENDAR_PERMISSIONS: Permission[] = [
@@ -26,7 +26,7 @@ export type EntryKind = CalendarEntry['kind'];
 /** In epoch milliseconds. `endMs` is exclusive. */
 export function getEntryPeriod(entry: NewCalendarEntry, timeZone: string) {
   const getDayStartMs = (date: string) =>
-    convertFromSiteClock({date, time: '00:00'}, timeZone).getTime();
+    convertFromLocalDateTime({date, time: '00:00'}, timeZone).getTime();
   return entry.kind === 'closed'
     ? {
         startMs: getDayStartMs(entry.firstDate),
@@ -43,8 +43,8 @@ export function getEntryDates(
   return entry.kind === 'closed'
     ? {from: entry.firstDate, to: entry.lastDate}
     : {
-        from: convertToSiteClock(entry.startsAt, timeZone).date,
-        to: convertToSiteClock(Date.parse(entry.endsAt) - 1, timeZone).date,
+        from: convertToLocalDateTime(entry.startsAt, timeZone).date,
+        to: convertToLocalDateTime(Date.parse(entry.endsAt) - 1, timeZone).date,
       };
 }
 

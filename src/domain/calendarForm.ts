@@ -3,7 +3,7 @@ import type {CalendarEntry, NewCalendarEntry} from '../api/calendar';
 import {findRangeProblem} from '../generated/calendarRange';
 import {ENTRY_KINDS, type EntryKind} from './calendar';
 import {mergeFields, mergeIds} from './formValues';
-import {convertFromSiteClock, convertToSiteClock} from './siteTime';
+import {convertFromLocalDateTime, convertToLocalDateTime} from './localTime';
 
 export const MAX_ENTRY_NAME_LENGTH = 60;
 
@@ -48,8 +48,8 @@ export function getEntryFormValues(
     const {siteIds, firstDate, lastDate} = entry;
     return {...values, siteIds, firstDate, lastDate};
   }
-  const start = convertToSiteClock(entry.startsAt, timeZone);
-  const end = convertToSiteClock(entry.endsAt, timeZone);
+  const start = convertToLocalDateTime(entry.startsAt, timeZone);
+  const end = convertToLocalDateTime(entry.endsAt, timeZone);
   return {
     ...values,
     accessPointIds: entry.accessPointIds,
@@ -66,7 +66,7 @@ export function convertToEntry(
 ): NewCalendarEntry {
   const {name, kind, siteIds, accessPointIds, firstDate, lastDate} = values;
   const getInstant = (date: string, time: string) =>
-    convertFromSiteClock({date, time}, timeZone).toISOString();
+    convertFromLocalDateTime({date, time}, timeZone).toISOString();
   return kind === 'closed'
     ? {name, kind, siteIds, firstDate, lastDate}
     : {
@@ -98,7 +98,7 @@ export function findEntryRangeProblem(
       ? {
           start: entry.firstDate,
           end: entry.lastDate,
-          now: convertToSiteClock(now, timeZone).date,
+          now: convertToLocalDateTime(now, timeZone).date,
         }
       : {start: entry.startsAt, end: entry.endsAt, now: now.toISOString()},
   );

@@ -2,7 +2,7 @@ import type {Card, CardListQuery} from '../api/cards';
 import {parseCardNumber} from '../generated/facilityCode';
 import {createSearchName, parseSearch} from '../generated/searchText';
 import {getDisplayState, isAfterPeriod} from '../generated/validityPeriod';
-import {addDaysToDate, DAY_MS, type SiteMinute} from './siteTime';
+import {addDaysToDate, DAY_MS, type SiteMinute} from './localTime';
 
 export const CARD_STATES = ['active', 'suspended', 'expired', 'lost'] as const;
 export const EXPIRING_DAY_COUNT = 30;

@@ -1,11 +1,11 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfQuarter} from 'date-fns/startOfQuarter';
-import {addDaysToDate, convertFromSiteClock} from './siteTime';
+import {addDaysToDate, convertFromLocalDateTime} from './localTime';
 
 const MINUTE_MS = 60_000;
 
-/** Whole days at the site as YYYY-MM-DD. Both are inclusive. */
+/** Whole days in local time as YYYY-MM-DD. Both are inclusive. */
 export type DateRange = {from: string; to: string};
 
 export const DATE_RANGE_PRESETS = [
@@ -66,19 +66,19 @@ function getFirstOfQuarter(date: string): string {
   return format(startOfQuarter(parseISO(date)), 'yyyy-MM-dd');
 }
 
-/** The first instant of the minute or second `time` (HH:mm or HH:mm:ss) at the site, or without it of the day. */
+/** The first instant of the minute or second `time` (HH:mm or HH:mm:ss) in local time, or without it of the day. */
 export function getRangeStart(
   date: string,
   time: string | null,
   timeZone: string,
 ): string {
-  return convertFromSiteClock(
+  return convertFromLocalDateTime(
     {date, time: time ?? '00:00'},
     timeZone,
   ).toISOString();
 }
 
-/** The last millisecond of the minute `time` (HH:mm) at the site, or without it of the day. */
+/** The last millisecond of the minute `time` (HH:mm) in local time, or without it of the day. */
 export function getRangeEnd(
   date: string,
   time: string | null,

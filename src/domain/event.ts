@@ -1,4 +1,4 @@
-import type {SiteEvent} from '../api/events';
+import type {SecurityEvent} from '../api/events';
 import type {QueryOf} from '../api/types';
 
 const MIN_ALARM_PRIORITY = 2;
@@ -9,7 +9,7 @@ export const MAX_COMMENT_LENGTH = 500;
 export type PriorityName = (typeof PRIORITY_NAMES)[number];
 
 /** `receivedAt` is when the socket delivered this revision, in epoch milliseconds on the device's clock. */
-export type ReceivedEvent = SiteEvent & {receivedAt?: number};
+export type ReceivedEvent = SecurityEvent & {receivedAt?: number};
 
 /** `from` and `to` are inclusive, in the form of Date.toISOString. */
 export type EventFilter = Omit<
@@ -20,23 +20,23 @@ export type EventFilter = Omit<
 /** Limits a list to one source or one card. */
 export type EventScope = Pick<EventFilter, 'sourceId' | 'cardId'>;
 
-export type EventSortKey = Pick<SiteEvent, 'id' | 'time'>;
+export type EventSortKey = Pick<SecurityEvent, 'id' | 'time'>;
 
 export function getPriorityName(priority: number): PriorityName {
   return PRIORITY_NAMES[priority] ?? 'critical';
 }
 
-export function isAlarm(event: SiteEvent): boolean {
+export function isAlarm(event: SecurityEvent): boolean {
   return event.priority >= MIN_ALARM_PRIORITY;
 }
 
-export function isUnacknowledgedAlarm(event: SiteEvent): boolean {
+export function isUnacknowledgedAlarm(event: SecurityEvent): boolean {
   return isAlarm(event) && !event.acknowledged;
 }
 
 /** Applies the server's filter rules, for live arrivals and for the offline cache. */
 export function matchesEventFilter(
-  event: SiteEvent,
+  event: SecurityEvent,
   filter: EventFilter,
 ): boolean {
   const {type, sourceType, sourceId, cardId, from, to} = filter;
@@ -68,9 +68,9 @@ export function compareNewestFirst(
 
 /** Returns the highest revision of `event` among itself and `changes`. */
 export function selectLatestRevision(
-  event: SiteEvent,
-  changes: SiteEvent[],
-): SiteEvent {
+  event: SecurityEvent,
+  changes: SecurityEvent[],
+): SecurityEvent {
   return changes.reduce(
     (latest, change) =>
       change.id === latest.id && change.changeSequence > latest.changeSequence

@@ -7,7 +7,7 @@ import {
 } from './dateRange';
 import type {EventFilter} from './event';
 
-/** The bounds are on the site's clock: YYYY-MM-DD and HH:mm or HH:mm:ss. A date without a time means the whole day. */
+/** The bounds are on the installation's clock: YYYY-MM-DD and HH:mm or HH:mm:ss. A date without a time means the whole day. */
 export type CustomRange = {
   fromDate: string | null;
   fromTime: string | null;
@@ -55,7 +55,7 @@ export function isRangeReversed(range: CustomRange): boolean {
   );
 }
 
-/** `today` is the site's date. */
+/** `today` is the local date. */
 export function convertSelectionToFilter(
   {isUnacknowledged, types, source, timeRange}: EventSelection,
   today: string,

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import {cardFormSchema} from './cardForm';
-import {addDaysToDate, convertFromSiteClock, DAY_MS} from './siteTime';
+import {addDaysToDate, convertFromLocalDateTime, DAY_MS} from './localTime';
 
 const MAX_LOAN_DURATION_MS = 31 * DAY_MS;
 
@@ -15,7 +15,7 @@ export function getLoanEnd(
   {endDate, endTime}: {endDate: string; endTime: string | null},
   timeZone: string,
 ): Date {
-  return convertFromSiteClock(
+  return convertFromLocalDateTime(
     endTime === null
       ? {date: addDaysToDate(endDate, 1), time: '00:00'}
       : {date: endDate, time: endTime},

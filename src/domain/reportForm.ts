@@ -12,7 +12,7 @@ import {
   MAX_RECIPIENT_COUNT,
   type RecipientInput,
 } from './recipients';
-import {addDaysToDate} from './siteTime';
+import {addDaysToDate} from './localTime';
 
 export const MAX_RANGE_DAY_COUNT = 366;
 

@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {Card} from '../api/cards';
-import {DAY_MS} from '../domain/siteTime';
+import {DAY_MS} from '../domain/localTime';
 import {isBeforePeriod} from '../generated/validityPeriod';
 import type {Formatter} from './formatter';
 
@@ -53,8 +53,8 @@ export function describeLastUse(
   if (!lastUsedAt) {
     return createdAt && t('cardProfile.usage.never');
   }
-  const date = formatter.getSiteDate(lastUsedAt);
-  const dayCount = countDays(date, formatter.getSiteDate());
+  const date = formatter.getLocalDate(lastUsedAt);
+  const dayCount = countDays(date, formatter.getLocalDate());
   if (dayCount <= 1) {
     return t(
       dayCount === 1
@@ -72,7 +72,7 @@ export function describeExpiry(
   formatter: Formatter,
   expiresOn: string,
 ): string {
-  return expiresOn === formatter.getSiteDate()
+  return expiresOn === formatter.getLocalDate()
     ? t('cardProfile.validity.expiresToday')
     : t('cardProfile.validity.expiresOn', {
         date: formatter.formatDayAndMonth(expiresOn),

@@ -8,9 +8,9 @@ import type {TFunction} from 'i18next';
 import type {DateRange} from '../domain/dateRange';
 import {
   addDaysToDate,
-  convertToSiteClock,
+  convertToLocalDateTime,
   type SiteMinute,
-} from '../domain/siteTime';
+} from '../domain/localTime';
 import type {Language} from '../domain/languages';
 
 const MINUTE_MS = 60_000;
@@ -38,7 +38,7 @@ export function getDateLocale(
 
 const removeYear = (dateText: string) => dateText.replace(/,? \d{4}$/, '');
 
-/** Formats instants in the site's time zone, so that they agree with its schedules and reports. */
+/** Formats instants in the installation's time zone, so that they agree with its schedules and reports. */
 export function createFormatter({
   t,
   dateLocale,
@@ -47,8 +47,8 @@ export function createFormatter({
 }: FormatterOptions) {
   let siteMinute: SiteMinute | undefined;
 
-  function getSiteDate(instant: Instant = getServerTime()): string {
-    return convertToSiteClock(instant, timeZone).date;
+  function getLocalDate(instant: Instant = getServerTime()): string {
+    return convertToLocalDateTime(instant, timeZone).date;
   }
 
   /** The same object until the minute ends, so that it can be a dependency of a hook. */
@@ -57,7 +57,7 @@ export function createFormatter({
     if (siteMinute?.epochMs !== epochMs) {
       siteMinute = {
         epochMs,
-        date: getSiteDate(epochMs),
+        date: getLocalDate(epochMs),
         timeOfDay: formatTime(epochMs),
       };
     }
@@ -71,7 +71,7 @@ export function createFormatter({
 
   /** "09:41:07" */
   function formatTimeWithSeconds(instant: Instant): string {
-    return convertToSiteClock(instant, timeZone).time;
+    return convertToLocalDateTime(instant, timeZone).time;
   }
 
   /** "11 Jan 2027" for the date "2027-01-11" */
@@ -87,7 +87,7 @@ export function createFormatter({
   /** "Mon 11 Jan", followed by the year unless it is the current one */
   function formatShortDate(date: string): string {
     const text = formatDatePattern(date, 'EEE PP');
-    return date.slice(0, 4) === getSiteDate().slice(0, 4)
+    return date.slice(0, 4) === getLocalDate().slice(0, 4)
       ? removeYear(text)
       : text;
   }
@@ -108,7 +108,7 @@ export function createFormatter({
   }
 
   /** "Today", "Yesterday" or "11 Jan 2027" */
-  function formatDay(date: string, today = getSiteDate()): string {
+  function formatDay(date: string, today = getLocalDate()): string {
     if (date === today) {
       return t('time.today');
     }
@@ -119,8 +119,8 @@ export function createFormatter({
 
   /** "09:41" today, otherwise "11 Jan 2027, 09:41" */
   function formatTimeAndDate(instant: Instant): string {
-    const date = getSiteDate(instant);
-    return date === getSiteDate()
+    const date = getLocalDate(instant);
+    return date === getLocalDate()
       ? formatTime(instant)
       : `${formatDate(date)}, ${formatTime(instant)}`;
   }
@@ -135,13 +135,13 @@ export function createFormatter({
         ? t('time.justNow')
         : t('time.minutesAgo', {minuteCount});
     }
-    const date = getSiteDate(instant);
-    return date === getSiteDate() ? formatTime(instant) : formatDay(date);
+    const date = getLocalDate(instant);
+    return date === getLocalDate() ? formatTime(instant) : formatDay(date);
   }
 
   return {
     dateLocale,
-    getSiteDate,
+    getLocalDate,
     getSiteMinute,
     formatDayAndMonth,
     formatTime,

@@ -7,12 +7,12 @@ import type {Formatter} from './formatter';
 
 export function describeTwoStep(
   t: TFunction,
-  {formatDate, getSiteDate}: Formatter,
+  {formatDate, getLocalDate}: Formatter,
   {twoStepEnabledAt}: Pick<Operator, 'twoStepEnabledAt'>,
 ): string {
   return twoStepEnabledAt
     ? t('account.twoStep.onSince', {
-        date: formatDate(getSiteDate(twoStepEnabledAt)),
+        date: formatDate(getLocalDate(twoStepEnabledAt)),
       })
     : t('account.twoStep.off');
 }

@@ -1,7 +1,7 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import type {KeyValueStorage} from '../services/storage';
 
-/** At most 900 KB in UTF-8. Android's SQLite cursor cannot read a row over 2 MB, and a large site's cache exceeds that. */
+/** At most 900 KB in UTF-8. Android's SQLite cursor cannot read a row over 2 MB, and a large installation's cache exceeds that. */
 export const MAX_CHUNK_LENGTH = 300_000;
 
 const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;

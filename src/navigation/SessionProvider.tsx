@@ -3,7 +3,7 @@ import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {createStore} from 'zustand';
 import {createApiClient, type SessionCredentials} from '../api/client';
-import type {SiteEvent} from '../api/events';
+import type {SecurityEvent} from '../api/events';
 import {
   CACHE_FORMAT_VERSION,
   shouldPersistQuery,
@@ -48,7 +48,7 @@ export function SessionProvider({session, credentials, children}: Props) {
         onSessionEnded,
       }),
       commandsStore: createCommandsStore(),
-      missedEventsStore: createStore<SiteEvent[]>(() => []),
+      missedEventsStore: createStore<SecurityEvent[]>(() => []),
       getServerTime: () =>
         Date.now() + (sessionStore.getState().session?.clockOffsetMs ?? 0),
     };

@@ -28,7 +28,7 @@ export type DetailParamList = {
   /** Without `operatorId`, creates an operator. */
   OperatorEditor: {operatorId?: string};
   EventDetail: {eventId: string};
-  /** The events of one source, one card or the site. With `anchor`, it opens at that event. */
+  /** The events of one source, one card or the installation. With `anchor`, it opens at that event. */
   EventHistory: EventScope & {title?: string; anchor?: EventSortKey};
   CardProfile: {cardId: string};
   /** Without `cardId`, creates a card, starting from `number`. */

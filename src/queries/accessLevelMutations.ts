@@ -11,7 +11,7 @@ import {hasErrorCode} from '../api/apiError';
 import type {Schemas} from '../api/types';
 import type {LevelFormValues} from '../domain/levelForm';
 import {getLevelQueryKey, LEVELS_QUERY_KEY} from './accessLevels';
-import {SITE_DEFINITION_QUERY_KEY} from './accessPoints';
+import {INSTALLATION_QUERY_KEY} from './accessPoints';
 import {CARDS_QUERY_KEY} from './cards';
 import {reloadQueries, storeWrittenRecord} from './queryClient';
 import {useWrite, type FormSubmission} from './useWrite';
@@ -38,7 +38,7 @@ function useLevelCacheUpdates() {
       ) {
         await reloadQueries(queryClient, {queryKey: LEVELS_QUERY_KEY});
       } else if (hasErrorCode(error, 'UNKNOWN_LEVEL_ENTRY')) {
-        await reloadQueries(queryClient, {queryKey: SITE_DEFINITION_QUERY_KEY});
+        await reloadQueries(queryClient, {queryKey: INSTALLATION_QUERY_KEY});
       }
     },
   };

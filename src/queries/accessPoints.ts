@@ -4,14 +4,14 @@ import {sortAccessPoints} from '../domain/accessPoint';
 import {useApi} from '../session/sessionScope';
 import {INSTALLATION_QUERY_OPTIONS} from '../session/offlineCache';
 
-/** Covers both queries. They change only with the server's site definition. */
-export const SITE_DEFINITION_QUERY_KEY = ['siteDefinition'];
+/** Covers both queries. They change only with the site file. */
+export const INSTALLATION_QUERY_KEY = ['siteDefinition'];
 
 export function useAccessPoints({isEnabled = true} = {}) {
   const api = useApi();
   return useQuery({
     ...INSTALLATION_QUERY_OPTIONS,
-    queryKey: [...SITE_DEFINITION_QUERY_KEY, 'accessPoints'],
+    queryKey: [...INSTALLATION_QUERY_KEY, 'accessPoints'],
     queryFn: () => listAccessPoints(api).then(sortAccessPoints),
     enabled: isEnabled,
   });
@@ -21,7 +21,7 @@ export function useSchedules({isEnabled = true} = {}) {
   const api = useApi();
   return useQuery({
     ...INSTALLATION_QUERY_OPTIONS,
-    queryKey: [...SITE_DEFINITION_QUERY_KEY, 'schedules'],
+    queryKey: [...INSTALLATION_QUERY_KEY, 'schedules'],
     queryFn: () => listSchedules(api),
     enabled: isEnabled,
   });

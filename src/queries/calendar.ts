@@ -24,7 +24,7 @@ import {isPermitted} from '../domain/capabilities';
 import {useLanguage} from '../i18n/useLanguage';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 import {useApi, useSession} from '../session/sessionScope';
-import {SITE_DEFINITION_QUERY_KEY} from './accessPoints';
+import {INSTALLATION_QUERY_KEY} from './accessPoints';
 import {reloadQueries} from './queryClient';
 import {useWrite, type FormSubmission} from './useWrite';
 
@@ -121,7 +121,7 @@ function useEntryCache() {
       if (hasErrorCode(error, 'REVISION_CONFLICT', 'NOT_FOUND')) {
         await reloadEntries();
       } else if (hasErrorCode(error, 'UNKNOWN_CALENDAR_TARGET')) {
-        await reloadQueries(queryClient, {queryKey: SITE_DEFINITION_QUERY_KEY});
+        await reloadQueries(queryClient, {queryKey: INSTALLATION_QUERY_KEY});
       }
     },
   };

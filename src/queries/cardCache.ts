@@ -3,7 +3,7 @@ import type {Card} from '../api/cards';
 import type {Schemas} from '../api/types';
 import {matchesCardFilter} from '../domain/card';
 import {hasCard, replaceCardInPages} from '../domain/cardPages';
-import type {SiteMinute} from '../domain/siteTime';
+import type {SiteMinute} from '../domain/localTime';
 import {
   CARD_SEARCH_QUERY_KEY,
   getCardQueryKey,

@@ -1,5 +1,5 @@
 import type {QueryClient} from '@tanstack/react-query';
-import type {SiteEvent} from '../api/events';
+import type {SecurityEvent} from '../api/events';
 import {selectLatestRevision} from '../domain/event';
 import {applyChanges, type EventList} from '../domain/eventList';
 
@@ -19,11 +19,11 @@ export function updateEventLists(
 /** Writes `changes` to every cached list and event. */
 export function storeEventChanges(
   queryClient: QueryClient,
-  changes: SiteEvent[],
+  changes: SecurityEvent[],
   applyToList = applyChanges,
 ): void {
   updateEventLists(queryClient, list => applyToList(list, changes));
-  queryClient.setQueriesData<SiteEvent>(
+  queryClient.setQueriesData<SecurityEvent>(
     {queryKey: EVENT_DETAILS_QUERY_KEY},
     event => event && selectLatestRevision(event, changes),
   );
@@ -32,7 +32,7 @@ export function storeEventChanges(
 export function findListedEvent(
   queryClient: QueryClient,
   eventId: string,
-): SiteEvent | undefined {
+): SecurityEvent | undefined {
   return queryClient
     .getQueriesData<EventList>({queryKey: EVENT_LISTS_QUERY_KEY})
     .flatMap(([, list]) => list?.events ?? [])

@@ -109,7 +109,7 @@ export function useFrozenEventList(
 }
 
 /** True while a list in use has failed to load, or lacks the changes of a disconnection. */
-export function useIsAnyEventListBehind(): boolean {
+export function useIsAnyEventListStale(): boolean {
   const queryClient = useQueryClient();
   const subscribe = useCallback(
     (listener: () => void) =>

@@ -1,4 +1,4 @@
-import {listEventChanges, listEvents, type SiteEvent} from '../api/events';
+import {listEventChanges, listEvents, type SecurityEvent} from '../api/events';
 import type {SocketMessage} from '../api/types';
 import {compareNewestFirst, type ReceivedEvent} from '../domain/event';
 import {
@@ -32,7 +32,7 @@ export async function synchronizeList(
   definition: EventListDefinition,
   getCachedList: () => EventList | undefined,
   signal: AbortSignal,
-  onMissedEvents?: (events: SiteEvent[]) => void,
+  onMissedEvents?: (events: SecurityEvent[]) => void,
 ): Promise<EventList> {
   const {result, liveChanges} = await requestWithLiveChanges(
     scope.connection,
@@ -87,7 +87,7 @@ async function fetchMissedChanges(
   list: EventList,
   signal: AbortSignal,
 ) {
-  const changes: SiteEvent[] = [];
+  const changes: SecurityEvent[] = [];
   let changeSequence = list.changeSequence;
   while (changes.length < list.capacity) {
     const limit = Math.min(CHANGES_PAGE_SIZE, list.capacity - changes.length);
@@ -112,7 +112,7 @@ async function fetchMissedAlarms(
   {api}: Scope,
   {changeSequence}: EventList,
   signal: AbortSignal,
-): Promise<SiteEvent[]> {
+): Promise<SecurityEvent[]> {
   const page = await listEvents(
     api,
     {isUnacknowledged: 'true', limit: CHANGES_PAGE_SIZE},
@@ -147,10 +147,10 @@ async function fetchFirstPage(
 async function fetchEventsBefore(
   {api}: Scope,
   {filter, capacity}: EventListDefinition,
-  oldestEvent: SiteEvent | undefined,
-): Promise<{events: SiteEvent[]; hasMore: boolean}> {
+  oldestEvent: SecurityEvent | undefined,
+): Promise<{events: SecurityEvent[]; hasMore: boolean}> {
   let cursor: string | undefined;
-  let events: SiteEvent[];
+  let events: SecurityEvent[];
   do {
     const page = await listEvents(api, {
       ...filter,

@@ -1,5 +1,5 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
-import {listEvents, type SiteEvent} from '../api/events';
+import {listEvents, type SecurityEvent} from '../api/events';
 import {
   compareNewestFirst,
   type EventScope,
@@ -13,7 +13,7 @@ const MAX_LATER_EVENT_COUNT = 200;
 
 export type LaterEvents = {
   /** Oldest first. */
-  events: SiteEvent[];
+  events: SecurityEvent[];
   hasMore: boolean;
 };
 

@@ -1,6 +1,6 @@
 import type {StoreApi} from 'zustand';
 import type {ApiClient, SessionCredentials} from '../api/client';
-import type {SiteEvent} from '../api/events';
+import type {SecurityEvent} from '../api/events';
 import type {Permission} from '../api/types';
 import {isPermitted} from '../domain/capabilities';
 import type {Connection} from './connection';
@@ -16,7 +16,7 @@ export type SessionScope = {
   connection: Connection;
   commandsStore: CommandsStore;
   /** The events that the latest catch-up found, oldest first. */
-  missedEventsStore: StoreApi<SiteEvent[]>;
+  missedEventsStore: StoreApi<SecurityEvent[]>;
   /** Epoch milliseconds on the server's clock, whatever the device's clock says. */
   getServerTime: () => number;
 };

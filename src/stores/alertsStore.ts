@@ -1,16 +1,16 @@
 import {createStore} from 'zustand';
-import type {SiteEvent} from '../api/events';
+import type {SecurityEvent} from '../api/events';
 
 /** A mounted NoticeSlot, which can show the alarm banner and the toast. */
 export type NoticeSlotEntry = {id: string; isModal: boolean};
 
 export type AlertsState = {
   /** The alarms that the banner announces, newest first. */
-  alarms: SiteEvent[];
+  alarms: SecurityEvent[];
   /** In the order of their registration. */
   slots: NoticeSlotEntry[];
   /** `alarms` are in the order of their arrival. */
-  addAlarms(alarms: SiteEvent[]): void;
+  addAlarms(alarms: SecurityEvent[]): void;
   removeAlarms(eventIds: string[]): void;
   clearAlarms(): void;
   /** Returns the function that unregisters `slot`. */
@@ -49,8 +49,10 @@ export function selectTopSlot({
 }
 
 /** The newest alarm of the highest priority. */
-export function selectTopAlarm({alarms}: AlertsState): SiteEvent | undefined {
-  return alarms.reduce<SiteEvent | undefined>(
+export function selectTopAlarm({
+  alarms,
+}: AlertsState): SecurityEvent | undefined {
+  return alarms.reduce<SecurityEvent | undefined>(
     (top, alarm) => (top && top.priority >= alarm.priority ? top : alarm),
     undefined,
   );

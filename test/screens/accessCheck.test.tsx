@@ -4,7 +4,7 @@ import {buildCard} from '../support/cardBuilders';
 import {createFakeEventLog} from '../support/fakeEventLog';
 import {createFakeServer} from '../support/fakeServer';
 import {OFFICE_HOURS} from '../support/levelBuilders';
-import {openLevelList, serveSiteDefinition} from '../support/levelFixtures';
+import {openLevelList, serveInstallation} from '../support/levelFixtures';
 import {renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
@@ -207,7 +207,7 @@ describe('access check', () => {
   it('opens prefilled from a denied event for a guard without cards.view', async () => {
     const server = createFakeServer();
     const time = '2027-01-11T06:12:07.000Z';
-    serveSiteDefinition(server);
+    serveInstallation(server);
     server.respond(
       CHECK_ROUTE,
       buildCheck({denialReason: 'cardLost', cardNumber: '900'}),

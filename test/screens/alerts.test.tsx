@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import type {SiteEvent} from '../../src/api/events';
+import type {SecurityEvent} from '../../src/api/events';
 import {setAppState} from '../support/appState';
 import {buildAlarm, buildEvent} from '../support/eventBuilders';
 import {createFakeServer, type FakeServer} from '../support/fakeServer';
@@ -15,7 +15,7 @@ import {
   submitSignIn,
 } from '../support/steps';
 
-async function emitEvents(server: FakeServer, ...events: SiteEvent[]) {
+async function emitEvents(server: FakeServer, ...events: SecurityEvent[]) {
   await deliverMessages(
     server,
     ...events.map(event => ({kind: 'event' as const, ...event})),

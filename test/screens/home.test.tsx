@@ -37,7 +37,7 @@ function queryTile(title: string) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('Home tiles', () => {
-  it('shows a live figure', async () => {
+  it('shows a live count', async () => {
     const {server} = await renderCachedHome();
 
     await deliverMessages(server, {
@@ -97,7 +97,7 @@ describe('Home tiles', () => {
     expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
   });
 
-  it('shows figures that were cached without the counts of abnormal states', async () => {
+  it('shows counts that were cached without the counts of abnormal states', async () => {
     const server = createFakeServer();
     server.respond('GET /dashboard-counts', {
       doors: {totalCount: 24, lockedCount: 20, attentionCount: 1},
@@ -143,7 +143,7 @@ describe('Home tiles', () => {
     expect(screen.getByText('Server room')).toBeOnTheScreen();
   });
 
-  it('offers a retry when the figures fail to load', async () => {
+  it('offers a retry when the counts fail to load', async () => {
     const server = createFakeServer();
     server.refuse('GET /dashboard-counts', 'NOT_FOUND');
     await renderSignedInApp({server, session: {permissions: ['cards.view']}});

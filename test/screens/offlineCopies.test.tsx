@@ -6,7 +6,7 @@ import {openDoors} from '../support/doorFixtures';
 import type {FakeServer} from '../support/fakeServer';
 import {buildEntry, buildLevel} from '../support/levelBuilders';
 import {
-  announceLevel,
+  deliverLevelChange,
   openLevel,
   openLevelList,
   renderAppWithLevels,
@@ -129,7 +129,7 @@ describe('a level offline', () => {
   it('lacks a door that was removed after the level was last opened', async () => {
     const {server} = await openLevel();
     await pressButton('Back');
-    await announceLevel(server, CAFETERIA_LEVEL);
+    await deliverLevelChange(server, CAFETERIA_LEVEL);
     await disconnectServer(server);
 
     await pressButton(/^Engineering/);

@@ -2,7 +2,7 @@ import type {CalendarEntry, CalendarPreview} from '../../src/api/calendar';
 import type {Schemas} from '../../src/api/types';
 import {buildPage} from './builders';
 import {createFakeServer, type FakeServer} from './fakeServer';
-import {serveSiteDefinition} from './levelFixtures';
+import {serveInstallation} from './levelFixtures';
 import {renderSignedInApp} from './renderApp';
 import {openArea} from './steps';
 
@@ -44,7 +44,7 @@ export async function renderAppWithCalendar(
   session?: Partial<Schemas['Session']>,
 ) {
   const server = createFakeServer();
-  serveSiteDefinition(server);
+  serveInstallation(server);
   serveEntries(server, [HOLIDAY, EVENING]);
   server.respond(
     'GET /sites',

@@ -1,7 +1,9 @@
-import type {SiteEvent} from '../../src/api/events';
+import type {SecurityEvent} from '../../src/api/events';
 
 /** A granted access at the current time. Its `changeSequence` defaults to its numeric id. */
-export function buildEvent(overrides: Partial<SiteEvent> = {}): SiteEvent {
+export function buildEvent(
+  overrides: Partial<SecurityEvent> = {},
+): SecurityEvent {
   return {
     id: '1',
     changeSequence: Number(overrides.id ?? 1),
@@ -26,6 +28,8 @@ export function buildEvent(overrides: Partial<SiteEvent> = {}): SiteEvent {
   };
 }
 
-export function buildAlarm(overrides: Partial<SiteEvent> = {}): SiteEvent {
+export function buildAlarm(
+  overrides: Partial<SecurityEvent> = {},
+): SecurityEvent {
   return buildEvent({type: 'DoorForced', priority: 3, ...overrides});
 }

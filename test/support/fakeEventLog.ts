@@ -1,4 +1,4 @@
-import type {SiteEvent} from '../../src/api/events';
+import type {SecurityEvent} from '../../src/api/events';
 import type {QueryOf, Schemas} from '../../src/api/types';
 import {
   compareNewestFirst,
@@ -11,14 +11,16 @@ import {FakeProblem, type FakeRequest, type FakeServer} from './fakeServer';
 
 export type FakeEventLog = ReturnType<typeof createFakeEventLog>;
 
-type NewEvent = Omit<Partial<SiteEvent>, 'id' | 'changeSequence'>;
+type NewEvent = Omit<Partial<SecurityEvent>, 'id' | 'changeSequence'>;
 
 /** Serves the event routes and the alarm count of `server` from memory, and emits each change on its socket. */
 export function createFakeEventLog(server: FakeServer) {
-  const eventsById = new Map<string, SiteEvent>();
+  const eventsById = new Map<string, SecurityEvent>();
   let changeSequence = 0;
 
-  function storeEvent(event: Omit<SiteEvent, 'changeSequence'>): SiteEvent {
+  function storeEvent(
+    event: Omit<SecurityEvent, 'changeSequence'>,
+  ): SecurityEvent {
     const storedEvent = {...event, changeSequence: ++changeSequence};
     eventsById.set(event.id, storedEvent);
     server.emitMessages(
@@ -28,7 +30,7 @@ export function createFakeEventLog(server: FakeServer) {
     return storedEvent;
   }
 
-  function listNewestFirst(): SiteEvent[] {
+  function listNewestFirst(): SecurityEvent[] {
     return [...eventsById.values()].sort(compareNewestFirst);
   }
 
@@ -99,7 +101,7 @@ export function createFakeEventLog(server: FakeServer) {
     });
   }
 
-  function addEvent(overrides: NewEvent = {}): SiteEvent {
+  function addEvent(overrides: NewEvent = {}): SecurityEvent {
     const id = String(eventsById.size + 1);
     server.respond(`GET /events/${id}`, () => eventsById.get(id));
     server.respond(`POST /events/${id}/acknowledgement`, ({body}) =>

@@ -42,7 +42,7 @@ export function serveLevels(server: FakeServer, levels: AccessLevel[]): void {
   }
 }
 
-export function serveSiteDefinition(
+export function serveInstallation(
   server: FakeServer,
   points = ACCESS_POINTS,
 ): void {
@@ -63,7 +63,7 @@ export async function renderAppWithLevels({
 }: Options = {}) {
   const server = createFakeServer();
   serveLevels(server, levels);
-  serveSiteDefinition(server, points);
+  serveInstallation(server, points);
   server.respond('GET /cards', buildCardPage([buildCard()]));
   return renderSignedInApp({server, session});
 }
@@ -82,7 +82,10 @@ export async function openLevel(options?: Options) {
 
 export const UPDATE_ROUTE = 'PUT /access-levels/level-1';
 
-export async function announceLevel(server: FakeServer, level: AccessLevel) {
+export async function deliverLevelChange(
+  server: FakeServer,
+  level: AccessLevel,
+) {
   serveLevels(server, [level]);
   act(() =>
     server.emitMessages({kind: 'accessLevel', id: level.id, change: 'updated'}),

@@ -4,7 +4,7 @@ import {insertAccessLevel} from '../../src/accessLevels/repository.js';
 import type {AccessLevelEntry} from '../../src/accessLevels/schemas.js';
 import type {Queryable} from '../../src/db/pool.js';
 import {listAccessPoints} from '../../src/installation/definition.js';
-import {demoInstallation} from '../demoSite.js';
+import {demoInstallation} from '../demoInstallation.js';
 
 const accessPoints = listAccessPoints(demoInstallation);
 

@@ -12,7 +12,7 @@ type Team = {
   levelNames: LevelName[];
   /** The relative number of members. */
   weight: number;
-  /** A shift lasts `shiftHourCount` hours from one of these hours, in site time. */
+  /** A shift lasts `shiftHourCount` hours from one of these hours, in local time. */
   shiftStartHours: number[];
   shiftHourCount: number;
   weekendAttendanceRate: number;
@@ -115,7 +115,7 @@ const FIXED_CARDHOLDERS: [
   ['Maeve', "O'Brien", 'f', '10366', TEAMS.sales, 'notYetValid'],
 ];
 
-/** `today` is the start of the current day at the site. */
+/** `today` is the start of the current day in local time. */
 export function createCardholders(
   random: Random,
   today: DateTime,

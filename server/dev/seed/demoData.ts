@@ -2,7 +2,7 @@ import {setTimeout} from 'node:timers/promises';
 import {DateTime} from 'luxon';
 import type {AppContext} from '../../src/api/context.js';
 import {updateCardUsage} from '../../src/cards/usageRepository.js';
-import type {SiteSimulator} from '../simulator/siteSimulator.js';
+import type {EquipmentSimulator} from '../simulator/equipmentSimulator.js';
 import {seedCalendar} from './calendar.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
 import {seedLevelsAndCards, seedPortraits} from './cards.js';
@@ -20,7 +20,7 @@ const SYNC_POLL_INTERVAL_MS = 50;
 /** Fills a running server that has its operators, and puts the simulator in the state that the history ends with. */
 export async function seedDemoData(
   context: AppContext,
-  simulator: SiteSimulator,
+  simulator: EquipmentSimulator,
 ): Promise<void> {
   const {database, installation} = context;
   const today = DateTime.now().setZone(installation.timeZone).startOf('day');

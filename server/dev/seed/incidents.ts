@@ -9,7 +9,7 @@ import {
 } from '../../src/events/repository.js';
 import {createAcknowledgementAuditEntry} from '../../src/events/service.js';
 import type {NewEvent} from '../../src/events/writer.js';
-import type {SiteSimulator} from '../simulator/siteSimulator.js';
+import type {EquipmentSimulator} from '../simulator/equipmentSimulator.js';
 import type {SeedOperator} from './operators.js';
 
 const MINUTE_MS = 60_000;
@@ -84,7 +84,7 @@ const CURRENT_INCIDENTS: Incident[] = [
 export async function seedIncidents(
   guard: SeedOperator,
   context: AppContext,
-  simulator: SiteSimulator,
+  simulator: EquipmentSimulator,
 ): Promise<void> {
   const now = Date.now();
   const getTime = (minutesAgo: number) =>
@@ -123,7 +123,7 @@ export async function seedIncidents(
 
 async function putEquipmentInDemoState(
   {equipment}: AppContext,
-  simulator: SiteSimulator,
+  simulator: EquipmentSimulator,
 ) {
   simulator.setPartitionState('p2', 'armed');
   simulator.setPartitionState('p3', 'trouble');

@@ -2,7 +2,7 @@ import type {DateTime} from 'luxon';
 import {decideAccess} from '../../src/access/decideAccess.js';
 import {convertToLocalTime} from '../../src/common/localTime.js';
 import type {NewEvent} from '../../src/events/writer.js';
-import {demoInstallation} from '../demoSite.js';
+import {demoInstallation} from '../demoInstallation.js';
 import {listLevelGrants} from './accessLevels.js';
 import type {Cardholder} from './cardholders.js';
 import type {Random} from './random.js';

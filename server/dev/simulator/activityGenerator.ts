@@ -5,7 +5,7 @@ import type {
   DoorDefinition,
   Installation,
 } from '../../src/installation/definition.js';
-import type {SiteSimulator} from './siteSimulator.js';
+import type {EquipmentSimulator} from './equipmentSimulator.js';
 
 const MIN_INTERVAL_MS = 4000;
 const MAX_INTERVAL_MS = 12_000;
@@ -18,7 +18,7 @@ export type ActivityGenerator = ReturnType<typeof createActivityGenerator>;
 /** Produces a few swipes and exits a minute, and a door held open every few minutes. It starts disabled. */
 export function createActivityGenerator(
   installation: Installation,
-  simulator: SiteSimulator,
+  simulator: EquipmentSimulator,
 ) {
   const doors = installation.doors.filter(({id}) => id !== IDLE_DOOR_ID);
   let timer: NodeJS.Timeout | undefined;

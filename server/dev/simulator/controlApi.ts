@@ -10,7 +10,7 @@ import {handleError} from '../../src/http/errorHandler.js';
 import {parseInput} from '../../src/api/router.js';
 import {equipmentIdSchema, timestampSchema} from '../../src/common/schemas.js';
 import type {ActivityGenerator} from './activityGenerator.js';
-import type {SiteSimulator} from './siteSimulator.js';
+import type {EquipmentSimulator} from './equipmentSimulator.js';
 
 const cardNumberSchema = z.string().regex(/^\d{1,20}$/);
 
@@ -55,7 +55,7 @@ const settingsRequestSchema = z
 
 /** The simulator's control API. It has no authentication. */
 export function createControlApi(
-  simulator: SiteSimulator,
+  simulator: EquipmentSimulator,
   generator: ActivityGenerator,
   logger: Logger,
 ): express.Express {

@@ -1,6 +1,6 @@
 import {setTimeout} from 'node:timers/promises';
 import pLimit from 'p-limit';
-import {createBackgroundPacer} from '../concurrency/backgroundPacer.js';
+import {createBackgroundThrottle} from '../concurrency/backgroundThrottle.js';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {createTaskQueue} from '../concurrency/taskQueue.js';
@@ -54,7 +54,7 @@ export function startCardSync(context: CardSyncContext): CardSync {
   };
   const scheduleBulkStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
   const scheduleReconciliationStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
-  const waitForIdleEventLoop = createBackgroundPacer();
+  const waitForIdleEventLoop = createBackgroundThrottle();
   let revocationEnd: Promise<unknown> = Promise.resolve();
 
   async function waitForBackgroundTurn() {

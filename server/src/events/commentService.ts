@@ -4,14 +4,14 @@ import {ProblemError} from '../common/problem.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {EventPipeline} from './pipeline.js';
 import {appendComment} from './repository.js';
-import {MAX_COMMENT_COUNT, type SiteEvent} from './schemas.js';
+import {MAX_COMMENT_COUNT, type SecurityEvent} from './schemas.js';
 import {getEvent} from './service.js';
 
 export function commentOnAlarm(
   actor: Actor,
   {events}: {events: EventPipeline},
   {id, comment}: {id: string; comment: string},
-): Promise<SiteEvent> {
+): Promise<SecurityEvent> {
   return events.runInTransaction(async transaction => {
     const event = await getEvent(actor, transaction, id);
     requireCommentableAlarm(event);
@@ -35,7 +35,7 @@ function requireCommentableAlarm({
   id,
   acknowledged,
   comments = [],
-}: SiteEvent): void {
+}: SecurityEvent): void {
   if (!acknowledged) {
     throw new ProblemError(
       'ALARM_NOT_ACKNOWLEDGED',

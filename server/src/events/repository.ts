@@ -13,11 +13,11 @@ import type {
   AlarmComment,
   EventDetails,
   EventQuery,
-  SiteEvent,
+  SecurityEvent,
 } from './schemas.js';
 
 type EventRow = Omit<
-  SiteEvent,
+  SecurityEvent,
   'comments' | 'time' | 'denialReason' | 'details' | 'ackAt'
 > & {
   time: Date;
@@ -49,7 +49,7 @@ export async function findEvents(
   database: Queryable,
   query: EventQuery,
   {siteIds}: SiteScope,
-): Promise<SiteEvent[]> {
+): Promise<SecurityEvent[]> {
   const types = listMatchingTypes(query);
   if (types?.length === 0) {
     return [];
@@ -131,7 +131,7 @@ function listMatchingTypes({
 export async function findEvent(
   database: Queryable,
   id: string,
-): Promise<SiteEvent | undefined> {
+): Promise<SecurityEvent | undefined> {
   const {rows} = await database.query<EventRow>(
     `SELECT ${EVENT_COLUMNS} FROM events WHERE id = $1`,
     [id],
@@ -144,7 +144,7 @@ export async function findChangedEvents(
   afterSequence: number,
   limit: number,
   {siteIds} = ALL_SITES,
-): Promise<SiteEvent[]> {
+): Promise<SecurityEvent[]> {
   const {rows} = await database.query<EventRow>(
     `SELECT ${EVENT_COLUMNS} FROM events
      WHERE change_sequence > $1 AND ${createSiteCondition('site_id', '$3')} ORDER BY change_sequence LIMIT $2`,
@@ -168,7 +168,7 @@ export async function findLatestChangeSequence(
 export type AlarmSummary = {
   siteId: string | null;
   count: number;
-  latest: SiteEvent;
+  latest: SecurityEvent;
 };
 
 /** Returns one summary for each site that has an alarm, the site with the latest first. */
@@ -197,7 +197,7 @@ export async function updateAcknowledgement(
   transaction: Queryable,
   id: string,
   acknowledgement: {time: Date; operatorName: string; comment: string | null},
-): Promise<SiteEvent> {
+): Promise<SecurityEvent> {
   const result = await transaction.query<EventRow>(
     `UPDATE events
      SET change_sequence = nextval('event_change_sequence'),
@@ -218,7 +218,7 @@ export async function appendComment(
   transaction: Queryable,
   id: string,
   comment: AlarmComment,
-): Promise<SiteEvent> {
+): Promise<SecurityEvent> {
   const result = await transaction.query<EventRow>(
     `UPDATE events
      SET change_sequence = nextval('event_change_sequence'), comments = coalesce(comments, '[]') || $2::jsonb
@@ -228,7 +228,7 @@ export async function appendComment(
   return convertRowToEvent(getOnlyRow(result));
 }
 
-function convertRowToEvent(row: EventRow): SiteEvent {
+function convertRowToEvent(row: EventRow): SecurityEvent {
   return {
     ...row,
     time: row.time.toISOString(),

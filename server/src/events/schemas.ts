@@ -180,6 +180,6 @@ export type EventQuery = z.output<typeof eventQuerySchema>;
 export type EventPage = z.infer<typeof eventPageSchema>;
 export type EventChangesQuery = z.output<typeof eventChangesQuerySchema>;
 export type EventChanges = z.infer<typeof eventChangesSchema>;
-export type SiteEvent = z.infer<typeof eventSchema>;
+export type SecurityEvent = z.infer<typeof eventSchema>;
 export type SourceType = z.infer<typeof sourceTypeSchema>;
 export type EventMessage = z.infer<typeof eventMessageSchema>;

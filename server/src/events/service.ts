@@ -26,7 +26,7 @@ import type {
   EventChangesQuery,
   EventPage,
   EventQuery,
-  SiteEvent,
+  SecurityEvent,
 } from './schemas.js';
 import {listEventSources} from './sources.js';
 
@@ -76,7 +76,7 @@ export async function getEvent(
   actor: Actor,
   database: Queryable,
   id: string,
-): Promise<SiteEvent> {
+): Promise<SecurityEvent> {
   return requireVisibleResource(
     actor,
     await findEvent(database, id),
@@ -98,7 +98,7 @@ export function acknowledgeAlarm(
   actor: Actor,
   context: EventContext,
   input: {id: string; comment?: string},
-): Promise<SiteEvent> {
+): Promise<SecurityEvent> {
   // The event writer lock serializes acknowledgements, so the first one wins.
   return context.events.runInTransaction(async transaction => {
     const event = await getEvent(actor, transaction, input.id);
@@ -124,7 +124,7 @@ export function acknowledgeAlarm(
 }
 
 export function createAcknowledgementAuditEntry(
-  event: SiteEvent,
+  event: SecurityEvent,
   comment: string | null,
 ): NewAuditEntry {
   return {
@@ -137,7 +137,7 @@ export function createAcknowledgementAuditEntry(
   };
 }
 
-function requireUnacknowledgedAlarm(event: SiteEvent): void {
+function requireUnacknowledgedAlarm(event: SecurityEvent): void {
   const {id, priority, ackAt, ackBy, ackComment} = event;
   if (priority < MIN_ALARM_PRIORITY) {
     throw new ProblemError(

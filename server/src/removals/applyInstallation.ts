@@ -14,7 +14,7 @@ import {
   deleteEntries,
   findAbsentControllers,
   findAffectedEntries,
-  forgetController,
+  markControllerRemoved,
   incrementLevelRevisions,
   insertDisabledEntries,
   insertEnabledEntries,
@@ -59,7 +59,7 @@ export function applyInstallation(
       ({device}) => device && hasDevice(hardware, device),
     );
     for (const {id} of renamedControllers) {
-      await forgetController(transaction, id, null);
+      await markControllerRemoved(transaction, id, null);
     }
 
     await writeEvents([

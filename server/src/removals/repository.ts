@@ -105,7 +105,7 @@ export async function incrementLevelRevisions(
   );
 }
 
-/** Returns the controllers that `installation` lacks and that `site remove` has not dealt with. */
+/** Returns the controllers that `installation` lacks and that `site remove` has not marked as removed. */
 export async function findAbsentControllers(
   database: Queryable,
   installation: Installation,
@@ -121,7 +121,7 @@ export async function findAbsentControllers(
 }
 
 /** Marks the controller as removed, and deletes its device, its queued cards and the log position of `deviceKey`. */
-export async function forgetController(
+export async function markControllerRemoved(
   transaction: Queryable,
   controllerId: string,
   deviceKey: string | null,

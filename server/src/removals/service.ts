@@ -21,7 +21,7 @@ import {
   deleteEntries,
   findAbsentControllers,
   findAffectedEntries,
-  forgetController,
+  markControllerRemoved,
   incrementLevelRevisions,
   type AbsentController,
 } from './repository.js';
@@ -85,7 +85,7 @@ export function deleteMissingEntries(
 }
 
 /**
- * Empties and secures the controller's device, then forgets it. Returns the number of cards deleted, or
+ * Empties and secures the controller's device, then marks it as removed. Returns the number of cards deleted, or
  * null when it sent nothing: because of `isDeviceSkipped`, or because this database never managed the device.
  */
 export async function removeController(
@@ -107,7 +107,11 @@ export async function removeController(
       : null;
 
   await runInTransaction(database, async transaction => {
-    await forgetController(transaction, id, device && getDeviceKey(device));
+    await markControllerRemoved(
+      transaction,
+      id,
+      device && getDeviceKey(device),
+    );
     if (controller) {
       await driver.releaseController(controller, transaction);
     }

@@ -1,7 +1,7 @@
 import type {LocalTime} from '../common/localTime.js';
 import {isRoundTheClock, isScheduleActive, type Schedule} from './schedule.js';
 
-/** A closed calendar entry: whole days, from 00:00 on `firstDate` to 24:00 on `lastDate` in site time. */
+/** A closed calendar entry: whole days, from 00:00 on `firstDate` to 24:00 on `lastDate` in local time. */
 export type Closure = {
   id: string;
   name: string;

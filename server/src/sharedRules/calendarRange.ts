@@ -11,7 +11,7 @@ export const MAX_DAY_COUNT_BY_KIND = {
 
 const DAY_MS = 24 * 60 * 60_000;
 
-/** For `closed`, the three values are inclusive YYYY-MM-DD dates at the site. Otherwise they are ISO instants. */
+/** For `closed`, the three values are inclusive YYYY-MM-DD dates in local time. Otherwise they are ISO instants. */
 export function findRangeProblem(
   kind: CalendarEntryKind,
   {start, end, now}: {start: string; end: string; now: string},

@@ -1,4 +1,4 @@
-/** Dates are YYYY-MM-DD and times HH:mm, at the site. `expiryTime` is exclusive; a date without a time counts whole. */
+/** Dates are YYYY-MM-DD and times HH:mm, in local time. `expiryTime` is exclusive; a date without a time counts whole. */
 export type ValidityPeriod = {
   validFrom: string | null;
   validFromTime?: string | null;

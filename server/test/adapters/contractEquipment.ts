@@ -1,4 +1,4 @@
-import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
+import {createEquipmentSimulator} from '../../dev/simulator/equipmentSimulator.js';
 import type {AccessControlAdapter} from '../../src/adapters/accessControl.js';
 import {createInstallation} from '../../src/siteFile/conversion.js';
 import {siteFileSchema} from '../../src/siteFile/schema.js';
@@ -21,7 +21,7 @@ type Equipment = {
 
 export async function createSimulatedEquipment(): Promise<Equipment> {
   const connection = {serialNumber: 1, address: '127.0.0.1', port: 1};
-  const simulator = createSiteSimulator(
+  const simulator = createEquipmentSimulator(
     createInstallation(siteFileSchema.parse(createSiteFileInput(connection))),
   );
   return {

@@ -1,8 +1,8 @@
 import {beforeAll, describe, expect, it, vi} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import type {AuditEntry} from '../../src/audit/schemas.js';
 import {insertCalendarEntry} from '../../src/calendar/repository.js';
-import type {SiteEvent} from '../../src/events/schemas.js';
+import type {SecurityEvent} from '../../src/events/schemas.js';
 import {readRowBatches} from '../../src/reports/rowRepository.js';
 import {createCard} from '../cards/fixtures.js';
 import {renderReport} from '../reports/support.js';
@@ -73,7 +73,7 @@ describe("a limited operator's", () => {
     'sourceType=card&type=AccessDenied',
     `sourceId=${OWN_DOOR_ID}&type=DoorForced`,
   ])('events for "%s" are those of their site', async query => {
-    const all = await listItems<SiteEvent>(admin, `/events?${query}`);
+    const all = await listItems<SecurityEvent>(admin, `/events?${query}`);
 
     const events = await listItems(limited, `/events?${query}`);
 

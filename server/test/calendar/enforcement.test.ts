@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {insertCalendarEntry} from '../../src/calendar/repository.js';
 import {createDoorEntry, createSyncedCard} from '../cards/fixtures.js';
 import {advanceClockByMinutes, setClock} from '../support/clock.js';
@@ -20,7 +20,7 @@ const STAFF_ENTRANCE_UNLOCK = buildTimedEntry('unlocked', ['09:00', '09:10'], {
   accessPointIds: ['d2'],
 });
 
-async function startSite(installation = demoInstallation) {
+async function startInstallation(installation = demoInstallation) {
   setClock(getInstant('09:00'));
   const server = await startTestServer({installation});
   const client = await connectConsole(server);
@@ -34,7 +34,7 @@ async function startSite(installation = demoInstallation) {
 
 describe('a closed entry', () => {
   it('locks a scheduled door at once, and tells the next unlock', async () => {
-    const {api, client, checkMode} = await startSite();
+    const {api, client, checkMode} = await startInstallation();
 
     await createEntry(api, buildClosedEntry());
 
@@ -48,7 +48,7 @@ describe('a closed entry', () => {
 
 describe('an unlocked entry', () => {
   it('yields to a lockdown, and outlasts it and a restart', async () => {
-    const {server, api, checkMode} = await startSite();
+    const {server, api, checkMode} = await startInstallation();
     await createEntry(api, STAFF_ENTRANCE_UNLOCK);
     const modes = [await checkMode('d2')];
 
@@ -64,7 +64,7 @@ describe('an unlocked entry', () => {
   });
 
   it("ends by the controller's relock without the server", async () => {
-    const {server, api, checkMode} = await startSite();
+    const {server, api, checkMode} = await startInstallation();
     await createEntry(api, STAFF_ENTRANCE_UNLOCK);
     const modeBefore = await checkMode('d2');
     await server.simulator.setControllerOnline('c1', false);
@@ -78,7 +78,7 @@ describe('an unlocked entry', () => {
   });
 
   it('loses a door that has left the site file', async () => {
-    const {server} = await startSite();
+    const {server} = await startInstallation();
     await server.context.calendar.runTransaction(async transaction => {
       await transaction.query(
         `INSERT INTO access_points (id, type, name, site_id, controller_id)
@@ -100,7 +100,7 @@ describe('an unlocked entry', () => {
 
 describe('a cards-only entry', () => {
   it("moves the controller's relock to its start", async () => {
-    const {server, api, checkMode} = await startSite();
+    const {server, api, checkMode} = await startInstallation();
     await createEntry(api, buildTimedEntry('cardsOnly', ['09:10', '10:00']));
     const modeBefore = await checkMode('d1');
     await server.simulator.setControllerOnline('c1', false);
@@ -116,7 +116,7 @@ describe('a cards-only entry', () => {
 
 describe('a first-person-in door', () => {
   it('unlocks with a granted card only, and stays unlocked after a restart', async () => {
-    const {server, api, checkMode} = await startSite({
+    const {server, api, checkMode} = await startInstallation({
       ...demoInstallation,
       doors: demoInstallation.doors.map(door => ({
         ...door,

@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {createRandom} from '../../dev/seed/random.js';
 import {
   createPlan,

@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {createSyncedCard, getCard, putCard} from '../cards/fixtures.js';
 import {signInOperator} from '../support/operators.js';
 import {startTestServer} from '../support/testServer.js';

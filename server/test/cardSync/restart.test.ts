@@ -1,6 +1,6 @@
 import type supertest from 'supertest';
 import {beforeEach, describe, expect, it} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import type {Installation} from '../../src/installation/definition.js';
 import {
   createDoorEntry,

@@ -2,7 +2,7 @@ import type supertest from 'supertest';
 import {beforeEach, describe, expect, it, onTestFinished} from 'vitest';
 import type {PendingRevocation} from '../../src/cards/revocationSchemas.js';
 import type {Card} from '../../src/cards/schemas.js';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {signInOperator} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';
 import {

@@ -1,5 +1,5 @@
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {EquipmentError} from '../../src/adapters/equipmentError.js';
 import {setClock} from '../support/clock.js';
 import {

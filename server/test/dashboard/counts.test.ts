@@ -1,7 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import type {Permission} from '../../src/authorization/permissions.js';
 import type {DashboardCounts} from '../../src/dashboard/schemas.js';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {setClock} from '../support/clock.js';
 import {
   BEFORE_OFFICE_HOURS,
@@ -68,7 +68,7 @@ describe('the sections of GET /dashboard-counts', () => {
   });
 });
 
-describe('the figures of GET /dashboard-counts', () => {
+describe('the counts of GET /dashboard-counts', () => {
   it('follow the equipment', async () => {
     setClock(BEFORE_OFFICE_HOURS);
     const server = await startTestServer();

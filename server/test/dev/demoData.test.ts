@@ -4,7 +4,7 @@ import {createCardholders} from '../../dev/seed/cardholders.js';
 import {seedDemoData} from '../../dev/seed/demoData.js';
 import {seedOperators} from '../../dev/seed/operators.js';
 import {createRandom} from '../../dev/seed/random.js';
-import type {SiteEvent} from '../../src/events/schemas.js';
+import type {SecurityEvent} from '../../src/events/schemas.js';
 import {signInOperator, type SignedInOperator} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';
 
@@ -51,7 +51,7 @@ describe('the demo data', () => {
   });
 
   it('has denials that the access check confirms', async () => {
-    const denials: SiteEvent[] = (
+    const denials: SecurityEvent[] = (
       await api.get('/events?type=AccessDenied&sourceType=door&limit=20')
     ).body.items;
 

@@ -20,7 +20,7 @@ const ONE_MINUTE_UNLOCK = {
   targetIds: ['d12'],
 };
 
-async function startSite(time = BEFORE_OFFICE_HOURS) {
+async function startInstallation(time = BEFORE_OFFICE_HOURS) {
   setClock(time);
   const server = await startTestServer();
   const client = await connectConsole(server);
@@ -30,7 +30,7 @@ async function startSite(time = BEFORE_OFFICE_HOURS) {
 
 describe('a controller without the server', () => {
   it('ends a scheduled unlock', async () => {
-    const {server, simulator} = await startSite(DURING_OFFICE_HOURS);
+    const {server, simulator} = await startInstallation(DURING_OFFICE_HOURS);
     await simulator.setControllerOnline('c1', false);
     const modeBefore = getRelayMode(server, 'd1');
 
@@ -43,7 +43,7 @@ describe('a controller without the server', () => {
   });
 
   it('keeps an Unlock that replaced a timed unlock', async () => {
-    const {server, client, simulator} = await startSite();
+    const {server, client, simulator} = await startInstallation();
     await client.executeCommand(ONE_MINUTE_UNLOCK);
     await client.executeCommand({action: 'unlock', targetIds: ['d12']});
     await simulator.setControllerOnline('c3', false);
@@ -54,7 +54,7 @@ describe('a controller without the server', () => {
   });
 
   it('ends a timed unlock although a late Unlock withdrew its relock', async () => {
-    const {server, client, simulator} = await startSite();
+    const {server, client, simulator} = await startInstallation();
     await client.executeCommand(ONE_MINUTE_UNLOCK);
     simulator.setConfirmationEnabled(false);
     await client.sendCommand({action: 'unlock', targetIds: ['d12']});
@@ -72,7 +72,7 @@ describe('a controller without the server', () => {
 
 describe('a controller that refuses its relock', () => {
   it('rejects a timed unlock, and the door shows why', async () => {
-    const {client, simulator} = await startSite();
+    const {client, simulator} = await startInstallation();
     simulator.setRelockAvailable(false);
 
     const results = await client.executeCommand(ONE_MINUTE_UNLOCK);
@@ -85,7 +85,7 @@ describe('a controller that refuses its relock', () => {
   });
 
   it('keeps a scheduled door secured until it accepts one', async () => {
-    const {server, client, simulator} = await startSite();
+    const {server, client, simulator} = await startInstallation();
     simulator.setRelockAvailable(false);
     advanceClockByMinutes(5);
     await runModeCheck(server);
@@ -102,7 +102,7 @@ describe('a controller that refuses its relock', () => {
   });
 
   it('has a door secured that it reports open on connecting', async () => {
-    const {server, simulator} = await startSite(DURING_OFFICE_HOURS);
+    const {server, simulator} = await startInstallation(DURING_OFFICE_HOURS);
     await simulator.setControllerOnline('c1', false);
     simulator.setRelockAvailable(false);
 
@@ -115,11 +115,11 @@ describe('a controller that refuses its relock', () => {
 
 describe('a wall clock that steps back one hour', () => {
   async function stepClockDuringUnlock() {
-    const site = await startSite();
-    await site.client.executeCommand(ONE_MINUTE_UNLOCK);
+    const installation = await startInstallation();
+    await installation.client.executeCommand(ONE_MINUTE_UNLOCK);
     setClock(Date.now() - 3_600_000);
-    await runModeCheck(site.server);
-    return site;
+    await runModeCheck(installation.server);
+    return installation;
   }
 
   it('does not extend a timed unlock', async () => {
@@ -142,7 +142,7 @@ describe('a wall clock that steps back one hour', () => {
   });
 
   it('does not delay the alarm of an overdue relock', async () => {
-    const {server, client, simulator} = await startSite();
+    const {server, client, simulator} = await startInstallation();
     simulator.setRelayStuck('d12', true);
     setClock(Date.now() - 3_600_000);
 
@@ -157,7 +157,7 @@ describe('a wall clock that steps back one hour', () => {
 
 describe('a relay that stays active in controlled mode', () => {
   it('raises no alarm while valid cards keep it active', async () => {
-    const {server, client, simulator} = await startSite();
+    const {server, client, simulator} = await startInstallation();
     await writeCredentialForAllHours(server, 'd12', '1001');
 
     for (let swipeCount = 0; swipeCount < 10; swipeCount++) {
@@ -170,7 +170,7 @@ describe('a relay that stays active in controlled mode', () => {
   });
 
   it('keeps a floor from counting as secured', async () => {
-    const {client, simulator} = await startSite();
+    const {client, simulator} = await startInstallation();
 
     simulator.setRelayStuck('north-5', true);
 

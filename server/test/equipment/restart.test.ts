@@ -1,5 +1,5 @@
 import {describe, expect, it, vi} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import type {IntrusionAdapter} from '../../src/adapters/intrusion.js';
 import {advanceClockByMinutes, setClock} from '../support/clock.js';
 import {

@@ -1,5 +1,5 @@
 import {beforeAll, describe, expect, it} from 'vitest';
-import type {SiteEvent} from '../../src/events/schemas.js';
+import type {SecurityEvent} from '../../src/events/schemas.js';
 import type {NewEvent} from '../../src/events/writer.js';
 import {listIds, storeEvent} from '../support/events.js';
 import {signInOperator, type SignedInOperator} from '../support/operators.js';
@@ -110,7 +110,7 @@ describe('GET /events', () => {
     'pages through events of one instant without a gap or a repeat, filtered by %s',
     async (query, sourceId, firstType, secondType) => {
       const time = new Date('2025-06-01T12:00:00Z');
-      const events: SiteEvent[] = [];
+      const events: SecurityEvent[] = [];
       for (const type of [
         firstType,
         secondType,

@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
-import {PROCESS_TEST_OPTIONS} from '../production/siteInstallation.js';
+import {PROCESS_TEST_OPTIONS} from '../production/installation.js';
 import {setClock} from '../support/clock.js';
 import {createCommand, getRelayMode} from '../support/equipment.js';
 import {signInOperator} from '../support/operators.js';
@@ -11,15 +11,15 @@ import {
   countVaultUnlocks,
   createVaultUnlock,
   expectConsistentState,
-  startBusySite,
-} from './busySite.js';
+  startBusyInstallation,
+} from './busyInstallation.js';
 
 describe('a busy site', PROCESS_TEST_OPTIONS, () => {
   it.each(['refusing', 'silent'] as const)(
     'brings a console up to date after its link was %s',
     async state => {
-      const site = await startBusySite();
-      const {api, consoleLink, controller, liveConsole} = site;
+      const installation = await startBusyInstallation();
+      const {api, consoleLink, controller, liveConsole} = installation;
       const findAlarm = () =>
         liveConsole.listEvents().find(({type}) => type === 'FireAlarm');
       controller.logEvent(REASON_CODES.fire);
@@ -31,28 +31,28 @@ describe('a busy site', PROCESS_TEST_OPTIONS, () => {
         .send({})
         .expect(200);
       await api.post('/commands').send(createVaultUnlock()).expect(202);
-      await site.workload.waitForSavedCards();
+      await installation.workload.waitForSavedCards();
       await expect.poll(liveConsole.isConnected).toBe(false);
       consoleLink.setState('open');
 
-      await expectConsistentState(site);
+      await expectConsistentState(installation);
       expect(findAlarm()?.acknowledged).toBe(true);
       expect(liveConsole.getDoorState('vault')).toBe('unlocked');
     },
   );
 
   it('gives a returning controller its card changes and no old command', async () => {
-    const site = await startBusySite();
-    const {api, controller, liveConsole} = site;
+    const installation = await startBusyInstallation();
+    const {api, controller, liveConsole} = installation;
 
     controller.setOnline(false);
     await expect.poll(() => liveConsole.getDoorState('vault')).toBe('offline');
     await api.post('/commands').send(createVaultUnlock()).expect(202);
-    await site.workload.waitForSavedCards();
+    await installation.workload.waitForSavedCards();
     controller.setOnline(true);
 
-    await expectConsistentState(site);
-    expect(countVaultUnlocks(site)).toBe(0);
+    await expectConsistentState(installation);
+    expect(countVaultUnlocks(installation)).toBe(0);
   });
 });
 

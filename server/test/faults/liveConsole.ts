@@ -2,7 +2,7 @@ import {io} from 'socket.io-client';
 import type supertest from 'supertest';
 import {onTestFinished} from 'vitest';
 import type {Door} from '../../src/equipment/schemas.js';
-import type {EventChanges, SiteEvent} from '../../src/events/schemas.js';
+import type {EventChanges, SecurityEvent} from '../../src/events/schemas.js';
 import type {SocketMessage} from '../../src/realtime/messages.js';
 
 const RETRY_DELAY_MS = 100;
@@ -10,7 +10,7 @@ const RETRY_DELAY_MS = 100;
 export async function readEventChanges(
   api: supertest.Agent,
   afterSequence: number,
-): Promise<SiteEvent[]> {
+): Promise<SecurityEvent[]> {
   const {items, nextCursor, changeSequence}: EventChanges = (
     await api
       .get('/events/changes')
@@ -28,14 +28,14 @@ export function startLiveConsole(
   token: string,
   api: supertest.Agent,
 ) {
-  const eventsById = new Map<string, SiteEvent>();
+  const eventsById = new Map<string, SecurityEvent>();
   const doorsById = new Map<string, Door>();
   let changeSequence = 0;
   let isCaughtUp = false;
   let retryTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
 
-  function applyEvent(event: SiteEvent) {
+  function applyEvent(event: SecurityEvent) {
     const knownSequence = eventsById.get(event.id)?.changeSequence ?? 0;
     if (event.changeSequence > knownSequence) {
       eventsById.set(event.id, event);

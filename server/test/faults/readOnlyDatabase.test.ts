@@ -68,38 +68,45 @@ describe.each([
   });
 
   it('records that lockdown once, with its own time, when it can write again', async () => {
-    const site = await startFault(setFault);
-    const {body: lockdown} = await site.startLockdown();
+    const installation = await startFault(setFault);
+    const {body: lockdown} = await installation.startLockdown();
     advanceClockByMinutes(5);
 
-    await site.endFault();
+    await installation.endFault();
 
     await expect
-      .poll(() => site.messages)
+      .poll(() => installation.messages)
       .toContainEqual(
         expect.objectContaining({id: lockdown.id, isRecorded: true}),
       );
-    await site.server.restart();
-    expect(await site.listItems<Lockdown>('/lockdowns')).toEqual([
+    await installation.server.restart();
+    expect(await installation.listItems<Lockdown>('/lockdowns')).toEqual([
       {...lockdown, isRecorded: true},
     ]);
     const time = lockdown.startedAt;
-    expect(await site.listEvents('LockdownStarted')).toMatchObject([{time}]);
-    expect(await site.listAuditEntries('startLockdown')).toMatchObject([
+    expect(await installation.listEvents('LockdownStarted')).toMatchObject([
+      {time},
+    ]);
+    expect(await installation.listAuditEntries('startLockdown')).toMatchObject([
       {time},
     ]);
   });
 
   it('lets Lock secure a door, and records it when it can write again', async () => {
-    const site = await startFault(setFault);
+    const installation = await startFault(setFault);
 
-    const results = await site.executeCommand(LOCK);
-    await site.endFault();
+    const results = await installation.executeCommand(LOCK);
+    await installation.endFault();
 
     expect(results).toMatchObject([{kind: 'door', state: 'locked'}]);
-    await expect.poll(() => site.listEvents('DoorLocked')).toHaveLength(1);
     await expect
-      .poll(async () => (await site.listAuditEntries('commandDoor'))[0]?.after)
+      .poll(() => installation.listEvents('DoorLocked'))
+      .toHaveLength(1);
+    await expect
+      .poll(
+        async () =>
+          (await installation.listAuditEntries('commandDoor'))[0]?.after,
+      )
       .toEqual({command: 'lock', outcome: 'confirmed'});
   });
 
@@ -109,18 +116,18 @@ describe.each([
   ] as const)(
     'lets a %s take %s, and records it when it can write again',
     async (targetType, action, targetId, state, eventType) => {
-      const site = await startFault(setFault);
+      const installation = await startFault(setFault);
 
-      const results = await site.executeCommand({
+      const results = await installation.executeCommand({
         targetType,
         action,
         targetIds: [targetId],
       });
-      await site.endFault();
+      await installation.endFault();
 
       expect(results).toMatchObject([{kind: targetType, state}]);
       await expect
-        .poll(() => site.listEvents(eventType))
+        .poll(() => installation.listEvents(eventType))
         .toMatchObject([{sourceId: targetId, operatorName: 'Night desk'}]);
     },
   );
@@ -128,13 +135,16 @@ describe.each([
 
 describe('a disk that is full after a momentary unlock was accepted', () => {
   it('delays the event of the opening, and does not lose it', async () => {
-    const site = await startFault(setEventsTableFull);
+    const installation = await startFault(setEventsTableFull);
 
-    await site.executeCommand({action: 'unlockMomentary', targetIds: ['d18']});
-    await site.endFault();
+    await installation.executeCommand({
+      action: 'unlockMomentary',
+      targetIds: ['d18'],
+    });
+    await installation.endFault();
 
     await expect
-      .poll(() => site.listEvents('DoorUnlockedMomentary'))
+      .poll(() => installation.listEvents('DoorUnlockedMomentary'))
       .toMatchObject([{sourceId: 'd18', operatorName: 'Night desk'}]);
   });
 });
@@ -206,29 +216,29 @@ describe('a read-only database', () => {
   });
 
   it('executes a repeated Lock once, and reports it as not recorded', async () => {
-    const site = await startFault();
+    const installation = await startFault();
     const command = createCommand(LOCK);
-    await site.api.post('/commands').send(command).expect(202);
+    await installation.api.post('/commands').send(command).expect(202);
 
-    const {body} = await site.api.post('/commands').send(command);
-    await site.waitForResults(command.id);
-    await site.endFault();
-    await site.server.context.deferredWrites.flush();
+    const {body} = await installation.api.post('/commands').send(command);
+    await installation.waitForResults(command.id);
+    await installation.endFault();
+    await installation.server.context.deferredWrites.flush();
 
     expect(body).toEqual({id: command.id, isRecorded: false});
-    expect(await site.listEvents('DoorLocked')).toHaveLength(1);
+    expect(await installation.listEvents('DoorLocked')).toHaveLength(1);
   });
 
   it('stores a deferred Lock before an Unlock that follows the recovery', async () => {
-    const site = await startFault();
-    await site.executeCommand(LOCK);
-    await site.endFault();
+    const installation = await startFault();
+    await installation.executeCommand(LOCK);
+    await installation.endFault();
 
-    await site.executeCommand({action: 'unlock', targetIds: ['d12']});
-    await site.server.restart();
+    await installation.executeCommand({action: 'unlock', targetIds: ['d12']});
+    await installation.server.restart();
 
     await expect
-      .poll(() => site.getDoor('d12'))
+      .poll(() => installation.getDoor('d12'))
       .toMatchObject({state: 'unlocked'});
   });
 });

@@ -1,34 +1,34 @@
 import supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
-import {PROCESS_TEST_OPTIONS} from '../production/siteInstallation.js';
+import {PROCESS_TEST_OPTIONS} from '../production/installation.js';
 import {
   countControllerConnections,
   expectConsistentState,
-  startBusySite,
-} from './busySite.js';
+  startBusyInstallation,
+} from './busyInstallation.js';
 
 describe('a standby', PROCESS_TEST_OPTIONS, () => {
   it('stays idle while the active server runs, until SIGTERM', async () => {
-    const site = await startBusySite();
-    const connectionCount = countControllerConnections(site);
+    const installation = await startBusyInstallation();
+    const connectionCount = countControllerConnections(installation);
 
-    const standby = await site.startStandby();
-    await site.workload.waitForSavedCards();
+    const standby = await installation.startStandby();
+    await installation.workload.waitForSavedCards();
 
     await expect(
       supertest(`http://127.0.0.1:${standby.port}`).get('/health'),
     ).rejects.toThrow('ECONNREFUSED');
-    expect(countControllerConnections(site)).toBe(connectionCount);
+    expect(countControllerConnections(installation)).toBe(connectionCount);
     expect((await standby.sendSignal('SIGTERM')).exitCode).toBe(0);
   });
 
   it('takes over behind the proxy when the active server is killed', async () => {
-    const site = await startBusySite();
-    await site.startStandby();
-    await site.workload.waitForSavedCards();
+    const installation = await startBusyInstallation();
+    await installation.startStandby();
+    await installation.workload.waitForSavedCards();
 
-    await site.server.sendSignal('SIGKILL');
+    await installation.server.sendSignal('SIGKILL');
 
-    await expectConsistentState(site);
+    await expectConsistentState(installation);
   });
 });

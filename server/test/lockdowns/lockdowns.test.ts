@@ -15,7 +15,7 @@ import {
 } from '../support/equipment.js';
 import {startTestServer} from '../support/testServer.js';
 
-async function startSite(time = DURING_OFFICE_HOURS) {
+async function startInstallation(time = DURING_OFFICE_HOURS) {
   setClock(time);
   const server = await startTestServer();
   return {server, client: await connectConsole(server)};
@@ -29,7 +29,7 @@ async function lockDownOffice({api}: TestConsole): Promise<Lockdown> {
 
 describe('starting a lockdown', () => {
   it('secures scheduled, overridden and timed unlocks of its site only', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     await client.executeCommand({action: 'unlock', targetIds: ['d2']});
     await client.executeCommand({
       action: 'unlockTimed',
@@ -48,7 +48,7 @@ describe('starting a lockdown', () => {
 
   /** Unlocks d12 and blocks that commit, then starts a lockdown. */
   async function startBehindBlockedCommit() {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     await runModeCheck(server);
     const {events} = server.context;
     let releaseCommit = () => {};
@@ -88,7 +88,7 @@ describe('starting a lockdown', () => {
   });
 
   it('publishes the result of each door and floor', async () => {
-    const {client} = await startSite();
+    const {client} = await startInstallation();
 
     await lockDownOffice(client);
 
@@ -107,7 +107,7 @@ describe('starting a lockdown', () => {
   });
 
   it('reaches a console without any permission', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     const otherClient = await connectConsole(server, []);
 
     const lockdown = await lockDownOffice(client);
@@ -118,7 +118,7 @@ describe('starting a lockdown', () => {
   });
 
   it('raises a critical alarm', async () => {
-    const {client} = await startSite();
+    const {client} = await startInstallation();
 
     await lockDownOffice(client);
 
@@ -128,7 +128,7 @@ describe('starting a lockdown', () => {
   });
 
   it('writes an audit entry', async () => {
-    const {client} = await startSite();
+    const {client} = await startInstallation();
 
     await lockDownOffice(client);
 
@@ -138,7 +138,7 @@ describe('starting a lockdown', () => {
   });
 
   it('gives simultaneous requests the same lockdown', async () => {
-    const {client} = await startSite();
+    const {client} = await startInstallation();
 
     const [first, second] = await Promise.all([
       lockDownOffice(client),
@@ -149,7 +149,7 @@ describe('starting a lockdown', () => {
   });
 
   it('overrides an unlock that is still awaiting its confirmation', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     server.simulator.setConfirmationEnabled(false);
     const commandId = await client.sendCommand({
       action: 'unlock',
@@ -167,7 +167,7 @@ describe('starting a lockdown', () => {
   });
 
   it('responds 404 to an unknown site', async () => {
-    const {client} = await startSite();
+    const {client} = await startInstallation();
 
     const response = await client.api.post('/lockdowns').send({siteId: 'd1'});
 
@@ -177,7 +177,7 @@ describe('starting a lockdown', () => {
 
 describe('during a lockdown', () => {
   it('refuses every unlock from an operator who may not end it', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     const guard = await connectConsole(server, PERMISSIONS_BY_ROLE.guard);
     await lockDownOffice(client);
     const targetIds = ['d12'];
@@ -202,7 +202,7 @@ describe('during a lockdown', () => {
   });
 
   it('keeps a door locked that is returned to its unlock schedule', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     const guard = await connectConsole(server, PERMISSIONS_BY_ROLE.guard);
     await lockDownOffice(client);
 
@@ -215,7 +215,7 @@ describe('during a lockdown', () => {
   });
 
   it('accepts an unlock from an operator who may end it', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     await lockDownOffice(client);
 
     await client.executeCommand({action: 'unlock', targetIds: ['d12']});
@@ -225,7 +225,7 @@ describe('during a lockdown', () => {
   });
 
   it('releases a door for a valid card', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     await writeCredentialForAllHours(server, 'd1', '1001');
     await lockDownOffice(client);
     await runModeCheck(server);
@@ -240,7 +240,7 @@ describe('during a lockdown', () => {
   });
 
   it('ignores the start of an unlock schedule', async () => {
-    const {server, client} = await startSite(BEFORE_OFFICE_HOURS);
+    const {server, client} = await startInstallation(BEFORE_OFFICE_HOURS);
     await lockDownOffice(client);
 
     advanceClockByMinutes(10);
@@ -250,7 +250,7 @@ describe('during a lockdown', () => {
   });
 
   it('stays in force after a restart', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     await client.executeCommand({action: 'unlock', targetIds: ['d1']});
     const lockdown = await lockDownOffice(client);
 
@@ -262,7 +262,7 @@ describe('during a lockdown', () => {
   });
 
   it('secures the doors of a controller that comes back online', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     await server.simulator.setControllerOnline('c1', false);
     await lockDownOffice(client);
     const modeWhileOffline = getRelayMode(server, 'd1');
@@ -277,7 +277,7 @@ describe('during a lockdown', () => {
 
 describe('ending a lockdown', () => {
   it('returns every door to its schedule', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     const {id} = await lockDownOffice(client);
     await client.executeCommand({action: 'unlock', targetIds: ['d12']});
 
@@ -289,7 +289,7 @@ describe('ending a lockdown', () => {
   });
 
   it('keeps a Lock from before it, also across a restart', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     await client.executeCommand({action: 'lock', targetIds: ['d1']});
     const {id} = await lockDownOffice(client);
 
@@ -307,7 +307,7 @@ describe('ending a lockdown', () => {
   });
 
   it('tells the consoles', async () => {
-    const {client} = await startSite();
+    const {client} = await startInstallation();
     const lockdown = await lockDownOffice(client);
 
     await client.api.delete(`/lockdowns/${lockdown.id}`);
@@ -318,7 +318,7 @@ describe('ending a lockdown', () => {
   });
 
   it('lasts across a restart', async () => {
-    const {server, client} = await startSite();
+    const {server, client} = await startInstallation();
     const {id} = await lockDownOffice(client);
     await client.api.delete(`/lockdowns/${id}`);
 
@@ -328,7 +328,7 @@ describe('ending a lockdown', () => {
   });
 
   it('responds 404 to a lockdown that is not active', async () => {
-    const {client} = await startSite();
+    const {client} = await startInstallation();
 
     const response = await client.api.delete(`/lockdowns/${randomUUID()}`);
 

@@ -1,14 +1,14 @@
 import {describe, expect, it} from 'vitest';
 import {createCommand} from '../support/equipment.js';
 import {
-  installSite,
+  createInstallation,
   PROCESS_TEST_OPTIONS,
   spawnServer,
-} from './siteInstallation.js';
+} from './installation.js';
 
 describe('the production entry', PROCESS_TEST_OPTIONS, () => {
   it('refuses to start with neither a certificate nor a proxy', async () => {
-    const {environment} = await installSite();
+    const {environment} = await createInstallation();
 
     const {exit} = spawnServer({
       ...environment,
@@ -25,7 +25,7 @@ describe('the production entry', PROCESS_TEST_OPTIONS, () => {
   });
 
   it('secures a timed unlock before it exits on SIGTERM', async () => {
-    const {controller, startServer} = await installSite();
+    const {controller, startServer} = await createInstallation();
     const {api, sendSignal} = await startServer();
     const command = createCommand({
       action: 'unlockTimed',

@@ -9,7 +9,7 @@ import {
   CONTROLLER_ID,
   type SiteFileInput,
 } from '../support/uhppote/testSiteFile.js';
-import {startEditableSite} from './fixture.js';
+import {startEditableInstallation} from './fixture.js';
 
 const removeController = (siteFile: SiteFileInput) =>
   Object.assign(siteFile, {controllers: [], doors: [], elevatorCabs: []});
@@ -23,16 +23,22 @@ const connectDevice =
   };
 
 /** The removed controller holds card 1001, and its relay 1 is unlocked. */
-async function startSiteWithRemovedController() {
-  const site = await startEditableSite();
-  await enrollCard(site.operator.api, {number: '1001'});
-  await site.operator.executeCommand({action: 'unlock', targetIds: ['front']});
-  return {...site, operator: await site.restartServer(removeController)};
+async function startInstallationWithRemovedController() {
+  const installation = await startEditableInstallation();
+  await enrollCard(installation.operator.api, {number: '1001'});
+  await installation.operator.executeCommand({
+    action: 'unlock',
+    targetIds: ['front'],
+  });
+  return {
+    ...installation,
+    operator: await installation.restartServer(removeController),
+  };
 }
 
 describe('a controller that leaves the site file', () => {
   it('raises an alarm', async () => {
-    const {operator} = await startSiteWithRemovedController();
+    const {operator} = await startInstallationWithRemovedController();
 
     expect(await operator.listEvents('ControllerRemoved')).toMatchObject([
       {sourceType: 'panel', message: 'Controller', priority: 2},
@@ -41,7 +47,7 @@ describe('a controller that leaves the site file', () => {
 
   it('is emptied and secured by site remove, audited', async () => {
     const {controller, operator, runCommand} =
-      await startSiteWithRemovedController();
+      await startInstallationWithRemovedController();
 
     await runCommand(`site remove ${CONTROLLER_ID}`);
 
@@ -59,7 +65,8 @@ describe('a controller that leaves the site file', () => {
   });
 
   it('stays listed by site check when it does not answer site remove', async () => {
-    const {controller, runCommand} = await startSiteWithRemovedController();
+    const {controller, runCommand} =
+      await startInstallationWithRemovedController();
     controller.setOnline(false);
 
     const {errorMessage} = await runCommand(`site remove ${CONTROLLER_ID}`);
@@ -71,7 +78,8 @@ describe('a controller that leaves the site file', () => {
   });
 
   it('is forgotten without contact by site remove --skip-device', async () => {
-    const {controller, runCommand} = await startSiteWithRemovedController();
+    const {controller, runCommand} =
+      await startInstallationWithRemovedController();
 
     await runCommand(`site remove ${CONTROLLER_ID} --skip-device`);
 
@@ -82,7 +90,7 @@ describe('a controller that leaves the site file', () => {
   });
 
   it("keeps another system's cards when it was never adopted", async () => {
-    const {restartServer, runCommand} = await startEditableSite();
+    const {restartServer, runCommand} = await startEditableInstallation();
     const spare = await startFakeController(423100002);
     spare.storeForeignCard(77);
     await restartServer(connectDevice(spare), {isControllerReady: false});
@@ -105,7 +113,7 @@ describe('a controller that gets another id', () => {
     );
 
   it('does not count as removed', async () => {
-    const {restartServer, runCommand} = await startEditableSite();
+    const {restartServer, runCommand} = await startEditableInstallation();
 
     const operator = await restartServer(renameController);
 
@@ -116,7 +124,7 @@ describe('a controller that gets another id', () => {
   });
 
   it('keeps its log position', async () => {
-    const {controller, restartServer} = await startEditableSite();
+    const {controller, restartServer} = await startEditableInstallation();
 
     const operator = await restartServer(siteFile => {
       controller.swipeCard(1, 5);
@@ -131,7 +139,7 @@ describe('a controller that gets another id', () => {
 
 describe('a used spare', () => {
   it('does not have its old log imported', async () => {
-    const {restartServer} = await startEditableSite();
+    const {restartServer} = await startEditableInstallation();
     const spare = await startFakeController(423100002);
     spare.logEvent(REASON_CODES.fire);
     const operator = await restartServer(connectDevice(spare));

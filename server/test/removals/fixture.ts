@@ -22,7 +22,7 @@ import {
 } from '../support/uhppote/testSiteFile.js';
 
 /** A site with one fake controller, whose `siteFile` a test edits between starts. */
-export async function startEditableSite() {
+export async function startEditableInstallation() {
   const controller = await startFakeController();
   const siteFile = createSiteFileInput(controller.connection);
   const databaseUrl = await createTemporaryDatabase(

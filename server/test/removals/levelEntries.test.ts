@@ -8,7 +8,7 @@ import {
   OFFICE_HOURS,
   type SiteFileInput,
 } from '../support/uhppote/testSiteFile.js';
-import {startEditableSite} from './fixture.js';
+import {startEditableInstallation} from './fixture.js';
 
 const VAULT_ENTRY = {
   targetType: 'door',
@@ -28,21 +28,22 @@ const addFrontDoor = (relayNumber: number) => (siteFile: SiteFileInput) =>
   });
 
 /** Card 1001 has the level "1001 always", which opens the door "front" on relay 1. */
-async function startSiteWithLevel() {
-  const site = await startEditableSite();
-  const card = await enrollCard(site.operator.api, {number: '1001'});
+async function startInstallationWithLevel() {
+  const installation = await startEditableInstallation();
+  const card = await enrollCard(installation.operator.api, {number: '1001'});
   const levelPath = `/access-levels/${card.accessLevelIds[0]}`;
   const getLevel = async ({
     api,
   }: {
     api: supertest.Agent;
   }): Promise<AccessLevel> => (await api.get(levelPath)).body;
-  return {...site, levelPath, getLevel};
+  return {...installation, levelPath, getLevel};
 }
 
 describe('a door that leaves the site file', () => {
   it('has its entries disabled, with one alarm', async () => {
-    const {controller, restartServer, getLevel} = await startSiteWithLevel();
+    const {controller, restartServer, getLevel} =
+      await startInstallationWithLevel();
 
     await restartServer(removeFrontDoor);
     const operator = await restartServer();
@@ -67,7 +68,7 @@ describe('a door that leaves the site file', () => {
 
   it('gets its entries back on the same relay, also after a save of the level', async () => {
     const {controller, restartServer, getLevel, levelPath} =
-      await startSiteWithLevel();
+      await startInstallationWithLevel();
     const operator = await restartServer(removeFrontDoor);
     await operator.api
       .put(levelPath)
@@ -84,7 +85,7 @@ describe('a door that leaves the site file', () => {
   });
 
   it('gives no entry to another door that takes its id', async () => {
-    const {restartServer, getLevel} = await startSiteWithLevel();
+    const {restartServer, getLevel} = await startInstallationWithLevel();
     await restartServer(removeFrontDoor);
 
     const level = await getLevel(await restartServer(addFrontDoor(2)));
@@ -96,7 +97,8 @@ describe('a door that leaves the site file', () => {
   });
 
   it('refuses a save that was prepared before its entry returned', async () => {
-    const {restartServer, getLevel, levelPath} = await startSiteWithLevel();
+    const {restartServer, getLevel, levelPath} =
+      await startInstallationWithLevel();
     const staleLevel = await getLevel(await restartServer(removeFrontDoor));
     const {api} = await restartServer(addFrontDoor(1));
 
@@ -108,7 +110,8 @@ describe('a door that leaves the site file', () => {
   });
 
   it('does not get back an entry that an operator deleted', async () => {
-    const {restartServer, getLevel, levelPath} = await startSiteWithLevel();
+    const {restartServer, getLevel, levelPath} =
+      await startInstallationWithLevel();
     const {api} = await restartServer(removeFrontDoor);
 
     await api.delete(`${levelPath}/disabled-entries/front`).expect(204);
@@ -125,7 +128,7 @@ describe('a schedule that leaves the site file', () => {
     siteFile.schedules.shift();
 
   it('raises an alarm at the site that used it', async () => {
-    const {restartServer} = await startSiteWithLevel();
+    const {restartServer} = await startInstallationWithLevel();
 
     const operator = await restartServer(removeSchedule);
 
@@ -138,7 +141,7 @@ describe('a schedule that leaves the site file', () => {
     ['the same', ALWAYS, 1],
     ['other', OFFICE_HOURS, 0],
   ])('returns with %s hours', async (_description, {intervals}, entryCount) => {
-    const {restartServer, getLevel} = await startSiteWithLevel();
+    const {restartServer, getLevel} = await startInstallationWithLevel();
     await restartServer(removeSchedule);
 
     const operator = await restartServer(siteFile =>
@@ -149,7 +152,8 @@ describe('a schedule that leaves the site file', () => {
   });
 
   it('has its entry replaced by a save with another schedule', async () => {
-    const {restartServer, getLevel, levelPath} = await startSiteWithLevel();
+    const {restartServer, getLevel, levelPath} =
+      await startInstallationWithLevel();
     const operator = await restartServer(removeSchedule);
     const entries = [
       {targetType: 'door', targetId: 'front', scheduleId: 'office-hours'},
@@ -165,7 +169,7 @@ describe('a schedule that leaves the site file', () => {
 
 describe('site check', () => {
   it('names the levels of a dropped door before the server restarts', async () => {
-    const {siteFile, runCommand} = await startSiteWithLevel();
+    const {siteFile, runCommand} = await startInstallationWithLevel();
     removeFrontDoor(siteFile);
 
     const {output} = await runCommand('site check');
@@ -176,7 +180,8 @@ describe('site check', () => {
 
 describe('site remove', () => {
   it("deletes a door's disabled entries beside a running server, audited", async () => {
-    const {restartServer, runCommand, getLevel} = await startSiteWithLevel();
+    const {restartServer, runCommand, getLevel} =
+      await startInstallationWithLevel();
     const operator = await restartServer(removeFrontDoor);
 
     await runCommand('site remove front');
@@ -190,7 +195,8 @@ describe('site remove', () => {
   });
 
   it('spares a planned removal its alarm while the server is stopped', async () => {
-    const {controller, restartServer, runCommand} = await startSiteWithLevel();
+    const {controller, restartServer, runCommand} =
+      await startInstallationWithLevel();
 
     const operator = await restartServer(siteFile => {
       removeFrontDoor(siteFile);
@@ -202,7 +208,7 @@ describe('site remove', () => {
   });
 
   it('refuses a door that the running server still has', async () => {
-    const {siteFile, runCommand} = await startSiteWithLevel();
+    const {siteFile, runCommand} = await startInstallationWithLevel();
     removeFrontDoor(siteFile);
 
     const {errorMessage} = await runCommand('site remove front');
@@ -211,7 +217,7 @@ describe('site remove', () => {
   });
 
   it('refuses a door that the site file still has', async () => {
-    const {runCommand} = await startSiteWithLevel();
+    const {runCommand} = await startInstallationWithLevel();
 
     const {errorMessage} = await runCommand('site remove front');
 

@@ -1,12 +1,12 @@
 import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {createActivityGenerator} from '../../dev/simulator/activityGenerator.js';
-import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
+import {createEquipmentSimulator} from '../../dev/simulator/equipmentSimulator.js';
 
 const HOUR_MS = 3_600_000;
 
 function createObservedGenerator() {
-  const simulator = createSiteSimulator(demoInstallation);
+  const simulator = createEquipmentSimulator(demoInstallation);
   return {
     reportEvent: vi.spyOn(simulator, 'reportEvent'),
     generator: createActivityGenerator(demoInstallation, simulator),

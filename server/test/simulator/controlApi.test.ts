@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {createActivityGenerator} from '../../dev/simulator/activityGenerator.js';
 import {createControlApi} from '../../dev/simulator/controlApi.js';
 import {connectConsole} from '../support/equipment.js';

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import {describe, expect, it} from 'vitest';
-import {createSiteSimulator} from '../../dev/simulator/siteSimulator.js';
+import {createEquipmentSimulator} from '../../dev/simulator/equipmentSimulator.js';
 import {createLogger} from '../../src/runtime/logger.js';
 import {
   createInstallation,
@@ -157,7 +157,7 @@ describe('createOptionalAdapters', () => {
 describe('removing a door', () => {
   it('keeps its events', async () => {
     const installation = createInstallation(example);
-    const {accessControl} = createSiteSimulator({
+    const {accessControl} = createEquipmentSimulator({
       ...installation,
       doors: installation.doors.slice(0, 1),
     }).adapters;

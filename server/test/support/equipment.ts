@@ -10,7 +10,7 @@ import type {
   Partition,
 } from '../../src/equipment/schemas.js';
 import type {EventType} from '../../src/events/eventTypes.js';
-import type {SiteEvent} from '../../src/events/schemas.js';
+import type {SecurityEvent} from '../../src/events/schemas.js';
 import {signInOperator} from './operators.js';
 import {connectSocket} from './sockets.js';
 import type {TestServer} from './testServer.js';
@@ -84,7 +84,7 @@ export async function connectConsole(
         ({id}) => id === partitionId,
       ),
     listEvents: (type?: EventType) =>
-      listItems<SiteEvent>(type ? `/events?type=${type}` : '/events'),
+      listItems<SecurityEvent>(type ? `/events?type=${type}` : '/events'),
   };
 }
 

@@ -2,7 +2,7 @@ import {
   findChangedEvents,
   findLatestChangeSequence,
 } from '../../src/events/repository.js';
-import type {SiteEvent} from '../../src/events/schemas.js';
+import type {SecurityEvent} from '../../src/events/schemas.js';
 import type {NewEvent} from '../../src/events/writer.js';
 import type {SocketMessage} from '../../src/realtime/messages.js';
 import type {TestServer} from './testServer.js';
@@ -16,7 +16,7 @@ export function createEvent(fields?: Partial<NewEvent>): NewEvent {
 export async function storeEvent(
   {context}: TestServer,
   fields?: Partial<NewEvent>,
-): Promise<SiteEvent> {
+): Promise<SecurityEvent> {
   const event = createEvent(fields);
   const sequence = await findLatestChangeSequence(context.database);
   await context.events.ingest([event]);

@@ -3,12 +3,12 @@ import {
   createTemporaryDatabase,
   dropDatabase,
 } from '../../dev/databaseAdministration.js';
-import {demoInstallation} from '../../dev/demoSite.js';
+import {demoInstallation} from '../../dev/demoInstallation.js';
 import {createTestEnvironment} from '../../dev/environment.js';
 import {
-  createSiteSimulator,
-  type SiteSimulator,
-} from '../../dev/simulator/siteSimulator.js';
+  createEquipmentSimulator,
+  type EquipmentSimulator,
+} from '../../dev/simulator/equipmentSimulator.js';
 import type {Adapters} from '../../src/adapters/types.js';
 import {parseConfig} from '../../src/runtime/config.js';
 import type {AppContext} from '../../src/api/context.js';
@@ -31,7 +31,7 @@ type TestServerOptions = {
 export type TestServer = {
   url: string;
   context: AppContext;
-  simulator: SiteSimulator;
+  simulator: EquipmentSimulator;
   logLines: string[];
   /** Stops the server and starts it again on the same database, port and simulator. */
   restart: (whileStopped?: () => unknown) => Promise<void>;
@@ -69,7 +69,7 @@ async function createTestServer(
     options.databaseUrl ??
     (await createTemporaryDatabase(inject('templateDatabaseName')));
   const installation = options.installation ?? demoInstallation;
-  const simulator = createSiteSimulator(installation);
+  const simulator = createEquipmentSimulator(installation);
   const logLines: string[] = [];
 
   async function dropOwnDatabase() {

@@ -2,7 +2,10 @@ import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {convertFromSiteClock, type SiteClock} from '../../domain/siteTime';
+import {
+  convertFromLocalDateTime,
+  type LocalDateTime,
+} from '../../domain/localTime';
 import {useIsLargeText} from '../../hooks/useLayout';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -20,14 +23,17 @@ type Props = {
 export function TimeChoice({time, onChange}: Props) {
   const {t} = useTranslation();
   const {timeZone} = useSession();
-  const {dateLocale, getSiteDate, formatTime} = useFormatter();
+  const {dateLocale, getLocalDate, formatTime} = useFormatter();
   const now = useServerTime();
-  const clock = {date: getSiteDate(time ?? now), time: formatTime(time ?? now)};
+  const clock = {
+    date: getLocalDate(time ?? now),
+    time: formatTime(time ?? now),
+  };
   const weekday = format(parseISO(clock.date), 'EEEE', {locale: dateLocale});
   const isLargeText = useIsLargeText();
-  const changeClock = (change: Partial<SiteClock>) =>
+  const changeClock = (change: Partial<LocalDateTime>) =>
     onChange(
-      convertFromSiteClock({...clock, ...change}, timeZone).toISOString(),
+      convertFromLocalDateTime({...clock, ...change}, timeZone).toISOString(),
     );
 
   return (

@@ -6,7 +6,7 @@ import {describeSchedule} from '../../i18n/scheduleText';
 /** Says in one sentence why the card opens the door or does not. */
 export function explainAccess(
   t: TFunction,
-  {dateLocale, formatDate, getSiteDate}: Formatter,
+  {dateLocale, formatDate, getLocalDate}: Formatter,
   check: AccessCheck,
 ): string {
   const {denialReason, doorName, cardNumber, validFrom, expiresOn, grants} =
@@ -30,7 +30,7 @@ export function explainAccess(
         : t('accessCheck.reasons.outsideSchedule', {doorName});
     case 'cardExpired':
       // An operator can also set the state to expired before the date.
-      return expiresOn !== null && expiresOn < getSiteDate(check.time)
+      return expiresOn !== null && expiresOn < getLocalDate(check.time)
         ? t('accessCheck.reasons.expiredOn', {date: formatDate(expiresOn)})
         : t('accessCheck.reasons.cardExpired');
     case 'cardNotYetValid':

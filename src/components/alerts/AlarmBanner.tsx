@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {useAlertsStore} from '../../stores';
 import {
   colors,
@@ -18,7 +18,7 @@ import {useOpenAlert} from './useOpenAlert';
 
 type Props = {
   /** The most urgent of the new alarms. */
-  alarm: SiteEvent;
+  alarm: SecurityEvent;
 };
 
 /** Opens the alarm or, when there are several, the list of unacknowledged ones. */

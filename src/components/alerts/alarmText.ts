@@ -1,12 +1,12 @@
 import type {TFunction} from 'i18next';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {joinDetails} from '../../utils/text';
 import {getEventTitle} from '../events/eventPresentation';
 
 /** Lintel's lock screen shows this text too, so it names no cardholder. */
 export function describeAlarms(
   t: TFunction,
-  topAlarm: SiteEvent,
+  topAlarm: SecurityEvent,
   alarmCount: number,
 ) {
   return {

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {useSocketMessages} from '../../session/connectionHooks';
 import {useSessionScope} from '../../session/sessionScope';
 
@@ -8,7 +8,7 @@ const MAX_KNOWN_KEY_COUNT = 2000;
 
 export type EventArrivals = {
   /** Unacknowledged events that no earlier call had, oldest first. */
-  newEvents: SiteEvent[];
+  newEvents: SecurityEvent[];
   acknowledgedIds: string[];
 };
 
@@ -19,11 +19,11 @@ export function useArrivedEvents(
   const {missedEventsStore} = useSessionScope();
   const [knownKeys] = useState(() => new Set<string>());
 
-  function reportChanges(changes: SiteEvent[]) {
+  function reportChanges(changes: SecurityEvent[]) {
     const acknowledgedIds = changes
       .filter(event => event.acknowledged)
       .map(event => event.id);
-    const newEvents: SiteEvent[] = [];
+    const newEvents: SecurityEvent[] = [];
     for (const event of changes) {
       // A restored database uses ids again.
       const key = `${event.id} ${event.time}`;

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {useServices} from '../../services/services';
 import {getAccountKey} from '../../stores/sessionStore';
 import {useIsPermitted, useSession} from '../../session/sessionScope';
@@ -10,7 +10,7 @@ import {getEventTitle, getPriorityLabel} from '../events/eventPresentation';
 import {useOpenAlert} from './useOpenAlert';
 
 /** Registers the session with the PushService, and returns a function that passes events to it. */
-export function usePushAlerts(): (events: SiteEvent[]) => void {
+export function usePushAlerts(): (events: SecurityEvent[]) => void {
   const {t} = useTranslation();
   const {push} = useServices();
   const accountKey = getAccountKey(useSession());

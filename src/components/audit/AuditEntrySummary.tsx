@@ -9,7 +9,7 @@ import {getEntryBadge, getEntryTitle, getOperatorName} from './presentation';
 
 export function AuditEntrySummary({entry}: {entry: AuditEntry}) {
   const {t} = useTranslation();
-  const {formatDate, formatTimeWithSeconds, getSiteDate} = useFormatter();
+  const {formatDate, formatTimeWithSeconds, getLocalDate} = useFormatter();
   const isNarrow = useIsNarrowWindow();
   return (
     <RowGroup>
@@ -30,7 +30,7 @@ export function AuditEntrySummary({entry}: {entry: AuditEntry}) {
       />
       <DetailRow
         label={t('audit.filters.time')}
-        value={`${formatDate(getSiteDate(entry.time))}, ${formatTimeWithSeconds(entry.time)}`}
+        value={`${formatDate(getLocalDate(entry.time))}, ${formatTimeWithSeconds(entry.time)}`}
       />
       <DetailRow
         label={t('audit.filters.area')}

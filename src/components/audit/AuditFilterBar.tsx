@@ -18,13 +18,13 @@ type Props = {filter: AuditFilter; onChange: (filter: AuditFilter) => void};
 
 export function AuditFilterBar({filter, onChange}: Props) {
   const {t} = useTranslation();
-  const {formatDateRange, getSiteDate} = useFormatter();
+  const {formatDateRange, getLocalDate} = useFormatter();
   const operators = useAuditOperators();
   const [openSheet, setOpenSheet] = useState<FilterName>();
   const closeSheet = () => setOpenSheet(undefined);
 
   function describeRange(range: DateRange): string {
-    const preset = findMatchingPreset(range, getSiteDate());
+    const preset = findMatchingPreset(range, getLocalDate());
     return preset ? t(`dateRange.presets.${preset}`) : formatDateRange(range);
   }
 

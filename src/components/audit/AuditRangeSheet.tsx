@@ -13,9 +13,9 @@ type Props = {
 
 export function AuditRangeSheet({isVisible, onClose, value, onChange}: Props) {
   const {t} = useTranslation();
-  const {getSiteDate} = useFormatter();
+  const {getLocalDate} = useFormatter();
   const [editedRange, setEditedRange] = useState<DateRange>();
-  const range = editedRange ?? value ?? getPresetRange('today', getSiteDate());
+  const range = editedRange ?? value ?? getPresetRange('today', getLocalDate());
   const isReversed = range.to < range.from;
 
   function applyRange(nextRange: DateRange | undefined) {

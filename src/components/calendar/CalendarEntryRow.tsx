@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {CalendarEntry} from '../../api/calendar';
 import {getEntryDates} from '../../domain/calendar';
-import {addDaysToDate} from '../../domain/siteTime';
+import {addDaysToDate} from '../../domain/localTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useArea} from '../../navigation/areaContext';
 import {useSession} from '../../session/sessionScope';
@@ -18,7 +18,7 @@ export function CalendarEntryRow({entry}: {entry: CalendarEntry}) {
   const {t} = useTranslation();
   const {selectedRoute, openDetail} = useArea();
   const {describePeriod, describeTargets} = useEntryText();
-  const today = useFormatter().getSiteDate();
+  const today = useFormatter().getLocalDate();
   const {from} = getEntryDates(entry, useSession().timeZone);
   const {tone} = APPEARANCE_BY_ENTRY_KIND[entry.kind];
   const isNear =

@@ -31,13 +31,13 @@ const renderRow = (entry: CalendarEntry) => <CalendarEntryRow entry={entry} />;
 export function CalendarList({view, onChangeView}: Props) {
   const {t} = useTranslation();
   const {timeZone} = useSession();
-  const {formatDatePattern, getSiteDate} = useFormatter();
+  const {formatDatePattern, getLocalDate} = useFormatter();
   const {selectedRoute, openDetail} = useArea();
   const isOnline = useIsOnline();
   const canEdit = useIsPermitted('calendar.edit');
   const query = useCalendarEntries();
   const upcomingEntries = useUpcomingEntries();
-  const {month = getSiteDate().slice(0, 7), selectedDate} = view;
+  const {month = getLocalDate().slice(0, 7), selectedDate} = view;
 
   if (!query.data || !upcomingEntries) {
     return (

@@ -25,7 +25,7 @@ export function HolidayPicker({countries, sites}: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
-  const today = useFormatter().getSiteDate();
+  const today = useFormatter().getLocalDate();
   const {isClosing, closeEditor} = useEditorExit();
   const selection = useHolidaySelection(
     countries,

@@ -102,8 +102,8 @@ function DayCell({
   onSelectDate,
 }: Pick<Props, 'selectedDate' | 'entries' | 'onSelectDate'> & {date: string}) {
   const {t} = useTranslation();
-  const {formatDatePattern, getSiteDate} = useFormatter();
-  const today = getSiteDate();
+  const {formatDatePattern, getLocalDate} = useFormatter();
+  const today = getLocalDate();
   const isFilled = date === (selectedDate ?? today);
   const kinds = ENTRY_KINDS.filter(kind =>
     entries.some(entry => entry.kind === kind),

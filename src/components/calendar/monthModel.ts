@@ -1,4 +1,4 @@
-import {addDaysToDate} from '../../domain/siteTime';
+import {addDaysToDate} from '../../domain/localTime';
 
 /** `month` is YYYY-MM. */
 export function addMonths(month: string, monthCount: number): string {

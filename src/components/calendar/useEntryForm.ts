@@ -9,7 +9,7 @@ import {
   mergeEntryValues,
   type EntryFormValues,
 } from '../../domain/calendarForm';
-import {addDaysToDate} from '../../domain/siteTime';
+import {addDaysToDate} from '../../domain/localTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSaveEntry} from '../../queries/calendar';
 import {useSession, useSessionScope} from '../../session/sessionScope';
@@ -28,7 +28,7 @@ export type EntryForm = ReturnType<typeof useEntryForm>;
 export function useEntryForm({entry, date, siteIds, onCreated}: Options) {
   const {timeZone} = useSession();
   const {getServerTime} = useSessionScope();
-  const today = useFormatter().getSiteDate();
+  const today = useFormatter().getLocalDate();
   const [emptyValues] = useState(() =>
     createEmptyValues(date ?? addDaysToDate(today, 1), siteIds),
   );

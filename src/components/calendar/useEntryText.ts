@@ -20,7 +20,7 @@ export function getTargetName(point: AccessPoint): string {
 export function useEntryText() {
   const {t} = useTranslation();
   const {timeZone} = useSession();
-  const {formatShortDate, formatTime, getSiteDate} = useFormatter();
+  const {formatShortDate, formatTime, getLocalDate} = useFormatter();
   const sites = useSites().data ?? [];
   const points = useAccessPoints().data ?? [];
 
@@ -60,7 +60,7 @@ export function useEntryText() {
     }
     const {startsAt, endsAt} = entry;
     const formatInstant = (instant: string) =>
-      `${formatShortDate(getSiteDate(instant))} ${formatTime(instant)}`;
+      `${formatShortDate(getLocalDate(instant))} ${formatTime(instant)}`;
     return from === to
       ? joinDetails(
           dateText,

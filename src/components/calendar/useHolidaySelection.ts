@@ -18,7 +18,7 @@ export function useHolidaySelection(
   countries: Schemas['HolidayCountry'][],
   allSiteIds: string[],
 ) {
-  const today = useFormatter().getSiteDate();
+  const today = useFormatter().getLocalDate();
   const currentYear = Number(today.slice(0, 4));
   const [source, setSource] = useState({
     country: countries.find(({isLocal}) => isLocal)?.code,

@@ -28,7 +28,7 @@ import {RecentEvents} from '../events';
 export function CardHistory({card}: {card: Card}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {getSiteDate, formatDay} = useFormatter();
+  const {getLocalDate, formatDay} = useFormatter();
   const entries = useAuditEntries({area: 'cards', targetId: card.id});
   useSocketMessages('card', messages => {
     if (
@@ -42,7 +42,7 @@ export function CardHistory({card}: {card: Card}) {
     (entry: AuditEntry) => navigation.navigate('AuditEntryDetail', {entry}),
     [navigation],
   );
-  const getDate = (entry: AuditEntry) => getSiteDate(entry.time);
+  const getDate = (entry: AuditEntry) => getLocalDate(entry.time);
 
   return (
     <GroupedList

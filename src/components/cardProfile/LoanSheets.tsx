@@ -18,7 +18,7 @@ import {CardWriteSheet, type CardSheetProps} from './CardWriteSheet';
 
 export function LendSheet({baseCard, ...sheetProps}: CardSheetProps) {
   const {t} = useTranslation();
-  const {getSiteDate} = useFormatter();
+  const {getLocalDate} = useFormatter();
   const {timeZone} = useSession();
   const {getServerTime} = useSessionScope();
   const showToast = useToastStore(state => state.showToast);
@@ -31,7 +31,7 @@ export function LendSheet({baseCard, ...sheetProps}: CardSheetProps) {
     control,
     name: ['endDate', 'endTime'],
   });
-  const endDate = chosenDate ?? getSiteDate();
+  const endDate = chosenDate ?? getLocalDate();
   const end = getLoanEnd({endDate, endTime}, timeZone);
   // A retry must repeat its request, even if the end has passed since.
   const isEndValid =

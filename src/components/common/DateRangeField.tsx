@@ -24,7 +24,7 @@ type Props = {
 /** A first and a last day, with presets that fill both. */
 export function DateRangeField({value, onChange, error, hint}: Props) {
   const {t} = useTranslation();
-  const today = useFormatter().getSiteDate();
+  const today = useFormatter().getLocalDate();
   const selectedPreset = findMatchingPreset(value, today);
   const dateStyle = useTextColumnStyle();
   const PresetChips = useIsTablet() ? ChipGroup : ChipRow;

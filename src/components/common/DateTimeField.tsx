@@ -38,7 +38,7 @@ export function DateTimeField({
 }: Props) {
   const {t} = useTranslation();
   const {DatePicker} = useServices();
-  const {dateLocale, formatDate, getSiteDate} = useFormatter();
+  const {dateLocale, formatDate, getLocalDate} = useFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {label, error} = fieldProps;
   const isDate = mode === 'date';
@@ -100,7 +100,7 @@ export function DateTimeField({
           // Noon exists on every day, which midnight does not where daylight saving starts then.
           value={parseISO(
             isDate
-              ? `${value ?? getSiteDate()}T12:00`
+              ? `${value ?? getLocalDate()}T12:00`
               : `2000-01-01T${value ?? '12:00'}`,
           )}
           onCancel={() => setIsPickerOpen(false)}

@@ -1,7 +1,7 @@
 import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useIsOnline} from '../../session/connectionHooks';
 import {joinDetails} from '../../utils/text';
@@ -17,14 +17,14 @@ import {useAcknowledgementForm} from './useAcknowledgementForm';
 
 type Props = {
   /** The alarm to acknowledge or comment on, or null while the sheet is closed. */
-  event: SiteEvent | null;
+  event: SecurityEvent | null;
   onClose: () => void;
 };
 
 export function AcknowledgementSheet({event, onClose}: Props) {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {formatDay, formatTimeWithSeconds, getSiteDate} = formatter;
+  const {formatDay, formatTimeWithSeconds, getLocalDate} = formatter;
   const isOnline = useIsOnline();
   const form = useAcknowledgementForm(useRoute().key, event?.id, onClose);
   const {existingAcknowledgement, isCommentAdded, isPending, error} = form;
@@ -44,7 +44,7 @@ export function AcknowledgementSheet({event, onClose}: Props) {
       title={getEventTitle(t, event)}
       message={joinDetails(
         event.message,
-        `${formatDay(getSiteDate(event.time))} ${formatTimeWithSeconds(event.time)}`,
+        `${formatDay(getLocalDate(event.time))} ${formatTimeWithSeconds(event.time)}`,
       )}
       footer={
         <ButtonStack>

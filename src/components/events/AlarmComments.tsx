@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -8,7 +8,7 @@ import {colors} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, Button, Panel} from '../common';
 
-type Props = {event: SiteEvent; onAdd: () => void};
+type Props = {event: SecurityEvent; onAdd: () => void};
 
 /** The comments that followed the acknowledgement of `event`. */
 export function AlarmComments({event: {comments}, onAdd}: Props) {

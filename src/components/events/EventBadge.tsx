@@ -1,9 +1,9 @@
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {CardPhoto} from '../cards/CardPhoto';
 import {IconBadge} from '../common';
 import {getEventIcon, getPriorityTone} from './eventPresentation';
 
-type Props = {event: SiteEvent; size?: number; hasPhoto?: boolean};
+type Props = {event: SecurityEvent; size?: number; hasPhoto?: boolean};
 
 /** The cardholder's photo, or the icon of the event's type in the tone of its priority. */
 export function EventBadge({event, size, hasPhoto = true}: Props) {

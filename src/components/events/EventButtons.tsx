@@ -1,6 +1,6 @@
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useIsOnline} from '../../session/connectionHooks';
@@ -8,7 +8,7 @@ import {useIsPermitted} from '../../session/sessionScope';
 import {Button} from '../common';
 
 /** Which of its actions the operator may take on `event`. */
-export function useEventActions(event: SiteEvent) {
+export function useEventActions(event: SecurityEvent) {
   return {
     canAcknowledge:
       useIsPermitted('events.acknowledge') && isUnacknowledgedAlarm(event),

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useFormatter} from '../../i18n/useFormatter';
 import {spacing} from '../../theme';
@@ -27,7 +27,7 @@ import {
 import {EventTimeline} from './EventTimeline';
 import {InvestigationLinks} from './InvestigationLinks';
 
-export function EventDetail({event}: {event: SiteEvent}) {
+export function EventDetail({event}: {event: SecurityEvent}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -36,7 +36,7 @@ export function EventDetail({event}: {event: SiteEvent}) {
 
   return (
     <>
-      <EventHeadline event={event} />
+      <EventHeader event={event} />
       {event.acknowledged && (
         <Banner
           tone="secure"
@@ -75,9 +75,9 @@ export function EventDetail({event}: {event: SiteEvent}) {
   );
 }
 
-function EventHeadline({event}: {event: SiteEvent}) {
+function EventHeader({event}: {event: SecurityEvent}) {
   const {t} = useTranslation();
-  const {formatDay, formatTimeWithSeconds, getSiteDate} = useFormatter();
+  const {formatDay, formatTimeWithSeconds, getLocalDate} = useFormatter();
   const tone = getPriorityTone(event.priority);
   const isUnacknowledged = isUnacknowledgedAlarm(event);
   return (
@@ -87,7 +87,7 @@ function EventHeadline({event}: {event: SiteEvent}) {
       title={getEventTitle(t, event, 'events.detail.denial')}
       details={joinDetails(
         event.cardholderName,
-        formatDay(getSiteDate(event.time)),
+        formatDay(getLocalDate(event.time)),
         formatTimeWithSeconds(event.time),
       )}
     >

@@ -17,7 +17,7 @@ type FilterName = 'type' | 'source' | 'time';
 type Props = {
   selection: EventSelection;
   onChange: (selection: EventSelection) => void;
-  /** In the history of one source or card, the site's alarm count and sources do not apply. */
+  /** In the history of one source or card, the installation's alarm count and sources do not apply. */
   scope: EventScope | undefined;
 };
 
@@ -114,7 +114,7 @@ function describeSource(t: TFunction, {source}: EventSelection) {
 
 function describeTimeRange(
   t: TFunction,
-  {formatDate, getSiteDate}: Formatter,
+  {formatDate, getLocalDate}: Formatter,
   {timeRange}: EventSelection,
 ) {
   if (typeof timeRange !== 'object') {
@@ -125,7 +125,7 @@ function describeTimeRange(
     if (date === null || time === null) {
       return date && formatDate(date);
     }
-    return date === getSiteDate() ? time : `${formatDate(date)}, ${time}`;
+    return date === getLocalDate() ? time : `${formatDate(date)}, ${time}`;
   }
 
   const from = describeBound(timeRange.fromDate, timeRange.fromTime);

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent, SourceType} from '../../api/events';
+import type {SecurityEvent, SourceType} from '../../api/events';
 import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useDoor} from '../../queries/equipment';
 import {useIsOnline} from '../../session/connectionHooks';
@@ -20,7 +20,7 @@ const ICON_BY_SOURCE_TYPE: Record<SourceType, IconName> = {
 };
 
 /** The source, card and operator of an event. Each opens its screen where the operator may view it. */
-export function EventLinks({event}: {event: SiteEvent}) {
+export function EventLinks({event}: {event: SecurityEvent}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const openDetail = useOpenLinkedDetail();

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import type {EventFilter, EventSortKey} from '../../domain/event';
 import {MAX_LIVE_EVENT_COUNT} from '../../domain/eventList';
 import {useDaySections} from '../common/useDaySections';
@@ -30,7 +30,7 @@ type Props = FilterActions & {
   anchor?: EventSortKey;
   /** Both must keep their identity, or every row renders. */
   onOpenDetail: (route: DetailRoute) => void;
-  onAcknowledge: (event: SiteEvent) => void;
+  onAcknowledge: (event: SecurityEvent) => void;
 };
 
 export function EventList({
@@ -48,7 +48,7 @@ export function EventList({
   const {listQuery, arrivalCount} = view;
   const sections = useDaySections(listQuery.list?.events);
   const renderRow = useCallback(
-    (event: SiteEvent) => (
+    (event: SecurityEvent) => (
       <LiveEventRow
         event={event}
         omittedDetail={omittedDetail}

@@ -1,10 +1,10 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {Banner} from '../common';
 
 /** Explains the event types whose title does not say what to do. */
-function getExplanation(t: TFunction, {type, details = {}}: SiteEvent) {
+function getExplanation(t: TFunction, {type, details = {}}: SecurityEvent) {
   switch (type) {
     case 'DoorOpenedByPasscode':
     case 'UnexpectedRemoteOpen':
@@ -40,7 +40,7 @@ function getExplanation(t: TFunction, {type, details = {}}: SiteEvent) {
   }
 }
 
-export function EventNotes({event}: {event: SiteEvent}) {
+export function EventNotes({event}: {event: SecurityEvent}) {
   const {t} = useTranslation();
   const explanation = getExplanation(t, event);
   const controllerTime = event.details?.controllerTime;

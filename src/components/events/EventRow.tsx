@@ -1,7 +1,7 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useIsLargeText} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -20,13 +20,13 @@ import {
 const ROW_PADDING = 14;
 
 type Props = {
-  event: SiteEvent;
+  event: SecurityEvent;
   /** Replaces the time of day, in a list without day labels. */
   timeText?: string;
   omittedDetail?: OmittedDetail;
   /** Marks the row whose detail is open beside the list. */
   isHighlighted?: boolean;
-  onPress?: (event: SiteEvent) => void;
+  onPress?: (event: SecurityEvent) => void;
   /** Compact buttons below the text, outside the pressable area. */
   actions?: ReactNode;
 };
@@ -118,11 +118,11 @@ function RowActions({children}: {children: ReactNode}) {
   );
 }
 
-function AcknowledgementLines({event}: {event: SiteEvent}) {
+function AcknowledgementLines({event}: {event: SecurityEvent}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {ackAt, ackBy, ackComment} = event;
-  const eventDate = formatter.getSiteDate(event.time);
+  const eventDate = formatter.getLocalDate(event.time);
   return (
     <View style={styles.acknowledgement}>
       <AppText variant="caption" color={colors.foregroundTertiary}>

@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {useFormatter} from '../../i18n/useFormatter';
 import {RowGroup} from '../common';
 import {AcknowledgementSheet} from './AcknowledgementSheet';
@@ -8,7 +8,7 @@ import {describeOtherDayTime} from './eventPresentation';
 import {EventRow} from './EventRow';
 
 type Props = {
-  event: SiteEvent;
+  event: SecurityEvent;
   onPress: () => void;
   /** A compact EventButton after Acknowledge. */
   extraAction?: ReactNode;
@@ -27,7 +27,7 @@ export function EventSummary({event, onPress, extraAction}: Props) {
           timeText={describeOtherDayTime(
             formatter,
             event.time,
-            formatter.getSiteDate(),
+            formatter.getLocalDate(),
           )}
           onPress={onPress}
           actions={

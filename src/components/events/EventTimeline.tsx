@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLiveEventList} from '../../queries/eventLists';
@@ -18,7 +18,7 @@ import {useOpenEvent} from './useOpenEvent';
 const LATER_PAGE_SIZE = 20;
 
 /** `anchor` among the events just before and after it at its source, live. */
-export function EventTimeline({anchor}: {anchor: SiteEvent}) {
+export function EventTimeline({anchor}: {anchor: SecurityEvent}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {sourceId} = anchor;
@@ -57,7 +57,7 @@ export function EventTimeline({anchor}: {anchor: SiteEvent}) {
 }
 
 type RowsProps = {
-  anchor: SiteEvent;
+  anchor: SecurityEvent;
   /** Without it, the list receives every later event. */
   endTime: string | undefined;
 };
@@ -75,7 +75,7 @@ function TimelineRows({anchor, endTime}: RowsProps) {
     anchor,
     NEIGHBOR_COUNT,
   );
-  const anchorDate = formatter.getSiteDate(anchor.time);
+  const anchorDate = formatter.getLocalDate(anchor.time);
   const loadError = error ?? olderPageError;
 
   return (

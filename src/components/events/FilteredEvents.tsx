@@ -1,4 +1,4 @@
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import type {EventScope, EventSortKey} from '../../domain/event';
 import {
   convertSelectionToFilter,
@@ -23,7 +23,7 @@ type Props = {
   highlightedEventId?: string;
   anchor?: EventSortKey;
   onOpenDetail: (route: DetailRoute) => void;
-  onAcknowledge: (event: SiteEvent) => void;
+  onAcknowledge: (event: SecurityEvent) => void;
 };
 
 /** The filter bar above the live list. */
@@ -34,7 +34,7 @@ export function FilteredEvents({
   ...listProps
 }: Props) {
   const {timeZone} = useSession();
-  const today = useFormatter().getSiteDate(useServerTime());
+  const today = useFormatter().getLocalDate(useServerTime());
   const filter = {
     ...convertSelectionToFilter(selection, today, timeZone),
     ...scope,

@@ -20,7 +20,7 @@ type Props = {
 export function HistoryReportButton({name, scope, selection, anchor}: Props) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {getSiteDate} = useFormatter();
+  const {getLocalDate} = useFormatter();
   const canRequestReports = useIsPermitted('reports.request');
   const {sourceId, cardId} = scope;
   const source = useEventSources().data?.find(({id}) => id === sourceId);
@@ -41,8 +41,8 @@ export function HistoryReportButton({name, scope, selection, anchor}: Props) {
           cardholder: cardId ? {cardId, name} : undefined,
           range: getSelectedDays(
             selection,
-            getSiteDate(),
-            anchor && getSiteDate(anchor.time),
+            getLocalDate(),
+            anchor && getLocalDate(anchor.time),
           ),
         })
       }

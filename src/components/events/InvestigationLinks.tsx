@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {isAlarm} from '../../domain/event';
 import {getSurroundingDays, isAccessPointType} from './investigation';
 import {
@@ -12,7 +12,7 @@ import {RowGroup, Section} from '../common';
 import {LinkRow} from './LinkRow';
 
 /** Opens the other records of the time of `anchor`. */
-export function InvestigationLinks({anchor}: {anchor: SiteEvent}) {
+export function InvestigationLinks({anchor}: {anchor: SecurityEvent}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {timeZone} = useSession();

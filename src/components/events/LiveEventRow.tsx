@@ -5,7 +5,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {isUnacknowledgedAlarm, type ReceivedEvent} from '../../domain/event';
 import type {DetailRoute} from '../../navigation/areaContext';
 import {MOTION_DURATION_MS, spacing} from '../../theme';
@@ -25,7 +25,7 @@ type Props = {
   omittedDetail: OmittedDetail;
   isHighlighted: boolean;
   onOpenDetail: (route: DetailRoute) => void;
-  onAcknowledge: (event: SiteEvent) => void;
+  onAcknowledge: (event: SecurityEvent) => void;
 };
 
 /** A row of the live list. It slides in on arrival, and an unacknowledged alarm has its actions. */
@@ -34,7 +34,7 @@ export const LiveEventRow = memo(
     const {canAcknowledge, videoCameraId} = useEventActions(event);
     const arrivalStyle = useArrivalStyle(event);
     const openEvent = useCallback(
-      ({id}: SiteEvent) =>
+      ({id}: SecurityEvent) =>
         onOpenDetail({name: 'EventDetail', params: {eventId: id}}),
       [onOpenDetail],
     );

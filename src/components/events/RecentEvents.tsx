@@ -14,7 +14,7 @@ type Props = {
   cardId?: string;
 };
 
-/** A live section with the newest events of a source, a card or the site. Absent without the permission. */
+/** A live section with the newest events of a source, a card or the installation. Absent without the permission. */
 export function RecentEvents({title, sourceId, cardId}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();

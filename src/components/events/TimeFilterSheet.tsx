@@ -34,7 +34,7 @@ type Props = {
 
 export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
   const {t} = useTranslation();
-  const {getSiteDate, formatTime} = useFormatter();
+  const {getLocalDate, formatTime} = useFormatter();
   const {getServerTime} = useSessionScope();
   const isLargeText = useIsLargeText();
   const [editedRange, setEditedRange] = useState<CustomRange>();
@@ -52,7 +52,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
     const start = getServerTime() - HOUR_MS;
     applyTimeRange({
       ...EMPTY_RANGE,
-      fromDate: getSiteDate(start),
+      fromDate: getLocalDate(start),
       fromTime: formatTime(start),
     });
   }
@@ -79,7 +79,7 @@ export function TimeFilterSheet({timeRange, onChange, ...sheetProps}: Props) {
           label={t(`events.filters.${timeKey}`)}
           placeholder={bound === 'from' ? '00:00' : '23:59'}
           value={range[timeKey]}
-          onChange={time => editBound(range[dateKey] ?? getSiteDate(), time)}
+          onChange={time => editBound(range[dateKey] ?? getLocalDate(), time)}
           style={!isLargeText && styles.timeField}
         />
       </View>

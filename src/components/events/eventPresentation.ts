@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import type {EventType, SiteEvent} from '../../api/events';
+import type {EventType, SecurityEvent} from '../../api/events';
 import {
   getPriorityName,
   isAlarm,
@@ -88,7 +88,7 @@ function isKnownEventType(type: string): boolean {
   return type in PRESENTATION_BY_EVENT_TYPE;
 }
 
-export function getEventIcon({type}: SiteEvent): IconName {
+export function getEventIcon({type}: SecurityEvent): IconName {
   return isKnownEventType(type)
     ? PRESENTATION_BY_EVENT_TYPE[type].icon
     : 'activity';
@@ -97,7 +97,7 @@ export function getEventIcon({type}: SiteEvent): IconName {
 /** "Door forced open" or "Access denied: card expired" */
 export function getEventTitle(
   t: TFunction,
-  {type, denialReason, details}: SiteEvent,
+  {type, denialReason, details}: SecurityEvent,
   denialKey: 'events.denial' | 'events.detail.denial' = 'events.denial',
 ): string {
   if (denialReason && denialReason !== 'other') {
@@ -111,7 +111,7 @@ export function getEventTitle(
 }
 
 /** The cardholder, the number of a card that has none, or the operator who caused the event. */
-function getEventActor(t: TFunction, event: SiteEvent): string | null {
+function getEventActor(t: TFunction, event: SecurityEvent): string | null {
   const {cardholderName, cardNumber, operatorName} = event;
   return (
     cardholderName ??
@@ -135,7 +135,7 @@ export function getOmittedDetail({
 /** "Front lobby · Amara Okafor" */
 export function getEventSubtitle(
   t: TFunction,
-  event: SiteEvent,
+  event: SecurityEvent,
   omittedDetail?: OmittedDetail,
 ): string {
   return joinDetails(
@@ -145,20 +145,20 @@ export function getEventSubtitle(
   );
 }
 
-/** "Yesterday, 02:14", or undefined when `time` falls on `impliedDate` at the site. */
+/** "Yesterday, 02:14", or undefined when `time` falls on `impliedDate` in local time. */
 export function describeOtherDayTime(
-  {formatDay, formatTime, getSiteDate}: Formatter,
+  {formatDay, formatTime, getLocalDate}: Formatter,
   time: string,
   impliedDate: string,
 ): string | undefined {
-  const date = getSiteDate(time);
+  const date = getLocalDate(time);
   return date === impliedDate
     ? undefined
     : `${formatDay(date)}, ${formatTime(time)}`;
 }
 
 export type Acknowledgement = Partial<
-  Pick<SiteEvent, 'ackBy' | 'ackAt' | 'ackComment'>
+  Pick<SecurityEvent, 'ackBy' | 'ackAt' | 'ackComment'>
 >;
 
 /** The time of an acknowledgement, and its comment in quotation marks. */

@@ -1,8 +1,8 @@
-import type {SiteEvent, SourceType} from '../../api/events';
+import type {SecurityEvent, SourceType} from '../../api/events';
 import {getPresetRange, type DateRange} from '../../domain/dateRange';
 import type {EventScope, EventSortKey} from '../../domain/event';
 import {EMPTY_RANGE, type EventSelection} from '../../domain/eventSelection';
-import {convertToSiteClock} from '../../domain/siteTime';
+import {convertToLocalDateTime} from '../../domain/localTime';
 import type {LaterEvents} from '../../queries/laterEvents';
 
 const MINUTE_MS = 60_000;
@@ -18,14 +18,14 @@ const FOLLOW_UP_DURATIONS_MS = {
   card: 12 * HOUR_MS,
 };
 
-/** The site's time zone, and the current time in epoch milliseconds. */
-type SiteTimeContext = {timeZone: string; now: number};
+/** The installation's time zone, and the current time in epoch milliseconds. */
+type LocalTimeContext = {timeZone: string; now: number};
 
 /** Returns the epoch milliseconds at which the history of `scope` around `anchor` ends. */
 function getFollowUpEnd(
   anchor: EventSortKey,
   {sourceId, cardId}: EventScope,
-  laterEvents: SiteEvent[],
+  laterEvents: SecurityEvent[],
 ): number {
   const sourceOrSite = sourceId ? 'source' : 'site';
   const end =
@@ -41,7 +41,7 @@ export function createAnchoredSelection(
   anchor: EventSortKey,
   scope: EventScope,
   {events, hasMore}: LaterEvents,
-  {timeZone, now}: SiteTimeContext,
+  {timeZone, now}: LocalTimeContext,
 ): EventSelection {
   const end = getFollowUpEnd(anchor, scope, events);
   const lastTime = Date.parse((events.at(-1) ?? anchor).time);
@@ -50,7 +50,10 @@ export function createAnchoredSelection(
   if (!isFull && end > now) {
     return {};
   }
-  const {date, time} = convertToSiteClock(isFull ? lastTime : end, timeZone);
+  const {date, time} = convertToLocalDateTime(
+    isFull ? lastTime : end,
+    timeZone,
+  );
   return {
     timeRange: {
       ...EMPTY_RANGE,
@@ -62,10 +65,10 @@ export function createAnchoredSelection(
 
 /** Returns `anchor` with up to `neighborCount` of `events` on each side, or alone when `events` lacks it. */
 export function selectSurroundingEvents(
-  events: SiteEvent[],
-  anchor: SiteEvent,
+  events: SecurityEvent[],
+  anchor: SecurityEvent,
   neighborCount: number,
-): SiteEvent[] {
+): SecurityEvent[] {
   const index = events.findIndex(event => event.id === anchor.id);
   return index === -1
     ? [anchor]
@@ -78,13 +81,13 @@ export function selectSurroundingEvents(
 /** The day of `anchor`, with the adjacent day when midnight is less than an hour away. */
 export function getSurroundingDays(
   anchor: EventSortKey,
-  {timeZone, now}: SiteTimeContext,
+  {timeZone, now}: LocalTimeContext,
 ): DateRange {
   const time = Date.parse(anchor.time);
   const end = Math.max(time, Math.min(time + HOUR_MS, now));
   return {
-    from: convertToSiteClock(time - HOUR_MS, timeZone).date,
-    to: convertToSiteClock(end, timeZone).date,
+    from: convertToLocalDateTime(time - HOUR_MS, timeZone).date,
+    to: convertToLocalDateTime(end, timeZone).date,
   };
 }
 

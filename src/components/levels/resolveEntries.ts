@@ -2,7 +2,7 @@ import type {LevelEntry} from '../../api/accessLevels';
 import type {AccessPoint, Schedule} from '../../api/accessPoints';
 import {getAccessPointName} from '../../domain/accessPoint';
 
-/** `point` or `schedule` is undefined when it was removed from the site after the entry was read. */
+/** `point` or `schedule` is undefined when it was removed from the site file after the entry was read. */
 export type ResolvedEntry = {
   entry: LevelEntry;
   name: string;

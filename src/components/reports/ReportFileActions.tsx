@@ -11,7 +11,7 @@ type Props = {jobId: string; file: ReportFile};
 
 export function ReportFileActions({jobId, file}: Props) {
   const {t} = useTranslation();
-  const {formatDate, getSiteDate} = useFormatter();
+  const {formatDate, getLocalDate} = useFormatter();
   const fileExport = useExportReportFile(jobId, file);
   const isDisabled = !useIsOnline() || fileExport.isPending;
   const pendingMethod = fileExport.isPending && fileExport.variables;
@@ -24,7 +24,7 @@ export function ReportFileActions({jobId, file}: Props) {
           subtitle={joinDetails(
             formatFileSize(t, file.byteCount),
             t('reports.job.keptUntil', {
-              date: formatDate(getSiteDate(file.expiresAt)),
+              date: formatDate(getLocalDate(file.expiresAt)),
             }),
           )}
           leading={<IconBadge icon="download" size={32} />}

@@ -28,7 +28,7 @@ export function useReportForm(
     cardholder,
   }: ReportPreset = {},
 ) {
-  const {getSiteDate} = useFormatter();
+  const {getLocalDate} = useFormatter();
   const permittedTypes = listPermittedReportTypes(useSession().permissions);
   const request = useRequestReport(routeKey);
   const form = useDraftForm<ReportFormValues>({
@@ -39,7 +39,7 @@ export function useReportForm(
         type: type ?? getDefaultReportType(permittedTypes),
         scope: {accessPointId, cardholder},
         format: format ?? 'pdf',
-        range: range ?? getPresetRange('last7Days', getSiteDate()),
+        range: range ?? getPresetRange('last7Days', getLocalDate()),
         recipients: {addresses: recipients ?? [], text: ''},
       },
     },

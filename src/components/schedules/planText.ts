@@ -1,11 +1,11 @@
 import type {TFunction} from 'i18next';
 import type {Schemas} from '../../api/types';
-import {addDaysToDate} from '../../domain/siteTime';
+import {addDaysToDate} from '../../domain/localTime';
 import type {Formatter} from '../../i18n/formatter';
 
 /** "today", "tomorrow", "Tuesday" within a week, otherwise "Mon 18 Jan", to stand inside a sentence. */
 function describeDay(t: TFunction, formatter: Formatter, date: string): string {
-  const today = formatter.getSiteDate();
+  const today = formatter.getLocalDate();
   if (date === today || date === addDaysToDate(today, 1)) {
     return t(date === today ? 'plan.today' : 'plan.tomorrow');
   }
@@ -25,7 +25,7 @@ export function describeNextChange(
     return mode === 'awaitingCard' ? t('plan.awaitingCard') : undefined;
   }
   const time = t('plan.dayAndTime', {
-    day: describeDay(t, formatter, formatter.getSiteDate(nextChange.time)),
+    day: describeDay(t, formatter, formatter.getLocalDate(nextChange.time)),
     time: formatter.formatTime(nextChange.time),
   });
   if (mode === 'awaitingCard') {

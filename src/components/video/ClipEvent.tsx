@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useIsPermitted} from '../../session/sessionScope';
 import {EventButton, EventSummary} from '../events';
 
 /** The clip's event with its action buttons. */
-export function ClipEvent({event}: {event: SiteEvent}) {
+export function ClipEvent({event}: {event: SecurityEvent}) {
   const {t} = useTranslation();
   const openDetail = useOpenLinkedDetail();
   const canGoToDoor =

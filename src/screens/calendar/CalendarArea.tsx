@@ -36,7 +36,7 @@ export function CalendarArea() {
 function AddEntryButton({selectedDate}: Pick<CalendarView, 'selectedDate'>) {
   const {t} = useTranslation();
   const {openDetail} = useArea();
-  const today = useFormatter().getSiteDate();
+  const today = useFormatter().getLocalDate();
   const date = selectedDate && selectedDate >= today ? selectedDate : undefined;
   return (
     <IconButton

@@ -1,7 +1,7 @@
 import {CommonActions} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {SkeletonRows} from '../../components/common';
 import {
   AcknowledgementSheet,
@@ -37,7 +37,7 @@ export function EventHistoryScreen({
       ? createAnchoredSelection(anchor, scope, laterEvents, {timeZone, now})
       : {});
   const [alarmToAcknowledge, setAlarmToAcknowledge] =
-    useState<SiteEvent | null>(null);
+    useState<SecurityEvent | null>(null);
   const openDetail = useCallback(
     ({name, params}: DetailRoute) =>
       navigation.dispatch(CommonActions.navigate(name, params)),

@@ -1,7 +1,7 @@
 import {useRoute, type RouteProp} from '@react-navigation/native';
 import {useEffect, useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SiteEvent} from '../../api/events';
+import type {SecurityEvent} from '../../api/events';
 import {EmptyState} from '../../components/common';
 import {
   AcknowledgementSheet,
@@ -27,7 +27,7 @@ export function EventsArea() {
     }
   }, [requestedSelection]);
   const [alarmToAcknowledge, setAlarmToAcknowledge] =
-    useState<SiteEvent | null>(null);
+    useState<SecurityEvent | null>(null);
 
   return (
     <>

@@ -9,21 +9,21 @@ import {buildCab, buildFloor} from '../../support/equipmentBuilders';
 import {createEquipmentServer} from '../../support/equipmentFixtures';
 import {createFakeEventLog} from '../../support/fakeEventLog';
 import {buildLevel} from '../../support/levelBuilders';
-import {serveLevels, serveSiteDefinition} from '../../support/levelFixtures';
+import {serveLevels, serveInstallation} from '../../support/levelFixtures';
 import {advanceTime, pressButton} from '../../support/steps';
 
-function createSiteServer() {
+function createInstallationServer() {
   const server = createEquipmentServer({cabs: [buildCab([buildFloor()])]});
   serveCards(server, [buildCard()]);
   serveLevels(server, [buildLevel()]);
-  serveSiteDefinition(server);
+  serveInstallation(server);
   server.refuse('GET /cards/deleted', 'NOT_FOUND');
   return server;
 }
 
 async function openEntry(
   overrides: Partial<AuditEntry>,
-  {server = createSiteServer(), permissions = ALL_PERMISSIONS} = {},
+  {server = createInstallationServer(), permissions = ALL_PERMISSIONS} = {},
 ) {
   createAuditServer([buildAuditEntry(overrides)], server);
   await openAuditTrail(server, {permissions});
@@ -82,7 +82,7 @@ describe("an audit entry's target", () => {
   });
 
   it('opens when it is an alarm', async () => {
-    const server = createSiteServer();
+    const server = createInstallationServer();
     const {id} = createFakeEventLog(server).addEvent({type: 'DoorForced'});
     await openEntry({area: 'events', targetId: id}, {server});
 

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildEntry, buildLevel} from '../../support/levelBuilders';
 import {
-  announceLevel,
+  deliverLevelChange,
   openLevel,
   openLevelList,
   saveAndGetUpdate,
@@ -140,7 +140,7 @@ describe("another operator's change", () => {
   it('replaces an unedited form', async () => {
     const {server} = await openLevel();
 
-    await announceLevel(server, changedLevel);
+    await deliverLevelChange(server, changedLevel);
 
     expect(screen.getByText('Cafeteria')).toBeOnTheScreen();
     expect(screen.queryByText('Server room')).toBeNull();
@@ -165,7 +165,7 @@ describe("another operator's change", () => {
   it('becomes a conflict when it arrives behind the door picker', async () => {
     const {server} = await openLevel();
     await pressButton('Add doors');
-    await announceLevel(server, changedLevel);
+    await deliverLevelChange(server, changedLevel);
 
     await pressToggle('checkbox', 'Front lobby');
     await pressButton('Add 1 door');
@@ -178,7 +178,7 @@ describe("another operator's change", () => {
   it('appears once the door picker closes without an edit', async () => {
     const {server} = await openLevel();
     await pressButton('Add doors');
-    await announceLevel(server, changedLevel);
+    await deliverLevelChange(server, changedLevel);
 
     await pressButton('Done');
     await advanceTime();
@@ -189,7 +189,7 @@ describe("another operator's change", () => {
   it('replaces the edits on request', async () => {
     const {server} = await openLevel();
     fillField('Name', 'Research');
-    await announceLevel(server, changedLevel);
+    await deliverLevelChange(server, changedLevel);
 
     await pressButton('Review changes');
     await pressButton('Discard my changes');

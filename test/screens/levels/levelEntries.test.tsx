@@ -8,7 +8,7 @@ import {
 import {
   openLevel,
   saveAndGetUpdate,
-  serveSiteDefinition,
+  serveInstallation,
   UPDATE_ROUTE,
 } from '../../support/levelFixtures';
 import {
@@ -142,7 +142,7 @@ describe('level entries', () => {
   it('are marked when their door no longer exists', async () => {
     const {server} = await openLevel();
     fillField('Name', 'Research');
-    serveSiteDefinition(server, ACCESS_POINTS.slice(0, 2));
+    serveInstallation(server, ACCESS_POINTS.slice(0, 2));
     server.refuse(UPDATE_ROUTE, 'UNKNOWN_LEVEL_ENTRY');
 
     await pressButton('Save level');

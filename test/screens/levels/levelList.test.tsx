@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildLevel} from '../../support/levelBuilders';
 import {
-  announceLevel,
+  deliverLevelChange,
   openLevel,
   openLevelList,
   renderAppWithLevels,
@@ -86,7 +86,10 @@ describe('level list', () => {
   it("shows another console's change", async () => {
     const {server} = await openLevelList();
 
-    await announceLevel(server, buildLevel({name: 'Research', revision: 2}));
+    await deliverLevelChange(
+      server,
+      buildLevel({name: 'Research', revision: 2}),
+    );
 
     expect(screen.getByText('Research')).toBeOnTheScreen();
   });

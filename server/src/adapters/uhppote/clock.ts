@@ -6,7 +6,7 @@ const MIN_RECORD_DATE = '2020-01-01';
 /** A record this recent was written after the last daylight-saving change. */
 const RECENT_RECORD_AGE_MS = 5 * 60_000;
 
-/** A controller's clock has no zone: it shows the site's wall-clock time. */
+/** A controller's clock has no zone: it shows the installation's wall-clock time. */
 export function getLocalTime(timeZone: string): string {
   return DateTime.now()
     .setZone(timeZone)

@@ -41,7 +41,7 @@ export function startControllerClient(context: ControllerContext) {
   let reportedFault: ControllerFault | undefined;
   let isManaged = false;
   let isConfigured = false;
-  let areCardsUncertain = false;
+  let isCardStateUnknown = false;
 
   function requireOnline() {
     if (!isOnline) {
@@ -97,10 +97,10 @@ export function startControllerClient(context: ControllerContext) {
     });
   const eventJob = createJob('Event delivery', eventReader.deliverEvents);
   const cardJob = createJob('Card reconciliation request', async () => {
-    if (areCardsUncertain) {
-      areCardsUncertain = false;
+    if (isCardStateUnknown) {
+      isCardStateUnknown = false;
       await listener.onCredentialsUncertain(controller.id).catch(error => {
-        areCardsUncertain = true;
+        isCardStateUnknown = true;
         throw error;
       });
     }
@@ -126,7 +126,7 @@ export function startControllerClient(context: ControllerContext) {
       await configureController(context, sendRequest);
       await clearForeignSettings();
       cardStore.invalidateProfiles();
-      areCardsUncertain = true;
+      isCardStateUnknown = true;
       isConfigured = true;
     }
     const status = await monitor.readDoors(staleWirings);

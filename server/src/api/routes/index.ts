@@ -14,7 +14,7 @@ import {commandRoutes} from './commands.js';
 import {dashboardRoutes} from './dashboard.js';
 import {equipmentRoutes} from './equipment.js';
 import {eventRoutes} from './events.js';
-import {siteRoutes} from './installation.js';
+import {installationRoutes} from './installation.js';
 import {lockdownRoutes} from './lockdowns.js';
 import {operatorRoutes} from './operators.js';
 import {reportRoutes} from './reports.js';
@@ -26,7 +26,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...accountRoutes,
   ...operatorRoutes,
-  ...siteRoutes,
+  ...installationRoutes,
   ...dashboardRoutes,
   ...cardRoutes,
   ...cardProfileRoutes,

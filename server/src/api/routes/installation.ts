@@ -8,7 +8,7 @@ const siteSchema = z
   .object({id: z.string(), name: z.string()})
   .meta({id: 'Site'});
 
-export const siteRoutes = [
+export const installationRoutes = [
   defineRoute({
     method: 'get',
     path: '/sites',

@@ -13,7 +13,7 @@ import {
 } from './pdfStyle.js';
 import type {ReportDocument} from './reportDocument.js';
 
-const FACT_GAP = 24;
+const DETAIL_GAP = 24;
 const LOGO_SIZE = 34;
 const PAGE_NUMBER_WIDTH = 90;
 const ACCENT_COLOR = '#6d51e6';
@@ -57,17 +57,17 @@ function drawFields(
     fields.map(({label, value}) =>
       Math.max(measureField(label), measureField(value)),
     ),
-    TABLE_WIDTH - (fields.length - 1) * FACT_GAP,
+    TABLE_WIDTH - (fields.length - 1) * DETAIL_GAP,
   );
   let left = MARGIN;
   let bottom = top;
   for (const [index, {label, value}] of fields.entries()) {
-    const width = (factWidths[index] ?? 0) + FACT_GAP;
+    const width = (factWidths[index] ?? 0) + DETAIL_GAP;
     applyTextStyle(pdf, TEXT_STYLES.label);
     drawLine(pdf, label, left, top);
     applyTextStyle(pdf, valueStyle);
     pdf.text(value, left, top + 12, {
-      width: width - FACT_GAP / 2,
+      width: width - DETAIL_GAP / 2,
       height: 120,
       ellipsis: true,
     });

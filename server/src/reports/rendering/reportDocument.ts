@@ -15,7 +15,7 @@ export type RenderTask = {
   format: ReportFormat;
   language: ReportLanguage;
   filter: RowFilter;
-  /** The current date at the site, which decides whether a card has expired. */
+  /** The current date in local time, which decides whether a card has expired. */
   localTime: LocalTime;
   summary: ReportSummary;
 };
@@ -25,7 +25,7 @@ export type RenderResult = {rowCount: number} | {errorText: string};
 
 export type ReportColumn = {
   header: string;
-  /** A date cell is `YYYY-MM-DD` with an optional ` HH:mm`, and a dateTime cell `YYYY-MM-DD HH:mm:ss`, at the site. */
+  /** A date cell is `YYYY-MM-DD` with an optional ` HH:mm`, and a dateTime cell `YYYY-MM-DD HH:mm:ss`, in local time. */
   valueType: 'text' | 'date' | 'dateTime';
 };
 

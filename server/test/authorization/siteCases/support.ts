@@ -1,5 +1,5 @@
 import type supertest from 'supertest';
-import {demoInstallation} from '../../../dev/demoSite.js';
+import {demoInstallation} from '../../../dev/demoInstallation.js';
 import {listEventSources} from '../../../src/events/sources.js';
 import type {TestServer} from '../../support/testServer.js';
 

@@ -56,7 +56,7 @@ export function spawnServer(environment: NodeJS.ProcessEnv) {
 }
 
 /** Does what an administrator does before the first start, for a site with one fake controller. */
-export async function installSite(databaseUrl?: string) {
+export async function createInstallation(databaseUrl?: string) {
   const controller = await startFakeController();
   const {certificate, environment: tlsEnvironment} = await createCertificate();
   const siteFile = {...createSiteFileInput(controller.connection), uhppote: {}};

@@ -1,9 +1,9 @@
 import {
   addDaysToDate,
-  convertFromSiteClock,
-  convertToSiteClock,
+  convertFromLocalDateTime,
+  convertToLocalDateTime,
   OLDER_ZONE_BY_TIME_ZONE,
-} from '../../src/domain/siteTime';
+} from '../../src/domain/localTime';
 
 describe.each([
   ['Europe/London', '2027-03-28T00:59:59.000Z', '2027-03-28', '00:59:59'],
@@ -13,11 +13,11 @@ describe.each([
   ['Asia/Kathmandu', '2027-01-10T18:15:00.000Z', '2027-01-11', '00:00:00'],
 ])('in %s at %s', (timeZone, instant, date, time) => {
   it('converts to the site clock', () => {
-    expect(convertToSiteClock(instant, timeZone)).toEqual({date, time});
+    expect(convertToLocalDateTime(instant, timeZone)).toEqual({date, time});
   });
 
   it('converts from the site clock', () => {
-    expect(convertFromSiteClock({date, time}, timeZone).toISOString()).toBe(
+    expect(convertFromLocalDateTime({date, time}, timeZone).toISOString()).toBe(
       instant,
     );
   });
@@ -40,14 +40,14 @@ describe('a time zone that the device lacks', () => {
       throw new RangeError('Invalid timezone name!');
     });
 
-    expect(convertToSiteClock(SUMMER, 'Europe/Kyiv').time).toBe('15:00:00');
+    expect(convertToLocalDateTime(SUMMER, 'Europe/Kyiv').time).toBe('15:00:00');
   });
 
   it("is replaced by the device's zone when it has no older name", () => {
     const deviceTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-    expect(convertToSiteClock(SUMMER, 'Europe/Unknown')).toEqual(
-      convertToSiteClock(SUMMER, deviceTimeZone),
+    expect(convertToLocalDateTime(SUMMER, 'Europe/Unknown')).toEqual(
+      convertToLocalDateTime(SUMMER, deviceTimeZone),
     );
   });
 
@@ -55,8 +55,8 @@ describe('a time zone that the device lacks', () => {
     '%s shows the same times as %s',
     (timeZone, olderZone) => {
       for (const instant of [WINTER, SUMMER]) {
-        expect(convertToSiteClock(instant, olderZone)).toEqual(
-          convertToSiteClock(instant, timeZone),
+        expect(convertToLocalDateTime(instant, olderZone)).toEqual(
+          convertToLocalDateTime(instant, timeZone),
         );
       }
     },

@@ -4,10 +4,10 @@ import type {AuditEntry} from '../../src/audit/schemas.js';
 import type {Card} from '../../src/cards/schemas.js';
 import {NEW_PASSWORD} from '../cli/support.js';
 import {
-  installSite,
+  createInstallation,
   PROCESS_TEST_OPTIONS,
   spawnServer,
-} from '../production/siteInstallation.js';
+} from '../production/installation.js';
 import {createCommand} from '../support/equipment.js';
 import {
   findFreePort,
@@ -21,14 +21,14 @@ import {startWorkload} from './workload.js';
 
 export const VAULT_RELAY_NUMBER = 3;
 
-type BusySite = Awaited<ReturnType<typeof startBusySite>>;
+type BusyInstallation = Awaited<ReturnType<typeof startBusyInstallation>>;
 
 /**
  * Runs the production entry under a workload, with a fake controller and a live console.
  * The console has a link that the test can cut. `databaseUrl` defaults to a new empty database.
  */
-export async function startBusySite(databaseUrl?: string) {
-  const {controller, environment} = await installSite(databaseUrl);
+export async function startBusyInstallation(databaseUrl?: string) {
+  const {controller, environment} = await createInstallation(databaseUrl);
   let serverPort = 0;
   const getServerEndpoint = () => ({host: '127.0.0.1', port: serverPort});
   const consoleLink = await startTcpProxy(getServerEndpoint);
@@ -104,11 +104,13 @@ export function createVaultUnlock() {
 }
 
 /** The driver sends `recordDoorEvents` once per connection. */
-export function countControllerConnections({controller}: BusySite): number {
+export function countControllerConnections({
+  controller,
+}: BusyInstallation): number {
   return controller.listRequests('recordDoorEvents').length;
 }
 
-export function countVaultUnlocks({controller}: BusySite): number {
+export function countVaultUnlocks({controller}: BusyInstallation): number {
   return controller
     .listRequests('setDoorControl')
     .filter(
@@ -118,15 +120,17 @@ export function countVaultUnlocks({controller}: BusySite): number {
 }
 
 /** Lets the workload run on after a fault, stops it, and compares the database, the controller and the console. */
-export async function expectConsistentState(site: BusySite): Promise<void> {
-  await site.workload.waitForSavedCards();
-  await site.workload.stop();
-  await expectEachSwipeOnce(site);
-  await expectEachCardWriteOnce(site);
-  await expectCurrentConsole(site);
+export async function expectConsistentState(
+  installation: BusyInstallation,
+): Promise<void> {
+  await installation.workload.waitForSavedCards();
+  await installation.workload.stop();
+  await expectEachSwipeOnce(installation);
+  await expectEachCardWriteOnce(installation);
+  await expectCurrentConsole(installation);
 }
 
-async function expectEachSwipeOnce({api, workload}: BusySite) {
+async function expectEachSwipeOnce({api, workload}: BusyInstallation) {
   await expect
     .poll(async () =>
       (await readEventChanges(api, 0))
@@ -136,7 +140,11 @@ async function expectEachSwipeOnce({api, workload}: BusySite) {
     .toEqual(workload.swipedNumbers);
 }
 
-async function expectEachCardWriteOnce({api, controller, workload}: BusySite) {
+async function expectEachCardWriteOnce({
+  api,
+  controller,
+  workload,
+}: BusyInstallation) {
   const listCards = () => readAllPages<Card>(api, '/cards');
   await expect
     .poll(async () => new Set((await listCards()).map(card => card.syncStatus)))
@@ -164,7 +172,11 @@ async function expectEachCardWriteOnce({api, controller, workload}: BusySite) {
     .toEqual(new Set(activeNumbers));
 }
 
-async function expectCurrentConsole({api, controller, liveConsole}: BusySite) {
+async function expectCurrentConsole({
+  api,
+  controller,
+  liveConsole,
+}: BusyInstallation) {
   await expect
     .poll(liveConsole.listEvents)
     .toMatchObject(await readEventChanges(api, 0));

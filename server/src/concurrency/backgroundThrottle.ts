@@ -9,7 +9,7 @@ const MAX_PAUSE_MS = 20;
  * Returns a function to await before each small unit of background work. It releases one caller
  * per event loop iteration, and pauses so that the loop is idle for about half of the time.
  */
-export function createBackgroundPacer(): () => Promise<void> {
+export function createBackgroundThrottle(): () => Promise<void> {
   const queue = createSerialQueue();
   let windowStart = performance.eventLoopUtilization();
 

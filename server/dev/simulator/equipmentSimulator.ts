@@ -7,10 +7,10 @@ import {createConfirmationGate} from './confirmationGate.js';
 import {createSimulatedAccessControl} from './simulatedAccessControl.js';
 import {createSimulatedIntrusion} from './simulatedIntrusion.js';
 
-export type SiteSimulator = ReturnType<typeof createSiteSimulator>;
+export type EquipmentSimulator = ReturnType<typeof createEquipmentSimulator>;
 
 /** Simulates the site's equipment in memory. Its state outlives a stop and start of the adapters. */
-export function createSiteSimulator(installation: Installation) {
+export function createEquipmentSimulator(installation: Installation) {
   const gate = createConfirmationGate();
   const {adapter: accessControl, ...accessControlMethods} =
     createSimulatedAccessControl(installation, gate);

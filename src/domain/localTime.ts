@@ -17,20 +17,20 @@ export const OLDER_ZONE_BY_TIME_ZONE: Record<string, string> = {
   'Pacific/Kanton': 'Pacific/Enderbury',
 };
 
-/** An instant as the site's calendar and wall clock show it: YYYY-MM-DD and HH:mm:ss. */
-export type SiteClock = {date: string; time: string};
+/** An instant as the installation's calendar and wall clock show it: YYYY-MM-DD and HH:mm:ss. */
+export type LocalDateTime = {date: string; time: string};
 
-/** The start of a minute, with the site's date and HH:mm. */
+/** The start of a minute, with the local date and HH:mm. */
 export type SiteMinute = {epochMs: number; date: string; timeOfDay: string};
 
 // On Hermes each Intl call crosses into the platform, which is too slow to repeat for every list row.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 const offsetCache = new Map<string, number>();
 
-export function convertToSiteClock(
+export function convertToLocalDateTime(
   instant: Date | string | number,
   timeZone: string,
-): SiteClock {
+): LocalDateTime {
   const epochMs = new Date(instant).getTime();
   const isoText = new Date(
     epochMs + getOffsetMs(epochMs, timeZone),
@@ -39,8 +39,8 @@ export function convertToSiteClock(
 }
 
 /** `time` is HH:mm or HH:mm:ss. */
-export function convertFromSiteClock(
-  {date, time}: SiteClock,
+export function convertFromLocalDateTime(
+  {date, time}: LocalDateTime,
   timeZone: string,
 ): Date {
   const wallClockMs = Date.parse(`${date}T${time}Z`);
