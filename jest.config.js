@@ -21,6 +21,8 @@ module.exports = {
   ],
   // The other cores run the server or browser tests.
   maxWorkers: '50%',
+  // A worker keeps the modules of each file that it has run, and would reach the heap limit.
+  workerIdleMemoryLimit: '1GB',
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 60_000,
 };
