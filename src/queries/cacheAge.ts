@@ -58,9 +58,7 @@ export function trackCacheAge(
     if (
       isConnected &&
       queryClient.getQueryData(lastUpdateQuery.queryKey) !== time &&
-      ![...outdatedQueries].some(
-        query => query.isActive() && query.state.data !== undefined,
-      )
+      ![...outdatedQueries].some(isCountedInUpdateTime)
     ) {
       queryClient.setQueryData(lastUpdateQuery.queryKey, time);
     }
@@ -106,6 +104,15 @@ export function trackCacheAge(
     unsubscribeFromCache();
     unsubscribeFromConnection();
   };
+}
+
+/** Leaves out the site file's names and schedules, whose refetch follows a connection by up to two minutes. */
+function isCountedInUpdateTime(query: Query): boolean {
+  return (
+    query.isActive() &&
+    query.state.data !== undefined &&
+    !query.meta?.isInstallationData
+  );
 }
 
 /** Leaves out data that never changes, such as a photo, which no connection refetches. */

@@ -7,7 +7,7 @@ import {applyJitter} from '../utils/jitter';
 const MAX_INSTALLATION_REFETCH_DELAY_MS = 120_000;
 
 function isRefetchDelayed({meta, state}: Query): boolean {
-  return meta?.isInstallationData === true && state.data !== undefined;
+  return meta?.isInstallationData === true && state.status === 'success';
 }
 
 /** Refetches what may have changed during a disconnection. Names and schedules follow later, because all consoles may be reconnecting at once. */
