@@ -7,6 +7,7 @@ const MAX_RUNNING_READ_COUNT = 3;
 export function limitConcurrentReads(sendRequest: AxiosAdapter): AxiosAdapter {
   const waitingReads: (() => void)[] = [];
   let runningCount = 0;
+  let lastResponseAt = 0;
 
   function startWaitingRead() {
     if (runningCount < MAX_RUNNING_READ_COUNT) {
@@ -27,8 +28,12 @@ export function limitConcurrentReads(sendRequest: AxiosAdapter): AxiosAdapter {
       startWaitingRead();
     });
     try {
-      // The wait counts toward the timeout, so that the reads of a silent server fail together.
-      const waitMs = Math.max(0, Date.now() - queuedAt);
+      // The wait since the last response counts toward the timeout, so the reads of a
+      // silent server fail together, and those of a busy one do not.
+      const waitMs = Math.max(
+        0,
+        Date.now() - Math.max(queuedAt, lastResponseAt),
+      );
       if (config.timeout && waitMs >= config.timeout) {
         throw new AxiosError(
           `The read waited ${waitMs} ms for a connection`,
@@ -36,7 +41,9 @@ export function limitConcurrentReads(sendRequest: AxiosAdapter): AxiosAdapter {
         );
       }
       const timeout = config.timeout && config.timeout - waitMs;
-      return await sendRequest({...config, timeout});
+      const response = await sendRequest({...config, timeout});
+      lastResponseAt = Date.now();
+      return response;
     } finally {
       runningCount--;
       startWaitingRead();

@@ -3,13 +3,16 @@ import {limitConcurrentReads} from '../../src/api/readLimiter';
 
 const TIMEOUT_MS = 15_000;
 
-/** Sends five reads to a server that answers each request after `responseDelayMs`. */
-async function sendReads(responseDelayMs: number) {
+/** Sends five reads to a server that answers each request after `responseDelayMs`, or fails it then. */
+async function sendReads(responseDelayMs: number, {isSilent = false} = {}) {
   const sendRequest = jest.fn<
     ReturnType<AxiosAdapter>,
     Parameters<AxiosAdapter>
   >(async config => {
     await new Promise<void>(resolve => setTimeout(resolve, responseDelayMs));
+    if (isSilent) {
+      throw new Error('No response');
+    }
     return {config, data: '', status: 200, statusText: 'OK', headers: {}};
   });
   const client = axios.create({
@@ -42,16 +45,24 @@ describe('limitConcurrentReads', () => {
     ]);
   });
 
-  it("subtracts a read's wait from its timeout", async () => {
-    const {listSentRequests} = await sendReads(1000);
+  it("subtracts a read's wait for a silent server from its timeout", async () => {
+    const {listSentRequests} = await sendReads(1000, {isSilent: true});
 
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(listSentRequests().at(-1)?.timeout).toBe(TIMEOUT_MS - 1000);
   });
 
+  it('gives a read its whole timeout while the server answers others', async () => {
+    const {listSentRequests} = await sendReads(1000);
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(listSentRequests().at(-1)?.timeout).toBe(TIMEOUT_MS);
+  });
+
   it('fails a read that waited for its whole timeout', async () => {
-    const {results} = await sendReads(TIMEOUT_MS);
+    const {results} = await sendReads(TIMEOUT_MS, {isSilent: true});
 
     await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
 
