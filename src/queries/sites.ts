@@ -1,7 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
+import {useStore} from 'zustand';
 import {listSites} from '../api/equipment';
 import {INSTALLATION_QUERY_OPTIONS} from '../session/offlineCache';
-import {useApi} from '../session/sessionScope';
+import {useApi, useSession} from '../session/sessionScope';
+import {useStores} from '../stores';
 import {INSTALLATION_QUERY_KEY} from './accessPoints';
 
 /** The sites of the signed-in operator. */
@@ -13,4 +15,27 @@ export function useSites({isEnabled = true} = {}) {
     queryFn: () => listSites(api),
     enabled: isEnabled,
   });
+}
+
+/** The site that narrows Home, Doors and Events. `site` is undefined for all sites, and when the stored site is no longer among several in `sites`. */
+export function useSelectedSite() {
+  const {serverId, operatorId} = useSession();
+  const sites = useSites().data ?? [];
+  const store = useStores().selectedSites;
+  const storedSiteId = useStore(
+    store,
+    ({selections}) =>
+      selections.find(
+        selection =>
+          selection.serverId === serverId &&
+          selection.operatorId === operatorId,
+      )?.siteId,
+  );
+  return {
+    sites,
+    site:
+      sites.length > 1 ? sites.find(({id}) => id === storedSiteId) : undefined,
+    selectSite: (siteId: string | null) =>
+      store.getState().selectSite({serverId, operatorId, siteId}),
+  };
 }

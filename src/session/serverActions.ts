@@ -39,6 +39,7 @@ export function createServerActions(
       endSession('signedOut');
     stores.servers.getState().deleteServer(serverId);
     stores.favorites.getState().deleteServerFavorites(serverId);
+    stores.selectedSites.getState().deleteServerSelections(serverId);
     await endOfSession;
   }
 

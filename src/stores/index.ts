@@ -4,6 +4,7 @@ import {createRequiredContext} from '../utils/requiredContext';
 import {createAlertsStore, type AlertsState} from './alertsStore';
 import {createDraftsStore} from './draftsStore';
 import {createFavoritesStore} from './favoritesStore';
+import {createSelectedSitesStore} from './selectedSitesStore';
 import {createServersStore, type ServersState} from './serversStore';
 import {createSessionStore, type SessionState} from './sessionStore';
 import {createSettingsStore, type SettingsState} from './settingsStore';
@@ -18,6 +19,7 @@ export function createStores({settingsStorage}: Services) {
     settings: createSettingsStore(settingsStorage),
     session: createSessionStore(settingsStorage),
     favorites: createFavoritesStore(settingsStorage),
+    selectedSites: createSelectedSitesStore(settingsStorage),
     drafts: createDraftsStore(),
     sheets: createSheetsStore(),
     toast: createToastStore(),
@@ -31,9 +33,10 @@ export async function hydrateStores({
   settings,
   session,
   favorites,
+  selectedSites,
 }: Stores): Promise<void> {
   await Promise.all(
-    [servers, settings, session, favorites].map(store =>
+    [servers, settings, session, favorites, selectedSites].map(store =>
       store.persist.rehydrate(),
     ),
   );

@@ -1,5 +1,11 @@
 export const home = {
   signedInAs: 'Signed in as {{name}}',
+  siteSelector: {
+    title: 'Site',
+    allSites: 'All sites',
+    message:
+      'Narrows Home, Doors and Events. Alarms from every site still reach you.',
+  },
   manage: 'Manage',
   tasks: 'Tasks',
   alarmCount_one: '{{count, number}} unacknowledged alarm',

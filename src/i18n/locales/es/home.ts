@@ -1,5 +1,11 @@
 export const home = {
   signedInAs: 'Sesión de {{name}}',
+  siteSelector: {
+    title: 'Sede',
+    allSites: 'Todas las sedes',
+    message:
+      'Filtra Inicio, Puertas y Eventos. Las alarmas de todas las sedes le siguen llegando.',
+  },
   manage: 'Gestionar',
   tasks: 'Tareas',
   alarmCount_one: '{{count, number}} alarma sin confirmar',

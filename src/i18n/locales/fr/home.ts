@@ -1,5 +1,11 @@
 export const home = {
   signedInAs: 'Session de {{name}}',
+  siteSelector: {
+    title: 'Site',
+    allSites: 'Tous les sites',
+    message:
+      'Filtre l’accueil, les portes et les événements. Les alarmes de tous les sites vous parviennent toujours.',
+  },
   manage: 'Gérer',
   tasks: 'Tâches',
   alarmCount_one: '{{count, number}} alarme non acquittée',

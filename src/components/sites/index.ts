@@ -1,0 +1,2 @@
+export {SiteChip} from './SiteChip';
+export {SiteSheet} from './SiteSheet';
