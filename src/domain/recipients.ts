@@ -1,23 +1,21 @@
 export const MAX_RECIPIENT_COUNT = 10;
-export const MAX_ADDRESS_LENGTH = 254;
-export const ADDRESS_PATTERN =
-  /^[\w%&'+=-]+(\.[\w%&'+=-]+)*@([A-Za-z\d-]+\.)+[A-Za-z\d-]{2,}$/;
 
 const SEPARATOR_PATTERN = /[\s,;<>]+/;
+/** What precedes the `<` in `Jane Doe <a@x.com>`, `"Doe, Jane" <a@x.com>` and `Doe, Jane <a@x.com>`. */
+const DISPLAY_NAME_PATTERN =
+  /(^|[\s,;>])("[^"]*" *|([^\n,;<>@."]{1,100},)?[^\n,;<>@]{0,100})</g;
 
 /** The chips of the recipient field, and the text that is not a chip yet. */
 export type RecipientInput = {addresses: string[]; text: string};
 
-export function isValidAddress(address: string): boolean {
-  return address.length <= MAX_ADDRESS_LENGTH && ADDRESS_PATTERN.test(address);
-}
-
-/** Turns what precedes the last separator of `text` into chips. */
+/** Turns what precedes the last separator of `text` into chips, without display names. */
 export function applyRecipientText(
   addresses: string[],
   text: string,
 ): RecipientInput {
-  const parts = text.split(SEPARATOR_PATTERN);
+  const parts = text
+    .replace(DISPLAY_NAME_PATTERN, '$1<')
+    .split(SEPARATOR_PATTERN);
   return {
     addresses: removeDuplicates([...addresses, ...parts.slice(0, -1)]),
     text: parts[parts.length - 1] ?? '',

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import type {Permission, Schemas} from '../api/types';
+import {isValidAddress} from '../generated/emailAddress';
 import {
   hasScopeField,
   REPORT_TYPE_NAMES,
@@ -7,7 +8,6 @@ import {
 } from '../generated/reportTypes';
 import type {DateRange} from './dateRange';
 import {
-  isValidAddress,
   listRecipients,
   MAX_RECIPIENT_COUNT,
   type RecipientInput,

@@ -1,10 +1,10 @@
 import openApiDocument from '../../server/openapi.json';
+import {MAX_RECIPIENT_COUNT} from '../../src/domain/recipients';
+import {MAX_RANGE_DAY_COUNT} from '../../src/domain/reportForm';
 import {
   ADDRESS_PATTERN,
   MAX_ADDRESS_LENGTH,
-  MAX_RECIPIENT_COUNT,
-} from '../../src/domain/recipients';
-import {MAX_RANGE_DAY_COUNT} from '../../src/domain/reportForm';
+} from '../../src/generated/emailAddress';
 
 describe('report form', () => {
   it("has the server's limits", () => {

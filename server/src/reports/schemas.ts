@@ -1,11 +1,10 @@
 import {z} from 'zod';
 import {dateSchema, equipmentIdSchema} from '../common/schemas.js';
 import {MAIL_FAILURE_CAUSES} from '../mail/failure.js';
+import {recipientSchema} from '../mail/schemas.js';
 import {hasScopeField, REPORT_TYPE_NAMES} from '../sharedRules/reportTypes.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
-const ADDRESS_PATTERN =
-  /^[\w%&'+=-]+(\.[\w%&'+=-]+)*@([A-Za-z\d-]+\.)+[A-Za-z\d-]{2,}$/;
 const MS_PER_DAY = 86_400_000;
 
 const reportTypeSchema = z.enum(REPORT_TYPE_NAMES).meta({id: 'ReportType'});
@@ -37,15 +36,7 @@ export const reportRequestSchema = z
         'Limits doorEvents to one cardholder, at doors and elevator floors',
       ),
     format: reportFormatSchema,
-    recipients: z
-      .array(
-        z
-          .string()
-          .max(254)
-          .regex(ADDRESS_PATTERN, 'Expected an e-mail address'),
-      )
-      .min(1)
-      .max(10),
+    recipients: z.array(recipientSchema).min(1).max(10),
     language: reportLanguageSchema
       .default('en')
       .describe('Language of the file and the mail'),

@@ -39,6 +39,11 @@ describe('POST /report-jobs', () => {
     ],
     ['an invalid recipient', {recipients: ['ops@']}, 'recipients.0'],
     [
+      'a domain that starts with a hyphen',
+      {recipients: ['a@-x.com']},
+      'recipients.0',
+    ],
+    [
       'a line break in a recipient',
       {recipients: ['a@example.com\r\nBcc: b@example.com']},
       'recipients.0',

@@ -29,6 +29,7 @@ export {NoticesContext, NoticeSlot} from './NoticeSlot';
 export {OptionSheet} from './OptionSheet';
 export {EmptyPanel, Panel} from './Panel';
 export {ItemPlaceholder, QueryPlaceholder} from './QueryPlaceholder';
+export {RecipientField} from './RecipientField';
 export {RowGroup} from './RowGroup';
 export {SearchField} from './SearchField';
 export {Section} from './Section';

@@ -12,10 +12,10 @@ import {
   Button,
   DateRangeField,
   EmptyState,
+  RecipientField,
   SegmentedControl,
   useScrollToFirstError,
 } from '../common';
-import {RecipientField} from './RecipientField';
 import {ReportScopeField} from './ReportScopeField';
 import {ReportTypePicker} from './ReportTypePicker';
 import {RequestErrorBanner} from './RequestErrorBanner';

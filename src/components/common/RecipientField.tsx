@@ -3,14 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInput, View} from 'react-native';
 import {
   applyRecipientText,
-  isValidAddress,
   listRecipients,
   MAX_RECIPIENT_COUNT,
   type RecipientInput,
 } from '../../domain/recipients';
+import {isValidAddress} from '../../generated/emailAddress';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppTextInput, Chip, Field, inputStyles} from '../common';
+import {AppTextInput} from './AppTextInput';
+import {Chip} from './Chip';
+import {Field, inputStyles} from './Field';
 
 /** Bounds the chips that pasting a whole document would create. */
 const MAX_TEXT_LENGTH = 3000;
@@ -19,9 +21,15 @@ type Props = {
   value: RecipientInput;
   onChange: (value: RecipientInput) => void;
   error?: string;
+  maxCount?: number;
 };
 
-export function RecipientField({value, onChange, error}: Props) {
+export function RecipientField({
+  value,
+  onChange,
+  error,
+  maxCount = MAX_RECIPIENT_COUNT,
+}: Props) {
   const {t} = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -68,7 +76,7 @@ export function RecipientField({value, onChange, error}: Props) {
         t('reports.recipients.label'),
         t('reports.recipients.usage', {
           recipientCount: recipients.length,
-          maxCount: MAX_RECIPIENT_COUNT,
+          maxCount,
         }),
       )}
       error={error}
