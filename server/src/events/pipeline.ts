@@ -13,6 +13,7 @@ import {
   createEventWriter,
   type ClosureSource,
   type NewEvent,
+  type WrittenEventsHandler,
 } from './writer.js';
 import {findLastEventIndex, updateCheckpoints} from './writeRepository.js';
 
@@ -49,12 +50,17 @@ export async function startEventPipeline(
   context: EventPublisherContext & {
     installation: Installation;
     calendar: ClosureSource;
+    onEventsWritten?: WrittenEventsHandler;
   },
 ): Promise<EventPipeline> {
   const {database, logger} = context;
   let hasPendingDenials = (await findPendingDenials(database)).length > 0;
   const publisher = await startEventPublisher(context);
-  const writeEvents = createEventWriter(context.installation, context.calendar);
+  const writeEvents = createEventWriter(
+    context.installation,
+    context.calendar,
+    context.onEventsWritten,
+  );
   const logRecordWriter = createLogRecordWriter(
     context.installation,
     writeEvents,

@@ -31,12 +31,17 @@ export type PresentedCard = CardValidity & {
   grants: {accessPointId: string; scheduleId: string; isResponder: boolean}[];
 };
 
+export type WrittenEvent = {id: string} & Pick<
+  NewEventRow,
+  'time' | 'type' | 'priority' | 'sourceId' | 'siteId'
+>;
+
 /** `transaction` must hold the event writer lock. */
 export async function insertEvents(
   transaction: Queryable,
   rows: NewEventRow[],
-): Promise<void> {
-  await transaction.query({
+): Promise<WrittenEvent[]> {
+  const result = await transaction.query<WrittenEvent>({
     name: 'insertEvents',
     text: `INSERT INTO events (change_sequence, time, type, priority, source_type, source_id, source_name,
          card_id, card_number, cardholder_name, denial_reason, operator_name, camera_id, details, site_id)
@@ -44,9 +49,11 @@ export async function insertEvents(
        FROM jsonb_to_recordset($1) AS event (time timestamptz, type text, priority smallint,
          "sourceType" text, "sourceId" text, "sourceName" text, "cardId" uuid, "cardNumber" text,
          "cardholderName" text, "denialReason" text, "operatorName" text, "cameraId" text, details jsonb,
-         "siteId" text)`,
+         "siteId" text)
+       RETURNING id, time, type, priority, source_id AS "sourceId", site_id AS "siteId"`,
     values: [JSON.stringify(rows)],
   });
+  return result.rows;
 }
 
 /** Each card's `grants` are limited to `accessPointIds`. */

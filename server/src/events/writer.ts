@@ -18,6 +18,7 @@ import {
   insertEvents,
   type NewEventRow,
   type PresentedCard,
+  type WrittenEvent,
 } from './writeRepository.js';
 
 export type NewEvent = EquipmentEvent & {
@@ -29,12 +30,19 @@ export type NewEvent = EquipmentEvent & {
 
 export type ClosureSource = {listClosures: () => readonly Closure[]};
 
+/** Runs in the transaction that stores `events`, under the event writer lock. Its failure rolls them back. */
+export type WrittenEventsHandler = (
+  transaction: Queryable,
+  events: WrittenEvent[],
+) => Promise<void>;
+
 const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 
 /** Returns a function that stores events with the `sourceName` and `cardholderName` that are current when it runs. Its `transaction` must hold the event writer lock. */
 export function createEventWriter(
   installation: Installation,
   calendar: ClosureSource,
+  onEventsWritten?: WrittenEventsHandler,
 ) {
   const sourcesById = new Map(
     listEventSources(installation).map(source => [source.id, source]),
@@ -88,7 +96,7 @@ export function createEventWriter(
       events.filter(event => CARD_NUMBER_PATTERN.test(event.cardNumber ?? '')),
       cardNumber => cardsByNumber.has(cardNumber),
     );
-    await insertEvents(
+    const writtenEvents = await insertEvents(
       transaction,
       events.flatMap(event =>
         createRows(
@@ -98,6 +106,7 @@ export function createEventWriter(
         ),
       ),
     );
+    await onEventsWritten?.(transaction, writtenEvents);
   };
 }
 
