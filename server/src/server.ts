@@ -13,6 +13,7 @@ import {startTimeLimits} from './cards/timeLimits.js';
 import {startUsageTracking} from './cards/usageTracking.js';
 import {refreshSearchNames} from './cards/searchNameRepository.js';
 import {startCardSync} from './cardSync/cardSync.js';
+import {createActivityCache} from './dashboard/activity.js';
 import {createAlarmSummaryCache} from './dashboard/alarmSummaryCache.js';
 import {startDashboardPublisher} from './dashboard/publisher.js';
 import {startDeferredWrites} from './db/deferredWrites.js';
@@ -130,6 +131,7 @@ export async function startServer(
       adapters,
       realtime,
       calendar: await loadCalendar(database),
+      activityCache: createActivityCache({database, installation}),
       alarmSummaryCache: createAlarmSummaryCache(),
       signInLimiter: createSignInLimiter(config.signInFailuresPerMinute),
       clipCache: createClipCache(),

@@ -5,7 +5,6 @@ import {getDisplayState, isAfterPeriod} from '../generated/validityPeriod';
 import {addDaysToDate, DAY_MS, type SiteMinute} from './localTime';
 
 export const CARD_STATES = ['active', 'suspended', 'expired', 'lost'] as const;
-export const EXPIRING_DAY_COUNT = 30;
 export const UNUSED_DAY_COUNTS = [30, 60, 90];
 
 export type CardFilter = Omit<CardListQuery, 'cursor' | 'limit'>;

@@ -6,6 +6,7 @@ import type {SignInLimiter} from '../auth/rateLimiter.js';
 import type {SessionTracker} from '../auth/sessionTracker.js';
 import type {Calendar} from '../calendar/calendar.js';
 import type {CardSync} from '../cardSync/cardSync.js';
+import type {ActivityCache} from '../dashboard/activity.js';
 import type {AlarmSummaryCache} from '../dashboard/alarmSummaryCache.js';
 import type {DeferredWrites} from '../db/deferredWrites.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
@@ -30,6 +31,7 @@ export type AppContext = {
   adapters: Adapters;
   realtime: Realtime;
   calendar: Calendar;
+  activityCache: ActivityCache;
   alarmSummaryCache: AlarmSummaryCache;
   signInLimiter: SignInLimiter;
   clipCache: ClipCache;

@@ -1,35 +1,82 @@
 import type {Logger} from 'pino';
-import type {Actor} from '../authorization/actor.js';
+import {hasPermission, type Actor} from '../authorization/actor.js';
+import {getScopeKey} from '../authorization/siteAccess.js';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
-import type {DashboardCounts} from './schemas.js';
+import type {ActivityCache} from './activity.js';
+import {memoizeByKey} from './memoizeByKey.js';
+import type {DashboardMessage} from './schemas.js';
 import {loadSnapshot, selectCounts, type DashboardContext} from './service.js';
+import {selectSiteCounts} from './siteCounts.js';
 
 const PUBLISH_INTERVAL_MS = 1000;
 
+type GetMessage = (actor: Actor) => DashboardMessage | null;
+
 export type CountsPublisher = {
   hasCountsSubscribers: () => boolean;
-  /** Sends each subscriber its counts, if they differ from those that it last received. */
-  publishCounts: (getCounts: (actor: Actor) => DashboardCounts) => void;
+  /** Sends each subscriber its message, if that differs from the last one of its kind. A message object that subscribers share is encoded once. */
+  publishCounts: (getMessage: GetMessage) => void;
+};
+
+type PublisherContext = DashboardContext & {
+  activityCache: ActivityCache;
+  logger: Logger;
+  realtime: CountsPublisher;
 };
 
 /** Computes the counts once a second for all consoles. Polling also covers what changes without a write, such as the date. */
-export function startDashboardPublisher(
-  context: DashboardContext & {logger: Logger; realtime: CountsPublisher},
-) {
+export function startDashboardPublisher(context: PublisherContext) {
   const {logger, realtime} = context;
-  const publishJob = createCoalescedJob(
-    async () => {
-      const snapshot = await loadSnapshot(context);
-      realtime.publishCounts(actor => selectCounts(actor, snapshot));
-    },
-    error => logger.warn({err: error}, 'Publishing the counts failed'),
+  // Separate jobs, so that a slow activity query cannot delay the alarm count.
+  const jobs = [publishCounts, publishActivity].map(publish =>
+    createCoalescedJob(
+      () => publish(context),
+      error => logger.warn({err: error}, 'Publishing the counts failed'),
+    ),
   );
   const timer = setInterval(() => {
     if (realtime.hasCountsSubscribers()) {
-      publishJob.requestRun();
+      jobs.forEach(job => job.requestRun());
     }
   }, PUBLISH_INTERVAL_MS);
 
   // A shutdown secures the doors next, so it does not wait for a query in progress.
   return {stop: async () => clearInterval(timer)};
+}
+
+async function publishCounts(context: PublisherContext) {
+  const {installation, realtime} = context;
+  const snapshot = await loadSnapshot(context);
+  realtime.publishCounts(actor => ({
+    kind: 'dashboardCounts',
+    counts: selectCounts(actor, snapshot),
+  }));
+  realtime.publishCounts(
+    memoizeByRights(actor =>
+      (actor.siteIds ?? installation.sites).length > 1
+        ? {
+            kind: 'siteCounts',
+            counts: selectSiteCounts(actor, snapshot, installation),
+          }
+        : null,
+    ),
+  );
+}
+
+async function publishActivity({activityCache, realtime}: PublisherContext) {
+  const selectActivity = await activityCache.getSelector();
+  realtime.publishCounts(
+    memoizeByRights(actor =>
+      hasPermission(actor, 'events.view')
+        ? {kind: 'activity', activity: selectActivity(actor)}
+        : null,
+    ),
+  );
+}
+
+function memoizeByRights(getMessage: GetMessage): GetMessage {
+  return memoizeByKey(
+    actor => `${getScopeKey(actor)} ${actor.permissions.join()}`,
+    getMessage,
+  );
 }

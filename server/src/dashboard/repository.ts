@@ -1,4 +1,5 @@
 import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {EXPIRING_DAY_COUNT} from '../sharedRules/expiringCards.js';
 
 type CountScope = {
   /** The current day in the installation's time zone, as a date and as its first and last instants. */
@@ -16,6 +17,7 @@ export type ReportCounts = {
 
 type StoredCounts = {
   activeCardCount: number;
+  expiringCardCount: number;
   levelCounts: {siteIds: string[]; count: number}[];
   todayEventCounts: {siteId: string | null; count: number}[];
   reportCounts: ReportCounts[];
@@ -30,6 +32,8 @@ export async function findStoredCounts(
       name: 'findStoredCounts',
       text: `SELECT
          (SELECT coalesce(sum(card_count), 0)::int FROM active_card_counts WHERE expires_on >= $1) AS "activeCardCount",
+         (SELECT coalesce(sum(card_count), 0)::int FROM active_card_counts
+          WHERE expires_on BETWEEN $1 AND $1::date + ${EXPIRING_DAY_COUNT}) AS "expiringCardCount",
          (SELECT coalesce(json_agg(counts), '[]') FROM (
             SELECT site_ids AS "siteIds", count(*) FROM access_levels GROUP BY 1) AS counts) AS "levelCounts",
          (SELECT coalesce(json_agg(counts), '[]') FROM (

@@ -1,5 +1,8 @@
 import {z} from 'zod';
 import {eventSchema} from '../events/schemas.js';
+import {EXPIRING_DAY_COUNT} from '../sharedRules/expiringCards.js';
+
+export const ACTIVITY_HOUR_COUNT = 24;
 
 export const dashboardCountsSchema = z
   .object({
@@ -18,7 +21,12 @@ export const dashboardCountsSchema = z
       offlineFloorCount: z.int(),
       overriddenFloorCount: z.int(),
     }),
-    cards: z.object({activeCount: z.int()}),
+    cards: z.object({
+      activeCount: z.int(),
+      expiringCount: z
+        .int()
+        .describe(`Active, with an expiry within ${EXPIRING_DAY_COUNT} days`),
+    }),
     levels: z.object({totalCount: z.int()}),
     events: z.object({
       todayCount: z.int().describe('Events of the current day at the site'),
@@ -52,4 +60,71 @@ export const dashboardCountsMessageSchema = z
   )
   .meta({id: 'DashboardCountsMessage'});
 
+export const siteCountsSchema = z
+  .object({
+    sites: z.array(
+      dashboardCountsSchema
+        .pick({
+          doors: true,
+          elevators: true,
+          levels: true,
+          video: true,
+          intrusion: true,
+        })
+        .extend({
+          siteId: z.string(),
+          events: z
+            .object({todayCount: z.int(), unacknowledgedAlarmCount: z.int()})
+            .optional(),
+        }),
+    ),
+  })
+  .describe(
+    "The sections of DashboardCounts that differ by site, for each of the operator's sites",
+  )
+  .meta({id: 'SiteCounts'});
+
+export const siteCountsMessageSchema = z
+  .object({kind: z.literal('siteCounts'), counts: siteCountsSchema})
+  .describe('Sent like dashboardCounts, to an operator with several sites.')
+  .meta({id: 'SiteCountsMessage'});
+
+const hourlyCountsSchema = z.array(z.int()).length(ACTIVITY_HOUR_COUNT);
+
+const activitySeriesSchema = z
+  .object({
+    entryCounts: hourlyCountsSchema.describe('AccessGranted events'),
+    denialCounts: hourlyCountsSchema.describe('AccessDenied events'),
+    alarmCounts: hourlyCountsSchema.describe('Alarms, acknowledged or not'),
+    personCount: z.int().describe('Distinct cards that were granted entry'),
+  })
+  .describe(
+    'One count per hour, oldest first. The last hour is the current one.',
+  )
+  .meta({id: 'ActivitySeries'});
+
+export const activitySchema = z
+  .object({
+    from: z.iso
+      .datetime()
+      .describe("Start of the first hour, on the installation's clock"),
+    total: activitySeriesSchema,
+    sites: z.array(activitySeriesSchema.extend({siteId: z.string()})),
+  })
+  .meta({id: 'Activity'});
+
+export const activityMessageSchema = z
+  .object({kind: z.literal('activity'), activity: activitySchema})
+  .describe(
+    'Sent after a change, about every 10 s at most, to a socket whose handshake has includeCounts.',
+  )
+  .meta({id: 'ActivityMessage'});
+
+export type DashboardMessage = z.infer<
+  | typeof dashboardCountsMessageSchema
+  | typeof siteCountsMessageSchema
+  | typeof activityMessageSchema
+>;
+export type Activity = z.infer<typeof activitySchema>;
+export type SiteCounts = z.infer<typeof siteCountsSchema>;
 export type DashboardCounts = z.infer<typeof dashboardCountsSchema>;

@@ -20,6 +20,7 @@ import type {DoorState} from '../equipment/schemas.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {Installation} from '../installation/definition.js';
 import type {AlarmSummaryCache} from './alarmSummaryCache.js';
+import {memoizeByKey} from './memoizeByKey.js';
 import {findStoredCounts} from './repository.js';
 import type {DashboardCounts} from './schemas.js';
 
@@ -33,7 +34,7 @@ export type DashboardContext = {
   installation: Installation;
 };
 
-type Snapshot = Awaited<ReturnType<typeof loadSnapshot>>;
+export type Snapshot = Awaited<ReturnType<typeof loadSnapshot>>;
 
 export async function getDashboardCounts(
   actor: Actor,
@@ -57,7 +58,10 @@ export async function loadSnapshot(context: DashboardContext) {
     return {
       doors: getDoorCounts(scope, context),
       elevators: getElevatorCounts(scope, context),
-      cards: {activeCount: storedCounts.activeCardCount},
+      cards: {
+        activeCount: storedCounts.activeCardCount,
+        expiringCount: storedCounts.expiringCardCount,
+      },
       levels: {totalCount: sumField(levelCounts, 'count')},
       events: {
         todayCount: sumField(eventCounts, 'count'),
@@ -74,19 +78,8 @@ export async function loadSnapshot(context: DashboardContext) {
     };
   }
 
-  const sectionsByScopeKey = new Map<
-    string,
-    ReturnType<typeof computeSections>
-  >();
-  return {
-    /** Computes once for all operators with the same sites. */
-    getSections(scope: SiteScope) {
-      const key = getScopeKey(scope);
-      const sections = sectionsByScopeKey.get(key) ?? computeSections(scope);
-      sectionsByScopeKey.set(key, sections);
-      return sections;
-    },
-  };
+  // Computes once for all operators with the same sites.
+  return {getSections: memoizeByKey(getScopeKey, computeSections)};
 }
 
 /** Runs for every connected console each second, so it must not query. */

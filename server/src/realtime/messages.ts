@@ -9,7 +9,12 @@ import {
   commandRejectionMessageSchema,
   commandReversalMessageSchema,
 } from '../commands/schemas.js';
-import {dashboardCountsMessageSchema} from '../dashboard/schemas.js';
+import {
+  activityMessageSchema,
+  dashboardCountsMessageSchema,
+  siteCountsMessageSchema,
+  type DashboardMessage,
+} from '../dashboard/schemas.js';
 import {lockdownMessageSchema} from '../equipment/lockdownSchemas.js';
 import {
   doorMessageSchema,
@@ -44,6 +49,8 @@ export const socketMessageSchema = z
     commandReversalMessageSchema,
     lockdownMessageSchema,
     dashboardCountsMessageSchema,
+    siteCountsMessageSchema,
+    activityMessageSchema,
     cardMessageWithPayloadSchema,
     cardListMessageSchema,
     accessLevelMessageSchema,
@@ -56,7 +63,7 @@ export type SocketMessage = z.infer<typeof socketMessageSchema>;
 /** A message for every socket whose operator may view its kind. */
 export type BroadcastMessage = Exclude<
   SocketMessage,
-  {kind: 'dashboardCounts' | 'commandRejection' | 'commandReversal'}
+  {kind: DashboardMessage['kind'] | 'commandRejection' | 'commandReversal'}
 >;
 
 export const ACCESS_BY_MESSAGE_KIND: Record<

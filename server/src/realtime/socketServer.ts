@@ -9,6 +9,7 @@ import {
   type SiteScope,
 } from '../authorization/siteAccess.js';
 import type {CountsPublisher} from '../dashboard/publisher.js';
+import type {DashboardMessage} from '../dashboard/schemas.js';
 import {convertToProblem} from '../http/errorHandler.js';
 import {
   ACCESS_BY_MESSAGE_KIND,
@@ -26,8 +27,8 @@ const MAX_INCOMING_BYTE_COUNT = 4096;
 type ServerEvents = {messageBatch: (messages: SocketMessage[]) => void};
 type SocketData = {
   actor: Actor;
-  /** The dashboard counts that the socket last received, as JSON. */
-  countsJson?: string;
+  /** The dashboard messages that the socket last received, as JSON. */
+  dashboardJsonByKind?: Partial<Record<DashboardMessage['kind'], string>>;
 };
 type ConsoleSocket = Socket<
   DefaultEventsMap,
@@ -182,22 +183,27 @@ export function createRealtime(
 
   return {
     hasCountsSubscribers: () => listCountsSubscribers().length > 0,
-    publishCounts(getCounts) {
-      // Sockets with equal counts share one encoded packet.
+    publishCounts(getMessage) {
+      const jsonByMessage = new Map<DashboardMessage, string>();
+      // Sockets with equal messages share one encoded packet.
       const socketIdsByJson = new Map<string, string[]>();
       for (const {id, data} of listCountsSubscribers()) {
-        const json = JSON.stringify(getCounts(data.actor));
-        if (json !== data.countsJson) {
-          data.countsJson = json;
+        const message = getMessage(data.actor);
+        if (!message) {
+          continue;
+        }
+        const json = jsonByMessage.get(message) ?? JSON.stringify(message);
+        jsonByMessage.set(message, json);
+        const sentJsonByKind = (data.dashboardJsonByKind ??= {});
+        if (json !== sentJsonByKind[message.kind]) {
+          sentJsonByKind[message.kind] = json;
           const socketIds = socketIdsByJson.get(json) ?? [];
           socketIdsByJson.set(json, socketIds);
           socketIds.push(id);
         }
       }
       for (const [json, socketIds] of socketIdsByJson) {
-        io.to(socketIds).emit('messageBatch', [
-          {kind: 'dashboardCounts', counts: JSON.parse(json)},
-        ]);
+        io.to(socketIds).emit('messageBatch', [JSON.parse(json)]);
       }
     },
     publish: messages => messages.forEach(enqueueBroadcast),

@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   CARD_STATES,
-  EXPIRING_DAY_COUNT,
   UNUSED_DAY_COUNTS,
   type CardFilter,
 } from '../../domain/card';
+import {EXPIRING_DAY_COUNT} from '../../generated/expiringCards';
 import {useAccessLevels} from '../../queries/accessLevels';
 import {useDepartments} from '../../queries/cardProfiles';
 import {useIsPermitted} from '../../session/sessionScope';

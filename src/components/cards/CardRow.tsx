@@ -1,11 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
-import {
-  EXPIRING_DAY_COUNT,
-  getCardholderName,
-  isExpiringWithin,
-} from '../../domain/card';
+import {getCardholderName, isExpiringWithin} from '../../domain/card';
+import {EXPIRING_DAY_COUNT} from '../../generated/expiringCards';
 import {getDisplayState} from '../../generated/validityPeriod';
 import {
   describeExpiry,

@@ -43,6 +43,8 @@ export const EQUIPMENT_CASES: Record<string, RouteCase> = {
       return api => api.get('/dashboard-counts');
     },
   },
+  getSiteCounts: filtersList('/site-counts'),
+  getActivity: filtersList('/activity'),
   submitCommand: {
     refuses: () => api =>
       api

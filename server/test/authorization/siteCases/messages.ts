@@ -32,6 +32,8 @@ export const MESSAGE_CASES: Record<SocketMessage['kind'], MessageCase> = {
   session: OWN_SESSION,
   event: OTHER_ALARM,
   dashboardCounts: OTHER_ALARM,
+  siteCounts: OTHER_ALARM,
+  activity: OTHER_ALARM,
   door: causeByCommand({action: 'lock', targetIds: [OTHER_DOOR_ID]}),
   floor: causeByCommand({
     targetType: 'floor',

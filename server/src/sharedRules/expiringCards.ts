@@ -1,0 +1,2 @@
+/** A card expires soon when its expiry is from today to this many days ahead. */
+export const EXPIRING_DAY_COUNT = 30;
