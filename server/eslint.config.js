@@ -11,7 +11,7 @@ const LAYERS = [
   ['events', 'calendar'],
   ['adapters'],
   ['cardSync', 'system', 'siteFile'],
-  ['auth', 'equipment', 'accessLevels'],
+  ['auth', 'equipment', 'accessLevels', 'history'],
   ['operators', 'cards', 'removals', 'commands', 'lockdowns', 'video'],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],
   ['realtime', 'pruning'],

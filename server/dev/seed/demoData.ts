@@ -30,6 +30,7 @@ export async function seedDemoData(
     await getSeedOperator(database, 'hr'),
     context,
     cardholders,
+    today,
   );
   await Promise.all([
     seedPortraits(context, cardholders),

@@ -174,17 +174,20 @@ async function replaceEntries(
     accessLevelId,
     entries.map(entry => entry.targetId),
   );
+  const values = [
+    accessLevelId,
+    entries.map(entry => entry.targetId),
+    entries.map(entry => entry.scheduleId),
+  ];
+  // An unchanged entry keeps its row, and with it granted_at.
   await transaction.query(
-    'DELETE FROM access_level_entries WHERE access_level_id = $1',
-    [accessLevelId],
+    `DELETE FROM access_level_entries WHERE access_level_id = $1
+       AND (access_point_id, schedule_id) NOT IN (SELECT * FROM unnest($2::text[], $3::text[]))`,
+    values,
   );
   await transaction.query(
     `INSERT INTO access_level_entries (access_level_id, access_point_id, schedule_id)
-     SELECT $1::uuid, * FROM unnest($2::text[], $3::text[])`,
-    [
-      accessLevelId,
-      entries.map(entry => entry.targetId),
-      entries.map(entry => entry.scheduleId),
-    ],
+     SELECT $1::uuid, * FROM unnest($2::text[], $3::text[]) ON CONFLICT DO NOTHING`,
+    values,
   );
 }

@@ -2,7 +2,11 @@ import pg from 'pg';
 import {ProblemError} from '../common/problem.js';
 import {acquireLock, runInLockedTransaction} from '../db/advisoryLocks.js';
 import type {Queryable} from '../db/pool.js';
-import {deferCardCounts, setLockTimeout} from './lockRepository.js';
+import {
+  deferCardCounts,
+  setChangeTime,
+  setLockTimeout,
+} from './lockRepository.js';
 
 const ROW_LOCK_TIMEOUT_MS = 50;
 const LOCK_NOT_AVAILABLE_CODE = '55P03';
@@ -46,6 +50,7 @@ export async function runCardTransaction<Result>(
       'cardWriter',
       async transaction => {
         await setLockTimeout(transaction, ROW_LOCK_TIMEOUT_MS);
+        await setChangeTime(transaction, new Date());
         return operation(transaction);
       },
     );
@@ -88,6 +93,7 @@ export async function runBulkCardTransaction<Result>(
         'bulkCardWriter',
         async transaction => {
           await deferCardCounts(transaction);
+          await setChangeTime(transaction, new Date());
           return operation(transaction, () =>
             acquireLock(transaction, 'cardWriter'),
           );

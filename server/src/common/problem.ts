@@ -44,6 +44,7 @@ const STATUS_BY_PROBLEM_CODE = {
   IDEMPOTENCY_KEY_REUSED: 422,
   PASSWORD_TOO_COMMON: 422,
   PASSWORD_UNCHANGED: 422,
+  PERIOD_BEFORE_HISTORY: 422,
   PIN_UNSUPPORTED: 422,
   UNKNOWN_ACCESS_LEVEL: 422,
   UNKNOWN_CALENDAR_TARGET: 422,
@@ -79,6 +80,7 @@ const problemExtensionsSchema = z
       .describe('INVALID_REQUEST'),
     earlierResult: z.unknown().describe('IDEMPOTENCY_KEY_REUSED'),
     maxRowCount: z.int().describe('REPORT_TOO_LARGE'),
+    historyStartDate: z.iso.date().describe('PERIOD_BEFORE_HISTORY'),
     lockedUntil: z.iso
       .datetime()
       .describe(

@@ -1,3 +1,4 @@
+import {setChangeTime} from '../cardSync/lockRepository.js';
 import type {EventPipeline} from '../events/pipeline.js';
 import type {NewEvent} from '../events/writer.js';
 import type {Installation} from '../installation/definition.js';
@@ -42,6 +43,7 @@ export function applyInstallation(
       transaction,
       installation,
     );
+    await setChangeTime(transaction, new Date());
     await saveInstallation(transaction, installation, hardware);
 
     const changedEntries = entries.filter(

@@ -14,6 +14,7 @@ import {commandRoutes} from './commands.js';
 import {dashboardRoutes} from './dashboard.js';
 import {equipmentRoutes} from './equipment.js';
 import {eventRoutes} from './events.js';
+import {historyRoutes} from './history.js';
 import {installationRoutes} from './installation.js';
 import {lockdownRoutes} from './lockdowns.js';
 import {operatorRoutes} from './operators.js';
@@ -41,6 +42,7 @@ export const routes: Route[] = [
   ...calendarRoutes,
   ...eventRoutes,
   ...auditRoutes,
+  ...historyRoutes,
   ...reportRoutes,
   ...videoRoutes,
 ];

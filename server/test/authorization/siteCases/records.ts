@@ -6,6 +6,7 @@ import {
   filtersList,
   OTHER_DOOR_ID,
   OTHER_SITE_ID,
+  SHARED_CARDS,
   type CaseContext,
   type RouteCase,
 } from './support.js';
@@ -76,6 +77,11 @@ export const RECORD_CASES: Record<string, RouteCase> = {
       return api => api.get('/audit-entries');
     },
   },
+  listAccessHolders: {
+    refuses: () => api =>
+      api.get(`/access-points/${OTHER_DOOR_ID}/cardholders`),
+  },
+  listDeletedCardholders: SHARED_CARDS,
   listAuditOperators: {
     marker: OTHER_OPERATOR_NAME,
     async filters({server}) {
