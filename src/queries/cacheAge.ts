@@ -52,9 +52,22 @@ export function trackCacheAge(
     }
   }
 
+  /** Covers a disconnection between a new session's first response and its last. */
+  function initializeUpdateTime() {
+    if (queryClient.getQueryData(lastUpdateQuery.queryKey) !== undefined) {
+      return;
+    }
+    const dataAges = cache
+      .findAll({predicate: ({state}) => state.data !== undefined})
+      .map(({state}) => Date.now() - state.dataUpdatedAt);
+    queryClient.setQueryData(
+      lastUpdateQuery.queryKey,
+      truncateToMinute(getServerTime() - Math.max(0, ...dataAges)),
+    );
+  }
+
   function advanceUpdateTime() {
-    // Whole minutes limit the storage writes that an idle connection causes.
-    const time = Math.floor(getServerTime() / MINUTE_MS) * MINUTE_MS;
+    const time = truncateToMinute(getServerTime());
     if (
       isConnected &&
       queryClient.getQueryData(lastUpdateQuery.queryKey) !== time &&
@@ -74,6 +87,7 @@ export function trackCacheAge(
       const {action} = event;
       if (isCompleteUpdate(event)) {
         outdatedQueries.delete(query);
+        initializeUpdateTime();
         advanceUpdateTime();
       } else if (
         action.type === 'invalidate' ||
@@ -104,6 +118,11 @@ export function trackCacheAge(
     unsubscribeFromCache();
     unsubscribeFromConnection();
   };
+}
+
+/** Whole minutes limit the storage writes that an idle connection causes. */
+function truncateToMinute(time: number): number {
+  return Math.floor(time / MINUTE_MS) * MINUTE_MS;
 }
 
 /** Leaves out the site file's names and schedules, whose refetch follows a connection by up to two minutes. */

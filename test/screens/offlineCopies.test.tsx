@@ -1,9 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {skipTime} from '../support/appState';
 import {buildCard} from '../support/cardBuilders';
 import {openCard, openCardList, serveCards} from '../support/cardFixtures';
 import {openDoors} from '../support/doorFixtures';
-import type {FakeServer} from '../support/fakeServer';
+import {createFakeServer, type FakeServer} from '../support/fakeServer';
 import {buildEntry, buildLevel} from '../support/levelBuilders';
 import {
   deliverLevelChange,
@@ -12,7 +12,7 @@ import {
   renderAppWithLevels,
   serveLevels,
 } from '../support/levelFixtures';
-import {startApp} from '../support/renderApp';
+import {renderSignedInApp, startApp} from '../support/renderApp';
 import {
   advanceTime,
   deliverMessages,
@@ -171,6 +171,20 @@ describe('the time of the last update', () => {
     await openDoorsAndReconnectLater(() => {});
 
     expect(screen.getByText('Offline — last updated 09:46')).toBeOnTheScreen();
+  });
+
+  it('is that of the first response when the socket has never opened', async () => {
+    const server = createFakeServer();
+    const openSocket = jest
+      .spyOn(server.transport, 'openSocket')
+      .mockReturnValue(() => {});
+    await renderSignedInApp({server});
+    const [, , socketHandlers] = openSocket.mock.lastCall!;
+
+    act(() => socketHandlers.onClose(false));
+    await advanceTime();
+
+    expect(screen.getByText('Offline — last updated 09:41')).toBeOnTheScreen();
   });
 
   it('stays when a reconnection fails to refresh the data', async () => {
