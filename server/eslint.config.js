@@ -8,7 +8,7 @@ const LAYERS = [
   ['runtime', 'secrets', 'authorization', 'schedules'],
   ['db', 'access'],
   ['http', 'installation', 'audit', 'jobs', 'mail'],
-  ['events', 'calendar'],
+  ['events', 'calendar', 'floorPlans'],
   ['adapters'],
   ['cardSync', 'system', 'siteFile'],
   ['auth', 'equipment', 'accessLevels', 'history'],

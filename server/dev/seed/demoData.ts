@@ -7,6 +7,7 @@ import {seedCalendar} from './calendar.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
 import {seedLevelsAndCards, seedPortraits} from './cards.js';
 import {seedColleagues} from './colleagues.js';
+import {seedFloorPlans} from './floorPlans/seedFloorPlans.js';
 import {seedIncidents} from './incidents.js';
 import {getSeedOperator} from './operators.js';
 import {createRandom} from './random.js';
@@ -34,6 +35,7 @@ export async function seedDemoData(
   );
   await Promise.all([
     seedPortraits(context, cardholders),
+    seedFloorPlans(context),
     seedSwipes(context, cardholders, today),
   ]);
   await seedCalendar(context, today);

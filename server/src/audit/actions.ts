@@ -46,6 +46,10 @@ export const AREA_BY_AUDIT_ACTION = {
   updateCalendarEntry: 'calendar',
   deleteCalendarEntry: 'calendar',
 
+  createFloorPlan: 'floorPlans',
+  updateFloorPlan: 'floorPlans',
+  deleteFloorPlan: 'floorPlans',
+
   requestReport: 'reports',
   downloadReport: 'reports',
 

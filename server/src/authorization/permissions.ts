@@ -15,6 +15,7 @@ export const permissionSchema = z
     'levels.edit',
     'levels.assign',
     'calendar.edit',
+    'plans.edit',
     'reports.request',
     'reports.administer',
     'video.view',

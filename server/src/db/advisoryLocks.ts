@@ -12,6 +12,7 @@ export const ADVISORY_LOCK_KEYS = {
   signIn: 7_604_003,
   cardWriter: 7_604_004,
   bulkCardWriter: 7_604_005,
+  floorPlanWriter: 7_604_012,
   calendarWriter: 7_604_017,
 } as const;
 

@@ -22,6 +22,7 @@ import {
   partitionMessageSchema,
 } from '../equipment/schemas.js';
 import {eventMessageSchema} from '../events/schemas.js';
+import {floorPlanMessageSchema} from '../floorPlans/schemas.js';
 
 const sessionMessageSchema = z
   .object({kind: z.literal('session')})
@@ -45,6 +46,7 @@ export const socketMessageSchema = z
     doorMessageSchema,
     floorMessageSchema,
     partitionMessageSchema,
+    floorPlanMessageSchema,
     commandRejectionMessageSchema,
     commandReversalMessageSchema,
     lockdownMessageSchema,
@@ -72,6 +74,7 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
 > = {
   event: 'events.view',
   door: 'doors.view',
+  floorPlan: 'doors.view',
   floor: 'elevators.view',
   partition: 'intrusion.view',
   session: 'signedIn',
@@ -88,6 +91,7 @@ export function getMessageSites(message: BroadcastMessage): ResourceSites {
     case 'event':
     case 'door':
     case 'floor':
+    case 'floorPlan':
     case 'partition':
     case 'lockdown':
       return message.siteId;

@@ -24,6 +24,11 @@ import {
   putPhoto,
 } from '../cards/fixtures.js';
 import {
+  buildFloorPlan,
+  createFloorPlan,
+  putFloorPlan,
+} from '../floorPlans/fixtures.js';
+import {
   createOperatorByApi,
   postOperator,
   putOperator,
@@ -152,6 +157,18 @@ const SETUPS: Record<string, Setup> = {
     const level = await createLevel(api);
     const {id} = await createCard(api);
     return () => postAssignments(api, level, {addCardIds: [id]});
+  },
+  async createFloorPlan(api) {
+    const input = await buildFloorPlan(server, api);
+    return () => api.post('/floor-plans').send(input);
+  },
+  async updateFloorPlan(api) {
+    const floorPlan = await createFloorPlan(server, api);
+    return () => putFloorPlan(api, floorPlan);
+  },
+  async deleteFloorPlan(api) {
+    const {id} = await createFloorPlan(server, api);
+    return () => api.delete(`/floor-plans/${id}`);
   },
   createCalendarEntry: api => () => postEntry(api, CLOSED_ENTRY),
   createCalendarEntries: api => () =>

@@ -19,6 +19,7 @@ export const ICON_BY_AUDIT_AREA: Record<AuditEntry['area'], IconName> = {
   cards: 'card',
   levels: 'key',
   calendar: 'calendar',
+  floorPlans: 'floorPlan',
   reports: 'file',
   video: 'video',
   equipment: 'panel',

@@ -15,6 +15,7 @@ import {dashboardRoutes} from './dashboard.js';
 import {equipmentRoutes} from './equipment.js';
 import {eventRoutes} from './events.js';
 import {historyRoutes} from './history.js';
+import {floorPlanRoutes} from './floorPlans.js';
 import {installationRoutes} from './installation.js';
 import {lockdownRoutes} from './lockdowns.js';
 import {operatorRoutes} from './operators.js';
@@ -40,6 +41,7 @@ export const routes: Route[] = [
   ...commandRoutes,
   ...lockdownRoutes,
   ...calendarRoutes,
+  ...floorPlanRoutes,
   ...eventRoutes,
   ...auditRoutes,
   ...historyRoutes,

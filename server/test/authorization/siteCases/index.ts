@@ -1,6 +1,7 @@
 import {CALENDAR_CASES} from './calendar.js';
 import {CARD_CASES} from './cards.js';
 import {EQUIPMENT_CASES} from './equipment.js';
+import {FLOOR_PLAN_CASES} from './floorPlans.js';
 import {OPERATOR_CASES} from './operators.js';
 import {RECORD_CASES} from './records.js';
 import {OWN_SESSION, type RouteCase} from './support.js';
@@ -19,6 +20,7 @@ export const ROUTE_CASES: Partial<Record<string, RouteCase>> = {
   ...CALENDAR_CASES,
   ...CARD_CASES,
   ...EQUIPMENT_CASES,
+  ...FLOOR_PLAN_CASES,
   ...OPERATOR_CASES,
   ...RECORD_CASES,
 };

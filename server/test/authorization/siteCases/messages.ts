@@ -2,6 +2,7 @@ import type {SocketMessage} from '../../../src/realtime/messages.js';
 import {createCommand} from '../../support/equipment.js';
 import {storeEvent} from '../../support/events.js';
 import {startOtherLockdown} from './equipment.js';
+import {createOtherFloorPlan} from './floorPlans.js';
 import {
   OTHER_DOOR_ID,
   OWN_SESSION,
@@ -45,6 +46,7 @@ export const MESSAGE_CASES: Record<SocketMessage['kind'], MessageCase> = {
     action: 'arm',
     targetIds: ['p1'],
   }),
+  floorPlan: {cause: createOtherFloorPlan},
   commandRejection: SENDER_ONLY,
   commandReversal: SENDER_ONLY,
   lockdown: {cause: startOtherLockdown},

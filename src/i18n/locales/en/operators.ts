@@ -103,6 +103,9 @@ export const operators = {
       start: 'Start a lockdown',
       end: 'End a lockdown',
     },
+    plans: {
+      edit: 'Edit floor plans',
+    },
     calendar: {
       edit: 'Edit the calendar',
     },

@@ -103,6 +103,9 @@ export const operators = {
       start: 'Iniciar un cierre de emergencia',
       end: 'Finalizar un cierre de emergencia',
     },
+    plans: {
+      edit: 'Editar los planos',
+    },
     calendar: {
       edit: 'Editar el calendario',
     },

@@ -104,6 +104,9 @@ export const operators = {
       start: 'Lancer un confinement',
       end: 'Lever un confinement',
     },
+    plans: {
+      edit: 'Modifier les plans',
+    },
     calendar: {
       edit: 'Modifier le calendrier',
     },
