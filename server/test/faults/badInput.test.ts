@@ -12,8 +12,13 @@ import {
 } from './requestArbitraries.js';
 
 const SAMPLING = {seed: 20270110, numRuns: 60};
+/** Each request of these routes starts a process. */
+const RUN_COUNT_BY_OPERATION_ID: Partial<Record<string, number>> = {
+  uploadFloorPlanImage: 8,
+};
 const SAMPLE_FILES_BY_TYPE = {
   'image/jpeg': await createImage(16, 16).jpeg().toBuffer(),
+  'image/png': await createImage(16, 16).png().toBuffer(),
   'text/csv': Buffer.from(
     'card,first name,last name,state,expires,levels\n42,Zoë,"O\'Brien",lost,2028-02-29,\n',
   ),
@@ -67,8 +72,14 @@ describe('generated input', {timeout: 90_000}, () => {
         SAMPLE_FILES_BY_TYPE,
       );
 
+      const requests = fc.sample(arbitrary, {
+        ...SAMPLING,
+        numRuns:
+          RUN_COUNT_BY_OPERATION_ID[route.operationId] ?? SAMPLING.numRuns,
+      });
+
       const failures = [];
-      for (const {url, contentType, body} of fc.sample(arbitrary, SAMPLING)) {
+      for (const {url, contentType, body} of requests) {
         const {status} = await api[route.method](url)
           .type(contentType)
           .send(body);
