@@ -14,6 +14,7 @@ const LAYERS = [
   ['auth', 'equipment', 'accessLevels', 'history'],
   ['operators', 'cards', 'removals', 'commands', 'lockdowns', 'video'],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],
+  ['rollCalls'],
   ['realtime', 'pruning'],
   ['api', 'cli'],
 ];

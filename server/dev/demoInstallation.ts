@@ -8,7 +8,10 @@ import type {
 
 const WORKDAYS: Weekday[] = ['mon', 'tue', 'wed', 'thu', 'fri'];
 
-type DoorOptions = Pick<DoorDefinition, 'unlockScheduleId' | 'cameraId'>;
+type DoorOptions = Pick<
+  DoorDefinition,
+  'unlockScheduleId' | 'cameraId' | 'isAssemblyPoint'
+>;
 type FloorRow = [label: string, name: string, unlockScheduleId?: string];
 
 function defineDoor(
@@ -132,13 +135,14 @@ export const demoInstallation: Installation = {
     defineDoor('d13', 'Finance office', 'office', 'c4'),
     defineDoor('d14', 'Executive suite', 'office', 'c4'),
     defineDoor('d15', 'Boardroom', 'office', 'c4'),
-    defineDoor('d16', 'Bike storage', 'office', 'c4'),
+    defineDoor('d16', 'Bike storage', 'office', 'c4', {isAssemblyPoint: true}),
     defineDoor('d17', 'Roof access', 'office', 'c5'),
     defineDoor('d18', 'Loading dock', 'warehouse', 'c6', {
       cameraId: 'dock-camera',
     }),
     defineDoor('d19', 'Parking gate', 'warehouse', 'c6', {
       cameraId: 'parking-camera',
+      isAssemblyPoint: true,
     }),
     defineDoor('d20', 'Warehouse entrance', 'warehouse', 'c6'),
     defineDoor('d21', 'Dispatch office', 'warehouse', 'c6'),

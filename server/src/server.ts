@@ -24,6 +24,7 @@ import {
   startEquipmentSupervisor,
   type EquipmentSupervisor,
 } from './equipment/supervisor.js';
+import {startNameIndex} from './events/nameSearch.js';
 import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
@@ -35,6 +36,7 @@ import {addCardPayloads} from './realtime/cardPayloads.js';
 import {createRealtime} from './realtime/socketServer.js';
 import {applyInstallation} from './removals/applyInstallation.js';
 import {startReportQueue} from './reports/queue.js';
+import {startRollCallTracker} from './rollCalls/tracker.js';
 import type {Config} from './runtime/config.js';
 import {startClockMonitor} from './system/clockMonitor.js';
 import {startDatabaseMonitor} from './system/databaseMonitor.js';
@@ -162,6 +164,7 @@ export async function startServer(
 
     const reportQueue = await startReportQueue(baseContext, jobs);
     await startUsageTracking(database, jobs);
+    await startNameIndex(database, jobs);
     await startPruning(database, jobs);
 
     // Started last, so that a shutdown secures the doors before it waits for other workers.
@@ -172,11 +175,15 @@ export async function startServer(
     });
     cleanupSteps.push(equipment.stop);
 
+    const rollCallTracker = startRollCallTracker({...baseContext, equipment});
+    cleanupSteps.push(rollCallTracker.stop);
+
     const context: AppContext = {
       ...baseContext,
       events,
       equipment,
       cardSync,
+      rollCallTracker,
       reportQueue,
     };
 

@@ -14,6 +14,7 @@ import type {EventPipeline} from '../events/pipeline.js';
 import type {Installation} from '../installation/definition.js';
 import type {Realtime} from '../realtime/socketServer.js';
 import type {ReportQueue} from '../reports/queue.js';
+import type {RollCallTracker} from '../rollCalls/tracker.js';
 import type {Config} from '../runtime/config.js';
 import type {DatabaseMonitor} from '../system/databaseMonitor.js';
 import type {ClipCache} from '../video/clipCache.js';
@@ -43,5 +44,6 @@ export type AppContext = {
   events: EventPipeline;
   equipment: EquipmentSupervisor;
   cardSync: CardSync;
+  rollCallTracker: RollCallTracker;
   reportQueue: ReportQueue;
 };

@@ -20,6 +20,14 @@ export const AREA_BY_AUDIT_ACTION = {
   tightenLockdown: 'lockdown',
   endLockdown: 'lockdown',
 
+  startRollCall: 'rollCalls',
+  extendRollCall: 'rollCalls',
+  markSafe: 'rollCalls',
+  markMissing: 'rollCalls',
+  addRollCallPerson: 'rollCalls',
+  endRollCall: 'rollCalls',
+  exportRollCall: 'rollCalls',
+
   adoptController: 'equipment',
   removeController: 'equipment',
 

@@ -23,6 +23,7 @@ export const permissionSchema = z
     'intrusion.control',
     'lockdown.start',
     'lockdown.end',
+    'rollCall.run',
     'audit.view',
     'operators.edit',
   ])
@@ -44,6 +45,7 @@ export const PERMISSIONS_BY_ROLE = {
     'intrusion.view',
     'intrusion.control',
     'lockdown.start',
+    'rollCall.run',
   ],
   cardAdministrator: [
     'cards.view',

@@ -63,6 +63,13 @@ export function filterBySite<Resource extends {siteId: string | null}>(
   return resources.filter(({siteId}) => hasSiteAccess(scope, siteId));
 }
 
+/** Limits `scope` to `siteId`, if given. A site outside `scope` leaves none. */
+export function narrowScope(scope: SiteScope, siteId?: string): SiteScope {
+  return siteId === undefined
+    ? scope
+    : {siteIds: hasSiteAccess(scope, siteId) ? [siteId] : []};
+}
+
 /** Equal for scopes with the same sites, which can then share a room or a result. */
 export function getScopeKey({siteIds}: SiteScope): string {
   return JSON.stringify(siteIds && [...siteIds].sort());

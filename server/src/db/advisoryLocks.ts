@@ -14,6 +14,7 @@ export const ADVISORY_LOCK_KEYS = {
   bulkCardWriter: 7_604_005,
   floorPlanWriter: 7_604_012,
   calendarWriter: 7_604_017,
+  rollCallWriter: 7_604_032,
 } as const;
 
 type LockName = Exclude<keyof typeof ADVISORY_LOCK_KEYS, 'instance'>;

@@ -9,6 +9,7 @@ import {
   MIN_ALARM_PRIORITY,
   type EventType,
 } from './eventTypes.js';
+import type {NameFilter} from './nameSearch.js';
 import type {
   AlarmComment,
   EventDetails,
@@ -49,6 +50,7 @@ export async function findEvents(
   database: Queryable,
   query: EventQuery,
   {siteIds}: SiteScope,
+  nameFilter?: NameFilter,
 ): Promise<SecurityEvent[]> {
   const types = listMatchingTypes(query);
   if (types?.length === 0) {
@@ -65,6 +67,13 @@ export async function findEvents(
   }
   if (query.isUnacknowledged) {
     conditions.push(IS_UNACKNOWLEDGED_ALARM);
+  }
+  if (nameFilter && 'patterns' in nameFilter) {
+    // A scalar subquery is a filter on the rows in time order. A join could start from the names.
+    conditions.push(
+      `(SELECT search_name FROM event_cardholders WHERE card_id = events.card_id AND name = cardholder_name)
+         LIKE ALL (${bindValue(nameFilter.patterns)})`,
+    );
   }
 
   const listedSites = siteIds && `${bindValue(siteIds)}::text[]`;
@@ -87,7 +96,22 @@ export async function findEvents(
   }
 
   let selections: string[];
-  if (!types) {
+  if (nameFilter && 'cardholders' in nameFilter) {
+    const {cardholders} = nameFilter;
+    const cardKeys = selectFirstKeys(
+      `card_id = listed_card AND cardholder_name = listed_name AND ${types ? `type = ANY (${bindValue(types)})` : 'true'}`,
+      true,
+    );
+    // Only the cardholders whose first event is on the page can have others on it.
+    selections = [
+      `SELECT time, id FROM (
+         SELECT listed_card, listed_name
+         FROM unnest(${bindValue(cardholders.map(({cardId}) => cardId))}::uuid[], ${bindValue(cardholders.map(({name}) => name))}::text[])
+           AS listed (listed_card, listed_name), LATERAL (SELECT * FROM ${cardKeys} AS card_keys LIMIT 1) AS first_key
+         ${orderClause} LIMIT ${limit}
+       ) AS page_cardholders, LATERAL ${cardKeys} AS card_keys`,
+    ];
+  } else if (!types) {
     selections = [selectFirstKeys()];
   } else if (query.isUnacknowledged || query.cardId) {
     // The indexes of these filters lack the type, so a scan per type would read the same rows again.

@@ -118,6 +118,12 @@ export const eventQuerySchema = timeOrderedQuerySchema.safeExtend({
     .describe('`card` matches every event in which a card was presented'),
   sourceId: equipmentIdSchema.optional(),
   cardId: z.uuid().optional(),
+  siteId: equipmentIdSchema.optional(),
+  search: createTextSchema(0, 100)
+    .optional()
+    .describe(
+      "Each word must occur in the event's cardholderName, whatever its case and accents",
+    ),
   isAlarm: booleanQuerySchema
     .optional()
     .describe('`true` matches only alarms, acknowledged or not'),

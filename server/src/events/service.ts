@@ -3,6 +3,7 @@ import {insertAuditEntry, type NewAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {
   hasSiteAccess,
+  narrowScope,
   requireVisibleResource,
   type SiteScope,
 } from '../authorization/siteAccess.js';
@@ -13,6 +14,7 @@ import type {Queryable} from '../db/pool.js';
 import {getTimeSortKey} from '../db/timeOrderedPage.js';
 import type {Installation} from '../installation/definition.js';
 import {MIN_ALARM_PRIORITY} from './eventTypes.js';
+import {resolveNameSearch} from './nameSearch.js';
 import type {EventPipeline} from './pipeline.js';
 import {
   findChangedEvents,
@@ -39,7 +41,12 @@ export async function listEvents(
 ): Promise<EventPage> {
   // Read first: a change that commits between the two queries is then repeated by catch-up, not missed.
   const changeSequence = await findLatestChangeSequence(database);
-  const events = await findEvents(database, query, scope);
+  const events = await findEvents(
+    database,
+    query,
+    narrowScope(scope, query.siteId),
+    await resolveNameSearch(database, query.search),
+  );
   return {
     ...createKeysetPage(events, query.limit, getTimeSortKey),
     changeSequence,

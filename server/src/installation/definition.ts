@@ -28,6 +28,8 @@ export type DoorDefinition = {
   isPinRequired?: boolean;
   /** A scheduled unlock waits for a granted card at this door. */
   isFirstPersonInRequired?: boolean;
+  /** During a roll call, a swipe here marks the cardholder safe. */
+  isAssemblyPoint?: boolean;
 };
 
 export type ElevatorCabDefinition = {

@@ -22,6 +22,7 @@ import {
   partitionMessageSchema,
 } from '../equipment/schemas.js';
 import {eventMessageSchema} from '../events/schemas.js';
+import {rollCallMessageSchema} from '../rollCalls/schemas.js';
 import {floorPlanMessageSchema} from '../floorPlans/schemas.js';
 
 const sessionMessageSchema = z
@@ -50,6 +51,7 @@ export const socketMessageSchema = z
     commandRejectionMessageSchema,
     commandReversalMessageSchema,
     lockdownMessageSchema,
+    rollCallMessageSchema,
     dashboardCountsMessageSchema,
     siteCountsMessageSchema,
     activityMessageSchema,
@@ -79,6 +81,7 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   partition: 'intrusion.view',
   session: 'signedIn',
   lockdown: 'signedIn',
+  rollCall: 'rollCall.run',
   calendar: 'signedIn',
   card: 'cards.view',
   cardList: 'cards.view',
@@ -95,6 +98,8 @@ export function getMessageSites(message: BroadcastMessage): ResourceSites {
     case 'partition':
     case 'lockdown':
       return message.siteId;
+    case 'rollCall':
+      return message.rollCall.siteId;
     case 'session':
     case 'card':
     case 'cardList':

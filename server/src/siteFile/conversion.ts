@@ -22,6 +22,7 @@ export function createInstallation(siteFile: SiteFile): Installation {
         cameraId,
         isPinRequired,
         isFirstPersonInRequired,
+        isAssemblyPoint,
       }) => ({
         id,
         name,
@@ -31,6 +32,7 @@ export function createInstallation(siteFile: SiteFile): Installation {
         cameraId,
         isPinRequired,
         isFirstPersonInRequired,
+        isAssemblyPoint,
       }),
     ),
     elevatorCabs: siteFile.elevatorCabs.map(cab => ({

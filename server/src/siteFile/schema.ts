@@ -53,6 +53,7 @@ const doorSchema = wiringSchema
     cameraId: equipmentIdSchema.optional(),
     isPinRequired: z.boolean().default(false),
     isFirstPersonInRequired: z.boolean().optional(),
+    isAssemblyPoint: z.boolean().optional(),
   })
   .refine(door => door.unlockScheduleId || !door.isFirstPersonInRequired, {
     path: ['isFirstPersonInRequired'],

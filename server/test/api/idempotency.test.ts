@@ -33,6 +33,7 @@ import {
   postOperator,
   putOperator,
 } from '../operators/fixtures.js';
+import {addPerson, startNewRollCall} from '../rollCalls/fixtures.js';
 import {insertDisabledEntry} from '../support/disabledEntries.js';
 import {storeEvent} from '../support/events.js';
 import {signInOperator, TEST_PASSWORD} from '../support/operators.js';
@@ -89,6 +90,28 @@ const SETUPS: Record<string, Setup> = {
   },
   disableTwoStep: api => () =>
     api.post('/account/two-step-removal').send({password: TEST_PASSWORD}),
+  async startRollCall(api) {
+    const {id} = await startNewRollCall(api);
+    await api.post(`/roll-calls/${id}/end`).send({});
+    return () => api.post('/roll-calls').send({siteId: 'office'});
+  },
+  async addRollCallPerson(api) {
+    const {id} = await startNewRollCall(api);
+    return () =>
+      api.post(`/roll-calls/${id}/people`).send({name: 'Sam', isSafe: true});
+  },
+  async setRollCallPersonStatus(api) {
+    const rollCall = await startNewRollCall(api);
+    const personId = await addPerson(api, rollCall, 'Sam');
+    return () =>
+      api
+        .put(`/roll-calls/${rollCall.id}/people/${personId}/status`)
+        .send({isSafe: true});
+  },
+  async endRollCall(api) {
+    const {id} = await startNewRollCall(api);
+    return () => api.post(`/roll-calls/${id}/end`).send({});
+  },
   createCard(api) {
     const number = createCardNumber();
     return () => postCard(api, {number});

@@ -15,6 +15,7 @@ export const ICON_BY_AUDIT_AREA: Record<AuditEntry['area'], IconName> = {
   elevators: 'elevator',
   intrusion: 'shield',
   lockdown: 'shieldAlert',
+  rollCalls: 'checklist',
   events: 'alarm',
   cards: 'card',
   levels: 'key',

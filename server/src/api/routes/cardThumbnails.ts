@@ -12,7 +12,7 @@ export const cardThumbnailRoutes = [
     path: '/card-thumbnails',
     operationId: 'listCardThumbnails',
     summary: 'List the 160 px photos of those of the cards that have one',
-    access: ['cards.view', 'cards.lookup', 'events.view'],
+    access: ['cards.view', 'cards.lookup', 'events.view', 'rollCall.run'],
     query: thumbnailQuerySchema,
     status: 200,
     result: createPageSchema(thumbnailSchema),

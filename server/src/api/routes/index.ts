@@ -20,6 +20,7 @@ import {installationRoutes} from './installation.js';
 import {lockdownRoutes} from './lockdowns.js';
 import {operatorRoutes} from './operators.js';
 import {reportRoutes} from './reports.js';
+import {rollCallRoutes} from './rollCalls.js';
 import {systemRoutes} from './system.js';
 import {videoRoutes} from './video.js';
 
@@ -40,6 +41,7 @@ export const routes: Route[] = [
   ...equipmentRoutes,
   ...commandRoutes,
   ...lockdownRoutes,
+  ...rollCallRoutes,
   ...calendarRoutes,
   ...floorPlanRoutes,
   ...eventRoutes,

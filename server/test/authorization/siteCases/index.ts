@@ -4,6 +4,7 @@ import {EQUIPMENT_CASES} from './equipment.js';
 import {FLOOR_PLAN_CASES} from './floorPlans.js';
 import {OPERATOR_CASES} from './operators.js';
 import {RECORD_CASES} from './records.js';
+import {ROLL_CALL_CASES} from './rollCalls.js';
 import {OWN_SESSION, type RouteCase} from './support.js';
 
 const NO_SITE_DATA = {exemption: 'Returns nothing of the installation'};
@@ -23,4 +24,5 @@ export const ROUTE_CASES: Partial<Record<string, RouteCase>> = {
   ...FLOOR_PLAN_CASES,
   ...OPERATOR_CASES,
   ...RECORD_CASES,
+  ...ROLL_CALL_CASES,
 };

@@ -3,6 +3,7 @@ import {createCommand} from '../../support/equipment.js';
 import {storeEvent} from '../../support/events.js';
 import {startOtherLockdown} from './equipment.js';
 import {createOtherFloorPlan} from './floorPlans.js';
+import {startOtherRollCall} from './rollCalls.js';
 import {
   OTHER_DOOR_ID,
   OWN_SESSION,
@@ -50,6 +51,7 @@ export const MESSAGE_CASES: Record<SocketMessage['kind'], MessageCase> = {
   commandRejection: SENDER_ONLY,
   commandReversal: SENDER_ONLY,
   lockdown: {cause: startOtherLockdown},
+  rollCall: {cause: startOtherRollCall},
   card: SHARED_CARDS,
   cardList: SHARED_CARDS,
   calendar: {exemption: 'Has no fields'},

@@ -99,6 +99,9 @@ export const operators = {
       view: 'View partitions',
       control: 'Arm and disarm',
     },
+    rollCall: {
+      run: 'Run a roll call',
+    },
     lockdown: {
       start: 'Start a lockdown',
       end: 'End a lockdown',

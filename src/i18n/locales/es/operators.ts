@@ -99,6 +99,9 @@ export const operators = {
       view: 'Ver particiones',
       control: 'Armar y desarmar',
     },
+    rollCall: {
+      run: 'Hacer un recuento',
+    },
     lockdown: {
       start: 'Iniciar un cierre de emergencia',
       end: 'Finalizar un cierre de emergencia',

@@ -100,6 +100,9 @@ export const operators = {
       view: 'Voir les secteurs',
       control: 'Armer et désarmer',
     },
+    rollCall: {
+      run: 'Faire l’appel',
+    },
     lockdown: {
       start: 'Lancer un confinement',
       end: 'Lever un confinement',

@@ -1,0 +1,74 @@
+import type {Queryable} from '../db/pool.js';
+import {createFullSearchName} from '../sharedRules/searchText.js';
+
+/** A name that events have for a card. */
+export type EventCardholder = {cardId: string; name: string};
+
+const BATCH_SIZE = 2000;
+
+export function createSearchPatterns(searchWords: string[]): string[] {
+  return searchWords.map(word => `%${word}%`);
+}
+
+export async function findMatchingCardholders(
+  database: Queryable,
+  searchWords: string[],
+  limit: number,
+): Promise<EventCardholder[]> {
+  // The trigram index does not serve LIKE ALL.
+  const conditions = searchWords.map(
+    (_, index) => `search_name LIKE $${index + 2}`,
+  );
+  const {rows} = await database.query<EventCardholder>(
+    `SELECT card_id AS "cardId", name FROM event_cardholders WHERE ${conditions.join(' AND ')} LIMIT $1`,
+    [limit, ...createSearchPatterns(searchWords)],
+  );
+  return rows;
+}
+
+/** Computes search_name for the names that the trigger of events has added. */
+export async function indexNewCardholders(database: Queryable): Promise<void> {
+  for (;;) {
+    const {rows} = await database.query<EventCardholder>(
+      `SELECT card_id AS "cardId", name FROM event_cardholders WHERE search_name IS NULL ORDER BY card_id LIMIT $1`,
+      [BATCH_SIZE],
+    );
+    if (rows.length === 0) {
+      return;
+    }
+    await database.query(
+      `UPDATE event_cardholders AS cardholder SET search_name = computed.search_name
+       FROM unnest($1::uuid[], $2::text[], $3::text[]) AS computed (card_id, name, search_name)
+       WHERE (cardholder.card_id, cardholder.name) = (computed.card_id, computed.name)`,
+      [
+        rows.map(row => row.cardId),
+        rows.map(row => row.name),
+        rows.map(row => createFullSearchName(row.name)),
+      ],
+    );
+  }
+}
+
+const IS_ORPHANED = `(SELECT true FROM events
+  WHERE card_id = cardholder.card_id AND cardholder_name = cardholder.name LIMIT 1) IS NULL`;
+
+/** Returns the cards with a name that no event has any more. */
+export async function findOrphanedCardIds(
+  database: Queryable,
+): Promise<string[]> {
+  const {rows} = await database.query<{cardId: string}>(
+    `SELECT card_id AS "cardId" FROM event_cardholders AS cardholder WHERE ${IS_ORPHANED}`,
+  );
+  return rows.map(row => row.cardId);
+}
+
+/** `transaction` must hold the event writer lock, or a concurrent event could lose its name. */
+export async function deleteOrphanedCardholders(
+  transaction: Queryable,
+  cardIds: string[],
+): Promise<void> {
+  await transaction.query(
+    `DELETE FROM event_cardholders AS cardholder WHERE card_id = ANY($1) AND ${IS_ORPHANED}`,
+    [cardIds],
+  );
+}
