@@ -12,7 +12,7 @@ const LAYERS = [
   ['adapters'],
   ['cardSync', 'system', 'siteFile'],
   ['auth', 'equipment', 'accessLevels', 'history'],
-  ['operators', 'cards', 'removals', 'commands', 'lockdowns', 'video'],
+  ['operators', 'cards', 'removals', 'commands', 'lockdowns', 'equipmentStatus', 'video'],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],
   ['rollCalls'],
   ['realtime', 'pruning'],

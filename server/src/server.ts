@@ -25,6 +25,7 @@ import {
   type EquipmentSupervisor,
 } from './equipment/supervisor.js';
 import {startNameIndex} from './events/nameSearch.js';
+import {startEquipmentMonitor} from './equipmentStatus/monitor.js';
 import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
@@ -177,11 +178,18 @@ export async function startServer(
 
     const rollCallTracker = startRollCallTracker({...baseContext, equipment});
     cleanupSteps.push(rollCallTracker.stop);
+    const equipmentStatus = await startEquipmentMonitor({
+      ...baseContext,
+      database: readDatabase,
+      equipment,
+    });
+    cleanupSteps.push(equipmentStatus.stop);
 
     const context: AppContext = {
       ...baseContext,
       events,
       equipment,
+      equipmentStatus,
       cardSync,
       rollCallTracker,
       reportQueue,

@@ -11,7 +11,7 @@ const PLAYLIST_SEGMENT_COUNT = 5;
 const INITIALIZATION_FILE_NAME = 'init.mp4';
 
 /** Plays one sample for every camera: as any clip of the last 7 days, and in a loop as the live view. */
-export function createDevRecorder(isOnline: () => boolean): VideoAdapter {
+export function createDevRecorder(isOnline: () => boolean, isCameraOnline: (cameraId: string) => boolean): VideoAdapter {
   const {file, initializationSegment, mediaSegments} = readSampleClip();
 
   function requireOnline() {
@@ -28,8 +28,16 @@ export function createDevRecorder(isOnline: () => boolean): VideoAdapter {
         : Readable.from([file]);
     },
 
-    async fetchLiveFile(_cameraId, {fileName}) {
+    async isCameraRecording(cameraId) {
       requireOnline();
+      return isCameraOnline(cameraId);
+    },
+
+    async fetchLiveFile(cameraId, {fileName}) {
+      requireOnline();
+      if (!isCameraOnline(cameraId)) {
+        return null;
+      }
       if (fileName === LIVE_PLAYLIST_FILE_NAME) {
         return Buffer.from(createLivePlaylist(mediaSegments.length));
       }

@@ -41,7 +41,7 @@ const relayRequestSchema = z.object({isStuck: z.boolean()});
 
 const partitionRequestSchema = partitionSchema.pick({state: true});
 
-const controllerRequestSchema = z.object({isOnline: z.boolean()});
+const connectionRequestSchema = z.object({isOnline: z.boolean()});
 
 const settingsRequestSchema = z
   .strictObject({
@@ -94,13 +94,19 @@ export function createControlApi(
   });
 
   app.put('/controllers/:id', async (request, response) => {
-    const {isOnline} = parseInput(controllerRequestSchema, request.body);
+    const {isOnline} = parseInput(connectionRequestSchema, request.body);
     await simulator.setControllerOnline(request.params.id, isOnline);
     response.sendStatus(204);
   });
 
   app.delete('/controllers/:id/adoption', async (request, response) => {
     await simulator.setControllerNotAdopted(request.params.id);
+    response.sendStatus(204);
+  });
+
+  app.put('/cameras/:id', (request, response) => {
+    const {isOnline} = parseInput(connectionRequestSchema, request.body);
+    simulator.setCameraOnline(request.params.id, isOnline);
     response.sendStatus(204);
   });
 

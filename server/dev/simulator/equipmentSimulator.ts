@@ -19,7 +19,8 @@ export function createEquipmentSimulator(installation: Installation) {
     gate,
   );
   let isRecorderOnline = true;
-  const video = createDevRecorder(() => isRecorderOnline);
+  const offlineCameraIds = new Set<string>();
+  const video = createDevRecorder(() => isRecorderOnline, cameraId => !offlineCameraIds.has(cameraId));
   const adapters = {accessControl, intrusion, video} satisfies Adapters;
   let apiVersion: string = API_VERSION;
 
@@ -45,6 +46,12 @@ export function createEquipmentSimulator(installation: Installation) {
     dropPendingRequests: gate.dropPendingRequests,
     setRecorderOnline(isOnline: boolean) {
       isRecorderOnline = isOnline;
+    },
+    setCameraOnline(cameraId: string, isOnline: boolean) {
+      if (!installation.cameras.some(({id}) => id === cameraId)) {
+        throw createNotFoundProblem('camera', cameraId);
+      }
+      offlineCameraIds[isOnline ? 'delete' : 'add'](cameraId);
     },
     getApiVersion: () => apiVersion,
     setApiVersion(version: string) {

@@ -198,6 +198,10 @@ export function createSimulatedAccessControl(
       getController(controllerId).deleteCredential(cardNumber),
     scanCredentials: async controllerId =>
       getController(controllerId).scanCredentials(),
+    async readHealth(controllerId) {
+      const {credentialCount} = getController(controllerId).scanCredentials();
+      return {credentialCount, clockDriftSeconds: 0};
+    },
     applyCardRestrictions: async controllerId =>
       getController(controllerId).applyCardRestrictions(),
     // As on UHPPOTE controllers, where the number 0 means that a card has no PIN.

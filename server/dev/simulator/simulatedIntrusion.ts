@@ -44,6 +44,8 @@ export function createSimulatedIntrusion(
       listener = null;
       gate.dropPendingRequests();
     },
+    // An unreachable panel shows as trouble in every partition.
+    isPanelOnline: () => [...statesById.values()].some(state => state !== 'trouble'),
     async setPartitionState(partitionId, state, deadline) {
       if (getPartitionState(partitionId) === 'trouble') {
         throw new EquipmentError(

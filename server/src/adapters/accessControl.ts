@@ -51,6 +51,12 @@ export type CredentialScan = {
   readNextNumber: () => Promise<string | null>;
 };
 
+export type ControllerHealth = {
+  credentialCount: number;
+  /** The controller's clock minus the server's. Null when its reading is invalid. */
+  clockDriftSeconds: number | null;
+};
+
 /** `notAdopted`: the controller holds cards and this database has never managed it, so nothing is written to it. */
 export type ControllerFault = 'notAdopted';
 
@@ -104,6 +110,8 @@ export type AccessControlAdapter = {
   /** Idempotent. It must not wait for writes or scans. The server sends one request at a time for a number. */
   deleteCredential(controllerId: string, cardNumber: string): Promise<void>;
   scanCredentials(controllerId: string): Promise<CredentialScan>;
+  /** Changes nothing, and yields to commands. */
+  readHealth(controllerId: string): Promise<ControllerHealth>;
   /**
    * Makes the controller enforce `getCardRestriction` of its sites by itself, and resolves once
    * that is read back. A closure ends on its `reopeningDate` without another call. Idempotent.

@@ -45,6 +45,7 @@ export function combineAdapters(
     deleteCredential: async (id, ...args) =>
       getAdapter(id).deleteCredential(id, ...args),
     scanCredentials: async id => getAdapter(id).scanCredentials(id),
+    readHealth: async id => getAdapter(id).readHealth(id),
     applyCardRestrictions: async id => getAdapter(id).applyCardRestrictions(id),
     isPinSupported: pin =>
       driverAdapters.every(({adapter}) => adapter.isPinSupported(pin)),

@@ -14,6 +14,7 @@ export type IntrusionListener = {
 export type IntrusionAdapter = {
   start(listener: IntrusionListener): Promise<void>;
   stop(): Promise<void>;
+  isPanelOnline(): boolean;
   /** Resolves once the panel reports the state, which an exit delay postpones. Transmits at most once, and not after `deadline`. */
   setPartitionState(
     partitionId: string,

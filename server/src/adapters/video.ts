@@ -18,6 +18,8 @@ export type VideoAdapter = {
     start: Date,
     durationSeconds: number,
   ): Promise<AsyncIterable<Uint8Array> | null>;
+  /** Resolves with whether the recorder has stored video of the camera within the last minute. */
+  isCameraRecording(cameraId: string): Promise<boolean>;
   /** Resolves with a playlist or segment of the camera's HLS stream, or null when the stream has no such file. */
   fetchLiveFile(
     cameraId: string,

@@ -10,6 +10,7 @@ import type {ActivityCache} from '../dashboard/activity.js';
 import type {AlarmSummaryCache} from '../dashboard/alarmSummaryCache.js';
 import type {DeferredWrites} from '../db/deferredWrites.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
+import type {EquipmentMonitor} from '../equipmentStatus/monitor.js';
 import type {EventPipeline} from '../events/pipeline.js';
 import type {Installation} from '../installation/definition.js';
 import type {Realtime} from '../realtime/socketServer.js';
@@ -43,6 +44,7 @@ export type AppContext = {
   getApiVersion: () => string;
   events: EventPipeline;
   equipment: EquipmentSupervisor;
+  equipmentStatus: EquipmentMonitor;
   cardSync: CardSync;
   rollCallTracker: RollCallTracker;
   reportQueue: ReportQueue;

@@ -24,6 +24,7 @@ export const permissionSchema = z
     'lockdown.start',
     'lockdown.end',
     'rollCall.run',
+    'equipment.view',
     'audit.view',
     'operators.edit',
   ])
@@ -46,6 +47,7 @@ export const PERMISSIONS_BY_ROLE = {
     'intrusion.control',
     'lockdown.start',
     'rollCall.run',
+    'equipment.view',
   ],
   cardAdministrator: [
     'cards.view',

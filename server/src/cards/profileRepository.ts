@@ -50,23 +50,33 @@ export async function findLevelGrants(
   return rows;
 }
 
-/** Returns the doors and floors that the card opens, or opened before a revocation, whose controller has a change of it queued. */
+/**
+ * Returns the doors and floors that the card opens, or opened before a revocation, whose controller has yet to receive
+ * it. Where the card opens nothing on that controller any more, the lost doors are not stored, so it returns them all.
+ */
 export async function findUnsyncedAccessPointNames(
   database: Queryable,
   scope: SiteScope,
-  card: {id: string; accessLevelIds: string[]},
+  card: {id: string; number: string; accessLevelIds: string[]},
 ): Promise<string[]> {
   const {rows} = await database.query<{name: string}>(
-    `SELECT DISTINCT point.name
-     FROM card_sync_items AS item
-     JOIN card_sync_tasks AS task USING (batch_id)
-     JOIN access_points AS point ON point.controller_id = task.controller_id
-     WHERE item.card_id = $1 AND task.last_number_value < item.number_value
-       AND NOT point.is_removed AND ${createSiteCondition('point.site_id', '$3')}
-       AND (point.id = ANY(revoked_access_point_ids)
-         OR point.id IN (SELECT access_point_id FROM access_grants WHERE access_level_id = ANY($2)))
+    `WITH pending AS (
+       SELECT controller_id, revoked_access_point_ids
+       FROM card_sync_items AS item JOIN card_sync_tasks AS task USING (batch_id)
+       WHERE (item.card_id = $1 OR item.number_value = $4) AND task.last_number_value < item.number_value
+       UNION ALL
+       SELECT controller_id, '{}' FROM card_reconciliations
+       WHERE has_differences AND (last_number_value < $4 OR is_repeat_required)
+     ), granted AS (
+       SELECT controller_id, access_point_id FROM access_grants WHERE access_level_id = ANY($2)
+     )
+     SELECT DISTINCT point.name
+     FROM pending JOIN access_points AS point USING (controller_id)
+     WHERE NOT point.is_removed AND ${createSiteCondition('point.site_id', '$3')}
+       AND (point.id = ANY(revoked_access_point_ids) OR point.id IN (SELECT access_point_id FROM granted)
+         OR revoked_access_point_ids IS NULL AND controller_id NOT IN (SELECT controller_id FROM granted))
      ORDER BY 1`,
-    [card.id, card.accessLevelIds, scope.siteIds],
+    [card.id, card.accessLevelIds, scope.siteIds, card.number],
   );
   return rows.map(row => row.name);
 }

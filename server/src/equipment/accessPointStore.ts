@@ -99,6 +99,8 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       requestQueue: createSerialQueue(),
     });
   }
+  /** Holds a controller once it has been reported since the start. */
+  const faultsByControllerId = new Map<string, ControllerFault | undefined>();
   const records: readonly AccessPointRecord[] = [...recordsById.values()];
 
   function getRecord(accessPointId: string): AccessPointRecord {
@@ -176,6 +178,7 @@ export async function loadAccessPointStore(context: EquipmentContext) {
       isOnline: boolean,
       fault?: ControllerFault,
     ) {
+      faultsByControllerId.set(controllerId, fault);
       const isFirstContact = isOnline && !connectionLog.findState(controllerId);
       connectionLog.recordState(
         controllerId,
@@ -192,6 +195,16 @@ export async function loadAccessPointStore(context: EquipmentContext) {
           applyReport(record, false, fault);
         }
       }
+    },
+    findControllerConnection(controllerId: string) {
+      const report = connectionLog.findState(controllerId);
+      return report && faultsByControllerId.has(controllerId)
+        ? {
+            isOnline: report.state,
+            changedAt: report.changedAt,
+            fault: faultsByControllerId.get(controllerId),
+          }
+        : undefined;
     },
     async savePendingStates() {
       await statusLog.savePendingStates();

@@ -117,6 +117,7 @@ export async function startEquipmentSupervisor(context: EquipmentContext) {
     findAccessPoint: (id: string): AccessPointView | undefined =>
       accessPoints.findRecord(id),
     listAccessPoints: (): readonly AccessPointView[] => accessPoints.records,
+    findControllerConnection: accessPoints.findControllerConnection,
     listLockdowns: () => [...accessPoints.lockdownsBySiteId.values()],
     listDoors: (): Door[] =>
       installation.doors.map(({id}) =>

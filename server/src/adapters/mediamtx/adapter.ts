@@ -16,6 +16,9 @@ const FORWARDED_PARAMETER_NAMES = [
   'session',
 ];
 
+/** Old enough for the recorder to have written it. */
+const SAMPLE_CLIP_AGE_MS = 15_000;
+
 type MediaMtxAdapterOptions = {
   settings: MediaMtxSettings;
   cameras: MediaMtxCamera[];
@@ -35,16 +38,32 @@ export function createMediaMtxAdapter({
     return camera.path;
   }
 
+  const fetchClip: VideoAdapter['fetchClip'] = async (
+    cameraId,
+    start,
+    durationSeconds,
+  ) => {
+    const url = appendPath(settings.playbackUrl, 'get');
+    url.search = new URLSearchParams({
+      path: getCameraPath(cameraId),
+      start: start.toISOString(),
+      duration: String(durationSeconds),
+      format: 'mp4',
+    }).toString();
+    return openDownload(url, credentials);
+  };
+
   return {
-    async fetchClip(cameraId, start, durationSeconds) {
-      const url = appendPath(settings.playbackUrl, 'get');
-      url.search = new URLSearchParams({
-        path: getCameraPath(cameraId),
-        start: start.toISOString(),
-        duration: String(durationSeconds),
-        format: 'mp4',
-      }).toString();
-      return openDownload(url, credentials);
+    fetchClip,
+
+    // A request for the live playlist would start an HLS muxer for every camera.
+    async isCameraRecording(cameraId) {
+      const start = new Date(Date.now() - SAMPLE_CLIP_AGE_MS);
+      for await (const chunk of (await fetchClip(cameraId, start, 1)) ?? []) {
+        // Leaving the loop cancels the download.
+        return chunk.byteLength > 0;
+      }
+      return false;
     },
 
     async fetchLiveFile(cameraId, {fileName, query}) {

@@ -110,6 +110,8 @@ export function createMqttAdapter({
       discardPanelState();
     },
 
+    isPanelOnline: panelState.isOnline,
+
     async setPartitionState(partitionId, state, deadline) {
       const partition = partitions.find(({id}) => id === partitionId);
       if (!partition) {

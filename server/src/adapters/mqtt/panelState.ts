@@ -25,6 +25,8 @@ export function createPanelState() {
   const reportsByPartitionId = new Map<string, PartitionReport>();
 
   return {
+    isOnline: () => isOnline,
+
     reset(): void {
       isOnline = false;
       hasBeenOffline = false;

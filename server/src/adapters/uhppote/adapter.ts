@@ -94,6 +94,8 @@ export function createUhppoteAdapter(
     scanCredentials: async controllerId =>
       getClient(controllerId).scanCredentials(),
 
+    readHealth: async controllerId => getClient(controllerId).readHealth(),
+
     applyCardRestrictions: async controllerId =>
       getClient(controllerId).applyCardRestrictions(),
 

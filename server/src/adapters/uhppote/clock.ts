@@ -14,11 +14,16 @@ export function getLocalTime(timeZone: string): string {
     .toFormat("yyyy-MM-dd'T'HH:mm:ss");
 }
 
-/** Compares wall-clock readings, so a daylight-saving change counts as drift. So does an invalid reading. */
-export function hasClockDrifted(localTime: string, timeZone: string): boolean {
+/** Compares wall-clock readings, so a daylight-saving change counts as drift. Returns null for an invalid reading. */
+export function getDriftMs(localTime: string, timeZone: string): number | null {
   const driftMs =
     Date.parse(`${localTime}Z`) - Date.parse(`${getLocalTime(timeZone)}Z`);
-  return Number.isNaN(driftMs) || Math.abs(driftMs) > MAX_DRIFT_MS;
+  return Number.isNaN(driftMs) ? null : driftMs;
+}
+
+export function hasClockDrifted(localTime: string, timeZone: string): boolean {
+  const driftMs = getDriftMs(localTime, timeZone);
+  return driftMs === null || Math.abs(driftMs) > MAX_DRIFT_MS;
 }
 
 /** Returns the instant of a record, or null when `localTime` is invalid, before MIN_RECORD_DATE, or in the future by more than MAX_DRIFT_MS. */

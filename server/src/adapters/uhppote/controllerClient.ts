@@ -4,11 +4,12 @@ import {
   createTaskQueue,
   type TaskPriority,
 } from '../../concurrency/taskQueue.js';
-import type {ControllerFault} from '../accessControl.js';
+import type {ControllerFault, ControllerHealth} from '../accessControl.js';
 import {EquipmentError} from '../equipmentError.js';
 import {adoptIfBlank} from './adoption.js';
+import {createGetCardCountRequest} from './cardRequests.js';
 import {createCardStore} from './cardStore.js';
-import {hasClockDrifted} from './clock.js';
+import {getDriftMs, hasClockDrifted} from './clock.js';
 import type {ControllerContext} from './controllerContext.js';
 import {configureController, setClock} from './controllerSetup.js';
 import {createDoorCommands} from './doorCommands.js';
@@ -42,6 +43,7 @@ export function startControllerClient(context: ControllerContext) {
   let isManaged = false;
   let isConfigured = false;
   let isCardStateUnknown = false;
+  let clockDriftMs: number | null = null;
 
   function requireOnline() {
     if (!isOnline) {
@@ -130,6 +132,7 @@ export function startControllerClient(context: ControllerContext) {
       isConfigured = true;
     }
     const status = await monitor.readDoors(staleWirings);
+    clockDriftMs = getDriftMs(status.localTime, settings.timeZone);
     await clearForeignWindows(wiring => monitor.getMode(wiring) === 'open');
     if (hasClockDrifted(status.localTime, settings.timeZone)) {
       await setClock(sendRequest, settings.timeZone);
@@ -176,6 +179,10 @@ export function startControllerClient(context: ControllerContext) {
     deleteCredential: cardStore.deleteCredential,
     scanCredentials: cardStore.scanCredentials,
     applyCardRestrictions: cardStore.applyCardRestrictions,
+    readHealth: async (): Promise<ControllerHealth> => ({
+      credentialCount: await sendBackgroundRequest(createGetCardCountRequest()),
+      clockDriftSeconds: clockDriftMs === null ? null : clockDriftMs / 1000,
+    }),
     requestPoll: pollJob.requestRun,
     async stop() {
       clearInterval(pollTimer);

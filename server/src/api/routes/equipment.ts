@@ -8,9 +8,23 @@ import {
   elevatorCabSchema,
   partitionSchema,
 } from '../../equipment/schemas.js';
+import {equipmentItemSchema} from '../../equipmentStatus/schemas.js';
 import {defineRoute} from '../route.js';
 
 export const equipmentRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/equipment',
+    operationId: 'listEquipment',
+    summary:
+      'List the controllers, the panel, the recorder, the cameras and the mail server with their states',
+    access: ['equipment.view'],
+    getResultVersion: ({equipmentStatus}) => equipmentStatus.getVersion(),
+    status: 200,
+    result: createPageSchema(equipmentItemSchema),
+    handle: ({actor, context}) =>
+      createSinglePage(context.equipmentStatus.listItems(actor)),
+  }),
   defineRoute({
     method: 'get',
     path: '/doors',

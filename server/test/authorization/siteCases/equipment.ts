@@ -33,6 +33,7 @@ export async function startOtherLockdown(context: CaseContext) {
 export const EQUIPMENT_CASES: Record<string, RouteCase> = {
   listSites: filtersList('/sites'),
   listSchedules: {exemption: 'All sites share the schedules'},
+  listEquipment: filtersList('/equipment'),
   listDoors: filtersList('/doors'),
   listElevatorCabs: filtersList('/elevator-cabs'),
   listPartitions: filtersList('/partitions'),

@@ -1,0 +1,186 @@
+import {isDeepStrictEqual} from 'node:util';
+import type {Logger} from 'pino';
+import {
+  ALL_SITES,
+  getScopeKey,
+  type SiteScope,
+} from '../authorization/siteAccess.js';
+import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import type {EquipmentSupervisor} from '../equipment/supervisor.js';
+import type {Config} from '../runtime/config.js';
+import {
+  createControllerTracker,
+  type ControllerTrackerContext,
+  type ItemStatus,
+} from './controllerTracker.js';
+import {countItems} from './counts.js';
+import {
+  listInventory,
+  MAIL_SERVER_ID,
+  PANEL_ID,
+  RECORDER_ID,
+  type InventoryItem,
+} from './inventory.js';
+import {loadObservationLog} from './observationLog.js';
+import {
+  findRecordingCameraIds,
+  OFFLINE,
+  ONLINE,
+  probeMailServer,
+} from './probes.js';
+import type {EquipmentItem} from './schemas.js';
+
+const SNAPSHOT_INTERVAL_MS = 500;
+const DATABASE_INTERVAL_MS = 2000;
+const HEALTH_INTERVAL_MS = 5000;
+const MIN_VIDEO_INTERVAL_MS = 5000;
+const VIDEO_INTERVAL_MS_PER_CAMERA = 500;
+/** Each check is a login, which a provider may limit. */
+const MAIL_INTERVAL_MS = 2 * 60_000;
+
+type MonitorContext = ControllerTrackerContext & {
+  config: Config;
+  equipment: EquipmentSupervisor;
+  logger: Logger;
+};
+
+export type EquipmentMonitor = Awaited<
+  ReturnType<typeof startEquipmentMonitor>
+>;
+
+/** Checks the equipment in the background. Requests read its snapshot, so none waits for a device. */
+export async function startEquipmentMonitor(context: MonitorContext) {
+  const {adapters, config, equipment, installation, logger} = context;
+  const log = await loadObservationLog(context.database);
+  const controllers = createControllerTracker(context);
+  const cameraIds = installation.cameras.map(({id}) => id);
+  const inventoriesByScopeKey = new Map<string, InventoryItem[]>();
+  let statusesById = new Map<string, ItemStatus>();
+  let version = 0;
+
+  function getInventory(scope: SiteScope) {
+    const key = getScopeKey(scope);
+    const inventory =
+      inventoriesByScopeKey.get(key) ??
+      listInventory(scope, installation, adapters);
+    inventoriesByScopeKey.set(key, inventory);
+    return inventory;
+  }
+
+  function checkPanel() {
+    if (!adapters.intrusion) {
+      return;
+    }
+    if (!adapters.intrusion.isPanelOnline()) {
+      log.recordObservation(PANEL_ID, OFFLINE);
+    } else if (equipment.listPartitions().some(({state}) => state === 'trouble')) {
+      log.recordObservation(PANEL_ID, {
+        state: 'fault',
+        cause: 'partitionTrouble',
+      });
+    } else {
+      log.recordObservation(PANEL_ID, ONLINE);
+    }
+  }
+
+  async function checkVideo() {
+    if (!adapters.video || cameraIds.length === 0) {
+      return;
+    }
+    const recordingIds = await findRecordingCameraIds(
+      adapters.video,
+      cameraIds,
+    );
+    log.recordObservation(RECORDER_ID, recordingIds ? ONLINE : OFFLINE);
+    for (const id of cameraIds) {
+      if (!recordingIds) {
+        log.recordObservation(id, {state: 'unknown', cause: 'recorderOffline'});
+      } else if (recordingIds.has(id)) {
+        log.recordObservation(id, ONLINE);
+      } else {
+        log.recordObservation(id, {state: 'offline', cause: 'notRecording'});
+      }
+    }
+  }
+
+  async function checkMailServer() {
+    const {smtpUrl} = config.mail;
+    log.recordObservation(
+      MAIL_SERVER_ID,
+      smtpUrl
+        ? await probeMailServer(smtpUrl)
+        : {state: 'notConfigured', cause: 'mailNotConfigured'},
+    );
+  }
+
+  function updateSnapshot() {
+    checkPanel();
+    const newStatusesById = new Map(
+      getInventory(ALL_SITES).map(({id, type}) => [
+        id,
+        type === 'controller' ? controllers.getStatus(id) : log.getStatus(id),
+      ]),
+    );
+    if (!isDeepStrictEqual(newStatusesById, statusesById)) {
+      statusesById = newStatusesById;
+      version += 1;
+    }
+  }
+
+  function startCheck(intervalMs: number, runCheck: () => Promise<void>) {
+    // The database monitor reports an outage, which would otherwise be logged at every interval.
+    const job = createCoalescedJob(runCheck, error =>
+      logger.debug({err: error}, 'Equipment check failed'),
+    );
+    job.requestRun();
+    const timer = setInterval(() => {
+      if (job.isIdle()) {
+        job.requestRun();
+      }
+    }, intervalMs);
+    return {job, timer};
+  }
+
+  await controllers.readCardQueues();
+  const checks = [
+    startCheck(DATABASE_INTERVAL_MS, controllers.readCardQueues),
+    startCheck(DATABASE_INTERVAL_MS, log.saveStates),
+    startCheck(HEALTH_INTERVAL_MS, controllers.readHealth),
+    startCheck(MAIL_INTERVAL_MS, checkMailServer),
+    startCheck(
+      Math.max(
+        MIN_VIDEO_INTERVAL_MS,
+        cameraIds.length * VIDEO_INTERVAL_MS_PER_CAMERA,
+      ),
+      checkVideo,
+    ),
+    startCheck(SNAPSHOT_INTERVAL_MS, async () => updateSnapshot()),
+  ];
+
+  function listItems(scope: SiteScope): EquipmentItem[] {
+    return getInventory(scope).map(item => ({
+      ...item,
+      ...(statusesById.get(item.id) ?? log.getStatus(item.id)),
+    }));
+  }
+
+  return {
+    listItems,
+    getCounts: (scope: SiteScope) => countItems(listItems(scope)),
+    /** Changes whenever `listItems` does. */
+    getVersion: () => String(version),
+    /** Runs every check now, and resolves once the snapshot and the database have the results. */
+    async runChecks() {
+      await Promise.all(
+        checks.map(({job}) => {
+          job.requestRun();
+          return job.waitUntilIdle();
+        }),
+      );
+      updateSnapshot();
+      await log.saveStates();
+    },
+    // A shutdown secures the doors next, so it does not wait for a check in progress.
+    stop: async () => checks.forEach(({timer}) => clearInterval(timer)),
+  };
+}
