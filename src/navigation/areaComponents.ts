@@ -4,6 +4,7 @@ import {CalendarArea} from '../screens/calendar/CalendarArea';
 import {CardsArea} from '../screens/cards/CardsArea';
 import {DoorsArea} from '../screens/doors/DoorsArea';
 import {ElevatorsArea} from '../screens/elevators/ElevatorsArea';
+import {EquipmentArea} from '../screens/equipment/EquipmentArea';
 import {EventsArea} from '../screens/events/EventsArea';
 import {HomeArea} from '../screens/home/HomeArea';
 import {IntrusionArea} from '../screens/intrusion/IntrusionArea';
@@ -26,6 +27,7 @@ export const COMPONENT_BY_AREA_NAME: Record<AreaName, ComponentType> = {
   Video: VideoArea,
   Intrusion: IntrusionArea,
   Audit: AuditArea,
+  Equipment: EquipmentArea,
   Operators: OperatorsArea,
   Settings: SettingsArea,
 };

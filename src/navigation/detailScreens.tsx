@@ -15,6 +15,7 @@ import {CardProfileScreen} from '../screens/cards/CardProfileScreen';
 import {DoorDetailScreen} from '../screens/doors/DoorDetailScreen';
 import {DoorResultsScreen} from '../screens/doors/DoorResultsScreen';
 import {CabDetailScreen} from '../screens/elevators/CabDetailScreen';
+import {EquipmentDetailScreen} from '../screens/equipment/EquipmentDetailScreen';
 import {EventDetailScreen} from '../screens/events/EventDetailScreen';
 import {EventHistoryScreen} from '../screens/events/EventHistoryScreen';
 import {LevelCardsScreen} from '../screens/levels/LevelCardsScreen';
@@ -37,6 +38,7 @@ export function renderDetailScreens() {
       <Stack.Screen name="DoorDetail" component={DoorDetailScreen} />
       <Stack.Screen name="DoorResults" component={DoorResultsScreen} />
       <Stack.Screen name="CabDetail" component={CabDetailScreen} />
+      <Stack.Screen name="EquipmentDetail" component={EquipmentDetailScreen} />
       <Stack.Screen name="Lockdown" component={LockdownScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="EventHistory" component={EventHistoryScreen} />

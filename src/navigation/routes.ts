@@ -20,6 +20,7 @@ export type DetailParamList = {
   DoorDetail: {doorId: string};
   DoorResults: {commandId: string};
   CabDetail: {cabId: string};
+  EquipmentDetail: {itemId: string};
   Lockdown: {siteId: string};
   Servers: undefined;
   Account: undefined;
@@ -71,6 +72,7 @@ export type AreaParamList = {
   Video: AreaParams;
   Intrusion: AreaParams;
   Audit: AreaParams;
+  Equipment: AreaParams;
   Operators: AreaParams;
   Settings: AreaParams;
 };

@@ -11,7 +11,10 @@ const PLAYLIST_SEGMENT_COUNT = 5;
 const INITIALIZATION_FILE_NAME = 'init.mp4';
 
 /** Plays one sample for every camera: as any clip of the last 7 days, and in a loop as the live view. */
-export function createDevRecorder(isOnline: () => boolean, isCameraOnline: (cameraId: string) => boolean): VideoAdapter {
+export function createDevRecorder(
+  isOnline: () => boolean,
+  isCameraOnline: (cameraId: string) => boolean,
+): VideoAdapter {
   const {file, initializationSegment, mediaSegments} = readSampleClip();
 
   function requireOnline() {

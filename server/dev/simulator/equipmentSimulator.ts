@@ -20,7 +20,10 @@ export function createEquipmentSimulator(installation: Installation) {
   );
   let isRecorderOnline = true;
   const offlineCameraIds = new Set<string>();
-  const video = createDevRecorder(() => isRecorderOnline, cameraId => !offlineCameraIds.has(cameraId));
+  const video = createDevRecorder(
+    () => isRecorderOnline,
+    cameraId => !offlineCameraIds.has(cameraId),
+  );
   const adapters = {accessControl, intrusion, video} satisfies Adapters;
   let apiVersion: string = API_VERSION;
 

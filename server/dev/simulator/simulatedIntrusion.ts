@@ -45,7 +45,8 @@ export function createSimulatedIntrusion(
       gate.dropPendingRequests();
     },
     // An unreachable panel shows as trouble in every partition.
-    isPanelOnline: () => [...statesById.values()].some(state => state !== 'trouble'),
+    isPanelOnline: () =>
+      [...statesById.values()].some(state => state !== 'trouble'),
     async setPartitionState(partitionId, state, deadline) {
       if (getPartitionState(partitionId) === 'trouble') {
         throw new EquipmentError(

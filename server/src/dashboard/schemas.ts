@@ -1,4 +1,8 @@
 import {z} from 'zod';
+import {
+  equipmentCountsSchema,
+  videoCountsSchema,
+} from '../equipmentStatus/schemas.js';
 import {eventSchema} from '../events/schemas.js';
 import {EXPIRING_DAY_COUNT} from '../sharedRules/expiringCards.js';
 
@@ -39,7 +43,8 @@ export const dashboardCountsSchema = z
         .int()
         .describe('Requested on the current day at the site, and failed'),
     }),
-    video: z.object({cameraCount: z.int()}),
+    video: videoCountsSchema,
+    equipment: equipmentCountsSchema,
     intrusion: z.object({
       totalCount: z.int(),
       armedCount: z.int(),
@@ -69,6 +74,7 @@ export const siteCountsSchema = z
           elevators: true,
           levels: true,
           video: true,
+          equipment: true,
           intrusion: true,
         })
         .extend({

@@ -18,6 +18,7 @@ import {
 } from '../equipment/accessPointRules.js';
 import type {DoorState} from '../equipment/schemas.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
+import type {EquipmentMonitor} from '../equipmentStatus/monitor.js';
 import type {Installation} from '../installation/definition.js';
 import type {AlarmSummaryCache} from './alarmSummaryCache.js';
 import {memoizeByKey} from './memoizeByKey.js';
@@ -31,6 +32,7 @@ export type DashboardContext = {
   alarmSummaryCache: AlarmSummaryCache;
   database: Pool;
   equipment: EquipmentSupervisor;
+  equipmentStatus: EquipmentMonitor;
   installation: Installation;
 };
 
@@ -45,7 +47,7 @@ export async function getDashboardCounts(
 
 /** Queries what any operator may need, so that one snapshot serves every console. */
 export async function loadSnapshot(context: DashboardContext) {
-  const {adapters, alarmSummaryCache, database, installation} = context;
+  const {adapters, alarmSummaryCache, database, equipmentStatus} = context;
   const storedCounts = await getStoredCounts(context);
   const alarmSummaries = await alarmSummaryCache.getSummaries(database);
 
@@ -55,6 +57,7 @@ export async function loadSnapshot(context: DashboardContext) {
     const levelCounts = storedCounts.levelCounts.filter(({siteIds}) =>
       hasSiteAccess(scope, siteIds, 'some'),
     );
+    const statusCounts = equipmentStatus.getCounts(scope);
     return {
       doors: getDoorCounts(scope, context),
       elevators: getElevatorCounts(scope, context),
@@ -71,9 +74,8 @@ export async function loadSnapshot(context: DashboardContext) {
       reportCounts: storedCounts.reportCounts.filter(({siteIds}) =>
         hasSiteAccess(scope, siteIds),
       ),
-      video: adapters.video && {
-        cameraCount: filterBySite(scope, installation.cameras).length,
-      },
+      video: adapters.video && statusCounts.video,
+      equipment: statusCounts.equipment,
       intrusion: adapters.intrusion && getPartitionCounts(scope, context),
     };
   }
@@ -108,6 +110,7 @@ export function selectCounts(
       failedTodayCount: sumField(reportCounts, 'failedTodayCount'),
     }),
     video: selectIfPermitted('video.view', sections.video),
+    equipment: selectIfPermitted('equipment.view', sections.equipment),
     intrusion: selectIfPermitted('intrusion.view', sections.intrusion),
   };
 }

@@ -30,7 +30,7 @@ export function selectSiteCounts(
     sites: sites
       .filter(({id}) => hasSiteAccess(actor, id))
       .map(({id}) => {
-        const {doors, elevators, levels, events, video, intrusion} =
+        const {doors, elevators, levels, events, video, equipment, intrusion} =
           selectCounts({...actor, siteIds: [id]}, snapshot);
         return {
           siteId: id,
@@ -42,6 +42,7 @@ export function selectSiteCounts(
             unacknowledgedAlarmCount: events.unacknowledgedAlarmCount,
           },
           video,
+          equipment,
           intrusion,
         };
       }),

@@ -30,7 +30,8 @@ import {
 } from './probes.js';
 import type {EquipmentItem} from './schemas.js';
 
-const SNAPSHOT_INTERVAL_MS = 500;
+/** The snapshot that follows each check also picks up the controllers' connections. */
+const PANEL_INTERVAL_MS = 500;
 const DATABASE_INTERVAL_MS = 2000;
 const HEALTH_INTERVAL_MS = 5000;
 const MIN_VIDEO_INTERVAL_MS = 5000;
@@ -73,7 +74,9 @@ export async function startEquipmentMonitor(context: MonitorContext) {
     }
     if (!adapters.intrusion.isPanelOnline()) {
       log.recordObservation(PANEL_ID, OFFLINE);
-    } else if (equipment.listPartitions().some(({state}) => state === 'trouble')) {
+    } else if (
+      equipment.listPartitions().some(({state}) => state === 'trouble')
+    ) {
       log.recordObservation(PANEL_ID, {
         state: 'fault',
         cause: 'partitionTrouble',
@@ -114,7 +117,6 @@ export async function startEquipmentMonitor(context: MonitorContext) {
   }
 
   function updateSnapshot() {
-    checkPanel();
     const newStatusesById = new Map(
       getInventory(ALL_SITES).map(({id, type}) => [
         id,
@@ -129,8 +131,9 @@ export async function startEquipmentMonitor(context: MonitorContext) {
 
   function startCheck(intervalMs: number, runCheck: () => Promise<void>) {
     // The database monitor reports an outage, which would otherwise be logged at every interval.
-    const job = createCoalescedJob(runCheck, error =>
-      logger.debug({err: error}, 'Equipment check failed'),
+    const job = createCoalescedJob(
+      () => runCheck().then(updateSnapshot),
+      error => logger.debug({err: error}, 'Equipment check failed'),
     );
     job.requestRun();
     const timer = setInterval(() => {
@@ -154,7 +157,7 @@ export async function startEquipmentMonitor(context: MonitorContext) {
       ),
       checkVideo,
     ),
-    startCheck(SNAPSHOT_INTERVAL_MS, async () => updateSnapshot()),
+    startCheck(PANEL_INTERVAL_MS, async () => checkPanel()),
   ];
 
   function listItems(scope: SiteScope): EquipmentItem[] {
@@ -177,7 +180,6 @@ export async function startEquipmentMonitor(context: MonitorContext) {
           return job.waitUntilIdle();
         }),
       );
-      updateSnapshot();
       await log.saveStates();
     },
     // A shutdown secures the doors next, so it does not wait for a check in progress.

@@ -40,9 +40,16 @@ export async function findRecordingCameraIds(
 
 export async function probeMailServer(smtpUrl: string): Promise<Observation> {
   const failure = await verifyMailServer(smtpUrl);
-  if (!failure) {
-    return ONLINE;
+  switch (failure?.cause) {
+    case undefined:
+      return ONLINE;
+    case 'mailServerUnreachable':
+      return {state: 'offline', cause: failure.cause};
+    case 'mailEncryptionUnavailable':
+    case 'mailCertificateInvalid':
+    case 'mailLoginRefused':
+      return {state: 'fault', cause: failure.cause};
+    default:
+      return {state: 'fault', cause: 'mailConnectionRefused'};
   }
-  const {cause} = failure;
-  return {state: cause === 'mailServerUnreachable' ? 'offline' : 'fault', cause};
 }

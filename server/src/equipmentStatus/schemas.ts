@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {syncFailureReasonSchema} from '../cardSync/schemas.js';
-import {MAIL_FAILURE_CAUSES} from '../mail/failure.js';
 
 const equipmentStateSchema = z
   .enum(['online', 'offline', 'fault', 'unknown', 'notConfigured'])
@@ -50,7 +49,12 @@ export const equipmentItemSchema = z
         'partitionTrouble',
         'notRecording',
         'recorderOffline',
-        ...MAIL_FAILURE_CAUSES,
+        'mailNotConfigured',
+        'mailServerUnreachable',
+        'mailEncryptionUnavailable',
+        'mailCertificateInvalid',
+        'mailLoginRefused',
+        'mailConnectionRefused',
       ])
       .nullable(),
     siteIds: z.array(z.string()),

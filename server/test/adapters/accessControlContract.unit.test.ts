@@ -55,6 +55,15 @@ describe.each([
       );
     });
 
+    it('reports its card count and its clock drift', async () => {
+      const {adapter, writeCredential} = await startFixture();
+      await writeCredential('1001', [ALWAYS]);
+
+      const health = await adapter.readHealth(CONTROLLER_ID);
+
+      expect(health).toEqual({credentialCount: 1, clockDriftSeconds: 0});
+    });
+
     it('asks for a comparison of the credentials on connecting', async () => {
       const {listener} = await startFixture();
 

@@ -87,7 +87,8 @@ describe('the counts of GET /dashboard-counts', () => {
       doors: {totalCount: 24, lockedCount: 19, attentionCount: 3},
       elevators: {cabCount: 3, freeFloorCount: 3},
       intrusion: {totalCount: 4, armedCount: 2, alarmCount: 1},
-      video: {cameraCount: 6},
+      video: {cameraCount: 6, offlineCameraCount: 0, isRecorderOffline: false},
+      equipment: expect.objectContaining({totalCount: 18}),
     });
   });
 

@@ -40,12 +40,7 @@ export function CardProfile({card}: {card: Card}) {
           message={suspensionReason}
         />
       )}
-      {card.syncStatus !== 'synced' && (
-        <SyncNotice
-          card={card}
-          unsyncedNames={accessQuery.data?.unsyncedAccessPointNames}
-        />
-      )}
+      {card.syncStatus !== 'synced' && <SyncNotice card={card} />}
       <LevelSection card={card} accessQuery={accessQuery} />
       <LastSeenSection card={card} />
       <Section title={t('cardProfile.details')}>

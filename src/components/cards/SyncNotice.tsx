@@ -2,24 +2,19 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Card} from '../../api/cards';
 import {formatNameList} from '../../i18n/nameList';
+import {useCardAccess} from '../../queries/cardProfiles';
 import {colors, spacing} from '../../theme';
 import {AppText, Banner} from '../common';
 import {Icon} from '../icons';
 
 const MAX_NAME_COUNT = 3;
 
-type Props = {
-  card: Card;
-  /** The doors and floors that lack the change, where known. */
-  unsyncedNames?: string[];
-};
+type Props = {card: Card};
 
 /** Says whether the door controllers have the saved card. */
-export function SyncNotice({
-  card: {syncStatus, syncFailure},
-  unsyncedNames = [],
-}: Props) {
+export function SyncNotice({card}: Props) {
   const {t} = useTranslation();
+  const {syncStatus, syncFailure} = card;
 
   if (syncFailure) {
     const {reason, controllerName} = syncFailure;
@@ -34,20 +29,7 @@ export function SyncNotice({
     );
   }
   if (syncStatus === 'pending') {
-    return (
-      <Banner
-        tone="warning"
-        icon="clock"
-        {...(unsyncedNames.length === 0
-          ? t('cards.sync.pending', {returnObjects: true})
-          : {
-              title: t('cardProfile.unsynced', {count: unsyncedNames.length}),
-              message: t('cardProfile.unsyncedMessage', {
-                names: formatNameList(t, unsyncedNames, MAX_NAME_COUNT),
-              }),
-            })}
-      />
-    );
+    return <PendingNotice card={card} />;
   }
   return (
     <View style={styles.synced}>
@@ -60,6 +42,26 @@ export function SyncNotice({
         {t('cards.sync.synced.title')}
       </AppText>
     </View>
+  );
+}
+
+function PendingNotice({card}: Props) {
+  const {t} = useTranslation();
+  const unsyncedNames =
+    useCardAccess(card).data?.unsyncedAccessPointNames ?? [];
+  return (
+    <Banner
+      tone="warning"
+      icon="clock"
+      {...(unsyncedNames.length === 0
+        ? t('cards.sync.pending', {returnObjects: true})
+        : {
+            title: t('cardProfile.unsynced', {count: unsyncedNames.length}),
+            message: t('cardProfile.unsyncedMessage', {
+              names: formatNameList(t, unsyncedNames, MAX_NAME_COUNT),
+            }),
+          })}
+    />
   );
 }
 

@@ -21,6 +21,19 @@ async function downloadClip(adapter: VideoAdapter) {
   return chunks && buffer(chunks);
 }
 
+describe('MediaMTX recording check', () => {
+  it.each([
+    [200, true],
+    [404, false],
+  ])('reads status %i of a recent clip as %s', async (status, expected) => {
+    const {adapter} = await startFakeRecorder(response =>
+      response.status(status).send(FILE),
+    );
+
+    expect(await adapter.isCameraRecording(CAMERA_ID)).toBe(expected);
+  });
+});
+
 describe('MediaMTX clips', () => {
   it("downloads the range of the camera's path as MP4", async () => {
     const {adapter, requests} = await startFakeRecorder();

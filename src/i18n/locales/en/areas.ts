@@ -10,6 +10,7 @@ export const areas = {
   Video: 'Video',
   Intrusion: 'Intrusion',
   Audit: 'Audit',
+  Equipment: 'Equipment',
   Operators: 'Operators',
   Settings: 'Settings',
 };

@@ -16,6 +16,7 @@ export {connection} from './connection';
 export {dateRange} from './dateRange';
 export {doors} from './doors';
 export {elevators} from './elevators';
+export {equipment} from './equipment';
 export {errors} from './errors';
 export {events} from './events';
 export {home} from './home';

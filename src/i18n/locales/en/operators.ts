@@ -112,6 +112,9 @@ export const operators = {
     calendar: {
       edit: 'Edit the calendar',
     },
+    equipment: {
+      view: 'View equipment',
+    },
     audit: {
       view: 'View the audit trail',
     },

@@ -10,6 +10,7 @@ export const areas = {
   Video: 'Vídeo',
   Intrusion: 'Intrusión',
   Audit: 'Auditoría',
+  Equipment: 'Equipos',
   Operators: 'Operadores',
   Settings: 'Ajustes',
 };

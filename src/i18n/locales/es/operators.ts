@@ -112,6 +112,9 @@ export const operators = {
     calendar: {
       edit: 'Editar el calendario',
     },
+    equipment: {
+      view: 'Ver los equipos',
+    },
     audit: {
       view: 'Ver el registro de auditoría',
     },

@@ -10,6 +10,7 @@ export const areas = {
   Video: 'Vidéo',
   Intrusion: 'Intrusion',
   Audit: 'Audit',
+  Equipment: 'Équipements',
   Operators: 'Opérateurs',
   Settings: 'Réglages',
 };

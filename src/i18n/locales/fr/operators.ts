@@ -113,6 +113,9 @@ export const operators = {
     calendar: {
       edit: 'Modifier le calendrier',
     },
+    equipment: {
+      view: 'Voir les équipements',
+    },
     audit: {
       view: 'Voir le journal d’audit',
     },

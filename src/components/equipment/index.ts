@@ -1,0 +1,5 @@
+export {EquipmentDetail} from './EquipmentDetail';
+export {EquipmentList} from './EquipmentList';
+export {EquipmentManageRow} from './EquipmentManageRow';
+export {getItemName} from './presentation';
+export {describeVideoFault} from './summaries';
