@@ -5,6 +5,7 @@ import {refreshAllLevelGrants} from './accessLevels/grantRefresh.js';
 import type {Adapters} from './adapters/types.js';
 import {createApp} from './api/app.js';
 import type {AppContext} from './api/context.js';
+import {startAuditPublisher} from './audit/publisher.js';
 import {createUnknownUsernameLockouts} from './auth/lockout.js';
 import {createSignInLimiter} from './auth/rateLimiter.js';
 import {startSessionTracker} from './auth/sessionTracker.js';
@@ -145,6 +146,8 @@ export async function startServer(
     };
 
     cleanupSteps.push(async () => baseContext.clipCache.clear());
+
+    cleanupSteps.push((await startAuditPublisher(baseContext)).stop);
 
     const jobs = await startJobs(baseContext);
     cleanupSteps.push(jobs.stop);

@@ -2,6 +2,7 @@ import type {Actor} from '../authorization/actor.js';
 import type {ResourceSites, SiteScope} from '../authorization/siteAccess.js';
 import type {Queryable} from '../db/pool.js';
 import {createTimeOrderedFilter} from '../db/timeOrderedPage.js';
+import {parseSearch} from '../sharedRules/searchText.js';
 import {AREA_BY_AUDIT_ACTION, type AuditAction} from './actions.js';
 import type {AuditEntry, AuditOperator, AuditQuery} from './schemas.js';
 
@@ -103,10 +104,20 @@ export async function findAuditEntries(
   addComparison('operator_id', '=', query.operatorId);
   addComparison('area', '=', query.area);
   addComparison('target_id', '=', query.targetId);
+  const searchWords = parseSearch(query.search ?? '');
+  if (!searchWords) {
+    return [];
+  }
+  for (const word of searchWords) {
+    addComparison('search_text', 'LIKE', `%${word}%`);
+  }
 
   const limit = bindValue(query.limit + 1);
   let condition = conditions.join(' AND ');
-  if (siteIds && (query.operatorId || query.targetId)) {
+  if (
+    siteIds &&
+    (query.operatorId || query.targetId || searchWords.length > 0)
+  ) {
     condition += ` AND site_ids <@ ${bindValue(siteIds)}::text[]`;
   } else if (siteIds) {
     // No index serves `<@` in time order, so each permitted set and area is read alone and merged.

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {equipmentIdSchema} from '../common/schemas.js';
+import {createTextSchema, equipmentIdSchema} from '../common/schemas.js';
 import {timeOrderedQuerySchema} from '../db/timeOrderedPage.js';
 import {AREA_BY_AUDIT_ACTION, type AuditAction} from './actions.js';
 
@@ -50,12 +50,23 @@ export const auditQuerySchema = timeOrderedQuerySchema.safeExtend({
   operatorId: z.uuid().optional(),
   area: auditAreaSchema.optional(),
   targetId: equipmentIdSchema.optional(),
+  search: createTextSchema(0, 120)
+    .optional()
+    .describe(
+      'Words of the subject, its card number, or a level or door that the entry added or removed',
+    ),
 });
+
+export const auditMessageSchema = z
+  .object({kind: z.literal('audit'), siteIds: z.array(z.string()).nullable()})
+  .describe('GET /audit-entries has new entries of these sites.')
+  .meta({id: 'AuditMessage'});
 
 export const auditOperatorSchema = z
   .object({id: z.uuid(), username: z.string(), displayName: z.string()})
   .meta({id: 'AuditOperator'});
 
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
+export type AuditMessage = z.infer<typeof auditMessageSchema>;
 export type AuditQuery = z.output<typeof auditQuerySchema>;
 export type AuditOperator = z.infer<typeof auditOperatorSchema>;

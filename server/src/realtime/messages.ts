@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
+import {auditMessageSchema} from '../audit/schemas.js';
 import type {Permission} from '../authorization/permissions.js';
 import type {ResourceSites} from '../authorization/siteAccess.js';
 import {calendarMessageSchema} from '../calendar/schemas.js';
@@ -58,6 +59,7 @@ export const socketMessageSchema = z
     cardMessageWithPayloadSchema,
     cardListMessageSchema,
     accessLevelMessageSchema,
+    auditMessageSchema,
     calendarMessageSchema,
   ])
   .meta({id: 'SocketMessage'});
@@ -86,6 +88,7 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   card: 'cards.view',
   cardList: 'cards.view',
   accessLevel: 'levels.view',
+  audit: 'audit.view',
 };
 
 /** A socket receives `message` when its operator has one of these sites. */
@@ -100,6 +103,8 @@ export function getMessageSites(message: BroadcastMessage): ResourceSites {
       return message.siteId;
     case 'rollCall':
       return message.rollCall.siteId;
+    case 'audit':
+      return message.siteIds;
     case 'session':
     case 'card':
     case 'cardList':
