@@ -19,7 +19,9 @@ export function getServerLabels(t: TFunction) {
     auditActions: t('audit.actions', {returnObjects: true}),
     audit: getAuditLabels(t),
     commandLine: t('audit.commandLine'),
+    allAlarms: t('events.filters.allAlarms'),
     summaryFields: {
+      eventTypes: t('audit.fields.eventTypes'),
       site: t('events.detail.sourceTypes.site'),
       period: t('reports.job.period'),
     },
@@ -27,6 +29,7 @@ export function getServerLabels(t: TFunction) {
       firstName: t('cards.fields.firstName'),
       lastName: t('cards.fields.lastName'),
       cardNumber: t('cards.fields.number'),
+      department: t('cards.fields.department'),
       expiresOn: t('cards.fields.expiresOn'),
       accessLevel: t('levels.level'),
       accessLevels: t('cards.fields.accessLevelIds'),

@@ -56,7 +56,7 @@ const OFFICE_FLOORS: FloorRow[] = [
 export const demoInstallation: Installation = {
   timeZone: 'Europe/London',
   sites: [
-    {id: 'office', name: 'Head office'},
+    {id: 'office', name: 'Head office', workingHoursScheduleId: 'office-hours'},
     {id: 'warehouse', name: 'Warehouse'},
   ],
   schedules: [

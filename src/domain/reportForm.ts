@@ -25,6 +25,7 @@ type ReportJob = Schemas['ReportJob'];
 export type ScopeInput = {
   accessPointId?: string;
   cardholder?: {cardId: string; name: string};
+  eventTypes?: ReportParameters['eventTypes'];
 };
 
 /** The initial values of a form. */
@@ -104,8 +105,21 @@ export function convertToReportParameters({
     cardId: hasScopeField(type, 'cardId')
       ? scope.cardholder?.cardId
       : undefined,
+    eventTypes: hasScopeField(type, 'eventTypes')
+      ? scope.eventTypes
+      : undefined,
     recipients: listRecipients(recipients),
   };
+}
+
+/** Whether both describe the same file, whoever receives it. */
+export function isSameReport(
+  left: ReportParameters,
+  right: ReportParameters,
+): boolean {
+  const serialize = (parameters: ReportParameters) =>
+    JSON.stringify({...parameters, recipients: undefined});
+  return serialize(left) === serialize(right);
 }
 
 export function isJobFinished({status}: ReportJob): boolean {
@@ -127,6 +141,7 @@ export function getResendParameters(job: ReportJob): ReportParameters {
     to,
     doorId: scope?.door?.id,
     cardId: scope?.cardholder?.cardId,
+    eventTypes: scope?.eventTypes,
     recipients: refusedRecipients.length > 0 ? refusedRecipients : recipients,
   };
 }
@@ -139,6 +154,7 @@ export function getResendPreset(job: ReportJob): ReportPreset {
     range: {from, to},
     accessPointId: doorId,
     cardholder: job.scope?.cardholder,
+    eventTypes: job.scope?.eventTypes,
     recipients,
   };
 }

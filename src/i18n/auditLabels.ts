@@ -35,6 +35,10 @@ function createAuditLabels(t: TFunction): AuditLabels {
         ),
       ),
       eventType: t('events.types', {returnObjects: true}),
+      eventTypes: {
+        ...t('events.types', {returnObjects: true}),
+        alarms: t('events.filters.allAlarms'),
+      },
     },
     yes: t('audit.yes'),
     no: t('audit.no'),

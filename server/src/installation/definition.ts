@@ -8,7 +8,8 @@ import {formatFloorName} from '../sharedRules/floorName.js';
  */
 export type Installation = {
   timeZone: string;
-  sites: {id: string; name: string}[];
+  /** The summary report counts an entry outside `workingHoursScheduleId` as after hours. */
+  sites: {id: string; name: string; workingHoursScheduleId?: string}[];
   schedules: Schedule[];
   controllers: {id: string; name: string}[];
   doors: DoorDefinition[];

@@ -5,7 +5,8 @@ import {createSiteListCondition} from '../db/siteCondition.js';
 import type {ReportFailure, ReportJob, ReportRequest} from './schemas.js';
 import type {ResolvedScope} from './scope.js';
 
-type NewReportJob = Omit<ReportRequest, 'doorId' | 'cardId'> & ResolvedScope;
+type NewReportJob = Omit<ReportRequest, 'doorId' | 'cardId' | 'eventTypes'> &
+  ResolvedScope;
 
 export type StoredReportJob = NewReportJob & {
   id: string;

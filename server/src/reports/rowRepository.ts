@@ -2,9 +2,14 @@ import {DateTime} from 'luxon';
 import type {ClientBase} from 'pg';
 import Cursor from 'pg-cursor';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {MIN_ALARM_PRIORITY} from '../events/eventTypes.js';
 import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
 import type {RowQuery} from './contents/content.js';
-import {CONTENT_BY_REPORT_TYPE, type RowOf} from './contents/index.js';
+import {
+  CONTENT_BY_REPORT_TYPE,
+  type RowOf,
+  type TableReportType,
+} from './contents/index.js';
 import type {ReportScope, ReportType} from './schemas.js';
 
 const BATCH_ROW_COUNT = 1000;
@@ -18,24 +23,31 @@ export type RowFilter = {
   siteIds: string[] | null;
 };
 
-function getRangeBounds(type: ReportType, {from, to, timeZone}: RowFilter) {
-  if (REPORT_TYPES[type].periodType === 'validity') {
-    return [from, to];
-  }
+/** The end is exclusive. */
+export function getTimeBounds({from, to, timeZone}: RowFilter): [Date, Date] {
   const start = DateTime.fromISO(from, {zone: timeZone});
   const end = DateTime.fromISO(to, {zone: timeZone}).endOf('day').plus(1);
   return [start.toJSDate(), end.toJSDate()];
 }
 
+function getRangeBounds(type: ReportType, filter: RowFilter) {
+  return REPORT_TYPES[type].periodType === 'validity'
+    ? [filter.from, filter.to]
+    : getTimeBounds(filter);
+}
+
 /** Appends the ids of `scope` to `values`. events_source_index and events_card_index serve its conditions. */
 function buildSource(
   query: RowQuery,
-  {scope: {door, cardholder}, siteIds}: RowFilter,
+  {scope: {door, cardholder, eventTypes}, siteIds}: RowFilter,
   values: unknown[],
 ): string {
   const conditions = [
     door && `source_id = $${values.push(door.id)}`,
     cardholder && `card_id = $${values.push(cardholder.cardId)}`,
+    eventTypes === 'alarms'
+      ? `priority >= ${MIN_ALARM_PRIORITY}`
+      : eventTypes && `type = ANY($${values.push(eventTypes)})`,
     !door && !cardholder && query.unscopedCondition,
     siteIds && query.createSiteCondition?.(`$${values.push(siteIds)}`),
   ];
@@ -45,22 +57,27 @@ function buildSource(
 /** Stops reading after `maxRowCount` rows, which bounds the cost of a refusal. */
 export async function exceedsRowCount(
   database: Queryable,
-  type: ReportType,
+  type: TableReportType,
   filter: RowFilter,
   maxRowCount: number,
 ): Promise<boolean> {
   const query = CONTENT_BY_REPORT_TYPE[type];
-  const values = [...getRangeBounds(type, filter), maxRowCount];
+  const values = [
+    ...getRangeBounds(type, filter),
+    filter.timeZone,
+    maxRowCount,
+  ];
   const source = buildSource(query, filter, values);
   return getOnlyRow(
     await database.query<{isExceeded: boolean}>(
-      `SELECT EXISTS (SELECT FROM ${source} OFFSET $3) AS "isExceeded"`,
+      // Selecting $3 gives it a type when `source` does not use it.
+      `SELECT EXISTS (SELECT $3::text FROM ${source} OFFSET $4) AS "isExceeded"`,
       values,
     ),
   ).isExceeded;
 }
 
-export async function* readRowBatches<Type extends ReportType>(
+export async function* readRowBatches<Type extends TableReportType>(
   client: ClientBase,
   type: Type,
   filter: RowFilter,

@@ -1,8 +1,13 @@
 import {z} from 'zod';
 import {dateSchema, equipmentIdSchema} from '../common/schemas.js';
+import {eventTypeSchema} from '../events/eventTypes.js';
 import {MAIL_FAILURE_CAUSES} from '../mail/failure.js';
 import {recipientSchema} from '../mail/schemas.js';
-import {hasScopeField, REPORT_TYPE_NAMES} from '../sharedRules/reportTypes.js';
+import {
+  hasScopeField,
+  REPORT_TYPE_NAMES,
+  SCOPE_FIELDS,
+} from '../sharedRules/reportTypes.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
 const MS_PER_DAY = 86_400_000;
@@ -19,6 +24,11 @@ const reportFailureSchema = z
   .enum([...MAIL_FAILURE_CAUSES, 'renderingFailed', 'interrupted'])
   .meta({id: 'ReportFailure'});
 
+const eventTypeFilterSchema = z.union([
+  z.array(eventTypeSchema).min(1).max(eventTypeSchema.options.length),
+  z.literal('alarms'),
+]);
+
 export const reportRequestSchema = z
   .object({
     type: reportTypeSchema,
@@ -34,6 +44,11 @@ export const reportRequestSchema = z
       .optional()
       .describe(
         'Limits doorEvents to one cardholder, at doors and elevator floors',
+      ),
+    eventTypes: eventTypeFilterSchema
+      .optional()
+      .describe(
+        'Limits doorEvents or alarmHistory to these types; "alarms" stands for every type of alarm',
       ),
     format: reportFormatSchema,
     recipients: z.array(recipientSchema).min(1).max(10),
@@ -54,7 +69,7 @@ export const reportRequestSchema = z
     },
   )
   .superRefine((request, context) => {
-    for (const field of ['doorId', 'cardId'] as const) {
+    for (const field of SCOPE_FIELDS) {
       const types = REPORT_TYPE_NAMES.filter(type =>
         hasScopeField(type, field),
       );
@@ -75,6 +90,7 @@ export const reportRequestSchema = z
 const reportScopeSchema = z.object({
   door: z.object({id: z.string(), name: z.string()}).optional(),
   cardholder: z.object({cardId: z.uuid(), name: z.string()}).optional(),
+  eventTypes: eventTypeFilterSchema.optional(),
 });
 
 export const reportJobSchema = z

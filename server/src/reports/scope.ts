@@ -15,13 +15,13 @@ export type ResolvedScope = {
 export async function resolveScope(
   actor: Actor,
   database: Queryable,
-  {doorId, cardId}: ReportRequest,
+  {doorId, cardId, eventTypes}: ReportRequest,
 ): Promise<ResolvedScope> {
   const door = doorId
     ? await resolveAccessPoint(actor, database, doorId)
     : undefined;
   if (!cardId) {
-    return {scope: {door}, scopePermissions: []};
+    return {scope: {door, eventTypes}, scopePermissions: []};
   }
 
   const {currentName, latestEventName} = await findCardholderNames(
@@ -37,7 +37,7 @@ export async function resolveScope(
     throw new ProblemError('UNKNOWN_CARD', `No card has id "${cardId}"`);
   }
   return {
-    scope: {door, cardholder: {cardId, name}},
+    scope: {door, cardholder: {cardId, name}, eventTypes},
     scopePermissions: name === latestEventName ? [] : ['cards.view'],
   };
 }

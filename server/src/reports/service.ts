@@ -71,6 +71,7 @@ export async function requestReport(
       after: {
         ...(scope.door && {door: scope.door.name}),
         ...(scope.cardholder && {cardholder: scope.cardholder.name}),
+        ...(scope.eventTypes && {eventTypes: [scope.eventTypes].flat()}),
         recipients,
       },
     });
@@ -174,7 +175,10 @@ async function requireRowCountWithinLimit(
 ): Promise<void> {
   const {maxRowCount} = REPORT_FORMATS[format];
   const filter = {from, to, timeZone: installation.timeZone, scope, siteIds};
-  if (await exceedsRowCount(database, type, filter, maxRowCount)) {
+  if (
+    type !== 'summary' &&
+    (await exceedsRowCount(database, type, filter, maxRowCount))
+  ) {
     throw new ProblemError(
       'REPORT_TOO_LARGE',
       `The report exceeds the limit of ${maxRowCount} rows for format ${format}`,

@@ -13,7 +13,7 @@ export type ReportSummaryField = {label: string; value: string};
 /** What a file's first page and the mail say about a report, in the job's language. */
 export type ReportSummary = {
   title: string;
-  /** The door and the cardholder that limit the report. */
+  /** The door, the cardholder and the event types that limit the report. */
   scope: ReportSummaryField[];
   period: string;
   fields: ReportSummaryField[];
@@ -35,7 +35,7 @@ export function summarizeReport(
   const requestTime = DateTime.fromJSDate(job.createdAt, {
     zone: installation.timeZone,
   });
-  const {door, cardholder} = job.scope;
+  const {door, cardholder, eventTypes} = job.scope;
   const isCardReport = REPORT_TYPES[job.type].periodType === 'validity';
 
   return {
@@ -43,11 +43,18 @@ export function summarizeReport(
     scope: [
       door && {label: text.columns.door, value: door.name},
       cardholder && {label: text.columns.cardholder, value: cardholder.name},
+      eventTypes && {
+        label: text.summaryFields.eventTypes,
+        value:
+          eventTypes === 'alarms'
+            ? text.allAlarms
+            : eventTypes.map(type => text.eventTypes[type]).join(', '),
+      },
     ].filter(field => field !== undefined),
     period,
     fields: [
       // A card report has the cardholders of all sites, which the requester's own sites would misstate.
-      ...(isCardReport && job.siteIds
+      ...((isCardReport || job.type === 'unusedCards') && job.siteIds
         ? []
         : [
             {

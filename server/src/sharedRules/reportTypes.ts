@@ -12,7 +12,7 @@ export const REPORT_TYPES = {
   },
   doorEvents: {
     permissions: ['events.view'],
-    scopeFields: ['doorId', 'cardId'],
+    scopeFields: ['doorId', 'cardId', 'eventTypes'],
     periodType: 'time',
   },
   accessLevelMembers: {
@@ -22,7 +22,7 @@ export const REPORT_TYPES = {
   },
   alarmHistory: {
     permissions: ['events.view'],
-    scopeFields: ['doorId'],
+    scopeFields: ['doorId', 'eventTypes'],
     periodType: 'time',
   },
   auditTrail: {
@@ -30,7 +30,19 @@ export const REPORT_TYPES = {
     scopeFields: [],
     periodType: 'time',
   },
+  unusedCards: {
+    permissions: ['cards.view', 'events.view'],
+    scopeFields: [],
+    periodType: 'time',
+  },
+  summary: {
+    permissions: ['events.view'],
+    scopeFields: [],
+    periodType: 'time',
+  },
 } as const;
+
+export const SCOPE_FIELDS = ['doorId', 'cardId', 'eventTypes'] as const;
 
 export type ReportType = keyof typeof REPORT_TYPES;
 
@@ -38,7 +50,7 @@ export const REPORT_TYPE_NAMES = Object.keys(REPORT_TYPES) as ReportType[];
 
 export function hasScopeField(
   type: ReportType,
-  field: 'doorId' | 'cardId',
+  field: (typeof SCOPE_FIELDS)[number],
 ): boolean {
   return REPORT_TYPES[type].scopeFields.some(name => name === field);
 }

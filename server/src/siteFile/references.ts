@@ -8,6 +8,7 @@ const REFERENCE_FIELDS = [
   'siteId',
   'controllerId',
   'unlockScheduleId',
+  'workingHoursScheduleId',
   'cameraId',
 ] as const;
 
@@ -55,6 +56,7 @@ export function findReferenceIssues(siteFile: SiteFile): SiteFileIssue[] {
       siteId: siteFile.sites,
       controllerId: siteFile.controllers,
       unlockScheduleId: siteFile.schedules,
+      workingHoursScheduleId: siteFile.schedules,
       cameraId: cameras,
     }),
     ...findWiringIssues(accessPoints, siteFile.controllers),

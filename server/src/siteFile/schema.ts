@@ -92,7 +92,14 @@ export const siteFileSchema = z.strictObject({
       name => IANAZone.isValidZone(name),
       'Expected an IANA time zone such as "Europe/London"',
     ),
-  sites: z.array(z.strictObject(identityShape)).min(1),
+  sites: z
+    .array(
+      z.strictObject({
+        ...identityShape,
+        workingHoursScheduleId: equipmentIdSchema.optional(),
+      }),
+    )
+    .min(1),
   schedules: z.array(scheduleSchema).min(1),
   ...driverSettingsShape,
   controllers: z.array(controllerSchema),

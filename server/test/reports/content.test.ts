@@ -1,5 +1,6 @@
 import {beforeAll, describe, expect, it} from 'vitest';
 import type {NewEvent} from '../../src/events/writer.js';
+import {buildLocalTimeExpression} from '../../src/reports/contents/timeColumn.js';
 import {setClock} from '../support/clock.js';
 import {createCommand} from '../support/equipment.js';
 import {signInOperator, type SignedInOperator} from '../support/operators.js';
@@ -109,6 +110,7 @@ describe('a site with cards and events', () => {
         expect.stringMatching(/^\d{4}-/),
         'Inès Moreau',
         'Guard dispatched',
+        '',
       ],
     ]);
   });
@@ -214,8 +216,91 @@ describe('a site with cards and events', () => {
     );
   });
 
+  it('writes only the header to an empty CSV file', async () => {
+    const file = await renderReport(api, {
+      from: '2020-01-01',
+      to: '2020-01-01',
+    });
+
+    expect(readCsvRows(file)).toHaveLength(1);
+  });
+
   it.each([
-    ['csv', async (file: Buffer) => readCsvRows(file)[1]?.[0]],
+    [['AccessGranted' as const], 'Access granted'],
+    ['alarms' as const, 'Door forced open'],
+  ])(
+    'limits the door events to the types %s',
+    async (eventTypes, expectedTitle) => {
+      const [, ...rows] = readCsvRows(await renderReport(api, {eventTypes}));
+
+      expect(rows.map(row => row[2])).toEqual([expectedTitle]);
+    },
+  );
+
+  it('names the event types in the heading', async () => {
+    const [page] = await readPdfPages(
+      await renderReport(api, {
+        eventTypes: ['Duress', 'DoorHeldOpen'],
+        format: 'pdf',
+      }),
+    );
+
+    expect(page).toMatch(/Event types.+Duress.*, Door held open/s);
+  });
+
+  describe('when the clocks go back', () => {
+    const period = {from: '2025-10-26', to: '2025-10-26'};
+
+    beforeAll(() =>
+      server.context.events.ingest(
+        [
+          '25T23:59:59',
+          '26T00:00:00',
+          '26T00:30:00',
+          '26T01:30:00',
+          '26T02:00:00',
+        ].map(time => createEvent('ExitRequested', `2025-10-${time}Z`)),
+      ),
+    );
+
+    it('adds the UTC offset to the times that occur twice in CSV', async () => {
+      const [, ...rows] = readCsvRows(await renderReport(api, period));
+
+      expect(rows.map(row => row[0])).toEqual([
+        '2025-10-26 00:59:59',
+        '2025-10-26 01:00:00+01:00',
+        '2025-10-26 01:30:00+01:00',
+        '2025-10-26 01:30:00+00:00',
+        '2025-10-26 02:00:00',
+      ]);
+    });
+
+    it('keeps such a time a date in XLSX, and shows its offset', async () => {
+      const sheet = await readXlsxSheet(
+        await renderReport(api, {...period, format: 'xlsx'}),
+      );
+
+      expect(sheet.getCell('A4')).toMatchObject({
+        value: new Date('2025-10-26T01:30:00Z'),
+        numFmt: 'yyyy-mm-dd hh:mm:ss"+01:00"',
+      });
+    });
+
+    it('writes a negative offset with its minutes', async () => {
+      const {rows} = await server.context.database.query(
+        `SELECT ${buildLocalTimeExpression('time')} AS "localTime"
+         FROM (VALUES ($1::timestamptz), ($2)) AS times (time)`,
+        ['2025-11-02T04:00:00Z', '2025-11-02T05:00:00Z', 'America/St_Johns'],
+      );
+
+      expect(rows).toEqual([
+        {localTime: '2025-11-02 01:30:00-02:30'},
+        {localTime: '2025-11-02 01:30:00-03:30'},
+      ]);
+    });
+  });
+
+  it.each([
     [
       'xlsx',
       async (file: Buffer) => (await readXlsxSheet(file)).getCell('A2').text,
@@ -229,6 +314,25 @@ describe('a site with cards and events', () => {
     });
 
     expect(await readText(file)).toContain('This report has no rows.');
+  });
+});
+
+describe('the alarm history', () => {
+  it('names who started a lockdown', async () => {
+    setClock('2026-07-10T12:00:00Z');
+    const server = await startTestServer();
+    const {api} = await signInOperator(server, undefined, 'Inès Moreau');
+    await api.post('/lockdowns').send({siteId: 'office'});
+
+    const [header, row] = readCsvRows(
+      await renderReport(api, {type: 'alarmHistory'}),
+    );
+
+    expect([header?.at(-1), row?.[1], row?.at(-1)]).toEqual([
+      'Started by',
+      'Lockdown started',
+      'Inès Moreau',
+    ]);
   });
 });
 

@@ -39,6 +39,10 @@ export function HistoryReportButton({name, scope, selection, anchor}: Props) {
           type: hasOnlyAlarms && !cardId ? 'alarmHistory' : 'doorEvents',
           accessPointId: sourceId,
           cardholder: cardId ? {cardId, name} : undefined,
+          eventTypes:
+            selection.types === 'alarms' && !cardId
+              ? undefined
+              : selection.types,
           range: getSelectedDays(
             selection,
             getLocalDate(),

@@ -8,3 +8,4 @@ export {HistoryReportButton} from './HistoryReportButton';
 export {RecentEvents} from './RecentEvents';
 export {LivePill} from './LivePill';
 export {ShortEventList} from './ShortEventList';
+export {TypeFilterSheet} from './TypeFilterSheet';

@@ -1,6 +1,7 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
+  convertToReportParameters,
   listPermittedReportTypes,
   REPORT_FORMATS,
 } from '../../domain/reportForm';
@@ -12,6 +13,7 @@ import {
   Button,
   DateRangeField,
   EmptyState,
+  FieldNote,
   RecipientField,
   SegmentedControl,
   useScrollToFirstError,
@@ -28,7 +30,7 @@ export function ReportForm({form, onQueued}: Props) {
   const types = listPermittedReportTypes(useSession().permissions);
   const isOnline = useIsOnline();
   const {request} = form;
-  const {control, trigger} = form.methods;
+  const {control, getValues, trigger} = form.methods;
   const type = useController({control, name: 'type'});
   const scope = useController({control, name: 'scope'});
   const range = useController({control, name: 'range'});
@@ -53,6 +55,10 @@ export function ReportForm({form, onQueued}: Props) {
         value={type.field.value}
         onChange={type.field.onChange}
       />
+      {(type.field.value === 'unusedCards' ||
+        type.field.value === 'summary') && (
+        <FieldNote hint={t(`reports.typeHints.${type.field.value}`)} />
+      )}
       <ReportScopeField
         type={type.field.value}
         value={scope.field.value}
@@ -85,7 +91,10 @@ export function ReportForm({form, onQueued}: Props) {
         onChange={recipients.field.onChange}
         error={getFieldErrorText(t, recipients.fieldState.error)}
       />
-      <RequestErrorBanner request={request} />
+      <RequestErrorBanner
+        request={request}
+        currentParameters={convertToReportParameters(getValues())}
+      />
       <Button
         label={t('reports.send')}
         icon="send"

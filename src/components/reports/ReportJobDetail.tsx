@@ -7,7 +7,11 @@ import {useAccessPoints} from '../../queries/accessPoints';
 import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, DetailRow, RowGroup, StatusPanel} from '../common';
-import {APPEARANCE_BY_STATUS, describeStatus} from './presentation';
+import {
+  APPEARANCE_BY_STATUS,
+  describeEventTypes,
+  describeStatus,
+} from './presentation';
 import {ReportFileActions} from './ReportFileActions';
 
 export function ReportJobDetail({job}: {job: ReportJob}) {
@@ -32,6 +36,7 @@ function JobParameters({job}: {job: ReportJob}) {
   const {t} = useTranslation();
   const {formatDateRange, formatTimeAndDate} = useFormatter();
   const {scope, rowCount} = job;
+  const eventTypeText = describeEventTypes(t, scope?.eventTypes);
   const isFileExpired = job.file === null && rowCount !== null;
   return (
     <RowGroup>
@@ -42,12 +47,17 @@ function JobParameters({job}: {job: ReportJob}) {
           value={scope.cardholder.name}
         />
       )}
+      {eventTypeText && (
+        <DetailRow label={t('audit.fields.eventTypes')} value={eventTypeText} />
+      )}
       <DetailRow label={t('reports.job.period')} value={formatDateRange(job)} />
       <DetailRow
         label={t('reports.job.file')}
         value={joinDetails(
           job.format.toUpperCase(),
-          rowCount !== null && t('reports.job.rowCount', {count: rowCount}),
+          rowCount !== null &&
+            job.type !== 'summary' &&
+            t('reports.job.rowCount', {count: rowCount}),
           isFileExpired && t('reports.job.fileExpired'),
         )}
       />

@@ -18,6 +18,7 @@ import {
 } from '../common';
 import {
   APPEARANCE_BY_STATUS,
+  describeScope,
   getFailureText,
   getFormatIcon,
 } from './presentation';
@@ -81,10 +82,7 @@ function ReportJobRow({job, ...rowProps}: RowProps) {
   const summary =
     getFailureText(t, job)?.title ??
     joinDetails(job.format.toUpperCase(), formatDateRange(job));
-  const scopeText = joinDetails(
-    job.scope?.door?.name,
-    job.scope?.cardholder?.name,
-  );
+  const scopeText = describeScope(t, job.scope);
   return (
     <ListRow
       {...rowProps}

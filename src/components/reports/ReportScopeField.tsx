@@ -9,12 +9,14 @@ import {useIsPermitted} from '../../session/sessionScope';
 import {joinDetails} from '../../utils/text';
 import {CardPickerSheet} from '../cards';
 import {Chip, ChipGroup} from '../common';
+import {TypeFilterSheet} from '../events';
 import type {IconName} from '../icons';
 import {AccessPointPickerSheet} from '../levels';
+import {describeEventTypes} from './presentation';
 
 type ChoiceProps = {value: ScopeInput; onChange: (value: ScopeInput) => void};
 
-/** Limits a report to one door, one cardholder or both, as far as its type allows. */
+/** Limits a report to one door, one cardholder and some event types, as far as its type allows. */
 export function ReportScopeField({
   type,
   ...choiceProps
@@ -31,6 +33,9 @@ export function ReportScopeField({
       <ChipGroup>
         {hasAccessPoint && <AccessPointScope {...choiceProps} />}
         {hasCardholder && <CardholderScope {...choiceProps} />}
+        {hasScopeField(type, 'eventTypes') && (
+          <EventTypeScope {...choiceProps} />
+        )}
       </ChipGroup>
     )
   );
@@ -87,6 +92,30 @@ function CardholderScope({value, onChange}: ChoiceProps) {
         onPick={card =>
           changeCardholder({cardId: card.id, name: getCardholderName(card)})
         }
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}
+
+function EventTypeScope({value, onChange}: ChoiceProps) {
+  const {t} = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const changeEventTypes = (eventTypes?: ScopeInput['eventTypes']) =>
+    onChange({...value, eventTypes});
+  return (
+    <>
+      <ScopeChip
+        icon="activity"
+        placeholder={t('reports.scope.allEventTypes')}
+        name={describeEventTypes(t, value.eventTypes)}
+        onChoose={() => setIsPickerOpen(true)}
+        onClear={changeEventTypes}
+      />
+      <TypeFilterSheet
+        isVisible={isPickerOpen}
+        types={value.eventTypes}
+        onChange={changeEventTypes}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

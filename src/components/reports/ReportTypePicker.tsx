@@ -12,6 +12,8 @@ const ICON_BY_REPORT_TYPE: Record<ReportType, IconName> = {
   accessLevelMembers: 'key',
   alarmHistory: 'alarm',
   auditTrail: 'audit',
+  unusedCards: 'clock',
+  summary: 'chart',
 };
 
 type Props = {

@@ -1,23 +1,36 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
-import type {ReportFormat} from '../../domain/reportForm';
+import {
+  isSameReport,
+  type ReportFormat,
+  type ReportParameters,
+} from '../../domain/reportForm';
 import {getErrorText, type ErrorText} from '../../i18n/errorText';
-import type {useRequestReport} from '../../queries/reports';
 import {Banner} from '../common';
 
+type Props = {
+  request: {error: Error | null; variables: ReportParameters | undefined};
+  /** What the form would send now. A refusal of another report no longer applies, and is hidden. */
+  currentParameters?: ReportParameters;
+};
+
 export function RequestErrorBanner({
-  request,
-}: {
-  request: ReturnType<typeof useRequestReport>;
-}) {
+  request: {error, variables},
+  currentParameters,
+}: Props) {
   const {t} = useTranslation();
+  if (!error || !variables) {
+    return null;
+  }
+  const isOutdated =
+    hasErrorCode(error, 'REPORT_TOO_LARGE', 'UNKNOWN_CARD', 'UNKNOWN_DOOR') &&
+    !isSameReport(variables, currentParameters ?? variables);
   return (
-    request.error &&
-    request.variables && (
+    !isOutdated && (
       <Banner
         tone="critical"
-        {...getRequestErrorText(t, request.error, request.variables.format)}
+        {...getRequestErrorText(t, error, variables.format)}
       />
     )
   );

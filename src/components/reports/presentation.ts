@@ -1,8 +1,9 @@
 import type {TFunction} from 'i18next';
 import type {ReportJob} from '../../api/reports';
-import type {ReportFormat} from '../../domain/reportForm';
+import type {ReportFormat, ScopeInput} from '../../domain/reportForm';
 import type {ErrorText} from '../../i18n/errorText';
 import type {Tone} from '../../theme';
+import {joinDetails} from '../../utils/text';
 import type {IconName} from '../icons';
 
 export const APPEARANCE_BY_STATUS: Record<
@@ -17,6 +18,23 @@ export const APPEARANCE_BY_STATUS: Record<
 
 export function getFormatIcon(format: ReportFormat): IconName {
   return format === 'pdf' ? 'file' : 'table';
+}
+
+export function describeEventTypes(
+  t: TFunction,
+  eventTypes: ScopeInput['eventTypes'],
+): string | undefined {
+  return eventTypes === 'alarms'
+    ? t('events.filters.allAlarms')
+    : eventTypes?.map(type => t(`events.types.${type}`)).join(', ');
+}
+
+export function describeScope(t: TFunction, scope: ReportJob['scope']): string {
+  return joinDetails(
+    scope?.door?.name,
+    scope?.cardholder?.name,
+    describeEventTypes(t, scope?.eventTypes),
+  );
 }
 
 export function getFailureText(

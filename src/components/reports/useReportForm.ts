@@ -26,6 +26,7 @@ export function useReportForm(
     recipients,
     accessPointId,
     cardholder,
+    eventTypes,
   }: ReportPreset = {},
 ) {
   const {getLocalDate} = useFormatter();
@@ -37,7 +38,7 @@ export function useReportForm(
     initialBase: {
       values: {
         type: type ?? getDefaultReportType(permittedTypes),
-        scope: {accessPointId, cardholder},
+        scope: {accessPointId, cardholder, eventTypes},
         format: format ?? 'pdf',
         range: range ?? getPresetRange('last7Days', getLocalDate()),
         recipients: {addresses: recipients ?? [], text: ''},

@@ -267,6 +267,22 @@ describe('Report about an event', () => {
     });
   });
 
+  it("shows and sends the type filter of a door's history", async () => {
+    const {server} = await openAlarm();
+    await pressButton('See all');
+    await pressButton('Type');
+    await pressButton('Access denied');
+    await pressButton('Done');
+
+    await pressButton('Send a report');
+
+    expect(screen.getByLabelText('Remove Access denied')).toBeOnTheScreen();
+    expect(await sendReport(server)).toMatchObject({
+      type: 'doorEvents',
+      eventTypes: ['AccessDenied'],
+    });
+  });
+
   it("includes the event's day when the history ends on the next", async () => {
     const {server} = await openEvents({
       seedEvents: eventLog =>

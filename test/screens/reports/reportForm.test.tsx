@@ -147,6 +147,18 @@ describe('the report form', () => {
     ).toBeOnTheScreen();
   });
 
+  it('withdraws "too long for a PDF" when CSV is chosen', async () => {
+    const {server} = await openReports();
+    server.refuse('POST /report-jobs', 'REPORT_TOO_LARGE', {
+      maxRowCount: 20_000,
+    });
+    await sendReport();
+
+    await pressToggle('radio', 'CSV');
+
+    expect(screen.queryByText(/too long for a PDF/)).toBeNull();
+  });
+
   it('keeps its input after a refusal', async () => {
     const {server} = await openReports();
     server.refuse('POST /report-jobs', 'INTERNAL_ERROR');

@@ -16,10 +16,11 @@ export function describeAuditChanges(
 ): string {
   const formatter = {
     formatDate: (date: string) => date,
-    formatTimeAndDate: (instant: string) =>
-      DateTime.fromISO(instant, {zone: timeZone}).toFormat(
-        'yyyy-MM-dd HH:mm:ss',
-      ),
+    formatTimeAndDate: (instant: string) => {
+      const time = DateTime.fromISO(instant, {zone: timeZone});
+      const isAmbiguous = time.isValid && time.getPossibleOffsets().length > 1;
+      return time.toFormat(`yyyy-MM-dd HH:mm:ss${isAmbiguous ? 'ZZ' : ''}`);
+    },
   };
   return listAuditChanges(entry, labels)
     .map(change => {

@@ -2,7 +2,7 @@ import type {LocalTime} from '../../common/localTime.js';
 import type {ReportColumn} from '../rendering/reportDocument.js';
 import type {ReportText} from '../text/index.js';
 
-/** $1 and $2 are the bounds of the period. With `periodType` `time`, `selectList` has the time zone in $3. */
+/** $1 and $2 are the bounds of the period. With `periodType` `time`, $3 is the time zone. */
 export type RowQuery = {
   selectList: string;
   /** Ends in a WHERE clause, to which the conditions of the scope are added. */

@@ -16,13 +16,13 @@ type EventRow = TimedRow & {
   type: EventType;
   sourceName: string;
   controllerTime: string | null;
+  operatorName: string | null;
 };
 
 type DoorEventRow = EventRow & {
   cardNumber: string | null;
   cardholderName: string | null;
   denialReason: DenialReason | null;
-  operatorName: string | null;
 };
 
 type AlarmRow = EventRow & {
@@ -34,7 +34,7 @@ type AlarmRow = EventRow & {
 };
 
 const EVENT_SELECT_LIST = `${TIME_SELECT_ITEM}, type, source_name AS "sourceName",
-  details->>'controllerTime' AS "controllerTime"`;
+  details->>'controllerTime' AS "controllerTime", operator_name AS "operatorName"`;
 
 /** The time column has the arrival of a record with `controllerTime`, so its title says so. */
 function getEventTitle(
@@ -48,7 +48,7 @@ function getEventTitle(
 
 export const doorEvents: ReportContent<DoorEventRow> = {
   selectList: `${EVENT_SELECT_LIST}, card_number AS "cardNumber", cardholder_name AS "cardholderName",
-    denial_reason AS "denialReason", operator_name AS "operatorName"`,
+    denial_reason AS "denialReason"`,
   source: `events WHERE ${TIME_CONDITION}`,
   // The report of a cardholder also has the elevator floors, or it would misstate where the card was used.
   unscopedCondition: "source_type = 'door'",
@@ -90,6 +90,7 @@ export const alarmHistory: ReportContent<AlarmRow> = {
     },
     {name: 'acknowledgedBy', getValue: row => row.acknowledgedBy},
     {name: 'comment', getValue: joinComments},
+    {name: 'startedBy', getValue: row => row.operatorName},
   ],
 };
 

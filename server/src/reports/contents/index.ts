@@ -3,6 +3,10 @@ import {auditTrail} from './auditTrail.js';
 import {accessLevelMembers, cardList} from './cardReports.js';
 import type {ReportContent} from './content.js';
 import {alarmHistory, doorEvents} from './eventReports.js';
+import {unusedCards} from './unusedCards.js';
+
+/** The types whose rows come from one query. `summary` is in `../activity/`. */
+export type TableReportType = Exclude<ReportType, 'summary'>;
 
 const contents = {
   cardList,
@@ -10,11 +14,12 @@ const contents = {
   doorEvents,
   alarmHistory,
   auditTrail,
+  unusedCards,
 };
 
-export type RowOf<Type extends ReportType> =
+export type RowOf<Type extends TableReportType> =
   (typeof contents)[Type] extends ReportContent<infer Row> ? Row : never;
 
 export const CONTENT_BY_REPORT_TYPE: {
-  [Type in ReportType]: ReportContent<RowOf<Type>>;
+  [Type in TableReportType]: ReportContent<RowOf<Type>>;
 } = contents;

@@ -2,9 +2,19 @@ import type {ColumnDefinition} from './content.js';
 
 export type TimedRow = {localTime: string};
 
-/** Returns SQL for `YYYY-MM-DD HH:mm:ss` in the installation's time zone. */
+/**
+ * Returns SQL for `YYYY-MM-DD HH:mm:ss` in the installation's time zone. Within an hour of the clocks going back,
+ * where a local time occurs twice, the UTC offset follows, as in `2026-10-25 01:30:00+01:00`.
+ */
 export function buildLocalTimeExpression(columnName: string): string {
-  return `to_char(${columnName} AT TIME ZONE $3, 'YYYY-MM-DD HH24:MI:SS')`;
+  const localTime = `(${columnName} AT TIME ZONE $3)`;
+  const utcTime = `(${columnName} AT TIME ZONE 'UTC')`;
+  return `to_char(${localTime}, 'YYYY-MM-DD HH24:MI:SS') || CASE
+    WHEN (${columnName} + interval '1 hour') AT TIME ZONE $3 - (${columnName} - interval '1 hour') AT TIME ZONE $3
+      >= interval '2 hours' THEN ''
+    WHEN ${localTime} < ${utcTime} THEN to_char(${utcTime} - ${localTime}, '-HH24:MI')
+    ELSE to_char(${localTime} - ${utcTime}, '+HH24:MI')
+  END`;
 }
 
 export const TIME_SELECT_ITEM = `${buildLocalTimeExpression('time')} AS "localTime"`;

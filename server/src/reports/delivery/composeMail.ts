@@ -8,9 +8,11 @@ export function composeMail(job: StoredReportJob, installation: Installation) {
   const text = TEXT_BY_LANGUAGE[job.language];
   const {title, scope, period, ...summary} = summarizeReport(job, installation);
   const fields = [...scope, ...summary.fields];
-  const introduction = job.rowCount
+  const rowCountNote = job.rowCount
     ? text.formatAttachmentNote(job.rowCount)
     : text.noRows;
+  const introduction =
+    job.type === 'summary' ? text.activity.attachmentNote : rowCountNote;
   const fieldLines = fields.map(({label, value}) => `${label}: ${value}`);
   const fieldRows = fields.map(
     ({label, value}) =>

@@ -13,7 +13,7 @@ function formatRows(rows: ReportRow[], hasByteOrderMark = false): string {
 }
 
 export const writeCsv: ReportWriter = (document, output) => {
-  const {columns, text, timeZone} = document;
+  const {columns, timeZone} = document;
   // A CSV file has no other location for the time zone.
   const headers = columns.map(({header, valueType}) =>
     valueType === 'dateTime' ? `${header} (${timeZone})` : header,
@@ -21,15 +21,8 @@ export const writeCsv: ReportWriter = (document, output) => {
 
   async function* generateText() {
     yield formatRows([headers], true);
-    let isEmpty = true;
     for await (const rows of document.rowBatches) {
-      isEmpty = false;
       yield formatRows(rows);
-    }
-    if (isEmpty) {
-      yield formatRows([
-        columns.map((_, index) => (index === 0 ? text.noRows : null)),
-      ]);
     }
   }
 

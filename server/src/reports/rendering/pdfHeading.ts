@@ -22,7 +22,7 @@ const ACCENT_COLOR = '#6d51e6';
 export function drawHeading(
   pdf: Pdf,
   {summary, text}: ReportDocument,
-  rowCount: number,
+  rowCount?: number,
 ): number {
   drawLogo(pdf);
   const titleLeft = MARGIN + LOGO_SIZE + 12;
@@ -31,13 +31,13 @@ export function drawHeading(
   applyTextStyle(pdf, TEXT_STYLES.title);
   drawLine(pdf, summary.title, titleLeft, MARGIN + 12);
 
-  const fields = [
-    ...summary.fields,
-    {
+  const fields = [...summary.fields];
+  if (rowCount !== undefined) {
+    fields.push({
       label: text.summaryFields.rowCount,
       value: rowCount.toLocaleString(text.locale),
-    },
-  ];
+    });
+  }
   let top = MARGIN + LOGO_SIZE + 16;
   if (summary.scope.length > 0) {
     top = drawFields(pdf, summary.scope, TEXT_STYLES.scope, top) + 10;

@@ -49,6 +49,11 @@ export const writePdf: ReportWriter = async (document, output) => {
   for await (const batch of document.rowBatches) {
     rows.push(...batch);
   }
+  const pdf = createPdf(document);
+  await Promise.all([pipeline(pdf, output), drawPages(pdf, document, rows)]);
+};
+
+export function createPdf(document: ReportDocument): Pdf {
   const pdf = new PDFDocument({
     size: [PAGE_WIDTH, PAGE_HEIGHT],
     margin: 0,
@@ -58,8 +63,8 @@ export const writePdf: ReportWriter = async (document, output) => {
   });
   pdf.registerFont('regular', REGULAR_FONT_PATH);
   pdf.registerFont('bold', BOLD_FONT_PATH);
-  await Promise.all([pipeline(pdf, output), drawPages(pdf, document, rows)]);
-};
+  return pdf;
+}
 
 async function drawPages(
   pdf: Pdf,

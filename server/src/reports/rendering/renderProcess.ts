@@ -1,40 +1,52 @@
 /** Entry of the child process: takes one RenderTask and writes the file to a pipe. */
 import {once} from 'node:events';
 import {Socket} from 'node:net';
+import type {Writable} from 'node:stream';
 import {inspect} from 'node:util';
+import type {ClientBase} from 'pg';
 import {createPool} from '../../db/pool.js';
 import {createLogger} from '../../runtime/logger.js';
-import {CONTENT_BY_REPORT_TYPE} from '../contents/index.js';
+import {writeActivityReport} from '../activity/writeActivityReport.js';
+import {
+  CONTENT_BY_REPORT_TYPE,
+  type TableReportType,
+} from '../contents/index.js';
 import {readRowBatches} from '../rowRepository.js';
-import type {ReportFormat, ReportType} from '../schemas.js';
 import {TEXT_BY_LANGUAGE} from '../text/index.js';
 import {
   OUTPUT_FILE_DESCRIPTOR,
   type RenderResult,
   type RenderTask,
-  type ReportWriter,
 } from './reportDocument.js';
+import {WRITER_LOADERS} from './writers.js';
 
-// Each writer's library takes a noticeable time to load, so only one is imported.
-const WRITER_LOADERS: Record<ReportFormat, () => Promise<ReportWriter>> = {
-  pdf: async () => (await import('./pdfWriter.js')).writePdf,
-  csv: async () => (await import('./csvWriter.js')).writeCsv,
-  xlsx: async () => (await import('./xlsxWriter.js')).writeXlsx,
-};
+async function renderReport(task: RenderTask): Promise<RenderResult> {
+  const {type} = task;
+  const pool = createPool(task.databaseUrl, createLogger('silent'), 1);
+  const client = await pool.connect();
+  const output = new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false});
+  // A broken pipe means that the server has died or is ending this process, and exceljs does not listen for it.
+  output.on('error', () => {});
+  return {
+    rowCount:
+      type === 'summary'
+        ? await writeActivityReport(client, task, output)
+        : await writeTableReport(client, {...task, type}, output),
+  };
+}
 
-async function renderReport<Type extends ReportType>(
+/** Resolves with the row count. */
+async function writeTableReport<Type extends TableReportType>(
+  client: ClientBase,
   task: RenderTask & {type: Type},
-): Promise<RenderResult> {
+  output: Writable,
+): Promise<number> {
   const type: Type = task.type;
   const text = TEXT_BY_LANGUAGE[task.language];
   const {columns} = CONTENT_BY_REPORT_TYPE[type];
   const {timeZone} = task.filter;
   const cellContext = {text, localTime: task.localTime, timeZone};
-  const pool = createPool(task.databaseUrl, createLogger('silent'), 1);
-  const [client, writeReport] = await Promise.all([
-    pool.connect(),
-    WRITER_LOADERS[task.format](),
-  ]);
+  const writeReport = await WRITER_LOADERS[task.format]();
   let rowCount = 0;
 
   async function* formatRowBatches() {
@@ -46,9 +58,6 @@ async function renderReport<Type extends ReportType>(
     }
   }
 
-  const output = new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false});
-  // A broken pipe means that the server has died or is ending this process, and exceljs does not listen for it.
-  output.on('error', () => {});
   await writeReport(
     {
       summary: task.summary,
@@ -62,7 +71,7 @@ async function renderReport<Type extends ReportType>(
     },
     output,
   );
-  return {rowCount};
+  return rowCount;
 }
 
 // The channel closes when the server dies, and nobody would read the file.

@@ -3,6 +3,7 @@ import {fork} from 'node:child_process';
 import {extname} from 'node:path';
 import {Readable} from 'node:stream';
 import {convertToLocalTime} from '../../common/localTime.js';
+import {listSiteHours} from '../activity/workingHours.js';
 import {deleteReportFile, writeReportFile} from '../fileRepository.js';
 import {
   markReportFileComplete,
@@ -32,7 +33,7 @@ const RENDER_PROCESS_URL = new URL(
  * free, and the renderer's memory returns to the system when it exits.
  */
 export async function renderReportFile(
-  {config, database, installation}: ReportWorkerContext,
+  {calendar, config, database, installation}: ReportWorkerContext,
   job: StoredReportJob,
   signal: AbortSignal,
 ): Promise<void> {
@@ -74,6 +75,8 @@ export async function renderReportFile(
         siteIds: job.siteIds,
       },
       localTime: convertToLocalTime(new Date(), installation.timeZone),
+      time: Date.now(),
+      siteHours: listSiteHours(installation, calendar.listClosures(), job),
       summary: summarizeReport(job, installation),
     } satisfies RenderTask);
     const [rowCount, byteCount] = await Promise.all([

@@ -1,5 +1,6 @@
 import type {LocalTime} from '../../common/localTime.js';
 import type {Writable} from 'node:stream';
+import type {SiteHours} from '../activity/workingHours.js';
 import type {RowFilter} from '../rowRepository.js';
 import type {ReportFormat, ReportLanguage, ReportType} from '../schemas.js';
 import type {ReportSummary} from '../summary.js';
@@ -17,6 +18,9 @@ export type RenderTask = {
   filter: RowFilter;
   /** The current date in local time, which decides whether a card has expired. */
   localTime: LocalTime;
+  /** The current time in epoch milliseconds, at which an ongoing outage ends. */
+  time: number;
+  siteHours: SiteHours[];
   summary: ReportSummary;
 };
 
@@ -25,8 +29,8 @@ export type RenderResult = {rowCount: number} | {errorText: string};
 
 export type ReportColumn = {
   header: string;
-  /** A date cell is `YYYY-MM-DD` with an optional ` HH:mm`, and a dateTime cell `YYYY-MM-DD HH:mm:ss`, in local time. */
-  valueType: 'text' | 'date' | 'dateTime';
+  /** A date cell is `YYYY-MM-DD` with an optional ` HH:mm`, and a dateTime cell `YYYY-MM-DD HH:mm:ss` with an optional `±HH:mm`, in local time. */
+  valueType: 'text' | 'number' | 'date' | 'dateTime';
 };
 
 export type ReportRow = (string | null)[];

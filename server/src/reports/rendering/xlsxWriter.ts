@@ -10,11 +10,13 @@ import type {
 const MAX_CELL_LENGTH = 32_767;
 const MAX_SHEET_NAME_LENGTH = 31;
 const MAX_COLUMN_WIDTH = 70;
+const DATE_TIME_LENGTH = 'YYYY-MM-DD HH:mm:ss'.length;
 const FILTER_BUTTON_WIDTH = 3;
 
 // Cells share these objects because exceljs caches a style by object identity.
 const STYLE_BY_VALUE_TYPE = {
   text: {numFmt: '@'},
+  number: {numFmt: '#,##0'},
   date: {numFmt: 'yyyy-mm-dd'},
   dateTime: {numFmt: 'yyyy-mm-dd hh:mm:ss'},
 };
@@ -103,19 +105,29 @@ function writeRow(
       );
       cell.style = isDateWithTime
         ? DATE_WITH_TIME_STYLE
-        : STYLE_BY_VALUE_TYPE[valueType];
+        : getCellStyle(value, valueType);
     }
   });
   row.commit();
 }
 
+/** The UTC offset of an ambiguous time is part of its number format, so that the cell stays a date. */
+function getCellStyle(value: string, valueType: ReportColumn['valueType']) {
+  const style = STYLE_BY_VALUE_TYPE[valueType];
+  return valueType === 'dateTime' && value.length > DATE_TIME_LENGTH
+    ? {numFmt: `${style.numFmt}"${value.slice(DATE_TIME_LENGTH)}"`}
+    : style;
+}
+
 /** A spreadsheet date has no time zone, and exceljs writes a Date's UTC fields. */
 function convertCellValue(value: string, valueType: ReportColumn['valueType']) {
   switch (valueType) {
+    case 'number':
+      return Number(value);
     case 'date':
       return new Date(value);
     case 'dateTime':
-      return new Date(`${value.replace(' ', 'T')}Z`);
+      return new Date(`${value.slice(0, DATE_TIME_LENGTH).replace(' ', 'T')}Z`);
     case 'text':
       return value.length > MAX_CELL_LENGTH
         ? `${value.slice(0, MAX_CELL_LENGTH - 1)}…`

@@ -206,6 +206,7 @@ export const audit = {
     sites: 'Sites',
     door: 'Door',
     cardholder: 'Cardholder',
+    eventTypes: 'Event types',
     removedCardCount: 'Cards that stop working',
     isEmptied: 'Emptied and secured',
     deletedCardCount: 'Cards deleted',

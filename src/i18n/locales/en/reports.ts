@@ -7,8 +7,17 @@ export const reports = {
     accessLevelMembers: 'Level members',
     alarmHistory: 'Alarm history',
     auditTrail: 'Audit trail',
+    unusedCards: 'Unused cards',
+    summary: 'Summary',
+  },
+  typeHints: {
+    unusedCards:
+      'Lists the active cards that opened no door or floor in this period.',
+    summary:
+      'One page: entries per day, after-hours entries, denials, alarms and outages.',
   },
   scope: {
+    allEventTypes: 'All event types',
     allDoors: 'All doors',
     allCardholders: 'All cardholders',
     door: 'Door',

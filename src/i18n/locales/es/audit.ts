@@ -211,6 +211,7 @@ export const audit = {
     sites: 'Sedes',
     door: 'Puerta',
     cardholder: 'Titular',
+    eventTypes: 'Tipos de evento',
     removedCardCount: 'Tarjetas que dejan de funcionar',
     isEmptied: 'Vaciado y asegurado',
     deletedCardCount: 'Tarjetas eliminadas',

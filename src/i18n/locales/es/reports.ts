@@ -7,8 +7,17 @@ export const reports = {
     accessLevelMembers: 'Miembros por nivel',
     alarmHistory: 'Historial de alarmas',
     auditTrail: 'Registro de auditoría',
+    unusedCards: 'Tarjetas sin usar',
+    summary: 'Resumen',
+  },
+  typeHints: {
+    unusedCards:
+      'Enumera las tarjetas activas que no abrieron ninguna puerta ni planta en este periodo.',
+    summary:
+      'Una página: entradas por día, entradas fuera de horario, denegaciones, alarmas y caídas.',
   },
   scope: {
+    allEventTypes: 'Todos los tipos de evento',
     allDoors: 'Todas las puertas',
     allCardholders: 'Todos los titulares',
     door: 'Puerta',

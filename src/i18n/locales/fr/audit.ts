@@ -211,6 +211,7 @@ export const audit = {
     sites: 'Sites',
     door: 'Porte',
     cardholder: 'Titulaire',
+    eventTypes: 'Types d’événement',
     removedCardCount: 'Badges qui cessent de fonctionner',
     isEmptied: 'Vidé et sécurisé',
     deletedCardCount: 'Badges supprimés',

@@ -7,8 +7,17 @@ export const reports = {
     accessLevelMembers: 'Membres des niveaux',
     alarmHistory: 'Historique des alarmes',
     auditTrail: 'Journal d’audit',
+    unusedCards: 'Badges inutilisés',
+    summary: 'Synthèse',
+  },
+  typeHints: {
+    unusedCards:
+      'Liste les badges actifs qui n’ont ouvert aucune porte ni aucun étage sur cette période.',
+    summary:
+      'Une page : entrées par jour, entrées hors horaires, refus, alarmes et pannes.',
   },
   scope: {
+    allEventTypes: 'Tous les types d’événement',
     allDoors: 'Toutes les portes',
     allCardholders: 'Tous les titulaires',
     door: 'Porte',

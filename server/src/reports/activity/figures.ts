@@ -1,0 +1,63 @@
+import assert from 'node:assert';
+import type {ClientBase} from 'pg';
+import type {RowFilter} from '../rowRepository.js';
+import {
+  countDenials,
+  countEntries,
+  measureAlarms,
+  measureOutages,
+} from './repository.js';
+import {listDates, type SiteHours} from './workingHours.js';
+
+/** The content of the `summary` report, from which every format is written. */
+export type ActivityFigures = Awaited<ReturnType<typeof readActivityFigures>>;
+
+export async function readActivityFigures(
+  client: ClientBase,
+  filter: RowFilter,
+  siteHours: SiteHours[],
+  now: Date,
+) {
+  const entryRows = await countEntries(client, filter, siteHours);
+  const denials = await countDenials(client, filter);
+  const alarmRows = await measureAlarms(client, filter);
+  const outages = await measureOutages(client, filter, now);
+
+  const countsByDate = new Map(entryRows.map(row => [row.date, row]));
+  const days = listDates(filter).map(date => ({
+    date,
+    entryCount: countsByDate.get(date)?.entryCount ?? 0,
+    afterHoursCount: countsByDate.get(date)?.afterHoursCount ?? 0,
+  }));
+  const alarmTotals = alarmRows.find(({type}) => type === null);
+  assert(alarmTotals, 'measureAlarms returned no row with a null type');
+
+  return {
+    days,
+    afterHoursDoors: entryRows.flatMap(({doorName, afterHoursCount}) =>
+      doorName !== null && afterHoursCount > 0
+        ? [{doorName, afterHoursCount}]
+        : [],
+    ),
+    denials,
+    alarms: alarmRows.flatMap(({type, ...figures}) =>
+      type ? [{type, ...figures}] : [],
+    ),
+    outages,
+    totals: {
+      entryCount: sumField(days, 'entryCount'),
+      afterHoursCount: sumField(days, 'afterHoursCount'),
+      denialCount: sumField(denials, 'denialCount'),
+      alarms: alarmTotals,
+      outageCount: sumField(outages, 'outageCount'),
+      offlineSeconds: sumField(outages, 'offlineSeconds'),
+    },
+  };
+}
+
+function sumField<Field extends string>(
+  rows: Record<Field, number>[],
+  field: Field,
+): number {
+  return rows.reduce((sum, row) => sum + row[field], 0);
+}

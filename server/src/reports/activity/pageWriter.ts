@@ -1,0 +1,68 @@
+import type {Writable} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
+import {drawFooter, drawHeading} from '../rendering/pdfHeading.js';
+import {MARGIN, PAGE_HEIGHT, TABLE_WIDTH} from '../rendering/pdfStyle.js';
+import {createPdf} from '../rendering/pdfWriter.js';
+import type {ReportDocument} from '../rendering/reportDocument.js';
+import {drawEntryChart} from './chart.js';
+import type {ActivityFigures} from './figures.js';
+import {createTables, listTiles} from './pageContent.js';
+import {drawTable, drawTile} from './pageParts.js';
+
+const TILE_HEIGHT = 57;
+const TILE_GAP = 8;
+const ROW_GAP = 16;
+const COLUMN_GAP = 24;
+const SIDE_WIDTH = 208;
+const CONTENT_BOTTOM = PAGE_HEIGHT - MARGIN - 8;
+
+/** Writes the summary as one page. The chart and the tables share the height that the heading leaves. */
+export async function writeActivityPage(
+  document: ReportDocument,
+  figures: ActivityFigures,
+  output: Writable,
+): Promise<void> {
+  const {text} = document;
+  const pdf = createPdf(document);
+  const tileTop = drawHeading(pdf, document) - 4;
+  const tiles = listTiles(figures, text);
+  const tileSpacing = (TABLE_WIDTH + TILE_GAP) / tiles.length;
+  tiles.forEach((tile, index) =>
+    drawTile(pdf, tile, {
+      left: MARGIN + index * tileSpacing,
+      top: tileTop,
+      width: tileSpacing - TILE_GAP,
+      height: TILE_HEIGHT,
+    }),
+  );
+
+  const top = tileTop + TILE_HEIGHT + ROW_GAP;
+  const height = (CONTENT_BOTTOM - top - ROW_GAP) / 2;
+  const upperRow = {top, height};
+  const lowerRow = {top: top + height + ROW_GAP, height};
+  const mainWidth = TABLE_WIDTH - SIDE_WIDTH - COLUMN_GAP;
+  const sideColumn = {left: MARGIN + mainWidth + COLUMN_GAP, width: SIDE_WIDTH};
+  const denialWidth = mainWidth / 3;
+  const tables = createTables(figures, text);
+
+  drawEntryChart(pdf, figures.days, text, {
+    ...upperRow,
+    left: MARGIN,
+    width: mainWidth,
+  });
+  drawTable(pdf, tables.afterHoursDoors, {...upperRow, ...sideColumn});
+  drawTable(pdf, tables.denials, {
+    ...lowerRow,
+    left: MARGIN,
+    width: denialWidth,
+  });
+  drawTable(pdf, tables.alarms, {
+    ...lowerRow,
+    left: MARGIN + denialWidth + COLUMN_GAP,
+    width: mainWidth - denialWidth - COLUMN_GAP,
+  });
+  drawTable(pdf, tables.outages, {...lowerRow, ...sideColumn});
+  drawFooter(pdf, document, 1, 1);
+  pdf.end();
+  await pipeline(pdf, output);
+}

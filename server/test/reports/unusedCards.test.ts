@@ -1,0 +1,94 @@
+import {beforeAll, describe, expect, it} from 'vitest';
+import {updateCardUsage} from '../../src/cards/usageRepository.js';
+import type {NewEvent} from '../../src/events/writer.js';
+import {createCard} from '../cards/fixtures.js';
+import {signInOperator, signInSiteOperator} from '../support/operators.js';
+import {shareTestServer} from '../support/testServer.js';
+import {readCsvRows} from './fileReaders.js';
+import {renderReport} from './support.js';
+
+const server = shareTestServer();
+
+function createSwipe(
+  cardNumber: string,
+  time: string,
+  type: NewEvent['type'] = 'AccessGranted',
+): NewEvent {
+  return {type, time: new Date(time), sourceId: 'd12', cardNumber};
+}
+
+describe('the unused cards of July', () => {
+  let rows: string[][];
+  const findRow = (number: string) => rows.find(row => row[2] === number);
+
+  beforeAll(async () => {
+    const {database, events} = server.context;
+    const {api} = await signInOperator(server);
+    for (const card of [
+      {number: '1', firstName: 'Mei', lastName: 'Lin', department: 'Legal'},
+      ...['2', '3', '4', '5', '6', '7'].map(number => ({number})),
+      {number: '8', state: 'suspended' as const},
+      {number: '9', expiresOn: '2026-06-30'},
+      {number: '10', validFrom: '2026-08-01'},
+    ]) {
+      await createCard(api, card);
+    }
+    await database.query(
+      `UPDATE cards SET created_at = CASE number WHEN '7' THEN $2::timestamptz ELSE $1 END`,
+      ['2026-01-15T12:00:00Z', '2026-08-01T00:00:00+01:00'],
+    );
+    await events.ingest([
+      createSwipe('1', '2026-06-30T23:59:59+01:00'),
+      createSwipe('2', '2026-07-10T09:00:00+01:00', 'AccessDenied'),
+      createSwipe('3', '2026-08-01T00:00:00+01:00'),
+      createSwipe('4', '2026-07-01T00:00:00+01:00'),
+      createSwipe('5', '2026-07-15T09:00:00+01:00'),
+      createSwipe('5', '2026-08-15T09:00:00+01:00'),
+    ]);
+    await updateCardUsage(database);
+    await events.ingest([createSwipe('6', '2026-07-31T23:59:59+01:00')]);
+    [, ...rows] = readCsvRows(await renderReport(api, {type: 'unusedCards'}));
+  });
+
+  it('lists a card with its enrollment and its last use', () => {
+    expect(findRow('1')).toEqual([
+      'Mei',
+      'Lin',
+      '1',
+      'Legal',
+      '',
+      '2026-01-15',
+      '',
+      '2026-06-30 23:59:59',
+    ]);
+  });
+
+  it.each([
+    ['was only denied', '2'],
+    ['was first used after the period', '3'],
+  ])('lists a card that %s', (_description, number) => {
+    expect(findRow(number)).toBeDefined();
+  });
+
+  it.each([
+    ['was used in the period', '4'],
+    ['was used in the period and after it', '5'],
+    ['has a use that card_usage does not cover yet', '6'],
+    ['was enrolled after the period', '7'],
+    ['is suspended', '8'],
+    ['expired before the period', '9'],
+    ['starts after the period', '10'],
+  ])('omits a card that %s', (_description, number) => {
+    expect(findRow(number)).toBeUndefined();
+  });
+
+  it('counts a use at a site that the requester does not have', async () => {
+    const {api} = await signInSiteOperator(server, ['warehouse']);
+
+    const [, ...siteRows] = readCsvRows(
+      await renderReport(api, {type: 'unusedCards'}),
+    );
+
+    expect(siteRows).toEqual(rows);
+  });
+});
