@@ -21,6 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 62}),
 }));
 
+// Icons are decorative, and drawing them takes a quarter of the rendering time. The browser tests draw them.
+jest.mock(
+  '../../src/components/icons/glyphs',
+  () => new Proxy({}, {get: () => 'Glyph'}),
+);
+
+// The preset's version is a jest.fn, which would record each of the scheduler's millions of calls.
+performance.now = Date.now;
+
 // React's development build captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 8;
 
