@@ -32,7 +32,7 @@ const MIN_RANGE_DAY_COUNT = 3;
 export function describeSchedule(
   t: TFunction,
   dateLocale: DateLocale,
-  {intervals}: Schedule,
+  {intervals}: Pick<Schedule, 'intervals'>,
 ): string {
   const wholeDays = intervals.filter(isWholeDay).flatMap(({days}) => days);
   if (new Set(wholeDays).size === WEEKDAYS.length) {
@@ -50,7 +50,9 @@ export function describeSchedule(
 }
 
 /** Returns a function that gives a schedule's hours as a line of its own: "On weekdays, 08:00 to 18:00". */
-export function useFormatSchedule(): (schedule: Schedule) => string {
+export function useFormatSchedule(): (
+  schedule: Pick<Schedule, 'intervals'>,
+) => string {
   const {t} = useTranslation();
   const {dateLocale} = useFormatter();
   return schedule =>

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {AccessCheckScreen} from '../screens/accessCheck/AccessCheckScreen';
+import {AccessHoldersScreen} from '../screens/accessHolders/AccessHoldersScreen';
 import {AccountScreen} from '../screens/account/AccountScreen';
 import {PasswordChangeScreen} from '../screens/account/PasswordChangeScreen';
 import {TwoStepScreen} from '../screens/account/TwoStepScreen';
@@ -53,6 +54,7 @@ export function renderDetailScreens() {
       <Stack.Screen name="CardHistory" component={CardHistoryScreen} />
       <Stack.Screen name="CardImport" component={CardImportScreen} />
       <Stack.Screen name="AccessCheck" component={AccessCheckScreen} />
+      <Stack.Screen name="AccessHolders" component={AccessHoldersScreen} />
       <Stack.Screen name="LevelEditor" component={LevelEditorScreen} />
       <Stack.Screen name="LevelCards" component={LevelCardsScreen} />
       <Stack.Screen name="CalendarEntry" component={CalendarEntryScreen} />

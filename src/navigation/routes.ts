@@ -15,6 +15,7 @@ import type {AccessCheckInput} from '../queries/accessCheck';
 
 /** Screens that open over a list. Every area's stack has all of them, so Back always returns to the opener. */
 export type DetailParamList = {
+  AccessHolders: {accessPointId: string};
   AuditEntryDetail: {entry: AuditEntry};
   AuditHistory: {range: DateRange};
   DoorDetail: {doorId: string};

@@ -8,12 +8,14 @@ import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useApi} from '../session/sessionScope';
 import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
 
-/** No socket message reports a new audit entry, so the list reloads whenever its screen comes into view. */
+export const AUDIT_ENTRIES_QUERY_KEY = ['auditEntries'];
+
+/** Only an open audit list follows new entries, so the query reloads whenever its screen comes into view. */
 export function useAuditEntries(query: AuditQuery) {
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGING_OPTIONS,
-    queryKey: ['auditEntries', query],
+    queryKey: [...AUDIT_ENTRIES_QUERY_KEY, query],
     queryFn: ({pageParam}) =>
       listAuditEntries(api, {...query, cursor: pageParam}),
     select: data => flattenPages(data),

@@ -24,15 +24,14 @@ export async function resolveScope(
     return {scope: {door, eventTypes}, scopePermissions: []};
   }
 
-  const {currentName, latestEventName} = await findCardholderNames(
+  const {cardName, latestEventName} = await findCardholderNames(
     database,
     cardId,
     actor,
   );
   // An operator without cards.view knows a cardholder only from the events.
   const name =
-    (hasPermission(actor, 'cards.view') ? currentName : null) ??
-    latestEventName;
+    (hasPermission(actor, 'cards.view') ? cardName : null) ?? latestEventName;
   if (name === null) {
     throw new ProblemError('UNKNOWN_CARD', `No card has id "${cardId}"`);
   }

@@ -15,7 +15,7 @@ export async function findAccessPointName(
   return rows[0]?.name;
 }
 
-/** `currentName` is null for a deleted card, and `latestEventName` for a card without events. */
+/** `cardName` is the last name that the card had, deleted or not. `latestEventName` is null for a card without events. */
 export async function findCardholderNames(
   database: Queryable,
   cardId: string,
@@ -23,11 +23,12 @@ export async function findCardholderNames(
 ) {
   return getOnlyRow(
     await database.query<{
-      currentName: string | null;
+      cardName: string | null;
       latestEventName: string | null;
     }>(
       `SELECT
-         (SELECT first_name || ' ' || last_name FROM cards WHERE id = $1) AS "currentName",
+         (SELECT first_name || ' ' || last_name FROM card_history WHERE card_id = $1
+           ORDER BY ended_at DESC, started_at DESC LIMIT 1) AS "cardName",
          (SELECT cardholder_name FROM events WHERE card_id = $1 AND ${createSiteCondition('site_id', '$2')}
            ORDER BY time DESC, id DESC LIMIT 1) AS "latestEventName"`,
       [cardId, siteIds],

@@ -1,21 +1,29 @@
-import {useCallback} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {AuditEntry} from '../../api/audit';
 import {convertToAuditQuery, type AuditFilter} from './auditModel';
 import {useDaySections} from '../common/useDaySections';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useArea} from '../../navigation/areaContext';
 import {useAuditEntries} from '../../queries/audit';
 import {loadNextPage} from '../../queries/paging';
+import {useLiveAuditEntries} from '../../realtime/useLiveAuditEntries';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useSession} from '../../session/sessionScope';
+import {radii, spacing} from '../../theme';
 import {
+  Button,
   EmptyState,
   ErrorBanner,
   GroupedList,
   QueryPlaceholder,
+  type GroupedListHandle,
 } from '../common';
 import {FixedContent, ScrollContent} from '../layout';
 import {AuditEntryRow} from './AuditEntryRow';
+
+const MAX_TOP_OFFSET = 30;
 
 type Props = {
   filter: AuditFilter;
@@ -25,11 +33,17 @@ type Props = {
 };
 
 export function AuditEntryList({filter, onClearFilter, onOpenEntry}: Props) {
+  const {t} = useTranslation();
   const isOnline = useIsOnline();
   const {openDetail} = useArea();
-  const entries = useAuditEntries(
-    convertToAuditQuery(filter, useSession().timeZone),
-  );
+  const search = useDebouncedValue(filter.search);
+  const query = convertToAuditQuery({...filter, search}, useSession().timeZone);
+  const entries = useAuditEntries(query);
+  const filterKey = JSON.stringify(query);
+  const listRef = useRef<GroupedListHandle>(null);
+  // New rows would move those that the operator is reading. Another filter starts at the top.
+  const [scrolledFilterKey, setScrolledFilterKey] = useState<string>();
+  const hasArrivals = useLiveAuditEntries(scrolledFilterKey === filterKey);
   const sections = useDaySections(entries.data);
   const openEntry = useCallback(
     (entry: AuditEntry) =>
@@ -42,6 +56,11 @@ export function AuditEntryList({filter, onClearFilter, onOpenEntry}: Props) {
     ),
     [onOpenEntry, openEntry],
   );
+
+  function showArrivals() {
+    listRef.current?.scrollToTop();
+    setScrolledFilterKey(undefined);
+  }
 
   if (!entries.data?.length) {
     return (
@@ -64,14 +83,34 @@ export function AuditEntryList({filter, onClearFilter, onOpenEntry}: Props) {
           <ErrorBanner error={entries.error} onRetry={retry} />
         </FixedContent>
       )}
-      <GroupedList
-        filterKey={JSON.stringify(filter)}
-        sections={sections}
-        renderRow={renderRow}
-        onRefresh={entries.refetch}
-        isLoadingMore={entries.isFetchingNextPage}
-        onEndReached={() => loadNextPage(entries)}
-      />
+      <View style={styles.list}>
+        <GroupedList
+          ref={listRef}
+          testID="audit-list"
+          filterKey={filterKey}
+          sections={sections}
+          renderRow={renderRow}
+          onRefresh={entries.refetch}
+          isLoadingMore={entries.isFetchingNextPage}
+          onEndReached={() => loadNextPage(entries)}
+          onScroll={({nativeEvent}) =>
+            setScrolledFilterKey(
+              nativeEvent.contentOffset.y > MAX_TOP_OFFSET
+                ? filterKey
+                : undefined,
+            )
+          }
+        />
+        {hasArrivals && (
+          <Button
+            label={t('audit.arrivals')}
+            icon="arrowUp"
+            isCompact
+            onPress={showArrivals}
+            style={styles.arrivalsButton}
+          />
+        )}
+      </View>
     </>
   );
 }
@@ -93,3 +132,14 @@ function NoEntriesState({filter, onClearFilter}: Props) {
     <EmptyState icon="audit" {...t('audit.empty', {returnObjects: true})} />
   );
 }
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  arrivalsButton: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,13 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AuditFilter} from './auditModel';
-import {findMatchingPreset, type DateRange} from '../../domain/dateRange';
-import {useFormatter} from '../../i18n/useFormatter';
 import {useAuditOperators} from '../../queries/audit';
 import {listKeys} from '../../utils/records';
-import {Chip, ChipRow, FilterChip, OptionSheet} from '../common';
+import {
+  Chip,
+  ChipRow,
+  DateRangeSheet,
+  FilterChip,
+  OptionSheet,
+  SearchField,
+} from '../common';
+import {useDescribeRange} from '../common/useDescribeRange';
 import {FixedContent} from '../layout';
-import {AuditRangeSheet} from './AuditRangeSheet';
 import {ICON_BY_AUDIT_AREA} from './presentation';
 
 const AUDIT_AREAS = listKeys(ICON_BY_AUDIT_AREA);
@@ -18,15 +23,10 @@ type Props = {filter: AuditFilter; onChange: (filter: AuditFilter) => void};
 
 export function AuditFilterBar({filter, onChange}: Props) {
   const {t} = useTranslation();
-  const {formatDateRange, getLocalDate} = useFormatter();
+  const describeRange = useDescribeRange();
   const operators = useAuditOperators();
   const [openSheet, setOpenSheet] = useState<FilterName>();
   const closeSheet = () => setOpenSheet(undefined);
-
-  function describeRange(range: DateRange): string {
-    const preset = findMatchingPreset(range, getLocalDate());
-    return preset ? t(`dateRange.presets.${preset}`) : formatDateRange(range);
-  }
 
   function renderFilterChip(name: FilterName, valueText: string | undefined) {
     return (
@@ -45,6 +45,11 @@ export function AuditFilterBar({filter, onChange}: Props) {
 
   return (
     <FixedContent>
+      <SearchField
+        label={t('audit.search')}
+        value={filter.search ?? ''}
+        onChangeText={search => onChange({...filter, search})}
+      />
       <ChipRow isLastChipSelected={filter.range !== undefined}>
         <Chip
           label={t('common.all')}
@@ -95,7 +100,10 @@ export function AuditFilterBar({filter, onChange}: Props) {
         value={filter.area ?? null}
         onChange={area => onChange({...filter, area: area ?? undefined})}
       />
-      <AuditRangeSheet
+      <DateRangeSheet
+        title={t('audit.filters.time')}
+        applyLabel={t('audit.filters.apply')}
+        clearLabel={t('audit.filters.anyTime')}
         isVisible={openSheet === 'time'}
         onClose={closeSheet}
         value={filter.range}

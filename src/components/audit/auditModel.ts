@@ -7,15 +7,17 @@ import {
 } from '../../domain/dateRange';
 
 export type AuditFilter = {
+  search?: string;
   operatorId?: string;
   area?: Schemas['AuditArea'];
   range?: DateRange;
 };
 
 export function convertToAuditQuery(
-  {range, ...query}: AuditFilter,
+  {range, search, ...fields}: AuditFilter,
   timeZone: string,
 ): AuditQuery {
+  const query = {...fields, search: search?.trim() || undefined};
   if (!range) {
     return query;
   }

@@ -1,15 +1,26 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Card} from '../../api/cards';
+import type {DeletedCardholder} from '../../api/history';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useCardSearch} from '../../queries/cards';
-import {BottomSheet, NoResultsState, SearchField} from '../common';
+import {
+  BottomSheet,
+  NoResultsState,
+  SearchField,
+  SegmentedControl,
+} from '../common';
 import {FixedContent} from '../layout';
 import {CardList} from './CardList';
+import {DeletedCardholderList} from './DeletedCardholderList';
+
+const LIST_NAMES = ['current', 'deleted'] as const;
 
 type PickerProps = {
   selectedCardId: string | undefined;
   onPick: (card: Card) => void;
+  /** Adds a list of the deleted cardholders. */
+  onPickDeleted?: (cardholder: DeletedCardholder) => void;
 };
 
 type Props = PickerProps & {isVisible: boolean; onClose: () => void};
@@ -18,6 +29,7 @@ type Props = PickerProps & {isVisible: boolean; onClose: () => void};
 export function CardPickerSheet({
   selectedCardId,
   onPick,
+  onPickDeleted,
   ...sheetProps
 }: Props) {
   const {t} = useTranslation();
@@ -29,16 +41,26 @@ export function CardPickerSheet({
           onPick(card);
           sheetProps.onClose();
         }}
+        onPickDeleted={
+          onPickDeleted &&
+          (cardholder => {
+            onPickDeleted(cardholder);
+            sheetProps.onClose();
+          })
+        }
       />
     </BottomSheet>
   );
 }
 
-function CardPicker({selectedCardId, onPick}: PickerProps) {
+function CardPicker({selectedCardId, onPick, onPickDeleted}: PickerProps) {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText);
   const cardSearch = useCardSearch({search});
+  const [listName, setListName] =
+    useState<(typeof LIST_NAMES)[number]>('current');
+  const noResults = <NoResultsState onClear={() => setSearchText('')} />;
   return (
     <>
       <FixedContent>
@@ -47,14 +69,34 @@ function CardPicker({selectedCardId, onPick}: PickerProps) {
           value={searchText}
           onChangeText={setSearchText}
         />
+        {onPickDeleted && (
+          <SegmentedControl
+            label={t('accessHolders.picker.label')}
+            options={LIST_NAMES.map(value => ({
+              value,
+              label: t(`accessHolders.picker.${value}`),
+            }))}
+            value={listName}
+            onChange={setListName}
+          />
+        )}
       </FixedContent>
-      <CardList
-        cardSearch={cardSearch}
-        filterKey={search}
-        selectedCardId={selectedCardId}
-        noResults={<NoResultsState onClear={() => setSearchText('')} />}
-        onPress={onPick}
-      />
+      {onPickDeleted && listName === 'deleted' ? (
+        <DeletedCardholderList
+          search={search}
+          selectedCardId={selectedCardId}
+          noResults={noResults}
+          onPress={onPickDeleted}
+        />
+      ) : (
+        <CardList
+          cardSearch={cardSearch}
+          filterKey={search}
+          selectedCardId={selectedCardId}
+          noResults={noResults}
+          onPress={onPick}
+        />
+      )}
     </>
   );
 }

@@ -17,6 +17,8 @@ type Props = {
   subtitleColor?: string;
   /** A warning on a line of its own, which a long `subtitle` cannot truncate. */
   note?: string;
+  /** Further lines below `subtitle`, which are never truncated. */
+  details?: ReactNode;
   /** An IconBadge or a photo. */
   leading?: ReactNode;
   /** Content inside the pressable area, such as a StatusPill. */
@@ -40,6 +42,7 @@ export function ListRow({
   subtitle,
   subtitleColor = colors.foregroundSecondary,
   note,
+  details,
   leading,
   trailing,
   action,
@@ -77,6 +80,7 @@ export function ListRow({
               {subtitle}
             </AppText>
           )}
+          {details}
           {note !== undefined && (
             <AppText variant="label" color={colors.statusWarning}>
               {note}

@@ -8,6 +8,7 @@ export {ButtonStack} from './ButtonStack';
 export {Chip, ChipGroup, ChipRow, FilterChip} from './Chip';
 export {ConfirmationSheet} from './ConfirmationSheet';
 export {DateRangeField} from './DateRangeField';
+export {DateRangeSheet} from './DateRangeSheet';
 export {DateTimeField} from './DateTimeField';
 export {DiscardGuard, DiscardPromptProvider} from './DiscardGuard';
 export {EmptyState, NoResultsState, UnavailableState} from './EmptyState';

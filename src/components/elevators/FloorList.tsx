@@ -12,6 +12,7 @@ import {useActionAvailability} from '../../queries/commands';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
+import {FloorHoldersLink} from '../accessHolders';
 import {
   CommandFailures,
   CommandSheet,
@@ -99,7 +100,12 @@ export function FloorList({cab, onRefresh}: Props) {
           />
         )}
         onRefresh={onRefresh}
-        ListFooterComponent={<FloorPlans floors={cab.floors} />}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <FloorHoldersLink floors={cab.floors} />
+            <FloorPlans floors={cab.floors} />
+          </View>
+        }
         ListHeaderComponent={
           <View style={styles.header}>
             {faults.map(fault => (
@@ -143,6 +149,7 @@ export function FloorList({cab, onRefresh}: Props) {
 
 const styles = StyleSheet.create({
   header: {gap: spacing.md, paddingBottom: spacing.md},
+  footer: {gap: spacing.lg},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   button: {flexGrow: 1, paddingHorizontal: spacing.sm},
 });

@@ -92,6 +92,12 @@ function CardholderScope({value, onChange}: ChoiceProps) {
         onPick={card =>
           changeCardholder({cardId: card.id, name: getCardholderName(card)})
         }
+        onPickDeleted={holder =>
+          changeCardholder({
+            cardId: holder.cardId,
+            name: getCardholderName(holder),
+          })
+        }
         onClose={() => setIsPickerOpen(false)}
       />
     </>

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {DoorHoldersLink} from '../../components/accessHolders';
 import {IconButton, ItemPlaceholder} from '../../components/common';
 import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
 import {RecentEvents} from '../../components/events';
@@ -58,6 +59,7 @@ export function DoorDetailScreen({
         <DoorStatus door={door} />
         <DoorControls door={door} />
         <DoorPlan door={door} />
+        <DoorHoldersLink doorId={doorId} />
         <RecentEvents title={door.name} sourceId={doorId} />
       </ScrollContent>
     </DetailScreen>

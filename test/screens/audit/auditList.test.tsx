@@ -3,8 +3,11 @@ import type {AuditEntry} from '../../../src/api/audit';
 import {buildAuditEntry} from '../../support/auditBuilders';
 import {createAuditServer, openAuditTrail} from '../../support/auditFixtures';
 import {buildPage} from '../../support/builders';
+import type {FakeServer} from '../../support/fakeServer';
 import {
   advanceTime,
+  deliverMessages,
+  fillField,
   openArea,
   pressButton,
   pressToggle,
@@ -142,6 +145,49 @@ describe('the audit trail', () => {
 
     await openArea('Audit');
 
+    expect(screen.getByText('Card deleted')).toBeOnTheScreen();
+  });
+});
+
+describe('the audit search', () => {
+  it('sends the typed words', async () => {
+    const {getLastQuery} = await openAuditTrail();
+
+    fillField('Search by door, person or level', 'server room ');
+    await advanceTime();
+
+    expect(getLastQuery()).toEqual({search: 'server room'});
+  });
+});
+
+describe('a new audit entry', () => {
+  async function announceDeletion({server}: {server: FakeServer}) {
+    createAuditServer([buildAuditEntry({action: 'deleteCard'})], server);
+    await deliverMessages(server, {kind: 'audit', siteIds: []});
+    await advanceTime(1000);
+  }
+
+  it('appears by itself', async () => {
+    await announceDeletion(await openAuditTrail());
+
+    expect(screen.getByText('Card deleted')).toBeOnTheScreen();
+  });
+
+  it('waits behind a button while the list is scrolled', async () => {
+    const trail = await openAuditTrail();
+    fireEvent.scroll(screen.getByTestId('audit-list'), {
+      nativeEvent: {
+        contentOffset: {x: 0, y: 100},
+        contentSize: {width: 400, height: 2000},
+        layoutMeasurement: {width: 400, height: 800},
+      },
+    });
+
+    await announceDeletion(trail);
+
+    expect(screen.queryByText('Card deleted')).not.toBeOnTheScreen();
+    await pressButton('New entries');
+    await advanceTime(1000);
     expect(screen.getByText('Card deleted')).toBeOnTheScreen();
   });
 });

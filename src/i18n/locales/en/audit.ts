@@ -7,12 +7,14 @@ export const audit = {
   },
   noMatches: {
     title: 'No entries match',
-    message: 'Try another operator, area or period.',
+    message: 'Try another search, operator, area or period.',
   },
   noSelection: {
     title: 'Select an entry',
     message: 'See who did it and what changed.',
   },
+  search: 'Search by door, person or level',
+  arrivals: 'New entries',
   filters: {
     operator: 'Operator',
     area: 'Area',

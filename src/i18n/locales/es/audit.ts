@@ -8,12 +8,14 @@ export const audit = {
   },
   noMatches: {
     title: 'Ninguna entrada coincide',
-    message: 'Pruebe con otro operador, área o periodo.',
+    message: 'Pruebe con otra búsqueda, operador, área o periodo.',
   },
   noSelection: {
     title: 'Seleccione una entrada',
     message: 'Verá quién lo hizo y qué cambió.',
   },
+  search: 'Puerta, persona o nivel',
+  arrivals: 'Entradas nuevas',
   filters: {
     operator: 'Operador',
     area: 'Área',

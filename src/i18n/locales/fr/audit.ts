@@ -8,12 +8,15 @@ export const audit = {
   },
   noMatches: {
     title: 'Aucune entrée ne correspond',
-    message: 'Essayez un autre opérateur, un autre domaine ou d’autres dates.',
+    message:
+      'Essayez une autre recherche, un autre opérateur, un autre domaine ou d’autres dates.',
   },
   noSelection: {
     title: 'Sélectionnez une entrée',
     message: 'Voyez son auteur et ce qui a changé.',
   },
+  search: 'Porte, personne ou niveau',
+  arrivals: 'Nouvelles entrées',
   filters: {
     operator: 'Opérateur',
     area: 'Domaine',

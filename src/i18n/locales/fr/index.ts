@@ -1,4 +1,5 @@
 export {accessCheck} from './accessCheck';
+export {accessHolders} from './accessHolders';
 export {account} from './account';
 export {alarmComments} from './alarmComments';
 export {alerts} from './alerts';

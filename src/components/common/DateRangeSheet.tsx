@@ -2,16 +2,31 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getPresetRange, type DateRange} from '../../domain/dateRange';
 import {useFormatter} from '../../i18n/useFormatter';
-import {BottomSheet, Button, ButtonStack, DateRangeField} from '../common';
+import {BottomSheet} from './BottomSheet';
+import {Button} from './Button';
+import {ButtonStack} from './ButtonStack';
+import {DateRangeField} from './DateRangeField';
 
 type Props = {
   isVisible: boolean;
   onClose: () => void;
+  title: string;
+  applyLabel: string;
+  /** For the button that removes the range. */
+  clearLabel: string;
   value: DateRange | undefined;
   onChange: (range: DateRange | undefined) => void;
 };
 
-export function AuditRangeSheet({isVisible, onClose, value, onChange}: Props) {
+export function DateRangeSheet({
+  isVisible,
+  onClose,
+  title,
+  applyLabel,
+  clearLabel,
+  value,
+  onChange,
+}: Props) {
   const {t} = useTranslation();
   const {getLocalDate} = useFormatter();
   const [editedRange, setEditedRange] = useState<DateRange>();
@@ -28,16 +43,16 @@ export function AuditRangeSheet({isVisible, onClose, value, onChange}: Props) {
       isVisible={isVisible}
       onClose={onClose}
       onHidden={() => setEditedRange(undefined)}
-      title={t('audit.filters.time')}
+      title={title}
       footer={
         <ButtonStack>
           <Button
-            label={t('audit.filters.apply')}
+            label={applyLabel}
             isDisabled={isReversed}
             onPress={() => applyRange(range)}
           />
           <Button
-            label={t('audit.filters.anyTime')}
+            label={clearLabel}
             variant="secondary"
             onPress={() => applyRange(undefined)}
           />

@@ -1,0 +1,3 @@
+export {AccessHolderFilters} from './AccessHolderFilters';
+export {DoorHoldersLink, FloorHoldersLink} from './AccessHolderLinks';
+export {AccessHolderList} from './AccessHolderList';

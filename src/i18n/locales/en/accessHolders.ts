@@ -1,0 +1,43 @@
+export const accessHolders = {
+  title: 'Who has access',
+  pastTitle: 'Who had access',
+  linkHint: 'People, levels and hours',
+  chooseFloor: 'Choose a floor',
+  now: 'Now',
+  period: 'Past period',
+  applyPeriod: 'Show who had access',
+  showNow: 'Show who has access now',
+  count_one: '{{count, number}} person',
+  count_other: '{{count, number}} people',
+  partialCount_one: 'More than {{count, number}} person',
+  partialCount_other: 'More than {{count, number}} people',
+  since: 'Since {{start}}',
+  until: 'Until {{end}}',
+  lastEntry: 'Last entry: {{day}}, {{time}}',
+  noEntry: 'No entry on record',
+  deleted: 'Card deleted',
+  report: 'Create a report',
+  partlyCovered: 'The history covers only this part of the period.',
+  empty: {
+    title: 'Nobody has access',
+    message: 'Add it to an access level that has valid cards.',
+  },
+  emptyPeriod: {
+    title: 'Nobody had access',
+    message: 'No valid card had a level for it in this period.',
+  },
+  beforeHistory: {
+    title: 'No history for this period',
+    message: 'The history starts on {{date}}. Choose a later period.',
+  },
+  picker: {
+    label: 'Cardholders to list',
+    current: 'Current',
+    deleted: 'Deleted',
+    deletedOn: 'Deleted on {{date}}',
+    empty: {
+      title: 'No deleted cardholders',
+      message: 'The holder of a deleted card appears here.',
+    },
+  },
+};
