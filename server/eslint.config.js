@@ -22,7 +22,7 @@ const LAYERS = [
     'video',
   ],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],
-  ['rollCalls'],
+  ['alerts', 'rollCalls'],
   ['realtime', 'pruning'],
   ['api', 'cli'],
 ];

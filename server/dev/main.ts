@@ -16,6 +16,7 @@ import {demoInstallation} from './demoInstallation.js';
 import {readDevEnvironment} from './environment.js';
 import {startMailSink} from './mail/mailSink.js';
 import {createMailRouter} from './mail/routes.js';
+import {startWebhookSink} from './mail/webhookSink.js';
 import {seedDemoData} from './seed/demoData.js';
 import {markSeedFinished, prepareDevDatabase} from './seed/devDatabase.js';
 import {readDevLogins, seedOperators} from './seed/operators.js';
@@ -32,6 +33,9 @@ const cleanupSteps: (() => unknown)[] = [];
 async function startDevServer(): Promise<ReadyMessage> {
   const mailSink = await startMailSink();
   cleanupSteps.push(mailSink.stop);
+
+  const webhookSink = await startWebhookSink();
+  cleanupSteps.push(webhookSink.stop);
 
   const environment = {
     LOG_LEVEL: 'warn',
@@ -54,6 +58,10 @@ async function startDevServer(): Promise<ReadyMessage> {
     config,
     logger: createLogger(config.logLevel),
     installation: demoInstallation,
+    webhooks: [
+      webhookSink.createWebhook('guards-chat', 'Guards’ chat'),
+      webhookSink.createWebhook('failing-pager', 'Pager (always fails)'),
+    ],
     adapters: simulator.adapters,
     onInstanceLockLost: exitOnInstanceLockLost,
     browserOrigins: settings.browserOrigins,
@@ -75,7 +83,7 @@ async function startDevServer(): Promise<ReadyMessage> {
 
   const controlServer = createServer(
     createControlApi(simulator, generator, server.context.logger).use(
-      createMailRouter(mailSink),
+      createMailRouter(mailSink, webhookSink),
     ),
   );
   const simulatorPort = await listenOnPort(
@@ -104,7 +112,7 @@ function formatUrl(host: string, port: number): string {
 function printAddressesAndLogins({apiUrl, simulatorUrl}: ReadyMessage): void {
   console.log(`API        ${apiUrl}`);
   console.log(`Simulator  ${simulatorUrl}`);
-  console.log(`Mail       ${simulatorUrl}/inbox`);
+  console.log(`Inbox      ${simulatorUrl}/inbox`);
   for (const {username, password} of readDevLogins()) {
     console.log(`Login      ${username} / ${password}`);
   }

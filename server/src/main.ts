@@ -14,6 +14,7 @@ import {startServer} from './server.js';
 import {createAdapters} from './siteFile/adapters.js';
 import {createHardware, createInstallation} from './siteFile/conversion.js';
 import {loadSiteFile} from './siteFile/load.js';
+import {readWebhooks} from './siteFile/webhooks.js';
 
 const ADAPTER_CONNECTION_COUNT = 2;
 
@@ -36,6 +37,7 @@ async function startProductionServer(
     logger,
     installation: createInstallation(siteFile),
     hardware: createHardware(siteFile),
+    webhooks: readWebhooks(siteFile.webhooks, process.env),
     adapters: createAdapters(siteFile, process.env, {
       database: adapterDatabase,
       logger,
@@ -59,7 +61,7 @@ async function startProductionServer(
 /** Validates the files now, so that a mistake shows before a failover. The start reads them again, as they may be months newer. */
 function waitAsStandby(config: Config, logger: Logger) {
   loadTransportSecurity(process.env);
-  loadSiteFile(process.env);
+  readWebhooks(loadSiteFile(process.env).webhooks, process.env);
   logger.info('Waiting for the instance lock');
   return waitForInstanceLock(config.databaseUrl, logger);
 }

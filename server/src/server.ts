@@ -3,6 +3,7 @@ import {createServer as createHttpsServer} from 'node:https';
 import type {Logger} from 'pino';
 import {refreshAllLevelGrants} from './accessLevels/grantRefresh.js';
 import type {Adapters} from './adapters/types.js';
+import {startAlerts} from './alerts/alerts.js';
 import {createApp} from './api/app.js';
 import type {AppContext} from './api/context.js';
 import {startAuditPublisher} from './audit/publisher.js';
@@ -32,6 +33,7 @@ import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
 import type {Installation} from './installation/definition.js';
 import {NO_HARDWARE, type Hardware} from './installation/hardware.js';
+import type {Webhook} from './installation/webhook.js';
 import {startJobs} from './jobs/jobs.js';
 import {startPruning} from './pruning/pruning.js';
 import {addCardPayloads} from './realtime/cardPayloads.js';
@@ -54,6 +56,7 @@ type ServerOptions = TransportSecurity & {
   logger: Logger;
   installation: Installation;
   hardware?: Hardware;
+  webhooks?: Webhook[];
   adapters: Adapters;
   /** The lock that a standby has acquired. Without it, the start fails if another process holds the lock. */
   instanceLock?: InstanceLock;
@@ -132,6 +135,7 @@ export async function startServer(
       deferredWrites,
       sessions,
       installation,
+      webhooks: options.webhooks ?? [],
       adapters,
       realtime,
       calendar: await loadCalendar(database),
@@ -152,7 +156,13 @@ export async function startServer(
     const jobs = await startJobs(baseContext);
     cleanupSteps.push(jobs.stop);
 
-    const events = await startEventPipeline(baseContext);
+    const alerts = await startAlerts(baseContext, jobs);
+    cleanupSteps.push(alerts.stop);
+
+    const events = await startEventPipeline({
+      ...baseContext,
+      onEventsWritten: alerts.queueEvents,
+    });
     cleanupSteps.push(events.stop);
     await applyInstallation(
       events,
@@ -190,6 +200,7 @@ export async function startServer(
 
     const context: AppContext = {
       ...baseContext,
+      alerts,
       events,
       equipment,
       equipmentStatus,

@@ -39,6 +39,9 @@ function createAuditLabels(t: TFunction): AuditLabels {
         ...t('events.types', {returnObjects: true}),
         alarms: t('events.filters.allAlarms'),
       },
+      minPriority: Object.fromEntries(
+        Object.values(t('events.priorities', {returnObjects: true})).entries(),
+      ),
     },
     yes: t('audit.yes'),
     no: t('audit.no'),

@@ -1,7 +1,18 @@
 import escapeHtml from 'escape-html';
 import type {MailListItem} from './routes.js';
+import type {WebhookCall} from './webhookSink.js';
 
-export function renderInboxPage(messages: MailListItem[]): string {
+export function renderInboxPage(
+  messages: MailListItem[],
+  calls: WebhookCall[],
+): string {
+  const items = [...messages, ...calls]
+    .sort((left, right) => right.receivedAt.localeCompare(left.receivedAt))
+    .map((item, index) =>
+      'webhookId' in item
+        ? renderCall(item, index)
+        : renderMessage(item, index),
+    );
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -13,11 +24,12 @@ export function renderInboxPage(messages: MailListItem[]): string {
   summary { cursor: pointer; font-weight: 600 }
   p { color: #aab2c2 }
   a { color: #cbbfff }
+  pre { overflow-x: auto }
   iframe { width: 100%; height: 290px; border: 0; border-radius: 8px; background: white }
 </style>
 <h1>Dev inbox</h1>
-<p>Mail from the dev server stops here. An address that starts with “unknown” is refused.</p>
-${messages.map(renderMessage).join('') || '<p>No mail yet. Send a report from the app, then reload this page.</p>'}
+<p>Mail and webhook calls from the dev server stop here. An address that starts with “unknown” is refused, and so is a webhook whose id starts with “failing”.</p>
+${items.join('') || '<p>Nothing yet. Send a report or a test alert from the app, then reload this page.</p>'}
 </html>`;
 }
 
@@ -31,5 +43,13 @@ function renderMessage(message: MailListItem, index: number): string {
   <p>To ${escapeHtml(message.recipients.join(', '))} · ${message.receivedAt}</p>
   <iframe sandbox title="Message" srcdoc="${escapeHtml(message.html)}"></iframe>
   ${attachmentLinks.join('')}
+</details>`;
+}
+
+function renderCall(call: WebhookCall, index: number): string {
+  return `<details ${index === 0 ? 'open' : ''}>
+  <summary>${escapeHtml(call.payload.text)}</summary>
+  <p>To webhook ${escapeHtml(call.webhookId)} · ${call.receivedAt} · signature verified · answered ${call.responseStatus}</p>
+  <pre>${escapeHtml(JSON.stringify(call.payload, null, 2))}</pre>
 </details>`;
 }

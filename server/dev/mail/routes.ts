@@ -2,17 +2,26 @@ import express from 'express';
 import {createSinglePage} from '../../src/common/pagination.js';
 import {renderInboxPage} from './inboxPage.js';
 import type {MailSink, ReceivedMail} from './mailSink.js';
+import type {WebhookSink} from './webhookSink.js';
 
 export type MailListItem = ReturnType<typeof describeMail>;
 
-/** Serves the sink's mail as JSON at /mail and as a page at /inbox. */
-export function createMailRouter(sink: MailSink): express.Router {
+/** Serves the mail at /mail and the webhook calls at /webhook-calls as JSON, and both as a page at /inbox. */
+export function createMailRouter(
+  sink: MailSink,
+  webhookSink: WebhookSink,
+): express.Router {
   const router = express.Router();
   router.get('/mail', (_request, response) => {
     response.json(createSinglePage(sink.messages.map(describeMail)));
   });
+  router.get('/webhook-calls', (_request, response) => {
+    response.json(createSinglePage(webhookSink.calls));
+  });
   router.get('/inbox', (_request, response) => {
-    response.send(renderInboxPage(sink.messages.map(describeMail)));
+    response.send(
+      renderInboxPage(sink.messages.map(describeMail), webhookSink.calls),
+    );
   });
   router.get('/mail/:id/attachments/:index', (request, response) => {
     const mail = sink.messages.find(({id}) => id === request.params.id);

@@ -3,6 +3,7 @@ import {DateTime} from 'luxon';
 import type {AppContext} from '../../src/api/context.js';
 import {updateCardUsage} from '../../src/cards/usageRepository.js';
 import type {EquipmentSimulator} from '../simulator/equipmentSimulator.js';
+import {seedAlertRules} from './alertRules.js';
 import {seedCalendar} from './calendar.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
 import {seedLevelsAndCards, seedPortraits} from './cards.js';
@@ -50,6 +51,7 @@ export async function seedDemoData(
   );
   await updateCardUsage(database);
   await seedColleagues(context);
+  await seedAlertRules(context);
   await database.query('ANALYZE');
 }
 

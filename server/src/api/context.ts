@@ -1,6 +1,7 @@
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Adapters} from '../adapters/types.js';
+import type {Alerts} from '../alerts/alerts.js';
 import type {UnknownUsernameLockouts} from '../auth/lockout.js';
 import type {SignInLimiter} from '../auth/rateLimiter.js';
 import type {SessionTracker} from '../auth/sessionTracker.js';
@@ -13,6 +14,7 @@ import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {EquipmentMonitor} from '../equipmentStatus/monitor.js';
 import type {EventPipeline} from '../events/pipeline.js';
 import type {Installation} from '../installation/definition.js';
+import type {Webhook} from '../installation/webhook.js';
 import type {Realtime} from '../realtime/socketServer.js';
 import type {ReportQueue} from '../reports/queue.js';
 import type {RollCallTracker} from '../rollCalls/tracker.js';
@@ -30,6 +32,7 @@ export type AppContext = {
   deferredWrites: DeferredWrites;
   sessions: SessionTracker;
   installation: Installation;
+  webhooks: Webhook[];
   adapters: Adapters;
   realtime: Realtime;
   calendar: Calendar;
@@ -42,6 +45,7 @@ export type AppContext = {
   /** Origins whose pages may call the API and embed the video player. Production has none. */
   browserOrigins: string[];
   getApiVersion: () => string;
+  alerts: Alerts;
   events: EventPipeline;
   equipment: EquipmentSupervisor;
   equipmentStatus: EquipmentMonitor;

@@ -58,6 +58,11 @@ export const AREA_BY_AUDIT_ACTION = {
   updateFloorPlan: 'floorPlans',
   deleteFloorPlan: 'floorPlans',
 
+  createAlertRule: 'alerts',
+  updateAlertRule: 'alerts',
+  deleteAlertRule: 'alerts',
+  testAlertRule: 'alerts',
+
   requestReport: 'reports',
   downloadReport: 'reports',
 

@@ -16,6 +16,7 @@ export const permissionSchema = z
     'levels.assign',
     'calendar.edit',
     'plans.edit',
+    'alerts.edit',
     'reports.request',
     'reports.administer',
     'video.view',

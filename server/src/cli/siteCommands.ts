@@ -6,6 +6,7 @@ import {StartupError} from '../runtime/startupError.js';
 import {checkEquipment} from '../siteFile/adapters.js';
 import {loadSiteFile} from '../siteFile/load.js';
 import type {SiteFile} from '../siteFile/schema.js';
+import {readWebhooks} from '../siteFile/webhooks.js';
 import {parseArguments, type CliCommand, type CliContext} from './command.js';
 import {runWithDatabase} from './database.js';
 import {checkRemovals, removeCommand} from './removalCommands.js';
@@ -59,6 +60,7 @@ export const siteCommands: CliCommand[] = [
       const {environment, printLine} = context;
       parseArguments(args, 0, {});
       const siteFile = loadSiteFile(environment);
+      readWebhooks(siteFile.webhooks, environment);
       const smtpUrl = parseSmtpUrl(environment);
       const logger = createLogger('warn', process.stderr);
 

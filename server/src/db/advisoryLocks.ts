@@ -15,6 +15,7 @@ export const ADVISORY_LOCK_KEYS = {
   floorPlanWriter: 7_604_012,
   calendarWriter: 7_604_017,
   rollCallWriter: 7_604_032,
+  alertWriter: 7_604_034,
 } as const;
 
 type LockName = Exclude<keyof typeof ADVISORY_LOCK_KEYS, 'instance'>;

@@ -16,7 +16,7 @@ type QueueOptions = PgBoss.RetryOptions &
 /** A job is dropped if the queue has one with its `id`, or with its `singletonKey` in the same `singletonSeconds` slot. */
 type NewJob<Data> = {data: Data} & Pick<
   PgBoss.JobInsert,
-  'id' | 'startAfter' | 'singletonKey' | 'singletonSeconds'
+  'id' | 'priority' | 'startAfter' | 'singletonKey' | 'singletonSeconds'
 >;
 
 export type JobAttempt = {

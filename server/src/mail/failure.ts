@@ -59,9 +59,13 @@ export function classifyMailError(error: unknown): MailFailure {
   };
 }
 
+export function isCertificateErrorCode(code: string): boolean {
+  return CERTIFICATE_ERROR_CODE_PATTERN.test(code);
+}
+
 function getFailureCause(smtpError: SmtpError): MailFailureCause {
   const {code, originalCode = '', command, responseCode, rejected} = smtpError;
-  if (CERTIFICATE_ERROR_CODE_PATTERN.test(originalCode)) {
+  if (isCertificateErrorCode(originalCode)) {
     return 'mailCertificateInvalid';
   }
   // A server that refuses EHLO has no STARTTLS.

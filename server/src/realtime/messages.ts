@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {accessLevelMessageSchema} from '../accessLevels/schemas.js';
 import {auditMessageSchema} from '../audit/schemas.js';
+import {alertChangeMessageSchema} from '../alerts/schemas.js';
 import type {Permission} from '../authorization/permissions.js';
 import type {ResourceSites} from '../authorization/siteAccess.js';
 import {calendarMessageSchema} from '../calendar/schemas.js';
@@ -61,6 +62,7 @@ export const socketMessageSchema = z
     accessLevelMessageSchema,
     auditMessageSchema,
     calendarMessageSchema,
+    alertChangeMessageSchema,
   ])
   .meta({id: 'SocketMessage'});
 
@@ -85,6 +87,8 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   lockdown: 'signedIn',
   rollCall: 'rollCall.run',
   calendar: 'signedIn',
+  alertRules: 'alerts.edit',
+  alertLog: 'alerts.edit',
   card: 'cards.view',
   cardList: 'cards.view',
   accessLevel: 'levels.view',
@@ -109,6 +113,8 @@ export function getMessageSites(message: BroadcastMessage): ResourceSites {
     case 'card':
     case 'cardList':
     case 'accessLevel':
+    case 'alertRules':
+    case 'alertLog':
     case 'calendar':
       return [];
   }

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {DRIVERS_BY_NAME} from '../adapters/drivers.js';
 import type {SiteFile, SiteFileIssue} from './schema.js';
+import {getVariablePrefix} from './webhooks.js';
 
 type Entry<Item> = {path: PropertyKey[]; item: Item};
 
@@ -52,6 +53,14 @@ export function findReferenceIssues(siteFile: SiteFile): SiteFileIssue[] {
     ...findDuplicates(accessPoints, 'relayNumber', item => item.controllerId),
     ...findDuplicates(partitions, 'stateTopic'),
     ...findDuplicates(partitions, 'commandTopic'),
+    // Two ids that differ only in case or separator would share their variables.
+    ...findDuplicates(
+      listEntries(
+        ['webhooks'],
+        siteFile.webhooks.map(({id}) => ({id: getVariablePrefix(id)})),
+      ),
+      'id',
+    ),
     ...findUnknownReferences(entries, {
       siteId: siteFile.sites,
       controllerId: siteFile.controllers,

@@ -17,6 +17,10 @@ import {
 import {wiringSchema} from '../adapters/wiring.js';
 import {createTextSchema, equipmentIdSchema} from '../common/schemas.js';
 import {scheduleSchema} from '../schedules/schedule.js';
+import {webhookEntrySchema} from './webhooks.js';
+
+/** Each has a delivery worker. */
+const MAX_WEBHOOK_COUNT = 20;
 
 const identityShape = {id: equipmentIdSchema, name: createTextSchema(1, 60)};
 
@@ -117,6 +121,7 @@ export const siteFileSchema = z.strictObject({
       cameras: z.array(cameraSchema).min(1),
     })
     .optional(),
+  webhooks: z.array(webhookEntrySchema).max(MAX_WEBHOOK_COUNT).default([]),
 });
 
 export type SiteFile = z.infer<typeof siteFileSchema>;

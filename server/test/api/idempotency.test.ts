@@ -3,6 +3,7 @@ import type supertest from 'supertest';
 import {describe, expect, it} from 'vitest';
 import {routes} from '../../src/api/routes/index.js';
 import {deleteExpiredIdempotencyKeys} from '../../src/db/idempotencyKeys.js';
+import {createRule, postRule} from '../alerts/fixtures.js';
 import {
   buildClosedEntry,
   createEntry,
@@ -192,6 +193,19 @@ const SETUPS: Record<string, Setup> = {
   async deleteFloorPlan(api) {
     const {id} = await createFloorPlan(server, api);
     return () => api.delete(`/floor-plans/${id}`);
+  },
+  createAlertRule: api => () => postRule(api),
+  async updateAlertRule(api) {
+    const rule = await createRule(api);
+    return () => api.put(`/alert-rules/${rule.id}`).send(rule);
+  },
+  async deleteAlertRule(api) {
+    const {id} = await createRule(api);
+    return () => api.delete(`/alert-rules/${id}`);
+  },
+  async sendTestAlert(api) {
+    const {id} = await createRule(api);
+    return () => api.post(`/alert-rules/${id}/tests`);
   },
   createCalendarEntry: api => () => postEntry(api, CLOSED_ENTRY),
   createCalendarEntries: api => () =>

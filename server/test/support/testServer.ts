@@ -16,6 +16,7 @@ import {createLogger} from '../../src/runtime/logger.js';
 import {startServer} from '../../src/server.js';
 import type {Installation} from '../../src/installation/definition.js';
 import type {Hardware} from '../../src/installation/hardware.js';
+import type {Webhook} from '../../src/installation/webhook.js';
 
 type TestServerOptions = {
   /** An empty database that the caller drops. Defaults to a new one. */
@@ -23,6 +24,7 @@ type TestServerOptions = {
   environment?: NodeJS.ProcessEnv;
   installation?: Installation;
   hardware?: Hardware;
+  webhooks?: Webhook[];
   /** Replaces the simulator's adapters. */
   adapters?: Partial<Adapters>;
   browserOrigins?: string[];
@@ -89,6 +91,7 @@ async function createTestServer(
       logger: createLogger('info', {write: line => logLines.push(line)}),
       installation,
       hardware: options.hardware,
+      webhooks: options.webhooks,
       adapters: {...simulator.adapters, ...options.adapters},
       browserOrigins: options.browserOrigins,
       onInstanceLockLost: error => {

@@ -20,6 +20,7 @@ export const ICON_BY_AUDIT_AREA: Record<AuditEntry['area'], IconName> = {
   cards: 'card',
   levels: 'key',
   calendar: 'calendar',
+  alerts: 'bell',
   floorPlans: 'floorPlan',
   reports: 'file',
   video: 'video',

@@ -7,6 +7,7 @@ export {default as arrowLeft} from 'lucide-react-native/icons/arrow-left';
 export {default as arrowRight} from 'lucide-react-native/icons/arrow-right';
 export {default as arrowUp} from 'lucide-react-native/icons/arrow-up';
 export {default as audit} from 'lucide-react-native/icons/scroll-text';
+export {default as bell} from 'lucide-react-native/icons/bell-ring';
 export {default as bellOff} from 'lucide-react-native/icons/bell-off';
 export {default as building} from 'lucide-react-native/icons/building-2';
 export {default as calendar} from 'lucide-react-native/icons/calendar';

@@ -68,6 +68,7 @@ export const equipmentRoutes = [
     operationId: 'listAccessPoints',
     summary: 'List the names of the doors and floors, without their states',
     access: [
+      'alerts.edit',
       'levels.view',
       'levels.edit',
       'cards.view',

@@ -2,6 +2,7 @@ import type {Route} from '../route.js';
 import {accessRoutes} from './accessChecks.js';
 import {accessLevelRoutes} from './accessLevels.js';
 import {accountRoutes} from './account.js';
+import {alertRoutes} from './alerts.js';
 import {auditRoutes} from './audit.js';
 import {authRoutes} from './auth.js';
 import {calendarRoutes} from './calendar.js';
@@ -45,6 +46,7 @@ export const routes: Route[] = [
   ...calendarRoutes,
   ...floorPlanRoutes,
   ...eventRoutes,
+  ...alertRoutes,
   ...auditRoutes,
   ...historyRoutes,
   ...reportRoutes,

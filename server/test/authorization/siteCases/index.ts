@@ -1,3 +1,4 @@
+import {ALERT_CASES} from './alerts.js';
 import {CALENDAR_CASES} from './calendar.js';
 import {CARD_CASES} from './cards.js';
 import {EQUIPMENT_CASES} from './equipment.js';
@@ -18,6 +19,7 @@ export const ROUTE_CASES: Partial<Record<string, RouteCase>> = {
   getSession: OWN_SESSION,
   signOut: OWN_SESSION,
   revokeSession: OWN_SESSION,
+  ...ALERT_CASES,
   ...CALENDAR_CASES,
   ...CARD_CASES,
   ...EQUIPMENT_CASES,

@@ -56,5 +56,7 @@ export const MESSAGE_CASES: Record<SocketMessage['kind'], MessageCase> = {
   cardList: SHARED_CARDS,
   calendar: {exemption: 'Has no fields'},
   audit: {exemption: 'Has only site ids, which audit/search.test.ts covers'},
+  alertRules: {exemption: 'Has no fields'},
+  alertLog: {exemption: 'Has no fields'},
   accessLevel: {exemption: 'Has only the id of a level'},
 };

@@ -88,6 +88,9 @@ export const operators = {
       edit: 'Edit access levels',
       assign: 'Assign access levels',
     },
+    alerts: {
+      edit: 'Edit alert rules',
+    },
     reports: {
       request: 'Request reports',
       administer: 'Open everyone’s reports',

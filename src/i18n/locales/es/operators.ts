@@ -88,6 +88,9 @@ export const operators = {
       edit: 'Editar niveles de acceso',
       assign: 'Asignar niveles de acceso',
     },
+    alerts: {
+      edit: 'Editar reglas de alerta',
+    },
     reports: {
       request: 'Solicitar informes',
       administer: 'Abrir los informes de todos',

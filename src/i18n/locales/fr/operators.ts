@@ -89,6 +89,9 @@ export const operators = {
       edit: 'Modifier les niveaux d’accès',
       assign: 'Attribuer les niveaux d’accès',
     },
+    alerts: {
+      edit: 'Modifier les règles d’alerte',
+    },
     reports: {
       request: 'Demander des rapports',
       administer: 'Ouvrir les rapports de tous',

@@ -1,0 +1,82 @@
+import {
+  hasSiteAccess,
+  requireSiteAccess,
+} from '../../authorization/siteAccess.js';
+import type {Actor} from '../../authorization/actor.js';
+import {ProblemError} from '../../common/problem.js';
+import {PRIORITY_BY_EVENT_TYPE} from '../../events/eventTypes.js';
+import type {AlertContext} from '../context.js';
+import {isMailRecipient, listRecipients} from '../recipients.js';
+import type {RuleFields} from '../schemas.js';
+
+type ReferenceContext = Pick<AlertContext, 'installation' | 'webhooks'>;
+
+type Reference = {kind: 'site' | 'door' | 'schedule' | 'webhook'; id: string};
+
+/** Lists the ids that the site file lacks. A door outside `rule.siteIds` counts as one, because it can never match. */
+export function listUnknownReferences(
+  rule: RuleFields,
+  {installation, webhooks}: ReferenceContext,
+): Reference[] {
+  function listUnknown(
+    kind: Reference['kind'],
+    ids: string[] | null,
+    targets: {id: string}[],
+  ): Reference[] {
+    const targetIds = new Set(targets.map(({id}) => id));
+    return (ids ?? []).filter(id => !targetIds.has(id)).map(id => ({kind, id}));
+  }
+  return [
+    ...listUnknown('site', rule.siteIds, installation.sites),
+    ...listUnknown(
+      'door',
+      rule.doorIds,
+      installation.doors.filter(({siteId}) => hasSiteAccess(rule, siteId)),
+    ),
+    ...listUnknown(
+      'schedule',
+      rule.schedule && [rule.schedule.scheduleId],
+      installation.schedules,
+    ),
+    ...listUnknown(
+      'webhook',
+      listRecipients(rule).filter(recipient => !isMailRecipient(recipient)),
+      webhooks,
+    ),
+  ];
+}
+
+/** Returns the fields to store. Their `siteIds` never exceed the actor's, so a rule sends only events that its author may view. */
+export function validateRule(
+  actor: Actor,
+  context: ReferenceContext,
+  input: RuleFields,
+): RuleFields {
+  const ownSiteIds =
+    actor.siteIds?.filter(siteId =>
+      context.installation.sites.some(({id}) => id === siteId),
+    ) ?? null;
+  const fields = {...input, siteIds: input.siteIds ?? ownSiteIds};
+  if (fields.siteIds?.length === 0) {
+    requireSiteAccess(actor, null);
+  }
+  requireSiteAccess(actor, fields.siteIds);
+
+  const [reference] = listUnknownReferences(fields, context);
+  if (reference) {
+    throw new ProblemError(
+      'UNKNOWN_ALERT_TARGET',
+      `No ${reference.kind} of the rule's sites has id "${reference.id}"`,
+    );
+  }
+  const excludedType = fields.eventTypes?.find(
+    type => PRIORITY_BY_EVENT_TYPE[type] < fields.minPriority,
+  );
+  if (excludedType) {
+    const message = `${excludedType} is below minPriority ${fields.minPriority}, so it would never match`;
+    throw new ProblemError('INVALID_REQUEST', `eventTypes: ${message}`, {
+      invalidFields: [{path: 'eventTypes', message}],
+    });
+  }
+  return fields;
+}

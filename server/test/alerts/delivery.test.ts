@@ -1,0 +1,344 @@
+import {EventEmitter, once} from 'node:events';
+import type supertest from 'supertest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
+import {startMailSink} from '../../dev/mail/mailSink.js';
+import {startWebhookSink} from '../../dev/mail/webhookSink.js';
+import {deleteMessagesBefore} from '../../src/alerts/delivery/messageRepository.js';
+import {createCard} from '../cards/fixtures.js';
+import {advanceClockByMinutes} from '../support/clock.js';
+import {createEvent, storeEvent} from '../support/events.js';
+import {signInOperator} from '../support/operators.js';
+import {connectSocket} from '../support/sockets.js';
+import {shareTestServer} from '../support/testServer.js';
+import {
+  ADDRESS,
+  createTemporaryRule,
+  getProblems,
+  listMessages,
+  skipRetryDelay,
+  waitForDispatch,
+  waitForMessages,
+} from './fixtures.js';
+
+const SENT = {deliveries: [{status: 'sent'}]};
+
+let pagerStatus = 204;
+const hangingCalls = new EventEmitter();
+const mailSink = await startMailSink();
+const webhookSink = await startWebhookSink(async webhookId => {
+  if (webhookId === 'hanging') {
+    await once(hangingCalls, 'release');
+  }
+  return webhookId === 'pager' ? pagerStatus : 204;
+});
+afterAll(() => Promise.all([mailSink.stop(), webhookSink.stop()]));
+
+const server = shareTestServer({
+  environment: {SMTP_URL: mailSink.smtpUrl, MAIL_FROM: 'lintel@example.com'},
+  webhooks: [
+    {...webhookSink.createWebhook('chat', 'Chat'), bearerToken: 'token'},
+    webhookSink.createWebhook('pager'),
+    webhookSink.createWebhook('hanging'),
+  ],
+});
+let api: supertest.Agent;
+let token: string;
+
+beforeAll(async () => {
+  ({api, token} = await signInOperator(server));
+});
+beforeEach(() => {
+  mailSink.messages.length = 0;
+  webhookSink.calls.length = 0;
+});
+
+describe('an alarm that matches a rule', () => {
+  it('is mailed, with the cardholder', async () => {
+    const {number, lastName} = await createCard(api);
+    const rule = await createTemporaryRule(api);
+
+    await storeEvent(server, {type: 'Duress', cardNumber: number});
+
+    await waitForMessages(api, rule, [SENT]);
+    expect(mailSink.messages).toMatchObject([
+      {
+        recipients: [ADDRESS],
+        content: {subject: expect.stringContaining(lastName)},
+      },
+    ]);
+  });
+
+  it("is posted with a valid signature and the webhook's token", async () => {
+    const rule = await createTemporaryRule(api, {recipients: ['chat']});
+
+    await storeEvent(server);
+
+    await waitForMessages(api, rule, [SENT]);
+    expect(webhookSink.calls).toMatchObject([
+      {
+        headers: {authorization: 'Bearer token'},
+        payload: {
+          type: 'lintel.alert',
+          text: expect.stringContaining('Server room'),
+        },
+      },
+    ]);
+  });
+
+  it('is not queued when its transaction rolls back', async () => {
+    const rule = await createTemporaryRule(api);
+    const write = server.context.events.runInTransaction(
+      async (_transaction, writeEvents) => {
+        await writeEvents([createEvent({sourceId: 'd11'})]);
+        throw new Error('Rollback');
+      },
+    );
+    await expect(write).rejects.toThrow('Rollback');
+
+    await storeEvent(server);
+
+    await waitForMessages(api, rule, [{groups: [{sourceId: 'd12'}]}]);
+  });
+
+  it('reaches the other recipients while one hangs', async () => {
+    onTestFinished(() => void hangingCalls.emit('release'));
+    const hangingRule = await createTemporaryRule(api, {
+      recipients: ['hanging'],
+      eventTypes: ['PanelTamper'],
+    });
+    for (let index = 0; index < 6; index++) {
+      await api.post(`/alert-rules/${hangingRule.id}/tests`).expect(202);
+    }
+    const rule = await createTemporaryRule(api, {recipients: ['chat']});
+
+    await storeEvent(server);
+
+    await waitForMessages(api, rule, [SENT]);
+    expect(hangingCalls.listenerCount('release')).toBe(1);
+  });
+});
+
+describe('a flood', () => {
+  async function startFlood() {
+    const rule = await createTemporaryRule(api);
+    await storeEvent(server);
+    await waitForDispatch(server);
+    await server.context.events.ingest(
+      Array.from({length: 39}, () => createEvent()),
+    );
+    await waitForDispatch(server);
+    return rule;
+  }
+
+  it('becomes one message and a summary', async () => {
+    const rule = await startFlood();
+
+    advanceClockByMinutes(5);
+
+    await waitForMessages(api, rule, [
+      {kind: 'summary', eventCount: 39},
+      {kind: 'alert', eventCount: 1},
+    ]);
+  });
+
+  it('does not defer a fire', async () => {
+    const rule = await startFlood();
+
+    await storeEvent(server, {type: 'FireAlarm'});
+
+    await waitForMessages(api, rule, [
+      {kind: 'alert', groups: [{type: 'FireAlarm'}]},
+      {eventCount: 1},
+    ]);
+  });
+
+  it('gives each simultaneous type its own message', async () => {
+    const rule = await createTemporaryRule(api);
+
+    await server.context.events.ingest([
+      createEvent(),
+      createEvent({type: 'FireAlarm'}),
+    ]);
+
+    await waitForMessages(api, rule, [{eventCount: 1}, {eventCount: 1}]);
+  });
+});
+
+describe('the second step', () => {
+  const escalation = {delayMinutes: 5, recipients: ['chat']};
+
+  it('sends only the alarms that are still unacknowledged', async () => {
+    const rule = await createTemporaryRule(api, {escalation});
+    const {id} = await storeEvent(server, {sourceId: 'd11'});
+    await storeEvent(server);
+    await api.post(`/events/${id}/acknowledgement`).send({}).expect(200);
+    await waitForDispatch(server);
+
+    advanceClockByMinutes(5);
+
+    await expect
+      .poll(async () => (await listMessages(api, rule))[0])
+      .toMatchObject({
+        kind: 'escalation',
+        groups: [{sourceId: 'd12'}],
+        deliveries: [{recipient: 'chat', status: 'sent'}],
+      });
+  });
+
+  it('omits the alarms of a site that the rule has lost since', async () => {
+    const rule = await createTemporaryRule(api, {escalation});
+    await storeEvent(server);
+    await waitForDispatch(server);
+    await api
+      .put(`/alert-rules/${rule.id}`)
+      .send({...rule, siteIds: ['warehouse']})
+      .expect(200);
+
+    advanceClockByMinutes(5);
+    await waitForDispatch(server);
+
+    expect(await listMessages(api, rule)).toMatchObject([{kind: 'alert'}]);
+  });
+});
+
+describe('a failing recipient', () => {
+  async function failFirstAttempt(status = 503) {
+    pagerStatus = status;
+    const rule = await createTemporaryRule(api, {recipients: ['pager']});
+    await storeEvent(server);
+    await waitForMessages(api, rule, [{deliveries: [{attemptCount: 1}]}]);
+    return rule;
+  }
+
+  it('gets the message again under the same webhook-id', async () => {
+    const rule = await failFirstAttempt();
+
+    pagerStatus = 204;
+    await skipRetryDelay(server);
+
+    await waitForMessages(api, rule, [SENT]);
+    expect(webhookSink.calls[0]?.headers['webhook-id']).toBe(
+      webhookSink.calls[1]?.headers['webhook-id'],
+    );
+  });
+
+  it('becomes a problem of the rule after three attempts, which consoles are told', async () => {
+    const rule = await failFirstAttempt();
+    const {messages} = await connectSocket(server, token);
+
+    await expect
+      .poll(async () => {
+        await skipRetryDelay(server);
+        return getProblems(api, rule);
+      })
+      .toMatchObject([{recipient: 'pager', cause: 'webhookRefused'}]);
+
+    await expect.poll(() => messages).toContainEqual({kind: 'alertRules'});
+  });
+
+  it('is not followed to a redirect', async () => {
+    const rule = await failFirstAttempt(307);
+
+    await waitForMessages(api, rule, [
+      {
+        deliveries: [
+          {status: 'failed', cause: 'webhookRedirected', httpStatus: 307},
+        ],
+      },
+    ]);
+    expect(webhookSink.calls).toHaveLength(1);
+  });
+
+  it('stops being a problem after a successful test', async () => {
+    const rule = await failFirstAttempt(410);
+
+    pagerStatus = 204;
+    await api.post(`/alert-rules/${rule.id}/tests`).expect(202);
+
+    await expect.poll(() => getProblems(api, rule)).toEqual([]);
+  });
+
+  it('gets no retry once the rule no longer has it', async () => {
+    const rule = await failFirstAttempt();
+
+    await api
+      .put(`/alert-rules/${rule.id}`)
+      .send({...rule, recipients: ['chat']})
+      .expect(200);
+    await skipRetryDelay(server);
+
+    await waitForMessages(api, rule, [{deliveries: [{status: 'canceled'}]}]);
+  });
+});
+
+describe('a test', () => {
+  it('goes to the recipients of both steps, each with its own outcome', async () => {
+    const rule = await createTemporaryRule(api, {
+      recipients: ['unknown@example.com'],
+      escalation: {delayMinutes: 5, recipients: ['chat']},
+    });
+
+    await api.post(`/alert-rules/${rule.id}/tests`).expect(202);
+
+    await waitForMessages(api, rule, [
+      {
+        kind: 'test',
+        deliveries: [
+          {recipient: 'chat', status: 'sent'},
+          {status: 'failed', cause: 'recipientsRefused'},
+        ],
+      },
+    ]);
+  });
+});
+
+describe('the delivery log', () => {
+  it('continues on the next page', async () => {
+    const rule = await createTemporaryRule(api);
+    const path = `/alert-rules/${rule.id}`;
+    const {body: firstMessage} = await api.post(`${path}/tests`);
+    await api.post(`${path}/tests`);
+    const {
+      body: {nextCursor},
+    } = await api.get(`${path}/messages`).query({limit: 1});
+
+    const {body} = await api
+      .get(`${path}/messages`)
+      .query({cursor: nextCursor});
+
+    expect(body).toMatchObject({
+      items: [{id: firstMessage.id}],
+      nextCursor: null,
+    });
+  });
+
+  it('is pruned without clearing the problems of the rule', async () => {
+    const rule = await createTemporaryRule(api, {
+      recipients: ['unknown@example.com'],
+    });
+    await api.post(`/alert-rules/${rule.id}/tests`);
+    await waitForMessages(api, rule, [{deliveries: [{status: 'failed'}]}]);
+
+    await deleteMessagesBefore(
+      server.context.database,
+      new Date(Date.now() + 1),
+    );
+
+    expect(await listMessages(api, rule)).toEqual([]);
+    expect(await getProblems(api, rule)).toHaveLength(1);
+  });
+});
+
+it("lists a webhook's id and name, and nothing else of it", async () => {
+  const {body} = await api.get('/alert-channels');
+
+  expect(body.webhooks[0]).toEqual({id: 'chat', name: 'Chat'});
+});
