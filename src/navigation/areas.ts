@@ -12,7 +12,6 @@ export type Area = {
   permission?: Permission | Permission[];
 };
 
-/** In the order of the rail. */
 const AREAS: Area[] = [
   {name: 'Home', icon: 'home'},
   {name: 'Doors', icon: 'door', permission: 'doors.view'},

@@ -1,10 +1,25 @@
-import {queryOptions, useQuery} from '@tanstack/react-query';
+import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {ApiClient} from '../api/client';
-import {getDashboardCounts} from '../api/dashboard';
-import {useApi} from '../session/sessionScope';
+import {getActivity, getDashboardCounts, getSiteCounts} from '../api/dashboard';
+import type {Schemas} from '../api/types';
+import {useApi, useIsPermitted} from '../session/sessionScope';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import {useSelectedSite} from './sites';
 
 export const DASHBOARD_QUERY_KEY = ['dashboardCounts'];
+export const SITE_COUNTS_QUERY_KEY = ['siteCounts'];
+export const ACTIVITY_QUERY_KEY = ['activity'];
+
+/** The server sends the data to each new socket, so only an empty cache needs a request. */
+const PUSHED_QUERY_OPTIONS = {
+  ...PERSISTED_QUERY_OPTIONS,
+  meta: {
+    ...PERSISTED_QUERY_OPTIONS.meta,
+    isReplacedByMessages: true,
+    isExemptFromReconnect: true,
+  },
+  staleTime: Infinity,
+};
 
 function createDashboardQuery(api: ApiClient) {
   return queryOptions({
@@ -28,4 +43,66 @@ export function useUnacknowledgedAlarmCount(): number {
       select: counts => counts.events?.unacknowledgedAlarmCount,
     }).data ?? 0
   );
+}
+
+/** Requests the counts only while a site is selected. Messages store them regardless. */
+export function useSiteCounts() {
+  const api = useApi();
+  return useQuery({
+    ...PUSHED_QUERY_OPTIONS,
+    queryKey: SITE_COUNTS_QUERY_KEY,
+    queryFn: () => getSiteCounts(api),
+    enabled: useSelectedSite().site !== undefined,
+  });
+}
+
+/** The counts with those of the selected site in place of the totals. Alarm counts stay those of all sites. */
+export function useSelectedSiteCounts(): {
+  counts: Schemas['DashboardCounts'];
+  isPending: boolean;
+} {
+  const {site} = useSelectedSite();
+  const {data: totals = {}, isPending} = useDashboardCounts();
+  const siteQuery = useSiteCounts();
+  if (!site) {
+    return {counts: totals, isPending};
+  }
+  const {doors, elevators, levels, events, video, intrusion} =
+    siteQuery.data?.sites.find(({siteId}) => siteId === site.id) ?? {};
+  return {
+    counts: {
+      ...totals,
+      doors,
+      elevators,
+      levels,
+      video,
+      events: events &&
+        totals.events && {...totals.events, todayCount: events.todayCount},
+      intrusion: intrusion && {
+        ...intrusion,
+        alarmCount: totals.intrusion?.alarmCount ?? intrusion.alarmCount,
+      },
+    },
+    isPending: isPending || siteQuery.isPending,
+  };
+}
+
+export function useActivity() {
+  const api = useApi();
+  return useQuery({
+    ...PUSHED_QUERY_OPTIONS,
+    queryKey: ACTIVITY_QUERY_KEY,
+    queryFn: () => getActivity(api),
+    enabled: useIsPermitted('events.view'),
+  });
+}
+
+export function useRefetchDashboard() {
+  const queryClient = useQueryClient();
+  return () =>
+    Promise.all(
+      [DASHBOARD_QUERY_KEY, SITE_COUNTS_QUERY_KEY, ACTIVITY_QUERY_KEY].map(
+        queryKey => queryClient.refetchQueries({queryKey, type: 'active'}),
+      ),
+    );
 }

@@ -31,13 +31,18 @@ export async function submitSignIn(username = 'guard'): Promise<void> {
   await advanceTime();
 }
 
-/** Uses the tab, or the Home tile where a phone has no tab. */
+/** Uses the tab, the rail's More, or the Home tile where a phone has no tab. */
 export async function openArea(areaName: keyof typeof areas): Promise<void> {
   const tab = screen.queryByRole('tab', {
     name: new RegExp(`^${areas[areaName]}`),
   });
+  const moreTab = screen.queryByRole('tab', {name: home.more});
   if (tab) {
     fireEvent.press(tab);
+  } else if (moreTab) {
+    fireEvent.press(moreTab);
+    await advanceTime();
+    await pressButton(areas[areaName]);
   } else if (areaName === 'Operators' || areaName === 'Calendar') {
     await pressButton(new RegExp(`^${areas[areaName]}`));
   } else if (areaName !== 'Home' && areaName !== 'Settings') {

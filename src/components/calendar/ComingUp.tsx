@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useOpenArea} from '../../navigation/useOpenArea';
+import {useAccessPoints} from '../../queries/accessPoints';
 import {useCalendarEntries} from '../../queries/calendar';
+import {useSelectedSite} from '../../queries/sites';
 import {
   EmptyPanel,
   RowGroup,
@@ -13,12 +15,25 @@ import {useUpcomingEntries} from './useUpcomingEntries';
 
 const MAX_ROW_COUNT = 2;
 
-/** The next calendar entries, on Home. */
+/** The next calendar entries of the selected site, on Home. */
 export function ComingUp() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
   const {error} = useCalendarEntries();
-  const entries = useUpcomingEntries();
+  const {site} = useSelectedSite();
+  const {data: accessPoints} = useAccessPoints();
+  const siteAccessPointIds = accessPoints
+    ?.filter(({siteId}) => siteId === site?.id)
+    .map(({id}) => id);
+  const entries = useUpcomingEntries()?.filter(
+    entry =>
+      !site ||
+      (entry.kind === 'closed'
+        ? entry.siteIds.includes(site.id)
+        : entry.accessPointIds.some(
+            id => siteAccessPointIds?.includes(id) ?? true,
+          )),
+  );
 
   function renderContent() {
     if (!entries) {

@@ -12,11 +12,10 @@ export function FavoriteDoors({onChoose}: Props) {
   const {t} = useTranslation();
   const openDoor = useOpenDoor();
   const canControl = useIsPermitted('doors.control');
-  const {doors, favorites, hasFavorites} = useHomeDoors();
-  const isHintVisible = doors.length > 0 && !hasFavorites;
+  const {favorites} = useHomeDoors();
 
   return (
-    (isHintVisible || favorites.length > 0) && (
+    favorites.length > 0 && (
       <Section title={t('doors.favorites.title')}>
         <RowGroup>
           {favorites.map(door => (
@@ -29,12 +28,25 @@ export function FavoriteDoors({onChoose}: Props) {
               }
             />
           ))}
-          {isHintVisible && (
-            <ListRow
-              leading={<IconBadge icon="star" tone="neutral" />}
-              {...t('doors.favorites.empty', {returnObjects: true})}
-            />
-          )}
+        </RowGroup>
+      </Section>
+    )
+  );
+}
+
+/** Says how to add a favorite. It is separate from FavoriteDoors, so that it takes no room above the tasks. */
+export function FavoritesHint() {
+  const {t} = useTranslation();
+  const {doors, hasFavorites} = useHomeDoors();
+  return (
+    doors.length > 0 &&
+    !hasFavorites && (
+      <Section title={t('doors.favorites.title')}>
+        <RowGroup>
+          <ListRow
+            leading={<IconBadge icon="star" tone="neutral" />}
+            {...t('doors.favorites.empty', {returnObjects: true})}
+          />
         </RowGroup>
       </Section>
     )

@@ -9,6 +9,7 @@ import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import {useArea} from '../../navigation/areaContext';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useElevatorCabs} from '../../queries/equipment';
+import {useSelectedSite} from '../../queries/sites';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
@@ -85,7 +86,11 @@ export function OverriddenFloors({onChoose}: Props) {
   const openArea = useOpenArea();
   const {openDetail} = useArea();
   const canControl = useIsPermitted('elevators.control');
-  const floors = listOverriddenFloors(useElevatorCabs().data ?? []);
+  const {site} = useSelectedSite();
+  const {data: cabs = []} = useElevatorCabs();
+  const floors = listOverriddenFloors(
+    cabs.filter(cab => !site || cab.siteId === site.id),
+  );
   const draft = createGroupDraft({
     targetType: 'floor',
     action: 'returnToSchedule',

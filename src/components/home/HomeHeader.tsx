@@ -1,39 +1,89 @@
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow, useIsWideLayout} from '../../hooks/useLayout';
+import {useSelectedSite} from '../../queries/sites';
 import {useServerName, useSession} from '../../session/sessionScope';
-import {colors, spacing} from '../../theme';
-import {AppText} from '../common';
-import {Logo} from '../icons';
+import {useServersStore} from '../../stores';
+import {colors, sizes, spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import {AppText, Touchable} from '../common';
+import {Icon, Logo} from '../icons';
 import {ConnectionPill} from '../layout';
+import {SiteSheet} from '../sites';
 
-export function HomeHeader() {
+/** The title is the site selector, or the server's name for an operator with one site. */
+export function HomeHeader({actions}: {actions?: ReactNode}) {
   const {t} = useTranslation();
   const {displayName} = useSession();
   const serverName = useServerName();
+  const hasSeveralServers = useServersStore(({servers}) => servers.length > 1);
+  const {site, sites} = useSelectedSite();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isWide = useIsWideLayout();
   const isNarrow = useIsNarrowWindow();
+  const hasSelector = sites.length > 1;
+  const title = hasSelector
+    ? (site?.name ?? t('home.siteSelector.allSites'))
+    : serverName;
+  const caption = joinDetails(
+    hasSelector && hasSeveralServers && serverName,
+    t('home.signedInAs', {name: displayName}),
+  );
+
+  const text = (
+    <>
+      <View style={styles.titleRow}>
+        <AppText
+          role={hasSelector ? undefined : 'heading'}
+          variant={isWide ? 'title' : 'heading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {hasSelector && (
+          <Icon
+            name="chevronDown"
+            size={18}
+            color={colors.foregroundSecondary}
+          />
+        )}
+      </View>
+      <AppText
+        variant="caption"
+        color={colors.foregroundTertiary}
+        maxFontSizeMultiplier={1.4}
+      >
+        {caption}
+      </AppText>
+    </>
+  );
 
   return (
     <View style={styles.header}>
       {!isWide && !isNarrow && <Logo size={38} />}
-      <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant={isWide ? 'title' : 'heading'}
-          maxFontSizeMultiplier={1.4}
+      {hasSelector ? (
+        <Touchable
+          aria-label={joinDetails(
+            `${t('home.siteSelector.title')}, ${title}`,
+            caption,
+          )}
+          onPress={() => setIsSheetVisible(true)}
+          style={styles.text}
         >
-          {serverName}
-        </AppText>
-        <AppText
-          variant="caption"
-          color={colors.foregroundTertiary}
-          maxFontSizeMultiplier={1.4}
-        >
-          {t('home.signedInAs', {name: displayName})}
-        </AppText>
-      </View>
+          {text}
+        </Touchable>
+      ) : (
+        <View style={styles.text}>{text}</View>
+      )}
       <ConnectionPill />
+      {actions}
+      <SiteSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </View>
   );
 }
@@ -47,5 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: {flex: 1},
+  text: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center'},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  title: {flexShrink: 1},
 });

@@ -1,22 +1,54 @@
 import {useTranslation} from 'react-i18next';
+import {usePermittedAreas} from '../../navigation/areas';
+import type {AreaName} from '../../navigation/routes';
 import {useOpenArea} from '../../navigation/useOpenArea';
-import {useIsPermitted} from '../../session/sessionScope';
+import type {Tone} from '../../theme';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
 
+type Row = {
+  name: AreaName;
+  title: string;
+  subtitle: string | undefined;
+  tone?: Tone;
+};
+
+/** The administration areas that the operator may open. */
 export function ManageRows() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
+  const areas = usePermittedAreas();
+  const rows: Row[] = [
+    {
+      name: 'Operators',
+      title: t('areas.Operators'),
+      subtitle: t('operators.summary'),
+    },
+    {
+      name: 'Audit',
+      title: t('home.taskTitles.Audit'),
+      subtitle: t('home.summaries.audit'),
+    },
+  ];
+  const permittedRows = rows.flatMap(row =>
+    areas
+      .filter(({name}) => name === row.name)
+      .map(({icon}) => ({...row, icon})),
+  );
+
   return (
-    useIsPermitted('operators.edit') && (
+    permittedRows.length > 0 && (
       <Section title={t('home.manage')}>
         <RowGroup>
-          <ListRow
-            leading={<IconBadge icon="users" />}
-            title={t('areas.Operators')}
-            subtitle={t('operators.summary')}
-            hasChevron
-            onPress={() => openArea('Operators')}
-          />
+          {permittedRows.map(({name, title, subtitle, icon, tone}) => (
+            <ListRow
+              key={name}
+              leading={<IconBadge icon={icon} tone={tone} />}
+              title={title}
+              subtitle={subtitle}
+              hasChevron
+              onPress={() => openArea(name)}
+            />
+          ))}
         </RowGroup>
       </Section>
     )

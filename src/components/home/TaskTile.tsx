@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from '../../hooks/useLayout';
-import {colors, getToneTint, radii, spacing, toneColors} from '../../theme';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
+import {colors, radii, spacing, toneColors} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, IconBadge, SkeletonBlock, Touchable} from '../common';
 import type {IconName} from '../icons';
@@ -11,20 +11,12 @@ type Props = {
   icon: IconName;
   summary: TaskSummary | undefined;
   isLoading: boolean;
-  /** Puts the icon beside the text, for a tile that is much wider than high. */
-  isHorizontal: boolean;
   onPress: () => void;
 };
 
-export function TaskTile({
-  title,
-  icon,
-  summary,
-  isLoading,
-  isHorizontal,
-  onPress,
-}: Props) {
-  const isLargeText = useIsLargeText();
+/** Shows the most urgent flag in place of the summary's text. Screen readers get the text and every flag. */
+export function TaskTile({title, icon, summary, isLoading, onPress}: Props) {
+  const isNarrow = useIsNarrowWindow();
   const flags = summary?.flags ?? [];
   const [mostUrgentFlag] = flags;
   return (
@@ -35,36 +27,31 @@ export function TaskTile({
         ...flags.map(flag => flag.text),
       )}
       onPress={() => onPress()}
-      style={[
-        styles.tile,
-        isHorizontal && styles.horizontalTile,
-        mostUrgentFlag?.tone === 'critical' && styles.criticalTile,
-      ]}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
       pressedStyle={styles.pressed}
     >
-      <IconBadge icon={icon} tone={mostUrgentFlag?.tone} size={36} />
-      <View style={isHorizontal && styles.horizontalText}>
-        <AppText variant="bodyStrong">{title}</AppText>
+      {!isNarrow && (
+        <IconBadge icon={icon} tone={mostUrgentFlag?.tone} size={34} />
+      )}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" style={styles.title}>
+          {title}
+        </AppText>
         <View style={styles.summary}>
           {summary ? (
-            <AppText variant="secondary" color={colors.foregroundSecondary}>
-              {summary.text}
+            <AppText
+              variant="caption"
+              color={
+                mostUrgentFlag
+                  ? toneColors[mostUrgentFlag.tone]
+                  : colors.foregroundSecondary
+              }
+            >
+              {mostUrgentFlag?.text ?? summary.text}
             </AppText>
           ) : (
             isLoading && <SkeletonBlock width="60%" height={10} />
           )}
-        </View>
-        <View style={!isLargeText && styles.flags}>
-          {flags.map(({text, tone}) => (
-            <AppText
-              key={text}
-              variant="label"
-              color={toneColors[tone]}
-              style={styles.flag}
-            >
-              {text}
-            </AppText>
-          ))}
         </View>
       </View>
     </Touchable>
@@ -74,22 +61,19 @@ export function TaskTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    rowGap: spacing.sm,
-    columnGap: spacing.md,
-    padding: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 10,
+    paddingRight: 6,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surfaceLow,
   },
-  horizontalTile: {flexDirection: 'row'},
-  criticalTile: {
-    borderColor: getToneTint('critical', 0.3),
-    backgroundColor: getToneTint('critical', 0.09),
-  },
+  narrowTile: {paddingLeft: spacing.md},
   pressed: {backgroundColor: colors.surfaceActive},
-  horizontalText: {flex: 1},
-  summary: {minHeight: 18, justifyContent: 'center'},
-  flags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
-  flag: {flexShrink: 1},
+  text: {flex: 1},
+  title: {fontSize: 14},
+  summary: {minHeight: 16, justifyContent: 'center'},
 });

@@ -2,7 +2,6 @@ import type {TFunction} from 'i18next';
 import type {Schemas} from '../../api/types';
 import type {AreaName} from '../../navigation/routes';
 import type {Tone} from '../../theme';
-import {joinDetails} from '../../utils/text';
 
 export const TASK_NAMES = [
   'Doors',
@@ -13,7 +12,6 @@ export const TASK_NAMES = [
   'Reports',
   'Video',
   'Intrusion',
-  'Audit',
 ] satisfies AreaName[];
 
 export type TaskName = (typeof TASK_NAMES)[number];
@@ -73,10 +71,9 @@ export function getTaskSummary(
     case 'Elevators':
       return (
         elevators && {
-          text: joinDetails(
-            t('home.summaries.cabs', {count: elevators.cabCount}),
-            t('home.summaries.freeFloors', {count: elevators.freeFloorCount}),
-          ),
+          text: t('home.summaries.freeFloors', {
+            count: elevators.freeFloorCount,
+          }),
           flags: listFlags(t, [
             ['offlineFloors', elevators.offlineFloorCount],
             ['overridden', elevators.overriddenFloorCount],
@@ -85,7 +82,12 @@ export function getTaskSummary(
       );
     case 'Cards':
       return (
-        cards && {text: t('home.summaries.cards', {count: cards.activeCount})}
+        cards && {
+          text:
+            cards.expiringCount > 0
+              ? t('home.summaries.expiringCards', {count: cards.expiringCount})
+              : t('home.summaries.cards', {count: cards.activeCount}),
+        }
       );
     case 'Levels':
       return (
@@ -119,7 +121,5 @@ export function getTaskSummary(
           ]),
         }
       );
-    case 'Audit':
-      return {text: t('home.summaries.audit')};
   }
 }

@@ -1,13 +1,23 @@
-import {groupHomeDoors} from './homeDoors';
+import {needsAttention} from '../../domain/doors';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import {useDoors} from '../../queries/equipment';
+import {useSelectedSite} from '../../queries/sites';
+import {groupHomeDoors} from './homeDoors';
 
+/** The doors of the selected site, by section. */
 export function useHomeDoors() {
-  const {data: doors = []} = useDoors();
+  const {data: allDoors = []} = useDoors();
+  const {site} = useSelectedSite();
   const {favoriteDoorIds} = useFavoriteDoors();
+  const doors = site
+    ? allDoors.filter(door => door.siteId === site.id)
+    : allDoors;
   return {
     doors,
     ...groupHomeDoors(doors, favoriteDoorIds),
-    hasFavorites: doors.some(door => favoriteDoorIds.includes(door.id)),
+    hasFavorites: allDoors.some(door => favoriteDoorIds.includes(door.id)),
+    otherSiteAttentionDoors: site
+      ? allDoors.filter(door => door.siteId !== site.id && needsAttention(door))
+      : [],
   };
 }

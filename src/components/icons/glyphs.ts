@@ -53,6 +53,7 @@ export {default as lock} from 'lucide-react-native/icons/lock';
 export {default as mail} from 'lucide-react-native/icons/mail';
 export {default as minus} from 'lucide-react-native/icons/minus';
 export {default as momentary} from 'lucide-react-native/icons/zap';
+export {default as more} from 'lucide-react-native/icons/ellipsis';
 export {default as panel} from 'lucide-react-native/icons/cpu';
 export {default as pause} from 'lucide-react-native/icons/pause';
 export {default as phone} from 'lucide-react-native/icons/smartphone';

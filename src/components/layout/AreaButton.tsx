@@ -2,44 +2,68 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import type {Area} from '../../navigation/areas';
+import type {AreaName} from '../../navigation/routes';
 import {useUnacknowledgedAlarmCount} from '../../queries/dashboard';
 import {colors, radii, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, Touchable} from '../common';
-import {Icon} from '../icons';
+import {Icon, type IconName} from '../icons';
 
 const MAX_SHOWN_COUNT = 99;
 
-type Props = Pick<BottomTabBarProps, 'state' | 'navigation'> & {
-  area: Area;
+type TabState = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+
+type TabButtonProps = {
+  label: string;
+  icon: IconName;
   isSelected: boolean;
+  /** The number of unacknowledged alarms. */
+  badgeCount?: number;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
-/** One entry of the tab bar or the rail. */
+export function pressAreaTab({state, navigation}: TabState, name: AreaName) {
+  // A stack returns to its first screen when it receives tabPress while focused.
+  const target = state.routes.find(route => route.name === name)?.key;
+  navigation.emit({type: 'tabPress', target, canPreventDefault: true});
+  if (state.routes[state.index]?.key !== target) {
+    navigation.navigate(name);
+  }
+}
+
+/** An area's entry in the tab bar or the rail. */
 export function AreaButton({
   area,
-  isSelected,
   state,
   navigation,
-  style,
-}: Props) {
+  ...buttonProps
+}: TabState & Pick<TabButtonProps, 'isSelected' | 'style'> & {area: Area}) {
   const {t} = useTranslation();
   const alarmCount = useUnacknowledgedAlarmCount();
-  const badgeCount = area.name === 'Events' ? alarmCount : 0;
-  const label = t(`areas.${area.name}`);
+  return (
+    <TabButton
+      {...buttonProps}
+      label={t(`areas.${area.name}`)}
+      icon={area.icon}
+      badgeCount={area.name === 'Events' ? alarmCount : 0}
+      onPress={() => pressAreaTab({state, navigation}, area.name)}
+    />
+  );
+}
+
+export function TabButton({
+  label,
+  icon,
+  isSelected,
+  badgeCount = 0,
+  onPress,
+  style,
+}: TabButtonProps) {
+  const {t} = useTranslation();
   const color = isSelected
     ? colors.onPrimaryContainer
     : colors.foregroundTertiary;
-
-  function openArea() {
-    // A stack returns to its first screen when it receives tabPress while focused.
-    const target = state.routes.find(route => route.name === area.name)?.key;
-    navigation.emit({type: 'tabPress', target, canPreventDefault: true});
-    if (state.routes[state.index]?.key !== target) {
-      navigation.navigate(area.name);
-    }
-  }
 
   return (
     <Touchable
@@ -49,11 +73,11 @@ export function AreaButton({
         label,
         badgeCount > 0 && t('home.alarmCount', {count: badgeCount}),
       )}
-      onPress={openArea}
+      onPress={onPress}
       style={[styles.button, isSelected && styles.selected, style]}
     >
       <View>
-        <Icon name={area.icon} size={22} color={color} />
+        <Icon name={icon} size={22} color={color} />
         {badgeCount > 0 && (
           <View style={styles.badge}>
             <AppText

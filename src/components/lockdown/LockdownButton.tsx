@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {useLockdownSites} from '../../queries/lockdowns';
 import {useIsPermitted} from '../../session/sessionScope';
-import {colors} from '../../theme';
-import {TextButton} from '../common';
+import {Button} from '../common';
 import {LockdownSheet} from './LockdownSheet';
 
-export function LockdownButton() {
+export function LockdownButton({style}: {style?: StyleProp<ViewStyle>}) {
   const {t} = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const sitesQuery = useLockdownSites();
@@ -16,10 +16,11 @@ export function LockdownButton() {
   }
   return (
     <>
-      <TextButton
+      <Button
+        variant="destructiveSecondary"
         icon="shieldAlert"
         label={t('lockdown.title')}
-        color={colors.statusCritical}
+        style={style}
         onPress={() => setIsSheetVisible(true)}
       />
       <LockdownSheet

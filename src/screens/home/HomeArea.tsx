@@ -1,30 +1,27 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {ComingUp} from '../../components/calendar';
-import {EmptyState, ErrorBanner, Section} from '../../components/common';
-import {AlarmSummary, RecentEvents} from '../../components/events';
+import {PendingRevocations} from '../../components/cards';
+import {CommandSheet} from '../../components/commands';
+import {EmptyState, ErrorBanner} from '../../components/common';
 import {
-  HomeEquipment,
+  EmergencyActions,
   HomeHeader,
-  ManageRows,
-  TaskGrid,
-  usePermittedTasks,
+  HomeSections,
+  useHasCardSections,
 } from '../../components/home';
 import {
   ServerStatusBanner,
   ScreenColumn,
   ScrollContent,
 } from '../../components/layout';
-import {LockdownButton} from '../../components/lockdown';
-import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
+import type {CommandDraft} from '../../domain/commands';
+import {useIsTablet} from '../../hooks/useLayout';
+import {usePermittedAreas} from '../../navigation/areas';
 import {AreaStack} from '../../navigation/AreaStack';
-import {useCanViewCalendar} from '../../queries/calendar';
-import {useDashboardCounts} from '../../queries/dashboard';
+import {useDashboardCounts, useRefetchDashboard} from '../../queries/dashboard';
 import {useIsOnline} from '../../session/connectionHooks';
-import {useIsPermitted} from '../../session/sessionScope';
-import {spacing} from '../../theme';
 
-const MAX_WIDTH = 1100;
+const MAX_WIDTH = 1320;
 
 export function HomeArea() {
   return (
@@ -36,40 +33,26 @@ export function HomeArea() {
 
 function HomeScreen() {
   const {t} = useTranslation();
-  const {error, refetch} = useDashboardCounts();
+  const {error} = useDashboardCounts();
+  const refetchDashboard = useRefetchDashboard();
   const isOnline = useIsOnline();
-  const isWide = useIsWideLayout();
   const isTablet = useIsTablet();
-  const hasTasks = usePermittedTasks().length > 0;
-  const canManage = useIsPermitted('operators.edit');
-  const canViewDoors = useIsPermitted('doors.view');
-  const canViewCalendar = useCanViewCalendar();
-  const canViewFloors = useIsPermitted('elevators.view');
+  const hasCardSections = useHasCardSections();
+  const hasAreas = usePermittedAreas().some(area => area.permission);
+  // The confirmation is here, because a command or a rotation can remove the section that opened it.
+  const [draft, setDraft] = useState<CommandDraft | null>(null);
 
   return (
     <ScreenColumn maxWidth={MAX_WIDTH}>
-      <HomeHeader />
+      <HomeHeader actions={isTablet && <EmergencyActions isInHeader />} />
       <ServerStatusBanner />
-      <ScrollContent onRefresh={refetch}>
-        {isOnline && error && <ErrorBanner error={error} onRetry={refetch} />}
-        <AlarmSummary />
-        <View style={isWide ? styles.columns : styles.column}>
-          <View style={[styles.column, isWide && styles.taskColumn]}>
-            <Section title={t('home.tasks')} action={<LockdownButton />}>
-              <TaskGrid />
-            </Section>
-            {isWide && <RecentEvents />}
-          </View>
-          {canViewCalendar && (
-            <View style={[styles.column, isWide && styles.equipmentColumn]}>
-              {(canViewDoors || canViewFloors) && <HomeEquipment />}
-              <ComingUp />
-            </View>
-          )}
-          {isTablet && !isWide && <RecentEvents />}
-        </View>
-        <ManageRows />
-        {!hasTasks && !canManage && !canViewCalendar && (
+      {hasCardSections && <PendingRevocations />}
+      <ScrollContent onRefresh={refetchDashboard}>
+        {isOnline && error && (
+          <ErrorBanner error={error} onRetry={refetchDashboard} />
+        )}
+        <HomeSections onChoose={setDraft} />
+        {!hasAreas && (
           <EmptyState
             icon="denied"
             tone="neutral"
@@ -77,13 +60,7 @@ function HomeScreen() {
           />
         )}
       </ScrollContent>
+      <CommandSheet draft={draft} onClose={() => setDraft(null)} />
     </ScreenColumn>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', gap: spacing.xl},
-  column: {gap: spacing.md},
-  taskColumn: {flex: 3},
-  equipmentColumn: {flex: 2},
-});

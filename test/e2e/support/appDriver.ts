@@ -61,7 +61,7 @@ export function createAppDriver(page: Page, apiUrl: string) {
     await expect(getText('Connected')).toBeVisible();
   }
 
-  /** Uses the tab or rail entry, or the Home tile where a phone has no tab. */
+  /** Uses the tab, the rail and its More, or the Home tile where a phone has no tab. */
   async function openArea(areaName: keyof typeof areas) {
     const tab = page.getByRole('tab', {name: areas[areaName]});
     await expect(page.getByRole('tablist')).toBeVisible();
@@ -71,6 +71,12 @@ export function createAppDriver(page: Page, apiUrl: string) {
       (await tab.count()) > 0
     ) {
       await tab.click();
+      return;
+    }
+    const moreTab = page.getByRole('tab', {name: home.more});
+    if ((await moreTab.count()) > 0) {
+      await moreTab.click();
+      await confirmSheet(areas[areaName]);
       return;
     }
     await page.getByRole('tab', {name: areas.Home}).click();

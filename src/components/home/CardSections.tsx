@@ -1,0 +1,109 @@
+import {useTranslation} from 'react-i18next';
+import type {CardFilter} from '../../domain/card';
+import {EXPIRING_DAY_COUNT} from '../../generated/expiringCards';
+import {useArea} from '../../navigation/areaContext';
+import {useOpenArea} from '../../navigation/useOpenArea';
+import {useCardSearch} from '../../queries/cards';
+import {CardRow} from '../cards';
+import {
+  EmptyPanel,
+  ErrorBanner,
+  IconBadge,
+  ListRow,
+  RowGroup,
+  Section,
+  SkeletonRows,
+  TextButton,
+} from '../common';
+import type {IconName} from '../icons';
+import {MAX_HOME_ROW_COUNT} from './homeDoors';
+
+const EXPIRING_FILTER: CardFilter = {expiresWithinDays: EXPIRING_DAY_COUNT};
+const UNUSED_DAY_COUNT = 90;
+
+const REVIEW_LISTS = [
+  {name: 'withoutPhoto', icon: 'cameraOff', filter: {isWithoutPhoto: true}},
+  {name: 'unused', icon: 'history', filter: {unusedForDays: UNUSED_DAY_COUNT}},
+  {name: 'suspended', icon: 'pause', filter: {state: 'suspended'}},
+] as const satisfies {name: string; icon: IconName; filter: CardFilter}[];
+
+export function ExpiringCards() {
+  const {t} = useTranslation();
+  const openArea = useOpenArea();
+  const {openDetail} = useArea();
+  const {cards, isIncomplete, error, refetch} = useCardSearch(EXPIRING_FILTER);
+
+  function renderContent() {
+    if (!cards) {
+      return error ? (
+        <ErrorBanner error={error} onRetry={refetch} />
+      ) : (
+        <SkeletonRows rowCount={2} />
+      );
+    }
+    return cards.length === 0 ? (
+      <EmptyPanel
+        message={t(
+          isIncomplete
+            ? 'home.expiringCards.noneOffline'
+            : 'home.expiringCards.none',
+          {
+            dayCount: EXPIRING_DAY_COUNT,
+          },
+        )}
+      />
+    ) : (
+      <RowGroup>
+        {cards.slice(0, MAX_HOME_ROW_COUNT).map(card => (
+          <CardRow
+            key={card.id}
+            card={card}
+            onPress={({id}) =>
+              openDetail({name: 'CardProfile', params: {cardId: id}})
+            }
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Section
+      title={t('home.expiringCards.title')}
+      action={
+        (cards?.length ?? 0) > MAX_HOME_ROW_COUNT && (
+          <TextButton
+            label={t('common.seeAll')}
+            onPress={() => openArea('Cards', {filter: EXPIRING_FILTER})}
+          />
+        )
+      }
+    >
+      {renderContent()}
+    </Section>
+  );
+}
+
+/** Opens the card lists that need a regular review. */
+export function CardReviewRows() {
+  const {t} = useTranslation();
+  const openArea = useOpenArea();
+  return (
+    <Section title={t('home.cardReview.title')}>
+      <RowGroup>
+        {REVIEW_LISTS.map(({name, icon, filter}) => (
+          <ListRow
+            key={name}
+            leading={<IconBadge icon={icon} />}
+            title={t(`home.cardReview.${name}.title`, {
+              dayCount: UNUSED_DAY_COUNT,
+            })}
+            subtitle={t(`home.cardReview.${name}.subtitle`)}
+            hasChevron
+            onPress={() => openArea('Cards', {filter})}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,110 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {CommandDraft} from '../../domain/commands';
+import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
+import {useCanViewCalendar} from '../../queries/calendar';
+import {useIsPermitted} from '../../session/sessionScope';
+import {spacing} from '../../theme';
+import {ComingUp} from '../calendar';
+import {Section} from '../common';
+import {AlarmSummary} from '../events';
+import {ActivitySection} from './ActivitySection';
+import {CardReviewRows, ExpiringCards} from './CardSections';
+import {DoorsPlaceholder} from './DoorsPlaceholder';
+import {FavoriteDoors, FavoritesHint} from './FavoriteDoors';
+import {
+  AttentionDoors,
+  OverriddenDoors,
+  OverriddenFloors,
+} from './FlaggedEquipment';
+import {CardShortcuts, EmergencyActions} from './HomeActions';
+import {LatestEntries} from './LatestEntries';
+import {ManageRows} from './ManageRows';
+import {OtherSitesBanner} from './OtherSitesBanner';
+import {TaskGrid} from './TaskGrid';
+import {useHasCardSections} from './useHasCardSections';
+import {usePermittedTasks} from './usePermittedTasks';
+
+type Props = {onChoose: (draft: CommandDraft) => void};
+
+/** The sections that the operator may see: in one column with the most urgent first, or in two in the wide layout. */
+export function HomeSections({onChoose}: Props) {
+  const {t} = useTranslation();
+  const isWide = useIsWideLayout();
+  const isTablet = useIsTablet();
+  const hasTasks = usePermittedTasks().length > 0;
+  const hasCardSections = useHasCardSections();
+  const canViewDoors = useIsPermitted('doors.view');
+  const canViewFloors = useIsPermitted('elevators.view');
+  const canViewEvents = useIsPermitted('events.view');
+  const canViewCalendar = useCanViewCalendar();
+
+  const urgentSections = (
+    <>
+      <AlarmSummary />
+      {canViewDoors && <OtherSitesBanner />}
+      {canViewDoors && <DoorsPlaceholder />}
+      {canViewDoors && <AttentionDoors />}
+      {canViewDoors && <FavoriteDoors onChoose={onChoose} />}
+    </>
+  );
+  const overrideSections = (
+    <>
+      {canViewDoors && <OverriddenDoors onChoose={onChoose} />}
+      {canViewFloors && <OverriddenFloors onChoose={onChoose} />}
+    </>
+  );
+  const overviewSections = (
+    <>
+      {hasCardSections && <CardShortcuts />}
+      {hasCardSections && <ExpiringCards />}
+      {canViewEvents && <ActivitySection />}
+    </>
+  );
+  const secondarySections = (
+    <>
+      {canViewEvents && isTablet && <LatestEntries />}
+      {hasCardSections && <CardReviewRows />}
+      {canViewCalendar && <ComingUp />}
+      {canViewDoors && <FavoritesHint />}
+    </>
+  );
+
+  if (isWide && (canViewEvents || canViewCalendar || hasCardSections)) {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.mainColumn}>
+          {hasTasks && <TaskGrid />}
+          {overviewSections}
+          <ManageRows />
+        </View>
+        <View style={styles.sideColumn}>
+          {urgentSections}
+          {overrideSections}
+          {secondarySections}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <>
+      {urgentSections}
+      {hasTasks && (
+        <Section title={t('home.tasks')}>
+          <TaskGrid />
+        </Section>
+      )}
+      {!isTablet && <EmergencyActions />}
+      {overrideSections}
+      {overviewSections}
+      {secondarySections}
+      <ManageRows />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row', gap: spacing.lg},
+  mainColumn: {flex: 1, gap: spacing.md},
+  sideColumn: {width: '35%', minWidth: 340, gap: spacing.md},
+});
