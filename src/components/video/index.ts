@@ -1,4 +1,5 @@
 export {CameraActivity} from './CameraActivity';
 export {CameraList} from './CameraList';
 export {ClipEvent} from './ClipEvent';
+export {DoorCamera} from './DoorCamera';
 export {VideoPlayer} from './VideoPlayer';

@@ -5,6 +5,7 @@ import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
 import {RecentEvents} from '../../components/events';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import {DoorPlan} from '../../components/schedules';
+import {DoorCamera} from '../../components/video';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useDoor} from '../../queries/equipment';
@@ -57,6 +58,9 @@ export function DoorDetailScreen({
     >
       <ScrollContent onRefresh={query.refetch}>
         <DoorStatus door={door} />
+        {canViewVideo && cameraId !== null && (
+          <DoorCamera key={cameraId} cameraId={cameraId} />
+        )}
         <DoorControls door={door} />
         <DoorPlan door={door} />
         <DoorHoldersLink doorId={doorId} />

@@ -15,6 +15,7 @@ export const video = {
   clip: 'Clip',
   live: 'Live',
   liveBadge: 'LIVE',
+  stop: 'Stop the video',
   watchLive: 'Watch live',
   play: 'Play',
   pause: 'Pause',

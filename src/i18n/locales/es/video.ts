@@ -14,6 +14,7 @@ export const video = {
   clip: 'Clip',
   live: 'En directo',
   liveBadge: 'EN DIRECTO',
+  stop: 'Detener el vídeo',
   watchLive: 'Ver en directo',
   play: 'Reproducir',
   pause: 'Pausar',

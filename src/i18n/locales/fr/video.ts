@@ -15,6 +15,7 @@ export const video = {
   clip: 'Séquence',
   live: 'Direct',
   liveBadge: 'EN DIRECT',
+  stop: 'Arrêter la vidéo',
   watchLive: 'Voir le direct',
   play: 'Lecture',
   pause: 'Pause',
