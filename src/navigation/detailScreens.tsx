@@ -25,6 +25,8 @@ import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
 import {OperatorEditorScreen} from '../screens/operators/OperatorEditorScreen';
 import {ReportJobScreen} from '../screens/reports/ReportJobScreen';
 import {ReportRequestScreen} from '../screens/reports/ReportRequestScreen';
+import {RollCallHistoryScreen} from '../screens/rollCall/RollCallHistoryScreen';
+import {RollCallScreen} from '../screens/rollCall/RollCallScreen';
 import {ServersScreen} from '../screens/settings/ServersScreen';
 import {VideoPlayerScreen} from '../screens/video/VideoPlayerScreen';
 import type {AreaStackParamList} from './routes';
@@ -41,6 +43,8 @@ export function renderDetailScreens() {
       <Stack.Screen name="CabDetail" component={CabDetailScreen} />
       <Stack.Screen name="EquipmentDetail" component={EquipmentDetailScreen} />
       <Stack.Screen name="Lockdown" component={LockdownScreen} />
+      <Stack.Screen name="RollCall" component={RollCallScreen} />
+      <Stack.Screen name="RollCallHistory" component={RollCallHistoryScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="EventHistory" component={EventHistoryScreen} />
       <Stack.Screen name="Servers" component={ServersScreen} />

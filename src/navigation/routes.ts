@@ -23,6 +23,8 @@ export type DetailParamList = {
   CabDetail: {cabId: string};
   EquipmentDetail: {itemId: string};
   Lockdown: {siteId: string};
+  RollCall: {rollCallId: string};
+  RollCallHistory: undefined;
   Servers: undefined;
   Account: undefined;
   PasswordChange: undefined;
@@ -106,6 +108,7 @@ const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
   'OperatorEditor',
   'PasswordChange',
   'ReportRequest',
+  'RollCall',
   'TwoStep',
   'VideoPlayer',
 ];

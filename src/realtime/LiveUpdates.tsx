@@ -6,6 +6,7 @@ import {useLiveCommands} from './useLiveCommands';
 import {useLiveDashboard} from './useLiveDashboard';
 import {useLiveEquipment} from './useLiveEquipment';
 import {useLiveEvents} from './useLiveEvents';
+import {useLiveRollCalls} from './useLiveRollCalls';
 import {useLiveSession} from './useLiveSession';
 
 /** Keeps the query cache current for the whole session, whichever screen is open. */
@@ -14,6 +15,7 @@ export function LiveUpdates() {
   useLiveDashboard();
   useLiveEquipment();
   useLiveCommands();
+  useLiveRollCalls();
   useFailureExpiry();
   useLiveCards();
   useLiveAccessLevels();

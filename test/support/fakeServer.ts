@@ -29,10 +29,11 @@ export class FakeProblem {
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
-/** An in-memory transport. The dashboard counts and the calendar start empty, and any other route without a responder returns NOT_FOUND. */
+/** An in-memory transport. The dashboard counts, the roll calls and the calendar start empty, and any other route without a responder returns NOT_FOUND. */
 export function createFakeServer() {
   const responders = new Map<string, Responder>([
     ['GET /dashboard-counts', () => ({})],
+    ['GET /roll-calls', () => ({items: [], nextCursor: null})],
     ['GET /calendar-entries', () => ({items: [], nextCursor: null})],
   ]);
   const requests: FakeRequest[] = [];

@@ -28,6 +28,7 @@ export {operators} from './operators';
 export {photo} from './photo';
 export {plan} from './plan';
 export {reports} from './reports';
+export {rollCall} from './rollCall';
 export {schedules} from './schedules';
 export {security} from './security';
 export {servers} from './servers';

@@ -1,0 +1,6 @@
+export {EndRollCallButton} from './EndRollCallButton';
+export {ExportButton} from './ExportButton';
+export {RollCallBanners} from './RollCallBanners';
+export {RollCallButton} from './RollCallButton';
+export {RosterList} from './RosterList';
+export {describeMissing} from './presentation';
