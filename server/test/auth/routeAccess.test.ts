@@ -41,6 +41,7 @@ describe('route access', () => {
       'get /dashboard-counts',
       'get /lockdowns',
       'get /session',
+      'get /site-counts',
       'get /sites',
       'post /account/password',
       'post /account/two-step-confirmation',
