@@ -19,6 +19,7 @@ const LAYERS = [
     'commands',
     'lockdowns',
     'equipmentStatus',
+    'alarmMutes',
     'video',
   ],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],

@@ -4,6 +4,7 @@ import type {Logger} from 'pino';
 import {refreshAllLevelGrants} from './accessLevels/grantRefresh.js';
 import type {Adapters} from './adapters/types.js';
 import {startAlerts} from './alerts/alerts.js';
+import {startMuteExpiry} from './alarmMutes/expiry.js';
 import {createApp} from './api/app.js';
 import type {AppContext} from './api/context.js';
 import {startAuditPublisher} from './audit/publisher.js';
@@ -208,6 +209,8 @@ export async function startServer(
       rollCallTracker,
       reportQueue,
     };
+
+    cleanupSteps.push(startMuteExpiry(context).stop);
 
     const dashboardPublisher = startDashboardPublisher({
       ...context,

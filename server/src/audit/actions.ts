@@ -33,6 +33,8 @@ export const AREA_BY_AUDIT_ACTION = {
 
   acknowledgeAlarm: 'events',
   commentOnAlarm: 'events',
+  muteAlarm: 'events',
+  unmuteAlarm: 'events',
 
   createCard: 'cards',
   updateCard: 'cards',

@@ -1,17 +1,18 @@
 import {LRUCache} from 'lru-cache';
 import type {Queryable} from '../db/pool.js';
 import {
-  findLatestChangeSequence,
   summarizeUnacknowledgedAlarms,
   type AlarmSummary,
-} from '../events/repository.js';
+} from '../events/groupRepository.js';
+import {findLatestChangeSequence} from '../events/repository.js';
+import type {SecurityEvent} from '../events/schemas.js';
 
 /** The latest alarm's cardPhotoId can change without a new change sequence. */
 const MAX_AGE_MS = 10_000;
 
 export type AlarmSummaryCache = ReturnType<typeof createAlarmSummaryCache>;
 
-/** Counting reads every open alarm, so all callers share one count for each change sequence, which every event write raises. */
+/** Counting reads every alarm group, so all callers share one count for each change sequence, which every event write raises. */
 export function createAlarmSummaryCache() {
   const summaries = new LRUCache<number, AlarmSummary[], Queryable>({
     max: 1,
@@ -27,4 +28,15 @@ export function createAlarmSummaryCache() {
         context: database,
       }),
   };
+}
+
+export function selectWorstAlarm(
+  summaries: AlarmSummary[],
+): SecurityEvent | null {
+  const [worstSummary] = summaries.toSorted(
+    (first, second) =>
+      second.severity - first.severity ||
+      Date.parse(second.worst.time) - Date.parse(first.worst.time),
+  );
+  return worstSummary?.worst ?? null;
 }

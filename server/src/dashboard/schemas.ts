@@ -36,6 +36,10 @@ export const dashboardCountsSchema = z
       todayCount: z.int().describe('Events of the current day at the site'),
       unacknowledgedAlarmCount: z.int(),
       latestUnacknowledgedAlarm: z.union([eventSchema, z.null()]),
+      worstAlarm: z
+        .union([eventSchema, z.null()])
+        .optional()
+        .describe('The latest alarm of the most severe alarm group'),
     }),
     reports: z.object({
       unfinishedCount: z.int().describe('Queued or running'),

@@ -20,7 +20,7 @@ import type {DoorState} from '../equipment/schemas.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {EquipmentMonitor} from '../equipmentStatus/monitor.js';
 import type {Installation} from '../installation/definition.js';
-import type {AlarmSummaryCache} from './alarmSummaryCache.js';
+import {selectWorstAlarm, type AlarmSummaryCache} from './alarmSummaryCache.js';
 import {memoizeByKey} from './memoizeByKey.js';
 import {findStoredCounts} from './repository.js';
 import type {DashboardCounts} from './schemas.js';
@@ -70,6 +70,7 @@ export async function loadSnapshot(context: DashboardContext) {
         todayCount: sumField(eventCounts, 'count'),
         unacknowledgedAlarmCount: sumField(alarms, 'count'),
         latestUnacknowledgedAlarm: alarms[0]?.latest ?? null,
+        worstAlarm: selectWorstAlarm(alarms),
       },
       reportCounts: storedCounts.reportCounts.filter(({siteIds}) =>
         hasSiteAccess(scope, siteIds),

@@ -2,8 +2,12 @@ import type {Queryable} from '../db/pool.js';
 import {findFormerBorrowers, type Borrower} from './borrowerRepository.js';
 import type {EquipmentEvent} from './equipmentEvent.js';
 
-/** Within this delay, a number that has a holder has not changed hands, so live swipes cost no query. */
+/** Within this delay, a card is taken to have its current holder and state, so live swipes cost no query. */
 const MAX_LIVE_EVENT_DELAY_MS = 10_000;
+
+export function isLiveEvent({time}: {time: Date}): boolean {
+  return Date.now() - time.getTime() < MAX_LIVE_EVENT_DELAY_MS;
+}
 
 /**
  * A controller that was offline uploads a spare's swipes after the loan, and admits the spare until
@@ -16,9 +20,8 @@ export async function findLateBorrowers(
 ): Promise<Map<EquipmentEvent, Borrower | undefined>> {
   const swipes = events.flatMap(event => {
     const {cardNumber = '', time, type} = event;
-    const isLive = Date.now() - time.getTime() < MAX_LIVE_EVENT_DELAY_MS;
     const isOpenEnded = type === 'AccessGranted' && !hasHolder(cardNumber);
-    return isLive && hasHolder(cardNumber)
+    return isLiveEvent(event) && hasHolder(cardNumber)
       ? []
       : [{event, cardNumber, time, isOpenEnded}];
   });

@@ -4,6 +4,10 @@ import {z} from 'zod';
 export const PRIORITY_BY_EVENT_TYPE = {
   AccessGranted: 0,
   AccessDenied: 1,
+  LostCardUsed: 3,
+  SuspendedCardUsed: 2,
+  RepeatedDenials: 2,
+  RepeatedUnknownCards: 2,
   ExitRequested: 0,
   ExitRefused: 2,
   Duress: 3,
@@ -49,6 +53,9 @@ export const PRIORITY_BY_EVENT_TYPE = {
 
 /** Events of this priority or higher are alarms, which operators acknowledge. */
 export const MIN_ALARM_PRIORITY = 2;
+
+/** The priority of an alarm that was stored during its mute. */
+export const MUTED_PRIORITY = 1;
 
 export type EventType = keyof typeof PRIORITY_BY_EVENT_TYPE;
 

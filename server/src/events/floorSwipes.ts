@@ -1,3 +1,4 @@
+import type {Installation} from '../installation/definition.js';
 import type {EquipmentEvent} from './equipmentEvent.js';
 
 /** Covers the clock drift between the controllers of one cab. */
@@ -14,6 +15,16 @@ export type DeniedSwipe<Denial> = {
   floorIds: string[];
   denials: [Denial, ...Denial[]];
 };
+
+/** Maps each floor's id to the ids of every floor of its cab. */
+export function mapCabFloorIds({elevatorCabs}: Installation) {
+  return new Map(
+    elevatorCabs.flatMap(({floors}) => {
+      const floorIds = floors.map(floor => floor.id);
+      return floorIds.map(floorId => [floorId, floorIds]);
+    }),
+  );
+}
 
 const trimLeadingZeros = (cardNumber: string) => cardNumber.replace(/^0+/, '');
 

@@ -4,6 +4,7 @@ import type {EquipmentEvent} from './equipmentEvent.js';
 import {
   groupDenialsBySwipe,
   isPartOfSwipe,
+  mapCabFloorIds,
   SAME_SWIPE_WINDOW_MS,
   selectDenial,
 } from './floorSwipes.js';
@@ -29,12 +30,7 @@ export function createLogRecordWriter(
   writeEvents: WriteEvents,
 ) {
   const startTime = new Date();
-  const cabFloorIdsByFloorId = new Map(
-    installation.elevatorCabs.flatMap(({floors}) => {
-      const floorIds = floors.map(floor => floor.id);
-      return floorIds.map(floorId => [floorId, floorIds]);
-    }),
-  );
+  const cabFloorIdsByFloorId = mapCabFloorIds(installation);
 
   function isFloorDenial({type, sourceId, cardNumber}: EquipmentEvent) {
     return (

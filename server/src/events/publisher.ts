@@ -4,6 +4,13 @@ import type {Publisher} from '../common/publisher.js';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import {createPool} from '../db/pool.js';
 import type {Config} from '../runtime/config.js';
+import {createEventMessages} from './eventMessages.js';
+import {MIN_ALARM_PRIORITY} from './eventTypes.js';
+import {startGroupPublisher} from './groupPublisher.js';
+import type {
+  AlarmGroupMessage,
+  BulkAcknowledgementMessage,
+} from './groupSchemas.js';
 import {findChangedEvents, findLatestChangeSequence} from './repository.js';
 import type {EventMessage} from './schemas.js';
 
@@ -11,7 +18,7 @@ export type EventPublisherContext = {
   config: Config;
   database: Pool;
   logger: Logger;
-  realtime: Publisher<EventMessage>;
+  realtime: Publisher<EventMessage | BulkAcknowledgementMessage | AlarmGroupMessage>;
 };
 
 const MAX_READ_ROW_COUNT = 1000;
@@ -21,6 +28,7 @@ const RETRY_DELAY_MS = 1000;
 export async function startEventPublisher(context: EventPublisherContext) {
   const {config, logger, realtime} = context;
   let publishedSequence = await findLatestChangeSequence(context.database);
+  const groupPublisher = await startGroupPublisher(context);
   // A connection of its own, so that publishing never queues behind requests or waiting writers.
   const reader = createPool(config.databaseUrl, logger, 1);
   let isStopped = false;
@@ -34,7 +42,10 @@ export async function startEventPublisher(context: EventPublisherContext) {
         publishedSequence,
         MAX_READ_ROW_COUNT,
       );
-      realtime.publish(events.map(event => ({kind: 'event', ...event})));
+      realtime.publish(createEventMessages(events));
+      if (events.some(({priority}) => priority >= MIN_ALARM_PRIORITY)) {
+        groupPublisher.notifyOfChange();
+      }
       publishedSequence = events.at(-1)?.changeSequence ?? publishedSequence;
     } while (events.length === MAX_READ_ROW_COUNT);
   }
@@ -57,6 +68,7 @@ export async function startEventPublisher(context: EventPublisherContext) {
       isStopped = true;
       await publishJob.waitUntilIdle();
       clearTimeout(retryTimer);
+      await groupPublisher.stop();
       await reader.end();
     },
   };

@@ -7,6 +7,7 @@ import {
   eventTypeSchema,
   isAlarmType,
   MIN_ALARM_PRIORITY,
+  MUTED_PRIORITY,
   type EventType,
 } from './eventTypes.js';
 import type {NameFilter} from './nameSearch.js';
@@ -17,7 +18,7 @@ import type {
   SecurityEvent,
 } from './schemas.js';
 
-type EventRow = Omit<
+export type EventRow = Omit<
   SecurityEvent,
   'comments' | 'time' | 'denialReason' | 'details' | 'ackAt'
 > & {
@@ -29,7 +30,7 @@ type EventRow = Omit<
 };
 
 // pg returns a bigint as a string; a float8 is exact up to 2^53.
-const EVENT_COLUMNS = `id, change_sequence::float8 AS "changeSequence", time, type, priority,
+export const EVENT_COLUMNS = `id, change_sequence::float8 AS "changeSequence", time, type, priority,
   source_type AS "sourceType", source_id AS "sourceId", source_name AS message, site_id AS "siteId",
   card_id AS "cardId", card_number AS "cardNumber", cardholder_name AS "cardholderName",
   (SELECT photo_id FROM cards WHERE cards.id = card_id) AS "cardPhotoId",
@@ -38,12 +39,10 @@ const EVENT_COLUMNS = `id, change_sequence::float8 AS "changeSequence", time, ty
   acknowledged_by AS "ackBy", acknowledgement_comment AS "ackComment", comments`;
 
 /** The predicate of events_unacknowledged_index. */
-const IS_UNACKNOWLEDGED_ALARM = `priority >= ${MIN_ALARM_PRIORITY} AND acknowledged_at IS NULL`;
+export const IS_UNACKNOWLEDGED_ALARM = `priority >= ${MIN_ALARM_PRIORITY} AND acknowledged_at IS NULL`;
 
 /** The types that events_card_without_swipe_index leaves out. */
 const SWIPE_TYPES: EventType[] = ['AccessGranted', 'AccessDenied'];
-
-const NEWEST_FIRST = 'ORDER BY time DESC, id DESC';
 
 /** Returns up to `query.limit + 1` events, newest first. */
 export async function findEvents(
@@ -74,6 +73,10 @@ export async function findEvents(
       `(SELECT search_name FROM event_cardholders WHERE card_id = events.card_id AND name = cardholder_name)
          LIKE ALL (${bindValue(nameFilter.patterns)})`,
     );
+  }
+  if (query.isAlarm) {
+    // Leaves out muted events. Unlike `priority >= 2`, this keeps the planner on the indexes with the type.
+    conditions.push(`priority <> ${MUTED_PRIORITY}`);
   }
 
   const listedSites = siteIds && `${bindValue(siteIds)}::text[]`;
@@ -189,38 +192,17 @@ export async function findLatestChangeSequence(
   ).changeSequence;
 }
 
-export type AlarmSummary = {
-  siteId: string | null;
-  count: number;
-  latest: SecurityEvent;
+export type Acknowledgement = {
+  time: Date;
+  operatorName: string;
+  comment: string | null;
 };
-
-/** Returns one summary for each site that has an alarm, the site with the latest first. */
-export async function summarizeUnacknowledgedAlarms(
-  database: Queryable,
-): Promise<AlarmSummary[]> {
-  const selectLatestId = (siteCondition: string) =>
-    `(SELECT id FROM events WHERE ${IS_UNACKNOWLEDGED_ALARM} AND ${siteCondition} ${NEWEST_FIRST} LIMIT 1)`;
-  const {rows} = await database.query<EventRow & {count: number}>({
-    name: 'summarizeUnacknowledgedAlarms',
-    text: `SELECT ${EVENT_COLUMNS}, count
-       FROM (SELECT site_id AS counted_site, count(*)::int FROM events WHERE ${IS_UNACKNOWLEDGED_ALARM} GROUP BY 1) AS counts
-       JOIN events ON id = CASE WHEN counted_site IS NULL THEN ${selectLatestId('site_id IS NULL')}
-         ELSE ${selectLatestId('site_id = counted_site')} END
-       ${NEWEST_FIRST}`,
-  });
-  return rows.map(({count, ...row}) => ({
-    siteId: row.siteId,
-    count,
-    latest: convertRowToEvent(row),
-  }));
-}
 
 /** `transaction` must hold the event writer lock. */
 export async function updateAcknowledgement(
   transaction: Queryable,
   id: string,
-  acknowledgement: {time: Date; operatorName: string; comment: string | null},
+  acknowledgement: Acknowledgement,
 ): Promise<SecurityEvent> {
   const result = await transaction.query<EventRow>(
     `UPDATE events
@@ -252,7 +234,7 @@ export async function appendComment(
   return convertRowToEvent(getOnlyRow(result));
 }
 
-function convertRowToEvent(row: EventRow): SecurityEvent {
+export function convertRowToEvent(row: EventRow): SecurityEvent {
   return {
     ...row,
     time: row.time.toISOString(),

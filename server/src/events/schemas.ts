@@ -35,6 +35,19 @@ export const eventDetailsSchema = z
     scheduleName: z
       .string()
       .describe('LevelEntriesDisabled: the removed schedule'),
+    wasGranted: z
+      .boolean()
+      .describe(
+        'LostCardUsed, SuspendedCardUsed: the controller had not received the revocation, and admitted the card',
+      ),
+    muteReason: z
+      .string()
+      .describe('An alarm type that was muted, and so has priority 1'),
+    afterMute: z
+      .enum(['present', 'unknown'])
+      .describe(
+        'Raised at the end of a mute, because the condition is present or may be',
+      ),
   })
   .partial()
   .meta({id: 'EventDetails'});

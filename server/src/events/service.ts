@@ -144,7 +144,7 @@ export function createAcknowledgementAuditEntry(
   };
 }
 
-function requireUnacknowledgedAlarm(event: SecurityEvent): void {
+export function requireUnacknowledgedAlarm(event: SecurityEvent): void {
   const {id, priority, ackAt, ackBy, ackComment} = event;
   if (priority < MIN_ALARM_PRIORITY) {
     throw new ProblemError(

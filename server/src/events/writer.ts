@@ -8,10 +8,14 @@ import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import {resolveSchedules} from '../schedules/catalog.js';
 import type {Closure} from '../schedules/closures.js';
+import {createBlockedCardAlarms, type Swipe} from './blockedCardAlarms.js';
 import type {Borrower} from './borrowerRepository.js';
 import {findLateBorrowers} from './borrowers.js';
 import type {EquipmentEvent} from './equipmentEvent.js';
 import {PRIORITY_BY_EVENT_TYPE} from './eventTypes.js';
+import {mapCabFloorIds} from './floorSwipes.js';
+import {applyMutes} from './muting.js';
+import {createRepeatedDenialAlarms} from './repeatedDenialAlarms.js';
 import {listEventSources, type EventSource} from './sources.js';
 import {
   findPresentedCards,
@@ -30,7 +34,7 @@ export type NewEvent = EquipmentEvent & {
 
 export type ClosureSource = {listClosures: () => readonly Closure[]};
 
-/** Runs in the transaction that stores `events`, under the event writer lock. Its failure rolls them back. */
+/** Runs in the transaction that stores `events`, under the event writer lock. Its failure rolls them back. Muted events are left out. */
 export type WrittenEventsHandler = (
   transaction: Queryable,
   events: WrittenEvent[],
@@ -38,7 +42,11 @@ export type WrittenEventsHandler = (
 
 const CARD_NUMBER_PATTERN = /^\d{1,20}$/;
 
-/** Returns a function that stores events with the `sourceName` and `cardholderName` that are current when it runs. Its `transaction` must hold the event writer lock. */
+function hasValidNumber({cardNumber = ''}: {cardNumber?: string}): boolean {
+  return CARD_NUMBER_PATTERN.test(cardNumber);
+}
+
+/** Returns a function that stores events, and the card alarms that they cause, with the `sourceName` and `cardholderName` that are current when it runs. Its `transaction` must hold the event writer lock. */
 export function createEventWriter(
   installation: Installation,
   calendar: ClosureSource,
@@ -47,6 +55,7 @@ export function createEventWriter(
   const sourcesById = new Map(
     listEventSources(installation).map(source => [source.id, source]),
   );
+  const cabFloorIds = mapCabFloorIds(installation);
 
   /** A controller that serves several sites has a row at each, so that the guards of each receive its alarms. */
   function createRows(
@@ -93,20 +102,42 @@ export function createEventWriter(
     const cardsByNumber = await findCardsByNumber(transaction, events);
     const borrowers = await findLateBorrowers(
       transaction,
-      events.filter(event => CARD_NUMBER_PATTERN.test(event.cardNumber ?? '')),
+      events.filter(hasValidNumber),
       cardNumber => cardsByNumber.has(cardNumber),
     );
+    const rows: NewEventRow[] = [];
+    const swipes: Swipe[] = [];
+    for (const event of events) {
+      const card = cardsByNumber.get(event.cardNumber ?? '');
+      const borrower = borrowers.get(event);
+      for (const row of createRows(event, card, borrower)) {
+        rows.push(row);
+        if (row.type === 'AccessGranted' || row.type === 'AccessDenied') {
+          swipes.push({
+            row,
+            readerSourceIds: cabFloorIds.get(row.sourceId) ?? [row.sourceId],
+            cardState: borrower ? undefined : card?.state,
+          });
+        }
+      }
+    }
+    const cardAlarms = [
+      ...(await createBlockedCardAlarms(
+        transaction,
+        swipes.filter(({row}) => hasValidNumber(row)),
+      )),
+      ...(await createRepeatedDenialAlarms(transaction, swipes)),
+    ];
     const writtenEvents = await insertEvents(
       transaction,
-      events.flatMap(event =>
-        createRows(
-          event,
-          cardsByNumber.get(event.cardNumber ?? ''),
-          borrowers.get(event),
-        ),
+      await applyMutes(transaction, [...rows, ...cardAlarms]),
+    );
+    await onEventsWritten?.(
+      transaction,
+      writtenEvents.filter(
+        ({type, priority}) => priority === PRIORITY_BY_EVENT_TYPE[type],
       ),
     );
-    await onEventsWritten?.(transaction, writtenEvents);
   };
 }
 

@@ -23,6 +23,11 @@ import {
   floorMessageSchema,
   partitionMessageSchema,
 } from '../equipment/schemas.js';
+import {
+  alarmGroupMessageSchema,
+  bulkAcknowledgementMessageSchema,
+} from '../events/groupSchemas.js';
+import {alarmMuteMessageSchema} from '../events/muteSchemas.js';
 import {eventMessageSchema} from '../events/schemas.js';
 import {rollCallMessageSchema} from '../rollCalls/schemas.js';
 import {floorPlanMessageSchema} from '../floorPlans/schemas.js';
@@ -46,6 +51,9 @@ export const socketMessageSchema = z
   .discriminatedUnion('kind', [
     sessionMessageSchema,
     eventMessageSchema,
+    bulkAcknowledgementMessageSchema,
+    alarmGroupMessageSchema,
+    alarmMuteMessageSchema,
     doorMessageSchema,
     floorMessageSchema,
     partitionMessageSchema,
@@ -79,6 +87,9 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   Permission | 'signedIn'
 > = {
   event: 'events.view',
+  bulkAcknowledgement: 'events.view',
+  alarmGroup: 'events.view',
+  alarmMute: 'events.view',
   door: 'doors.view',
   floorPlan: 'doors.view',
   floor: 'elevators.view',
@@ -98,7 +109,11 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
 /** A socket receives `message` when its operator has one of these sites. */
 export function getMessageSites(message: BroadcastMessage): ResourceSites {
   switch (message.kind) {
+    case 'alarmMute':
+      return message.siteIds;
     case 'event':
+    case 'bulkAcknowledgement':
+    case 'alarmGroup':
     case 'door':
     case 'floor':
     case 'floorPlan':

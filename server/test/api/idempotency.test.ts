@@ -4,6 +4,7 @@ import {describe, expect, it} from 'vitest';
 import {routes} from '../../src/api/routes/index.js';
 import {deleteExpiredIdempotencyKeys} from '../../src/db/idempotencyKeys.js';
 import {createRule, postRule} from '../alerts/fixtures.js';
+import {createMute, getGroup, postGroupAcknowledgement, postMute} from '../alarms/fixtures.js';
 import {
   buildClosedEntry,
   createEntry,
@@ -112,6 +113,16 @@ const SETUPS: Record<string, Setup> = {
   async endRollCall(api) {
     const {id} = await startNewRollCall(api);
     return () => api.post(`/roll-calls/${id}/end`).send({});
+  },
+  async acknowledgeAlarmGroup(api) {
+    await storeEvent(server);
+    const group = await getGroup(api);
+    return () => postGroupAcknowledgement(api, group);
+  },
+  muteAlarms: api => () => postMute(api),
+  async unmuteAlarms(api) {
+    const {id} = await createMute(api);
+    return () => api.delete(`/alarm-mutes/${id}`);
   },
   createCard(api) {
     const number = createCardNumber();

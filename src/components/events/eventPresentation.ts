@@ -25,6 +25,10 @@ export const PRESENTATION_BY_EVENT_TYPE: Record<
 > = {
   AccessGranted: {icon: 'card', category: 'access'},
   AccessDenied: {icon: 'denied', category: 'access'},
+  LostCardUsed: {icon: 'card', category: 'access'},
+  SuspendedCardUsed: {icon: 'card', category: 'access'},
+  RepeatedDenials: {icon: 'denied', category: 'access'},
+  RepeatedUnknownCards: {icon: 'denied', category: 'access'},
   ExitRequested: {icon: 'exit', category: 'access'},
   ExitRefused: {icon: 'exit', category: 'access'},
   Duress: {icon: 'alarm', category: 'access'},

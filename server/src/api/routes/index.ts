@@ -3,6 +3,7 @@ import {accessRoutes} from './accessChecks.js';
 import {accessLevelRoutes} from './accessLevels.js';
 import {accountRoutes} from './account.js';
 import {alertRoutes} from './alerts.js';
+import {alarmRoutes} from './alarms.js';
 import {auditRoutes} from './audit.js';
 import {authRoutes} from './auth.js';
 import {calendarRoutes} from './calendar.js';
@@ -47,6 +48,7 @@ export const routes: Route[] = [
   ...floorPlanRoutes,
   ...eventRoutes,
   ...alertRoutes,
+  ...alarmRoutes,
   ...auditRoutes,
   ...historyRoutes,
   ...reportRoutes,

@@ -1,4 +1,5 @@
 import {ALERT_CASES} from './alerts.js';
+import {ALARM_CASES} from './alarms.js';
 import {CALENDAR_CASES} from './calendar.js';
 import {CARD_CASES} from './cards.js';
 import {EQUIPMENT_CASES} from './equipment.js';
@@ -20,6 +21,7 @@ export const ROUTE_CASES: Partial<Record<string, RouteCase>> = {
   signOut: OWN_SESSION,
   revokeSession: OWN_SESSION,
   ...ALERT_CASES,
+  ...ALARM_CASES,
   ...CALENDAR_CASES,
   ...CARD_CASES,
   ...EQUIPMENT_CASES,

@@ -1,6 +1,7 @@
 import type {SocketMessage} from '../../../src/realtime/messages.js';
 import {createCommand} from '../../support/equipment.js';
 import {storeEvent} from '../../support/events.js';
+import {createOtherMute} from './alarms.js';
 import {startOtherLockdown} from './equipment.js';
 import {createOtherFloorPlan} from './floorPlans.js';
 import {startOtherRollCall} from './rollCalls.js';
@@ -33,6 +34,9 @@ function causeByCommand(
 export const MESSAGE_CASES: Record<SocketMessage['kind'], MessageCase> = {
   session: OWN_SESSION,
   event: OTHER_ALARM,
+  alarmGroup: OTHER_ALARM,
+  alarmMute: {cause: createOtherMute},
+  bulkAcknowledgement: {exemption: 'Is routed by siteId, like the events that it replaces'},
   dashboardCounts: OTHER_ALARM,
   siteCounts: OTHER_ALARM,
   activity: OTHER_ALARM,

@@ -48,6 +48,10 @@ export const events = {
   types: {
     AccessGranted: 'Access granted',
     AccessDenied: 'Access denied',
+    LostCardUsed: 'Lost card used',
+    SuspendedCardUsed: 'Suspended card used',
+    RepeatedDenials: 'Card denied repeatedly',
+    RepeatedUnknownCards: 'Unknown cards tried repeatedly',
     ExitRequested: 'Exit button pressed',
     ExitRefused: 'Exit button refused',
     Duress: 'Duress alarm',

@@ -49,6 +49,10 @@ export const events = {
   types: {
     AccessGranted: 'Acceso concedido',
     AccessDenied: 'Acceso denegado',
+    LostCardUsed: 'Tarjeta perdida usada',
+    SuspendedCardUsed: 'Tarjeta suspendida usada',
+    RepeatedDenials: 'Tarjeta denegada repetidamente',
+    RepeatedUnknownCards: 'Intentos repetidos con tarjetas desconocidas',
     ExitRequested: 'Botón de salida pulsado',
     ExitRefused: 'Botón de salida rechazado',
     Duress: 'Alarma de coacción',

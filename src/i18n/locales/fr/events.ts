@@ -50,6 +50,10 @@ export const events = {
   types: {
     AccessGranted: 'Accès autorisé',
     AccessDenied: 'Accès refusé',
+    LostCardUsed: 'Badge perdu utilisé',
+    SuspendedCardUsed: 'Badge suspendu utilisé',
+    RepeatedDenials: 'Badge refusé à répétition',
+    RepeatedUnknownCards: 'Essais répétés de badges inconnus',
     ExitRequested: 'Bouton de sortie actionné',
     ExitRefused: 'Bouton de sortie refusé',
     Duress: 'Alarme sous contrainte',
