@@ -116,8 +116,9 @@ export async function summarizeUnacknowledgedAlarms(
 ): Promise<AlarmSummary[]> {
   type SiteRow = EventRow & {count: number; severity: number; worstId: string};
   // One statement, so that both alarms and the count are of one moment.
-  const {rows} = await database.query<SiteRow>(
-    `SELECT alarm.*, count, severity, worst_id AS "worstId"
+  const {rows} = await database.query<SiteRow>({
+    name: 'summarizeUnacknowledgedAlarms',
+    text: `SELECT alarm.*, count, severity, worst_id AS "worstId"
      FROM (
        SELECT sum(alarm_count)::int AS count, max(severity) AS severity,
          (array_agg(latest_event_id ORDER BY last_time DESC, latest_event_id DESC))[1] AS latest_id,
@@ -126,7 +127,7 @@ export async function summarizeUnacknowledgedAlarms(
      ) AS sites
      CROSS JOIN LATERAL (SELECT ${EVENT_COLUMNS} FROM events WHERE id IN (latest_id, worst_id) OFFSET 0) AS alarm
      ORDER BY time DESC, id DESC`,
-  );
+  });
   const summariesBySiteId = new Map<string | null, AlarmSummary>();
   for (const {count, severity, worstId, ...row} of rows) {
     const alarm = convertRowToEvent(row);

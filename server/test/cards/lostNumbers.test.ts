@@ -77,6 +77,7 @@ describe.each<[string, (card: Card) => PromiseLike<unknown>]>([
 
     const {body} = await api.get('/events').query({cardId: card.id});
     expect(body.items).toMatchObject([
+      {type: 'LostCardUsed', cardholderName: 'Mei Lin'},
       {denialReason: 'cardLost', cardholderName: 'Mei Lin'},
     ]);
   });

@@ -71,6 +71,7 @@ describe('replacing a lost card', () => {
 
     const events = await api.get('/events').query({cardId: card.id});
     expect(events.body.items).toMatchObject([
+      {type: 'LostCardUsed'},
       {
         type: 'AccessDenied',
         denialReason: 'cardLost',
