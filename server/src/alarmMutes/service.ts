@@ -117,7 +117,12 @@ export function publishEndedMutes(
   mutes: AlarmMute[],
 ): void {
   realtime.publish(
-    mutes.map(({id, siteIds}) => ({kind: 'alarmMute', id, siteIds, mute: null})),
+    mutes.map(({id, siteIds}) => ({
+      kind: 'alarmMute',
+      id,
+      siteIds,
+      mute: null,
+    })),
   );
 }
 

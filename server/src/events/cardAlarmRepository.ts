@@ -50,7 +50,9 @@ export async function findNearbyDenialTimes(
      FROM jsonb_to_recordset($1) AS denial (index integer, keys text[], time timestamptz)
      WHERE (${selectNearby("type IN ('RepeatedDenials', 'RepeatedUnknownCards')")} LIMIT 1) IS NULL`,
     [
-      JSON.stringify(denials.map(({keys, time}, index) => ({index, keys, time}))),
+      JSON.stringify(
+        denials.map(({keys, time}, index) => ({index, keys, time})),
+      ),
       `${windowMs} milliseconds`,
     ],
   );

@@ -18,7 +18,9 @@ export type EventPublisherContext = {
   config: Config;
   database: Pool;
   logger: Logger;
-  realtime: Publisher<EventMessage | BulkAcknowledgementMessage | AlarmGroupMessage>;
+  realtime: Publisher<
+    EventMessage | BulkAcknowledgementMessage | AlarmGroupMessage
+  >;
 };
 
 const MAX_READ_ROW_COUNT = 1000;

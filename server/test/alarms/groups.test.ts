@@ -231,7 +231,9 @@ describe('a console', () => {
     await postGroupAcknowledgement(api, await getGroup(api));
 
     await expect
-      .poll(() => messages.filter(message => 'ackBy' in message && message.ackBy))
+      .poll(() =>
+        messages.filter(message => 'ackBy' in message && message.ackBy),
+      )
       .toMatchObject([{kind: 'bulkAcknowledgement', eventIds: {length: 150}}]);
   });
 });

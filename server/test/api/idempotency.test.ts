@@ -4,7 +4,12 @@ import {describe, expect, it} from 'vitest';
 import {routes} from '../../src/api/routes/index.js';
 import {deleteExpiredIdempotencyKeys} from '../../src/db/idempotencyKeys.js';
 import {createRule, postRule} from '../alerts/fixtures.js';
-import {createMute, getGroup, postGroupAcknowledgement, postMute} from '../alarms/fixtures.js';
+import {
+  createMute,
+  getGroup,
+  postGroupAcknowledgement,
+  postMute,
+} from '../alarms/fixtures.js';
 import {
   buildClosedEntry,
   createEntry,

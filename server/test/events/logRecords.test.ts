@@ -2,6 +2,7 @@ import {describe, expect, it} from 'vitest';
 import type {DenialReason} from '../../src/access/decideAccess.js';
 import {ALL_SITES} from '../../src/authorization/siteAccess.js';
 import type {EquipmentEvent} from '../../src/events/equipmentEvent.js';
+import {isAlarmType} from '../../src/events/eventTypes.js';
 import {findPendingDenials} from '../../src/events/logRecordRepository.js';
 import {listEvents} from '../../src/events/service.js';
 import {shareTestServer} from '../support/testServer.js';
@@ -38,6 +39,7 @@ function createCabCard() {
       const {items} = await listEvents(ALL_SITES, server.context, {limit: 100});
       return items
         .filter(event => event.cardNumber === cardNumber)
+        .filter(event => !isAlarmType(event.type))
         .map(({type, sourceId}) => `${type} ${sourceId}`)
         .sort();
     },

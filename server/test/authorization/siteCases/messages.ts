@@ -36,7 +36,9 @@ export const MESSAGE_CASES: Record<SocketMessage['kind'], MessageCase> = {
   event: OTHER_ALARM,
   alarmGroup: OTHER_ALARM,
   alarmMute: {cause: createOtherMute},
-  bulkAcknowledgement: {exemption: 'Is routed by siteId, like the events that it replaces'},
+  bulkAcknowledgement: {
+    exemption: 'Is routed by siteId, like the events that it replaces',
+  },
   dashboardCounts: OTHER_ALARM,
   siteCounts: OTHER_ALARM,
   activity: OTHER_ALARM,
