@@ -27,6 +27,10 @@ describe('wrapText', () => {
     ]);
   });
 
+  it('keeps a mark on the line of its letter', () => {
+    expect(wrapText('ดีดีดี', 3, measureText)).toEqual(['ดี', 'ดี', 'ดี']);
+  });
+
   it('breaks inside a word that is wider than the column', () => {
     expect(wrapText('abcdefgh', 3, measureText)).toEqual(['abc', 'def', 'gh']);
   });

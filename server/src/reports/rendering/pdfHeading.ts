@@ -1,5 +1,5 @@
 import type {ReportSummaryField} from '../summary.js';
-import {distributeColumnWidths, LINE_HEIGHT} from './pdfLayout.js';
+import {distributeColumnWidths, wrapAndTruncateText} from './pdfLayout.js';
 import {
   applyTextStyle,
   createTextMeasurer,
@@ -16,6 +16,8 @@ import type {ReportDocument} from './reportDocument.js';
 const DETAIL_GAP = 24;
 const LOGO_SIZE = 34;
 const PAGE_NUMBER_WIDTH = 90;
+const MAX_FIELD_LINE_COUNT = 10;
+const FIELD_LINE_SPACING = 1.25;
 const ACCENT_COLOR = '#6d51e6';
 
 /** Returns the top of the table below the heading. */
@@ -66,12 +68,12 @@ function drawFields(
     applyTextStyle(pdf, TEXT_STYLES.label);
     drawLine(pdf, label, left, top);
     applyTextStyle(pdf, valueStyle);
-    pdf.text(value, left, top + 12, {
-      width: width - DETAIL_GAP / 2,
-      height: 120,
-      ellipsis: true,
-    });
-    bottom = Math.max(bottom, pdf.y);
+    let lineTop = top + 12;
+    for (const line of wrapAndTruncateText(value, width - DETAIL_GAP / 2, MAX_FIELD_LINE_COUNT, measureField)) {
+      drawLine(pdf, line, left, lineTop);
+      lineTop += valueStyle.size * FIELD_LINE_SPACING;
+    }
+    bottom = Math.max(bottom, lineTop);
     left += width;
   }
   return bottom;
@@ -106,11 +108,14 @@ export function drawFooter(
     timeZone,
     ...summary.scope.map(({value}) => value),
   ];
-  pdf.text(details.join(' · '), MARGIN, top, {
-    width: TABLE_WIDTH - PAGE_NUMBER_WIDTH,
-    height: LINE_HEIGHT,
-    ellipsis: true,
-  });
+  const [line = ''] = wrapAndTruncateText(
+    // The left-to-right mark keeps two right-to-left names in their order.
+    details.join(' \u200e· '),
+    TABLE_WIDTH - PAGE_NUMBER_WIDTH,
+    1,
+    createTextMeasurer(pdf, TEXT_STYLES.label),
+  );
+  drawLine(pdf, line, MARGIN, top);
   pdf.text(text.formatPageNumber(pageNumber, pageCount), MARGIN, top, {
     width: TABLE_WIDTH,
     align: 'right',

@@ -8,6 +8,8 @@ export type WrappedRow = string[][];
 export const LINE_HEIGHT = 10.5;
 export const ROW_PADDING = 3.5;
 
+const GRAPHEME_SEGMENTER = new Intl.Segmenter();
+
 /**
  * Gives each column its content width where all fit. Otherwise narrow columns
  * keep theirs and the wide ones share the rest equally.
@@ -42,7 +44,7 @@ export function wrapText(
     }
     const segments = paragraph
       .split(/(?<= )/)
-      .flatMap(word => (measureText(word) > maxWidth ? [...word] : [word]));
+      .flatMap(word => (measureText(word) > maxWidth ? splitIntoGraphemes(word) : [word]));
     const lines: string[] = [];
     let line = '';
     for (const segment of segments) {
@@ -54,6 +56,24 @@ export function wrapText(
     }
     return [...lines, line];
   });
+}
+
+/** A mark must stay on the line of its letter. */
+function splitIntoGraphemes(word: string): string[] {
+  return Array.from(GRAPHEME_SEGMENTER.segment(word), ({segment}) => segment);
+}
+
+/** Keeps the first `maxLineCount` lines of `wrapText`, and marks a loss with an ellipsis. */
+export function wrapAndTruncateText(
+  text: string,
+  maxWidth: number,
+  maxLineCount: number,
+  measureText: MeasureText,
+): string[] {
+  const lines = wrapText(text, maxWidth, measureText);
+  return lines.length > maxLineCount
+    ? [...lines.slice(0, maxLineCount - 1), `${lines[maxLineCount - 1]}…`]
+    : lines;
 }
 
 export function getRowHeight(row: WrappedRow): number {

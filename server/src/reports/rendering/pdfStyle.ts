@@ -1,7 +1,9 @@
+import {findFallbackWidth} from './pdfFonts.js';
 import type {MeasureText} from './pdfLayout.js';
+import {createLineDrawer, type DrawLine, type Typeface} from './pdfLineDrawer.js';
 
 export type Pdf = PDFKit.PDFDocument;
-export type TextStyle = {font: 'regular' | 'bold'; size: number; color: string};
+export type TextStyle = Typeface & {color: string};
 
 // A4 landscape, in points.
 export const PAGE_WIDTH = 842;
@@ -18,26 +20,49 @@ export const TEXT_STYLES = {
   cell: {font: 'regular', size: 8, color: '#12151d'},
 } satisfies Record<string, TextStyle>;
 
-export function applyTextStyle(pdf: Pdf, {font, size, color}: TextStyle) {
-  pdf.font(font).fontSize(size).fillColor(color);
+const statesByPdf = new WeakMap<Pdf, {style: TextStyle; drawText: DrawLine}>();
+
+export function applyTextStyle(pdf: Pdf, style: TextStyle) {
+  pdf.font(style.font).fontSize(style.size).fillColor(style.color);
+  const drawText = statesByPdf.get(pdf)?.drawText ?? createLineDrawer(pdf);
+  statesByPdf.set(pdf, {style, drawText});
 }
 
+/** Draws text of any script in the last applied style. `pdf.text` has neither fallback fonts nor bidirectional order. */
 export function drawLine(pdf: Pdf, text: string, left: number, top: number) {
-  pdf.text(text, left, top, {lineBreak: false});
+  const state = statesByPdf.get(pdf);
+  if (!state) {
+    throw new Error('drawLine was called before applyTextStyle');
+  }
+  state.drawText(text, left, top, state.style);
 }
 
-/** Sums cached character widths. Shaping each cell would double the time, for a difference of kerning only. */
+/** Sums cached character widths. Shaping each cell would double the time, for a difference of kerning and joined forms only. */
 export function createTextMeasurer(
   pdf: Pdf,
   {font, size}: TextStyle,
 ): MeasureText {
   const widthByCharacter = new Map<string, number>();
+
+  function measureCharacter(character: string): number {
+    const fallbackWidth = findFallbackWidth(character, font);
+    if (fallbackWidth !== undefined) {
+      return fallbackWidth * size;
+    }
+    const width = pdf.font(font).fontSize(size).widthOfString(character);
+    const currentStyle = statesByPdf.get(pdf)?.style;
+    if (currentStyle) {
+      pdf.font(currentStyle.font).fontSize(currentStyle.size);
+    }
+    return width;
+  }
+
   return text => {
     let textWidth = 0;
     for (const character of text) {
       const width =
         widthByCharacter.get(character) ??
-        pdf.font(font).fontSize(size).widthOfString(character);
+        measureCharacter(character);
       widthByCharacter.set(character, width);
       textWidth += width;
     }

@@ -13,10 +13,10 @@ import {
   type MeasureText,
   type WrappedRow,
 } from './pdfLayout.js';
-import {createLineDrawer, type DrawLine} from './pdfLineDrawer.js';
 import {
   applyTextStyle,
   createTextMeasurer,
+  drawLine,
   MARGIN,
   PAGE_HEIGHT,
   PAGE_WIDTH,
@@ -80,15 +80,13 @@ async function drawPages(
     bodyBottom - MARGIN,
   );
 
-  const drawCellLine = createLineDrawer(pdf);
-
   for (const [pageIndex, pageRows] of pages.entries()) {
     if (pageIndex > 0) {
       pdf.addPage();
     }
     let top = pageIndex === 0 ? firstTableTop : MARGIN;
     for (const [rowIndex, row] of [headerRow, ...pageRows].entries()) {
-      drawRow(pdf, drawCellLine, row, rowIndex, columnWidths, top);
+      drawRow(pdf, row, rowIndex, columnWidths, top);
       top += getRowHeight(row);
     }
     if (rows.length === 0) {
@@ -136,7 +134,6 @@ function layOutTable(pdf: Pdf, {columns}: ReportDocument, rows: ReportRow[]) {
 /** Row 0 is the header. */
 function drawRow(
   pdf: Pdf,
-  drawCellLine: DrawLine,
   row: WrappedRow,
   rowIndex: number,
   columnWidths: number[],
@@ -152,7 +149,7 @@ function drawRow(
   let left = MARGIN + CELL_PADDING;
   for (const [columnIndex, width] of columnWidths.entries()) {
     row[columnIndex]?.forEach((line, lineIndex) =>
-      drawCellLine(line, left, top + ROW_PADDING + lineIndex * LINE_HEIGHT),
+      drawLine(pdf, line, left, top + ROW_PADDING + lineIndex * LINE_HEIGHT),
     );
     left += width + 2 * CELL_PADDING;
   }
