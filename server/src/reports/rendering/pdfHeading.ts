@@ -69,7 +69,12 @@ function drawFields(
     drawLine(pdf, label, left, top);
     applyTextStyle(pdf, valueStyle);
     let lineTop = top + 12;
-    for (const line of wrapAndTruncateText(value, width - DETAIL_GAP / 2, MAX_FIELD_LINE_COUNT, measureField)) {
+    for (const line of wrapAndTruncateText(
+      value,
+      width - DETAIL_GAP / 2,
+      MAX_FIELD_LINE_COUNT,
+      measureField,
+    )) {
       drawLine(pdf, line, left, lineTop);
       lineTop += valueStyle.size * FIELD_LINE_SPACING;
     }

@@ -44,7 +44,9 @@ export function wrapText(
     }
     const segments = paragraph
       .split(/(?<= )/)
-      .flatMap(word => (measureText(word) > maxWidth ? splitIntoGraphemes(word) : [word]));
+      .flatMap(word =>
+        measureText(word) > maxWidth ? splitIntoGraphemes(word) : [word],
+      );
     const lines: string[] = [];
     let line = '';
     for (const segment of segments) {

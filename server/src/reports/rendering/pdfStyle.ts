@@ -1,6 +1,10 @@
 import {findFallbackWidth} from './pdfFonts.js';
 import type {MeasureText} from './pdfLayout.js';
-import {createLineDrawer, type DrawLine, type Typeface} from './pdfLineDrawer.js';
+import {
+  createLineDrawer,
+  type DrawLine,
+  type Typeface,
+} from './pdfLineDrawer.js';
 
 export type Pdf = PDFKit.PDFDocument;
 export type TextStyle = Typeface & {color: string};
@@ -61,8 +65,7 @@ export function createTextMeasurer(
     let textWidth = 0;
     for (const character of text) {
       const width =
-        widthByCharacter.get(character) ??
-        measureCharacter(character);
+        widthByCharacter.get(character) ?? measureCharacter(character);
       widthByCharacter.set(character, width);
       textWidth += width;
     }
