@@ -3,22 +3,20 @@ import {useTranslation} from 'react-i18next';
 import {useIsPermitted} from '../../session/sessionScope';
 import {Section, TextButton} from '../common';
 import {ShortEventList} from './ShortEventList';
-import {useOpenEventsArea} from './useOpenEventsArea';
 
 const EVENT_COUNT = 5;
 
 type Props = {
-  /** Titles the screen that "See all" opens. Without it, "See all" opens the Events area. */
-  title?: string;
+  /** Titles the screen that "See all" opens. */
+  title: string;
   sourceId?: string;
   cardId?: string;
 };
 
-/** A live section with the newest events of a source, a card or the installation. Absent without the permission. */
+/** A live section with the newest events of a source or a card. Absent without the permission. */
 export function RecentEvents({title, sourceId, cardId}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const openEventsArea = useOpenEventsArea();
   if (!useIsPermitted('events.view')) {
     return null;
   }
@@ -29,9 +27,7 @@ export function RecentEvents({title, sourceId, cardId}: Props) {
         <TextButton
           label={t('common.seeAll')}
           onPress={() =>
-            title === undefined
-              ? openEventsArea({})
-              : navigation.navigate('EventHistory', {title, sourceId, cardId})
+            navigation.navigate('EventHistory', {title, sourceId, cardId})
           }
         />
       }

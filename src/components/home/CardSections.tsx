@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {Card} from '../../api/cards';
 import type {CardFilter} from '../../domain/card';
 import {EXPIRING_DAY_COUNT} from '../../generated/expiringCards';
 import {useArea} from '../../navigation/areaContext';
@@ -27,6 +28,11 @@ const REVIEW_LISTS = [
   {name: 'suspended', icon: 'pause', filter: {state: 'suspended'}},
 ] as const satisfies {name: string; icon: IconName; filter: CardFilter}[];
 
+function compareExpiry(first: Card, second: Card): number {
+  return (first.expiresOn ?? '').localeCompare(second.expiresOn ?? '');
+}
+
+/** The earliest expiries within the list's first page, which is in order of name. */
 export function ExpiringCards() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
@@ -54,15 +60,18 @@ export function ExpiringCards() {
       />
     ) : (
       <RowGroup>
-        {cards.slice(0, MAX_HOME_ROW_COUNT).map(card => (
-          <CardRow
-            key={card.id}
-            card={card}
-            onPress={({id}) =>
-              openDetail({name: 'CardProfile', params: {cardId: id}})
-            }
-          />
-        ))}
+        {[...cards]
+          .sort(compareExpiry)
+          .slice(0, MAX_HOME_ROW_COUNT)
+          .map(card => (
+            <CardRow
+              key={card.id}
+              card={card}
+              onPress={({id}) =>
+                openDetail({name: 'CardProfile', params: {cardId: id}})
+              }
+            />
+          ))}
       </RowGroup>
     );
   }

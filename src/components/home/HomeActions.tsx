@@ -1,19 +1,29 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText, useIsTablet} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
+import {useSelectedSite} from '../../queries/sites';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
 import {Button} from '../common';
 import {LockdownButton} from '../lockdown';
+import {RollCallButton} from '../rollCall';
 
-/** The buttons for an emergency. */
-export function EmergencyActions({isInHeader}: {isInHeader?: boolean}) {
+/** Renders only in the `placement` that suits the window: a tablet's header has room for the buttons, except with large text. */
+export function EmergencyActions({placement}: {placement: 'header' | 'body'}) {
+  const {site} = useSelectedSite();
+  const canStartLockdown = useIsPermitted('lockdown.start');
+  const canRunRollCall = useIsPermitted('rollCall.run');
+  const isLargeText = useIsLargeText();
+  const isInHeader = useIsTablet() && !isLargeText;
   const buttonStyle = isInHeader ? styles.headerButton : styles.button;
   return (
-    useIsPermitted('lockdown.start') && (
+    (canStartLockdown || canRunRollCall) &&
+    isInHeader === (placement === 'header') && (
       <View style={isInHeader ? styles.headerRow : styles.row}>
         <LockdownButton style={buttonStyle} />
+        <RollCallButton siteId={site?.id} style={buttonStyle} />
       </View>
     )
   );

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow, useIsWideLayout} from '../../hooks/useLayout';
@@ -11,9 +11,10 @@ import {AppText, Touchable} from '../common';
 import {Icon, Logo} from '../icons';
 import {ConnectionPill} from '../layout';
 import {SiteSheet} from '../sites';
+import {EmergencyActions} from './HomeActions';
 
 /** The title is the site selector, or the server's name for an operator with one site. */
-export function HomeHeader({actions}: {actions?: ReactNode}) {
+export function HomeHeader() {
   const {t} = useTranslation();
   const {displayName} = useSession();
   const serverName = useServerName();
@@ -79,7 +80,7 @@ export function HomeHeader({actions}: {actions?: ReactNode}) {
         <View style={styles.text}>{text}</View>
       )}
       <ConnectionPill />
-      {actions}
+      <EmergencyActions placement="header" />
       <SiteSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

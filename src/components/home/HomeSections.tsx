@@ -8,6 +8,7 @@ import {spacing} from '../../theme';
 import {ComingUp} from '../calendar';
 import {Section} from '../common';
 import {AlarmSummary} from '../events';
+import {RollCallBanners} from '../rollCall';
 import {ActivitySection} from './ActivitySection';
 import {CardReviewRows, ExpiringCards} from './CardSections';
 import {DoorsPlaceholder} from './DoorsPlaceholder';
@@ -42,6 +43,7 @@ export function HomeSections({onChoose}: Props) {
   const urgentSections = (
     <>
       <AlarmSummary />
+      <RollCallBanners />
       {canViewDoors && <OtherSitesBanner />}
       {canViewDoors && <DoorsPlaceholder />}
       {canViewDoors && <AttentionDoors />}
@@ -75,6 +77,7 @@ export function HomeSections({onChoose}: Props) {
       <View style={styles.columns}>
         <View style={styles.mainColumn}>
           {hasTasks && <TaskGrid />}
+          <EmergencyActions placement="body" />
           {overviewSections}
           <ManageRows />
         </View>
@@ -94,7 +97,7 @@ export function HomeSections({onChoose}: Props) {
           <TaskGrid />
         </Section>
       )}
-      {!isTablet && <EmergencyActions />}
+      <EmergencyActions placement="body" />
       {overrideSections}
       {overviewSections}
       {secondarySections}

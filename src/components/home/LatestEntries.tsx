@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {EventType} from '../../api/events';
+import {useSelectedSite} from '../../queries/sites';
 import {Section, TextButton} from '../common';
 import {ShortEventList} from '../events';
 import {useOpenEventsArea} from '../events/useOpenEventsArea';
@@ -11,6 +12,7 @@ const SWIPE_TYPES: EventType[] = ['AccessGranted', 'AccessDenied'];
 export function LatestEntries() {
   const {t} = useTranslation();
   const openEventsArea = useOpenEventsArea();
+  const {site} = useSelectedSite();
   return (
     <Section
       title={t('home.latestEntries')}
@@ -21,7 +23,11 @@ export function LatestEntries() {
         />
       }
     >
-      <ShortEventList filter={{type: SWIPE_TYPES}} eventCount={EVENT_COUNT} />
+      <ShortEventList
+        key={site?.id}
+        filter={{type: SWIPE_TYPES, siteId: site?.id}}
+        eventCount={EVENT_COUNT}
+      />
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useSelectedSiteCounts} from '../../queries/dashboard';
+import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
 import {getColumnCount} from './taskColumns';
 import {getTaskSummary, type TaskName} from './taskSummaries';
@@ -13,6 +14,7 @@ export function TaskGrid() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
   const {counts, isPending} = useSelectedSiteCounts();
+  const canBrowseCards = useIsPermitted('cards.view');
   const tasks = usePermittedTasks();
   const {width: windowWidth, fontScale} = useWindowDimensions();
   const [gridWidth, setGridWidth] = useState<number>();
@@ -51,7 +53,11 @@ export function TaskGrid() {
           <TaskTile
             title={t(`home.taskTitles.${name}`)}
             icon={icon}
-            summary={getTaskSummary(t, name, counts)}
+            summary={
+              name === 'Cards' && !canBrowseCards
+                ? {text: t('home.summaries.cardLookup')}
+                : getTaskSummary(t, name, counts)
+            }
             isLoading={isPending}
             onPress={() => openTask(name)}
           />

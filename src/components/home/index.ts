@@ -1,4 +1,3 @@
-export {EmergencyActions} from './HomeActions';
 export {HomeHeader} from './HomeHeader';
 export {HomeSections} from './HomeSections';
 export {useHasCardSections} from './useHasCardSections';

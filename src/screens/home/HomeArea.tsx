@@ -4,7 +4,6 @@ import {PendingRevocations} from '../../components/cards';
 import {CommandSheet} from '../../components/commands';
 import {EmptyState, ErrorBanner} from '../../components/common';
 import {
-  EmergencyActions,
   HomeHeader,
   HomeSections,
   useHasCardSections,
@@ -15,7 +14,6 @@ import {
   ScrollContent,
 } from '../../components/layout';
 import type {CommandDraft} from '../../domain/commands';
-import {useIsTablet} from '../../hooks/useLayout';
 import {usePermittedAreas} from '../../navigation/areas';
 import {AreaStack} from '../../navigation/AreaStack';
 import {useDashboardCounts, useRefetchDashboard} from '../../queries/dashboard';
@@ -36,7 +34,6 @@ function HomeScreen() {
   const {error} = useDashboardCounts();
   const refetchDashboard = useRefetchDashboard();
   const isOnline = useIsOnline();
-  const isTablet = useIsTablet();
   const hasCardSections = useHasCardSections();
   const hasAreas = usePermittedAreas().some(area => area.permission);
   // The confirmation is here, because a command or a rotation can remove the section that opened it.
@@ -44,7 +41,7 @@ function HomeScreen() {
 
   return (
     <ScreenColumn maxWidth={MAX_WIDTH}>
-      <HomeHeader actions={isTablet && <EmergencyActions isInHeader />} />
+      <HomeHeader />
       <ServerStatusBanner />
       {hasCardSections && <PendingRevocations />}
       <ScrollContent onRefresh={refetchDashboard}>

@@ -104,6 +104,7 @@ export const home = {
     cards_other: '{{count, number}} active',
     expiringCards_one: '{{count, number}} expires soon',
     expiringCards_other: '{{count, number}} expire soon',
+    cardLookup: 'Look someone up',
     levels_one: '{{count, number}} level',
     levels_other: '{{count, number}} levels',
     events_one: '{{count, number}} today',

@@ -105,6 +105,7 @@ export const home = {
     cards_other: '{{count, number}} activas',
     expiringCards_one: '{{count, number}} caduca pronto',
     expiringCards_other: '{{count, number}} caducan pronto',
+    cardLookup: 'Buscar a alguien',
     levels_one: '{{count, number}} nivel',
     levels_other: '{{count, number}} niveles',
     events_one: '{{count, number}} hoy',

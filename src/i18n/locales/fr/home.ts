@@ -104,6 +104,7 @@ export const home = {
     cards_other: '{{count, number}} actifs',
     expiringCards_one: '{{count, number}} expire bientôt',
     expiringCards_other: '{{count, number}} expirent bientôt',
+    cardLookup: 'Rechercher',
     levels_one: '{{count, number}} niveau',
     levels_other: '{{count, number}} niveaux',
     events_one: '{{count, number}} aujourd’hui',
