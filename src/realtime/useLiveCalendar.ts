@@ -14,7 +14,7 @@ const REFETCH_DELAY_MS = 500;
 export function useLiveCalendar(): void {
   const isEnabled = useCanViewCalendar();
   useCalendarEntries();
-  useSites({isEnabled});
+  useSites();
   useAccessPoints({isEnabled});
   useSchedules({isEnabled});
   useSocketMessages(
