@@ -30,6 +30,8 @@ export function getServerLabels(t: TFunction) {
       lastName: t('cards.fields.lastName'),
       cardNumber: t('cards.fields.number'),
       department: t('cards.fields.department'),
+      email: t('cards.fields.email'),
+      notes: t('cards.fields.notes'),
       expiresOn: t('cards.fields.expiresOn'),
       accessLevel: t('levels.level'),
       accessLevels: t('cards.fields.accessLevelIds'),

@@ -11,6 +11,7 @@ import {
   MAX_LINE_COUNT,
   MAX_STATE_VALUE_COUNT,
 } from './limits.js';
+import {findHeldBound} from './vocabulary.js';
 import {convertWorkbook, isWorkbook} from './workbook/convertWorkbook.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -56,6 +57,8 @@ export async function readTable(
     values: new Set<string>(),
   }));
   const rows: TableRow[] = [];
+  const heldBounds = layout.headers.map(findHeldBound);
+  const heldToIndex = heldBounds.indexOf('to');
 
   await parseRecords(text, layout.delimiter, (cells, rowNumber) => {
     if (!workbook && cells.some(cell => containsRow(cell, layout))) {
@@ -64,12 +67,21 @@ export async function readTable(
     if (rowNumber <= layout.headerRowNumber || !isDataRow(cells, layout)) {
       return;
     }
+    // An ended row of a card list report would restore a deleted card or a removed level.
+    if (cells[heldToIndex]) {
+      return;
+    }
     const extraCell = cells.slice(columns.length).find(Boolean);
     if (rows.push({rowNumber, cells, extraCell}) > MAX_IMPORT_ROW_COUNT) {
       throw createRowLimitProblem();
     }
     columns.forEach(({values}, index) => {
-      if (cells[index] && values.size <= MAX_STATE_VALUE_COUNT) {
+      // A column without values needs no mapping.
+      if (
+        cells[index] &&
+        !heldBounds[index] &&
+        values.size <= MAX_STATE_VALUE_COUNT
+      ) {
         values.add(cells[index]);
       }
     });

@@ -69,6 +69,21 @@ export const findState = createTermLookup(cardStateSchema.options, state =>
   WORDS_BY_STATE[state].split(','),
 );
 
+const HEADERS_BY_HELD_BOUND = {
+  from: ['held from', 'détenu du', 'registro desde'],
+  to: ['held to', 'détenu jusqu’au', 'registro hasta'],
+};
+
+const findHeldTerm = createTermLookup<'from' | 'to'>(
+  ['from', 'to'],
+  bound => HEADERS_BY_HELD_BOUND[bound],
+);
+
+/** Recognizes the card list report's columns that say when a row held. A time zone in parentheses may follow. */
+export function findHeldBound(header: string): 'from' | 'to' | undefined {
+  return findHeldTerm(header.split('(', 1)[0] ?? '');
+}
+
 const MONTH_NAME_LISTS = ['en-US', 'en-GB', 'fr', 'es'].flatMap(locale => [
   Info.months('long', {locale}),
   Info.months('short', {locale}),

@@ -3,14 +3,13 @@ import type {ClientBase} from 'pg';
 import Cursor from 'pg-cursor';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {MIN_ALARM_PRIORITY} from '../events/eventTypes.js';
-import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
 import type {RowQuery} from './contents/content.js';
 import {
   CONTENT_BY_REPORT_TYPE,
   type RowOf,
   type TableReportType,
 } from './contents/index.js';
-import type {ReportScope, ReportType} from './schemas.js';
+import type {ReportScope} from './schemas.js';
 
 const BATCH_ROW_COUNT = 1000;
 
@@ -28,12 +27,6 @@ export function getTimeBounds({from, to, timeZone}: RowFilter): [Date, Date] {
   const start = DateTime.fromISO(from, {zone: timeZone});
   const end = DateTime.fromISO(to, {zone: timeZone}).endOf('day').plus(1);
   return [start.toJSDate(), end.toJSDate()];
-}
-
-function getRangeBounds(type: ReportType, filter: RowFilter) {
-  return REPORT_TYPES[type].periodType === 'validity'
-    ? [filter.from, filter.to]
-    : getTimeBounds(filter);
 }
 
 /** Appends the ids of `scope` to `values`. events_source_index and events_card_index serve its conditions. */
@@ -62,11 +55,7 @@ export async function exceedsRowCount(
   maxRowCount: number,
 ): Promise<boolean> {
   const query = CONTENT_BY_REPORT_TYPE[type];
-  const values = [
-    ...getRangeBounds(type, filter),
-    filter.timeZone,
-    maxRowCount,
-  ];
+  const values = [...getTimeBounds(filter), filter.timeZone, maxRowCount];
   const source = buildSource(query, filter, values);
   return getOnlyRow(
     await database.query<{isExceeded: boolean}>(
@@ -83,11 +72,7 @@ export async function* readRowBatches<Type extends TableReportType>(
   filter: RowFilter,
 ): AsyncGenerator<RowOf<Type>[]> {
   const query = CONTENT_BY_REPORT_TYPE[type];
-  const bounds = getRangeBounds(type, filter);
-  const values =
-    REPORT_TYPES[type].periodType === 'validity'
-      ? bounds
-      : [...bounds, filter.timeZone];
+  const values = [...getTimeBounds(filter), filter.timeZone];
   const source = buildSource(query, filter, values);
   const cursor = client.query(
     new Cursor<RowOf<Type>>(

@@ -37,7 +37,7 @@ export const reportRequestSchema = z
     doorId: equipmentIdSchema
       .optional()
       .describe(
-        'Limits doorEvents or alarmHistory to one door or elevator floor',
+        'Limits doorEvents, doorAccess or alarmHistory to one door or elevator floor',
       ),
     cardId: z
       .uuid()

@@ -21,6 +21,7 @@ import {storeWriteResult} from '../db/idempotencyKeys.js';
 import {runInTransaction} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
+import {findCoveredPeriod} from './coveredPeriod.js';
 import {readReportFile} from './fileRepository.js';
 import {getReportFileName, REPORT_FORMATS} from './formats.js';
 import {
@@ -54,12 +55,23 @@ export async function requestReport(
     context.database,
     input,
   );
-  await requireRowCountWithinLimit(actor, context, input, scope);
+  const period = await findCoveredPeriod(
+    context.database,
+    input,
+    context.installation.timeZone,
+  );
+  await requireRowCountWithinLimit(
+    actor,
+    context,
+    {...input, ...period},
+    scope,
+  );
   const recipients = removeDuplicates(input.recipients);
 
   const job = await runInTransaction(context.database, async transaction => {
     const insertedJob = await insertReportJob(transaction, actor, {
       ...input,
+      ...period,
       scope,
       scopePermissions,
       recipients,

@@ -1,6 +1,16 @@
 import {expect, it} from 'vitest';
-import {createCard, createLevel, postImport} from '../cards/fixtures.js';
-import {renderReport, startServerWithMailSink} from '../reports/support.js';
+import {
+  createCard,
+  createLevel,
+  postImport,
+  putCard,
+} from '../cards/fixtures.js';
+import {
+  getCurrentPeriod,
+  renderReport,
+  startServerWithMailSink,
+} from '../reports/support.js';
+import {setClock} from '../support/clock.js';
 
 it.each([
   ['en', 'csv'],
@@ -23,11 +33,15 @@ it.each([
       validFrom: '2026-01-02',
       expiresOn: '2999-03-04',
       expiryTime: '17:00',
+      department: 'Sales',
+      email: 'zoe@example.com',
+      notes: 'Escort, please',
       accessLevelIds: levels.map(level => level.id).sort(),
     };
     const card = await createCard(api, fields);
     const report = await renderReport(api, {
       type: 'cardList',
+      ...getCurrentPeriod(),
       language,
       format,
     });
@@ -39,9 +53,35 @@ it.each([
   },
 );
 
+it.each(['en', 'fr', 'es'] as const)(
+  'skips the rows that no longer hold, in %s',
+  async language => {
+    const {api} = await startServerWithMailSink();
+    const departed = await createCard(api, {lastName: 'Departed'});
+    await api.delete(`/cards/${departed.id}`);
+    await putCard(api, await createCard(api), {state: 'suspended'});
+    const report = await renderReport(api, {
+      type: 'cardList',
+      ...getCurrentPeriod(),
+      language,
+    });
+
+    await postImport(api, report, {updateExisting: true}).expect(200);
+
+    expect((await api.get('/cards')).body.items).toMatchObject([
+      {lastName: 'Marino', state: 'suspended'},
+    ]);
+  },
+);
+
 it('exports a lost card past its expiry as lost', async () => {
+  setClock('2020-01-01T12:00:00Z');
   const {api} = await startServerWithMailSink();
-  await createCard(api, {state: 'lost', expiresOn: '2020-01-01'});
+  await createCard(api, {
+    state: 'lost',
+    expiresOn: '2020-01-01',
+    expiryTime: '09:00',
+  });
 
   const report = await renderReport(api, {
     type: 'cardList',

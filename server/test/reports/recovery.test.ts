@@ -4,6 +4,7 @@ import {crashServer} from '../support/crashServer.js';
 import type {TestServer} from '../support/testServer.js';
 import {
   createMailEnvironment,
+  getCurrentPeriod,
   postReportJob,
   runReport,
   startServerWithMailSink,
@@ -25,7 +26,7 @@ async function blockCardListRendering(server: TestServer) {
   ]);
   await lockClient.query('BEGIN; LOCK TABLE access_levels');
   const blockedRenderers = `pg_stat_activity WHERE datname = current_database()
-    AND wait_event_type = 'Lock' AND query LIKE '%accessLevelNames%'`;
+    AND wait_event_type = 'Lock' AND query LIKE '%"lastMinute"%'`;
   return {
     waitForRenderer: () =>
       expect
@@ -51,7 +52,9 @@ describe('report job recovery', {timeout: 60_000}, () => {
       async reachCrashPoint() {
         const block = await blockCardListRendering(server);
         releaseLock = block.release;
-        jobId = (await postReportJob(api, {type: 'cardList'})).body.id;
+        jobId = (
+          await postReportJob(api, {type: 'cardList', ...getCurrentPeriod()})
+        ).body.id;
         await block.waitForRenderer();
       },
       afterCrash: () => releaseLock(),
@@ -101,7 +104,10 @@ describe(
     async function interruptRendering() {
       const {server, api} = await startServerWithMailSink();
       const block = await blockCardListRendering(server);
-      const {body} = await postReportJob(api, {type: 'cardList'});
+      const {body} = await postReportJob(api, {
+        type: 'cardList',
+        ...getCurrentPeriod(),
+      });
       await block.waitForRenderer();
       await block.disconnectRenderer();
       return {server, api, job: await waitForJobStatus(api, body.id)};

@@ -77,6 +77,8 @@ describe('POST /report-jobs', () => {
     ['doorEvents', 'cards.view'],
     ['accessLevelMembers', 'cards.view'],
     ['accessLevelMembers', 'levels.view'],
+    ['doorAccess', 'cards.view'],
+    ['doorAccess', 'events.view'],
     ['alarmHistory', 'cards.view'],
     ['auditTrail', 'events.view'],
   ] as const)('refuses %s with only %s', async (type, permission) => {

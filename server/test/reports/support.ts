@@ -1,3 +1,4 @@
+import {DateTime} from 'luxon';
 import type {SMTPServerOptions} from 'smtp-server';
 import type supertest from 'supertest';
 import {expect, onTestFinished, vi} from 'vitest';
@@ -14,6 +15,15 @@ const REPORT_REQUEST = {
   format: 'csv',
   recipients: ['ops@example.com'],
 } satisfies Partial<ReportRequest>;
+
+/** Contains today in every time zone. The history of a new database starts today. */
+export function getCurrentPeriod() {
+  const now = DateTime.utc();
+  return {
+    from: now.minus({days: 1}).toISODate(),
+    to: now.plus({days: 1}).toISODate(),
+  };
+}
 
 export function createMailEnvironment(smtpUrl: string): NodeJS.ProcessEnv {
   return {

@@ -23,6 +23,12 @@ import {ReportTypePicker} from './ReportTypePicker';
 import {RequestErrorBanner} from './RequestErrorBanner';
 import type {ReportFormState} from './useReportForm';
 
+const RANGE_HINT_KEYS = {
+  validity: 'reports.cardRangeHint',
+  access: 'reports.accessRangeHint',
+  time: undefined,
+} as const;
+
 type Props = {form: ReportFormState; onQueued: (jobId: string) => void};
 
 export function ReportForm({form, onQueued}: Props) {
@@ -37,6 +43,8 @@ export function ReportForm({form, onQueued}: Props) {
   const format = useController({control, name: 'format'});
   const recipients = useController({control, name: 'recipients'});
   useScrollToFirstError(control);
+  const rangeHintKey =
+    RANGE_HINT_KEYS[REPORT_TYPES[type.field.value].periodType];
 
   if (types.length === 0) {
     return (
@@ -71,11 +79,7 @@ export function ReportForm({form, onQueued}: Props) {
           trigger('range');
         }}
         error={getFieldErrorText(t, range.fieldState.error)}
-        hint={
-          REPORT_TYPES[type.field.value].periodType === 'validity'
-            ? t('reports.cardRangeHint')
-            : undefined
-        }
+        hint={rangeHintKey && t(rangeHintKey)}
       />
       <SegmentedControl
         label={t('reports.format')}

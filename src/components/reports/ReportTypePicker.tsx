@@ -10,6 +10,7 @@ const ICON_BY_REPORT_TYPE: Record<ReportType, IconName> = {
   cardList: 'card',
   doorEvents: 'door',
   accessLevelMembers: 'key',
+  doorAccess: 'users',
   alarmHistory: 'alarm',
   auditTrail: 'audit',
   unusedCards: 'clock',

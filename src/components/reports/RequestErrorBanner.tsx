@@ -7,6 +7,9 @@ import {
   type ReportParameters,
 } from '../../domain/reportForm';
 import {getErrorText, type ErrorText} from '../../i18n/errorText';
+import type {Formatter} from '../../i18n/formatter';
+import {getHistoryStartText} from '../../i18n/historyText';
+import {useFormatter} from '../../i18n/useFormatter';
 import {Banner} from '../common';
 
 type Props = {
@@ -20,17 +23,23 @@ export function RequestErrorBanner({
   currentParameters,
 }: Props) {
   const {t} = useTranslation();
+  const formatter = useFormatter();
   if (!error || !variables) {
     return null;
   }
   const isOutdated =
-    hasErrorCode(error, 'REPORT_TOO_LARGE', 'UNKNOWN_CARD', 'UNKNOWN_DOOR') &&
-    !isSameReport(variables, currentParameters ?? variables);
+    hasErrorCode(
+      error,
+      'PERIOD_BEFORE_HISTORY',
+      'REPORT_TOO_LARGE',
+      'UNKNOWN_CARD',
+      'UNKNOWN_DOOR',
+    ) && !isSameReport(variables, currentParameters ?? variables);
   return (
     !isOutdated && (
       <Banner
         tone="critical"
-        {...getRequestErrorText(t, error, variables.format)}
+        {...getRequestErrorText(t, formatter, error, variables.format)}
       />
     )
   );
@@ -38,9 +47,13 @@ export function RequestErrorBanner({
 
 function getRequestErrorText(
   t: TFunction,
+  formatter: Formatter,
   error: unknown,
   format: ReportFormat,
 ): ErrorText {
+  if (hasErrorCode(error, 'PERIOD_BEFORE_HISTORY')) {
+    return getHistoryStartText(t, formatter, error);
+  }
   if (hasErrorCode(error, 'REPORT_TOO_LARGE')) {
     return {
       title: t('reports.tooLarge.title', {

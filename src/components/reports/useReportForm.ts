@@ -1,4 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {getPresetRange} from '../../domain/dateRange';
 import {
@@ -12,6 +13,7 @@ import {
 import {useFormatter} from '../../i18n/useFormatter';
 import {useRequestReport} from '../../queries/reports';
 import {useSession} from '../../session/sessionScope';
+import {useToastStore} from '../../stores';
 import {useDraftForm} from '../editor';
 
 export type ReportFormState = ReturnType<typeof useReportForm>;
@@ -29,7 +31,9 @@ export function useReportForm(
     eventTypes,
   }: ReportPreset = {},
 ) {
-  const {getLocalDate} = useFormatter();
+  const {t} = useTranslation();
+  const {formatDate, getLocalDate} = useFormatter();
+  const showToast = useToastStore(state => state.showToast);
   const permittedTypes = listPermittedReportTypes(useSession().permissions);
   const request = useRequestReport(routeKey);
   const form = useDraftForm<ReportFormValues>({
@@ -59,6 +63,12 @@ export function useReportForm(
         onSuccess(job) {
           form.resetForm({values: {...methods.getValues()}});
           onQueued(job.id);
+          if (job.from > parameters.from) {
+            showToast(
+              t('reports.queuedInPart', {date: formatDate(job.from)}),
+              'warning',
+            );
+          }
         },
       });
     })();

@@ -4,17 +4,20 @@ import {
   AccessHolderFilters,
   AccessHolderList,
 } from '../../components/accessHolders';
-import {UnavailableState} from '../../components/common';
+import {IconButton, UnavailableState} from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import {
   getAccessPointLocation,
   getAccessPointName,
 } from '../../domain/accessPoint';
+import {getPresetRange} from '../../domain/dateRange';
+import {listPermittedReportTypes} from '../../domain/reportForm';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useFormatter} from '../../i18n/useFormatter';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useAccessPoints} from '../../queries/accessPoints';
 import type {AccessHolderFilter} from '../../queries/history';
-import {useIsPermitted} from '../../session/sessionScope';
+import {useIsPermitted, useSession} from '../../session/sessionScope';
 import {joinDetails} from '../../utils/text';
 
 export function AccessHoldersScreen({
@@ -24,6 +27,11 @@ export function AccessHoldersScreen({
   const {t} = useTranslation();
   const {accessPointId} = route.params;
   const isPermitted = useIsPermitted('cards.view');
+  const {getLocalDate} = useFormatter();
+  const {permissions} = useSession();
+  const canRequestReport =
+    permissions.includes('reports.request') &&
+    listPermittedReportTypes(permissions).includes('doorAccess');
   const point = useAccessPoints().data?.find(({id}) => id === accessPointId);
   const [filter, setFilter] = useState<AccessHolderFilter>({search: ''});
   const search = useDebouncedValue(filter.search);
@@ -37,6 +45,21 @@ export function AccessHoldersScreen({
       title={t(
         filter.range ? 'accessHolders.pastTitle' : 'accessHolders.title',
       )}
+      actions={
+        canRequestReport && (
+          <IconButton
+            icon="file"
+            label={t('accessHolders.report')}
+            onPress={() =>
+              navigation.navigate('ReportRequest', {
+                type: 'doorAccess',
+                accessPointId,
+                range: filter.range ?? getPresetRange('today', getLocalDate()),
+              })
+            }
+          />
+        )
+      }
     >
       {isPermitted ? (
         <>

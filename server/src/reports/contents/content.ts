@@ -2,7 +2,7 @@ import type {LocalTime} from '../../common/localTime.js';
 import type {ReportColumn} from '../rendering/reportDocument.js';
 import type {ReportText} from '../text/index.js';
 
-/** $1 and $2 are the bounds of the period. With `periodType` `time`, $3 is the time zone. */
+/** $1 is the start of the period, $2 its exclusive end, and $3 the time zone. */
 export type RowQuery = {
   selectList: string;
   /** Ends in a WHERE clause, to which the conditions of the scope are added. */
@@ -20,6 +20,8 @@ type CellContext = {text: ReportText; localTime: LocalTime; timeZone: string};
 export type ColumnDefinition<Row> = {
   name: keyof ReportText['columns'];
   valueType?: ReportColumn['valueType'];
+  /** For a column that only a spreadsheet has room for. */
+  isOmittedFromPdf?: boolean;
   getValue: (row: Row, context: CellContext) => string | null;
 };
 

@@ -2,6 +2,7 @@ import type {ReportType} from '../schemas.js';
 import {auditTrail} from './auditTrail.js';
 import {accessLevelMembers, cardList} from './cardReports.js';
 import type {ReportContent} from './content.js';
+import {doorAccess} from './doorAccess.js';
 import {alarmHistory, doorEvents} from './eventReports.js';
 import {unusedCards} from './unusedCards.js';
 
@@ -12,6 +13,7 @@ const contents = {
   cardList,
   accessLevelMembers,
   doorEvents,
+  doorAccess,
   alarmHistory,
   auditTrail,
   unusedCards,

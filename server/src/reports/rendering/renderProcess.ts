@@ -43,7 +43,9 @@ async function writeTableReport<Type extends TableReportType>(
 ): Promise<number> {
   const type: Type = task.type;
   const text = TEXT_BY_LANGUAGE[task.language];
-  const {columns} = CONTENT_BY_REPORT_TYPE[type];
+  const columns = CONTENT_BY_REPORT_TYPE[type].columns.filter(
+    column => task.format !== 'pdf' || !column.isOmittedFromPdf,
+  );
   const {timeZone} = task.filter;
   const cellContext = {text, localTime: task.localTime, timeZone};
   const writeReport = await WRITER_LOADERS[task.format]();

@@ -17,7 +17,12 @@ export const en = {
   },
   columns: {
     time: 'Time',
-    state: 'Current state',
+    state: 'State',
+    heldFrom: 'Held from',
+    heldTo: 'Held to',
+    schedule: 'Schedule',
+    hours: 'Hours',
+    lastEntryAt: 'Last entry',
     validFrom: 'Valid from',
     denialReason: 'Reason',
     priority: 'Priority',
@@ -75,6 +80,18 @@ export const en = {
       formatLongest: (duration: string) => `Median; longest ${duration}`,
       formatOfflineTime: (duration: string) => `${duration} offline`,
     },
+  },
+  hours: {
+    weekdays: {
+      mon: 'Mon',
+      tue: 'Tue',
+      wed: 'Wed',
+      thu: 'Thu',
+      fri: 'Fri',
+      sat: 'Sat',
+      sun: 'Sun',
+    },
+    never: 'Never',
   },
   otherDenialReason: 'Other reason',
 };

@@ -19,7 +19,12 @@ export const es: typeof en = {
   },
   columns: {
     time: 'Fecha y hora',
-    state: 'Estado actual',
+    state: 'Estado',
+    heldFrom: 'Registro desde',
+    heldTo: 'Registro hasta',
+    schedule: 'Horario',
+    hours: 'Horas',
+    lastEntryAt: 'Última entrada',
     validFrom: 'Válida desde',
     denialReason: 'Motivo',
     priority: 'Prioridad',
@@ -76,6 +81,18 @@ export const es: typeof en = {
       formatLongest: duration => `Mediana; máx. ${duration}`,
       formatOfflineTime: duration => `${duration} sin conexión`,
     },
+  },
+  hours: {
+    weekdays: {
+      mon: 'lun',
+      tue: 'mar',
+      wed: 'mié',
+      thu: 'jue',
+      fri: 'vie',
+      sat: 'sáb',
+      sun: 'dom',
+    },
+    never: 'Nunca',
   },
   otherDenialReason: 'Otro motivo',
 };

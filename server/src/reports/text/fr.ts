@@ -19,7 +19,12 @@ export const fr: typeof en = {
   },
   columns: {
     time: 'Date et heure',
-    state: 'État actuel',
+    state: 'État',
+    heldFrom: 'Détenu du',
+    heldTo: 'Détenu jusqu’au',
+    schedule: 'Horaire',
+    hours: 'Heures',
+    lastEntryAt: 'Dernière entrée',
     validFrom: 'Valide du',
     denialReason: 'Motif',
     priority: 'Priorité',
@@ -77,6 +82,18 @@ export const fr: typeof en = {
       formatLongest: duration => `Médiane ; max. ${duration}`,
       formatOfflineTime: duration => `${duration} hors ligne`,
     },
+  },
+  hours: {
+    weekdays: {
+      mon: 'lun',
+      tue: 'mar',
+      wed: 'mer',
+      thu: 'jeu',
+      fri: 'ven',
+      sat: 'sam',
+      sun: 'dim',
+    },
+    never: 'Jamais',
   },
   otherDenialReason: 'Autre motif',
 };

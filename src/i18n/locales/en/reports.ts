@@ -5,6 +5,7 @@ export const reports = {
     cardList: 'Card list',
     doorEvents: 'Door events',
     accessLevelMembers: 'Level members',
+    doorAccess: 'Who has access',
     alarmHistory: 'Alarm history',
     auditTrail: 'Audit trail',
     unusedCards: 'Unused cards',
@@ -30,7 +31,10 @@ export const reports = {
     },
   },
   format: 'Format',
-  cardRangeHint: 'Lists the cards that are valid at some time in this period.',
+  cardRangeHint:
+    'Lists each card as it was in this period, with the time from and to which that held.',
+  accessRangeHint:
+    'Lists who had access in this period. Choose Today for who has it now.',
   recipients: {
     label: 'Recipients',
     usage: '{{recipientCount}} of {{maxCount}}',
@@ -40,6 +44,7 @@ export const reports = {
   },
   send: 'Send report',
   queued: 'Report queued',
+  queuedInPart: 'Report queued from {{date}}, when the records start',
   noPermittedType:
     'A report needs the permission to view its cards, events or audit trail. Ask your administrator.',
   errors: {

@@ -5,6 +5,7 @@ export const reports = {
     cardList: 'Lista de tarjetas',
     doorEvents: 'Eventos de puertas',
     accessLevelMembers: 'Miembros por nivel',
+    doorAccess: 'Quién tiene acceso',
     alarmHistory: 'Historial de alarmas',
     auditTrail: 'Registro de auditoría',
     unusedCards: 'Tarjetas sin usar',
@@ -31,7 +32,9 @@ export const reports = {
   },
   format: 'Formato',
   cardRangeHint:
-    'Incluye las tarjetas válidas en algún momento de este periodo.',
+    'Incluye cada tarjeta tal como estaba en este periodo, con el inicio y el fin de ese estado.',
+  accessRangeHint:
+    'Incluye a quienes tenían acceso en este periodo. Elija Hoy para ver el estado actual.',
   recipients: {
     label: 'Destinatarios',
     usage: '{{recipientCount}} de {{maxCount}}',
@@ -41,6 +44,8 @@ export const reports = {
   },
   send: 'Enviar informe',
   queued: 'Informe en cola',
+  queuedInPart:
+    'Informe en cola desde el {{date}}, cuando empieza el historial',
   noPermittedType:
     'Un informe requiere permiso para ver sus tarjetas, sus eventos o el registro de auditoría. Consulte a su administrador.',
   errors: {

@@ -5,6 +5,7 @@ export const reports = {
     cardList: 'Liste des badges',
     doorEvents: 'Événements de porte',
     accessLevelMembers: 'Membres des niveaux',
+    doorAccess: 'Qui a accès',
     alarmHistory: 'Historique des alarmes',
     auditTrail: 'Journal d’audit',
     unusedCards: 'Badges inutilisés',
@@ -30,7 +31,10 @@ export const reports = {
     },
   },
   format: 'Format',
-  cardRangeHint: 'Liste les badges valides à un moment de cette période.',
+  cardRangeHint:
+    'Liste chaque badge tel qu’il était durant cette période, avec le début et la fin de cet état.',
+  accessRangeHint:
+    'Liste qui avait accès durant cette période. Choisissez Aujourd’hui pour l’état actuel.',
   recipients: {
     label: 'Destinataires',
     usage: '{{recipientCount}} sur {{maxCount}}',
@@ -40,6 +44,8 @@ export const reports = {
   },
   send: 'Envoyer le rapport',
   queued: 'Rapport en attente d’envoi',
+  queuedInPart:
+    'Rapport en attente, à partir du {{date}}, début de l’historique',
   noPermittedType:
     'Un rapport exige l’autorisation de consulter ses badges, ses événements ou le journal d’audit. Contactez votre administrateur.',
   errors: {

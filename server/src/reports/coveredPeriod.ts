@@ -1,0 +1,30 @@
+import type {Queryable} from '../db/pool.js';
+import {getCoveredPeriod, type Period} from '../history/coveredPeriod.js';
+import {findHistoryStart} from '../history/repository.js';
+import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
+import type {ReportType} from './schemas.js';
+
+/** A job stores this period, so that its file, name and mail claim no day before the records start. */
+export async function findCoveredPeriod(
+  database: Queryable,
+  {type, from, to}: Period & {type: ReportType},
+  timeZone: string,
+): Promise<Period> {
+  const recordsStart = await findRecordsStart(database, type);
+  return getCoveredPeriod({from, to}, recordsStart, timeZone);
+}
+
+/** Null when the records of `type` have no start. */
+async function findRecordsStart(
+  database: Queryable,
+  type: ReportType,
+): Promise<Date | null> {
+  switch (REPORT_TYPES[type].periodType) {
+    case 'validity':
+      return findHistoryStart(database, 'cards');
+    case 'access':
+      return findHistoryStart(database, 'grants');
+    case 'time':
+      return null;
+  }
+}
