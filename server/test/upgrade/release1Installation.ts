@@ -10,7 +10,7 @@ import {startFakeController} from '../support/uhppote/fakeController.js';
 
 const PIN_ENCRYPTION_KEY = 'ab'.repeat(32);
 /** The queue drains at the start, and `restoreDatabase` postpones the expiry. */
-const CHANGING_FIELDS = ['syncStatus', 'fileExpiresAt'];
+const CHANGING_FIELDS = ['syncStatus', 'expiresAt'];
 
 /**
  * The files in release1/ are what the production entry of release 1.0 stored and answered after
