@@ -30,8 +30,18 @@ export function isAlarm(event: SecurityEvent): boolean {
   return event.priority >= MIN_ALARM_PRIORITY;
 }
 
+/** An event of an alarm type that a mute kept from being an alarm. */
+export function isMuted(event: SecurityEvent): boolean {
+  return event.details?.muteReason !== undefined;
+}
+
 export function isUnacknowledgedAlarm(event: SecurityEvent): boolean {
   return isAlarm(event) && !event.acknowledged;
+}
+
+/** The alarms that offer a roll call. */
+export function isEvacuationAlarm({type}: SecurityEvent): boolean {
+  return type === 'FireAlarm' || type === 'EmergencyAlarm';
 }
 
 /** Applies the server's filter rules, for live arrivals and for the offline cache. */

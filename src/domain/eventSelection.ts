@@ -1,4 +1,5 @@
 import type {EventType, SourceType} from '../api/events';
+import type {AlarmGroupFilter} from './alarmGroups';
 import {
   getPresetRange,
   getRangeEnd,
@@ -34,6 +35,22 @@ export const EMPTY_RANGE: CustomRange = {
 
 export function hasSelection(selection: EventSelection): boolean {
   return Object.values(selection).some(Boolean);
+}
+
+/** Returns undefined unless the selection shows alarm groups. A time range would split a group, so it lists single alarms. */
+export function getAlarmGroupFilter({
+  isUnacknowledged,
+  types,
+  source,
+  timeRange,
+}: EventSelection): AlarmGroupFilter | undefined {
+  return isUnacknowledged && !timeRange
+    ? {
+        type: types === 'alarms' ? undefined : types,
+        sourceType: source?.id ? undefined : source?.type,
+        sourceId: source?.id,
+      }
+    : undefined;
 }
 
 export function includeAcknowledgedAlarms(

@@ -33,7 +33,11 @@ export type DetailParamList = {
   OperatorEditor: {operatorId?: string};
   EventDetail: {eventId: string};
   /** The events of one source, one card or the installation. With `anchor`, it opens at that event. */
-  EventHistory: EventScope & {title?: string; anchor?: EventSortKey};
+  EventHistory: EventScope & {
+    title?: string;
+    anchor?: EventSortKey;
+    selection?: EventSelection;
+  };
   CardProfile: {cardId: string};
   /** Without `cardId`, creates a card, starting from `number`. */
   CardEditor: {cardId?: string; number?: string; startsWithCamera?: boolean};

@@ -1,5 +1,6 @@
 import type {QueryClient} from '@tanstack/react-query';
 import type {SecurityEvent} from '../api/events';
+import type {Schemas} from '../api/types';
 import {selectLatestRevision} from '../domain/event';
 import {applyChanges, type EventList} from '../domain/eventList';
 
@@ -29,12 +30,40 @@ export function storeEventChanges(
   );
 }
 
+/** Acknowledges the cached events that `message` lists. */
+export function storeBulkAcknowledgement(
+  queryClient: QueryClient,
+  message: Schemas['BulkAcknowledgementMessage'],
+): void {
+  const {changeSequence, ackAt, ackBy, ackComment} = message;
+  const eventIds = new Set(message.eventIds);
+  const openedEvents = queryClient
+    .getQueriesData<SecurityEvent>({queryKey: EVENT_DETAILS_QUERY_KEY})
+    .flatMap(([, event]) => event ?? []);
+  storeEventChanges(
+    queryClient,
+    [...getListedEvents(queryClient), ...openedEvents]
+      .filter(event => eventIds.has(event.id))
+      .map(event => ({
+        ...event,
+        changeSequence,
+        acknowledged: true,
+        ackAt,
+        ackBy,
+        ackComment,
+      })),
+  );
+}
+
 export function findListedEvent(
   queryClient: QueryClient,
   eventId: string,
 ): SecurityEvent | undefined {
+  return getListedEvents(queryClient).find(event => event.id === eventId);
+}
+
+function getListedEvents(queryClient: QueryClient): SecurityEvent[] {
   return queryClient
     .getQueriesData<EventList>({queryKey: EVENT_LISTS_QUERY_KEY})
-    .flatMap(([, list]) => list?.events ?? [])
-    .find(event => event.id === eventId);
+    .flatMap(([, list]) => list?.events ?? []);
 }

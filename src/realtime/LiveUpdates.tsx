@@ -1,5 +1,6 @@
 import {useFailureExpiry} from './useFailureExpiry';
 import {useLiveAccessLevels} from './useLiveAccessLevels';
+import {useLiveAlarms} from './useLiveAlarms';
 import {useLiveCalendar} from './useLiveCalendar';
 import {useLiveCards} from './useLiveCards';
 import {useLiveCommands} from './useLiveCommands';
@@ -21,5 +22,6 @@ export function LiveUpdates() {
   useLiveAccessLevels();
   useLiveCalendar();
   useLiveEvents();
+  useLiveAlarms();
   return null;
 }

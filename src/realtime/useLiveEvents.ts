@@ -2,7 +2,11 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import type {ReceivedEvent} from '../domain/event';
 import {applyLiveChanges, MAX_LIVE_EVENT_COUNT} from '../domain/eventList';
-import {storeEventChanges, updateEventLists} from '../queries/eventCache';
+import {
+  storeBulkAcknowledgement,
+  storeEventChanges,
+  updateEventLists,
+} from '../queries/eventCache';
 import {useLiveEventList} from '../queries/eventLists';
 import {useEventSources} from '../queries/events';
 import {useSessionScope} from '../session/sessionScope';
@@ -38,6 +42,12 @@ export function useLiveEvents(): void {
         // Android stops timers in the background while messages still arrive, so the size has a limit too.
         if (!timer || bufferedEvents.length >= MAX_LIVE_EVENT_COUNT) {
           flushBuffer();
+        }
+        for (const message of messages) {
+          if (message.kind === 'bulkAcknowledgement') {
+            flushBuffer();
+            storeBulkAcknowledgement(queryClient, message);
+          }
         }
       },
       onDisconnect: flushBuffer,

@@ -13,7 +13,7 @@ export type Drafts = {
   /** The idempotency key of an unconfirmed write. */
   [name: `write:${string}`]: string;
   /** By route key. */
-  [name: `comment:${string}`]: {eventId: string; comment: string};
+  [name: `comment:${string}`]: {subjectId: string; comment: string};
   [name: `assignment:${string}`]: PendingAssignments;
 };
 

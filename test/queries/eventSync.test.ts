@@ -219,7 +219,8 @@ describe('offline events', () => {
 
   it('stores one list of 500, whatever arrived and was filtered', async () => {
     const app = await openEvents();
-    await pressButton('Alarms');
+    await pressButton('Type');
+    await pressButton('All alarms');
 
     await changeServer(() => app.eventLog.addEvents(2000, {priority: 2}));
 

@@ -1,12 +1,15 @@
 import type {SecurityEvent} from '../../src/api/events';
 import type {QueryOf, Schemas} from '../../src/api/types';
+import {filterGroups} from '../../src/domain/alarmGroups';
 import {
   compareNewestFirst,
+  isAlarm,
   isUnacknowledgedAlarm,
   matchesEventFilter,
 } from '../../src/domain/event';
 import {buildPage} from './builders';
 import {buildEvent} from './eventBuilders';
+import {listGroupAlarms, summarizeGroups} from './fakeAlarmGroups';
 import {FakeProblem, type FakeRequest, type FakeServer} from './fakeServer';
 
 export type FakeEventLog = ReturnType<typeof createFakeEventLog>;
@@ -27,7 +30,61 @@ export function createFakeEventLog(server: FakeServer) {
       {kind: 'event', ...storedEvent},
       {kind: 'dashboardCounts', counts: getCounts()},
     );
+    if (isAlarm(storedEvent)) {
+      publishGroup(storedEvent);
+    }
     return storedEvent;
+  }
+
+  function listGroups() {
+    return summarizeGroups([...eventsById.values()]);
+  }
+
+  function getGroupChange(alarm: SecurityEvent) {
+    const alarms = listGroupAlarms([...eventsById.values()], alarm);
+    return {
+      id: alarms[0]?.id ?? alarm.id,
+      revision: changeSequence,
+      siteId: alarm.siteId,
+      group: summarizeGroups(alarms)[0] ?? null,
+    };
+  }
+
+  function publishGroup(alarm: SecurityEvent) {
+    const change = getGroupChange(alarm);
+    server.emitMessages({kind: 'alarmGroup', ...change});
+    server.respond(
+      `POST /alarm-groups/${change.id}/acknowledgement`,
+      ({body}) => {
+        const {lastAlarmId, comment} =
+          body as Schemas['GroupAcknowledgementRequest'];
+        const openIds = listGroupAlarms([...eventsById.values()], alarm)
+          .filter(
+            ({id, acknowledged}) =>
+              !acknowledged && Number(id) <= Number(lastAlarmId),
+          )
+          .map(({id}) => id);
+        // Without an open alarm, acknowledging lastAlarmId throws ALREADY_ACKNOWLEDGED.
+        for (const id of openIds.length > 0 ? openIds : [lastAlarmId]) {
+          acknowledgeAlarm(id, 'Front desk', comment);
+        }
+        return {...getGroupChange(alarm), acknowledgedCount: openIds.length};
+      },
+    );
+  }
+
+  function getGroupPage({params}: FakeRequest) {
+    const {
+      cursor,
+      limit = 50,
+      ...filter
+    } = params as QueryOf<'listAlarmGroups'>;
+    const groups = filterGroups(listGroups(), filter);
+    const endIndex = Number(cursor ?? 0) + limit;
+    return buildPage(
+      groups.slice(endIndex - limit, endIndex),
+      groups.length > endIndex ? String(endIndex) : null,
+    );
   }
 
   function listNewestFirst(): SecurityEvent[] {
@@ -76,6 +133,7 @@ export function createFakeEventLog(server: FakeServer) {
         todayCount: eventsById.size,
         unacknowledgedAlarmCount: alarms.length,
         latestUnacknowledgedAlarm: alarms[0] ?? null,
+        worstAlarm: listGroups()[0]?.latestAlarm ?? null,
       },
     };
   }
@@ -115,6 +173,7 @@ export function createFakeEventLog(server: FakeServer) {
   }
 
   server.respond('GET /events', getPage);
+  server.respond('GET /alarm-groups', getGroupPage);
   server.respond('GET /events/changes', getChanges);
   server.respond('GET /dashboard-counts', getCounts);
 

@@ -34,6 +34,8 @@ export function createFakeServer() {
   const responders = new Map<string, Responder>([
     ['GET /dashboard-counts', () => ({})],
     ['GET /roll-calls', () => ({items: [], nextCursor: null})],
+    ['GET /alarm-groups', () => ({items: [], nextCursor: null})],
+    ['GET /alarm-mutes', () => ({items: [], nextCursor: null})],
     ['GET /calendar-entries', () => ({items: [], nextCursor: null})],
   ]);
   const requests: FakeRequest[] = [];

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isAlarm} from '../../domain/event';
+import {isAlarm, isMuted} from '../../domain/event';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAlertsStore, useStores} from '../../stores';
 import {selectTopAlarm, selectTopSlot} from '../../stores/alertsStore';
@@ -39,7 +39,7 @@ export function AlertHost() {
       ),
     );
     if (isCovered) {
-      sendPushAlerts(newEvents);
+      sendPushAlerts(newEvents.filter(event => !isMuted(event)));
     }
   });
 

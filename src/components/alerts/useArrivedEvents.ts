@@ -42,6 +42,12 @@ export function useArrivedEvents(
   }
 
   useSocketMessages('event', reportChanges);
+  useSocketMessages('bulkAcknowledgement', messages =>
+    onArrivals({
+      newEvents: [],
+      acknowledgedIds: messages.flatMap(message => message.eventIds),
+    }),
+  );
   const reportMissedEvents = useEffectEvent(reportChanges);
   useEffect(
     () => missedEventsStore.subscribe(events => reportMissedEvents(events)),

@@ -19,14 +19,17 @@ type Props = {
   /** The alarm to acknowledge or comment on, or null while the sheet is closed. */
   event: SecurityEvent | null;
   onClose: () => void;
+  /** For a second sheet on one screen. Defaults to the route's key. */
+  draftKey?: string;
 };
 
-export function AcknowledgementSheet({event, onClose}: Props) {
+export function AcknowledgementSheet({event, onClose, draftKey}: Props) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {formatDay, formatTimeWithSeconds, getLocalDate} = formatter;
   const isOnline = useIsOnline();
-  const form = useAcknowledgementForm(useRoute().key, event?.id, onClose);
+  const routeKey = useRoute().key;
+  const form = useAcknowledgementForm(draftKey ?? routeKey, event?.id, onClose);
   const {existingAcknowledgement, isCommentAdded, isPending, error} = form;
 
   if (!event) {

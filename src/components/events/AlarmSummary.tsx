@@ -5,10 +5,14 @@ import {useConnectionStatus} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {joinDetails} from '../../utils/text';
 import {Banner, Skeleton, SkeletonBlock} from '../common';
-import {getEventTitle} from './eventPresentation';
+import {
+  getEventIcon,
+  getEventTitle,
+  getPriorityTone,
+} from './eventPresentation';
 import {useOpenEventsArea} from './useOpenEventsArea';
 
-/** The count of unacknowledged alarms with the latest one. It opens their list. */
+/** The worst unacknowledged alarm, and the count of all. It opens their list. */
 export function AlarmSummary() {
   const {t} = useTranslation();
   const {formatTimeAndDate} = useFormatter();
@@ -26,17 +30,17 @@ export function AlarmSummary() {
       </Skeleton>
     ) : null;
   }
-  const {unacknowledgedAlarmCount, latestUnacknowledgedAlarm: alarm} =
-    data.events;
+  const {unacknowledgedAlarmCount, latestUnacknowledgedAlarm} = data.events;
+  // An offline copy from before an upgrade has no `worstAlarm`.
+  const alarm = data.events.worstAlarm ?? latestUnacknowledgedAlarm;
   return alarm ? (
     <Banner
-      tone="critical"
-      icon="alarm"
-      title={t('home.alarmCount', {count: unacknowledgedAlarmCount})}
+      tone={getPriorityTone(alarm.priority)}
+      icon={getEventIcon(alarm)}
+      title={joinDetails(getEventTitle(t, alarm), alarm.message)}
       message={joinDetails(
-        getEventTitle(t, alarm),
-        alarm.message,
         formatTimeAndDate(alarm.time),
+        t('home.alarmCount', {count: unacknowledgedAlarmCount}),
       )}
       onPress={() => openEventsArea({isUnacknowledged: true})}
     />

@@ -11,11 +11,12 @@ const QUICK_PHRASES = [
 
 type Props = {
   label: string;
+  hint?: string;
   value: string;
   onChange: (comment: string) => void;
 };
 
-export function CommentInput({label, value, onChange}: Props) {
+export function CommentInput({label, hint, value, onChange}: Props) {
   const {t} = useTranslation();
   const phrases = QUICK_PHRASES.map(key => t(`events.sheet.phrases.${key}`));
 
@@ -44,6 +45,7 @@ export function CommentInput({label, value, onChange}: Props) {
       </ChipGroup>
       <TextField
         label={label}
+        hint={hint}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_COMMENT_LENGTH}

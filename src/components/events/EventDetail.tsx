@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SecurityEvent} from '../../api/events';
@@ -27,7 +27,13 @@ import {
 import {EventTimeline} from './EventTimeline';
 import {InvestigationLinks} from './InvestigationLinks';
 
-export function EventDetail({event}: {event: SecurityEvent}) {
+type Props = {
+  event: SecurityEvent;
+  /** Buttons of other areas, after the event's own. */
+  actions?: ReactNode;
+};
+
+export function EventDetail({event, actions}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -62,6 +68,7 @@ export function EventDetail({event}: {event: SecurityEvent}) {
             }
           />
         )}
+        {actions}
       </ButtonStack>
       <EventNotes event={event} />
       <EventLinks event={event} />

@@ -53,23 +53,21 @@ export function EventFilterBar({selection, onChange, scope}: Props) {
             isSelected={!hasSelection(selection)}
             onPress={() => onChange({})}
           />
-          {/* No alarm has a card. */}
-          {!scope?.cardId && (
-            <Chip
-              label={
-                alarmCount > 0 && !scope
-                  ? t('events.filters.alarmsWithCount', {alarmCount})
-                  : t('events.filters.alarms')
-              }
-              isSelected={selection.isUnacknowledged}
-              onPress={() =>
-                onChange({
-                  ...selection,
-                  isUnacknowledged: !selection.isUnacknowledged,
-                })
-              }
-            />
-          )}
+
+          <Chip
+            label={
+              alarmCount > 0 && !scope
+                ? t('events.filters.alarmsWithCount', {alarmCount})
+                : t('events.filters.alarms')
+            }
+            isSelected={selection.isUnacknowledged}
+            onPress={() =>
+              onChange({
+                ...selection,
+                isUnacknowledged: !selection.isUnacknowledged,
+              })
+            }
+          />
           {renderFilterChip('type', describeTypes(t, selection))}
           {!scope && renderFilterChip('source', describeSource(t, selection))}
           {renderFilterChip('time', describeTimeRange(t, formatter, selection))}

@@ -12,6 +12,9 @@ function getExplanation(t: TFunction, {type, details = {}}: SecurityEvent) {
     case 'EventLogReset':
     case 'ControllerRemoved':
       return t(`events.notes.${type}`, {returnObjects: true});
+    case 'RepeatedDenials':
+    case 'RepeatedUnknownCards':
+      return t(`alarms.notes.${type}`, {returnObjects: true});
     case 'EventsOverwritten':
       return {
         title: t('events.notes.lostRecords', {
@@ -43,9 +46,31 @@ function getExplanation(t: TFunction, {type, details = {}}: SecurityEvent) {
 export function EventNotes({event}: {event: SecurityEvent}) {
   const {t} = useTranslation();
   const explanation = getExplanation(t, event);
-  const controllerTime = event.details?.controllerTime;
+  const {controllerTime, wasGranted, muteReason, afterMute} =
+    event.details ?? {};
   return (
     <>
+      {wasGranted && (
+        <Banner
+          tone="critical"
+          {...t('alarms.wasGranted', {returnObjects: true})}
+        />
+      )}
+      {muteReason !== undefined && (
+        <Banner
+          tone="neutral"
+          icon="bellOff"
+          title={t('alarms.mutedNote')}
+          message={muteReason}
+        />
+      )}
+      {afterMute && (
+        <Banner
+          tone="warning"
+          icon="bellOff"
+          {...t(`alarms.afterMute.${afterMute}`, {returnObjects: true})}
+        />
+      )}
       {explanation && <Banner tone="neutral" {...explanation} />}
       {controllerTime && (
         <Banner

@@ -5,9 +5,10 @@ import type {SecurityEvent} from '../../api/events';
 import {isUnacknowledgedAlarm} from '../../domain/event';
 import {useIsLargeText} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
-import {colors, getToneTint, sizes, spacing, toneColors} from '../../theme';
+import {colors, getToneTint, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, Touchable} from '../common';
+import {PriorityBar, ROW_PADDING, RowActions} from './AlarmRowParts';
 import {EventBadge} from './EventBadge';
 import {
   describeOtherDayTime,
@@ -16,8 +17,6 @@ import {
   getPriorityTone,
   type OmittedDetail,
 } from './eventPresentation';
-
-const ROW_PADDING = 14;
 
 type Props = {
   event: SecurityEvent;
@@ -99,24 +98,12 @@ export const EventRow = memo(
         )}
         {actions ? <RowActions>{actions}</RowActions> : null}
         {tone !== 'neutral' && !event.acknowledged && (
-          <View
-            style={[styles.priorityBar, {backgroundColor: toneColors[tone]}]}
-          />
+          <PriorityBar tone={tone} />
         )}
       </View>
     );
   },
 );
-
-/** The buttons start under the text, and move under the badge before they wrap. */
-function RowActions({children}: {children: ReactNode}) {
-  return (
-    <View style={styles.actions}>
-      <View style={styles.actionIndent} />
-      <View style={styles.buttons}>{children}</View>
-    </View>
-  );
-}
 
 function AcknowledgementLines({event}: {event: SecurityEvent}) {
   const {t} = useTranslation();
@@ -160,26 +147,4 @@ const styles = StyleSheet.create({
   text: {flex: 1},
   titleLine: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
   acknowledgement: {paddingTop: 2},
-  actions: {
-    flexDirection: 'row',
-    paddingLeft: ROW_PADDING,
-    paddingRight: spacing.sm,
-    paddingBottom: spacing.md,
-  },
-  actionIndent: {flexShrink: 1, width: sizes.rowIcon + spacing.md},
-  buttons: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-  },
-  priorityBar: {
-    position: 'absolute',
-    top: spacing.md,
-    bottom: spacing.md,
-    left: 0,
-    width: 3,
-    borderTopRightRadius: 2,
-    borderBottomRightRadius: 2,
-  },
 });

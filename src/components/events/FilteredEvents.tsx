@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {SecurityEvent} from '../../api/events';
 import type {EventScope, EventSortKey} from '../../domain/event';
 import {
@@ -22,6 +23,8 @@ type Props = {
   onChangeSelection: (selection: EventSelection) => void;
   highlightedEventId?: string;
   anchor?: EventSortKey;
+  /** Replaces the list of single events. */
+  alarmGroups?: ReactNode;
   onOpenDetail: (route: DetailRoute) => void;
   onAcknowledge: (event: SecurityEvent) => void;
 };
@@ -31,6 +34,7 @@ export function FilteredEvents({
   scope,
   selection,
   onChangeSelection,
+  alarmGroups,
   ...listProps
 }: Props) {
   const {timeZone} = useSession();
@@ -50,20 +54,22 @@ export function FilteredEvents({
         onChange={onChangeSelection}
         scope={scope}
       />
-      <EventList
-        {...listProps}
-        key={JSON.stringify(filter)}
-        filter={filter}
-        omittedDetail={scope && getOmittedDetail(scope)}
-        onClearFilters={
-          hasSelection(selection) ? () => onChangeSelection({}) : undefined
-        }
-        onIncludeAcknowledged={
-          selection.isUnacknowledged
-            ? () => onChangeSelection(includeAcknowledgedAlarms(selection))
-            : undefined
-        }
-      />
+      {alarmGroups ?? (
+        <EventList
+          {...listProps}
+          key={JSON.stringify(filter)}
+          filter={filter}
+          omittedDetail={scope && getOmittedDetail(scope)}
+          onClearFilters={
+            hasSelection(selection) ? () => onChangeSelection({}) : undefined
+          }
+          onIncludeAcknowledged={
+            selection.isUnacknowledged
+              ? () => onChangeSelection(includeAcknowledgedAlarms(selection))
+              : undefined
+          }
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type {EventType, SecurityEvent} from '../../api/events';
 import {
   getPriorityName,
   isAlarm,
+  isMuted,
   type EventFilter,
   type PriorityName,
 } from '../../domain/event';
@@ -115,7 +116,10 @@ export function getEventTitle(
 }
 
 /** The cardholder, the number of a card that has none, or the operator who caused the event. */
-function getEventActor(t: TFunction, event: SecurityEvent): string | null {
+export function getEventActor(
+  t: TFunction,
+  event: SecurityEvent,
+): string | null {
   const {cardholderName, cardNumber, operatorName} = event;
   return (
     cardholderName ??
@@ -146,6 +150,7 @@ export function getEventSubtitle(
     omittedDetail !== 'source' && event.message,
     omittedDetail !== 'actor' && getEventActor(t, event),
     isAlarm(event) && getPriorityLabel(t, event.priority),
+    isMuted(event) && t('alarms.mutedEvent'),
   );
 }
 

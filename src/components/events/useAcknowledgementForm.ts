@@ -1,13 +1,12 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
-import {useOpenDraft, useRestoredDraft} from '../../hooks/useDraft';
 import {
   useAcknowledgeAlarm,
   useCommentOnAlarm,
   useEvent,
 } from '../../queries/events';
 import {useToastStore} from '../../stores';
+import {useCommentDraft} from './useCommentDraft';
 
 /** Acknowledges the alarm `eventId`. Once it is acknowledged, the text is saved as a further comment instead. */
 export function useAcknowledgementForm(
@@ -20,11 +19,10 @@ export function useAcknowledgementForm(
   const acknowledgement = useAcknowledgeAlarm(eventId);
   const commentWrite = useCommentOnAlarm(eventId);
   const event = useEvent(eventId).data;
-
-  // The draft is stored outside the sheet, so that a tap on the backdrop loses no text.
-  const [draft, setDraft] = useState(useRestoredDraft(`comment:${draftKey}`));
-  useOpenDraft(`comment:${draftKey}`, draft?.comment ? draft : undefined);
-  const comment = draft && draft.eventId === eventId ? draft.comment : '';
+  const {comment, setComment, clearComment} = useCommentDraft(
+    draftKey,
+    eventId,
+  );
 
   // The socket can deliver the operator's own acknowledgement before its response.
   const isOwn = acknowledgement.isUnconfirmed || acknowledgement.isSuccess;
@@ -39,14 +37,14 @@ export function useAcknowledgementForm(
 
   function closeSheet() {
     acknowledgement.reset();
-    // `draft` outlasts the sheet, so its idempotency key must too.
+    // `comment` outlasts the sheet, so its idempotency key must too.
     commentWrite.clearError();
     onClose();
   }
 
   function finishWith(message: string) {
     showToast(message);
-    setDraft(undefined);
+    clearComment();
     closeSheet();
   }
 
@@ -63,7 +61,7 @@ export function useAcknowledgementForm(
         // The sheet stays open, so that the operator sees who was first.
         if (hasErrorCode(error, 'ALREADY_ACKNOWLEDGED') && comment.trim()) {
           commentWrite.mutate(comment.trim(), {
-            onSuccess: () => setDraft(undefined),
+            onSuccess: clearComment,
           });
         }
       },
@@ -72,8 +70,7 @@ export function useAcknowledgementForm(
 
   return {
     comment,
-    setComment: (text: string) =>
-      eventId !== undefined && setDraft({eventId, comment: text}),
+    setComment,
     existingAcknowledgement,
     isCommentAdded: commentWrite.isSuccess,
     isPending: acknowledgement.isPending || commentWrite.isPending,

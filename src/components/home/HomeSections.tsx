@@ -5,6 +5,7 @@ import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
 import {useCanViewCalendar} from '../../queries/calendar';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
+import {MutedAlarms} from '../alarms';
 import {ComingUp} from '../calendar';
 import {Section} from '../common';
 import {AlarmSummary} from '../events';
@@ -47,6 +48,7 @@ export function HomeSections({onChoose}: Props) {
       {canViewDoors && <OtherSitesBanner />}
       {canViewDoors && <DoorsPlaceholder />}
       {canViewDoors && <AttentionDoors />}
+      <MutedAlarms />
       {canViewDoors && <FavoriteDoors onChoose={onChoose} />}
     </>
   );

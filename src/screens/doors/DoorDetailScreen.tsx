@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {DoorHoldersLink} from '../../components/accessHolders';
+import {DoorAlarms, MuteDoorButton} from '../../components/alarms';
 import {IconButton, ItemPlaceholder} from '../../components/common';
 import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
 import {RecentEvents} from '../../components/events';
@@ -58,6 +59,7 @@ export function DoorDetailScreen({
     >
       <ScrollContent onRefresh={query.refetch}>
         <DoorStatus door={door} />
+        <DoorAlarms doorId={doorId} />
         {canViewVideo && cameraId !== null && (
           <DoorCamera key={cameraId} cameraId={cameraId} />
         )}
@@ -65,6 +67,7 @@ export function DoorDetailScreen({
         <DoorPlan door={door} />
         <DoorHoldersLink doorId={doorId} />
         <RecentEvents title={door.name} sourceId={doorId} />
+        <MuteDoorButton door={door} />
       </ScrollContent>
     </DetailScreen>
   );

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
+import {MuteEventButton} from '../../components/alarms';
 import {
   QueryPlaceholder,
   Skeleton,
@@ -7,6 +8,8 @@ import {
 } from '../../components/common';
 import {EventDetail} from '../../components/events';
 import {DetailScreen, ScrollContent} from '../../components/layout';
+import {RollCallButton} from '../../components/rollCall';
+import {isEvacuationAlarm} from '../../domain/event';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useEvent} from '../../queries/events';
 
@@ -22,7 +25,18 @@ export function EventDetailScreen({route}: DetailScreenProps<'EventDetail'>) {
     <DetailScreen title={event?.message ?? t('events.detail.title')}>
       <ScrollContent onRefresh={eventQuery.refetch}>
         {event ? (
-          <EventDetail key={event.id} event={event} />
+          <EventDetail
+            key={event.id}
+            event={event}
+            actions={
+              <>
+                {isEvacuationAlarm(event) && (
+                  <RollCallButton siteId={event.siteId} />
+                )}
+                <MuteEventButton event={event} />
+              </>
+            }
+          />
         ) : (
           <QueryPlaceholder
             query={eventQuery}

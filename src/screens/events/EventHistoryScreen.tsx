@@ -9,7 +9,6 @@ import {
   HistoryReportButton,
 } from '../../components/events';
 import {DetailScreen, ScrollContent} from '../../components/layout';
-import type {EventSelection} from '../../domain/eventSelection';
 import {createAnchoredSelection} from '../../components/events/investigation';
 import type {DetailRoute} from '../../navigation/areaContext';
 import type {DetailScreenProps} from '../../navigation/routes';
@@ -24,13 +23,14 @@ export function EventHistoryScreen({
   const {
     title = t('events.investigation.siteTitle'),
     anchor,
+    selection: initialSelection,
     ...scope
   } = route.params;
   const {timeZone} = useSession();
   const {getServerTime} = useSessionScope();
   const [now] = useState(getServerTime);
   const laterEvents = useLaterEvents(anchor, scope);
-  const [editedSelection, setEditedSelection] = useState<EventSelection>();
+  const [editedSelection, setEditedSelection] = useState(initialSelection);
   const selection =
     editedSelection ??
     (anchor && laterEvents

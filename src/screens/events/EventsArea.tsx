@@ -2,6 +2,11 @@ import {useRoute, type RouteProp} from '@react-navigation/native';
 import {useEffect, useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SecurityEvent} from '../../api/events';
+import {
+  AlarmGroupList,
+  AlarmSheets,
+  type AlarmSheetRequest,
+} from '../../components/alarms';
 import {EmptyState} from '../../components/common';
 import {
   AcknowledgementSheet,
@@ -9,7 +14,11 @@ import {
   LivePill,
 } from '../../components/events';
 import {AreaScreen} from '../../components/layout';
-import type {EventSelection} from '../../domain/eventSelection';
+import {
+  getAlarmGroupFilter,
+  includeAcknowledgedAlarms,
+  type EventSelection,
+} from '../../domain/eventSelection';
 import {useArea} from '../../navigation/areaContext';
 import {AreaStack} from '../../navigation/AreaStack';
 import type {AreaParamList} from '../../navigation/routes';
@@ -28,6 +37,9 @@ export function EventsArea() {
   }, [requestedSelection]);
   const [alarmToAcknowledge, setAlarmToAcknowledge] =
     useState<SecurityEvent | null>(null);
+  const [sheetRequest, setSheetRequest] = useState<AlarmSheetRequest | null>(
+    null,
+  );
 
   return (
     <>
@@ -44,33 +56,59 @@ export function EventsArea() {
           selection={selection}
           onChangeSelection={setSelection}
           onAcknowledge={setAlarmToAcknowledge}
+          onOpenSheet={setSheetRequest}
         />
       </AreaStack>
       <AcknowledgementSheet
         event={alarmToAcknowledge}
         onClose={() => setAlarmToAcknowledge(null)}
       />
+      <AlarmSheets
+        request={sheetRequest}
+        onClose={() => setSheetRequest(null)}
+      />
     </>
   );
 }
 
-function EventsScreen(
-  listProps: Omit<ComponentProps<typeof FilteredEvents>, 'onOpenDetail'>,
-) {
+type ScreenProps = Omit<
+  ComponentProps<typeof FilteredEvents>,
+  'onOpenDetail'
+> & {
+  onOpenSheet: (request: AlarmSheetRequest) => void;
+};
+
+function EventsScreen({onOpenSheet, ...listProps}: ScreenProps) {
+  const {selection, onChangeSelection} = listProps;
   const {t} = useTranslation();
   const {selectedRoute, openDetail} = useArea();
   const isEventSelected =
     selectedRoute?.name === 'EventDetail' ||
     selectedRoute?.name === 'VideoPlayer';
+  const highlightedEventId = isEventSelected
+    ? selectedRoute.params.eventId
+    : undefined;
+  const groupFilter = getAlarmGroupFilter(selection);
 
   return (
     <AreaScreen title={t('events.title')} actions={<LivePill />}>
       <FilteredEvents
         {...listProps}
-        highlightedEventId={
-          isEventSelected ? selectedRoute.params.eventId : undefined
-        }
+        highlightedEventId={highlightedEventId}
         onOpenDetail={openDetail}
+        alarmGroups={
+          groupFilter && (
+            <AlarmGroupList
+              filter={groupFilter}
+              highlightedEventId={highlightedEventId}
+              onOpenDetail={openDetail}
+              onOpenSheet={onOpenSheet}
+              onIncludeAcknowledged={() =>
+                onChangeSelection(includeAcknowledgedAlarms(selection))
+              }
+            />
+          )
+        }
       />
     </AreaScreen>
   );

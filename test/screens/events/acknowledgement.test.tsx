@@ -293,9 +293,11 @@ describe('Alarms on Home', () => {
     await changeServer(() => eventLog.addAlarm({message: 'Loading dock'}));
     await advanceTime(1000);
 
-    expect(screen.getByText('2 unacknowledged alarms')).toBeOnTheScreen();
     expect(
-      screen.getByText('Door forced open · Loading dock · 09:41'),
+      screen.getByText('09:41 · 2 unacknowledged alarms'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText('Door forced open · Loading dock'),
     ).toBeOnTheScreen();
   });
 
@@ -309,7 +311,7 @@ describe('Alarms on Home', () => {
     await pressButton(/^Access granted/);
     await openArea('Home');
 
-    await pressButton(/^1 unacknowledged alarm/);
+    await pressButton(/· 1 unacknowledged alarm/);
 
     expect(screen.getByRole('button', {name: 'Alarms 1'})).toBeSelected();
     expect(screen.queryByText('Access granted')).toBeNull();

@@ -27,7 +27,7 @@ describe('Event filters', () => {
     await pressButton('Alarms 1');
     await changeServer(() => {
       eventLog.addEvent({message: 'Door 3'});
-      eventLog.addAlarm({message: 'Door 4'});
+      eventLog.addAlarm({message: 'Door 4', sourceId: 'd4'});
     });
 
     expect(listRowTexts(SOURCE_NAME)).toEqual([
@@ -44,7 +44,8 @@ describe('Event filters', () => {
       },
     });
 
-    await pressButton('Alarms 1');
+    await pressButton('Type');
+    await pressButton('All alarms');
     await advanceTime();
 
     expect(listRowTexts(SOURCE_NAME)).toEqual(['Front lobby · Critical']);
@@ -62,15 +63,13 @@ describe('Event filters', () => {
       'GET /events',
       eventLog.getPage,
     );
-    await pressButton('Alarms 1');
+    await pressButton('Type');
+    await pressButton('All alarms');
 
-    await changeServer(() => {
-      eventLog.acknowledgeAlarm('1', 'Night desk');
-      eventLog.addAlarm({message: 'Loading dock'});
-    });
+    await changeServer(() => eventLog.acknowledgeAlarm('1', 'Night desk'));
     await sendResponses();
 
-    expect(listRowTexts(SOURCE_NAME)).toEqual(['Loading dock · Critical']);
+    expect(screen.getByText(/^Acknowledged by Night desk/)).toBeOnTheScreen();
   });
 
   describe('of acknowledged alarms', () => {

@@ -2,6 +2,7 @@ export {accessCheck} from './accessCheck';
 export {accessHolders} from './accessHolders';
 export {account} from './account';
 export {alarmComments} from './alarmComments';
+export {alarms} from './alarms';
 export {alerts} from './alerts';
 export {areas} from './areas';
 export {audit} from './audit';

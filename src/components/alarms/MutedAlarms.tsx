@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import type {AlarmMute} from '../../api/alarms';
+import {getErrorText} from '../../i18n/errorText';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useActiveMutes, useUnmuteAlarms} from '../../queries/alarmMutes';
+import {useIsOnline} from '../../session/connectionHooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {useToastStore} from '../../stores';
+import {joinDetails} from '../../utils/text';
+import {Button, IconBadge, ListRow, RowGroup, Section} from '../common';
+import {formatAlarmTime} from './alarmText';
+
+/** The active mutes of every source, or of `sourceId`. Renders nothing without one. */
+export function MutedAlarms({sourceId}: {sourceId?: string}) {
+  const {t} = useTranslation();
+  const mutes = useActiveMutes(sourceId);
+  if (!useIsPermitted('events.view') || mutes.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('alarms.muted')}>
+      <RowGroup>
+        {mutes.map(mute => (
+          <MuteRow
+            key={mute.id}
+            mute={mute}
+            isSourceOmitted={sourceId !== undefined}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+type RowProps = {mute: AlarmMute; isSourceOmitted: boolean};
+
+function MuteRow({mute, isSourceOmitted}: RowProps) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const isOnline = useIsOnline();
+  const canUnmute = useIsPermitted('events.acknowledge');
+  const showToast = useToastStore(state => state.showToast);
+  const write = useUnmuteAlarms(mute.id, {
+    onEnded: () => showToast(t('alarms.unmute.success')),
+    onError: error => showToast(getErrorText(t, error).title, 'critical'),
+  });
+  const title = joinDetails(
+    !isSourceOmitted && mute.sourceName,
+    t(`events.types.${mute.type}`),
+  );
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinDetails(
+        t('alarms.until', {time: formatAlarmTime(formatter, mute.endsAt)}),
+        mute.reason,
+        mute.operatorName,
+      )}
+      leading={<IconBadge icon="bellOff" tone="neutral" />}
+      action={
+        canUnmute && (
+          <Button
+            label={t('alarms.unmute.action')}
+            accessibilityLabel={t('alarms.unmute.label', {title})}
+            variant="secondary"
+            isCompact
+            isBusy={write.isPending}
+            isDisabled={!isOnline}
+            onPress={() => write.mutate()}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export {AlarmGroupList} from './AlarmGroupList';
+export {AlarmSheets, type AlarmSheetRequest} from './AlarmSheets';
+export {DoorAcknowledgeButton} from './DoorAcknowledgeButton';
+export {DoorAlarms, MuteDoorButton} from './DoorAlarms';
+export {MutedAlarms} from './MutedAlarms';
+export {MuteEventButton} from './MuteEventButton';

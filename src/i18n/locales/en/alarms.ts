@@ -1,0 +1,72 @@
+export const alarms = {
+  unacknowledged: 'Unacknowledged alarms',
+  times_one: '{{count, number}} time',
+  times_other: '{{count, number}} times',
+  timeSpan: '{{from}} to {{to}}',
+  latestActor: 'Latest: {{actor}}',
+  acknowledgeCount: 'Acknowledge {{alarmCount, number}}',
+  confirm: 'Acknowledge {{alarmCount, number}} alarms',
+  acknowledged_one: '{{count, number}} alarm acknowledged',
+  acknowledged_other: '{{count, number}} alarms acknowledged',
+  laterAlarmsStayOpen:
+    'The comment goes on each of them. An alarm that arrives meanwhile stays open.',
+  noMatches: 'No unacknowledged alarms match.',
+  offlineLimit: 'More alarms appear when the connection is back.',
+  muted: 'Muted',
+  mutedEvent: 'Muted',
+  until: 'Until {{time}}',
+  mute: {
+    action: 'Mute',
+    door: 'Mute an alarm at this door',
+    event: 'Mute this alarm here',
+    title: 'Mute at {{source}}',
+    consequence: 'It is still recorded, but nobody is alerted.',
+    type: 'Alarm',
+    duration: 'For',
+    minutes_one: '{{count, number}} min',
+    minutes_other: '{{count, number}} min',
+    hours_one: '{{count, number}} hour',
+    hours_other: '{{count, number}} hours',
+    days_one: '{{count, number}} day',
+    days_other: '{{count, number}} days',
+    reason: 'Reason',
+    reasonExample: 'Delivery, faulty contact…',
+    reasonRequired: 'Say why, so that your colleagues know',
+    confirm: 'Mute until {{time}}',
+    success: 'Muted until {{time}}',
+    offline: 'You can mute when the connection is back.',
+    existing: '{{name}} has muted this until {{time}}',
+    replacesExisting: 'Muting it again replaces that end and reason.',
+  },
+  unmute: {
+    action: 'Unmute',
+    label: 'Unmute {{title}}',
+    success: 'Alarm unmuted',
+  },
+  mutedNote: 'Muted, so it raised no alarm',
+  afterMute: {
+    present: {
+      title: 'The mute has ended',
+      message: 'The cause was still there at that moment.',
+    },
+    unknown: {
+      title: 'It happened while muted',
+      message:
+        'The mute has ended, and the equipment does not say whether the cause is gone. Check on site.',
+    },
+  },
+  wasGranted: {
+    title: 'The card was let in',
+    message: 'The controller had not yet been told that it is blocked.',
+  },
+  notes: {
+    RepeatedDenials: {
+      title: 'Five denials within two minutes',
+      message: 'The card’s history shows each door and each reason.',
+    },
+    RepeatedUnknownCards: {
+      title: 'Five denials within two minutes',
+      message: 'Someone may be trying cards or numbers at this reader.',
+    },
+  },
+};

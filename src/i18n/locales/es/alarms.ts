@@ -1,0 +1,72 @@
+export const alarms = {
+  unacknowledged: 'Alarmas sin confirmar',
+  times_one: '{{count, number}} vez',
+  times_other: '{{count, number}} veces',
+  timeSpan: '{{from}} a {{to}}',
+  latestActor: 'Última: {{actor}}',
+  acknowledgeCount: 'Confirmar {{alarmCount, number}}',
+  confirm: 'Confirmar {{alarmCount, number}} alarmas',
+  acknowledged_one: '{{count, number}} alarma confirmada',
+  acknowledged_other: '{{count, number}} alarmas confirmadas',
+  laterAlarmsStayOpen:
+    'El comentario se añade a cada una. Una alarma que llegue mientras tanto queda sin confirmar.',
+  noMatches: 'Ninguna alarma sin confirmar coincide.',
+  offlineLimit: 'Aparecerán más alarmas cuando vuelva la conexión.',
+  muted: 'Silenciadas',
+  mutedEvent: 'Silenciada',
+  until: 'Hasta: {{time}}',
+  mute: {
+    action: 'Silenciar',
+    door: 'Silenciar una alarma de esta puerta',
+    event: 'Silenciar esta alarma aquí',
+    title: 'Silenciar en {{source}}',
+    consequence: 'Se sigue registrando, pero no se avisa a nadie.',
+    type: 'Alarma',
+    duration: 'Duración',
+    minutes_one: '{{count, number}} min',
+    minutes_other: '{{count, number}} min',
+    hours_one: '{{count, number}} hora',
+    hours_other: '{{count, number}} horas',
+    days_one: '{{count, number}} día',
+    days_other: '{{count, number}} días',
+    reason: 'Motivo',
+    reasonExample: 'Entrega, contacto averiado…',
+    reasonRequired: 'Indique el motivo, para sus compañeros',
+    confirm: 'Silenciar hasta: {{time}}',
+    success: 'Silenciada hasta: {{time}}',
+    offline: 'Podrá silenciar cuando vuelva la conexión.',
+    existing: '{{name}} ya la silenció hasta: {{time}}',
+    replacesExisting: 'Silenciarla de nuevo sustituye ese fin y ese motivo.',
+  },
+  unmute: {
+    action: 'Reactivar',
+    label: 'Reactivar {{title}}',
+    success: 'Alarma reactivada',
+  },
+  mutedNote: 'Silenciada, por lo que no generó alarma',
+  afterMute: {
+    present: {
+      title: 'El silencio ha terminado',
+      message: 'La causa seguía presente en ese momento.',
+    },
+    unknown: {
+      title: 'Ocurrió mientras estaba silenciada',
+      message:
+        'El silencio ha terminado y el equipo no indica si la causa ha desaparecido. Compruébelo en el lugar.',
+    },
+  },
+  wasGranted: {
+    title: 'La tarjeta fue aceptada',
+    message: 'El controlador aún no sabía que está bloqueada.',
+  },
+  notes: {
+    RepeatedDenials: {
+      title: 'Cinco denegaciones en dos minutos',
+      message: 'El historial de la tarjeta muestra cada puerta y cada motivo.',
+    },
+    RepeatedUnknownCards: {
+      title: 'Cinco denegaciones en dos minutos',
+      message: 'Puede que alguien esté probando tarjetas en este lector.',
+    },
+  },
+};

@@ -1,0 +1,72 @@
+export const alarms = {
+  unacknowledged: 'Alarmes non acquittées',
+  times_one: '{{count, number}} fois',
+  times_other: '{{count, number}} fois',
+  timeSpan: '{{from}} à {{to}}',
+  latestActor: 'Dernière : {{actor}}',
+  acknowledgeCount: 'Acquitter les {{alarmCount, number}}',
+  confirm: 'Acquitter les {{alarmCount, number}} alarmes',
+  acknowledged_one: '{{count, number}} alarme acquittée',
+  acknowledged_other: '{{count, number}} alarmes acquittées',
+  laterAlarmsStayOpen:
+    'Le commentaire s’applique à chacune. Une alarme qui arrive entre-temps reste à acquitter.',
+  noMatches: 'Aucune alarme non acquittée ne correspond.',
+  offlineLimit: 'D’autres alarmes s’afficheront au retour de la connexion.',
+  muted: 'En sourdine',
+  mutedEvent: 'En sourdine',
+  until: 'Fin : {{time}}',
+  mute: {
+    action: 'Sourdine',
+    door: 'Mettre une alarme de la porte en sourdine',
+    event: 'Mettre cette alarme en sourdine ici',
+    title: 'Sourdine : {{source}}',
+    consequence: 'L’événement reste enregistré, mais personne n’est alerté.',
+    type: 'Alarme',
+    duration: 'Durée',
+    minutes_one: '{{count, number}} min',
+    minutes_other: '{{count, number}} min',
+    hours_one: '{{count, number}} heure',
+    hours_other: '{{count, number}} heures',
+    days_one: '{{count, number}} jour',
+    days_other: '{{count, number}} jours',
+    reason: 'Motif',
+    reasonExample: 'Livraison, contact défectueux…',
+    reasonRequired: 'Indiquez le motif, pour vos collègues',
+    confirm: 'Mettre en sourdine (fin : {{time}})',
+    success: 'En sourdine (fin : {{time}})',
+    offline: 'La mise en sourdine sera possible au retour de la connexion.',
+    existing: 'Déjà mise en sourdine par {{name}} (fin : {{time}})',
+    replacesExisting: 'Une nouvelle sourdine remplace cette fin et ce motif.',
+  },
+  unmute: {
+    action: 'Réactiver',
+    label: 'Réactiver {{title}}',
+    success: 'Alarme réactivée',
+  },
+  mutedNote: 'En sourdine, donc sans alarme',
+  afterMute: {
+    present: {
+      title: 'La sourdine a pris fin',
+      message: 'La cause était toujours présente à ce moment-là.',
+    },
+    unknown: {
+      title: 'Survenu pendant la sourdine',
+      message:
+        'La sourdine a pris fin, et l’équipement n’indique pas si la cause a disparu. Vérifiez sur place.',
+    },
+  },
+  wasGranted: {
+    title: 'Le badge a été accepté',
+    message: 'Le contrôleur ne savait pas encore qu’il est bloqué.',
+  },
+  notes: {
+    RepeatedDenials: {
+      title: 'Cinq refus en deux minutes',
+      message: 'L’historique du badge indique chaque porte et chaque motif.',
+    },
+    RepeatedUnknownCards: {
+      title: 'Cinq refus en deux minutes',
+      message: 'Quelqu’un essaie peut-être des badges sur ce lecteur.',
+    },
+  },
+};
