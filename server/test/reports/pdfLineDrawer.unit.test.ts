@@ -14,6 +14,7 @@ const CACHE_FILLING_TEXT = Array.from(
 /** Fills the layout cache on the first page, and returns the text of a second page with `text`. */
 async function drawAfterFullCache(text: string) {
   const pdf = new PDFDocument();
+  pdf.registerFont('regular', 'Helvetica');
   const drawLine = createLineDrawer(pdf);
   drawLine(CACHE_FILLING_TEXT, 0, 0, TYPEFACE);
   pdf.addPage();
@@ -28,6 +29,7 @@ describe('createLineDrawer with a full cache', () => {
     ['a new word', 'word1 other'],
     ['a date and time', '2026-07-01 09:30:15'],
     ['a card number', '0012345'],
+    ['right-to-left words', 'עבד אללה'],
   ])('prints %s without gaps or losses', async (_, text) => {
     expect(await drawAfterFullCache(text)).toBe(text);
   });
@@ -42,8 +44,8 @@ describe('createLineDrawer with fallback fonts', () => {
     return buffer(pdf);
   }
 
-  const listNotoFamilies = (file: Buffer) => [
-    ...new Set(file.toString('latin1').match(/(?<=NotoSans)\w+/g)),
+  const listFallbackFamilies = (file: Buffer) => [
+    ...new Set(file.toString('latin1').match(/(?<=(Noto|Plex)Sans)\w+/g)),
   ];
 
   it.each([
@@ -55,11 +57,11 @@ describe('createLineDrawer with fallback fonts', () => {
     ['김민준', 'KR'],
     ['สมชาย', 'Thai'],
     ['राम', 'Devanagari'],
-  ])('prints %s in Noto Sans %s alone', async (name, family) => {
+  ])('prints %s in the %s font alone', async (name, family) => {
     const file = await drawFile(name);
 
     expect(await readPdfPages(file)).toEqual([name]);
-    expect(listNotoFamilies(file)).toEqual([family]);
+    expect(listFallbackFamilies(file)).toEqual([family]);
   });
 
   it.each([
@@ -75,21 +77,21 @@ describe('createLineDrawer with fallback fonts', () => {
     ['ស្រីពៅ', 'Khmer'],
     ['ኃይሌ', 'Ethiopic'],
   ])('embeds the font of %s', async (name, family) => {
-    expect(listNotoFamilies(await drawFile(name))).toEqual([family]);
+    expect(listFallbackFamilies(await drawFile(name))).toEqual([family]);
   });
 
   it('embeds no fallback font for a Latin name', async () => {
-    expect(listNotoFamilies(await drawFile('Zoë O’Neil'))).toEqual([]);
+    expect(listFallbackFamilies(await drawFile('Zoë O’Neil'))).toEqual([]);
   });
 });
 
 describe('splitIntoRuns', () => {
   it.each([
-    ['right-to-left words', 'عبد الله', ['الله', ' ', 'عبد']],
-    ['a mixed line', 'A דוד כהן B', ['A ', 'כהן', ' ', 'דוד', ' B']],
-    ['a number', 'באב 12', ['12', ' ', 'באב']],
-    ['mirrored brackets', 'דוד (כהן)', ['(', 'כהן', ') ', 'דוד']],
-    ['Arabic digits, which pdfkit reverses', 'باب ١٢', ['٢١', ' ', 'باب']],
+    ['right-to-left words', 'דוד عبد الله', ['عبد الله', 'דוד ']],
+    ['a mixed line', 'A דוד כהן B', ['A ', 'דוד כהן', ' B']],
+    ['a number', 'באב 12', ['12', 'באב ']],
+    ['mirrored brackets', 'דוד (כהן)', ['(', 'כהן', ')', 'דוד ']],
+    ['Arabic digits, which pdfkit reverses', 'باب ١٢', ['٢١', 'باب ']],
   ])('orders %s from left to right', (_, line, expectedTexts) => {
     expect(splitIntoRuns(line).map(({text}) => text)).toEqual(expectedTexts);
   });

@@ -4,7 +4,7 @@ import {create as createFont} from 'fontkit';
 
 export type FontWeight = 'regular' | 'bold';
 
-/** A Noto Sans family, by the suffix of its name. */
+/** The suffix of a font family's name. */
 export type FallbackFamily = keyof typeof PATTERN_BY_FAMILY;
 
 /** In order of preference. DejaVu Sans has the other scripts, such as Latin, Greek and Cyrillic. */
@@ -41,8 +41,10 @@ const fontsByName = new Map<string, ReturnType<typeof readFont>>();
 
 function readFont(family: FallbackFamily, weight: FontWeight) {
   const variant = VARIANT_BY_WEIGHT[weight];
+  // Noto's Arabic fonts draw dots as glyphs without a character, which garbles search and copy in a PDF.
+  const [packagePrefix, filePrefix] = family === 'Arabic' ? ['ibm-plex-sans', 'IBMPlexSans'] : ['noto-sans', 'NotoSans'];
   const path = resolve(
-    `@expo-google-fonts/noto-sans-${family.toLowerCase()}/${variant}/NotoSans${family}_${variant}.ttf`,
+    `@expo-google-fonts/${packagePrefix}-${family.toLowerCase()}/${variant}/${filePrefix}${family}_${variant}.ttf`,
   );
   const file = readFileSync(path);
   const font = createFont(file);

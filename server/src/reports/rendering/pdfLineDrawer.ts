@@ -7,7 +7,7 @@ import {
   loadFallbackFont,
   type FontWeight,
 } from './pdfFonts.js';
-import {splitIntoRuns} from './pdfTextRuns.js';
+import {isRightToLeftFamily, splitIntoRuns} from './pdfTextRuns.js';
 
 /** `font` is also the registered name of DejaVu Sans in that weight. */
 export type Typeface = {font: FontWeight; size: number};
@@ -34,7 +34,7 @@ export function createLineDrawer(pdf: PDFKit.PDFDocument): DrawLine {
 
   /** Returns false when `text` has a new word and the cache is full. */
   function reserveCacheEntries(text: string): boolean {
-    const words = text.split(' ');
+    const words = text.split(' ').filter(Boolean);
     if (cachedWords.size < MAX_CACHED_WORD_COUNT) {
       words.forEach(word => cachedWords.add(word));
     }
@@ -48,6 +48,15 @@ export function createLineDrawer(pdf: PDFKit.PDFDocument): DrawLine {
     return pdf.text(text, left, baseline, {...TEXT_OPTIONS, features}).x;
   }
 
+  /** With its cache, pdfkit reverses each word together with the following space, and keeps the order of the words. */
+  function drawRightToLeftText(text: string, left: number, baseline: number) {
+    if (!reserveCacheEntries(text)) {
+      return drawText(text, left, baseline);
+    }
+    const reorderedText = `${text.split(' ').reverse().join(' ')} `;
+    return drawText(reorderedText, left - pdf.widthOfString(' '), baseline);
+  }
+
   function drawRuns(
     line: string,
     left: number,
@@ -57,10 +66,9 @@ export function createLineDrawer(pdf: PDFKit.PDFDocument): DrawLine {
     let runLeft = left;
     for (const {text, family} of splitIntoRuns(line.normalize())) {
       pdf.font(family ? loadFallbackFont(family, weight).file : weight);
-      runLeft =
-        text === ' '
-          ? runLeft + pdf.widthOfString(text)
-          : drawText(text, runLeft, baseline);
+      runLeft = isRightToLeftFamily(family)
+        ? drawRightToLeftText(text, runLeft, baseline)
+        : drawText(text, runLeft, baseline);
     }
     pdf.font(weight);
   }

@@ -46,7 +46,11 @@ function splitLogicalRuns(line: string, levels?: Uint8Array): LogicalRun[] {
     const run = runs.at(-1);
     const level = levels?.[startIndex] ?? 0;
     const family = findFallbackFamily(character, preferredFamily);
-    const isContinuation = !family && CONTINUATION_PATTERN.test(character);
+    // A name in one run is one string to a reader's search.
+    const isContinuation =
+      character === ' '
+        ? run?.level === level
+        : !family && CONTINUATION_PATTERN.test(character);
     if (
       run &&
       (isContinuation || (run.family === family && run.level === level))
@@ -59,11 +63,14 @@ function splitLogicalRuns(line: string, levels?: Uint8Array): LogicalRun[] {
   return runs;
 }
 
-/** pdfkit reverses a word by its script alone: also Arabic digits, which read from left to right, and never punctuation. */
+export function isRightToLeftFamily(family: FallbackFamily | undefined) {
+  return family === 'Arabic' || family === 'Hebrew';
+}
+
+/** pdfkit reverses a run by its script alone: also Arabic digits, which read from left to right, and never punctuation. */
 function orderCharacters({text, family, level}: LogicalRun): string {
   const isRightToLeft = level % 2 === 1;
-  const isReversedByPdfkit = family === 'Arabic' || family === 'Hebrew';
-  if (isRightToLeft === isReversedByPdfkit) {
+  if (isRightToLeft === isRightToLeftFamily(family)) {
     return text;
   }
   return [...text]
