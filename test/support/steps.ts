@@ -43,7 +43,11 @@ export async function openArea(areaName: keyof typeof areas): Promise<void> {
     fireEvent.press(moreTab);
     await advanceTime();
     await pressButton(areas[areaName]);
-  } else if (areaName === 'Operators' || areaName === 'Calendar') {
+  } else if (
+    areaName === 'Equipment' ||
+    areaName === 'Operators' ||
+    areaName === 'Calendar'
+  ) {
     await pressButton(new RegExp(`^${areas[areaName]}`));
   } else if (areaName !== 'Home' && areaName !== 'Settings') {
     await pressButton(new RegExp(`^${home.taskTitles[areaName]}`));

@@ -78,7 +78,6 @@ export const siteCountsSchema = z
           elevators: true,
           levels: true,
           video: true,
-          equipment: true,
           intrusion: true,
         })
         .extend({

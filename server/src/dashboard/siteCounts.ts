@@ -30,7 +30,7 @@ export function selectSiteCounts(
     sites: sites
       .filter(({id}) => hasSiteAccess(actor, id))
       .map(({id}) => {
-        const {doors, elevators, levels, events, video, equipment, intrusion} =
+        const {doors, elevators, levels, events, video, intrusion} =
           selectCounts({...actor, siteIds: [id]}, snapshot);
         return {
           siteId: id,
@@ -42,7 +42,6 @@ export function selectSiteCounts(
             unacknowledgedAlarmCount: events.unacknowledgedAlarmCount,
           },
           video,
-          equipment,
           intrusion,
         };
       }),

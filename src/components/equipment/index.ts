@@ -1,5 +1,4 @@
 export {EquipmentDetail} from './EquipmentDetail';
 export {EquipmentList} from './EquipmentList';
-export {EquipmentManageRow} from './EquipmentManageRow';
 export {getItemName} from './presentation';
-export {describeVideoFault} from './summaries';
+export {describeEquipmentCounts, describeVideoFault} from './summaries';

@@ -2,8 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {usePermittedAreas} from '../../navigation/areas';
 import type {AreaName} from '../../navigation/routes';
 import {useOpenArea} from '../../navigation/useOpenArea';
+import {useDashboardCounts} from '../../queries/dashboard';
 import type {Tone} from '../../theme';
 import {IconBadge, ListRow, RowGroup, Section} from '../common';
+import {describeEquipmentCounts} from '../equipment';
 
 type Row = {
   name: AreaName;
@@ -17,7 +19,18 @@ export function ManageRows() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
   const areas = usePermittedAreas();
+  // Of all sites, as the Equipment screen is.
+  const equipment = useDashboardCounts().data?.equipment;
   const rows: Row[] = [
+    {
+      name: 'Equipment',
+      title: t('areas.Equipment'),
+      subtitle: equipment && describeEquipmentCounts(t, equipment),
+      tone:
+        equipment?.offlineCount || equipment?.faultCount
+          ? 'warning'
+          : undefined,
+    },
     {
       name: 'Operators',
       title: t('areas.Operators'),

@@ -2,6 +2,7 @@ import type {TFunction} from 'i18next';
 import type {Schemas} from '../../api/types';
 import type {AreaName} from '../../navigation/routes';
 import type {Tone} from '../../theme';
+import {describeVideoFault} from '../equipment';
 
 export const TASK_NAMES = [
   'Doors',
@@ -104,10 +105,17 @@ export function getTaskSummary(
           flags: listFlags(t, [['failedReports', reports.failedTodayCount]]),
         }
       );
-    case 'Video':
+    case 'Video': {
+      const faultText = video && describeVideoFault(t, video);
       return (
-        video && {text: t('home.summaries.cameras', {count: video.cameraCount})}
+        video && {
+          text: video.isRecorderOffline
+            ? ''
+            : t('home.summaries.cameras', {count: video.cameraCount}),
+          flags: faultText ? [{text: faultText, tone: 'warning'}] : [],
+        }
       );
+    }
     case 'Intrusion':
       return (
         intrusion && {

@@ -81,7 +81,9 @@ export function createAppDriver(page: Page, apiUrl: string) {
     }
     await page.getByRole('tab', {name: areas.Home}).click();
     const title =
-      areaName === 'Operators' || areaName === 'Calendar'
+      areaName === 'Equipment' ||
+      areaName === 'Operators' ||
+      areaName === 'Calendar'
         ? areas[areaName]
         : home.taskTitles[areaName];
     await getButton(new RegExp(`^${title}`)).click();

@@ -42,7 +42,10 @@ const fontsByName = new Map<string, ReturnType<typeof readFont>>();
 function readFont(family: FallbackFamily, weight: FontWeight) {
   const variant = VARIANT_BY_WEIGHT[weight];
   // Noto's Arabic fonts draw dots as glyphs without a character, which garbles search and copy in a PDF.
-  const [packagePrefix, filePrefix] = family === 'Arabic' ? ['ibm-plex-sans', 'IBMPlexSans'] : ['noto-sans', 'NotoSans'];
+  const [packagePrefix, filePrefix] =
+    family === 'Arabic'
+      ? ['ibm-plex-sans', 'IBMPlexSans']
+      : ['noto-sans', 'NotoSans'];
   const path = resolve(
     `@expo-google-fonts/${packagePrefix}-${family.toLowerCase()}/${variant}/${filePrefix}${family}_${variant}.ttf`,
   );
