@@ -2,7 +2,7 @@ import type {Area} from '../../navigation/areas';
 import type {AreaName} from '../../navigation/routes';
 
 /** More entries would repeat Home's tiles. */
-export const MAX_RAIL_ENTRY_COUNT = 9;
+export const MAX_RAIL_ENTRY_COUNT = 10;
 
 /** The areas that keep their entry longest. The others follow in their own order. */
 const PRIORITY_NAMES: AreaName[] = [
