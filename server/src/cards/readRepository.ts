@@ -181,6 +181,19 @@ export async function countCards(
   return getOnlyRow(result).count;
 }
 
+/** The count for a filter that has `unusedSince` alone, which needs no row of cards. */
+export async function countUnusedCards(
+  database: Queryable,
+  unusedSince: Date,
+  maxCount: number,
+): Promise<number> {
+  const result = await database.query<{count: number}>(
+    'SELECT count(*)::integer FROM (SELECT FROM card_usage WHERE idle_since < $1 ORDER BY idle_since LIMIT $2) AS matches',
+    [unusedSince, maxCount],
+  );
+  return getOnlyRow(result).count;
+}
+
 function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   const values: string[] = [];
   const bindValue = (value: string) => `$${values.push(value)}`;
@@ -242,7 +255,7 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   if (filter.unusedSince) {
     const time = bindValue(filter.unusedSince.toISOString());
     conditions.push(
-      `created_at < ${time} AND NOT EXISTS (SELECT FROM card_usage WHERE card_id = id AND last_used_at >= ${time})`,
+      `id IN (SELECT card_id FROM card_usage WHERE idle_since < ${time})`,
     );
   }
   if (afterSortKey) {

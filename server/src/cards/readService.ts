@@ -10,6 +10,7 @@ import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import {
   countCards,
+  countUnusedCards,
   findCards,
   searchCards,
   type CardFilter,
@@ -88,14 +89,16 @@ async function getTotal(
     filter.state ||
     filter.isWithoutPhoto ||
     filter.department ||
-    filter.expiresWithinDays ||
-    filter.unusedSince;
-  if (filter.accessLevelId && !isNarrowed) {
+    filter.expiresWithinDays;
+  if (filter.accessLevelId && !filter.unusedSince && !isNarrowed) {
     const count = await countLevelCards(database, filter.accessLevelId);
     return {count, isCapped: false};
   }
   const maxCount = isSearch ? MAX_COUNTED_SEARCH_MATCHES : MAX_COUNTED_CARDS;
-  const count = await countCards(database, filter, maxCount + 1);
+  const count =
+    filter.unusedSince && !filter.accessLevelId && !isNarrowed
+      ? await countUnusedCards(database, filter.unusedSince, maxCount + 1)
+      : await countCards(database, filter, maxCount + 1);
   return {count: Math.min(count, maxCount), isCapped: count > maxCount};
 }
 

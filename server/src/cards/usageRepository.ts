@@ -13,11 +13,11 @@ export async function updateCardUsage(database: Queryable): Promise<void> {
          SELECT id, card_id, site_id, type, time FROM events
          WHERE id > (SELECT last_event_id FROM card_usage_position) ORDER BY id LIMIT $1
        ), stored_usage AS (
-         INSERT INTO card_usage
-         SELECT card_id, least(max(time), $2) FROM new_events
-         WHERE type = 'AccessGranted' AND card_id IS NOT NULL GROUP BY card_id ORDER BY card_id
-         ON CONFLICT (card_id) DO UPDATE SET last_used_at = excluded.last_used_at
-         WHERE card_usage.last_used_at < excluded.last_used_at
+         UPDATE card_usage SET last_used_at = uses.time
+         FROM (
+           SELECT card_id, least(max(time), $2) AS time FROM new_events WHERE type = 'AccessGranted' GROUP BY card_id
+         ) AS uses
+         WHERE card_usage.card_id = uses.card_id AND (last_used_at IS NULL OR last_used_at < uses.time)
        ), stored_entries AS (
          INSERT INTO recent_entries
          SELECT card_id, site_id, least(max(time), $2) FROM new_events

@@ -24,7 +24,7 @@ export const unusedCards: ReportContent<UnusedCardRow> = {
      WHERE card_id = cards.id) AS "accessLevelNames",
     (created_at AT TIME ZONE $3)::date AS "enrolledOn", expires_on AS "expiresOn",
     ${buildLocalTimeExpression('last_used_at')} AS "lastUsedAt"`,
-  source: `cards LEFT JOIN card_usage ON card_usage.card_id = cards.id
+  source: `cards JOIN card_usage ON card_usage.card_id = cards.id
     WHERE state = 'active' AND created_at < $2
       AND (expires_on IS NULL OR expires_on >= ($1::timestamptz AT TIME ZONE $3)::date)
       AND (valid_from IS NULL OR valid_from < ($2::timestamptz AT TIME ZONE $3)::date)
