@@ -125,6 +125,15 @@ export async function findEvents(
       `SELECT time, id FROM unnest(${bindValue(types)}::text[]) AS listed_type,
          LATERAL ${selectFirstKeys('type = listed_type')} AS type_keys`,
     ];
+  } else if (!query.sourceType) {
+    // One plan for all types. The array and the type in the order leave the planner only events_type_index.
+    const direction = query.order === 'oldestFirst' ? 'ASC' : 'DESC';
+    selections = [
+      `SELECT time, id FROM unnest(${bindValue(types)}::text[]) AS listed_type, LATERAL (
+         SELECT time, id FROM events WHERE ${conditions.join(' AND ')} AND type = ANY (ARRAY[listed_type])
+         ORDER BY type ${direction}, time ${direction}, id ${direction} LIMIT ${limit}
+       ) AS type_keys`,
+    ];
   } else {
     // `type = ANY (...)` cannot read an index with the type in time order, so each type is read alone and merged.
     selections = types.map(type =>
