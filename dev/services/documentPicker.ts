@@ -1,21 +1,25 @@
 import type {DocumentPicker} from '../../src/services/documentPicker';
 
 export const documentPicker: DocumentPicker = {
-  async pickSpreadsheet(maxByteCount) {
-    const file = await chooseFile();
-    return file
-      ? {
-          name: file.name,
-          content: file.size > maxByteCount ? null : await file.arrayBuffer(),
-        }
-      : null;
-  },
+  pickSpreadsheet: maxByteCount =>
+    pickFile('.csv,.tsv,.txt,.xlsx', maxByteCount),
+  pickImage: maxByteCount => pickFile('image/png,image/jpeg', maxByteCount),
 };
 
-function chooseFile(): Promise<File | undefined> {
+async function pickFile(acceptedTypes: string, maxByteCount: number) {
+  const file = await chooseFile(acceptedTypes);
+  return file
+    ? {
+        name: file.name,
+        content: file.size > maxByteCount ? null : await file.arrayBuffer(),
+      }
+    : null;
+}
+
+function chooseFile(acceptedTypes: string): Promise<File | undefined> {
   const input = document.createElement('input');
   input.type = 'file';
-  input.accept = '.csv,.tsv,.txt,.xlsx';
+  input.accept = acceptedTypes;
   return new Promise(resolve => {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();

@@ -8,36 +8,55 @@ import {
 } from '@react-native-documents/picker';
 import {toByteArray} from 'base64-js';
 import {Platform} from 'react-native';
-import type {DocumentPicker} from '../services/documentPicker';
+import type {DocumentPicker, PickedFile} from '../services/documentPicker';
 import {runSystemActivity} from './systemActivity';
 
-const LOCAL_FILE_NAME = 'import.csv';
+type FileKind = {types: string | string[]; localFileName: string};
 
 export const documentPicker: DocumentPicker = {
-  async pickSpreadsheet(maxByteCount) {
-    const pickedDocument = await pickDocument();
-    if (!pickedDocument) {
-      return null;
-    }
-    // A cloud provider may not report the size, so readDocument checks it again.
-    const isTooLarge = (pickedDocument.size ?? 0) > maxByteCount;
-    return {
-      name: pickedDocument.name ?? LOCAL_FILE_NAME,
-      content: isTooLarge
-        ? null
-        : await readDocument(pickedDocument.uri, maxByteCount),
-    };
-  },
+  pickSpreadsheet: maxByteCount =>
+    pickFile(maxByteCount, {
+      // Android's providers label a CSV file with many media types, application/octet-stream included.
+      types:
+        Platform.OS === 'ios' ? ['public.text', types.xlsx] : types.allFiles,
+      localFileName: 'import.csv',
+    }),
+  pickImage: maxByteCount =>
+    pickFile(maxByteCount, {
+      types:
+        Platform.OS === 'ios'
+          ? ['public.png', 'public.jpeg']
+          : ['image/png', 'image/jpeg'],
+      localFileName: 'image',
+    }),
 };
 
-async function pickDocument() {
+async function pickFile(
+  maxByteCount: number,
+  kind: FileKind,
+): Promise<PickedFile | null> {
+  const pickedDocument = await pickDocument(kind);
+  if (!pickedDocument) {
+    return null;
+  }
+  // A cloud provider may not report the size, so readDocument checks it again.
+  const isTooLarge = (pickedDocument.size ?? 0) > maxByteCount;
+  return {
+    name: pickedDocument.name ?? kind.localFileName,
+    content: isTooLarge
+      ? null
+      : await readDocument(
+          pickedDocument.uri,
+          kind.localFileName,
+          maxByteCount,
+        ),
+  };
+}
+
+async function pickDocument(kind: FileKind) {
   try {
-    // Android's providers label a CSV file with many media types, application/octet-stream included.
     const [pickedDocument] = await runSystemActivity(() =>
-      pick({
-        type:
-          Platform.OS === 'ios' ? ['public.text', types.xlsx] : types.allFiles,
-      }),
+      pick({type: kind.types}),
     );
     return pickedDocument;
   } catch (error) {
@@ -53,10 +72,11 @@ async function pickDocument() {
 
 async function readDocument(
   uri: string,
+  fileName: string,
   maxByteCount: number,
 ): Promise<ArrayBuffer | null> {
   const [copy] = await keepLocalCopy({
-    files: [{uri, fileName: LOCAL_FILE_NAME}],
+    files: [{uri, fileName}],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {

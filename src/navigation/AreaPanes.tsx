@@ -13,6 +13,7 @@ const TRANSPARENT_THEME = {
 type Props = PropsWithChildren<{
   listPane: ReactNode;
   isWide: boolean;
+  isListPaneWide: boolean;
   hasDetail: boolean;
 }>;
 
@@ -20,10 +21,20 @@ type Props = PropsWithChildren<{
  * Shows `listPane` beside the stack in `children` or, unless `isWide`, under it, where the stack's empty
  * first screen is transparent. The two differ only in styles, so a rotation remounts neither pane.
  */
-export function AreaPanes({listPane, isWide, hasDetail, children}: Props) {
+export function AreaPanes({
+  listPane,
+  isWide,
+  isListPaneWide,
+  hasDetail,
+  children,
+}: Props) {
   const isStacked = Boolean(listPane) && !isWide;
   const isListCovered = isStacked && hasDetail;
   const isStackEmpty = isStacked && !hasDetail;
+  const [listStyle, stackStyle] =
+    isListPaneWide && listPane
+      ? [styles.fullPane, styles.sidePane]
+      : [styles.sidePane, styles.fullPane];
 
   // The list stays in the window, so its search field would keep the focus.
   useEffect(() => {
@@ -38,7 +49,7 @@ export function AreaPanes({listPane, isWide, hasDetail, children}: Props) {
         <View
           aria-hidden={isListCovered}
           collapsable={false}
-          style={isStacked ? styles.fullPane : styles.sidePane}
+          style={isStacked ? styles.fullPane : [listStyle, styles.divider]}
         >
           <PaneCoveredContext value={isListCovered}>
             {listPane}
@@ -49,7 +60,7 @@ export function AreaPanes({listPane, isWide, hasDetail, children}: Props) {
         aria-hidden={isStackEmpty}
         collapsable={false}
         style={[
-          isStacked ? StyleSheet.absoluteFill : styles.fullPane,
+          isStacked ? StyleSheet.absoluteFill : stackStyle,
           isStackEmpty && styles.untouchable,
         ]}
       >
@@ -63,11 +74,8 @@ export function AreaPanes({listPane, isWide, hasDetail, children}: Props) {
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  sidePane: {
-    width: sizes.listPaneWidth,
-    borderRightWidth: 1,
-    borderColor: colors.divider,
-  },
+  sidePane: {width: sizes.listPaneWidth},
+  divider: {borderRightWidth: 1, borderColor: colors.divider},
   fullPane: {flex: 1},
   untouchable: {pointerEvents: 'none'},
 });

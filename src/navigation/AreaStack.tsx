@@ -21,13 +21,15 @@ import {AreaContext, type AreaState} from './areaContext';
 import {AreaPanes} from './AreaPanes';
 import {isPhoneTab} from './areas';
 import {renderDetailScreens, Stack} from './detailScreens';
-import {isSameRoute} from './routes';
+import {isFullScreenName, isSameRoute} from './routes';
 
 type Props = PropsWithChildren<{
   /** Makes `children` a list pane in the wide layout, and fills the detail pane while the list has rows and none is selected. */
   emptyDetail?: ReactNode;
   /** For an area whose first screen is a form: the list that the wide layout shows beside the stack. */
   sidePane?: ReactNode;
+  /** Gives the list the larger pane of the wide layout, except beside an editor or a video. */
+  isListPaneWide?: boolean;
 }>;
 
 /**
@@ -35,7 +37,12 @@ type Props = PropsWithChildren<{
  * phone-sized window that grows to the wide layout, as out of Split View, remounts a list once,
  * so the component that renders AreaStack holds the list's search text and filters.
  */
-export function AreaStack({emptyDetail, sidePane, children}: Props) {
+export function AreaStack({
+  emptyDetail,
+  sidePane,
+  isListPaneWide = false,
+  children,
+}: Props) {
   const isWide = useIsWideLayout();
   // A phone keeps its list in the native stack, for the platform's transitions.
   const [canBeWide, setCanBeWide] = useState(useIsTablet());
@@ -65,6 +72,7 @@ export function AreaStack({emptyDetail, sidePane, children}: Props) {
           {...layoutProps}
           listPane={listPane}
           isWide={isWide}
+          isListPaneWide={isListPaneWide}
           isTopLevel={isWide || isPhoneTab(areaName)}
         />
       )}
@@ -85,6 +93,7 @@ type AreaLayoutProps = PropsWithChildren<{
   navigation: NavigationHelpers<ParamListBase>;
   listPane: ReactNode;
   isWide: boolean;
+  isListPaneWide: boolean;
   isTopLevel: boolean;
 }>;
 
@@ -93,6 +102,7 @@ function AreaLayout({
   navigation,
   listPane,
   isWide,
+  isListPaneWide,
   isTopLevel,
   children,
 }: AreaLayoutProps) {
@@ -131,6 +141,9 @@ function AreaLayout({
         <AreaPanes
           listPane={listPane}
           isWide={isWide}
+          isListPaneWide={
+            isListPaneWide && !isFullScreenName(state.routes.at(-1)?.name)
+          }
           hasDetail={state.routes.length > 1}
         >
           {children}

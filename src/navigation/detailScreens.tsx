@@ -19,6 +19,8 @@ import {CabDetailScreen} from '../screens/elevators/CabDetailScreen';
 import {EquipmentDetailScreen} from '../screens/equipment/EquipmentDetailScreen';
 import {EventDetailScreen} from '../screens/events/EventDetailScreen';
 import {EventHistoryScreen} from '../screens/events/EventHistoryScreen';
+import {DoorLocationScreen} from '../screens/floorPlans/DoorLocationScreen';
+import {FloorPlanEditorScreen} from '../screens/floorPlans/FloorPlanEditorScreen';
 import {LevelCardsScreen} from '../screens/levels/LevelCardsScreen';
 import {LevelEditorScreen} from '../screens/levels/LevelEditorScreen';
 import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
@@ -40,6 +42,8 @@ export function renderDetailScreens() {
       <Stack.Screen name="AuditHistory" component={AuditHistoryScreen} />
       <Stack.Screen name="DoorDetail" component={DoorDetailScreen} />
       <Stack.Screen name="DoorResults" component={DoorResultsScreen} />
+      <Stack.Screen name="DoorLocation" component={DoorLocationScreen} />
+      <Stack.Screen name="FloorPlanEditor" component={FloorPlanEditorScreen} />
       <Stack.Screen name="CabDetail" component={CabDetailScreen} />
       <Stack.Screen name="EquipmentDetail" component={EquipmentDetailScreen} />
       <Stack.Screen name="Lockdown" component={LockdownScreen} />

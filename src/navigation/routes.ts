@@ -20,6 +20,10 @@ export type DetailParamList = {
   AuditHistory: {range: DateRange};
   DoorDetail: {doorId: string};
   DoorResults: {commandId: string};
+  /** The floor plan that has the door. */
+  DoorLocation: {doorId: string};
+  /** Without `floorPlanId`, creates a plan. */
+  FloorPlanEditor: {floorPlanId?: string};
   CabDetail: {cabId: string};
   EquipmentDetail: {itemId: string};
   Lockdown: {siteId: string};
@@ -66,8 +70,10 @@ type AreaParams = NavigatorScreenParams<AreaStackParamList> | undefined;
 /** The tabs of a phone and the rail entries of a tablet. */
 export type AreaParamList = {
   Home: AreaParams;
-  /** `filter` replaces the list's filter and search. */
-  Doors: (Partial<AreaParams> & {filter?: DoorFilter}) | undefined;
+  /** `filter` shows the list and replaces its filter and search. `floorPlanId` shows that plan. */
+  Doors:
+    | (Partial<AreaParams> & {filter?: DoorFilter; floorPlanId?: string})
+    | undefined;
   Elevators: AreaParams;
   /** `selection` replaces the list's filters. */
   Events: (Partial<AreaParams> & {selection?: EventSelection}) | undefined;
@@ -104,6 +110,7 @@ declare global {
 const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
   'CardEditor',
   'CardImport',
+  'FloorPlanEditor',
   'LevelEditor',
   'LevelCards',
   'CalendarEntry',
@@ -118,7 +125,10 @@ const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
 ];
 
 export function isAreaFullScreen(areaRoute: Route<string>): boolean {
-  const screenName = getFocusedRouteNameFromRoute(areaRoute);
+  return isFullScreenName(getFocusedRouteNameFromRoute(areaRoute));
+}
+
+export function isFullScreenName(screenName: string | undefined): boolean {
   return FULL_SCREEN_ROUTE_NAMES.some(name => name === screenName);
 }
 

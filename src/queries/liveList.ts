@@ -5,7 +5,10 @@ import type {Permission, SocketMessage} from '../api/types';
 import {isPermitted} from '../domain/capabilities';
 import {requestWithLiveChanges} from './liveChanges';
 import {useSession, useSessionScope} from '../session/sessionScope';
-import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import {
+  INSTALLATION_QUERY_OPTIONS,
+  PERSISTED_QUERY_OPTIONS,
+} from '../session/offlineCache';
 
 const MAX_RETRY_COUNT = 3;
 
@@ -14,6 +17,8 @@ export type LiveList<Item> = {
   queryKey: [string];
   permission?: Permission;
   messageKind: SocketMessage['kind'];
+  /** For a list that rarely changes: a connection refetches it after a delay, like the site file's names. */
+  isRefetchDelayed?: boolean;
   listItems(api: ApiClient): Promise<Item[]>;
   applyMessages(items: Item[], messages: SocketMessage[]): Item[];
 };
@@ -32,7 +37,9 @@ export function useLiveListOptions<Item>(list: LiveList<Item>) {
   }
 
   return queryOptions({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...(list.isRefetchDelayed
+      ? INSTALLATION_QUERY_OPTIONS
+      : PERSISTED_QUERY_OPTIONS),
     queryKey: list.queryKey,
     queryFn: fetchItems,
     enabled: !list.permission || isPermitted(session, list.permission),

@@ -7,6 +7,7 @@ import {useLiveCommands} from './useLiveCommands';
 import {useLiveDashboard} from './useLiveDashboard';
 import {useLiveEquipment} from './useLiveEquipment';
 import {useLiveEvents} from './useLiveEvents';
+import {useLiveFloorPlans} from './useLiveFloorPlans';
 import {useLiveRollCalls} from './useLiveRollCalls';
 import {useLiveSession} from './useLiveSession';
 
@@ -15,6 +16,7 @@ export function LiveUpdates() {
   useLiveSession();
   useLiveDashboard();
   useLiveEquipment();
+  useLiveFloorPlans();
   useLiveCommands();
   useLiveRollCalls();
   useFailureExpiry();

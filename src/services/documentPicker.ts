@@ -7,4 +7,6 @@ export type PickedFile = {
 export type DocumentPicker = {
   /** Resolves to null when the operator cancels. */
   pickSpreadsheet(maxByteCount: number): Promise<PickedFile | null>;
+  /** Offers PNG and JPEG files. Resolves to null when the operator cancels. */
+  pickImage(maxByteCount: number): Promise<PickedFile | null>;
 };

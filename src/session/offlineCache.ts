@@ -17,7 +17,7 @@ declare module '@tanstack/react-query' {
       isPersisted?: boolean;
       /** Exempts the query from the refetch that follows each connection. */
       isExemptFromReconnect?: boolean;
-      /** Changes only with the site file, so a connection refetches it after a delay. */
+      /** Changes rarely, as the site file does, so a connection refetches it after a delay. */
       isInstallationData?: boolean;
       /** Each `setQueryData` stores a message with the server's complete data. */
       isReplacedByMessages?: boolean;

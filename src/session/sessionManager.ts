@@ -15,6 +15,7 @@ import type {Schemas} from '../api/types';
 import {getBaseUrl, type ServerProfile} from '../domain/serverProfile';
 import {getSessionDeadline} from '../domain/sessionDeadline';
 import type {SignInInput} from '../domain/signInForm';
+import {createImageStorage} from './imageStorage';
 import {createCachePersister} from './offlineCache';
 import type {Services} from '../services/services';
 import type {Stores} from '../stores';
@@ -56,6 +57,7 @@ export function createSessionManager(
   const credentialStorage = createCredentialStorage(services);
   const deviceTokens = createDeviceTokenStorage(services);
   const cachePersister = createCachePersister(services.cacheStorage);
+  const imageStorage = createImageStorage(services.cacheStorage);
   /** What `restoreSession` read, for a session that ends before the lock screen releases its token. */
   let restoredCredentials: StoredCredentials | null = null;
 
@@ -80,10 +82,11 @@ export function createSessionManager(
     }
   }
 
-  function eraseCache(): Promise<void> {
-    return Promise.resolve(cachePersister.removeClient()).catch(
-      services.crashReporter.reportError,
-    );
+  async function eraseCache(): Promise<void> {
+    await Promise.all([
+      cachePersister.removeClient(),
+      imageStorage.retainImages([]),
+    ]).catch(services.crashReporter.reportError);
   }
 
   async function eraseSession(): Promise<void> {
@@ -260,6 +263,7 @@ export function createSessionManager(
   return {
     transport,
     cachePersister,
+    imageStorage,
     credentialStorage,
     isCurrentSession,
     eraseCache,

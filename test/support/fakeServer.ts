@@ -36,6 +36,7 @@ export function createFakeServer() {
     ['GET /roll-calls', () => ({items: [], nextCursor: null})],
     ['GET /alarm-groups', () => ({items: [], nextCursor: null})],
     ['GET /alarm-mutes', () => ({items: [], nextCursor: null})],
+    ['GET /floor-plans', () => ({items: [], nextCursor: null})],
     ['GET /calendar-entries', () => ({items: [], nextCursor: null})],
   ]);
   const requests: FakeRequest[] = [];

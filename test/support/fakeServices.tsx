@@ -41,6 +41,10 @@ export function createFakeServices() {
       shareFile: jest.fn(async () => true),
     },
     documentPicker: {
+      pickImage: jest.fn<
+        ReturnType<DocumentPicker['pickImage']>,
+        [maxByteCount: number]
+      >(async () => null),
       pickSpreadsheet: jest.fn<
         ReturnType<DocumentPicker['pickSpreadsheet']>,
         [maxByteCount: number]

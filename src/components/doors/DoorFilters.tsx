@@ -6,6 +6,7 @@ import {
   type DoorFilter,
 } from '../../domain/doors';
 import {Chip, ChipRow} from '../common';
+import {SiteChip} from '../sites';
 
 type Props = {
   doors: Door[];
@@ -17,6 +18,7 @@ export function DoorFilters({doors, value, onChange}: Props) {
   const {t} = useTranslation();
   return (
     <ChipRow isLastChipSelected={value === DOOR_FILTERS.at(-1)}>
+      <SiteChip />
       {DOOR_FILTERS.map(filter => (
         <Chip
           key={filter}

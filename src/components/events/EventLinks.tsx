@@ -3,10 +3,12 @@ import {useTranslation} from 'react-i18next';
 import type {SecurityEvent, SourceType} from '../../api/events';
 import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useDoor} from '../../queries/equipment';
+import {useDoorFloorPlan} from '../../queries/floorPlans';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {RowGroup, Section} from '../common';
 import {DoorStatePill} from '../doors';
+import {ShowOnPlanRow} from '../floorPlans/ShowOnPlanRow';
 import type {IconName} from '../icons';
 import {LinkRow} from './LinkRow';
 
@@ -31,6 +33,7 @@ export function EventLinks({event}: {event: SecurityEvent}) {
     event;
   const isOnline = useIsOnline();
   const door = useDoor(sourceId).data;
+  const floorPlan = useDoorFloorPlan(sourceId).data;
   const liveDoor = isOnline && sourceType === 'door' && door;
 
   return (
@@ -65,6 +68,9 @@ export function EventLinks({event}: {event: SecurityEvent}) {
               : () => navigate('EventHistory', {title: message, sourceId})
           }
         />
+        {floorPlan && sourceType === 'door' && (
+          <ShowOnPlanRow floorPlan={floorPlan} doorId={sourceId} />
+        )}
         {cardNumber !== null && (
           <LinkRow
             icon="card"

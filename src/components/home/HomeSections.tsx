@@ -9,6 +9,7 @@ import {MutedAlarms} from '../alarms';
 import {ComingUp} from '../calendar';
 import {Section} from '../common';
 import {AlarmSummary} from '../events';
+import {FloorPlanPanel} from '../floorPlans';
 import {RollCallBanners} from '../rollCall';
 import {ActivitySection} from './ActivitySection';
 import {CardReviewRows, ExpiringCards} from './CardSections';
@@ -80,6 +81,7 @@ export function HomeSections({onChoose}: Props) {
         <View style={styles.mainColumn}>
           {hasTasks && <TaskGrid />}
           <EmergencyActions placement="body" />
+          <FloorPlanPanel />
           {overviewSections}
           <ManageRows />
         </View>

@@ -1,15 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {DoorHoldersLink} from '../../components/accessHolders';
 import {DoorAlarms, MuteDoorButton} from '../../components/alarms';
-import {IconButton, ItemPlaceholder} from '../../components/common';
+import {IconButton, ItemPlaceholder, RowGroup} from '../../components/common';
 import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
 import {RecentEvents} from '../../components/events';
+import {ShowOnPlanRow} from '../../components/floorPlans';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import {DoorPlan} from '../../components/schedules';
 import {DoorCamera} from '../../components/video';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useDoor} from '../../queries/equipment';
+import {useDoorFloorPlan} from '../../queries/floorPlans';
 import {useIsPermitted} from '../../session/sessionScope';
 
 export function DoorDetailScreen({
@@ -22,6 +24,7 @@ export function DoorDetailScreen({
   const {favoriteDoorIds, toggleFavoriteDoor} = useFavoriteDoors();
   const canViewVideo = useIsPermitted('video.view');
   const door = query.data;
+  const floorPlan = useDoorFloorPlan(doorId).data;
 
   if (!door) {
     return (
@@ -64,6 +67,11 @@ export function DoorDetailScreen({
           <DoorCamera key={cameraId} cameraId={cameraId} />
         )}
         <DoorControls door={door} />
+        {floorPlan && (
+          <RowGroup>
+            <ShowOnPlanRow floorPlan={floorPlan} doorId={doorId} />
+          </RowGroup>
+        )}
         <DoorPlan door={door} />
         <DoorHoldersLink doorId={doorId} />
         <RecentEvents title={door.name} sourceId={doorId} />

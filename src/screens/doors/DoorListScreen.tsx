@@ -1,5 +1,7 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  IconButton,
   NoResultsState,
   QueryPlaceholder,
   SearchField,
@@ -12,12 +14,20 @@ import {
   SelectionControls,
 } from '../../components/doors';
 import {AreaScreen, FixedContent, ScrollContent} from '../../components/layout';
-import {filterDoors, searchDoors} from '../../domain/doors';
+import {filterDoors, filterSiteDoors, searchDoors} from '../../domain/doors';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useArea} from '../../navigation/areaContext';
 import {useDoors} from '../../queries/equipment';
+import {useFloorPlans} from '../../queries/floorPlans';
+import {useSelectedSite} from '../../queries/sites';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import type {DoorListState} from './useDoorListState';
+
+type Props = DoorListState & {
+  /** False while the selected site has no floor plan. */
+  viewSwitch: ReactNode;
+};
 
 export function DoorListScreen({
   search,
@@ -27,13 +37,15 @@ export function DoorListScreen({
   selectedIds: storedSelectedIds,
   setSelectedIds,
   toggleSelection,
-}: DoorListState) {
+  viewSwitch,
+}: Props) {
   const {t} = useTranslation();
   const {openDetail} = useArea();
   const query = useDoors();
   const canControl = useIsPermitted('doors.control');
   const doors = query.data ?? [];
-  const matchingDoors = searchDoors(doors, search);
+  const {site} = useSelectedSite();
+  const matchingDoors = searchDoors(filterSiteDoors(doors, site), search);
   const visibleDoors = filterDoors(matchingDoors, filter);
   const selectedIds = canControl ? storedSelectedIds : null;
   useHardwareBack(selectedIds !== null, () => setSelectedIds(null));
@@ -51,14 +63,16 @@ export function DoorListScreen({
           : t('areas.Doors')
       }
       actions={
-        canControl &&
-        doors.length > 0 && (
-          <SelectionButtons
-            visibleIds={visibleDoors.map(door => door.id)}
-            selectedIds={selectedIds}
-            setSelectedIds={setSelectedIds}
-          />
-        )
+        <>
+          {!viewSwitch && !selectedIds && <FirstFloorPlanButton />}
+          {canControl && doors.length > 0 && (
+            <SelectionButtons
+              visibleIds={visibleDoors.map(door => door.id)}
+              selectedIds={selectedIds}
+              setSelectedIds={setSelectedIds}
+            />
+          )}
+        </>
       }
       footer={
         selectedIds && (
@@ -70,6 +84,7 @@ export function DoorListScreen({
       }
     >
       <FixedContent>
+        {viewSwitch}
         {(query.isPending || doors.length > 0) && (
           <SearchField
             label={t('doors.search')}
@@ -87,7 +102,7 @@ export function DoorListScreen({
       </FixedContent>
       {query.data ? (
         <DoorList
-          filterKey={`${filter} ${search}`}
+          filterKey={`${site?.id} ${filter} ${search}`}
           doors={visibleDoors}
           selectedIds={selectedIds}
           onToggleSelection={canControl ? toggleSelection : undefined}
@@ -109,5 +124,23 @@ export function DoorListScreen({
         </ScrollContent>
       )}
     </AreaScreen>
+  );
+}
+
+function FirstFloorPlanButton() {
+  const {t} = useTranslation();
+  const {openDetail} = useArea();
+  const isOnline = useIsOnline();
+  const isLoaded = useFloorPlans().data !== undefined;
+  return (
+    useIsPermitted('plans.edit') &&
+    isLoaded && (
+      <IconButton
+        icon="floorPlan"
+        label={t('floorPlans.add')}
+        isDisabled={!isOnline}
+        onPress={() => openDetail({name: 'FloorPlanEditor', params: {}})}
+      />
+    )
   );
 }

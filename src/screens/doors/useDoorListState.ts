@@ -8,13 +8,22 @@ export type DoorListState = ReturnType<typeof useDoorListState>;
 export function useDoorListState() {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<DoorFilter>('all');
+  const [view, setView] = useState<'list' | 'floorPlan'>('list');
+  const [floorPlanId, setFloorPlanId] = useState<string>();
+  const showList = useCallback((nextFilter: DoorFilter) => {
+    setView('list');
+    setFilter(nextFilter);
+    setSearch('');
+  }, []);
   const {params} = useRoute<RouteProp<AreaParamList, 'Doors'>>();
   useEffect(() => {
     if (params?.filter) {
-      setFilter(params.filter);
-      setSearch('');
+      showList(params.filter);
+    } else if (params?.floorPlanId) {
+      setView('floorPlan');
+      setFloorPlanId(params.floorPlanId);
     }
-  }, [params]);
+  }, [params, showList]);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
     null,
   );
@@ -30,6 +39,11 @@ export function useDoorListState() {
     [],
   );
   return {
+    view,
+    setView,
+    floorPlanId,
+    setFloorPlanId,
+    showList,
     search,
     setSearch,
     filter,

@@ -183,6 +183,36 @@ describe('live view', () => {
   });
 });
 
+describe("a door's camera", () => {
+  async function openDoorWithCamera() {
+    const server = createVideoServer();
+    server.respond(
+      'GET /doors',
+      buildPage([buildDoor({cameraId: DOCK_CAMERA.id})]),
+    );
+    await renderSignedInApp({server});
+    await openArea('Doors');
+    await pressButton(/^Server room/);
+    return server;
+  }
+
+  it('requests no stream before a tap', async () => {
+    const server = await openDoorWithCamera();
+
+    expect(server.listRequests(PLAYBACK_ROUTE)).toEqual([]);
+  });
+
+  it("plays above the door's commands until it is stopped", async () => {
+    await openDoorWithCamera();
+
+    await pressButton(/^Watch live/);
+    expect(queryPicture()).toBeOnTheScreen();
+
+    await pressButton('Stop the video');
+    expect(queryPicture()).toBeNull();
+  });
+});
+
 describe('a live view that a door opened', () => {
   it("is still open after a visit to the camera's other door", async () => {
     const doors = [

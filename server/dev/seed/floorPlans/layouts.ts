@@ -22,7 +22,7 @@ export type Layout = {
 export const LAYOUTS: Layout[] = [
   {
     siteId: 'office',
-    name: 'Ground floor',
+    name: 'Floor 1',
     rooms: [
       ['Mail room', 0, 0, 190, 180],
       ['Records archive', 190, 0, 220, 180],
@@ -44,7 +44,7 @@ export const LAYOUTS: Layout[] = [
   },
   {
     siteId: 'office',
-    name: 'First floor',
+    name: 'Floor 2',
     rooms: [
       ['Boardroom', 0, 0, 160, 180],
       ['Executive', 160, 0, 140, 180],

@@ -21,6 +21,7 @@ export {elevators} from './elevators';
 export {equipment} from './equipment';
 export {errors} from './errors';
 export {events} from './events';
+export {floorPlans} from './floorPlans';
 export {home} from './home';
 export {intrusion} from './intrusion';
 export {levels} from './levels';

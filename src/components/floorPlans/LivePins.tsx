@@ -1,0 +1,100 @@
+import {memo, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {FloorPlanPin} from '../../api/floorPlans';
+import {needsAttention, type Door} from '../../domain/doors';
+import {useDoors} from '../../queries/equipment';
+import {useCameras} from '../../queries/video';
+import {useIsOnline} from '../../session/connectionHooks';
+import {describeDoorState, getDoorAppearance} from './doorPresentation';
+import {PinMarker, PinPosition} from './PinMarker';
+import type {Viewport} from './useViewport';
+
+type SharedProps = {
+  pinStyle: Viewport['pinStyle'];
+  /** Needs a stable identity, so that one door's update renders one pin. */
+  onPress: (pin: FloorPlanPin, isSelected: boolean) => void;
+};
+
+type Props = SharedProps & {
+  pins: FloorPlanPin[];
+  selectedId: string | undefined;
+};
+
+/** The pins whose targets the operator may view, from top to bottom, which is the order that screen readers follow. */
+export function LivePins({pins, selectedId, ...sharedProps}: Props) {
+  const isOnline = useIsOnline();
+  const {data: doors = []} = useDoors();
+  const {data: cameras = [], isEnabled: canViewVideo} = useCameras();
+  const doorsById = new Map(doors.map(door => [door.id, door]));
+  const sortedPins = useMemo(
+    () =>
+      [...pins].sort(
+        (first, second) => first.y - second.y || first.x - second.x,
+      ),
+    [pins],
+  );
+
+  return sortedPins.map(pin => {
+    const {targetType, targetId} = pin;
+    const pinProps = {...sharedProps, pin, isSelected: targetId === selectedId};
+    if (targetType === 'camera') {
+      const camera = canViewVideo && cameras.find(({id}) => id === targetId);
+      return (
+        camera && <CameraPin key={targetId} name={camera.name} {...pinProps} />
+      );
+    }
+    const door = doorsById.get(targetId);
+    return (
+      door && (
+        <DoorPin key={targetId} door={door} isOnline={isOnline} {...pinProps} />
+      )
+    );
+  });
+}
+
+type PinProps = SharedProps & {pin: FloorPlanPin; isSelected: boolean};
+
+const DoorPin = memo(
+  ({
+    pin,
+    pinStyle,
+    door,
+    isOnline,
+    isSelected,
+    onPress,
+  }: PinProps & {door: Door; isOnline: boolean}) => {
+    const {t} = useTranslation();
+    return (
+      <PinPosition
+        pin={pin}
+        pinStyle={pinStyle}
+        isRaised={isSelected || needsAttention(door)}
+      >
+        <PinMarker
+          {...getDoorAppearance(door, isOnline)}
+          label={`${door.name}, ${describeDoorState(t, door, isOnline)}`}
+          isSelected={isSelected}
+          hasHalo={needsAttention(door)}
+          onPress={() => onPress(pin, isSelected)}
+        />
+      </PinPosition>
+    );
+  },
+);
+
+const CameraPin = memo(
+  ({pin, pinStyle, name, isSelected, onPress}: PinProps & {name: string}) => {
+    const {t} = useTranslation();
+    return (
+      <PinPosition pin={pin} pinStyle={pinStyle} isRaised={isSelected}>
+        <PinMarker
+          icon="video"
+          tone="neutral"
+          label={`${name}, ${t('floorPlans.camera')}`}
+          isSelected={isSelected}
+          onPress={() => onPress(pin, isSelected)}
+        />
+      </PinPosition>
+    );
+  },
+);

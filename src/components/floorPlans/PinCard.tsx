@@ -1,0 +1,121 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
+import {useFormatter} from '../../i18n/useFormatter';
+import type {DetailRoute} from '../../navigation/areaContext';
+import {useDoor} from '../../queries/equipment';
+import {useCameras} from '../../queries/video';
+import {useIsOnline} from '../../session/connectionHooks';
+import {useIsPermitted} from '../../session/sessionScope';
+import {sizes, spacing, toneColors, type Tone} from '../../theme';
+import {joinDetails} from '../../utils/text';
+import {DoorAcknowledgeButton} from '../alarms';
+import {Button, IconBadge, ListRow, Panel} from '../common';
+import type {IconName} from '../icons';
+import {describeDoorState, getDoorAppearance} from './doorPresentation';
+
+const ROW_PADDING = 14;
+
+type Props = {targetId: string; openDetail: (route: DetailRoute) => void};
+
+export function DoorCard({targetId: doorId, openDetail}: Props) {
+  const {t} = useTranslation();
+  const {formatTimeAndDate} = useFormatter();
+  const isOnline = useIsOnline();
+  const canViewVideo = useIsPermitted('video.view');
+  const isNarrow = useIsNarrowWindow();
+  const door = useDoor(doorId).data;
+  if (!door) {
+    return null;
+  }
+
+  const {cameraId} = door;
+  return (
+    <PinCard
+      {...getDoorAppearance(door, isOnline)}
+      title={door.name}
+      subtitle={joinDetails(
+        describeDoorState(t, door, isOnline),
+        isOnline && t('doors.since', {time: formatTimeAndDate(door.updatedAt)}),
+      )}
+      onPress={() => openDetail({name: 'DoorDetail', params: {doorId}})}
+    >
+      <View style={[styles.actions, !isNarrow && styles.indentedActions]}>
+        <DoorAcknowledgeButton doorId={doorId} />
+        {canViewVideo && cameraId !== null && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="play"
+            label={t('floorPlans.liveVideo')}
+            isDisabled={!isOnline}
+            onPress={() =>
+              openDetail({name: 'VideoPlayer', params: {cameraId}})
+            }
+          />
+        )}
+      </View>
+    </PinCard>
+  );
+}
+
+export function CameraCard({targetId: cameraId, openDetail}: Props) {
+  const {t} = useTranslation();
+  const camera = useCameras().data?.find(({id}) => id === cameraId);
+  return (
+    camera && (
+      <PinCard
+        icon="video"
+        tone="primary"
+        title={camera.name}
+        subtitle={t('video.watchLive')}
+        onPress={() => openDetail({name: 'VideoPlayer', params: {cameraId}})}
+      />
+    )
+  );
+}
+
+type PinCardProps = PropsWithChildren<{
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+}>;
+
+function PinCard({icon, tone, children, ...rowProps}: PinCardProps) {
+  const isUrgent = tone === 'warning' || tone === 'critical';
+  return (
+    <Panel tone={isUrgent ? tone : undefined} style={styles.card}>
+      <ListRow
+        {...rowProps}
+        leading={<IconBadge icon={icon} tone={tone} />}
+        hasChevron
+      />
+      {children}
+      {isUrgent && (
+        <View style={[styles.accent, {backgroundColor: toneColors[tone]}]} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs},
+  accent: {
+    position: 'absolute',
+    top: spacing.md,
+    bottom: spacing.md,
+    width: 3,
+    borderRadius: 2,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: ROW_PADDING,
+    paddingBottom: spacing.xs,
+  },
+  indentedActions: {paddingLeft: ROW_PADDING + sizes.rowIcon + spacing.md},
+});

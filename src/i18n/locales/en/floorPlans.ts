@@ -1,0 +1,82 @@
+export const floorPlans = {
+  floorPlan: 'Floor plan',
+  camera: 'Camera',
+  views: {
+    label: 'View',
+    list: 'List',
+    floorPlan: 'Plan',
+  },
+  showAll: 'All plans',
+  showOnPlan: 'Show on plan',
+  liveVideo: 'Live video',
+  add: 'Add a floor plan',
+  edit: 'Edit this plan',
+  hint: 'Tap a pin to see its door. Pinch to zoom.',
+  noPins: 'No door or camera is on this plan yet.',
+  imageFailed: 'The drawing could not be loaded.',
+  attentionCount_one: '{{count, number}} needs attention',
+  attentionCount_other: '{{count, number}} need attention',
+  unpinnedCount_one: '{{count, number}} more door needs attention',
+  unpinnedCount_other: '{{count, number}} more doors need attention',
+  editor: {
+    newTitle: 'New floor plan',
+    name: 'Name',
+    namePlaceholder: 'Ground floor',
+    site: 'Site',
+    image: 'Drawing',
+    imageLimits:
+      'PNG or JPEG, up to {{megabytes}} MB and {{megapixels}} megapixels',
+    chooseImage: 'Choose an image',
+    replaceImage: 'Replace the image',
+    addPin: 'Add a door or camera',
+    search: 'Search doors and cameras',
+    sections: {
+      noPlan: 'Not on any plan',
+      otherPlan: 'On another plan',
+      thisPlan: 'On this plan',
+    },
+    dragHint: 'Drag a pin to its place.',
+    position: '{{xPercent}}% from the left, {{yPercent}}% from the top',
+    move: {
+      left: 'Move left',
+      up: 'Move up',
+      down: 'Move down',
+      right: 'Move right',
+    },
+    removePin: 'Remove from the plan',
+    save: 'Save plan',
+    saved: '{{name}} saved',
+  },
+  conflict: {
+    title: 'Someone else changed this plan',
+    added: 'Added',
+    moved: 'Moved',
+    removed: 'Removed',
+  },
+  delete: {
+    action: 'Delete plan',
+    title: 'Delete {{name}}?',
+    message:
+      'The drawing and its pins are deleted for everyone. The doors and cameras keep working.',
+    done: '{{name}} deleted',
+  },
+  errors: {
+    nameRequired: 'Enter a name.',
+    nameInUse: 'This site already has a plan with this name.',
+    imageRequired: 'Choose an image of the floor.',
+    imageExpired: 'The server no longer has this image. Choose it again.',
+    imageTooLarge:
+      'This image is too large. The limits are {{megabytes}} MB and {{megapixels}} megapixels.',
+    imageUnreadable:
+      'This file is not a readable PNG or JPEG. Export the plan in one of these formats.',
+    serverBusy: 'The server is busy with other images. Try again in a moment.',
+    tooManyPlans: {
+      title: 'Too many plans',
+      message: 'A site can have {{maxCount}} plans. Delete one first.',
+    },
+    unknownTarget: {
+      title: 'A door or camera has been removed',
+      message: 'Remove its pin, then save again.',
+    },
+  },
+};
