@@ -19,6 +19,7 @@ export function getServerLabels(t: TFunction) {
     auditActions: t('audit.actions', {returnObjects: true}),
     audit: getAuditLabels(t),
     commandLine: t('audit.commandLine'),
+    frequencies: t('reports.frequencies', {returnObjects: true}),
     allAlarms: t('events.filters.allAlarms'),
     summaryFields: {
       eventTypes: t('audit.fields.eventTypes'),

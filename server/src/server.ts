@@ -41,6 +41,7 @@ import {addCardPayloads} from './realtime/cardPayloads.js';
 import {createRealtime} from './realtime/socketServer.js';
 import {applyInstallation} from './removals/applyInstallation.js';
 import {startReportQueue} from './reports/queue.js';
+import {startReportSchedules} from './reports/schedules/runner.js';
 import {startRollCallTracker} from './rollCalls/tracker.js';
 import type {Config} from './runtime/config.js';
 import {startClockMonitor} from './system/clockMonitor.js';
@@ -178,6 +179,7 @@ export async function startServer(
     cleanupSteps.push(startTimeLimits({...baseContext, cardSync}).stop);
 
     const reportQueue = await startReportQueue(baseContext, jobs);
+    await startReportSchedules({...baseContext, reportQueue}, jobs);
     await startUsageTracking(database, jobs);
     await startNameIndex(database, jobs);
     await startPruning(database, jobs);

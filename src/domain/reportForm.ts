@@ -19,6 +19,7 @@ export const MAX_RANGE_DAY_COUNT = 366;
 export type ReportType = Schemas['ReportType'];
 export type ReportFormat = Schemas['ReportFormat'];
 export type ReportParameters = Omit<Schemas['ReportRequest'], 'language'>;
+export type ScheduleParameters = Omit<Schemas['NewReportSchedule'], 'language'>;
 
 type ReportJob = Schemas['ReportJob'];
 
@@ -60,14 +61,22 @@ export const reportFormSchema = yup.object({
   type: yup.string<ReportType>().required(),
   scope: yup.mixed<ScopeInput>().required(),
   format: yup.string<ReportFormat>().required(),
+  /** Null sends the report once, for `range`. */
+  frequency: yup.string<ScheduleParameters['frequency']>().nullable().defined(),
   range: yup
     .mixed<DateRange>()
     .required()
-    .test('order', 'dateRange.endBeforeStart', ({from, to}) => to >= from)
+    .test(
+      'order',
+      'dateRange.endBeforeStart',
+      ({from, to}, {parent}) => Boolean(parent.frequency) || to >= from,
+    )
     .test(
       'length',
       'reports.errors.rangeTooLong',
-      ({from, to}) => to < addDaysToDate(from, MAX_RANGE_DAY_COUNT),
+      ({from, to}, {parent}) =>
+        Boolean(parent.frequency) ||
+        to < addDaysToDate(from, MAX_RANGE_DAY_COUNT),
     ),
   recipients: yup
     .mixed<RecipientInput>()
@@ -90,17 +99,15 @@ export const reportFormSchema = yup.object({
 export type ReportFormValues = yup.InferType<typeof reportFormSchema>;
 
 /** Omits the `scope` fields that the report type does not support. The form keeps their values. */
-export function convertToReportParameters({
+function convertToDefinition({
   type,
   scope,
   format,
-  range,
   recipients,
-}: ReportFormValues): ReportParameters {
+}: ReportFormValues) {
   return {
     type,
     format,
-    ...range,
     doorId: hasScopeField(type, 'doorId') ? scope.accessPointId : undefined,
     cardId: hasScopeField(type, 'cardId')
       ? scope.cardholder?.cardId
@@ -112,12 +119,26 @@ export function convertToReportParameters({
   };
 }
 
+export function convertToReportParameters(
+  values: ReportFormValues,
+): ReportParameters {
+  return {...convertToDefinition(values), ...values.range};
+}
+
+/** Returns null for a report that is sent once. */
+export function convertToScheduleParameters(
+  values: ReportFormValues,
+): ScheduleParameters | null {
+  const {frequency} = values;
+  return frequency ? {...convertToDefinition(values), frequency} : null;
+}
+
 /** Whether both describe the same file, whoever receives it. */
 export function isSameReport(
-  left: ReportParameters,
-  right: ReportParameters,
+  left: ReportParameters | ScheduleParameters,
+  right: ReportParameters | ScheduleParameters,
 ): boolean {
-  const serialize = (parameters: ReportParameters) =>
+  const serialize = (parameters: object) =>
     JSON.stringify({...parameters, recipients: undefined});
   return serialize(left) === serialize(right);
 }

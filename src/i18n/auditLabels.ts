@@ -28,6 +28,7 @@ function createAuditLabels(t: TFunction): AuditLabels {
       outcome: t('audit.outcomes', {returnObjects: true}),
       outcomeReason: t('audit.outcomeReasons', {returnObjects: true}),
       entryKind: t('audit.entryKinds', {returnObjects: true}),
+      frequency: t('reports.frequencies', {returnObjects: true}),
       view: t('audit.views', {returnObjects: true}),
       roles: Object.fromEntries(
         Object.entries(t('operators.roles', {returnObjects: true})).map(

@@ -27,6 +27,7 @@ import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
 import {OperatorEditorScreen} from '../screens/operators/OperatorEditorScreen';
 import {ReportJobScreen} from '../screens/reports/ReportJobScreen';
 import {ReportRequestScreen} from '../screens/reports/ReportRequestScreen';
+import {ReportScheduleScreen} from '../screens/reports/ReportScheduleScreen';
 import {RollCallHistoryScreen} from '../screens/rollCall/RollCallHistoryScreen';
 import {RollCallScreen} from '../screens/rollCall/RollCallScreen';
 import {ServersScreen} from '../screens/settings/ServersScreen';
@@ -70,6 +71,7 @@ export function renderDetailScreens() {
       <Stack.Screen name="Schedules" component={SchedulesScreen} />
       <Stack.Screen name="ReportRequest" component={ReportRequestScreen} />
       <Stack.Screen name="ReportJob" component={ReportJobScreen} />
+      <Stack.Screen name="ReportSchedule" component={ReportScheduleScreen} />
     </>
   );
 }

@@ -59,6 +59,7 @@ export type DetailParamList = {
   Schedules: {scheduleId?: string};
   ReportRequest: ReportPreset;
   ReportJob: {jobId: string};
+  ReportSchedule: {scheduleId: string};
   /** Plays the event's clip, or without `eventId` the live view. */
   VideoPlayer: {cameraId: string; eventId?: string};
 };

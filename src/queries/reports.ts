@@ -26,7 +26,7 @@ import {useWrite} from './useWrite';
 /** Covers the list and every single job. */
 const REPORT_JOBS_QUERY_KEY = ['reportJobs'];
 const JOB_LIST_QUERY_KEY = [...REPORT_JOBS_QUERY_KEY, 'list'];
-const LIST_POLL_INTERVAL_MS = 15_000;
+export const LIST_POLL_INTERVAL_MS = 15_000;
 const JOB_POLL_INTERVAL_MS = 2000;
 const PAGE_SIZE = 10;
 

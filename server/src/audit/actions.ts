@@ -67,6 +67,11 @@ export const AREA_BY_AUDIT_ACTION = {
 
   requestReport: 'reports',
   downloadReport: 'reports',
+  createReportSchedule: 'reports',
+  pauseReportSchedule: 'reports',
+  resumeReportSchedule: 'reports',
+  deleteReportSchedule: 'reports',
+  runReportSchedule: 'reports',
 
   viewVideo: 'video',
 } as const;

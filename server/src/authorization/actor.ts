@@ -16,16 +16,19 @@ export type Actor = {
   idempotency?: {keyHash: Buffer; requestHash: Buffer};
 };
 
+/** An operator's identity and rights, for work that runs without a session. */
+export type Principal = Omit<Actor, 'sessionId' | 'expiresAt' | 'idempotency'>;
+
 /** True when the actor has at least one of `permissions`. */
 export function hasPermission(
-  actor: Actor,
+  actor: Principal,
   ...permissions: Permission[]
 ): boolean {
   return permissions.some(permission => actor.permissions.includes(permission));
 }
 
 export function requirePermission(
-  actor: Actor,
+  actor: Principal,
   ...permissions: Permission[]
 ): void {
   if (!hasPermission(actor, ...permissions)) {

@@ -46,6 +46,10 @@ export const dashboardCountsSchema = z
       failedTodayCount: z
         .int()
         .describe('Requested on the current day at the site, and failed'),
+      nextRunDate: z.iso
+        .date()
+        .optional()
+        .describe('The next local date on which a repeating report runs'),
     }),
     video: videoCountsSchema,
     equipment: equipmentCountsSchema,

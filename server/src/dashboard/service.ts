@@ -109,6 +109,9 @@ export function selectCounts(
     reports: selectIfPermitted('reports.request', {
       unfinishedCount: sumField(reportCounts, 'unfinishedCount'),
       failedTodayCount: sumField(reportCounts, 'failedTodayCount'),
+      nextRunDate: reportCounts
+        .flatMap(({nextRunDate}) => nextRunDate ?? [])
+        .sort()[0],
     }),
     video: selectIfPermitted('video.view', sections.video),
     equipment: selectIfPermitted('equipment.view', sections.equipment),

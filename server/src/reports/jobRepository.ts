@@ -1,12 +1,19 @@
-import type {Actor} from '../authorization/actor.js';
+import type {Principal} from '../authorization/actor.js';
 import type {SiteScope} from '../authorization/siteAccess.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {createSiteListCondition} from '../db/siteCondition.js';
+import type {ReportFrequency} from '../sharedRules/reportPeriods.js';
 import type {ReportFailure, ReportJob, ReportRequest} from './schemas.js';
 import type {ResolvedScope} from './scope.js';
 
-type NewReportJob = Omit<ReportRequest, 'doorId' | 'cardId' | 'eventTypes'> &
-  ResolvedScope;
+export type NewReportJob = Omit<
+  ReportRequest,
+  'doorId' | 'cardId' | 'eventTypes'
+> &
+  ResolvedScope & {
+    /** Set for the job of a schedule. */
+    frequency?: ReportFrequency | null;
+  };
 
 export type StoredReportJob = NewReportJob & {
   id: string;
@@ -32,7 +39,7 @@ type ReportOutcome =
 const JOB_COLUMNS = `
   id, operator_id AS "operatorId", requester_name AS "requesterName", site_ids AS "siteIds", type,
   from_date AS "from", to_date AS "to", scope, scope_permissions AS "scopePermissions",
-  format, language, recipients, status,
+  format, language, recipients, frequency, status,
   is_sending AS "isSending", error, refused_recipients AS "refusedRecipients",
   row_count AS "rowCount", file_byte_count AS "fileByteCount",
   file_expires_at AS "fileExpiresAt", created_at AS "createdAt"`;
@@ -41,14 +48,14 @@ const IS_UNFINISHED = "status IN ('queued', 'running')";
 
 export async function insertReportJob(
   transaction: Queryable,
-  actor: Actor,
+  actor: Principal,
   job: NewReportJob,
 ): Promise<StoredReportJob> {
   return getOnlyRow(
     await transaction.query<StoredReportJob>(
       `INSERT INTO report_jobs (operator_id, requester_name, type, from_date, to_date,
-         scope, scope_permissions, format, language, recipients, created_at, site_ids)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+         scope, scope_permissions, format, language, recipients, created_at, site_ids, frequency)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
        RETURNING ${JOB_COLUMNS}`,
       [
         actor.operatorId,
@@ -63,6 +70,7 @@ export async function insertReportJob(
         job.recipients,
         new Date(),
         actor.siteIds,
+        job.frequency,
       ],
     ),
   );

@@ -3,6 +3,7 @@ import {dateSchema, equipmentIdSchema} from '../common/schemas.js';
 import {eventTypeSchema} from '../events/eventTypes.js';
 import {MAIL_FAILURE_CAUSES} from '../mail/failure.js';
 import {recipientSchema} from '../mail/schemas.js';
+import {REPORT_FREQUENCIES} from '../sharedRules/reportPeriods.js';
 import {
   hasScopeField,
   REPORT_TYPE_NAMES,
@@ -18,10 +19,24 @@ const reportFormatSchema = z
   .enum(['pdf', 'csv', 'xlsx'])
   .meta({id: 'ReportFormat'});
 
+export const reportFrequencySchema = z
+  .enum(REPORT_FREQUENCIES)
+  .describe('A week is Monday to Sunday')
+  .meta({id: 'ReportFrequency'});
+
 const reportLanguageSchema = z.enum(['en', 'fr', 'es']);
 
 const reportFailureSchema = z
-  .enum([...MAIL_FAILURE_CAUSES, 'renderingFailed', 'interrupted'])
+  .enum([
+    ...MAIL_FAILURE_CAUSES,
+    'renderingFailed',
+    'interrupted',
+    'ownerDisabled',
+    'ownerNotPermitted',
+    'scopeUnavailable',
+    'tooManyRows',
+    'periodNotCovered',
+  ])
   .meta({id: 'ReportFailure'});
 
 const eventTypeFilterSchema = z.union([
@@ -29,32 +44,53 @@ const eventTypeFilterSchema = z.union([
   z.literal('alarms'),
 ]);
 
+/** A report without its period. */
+export const reportDefinitionShape = {
+  type: reportTypeSchema,
+  doorId: equipmentIdSchema
+    .optional()
+    .describe(
+      'Limits doorEvents, doorAccess or alarmHistory to one door or elevator floor',
+    ),
+  cardId: z
+    .uuid()
+    .optional()
+    .describe(
+      'Limits doorEvents to one cardholder, at doors and elevator floors',
+    ),
+  eventTypes: eventTypeFilterSchema
+    .optional()
+    .describe(
+      'Limits doorEvents or alarmHistory to these types; "alarms" stands for every type of alarm',
+    ),
+  format: reportFormatSchema,
+  recipients: z.array(recipientSchema).min(1).max(10),
+  language: reportLanguageSchema
+    .default('en')
+    .describe('Language of the file and the mail'),
+};
+
+export function checkScopeFields(
+  request: z.infer<z.ZodObject<typeof reportDefinitionShape>>,
+  context: z.RefinementCtx,
+): void {
+  for (const field of SCOPE_FIELDS) {
+    const types = REPORT_TYPE_NAMES.filter(type => hasScopeField(type, field));
+    if (request[field] !== undefined && !types.includes(request.type)) {
+      context.addIssue({
+        code: 'custom',
+        path: [field],
+        message: `Requires type ${types.join(' or ')}`,
+      });
+    }
+  }
+}
+
 export const reportRequestSchema = z
   .object({
-    type: reportTypeSchema,
+    ...reportDefinitionShape,
     from: dateSchema.describe('First day, in the time zone of the site'),
     to: dateSchema.describe('Last day, inclusive'),
-    doorId: equipmentIdSchema
-      .optional()
-      .describe(
-        'Limits doorEvents, doorAccess or alarmHistory to one door or elevator floor',
-      ),
-    cardId: z
-      .uuid()
-      .optional()
-      .describe(
-        'Limits doorEvents to one cardholder, at doors and elevator floors',
-      ),
-    eventTypes: eventTypeFilterSchema
-      .optional()
-      .describe(
-        'Limits doorEvents or alarmHistory to these types; "alarms" stands for every type of alarm',
-      ),
-    format: reportFormatSchema,
-    recipients: z.array(recipientSchema).min(1).max(10),
-    language: reportLanguageSchema
-      .default('en')
-      .describe('Language of the file and the mail'),
   })
   .refine(({from, to}) => to >= from, {
     path: ['to'],
@@ -68,20 +104,7 @@ export const reportRequestSchema = z
       message: `The range must not exceed ${MAX_RANGE_DAY_COUNT} days`,
     },
   )
-  .superRefine((request, context) => {
-    for (const field of SCOPE_FIELDS) {
-      const types = REPORT_TYPE_NAMES.filter(type =>
-        hasScopeField(type, field),
-      );
-      if (request[field] !== undefined && !types.includes(request.type)) {
-        context.addIssue({
-          code: 'custom',
-          path: [field],
-          message: `Requires type ${types.join(' or ')}`,
-        });
-      }
-    }
-  })
+  .superRefine(checkScopeFields)
   .meta({
     id: 'ReportRequest',
     'x-maxRangeDayCount': MAX_RANGE_DAY_COUNT,
@@ -113,6 +136,9 @@ export const reportJobSchema = z
     refusedRecipients: z
       .array(z.string())
       .describe('Set with recipientsRefused; the others received the mail'),
+    frequency: reportFrequencySchema
+      .optional()
+      .describe('Set for a run of a repeating report'),
     requesterName: z.string(),
     rowCount: z.int().nullable(),
     file: z

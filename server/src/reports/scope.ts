@@ -1,4 +1,4 @@
-import {hasPermission, type Actor} from '../authorization/actor.js';
+import {hasPermission, type Principal} from '../authorization/actor.js';
 import type {Permission} from '../authorization/permissions.js';
 import {ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
@@ -13,7 +13,7 @@ export type ResolvedScope = {
 
 /** Looks up the names of the request's `doorId` and `cardId`. */
 export async function resolveScope(
-  actor: Actor,
+  actor: Principal,
   database: Queryable,
   {doorId, cardId, eventTypes}: ReportRequest,
 ): Promise<ResolvedScope> {
@@ -42,7 +42,7 @@ export async function resolveScope(
 }
 
 async function resolveAccessPoint(
-  actor: Actor,
+  actor: Principal,
   database: Queryable,
   id: string,
 ) {

@@ -7,7 +7,6 @@ import {
   requirePermission,
   type Actor,
 } from '../authorization/actor.js';
-import type {Permission} from '../authorization/permissions.js';
 import {hasSiteAccess} from '../authorization/siteAccess.js';
 import {
   createKeysetPage,
@@ -20,8 +19,6 @@ import type {DeferredWrites} from '../db/deferredWrites.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import {runInTransaction} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
-import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
-import {findCoveredPeriod} from './coveredPeriod.js';
 import {readReportFile} from './fileRepository.js';
 import {getReportFileName, REPORT_FORMATS} from './formats.js';
 import {
@@ -31,9 +28,13 @@ import {
   type StoredReportJob,
 } from './jobRepository.js';
 import type {ReportQueue} from './queue.js';
-import {exceedsRowCount} from './rowRepository.js';
-import type {ReportJob, ReportRequest, ReportScope} from './schemas.js';
-import {resolveScope} from './scope.js';
+import {
+  createAuditSnapshot,
+  listDataPermissions,
+  prepareReportJob,
+  requireAllPermissions,
+} from './request.js';
+import type {ReportJob, ReportRequest} from './schemas.js';
 
 type ReportContext = {
   database: Pool;
@@ -49,43 +50,15 @@ export async function requestReport(
   context: ReportContext,
   input: ReportRequest,
 ): Promise<ReportJob> {
-  requireAllPermissions(actor, REPORT_TYPES[input.type].permissions);
-  const {scope, scopePermissions} = await resolveScope(
-    actor,
-    context.database,
-    input,
-  );
-  const period = await findCoveredPeriod(
-    context.database,
-    input,
-    context.installation.timeZone,
-  );
-  await requireRowCountWithinLimit(
-    actor,
-    context,
-    {...input, ...period},
-    scope,
-  );
-  const recipients = removeDuplicates(input.recipients);
+  const fields = await prepareReportJob(actor, context, input);
 
   const job = await runInTransaction(context.database, async transaction => {
-    const insertedJob = await insertReportJob(transaction, actor, {
-      ...input,
-      ...period,
-      scope,
-      scopePermissions,
-      recipients,
-    });
+    const insertedJob = await insertReportJob(transaction, actor, fields);
     await insertAuditEntry(transaction, actor, {
       action: 'requestReport',
       targetId: insertedJob.id,
       targetName: getReportFileName(insertedJob),
-      after: {
-        ...(scope.door && {door: scope.door.name}),
-        ...(scope.cardholder && {cardholder: scope.cardholder.name}),
-        ...(scope.eventTypes && {eventTypes: [scope.eventTypes].flat()}),
-        recipients,
-      },
+      after: createAuditSnapshot(fields),
     });
     await context.reportQueue.enqueueJob(transaction, insertedJob.id);
     return storeWriteResult(
@@ -166,46 +139,6 @@ async function getPermittedJob(
   return job;
 }
 
-function listDataPermissions(job: StoredReportJob): Permission[] {
-  return [...REPORT_TYPES[job.type].permissions, ...job.scopePermissions];
-}
-
-function requireAllPermissions(
-  actor: Actor,
-  permissions: readonly Permission[],
-): void {
-  for (const permission of permissions) {
-    requirePermission(actor, permission);
-  }
-}
-
-async function requireRowCountWithinLimit(
-  {siteIds}: Actor,
-  {database, installation}: ReportContext,
-  {type, from, to, format}: ReportRequest,
-  scope: ReportScope,
-): Promise<void> {
-  const {maxRowCount} = REPORT_FORMATS[format];
-  const filter = {from, to, timeZone: installation.timeZone, scope, siteIds};
-  if (
-    type !== 'summary' &&
-    (await exceedsRowCount(database, type, filter, maxRowCount))
-  ) {
-    throw new ProblemError(
-      'REPORT_TOO_LARGE',
-      `The report exceeds the limit of ${maxRowCount} rows for format ${format}`,
-      {maxRowCount},
-    );
-  }
-}
-
-function removeDuplicates(addresses: string[]): string[] {
-  const keys = addresses.map(address => address.toLowerCase());
-  return addresses.filter(
-    (address, index) => keys.indexOf(address.toLowerCase()) === index,
-  );
-}
-
 function describeJob(actor: Actor, job: StoredReportJob): ReportJob {
   const canReadData = listDataPermissions(job).every(permission =>
     hasPermission(actor, permission),
@@ -221,6 +154,7 @@ function describeJob(actor: Actor, job: StoredReportJob): ReportJob {
     status: job.status,
     error: job.error ?? undefined,
     refusedRecipients: job.refusedRecipients,
+    frequency: job.frequency ?? undefined,
     requesterName: job.requesterName,
     rowCount: job.rowCount,
     // The file's name contains the names of the scope.

@@ -69,7 +69,12 @@ export function summarizeReport(
         value: period,
       },
       {label: text.summaryFields.timeZone, value: installation.timeZone},
-      {label: text.summaryFields.requester, value: job.requesterName},
+      {
+        label: text.summaryFields.requester,
+        value: job.frequency
+          ? `${job.requesterName} (${text.frequencies[job.frequency]})`
+          : job.requesterName,
+      },
       {
         label: text.summaryFields.requestTime,
         value: requestTime.toFormat('yyyy-MM-dd HH:mm'),

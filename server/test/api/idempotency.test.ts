@@ -40,6 +40,7 @@ import {
   postOperator,
   putOperator,
 } from '../operators/fixtures.js';
+import {createReportSchedule, postReportSchedule} from '../reports/support.js';
 import {addPerson, startNewRollCall} from '../rollCalls/fixtures.js';
 import {insertDisabledEntry} from '../support/disabledEntries.js';
 import {storeEvent} from '../support/events.js';
@@ -246,6 +247,16 @@ const SETUPS: Record<string, Setup> = {
   async reportCardFound(api) {
     const {number} = await createCard(api, {state: 'lost'});
     return () => api.post(`/lost-numbers/${number}/recovery`);
+  },
+  createReportSchedule: api => () => postReportSchedule(api),
+  async setReportScheduleState(api) {
+    const {id} = await createReportSchedule(api);
+    return () =>
+      api.put(`/report-schedules/${id}/state`).send({isPaused: true});
+  },
+  async deleteReportSchedule(api) {
+    const {id} = await createReportSchedule(api);
+    return () => api.delete(`/report-schedules/${id}`);
   },
   requestReport: api => () =>
     api.post('/report-jobs').send({

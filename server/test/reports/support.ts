@@ -3,6 +3,10 @@ import type {SMTPServerOptions} from 'smtp-server';
 import type supertest from 'supertest';
 import {expect, onTestFinished, vi} from 'vitest';
 import {startMailSink} from '../../dev/mail/mailSink.js';
+import type {
+  NewReportSchedule,
+  ReportSchedule,
+} from '../../src/reports/schedules/schemas.js';
 import type {ReportJob, ReportRequest} from '../../src/reports/schemas.js';
 import {signInOperator} from '../support/operators.js';
 import {startTestServer, type TestServer} from '../support/testServer.js';
@@ -97,4 +101,21 @@ export async function insertDoorEvents(
      FROM generate_series(1, $1) AS n`,
     [eventCount, doorName],
   );
+}
+
+export function postReportSchedule(
+  api: supertest.Agent,
+  overrides: object = {},
+) {
+  const {type, format, recipients} = REPORT_REQUEST;
+  return api
+    .post('/report-schedules')
+    .send({type, format, recipients, frequency: 'daily', ...overrides});
+}
+
+export async function createReportSchedule(
+  api: supertest.Agent,
+  overrides?: Partial<NewReportSchedule>,
+): Promise<ReportSchedule> {
+  return (await postReportSchedule(api, overrides).expect(201)).body;
 }

@@ -16,6 +16,7 @@ import {
   Touchable,
 } from '../common';
 import {useOpenEventsArea} from '../events/useOpenEventsArea';
+import {SummaryLink} from '../reports';
 import {ActivityChart} from './ActivityChart';
 import {
   convertPeriodToRange,
@@ -56,7 +57,11 @@ export function ActivitySection() {
     );
   }
 
-  return <Section title={t('home.activity.title')}>{renderContent()}</Section>;
+  return (
+    <Section title={t('home.activity.title')} action={<SummaryLink />}>
+      {renderContent()}
+    </Section>
+  );
 }
 
 function ActivityPanel({activity}: {activity: ActivityModel}) {

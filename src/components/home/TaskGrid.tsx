@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useFormatter} from '../../i18n/useFormatter';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useSelectedSiteCounts} from '../../queries/dashboard';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -12,6 +13,7 @@ import {usePermittedTasks} from './usePermittedTasks';
 
 export function TaskGrid() {
   const {t} = useTranslation();
+  const formatter = useFormatter();
   const openArea = useOpenArea();
   const {counts, isPending} = useSelectedSiteCounts();
   const canBrowseCards = useIsPermitted('cards.view');
@@ -56,7 +58,7 @@ export function TaskGrid() {
             summary={
               name === 'Cards' && !canBrowseCards
                 ? {text: t('home.summaries.cardLookup')}
-                : getTaskSummary(t, name, counts)
+                : getTaskSummary(t, name, counts, formatter)
             }
             isLoading={isPending}
             onPress={() => openTask(name)}

@@ -1,8 +1,10 @@
 import type {TFunction} from 'i18next';
 import type {Schemas} from '../../api/types';
+import type {Formatter} from '../../i18n/formatter';
 import type {AreaName} from '../../navigation/routes';
 import type {Tone} from '../../theme';
 import {describeVideoFault} from '../equipment';
+import {describeNextRun} from '../reports';
 
 export const TASK_NAMES = [
   'Doors',
@@ -50,6 +52,7 @@ export function getTaskSummary(
   t: TFunction,
   taskName: TaskName,
   counts: Schemas['DashboardCounts'],
+  formatter: Formatter,
 ): TaskSummary | undefined {
   const {doors, elevators, cards, levels, events, reports, video, intrusion} =
     counts;
@@ -101,7 +104,10 @@ export function getTaskSummary(
     case 'Reports':
       return (
         reports && {
-          text: t('home.summaries.reports', {count: reports.unfinishedCount}),
+          text:
+            reports.nextRunDate && reports.unfinishedCount === 0
+              ? describeNextRun(t, formatter, reports.nextRunDate)
+              : t('home.summaries.reports', {count: reports.unfinishedCount}),
           flags: listFlags(t, [['failedReports', reports.failedTodayCount]]),
         }
       );

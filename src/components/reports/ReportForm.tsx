@@ -2,6 +2,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   convertToReportParameters,
+  convertToScheduleParameters,
   listPermittedReportTypes,
   REPORT_FORMATS,
 } from '../../domain/reportForm';
@@ -18,10 +19,11 @@ import {
   SegmentedControl,
   useScrollToFirstError,
 } from '../common';
+import {RepeatField} from './RepeatField';
 import {ReportScopeField} from './ReportScopeField';
 import {ReportTypePicker} from './ReportTypePicker';
 import {RequestErrorBanner} from './RequestErrorBanner';
-import type {ReportFormState} from './useReportForm';
+import type {ReportFormState, SubmittedRoute} from './useReportForm';
 
 const RANGE_HINT_KEYS = {
   validity: 'reports.cardRangeHint',
@@ -29,22 +31,27 @@ const RANGE_HINT_KEYS = {
   time: undefined,
 } as const;
 
-type Props = {form: ReportFormState; onQueued: (jobId: string) => void};
+type Props = {
+  form: ReportFormState;
+  onSubmitted: (route: SubmittedRoute) => void;
+};
 
-export function ReportForm({form, onQueued}: Props) {
+export function ReportForm({form, onSubmitted}: Props) {
   const {t} = useTranslation();
   const types = listPermittedReportTypes(useSession().permissions);
   const isOnline = useIsOnline();
-  const {request} = form;
   const {control, getValues, trigger} = form.methods;
   const type = useController({control, name: 'type'});
   const scope = useController({control, name: 'scope'});
+  const frequency = useController({control, name: 'frequency'});
   const range = useController({control, name: 'range'});
   const format = useController({control, name: 'format'});
   const recipients = useController({control, name: 'recipients'});
   useScrollToFirstError(control);
   const rangeHintKey =
     RANGE_HINT_KEYS[REPORT_TYPES[type.field.value].periodType];
+  const scheduleParameters = convertToScheduleParameters(getValues());
+  const write = scheduleParameters ? form.scheduleCreation : form.request;
 
   if (types.length === 0) {
     return (
@@ -72,15 +79,21 @@ export function ReportForm({form, onQueued}: Props) {
         value={scope.field.value}
         onChange={scope.field.onChange}
       />
-      <DateRangeField
-        value={range.field.value}
-        onChange={value => {
-          range.field.onChange(value);
-          trigger('range');
-        }}
-        error={getFieldErrorText(t, range.fieldState.error)}
-        hint={rangeHintKey && t(rangeHintKey)}
+      <RepeatField
+        value={frequency.field.value}
+        onChange={frequency.field.onChange}
       />
+      {!scheduleParameters && (
+        <DateRangeField
+          value={range.field.value}
+          onChange={value => {
+            range.field.onChange(value);
+            trigger('range');
+          }}
+          error={getFieldErrorText(t, range.fieldState.error)}
+          hint={rangeHintKey && t(rangeHintKey)}
+        />
+      )}
       <SegmentedControl
         label={t('reports.format')}
         options={REPORT_FORMATS.map(value => ({
@@ -96,15 +109,19 @@ export function ReportForm({form, onQueued}: Props) {
         error={getFieldErrorText(t, recipients.fieldState.error)}
       />
       <RequestErrorBanner
-        request={request}
-        currentParameters={convertToReportParameters(getValues())}
+        request={write}
+        currentParameters={
+          scheduleParameters ?? convertToReportParameters(getValues())
+        }
       />
       <Button
-        label={t('reports.send')}
-        icon="send"
-        isBusy={request.isPending}
+        label={t(
+          scheduleParameters ? 'reports.schedules.create' : 'reports.send',
+        )}
+        icon={scheduleParameters ? 'schedule' : 'send'}
+        isBusy={form.request.isPending || form.scheduleCreation.isPending}
         isDisabled={!isOnline}
-        onPress={() => form.submitReport(onQueued)}
+        onPress={() => form.submitReport(onSubmitted)}
       />
     </>
   );

@@ -1,17 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {ReportJob} from '../../api/reports';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../i18n/useFormatter';
-import {useAccessPoints} from '../../queries/accessPoints';
-import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {AppText, DetailRow, RowGroup, StatusPanel} from '../common';
-import {
-  APPEARANCE_BY_STATUS,
-  describeEventTypes,
-  describeStatus,
-} from './presentation';
+import {DetailRow, RowGroup, StatusPanel} from '../common';
+import {APPEARANCE_BY_STATUS, describeStatus} from './presentation';
+import {listScopeRows, RecipientRow} from './ReportDetailRows';
 import {ReportFileActions} from './ReportFileActions';
 
 export function ReportJobDetail({job}: {job: ReportJob}) {
@@ -36,20 +30,10 @@ function JobParameters({job}: {job: ReportJob}) {
   const {t} = useTranslation();
   const {formatDateRange, formatTimeAndDate} = useFormatter();
   const {scope, rowCount} = job;
-  const eventTypeText = describeEventTypes(t, scope?.eventTypes);
   const isFileExpired = job.file === null && rowCount !== null;
   return (
     <RowGroup>
-      {scope?.door && <AccessPointDetail {...scope.door} />}
-      {scope?.cardholder && (
-        <DetailRow
-          label={t('reports.scope.cardholder')}
-          value={scope.cardholder.name}
-        />
-      )}
-      {eventTypeText && (
-        <DetailRow label={t('audit.fields.eventTypes')} value={eventTypeText} />
-      )}
+      {listScopeRows(t, scope)}
       <DetailRow label={t('reports.job.period')} value={formatDateRange(job)} />
       <DetailRow
         label={t('reports.job.file')}
@@ -65,44 +49,16 @@ function JobParameters({job}: {job: ReportJob}) {
         label={t('reports.job.requested')}
         value={joinDetails(formatTimeAndDate(job.createdAt), job.requesterName)}
       />
-      <RecipientRow job={job} />
+      {job.frequency && (
+        <DetailRow
+          label={t('reports.schedules.repeat')}
+          value={t(`reports.frequencies.${job.frequency}`)}
+        />
+      )}
+      <RecipientRow
+        recipients={job.recipients}
+        refusedRecipients={job.refusedRecipients}
+      />
     </RowGroup>
   );
 }
-
-/** The addresses are below the label, because beside it they break in mid-word. */
-function RecipientRow({job}: {job: ReportJob}) {
-  const {t} = useTranslation();
-  return (
-    <View accessible style={styles.recipients}>
-      <AppText color={colors.foregroundSecondary}>
-        {t('reports.recipients.label')}
-      </AppText>
-      {job.recipients.map(address =>
-        job.refusedRecipients.includes(address) ? (
-          <AppText key={address} color={colors.statusCritical}>
-            {t('reports.job.refusedAddress', {address})}
-          </AppText>
-        ) : (
-          <AppText key={address}>{address}</AppText>
-        ),
-      )}
-    </View>
-  );
-}
-
-/** `scope.door` can be a floor, and the job does not carry its type. */
-function AccessPointDetail({id, name}: {id: string; name: string}) {
-  const {t} = useTranslation();
-  const type =
-    useAccessPoints().data?.find(point => point.id === id)?.type ?? 'door';
-  return <DetailRow label={t(`reports.scope.${type}`)} value={name} />;
-}
-
-const styles = StyleSheet.create({
-  recipients: {
-    gap: spacing.xs,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
-  },
-});

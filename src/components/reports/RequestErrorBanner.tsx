@@ -5,6 +5,7 @@ import {
   isSameReport,
   type ReportFormat,
   type ReportParameters,
+  type ScheduleParameters,
 } from '../../domain/reportForm';
 import {getErrorText, type ErrorText} from '../../i18n/errorText';
 import type {Formatter} from '../../i18n/formatter';
@@ -13,9 +14,12 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {Banner} from '../common';
 
 type Props = {
-  request: {error: Error | null; variables: ReportParameters | undefined};
+  request: {
+    error: Error | null;
+    variables: ReportParameters | ScheduleParameters | undefined;
+  };
   /** What the form would send now. A refusal of another report no longer applies, and is hidden. */
-  currentParameters?: ReportParameters;
+  currentParameters?: ReportParameters | ScheduleParameters;
 };
 
 export function RequestErrorBanner({
@@ -65,6 +69,9 @@ function getRequestErrorText(
           : 'reports.tooLarge.message',
       ),
     };
+  }
+  if (hasErrorCode(error, 'TOO_MANY_REPORT_SCHEDULES')) {
+    return t('reports.schedules.tooMany', {returnObjects: true});
   }
   return hasErrorCode(error, 'UNKNOWN_CARD', 'UNKNOWN_DOOR')
     ? t('reports.scope.unknown', {returnObjects: true})

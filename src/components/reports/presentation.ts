@@ -39,7 +39,11 @@ export function describeScope(t: TFunction, scope: ReportJob['scope']): string {
 
 export function getFailureText(
   t: TFunction,
-  {error, recipients, refusedRecipients}: ReportJob,
+  {
+    error,
+    recipients,
+    refusedRecipients,
+  }: Pick<ReportJob, 'error' | 'recipients' | 'refusedRecipients'>,
 ): ErrorText | undefined {
   const isPartlyDelivered =
     refusedRecipients.length > 0 &&

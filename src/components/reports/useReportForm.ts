@@ -4,6 +4,7 @@ import {Keyboard} from 'react-native';
 import {getPresetRange} from '../../domain/dateRange';
 import {
   convertToReportParameters,
+  convertToScheduleParameters,
   getDefaultReportType,
   listPermittedReportTypes,
   reportFormSchema,
@@ -12,9 +13,15 @@ import {
 } from '../../domain/reportForm';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useRequestReport} from '../../queries/reports';
+import {useCreateReportSchedule} from '../../queries/reportSchedules';
 import {useSession} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
 import {useDraftForm} from '../editor';
+
+/** The screen of the job or the schedule that the form created. */
+export type SubmittedRoute =
+  | {name: 'ReportJob'; params: {jobId: string}}
+  | {name: 'ReportSchedule'; params: {scheduleId: string}};
 
 export type ReportFormState = ReturnType<typeof useReportForm>;
 
@@ -36,6 +43,7 @@ export function useReportForm(
   const showToast = useToastStore(state => state.showToast);
   const permittedTypes = listPermittedReportTypes(useSession().permissions);
   const request = useRequestReport(routeKey);
+  const scheduleCreation = useCreateReportSchedule(routeKey);
   const form = useDraftForm<ReportFormValues>({
     name: `report:${routeKey}`,
     resolver: yupResolver(reportFormSchema),
@@ -44,6 +52,7 @@ export function useReportForm(
         type: type ?? getDefaultReportType(permittedTypes),
         scope: {accessPointId, cardholder, eventTypes},
         format: format ?? 'pdf',
+        frequency: null,
         range: range ?? getPresetRange('last7Days', getLocalDate()),
         recipients: {addresses: recipients ?? [], text: ''},
       },
@@ -51,7 +60,7 @@ export function useReportForm(
   });
   const {methods} = form;
 
-  function submitReport(onQueued: (jobId: string) => void) {
+  function submitReport(onSubmitted: (route: SubmittedRoute) => void) {
     return methods.handleSubmit(values => {
       const parameters = convertToReportParameters(values);
       Keyboard.dismiss();
@@ -59,20 +68,35 @@ export function useReportForm(
         addresses: parameters.recipients,
         text: '',
       });
-      request.mutate(parameters, {
-        onSuccess(job) {
-          form.resetForm({values: {...methods.getValues()}});
-          onQueued(job.id);
-          if (job.from > parameters.from) {
-            showToast(
-              t('reports.queuedInPart', {date: formatDate(job.from)}),
-              'warning',
-            );
-          }
-        },
-      });
+      const finishSubmission = (route: SubmittedRoute) => {
+        // Back to "Once", so that a second press cannot create the same schedule again.
+        form.resetForm({values: {...methods.getValues(), frequency: null}});
+        onSubmitted(route);
+      };
+      const scheduleParameters = convertToScheduleParameters(values);
+      if (scheduleParameters) {
+        scheduleCreation.mutate(scheduleParameters, {
+          onSuccess: ({id}) =>
+            finishSubmission({
+              name: 'ReportSchedule',
+              params: {scheduleId: id},
+            }),
+        });
+      } else {
+        request.mutate(parameters, {
+          onSuccess(job) {
+            finishSubmission({name: 'ReportJob', params: {jobId: job.id}});
+            if (job.from > parameters.from) {
+              showToast(
+                t('reports.queuedInPart', {date: formatDate(job.from)}),
+                'warning',
+              );
+            }
+          },
+        });
+      }
     })();
   }
 
-  return {...form, request, submitReport};
+  return {...form, request, scheduleCreation, submitReport};
 }

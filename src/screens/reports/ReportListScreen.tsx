@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/common';
 import {AreaScreen, ScrollContent} from '../../components/layout';
-import {ReportJobList} from '../../components/reports';
+import {ReportJobList, ScheduleList} from '../../components/reports';
 import {useArea} from '../../navigation/areaContext';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useReportJobs} from '../../queries/reports';
+import {useReportSchedules} from '../../queries/reportSchedules';
 
-/** The recent jobs, as the wide layout shows them beside the form. */
+/** The repeating and recent reports, as the wide layout shows them beside the form. */
 export function ReportListScreen() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
   const {selectedRoute} = useArea();
-  const jobs = useReportJobs();
+  const lists = useReportLists();
 
   return (
     <AreaScreen
@@ -27,24 +28,51 @@ export function ReportListScreen() {
         )
       }
     >
-      <ScrollContent onRefresh={jobs.refetch}>
-        <RecentJobs jobs={jobs} />
+      <ScrollContent onRefresh={lists.refetch}>
+        <ReportLists lists={lists} />
       </ScrollContent>
     </AreaScreen>
   );
 }
 
-export function RecentJobs({jobs}: {jobs: ReturnType<typeof useReportJobs>}) {
+export function useReportLists() {
+  const jobs = useReportJobs();
+  const schedules = useReportSchedules();
+  return {
+    jobs,
+    schedules,
+    refetch: () => Promise.all([jobs.refetch(), schedules.refetch()]),
+  };
+}
+
+export function ReportLists({
+  lists,
+}: {
+  lists: ReturnType<typeof useReportLists>;
+}) {
   const {openDetail, selectedRoute} = useArea();
   return (
-    <ReportJobList
-      jobs={jobs}
-      selectedJobId={
-        selectedRoute?.name === 'ReportJob'
-          ? selectedRoute.params.jobId
-          : undefined
-      }
-      onSelect={jobId => openDetail({name: 'ReportJob', params: {jobId}})}
-    />
+    <>
+      <ScheduleList
+        schedules={lists.schedules}
+        selectedScheduleId={
+          selectedRoute?.name === 'ReportSchedule'
+            ? selectedRoute.params.scheduleId
+            : undefined
+        }
+        onSelect={scheduleId =>
+          openDetail({name: 'ReportSchedule', params: {scheduleId}})
+        }
+      />
+      <ReportJobList
+        jobs={lists.jobs}
+        selectedJobId={
+          selectedRoute?.name === 'ReportJob'
+            ? selectedRoute.params.jobId
+            : undefined
+        }
+        onSelect={jobId => openDetail({name: 'ReportJob', params: {jobId}})}
+      />
+    </>
   );
 }

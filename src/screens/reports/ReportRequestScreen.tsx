@@ -1,32 +1,39 @@
+import {StackActions} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from '../../components/common';
 import {DetailScreen, ScrollContent} from '../../components/layout';
-import {ReportForm, useReportForm} from '../../components/reports';
+import {
+  ReportForm,
+  useReportForm,
+  type SubmittedRoute,
+} from '../../components/reports';
 import type {DetailScreenProps} from '../../navigation/routes';
 
-/** The form, prefilled from an event history or an earlier job. The queued job's screen replaces it. */
+/** The form, prefilled from an event history or an earlier job. The screen of the new job or schedule replaces it. */
 export function ReportRequestScreen({
   route,
   navigation,
 }: DetailScreenProps<'ReportRequest'>) {
   const {t} = useTranslation();
   const form = useReportForm(route.key, route.params);
-  const [queuedJobId, setQueuedJobId] = useState<string>();
+  const [submittedRoute, setSubmittedRoute] = useState<SubmittedRoute>();
   // Navigates one render later, when the DiscardGuard is inactive.
   useEffect(() => {
-    if (queuedJobId) {
-      navigation.popTo('ReportJob', {jobId: queuedJobId});
+    if (submittedRoute) {
+      navigation.dispatch(
+        StackActions.popTo(submittedRoute.name, submittedRoute.params),
+      );
     }
-  }, [queuedJobId, navigation]);
+  }, [submittedRoute, navigation]);
 
   return (
     <DetailScreen title={t('reports.newReport')} isEditor>
       <ScrollContent>
-        <ReportForm form={form} onQueued={setQueuedJobId} />
+        <ReportForm form={form} onSubmitted={setSubmittedRoute} />
       </ScrollContent>
       <DiscardGuard
-        hasUnsavedChanges={form.hasUnsavedChanges && !queuedJobId}
+        hasUnsavedChanges={form.hasUnsavedChanges && !submittedRoute}
       />
     </DetailScreen>
   );

@@ -8,9 +8,12 @@ import {
 import {ReportForm, useReportForm} from '../../components/reports';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import {AreaStack} from '../../navigation/AreaStack';
-import {useReportJobs} from '../../queries/reports';
 import {useToastStore} from '../../stores';
-import {RecentJobs, ReportListScreen} from './ReportListScreen';
+import {
+  ReportLists,
+  ReportListScreen,
+  useReportLists,
+} from './ReportListScreen';
 
 /** The form is the stack's first screen in both layouts, so a rotation keeps its sheets and its pending request. */
 export function ReportsArea() {
@@ -21,13 +24,13 @@ export function ReportsArea() {
   );
 }
 
-/** Has the recent jobs below the form, unless the wide layout shows them beside it. */
+/** Has the repeating and recent reports below the form, unless the wide layout shows them beside it. */
 function ReportFormScreen() {
   const {t} = useTranslation();
   const isWide = useIsWideLayout();
   const showToast = useToastStore(state => state.showToast);
   const form = useReportForm('area');
-  const jobs = useReportJobs();
+  const lists = useReportLists();
 
   return (
     <ScreenColumn>
@@ -36,12 +39,20 @@ function ReportFormScreen() {
       ) : (
         <AreaHeader title={t('areas.Reports')} />
       )}
-      <ScrollContent onRefresh={jobs.refetch}>
+      <ScrollContent onRefresh={lists.refetch}>
         <ReportForm
           form={form}
-          onQueued={() => showToast(t('reports.queued'))}
+          onSubmitted={({name}) =>
+            showToast(
+              t(
+                name === 'ReportJob'
+                  ? 'reports.queued'
+                  : 'reports.schedules.created',
+              ),
+            )
+          }
         />
-        {!isWide && <RecentJobs jobs={jobs} />}
+        {!isWide && <ReportLists lists={lists} />}
       </ScrollContent>
     </ScreenColumn>
   );

@@ -130,7 +130,7 @@ describe('the report form', () => {
 
     await pressToggle('radio', 'Card list');
 
-    expect(screen.getByText(/valid at some time/)).toBeOnTheScreen();
+    expect(screen.getByText(/as it was in this period/)).toBeOnTheScreen();
   });
 
   it('suggests another format for a PDF with too many rows', async () => {

@@ -22,6 +22,7 @@ import {installationRoutes} from './installation.js';
 import {lockdownRoutes} from './lockdowns.js';
 import {operatorRoutes} from './operators.js';
 import {reportRoutes} from './reports.js';
+import {reportScheduleRoutes} from './reportSchedules.js';
 import {rollCallRoutes} from './rollCalls.js';
 import {systemRoutes} from './system.js';
 import {videoRoutes} from './video.js';
@@ -52,5 +53,6 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...historyRoutes,
   ...reportRoutes,
+  ...reportScheduleRoutes,
   ...videoRoutes,
 ];

@@ -37,6 +37,24 @@ export async function renderReportFile(
   job: StoredReportJob,
   signal: AbortSignal,
 ): Promise<void> {
+  // Built before the fork: a throw after it would leave the rejection of `rowCountPromise` unhandled.
+  const task: RenderTask = {
+    databaseUrl: config.databaseUrl,
+    type: job.type,
+    format: job.format,
+    language: job.language,
+    filter: {
+      from: job.from,
+      to: job.to,
+      timeZone: installation.timeZone,
+      scope: job.scope,
+      siteIds: job.siteIds,
+    },
+    localTime: convertToLocalTime(new Date(), installation.timeZone),
+    time: Date.now(),
+    siteHours: listSiteHours(installation, calendar.listClosures(), job),
+    summary: summarizeReport(job, installation),
+  };
   // An interrupted attempt leaves chunks behind.
   await deleteReportFile(database, job.id);
   const child = fork(RENDER_PROCESS_URL, {
@@ -62,23 +80,7 @@ export async function renderReportFile(
   try {
     const output = child.stdio[OUTPUT_FILE_DESCRIPTOR];
     assert(output instanceof Readable, 'The render process has no output pipe');
-    child.send({
-      databaseUrl: config.databaseUrl,
-      type: job.type,
-      format: job.format,
-      language: job.language,
-      filter: {
-        from: job.from,
-        to: job.to,
-        timeZone: installation.timeZone,
-        scope: job.scope,
-        siteIds: job.siteIds,
-      },
-      localTime: convertToLocalTime(new Date(), installation.timeZone),
-      time: Date.now(),
-      siteHours: listSiteHours(installation, calendar.listClosures(), job),
-      summary: summarizeReport(job, installation),
-    } satisfies RenderTask);
+    child.send(task);
     const [rowCount, byteCount] = await Promise.all([
       rowCountPromise,
       writeReportFile(database, job.id, output),

@@ -1,5 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {getReportFile, postReportJob} from '../../reports/support.js';
+import {
+  createReportSchedule,
+  getReportFile,
+  postReportJob,
+  postReportSchedule,
+} from '../../reports/support.js';
 import {storeEvent} from '../../support/events.js';
 import {createOperator} from '../../support/operators.js';
 import {
@@ -97,6 +102,28 @@ export const RECORD_CASES: Record<string, RouteCase> = {
   },
   requestReport: {
     refuses: () => api => postReportJob(api, {doorId: OTHER_DOOR_ID}),
+  },
+  listReportSchedules: {
+    async filters({admin}) {
+      await createReportSchedule(admin, {doorId: OTHER_DOOR_ID});
+      return api => api.get('/report-schedules');
+    },
+  },
+  createReportSchedule: {
+    refuses: () => api => postReportSchedule(api, {doorId: OTHER_DOOR_ID}),
+  },
+  setReportScheduleState: {
+    async refuses({admin}) {
+      const {id} = await createReportSchedule(admin);
+      return api =>
+        api.put(`/report-schedules/${id}/state`).send({isPaused: true});
+    },
+  },
+  deleteReportSchedule: {
+    async refuses({admin}) {
+      const {id} = await createReportSchedule(admin);
+      return api => api.delete(`/report-schedules/${id}`);
+    },
   },
   getReportJob: {
     async refuses(context) {

@@ -35,6 +35,48 @@ export const reports = {
     'Lists each card as it was in this period, with the time from and to which that held.',
   accessRangeHint:
     'Lists who had access in this period. Choose Today for who has it now.',
+  frequencies: {daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly'},
+  schedules: {
+    title: 'Repeating reports',
+    singularTitle: 'Repeating report',
+    repeat: 'Repeat',
+    once: 'Once',
+    create: 'Save repeating report',
+    created: 'Repeating report saved',
+    rules: {
+      daily: 'Sent every day at {{time}}, for the day before.',
+      weekly: 'Sent every Monday at {{time}}, for the week before.',
+      monthly: 'Sent on the 1st at {{time}}, for the month before.',
+    },
+    firstRun: 'The first goes out on {{date}} and covers {{period}}.',
+    next: {
+      today: 'Next today',
+      tomorrow: 'Next tomorrow',
+      weekday: 'Next on {{weekday}}',
+      date: 'Next on {{date}}',
+    },
+    states: {active: 'Active', paused: 'Paused', failed: 'Failed'},
+    lastRunFailed: 'Last report failed',
+    pausedNote:
+      'Nothing is sent until you resume it. The periods in between are skipped.',
+    lastRun: 'Last report',
+    nextRun: 'Next report',
+    nextPeriod: 'Covers',
+    owner: 'Owner',
+    pause: 'Pause',
+    resume: 'Resume',
+    tooMany: {
+      title: 'Too many repeating reports',
+      message: 'You can have 20. Delete one that you no longer need.',
+    },
+    deletion: {
+      label: 'Delete repeating report',
+      title: 'Delete this repeating report?',
+      message:
+        'Its recipients get no more of these reports. Those already sent stay under Recent reports.',
+      done: 'Repeating report deleted',
+    },
+  },
   recipients: {
     label: 'Recipients',
     usage: '{{recipientCount}} of {{maxCount}}',
@@ -117,6 +159,31 @@ export const reports = {
     renderingFailed: {
       title: 'File could not be created',
       message: 'Send it again. If it keeps happening, tell your administrator.',
+    },
+    ownerDisabled: {
+      title: 'Owner’s account is disabled',
+      message:
+        'Nothing was sent. A repeating report runs with its owner’s rights: enable the account, or create the report again under yours.',
+    },
+    ownerNotPermitted: {
+      title: 'Owner no longer has the permission',
+      message:
+        'Nothing was sent. Ask your administrator to restore the permission, or delete the repeating report.',
+    },
+    scopeUnavailable: {
+      title: 'Door or cardholder no longer available',
+      message:
+        'Nothing was sent. It was removed, or is no longer at one of the owner’s sites.',
+    },
+    tooManyRows: {
+      title: 'Too many rows for one file',
+      message:
+        'Nothing was sent. Choose a shorter period, or CSV or XLSX in place of PDF.',
+    },
+    periodNotCovered: {
+      title: 'No records for this period',
+      message:
+        'Nothing was sent. The server’s records start after this period.',
     },
     interrupted: {
       title: 'Interrupted on the server',

@@ -35,6 +35,48 @@ export const reports = {
     'Incluye cada tarjeta tal como estaba en este periodo, con el inicio y el fin de ese estado.',
   accessRangeHint:
     'Incluye a quienes tenían acceso en este periodo. Elija Hoy para ver el estado actual.',
+  frequencies: {daily: 'Diario', weekly: 'Semanal', monthly: 'Mensual'},
+  schedules: {
+    title: 'Informes periódicos',
+    singularTitle: 'Informe periódico',
+    repeat: 'Repetición',
+    once: 'Una vez',
+    create: 'Guardar informe periódico',
+    created: 'Informe periódico guardado',
+    rules: {
+      daily: 'Se envía cada día a las {{time}}, con el día anterior.',
+      weekly: 'Se envía cada lunes a las {{time}}, con la semana anterior.',
+      monthly: 'Se envía el día 1 a las {{time}}, con el mes anterior.',
+    },
+    firstRun: 'El primero sale el {{date}} (periodo: {{period}}).',
+    next: {
+      today: 'Envío hoy',
+      tomorrow: 'Envío mañana',
+      weekday: 'Envío el {{weekday}}',
+      date: 'Envío el {{date}}',
+    },
+    states: {active: 'Activo', paused: 'En pausa', failed: 'Fallido'},
+    lastRunFailed: 'El último informe falló',
+    pausedNote:
+      'No se envía nada hasta que lo reanude. Los periodos intermedios se omiten.',
+    lastRun: 'Último informe',
+    nextRun: 'Próximo informe',
+    nextPeriod: 'Abarca',
+    owner: 'Propietario',
+    pause: 'Pausar',
+    resume: 'Reanudar',
+    tooMany: {
+      title: 'Demasiados informes periódicos',
+      message: 'Puede tener 20. Elimine uno que ya no necesite.',
+    },
+    deletion: {
+      label: 'Eliminar informe periódico',
+      title: '¿Eliminar este informe periódico?',
+      message:
+        'Sus destinatarios dejarán de recibirlo. Los ya enviados siguen en los informes recientes.',
+      done: 'Informe periódico eliminado',
+    },
+  },
   recipients: {
     label: 'Destinatarios',
     usage: '{{recipientCount}} de {{maxCount}}',
@@ -118,6 +160,31 @@ export const reports = {
     renderingFailed: {
       title: 'No se pudo crear el archivo',
       message: 'Reenvíelo. Si se repite, avise a su administrador.',
+    },
+    ownerDisabled: {
+      title: 'La cuenta del propietario está desactivada',
+      message:
+        'No se envió nada. Un informe periódico usa los permisos de su propietario: active la cuenta o cree el informe de nuevo con la suya.',
+    },
+    ownerNotPermitted: {
+      title: 'El propietario ya no tiene el permiso',
+      message:
+        'No se envió nada. Pida a su administrador que restablezca el permiso o elimine el informe periódico.',
+    },
+    scopeUnavailable: {
+      title: 'Puerta o titular ya no disponible',
+      message:
+        'No se envió nada. Se eliminó o ya no está en una sede del propietario.',
+    },
+    tooManyRows: {
+      title: 'Demasiadas filas para un archivo',
+      message:
+        'No se envió nada. Elija un periodo más corto, o CSV o XLSX en lugar de PDF.',
+    },
+    periodNotCovered: {
+      title: 'No hay registros de este periodo',
+      message:
+        'No se envió nada. Los registros del servidor empiezan después de este periodo.',
     },
     interrupted: {
       title: 'Interrumpido en el servidor',

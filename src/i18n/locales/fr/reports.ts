@@ -35,6 +35,49 @@ export const reports = {
     'Liste chaque badge tel qu’il était durant cette période, avec le début et la fin de cet état.',
   accessRangeHint:
     'Liste qui avait accès durant cette période. Choisissez Aujourd’hui pour l’état actuel.',
+  frequencies: {daily: 'Quotidien', weekly: 'Hebdomadaire', monthly: 'Mensuel'},
+  schedules: {
+    title: 'Rapports récurrents',
+    singularTitle: 'Rapport récurrent',
+    repeat: 'Répétition',
+    once: 'Une fois',
+    create: 'Enregistrer le rapport récurrent',
+    created: 'Rapport récurrent enregistré',
+    rules: {
+      daily: 'Envoyé chaque jour à {{time}}, pour la veille.',
+      weekly: 'Envoyé chaque lundi à {{time}}, pour la semaine écoulée.',
+      monthly: 'Envoyé le 1er à {{time}}, pour le mois écoulé.',
+    },
+    firstRun: 'Premier envoi le {{date}} (période : {{period}}).',
+    next: {
+      today: 'Envoi aujourd’hui',
+      tomorrow: 'Envoi demain',
+      weekday: 'Envoi {{weekday}}',
+      date: 'Envoi le {{date}}',
+    },
+    states: {active: 'Actif', paused: 'Suspendu', failed: 'Échec'},
+    lastRunFailed: 'Le dernier rapport a échoué',
+    pausedNote:
+      'Rien n’est envoyé avant la reprise. Les périodes intermédiaires sont ignorées.',
+    lastRun: 'Dernier rapport',
+    nextRun: 'Prochain rapport',
+    nextPeriod: 'Période couverte',
+    owner: 'Propriétaire',
+    pause: 'Suspendre',
+    resume: 'Reprendre',
+    tooMany: {
+      title: 'Trop de rapports récurrents',
+      message:
+        'Vous pouvez en avoir 20. Supprimez-en un dont vous n’avez plus besoin.',
+    },
+    deletion: {
+      label: 'Supprimer le rapport récurrent',
+      title: 'Supprimer ce rapport récurrent ?',
+      message:
+        'Ses destinataires ne le recevront plus. Les rapports déjà envoyés restent dans les rapports récents.',
+      done: 'Rapport récurrent supprimé',
+    },
+  },
   recipients: {
     label: 'Destinataires',
     usage: '{{recipientCount}} sur {{maxCount}}',
@@ -121,6 +164,31 @@ export const reports = {
     renderingFailed: {
       title: 'Création du fichier impossible',
       message: 'Renvoyez-le. Si cela persiste, prévenez votre administrateur.',
+    },
+    ownerDisabled: {
+      title: 'Compte du propriétaire désactivé',
+      message:
+        'Rien n’a été envoyé. Un rapport récurrent utilise les droits de son propriétaire : réactivez le compte, ou recréez le rapport sous le vôtre.',
+    },
+    ownerNotPermitted: {
+      title: 'Le propriétaire n’a plus l’autorisation',
+      message:
+        'Rien n’a été envoyé. Demandez à votre administrateur de rétablir l’autorisation, ou supprimez le rapport récurrent.',
+    },
+    scopeUnavailable: {
+      title: 'Porte ou titulaire indisponible',
+      message:
+        'Rien n’a été envoyé. L’élément a été supprimé, ou n’est plus sur un site du propriétaire.',
+    },
+    tooManyRows: {
+      title: 'Trop de lignes pour un fichier',
+      message:
+        'Rien n’a été envoyé. Choisissez une période plus courte, ou CSV ou XLSX au lieu de PDF.',
+    },
+    periodNotCovered: {
+      title: 'Aucune donnée pour cette période',
+      message:
+        'Rien n’a été envoyé. Les données du serveur commencent après cette période.',
     },
     interrupted: {
       title: 'Interrompu sur le serveur',

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {addDaysToDate} from '../../domain/localTime';
+import {
+  getPeriod,
+  REPORT_FREQUENCIES,
+  RUN_TIME_OF_DAY,
+  type ReportFrequency,
+} from '../../generated/reportPeriods';
+import {useFormatter} from '../../i18n/useFormatter';
+import {Field, SegmentedControl} from '../common';
+
+type Props = {
+  /** Null sends the report once. */
+  value: ReportFrequency | null;
+  onChange: (value: ReportFrequency | null) => void;
+};
+
+export function RepeatField({value, onChange}: Props) {
+  const {t} = useTranslation();
+  const {formatDateRange, formatShortDate, getLocalDate} = useFormatter();
+  const label = t('reports.schedules.repeat');
+
+  function describeRuns(frequency: ReportFrequency) {
+    const period = getPeriod(frequency, getLocalDate());
+    const firstRun = t('reports.schedules.firstRun', {
+      date: formatShortDate(addDaysToDate(period.to, 1)),
+      period: formatDateRange(period),
+    });
+    return `${t(`reports.schedules.rules.${frequency}`, {time: RUN_TIME_OF_DAY})} ${firstRun}`;
+  }
+
+  return (
+    <Field label={label} hint={value ? describeRuns(value) : undefined}>
+      <SegmentedControl<ReportFrequency | 'once'>
+        label={label}
+        options={[
+          {value: 'once', label: t('reports.schedules.once')},
+          ...REPORT_FREQUENCIES.map(frequency => ({
+            value: frequency,
+            label: t(`reports.frequencies.${frequency}`),
+          })),
+        ]}
+        value={value ?? 'once'}
+        onChange={option => onChange(option === 'once' ? null : option)}
+      />
+    </Field>
+  );
+}
