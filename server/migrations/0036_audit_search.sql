@@ -1,8 +1,8 @@
 -- Up Migration
 
 -- The names that an entry concerns: its subject, also before a rename, and the levels or doors that it added or removed.
-CREATE FUNCTION create_audit_search_text(target_name text, before jsonb, after jsonb) RETURNS text
-LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE SET search_path FROM CURRENT AS $$
+CREATE FUNCTION list_audit_names(target_name text, before jsonb, after jsonb) RETURNS text
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 DECLARE
   search_text text := concat_ws(' ', target_name, after ->> 'number', after ->> 'door', after ->> 'cardholder');
   field text;
@@ -27,12 +27,12 @@ BEGIN
       search_text := concat_ws(' ', search_text, old_names #>> '{}', new_names #>> '{}');
     END IF;
   END LOOP;
-  RETURN fold_search_text(search_text);
+  RETURN search_text;
 END;
 $$;
 
 ALTER TABLE audit_entries ADD COLUMN search_text text COLLATE "C"
-  GENERATED ALWAYS AS (create_audit_search_text(target_name, before, after)) STORED;
+  GENERATED ALWAYS AS (fold_search_text(list_audit_names(target_name, before, after))) STORED;
 CREATE INDEX audit_entries_search_index ON audit_entries USING gin (search_text gin_trgm_ops);
 ANALYZE audit_entries;
 

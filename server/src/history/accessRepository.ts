@@ -3,7 +3,10 @@ import {buildNamePageCondition, type NamePage} from './repository.js';
 import type {AccessHolder} from './schemas.js';
 
 /** `end` is exclusive. */
-export type TimeRange = {start: Date; end: Date};
+export type TimeRange = {start: Date; end: Date; timeZone: string};
+
+const FIRST_BATCH_FACTOR = 1.3;
+const MAX_BATCH_SIZE = 2000;
 
 type HolderRow = Omit<AccessHolder, 'lastEntryAt'> & {
   searchName: string;
@@ -33,13 +36,10 @@ export function buildLastEntryQuery(cardId: string, accessPointId: string) {
     WHERE type = 'AccessGranted' AND events.card_id = ${cardId} AND source_id = ${accessPointId} AND time < $2)`;
 }
 
-/** The ranges of the access point in $4 and of the card of the row `person`. */
-const PERSON_RANGES = `${ACCESS_RANGES} AND access_point_id = $4 AND card_id = person.card_id`;
-
 const formatTimestamp = (expression: string) =>
   `to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** Joins adjacent ranges, which an edit of the card splits. */
+/** The grants of the row `person` at the access point in $4. Joins adjacent ranges, which an edit of the card splits. */
 const PERSON_GRANTS = `ARRAY(
   SELECT json_build_object(
     'accessLevelId', access_level_id, 'accessLevelName', name, 'scheduleName', schedule_name, 'intervals', intervals,
@@ -49,7 +49,7 @@ const PERSON_GRANTS = `ARRAY(
   FROM (
     SELECT access_level_id, schedule_name, intervals,
       unnest(range_agg(tstzrange(held.started_at, held.ended_at))) AS time_range
-    FROM ${PERSON_RANGES} GROUP BY 1, 2, 3
+    FROM ${ACCESS_RANGES} AND access_point_id = $4 AND card_id = person.card_id GROUP BY 1, 2, 3
   ) AS ranges JOIN level_names USING (access_level_id)
   ORDER BY name, time_range
 )`;
@@ -70,39 +70,60 @@ export async function findAccessPointSite(
 export async function findAccessHolders(
   database: Queryable,
   accessPointId: string,
-  {start, end, timeZone}: TimeRange & {timeZone: string},
+  range: TimeRange,
+  page: NamePage,
+): Promise<HolderRow[]> {
+  // Most members have access, so checking them after the merge of the levels usually takes one query.
+  const holders: HolderRow[] = [];
+  let batch = {...page, limit: Math.ceil(page.limit * FIRST_BATCH_FACTOR)};
+  for (;;) {
+    const members = await findMembers(database, accessPointId, range, batch);
+    holders.push(...members.filter(member => member.grants.length > 0));
+    const lastMember = members.at(-1);
+    if (
+      !lastMember ||
+      members.length < batch.limit ||
+      holders.length >= page.limit
+    ) {
+      return holders.slice(0, page.limit);
+    }
+    batch = {
+      ...page,
+      afterSortKey: [lastMember.searchName, lastMember.cardId],
+      limit: Math.min(batch.limit * 2, MAX_BATCH_SIZE),
+    };
+  }
+}
+
+/** Lists the members of the levels that had the access point. `grants` is empty for a card that opened nothing. */
+async function findMembers(
+  database: Queryable,
+  accessPointId: string,
+  {start, end, timeZone}: TimeRange,
   page: NamePage,
 ): Promise<HolderRow[]> {
   const values = [start, end, timeZone, accessPointId, page.limit];
   const pageCondition = buildNamePageCondition(page, values);
-  // Each level's members are read in name order from an index. OFFSET 0 keeps the check
-  // of their access after the sort, so that it runs only until the page is full.
   const {rows} = await database.query<HolderRow>(
     `WITH levels AS (
        SELECT DISTINCT access_level_id AS id FROM grant_history
        WHERE access_point_id = $4 AND started_at < $2 AND ended_at > $1
      ), level_names AS MATERIALIZED (
-       SELECT * FROM list_level_names($2) WHERE access_level_id IN (SELECT id FROM levels)
-     ), former_members AS (
-       SELECT DISTINCT card_id, coalesce(
+       SELECT * FROM list_level_names($2)
+     ), former_members AS MATERIALIZED (
+       SELECT coalesce(
          (SELECT search_name FROM cards WHERE id = card_id),
          (SELECT search_name FROM ended_card_versions WHERE card_id = ended.card_id AND is_deleted LIMIT 1)
-       ) AS search_name
+       ) AS search_name, card_id
        FROM ended_assignments AS ended
        WHERE access_level_id = ANY(ARRAY(SELECT id FROM levels)) AND ended_at > $1 AND started_at < $2
      ), page AS (
-       SELECT person.* FROM levels, LATERAL (
-         SELECT search_name, card_id FROM card_access_levels AS person
-         WHERE access_level_id = levels.id AND assigned_at < $2 AND ${pageCondition}
-           AND EXISTS (SELECT FROM ${PERSON_RANGES} OFFSET 0)
-         ORDER BY 1, 2 LIMIT $5
-       ) AS person
-       UNION (
-         SELECT * FROM (
-           SELECT search_name, card_id FROM former_members WHERE ${pageCondition} ORDER BY 1, 2 OFFSET 0
-         ) AS person
-         WHERE EXISTS (SELECT FROM ${PERSON_RANGES} OFFSET 0) ORDER BY 1, 2 LIMIT $5
-       )
+       SELECT member.* FROM levels, LATERAL (
+         SELECT search_name, card_id FROM card_access_levels
+         WHERE access_level_id = levels.id AND assigned_at < $2 AND ${pageCondition} ORDER BY 1, 2 LIMIT $5
+       ) AS member
+       UNION
+       SELECT * FROM former_members WHERE ${pageCondition}
        ORDER BY 1, 2 LIMIT $5
      )
      SELECT person.card_id AS "cardId", person.search_name AS "searchName", latest.*,

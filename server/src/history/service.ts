@@ -55,9 +55,11 @@ export async function listAccessHolders(
           timeZone,
         )
       : undefined;
-  const range = period ? getPeriodRange(period, timeZone) : getCurrentRange();
+  const range = period
+    ? getPeriodRange(period, timeZone)
+    : getCurrentRange(timeZone);
   const {items, nextCursor} = await readNamePage(query, page =>
-    findAccessHolders(database, accessPointId, {...range, timeZone}, page),
+    findAccessHolders(database, accessPointId, range, page),
   );
   const canViewEvents = hasPermission(actor, 'events.view');
   return {
@@ -81,12 +83,13 @@ function getPeriodRange({from, to}: Period, zone: string): TimeRange {
   return {
     start: DateTime.fromISO(from, {zone}).toJSDate(),
     end: DateTime.fromISO(to, {zone}).endOf('day').plus(1).toJSDate(),
+    timeZone: zone,
   };
 }
 
-function getCurrentRange(): TimeRange {
+function getCurrentRange(timeZone: string): TimeRange {
   const now = Date.now();
-  return {start: new Date(now), end: new Date(now + 1)};
+  return {start: new Date(now), end: new Date(now + 1), timeZone};
 }
 
 async function readNamePage<Row extends {searchName: string; cardId: string}>(

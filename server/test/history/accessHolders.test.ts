@@ -112,6 +112,24 @@ describe('who has access now', () => {
     ]);
   });
 
+  it('fills a page beyond a run of members without access', async () => {
+    const {api, level} = await enrollInFebruary('d20');
+    for (const lastName of ['Abara', 'Brandt', 'Chen', 'Diaz']) {
+      await createCard(api, {
+        lastName,
+        state: 'suspended',
+        accessLevelIds: [level.id],
+      });
+    }
+
+    const {body} = await api.get('/access-points/d20/cardholders?limit=1');
+
+    expect(body).toMatchObject({
+      items: [{lastName: 'Marino'}],
+      nextCursor: null,
+    });
+  });
+
   it('searches by name or number', async () => {
     const {api, level} = await enrollInFebruary('d5');
     await createCard(api, {
