@@ -20,6 +20,11 @@ export function getServerLabels(t: TFunction) {
     audit: getAuditLabels(t),
     commandLine: t('audit.commandLine'),
     frequencies: t('reports.frequencies', {returnObjects: true}),
+    rollCall: {
+      title: t('rollCall.title'),
+      limitation: t('rollCall.limitation'),
+      statuses: t('rollCall.statuses', {returnObjects: true}),
+    },
     allAlarms: t('events.filters.allAlarms'),
     summaryFields: {
       eventTypes: t('audit.fields.eventTypes'),

@@ -1,5 +1,6 @@
 import type {SecurityEvent} from '../api/events';
 import type {QueryOf} from '../api/types';
+import {createFullSearchName, matchesSearchName, parseSearch} from '../generated/searchText';
 
 const MIN_ALARM_PRIORITY = 2;
 const PRIORITY_NAMES = ['low', 'medium', 'high', 'critical'] as const;
@@ -49,7 +50,7 @@ export function matchesEventFilter(
   event: SecurityEvent,
   filter: EventFilter,
 ): boolean {
-  const {type, sourceType, sourceId, cardId, from, to} = filter;
+  const {type, sourceType, sourceId, cardId, siteId, search, from, to} = filter;
   return (
     (!type || type.includes(event.type)) &&
     (!sourceType ||
@@ -58,11 +59,17 @@ export function matchesEventFilter(
         : event.sourceType === sourceType)) &&
     (!sourceId || event.sourceId === sourceId) &&
     (!cardId || event.cardId === cardId) &&
+    (!siteId || event.siteId === siteId) &&
+    (!search || matchesCardholder(event, search)) &&
     (!from || event.time >= from) &&
     (!to || event.time <= to) &&
     (filter.isAlarm !== 'true' || isAlarm(event)) &&
     (filter.isUnacknowledged !== 'true' || isUnacknowledgedAlarm(event))
   );
+}
+
+function matchesCardholder({cardholderName}: SecurityEvent, search: string): boolean {
+  return matchesSearchName(createFullSearchName(cardholderName ?? ''), parseSearch(search));
 }
 
 /** The server's order: by time, then by numeric id. Negative when `first` is newer. */

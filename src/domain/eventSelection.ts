@@ -24,6 +24,8 @@ export type EventSelection = {
   /** One source, or without `id` all sources of the type. */
   source?: {type: SourceType; id?: string; name?: string};
   timeRange?: DateRangePreset | CustomRange;
+  /** Part of a cardholder's name, as typed. */
+  search?: string;
 };
 
 export const EMPTY_RANGE: CustomRange = {

@@ -117,6 +117,13 @@ export function createFormatter({
       : formatDate(date);
   }
 
+  /** "Today · Monday", "Yesterday · Sunday" or "Saturday · 9 Jan 2027" */
+  function formatDayHeading(date: string, today: string): string {
+    const day = formatDay(date, today);
+    const weekday = formatDatePattern(date, 'EEEE');
+    return day === formatDate(date) ? `${weekday} · ${day}` : `${day} · ${weekday}`;
+  }
+
   /** "09:41" today, otherwise "11 Jan 2027, 09:41" */
   function formatTimeAndDate(instant: Instant): string {
     const date = getLocalDate(instant);
@@ -151,6 +158,7 @@ export function createFormatter({
     formatShortDate,
     formatDateRange,
     formatDay,
+    formatDayHeading,
     formatTimeAndDate,
     formatRecentTime,
   };

@@ -15,6 +15,7 @@ import {CardEditorScreen} from '../screens/cards/CardEditorScreen';
 import {CardProfileScreen} from '../screens/cards/CardProfileScreen';
 import {DoorDetailScreen} from '../screens/doors/DoorDetailScreen';
 import {DoorResultsScreen} from '../screens/doors/DoorResultsScreen';
+import {GateScreen} from '../screens/doors/GateScreen';
 import {CabDetailScreen} from '../screens/elevators/CabDetailScreen';
 import {EquipmentDetailScreen} from '../screens/equipment/EquipmentDetailScreen';
 import {EventDetailScreen} from '../screens/events/EventDetailScreen';
@@ -45,6 +46,7 @@ export function renderDetailScreens() {
       <Stack.Screen name="DoorResults" component={DoorResultsScreen} />
       <Stack.Screen name="DoorLocation" component={DoorLocationScreen} />
       <Stack.Screen name="FloorPlanEditor" component={FloorPlanEditorScreen} />
+      <Stack.Screen name="Gate" component={GateScreen} />
       <Stack.Screen name="CabDetail" component={CabDetailScreen} />
       <Stack.Screen name="EquipmentDetail" component={EquipmentDetailScreen} />
       <Stack.Screen name="Lockdown" component={LockdownScreen} />

@@ -24,6 +24,7 @@ export type DetailParamList = {
   DoorLocation: {doorId: string};
   /** Without `floorPlanId`, creates a plan. */
   FloorPlanEditor: {floorPlanId?: string};
+  Gate: {doorId: string};
   CabDetail: {cabId: string};
   EquipmentDetail: {itemId: string};
   Lockdown: {siteId: string};

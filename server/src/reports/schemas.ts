@@ -15,7 +15,7 @@ const MS_PER_DAY = 86_400_000;
 
 const reportTypeSchema = z.enum(REPORT_TYPE_NAMES).meta({id: 'ReportType'});
 
-const reportFormatSchema = z
+export const reportFormatSchema = z
   .enum(['pdf', 'csv', 'xlsx'])
   .meta({id: 'ReportFormat'});
 
@@ -24,7 +24,7 @@ export const reportFrequencySchema = z
   .describe('A week is Monday to Sunday')
   .meta({id: 'ReportFrequency'});
 
-const reportLanguageSchema = z.enum(['en', 'fr', 'es']);
+export const reportLanguageSchema = z.enum(['en', 'fr', 'es']);
 
 const reportFailureSchema = z
   .enum([

@@ -5,6 +5,7 @@ import {
   createTextSchema,
   equipmentIdSchema,
 } from '../common/schemas.js';
+import {reportFormatSchema, reportLanguageSchema} from '../reports/schemas.js';
 
 const DEFAULT_HOUR_COUNT = 12;
 const MAX_HOUR_COUNT = 72;
@@ -139,6 +140,12 @@ export const endRequestSchema = z
   })
   .meta({id: 'RollCallEndRequest'});
 
+export const fileQuerySchema = z.strictObject({
+  format: reportFormatSchema,
+  language: reportLanguageSchema.default('en'),
+});
+
+export type FileQuery = z.output<typeof fileQuerySchema>;
 export type RollCall = z.infer<typeof rollCallSchema>;
 export type RollCallPerson = z.infer<typeof rollCallPersonSchema>;
 export type RollCallChange = z.infer<typeof rollCallChangeSchema>;

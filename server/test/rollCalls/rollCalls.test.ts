@@ -4,6 +4,7 @@ import {PERMISSIONS_BY_ROLE} from '../../src/authorization/permissions.js';
 import type {NewEvent} from '../../src/events/writer.js';
 import type {RollCall} from '../../src/rollCalls/schemas.js';
 import {createCard, createCardNumber, postLoan} from '../cards/fixtures.js';
+import {readCsvRows, readPdfPages} from '../reports/fileReaders.js';
 import {createEvent} from '../support/events.js';
 import {signInOperator} from '../support/operators.js';
 import {connectSocket} from '../support/sockets.js';
@@ -311,5 +312,28 @@ describe('ending a roll call', () => {
       {endedAt: null},
       {id: rollCall.id, endedBy: 'Gus Guard'},
     ]);
+  });
+});
+
+describe('the file of a roll call', () => {
+  async function downloadFile({id}: RollCall, format: string): Promise<Buffer> {
+    const response = await guard.api.get(`/roll-calls/${id}/file`).query({format}).responseType('blob').expect(200);
+    return response.body;
+  }
+
+  it('lists the missing first, and keeps a formula as text', async () => {
+    const rollCall = await startRollCall(api);
+    await putStatus(api, rollCall, await addPerson(api, rollCall, '=1+1'));
+    await addPerson(api, rollCall, 'Zoe Visitor');
+
+    const [, ...rows] = readCsvRows(await downloadFile(rollCall, 'csv'));
+
+    expect(rows.map(row => row.slice(0, 2))).toEqual([['Zoe Visitor', 'Missing'], ["'=1+1", 'Safe']]);
+  });
+
+  it('says that it has only those who badged', async () => {
+    const [page] = await readPdfPages(await downloadFile(await startRollCall(api), 'pdf'));
+
+    expect(page).toContain('Lintel knows only who badged in.');
   });
 });

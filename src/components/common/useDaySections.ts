@@ -8,7 +8,7 @@ import {useServerTime} from '../../hooks/useServerTime';
 export function useDaySections<Item extends {time: string}>(
   items: Item[] | undefined,
 ): ListSection<Item>[] {
-  const {getLocalDate, formatDay} = useFormatter();
+  const {getLocalDate, formatDayHeading} = useFormatter();
   const today = getLocalDate(useServerTime());
 
   return useMemo(
@@ -16,8 +16,8 @@ export function useDaySections<Item extends {time: string}>(
       groupIntoSections(
         items ?? [],
         item => getLocalDate(item.time),
-        item => formatDay(getLocalDate(item.time), today),
+        item => formatDayHeading(getLocalDate(item.time), today),
       ),
-    [items, today, getLocalDate, formatDay],
+    [items, today, getLocalDate, formatDayHeading],
   );
 }

@@ -23,7 +23,7 @@ export function EventBadge({event, size, hasPhoto = true}: Props) {
   ) : (
     <IconBadge
       icon={getEventIcon(event)}
-      tone={getPriorityTone(event.priority)}
+      tone={event.type === 'AccessDenied' ? 'warning' : getPriorityTone(event.priority)}
       size={size}
     />
   );

@@ -8,6 +8,7 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useUnacknowledgedAlarmCount} from '../../queries/dashboard';
 import {Chip, ChipRow, FilterChip} from '../common';
 import {FixedContent} from '../layout';
+import {SiteChip} from '../sites';
 import {SourceFilterSheet} from './SourceFilterSheet';
 import {TimeFilterSheet} from './TimeFilterSheet';
 import {TypeFilterSheet} from './TypeFilterSheet';
@@ -19,9 +20,10 @@ type Props = {
   onChange: (selection: EventSelection) => void;
   /** In the history of one source or card, the installation's alarm count and sources do not apply. */
   scope: EventScope | undefined;
+  hasSiteFilter: boolean;
 };
 
-export function EventFilterBar({selection, onChange, scope}: Props) {
+export function EventFilterBar({selection, onChange, scope, hasSiteFilter}: Props) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const alarmCount = useUnacknowledgedAlarmCount();
@@ -53,7 +55,6 @@ export function EventFilterBar({selection, onChange, scope}: Props) {
             isSelected={!hasSelection(selection)}
             onPress={() => onChange({})}
           />
-
           <Chip
             label={
               alarmCount > 0 && !scope
@@ -68,6 +69,7 @@ export function EventFilterBar({selection, onChange, scope}: Props) {
               })
             }
           />
+          {hasSiteFilter && <SiteChip />}
           {renderFilterChip('type', describeTypes(t, selection))}
           {!scope && renderFilterChip('source', describeSource(t, selection))}
           {renderFilterChip('time', describeTimeRange(t, formatter, selection))}

@@ -17,6 +17,7 @@ import {
   getPriorityTone,
   type OmittedDetail,
 } from './eventPresentation';
+import {getSwipePerson, getSwipeVerdict, isSwipe} from './swipePresentation';
 
 type Props = {
   event: SecurityEvent;
@@ -42,15 +43,30 @@ export const EventRow = memo(
     const {t} = useTranslation();
     const {formatTimeWithSeconds} = useFormatter();
     const isLargeText = useIsLargeText();
-    const tone = getPriorityTone(event.priority);
-    const subtitle = getEventSubtitle(t, event, omittedDetail);
+    const isDenial = event.type === 'AccessDenied';
+    const tone = isDenial ? 'warning' : getPriorityTone(event.priority);
+    // In one person's history, the verdict is what tells the rows apart.
+    const leadsWithPerson = isSwipe(event) && omittedDetail !== 'actor';
+    const subtitle = leadsWithPerson ? (
+      <>
+        <AppText
+          variant={isDenial ? 'labelStrong' : 'secondary'}
+          color={isDenial ? colors.statusWarning : colors.foregroundSecondary}
+        >
+          {getSwipeVerdict(t, event)}
+        </AppText>
+        {omittedDetail !== 'source' && ` · ${event.message}`}
+      </>
+    ) : (
+      getEventSubtitle(t, event, omittedDetail)
+    );
     const content = (
       <>
         <EventBadge event={event} hasPhoto={omittedDetail !== 'actor'} />
         <View style={styles.text}>
           <View style={!isLargeText && styles.titleLine}>
             <AppText variant="bodyStrong" style={!isLargeText && styles.text}>
-              {getEventTitle(t, event)}
+              {leadsWithPerson ? getSwipePerson(t, event) : getEventTitle(t, event)}
             </AppText>
             <AppText
               variant="caption"

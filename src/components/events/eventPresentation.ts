@@ -11,6 +11,7 @@ import type {Formatter} from '../../i18n/formatter';
 import type {Tone} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import type {IconName} from '../icons';
+import {getDenialReason} from './swipePresentation';
 
 export const EVENT_CATEGORIES = [
   'access',
@@ -102,15 +103,13 @@ export function getEventIcon({type}: SecurityEvent): IconName {
 /** "Door forced open" or "Access denied: card expired" */
 export function getEventTitle(
   t: TFunction,
-  {type, denialReason, details}: SecurityEvent,
+  event: SecurityEvent,
   denialKey: 'events.denial' | 'events.detail.denial' = 'events.denial',
 ): string {
-  if (denialReason && denialReason !== 'other') {
-    return t(denialKey, {
-      reason: details?.closureName
-        ? t('events.closedDenial', {name: details.closureName})
-        : t(`events.denialReasons.${denialReason}`),
-    });
+  const {type} = event;
+  const reason = getDenialReason(t, event);
+  if (reason) {
+    return t(denialKey, {reason});
   }
   return isKnownEventType(type) ? t(`events.types.${type}`) : type;
 }

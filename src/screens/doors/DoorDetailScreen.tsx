@@ -5,6 +5,7 @@ import {IconButton, ItemPlaceholder, RowGroup} from '../../components/common';
 import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
 import {RecentEvents} from '../../components/events';
 import {ShowOnPlanRow} from '../../components/floorPlans';
+import {GateLink} from '../../components/gate';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import {DoorPlan} from '../../components/schedules';
 import {DoorCamera} from '../../components/video';
@@ -74,6 +75,7 @@ export function DoorDetailScreen({
         )}
         <DoorPlan door={door} />
         <DoorHoldersLink doorId={doorId} />
+        <GateLink doorId={doorId} />
         <RecentEvents title={door.name} sourceId={doorId} />
         <MuteDoorButton door={door} />
       </ScrollContent>

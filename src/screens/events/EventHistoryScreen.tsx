@@ -58,6 +58,7 @@ export function EventHistoryScreen({
     >
       {laterEvents ? (
         <FilteredEvents
+          ignoresSelectedSite
           scope={scope.sourceId || scope.cardId ? scope : undefined}
           anchor={editedSelection ? undefined : anchor}
           highlightedEventId={anchor?.id}

@@ -1,8 +1,11 @@
 import {createPageSchema} from '../../common/pagination.js';
 import {uuidParamsSchema} from '../../common/schemas.js';
+import {REPORT_FORMATS} from '../../reports/formats.js';
+import {exportRollCall} from '../../rollCalls/fileService.js';
 import {listPeople, listRollCalls} from '../../rollCalls/readService.js';
 import {
   endRequestSchema,
+  fileQuerySchema,
   newPersonSchema,
   peoplePageSchema,
   peopleQuerySchema,
@@ -100,5 +103,20 @@ export const rollCallRoutes = [
     result: rollCallChangeSchema,
     handle: ({actor, context, params, body}) =>
       endRollCall(actor, context, params.id, body.missingCount),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/roll-calls/{id}/file',
+    operationId: 'getRollCallFile',
+    summary: 'Download a running or ended roll call',
+    access: ['rollCall.run'],
+    params: uuidParamsSchema,
+    query: fileQuerySchema,
+    status: 200,
+    rawResultContentTypes: Object.values(REPORT_FORMATS).map(format => format.contentType),
+    async handle({actor, context, params, query, response}) {
+      const file = await exportRollCall(actor, context, params.id, query);
+      response.attachment(file.name).type(file.contentType).send(file.bytes);
+    },
   }),
 ];

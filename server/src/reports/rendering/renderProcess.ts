@@ -1,7 +1,7 @@
-/** Entry of the child process: takes one RenderTask and writes the file to a pipe. */
+/** Entry of the child process: takes one RenderTask or DocumentTask and writes the file to a pipe. */
 import {once} from 'node:events';
 import {Socket} from 'node:net';
-import type {Writable} from 'node:stream';
+import {Readable, type Writable} from 'node:stream';
 import {inspect} from 'node:util';
 import type {ClientBase} from 'pg';
 import {createPool} from '../../db/pool.js';
@@ -15,18 +15,41 @@ import {readRowBatches} from '../rowRepository.js';
 import {TEXT_BY_LANGUAGE} from '../text/index.js';
 import {
   OUTPUT_FILE_DESCRIPTOR,
+  type DocumentTask,
   type RenderResult,
   type RenderTask,
 } from './reportDocument.js';
 import {WRITER_LOADERS} from './writers.js';
 
+function openOutput(): Writable {
+  const output = new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false});
+  // A broken pipe means that the server has died or is ending this process, and exceljs does not listen for it.
+  output.on('error', () => {});
+  return output;
+}
+
+async function renderDocument({
+  document: {rows, ...document},
+  format,
+  language,
+}: DocumentTask): Promise<RenderResult> {
+  const writeReport = await WRITER_LOADERS[format]();
+  await writeReport(
+    {
+      ...document,
+      text: TEXT_BY_LANGUAGE[language],
+      rowBatches: Readable.from(rows.length > 0 ? [rows] : []),
+    },
+    openOutput(),
+  );
+  return {rowCount: rows.length};
+}
+
 async function renderReport(task: RenderTask): Promise<RenderResult> {
   const {type} = task;
   const pool = createPool(task.databaseUrl, createLogger('silent'), 1);
   const client = await pool.connect();
-  const output = new Socket({fd: OUTPUT_FILE_DESCRIPTOR, readable: false});
-  // A broken pipe means that the server has died or is ending this process, and exceljs does not listen for it.
-  output.on('error', () => {});
+  const output = openOutput();
   return {
     rowCount:
       type === 'summary'
@@ -83,8 +106,8 @@ if (!process.connected) {
   process.exit(1);
 }
 
-const [task] = (await once(process, 'message')) as [RenderTask];
-const result = await renderReport(task).catch(
+const [task] = (await once(process, 'message')) as [RenderTask | DocumentTask];
+const result = await ('document' in task ? renderDocument(task) : renderReport(task)).catch(
   (error: unknown): RenderResult => ({errorText: inspect(error)}),
 );
 process.send?.(result, () => process.exit(0));

@@ -24,6 +24,13 @@ export type RenderTask = {
   summary: ReportSummary;
 };
 
+/** The message for a document whose rows the server has read itself. */
+export type DocumentTask = Pick<RenderTask, 'format' | 'language'> & {
+  document: Pick<ReportDocument, 'summary' | 'timeZone' | 'columns'> & {
+    rows: ReportRow[];
+  };
+};
+
 /** The reply, sent after the whole file has been written or rendering has failed. */
 export type RenderResult = {rowCount: number} | {errorText: string};
 

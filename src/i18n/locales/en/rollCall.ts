@@ -114,17 +114,4 @@ export const rollCall = {
       message: 'Each roll call that ends leaves its record here.',
     },
   },
-  file: {
-    status: 'Status',
-    lastDoor: 'Last door',
-    lastEntry: 'Last entry',
-    safeAt: 'Safe since',
-    markedBy: 'Marked by',
-    since: 'Badged since',
-    started: 'Started',
-    ended: 'Ended',
-    running: 'Still running at',
-    note: 'Note',
-    offlineDoors: 'Offline, so swipes may be missing',
-  },
 };

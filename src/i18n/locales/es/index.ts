@@ -37,5 +37,6 @@ export {servers} from './servers';
 export {settings} from './settings';
 export {signIn} from './signIn';
 export {siteAccess} from './siteAccess';
+export {swipes} from './swipes';
 export {time} from './time';
 export {video} from './video';

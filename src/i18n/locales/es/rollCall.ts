@@ -118,17 +118,4 @@ export const rollCall = {
       message: 'Cada recuento que finaliza deja aquí su registro.',
     },
   },
-  file: {
-    status: 'Estado',
-    lastDoor: 'Última puerta',
-    lastEntry: 'Última entrada',
-    safeAt: 'A salvo desde',
-    markedBy: 'Marcado por',
-    since: 'Accesos desde',
-    started: 'Inicio',
-    ended: 'Fin',
-    running: 'Aún en curso el',
-    note: 'Nota',
-    offlineDoors: 'Sin conexión: pueden faltar accesos',
-  },
 };

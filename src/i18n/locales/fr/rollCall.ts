@@ -116,17 +116,4 @@ export const rollCall = {
       message: 'Chaque appel terminé laisse ici son compte rendu.',
     },
   },
-  file: {
-    status: 'État',
-    lastDoor: 'Dernière porte',
-    lastEntry: 'Dernière entrée',
-    safeAt: 'En sécurité depuis',
-    markedBy: 'Pointage par',
-    since: 'Ont badgé depuis',
-    started: 'Début',
-    ended: 'Fin',
-    running: 'Encore en cours le',
-    note: 'Remarque',
-    offlineDoors: 'Hors ligne : des passages peuvent manquer',
-  },
 };

@@ -1,0 +1,51 @@
+import type {ReportLanguage} from '../reports/schemas.js';
+
+const en = {
+  name: 'Name',
+  status: 'Status',
+  lastDoor: 'Last door',
+  lastEntry: 'Last entry',
+  safeAt: 'Marked safe',
+  markedBy: 'Marked by',
+  addedBy: 'Added by',
+  since: 'Badged since',
+  started: 'Started',
+  ended: 'Ended',
+  running: 'Still running at',
+  offlineDoors: 'Offline doors',
+  note: 'Note',
+};
+
+export const FILE_TEXT_BY_LANGUAGE: Record<ReportLanguage, typeof en> = {
+  en,
+  fr: {
+    name: 'Nom',
+    status: 'État',
+    lastDoor: 'Dernière porte',
+    lastEntry: 'Dernière entrée',
+    safeAt: 'Pointage en sécurité',
+    markedBy: 'Pointage par',
+    addedBy: 'Ajout par',
+    since: 'Ont badgé depuis',
+    started: 'Début',
+    ended: 'Fin',
+    running: 'Encore en cours le',
+    offlineDoors: 'Portes hors ligne',
+    note: 'Remarque',
+  },
+  es: {
+    name: 'Nombre',
+    status: 'Estado',
+    lastDoor: 'Última puerta',
+    lastEntry: 'Última entrada',
+    safeAt: 'Marcado a salvo',
+    markedBy: 'Marcado por',
+    addedBy: 'Añadido por',
+    since: 'Accesos desde',
+    started: 'Inicio',
+    ended: 'Fin',
+    running: 'Aún en curso el',
+    offlineDoors: 'Puertas sin conexión',
+    note: 'Nota',
+  },
+};

@@ -1,0 +1,2 @@
+export {GateLink} from './GateLink';
+export {GateView} from './GateView';
