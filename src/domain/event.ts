@@ -1,6 +1,10 @@
 import type {SecurityEvent} from '../api/events';
 import type {QueryOf} from '../api/types';
-import {createFullSearchName, matchesSearchName, parseSearch} from '../generated/searchText';
+import {
+  createFullSearchName,
+  matchesSearchName,
+  parseSearch,
+} from '../generated/searchText';
 
 const MIN_ALARM_PRIORITY = 2;
 const PRIORITY_NAMES = ['low', 'medium', 'high', 'critical'] as const;
@@ -68,8 +72,14 @@ export function matchesEventFilter(
   );
 }
 
-function matchesCardholder({cardholderName}: SecurityEvent, search: string): boolean {
-  return matchesSearchName(createFullSearchName(cardholderName ?? ''), parseSearch(search));
+function matchesCardholder(
+  {cardholderName}: SecurityEvent,
+  search: string,
+): boolean {
+  return matchesSearchName(
+    createFullSearchName(cardholderName ?? ''),
+    parseSearch(search),
+  );
 }
 
 /** The server's order: by time, then by numeric id. Negative when `first` is newer. */

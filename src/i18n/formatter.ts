@@ -121,7 +121,9 @@ export function createFormatter({
   function formatDayHeading(date: string, today: string): string {
     const day = formatDay(date, today);
     const weekday = formatDatePattern(date, 'EEEE');
-    return day === formatDate(date) ? `${weekday} · ${day}` : `${day} · ${weekday}`;
+    return day === formatDate(date)
+      ? `${weekday} · ${day}`
+      : `${day} · ${weekday}`;
   }
 
   /** "09:41" today, otherwise "11 Jan 2027, 09:41" */

@@ -13,7 +13,7 @@ test('a guard learns from a denied event why the card did not open the door', as
   await simulator.post('/swipes', {data: {doorId: 'd12', cardNumber: '1001'}});
   await app.signIn('guard');
   await app.openArea('Events');
-  await app.getButton(/^Access denied.*Mei Lin/).click();
+  await app.getButton(/^Mei Lin.*Denied/).click();
 
   await app.getButton(/^Why was it denied/).click();
 

@@ -90,7 +90,7 @@ test("an unknown card's event enrolls its number", async ({app, simulator}) => {
   });
   await app.signIn();
   await app.openArea('Events');
-  await app.getButton(/^Access denied/).click();
+  await app.getButton(/^Card 7700123.*Denied/).click();
 
   await app.getButton(/^Enroll this card/).click();
 

@@ -103,7 +103,7 @@ test(
     await app.openArea('Events');
     await page.getByTestId('event-list').hover();
     await page.mouse.wheel(0, 400);
-    await expect(app.getText('Today')).not.toBeInViewport();
+    await expect(app.getText(/^Today · /)).not.toBeInViewport();
 
     await reportEvent(simulator, 'ExitRequested');
 

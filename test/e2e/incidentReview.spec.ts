@@ -12,7 +12,7 @@ test(
     await app.getButton(/^Door forced open.*“Nobody found”/).click();
     await expect(app.getButton(/^Door closed/)).toBeVisible();
     await app.getButton(/^What happened elsewhere/).click();
-    const denialRow = app.getButton(/Access denied.*Loading dock · Mei Lin/);
+    const denialRow = app.getButton(/^Mei Lin.*Denied.*Loading dock/);
     await expect(denialRow).toBeInViewport();
     await denialRow.click();
     await app.getButton(/^Where else this card was used/).click();
@@ -30,7 +30,7 @@ test('a manager reports on a card from one of its events', async ({
   await app.getButton(/^No unacknowledged alarms/).click();
   await app.getButton(/^Door forced open.*“Nobody found”/).click();
   await app
-    .getButton(/^Access denied/)
+    .getButton(/^Mei Lin.*Denied/)
     .last()
     .click();
   await app.getButton(/^Where else this card was used/).click();

@@ -220,7 +220,7 @@ describe('access check', () => {
     });
     await renderSignedInApp({server, session: {permissions: ['events.view']}});
     await openArea('Events');
-    await pressButton(/^Access denied/);
+    await pressButton(/Denied/);
 
     await pressButton(/^Why was it denied/);
 

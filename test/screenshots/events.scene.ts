@@ -17,7 +17,7 @@ test('events', async ({app, page, context, simulator, api}) => {
   await captureScreenshot(page, 'events');
 
   await app
-    .getButton(/^Access denied/)
+    .getButton(/Denied, /)
     .first()
     .click();
   await captureScreenshot(page, 'event-detail-denied');
@@ -59,7 +59,7 @@ test('events', async ({app, page, context, simulator, api}) => {
 
   await page.getByTestId('event-list').hover();
   await page.mouse.wheel(0, 900);
-  await expect(app.getText('Today')).not.toBeInViewport();
+  await expect(app.getText(/^Today · /)).not.toBeInViewport();
   await simulator.post('/events', {
     data: {type: 'ExitRequested', sourceId: 'd12'},
   });
@@ -90,7 +90,7 @@ test('incident review', async ({app, page, simulator, api}) => {
   await app.getButton(/^What happened elsewhere/).click();
   await captureScreenshot(page, 'event-history-site');
 
-  await app.getButton(/Loading dock · Mei Lin/).click();
+  await app.getButton(/^Mei Lin.*Loading dock/).click();
   await app.getButton(/^Where else this card was used/).click();
   await captureScreenshot(page, 'event-history-card');
 });

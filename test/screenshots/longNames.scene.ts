@@ -63,7 +63,7 @@ test('long names of cabs, partitions, cameras and people', async ({
   await captureScreenshot(page, 'long-events');
 
   await app
-    .getButton(/^Access granted/)
+    .getButton(/Granted/)
     .first()
     .click();
   await captureScreenshot(page, 'long-event-detail');

@@ -8,6 +8,7 @@ import {seedCalendar} from './calendar.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
 import {seedLevelsAndCards, seedPortraits} from './cards.js';
 import {seedColleagues} from './colleagues.js';
+import {seedFireDrill} from './fireDrill.js';
 import {seedFloorPlans} from './floorPlans/seedFloorPlans.js';
 import {seedIncidents} from './incidents.js';
 import {getSeedOperator} from './operators.js';
@@ -50,6 +51,8 @@ export async function seedDemoData(
     simulator,
   );
   await updateCardUsage(database);
+  const guard = await getSeedOperator(database, 'guard');
+  await seedFireDrill(database, guard.displayName, today);
   await seedColleagues(context);
   await seedAlertRules(context);
   await database.query('ANALYZE');

@@ -5,7 +5,11 @@ import {TEXT_BY_LANGUAGE} from '../reports/text/index.js';
 import {FILE_TEXT_BY_LANGUAGE} from './fileText.js';
 import type {RollCall, RollCallPerson} from './schemas.js';
 
-const STATUS_ORDER: RollCallPerson['status'][] = ['reentered', 'missing', 'safe'];
+const STATUS_ORDER: RollCallPerson['status'][] = [
+  'reentered',
+  'missing',
+  'safe',
+];
 
 /** Lists the missing first. The counts come from `people`, so that they agree with the rows. */
 export function createFileDocument(
@@ -40,7 +44,10 @@ export function createFileDocument(
         },
         endedAt === null
           ? {label: text.running, value: formatTime(new Date().toISOString())}
-          : {label: text.ended, value: `${formatTime(endedAt)} · ${rollCall.endedBy}`},
+          : {
+              label: text.ended,
+              value: `${formatTime(endedAt)} · ${rollCall.endedBy}`,
+            },
         ...(offlineDoorNames.length > 0
           ? [{label: text.offlineDoors, value: offlineDoorNames.join(', ')}]
           : []),
@@ -59,7 +66,8 @@ export function createFileDocument(
     rows: people
       .toSorted(
         (first, second) =>
-          STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
+          STATUS_ORDER.indexOf(first.status) -
+            STATUS_ORDER.indexOf(second.status) ||
           compare(first.name ?? '', second.name ?? ''),
       )
       .map(person => [

@@ -317,7 +317,11 @@ describe('ending a roll call', () => {
 
 describe('the file of a roll call', () => {
   async function downloadFile({id}: RollCall, format: string): Promise<Buffer> {
-    const response = await guard.api.get(`/roll-calls/${id}/file`).query({format}).responseType('blob').expect(200);
+    const response = await guard.api
+      .get(`/roll-calls/${id}/file`)
+      .query({format})
+      .responseType('blob')
+      .expect(200);
     return response.body;
   }
 
@@ -328,11 +332,16 @@ describe('the file of a roll call', () => {
 
     const [, ...rows] = readCsvRows(await downloadFile(rollCall, 'csv'));
 
-    expect(rows.map(row => row.slice(0, 2))).toEqual([['Zoe Visitor', 'Missing'], ["'=1+1", 'Safe']]);
+    expect(rows.map(row => row.slice(0, 2))).toEqual([
+      ['Zoe Visitor', 'Missing'],
+      ["'=1+1", 'Safe'],
+    ]);
   });
 
   it('says that it has only those who badged', async () => {
-    const [page] = await readPdfPages(await downloadFile(await startRollCall(api), 'pdf'));
+    const [page] = await readPdfPages(
+      await downloadFile(await startRollCall(api), 'pdf'),
+    );
 
     expect(page).toContain('Lintel knows only who badged in.');
   });

@@ -23,7 +23,11 @@ export function EventBadge({event, size, hasPhoto = true}: Props) {
   ) : (
     <IconBadge
       icon={getEventIcon(event)}
-      tone={event.type === 'AccessDenied' ? 'warning' : getPriorityTone(event.priority)}
+      tone={
+        event.type === 'AccessDenied'
+          ? 'warning'
+          : getPriorityTone(event.priority)
+      }
       size={size}
     />
   );

@@ -23,7 +23,12 @@ type Props = {
   hasSiteFilter: boolean;
 };
 
-export function EventFilterBar({selection, onChange, scope, hasSiteFilter}: Props) {
+export function EventFilterBar({
+  selection,
+  onChange,
+  scope,
+  hasSiteFilter,
+}: Props) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const alarmCount = useUnacknowledgedAlarmCount();

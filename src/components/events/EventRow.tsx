@@ -17,7 +17,11 @@ import {
   getPriorityTone,
   type OmittedDetail,
 } from './eventPresentation';
-import {getSwipePerson, getSwipeVerdict, isSwipe} from './swipePresentation';
+import {
+  getSwipePerson,
+  getSwipeVerdict,
+  isCardSwipe,
+} from './swipePresentation';
 
 type Props = {
   event: SecurityEvent;
@@ -46,7 +50,7 @@ export const EventRow = memo(
     const isDenial = event.type === 'AccessDenied';
     const tone = isDenial ? 'warning' : getPriorityTone(event.priority);
     // In one person's history, the verdict is what tells the rows apart.
-    const leadsWithPerson = isSwipe(event) && omittedDetail !== 'actor';
+    const leadsWithPerson = isCardSwipe(event) && omittedDetail !== 'actor';
     const subtitle = leadsWithPerson ? (
       <>
         <AppText
@@ -66,7 +70,9 @@ export const EventRow = memo(
         <View style={styles.text}>
           <View style={!isLargeText && styles.titleLine}>
             <AppText variant="bodyStrong" style={!isLargeText && styles.text}>
-              {leadsWithPerson ? getSwipePerson(t, event) : getEventTitle(t, event)}
+              {leadsWithPerson
+                ? getSwipePerson(t, event)
+                : getEventTitle(t, event)}
             </AppText>
             <AppText
               variant="caption"

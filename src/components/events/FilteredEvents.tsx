@@ -51,7 +51,9 @@ export function FilteredEvents({
   const settledSearch = useDebouncedValue(search.trim());
   // No site hides an alarm, and one source has its own site.
   const hasSiteFilter =
-    !ignoresSelectedSite && !selection.isUnacknowledged && !selection.source?.id;
+    !ignoresSelectedSite &&
+    !selection.isUnacknowledged &&
+    !selection.source?.id;
   const today = useFormatter().getLocalDate(useServerTime());
   const filter = {
     ...convertSelectionToFilter(selection, today, timeZone),
@@ -71,7 +73,11 @@ export function FilteredEvents({
             label={t('swipes.search')}
             value={search}
             onChangeText={text =>
-              onChangeSelection({...selection, search: text, isUnacknowledged: false})
+              onChangeSelection({
+                ...selection,
+                search: text,
+                isUnacknowledged: false,
+              })
             }
           />
         </FixedContent>
@@ -80,7 +86,9 @@ export function FilteredEvents({
         selection={selection}
         hasSiteFilter={hasSiteFilter}
         onChange={next =>
-          onChangeSelection(next.isUnacknowledged ? {...next, search: undefined} : next)
+          onChangeSelection(
+            next.isUnacknowledged ? {...next, search: undefined} : next,
+          )
         }
         scope={scope}
       />

@@ -1,8 +1,10 @@
 import type {TFunction} from 'i18next';
 import type {SecurityEvent} from '../../api/events';
 
-export function isSwipe({type}: SecurityEvent): boolean {
-  return type === 'AccessGranted' || type === 'AccessDenied';
+export function isCardSwipe({type, cardNumber}: SecurityEvent): boolean {
+  return (
+    cardNumber !== null && (type === 'AccessGranted' || type === 'AccessDenied')
+  );
 }
 
 /** The cardholder, or the number of a card that has none. */

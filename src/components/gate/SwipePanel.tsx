@@ -62,12 +62,20 @@ export function SwipePanel({swipe, isCurrent}: Props) {
           {person}
         </AppText>
         <View style={styles.verdict}>
-          <Icon name={isGranted ? 'checkCircle' : 'denied'} size={24} color={color} />
+          <Icon
+            name={isGranted ? 'checkCircle' : 'denied'}
+            size={24}
+            color={color}
+          />
           <AppText variant="heading" color={color} style={styles.verdictText}>
             {verdict}
           </AppText>
         </View>
-        <AppText variant="secondary" color={colors.foregroundSecondary} isTabular>
+        <AppText
+          variant="secondary"
+          color={colors.foregroundSecondary}
+          isTabular
+        >
           {swipe.details?.controllerTime
             ? t('events.notes.wrongClock')
             : formatTimeWithSeconds(swipe.time)}
@@ -122,7 +130,17 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceActive,
   },
   dimmed: {opacity: DISABLED_OPACITY},
-  text: {flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: spacing.xs},
-  verdict: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  text: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  verdict: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   verdictText: {flexShrink: 1},
 });

@@ -23,7 +23,7 @@ describe('the audit trail', () => {
   it("shows who did what, at the site's time", async () => {
     await openAuditTrail();
 
-    expect(screen.getByText('Today')).toBeOnTheScreen();
+    expect(screen.getByText('Today · Friday')).toBeOnTheScreen();
     expect(
       screen.getByRole('button', {name: 'Card changed'}),
     ).toHaveTextContent(/09:30:15.*Mei Lin.*by Inès Moreau/);

@@ -108,7 +108,7 @@ describe('Event detail', () => {
         eventLog.addEvent(DENIAL);
       },
     });
-    await pressButton(/Access denied/);
+    await pressButton(/Denied/);
 
     await pressButton(/^Front lobby/);
 
@@ -121,7 +121,7 @@ describe('Event detail', () => {
     const {server} = await openEvents({
       seedEvents: log => log.addEvent(DENIAL),
     });
-    await pressButton(/Access denied/);
+    await pressButton(/Denied/);
 
     await pressButton(/^Tomás Rivera/);
 
@@ -134,7 +134,7 @@ describe('Event detail', () => {
       session: {permissions: ['events.view']},
     });
 
-    await pressButton(/Access denied/);
+    await pressButton(/Denied/);
 
     expect(screen.getByText('Card 1001')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: /Card 1001/})).toBeNull();
@@ -145,7 +145,7 @@ describe('Event detail', () => {
     const {server} = await openEvents({
       seedEvents: eventLog => eventLog.addEvent({...DENIAL, time}),
     });
-    await pressButton(/Access denied/);
+    await pressButton(/Denied/);
 
     await pressButton(/^Why was it denied/);
 

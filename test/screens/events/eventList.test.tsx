@@ -33,12 +33,12 @@ describe('Events list', () => {
       },
     });
 
-    expect(listRowTexts(/^(Today|Yesterday|.* 2027|\d\d:\d\d:\d\d)$/)).toEqual([
-      'Today',
+    expect(listRowTexts(/^(.*day · .*|\d\d:\d\d:\d\d)$/)).toEqual([
+      'Today · Monday',
       '00:30:00',
-      'Yesterday',
+      'Yesterday · Sunday',
       '23:30:00',
-      '8 Jan 2027',
+      'Friday · 8 Jan 2027',
       '13:00:00',
     ]);
   });
@@ -49,10 +49,10 @@ describe('Events list', () => {
 
     await advanceTime(60_000);
 
-    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+    expect(screen.getByText('Yesterday · Monday')).toBeOnTheScreen();
   });
 
-  it('shows the cardholder and the reason of a denial', async () => {
+  it('leads a denial with the cardholder, followed by its reason', async () => {
     await openEvents({
       seedEvents: eventLog =>
         eventLog.addEvent({
@@ -63,8 +63,9 @@ describe('Events list', () => {
         }),
     });
 
-    expect(screen.getByText('Access denied: card expired')).toBeOnTheScreen();
-    expect(screen.getByText('Front lobby · Tomás Rivera')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: /Tomás Rivera/}),
+    ).toHaveTextContent(/^Tomás Rivera.*Denied, card expired · Front lobby$/);
   });
 
   it('shows a live event at the top', async () => {

@@ -188,7 +188,7 @@ describe('Investigation of an event', () => {
       },
       session: {permissions: ['events.view']},
     });
-    await pressButton(/Access denied/);
+    await pressButton(/Denied/);
 
     await pressButton(/^Where else this card was used/);
 
@@ -288,7 +288,7 @@ describe('Report about an event', () => {
       seedEvents: eventLog =>
         eventLog.addEvent({...CARD, time: '2027-01-09T22:00:00.000Z'}),
     });
-    await pressButton(/Access granted/);
+    await pressButton(/Granted/);
     await pressButton(/^Where else this card was used/);
 
     await pressButton('Send a report');
@@ -303,7 +303,7 @@ describe('Report about an event', () => {
     const {server} = await openEvents({
       seedEvents: eventLog => eventLog.addEvent(CARD),
     });
-    await pressButton(/Access granted/);
+    await pressButton(/Granted/);
     await pressButton(/^Where else this card was used/);
 
     await pressButton('Send a report');

@@ -113,7 +113,9 @@ export const rollCallRoutes = [
     params: uuidParamsSchema,
     query: fileQuerySchema,
     status: 200,
-    rawResultContentTypes: Object.values(REPORT_FORMATS).map(format => format.contentType),
+    rawResultContentTypes: Object.values(REPORT_FORMATS).map(
+      format => format.contentType,
+    ),
     async handle({actor, context, params, query, response}) {
       const file = await exportRollCall(actor, context, params.id, query);
       response.attachment(file.name).type(file.contentType).send(file.bytes);

@@ -107,7 +107,7 @@ if (!process.connected) {
 }
 
 const [task] = (await once(process, 'message')) as [RenderTask | DocumentTask];
-const result = await ('document' in task ? renderDocument(task) : renderReport(task)).catch(
-  (error: unknown): RenderResult => ({errorText: inspect(error)}),
-);
+const result = await (
+  'document' in task ? renderDocument(task) : renderReport(task)
+).catch((error: unknown): RenderResult => ({errorText: inspect(error)}));
 process.send?.(result, () => process.exit(0));

@@ -37,10 +37,14 @@ export async function renderReportFile(
   };
   // An interrupted attempt leaves chunks behind.
   await deleteReportFile(database, job.id);
- const [rowCount, byteCount] = await runRenderProcess(task, output => writeReportFile(database, job.id, output), signal);
-    await markReportFileComplete(database, job.id, {
-      rowCount,
-      byteCount,
-      expiresAt: new Date(Date.now() + FILE_RETENTION_MS),
-    });
+  const [rowCount, byteCount] = await runRenderProcess(
+    task,
+    output => writeReportFile(database, job.id, output),
+    signal,
+  );
+  await markReportFileComplete(database, job.id, {
+    rowCount,
+    byteCount,
+    expiresAt: new Date(Date.now() + FILE_RETENTION_MS),
+  });
 }

@@ -49,7 +49,11 @@ export const ROLL_CALL_CASES: Record<string, RouteCase> = {
       return api => putStatus(api, rollCall, personId);
     },
   },
-  getRollCallFile: refusesRequest(({id}) => api => api.get(`/roll-calls/${id}/file?format=csv`)),
+  getRollCallFile: refusesRequest(
+    ({id}) =>
+      api =>
+        api.get(`/roll-calls/${id}/file?format=csv`),
+  ),
   endRollCall: refusesRequest(
     ({id}) =>
       api =>
