@@ -24,7 +24,7 @@ const LAYERS = [
   ],
   ['accessChecks', 'cardImports', 'reports', 'dashboard'],
   ['alerts', 'rollCalls'],
-  ['realtime', 'pruning'],
+  ['realtime', 'pruning', 'erasure'],
   ['api', 'cli'],
 ];
 

@@ -182,7 +182,7 @@ export async function startServer(
     await startReportSchedules({...baseContext, reportQueue}, jobs);
     await startUsageTracking(database, jobs);
     await startNameIndex(database, jobs);
-    await startPruning(database, jobs);
+    await startPruning(baseContext, jobs);
 
     // Started last, so that a shutdown secures the doors before it waits for other workers.
     equipment = await startEquipmentSupervisor({

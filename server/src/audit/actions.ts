@@ -39,6 +39,7 @@ export const AREA_BY_AUDIT_ACTION = {
   createCard: 'cards',
   updateCard: 'cards',
   deleteCard: 'cards',
+  eraseCardholder: 'cards',
   replaceCard: 'cards',
   reportCardFound: 'cards',
   lendSpare: 'cards',

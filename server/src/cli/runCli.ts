@@ -1,5 +1,6 @@
 import {PERMISSIONS_BY_ROLE} from '../authorization/permissions.js';
 import {StartupError} from '../runtime/startupError.js';
+import {cardholderCommands} from './cardholderCommands.js';
 import type {CliContext} from './command.js';
 import {controllerCommands} from './controllerCommands.js';
 import {migrateCommand} from './database.js';
@@ -9,6 +10,7 @@ import {siteCommands} from './siteCommands.js';
 const commands = [
   migrateCommand,
   ...operatorCommands,
+  ...cardholderCommands,
   ...siteCommands,
   ...controllerCommands,
 ];

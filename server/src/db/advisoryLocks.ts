@@ -5,7 +5,7 @@ import {
 } from '../concurrency/serialQueue.js';
 import {getOnlyRow, runInTransaction, type Queryable} from './pool.js';
 
-/** Keys of every PostgreSQL advisory lock that the server takes. Only `bulkCardWriter` is held while taking another, `cardWriter`. */
+/** Keys of every PostgreSQL advisory lock that the server takes. Whoever holds several takes them in this order: `bulkCardWriter`, `cardWriter`, `rollCallWriter`, `eventWriter`. */
 export const ADVISORY_LOCK_KEYS = {
   instance: 7_604_001,
   eventWriter: 7_604_002,

@@ -196,7 +196,8 @@ export async function findLatestChangeSequence(
   return getOnlyRow(
     await database.query<{changeSequence: number}>({
       name: 'findLatestChangeSequence',
-      text: 'SELECT coalesce(max(change_sequence), 0)::float8 AS "changeSequence" FROM events',
+      text: `SELECT greatest((SELECT max(change_sequence) FROM events), max_deleted_sequence)::float8 AS "changeSequence"
+        FROM event_retention`,
     }),
   ).changeSequence;
 }

@@ -1,4 +1,5 @@
 import type {Queryable} from '../db/pool.js';
+import {findEventsRetainedFrom} from '../events/retentionRepository.js';
 import {getCoveredPeriod, type Period} from '../history/coveredPeriod.js';
 import {findHistoryStart} from '../history/repository.js';
 import {REPORT_TYPES} from '../sharedRules/reportTypes.js';
@@ -25,6 +26,6 @@ async function findRecordsStart(
     case 'access':
       return findHistoryStart(database, 'grants');
     case 'time':
-      return null;
+      return type === 'auditTrail' ? null : findEventsRetainedFrom(database);
   }
 }

@@ -169,3 +169,15 @@ export async function findUnfinishedReportJobIds(
   );
   return rows.map(row => row.id);
 }
+
+/** True while a job whose period starts before `date` has yet to read its rows. */
+export async function hasUnrenderedJobBefore(
+  database: Queryable,
+  date: string,
+): Promise<boolean> {
+  const {rows} = await database.query(
+    `SELECT FROM report_jobs WHERE ${IS_UNFINISHED} AND file_byte_count IS NULL AND from_date < $1 LIMIT 1`,
+    [date],
+  );
+  return rows.length > 0;
+}

@@ -84,3 +84,10 @@ function convertRowToRollCall(row: RollCallRow): RollCall {
     endedAt: row.endedAt?.toISOString() ?? null,
   };
 }
+
+export async function deleteRollCallsEndedBefore(
+  database: Queryable,
+  time: Date,
+): Promise<void> {
+  await database.query('DELETE FROM roll_calls WHERE ended_at < $1', [time]);
+}

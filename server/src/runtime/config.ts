@@ -52,6 +52,7 @@ const environmentSchema = z.object({
   MAIL_RETRY_DELAY_SECONDS: createNumberVariableSchema(z.int().min(0)).default(
     30,
   ),
+  EVENT_RETENTION_DAYS: createNumberVariableSchema(z.int().min(1).max(36_500)).optional(),
   LICENSE_SEAT_COUNT: createNumberVariableSchema(z.int().positive()).optional(),
   SIGN_IN_FAILURES_PER_MINUTE: createNumberVariableSchema(
     z.int().positive(),
@@ -127,6 +128,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv) {
       senderAddress: variables.MAIL_FROM,
       retryDelaySeconds: variables.MAIL_RETRY_DELAY_SECONDS,
     },
+    eventRetentionDayCount: variables.EVENT_RETENTION_DAYS,
     licenseSeatCount: variables.LICENSE_SEAT_COUNT ?? Infinity,
     signInFailuresPerMinute: variables.SIGN_IN_FAILURES_PER_MINUTE,
   };

@@ -104,6 +104,7 @@ export const audit = {
     createCard: 'Card created',
     updateCard: 'Card changed',
     deleteCard: 'Card deleted',
+    eraseCardholder: 'Cardholder erased',
     replaceCard: 'Card replaced',
     reportCardFound: 'Card found',
     lendSpare: 'Spare badge lent',

@@ -105,6 +105,7 @@ export const audit = {
     createCard: 'Tarjeta creada',
     updateCard: 'Tarjeta modificada',
     deleteCard: 'Tarjeta eliminada',
+    eraseCardholder: 'Titular borrado',
     replaceCard: 'Tarjeta sustituida',
     reportCardFound: 'Tarjeta encontrada',
     lendSpare: 'Tarjeta de repuesto prestada',

@@ -106,6 +106,7 @@ export const audit = {
     createCard: 'Badge créé',
     updateCard: 'Badge modifié',
     deleteCard: 'Badge supprimé',
+    eraseCardholder: 'Titulaire effacé',
     replaceCard: 'Badge remplacé',
     reportCardFound: 'Badge retrouvé',
     lendSpare: 'Badge de prêt remis',
