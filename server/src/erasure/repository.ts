@@ -95,13 +95,12 @@ export async function eraseReports(
   transaction: Queryable,
   {cardId, erasedName}: ErasureTarget,
 ): Promise<number> {
-  for (const tableName of ['report_jobs', 'report_schedules']) {
-    await transaction.query(
-      `UPDATE ${tableName} SET scope = jsonb_set(scope, '{cardholder, name}', to_jsonb($2::text))
-       WHERE scope -> 'cardholder' ->> 'cardId' = $1`,
-      [cardId, erasedName],
-    );
-  }
+  await transaction.query(
+    `WITH schedules AS (DELETE FROM report_schedules WHERE scope -> 'cardholder' ->> 'cardId' = $1)
+     UPDATE report_jobs SET scope = jsonb_set(scope, '{cardholder, name}', to_jsonb($2::text))
+     WHERE scope -> 'cardholder' ->> 'cardId' = $1`,
+    [cardId, erasedName],
+  );
   const {rowCount} = await transaction.query(
     `WITH chunks AS (
        DELETE FROM report_file_chunks USING report_jobs

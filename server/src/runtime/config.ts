@@ -52,7 +52,9 @@ const environmentSchema = z.object({
   MAIL_RETRY_DELAY_SECONDS: createNumberVariableSchema(z.int().min(0)).default(
     30,
   ),
-  EVENT_RETENTION_DAYS: createNumberVariableSchema(z.int().min(1).max(36_500)).optional(),
+  EVENT_RETENTION_DAYS: createNumberVariableSchema(
+    z.int().min(1).max(36_500),
+  ).optional(),
   LICENSE_SEAT_COUNT: createNumberVariableSchema(z.int().positive()).optional(),
   SIGN_IN_FAILURES_PER_MINUTE: createNumberVariableSchema(
     z.int().positive(),

@@ -74,7 +74,10 @@ async function findTablesMatching(pattern: string): Promise<string[]> {
 /** Takes a card through everything that stores its holder's name, and deletes it. */
 async function createDepartedHolder() {
   const level = await createLevel(api);
-  const firstVersion = await createCard(api, {...HOLDER, accessLevelIds: [level.id]});
+  const firstVersion = await createCard(api, {
+    ...HOLDER,
+    accessLevelIds: [level.id],
+  });
   const {id: cardId, number: lostNumber} = firstVersion;
   const readCard = () => getCard(api, cardId);
   await storeEvent(server, {type: 'AccessGranted', cardNumber: lostNumber});
@@ -119,9 +122,18 @@ async function createDepartedHolder() {
   const today = new Date().toISOString().slice(0, 10);
   const job = await runReport(api, {cardId, from: today, to: today});
   await getReportFile(api, job).expect(200);
-  const definition = {type: 'doorEvents', cardId, format: 'csv', frequency: 'monthly', recipients: ['ops@example.com']};
+  const definition = {
+    type: 'doorEvents',
+    cardId,
+    format: 'csv',
+    frequency: 'monthly',
+    recipients: ['ops@example.com'],
+  };
   await api.post('/report-schedules').send(definition).expect(201);
-  const {body: schedule} = await api.post('/report-schedules').send({...definition, frequency: 'weekly'}).expect(201);
+  const {body: schedule} = await api
+    .post('/report-schedules')
+    .send({...definition, frequency: 'weekly'})
+    .expect(201);
   await api.delete(`/report-schedules/${schedule.id}`).expect(204);
 
   await server.simulator.setControllerOnline('c3', false);
@@ -224,7 +236,9 @@ describe('cardholder erase', () => {
   it('refuses a card that is not deleted', async () => {
     const card = await createCard(api);
 
-    const {errorMessage} = await runCommand(`cardholder erase ${card.id} --yes`);
+    const {errorMessage} = await runCommand(
+      `cardholder erase ${card.id} --yes`,
+    );
 
     expect(errorMessage).toContain('No deleted card');
     await expect(

@@ -15,7 +15,7 @@ import {
   TONE_BY_STATE,
 } from './presentation';
 
-const MAX_NAME_COUNT = 2;
+const MAX_NAME_COUNT = 1;
 
 export const EquipmentRow = memo(({item}: {item: EquipmentItem}) => {
   const {t} = useTranslation();
