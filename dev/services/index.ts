@@ -31,6 +31,7 @@ export function createPreviewServices(): Services {
     consumeSystemActivityLaunch: () => false,
     systemActivity: {isOpen: () => false, subscribe: () => () => {}},
     keepScreenAwake: () => () => {},
+    haptics: {playResult: result => console.info(`Haptic feedback: ${result}`)},
     connectivity,
     deviceInfo: {
       appVersion: version,

@@ -11,6 +11,7 @@ import {AndroidDatePicker, IosDatePicker} from './DatePicker';
 import {isDeviceCompromised, readDeviceInfo} from './deviceInfo';
 import {documentPicker} from './documentPicker';
 import {createFileExporter} from './fileExporter';
+import {haptics} from './haptics';
 import {createLocalNotifications} from './localNotifications';
 import {photos} from './photos';
 import {keepScreenAwake} from './screenWakeLock';
@@ -36,6 +37,7 @@ export function createNativeServices(): Services {
     consumeSystemActivityLaunch,
     systemActivity,
     keepScreenAwake,
+    haptics,
     connectivity: createConnectivity(),
     deviceInfo: readDeviceInfo(),
     photos,

@@ -19,6 +19,7 @@ import {
   type CardPolicy,
   type Lockdown,
 } from '../domain/lockdowns';
+import {useServices} from '../services/services';
 import {useApi, useIsPermitted} from '../session/sessionScope';
 import {useToastStore} from '../stores';
 import {useDoors, useElevatorCabs} from './equipment';
@@ -73,6 +74,7 @@ export function useStartLockdown() {
   const api = useApi();
   const queryClient = useQueryClient();
   const {t} = useTranslation();
+  const {haptics} = useServices();
   const showToast = useToastStore(state => state.showToast);
   return useMutation({
     async mutationFn({sites, cardPolicy}: StartVariables) {
@@ -91,6 +93,7 @@ export function useStartLockdown() {
           t('lockdown.notConfirmed', {sites: failedSiteNames.join(', ')}),
           'critical',
         );
+        haptics.playResult('error');
       }
       return Promise.all(requests);
     },

@@ -2,13 +2,17 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {countResults, listResultUpdates} from '../domain/commands';
 import {summarizeCommand} from '../i18n/commandText';
+import {useServices} from '../services/services';
 import {useSessionScope} from '../session/sessionScope';
 import {useToastStore} from '../stores';
 
-/** Records the results of commands, and shows a toast for each command that has no pending target. */
+const HAPTIC_RESULT_BY_TONE = {secure: 'success', warning: 'warning', critical: 'error'} as const;
+
+/** Records the results of commands, with a toast and haptic feedback for each command that has no pending target. */
 export function useLiveCommands(): void {
   const {t} = useTranslation();
   const {connection, commandsStore} = useSessionScope();
+  const {haptics} = useServices();
   const showToast = useToastStore(state => state.showToast);
 
   useEffect(
@@ -34,9 +38,10 @@ export function useLiveCommands(): void {
           ) {
             const {message, tone} = summarizeCommand(t, command);
             showToast(message, tone);
+            haptics.playResult(HAPTIC_RESULT_BY_TONE[tone]);
           }
         }
       }),
-    [commandsStore, showToast, t],
+    [commandsStore, haptics, showToast, t],
   );
 }

@@ -9,6 +9,7 @@ import type {
 } from './device';
 import type {DocumentPicker} from './documentPicker';
 import type {FileExporter} from './fileExporter';
+import type {Haptics} from './haptics';
 import type {LocalNotifications} from './notifications';
 import type {PhotoService} from './photos';
 import type {PushService} from './push';
@@ -32,6 +33,7 @@ export type Services = {
   systemActivity: SystemActivity;
   /** Suspends the screen's automatic lock. Returns a function that resumes it. */
   keepScreenAwake: () => () => void;
+  haptics: Haptics;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   documentPicker: DocumentPicker;

@@ -39,8 +39,13 @@ test('events', async ({app, page, context, simulator, api}) => {
   await app.confirmSheet('Acknowledge alarm');
   await captureScreenshot(page, 'event-detail-acknowledged');
 
+  const {items: groups} = await (await api.get('/alarm-groups')).json();
+  for (const {id, lastAlarmId} of groups.slice(0, -1)) {
+    await api.post(`/alarm-groups/${id}/acknowledgement`, {data: {lastAlarmId}});
+  }
   await app.openArea('Events');
-  await app.getButton('Acknowledge').first().click();
+  await expect(app.getButton(/^Acknowledge/)).toHaveCount(1);
+  await app.getButton('Acknowledge').click();
   const {items: alarms} = await (
     await api.get('/events?isUnacknowledged=true')
   ).json();

@@ -33,6 +33,7 @@ export function createFakeServices() {
     consumeSystemActivityLaunch: jest.fn(() => false),
     ...createFakeWakeLock(),
     systemActivity: createFakeSystemActivity(),
+    haptics: {playResult: jest.fn()},
     connectivity: createFakeConnectivity(),
     deviceInfo,
     photos: createFakePhotos(),

@@ -3,6 +3,7 @@ import {DateTime} from 'luxon';
 import type {AppContext} from '../../src/api/context.js';
 import {updateCardUsage} from '../../src/cards/usageRepository.js';
 import type {EquipmentSimulator} from '../simulator/equipmentSimulator.js';
+import {seedAlarms} from './alarms.js';
 import {seedAlertRules} from './alertRules.js';
 import {seedCalendar} from './calendar.js';
 import {createCardholders, type Cardholder} from './cardholders.js';
@@ -50,6 +51,7 @@ export async function seedDemoData(
     context,
     simulator,
   );
+  await seedAlarms(context);
   await updateCardUsage(database);
   const guard = await getSeedOperator(database, 'guard');
   await seedFireDrill(database, guard.displayName, today);

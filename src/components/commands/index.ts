@@ -5,3 +5,4 @@ export {CommandSheet} from './CommandSheet';
 export {ControlNotice} from './ControlNotice';
 export {FaultBanner} from './FaultBanner';
 export {StateBadge} from './StateBadge';
+export {StateHighlight} from './StateHighlight';

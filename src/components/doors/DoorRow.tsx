@@ -27,6 +27,8 @@ export const DoorRow = memo(
     const {formatRecentTime} = useFormatter();
     const command = useTargetCommand('door', door.id);
     useServerTime();
+    const state = getDisplayedState(door);
+    const appearance = APPEARANCE_BY_DOOR_STATE[state];
     const isSelectable = isSelected !== undefined;
     const hasTrailingControl = isSelectable || Boolean(action);
     const details = joinDetails(
@@ -46,13 +48,14 @@ export const DoorRow = memo(
     return (
       <CommandRow
         command={command}
+        targetState={{targetId: door.id, state, tone: appearance.tone}}
         title={door.name}
         subtitle={details}
         note={note || undefined}
         leading={
           !hasTrailingControl && (
             <StateBadge
-              {...APPEARANCE_BY_DOOR_STATE[getDisplayedState(door)]}
+              {...appearance}
             />
           )
         }

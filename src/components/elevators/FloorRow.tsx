@@ -38,6 +38,7 @@ export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
   return (
     <CommandRow
       command={command}
+      targetState={{targetId: floor.id, state: `${state} ${tone}`, tone}}
       title={floor.name}
       subtitle={joinDetails(
         cabName,

@@ -13,7 +13,7 @@ import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {colors, sizes, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {CommandFailures, StateBadge} from '../commands';
+import {CommandFailures, StateBadge, StateHighlight} from '../commands';
 import {
   AppText,
   Button,
@@ -119,6 +119,7 @@ export function PartitionCard({partition, onChoose}: Props) {
           )}
         </View>
       )}
+      <StateHighlight targetId={partition.id} state={state} tone={tone} />
     </Panel>
   );
 }
