@@ -6,7 +6,11 @@ import {useServices} from '../services/services';
 import {useSessionScope} from '../session/sessionScope';
 import {useToastStore} from '../stores';
 
-const HAPTIC_RESULT_BY_TONE = {secure: 'success', warning: 'warning', critical: 'error'} as const;
+const HAPTIC_RESULT_BY_TONE = {
+  secure: 'success',
+  warning: 'warning',
+  critical: 'error',
+} as const;
 
 /** Records the results of commands, with a toast and haptic feedback for each command that has no pending target. */
 export function useLiveCommands(): void {

@@ -41,7 +41,9 @@ test('events', async ({app, page, context, simulator, api}) => {
 
   const {items: groups} = await (await api.get('/alarm-groups')).json();
   for (const {id, lastAlarmId} of groups.slice(0, -1)) {
-    await api.post(`/alarm-groups/${id}/acknowledgement`, {data: {lastAlarmId}});
+    await api.post(`/alarm-groups/${id}/acknowledgement`, {
+      data: {lastAlarmId},
+    });
   }
   await app.openArea('Events');
   await expect(app.getButton(/^Acknowledge/)).toHaveCount(1);

@@ -1,5 +1,7 @@
-import {muteAlarms} from '../../src/alarmMutes/service.js';
+import {createMuteSnapshot} from '../../src/alarmMutes/service.js';
 import type {AppContext} from '../../src/api/context.js';
+import {insertAuditEntry} from '../../src/audit/repository.js';
+import {upsertMute} from '../../src/events/muteRepository.js';
 import type {NewEvent} from '../../src/events/writer.js';
 import {getSeedOperator} from './operators.js';
 
@@ -27,20 +29,29 @@ export async function seedAlarms(context: AppContext): Promise<void> {
     `UPDATE card_block_periods SET started_at = now() - interval '1 day'
      WHERE state = 'lost' RETURNING number_value::text AS number`,
   );
-  const lostCardSwipes = lostCards.slice(0, 1).map(
-    ({number}): NewEvent => ({
-      type: 'AccessDenied',
-      sourceId: 'd2',
-      cardNumber: number,
-      time: getTime(14.4),
-    }),
-  );
+  const lostCardSwipes = lostCards.slice(0, 1).map(({number}): NewEvent => ({
+    type: 'AccessDenied',
+    sourceId: 'd2',
+    cardNumber: number,
+    time: getTime(14.4),
+  }));
   await events.ingest([...contactEvents, ...lostCardSwipes]);
 
-  await muteAlarms(await getSeedOperator(database, 'guard'), context, {
+  const guard = await getSeedOperator(database, 'guard');
+  const mute = await upsertMute(database, {
     sourceId: 'd22',
+    sourceName: 'Cold store',
+    siteIds: ['warehouse'],
     type: 'DoorHeldOpen',
-    durationMinutes: 240,
     reason: 'Stock count',
+    operatorName: guard.displayName,
+    startedAt: new Date(),
+    endsAt: new Date(Date.now() + 240 * MINUTE_MS),
+  });
+  await insertAuditEntry(database, guard, {
+    action: 'muteAlarm',
+    targetName: mute.sourceName,
+    siteIds: mute.siteIds,
+    after: createMuteSnapshot(mute),
   });
 }

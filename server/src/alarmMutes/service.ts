@@ -75,8 +75,8 @@ export async function muteAlarms(
       action: 'muteAlarm',
       targetName: source.name,
       siteIds: source.siteIds,
-      before: previousMute && createAuditSnapshot(previousMute),
-      after: createAuditSnapshot(storedMute),
+      before: previousMute && createMuteSnapshot(previousMute),
+      after: createMuteSnapshot(storedMute),
     });
     return storeWriteResult(transaction, actor, storedMute);
   });
@@ -100,7 +100,7 @@ export async function unmuteAlarms(
         action: 'unmuteAlarm',
         targetName: mute.sourceName,
         siteIds: mute.siteIds,
-        before: createAuditSnapshot(mute),
+        before: createMuteSnapshot(mute),
       });
       await writeEvents(
         await createRemainingAlarms(transaction, context.equipment, [mute]),
@@ -140,6 +140,6 @@ function requireChangeable<Resource extends {siteIds: string[] | null}>(
   return resource;
 }
 
-function createAuditSnapshot({type, reason, endsAt}: AlarmMute) {
+export function createMuteSnapshot({type, reason, endsAt}: AlarmMute) {
   return {eventType: type, muteReason: reason, endsAt};
 }

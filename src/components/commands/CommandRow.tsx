@@ -13,16 +13,25 @@ type Props = ComponentProps<typeof ListRow> & {
 };
 
 /** The row of a door or floor. A pending or failed command replaces its subtitle. */
-export function CommandRow({command, targetState, subtitle, trailing, ...rowProps}: Props) {
+export function CommandRow({
+  command,
+  targetState,
+  subtitle,
+  trailing,
+  ...rowProps
+}: Props) {
   const {t} = useTranslation();
   return (
-    <View><ListRow
-      {...rowProps}
-      subtitle={getCommandStatusText(t, command) ?? subtitle}
-      subtitleColor={
-        command?.failure && toneColors[getFailureTone(command.failure)]
-      }
-      trailing={command?.status === 'pending' ? <Spinner /> : trailing}
-    />{targetState && <StateHighlight {...targetState} />}</View>
+    <View>
+      <ListRow
+        {...rowProps}
+        subtitle={getCommandStatusText(t, command) ?? subtitle}
+        subtitleColor={
+          command?.failure && toneColors[getFailureTone(command.failure)]
+        }
+        trailing={command?.status === 'pending' ? <Spinner /> : trailing}
+      />
+      {targetState && <StateHighlight {...targetState} />}
+    </View>
   );
 }

@@ -52,13 +52,7 @@ export const DoorRow = memo(
         title={door.name}
         subtitle={details}
         note={note || undefined}
-        leading={
-          !hasTrailingControl && (
-            <StateBadge
-              {...appearance}
-            />
-          )
-        }
+        leading={!hasTrailingControl && <StateBadge {...appearance} />}
         trailing={<DoorStatePill door={door} />}
         action={action}
         toggle={

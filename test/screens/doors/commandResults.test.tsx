@@ -1,8 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {openDoor, UNCONFIRMED_TEXT} from '../../support/doorFixtures';
-import {buildDoorMessage} from '../../support/equipmentBuilders';
-import {getLastCommandId} from '../../support/equipmentFixtures';
+import {
+  openDoor,
+  openDoors,
+  UNCONFIRMED_TEXT,
+} from '../../support/doorFixtures';
+import {buildDoor, buildDoorMessage} from '../../support/equipmentBuilders';
+import {
+  createEquipmentServer,
+  getLastCommandId,
+} from '../../support/equipmentFixtures';
 import {
   advanceTime,
   confirmAction,
@@ -194,5 +201,39 @@ describe('a failed command', () => {
     await advanceTime(5 * 60_000);
 
     expect(screen.queryByText(UNCONFIRMED_TEXT)).toBeNull();
+  });
+});
+
+describe('haptic feedback', () => {
+  async function sendUnlockWithHaptics() {
+    const {server, services} = await openDoors(
+      createEquipmentServer({doors: [buildDoor()]}),
+    );
+    await pressButton(/^Server room/);
+    await confirmAction('Unlock');
+    return {server, playResult: services.haptics.playResult};
+  }
+
+  it('reports success only for the confirmation', async () => {
+    const {server, playResult} = await sendUnlockWithHaptics();
+    expect(playResult).not.toHaveBeenCalled();
+
+    await deliverMessages(
+      server,
+      buildDoorMessage({
+        state: 'unlocked',
+        commandId: getLastCommandId(server),
+      }),
+    );
+
+    expect(playResult.mock.calls).toEqual([['success']]);
+  });
+
+  it('warns of a command that stays unconfirmed', async () => {
+    const {playResult} = await sendUnlockWithHaptics();
+
+    await advanceTime(11_000);
+
+    expect(playResult.mock.calls).toEqual([['warning']]);
   });
 });
