@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import {AlertRulesArea} from '../screens/alertRules/AlertRulesArea';
 import {AuditArea} from '../screens/audit/AuditArea';
 import {CalendarArea} from '../screens/calendar/CalendarArea';
 import {CardsArea} from '../screens/cards/CardsArea';
@@ -28,6 +29,7 @@ export const COMPONENT_BY_AREA_NAME: Record<AreaName, ComponentType> = {
   Intrusion: IntrusionArea,
   Audit: AuditArea,
   Equipment: EquipmentArea,
+  AlertRules: AlertRulesArea,
   Operators: OperatorsArea,
   Settings: SettingsArea,
 };

@@ -25,6 +25,7 @@ const AREAS: Area[] = [
   {name: 'Intrusion', icon: 'shield', permission: 'intrusion.view'},
   {name: 'Audit', icon: 'audit', permission: 'audit.view'},
   {name: 'Equipment', icon: 'controller', permission: 'equipment.view'},
+  {name: 'AlertRules', icon: 'bell', permission: 'alerts.edit'},
   {name: 'Operators', icon: 'users', permission: 'operators.edit'},
   {name: 'Settings', icon: 'settings'},
 ];

@@ -4,6 +4,8 @@ import {AccessHoldersScreen} from '../screens/accessHolders/AccessHoldersScreen'
 import {AccountScreen} from '../screens/account/AccountScreen';
 import {PasswordChangeScreen} from '../screens/account/PasswordChangeScreen';
 import {TwoStepScreen} from '../screens/account/TwoStepScreen';
+import {AlertLogScreen} from '../screens/alertRules/AlertLogScreen';
+import {AlertRuleScreen} from '../screens/alertRules/AlertRuleScreen';
 import {AuditEntryScreen} from '../screens/audit/AuditEntryScreen';
 import {AuditHistoryScreen} from '../screens/audit/AuditHistoryScreen';
 import {CalendarEntryScreen} from '../screens/calendar/CalendarEntryScreen';
@@ -40,6 +42,8 @@ export const Stack = createNativeStackNavigator<AreaStackParamList>();
 export function renderDetailScreens() {
   return (
     <>
+      <Stack.Screen name="AlertRule" component={AlertRuleScreen} />
+      <Stack.Screen name="AlertLog" component={AlertLogScreen} />
       <Stack.Screen name="AuditEntryDetail" component={AuditEntryScreen} />
       <Stack.Screen name="AuditHistory" component={AuditHistoryScreen} />
       <Stack.Screen name="DoorDetail" component={DoorDetailScreen} />

@@ -58,6 +58,9 @@ export type DetailParamList = {
   PublicHolidays: undefined;
   /** Without `scheduleId`, shows all. */
   Schedules: {scheduleId?: string};
+  /** Without `ruleId`, creates a rule. */
+  AlertRule: {ruleId?: string};
+  AlertLog: {ruleId: string};
   ReportRequest: ReportPreset;
   ReportJob: {jobId: string};
   ReportSchedule: {scheduleId: string};
@@ -88,6 +91,7 @@ export type AreaParamList = {
   Intrusion: AreaParams;
   Audit: AreaParams;
   Equipment: AreaParams;
+  AlertRules: AreaParams;
   Operators: AreaParams;
   Settings: AreaParams;
 };
@@ -110,6 +114,8 @@ declare global {
 
 /** Editors, the lockdown and the camera view hide a phone's tab bar. */
 const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
+  'AlertRule',
+  'AlertLog',
   'CardEditor',
   'CardImport',
   'FloorPlanEditor',

@@ -1,6 +1,7 @@
 import {useFailureExpiry} from './useFailureExpiry';
 import {useLiveAccessLevels} from './useLiveAccessLevels';
 import {useLiveAlarms} from './useLiveAlarms';
+import {useLiveAlertRules} from './useLiveAlertRules';
 import {useLiveCalendar} from './useLiveCalendar';
 import {useLiveCards} from './useLiveCards';
 import {useLiveCommands} from './useLiveCommands';
@@ -23,6 +24,7 @@ export function LiveUpdates() {
   useLiveCards();
   useLiveAccessLevels();
   useLiveCalendar();
+  useLiveAlertRules();
   useLiveEvents();
   useLiveAlarms();
   return null;

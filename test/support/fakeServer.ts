@@ -38,6 +38,7 @@ export function createFakeServer() {
     ['GET /alarm-mutes', () => ({items: [], nextCursor: null})],
     ['GET /floor-plans', () => ({items: [], nextCursor: null})],
     ['GET /report-schedules', () => ({items: [], nextCursor: null})],
+    ['GET /alert-rules', () => ({items: [], nextCursor: null})],
     ['GET /calendar-entries', () => ({items: [], nextCursor: null})],
   ]);
   const requests: FakeRequest[] = [];

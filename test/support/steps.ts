@@ -46,6 +46,7 @@ export async function openArea(areaName: keyof typeof areas): Promise<void> {
   } else if (
     areaName === 'Equipment' ||
     areaName === 'Operators' ||
+    areaName === 'AlertRules' ||
     areaName === 'Calendar'
   ) {
     await pressButton(new RegExp(`^${areas[areaName]}`));

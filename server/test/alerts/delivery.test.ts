@@ -61,7 +61,7 @@ beforeEach(() => {
 });
 
 describe('an alarm that matches a rule', () => {
-  it('is mailed, with the cardholder', async () => {
+  it('is mailed, without the cardholder’s name', async () => {
     const {number, lastName} = await createCard(api);
     const rule = await createTemporaryRule(api);
 
@@ -71,7 +71,10 @@ describe('an alarm that matches a rule', () => {
     expect(mailSink.messages).toMatchObject([
       {
         recipients: [ADDRESS],
-        content: {subject: expect.stringContaining(lastName)},
+        content: {
+          subject: expect.stringContaining('Server room'),
+          text: expect.not.stringContaining(lastName),
+        },
       },
     ]);
   });

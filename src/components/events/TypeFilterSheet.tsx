@@ -1,14 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import type {EventType} from '../../api/events';
 import type {EventSelection} from '../../domain/eventSelection';
-import {listKeys} from '../../utils/records';
-import {BottomSheet, Button, Chip, ChipGroup, Section} from '../common';
-import {
-  EVENT_CATEGORIES,
-  PRESENTATION_BY_EVENT_TYPE,
-} from './eventPresentation';
-
-const EVENT_TYPES = listKeys(PRESENTATION_BY_EVENT_TYPE);
+import {BottomSheet, Button, Chip, ChipGroup} from '../common';
+import {EventTypeChips} from './EventTypeChips';
 
 type TypeSelection = EventSelection['types'];
 
@@ -21,14 +14,6 @@ type Props = {
 
 export function TypeFilterSheet({types, onChange, ...sheetProps}: Props) {
   const {t} = useTranslation();
-  const checkedTypes = Array.isArray(types) ? types : [];
-
-  function toggleType(toggledType: EventType) {
-    const nextTypes = EVENT_TYPES.filter(
-      type => checkedTypes.includes(type) !== (type === toggledType),
-    );
-    onChange(nextTypes.length > 0 ? nextTypes : undefined);
-  }
 
   function renderPresetChip(label: string, presetTypes: TypeSelection) {
     return (
@@ -53,27 +38,12 @@ export function TypeFilterSheet({types, onChange, ...sheetProps}: Props) {
         {renderPresetChip(t('events.filters.anyType'), undefined)}
         {renderPresetChip(t('events.filters.allAlarms'), 'alarms')}
       </ChipGroup>
-      {EVENT_CATEGORIES.map(category => (
-        <Section key={category} title={t(`events.categories.${category}`)}>
-          <ChipGroup>
-            {EVENT_TYPES.filter(
-              type => PRESENTATION_BY_EVENT_TYPE[type].category === category,
-            ).map(type => (
-              <Chip
-                key={type}
-                label={t(`events.types.${type}`)}
-                leadingIcon={
-                  checkedTypes.includes(type)
-                    ? 'check'
-                    : PRESENTATION_BY_EVENT_TYPE[type].icon
-                }
-                isSelected={checkedTypes.includes(type)}
-                onPress={() => toggleType(type)}
-              />
-            ))}
-          </ChipGroup>
-        </Section>
-      ))}
+      <EventTypeChips
+        types={Array.isArray(types) ? types : []}
+        onChange={nextTypes =>
+          onChange(nextTypes.length > 0 ? nextTypes : undefined)
+        }
+      />
     </BottomSheet>
   );
 }

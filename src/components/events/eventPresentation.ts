@@ -100,6 +100,10 @@ export function getEventIcon({type}: SecurityEvent): IconName {
     : 'activity';
 }
 
+export function getEventTypeLabel(t: TFunction, type: EventType): string {
+  return isKnownEventType(type) ? t(`events.types.${type}`) : type;
+}
+
 /** "Door forced open" or "Access denied: card expired" */
 export function getEventTitle(
   t: TFunction,
@@ -111,7 +115,7 @@ export function getEventTitle(
   if (reason) {
     return t(denialKey, {reason});
   }
-  return isKnownEventType(type) ? t(`events.types.${type}`) : type;
+  return getEventTypeLabel(t, type);
 }
 
 /** The cardholder, the number of a card that has none, or the operator who caused the event. */

@@ -6,6 +6,7 @@ import {useCanViewCalendar} from '../../queries/calendar';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
 import {MutedAlarms} from '../alarms';
+import {FailingAlertRules} from '../alertRules';
 import {ComingUp} from '../calendar';
 import {Section} from '../common';
 import {AlarmSummary} from '../events';
@@ -46,6 +47,7 @@ export function HomeSections({onChoose}: Props) {
     <>
       <AlarmSummary />
       <RollCallBanners />
+      <FailingAlertRules />
       {canViewDoors && <OtherSitesBanner />}
       {canViewDoors && <DoorsPlaceholder />}
       {canViewDoors && <AttentionDoors />}

@@ -37,6 +37,11 @@ export function ManageRows() {
       subtitle: t('operators.summary'),
     },
     {
+      name: 'AlertRules',
+      title: t('alertRules.title'),
+      subtitle: t('alertRules.summary'),
+    },
+    {
       name: 'Audit',
       title: t('home.taskTitles.Audit'),
       subtitle: t('home.summaries.audit'),

@@ -15,6 +15,7 @@ export {default as camera} from 'lucide-react-native/icons/camera';
 export {default as cameraOff} from 'lucide-react-native/icons/camera-off';
 export {default as card} from 'lucide-react-native/icons/id-card';
 export {default as chart} from 'lucide-react-native/icons/chart-column';
+export {default as chat} from 'lucide-react-native/icons/message-square';
 export {default as check} from 'lucide-react-native/icons/check';
 export {default as checkCircle} from 'lucide-react-native/icons/circle-check';
 export {default as checkDouble} from 'lucide-react-native/icons/check-check';

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AccessPoint} from '../../api/accessPoints';
 import {
@@ -23,6 +23,8 @@ type Props = {
   /** Checkboxes come with one more row per group, which selects the whole group. */
   role: 'checkbox' | 'radio';
   selectedIds: Set<string>;
+  /** Chips between the search field and the list. */
+  filters?: ReactNode;
   onToggle: (pointIds: string[], isSelected: boolean) => void;
 };
 
@@ -32,6 +34,7 @@ export function AccessPointList({
   searchLabel,
   role,
   selectedIds,
+  filters,
   onToggle,
 }: Props) {
   const {t} = useTranslation();
@@ -77,6 +80,7 @@ export function AccessPointList({
   return (
     <SearchableList
       searchLabel={searchLabel}
+      filters={filters}
       search={search}
       onChangeSearch={setSearch}
       sections={sections}

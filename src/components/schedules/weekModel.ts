@@ -43,13 +43,14 @@ export function listDaySegments(
   return joinedSegments;
 }
 
-export function isActiveOnClosedDays(schedule: Schedule): boolean {
-  return (
-    schedule.isActiveOnClosedDays === true ||
-    WEEKDAYS.every((_weekday, weekdayIndex) =>
-      listDaySegments(schedule, weekdayIndex).some(
-        ({start, end}) => end - start === DAY_MINUTE_COUNT,
-      ),
-    )
+export function isRoundTheClock(schedule: Schedule): boolean {
+  return WEEKDAYS.every((_weekday, weekdayIndex) =>
+    listDaySegments(schedule, weekdayIndex).some(
+      ({start, end}) => end - start === DAY_MINUTE_COUNT,
+    ),
   );
+}
+
+export function isActiveOnClosedDays(schedule: Schedule): boolean {
+  return schedule.isActiveOnClosedDays === true || isRoundTheClock(schedule);
 }

@@ -1,13 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useHasNotificationPermission} from '../../hooks/useHasNotificationPermission';
+import {useOpenArea} from '../../navigation/useOpenArea';
 import {useServices} from '../../services/services';
 import {useIsPermitted, useSession} from '../../session/sessionScope';
 import {useSettingsStore} from '../../stores';
 import {getAccountKey} from '../../stores/sessionStore';
 import {selectAlertPriorities} from '../../stores/settingsStore';
 import {colors, radii, spacing, toneColors} from '../../theme';
-import {AppText, Banner, ListRow, RowGroup, Section} from '../common';
+import {
+  AppText,
+  Banner,
+  IconBadge,
+  ListRow,
+  RowGroup,
+  Section,
+} from '../common';
 import {getPriorityLabel, getPriorityTone} from '../events/eventPresentation';
 
 const PRIORITIES = [3, 2, 1, 0];
@@ -16,6 +24,8 @@ export function AlertSettings() {
   const {t} = useTranslation();
   const {localNotifications, push} = useServices();
   const hasPermission = useHasNotificationPermission();
+  const openArea = useOpenArea();
+  const canEditRules = useIsPermitted('alerts.edit');
   const accountKey = getAccountKey(useSession());
   const alertPriorities = useSettingsStore(state =>
     selectAlertPriorities(state, accountKey),
@@ -73,6 +83,20 @@ export function AlertSettings() {
         >
           {t('alerts.settings.limit')}
         </AppText>
+        <RowGroup>
+          <ListRow
+            leading={<IconBadge icon="bell" />}
+            title={t('alerts.settings.lockedPhone.title')}
+            subtitle={[
+              t('alerts.settings.lockedPhone.subtitle'),
+              ...(canEditRules
+                ? []
+                : [t('alerts.settings.lockedPhone.askAdministrator')]),
+            ].join(' ')}
+            hasChevron={canEditRules}
+            onPress={canEditRules ? () => openArea('AlertRules') : undefined}
+          />
+        </RowGroup>
       </View>
     </Section>
   );

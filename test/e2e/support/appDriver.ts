@@ -83,6 +83,7 @@ export function createAppDriver(page: Page, apiUrl: string) {
     const title =
       areaName === 'Equipment' ||
       areaName === 'Operators' ||
+      areaName === 'AlertRules' ||
       areaName === 'Calendar'
         ? areas[areaName]
         : home.taskTitles[areaName];

@@ -3,31 +3,21 @@ import {DateTime} from 'luxon';
 import type {Installation} from '../../installation/definition.js';
 import {TEXT_BY_LANGUAGE} from '../../reports/text/index.js';
 import type {AlertGroup, StoredRule} from '../schemas.js';
-import type {PendingDelivery} from './messageRepository.js';
+import type {MessageContent} from './messageRepository.js';
 import {ALERT_TEXT_BY_LANGUAGE} from './text.js';
 
 type Rule = Pick<StoredRule, 'id' | 'name' | 'language'>;
-type Delivery = Pick<PendingDelivery, 'message' | 'cardholderName'>;
 
 const HEADLINE_GROUP_COUNT = 2;
-
-/** A chat would read these as a mention or a link, such as "@all" in a cardholder's name. */
-const CHAT_MARKUP_REPLACEMENTS: Partial<Record<string, string>> = {
-  '<': '‹',
-  '>': '›',
-  '@': '＠',
-  '[': '(',
-  ']': ')',
-};
 
 function convertToSingleLine(text: string): string {
   return text.replace(/[\p{Control}\p{Zl}\p{Zp}]+/gu, ' ');
 }
 
-/** Every time has its date, because a retry or a backlog can deliver it on a later day. */
+/** Names no cardholder, because a locked phone shows the text. Every time has its date, because a retry or a backlog can deliver it on a later day. */
 function describeMessage(
   rule: Rule,
-  {message, cardholderName}: Delivery,
+  message: MessageContent,
   {sites, timeZone}: Installation,
 ) {
   const text = ALERT_TEXT_BY_LANGUAGE[rule.language];
@@ -46,13 +36,12 @@ function describeMessage(
     return isLate ? text.formatLateTime(time) : time;
   }
 
-  function describeGroup(group: AlertGroup, index: number): string {
+  function describeGroup(group: AlertGroup): string {
     const site = sites.find(({id}) => id === group.siteId);
     const parts = [
       eventTypes[group.type],
       group.sourceName,
       sites.length > 1 && site?.id !== group.sourceId && site?.name,
-      index === 0 && cardholderName,
       group.eventCount > 1 &&
         text.formatEventCount(group.eventCount.toLocaleString(locale)),
       describeTime(group),
@@ -94,12 +83,12 @@ function describeMessage(
 
 export function composeMail(
   rule: Rule,
-  delivery: Delivery,
+  message: MessageContent,
   installation: Installation,
 ) {
   const {headline, detailLines, footer} = describeMessage(
     rule,
-    delivery,
+    message,
     installation,
   );
   const listItems = detailLines.map(line => `<li>${escapeHtml(line)}</li>`);
@@ -119,17 +108,15 @@ ${listItems.length > 0 ? `<ul>${listItems.join('')}</ul>` : ''}
 
 export function composeWebhookPayload(
   rule: Rule,
-  delivery: Delivery,
+  message: MessageContent,
   installation: Installation,
 ) {
-  const {kind, createdAt, groups, eventCount} = delivery.message;
-  const {headline} = describeMessage(rule, delivery, installation);
+  const {kind, createdAt, groups, eventCount} = message;
+  const {headline} = describeMessage(rule, message, installation);
   return {
     type: `lintel.${kind}`,
     timestamp: createdAt,
-    text: [...headline]
-      .map(character => CHAT_MARKUP_REPLACEMENTS[character] ?? character)
-      .join(''),
+    text: headline,
     data: {rule: {id: rule.id, name: rule.name}, eventCount, groups},
   };
 }

@@ -9,8 +9,6 @@ export type PendingDelivery = {
   recipient: string;
   attemptCount: number;
   message: MessageContent;
-  /** Of the first group's event, if it has only one. */
-  cardholderName: string | null;
 };
 
 export type DeliveryOutcome = Pick<
@@ -84,9 +82,7 @@ export async function findPendingDelivery(
 ): Promise<PendingDelivery | undefined> {
   const {rows} = await database.query<PendingDelivery>(
     `SELECT alert_deliveries.id, rule_id AS "ruleId", recipient, attempt_count AS "attemptCount",
-       (SELECT to_json(message) FROM (SELECT ${MESSAGE_SELECT_LIST}) AS message) AS message,
-       (SELECT cardholder_name FROM events
-        WHERE id = (groups->0->>'lastEventId')::bigint AND groups->0->'eventCount' = '1') AS "cardholderName"
+       (SELECT to_json(message) FROM (SELECT ${MESSAGE_SELECT_LIST}) AS message) AS message
      FROM alert_deliveries JOIN alert_messages ON alert_messages.id = message_id
      WHERE alert_deliveries.id = $1 AND status = 'pending'`,
     [deliveryId],

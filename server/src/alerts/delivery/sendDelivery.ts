@@ -56,7 +56,7 @@ async function sendAlertMail(
     signal,
     // RFC 3834: no out-of-office reply.
     headers: {'Auto-Submitted': 'auto-generated'},
-    ...composeMail(rule, delivery, installation),
+    ...composeMail(rule, delivery.message, installation),
   });
   return (
     failure && {
@@ -78,7 +78,7 @@ async function sendAlertWebhook(
     ? postWebhook(
         webhook,
         delivery.id,
-        composeWebhookPayload(rule, delivery, installation),
+        composeWebhookPayload(rule, delivery.message, installation),
         signal,
       )
     : {cause: 'webhookRemoved', isTemporary: false};

@@ -7,7 +7,13 @@ export const alerts = {
   settings: {
     title: 'Push alerts',
     limit:
-      'Alerts need a live connection, so they stop when your device suspends Lintel: on iPhone and iPad, seconds after you leave it. While Lintel is open, every alarm shows a banner.',
+      'These alerts need a live connection, so they stop when your device suspends Lintel: on iPhone and iPad, seconds after you leave it. While Lintel is open, every alarm shows a banner.',
+    lockedPhone: {
+      title: 'Reach a locked phone',
+      subtitle:
+        'Alert rules send alarms by e-mail or to a chat, also while Lintel is closed.',
+      askAdministrator: 'Ask your administrator to add you to one.',
+    },
     doNotDisturb: {
       title: 'Do Not Disturb',
       subtitle: 'Let critical alerts through',

@@ -11,6 +11,7 @@ export const areas = {
   Intrusion: 'Intrusion',
   Audit: 'Audit',
   Equipment: 'Equipment',
+  AlertRules: 'Alert rules',
   Operators: 'Operators',
   Settings: 'Settings',
 };

@@ -7,7 +7,13 @@ export const alerts = {
   settings: {
     title: 'Alertas push',
     limit:
-      'Las alertas necesitan una conexión activa y se detienen cuando el dispositivo suspende Lintel: en iPhone y iPad, segundos después de salir. Con Lintel abierto, cada alarma muestra un aviso.',
+      'Estas alertas necesitan una conexión activa y se detienen cuando el dispositivo suspende Lintel: en iPhone y iPad, segundos después de salir. Con Lintel abierto, cada alarma muestra un aviso.',
+    lockedPhone: {
+      title: 'Avisar a un teléfono bloqueado',
+      subtitle:
+        'Las reglas de alerta envían las alarmas por correo o a un chat, también con Lintel cerrado.',
+      askAdministrator: 'Pida a su administrador que le añada a una.',
+    },
     doNotDisturb: {
       title: 'No molestar',
       subtitle: 'Permitir las alertas críticas',

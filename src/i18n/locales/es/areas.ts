@@ -11,6 +11,7 @@ export const areas = {
   Intrusion: 'Intrusión',
   Audit: 'Auditoría',
   Equipment: 'Equipos',
+  AlertRules: 'Alertas',
   Operators: 'Operadores',
   Settings: 'Ajustes',
 };

@@ -7,7 +7,13 @@ export const alerts = {
   settings: {
     title: 'Alertes push',
     limit:
-      'Les alertes exigent une connexion active et s’arrêtent quand l’appareil suspend Lintel : sur iPhone et iPad, quelques secondes après l’avoir quitté. Quand Lintel est ouvert, chaque alarme affiche une bannière.',
+      'Ces alertes exigent une connexion active et s’arrêtent quand l’appareil suspend Lintel : sur iPhone et iPad, quelques secondes après l’avoir quitté. Quand Lintel est ouvert, chaque alarme affiche une bannière.',
+    lockedPhone: {
+      title: 'Joindre un téléphone verrouillé',
+      subtitle:
+        'Les règles d’alerte envoient les alarmes par e-mail ou dans une messagerie, même quand Lintel est fermé.',
+      askAdministrator: 'Demandez à votre administrateur de vous y ajouter.',
+    },
     doNotDisturb: {
       title: 'Ne pas déranger',
       subtitle: 'Laisser passer les alertes critiques',

@@ -11,6 +11,7 @@ export const areas = {
   Intrusion: 'Intrusion',
   Audit: 'Audit',
   Equipment: 'Équipements',
+  AlertRules: 'Alertes',
   Operators: 'Opérateurs',
   Settings: 'Réglages',
 };

@@ -3,6 +3,7 @@ export {accessHolders} from './accessHolders';
 export {account} from './account';
 export {alarmComments} from './alarmComments';
 export {alarms} from './alarms';
+export {alertRules} from './alertRules';
 export {alerts} from './alerts';
 export {areas} from './areas';
 export {audit} from './audit';

@@ -1,0 +1,4 @@
+export {FailingAlertRules} from './FailingAlertRules';
+export {MessageLog} from './MessageLog';
+export {RuleEditor} from './RuleEditor';
+export {RuleList} from './RuleList';
