@@ -17,6 +17,7 @@ import {startUsageTracking} from './cards/usageTracking.js';
 import {refreshSearchNames} from './cards/searchNameRepository.js';
 import {startCardSync} from './cardSync/cardSync.js';
 import {createActivityCache} from './dashboard/activity.js';
+import {createAdministrationCache} from './dashboard/administrationCache.js';
 import {createAlarmSummaryCache} from './dashboard/alarmSummaryCache.js';
 import {startDashboardPublisher} from './dashboard/publisher.js';
 import {startDeferredWrites} from './db/deferredWrites.js';
@@ -142,6 +143,7 @@ export async function startServer(
       realtime,
       calendar: await loadCalendar(database),
       activityCache: createActivityCache({database, installation}),
+      administrationCache: createAdministrationCache(database),
       alarmSummaryCache: createAlarmSummaryCache(),
       signInLimiter: createSignInLimiter(config.signInFailuresPerMinute),
       clipCache: createClipCache(),

@@ -8,6 +8,7 @@ import type {SessionTracker} from '../auth/sessionTracker.js';
 import type {Calendar} from '../calendar/calendar.js';
 import type {CardSync} from '../cardSync/cardSync.js';
 import type {ActivityCache} from '../dashboard/activity.js';
+import type {AdministrationCache} from '../dashboard/administrationCache.js';
 import type {AlarmSummaryCache} from '../dashboard/alarmSummaryCache.js';
 import type {DeferredWrites} from '../db/deferredWrites.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
@@ -37,6 +38,7 @@ export type AppContext = {
   realtime: Realtime;
   calendar: Calendar;
   activityCache: ActivityCache;
+  administrationCache: AdministrationCache;
   alarmSummaryCache: AlarmSummaryCache;
   signInLimiter: SignInLimiter;
   clipCache: ClipCache;

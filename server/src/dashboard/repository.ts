@@ -56,3 +56,26 @@ export async function findStoredCounts(
     }),
   );
 }
+
+type CountBySites = {siteIds: string[] | null; count: number};
+
+export type AdministrationCounts = {
+  operatorCounts: CountBySites[];
+  auditCounts: CountBySites[];
+};
+
+export async function findAdministrationCounts(
+  database: Queryable,
+  dayStart: Date,
+): Promise<AdministrationCounts> {
+  return getOnlyRow(
+    await database.query<AdministrationCounts>(
+      `SELECT
+         (SELECT coalesce(json_agg(counts), '[]') FROM (
+            SELECT site_ids AS "siteIds", count(*) FROM operators WHERE NOT is_disabled GROUP BY 1) AS counts) AS "operatorCounts",
+         (SELECT coalesce(json_agg(counts), '[]') FROM (
+            SELECT site_ids AS "siteIds", count(*) FROM audit_entries WHERE time >= $1 GROUP BY 1) AS counts) AS "auditCounts"`,
+      [dayStart],
+    ),
+  );
+}

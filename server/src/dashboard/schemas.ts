@@ -59,6 +59,14 @@ export const dashboardCountsSchema = z
       alarmCount: z.int(),
       troubleCount: z.int(),
     }),
+    operators: z.object({
+      activeCount: z.int().describe('Not disabled, as of at most 10 s ago'),
+    }),
+    audit: z.object({
+      todayCount: z
+        .int()
+        .describe('Entries of the current day, as of at most 10 s ago'),
+    }),
   })
   .partial()
   .describe(

@@ -20,6 +20,7 @@ import type {DoorState} from '../equipment/schemas.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {EquipmentMonitor} from '../equipmentStatus/monitor.js';
 import type {Installation} from '../installation/definition.js';
+import type {AdministrationCache} from './administrationCache.js';
 import {selectWorstAlarm, type AlarmSummaryCache} from './alarmSummaryCache.js';
 import {memoizeByKey} from './memoizeByKey.js';
 import {findStoredCounts} from './repository.js';
@@ -29,6 +30,7 @@ const ATTENTION_STATES: DoorState[] = ['forced', 'heldOpen', 'offline'];
 
 export type DashboardContext = {
   adapters: Adapters;
+  administrationCache: AdministrationCache;
   alarmSummaryCache: AlarmSummaryCache;
   database: Pool;
   equipment: EquipmentSupervisor;
@@ -52,6 +54,9 @@ export async function loadSnapshot(context: DashboardContext) {
   const alarmSummaries = await alarmSummaryCache.getSummaries(database);
 
   function computeSections(scope: SiteScope) {
+    const filterBySites = <Row extends {siteIds: string[] | null}>(
+      rows: Row[],
+    ) => rows.filter(({siteIds}) => hasSiteAccess(scope, siteIds));
     const alarms = filterBySite(scope, alarmSummaries);
     const eventCounts = filterBySite(scope, storedCounts.todayEventCounts);
     const levelCounts = storedCounts.levelCounts.filter(({siteIds}) =>
@@ -72,9 +77,16 @@ export async function loadSnapshot(context: DashboardContext) {
         latestUnacknowledgedAlarm: alarms[0]?.latest ?? null,
         worstAlarm: selectWorstAlarm(alarms),
       },
-      reportCounts: storedCounts.reportCounts.filter(({siteIds}) =>
-        hasSiteAccess(scope, siteIds),
-      ),
+      reportCounts: filterBySites(storedCounts.reportCounts),
+      operators: {
+        activeCount: sumField(
+          filterBySites(storedCounts.operatorCounts),
+          'count',
+        ),
+      },
+      audit: {
+        todayCount: sumField(filterBySites(storedCounts.auditCounts), 'count'),
+      },
       video: adapters.video && statusCounts.video,
       equipment: statusCounts.equipment,
       intrusion: adapters.intrusion && getPartitionCounts(scope, context),
@@ -116,17 +128,27 @@ export function selectCounts(
     video: selectIfPermitted('video.view', sections.video),
     equipment: selectIfPermitted('equipment.view', sections.equipment),
     intrusion: selectIfPermitted('intrusion.view', sections.intrusion),
+    operators: selectIfPermitted('operators.edit', sections.operators),
+    audit: selectIfPermitted('audit.view', sections.audit),
   };
 }
 
-function getStoredCounts({database, installation}: DashboardContext) {
+async function getStoredCounts({
+  administrationCache,
+  database,
+  installation,
+}: DashboardContext) {
   const now = new Date();
   const localNow = DateTime.fromJSDate(now, {zone: installation.timeZone});
-  return findStoredCounts(database, {
-    localDate: convertToLocalTime(now, installation.timeZone).date,
-    dayStart: localNow.startOf('day').toJSDate(),
-    dayEnd: localNow.endOf('day').toJSDate(),
-  });
+  const dayStart = localNow.startOf('day').toJSDate();
+  return {
+    ...(await administrationCache.getCounts(dayStart)),
+    ...(await findStoredCounts(database, {
+      localDate: convertToLocalTime(now, installation.timeZone).date,
+      dayStart,
+      dayEnd: localNow.endOf('day').toJSDate(),
+    })),
+  };
 }
 
 function sumField<Field extends string>(

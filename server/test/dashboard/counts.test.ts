@@ -9,7 +9,7 @@ import {
   runModeCheck,
 } from '../support/equipment.js';
 import {createEvent, storeEvent} from '../support/events.js';
-import {signInOperator} from '../support/operators.js';
+import {signInOperator, signInSiteOperator} from '../support/operators.js';
 import {
   shareTestServer,
   startTestServer,
@@ -50,7 +50,9 @@ describe('the sections of GET /dashboard-counts', () => {
     ['reports.request', ['reports']],
     ['video.view', ['video']],
     ['intrusion.view', ['intrusion']],
-    ['audit.view', []],
+    ['audit.view', ['audit']],
+    ['operators.edit', ['operators']],
+    ['lockdown.start', []],
   ])('for %s are %j', async (permission, expectedSections) => {
     const {getCounts} = await openDashboard(server, [permission]);
 
@@ -209,6 +211,30 @@ describe('the counts of GET /dashboard-counts', () => {
     await api.delete(`/cards/${card.id}`).expect(204);
 
     expect((await getCounts()).cards).toMatchObject({activeCount: 0});
+  });
+
+  it("count the operators and the day's audit entries within the operator's sites", async () => {
+    setClock('2027-01-11T12:00:00Z');
+    const server = await startTestServer();
+    const {api} = await signInSiteOperator(server, ['warehouse']);
+    await signInOperator(server);
+    await server.context.database.query(
+      `INSERT INTO audit_entries (time, area, action, site_ids) VALUES
+         ('2027-01-10T12:00:00Z', 'doors', 'lock', '{warehouse}'), ('2027-01-11T11:00:00Z', 'doors', 'lock', '{warehouse}'),
+         ('2027-01-11T11:00:00Z', 'doors', 'lock', '{office,warehouse}')`,
+    );
+
+    const {body: counts} = await api.get('/dashboard-counts').expect(200);
+
+    const {body: entries} = await api
+      .get('/audit-entries')
+      .query({from: '2027-01-11T00:00:00Z'})
+      .expect(200);
+    expect(entries.items).not.toHaveLength(0);
+    expect(counts).toMatchObject({
+      operators: {activeCount: 1},
+      audit: {todayCount: entries.items.length},
+    });
   });
 
   it('count the access levels', async () => {

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {CommandDraft} from '../../domain/commands';
 import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
 import {useCanViewCalendar} from '../../queries/calendar';
+import {useSiteFloorPlans} from '../../queries/floorPlans';
 import {useIsPermitted} from '../../session/sessionScope';
 import {spacing} from '../../theme';
 import {MutedAlarms} from '../alarms';
@@ -38,6 +39,7 @@ export function HomeSections({onChoose}: Props) {
   const isTablet = useIsTablet();
   const hasTasks = usePermittedTasks().length > 0;
   const hasCardSections = useHasCardSections();
+  const hasFloorPlan = useSiteFloorPlans().length > 0;
   const canViewDoors = useIsPermitted('doors.view');
   const canViewFloors = useIsPermitted('elevators.view');
   const canViewEvents = useIsPermitted('events.view');
@@ -68,9 +70,9 @@ export function HomeSections({onChoose}: Props) {
       {canViewEvents && <ActivitySection />}
     </>
   );
+  const latestEntries = canViewEvents && isTablet && <LatestEntries />;
   const secondarySections = (
     <>
-      {canViewEvents && isTablet && <LatestEntries />}
       {hasCardSections && <CardReviewRows />}
       {canViewCalendar && <ComingUp />}
       {canViewDoors && <FavoritesHint />}
@@ -85,11 +87,14 @@ export function HomeSections({onChoose}: Props) {
           <EmergencyActions placement="body" />
           <FloorPlanPanel />
           {overviewSections}
+          {/* Without a plan, this column has the room. */}
+          {!hasFloorPlan && latestEntries}
           <ManageRows />
         </View>
         <View style={styles.sideColumn}>
           {urgentSections}
           {overrideSections}
+          {hasFloorPlan && latestEntries}
           {secondarySections}
         </View>
       </View>
@@ -106,6 +111,7 @@ export function HomeSections({onChoose}: Props) {
       <EmergencyActions placement="body" />
       {overrideSections}
       {overviewSections}
+      {latestEntries}
       {secondarySections}
       <ManageRows />
     </>

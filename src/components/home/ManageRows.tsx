@@ -19,8 +19,8 @@ export function ManageRows() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
   const areas = usePermittedAreas();
-  // Of all sites, as the Equipment screen is.
-  const equipment = useDashboardCounts().data?.equipment;
+  // Of all sites, as the areas' screens are.
+  const {equipment, operators, audit} = useDashboardCounts().data ?? {};
   const rows: Row[] = [
     {
       name: 'Equipment',
@@ -34,7 +34,9 @@ export function ManageRows() {
     {
       name: 'Operators',
       title: t('areas.Operators'),
-      subtitle: t('operators.summary'),
+      subtitle:
+        operators &&
+        t('home.summaries.operators', {count: operators.activeCount}),
     },
     {
       name: 'AlertRules',
@@ -44,7 +46,7 @@ export function ManageRows() {
     {
       name: 'Audit',
       title: t('home.taskTitles.Audit'),
-      subtitle: t('home.summaries.audit'),
+      subtitle: audit && t('home.summaries.audit', {count: audit.todayCount}),
     },
   ];
   const permittedRows = rows.flatMap(row =>

@@ -114,6 +114,9 @@ export const home = {
     reports_other: '{{count, number}} running',
     cameras_one: '{{count, number}} camera',
     cameras_other: '{{count, number}} cameras',
-    audit: 'Who did what',
+    operators_one: '{{count, number}} active',
+    operators_other: '{{count, number}} active',
+    audit_one: '{{count, number}} action today',
+    audit_other: '{{count, number}} actions today',
   },
 };

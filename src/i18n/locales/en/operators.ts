@@ -1,6 +1,5 @@
 export const operators = {
   operator: 'Operator',
-  summary: 'Accounts, roles and sites',
   newTitle: 'New operator',
   add: 'Add operator',
   create: 'Create operator',

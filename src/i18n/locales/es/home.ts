@@ -115,6 +115,9 @@ export const home = {
     reports_other: '{{count, number}} en curso',
     cameras_one: '{{count, number}} cámara',
     cameras_other: '{{count, number}} cámaras',
-    audit: 'Quién hizo qué',
+    operators_one: '{{count, number}} activo',
+    operators_other: '{{count, number}} activos',
+    audit_one: '{{count, number}} acción hoy',
+    audit_other: '{{count, number}} acciones hoy',
   },
 };

@@ -1,6 +1,5 @@
 export const operators = {
   operator: 'Operador',
-  summary: 'Cuentas, roles y sedes',
   newTitle: 'Nuevo operador',
   add: 'Añadir operador',
   create: 'Crear operador',

@@ -114,6 +114,9 @@ export const home = {
     reports_other: '{{count, number}} en cours',
     cameras_one: '{{count, number}} caméra',
     cameras_other: '{{count, number}} caméras',
-    audit: 'Qui a fait quoi',
+    operators_one: '{{count, number}} actif',
+    operators_other: '{{count, number}} actifs',
+    audit_one: '{{count, number}} action aujourd’hui',
+    audit_other: '{{count, number}} actions aujourd’hui',
   },
 };

@@ -1,6 +1,5 @@
 export const operators = {
   operator: 'Opérateur',
-  summary: 'Comptes, rôles et sites',
   newTitle: 'Nouvel opérateur',
   add: 'Ajouter un opérateur',
   create: 'Créer l’opérateur',
