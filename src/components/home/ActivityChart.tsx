@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {useIsTablet} from '../../hooks/useLayout';
+import {useIsNarrowWindow, useIsTablet} from '../../hooks/useLayout';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, getToneTint, MOTION_DURATION_MS, spacing} from '../../theme';
@@ -23,6 +23,7 @@ const MARKER_HEIGHT = 14;
 /** Keeps a handful of swipes from filling the chart. */
 const MIN_SCALE_COUNT = 10;
 const LABEL_INTERVAL_HOURS = 6;
+const NARROW_LABEL_INTERVAL_HOURS = 8;
 
 type Props = {hours: ActivityHour[]; onPressHour: (hour: ActivityHour) => void};
 
@@ -32,6 +33,9 @@ export function ActivityChart({hours, onPressHour}: Props) {
   const {formatTime} = useFormatter();
   const nowMs = useServerTime();
   const maxBarHeight = useIsTablet() ? MAX_TABLET_BAR_HEIGHT : MAX_BAR_HEIGHT;
+  const labelIntervalHours = useIsNarrowWindow()
+    ? NARROW_LABEL_INTERVAL_HOURS
+    : LABEL_INTERVAL_HOURS;
   const scaleCount = Math.max(
     MIN_SCALE_COUNT,
     ...hours.map(hour => hour.entryCount + hour.denialCount),
@@ -88,7 +92,7 @@ export function ActivityChart({hours, onPressHour}: Props) {
       </View>
       <View aria-hidden style={styles.axis}>
         {hours
-          .filter((_, index) => index % LABEL_INTERVAL_HOURS === 0)
+          .filter((_, index) => index % labelIntervalHours === 0)
           .map(({startMs}) => (
             <View key={startMs} style={styles.tick}>
               <AxisLabel text={formatTime(startMs)} />

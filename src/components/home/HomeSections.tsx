@@ -53,12 +53,12 @@ export function HomeSections({onChoose}: Props) {
       {canViewDoors && <OtherSitesBanner />}
       {canViewDoors && <DoorsPlaceholder />}
       {canViewDoors && <AttentionDoors />}
-      <MutedAlarms />
       {canViewDoors && <FavoriteDoors onChoose={onChoose} />}
     </>
   );
   const overrideSections = (
     <>
+      <MutedAlarms />
       {canViewDoors && <OverriddenDoors onChoose={onChoose} />}
       {canViewFloors && <OverriddenFloors onChoose={onChoose} />}
     </>
@@ -110,6 +110,7 @@ export function HomeSections({onChoose}: Props) {
       )}
       <EmergencyActions placement="body" />
       {overrideSections}
+      {isTablet && <FloorPlanPanel />}
       {overviewSections}
       {latestEntries}
       {secondarySections}
