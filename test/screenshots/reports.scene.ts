@@ -83,3 +83,18 @@ test('report of a cardholder with a long name', async ({app, api, page}) => {
   await expect(app.getText(/^The e-mail goes out/)).toBeVisible();
   await captureScreenshot(page, 'report-queued');
 });
+
+test('repeating reports', async ({app, page}) => {
+  await app.signIn();
+  await app.openArea('Reports');
+  await page.getByRole('radio', {name: 'Summary'}).click();
+  await page.getByRole('radio', {name: 'Weekly'}).click();
+  await app.getField('Recipients').fill('Dana Whitfield <dana@example.com>');
+  await captureScreenshot(page, 'reports-repeat');
+
+  await app.getButton(/^Alarm history.+Paused/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'report-schedules');
+
+  await app.getButton(/^Summary.+Weekly/).click();
+  await captureScreenshot(page, 'report-schedule');
+});

@@ -14,6 +14,7 @@ import {seedFloorPlans} from './floorPlans/seedFloorPlans.js';
 import {seedIncidents} from './incidents.js';
 import {getSeedOperator} from './operators.js';
 import {createRandom} from './random.js';
+import {seedReportSchedules} from './reportSchedules.js';
 import {createSwipes} from './swipes.js';
 import {hasQueuedTasks} from './syncQueue.js';
 
@@ -57,6 +58,7 @@ export async function seedDemoData(
   await seedFireDrill(database, guard.displayName, today);
   await seedColleagues(context);
   await seedAlertRules(context);
+  await seedReportSchedules(context);
   await database.query('ANALYZE');
 }
 

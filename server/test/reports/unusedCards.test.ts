@@ -28,16 +28,18 @@ describe('the unused cards of July', () => {
       {number: '1', firstName: 'Mei', lastName: 'Lin', department: 'Legal'},
       ...['2', '3', '4', '5', '6', '7'].map(number => ({number})),
       {number: '8', state: 'suspended' as const},
+      {number: '11', lastName: 'Departed'},
       {number: '9', expiresOn: '2026-06-30'},
       {number: '10', validFrom: '2026-08-01'},
     ]) {
       await createCard(api, card);
     }
     await database.query(
-      `UPDATE cards SET created_at = CASE number WHEN '7' THEN $2::timestamptz ELSE $1 END`,
+      `UPDATE cards SET version_started_at = CASE number WHEN '7' THEN $2::timestamptz ELSE $1 END`,
       ['2026-01-15T12:00:00Z', '2026-08-01T00:00:00+01:00'],
     );
     await events.ingest([
+      createSwipe('3', '2026-05-01T09:00:00+01:00'),
       createSwipe('1', '2026-06-30T23:59:59+01:00'),
       createSwipe('2', '2026-07-10T09:00:00+01:00', 'AccessDenied'),
       createSwipe('3', '2026-08-01T00:00:00+01:00'),
@@ -47,10 +49,12 @@ describe('the unused cards of July', () => {
     ]);
     await updateCardUsage(database);
     await events.ingest([createSwipe('6', '2026-07-31T23:59:59+01:00')]);
+    await database.query(`DELETE FROM cards WHERE number = '11'`);
+    await database.query(`UPDATE cards SET department = 'Sales' WHERE number = '1'`);
     [, ...rows] = readCsvRows(await renderReport(api, {type: 'unusedCards'}));
   });
 
-  it('lists a card with its enrollment and its last use', () => {
+  it('lists a card as it was then, with its enrollment and its last use', () => {
     expect(findRow('1')).toEqual([
       'Mei',
       'Lin',
@@ -63,9 +67,13 @@ describe('the unused cards of July', () => {
     ]);
   });
 
+  it('gives the last use before the period for a card that was used after it', () => {
+    expect(findRow('3')?.at(-1)).toBe('2026-05-01 09:00:00');
+  });
+
   it.each([
     ['was only denied', '2'],
-    ['was first used after the period', '3'],
+    ['has been deleted since', '11'],
   ])('lists a card that %s', (_description, number) => {
     expect(findRow(number)).toBeDefined();
   });
