@@ -19,6 +19,8 @@ import {createSwipes} from './swipes.js';
 import {hasQueuedTasks} from './syncQueue.js';
 
 const CARDHOLDER_SEED = 604;
+/** Every 20th card has no swipes, for the report of unused cards. */
+const UNUSED_CARD_INTERVAL = 20;
 const HISTORY_DAY_COUNT = 14;
 const SYNC_POLL_INTERVAL_MS = 50;
 
@@ -68,9 +70,12 @@ async function seedSwipes(
   today: DateTime,
 ) {
   const now = new Date();
+  const presentHolders = cardholders.filter(
+    (_, index) => (index + 1) % UNUSED_CARD_INTERVAL !== 0,
+  );
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo--) {
     const day = today.minus({days: daysAgo});
-    const swipes = createSwipes(createRandom(day.ordinal), cardholders, day);
+    const swipes = createSwipes(createRandom(day.ordinal), presentHolders, day);
     await events.ingest(swipes.filter(swipe => swipe.time < now));
   }
 }

@@ -50,7 +50,9 @@ describe('the unused cards of July', () => {
     await updateCardUsage(database);
     await events.ingest([createSwipe('6', '2026-07-31T23:59:59+01:00')]);
     await database.query(`DELETE FROM cards WHERE number = '11'`);
-    await database.query(`UPDATE cards SET department = 'Sales' WHERE number = '1'`);
+    await database.query(
+      `UPDATE cards SET department = 'Sales' WHERE number = '1'`,
+    );
     [, ...rows] = readCsvRows(await renderReport(api, {type: 'unusedCards'}));
   });
 
