@@ -92,7 +92,7 @@ describe('the card list', () => {
   });
 
   it('has a row for each side of a change within the period', async () => {
-    const request = {type: 'cardList', ...FEBRUARY, to: '2026-02-15'} as const;
+    const request = {type: 'cardList', ...FEBRUARY} as const;
 
     expect(await readColumns(request, HEADERS)).toEqual([
       ['Abara', 'Active', 'Sales', ENROLLED, CHANGED],

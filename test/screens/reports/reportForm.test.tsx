@@ -240,6 +240,40 @@ describe('the scope of a report', () => {
     ]);
   });
 
+  it('is sent with a deleted cardholder', async () => {
+    const {server, listSentRequests} = await openReports();
+    const items = [
+      {
+        cardId: 'card-9',
+        firstName: 'Ann',
+        lastName: 'Reed',
+        number: '9',
+        department: null,
+        deletedAt: '2026-12-01T10:00:00Z',
+      },
+    ];
+    server.respond('GET /deleted-cardholders', {items, nextCursor: null});
+
+    await pressButton('All cardholders');
+    await pressToggle('radio', 'Deleted');
+    await advanceTime();
+    await pressButton(/Ann Reed/);
+    await sendReport();
+
+    expect(listSentRequests()).toMatchObject([{cardId: 'card-9'}]);
+  });
+
+  it('names the start of the history for an earlier period', async () => {
+    const {server} = await openReports();
+    server.refuse('POST /report-jobs', 'PERIOD_BEFORE_HISTORY', {
+      historyStartDate: '2027-01-12',
+    });
+
+    await sendReport();
+
+    expect(screen.getByText(/history starts on 12 Jan 2027/)).toBeOnTheScreen();
+  });
+
   it('is sent without a removed door', async () => {
     const {listSentRequests} = await openReports();
     await chooseDoorAndCardholder();

@@ -52,9 +52,9 @@ function appendTime(date: string | null, time?: string | null): string | null {
 
 /** The state at `lastMinute`, or at `localTime` if that is earlier. */
 function getLastState(row: CardRow, localTime: LocalTime) {
-  // An export that showed a lost card as expired would unblock it when imported.
-  if (row.state === 'lost') {
-    return 'lost';
+  // "Expired" would hide a suspension or a loss, and unblock a lost card when imported.
+  if (row.state !== 'active') {
+    return row.state;
   }
   const [date = '', timeOfDay = ''] = row.lastMinute.split(' ');
   const isPast = row.lastMinute < `${localTime.date} ${localTime.timeOfDay}`;
