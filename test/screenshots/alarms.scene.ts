@@ -5,6 +5,7 @@ test('alarms', async ({app, page, simulator}) => {
   await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
   await simulator.post('/events', {data: {type: 'FireAlarm', sourceId: 'c6'}});
   await app.signIn();
+  await expect(app.getButton(/^Unmute Cold store/)).toBeVisible();
   await captureScreenshot(page, 'alarms-home');
 
   await app.getButton(/unacknowledged alarm/).click();

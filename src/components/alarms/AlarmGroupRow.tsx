@@ -39,11 +39,13 @@ export const AlarmGroupRow = memo(
       sites.find(({id}) => id === group.siteId)?.name;
     const actor = getEventActor(t, latestAlarm);
     const timeSpan = count > 1 && describeTimeSpan(t, formatter, group);
-    const subtitle = joinDetails(
-      !isSourceOmitted && group.sourceName,
-      !isSourceOmitted && siteName,
+    const sourceText = !isSourceOmitted && joinDetails(group.sourceName, siteName);
+    const occurrenceText = joinDetails(
       timeSpan,
       actor && (count > 1 ? t('alarms.latestActor', {actor}) : actor),
+    );
+    const subtitle = joinDetails(
+      [sourceText, occurrenceText].filter(Boolean).join('\n'),
       getPriorityLabel(t, group.priority),
     );
 
@@ -56,7 +58,7 @@ export const AlarmGroupRow = memo(
       >
         <ListRow
           title={getEventTitle(t, latestAlarm)}
-          subtitle={subtitle || undefined}
+          subtitle={subtitle}
           note={
             latestAlarm.details?.wasGranted
               ? t('alarms.wasGranted.title')

@@ -44,25 +44,22 @@ function MuteRow({mute, isSourceOmitted}: RowProps) {
     onEnded: () => showToast(t('alarms.unmute.success')),
     onError: error => showToast(getErrorText(t, error).title, 'critical'),
   });
-  const title = joinDetails(
-    !isSourceOmitted && mute.sourceName,
-    t(`events.types.${mute.type}`),
+  const typeName = t(`events.types.${mute.type}`);
+  const scopeText = joinDetails(
+    !isSourceOmitted && typeName,
+    t('alarms.until', {time: formatAlarmTime(formatter, mute.endsAt)}),
   );
 
   return (
     <ListRow
-      title={title}
-      subtitle={joinDetails(
-        t('alarms.until', {time: formatAlarmTime(formatter, mute.endsAt)}),
-        mute.reason,
-        mute.operatorName,
-      )}
+      title={isSourceOmitted ? typeName : mute.sourceName}
+      subtitle={`${scopeText}\n${joinDetails(mute.reason, mute.operatorName)}`}
       leading={<IconBadge icon="bellOff" tone="neutral" />}
       action={
         canUnmute && (
           <Button
             label={t('alarms.unmute.action')}
-            accessibilityLabel={t('alarms.unmute.label', {title})}
+            accessibilityLabel={t('alarms.unmute.label', {title: joinDetails(mute.sourceName, typeName)})}
             variant="secondary"
             isCompact
             isBusy={write.isPending}
