@@ -79,11 +79,15 @@ export function createFakeEventLog(server: FakeServer) {
       limit = 50,
       ...filter
     } = params as QueryOf<'listAlarmGroups'>;
-    const groups = filterGroups(listGroups(), filter);
-    const endIndex = Number(cursor ?? 0) + limit;
+    const cursorAlarm = eventsById.get(cursor ?? '');
+    const groups = filterGroups(listGroups(), filter).filter(
+      ({priority, latestAlarm}) =>
+        !cursorAlarm ||
+        (cursorAlarm.priority - priority || compareNewestFirst(latestAlarm, cursorAlarm)) > 0,
+    );
     return buildPage(
-      groups.slice(endIndex - limit, endIndex),
-      groups.length > endIndex ? String(endIndex) : null,
+      groups.slice(0, limit),
+      groups.length > limit ? groups[limit - 1]?.latestAlarm.id : null,
     );
   }
 

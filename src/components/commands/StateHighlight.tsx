@@ -41,7 +41,6 @@ export function StateHighlight({targetId, state, tone}: TargetState) {
   const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
   return (
     <Animated.View
-      testID="state-highlight"
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,

@@ -10,7 +10,7 @@ import {
 } from '../../support/eventFixtures';
 import type {FakeEventLog} from '../../support/fakeEventLog';
 import type {FakeServer} from '../../support/fakeServer';
-import {fillField, openArea, pressButton} from '../../support/steps';
+import {advanceTime, fillField, openArea, pressButton} from '../../support/steps';
 
 const FORCED = {
   type: 'DoorForced',
@@ -70,6 +70,24 @@ describe('The Alarms view', () => {
 
     expect(screen.getByText('4 times')).toBeOnTheScreen();
     expect(server.listRequests('GET /alarm-groups')).toHaveLength(requestCount);
+  });
+
+  it('loads the next page once the first is acknowledged', async () => {
+    const {eventLog} = await openAlarms(log => {
+      log.addAlarm({type: 'DoorHeldOpen', priority: 2});
+      for (let index = 0; index < 50; index++) {
+        log.addAlarm({sourceId: `door-${index}`});
+      }
+    });
+
+    await changeServer(() => {
+      for (let id = 2; id <= 51; id++) {
+        eventLog.acknowledgeAlarm(String(id), 'Dana');
+      }
+    });
+    await advanceTime();
+
+    expect(screen.getByText('Door held open')).toBeOnTheScreen();
   });
 
   it('stays readable offline, without its actions', async () => {
