@@ -83,7 +83,8 @@ export function createFakeEventLog(server: FakeServer) {
     const groups = filterGroups(listGroups(), filter).filter(
       ({priority, latestAlarm}) =>
         !cursorAlarm ||
-        (cursorAlarm.priority - priority || compareNewestFirst(latestAlarm, cursorAlarm)) > 0,
+        (cursorAlarm.priority - priority ||
+          compareNewestFirst(latestAlarm, cursorAlarm)) > 0,
     );
     return buildPage(
       groups.slice(0, limit),

@@ -35,11 +35,13 @@ describe('the demo data', () => {
     });
   });
 
-  it('leaves only the alarms of the two open doors unacknowledged', async () => {
-    const response = await api.get('/events?isUnacknowledged=true');
+  it('has the alarms of two open doors, a lost card and a faulty contact', async () => {
+    const response = await api.get('/alarm-groups');
 
     expect(response.body.items).toMatchObject([
       {type: 'DoorForced', sourceId: 'd18'},
+      {type: 'LostCardUsed', sourceId: 'd2'},
+      {type: 'DoorForced', sourceId: 'd16', count: 12},
       {type: 'DoorHeldOpen', sourceId: 'd8'},
     ]);
   });

@@ -39,7 +39,8 @@ export const AlarmGroupRow = memo(
       sites.find(({id}) => id === group.siteId)?.name;
     const actor = getEventActor(t, latestAlarm);
     const timeSpan = count > 1 && describeTimeSpan(t, formatter, group);
-    const sourceText = !isSourceOmitted && joinDetails(group.sourceName, siteName);
+    const sourceText =
+      !isSourceOmitted && joinDetails(group.sourceName, siteName);
     const occurrenceText = joinDetails(
       timeSpan,
       actor && (count > 1 ? t('alarms.latestActor', {actor}) : actor),

@@ -59,7 +59,9 @@ function MuteRow({mute, isSourceOmitted}: RowProps) {
         canUnmute && (
           <Button
             label={t('alarms.unmute.action')}
-            accessibilityLabel={t('alarms.unmute.label', {title: joinDetails(mute.sourceName, typeName)})}
+            accessibilityLabel={t('alarms.unmute.label', {
+              title: joinDetails(mute.sourceName, typeName),
+            })}
             variant="secondary"
             isCompact
             isBusy={write.isPending}

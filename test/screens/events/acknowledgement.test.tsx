@@ -294,10 +294,8 @@ describe('Alarms on Home', () => {
     await advanceTime(1000);
 
     expect(
-      screen.getByRole('button', {
-        name: /Loading dock.*09:41 · 2 unacknowledged alarms/,
-      }),
-    ).toBeOnTheScreen();
+      screen.getByRole('button', {name: '09:41 · 2 unacknowledged alarms'}),
+    ).toHaveTextContent(/^Door forced open · Loading dock/);
   });
 
   it('opens the filtered list, also over an open detail', async () => {

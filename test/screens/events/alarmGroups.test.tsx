@@ -10,7 +10,12 @@ import {
 } from '../../support/eventFixtures';
 import type {FakeEventLog} from '../../support/fakeEventLog';
 import type {FakeServer} from '../../support/fakeServer';
-import {advanceTime, fillField, openArea, pressButton} from '../../support/steps';
+import {
+  advanceTime,
+  fillField,
+  openArea,
+  pressButton,
+} from '../../support/steps';
 
 const FORCED = {
   type: 'DoorForced',
