@@ -9,6 +9,7 @@ import {
 export const DEFAULT_HOUR_COUNT = 12;
 export const HOUR_COUNTS = [4, 8, 12, 24, 72];
 export const MAX_PERSON_NAME_LENGTH = 100;
+const STALE_AGE_MS = 4 * 3_600_000;
 
 /** A console's copy of one roll call. */
 export type Roster = {
@@ -26,6 +27,14 @@ export function countMissing({personCount, safeCount}: RollCall): number {
 
 export function getHourCount({since, startedAt}: RollCall): number {
   return Math.round((Date.parse(startedAt) - Date.parse(since)) / 3_600_000);
+}
+
+/** True for a roll call that nobody ended, whose marks may belong to an earlier evacuation. */
+export function isRollCallStale(
+  {startedAt, endedAt}: RollCall,
+  serverTime: number,
+): boolean {
+  return endedAt === null && serverTime - Date.parse(startedAt) > STALE_AGE_MS;
 }
 
 export function isRosterComplete({rollCall, syncedRevision}: Roster): boolean {

@@ -183,6 +183,19 @@ describe('Roll call', () => {
     expect(screen.getByText(/^No contact with Roof access/)).toBeOnTheScreen();
   });
 
+  it('warns about the marks of a roll call that nobody ended', async () => {
+    const {server, fake} = await openRollCall();
+
+    await deliverChange(
+      server,
+      fake.changeRollCall({startedAt: '2027-01-06T10:30:00.000Z'}),
+    );
+
+    expect(
+      screen.getByText('This roll call started hours ago'),
+    ).toBeOnTheScreen();
+  });
+
   it('ends with the count that the operator confirmed, and stays as a record', async () => {
     const {server} = await openRollCall();
 

@@ -31,11 +31,13 @@ test('roll call', async ({app, page, simulator, api}) => {
   }
   await reportSwipe(numbers[0], 'd12');
   await expect(app.getText('Went back in')).toBeVisible();
+  await captureScreenshot(page, 'roll-call');
+
   await app
     .getButton(/^Mark safe/)
-    .nth(2)
+    .first()
     .click();
-  await captureScreenshot(page, 'roll-call');
+  await captureScreenshot(page, 'roll-call-marked');
 
   await app.getButton('Add someone').click();
   await app.getField('Name').fill('Vera Lindqvist (visitor)');

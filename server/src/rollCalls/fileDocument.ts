@@ -33,8 +33,10 @@ export function createFileDocument(
       title: `${title} · ${rollCall.siteName}`,
       period: formatTime(rollCall.startedAt),
       scope: [
-        {label: statuses.missing, value: String(people.length - safeCount)},
-        {label: statuses.safe, value: String(safeCount)},
+        {
+          label: text.status,
+          value: `${statuses.missing} ${people.length - safeCount} · ${statuses.safe} ${safeCount}`,
+        },
       ],
       fields: [
         {label: text.since, value: formatTime(rollCall.since)},

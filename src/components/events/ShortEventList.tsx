@@ -6,6 +6,7 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useLiveEventList} from '../../queries/eventLists';
 import {useConnectionStatus} from '../../session/connectionHooks';
 import {EmptyPanel, ErrorBanner, RowGroup, SkeletonRows} from '../common';
+import {ArrivalAnimation} from './ArrivalAnimation';
 import {getOmittedDetail} from './eventPresentation';
 import {EventRow} from './EventRow';
 import {useOpenEvent} from './useOpenEvent';
@@ -28,13 +29,14 @@ export function ShortEventList({filter, eventCount}: Props) {
     return (
       <RowGroup>
         {list.events.map(event => (
-          <EventRow
-            key={event.id}
-            event={event}
-            timeText={formatRecentTime(event.time)}
-            omittedDetail={getOmittedDetail(filter)}
-            onPress={openEvent}
-          />
+          <ArrivalAnimation key={event.id} event={event}>
+            <EventRow
+              event={event}
+              timeText={formatRecentTime(event.time)}
+              omittedDetail={getOmittedDetail(filter)}
+              onPress={openEvent}
+            />
+          </ArrivalAnimation>
         ))}
       </RowGroup>
     );

@@ -5,9 +5,11 @@ import type {RollCall} from '../../api/rollCalls';
 import {
   getHourCount,
   HOUR_COUNTS,
+  isRollCallStale,
   type Roster,
   type RosterView,
 } from '../../domain/rollCall';
+import {useServerTime} from '../../hooks/useServerTime';
 import {formatNameList} from '../../i18n/nameList';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useStartRollCall} from '../../queries/rollCallMutations';
@@ -39,9 +41,10 @@ export function RosterWarnings({
   const {offlineDoorNames, personCount, endedAt} = rollCall;
   const isPartial = !isOnline && people.length < personCount;
   const isOutdated = isPartial || (isOnline && isSyncFailing);
+  const isStale = isRollCallStale(rollCall, useServerTime());
 
   return (
-    (isOutdated || offlineDoorNames.length > 0) && (
+    (isOutdated || isStale || offlineDoorNames.length > 0) && (
       <View style={styles.warnings}>
         {isOutdated && (
           <Banner
@@ -51,6 +54,13 @@ export function RosterWarnings({
               loadedCount: people.length,
               personCount,
             })}
+          />
+        )}
+        {isStale && (
+          <Banner
+            tone="warning"
+            icon="clock"
+            {...t('rollCall.stale', {returnObjects: true})}
           />
         )}
         {offlineDoorNames.length > 0 && (

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {RollCall, RollCallPerson} from '../../api/rollCalls';
+import {addDaysToDate} from '../../domain/localTime';
 import {countMissing} from '../../domain/rollCall';
 import type {Formatter} from '../../i18n/formatter';
 import {joinDetails} from '../../utils/text';
@@ -19,12 +20,18 @@ export function describeMissing(t: TFunction, rollCall: RollCall): string {
     : t('rollCall.missingCount', {count});
 }
 
-/** "09:41" today, otherwise "Yesterday 21:45" */
+/** "09:41" today, "Sun 21:45" yesterday, otherwise "Wed 6 Jan 21:45" */
 export function describeTime(formatter: Formatter, time: string): string {
   const date = formatter.getLocalDate(time);
-  return date === formatter.getLocalDate()
-    ? formatter.formatTime(time)
-    : `${formatter.formatDay(date)} ${formatter.formatTime(time)}`;
+  const today = formatter.getLocalDate();
+  if (date === today) {
+    return formatter.formatTime(time);
+  }
+  const day =
+    date === addDaysToDate(today, -1)
+      ? formatter.formatDatePattern(date, 'EEE')
+      : formatter.formatShortDate(date);
+  return `${day} ${formatter.formatTime(time)}`;
 }
 
 /** Who or what marked a safe person, and where a missing one was last seen. */
@@ -41,11 +48,13 @@ export function describePerson(
       person.assemblyPointName ?? person.markedBy,
     );
   }
-  return lastEntryAt
-    ? joinDetails(person.lastDoorName, describeTime(formatter, lastEntryAt))
-    : joinDetails(
-        addedBy
-          ? t('rollCall.addedBy', {name: addedBy})
-          : t('rollCall.noEntry'),
-      );
+  if (lastEntryAt) {
+    return joinDetails(
+      person.lastDoorName,
+      describeTime(formatter, lastEntryAt),
+    );
+  }
+  return addedBy
+    ? t('rollCall.addedBy', {name: addedBy})
+    : t('rollCall.noEntry');
 }

@@ -15,7 +15,6 @@ import {useFormatter} from '../../i18n/useFormatter';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {loadNextPage} from '../../queries/paging';
 import {useEndedRollCalls} from '../../queries/rollCalls';
-import {joinDetails} from '../../utils/text';
 
 export function RollCallHistoryScreen({
   navigation,
@@ -25,18 +24,20 @@ export function RollCallHistoryScreen({
   const query = useEndedRollCalls();
 
   function renderRow(rollCall: RollCall) {
-    const {id, siteName, startedAt, safeCount, personCount} = rollCall;
+    const {id, siteName, startedAt, personCount} = rollCall;
     return (
       <ListRow
         leading={<IconBadge icon="users" />}
         title={siteName}
-        subtitle={joinDetails(
-          `${formatShortDate(getLocalDate(startedAt))}, ${formatTime(startedAt)}`,
-          t('rollCall.safeOfTotal', {safeCount, personCount}),
-        )}
+        subtitle={`${formatShortDate(getLocalDate(startedAt))}, ${formatTime(startedAt)}`}
         trailing={
-          countMissing(rollCall) > 0 && (
+          countMissing(rollCall) > 0 ? (
             <StatusPill tone="warning" label={describeMissing(t, rollCall)} />
+          ) : (
+            <StatusPill
+              tone="secure"
+              label={t('rollCall.views.safe', {personCount})}
+            />
           )
         }
         hasChevron

@@ -52,6 +52,11 @@ export const rollCall = {
     message:
       'This device has {{loadedCount, number}} of {{personCount, number}} people. Lintel keeps trying.',
   },
+  stale: {
+    title: 'This roll call started hours ago',
+    message:
+      'Its marks may be out of date. For a new evacuation, end it and start another.',
+  },
   offlineDoors: {
     title: 'The list may lack someone',
     running:

@@ -54,6 +54,11 @@ export const rollCall = {
     message:
       'Este dispositivo tiene {{loadedCount, number}} de {{personCount, number}} personas. Lintel sigue intentándolo.',
   },
+  stale: {
+    title: 'Este recuento empezó hace horas',
+    message:
+      'Sus marcas pueden estar desfasadas. Para una nueva evacuación, finalícelo e inicie otro.',
+  },
   offlineDoors: {
     title: 'Puede faltar alguien en la lista',
     running:

@@ -53,6 +53,11 @@ export const rollCall = {
     message:
       'Cet appareil a {{loadedCount, number}} personnes sur {{personCount, number}}. Lintel réessaie.',
   },
+  stale: {
+    title: 'Cet appel a commencé il y a des heures',
+    message:
+      'Ses pointages peuvent être périmés. Pour une nouvelle évacuation, terminez-le et lancez-en un autre.',
+  },
   offlineDoors: {
     title: 'La liste peut être incomplète',
     running:
