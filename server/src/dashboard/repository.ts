@@ -13,6 +13,7 @@ export type ReportCounts = {
   siteIds: string[] | null;
   unfinishedCount: number;
   failedTodayCount: number;
+  failedScheduleCount: number;
   nextRunDate: string | null;
 };
 
@@ -43,15 +44,19 @@ export async function findStoredCounts(
          (SELECT coalesce(json_agg(counts), '[]') FROM (
             SELECT operator_id AS "operatorId", site_ids AS "siteIds",
               count(*) FILTER (WHERE status <> 'failed') AS "unfinishedCount",
-              count(*) FILTER (WHERE status = 'failed') AS "failedTodayCount", NULL::date AS "nextRunDate"
+              count(*) FILTER (WHERE status = 'failed') AS "failedTodayCount",
+              0 AS "failedScheduleCount", NULL::date AS "nextRunDate"
             FROM report_jobs
             WHERE status IN ('queued', 'running') OR (status = 'failed' AND created_at BETWEEN $2 AND $3)
             GROUP BY 1, 2
             UNION ALL
-            SELECT operator_id, site_ids, 0, 0, min(next_period_start + CASE frequency
-              WHEN 'daily' THEN interval '1 day' WHEN 'weekly' THEN interval '1 week' ELSE interval '1 month' END)::date
+            SELECT operator_id, site_ids, 0, 0,
+              count(*) FILTER (WHERE (SELECT status FROM report_jobs WHERE id = last_job_id) = 'failed'),
+              min(next_period_start + CASE frequency
+                WHEN 'daily' THEN interval '1 day' WHEN 'weekly' THEN interval '1 week' ELSE interval '1 month'
+              END) FILTER (WHERE NOT is_disabled)::date
             FROM report_schedules JOIN operators ON operators.id = operator_id
-            WHERE NOT is_paused AND NOT is_disabled GROUP BY 1, 2) AS counts) AS "reportCounts"`,
+            WHERE NOT is_paused GROUP BY 1, 2) AS counts) AS "reportCounts"`,
       values: [localDate, dayStart, dayEnd],
     }),
   );

@@ -121,6 +121,7 @@ export function selectCounts(
     reports: selectIfPermitted('reports.request', {
       unfinishedCount: sumField(reportCounts, 'unfinishedCount'),
       failedTodayCount: sumField(reportCounts, 'failedTodayCount'),
+      failedScheduleCount: sumField(reportCounts, 'failedScheduleCount') || undefined,
       nextRunDate: reportCounts
         .flatMap(({nextRunDate}) => nextRunDate ?? [])
         .sort()[0],

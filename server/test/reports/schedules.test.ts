@@ -208,6 +208,18 @@ describe('a repeating report', () => {
     },
   );
 
+  it('stays on the dashboard after the day of a failed run', async () => {
+    const owner = await signInOwner();
+    await createReportSchedule(owner.api, {frequency: 'weekly'});
+    await updateOperator(owner, "permissions = '{reports.request}'");
+    await runSchedulesAt('07-06T00:15', owner);
+
+    await runSchedulesAt('07-08T09:00', owner);
+
+    const {body} = await owner.api.get('/dashboard-counts');
+    expect(body.reports).toMatchObject({failedTodayCount: 0, failedScheduleCount: 1});
+  });
+
   it('fails a run that exceeds the row limit of its format', async () => {
     const owner = await signInOwner();
     await createReportSchedule(owner.api, {format: 'pdf', frequency: 'weekly'});

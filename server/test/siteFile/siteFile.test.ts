@@ -86,6 +86,11 @@ describe('loadSiteFile', () => {
       'schedules[1].intervals[0].end = "25:00": ',
     ],
     [
+      '"name": "Head office"',
+      '"name": "Head office", "workingHoursScheduleId": "days"',
+      'sites[0].workingHoursScheduleId = "days": No such id',
+    ],
+    [
       '"unlockScheduleId": "always"',
       '"unlockScheduleId": "lobby-camera"',
       'elevatorCabs[0].floors[0].unlockScheduleId = "lobby-camera": No such id',

@@ -26,6 +26,7 @@ const TONE_BY_FLAG = {
   offlineFloors: 'warning',
   overridden: 'warning',
   failedReports: 'warning',
+  failedSchedules: 'warning',
   alarm: 'critical',
   trouble: 'warning',
 } as const;
@@ -108,7 +109,7 @@ export function getTaskSummary(
             reports.nextRunDate && reports.unfinishedCount === 0
               ? describeNextRun(t, formatter, reports.nextRunDate)
               : t('home.summaries.reports', {count: reports.unfinishedCount}),
-          flags: listFlags(t, [['failedReports', reports.failedTodayCount]]),
+          flags: listFlags(t, [['failedReports', reports.failedTodayCount], ['failedSchedules', reports.failedScheduleCount ?? 0]]),
         }
       );
     case 'Video': {

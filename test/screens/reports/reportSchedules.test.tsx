@@ -186,6 +186,17 @@ describe('Home', () => {
     expect(screen.getByText('Next on Monday')).toBeOnTheScreen();
   });
 
+  it('shows a failed repeat in place of the next run', async () => {
+    const server = createFakeServer();
+    server.respond('GET /dashboard-counts', {
+      reports: {unfinishedCount: 0, failedTodayCount: 0, failedScheduleCount: 1, nextRunDate: '2027-01-11'},
+    });
+
+    await renderSignedInApp({server});
+
+    expect(screen.getByText('1 repeat failed')).toBeOnTheScreen();
+  });
+
   it('opens the form with the Summary chosen', async () => {
     await renderSignedInApp();
 

@@ -88,6 +88,8 @@ export const home = {
     offlineFloors_other: '{{count, number}} floors offline',
     overridden_one: '{{count, number}} overridden',
     overridden_other: '{{count, number}} overridden',
+    failedSchedules_one: '{{count, number}} repeat failed',
+    failedSchedules_other: '{{count, number}} repeats failed',
     failedReports_one: '{{count, number}} failed today',
     failedReports_other: '{{count, number}} failed today',
     alarm_one: '{{count, number}} in alarm',

@@ -89,6 +89,8 @@ export const home = {
     offlineFloors_other: '{{count, number}} plantas sin conexión',
     overridden_one: '{{count, number}} en manual',
     overridden_other: '{{count, number}} en manual',
+    failedSchedules_one: '{{count, number}} envío fallido',
+    failedSchedules_other: '{{count, number}} envíos fallidos',
     failedReports_one: '{{count, number}} fallido hoy',
     failedReports_other: '{{count, number}} fallidos hoy',
     alarm_one: '{{count, number}} en alarma',

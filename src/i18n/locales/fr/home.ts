@@ -88,6 +88,8 @@ export const home = {
     offlineFloors_other: '{{count, number}} étages hors ligne',
     overridden_one: '{{count, number}} en dérogation',
     overridden_other: '{{count, number}} en dérogation',
+    failedSchedules_one: '{{count, number}} envoi en échec',
+    failedSchedules_other: '{{count, number}} envois en échec',
     failedReports_one: '{{count, number}} échec aujourd’hui',
     failedReports_other: '{{count, number}} échecs aujourd’hui',
     alarm_one: '{{count, number}} en alarme',
