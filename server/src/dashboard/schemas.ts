@@ -46,7 +46,12 @@ export const dashboardCountsSchema = z
       failedTodayCount: z
         .int()
         .describe('Requested on the current day at the site, and failed'),
-      failedScheduleCount: z.int().optional().describe('Repeating reports that are not paused and whose latest run failed. Absent for none'),
+      failedScheduleCount: z
+        .int()
+        .optional()
+        .describe(
+          'Repeating reports that are not paused and whose latest run failed. Absent for none',
+        ),
       nextRunDate: z.iso
         .date()
         .optional()

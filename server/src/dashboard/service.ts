@@ -121,7 +121,8 @@ export function selectCounts(
     reports: selectIfPermitted('reports.request', {
       unfinishedCount: sumField(reportCounts, 'unfinishedCount'),
       failedTodayCount: sumField(reportCounts, 'failedTodayCount'),
-      failedScheduleCount: sumField(reportCounts, 'failedScheduleCount') || undefined,
+      failedScheduleCount:
+        sumField(reportCounts, 'failedScheduleCount') || undefined,
       nextRunDate: reportCounts
         .flatMap(({nextRunDate}) => nextRunDate ?? [])
         .sort()[0],

@@ -1,4 +1,5 @@
 import {afterEach, describe, expect, it, onTestFinished} from 'vitest';
+import type {ReportQueue} from '../../src/reports/queue.js';
 import {runDueSchedules} from '../../src/reports/schedules/runner.js';
 import type {ReportJob} from '../../src/reports/schemas.js';
 import {createSession} from '../../src/auth/sessionService.js';
@@ -15,6 +16,12 @@ import {
   waitForJobStatus,
 } from './support.js';
 
+/** Spares a test that reads no file the render process, behind which later jobs would wait. */
+const DISCARDING_QUEUE: ReportQueue = {
+  enqueueJob: async () => {},
+  notifyWorker: () => {},
+};
+
 const server = shareTestServer();
 
 afterEach(() => server.context.database.query('DELETE FROM report_schedules'));
@@ -25,9 +32,13 @@ function setLocalTime(localTime: string) {
 }
 
 /** Also gives `operator.api` a new session, because a day exceeds the lifetime of the previous one. */
-async function runSchedulesAt(localTime: string, operator: SignedInOperator) {
+async function runSchedulesAt(
+  localTime: string,
+  operator: SignedInOperator,
+  reportQueue = DISCARDING_QUEUE,
+) {
   setLocalTime(localTime);
-  await runDueSchedules(server.context);
+  await runDueSchedules({...server.context, reportQueue});
   const {database, config} = server.context;
   const {token} = await createSession(
     database,
@@ -102,10 +113,8 @@ describe('a repeating report', () => {
     await createReportSchedule(owner.api, {frequency: 'monthly'});
     setLocalTime('08-01T00:15');
 
-    await Promise.all([
-      runDueSchedules(server.context),
-      runDueSchedules(server.context),
-    ]);
+    const context = {...server.context, reportQueue: DISCARDING_QUEUE};
+    await Promise.all([runDueSchedules(context), runDueSchedules(context)]);
     await runSchedulesAt('08-20T12:00', owner);
 
     expect(await listJobs(owner)).toMatchObject([
@@ -175,7 +184,7 @@ describe('a repeating report', () => {
     );
     await updateOperator(owner, "site_ids = '{office}'");
 
-    await runSchedulesAt('07-02T00:15', owner);
+    await runSchedulesAt('07-02T00:15', owner, server.context.reportQueue);
 
     const {body} = await owner.api.get('/report-jobs');
     const job = await waitForJobStatus(owner.api, body.items[0].id);
@@ -217,7 +226,10 @@ describe('a repeating report', () => {
     await runSchedulesAt('07-08T09:00', owner);
 
     const {body} = await owner.api.get('/dashboard-counts');
-    expect(body.reports).toMatchObject({failedTodayCount: 0, failedScheduleCount: 1});
+    expect(body.reports).toMatchObject({
+      failedTodayCount: 0,
+      failedScheduleCount: 1,
+    });
   });
 
   it('fails a run that exceeds the row limit of its format', async () => {

@@ -109,7 +109,10 @@ export function getTaskSummary(
             reports.nextRunDate && reports.unfinishedCount === 0
               ? describeNextRun(t, formatter, reports.nextRunDate)
               : t('home.summaries.reports', {count: reports.unfinishedCount}),
-          flags: listFlags(t, [['failedReports', reports.failedTodayCount], ['failedSchedules', reports.failedScheduleCount ?? 0]]),
+          flags: listFlags(t, [
+            ['failedReports', reports.failedTodayCount],
+            ['failedSchedules', reports.failedScheduleCount ?? 0],
+          ]),
         }
       );
     case 'Video': {

@@ -189,7 +189,12 @@ describe('Home', () => {
   it('shows a failed repeat in place of the next run', async () => {
     const server = createFakeServer();
     server.respond('GET /dashboard-counts', {
-      reports: {unfinishedCount: 0, failedTodayCount: 0, failedScheduleCount: 1, nextRunDate: '2027-01-11'},
+      reports: {
+        unfinishedCount: 0,
+        failedTodayCount: 0,
+        failedScheduleCount: 1,
+        nextRunDate: '2027-01-11',
+      },
     });
 
     await renderSignedInApp({server});
