@@ -87,12 +87,9 @@ export function AlertSettings() {
           <ListRow
             leading={<IconBadge icon="bell" />}
             title={t('alerts.settings.lockedPhone.title')}
-            subtitle={[
-              t('alerts.settings.lockedPhone.subtitle'),
-              ...(canEditRules
-                ? []
-                : [t('alerts.settings.lockedPhone.askAdministrator')]),
-            ].join(' ')}
+            subtitle={t(
+              `alerts.settings.lockedPhone.${canEditRules ? 'subtitle' : 'askAdministrator'}`,
+            )}
             hasChevron={canEditRules}
             onPress={canEditRules ? () => openArea('AlertRules') : undefined}
           />

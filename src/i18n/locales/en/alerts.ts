@@ -12,7 +12,8 @@ export const alerts = {
       title: 'Reach a locked phone',
       subtitle:
         'Alert rules send alarms by e-mail or to a chat, also while Lintel is closed.',
-      askAdministrator: 'Ask your administrator to add you to one.',
+      askAdministrator:
+        'Ask your administrator for an alert rule, which sends alarms by e-mail or to a chat.',
     },
     doNotDisturb: {
       title: 'Do Not Disturb',

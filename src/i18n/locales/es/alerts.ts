@@ -12,7 +12,8 @@ export const alerts = {
       title: 'Avisar a un teléfono bloqueado',
       subtitle:
         'Las reglas de alerta envían las alarmas por correo o a un chat, también con Lintel cerrado.',
-      askAdministrator: 'Pida a su administrador que le añada a una.',
+      askAdministrator:
+        'Pida a su administrador una regla de alerta, por correo o chat.',
     },
     doNotDisturb: {
       title: 'No molestar',

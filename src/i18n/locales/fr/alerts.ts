@@ -12,7 +12,8 @@ export const alerts = {
       title: 'Joindre un téléphone verrouillé',
       subtitle:
         'Les règles d’alerte envoient les alarmes par e-mail ou dans une messagerie, même quand Lintel est fermé.',
-      askAdministrator: 'Demandez à votre administrateur de vous y ajouter.',
+      askAdministrator:
+        'Demandez à votre administrateur une règle d’alerte, par e-mail ou messagerie.',
     },
     doNotDisturb: {
       title: 'Ne pas déranger',
