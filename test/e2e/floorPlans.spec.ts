@@ -15,13 +15,14 @@ test('an administrator uploads a plan, places a door and pans the zoomed plan', 
   }
 
   async function getPinCenter(name: string) {
-    await app.getButton(name).click({trial: true});
+    const pin = await app.getButton(name).elementHandle();
+    await pin?.waitForElementState('stable');
     const {
       x = 0,
       y = 0,
       width = 0,
       height = 0,
-    } = (await app.getButton(name).boundingBox()) ?? {};
+    } = (await pin?.boundingBox()) ?? {};
     return {x: Math.round(x + width / 2), y: Math.round(y + height / 2)};
   }
 
@@ -34,6 +35,7 @@ test('an administrator uploads a plan, places a door and pans the zoomed plan', 
   await (await fileChooser).setFiles(IMAGE_PATH);
   await app.getButton('Add a door or camera').click();
   await app.confirmSheet('Boardroom');
+  await expect(app.getSheet()).toBeHidden();
 
   const start = await getPinCenter('Boardroom');
   await dragPointer(start, 60);
