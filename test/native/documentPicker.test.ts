@@ -38,6 +38,14 @@ function mockDocument(
 }
 
 describe('documentPicker', () => {
+  it('offers only PNG and JPEG files as images', async () => {
+    mockDocument(MAX_BYTE_COUNT);
+
+    await documentPicker.pickImage(MAX_BYTE_COUNT);
+
+    expect(pick).toHaveBeenCalledWith({type: ['public.png', 'public.jpeg']});
+  });
+
   it('returns the bytes without decoding them', async () => {
     mockDocument(MAX_BYTE_COUNT);
 

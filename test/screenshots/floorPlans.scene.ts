@@ -7,12 +7,18 @@ const IMAGE_PATH = path.join(__dirname, '../../docs/images/tablet.png');
 test('floor plans', async ({app, page, simulator}) => {
   await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
   await app.signIn();
+  if (test.info().project.name === 'tablet') {
+    await expect(page.getByTestId('floorPlanImage')).toBeVisible();
+  }
   await captureScreenshot(page, 'home-floor-plan');
 
   await app.openArea('Doors');
   await page.getByRole('radio', {name: 'Plan'}).click();
   await app.getButton(/^Floor 2/).click();
-  await app.getButton(/^Stairwell B, /).click();
+  // A phone selects the most urgent door by itself.
+  if (test.info().project.name === 'tablet') {
+    await app.getButton(/^Stairwell B, /).click();
+  }
   await captureScreenshot(page, 'floor-plan');
 
   await app.getButton('Zoom in').click();

@@ -3,6 +3,7 @@ import type {FloorPlan} from '../../../src/api/floorPlans';
 import {buildPage} from '../../support/builders';
 import {DOORS, openDoors} from '../../support/doorFixtures';
 import {buildDoor, buildDoorMessage} from '../../support/equipmentBuilders';
+import {openEvents} from '../../support/eventFixtures';
 import {getLastBody, listIdempotencyKeys} from '../../support/fakeServer';
 import {
   buildFloorPlan,
@@ -112,7 +113,22 @@ describe('a floor plan', () => {
     expect(getButton('Server room, Locked')).toBeSelected();
   });
 
-  it('gives way to the list when a colleague deletes the last plan', async () => {
+  it("opens from an alarm, with its door's pin selected", async () => {
+    await openEvents({
+      seedEvents(eventLog, server) {
+        server.respond('GET /doors', buildPage(DOORS));
+        server.respond('GET /floor-plans', buildPage([buildFloorPlan()]));
+        eventLog.addAlarm();
+      },
+    });
+    await pressButton(/^Door forced open/);
+
+    await pressButton(/^Show on plan/);
+
+    expect(getButton('Server room, Locked')).toBeSelected();
+  });
+
+  it('is replaced by the list when a colleague deletes the last plan', async () => {
     const {server} = await openFloorPlan();
 
     await deliverMessages(
