@@ -24,6 +24,7 @@ import {
   openArea,
   pressButton,
   pressToggle,
+  setWindowSize,
   signOut,
 } from '../../support/steps';
 
@@ -43,6 +44,8 @@ const buildMessage = (floorPlan: FloorPlan, {isDeleted = false} = {}) => ({
   siteId: floorPlan.siteId,
   floorPlan: isDeleted ? undefined : floorPlan,
 });
+
+beforeEach(() => setWindowSize(390, 844));
 
 describe('the door list', () => {
   it('shows a guard no trace of plans when there is none', async () => {
