@@ -10,7 +10,7 @@ import {
   useMaxPlanHeight,
   useOpenPin,
 } from '../../components/floorPlans';
-import {AreaScreen, FixedContent, ScrollContent} from '../../components/layout';
+import {AreaScreen, ScrollContent} from '../../components/layout';
 import {filterSiteDoors, listAttentionDoors} from '../../domain/doors';
 import {
   filterPinnedDoors,
@@ -72,7 +72,11 @@ export function DoorFloorPlanScreen({floorPlans, state, viewSwitch}: Props) {
       maxWidth={MAX_WIDTH}
       actions={<EditButtons floorPlanId={floorPlan.id} />}
     >
-      <FixedContent>
+      <ScrollContent
+        onRefresh={() =>
+          Promise.all([doorQuery.refetch(), refetchFloorPlans()])
+        }
+      >
         {viewSwitch}
         <FloorPlanChips
           floorPlans={floorPlans}
@@ -80,12 +84,6 @@ export function DoorFloorPlanScreen({floorPlans, state, viewSwitch}: Props) {
           selectedId={floorPlan.id}
           onSelect={setFloorPlanId}
         />
-      </FixedContent>
-      <ScrollContent
-        onRefresh={() =>
-          Promise.all([doorQuery.refetch(), refetchFloorPlans()])
-        }
-      >
         {!doorQuery.data && <QueryPlaceholder query={doorQuery} />}
         {doorQuery.data &&
           (isWide ? (
