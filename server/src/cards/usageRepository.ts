@@ -7,11 +7,12 @@ const RECENT_ENTRY_MAX_AGE = "interval '24 hours'";
 export async function updateCardUsage(database: Queryable): Promise<void> {
   let hasMoreEvents = true;
   while (hasMoreEvents) {
+    // FOR UPDATE serializes concurrent callers, which could otherwise deadlock on card_usage.
     // least() keeps a controller with a wrong clock from marking a card as used for years.
     const result = await database.query<{eventCount: number}>(
       `WITH new_events AS (
          SELECT id, card_id, site_id, type, time FROM events
-         WHERE id > (SELECT last_event_id FROM card_usage_position) ORDER BY id LIMIT $1
+         WHERE id > (SELECT last_event_id FROM card_usage_position FOR UPDATE) ORDER BY id LIMIT $1
        ), stored_usage AS (
          UPDATE card_usage SET last_used_at = uses.time
          FROM (
