@@ -41,6 +41,7 @@ export function StateHighlight({targetId, state, tone}: TargetState) {
   const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
   return (
     <Animated.View
+      testID="state-highlight"
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,

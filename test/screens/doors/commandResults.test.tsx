@@ -1,5 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {getAnimatedStyle} from 'react-native-reanimated';
+import type {Door} from '../../../src/domain/doors';
 import {
   openDoor,
   openDoors,
@@ -235,5 +237,32 @@ describe('haptic feedback', () => {
     await advanceTime(11_000);
 
     expect(playResult.mock.calls).toEqual([['warning']]);
+  });
+});
+
+describe("a door's row", () => {
+  async function changeDoorState(state: Door['state']) {
+    const {server} = await openDoors(createEquipmentServer({doors: [buildDoor()]}));
+    act(() => server.emitMessages(buildDoorMessage({state})));
+    await advanceTime(50);
+  }
+  const getTintOpacity = () => getAnimatedStyle(screen.getByTestId('state-highlight')).opacity;
+
+  it('is tinted briefly when its state changes', async () => {
+    await changeDoorState('unlocked');
+    await advanceTime(50);
+    expect(getTintOpacity()).toBeGreaterThan(0);
+
+    await advanceTime(1000);
+
+    expect(getTintOpacity()).toBe(0);
+  });
+
+  it('is not tinted by a message with the same state', async () => {
+    await changeDoorState('locked');
+
+    await advanceTime(50);
+
+    expect(getTintOpacity()).toBe(0);
   });
 });
