@@ -1,4 +1,5 @@
 import type {Queryable} from '../db/pool.js';
+import {MUTED_PRIORITY} from './eventTypes.js';
 
 export type BlockState = 'lost' | 'suspended';
 
@@ -31,11 +32,12 @@ export async function findBlockStates(
 }
 
 /** `keys` are values of events_denial_index: one card id, or the access points that share a reader. */
-type Denial = {keys: string[]; time: Date};
+type Denial = {keys: string[]; readerSourceIds: string[]; time: Date};
 
 /**
  * Returns the times of the stored denials within `windowMs` of each denial, by its index. A denial
- * with an alarm in that range is left out, which also keeps a flood from being read again and again.
+ * with an alarm in that range is left out, which also keeps a flood from being read repeatedly.
+ * A muted alarm counts only at its own reader, so that it hides none at another.
  */
 export async function findNearbyDenialTimes(
   database: Queryable,
@@ -47,11 +49,12 @@ export async function findNearbyDenialTimes(
        AND time BETWEEN denial.time - $2::interval AND denial.time + $2::interval`;
   const {rows} = await database.query<{index: number; times: Date[]}>(
     `SELECT index, ARRAY(${selectNearby("type = 'AccessDenied'")}) AS times
-     FROM jsonb_to_recordset($1) AS denial (index integer, keys text[], time timestamptz)
-     WHERE (${selectNearby("type IN ('RepeatedDenials', 'RepeatedUnknownCards')")} LIMIT 1) IS NULL`,
+     FROM jsonb_to_recordset($1) AS denial (index integer, keys text[], source_ids text[], time timestamptz)
+     WHERE (${selectNearby("type IN ('RepeatedDenials', 'RepeatedUnknownCards')")}
+       AND (priority <> ${MUTED_PRIORITY} OR source_id = ANY (source_ids)) LIMIT 1) IS NULL`,
     [
       JSON.stringify(
-        denials.map(({keys, time}, index) => ({index, keys, time})),
+        denials.map(({keys, readerSourceIds, time}, index) => ({index, keys, source_ids: readerSourceIds, time})),
       ),
       `${windowMs} milliseconds`,
     ],

@@ -21,9 +21,11 @@ export async function applyMutes(
   const mutes = await findActiveMutes(database, new Date());
   return rows.map(row => {
     const mute = mutes.find(
-      ({sourceId, type, startedAt}) =>
+      ({sourceId, type, siteIds, startedAt}) =>
         sourceId === row.sourceId &&
         type === row.type &&
+        // A site that the source joined during the mute does not see the mute.
+        (row.siteId === null || siteIds?.includes(row.siteId)) &&
         row.time.getTime() >= Date.parse(startedAt) - CLOCK_TOLERANCE_MS,
     );
     return mute

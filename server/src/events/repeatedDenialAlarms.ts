@@ -19,6 +19,7 @@ export async function createRepeatedDenialAlarms(
     .filter(({row}) => row.type === 'AccessDenied')
     .map(({row, readerSourceIds}) => ({
       row,
+      readerSourceIds,
       time: row.time,
       keys: row.cardId ? [row.cardId] : readerSourceIds,
     }))

@@ -67,6 +67,13 @@ describe('a mute', () => {
     expect(event.priority).toBe(2);
   });
 
+  it('does not cover a site that its source has moved to', async () => {
+    await createMute(api);
+    await server.context.database.query("UPDATE alarm_mutes SET site_ids = '{warehouse}'");
+
+    expect((await storeHeldOpen()).priority).toBe(2);
+  });
+
   it('ends on time', async () => {
     await createMute(api, {durationMinutes: 5});
     stepClockByMinutes(6);
