@@ -1,4 +1,4 @@
-import type {SecurityEvent} from '../api/events';
+import type {EventType, SecurityEvent} from '../api/events';
 import type {QueryOf} from '../api/types';
 import {
   createFullSearchName,
@@ -8,6 +8,11 @@ import {
 
 const MIN_ALARM_PRIORITY = 2;
 const PRIORITY_NAMES = ['low', 'medium', 'high', 'critical'] as const;
+const SEVERITY_BY_TYPE: Partial<Record<EventType, number>> = {
+  FireAlarm: 5,
+  Duress: 4,
+  EmergencyAlarm: 4,
+};
 
 export const MAX_COMMENT_LENGTH = 500;
 
@@ -29,6 +34,11 @@ export type EventSortKey = Pick<SecurityEvent, 'id' | 'time'>;
 
 export function getPriorityName(priority: number): PriorityName {
   return PRIORITY_NAMES[priority] ?? 'critical';
+}
+
+/** Orders alarms as the server's `AlarmGroup.severity` does: danger to life ranks above the other critical ones. */
+export function getSeverity({type, priority}: SecurityEvent): number {
+  return SEVERITY_BY_TYPE[type] ?? priority;
 }
 
 export function isAlarm(event: SecurityEvent): boolean {

@@ -36,7 +36,7 @@ function addToBurst(burst: Burst | null, alert: PushAlert, now: number): Burst {
     ...burst,
     alertCount: burst.alertCount + 1,
     topAlert:
-      alert.priority >= burst.topAlert.priority ? alert : burst.topAlert,
+      alert.severity >= burst.topAlert.severity ? alert : burst.topAlert,
   };
 }
 
@@ -112,10 +112,10 @@ export function createStreamPushService(
         id: notificationId,
         channel: createChannel(registration, topAlert.priority),
         isTimeSensitive: topAlert.priority === CRITICAL_PRIORITY,
-        // A burst sounds once, and again only when its priority rises.
+        // A burst sounds once, and again only when its severity rises.
         isSilentUpdate:
           notificationId === previousBurst?.notificationId &&
-          topAlert.priority === previousBurst.topAlert.priority,
+          topAlert.severity === previousBurst.topAlert.severity,
         ...(alertCount === 1
           ? {
               title: topAlert.title,

@@ -1,3 +1,4 @@
+import {listAlarmGroups} from '../api/alarms';
 import {listEventChanges, listEvents, type SecurityEvent} from '../api/events';
 import type {SocketMessage} from '../api/types';
 import {compareNewestFirst, type ReceivedEvent} from '../domain/event';
@@ -118,9 +119,13 @@ async function fetchMissedAlarms(
     {isUnacknowledged: 'true', limit: CHANGES_PAGE_SIZE},
     signal,
   );
+  // A flood can fill the page, so the worst groups add their alarms.
+  const groups = page.nextCursor ? (await listAlarmGroups(api, {})).items : [];
+  const pageIds = new Set(page.items.map(alarm => alarm.id));
+  const olderAlarms = groups.map(group => group.latestAlarm).filter(alarm => !pageIds.has(alarm.id));
   // After a database restore, the sequences cannot be compared.
   const isRestored = page.changeSequence < changeSequence;
-  return page.items
+  return [...page.items, ...olderAlarms]
     .filter(alarm => isRestored || alarm.changeSequence > changeSequence)
     .reverse();
 }

@@ -1,7 +1,9 @@
-/** `priority` is the event's: 0 is low and 3 is critical. */
 export type PushAlert = {
   eventId: string;
+  /** The event's: 0 is low and 3 is critical. */
   priority: number;
+  /** The priority, or higher for danger to life. */
+  severity: number;
   title: string;
   body: string;
 };

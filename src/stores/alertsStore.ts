@@ -1,5 +1,6 @@
 import {createStore} from 'zustand';
 import type {SecurityEvent} from '../api/events';
+import {getSeverity} from '../domain/event';
 
 /** A mounted NoticeSlot, which can show the alarm banner and the toast. */
 export type NoticeSlotEntry = {id: string; isModal: boolean};
@@ -48,12 +49,12 @@ export function selectTopSlot({
   return slots.filter(slot => slot.isModal).at(-1) ?? slots.at(-1);
 }
 
-/** The newest alarm of the highest priority. */
+/** The newest alarm of the highest severity. */
 export function selectTopAlarm({
   alarms,
 }: AlertsState): SecurityEvent | undefined {
   return alarms.reduce<SecurityEvent | undefined>(
-    (top, alarm) => (top && top.priority >= alarm.priority ? top : alarm),
+    (top, alarm) => (top && getSeverity(top) >= getSeverity(alarm) ? top : alarm),
     undefined,
   );
 }

@@ -6,6 +6,7 @@ function buildAlert(eventId: string, priority = 3): PushAlert {
   return {
     eventId,
     priority,
+    severity: priority,
     title: 'Door forced open',
     body: `Door ${eventId}`,
   };
@@ -70,6 +71,18 @@ it('merges a burst into one silent summary that names its most urgent alert', ()
       body: 'Door forced open · Door e1',
       isSilentUpdate: true,
     },
+  ]);
+});
+
+it('sounds again for a fire alarm in a burst of critical alerts, and keeps naming it', () => {
+  const {notifications, push} = registerPushService();
+  const fireAlert = {...buildAlert('e2'), severity: 5, title: 'Fire alarm'};
+  push.receive([buildAlert('e1')]);
+
+  push.receive([fireAlert, buildAlert('e3')]);
+
+  expect(notifications.listDisplayed()).toMatchObject([
+    {body: 'Fire alarm · Door e2', isSilentUpdate: false},
   ]);
 });
 

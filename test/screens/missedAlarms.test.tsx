@@ -45,6 +45,17 @@ describe('an alarm during a disconnection', () => {
     );
   });
 
+  it('is named by the banner when it is a fire alarm that a flood followed', async () => {
+    const {server, eventLog} = await renderAppWithEvents();
+
+    await changeServerWhileOffline(server, () => {
+      eventLog.addAlarm({type: 'FireAlarm', time: new Date(Date.now() - 60_000).toISOString()});
+      eventLog.addEvents(510, {type: 'DoorForced', priority: 3});
+    });
+
+    expect(screen.getByRole('button', {name: /new alarms/})).toHaveTextContent(/Fire alarm/);
+  });
+
   it('shows no banner when it has been acknowledged', async () => {
     const {server, eventLog} = await renderAppWithEvents();
 

@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SecurityEvent} from '../../api/events';
+import {getSeverity} from '../../domain/event';
 import {useServices} from '../../services/services';
 import {getAccountKey} from '../../stores/sessionStore';
 import {useIsPermitted, useSession} from '../../session/sessionScope';
@@ -53,6 +54,7 @@ export function usePushAlerts(): (events: SecurityEvent[]) => void {
       events.map(event => ({
         eventId: event.id,
         priority: event.priority,
+        severity: getSeverity(event),
         title: getEventTitle(t, event),
         body: event.message,
       })),
