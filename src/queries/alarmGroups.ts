@@ -11,7 +11,7 @@ import {
   listAlarmGroups,
   type AlarmGroup,
 } from '../api/alarms';
-import {isConnectionError} from '../api/apiError';
+import {hasErrorCode} from '../api/apiError';
 import {
   applyGroupChanges,
   filterGroups,
@@ -27,11 +27,10 @@ import {
 } from '../session/sessionScope';
 import {DASHBOARD_QUERY_KEY} from './dashboard';
 import {requestWithLiveChanges} from './liveChanges';
+import {reloadQueries} from './queryClient';
 import {useWrite} from './useWrite';
 
 export const ALARM_GROUPS_QUERY_KEY = ['alarmGroups'];
-
-const MAX_RETRY_COUNT = 3;
 
 export type AlarmGroupsQuery = ReturnType<typeof useAlarmGroups>;
 
@@ -67,10 +66,9 @@ function createListQuery(scope: SessionScope, filter: AlarmGroupFilter) {
     staleTime: Infinity,
     // Structural sharing matches by index, so a group that moves would render every row.
     structuralSharing: false,
-    // While the socket stays open no reconnection repeats the request.
-    retry: (retryCount, error) =>
-      retryCount < MAX_RETRY_COUNT &&
-      isConnectionError(error) &&
+    // While the socket stays open no reconnection repeats the request, and the list lacks the alarms of the disconnection.
+    retry: (_retryCount, error) =>
+      !hasErrorCode(error, 'NOT_PERMITTED') &&
       scope.connection.statusStore.getState() === 'connected',
   });
 }
@@ -125,10 +123,11 @@ export function useAlarmGroups({type, sourceType, sourceId}: AlarmGroupFilter) {
       [list, filter],
     ),
     hasMore: Boolean(list?.nextCursor),
-    error: query.error ?? nextPage.error,
+    // Unlike `error`, it is set during the retries, and a stored message does not clear it.
+    error: query.failureReason ?? nextPage.error,
     refetch() {
       nextPage.reset();
-      return query.refetch();
+      return reloadQueries(queryClient, {queryKey: ALARM_GROUPS_QUERY_KEY});
     },
     isLoadingMore: nextPage.isPending || (needsOwnList && ownQuery.isFetching),
     loadMore() {

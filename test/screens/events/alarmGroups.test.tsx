@@ -4,6 +4,7 @@ import {buildPage} from '../../support/builders';
 import {buildDoor} from '../../support/equipmentBuilders';
 import {
   changeServer,
+  changeServerWhileOffline,
   listRowTexts,
   openEvents,
   renderAppWithEvents,
@@ -93,6 +94,16 @@ describe('The Alarms view', () => {
     await advanceTime();
 
     expect(screen.getByText('Door held open')).toBeOnTheScreen();
+  });
+
+  it('shows a failed reload, also after a later alarm', async () => {
+    const {server, eventLog} = await openAlarms();
+    server.refuse('GET /alarm-groups', 'INTERNAL_ERROR');
+    await changeServerWhileOffline(server, () => eventLog.addAlarm({type: 'FireAlarm'}));
+
+    await changeServer(() => eventLog.addEvent(FORCED));
+
+    expect(screen.getByRole('button', {name: 'Try again'})).toBeOnTheScreen();
   });
 
   it('stays readable offline, without its actions', async () => {
