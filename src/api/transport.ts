@@ -26,7 +26,7 @@ export type Transport = {
 export const networkTransport: Transport = {
   openSocket(baseUrl, token, handlers) {
     const socket = io(baseUrl, {
-      auth: {token, includeCounts: true},
+      auth: {token, includeCounts: true, mergeAcknowledgements: true},
       transports: ['websocket'],
       forceNew: true,
       timeout: HANDSHAKE_TIMEOUT_MS,

@@ -4,13 +4,9 @@ import type {Publisher} from '../common/publisher.js';
 import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import {createPool} from '../db/pool.js';
 import type {Config} from '../runtime/config.js';
-import {createEventMessages} from './eventMessages.js';
 import {MIN_ALARM_PRIORITY} from './eventTypes.js';
 import {startGroupPublisher} from './groupPublisher.js';
-import type {
-  AlarmGroupMessage,
-  BulkAcknowledgementMessage,
-} from './groupSchemas.js';
+import type {AlarmGroupMessage} from './groupSchemas.js';
 import {findChangedEvents, findLatestChangeSequence} from './repository.js';
 import type {EventMessage} from './schemas.js';
 
@@ -18,9 +14,7 @@ export type EventPublisherContext = {
   config: Config;
   database: Pool;
   logger: Logger;
-  realtime: Publisher<
-    EventMessage | BulkAcknowledgementMessage | AlarmGroupMessage
-  >;
+  realtime: Publisher<EventMessage | AlarmGroupMessage>;
 };
 
 const MAX_READ_ROW_COUNT = 1000;
@@ -44,7 +38,7 @@ export async function startEventPublisher(context: EventPublisherContext) {
         publishedSequence,
         MAX_READ_ROW_COUNT,
       );
-      realtime.publish(createEventMessages(events));
+      realtime.publish(events.map(event => ({kind: 'event', ...event})));
       if (events.some(({priority}) => priority >= MIN_ALARM_PRIORITY)) {
         groupPublisher.notifyOfChange();
       }

@@ -79,7 +79,7 @@ export type SocketMessage = z.infer<typeof socketMessageSchema>;
 /** A message for every socket whose operator may view its kind. */
 export type BroadcastMessage = Exclude<
   SocketMessage,
-  {kind: DashboardMessage['kind'] | 'commandRejection' | 'commandReversal'}
+  {kind: DashboardMessage['kind'] | 'commandRejection' | 'commandReversal' | 'bulkAcknowledgement'}
 >;
 
 export const ACCESS_BY_MESSAGE_KIND: Record<
@@ -87,7 +87,6 @@ export const ACCESS_BY_MESSAGE_KIND: Record<
   Permission | 'signedIn'
 > = {
   event: 'events.view',
-  bulkAcknowledgement: 'events.view',
   alarmGroup: 'events.view',
   alarmMute: 'events.view',
   door: 'doors.view',
@@ -112,7 +111,6 @@ export function getMessageSites(message: BroadcastMessage): ResourceSites {
     case 'alarmMute':
       return message.siteIds;
     case 'event':
-    case 'bulkAcknowledgement':
     case 'alarmGroup':
     case 'door':
     case 'floor':

@@ -11,6 +11,7 @@ import {
 import type {CountsPublisher} from '../dashboard/publisher.js';
 import type {DashboardMessage} from '../dashboard/schemas.js';
 import {convertToProblem} from '../http/errorHandler.js';
+import {mergeAcknowledgements} from './bulkAcknowledgements.js';
 import {
   ACCESS_BY_MESSAGE_KIND,
   getMessageSites,
@@ -23,6 +24,9 @@ const PING_INTERVAL_MS = 5000;
 const SESSION_CHECK_INTERVAL_MS = 5000;
 /** Clients send nothing but the handshake. */
 const MAX_INCOMING_BYTE_COUNT = 4096;
+/** Each socket is in one of the two, according to its handshake's `mergeAcknowledgements`. */
+const MERGED_ROOM = 'mergedAcknowledgements';
+const SEPARATE_ROOM = 'separateAcknowledgements';
 
 type ServerEvents = {messageBatch: (messages: SocketMessage[]) => void};
 type SocketData = {
@@ -105,6 +109,7 @@ export function createRealtime(
     const permittedRooms = [
       socket.id,
       sessionId,
+      socket.handshake.auth.mergeAcknowledgements === true ? MERGED_ROOM : SEPARATE_ROOM,
       ...['signedIn', ...permissions].map(access => `${access} ${scopeKey}`),
     ];
     for (const room of socket.rooms) {
@@ -143,7 +148,13 @@ export function createRealtime(
     batchTimer = undefined;
     lastFlushTime = performance.now();
     for (const [room, messages] of pendingMessagesByRoom) {
-      io.to(room).emit('messageBatch', messages);
+      const mergedMessages = mergeAcknowledgements(messages);
+      if (mergedMessages.length === messages.length) {
+        io.to(room).emit('messageBatch', messages);
+      } else {
+        io.to(room).except(SEPARATE_ROOM).emit('messageBatch', mergedMessages);
+        io.to(room).except(MERGED_ROOM).emit('messageBatch', messages);
+      }
     }
     pendingMessagesByRoom.clear();
   }

@@ -223,17 +223,27 @@ describe('a console', () => {
       .toContainEqual(expect.objectContaining({id: group.id, group: null}));
   });
 
-  it('receives one message for the alarms of a large acknowledgement', async () => {
-    const {messages} = await connectSocket(server, token);
+  async function acknowledgeFlood(mergeAcknowledgements?: boolean) {
+    const {messages} = await connectSocket(server, token, {mergeAcknowledgements});
     await storeAlarms(150);
     await expect.poll(() => messages.length).toBeGreaterThanOrEqual(150);
-
     await postGroupAcknowledgement(api, await getGroup(api));
+    return () => messages.filter(message => 'ackBy' in message && message.ackBy);
+  }
+
+  it('receives one message for a large acknowledgement with mergeAcknowledgements', async () => {
+    const listAcknowledgements = await acknowledgeFlood(true);
 
     await expect
-      .poll(() =>
-        messages.filter(message => 'ackBy' in message && message.ackBy),
-      )
+      .poll(listAcknowledgements)
       .toMatchObject([{kind: 'bulkAcknowledgement', eventIds: {length: 150}}]);
+  });
+
+  it('receives each event of a large acknowledgement by default', async () => {
+    const listAcknowledgements = await acknowledgeFlood();
+
+    await expect
+      .poll(listAcknowledgements)
+      .toMatchObject(Array(150).fill({kind: 'event'}));
   });
 });

@@ -8,7 +8,7 @@ type TestSocket = {socket: Socket; messages: SocketMessage[]};
 export async function connectSocket(
   server: {url: string},
   token: unknown,
-  handshake?: {includeCounts: boolean},
+  handshake?: {includeCounts?: boolean; mergeAcknowledgements?: boolean},
 ): Promise<TestSocket> {
   const socket = io(server.url, {
     auth: {token, ...handshake},

@@ -37,7 +37,7 @@ export const MESSAGE_CASES: Record<SocketMessage['kind'], MessageCase> = {
   alarmGroup: OTHER_ALARM,
   alarmMute: {cause: createOtherMute},
   bulkAcknowledgement: {
-    exemption: 'Is routed by siteId, like the events that it replaces',
+    exemption: 'Is built from the event messages that the socket would receive',
   },
   dashboardCounts: OTHER_ALARM,
   siteCounts: OTHER_ALARM,
