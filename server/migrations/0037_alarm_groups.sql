@@ -20,6 +20,8 @@ CREATE TABLE alarm_groups (
     CASE WHEN type = 'FireAlarm' THEN 5 WHEN type IN ('Duress', 'EmergencyAlarm') THEN 4 ELSE priority END
   ) STORED,
   alarm_count integer NOT NULL,
+  -- The alarms of a blocked card that a controller admitted.
+  granted_count integer NOT NULL DEFAULT 0,
   -- No alarm of the group has a higher id.
   max_event_id bigint NOT NULL,
   -- These three are NULL at alarm_count 0.
@@ -35,10 +37,11 @@ CREATE INDEX alarm_groups_order_index ON alarm_groups (severity, last_time, id) 
 CREATE FUNCTION update_alarm_groups() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO alarm_groups AS groups
-    (source_id, type, site_id, priority, alarm_count, max_event_id, first_time, last_time, latest_event_id)
+    (source_id, type, site_id, priority, alarm_count, granted_count, max_event_id, first_time, last_time, latest_event_id)
   SELECT changes.*, earliest.time, latest.time, latest.id
   FROM (
-    SELECT source_id, type, site_id, max(priority), count(*) * TG_ARGV[0]::integer, max(id)
+    SELECT source_id, type, site_id, max(priority), count(*) * TG_ARGV[0]::integer AS alarm_count,
+      count(details -> 'wasGranted') * TG_ARGV[0]::integer AS granted_count, max(id)
     FROM changed_rows WHERE priority >= 2 AND acknowledged_at IS NULL GROUP BY 1, 2, 3
   ) AS changes
   LEFT JOIN LATERAL (
@@ -57,6 +60,7 @@ BEGIN
     revision = excluded.revision,
     priority = excluded.priority,
     alarm_count = groups.alarm_count + excluded.alarm_count,
+    granted_count = groups.granted_count + excluded.granted_count,
     max_event_id = greatest(groups.max_event_id, excluded.max_event_id),
     first_time = excluded.first_time,
     last_time = excluded.last_time,

@@ -30,6 +30,7 @@ import {
 } from './equipment/supervisor.js';
 import {startNameIndex} from './events/nameSearch.js';
 import {startEquipmentMonitor} from './equipmentStatus/monitor.js';
+import {createAlarmGroupCache} from './events/groupCache.js';
 import {startEventPipeline} from './events/pipeline.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
@@ -144,6 +145,7 @@ export async function startServer(
       calendar: await loadCalendar(database),
       activityCache: createActivityCache({database, installation}),
       administrationCache: createAdministrationCache(database),
+      alarmGroupCache: createAlarmGroupCache(database),
       alarmSummaryCache: createAlarmSummaryCache(),
       signInLimiter: createSignInLimiter(config.signInFailuresPerMinute),
       clipCache: createClipCache(),

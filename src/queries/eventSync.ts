@@ -122,7 +122,9 @@ async function fetchMissedAlarms(
   // A flood can fill the page, so the worst groups add their alarms.
   const groups = page.nextCursor ? (await listAlarmGroups(api, {})).items : [];
   const pageIds = new Set(page.items.map(alarm => alarm.id));
-  const olderAlarms = groups.map(group => group.latestAlarm).filter(alarm => !pageIds.has(alarm.id));
+  const olderAlarms = groups
+    .map(group => group.latestAlarm)
+    .filter(alarm => !pageIds.has(alarm.id));
   // After a database restore, the sequences cannot be compared.
   const isRestored = page.changeSequence < changeSequence;
   return [...page.items, ...olderAlarms]

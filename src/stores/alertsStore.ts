@@ -54,7 +54,8 @@ export function selectTopAlarm({
   alarms,
 }: AlertsState): SecurityEvent | undefined {
   return alarms.reduce<SecurityEvent | undefined>(
-    (top, alarm) => (top && getSeverity(top) >= getSeverity(alarm) ? top : alarm),
+    (top, alarm) =>
+      top && getSeverity(top) >= getSeverity(alarm) ? top : alarm,
     undefined,
   );
 }

@@ -138,7 +138,13 @@ describe('push alerts', () => {
     );
 
     expect(services.push.state.receivedAlerts).toEqual([
-      {eventId: '7', priority: 0, severity: 0, title: 'Access granted', body: 'Front lobby'},
+      {
+        eventId: '7',
+        priority: 0,
+        severity: 0,
+        title: 'Access granted',
+        body: 'Front lobby',
+      },
     ]);
   });
 

@@ -49,11 +49,16 @@ describe('an alarm during a disconnection', () => {
     const {server, eventLog} = await renderAppWithEvents();
 
     await changeServerWhileOffline(server, () => {
-      eventLog.addAlarm({type: 'FireAlarm', time: new Date(Date.now() - 60_000).toISOString()});
+      eventLog.addAlarm({
+        type: 'FireAlarm',
+        time: new Date(Date.now() - 60_000).toISOString(),
+      });
       eventLog.addEvents(510, {type: 'DoorForced', priority: 3});
     });
 
-    expect(screen.getByRole('button', {name: /new alarms/})).toHaveTextContent(/Fire alarm/);
+    expect(screen.getByRole('button', {name: /new alarms/})).toHaveTextContent(
+      /Fire alarm/,
+    );
   });
 
   it('shows no banner when it has been acknowledged', async () => {

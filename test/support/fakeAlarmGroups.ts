@@ -1,6 +1,6 @@
 import type {AlarmGroup} from '../../src/api/alarms';
 import type {SecurityEvent} from '../../src/api/events';
-import {compareNewestFirst, isAlarm} from '../../src/domain/event';
+import {compareNewestFirst, getSeverity, isAlarm} from '../../src/domain/event';
 
 const getGroupKey = ({sourceId, type}: SecurityEvent) => `${sourceId} ${type}`;
 
@@ -47,7 +47,7 @@ function summarizeGroup(alarms: SecurityEvent[]): AlarmGroup[] {
       revision: Math.max(...alarms.map(alarm => alarm.changeSequence)),
       type,
       priority,
-      severity: type === 'FireAlarm' ? 5 : priority,
+      severity: getSeverity(latestAlarm),
       sourceType,
       sourceId,
       sourceName: latestAlarm.message,
@@ -56,6 +56,7 @@ function summarizeGroup(alarms: SecurityEvent[]): AlarmGroup[] {
       firstTime: openAlarms.at(-1)?.time ?? time,
       lastTime: time,
       lastAlarmId: alarms.at(-1)?.id ?? id,
+      wasGranted: openAlarms.some(alarm => alarm.details?.wasGranted),
       latestAlarm,
     },
   ];

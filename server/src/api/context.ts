@@ -13,6 +13,7 @@ import type {AlarmSummaryCache} from '../dashboard/alarmSummaryCache.js';
 import type {DeferredWrites} from '../db/deferredWrites.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {EquipmentMonitor} from '../equipmentStatus/monitor.js';
+import type {AlarmGroupCache} from '../events/groupCache.js';
 import type {EventPipeline} from '../events/pipeline.js';
 import type {Installation} from '../installation/definition.js';
 import type {Webhook} from '../installation/webhook.js';
@@ -39,6 +40,7 @@ export type AppContext = {
   calendar: Calendar;
   activityCache: ActivityCache;
   administrationCache: AdministrationCache;
+  alarmGroupCache: AlarmGroupCache;
   alarmSummaryCache: AlarmSummaryCache;
   signInLimiter: SignInLimiter;
   clipCache: ClipCache;

@@ -54,7 +54,12 @@ export async function findNearbyDenialTimes(
        AND (priority <> ${MUTED_PRIORITY} OR source_id = ANY (source_ids)) LIMIT 1) IS NULL`,
     [
       JSON.stringify(
-        denials.map(({keys, readerSourceIds, time}, index) => ({index, keys, source_ids: readerSourceIds, time})),
+        denials.map(({keys, readerSourceIds, time}, index) => ({
+          index,
+          keys,
+          source_ids: readerSourceIds,
+          time,
+        })),
       ),
       `${windowMs} milliseconds`,
     ],

@@ -28,11 +28,13 @@ type GroupRow = EventRow & {
   count: number;
   firstTime: Date;
   lastAlarmId: string;
+  wasGranted: boolean;
 };
 
 /** OFFSET keeps each alarm an index lookup. */
 const SELECT_GROUPS = `SELECT groups.id AS "groupId", groups.site_id AS "groupSiteId", revision::float8 AS revision,
-    severity, alarm_count AS count, first_time AS "firstTime", max_event_id AS "lastAlarmId", latest.*
+    severity, alarm_count AS count, first_time AS "firstTime", max_event_id AS "lastAlarmId",
+    granted_count > 0 AS "wasGranted", latest.*
   FROM alarm_groups AS groups
   LEFT JOIN LATERAL (SELECT ${EVENT_COLUMNS} FROM events WHERE id = latest_event_id OFFSET 0) AS latest ON true`;
 
@@ -95,9 +97,10 @@ export async function findLatestGroupRevision(
   database: Queryable,
 ): Promise<number> {
   return getOnlyRow(
-    await database.query<{revision: number}>(
-      'SELECT coalesce(max(revision), 0)::float8 AS revision FROM alarm_groups',
-    ),
+    await database.query<{revision: number}>({
+      name: 'findLatestGroupRevision',
+      text: 'SELECT coalesce(max(revision), 0)::float8 AS revision FROM alarm_groups',
+    }),
   ).revision;
 }
 
@@ -189,6 +192,7 @@ function convertRowToChange({
   count,
   firstTime,
   lastAlarmId,
+  wasGranted,
   ...eventRow
 }: GroupRow): AlarmGroupChange {
   if (count === 0) {
@@ -209,6 +213,7 @@ function convertRowToChange({
     firstTime: firstTime.toISOString(),
     lastTime: latestAlarm.time,
     lastAlarmId,
+    wasGranted,
     latestAlarm,
   };
   return {id, revision, siteId, group};

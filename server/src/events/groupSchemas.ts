@@ -35,6 +35,9 @@ export const alarmGroupSchema = z
       .describe(
         'Covers the `count` alarms and none that arrives later, whatever its time',
       ),
+    wasGranted: z
+      .boolean()
+      .describe('Whether any of the alarms has `details.wasGranted`'),
     latestAlarm: eventSchema,
   })
   .describe('The unacknowledged alarms of one type at one source')
@@ -90,7 +93,7 @@ export const bulkAcknowledgementMessageSchema = z
     }).shape,
   })
   .describe(
-    'Replaces the event messages of more than 100 alarms that were acknowledged together.',
+    'Replaces the event messages of more than 100 alarms that were acknowledged together, for a socket whose handshake has mergeAcknowledgements.',
   )
   .meta({id: 'BulkAcknowledgementMessage'});
 

@@ -1,4 +1,3 @@
-import type {Pool} from 'pg';
 import {insertAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {
@@ -9,8 +8,8 @@ import {createKeysetPage, type Page} from '../common/pagination.js';
 import {ProblemError} from '../common/problem.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
+import type {AlarmGroupCache} from './groupCache.js';
 import {
-  findAlarmGroups,
   findAlarmGroupState,
   getGroupSortKey,
   updateGroupAcknowledgement,
@@ -33,10 +32,10 @@ export const ALARMS_PER_TRANSACTION = 500;
 
 export async function listAlarmGroups(
   scope: SiteScope,
-  {database}: {database: Pool},
+  {alarmGroupCache}: {alarmGroupCache: AlarmGroupCache},
   query: AlarmGroupQuery,
 ): Promise<Page<AlarmGroup>> {
-  const groups = await findAlarmGroups(database, query, scope);
+  const groups = await alarmGroupCache.findGroups(query, scope);
   return createKeysetPage(groups, query.limit, getGroupSortKey);
 }
 

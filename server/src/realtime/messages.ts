@@ -79,7 +79,13 @@ export type SocketMessage = z.infer<typeof socketMessageSchema>;
 /** A message for every socket whose operator may view its kind. */
 export type BroadcastMessage = Exclude<
   SocketMessage,
-  {kind: DashboardMessage['kind'] | 'commandRejection' | 'commandReversal' | 'bulkAcknowledgement'}
+  {
+    kind:
+      | DashboardMessage['kind']
+      | 'commandRejection'
+      | 'commandReversal'
+      | 'bulkAcknowledgement';
+  }
 >;
 
 export const ACCESS_BY_MESSAGE_KIND: Record<

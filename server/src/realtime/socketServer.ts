@@ -109,7 +109,9 @@ export function createRealtime(
     const permittedRooms = [
       socket.id,
       sessionId,
-      socket.handshake.auth.mergeAcknowledgements === true ? MERGED_ROOM : SEPARATE_ROOM,
+      socket.handshake.auth.mergeAcknowledgements === true
+        ? MERGED_ROOM
+        : SEPARATE_ROOM,
       ...['signedIn', ...permissions].map(access => `${access} ${scopeKey}`),
     ];
     for (const room of socket.rooms) {

@@ -15,7 +15,7 @@ import {stepClockByMinutes} from '../support/clock.js';
 import {createEvent} from '../support/events.js';
 import {signInOperator} from '../support/operators.js';
 import {shareTestServer} from '../support/testServer.js';
-import {deleteAlarmState, listGroups} from './fixtures.js';
+import {createMute, deleteAlarmState, listGroups} from './fixtures.js';
 
 const server = shareTestServer();
 let api: supertest.Agent;
@@ -102,6 +102,19 @@ describe('a blocked card', () => {
     expect(await listGroups(api)).toMatchObject([
       {type: 'LostCardUsed', latestAlarm: {details: {wasGranted: true}}},
     ]);
+  });
+
+  it('marks its group as granted when a denial follows the grant', async () => {
+    const card = await createCard(api);
+    await setState(card, 'lost');
+    const time = await getDatabaseTime();
+
+    await ingestEvents(
+      createSwipe(card.number, {type: 'AccessGranted', time}),
+      createSwipe(card.number, {time}),
+    );
+
+    expect(await listGroups(api)).toMatchObject([{count: 2, wasGranted: true}]);
   });
 
   it('raises one alarm for the floors of one swipe in a cab', async () => {
@@ -198,6 +211,22 @@ describe('repeated denials', () => {
     await ingestEvents(...createUnknownSwipes([5, 6, 7, 8, 9]));
 
     expect(await listGroups(api)).toMatchObject([{count: 1}]);
+  });
+
+  it('raise an alarm at another door after a muted one', async () => {
+    const {number} = await createCard(api);
+    await createMute(api, {type: 'RepeatedDenials'});
+    const createDenials = (sourceId: string) =>
+      Array.from({length: 5}, () =>
+        createSwipe(number, {sourceId, time: new Date()}),
+      );
+    await ingestEvents(...createDenials('d12'));
+
+    await ingestEvents(...createDenials('d11'));
+
+    expect(await listGroups(api)).toMatchObject([
+      {type: 'RepeatedDenials', sourceId: 'd11', count: 1},
+    ]);
   });
 
   it('count a backlog together with later denials', async () => {

@@ -224,11 +224,14 @@ describe('a console', () => {
   });
 
   async function acknowledgeFlood(mergeAcknowledgements?: boolean) {
-    const {messages} = await connectSocket(server, token, {mergeAcknowledgements});
+    const {messages} = await connectSocket(server, token, {
+      mergeAcknowledgements,
+    });
     await storeAlarms(150);
     await expect.poll(() => messages.length).toBeGreaterThanOrEqual(150);
     await postGroupAcknowledgement(api, await getGroup(api));
-    return () => messages.filter(message => 'ackBy' in message && message.ackBy);
+    return () =>
+      messages.filter(message => 'ackBy' in message && message.ackBy);
   }
 
   it('receives one message for a large acknowledgement with mergeAcknowledgements', async () => {

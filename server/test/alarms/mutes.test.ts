@@ -69,7 +69,9 @@ describe('a mute', () => {
 
   it('does not cover a site that its source has moved to', async () => {
     await createMute(api);
-    await server.context.database.query("UPDATE alarm_mutes SET site_ids = '{warehouse}'");
+    await server.context.database.query(
+      "UPDATE alarm_mutes SET site_ids = '{warehouse}'",
+    );
 
     expect((await storeHeldOpen()).priority).toBe(2);
   });

@@ -60,11 +60,7 @@ export const AlarmGroupRow = memo(
         <ListRow
           title={getEventTitle(t, latestAlarm)}
           subtitle={subtitle}
-          note={
-            latestAlarm.details?.wasGranted
-              ? t('alarms.wasGranted.title')
-              : undefined
-          }
+          note={group.wasGranted ? t('alarms.wasGranted.title') : undefined}
           leading={<IconBadge icon={getEventIcon(latestAlarm)} tone={tone} />}
           trailing={
             count > 1 ? (

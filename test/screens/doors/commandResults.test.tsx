@@ -242,11 +242,14 @@ describe('haptic feedback', () => {
 
 describe("a door's row", () => {
   async function changeDoorState(state: Door['state']) {
-    const {server} = await openDoors(createEquipmentServer({doors: [buildDoor()]}));
+    const {server} = await openDoors(
+      createEquipmentServer({doors: [buildDoor()]}),
+    );
     act(() => server.emitMessages(buildDoorMessage({state})));
     await advanceTime(50);
   }
-  const getTintOpacity = () => getAnimatedStyle(screen.getByTestId('state-highlight')).opacity;
+  const getTintOpacity = () =>
+    getAnimatedStyle(screen.getByTestId('state-highlight')).opacity;
 
   it('is tinted briefly when its state changes', async () => {
     await changeDoorState('unlocked');

@@ -99,7 +99,9 @@ describe('The Alarms view', () => {
   it('shows a failed reload, also after a later alarm', async () => {
     const {server, eventLog} = await openAlarms();
     server.refuse('GET /alarm-groups', 'INTERNAL_ERROR');
-    await changeServerWhileOffline(server, () => eventLog.addAlarm({type: 'FireAlarm'}));
+    await changeServerWhileOffline(server, () =>
+      eventLog.addAlarm({type: 'FireAlarm'}),
+    );
 
     await changeServer(() => eventLog.addEvent(FORCED));
 
