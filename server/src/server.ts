@@ -161,6 +161,7 @@ export async function startServer(
 
     const jobs = await startJobs(baseContext);
     cleanupSteps.push(jobs.stop);
+    clockMonitor.onStep(jobs.notifyAllWorkers);
 
     const alerts = await startAlerts(baseContext, jobs);
     cleanupSteps.push(alerts.stop);

@@ -47,6 +47,7 @@ export async function startJobs({
 }) {
   const stopController = new AbortController();
   const runningAttempts = new Map<AbortController, Promise<void>>();
+  const allWorkerIds: string[] = [];
   const boss = new PgBoss({
     db: createWorkerDatabase(database, stopController.signal),
   });
@@ -111,6 +112,7 @@ export async function startJobs({
         }),
       );
     }
+    allWorkerIds.push(...workerIds);
 
     return {
       async enqueueJobs(transaction, jobs) {
@@ -125,6 +127,8 @@ export async function startJobs({
 
   return {
     startQueue,
+    /** Call after a clock step: pg-boss times each poll with `Date.now()`, and adds a backward step to the next polling interval. */
+    notifyAllWorkers: () => allWorkerIds.forEach(id => boss.notifyWorker(id)),
     /** Aborts the running jobs, which the next start retries. */
     async stop() {
       stopController.abort();

@@ -4,6 +4,7 @@ import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import {createPool, runInTransaction} from '../../src/db/pool.js';
 import {startJobs, type JobAttempt} from '../../src/jobs/jobs.js';
 import {createLogger} from '../../src/runtime/logger.js';
+import {stepClockByMinutes} from '../support/clock.js';
 import {createEmptyDatabase} from '../support/emptyDatabase.js';
 import {setDatabaseReadOnly} from '../support/readOnlyDatabase.js';
 
@@ -145,6 +146,18 @@ describe('a job queue', () => {
         async () => (await database.query('SELECT state FROM pgboss.job')).rows,
       )
       .toEqual([{state: 'completed'}]);
+  });
+
+  it('resumes polling after the clock stepped back during a poll', async () => {
+    const {database, jobs} = await startTestJobs();
+    const handler = createHandler();
+    const queue = await jobs.startQueue(QUEUE, handler);
+    stepClockByMinutes(-60);
+    await queue.enqueueJobs(database, [JOB]);
+
+    jobs.notifyAllWorkers();
+
+    await expect.poll(() => listLabels(handler)).toEqual(['first']);
   });
 
   it('runs a cron queue at start', async () => {
