@@ -8,22 +8,29 @@ CREATE FUNCTION get_change_time() RETURNS timestamptz LANGUAGE sql STABLE
   RETURN coalesce(nullif(current_setting('lintel.change_time', true), '')::timestamptz, now())::timestamptz(3);
 
 -- Ignores case, accents and apostrophes, with the same letters as splitSearchWords.
-CREATE FUNCTION fold_search_text(input text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  RETURN CASE WHEN octet_length(input) = length(input) THEN translate(lower(input), '''`', '') ELSE
-    normalize(replace(replace(replace(replace(translate(
-      regexp_replace(
-        lower(normalize(translate(input, '''’‘ʼʻ`´', ''), NFKD)),
-        '[\u00ad\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u0640\u064b-\u065f\u0670\u093c\u200c\u200d]', '', 'g'
-      ),
-      U&'ðđħıłøς\0629\0649\06a9\06cc', U&'ddhiloσ\0647\064a\0643\064a'
-    ), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'þ', 'th'), NFC)
-  END;
+-- Each step is skipped once the text is ASCII, because a bulk change folds 10,000 audit entries.
+CREATE FUNCTION fold_search_text(input text) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+BEGIN
+  IF octet_length(input) > length(input) THEN
+    input := regexp_replace(
+      normalize(replace(input, '´', ''), NFKD),
+      '[’‘ʼʻ\u00ad\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u0640\u064b-\u065f\u0670\u093c\u200c\u200d]', '', 'g'
+    );
+  END IF;
+  input := lower(replace(replace(input, '''', ''), '`', ''));
+  IF octet_length(input) > length(input) THEN
+    input := translate(input, U&'ðđħıłøς\0629\0649\06a9\06cc', U&'ddhiloσ\0647\064a\0643\064a');
+    input := normalize(replace(replace(replace(replace(input, 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'þ', 'th'), NFC);
+  END IF;
+  RETURN input;
+END;
+$$;
 
 ALTER TABLE cards ADD COLUMN version_started_at timestamptz(3) NOT NULL DEFAULT get_change_time();
 ALTER TABLE card_access_levels ADD COLUMN assigned_at timestamptz(3) NOT NULL DEFAULT get_change_time();
 ALTER TABLE access_level_entries ADD COLUMN granted_at timestamptz(3) NOT NULL DEFAULT get_change_time();
 
--- The only history table with personal data. E-mail addresses and notes have no history.
+-- E-mail addresses and notes have no history.
 CREATE TABLE ended_card_versions (
   card_id uuid NOT NULL,
   number text COLLATE "C" NOT NULL,
@@ -42,16 +49,21 @@ CREATE TABLE ended_card_versions (
   is_deleted boolean NOT NULL
 );
 CREATE INDEX ended_card_versions_card_index ON ended_card_versions (card_id, ended_at);
-CREATE INDEX ended_card_versions_deleted_index ON ended_card_versions (search_name, card_id) WHERE is_deleted;
+CREATE INDEX ended_card_versions_deleted_index ON ended_card_versions (search_name, card_id) INCLUDE (number)
+  WHERE is_deleted;
 
 CREATE TABLE ended_assignments (
   card_id uuid NOT NULL,
   access_level_id uuid NOT NULL,
   started_at timestamptz(3) NOT NULL,
-  ended_at timestamptz(3) NOT NULL
+  ended_at timestamptz(3) NOT NULL,
+  -- The card's latest, as in card_access_levels, so that an index lists a level's former members by name.
+  search_name text COLLATE "C" NOT NULL
 );
 CREATE INDEX ended_assignments_card_index ON ended_assignments (card_id);
 CREATE INDEX ended_assignments_level_index ON ended_assignments (access_level_id, ended_at);
+CREATE INDEX ended_assignments_name_index ON ended_assignments (access_level_id, search_name, card_id)
+  INCLUDE (started_at, ended_at);
 
 CREATE TABLE ended_grants (
   access_level_id uuid NOT NULL,
@@ -174,7 +186,12 @@ CREATE TEMPORARY TABLE assignment_changes AS
   WHERE access_level_id IS NOT NULL;
 
 INSERT INTO ended_assignments
-SELECT card_id, access_level_id, previous_time, time FROM assignment_changes WHERE NOT is_added AND previous_time < time;
+SELECT card_id, access_level_id, previous_time, time, search_name
+FROM assignment_changes JOIN (
+  SELECT id AS card_id, search_name FROM cards
+  UNION ALL SELECT card_id, search_name FROM ended_card_versions WHERE is_deleted
+) AS latest USING (card_id)
+WHERE NOT is_added AND previous_time < time;
 
 UPDATE card_access_levels AS assignment SET assigned_at = coalesce(last_time, first_time)
 FROM card_access_levels AS stored
@@ -301,12 +318,21 @@ DECLARE
   change_time timestamptz := get_change_time();
 BEGIN
   INSERT INTO ended_assignments
-  SELECT card_id, access_level_id, assigned_at, change_time FROM deleted_rows WHERE assigned_at < change_time;
+  SELECT card_id, access_level_id, assigned_at, change_time, search_name FROM deleted_rows WHERE assigned_at < change_time;
   RETURN NULL;
 END;
 $$;
 CREATE TRIGGER card_access_levels_ended AFTER DELETE ON card_access_levels
   REFERENCING OLD TABLE AS deleted_rows FOR EACH STATEMENT EXECUTE FUNCTION end_assignments();
+
+CREATE FUNCTION rename_ended_assignments() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE ended_assignments SET search_name = NEW.search_name WHERE card_id = NEW.id;
+  RETURN NULL;
+END;
+$$;
+CREATE TRIGGER cards_search_name_changed AFTER UPDATE OF search_name ON cards FOR EACH ROW
+  WHEN (OLD.search_name <> NEW.search_name) EXECUTE FUNCTION rename_ended_assignments();
 
 CREATE FUNCTION end_grants() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

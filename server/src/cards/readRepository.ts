@@ -1,5 +1,6 @@
 import type {CardState} from '../access/decideAccess.js';
 import type {LocalTime} from '../common/localTime.js';
+import {buildCardSearchConditions} from '../db/cardSearchConditions.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {Card} from './schemas.js';
 
@@ -200,23 +201,10 @@ function buildFromClause(filter: CardFilter, afterSortKey: CardSortKey | null) {
   const buildExpiredTodayIds = () => `(SELECT id FROM cards
     WHERE expires_on = ${bindValue(filter.localTime.date)} AND expiry_time <= ${bindValue(filter.localTime.timeOfDay)})`;
 
-  const searchWords = filter.searchWords ?? [];
-  const hasTrigram = searchWords.some(word => [...word].length >= 3);
-  const conditions = searchWords.map(word => {
-    const nameCondition = `search_name LIKE ${bindValue(`%${word}%`)}`;
-    if (!/^\d+$/.test(word)) {
-      // Repeats the condition in the form that cards_name_ngram_index serves.
-      return hasTrigram
-        ? nameCondition
-        : `${nameCondition} AND list_short_ngrams(search_name) @> ARRAY[${bindValue(word)}]`;
-    }
-    const prefix = bindValue(`${word}%`);
-    const numberValue = bindValue(word);
-    return `(${nameCondition} AND search_name ~ '[0-9]'
-      OR number LIKE ${prefix} OR ltrim(number, '0') LIKE ${prefix}
-      OR number_value = ${numberValue} OR loan_number = ${numberValue}
-      OR id = (SELECT card_id FROM lost_card_numbers WHERE number_value = ${numberValue}))`;
-  });
+  const conditions = buildCardSearchConditions(
+    filter.searchWords ?? [],
+    bindValue,
+  );
   if (filter.searchWords === null) {
     conditions.push('false');
   }

@@ -50,6 +50,8 @@ export async function eraseCardRecords(
        UPDATE ended_card_versions SET first_name = split_part($2, ' ', 1), last_name = split_part($2, ' ', 2),
          search_name = fold_search_text($2), department = NULL
        WHERE card_id = $1
+     ), assignments AS (
+       UPDATE ended_assignments SET search_name = fold_search_text($2) WHERE card_id = $1
      ), lost_numbers AS (
        UPDATE lost_card_numbers SET deleted_cardholder_name = $2 WHERE card_id = $1
      ), loans AS (

@@ -1,17 +1,21 @@
 import type {Queryable} from '../db/pool.js';
-import {buildNamePageCondition, type NamePage} from './repository.js';
+import {findLevelIds, findMembers, type Member} from './memberRepository.js';
+import type {NamePage, TimeRange} from './repository.js';
 import type {AccessHolder} from './schemas.js';
-
-/** `end` is exclusive. */
-export type TimeRange = {start: Date; end: Date; timeZone: string};
 
 const FIRST_BATCH_FACTOR = 1.3;
 const MAX_BATCH_SIZE = 2000;
 
-type HolderRow = Omit<AccessHolder, 'lastEntryAt'> & {
+type Holder = Omit<AccessHolder, 'lastEntryAt'> & {
   searchName: string;
   lastEntryAt: Date | null;
 };
+
+type GrantRow = Omit<Holder, 'searchName' | 'grants'> &
+  Omit<AccessHolder['grants'][number], 'startedAt' | 'endedAt'> & {
+    startedAt: Date;
+    endedAt: Date | null;
+  };
 
 /**
  * Each range `held` in which an active `card` had an `entry` through a level, within the card's validity.
@@ -36,24 +40,6 @@ export function buildLastEntryQuery(cardId: string, accessPointId: string) {
     WHERE type = 'AccessGranted' AND events.card_id = ${cardId} AND source_id = ${accessPointId} AND time < $2)`;
 }
 
-const formatTimestamp = (expression: string) =>
-  `to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-/** The grants of the row `person` at the access point in $4. Joins adjacent ranges, which an edit of the card splits. */
-const PERSON_GRANTS = `ARRAY(
-  SELECT json_build_object(
-    'accessLevelId', access_level_id, 'accessLevelName', name, 'scheduleName', schedule_name, 'intervals', intervals,
-    'startedAt', ${formatTimestamp('lower(time_range)')},
-    'endedAt', ${formatTimestamp("nullif(upper(time_range), 'infinity')")}
-  )
-  FROM (
-    SELECT access_level_id, schedule_name, intervals,
-      unnest(range_agg(tstzrange(held.started_at, held.ended_at))) AS time_range
-    FROM ${ACCESS_RANGES} AND access_point_id = $4 AND card_id = person.card_id GROUP BY 1, 2, 3
-  ) AS ranges JOIN level_names USING (access_level_id)
-  ORDER BY name, time_range
-)`;
-
 /** Includes the doors and floors that have left the site file. */
 export async function findAccessPointSite(
   database: Queryable,
@@ -72,16 +58,21 @@ export async function findAccessHolders(
   accessPointId: string,
   range: TimeRange,
   page: NamePage,
-): Promise<HolderRow[]> {
-  // Most members have access, so checking them after the merge of the levels usually takes one query.
-  const holders: HolderRow[] = [];
+): Promise<Holder[]> {
+  const levelIds = await findLevelIds(database, accessPointId, range);
+  const holders: Holder[] = [];
+  // Most members have access, so the first batch usually fills the page.
   let batch = {...page, limit: Math.ceil(page.limit * FIRST_BATCH_FACTOR)};
   for (;;) {
-    const members = await findMembers(database, accessPointId, range, batch);
-    holders.push(...members.filter(member => member.grants.length > 0));
+    const members = await findMembers(database, levelIds, range, batch);
     const lastMember = members.at(-1);
+    if (!lastMember) {
+      return holders;
+    }
+    const cardIds = members.map(member => member.cardId);
+    const rows = await findGrantRows(database, accessPointId, range, cardIds);
+    holders.push(...groupByHolder(members, rows));
     if (
-      !lastMember ||
       members.length < batch.limit ||
       holders.length >= page.limit
     ) {
@@ -95,50 +86,57 @@ export async function findAccessHolders(
   }
 }
 
-/** Lists the members of the levels that had the access point. `grants` is empty for a card that opened nothing. */
-async function findMembers(
+/** Joins adjacent ranges, which an edit of the card splits. Prepared, because its planning takes as long as its execution. */
+async function findGrantRows(
   database: Queryable,
   accessPointId: string,
   {start, end, timeZone}: TimeRange,
-  page: NamePage,
-): Promise<HolderRow[]> {
-  const values = [start, end, timeZone, accessPointId, page.limit];
-  const pageCondition = buildNamePageCondition(page, values);
-  const {rows} = await database.query<HolderRow>(
-    `WITH levels AS (
-       SELECT DISTINCT access_level_id AS id FROM grant_history
-       WHERE access_point_id = $4 AND started_at < $2 AND ended_at > $1
-     ), level_names AS MATERIALIZED (
-       SELECT * FROM list_level_names($2)
-     ), former_members AS MATERIALIZED (
-       SELECT coalesce(
-         (SELECT search_name FROM cards WHERE id = card_id),
-         (SELECT search_name FROM ended_card_versions WHERE card_id = ended.card_id AND is_deleted LIMIT 1)
-       ) AS search_name, card_id
-       FROM ended_assignments AS ended
-       WHERE access_level_id = ANY(ARRAY(SELECT id FROM levels)) AND ended_at > $1 AND started_at < $2
-     ), page AS (
-       SELECT member.* FROM levels, LATERAL (
-         SELECT search_name, card_id FROM card_access_levels
-         WHERE access_level_id = levels.id AND assigned_at < $2 AND ${pageCondition} ORDER BY 1, 2 LIMIT $5
-       ) AS member
-       UNION
-       SELECT * FROM former_members WHERE ${pageCondition}
-       ORDER BY 1, 2 LIMIT $5
-     )
-     SELECT person.card_id AS "cardId", person.search_name AS "searchName", latest.*,
-       ${PERSON_GRANTS} AS grants, ${buildLastEntryQuery('person.card_id', '$4')} AS "lastEntryAt"
-     FROM page AS person, LATERAL (
-       SELECT first_name AS "firstName", last_name AS "lastName", number, department,
-         photo_id AS "photoId", false AS "isDeleted"
-       FROM cards WHERE id = person.card_id
-       UNION ALL
-       SELECT first_name, last_name, number, department, NULL, true
-       FROM ended_card_versions WHERE card_id = person.card_id AND is_deleted
-       LIMIT 1
-     ) AS latest
-     ORDER BY person.search_name, person.card_id`,
-    values,
-  );
+  cardIds: string[],
+): Promise<GrantRow[]> {
+  const {rows} = await database.query<GrantRow>({
+    name: 'findGrantRows',
+    text: `SELECT card_id AS "cardId", latest.*, ${buildLastEntryQuery('ranges.card_id', '$4')} AS "lastEntryAt",
+        access_level_id AS "accessLevelId", name AS "accessLevelName", schedule_name AS "scheduleName", intervals,
+        lower(time_range) AS "startedAt", nullif(upper(time_range), 'infinity') AS "endedAt"
+      FROM (
+        SELECT card_id, access_level_id, schedule_name, intervals,
+          unnest(range_agg(tstzrange(held.started_at, held.ended_at))) AS time_range
+        FROM ${ACCESS_RANGES} AND access_point_id = $4 AND assignment.card_id = ANY($5) GROUP BY 1, 2, 3, 4
+      ) AS ranges
+      JOIN list_level_names($2) AS level USING (access_level_id)
+      CROSS JOIN LATERAL (
+        SELECT first_name AS "firstName", last_name AS "lastName", number, department,
+          photo_id AS "photoId", false AS "isDeleted"
+        FROM cards WHERE id = ranges.card_id
+        UNION ALL
+        SELECT first_name, last_name, number, department, NULL, true
+        FROM ended_card_versions WHERE card_id = ranges.card_id AND is_deleted
+        LIMIT 1
+      ) AS latest
+      ORDER BY name, time_range`,
+    values: [start, end, timeZone, accessPointId, cardIds],
+  });
   return rows;
+}
+
+/** Keeps the order of `members`, and omits those without a row. */
+function groupByHolder(members: Member[], rows: GrantRow[]): Holder[] {
+  const holdersByCardId = new Map<string, Omit<Holder, 'searchName'>>();
+  for (const row of rows) {
+    const {accessLevelId, accessLevelName, scheduleName, intervals, startedAt, endedAt, ...person} = row;
+    const holder = holdersByCardId.get(row.cardId) ?? {...person, grants: []};
+    holdersByCardId.set(row.cardId, holder);
+    holder.grants.push({
+      accessLevelId,
+      accessLevelName,
+      scheduleName,
+      intervals,
+      startedAt: startedAt.toISOString(),
+      endedAt: endedAt?.toISOString() ?? null,
+    });
+  }
+  return members.flatMap(({cardId, searchName}) => {
+    const holder = holdersByCardId.get(cardId);
+    return holder ? [{...holder, searchName}] : [];
+  });
 }

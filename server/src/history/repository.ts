@@ -4,6 +4,9 @@ import type {DeletedCardholder} from './schemas.js';
 /** `cards` is the cards and their assignments. `grants` adds the level entries. */
 export type HistoryKind = 'cards' | 'grants';
 
+/** `end` is exclusive. */
+export type TimeRange = {start: Date; end: Date; timeZone: string};
+
 export type NameSortKey = [searchName: string, cardId: string];
 
 export type NamePage = {
@@ -25,29 +28,33 @@ export async function findHistoryStart(
   return getOnlyRow(result).startedAt;
 }
 
-/** Returns SQL over the columns search_name and card_id, and appends its parameters to `values`. */
-export function buildNamePageCondition(
-  {searchWords, afterSortKey}: NamePage,
-  values: unknown[],
+export type BindValue = (value: string) => string;
+
+/** Returns SQL for the rows after `afterSortKey`. `idColumn` must be a literal. */
+export function buildKeysetCondition(
+  {afterSortKey}: NamePage,
+  bindValue: BindValue,
+  idColumn = 'card_id',
 ): string {
-  const bindValue = (value: string) => `$${values.push(value)}`;
+  return afterSortKey
+    ? `(search_name, ${idColumn}) > (${afterSortKey.map(bindValue).join(', ')})`
+    : 'true';
+}
+
+/** Returns SQL for the rows of ended_card_versions that are a deleted card and match `searchWords`. */
+export function buildDeletedCardCondition(
+  {searchWords}: NamePage,
+  bindValue: BindValue,
+): string {
   const conditions = searchWords.map(word => {
     const nameCondition = `search_name LIKE ${bindValue(`%${word}%`)}`;
     if (!/^\d+$/.test(word)) {
       return nameCondition;
     }
-    const number = bindValue(word);
-    return `(${nameCondition} OR card_id IN (
-      SELECT card_id FROM card_numbers WHERE number_value = ${number}
-      UNION ALL SELECT card_id FROM ended_card_versions WHERE number::numeric = ${number}
-    ))`;
+    const prefix = bindValue(`${word}%`);
+    return `(${nameCondition} OR number LIKE ${prefix} OR ltrim(number, '0') LIKE ${prefix})`;
   });
-  if (afterSortKey) {
-    conditions.push(
-      `(search_name, card_id) > (${afterSortKey.map(bindValue).join(', ')})`,
-    );
-  }
-  return conditions.join(' AND ') || 'true';
+  return ['is_deleted', ...conditions].join(' AND ');
 }
 
 export async function findDeletedCardholders(
@@ -55,12 +62,14 @@ export async function findDeletedCardholders(
   page: NamePage,
 ): Promise<(DeletedCardholder & {searchName: string})[]> {
   const values: unknown[] = [page.limit];
+  const bindValue = (value: string) => `$${values.push(value)}`;
   const {rows} = await database.query<
     Omit<DeletedCardholder, 'deletedAt'> & {searchName: string; deletedAt: Date}
   >(
     `SELECT card_id AS "cardId", first_name AS "firstName", last_name AS "lastName", number, department,
        ended_at AS "deletedAt", search_name AS "searchName"
-     FROM ended_card_versions WHERE is_deleted AND ${buildNamePageCondition(page, values)}
+     FROM ended_card_versions
+     WHERE ${buildDeletedCardCondition(page, bindValue)} AND ${buildKeysetCondition(page, bindValue)}
      ORDER BY search_name, card_id LIMIT $1`,
     values,
   );

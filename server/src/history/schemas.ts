@@ -7,7 +7,7 @@ export const searchPageQuerySchema = z.strictObject({
   ...pageQuerySchema.shape,
   search: createTextSchema(0, 120)
     .optional()
-    .describe('Words of the name, or a whole card number'),
+    .describe('Words of the name, or the start of a card number'),
 });
 
 export const accessHolderQuerySchema = searchPageQuerySchema

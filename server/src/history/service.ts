@@ -15,13 +15,13 @@ import {parseSearch} from '../sharedRules/searchText.js';
 import {
   findAccessHolders,
   findAccessPointSite,
-  type TimeRange,
 } from './accessRepository.js';
 import {getCoveredPeriod, type Period} from './coveredPeriod.js';
 import {
   findDeletedCardholders,
   findHistoryStart,
   type NamePage,
+  type TimeRange,
 } from './repository.js';
 import type {
   AccessHolderPage,

@@ -206,6 +206,21 @@ describe('who had access in a period', () => {
     ]);
   });
 
+  it('lists a former member once, in the order of the latest name', async () => {
+    const {api, level, card} = await enrollInFebruary('d17');
+    await createCard(api, {lastName: 'Novak', accessLevelIds: [level.id]});
+    const left = await putCard(api, card, {accessLevelIds: []});
+    await putCard(api, left.body, {lastName: 'Weber'}).expect(200);
+
+    const [all, found] = await Promise.all([
+      listHeldGrants(api, 'd17', MARCH),
+      listHeldGrants(api, 'd17', {...MARCH, search: 'web'}),
+    ]);
+
+    expect(all.map(grant => grant.split(',')[0])).toEqual(['Novak', 'Weber']);
+    expect(found).toEqual([all[1]]);
+  });
+
   it('states the covered part of a period that starts before the history', async () => {
     const {api} = await enrollInFebruary('d15');
 
