@@ -66,23 +66,29 @@ export async function exceedsRowCount(
   ).isExceeded;
 }
 
+export function buildRowQuery(type: TableReportType, filter: RowFilter) {
+  const query = CONTENT_BY_REPORT_TYPE[type];
+  const values = [...getTimeBounds(filter), filter.timeZone];
+  const source = buildSource(query, filter, values);
+  return {
+    text: `SELECT ${query.selectList} FROM ${source} ORDER BY ${query.order}`,
+    values,
+  };
+}
+
 export async function* readRowBatches<Type extends TableReportType>(
   client: ClientBase,
   type: Type,
   filter: RowFilter,
 ): AsyncGenerator<RowOf<Type>[]> {
-  const query = CONTENT_BY_REPORT_TYPE[type];
-  const values = [...getTimeBounds(filter), filter.timeZone];
-  const source = buildSource(query, filter, values);
-  const cursor = client.query(
-    new Cursor<RowOf<Type>>(
-      `SELECT ${query.selectList} FROM ${source} ORDER BY ${query.order}`,
-      values,
-    ),
-  );
+  const {text, values} = buildRowQuery(type, filter);
+  const cursor = client.query(new Cursor<RowOf<Type>>(text, values));
   let rows = await cursor.read(BATCH_ROW_COUNT);
   while (rows.length > 0) {
+    // PostgreSQL computes the next batch while this one is written. The `await` below receives a rejection.
+    const nextRows = cursor.read(BATCH_ROW_COUNT);
+    nextRows.catch(() => {});
     yield rows;
-    rows = await cursor.read(BATCH_ROW_COUNT);
+    rows = await nextRows;
   }
 }
