@@ -38,15 +38,29 @@ ANALYZE audit_entries;
 
 -- PostgreSQL delivers a notification at the commit, whichever process wrote the entry. The payload is
 -- site_ids as JSON, with one site at a time, which keeps it within the size limit.
+CREATE FUNCTION notify_audit_sites(site_ids text[]) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  IF cardinality(site_ids) > 0 THEN
+    PERFORM pg_notify('audit_entries', json_build_array(site_id)::text) FROM unnest(site_ids) AS site_id;
+  ELSE
+    PERFORM pg_notify('audit_entries', coalesce(to_json(site_ids)::text, 'null'));
+  END IF;
+END;
+$$;
+
+-- A command's outcome is stored after its entry, when the controller has answered.
 CREATE FUNCTION notify_audit_entries() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM pg_notify('audit_entries', payload) FROM (
-    SELECT DISTINCT CASE WHEN site_id IS NOT NULL THEN json_build_array(site_id)::text
-      WHEN site_ids IS NULL THEN 'null' ELSE '[]' END
-    FROM inserted_rows LEFT JOIN unnest(site_ids) AS site_id ON true
-  ) AS payloads (payload);
+  IF TG_TABLE_NAME = 'audit_outcomes' THEN
+    PERFORM notify_audit_sites(site_ids) FROM audit_entries WHERE id = ANY(ARRAY(SELECT entry_id FROM inserted_rows))
+    GROUP BY site_ids;
+  ELSE
+    PERFORM notify_audit_sites(site_ids) FROM inserted_rows GROUP BY site_ids;
+  END IF;
   RETURN NULL;
 END;
 $$;
 CREATE TRIGGER audit_entries_inserted AFTER INSERT ON audit_entries
+  REFERENCING NEW TABLE AS inserted_rows FOR EACH STATEMENT EXECUTE FUNCTION notify_audit_entries();
+CREATE TRIGGER audit_outcomes_inserted AFTER INSERT ON audit_outcomes
   REFERENCING NEW TABLE AS inserted_rows FOR EACH STATEMENT EXECUTE FUNCTION notify_audit_entries();

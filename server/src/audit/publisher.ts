@@ -15,7 +15,7 @@ type AuditPublisherContext = {
   realtime: Publisher<AuditMessage>;
 };
 
-/** Turns the notifications of the audit_entries trigger into at most one message for each site in PUBLISH_DELAY_MS. */
+/** Turns the notifications of the triggers on audit_entries and audit_outcomes into at most one message for each site in PUBLISH_DELAY_MS. */
 export async function startAuditPublisher({
   config,
   logger,

@@ -72,10 +72,7 @@ export async function findAccessHolders(
     const cardIds = members.map(member => member.cardId);
     const rows = await findGrantRows(database, accessPointId, range, cardIds);
     holders.push(...groupByHolder(members, rows));
-    if (
-      members.length < batch.limit ||
-      holders.length >= page.limit
-    ) {
+    if (members.length < batch.limit || holders.length >= page.limit) {
       return holders.slice(0, page.limit);
     }
     batch = {
@@ -123,7 +120,15 @@ async function findGrantRows(
 function groupByHolder(members: Member[], rows: GrantRow[]): Holder[] {
   const holdersByCardId = new Map<string, Omit<Holder, 'searchName'>>();
   for (const row of rows) {
-    const {accessLevelId, accessLevelName, scheduleName, intervals, startedAt, endedAt, ...person} = row;
+    const {
+      accessLevelId,
+      accessLevelName,
+      scheduleName,
+      intervals,
+      startedAt,
+      endedAt,
+      ...person
+    } = row;
     const holder = holdersByCardId.get(row.cardId) ?? {...person, grants: []};
     holdersByCardId.set(row.cardId, holder);
     holder.grants.push({

@@ -12,10 +12,7 @@ import {createTextSchema} from '../common/schemas.js';
 import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import {parseSearch} from '../sharedRules/searchText.js';
-import {
-  findAccessHolders,
-  findAccessPointSite,
-} from './accessRepository.js';
+import {findAccessHolders, findAccessPointSite} from './accessRepository.js';
 import {getCoveredPeriod, type Period} from './coveredPeriod.js';
 import {
   findDeletedCardholders,

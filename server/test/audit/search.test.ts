@@ -1,7 +1,12 @@
 import {beforeAll, describe, expect, it} from 'vitest';
-import {insertAuditEntry} from '../../src/audit/repository.js';
+import {
+  insertAuditEntries,
+  insertAuditEntry,
+  insertAuditOutcomes,
+} from '../../src/audit/repository.js';
 import type {AuditEntry} from '../../src/audit/schemas.js';
 import {runInTransaction} from '../../src/db/pool.js';
+import {splitSearchWords} from '../../src/sharedRules/searchText.js';
 import {
   createCard,
   createDoorEntry,
@@ -57,6 +62,26 @@ describe('the audit search', () => {
     expect(await searchActions(admin, search)).toEqual(actions);
   });
 
+  it.each([
+    'O´Brien',
+    'ZOË',
+    'Þórðarson',
+    'Łukasz',
+    'Straße',
+    'Οδυσσέας',
+    'فاطِمة',
+    'さくらだ',
+    '김민준',
+    'किरण',
+  ])('folds %s as the search words are folded', async name => {
+    const {rows} = await server.context.database.query(
+      'SELECT fold_search_text($1) AS word',
+      [name],
+    );
+
+    expect(rows.map(row => row.word)).toEqual(splitSearchWords(name));
+  });
+
   it('finds nothing of another site', async () => {
     const limited = await signInSiteOperator(server, ['warehouse']);
 
@@ -81,6 +106,26 @@ describe('a new audit entry', () => {
       .poll(() => messages)
       .toContainEqual({kind: 'audit', siteIds: ['warehouse']});
     expect(JSON.stringify(messages)).not.toContain('office');
+  });
+
+  it('is announced again when its outcome arrives', async () => {
+    const {database} = server.context;
+    const {messages} = await connectSocket(server, admin.token);
+    const listAuditMessages = () =>
+      messages.filter(
+        message =>
+          message.kind === 'audit' && message.siteIds?.includes('annex'),
+      );
+    const [entryId = ''] = await insertAuditEntries(database, null, [
+      {action: 'commandDoor', siteIds: 'annex'},
+    ]);
+    await expect.poll(listAuditMessages).toHaveLength(1);
+
+    await insertAuditOutcomes(database, [
+      {entryId, fields: {outcome: 'confirmed'}},
+    ]);
+
+    await expect.poll(listAuditMessages).toHaveLength(2);
   });
 
   it('is announced after the listener lost its connection', async () => {
