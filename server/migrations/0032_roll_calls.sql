@@ -32,7 +32,7 @@ CREATE TABLE roll_call_people (
   added_by text,
   last_door_name text,
   last_entry_at timestamptz(3),
-  status text NOT NULL CHECK (status IN ('missing', 'safe', 'reentered')),
+  status text NOT NULL CHECK (status IN ('missing', 'safe', 'reentered', 'removed')),
   safe_at timestamptz(3),
   marked_by text,
   assembly_point_name text,

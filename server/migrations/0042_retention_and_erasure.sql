@@ -64,7 +64,7 @@ BEGIN
   WHERE area = 'events' AND after ->> 'comment' ~* other_pattern;
 
   UPDATE audit_entries SET target_name = erase_matches(target_name, other_pattern)
-  WHERE area = 'rollCalls' AND action IN ('addRollCallPerson', 'markSafe', 'markMissing') AND target_name ~* other_pattern
+  WHERE area = 'rollCalls' AND action IN ('addRollCallPerson', 'removeRollCallPerson', 'markSafe', 'markMissing') AND target_name ~* other_pattern
     AND target_id NOT IN (SELECT card_id::text FROM ended_card_versions WHERE is_deleted);
 
   -- A file name has the cardholder before its dates. A deleted schedule has left only the name in its entries.

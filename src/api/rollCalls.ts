@@ -47,12 +47,15 @@ export async function startRollCall(
 export async function setPersonStatus(
   api: ApiClient,
   rollCallId: string,
-  personId: string,
+  {id, lastEntryAt}: RollCallPerson,
   isSafe: boolean,
 ) {
   const {data} = await api.put<RollCallChange>(
-    `/roll-calls/${rollCallId}/people/${personId}/status`,
-    {isSafe} satisfies Schemas['RollCallStatusRequest'],
+    `/roll-calls/${rollCallId}/people/${id}/status`,
+    {
+      isSafe,
+      lastEntryAt: lastEntryAt ?? null,
+    } satisfies Schemas['RollCallStatusRequest'],
   );
   return data;
 }
@@ -65,6 +68,17 @@ export async function addPerson(
   const {data} = await api.post<RollCallChange>(
     `/roll-calls/${rollCallId}/people`,
     person,
+  );
+  return data;
+}
+
+export async function removePerson(
+  api: ApiClient,
+  rollCallId: string,
+  personId: string,
+) {
+  const {data} = await api.delete<RollCallChange>(
+    `/roll-calls/${rollCallId}/people/${personId}`,
   );
   return data;
 }

@@ -9,7 +9,7 @@ import {
 export const DEFAULT_HOUR_COUNT = 12;
 export const HOUR_COUNTS = [4, 8, 12, 24, 72];
 export const MAX_PERSON_NAME_LENGTH = 100;
-const STALE_AGE_MS = 4 * 3_600_000;
+const STALE_AGE_MS = 3_600_000;
 
 /** A console's copy of one roll call. */
 export type Roster = {
@@ -74,6 +74,11 @@ function upsertPeople(people: RollCallPerson[], changes: RollCallPerson[]) {
     }
   }
   return [...peopleById.values()];
+}
+
+/** A roster keeps removed people, so that a late message cannot bring one back. */
+export function omitRemovedPeople(people: RollCallPerson[]): RollCallPerson[] {
+  return people.filter(({status}) => status !== 'removed');
 }
 
 /** Returns the running roll calls after `changes`, in a stable order. */

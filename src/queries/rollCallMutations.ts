@@ -1,9 +1,10 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {
   addPerson,
   endRollCall,
   getRemoteRollCallFile,
+  removePerson,
   setPersonStatus,
   startRollCall,
   type RollCall,
@@ -18,9 +19,6 @@ import {useApi, useSessionScope} from '../session/sessionScope';
 import {storeRollCallChange} from './rollCallCache';
 import {useGuardedMutation} from './useGuardedMutation';
 import {useWrite} from './useWrite';
-
-/** The button of a marked person undoes the mark, which the second tap of a double tap must not press. */
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export function useStartRollCall(name: string) {
   const queryClient = useQueryClient();
@@ -47,20 +45,11 @@ export function useMarkPerson(
   const api = useApi();
   const queryClient = useQueryClient();
   const [pendingIds, setPendingIds] = useState<string[]>([]);
-  const lastPressRef = useRef({personId: '', time: 0});
 
   const markPerson = useCallback(
     async (person: RollCallPerson, isSafe: boolean) => {
-      const {personId, time} = lastPressRef.current;
-      if (
-        personId === person.id &&
-        Math.abs(Date.now() - time) < DOUBLE_TAP_INTERVAL_MS
-      ) {
-        return;
-      }
-      lastPressRef.current = {personId: person.id, time: Date.now()};
       setPendingIds(ids => [...ids, person.id]);
-      await setPersonStatus(api, rollCallId, person.id, isSafe).then(
+      await setPersonStatus(api, rollCallId, person, isSafe).then(
         change => storeRollCallChange(queryClient, change),
         () => onError(person),
       );
@@ -77,6 +66,15 @@ export function useAddPerson(rollCallId: string) {
     name: `rollCallPerson:${rollCallId}`,
     send: (api, person: Schemas['NewRollCallPerson']) =>
       addPerson(api, rollCallId, person),
+    onSuccess: change => storeRollCallChange(queryClient, change),
+  });
+}
+
+export function useRemovePerson(rollCallId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useGuardedMutation({
+    mutationFn: (personId: string) => removePerson(api, rollCallId, personId),
     onSuccess: change => storeRollCallChange(queryClient, change),
   });
 }

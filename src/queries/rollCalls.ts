@@ -1,15 +1,16 @@
 import {
   queryOptions,
   useInfiniteQuery,
-  useQueries,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
 import {hasErrorCode} from '../api/apiError';
-import {listRollCalls} from '../api/rollCalls';
+import {listRollCalls, type RollCall} from '../api/rollCalls';
 import {applyRunningChanges, isRosterComplete} from '../domain/rollCall';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 import {useApi, useIsPermitted, useSessionScope} from '../session/sessionScope';
+import {applyJitter} from '../utils/jitter';
 import {requestWithLiveChanges} from './liveChanges';
 import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
 import {
@@ -22,6 +23,8 @@ import {
 /** The server's largest page. A site has at most one running roll call. */
 const MAX_RUNNING_COUNT = 200;
 const MAX_RETRY_DELAY_MS = 10_000;
+const PREFETCH_DELAY_MS_PER_PERSON = 4;
+const MAX_PREFETCH_DELAY_MS = 30_000;
 
 /** Repeats a failed read, because no reconnection would while the socket stays open. */
 function useRetryOptions() {
@@ -67,37 +70,51 @@ export function useEndedRollCalls() {
   });
 }
 
-function useRosterOptions() {
+function useRosterOptions(id: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   const retryOptions = useRetryOptions();
-  const isPermitted = useIsPermitted('rollCall.run');
-  return (id: string) =>
-    queryOptions({
-      ...PERSISTED_QUERY_OPTIONS,
-      ...retryOptions,
-      queryKey: createRosterKey(id),
-      queryFn: ({signal}) => synchronizeRoster(queryClient, api, id, signal),
-      staleTime: ({state}) =>
-        state.data && isRosterComplete(state.data) ? Infinity : 0,
-      // Unchanged people keep their identity already, and comparing thousands would be slow.
-      structuralSharing: false,
-      enabled: isPermitted,
-    });
+  return queryOptions({
+    ...PERSISTED_QUERY_OPTIONS,
+    ...retryOptions,
+    queryKey: createRosterKey(id),
+    queryFn: ({signal}) => synchronizeRoster(queryClient, api, id, signal),
+    staleTime: ({state}) =>
+      state.data && isRosterComplete(state.data) ? Infinity : 0,
+    // Unchanged people keep their identity already, and comparing thousands would be slow.
+    structuralSharing: false,
+  });
 }
 
 export function useRoster(id: string) {
-  return useQuery(useRosterOptions()(id));
+  return useQuery({
+    ...useRosterOptions(id),
+    enabled: useIsPermitted('rollCall.run'),
+  });
 }
 
-/** Keeps the people of every running roll call on the device, in case the connection fails before the screen opens. */
-export function useOfflineRosters(): void {
-  const createOptions = useRosterOptions();
-  const {data: running = []} = useRunningRollCalls();
-  useQueries({
-    queries: running.map(({id}) => ({
-      ...createOptions(id),
-      notifyOnChangeProps: [],
-    })),
+/**
+ * Keeps the people of `rollCall` on the device, in case the connection fails before the screen opens.
+ * The first load is delayed, so that the consoles that show the list do not queue behind all others.
+ */
+export function useOfflineRoster({id, personCount}: RollCall): void {
+  const [delayMs] = useState(() =>
+    applyJitter(
+      Math.min(
+        personCount * PREFETCH_DELAY_MS_PER_PERSON,
+        MAX_PREFETCH_DELAY_MS,
+      ),
+    ),
+  );
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+
+  useQuery({
+    ...useRosterOptions(id),
+    enabled: ({state}) => isDue || (state.data?.syncedRevision ?? 0) > 0,
+    notifyOnChangeProps: [],
   });
 }

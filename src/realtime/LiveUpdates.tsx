@@ -1,3 +1,4 @@
+import {LiveRollCalls} from './LiveRollCalls';
 import {useFailureExpiry} from './useFailureExpiry';
 import {useLiveAccessLevels} from './useLiveAccessLevels';
 import {useLiveAlarms} from './useLiveAlarms';
@@ -9,7 +10,6 @@ import {useLiveDashboard} from './useLiveDashboard';
 import {useLiveEquipment} from './useLiveEquipment';
 import {useLiveEvents} from './useLiveEvents';
 import {useLiveFloorPlans} from './useLiveFloorPlans';
-import {useLiveRollCalls} from './useLiveRollCalls';
 import {useLiveSession} from './useLiveSession';
 
 /** Keeps the query cache current for the whole session, whichever screen is open. */
@@ -19,7 +19,6 @@ export function LiveUpdates() {
   useLiveEquipment();
   useLiveFloorPlans();
   useLiveCommands();
-  useLiveRollCalls();
   useFailureExpiry();
   useLiveCards();
   useLiveAccessLevels();
@@ -27,5 +26,5 @@ export function LiveUpdates() {
   useLiveAlertRules();
   useLiveEvents();
   useLiveAlarms();
-  return null;
+  return <LiveRollCalls />;
 }

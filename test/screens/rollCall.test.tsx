@@ -87,6 +87,55 @@ describe('Roll call', () => {
     expect(screen.getByText('2 missing')).toBeOnTheScreen();
   });
 
+  it('marks nobody with a press on a row that has just moved', async () => {
+    const {server, fake} = await openRollCall();
+    await deliverChange(server, fake.changePerson(0, {status: 'safe'}));
+
+    await pressButton('Mark safe: Inès Moreau');
+
+    expect(screen.getByText(/^Nobody was marked/)).toBeOnTheScreen();
+    expect(screen.getByText('2 missing')).toBeOnTheScreen();
+  });
+
+  it('sends the entry that the row showed with a mark', async () => {
+    const {server} = await openRollCall();
+
+    await pressButton('Mark safe: Amara Okafor');
+
+    expect(
+      getLastBody(server, `PUT ${ROLL_CALL_PATH}/people/0/status`),
+    ).toEqual({isSafe: true, lastEntryAt: '2027-01-11T08:00:00.000Z'});
+  });
+
+  it('removes a person who was added by mistake', async () => {
+    const {server, fake} = await openRollCall();
+    await deliverChange(
+      server,
+      fake.changePerson(3, {name: 'Typo', addedBy: 'Sam'}),
+    );
+    server.respond(`DELETE ${ROLL_CALL_PATH}/people/3`, () =>
+      fake.changePerson(3, {status: 'removed'}),
+    );
+
+    await pressButton('Remove Typo');
+    await pressButton('Remove from the list');
+
+    expect(screen.queryByText('Typo')).toBeNull();
+  });
+
+  it('loads a long list later, or as soon as it is opened', async () => {
+    const names = Array.from({length: 5000}, (_, index) => `Person ${index}`);
+    const {server} = await renderHome({names});
+    const hasRequestedPeople = () =>
+      server.requests.some(({route}) => route.endsWith('/people'));
+    await advanceTime(3000);
+    expect(hasRequestedPeople()).toBe(false);
+
+    await pressButton(BANNER_NAME);
+
+    expect(hasRequestedPeople()).toBe(true);
+  });
+
   it('keeps a person missing when the mark is not confirmed', async () => {
     const {server} = await openRollCall();
     server.loseNextResponse(`PUT ${ROLL_CALL_PATH}/people/0/status`);
@@ -130,6 +179,7 @@ describe('Roll call', () => {
       afterRevision: rollCall.revision,
       people: [],
     });
+    await advanceTime(5000);
     await advanceTime(3000);
     await disconnectServer(app.server);
     screen.unmount();
@@ -192,7 +242,7 @@ describe('Roll call', () => {
     );
 
     expect(
-      screen.getByText('This roll call started hours ago'),
+      screen.getByText('This roll call started over an hour ago'),
     ).toBeOnTheScreen();
   });
 

@@ -24,6 +24,10 @@ test('roll call', async ({app, page, simulator, api}) => {
   await app.getButton('Roll call').click();
   await captureScreenshot(page, 'roll-call-start');
 
+  // A review's change from phone to tablet size moves Home's button, which closes its sheet.
+  if (!(await page.getByRole('dialog').isVisible())) {
+    await app.getButton('Roll call').click();
+  }
   await app.confirmSheet('Start at Head office');
   await expect(app.getButton(/^Mark safe/).first()).toBeVisible();
   for (const number of numbers.slice(0, 30)) {
@@ -44,6 +48,13 @@ test('roll call', async ({app, page, simulator, api}) => {
   await captureScreenshot(page, 'roll-call-add');
 
   await app.confirmSheet('Add as missing');
+  await page.getByRole('searchbox', {name: 'Search people'}).fill('vera');
+  await captureScreenshot(page, 'roll-call-added');
+
+  await app.getButton(/^Remove Vera/).click();
+  await captureScreenshot(page, 'roll-call-remove');
+
+  await app.confirmSheet('Remove from the list');
   await app.getButton('End roll call').click();
   await captureScreenshot(page, 'roll-call-end');
 

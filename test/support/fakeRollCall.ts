@@ -3,6 +3,7 @@ import type {
   RollCallChange,
   RollCallPerson,
 } from '../../src/api/rollCalls';
+import {omitRemovedPeople} from '../../src/domain/rollCall';
 import {buildPage} from './builders';
 import type {FakeRequest, FakeServer} from './fakeServer';
 
@@ -41,7 +42,7 @@ export function createFakeRollCall(server: FakeServer, names: string[]) {
     rollCall = {
       ...rollCall,
       ...fields,
-      personCount: people.length,
+      personCount: omitRemovedPeople(people).length,
       safeCount: people.filter(({status}) => status === 'safe').length,
       revision: afterRevision + 1,
     };

@@ -41,8 +41,10 @@ export type Route<
   };
   /** Accepts an Idempotency-Key. The service must call `storeWriteResult` in its transaction. */
   isIdempotent?: boolean;
-  /** For a large result without parameters: operators with the same sites share one response until this value changes. */
-  getResultVersion?: (context: AppContext) => string;
+  /** For a large result: operators with the same sites share one response per value, which must include any parameters. */
+  getResultVersion?(
+    input: HandlerInput<Access, Params, Query, Body>,
+  ): Promise<string> | string;
   status: 200 | 201 | 202 | 204;
   /** The JSON that `handle` returns. */
   result?: Result;

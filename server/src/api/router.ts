@@ -68,7 +68,7 @@ function createRequestHandler(
     };
     if (route.getResultVersion) {
       const cacheKey = JSON.stringify([
-        route.getResultVersion(context),
+        await route.getResultVersion({...input, actor}),
         actor?.siteIds,
       ]);
       return sendCachedJson(request, response, cacheKey, () =>

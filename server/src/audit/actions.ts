@@ -25,6 +25,7 @@ export const AREA_BY_AUDIT_ACTION = {
   markSafe: 'rollCalls',
   markMissing: 'rollCalls',
   addRollCallPerson: 'rollCalls',
+  removeRollCallPerson: 'rollCalls',
   endRollCall: 'rollCalls',
   exportRollCall: 'rollCalls',
 

@@ -41,18 +41,19 @@ export function createDraft(
 
   async function loadPeople(personIds: string[]) {
     const ids = personIds.filter(id => !peopleById.has(id));
-    if (ids.length > 0 && storedRollCall.personCount > 0) {
+    if (ids.length > 0 && storedRollCall.revision > 0) {
       for (const person of await findPeople(transaction, rollCall.id, ids)) {
         peopleById.set(person.id, person);
       }
     }
   }
 
-  /** A listed person must have been loaded before. */
+  /** A listed person must have been loaded before. A removed person must not change again. */
   function setPerson(person: PersonState) {
     const previous = peopleById.get(person.id);
     if (person !== previous) {
-      rollCall.personCount += Number(!previous);
+      rollCall.personCount +=
+        Number(!previous) - Number(person.status === 'removed');
       rollCall.safeCount +=
         Number(person.status === 'safe') - Number(previous?.status === 'safe');
       peopleById.set(person.id, person);

@@ -11,10 +11,10 @@ const STATUS_ORDER: RollCallPerson['status'][] = [
   'safe',
 ];
 
-/** Lists the missing first. The counts come from `people`, so that they agree with the rows. */
+/** Lists the missing first. The counts come from `storedPeople`, so that they agree with the rows. */
 export function createFileDocument(
   rollCall: RollCall,
-  people: RollCallPerson[],
+  storedPeople: RollCallPerson[],
   language: ReportLanguage,
   timeZone: string,
 ): DocumentTask['document'] {
@@ -24,6 +24,7 @@ export function createFileDocument(
   const {compare} = new Intl.Collator(reportText.locale);
   const formatTime = (time: string) =>
     DateTime.fromISO(time, {zone: timeZone}).toFormat('yyyy-MM-dd HH:mm:ss');
+  const people = storedPeople.filter(({status}) => status !== 'removed');
   const safeCount = people.filter(({status}) => status === 'safe').length;
   const {endedAt, offlineDoorNames} = rollCall;
 
@@ -76,7 +77,7 @@ export function createFileDocument(
         person.name ?? `${reportText.columns.cardNumber} ${person.cardNumber}`,
         person.status === 'reentered'
           ? `${statuses.missing} · ${statuses.reentered}`
-          : statuses[person.status],
+          : statuses[person.status === 'safe' ? 'safe' : 'missing'],
         person.lastDoorName ?? null,
         person.lastEntryAt ? formatTime(person.lastEntryAt) : null,
         person.safeAt ? formatTime(person.safeAt) : null,

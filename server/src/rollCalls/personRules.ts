@@ -83,6 +83,18 @@ function applyAssemblySwipe(person: PersonState | undefined, swipe: Swipe) {
   } satisfies PersonState;
 }
 
+/** `seenEntryAt` is the `lastEntryAt` that the operator's console showed. Without it, nothing is compared. */
+export function hasUnseenEntry(
+  {lastEntryAt}: PersonState,
+  seenEntryAt: string | null | undefined,
+): boolean {
+  return (
+    lastEntryAt !== undefined &&
+    seenEntryAt !== undefined &&
+    (seenEntryAt === null || Date.parse(lastEntryAt) > Date.parse(seenEntryAt))
+  );
+}
+
 /** Returns `person` itself when the status is already as requested, which keeps the first operator's mark. */
 export function applyMark(
   person: PersonState,

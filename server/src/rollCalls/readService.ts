@@ -19,6 +19,9 @@ import type {
   RollCallQuery,
 } from './schemas.js';
 
+/** A new photo draws no revision, so a cached page also expires. */
+const MAX_PAGE_AGE_MS = 60_000;
+
 const sortKeySchema = z.tuple([timestampSchema, z.uuid()]);
 
 export async function listRollCalls(
@@ -49,6 +52,18 @@ export async function getRollCall(
     'roll call',
     id,
   );
+}
+
+/** Every console loads the same pages when a roll call starts. */
+export async function getPeoplePageVersion(
+  scope: SiteScope,
+  {database}: {database: Queryable},
+  id: string,
+  {afterRevision, limit}: PeopleQuery,
+): Promise<string> {
+  const {revision} = await getRollCall(scope, database, id);
+  const periodIndex = Math.floor(Date.now() / MAX_PAGE_AGE_MS);
+  return [id, revision, afterRevision, limit, periodIndex].join();
 }
 
 export async function listPeople(

@@ -4,6 +4,7 @@ import {
   booleanQuerySchema,
   createTextSchema,
   equipmentIdSchema,
+  timestampSchema,
 } from '../common/schemas.js';
 import {reportFormatSchema, reportLanguageSchema} from '../reports/schemas.js';
 
@@ -40,8 +41,10 @@ export const rollCallPersonSchema = z
     id: z.string(),
     revision: z.int(),
     status: z
-      .enum(['missing', 'safe', 'reentered'])
-      .describe('reentered: granted entry after safeAt, and so missing again'),
+      .enum(['missing', 'safe', 'reentered', 'removed'])
+      .describe(
+        'reentered: granted entry after safeAt, and so missing again. removed: added by mistake, and in no count.',
+      ),
     name: z.string().optional().describe('Absent for a number with no holder'),
     cardId: z.uuid().optional(),
     cardNumber: z.string().optional().describe('Present without a name'),
@@ -118,7 +121,15 @@ export const personParamsSchema = z.object({
 });
 
 export const personStatusRequestSchema = z
-  .strictObject({isSafe: z.boolean()})
+  .strictObject({
+    isSafe: z.boolean(),
+    lastEntryAt: timestampSchema
+      .nullable()
+      .optional()
+      .describe(
+        'The value that the operator saw. After a later entry, the person is not marked safe.',
+      ),
+  })
   .meta({id: 'RollCallStatusRequest'});
 
 export const newPersonSchema = z
@@ -154,4 +165,6 @@ export type RollCallRequest = z.output<typeof rollCallRequestSchema>;
 export type RollCallQuery = z.output<typeof rollCallQuerySchema>;
 export type PeopleQuery = z.output<typeof peopleQuerySchema>;
 export type PeoplePage = z.infer<typeof peoplePageSchema>;
+export type PersonParams = z.infer<typeof personParamsSchema>;
+export type PersonStatusRequest = z.infer<typeof personStatusRequestSchema>;
 export type NewPerson = z.infer<typeof newPersonSchema>;

@@ -7,11 +7,13 @@ import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {getSiteName, type Installation} from '../installation/definition.js';
 import type {RollCallDraft} from './draft.js';
-import {applyMark} from './personRules.js';
+import {applyMark, hasUnseenEntry} from './personRules.js';
 import {getRollCall} from './readService.js';
 import {findRollCalls, insertRollCall} from './repository.js';
 import type {
   NewPerson,
+  PersonParams,
+  PersonStatusRequest,
   RollCall,
   RollCallChange,
   RollCallRequest,
@@ -78,12 +80,23 @@ export function startRollCall(
 export function setPersonStatus(
   actor: Actor,
   context: RollCallContext,
-  {id, personId, isSafe}: {id: string; personId: string; isSafe: boolean},
+  {id, personId}: PersonParams,
+  {isSafe, lastEntryAt}: PersonStatusRequest,
 ): Promise<RollCallChange> {
   return editRunningRollCall(actor, context, id, async (draft, transaction) => {
     const person = await draft.findPerson(personId);
-    if (!person) {
+    if (!person || person.status === 'removed') {
       throw createNotFoundProblem('person in this roll call', personId);
+    }
+    if (
+      isSafe &&
+      person.status !== 'safe' &&
+      hasUnseenEntry(person, lastEntryAt)
+    ) {
+      throw new ProblemError(
+        'ROLL_CALL_CHANGED',
+        `Person ${personId} was granted entry at ${person.lastEntryAt}, after lastEntryAt ${lastEntryAt}`,
+      );
     }
     const markedPerson = applyMark(person, isSafe, actor.displayName);
     if (markedPerson !== person) {
@@ -118,6 +131,30 @@ export function addPerson(
       siteIds: draft.rollCall.siteId,
       after: {isSafe},
     });
+  });
+}
+
+/** Keeps the row with the status `removed`, so that the removal reaches every console. */
+export function removePerson(
+  actor: Actor,
+  context: RollCallContext,
+  {id, personId}: PersonParams,
+): Promise<RollCallChange> {
+  return editRunningRollCall(actor, context, id, async (draft, transaction) => {
+    const person = await draft.findPerson(personId);
+    if (person?.addedBy === undefined) {
+      throw createNotFoundProblem('added person in this roll call', personId);
+    }
+    if (person.status !== 'removed') {
+      draft.setPerson({...person, status: 'removed'});
+      await insertAuditEntry(transaction, actor, {
+        action: 'removeRollCallPerson',
+        targetId: person.id,
+        targetName: person.name,
+        siteIds: draft.rollCall.siteId,
+        before: {isSafe: person.status === 'safe'},
+      });
+    }
   });
 }
 

@@ -12,7 +12,7 @@ export type StoredSwipe = {
   sourceName: string;
   isGranted: boolean;
   denialReason: DenialReason | null;
-  /** The controller's clock was invalid, and `time` is that of the arrival. */
+  /** The controller's clock was invalid or far ahead, and `time` is that of the arrival. */
   isTimeUnknown: boolean;
 };
 
@@ -26,7 +26,7 @@ const PERSON_ID = `coalesce(card_id::text, 'number-' || ltrim(card_number, '0'))
 const SWIPE_COLUMNS = `${PERSON_ID} AS "personId", card_id AS "cardId", card_number AS "cardNumber",
   cardholder_name AS "cardholderName", least(time, $2) AS time, source_id AS "sourceId", source_name AS "sourceName",
   type IN ${ENTRY_TYPES} AS "isGranted", denial_reason AS "denialReason",
-  coalesce(details ? 'controllerTime', false) AS "isTimeUnknown"`;
+  (coalesce(details ? 'controllerTime', false) OR time - interval '1 minute' > $2) AS "isTimeUnknown"`;
 
 /** Returns each person's last entry from `since` to `until`, in the order of their names. */
 export async function findLastEntries(

@@ -43,6 +43,14 @@ export function putStatus(
   return api.put(`/roll-calls/${id}/people/${personId}/status`).send({isSafe});
 }
 
+export function deletePerson(
+  api: supertest.Agent,
+  {id}: RollCall,
+  personId: string,
+) {
+  return api.delete(`/roll-calls/${id}/people/${personId}`);
+}
+
 export async function listPeople(
   api: supertest.Agent,
   {id}: RollCall,

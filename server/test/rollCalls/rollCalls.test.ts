@@ -4,13 +4,18 @@ import {PERMISSIONS_BY_ROLE} from '../../src/authorization/permissions.js';
 import type {NewEvent} from '../../src/events/writer.js';
 import type {RollCall} from '../../src/rollCalls/schemas.js';
 import {createCard, createCardNumber, postLoan} from '../cards/fixtures.js';
-import {readCsvRows, readPdfPages} from '../reports/fileReaders.js';
+import {
+  readCsvRows,
+  readPdfPages,
+  readXlsxSheet,
+} from '../reports/fileReaders.js';
 import {createEvent} from '../support/events.js';
 import {signInOperator} from '../support/operators.js';
 import {connectSocket} from '../support/sockets.js';
 import {shareTestServer} from '../support/testServer.js';
 import {
   addPerson,
+  deletePerson,
   endRunningRollCalls,
   listPeople,
   putStatus,
@@ -238,6 +243,39 @@ describe('a running roll call', () => {
     expect((await listPeople(api, rollCall)).rollCall.safeCount).toBe(0);
   });
 
+  it.each([
+    ['no entry', () => null, 409],
+    ['an earlier entry', () => getPastTime(2).toISOString(), 409],
+    ['the last entry', (time: Date) => time.toISOString(), 200],
+  ])(
+    'responds to a mark from a console that showed %s',
+    async (_name, getSeenTime, expectedStatus) => {
+      const time = getPastTime(1);
+      const card = await createPresentCard({time});
+      const {id} = await startRollCall(api);
+
+      const {status} = await api
+        .put(`/roll-calls/${id}/people/${card.id}/status`)
+        .send({isSafe: true, lastEntryAt: getSeenTime(time)});
+
+      expect(status).toBe(expectedStatus);
+    },
+  );
+
+  it('does not trust an assembly swipe whose time is in the future', async () => {
+    const card = await createPresentCard();
+    const rollCall = await startRollCall(api);
+    await storeSwipe(card.number, {
+      sourceId: ASSEMBLY_POINT_ID,
+      time: getPastTime(-1),
+    });
+
+    // A write applies the stored swipes first.
+    await addPerson(api, rollCall, 'Visitor');
+
+    expect((await listPeople(api, rollCall)).rollCall.safeCount).toBe(0);
+  });
+
   it('sends a mark and the count to the other consoles', async () => {
     const card = await createPresentCard();
     const rollCall = await startRollCall(api);
@@ -275,6 +313,37 @@ describe('a running roll call', () => {
       {items: [{name: 'First visitor'}]},
       {items: [{name: 'Second visitor'}], nextCursor: null},
     ]);
+  });
+});
+
+describe('removing a person', () => {
+  it('lowers both counts once when it is repeated', async () => {
+    const rollCall = await startRollCall(api);
+    const personId = await addPerson(api, rollCall, 'Mistake');
+    await putStatus(api, rollCall, personId);
+
+    await deletePerson(api, rollCall, personId).expect(200);
+    await deletePerson(api, rollCall, personId).expect(200);
+
+    expect(await listPeople(api, rollCall)).toMatchObject({
+      rollCall: {personCount: 0, safeCount: 0},
+      items: [{status: 'removed'}],
+    });
+  });
+
+  it('is refused for someone who badged', async () => {
+    const card = await createPresentCard();
+    const rollCall = await startRollCall(api);
+
+    expect((await deletePerson(api, rollCall, card.id)).status).toBe(404);
+  });
+
+  it('refuses a later mark', async () => {
+    const rollCall = await startRollCall(api);
+    const personId = await addPerson(api, rollCall, 'Mistake');
+    await deletePerson(api, rollCall, personId);
+
+    expect((await putStatus(api, rollCall, personId)).status).toBe(404);
   });
 });
 
@@ -335,6 +404,18 @@ describe('the file of a roll call', () => {
     expect(rows.map(row => row.slice(0, 2))).toEqual([
       ['Zoe Visitor', 'Missing'],
       ["'=1+1", 'Safe'],
+    ]);
+  });
+
+  it('has a worksheet row for each person who was not removed', async () => {
+    await createPresentCard();
+    const rollCall = await startRollCall(api);
+    await deletePerson(api, rollCall, await addPerson(api, rollCall, 'Typo'));
+
+    const sheet = await readXlsxSheet(await downloadFile(rollCall, 'xlsx'));
+
+    expect(sheet.getSheetValues().slice(2)).toEqual([
+      [undefined, 'Sam Marino', 'Missing', 'Server room', expect.any(Date)],
     ]);
   });
 

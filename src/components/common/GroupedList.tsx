@@ -51,6 +51,7 @@ export type GroupedListProps<Item> = Pick<
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
   | 'testID'
+  | 'tabIndex'
   | 'onEndReached'
   | 'onLoad'
   | 'onScroll'

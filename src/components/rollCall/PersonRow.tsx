@@ -1,11 +1,12 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {RollCallPerson} from '../../api/rollCalls';
 import {useIsLargeText} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors} from '../../theme';
 import {CardPhoto} from '../cards/CardPhoto';
-import {Button, IconBadge, ListRow} from '../common';
+import {Button, IconBadge, IconButton, ListRow} from '../common';
 import {describePerson, getPersonName} from './presentation';
 
 type Props = {
@@ -14,10 +15,11 @@ type Props = {
   isDisabled: boolean;
   /** Absent once the roll call has ended. */
   onMark?: (person: RollCallPerson, isSafe: boolean) => void;
+  onRemove: (person: RollCallPerson) => void;
 };
 
 export const PersonRow = memo(
-  ({person, isPending, isDisabled, onMark}: Props) => {
+  ({person, isPending, isDisabled, onMark, onRemove}: Props) => {
     const {t} = useTranslation();
     const formatter = useFormatter();
     const isLargeText = useIsLargeText();
@@ -47,18 +49,38 @@ export const PersonRow = memo(
         }
         action={
           onMark && (
-            <Button
-              isCompact
-              variant="secondary"
-              label={t(`rollCall.${action}.label`)}
-              accessibilityLabel={t(`rollCall.${action}.person`, {name})}
-              isBusy={isPending}
-              isDisabled={isDisabled}
-              onPress={() => onMark(person, !isSafe)}
-            />
+            <View style={styles.actions}>
+              {person.addedBy !== undefined && (
+                <IconButton
+                  icon="trash"
+                  variant="plain"
+                  label={t('rollCall.remove.person', {name})}
+                  isDisabled={isDisabled}
+                  onPress={() => onRemove(person)}
+                />
+              )}
+              <Button
+                isCompact
+                variant="secondary"
+                label={t(`rollCall.${action}.label`)}
+                accessibilityLabel={t(`rollCall.${action}.person`, {name})}
+                isBusy={isPending}
+                isDisabled={isDisabled}
+                onPress={() => onMark(person, !isSafe)}
+              />
+            </View>
           )
         }
       />
     );
   },
 );
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+});

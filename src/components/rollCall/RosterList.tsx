@@ -1,26 +1,29 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {RollCallPerson} from '../../api/rollCalls';
 import {
   countMissing,
   isRosterComplete,
+  omitRemovedPeople,
   type Roster,
   type RosterView,
 } from '../../domain/rollCall';
-import {useIsLargeText, useIsShortWindow} from '../../hooks/useLayout';
-import {useMarkPerson} from '../../queries/rollCallMutations';
+import {useIsLargeText, useIsTablet} from '../../hooks/useLayout';
 import {useIsOnline} from '../../session/connectionHooks';
-import {useToastStore} from '../../stores';
 import {spacing} from '../../theme';
 import {Chip, ChipRow, GroupedList, SearchField} from '../common';
 import {FixedContent} from '../layout';
 import {AddPersonSheet} from './AddPersonSheet';
 import {PersonRow} from './PersonRow';
-import {getPersonName} from './presentation';
+import {RemovePersonSheet} from './RemovePersonSheet';
 import {RollCallSummary} from './RollCallSummary';
 import {EmptyRoster, RosterFooter, RosterWarnings} from './RosterStates';
+import {useRowMarking} from './useRowMarking';
 import {useStableRows} from './useStableRows';
+
+/** In a lower window, fixed controls would leave room for about two rows. */
+const MIN_FIXED_CONTROLS_HEIGHT = 700;
 
 type Props = {
   roster: Roster;
@@ -31,36 +34,35 @@ type Props = {
 
 export function RosterList({roster, isSyncFailing, onRefresh}: Props) {
   const {t} = useTranslation();
-  const {rollCall, people} = roster;
+  const {rollCall} = roster;
+  const people = useMemo(
+    () => omitRemovedPeople(roster.people),
+    [roster.people],
+  );
   const isRunning = rollCall.endedAt === null;
   const isOnline = useIsOnline();
-  const isShortWindow = useIsShortWindow();
-  const areControlsScrolled = useIsLargeText() || isShortWindow;
+  const isTablet = useIsTablet();
+  const {height} = useWindowDimensions();
+  const areControlsScrolled =
+    useIsLargeText() || height < MIN_FIXED_CONTROLS_HEIGHT;
   const [view, setView] = useState<RosterView>(
     !isRunning && countMissing(rollCall) === 0 ? 'safe' : 'missing',
   );
   const [search, setSearch] = useState('');
+  const isSearching = search.trim() !== '';
   const [isAdding, setIsAdding] = useState(false);
-  const {rows, filterKey, freezeRows} = useStableRows(people, view, search);
+  const stableRows = useStableRows(people, view, search);
+  const {rows, filterKey, freezeRows} = stableRows;
   const sections = useMemo(() => [{key: 'people', items: rows}], [rows]);
 
-  const showToast = useToastStore(state => state.showToast);
-  const reportFailure = useCallback(
-    (person: RollCallPerson) =>
-      showToast(
-        t('rollCall.markFailed', {name: getPersonName(t, person)}),
-        'critical',
-      ),
-    [showToast, t],
-  );
-  const {markPerson, pendingIds} = useMarkPerson(rollCall.id, reportFailure);
-  const handleMark = useCallback(
-    (person: RollCallPerson, isSafe: boolean) => {
-      freezeRows();
-      // A slow response would otherwise move the rows just as it arrives.
-      markPerson(person, isSafe).then(freezeRows);
-    },
-    [freezeRows, markPerson],
+  const {handleMark, pendingIds} = useRowMarking(rollCall.id, stableRows);
+  const [removal, setRemoval] = useState<{
+    person?: RollCallPerson;
+    isVisible: boolean;
+  }>({isVisible: false});
+  const askToRemove = useCallback(
+    (person: RollCallPerson) => setRemoval({person, isVisible: true}),
+    [],
   );
   const renderRow = useCallback(
     (person: RollCallPerson) => (
@@ -69,16 +71,17 @@ export function RosterList({roster, isSyncFailing, onRefresh}: Props) {
         isPending={pendingIds.includes(person.id)}
         isDisabled={!isOnline}
         onMark={isRunning ? handleMark : undefined}
+        onRemove={askToRemove}
       />
     ),
-    [pendingIds, isOnline, isRunning, handleMark],
+    [pendingIds, isOnline, isRunning, handleMark, askToRemove],
   );
 
   function renderViewChip(chipView: RosterView, personCount: number) {
     return (
       <Chip
         label={t(`rollCall.views.${chipView}`, {personCount})}
-        isSelected={view === chipView && search.trim() === ''}
+        isSelected={view === chipView && !isSearching}
         onPress={() => {
           setView(chipView);
           setSearch('');
@@ -89,7 +92,8 @@ export function RosterList({roster, isSyncFailing, onRefresh}: Props) {
 
   const controls = (
     <>
-      <RollCallSummary rollCall={rollCall} />
+      {/* On a phone, it would push the matches under the keyboard. */}
+      {(isTablet || !isSearching) && <RollCallSummary rollCall={rollCall} />}
       <SearchField
         label={t('rollCall.search')}
         value={search}
@@ -120,6 +124,8 @@ export function RosterList({roster, isSyncFailing, onRefresh}: Props) {
         <GroupedList
           sections={sections}
           filterKey={filterKey}
+          // A record has no buttons that a keyboard could scroll to.
+          tabIndex={isRunning ? undefined : 0}
           renderRow={renderRow}
           onRefresh={onRefresh}
           ListHeaderComponent={
@@ -127,12 +133,16 @@ export function RosterList({roster, isSyncFailing, onRefresh}: Props) {
               {areControlsScrolled && (
                 <View style={styles.scrolledControls}>{controls}</View>
               )}
-              <RosterWarnings roster={roster} isSyncFailing={isSyncFailing} />
+              <RosterWarnings
+                rollCall={rollCall}
+                loadedCount={people.length}
+                isSyncFailing={isSyncFailing}
+              />
             </>
           }
           ListEmptyComponent={
             <EmptyRoster
-              reason={search.trim() === '' ? view : 'search'}
+              reason={isSearching ? 'search' : view}
               isComplete={isRosterComplete(roster)}
               onAdd={
                 isRunning && isOnline ? () => setIsAdding(true) : undefined
@@ -147,6 +157,12 @@ export function RosterList({roster, isSyncFailing, onRefresh}: Props) {
         initialName={search.trim()}
         isVisible={isAdding}
         onClose={() => setIsAdding(false)}
+      />
+      <RemovePersonSheet
+        rollCallId={rollCall.id}
+        person={removal.person}
+        isVisible={removal.isVisible && isRunning}
+        onClose={() => setRemoval({...removal, isVisible: false})}
       />
     </>
   );

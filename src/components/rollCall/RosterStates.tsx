@@ -6,7 +6,6 @@ import {
   getHourCount,
   HOUR_COUNTS,
   isRollCallStale,
-  type Roster,
   type RosterView,
 } from '../../domain/rollCall';
 import {useServerTime} from '../../hooks/useServerTime';
@@ -30,16 +29,18 @@ const MAX_LISTED_DOOR_COUNT = 3;
 
 /** Says why the list may lack someone. */
 export function RosterWarnings({
-  roster: {rollCall, people},
+  rollCall,
+  loadedCount,
   isSyncFailing,
 }: {
-  roster: Roster;
+  rollCall: RollCall;
+  loadedCount: number;
   isSyncFailing: boolean;
 }) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const {offlineDoorNames, personCount, endedAt} = rollCall;
-  const isPartial = !isOnline && people.length < personCount;
+  const isPartial = !isOnline && loadedCount < personCount;
   const isOutdated = isPartial || (isOnline && isSyncFailing);
   const isStale = isRollCallStale(rollCall, useServerTime());
 
@@ -51,7 +52,7 @@ export function RosterWarnings({
             tone="critical"
             title={t('rollCall.outdated.title')}
             message={t('rollCall.outdated.message', {
-              loadedCount: people.length,
+              loadedCount,
               personCount,
             })}
           />

@@ -19,7 +19,7 @@ export const equipmentRoutes = [
     summary:
       'List the controllers, the panel, the recorder, the cameras and the mail server with their states',
     access: ['equipment.view'],
-    getResultVersion: ({equipmentStatus}) => equipmentStatus.getVersion(),
+    getResultVersion: ({context}) => context.equipmentStatus.getVersion(),
     status: 200,
     result: createPageSchema(equipmentItemSchema),
     handle: ({actor, context}) =>
@@ -31,8 +31,8 @@ export const equipmentRoutes = [
     operationId: 'listDoors',
     summary: 'List the doors with their live states',
     access: ['doors.view'],
-    getResultVersion: ({equipment}) =>
-      combineRevisions(equipment.listAccessPoints()),
+    getResultVersion: ({context}) =>
+      combineRevisions(context.equipment.listAccessPoints()),
     status: 200,
     result: createPageSchema(doorSchema),
     handle: ({actor, context}) =>

@@ -2,7 +2,11 @@ import {createPageSchema} from '../../common/pagination.js';
 import {uuidParamsSchema} from '../../common/schemas.js';
 import {REPORT_FORMATS} from '../../reports/formats.js';
 import {exportRollCall} from '../../rollCalls/fileService.js';
-import {listPeople, listRollCalls} from '../../rollCalls/readService.js';
+import {
+  getPeoplePageVersion,
+  listPeople,
+  listRollCalls,
+} from '../../rollCalls/readService.js';
 import {
   endRequestSchema,
   fileQuerySchema,
@@ -19,6 +23,7 @@ import {
 import {
   addPerson,
   endRollCall,
+  removePerson,
   setPersonStatus,
   startRollCall,
 } from '../../rollCalls/service.js';
@@ -57,6 +62,8 @@ export const rollCallRoutes = [
     access: ['rollCall.run'],
     params: uuidParamsSchema,
     query: peopleQuerySchema,
+    getResultVersion: ({actor, context, params, query}) =>
+      getPeoplePageVersion(actor, context, params.id, query),
     status: 200,
     result: peoplePageSchema,
     handle: ({actor, context, params, query}) =>
@@ -88,7 +95,18 @@ export const rollCallRoutes = [
     status: 200,
     result: rollCallChangeSchema,
     handle: ({actor, context, params, body}) =>
-      setPersonStatus(actor, context, {...params, ...body}),
+      setPersonStatus(actor, context, params, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/roll-calls/{id}/people/{personId}',
+    operationId: 'removeRollCallPerson',
+    summary: 'Remove someone whom an operator added to a roll call',
+    access: ['rollCall.run'],
+    params: personParamsSchema,
+    status: 200,
+    result: rollCallChangeSchema,
+    handle: ({actor, context, params}) => removePerson(actor, context, params),
   }),
   defineRoute({
     method: 'post',

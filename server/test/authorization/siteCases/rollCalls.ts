@@ -1,5 +1,6 @@
 import {
   addPerson,
+  deletePerson,
   putStatus,
   startNewRollCall,
 } from '../../rollCalls/fixtures.js';
@@ -47,6 +48,13 @@ export const ROLL_CALL_CASES: Record<string, RouteCase> = {
       const rollCall = await startOtherRollCall(context);
       const personId = await addPerson(context.admin, rollCall, 'Sam');
       return api => putStatus(api, rollCall, personId);
+    },
+  },
+  removeRollCallPerson: {
+    async refuses(context) {
+      const rollCall = await startOtherRollCall(context);
+      const personId = await addPerson(context.admin, rollCall, 'Sam');
+      return api => deletePerson(api, rollCall, personId);
     },
   },
   getRollCallFile: refusesRequest(

@@ -93,6 +93,7 @@ export const audit = {
     markSafe: 'Marked safe',
     markMissing: 'Marked missing',
     addRollCallPerson: 'Added to a roll call',
+    removeRollCallPerson: 'Removed from a roll call',
     endRollCall: 'Roll call ended',
     exportRollCall: 'Roll call exported',
     adoptController: 'Controller adopted',

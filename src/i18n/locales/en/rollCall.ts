@@ -20,6 +20,7 @@ export const rollCall = {
   hoursBeforeStart: '{{hourCount}} hours before the start',
   extend: 'Look further back',
   markFailed: 'Not confirmed for {{name}}. Check the list and try again.',
+  rowMoved: 'Nobody was marked, because the list had just moved. Tap again.',
   statuses: {
     missing: 'Missing',
     safe: 'Safe',
@@ -53,7 +54,7 @@ export const rollCall = {
       'This device has {{loadedCount, number}} of {{personCount, number}} people. Lintel keeps trying.',
   },
   stale: {
-    title: 'This roll call started hours ago',
+    title: 'This roll call started over an hour ago',
     message:
       'Its marks may be out of date. For a new evacuation, end it and start another.',
   },
@@ -89,6 +90,13 @@ export const rollCall = {
       safe: '{{name}} added as safe',
       missing: '{{name}} added as missing',
     },
+  },
+  remove: {
+    label: 'Remove from the list',
+    person: 'Remove {{name}}',
+    question: 'Remove {{name}} from the list?',
+    consequence:
+      'Added by {{name}}. Remove only a mistake or a duplicate: nobody will look for this person.',
   },
   end: {
     label: 'End roll call',

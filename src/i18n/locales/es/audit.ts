@@ -94,6 +94,7 @@ export const audit = {
     markSafe: 'Persona marcada a salvo',
     markMissing: 'Persona marcada sin localizar',
     addRollCallPerson: 'Persona añadida a un recuento',
+    removeRollCallPerson: 'Persona quitada de un recuento',
     endRollCall: 'Recuento finalizado',
     exportRollCall: 'Recuento exportado',
     adoptController: 'Controlador adoptado',

@@ -21,6 +21,8 @@ export const rollCall = {
   extend: 'Ampliar el periodo',
   markFailed:
     'Sin confirmar para {{name}}. Revise la lista e inténtelo de nuevo.',
+  rowMoved:
+    'No se marcó a nadie, porque la lista acababa de moverse. Toque de nuevo.',
   statuses: {
     missing: 'Sin localizar',
     safe: 'A salvo',
@@ -55,7 +57,7 @@ export const rollCall = {
       'Este dispositivo tiene {{loadedCount, number}} de {{personCount, number}} personas. Lintel sigue intentándolo.',
   },
   stale: {
-    title: 'Este recuento empezó hace horas',
+    title: 'Este recuento empezó hace más de una hora',
     message:
       'Sus marcas pueden estar desfasadas. Para una nueva evacuación, finalícelo e inicie otro.',
   },
@@ -92,6 +94,13 @@ export const rollCall = {
       safe: '{{name}}: se añadió a salvo',
       missing: '{{name}}: se añadió sin localizar',
     },
+  },
+  remove: {
+    label: 'Quitar de la lista',
+    person: 'Quitar a {{name}}',
+    question: '¿Quitar a {{name}} de la lista?',
+    consequence:
+      'Lo añadió {{name}}. Quite solo un error o un duplicado: nadie buscará a esta persona.',
   },
   end: {
     label: 'Finalizar el recuento',

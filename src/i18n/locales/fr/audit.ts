@@ -95,6 +95,7 @@ export const audit = {
     markSafe: 'Personne déclarée en sécurité',
     markMissing: 'Personne déclarée manquante',
     addRollCallPerson: 'Personne ajoutée à un appel',
+    removeRollCallPerson: 'Personne retirée d’un appel',
     endRollCall: 'Appel terminé',
     exportRollCall: 'Appel exporté',
     adoptController: 'Contrôleur repris',

@@ -20,6 +20,8 @@ export const rollCall = {
   hoursBeforeStart: '{{hourCount}} heures avant le début',
   extend: 'Remonter plus loin',
   markFailed: 'Non confirmé pour {{name}}. Vérifiez la liste et réessayez.',
+  rowMoved:
+    'Aucun pointage, car la liste venait de bouger. Touchez de nouveau.',
   statuses: {
     missing: 'Manquant',
     safe: 'En sécurité',
@@ -54,7 +56,7 @@ export const rollCall = {
       'Cet appareil a {{loadedCount, number}} personnes sur {{personCount, number}}. Lintel réessaie.',
   },
   stale: {
-    title: 'Cet appel a commencé il y a des heures',
+    title: 'Cet appel a commencé il y a plus d’une heure',
     message:
       'Ses pointages peuvent être périmés. Pour une nouvelle évacuation, terminez-le et lancez-en un autre.',
   },
@@ -91,6 +93,13 @@ export const rollCall = {
       safe: '{{name}} : ajout en sécurité',
       missing: '{{name}} : ajout comme manquant',
     },
+  },
+  remove: {
+    label: 'Retirer de la liste',
+    person: 'Retirer {{name}}',
+    question: 'Retirer {{name}} de la liste ?',
+    consequence:
+      'Ajout par {{name}}. Ne retirez qu’une erreur ou un doublon : cette personne ne sera plus recherchée.',
   },
   end: {
     label: 'Terminer l’appel',
