@@ -14,9 +14,19 @@ import {startServer} from './server.js';
 import {createAdapters} from './siteFile/adapters.js';
 import {createHardware, createInstallation} from './siteFile/conversion.js';
 import {loadSiteFile} from './siteFile/load.js';
+import type {SiteFile} from './siteFile/schema.js';
 import {readWebhooks} from './siteFile/webhooks.js';
 
 const ADAPTER_CONNECTION_COUNT = 2;
+
+/** An invalid variable does not stop the start, because the doors and the other recipients need the server. */
+function loadWebhooks(siteFile: SiteFile, logger: Logger) {
+  const {webhooks, errors} = readWebhooks(siteFile.webhooks, process.env);
+  for (const {id, detail} of errors) {
+    logger.error({webhookId: id, detail}, 'Webhook disabled');
+  }
+  return webhooks;
+}
 
 async function startProductionServer(
   config: Config,
@@ -37,7 +47,7 @@ async function startProductionServer(
     logger,
     installation: createInstallation(siteFile),
     hardware: createHardware(siteFile),
-    webhooks: readWebhooks(siteFile.webhooks, process.env),
+    webhooks: loadWebhooks(siteFile, logger),
     adapters: createAdapters(siteFile, process.env, {
       database: adapterDatabase,
       logger,
@@ -61,7 +71,7 @@ async function startProductionServer(
 /** Validates the files now, so that a mistake shows before a failover. The start reads them again, as they may be months newer. */
 function waitAsStandby(config: Config, logger: Logger) {
   loadTransportSecurity(process.env);
-  readWebhooks(loadSiteFile(process.env).webhooks, process.env);
+  loadWebhooks(loadSiteFile(process.env), logger);
   logger.info('Waiting for the instance lock');
   return waitForInstanceLock(config.databaseUrl, logger);
 }

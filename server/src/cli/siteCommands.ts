@@ -60,7 +60,7 @@ export const siteCommands: CliCommand[] = [
       const {environment, printLine} = context;
       parseArguments(args, 0, {});
       const siteFile = loadSiteFile(environment);
-      readWebhooks(siteFile.webhooks, environment);
+      const {errors} = readWebhooks(siteFile.webhooks, environment);
       const smtpUrl = parseSmtpUrl(environment);
       const logger = createLogger('warn', process.stderr);
 
@@ -69,7 +69,8 @@ export const siteCommands: CliCommand[] = [
         checkMail(smtpUrl),
         checkDatabase(context, siteFile),
       ]);
-      const results = resultGroups.flat();
+      const results = [
+...resultGroups.flat(), ...errors.map(error => ({...error, isPassed: false}))];
       printLine(
         formatTable(
           results.map(({id, isPassed, detail}) => [

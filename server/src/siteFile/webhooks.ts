@@ -2,7 +2,6 @@ import {z} from 'zod';
 import {createEndpointUrlSchema} from '../adapters/endpoint.js';
 import {createTextSchema, equipmentIdSchema} from '../common/schemas.js';
 import type {Webhook} from '../installation/webhook.js';
-import {StartupError} from '../runtime/startupError.js';
 
 const urlSchema = createEndpointUrlSchema(/^https?$/);
 
@@ -18,6 +17,13 @@ const bearerTokenSchema = z
   .string()
   .regex(/^[!-~]+$/, 'Expected printable ASCII characters without spaces');
 
+/** Keyed by the suffix of the variable's name. */
+const variablesSchema = z.object({
+  URL: urlSchema,
+  SECRET: secretSchema,
+  TOKEN: bearerTokenSchema.optional(),
+});
+
 export const webhookEntrySchema = z.strictObject({
   id: equipmentIdSchema,
   name: createTextSchema(1, 60),
@@ -28,28 +34,30 @@ export function getVariablePrefix(webhookId: string): string {
   return `WEBHOOK_${webhookId.toUpperCase().replaceAll('-', '_')}`;
 }
 
-/** Completes each entry with its variables. The URL comes from the environment when the entry has none, because a chat's URL is a secret. */
+/**
+ * Completes each entry with its variables. The URL comes from the environment when the entry has none,
+ * because a chat's URL is a secret. An entry with an invalid variable yields `errors` and no webhook.
+ */
 export function readWebhooks(
   entries: z.infer<typeof webhookEntrySchema>[],
   environment: NodeJS.ProcessEnv,
-): Webhook[] {
-  return entries.map(({id, name, url}) => {
-    function readVariable<Value>(suffix: string, schema: z.ZodType<Value>) {
-      const variableName = `${getVariablePrefix(id)}_${suffix}`;
-      const result = schema.safeParse(environment[variableName]);
-      if (!result.success) {
-        throw new StartupError(
-          `Invalid configuration. ${variableName}: ${result.error.issues[0]?.message}`,
-        );
-      }
-      return result.data;
+) {
+  const webhooks: Webhook[] = [];
+  const errors: {id: string; detail: string}[] = [];
+  for (const {id, name, url} of entries) {
+    const prefix = getVariablePrefix(id);
+    const {data, error} = variablesSchema.safeParse({
+      URL: url ?? environment[`${prefix}_URL`],
+      SECRET: environment[`${prefix}_SECRET`],
+      TOKEN: environment[`${prefix}_TOKEN`],
+    });
+    if (data) {
+      const {URL, SECRET, TOKEN} = data;
+      webhooks.push({id, name, url: URL, secret: SECRET, bearerToken: TOKEN});
     }
-    return {
-      id,
-      name,
-      url: url ?? readVariable('URL', urlSchema),
-      secret: readVariable('SECRET', secretSchema),
-      bearerToken: readVariable('TOKEN', bearerTokenSchema.optional()),
-    };
-  });
+    for (const {path, message} of error?.issues ?? []) {
+      errors.push({id, detail: `${prefix}_${path.join()}: ${message}`});
+    }
+  }
+  return {webhooks, errors};
 }

@@ -9,7 +9,7 @@ const ENVIRONMENT = {
 
 describe('readWebhooks', () => {
   it('completes an entry from the variables of its id', () => {
-    expect(readWebhooks([ENTRY], ENVIRONMENT)).toEqual([
+    expect(readWebhooks([ENTRY], ENVIRONMENT).webhooks).toEqual([
       {
         ...ENTRY,
         url: ENVIRONMENT.WEBHOOK_GUARDS_CHAT_URL,
@@ -24,9 +24,9 @@ describe('readWebhooks', () => {
     ['WEBHOOK_GUARDS_CHAT_URL', undefined],
     ['WEBHOOK_GUARDS_CHAT_URL', 'ftp://127.0.0.1/'],
     ['WEBHOOK_GUARDS_CHAT_TOKEN', 'two\nlines'],
-  ])('names %s when it is %j', (variableName, value) => {
-    expect(() =>
+  ])('omits the webhook and names %s when it is %j', (variableName, value) => {
+    expect(
       readWebhooks([ENTRY], {...ENVIRONMENT, [variableName]: value}),
-    ).toThrow(variableName);
+    ).toEqual({webhooks: [], errors: [{id: ENTRY.id, detail: expect.stringContaining(variableName)}]});
   });
 });
