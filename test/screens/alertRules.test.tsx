@@ -251,6 +251,18 @@ describe('a saved alert rule', () => {
     });
   });
 
+  it('is read-only without events.view', async () => {
+    await renderAppWithRules([RULE], omitPermissions('events.view'));
+    await openArea('AlertRules');
+
+    await pressButton(/^Night alarms/);
+
+    expect(screen.getByText(/permission “View events”/)).toBeOnTheScreen();
+    expect(
+      screen.queryByRole('button', {name: /^At once|Save rule|Send a test/}),
+    ).toBeNull();
+  });
+
   it('is read-only offline', async () => {
     const server = await openRule();
 

@@ -86,6 +86,19 @@ describe('writing an alert rule', () => {
   });
 });
 
+it('keeps events from an operator who has alerts.edit without events.view', async () => {
+  const rule = await createTemporaryRule(api);
+  const {api: editorApi} = await signInOperator(server, ['alerts.edit']);
+
+  const responses = await Promise.all([
+    postRule(editorApi),
+    editorApi.put(`/alert-rules/${rule.id}`).send(rule),
+    editorApi.get(`/alert-rules/${rule.id}/messages`),
+  ]);
+
+  expect(responses.map(({status}) => status)).toEqual([403, 403, 403]);
+});
+
 describe('an operator who is limited to a site', () => {
   it('gets a rule that sends only the events of that site', async () => {
     const rule = await createTemporaryRule(warehouseApi);

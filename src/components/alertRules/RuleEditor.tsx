@@ -6,6 +6,7 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {getErrorText, type ErrorText} from '../../i18n/errorText';
 import {useDeleteAlertRule} from '../../queries/alertRules';
 import {useIsOnline} from '../../session/connectionHooks';
+import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
 import {Banner, Button, DiscardGuard} from '../common';
 import {
@@ -33,11 +34,12 @@ export function RuleEditor({rule, isDeleted, onCreated}: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
+  const canViewEvents = useIsPermitted('events.view');
   const {isClosing, closeEditor} = useEditorExit();
   const form = useRuleForm(rule, onCreated);
   const {hasUnsavedChanges} = form;
   // An outage does not interrupt an operator who is editing.
-  const isEditable = !isDeleted && (!rule || hasUnsavedChanges || isOnline);
+  const isEditable = canViewEvents && !isDeleted && (!rule || hasUnsavedChanges || isOnline);
 
   /** The editor stays open, because the next step is to send a test. */
   function handleSaved({id, name}: AlertRule) {
@@ -80,12 +82,13 @@ export function RuleEditor({rule, isDeleted, onCreated}: Props) {
           isDraftRestored={form.isRestored}
           isDeleted={isDeleted && !isClosing}
         />
+        {!canViewEvents && <Banner tone="neutral" title={t('alertRules.needsEvents')} />}
         {rule && !isDeleted && <ProblemBanner rule={rule} />}
         <RuleFields
           form={form}
           isReadOnly={!isEditable || form.write.isPending}
         />
-        {rule && !isDeleted && (
+        {rule && !isDeleted && canViewEvents && (
           <RuleActivity
             ruleId={rule.id}
             hasUnsavedChanges={hasUnsavedChanges}

@@ -2,7 +2,7 @@ import {
   hasSiteAccess,
   requireSiteAccess,
 } from '../../authorization/siteAccess.js';
-import type {Actor} from '../../authorization/actor.js';
+import {requirePermission, type Actor} from '../../authorization/actor.js';
 import {ProblemError} from '../../common/problem.js';
 import {PRIORITY_BY_EVENT_TYPE} from '../../events/eventTypes.js';
 import type {AlertContext} from '../context.js';
@@ -46,12 +46,13 @@ export function listUnknownReferences(
   ];
 }
 
-/** Returns the fields to store. Their `siteIds` never exceed the actor's, so a rule sends only events that its author may view. */
+/** Returns the fields to store. A rule sends only events that its author may view, so its `siteIds` never exceed the actor's. */
 export function validateRule(
   actor: Actor,
   context: ReferenceContext,
   input: RuleFields,
 ): RuleFields {
+  requirePermission(actor, 'events.view');
   const ownSiteIds =
     actor.siteIds?.filter(siteId =>
       context.installation.sites.some(({id}) => id === siteId),
