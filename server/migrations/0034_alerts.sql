@@ -22,9 +22,12 @@ CREATE TABLE alert_queue (
   event_id bigint NOT NULL,
   is_late boolean NOT NULL,
   is_deferred boolean NOT NULL,
-  due_at timestamptz(3) NOT NULL
+  due_at timestamptz(3) NOT NULL,
+  -- When due_at was set. NULL for an entry that is due at once.
+  scheduled_at timestamptz(3)
 );
 CREATE INDEX alert_queue_due_index ON alert_queue (due_at);
+CREATE INDEX alert_queue_scheduled_index ON alert_queue (scheduled_at) WHERE scheduled_at IS NOT NULL;
 
 -- groups holds no cardholder's name, so erasing a cardholder needs no change here.
 CREATE TABLE alert_messages (
@@ -44,13 +47,16 @@ CREATE TABLE alert_deliveries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   message_id bigint NOT NULL REFERENCES alert_messages ON DELETE CASCADE,
   recipient text NOT NULL,
+  priority smallint NOT NULL DEFAULT 0,
   status text NOT NULL DEFAULT 'pending',
   attempt_count integer NOT NULL DEFAULT 0,
   cause text,
   http_status smallint,
-  last_attempt_at timestamptz(3)
+  last_attempt_at timestamptz(3),
+  retry_at timestamptz(3)
 );
 CREATE INDEX alert_deliveries_message_index ON alert_deliveries (message_id);
+CREATE INDEX alert_deliveries_pending_index ON alert_deliveries (recipient) WHERE status = 'pending';
 
 -- The failed attempts since a recipient's last success. It outlives the pruned messages.
 CREATE TABLE alert_recipient_failures (

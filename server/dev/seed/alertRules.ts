@@ -1,3 +1,4 @@
+import {enqueueMessage} from '../../src/alerts/delivery/enqueueMessage.js';
 import {insertRule} from '../../src/alerts/rules/repository.js';
 import {newAlertRuleSchema} from '../../src/alerts/schemas.js';
 import type {AppContext} from '../../src/api/context.js';
@@ -37,7 +38,7 @@ export async function seedAlertRules({alerts}: AppContext): Promise<void> {
       await insertRule(transaction, fields);
     }
     const rule = await insertRule(transaction, TESTED_RULE);
-    await alerts.deliveryQueue.enqueueMessage(transaction, {
+    await enqueueMessage(transaction, {
       rule,
       kind: 'test',
       groups: [],

@@ -13,10 +13,9 @@ export type Alerts = Awaited<ReturnType<typeof startAlerts>>;
 
 const LOG_RETENTION_MS = 90 * 24 * 60 * 60_000;
 
-/** An event passes three stages, each durable: `queueEvents`, the dispatcher that groups it into a message, and one delivery job per recipient. */
+/** An event passes three stages, each durable: `queueEvents`, the dispatcher that groups it into a message, and one delivery per recipient. */
 export async function startAlerts(context: AlertContext, jobs: Jobs) {
   const rules = await loadRuleStore(context.database);
-  const deliveryQueue = await startDeliveryQueue(context, rules, jobs);
   await jobs.startQueue(
     {name: 'alert-pruning', cron: '15 * * * *', retryLimit: 0},
     () =>
@@ -25,6 +24,7 @@ export async function startAlerts(context: AlertContext, jobs: Jobs) {
         new Date(Date.now() - LOG_RETENTION_MS),
       ),
   );
+  const deliveryQueue = startDeliveryQueue(context, rules);
   const dispatcher = startDispatcher(context, rules, deliveryQueue);
 
   return {
@@ -38,6 +38,9 @@ export async function startAlerts(context: AlertContext, jobs: Jobs) {
           .listRules()
           .flatMap(rule => listQueueEntries(rule, events, context, new Date())),
       ),
-    stop: dispatcher.stop,
+    async stop() {
+      await dispatcher.stop();
+      await deliveryQueue.stop();
+    },
   };
 }

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {insertAuditEntry} from '../audit/repository.js';
-import type {Actor} from '../authorization/actor.js';
+import {requirePermission, type Actor} from '../authorization/actor.js';
 import {hasSiteAccess} from '../authorization/siteAccess.js';
 import {
   createKeysetPage,
@@ -15,6 +15,7 @@ import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import type {Alerts} from './alerts.js';
 import type {AlertContext} from './context.js';
+import {enqueueMessage} from './delivery/enqueueMessage.js';
 import {
   deleteFailuresOfOtherRecipients,
   findRecipientFailures,
@@ -166,7 +167,6 @@ export async function sendTestAlert(
   context: ServiceContext,
   ruleId: string,
 ): Promise<AlertMessage> {
-  const {deliveryQueue} = context.alerts;
   const testMessage = await writeRules(
     actor,
     context,
@@ -178,7 +178,7 @@ export async function sendTestAlert(
         targetName: rule.name,
         siteIds: rule.siteIds,
       });
-      return deliveryQueue.enqueueMessage(transaction, {
+      return enqueueMessage(transaction, {
         rule,
         kind: 'test',
         groups: [],
@@ -186,7 +186,7 @@ export async function sendTestAlert(
       });
     },
   );
-  deliveryQueue.notifyOfCommit();
+  context.alerts.deliveryQueue.notifyOfCommit();
   return testMessage;
 }
 
@@ -197,6 +197,7 @@ export async function listAlertMessages(
   ruleId: string,
   {cursor, limit}: {cursor?: string; limit: number},
 ): Promise<Page<AlertMessage>> {
+  requirePermission(actor, 'events.view');
   const rule = getVisibleRule(actor, alerts.rules.listRules(), ruleId);
   const messages = await findMessages(database, {
     ruleId: rule.id,

@@ -13,7 +13,7 @@ import {startMailSink} from '../../dev/mail/mailSink.js';
 import {startWebhookSink} from '../../dev/mail/webhookSink.js';
 import {deleteMessagesBefore} from '../../src/alerts/delivery/messageRepository.js';
 import {createCard} from '../cards/fixtures.js';
-import {advanceClockByMinutes} from '../support/clock.js';
+import {advanceClockByMinutes, stepClockByMinutes} from '../support/clock.js';
 import {createEvent, storeEvent} from '../support/events.js';
 import {signInOperator} from '../support/operators.js';
 import {connectSocket} from '../support/sockets.js';
@@ -127,6 +127,29 @@ describe('an alarm that matches a rule', () => {
     await waitForMessages(api, rule, [SENT]);
     expect(hangingCalls.listenerCount('release')).toBe(1);
   });
+
+  it('precedes the lesser alarms that wait for the same recipient', async () => {
+    const rule = await createTemporaryRule(api, {recipients: ['hanging']});
+    const releaseCall = async () => {
+      await expect.poll(() => hangingCalls.listenerCount('release')).toBe(1);
+      hangingCalls.emit('release');
+    };
+    await api.post(`/alert-rules/${rule.id}/tests`).expect(202);
+    await expect.poll(() => hangingCalls.listenerCount('release')).toBe(1);
+    for (const type of ['DoorHeldOpen', 'FireAlarm'] as const) {
+      await storeEvent(server, {type});
+      await waitForDispatch(server);
+    }
+
+    await releaseCall();
+    await releaseCall();
+    await releaseCall();
+
+    await waitForMessages(api, rule, [SENT, SENT, SENT]);
+    expect(webhookSink.calls[1]?.payload).toMatchObject({
+      data: {groups: [{type: 'FireAlarm'}]},
+    });
+  });
 });
 
 describe('a flood', () => {
@@ -196,6 +219,16 @@ describe('the second step', () => {
       });
   });
 
+  it('is not postponed by a clock that steps back', async () => {
+    const rule = await createTemporaryRule(api, {escalation});
+    await storeEvent(server);
+    await waitForMessages(api, rule, [SENT]);
+
+    stepClockByMinutes(-60);
+
+    await waitForMessages(api, rule, [{kind: 'escalation', ...SENT}, SENT]);
+  });
+
   it('omits the alarms of a site that the rule has lost since', async () => {
     const rule = await createTemporaryRule(api, {escalation});
     await storeEvent(server);
@@ -231,6 +264,15 @@ describe('a failing recipient', () => {
     expect(webhookSink.calls[0]?.headers['webhook-id']).toBe(
       webhookSink.calls[1]?.headers['webhook-id'],
     );
+  });
+
+  it('gets its retry after the clock steps back', async () => {
+    const rule = await failFirstAttempt();
+
+    pagerStatus = 204;
+    stepClockByMinutes(-60);
+
+    await waitForMessages(api, rule, [SENT]);
   });
 
   it('becomes a problem of the rule after three attempts, which consoles are told', async () => {

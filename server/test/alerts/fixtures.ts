@@ -95,10 +95,9 @@ export async function getProblems(api: supertest.Agent, {id}: AlertRule) {
   return rules.find(rule => rule.id === id)?.problems;
 }
 
-/** Makes the waiting delivery jobs due. pg-boss goes by PostgreSQL's clock, which a test cannot advance. */
 export async function skipRetryDelay({context}: TestServer): Promise<void> {
   await context.database.query(
-    "UPDATE pgboss.job SET start_after = now() WHERE name LIKE 'alert-%' AND state < 'active'",
+    'UPDATE alert_deliveries SET retry_at = NULL',
   );
   context.alerts.deliveryQueue.notifyOfCommit();
 }

@@ -1,35 +1,22 @@
 import {getOnlyRow, type Queryable} from '../../db/pool.js';
-import type {AlertDelivery, AlertMessage} from '../schemas.js';
+import type {AlertMessage} from '../schemas.js';
 
 export type MessageContent = Omit<AlertMessage, 'deliveries'>;
-
-export type PendingDelivery = {
-  id: string;
-  ruleId: string;
-  recipient: string;
-  attemptCount: number;
-  message: MessageContent;
-};
-
-export type DeliveryOutcome = Pick<
-  AlertDelivery,
-  'status' | 'attemptCount' | 'cause' | 'httpStatus'
->;
 
 function formatInstant(column: string): string {
   return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-const MESSAGE_SELECT_LIST = `alert_messages.id::text, kind, ${formatInstant('created_at')} AS "createdAt",
+export const MESSAGE_SELECT_LIST = `alert_messages.id::text, kind, ${formatInstant('created_at')} AS "createdAt",
   groups, event_count AS "eventCount"`;
 
-/** Returns the id of the message, and one pending delivery per recipient. */
+/** Adds one pending delivery per recipient, and returns the id of the message. */
 export async function insertMessage(
   transaction: Queryable,
   rule: {id: string; siteIds: string[] | null},
   content: Omit<MessageContent, 'id'>,
   recipients: string[],
-) {
+): Promise<string> {
   const {id} = getOnlyRow(
     await transaction.query<{id: string}>(
       `INSERT INTO alert_messages (rule_id, site_ids, kind, groups, event_count, created_at)
@@ -44,12 +31,12 @@ export async function insertMessage(
       ],
     ),
   );
-  const {rows} = await transaction.query<{id: string; recipient: string}>(
-    `INSERT INTO alert_deliveries (message_id, recipient)
-     SELECT $1, unnest($2::text[]) RETURNING id, recipient`,
-    [id, recipients],
+  await transaction.query(
+    `INSERT INTO alert_deliveries (message_id, priority, recipient)
+     SELECT $1, $2, unnest($3::text[])`,
+    [id, content.groups[0]?.priority ?? 0, recipients],
   );
-  return {id, deliveries: rows};
+  return id;
 }
 
 /** Newest first. A null `siteIds` is all sites. */
@@ -74,44 +61,6 @@ export async function findMessages(
     [filter.ruleId, filter.siteIds, filter.beforeId, filter.limit],
   );
   return rows;
-}
-
-export async function findPendingDelivery(
-  database: Queryable,
-  deliveryId: string,
-): Promise<PendingDelivery | undefined> {
-  const {rows} = await database.query<PendingDelivery>(
-    `SELECT alert_deliveries.id, rule_id AS "ruleId", recipient, attempt_count AS "attemptCount",
-       (SELECT to_json(message) FROM (SELECT ${MESSAGE_SELECT_LIST}) AS message) AS message
-     FROM alert_deliveries JOIN alert_messages ON alert_messages.id = message_id
-     WHERE alert_deliveries.id = $1 AND status = 'pending'`,
-    [deliveryId],
-  );
-  return rows[0];
-}
-
-/** Returns false when the delivery has been deleted with its rule. */
-export async function saveDeliveryOutcome(
-  transaction: Queryable,
-  deliveryId: string,
-  {status, attemptCount, cause, httpStatus}: DeliveryOutcome,
-): Promise<boolean> {
-  const {rowCount} = await transaction.query(
-    `UPDATE alert_deliveries
-     SET (status, attempt_count, cause, http_status, last_attempt_at) = ($2, $3, $4, $5, $6) WHERE id = $1`,
-    [deliveryId, status, attemptCount, cause, httpStatus, new Date()],
-  );
-  return rowCount === 1;
-}
-
-export async function cancelDelivery(
-  database: Queryable,
-  deliveryId: string,
-): Promise<void> {
-  await database.query(
-    "UPDATE alert_deliveries SET status = 'canceled' WHERE id = $1",
-    [deliveryId],
-  );
 }
 
 export async function deleteMessagesBefore(

@@ -1,7 +1,8 @@
-const FIRST_RETRY_DELAY_SECONDS = 5;
-const MAX_RETRY_DELAY_SECONDS = 10 * 60;
+export const FIRST_RETRY_DELAY_SECONDS = 5;
+/** Also how late a message can follow its recipient's recovery. */
+export const MAX_RETRY_DELAY_SECONDS = 2 * 60;
 /** With the delays above, the attempts span about 12 hours, which covers a night. */
-const MAX_ATTEMPT_COUNT = 80;
+const MAX_ATTEMPT_COUNT = 365;
 
 /** Returns the delay after `attemptCount` failed attempts, or undefined when no attempt remains. */
 export function getRetryDelaySeconds(attemptCount: number): number | undefined {

@@ -3,11 +3,18 @@ import type {AlertContext} from '../context.js';
 import {isMailRecipient} from '../recipients.js';
 import type {DeliveryFailureCause, StoredRule} from '../schemas.js';
 import {composeMail, composeWebhookPayload} from './composeMessage.js';
-import type {PendingDelivery} from './messageRepository.js';
+import type {PendingDelivery} from './deliveryRepository.js';
 import {postWebhook} from './postWebhook.js';
 
 const MAIL_TIMEOUT_MS = 30_000;
 const WEBHOOK_TIMEOUT_MS = 15_000;
+/** A connection that drops during STARTTLS has the first, and a certificate's renewal ends the second. */
+const TLS_CAUSES: DeliveryFailureCause[] = [
+  'mailEncryptionUnavailable',
+  'mailCertificateInvalid',
+];
+
+export type DeliveryContext = Pick<AlertContext, 'config' | 'installation' | 'webhooks'>;
 
 export type DeliveryFailure = {
   cause: DeliveryFailureCause;
@@ -20,7 +27,7 @@ export type DeliveryFailure = {
 
 /** Makes one attempt, and resolves with null on success. Rejects only when `stopSignal` aborts. */
 export async function sendDelivery(
-  context: AlertContext,
+  context: DeliveryContext,
   rule: StoredRule,
   delivery: PendingDelivery,
   stopSignal: AbortSignal,
@@ -46,7 +53,7 @@ export async function sendDelivery(
 }
 
 async function sendAlertMail(
-  {config, installation}: AlertContext,
+  {config, installation}: DeliveryContext,
   rule: StoredRule,
   delivery: PendingDelivery,
   signal: AbortSignal,
@@ -61,14 +68,14 @@ async function sendAlertMail(
   return (
     failure && {
       cause: failure.cause,
-      isTemporary: failure.isTemporary,
+      isTemporary: failure.isTemporary || TLS_CAUSES.includes(failure.cause),
       detail: failure.detail,
     }
   );
 }
 
 async function sendAlertWebhook(
-  {installation, webhooks}: AlertContext,
+  {installation, webhooks}: DeliveryContext,
   rule: StoredRule,
   delivery: PendingDelivery,
   signal: AbortSignal,

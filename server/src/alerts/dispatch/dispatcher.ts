@@ -3,6 +3,7 @@ import {createCoalescedJob} from '../../concurrency/coalescedJob.js';
 import {runInLockedTransaction} from '../../db/advisoryLocks.js';
 import type {Queryable} from '../../db/pool.js';
 import type {AlertContext} from '../context.js';
+import {enqueueMessage} from '../delivery/enqueueMessage.js';
 import type {DeliveryQueue} from '../delivery/queue.js';
 import {findRules} from '../rules/repository.js';
 import type {RuleStore} from '../rules/store.js';
@@ -59,7 +60,7 @@ export function startDispatcher(
     for (const message of messages) {
       if (message.groups.length > 0) {
         hasNewMessages = true;
-        await deliveryQueue.enqueueMessage(transaction, {
+        await enqueueMessage(transaction, {
           rule,
           kind: step === 'initial' ? message.kind : step,
           groups: message.groups.map(({content}) => content),

@@ -1,6 +1,9 @@
 import {getOnlyRow, type Queryable} from '../../db/pool.js';
 import type {AlertGroup} from '../schemas.js';
 
+/** An entry that was scheduled this far in the future is due at once, because the clock has stepped back. */
+const MIN_CLOCK_STEP_MS = 30_000;
+
 export type AlertStep = 'initial' | 'escalation';
 
 export type QueueEntry = {
@@ -29,11 +32,16 @@ export async function insertQueueEntries(
   }
   await transaction.query({
     name: 'insertAlertQueueEntries',
-    text: `INSERT INTO alert_queue (rule_id, step, event_id, is_late, is_deferred, due_at)
-       SELECT * FROM json_to_recordset($1) AS entry ("ruleId" uuid, step text, "eventId" bigint,
+    text: `INSERT INTO alert_queue (rule_id, step, event_id, is_late, is_deferred, due_at, scheduled_at)
+       SELECT *, CASE WHEN "dueAt" > $2 THEN $2 END FROM json_to_recordset($1) AS entry ("ruleId" uuid, step text, "eventId" bigint,
          "isLate" boolean, "isDeferred" boolean, "dueAt" timestamptz)`,
-    values: [JSON.stringify(entries)],
+    values: [JSON.stringify(entries), new Date()],
   });
+}
+
+/** The bounds of due_at and scheduled_at. */
+function getDueBounds(now: Date): Date[] {
+  return [now, new Date(now.getTime() + MIN_CLOCK_STEP_MS)];
 }
 
 export async function hasDueEntries(
@@ -41,8 +49,8 @@ export async function hasDueEntries(
   now: Date,
 ): Promise<boolean> {
   const result = await database.query<{isDue: boolean}>(
-    'SELECT EXISTS (SELECT FROM alert_queue WHERE due_at <= $1) AS "isDue"',
-    [now],
+    'SELECT (min(due_at) <= $1 OR max(scheduled_at) > $2) IS TRUE AS "isDue" FROM alert_queue',
+    getDueBounds(now),
   );
   return getOnlyRow(result).isDue;
 }
@@ -60,7 +68,7 @@ export async function takeDueGroups(
 ): Promise<DueGroup[]> {
   // LIMIT keeps each event an index lookup, whatever the statistics of alert_queue say.
   const {rows} = await transaction.query<GroupRow>(
-    `WITH due AS (DELETE FROM alert_queue WHERE due_at <= $1 RETURNING *)
+    `WITH due AS (DELETE FROM alert_queue WHERE due_at <= $1 OR scheduled_at > $2 RETURNING *)
      SELECT rule_id AS "ruleId", step, is_deferred AS "isDeferred", is_late AS "isLate", type, priority,
        source_id AS "sourceId", site_id AS "siteId", CASE WHEN priority = 3 THEN card_id END AS "cardId",
        max(source_name) AS "sourceName", count(*)::integer AS "eventCount",
@@ -71,7 +79,7 @@ export async function takeDueGroups(
      ) AS event
      WHERE step = 'initial' OR acknowledged_at IS NULL
      GROUP BY 1, 2, 3, 4, 5, 6, 7, 8, 9`,
-    [now],
+    getDueBounds(now),
   );
   return rows.map(({ruleId, step, isDeferred, cardId, eventIds, ...row}) => ({
     ruleId,
