@@ -1,8 +1,13 @@
 import {expect, test} from '../e2e/support/fixtures';
 import {captureScreenshot} from './captureScreenshot';
 
-test('alert rules', async ({app, page, simulator}) => {
+test('alert rules', async ({app, page, server, simulator}) => {
   const closeSheet = () => app.confirmSheet('Done');
+  const goBack = () =>
+    app
+      .getButton(/^(Back|Close)$/)
+      .last()
+      .click();
   await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
   await app.signIn();
   await app.openArea('AlertRules');
@@ -35,10 +40,15 @@ test('alert rules', async ({app, page, simulator}) => {
   await captureScreenshot(page, 'alert-delivery');
 
   await app.confirmSheet('Close');
-  await app
-    .getButton(/^(Back|Close)$/)
-    .last()
-    .click();
+  for (let count = 0; count < 2; count++) {
+    await app.getButton('Send a test').click();
+    await app.confirmSheet('Close');
+  }
+  await app.getButton('See all').click();
+  await captureScreenshot(page, 'alert-log');
+
+  await goBack();
+  await goBack();
   await expect(app.getText('Needs attention')).toBeVisible();
   await captureScreenshot(page, 'alert-rules');
 
@@ -47,4 +57,11 @@ test('alert rules', async ({app, page, simulator}) => {
     .getButton(/^An alert rule needs attention/)
     .scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'home-failing-alert-rule');
+
+  await app.openArea('Settings');
+  await app.getButton(/^Reach a locked phone/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'alert-settings');
+
+  await page.goto(`${server.simulatorUrl}/inbox`);
+  await captureScreenshot(page, 'dev-inbox');
 });

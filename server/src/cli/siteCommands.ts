@@ -70,7 +70,9 @@ export const siteCommands: CliCommand[] = [
         checkDatabase(context, siteFile),
       ]);
       const results = [
-...resultGroups.flat(), ...errors.map(error => ({...error, isPassed: false}))];
+        ...resultGroups.flat(),
+        ...errors.map(error => ({...error, isPassed: false})),
+      ];
       printLine(
         formatTable(
           results.map(({id, isPassed, detail}) => [

@@ -96,9 +96,7 @@ export async function getProblems(api: supertest.Agent, {id}: AlertRule) {
 }
 
 export async function skipRetryDelay({context}: TestServer): Promise<void> {
-  await context.database.query(
-    'UPDATE alert_deliveries SET retry_at = NULL',
-  );
+  await context.database.query('UPDATE alert_deliveries SET retry_at = NULL');
   context.alerts.deliveryQueue.notifyOfCommit();
 }
 

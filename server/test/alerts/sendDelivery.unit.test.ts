@@ -20,7 +20,12 @@ function sendAlert(recipient: string, context: Partial<DeliveryContext>) {
     eventCount: 1,
   };
   return sendDelivery(
-    {config: {mail: {}}, installation: demoInstallation, webhooks: [], ...context},
+    {
+      config: {mail: {}},
+      installation: demoInstallation,
+      webhooks: [],
+      ...context,
+    },
     buildRule(),
     {id: '1', ruleId: 'rule', recipient, attemptCount: 0, message},
     new AbortController().signal,
@@ -48,7 +53,10 @@ async function sendToMailServer(options: SMTPServerOptions) {
 
 /** Returns a function that ends the timeout of the current test's attempt. */
 function useFakeTimeout(timeoutMs: number) {
-  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true});
+  vi.useFakeTimers({
+    toFake: ['setTimeout', 'clearTimeout'],
+    shouldAdvanceTime: true,
+  });
   onTestFinished(() => void vi.useRealTimers());
   return () => void vi.advanceTimersByTime(timeoutMs);
 }

@@ -27,6 +27,9 @@ describe('readWebhooks', () => {
   ])('omits the webhook and names %s when it is %j', (variableName, value) => {
     expect(
       readWebhooks([ENTRY], {...ENVIRONMENT, [variableName]: value}),
-    ).toEqual({webhooks: [], errors: [{id: ENTRY.id, detail: expect.stringContaining(variableName)}]});
+    ).toEqual({
+      webhooks: [],
+      errors: [{id: ENTRY.id, detail: expect.stringContaining(variableName)}],
+    });
   });
 });

@@ -29,7 +29,8 @@ export function MessageRow({message, onPress}: Props) {
       leading={<IconBadge icon={icon} tone={tone} />}
       title={getMessageTitle(t, message)}
       subtitle={joinDetails(
-        sourceNames.length > 0 && formatNameList(t, sourceNames, MAX_SOURCE_COUNT),
+        sourceNames.length > 0 &&
+          formatNameList(t, sourceNames, MAX_SOURCE_COUNT),
         `${formatDay(getLocalDate(createdAt), today)} ${formatTime(createdAt)}`,
         t('alertRules.log.recipientCount', {count: deliveries.length}),
       )}

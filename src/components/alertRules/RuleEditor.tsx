@@ -39,7 +39,8 @@ export function RuleEditor({rule, isDeleted, onCreated}: Props) {
   const form = useRuleForm(rule, onCreated);
   const {hasUnsavedChanges} = form;
   // An outage does not interrupt an operator who is editing.
-  const isEditable = canViewEvents && !isDeleted && (!rule || hasUnsavedChanges || isOnline);
+  const isEditable =
+    canViewEvents && !isDeleted && (!rule || hasUnsavedChanges || isOnline);
 
   /** The editor stays open, because the next step is to send a test. */
   function handleSaved({id, name}: AlertRule) {
@@ -82,7 +83,9 @@ export function RuleEditor({rule, isDeleted, onCreated}: Props) {
           isDraftRestored={form.isRestored}
           isDeleted={isDeleted && !isClosing}
         />
-        {!canViewEvents && <Banner tone="neutral" title={t('alertRules.needsEvents')} />}
+        {!canViewEvents && (
+          <Banner tone="neutral" title={t('alertRules.needsEvents')} />
+        )}
         {rule && !isDeleted && <ProblemBanner rule={rule} />}
         <RuleFields
           form={form}

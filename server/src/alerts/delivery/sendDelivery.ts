@@ -14,7 +14,10 @@ const TLS_CAUSES: DeliveryFailureCause[] = [
   'mailCertificateInvalid',
 ];
 
-export type DeliveryContext = Pick<AlertContext, 'config' | 'installation' | 'webhooks'>;
+export type DeliveryContext = Pick<
+  AlertContext,
+  'config' | 'installation' | 'webhooks'
+>;
 
 export type DeliveryFailure = {
   cause: DeliveryFailureCause;

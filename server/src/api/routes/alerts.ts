@@ -94,7 +94,8 @@ export const alertRoutes = [
     method: 'get',
     path: '/alert-rules/{id}/messages',
     operationId: 'listAlertMessages',
-    summary: "List a rule's messages with their deliveries, newest first. Also needs events.view.",
+    summary:
+      "List a rule's messages with their deliveries, newest first. Also needs events.view.",
     access: ['alerts.edit'],
     params: uuidParamsSchema,
     query: pageQuerySchema,

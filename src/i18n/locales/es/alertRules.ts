@@ -14,7 +14,8 @@ export const alertRules = {
     title: 'Seleccione una regla',
     message: 'Vea a quién avisa y qué ha enviado.',
   },
-  needsEvents: 'Para cambiar una regla o ver sus mensajes, también necesita el permiso «Ver eventos».',
+  needsEvents:
+    'Para cambiar una regla o ver sus mensajes, también necesita el permiso «Ver eventos».',
   name: 'Nombre',
   namePlaceholder: 'Alarmas nocturnas',
   when: 'Cuándo',

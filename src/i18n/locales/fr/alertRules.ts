@@ -14,7 +14,8 @@ export const alertRules = {
     title: 'Sélectionnez une règle',
     message: 'Voyez qui elle prévient et ce qu’elle a envoyé.',
   },
-  needsEvents: 'Pour modifier une règle ou voir ses messages, il vous faut aussi l’autorisation « Voir les événements ».',
+  needsEvents:
+    'Pour modifier une règle ou voir ses messages, il vous faut aussi l’autorisation « Voir les événements ».',
   name: 'Nom',
   namePlaceholder: 'Alarmes de nuit',
   when: 'Quand',
