@@ -12,8 +12,6 @@ const MORNING = {start: '08:00', end: '12:00'};
 
 function describeIntervals(intervals: Interval[], language: Language = 'en') {
   return describeSchedule(createI18n(language).t, getDateLocale(language, []), {
-    id: 'schedule',
-    name: 'Schedule',
     intervals,
   });
 }

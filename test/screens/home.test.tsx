@@ -42,7 +42,7 @@ describe('Home tiles', () => {
 
     await deliverMessages(server, {
       kind: 'dashboardCounts',
-      counts: {cards: {activeCount: 1285}},
+      counts: {cards: {activeCount: 1285, expiringCount: 0}},
     });
 
     expect(screen.getByText('1,285 active')).toBeOnTheScreen();
