@@ -43,15 +43,8 @@ export async function openArea(areaName: keyof typeof areas): Promise<void> {
     fireEvent.press(moreTab);
     await advanceTime();
     await pressButton(areas[areaName]);
-  } else if (
-    areaName === 'Equipment' ||
-    areaName === 'Operators' ||
-    areaName === 'AlertRules' ||
-    areaName === 'Calendar'
-  ) {
-    await pressButton(new RegExp(`^${areas[areaName]}`));
   } else if (areaName !== 'Home' && areaName !== 'Settings') {
-    await pressButton(new RegExp(`^${home.taskTitles[areaName]}`));
+    await pressButton(new RegExp(`^${areas[areaName]}`));
   }
   await advanceTime();
 }

@@ -9,7 +9,6 @@ import {describeEquipmentCounts} from '../equipment';
 
 type Row = {
   name: AreaName;
-  title: string;
   subtitle: string | undefined;
   tone?: Tone;
 };
@@ -24,7 +23,6 @@ export function ManageRows() {
   const rows: Row[] = [
     {
       name: 'Equipment',
-      title: t('areas.Equipment'),
       subtitle: equipment && describeEquipmentCounts(t, equipment),
       tone:
         equipment?.offlineCount || equipment?.faultCount
@@ -33,19 +31,16 @@ export function ManageRows() {
     },
     {
       name: 'Operators',
-      title: t('areas.Operators'),
       subtitle:
         operators &&
         t('home.summaries.operators', {count: operators.activeCount}),
     },
     {
       name: 'AlertRules',
-      title: t('alertRules.title'),
       subtitle: t('alertRules.summary'),
     },
     {
       name: 'Audit',
-      title: t('home.taskTitles.Audit'),
       subtitle: audit && t('home.summaries.audit', {count: audit.todayCount}),
     },
   ];
@@ -59,11 +54,11 @@ export function ManageRows() {
     permittedRows.length > 0 && (
       <Section title={t('home.manage')}>
         <RowGroup>
-          {permittedRows.map(({name, title, subtitle, icon, tone}) => (
+          {permittedRows.map(({name, subtitle, icon, tone}) => (
             <ListRow
               key={name}
               leading={<IconBadge icon={icon} tone={tone} />}
-              title={title}
+              title={t(`areas.${name}`)}
               subtitle={subtitle}
               hasChevron
               onPress={() => openArea(name)}

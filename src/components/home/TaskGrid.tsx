@@ -53,7 +53,7 @@ export function TaskGrid() {
           style={[styles.cell, {width: `${Math.floor(100 / columnCount)}%`}]}
         >
           <TaskTile
-            title={t(`home.taskTitles.${name}`)}
+            title={t(`areas.${name}`)}
             icon={icon}
             summary={
               name === 'Cards' && !canBrowseCards

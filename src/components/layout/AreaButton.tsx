@@ -15,6 +15,8 @@ type TabState = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
 type TabButtonProps = {
   label: string;
+  /** Shown in place of a `label` that is wider than the button. */
+  shortLabel?: string;
   icon: IconName;
   isSelected: boolean;
   /** The number of unacknowledged alarms. */
@@ -40,11 +42,15 @@ export function AreaButton({
   ...buttonProps
 }: TabState & Pick<TabButtonProps, 'isSelected' | 'style'> & {area: Area}) {
   const {t} = useTranslation();
+  const shortLabels: Partial<Record<AreaName, string>> = t('home.railLabels', {
+    returnObjects: true,
+  });
   const alarmCount = useUnacknowledgedAlarmCount();
   return (
     <TabButton
       {...buttonProps}
       label={t(`areas.${area.name}`)}
+      shortLabel={shortLabels[area.name]}
       icon={area.icon}
       badgeCount={area.name === 'Events' ? alarmCount : 0}
       onPress={() => pressAreaTab({state, navigation}, area.name)}
@@ -54,6 +60,7 @@ export function AreaButton({
 
 export function TabButton({
   label,
+  shortLabel = label,
   icon,
   isSelected,
   badgeCount = 0,
@@ -98,7 +105,7 @@ export function TabButton({
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
       >
-        {label}
+        {shortLabel}
       </AppText>
     </Touchable>
   );

@@ -80,14 +80,7 @@ export function createAppDriver(page: Page, apiUrl: string) {
       return;
     }
     await page.getByRole('tab', {name: areas.Home}).click();
-    const title =
-      areaName === 'Equipment' ||
-      areaName === 'Operators' ||
-      areaName === 'AlertRules' ||
-      areaName === 'Calendar'
-        ? areas[areaName]
-        : home.taskTitles[areaName];
-    await getButton(new RegExp(`^${title}`)).click();
+    await getButton(new RegExp(`^${areas[areaName]}`)).click();
   }
 
   /** Closes the open detail on a phone. A tablet shows the list beside it. */

@@ -66,17 +66,7 @@ export const home = {
     },
     suspended: {title: 'Suspended', subtitle: 'Reactivate or delete them'},
   },
-  taskTitles: {
-    Doors: 'Doors',
-    Elevators: 'Elevators',
-    Cards: 'Cards',
-    Levels: 'Access levels',
-    Events: 'Events',
-    Reports: 'Reports',
-    Video: 'Video',
-    Intrusion: 'Intrusion',
-    Audit: 'Audit trail',
-  },
+  railLabels: {Levels: 'Levels', Audit: 'Audit', AlertRules: 'Alert rules'},
   flags: {
     forced_one: '{{count, number}} forced',
     forced_other: '{{count, number}} forced',

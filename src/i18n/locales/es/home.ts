@@ -67,17 +67,7 @@ export const home = {
     },
     suspended: {title: 'Suspendidas', subtitle: 'Reactívelas o elimínelas'},
   },
-  taskTitles: {
-    Doors: 'Puertas',
-    Elevators: 'Ascensores',
-    Cards: 'Tarjetas',
-    Levels: 'Niveles de acceso',
-    Events: 'Eventos',
-    Reports: 'Informes',
-    Video: 'Vídeo',
-    Intrusion: 'Intrusión',
-    Audit: 'Registro de auditoría',
-  },
+  railLabels: {Levels: 'Niveles', Audit: 'Auditoría', AlertRules: 'Reglas'},
   flags: {
     forced_one: '{{count, number}} forzada',
     forced_other: '{{count, number}} forzadas',

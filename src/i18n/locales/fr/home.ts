@@ -66,17 +66,7 @@ export const home = {
     },
     suspended: {title: 'Suspendus', subtitle: 'À réactiver ou à supprimer'},
   },
-  taskTitles: {
-    Doors: 'Portes',
-    Elevators: 'Ascenseurs',
-    Cards: 'Badges',
-    Levels: 'Niveaux d’accès',
-    Events: 'Événements',
-    Reports: 'Rapports',
-    Video: 'Vidéo',
-    Intrusion: 'Intrusion',
-    Audit: 'Journal d’audit',
-  },
+  railLabels: {Levels: 'Niveaux', Audit: 'Audit', AlertRules: 'Règles'},
   flags: {
     forced_one: '{{count, number}} forcée',
     forced_other: '{{count, number}} forcées',
