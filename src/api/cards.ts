@@ -13,6 +13,13 @@ export async function listCards(api: ApiClient, params: CardListQuery) {
   return data;
 }
 
+export async function listExpiringCards(api: ApiClient, limit: number) {
+  const {data} = await api.get<{items: Card[]}>('/expiring-cards', {
+    params: {limit},
+  });
+  return data.items;
+}
+
 export async function getCard(api: ApiClient, cardId: string) {
   const {data} = await api.get<Card>(`/cards/${cardId}`);
   return data;

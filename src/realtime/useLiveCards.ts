@@ -9,6 +9,7 @@ import {
   createOfflineCardsQuery,
   OFFLINE_CARDS_QUERY_KEY,
 } from '../queries/cards';
+import {EXPIRING_CARDS_QUERY_KEY} from '../queries/expiringCards';
 import {flattenPages} from '../queries/paging';
 import {reloadQueries} from '../queries/queryClient';
 import {LOST_NUMBERS_QUERY_KEY} from '../queries/revocations';
@@ -38,6 +39,10 @@ export function useLiveCards(): void {
     LOST_NUMBERS_QUERY_KEY,
     MAX_REFETCH_DELAY_MS,
   );
+  const refetchExpiringCards = useDelayedRefetch(
+    EXPIRING_CARDS_QUERY_KEY,
+    MAX_REFETCH_DELAY_MS,
+  );
   const invalidateOfflineCards = useOfflineCards();
 
   function refetchAllCards() {
@@ -54,6 +59,7 @@ export function useLiveCards(): void {
         }
         refetchAccessChecks();
         refetchLostNumbers();
+        refetchExpiringCards();
       } else if (message.change === 'deleted') {
         storeCardMessage(queryClient, message, getSiteMinute());
         refetchCards();

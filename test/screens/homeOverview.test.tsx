@@ -201,6 +201,26 @@ describe('Home of a card administrator', () => {
     expect(getButton(/Zoe Thornton/)).toHaveTextContent(/Expires 20 Jan/);
   });
 
+  it('lists a card to which a colleague gives an earlier expiry', async () => {
+    const {server} = await renderCardHome();
+    const card = buildCard({
+      id: 'other-card',
+      lastName: 'Young',
+      expiresOn: '2027-01-15',
+    });
+    serveCards(server, [card]);
+
+    await deliverMessages(server, {
+      kind: 'card',
+      id: card.id,
+      change: 'updated',
+      card,
+    });
+    await advanceTime(1000);
+
+    expect(getButton(/Young/)).toHaveTextContent(/Expires 15 Jan/);
+  });
+
   it('starts a new card', async () => {
     await renderCardHome();
 

@@ -25,6 +25,7 @@ export function serveCards(server: FakeServer, cards: Card[]): void {
   server.respond('GET /access-levels', buildPage(LEVELS));
   server.respond('GET /departments', buildPage(['Engineering', 'Sales']));
   server.respond('GET /cards', buildCardPage(cards));
+  server.respond('GET /expiring-cards', buildPage(cards));
   server.respond('POST /cards', ({body}) => {
     const card = storeCard(buildCard({id: 'new-card', revision: 0}), body);
     server.respond('PUT /cards/new-card/photo', card);

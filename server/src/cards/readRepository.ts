@@ -155,6 +155,24 @@ export async function searchCards(
   return rows;
 }
 
+/** `filter` must have `expiresWithinDays`, which selects a range of cards_expiry_index. */
+export async function findCardsByExpiry(
+  database: Queryable,
+  filter: CardFilter,
+  limit: number,
+): Promise<StoredCard[]> {
+  const {fromClause, values} = buildFromClause(filter, null);
+  const orderClause = `ORDER BY ${EFFECTIVE_EXPIRY}, expiry_time, search_name, id`;
+  const {rows} = await database.query<StoredCard>(
+    `SELECT ${CARD_COLUMNS}
+     FROM (SELECT id ${fromClause} ${orderClause} LIMIT $${values.length + 1}) AS page
+     JOIN cards USING (id)
+     ${orderClause}`,
+    [...values, limit],
+  );
+  return rows;
+}
+
 export async function findCardIds(
   database: Queryable,
   filter: CardFilter,

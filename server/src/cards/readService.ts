@@ -3,7 +3,12 @@ import {z} from 'zod';
 import {getDisplayState} from '../sharedRules/validityPeriod.js';
 import {countLevelCards} from '../accessLevels/repository.js';
 import {convertToLocalTime, type LocalTime} from '../common/localTime.js';
-import {createKeysetPage, decodeCursor} from '../common/pagination.js';
+import {
+  createKeysetPage,
+  createSinglePage,
+  decodeCursor,
+  type Page,
+} from '../common/pagination.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import {createTextSchema} from '../common/schemas.js';
 import type {Queryable} from '../db/pool.js';
@@ -12,6 +17,7 @@ import {
   countCards,
   countUnusedCards,
   findCards,
+  findCardsByExpiry,
   searchCards,
   type CardFilter,
   type StoredCard,
@@ -24,6 +30,7 @@ import {
   type CardListQuery,
   type CardPage,
 } from './schemas.js';
+import {EXPIRING_DAY_COUNT} from '../sharedRules/expiringCards.js';
 import {parseCardNumber} from '../sharedRules/facilityCode.js';
 import {parseSearch} from '../sharedRules/searchText.js';
 
@@ -63,6 +70,19 @@ export async function listCards(
     nextCursor: page.nextCursor,
     total,
   };
+}
+
+export async function listExpiringCards(
+  context: CardReadContext,
+  limit: number,
+): Promise<Page<Card>> {
+  const filter = createCardFilter(context, {
+    expiresWithinDays: EXPIRING_DAY_COUNT,
+  });
+  const cards = await findCardsByExpiry(context.database, filter, limit);
+  return createSinglePage(
+    cards.map(card => convertToCard(card, filter.localTime)),
+  );
 }
 
 export function createCardFilter(

@@ -91,6 +91,22 @@ describe('the list', () => {
   });
 });
 
+describe('GET /expiring-cards', () => {
+  it('returns the earliest expiries, whatever the names', async () => {
+    setClock('2031-03-01T12:00:00Z');
+    ({api} = await signInOperator(server));
+    await createCard(api, {lastName: 'Abbot', expiresOn: '2031-03-20'});
+    await createCard(api, {lastName: 'Baker', expiresOn: '2031-02-27'});
+    await createCard(api, {lastName: 'Young', expiresOn: '2031-03-04'});
+    await createCard(api, {lastName: 'Zhang', expiresOn: '2031-03-03'});
+
+    const cards: Card[] = (await api.get('/expiring-cards?limit=2').expect(200))
+      .body.items;
+
+    expect(cards.map(card => card.lastName)).toEqual(['Zhang', 'Young']);
+  });
+});
+
 describe('cards.lookup', () => {
   it('finds a person by name, without the personnel fields', async () => {
     const guard = await signInOperator(server, ['cards.lookup']);

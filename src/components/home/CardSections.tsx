@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import type {Card} from '../../api/cards';
 import type {CardFilter} from '../../domain/card';
 import {EXPIRING_DAY_COUNT} from '../../generated/expiringCards';
 import {useArea} from '../../navigation/areaContext';
 import {useOpenArea} from '../../navigation/useOpenArea';
-import {useCardSearch} from '../../queries/cards';
+import {useExpiringCards} from '../../queries/expiringCards';
+import {useIsOnline} from '../../session/connectionHooks';
 import {CardRow} from '../cards';
 import {
   EmptyPanel,
@@ -28,18 +28,18 @@ const REVIEW_LISTS = [
   {name: 'suspended', icon: 'pause', filter: {state: 'suspended'}},
 ] as const satisfies {name: string; icon: IconName; filter: CardFilter}[];
 
-function compareExpiry(first: Card, second: Card): number {
-  return (first.expiresOn ?? '').localeCompare(second.expiresOn ?? '');
-}
-
-/** The earliest expiries within the list's first page, which is in order of name. */
 export function ExpiringCards() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
   const {openDetail} = useArea();
-  const {cards, isIncomplete, error, refetch} = useCardSearch(EXPIRING_FILTER);
+  const isOnline = useIsOnline();
+  // The extra card shows that there are more.
+  const {cards, error, refetch} = useExpiringCards(MAX_HOME_ROW_COUNT + 1);
 
   function renderContent() {
+    if (!cards && !isOnline) {
+      return <EmptyPanel message={t('home.expiringCards.noneOffline')} />;
+    }
     if (!cards) {
       return error ? (
         <ErrorBanner error={error} onRetry={refetch} />
@@ -49,29 +49,19 @@ export function ExpiringCards() {
     }
     return cards.length === 0 ? (
       <EmptyPanel
-        message={t(
-          isIncomplete
-            ? 'home.expiringCards.noneOffline'
-            : 'home.expiringCards.none',
-          {
-            dayCount: EXPIRING_DAY_COUNT,
-          },
-        )}
+        message={t('home.expiringCards.none', {dayCount: EXPIRING_DAY_COUNT})}
       />
     ) : (
       <RowGroup>
-        {[...cards]
-          .sort(compareExpiry)
-          .slice(0, MAX_HOME_ROW_COUNT)
-          .map(card => (
-            <CardRow
-              key={card.id}
-              card={card}
-              onPress={({id}) =>
-                openDetail({name: 'CardProfile', params: {cardId: id}})
-              }
-            />
-          ))}
+        {cards.slice(0, MAX_HOME_ROW_COUNT).map(card => (
+          <CardRow
+            key={card.id}
+            card={card}
+            onPress={({id}) =>
+              openDetail({name: 'CardProfile', params: {cardId: id}})
+            }
+          />
+        ))}
       </RowGroup>
     );
   }

@@ -1,4 +1,4 @@
-import {needsAttention} from '../../domain/doors';
+import {filterSiteDoors, needsAttention} from '../../domain/doors';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import {useDoors} from '../../queries/equipment';
 import {useSelectedSite} from '../../queries/sites';
@@ -9,9 +9,7 @@ export function useHomeDoors() {
   const {data: allDoors = []} = useDoors();
   const {site} = useSelectedSite();
   const {favoriteDoorIds} = useFavoriteDoors();
-  const doors = site
-    ? allDoors.filter(door => door.siteId === site.id)
-    : allDoors;
+  const doors = filterSiteDoors(allDoors, site);
   return {
     doors,
     ...groupHomeDoors(doors, favoriteDoorIds),

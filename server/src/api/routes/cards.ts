@@ -7,6 +7,7 @@ import {
   setCardPhoto,
 } from '../../cards/photoService.js';
 import {getVisibleCard, listVisibleCards} from '../../cards/profileService.js';
+import {listExpiringCards} from '../../cards/readService.js';
 import {
   cardRecoverySchema,
   lostNumberParamsSchema,
@@ -35,6 +36,7 @@ import {
 } from '../../cards/updateService.js';
 import {createPageSchema, pageQuerySchema} from '../../common/pagination.js';
 import {uuidParamsSchema} from '../../common/schemas.js';
+import {EXPIRING_DAY_COUNT} from '../../sharedRules/expiringCards.js';
 import {defineRoute} from '../route.js';
 
 export const cardRoutes = [
@@ -50,6 +52,17 @@ export const cardRoutes = [
     result: cardPageSchema,
     handle: ({actor, context, query}) =>
       listVisibleCards(actor, context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/expiring-cards',
+    operationId: 'listExpiringCards',
+    summary: `List the active cards that expire first, within ${EXPIRING_DAY_COUNT} days. It has one page.`,
+    access: ['cards.view'],
+    query: pageQuerySchema.pick({limit: true}),
+    status: 200,
+    result: createPageSchema(cardSchema),
+    handle: ({context, query}) => listExpiringCards(context, query.limit),
   }),
   defineRoute({
     method: 'post',

@@ -81,6 +81,7 @@ export const CARD_CASES: Record<string, RouteCase> = {
     },
   },
   listDepartments: SHARED_CARDS,
+  listExpiringCards: SHARED_CARDS,
   getCardAccess: {
     async filters({admin}) {
       const {id} = await createLevel(admin, MIXED_ENTRIES);
