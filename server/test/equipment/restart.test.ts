@@ -18,6 +18,7 @@ function createConnectingAdapter(): IntrusionAdapter {
       onStatus({partitionId: 'p1', state: 'trouble'}),
     stop: async () => {},
     setPartitionState: () => Promise.reject(new Error('Not connected')),
+    isPanelOnline: () => false,
   };
 }
 

@@ -16,7 +16,11 @@ function createFixture(maxByteCount?: number) {
   const fetchClip = vi.fn<VideoAdapter['fetchClip']>(async () =>
     Readable.from([CLIP]),
   );
-  const recorder = {fetchClip, fetchLiveFile: async () => null};
+  const recorder = {
+    fetchClip,
+    fetchLiveFile: async () => null,
+    isCameraRecording: async () => true,
+  };
   const cache = createClipCache(maxByteCount);
   onTestFinished(cache.clear);
   const useClip = (cameraId: string, readFile: typeof readWholeFile) =>

@@ -139,6 +139,7 @@ describe('POST /cameras/{id}/playback', () => {
     const video = {
       fetchClip: async () => null,
       fetchLiveFile: async () => null,
+      isCameraRecording: async () => true,
     };
     const {api} = await signInOperator(
       await startTestServer({adapters: {video}}),
