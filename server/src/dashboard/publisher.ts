@@ -10,12 +10,12 @@ import {selectSiteCounts} from './siteCounts.js';
 
 const PUBLISH_INTERVAL_MS = 1000;
 
-type GetMessage = (actor: Actor) => DashboardMessage | null;
+export type GetMessage = (actor: Actor) => DashboardMessage | null;
 
 export type CountsPublisher = {
   hasCountsSubscribers: () => boolean;
-  /** Sends each subscriber its message, if that differs from the last one of its kind. A message object that subscribers share is encoded once. */
-  publishCounts: (getMessage: GetMessage) => void;
+  /** Sends each subscriber one batch of those messages that differ from the last one of their kind. A message object that subscribers share is encoded once. */
+  publishCounts: (...messageGetters: GetMessage[]) => void;
 };
 
 type PublisherContext = DashboardContext & {
@@ -47,11 +47,11 @@ export function startDashboardPublisher(context: PublisherContext) {
 async function publishCounts(context: PublisherContext) {
   const {installation, realtime} = context;
   const snapshot = await loadSnapshot(context);
-  realtime.publishCounts(actor => ({
-    kind: 'dashboardCounts',
-    counts: selectCounts(actor, snapshot),
-  }));
   realtime.publishCounts(
+    actor => ({
+      kind: 'dashboardCounts',
+      counts: selectCounts(actor, snapshot),
+    }),
     memoizeByRights(actor =>
       (actor.siteIds ?? installation.sites).length > 1
         ? {

@@ -11,6 +11,7 @@ import {
 import type {CountsPublisher} from '../dashboard/publisher.js';
 import type {DashboardMessage} from '../dashboard/schemas.js';
 import {convertToProblem} from '../http/errorHandler.js';
+import {groupCountsBatches} from './countsBatches.js';
 import {mergeAcknowledgements} from './bulkAcknowledgements.js';
 import {
   ACCESS_BY_MESSAGE_KIND,
@@ -196,27 +197,13 @@ export function createRealtime(
 
   return {
     hasCountsSubscribers: () => listCountsSubscribers().length > 0,
-    publishCounts(getMessage) {
-      const jsonByMessage = new Map<DashboardMessage, string>();
-      // Sockets with equal messages share one encoded packet.
-      const socketIdsByJson = new Map<string, string[]>();
-      for (const {id, data} of listCountsSubscribers()) {
-        const message = getMessage(data.actor);
-        if (!message) {
-          continue;
-        }
-        const json = jsonByMessage.get(message) ?? JSON.stringify(message);
-        jsonByMessage.set(message, json);
-        const sentJsonByKind = (data.dashboardJsonByKind ??= {});
-        if (json !== sentJsonByKind[message.kind]) {
-          sentJsonByKind[message.kind] = json;
-          const socketIds = socketIdsByJson.get(json) ?? [];
-          socketIdsByJson.set(json, socketIds);
-          socketIds.push(id);
-        }
-      }
-      for (const [json, socketIds] of socketIdsByJson) {
-        io.to(socketIds).emit('messageBatch', [JSON.parse(json)]);
+    publishCounts(...messageGetters) {
+      const batches = groupCountsBatches(
+        listCountsSubscribers(),
+        messageGetters,
+      );
+      for (const {socketIds, messages} of batches) {
+        io.to(socketIds).emit('messageBatch', messages);
       }
     },
     publish: messages => messages.forEach(enqueueBroadcast),
