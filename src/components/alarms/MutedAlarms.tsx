@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {AlarmMute} from '../../api/alarms';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {getErrorText} from '../../i18n/errorText';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useActiveMutes, useUnmuteAlarms} from '../../queries/alarmMutes';
@@ -38,6 +39,7 @@ function MuteRow({mute, isSourceOmitted}: RowProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   const canUnmute = useIsPermitted('events.acknowledge');
   const showToast = useToastStore(state => state.showToast);
   const write = useUnmuteAlarms(mute.id, {
@@ -54,7 +56,7 @@ function MuteRow({mute, isSourceOmitted}: RowProps) {
     <ListRow
       title={isSourceOmitted ? typeName : mute.sourceName}
       subtitle={`${scopeText}\n${joinDetails(mute.reason, mute.operatorName)}`}
-      leading={<IconBadge icon="bellOff" tone="neutral" />}
+      leading={!isNarrow && <IconBadge icon="bellOff" tone="neutral" />}
       action={
         canUnmute && (
           <Button

@@ -34,7 +34,8 @@ export const DoorRow = memo(
     const details = joinDetails(
       door.siteName,
       door.state === 'offline' && door.controllerName,
-      formatRecentTime(door.updatedAt),
+      // No-break spaces keep the time on one line.
+      formatRecentTime(door.updatedAt).replace(/ /g, '\u00a0'),
     );
     // A timed unlock shows its countdown instead of the override label.
     const isOverrideShown = door.isOverridden && door.state !== 'unlockedTimed';
