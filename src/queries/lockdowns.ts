@@ -93,8 +93,8 @@ export function useStartLockdown() {
           t('lockdown.notConfirmed', {sites: failedSiteNames.join(', ')}),
           'critical',
         );
-        haptics.playResult('error');
       }
+      haptics.playResult(failedSiteNames.length > 0 ? 'error' : 'success');
       return Promise.all(requests);
     },
   });
@@ -103,6 +103,7 @@ export function useStartLockdown() {
 export function useEndLockdown(lockdown: Lockdown) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const {haptics} = useServices();
   return useMutation({
     mutationFn: () =>
       endLockdown(api, lockdown.id).catch(error => {
@@ -112,6 +113,7 @@ export function useEndLockdown(lockdown: Lockdown) {
         }
       }),
     onSuccess: () => recordLockdownChange(queryClient, lockdown, false),
+    onSettled: (_result, error) => haptics.playResult(error ? 'error' : 'success'),
   });
 }
 

@@ -70,6 +70,17 @@ describe('starting a lockdown', () => {
     expect(screen.getByText('Locked down')).toBeOnTheScreen();
   });
 
+  it('gives haptic feedback', async () => {
+    const server = createEquipmentServer({});
+    server.respond('POST /lockdowns', buildLockdown());
+    const {services} = await renderSignedInApp({server});
+
+    await pressButton('Lockdown');
+    await pressButton('Lock down Head office');
+
+    expect(services.haptics.playResult).toHaveBeenCalledWith('success');
+  });
+
   it('shows a refusal', async () => {
     const server = await renderHome();
     server.refuse('POST /lockdowns', 'NOT_PERMITTED');
