@@ -2,6 +2,9 @@ import type {ApiClient} from './client';
 import type {QueryOf, ResultOf, Schemas} from './types';
 import type {WriteClient} from './writeClient';
 
+/** A group of 50,000 alarms takes 100 transactions. */
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 60_000;
+
 export type AlarmGroup = Schemas['AlarmGroup'];
 export type AlarmMute = Schemas['AlarmMute'];
 
@@ -23,6 +26,7 @@ export async function acknowledgeAlarmGroup(
   const {data} = await api.post<Schemas['GroupAcknowledgement']>(
     `/alarm-groups/${id}/acknowledgement`,
     request,
+    {timeout: ACKNOWLEDGEMENT_TIMEOUT_MS},
   );
   return data;
 }
