@@ -14,7 +14,7 @@ export const alarms = {
   offlineLimit: 'More alarms appear when the connection is back.',
   muted: 'Muted',
   mutedEvent: 'Muted',
-  until: 'Until {{time}}',
+  until: 'Until\u00a0{{time}}',
   mute: {
     action: 'Mute',
     door: 'Mute an alarm at this door',
