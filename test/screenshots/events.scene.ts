@@ -86,6 +86,8 @@ test('incident review', async ({app, page, simulator, api}) => {
   await app.getButton('Show acknowledged alarms').click();
   await captureScreenshot(page, 'events-all-alarms');
 
+  await page.getByTestId('event-list').hover();
+  await page.mouse.wheel(0, 1600);
   await app.getButton(/“Nobody found”/).click();
   await app.getButton(/^Send a report/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'event-investigation');
