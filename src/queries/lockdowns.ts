@@ -113,7 +113,8 @@ export function useEndLockdown(lockdown: Lockdown) {
         }
       }),
     onSuccess: () => recordLockdownChange(queryClient, lockdown, false),
-    onSettled: (_result, error) => haptics.playResult(error ? 'error' : 'success'),
+    onSettled: (_result, error) =>
+      haptics.playResult(error ? 'error' : 'success'),
   });
 }
 

@@ -48,10 +48,10 @@ describe('event catch-up', () => {
     });
 
     expect(
-      listRowTexts(/^(Acknowledged by.*|Yesterday|Loading dock)$/),
+      listRowTexts(/^(Acknowledged by.*|Yesterday.*|Loading dock)$/),
     ).toEqual([
       'Acknowledged by Night desk · 09:41',
-      'Yesterday',
+      'Yesterday · Sunday',
       'Loading dock',
     ]);
   });
