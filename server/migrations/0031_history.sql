@@ -285,20 +285,9 @@ DROP TABLE audit_start, audited_changes, level_renames, card_changes, assignment
 
 -- The triggers. A range never ends before its start, even after the clock has stepped back.
 
-CREATE FUNCTION end_card_version() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  change_time timestamptz := greatest(get_change_time(), OLD.version_started_at);
+CREATE FUNCTION start_card_version() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  IF change_time > OLD.version_started_at OR TG_OP = 'DELETE' THEN
-    INSERT INTO ended_card_versions VALUES (
-      OLD.id, OLD.number, OLD.first_name, OLD.last_name, OLD.search_name, OLD.department, OLD.state, OLD.valid_from,
-      OLD.valid_from_time, OLD.expires_on, OLD.expiry_time, OLD.version_started_at, change_time, TG_OP = 'DELETE'
-    );
-  END IF;
-  IF TG_OP = 'DELETE' THEN
-    RETURN OLD;
-  END IF;
-  NEW.version_started_at := change_time;
+  NEW.version_started_at := greatest(get_change_time(), OLD.version_started_at);
   RETURN NEW;
 END;
 $$;
@@ -310,8 +299,26 @@ CREATE TRIGGER cards_version_changed
       OLD.valid_from, OLD.valid_from_time, OLD.expires_on, OLD.expiry_time)
     IS DISTINCT FROM (NEW.number, NEW.first_name, NEW.last_name, NEW.department, NEW.state,
       NEW.valid_from, NEW.valid_from_time, NEW.expires_on, NEW.expiry_time)
-  ) EXECUTE FUNCTION end_card_version();
-CREATE TRIGGER cards_version_deleted BEFORE DELETE ON cards FOR EACH ROW EXECUTE FUNCTION end_card_version();
+  ) EXECUTE FUNCTION start_card_version();
+
+-- One insert for a whole statement. LIMIT keeps the join an index lookup, whatever row count the cached plan expects.
+CREATE FUNCTION end_card_versions() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO ended_card_versions
+  SELECT id, number, first_name, last_name, search_name, department, state, valid_from, valid_from_time, expires_on,
+    expiry_time, version_started_at, coalesce(next_started_at, greatest(get_change_time(), version_started_at)),
+    TG_OP = 'DELETE'
+  FROM old_rows LEFT JOIN LATERAL (
+    SELECT version_started_at AS next_started_at FROM cards WHERE id = old_rows.id LIMIT 1
+  ) AS next_version ON true
+  WHERE TG_OP = 'DELETE' OR version_started_at < next_started_at;
+  RETURN NULL;
+END;
+$$;
+CREATE TRIGGER cards_version_ended AFTER UPDATE ON cards
+  REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION end_card_versions();
+CREATE TRIGGER cards_version_deleted AFTER DELETE ON cards
+  REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION end_card_versions();
 
 CREATE FUNCTION end_assignments() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
