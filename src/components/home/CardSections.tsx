@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {CardFilter} from '../../domain/card';
 import {EXPIRING_DAY_COUNT} from '../../generated/expiringCards';
+import {useIsTablet} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
 import {useOpenArea} from '../../navigation/useOpenArea';
 import {useExpiringCards} from '../../queries/expiringCards';
@@ -21,6 +22,7 @@ import {MAX_HOME_ROW_COUNT} from './homeDoors';
 
 const EXPIRING_FILTER: CardFilter = {expiresWithinDays: EXPIRING_DAY_COUNT};
 const UNUSED_DAY_COUNT = 90;
+const MAX_TABLET_ROW_COUNT = 7;
 
 const REVIEW_LISTS = [
   {name: 'withoutPhoto', icon: 'cameraOff', filter: {isWithoutPhoto: true}},
@@ -33,8 +35,9 @@ export function ExpiringCards() {
   const openArea = useOpenArea();
   const {openDetail} = useArea();
   const isOnline = useIsOnline();
+  const rowCount = useIsTablet() ? MAX_TABLET_ROW_COUNT : MAX_HOME_ROW_COUNT;
   // The extra card shows that there are more.
-  const {cards, error, refetch} = useExpiringCards(MAX_HOME_ROW_COUNT + 1);
+  const {cards, error, refetch} = useExpiringCards(rowCount + 1);
 
   function renderContent() {
     if (!cards && !isOnline) {
@@ -53,7 +56,7 @@ export function ExpiringCards() {
       />
     ) : (
       <RowGroup>
-        {cards.slice(0, MAX_HOME_ROW_COUNT).map(card => (
+        {cards.slice(0, rowCount).map(card => (
           <CardRow
             key={card.id}
             card={card}
@@ -70,7 +73,7 @@ export function ExpiringCards() {
     <Section
       title={t('home.expiringCards.title')}
       action={
-        (cards?.length ?? 0) > MAX_HOME_ROW_COUNT && (
+        (cards?.length ?? 0) > rowCount && (
           <TextButton
             label={t('common.seeAll')}
             onPress={() => openArea('Cards', {filter: EXPIRING_FILTER})}
