@@ -4,20 +4,15 @@ import type {Queryable} from '../db/pool.js';
 import {createBossDatabase, createWorkerDatabase} from './bossDatabase.js';
 import {findActiveJobIds} from './repository.js';
 
-/** The options other than `cron` and `workerCount` are pg-boss's. `retryDelay` is in seconds. */
+/** The options other than `cron` are pg-boss's. `retryDelay` is in seconds. */
 type QueueOptions = PgBoss.RetryOptions &
   Pick<PgBoss.Queue, 'name' | 'expireInSeconds' | 'deadLetter'> & {
     /** Enqueues a job without data on this UTC schedule, and at each start because pg-boss skips the times that it missed. */
     cron?: string;
-    /** The number of jobs that run at once. Defaults to 1. */
-    workerCount?: number;
   };
 
-/** A job is dropped if the queue has one with its `id`, or with its `singletonKey` in the same `singletonSeconds` slot. */
-type NewJob<Data> = {data: Data} & Pick<
-  PgBoss.JobInsert,
-  'id' | 'priority' | 'startAfter' | 'singletonKey' | 'singletonSeconds'
->;
+/** A job is dropped if the queue has one with its `id`. */
+type NewJob<Data> = {data: Data; id?: string};
 
 export type JobAttempt = {
   /** Aborts when the server stops, and after `expireInSeconds`. */
@@ -32,12 +27,12 @@ export type JobQueue<Data> = {
   /** The jobs commit or roll back with `transaction`. */
   enqueueJobs: (transaction: Queryable, jobs: NewJob<Data>[]) => Promise<void>;
   /** Call after the transaction of `enqueueJobs` commits, to skip the 2 s polling interval. */
-  notifyWorkers: () => void;
+  notifyWorker: () => void;
 };
 
 export type Jobs = Awaited<ReturnType<typeof startJobs>>;
 
-/** Runs background jobs on pg-boss. Each queue has its own workers, so a slow queue delays no other. Requires the instance lock. */
+/** Runs background jobs on pg-boss. Each queue has its own worker, so a slow queue delays no other. Requires the instance lock. */
 export async function startJobs({
   database,
   logger,
@@ -83,7 +78,7 @@ export async function startJobs({
 
   /** Start a `deadLetter` queue before the queues that name it. */
   async function startQueue<Data extends object>(
-    {cron, workerCount = 1, ...options}: QueueOptions,
+    {cron, ...options}: QueueOptions,
     handleJob: JobHandler<Data>,
   ): Promise<JobQueue<Data>> {
     const {name} = options;
@@ -100,19 +95,14 @@ export async function startJobs({
       await boss.send(name, {});
     }
 
-    const workerIds: string[] = [];
-    const notifyWorkers = () => workerIds.forEach(id => boss.notifyWorker(id));
-    while (workerIds.length < workerCount) {
-      workerIds.push(
-        await boss.work<Data>(name, {includeMetadata: true}, async jobs => {
-          for (const job of jobs) {
-            // Without the notification, a worker takes one job per polling interval.
-            await runAttempt(job, handleJob).finally(notifyWorkers);
-          }
-        }),
-      );
-    }
-    allWorkerIds.push(...workerIds);
+    const notifyWorker = () => boss.notifyWorker(workerId);
+    const workerId = await boss.work<Data>(name, {includeMetadata: true}, async jobs => {
+      for (const job of jobs) {
+        // Without the notification, a worker takes one job per polling interval.
+        await runAttempt(job, handleJob).finally(notifyWorker);
+      }
+    });
+    allWorkerIds.push(workerId);
 
     return {
       async enqueueJobs(transaction, jobs) {
@@ -121,7 +111,7 @@ export async function startJobs({
           {db: createBossDatabase(transaction)},
         );
       },
-      notifyWorkers,
+      notifyWorker,
     };
   }
 

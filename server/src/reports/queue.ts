@@ -46,7 +46,7 @@ export async function startReportQueue(
     async ({jobId}, {signal}) => {
       if (await runRendering(context, jobId, signal)) {
         await deliveryQueue.enqueueJobs(database, [createMessage(jobId)]);
-        deliveryQueue.notifyWorkers();
+        deliveryQueue.notifyWorker();
       }
     },
   );
@@ -57,12 +57,12 @@ export async function startReportQueue(
     database,
     unfinishedJobIds.map(createMessage),
   );
-  renderingQueue.notifyWorkers();
+  renderingQueue.notifyWorker();
 
   return {
     enqueueJob: (transaction: Queryable, jobId: string) =>
       renderingQueue.enqueueJobs(transaction, [createMessage(jobId)]),
-    notifyWorker: renderingQueue.notifyWorkers,
+    notifyWorker: renderingQueue.notifyWorker,
   };
 }
 
