@@ -96,12 +96,16 @@ export async function startJobs({
     }
 
     const notifyWorker = () => boss.notifyWorker(workerId);
-    const workerId = await boss.work<Data>(name, {includeMetadata: true}, async jobs => {
-      for (const job of jobs) {
-        // Without the notification, a worker takes one job per polling interval.
-        await runAttempt(job, handleJob).finally(notifyWorker);
-      }
-    });
+    const workerId = await boss.work<Data>(
+      name,
+      {includeMetadata: true},
+      async jobs => {
+        for (const job of jobs) {
+          // Without the notification, a worker takes one job per polling interval.
+          await runAttempt(job, handleJob).finally(notifyWorker);
+        }
+      },
+    );
     allWorkerIds.push(workerId);
 
     return {

@@ -13,7 +13,7 @@ import {
 } from '../support/uhppote/testSiteFile.js';
 import {runCommandLine} from './support.js';
 
-async function startEquipment() {
+async function startEquipment(webhooks?: SiteFileInput['webhooks']) {
   const controller = await startFakeController();
   const recorder = await startFakeRecorder();
   const broker = await startTestBroker();
@@ -21,6 +21,7 @@ async function startEquipment() {
   await broker.publishRetained('state', 'armed_away');
   const siteFile: SiteFileInput = {
     ...createSiteFileInput(controller.connection),
+    webhooks,
     intrusion: {
       mqtt: {brokerUrl: broker.url, availabilityTopic: 'availability'},
       partitions: [
@@ -94,6 +95,14 @@ describe('site check', () => {
     const {output} = await checkSite({SMTP_URL: sink.smtpUrl});
 
     expect(output).toMatch(/^FAILED +mail +mailCertificateInvalid: /m);
+  });
+
+  it("fails with the name of a webhook's missing variable", async () => {
+    const {checkSite} = await startEquipment([{id: 'chat', name: 'Chat'}]);
+
+    const {output} = await checkSite();
+
+    expect(output).toMatch(/^FAILED +chat +WEBHOOK_CHAT_SECRET: /m);
   });
 
   it('fails with the cause for each piece that does not answer', async () => {
