@@ -40,7 +40,7 @@ describe('paginateRows', () => {
   it('continues a row taller than a page without losing a line', () => {
     const lines = Array.from({length: 100}, (_, index) => `Door ${index}`);
 
-    const pages = paginateRows([[['Level'], lines]], 300, 400);
+    const pages = [...paginateRows([[['Level'], lines]], 300, 400)];
 
     expect(pages.flat().flatMap(row => row[1])).toEqual(lines);
     expect(Math.max(...pages.flat().map(getRowHeight))).toBeLessThan(300);

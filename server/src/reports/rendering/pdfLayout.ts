@@ -86,34 +86,38 @@ function getLineCount(row: WrappedRow): number {
   return Math.max(...row.map(lines => lines.length));
 }
 
-/** Returns at least one page. A row is split only when no page could hold it whole. */
-export function paginateRows(
-  rows: WrappedRow[],
+/** Yields at least one page. A row is split only when no page could hold it whole. */
+export function* paginateRows(
+  rows: Iterable<WrappedRow>,
   firstPageHeight: number,
   pageHeight: number,
-): WrappedRow[][] {
+): Generator<WrappedRow[]> {
   const maxLineCount = Math.max(
     1,
     Math.floor((firstPageHeight - 2 * ROW_PADDING) / LINE_HEIGHT),
   );
   let page: WrappedRow[] = [];
   let remainingHeight = firstPageHeight;
-  const pages = [page];
-  for (const row of rows.flatMap(value => splitRow(value, maxLineCount))) {
-    const rowHeight = getRowHeight(row);
-    if (rowHeight > remainingHeight) {
-      page = [];
-      pages.push(page);
-      remainingHeight = pageHeight;
+  for (const row of rows) {
+    for (const part of splitRow(row, maxLineCount)) {
+      const partHeight = getRowHeight(part);
+      if (partHeight > remainingHeight) {
+        yield page;
+        page = [];
+        remainingHeight = pageHeight;
+      }
+      page.push(part);
+      remainingHeight -= partHeight;
     }
-    page.push(row);
-    remainingHeight -= rowHeight;
   }
-  return pages;
+  yield page;
 }
 
 function splitRow(row: WrappedRow, maxLineCount: number): WrappedRow[] {
   const partCount = Math.ceil(getLineCount(row) / maxLineCount);
+  if (partCount === 1) {
+    return [row];
+  }
   return Array.from({length: partCount}, (_, index) =>
     row.map(lines =>
       lines.slice(index * maxLineCount, (index + 1) * maxLineCount),

@@ -72,19 +72,20 @@ async function drawPages(
   rows: ReportRow[],
 ) {
   const firstTableTop = drawHeading(pdf, document, rows.length);
-  const {columnWidths, headerRow, bodyRows} = layOutTable(pdf, document, rows);
+  const {columnWidths, headerRow, wrapBodyRows} = layOutTable(pdf, document, rows);
   const bodyBottom = TABLE_BOTTOM - getRowHeight(headerRow);
-  const pages = paginateRows(
-    bodyRows,
-    bodyBottom - firstTableTop,
-    bodyBottom - MARGIN,
-  );
+  // The rows are wrapped twice, because holding every wrapped row takes more memory than the rows themselves.
+  const generatePages = () =>
+    paginateRows(wrapBodyRows(), bodyBottom - firstTableTop, bodyBottom - MARGIN);
+  const pageCount = Array.from(generatePages(), () => null).length;
 
-  for (const [pageIndex, pageRows] of pages.entries()) {
-    if (pageIndex > 0) {
+  let pageNumber = 0;
+  for (const pageRows of generatePages()) {
+    pageNumber += 1;
+    if (pageNumber > 1) {
       pdf.addPage();
     }
-    let top = pageIndex === 0 ? firstTableTop : MARGIN;
+    let top = pageNumber === 1 ? firstTableTop : MARGIN;
     for (const [rowIndex, row] of [headerRow, ...pageRows].entries()) {
       drawRow(pdf, row, rowIndex, columnWidths, top);
       top += getRowHeight(row);
@@ -96,7 +97,7 @@ async function drawPages(
         align: 'center',
       });
     }
-    drawFooter(pdf, document, pageIndex + 1, pages.length);
+    drawFooter(pdf, document, pageNumber, pageCount);
     // Lets the finished page flow to the output instead of accumulating.
     await setImmediate();
   }
@@ -127,7 +128,11 @@ function layOutTable(pdf: Pdf, {columns}: ReportDocument, rows: ReportRow[]) {
       columns.map(column => column.header),
       measureHeader,
     ),
-    bodyRows: rows.map(row => wrapRow(row, measureCell)),
+    *wrapBodyRows() {
+      for (const row of rows) {
+        yield wrapRow(row, measureCell);
+      }
+    },
   };
 }
 

@@ -12,8 +12,6 @@ import {
 const RENDER_TIMEOUT_MS = 10 * 60_000;
 /** Far above what a report needs. With its default limit, V8 lets the heap grow to four times the live data. */
 const RENDER_HEAP_LIMIT_MB = 768;
-/** Saves about 40 MB, which a PDF needs for its fallback fonts, at about 6% more CPU time. */
-const PDF_SEMI_SPACE_MB = 4;
 
 // The extension is .ts under tsx, whose loader the child inherits, and .js in the build.
 const RENDER_PROCESS_URL = new URL(
@@ -35,9 +33,6 @@ export async function runRenderProcess<Output>(
     execArgv: [
       ...process.execArgv,
       `--max-old-space-size=${RENDER_HEAP_LIMIT_MB}`,
-      ...(task.format === 'pdf'
-        ? [`--max-semi-space-size=${PDF_SEMI_SPACE_MB}`]
-        : []),
     ],
     timeout: RENDER_TIMEOUT_MS,
     signal,
