@@ -5,9 +5,9 @@ import {
   getScopeKey,
   type SiteScope,
 } from '../authorization/siteAccess.js';
-import {createCoalescedJob} from '../concurrency/coalescedJob.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {Config} from '../runtime/config.js';
+import {DATABASE_DELAY_MS, getCardQueueDelayMs, getMailDelayMs, getVideoDelayMs, HEALTH_DELAY_MS, PANEL_DELAY_MS} from './checkDelays.js';
 import {
   createControllerTracker,
   type ControllerTrackerContext,
@@ -22,22 +22,14 @@ import {
   type InventoryItem,
 } from './inventory.js';
 import {loadObservationLog} from './observationLog.js';
+import {startPeriodicCheck} from './periodicCheck.js';
 import {
   findRecordingCameraIds,
   OFFLINE,
   ONLINE,
   probeMailServer,
 } from './probes.js';
-import type {EquipmentItem} from './schemas.js';
-
-/** The snapshot that follows each check also picks up the controllers' connections. */
-const PANEL_INTERVAL_MS = 500;
-const DATABASE_INTERVAL_MS = 2000;
-const HEALTH_INTERVAL_MS = 5000;
-const MIN_VIDEO_INTERVAL_MS = 5000;
-const VIDEO_INTERVAL_MS_PER_CAMERA = 500;
-/** Each check is a login, which a provider may limit. */
-const MAIL_INTERVAL_MS = 2 * 60_000;
+import type {EquipmentItem, Observation} from './schemas.js';
 
 type MonitorContext = ControllerTrackerContext & {
   config: Config;
@@ -108,12 +100,17 @@ export async function startEquipmentMonitor(context: MonitorContext) {
 
   async function checkMailServer() {
     const {smtpUrl} = config.mail;
-    log.recordObservation(
-      MAIL_SERVER_ID,
-      smtpUrl
-        ? await probeMailServer(smtpUrl)
-        : {state: 'notConfigured', cause: 'mailNotConfigured'},
-    );
+    const observation: Observation = smtpUrl
+      ? await probeMailServer(smtpUrl)
+      : {state: 'notConfigured', cause: 'mailNotConfigured'};
+    log.recordObservation(MAIL_SERVER_ID, observation);
+    return getMailDelayMs(observation);
+  }
+
+  async function checkCardQueues() {
+    const startTime = performance.now();
+    await controllers.readCardQueues();
+    return getCardQueueDelayMs(performance.now() - startTime);
   }
 
   function updateSnapshot() {
@@ -129,35 +126,31 @@ export async function startEquipmentMonitor(context: MonitorContext) {
     }
   }
 
-  function startCheck(intervalMs: number, runCheck: () => Promise<void>) {
-    // The database monitor reports an outage, which would otherwise be logged at every interval.
-    const job = createCoalescedJob(
-      () => runCheck().then(updateSnapshot),
+  /** A delay that `runCheck` resolves with replaces `defaultDelayMs`. */
+  function startCheck(
+    defaultDelayMs: number,
+    runCheck: () => Promise<number | void>,
+  ) {
+    return startPeriodicCheck(
+      async () => {
+        const delayMs = await runCheck();
+        updateSnapshot();
+        return delayMs ?? defaultDelayMs;
+      },
+      defaultDelayMs,
+      // The database monitor reports an outage, which would otherwise be logged at every check.
       error => logger.debug({err: error}, 'Equipment check failed'),
     );
-    job.requestRun();
-    const timer = setInterval(() => {
-      if (job.isIdle()) {
-        job.requestRun();
-      }
-    }, intervalMs);
-    return {job, timer};
   }
 
   await controllers.readCardQueues();
   const checks = [
-    startCheck(DATABASE_INTERVAL_MS, controllers.readCardQueues),
-    startCheck(DATABASE_INTERVAL_MS, log.saveStates),
-    startCheck(HEALTH_INTERVAL_MS, controllers.readHealth),
-    startCheck(MAIL_INTERVAL_MS, checkMailServer),
-    startCheck(
-      Math.max(
-        MIN_VIDEO_INTERVAL_MS,
-        cameraIds.length * VIDEO_INTERVAL_MS_PER_CAMERA,
-      ),
-      checkVideo,
-    ),
-    startCheck(PANEL_INTERVAL_MS, async () => checkPanel()),
+    startCheck(DATABASE_DELAY_MS, checkCardQueues),
+    startCheck(DATABASE_DELAY_MS, log.saveStates),
+    startCheck(HEALTH_DELAY_MS, controllers.readHealth),
+    startCheck(getMailDelayMs(OFFLINE), checkMailServer),
+    startCheck(getVideoDelayMs(cameraIds.length), checkVideo),
+    startCheck(PANEL_DELAY_MS, async () => checkPanel()),
   ];
 
   function listItems(scope: SiteScope): EquipmentItem[] {
@@ -174,15 +167,10 @@ export async function startEquipmentMonitor(context: MonitorContext) {
     getVersion: () => String(version),
     /** Runs every check now, and resolves once the snapshot and the database have the results. */
     async runChecks() {
-      await Promise.all(
-        checks.map(({job}) => {
-          job.requestRun();
-          return job.waitUntilIdle();
-        }),
-      );
+      await Promise.all(checks.map(check => check.runNow()));
       await log.saveStates();
     },
     // A shutdown secures the doors next, so it does not wait for a check in progress.
-    stop: async () => checks.forEach(({timer}) => clearInterval(timer)),
+    stop: async () => checks.forEach(check => check.stop()),
   };
 }

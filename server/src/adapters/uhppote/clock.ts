@@ -15,15 +15,22 @@ export function getLocalTime(timeZone: string): string {
 }
 
 /** Compares wall-clock readings, so a daylight-saving change counts as drift. Returns null for an invalid reading. */
-export function getDriftMs(localTime: string, timeZone: string): number | null {
+function getDriftMs(localTime: string, timeZone: string): number | null {
   const driftMs =
     Date.parse(`${localTime}Z`) - Date.parse(`${getLocalTime(timeZone)}Z`);
   return Number.isNaN(driftMs) ? null : driftMs;
 }
 
-export function hasClockDrifted(localTime: string, timeZone: string): boolean {
+/** Both clocks are read in whole seconds, so `driftSeconds` reports a difference of one second as 0. */
+export function compareClock(localTime: string, timeZone: string) {
   const driftMs = getDriftMs(localTime, timeZone);
-  return driftMs === null || Math.abs(driftMs) > MAX_DRIFT_MS;
+  if (driftMs === null) {
+    return {driftSeconds: null, hasDrifted: true};
+  }
+  return {
+    driftSeconds: Math.abs(driftMs) > 1000 ? driftMs / 1000 : 0,
+    hasDrifted: Math.abs(driftMs) > MAX_DRIFT_MS,
+  };
 }
 
 /** Returns the instant of a record, or null when `localTime` is invalid, before MIN_RECORD_DATE, or in the future by more than MAX_DRIFT_MS. */

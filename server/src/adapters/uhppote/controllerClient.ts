@@ -9,7 +9,7 @@ import {EquipmentError} from '../equipmentError.js';
 import {adoptIfBlank} from './adoption.js';
 import {createGetCardCountRequest} from './cardRequests.js';
 import {createCardStore} from './cardStore.js';
-import {getDriftMs, hasClockDrifted} from './clock.js';
+import {compareClock} from './clock.js';
 import type {ControllerContext} from './controllerContext.js';
 import {configureController, setClock} from './controllerSetup.js';
 import {createDoorCommands} from './doorCommands.js';
@@ -43,7 +43,7 @@ export function startControllerClient(context: ControllerContext) {
   let isManaged = false;
   let isConfigured = false;
   let isCardStateUnknown = false;
-  let clockDriftMs: number | null = null;
+  let clockDriftSeconds: number | null = null;
 
   function requireOnline() {
     if (!isOnline) {
@@ -132,9 +132,10 @@ export function startControllerClient(context: ControllerContext) {
       isConfigured = true;
     }
     const status = await monitor.readDoors(staleWirings);
-    clockDriftMs = getDriftMs(status.localTime, settings.timeZone);
+    const {driftSeconds, hasDrifted} = compareClock(status.localTime, settings.timeZone);
+    clockDriftSeconds = driftSeconds;
     await clearForeignWindows(wiring => monitor.getMode(wiring) === 'open');
-    if (hasClockDrifted(status.localTime, settings.timeZone)) {
+    if (hasDrifted) {
       await setClock(sendRequest, settings.timeZone);
     }
 
@@ -181,7 +182,7 @@ export function startControllerClient(context: ControllerContext) {
     applyCardRestrictions: cardStore.applyCardRestrictions,
     readHealth: async (): Promise<ControllerHealth> => ({
       credentialCount: await sendBackgroundRequest(createGetCardCountRequest()),
-      clockDriftSeconds: clockDriftMs === null ? null : clockDriftMs / 1000,
+      clockDriftSeconds,
     }),
     requestPoll: pollJob.requestRun,
     async stop() {

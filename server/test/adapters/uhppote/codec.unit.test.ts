@@ -8,7 +8,7 @@ import {
   createGetTimeProfileRequest,
   createPutCardRequest,
 } from '../../../src/adapters/uhppote/cardRequests.js';
-import {hasClockDrifted} from '../../../src/adapters/uhppote/clock.js';
+import {compareClock} from '../../../src/adapters/uhppote/clock.js';
 import {
   createGetDoorControlRequest,
   createGetEventRequest,
@@ -166,6 +166,6 @@ describe('a corrupt payload', () => {
   });
 
   it('counts as clock drift', () => {
-    expect(hasClockDrifted('20ff-00-00T00:00:00', 'UTC')).toBe(true);
+    expect(compareClock('20ff-00-00T00:00:00', 'UTC').hasDrifted).toBe(true);
   });
 });
