@@ -4,6 +4,8 @@
 CREATE TABLE event_retention (
   -- Events before this time may have been deleted. NULL until the first deletion.
   retained_from timestamptz(3),
+  -- The time from which the retention period is counted back. NULL while retention is off.
+  reference_time timestamptz(3),
   -- The highest change_sequence of a deleted event, so that the latest sequence never falls.
   max_deleted_sequence bigint NOT NULL DEFAULT 0
 );
@@ -27,17 +29,24 @@ $$;
 -- also matches a first or last name alone. Elsewhere it leaves out a name that a current card has.
 CREATE FUNCTION create_cardholder_pattern(target_card_id uuid, is_own_record boolean) RETURNS text
 LANGUAGE sql STABLE AS $$
-  SELECT '(?<![A-Za-zÀ-ž])(' || string_agg(regexp_replace(term, '([!-/:-@[-`{-~])', '\\\1', 'g'), '|') || ')(?![A-Za-zÀ-ž])'
+  SELECT format('(?<!%1$s)(%2$s)(?!%1$s)',
+    -- The Latin, Greek, Cyrillic and Armenian letters. Other scripts attach particles to a name, or have no spaces.
+    '[A-Za-z\u00c0-\u024f\u0370-\u058f\u1e00-\u1fff]',
+    string_agg(regexp_replace(term, '([!-/:-@[-`{-~])', '\\\1', 'g'), '|'))
   FROM list_cardholder_values(target_card_id) AS holder, unnest(
     ARRAY[first_name || ' ' || last_name, last_name || ' ' || first_name, last_name || ', ' || first_name,
       last_name || first_name, email] || CASE WHEN is_own_record THEN ARRAY[first_name, last_name] END
   ) AS term
   WHERE length(term) > 1 AND (is_own_record
     OR NOT EXISTS (SELECT FROM cards WHERE (first_name, last_name) = (holder.first_name, holder.last_name)))
+  HAVING count(*) > 0
 $$;
 
 CREATE FUNCTION erase_matches(input text, pattern text) RETURNS text LANGUAGE sql IMMUTABLE
   RETURN coalesce(regexp_replace(input, pattern, get_erased_name(), 'gi'), input);
+
+CREATE FUNCTION erase_field_matches(fields jsonb, field text, pattern text) RETURNS jsonb LANGUAGE sql IMMUTABLE
+  RETURN coalesce(jsonb_set(fields, ARRAY[field], to_jsonb(erase_matches(fields ->> field, pattern))), fields);
 
 CREATE FUNCTION erase_card_snapshot(snapshot jsonb) RETURNS jsonb LANGUAGE sql IMMUTABLE
   RETURN snapshot - '{department, email, notes, suspensionReason}'::text[] || CASE WHEN snapshot ? 'firstName'
@@ -57,15 +66,18 @@ BEGIN
     RAISE EXCEPTION 'Card % is not deleted', target_card_id;
   END IF;
 
-  UPDATE audit_entries SET after = jsonb_set(after, '{comment}', to_jsonb(erase_matches(after ->> 'comment', own_pattern)))
+  UPDATE audit_entries SET after = erase_field_matches(after, 'comment', own_pattern)
   WHERE area = 'events' AND after ->> 'comment' ~* own_pattern
     AND target_id IN (SELECT id::text FROM events WHERE card_id = target_card_id AND priority >= 2);
-  UPDATE audit_entries SET after = jsonb_set(after, '{comment}', to_jsonb(erase_matches(after ->> 'comment', other_pattern)))
-  WHERE area = 'events' AND after ->> 'comment' ~* other_pattern;
+  UPDATE audit_entries SET
+    before = erase_field_matches(before, 'muteReason', other_pattern),
+    after = erase_field_matches(erase_field_matches(after, 'comment', other_pattern), 'muteReason', other_pattern)
+  WHERE area = 'events' AND concat_ws(' ', after ->> 'comment', before ->> 'muteReason', after ->> 'muteReason') ~* other_pattern;
 
+  -- A name that was typed, and not that of another card, which may contain this one.
   UPDATE audit_entries SET target_name = erase_matches(target_name, other_pattern)
-  WHERE area = 'rollCalls' AND action IN ('addRollCallPerson', 'removeRollCallPerson', 'markSafe', 'markMissing') AND target_name ~* other_pattern
-    AND target_id NOT IN (SELECT card_id::text FROM ended_card_versions WHERE is_deleted);
+  WHERE area = 'rollCalls' AND target_name ~* other_pattern
+    AND target_id IN (SELECT target_id FROM audit_entries WHERE area = 'rollCalls' AND action = 'addRollCallPerson');
 
   -- A file name has the cardholder before its dates. A deleted schedule has left only the name in its entries.
   WITH scopes AS (

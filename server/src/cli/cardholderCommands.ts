@@ -64,10 +64,13 @@ const eraseCommand: CliCommand = {
           `${cards.length} deleted cards have had the number ${idOrNumber}. Pass one of their ids:\n${formatTable(cards.map(({cardId, name}) => [cardId, name]))}`,
         );
       }
+      context.printLine(
+        "Erasing also deletes the repeating reports on this holder, and every operator's stored report files except those limited to another cardholder.",
+      );
       const isConfirmed =
         values.yes ||
         (await context.confirm(
-          `Erase "${card.name}" (card ${card.number}) for good, and delete the stored report files?`,
+          `Erase "${card.name}" (card ${card.number})? It cannot be undone.`,
         ));
       if (!isConfirmed) {
         throw new StartupError('Nothing was erased. Confirm, or pass --yes.');

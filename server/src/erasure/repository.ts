@@ -8,17 +8,26 @@ export type ErasureTarget = {
   ownPattern: string | null;
   /** Matches the holder in other free text. */
   otherPattern: string | null;
+  /** The events whose comments or mute reason may name the holder. */
+  mentioningEventIds: string[];
 };
 
-/** Call before any erasure, which removes the names that the patterns consist of. */
+/** Call before any erasure, which removes the names that the patterns consist of. It reads every event, so hold no lock. */
 export async function findErasureTarget(
-  transaction: Queryable,
+  database: Queryable,
   cardId: string,
 ): Promise<ErasureTarget> {
   return getOnlyRow(
-    await transaction.query<ErasureTarget>(
+    await database.query<ErasureTarget>(
       `SELECT $1::uuid AS "cardId", get_erased_name() AS "erasedName",
-         create_cardholder_pattern($1, true) AS "ownPattern", create_cardholder_pattern($1, false) AS "otherPattern"`,
+         create_cardholder_pattern($1, true) AS "ownPattern", other_pattern AS "otherPattern", ARRAY(
+           SELECT id::text FROM events
+           WHERE num_nonnulls(acknowledgement_comment, comments, details ->> 'muteReason') > 0 AND (
+             card_id = $1 OR concat_ws(' ', acknowledgement_comment, details ->> 'muteReason') ~* other_pattern
+             OR EXISTS (SELECT FROM jsonb_array_elements(comments) AS item WHERE item ->> 'comment' ~* other_pattern)
+           )
+         ) AS "mentioningEventIds"
+       FROM create_cardholder_pattern($1, false) AS other_pattern`,
       [cardId],
     ),
   );
@@ -58,6 +67,8 @@ export async function eraseCardRecords(
        UPDATE ended_loans SET cardholder_name = $2 WHERE card_id = $1
      ), revocations AS (
        UPDATE card_sync_items SET revoked_cardholder_name = $2 WHERE card_id = $1 AND revoked_cardholder_name IS NOT NULL
+     ), mutes AS (
+       UPDATE alarm_mutes SET reason = erase_matches(reason, $3) WHERE reason ~* $3
      )
      UPDATE roll_call_people SET name = erase_matches(name, $3) WHERE card_id IS NULL AND name ~* $3`,
     [cardId, erasedName, otherPattern],
@@ -67,20 +78,18 @@ export async function eraseCardRecords(
 /** Returns the number of the card's events. `transaction` must hold the event writer lock. */
 export async function eraseEvents(
   transaction: Queryable,
-  {cardId, erasedName, ownPattern, otherPattern}: ErasureTarget,
+  {cardId, erasedName, ownPattern, otherPattern, mentioningEventIds}: ErasureTarget,
 ): Promise<number> {
   await transaction.query(
     `UPDATE events SET
        acknowledgement_comment = erase_matches(acknowledgement_comment, CASE WHEN card_id = $1 THEN $2 ELSE $3 END),
        comments = (
-         SELECT jsonb_agg(item || jsonb_build_object(
-           'comment', erase_matches(item ->> 'comment', CASE WHEN card_id = $1 THEN $2 ELSE $3 END)
-         ) ORDER BY item_index)
+         SELECT jsonb_agg(erase_field_matches(item, 'comment', CASE WHEN card_id = $1 THEN $2 ELSE $3 END) ORDER BY item_index)
          FROM jsonb_array_elements(comments) WITH ORDINALITY AS items (item, item_index)
-       )
-     WHERE priority >= 2 AND (acknowledgement_comment IS NOT NULL OR comments IS NOT NULL)
-       AND (card_id = $1 OR concat(acknowledgement_comment, comments) ~* $3)`,
-    [cardId, ownPattern, otherPattern],
+       ),
+       details = erase_field_matches(details, 'muteReason', $3)
+     WHERE id = ANY($4)`,
+    [cardId, ownPattern, otherPattern, mentioningEventIds],
   );
   await transaction.query('DELETE FROM event_cardholders WHERE card_id = $1', [
     cardId,
@@ -115,13 +124,14 @@ export async function eraseReports(
   return rowCount ?? 0;
 }
 
+/** Not by a first name alone: without its stored result, the retry of another card's write would run twice. */
 export async function deleteWriteResults(
   transaction: Queryable,
-  {cardId, ownPattern}: ErasureTarget,
+  {cardId, otherPattern}: ErasureTarget,
 ): Promise<void> {
   await transaction.query(
     'DELETE FROM idempotency_keys WHERE strpos(result::text, $1) > 0 OR result::text ~* $2',
-    [cardId, ownPattern],
+    [cardId, otherPattern],
   );
 }
 

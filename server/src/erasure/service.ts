@@ -14,10 +14,11 @@ import {
 } from './repository.js';
 
 /** Removes a deleted card's personal values in one transaction. Its numbers stay, so a lost one remains blocked. */
-export function eraseCardholder(
+export async function eraseCardholder(
   database: Pool,
   {cardId, number}: {cardId: string; number: string},
 ): Promise<{eventCount: number; reportFileCount: number}> {
+  const target = await findErasureTarget(database, cardId);
   // Each of these writers copies names, and could store one again after its erasure.
   return runInLockedTransaction(database, 'cardWriter', async transaction => {
     await acquireLock(transaction, 'rollCallWriter');
@@ -26,7 +27,6 @@ export function eraseCardholder(
         'A report is being rendered or mailed, and may contain the name. Repeat the command once the server has finished it.',
       );
     }
-    const target = await findErasureTarget(transaction, cardId);
     await eraseAuditValues(transaction, target);
     const reportFileCount = await eraseReports(transaction, target);
     await eraseRollCallPerson(transaction, cardId, target.erasedName);

@@ -20,6 +20,26 @@ export async function findEventsRetainedFrom(
   return getOnlyRow(result).retainedFrom;
 }
 
+/** Moves the reference time to `now`, but forward by at most `maxStepMs`, and returns it. */
+export async function advanceReferenceTime(
+  database: Queryable,
+  now: Date,
+  maxStepMs: number,
+): Promise<Date> {
+  const result = await database.query<{time: Date}>(
+    `UPDATE event_retention SET reference_time = least($1, reference_time + $2 * interval '1 millisecond')
+     RETURNING reference_time AS time`,
+    [now, maxStepMs],
+  );
+  return getOnlyRow(result).time;
+}
+
+export async function clearReferenceTime(database: Queryable): Promise<void> {
+  await database.query(
+    'UPDATE event_retention SET reference_time = NULL WHERE reference_time IS NOT NULL',
+  );
+}
+
 /** Moves the start of the events to `cutoffTime` if any has expired, and returns whether one has. */
 export async function advanceRetainedFrom(
   database: Queryable,

@@ -5,7 +5,9 @@ import type {Logger} from 'pino';
 import {updateCardUsage} from '../cards/usageRepository.js';
 import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import {
+  advanceReferenceTime,
   advanceRetainedFrom,
+  clearReferenceTime,
   deleteEventCountsBefore,
   deleteExpiredEvents,
   type EventSortKey,
@@ -19,6 +21,8 @@ export const BATCH_SIZE = 1000;
 const BATCH_INTERVAL_MS = 100;
 /** Ends a run well before the next one. */
 const MAX_BATCH_COUNT = 2000;
+/** Per run. A clock that jumps years ahead would otherwise expire every event at once. */
+const MAX_CLOCK_STEP_MS = 60 * 60_000;
 
 export type RetentionContext = {
   config: Pick<Config, 'eventRetentionDayCount'>;
@@ -33,9 +37,10 @@ export async function applyEventRetention(
   signal?: AbortSignal,
 ): Promise<void> {
   if (config.eventRetentionDayCount === undefined) {
-    return;
+    return clearReferenceTime(database);
   }
-  const cutoff = DateTime.now()
+  const referenceTime = await advanceReferenceTime(database, new Date(), MAX_CLOCK_STEP_MS);
+  const cutoff = DateTime.fromJSDate(referenceTime)
     .setZone(installation.timeZone)
     .minus({days: config.eventRetentionDayCount})
     .startOf('day');

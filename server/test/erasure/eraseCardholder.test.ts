@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type supertest from 'supertest';
 import {beforeAll, describe, expect, it} from 'vitest';
+import {insertAuditEntry} from '../../src/audit/repository.js';
 import type {Card} from '../../src/cards/schemas.js';
+import {postMute} from '../alarms/fixtures.js';
 import {
   createCard,
   createLevel,
@@ -107,6 +109,11 @@ async function createDepartedHolder() {
     .send({comment: `It was zephyrine ${LATER_LAST_NAME}, with a trolley`})
     .expect(200);
 
+  const mute = {reason: 'Zephyrine Quillfeather is moving out'};
+  await postMute(api, mute).expect(201);
+  await postMute(api, mute).expect(201);
+  await storeEvent(server, {type: 'DoorHeldOpen', sourceId: 'd12'});
+
   const {body: rollCall} = await api
     .post('/roll-calls')
     .send({siteId: 'office'})
@@ -157,6 +164,7 @@ describe('an erased cardholder', () => {
   it('is in no table of the database', async () => {
     expect(earlierTableNames).toEqual(
       expect.arrayContaining([
+        'alarm_mutes',
         'audit_entries',
         'card_sync_items',
         'ended_card_versions',
@@ -231,6 +239,46 @@ describe('cardholder erase', () => {
       cardholderName: 'Robin Okonkwo',
       ackComment: 'Robin Okonkwo',
     });
+  });
+
+  it('leaves a longer name in a comment', async () => {
+    const card = await createCard(api, {firstName: 'Иван', lastName: 'Петров'});
+    const event = await storeEvent(server);
+    await api
+      .post(`/events/${event.id}/acknowledgement`)
+      .send({comment: 'Иван Петров, Иван Петровский'});
+    await deleteCard(card);
+
+    await runCommand(`cardholder erase ${card.id} --yes`);
+
+    expect((await api.get(`/events/${event.id}`)).body.ackComment).toBe(
+      `${ERASED_NAME}, Иван Петровский`,
+    );
+  });
+
+  it('leaves the roll call entry of a card with a longer name', async () => {
+    const card = await createCard(api, {firstName: 'Ann', lastName: 'Lee'});
+    const otherCard = await createCard(api, {firstName: 'Ann', lastName: 'Lee-Smith'});
+    await insertAuditEntry(server.context.database, null, {
+      action: 'markSafe',
+      targetId: otherCard.id,
+      targetName: 'Ann Lee-Smith',
+    });
+    await deleteCard(card);
+
+    await runCommand(`cardholder erase ${card.id} --yes`);
+
+    const {body} = await api.get('/audit-entries').query({area: 'rollCalls'});
+    expect(body.items[0].targetName).toBe('Ann Lee-Smith');
+  });
+
+  it('states the loss of the report files before the confirmation', async () => {
+    const card = await createCard(api);
+    await deleteCard(card);
+
+    const {output} = await runCommand(`cardholder erase ${card.id}`);
+
+    expect(output).toContain("every operator's stored report files");
   });
 
   it('refuses a card that is not deleted', async () => {

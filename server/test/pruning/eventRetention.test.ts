@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {clearReferenceTime} from '../../src/events/retentionRepository.js';
 import {
   applyEventRetention,
   BATCH_SIZE,
@@ -59,6 +60,21 @@ describe('event retention', () => {
       .toEqual([]);
   });
 
+  it('keeps the events when the clock jumps ahead', async () => {
+    setClock(NOW);
+    const server = await startTestServer({
+      environment: {EVENT_RETENTION_DAYS: '30'},
+    });
+    const event = await storeEvent(server, {type: 'DoorClosed'});
+    await applyEventRetention(server.context);
+    setClock('2036-07-01T12:00:00Z');
+
+    await applyEventRetention(server.context);
+
+    const {rows} = await server.context.database.query('SELECT id FROM events');
+    expect(listIds(rows)).toContain(event.id);
+  });
+
   it('deletes whole local days, over several batches', async () => {
     const {server, applyRetention, listEventIds} = await startFixture();
     await server.context.events.ingest(
@@ -92,6 +108,7 @@ describe('event retention', () => {
     await applyRetention();
     const earlierIds = await listEventIds();
     setClock('2026-08-01T12:00:00Z');
+    await clearReferenceTime(server.context.database);
 
     await applyRetention();
 
