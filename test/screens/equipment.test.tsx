@@ -3,7 +3,7 @@ import type {EquipmentItem} from '../../src/api/equipmentStatus';
 import {buildPage, omitPermissions} from '../support/builders';
 import {createEquipmentServer} from '../support/equipmentFixtures';
 import {renderSignedInApp} from '../support/renderApp';
-import {advanceTime, getButton, openArea, pressButton} from '../support/steps';
+import {advanceTime, disconnectServer, getButton, openArea, pressButton} from '../support/steps';
 
 const ONLINE_CONTROLLER = {
   id: 'c6',
@@ -72,6 +72,15 @@ describe('Equipment', () => {
     await pressButton(/^Dock panel/);
 
     expect(screen.getAllByText('Unknown')).toHaveLength(2);
+  });
+
+  it('marks the state as last known without a connection', async () => {
+    const server = await openEquipment(ONLINE_CONTROLLER);
+    await pressButton(/^Dock panel/);
+
+    await disconnectServer(server);
+
+    expect(screen.getByText('Controller · Last known state')).toBeOnTheScreen();
   });
 });
 

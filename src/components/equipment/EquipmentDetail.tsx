@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {EquipmentItem} from '../../api/equipmentStatus';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {joinDetails} from '../../utils/text';
 import {Banner, Button, RowGroup, Section, StatusPanel} from '../common';
@@ -14,6 +15,7 @@ export function EquipmentDetail({item}: {item: EquipmentItem}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const canViewVideo = useIsPermitted('video.view');
   const {id, type, name, state, controller, servedItems} = item;
   const tone = TONE_BY_STATE[state];
@@ -26,7 +28,7 @@ export function EquipmentDetail({item}: {item: EquipmentItem}) {
         title={t(`equipment.states.${state}`)}
         details={joinDetails(
           t(`equipment.types.${type}`),
-          describeSince(t, formatter, item),
+          isOnline ? describeSince(t, formatter, item) : t('doors.lastKnownState'),
         )}
       />
       {adviceName && (

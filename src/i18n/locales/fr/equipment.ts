@@ -1,5 +1,5 @@
 export const equipment = {
-  search: 'Rechercher un équipement, une porte',
+  search: 'Équipement ou porte',
   noSelection: {
     title: 'Aucun équipement sélectionné',
     message: 'Choisissez un appareil pour voir son état et ce qu’il dessert.',
