@@ -3,7 +3,13 @@ import type {EquipmentItem} from '../../src/api/equipmentStatus';
 import {buildPage, omitPermissions} from '../support/builders';
 import {createEquipmentServer} from '../support/equipmentFixtures';
 import {renderSignedInApp} from '../support/renderApp';
-import {advanceTime, disconnectServer, getButton, openArea, pressButton} from '../support/steps';
+import {
+  advanceTime,
+  disconnectServer,
+  getButton,
+  openArea,
+  pressButton,
+} from '../support/steps';
 
 const ONLINE_CONTROLLER = {
   id: 'c6',

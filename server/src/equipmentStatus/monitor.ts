@@ -7,7 +7,14 @@ import {
 } from '../authorization/siteAccess.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import type {Config} from '../runtime/config.js';
-import {DATABASE_DELAY_MS, getCardQueueDelayMs, getMailDelayMs, getVideoDelayMs, HEALTH_DELAY_MS, PANEL_DELAY_MS} from './checkDelays.js';
+import {
+  DATABASE_DELAY_MS,
+  getCardQueueDelayMs,
+  getMailDelayMs,
+  getVideoDelayMs,
+  HEALTH_DELAY_MS,
+  PANEL_DELAY_MS,
+} from './checkDelays.js';
 import {
   createControllerTracker,
   type ControllerTrackerContext,

@@ -78,7 +78,13 @@ export async function eraseCardRecords(
 /** Returns the number of the card's events. `transaction` must hold the event writer lock. */
 export async function eraseEvents(
   transaction: Queryable,
-  {cardId, erasedName, ownPattern, otherPattern, mentioningEventIds}: ErasureTarget,
+  {
+    cardId,
+    erasedName,
+    ownPattern,
+    otherPattern,
+    mentioningEventIds,
+  }: ErasureTarget,
 ): Promise<number> {
   await transaction.query(
     `UPDATE events SET

@@ -39,7 +39,11 @@ export async function applyEventRetention(
   if (config.eventRetentionDayCount === undefined) {
     return clearReferenceTime(database);
   }
-  const referenceTime = await advanceReferenceTime(database, new Date(), MAX_CLOCK_STEP_MS);
+  const referenceTime = await advanceReferenceTime(
+    database,
+    new Date(),
+    MAX_CLOCK_STEP_MS,
+  );
   const cutoff = DateTime.fromJSDate(referenceTime)
     .setZone(installation.timeZone)
     .minus({days: config.eventRetentionDayCount})

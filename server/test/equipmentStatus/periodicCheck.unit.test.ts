@@ -48,6 +48,9 @@ it.each([
   [1, 2000],
   [300, 15_000],
   [20_000, 60_000],
-])('follows a queue count of %d ms with a delay of %d ms', (durationMs, expectedMs) => {
-  expect(getCardQueueDelayMs(durationMs)).toBe(expectedMs);
-});
+])(
+  'follows a queue count of %d ms with a delay of %d ms',
+  (durationMs, expectedMs) => {
+    expect(getCardQueueDelayMs(durationMs)).toBe(expectedMs);
+  },
+);

@@ -258,7 +258,10 @@ describe('cardholder erase', () => {
 
   it('leaves the roll call entry of a card with a longer name', async () => {
     const card = await createCard(api, {firstName: 'Ann', lastName: 'Lee'});
-    const otherCard = await createCard(api, {firstName: 'Ann', lastName: 'Lee-Smith'});
+    const otherCard = await createCard(api, {
+      firstName: 'Ann',
+      lastName: 'Lee-Smith',
+    });
     await insertAuditEntry(server.context.database, null, {
       action: 'markSafe',
       targetId: otherCard.id,

@@ -1,6 +1,7 @@
 import {execFile, spawnSync} from 'node:child_process';
 import {promisify} from 'node:util';
 import {describe, expect, it} from 'vitest';
+import {runCommandLine} from '../cli/support.js';
 import {createEmptyDatabase} from '../support/emptyDatabase.js';
 import {writeTemporaryFile} from '../support/files.js';
 import {enrollCard} from '../support/uhppote/cardSetup.js';
@@ -75,6 +76,27 @@ describe.skipIf(!hasClientTools)('a backup', PROCESS_TEST_OPTIONS, () => {
 
     expect(expectedContents.join()).toContain('Okafor');
     expect(await listContents(restoredUrl)).toEqual(expectedContents);
+  });
+
+  it('restores the erasure as the only writer of stored audit entries', async () => {
+    const {environment, server} = await startInstallationWithCard();
+    const [card] = (await server.api.get('/cards')).body.items;
+    await server.api.delete(`/cards/${card.id}`).expect(204);
+    const restoredUrl = await restoreBackup(
+      await createBackup(environment.DATABASE_URL),
+    );
+
+    await runCommandLine('cardholder erase 1001 --yes', {
+      DATABASE_URL: restoredUrl,
+    });
+
+    expect((await listContents(restoredUrl)).join()).not.toContain('Okafor');
+    await expect(
+      runProgram('psql', [
+        '--command=UPDATE audit_entries SET after = NULL',
+        restoredUrl,
+      ]),
+    ).rejects.toThrow('append-only');
   });
 
   it("taken from a running server brings a controller's cards and PINs back to its moment", async () => {

@@ -28,7 +28,9 @@ export function EquipmentDetail({item}: {item: EquipmentItem}) {
         title={t(`equipment.states.${state}`)}
         details={joinDetails(
           t(`equipment.types.${type}`),
-          isOnline ? describeSince(t, formatter, item) : t('doors.lastKnownState'),
+          isOnline
+            ? describeSince(t, formatter, item)
+            : t('doors.lastKnownState'),
         )}
       />
       {adviceName && (

@@ -132,7 +132,10 @@ export function startControllerClient(context: ControllerContext) {
       isConfigured = true;
     }
     const status = await monitor.readDoors(staleWirings);
-    const {driftSeconds, hasDrifted} = compareClock(status.localTime, settings.timeZone);
+    const {driftSeconds, hasDrifted} = compareClock(
+      status.localTime,
+      settings.timeZone,
+    );
     clockDriftSeconds = driftSeconds;
     await clearForeignWindows(wiring => monitor.getMode(wiring) === 'open');
     if (hasDrifted) {

@@ -72,11 +72,19 @@ async function drawPages(
   rows: ReportRow[],
 ) {
   const firstTableTop = drawHeading(pdf, document, rows.length);
-  const {columnWidths, headerRow, wrapBodyRows} = layOutTable(pdf, document, rows);
+  const {columnWidths, headerRow, wrapBodyRows} = layOutTable(
+    pdf,
+    document,
+    rows,
+  );
   const bodyBottom = TABLE_BOTTOM - getRowHeight(headerRow);
   // The rows are wrapped twice, because holding every wrapped row takes more memory than the rows themselves.
   const generatePages = () =>
-    paginateRows(wrapBodyRows(), bodyBottom - firstTableTop, bodyBottom - MARGIN);
+    paginateRows(
+      wrapBodyRows(),
+      bodyBottom - firstTableTop,
+      bodyBottom - MARGIN,
+    );
   const pageCount = Array.from(generatePages(), () => null).length;
 
   let pageNumber = 0;

@@ -1,5 +1,8 @@
 import {describe, expect, it} from 'vitest';
-import {convertLocalTime} from '../../../src/adapters/uhppote/clock.js';
+import {
+  compareClock,
+  convertLocalTime,
+} from '../../../src/adapters/uhppote/clock.js';
 import {setClock} from '../../support/clock.js';
 import {startUhppoteFixture} from '../../support/uhppote/adapterFixture.js';
 
@@ -10,6 +13,17 @@ describe("a controller's clock", () => {
     const {controller} = await startUhppoteFixture();
 
     expect(controller.getClock().toISOString()).toMatch(/^2026-07-01T12:00/);
+  });
+
+  it.each([
+    ['13:59:59', 0],
+    ['13:59:57', -3],
+  ])('that reads %s at 14:00:00 drifts by %d s', (time, expectedSeconds) => {
+    setClock('2026-06-15T12:00:00Z');
+
+    const {driftSeconds} = compareClock(`2026-06-15T${time}`, 'Europe/Paris');
+
+    expect(driftSeconds).toBe(expectedSeconds);
   });
 
   it('is corrected when it drifts', async () => {
