@@ -136,7 +136,7 @@ export async function startEquipmentMonitor(context: MonitorContext) {
   /** A delay that `runCheck` resolves with replaces `defaultDelayMs`. */
   function startCheck(
     defaultDelayMs: number,
-    runCheck: () => Promise<number | void>,
+    runCheck: () => Promise<number> | Promise<void>,
   ) {
     return startPeriodicCheck(
       async () => {
