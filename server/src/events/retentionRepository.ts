@@ -1,14 +1,20 @@
 import {getOnlyRow, type Queryable} from '../db/pool.js';
+import {CONNECTION_EVENT_TYPES} from './eventTypes.js';
 import {IS_UNACKNOWLEDGED_ALARM} from './repository.js';
 
 export type EventSortKey = {time: Date; id: string};
 
 /**
  * True for an event that expired at $1. An alarm's period starts at its acknowledgement, so that a console can still
- * catch up on that. An event waits until card_usage has its time.
+ * catch up on that. An event waits until card_usage has its time. A controller's last connection event before $1
+ * stays, because the summary report reads the controller's state at $1 from it.
  */
 const IS_EXPIRED = `time < $1 AND NOT (${IS_UNACKNOWLEDGED_ALARM}) AND coalesce(acknowledged_at, time) < $1
-  AND id <= (SELECT last_event_id FROM card_usage_position)`;
+  AND id <= (SELECT last_event_id FROM card_usage_position)
+  AND (type NOT IN ${CONNECTION_EVENT_TYPES} OR EXISTS (
+    SELECT FROM events AS later WHERE later.source_id = events.source_id AND later.type IN ${CONNECTION_EVENT_TYPES}
+      AND later.time > events.time AND later.time < $1
+  ))`;
 
 /** Events before this time may have been deleted. Null while none has. */
 export async function findEventsRetainedFrom(

@@ -20,6 +20,13 @@ async function findRecordsStart(
   database: Queryable,
   type: ReportType,
 ): Promise<Date | null> {
+  if (type === 'unusedCards') {
+    const historyStart = await findHistoryStart(database, 'cards');
+    const eventsStart = await findEventsRetainedFrom(database);
+    return historyStart && eventsStart && eventsStart > historyStart
+      ? eventsStart
+      : (historyStart ?? eventsStart);
+  }
   switch (REPORT_TYPES[type].periodType) {
     case 'validity':
       return findHistoryStart(database, 'cards');

@@ -1,4 +1,5 @@
 import {beforeAll, describe, expect, it} from 'vitest';
+import {MUTED_PRIORITY} from '../../src/events/eventTypes.js';
 import type {NewEvent} from '../../src/events/writer.js';
 import {buildClosedEntry} from '../calendar/fixtures.js';
 import {insertCalendarEntry} from '../../src/calendar/repository.js';
@@ -73,16 +74,22 @@ beforeAll(async () => {
     ...['09T10:00', '09T10:08', '09T10:09', '10T10:00'].map(time =>
       createEvent('DoorForced', time),
     ),
+    createEvent('DoorHeldOpen', '10T11:00'),
     createEvent('ControllerOffline', '05T22:00', 'c1'),
     createEvent('ControllerOnline', '06T00:30', 'c1'),
     createEvent('ControllerOffline', '07T10:00', 'c1'),
     createEvent('ControllerOffline', '07T10:05', 'c1'),
     createEvent('ControllerOnline', '07T10:10', 'c1'),
     createEvent('ControllerOffline', '12T23:00', 'c6'),
+    createEvent('ControllerOffline', '01T12:00', 'former-id'),
   ]);
   await database.query(
     `UPDATE events SET acknowledged_at = $1, acknowledged_by = 'Dana' WHERE type = 'DoorForced' AND time < $1`,
     ['2026-07-09T10:10+01:00'],
+  );
+  await database.query(
+    `UPDATE events SET priority = ${MUTED_PRIORITY} WHERE type = 'DoorHeldOpen';
+     UPDATE events SET source_name = 'Former name' WHERE source_id = 'd12' AND time < '2026-07-07'`,
   );
   rows = readCsvRows(await renderReport(api, REQUEST));
 });
@@ -100,7 +107,7 @@ describe('the summary report', () => {
     ]);
   });
 
-  it('ranks the doors by after-hours entries', () => {
+  it('ranks the doors by after-hours entries, a renamed one in one row', () => {
     expect(listSection('After-hours entries by door')).toEqual([
       ['Server room', '3'],
       [expect.any(String), '1'],
@@ -121,10 +128,20 @@ describe('the summary report', () => {
       '1',
       '120',
       '600',
+      '0',
     ]);
   });
 
-  it('counts the part of each outage that lies in the period', () => {
+  it('counts muted events apart from the alarms', () => {
+    expect(listSection('Alarms and time to acknowledge')).toContainEqual([
+      'Door held open',
+      '0',
+      '0',
+      '1',
+    ]);
+  });
+
+  it('counts the part of each outage that lies in the period, but none of a controller id that no longer exists', () => {
     expect(listSection('Controller outages')).toEqual([
       ['Dock panel', '1', '3600'],
       ['Ground floor panel', '2', '2400'],
@@ -143,6 +160,17 @@ describe('the summary report', () => {
     expect(Math.floor(Number(outage?.[2]) / 600)).toBe(1);
   });
 
+  it('lists no day after the time of the report', async () => {
+    setClock('2026-07-07T12:00:00+01:00');
+    const operator = await signInOperator(server);
+
+    const file = await renderReport(operator.api, REQUEST);
+
+    expect(
+      listSection('Entries per day', readCsvRows(file)).map(([date]) => date),
+    ).toEqual(['2026-07-06', '2026-07-07']);
+  });
+
   it("covers only the requester's sites", async () => {
     const operator = await signInSiteOperator(server, ['warehouse']);
 
@@ -151,7 +179,7 @@ describe('the summary report', () => {
     expect(listSection('Totals', readCsvRows(file))).toEqual([
       ['Entries', '3', '1'],
       ['Denials', '1'],
-      ['Alarms', '1', '1'],
+      ['Alarms', '1', '1', '0'],
       ['Outages', '1', '3600'],
     ]);
   });
@@ -173,9 +201,29 @@ describe('the summary report', () => {
 
     expect(pages).toEqual([
       expect.stringMatching(
-        /Office hours.+Entries\s8\s.+After hours\s4\s.+Denials\s3\s.+Door forced open 4 1 2 min 0 s 10 min 0 s.+Dock panel 1 1 h 0 min/s,
+        /Entries\s8\s.+After hours\s4\s.+Denials\s3\s.+Door forced open 4 1 2 min 0 s 10 min 0 s.+Dock panel 1 1 h 0 min/s,
       ),
     ]);
+    expect(pages[0]).toContain('Mon–Fri 08:00–18:00');
+  });
+
+  it('counts all 25 hours of the day on which the clocks go back', async () => {
+    const entryTimes = ['25T22:59:59', '25T23:00', '26T00:30', '26T01:30', '26T23:59:59', '27T00:00'];
+    await server.context.events.ingest([
+      ...entryTimes.map((time): NewEvent => ({type: 'AccessGranted', sourceId: 'd12', time: new Date(`2025-10-${time}Z`)})),
+      {type: 'ControllerOffline', sourceId: 'c1', time: new Date('2025-10-25')},
+      {type: 'ControllerOnline', sourceId: 'c1', time: new Date('2025-10-28')},
+    ]);
+    const operator = await signInOperator(server);
+
+    const file = await renderReport(operator.api, {type: 'summary', from: '2025-10-26', to: '2025-10-26'});
+
+    expect(listSection('Totals', readCsvRows(file))).toEqual(
+      expect.arrayContaining([
+        ['Entries', '4', '4'],
+        ['Outages', '1', String(25 * 3600)],
+      ]),
+    );
   });
 
   it('keeps a year without events on one page', async () => {

@@ -21,6 +21,7 @@ const MAX_STEP_COUNT = 4;
 const MAX_BAR_WIDTH = 44;
 const LABEL_HEIGHT = 12;
 const DATE_LABEL_WIDTH = 52;
+const VALUE_LABEL_GAP = 4;
 const VALUE_STYLE = {...TEXT_STYLES.label, size: 6};
 
 /** Returns the gridline values from 0 to at least `maxValue`, in steps of 1, 2 or 5 times a power of ten. */
@@ -43,7 +44,7 @@ export function drawEntryChart(
   drawFittedLine(pdf, text.activity.sections.days, SECTION_STYLE, box);
   drawLegend(pdf, text, box);
 
-  const maxCount = Math.max(...days.map(day => day.entryCount));
+  const maxCount = Math.max(0, ...days.map(day => day.entryCount));
   const axisValues = listAxisValues(maxCount);
   const axisMax = Math.max(...axisValues);
   const formatCount = (count: number) => count.toLocaleString(text.locale);
@@ -70,7 +71,7 @@ export function drawEntryChart(
   const slotWidth = plotWidth / days.length;
   const barWidth = Math.min(slotWidth * 0.72, MAX_BAR_WIDTH);
   const hasValueLabels =
-    createTextMeasurer(pdf, VALUE_STYLE)(formatCount(maxCount)) < slotWidth - 1;
+    createTextMeasurer(pdf, VALUE_STYLE)(formatCount(maxCount)) < slotWidth - VALUE_LABEL_GAP;
   // Whole weeks apart, so that all labels have the same weekday.
   const labelInterval =
     slotWidth >= DATE_LABEL_WIDTH
@@ -86,13 +87,13 @@ export function drawEntryChart(
     });
     const barLeft = center - barWidth / 2;
     const top = getTop(entryCount);
-    const divide = getTop(entryCount - afterHoursCount);
-    if (top < divide) {
-      pdf.rect(barLeft, top, barWidth, divide - top).fill(AFTER_HOURS_COLOR);
+    const workingHoursTop = getTop(entryCount - afterHoursCount);
+    if (top < workingHoursTop) {
+      pdf.rect(barLeft, top, barWidth, workingHoursTop - top).fill(AFTER_HOURS_COLOR);
     }
-    if (divide < baseline) {
+    if (workingHoursTop < baseline) {
       pdf
-        .rect(barLeft, divide, barWidth, baseline - divide)
+        .rect(barLeft, workingHoursTop, barWidth, baseline - workingHoursTop)
         .fill(WORKING_HOURS_COLOR);
     }
     if (hasValueLabels) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import type {ClientBase} from 'pg';
+import {convertToLocalTime} from '../../common/localTime.js';
 import type {RowFilter} from '../rowRepository.js';
 import {
   countDenials,
@@ -24,7 +25,9 @@ export async function readActivityFigures(
   const outages = await measureOutages(client, filter, now);
 
   const countsByDate = new Map(entryRows.map(row => [row.date, row]));
-  const days = listDates(filter).map(date => ({
+  const today = convertToLocalTime(now, filter.timeZone).date;
+  const elapsedDates = listDates(filter).filter(date => date <= today);
+  const days = elapsedDates.map(date => ({
     date,
     entryCount: countsByDate.get(date)?.entryCount ?? 0,
     afterHoursCount: countsByDate.get(date)?.afterHoursCount ?? 0,

@@ -34,7 +34,7 @@ export function listTiles(
       label: labels.entries,
       value: formatCount(entryCount),
       note: notes.formatDailyMean(
-        formatCount(Math.round(entryCount / days.length)),
+        formatCount(Math.round(entryCount / Math.max(days.length, 1))),
       ),
     },
     {
@@ -100,13 +100,14 @@ export function createTables(figures: ActivityFigures, text: ReportText) {
     ),
     alarms: createTable(
       sections.alarms,
-      [pageColumns.unacknowledged, pageColumns.median, pageColumns.longest],
+      [pageColumns.unacknowledged, pageColumns.median, pageColumns.longest, pageColumns.muted],
       figures.alarms.map(alarm => [
         text.eventTypes[alarm.type],
         formatCount(alarm.alarmCount),
         formatCount(alarm.unacknowledgedCount),
         formatDuration(alarm.medianSeconds),
         formatDuration(alarm.longestSeconds),
+        formatCount(alarm.mutedCount),
       ]),
     ),
     outages: createTable(

@@ -1,9 +1,11 @@
 import type {Writable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {drawFooter, drawHeading} from '../rendering/pdfHeading.js';
-import {MARGIN, PAGE_HEIGHT, TABLE_WIDTH} from '../rendering/pdfStyle.js';
+import {wrapAndTruncateText} from '../rendering/pdfLayout.js';
+import {applyTextStyle, createTextMeasurer, drawLine, MARGIN, PAGE_HEIGHT, TABLE_WIDTH, TEXT_STYLES, type Pdf} from '../rendering/pdfStyle.js';
 import {createPdf} from '../rendering/pdfWriter.js';
 import type {ReportDocument} from '../rendering/reportDocument.js';
+import type {ReportSummaryField} from '../summary.js';
 import {drawEntryChart} from './chart.js';
 import type {ActivityFigures} from './figures.js';
 import {createTables, listTiles} from './pageContent.js';
@@ -13,13 +15,17 @@ const TILE_HEIGHT = 57;
 const TILE_GAP = 8;
 const ROW_GAP = 16;
 const COLUMN_GAP = 24;
-const SIDE_WIDTH = 208;
+const SIDE_WIDTH = 184;
+const DENIAL_WIDTH = 150;
+const MAX_NOTE_LINE_COUNT = 6;
+const NOTE_LINE_HEIGHT = 10;
 const CONTENT_BOTTOM = PAGE_HEIGHT - MARGIN - 8;
 
-/** Writes the summary as one page. The chart and the tables share the height that the heading leaves. */
+/** Writes the summary as one page. The chart and the tables share the height that the heading and the notes leave. */
 export async function writeActivityPage(
   document: ReportDocument,
   figures: ActivityFigures,
+  notes: ReportSummaryField[],
   output: Writable,
 ): Promise<void> {
   const {text} = document;
@@ -37,12 +43,11 @@ export async function writeActivityPage(
   );
 
   const top = tileTop + TILE_HEIGHT + ROW_GAP;
-  const height = (CONTENT_BOTTOM - top - ROW_GAP) / 2;
+  const height = (drawNotes(pdf, notes) - top - ROW_GAP) / 2;
   const upperRow = {top, height};
   const lowerRow = {top: top + height + ROW_GAP, height};
   const mainWidth = TABLE_WIDTH - SIDE_WIDTH - COLUMN_GAP;
   const sideColumn = {left: MARGIN + mainWidth + COLUMN_GAP, width: SIDE_WIDTH};
-  const denialWidth = mainWidth / 3;
   const tables = createTables(figures, text);
 
   drawEntryChart(pdf, figures.days, text, {
@@ -54,15 +59,31 @@ export async function writeActivityPage(
   drawTable(pdf, tables.denials, {
     ...lowerRow,
     left: MARGIN,
-    width: denialWidth,
+    width: DENIAL_WIDTH,
   });
   drawTable(pdf, tables.alarms, {
     ...lowerRow,
-    left: MARGIN + denialWidth + COLUMN_GAP,
-    width: mainWidth - denialWidth - COLUMN_GAP,
+    left: MARGIN + DENIAL_WIDTH + COLUMN_GAP,
+    width: mainWidth - DENIAL_WIDTH - COLUMN_GAP,
   });
   drawTable(pdf, tables.outages, {...lowerRow, ...sideColumn});
   drawFooter(pdf, document, 1, 1);
   pdf.end();
   await pipeline(pdf, output);
+}
+
+/** Draws `notes` as one paragraph above the footer, and returns its top. */
+function drawNotes(pdf: Pdf, notes: ReportSummaryField[]): number {
+  const lines = wrapAndTruncateText(
+    notes.map(({label, value}) => `${label}: ${value}`).join(' · '),
+    TABLE_WIDTH,
+    MAX_NOTE_LINE_COUNT,
+    createTextMeasurer(pdf, TEXT_STYLES.label),
+  );
+  const top = CONTENT_BOTTOM - lines.length * NOTE_LINE_HEIGHT;
+  applyTextStyle(pdf, TEXT_STYLES.label);
+  lines.forEach((line, index) =>
+    drawLine(pdf, line, MARGIN, top + index * NOTE_LINE_HEIGHT),
+  );
+  return top;
 }

@@ -1,7 +1,7 @@
 import type {DenialReason} from '../../access/decideAccess.js';
 import type {Queryable} from '../../db/pool.js';
 import {createSiteCondition} from '../../db/siteCondition.js';
-import {MIN_ALARM_PRIORITY, type EventType} from '../../events/eventTypes.js';
+import {CONNECTION_EVENT_TYPES, eventTypeSchema, isAlarmType, MIN_ALARM_PRIORITY, type EventType} from '../../events/eventTypes.js';
 import {getTimeBounds, type RowFilter} from '../rowRepository.js';
 import {
   formatClosedRanges,
@@ -14,6 +14,8 @@ export type EntryCounts = {entryCount: number; afterHoursCount: number};
 export type AlarmFigures = {
   alarmCount: number;
   unacknowledgedCount: number;
+  /** The events that raised no alarm because of a mute. `alarmCount` excludes them. */
+  mutedCount: number;
   /** The times to acknowledge. Null when no alarm is acknowledged. */
   medianSeconds: number | null;
   longestSeconds: number | null;
@@ -28,7 +30,7 @@ function listParameters(filter: RowFilter): unknown[] {
 }
 
 /**
- * Returns a row per local date, with a null `doorName`, and a row per door, with a null `date`.
+ * Returns a row per local date, with a null `doorName`, and a row per door under its current name, with a null `date`.
  * An event of a site that `siteHours` lacks is judged by the default working hours.
  */
 export async function countEntries(
@@ -43,14 +45,14 @@ export async function countEntries(
        SELECT site_id, scheduled - closed AS ranges
        FROM unnest($5::text[], $6::tsmultirange[], $7::tsmultirange[]) AS hours (site_id, scheduled, closed)
      ), entries AS (
-       SELECT source_id, source_name, (time AT TIME ZONE $4)::date AS date,
+       SELECT source_id, (time AT TIME ZONE $4)::date AS date,
          (time AT TIME ZONE $4) <@ coalesce(ranges, $8::tsmultirange) AS is_working_time
        FROM events LEFT JOIN working_hours USING (site_id)
        WHERE source_type = 'door' AND type = 'AccessGranted' AND ${PERIOD_CONDITION}
      )
-     SELECT date, source_name AS "doorName", count(*)::integer AS "entryCount",
+     SELECT date, count(*)::integer AS "entryCount", (SELECT name FROM access_points WHERE id = source_id) AS "doorName",
        count(*) FILTER (WHERE NOT is_working_time)::integer AS "afterHoursCount"
-     FROM entries GROUP BY GROUPING SETS ((date), (source_id, source_name))
+     FROM entries GROUP BY GROUPING SETS (date, source_id)
      ORDER BY "afterHoursCount" DESC, "doorName"`,
     [
       ...listParameters(filter),
@@ -82,16 +84,18 @@ export async function countDenials(database: Queryable, filter: RowFilter) {
 export async function measureAlarms(database: Queryable, filter: RowFilter) {
   // A controller whose clock is ahead can date an alarm after its acknowledgement.
   const {rows} = await database.query<AlarmFigures & {type: EventType | null}>(
-    `SELECT type, count(*)::integer AS "alarmCount",
-       count(*) FILTER (WHERE seconds IS NULL)::integer AS "unacknowledgedCount",
+    `SELECT type, count(*) FILTER (WHERE NOT is_muted)::integer AS "alarmCount",
+       count(*) FILTER (WHERE NOT is_muted AND seconds IS NULL)::integer AS "unacknowledgedCount",
+       count(*) FILTER (WHERE is_muted)::integer AS "mutedCount",
        round(percentile_cont(0.5) WITHIN GROUP (ORDER BY seconds)) AS "medianSeconds",
        round(max(seconds)) AS "longestSeconds"
      FROM (
-       SELECT type, date_part('epoch', acknowledged_at - least(time, acknowledged_at)) AS seconds
-       FROM events WHERE priority >= ${MIN_ALARM_PRIORITY} AND ${PERIOD_CONDITION}
+       SELECT type, priority < ${MIN_ALARM_PRIORITY} AS is_muted,
+         date_part('epoch', acknowledged_at - least(time, acknowledged_at)) AS seconds
+       FROM events WHERE type = ANY($4) AND ${PERIOD_CONDITION}
      ) AS alarms
-     GROUP BY ROLLUP (type) ORDER BY "alarmCount" DESC, type`,
-    listParameters(filter),
+     GROUP BY ROLLUP (type) ORDER BY count(*) DESC, type`,
+    [...listParameters(filter), eventTypeSchema.options.filter(isAlarmType)],
   );
   return rows;
 }
@@ -99,7 +103,7 @@ export async function measureAlarms(database: Queryable, filter: RowFilter) {
 /**
  * Longest first. An outage lasts from a ControllerOffline until the controller returns or is removed, and
  * counts with its part within the period and before `now`. Repeated events, such as those of a controller
- * that serves several sites, are one outage.
+ * that serves several sites, are one outage. An outage has no end event, and is omitted, if the controller's id changed meanwhile.
  */
 export async function measureOutages(
   database: Queryable,
@@ -112,16 +116,17 @@ export async function measureOutages(
        SELECT id, source_id, source_name, time, type = 'ControllerOffline' AS is_offline,
          lag(type = 'ControllerOffline', 1, false) OVER (PARTITION BY source_id ORDER BY time, id) AS was_offline
        FROM events
-       WHERE type IN ('ControllerOffline', 'ControllerOnline', 'ControllerRemoved')
-         AND time < $2 AND ${createSiteCondition('site_id', '$3')}
+       WHERE type IN ${CONNECTION_EVENT_TYPES}
+         AND (type <> 'ControllerOffline' OR ${createSiteCondition('site_id', '$3')})
      ), spans AS (
        SELECT source_id, source_name, time, is_offline,
-         lead(time, 1, $2) OVER (PARTITION BY source_id ORDER BY time, id) AS end_time
+         lead(time) OVER (PARTITION BY source_id ORDER BY time, id) AS end_time
        FROM states WHERE is_offline <> was_offline
      )
      SELECT (array_agg(source_name ORDER BY time DESC))[1] AS "controllerName", count(*)::integer AS "outageCount",
-       round(date_part('epoch', sum(end_time - greatest(time, $1)))) AS "offlineSeconds"
-     FROM spans WHERE is_offline AND end_time > $1
+       round(date_part('epoch', sum(least(end_time, $2) - greatest(time, $1)))) AS "offlineSeconds"
+     FROM spans WHERE is_offline AND time < $2 AND least(end_time, $2) > $1
+       AND (end_time IS NOT NULL OR source_id IN (SELECT id FROM controllers WHERE NOT is_removed))
      GROUP BY source_id ORDER BY "offlineSeconds" DESC, "controllerName"`,
     [start, end < now ? end : now, filter.siteIds],
   );

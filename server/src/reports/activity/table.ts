@@ -9,6 +9,7 @@ const FIGURE_NAMES = [
   'unacknowledgedCount',
   'medianSeconds',
   'longestSeconds',
+  'mutedCount',
   'offlineSeconds',
 ] as const;
 

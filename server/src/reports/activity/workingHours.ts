@@ -1,13 +1,13 @@
 import {DateTime} from 'luxon';
 import {hasSiteAccess, type SiteScope} from '../../authorization/siteAccess.js';
+import type {Period} from '../../history/coveredPeriod.js';
 import type {Installation} from '../../installation/definition.js';
 import {findSchedule} from '../../schedules/catalog.js';
 import {isExemptFromClosures, type Closure} from '../../schedules/closures.js';
-import {WEEKDAYS, type Schedule} from '../../schedules/schedule.js';
+import {WEEKDAYS, type Schedule, type ScheduleInterval} from '../../schedules/schedule.js';
+import {addDays} from '../../sharedRules/reportPeriods.js';
 
-export const DEFAULT_WORKING_HOURS = {start: '07:00', end: '19:00'};
-
-type Period = {from: string; to: string};
+export const DEFAULT_INTERVALS: ScheduleInterval[] = [{days: WEEKDAYS.slice(0, 5), start: '07:00', end: '19:00'}];
 
 export type SiteHours = {
   siteId: string;
@@ -52,9 +52,7 @@ export function formatWorkingRanges(
   schedule: Schedule | undefined,
   {from, to}: Period,
 ): string {
-  const intervals = schedule?.intervals ?? [
-    {days: WEEKDAYS.slice(0, 5), ...DEFAULT_WORKING_HOURS},
-  ];
+  const intervals = schedule?.intervals ?? DEFAULT_INTERVALS;
   // An interval of the day before `from` can end after midnight.
   const ranges = listDates({from: addDays(from, -1), to}).flatMap(date => {
     const weekday = WEEKDAYS[DateTime.fromISO(date, {zone: 'utc'}).weekday - 1];
@@ -74,10 +72,4 @@ export function formatClosedRanges(closures: Closure[]): string {
     ({firstDate, lastDate}) => `[${firstDate} 00:00,${lastDate} 24:00)`,
   );
   return `{${ranges.join()}}`;
-}
-
-function addDays(date: string, dayCount: number): string {
-  return DateTime.fromISO(date, {zone: 'utc'})
-    .plus({days: dayCount})
-    .toFormat('yyyy-MM-dd');
 }

@@ -1,11 +1,12 @@
 import {Readable, type Writable} from 'node:stream';
 import type {ClientBase} from 'pg';
+import {describeHours} from '../contents/scheduleHours.js';
 import type {RenderTask} from '../rendering/reportDocument.js';
 import {WRITER_LOADERS} from '../rendering/writers.js';
 import {TEXT_BY_LANGUAGE, type ReportText} from '../text/index.js';
 import {readActivityFigures} from './figures.js';
 import {createActivityTable} from './table.js';
-import {DEFAULT_WORKING_HOURS, type SiteHours} from './workingHours.js';
+import {DEFAULT_INTERVALS, type SiteHours} from './workingHours.js';
 
 /** Writes the `summary` report, and resolves with the row count of its table. */
 export async function writeActivityReport(
@@ -21,12 +22,19 @@ export async function writeActivityReport(
     new Date(time),
   );
   const {columns, rows} = createActivityTable(figures, text);
-  const hoursField = {
-    label: text.activity.workingHours,
-    value: describeWorkingHours(siteHours, text),
-  };
+  const notes = [
+    text.activity.countedSwipes,
+    {
+      label: text.activity.columns.mutedCount,
+      value: figures.totals.alarms.mutedCount.toLocaleString(text.locale),
+    },
+    {
+      label: text.activity.workingHours,
+      value: describeWorkingHours(siteHours, text),
+    },
+  ];
   const document = {
-    summary: {...summary, fields: [...summary.fields, hoursField]},
+    summary,
     text,
     timeZone: filter.timeZone,
     columns,
@@ -34,10 +42,11 @@ export async function writeActivityReport(
   };
   if (format === 'pdf') {
     const {writeActivityPage} = await import('./pageWriter.js');
-    await writeActivityPage(document, figures, output);
+    await writeActivityPage(document, figures, notes, output);
   } else {
     const writeReport = await WRITER_LOADERS[format]();
-    await writeReport(document, output);
+    const fields = [...summary.fields, ...notes];
+    await writeReport({...document, summary: {...summary, fields}}, output);
   }
   return rows.length;
 }
@@ -47,12 +56,12 @@ function describeWorkingHours(
   siteHours: SiteHours[],
   text: ReportText,
 ): string {
-  const {start, end} = DEFAULT_WORKING_HOURS;
-  const defaultName = `${text.activity.mondayToFriday} ${start}–${end}`;
-  const names = siteHours.map(({schedule}) => schedule?.name ?? defaultName);
-  return new Set(names).size > 1
+  const descriptions = siteHours.map(({schedule}) =>
+    describeHours(schedule?.intervals ?? DEFAULT_INTERVALS, text.hours),
+  );
+  return new Set(descriptions).size > 1
     ? siteHours
-        .map(({siteName}, index) => `${siteName}: ${names[index]}`)
+        .map(({siteName}, index) => `${siteName}: ${descriptions[index]}`)
         .join(', ')
-    : (names[0] ?? defaultName);
+    : (descriptions[0] ?? describeHours(DEFAULT_INTERVALS, text.hours));
 }

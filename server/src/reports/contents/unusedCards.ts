@@ -36,7 +36,7 @@ export const unusedCards: ReportContent<UnusedCardRow> = {
       ) END AS time OFFSET 0
     ) AS last_use
     WHERE started_at < $2 AND ended_at >= $2 AND state = 'active'
-      AND (expires_on IS NULL OR expires_on >= ($1 AT TIME ZONE $3)::date)
+      AND (expires_on IS NULL OR expires_on >= ($2 AT TIME ZONE $3)::date - 1)
       AND (valid_from IS NULL OR valid_from < ($2 AT TIME ZONE $3)::date)
       AND (last_used_at IS NULL OR last_used_at < $1 OR last_used_at >= $2)
       AND NOT EXISTS (

@@ -37,7 +37,7 @@ export const en = {
   activity: {
     attachmentNote: 'The summary is attached.',
     workingHours: 'Working hours',
-    mondayToFriday: 'Mon–Fri',
+    countedSwipes: {label: 'Entries and denials', value: 'At doors, not elevators'},
     none: 'None in this period',
     formatOverflow: (rowCount: number) =>
       `And ${rowCount} more, listed in the CSV and XLSX files`,
@@ -64,12 +64,14 @@ export const en = {
       unacknowledgedCount: 'Not acknowledged',
       medianSeconds: 'Median time to acknowledge (s)',
       longestSeconds: 'Longest time to acknowledge (s)',
+      mutedCount: 'Muted, not counted as alarms',
       offlineSeconds: 'Time offline (s)',
     },
     pageColumns: {
       unacknowledged: 'Open',
       median: 'Median',
       longest: 'Longest',
+      muted: 'Muted',
       offline: 'Offline',
     },
     notes: {

@@ -39,7 +39,7 @@ export const es: typeof en = {
   activity: {
     attachmentNote: 'El resumen va adjunto.',
     workingHours: 'Horario laboral',
-    mondayToFriday: 'lun–vie',
+    countedSwipes: {label: 'Entradas y denegaciones', value: 'En puertas, sin ascensores'},
     none: 'Nada en este periodo',
     formatOverflow: rowCount => `Y ${rowCount} más, en los archivos CSV y XLSX`,
     totals: {
@@ -65,12 +65,14 @@ export const es: typeof en = {
       unacknowledgedCount: 'Sin confirmar',
       medianSeconds: 'Mediana del tiempo de confirmación (s)',
       longestSeconds: 'Tiempo máximo de confirmación (s)',
+      mutedCount: 'Silenciadas, no contadas como alarmas',
       offlineSeconds: 'Tiempo sin conexión (s)',
     },
     pageColumns: {
       unacknowledged: 'Abiertas',
       median: 'Mediana',
       longest: 'Máximo',
+      muted: 'Silenciadas',
       offline: 'Sin conexión',
     },
     notes: {

@@ -39,7 +39,7 @@ export const fr: typeof en = {
   activity: {
     attachmentNote: 'La synthèse est en pièce jointe.',
     workingHours: 'Heures ouvrées',
-    mondayToFriday: 'lun.–ven.',
+    countedSwipes: {label: 'Entrées et refus', value: 'Aux portes, hors ascenseurs'},
     none: 'Rien sur cette période',
     formatOverflow: rowCount =>
       `Et ${rowCount} de plus, dans les fichiers CSV et XLSX`,
@@ -66,12 +66,14 @@ export const fr: typeof en = {
       unacknowledgedCount: 'Non acquittées',
       medianSeconds: 'Délai d’acquittement médian (s)',
       longestSeconds: 'Délai d’acquittement maximal (s)',
+      mutedCount: 'En sourdine, non comptés comme alarmes',
       offlineSeconds: 'Durée hors ligne (s)',
     },
     pageColumns: {
       unacknowledged: 'En attente',
       median: 'Médiane',
       longest: 'Maximum',
+      muted: 'Sourdine',
       offline: 'Hors ligne',
     },
     notes: {
