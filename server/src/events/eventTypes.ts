@@ -58,7 +58,8 @@ export const MIN_ALARM_PRIORITY = 2;
 export const MUTED_PRIORITY = 1;
 
 /** The SQL list of the types that start or end a controller's outage. */
-export const CONNECTION_EVENT_TYPES = "('ControllerOffline', 'ControllerOnline', 'ControllerRemoved')";
+export const CONNECTION_EVENT_TYPES =
+  "('ControllerOffline', 'ControllerOnline', 'ControllerRemoved')";
 
 export type EventType = keyof typeof PRIORITY_BY_EVENT_TYPE;
 

@@ -119,15 +119,25 @@ describe('event retention', () => {
 
   it("keeps a controller's last connection event, which ends the outage of an open alarm", async () => {
     const {server, applyRetention} = await startFixture();
-    const storeConnectionEvent = (type: 'ControllerOffline' | 'ControllerOnline', date: string) =>
-      storeEvent(server, {type, sourceId: 'c1', time: new Date(date)});
+    const storeConnectionEvent = (
+      type: 'ControllerOffline' | 'ControllerOnline',
+      date: string,
+    ) => storeEvent(server, {type, sourceId: 'c1', time: new Date(date)});
     await storeConnectionEvent('ControllerOnline', '2026-05-01');
-    const openAlarm = await storeConnectionEvent('ControllerOffline', '2026-05-02');
-    const lastEvent = await storeConnectionEvent('ControllerOnline', '2026-05-03');
+    const openAlarm = await storeConnectionEvent(
+      'ControllerOffline',
+      '2026-05-02',
+    );
+    const lastEvent = await storeConnectionEvent(
+      'ControllerOnline',
+      '2026-05-03',
+    );
 
     await applyRetention();
 
-    const {rows} = await server.context.database.query('SELECT id FROM events ORDER BY time');
+    const {rows} = await server.context.database.query(
+      'SELECT id FROM events ORDER BY time',
+    );
     expect(listIds(rows)).toEqual([openAlarm.id, lastEvent.id]);
   });
 

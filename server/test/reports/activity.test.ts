@@ -75,6 +75,7 @@ beforeAll(async () => {
       createEvent('DoorForced', time),
     ),
     createEvent('DoorHeldOpen', '10T11:00'),
+    createEvent('FireAlarm', '10T12:00', 'c1'),
     createEvent('ControllerOffline', '05T22:00', 'c1'),
     createEvent('ControllerOnline', '06T00:30', 'c1'),
     createEvent('ControllerOffline', '07T10:00', 'c1'),
@@ -129,6 +130,17 @@ describe('the summary report', () => {
       '120',
       '600',
       '0',
+    ]);
+  });
+
+  it('lists critical alarms before more frequent high ones', () => {
+    expect(
+      listSection('Alarms and time to acknowledge').map(([name]) => name),
+    ).toEqual([
+      'Door forced open',
+      'Fire alarm',
+      'Controller offline',
+      'Door held open',
     ]);
   });
 
@@ -208,15 +220,30 @@ describe('the summary report', () => {
   });
 
   it('counts all 25 hours of the day on which the clocks go back', async () => {
-    const entryTimes = ['25T22:59:59', '25T23:00', '26T00:30', '26T01:30', '26T23:59:59', '27T00:00'];
+    const entryTimes = [
+      '25T22:59:59',
+      '25T23:00',
+      '26T00:30',
+      '26T01:30',
+      '26T23:59:59',
+      '27T00:00',
+    ];
     await server.context.events.ingest([
-      ...entryTimes.map((time): NewEvent => ({type: 'AccessGranted', sourceId: 'd12', time: new Date(`2025-10-${time}Z`)})),
+      ...entryTimes.map((time): NewEvent => ({
+        type: 'AccessGranted',
+        sourceId: 'd12',
+        time: new Date(`2025-10-${time}Z`),
+      })),
       {type: 'ControllerOffline', sourceId: 'c1', time: new Date('2025-10-25')},
       {type: 'ControllerOnline', sourceId: 'c1', time: new Date('2025-10-28')},
     ]);
     const operator = await signInOperator(server);
 
-    const file = await renderReport(operator.api, {type: 'summary', from: '2025-10-26', to: '2025-10-26'});
+    const file = await renderReport(operator.api, {
+      type: 'summary',
+      from: '2025-10-26',
+      to: '2025-10-26',
+    });
 
     expect(listSection('Totals', readCsvRows(file))).toEqual(
       expect.arrayContaining([

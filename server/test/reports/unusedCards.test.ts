@@ -100,7 +100,10 @@ describe('the unused cards of July', () => {
   it('claims no day before the history of the cards', async () => {
     const {api} = await signInOperator(server);
 
-    const {body} = await postReportJob(api, {type: 'unusedCards', from: '2026-01-01'});
+    const {body} = await postReportJob(api, {
+      type: 'unusedCards',
+      from: '2026-01-01',
+    });
 
     expect(body.from).toBe('2026-01-15');
   });

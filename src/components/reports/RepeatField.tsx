@@ -9,6 +9,8 @@ import {
 import {useFormatter} from '../../i18n/useFormatter';
 import {Field, SegmentedControl} from '../common';
 
+const OPTIONS = ['once', ...REPORT_FREQUENCIES] as const;
+
 type Props = {
   /** Null sends the report once. */
   value: ReportFrequency | null;
@@ -31,15 +33,12 @@ export function RepeatField({value, onChange}: Props) {
 
   return (
     <Field label={label} hint={value ? describeRuns(value) : undefined}>
-      <SegmentedControl<ReportFrequency | 'once'>
+      <SegmentedControl
         label={label}
-        options={[
-          {value: 'once', label: t('reports.schedules.once')},
-          ...REPORT_FREQUENCIES.map(frequency => ({
-            value: frequency,
-            label: t(`reports.frequencies.${frequency}`),
-          })),
-        ]}
+        options={OPTIONS.map(option => ({
+          value: option,
+          label: t(`reports.schedules.options.${option}`),
+        }))}
         value={value ?? 'once'}
         onChange={option => onChange(option === 'once' ? null : option)}
       />

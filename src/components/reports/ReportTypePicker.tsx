@@ -60,7 +60,7 @@ export function ReportTypePicker({types, value, onChange}: Props) {
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   option: {
-    flexBasis: '30%',
+    flexBasis: '40%',
     minWidth: 136,
     flexGrow: 1,
     gap: spacing.sm,

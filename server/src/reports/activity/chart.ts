@@ -71,7 +71,8 @@ export function drawEntryChart(
   const slotWidth = plotWidth / days.length;
   const barWidth = Math.min(slotWidth * 0.72, MAX_BAR_WIDTH);
   const hasValueLabels =
-    createTextMeasurer(pdf, VALUE_STYLE)(formatCount(maxCount)) < slotWidth - VALUE_LABEL_GAP;
+    createTextMeasurer(pdf, VALUE_STYLE)(formatCount(maxCount)) <
+    slotWidth - VALUE_LABEL_GAP;
   // Whole weeks apart, so that all labels have the same weekday.
   const labelInterval =
     slotWidth >= DATE_LABEL_WIDTH
@@ -89,7 +90,9 @@ export function drawEntryChart(
     const top = getTop(entryCount);
     const workingHoursTop = getTop(entryCount - afterHoursCount);
     if (top < workingHoursTop) {
-      pdf.rect(barLeft, top, barWidth, workingHoursTop - top).fill(AFTER_HOURS_COLOR);
+      pdf
+        .rect(barLeft, top, barWidth, workingHoursTop - top)
+        .fill(AFTER_HOURS_COLOR);
     }
     if (workingHoursTop < baseline) {
       pdf

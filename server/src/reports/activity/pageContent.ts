@@ -100,7 +100,12 @@ export function createTables(figures: ActivityFigures, text: ReportText) {
     ),
     alarms: createTable(
       sections.alarms,
-      [pageColumns.unacknowledged, pageColumns.median, pageColumns.longest, pageColumns.muted],
+      [
+        pageColumns.unacknowledged,
+        pageColumns.median,
+        pageColumns.longest,
+        pageColumns.muted,
+      ],
       figures.alarms.map(alarm => [
         text.eventTypes[alarm.type],
         formatCount(alarm.alarmCount),

@@ -2,7 +2,16 @@ import type {Writable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {drawFooter, drawHeading} from '../rendering/pdfHeading.js';
 import {wrapAndTruncateText} from '../rendering/pdfLayout.js';
-import {applyTextStyle, createTextMeasurer, drawLine, MARGIN, PAGE_HEIGHT, TABLE_WIDTH, TEXT_STYLES, type Pdf} from '../rendering/pdfStyle.js';
+import {
+  applyTextStyle,
+  createTextMeasurer,
+  drawLine,
+  MARGIN,
+  PAGE_HEIGHT,
+  TABLE_WIDTH,
+  TEXT_STYLES,
+  type Pdf,
+} from '../rendering/pdfStyle.js';
 import {createPdf} from '../rendering/pdfWriter.js';
 import type {ReportDocument} from '../rendering/reportDocument.js';
 import type {ReportSummaryField} from '../summary.js';

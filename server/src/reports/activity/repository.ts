@@ -1,7 +1,13 @@
 import type {DenialReason} from '../../access/decideAccess.js';
 import type {Queryable} from '../../db/pool.js';
 import {createSiteCondition} from '../../db/siteCondition.js';
-import {CONNECTION_EVENT_TYPES, eventTypeSchema, isAlarmType, MIN_ALARM_PRIORITY, type EventType} from '../../events/eventTypes.js';
+import {
+  CONNECTION_EVENT_TYPES,
+  eventTypeSchema,
+  isAlarmType,
+  MIN_ALARM_PRIORITY,
+  type EventType,
+} from '../../events/eventTypes.js';
 import {getTimeBounds, type RowFilter} from '../rowRepository.js';
 import {
   formatClosedRanges,
@@ -80,7 +86,7 @@ export async function countDenials(database: Queryable, filter: RowFilter) {
   return rows;
 }
 
-/** Most frequent first. The row with a null `type` covers all alarms. */
+/** Critical first, so that a full page omits no fire alarm for a frequent lesser one. The row with a null `type` covers all alarms. */
 export async function measureAlarms(database: Queryable, filter: RowFilter) {
   // A controller whose clock is ahead can date an alarm after its acknowledgement.
   const {rows} = await database.query<AlarmFigures & {type: EventType | null}>(
@@ -90,11 +96,11 @@ export async function measureAlarms(database: Queryable, filter: RowFilter) {
        round(percentile_cont(0.5) WITHIN GROUP (ORDER BY seconds)) AS "medianSeconds",
        round(max(seconds)) AS "longestSeconds"
      FROM (
-       SELECT type, priority < ${MIN_ALARM_PRIORITY} AS is_muted,
+       SELECT type, priority, priority < ${MIN_ALARM_PRIORITY} AS is_muted,
          date_part('epoch', acknowledged_at - least(time, acknowledged_at)) AS seconds
        FROM events WHERE type = ANY($4) AND ${PERIOD_CONDITION}
      ) AS alarms
-     GROUP BY ROLLUP (type) ORDER BY count(*) DESC, type`,
+     GROUP BY ROLLUP (type) ORDER BY max(priority) DESC, count(*) DESC, type`,
     [...listParameters(filter), eventTypeSchema.options.filter(isAlarmType)],
   );
   return rows;

@@ -4,10 +4,16 @@ import type {Period} from '../../history/coveredPeriod.js';
 import type {Installation} from '../../installation/definition.js';
 import {findSchedule} from '../../schedules/catalog.js';
 import {isExemptFromClosures, type Closure} from '../../schedules/closures.js';
-import {WEEKDAYS, type Schedule, type ScheduleInterval} from '../../schedules/schedule.js';
+import {
+  WEEKDAYS,
+  type Schedule,
+  type ScheduleInterval,
+} from '../../schedules/schedule.js';
 import {addDays} from '../../sharedRules/reportPeriods.js';
 
-export const DEFAULT_INTERVALS: ScheduleInterval[] = [{days: WEEKDAYS.slice(0, 5), start: '07:00', end: '19:00'}];
+export const DEFAULT_INTERVALS: ScheduleInterval[] = [
+  {days: WEEKDAYS.slice(0, 5), start: '07:00', end: '19:00'},
+];
 
 export type SiteHours = {
   siteId: string;

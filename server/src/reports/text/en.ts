@@ -37,7 +37,10 @@ export const en = {
   activity: {
     attachmentNote: 'The summary is attached.',
     workingHours: 'Working hours',
-    countedSwipes: {label: 'Entries and denials', value: 'At doors, not elevators'},
+    countedSwipes: {
+      label: 'Entries and denials',
+      value: 'At doors, not elevators',
+    },
     none: 'None in this period',
     formatOverflow: (rowCount: number) =>
       `And ${rowCount} more, listed in the CSV and XLSX files`,

@@ -39,7 +39,10 @@ export const es: typeof en = {
   activity: {
     attachmentNote: 'El resumen va adjunto.',
     workingHours: 'Horario laboral',
-    countedSwipes: {label: 'Entradas y denegaciones', value: 'En puertas, sin ascensores'},
+    countedSwipes: {
+      label: 'Entradas y denegaciones',
+      value: 'En puertas, sin ascensores',
+    },
     none: 'Nada en este periodo',
     formatOverflow: rowCount => `Y ${rowCount} más, en los archivos CSV y XLSX`,
     totals: {

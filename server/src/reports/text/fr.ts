@@ -39,7 +39,10 @@ export const fr: typeof en = {
   activity: {
     attachmentNote: 'La synthèse est en pièce jointe.',
     workingHours: 'Heures ouvrées',
-    countedSwipes: {label: 'Entrées et refus', value: 'Aux portes, hors ascenseurs'},
+    countedSwipes: {
+      label: 'Entrées et refus',
+      value: 'Aux portes, hors ascenseurs',
+    },
     none: 'Rien sur cette période',
     formatOverflow: rowCount =>
       `Et ${rowCount} de plus, dans les fichiers CSV et XLSX`,

@@ -40,7 +40,12 @@ export const reports = {
     title: 'Repeating reports',
     singularTitle: 'Repeating report',
     repeat: 'Repeat',
-    once: 'Once',
+    options: {
+      once: 'Once',
+      daily: 'Daily',
+      weekly: 'Weekly',
+      monthly: 'Monthly',
+    },
     create: 'Save repeating report',
     created: 'Repeating report saved',
     rules: {

@@ -40,7 +40,12 @@ export const reports = {
     title: 'Informes periódicos',
     singularTitle: 'Informe periódico',
     repeat: 'Repetición',
-    once: 'Una vez',
+    options: {
+      once: 'Una vez',
+      daily: 'Diario',
+      weekly: 'Semanal',
+      monthly: 'Mensual',
+    },
     create: 'Guardar informe periódico',
     created: 'Informe periódico guardado',
     rules: {

@@ -40,7 +40,12 @@ export const reports = {
     title: 'Rapports récurrents',
     singularTitle: 'Rapport récurrent',
     repeat: 'Répétition',
-    once: 'Une fois',
+    options: {
+      once: 'Une fois',
+      daily: 'Jour',
+      weekly: 'Semaine',
+      monthly: 'Mois',
+    },
     create: 'Enregistrer le rapport récurrent',
     created: 'Rapport récurrent enregistré',
     rules: {
