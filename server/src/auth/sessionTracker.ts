@@ -32,7 +32,9 @@ export function startSessionTracker(
   logger: Logger,
 ) {
   const timesBySessionId = new LRUCache<string, SessionTimes>({
-    max: MAX_SESSION_COUNT,
+    // `max` would allocate every slot at once.
+    maxSize: MAX_SESSION_COUNT,
+    sizeCalculation: () => 1,
   });
   const unsavedSessionIds = new Set<string>();
 

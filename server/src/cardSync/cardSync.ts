@@ -11,6 +11,7 @@ import {LANES, PRIORITIES_BY_LANE} from './priorities.js';
 import {insertReconciliation} from './reconciliationRepository.js';
 import {createStatusPublisher} from './statusPublisher.js';
 import {findQueuedPriorities} from './taskRepository.js';
+import {waitForRevocationCommit} from './transaction.js';
 
 /** Paces the retries of failed lanes, and finds the tasks that the command-line tool queued. */
 const CHECK_INTERVAL_MS = 1000;
@@ -22,7 +23,7 @@ const MAX_REVOCATION_WAIT_MS = 500;
 export type CardSync = {
   /** Call after a transaction that queued cards has committed. */
   processQueue: () => void;
-  /** Resolves when the revocations of the last `processQueue` have been sent. Work that can wait calls it first. */
+  /** Resolves when a running revocation has committed, and those of the last `processQueue` have been sent. Work that can wait calls it first. */
   waitForRevocations: () => Promise<unknown>;
   /** A controller receives nothing until it is reported online. */
   handleConnectionChange: (controllerId: string, isOnline: boolean) => void;
@@ -57,9 +58,14 @@ export function startCardSync(context: CardSyncContext): CardSync {
   const waitForIdleEventLoop = createBackgroundThrottle();
   let revocationEnd: Promise<unknown> = Promise.resolve();
 
+  async function waitForRevocations() {
+    await waitForRevocationCommit(database);
+    await revocationEnd;
+  }
+
   async function waitForBackgroundTurn() {
     await waitForIdleEventLoop();
-    await revocationEnd;
+    await waitForRevocations();
   }
 
   const workersById = new Map(
@@ -126,7 +132,7 @@ export function startCardSync(context: CardSyncContext): CardSync {
         setTimeout(MAX_REVOCATION_WAIT_MS, undefined, {ref: false}),
       ]);
     },
-    waitForRevocations: () => revocationEnd,
+    waitForRevocations,
     handleConnectionChange(controllerId, isOnline) {
       workersById.get(controllerId)?.setOnline(isOnline);
       dispatchJob.requestRun();

@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import pg from 'pg';
 import {ProblemError} from '../common/problem.js';
 import {acquireLock, runInLockedTransaction} from '../db/advisoryLocks.js';
@@ -11,6 +12,7 @@ import {
 const ROW_LOCK_TIMEOUT_MS = 50;
 const LOCK_NOT_AVAILABLE_CODE = '55P03';
 const MAX_BULK_ATTEMPT_COUNT = 10;
+const MAX_COMMIT_WAIT_MS = 200;
 
 /** The revocations that wait for a row of the running bulk transaction. */
 const waitingRevocationsByPool = new WeakMap<pg.Pool, Set<Promise<unknown>>>();
@@ -19,6 +21,13 @@ function getWaitingRevocations(database: pg.Pool): Set<Promise<unknown>> {
   const revocations = waitingRevocationsByPool.get(database) ?? new Set();
   waitingRevocationsByPool.set(database, revocations);
   return revocations;
+}
+
+const revocationCommitsByPool = new WeakMap<pg.Pool, Promise<unknown>>();
+
+/** Resolves when the transaction of the latest revocation ends, or MAX_COMMIT_WAIT_MS after its start. */
+export async function waitForRevocationCommit(database: pg.Pool) {
+  await revocationCommitsByPool.get(database);
 }
 
 /** Makes `runBulkCardTransaction` roll back and run its operation again. */
@@ -44,16 +53,26 @@ export async function runCardTransaction<Result>(
   operation: (transaction: Queryable) => Promise<Result>,
   {isRevocation = false} = {},
 ): Promise<Result> {
-  try {
-    return await runInLockedTransaction(
+  const commit = runInLockedTransaction(
+    database,
+    'cardWriter',
+    async transaction => {
+      await setLockTimeout(transaction, ROW_LOCK_TIMEOUT_MS);
+      await setChangeTime(transaction, new Date());
+      return operation(transaction);
+    },
+  );
+  if (isRevocation) {
+    revocationCommitsByPool.set(
       database,
-      'cardWriter',
-      async transaction => {
-        await setLockTimeout(transaction, ROW_LOCK_TIMEOUT_MS);
-        await setChangeTime(transaction, new Date());
-        return operation(transaction);
-      },
+      Promise.race([
+        Promise.allSettled([commit]),
+        setTimeout(MAX_COMMIT_WAIT_MS, undefined, {ref: false}),
+      ]),
     );
+  }
+  try {
+    return await commit;
   } catch (error) {
     if (
       !(error instanceof pg.DatabaseError) ||
