@@ -41,8 +41,12 @@ export function CardPhoto({
   );
 }
 
+/** Skips a remark such as "(visitor)". */
 function getInitials(name: string): string {
-  const initials = name.split(/\s+/).flatMap(word => [...word].slice(0, 1));
+  const initials = name
+    .split(/\s+/)
+    .filter(word => !word.startsWith('('))
+    .flatMap(word => [...word].slice(0, 1));
   return [initials[0], initials.slice(1).pop()].join('').toUpperCase();
 }
 

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RollCallPerson} from '../../api/rollCalls';
-import {useIsLargeText} from '../../hooks/useLayout';
+import {useIsLargeText, useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors} from '../../theme';
 import {CardPhoto} from '../cards/CardPhoto';
@@ -23,6 +23,7 @@ export const PersonRow = memo(
     const {t} = useTranslation();
     const formatter = useFormatter();
     const isLargeText = useIsLargeText();
+    const isNarrow = useIsNarrowWindow();
     const name = getPersonName(t, person);
     const isSafe = person.status === 'safe';
     const action = isSafe ? 'undo' : 'markSafe';
@@ -49,7 +50,7 @@ export const PersonRow = memo(
         }
         action={
           onMark && (
-            <View style={styles.actions}>
+            <View style={isNarrow ? styles.actionColumn : styles.actionRow}>
               {person.addedBy !== undefined && (
                 <IconButton
                   icon="trash"
@@ -77,10 +78,6 @@ export const PersonRow = memo(
 );
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  actionRow: {flexDirection: 'row', alignItems: 'center'},
+  actionColumn: {flexDirection: 'column-reverse', alignItems: 'center'},
 });

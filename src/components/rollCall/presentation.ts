@@ -31,7 +31,7 @@ export function describeTime(formatter: Formatter, time: string): string {
     date === addDaysToDate(today, -1)
       ? formatter.formatDatePattern(date, 'EEE')
       : formatter.formatShortDate(date);
-  return `${day} ${formatter.formatTime(time)}`;
+  return `${day}\u00a0${formatter.formatTime(time)}`;
 }
 
 /** Who or what marked a safe person, and where a missing one was last seen. */
