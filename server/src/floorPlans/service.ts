@@ -18,6 +18,7 @@ import {
   type FloorPlanChange,
 } from './audit.js';
 import {deleteImage, findImageOwner} from './images/repository.js';
+import {incrementListVersion} from './listVersion.js';
 import {omitObsoletePins, requireKnownTargets} from './pins.js';
 import {
   deleteFloorPlanRow,
@@ -133,7 +134,8 @@ async function applyChange(
       await storeWriteResult(transaction, actor, change.after ?? null);
       return change;
     },
-  );
+    // Also after an error, because a COMMIT can succeed although its reply is lost.
+  ).finally(incrementListVersion);
   const floorPlan = getChangedFloorPlan(committedChange);
   const {id, siteId} = floorPlan;
   realtime.publish([

@@ -196,6 +196,16 @@ describe('a floor plan', () => {
     });
   });
 
+  it('is listed as changed after an earlier list was cached', async () => {
+    const floorPlan = await createFloorPlan(server, api);
+    await api.get('/floor-plans').expect(200);
+
+    const {body: changedPlan} = await putFloorPlan(api, floorPlan, {pins: []});
+
+    const {body} = await api.get('/floor-plans');
+    expect(body.items).toContainEqual(changedPlan);
+  });
+
   it('omits the pin of a door that the site file moved to another site', async () => {
     const {id} = await createFloorPlan(server, api);
     const doors = demoInstallation.doors.map(door => ({

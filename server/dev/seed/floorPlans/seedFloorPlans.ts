@@ -1,5 +1,6 @@
 import type {AppContext} from '../../../src/api/context.js';
 import {insertImage} from '../../../src/floorPlans/images/repository.js';
+import {incrementListVersion} from '../../../src/floorPlans/listVersion.js';
 import {insertFloorPlan} from '../../../src/floorPlans/repository.js';
 import type {FloorPlanPin} from '../../../src/floorPlans/schemas.js';
 import {getSeedOperator} from '../operators.js';
@@ -29,6 +30,7 @@ export async function seedFloorPlans({database}: AppContext): Promise<void> {
       ],
     });
   }
+  incrementListVersion();
 }
 
 function createPins(

@@ -5,6 +5,7 @@ import {
   getFloorPlanImageFile,
   uploadFloorPlanImage,
 } from '../../floorPlans/images/service.js';
+import {getListVersion} from '../../floorPlans/listVersion.js';
 import {
   floorPlanImageSchema,
   floorPlanSchema,
@@ -30,6 +31,7 @@ export const floorPlanRoutes = [
     operationId: 'listFloorPlans',
     summary: 'List the floor plans with their pins',
     access: ['doors.view', 'plans.edit'],
+    getResultVersion: getListVersion,
     status: 200,
     result: createPageSchema(floorPlanSchema),
     handle: async ({actor, context}) =>
