@@ -31,10 +31,9 @@ export function useLiveFloorPlans(): void {
     async function synchronizeImages() {
       await imageStorage.retainImages(imageIds);
       for (const imageId of imageIds) {
-        const isMissing =
-          !isCanceled && !(await imageStorage.readImage(imageId));
-        if (isMissing && !isCanceled) {
-          await queryClient.prefetchQuery(createImageQuery(imageId));
+        if (!(await imageStorage.hasImage(imageId)) && !isCanceled) {
+          // The query cache can hold an image that storage lacks, such as an upload that `retainImages` deleted before its plan was saved.
+          await queryClient.prefetchQuery({...createImageQuery(imageId), staleTime: 0});
         }
       }
     }

@@ -26,8 +26,15 @@ export function createImageStorage(storage: KeyValueStorage) {
   }
 
   const getImageKey = (imageId: string) => `image.${imageId}`;
+  /** Exists only while the image does, so that `hasImage` reads no image. */
+  const getMarkerKey = (imageId: string) => `hasImage.${imageId}`;
 
   return {
+    hasImage: (imageId: string) =>
+      enqueueOperation(
+        async () => (await storage.getItem(getMarkerKey(imageId))) !== null,
+      ),
+
     readImage: (imageId: string) =>
       enqueueOperation(() => storage.getItem(getImageKey(imageId))),
 
@@ -36,6 +43,7 @@ export function createImageStorage(storage: KeyValueStorage) {
         // The index comes first, so that an interruption leaves no image that `retainImages` cannot find.
         await writeIndex([...new Set([...(await readIndex()), imageId])]);
         await storage.setItem(getImageKey(imageId), uri);
+        await storage.setItem(getMarkerKey(imageId), 'true');
       }),
 
     /** Deletes every image that is not in `imageIds`. */
@@ -43,6 +51,7 @@ export function createImageStorage(storage: KeyValueStorage) {
       enqueueOperation(async () => {
         const storedIds = await readIndex();
         for (const imageId of storedIds.filter(id => !imageIds.includes(id))) {
+          await storage.removeItem(getMarkerKey(imageId));
           await storage.removeItem(getImageKey(imageId));
         }
         await writeIndex(storedIds.filter(id => imageIds.includes(id)));
