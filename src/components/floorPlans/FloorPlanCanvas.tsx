@@ -56,7 +56,8 @@ export function FloorPlanCanvas({
                 aria-hidden
                 testID="floorPlanImage"
                 source={{uri: query.data}}
-                resizeMethod="scale"
+                // With any other value, Android halves an image over 2,048 px.
+                resizeMethod="none"
                 style={[
                   styles.image,
                   {

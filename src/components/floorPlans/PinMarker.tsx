@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import type {FloorPlanPin} from '../../api/floorPlans';
@@ -11,7 +12,6 @@ import {
 } from '../../theme';
 import {Touchable} from '../common';
 import {Icon, type IconName} from '../icons';
-import type {PropsWithChildren} from 'react';
 import type {Viewport} from './useViewport';
 
 const DISC_SIZE = 30;

@@ -10,6 +10,7 @@ import {
   useDerivedValue,
   useSharedValue,
   withTiming,
+  type DerivedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {MOTION_DURATION_MS} from '../../theme';
@@ -32,6 +33,23 @@ const MIN_PAN_DISTANCE = 6;
 
 export type Viewport = ReturnType<typeof useViewport>;
 
+/** Mirrors `zoom !== limit` in React state, with one message to the JavaScript thread per change of the result. */
+function useIsDifferentFrom(
+  zoom: DerivedValue<number>,
+  limit: number,
+): boolean {
+  const [isDifferent, setIsDifferent] = useState(INITIAL_TRANSFORM.zoom !== limit);
+  useAnimatedReaction(
+    () => zoom.get() !== limit,
+    (result, previousResult) => {
+      if (result !== previousResult) {
+        scheduleOnRN(setIsDifferent, result);
+      }
+    },
+  );
+  return isDifferent;
+}
+
 /** The size, zoom and offset of a plan. Gestures change them on the UI thread, and render no pin. */
 export function useViewport(image: Size, maxHeight: number) {
   const [width, setWidth] = useState(0);
@@ -44,16 +62,8 @@ export function useViewport(image: Size, maxHeight: number) {
 
   const transform = useSharedValue(INITIAL_TRANSFORM);
   const zoom = useDerivedValue(() => transform.get().zoom);
-  const [canZoomOut, setCanZoomOut] = useState(false);
-  const [canZoomIn, setCanZoomIn] = useState(true);
-  useAnimatedReaction(
-    () => zoom.get() > MIN_ZOOM,
-    isAboveMinimum => scheduleOnRN(setCanZoomOut, isAboveMinimum),
-  );
-  useAnimatedReaction(
-    () => zoom.get() < MAX_ZOOM,
-    isBelowMaximum => scheduleOnRN(setCanZoomIn, isBelowMaximum),
-  );
+  const canZoomOut = useIsDifferentFrom(zoom, MIN_ZOOM);
+  const canZoomIn = useIsDifferentFrom(zoom, MAX_ZOOM);
   useEffect(
     () => transform.set(clampTransform(geometry, transform.get())),
     [geometry, transform],
@@ -61,9 +71,10 @@ export function useViewport(image: Size, maxHeight: number) {
 
   const panGesture = usePanGesture({
     testID: 'floorPlanPan',
-    // An unzoomed plan leaves the drag to the screen's scroll view.
-    enabled: canZoomOut,
-    minDistance: MIN_PAN_DISTANCE,
+    // An unzoomed plan leaves one pointer to the screen's scroll view. Two activate the pan at
+    // once, because Android's scroll view would intercept a vertical pinch before it activates.
+    minPointers: canZoomOut ? 1 : 2,
+    minDistance: canZoomOut ? MIN_PAN_DISTANCE : 0,
     averageTouches: true,
     onUpdate({changeX, changeY}) {
       'worklet';
