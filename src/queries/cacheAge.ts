@@ -5,8 +5,10 @@ import {
   type Query,
   type QueryCacheNotifyEvent,
   type QueryClient,
+  type QueryKey,
 } from '@tanstack/react-query';
 import {hasErrorCode} from '../api/apiError';
+import {useIsOnline} from '../session/connectionHooks';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 import type {SessionScope} from '../session/sessionScope';
 
@@ -18,6 +20,23 @@ const lastUpdateQuery = queryOptions<number>({
   queryKey: ['lastContactTime'],
   queryFn: skipToken,
 });
+
+/** Holds a flag for each persisted query under [CURRENT_FLAG_KEY, ...queryKey]. The flags are not persisted. */
+const CURRENT_FLAG_KEY = 'isCurrent';
+const CURRENT_FLAG_OPTIONS = {
+  meta: {isExemptFromReconnect: true},
+  gcTime: Infinity,
+} as const;
+
+/** False without a connection, and from each connection until the persisted query `queryKey` has been fetched again. */
+export function useIsQueryCurrent(queryKey: QueryKey): boolean {
+  const {data = false} = useQuery<boolean>({
+    ...CURRENT_FLAG_OPTIONS,
+    queryKey: [CURRENT_FLAG_KEY, ...queryKey],
+    queryFn: skipToken,
+  });
+  return useIsOnline() && data;
+}
 
 /** The last minute, in epoch milliseconds on the server's clock, in which all cached data was current. */
 export function useLastUpdateTime(): number | undefined {
@@ -49,6 +68,14 @@ export function trackCacheAge(
       cache.remove(query);
     } else {
       outdatedQueries.add(query);
+      setCurrentFlag(query, false);
+    }
+  }
+
+  function setCurrentFlag(query: Query, isCurrent: boolean) {
+    const flagKey = [CURRENT_FLAG_KEY, ...query.queryKey];
+    if (query.meta?.isPersisted && queryClient.getQueryData(flagKey) !== isCurrent) {
+      queryClient.setQueryData(flagKey, isCurrent);
     }
   }
 
@@ -87,6 +114,7 @@ export function trackCacheAge(
       const {action} = event;
       if (isCompleteUpdate(event)) {
         outdatedQueries.delete(query);
+        setCurrentFlag(query, true);
         initializeUpdateTime();
         advanceUpdateTime();
       } else if (
@@ -102,6 +130,7 @@ export function trackCacheAge(
     lastUpdateQuery.queryKey,
     PERSISTED_QUERY_OPTIONS,
   );
+  queryClient.setQueryDefaults([CURRENT_FLAG_KEY], CURRENT_FLAG_OPTIONS);
   const unsubscribeFromCache = cache.subscribe(handleCacheEvent);
   const unsubscribeFromConnection = connection.subscribe({
     onConnect() {

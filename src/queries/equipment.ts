@@ -9,6 +9,7 @@ import {
   applyPartitionMessages,
   sortByName,
 } from '../domain/equipment';
+import {useIsQueryCurrent} from './cacheAge';
 import {useLiveListOptions, type LiveList} from './liveList';
 
 export const DOOR_LIST: LiveList<Schemas['Door']> = {
@@ -37,6 +38,10 @@ export const PARTITION_LIST: LiveList<Schemas['Partition']> = {
 
 export function useDoors() {
   return useQuery(useLiveListOptions(DOOR_LIST));
+}
+
+export function useAreDoorsCurrent(): boolean {
+  return useIsQueryCurrent(DOOR_LIST.queryKey);
 }
 
 export function useDoor(doorId: string) {

@@ -9,7 +9,7 @@ import {
 } from '../../domain/doors';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useLastUpdateTime} from '../../queries/cacheAge';
-import {useIsOnline} from '../../session/connectionHooks';
+import {useAreDoorsCurrent} from '../../queries/equipment';
 import {joinDetails} from '../../utils/text';
 import {
   AppText,
@@ -25,7 +25,7 @@ import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
 export function DoorStatus({door}: {door: Door}) {
   const {t} = useTranslation();
   const {formatTimeAndDate} = useFormatter();
-  const isOnline = useIsOnline();
+  const isCurrent = useAreDoorsCurrent();
   const lastUpdateTime = useLastUpdateTime();
   const state = getDisplayedState(door);
   const {icon, tone} = APPEARANCE_BY_DOOR_STATE[state];
@@ -48,16 +48,16 @@ export function DoorStatus({door}: {door: Door}) {
   return (
     <StatusPanel
       badge={icon}
-      tone={isOnline ? liveTone : 'neutral'}
+      tone={isCurrent ? liveTone : 'neutral'}
       title={t(`doors.states.${state}`)}
-      details={isOnline ? liveDetails : cachedDetails}
+      details={isCurrent ? liveDetails : cachedDetails}
     >
       {state === 'offline' && door.reportedMode && (
         <AppText variant="labelStrong" isCentered>
           {t(`doors.lastKnownSettings.${door.reportedMode}`)}
         </AppText>
       )}
-      {isOnline &&
+      {isCurrent &&
         (state === 'contactOpen' || isOpenAbnormally(door.state)) && (
           <AppText variant="labelStrong" isCentered>
             {t('doors.openHint')}

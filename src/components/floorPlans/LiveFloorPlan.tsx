@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import type {FloorPlan, FloorPlanPin} from '../../api/floorPlans';
 import {needsAttention} from '../../domain/doors';
 import {filterPinnedDoors} from '../../domain/floorPlans';
-import {useDoors} from '../../queries/equipment';
+import {useIsScreenFocused} from '../../hooks/useIsOnScreen';
+import {useAreDoorsCurrent, useDoors} from '../../queries/equipment';
 import {useSelectedSite} from '../../queries/sites';
-import {useIsOnline} from '../../session/connectionHooks';
 import {colors} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText} from '../common';
@@ -28,6 +28,8 @@ export function LiveFloorPlan({
   onPressPin,
 }: Props) {
   const viewport = useViewport(floorPlan.image, maxHeight);
+  // A hidden plan keeps its size and zoom, and does no work for a door update.
+  const isFocused = useIsScreenFocused();
   return (
     <FloorPlanCanvas
       imageId={floorPlan.image.id}
@@ -35,19 +37,20 @@ export function LiveFloorPlan({
       selectedPin={floorPlan.pins.find(pin => pin.targetId === selectedId)}
       caption={<FloorPlanSummary floorPlan={floorPlan} />}
     >
+      {isFocused && (
       <LivePins
         pins={floorPlan.pins}
         pinStyle={viewport.pinStyle}
         selectedId={selectedId}
         onPress={onPressPin}
-      />
+      />)}
     </FloorPlanCanvas>
   );
 }
 
 function FloorPlanSummary({floorPlan}: {floorPlan: FloorPlan}) {
   const {t} = useTranslation();
-  const isOnline = useIsOnline();
+  const isCurrent = useAreDoorsCurrent();
   const {sites} = useSelectedSite();
   const doors = filterPinnedDoors(useDoors().data ?? [], [floorPlan]);
   const attentionCount = doors.filter(needsAttention).length;
@@ -64,7 +67,7 @@ function FloorPlanSummary({floorPlan}: {floorPlan: FloorPlan}) {
       <AppText
         variant="caption"
         color={
-          isOnline && attentionCount > 0
+          isCurrent && attentionCount > 0
             ? colors.statusWarning
             : colors.foregroundSecondary
         }
@@ -73,7 +76,7 @@ function FloorPlanSummary({floorPlan}: {floorPlan: FloorPlan}) {
           t('doors.doorCount', {count: doors.length}),
           attentionCount > 0 &&
             t('floorPlans.attentionCount', {count: attentionCount}),
-          !isOnline && t('doors.lastKnownState'),
+          !isCurrent && t('doors.lastKnownState'),
         )}
       </AppText>
     </>

@@ -2,9 +2,8 @@ import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FloorPlanPin} from '../../api/floorPlans';
 import {needsAttention, type Door} from '../../domain/doors';
-import {useDoors} from '../../queries/equipment';
+import {useAreDoorsCurrent, useDoors} from '../../queries/equipment';
 import {useCameras} from '../../queries/video';
-import {useIsOnline} from '../../session/connectionHooks';
 import {describeDoorState, getDoorAppearance} from './doorPresentation';
 import {PinMarker, PinPosition} from './PinMarker';
 import type {Viewport} from './useViewport';
@@ -22,7 +21,7 @@ type Props = SharedProps & {
 
 /** The pins whose targets the operator may view, from top to bottom, which is the order that screen readers follow. */
 export function LivePins({pins, selectedId, ...sharedProps}: Props) {
-  const isOnline = useIsOnline();
+  const isCurrent = useAreDoorsCurrent();
   const {data: doors = []} = useDoors();
   const {data: cameras = [], isEnabled: canViewVideo} = useCameras();
   const doorsById = new Map(doors.map(door => [door.id, door]));
@@ -46,7 +45,7 @@ export function LivePins({pins, selectedId, ...sharedProps}: Props) {
     const door = doorsById.get(targetId);
     return (
       door && (
-        <DoorPin key={targetId} door={door} isOnline={isOnline} {...pinProps} />
+        <DoorPin key={targetId} door={door} isCurrent={isCurrent} {...pinProps} />
       )
     );
   });
@@ -59,10 +58,10 @@ const DoorPin = memo(
     pin,
     pinStyle,
     door,
-    isOnline,
+    isCurrent,
     isSelected,
     onPress,
-  }: PinProps & {door: Door; isOnline: boolean}) => {
+  }: PinProps & {door: Door; isCurrent: boolean}) => {
     const {t} = useTranslation();
     return (
       <PinPosition
@@ -71,8 +70,8 @@ const DoorPin = memo(
         isRaised={isSelected || needsAttention(door)}
       >
         <PinMarker
-          {...getDoorAppearance(door, isOnline)}
-          label={`${door.name}, ${describeDoorState(t, door, isOnline)}`}
+          {...getDoorAppearance(door, isCurrent)}
+          label={`${door.name}, ${describeDoorState(t, door, isCurrent)}`}
           isSelected={isSelected}
           hasHalo={needsAttention(door)}
           onPress={() => onPress(pin, isSelected)}

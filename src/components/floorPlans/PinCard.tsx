@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {DetailRoute} from '../../navigation/areaContext';
-import {useDoor} from '../../queries/equipment';
+import {useAreDoorsCurrent, useDoor} from '../../queries/equipment';
 import {useCameras} from '../../queries/video';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -23,6 +23,7 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
   const {t} = useTranslation();
   const {formatTimeAndDate} = useFormatter();
   const isOnline = useIsOnline();
+  const isCurrent = useAreDoorsCurrent();
   const canViewVideo = useIsPermitted('video.view');
   const isNarrow = useIsNarrowWindow();
   const door = useDoor(doorId).data;
@@ -33,11 +34,11 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
   const {cameraId} = door;
   return (
     <PinCard
-      {...getDoorAppearance(door, isOnline)}
+      {...getDoorAppearance(door, isCurrent)}
       title={door.name}
       subtitle={joinDetails(
-        describeDoorState(t, door, isOnline),
-        isOnline && t('doors.since', {time: formatTimeAndDate(door.updatedAt)}),
+        describeDoorState(t, door, isCurrent),
+        isCurrent && t('doors.since', {time: formatTimeAndDate(door.updatedAt)}),
       )}
       onPress={() => openDetail({name: 'DoorDetail', params: {doorId}})}
     >

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import type {FloorPlan} from '../../../src/api/floorPlans';
+import {createImageStorage} from '../../../src/session/imageStorage';
 import {buildPage} from '../../support/builders';
 import {DOORS, openDoors} from '../../support/doorFixtures';
 import {buildDoor, buildDoorMessage} from '../../support/equipmentBuilders';
@@ -151,6 +152,42 @@ describe('a floor plan', () => {
       getButton('Server room, Locked · Last known state'),
     ).toBeOnTheScreen();
   });
+
+  it('marks the states as last known until a reconnection has refetched them', async () => {
+    const {server} = await openFloorPlan();
+    await disconnectServer(server);
+    server.refuse('GET /doors', 'INTERNAL_ERROR');
+
+    server.setIsReachable(true);
+    await advanceTime(2000);
+    await deliverMessages(server, buildDoorMessage({state: 'forced'}));
+
+    expect(
+      getButton('Stairwell B, Held open · Last known state'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the states as current again after a reconnection', async () => {
+    const {server} = await openFloorPlan();
+    await disconnectServer(server);
+
+    server.setIsReachable(true);
+    await advanceTime(2000);
+
+    expect(getButton('Server room, Locked')).toBeOnTheScreen();
+  });
+
+  it('has no pins while another area is open', async () => {
+    await openFloorPlan();
+
+    await openArea('Home');
+
+    expect(
+      screen.queryByLabelText('Server room, Locked', {
+        includeHiddenElements: true,
+      }),
+    ).toBeNull();
+  });
 });
 
 describe("a plan's image", () => {
@@ -175,6 +212,17 @@ describe("a plan's image", () => {
     expect(
       screen.getByTestId('floorPlanImage', {includeHiddenElements: true}),
     ).toHaveProp('source', {uri: IMAGE_URI});
+  });
+
+  it('is stored again when only the query cache has it', async () => {
+    const {server, services, isImageStored} = await storeImage();
+    await pressToggle('radio', 'Plan');
+    await createImageStorage(services.cacheStorage).retainImages([]);
+
+    await deliverMessages(server, buildMessage(buildFloorPlan({revision: 2})));
+    await advanceTime(DOWNLOAD_DELAY_MS);
+
+    expect(isImageStored()).toBe(true);
   });
 
   it('is erased on sign-out', async () => {
