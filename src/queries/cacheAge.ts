@@ -74,7 +74,10 @@ export function trackCacheAge(
 
   function setCurrentFlag(query: Query, isCurrent: boolean) {
     const flagKey = [CURRENT_FLAG_KEY, ...query.queryKey];
-    if (query.meta?.isPersisted && queryClient.getQueryData(flagKey) !== isCurrent) {
+    if (
+      query.meta?.isPersisted &&
+      queryClient.getQueryData(flagKey) !== isCurrent
+    ) {
       queryClient.setQueryData(flagKey, isCurrent);
     }
   }

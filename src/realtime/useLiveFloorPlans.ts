@@ -33,7 +33,10 @@ export function useLiveFloorPlans(): void {
       for (const imageId of imageIds) {
         if (!(await imageStorage.hasImage(imageId)) && !isCanceled) {
           // The query cache can hold an image that storage lacks, such as an upload that `retainImages` deleted before its plan was saved.
-          await queryClient.prefetchQuery({...createImageQuery(imageId), staleTime: 0});
+          await queryClient.prefetchQuery({
+            ...createImageQuery(imageId),
+            staleTime: 0,
+          });
         }
       }
     }

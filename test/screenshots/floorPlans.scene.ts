@@ -63,3 +63,34 @@ test('floor plans', async ({app, page, simulator}) => {
   await app.getButton(/^Show on plan/).click();
   await captureScreenshot(page, 'door-location');
 });
+
+test('a muted door, and a door without a connection', async ({
+  app,
+  page,
+  simulator,
+  context,
+}) => {
+  await simulator.patch('/settings', {data: {isEventGeneratorEnabled: false}});
+  await app.signIn();
+  await app.openArea('Doors');
+  await app
+    .getButton(/^Loading dock/)
+    .last()
+    .click();
+  await app.getButton('Mute an alarm at this door').click();
+  await app.getField('Reason').fill('Delivery');
+  await app.getButton(/^Mute until/).click();
+  await expect(app.getSheet()).toBeHidden();
+  await captureScreenshot(page, 'door-links');
+
+  await app.getButton(/^Watch live/).hover();
+  await page.mouse.wheel(0, -2000);
+  await captureScreenshot(page, 'door-muted');
+
+  await context.setOffline(true);
+  await expect(app.getButton(/^Watch live/)).toBeDisabled();
+  await captureScreenshot(page, 'door-offline');
+
+  await app.getButton(/^Show on plan/).click();
+  await captureScreenshot(page, 'floor-plan-offline');
+});

@@ -6,23 +6,19 @@ import {formatFloorName} from '../../generated/floorName';
 import {useIsPermitted} from '../../session/sessionScope';
 import {BottomSheet, IconBadge, ListRow, RowGroup} from '../common';
 
-export function DoorHoldersLink({doorId}: {doorId: string}) {
-  const {navigate} = useNavigation();
-  return (
-    <HoldersRow
-      onPress={() => navigate('AccessHolders', {accessPointId: doorId})}
-    />
-  );
-}
-
 /** Asks which of the cab's floors. */
 export function FloorHoldersLink({floors}: {floors: Floor[]}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!useIsPermitted('cards.view')) {
+    return null;
+  }
   return (
     <>
-      <HoldersRow onPress={() => setIsSheetOpen(true)} />
+      <RowGroup>
+        <HoldersRow onPress={() => setIsSheetOpen(true)} />
+      </RowGroup>
       <BottomSheet
         isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -46,19 +42,15 @@ export function FloorHoldersLink({floors}: {floors: Floor[]}) {
   );
 }
 
-function HoldersRow({onPress}: {onPress: () => void}) {
+export function HoldersRow({onPress}: {onPress: () => void}) {
   const {t} = useTranslation();
   return (
-    useIsPermitted('cards.view') && (
-      <RowGroup>
-        <ListRow
-          title={t('accessHolders.title')}
-          subtitle={t('accessHolders.linkHint')}
-          leading={<IconBadge icon="users" />}
-          hasChevron
-          onPress={onPress}
-        />
-      </RowGroup>
-    )
+    <ListRow
+      title={t('accessHolders.title')}
+      subtitle={t('accessHolders.linkHint')}
+      leading={<IconBadge icon="users" />}
+      hasChevron
+      onPress={onPress}
+    />
   );
 }

@@ -1,3 +1,3 @@
 export {AccessHolderFilters} from './AccessHolderFilters';
-export {DoorHoldersLink, FloorHoldersLink} from './AccessHolderLinks';
+export {FloorHoldersLink, HoldersRow} from './AccessHolderLinks';
 export {AccessHolderList} from './AccessHolderList';

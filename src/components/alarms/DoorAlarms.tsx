@@ -1,17 +1,12 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {MuteTarget} from '../../domain/alarmMutes';
 import type {DetailRoute} from '../../navigation/areaContext';
 import {useAlarmGroups} from '../../queries/alarmGroups';
 import {RowGroup, Section} from '../common';
 import {AlarmGroupRow} from './AlarmGroupRow';
 import {AlarmSheets, type AlarmSheetRequest} from './AlarmSheets';
-import {MuteButton} from './MuteButton';
 import {MutedAlarms} from './MutedAlarms';
-
-/** The alarms that planned work at a door causes. */
-const DOOR_MUTE_TYPES: MuteTarget['types'] = ['DoorHeldOpen', 'DoorForced'];
 
 /** A door's unacknowledged alarms and its mutes. Takes no room without either. */
 export function DoorAlarms({doorId}: {doorId: string}) {
@@ -45,19 +40,5 @@ export function DoorAlarms({doorId}: {doorId: string}) {
       <MutedAlarms sourceId={doorId} />
       <AlarmSheets request={request} onClose={() => setRequest(null)} />
     </>
-  );
-}
-
-export function MuteDoorButton({door}: {door: {id: string; name: string}}) {
-  const {t} = useTranslation();
-  return (
-    <MuteButton
-      label={t('alarms.mute.door')}
-      target={{
-        sourceId: door.id,
-        sourceName: door.name,
-        types: DOOR_MUTE_TYPES,
-      }}
-    />
   );
 }

@@ -1,6 +1,7 @@
 export {AlarmGroupList} from './AlarmGroupList';
 export {AlarmSheets, type AlarmSheetRequest} from './AlarmSheets';
 export {DoorAcknowledgeButton} from './DoorAcknowledgeButton';
-export {DoorAlarms, MuteDoorButton} from './DoorAlarms';
+export {DoorAlarms} from './DoorAlarms';
 export {MutedAlarms} from './MutedAlarms';
 export {MuteEventButton} from './MuteEventButton';
+export {MuteSheet} from './MuteSheet';

@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useIsNarrowWindow, useIsShortWindow} from '../../hooks/useLayout';
@@ -21,38 +21,55 @@ type Props = PropsWithChildren<{
   tone: Tone;
   title: string;
   details: string;
+  /** An emphasized line below `details`. */
+  note?: string;
+  /** Fills the panel's width below the state, which then takes a compact row. */
+  media?: ReactNode;
 }>;
 
 /** The large state at the top of a detail screen. A warning or critical tone tints the whole panel. */
-export function StatusPanel({badge, tone, title, details, children}: Props) {
+export function StatusPanel({
+  badge,
+  tone,
+  title,
+  details,
+  note,
+  media,
+  children,
+}: Props) {
   const isUrgent = tone === 'critical' || tone === 'warning';
-  const isRow = useIsShortWindow();
+  const isRow = useIsShortWindow() || Boolean(media);
   const isNarrow = useIsNarrowWindow();
   return (
-    <Panel
-      tone={isUrgent ? tone : undefined}
-      style={[styles.panel, isRow && styles.row]}
-    >
-      {typeof badge === 'string' ? (
-        <IconDisc icon={badge} tone={tone} isSmall={isRow || isNarrow} />
-      ) : (
-        badge
-      )}
-      <View style={isRow ? styles.rowBody : styles.body}>
-        <View accessible style={styles.text}>
-          <AppText variant="title" isCentered={!isRow}>
-            {title}
-          </AppText>
-          <AppText
-            variant="secondary"
-            color={colors.foregroundSecondary}
-            isCentered={!isRow}
-          >
-            {details}
-          </AppText>
+    <Panel tone={isUrgent ? tone : undefined} style={styles.panel}>
+      <View style={[styles.state, isRow && styles.row]}>
+        {typeof badge === 'string' ? (
+          <IconDisc icon={badge} tone={tone} isSmall={isRow || isNarrow} />
+        ) : (
+          badge
+        )}
+        <View style={isRow ? styles.rowBody : styles.body}>
+          <View accessible style={styles.text}>
+            <AppText variant="title" isCentered={!isRow}>
+              {title}
+            </AppText>
+            <AppText
+              variant="secondary"
+              color={colors.foregroundSecondary}
+              isCentered={!isRow}
+            >
+              {details}
+            </AppText>
+          </View>
+          {note !== undefined && (
+            <AppText variant="labelStrong" isCentered={!isRow}>
+              {note}
+            </AppText>
+          )}
+          {children}
         </View>
-        {children}
       </View>
+      {media}
     </Panel>
   );
 }
@@ -84,7 +101,8 @@ function IconDisc({
 }
 
 const styles = StyleSheet.create({
-  panel: {alignItems: 'center', gap: 10, padding: 18},
+  panel: {gap: 0, padding: 0},
+  state: {alignItems: 'center', gap: 10, padding: 18},
   row: {flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md},
   body: {alignSelf: 'stretch', alignItems: 'center', gap: 10},
   rowBody: {flex: 1, alignItems: 'flex-start', gap: spacing.sm},

@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   getDisplayedState,
@@ -11,18 +12,14 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useLastUpdateTime} from '../../queries/cacheAge';
 import {useAreDoorsCurrent} from '../../queries/equipment';
 import {joinDetails} from '../../utils/text';
-import {
-  AppText,
-  Skeleton,
-  SkeletonBlock,
-  StatusPanel,
-  StatusPill,
-} from '../common';
+import {Skeleton, SkeletonBlock, StatusPanel, StatusPill} from '../common';
 import {describeCurrentEntry} from '../schedules';
 import {CountdownPill} from './CountdownPill';
 import {APPEARANCE_BY_DOOR_STATE} from './doorAppearance';
 
-export function DoorStatus({door}: {door: Door}) {
+type Props = {door: Door; camera: ReactNode};
+
+export function DoorStatus({door, camera}: Props) {
   const {t} = useTranslation();
   const {formatTimeAndDate} = useFormatter();
   const isCurrent = useAreDoorsCurrent();
@@ -51,18 +48,9 @@ export function DoorStatus({door}: {door: Door}) {
       tone={isCurrent ? liveTone : 'neutral'}
       title={t(`doors.states.${state}`)}
       details={isCurrent ? liveDetails : cachedDetails}
+      note={getNote(t, door, isCurrent)}
+      media={camera}
     >
-      {state === 'offline' && door.reportedMode && (
-        <AppText variant="labelStrong" isCentered>
-          {t(`doors.lastKnownSettings.${door.reportedMode}`)}
-        </AppText>
-      )}
-      {isCurrent &&
-        (state === 'contactOpen' || isOpenAbnormally(door.state)) && (
-          <AppText variant="labelStrong" isCentered>
-            {t('doors.openHint')}
-          </AppText>
-        )}
       {unlockUntil ? (
         <CountdownPill unlockUntil={unlockUntil} />
       ) : (
@@ -72,6 +60,16 @@ export function DoorStatus({door}: {door: Door}) {
       )}
     </StatusPanel>
   );
+}
+
+function getNote(t: TFunction, door: Door, isCurrent: boolean) {
+  const state = getDisplayedState(door);
+  if (state === 'offline' && door.reportedMode) {
+    return t(`doors.lastKnownSettings.${door.reportedMode}`);
+  }
+  return isCurrent && (state === 'contactOpen' || isOpenAbnormally(door.state))
+    ? t('doors.openHint')
+    : undefined;
 }
 
 function getModeText(t: TFunction, door: Door): string | undefined {

@@ -38,12 +38,13 @@ export function LiveFloorPlan({
       caption={<FloorPlanSummary floorPlan={floorPlan} />}
     >
       {isFocused && (
-      <LivePins
-        pins={floorPlan.pins}
-        pinStyle={viewport.pinStyle}
-        selectedId={selectedId}
-        onPress={onPressPin}
-      />)}
+        <LivePins
+          pins={floorPlan.pins}
+          pinStyle={viewport.pinStyle}
+          selectedId={selectedId}
+          onPress={onPressPin}
+        />
+      )}
     </FloorPlanCanvas>
   );
 }

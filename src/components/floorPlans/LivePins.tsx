@@ -45,7 +45,12 @@ export function LivePins({pins, selectedId, ...sharedProps}: Props) {
     const door = doorsById.get(targetId);
     return (
       door && (
-        <DoorPin key={targetId} door={door} isCurrent={isCurrent} {...pinProps} />
+        <DoorPin
+          key={targetId}
+          door={door}
+          isCurrent={isCurrent}
+          {...pinProps}
+        />
       )
     );
   });

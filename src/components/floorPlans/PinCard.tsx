@@ -38,7 +38,8 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
       title={door.name}
       subtitle={joinDetails(
         describeDoorState(t, door, isCurrent),
-        isCurrent && t('doors.since', {time: formatTimeAndDate(door.updatedAt)}),
+        isCurrent &&
+          t('doors.since', {time: formatTimeAndDate(door.updatedAt)}),
       )}
       onPress={() => openDetail({name: 'DoorDetail', params: {doorId}})}
     >

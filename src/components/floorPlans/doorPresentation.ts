@@ -24,7 +24,11 @@ export function getDoorAppearance(
   };
 }
 
-export function describeDoorState(t: TFunction, door: Door, isCurrent: boolean) {
+export function describeDoorState(
+  t: TFunction,
+  door: Door,
+  isCurrent: boolean,
+) {
   return joinDetails(
     t(`doors.states.${getDisplayedState(door)}`),
     isLeftUnlocked(door) && t('doors.leftUnlocked'),

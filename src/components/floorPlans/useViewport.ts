@@ -38,7 +38,9 @@ function useIsDifferentFrom(
   zoom: DerivedValue<number>,
   limit: number,
 ): boolean {
-  const [isDifferent, setIsDifferent] = useState(INITIAL_TRANSFORM.zoom !== limit);
+  const [isDifferent, setIsDifferent] = useState(
+    INITIAL_TRANSFORM.zoom !== limit,
+  );
   useAnimatedReaction(
     () => zoom.get() !== limit,
     (result, previousResult) => {

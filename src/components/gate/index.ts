@@ -1,2 +1,1 @@
-export {GateLink} from './GateLink';
 export {GateView} from './GateView';

@@ -37,6 +37,7 @@ export {default as elevator} from 'lucide-react-native/icons/arrow-up-down';
 export {default as exit} from 'lucide-react-native/icons/log-out';
 export {default as eye} from 'lucide-react-native/icons/eye';
 export {default as eyeOff} from 'lucide-react-native/icons/eye-off';
+export {default as expand} from 'lucide-react-native/icons/maximize-2';
 export {default as faceScan} from 'lucide-react-native/icons/scan-face';
 export {default as file} from 'lucide-react-native/icons/file-text';
 export {default as fingerprint} from 'lucide-react-native/icons/fingerprint-pattern';

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -11,30 +12,60 @@ import {usePlayer} from './usePlayer';
 
 type Props = {cameraId: string};
 
-/** Requests no stream before a tap, because each viewing is audited and uses the operator's mobile data. */
+/** The camera in a door's header. Requests no stream before a tap, because each viewing is audited and uses mobile data. */
 export function DoorCamera({cameraId}: Props) {
   const {t} = useTranslation();
-  const isOnline = useIsOnline();
+  const {navigate} = useNavigation();
   const [isStarted, setIsStarted] = useState(false);
   const camera = useCameras().data?.find(({id}) => id === cameraId);
   const cameraName = camera?.name ?? t('video.title');
+  const expandButton = (
+    <IconButton
+      icon="expand"
+      label={t('doors.liveView')}
+      onPress={() => navigate('VideoPlayer', {cameraId})}
+    />
+  );
 
   return isStarted ? (
-    <LiveView
-      cameraId={cameraId}
-      cameraName={cameraName}
-      onStop={() => setIsStarted(false)}
-    />
+    <View>
+      <LiveView cameraId={cameraId} cameraName={cameraName} />
+      <View style={styles.overlayButtons}>
+        {expandButton}
+        <IconButton
+          icon="close"
+          label={t('video.stop')}
+          onPress={() => setIsStarted(false)}
+        />
+      </View>
+    </View>
   ) : (
+    <View style={styles.poster}>
+      <PlayButton cameraName={cameraName} onPress={() => setIsStarted(true)} />
+      {expandButton}
+    </View>
+  );
+}
+
+function PlayButton({
+  cameraName,
+  onPress,
+}: {
+  cameraName: string;
+  onPress: () => void;
+}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  return (
     <Touchable
       isDisabled={!isOnline}
-      onPress={() => setIsStarted(true)}
-      style={styles.poster}
+      onPress={onPress}
+      style={styles.playButton}
     >
       <View style={styles.playDisc}>
         <Icon
           name="play"
-          size={16}
+          size={18}
           color={colors.onPrimaryContainer}
           isFilled
         />
@@ -49,49 +80,54 @@ export function DoorCamera({cameraId}: Props) {
   );
 }
 
-function LiveView({
-  cameraId,
-  cameraName,
-  onStop,
-}: Props & {cameraName: string; onStop: () => void}) {
-  const {t} = useTranslation();
+function LiveView({cameraId, cameraName}: Props & {cameraName: string}) {
   const player = usePlayer({cameraId});
   return (
-    <View>
-      <PlayerFrame
-        player={player}
-        cameraName={cameraName}
-        isLive
-        eventTime={undefined}
-        onWatchLive={player.retry}
-      />
-      <View style={styles.stopButton}>
-        <IconButton icon="close" label={t('video.stop')} onPress={onStop} />
-      </View>
-    </View>
+    <PlayerFrame
+      player={player}
+      cameraName={cameraName}
+      isLive
+      isEmbedded
+      eventTime={undefined}
+      onWatchLive={player.retry}
+    />
   );
 }
+
+/** Puts the play button and its text below the state's icon and text. */
+const PLAY_DISC_MARGIN = 14;
 
 const styles = StyleSheet.create({
   poster: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.divider,
+    paddingRight: 14,
     backgroundColor: colors.backdrop,
   },
+  playButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingLeft: 18,
+    paddingRight: spacing.sm,
+    paddingVertical: 14,
+  },
   playDisc: {
-    width: sizes.rowIcon,
-    height: sizes.rowIcon,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginHorizontal: PLAY_DISC_MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.primaryContainer,
   },
   text: {flex: 1},
-  stopButton: {position: 'absolute', top: spacing.sm, right: spacing.sm},
+  overlayButtons: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
 });

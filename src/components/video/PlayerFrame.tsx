@@ -18,6 +18,8 @@ type Props = {
   isLive: boolean;
   eventTime: string | undefined;
   onWatchLive: () => void;
+  /** Omits the border, inside a panel that has its own. */
+  isEmbedded?: boolean;
 };
 
 export function PlayerFrame({
@@ -26,6 +28,7 @@ export function PlayerFrame({
   isLive,
   eventTime,
   onWatchLive,
+  isEmbedded,
 }: Props) {
   const {t} = useTranslation();
   const {VideoWebView} = useServices();
@@ -41,7 +44,7 @@ export function PlayerFrame({
   return (
     <View
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.frame, {minHeight}]}
+      style={[styles.frame, !isEmbedded && styles.border, {minHeight}]}
     >
       {webViewProps && (
         <View style={StyleSheet.absoluteFill}>
@@ -73,9 +76,11 @@ const styles = StyleSheet.create({
   frame: {
     justifyContent: 'center',
     overflow: 'hidden',
+    backgroundColor: colors.backdrop,
+  },
+  border: {
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.backdrop,
   },
 });
