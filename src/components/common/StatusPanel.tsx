@@ -23,7 +23,7 @@ type Props = PropsWithChildren<{
   details: string;
   /** An emphasized line below `details`. */
   note?: string;
-  /** Fills the panel's width below the state, which then takes a compact row. */
+  /** Fills the panel's width below the state, which then takes a compact row where its text fits. */
   media?: ReactNode;
 }>;
 
@@ -38,8 +38,8 @@ export function StatusPanel({
   children,
 }: Props) {
   const isUrgent = tone === 'critical' || tone === 'warning';
-  const isRow = useIsShortWindow() || Boolean(media);
   const isNarrow = useIsNarrowWindow();
+  const isRow = useIsShortWindow() || (Boolean(media) && !isNarrow);
   return (
     <Panel tone={isUrgent ? tone : undefined} style={styles.panel}>
       <View style={[styles.state, isRow && styles.row]}>
@@ -103,7 +103,7 @@ function IconDisc({
 const styles = StyleSheet.create({
   panel: {gap: 0, padding: 0},
   state: {alignItems: 'center', gap: 10, padding: 18},
-  row: {flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md},
+  row: {flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md},
   body: {alignSelf: 'stretch', alignItems: 'center', gap: 10},
   rowBody: {flex: 1, alignItems: 'flex-start', gap: spacing.sm},
   ring: {padding: spacing.sm, borderRadius: radii.pill},

@@ -27,7 +27,7 @@ import {
   type Size,
 } from './viewportModel';
 
-const MIN_HEIGHT = 220;
+const MIN_HEIGHT = 250;
 /** Below a scroll view's threshold, so that a zoomed plan takes the drag. */
 const MIN_PAN_DISTANCE = 6;
 

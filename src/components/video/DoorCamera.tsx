@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useCameras} from '../../queries/video';
 import {useIsOnline} from '../../session/connectionHooks';
 import {colors, radii, sizes, spacing} from '../../theme';
@@ -16,6 +17,7 @@ type Props = {cameraId: string};
 export function DoorCamera({cameraId}: Props) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
+  const isOnline = useIsOnline();
   const [isStarted, setIsStarted] = useState(false);
   const camera = useCameras().data?.find(({id}) => id === cameraId);
   const cameraName = camera?.name ?? t('video.title');
@@ -23,6 +25,7 @@ export function DoorCamera({cameraId}: Props) {
     <IconButton
       icon="expand"
       label={t('doors.liveView')}
+      isDisabled={!isOnline}
       onPress={() => navigate('VideoPlayer', {cameraId})}
     />
   );
@@ -56,13 +59,14 @@ function PlayButton({
 }) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable
       isDisabled={!isOnline}
       onPress={onPress}
       style={styles.playButton}
     >
-      <View style={styles.playDisc}>
+      <View style={[styles.playDisc, !isNarrow && styles.alignedDisc]}>
         <Icon
           name="play"
           size={18}
@@ -94,9 +98,6 @@ function LiveView({cameraId, cameraName}: Props & {cameraName: string}) {
   );
 }
 
-/** Puts the play button and its text below the state's icon and text. */
-const PLAY_DISC_MARGIN = 14;
-
 const styles = StyleSheet.create({
   poster: {
     flexDirection: 'row',
@@ -108,20 +109,21 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
-    paddingLeft: 18,
+    gap: spacing.md,
+    paddingLeft: 14,
     paddingRight: spacing.sm,
     paddingVertical: 14,
   },
   playDisc: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginHorizontal: PLAY_DISC_MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.primaryContainer,
   },
+  // Puts the disc and the text below the state's icon and text.
+  alignedDisc: {marginHorizontal: 14},
   text: {flex: 1},
   overlayButtons: {
     position: 'absolute',

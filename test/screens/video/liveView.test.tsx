@@ -202,7 +202,7 @@ describe("a door's camera", () => {
     expect(server.listRequests(PLAYBACK_ROUTE)).toEqual([]);
   });
 
-  it("plays above the door's commands until it is stopped", async () => {
+  it("plays in the door's header until it is stopped", async () => {
     await openDoorWithCamera();
 
     await pressButton(/^Watch live/);

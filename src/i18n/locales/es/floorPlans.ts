@@ -29,7 +29,7 @@ export const floorPlans = {
     chooseImage: 'Elegir una imagen',
     replaceImage: 'Sustituir la imagen',
     addPin: 'Añadir una puerta o cámara',
-    search: 'Buscar puertas y cámaras',
+    search: 'Buscar por nombre',
     sections: {
       noPlan: 'En ningún plano',
       otherPlan: 'En otro plano',

@@ -29,7 +29,7 @@ export const floorPlans = {
     chooseImage: 'Choisir une image',
     replaceImage: 'Remplacer l’image',
     addPin: 'Ajouter une porte ou une caméra',
-    search: 'Rechercher une porte ou une caméra',
+    search: 'Rechercher par nom',
     sections: {
       noPlan: 'Sur aucun plan',
       otherPlan: 'Sur un autre plan',
