@@ -103,7 +103,12 @@ function IconDisc({
 const styles = StyleSheet.create({
   panel: {gap: 0, padding: 0},
   state: {alignItems: 'center', gap: 10, padding: 18},
-  row: {flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md},
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
   body: {alignSelf: 'stretch', alignItems: 'center', gap: 10},
   rowBody: {flex: 1, alignItems: 'flex-start', gap: spacing.sm},
   ring: {padding: spacing.sm, borderRadius: radii.pill},

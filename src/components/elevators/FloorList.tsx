@@ -20,7 +20,7 @@ import {
   FaultBanner,
 } from '../commands';
 import {Button, GroupedList, Section, SegmentedControl} from '../common';
-import {FloorPlans} from '../schedules';
+import {FloorHours} from '../schedules';
 import {FloorRow} from './FloorRow';
 
 const STATE_BY_ACTION = {
@@ -103,7 +103,7 @@ export function FloorList({cab, onRefresh}: Props) {
         ListFooterComponent={
           <View style={styles.footer}>
             <FloorHoldersLink floors={cab.floors} />
-            <FloorPlans floors={cab.floors} />
+            <FloorHours floors={cab.floors} />
           </View>
         }
         ListHeaderComponent={

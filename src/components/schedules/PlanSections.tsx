@@ -49,11 +49,11 @@ function usePlanText(type: 'door' | 'floor', target: Door | Floor) {
   };
 }
 
-export function DoorPlan({door}: {door: Door}) {
-  return hasPlan(door) && <DoorPlanRows door={door} />;
+export function DoorHours({door}: {door: Door}) {
+  return hasPlan(door) && <DoorHoursRows door={door} />;
 }
 
-function DoorPlanRows({door}: {door: Door}) {
+function DoorHoursRows({door}: {door: Door}) {
   const {t} = useTranslation();
   const text = usePlanText('door', door);
   return (
@@ -82,7 +82,7 @@ function DoorPlanRows({door}: {door: Door}) {
 }
 
 /** Lists the floors that a schedule or a calendar entry concerns. */
-export function FloorPlans({floors}: {floors: Floor[]}) {
+export function FloorHours({floors}: {floors: Floor[]}) {
   const {t} = useTranslation();
   const plannedFloors = floors.filter(hasPlan);
   return (
@@ -90,7 +90,7 @@ export function FloorPlans({floors}: {floors: Floor[]}) {
       <Section title={t('plan.title')}>
         <RowGroup>
           {plannedFloors.map(floor => (
-            <FloorPlanRow key={floor.id} floor={floor} />
+            <FloorHoursRow key={floor.id} floor={floor} />
           ))}
         </RowGroup>
       </Section>
@@ -98,7 +98,7 @@ export function FloorPlans({floors}: {floors: Floor[]}) {
   );
 }
 
-function FloorPlanRow({floor}: {floor: Floor}) {
+function FloorHoursRow({floor}: {floor: Floor}) {
   const text = usePlanText('floor', floor);
   const lines = [
     text.currentEntry,

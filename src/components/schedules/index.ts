@@ -1,4 +1,4 @@
-export {DoorPlan, FloorPlans} from './PlanSections';
+export {DoorHours, FloorHours} from './PlanSections';
 export {describeCurrentEntry} from './planText';
 export {SchedulePanel} from './SchedulePanel';
 export {SchedulesLink} from './SchedulesLink';

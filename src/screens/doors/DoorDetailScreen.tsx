@@ -4,7 +4,7 @@ import {IconButton, ItemPlaceholder} from '../../components/common';
 import {DoorControls, DoorSkeleton, DoorStatus} from '../../components/doors';
 import {RecentEvents} from '../../components/events';
 import {DetailScreen, ScrollContent} from '../../components/layout';
-import {DoorPlan} from '../../components/schedules';
+import {DoorHours} from '../../components/schedules';
 import {DoorCamera} from '../../components/video';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import type {DetailScreenProps} from '../../navigation/routes';
@@ -58,7 +58,7 @@ export function DoorDetailScreen({route}: DetailScreenProps<'DoorDetail'>) {
         <DoorAlarms doorId={doorId} />
         <DoorControls door={door} />
         <DoorLinks door={door} />
-        <DoorPlan door={door} />
+        <DoorHours door={door} />
         <RecentEvents title={door.name} sourceId={doorId} />
       </ScrollContent>
     </DetailScreen>
