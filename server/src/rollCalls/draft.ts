@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {isDeepStrictEqual} from 'node:util';
 import type {Queryable} from '../db/pool.js';
 import type {AccessPointView} from '../equipment/accessPointRecord.js';
@@ -17,6 +18,8 @@ import {
 
 /** A larger change names no people in its message, and each console lists them. */
 const MAX_CHANGE_PERSON_COUNT = 200;
+/** People per event loop iteration. 5,000 at once would delay a door command by about 50 ms. */
+const BATCH_SIZE = 250;
 
 export type AccessPointSource = {
   findAccessPoint: (id: string) => AccessPointView | undefined;
@@ -82,9 +85,13 @@ export function createDraft(
     };
   }
 
-  async function applySwipes(swipes: Swipe[]) {
-    await loadPeople(swipes.map(swipe => swipe.person.id));
-    for (const swipe of swipes) {
+  async function applySwipes(rows: StoredSwipe[], isAfterStart: boolean) {
+    await loadPeople(rows.map(row => row.personId));
+    for (const [index, row] of rows.entries()) {
+      if (index > 0 && index % BATCH_SIZE === 0) {
+        await setImmediate();
+      }
+      const swipe = convertSwipe(row, isAfterStart);
       const person = applySwipe(
         peopleById.get(swipe.person.id),
         swipe,
@@ -114,12 +121,12 @@ export function createDraft(
         until,
       );
       rollCall.since = since;
-      await applySwipes(rows.map(row => convertSwipe(row, false)));
+      await applySwipes(rows, false);
     },
     /** Applies the swipes and the controller states that are new since the last change. */
     async catchUp() {
       const rows = await takeNewSwipes(transaction, rollCall);
-      await applySwipes(rows.map(row => convertSwipe(row, true)));
+      await applySwipes(rows, true);
       const offlineNames = equipment
         .listAccessPoints()
         .filter(
@@ -138,14 +145,19 @@ export function createDraft(
       ) {
         return {rollCall, afterRevision, people: []};
       }
-      const changedPeople = [...changedIds]
-        .flatMap(id => peopleById.get(id) ?? [])
-        .map((person, index) => ({
-          ...person,
-          revision: afterRevision + index + 1,
-        }));
+      const changedPeople = [...changedIds].flatMap(
+        id => peopleById.get(id) ?? [],
+      );
+      for (let start = 0; start < changedPeople.length; start += BATCH_SIZE) {
+        const batch = changedPeople
+          .slice(start, start + BATCH_SIZE)
+          .map((person, index) => ({
+            ...person,
+            revision: afterRevision + start + index + 1,
+          }));
+        await upsertPeople(transaction, rollCall.id, batch);
+      }
       rollCall.revision += Math.max(changedPeople.length, 1);
-      await upsertPeople(transaction, rollCall.id, changedPeople);
       await updateRollCall(transaction, rollCall);
       if (changedPeople.length > MAX_CHANGE_PERSON_COUNT) {
         return {rollCall, afterRevision: rollCall.revision, people: []};

@@ -126,6 +126,25 @@ describe('starting a roll call', () => {
     ]);
   });
 
+  it('gives each of 600 people a revision of their own', async () => {
+    await server.context.events.ingest(
+      Array.from({length: 600}, (_, index) =>
+        createEvent({
+          type: 'AccessGranted',
+          cardNumber: String(index + 1),
+          time: getPastTime(1),
+        }),
+      ),
+    );
+
+    const {rollCall, items} = await listPeople(api, await startRollCall(api));
+
+    expect(rollCall).toMatchObject({personCount: 600, revision: 600});
+    expect(items.map(({revision}) => revision)).toEqual(
+      Array.from({length: 600}, (_, index) => index + 1),
+    );
+  });
+
   it('does not trust an earlier assembly swipe whose clock is ahead', async () => {
     await createPresentCard({
       sourceId: ASSEMBLY_POINT_ID,
