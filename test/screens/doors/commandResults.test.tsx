@@ -248,8 +248,12 @@ describe("a door's row", () => {
     act(() => server.emitMessages(buildDoorMessage({state})));
     await advanceTime(50);
   }
+  // Reanimated declares the type of its web stub, which has no parameter.
+  const getStyle = getAnimatedStyle as unknown as (element: unknown) => {
+    opacity: number;
+  };
   const getTintOpacity = () =>
-    getAnimatedStyle(screen.getByTestId('state-highlight')).opacity;
+    getStyle(screen.getByTestId('state-highlight')).opacity;
 
   it('is tinted briefly when its state changes', async () => {
     await changeDoorState('unlocked');
