@@ -8,23 +8,13 @@ import {
   createCommand,
   getRelayMode,
 } from '../support/equipment.js';
-import {setDatabaseReadOnly} from '../support/readOnlyDatabase.js';
+import {setServerReadOnly} from '../support/readOnlyDatabase.js';
 import {startTestServer, type TestServer} from '../support/testServer.js';
 
 const NOT_WRITABLE = {status: 503, body: {code: 'DATABASE_NOT_WRITABLE'}};
 const LOCK = {action: 'lock' as const, targetIds: ['d12']};
 
 type FaultSwitch = (server: TestServer, isActive: boolean) => Promise<unknown>;
-
-const setReadOnly: FaultSwitch = async ({context}, isActive) => {
-  await setDatabaseReadOnly(context.config.databaseUrl, isActive);
-  await expect
-    .poll(() => {
-      context.databaseMonitor.requestProbe();
-      return context.databaseMonitor.isWritable();
-    })
-    .toBe(!isActive);
-};
 
 /** A full disk fails only the statements that need a new page, such as an insert into a large table. */
 const setEventsTableFull: FaultSwitch = ({context}, isActive) =>
@@ -36,7 +26,7 @@ const setEventsTableFull: FaultSwitch = ({context}, isActive) =>
   );
 
 /** Unlocks door d12, then starts the fault. */
-async function startFault(setFault = setReadOnly) {
+async function startFault(setFault: FaultSwitch = setServerReadOnly) {
   const server = await startTestServer();
   const operator = await connectConsole(server);
   await operator.executeCommand({action: 'unlock', targetIds: ['d12']});
@@ -55,7 +45,7 @@ async function startFault(setFault = setReadOnly) {
 }
 
 describe.each([
-  ['read-only', setReadOnly],
+  ['read-only', setServerReadOnly],
   ['out of disk space', setEventsTableFull],
 ])('a database that is %s', (_fault, setFault) => {
   it('lets a lockdown secure the doors, which is reported as not recorded', async () => {

@@ -8,6 +8,9 @@ type Schema = {
   format?: string;
   pattern?: string;
   enum?: string[];
+  const?: unknown;
+  anyOf?: Schema[];
+  oneOf?: Schema[];
   properties?: Record<string, Schema>;
   required?: string[];
   items?: Schema;
@@ -75,6 +78,18 @@ function createValidValue(
     document.components.schemas[$ref?.split('/')[3] ?? ''];
   if (referencedSchema) {
     return createValidValue(referencedSchema, name, knownValues);
+  }
+  const variants = schema.anyOf ?? schema.oneOf;
+  if (variants) {
+    return fc.oneof(
+      ...variants.map(variant => createValidValue(variant, name, knownValues)),
+    );
+  }
+  if ('const' in schema || schema.type === 'null') {
+    return fc.constant(schema.const ?? null);
+  }
+  if (schema.type === 'boolean') {
+    return fc.boolean();
   }
   if (properties) {
     return createObject(properties, schema.required, knownValues);

@@ -1,5 +1,7 @@
 import pg from 'pg';
+import {expect} from 'vitest';
 import {ADVISORY_LOCK_KEYS} from '../../src/db/advisoryLocks.js';
+import type {TestServer} from './testServer.js';
 
 /** Applies to one database. Its connections are closed so that they take the setting, except the one with the instance lock. */
 export async function setDatabaseReadOnly(
@@ -21,4 +23,15 @@ export async function setDatabaseReadOnly(
     [ADVISORY_LOCK_KEYS.instance],
   );
   await client.end();
+}
+
+/** Like `setDatabaseReadOnly`, and resolves once the server has detected the change. */
+export async function setServerReadOnly({context}: TestServer, isReadOnly: boolean): Promise<void> {
+  await setDatabaseReadOnly(context.config.databaseUrl, isReadOnly);
+  await expect
+    .poll(() => {
+      context.databaseMonitor.requestProbe();
+      return context.databaseMonitor.isWritable();
+    })
+    .toBe(!isReadOnly);
 }
