@@ -15,6 +15,8 @@ export type Drafts = {
   /** By route key. */
   [name: `comment:${string}`]: {subjectId: string; comment: string};
   [name: `assignment:${string}`]: PendingAssignments;
+  /** The name of a person to add, by roll call id. */
+  [name: `rollCallPerson:${string}`]: string;
 };
 
 type DraftsState = {

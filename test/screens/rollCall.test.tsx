@@ -17,6 +17,7 @@ import {
   pressButton,
   pressToggle,
   setWindowSize,
+  submitSignIn,
 } from '../support/steps';
 
 const NAMES = ['Amara Okafor', 'Inès Moreau', 'Jonas Weber'];
@@ -220,6 +221,18 @@ describe('Roll call', () => {
     await pressButton('Add as missing');
 
     expect(getButton('Mark safe: Vera Visitor')).toBeOnTheScreen();
+  });
+
+  it('keeps the name of a person to add across an expired session', async () => {
+    await openRollCall();
+    await pressButton('Add someone');
+    fillField('Name', 'Vera Visitor');
+    await advanceTime(15 * 60_000);
+    await submitSignIn();
+
+    await pressButton('Add someone');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Vera Visitor');
   });
 
   it('names the doors that are offline', async () => {

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
 import {MAX_PERSON_NAME_LENGTH} from '../../domain/rollCall';
+import {useOpenDraft, useRestoredDraft} from '../../hooks/useDraft';
 import {useAddPerson} from '../../queries/rollCallMutations';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
@@ -31,7 +32,9 @@ export function AddPersonSheet({
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const showToast = useToastStore(state => state.showToast);
-  const [editedName, setEditedName] = useState<string>();
+  const draftName = `rollCallPerson:${rollCallId}` as const;
+  const [editedName, setEditedName] = useState(useRestoredDraft(draftName));
+  useOpenDraft(draftName, editedName || undefined);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const addition = useAddPerson(rollCallId);
   const name = editedName ?? initialName;
