@@ -4,8 +4,6 @@ export type SendIfCurrent = (
   send: () => Promise<void>,
 ) => Promise<boolean>;
 
-export type SendCoordinator = ReturnType<typeof createSendCoordinator>;
-
 /**
  * Orders the sends of one card number across a controller's lanes. Without it, a lane
  * that read a card before its revocation would write it back after the deletion.

@@ -6,8 +6,6 @@ import {
 } from './repository.js';
 import type {EquipmentItem, Observation} from './schemas.js';
 
-export type ObservationLog = Awaited<ReturnType<typeof loadObservationLog>>;
-
 type Status = Pick<EquipmentItem, 'state' | 'cause' | 'since'>;
 
 const UNKNOWN_STATUS: Status = {state: 'unknown', cause: null, since: null};

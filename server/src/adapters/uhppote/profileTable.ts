@@ -22,8 +22,6 @@ function hasSameContents(stored: TimeProfile, unrestricted: TimeProfile) {
   );
 }
 
-export type ProfileTable = ReturnType<typeof createProfileTable>;
-
 /**
  * Allocates one controller's time profiles. Calls must not overlap.
  *
