@@ -56,7 +56,10 @@ const CLOSED_ENTRY = buildClosedEntry({
 });
 
 type RequestFactory = () => supertest.Test;
-type Setup = (api: supertest.Agent, server: TestServer) => Promise<RequestFactory> | RequestFactory;
+type Setup = (
+  api: supertest.Agent,
+  server: TestServer,
+) => Promise<RequestFactory> | RequestFactory;
 
 function defineOperatorSetup(
   method: 'post' | 'put' | 'delete',

@@ -38,34 +38,59 @@ const server = shareTestServer({
 });
 
 async function createFloorPlanValues(api: supertest.Agent) {
-  const {id, image} = await createFloorPlan(server, api, {siteId: 'warehouse', pins: []});
-  return {'floor-plans': id, 'floor-plan-images': image.id, imageId: (await storeUpload(server, api)).id, targetId: 'd18'};
+  const {id, image} = await createFloorPlan(server, api, {
+    siteId: 'warehouse',
+    pins: [],
+  });
+  return {
+    'floor-plans': id,
+    'floor-plan-images': image.id,
+    imageId: (await storeUpload(server, api)).id,
+    targetId: 'd18',
+  };
 }
 
 /** By the first segment of the path. Each creates the record that the routes of its collection look up. */
-const RECORD_SETUPS: Record<string, (api: supertest.Agent) => Promise<KnownValues>> = {
+const RECORD_SETUPS: Record<
+  string,
+  (api: supertest.Agent) => Promise<KnownValues>
+> = {
   'access-points': async () => ({'access-points': 'd12'}),
   async 'alarm-groups'(api) {
     const {id, lastAlarmId} = await getGroup(api);
     return {'alarm-groups': id, lastAlarmId};
   },
   'alarm-mutes': async api => ({'alarm-mutes': (await createMute(api)).id}),
-  'alert-rules': async api => ({'alert-rules': (await createTemporaryRule(api)).id, doorIds: 'd18'}),
+  'alert-rules': async api => ({
+    'alert-rules': (await createTemporaryRule(api)).id,
+    doorIds: 'd18',
+  }),
   async 'calendar-entries'(api) {
-    const entry = buildClosedEntry({firstDate: FUTURE_DATE, lastDate: FUTURE_DATE});
+    const entry = buildClosedEntry({
+      firstDate: FUTURE_DATE,
+      lastDate: FUTURE_DATE,
+    });
     return {'calendar-entries': (await createEntry(api, entry)).id};
   },
   'floor-plans': createFloorPlanValues,
   'floor-plan-images': createFloorPlanValues,
   operators: async api => ({operators: (await createOperatorByApi(api)).id}),
-  'report-schedules': async api => ({'report-schedules': (await createReportSchedule(api)).id}),
+  'report-schedules': async api => ({
+    'report-schedules': (await createReportSchedule(api)).id,
+  }),
   async 'roll-calls'(api) {
     const rollCall = await startNewRollCall(api);
-    return {'roll-calls': rollCall.id, personId: await addPerson(api, rollCall, 'Sam')};
+    return {
+      'roll-calls': rollCall.id,
+      personId: await addPerson(api, rollCall, 'Sam'),
+    };
   },
 };
 
-async function createKnownValues(api: supertest.Agent, collection: string): Promise<KnownValues> {
+async function createKnownValues(
+  api: supertest.Agent,
+  collection: string,
+): Promise<KnownValues> {
   const cameraId = 'server-room-camera';
   const level = await createLevel(api);
   const card = await createCard(api, {accessLevelIds: [level.id]});
@@ -86,7 +111,14 @@ async function createKnownValues(api: supertest.Agent, collection: string): Prom
       'accessLevelIds',
     ),
     ...repeatValue(event.id, 'events', 'eventId'),
-    ...repeatValue('d12', 'doorId', 'sourceId', 'targetId', 'targetIds', 'accessPointIds'),
+    ...repeatValue(
+      'd12',
+      'doorId',
+      'sourceId',
+      'targetId',
+      'targetIds',
+      'accessPointIds',
+    ),
     ...repeatValue('warehouse', 'siteId', 'siteIds'),
     ...repeatValue(FUTURE_DATE, 'firstDate', 'lastDate'),
     ['recipients', 'audit@example.com'],

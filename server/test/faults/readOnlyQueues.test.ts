@@ -12,7 +12,9 @@ import {setServerReadOnly} from '../support/readOnlyDatabase.js';
 import {startTestServer, type TestServer} from '../support/testServer.js';
 
 function waitForLogLine({logLines}: TestServer, text: string) {
-  return expect.poll(() => logLines.some(line => line.includes(text))).toBe(true);
+  return expect
+    .poll(() => logLines.some(line => line.includes(text)))
+    .toBe(true);
 }
 
 describe('after the database was read-only', () => {
@@ -26,7 +28,9 @@ describe('after the database was read-only', () => {
       return 204;
     });
     onTestFinished(() => sink.stop());
-    const server = await startTestServer({webhooks: [sink.createWebhook('pager')]});
+    const server = await startTestServer({
+      webhooks: [sink.createWebhook('pager')],
+    });
     const {api} = await signInOperator(server);
     const rule = await createRule(api, {recipients: ['pager']});
     await storeEvent(server);
@@ -38,7 +42,9 @@ describe('after the database was read-only', () => {
     await setServerReadOnly(server, false);
 
     await waitForMessages(api, rule, [{deliveries: [{status: 'sent'}]}]);
-    const [firstId, ...laterIds] = sink.calls.map(({headers}) => headers['webhook-id']);
+    const [firstId, ...laterIds] = sink.calls.map(
+      ({headers}) => headers['webhook-id'],
+    );
     expect(laterIds).toEqual([firstId]);
   });
 
@@ -63,7 +69,10 @@ describe('after the database was read-only', () => {
     const {api} = await signInOperator(server);
     await createReportSchedule(api, {frequency: 'daily'});
     const runSchedules = () =>
-      runDueSchedules({...server.context, reportQueue: {enqueueJob: async () => {}, notifyWorker: () => {}}});
+      runDueSchedules({
+        ...server.context,
+        reportQueue: {enqueueJob: async () => {}, notifyWorker: () => {}},
+      });
     await setServerReadOnly(server, true);
     setClock('2027-01-12T00:20:00Z');
 
@@ -71,7 +80,9 @@ describe('after the database was read-only', () => {
     await setServerReadOnly(server, false);
     await runSchedules();
 
-    const {rows} = await server.context.database.query('SELECT from_date AS "from" FROM report_jobs');
+    const {rows} = await server.context.database.query(
+      'SELECT from_date AS "from" FROM report_jobs',
+    );
     expect(rows).toEqual([{from: '2027-01-11'}]);
   });
 });

@@ -26,7 +26,10 @@ export async function setDatabaseReadOnly(
 }
 
 /** Like `setDatabaseReadOnly`, and resolves once the server has detected the change. */
-export async function setServerReadOnly({context}: TestServer, isReadOnly: boolean): Promise<void> {
+export async function setServerReadOnly(
+  {context}: TestServer,
+  isReadOnly: boolean,
+): Promise<void> {
   await setDatabaseReadOnly(context.config.databaseUrl, isReadOnly);
   await expect
     .poll(() => {

@@ -7,17 +7,23 @@ import {signInOperator} from '../support/operators.js';
 import {setServerReadOnly} from '../support/readOnlyDatabase.js';
 import {shareTestServer} from '../support/testServer.js';
 
-const PATH_PATTERN = /^\/(alarm-|alert-|calendar-|floor-plans|report-schedules|roll-calls)/;
+const PATH_PATTERN =
+  /^\/(alarm-|alert-|calendar-|floor-plans|report-schedules|roll-calls)/;
 
 const server = shareTestServer();
 
 describe('a write that is refused by a read-only database and then by an ended session', () => {
-  it.each(routes.filter(route => route.isIdempotent && PATH_PATTERN.test(route.path)))(
+  it.each(
+    routes.filter(route => route.isIdempotent && PATH_PATTERN.test(route.path)),
+  )(
     'succeeds with the same key after a new sign-in: $operationId',
     async ({operationId, status}) => {
       const {database, config} = server.context;
       const operator = await signInOperator(server);
-      const buildRequest = await WRITE_SETUPS[operationId]?.(operator.api, server);
+      const buildRequest = await WRITE_SETUPS[operationId]?.(
+        operator.api,
+        server,
+      );
       const key = randomUUID();
       const sendWrite = async () => buildRequest?.().set(KEY_HEADER, key);
 
@@ -26,7 +32,11 @@ describe('a write that is refused by a read-only database and then by an ended s
       await setServerReadOnly(server, false);
       await operator.api.post('/sign-out').expect(204);
       const signedOutResponse = await sendWrite();
-      const {token} = await createSession(database, operator, config.sessionLifetimeMs);
+      const {token} = await createSession(
+        database,
+        operator,
+        config.sessionLifetimeMs,
+      );
       operator.api.auth(token, {type: 'bearer'});
       const finalResponse = await sendWrite();
 
