@@ -50,7 +50,7 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
             isCompact
             variant="secondary"
             icon="play"
-            label={t('floorPlans.liveVideo')}
+            label={t('video.watchLive')}
             isDisabled={!isOnline}
             onPress={() =>
               openDetail({name: 'VideoPlayer', params: {cameraId}})

@@ -8,7 +8,6 @@ export const floorPlans = {
   },
   showAll: 'All plans',
   showOnPlan: 'Show on plan',
-  liveVideo: 'Live video',
   add: 'Add a floor plan',
   edit: 'Edit this plan',
   hint: 'Tap a pin to see its door. Pinch to zoom.',

@@ -8,7 +8,6 @@ export const floorPlans = {
   },
   showAll: 'Todos los planos',
   showOnPlan: 'Ver en el plano',
-  liveVideo: 'Vídeo en directo',
   add: 'Añadir un plano',
   edit: 'Editar este plano',
   hint: 'Toque un marcador para ver su puerta. Pellizque para ampliar.',

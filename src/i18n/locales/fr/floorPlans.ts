@@ -8,7 +8,6 @@ export const floorPlans = {
   },
   showAll: 'Tous les plans',
   showOnPlan: 'Voir sur le plan',
-  liveVideo: 'Vidéo en direct',
   add: 'Ajouter un plan',
   edit: 'Modifier ce plan',
   hint: 'Touchez un repère pour voir sa porte. Pincez pour zoomer.',
