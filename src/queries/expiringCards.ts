@@ -1,6 +1,11 @@
-import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type QueryClient,
+} from '@tanstack/react-query';
 import {listExpiringCards, type Card} from '../api/cards';
 import {isExpiringWithin} from '../domain/card';
+import type {SiteMinute} from '../domain/localTime';
 import {EXPIRING_DAY_COUNT} from '../generated/expiringCards';
 import {useFormatter} from '../i18n/useFormatter';
 import {useIsOnline} from '../session/connectionHooks';
@@ -12,6 +17,20 @@ export const EXPIRING_CARDS_QUERY_KEY = [...CARDS_QUERY_KEY, 'expiring'];
 
 function compareExpiry(first: Card, second: Card): number {
   return (first.expiresOn ?? '').localeCompare(second.expiresOn ?? '');
+}
+
+/** False when `card` neither is in a cached list of expiring cards nor could enter one. */
+export function affectsExpiringCards(
+  queryClient: QueryClient,
+  card: Card,
+  now: SiteMinute,
+): boolean {
+  return (
+    isExpiringWithin(card, EXPIRING_DAY_COUNT, now) ||
+    queryClient
+      .getQueriesData<Card[]>({queryKey: EXPIRING_CARDS_QUERY_KEY})
+      .some(([, cards]) => cards?.some(({id}) => id === card.id))
+  );
 }
 
 /** The first `limit` cards to expire. Offline, the cached cards replace a missing response only if they are all the cards. */

@@ -9,7 +9,10 @@ import {
   createOfflineCardsQuery,
   OFFLINE_CARDS_QUERY_KEY,
 } from '../queries/cards';
-import {EXPIRING_CARDS_QUERY_KEY} from '../queries/expiringCards';
+import {
+  affectsExpiringCards,
+  EXPIRING_CARDS_QUERY_KEY,
+} from '../queries/expiringCards';
 import {flattenPages} from '../queries/paging';
 import {reloadQueries} from '../queries/queryClient';
 import {LOST_NUMBERS_QUERY_KEY} from '../queries/revocations';
@@ -59,7 +62,9 @@ export function useLiveCards(): void {
         }
         refetchAccessChecks();
         refetchLostNumbers();
-        refetchExpiringCards();
+        if (affectsExpiringCards(queryClient, message.card, getSiteMinute())) {
+          refetchExpiringCards();
+        }
       } else if (message.change === 'deleted') {
         storeCardMessage(queryClient, message, getSiteMinute());
         refetchCards();

@@ -221,6 +221,24 @@ describe('Home of a card administrator', () => {
     expect(getButton(/Young/)).toHaveTextContent(/Expires 15 Jan/);
   });
 
+  it('does not request the expiring cards after an edit of another card', async () => {
+    const {server} = await renderCardHome();
+    const requestCount = server.listRequests('GET /expiring-cards').length;
+    const card = buildCard({id: 'other-card', expiresOn: null});
+
+    await deliverMessages(server, {
+      kind: 'card',
+      id: card.id,
+      change: 'updated',
+      card,
+    });
+    await advanceTime(1000);
+
+    expect(server.listRequests('GET /expiring-cards')).toHaveLength(
+      requestCount,
+    );
+  });
+
   it('starts a new card', async () => {
     await renderCardHome();
 

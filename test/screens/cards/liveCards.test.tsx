@@ -21,6 +21,13 @@ const countOfflineRequests = (server: FakeServer) =>
     .listRequests('GET /cards')
     .filter(({params}) => params.limit === OFFLINE_PAGE_SIZE).length;
 
+/** Waits for the delayed refetches that follow a connection. */
+async function openIdleCardList() {
+  const {server} = await openCardList([CARD]);
+  await advanceTime(MAX_OFFLINE_REFETCH_DELAY_MS);
+  return {server, requestCount: server.requests.length};
+}
+
 describe('a surname corrected on another console', () => {
   it('shows in the open card', async () => {
     const {server} = await openCard(CARD);
@@ -31,8 +38,7 @@ describe('a surname corrected on another console', () => {
   });
 
   it('shows in the list with no request but the one for pending revocations', async () => {
-    const {server} = await openCardList([CARD]);
-    const requestCount = server.requests.length;
+    const {server, requestCount} = await openIdleCardList();
 
     await deliverCard(server, RENAMED_CARD);
     await advanceTime(MAX_OFFLINE_REFETCH_DELAY_MS);
@@ -64,8 +70,7 @@ describe('a surname corrected on another console', () => {
 
 describe('a card created on another console', () => {
   it('causes one request, for the total of the open list', async () => {
-    const {server} = await openCardList([CARD]);
-    const requestCount = server.requests.length;
+    const {server, requestCount} = await openIdleCardList();
 
     await deliverCard(server, buildCard({id: 'card-2'}), 'created');
     await advanceTime(MAX_OFFLINE_REFETCH_DELAY_MS);
