@@ -1,5 +1,3 @@
-import {createServer as createHttpServer} from 'node:http';
-import {createServer as createHttpsServer} from 'node:https';
 import type {Logger} from 'pino';
 import {refreshAllLevelGrants} from './accessLevels/grantRefresh.js';
 import type {Adapters} from './adapters/types.js';
@@ -32,6 +30,7 @@ import {startNameIndex} from './events/nameSearch.js';
 import {startEquipmentMonitor} from './equipmentStatus/monitor.js';
 import {createAlarmGroupCache} from './events/groupCache.js';
 import {startEventPipeline} from './events/pipeline.js';
+import {createAppServer} from './http/appServer.js';
 import {closeHttpServer, listenOnPort} from './http/listener.js';
 import type {TransportSecurity} from './http/transportSecurity.js';
 import type {Installation} from './installation/definition.js';
@@ -226,9 +225,7 @@ export async function startServer(
     cleanupSteps.push(dashboardPublisher.stop);
 
     const app = createApp(context, options.trustedProxies, readDatabase);
-    const httpServer = options.tls
-      ? createHttpsServer(options.tls, app)
-      : createHttpServer(app);
+    const httpServer = createAppServer(app, options.tls);
     httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
     const port = await listenOnPort(httpServer, config.host, config.port);
     realtime.attach(httpServer);

@@ -41,7 +41,7 @@ export async function insertSession(
   return getOnlyRow(result).id;
 }
 
-/** Every request runs one of these statements; `name` makes each connection plan it once. */
+/** Every request runs one of these statements; `name` makes each connection plan it once. pg parses JSON faster than an array. */
 async function findSessions(
   database: Queryable,
   name: string,
@@ -51,8 +51,8 @@ async function findSessions(
   const {rows} = await database.query<Actor & Grants & {lastSeenAt: Date}>({
     name,
     text: `SELECT sessions.id AS "sessionId", expires_at AS "expiresAt", last_seen_at AS "lastSeenAt",
-        operator_id AS "operatorId", username, display_name AS "displayName", roles, permissions,
-        site_ids AS "siteIds"
+        operator_id AS "operatorId", username, display_name AS "displayName", to_json(roles) AS roles,
+        to_json(permissions) AS permissions, to_json(site_ids) AS "siteIds"
       FROM ${ENABLED_SESSIONS} WHERE ${condition}`,
     values: [value],
   });

@@ -36,13 +36,20 @@ function createTargetTest(actor: Actor, installation: Installation) {
     hasSiteAccess(actor, siteIdsByTargetId.get(targetId) ?? null);
 }
 
+/** Every console requests the calendar when it connects, so the map is built once. */
+const siteIdMapsByInstallation = new WeakMap<Installation, Map<string, string>>();
+
 function getSiteIdsByTargetId(installation: Installation): Map<string, string> {
-  return new Map([
-    ...installation.sites.map(({id}) => [id, id] as const),
-    ...listAccessPoints(installation).map(
-      ({id, siteId}) => [id, siteId] as const,
-    ),
-  ]);
+  const siteIdsByTargetId =
+    siteIdMapsByInstallation.get(installation) ??
+    new Map([
+      ...installation.sites.map(({id}) => [id, id] as const),
+      ...listAccessPoints(installation).map(
+        ({id, siteId}) => [id, siteId] as const,
+      ),
+    ]);
+  siteIdMapsByInstallation.set(installation, siteIdsByTargetId);
+  return siteIdsByTargetId;
 }
 
 /** Null, which needs all sites, when a target has left the site file. */

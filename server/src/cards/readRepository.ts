@@ -98,7 +98,7 @@ const IS_AWAITING_RECONCILIATION = `(state = 'active' AND EXISTS (
     )
 ))`;
 
-// A failure is hidden while its controller has a newer write of that number queued.
+// A failure is hidden while its controller has a newer write of that number queued. pg parses JSON faster than an array.
 const CARD_COLUMNS = `
   cards.id, number, first_name AS "firstName", last_name AS "lastName",
   search_name AS "searchName", state, valid_from AS "validFrom", expires_on AS "expiresOn",
@@ -111,9 +111,9 @@ const CARD_COLUMNS = `
   (
     SELECT array_agg(number_value::text ORDER BY number_value) FROM lost_card_numbers WHERE card_id = cards.id
   ) AS "lostNumbers",
-  ARRAY(
+  to_json(ARRAY(
     SELECT access_level_id FROM card_access_levels WHERE card_id = cards.id ORDER BY 1
-  ) AS "accessLevelIds",
+  )) AS "accessLevelIds",
   ${buildPendingCondition('item.card_id = cards.id OR item.number_value = cards.number_value')}
     OR ${IS_AWAITING_RECONCILIATION} AS "isSyncPending",
   (

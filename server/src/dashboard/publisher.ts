@@ -48,10 +48,10 @@ async function publishCounts(context: PublisherContext) {
   const {installation, realtime} = context;
   const snapshot = await loadSnapshot(context);
   realtime.publishCounts(
-    actor => ({
+    memoizeByKey(getCountsKey, actor => ({
       kind: 'dashboardCounts',
       counts: selectCounts(actor, snapshot),
-    }),
+    })),
     memoizeByRights(actor =>
       (actor.siteIds ?? installation.sites).length > 1
         ? {
@@ -75,8 +75,17 @@ async function publishActivity({activityCache, realtime}: PublisherContext) {
 }
 
 function memoizeByRights(getMessage: GetMessage): GetMessage {
-  return memoizeByKey(
-    actor => `${getScopeKey(actor)} ${actor.permissions.join()}`,
-    getMessage,
-  );
+  return memoizeByKey(getRightsKey, getMessage);
+}
+
+function getRightsKey(actor: Actor): string {
+  return `${getScopeKey(actor)} ${actor.permissions.join()}`;
+}
+
+/** Without `reports.administer`, the report counts are the operator's own. */
+function getCountsKey(actor: Actor): string {
+  return hasPermission(actor, 'reports.request') &&
+    !hasPermission(actor, 'reports.administer')
+    ? actor.operatorId
+    : getRightsKey(actor);
 }
