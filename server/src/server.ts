@@ -122,7 +122,7 @@ export async function startServer(
     const sessions = startSessionTracker(database, clockMonitor, logger);
     cleanupSteps.push(sessions.stop);
 
-    const realtime = addCardPayloads(createRealtime(sessions, logger), {
+    const realtime = addCardPayloads(createRealtime(sessions, readDatabase, logger), {
       database,
       installation,
       logger,

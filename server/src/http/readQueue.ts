@@ -1,10 +1,13 @@
-import {setImmediate} from 'node:timers/promises';
+import {setImmediate, setTimeout as delay} from 'node:timers/promises';
 import type {RequestHandler, Response} from 'express';
 import pLimit from 'p-limit';
 
 const MAX_RUNNING_READ_COUNT = 4;
 /** For this long after a write arrives, reads run one at a time. A command reaches its controller after its response. */
 const WRITE_PRIORITY_MS = 200;
+/** With this many reads waiting, each also waits BACKLOG_PAUSE_MS during that time, which leaves the write most event loop iterations. */
+const MIN_BACKLOG_READ_COUNT = 50;
+const BACKLOG_PAUSE_MS = 10;
 /** After this time a slow query or a download stops counting as running, so that it does not block other reads. */
 const MAX_SLOT_DURATION_MS = 250;
 
@@ -40,6 +43,12 @@ export function createReadQueue(
     }
     void limitReads(async () => {
       await waitForUrgentWork();
+      if (
+        limitReads.concurrency === 1 &&
+        limitReads.pendingCount >= MIN_BACKLOG_READ_COUNT
+      ) {
+        await delay(BACKLOG_PAUSE_MS);
+      }
       // A read that needs no query would otherwise start the next in the same iteration.
       await setImmediate();
       if (!request.socket.destroyed) {

@@ -1,4 +1,5 @@
 import type {Server as HttpServer} from 'node:http';
+import pLimit from 'p-limit';
 import type {Logger} from 'pino';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {SessionTracker} from '../auth/sessionTracker.js';
@@ -8,6 +9,7 @@ import {
   hasSiteAccess,
   type SiteScope,
 } from '../authorization/siteAccess.js';
+import type {Queryable} from '../db/pool.js';
 import type {CountsPublisher} from '../dashboard/publisher.js';
 import type {DashboardMessage} from '../dashboard/schemas.js';
 import {convertToProblem} from '../http/errorHandler.js';
@@ -23,6 +25,7 @@ import {
 const BATCH_INTERVAL_MS = 25;
 const PING_INTERVAL_MS = 5000;
 const SESSION_CHECK_INTERVAL_MS = 5000;
+const MAX_RUNNING_HANDSHAKE_COUNT = 2;
 /** Clients send nothing but the handshake. */
 const MAX_INCOMING_BYTE_COUNT = 4096;
 /** Each socket is in one of the two, according to its handshake's `mergeAcknowledgements`. */
@@ -53,8 +56,10 @@ export type Realtime = CountsPublisher & {
   close: () => void;
 };
 
+/** Handshakes query `readDatabase`, so that a reconnect of all consoles cannot take a command's connection. */
 export function createRealtime(
   sessions: SessionTracker,
+  readDatabase: Queryable,
   logger: Logger,
 ): Realtime {
   const io = new Server<
@@ -72,6 +77,7 @@ export function createRealtime(
   const pendingMessagesByRoom = new Map<string, SocketMessage[]>();
   /** One for each distinct `siteIds` that a socket has had. */
   const scopesByKey = new Map<string, SiteScope>();
+  const limitHandshakes = pLimit(MAX_RUNNING_HANDSHAKE_COUNT);
   let batchTimer: NodeJS.Timeout | undefined;
   let lastFlushTime = 0;
   let sessionCheckTimer: NodeJS.Timeout | undefined;
@@ -82,7 +88,7 @@ export function createRealtime(
       next(new Error('SESSION_ENDED'));
       return;
     }
-    sessions.authenticateToken(token).then(
+    limitHandshakes(() => sessions.authenticateToken(token, readDatabase)).then(
       actor => {
         if (!actor) {
           next(new Error('SESSION_ENDED'));
