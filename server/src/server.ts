@@ -122,11 +122,14 @@ export async function startServer(
     const sessions = startSessionTracker(database, clockMonitor, logger);
     cleanupSteps.push(sessions.stop);
 
-    const realtime = addCardPayloads(createRealtime(sessions, readDatabase, logger), {
-      database,
-      installation,
-      logger,
-    });
+    const realtime = addCardPayloads(
+      createRealtime(sessions, readDatabase, logger),
+      {
+        database,
+        installation,
+        logger,
+      },
+    );
     const publishSessionChange = () => realtime.publish([{kind: 'session'}]);
     clockMonitor.onStep(publishSessionChange);
     databaseMonitor.onChange(publishSessionChange);

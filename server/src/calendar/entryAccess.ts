@@ -37,7 +37,10 @@ function createTargetTest(actor: Actor, installation: Installation) {
 }
 
 /** Every console requests the calendar when it connects, so the map is built once. */
-const siteIdMapsByInstallation = new WeakMap<Installation, Map<string, string>>();
+const siteIdMapsByInstallation = new WeakMap<
+  Installation,
+  Map<string, string>
+>();
 
 function getSiteIdsByTargetId(installation: Installation): Map<string, string> {
   const siteIdsByTargetId =

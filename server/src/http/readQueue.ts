@@ -1,4 +1,4 @@
-import {setImmediate, setTimeout as delay} from 'node:timers/promises';
+import {setImmediate} from 'node:timers/promises';
 import type {RequestHandler, Response} from 'express';
 import pLimit from 'p-limit';
 
@@ -47,7 +47,7 @@ export function createReadQueue(
         limitReads.concurrency === 1 &&
         limitReads.pendingCount >= MIN_BACKLOG_READ_COUNT
       ) {
-        await delay(BACKLOG_PAUSE_MS);
+        await new Promise(resolve => setTimeout(resolve, BACKLOG_PAUSE_MS));
       }
       // A read that needs no query would otherwise start the next in the same iteration.
       await setImmediate();

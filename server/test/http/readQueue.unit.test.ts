@@ -7,8 +7,11 @@ import {createReadQueue} from '../../src/http/readQueue.js';
 const RUNNING_READ_COUNT = 4;
 const READ_COUNT = 10;
 
-/** Sends READ_COUNT reads that the server holds until the test ends their responses. */
-async function startServerWithHeldReads(urgentWork = Promise.resolve()) {
+/** Sends `readCount` reads that the server holds until the test ends their responses. */
+async function startServerWithHeldReads(
+  urgentWork = Promise.resolve(),
+  readCount = READ_COUNT,
+) {
   vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
   onTestFinished(() => void vi.useRealTimers());
   const heldResponses: Response[] = [];
@@ -24,8 +27,8 @@ async function startServerWithHeldReads(urgentWork = Promise.resolve()) {
 
   await new Promise<void>(resolve => {
     let receivedCount = 0;
-    server.on('request', () => ++receivedCount === READ_COUNT && resolve());
-    for (let index = 0; index < READ_COUNT; index++) {
+    server.on('request', () => ++receivedCount === readCount && resolve());
+    for (let index = 0; index < readCount; index++) {
       fetch(`${url}/held`, {headers}).catch(() => {});
     }
   });
@@ -68,6 +71,22 @@ describe('read queue', () => {
     await sendWrite();
 
     expect(heldResponses).toHaveLength(startedCount + 1);
+  });
+
+  it('pauses before the next read of a backlog just after a write', async () => {
+    const {heldResponses, sendWrite} = await startServerWithHeldReads(
+      undefined,
+      60,
+    );
+    const startedCount = heldResponses.length;
+
+    heldResponses.forEach(response => response.end());
+    await sendWrite();
+
+    expect(heldResponses).toHaveLength(startedCount);
+    await vi.waitFor(() =>
+      expect(heldResponses.length).toBeGreaterThan(startedCount),
+    );
   });
 
   it('starts the waiting reads although slow ones never end', async () => {
