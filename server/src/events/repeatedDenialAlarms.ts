@@ -1,6 +1,8 @@
 import type {Queryable} from '../db/pool.js';
 import {createCardAlarmRow, type Swipe} from './blockedCardAlarms.js';
 import {findNearbyDenialTimes} from './cardAlarmRepository.js';
+import {MUTED_PRIORITY} from './eventTypes.js';
+import {applyMutes} from './muting.js';
 import type {NewEventRow} from './writeRepository.js';
 
 const ALARM_DENIAL_COUNT = 5;
@@ -9,7 +11,8 @@ const WINDOW_MS = 2 * 60_000;
 /**
  * Returns an alarm for each denial that completes ALARM_DENIAL_COUNT within WINDOW_MS: of one card
  * anywhere, or of unknown cards at one reader. It counts by the denials' own times, so they may
- * arrive in any order. Continued denials raise one alarm per WINDOW_MS. `swipes` are not stored yet.
+ * arrive in any order. Continued denials raise one alarm per WINDOW_MS, and a muted alarm counts
+ * only at its own reader. `swipes` are not stored yet.
  */
 export async function createRepeatedDenialAlarms(
   database: Queryable,
@@ -34,27 +37,30 @@ export async function createRepeatedDenialAlarms(
   );
 
   const alarms: NewEventRow[] = [];
-  const batchesByKey = new Map<string, {times: Date[]; alarmTime?: Date}>();
-  for (const [index, {row, time, keys}] of denials.entries()) {
-    const batch = batchesByKey.get(keys.join()) ?? {times: []};
+  const batchesByKey = new Map<string, {times: Date[]; recentAlarms: NewEventRow[]}>();
+  for (const [index, {row, readerSourceIds, time, keys}] of denials.entries()) {
+    const batch = batchesByKey.get(keys.join()) ?? {times: [], recentAlarms: []};
     batchesByKey.set(keys.join(), batch);
     batch.times = [...batch.times, time].slice(-ALARM_DENIAL_COUNT);
     const storedTimes = storedTimesByIndex.get(index);
-    const isAlarmRecent =
-      batch.alarmTime &&
-      time.getTime() - batch.alarmTime.getTime() <= WINDOW_MS;
+    batch.recentAlarms = batch.recentAlarms.filter(
+      alarm => time.getTime() - alarm.time.getTime() <= WINDOW_MS,
+    );
+    const isAlarmRecent = batch.recentAlarms.some(
+      ({priority, sourceId}) =>
+        priority !== MUTED_PRIORITY || readerSourceIds.includes(sourceId),
+    );
     if (
       storedTimes &&
       !isAlarmRecent &&
       completesSeries(time, [...storedTimes, ...batch.times])
     ) {
-      batch.alarmTime = time;
-      alarms.push(
-        createCardAlarmRow(
-          row,
-          row.cardId ? 'RepeatedDenials' : 'RepeatedUnknownCards',
-        ),
+      const alarm = createCardAlarmRow(
+        row,
+        row.cardId ? 'RepeatedDenials' : 'RepeatedUnknownCards',
       );
+      alarms.push(alarm);
+      batch.recentAlarms.push(...(await applyMutes(database, [alarm])));
     }
   }
   return alarms;

@@ -229,6 +229,22 @@ describe('repeated denials', () => {
     ]);
   });
 
+  it('raise one alarm at another door after a muted one in the same backlog', async () => {
+    const {number} = await createCard(api);
+    await createMute(api, {type: 'RepeatedDenials'});
+    const sourceIds = [...Array(5).fill('d12'), 'd11', 'd12', 'd10'];
+
+    await ingestEvents(
+      ...sourceIds.map(sourceId =>
+        createSwipe(number, {sourceId, time: new Date()}),
+      ),
+    );
+
+    expect(await listGroups(api)).toMatchObject([
+      {type: 'RepeatedDenials', sourceId: 'd11', count: 1},
+    ]);
+  });
+
   it('count a backlog together with later denials', async () => {
     await ingestEvents(...createUnknownSwipes([60, 70, 80]));
 
