@@ -1,5 +1,5 @@
 import type {Logger} from 'pino';
-import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../concurrency/loggedJob.js';
 import type {Queryable} from '../db/pool.js';
 import {deleteMutes, findExpiredMuteIds} from '../events/muteRepository.js';
 import {MAX_MUTE_DURATION_MINUTES} from '../sharedRules/alarmMutes.js';
@@ -34,9 +34,10 @@ export async function endExpiredMutes(context: MuteContext): Promise<void> {
 
 export function startMuteExpiry(context: MuteContext & {logger: Logger}) {
   const startTimeMs = performance.now();
-  const job = createCoalescedJob(
+  const job = createLoggedJob(
     () => endExpiredMutes(context),
-    error => context.logger.warn({err: error}, 'Ending expired mutes failed'),
+    context.logger,
+    'Ending expired mutes failed',
   );
   const timer = setInterval(() => {
     if (performance.now() - startTimeMs >= STARTUP_GRACE_PERIOD_MS) {

@@ -1,7 +1,7 @@
 import {LRUCache} from 'lru-cache';
 import type {Logger} from 'pino';
 import type {Actor} from '../authorization/actor.js';
-import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../concurrency/loggedJob.js';
 import type {Queryable} from '../db/pool.js';
 import type {ClockMonitor} from '../system/clockMonitor.js';
 import {
@@ -83,8 +83,10 @@ export function startSessionTracker(
     }
   }
 
-  const saveJob = createCoalescedJob(saveTimes, error =>
-    logger.warn({err: error}, 'Saving session times failed'),
+  const saveJob = createLoggedJob(
+    saveTimes,
+    logger,
+    'Saving session times failed',
   );
   const timer = setInterval(saveJob.requestRun, SAVE_INTERVAL_MS);
   clock.onStep(() => {

@@ -1,7 +1,7 @@
 import {setTimeout} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import {createBackgroundThrottle} from '../concurrency/backgroundThrottle.js';
-import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../concurrency/loggedJob.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {createTaskQueue} from '../concurrency/taskQueue.js';
 import type {CardSyncContext} from './context.js';
@@ -105,8 +105,10 @@ export function startCardSync(context: CardSyncContext): CardSync {
       );
   }
 
-  const dispatchJob = createCoalescedJob(startLanesWithWork, error =>
-    logger.warn({err: error}, 'Reading the card queue failed'),
+  const dispatchJob = createLoggedJob(
+    startLanesWithWork,
+    logger,
+    'Reading the card queue failed',
   );
   const checkTimer = setInterval(() => {
     dispatchJob.requestRun();

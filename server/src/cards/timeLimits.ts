@@ -1,7 +1,7 @@
 import type {Logger} from 'pino';
 import {enqueueCards} from '../cardSync/queueRepository.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
-import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../concurrency/loggedJob.js';
 import {listLevelIds} from './cardFields.js';
 import type {CardWriteContext} from './context.js';
 import {canOpenDoors} from './edit.js';
@@ -23,7 +23,7 @@ const CARDS_PER_TRANSACTION = 100;
  * loans. It compares the stored cards with the clock, so a restart or a clock step loses nothing.
  */
 export function startTimeLimits(context: CardWriteContext & {logger: Logger}) {
-  const job = createCoalescedJob(
+  const job = createLoggedJob(
     async () => {
       await endDueLoans(context, CARDS_PER_TRANSACTION);
       const cardIds = await findCardIdsWithCrossedTime(
@@ -38,7 +38,8 @@ export function startTimeLimits(context: CardWriteContext & {logger: Logger}) {
         job.requestRun();
       }
     },
-    error => context.logger.warn({err: error}, 'Applying card times failed'),
+    context.logger,
+    'Applying card times failed',
   );
   let isStopped = false;
   const timer = setInterval(job.requestRun, CHECK_INTERVAL_MS);

@@ -1,7 +1,7 @@
 import type {Logger} from 'pino';
 import {hasPermission, type Actor} from '../authorization/actor.js';
 import {getScopeKey} from '../authorization/siteAccess.js';
-import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../concurrency/loggedJob.js';
 import type {ActivityCache} from './activity.js';
 import {memoizeByKey} from './memoizeByKey.js';
 import type {DashboardMessage} from './schemas.js';
@@ -29,9 +29,10 @@ export function startDashboardPublisher(context: PublisherContext) {
   const {logger, realtime} = context;
   // Separate jobs, so that a slow activity query cannot delay the alarm count.
   const jobs = [publishCounts, publishActivity].map(publish =>
-    createCoalescedJob(
+    createLoggedJob(
       () => publish(context),
-      error => logger.warn({err: error}, 'Publishing the counts failed'),
+      logger,
+      'Publishing the counts failed',
     ),
   );
   const timer = setInterval(() => {

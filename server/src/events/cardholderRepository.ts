@@ -26,13 +26,21 @@ export async function findMatchingCardholders(
   return rows;
 }
 
-/** Computes search_name for the names that the trigger of events has added. */
+/** Returns the names that the trigger of events has added, and that have no search_name yet. A null `limit` returns all. */
+export async function findUnindexedCardholders(
+  database: Queryable,
+  limit: number | null,
+): Promise<EventCardholder[]> {
+  const {rows} = await database.query<EventCardholder>(
+    `SELECT card_id AS "cardId", name FROM event_cardholders WHERE search_name IS NULL ORDER BY card_id LIMIT $1`,
+    [limit],
+  );
+  return rows;
+}
+
 export async function indexNewCardholders(database: Queryable): Promise<void> {
   for (;;) {
-    const {rows} = await database.query<EventCardholder>(
-      `SELECT card_id AS "cardId", name FROM event_cardholders WHERE search_name IS NULL ORDER BY card_id LIMIT $1`,
-      [BATCH_SIZE],
-    );
+    const rows = await findUnindexedCardholders(database, BATCH_SIZE);
     if (rows.length === 0) {
       return;
     }

@@ -3,12 +3,17 @@ import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import {isDatabaseUnwritableError} from '../db/connectionError.js';
 import type {Queryable} from '../db/pool.js';
 import type {Jobs} from '../jobs/jobs.js';
-import {parseSearch} from '../sharedRules/searchText.js';
+import {
+  createFullSearchName,
+  matchesSearchName,
+  parseSearch,
+} from '../sharedRules/searchText.js';
 import {
   createSearchPatterns,
   deleteOrphanedCardholders,
   findMatchingCardholders,
   findOrphanedCardIds,
+  findUnindexedCardholders,
   indexNewCardholders,
   type EventCardholder,
 } from './cardholderRepository.js';
@@ -32,11 +37,7 @@ export async function resolveNameSearch(
   if (searchWords.length === 0) {
     return undefined;
   }
-  await indexNewCardholders(database).catch((error: unknown) => {
-    if (!isDatabaseUnwritableError(error)) {
-      throw error;
-    }
-  });
+  const unindexedCardholders = await tryIndexNewCardholders(database);
   const cardholders = await findMatchingCardholders(
     database,
     searchWords,
@@ -44,7 +45,29 @@ export async function resolveNameSearch(
   );
   return cardholders.length > MAX_LISTED_CARDHOLDER_COUNT
     ? {patterns: createSearchPatterns(searchWords)}
-    : {cardholders};
+    : {
+        cardholders: [
+          ...cardholders,
+          ...unindexedCardholders.filter(({name}) =>
+            matchesSearchName(createFullSearchName(name), searchWords),
+          ),
+        ],
+      };
+}
+
+/** Returns the names that stay unindexed because the database cannot write. */
+async function tryIndexNewCardholders(
+  database: Queryable,
+): Promise<EventCardholder[]> {
+  try {
+    await indexNewCardholders(database);
+    return [];
+  } catch (error) {
+    if (!isDatabaseUnwritableError(error)) {
+      throw error;
+    }
+    return findUnindexedCardholders(database, null);
+  }
 }
 
 export async function startNameIndex(

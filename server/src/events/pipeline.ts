@@ -1,5 +1,5 @@
 import type {PoolClient} from 'pg';
-import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../concurrency/loggedJob.js';
 import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import type {Installation} from '../installation/definition.js';
 import type {EventCheckpoint} from './equipmentEvent.js';
@@ -103,16 +103,17 @@ export async function startEventPipeline(
     currentRun = undefined;
   }
 
-  const denialJob = createCoalescedJob(
+  const denialJob = createLoggedJob(
     () =>
       runInWriterTransaction(async transaction => {
         hasPendingDenials =
           await logRecordWriter.resolvePendingDenials(transaction);
+      }).catch((error: unknown) => {
+        hasPendingDenials = true;
+        throw error;
       }),
-    error => {
-      hasPendingDenials = true;
-      logger.warn({err: error}, 'Resolving pending floor denials failed');
-    },
+    logger,
+    'Resolving pending floor denials failed',
   );
   const denialTimer = setInterval(() => {
     if (hasPendingDenials) {

@@ -37,9 +37,15 @@ export async function createRepeatedDenialAlarms(
   );
 
   const alarms: NewEventRow[] = [];
-  const batchesByKey = new Map<string, {times: Date[]; recentAlarms: NewEventRow[]}>();
+  const batchesByKey = new Map<
+    string,
+    {times: Date[]; recentAlarms: NewEventRow[]}
+  >();
   for (const [index, {row, readerSourceIds, time, keys}] of denials.entries()) {
-    const batch = batchesByKey.get(keys.join()) ?? {times: [], recentAlarms: []};
+    const batch = batchesByKey.get(keys.join()) ?? {
+      times: [],
+      recentAlarms: [],
+    };
     batchesByKey.set(keys.join(), batch);
     batch.times = [...batch.times, time].slice(-ALARM_DENIAL_COUNT);
     const storedTimes = storedTimesByIndex.get(index);

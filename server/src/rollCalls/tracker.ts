@@ -1,6 +1,6 @@
 import type {Logger} from 'pino';
 import {ALL_SITES} from '../authorization/siteAccess.js';
-import {createCoalescedJob} from '../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../concurrency/loggedJob.js';
 import {findRollCalls} from './repository.js';
 import {
   runRollCallTransaction,
@@ -17,7 +17,6 @@ export function startRollCallTracker(
 ) {
   // True at first, because a roll call outlasts a restart.
   let isAnyRunning = true;
-  let hasFailed = false;
 
   async function updateRunningRollCalls() {
     await runRollCallTransaction(
@@ -32,15 +31,13 @@ export function startRollCallTracker(
         }
       },
     );
-    hasFailed = false;
   }
 
-  const updateJob = createCoalescedJob(updateRunningRollCalls, error => {
-    if (!hasFailed) {
-      context.logger.error({err: error}, 'Updating the roll calls failed');
-    }
-    hasFailed = true;
-  });
+  const updateJob = createLoggedJob(
+    updateRunningRollCalls,
+    context.logger,
+    'Updating the roll calls failed',
+  );
   const timer = setInterval(() => {
     if (isAnyRunning) {
       updateJob.requestRun();

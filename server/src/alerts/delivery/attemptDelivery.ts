@@ -1,4 +1,6 @@
+import {setTimeout} from 'node:timers/promises';
 import {runInLockedTransaction} from '../../db/advisoryLocks.js';
+import {isDatabaseOutageError} from '../../db/connectionError.js';
 import type {Queryable} from '../../db/pool.js';
 import type {AlertContext} from '../context.js';
 import {listRecipients} from '../recipients.js';
@@ -14,6 +16,8 @@ import {
 } from './failureRepository.js';
 import {getRetryDelaySeconds} from './retryPolicy.js';
 import {sendDelivery, type DeliveryFailure} from './sendDelivery.js';
+
+const SAVE_RETRY_DELAY_MS = 1000;
 
 /** Sends `delivery` once and stores the outcome, or cancels it if `rule` no longer has its recipient. After a rejection it is still pending. */
 export async function attemptDelivery(
@@ -35,14 +39,33 @@ export async function attemptDelivery(
       'Alert delivery failed',
     );
   }
-  const haveProblemsChanged = await runInLockedTransaction(
-    database,
-    'alertWriter',
-    transaction => saveAttempt(transaction, delivery, failure),
+  const haveProblemsChanged = await retryDuringOutage(
+    () =>
+      runInLockedTransaction(database, 'alertWriter', transaction =>
+        saveAttempt(transaction, delivery, failure),
+      ),
+    stopSignal,
   );
   realtime.publish([{kind: 'alertLog'}]);
   if (haveProblemsChanged) {
     realtime.publish([{kind: 'alertRules'}]);
+  }
+}
+
+/** A delivery without a stored outcome would be sent again. Rejects once `stopSignal` has aborted. */
+async function retryDuringOutage<Result>(
+  write: () => Promise<Result>,
+  stopSignal: AbortSignal,
+): Promise<Result> {
+  for (;;) {
+    try {
+      return await write();
+    } catch (error) {
+      if (!isDatabaseOutageError(error)) {
+        throw error;
+      }
+      await setTimeout(SAVE_RETRY_DELAY_MS, undefined, {signal: stopSignal});
+    }
   }
 }
 

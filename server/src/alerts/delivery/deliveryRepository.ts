@@ -43,7 +43,7 @@ export async function findNextDeliveries(
   return rows;
 }
 
-/** Schedules a retry in advance. An attempt whose outcome cannot be stored then repeats after a delay, and not at all while the database is unwritable. */
+/** Schedules a retry in advance. An interrupted attempt then repeats after a delay, and none starts while the database is unwritable. */
 export async function claimDeliveries(
   transaction: Queryable,
   deliveryIds: string[],

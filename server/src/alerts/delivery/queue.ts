@@ -1,4 +1,4 @@
-import {createCoalescedJob} from '../../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../../concurrency/loggedJob.js';
 import {runInLockedTransaction} from '../../db/advisoryLocks.js';
 import type {AlertContext} from '../context.js';
 import {isMailRecipient} from '../recipients.js';
@@ -21,7 +21,6 @@ export type DeliveryQueue = ReturnType<typeof startDeliveryQueue>;
 export function startDeliveryQueue(context: AlertContext, rules: RuleStore) {
   const {database, logger, realtime} = context;
   const attemptsByRecipient = new Map<string, RunningAttempt>();
-  let isFailing = false;
   let isStopped = false;
 
   function startAttempt(delivery: PendingDelivery) {
@@ -65,17 +64,12 @@ export function startDeliveryQueue(context: AlertContext, rules: RuleStore) {
       );
       deliveries.forEach(startAttempt);
     }
-    isFailing = false;
   }
 
-  const job = createCoalescedJob(
+  const job = createLoggedJob(
     async () => (isStopped ? undefined : startDueAttempts()),
-    error => {
-      if (!isFailing) {
-        logger.warn({err: error}, 'Starting alert deliveries failed');
-      }
-      isFailing = true;
-    },
+    logger,
+    'Starting alert deliveries failed',
   );
   const timer = setInterval(() => {
     if (rules.listRules().length > 0) {

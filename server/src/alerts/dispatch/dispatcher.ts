@@ -1,5 +1,5 @@
 import {hasSiteAccess} from '../../authorization/siteAccess.js';
-import {createCoalescedJob} from '../../concurrency/coalescedJob.js';
+import {createLoggedJob} from '../../concurrency/loggedJob.js';
 import {runInLockedTransaction} from '../../db/advisoryLocks.js';
 import type {Queryable} from '../../db/pool.js';
 import type {AlertContext} from '../context.js';
@@ -31,7 +31,6 @@ export function startDispatcher(
   deliveryQueue: DeliveryQueue,
 ) {
   let floodStatesByStepKey = new Map<string, FloodState>();
-  let isFailing = false;
   let hasNewMessages = false;
 
   async function dispatchStep(
@@ -113,7 +112,7 @@ export function startDispatcher(
     return floodStates;
   }
 
-  const job = createCoalescedJob(
+  const job = createLoggedJob(
     async () => {
       if (await hasDueEntries(database, new Date())) {
         floodStatesByStepKey = await runInLockedTransaction(
@@ -126,14 +125,9 @@ export function startDispatcher(
         hasNewMessages = false;
         deliveryQueue.notifyOfCommit();
       }
-      isFailing = false;
     },
-    error => {
-      if (!isFailing) {
-        logger.warn({err: error}, 'Dispatching alerts failed');
-      }
-      isFailing = true;
-    },
+    logger,
+    'Dispatching alerts failed',
   );
   const timer = setInterval(() => {
     if (rules.listRules().length > 0 && job.isIdle()) {
