@@ -19,7 +19,7 @@ export type EntryFormValues = {
   endTime: string;
 };
 
-export type SiteClockSource = {timeZone: string; getServerTime: () => number};
+export type ClockSource = {timeZone: string; getServerTime: () => number};
 
 export function createEmptyValues(
   date: string,
@@ -88,7 +88,7 @@ export function hasTargets({
 
 export function findEntryRangeProblem(
   values: EntryFormValues,
-  {timeZone, getServerTime}: SiteClockSource,
+  {timeZone, getServerTime}: ClockSource,
 ) {
   const entry = convertToEntry(values, timeZone);
   const now = new Date(getServerTime());
@@ -131,7 +131,7 @@ export function mergeEntryValues(
 }
 
 /** The name's messages are translation keys. The range and the targets show their errors while they are edited. */
-export function createEntryFormSchema(clock: SiteClockSource) {
+export function createEntryFormSchema(clock: ClockSource) {
   const idsSchema = yup.array(yup.string().required()).required();
   return yup.object({
     name: yup

@@ -2,7 +2,8 @@ import type {Card, CardListQuery} from '../api/cards';
 import {parseCardNumber} from '../generated/facilityCode';
 import {createSearchName, parseSearch} from '../generated/searchText';
 import {getDisplayState, isAfterPeriod} from '../generated/validityPeriod';
-import {addDaysToDate, DAY_MS, type SiteMinute} from './localTime';
+import {DAY_MS} from '../utils/durations';
+import {addDaysToDate, type LocalMinute} from './localTime';
 
 export const CARD_STATES = ['active', 'suspended', 'expired', 'lost'] as const;
 export const UNUSED_DAY_COUNTS = [30, 60, 90];
@@ -18,7 +19,7 @@ export function getCardholderName(
 export function isExpiringWithin(
   card: Card,
   dayCount: number,
-  now: SiteMinute,
+  now: LocalMinute,
 ): boolean {
   return (
     card.state === 'active' &&
@@ -31,7 +32,7 @@ export function isExpiringWithin(
 function isUnusedFor(
   {createdAt, lastUsedAt}: Card,
   dayCount: number,
-  now: SiteMinute,
+  now: LocalMinute,
 ): boolean {
   const isOld = (time: string) =>
     Date.parse(time) < now.epochMs - dayCount * DAY_MS;
@@ -46,7 +47,7 @@ function isUnusedFor(
 export function matchesCardFilter(
   card: Card,
   filter: CardFilter,
-  now: SiteMinute,
+  now: LocalMinute,
 ): boolean {
   const {state, accessLevelId, department, expiresWithinDays, unusedForDays} =
     filter;

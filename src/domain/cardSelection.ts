@@ -1,4 +1,5 @@
 import type {CardBatch} from '../api/cardBatches';
+import {toggleItem} from '../utils/lists';
 import type {CardFilter} from './card';
 
 /** With `filter`, every match except `toggledIds`. Without it, exactly `toggledIds`. */
@@ -17,13 +18,7 @@ export function toggleCard(
   selection: CardSelection,
   cardId: string,
 ): CardSelection {
-  const {toggledIds} = selection;
-  return {
-    ...selection,
-    toggledIds: toggledIds.includes(cardId)
-      ? toggledIds.filter(id => id !== cardId)
-      : [...toggledIds, cardId],
-  };
+  return {...selection, toggledIds: toggleItem(selection.toggledIds, cardId)};
 }
 
 export function countSelectedCards(

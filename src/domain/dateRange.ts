@@ -1,9 +1,8 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfQuarter} from 'date-fns/startOfQuarter';
+import {MINUTE_MS} from '../utils/durations';
 import {addDaysToDate, convertFromLocalDateTime} from './localTime';
-
-const MINUTE_MS = 60_000;
 
 /** Whole days in local time as YYYY-MM-DD. Both are inclusive. */
 export type DateRange = {from: string; to: string};

@@ -1,4 +1,5 @@
-export const DAY_MS = 24 * 60 * 60_000;
+import {DAY_MS} from '../utils/durations';
+
 /** Every time zone transition falls on a multiple of 15 minutes. */
 const TRANSITION_STEP_MS = 15 * 60_000;
 
@@ -21,7 +22,7 @@ export const OLDER_ZONE_BY_TIME_ZONE: Record<string, string> = {
 export type LocalDateTime = {date: string; time: string};
 
 /** The start of a minute, with the local date and HH:mm. */
-export type SiteMinute = {epochMs: number; date: string; timeOfDay: string};
+export type LocalMinute = {epochMs: number; date: string; timeOfDay: string};
 
 // On Hermes each Intl call crosses into the platform, which is too slow to repeat for every list row.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();

@@ -79,9 +79,3 @@ export function listRolePermissions(
     .filter(({id}) => roles.includes(id))
     .flatMap(({permissions}) => permissions);
 }
-
-export function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item)
-    ? items.filter(other => other !== item)
-    : [...items, item];
-}

@@ -5,11 +5,12 @@ import {
   parseSearch,
   splitSearchWords,
 } from '../generated/searchText';
+import {HOUR_MS} from '../utils/durations';
 
 export const DEFAULT_HOUR_COUNT = 12;
 export const HOUR_COUNTS = [4, 8, 12, 24, 72];
 export const MAX_PERSON_NAME_LENGTH = 100;
-const STALE_AGE_MS = 3_600_000;
+const STALE_AGE_MS = HOUR_MS;
 
 /** A console's copy of one roll call. */
 export type Roster = {
@@ -26,7 +27,7 @@ export function countMissing({personCount, safeCount}: RollCall): number {
 }
 
 export function getHourCount({since, startedAt}: RollCall): number {
-  return Math.round((Date.parse(startedAt) - Date.parse(since)) / 3_600_000);
+  return Math.round((Date.parse(startedAt) - Date.parse(since)) / HOUR_MS);
 }
 
 /** True for a roll call that nobody ended, whose marks may belong to an earlier evacuation. */

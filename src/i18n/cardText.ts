@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Card} from '../api/cards';
-import {DAY_MS} from '../domain/localTime';
 import {isBeforePeriod} from '../generated/validityPeriod';
+import {DAY_MS} from '../utils/durations';
 import type {Formatter} from './formatter';
 
 /** From this many days on, the gap says more than the date. */
@@ -29,7 +29,7 @@ export function describeValidity(
   const end =
     card.expiresOn &&
     formatDateWithTime(formatter, card.expiresOn, card.expiryTime);
-  if (card.validFrom && isBeforePeriod(card, formatter.getSiteMinute())) {
+  if (card.validFrom && isBeforePeriod(card, formatter.getLocalMinute())) {
     const start = formatDateWithTime(
       formatter,
       card.validFrom,

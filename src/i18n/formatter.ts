@@ -9,11 +9,10 @@ import type {DateRange} from '../domain/dateRange';
 import {
   addDaysToDate,
   convertToLocalDateTime,
-  type SiteMinute,
+  type LocalMinute,
 } from '../domain/localTime';
 import type {Language} from '../domain/languages';
-
-const MINUTE_MS = 60_000;
+import {MINUTE_MS} from '../utils/durations';
 
 type Locale = typeof enGB;
 type Instant = Date | string | number;
@@ -45,23 +44,23 @@ export function createFormatter({
   timeZone,
   getServerTime,
 }: FormatterOptions) {
-  let siteMinute: SiteMinute | undefined;
+  let localMinute: LocalMinute | undefined;
 
   function getLocalDate(instant: Instant = getServerTime()): string {
     return convertToLocalDateTime(instant, timeZone).date;
   }
 
   /** The same object until the minute ends, so that it can be a dependency of a hook. */
-  function getSiteMinute(): SiteMinute {
+  function getLocalMinute(): LocalMinute {
     const epochMs = Math.floor(getServerTime() / MINUTE_MS) * MINUTE_MS;
-    if (siteMinute?.epochMs !== epochMs) {
-      siteMinute = {
+    if (localMinute?.epochMs !== epochMs) {
+      localMinute = {
         epochMs,
         date: getLocalDate(epochMs),
         timeOfDay: formatTime(epochMs),
       };
     }
-    return siteMinute;
+    return localMinute;
   }
 
   /** "09:41" */
@@ -151,7 +150,7 @@ export function createFormatter({
   return {
     dateLocale,
     getLocalDate,
-    getSiteMinute,
+    getLocalMinute,
     formatDayAndMonth,
     formatTime,
     formatTimeWithSeconds,

@@ -11,8 +11,7 @@ import {hasErrorCode} from '../api/apiError';
 import {useIsOnline} from '../session/connectionHooks';
 import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 import type {SessionScope} from '../session/sessionScope';
-
-const MINUTE_MS = 60_000;
+import {MINUTE_MS} from '../utils/durations';
 
 /** A query, so that the time is stored and erased together with the offline cache. */
 const lastUpdateQuery = queryOptions<number>({

@@ -3,7 +3,7 @@ import type {Card} from '../api/cards';
 import type {Schemas} from '../api/types';
 import {matchesCardFilter} from '../domain/card';
 import {hasCard, replaceCardInPages} from '../domain/cardPages';
-import type {SiteMinute} from '../domain/localTime';
+import type {LocalMinute} from '../domain/localTime';
 import {
   CARD_SEARCH_QUERY_KEY,
   getCardQueryKey,
@@ -18,7 +18,7 @@ import {
 export function storeCardMessage(
   queryClient: QueryClient,
   {id, change, card}: Schemas['CardMessage'],
-  now: SiteMinute,
+  now: LocalMinute,
 ): boolean {
   const queryCache = queryClient.getQueryCache();
   const detailQuery = queryCache.find({queryKey: getCardQueryKey(id)});

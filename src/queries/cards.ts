@@ -71,7 +71,7 @@ export function useCardSearch({
   const isOnline = useIsOnline();
   const canBrowse = useIsPermitted('cards.view');
   const isOnScreen = useIsOnScreen();
-  const now = useFormatter().getSiteMinute();
+  const now = useFormatter().getLocalMinute();
   const filter = useMemo(
     () => ({
       search: search?.trim() || undefined,

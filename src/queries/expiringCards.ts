@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import {listExpiringCards, type Card} from '../api/cards';
 import {isExpiringWithin} from '../domain/card';
-import type {SiteMinute} from '../domain/localTime';
+import type {LocalMinute} from '../domain/localTime';
 import {EXPIRING_DAY_COUNT} from '../generated/expiringCards';
 import {useFormatter} from '../i18n/useFormatter';
 import {useIsOnline} from '../session/connectionHooks';
@@ -23,7 +23,7 @@ function compareExpiry(first: Card, second: Card): number {
 export function affectsExpiringCards(
   queryClient: QueryClient,
   card: Card,
-  now: SiteMinute,
+  now: LocalMinute,
 ): boolean {
   return (
     isExpiringWithin(card, EXPIRING_DAY_COUNT, now) ||
@@ -37,7 +37,7 @@ export function affectsExpiringCards(
 export function useExpiringCards(limit: number) {
   const api = useApi();
   const isOnline = useIsOnline();
-  const now = useFormatter().getSiteMinute();
+  const now = useFormatter().getLocalMinute();
   const {data, error, refetch} = useQuery({
     queryKey: [...EXPIRING_CARDS_QUERY_KEY, limit, now.date],
     queryFn: () => listExpiringCards(api, limit),

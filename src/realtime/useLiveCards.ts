@@ -28,7 +28,7 @@ const MAX_OFFLINE_REFETCH_DELAY_MS = 120_000;
 /** Stores the card that a message carries, and refetches only what cannot be derived from it. */
 export function useLiveCards(): void {
   const queryClient = useQueryClient();
-  const {getSiteMinute} = useFormatter();
+  const {getLocalMinute} = useFormatter();
   const refetchCards = useDelayedRefetch(CARDS_QUERY_KEY, MAX_REFETCH_DELAY_MS);
   const refetchSearches = useDelayedRefetch(
     CARD_SEARCH_QUERY_KEY,
@@ -57,16 +57,16 @@ export function useLiveCards(): void {
   useSocketMessages('card', messages => {
     for (const message of messages) {
       if (message.card) {
-        if (!storeCardMessage(queryClient, message, getSiteMinute())) {
+        if (!storeCardMessage(queryClient, message, getLocalMinute())) {
           refetchSearches();
         }
         refetchAccessChecks();
         refetchLostNumbers();
-        if (affectsExpiringCards(queryClient, message.card, getSiteMinute())) {
+        if (affectsExpiringCards(queryClient, message.card, getLocalMinute())) {
           refetchExpiringCards();
         }
       } else if (message.change === 'deleted') {
-        storeCardMessage(queryClient, message, getSiteMinute());
+        storeCardMessage(queryClient, message, getLocalMinute());
         refetchCards();
       } else {
         refetchAllCards();

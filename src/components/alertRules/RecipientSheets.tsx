@@ -6,6 +6,7 @@ import {
   type StepRecipients,
 } from '../../domain/alertRuleForm';
 import {useAlertChannels} from '../../queries/alertRules';
+import {toggleItem} from '../../utils/lists';
 import {
   Banner,
   BottomSheet,
@@ -136,13 +137,7 @@ function StepFields({
                 leading={<IconBadge icon="chat" />}
                 title={name}
                 toggle={{role: 'checkbox', isChecked: webhookIds.includes(id)}}
-                onPress={() =>
-                  selectWebhooks(
-                    webhookIds.includes(id)
-                      ? webhookIds.filter(other => other !== id)
-                      : [...webhookIds, id],
-                  )
-                }
+                onPress={() => selectWebhooks(toggleItem(webhookIds, id))}
               />
             ))}
           </RowGroup>

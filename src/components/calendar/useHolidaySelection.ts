@@ -8,6 +8,7 @@ import {
   useCalendarEntries,
   usePublicHolidays,
 } from '../../queries/calendar';
+import {toggleItem} from '../../utils/lists';
 
 /** The region code that stands for the whole country. */
 export const NO_REGION = '';
@@ -64,10 +65,7 @@ export function useHolidaySelection(
     query,
     rows,
     setCheckedIds,
-    toggleRow: (rowId: string) =>
-      setCheckedIds(ids =>
-        ids.includes(rowId) ? ids.filter(id => id !== rowId) : [...ids, rowId],
-      ),
+    toggleRow: (rowId: string) => setCheckedIds(ids => toggleItem(ids, rowId)),
     newEntries: (rows ?? [])
       .filter(({isChecked}) => isChecked)
       .map(({holiday}): NewCalendarEntry => ({

@@ -3,11 +3,6 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getCardholderName} from '../../domain/card';
 import {findNumberErrorKey} from '../../domain/cardForm';
-import {
-  getLoanEnd,
-  isLoanEndValid,
-  loanFormSchema,
-} from '../../domain/loanForm';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useEndLoan, useLendSpare} from '../../queries/cardMutations';
 import {useSession, useSessionScope} from '../../session/sessionScope';
@@ -15,6 +10,7 @@ import {useToastStore} from '../../stores';
 import {CardNumberField} from '../cards';
 import {DateTimeField, FieldColumns} from '../common';
 import {CardWriteSheet, type CardSheetProps} from './CardWriteSheet';
+import {getLoanEnd, isLoanEndValid, loanFormSchema} from './loanForm';
 
 export function LendSheet({baseCard, ...sheetProps}: CardSheetProps) {
   const {t} = useTranslation();

@@ -16,7 +16,7 @@ type SheetName =
 
 export function ProfileActions({card}: {card: Card}) {
   const {t} = useTranslation();
-  const {getSiteMinute} = useFormatter();
+  const {getLocalMinute} = useFormatter();
   const isOnline = useIsOnline();
   const siteAccess = useCardSiteAccess(card);
   const [sheetName, setSheetName] = useState<SheetName>();
@@ -39,7 +39,7 @@ export function ProfileActions({card}: {card: Card}) {
   const canBlock = siteAccess !== 'none';
   const canGrant = siteAccess === 'every';
   const {state, loan} = card;
-  const isActive = getDisplayState(card, getSiteMinute()) === 'active';
+  const isActive = getDisplayState(card, getLocalMinute()) === 'active';
 
   return (
     <>

@@ -71,7 +71,7 @@ export function ProfileHeader({card}: {card: Card}) {
         </AppText>
         <View style={styles.state}>
           <CardStatePill
-            state={getDisplayState(card, formatter.getSiteMinute())}
+            state={getDisplayState(card, formatter.getLocalMinute())}
           />
         </View>
       </View>

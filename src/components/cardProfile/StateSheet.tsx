@@ -21,7 +21,7 @@ export function StateSheet({
   ...sheetProps
 }: CardSheetProps & {state: keyof typeof ICON_BY_STATE}) {
   const {t} = useTranslation();
-  const {getSiteMinute} = useFormatter();
+  const {getLocalMinute} = useFormatter();
   const showToast = useToastStore(toasts => toasts.showToast);
   const write = useChangeCardState(baseCard, state);
   const [reason, setReason] = useState('');
@@ -59,7 +59,7 @@ export function StateSheet({
           })}
         />
       )}
-      {state === 'active' && isAfterPeriod(baseCard, getSiteMinute()) && (
+      {state === 'active' && isAfterPeriod(baseCard, getLocalMinute()) && (
         <Banner tone="warning" title={t('cardProfile.staysExpired')} />
       )}
     </CardWriteSheet>

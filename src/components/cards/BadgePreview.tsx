@@ -32,7 +32,7 @@ type Props = PropsWithChildren<{
 /** The badge as it will be after saving. `children` are the photo controls. */
 export function BadgePreview({card, values, photoChange, children}: Props) {
   const {t} = useTranslation();
-  const {getSiteMinute} = useFormatter();
+  const {getLocalMinute} = useFormatter();
   const {width} = useWindowDimensions();
   const isStacked = useIsLargeText();
   const photoSize = isStacked
@@ -44,7 +44,7 @@ export function BadgePreview({card, values, photoChange, children}: Props) {
   const storedUri = useCardPhotoUri(cardId, photoId, 'full') ?? thumbnailUri;
   const uri = photoChange ? createJpegUri(photoChange) : storedUri;
   const name = getCardholderName(values);
-  const state = getDisplayState(values, getSiteMinute());
+  const state = getDisplayState(values, getLocalMinute());
 
   return (
     <View style={[styles.badge, !isStacked && styles.sideBySide]}>

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CARD_STATES, listLostNumbers} from '../../domain/card';
 import {normalizeCardNumber} from '../../domain/cardForm';
-import type {CardSiteAccess} from '../../domain/siteAccess';
 import {isBlockingStateChange} from '../../generated/cardSiteRules';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {spacing} from '../../theme';
@@ -24,6 +23,7 @@ import {LostNumberBanner} from './LostNumberBanner';
 import {PersonFields} from './PersonFields';
 import {PinField} from './PinField';
 import {SameNameNotice} from './SameNameNotice';
+import type {CardSiteAccess} from './cardSiteAccess';
 import type {CardForm} from './useCardForm';
 import {ValidityFields} from './ValidityFields';
 

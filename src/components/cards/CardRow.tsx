@@ -40,7 +40,7 @@ export const CardRow = memo(
   }: Props) => {
     const {t} = useTranslation();
     const formatter = useFormatter();
-    const now = formatter.getSiteMinute();
+    const now = formatter.getLocalMinute();
     const name = getCardholderName(card);
     const state = getDisplayState(card, now);
     const isCheckbox = isChecked !== undefined;

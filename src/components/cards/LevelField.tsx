@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useAccessLevels} from '../../queries/accessLevels';
 import {useIsPermitted} from '../../session/sessionScope';
+import {toggleItem} from '../../utils/lists';
 import {AppText, Chip, ChipGroup, Field} from '../common';
 import {LevelPickerSheet} from './LevelPickerSheet';
 import {useLevelNames} from './useLevelNames';
@@ -35,11 +36,7 @@ export function LevelField({
     levels?.some(({id, otherSites}) => id === levelId && otherSites);
 
   function toggleLevel(levelId: string) {
-    onChange(
-      levelIds.includes(levelId)
-        ? levelIds.filter(id => id !== levelId)
-        : [...levelIds, levelId],
-    );
+    onChange(toggleItem(levelIds, levelId));
   }
 
   if (isReadOnly || !canAssign) {

@@ -12,7 +12,7 @@ type FieldName = 'validFrom' | 'validFromTime' | 'expiresOn' | 'expiryTime';
 /** A time appears beside its date once that is set. */
 export function ValidityFields({methods, values, isReadOnly}: Props) {
   const {t} = useTranslation();
-  const {getSiteMinute} = useFormatter();
+  const {getLocalMinute} = useFormatter();
   const {errors} = useFormState({control: methods.control});
 
   function setValues(names: FieldName[], value: string | null) {
@@ -50,7 +50,7 @@ export function ValidityFields({methods, values, isReadOnly}: Props) {
           placeholder={t('cards.neverExpires')}
           error={getFieldErrorText(t, errors.expiresOn)}
           hint={
-            isAfterPeriod(values, getSiteMinute())
+            isAfterPeriod(values, getLocalMinute())
               ? t('cards.pastExpiry')
               : undefined
           }

@@ -1,6 +1,6 @@
 import type {Card} from '../../api/cards';
-import {getCardSiteAccess, type CardSiteAccess} from '../../domain/siteAccess';
 import {useAccessLevels} from '../../queries/accessLevels';
+import {getCardSiteAccess, type CardSiteAccess} from './cardSiteAccess';
 
 /** Follows the stored levels of `card`, as the server does. A new card has none. */
 export function useCardSiteAccess(card: Card | undefined): CardSiteAccess {

@@ -12,6 +12,7 @@ import {useIsLargeText} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSessionScope} from '../../session/sessionScope';
 import {spacing} from '../../theme';
+import {HOUR_MS} from '../../utils/durations';
 import {
   BottomSheet,
   Button,
@@ -20,8 +21,6 @@ import {
   DateTimeField,
   Section,
 } from '../common';
-
-const HOUR_MS = 60 * 60_000;
 
 type TimeRange = EventSelection['timeRange'];
 

@@ -4,9 +4,7 @@ import type {EventScope, EventSortKey} from '../../domain/event';
 import {EMPTY_RANGE, type EventSelection} from '../../domain/eventSelection';
 import {convertToLocalDateTime} from '../../domain/localTime';
 import type {LaterEvents} from '../../queries/laterEvents';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+import {HOUR_MS, MINUTE_MS} from '../../utils/durations';
 
 /** The events on each side of the anchor in an event's timeline. */
 export const NEIGHBOR_COUNT = 3;

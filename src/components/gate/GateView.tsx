@@ -1,10 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import type {Door} from '../../domain/doors';
-import {
-  findLatestSwipe,
-  GATE_EVENT_TYPES,
-  isSwipeCurrent,
-} from '../../domain/gate';
 import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useServerTime} from '../../hooks/useServerTime';
@@ -22,6 +17,7 @@ import {EventRow} from '../events/EventRow';
 import {useOpenEvent} from '../events/useOpenEvent';
 import {ScrollContent} from '../layout';
 import {SwipePanel} from './SwipePanel';
+import {findLatestSwipe, GATE_EVENT_TYPES, isSwipeCurrent} from './gateSwipes';
 
 const SWIPE_COUNT = 6;
 const CLOCK_INTERVAL_MS = 1000;

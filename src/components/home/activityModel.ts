@@ -1,8 +1,7 @@
 import type {Schemas} from '../../api/types';
 import type {CustomRange} from '../../domain/eventSelection';
 import {convertToLocalDateTime} from '../../domain/localTime';
-
-const HOUR_MS = 3_600_000;
+import {HOUR_MS} from '../../utils/durations';
 
 /** In epoch milliseconds. `endMs` is exclusive. */
 type Period = {startMs: number; endMs: number};

@@ -36,7 +36,7 @@ type Props = {levelId: string; initialView: AssignmentView};
 export function AssignmentEditor({levelId, initialView}: Props) {
   const {t} = useTranslation();
   const openDetail = useOpenLinkedDetail();
-  const now = useFormatter().getSiteMinute();
+  const now = useFormatter().getLocalMinute();
   const isOnline = useIsOnline();
   const level = useAccessLevel(levelId).data;
   const canAssign = useLevelPermission('levels.assign', level);

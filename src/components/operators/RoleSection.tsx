@@ -3,10 +3,11 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import type {Role, RoleDefinition} from '../../api/operators';
-import {listRolePermissions, toggleItem} from '../../domain/operatorForm';
+import {listRolePermissions} from '../../domain/operatorForm';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {describePermissions} from '../../i18n/operatorText';
 import {useSession} from '../../session/sessionScope';
+import {toggleItem} from '../../utils/lists';
 import {
   BottomSheet,
   Button,

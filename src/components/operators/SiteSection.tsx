@@ -1,9 +1,9 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {toggleItem} from '../../domain/operatorForm';
 import {getFieldErrorText} from '../../i18n/errorText';
 import {useSession} from '../../session/sessionScope';
+import {toggleItem} from '../../utils/lists';
 import {Chip, ChipGroup, FieldNote, Section} from '../common';
 import type {OperatorFieldProps} from './useOperatorForm';
 

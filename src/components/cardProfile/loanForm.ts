@@ -1,6 +1,7 @@
 import * as yup from 'yup';
-import {cardFormSchema} from './cardForm';
-import {addDaysToDate, convertFromLocalDateTime, DAY_MS} from './localTime';
+import {cardFormSchema} from '../../domain/cardForm';
+import {addDaysToDate, convertFromLocalDateTime} from '../../domain/localTime';
+import {DAY_MS} from '../../utils/durations';
 
 const MAX_LOAN_DURATION_MS = 31 * DAY_MS;
 

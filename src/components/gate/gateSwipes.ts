@@ -1,5 +1,5 @@
-import type {EventType} from '../api/events';
-import type {ReceivedEvent} from './event';
+import type {EventType} from '../../api/events';
+import type {ReceivedEvent} from '../../domain/event';
 
 /** A duress code opens the door without an AccessGranted event. */
 export const GATE_EVENT_TYPES: EventType[] = [

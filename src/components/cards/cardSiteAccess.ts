@@ -1,4 +1,4 @@
-import type {AccessLevelSummary} from '../api/accessLevels';
+import type {AccessLevelSummary} from '../../api/accessLevels';
 
 /** How many of the sites of a card's levels the operator has. */
 export type CardSiteAccess = 'every' | 'some' | 'none';

@@ -1,5 +1,8 @@
+import {
+  findLatestSwipe,
+  isSwipeCurrent,
+} from '../../src/components/gate/gateSwipes';
 import type {ReceivedEvent} from '../../src/domain/event';
-import {findLatestSwipe, isSwipeCurrent} from '../../src/domain/gate';
 import {buildEvent} from '../support/eventBuilders';
 
 const formatAge = (ageMs: number) => new Date(Date.now() - ageMs).toISOString();
