@@ -51,9 +51,6 @@ import {API_VERSION} from './system/version.js';
 import {createClipCache} from './video/clipCache.js';
 import {createPlaybackGrants} from './video/playbackGrants.js';
 
-/** With Node's default of 5 s, most commands would wait for a new connection. It also exceeds the usual 60 s of a proxy. */
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
-
 type ServerOptions = TransportSecurity & {
   config: Config;
   logger: Logger;
@@ -229,7 +226,6 @@ export async function startServer(
 
     const app = createApp(context, options.trustedProxies, readDatabase);
     const httpServer = createAppServer(app, options.tls);
-    httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
     const port = await listenOnPort(httpServer, config.host, config.port);
     realtime.attach(httpServer);
     cleanupSteps.push(async () => {
