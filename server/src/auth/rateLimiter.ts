@@ -5,8 +5,8 @@ import {ProblemError} from '../common/problem.js';
 
 const WINDOW_MS = 60_000;
 const MAX_ADDRESS_COUNT = 10_000;
-/** Hashing uses libuv's four threads; one stays free for other addresses and for files. */
-const MAX_RUNNING_COUNT = 3;
+/** Each hash takes 19 MB and one of libuv's four threads; two stay free for other addresses and for files. */
+const MAX_RUNNING_COUNT = 2;
 const MAX_WAITING_COUNT = 1000;
 /** Wrong credentials and a locked account. Full seats and server faults say nothing about a password. */
 const FAILURE_STATUSES = [401, 423];

@@ -70,7 +70,7 @@ export function narrowScope(scope: SiteScope, siteId?: string): SiteScope {
     : {siteIds: hasSiteAccess(scope, siteId) ? [siteId] : []};
 }
 
-/** Equal for scopes with the same sites, which can then share a room or a result. */
+/** Equal for scopes with the same sites, which can then share a result. */
 export function getScopeKey({siteIds}: SiteScope): string {
   return JSON.stringify(siteIds && [...siteIds].sort());
 }

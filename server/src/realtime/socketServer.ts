@@ -4,23 +4,15 @@ import type {Logger} from 'pino';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {SessionTracker} from '../auth/sessionTracker.js';
 import type {Actor} from '../authorization/actor.js';
-import {
-  getScopeKey,
-  hasSiteAccess,
-  type SiteScope,
-} from '../authorization/siteAccess.js';
+import {getScopeKey} from '../authorization/siteAccess.js';
 import type {Queryable} from '../db/pool.js';
 import type {CountsPublisher} from '../dashboard/publisher.js';
 import type {DashboardMessage} from '../dashboard/schemas.js';
 import {convertToProblem} from '../http/errorHandler.js';
-import {groupCountsBatches} from './countsBatches.js';
+import {canViewMessage, createAudience, type Audience} from './audience.js';
 import {mergeAcknowledgements} from './bulkAcknowledgements.js';
-import {
-  ACCESS_BY_MESSAGE_KIND,
-  getMessageSites,
-  type BroadcastMessage,
-  type SocketMessage,
-} from './messages.js';
+import {groupCountsBatches} from './countsBatches.js';
+import type {BroadcastMessage, SocketMessage} from './messages.js';
 
 const BATCH_INTERVAL_MS = 25;
 const PING_INTERVAL_MS = 5000;
@@ -28,13 +20,11 @@ const SESSION_CHECK_INTERVAL_MS = 5000;
 const MAX_RUNNING_HANDSHAKE_COUNT = 2;
 /** Clients send nothing but the handshake. */
 const MAX_INCOMING_BYTE_COUNT = 4096;
-/** Each socket is in one of the two, according to its handshake's `mergeAcknowledgements`. */
-const MERGED_ROOM = 'mergedAcknowledgements';
-const SEPARATE_ROOM = 'separateAcknowledgements';
 
 type ServerEvents = {messageBatch: (messages: SocketMessage[]) => void};
 type SocketData = {
   actor: Actor;
+  audienceRoom?: string;
   /** The dashboard messages that the socket last received, as JSON. */
   dashboardJsonByKind?: Partial<Record<DashboardMessage['kind'], string>>;
 };
@@ -74,9 +64,8 @@ export function createRealtime(
     pingTimeout: PING_INTERVAL_MS,
     maxHttpBufferSize: MAX_INCOMING_BYTE_COUNT,
   });
+  const audiencesByRoom = new Map<string, Audience>();
   const pendingMessagesByRoom = new Map<string, SocketMessage[]>();
-  /** One for each distinct `siteIds` that a socket has had. */
-  const scopesByKey = new Map<string, SiteScope>();
   const limitHandshakes = pLimit(MAX_RUNNING_HANDSHAKE_COUNT);
   let batchTimer: NodeJS.Timeout | undefined;
   let lastFlushTime = 0;
@@ -103,40 +92,31 @@ export function createRealtime(
       },
     );
   });
-  io.on('connection', joinPermittedRooms);
+  io.on('connection', socket => {
+    void socket.join(socket.data.actor.sessionId);
+    joinAudienceRoom(socket);
+  });
+  io.sockets.adapter.on('delete-room', (room: string) =>
+    audiencesByRoom.delete(room),
+  );
 
-  /**
-   * A room is named after the permission that its messages require and the operator's sites. A room for
-   * each single site would deliver the events of two sites out of changeSequence order.
-   */
-  function joinPermittedRooms(socket: ConsoleSocket): void {
-    const {sessionId, permissions, siteIds} = socket.data.actor;
-    const scopeKey = getScopeKey({siteIds});
-    scopesByKey.set(scopeKey, {siteIds});
-    const permittedRooms = [
-      socket.id,
-      sessionId,
-      socket.handshake.auth.mergeAcknowledgements === true
-        ? MERGED_ROOM
-        : SEPARATE_ROOM,
-      ...['signedIn', ...permissions].map(access => `${access} ${scopeKey}`),
-    ];
-    for (const room of socket.rooms) {
-      if (!permittedRooms.includes(room)) {
-        void socket.leave(room);
-      }
+  /** A socket is in one such room, so a batch costs it one write and keeps the order of its messages. */
+  function joinAudienceRoom(socket: ConsoleSocket): void {
+    const audience = createAudience(
+      socket.data.actor,
+      socket.handshake.auth.mergeAcknowledgements === true,
+    );
+    if (socket.data.audienceRoom) {
+      void socket.leave(socket.data.audienceRoom);
     }
-    void socket.join(permittedRooms);
+    socket.data.audienceRoom = JSON.stringify(audience);
+    audiencesByRoom.set(socket.data.audienceRoom, audience);
+    void socket.join(socket.data.audienceRoom);
   }
 
   function enqueueBroadcast(message: BroadcastMessage) {
-    const sites = getMessageSites(message);
-    for (const [scopeKey, scope] of scopesByKey) {
-      const room = `${ACCESS_BY_MESSAGE_KIND[message.kind]} ${scopeKey}`;
-      if (
-        io.sockets.adapter.rooms.has(room) &&
-        hasSiteAccess(scope, sites, 'some')
-      ) {
+    for (const [room, audience] of audiencesByRoom) {
+      if (canViewMessage(audience, message)) {
         enqueueMessage(room, message);
       }
     }
@@ -154,16 +134,16 @@ export function createRealtime(
   }
 
   function flushBatch() {
+    clearTimeout(batchTimer);
     batchTimer = undefined;
     lastFlushTime = performance.now();
     for (const [room, messages] of pendingMessagesByRoom) {
-      const mergedMessages = mergeAcknowledgements(messages);
-      if (mergedMessages.length === messages.length) {
-        io.to(room).emit('messageBatch', messages);
-      } else {
-        io.to(room).except(SEPARATE_ROOM).emit('messageBatch', mergedMessages);
-        io.to(room).except(MERGED_ROOM).emit('messageBatch', messages);
-      }
+      io.to(room).emit(
+        'messageBatch',
+        audiencesByRoom.get(room)?.shouldMergeAcknowledgements
+          ? mergeAcknowledgements(messages)
+          : messages,
+      );
     }
     pendingMessagesByRoom.clear();
   }
@@ -189,8 +169,10 @@ export function createRealtime(
         actor.displayName !== socket.data.actor.displayName ||
         getScopeKey(actor) !== getScopeKey(socket.data.actor)
       ) {
+        // The socket would otherwise miss the pending batch of the room that it leaves.
+        flushBatch();
         socket.data.actor = actor;
-        joinPermittedRooms(socket);
+        joinAudienceRoom(socket);
         socket.emit('messageBatch', [{kind: 'session'}]);
       }
     }
@@ -224,6 +206,10 @@ export function createRealtime(
     },
     attach(httpServer) {
       io.attach(httpServer);
+      // The upgrade request would otherwise stay in memory for as long as its socket.
+      io.engine.on('connection', (engineSocket: {request: unknown}) => {
+        engineSocket.request = null;
+      });
       sessionCheckTimer = setInterval(() => {
         checkSessions().catch((error: unknown) =>
           logger.error({err: error}, 'Session check failed'),
@@ -232,7 +218,6 @@ export function createRealtime(
     },
     close() {
       clearInterval(sessionCheckTimer);
-      clearTimeout(batchTimer);
       flushBatch();
       io.engine.close();
     },

@@ -187,6 +187,20 @@ describe('a socket', () => {
       .toEqual(sourceIds);
   });
 
+  it('receives messages of different permissions in one batch', async () => {
+    const {token} = await signInSiteOperator(server, [OWN_SITE_ID]);
+    const {socket} = await connectSocket(server, token);
+    const batches: unknown[] = [];
+    socket.on('messageBatch', batch => batches.push(batch));
+    const messages = [{kind: 'cardList'}, {kind: 'session'}] as const;
+
+    server.context.realtime.publish([...messages]);
+
+    await expect
+      .poll(() => batches)
+      .toContainEqual(expect.arrayContaining([...messages]));
+  });
+
   it("follows a change of the operator's sites", async () => {
     const operator = await signInSiteOperator(server, [OTHER_SITE_ID]);
     const {messages} = await connectSocket(server, operator.token);
