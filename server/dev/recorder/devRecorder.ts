@@ -4,9 +4,10 @@ import {
   LIVE_PLAYLIST_FILE_NAME,
   type VideoAdapter,
 } from '../../src/adapters/video.js';
+import {DAY_MS} from '../../src/common/durations.js';
 import {readSampleClip, SEGMENT_DURATION_SECONDS} from './sampleClip.js';
 
-const RETENTION_MS = 7 * 24 * 60 * 60_000;
+const RETENTION_MS = 7 * DAY_MS;
 const PLAYLIST_SEGMENT_COUNT = 5;
 const INITIALIZATION_FILE_NAME = 'init.mp4';
 

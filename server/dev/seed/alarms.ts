@@ -1,11 +1,11 @@
 import {createMuteSnapshot} from '../../src/alarmMutes/service.js';
 import type {AppContext} from '../../src/api/context.js';
 import {insertAuditEntry} from '../../src/audit/repository.js';
+import {MINUTE_MS} from '../../src/common/durations.js';
 import {upsertMute} from '../../src/events/muteRepository.js';
 import type {NewEvent} from '../../src/events/writer.js';
 import {getSeedOperator} from './operators.js';
 
-const MINUTE_MS = 60_000;
 const FAULTY_CONTACT_ALARM_COUNT = 12;
 
 /** Adds a faulty contact's repeated alarms, the use of a lost card, and a mute. */

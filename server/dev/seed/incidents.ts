@@ -1,6 +1,7 @@
 import {insertAuditEntries} from '../../src/audit/repository.js';
 import type {AppContext} from '../../src/api/context.js';
 import {ALL_SITES} from '../../src/authorization/siteAccess.js';
+import {MINUTE_MS} from '../../src/common/durations.js';
 import type {Queryable} from '../../src/db/pool.js';
 import type {EventType} from '../../src/events/eventTypes.js';
 import {
@@ -12,7 +13,6 @@ import type {NewEvent} from '../../src/events/writer.js';
 import type {EquipmentSimulator} from '../simulator/equipmentSimulator.js';
 import type {SeedOperator} from './operators.js';
 
-const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 24 * 60;
 const RESPONSE_MINUTE_COUNT = 2.3;
 const RESOLUTION_MINUTE_COUNT = 6.7;

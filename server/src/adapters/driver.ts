@@ -5,7 +5,7 @@ import type {Queryable} from '../db/pool.js';
 import type {AccessControlAdapter} from './accessControl.js';
 import type {Wiring} from './wiring.js';
 
-export type ControllerConnection = {serialNumber: number | string};
+type ControllerConnection = {serialNumber: number | string};
 
 export type ControllerConfiguration = {
   id: string;

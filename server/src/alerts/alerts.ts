@@ -1,3 +1,4 @@
+import {DAY_MS} from '../common/durations.js';
 import type {Queryable} from '../db/pool.js';
 import type {WrittenEvent} from '../events/writeRepository.js';
 import type {Jobs} from '../jobs/jobs.js';
@@ -11,7 +12,7 @@ import {loadRuleStore} from './rules/store.js';
 
 export type Alerts = Awaited<ReturnType<typeof startAlerts>>;
 
-const LOG_RETENTION_MS = 90 * 24 * 60 * 60_000;
+const LOG_RETENTION_MS = 90 * DAY_MS;
 
 /** An event passes three stages, each durable: `queueEvents`, the dispatcher that groups it into a message, and one delivery per recipient. */
 export async function startAlerts(context: AlertContext, jobs: Jobs) {

@@ -1,6 +1,11 @@
 import {z} from 'zod';
 import {revisionSchema} from '../common/revision.js';
-import {createTextSchema, equipmentIdSchema} from '../common/schemas.js';
+import {
+  createSetSchema,
+  createTextSchema,
+  equipmentIdSchema,
+  languageSchema,
+} from '../common/schemas.js';
 import {eventTypeSchema} from '../events/eventTypes.js';
 import {MAIL_FAILURE_CAUSES} from '../mail/failure.js';
 import {recipientSchema} from '../mail/schemas.js';
@@ -10,23 +15,14 @@ const MAX_RECIPIENT_COUNT = 20;
 const MAX_FILTER_LENGTH = 2000;
 const MAX_DELAY_MINUTES = 24 * 60;
 
-function createSetSchema<Item extends z.ZodType<string>>(
-  itemSchema: Item,
-  maxLength: number,
-) {
-  return z
-    .array(itemSchema)
-    .min(1)
-    .max(maxLength)
-    .overwrite(items => [...new Set(items)]);
-}
-
 const recipientsSchema = createSetSchema(
   z.union([recipientSchema, equipmentIdSchema], {
     error: 'Expected an e-mail address or the id of a webhook',
   }),
   MAX_RECIPIENT_COUNT,
-).describe('E-mail addresses, and ids from GET /alert-channels');
+)
+  .min(1)
+  .describe('E-mail addresses, and ids from GET /alert-channels');
 
 const alertScheduleSchema = z
   .strictObject({
@@ -49,20 +45,23 @@ const ruleFieldsSchema = z.object({
   name: createTextSchema(1, MAX_NAME_LENGTH),
   minPriority: z.int().min(0).max(3).describe('2 and 3 are alarms'),
   eventTypes: createSetSchema(eventTypeSchema, MAX_FILTER_LENGTH)
+    .min(1)
     .nullable()
     .describe('Null is every type'),
   siteIds: createSetSchema(equipmentIdSchema, MAX_FILTER_LENGTH)
+    .min(1)
     .nullable()
     .describe(
       'Null is all sites. An operator who is limited to sites gets those in place of null.',
     ),
   doorIds: createSetSchema(equipmentIdSchema, MAX_FILTER_LENGTH)
+    .min(1)
     .nullable()
     .describe('These doors and their controllers. Null is every source.'),
   schedule: alertScheduleSchema.nullable(),
   recipients: recipientsSchema,
   escalation: alertEscalationSchema.nullable(),
-  language: z.enum(['en', 'fr', 'es']).describe('Language of the messages'),
+  language: languageSchema.describe('Language of the messages'),
 });
 
 const {shape} = ruleFieldsSchema;

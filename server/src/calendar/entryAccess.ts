@@ -14,7 +14,7 @@ import {
 } from '../sharedRules/calendarRange.js';
 import type {CalendarEntry, NewCalendarEntry} from './schemas.js';
 
-export function listTargetIds(entry: NewCalendarEntry): string[] {
+function listTargetIds(entry: NewCalendarEntry): string[] {
   return entry.kind === 'closed' ? entry.siteIds : entry.accessPointIds;
 }
 

@@ -1,19 +1,8 @@
-import {DateTime} from 'luxon';
+import {getDayEnd, getDayStart} from '../common/localTime.js';
 import type {NewCalendarEntry} from './schemas.js';
 
 /** `end` is exclusive. */
 export type TimeRange = {start: Date; end: Date};
-
-export function getDayStart(date: string, timeZone: string): Date {
-  return DateTime.fromISO(date, {zone: timeZone}).toJSDate();
-}
-
-export function getDayEnd(date: string, timeZone: string): Date {
-  return DateTime.fromISO(date, {zone: timeZone})
-    .plus({days: 1})
-    .startOf('day')
-    .toJSDate();
-}
 
 export function getEntryRange(
   entry: NewCalendarEntry,

@@ -1,8 +1,9 @@
 import {z} from 'zod';
+import {languageSchema} from '../common/schemas.js';
 
-const languageSchema = z.enum(['en', 'fr', 'es']).default('en');
-
-export const countryQuerySchema = z.object({language: languageSchema});
+export const countryQuerySchema = z.object({
+  language: languageSchema.default('en'),
+});
 
 export const holidayCountrySchema = z
   .object({
@@ -20,7 +21,7 @@ export const holidayQuerySchema = z.object({
     .regex(/^[\w-]{1,16}$/)
     .optional(),
   year: z.coerce.number().int().min(2000).max(2075),
-  language: languageSchema,
+  language: languageSchema.default('en'),
 });
 
 export const publicHolidaySchema = z

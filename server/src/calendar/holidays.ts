@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import {DateTime} from 'luxon';
+import {DAY_MS} from '../common/durations.js';
 import {createNotFoundProblem} from '../common/problem.js';
 import type {
   HolidayCountry,
@@ -7,8 +8,6 @@ import type {
   PublicHoliday,
 } from './holidaySchemas.js';
 import {MAX_NAME_LENGTH} from './schemas.js';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** Imported on first use, because its data adds about 25 MB to a process. */
 async function loadHolidays() {

@@ -1,4 +1,8 @@
-import {convertToLocalTime} from '../common/localTime.js';
+import {
+  convertToLocalTime,
+  getDayEnd,
+  getDayStart,
+} from '../common/localTime.js';
 import type {AccessPoint, Installation} from '../installation/definition.js';
 import {findSchedule} from '../schedules/catalog.js';
 import {
@@ -8,7 +12,6 @@ import {
 } from '../schedules/closures.js';
 import type {Schedule} from '../schedules/schedule.js';
 import {findScheduleChange} from '../schedules/scheduleChange.js';
-import {getDayEnd, getDayStart} from './entryRange.js';
 import type {PlannedChange, PlannedState} from './planSchemas.js';
 import type {CalendarEntry, TimedEntry} from './schemas.js';
 

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {revisionSchema} from '../common/revision.js';
 import {
+  createSetSchema,
   createTextSchema,
   dateSchema,
   equipmentIdSchema,
@@ -13,11 +14,10 @@ const MAX_BATCH_SIZE = 100;
 
 const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 
-const targetIdsSchema = z
-  .array(equipmentIdSchema)
-  .min(1)
-  .max(MAX_TARGET_COUNT)
-  .overwrite(ids => [...new Set(ids)]);
+const targetIdsSchema = createSetSchema(
+  equipmentIdSchema,
+  MAX_TARGET_COUNT,
+).min(1);
 
 /** In UTC with milliseconds, so that two instants compare as strings. */
 const instantSchema = timestampSchema.overwrite(text =>
@@ -29,7 +29,7 @@ const closedFields = {
   kind: z.literal('closed'),
   siteIds: targetIdsSchema,
   firstDate: dateSchema,
-  lastDate: dateSchema.describe('Inclusive, in site time'),
+  lastDate: dateSchema.describe('Inclusive, in local time'),
 };
 
 const timedFields = {

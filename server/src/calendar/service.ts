@@ -1,5 +1,6 @@
 import {insertAuditEntry, type AuditSnapshot} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
+import {DAY_MS} from '../common/durations.js';
 import {createSinglePage, type Page} from '../common/pagination.js';
 import {ProblemError} from '../common/problem.js';
 import type {Publisher} from '../common/publisher.js';
@@ -34,7 +35,7 @@ import type {
 } from './schemas.js';
 
 const MAX_UPCOMING_ENTRY_COUNT = 1000;
-const RETENTION_MS = 366 * 24 * 60 * 60_000;
+const RETENTION_MS = 366 * DAY_MS;
 
 type CalendarContext = {
   calendar: Calendar;

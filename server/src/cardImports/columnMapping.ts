@@ -95,9 +95,9 @@ function proposeColumn({header, values}: TableColumn): ColumnChoice | null {
   const knownColumn = findColumn(header);
   if (knownColumn) {
     // In an address, State holds CA or NY.
-    const isDoubtful =
+    const hasNoStateValue =
       knownColumn === 'state' && cells.length > 0 && !cells.some(findState);
-    return isDoubtful ? null : knownColumn;
+    return hasNoStateValue ? null : knownColumn;
   }
   if (cells.length === 0) {
     return 'ignore';

@@ -1,6 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 
-const ITEMS_PER_EVENT_LOOP_TURN = 25;
+const ITEMS_PER_ITERATION = 25;
 
 /** Yields to the event loop between chunks, so that 20,000 rows delay no door command. */
 export async function mapInChunks<Item, Result>(
@@ -9,7 +9,7 @@ export async function mapInChunks<Item, Result>(
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
-    if (results.push(convertItem(item)) % ITEMS_PER_EVENT_LOOP_TURN === 0) {
+    if (results.push(convertItem(item)) % ITEMS_PER_ITERATION === 0) {
       await setImmediate();
     }
   }

@@ -27,7 +27,7 @@ const PART_SEPARATOR = /(?:\bde\b|[\s/.,-])+/;
 const INVALID_RESULT = {problemCode: 'invalidDate'} as const;
 const isoDateSchema = z.iso.date();
 
-/** Accepts any spelling with a four-digit year that has exactly one reading. A time without an offset is the site's. */
+/** Accepts any spelling with a four-digit year that has exactly one reading. A time without an offset is local. */
 export function parseDate(
   text: string,
   {dateOrder, timeZone}: DateRules,

@@ -1,6 +1,6 @@
 import {listAccessLevels} from '../accessLevels/service.js';
 import {hasPermission, type Actor} from '../authorization/actor.js';
-import {CARDS_PER_STATEMENT} from '../cards/bulkQueue.js';
+import {splitByStatement} from '../cards/bulkQueue.js';
 import {getNumberValue} from '../cards/cardNumber.js';
 import {getVisibleOwnerName} from '../cards/checks.js';
 import {findNumberOwners, type NumberOwner} from '../cards/readRepository.js';
@@ -74,8 +74,7 @@ async function loadCards(
   cardIds: string[],
 ): Promise<Map<string, Card>> {
   const cardsById = new Map<string, Card>();
-  for (let index = 0; index < cardIds.length; index += CARDS_PER_STATEMENT) {
-    const chunk = cardIds.slice(index, index + CARDS_PER_STATEMENT);
+  for (const chunk of splitByStatement(cardIds)) {
     for (const card of await getCards(context, chunk, database)) {
       cardsById.set(card.id, card);
     }

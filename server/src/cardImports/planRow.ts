@@ -113,12 +113,13 @@ function selectChanges(
   const isDisplayedExpiry =
     fields.state === 'expired' &&
     isAfterPeriod(mergeCardFields(before, fields), localTime);
-  const isStateKept = before.state === 'lost' || isDisplayedExpiry;
-  const isNameKept = fullName !== undefined && isSameName(fullName, before);
+  const isStateIgnored = before.state === 'lost' || isDisplayedExpiry;
+  const isNameUnchanged =
+    fullName !== undefined && isSameName(fullName, before);
   return {
     ...fields,
-    ...(isStateKept && {state: undefined}),
-    ...(isNameKept && {firstName: undefined, lastName: undefined}),
+    ...(isStateIgnored && {state: undefined}),
+    ...(isNameUnchanged && {firstName: undefined, lastName: undefined}),
   };
 }
 

@@ -15,12 +15,15 @@ import {MAX_LEVELS_PER_CARD, type Card} from './schemas.js';
 
 type Outcome = 'changed' | 'unchanged' | 'lost' | 'conflict';
 
-export type PlannedChange = CardChange & {after: CardFields; outcome: Outcome};
+export type PlannedCardChange = CardChange & {
+  after: CardFields;
+  outcome: Outcome;
+};
 
 export function planChange(
   before: Card,
   change: CardBatch['change'],
-): PlannedChange {
+): PlannedCardChange {
   const changes = getFieldChanges(before, change);
   const after = mergeCardFields(before, changes);
   return {before, changes, after, outcome: getOutcome(before, after)};
@@ -63,7 +66,7 @@ function getOutcome(before: Card, after: CardFields): Outcome {
 }
 
 export function summarizePlan(
-  plan: PlannedChange[],
+  plan: PlannedCardChange[],
   localTime: LocalTime,
 ): CardBatchEffect {
   const selectOutcome = (outcome: Outcome) =>

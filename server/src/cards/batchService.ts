@@ -6,13 +6,17 @@ import {
 import {ProblemError} from '../common/problem.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
-import {planChange, summarizePlan, type PlannedChange} from './batchPlan.js';
+import {
+  planChange,
+  summarizePlan,
+  type PlannedCardChange,
+} from './batchPlan.js';
 import {
   MAX_BATCH_CARD_COUNT,
   type CardBatch,
   type CardBatchEffect,
 } from './batchSchemas.js';
-import {CARDS_PER_STATEMENT, enqueueByLevel} from './bulkQueue.js';
+import {enqueueByLevel, splitByStatement} from './bulkQueue.js';
 import {applyCardChanges} from './bulkUpdateService.js';
 import {getLevelNames} from './checks.js';
 import type {CardWriteContext} from './context.js';
@@ -30,7 +34,7 @@ export async function previewCardBatch(
 ): Promise<CardBatchEffect> {
   const {database} = context;
   const cardIds = await resolveBatch(actor, context, database, batch);
-  const plan: PlannedChange[] = [];
+  const plan: PlannedCardChange[] = [];
   for await (const chunk of planInChunks(context, database, cardIds, batch)) {
     plan.push(...chunk);
   }
@@ -50,7 +54,7 @@ export async function applyCardBatch(
       const cardIds = await resolveBatch(actor, context, transaction, batch);
       // Without the lock, each concurrent edit of a selected card would restart the batch.
       await lockCardRows(transaction, cardIds);
-      const plan: PlannedChange[] = [];
+      const plan: PlannedCardChange[] = [];
       for await (const chunk of planInChunks(
         context,
         transaction,
@@ -129,16 +133,12 @@ async function* planInChunks(
   cardIds: string[],
   {change}: CardBatch,
 ) {
-  for (let index = 0; index < cardIds.length; index += CARDS_PER_STATEMENT) {
-    const cards = await getCards(
-      context,
-      cardIds.slice(index, index + CARDS_PER_STATEMENT),
-      database,
-    );
+  for (const chunk of splitByStatement(cardIds)) {
+    const cards = await getCards(context, chunk, database);
     yield cards.map(card => planChange(card, change));
   }
 }
 
-function selectChanged(plan: PlannedChange[]): PlannedChange[] {
+function selectChanged(plan: PlannedCardChange[]): PlannedCardChange[] {
   return plan.filter(planned => planned.outcome === 'changed');
 }

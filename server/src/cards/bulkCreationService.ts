@@ -3,7 +3,7 @@ import type {Actor} from '../authorization/actor.js';
 import {runBulkCardTransaction} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
 import {isIntegrityViolation, type Queryable} from '../db/pool.js';
-import {CARDS_PER_STATEMENT, enqueueByLevel} from './bulkQueue.js';
+import {enqueueByLevel, splitByStatement} from './bulkQueue.js';
 import {applyCardChanges, type CardChange} from './bulkUpdateService.js';
 import {listLevelIds, type CardFields} from './cardFields.js';
 import type {CardWriteContext} from './context.js';
@@ -70,10 +70,8 @@ async function storeInChunks(
   inputs: NewCard[],
 ): Promise<CardFields[]> {
   const cards: CardFields[] = [];
-  for (let index = 0; index < inputs.length; index += CARDS_PER_STATEMENT) {
-    const chunk = inputs
-      .slice(index, index + CARDS_PER_STATEMENT)
-      .map(input => ({...input, id: randomUUID()}));
+  for (const chunkInputs of splitByStatement(inputs)) {
+    const chunk = chunkInputs.map(input => ({...input, id: randomUUID()}));
     await storeCards(actor, context, transaction, chunk, 'importCard');
     // No constraint covers a number that was enrolled and reported lost since the check.
     const lostNumber = await findLostNumber(

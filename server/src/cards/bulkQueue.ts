@@ -6,7 +6,13 @@ import type {CardFields} from './cardFields.js';
 import {markRevocations} from './revocationRepository.js';
 
 /** Serializing one statement's rows blocks the event loop. */
-export const CARDS_PER_STATEMENT = 500;
+const CARDS_PER_STATEMENT = 500;
+
+export function* splitByStatement<Item>(items: Item[]): Generator<Item[]> {
+  for (let index = 0; index < items.length; index += CARDS_PER_STATEMENT) {
+    yield items.slice(index, index + CARDS_PER_STATEMENT);
+  }
+}
 
 export type BulkQueueEntry = {
   /** It is queued for the controllers of its `accessLevelIds`. */

@@ -3,7 +3,7 @@ import type {Actor} from '../authorization/actor.js';
 import {BulkRestartError, yieldToRevocations} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
 import type {Queryable} from '../db/pool.js';
-import {CARDS_PER_STATEMENT, type BulkQueueEntry} from './bulkQueue.js';
+import {splitByStatement, type BulkQueueEntry} from './bulkQueue.js';
 import {listLevelIds, type CardFieldChanges} from './cardFields.js';
 import type {CardWriteContext} from './context.js';
 import {prepareEdit, storeEdits, type PreparedEdit} from './edit.js';
@@ -33,17 +33,11 @@ export async function applyCardChanges(
   );
   const localTime = getLocalTime(context);
   const edits: PreparedEdit[] = [];
-  for (
-    let index = 0;
-    index < cardChanges.length;
-    index += CARDS_PER_STATEMENT
-  ) {
-    const chunk = cardChanges
-      .slice(index, index + CARDS_PER_STATEMENT)
-      .map(({before, changes}) =>
-        prepareEdit(actor, context, before, changes, localTime),
-      );
-    chunk.forEach(requireLossKept);
+  for (const chunkChanges of splitByStatement(cardChanges)) {
+    const chunk = chunkChanges.map(({before, changes}) =>
+      prepareEdit(actor, context, before, changes, localTime),
+    );
+    chunk.forEach(requireLostStateUnchanged);
     await storeEdits(actor, context, transaction, chunk, action);
     edits.push(...chunk);
     yieldToRevocations(context.database);
@@ -68,7 +62,7 @@ async function lockUnchangedCards(transaction: Queryable, cards: Card[]) {
 }
 
 /** Only a person who holds the badge can know that it was found. */
-function requireLossKept({before, after}: PreparedEdit): void {
+function requireLostStateUnchanged({before, after}: PreparedEdit): void {
   if (before.state === 'lost' && after.state !== 'lost') {
     throw new ProblemError(
       'CARD_NUMBER_REPORTED_LOST',

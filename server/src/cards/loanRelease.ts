@@ -1,7 +1,6 @@
-import {enqueueCards} from '../cardSync/queueRepository.js';
 import type {Queryable} from '../db/pool.js';
 import {deleteLoans} from './loanRepository.js';
-import {markRevocations} from './revocationRepository.js';
+import {enqueueWithRevocations} from './revocationQueue.js';
 import type {Card} from './schemas.js';
 
 /** Ends the loan of each of `cards` that has one, and queues the revocation of its spare. */
@@ -20,19 +19,6 @@ export async function releaseSpares(
     spares.map(spare => spare.id),
   );
   for (const spare of spares) {
-    const batchId = await enqueueCards(
-      transaction,
-      'revocation',
-      [spare],
-      spare.accessLevelIds,
-    );
-    if (batchId) {
-      await markRevocations(
-        transaction,
-        batchId,
-        [spare],
-        spare.accessLevelIds,
-      );
-    }
+    await enqueueWithRevocations(transaction, 'revocation', [spare]);
   }
 }

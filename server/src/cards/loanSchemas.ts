@@ -11,7 +11,7 @@ export const newLoanSchema = z
     endsAt: timestampSchema
       .optional()
       .describe(
-        `At most ${MAX_LOAN_DAY_COUNT} days ahead. Defaults to the site's next midnight.`,
+        `At most ${MAX_LOAN_DAY_COUNT} days ahead. Defaults to the next local midnight.`,
       ),
     revision: revisionSchema,
   })

@@ -1,6 +1,6 @@
 import type {Queryable} from '../db/pool.js';
 import type {EncodedPhoto} from './photoEncoding.js';
-import type {PhotoSize} from './schemas.js';
+import type {PhotoSize} from './photoSchemas.js';
 
 export async function findPhoto(
   database: Queryable,

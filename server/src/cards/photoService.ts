@@ -4,12 +4,23 @@ import {createCardMessages} from '../cardSync/cardMessages.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
+import type {Queryable} from '../db/pool.js';
 import {createCardAuditTarget} from './audit.js';
 import type {CardWriteContext} from './context.js';
 import {encodePhoto} from './photoEncoding.js';
-import {deletePhoto, findPhoto, upsertPhoto} from './photoRepository.js';
+import {
+  deletePhoto,
+  findPhoto,
+  findThumbnails,
+  upsertPhoto,
+} from './photoRepository.js';
+import {
+  type PhotoPrecondition,
+  type PhotoSize,
+  type Thumbnail,
+} from './photoSchemas.js';
 import {getCard} from './readService.js';
-import type {Card, PhotoPrecondition, PhotoSize} from './schemas.js';
+import type {Card} from './schemas.js';
 import {requireCardSites} from './siteRules.js';
 
 export async function getCardPhoto(
@@ -22,6 +33,18 @@ export async function getCardPhoto(
     throw createNotFoundProblem('card with a photo', cardId);
   }
   return photo;
+}
+
+/** Leaves out the cards that do not exist or have no photo. */
+export async function listThumbnails(
+  {database}: {database: Queryable},
+  cardIds: string[],
+): Promise<Thumbnail[]> {
+  const thumbnails = await findThumbnails(database, cardIds);
+  return thumbnails.map(({cardId, bytes}) => ({
+    cardId,
+    jpegBase64: bytes.toString('base64'),
+  }));
 }
 
 export async function setCardPhoto(

@@ -1,5 +1,6 @@
 import type {Pool} from 'pg';
 import {z} from 'zod';
+import {DAY_MS} from '../common/durations.js';
 import {getDisplayState} from '../sharedRules/validityPeriod.js';
 import {countLevelCards} from '../accessLevels/repository.js';
 import {convertToLocalTime, type LocalTime} from '../common/localTime.js';
@@ -35,8 +36,6 @@ import {parseCardNumber} from '../sharedRules/facilityCode.js';
 import {parseSearch} from '../sharedRules/searchText.js';
 
 export type CardReadContext = {database: Pool; installation: Installation};
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const sortKeySchema = z.tuple([createTextSchema(0, 2000), z.uuid()]);
 /** The card with the exact number of a search precedes every name. */

@@ -12,8 +12,8 @@ import {
 } from '../common/schemas.js';
 
 export const MAX_NAME_LENGTH = 50;
-export const MAX_DEPARTMENT_LENGTH = 100;
-export const MAX_NOTES_LENGTH = 1000;
+const MAX_DEPARTMENT_LENGTH = 100;
+const MAX_NOTES_LENGTH = 1000;
 export const MAX_LEVELS_PER_CARD = 100;
 export const MAX_COUNTED_CARDS = 2000;
 /** Lower, because a search can read many rows for each match. */
@@ -49,7 +49,7 @@ export const cardSchema = z
     state: cardStateSchema,
     displayState: z
       .enum([...cardStateSchema.options, 'notYetValid'])
-      .describe("The state at the site's current time")
+      .describe('The state at the current local time')
       .meta({id: 'CardDisplayState'}),
     stateBeforeLoss: cardStateSchema
       .optional()
@@ -149,10 +149,10 @@ export const cardListQuerySchema = pageQuerySchema.extend({
 const optionalCardFields = {
   validFromTime: timeOfDaySchema
     .nullish()
-    .describe("The site's time on validFrom at which the card starts to work"),
+    .describe('The local time on validFrom at which the card starts to work'),
   expiryTime: timeOfDaySchema
     .nullish()
-    .describe("The site's time on expiresOn at which the card stops working"),
+    .describe('The local time on expiresOn at which the card stops working'),
   department: departmentSchema.nullish(),
   email: cardEmailSchema.nullish(),
   notes: notesSchema.nullish(),
@@ -207,19 +207,6 @@ export const cardReplacementSchema = z
   .object({number: cardNumberSchema, revision: revisionSchema})
   .meta({id: 'CardReplacement'});
 
-export const photoPreconditionSchema = z.object({
-  expectedPhotoId: z
-    .union([z.uuid().toLowerCase(), z.literal('none')])
-    .optional()
-    .describe(
-      'The photoId that the client last read. Another stored one gives REVISION_CONFLICT.',
-    ),
-});
-
-export const photoQuerySchema = z.object({
-  size: z.enum(['full', 'thumbnail']).default('full'),
-});
-
 export type Card = z.infer<typeof cardSchema>;
 export type CardPage = z.infer<typeof cardPageSchema>;
 export type CardListQuery = z.infer<typeof cardListQuerySchema>;
@@ -227,5 +214,3 @@ export type CardCriteria = Omit<CardListQuery, 'cursor' | 'limit'>;
 export type NewCard = z.infer<typeof newCardSchema>;
 export type CardUpdate = z.infer<typeof cardUpdateSchema>;
 export type CardReplacement = z.infer<typeof cardReplacementSchema>;
-export type PhotoPrecondition = z.infer<typeof photoPreconditionSchema>;
-export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];

@@ -8,7 +8,7 @@ import {canOpenDoors} from './edit.js';
 import {endDueLoans} from './loanService.js';
 import {publishCardChange} from './messages.js';
 import {getCards, getLocalTime} from './readService.js';
-import {markRevocations} from './revocationRepository.js';
+import {enqueueWithRevocations} from './revocationQueue.js';
 import {
   findCardIdsWithCrossedTime,
   updateOutsideTimes,
@@ -68,22 +68,15 @@ async function applyCardTimes(context: CardWriteContext, cardIds: string[]) {
         listLevelIds(startedCards),
       );
       const endedCards = cards.filter(card => !canOpenDoors(card));
-      const batchId = await enqueueCards(
+      await enqueueWithRevocations(
         transaction,
         'revocation',
         endedCards,
-        listLevelIds(endedCards),
+        endedCards.map(card => ({
+          ...card,
+          number: card.loan?.number ?? card.number,
+        })),
       );
-      if (batchId) {
-        for (const card of endedCards) {
-          await markRevocations(
-            transaction,
-            batchId,
-            [{...card, number: card.loan?.number ?? card.number}],
-            card.accessLevelIds,
-          );
-        }
-      }
     },
     {isRevocation: true},
   );

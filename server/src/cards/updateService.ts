@@ -1,13 +1,11 @@
 import {insertAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
-import {enqueueCards} from '../cardSync/queueRepository.js';
 import {runCardTransaction} from '../cardSync/transaction.js';
 import {ProblemError} from '../common/problem.js';
 import {requireCurrentRevision} from '../common/revision.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
 import {createCardAuditTarget, createCardSnapshot} from './audit.js';
-import {listLevelIds} from './cardFields.js';
 import {isRenumbered} from './cardNumber.js';
 import {getLevelNames, requireAvailableNumber} from './checks.js';
 import type {CardWriteContext} from './context.js';
@@ -19,7 +17,7 @@ import {
 } from './lostNumberRepository.js';
 import {publishCardChange} from './messages.js';
 import {getCard} from './readService.js';
-import {markRevocations} from './revocationRepository.js';
+import {enqueueWithRevocations} from './revocationQueue.js';
 import type {Card, CardReplacement, CardUpdate} from './schemas.js';
 import {requireCardChangeSites} from './siteRules.js';
 import {deleteCardRow} from './writeRepository.js';
@@ -117,20 +115,12 @@ export async function deleteCard(
         card.id,
         createCardAuditTarget(card).targetName,
       );
-      const batchId = await enqueueCards(
+      await enqueueWithRevocations(
         transaction,
         'revocation',
         [card],
-        card.accessLevelIds,
+        [card].filter(canOpenDoors),
       );
-      if (batchId && canOpenDoors(card)) {
-        await markRevocations(
-          transaction,
-          batchId,
-          [card],
-          card.accessLevelIds,
-        );
-      }
       await insertAuditEntry(transaction, actor, {
         action: 'deleteCard',
         ...createCardAuditTarget(card),
@@ -164,20 +154,12 @@ export async function applyEdit(
     await insertLostNumber(transaction, before);
   }
   if (edit.syncCause) {
-    const batchId = await enqueueCards(
+    await enqueueWithRevocations(
       transaction,
       edit.syncCause,
       [before, after],
-      listLevelIds([before, after]),
+      edit.isRevocation ? [before] : [],
     );
-    if (batchId && edit.isRevocation) {
-      await markRevocations(
-        transaction,
-        batchId,
-        [before],
-        before.accessLevelIds,
-      );
-    }
   }
   return {card: await getCard(context, after.id, transaction), changedLevelIds};
 }

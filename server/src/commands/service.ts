@@ -36,7 +36,7 @@ const PERMISSION_BY_TARGET_TYPE: Record<CommandTargetType, Permission> = {
   partition: 'intrusion.control',
 };
 
-type Refusal = {reason: OutcomeReason; problem: ProblemError};
+type Rejection = {reason: OutcomeReason; problem: ProblemError};
 
 /** Resolves once the command is accepted. Each target's result follows on the socket. */
 export async function submitCommand(
@@ -53,10 +53,10 @@ export async function submitCommand(
     targetId => findTarget(context, command, targetId) ?? [],
   );
 
-  const refusal = findRefusal(actor, command, targets);
-  if (refusal) {
-    await recordRefusal(actor, context, command, targets, refusal.reason);
-    throw refusal.problem;
+  const rejection = findRejection(actor, command, targets);
+  if (rejection) {
+    await recordRejection(actor, context, command, targets, rejection.reason);
+    throw rejection.problem;
   }
 
   const isRecorded = await recordAndExecute(actor, context, command, targets);
@@ -114,11 +114,11 @@ function createCommand(actor: Actor, request: CommandRequest): Command {
   };
 }
 
-function findRefusal(
+function findRejection(
   actor: Actor,
   {action, sentAt, sentTimeMs, targetIds, targetType}: Command,
   targets: CommandTarget[],
-): Refusal | undefined {
+): Rejection | undefined {
   const permission = PERMISSION_BY_TARGET_TYPE[targetType];
   if (!hasPermission(actor, permission)) {
     const detail = `A command to a ${targetType} requires permission ${permission}`;
@@ -149,8 +149,8 @@ function findRefusal(
   return undefined;
 }
 
-/** Never rejects, so that the sender receives the refusal itself. */
-async function recordRefusal(
+/** Never rejects, so that the sender receives the rejection itself. */
+async function recordRejection(
   actor: Actor,
   {database, logger}: CommandContext,
   command: Command,

@@ -13,3 +13,15 @@ export function convertToLocalTime(time: Date, timeZone: string): LocalTime {
     timeOfDay: localTime.toFormat('HH:mm'),
   };
 }
+
+export function getDayStart(date: string, timeZone: string): Date {
+  return DateTime.fromISO(date, {zone: timeZone}).toJSDate();
+}
+
+/** Exclusive: the start of the next day. */
+export function getDayEnd(date: string, timeZone: string): Date {
+  return DateTime.fromISO(date, {zone: timeZone})
+    .plus({days: 1})
+    .startOf('day')
+    .toJSDate();
+}

@@ -27,13 +27,23 @@ export const equipmentIdSchema = z
 /** The id of a row with a bigint key. */
 export const numericIdSchema = z.string().regex(/^\d{1,18}$/);
 
-/** Lower-cased and without duplicates, so that they compare equal to stored ids. */
-export function createIdListSchema(maxLength: number) {
+/** An array whose duplicates are removed. */
+export function createSetSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxLength: number,
+) {
   return z
-    .array(z.uuid().toLowerCase())
+    .array(itemSchema)
     .max(maxLength)
-    .overwrite(ids => [...new Set(ids)]);
+    .overwrite(items => [...new Set(items)]);
 }
+
+/** Lower-cased, so that they compare equal to stored ids. */
+export function createIdListSchema(maxLength: number) {
+  return createSetSchema(z.uuid().toLowerCase(), maxLength);
+}
+
+export const languageSchema = z.enum(['en', 'fr', 'es']);
 
 export const uuidParamsSchema = z.object({id: z.uuid()});
 

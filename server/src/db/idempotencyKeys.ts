@@ -1,7 +1,8 @@
 import type {Actor} from '../authorization/actor.js';
+import {DAY_MS} from '../common/durations.js';
 import type {Queryable} from './pool.js';
 
-const RETENTION_MS = 24 * 60 * 60_000;
+const RETENTION_MS = DAY_MS;
 
 type StoredWrite = {requestHash: Buffer; result: unknown};
 

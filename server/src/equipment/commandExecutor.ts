@@ -200,7 +200,7 @@ export function createCommandExecutor(
     return getRequiredMode({...record, override: getOverride(record.override)});
   }
 
-  async function executeInTurn(
+  async function executeQueuedCommand(
     record: AccessPointRecord,
     command: AccessPointCommand,
   ): Promise<ExecutionResult> {
@@ -249,7 +249,7 @@ export function createCommandExecutor(
       securingCommandsByRecord.set(record, command);
     }
     return record.requestQueue
-      .runTask(() => executeInTurn(record, command))
+      .runTask(() => executeQueuedCommand(record, command))
       .finally(() => enforcer.enforceModes([record]));
   };
 }

@@ -89,7 +89,7 @@ export const doorSchema = z
   })
   .meta({id: 'Door'});
 
-export const floorSchema = z
+const floorSchema = z
   .object({
     id: z.string(),
     cabId: z.string(),

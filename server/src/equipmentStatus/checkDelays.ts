@@ -1,7 +1,6 @@
 /** The milliseconds between the end of a check and the start of the next. */
+import {MINUTE_MS} from '../common/durations.js';
 import type {Observation} from './schemas.js';
-
-const MINUTE_MS = 60_000;
 
 /** The snapshot that follows each check also picks up the controllers' connections. */
 export const PANEL_DELAY_MS = 500;

@@ -10,7 +10,7 @@ import {
 const groupIdSchema = z.string().describe('Stable for a source, type and site');
 const revisionSchema = z.int().describe('Rises with each change of the group');
 
-export const alarmGroupSchema = z
+const alarmGroupSchema = z
   .object({
     id: groupIdSchema,
     revision: revisionSchema,

@@ -146,9 +146,7 @@ async function findCardsByNumber(
   events: NewEvent[],
 ): Promise<Map<string, PresentedCard>> {
   const cardNumbers = new Set(
-    events
-      .map(event => event.cardNumber ?? '')
-      .filter(cardNumber => CARD_NUMBER_PATTERN.test(cardNumber)),
+    events.filter(hasValidNumber).map(event => event.cardNumber ?? ''),
   );
   if (cardNumbers.size === 0) {
     return new Map();

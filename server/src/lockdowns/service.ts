@@ -3,7 +3,6 @@ import {insertAuditEntries} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {
   filterBySite,
-  hasSiteAccess,
   requireVisibleResource,
 } from '../authorization/siteAccess.js';
 import {convertToLocalTime} from '../common/localTime.js';
@@ -13,6 +12,7 @@ import type {Lockdown, LockdownRequest} from '../equipment/lockdownSchemas.js';
 import type {LockdownChange} from '../equipment/lockdownWriter.js';
 import type {EquipmentSupervisor} from '../equipment/supervisor.js';
 import {getSiteName, type Installation} from '../installation/definition.js';
+import {listSites} from '../installation/sites.js';
 import {countWorkingCards} from './cardCountRepository.js';
 import type {LockdownCardCount} from './cardCountSchemas.js';
 
@@ -34,7 +34,7 @@ export function listLockdownCardCounts(
 ): Promise<LockdownCardCount[]> {
   return countWorkingCards(
     database,
-    installation.sites.map(({id}) => id).filter(id => hasSiteAccess(actor, id)),
+    listSites(actor, installation).map(({id}) => id),
     convertToLocalTime(new Date(), installation.timeZone).date,
   );
 }

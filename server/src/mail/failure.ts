@@ -11,7 +11,7 @@ export const MAIL_FAILURE_CAUSES = [
   'fileTooLarge',
 ] as const;
 
-export type MailFailureCause = (typeof MAIL_FAILURE_CAUSES)[number];
+type MailFailureCause = (typeof MAIL_FAILURE_CAUSES)[number];
 
 export type MailFailure = {
   cause: MailFailureCause;

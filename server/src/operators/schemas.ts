@@ -2,27 +2,26 @@ import {z} from 'zod';
 import {usernameSchema} from '../auth/schemas.js';
 import {permissionSchema, roleSchema} from '../authorization/permissions.js';
 import {revisionSchema} from '../common/revision.js';
-import {createTextSchema, equipmentIdSchema} from '../common/schemas.js';
+import {
+  createSetSchema,
+  createTextSchema,
+  equipmentIdSchema,
+} from '../common/schemas.js';
 
 export const displayNameSchema = createTextSchema(1, 50);
 
-function createSetSchema<Item extends z.ZodType>(itemSchema: Item) {
-  return z
-    .array(itemSchema)
-    .max(1000)
-    .overwrite(items => [...new Set(items)]);
-}
+const MAX_SET_LENGTH = 1000;
 
 export const newOperatorSchema = z
   .object({
     username: usernameSchema,
     displayName: displayNameSchema,
-    roles: createSetSchema(roleSchema),
-    siteIds: createSetSchema(equipmentIdSchema)
+    roles: createSetSchema(roleSchema, MAX_SET_LENGTH),
+    siteIds: createSetSchema(equipmentIdSchema, MAX_SET_LENGTH)
       .min(1)
       .nullable()
       .describe('Null is all sites'),
-    permissions: createSetSchema(permissionSchema)
+    permissions: createSetSchema(permissionSchema, MAX_SET_LENGTH)
       .optional()
       .describe('In addition to those of `roles`. Omit it to keep them.'),
     isTwoStepRequired: z

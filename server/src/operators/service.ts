@@ -10,6 +10,7 @@ import {deleteOperatorSessions} from '../auth/sessionRepository.js';
 import {createReadableSecret} from '../auth/tokens.js';
 import {deleteTwoStepKeys} from '../auth/twoStepRepository.js';
 import {hasSiteAccess} from '../authorization/siteAccess.js';
+import {DAY_MS} from '../common/durations.js';
 import {ProblemError} from '../common/problem.js';
 import {requireCurrentRevision} from '../common/revision.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
@@ -41,7 +42,7 @@ import {
 } from './transaction.js';
 import {describeOperator} from './views.js';
 
-const TEMPORARY_PASSWORD_LIFETIME_MS = 24 * 60 * 60_000;
+const TEMPORARY_PASSWORD_LIFETIME_MS = DAY_MS;
 /** 80 bits. */
 const TEMPORARY_PASSWORD_GROUP_COUNT = 4;
 

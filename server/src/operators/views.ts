@@ -1,7 +1,15 @@
 import type {AuditSnapshot} from '../audit/repository.js';
+import {PERMISSIONS_BY_ROLE, roleSchema} from '../authorization/permissions.js';
 import type {OperatorRecord, StoredSite} from './repository.js';
 import {hasAllRights, type Administrator} from './rules.js';
 import type {OperatorView} from './schemas.js';
+
+export function listRoles() {
+  return roleSchema.options.map(id => ({
+    id,
+    permissions: PERMISSIONS_BY_ROLE[id],
+  }));
+}
 
 export function describeOperator(
   actor: Administrator,

@@ -1,6 +1,6 @@
-import {DateTime} from 'luxon';
 import type {ClientBase} from 'pg';
 import Cursor from 'pg-cursor';
+import {getDayEnd, getDayStart} from '../common/localTime.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {MIN_ALARM_PRIORITY} from '../events/eventTypes.js';
 import type {RowQuery} from './contents/content.js';
@@ -24,9 +24,7 @@ export type RowFilter = {
 
 /** The end is exclusive. */
 export function getTimeBounds({from, to, timeZone}: RowFilter): [Date, Date] {
-  const start = DateTime.fromISO(from, {zone: timeZone});
-  const end = DateTime.fromISO(to, {zone: timeZone}).endOf('day').plus(1);
-  return [start.toJSDate(), end.toJSDate()];
+  return [getDayStart(from, timeZone), getDayEnd(to, timeZone)];
 }
 
 /** Appends the ids of `scope` to `values`. events_source_index and events_card_index serve its conditions. */

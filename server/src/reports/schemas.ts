@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {dateSchema, equipmentIdSchema} from '../common/schemas.js';
+import {DAY_MS} from '../common/durations.js';
+import {
+  dateSchema,
+  equipmentIdSchema,
+  languageSchema,
+} from '../common/schemas.js';
 import {eventTypeSchema} from '../events/eventTypes.js';
 import {MAIL_FAILURE_CAUSES} from '../mail/failure.js';
 import {recipientSchema} from '../mail/schemas.js';
@@ -11,7 +16,6 @@ import {
 } from '../sharedRules/reportTypes.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
-const MS_PER_DAY = 86_400_000;
 
 const reportTypeSchema = z.enum(REPORT_TYPE_NAMES).meta({id: 'ReportType'});
 
@@ -24,7 +28,7 @@ export const reportFrequencySchema = z
   .describe('A week is Monday to Sunday')
   .meta({id: 'ReportFrequency'});
 
-export const reportLanguageSchema = z.enum(['en', 'fr', 'es']);
+export const reportLanguageSchema = languageSchema;
 
 const reportFailureSchema = z
   .enum([
@@ -65,7 +69,7 @@ export const reportDefinitionShape = {
     ),
   format: reportFormatSchema,
   recipients: z.array(recipientSchema).min(1).max(10),
-  language: reportLanguageSchema
+  language: languageSchema
     .default('en')
     .describe('Language of the file and the mail'),
 };
@@ -89,7 +93,7 @@ export function checkScopeFields(
 export const reportRequestSchema = z
   .object({
     ...reportDefinitionShape,
-    from: dateSchema.describe('First day, in the time zone of the site'),
+    from: dateSchema.describe('First day, in local time'),
     to: dateSchema.describe('Last day, inclusive'),
   })
   .refine(({from, to}) => to >= from, {
@@ -98,7 +102,7 @@ export const reportRequestSchema = z
   })
   .refine(
     ({from, to}) =>
-      Date.parse(to) - Date.parse(from) < MAX_RANGE_DAY_COUNT * MS_PER_DAY,
+      Date.parse(to) - Date.parse(from) < MAX_RANGE_DAY_COUNT * DAY_MS,
     {
       path: ['to'],
       message: `The range must not exceed ${MAX_RANGE_DAY_COUNT} days`,
@@ -125,7 +129,7 @@ export const reportJobSchema = z
     scope: reportScopeSchema
       .nullable()
       .describe(
-        "Empty for the whole site. Null when the operator may not read the report's data",
+        "Empty for a report without a scope. Null when the operator may not read the report's data",
       ),
     format: reportFormatSchema,
     recipients: z.array(z.string()),
@@ -156,7 +160,7 @@ export const reportJobSchema = z
 
 export type ReportType = z.infer<typeof reportTypeSchema>;
 export type ReportFormat = z.infer<typeof reportFormatSchema>;
-export type ReportLanguage = z.infer<typeof reportLanguageSchema>;
+export type ReportLanguage = z.infer<typeof languageSchema>;
 export type ReportFailure = z.infer<typeof reportFailureSchema>;
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 export type ReportScope = z.infer<typeof reportScopeSchema>;

@@ -1,17 +1,15 @@
 import {acquireLock} from '../db/advisoryLocks.js';
+import {buildInstantExpression} from '../db/instantExpression.js';
 import type {Queryable} from '../db/pool.js';
 import type {PersonState} from './personRules.js';
 import type {RollCallPerson} from './schemas.js';
-
-const formatTime = (column: string) =>
-  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** Without null fields, which halves the size of a console's offline copy. */
 const PERSON_COLUMN = `json_strip_nulls(json_build_object(
     'id', id, 'revision', revision, 'status', status, 'name', name, 'cardId', card_id, 'cardNumber', card_number,
     'photoId', (SELECT photo_id FROM cards WHERE cards.id = card_id), 'addedBy', added_by,
-    'lastDoorName', last_door_name, 'lastEntryAt', ${formatTime('last_entry_at')},
-    'safeAt', ${formatTime('safe_at')}, 'markedBy', marked_by, 'assemblyPointName', assembly_point_name
+    'lastDoorName', last_door_name, 'lastEntryAt', ${buildInstantExpression('last_entry_at')},
+    'safeAt', ${buildInstantExpression('safe_at')}, 'markedBy', marked_by, 'assemblyPointName', assembly_point_name
   )) AS person`;
 
 /** In ascending revision order. A null `limit` returns all. */

@@ -30,7 +30,7 @@ const scheduleIntervalSchema = z
     'start and end must differ; a whole day is 00:00 to 24:00',
   )
   .describe(
-    'From start (inclusive) to end (exclusive), in site time. An end before the start is on the next day.',
+    'From start (inclusive) to end (exclusive), in local time. An end before the start is on the next day.',
   )
   .meta({id: 'ScheduleInterval'});
 

@@ -72,7 +72,7 @@ describe('a workbook', () => {
     const rowsXml = '<row><c><v>7</v></c></row>'.repeat(21_000);
     const file = zipSync({'xl/worksheets/sheet1.xml': Buffer.from(rowsXml)});
 
-    expect(await convertSheet({file})).toEqual({refusal: 'tooLarge'});
+    expect(await convertSheet({file})).toEqual({failure: 'tooLarge'});
   });
 
   it('is refused in the old XLS format', async () => {
@@ -89,6 +89,6 @@ describe('a workbook', () => {
       {level: 0},
     );
 
-    expect(await convertSheet({file})).toEqual({refusal: 'tooLarge'});
+    expect(await convertSheet({file})).toEqual({failure: 'tooLarge'});
   });
 });

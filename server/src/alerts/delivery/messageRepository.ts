@@ -1,13 +1,11 @@
+import {buildInstantExpression} from '../../db/instantExpression.js';
 import {getOnlyRow, type Queryable} from '../../db/pool.js';
+import {createSiteListCondition} from '../../db/siteCondition.js';
 import type {AlertMessage} from '../schemas.js';
 
 export type MessageContent = Omit<AlertMessage, 'deliveries'>;
 
-function formatInstant(column: string): string {
-  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
-export const MESSAGE_SELECT_LIST = `alert_messages.id::text, kind, ${formatInstant('created_at')} AS "createdAt",
+export const MESSAGE_SELECT_LIST = `alert_messages.id::text, kind, ${buildInstantExpression('created_at')} AS "createdAt",
   groups, event_count AS "eventCount"`;
 
 /** Adds one pending delivery per recipient, and returns the id of the message. */
@@ -52,11 +50,11 @@ export async function findMessages(
   const {rows} = await database.query<AlertMessage>(
     `SELECT ${MESSAGE_SELECT_LIST}, (
        SELECT json_agg(json_build_object('recipient', recipient, 'status', status, 'attemptCount', attempt_count,
-         'lastAttemptAt', ${formatInstant('last_attempt_at')}, 'cause', cause, 'httpStatus', http_status) ORDER BY recipient)
+         'lastAttemptAt', ${buildInstantExpression('last_attempt_at')}, 'cause', cause, 'httpStatus', http_status) ORDER BY recipient)
        FROM alert_deliveries WHERE message_id = alert_messages.id
      ) AS deliveries
      FROM alert_messages
-     WHERE rule_id = $1 AND ($2::text[] IS NULL OR site_ids <@ $2) AND ($3::bigint IS NULL OR id < $3)
+     WHERE rule_id = $1 AND ${createSiteListCondition('site_ids', '$2')} AND ($3::bigint IS NULL OR id < $3)
      ORDER BY alert_messages.id DESC LIMIT $4`,
     [filter.ruleId, filter.siteIds, filter.beforeId, filter.limit],
   );

@@ -6,7 +6,7 @@ import {checkAccess} from '../../accessChecks/service.js';
 import {uuidParamsSchema} from '../../common/schemas.js';
 import {defineRoute} from '../route.js';
 
-export const accessRoutes = [
+export const accessCheckRoutes = [
   defineRoute({
     method: 'get',
     path: '/cards/{id}/access-check',

@@ -1,11 +1,4 @@
-import {z} from 'zod';
 import {createCard} from '../../cards/creationService.js';
-import {MAX_PHOTO_BYTE_COUNT} from '../../cards/photoEncoding.js';
-import {
-  getCardPhoto,
-  removeCardPhoto,
-  setCardPhoto,
-} from '../../cards/photoService.js';
 import {getVisibleCard, listVisibleCards} from '../../cards/profileService.js';
 import {listExpiringCards} from '../../cards/readService.js';
 import {
@@ -26,8 +19,6 @@ import {
   cardSchema,
   cardUpdateSchema,
   newCardSchema,
-  photoPreconditionSchema,
-  photoQuerySchema,
 } from '../../cards/schemas.js';
 import {
   deleteCard,
@@ -129,50 +120,6 @@ export const cardRoutes = [
     result: cardSchema,
     handle: ({actor, context, params, body}) =>
       replaceCard(actor, context, params.id, body),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/cards/{id}/photo',
-    operationId: 'getCardPhoto',
-    summary: "Read a card's photo: up to 600 px, or 160 px as a thumbnail",
-    access: ['cards.view', 'cards.lookup', 'events.view'],
-    params: uuidParamsSchema,
-    query: photoQuerySchema,
-    status: 200,
-    rawResultContentTypes: ['image/jpeg'],
-    async handle({context, params, query, response}) {
-      const photo = await getCardPhoto(context, params.id, query.size);
-      response.type('image/jpeg').send(photo);
-    },
-  }),
-  defineRoute({
-    method: 'put',
-    path: '/cards/{id}/photo',
-    operationId: 'setCardPhoto',
-    summary: "Set a card's photo",
-    access: ['cards.edit'],
-    params: uuidParamsSchema,
-    query: photoPreconditionSchema,
-    body: z.instanceof(Buffer),
-    rawBody: {contentType: 'image/jpeg', maxByteCount: MAX_PHOTO_BYTE_COUNT},
-    isIdempotent: true,
-    status: 200,
-    result: cardSchema,
-    handle: ({actor, context, params, query, body}) =>
-      setCardPhoto(actor, context, params.id, body, query),
-  }),
-  defineRoute({
-    method: 'delete',
-    path: '/cards/{id}/photo',
-    operationId: 'removeCardPhoto',
-    summary: "Remove a card's photo",
-    access: ['cards.edit'],
-    params: uuidParamsSchema,
-    query: photoPreconditionSchema,
-    isIdempotent: true,
-    status: 204,
-    handle: ({actor, context, params, query}) =>
-      removeCardPhoto(actor, context, params.id, query),
   }),
   defineRoute({
     method: 'get',

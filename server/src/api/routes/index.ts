@@ -1,5 +1,5 @@
 import type {Route} from '../route.js';
-import {accessRoutes} from './accessChecks.js';
+import {accessCheckRoutes} from './accessChecks.js';
 import {accessLevelRoutes} from './accessLevels.js';
 import {accountRoutes} from './account.js';
 import {alertRoutes} from './alerts.js';
@@ -9,9 +9,9 @@ import {authRoutes} from './auth.js';
 import {calendarRoutes} from './calendar.js';
 import {cardBatchRoutes} from './cardBatches.js';
 import {cardImportRoutes} from './cardImports.js';
+import {cardPhotoRoutes} from './cardPhotos.js';
 import {cardProfileRoutes} from './cardProfiles.js';
 import {cardRoutes} from './cards.js';
-import {cardThumbnailRoutes} from './cardThumbnails.js';
 import {commandRoutes} from './commands.js';
 import {dashboardRoutes} from './dashboard.js';
 import {equipmentRoutes} from './equipment.js';
@@ -37,10 +37,10 @@ export const routes: Route[] = [
   ...cardRoutes,
   ...cardProfileRoutes,
   ...cardBatchRoutes,
-  ...cardThumbnailRoutes,
+  ...cardPhotoRoutes,
   ...cardImportRoutes,
   ...accessLevelRoutes,
-  ...accessRoutes,
+  ...accessCheckRoutes,
   ...equipmentRoutes,
   ...commandRoutes,
   ...lockdownRoutes,

@@ -1,12 +1,7 @@
-import {z} from 'zod';
-import {hasSiteAccess} from '../../authorization/siteAccess.js';
 import {createPageSchema, createSinglePage} from '../../common/pagination.js';
+import {listSites, siteSchema} from '../../installation/sites.js';
 import {scheduleSchema} from '../../schedules/schedule.js';
 import {defineRoute} from '../route.js';
-
-const siteSchema = z
-  .object({id: z.string(), name: z.string()})
-  .meta({id: 'Site'});
 
 export const installationRoutes = [
   defineRoute({
@@ -18,11 +13,7 @@ export const installationRoutes = [
     status: 200,
     result: createPageSchema(siteSchema),
     handle: ({actor, context}) =>
-      createSinglePage(
-        context.installation.sites
-          .filter(({id}) => hasSiteAccess(actor, id))
-          .map(({id, name}) => ({id, name})),
-      ),
+      createSinglePage(listSites(actor, context.installation)),
   }),
   defineRoute({
     method: 'get',

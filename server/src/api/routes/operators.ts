@@ -1,7 +1,3 @@
-import {
-  PERMISSIONS_BY_ROLE,
-  roleSchema,
-} from '../../authorization/permissions.js';
 import {createPageSchema, createSinglePage} from '../../common/pagination.js';
 import {uuidParamsSchema} from '../../common/schemas.js';
 import {
@@ -22,6 +18,7 @@ import {
   unlockOperator,
   updateOperator,
 } from '../../operators/service.js';
+import {listRoles} from '../../operators/views.js';
 import {defineRoute} from '../route.js';
 
 export const operatorRoutes = [
@@ -33,13 +30,7 @@ export const operatorRoutes = [
     access: ['operators.edit'],
     status: 200,
     result: createPageSchema(roleDefinitionSchema),
-    handle: () =>
-      createSinglePage(
-        roleSchema.options.map(id => ({
-          id,
-          permissions: PERMISSIONS_BY_ROLE[id],
-        })),
-      ),
+    handle: () => createSinglePage(listRoles()),
   }),
   defineRoute({
     method: 'get',

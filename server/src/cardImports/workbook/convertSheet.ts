@@ -36,14 +36,14 @@ export async function convertSheet({
   try {
     const archive = repackValueParts(file);
     if (!archive) {
-      return {refusal: 'tooLarge'};
+      return {failure: 'tooLarge'};
     }
     await workbook.xlsx.load(archive, {ignoreNodes: IGNORED_NODES});
   } catch {
-    return {refusal: 'unreadable'};
+    return {failure: 'unreadable'};
   }
   if (workbook.worksheets.length === 0) {
-    return {refusal: 'unreadable'};
+    return {failure: 'unreadable'};
   }
   // A cover sheet or a summary must not become the default.
   const sheets = workbook.worksheets
@@ -51,7 +51,7 @@ export async function convertSheet({
     .sort((first, second) => rankSheet(second) - rankSheet(first));
   const sheet = sheets.find(({name}) => name === (sheetName ?? name));
   if (!sheet) {
-    return {refusal: 'unknownSheet'};
+    return {failure: 'unknownSheet'};
   }
   const records = readRecords(sheet);
   return records
@@ -59,7 +59,7 @@ export async function convertSheet({
         sheetNames: sheets.map(({name}) => name),
         csvText: stringify(records, {quoted_match: /[\r\n]/}),
       }
-    : {refusal: 'tooLarge'};
+    : {failure: 'tooLarge'};
 }
 
 /** fflate unpacks no more than a part's declared size, whereas exceljs has no limit. Returns undefined past the limit. */

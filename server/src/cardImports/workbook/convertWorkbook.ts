@@ -1,15 +1,11 @@
-import {fork} from 'node:child_process';
-import {once} from 'node:events';
-import {extname} from 'node:path';
-import {text} from 'node:stream/consumers';
-import assert from 'node:assert';
 import {ProblemError} from '../../common/problem.js';
+import {resolveChildModule, runChildTask} from '../../concurrency/childTask.js';
 import {createSerialQueue} from '../../concurrency/serialQueue.js';
 import {MAX_UNPACKED_BYTE_COUNT} from '../limits.js';
 
 export type ConversionTask = {file: Uint8Array; sheetName?: string};
 export type ConversionResult =
-  {sheetNames: string[]} | {refusal: keyof typeof PROBLEMS_BY_REFUSAL};
+  {sheetNames: string[]} | {failure: keyof typeof PROBLEMS_BY_FAILURE};
 
 const ZIP_SIGNATURE = '504b0304';
 /** Of an XLS file, and of an XLSX file with a password. */
@@ -17,7 +13,7 @@ const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const TIMEOUT_MS = 60_000;
 const HEAP_LIMIT_MB = 512;
 
-const PROBLEMS_BY_REFUSAL = {
+const PROBLEMS_BY_FAILURE = {
   unreadable: [
     'IMPORT_WORKBOOK_UNREADABLE',
     'The file is no readable XLSX workbook; save it as XLSX without a password, or as CSV UTF-8',
@@ -29,11 +25,7 @@ const PROBLEMS_BY_REFUSAL = {
   unknownSheet: ['IMPORT_EMPTY', 'The workbook has no such sheet with values'],
 } as const;
 
-// The extension is .ts under tsx, whose loader the child inherits, and .js in the build.
-const PROCESS_URL = new URL(
-  `./conversionProcess${extname(import.meta.url)}`,
-  import.meta.url,
-);
+const PROCESS_URL = resolveChildModule('conversionProcess', import.meta.url);
 
 /** One process at a time bounds the memory that uploads can take. */
 const conversionQueue = createSerialQueue();
@@ -50,25 +42,14 @@ export function convertWorkbook(file: Buffer, sheetName: string | undefined) {
 }
 
 async function runProcess(task: ConversionTask) {
-  const child = fork(PROCESS_URL, {
-    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
-    execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`],
-    serialization: 'advanced',
-    timeout: TIMEOUT_MS,
+  const reply = await runChildTask<ConversionResult>(PROCESS_URL, task, {
+    timeoutMs: TIMEOUT_MS,
+    execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`],
   });
-  assert(child.stdout, 'The conversion process has no output pipe');
-  const results: ConversionResult[] = [];
-  child.on('message', (message: ConversionResult) => results.push(message));
-  child.send(task);
-  const [csvText] = await Promise.all([
-    text(child.stdout),
-    once(child, 'close'),
-  ]);
-  // A signal ends a process that exceeds TIMEOUT_MS or HEAP_LIMIT_MB.
-  const result = child.signalCode ? {refusal: 'tooLarge' as const} : results[0];
-  assert(result, `The conversion process exited with ${child.exitCode}`);
-  if ('refusal' in result) {
-    const [code, detail] = PROBLEMS_BY_REFUSAL[result.refusal];
+  const {result = {failure: 'tooLarge' as const}, output: csvText = ''} =
+    reply ?? {};
+  if ('failure' in result) {
+    const [code, detail] = PROBLEMS_BY_FAILURE[result.failure];
     throw new ProblemError(code, detail);
   }
   return {csvText, sheetNames: result.sheetNames};

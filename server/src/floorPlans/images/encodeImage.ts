@@ -12,7 +12,7 @@ const LIGHT_BACKGROUND = '#ffffff';
 const DARK_BACKGROUND = '#12151d';
 
 export type EncodingResult =
-  EncodedImage | {refusal: 'unreadable' | 'tooLarge'};
+  EncodedImage | {failure: 'unreadable' | 'tooLarge'};
 
 /** Re-encodes `upload` upright, opaque and without its metadata, GPS position included. */
 export async function encodeImage(upload: Uint8Array): Promise<EncodingResult> {
@@ -21,10 +21,10 @@ export async function encodeImage(upload: Uint8Array): Promise<EncodingResult> {
       limitInputPixels: false,
     }).metadata();
     if (format !== 'png' && format !== 'jpeg') {
-      return {refusal: 'unreadable'};
+      return {failure: 'unreadable'};
     }
     if (width * height > MAX_FLOOR_PLAN_UPLOAD_MEGAPIXELS * 1e6) {
-      return {refusal: 'tooLarge'};
+      return {failure: 'tooLarge'};
     }
     const {data, info} = await sharp(upload, {failOn: 'error'})
       .autoOrient()
@@ -42,7 +42,7 @@ export async function encodeImage(upload: Uint8Array): Promise<EncodingResult> {
     }
     return {...size, ...(await compressImage(image, format))};
   } catch {
-    return {refusal: 'unreadable'};
+    return {failure: 'unreadable'};
   }
 }
 

@@ -1,9 +1,6 @@
-import assert from 'node:assert';
-import {fork} from 'node:child_process';
-import {once} from 'node:events';
-import {extname} from 'node:path';
 import pLimit from 'p-limit';
 import {ProblemError} from '../../common/problem.js';
+import {resolveChildModule, runChildTask} from '../../concurrency/childTask.js';
 import {MAX_FLOOR_PLAN_UPLOAD_MEGAPIXELS} from '../../sharedRules/floorPlanLimits.js';
 import type {EncodingResult} from './encodeImage.js';
 import type {EncodedImage} from './repository.js';
@@ -14,7 +11,7 @@ const TIMEOUT_MS = 60_000;
 const MAX_WAITING_UPLOAD_COUNT = 3;
 const RETRY_AFTER_SECONDS = 5;
 
-const PROBLEMS_BY_REFUSAL = {
+const PROBLEMS_BY_FAILURE = {
   unreadable: ['INVALID_IMAGE', 'The body is not a readable PNG or JPEG'],
   tooLarge: [
     'IMAGE_DIMENSIONS_TOO_LARGE',
@@ -22,11 +19,7 @@ const PROBLEMS_BY_REFUSAL = {
   ],
 } as const;
 
-// The extension is .ts under tsx, whose loader the child inherits, and .js in the build.
-const PROCESS_URL = new URL(
-  `./encodingProcess${extname(import.meta.url)}`,
-  import.meta.url,
-);
+const PROCESS_URL = resolveChildModule('encodingProcess', import.meta.url);
 
 const limitProcesses = pLimit(1);
 
@@ -34,7 +27,7 @@ const limitProcesses = pLimit(1);
 export async function encodeUpload(upload: Buffer): Promise<EncodedImage> {
   const header = upload.toString('hex', 0, 4);
   if (!SIGNATURES.some(signature => header.startsWith(signature))) {
-    throw createRefusalProblem('unreadable');
+    throw createEncodingProblem('unreadable');
   }
   if (limitProcesses.pendingCount >= MAX_WAITING_UPLOAD_COUNT) {
     throw new ProblemError(
@@ -43,30 +36,17 @@ export async function encodeUpload(upload: Buffer): Promise<EncodedImage> {
       {retryAfterSeconds: RETRY_AFTER_SECONDS},
     );
   }
-  const result = await limitProcesses(runProcess, upload);
-  if ('refusal' in result) {
-    throw createRefusalProblem(result.refusal);
+  const reply = await limitProcesses(() =>
+    runChildTask<EncodingResult>(PROCESS_URL, upload, {timeoutMs: TIMEOUT_MS}),
+  );
+  const result = reply?.result ?? {failure: 'tooLarge' as const};
+  if ('failure' in result) {
+    throw createEncodingProblem(result.failure);
   }
   return result;
 }
 
-async function runProcess(upload: Buffer): Promise<EncodingResult> {
-  const child = fork(PROCESS_URL, {
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    serialization: 'advanced',
-    timeout: TIMEOUT_MS,
-  });
-  const results: EncodingResult[] = [];
-  child.on('message', (message: EncodingResult) => results.push(message));
-  child.send(upload);
-  await once(child, 'close');
-  // A signal ends a process that exceeds TIMEOUT_MS or the host's memory.
-  const result = child.signalCode ? {refusal: 'tooLarge' as const} : results[0];
-  assert(result, `The encoding process exited with ${child.exitCode}`);
-  return result;
-}
-
-function createRefusalProblem(refusal: keyof typeof PROBLEMS_BY_REFUSAL) {
-  const [code, detail] = PROBLEMS_BY_REFUSAL[refusal];
+function createEncodingProblem(failure: keyof typeof PROBLEMS_BY_FAILURE) {
+  const [code, detail] = PROBLEMS_BY_FAILURE[failure];
   return new ProblemError(code, detail);
 }

@@ -5,7 +5,6 @@ import {
   type Pdf,
 } from '../rendering/pdfStyle.js';
 import type {ReportText} from '../text/index.js';
-import type {ActivityFigures} from './figures.js';
 import {
   drawFittedLine,
   drawRule,
@@ -13,6 +12,7 @@ import {
   TITLE_HEIGHT,
   type Box,
 } from './pageParts.js';
+import type {ActivityStatistics} from './statistics.js';
 
 /** They differ in lightness, so a grayscale print keeps them apart. */
 const WORKING_HOURS_COLOR = '#6d51e6';
@@ -37,7 +37,7 @@ export function listAxisValues(maxValue: number): number[] {
 /** Draws a bar per day, with its after-hours entries on top. */
 export function drawEntryChart(
   pdf: Pdf,
-  days: ActivityFigures['days'],
+  days: ActivityStatistics['days'],
   text: ReportText,
   box: Box,
 ) {

@@ -1,6 +1,6 @@
 import type {ReportText} from '../text/index.js';
-import type {ActivityFigures} from './figures.js';
 import type {Table, Tile} from './pageParts.js';
+import type {ActivityStatistics} from './statistics.js';
 
 const NO_VALUE = '–';
 
@@ -18,7 +18,7 @@ export function formatDuration(seconds: number | null): string {
 }
 
 export function listTiles(
-  {totals, days}: ActivityFigures,
+  {totals, days}: ActivityStatistics,
   {activity, locale}: ReportText,
 ): Tile[] {
   const {totals: labels, notes} = activity;
@@ -67,7 +67,7 @@ export function listTiles(
   ];
 }
 
-export function createTables(figures: ActivityFigures, text: ReportText) {
+export function createTables(statistics: ActivityStatistics, text: ReportText) {
   const {sections, columns, pageColumns, none, formatOverflow} = text.activity;
   const formatCount = (count: number) => count.toLocaleString(text.locale);
   const createTable = (
@@ -76,7 +76,7 @@ export function createTables(figures: ActivityFigures, text: ReportText) {
     rows: string[][],
   ): Table => ({
     title,
-    figureHeaders: [columns.count, ...headers],
+    valueHeaders: [columns.count, ...headers],
     rows,
     emptyText: none,
     formatOverflow,
@@ -85,7 +85,7 @@ export function createTables(figures: ActivityFigures, text: ReportText) {
     afterHoursDoors: createTable(
       sections.afterHoursDoors,
       [],
-      figures.afterHoursDoors.map(door => [
+      statistics.afterHoursDoors.map(door => [
         door.doorName,
         formatCount(door.afterHoursCount),
       ]),
@@ -93,7 +93,7 @@ export function createTables(figures: ActivityFigures, text: ReportText) {
     denials: createTable(
       sections.denials,
       [],
-      figures.denials.map(({reason, denialCount}) => [
+      statistics.denials.map(({reason, denialCount}) => [
         text.denialReasons[reason],
         formatCount(denialCount),
       ]),
@@ -106,7 +106,7 @@ export function createTables(figures: ActivityFigures, text: ReportText) {
         pageColumns.longest,
         pageColumns.muted,
       ],
-      figures.alarms.map(alarm => [
+      statistics.alarms.map(alarm => [
         text.eventTypes[alarm.type],
         formatCount(alarm.alarmCount),
         formatCount(alarm.unacknowledgedCount),
@@ -118,7 +118,7 @@ export function createTables(figures: ActivityFigures, text: ReportText) {
     outages: createTable(
       sections.outages,
       [pageColumns.offline],
-      figures.outages.map(outage => [
+      statistics.outages.map(outage => [
         outage.controllerName,
         formatCount(outage.outageCount),
         formatDuration(outage.offlineSeconds),

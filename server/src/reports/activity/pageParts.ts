@@ -15,7 +15,7 @@ export type Tile = {label: string; value: string; note: string};
 export type Table = {
   title: string;
   /** The columns after the first, which has the names and takes the remaining width. */
-  figureHeaders: string[];
+  valueHeaders: string[];
   rows: string[][];
   emptyText: string;
   formatOverflow: (rowCount: number) => string;
@@ -72,7 +72,7 @@ export function drawTile(pdf: Pdf, {label, value, note}: Tile, box: Box) {
 
 /** Replaces the rows that `box` cannot hold with their count. */
 export function drawTable(pdf: Pdf, table: Table, box: Box) {
-  const {rows, figureHeaders} = table;
+  const {rows, valueHeaders} = table;
   drawFittedLine(pdf, table.title, SECTION_STYLE, box);
   const headerTop = box.top + TITLE_HEIGHT;
   if (rows.length === 0) {
@@ -87,7 +87,7 @@ export function drawTable(pdf: Pdf, table: Table, box: Box) {
   const shownRows =
     rows.length > maxRowCount ? rows.slice(0, maxRowCount - 1) : rows;
   const measureText = createTextMeasurer(pdf, TEXT_STYLES.cell);
-  const figureWidths = figureHeaders.map(
+  const valueWidths = valueHeaders.map(
     (header, index) =>
       COLUMN_GAP +
       Math.max(
@@ -95,19 +95,19 @@ export function drawTable(pdf: Pdf, table: Table, box: Box) {
         ...shownRows.map(row => measureText(row[index + 1] ?? '')),
       ),
   );
-  const nameWidth = figureWidths.reduce(
+  const nameWidth = valueWidths.reduce(
     (rest, width) => rest - width,
     box.width,
   );
 
   let top = headerTop;
   for (const [rowIndex, row] of [
-    ['', ...figureHeaders],
+    ['', ...valueHeaders],
     ...shownRows,
   ].entries()) {
     const style = rowIndex === 0 ? TEXT_STYLES.label : TEXT_STYLES.cell;
     let left = box.left;
-    for (const [index, width] of [nameWidth, ...figureWidths].entries()) {
+    for (const [index, width] of [nameWidth, ...valueWidths].entries()) {
       const alignment = index === 0 ? 'left' : 'right';
       drawFittedLine(
         pdf,

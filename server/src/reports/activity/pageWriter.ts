@@ -16,9 +16,9 @@ import {createPdf} from '../rendering/pdfWriter.js';
 import type {ReportDocument} from '../rendering/reportDocument.js';
 import type {ReportSummaryField} from '../summary.js';
 import {drawEntryChart} from './chart.js';
-import type {ActivityFigures} from './figures.js';
 import {createTables, listTiles} from './pageContent.js';
 import {drawTable, drawTile} from './pageParts.js';
+import type {ActivityStatistics} from './statistics.js';
 
 const TILE_HEIGHT = 57;
 const TILE_GAP = 8;
@@ -33,14 +33,14 @@ const CONTENT_BOTTOM = PAGE_HEIGHT - MARGIN - 8;
 /** Writes the summary as one page. The chart and the tables share the height that the heading and the notes leave. */
 export async function writeActivityPage(
   document: ReportDocument,
-  figures: ActivityFigures,
+  statistics: ActivityStatistics,
   notes: ReportSummaryField[],
   output: Writable,
 ): Promise<void> {
   const {text} = document;
   const pdf = createPdf(document);
   const tileTop = drawHeading(pdf, document) - 4;
-  const tiles = listTiles(figures, text);
+  const tiles = listTiles(statistics, text);
   const tileSpacing = (TABLE_WIDTH + TILE_GAP) / tiles.length;
   tiles.forEach((tile, index) =>
     drawTile(pdf, tile, {
@@ -57,9 +57,9 @@ export async function writeActivityPage(
   const lowerRow = {top: top + height + ROW_GAP, height};
   const mainWidth = TABLE_WIDTH - SIDE_WIDTH - COLUMN_GAP;
   const sideColumn = {left: MARGIN + mainWidth + COLUMN_GAP, width: SIDE_WIDTH};
-  const tables = createTables(figures, text);
+  const tables = createTables(statistics, text);
 
-  drawEntryChart(pdf, figures.days, text, {
+  drawEntryChart(pdf, statistics.days, text, {
     ...upperRow,
     left: MARGIN,
     width: mainWidth,

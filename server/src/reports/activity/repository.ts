@@ -17,7 +17,7 @@ import {
 
 export type EntryCounts = {entryCount: number; afterHoursCount: number};
 
-export type AlarmFigures = {
+export type AlarmStatistics = {
   alarmCount: number;
   unacknowledgedCount: number;
   /** The events that raised no alarm because of a mute. `alarmCount` excludes them. */
@@ -27,7 +27,7 @@ export type AlarmFigures = {
   longestSeconds: number | null;
 };
 
-export type OutageFigures = {outageCount: number; offlineSeconds: number};
+export type OutageStatistics = {outageCount: number; offlineSeconds: number};
 
 const PERIOD_CONDITION = `time >= $1 AND time < $2 AND ${createSiteCondition('events.site_id', '$3')}`;
 
@@ -89,7 +89,9 @@ export async function countDenials(database: Queryable, filter: RowFilter) {
 /** Critical first, so that a full page omits no fire alarm for a frequent lesser one. The row with a null `type` covers all alarms. */
 export async function measureAlarms(database: Queryable, filter: RowFilter) {
   // A controller whose clock is ahead can date an alarm after its acknowledgement.
-  const {rows} = await database.query<AlarmFigures & {type: EventType | null}>(
+  const {rows} = await database.query<
+    AlarmStatistics & {type: EventType | null}
+  >(
     `SELECT type, count(*) FILTER (WHERE NOT is_muted)::integer AS "alarmCount",
        count(*) FILTER (WHERE NOT is_muted AND seconds IS NULL)::integer AS "unacknowledgedCount",
        count(*) FILTER (WHERE is_muted)::integer AS "mutedCount",
@@ -117,7 +119,9 @@ export async function measureOutages(
   now: Date,
 ) {
   const [start, end] = getTimeBounds(filter);
-  const {rows} = await database.query<OutageFigures & {controllerName: string}>(
+  const {rows} = await database.query<
+    OutageStatistics & {controllerName: string}
+  >(
     `WITH states AS (
        SELECT id, source_id, source_name, time, type = 'ControllerOffline' AS is_offline,
          lag(type = 'ControllerOffline', 1, false) OVER (PARTITION BY source_id ORDER BY time, id) AS was_offline

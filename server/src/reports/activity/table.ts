@@ -1,9 +1,9 @@
 import type {ReportColumn, ReportRow} from '../rendering/reportDocument.js';
 import type {ReportText} from '../text/index.js';
-import type {ActivityFigures} from './figures.js';
-import type {AlarmFigures} from './repository.js';
+import type {AlarmStatistics} from './repository.js';
+import type {ActivityStatistics} from './statistics.js';
 
-const FIGURE_NAMES = [
+const VALUE_NAMES = [
   'count',
   'afterHoursCount',
   'unacknowledgedCount',
@@ -13,22 +13,25 @@ const FIGURE_NAMES = [
   'offlineSeconds',
 ] as const;
 
-type Figures = Partial<Record<(typeof FIGURE_NAMES)[number], number | null>>;
+type RowValues = Partial<Record<(typeof VALUE_NAMES)[number], number | null>>;
 
-/** The figures as one table, for CSV and XLSX. Unlike the page, it has every door and controller. */
+/** The statistics as one table, for CSV and XLSX. Unlike the page, it has every door and controller. */
 export function createActivityTable(
-  {totals, days, afterHoursDoors, denials, alarms, outages}: ActivityFigures,
+  {totals, days, afterHoursDoors, denials, alarms, outages}: ActivityStatistics,
   text: ReportText,
 ): {columns: ReportColumn[]; rows: ReportRow[]} {
   const {columns, sections, totals: labels} = text.activity;
-  const createAlarmRow = (section: string, item: string, alarm: AlarmFigures) =>
-    createRow(section, item, {...alarm, count: alarm.alarmCount});
+  const createAlarmRow = (
+    section: string,
+    item: string,
+    alarm: AlarmStatistics,
+  ) => createRow(section, item, {...alarm, count: alarm.alarmCount});
 
   return {
     columns: [
       {header: columns.section, valueType: 'text'},
       {header: columns.item, valueType: 'text'},
-      ...FIGURE_NAMES.map((name): ReportColumn => ({
+      ...VALUE_NAMES.map((name): ReportColumn => ({
         header: columns[name],
         valueType: 'number',
       })),
@@ -68,10 +71,14 @@ export function createActivityTable(
   };
 }
 
-function createRow(section: string, item: string, figures: Figures): ReportRow {
+function createRow(
+  section: string,
+  item: string,
+  values: RowValues,
+): ReportRow {
   return [
     section,
     item,
-    ...FIGURE_NAMES.map(name => figures[name]?.toString() ?? null),
+    ...VALUE_NAMES.map(name => values[name]?.toString() ?? null),
   ];
 }

@@ -4,7 +4,7 @@ import {describeHours} from '../contents/scheduleHours.js';
 import type {RenderTask} from '../rendering/reportDocument.js';
 import {WRITER_LOADERS} from '../rendering/writers.js';
 import {TEXT_BY_LANGUAGE, type ReportText} from '../text/index.js';
-import {readActivityFigures} from './figures.js';
+import {readActivityStatistics} from './statistics.js';
 import {createActivityTable} from './table.js';
 import {DEFAULT_INTERVALS, type SiteHours} from './workingHours.js';
 
@@ -15,18 +15,18 @@ export async function writeActivityReport(
   output: Writable,
 ): Promise<number> {
   const text = TEXT_BY_LANGUAGE[language];
-  const figures = await readActivityFigures(
+  const statistics = await readActivityStatistics(
     client,
     filter,
     siteHours,
     new Date(time),
   );
-  const {columns, rows} = createActivityTable(figures, text);
+  const {columns, rows} = createActivityTable(statistics, text);
   const notes = [
     text.activity.countedSwipes,
     {
       label: text.activity.columns.mutedCount,
-      value: figures.totals.alarms.mutedCount.toLocaleString(text.locale),
+      value: statistics.totals.alarms.mutedCount.toLocaleString(text.locale),
     },
     {
       label: text.activity.workingHours,
@@ -42,7 +42,7 @@ export async function writeActivityReport(
   };
   if (format === 'pdf') {
     const {writeActivityPage} = await import('./pageWriter.js');
-    await writeActivityPage(document, figures, notes, output);
+    await writeActivityPage(document, statistics, notes, output);
   } else {
     const writeReport = await WRITER_LOADERS[format]();
     const fields = [...summary.fields, ...notes];

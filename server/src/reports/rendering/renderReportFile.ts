@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../common/durations.js';
 import {convertToLocalTime} from '../../common/localTime.js';
 import {listSiteHours} from '../activity/workingHours.js';
 import {deleteReportFile, writeReportFile} from '../fileRepository.js';
@@ -10,7 +11,7 @@ import type {ReportWorkerContext} from '../workerContext.js';
 import type {RenderTask} from './reportDocument.js';
 import {runRenderProcess} from './runRenderProcess.js';
 
-const FILE_RETENTION_MS = 7 * 24 * 60 * 60_000;
+const FILE_RETENTION_MS = 7 * DAY_MS;
 
 /** Renders the job's file and stores it. */
 export async function renderReportFile(

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import {fork} from 'node:child_process';
-import {extname} from 'node:path';
 import {Readable} from 'node:stream';
+import {resolveChildModule} from '../../concurrency/childTask.js';
 import {
   OUTPUT_FILE_DESCRIPTOR,
   type DocumentTask,
@@ -13,11 +13,7 @@ const RENDER_TIMEOUT_MS = 10 * 60_000;
 /** Far above what a report needs. With its default limit, V8 lets the heap grow to four times the live data. */
 const RENDER_HEAP_LIMIT_MB = 768;
 
-// The extension is .ts under tsx, whose loader the child inherits, and .js in the build.
-const RENDER_PROCESS_URL = new URL(
-  `./renderProcess${extname(import.meta.url)}`,
-  import.meta.url,
-);
+const RENDER_PROCESS_URL = resolveChildModule('renderProcess', import.meta.url);
 
 /**
  * Renders in a child process. The API's event loop stays free, and the renderer's memory returns

@@ -11,9 +11,11 @@ import {
 import {listDates, type SiteHours} from './workingHours.js';
 
 /** The content of the `summary` report, from which every format is written. */
-export type ActivityFigures = Awaited<ReturnType<typeof readActivityFigures>>;
+export type ActivityStatistics = Awaited<
+  ReturnType<typeof readActivityStatistics>
+>;
 
-export async function readActivityFigures(
+export async function readActivityStatistics(
   client: ClientBase,
   filter: RowFilter,
   siteHours: SiteHours[],
@@ -43,8 +45,8 @@ export async function readActivityFigures(
         : [],
     ),
     denials,
-    alarms: alarmRows.flatMap(({type, ...figures}) =>
-      type ? [{type, ...figures}] : [],
+    alarms: alarmRows.flatMap(({type, ...statistics}) =>
+      type ? [{type, ...statistics}] : [],
     ),
     outages,
     totals: {
