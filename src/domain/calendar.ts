@@ -118,3 +118,10 @@ export function listOutrankedIds(
     )
     .map(({id}) => id);
 }
+
+/** The input of the public holiday picker. */
+export type HolidayChoice = {
+  source: {country: string | undefined; region: string; year: number};
+  siteIds: string[];
+  checkedIds: string[];
+};

@@ -2,6 +2,7 @@ import {LaunchScreen} from '../components/layout';
 import {IntegrityWarning} from '../components/security';
 import {SessionProvider} from './SessionProvider';
 import {useSessionStore} from '../stores';
+import {getRightsKey} from '../stores/sessionStore';
 import {SignedInNavigator} from './SignedInNavigator';
 import {SignedOutNavigator} from './SignedOutNavigator';
 
@@ -23,7 +24,8 @@ export function RootNavigator() {
       session={session}
       credentials={credentials}
     >
-      <SignedInNavigator />
+      {/* A change of rights erases the cache, which unmounts some editors. Remounting all lets each restore its draft. */}
+      <SignedInNavigator key={getRightsKey(session)} />
       <IntegrityWarning />
     </SessionProvider>
   );

@@ -16,7 +16,10 @@ import {
 } from '../api/alertRules';
 import {hasErrorCode} from '../api/apiError';
 import {convertToRule, type RuleFormValues} from '../domain/alertRuleForm';
-import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
+import {
+  INSTALLATION_QUERY_OPTIONS,
+  PERSISTED_QUERY_OPTIONS,
+} from '../session/offlineCache';
 import {useApi, useIsPermitted} from '../session/sessionScope';
 import {INSTALLATION_QUERY_KEY} from './accessPoints';
 import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
@@ -40,8 +43,10 @@ export function useAlertRules() {
 export function useAlertChannels() {
   const api = useApi();
   return useQuery({
+    ...INSTALLATION_QUERY_OPTIONS,
     queryKey: CHANNELS_QUERY_KEY,
     queryFn: () => getAlertChannels(api),
+    enabled: useIsPermitted('alerts.edit'),
   });
 }
 

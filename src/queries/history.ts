@@ -41,6 +41,8 @@ export function useAccessHolders(
     enabled: useIsPermitted('cards.view') && isOnScreen,
     refetchInterval: !range && POLL_INTERVAL_MS,
     staleTime: 0,
+    // Only the open list follows card changes, so a closed one must not be shown offline.
+    gcTime: 0,
   });
 }
 

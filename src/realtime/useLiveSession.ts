@@ -4,14 +4,18 @@ import {trackCacheAge} from '../queries/cacheAge';
 import {useSessionManager} from '../session/sessionManager';
 import {useSessionScope} from '../session/sessionScope';
 import {useStores} from '../stores';
-import type {Session} from '../stores/sessionStore';
+import {getRightsKey} from '../stores/sessionStore';
 import {useReconnectRefetch} from './useReconnectRefetch';
 import {useSessionRefresh} from './useSessionRefresh';
 
 /** Refetches what changed during a disconnection, and applies changed permissions and sites. */
 export function useLiveSession(): void {
   const queryClient = useQueryClient();
-  const {session: sessionStore, alerts: alertsStore} = useStores();
+  const {
+    session: sessionStore,
+    alerts: alertsStore,
+    drafts: draftsStore,
+  } = useStores();
   const sessionManager = useSessionManager();
   const {connection, getServerTime} = useSessionScope();
 
@@ -39,15 +43,11 @@ export function useLiveSession(): void {
           previousSession &&
           getRightsKey(session) !== getRightsKey(previousSession)
         ) {
+          draftsStore.getState().suspendOpenDrafts();
           queryClient.resetQueries();
           alertsStore.getState().clearAlarms();
         }
       }),
-    [sessionStore, alertsStore, queryClient],
+    [sessionStore, alertsStore, draftsStore, queryClient],
   );
-}
-
-/** A session that release 1.0 stored has no `siteIds`, and had all sites. */
-function getRightsKey({permissions, siteIds}: Session): string {
-  return JSON.stringify([permissions, siteIds ?? null]);
 }

@@ -1,6 +1,7 @@
 import type {NavigationState} from '@react-navigation/native';
 import {createStore} from 'zustand';
 import type {PendingAssignments} from '../domain/assignment';
+import type {HolidayChoice} from '../domain/calendar';
 import type {ImportDraft} from '../domain/cardImport';
 
 /** The unsaved input of each editor, by editor name. */
@@ -8,6 +9,7 @@ export type Drafts = {
   /** Reopens the editors. */
   navigationState: NavigationState;
   cardImport: ImportDraft;
+  holidays: HolidayChoice;
   /** Typed by `useDraftForm`. */
   [name: `form:${string}`]: unknown;
   /** The idempotency key of an unconfirmed write. */
@@ -33,6 +35,8 @@ type DraftsState = {
   discardSuspendedDraft(name: keyof Drafts): void;
   suspendDrafts(accountKey: string): void;
   resumeDrafts(accountKey: string): void;
+  /** Call before the open editors remount within a session, so that they restore their input. */
+  suspendOpenDrafts(): void;
   discardDrafts(): void;
 };
 
@@ -63,6 +67,8 @@ export function createDraftsStore() {
         suspendedDrafts: draftsByAccountKey[accountKey] ?? {},
         draftsByAccountKey: {...draftsByAccountKey, [accountKey]: undefined},
       })),
+    suspendOpenDrafts: () =>
+      set(state => ({openDrafts: {}, suspendedDrafts: selectAllDrafts(state)})),
     discardDrafts: () => set({openDrafts: {}, suspendedDrafts: {}}),
   }));
 }

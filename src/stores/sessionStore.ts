@@ -54,3 +54,8 @@ export function createSessionStore(storage: KeyValueStorage) {
     ),
   );
 }
+
+/** A session that release 1.0 stored has no `siteIds`, and had all sites. */
+export function getRightsKey({permissions, siteIds}: Session): string {
+  return JSON.stringify([permissions, siteIds ?? null]);
+}

@@ -8,6 +8,8 @@ import {renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
   deliverMessages,
+  disconnectServer,
+  getButton,
   openArea,
   pressButton,
 } from '../support/steps';
@@ -75,6 +77,18 @@ describe('who has access', () => {
     await advanceTime(3000);
 
     expect(screen.getByText('Nobody has access')).toBeOnTheScreen();
+  });
+
+  it('does not open an earlier list offline', async () => {
+    const server = await openHolders();
+    await pressButton('Back');
+    await deliverMessages(server, {kind: 'cardList'});
+    await disconnectServer(server);
+
+    await pressButton(/^Who has access/);
+
+    expect(screen.queryByRole('button', {name: /^Mei Lin/})).toBeNull();
+    expect(getButton('Try again')).toBeOnTheScreen();
   });
 
   it('names the dates of a period that the history covers in part', async () => {

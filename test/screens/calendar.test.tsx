@@ -18,6 +18,7 @@ import {
   confirmAction,
   deliverMessages,
   disconnectServer,
+  expireAndSignIn,
   fillField,
   getButton,
   pickDateTime,
@@ -230,6 +231,14 @@ describe('public holidays', () => {
         {...GOOD_FRIDAY, kind: 'closed', siteIds: ['office', 'warehouse']},
       ],
     });
+  });
+
+  it('keeps the selection across an expired session', async () => {
+    const server = await selectAllHolidays();
+
+    await expireAndSignIn(server);
+
+    expect(getButton('Add 1 holiday')).toBeEnabled();
   });
 
   it('repeats the write with its key after a lost response', async () => {

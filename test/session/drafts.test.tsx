@@ -1,10 +1,20 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {omitPermissions} from '../support/builders';
+import {openCalendar, serveEntries} from '../support/calendarFixtures';
 import {buildCard} from '../support/cardBuilders';
-import {openCard, serveCards, startNewCard} from '../support/cardFixtures';
-import type {FakeServer} from '../support/fakeServer';
+import {
+  openCard,
+  openProfile,
+  serveCards,
+  startNewCard,
+} from '../support/cardFixtures';
+import {openFloorPlan} from '../support/floorPlanFixtures';
 import {acceptSignIn, renderSignedInApp} from '../support/renderApp';
 import {
   advanceTime,
+  deliverMessages,
+  expireAndSignIn,
+  expireSession,
   fillField,
   openArea,
   pressButton,
@@ -14,16 +24,6 @@ import {
 } from '../support/steps';
 
 const WARNING_TITLE = 'You have unsaved input';
-
-async function expireSession(server: FakeServer) {
-  act(() => server.refuseSocketSession());
-  await advanceTime();
-}
-
-async function expireAndSignIn(server: FakeServer) {
-  await expireSession(server);
-  await submitSignIn();
-}
 
 // The rail reaches another area while an editor is open.
 beforeEach(() => setWindowSize(1194, 834));
@@ -75,6 +75,45 @@ describe('unsaved input', () => {
     await submitSignIn();
 
     expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Marino');
+  });
+
+  it.each([
+    ['Lend', 'Spare’s number', '4711'],
+    ['Suspend', 'Reason (optional)', 'On leave'],
+  ])('returns in the sheet of %s', async (buttonName, label, text) => {
+    const {server} = await openProfile(buildCard());
+    await pressButton(buttonName);
+    fillField(label, text);
+    await expireAndSignIn(server);
+
+    await pressButton(buttonName);
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  });
+
+  it('returns in the floor plan editor', async () => {
+    const {server} = await openFloorPlan();
+    await pressButton('Edit this plan');
+    fillField('Name', 'Mezzanine');
+
+    await expireAndSignIn(server);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mezzanine');
+  });
+
+  it("stays when an administrator changes the operator's permissions", async () => {
+    const {server} = await openCalendar();
+    await pressButton('Add calendar entry');
+    fillField('Name', 'Snow day');
+    acceptSignIn(server, omitPermissions('audit.view'));
+    server.refuse('GET /calendar-entries', 'DATABASE_UNAVAILABLE');
+    await deliverMessages(server, {kind: 'session'});
+    serveEntries(server, []);
+
+    await deliverMessages(server, {kind: 'calendar'});
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Snow day');
   });
 
   it('does not return after a sign-out', async () => {

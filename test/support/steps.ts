@@ -70,6 +70,16 @@ export async function disconnectServer(server: FakeServer): Promise<void> {
   await advanceTime();
 }
 
+export async function expireSession(server: FakeServer): Promise<void> {
+  act(() => server.refuseSocketSession());
+  await advanceTime();
+}
+
+export async function expireAndSignIn(server: FakeServer): Promise<void> {
+  await expireSession(server);
+  await submitSignIn();
+}
+
 export async function signOut() {
   await openArea('Settings');
   await pressButton('Sign out');

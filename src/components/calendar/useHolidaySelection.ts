@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {NewCalendarEntry} from '../../api/calendar';
 import type {Schemas} from '../../api/types';
 import {isHolidayClosed} from '../../domain/calendar';
+import {useOpenDraft, useRestoredDraft} from '../../hooks/useDraft';
 import {useFormatter} from '../../i18n/useFormatter';
 import {
   useAddEntries,
@@ -21,13 +22,23 @@ export function useHolidaySelection(
 ) {
   const today = useFormatter().getLocalDate();
   const currentYear = Number(today.slice(0, 4));
-  const [source, setSource] = useState({
-    country: countries.find(({isLocal}) => isLocal)?.code,
-    region: NO_REGION,
-    year: currentYear,
-  });
-  const [siteIds, setSiteIds] = useState(allSiteIds);
-  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+  const restoredChoice = useRestoredDraft('holidays');
+  const [source, setSource] = useState(
+    restoredChoice?.source ?? {
+      country: countries.find(({isLocal}) => isLocal)?.code,
+      region: NO_REGION,
+      year: currentYear,
+    },
+  );
+  const [siteIds, setSiteIds] = useState(restoredChoice?.siteIds ?? allSiteIds);
+  const [checkedIds, setCheckedIds] = useState(
+    restoredChoice?.checkedIds ?? [],
+  );
+  const draft = useMemo(
+    () => (checkedIds.length > 0 ? {source, siteIds, checkedIds} : undefined),
+    [source, siteIds, checkedIds],
+  );
+  useOpenDraft('holidays', draft);
   const query = usePublicHolidays(
     source.country,
     source.region || undefined,

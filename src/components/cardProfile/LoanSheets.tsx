@@ -1,5 +1,4 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getCardholderName} from '../../domain/card';
 import {findNumberErrorKey} from '../../domain/cardForm';
@@ -9,8 +8,14 @@ import {useSession, useSessionScope} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
 import {CardNumberField} from '../cards';
 import {DateTimeField, FieldColumns} from '../common';
+import {useDraftForm} from '../editor';
 import {CardWriteSheet, type CardSheetProps} from './CardWriteSheet';
-import {getLoanEnd, isLoanEndValid, loanFormSchema} from './loanForm';
+import {
+  getLoanEnd,
+  isLoanEndValid,
+  loanFormSchema,
+  type LoanFormValues,
+} from './loanForm';
 
 export function LendSheet({baseCard, ...sheetProps}: CardSheetProps) {
   const {t} = useTranslation();
@@ -19,14 +24,13 @@ export function LendSheet({baseCard, ...sheetProps}: CardSheetProps) {
   const {getServerTime} = useSessionScope();
   const showToast = useToastStore(state => state.showToast);
   const write = useLendSpare(baseCard);
-  const {control, handleSubmit, setError, setValue, reset} = useForm({
+  const {methods, base, values} = useDraftForm<LoanFormValues>({
+    name: `loan:${baseCard.id}`,
     resolver: yupResolver(loanFormSchema),
-    defaultValues: {number: '', endDate: null, endTime: null},
+    initialBase: {values: {number: '', endDate: null, endTime: null}},
   });
-  const [chosenDate, endTime] = useWatch({
-    control,
-    name: ['endDate', 'endTime'],
-  });
+  const {control, handleSubmit, setError, setValue, reset} = methods;
+  const {endDate: chosenDate, endTime} = values;
   const endDate = chosenDate ?? getLocalDate();
   const end = getLoanEnd({endDate, endTime}, timeZone);
   // A retry must repeat its request, even if the end has passed since.
@@ -66,7 +70,7 @@ export function LendSheet({baseCard, ...sheetProps}: CardSheetProps) {
       })}
       confirmLabel={t('cardProfile.loan.confirm')}
       onConfirm={submitLoan}
-      onHidden={() => reset()}
+      onHidden={() => reset(base.values)}
     >
       <CardNumberField
         control={control}

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getCardholderName} from '../../domain/card';
 import {isAfterPeriod} from '../../generated/validityPeriod';
@@ -7,6 +6,7 @@ import {useChangeCardState} from '../../queries/cardMutations';
 import {useToastStore} from '../../stores';
 import {SuspensionReasonField} from '../cards';
 import {Banner} from '../common';
+import {useCommentDraft} from '../events/useCommentDraft';
 import {CardWriteSheet, type CardSheetProps} from './CardWriteSheet';
 
 const ICON_BY_STATE = {
@@ -24,14 +24,14 @@ export function StateSheet({
   const {getLocalMinute} = useFormatter();
   const showToast = useToastStore(toasts => toasts.showToast);
   const write = useChangeCardState(baseCard, state);
-  const [reason, setReason] = useState('');
+  const reason = useCommentDraft(`${state}:${baseCard.id}`, baseCard.id);
   const names = {name: getCardholderName(baseCard), number: baseCard.number};
 
   function submitChange() {
-    write.mutate(reason.trim() || undefined, {
+    write.mutate(reason.comment.trim() || undefined, {
       onSuccess() {
         showToast(t(`cardProfile.stateChanges.${state}.done`));
-        setReason('');
+        reason.clearComment();
         sheetProps.onClose();
       },
     });
@@ -49,7 +49,10 @@ export function StateSheet({
       onConfirm={submitChange}
     >
       {state === 'suspended' && (
-        <SuspensionReasonField value={reason} onChange={setReason} />
+        <SuspensionReasonField
+          value={reason.comment}
+          onChange={reason.setComment}
+        />
       )}
       {baseCard.loan && (
         <Banner

@@ -12,6 +12,8 @@ export const loanFormSchema = cardFormSchema.pick(['number']).shape({
   endTime: yup.string().nullable().defined(),
 });
 
+export type LoanFormValues = yup.InferType<typeof loanFormSchema>;
+
 export function getLoanEnd(
   {endDate, endTime}: {endDate: string; endTime: string | null},
   timeZone: string,

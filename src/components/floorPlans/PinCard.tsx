@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {DetailRoute} from '../../navigation/areaContext';
+import {useActiveMutes} from '../../queries/alarmMutes';
 import {useAreDoorsCurrent, useDoor} from '../../queries/equipment';
 import {useCameras} from '../../queries/video';
 import {useIsOnline} from '../../session/connectionHooks';
@@ -11,6 +12,7 @@ import {useIsPermitted} from '../../session/sessionScope';
 import {sizes, spacing, toneColors, type Tone} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {DoorAcknowledgeButton} from '../alarms';
+import {formatAlarmTime} from '../alarms/alarmText';
 import {Button, IconBadge, ListRow, Panel} from '../common';
 import type {IconName} from '../icons';
 import {describeDoorState, getDoorAppearance} from './doorPresentation';
@@ -21,26 +23,35 @@ type Props = {targetId: string; openDetail: (route: DetailRoute) => void};
 
 export function DoorCard({targetId: doorId, openDetail}: Props) {
   const {t} = useTranslation();
-  const {formatTimeAndDate} = useFormatter();
+  const formatter = useFormatter();
   const isOnline = useIsOnline();
   const isCurrent = useAreDoorsCurrent();
   const canViewVideo = useIsPermitted('video.view');
   const isNarrow = useIsNarrowWindow();
   const door = useDoor(doorId).data;
+  const mutes = useActiveMutes(doorId);
   if (!door) {
     return null;
   }
 
   const {cameraId} = door;
+  const stateLine = joinDetails(
+    describeDoorState(t, door, isCurrent),
+    isCurrent &&
+      t('doors.since', {time: formatter.formatTimeAndDate(door.updatedAt)}),
+  );
+  const muteLines = mutes.map(({type, endsAt}) =>
+    joinDetails(
+      t('alarms.muted'),
+      t(`events.types.${type}`),
+      t('alarms.until', {time: formatAlarmTime(formatter, endsAt)}),
+    ),
+  );
   return (
     <PinCard
       {...getDoorAppearance(door, isCurrent)}
       title={door.name}
-      subtitle={joinDetails(
-        describeDoorState(t, door, isCurrent),
-        isCurrent &&
-          t('doors.since', {time: formatTimeAndDate(door.updatedAt)}),
-      )}
+      subtitle={[stateLine, ...muteLines].join('\n')}
       onPress={() => openDetail({name: 'DoorDetail', params: {doorId}})}
     >
       <View style={[styles.actions, !isNarrow && styles.indentedActions]}>

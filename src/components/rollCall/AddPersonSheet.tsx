@@ -80,7 +80,8 @@ export function AddPersonSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
-      onClose={closeSheet}
+      // Closing during the request would hide its failure.
+      onClose={() => !addition.isPending && closeSheet()}
       title={t('rollCall.add.title')}
       message={t('rollCall.add.message')}
       footer={

@@ -11,8 +11,11 @@ import {
 } from '../../support/eventFixtures';
 import type {FakeEventLog} from '../../support/fakeEventLog';
 import type {FakeServer} from '../../support/fakeServer';
+import {openFloorPlan} from '../../support/floorPlanFixtures';
 import {
   advanceTime,
+  deliverMessages,
+  expireAndSignIn,
   fillField,
   openArea,
   pressButton,
@@ -195,6 +198,43 @@ describe('Muting', () => {
       durationMinutes: 240,
       reason: 'Faulty contact',
     });
+  });
+
+  it('keeps the reason across an expired session', async () => {
+    const {server} = await openAlarms();
+    await pressButton('Mute');
+    fillField('Reason', 'Faulty contact');
+    await expireAndSignIn(server);
+    await pressButton(/^Alarms/);
+
+    await pressButton('Mute');
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue(
+      'Faulty contact',
+    );
+  });
+
+  it("shows on the door's card in the floor plan, whose pin keeps the state", async () => {
+    const {server} = await openFloorPlan();
+    const mute: AlarmMute = {
+      ...buildMute(),
+      sourceId: 'd8',
+      type: 'DoorHeldOpen',
+    };
+
+    await deliverMessages(server, {
+      kind: 'alarmMute',
+      id: mute.id,
+      siteIds: [],
+      mute,
+    });
+
+    expect(
+      screen.getByRole('button', {name: 'Stairwell B, Held open'}),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Muted · Door held open · Until/),
+    ).toBeOnTheScreen();
   });
 
   it('asks for a reason', async () => {
