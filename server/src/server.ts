@@ -227,7 +227,7 @@ export async function startServer(
     const app = createApp(context, options.trustedProxies, readDatabase);
     const httpServer = createAppServer(app, options.tls);
     const port = await listenOnPort(httpServer, config.host, config.port);
-    realtime.attach(httpServer);
+    realtime.attach(httpServer, cardSync.waitForRevocations);
     cleanupSteps.push(async () => {
       realtime.close();
       await closeHttpServer(httpServer);

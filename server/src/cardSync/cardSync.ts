@@ -1,6 +1,7 @@
 import {setTimeout} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import {createBackgroundThrottle} from '../concurrency/backgroundThrottle.js';
+import {createBatchedCall} from '../concurrency/batchedCall.js';
 import {createLoggedJob} from '../concurrency/loggedJob.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {createTaskQueue} from '../concurrency/taskQueue.js';
@@ -8,7 +9,7 @@ import type {CardSyncContext} from './context.js';
 import {createControllerWorker} from './controllerWorker.js';
 import {createLaneStore} from './laneStore.js';
 import {LANES, PRIORITIES_BY_LANE} from './priorities.js';
-import {insertReconciliation} from './reconciliationRepository.js';
+import {insertReconciliations} from './reconciliationRepository.js';
 import {createStatusPublisher} from './statusPublisher.js';
 import {findQueuedPriorities} from './taskRepository.js';
 import {waitForRevocationCommit} from './transaction.js';
@@ -53,6 +54,10 @@ export function startCardSync(context: CardSyncContext): CardSync {
       backgroundQueue.runTask,
     ),
   };
+  const insertReconciliation = createBatchedCall(
+    backgroundQueue.runTask,
+    (controllerIds: string[]) => insertReconciliations(database, controllerIds),
+  );
   const scheduleBulkStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
   const scheduleReconciliationStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);
   const waitForIdleEventLoop = createBackgroundThrottle();
@@ -140,9 +145,7 @@ export function startCardSync(context: CardSyncContext): CardSync {
       dispatchJob.requestRun();
     },
     async requestReconciliation(controllerId) {
-      await storesByLane.background.runQuery(queryable =>
-        insertReconciliation(queryable, controllerId),
-      );
+      await insertReconciliation(controllerId);
       workersById.get(controllerId)?.requestRun('background');
     },
     async stop() {

@@ -19,14 +19,14 @@ const WITH_CONTROLLER_GRANTS = buildControllerGrants('$1');
 const IS_REQUIRED = `EXISTS (SELECT ${FROM_CARD_GRANTS})`;
 
 /** A reconciliation in progress continues from its position, and then runs once more. */
-export async function insertReconciliation(
+export async function insertReconciliations(
   database: Queryable,
-  controllerId: string,
+  controllerIds: string[],
 ): Promise<void> {
   await database.query(
-    `INSERT INTO card_reconciliations (controller_id) VALUES ($1)
+    `INSERT INTO card_reconciliations (controller_id) SELECT DISTINCT unnest($1::text[])
      ON CONFLICT (controller_id) DO UPDATE SET is_repeat_required = true`,
-    [controllerId],
+    [controllerIds],
   );
 }
 

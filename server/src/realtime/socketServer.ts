@@ -1,5 +1,4 @@
 import type {Server as HttpServer} from 'node:http';
-import pLimit from 'p-limit';
 import type {Logger} from 'pino';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {SessionTracker} from '../auth/sessionTracker.js';
@@ -8,16 +7,15 @@ import {getScopeKey} from '../authorization/siteAccess.js';
 import type {Queryable} from '../db/pool.js';
 import type {CountsPublisher} from '../dashboard/publisher.js';
 import type {DashboardMessage} from '../dashboard/schemas.js';
-import {convertToProblem} from '../http/errorHandler.js';
 import {canViewMessage, createAudience, type Audience} from './audience.js';
 import {mergeAcknowledgements} from './bulkAcknowledgements.js';
 import {groupCountsBatches} from './countsBatches.js';
+import {createHandshakeMiddleware} from './handshake.js';
 import type {BroadcastMessage, SocketMessage} from './messages.js';
 
 const BATCH_INTERVAL_MS = 25;
 const PING_INTERVAL_MS = 5000;
 const SESSION_CHECK_INTERVAL_MS = 5000;
-const MAX_RUNNING_HANDSHAKE_COUNT = 2;
 /** Clients send nothing but the handshake. */
 const MAX_INCOMING_BYTE_COUNT = 4096;
 
@@ -42,7 +40,11 @@ export type Realtime = CountsPublisher & {
   /** Applies changed permissions and sites to the open sockets now, instead of within SESSION_CHECK_INTERVAL_MS. */
   checkSessions: () => Promise<void>;
   disconnectSession: (sessionId: string) => void;
-  attach: (httpServer: HttpServer) => void;
+  /** No handshake starts before `waitForUrgentWork` resolves. */
+  attach: (
+    httpServer: HttpServer,
+    waitForUrgentWork: () => Promise<unknown>,
+  ) => void;
   close: () => void;
 };
 
@@ -66,32 +68,10 @@ export function createRealtime(
   });
   const audiencesByRoom = new Map<string, Audience>();
   const pendingMessagesByRoom = new Map<string, SocketMessage[]>();
-  const limitHandshakes = pLimit(MAX_RUNNING_HANDSHAKE_COUNT);
   let batchTimer: NodeJS.Timeout | undefined;
   let lastFlushTime = 0;
   let sessionCheckTimer: NodeJS.Timeout | undefined;
 
-  io.use((socket, next) => {
-    const token: unknown = socket.handshake.auth.token;
-    if (typeof token !== 'string') {
-      next(new Error('SESSION_ENDED'));
-      return;
-    }
-    limitHandshakes(() => sessions.authenticateToken(token, readDatabase)).then(
-      actor => {
-        if (!actor) {
-          next(new Error('SESSION_ENDED'));
-          return;
-        }
-        socket.data.actor = actor;
-        next();
-      },
-      (error: unknown) => {
-        logger.error({err: error}, 'Socket authentication failed');
-        next(new Error(convertToProblem(error).code));
-      },
-    );
-  });
   io.on('connection', socket => {
     void socket.join(socket.data.actor.sessionId);
     joinAudienceRoom(socket);
@@ -204,7 +184,13 @@ export function createRealtime(
     disconnectSession(sessionId) {
       io.in(sessionId).disconnectSockets(true);
     },
-    attach(httpServer) {
+    attach(httpServer, waitForUrgentWork) {
+      io.use(
+        createHandshakeMiddleware(async token => {
+          await waitForUrgentWork();
+          return sessions.authenticateToken(token, readDatabase);
+        }, logger),
+      );
       io.attach(httpServer);
       // The upgrade request would otherwise stay in memory for as long as its socket.
       io.engine.on('connection', (engineSocket: {request: unknown}) => {
