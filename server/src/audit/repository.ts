@@ -1,6 +1,7 @@
 import type {Actor} from '../authorization/actor.js';
 import type {ResourceSites, SiteScope} from '../authorization/siteAccess.js';
 import type {Queryable} from '../db/pool.js';
+import {buildTextSearchConditions} from '../db/textSearchConditions.js';
 import {createTimeOrderedFilter} from '../db/timeOrderedPage.js';
 import {parseSearch} from '../sharedRules/searchText.js';
 import {AREA_BY_AUDIT_ACTION, type AuditAction} from './actions.js';
@@ -108,9 +109,8 @@ export async function findAuditEntries(
   if (!searchWords) {
     return [];
   }
-  for (const word of searchWords) {
-    addComparison('search_text', 'LIKE', `%${word}%`);
-  }
+  conditions.push(
+...buildTextSearchConditions('search_text', searchWords, bindValue));
 
   const limit = bindValue(query.limit + 1);
   let condition = conditions.join(' AND ');

@@ -1,29 +1,27 @@
-import type {Queryable} from '../db/pool.js';
+import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {createFullSearchName} from '../sharedRules/searchText.js';
 
 /** A name that events have for a card. */
 export type EventCardholder = {cardId: string; name: string};
 
 const BATCH_SIZE = 2000;
+const SAMPLE_PERCENTAGE = 2;
 
 export function createSearchPatterns(searchWords: string[]): string[] {
   return searchWords.map(word => `%${word}%`);
 }
 
-export async function findMatchingCardholders(
+/** Extrapolates from a sample, because counting thousands of matches takes longer than the search. */
+export async function estimateMatchCount(
   database: Queryable,
   searchWords: string[],
-  limit: number,
-): Promise<EventCardholder[]> {
-  // The trigram index does not serve LIKE ALL.
-  const conditions = searchWords.map(
-    (_, index) => `search_name LIKE $${index + 2}`,
+): Promise<number> {
+  const result = await database.query<{count: number}>(
+    `SELECT count(*)::integer FROM event_cardholders TABLESAMPLE SYSTEM (${SAMPLE_PERCENTAGE}) REPEATABLE (0)
+     WHERE search_name LIKE ALL ($1)`,
+    [createSearchPatterns(searchWords)],
   );
-  const {rows} = await database.query<EventCardholder>(
-    `SELECT card_id AS "cardId", name FROM event_cardholders WHERE ${conditions.join(' AND ')} LIMIT $1`,
-    [limit, ...createSearchPatterns(searchWords)],
-  );
-  return rows;
+  return (getOnlyRow(result).count * 100) / SAMPLE_PERCENTAGE;
 }
 
 /** Returns the names that the trigger of events has added, and that have no search_name yet. A null `limit` returns all. */

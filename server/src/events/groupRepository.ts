@@ -10,10 +10,10 @@ import type {
   AlarmGroupChange,
   AlarmGroupQuery,
 } from './groupSchemas.js';
+import {IS_UNACKNOWLEDGED_ALARM} from './keyQuery.js';
 import {
   convertRowToEvent,
   EVENT_COLUMNS,
-  IS_UNACKNOWLEDGED_ALARM,
   type Acknowledgement,
   type EventRow,
 } from './repository.js';

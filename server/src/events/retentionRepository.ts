@@ -1,6 +1,6 @@
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import {CONNECTION_EVENT_TYPES} from './eventTypes.js';
-import {IS_UNACKNOWLEDGED_ALARM} from './repository.js';
+import {IS_UNACKNOWLEDGED_ALARM} from './keyQuery.js';
 
 export type EventSortKey = {time: Date; id: string};
 

@@ -14,12 +14,11 @@ import type {Queryable} from '../db/pool.js';
 import {getTimeSortKey} from '../db/timeOrderedPage.js';
 import type {Installation} from '../installation/definition.js';
 import {MIN_ALARM_PRIORITY} from './eventTypes.js';
-import {resolveNameSearch} from './nameSearch.js';
+import {searchEvents} from './nameSearch.js';
 import type {EventPipeline} from './pipeline.js';
 import {
   findChangedEvents,
   findEvent,
-  findEvents,
   findLatestChangeSequence,
   updateAcknowledgement,
 } from './repository.js';
@@ -41,11 +40,10 @@ export async function listEvents(
 ): Promise<EventPage> {
   // Read first: a change that commits between the two queries is then repeated by catch-up, not missed.
   const changeSequence = await findLatestChangeSequence(database);
-  const events = await findEvents(
+  const events = await searchEvents(
     database,
     query,
     narrowScope(scope, query.siteId),
-    await resolveNameSearch(database, query.search),
   );
   return {
     ...createKeysetPage(events, query.limit, getTimeSortKey),
