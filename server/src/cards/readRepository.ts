@@ -1,8 +1,10 @@
 import type {CardState} from '../access/decideAccess.js';
 import type {LocalTime} from '../common/localTime.js';
 import {buildCardSearchConditions} from '../db/cardSearchConditions.js';
+import {buildInstantExpression} from '../db/instantExpression.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {Card} from './schemas.js';
+import {addSyncStates, HAS_SYNC_WORK, SYNC_STATE_COLUMNS, type SyncState} from './syncStateRepository.js';
 
 type OptionalTextField =
   | 'validFromTime'
@@ -23,7 +25,6 @@ export type StoredCard = Omit<
   | 'stateBeforeLoss'
   | 'lostNumbers'
   | 'syncStatus'
-  | 'updatedAt'
 > &
   Record<OptionalTextField, string | null> & {
     searchName: string;
@@ -33,9 +34,8 @@ export type StoredCard = Omit<
     isSyncPending: boolean;
     loanNumber: string | null;
     loanEndsAt: Date | null;
-    lastUsedAt: Date | null;
-    createdAt: Date;
-    updatedAt: Date;
+    lastUsedAt: string | null;
+    createdAt: string;
   };
 
 export type CardFilter = {
@@ -69,108 +69,67 @@ export type NumberOwner = {
 const EFFECTIVE_EXPIRY =
   "CASE state WHEN 'expired' THEN '-infinity' ELSE expires_on END";
 
-/**
- * Returns SQL that is true while a matching task has yet to send a matching item. The tasks
- * of a removed controller stay queued in case it returns, but no card waits for them.
- *
- * The queue grows from empty to 100,000 items faster than its statistics follow. The aggregate
- * keeps the planner looking up items by index first, whatever the statistics say.
- */
-function buildPendingCondition(itemCondition: string, taskCondition = 'true') {
-  return `(
-    SELECT coalesce(bool_or(EXISTS (
-      SELECT FROM card_sync_tasks AS task
-      WHERE task.batch_id = item.batch_id AND task.last_number_value < item.number_value
-        AND task.controller_id NOT IN (SELECT id FROM controllers WHERE is_removed)
-        AND ${taskCondition}
-    )), false)
-    FROM card_sync_items AS item WHERE ${itemCondition}
-  )`;
-}
-
-/** True while a reconciliation that has found differences has yet to reach the card. */
-const IS_AWAITING_RECONCILIATION = `(state = 'active' AND EXISTS (
-  SELECT FROM card_reconciliations AS reconciliation
-  WHERE has_differences AND (last_number_value < cards.number_value OR is_repeat_required)
-    AND EXISTS (
-      SELECT FROM card_access_levels JOIN access_level_controllers USING (access_level_id)
-      WHERE card_id = cards.id AND controller_id = reconciliation.controller_id
-    )
-))`;
-
-// A failure is hidden while its controller has a newer write of that number queued. pg parses JSON faster than an array.
+// pg parses JSON faster than an array.
 const CARD_COLUMNS = `
   cards.id, number, first_name AS "firstName", last_name AS "lastName",
   search_name AS "searchName", state, valid_from AS "validFrom", expires_on AS "expiresOn",
   valid_from_time AS "validFromTime", expiry_time AS "expiryTime",
   department, email, notes, suspension_reason AS "suspensionReason",
-  loan_number AS "loanNumber", loan_ends_at AS "loanEndsAt", created_at AS "createdAt",
-  (SELECT last_used_at FROM card_usage WHERE card_id = cards.id) AS "lastUsedAt",
+  loan_number AS "loanNumber", loan_ends_at AS "loanEndsAt", ${buildInstantExpression('created_at')} AS "createdAt",
+  (SELECT ${buildInstantExpression('last_used_at')} FROM card_usage WHERE card_id = cards.id) AS "lastUsedAt",
   encrypted_pin IS NOT NULL AS "hasPin", pin_revision AS "pinRevision",
-  photo_id AS "photoId", revision, updated_at AS "updatedAt", state_before_loss AS "stateBeforeLoss",
+  photo_id AS "photoId", revision, ${buildInstantExpression('updated_at')} AS "updatedAt", state_before_loss AS "stateBeforeLoss",
   (
     SELECT array_agg(number_value::text ORDER BY number_value) FROM lost_card_numbers WHERE card_id = cards.id
   ) AS "lostNumbers",
   to_json(ARRAY(
     SELECT access_level_id FROM card_access_levels WHERE card_id = cards.id ORDER BY 1
-  )) AS "accessLevelIds",
-  ${buildPendingCondition('item.card_id = cards.id OR item.number_value = cards.number_value')}
-    OR ${IS_AWAITING_RECONCILIATION} AS "isSyncPending",
-  (
-    SELECT json_build_object('reason', reason, 'controllerName', controllers.name)
-    FROM card_sync_failures AS failure
-    JOIN controllers ON controllers.id = failure.controller_id
-    WHERE failure.number_value = coalesce(loan_number, cards.number_value) AND NOT controllers.is_removed
-      AND NOT ${buildPendingCondition('item.number_value = failure.number_value', 'task.controller_id = failure.controller_id')}
-    ORDER BY failure.controller_id LIMIT 1
-  ) AS "syncFailure"`;
+  )) AS "accessLevelIds"`;
 
 export async function findCards(
   database: Queryable,
   cardIds: string[],
 ): Promise<StoredCard[]> {
   const {rows} = await database.query<StoredCard>(
-    `SELECT ${CARD_COLUMNS} FROM cards WHERE id = ANY($1)`,
+    `SELECT ${CARD_COLUMNS}, ${SYNC_STATE_COLUMNS} FROM cards WHERE id = ANY($1)`,
     [cardIds],
   );
   return rows;
 }
 
-export async function searchCards(
+export function searchCards(
   database: Queryable,
   filter: CardFilter,
   afterSortKey: CardSortKey | null,
   limit: number,
 ): Promise<StoredCard[]> {
-  const {fromClause, values} = buildFromClause(filter, afterSortKey);
-  const {rows} = await database.query<StoredCard>(
-    `SELECT ${CARD_COLUMNS}
-     FROM (
-       SELECT id ${fromClause} ORDER BY search_name, id LIMIT $${values.length + 1}
-     ) AS page
-     JOIN cards USING (id)
-     ORDER BY search_name, id`,
-    [...values, limit],
-  );
-  return rows;
+  const selection = buildFromClause(filter, afterSortKey);
+  return findCardPage(database, selection, 'search_name, id', limit);
 }
 
 /** `filter` must have `expiresWithinDays`, which selects a range of cards_expiry_index. */
-export async function findCardsByExpiry(
+export function findCardsByExpiry(
   database: Queryable,
   filter: CardFilter,
   limit: number,
 ): Promise<StoredCard[]> {
-  const {fromClause, values} = buildFromClause(filter, null);
-  const orderClause = `ORDER BY ${EFFECTIVE_EXPIRY}, expiry_time, search_name, id`;
-  const {rows} = await database.query<StoredCard>(
-    `SELECT ${CARD_COLUMNS}
-     FROM (SELECT id ${fromClause} ${orderClause} LIMIT $${values.length + 1}) AS page
-     JOIN cards USING (id)
-     ${orderClause}`,
+  const order = `${EFFECTIVE_EXPIRY}, expiry_time, search_name, id`;
+  return findCardPage(database, buildFromClause(filter, null), order, limit);
+}
+
+async function findCardPage(
+  database: Queryable,
+  {fromClause, values}: ReturnType<typeof buildFromClause>,
+  order: string,
+  limit: number,
+): Promise<StoredCard[]> {
+  const {rows} = await database.query<Omit<StoredCard, keyof SyncState> & {hasSyncWork: boolean}>(
+    `SELECT ${CARD_COLUMNS}, ${HAS_SYNC_WORK} AS "hasSyncWork" FROM cards
+     WHERE id = ANY (ARRAY(SELECT id ${fromClause} ORDER BY ${order} LIMIT $${values.length + 1}))
+     ORDER BY ${order}`,
     [...values, limit],
   );
-  return rows;
+  return addSyncStates(database, rows);
 }
 
 export async function findCardIds(

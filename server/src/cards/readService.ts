@@ -175,8 +175,8 @@ function convertToCard(card: StoredCard, localTime: LocalTime): Card {
       card.loanNumber && card.loanEndsAt
         ? {number: card.loanNumber, endsAt: card.loanEndsAt.toISOString()}
         : undefined,
-    lastUsedAt: card.lastUsedAt?.toISOString(),
-    createdAt: card.createdAt.toISOString(),
+    lastUsedAt: card.lastUsedAt ?? undefined,
+    createdAt: card.createdAt,
     accessLevelIds: card.accessLevelIds,
     hasPin: card.hasPin,
     pinRevision: card.pinRevision ?? undefined,
@@ -186,6 +186,6 @@ function convertToCard(card: StoredCard, localTime: LocalTime): Card {
     syncStatus: getSyncStatus(card),
     syncFailure: card.syncFailure,
     revision: card.revision,
-    updatedAt: card.updatedAt.toISOString(),
+    updatedAt: card.updatedAt,
   };
 }
