@@ -110,7 +110,8 @@ export async function findAuditEntries(
     return [];
   }
   conditions.push(
-...buildTextSearchConditions('search_text', searchWords, bindValue));
+    ...buildTextSearchConditions('search_text', searchWords, bindValue),
+  );
 
   const limit = bindValue(query.limit + 1);
   let condition = conditions.join(' AND ');

@@ -20,10 +20,12 @@ export function hasSiteAccess(
   if (siteIds === null || resourceSites === null) {
     return siteIds === null;
   }
-  const resourceSiteIds = [resourceSites].flat();
+  if (typeof resourceSites === 'string') {
+    return siteIds.includes(resourceSites);
+  }
   return (
-    resourceSiteIds.length === 0 ||
-    resourceSiteIds[quantifier](siteId => siteIds.includes(siteId))
+    resourceSites.length === 0 ||
+    resourceSites[quantifier](siteId => siteIds.includes(siteId))
   );
 }
 

@@ -4,7 +4,12 @@ import {buildCardSearchConditions} from '../db/cardSearchConditions.js';
 import {buildInstantExpression} from '../db/instantExpression.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {Card} from './schemas.js';
-import {addSyncStates, HAS_SYNC_WORK, SYNC_STATE_COLUMNS, type SyncState} from './syncStateRepository.js';
+import {
+  addSyncStates,
+  HAS_SYNC_WORK,
+  SYNC_STATE_COLUMNS,
+  type SyncState,
+} from './syncStateRepository.js';
 
 type OptionalTextField =
   | 'validFromTime'
@@ -123,7 +128,9 @@ async function findCardPage(
   order: string,
   limit: number,
 ): Promise<StoredCard[]> {
-  const {rows} = await database.query<Omit<StoredCard, keyof SyncState> & {hasSyncWork: boolean}>(
+  const {rows} = await database.query<
+    Omit<StoredCard, keyof SyncState> & {hasSyncWork: boolean}
+  >(
     `SELECT ${CARD_COLUMNS}, ${HAS_SYNC_WORK} AS "hasSyncWork" FROM cards
      WHERE id = ANY (ARRAY(SELECT id ${fromClause} ORDER BY ${order} LIMIT $${values.length + 1}))
      ORDER BY ${order}`,

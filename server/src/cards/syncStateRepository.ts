@@ -55,13 +55,15 @@ export const HAS_SYNC_WORK = `coalesce(
 )`;
 
 /** Adds its `SyncState` to each of `cards`, in place. `hasSyncWork` is the value of HAS_SYNC_WORK. */
-export async function addSyncStates<Row extends {id: string; hasSyncWork: boolean}>(
-  database: Queryable,
-  cards: Row[],
-): Promise<(Row & SyncState)[]> {
+export async function addSyncStates<
+  Row extends {id: string; hasSyncWork: boolean},
+>(database: Queryable, cards: Row[]): Promise<(Row & SyncState)[]> {
   const cardIds = cards.filter(card => card.hasSyncWork).map(card => card.id);
-  const states = cardIds.length > 0 ? await findSyncStates(database, cardIds) : undefined;
-  return cards.map(card => Object.assign(card, states?.get(card.id) ?? SYNCED_STATE));
+  const states =
+    cardIds.length > 0 ? await findSyncStates(database, cardIds) : undefined;
+  return cards.map(card =>
+    Object.assign(card, states?.get(card.id) ?? SYNCED_STATE),
+  );
 }
 
 async function findSyncStates(database: Queryable, cardIds: string[]) {

@@ -1,7 +1,9 @@
 import type {EquipmentItem, EquipmentState} from './schemas.js';
 
+type CountedItem = Pick<EquipmentItem, 'type' | 'state'>;
+
 /** Returns the `video` and `equipment` sections of the dashboard counts. */
-export function countItems(items: EquipmentItem[]) {
+export function countItems(items: CountedItem[]) {
   const cameras = items.filter(({type}) => type === 'camera');
   const recorders = items.filter(({type}) => type === 'recorder');
   return {
@@ -19,6 +21,6 @@ export function countItems(items: EquipmentItem[]) {
   };
 }
 
-function countInState(items: EquipmentItem[], state: EquipmentState): number {
+function countInState(items: CountedItem[], state: EquipmentState): number {
   return items.filter(item => item.state === state).length;
 }

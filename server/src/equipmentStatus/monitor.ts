@@ -160,16 +160,24 @@ export async function startEquipmentMonitor(context: MonitorContext) {
     startCheck(PANEL_DELAY_MS, async () => checkPanel()),
   ];
 
+  const getStatus = (id: string) => statusesById.get(id) ?? log.getStatus(id);
+
   function listItems(scope: SiteScope): EquipmentItem[] {
     return getInventory(scope).map(item => ({
       ...item,
-      ...(statusesById.get(item.id) ?? log.getStatus(item.id)),
+      ...getStatus(item.id),
     }));
   }
 
   return {
     listItems,
-    getCounts: (scope: SiteScope) => countItems(listItems(scope)),
+    getCounts: (scope: SiteScope) =>
+      countItems(
+        getInventory(scope).map(({id, type}) => ({
+          type,
+          state: getStatus(id).state,
+        })),
+      ),
     /** Changes whenever `listItems` does. */
     getVersion: () => String(version),
     /** Runs every check now, and resolves once the snapshot and the database have the results. */

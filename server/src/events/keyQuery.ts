@@ -86,7 +86,9 @@ export function buildKeyQuery(
     return listedSites && !hasNarrowIndex
       ? `(SELECT site_keys.* FROM unnest(${listedSites}) AS listed_site,
           LATERAL ${scanIndex(`${typeCondition} AND site_id = listed_site`)} AS site_keys)`
-      : scanIndex(`${typeCondition} AND ${buildUnindexedSiteCondition(filter)}`);
+      : scanIndex(
+          `${typeCondition} AND ${buildUnindexedSiteCondition(filter)}`,
+        );
   }
 
   const selectPerType = (typeKeys: string) =>

@@ -4,7 +4,11 @@ import {runInLockedTransaction} from '../db/advisoryLocks.js';
 import {isDatabaseUnwritableError} from '../db/connectionError.js';
 import type {Queryable} from '../db/pool.js';
 import type {Jobs} from '../jobs/jobs.js';
-import {createFullSearchName, matchesSearchName, parseSearch} from '../sharedRules/searchText.js';
+import {
+  createFullSearchName,
+  matchesSearchName,
+  parseSearch,
+} from '../sharedRules/searchText.js';
 import {
   deleteOrphanedCardholders,
   estimateMatchCount,
@@ -42,17 +46,27 @@ export async function searchEvents(
   if (searchWords.length === 0) {
     return findEvents(database, query, scope);
   }
-  const unindexedMatches = (await tryIndexNewCardholders(database)).filter(({name}) =>
-    matchesSearchName(createFullSearchName(name), searchWords));
+  const unindexedMatches = (await tryIndexNewCardholders(database)).filter(
+    ({name}) => matchesSearchName(createFullSearchName(name), searchWords),
+  );
   const matchCount = await estimateMatchCount(database, searchWords);
-  const scan = unindexedMatches.length > 0 ? null : chooseScan(matchCount, query.limit + 1);
+  const scan =
+    unindexedMatches.length > 0
+      ? null
+      : chooseScan(matchCount, query.limit + 1);
   // A filter collects the parameters of one statement.
   const createFilter = () => createEventFilter(query, scope);
   const scannedIds =
     scan &&
     (await findEventIdsByTime(database, createFilter(), searchWords, scan));
-  const ids = scannedIds ??
-      (await findEventIdsByCardholder(database, createFilter(), searchWords, unindexedMatches));
+  const ids =
+    scannedIds ??
+    (await findEventIdsByCardholder(
+      database,
+      createFilter(),
+      searchWords,
+      unindexedMatches,
+    ));
   return findEventsByIds(database, ids);
 }
 

@@ -1,6 +1,9 @@
 import type {Queryable} from '../db/pool.js';
 import {buildTextSearchConditions} from '../db/textSearchConditions.js';
-import {createSearchPatterns, type EventCardholder} from './cardholderRepository.js';
+import {
+  createSearchPatterns,
+  type EventCardholder,
+} from './cardholderRepository.js';
 import {
   buildKeyQuery,
   buildUnindexedSiteCondition,
@@ -28,9 +31,7 @@ export async function findEventIdsByCardholder(
     ...filter.conditions,
     'card_id = listed_card AND cardholder_name = listed_name',
     // No index serves IS TRUE, which keeps the planner on events_card_index.
-    types
-      ? `(type = ANY (${bindValue(types)})) IS TRUE`
-      : 'true',
+    types ? `(type = ANY (${bindValue(types)})) IS TRUE` : 'true',
     buildUnindexedSiteCondition(filter),
   ];
   const matchQuery = `${buildMatchQuery(filter, searchWords)} UNION ALL

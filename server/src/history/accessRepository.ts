@@ -1,28 +1,26 @@
+import {buildInstantExpression} from '../db/instantExpression.js';
 import type {Queryable} from '../db/pool.js';
 import {findLevelIds, findMembers, type Member} from './memberRepository.js';
 import type {NamePage, TimeRange} from './repository.js';
 import type {AccessHolder} from './schemas.js';
 
-const FIRST_BATCH_FACTOR = 1.3;
+const FIRST_BATCH_FACTOR = 1.2;
 const MAX_BATCH_SIZE = 2000;
 
-type Holder = Omit<AccessHolder, 'lastEntryAt'> & {
-  searchName: string;
-  lastEntryAt: Date | null;
-};
+type Holder = Required<AccessHolder> & {searchName: string};
 
 type GrantRow = Omit<Holder, 'searchName' | 'grants'> &
-  Omit<AccessHolder['grants'][number], 'startedAt' | 'endedAt'> & {
-    startedAt: Date;
-    endedAt: Date | null;
-  };
+  AccessHolder['grants'][number];
 
 /**
- * Each range `held` in which an active `card` had an `entry` through a level, within the card's validity.
+ * Returns SQL for each range `held` in which an active `card` had an `entry` through a level, within the card's validity.
  * $1 and $2 bound the period that it must overlap, and $3 is the time zone. Ends in a WHERE clause.
+ * `assignments` must be a literal that names a relation with the columns of assignment_history.
  */
-export const ACCESS_RANGES = `grant_history AS entry
-  JOIN assignment_history AS assignment USING (access_level_id)
+export const buildAccessRanges = (
+  assignments = 'assignment_history',
+) => `grant_history AS entry
+  JOIN ${assignments} AS assignment USING (access_level_id)
   JOIN card_history AS card USING (card_id)
   CROSS JOIN LATERAL (
     SELECT
@@ -92,13 +90,16 @@ async function findGrantRows(
 ): Promise<GrantRow[]> {
   const {rows} = await database.query<GrantRow>({
     name: 'findGrantRows',
-    text: `SELECT card_id AS "cardId", latest.*, ${buildLastEntryQuery('ranges.card_id', '$4')} AS "lastEntryAt",
+    // MATERIALIZED keeps the planner on the cards' assignments, rather than on all that a level ever had.
+    text: `WITH listed_assignments AS MATERIALIZED (SELECT * FROM assignment_history WHERE card_id = ANY($5))
+      SELECT card_id AS "cardId", latest.*, ${buildInstantExpression(buildLastEntryQuery('ranges.card_id', '$4'))} AS "lastEntryAt",
         access_level_id AS "accessLevelId", name AS "accessLevelName", schedule_name AS "scheduleName", intervals,
-        lower(time_range) AS "startedAt", nullif(upper(time_range), 'infinity') AS "endedAt"
+        ${buildInstantExpression('lower(time_range)')} AS "startedAt",
+        ${buildInstantExpression("nullif(upper(time_range), 'infinity')")} AS "endedAt"
       FROM (
         SELECT card_id, access_level_id, schedule_name, intervals,
           unnest(range_agg(tstzrange(held.started_at, held.ended_at))) AS time_range
-        FROM ${ACCESS_RANGES} AND access_point_id = $4 AND assignment.card_id = ANY($5) GROUP BY 1, 2, 3, 4
+        FROM ${buildAccessRanges('listed_assignments')} AND access_point_id = $4 GROUP BY 1, 2, 3, 4
       ) AS ranges
       JOIN list_level_names($2) AS level USING (access_level_id)
       CROSS JOIN LATERAL (
@@ -118,30 +119,36 @@ async function findGrantRows(
 
 /** Keeps the order of `members`, and omits those without a row. */
 function groupByHolder(members: Member[], rows: GrantRow[]): Holder[] {
-  const holdersByCardId = new Map<string, Omit<Holder, 'searchName'>>();
+  const rowsByCardId = new Map<string, GrantRow[]>(
+    members.map(({cardId}) => [cardId, []]),
+  );
   for (const row of rows) {
-    const {
-      accessLevelId,
-      accessLevelName,
-      scheduleName,
-      intervals,
-      startedAt,
-      endedAt,
-      ...person
-    } = row;
-    const holder = holdersByCardId.get(row.cardId) ?? {...person, grants: []};
-    holdersByCardId.set(row.cardId, holder);
-    holder.grants.push({
-      accessLevelId,
-      accessLevelName,
-      scheduleName,
-      intervals,
-      startedAt: startedAt.toISOString(),
-      endedAt: endedAt?.toISOString() ?? null,
-    });
+    rowsByCardId.get(row.cardId)?.push(row);
   }
   return members.flatMap(({cardId, searchName}) => {
-    const holder = holdersByCardId.get(cardId);
-    return holder ? [{...holder, searchName}] : [];
+    const grantRows = rowsByCardId.get(cardId) ?? [];
+    const [person] = grantRows;
+    if (!person) {
+      return [];
+    }
+    return {
+      cardId,
+      searchName,
+      firstName: person.firstName,
+      lastName: person.lastName,
+      number: person.number,
+      department: person.department,
+      photoId: person.photoId,
+      isDeleted: person.isDeleted,
+      lastEntryAt: person.lastEntryAt,
+      grants: grantRows.map(row => ({
+        accessLevelId: row.accessLevelId,
+        accessLevelName: row.accessLevelName,
+        scheduleName: row.scheduleName,
+        intervals: row.intervals,
+        startedAt: row.startedAt,
+        endedAt: row.endedAt,
+      })),
+    };
   });
 }

@@ -37,20 +37,15 @@ export async function listAccessHolders(
   accessPointId: string,
   query: AccessHolderQuery,
 ): Promise<AccessHolderPage> {
-  requireVisibleResource(
-    actor,
-    await findAccessPointSite(database, accessPointId),
-    'door or floor',
-    accessPointId,
-  );
   const {from, to} = query;
+  const [accessPoint, historyStart] = await Promise.all([
+    findAccessPointSite(database, accessPointId),
+    from ? findHistoryStart(database, 'grants') : null,
+  ]);
+  requireVisibleResource(actor, accessPoint, 'door or floor', accessPointId);
   const period =
     from && to
-      ? getCoveredPeriod(
-          {from, to},
-          await findHistoryStart(database, 'grants'),
-          timeZone,
-        )
+      ? getCoveredPeriod({from, to}, historyStart, timeZone)
       : undefined;
   const range = period
     ? getPeriodRange(period, timeZone)
@@ -60,10 +55,9 @@ export async function listAccessHolders(
   );
   const canViewEvents = hasPermission(actor, 'events.view');
   return {
-    items: items.map(({lastEntryAt, ...holder}) => ({
-      ...holder,
-      ...(canViewEvents && {lastEntryAt: lastEntryAt?.toISOString() ?? null}),
-    })),
+    items: canViewEvents
+      ? items
+      : items.map(holder => ({...holder, lastEntryAt: undefined})),
     nextCursor,
     coveredFrom: period?.from,
   };

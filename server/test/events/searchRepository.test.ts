@@ -56,20 +56,38 @@ describe.each<[string, Partial<EventQuery>, SiteScope]>([
       .map(({id}) => id);
 
   it('finds the page by cardholder', async () => {
-    const ids = await findEventIdsByCardholder(server.context.database, createFilter(), SEARCH_WORDS, []);
+    const ids = await findEventIdsByCardholder(
+      server.context.database,
+      createFilter(),
+      SEARCH_WORDS,
+      [],
+    );
 
     expect(ids).toEqual(listExpectedIds());
   });
 
   it.each(METHODS)('finds the page by time and %s', async method => {
-    const ids = await findEventIdsByTime(server.context.database, createFilter(), SEARCH_WORDS, {method, maxRowCount: 100});
+    const ids = await findEventIdsByTime(
+      server.context.database,
+      createFilter(),
+      SEARCH_WORDS,
+      {method, maxRowCount: 100},
+    );
 
     expect(ids).toEqual(listExpectedIds());
   });
 
-  it.each(METHODS)('returns no partial page from a short %s scan', async method => {
-    const ids = await findEventIdsByTime(server.context.database, createFilter(), SEARCH_WORDS, {method, maxRowCount: 10});
+  it.each(METHODS)(
+    'returns no partial page from a short %s scan',
+    async method => {
+      const ids = await findEventIdsByTime(
+        server.context.database,
+        createFilter(),
+        SEARCH_WORDS,
+        {method, maxRowCount: 10},
+      );
 
-    expect(ids).toBeNull();
-  });
+      expect(ids).toBeNull();
+    },
+  );
 });

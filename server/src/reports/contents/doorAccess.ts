@@ -1,6 +1,6 @@
 import {createSiteCondition} from '../../db/siteCondition.js';
 import {
-  ACCESS_RANGES,
+  buildAccessRanges,
   buildLastEntryQuery,
 } from '../../history/accessRepository.js';
 import type {ScheduleInterval} from '../../schedules/schedule.js';
@@ -30,7 +30,7 @@ export const doorAccess: ReportContent<AccessRow> = {
     ) AS "lastEntryAt"`,
   // A scope's condition names the door source_id.
   source: `(SELECT id AS source_id, name AS access_point_name, site_id FROM access_points) AS point,
-    list_level_names($2) AS level, ${ACCESS_RANGES}
+    list_level_names($2) AS level, ${buildAccessRanges()}
     AND access_point_id = source_id AND level.access_level_id = entry.access_level_id`,
   createSiteCondition: parameter => createSiteCondition('site_id', parameter),
   order:
