@@ -86,10 +86,6 @@ export function filterDoors(doors: Door[], filter: DoorFilter): Door[] {
 }
 
 /** Without `site`, returns the doors of all sites. */
-export function filterSiteDoors(doors: Door[], site?: {id: string}): Door[] {
-  return site ? doors.filter(door => door.siteId === site.id) : doors;
-}
-
 export function searchDoors(doors: Door[], search: string): Door[] {
   return search === ''
     ? doors

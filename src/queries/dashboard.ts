@@ -45,6 +45,21 @@ export function useUnacknowledgedAlarmCount(): number {
   );
 }
 
+/** Returns what keeps `cameraId` from delivering a picture, if anything does. */
+export function useCameraFault(cameraId: string) {
+  return useQuery({
+    ...createDashboardQuery(useApi()),
+    select({video}) {
+      if (video?.isRecorderOffline) {
+        return 'recorderOffline' as const;
+      }
+      return video?.offlineCameraIds?.includes(cameraId)
+        ? ('cameraOffline' as const)
+        : undefined;
+    },
+  }).data;
+}
+
 /** Requests the counts only while a site is selected. Messages store them regardless. */
 export function useSiteCounts() {
   const api = useApi();
@@ -67,14 +82,13 @@ export function useSelectedSiteCounts(): {
   if (!site) {
     return {counts: totals, isPending};
   }
-  const {doors, elevators, levels, events, video, intrusion} =
+  const {doors, elevators, events, video, intrusion} =
     siteQuery.data?.sites.find(({siteId}) => siteId === site.id) ?? {};
   return {
     counts: {
       ...totals,
       doors,
       elevators,
-      levels,
       video,
       events: events &&
         totals.events && {...totals.events, todayCount: events.todayCount},

@@ -52,12 +52,20 @@ export function useElevatorCabs() {
   return useQuery(useLiveListOptions(CAB_LIST));
 }
 
+export function useAreCabsCurrent(): boolean {
+  return useIsQueryCurrent(CAB_LIST.queryKey);
+}
+
 export function useElevatorCab(cabId: string) {
   return useLiveItem(CAB_LIST, cabId);
 }
 
 export function usePartitions() {
   return useQuery(useLiveListOptions(PARTITION_LIST));
+}
+
+export function useArePartitionsCurrent(): boolean {
+  return useIsQueryCurrent(PARTITION_LIST.queryKey);
 }
 
 /** The live states of the draft's targets, as far as the operator may view them. */

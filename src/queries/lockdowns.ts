@@ -20,10 +20,9 @@ import {
   type Lockdown,
 } from '../domain/lockdowns';
 import {useServices} from '../services/services';
-import {useApi, useIsPermitted} from '../session/sessionScope';
+import {useApi} from '../session/sessionScope';
 import {useToastStore} from '../stores';
 import {useDoors, useElevatorCabs} from './equipment';
-import {useSites} from './sites';
 import {useLiveListOptions, type LiveList} from './liveList';
 import {reloadQueries} from './queryClient';
 
@@ -36,11 +35,6 @@ export const LOCKDOWN_LIST: LiveList<Lockdown> = {
 
 export function useLockdowns() {
   return useQuery(useLiveListOptions(LOCKDOWN_LIST));
-}
-
-/** The sites that the operator may lock down. */
-export function useLockdownSites() {
-  return useSites({isEnabled: useIsPermitted('lockdown.start')});
 }
 
 /** Read each time that a confirmation opens, because no message reports a change. */

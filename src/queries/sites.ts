@@ -7,17 +7,16 @@ import {useStores} from '../stores';
 import {INSTALLATION_QUERY_KEY} from './accessPoints';
 
 /** The sites of the signed-in operator. */
-export function useSites({isEnabled = true} = {}) {
+export function useSites() {
   const api = useApi();
   return useQuery({
     ...INSTALLATION_QUERY_OPTIONS,
     queryKey: [...INSTALLATION_QUERY_KEY, 'sites'],
     queryFn: () => listSites(api),
-    enabled: isEnabled,
   });
 }
 
-/** The site that narrows Home, Doors and Events. `site` is undefined for all sites, and when the stored site is no longer among several in `sites`. */
+/** The site that narrows Home and each list with a SiteChip. `site` is undefined for all sites, and when the stored site is no longer among several in `sites`. */
 export function useSelectedSite() {
   const {serverId, operatorId} = useSession();
   const sites = useSites().data ?? [];

@@ -9,6 +9,7 @@ import {
   getButton,
   openArea,
   pressButton,
+  setWindowSize,
 } from '../support/steps';
 
 const ONLINE_CONTROLLER = {
@@ -78,6 +79,15 @@ describe('Equipment', () => {
     await pressButton(/^Dock panel/);
 
     expect(screen.getAllByText('Unknown')).toHaveLength(2);
+  });
+
+  it("does not show the server's connection beside a controller on a tablet", async () => {
+    setWindowSize(1194, 834);
+    await openEquipment(OFFLINE_CONTROLLER);
+
+    await pressButton(/^Dock panel/);
+
+    expect(screen.queryByText('Connected')).toBeNull();
   });
 
   it('marks the state as last known without a connection', async () => {

@@ -4,8 +4,16 @@ import {buildPage} from '../support/builders';
 import {HOLIDAY, serveEntries} from '../support/calendarFixtures';
 import {buildCard} from '../support/cardBuilders';
 import {isCardEditorOpen, serveCards} from '../support/cardFixtures';
-import {buildDoor} from '../support/equipmentBuilders';
-import {createEquipmentServer} from '../support/equipmentFixtures';
+import {
+  buildCab,
+  buildDoor,
+  buildFloor,
+  buildPartition,
+} from '../support/equipmentBuilders';
+import {
+  createEquipmentServer,
+  listCommands,
+} from '../support/equipmentFixtures';
 import {createFakeEventLog} from '../support/fakeEventLog';
 import {createFakeServer} from '../support/fakeServer';
 import {acceptSignIn, renderSignedInApp, startApp} from '../support/renderApp';
@@ -18,16 +26,17 @@ import {
   pressToggle,
   setWindowSize,
 } from '../support/steps';
+import {DOCK_CAMERA} from '../support/videoFixtures';
 
 const CACHE_WRITE_DURATION_MS = 3000;
 const MAX_SITES_REFETCH_DELAY_MS = 120_000;
 const OFFICE = {id: 'office', name: 'Head office'};
+const AT_WAREHOUSE = {siteId: 'warehouse', siteName: 'Warehouse'};
 const FORCED_DOCK = buildDoor({
   id: 'd18',
   name: 'Loading dock',
   state: 'forced',
-  siteId: 'warehouse',
-  siteName: 'Warehouse',
+  ...AT_WAREHOUSE,
 });
 
 /** `entryCount` entries and one denial from 08:00, the hour before the current one. */
@@ -49,11 +58,35 @@ const ACTIVITY: Schemas['Activity'] = {
 };
 
 async function renderHome() {
-  const server = createEquipmentServer({doors: [buildDoor(), FORCED_DOCK]});
+  const server = createEquipmentServer({
+    doors: [buildDoor(), FORCED_DOCK],
+    cabs: [{...buildCab([buildFloor()]), ...AT_WAREHOUSE}],
+    partitions: [
+      buildPartition(),
+      buildPartition({id: 'p2', name: 'Lab'}),
+      buildPartition({id: 'p3', name: 'Yard', ...AT_WAREHOUSE}),
+      buildPartition({
+        id: 'p4',
+        name: 'Racks',
+        state: 'alarm',
+        ...AT_WAREHOUSE,
+      }),
+    ],
+  });
+  server.respond('GET /cameras', buildPage([DOCK_CAMERA]));
   const eventLog = createFakeEventLog(server);
   server.respond('GET /activity', ACTIVITY);
   server.respond('GET /site-counts', {
-    sites: [{siteId: 'office', levels: {totalCount: 10}}],
+    sites: [
+      {
+        siteId: 'office',
+        video: {
+          cameraCount: 4,
+          offlineCameraCount: 0,
+          isRecorderOffline: false,
+        },
+      },
+    ],
   });
   serveEntries(server, [{...HOLIDAY, siteIds: ['warehouse']}]);
   return {...(await renderSignedInApp({server})), eventLog};
@@ -114,10 +147,60 @@ describe('the selected site', () => {
 
     await selectSite('Head office');
 
-    expect(screen.getByText('10 levels')).toBeOnTheScreen();
+    expect(screen.getByText('4 cameras')).toBeOnTheScreen();
     expect(getButton('60 entries')).toBeOnTheScreen();
     expect(screen.queryByText('Loading dock')).toBeNull();
     expect(screen.queryByText(HOLIDAY.name)).toBeNull();
+  });
+
+  it('leaves the count of levels whole, as their list is', async () => {
+    const {server} = await renderHome();
+    await deliverMessages(server, {
+      kind: 'dashboardCounts',
+      counts: {levels: {totalCount: 12}},
+    });
+
+    await selectSite('Head office');
+
+    expect(screen.getByText('12 levels')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Elevators', 'North elevator'],
+    ['Video', DOCK_CAMERA.name],
+    ['Intrusion', 'Yard'],
+  ] as const)(
+    'narrows %s until its chip selects all sites',
+    async (areaName, itemName) => {
+      await renderHome();
+      await selectSite('Head office');
+      await openArea(areaName);
+      expect(screen.queryByText(itemName)).toBeNull();
+
+      await selectSite('All sites');
+
+      expect(screen.getByText(itemName)).toBeOnTheScreen();
+    },
+  );
+
+  it('limits Arm all to its partitions', async () => {
+    const {server} = await renderHome();
+    await selectSite('Head office');
+    await openArea('Intrusion');
+
+    await pressButton('Arm all');
+    await pressButton('Arm');
+
+    expect(listCommands(server)[0]?.targetIds).toHaveLength(2);
+  });
+
+  it("lists another site's partition in alarm", async () => {
+    await renderHome();
+    await selectSite('Head office');
+
+    await openArea('Intrusion');
+
+    expect(screen.getByText('Racks')).toBeOnTheScreen();
   });
 
   it('hides no alarm of another site', async () => {
@@ -153,7 +236,7 @@ describe('the selected site', () => {
 
     await startApp(app);
 
-    expect(screen.getByText('10 levels')).toBeOnTheScreen();
+    expect(screen.getByText('4 cameras')).toBeOnTheScreen();
   });
 
   it('returns to all sites when the site leaves the site file', async () => {
@@ -177,6 +260,25 @@ describe('the selected site', () => {
     expect(screen.queryByRole('button', {name: /^Site, /})).toBeNull();
     expect(getButton('84 entries')).toBeOnTheScreen();
   });
+});
+
+describe('the emergency actions', () => {
+  it.each([
+    ['Lockdown', 'Lock down Head office'],
+    ['Roll call', 'Start at Head office'],
+  ])(
+    'keep the %s sheet open across a change of layout',
+    async (label, confirmationLabel) => {
+      setWindowSize(390, 844);
+      await renderHome();
+      await pressButton(label);
+
+      act(() => setWindowSize(1194, 834));
+      await advanceTime();
+
+      expect(getButton(confirmationLabel)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('Home of a card administrator', () => {

@@ -1,8 +1,15 @@
 import {act, screen} from '@testing-library/react-native';
+import {colors} from '../../src/theme';
 import {skipTime} from '../support/appState';
 import {buildCard} from '../support/cardBuilders';
 import {openCard, openCardList, serveCards} from '../support/cardFixtures';
 import {openDoors} from '../support/doorFixtures';
+import {
+  buildCab,
+  buildFloor,
+  buildPartition,
+} from '../support/equipmentBuilders';
+import {createEquipmentServer} from '../support/equipmentFixtures';
 import {createFakeServer, type FakeServer} from '../support/fakeServer';
 import {buildEntry, buildLevel} from '../support/levelBuilders';
 import {
@@ -110,6 +117,33 @@ describe('a card that changed after it was last shown', () => {
 
     expect(screen.getByRole('button', {name: 'Replace'})).toBeDisabled();
   });
+});
+
+describe('a stored state', () => {
+  it.each([
+    ['Doors', 'Locked'],
+    ['Elevators', 'Secured'],
+    ['Intrusion', 'Armed'],
+  ] as const)(
+    'turns gray in %s without a connection',
+    async (areaName, stateLabel) => {
+      const server = createEquipmentServer({
+        cabs: [buildCab([buildFloor()])],
+        partitions: [buildPartition({state: 'armed'})],
+      });
+      await renderSignedInApp({server});
+      await openArea(areaName);
+      expect(screen.getByText(stateLabel)).toHaveStyle({
+        color: colors.statusSecure,
+      });
+
+      await disconnectServer(server);
+
+      expect(screen.getByText(stateLabel)).toHaveStyle({
+        color: colors.foregroundSecondary,
+      });
+    },
+  );
 });
 
 describe('a level offline', () => {

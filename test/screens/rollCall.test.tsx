@@ -98,6 +98,45 @@ describe('Roll call', () => {
     expect(screen.getByText('2 missing')).toBeOnTheScreen();
   });
 
+  it('marks nobody with a press just after a warning moved the rows', async () => {
+    const {server, fake} = await openRollCall();
+    await deliverChange(
+      server,
+      fake.changeRollCall({offlineDoorNames: ['Lab']}),
+    );
+
+    await pressButton('Mark safe: Inès Moreau');
+
+    expect(screen.getByText(/^Nobody was marked/)).toBeOnTheScreen();
+  });
+
+  it('defers a warning while the rows are frozen', async () => {
+    const {server, fake} = await openRollCall();
+    await pressButton('Mark safe: Amara Okafor');
+
+    await deliverChange(
+      server,
+      fake.changeRollCall({offlineDoorNames: ['Lab']}),
+    );
+    expect(screen.queryByText(/Lab/)).toBeNull();
+    await advanceTime(4000);
+
+    expect(screen.getByText(/Lab/)).toBeOnTheScreen();
+  });
+
+  it('extends only the roll call that it shows', async () => {
+    const {server} = await openRollCall();
+
+    await pressButton('Look further back');
+    await pressToggle('radio', /^24 /);
+
+    expect(getLastBody(server, 'POST /roll-calls')).toEqual({
+      siteId: 'office',
+      hourCount: 24,
+      rollCallId: 'drill',
+    });
+  });
+
   it('sends the entry that the row showed with a mark', async () => {
     const {server} = await openRollCall();
 

@@ -24,10 +24,6 @@ test('roll call', async ({app, page, simulator, api}) => {
   await app.getButton('Roll call').click();
   await captureScreenshot(page, 'roll-call-start');
 
-  // A review's change from phone to tablet size moves Home's button, which closes its sheet.
-  if (!(await page.getByRole('dialog').isVisible())) {
-    await app.getButton('Roll call').click();
-  }
   await app.confirmSheet('Start at Head office');
   await expect(app.getButton(/^Mark safe/).first()).toBeVisible();
   for (const number of numbers.slice(0, 30)) {

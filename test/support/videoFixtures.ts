@@ -15,6 +15,15 @@ export const DOCK_CAMERA: Camera = {
   doors: [{id: 'd18', name: 'Loading dock'}],
 };
 
+export const OFFLINE_CAMERA_COUNTS = {
+  video: {
+    cameraCount: 2,
+    offlineCameraCount: 1,
+    offlineCameraIds: [DOCK_CAMERA.id],
+    isRecorderOffline: false,
+  },
+};
+
 export function createVideoServer(cameras = [DOCK_CAMERA]): FakeServer {
   const server = createFakeServer();
   server.respond('GET /cameras', buildPage(cameras));

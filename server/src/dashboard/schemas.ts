@@ -94,7 +94,6 @@ export const siteCountsSchema = z
         .pick({
           doors: true,
           elevators: true,
-          levels: true,
           video: true,
           intrusion: true,
         })

@@ -30,13 +30,14 @@ export function selectSiteCounts(
     sites: sites
       .filter(({id}) => hasSiteAccess(actor, id))
       .map(({id}) => {
-        const {doors, elevators, levels, events, video, intrusion} =
-          selectCounts({...actor, siteIds: [id]}, snapshot);
+        const {doors, elevators, events, video, intrusion} = selectCounts(
+          {...actor, siteIds: [id]},
+          snapshot,
+        );
         return {
           siteId: id,
           doors,
           elevators,
-          levels,
           events: events && {
             todayCount: events.todayCount,
             unacknowledgedAlarmCount: events.unacknowledgedAlarmCount,

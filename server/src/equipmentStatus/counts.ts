@@ -6,10 +6,14 @@ type CountedItem = Pick<EquipmentItem, 'type' | 'state'>;
 export function countItems(items: CountedItem[]) {
   const cameras = items.filter(({type}) => type === 'camera');
   const recorders = items.filter(({type}) => type === 'recorder');
+  const offlineCameraIds = cameras
+    .filter(({state}) => state === 'offline')
+    .map(({id}) => id);
   return {
     video: {
       cameraCount: cameras.length,
-      offlineCameraCount: countInState(cameras, 'offline'),
+      offlineCameraCount: offlineCameraIds.length,
+      ...(offlineCameraIds.length > 0 && {offlineCameraIds}),
       isRecorderOffline: countInState(recorders, 'offline') > 0,
     },
     equipment: {

@@ -75,6 +75,7 @@ export const equipmentItemSchema = z
 export const videoCountsSchema = z.object({
   cameraCount: z.int(),
   offlineCameraCount: z.int().describe('0 while the recorder is offline'),
+  offlineCameraIds: z.array(z.string()).optional().describe('Absent for none'),
   isRecorderOffline: z.boolean(),
 });
 

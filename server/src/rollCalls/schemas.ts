@@ -83,6 +83,12 @@ export const rollCallRequestSchema = z
       .max(MAX_HOUR_COUNT)
       .default(DEFAULT_HOUR_COUNT)
       .describe('How far before its start the roll call looks for entries'),
+    rollCallId: z
+      .uuid()
+      .optional()
+      .describe(
+        'The roll call to extend. Unless it is running at the site, the request starts none and gets ROLL_CALL_ENDED',
+      ),
   })
   .meta({id: 'RollCallRequest'});
 

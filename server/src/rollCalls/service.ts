@@ -39,7 +39,7 @@ export function getAuditTarget({id, siteId, siteName}: RollCall) {
 export function startRollCall(
   actor: Actor,
   context: RollCallContext,
-  {siteId, hourCount}: RollCallRequest,
+  {siteId, hourCount, rollCallId}: RollCallRequest,
 ): Promise<RollCall> {
   requireSiteAccess(actor, siteId);
   const siteName = getSiteName(context.installation, siteId);
@@ -51,6 +51,12 @@ export function startRollCall(
         {siteIds: [siteId]},
         {isRunning: true},
       );
+      if (rollCallId !== undefined && running?.id !== rollCallId) {
+        throw new ProblemError(
+          'ROLL_CALL_ENDED',
+          `Roll call ${rollCallId} is not running at site "${siteId}"`,
+        );
+      }
       const stored =
         running ??
         (await insertRollCall(transaction, {

@@ -135,6 +135,9 @@ describe('video', () => {
 
     expect(items['dock-camera']?.state).toBe('offline');
     expect(items['lobby-camera']?.state).toBe('online');
+    expect((await api.get('/dashboard-counts')).body).toMatchObject({
+      video: {offlineCameraIds: ['dock-camera']},
+    });
   });
 
   it('keeps the start of an outage across a restart', async () => {

@@ -3,7 +3,7 @@ import type {PeoplePage, RollCall} from '../../src/rollCalls/schemas.js';
 
 export async function startRollCall(
   api: supertest.Agent,
-  fields?: {hourCount?: number},
+  fields?: {hourCount?: number; rollCallId?: string},
 ): Promise<RollCall> {
   const request = api.post('/roll-calls').send({siteId: 'office', ...fields});
   return (await request.expect(201)).body;

@@ -169,9 +169,13 @@ describe('starting a roll call', () => {
   it('extends the running roll call to a longer period, and keeps its marks', async () => {
     const card = await createPresentCard();
     await createPresentCard({time: getPastTime(20)});
-    await putStatus(api, await startRollCall(api), card.id);
+    const running = await startRollCall(api);
+    await putStatus(api, running, card.id);
 
-    const rollCall = await startRollCall(api, {hourCount: 24});
+    const rollCall = await startRollCall(api, {
+      hourCount: 24,
+      rollCallId: running.id,
+    });
 
     expect(rollCall).toMatchObject({personCount: 2, safeCount: 1});
   });
@@ -385,6 +389,17 @@ describe('ending a roll call', () => {
     await postEnd(rollCall).expect(200);
 
     const {body} = await putStatus(api, rollCall, card.id);
+
+    expect(body.code).toBe('ROLL_CALL_ENDED');
+  });
+
+  it('refuses a later extension instead of starting a roll call', async () => {
+    const rollCall = await startRollCall(api);
+    await postEnd(rollCall).expect(200);
+
+    const {body} = await api
+      .post('/roll-calls')
+      .send({siteId: 'office', hourCount: 24, rollCallId: rollCall.id});
 
     expect(body.code).toBe('ROLL_CALL_ENDED');
   });

@@ -14,7 +14,6 @@ import {useActiveMutes, useMuteAlarms} from '../../queries/alarmMutes';
 import {findEarlierResult} from '../../queries/useWrite';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
-import {joinDetails} from '../../utils/text';
 import {
   Banner,
   Chip,
@@ -89,10 +88,12 @@ export function MuteSheet({draftKey, target, onClose}: Props) {
       icon="bellOff"
       tone="warning"
       title={t('alarms.mute.title', {source: target?.sourceName})}
-      message={joinDetails(
+      message={[
         target?.types.length === 1 && t(`events.types.${target.types[0]}`),
         t('alarms.mute.consequence'),
-      )}
+      ]
+        .filter(Boolean)
+        .join('\n')}
       confirmLabel={t('alarms.mute.confirm', {
         time: formatEnd(now + durationMinutes * 60_000),
       })}

@@ -7,8 +7,16 @@ import {useActiveMutes, useUnmuteAlarms} from '../../queries/alarmMutes';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
+import {colors} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {Button, IconBadge, ListRow, RowGroup, Section} from '../common';
+import {
+  AppText,
+  Button,
+  IconBadge,
+  ListRow,
+  RowGroup,
+  Section,
+} from '../common';
 import {formatAlarmTime} from './alarmText';
 
 /** The active mutes of every source, or of `sourceId`. Renders nothing without one. */
@@ -55,7 +63,12 @@ function MuteRow({mute, isSourceOmitted}: RowProps) {
   return (
     <ListRow
       title={isSourceOmitted ? typeName : mute.sourceName}
-      subtitle={`${scopeText}\n${joinDetails(mute.reason, mute.operatorName)}`}
+      subtitle={scopeText}
+      details={
+        <AppText variant="caption" color={colors.foregroundTertiary}>
+          {joinDetails(mute.reason, mute.operatorName)}
+        </AppText>
+      }
       leading={!isNarrow && <IconBadge icon="bellOff" tone="neutral" />}
       action={
         canUnmute && (

@@ -5,6 +5,7 @@ import {useServerTime} from '../../hooks/useServerTime';
 import {getRestrictionWarning} from '../../i18n/lockdownText';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
+import {useAreDoorsCurrent} from '../../queries/equipment';
 import {joinDetails} from '../../utils/text';
 import {CommandRow, StateBadge} from '../commands';
 import {StatusPill} from '../common';
@@ -26,9 +27,11 @@ export const DoorRow = memo(
     const {t} = useTranslation();
     const {formatRecentTime} = useFormatter();
     const command = useTargetCommand('door', door.id);
+    const isCurrent = useAreDoorsCurrent();
     useServerTime();
     const state = getDisplayedState(door);
-    const appearance = APPEARANCE_BY_DOOR_STATE[state];
+    const {icon, tone: liveTone} = APPEARANCE_BY_DOOR_STATE[state];
+    const tone = isCurrent ? liveTone : 'neutral';
     const isSelectable = isSelected !== undefined;
     const hasTrailingControl = isSelectable || Boolean(action);
     const details = joinDetails(
@@ -49,11 +52,11 @@ export const DoorRow = memo(
     return (
       <CommandRow
         command={command}
-        targetState={{targetId: door.id, state, tone: appearance.tone}}
+        targetState={{targetId: door.id, state, tone}}
         title={door.name}
         subtitle={details}
         note={note || undefined}
-        leading={!hasTrailingControl && <StateBadge {...appearance} />}
+        leading={!hasTrailingControl && <StateBadge icon={icon} tone={tone} />}
         trailing={<DoorStatePill door={door} />}
         action={action}
         toggle={
@@ -67,8 +70,10 @@ export const DoorRow = memo(
   },
 );
 
+/** Gray while the door list is outdated, so that a stored state does not look live. */
 export function DoorStatePill({door}: {door: Door}) {
   const {t} = useTranslation();
+  const isCurrent = useAreDoorsCurrent();
   const {unlockUntil} = door;
   const state = getDisplayedState(door);
   return state === 'unlockedTimed' && unlockUntil ? (
@@ -76,7 +81,7 @@ export function DoorStatePill({door}: {door: Door}) {
   ) : (
     <StatusPill
       label={t(`doors.states.${state}`)}
-      tone={APPEARANCE_BY_DOOR_STATE[state].tone}
+      tone={isCurrent ? APPEARANCE_BY_DOOR_STATE[state].tone : 'neutral'}
     />
   );
 }

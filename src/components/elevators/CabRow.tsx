@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import type {ElevatorCab, Floor} from '../../domain/elevators';
+import {useAreCabsCurrent} from '../../queries/equipment';
 import type {Tone} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {StateBadge} from '../commands';
@@ -15,6 +16,7 @@ type Props = {
 export function CabRow({cab, isHighlighted, onPress}: Props) {
   const {t} = useTranslation();
   const summary = summarizeFloors(t, cab.floors);
+  const tone = useAreCabsCurrent() ? summary.tone : 'neutral';
   const overriddenCount = cab.floors.filter(floor => floor.isOverridden).length;
   const details = joinDetails(
     cab.siteName,
@@ -29,8 +31,8 @@ export function CabRow({cab, isHighlighted, onPress}: Props) {
           ? t('elevators.overriddenCount', {count: overriddenCount})
           : undefined
       }
-      leading={<StateBadge icon="elevator" tone={summary.tone} />}
-      trailing={<StatusPill {...summary} />}
+      leading={<StateBadge icon="elevator" tone={tone} />}
+      trailing={<StatusPill label={summary.label} tone={tone} />}
       isHighlighted={isHighlighted}
       onPress={onPress}
     />

@@ -5,6 +5,7 @@ import type {Floor} from '../../domain/elevators';
 import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {getRestrictionWarning} from '../../i18n/lockdownText';
 import {useTargetCommand} from '../../queries/commands';
+import {useAreCabsCurrent} from '../../queries/equipment';
 import {getToneTextColor, getToneTint, radii, sizes} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {CommandRow} from '../commands';
@@ -32,13 +33,14 @@ export const FloorRow = memo(({floor, cabName, onPress}: Props) => {
   const state = floor.isOffline ? 'offline' : floor.state;
   const {icon, tone: stateTone} = APPEARANCE_BY_STATE[state];
   const isFreeBySchedule = state === 'schedule' && floor.isFree;
-  const tone = isFreeBySchedule ? 'open' : stateTone;
+  const liveTone = isFreeBySchedule ? 'open' : stateTone;
+  const tone = useAreCabsCurrent() ? liveTone : 'neutral';
   const color = getToneTextColor(tone);
 
   return (
     <CommandRow
       command={command}
-      targetState={{targetId: floor.id, state: `${state} ${tone}`, tone}}
+      targetState={{targetId: floor.id, state: `${state} ${liveTone}`, tone}}
       title={floor.name}
       subtitle={joinDetails(
         cabName,

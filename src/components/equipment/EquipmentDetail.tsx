@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {EquipmentItem} from '../../api/equipmentStatus';
 import {useFormatter} from '../../i18n/useFormatter';
-import {useIsOnline} from '../../session/connectionHooks';
+import {useIsEquipmentCurrent} from '../../queries/equipmentStatus';
 import {useIsPermitted} from '../../session/sessionScope';
 import {joinDetails} from '../../utils/text';
 import {Banner, Button, RowGroup, Section, StatusPanel} from '../common';
@@ -15,10 +15,10 @@ export function EquipmentDetail({item}: {item: EquipmentItem}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const isCurrent = useIsEquipmentCurrent();
   const canViewVideo = useIsPermitted('video.view');
   const {id, type, name, state, controller, servedItems} = item;
-  const tone = TONE_BY_STATE[state];
+  const tone = isCurrent ? TONE_BY_STATE[state] : 'neutral';
   const adviceName = getAdviceName(item);
   return (
     <>
@@ -28,7 +28,7 @@ export function EquipmentDetail({item}: {item: EquipmentItem}) {
         title={t(`equipment.states.${state}`)}
         details={joinDetails(
           t(`equipment.types.${type}`),
-          isOnline
+          isCurrent
             ? describeSince(t, formatter, item)
             : t('doors.lastKnownState'),
         )}
@@ -43,7 +43,7 @@ export function EquipmentDetail({item}: {item: EquipmentItem}) {
         <Button
           variant="secondary"
           icon="video"
-          label={t('doors.liveView')}
+          label={t('video.watchLive')}
           onPress={() => navigation.navigate('VideoPlayer', {cameraId: id})}
         />
       )}

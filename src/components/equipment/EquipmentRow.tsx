@@ -4,6 +4,7 @@ import type {EquipmentItem} from '../../api/equipmentStatus';
 import {formatNameList} from '../../i18n/nameList';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useArea} from '../../navigation/areaContext';
+import {useIsEquipmentCurrent} from '../../queries/equipmentStatus';
 import {joinDetails} from '../../utils/text';
 import {IconBadge, ListRow, StatusPill} from '../common';
 import {
@@ -22,7 +23,7 @@ export const EquipmentRow = memo(({item}: {item: EquipmentItem}) => {
   const formatter = useFormatter();
   const {selectedRoute, openDetail} = useArea();
   const {id, state, cause, controller} = item;
-  const tone = TONE_BY_STATE[state];
+  const tone = useIsEquipmentCurrent() ? TONE_BY_STATE[state] : 'neutral';
   const {storedCardCount = null, clockDriftSeconds = null} = controller ?? {};
   const lines = [
     formatNameList(
@@ -46,7 +47,7 @@ export const EquipmentRow = memo(({item}: {item: EquipmentItem}) => {
       leading={
         <IconBadge
           icon={ICON_BY_TYPE[item.type]}
-          tone={state === 'online' ? 'primary' : tone}
+          tone={tone === 'secure' ? 'primary' : tone}
         />
       }
       trailing={

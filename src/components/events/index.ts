@@ -1,4 +1,5 @@
 export {AcknowledgementSheet} from './AcknowledgementSheet';
+export {PriorityBar, RowActions} from './AlarmRowParts';
 export {AlarmSummary} from './AlarmSummary';
 export {EventButton} from './EventButtons';
 export {EventDetail} from './EventDetail';

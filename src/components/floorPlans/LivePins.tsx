@@ -4,6 +4,7 @@ import type {FloorPlanPin} from '../../api/floorPlans';
 import {needsAttention, type Door} from '../../domain/doors';
 import {useAreDoorsCurrent, useDoors} from '../../queries/equipment';
 import {useCameras} from '../../queries/video';
+import {useCameraFaultText} from '../video';
 import {describeDoorState, getDoorAppearance} from './doorPresentation';
 import {PinMarker, PinPosition} from './PinMarker';
 import type {Viewport} from './useViewport';
@@ -39,7 +40,14 @@ export function LivePins({pins, selectedId, ...sharedProps}: Props) {
     if (targetType === 'camera') {
       const camera = canViewVideo && cameras.find(({id}) => id === targetId);
       return (
-        camera && <CameraPin key={targetId} name={camera.name} {...pinProps} />
+        camera && (
+          <CameraPin
+            key={targetId}
+            name={camera.name}
+            isCurrent={isCurrent}
+            {...pinProps}
+          />
+        )
       );
     }
     const door = doorsById.get(targetId);
@@ -87,14 +95,22 @@ const DoorPin = memo(
 );
 
 const CameraPin = memo(
-  ({pin, pinStyle, name, isSelected, onPress}: PinProps & {name: string}) => {
+  ({
+    pin,
+    pinStyle,
+    name,
+    isCurrent,
+    isSelected,
+    onPress,
+  }: PinProps & {name: string; isCurrent: boolean}) => {
     const {t} = useTranslation();
+    const faultText = useCameraFaultText(pin.targetId);
     return (
       <PinPosition pin={pin} pinStyle={pinStyle} isRaised={isSelected}>
         <PinMarker
-          icon="video"
-          tone="neutral"
-          label={`${name}, ${t('floorPlans.camera')}`}
+          icon={faultText ? 'videoOff' : 'video'}
+          tone={faultText && isCurrent ? 'warning' : 'neutral'}
+          label={`${name}, ${faultText ?? t('floorPlans.camera')}`}
           isSelected={isSelected}
           onPress={() => onPress(pin, isSelected)}
         />

@@ -1,7 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useIsNarrowWindow} from '../../hooks/useLayout';
+import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {DetailRoute} from '../../navigation/areaContext';
 import {useActiveMutes} from '../../queries/alarmMutes';
@@ -9,15 +8,15 @@ import {useAreDoorsCurrent, useDoor} from '../../queries/equipment';
 import {useCameras} from '../../queries/video';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
-import {sizes, spacing, toneColors, type Tone} from '../../theme';
+import type {Tone} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {DoorAcknowledgeButton} from '../alarms';
 import {formatAlarmTime} from '../alarms/alarmText';
 import {Button, IconBadge, ListRow, Panel} from '../common';
+import {PriorityBar, RowActions} from '../events';
 import type {IconName} from '../icons';
+import {useCameraFaultText} from '../video';
 import {describeDoorState, getDoorAppearance} from './doorPresentation';
-
-const ROW_PADDING = 14;
 
 type Props = {targetId: string; openDetail: (route: DetailRoute) => void};
 
@@ -27,7 +26,6 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
   const isOnline = useIsOnline();
   const isCurrent = useAreDoorsCurrent();
   const canViewVideo = useIsPermitted('video.view');
-  const isNarrow = useIsNarrowWindow();
   const door = useDoor(doorId).data;
   const mutes = useActiveMutes(doorId);
   if (!door) {
@@ -54,7 +52,7 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
       subtitle={[stateLine, ...muteLines].join('\n')}
       onPress={() => openDetail({name: 'DoorDetail', params: {doorId}})}
     >
-      <View style={[styles.actions, !isNarrow && styles.indentedActions]}>
+      <RowActions>
         <DoorAcknowledgeButton doorId={doorId} />
         {canViewVideo && cameraId !== null && (
           <Button
@@ -68,7 +66,7 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
             }
           />
         )}
-      </View>
+      </RowActions>
     </PinCard>
   );
 }
@@ -76,13 +74,14 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
 export function CameraCard({targetId: cameraId, openDetail}: Props) {
   const {t} = useTranslation();
   const camera = useCameras().data?.find(({id}) => id === cameraId);
+  const faultText = useCameraFaultText(cameraId);
   return (
     camera && (
       <PinCard
-        icon="video"
-        tone="primary"
+        icon={faultText ? 'videoOff' : 'video'}
+        tone={faultText ? 'warning' : 'primary'}
         title={camera.name}
-        subtitle={t('video.watchLive')}
+        subtitle={faultText ?? t('video.watchLive')}
         onPress={() => openDetail({name: 'VideoPlayer', params: {cameraId}})}
       />
     )
@@ -107,28 +106,9 @@ function PinCard({icon, tone, children, ...rowProps}: PinCardProps) {
         hasChevron
       />
       {children}
-      {isUrgent && (
-        <View style={[styles.accent, {backgroundColor: toneColors[tone]}]} />
-      )}
+      {isUrgent && <PriorityBar tone={tone} />}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs},
-  accent: {
-    position: 'absolute',
-    top: spacing.md,
-    bottom: spacing.md,
-    width: 3,
-    borderRadius: 2,
-  },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: ROW_PADDING,
-    paddingBottom: spacing.xs,
-  },
-  indentedActions: {paddingLeft: ROW_PADDING + sizes.rowIcon + spacing.md},
-});
+const styles = StyleSheet.create({card: {gap: 0, padding: 0}});

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {createGroupDraft, type CommandDraft} from '../../domain/commands';
 import {filterDoors} from '../../domain/doors';
 import {listOverriddenFloors} from '../../domain/elevators';
+import {filterBySite} from '../../domain/sites';
 import {formatFloorName} from '../../generated/floorName';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import {useArea} from '../../navigation/areaContext';
@@ -88,9 +89,7 @@ export function OverriddenFloors({onChoose}: Props) {
   const canControl = useIsPermitted('elevators.control');
   const {site} = useSelectedSite();
   const {data: cabs = []} = useElevatorCabs();
-  const floors = listOverriddenFloors(
-    cabs.filter(cab => !site || cab.siteId === site.id),
-  );
+  const floors = listOverriddenFloors(filterBySite(cabs, site));
   const draft = createGroupDraft({
     targetType: 'floor',
     action: 'returnToSchedule',

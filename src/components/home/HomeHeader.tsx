@@ -9,12 +9,12 @@ import {colors, sizes, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {AppText, Touchable} from '../common';
 import {Icon, Logo} from '../icons';
-import {ConnectionPill} from '../layout';
+import {ConnectionPill, HeaderRow} from '../layout';
 import {SiteSheet} from '../sites';
-import {EmergencyActions} from './HomeActions';
+import {EmergencyActions, type EmergencyProps} from './EmergencyActions';
 
 /** The title is the site selector, or the server's name for an operator with one site. */
-export function HomeHeader() {
+export function HomeHeader({onOpenSheet}: EmergencyProps) {
   const {t} = useTranslation();
   const {displayName} = useSession();
   const serverName = useServerName();
@@ -63,7 +63,7 @@ export function HomeHeader() {
   );
 
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       {!isWide && !isNarrow && <Logo size={38} />}
       {hasSelector ? (
         <Touchable
@@ -80,24 +80,16 @@ export function HomeHeader() {
         <View style={styles.text}>{text}</View>
       )}
       <ConnectionPill />
-      <EmergencyActions placement="header" />
+      <EmergencyActions placement="header" onOpenSheet={onOpenSheet} />
       <SiteSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   text: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center'},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   title: {flexShrink: 1},

@@ -1,7 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CommandDraft} from '../../domain/commands';
-import {useIsTablet, useIsWideLayout} from '../../hooks/useLayout';
+import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
+import {
+  useIsNarrowWindow,
+  useIsTablet,
+  useIsWideLayout,
+} from '../../hooks/useLayout';
 import {useCanViewCalendar} from '../../queries/calendar';
 import {useSiteFloorPlans} from '../../queries/floorPlans';
 import {useIsPermitted} from '../../session/sessionScope';
@@ -15,14 +20,15 @@ import {FloorPlanPanel} from '../floorPlans';
 import {RollCallBanners} from '../rollCall';
 import {ActivitySection} from './ActivitySection';
 import {CardReviewRows, ExpiringCards} from './CardSections';
+import {CardShortcuts} from './CardShortcuts';
 import {DoorsPlaceholder} from './DoorsPlaceholder';
+import {EmergencyActions, type EmergencyProps} from './EmergencyActions';
 import {FavoriteDoors, FavoritesHint} from './FavoriteDoors';
 import {
   AttentionDoors,
   OverriddenDoors,
   OverriddenFloors,
 } from './FlaggedEquipment';
-import {CardShortcuts, EmergencyActions} from './HomeActions';
 import {LatestEntries} from './LatestEntries';
 import {ManageRows} from './ManageRows';
 import {OtherSitesBanner} from './OtherSitesBanner';
@@ -30,16 +36,19 @@ import {TaskGrid} from './TaskGrid';
 import {useHasCardSections} from './useHasCardSections';
 import {usePermittedTasks} from './usePermittedTasks';
 
-type Props = {onChoose: (draft: CommandDraft) => void};
+type Props = EmergencyProps & {onChoose: (draft: CommandDraft) => void};
 
 /** The sections that the operator may see: in one column with the most urgent first, or in two in the wide layout. */
-export function HomeSections({onChoose}: Props) {
+export function HomeSections({onChoose, onOpenSheet}: Props) {
   const {t} = useTranslation();
   const isWide = useIsWideLayout();
   const isTablet = useIsTablet();
   const hasTasks = usePermittedTasks().length > 0;
   const hasCardSections = useHasCardSections();
   const hasFloorPlan = useSiteFloorPlans().length > 0;
+  const hasFavorites = useFavoriteDoors().favoriteDoorIds.length > 0;
+  // Favorites, or the tiles of a narrow window, would push Lockdown far out of view.
+  const areActionsFirst = useIsNarrowWindow() || hasFavorites;
   const canViewDoors = useIsPermitted('doors.view');
   const canViewFloors = useIsPermitted('elevators.view');
   const canViewEvents = useIsPermitted('events.view');
@@ -53,8 +62,11 @@ export function HomeSections({onChoose}: Props) {
       {canViewDoors && <OtherSitesBanner />}
       {canViewDoors && <DoorsPlaceholder />}
       {canViewDoors && <AttentionDoors />}
-      {canViewDoors && <FavoriteDoors onChoose={onChoose} />}
     </>
+  );
+  const favorites = canViewDoors && <FavoriteDoors onChoose={onChoose} />;
+  const emergencyActions = (
+    <EmergencyActions placement="body" onOpenSheet={onOpenSheet} />
   );
   const overrideSections = (
     <>
@@ -84,7 +96,7 @@ export function HomeSections({onChoose}: Props) {
       <View style={styles.columns}>
         <View style={styles.mainColumn}>
           {hasTasks && <TaskGrid />}
-          <EmergencyActions placement="body" />
+          {emergencyActions}
           <FloorPlanPanel />
           {overviewSections}
           {/* Without a plan, this column has the room. */}
@@ -93,6 +105,7 @@ export function HomeSections({onChoose}: Props) {
         </View>
         <View style={styles.sideColumn}>
           {urgentSections}
+          {favorites}
           {overrideSections}
           {hasFloorPlan && latestEntries}
           {secondarySections}
@@ -103,12 +116,14 @@ export function HomeSections({onChoose}: Props) {
   return (
     <>
       {urgentSections}
+      {areActionsFirst && emergencyActions}
+      {favorites}
       {hasTasks && (
         <Section title={t('home.tasks')}>
           <TaskGrid />
         </Section>
       )}
-      <EmergencyActions placement="body" />
+      {!areActionsFirst && emergencyActions}
       {overrideSections}
       {isTablet && <FloorPlanPanel />}
       {overviewSections}

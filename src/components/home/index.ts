@@ -1,3 +1,4 @@
+export {EmergencySheets, type EmergencySheetName} from './EmergencyActions';
 export {HomeHeader} from './HomeHeader';
 export {HomeSections} from './HomeSections';
 export {useHasCardSections} from './useHasCardSections';

@@ -1,4 +1,5 @@
-import {filterSiteDoors, needsAttention} from '../../domain/doors';
+import {needsAttention} from '../../domain/doors';
+import {filterBySite} from '../../domain/sites';
 import {useFavoriteDoors} from '../../hooks/useFavoriteDoors';
 import {useDoors} from '../../queries/equipment';
 import {useSelectedSite} from '../../queries/sites';
@@ -9,7 +10,7 @@ export function useHomeDoors() {
   const {data: allDoors = []} = useDoors();
   const {site} = useSelectedSite();
   const {favoriteDoorIds} = useFavoriteDoors();
-  const doors = filterSiteDoors(allDoors, site);
+  const doors = filterBySite(allDoors, site);
   return {
     doors,
     ...groupHomeDoors(doors, favoriteDoorIds),

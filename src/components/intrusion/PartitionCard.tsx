@@ -9,6 +9,7 @@ import {
 } from './partitions';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useTargetCommand} from '../../queries/commands';
+import {useArePartitionsCurrent} from '../../queries/equipment';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {colors, sizes, spacing} from '../../theme';
@@ -45,7 +46,8 @@ export function PartitionCard({partition, onChoose}: Props) {
   const cameraId = useIsPermitted('video.view') ? partition.cameraId : null;
   const canViewEvents = useIsPermitted('events.view');
   const {name, state} = partition;
-  const {icon, tone} = APPEARANCE_BY_STATE[state];
+  const {icon, tone: liveTone} = APPEARANCE_BY_STATE[state];
+  const tone = useArePartitionsCurrent() ? liveTone : 'neutral';
   const actions = canControl ? listPartitionActions(partition, command) : [];
 
   return (

@@ -8,7 +8,7 @@ import {useIsShortWindow} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
 import {colors, sizes, spacing} from '../../theme';
 import {NoticeSlot} from '../common';
-import {ConnectionPill, ServerStatusBanner} from './ConnectionStatus';
+import {ServerStatusBanner} from './ConnectionStatus';
 import {ScreenHeader} from './ScreenHeader';
 
 type ScreenProps = PropsWithChildren<{
@@ -74,13 +74,9 @@ export function DetailScreen({
         title={title}
         onBack={isSelected && !isEditor ? undefined : () => navigation.goBack()}
         backIcon={isSelected ? 'close' : 'chevronLeft'}
-        actions={
-          <>
-            {isListVisible && <ConnectionPill />}
-            {actions}
-          </>
-        }
+        actions={actions}
       />
+      {/* A visible list has the banner. */}
       {!isListVisible && <ServerStatusBanner />}
       {children}
     </ScreenColumn>

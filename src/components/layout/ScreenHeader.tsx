@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow, useIsShortWindow} from '../../hooks/useLayout';
@@ -24,12 +24,11 @@ export function ScreenHeader({
   actions,
 }: Props) {
   const {t} = useTranslation();
-  const isShort = useIsShortWindow();
   const isCompact =
     useIsNarrowWindow() && title.length > MAX_REGULAR_TITLE_LENGTH;
   const regularVariant = isLarge ? 'title' : 'heading';
   return (
-    <View style={[styles.header, isShort && styles.shortHeader]}>
+    <HeaderRow>
       {onBack && (
         <IconButton
           icon={backIcon}
@@ -47,6 +46,15 @@ export function ScreenHeader({
         {title}
       </AppText>
       {actions}
+    </HeaderRow>
+  );
+}
+
+export function HeaderRow({children}: PropsWithChildren) {
+  const isShort = useIsShortWindow();
+  return (
+    <View style={[styles.header, isShort && styles.shortHeader]}>
+      {children}
     </View>
   );
 }

@@ -4,7 +4,7 @@ export {ErrorBoundary} from './ErrorBoundary';
 export {LaunchScreen} from './LaunchScreen';
 export {NavigationRail} from './NavigationRail';
 export {AreaHeader, AreaScreen, DetailScreen, ScreenColumn} from './Screen';
-export {ScreenHeader} from './ScreenHeader';
+export {HeaderRow, ScreenHeader} from './ScreenHeader';
 export {SearchableList} from './SearchableList';
 export {TabBar} from './TabBar';
 export {WelcomeLayout} from './WelcomeLayout';

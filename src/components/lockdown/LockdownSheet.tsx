@@ -12,8 +12,8 @@ import {
   useLockdownCardCounts,
   useLockdowns,
   useStartLockdown,
-  type useLockdownSites,
 } from '../../queries/lockdowns';
+import {useSites} from '../../queries/sites';
 import {useIsOnline} from '../../session/connectionHooks';
 import {spacing} from '../../theme';
 import {ControlNotice} from '../commands';
@@ -28,20 +28,17 @@ import {
 } from '../common';
 import {WorkingCardCount} from './WorkingCardCount';
 
-type Props = {
-  isVisible: boolean;
-  onClose: () => void;
-  sitesQuery: ReturnType<typeof useLockdownSites>;
-};
+type Props = {isVisible: boolean; onClose: () => void};
 
 /** Has one button per site, so that a lockdown takes two taps. The buttons never wait for the card counts. */
-export function LockdownSheet({isVisible, onClose, sitesQuery}: Props) {
+export function LockdownSheet({isVisible, onClose}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [cardPolicy, setCardPolicy] = useState<CardPolicy>('allValid');
   const isOnline = useIsOnline();
   const {data: lockdowns = []} = useLockdowns();
   const {data: cardCounts} = useLockdownCardCounts(isVisible);
+  const sitesQuery = useSites();
   const startMutation = useStartLockdown();
   const sites = sitesQuery.data?.map(site => ({
     ...site,

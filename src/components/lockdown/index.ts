@@ -1,5 +1,5 @@
 export {EndLockdownButton} from './EndLockdownButton';
 export {LockdownBanner} from './LockdownBanner';
-export {LockdownButton} from './LockdownButton';
 export {LockdownResults} from './LockdownResults';
+export {LockdownSheet} from './LockdownSheet';
 export {PendingRestores} from './PendingRestores';

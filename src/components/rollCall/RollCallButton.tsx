@@ -12,16 +12,19 @@ type Props = {
   siteId?: string | null;
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Opens the caller's StartSheet in place of the button's own, which closes when the button unmounts. */
+  onOpenSheet?: () => void;
 };
 
 /** Starts a roll call, or opens the one that is running at `siteId`. Absent without the permission. */
-export function RollCallButton({siteId, ...buttonProps}: Props) {
+export function RollCallButton({siteId, onOpenSheet, ...buttonProps}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const running = useRunningRollCalls().data?.find(
     rollCall => rollCall.siteId === siteId,
   );
+  const openSheet = onOpenSheet ?? (() => setIsSheetVisible(true));
 
   if (!useIsPermitted('rollCall.run')) {
     return null;
@@ -36,14 +39,16 @@ export function RollCallButton({siteId, ...buttonProps}: Props) {
         onPress={() =>
           running
             ? navigation.navigate('RollCall', {rollCallId: running.id})
-            : setIsSheetVisible(true)
+            : openSheet()
         }
       />
-      <StartSheet
-        siteId={siteId ?? undefined}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {!onOpenSheet && (
+        <StartSheet
+          siteId={siteId ?? undefined}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </>
   );
 }

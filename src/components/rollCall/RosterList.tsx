@@ -19,6 +19,7 @@ import {PersonRow} from './PersonRow';
 import {RemovePersonSheet} from './RemovePersonSheet';
 import {RollCallSummary} from './RollCallSummary';
 import {EmptyRoster, RosterFooter, RosterWarnings} from './RosterStates';
+import {useRosterWarnings} from './useRosterWarnings';
 import {useRowMarking} from './useRowMarking';
 import {useStableRows} from './useStableRows';
 
@@ -52,10 +53,22 @@ export function RosterList({roster, isSyncFailing, onRefresh}: Props) {
   const isSearching = search.trim() !== '';
   const [isAdding, setIsAdding] = useState(false);
   const stableRows = useStableRows(people, view, search);
-  const {rows, filterKey, freezeRows} = stableRows;
+  const {rows, filterKey, isFrozen, freezeRows} = stableRows;
   const sections = useMemo(() => [{key: 'people', items: rows}], [rows]);
 
-  const {handleMark, pendingIds} = useRowMarking(rollCall.id, stableRows);
+  const warnings = useRosterWarnings(rollCall, {
+    loadedCount: people.length,
+    isSyncFailing,
+    isFrozen,
+  });
+  // The screen's offline banner is above the rows too.
+  const bannerKey = JSON.stringify([warnings, isOnline]);
+
+  const {handleMark, pendingIds} = useRowMarking(
+    rollCall.id,
+    stableRows,
+    bannerKey,
+  );
   const [removal, setRemoval] = useState<{
     person?: RollCallPerson;
     isVisible: boolean;
@@ -136,7 +149,7 @@ export function RosterList({roster, isSyncFailing, onRefresh}: Props) {
               <RosterWarnings
                 rollCall={rollCall}
                 loadedCount={people.length}
-                isSyncFailing={isSyncFailing}
+                warnings={warnings}
               />
             </>
           }

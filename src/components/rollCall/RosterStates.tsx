@@ -1,14 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {hasErrorCode} from '../../api/apiError';
 import type {RollCall} from '../../api/rollCalls';
 import {
   getHourCount,
   HOUR_COUNTS,
-  isRollCallStale,
   type RosterView,
 } from '../../domain/rollCall';
-import {useServerTime} from '../../hooks/useServerTime';
 import {formatNameList} from '../../i18n/nameList';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useStartRollCall} from '../../queries/rollCallMutations';
@@ -24,6 +23,7 @@ import {
   SkeletonRows,
 } from '../common';
 import {describeTime} from './presentation';
+import type {Warnings} from './useRosterWarnings';
 
 const MAX_LISTED_DOOR_COUNT = 3;
 
@@ -31,18 +31,15 @@ const MAX_LISTED_DOOR_COUNT = 3;
 export function RosterWarnings({
   rollCall,
   loadedCount,
-  isSyncFailing,
+  warnings,
 }: {
   rollCall: RollCall;
   loadedCount: number;
-  isSyncFailing: boolean;
+  warnings: Warnings;
 }) {
   const {t} = useTranslation();
-  const isOnline = useIsOnline();
-  const {offlineDoorNames, personCount, endedAt} = rollCall;
-  const isPartial = !isOnline && loadedCount < personCount;
-  const isOutdated = isPartial || (isOnline && isSyncFailing);
-  const isStale = isRollCallStale(rollCall, useServerTime());
+  const {personCount, endedAt} = rollCall;
+  const {isOutdated, isStale, offlineDoorNames} = warnings;
 
   return (
     (isOutdated || isStale || offlineDoorNames.length > 0) && (
@@ -144,7 +141,11 @@ export function RosterFooter({rollCall}: {rollCall: RollCall}) {
           time: describeTime(formatter, rollCall.startedAt),
         })}
       </AppText>
-      {extension.error && <ErrorBanner error={extension.error} />}
+      {hasErrorCode(extension.error, 'ROLL_CALL_ENDED') ? (
+        <Banner tone="critical" title={t('rollCall.hasEnded')} />
+      ) : (
+        extension.error && <ErrorBanner error={extension.error} />
+      )}
       {longerHourCounts.length > 0 && (
         <Button
           isCompact
@@ -166,7 +167,11 @@ export function RosterFooter({rollCall}: {rollCall: RollCall}) {
         }))}
         value={undefined}
         onChange={value =>
-          extension.mutate({siteId: rollCall.siteId, hourCount: Number(value)})
+          extension.mutate({
+            siteId: rollCall.siteId,
+            hourCount: Number(value),
+            rollCallId: rollCall.id,
+          })
         }
       />
     </View>

@@ -11,10 +11,11 @@ import type {useStableRows} from './useStableRows';
 export function useRowMarking(
   rollCallId: string,
   {rows, filterKey, freezeRows}: ReturnType<typeof useStableRows>,
+  bannerKey: string,
 ) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
-  const getRecentChange = useRecentRowChange(rows, filterKey);
+  const getRecentChange = useRecentRowChange(rows, filterKey, bannerKey);
   const reportFailure = useCallback(
     (person: RollCallPerson) =>
       showToast(

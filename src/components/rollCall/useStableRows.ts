@@ -47,5 +47,5 @@ export function useStableRows(
     ];
   }, [snapshot, liveRows, people]);
 
-  return {rows, filterKey, freezeRows};
+  return {rows, filterKey, isFrozen, freezeRows};
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelectedSite} from '../../queries/sites';
-import {FilterChip} from '../common';
+import {ChipRow, FilterChip} from '../common';
 import {SiteSheet} from './SiteSheet';
 
 /** The site selector of a list. Absent for an operator with one site. */
@@ -22,6 +22,17 @@ export function SiteChip() {
           onClose={() => setIsSheetVisible(false)}
         />
       </>
+    )
+  );
+}
+
+/** The chip row of a list whose only filter is the site. */
+export function SiteChipRow() {
+  return (
+    useSelectedSite().sites.length > 1 && (
+      <ChipRow>
+        <SiteChip />
+      </ChipRow>
     )
   );
 }

@@ -1,2 +1,2 @@
-export {SiteChip} from './SiteChip';
+export {SiteChip, SiteChipRow} from './SiteChip';
 export {SiteSheet} from './SiteSheet';

@@ -1,17 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import type {Camera} from '../../api/video';
+import {filterBySite} from '../../domain/sites';
 import {useArea} from '../../navigation/areaContext';
+import {useSelectedSite} from '../../queries/sites';
 import {useCameras} from '../../queries/video';
 import {groupIntoSections} from '../../utils/sections';
 import {matchesSearch} from '../../utils/text';
 import {EmptyState, IconBadge, ListRow, QueryPlaceholder} from '../common';
 import {ScrollContent, SearchableList} from '../layout';
+import {SiteChipRow} from '../sites';
+import {useCameraFaultText} from './useCameraFaultText';
 
 type Props = {search: string; onChangeSearch: (search: string) => void};
 
 export function CameraList({search, onChangeSearch}: Props) {
   const {t} = useTranslation();
   const cameras = useCameras();
+  const {site} = useSelectedSite();
 
   if (!cameras.data?.length) {
     return (
@@ -28,7 +33,7 @@ export function CameraList({search, onChangeSearch}: Props) {
       </ScrollContent>
     );
   }
-  const matchingCameras = cameras.data.filter(camera =>
+  const matchingCameras = filterBySite(cameras.data, site).filter(camera =>
     matchesSearch(
       `${camera.name} ${camera.siteName} ${listDoorNames(camera)}`,
       search,
@@ -39,6 +44,7 @@ export function CameraList({search, onChangeSearch}: Props) {
       searchLabel={t('video.search')}
       search={search}
       onChangeSearch={onChangeSearch}
+      filters={<SiteChipRow />}
       sections={groupIntoSections(
         matchingCameras,
         camera => camera.siteId,
@@ -60,11 +66,19 @@ function renderCameraRow(camera: Camera) {
 
 function CameraRow({camera}: {camera: Camera}) {
   const {selectedRoute, openDetail} = useArea();
+  const faultText = useCameraFaultText(camera.id);
   return (
     <ListRow
       title={camera.name}
       subtitle={listDoorNames(camera) || undefined}
-      leading={<IconBadge icon="video" />}
+      note={faultText}
+      leading={
+        faultText ? (
+          <IconBadge icon="videoOff" tone="warning" />
+        ) : (
+          <IconBadge icon="video" />
+        )
+      }
       hasChevron
       isHighlighted={
         selectedRoute?.name === 'VideoPlayer' &&

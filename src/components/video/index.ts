@@ -3,3 +3,4 @@ export {CameraList} from './CameraList';
 export {ClipEvent} from './ClipEvent';
 export {DoorCamera} from './DoorCamera';
 export {VideoPlayer} from './VideoPlayer';
+export {useCameraFaultText} from './useCameraFaultText';

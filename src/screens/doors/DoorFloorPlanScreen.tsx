@@ -11,7 +11,8 @@ import {
   useOpenPin,
 } from '../../components/floorPlans';
 import {AreaScreen, ScrollContent} from '../../components/layout';
-import {filterSiteDoors, listAttentionDoors} from '../../domain/doors';
+import {listAttentionDoors} from '../../domain/doors';
+import {filterBySite} from '../../domain/sites';
 import {
   filterPinnedDoors,
   findMostUrgentFloorPlan,
@@ -41,7 +42,7 @@ export function DoorFloorPlanScreen({floorPlans, state, viewSwitch}: Props) {
   const doorQuery = useDoors();
   const {site} = useSelectedSite();
   const {refetch: refetchFloorPlans} = useFloorPlans();
-  const doors = filterSiteDoors(doorQuery.data ?? [], site);
+  const doors = filterBySite(doorQuery.data ?? [], site);
   const attentionDoors = listAttentionDoors(doors);
   const unpinnedCount =
     attentionDoors.length -

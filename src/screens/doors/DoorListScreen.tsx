@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   IconButton,
   NoResultsState,
@@ -14,14 +15,17 @@ import {
   SelectionControls,
 } from '../../components/doors';
 import {AreaScreen, FixedContent, ScrollContent} from '../../components/layout';
-import {filterDoors, filterSiteDoors, searchDoors} from '../../domain/doors';
+import {filterDoors, searchDoors} from '../../domain/doors';
+import {filterBySite} from '../../domain/sites';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
+import {useIsShortWindow} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
 import {useDoors} from '../../queries/equipment';
 import {useFloorPlans} from '../../queries/floorPlans';
 import {useSelectedSite} from '../../queries/sites';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
+import {spacing} from '../../theme';
 import type {DoorListState} from './useDoorListState';
 
 type Props = DoorListState & {
@@ -43,9 +47,10 @@ export function DoorListScreen({
   const {openDetail} = useArea();
   const query = useDoors();
   const canControl = useIsPermitted('doors.control');
+  const isShortWindow = useIsShortWindow();
   const doors = query.data ?? [];
   const {site} = useSelectedSite();
-  const matchingDoors = searchDoors(filterSiteDoors(doors, site), search);
+  const matchingDoors = searchDoors(filterBySite(doors, site), search);
   const visibleDoors = filterDoors(matchingDoors, filter);
   const selectedIds = canControl ? storedSelectedIds : null;
   useHardwareBack(selectedIds !== null, () => setSelectedIds(null));
@@ -84,14 +89,20 @@ export function DoorListScreen({
       }
     >
       <FixedContent>
-        {viewSwitch}
-        {(query.isPending || doors.length > 0) && (
-          <SearchField
-            label={t('doors.search')}
-            value={search}
-            onChangeText={setSearch}
-          />
-        )}
+        <View style={[styles.controls, isShortWindow && styles.controlRow]}>
+          {viewSwitch && (
+            <View style={isShortWindow && styles.rowItem}>{viewSwitch}</View>
+          )}
+          {(query.isPending || doors.length > 0) && (
+            <View style={isShortWindow && styles.rowItem}>
+              <SearchField
+                label={t('doors.search')}
+                value={search}
+                onChangeText={setSearch}
+              />
+            </View>
+          )}
+        </View>
         {doors.length > 0 && (
           <DoorFilters
             doors={matchingDoors}
@@ -144,3 +155,10 @@ function FirstFloorPlanButton() {
     )
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {gap: spacing.md},
+  // Stacked, the controls leave a rotated phone one row of the list.
+  controlRow: {flexDirection: 'row', alignItems: 'center'},
+  rowItem: {flex: 1},
+});

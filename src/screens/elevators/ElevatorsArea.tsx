@@ -6,10 +6,13 @@ import {
   SkeletonRows,
 } from '../../components/common';
 import {CabRow} from '../../components/elevators';
-import {AreaScreen, ScrollContent} from '../../components/layout';
+import {AreaScreen, FixedContent, ScrollContent} from '../../components/layout';
+import {SiteChipRow} from '../../components/sites';
+import {filterBySite} from '../../domain/sites';
 import {useArea} from '../../navigation/areaContext';
 import {AreaStack} from '../../navigation/AreaStack';
 import {useElevatorCabs} from '../../queries/equipment';
+import {useSelectedSite} from '../../queries/sites';
 
 export function ElevatorsArea() {
   const {t} = useTranslation();
@@ -32,14 +35,20 @@ function CabListScreen() {
   const {t} = useTranslation();
   const {selectedRoute, openDetail} = useArea();
   const query = useElevatorCabs();
+  const {site, sites} = useSelectedSite();
   const openCabId =
     selectedRoute?.name === 'CabDetail' && selectedRoute.params.cabId;
 
   return (
     <AreaScreen title={t('areas.Elevators')}>
+      {sites.length > 1 && (
+        <FixedContent>
+          <SiteChipRow />
+        </FixedContent>
+      )}
       {query.data ? (
         <GroupedList
-          sections={[{key: 'cabs', items: query.data}]}
+          sections={[{key: 'cabs', items: filterBySite(query.data, site)}]}
           renderRow={cab => (
             <CabRow
               cab={cab}

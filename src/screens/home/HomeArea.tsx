@@ -4,9 +4,11 @@ import {PendingRevocations} from '../../components/cards';
 import {CommandSheet} from '../../components/commands';
 import {EmptyState, ErrorBanner} from '../../components/common';
 import {
+  EmergencySheets,
   HomeHeader,
   HomeSections,
   useHasCardSections,
+  type EmergencySheetName,
 } from '../../components/home';
 import {
   ServerStatusBanner,
@@ -36,19 +38,20 @@ function HomeScreen() {
   const isOnline = useIsOnline();
   const hasCardSections = useHasCardSections();
   const hasAreas = usePermittedAreas().some(area => area.permission);
-  // The confirmation is here, because a command or a rotation can remove the section that opened it.
+  // The sheets are here, because a command or a rotation can remove the button that opened one.
   const [draft, setDraft] = useState<CommandDraft | null>(null);
+  const [sheetName, setSheetName] = useState<EmergencySheetName | null>(null);
 
   return (
     <ScreenColumn maxWidth={MAX_WIDTH}>
-      <HomeHeader />
+      <HomeHeader onOpenSheet={setSheetName} />
       <ServerStatusBanner />
       {hasCardSections && <PendingRevocations />}
       <ScrollContent onRefresh={refetchDashboard}>
         {isOnline && error && (
           <ErrorBanner error={error} onRetry={refetchDashboard} />
         )}
-        <HomeSections onChoose={setDraft} />
+        <HomeSections onChoose={setDraft} onOpenSheet={setSheetName} />
         {!hasAreas && (
           <EmptyState
             icon="denied"
@@ -58,6 +61,10 @@ function HomeScreen() {
         )}
       </ScrollContent>
       <CommandSheet draft={draft} onClose={() => setDraft(null)} />
+      <EmergencySheets
+        openName={sheetName}
+        onClose={() => setSheetName(null)}
+      />
     </ScreenColumn>
   );
 }

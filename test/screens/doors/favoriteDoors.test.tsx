@@ -11,6 +11,7 @@ import {
   getButton,
   openArea,
   pressButton,
+  setWindowSize,
   signOut,
 } from '../../support/steps';
 
@@ -38,6 +39,18 @@ describe('favorite doors', () => {
     await deliverMessages(server, buildDoorMessage({state: 'unlocked'}));
 
     expect(getButton(/^Server room/)).toHaveTextContent(/Unlocked/);
+  });
+
+  it('follow Lockdown on a phone', async () => {
+    setWindowSize(390, 844);
+    await addFavorite();
+
+    const texts = screen.getAllByText(/^(Lockdown|Server room)$/);
+
+    expect(texts.map(text => text.props.children)).toEqual([
+      'Lockdown',
+      'Server room',
+    ]);
   });
 
   it('unlock momentarily from Home', async () => {

@@ -28,6 +28,7 @@ import {
   setWindowSize,
   signOut,
 } from '../../support/steps';
+import {DOCK_CAMERA, OFFLINE_CAMERA_COUNTS} from '../../support/videoFixtures';
 
 const DOWNLOAD_DELAY_MS = 25_000;
 const UPDATE_ROUTE = 'PUT /floor-plans/plan-1';
@@ -89,6 +90,23 @@ describe('a floor plan', () => {
 
     expect(getButton('Server room, Forced')).toBeOnTheScreen();
     expect(getButton('Stairwell B, Held open')).toBeSelected();
+  });
+
+  it('marks the pin of an offline camera', async () => {
+    const pins = [{...buildPin(DOCK_CAMERA.id), targetType: 'camera' as const}];
+    const server = createFloorPlanServer({
+      floorPlans: [buildFloorPlan({pins})],
+    });
+    server.respond('GET /cameras', buildPage([DOCK_CAMERA]));
+    await openDoors(server);
+    await pressToggle('radio', 'Plan');
+
+    await deliverMessages(server, {
+      kind: 'dashboardCounts',
+      counts: OFFLINE_CAMERA_COUNTS,
+    });
+
+    expect(getButton('Loading dock camera, Camera offline')).toBeOnTheScreen();
   });
 
   it('opens the door from the card of its pin', async () => {

@@ -5,7 +5,9 @@ import {buildDoor} from '../../support/equipmentBuilders';
 import {renderSignedInApp} from '../../support/renderApp';
 import {
   advanceTime,
+  deliverMessages,
   fillField,
+  getButton,
   openArea,
   pressButton,
   setWindowSize,
@@ -16,6 +18,7 @@ import {
   DOCK_CAMERA,
   firePageEvent,
   getPlayerUrl,
+  OFFLINE_CAMERA_COUNTS,
   PLAYBACK_LIFETIME_MS,
   PLAYBACK_ROUTE,
   queryPicture,
@@ -54,6 +57,17 @@ describe('camera list', () => {
       screen.getByRole('heading', {name: 'Main building'}),
     ).toBeOnTheScreen();
     expect(screen.getByRole('heading', {name: 'Warehouse'})).toBeOnTheScreen();
+  });
+
+  it('marks the camera that is offline', async () => {
+    const {server} = await openCameraList();
+
+    await deliverMessages(server, {
+      kind: 'dashboardCounts',
+      counts: OFFLINE_CAMERA_COUNTS,
+    });
+
+    expect(getButton(/Camera offline/)).toHaveTextContent(/^Loading dock/);
   });
 
   it('filters by the name of the camera or its site', async () => {

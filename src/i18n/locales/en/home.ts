@@ -4,7 +4,7 @@ export const home = {
     title: 'Site',
     allSites: 'All sites',
     message:
-      'Narrows Home, Doors and Events. Alarms from every site still reach you.',
+      'Narrows Home, Doors, Elevators, Events, Video and Intrusion. Alarms from every site still reach you.',
   },
   manage: 'Manage',
   tasks: 'Tasks',

@@ -14,7 +14,7 @@ export const alarms = {
   offlineLimit: 'Aparecerán más alarmas cuando vuelva la conexión.',
   muted: 'Silenciadas',
   mutedEvent: 'Silenciada',
-  until: 'Hasta: {{time}}',
+  until: 'Hasta:\u00a0{{time}}',
   mute: {
     action: 'Silenciar',
     door: 'Silenciar una alarma de esta puerta',

@@ -4,7 +4,7 @@ export const home = {
     title: 'Sede',
     allSites: 'Todas las sedes',
     message:
-      'Filtra Inicio, Puertas y Eventos. Las alarmas de todas las sedes le siguen llegando.',
+      'Filtra Inicio, Puertas, Ascensores, Eventos, Vídeo e Intrusión. Las alarmas de todas las sedes le siguen llegando.',
   },
   manage: 'Gestionar',
   tasks: 'Tareas',

@@ -4,7 +4,7 @@ export const home = {
     title: 'Site',
     allSites: 'Tous les sites',
     message:
-      'Filtre l’accueil, les portes et les événements. Les alarmes de tous les sites vous parviennent toujours.',
+      'Filtre l’accueil, les portes, les ascenseurs, les événements, la vidéo et l’intrusion. Les alarmes de tous les sites vous parviennent toujours.',
   },
   manage: 'Gérer',
   tasks: 'Tâches',
