@@ -24,7 +24,7 @@ export function isAccessPoint(
   return isDoor(target) || isFloor(target);
 }
 
-export function isUnreachable(target: CommandTarget): boolean {
+function isUnreachable(target: CommandTarget): boolean {
   return isFloor(target)
     ? target.isOffline
     : target.state === 'offline' || target.state === 'trouble';

@@ -2,21 +2,13 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import type {Schedule} from '../api/accessPoints';
 import type {Schemas} from '../api/types';
+import {WEEKDAYS} from '../generated/weeklySchedule';
 import type {Formatter} from './formatter';
 import {useFormatter} from './useFormatter';
 
 type DateLocale = Formatter['dateLocale'];
 type Interval = Schemas['ScheduleInterval'];
 
-export const WEEKDAYS: Schemas['Weekday'][] = [
-  'mon',
-  'tue',
-  'wed',
-  'thu',
-  'fri',
-  'sat',
-  'sun',
-];
 export const DATE_FNS_DAYS = {
   mon: 1,
   tue: 2,

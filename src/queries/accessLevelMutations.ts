@@ -14,10 +14,12 @@ import {getLevelQueryKey, LEVELS_QUERY_KEY} from './accessLevels';
 import {INSTALLATION_QUERY_KEY} from './accessPoints';
 import {CARDS_QUERY_KEY} from './cards';
 import {reloadQueries, storeWrittenRecord} from './queryClient';
+import {useListCache} from './useListCache';
 import {useWrite, type FormSubmission} from './useWrite';
 
 function useLevelCacheUpdates() {
   const queryClient = useQueryClient();
+  const {reloadIfOutdated} = useListCache(LEVELS_QUERY_KEY);
   return {
     onSuccess(level: AccessLevel | void) {
       if (level) {
@@ -26,18 +28,9 @@ function useLevelCacheUpdates() {
       reloadQueries(queryClient, {queryKey: LEVELS_QUERY_KEY});
       reloadQueries(queryClient, {queryKey: CARDS_QUERY_KEY});
     },
-    /** These error codes mean that the cache is outdated. The mutation stays pending until the refetch ends. */
     async onError(error: Error) {
-      if (
-        hasErrorCode(
-          error,
-          'REVISION_CONFLICT',
-          'NOT_FOUND',
-          'ACCESS_LEVEL_IN_USE',
-        )
-      ) {
-        await reloadQueries(queryClient, {queryKey: LEVELS_QUERY_KEY});
-      } else if (hasErrorCode(error, 'UNKNOWN_LEVEL_ENTRY')) {
+      await reloadIfOutdated(error, 'ACCESS_LEVEL_IN_USE');
+      if (hasErrorCode(error, 'UNKNOWN_LEVEL_ENTRY')) {
         await reloadQueries(queryClient, {queryKey: INSTALLATION_QUERY_KEY});
       }
     },

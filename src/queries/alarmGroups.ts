@@ -30,7 +30,7 @@ import {requestWithLiveChanges} from './liveChanges';
 import {reloadQueries} from './queryClient';
 import {useWrite} from './useWrite';
 
-export const ALARM_GROUPS_QUERY_KEY = ['alarmGroups'];
+const ALARM_GROUPS_QUERY_KEY = ['alarmGroups'];
 
 export type AlarmGroupsQuery = ReturnType<typeof useAlarmGroups>;
 

@@ -18,7 +18,7 @@ export function useAuditEntries(query: AuditQuery) {
     queryKey: [...AUDIT_ENTRIES_QUERY_KEY, query],
     queryFn: ({pageParam}) =>
       listAuditEntries(api, {...query, cursor: pageParam}),
-    select: data => flattenPages(data),
+    select: flattenPages,
     enabled: useIsOnScreen(),
     staleTime: 0,
   });

@@ -26,6 +26,7 @@ import {PERSISTED_QUERY_OPTIONS} from '../session/offlineCache';
 import {useApi, useSession} from '../session/sessionScope';
 import {INSTALLATION_QUERY_KEY} from './accessPoints';
 import {reloadQueries} from './queryClient';
+import {useListCache} from './useListCache';
 import {useWrite, type FormSubmission} from './useWrite';
 
 /** Covers the entries and the previews. */
@@ -96,31 +97,15 @@ export function usePublicHolidays(
 function useEntryCache() {
   const queryClient = useQueryClient();
   const {timeZone} = useSession();
-  const reloadEntries = () =>
-    reloadQueries(queryClient, {queryKey: ENTRIES_QUERY_KEY});
+  const {applyWrite, reloadIfOutdated} = useListCache<CalendarEntry>(
+    ENTRIES_QUERY_KEY,
+    entries => sortEntries(entries, timeZone),
+  );
   return {
-    /** Shows the write at once, and also if the refetch fails. */
-    applyWrite(savedEntries: CalendarEntry[], deletedId?: string) {
-      const replacedIds = [deletedId, ...savedEntries.map(({id}) => id)];
-      queryClient.setQueryData<CalendarEntry[]>(
-        ENTRIES_QUERY_KEY,
-        entries =>
-          entries &&
-          sortEntries(
-            [
-              ...entries.filter(({id}) => !replacedIds.includes(id)),
-              ...savedEntries,
-            ],
-            timeZone,
-          ),
-      );
-      reloadEntries();
-    },
-    /** These error codes mean that the cache is outdated. The mutation stays pending until the refetch ends. */
+    applyWrite,
     async onError(error: Error) {
-      if (hasErrorCode(error, 'REVISION_CONFLICT', 'NOT_FOUND')) {
-        await reloadEntries();
-      } else if (hasErrorCode(error, 'UNKNOWN_CALENDAR_TARGET')) {
+      await reloadIfOutdated(error);
+      if (hasErrorCode(error, 'UNKNOWN_CALENDAR_TARGET')) {
         await reloadQueries(queryClient, {queryKey: INSTALLATION_QUERY_KEY});
       }
     },

@@ -1,5 +1,4 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {hasErrorCode} from '../api/apiError';
 import {
   createFloorPlan,
   deleteFloorPlan,
@@ -15,8 +14,8 @@ import {
   sortFloorPlans,
 } from '../domain/floorPlans';
 import {useLiveListOptions, type LiveList} from './liveList';
-import {reloadQueries} from './queryClient';
 import {useSelectedSite} from './sites';
+import {useListCache} from './useListCache';
 import {useWrite, type FormSubmission} from './useWrite';
 
 export const FLOOR_PLAN_LIST: LiveList<FloorPlan> = {
@@ -50,6 +49,7 @@ export function useSiteFloorPlans(): FloorPlan[] {
 function useFloorPlanCache() {
   const queryClient = useQueryClient();
   const {queryKey} = FLOOR_PLAN_LIST;
+  const {reloadIfOutdated} = useListCache(queryKey);
   return {
     applyWrite(id: string, floorPlan?: FloorPlan) {
       queryClient.setQueryData<FloorPlan[]>(
@@ -58,12 +58,7 @@ function useFloorPlanCache() {
           floorPlans && applyFloorPlanChange(floorPlans, {id, floorPlan}),
       );
     },
-    /** These error codes mean that the cache is outdated. The mutation stays pending until the refetch ends. */
-    async onError(error: Error) {
-      if (hasErrorCode(error, 'REVISION_CONFLICT', 'NOT_FOUND')) {
-        await reloadQueries(queryClient, {queryKey});
-      }
-    },
+    onError: (error: Error) => reloadIfOutdated(error),
   };
 }
 

@@ -1,5 +1,4 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {hasErrorCode} from '../api/apiError';
+import {useQuery} from '@tanstack/react-query';
 import {
   createOperator,
   deleteOperatorResource,
@@ -16,7 +15,7 @@ import type {WriteClient} from '../api/writeClient';
 import type {OperatorFormValues} from '../domain/operatorForm';
 import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useApi} from '../session/sessionScope';
-import {reloadQueries} from './queryClient';
+import {useListCache} from './useListCache';
 import {useWrite, type FormSubmission} from './useWrite';
 
 const OPERATORS_QUERY_KEY = ['operators'];
@@ -42,30 +41,11 @@ export function useRoles() {
 }
 
 function useOperatorCacheUpdates() {
-  const queryClient = useQueryClient();
-  const reloadOperators = () =>
-    reloadQueries(queryClient, {queryKey: OPERATORS_QUERY_KEY});
+  const {applyWrite, reloadIfOutdated} =
+    useListCache<Operator>(OPERATORS_QUERY_KEY);
   return {
-    async onSuccess(operator: Operator) {
-      await queryClient.cancelQueries({queryKey: OPERATORS_QUERY_KEY});
-      queryClient.setQueryData<Operator[]>(
-        OPERATORS_QUERY_KEY,
-        operators =>
-          operators && [
-            ...operators.filter(({id}) => id !== operator.id),
-            operator,
-          ],
-      );
-      reloadOperators();
-    },
-    /** These error codes mean that the cache is outdated. The mutation stays pending until the refetch ends. */
-    async onError(error: Error) {
-      if (
-        hasErrorCode(error, 'REVISION_CONFLICT', 'NOT_FOUND', 'NOT_PERMITTED')
-      ) {
-        await reloadOperators();
-      }
-    },
+    onSuccess: (operator: Operator) => applyWrite([operator]),
+    onError: (error: Error) => reloadIfOutdated(error, 'NOT_PERMITTED'),
   };
 }
 

@@ -43,7 +43,7 @@ export function useReportJobs() {
     queryKey: JOB_LIST_QUERY_KEY,
     queryFn: ({pageParam}) =>
       listReportJobs(api, {cursor: pageParam, limit: PAGE_SIZE}),
-    select: data => flattenPages(data),
+    select: flattenPages,
     enabled: useIsOnScreen(),
     staleTime: 0,
     refetchInterval: LIST_POLL_INTERVAL_MS,

@@ -32,7 +32,7 @@ export function usePendingRevocations() {
     ...CURSOR_PAGING_OPTIONS,
     queryKey: PENDING_REVOCATIONS_QUERY_KEY,
     queryFn: ({pageParam}) => listPendingRevocations(api, pageParam),
-    select: data => flattenPages(data),
+    select: flattenPages,
     enabled: useIsOnScreen(),
     staleTime: 0,
     refetchInterval: ({state: {data}}) =>

@@ -1,4 +1,8 @@
-import {useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {useFormatter} from '../i18n/useFormatter';
 import {storeCardMessage} from '../queries/cardCache';
@@ -25,27 +29,18 @@ const MAX_REFETCH_DELAY_MS = 1000;
 /** The offline cards are three large pages, which every console requests after the same import or outage. */
 const MAX_OFFLINE_REFETCH_DELAY_MS = 120_000;
 
+const useCardRefetch = (queryKey: QueryKey) =>
+  useDelayedRefetch(queryKey, MAX_REFETCH_DELAY_MS);
+
 /** Stores the card that a message carries, and refetches only what cannot be derived from it. */
 export function useLiveCards(): void {
   const queryClient = useQueryClient();
   const {getLocalMinute} = useFormatter();
-  const refetchCards = useDelayedRefetch(CARDS_QUERY_KEY, MAX_REFETCH_DELAY_MS);
-  const refetchSearches = useDelayedRefetch(
-    CARD_SEARCH_QUERY_KEY,
-    MAX_REFETCH_DELAY_MS,
-  );
-  const refetchAccessChecks = useDelayedRefetch(
-    ACCESS_CHECK_QUERY_KEY,
-    MAX_REFETCH_DELAY_MS,
-  );
-  const refetchLostNumbers = useDelayedRefetch(
-    LOST_NUMBERS_QUERY_KEY,
-    MAX_REFETCH_DELAY_MS,
-  );
-  const refetchExpiringCards = useDelayedRefetch(
-    EXPIRING_CARDS_QUERY_KEY,
-    MAX_REFETCH_DELAY_MS,
-  );
+  const refetchCards = useCardRefetch(CARDS_QUERY_KEY);
+  const refetchSearches = useCardRefetch(CARD_SEARCH_QUERY_KEY);
+  const refetchAccessChecks = useCardRefetch(ACCESS_CHECK_QUERY_KEY);
+  const refetchLostNumbers = useCardRefetch(LOST_NUMBERS_QUERY_KEY);
+  const refetchExpiringCards = useCardRefetch(EXPIRING_CARDS_QUERY_KEY);
   const invalidateOfflineCards = useOfflineCards();
 
   function refetchAllCards() {

@@ -1,4 +1,4 @@
-export type HapticResult = 'success' | 'warning' | 'error';
+type HapticResult = 'success' | 'warning' | 'error';
 
 export type Haptics = {
   /** Does nothing while the system settings turn haptics off, or on a device without them. */

@@ -1,10 +1,6 @@
 import {DateTime} from 'luxon';
-import {
-  findClosure,
-  isExemptFromClosures,
-  type Closure,
-} from '../schedules/closures.js';
-import type {Schedule} from '../schedules/schedule.js';
+import {findClosure, type Closure} from '../schedules/closures.js';
+import {isExemptFromClosures, type Schedule} from '../schedules/schedule.js';
 
 /** What a controller enforces at one site, beyond each card's own grants. */
 export type CardRestriction = Readonly<{

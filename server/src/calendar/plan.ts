@@ -5,12 +5,8 @@ import {
 } from '../common/localTime.js';
 import type {AccessPoint, Installation} from '../installation/definition.js';
 import {findSchedule} from '../schedules/catalog.js';
-import {
-  type Closure,
-  getScheduleState,
-  isExemptFromClosures,
-} from '../schedules/closures.js';
-import type {Schedule} from '../schedules/schedule.js';
+import {type Closure, getScheduleState} from '../schedules/closures.js';
+import {isExemptFromClosures, type Schedule} from '../schedules/schedule.js';
 import {findScheduleChange} from '../schedules/scheduleChange.js';
 import type {PlannedChange, PlannedState} from './planSchemas.js';
 import type {CalendarEntry, TimedEntry} from './schemas.js';

@@ -7,7 +7,8 @@ import {
   type Installation,
 } from '../installation/definition.js';
 import {resolveSchedules} from '../schedules/catalog.js';
-import {getScheduleState, isExemptFromClosures} from '../schedules/closures.js';
+import {getScheduleState} from '../schedules/closures.js';
+import {isExemptFromClosures} from '../schedules/schedule.js';
 import type {Calendar} from './calendar.js';
 import {
   filterAccessPoints,

@@ -1,5 +1,9 @@
 import type {LocalTime} from '../common/localTime.js';
-import {isRoundTheClock, isScheduleActive, type Schedule} from './schedule.js';
+import {
+  isExemptFromClosures,
+  isScheduleActive,
+  type Schedule,
+} from './schedule.js';
 
 /** A closed calendar entry: whole days, from 00:00 on `firstDate` to 24:00 on `lastDate` in local time. */
 export type Closure = {
@@ -25,10 +29,6 @@ export function findClosure(
       localDate <= lastDate &&
       siteIds.includes(siteId),
   );
-}
-
-export function isExemptFromClosures(schedule: Schedule): boolean {
-  return schedule.isActiveOnClosedDays === true || isRoundTheClock(schedule);
 }
 
 /** Applies to unlocking and to cards. A closed day also cuts off an interval that began the evening before. */

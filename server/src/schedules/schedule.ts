@@ -1,16 +1,12 @@
 import {z} from 'zod';
-import type {LocalTime} from '../common/localTime.js';
 import {createTextSchema, equipmentIdSchema} from '../common/schemas.js';
+import {
+  isExemptFromClosures,
+  isScheduleActive,
+  WEEKDAYS,
+} from '../sharedRules/weeklySchedule.js';
 
-export const WEEKDAYS = [
-  'mon',
-  'tue',
-  'wed',
-  'thu',
-  'fri',
-  'sat',
-  'sun',
-] as const;
+export {isExemptFromClosures, isScheduleActive, WEEKDAYS};
 
 const scheduleIntervalSchema = z
   .strictObject({
@@ -51,43 +47,3 @@ export const scheduleSchema = z
 export type Weekday = (typeof WEEKDAYS)[number];
 export type ScheduleInterval = z.infer<typeof scheduleIntervalSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
-
-export function isScheduleActive(
-  schedule: Schedule,
-  {weekdayIndex, timeOfDay}: LocalTime,
-): boolean {
-  return isActiveAt(schedule, weekdayIndex, timeOfDay);
-}
-
-function isActiveAt(
-  schedule: Schedule,
-  weekdayIndex: number,
-  timeOfDay: string,
-): boolean {
-  return schedule.intervals.some(({days, start, end}) => {
-    const startsToday = days.some(day => day === WEEKDAYS.at(weekdayIndex));
-    if (start < end) {
-      return startsToday && timeOfDay >= start && timeOfDay < end;
-    }
-    const startedYesterday = days.some(
-      day => day === WEEKDAYS.at(weekdayIndex - 1),
-    );
-    return (
-      (startsToday && timeOfDay >= start) ||
-      (startedYesterday && timeOfDay < end)
-    );
-  });
-}
-
-/** A gap starts at an interval's end, so testing those times and midnight covers the week. */
-export function isRoundTheClock(schedule: Schedule): boolean {
-  const timesOfDay = schedule.intervals
-    .map(({end}) => end)
-    .filter(end => end !== '24:00')
-    .concat('00:00');
-  return WEEKDAYS.every((_weekday, weekdayIndex) =>
-    timesOfDay.every(timeOfDay =>
-      isActiveAt(schedule, weekdayIndex, timeOfDay),
-    ),
-  );
-}

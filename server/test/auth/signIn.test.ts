@@ -189,7 +189,7 @@ describe('license seats', () => {
     });
     return {
       server,
-      seatedOperator: await signInOperator(server),
+      signedInOperator: await signInOperator(server),
       otherOperator: await createOperator(server),
     };
   }
@@ -203,17 +203,17 @@ describe('license seats', () => {
   });
 
   it('counts two sessions of one operator as one seat', async () => {
-    const {server, seatedOperator} = await startServerWithOnlySeatInUse();
+    const {server, signedInOperator} = await startServerWithOnlySeatInUse();
 
-    const response = await requestSignIn(server, seatedOperator.username);
+    const response = await requestSignIn(server, signedInOperator.username);
 
     expect(response.status).toBe(200);
   });
 
   it('frees the seat at sign-out', async () => {
-    const {server, seatedOperator, otherOperator} =
+    const {server, signedInOperator, otherOperator} =
       await startServerWithOnlySeatInUse();
-    await seatedOperator.api.post('/sign-out');
+    await signedInOperator.api.post('/sign-out');
 
     const response = await requestSignIn(server, otherOperator.username);
 

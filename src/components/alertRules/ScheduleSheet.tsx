@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {isRoundTheClock} from '../../generated/weeklySchedule';
 import {
   BottomSheet,
   Button,
@@ -7,7 +8,6 @@ import {
   RowGroup,
   SegmentedControl,
 } from '../common';
-import {isRoundTheClock} from '../schedules/weekModel';
 import {describeClosedDays} from './ruleText';
 import type {RuleSheetProps} from './useRuleForm';
 import {useRuleTargets} from './useRuleTargets';

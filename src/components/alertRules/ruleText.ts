@@ -8,10 +8,10 @@ import {
   type StepRecipients,
 } from '../../domain/alertRuleForm';
 import {getPriorityName} from '../../domain/event';
+import {isExemptFromClosures} from '../../generated/weeklySchedule';
 import {formatNameList} from '../../i18n/nameList';
 import {joinDetails} from '../../utils/text';
 import {getEventTypeLabel} from '../events/eventPresentation';
-import {isActiveOnClosedDays} from '../schedules/weekModel';
 
 const MAX_NAME_COUNT = 3;
 
@@ -127,7 +127,7 @@ export function describeClosedDays(
     return undefined;
   }
   return t(
-    `alertRules.schedule.closedDays.${isActiveOnClosedDays(definition) ? 'unchanged' : schedule.mode}`,
+    `alertRules.schedule.closedDays.${isExemptFromClosures(definition) ? 'unchanged' : schedule.mode}`,
   );
 }
 

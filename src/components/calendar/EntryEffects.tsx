@@ -73,7 +73,7 @@ export function EntryEffects({entry, entryId, hasUnsavedChanges}: Props) {
         <Banner tone="warning" title={t('calendar.effects.immediate')} />
       )}
       <Section title={t('calendar.effects.title')}>{renderChanges()}</Section>
-      <OutrankedNotice entry={entry} />
+      <OverrideNotice entry={entry} />
       {preview && <Overlaps overlaps={preview.overlaps} />}
     </>
   );
@@ -144,7 +144,7 @@ function ChangeRows({
   );
 }
 
-function OutrankedNotice({entry}: Pick<Props, 'entry'>) {
+function OverrideNotice({entry}: Pick<Props, 'entry'>) {
   const {t} = useTranslation();
   const doors = useDoors().data ?? [];
   const floors = (useElevatorCabs().data ?? []).flatMap(

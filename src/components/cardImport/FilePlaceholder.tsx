@@ -15,12 +15,12 @@ type Props = {
 /** Stands in while the server reads the file, and after it has refused it. */
 export function FilePlaceholder({name, flow, error, onRetry}: Props) {
   const {t} = useTranslation();
-  const refusalText = getFileErrorText(t, error);
+  const errorText = getFileErrorText(t, error);
   return (
     <ScrollContent>
       <FileRow name={name} flow={flow} />
-      {refusalText ? (
-        <Banner tone="critical" {...refusalText} />
+      {errorText ? (
+        <Banner tone="critical" {...errorText} />
       ) : (
         <QueryPlaceholder query={{error, refetch: onRetry}} />
       )}

@@ -7,7 +7,7 @@ import {
 } from '../../domain/cardImport';
 import type {ErrorText} from '../../i18n/errorText';
 
-const FILE_REFUSAL_CODES = [
+const FILE_ERROR_CODES = [
   'BODY_TOO_LARGE',
   'IMPORT_TOO_MANY_ROWS',
   'IMPORT_EMPTY',
@@ -22,7 +22,7 @@ export function getFileErrorText(
   t: TFunction,
   error: unknown,
 ): ErrorText | undefined {
-  const code = FILE_REFUSAL_CODES.find(candidate =>
+  const code = FILE_ERROR_CODES.find(candidate =>
     hasErrorCode(error, candidate),
   );
   if (!code || !hasErrorCode(error, code)) {

@@ -51,7 +51,7 @@ type Props = {
 };
 
 export function CardFields({
-  form: {methods, base, values, lostNumberRefusal},
+  form: {methods, base, values, lostNumberError},
   hasPin,
   isReadOnly,
   siteAccess,
@@ -120,12 +120,12 @@ export function CardFields({
         label={t('cards.fields.number')}
         readOnly={isCredentialReadOnly}
       />
-      {lostNumberRefusal && (
+      {lostNumberError && (
         <LostNumberBanner
-          {...lostNumberRefusal}
+          {...lostNumberError}
           onReportFound={() =>
             onReportFound({
-              number: lostNumberRefusal.number,
+              number: lostNumberError.number,
               restoredState: null,
             })
           }

@@ -85,7 +85,7 @@ export function useCardForm({
   useEffect(() => applyInitialNumber(initialNumber), [initialNumber]);
 
   const {error, variables} = form.write;
-  const lostNumberRefusal =
+  const lostNumberError =
     hasErrorCode(error, 'CARD_NUMBER_REPORTED_LOST') &&
     variables?.values.number === normalizeCardNumber(values.number)
       ? {
@@ -160,7 +160,7 @@ export function useCardForm({
     ) {
       form.mergeWith(foundCard);
     }
-    if (lostNumberRefusal) {
+    if (lostNumberError) {
       form.write.reset();
       methods.clearErrors('number');
     }
@@ -180,7 +180,7 @@ export function useCardForm({
     /** Null unless a save is in progress. */
     activeIntent: isSaving ? lastIntent : null,
     photoError: isPhotoErrorShown ? photoWrite.error : null,
-    lostNumberRefusal,
+    lostNumberError,
     setPhotoChange,
     applyFoundCard,
     submitCard,

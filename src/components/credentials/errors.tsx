@@ -40,15 +40,15 @@ export function CredentialErrorBanner({error}: {error: unknown}) {
   if (!error || findFieldError(error)) {
     return null;
   }
-  const refusalCode = isLockoutError(error)
+  const errorCode = isLockoutError(error)
     ? 'ACCOUNT_LOCKED'
     : (['LICENSE_SEATS_FULL', 'TOO_MANY_REQUESTS'] as const).find(code =>
         hasErrorCode(error, code),
       );
-  return refusalCode ? (
+  return errorCode ? (
     <Banner
       tone="critical"
-      {...t(`signIn.refusals.${refusalCode}`, {returnObjects: true})}
+      {...t(`signIn.refusals.${errorCode}`, {returnObjects: true})}
     />
   ) : (
     <ErrorBanner error={error} />

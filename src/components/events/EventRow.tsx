@@ -17,11 +17,7 @@ import {
   getPriorityTone,
   type OmittedDetail,
 } from './eventPresentation';
-import {
-  getSwipePerson,
-  getSwipeVerdict,
-  isCardSwipe,
-} from './swipePresentation';
+import {getSwipePerson, getSwipeResult, isCardSwipe} from './swipePresentation';
 
 type Props = {
   event: SecurityEvent;
@@ -49,7 +45,7 @@ export const EventRow = memo(
     const isLargeText = useIsLargeText();
     const isDenial = event.type === 'AccessDenied';
     const tone = isDenial ? 'warning' : getPriorityTone(event.priority);
-    // In one person's history, the verdict is what tells the rows apart.
+    // In one person's history, the result is what tells the rows apart.
     const leadsWithPerson = isCardSwipe(event) && omittedDetail !== 'actor';
     const subtitle = leadsWithPerson ? (
       <>
@@ -57,7 +53,7 @@ export const EventRow = memo(
           variant={isDenial ? 'labelStrong' : 'secondary'}
           color={isDenial ? colors.statusWarning : colors.foregroundSecondary}
         >
-          {getSwipeVerdict(t, event)}
+          {getSwipeResult(t, event)}
         </AppText>
         {omittedDetail !== 'source' && ` · ${event.message}`}
       </>

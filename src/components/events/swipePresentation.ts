@@ -32,7 +32,7 @@ export function getDenialReason(
 }
 
 /** "Granted" or "Denied, card expired" */
-export function getSwipeVerdict(t: TFunction, event: SecurityEvent): string {
+export function getSwipeResult(t: TFunction, event: SecurityEvent): string {
   if (event.type === 'AccessGranted') {
     return t('swipes.granted');
   }

@@ -34,10 +34,10 @@ export function SwipePanel({swipe, isCurrent}: Props) {
   const isGranted = swipe.type === 'AccessGranted';
   const tone = isGranted ? 'secure' : 'critical';
   const person = getSwipePerson(t, swipe);
-  const verdict = getEventTitle(t, swipe);
+  const result = getEventTitle(t, swipe);
   const color = isCurrent ? toneColors[tone] : colors.foregroundSecondary;
   const age = formatRecentTime(swipe.time);
-  useAnnouncement(isCurrent ? joinDetails(person, verdict) : undefined);
+  useAnnouncement(isCurrent ? joinDetails(person, result) : undefined);
 
   return (
     <Panel
@@ -61,14 +61,14 @@ export function SwipePanel({swipe, isCurrent}: Props) {
         >
           {person}
         </AppText>
-        <View style={styles.verdict}>
+        <View style={styles.result}>
           <Icon
             name={isGranted ? 'checkCircle' : 'denied'}
             size={24}
             color={color}
           />
-          <AppText variant="heading" color={color} style={styles.verdictText}>
-            {verdict}
+          <AppText variant="heading" color={color} style={styles.resultText}>
+            {result}
           </AppText>
         </View>
         <AppText
@@ -136,11 +136,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  verdict: {
+  result: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  verdictText: {flexShrink: 1},
+  resultText: {flexShrink: 1},
 });

@@ -1,19 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schedule} from '../../api/accessPoints';
-import {
-  DATE_FNS_DAYS,
-  useFormatSchedule,
-  WEEKDAYS,
-} from '../../i18n/scheduleText';
+import {isExemptFromClosures, WEEKDAYS} from '../../generated/weeklySchedule';
+import {DATE_FNS_DAYS, useFormatSchedule} from '../../i18n/scheduleText';
 import {useFormatter} from '../../i18n/useFormatter';
 import {colors, spacing} from '../../theme';
 import {AppText, Panel} from '../common';
-import {
-  DAY_MINUTE_COUNT,
-  isActiveOnClosedDays,
-  listDaySegments,
-} from './weekModel';
+import {DAY_MINUTE_COUNT, listDaySegments} from './weekModel';
 
 const AXIS_HOURS = ['00', '06', '12', '18', '24'];
 const AXIS_LABEL_WIDTH = 24;
@@ -81,7 +74,7 @@ export function SchedulePanel({schedule}: {schedule: Schedule}) {
       </View>
       <AppText variant="secondary" color={colors.foregroundSecondary}>
         {t(
-          `schedules.${isActiveOnClosedDays(schedule) ? 'activeOnClosedDays' : 'offOnClosedDays'}`,
+          `schedules.${isExemptFromClosures(schedule) ? 'activeOnClosedDays' : 'offOnClosedDays'}`,
         )}
       </AppText>
     </Panel>

@@ -1,5 +1,5 @@
 import type {Schedule} from '../../api/accessPoints';
-import {WEEKDAYS} from '../../i18n/scheduleText';
+import {WEEKDAYS} from '../../generated/weeklySchedule';
 
 export const DAY_MINUTE_COUNT = 24 * 60;
 
@@ -41,16 +41,4 @@ export function listDaySegments(
     }
   }
   return joinedSegments;
-}
-
-export function isRoundTheClock(schedule: Schedule): boolean {
-  return WEEKDAYS.every((_weekday, weekdayIndex) =>
-    listDaySegments(schedule, weekdayIndex).some(
-      ({start, end}) => end - start === DAY_MINUTE_COUNT,
-    ),
-  );
-}
-
-export function isActiveOnClosedDays(schedule: Schedule): boolean {
-  return schedule.isActiveOnClosedDays === true || isRoundTheClock(schedule);
 }

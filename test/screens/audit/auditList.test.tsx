@@ -161,14 +161,14 @@ describe('the audit search', () => {
 });
 
 describe('a new audit entry', () => {
-  async function announceDeletion({server}: {server: FakeServer}) {
+  async function publishDeletion({server}: {server: FakeServer}) {
     createAuditServer([buildAuditEntry({action: 'deleteCard'})], server);
     await deliverMessages(server, {kind: 'audit', siteIds: []});
     await advanceTime(1000);
   }
 
   it('appears by itself', async () => {
-    await announceDeletion(await openAuditTrail());
+    await publishDeletion(await openAuditTrail());
 
     expect(screen.getByText('Card deleted')).toBeOnTheScreen();
   });
@@ -183,7 +183,7 @@ describe('a new audit entry', () => {
       },
     });
 
-    await announceDeletion(trail);
+    await publishDeletion(trail);
 
     expect(screen.queryByText('Card deleted')).not.toBeOnTheScreen();
     await pressButton('New entries');

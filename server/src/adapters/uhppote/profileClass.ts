@@ -2,6 +2,7 @@ import type {
   CardRestriction,
   Exemptions,
 } from '../../access/cardRestriction.js';
+import {isExemptFromClosures} from '../../schedules/schedule.js';
 import {MIN_DATE} from './cardRequests.js';
 
 /**

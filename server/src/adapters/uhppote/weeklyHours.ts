@@ -52,7 +52,7 @@ function listDaySegments(
     const isActive =
       timeOfDay !== END_OF_DAY &&
       schedules.some(schedule =>
-        isScheduleActive(schedule, {date: MIN_DATE, weekdayIndex, timeOfDay}),
+        isScheduleActive(schedule, {weekdayIndex, timeOfDay}),
       );
     if (isActive) {
       start ??= timeOfDay;

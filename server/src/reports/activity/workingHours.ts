@@ -3,8 +3,9 @@ import {hasSiteAccess, type SiteScope} from '../../authorization/siteAccess.js';
 import type {Period} from '../../history/coveredPeriod.js';
 import type {Installation} from '../../installation/definition.js';
 import {findSchedule} from '../../schedules/catalog.js';
-import {isExemptFromClosures, type Closure} from '../../schedules/closures.js';
+import {type Closure} from '../../schedules/closures.js';
 import {
+  isExemptFromClosures,
   WEEKDAYS,
   type Schedule,
   type ScheduleInterval,
