@@ -5,10 +5,8 @@ import {
   listMonthWeeks,
 } from '../../src/components/calendar/monthModel';
 import {describeNextChange} from '../../src/components/schedules/planText';
-import {
-  isActiveOnClosedDays,
-  listDaySegments,
-} from '../../src/components/schedules/weekModel';
+import {listDaySegments} from '../../src/components/schedules/weekModel';
+import {isExemptFromClosures} from '../../src/generated/weeklySchedule';
 import {createI18n} from '../../src/i18n/createI18n';
 import {createFormatter, getDateLocale} from '../../src/i18n/formatter';
 import {ALWAYS, OFFICE_HOURS} from '../support/levelBuilders';
@@ -58,7 +56,7 @@ describe('week picture', () => {
       {...OFFICE_HOURS, isActiveOnClosedDays: true},
     ];
 
-    expect(schedules.map(isActiveOnClosedDays)).toEqual([true, false, true]);
+    expect(schedules.map(isExemptFromClosures)).toEqual([true, false, true]);
   });
 });
 
