@@ -17,7 +17,7 @@ export type AlarmGroupList = {
   filter: AlarmGroupFilter;
   /** Worst first. */
   groups: AlarmGroup[];
-  /** A group that moves past the cursor has changed, so its message adds it. */
+  /** A group that moves from a later page to before `nextCursor` has changed, so its socket message adds it. */
   nextCursor: string | null;
 };
 

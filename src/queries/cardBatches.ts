@@ -10,7 +10,7 @@ import {CARDS_QUERY_KEY} from './cards';
 import {reloadQueries} from './queryClient';
 import {useWrite} from './useWrite';
 
-/** Not under CARDS_QUERY_KEY: the stated effect must not change under the operator's finger. */
+/** Not under CARDS_QUERY_KEY: a refetch must not change the counts that the operator is about to confirm. */
 const PREVIEW_QUERY_KEY = ['cardBatchPreview'];
 
 export function useCardBatchPreview(

@@ -38,7 +38,7 @@ export async function synchronizeRoster(
       {afterRevision, limit: afterRevision === 0 ? FIRST_PAGE_SIZE : PAGE_SIZE},
       signal,
     );
-    // A database restore has taken the revisions back.
+    // After a database restore, `revision` can be lower than the cached one.
     const isRestored = rollCall.revision < afterRevision;
     const roster = applyRosterChange(
       isRestored ? undefined : queryClient.getQueryData<Roster>(queryKey),

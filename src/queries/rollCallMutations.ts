@@ -35,8 +35,8 @@ export function useStartRollCall(name: string) {
 }
 
 /**
- * Marks any number of people at once. It sends no idempotency key: the request sets a status,
- * and an operator who presses again states it again. `onError` must keep its identity.
+ * Marks any number of people at once. It sends no idempotency key: the request sets
+ * `isSafe`, so a repeat changes nothing. `onError` must keep its identity.
  */
 export function useMarkPerson(
   rollCallId: string,

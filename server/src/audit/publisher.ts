@@ -78,7 +78,7 @@ export async function startAuditPublisher({
     }
   }
 
-  /** The message stands for the notifications that were missed. */
+  /** Publishes SHARED_PAYLOAD after the reconnection, because notifications may have been missed. */
   function reconnectListener() {
     void connectListener().then(isConnected => {
       if (isConnected) {

@@ -110,7 +110,7 @@ export function getEditableEntry(
   return entry;
 }
 
-/** `previous` may keep the targets that have left the site file, so that its restriction returns with them. */
+/** `entry` may keep the target ids of `previous` that have left the site file, so that it applies again when they return. */
 export function requireValidEntry(
   actor: Actor,
   installation: Installation,

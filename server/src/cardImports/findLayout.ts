@@ -6,7 +6,7 @@ const MIN_HEADER_SCORE = 2;
 
 export type Layout = {
   delimiter: string;
-  /** The rows up to this one are no cards. */
+  /** The card rows start after this row number. */
   headerRowNumber: number;
   /** Empty strings for a file without a header row. */
   headers: string[];

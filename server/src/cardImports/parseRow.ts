@@ -83,7 +83,7 @@ export function parseRow(row: TableRow, rules: RowRules): ParsedRow | null {
     if (result && 'problemCode' in result) {
       return addProblem(result.problemCode, column);
     }
-    // A card that never starts must not become one that is always valid.
+    // A `validFrom` of "never" parses to null, which would mean no start limit.
     return column === 'validFrom' && result?.date === null
       ? addProblem('invalidDate', column)
       : result;

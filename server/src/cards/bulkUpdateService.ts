@@ -61,7 +61,7 @@ async function lockUnchangedCards(transaction: Queryable, cards: Card[]) {
   }
 }
 
-/** Only a person who holds the badge can know that it was found. */
+/** Leaving the state `lost` unblocks the number, so it takes a single edit by someone who has the badge. */
 function requireLostStateUnchanged({before, after}: PreparedEdit): void {
   if (before.state === 'lost' && after.state !== 'lost') {
     throw new ProblemError(

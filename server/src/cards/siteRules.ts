@@ -53,7 +53,7 @@ function listRequiredSites(
   const changedLevelIds = [...oldLevelIds, ...newLevelIds].filter(
     id => oldLevelIds.includes(id) !== newLevelIds.includes(id),
   );
-  // The old levels decide, so that adding one of the operator's own gains nothing in the same request.
+  // The sites are those of `oldLevelIds`, so that a level which this request adds gives the operator no right to the card.
   const quantifier =
     before && (after ? getRequiredCardSites(before, {...after, pin}) : 'every');
   return [

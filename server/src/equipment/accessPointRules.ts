@@ -67,7 +67,7 @@ export function getRequiredMode({
     : {mode: 'controlled'};
 }
 
-/** The mode does not count, because a controller can report one that its relay does not follow. */
+/** Ignores `status.mode`, because a controller can report a mode that its relay does not follow. */
 export function isSecured({isOnline, status}: ObservedState): boolean {
   return isOnline && !!status && !status.isRelayActive && !status.isContactOpen;
 }

@@ -156,7 +156,7 @@ export function createModeEnforcer(
       }
 
       // The first attempt bypasses the queue, whose task may be waiting for PostgreSQL.
-      // The second follows a request that is still on its way to the controller.
+      // The second attempt is queued, so that it follows a request that is still in progress.
       const tasks = store.records.map(async record => {
         await logFailure(record, secureIfTemporarilyOpen(record));
         await enqueueTask(record, () => secureIfTemporarilyOpen(record));

@@ -109,7 +109,7 @@ async function getGroupState(actor: Actor, database: Queryable, id: string) {
   );
 }
 
-/** Names the operator who was first, when `lastAlarmId` is an alarm of the group's site. */
+/** Throws ALREADY_ACKNOWLEDGED, with `ackBy` when `lastAlarmId` is an alarm of the group's site. */
 async function refuseAcknowledgement(
   database: Queryable,
   siteId: string | null,

@@ -41,7 +41,7 @@ export function requireOtherOperator(
   }
 }
 
-/** The second test covers an installation in which nobody passes the first. */
+/** The test for operators.edit covers an installation without an `administrator` of all sites. */
 const ADMINISTRATOR_TESTS: ((operator: Operator) => boolean)[] = [
   ({roles, siteIds}) => roles.includes('administrator') && siteIds === null,
   operator => resolvePermissions(operator).includes('operators.edit'),

@@ -28,7 +28,7 @@ export type AccessPointSource = {
 
 export type RollCallDraft = ReturnType<typeof createDraft>;
 
-/** A swipe in a cab is granted for all of the holder's floors, so it tells only the cab. */
+/** A swipe in a cab is granted for all of the holder's floors, so its location is `cabName`. */
 const getLocationName = ({summary}: AccessPointView) =>
   summary.cabName ?? summary.name;
 
@@ -136,7 +136,7 @@ export function createDraft(
         .map(getLocationName);
       rollCall.offlineDoorNames = [...new Set(offlineNames)];
     },
-    /** Stores the changes. Each changed person draws a revision of its own, by which lists are paged. */
+    /** Stores the changes. Each changed person gets a distinct `revision`, which is the paging key. */
     async save(): Promise<RollCallChange> {
       const afterRevision = storedRollCall.revision;
       if (

@@ -1,7 +1,7 @@
 import type {DenialReason} from '../access/decideAccess.js';
 import type {RollCallPerson} from './schemas.js';
 
-/** A person before the change draws its `revision`. */
+/** A person in a draft. Saving the draft assigns `revision`. */
 export type PersonState = Omit<RollCallPerson, 'revision' | 'photoId'>;
 
 export type Swipe = {

@@ -19,7 +19,7 @@ import type {
   RollCallQuery,
 } from './schemas.js';
 
-/** A new photo draws no revision, so a cached page also expires. */
+/** A new `photoId` does not change `revision`, so a cached page also expires. */
 const MAX_PAGE_AGE_MS = 60_000;
 
 const sortKeySchema = z.tuple([timestampSchema, z.uuid()]);

@@ -23,7 +23,7 @@ export type RuleTargets = {
   webhooks: AlertChannels['webhooks'];
 };
 
-/** An id that `targets` lacks, such as an e-mail address, stands for itself. */
+/** Returns `id` when `targets` lacks it, as for an e-mail address. */
 export function getTargetName(
   id: string,
   targets: {id: string; name: string}[],

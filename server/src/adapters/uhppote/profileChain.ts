@@ -1,7 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {getExemptions, type Exemptions} from '../../access/cardRestriction.js';
 import type {AccessGrant} from '../../access/decideAccess.js';
-import {isExemptFromClosures} from '../../schedules/schedule.js';
 import type {WeeklyHours} from './cardRequests.js';
 import {getEndDate} from './profileClass.js';
 import {convertToWeeklyHours} from './weeklyHours.js';

@@ -2,7 +2,6 @@ import type {
   CardRestriction,
   Exemptions,
 } from '../../access/cardRestriction.js';
-import {isExemptFromClosures} from '../../schedules/schedule.js';
 import {MIN_DATE} from './cardRequests.js';
 
 /**

@@ -1,5 +1,5 @@
 export const FIRST_RETRY_DELAY_SECONDS = 5;
-/** Also how late a message can follow its recipient's recovery. */
+/** Also the longest delay between a recipient's recovery and the next attempt. */
 export const MAX_RETRY_DELAY_SECONDS = 2 * 60;
 /** With the delays above, the attempts span about 12 hours, which covers a night. */
 const MAX_ATTEMPT_COUNT = 365;

@@ -8,7 +8,7 @@ import {postWebhook} from './postWebhook.js';
 
 const MAIL_TIMEOUT_MS = 30_000;
 const WEBHOOK_TIMEOUT_MS = 15_000;
-/** A connection that drops during STARTTLS has the first, and a certificate's renewal ends the second. */
+/** Retried: a connection that drops during STARTTLS gives `mailEncryptionUnavailable`, and a renewal ends `mailCertificateInvalid`. */
 const TLS_CAUSES: DeliveryFailureCause[] = [
   'mailEncryptionUnavailable',
   'mailCertificateInvalid',

@@ -31,7 +31,7 @@ export function auditRuleChange(
   });
 }
 
-/** An id that `targets` lacks, such as an e-mail address, stands for itself. */
+/** Returns `id` when `targets` lacks it, as for an e-mail address. */
 function getName(id: string, targets: {id: string; name: string}[]): string {
   return targets.find(target => target.id === id)?.name ?? id;
 }

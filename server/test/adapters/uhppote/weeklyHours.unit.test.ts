@@ -60,7 +60,7 @@ describe('convertToWeeklyHours', () => {
         );
         const expectedMinutes = MINUTES_OF_DAY.filter(timeOfDay =>
           schedules.some(schedule =>
-            isScheduleActive(schedule, {date: '', weekdayIndex, timeOfDay}),
+            isScheduleActive(schedule, {weekdayIndex, timeOfDay}),
           ),
         );
         expect(grantedMinutes).toEqual(expectedMinutes);
