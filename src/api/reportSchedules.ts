@@ -18,6 +18,18 @@ export async function createReportSchedule(
   return data;
 }
 
+export async function updateReportSchedule(
+  api: WriteClient,
+  scheduleId: string,
+  update: Schemas['ReportScheduleUpdate'],
+) {
+  const {data} = await api.put<ReportSchedule>(
+    `/report-schedules/${scheduleId}`,
+    update,
+  );
+  return data;
+}
+
 export async function setReportScheduleState(
   api: WriteClient,
   scheduleId: string,

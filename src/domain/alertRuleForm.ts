@@ -3,7 +3,11 @@ import type {AlertRule, NewAlertRule} from '../api/alertRules';
 import type {EventType} from '../api/events';
 import {isValidAddress} from '../generated/emailAddress';
 import {mergeFields, mergeIds} from './formValues';
-import {listRecipients, type RecipientInput} from './recipients';
+import {
+  listRecipients,
+  mergeRecipients,
+  type RecipientInput,
+} from './recipients';
 
 export const MAX_RULE_NAME_LENGTH = 60;
 export const MAX_STEP_RECIPIENT_COUNT = 20;
@@ -112,12 +116,7 @@ export function mergeRuleValues(
   latest: RuleFormValues,
 ): RuleFormValues {
   const mergeStep = (name: 'recipients' | 'escalationRecipients') => ({
-    addresses: mergeIds(
-      listRecipients(base[name]),
-      listRecipients(edited[name]),
-      listRecipients(latest[name]),
-    ),
-    text: '',
+    ...mergeRecipients(base[name], edited[name], latest[name]),
     webhookIds: mergeIds(
       base[name].webhookIds,
       edited[name].webhookIds,

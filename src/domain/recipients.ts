@@ -1,3 +1,5 @@
+import {mergeIds} from './formValues';
+
 export const MAX_RECIPIENT_COUNT = 10;
 
 const SEPARATOR_PATTERN = /[\s,;<>]+/;
@@ -34,4 +36,20 @@ function removeDuplicates(addresses: string[]): string[] {
     addressesByKey.set(key, addressesByKey.get(key) ?? address);
   }
   return [...addressesByKey.values()];
+}
+
+/** Keeps the addresses that each of two operators has added or removed. */
+export function mergeRecipients(
+  base: RecipientInput,
+  edited: RecipientInput,
+  latest: RecipientInput,
+): RecipientInput {
+  return {
+    addresses: mergeIds(
+      listRecipients(base),
+      listRecipients(edited),
+      listRecipients(latest),
+    ),
+    text: '',
+  };
 }

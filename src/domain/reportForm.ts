@@ -98,6 +98,12 @@ export const reportFormSchema = yup.object({
 
 export type ReportFormValues = yup.InferType<typeof reportFormSchema>;
 
+export const scheduleFormSchema = reportFormSchema
+  .pick(['format', 'recipients'])
+  .shape({frequency: yup.string<ScheduleParameters['frequency']>().required()});
+
+export type ScheduleFormValues = yup.InferType<typeof scheduleFormSchema>;
+
 /** Omits the `scope` fields that the report type does not support. The form keeps their values. */
 function convertToDefinition({
   type,

@@ -30,6 +30,7 @@ import {LockdownScreen} from '../screens/lockdown/LockdownScreen';
 import {OperatorEditorScreen} from '../screens/operators/OperatorEditorScreen';
 import {ReportJobScreen} from '../screens/reports/ReportJobScreen';
 import {ReportRequestScreen} from '../screens/reports/ReportRequestScreen';
+import {ReportScheduleEditorScreen} from '../screens/reports/ReportScheduleEditorScreen';
 import {ReportScheduleScreen} from '../screens/reports/ReportScheduleScreen';
 import {RollCallHistoryScreen} from '../screens/rollCall/RollCallHistoryScreen';
 import {RollCallScreen} from '../screens/rollCall/RollCallScreen';
@@ -78,6 +79,10 @@ export function renderDetailScreens() {
       <Stack.Screen name="ReportRequest" component={ReportRequestScreen} />
       <Stack.Screen name="ReportJob" component={ReportJobScreen} />
       <Stack.Screen name="ReportSchedule" component={ReportScheduleScreen} />
+      <Stack.Screen
+        name="ReportScheduleEditor"
+        component={ReportScheduleEditorScreen}
+      />
     </>
   );
 }

@@ -64,6 +64,7 @@ export type DetailParamList = {
   ReportRequest: ReportPreset;
   ReportJob: {jobId: string};
   ReportSchedule: {scheduleId: string};
+  ReportScheduleEditor: {scheduleId: string};
   /** Plays the event's clip, or without `eventId` the live view. */
   VideoPlayer: {cameraId: string; eventId?: string};
 };
@@ -127,6 +128,7 @@ const FULL_SCREEN_ROUTE_NAMES: (keyof DetailParamList)[] = [
   'OperatorEditor',
   'PasswordChange',
   'ReportRequest',
+  'ReportScheduleEditor',
   'RollCall',
   'TwoStep',
   'VideoPlayer',

@@ -112,7 +112,7 @@ export function useDeleteCard(cardId: string) {
   return useWrite({
     name: `cardDeletion:${cardId}`,
     send: api => deleteCard(api, cardId),
-    // Reloading the card itself would report it as missing while its editor closes.
+    // Reloading the card itself would report it as missing while its profile closes.
     onSuccess() {
       reloadQueries(queryClient, {queryKey: CARD_SEARCH_QUERY_KEY});
     },

@@ -5,14 +5,19 @@ import {
   deleteReportSchedule,
   listReportSchedules,
   setReportScheduleState,
+  updateReportSchedule,
   type ReportSchedule,
 } from '../api/reportSchedules';
-import type {ScheduleParameters} from '../domain/reportForm';
+import {listRecipients} from '../domain/recipients';
+import type {
+  ScheduleFormValues,
+  ScheduleParameters,
+} from '../domain/reportForm';
 import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useLanguage} from '../i18n/useLanguage';
 import {useApi} from '../session/sessionScope';
 import {LIST_POLL_INTERVAL_MS} from './reports';
-import {useWrite} from './useWrite';
+import {useWrite, type FormSubmission} from './useWrite';
 
 const SCHEDULES_QUERY_KEY = ['reportSchedules'];
 
@@ -61,19 +66,44 @@ export function useCreateReportSchedule(formKey: string) {
   });
 }
 
-export function useSetReportScheduleState(scheduleId: string) {
+function useScheduleCacheUpdates(scheduleId: string) {
+  const queryClient = useQueryClient();
   const updateSchedules = useUpdateSchedules();
-  return useWrite({
-    name: `reportScheduleState:${scheduleId}`,
-    send: (api, isPaused: boolean) =>
-      setReportScheduleState(api, scheduleId, isPaused),
-    onSuccess: schedule =>
+  return {
+    onSuccess: (schedule: ReportSchedule) =>
       updateSchedules(schedules =>
         schedules.map(other => (other.id === scheduleId ? schedule : other)),
       ),
-    onError: error =>
-      hasErrorCode(error, 'NOT_FOUND') &&
-      updateSchedules(schedules => removeSchedule(schedules, scheduleId)),
+    onError: (error: Error) =>
+      hasErrorCode(error, 'NOT_FOUND')
+        ? updateSchedules(schedules => removeSchedule(schedules, scheduleId))
+        : hasErrorCode(error, 'REVISION_CONFLICT') &&
+          queryClient.invalidateQueries({queryKey: SCHEDULES_QUERY_KEY}),
+  };
+}
+
+export function useSaveReportSchedule({id, revision}: ReportSchedule) {
+  return useWrite<
+    ReportSchedule,
+    FormSubmission<ReportSchedule, ScheduleFormValues>
+  >({
+    ...useScheduleCacheUpdates(id),
+    name: `reportSchedule:${id}`,
+    send: (api, {base, values}) =>
+      updateReportSchedule(api, id, {
+        ...values,
+        recipients: listRecipients(values.recipients),
+        revision: base?.revision ?? revision,
+      }),
+  });
+}
+
+export function useSetReportScheduleState(scheduleId: string) {
+  return useWrite({
+    ...useScheduleCacheUpdates(scheduleId),
+    name: `reportScheduleState:${scheduleId}`,
+    send: (api, isPaused: boolean) =>
+      setReportScheduleState(api, scheduleId, isPaused),
   });
 }
 

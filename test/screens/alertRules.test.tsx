@@ -219,7 +219,7 @@ describe('a saved alert rule', () => {
     expect(getButton('Send a test')).toBeDisabled();
   });
 
-  it('lets the operator remove a webhook that no longer exists', async () => {
+  it('lets the operator remove a webhook that is not set up', async () => {
     const server = await openRule(FAILING_RULE);
     await pressButton(/^At once/);
     await pressButton('Remove pager');

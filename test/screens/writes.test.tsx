@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {openCard} from '../support/cardFixtures';
+import {openProfile} from '../support/cardFixtures';
 import {openEvents} from '../support/eventFixtures';
 import {listIdempotencyKeys, type FakeServer} from '../support/fakeServer';
 import {openLevel} from '../support/levelFixtures';
@@ -29,7 +29,7 @@ const WRITES: WriteCase[] = [
     route: 'DELETE /cards/card-1',
     successText: /^Card deleted/,
     async prepareWrite() {
-      const {server} = await openCard();
+      const {server} = await openProfile();
       await pressButton('Delete card');
       return server;
     },

@@ -24,6 +24,11 @@ test('cards', async ({app, api, page, context}) => {
 
   await app.getButton('No photo').click();
   await app.getButton(new RegExp(card.number)).click();
+
+  await app.getButton('Delete card').click();
+  await captureScreenshot(page, 'card-delete');
+  await app.confirmSheet('Cancel');
+
   await app.getButton('Edit card').click();
   await captureScreenshot(page, 'card-editor');
 
@@ -31,10 +36,6 @@ test('cards', async ({app, api, page, context}) => {
   await captureScreenshot(page, 'card-change-photo');
   await page.keyboard.press('Escape');
   await expect(app.getSheet()).toBeHidden();
-
-  await app.getButton('Delete card').click();
-  await captureScreenshot(page, 'card-delete');
-  await app.confirmSheet('Cancel');
 
   await app.getButton(/^Replace lost card/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'card-editor-actions');

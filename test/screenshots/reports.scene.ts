@@ -97,4 +97,8 @@ test('repeating reports', async ({app, page}) => {
 
   await app.getButton(/^Summary.+Weekly/).click();
   await captureScreenshot(page, 'report-schedule');
+
+  await app.getButton('Edit repeating report').click();
+  await page.getByRole('radio', {name: 'Monthly'}).last().click();
+  await captureScreenshot(page, 'report-schedule-editor');
 });

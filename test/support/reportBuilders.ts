@@ -44,6 +44,7 @@ export function buildReportSchedule(
       to: '2027-01-31',
     },
     lastJob: null,
+    revision: 1,
     createdAt: '2026-12-10T09:00:00Z',
     ...overrides,
   };

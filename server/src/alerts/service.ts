@@ -128,7 +128,7 @@ export function updateAlertRule(
   return writeRules(actor, context, async (transaction, rules) => {
     const previous = getVisibleRule(actor, rules, ruleId);
     requireCurrentRevision(previous.revision, update.revision);
-    const fields = validateRule(actor, context, update);
+    const fields = validateRule(actor, context, update, previous);
     const rule = await updateRuleRow(transaction, previous.id, fields);
     await deleteFailuresOfOtherRecipients(
       transaction,

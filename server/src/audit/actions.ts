@@ -70,6 +70,7 @@ export const AREA_BY_AUDIT_ACTION = {
   requestReport: 'reports',
   downloadReport: 'reports',
   createReportSchedule: 'reports',
+  updateReportSchedule: 'reports',
   pauseReportSchedule: 'reports',
   resumeReportSchedule: 'reports',
   deleteReportSchedule: 'reports',

@@ -44,6 +44,11 @@ export async function prepareReportJob(
   };
 }
 
+/** Returns the fields of the request that `resolveScope` turned into `scope`. */
+export function getScopeFields({door, cardholder, eventTypes}: ReportScope) {
+  return {doorId: door?.id, cardId: cardholder?.cardId, eventTypes};
+}
+
 /** What it takes to read the file, and the names in `scope`. */
 export function listDataPermissions({
   type,

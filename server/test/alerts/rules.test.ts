@@ -1,5 +1,5 @@
 import type supertest from 'supertest';
-import {beforeAll, describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 import {insertRule} from '../../src/alerts/rules/repository.js';
 import type {RuleFields} from '../../src/alerts/schemas.js';
 import {storeEvent} from '../support/events.js';
@@ -83,6 +83,24 @@ describe('writing an alert rule', () => {
     ],
   ])('refuses %s', async (_name, fields, expectedStatus) => {
     expect((await postRule(api, fields)).status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['keeps a disabled webhook', ['disabled', ADDRESS], 200],
+    ['adds an unknown webhook', ['disabled', 'chat'], 422],
+  ])('answers an edit that %s', async (_name, recipients, expectedStatus) => {
+    const rule = await server.context.alerts.rules.runTransaction(transaction =>
+      insertRule(transaction, buildRule({recipients: ['disabled']})),
+    );
+    onTestFinished(async () => {
+      await api.delete(`/alert-rules/${rule.id}`);
+    });
+
+    const response = await api
+      .put(`/alert-rules/${rule.id}`)
+      .send({...rule, recipients});
+
+    expect(response.status).toBe(expectedStatus);
   });
 });
 

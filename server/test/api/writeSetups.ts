@@ -248,6 +248,10 @@ export const WRITE_SETUPS: Record<string, Setup> = {
     return () => api.post(`/lost-numbers/${number}/recovery`);
   },
   createReportSchedule: api => () => postReportSchedule(api),
+  async updateReportSchedule(api) {
+    const schedule = await createReportSchedule(api);
+    return () => api.put(`/report-schedules/${schedule.id}`).send(schedule);
+  },
   async setReportScheduleState(api) {
     const {id} = await createReportSchedule(api);
     return () =>

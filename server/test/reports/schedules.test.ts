@@ -1,6 +1,7 @@
 import {afterEach, describe, expect, it, onTestFinished} from 'vitest';
 import type {ReportQueue} from '../../src/reports/queue.js';
 import {runDueSchedules} from '../../src/reports/schedules/runner.js';
+import type {ReportSchedule} from '../../src/reports/schedules/schemas.js';
 import type {ReportJob} from '../../src/reports/schemas.js';
 import {createSession} from '../../src/auth/sessionService.js';
 import {advanceClockByMinutes, setClock} from '../support/clock.js';
@@ -369,4 +370,85 @@ describe('the report schedule routes', () => {
 
     expect(body.items).toMatchObject([{ownerName: 'Inès Moreau', scope: null}]);
   });
+});
+
+describe('editing a repeating report', () => {
+  function putSchedule(
+    {api}: SignedInOperator,
+    schedule: ReportSchedule,
+    changes: Partial<ReportSchedule> = {},
+  ) {
+    return api
+      .put(`/report-schedules/${schedule.id}`)
+      .send({...schedule, ...changes});
+  }
+
+  it('sends a period that is already due to the new recipients', async () => {
+    setLocalTime('07-01T23:50');
+    const editor = await signInOperator(server, ['reports.request', 'events.view']);
+    const schedule = await createReportSchedule(editor.api);
+    setLocalTime('07-02T00:05');
+
+    await putSchedule(editor, schedule, {
+      recipients: ['new@example.com'],
+    }).expect(200);
+    await runSchedulesAt('07-02T00:15', editor);
+
+    const {body} = await editor.api.get('/report-jobs');
+    expect(body.items[0]).toMatchObject({
+      from: '2026-07-01',
+      recipients: ['new@example.com'],
+    });
+  });
+
+  it('starts a new frequency with its current period', async () => {
+    const owner = await signInOwner();
+    const schedule = await createReportSchedule(owner.api);
+
+    const {body} = await putSchedule(owner, schedule, {frequency: 'weekly'});
+
+    expect(body.nextRun).toMatchObject({from: '2026-06-29', to: '2026-07-05'});
+  });
+
+  it('is audited with the values before and after', async () => {
+    const editor = await signInOperator(server);
+    const schedule = await createReportSchedule(editor.api, {format: 'pdf'});
+
+    await putSchedule(editor, schedule, {format: 'xlsx'}).expect(200);
+
+    const {body} = await editor.api
+      .get('/audit-entries')
+      .query({operatorId: editor.id});
+    expect(body.items[0]).toMatchObject({
+      action: 'updateReportSchedule',
+      before: {format: 'PDF'},
+      after: {format: 'XLSX'},
+    });
+  });
+
+  it('is refused for an outdated revision', async () => {
+    const owner = await signInOwner();
+    const schedule = await createReportSchedule(owner.api);
+    await putSchedule(owner, schedule, {frequency: 'weekly'}).expect(200);
+
+    const {body} = await putSchedule(owner, schedule);
+
+    expect(body.code).toBe('REVISION_CONFLICT');
+  });
+
+  it.each([
+    [403, ['reports.request', 'events.view']],
+    [403, ['reports.request', 'reports.administer']],
+    [200, ['reports.request', 'reports.administer', 'events.view']],
+  ] as const)(
+    'gets %i from a colleague with %j',
+    async (expectedStatus, permissions) => {
+      const schedule = await createReportSchedule((await signInOwner()).api);
+      const colleague = await signInOperator(server, [...permissions]);
+
+      expect((await putSchedule(colleague, schedule)).status).toBe(
+        expectedStatus,
+      );
+    },
+  );
 });

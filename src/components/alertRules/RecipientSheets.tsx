@@ -124,6 +124,7 @@ function StepFields({
       <RemovedChips
         ids={webhookIds}
         targets={webhooks}
+        labelKey="alertRules.unavailableWebhook"
         onChange={selectWebhooks}
       />
       {webhooks.length === 0 ? (

@@ -5,11 +5,18 @@ import {listUnknownIds} from './ruleText';
 type Props = {
   ids: string[];
   targets: {id: string}[];
+  /** A webhook can be merely disabled. */
+  labelKey?: 'alertRules.removedTarget' | 'alertRules.unavailableWebhook';
   onChange: (ids: string[]) => void;
 };
 
 /** Offers to remove each of `ids` that has left the site file, which no other control lists. */
-export function RemovedChips({ids, targets, onChange}: Props) {
+export function RemovedChips({
+  ids,
+  targets,
+  labelKey = 'alertRules.removedTarget',
+  onChange,
+}: Props) {
   const {t} = useTranslation();
   const unknownIds = listUnknownIds(ids, targets);
   return (
@@ -18,7 +25,7 @@ export function RemovedChips({ids, targets, onChange}: Props) {
         {unknownIds.map(unknownId => (
           <Chip
             key={unknownId}
-            label={t('alertRules.removedTarget', {id: unknownId})}
+            label={t(labelKey, {id: unknownId})}
             accessibilityLabel={t('common.remove', {name: unknownId})}
             isInvalid
             trailingIcon="close"

@@ -8,14 +8,14 @@ import {useDeleteAlertRule} from '../../queries/alertRules';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {Banner, Button, DiscardGuard} from '../common';
+import {Banner} from '../common';
 import {
   ConflictSheet,
   DeleteButton,
   EditorFooter,
-  EditorNotices,
+  EditorScreen,
+  SaveButton,
 } from '../editor';
-import {DetailScreen, ScrollContent} from '../layout';
 import {RuleActivity} from './RuleActivity';
 import {RuleDetails} from './RuleDetails';
 import {RuleFields} from './RuleFields';
@@ -37,6 +37,7 @@ export function RuleEditor({rule, isDeleted, onCreated}: Props) {
   const canViewEvents = useIsPermitted('events.view');
   const {isClosing, closeEditor} = useEditorExit();
   const form = useRuleForm(rule, onCreated);
+  const deletion = useDeleteAlertRule(rule?.id ?? 'new');
   const {hasUnsavedChanges} = form;
   // An outage does not interrupt an operator who is editing.
   const isEditable =
@@ -49,67 +50,61 @@ export function RuleEditor({rule, isDeleted, onCreated}: Props) {
   }
 
   return (
-    <DetailScreen
+    <EditorScreen
+      form={form}
       title={rule?.name ?? t('alertRules.newRule')}
-      isEditor
       actions={
         rule && (
-          <DeleteRuleButton
-            rule={rule}
+          <DeleteButton
+            deletion={deletion}
+            label={t('alertRules.deletion.label')}
+            title={t('alertRules.deletion.title', {name: rule.name})}
+            message={t('alertRules.deletion.message')}
+            successMessage={t('alertRules.deletion.done', {name: rule.name})}
             isDisabled={isDeleted || form.write.isPending}
             onDeleted={closeEditor}
           />
         )
       }
+      canEdit={isEditable}
+      isDeleted={isDeleted}
+      isClosing={isClosing}
       footer={
-        isEditable && (
-          <EditorFooter
+        <EditorFooter
+          form={form}
+          conflictTitle={t('alertRules.conflict.title')}
+          errorText={getSaveErrorText(t, form.saveError)}
+        >
+          <SaveButton
             form={form}
-            conflictTitle={t('alertRules.conflict.title')}
-            errorText={getSaveErrorText(t, form.saveError)}
+            label={t('alertRules.save')}
+            onSaved={handleSaved}
+          />
+        </EditorFooter>
+      }
+      sheets={
+        rule && (
+          <ConflictSheet
+            form={form}
+            {...t('alertRules.conflict', {returnObjects: true})}
           >
-            <Button
-              label={t('alertRules.save')}
-              isDisabled={!isOnline || !form.canSave}
-              isBusy={form.write.isPending}
-              onPress={() => form.saveForm(handleSaved)}
-            />
-          </EditorFooter>
+            <RuleDetails rule={rule} />
+          </ConflictSheet>
         )
       }
     >
-      <ScrollContent>
-        <EditorNotices
-          isDraftRestored={form.isRestored}
-          isDeleted={isDeleted && !isClosing}
-        />
-        {!canViewEvents && (
-          <Banner tone="neutral" title={t('alertRules.needsEvents')} />
-        )}
-        {rule && !isDeleted && <ProblemBanner rule={rule} />}
-        <RuleFields
-          form={form}
-          isReadOnly={!isEditable || form.write.isPending}
-        />
-        {rule && !isDeleted && canViewEvents && (
-          <RuleActivity
-            ruleId={rule.id}
-            hasUnsavedChanges={hasUnsavedChanges}
-          />
-        )}
-      </ScrollContent>
-      {rule && (
-        <ConflictSheet
-          form={form}
-          {...t('alertRules.conflict', {returnObjects: true})}
-        >
-          <RuleDetails rule={rule} />
-        </ConflictSheet>
+      {!canViewEvents && (
+        <Banner tone="neutral" title={t('alertRules.needsEvents')} />
       )}
-      <DiscardGuard
-        hasUnsavedChanges={hasUnsavedChanges && isEditable && !isClosing}
+      {rule && !isDeleted && <ProblemBanner rule={rule} />}
+      <RuleFields
+        form={form}
+        isReadOnly={!isEditable || form.write.isPending}
       />
-    </DetailScreen>
+      {rule && !isDeleted && canViewEvents && (
+        <RuleActivity ruleId={rule.id} hasUnsavedChanges={hasUnsavedChanges} />
+      )}
+    </EditorScreen>
   );
 }
 
@@ -135,26 +130,5 @@ function ProblemBanner({rule: {problems}}: {rule: AlertRule}) {
           .join('\n')}
       />
     )
-  );
-}
-
-function DeleteRuleButton({
-  rule: {id, name},
-  ...buttonProps
-}: {
-  rule: AlertRule;
-  isDisabled: boolean;
-  onDeleted: () => void;
-}) {
-  const {t} = useTranslation();
-  return (
-    <DeleteButton
-      {...buttonProps}
-      deletion={useDeleteAlertRule(id)}
-      label={t('alertRules.deletion.label')}
-      title={t('alertRules.deletion.title', {name})}
-      message={t('alertRules.deletion.message')}
-      successMessage={t('alertRules.deletion.done', {name})}
-    />
   );
 }

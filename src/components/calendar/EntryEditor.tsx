@@ -10,14 +10,14 @@ import {useDeleteEntry} from '../../queries/calendar';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted, useSession} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {Banner, Button, DiscardGuard, EmptyPanel} from '../common';
+import {Banner, EmptyPanel} from '../common';
 import {
   ConflictSheet,
   DeleteButton,
   EditorFooter,
-  EditorNotices,
+  EditorScreen,
+  SaveButton,
 } from '../editor';
-import {DetailScreen, ScrollContent} from '../layout';
 import {EntryDetails} from './EntryDetails';
 import {EntryEffects} from './EntryEffects';
 import {EntryFields} from './EntryFields';
@@ -55,6 +55,7 @@ export function EntryEditor({
     siteIds: sites.map(({id}) => id),
     onCreated,
   });
+  const deletion = useDeleteEntry(entry?.id ?? 'new');
   const {values, hasUnsavedChanges} = form;
   const hasEnded = entry !== undefined && hasEntryEnded(entry, timeZone, nowMs);
   // Neither an outage nor the entry's end interrupts an operator who is editing.
@@ -69,104 +70,73 @@ export function EntryEditor({
   }
 
   return (
-    <DetailScreen
+    <EditorScreen
+      form={form}
       title={entry?.name ?? t('calendar.newEntry')}
       isEditor={canEdit}
       actions={
         entry &&
         canEdit && (
-          <DeleteEntryButton
-            entry={entry}
+          <DeleteButton
+            deletion={deletion}
+            label={t('calendar.deletion.label')}
+            title={t('calendar.deletion.title', {name: entry.name})}
+            message={t(`calendar.deletion.${entry.kind}`)}
+            successMessage={t('calendar.deletion.done', {name: entry.name})}
             isDisabled={isDeleted || form.write.isPending}
             onDeleted={closeEditor}
           />
         )
       }
+      canEdit={isEditable}
+      isDeleted={isDeleted}
+      isClosing={isClosing}
       footer={
-        isEditable && (
-          <EditorFooter
+        <EditorFooter
+          form={form}
+          conflictTitle={t('calendar.conflict.title')}
+          errorText={getSaveErrorText(t, form.saveError)}
+        >
+          <SaveButton
             form={form}
-            conflictTitle={t('calendar.conflict.title')}
-            errorText={getSaveErrorText(t, form.saveError)}
+            label={t('calendar.save')}
+            onSaved={handleSaved}
+          />
+        </EditorFooter>
+      }
+      sheets={
+        entry && (
+          <ConflictSheet
+            form={form}
+            title={t('calendar.conflict.title')}
+            message={t('calendar.conflict.message')}
           >
-            <Button
-              label={t('calendar.save')}
-              isDisabled={!isOnline || !form.canSave}
-              isBusy={form.write.isPending}
-              onPress={() => form.saveForm(handleSaved)}
-            />
-          </EditorFooter>
+            <EntryDetails entry={entry} />
+          </ConflictSheet>
         )
       }
     >
-      <ScrollContent>
-        <EditorNotices
-          isDraftRestored={form.isRestored}
-          isDeleted={isDeleted && !isClosing}
-        />
-        {entry?.hasOtherSites && (
-          <Banner tone="neutral" title={t('calendar.otherSites')} />
-        )}
-        {isEditable && (
-          <EntryFields form={form} sites={sites} points={points} />
-        )}
-        {isEditable &&
-          !isClosing &&
-          hasTargets(values) &&
-          !form.rangeProblem && (
-            <EntryEffects
-              entry={convertToEntry(values, timeZone)}
-              entryId={entry?.id}
-              hasUnsavedChanges={hasUnsavedChanges || !entry}
-            />
-          )}
-        {entry && !isEditable && (
-          <>
-            <EntryDetails entry={entry} />
-            <EmptyPanel
-              message={t(
-                hasEnded
-                  ? 'calendar.ended'
-                  : `calendar.kindHints.${entry.kind}`,
-              )}
-            />
-          </>
-        )}
-      </ScrollContent>
-      {entry && (
-        <ConflictSheet
-          form={form}
-          title={t('calendar.conflict.title')}
-          message={t('calendar.conflict.message')}
-        >
-          <EntryDetails entry={entry} />
-        </ConflictSheet>
+      {entry?.hasOtherSites && (
+        <Banner tone="neutral" title={t('calendar.otherSites')} />
       )}
-      <DiscardGuard
-        hasUnsavedChanges={hasUnsavedChanges && isEditable && !isClosing}
-      />
-    </DetailScreen>
-  );
-}
-
-function DeleteEntryButton({
-  entry,
-  ...buttonProps
-}: {
-  entry: CalendarEntry;
-  isDisabled: boolean;
-  onDeleted: () => void;
-}) {
-  const {t} = useTranslation();
-  const {name} = entry;
-  return (
-    <DeleteButton
-      {...buttonProps}
-      deletion={useDeleteEntry(entry.id)}
-      label={t('calendar.deletion.label')}
-      title={t('calendar.deletion.title', {name})}
-      message={t(`calendar.deletion.${entry.kind}`)}
-      successMessage={t('calendar.deletion.done', {name})}
-    />
+      {isEditable && <EntryFields form={form} sites={sites} points={points} />}
+      {isEditable && !isClosing && hasTargets(values) && !form.rangeProblem && (
+        <EntryEffects
+          entry={convertToEntry(values, timeZone)}
+          entryId={entry?.id}
+          hasUnsavedChanges={hasUnsavedChanges || !entry}
+        />
+      )}
+      {entry && !isEditable && (
+        <>
+          <EntryDetails entry={entry} />
+          <EmptyPanel
+            message={t(
+              hasEnded ? 'calendar.ended' : `calendar.kindHints.${entry.kind}`,
+            )}
+          />
+        </>
+      )}
+    </EditorScreen>
   );
 }

@@ -1,1 +1,2 @@
 export {CardProfile} from './CardProfile';
+export {DeleteCardButton} from './DeleteCardButton';

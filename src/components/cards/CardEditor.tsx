@@ -8,9 +8,8 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {useToastStore} from '../../stores';
-import {Banner, DiscardGuard} from '../common';
-import {EditorNotices} from '../editor';
-import {DetailScreen, ScrollContent} from '../layout';
+import {Banner} from '../common';
+import {EditorScreen} from '../editor';
 import {
   CropView,
   PhotoButtons,
@@ -23,7 +22,6 @@ import {CardEditorFooter} from './CardEditorFooter';
 import {CardFields} from './CardFields';
 import {CardFoundSheet, type FoundCard} from './CardFoundSheet';
 import {CardConflictSheet} from './CardConflictSheet';
-import {DeleteCardButton} from './DeleteCardButton';
 import {ReadCardSheet} from './ReadCardSheet';
 import {ReplaceCardSheet} from './ReplaceCardSheet';
 import {SyncNotice} from './SyncNotice';
@@ -39,8 +37,6 @@ type Props = {
   startsWithCamera: boolean;
   /** Called when a new card is stored but the editor stays open, as after a failed photo upload. */
   onCreated: (cardId: string) => void;
-  /** Called before the editor closes. */
-  onDeleted: () => void;
 };
 
 export function CardEditor({
@@ -49,13 +45,11 @@ export function CardEditor({
   initialNumber,
   startsWithCamera,
   onCreated,
-  onDeleted,
 }: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   const isOnline = useIsOnline();
-  const hasEditPermission = useIsPermitted('cards.edit');
-  const canEdit = hasEditPermission && !isDeleted;
+  const canEdit = useIsPermitted('cards.edit') && !isDeleted;
   const siteAccess = useCardSiteAccess(card);
   const [previousCard, setPreviousCard] = useState<Card>();
   const [isReplacementOpen, setIsReplacementOpen] = useState(false);
@@ -115,115 +109,89 @@ export function CardEditor({
   const existingTitle = t(canEdit ? 'cards.editTitle' : 'cards.viewTitle');
 
   return (
-    <DetailScreen
+    <EditorScreen
+      form={form}
       title={card ? existingTitle : t('cards.newTitle')}
-      isEditor
-      actions={
-        card &&
-        hasEditPermission &&
-        siteAccess === 'every' && (
-          <DeleteCardButton
-            card={card}
-            isDisabled={isDeleted || isSaving}
-            onDeleted={() => {
-              onDeleted();
-              closeEditor();
-            }}
-          />
-        )
-      }
+      canEdit={canEdit}
+      isDeleted={isDeleted}
+      contentKey={previousCard?.id}
+      isClosing={isClosing}
       footer={
-        canEdit && (
-          <CardEditorFooter
-            form={form}
-            isNewCard={!card}
-            isClosing={isClosing}
+        <CardEditorFooter form={form} isNewCard={!card} isClosing={isClosing} />
+      }
+      sheets={
+        <>
+          {card && (
+            <>
+              <ReplaceCardSheet
+                isVisible={isReplacementOpen}
+                card={card}
+                baseCard={form.base.record ?? card}
+                onReplaced={form.applyReplacedCard}
+                onClose={() => setIsReplacementOpen(false)}
+              />
+              <CardConflictSheet card={card} form={form} />
+            </>
+          )}
+          <ReadCardSheet
+            isVisible={isReaderOpen}
+            onRead={number =>
+              form.methods.setValue('number', number, {shouldValidate: true})
+            }
+            onClose={() => setIsReaderOpen(false)}
           />
-        )
+          <CardFoundSheet
+            foundCard={foundCard}
+            onFound={form.applyFoundCard}
+            onClose={() => setFoundCard(undefined)}
+          />
+        </>
       }
     >
-      {/* A new `key` resets the scroll offset and the focus for the next card. */}
-      <ScrollContent key={previousCard?.id}>
-        <EditorNotices
-          isDraftRestored={form.isRestored}
-          isDeleted={isDeleted && !isClosing}
+      {canEdit && siteAccess !== 'every' && (
+        <Banner
+          tone="neutral"
+          {...t(`siteAccess.card.${siteAccess}`, {returnObjects: true})}
         />
-        {canEdit && siteAccess !== 'every' && (
-          <Banner
-            tone="neutral"
-            {...t(`siteAccess.card.${siteAccess}`, {returnObjects: true})}
+      )}
+      <BadgePreview
+        card={card}
+        values={form.values}
+        photoChange={form.photoChange}
+      >
+        {isEditable && siteAccess !== 'none' && (
+          <PhotoButtons
+            capture={capture}
+            hasPhoto={Boolean(
+              form.photoChange === undefined ? card?.photoId : form.photoChange,
+            )}
+            isDisabled={isSaving}
+            onRemove={() =>
+              form.setPhotoChange(card?.photoId ? null : undefined)
+            }
           />
         )}
-        <BadgePreview
+      </BadgePreview>
+      <PhotoFailureNotice capture={capture} />
+      {card && !isDeleted && <SyncNotice card={card} />}
+      <CardFields
+        form={form}
+        hasPin={card?.hasPin ?? false}
+        isReadOnly={!isEditable}
+        siteAccess={siteAccess}
+        isSaving={isSaving}
+        suggestedNumber={previousCard && getNextCardNumber(previousCard.number)}
+        onReplace={openReplacement}
+        onReadNumber={isOnline ? openReader : undefined}
+        onReportFound={setFoundCard}
+      />
+      {card && !isDeleted && (
+        <CardActions
           card={card}
-          values={form.values}
-          photoChange={form.photoChange}
-        >
-          {isEditable && siteAccess !== 'none' && (
-            <PhotoButtons
-              capture={capture}
-              hasPhoto={Boolean(
-                form.photoChange === undefined
-                  ? card?.photoId
-                  : form.photoChange,
-              )}
-              isDisabled={isSaving}
-              onRemove={() =>
-                form.setPhotoChange(card?.photoId ? null : undefined)
-              }
-            />
-          )}
-        </BadgePreview>
-        <PhotoFailureNotice capture={capture} />
-        {card && !isDeleted && <SyncNotice card={card} />}
-        <CardFields
-          form={form}
-          hasPin={card?.hasPin ?? false}
-          isReadOnly={!isEditable}
-          siteAccess={siteAccess}
-          isSaving={isSaving}
-          suggestedNumber={
-            previousCard && getNextCardNumber(previousCard.number)
-          }
           onReplace={openReplacement}
-          onReadNumber={isOnline ? openReader : undefined}
           onReportFound={setFoundCard}
         />
-        {card && !isDeleted && (
-          <CardActions
-            card={card}
-            onReplace={openReplacement}
-            onReportFound={setFoundCard}
-          />
-        )}
-      </ScrollContent>
-      {card && (
-        <>
-          <ReplaceCardSheet
-            isVisible={isReplacementOpen}
-            card={card}
-            baseCard={form.base.record ?? card}
-            onReplaced={form.applyReplacedCard}
-            onClose={() => setIsReplacementOpen(false)}
-          />
-          <CardConflictSheet card={card} form={form} />
-        </>
       )}
-      <ReadCardSheet
-        isVisible={isReaderOpen}
-        onRead={number =>
-          form.methods.setValue('number', number, {shouldValidate: true})
-        }
-        onClose={() => setIsReaderOpen(false)}
-      />
-      <CardFoundSheet
-        foundCard={foundCard}
-        onFound={form.applyFoundCard}
-        onClose={() => setFoundCard(undefined)}
-      />
-      <DiscardGuard
-        hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isClosing}
-      />
-    </DetailScreen>
+    </EditorScreen>
   );
 }

@@ -10,7 +10,7 @@ import type {CardForm} from './useCardForm';
 type Props = {
   form: CardForm;
   isNewCard: boolean;
-  /** True while the editor closes after a save or a deletion. */
+  /** True while the editor closes after a save. */
   isClosing: boolean;
 };
 

@@ -40,7 +40,7 @@ type Options<Stored, Values extends FieldValues> = {
   record: Stored | undefined;
   write: Write<Stored, FormSubmission<Stored, Values>>;
   /** The editor of a new record continues as the editor of the stored record `id`. */
-  onCreated: (id: string) => void;
+  onCreated?: (id: string) => void;
   /** True while a camera covers the form, or another write of the record is unconfirmed. */
   isPaused?: boolean;
 };
@@ -174,7 +174,7 @@ export function useRevisionedForm<
       editRecord() {
         rebaseForm(createdRecord, methods.getValues());
         write.reset();
-        onCreated(createdRecord.id);
+        onCreated?.(createdRecord.id);
       },
     },
     saveError:

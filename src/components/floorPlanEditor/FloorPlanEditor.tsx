@@ -11,18 +11,9 @@ import type {ErrorText} from '../../i18n/errorText';
 import {useUploadFloorPlanImage} from '../../queries/floorPlanImages';
 import {useDeleteFloorPlan} from '../../queries/floorPlans';
 import {useSelectedSite} from '../../queries/sites';
-import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  DiscardGuard,
-  Field,
-  FormTextField,
-} from '../common';
-import {DeleteButton, EditorFooter, EditorNotices} from '../editor';
-import {DetailScreen, ScrollContent} from '../layout';
+import {Chip, ChipGroup, Field, FormTextField} from '../common';
+import {DeleteButton, EditorFooter, EditorScreen, SaveButton} from '../editor';
 import {FloorPlanConflictSheet} from './FloorPlanConflictSheet';
 import {ImageField} from './ImageField';
 import {PinEditor} from './PinEditor';
@@ -45,7 +36,6 @@ export function FloorPlanEditor({
   onSaved,
 }: Props) {
   const {t} = useTranslation();
-  const isOnline = useIsOnline();
   const showToast = useToastStore(state => state.showToast);
   const {isClosing, closeEditor} = useEditorExit();
   const form = useFloorPlanForm(floorPlan, defaultSiteId, onCreated);
@@ -61,9 +51,9 @@ export function FloorPlanEditor({
   }
 
   return (
-    <DetailScreen
+    <EditorScreen
+      form={form}
       title={floorPlan?.name ?? t('floorPlans.editor.newTitle')}
-      isEditor
       actions={
         floorPlan && (
           <DeleteButton
@@ -77,50 +67,42 @@ export function FloorPlanEditor({
           />
         )
       }
+      canEdit={!isDeleted}
+      isDeleted={isDeleted && !deletion.isPending && !deletion.isSuccess}
+      isClosing={isClosing}
       footer={
-        !isDeleted && (
-          <EditorFooter
+        <EditorFooter
+          form={form}
+          conflictTitle={t('floorPlans.conflict.title')}
+          errorText={describeSaveError(t, form.saveError)}
+        >
+          <SaveButton
             form={form}
-            conflictTitle={t('floorPlans.conflict.title')}
-            errorText={describeSaveError(t, form.saveError)}
-          >
-            <Button
-              label={t('floorPlans.editor.save')}
-              isDisabled={!isOnline || !form.canSave || upload.isPending}
-              isBusy={form.write.isPending}
-              onPress={() => form.saveForm(handleSaved)}
-            />
-          </EditorFooter>
+            label={t('floorPlans.editor.save')}
+            isDisabled={upload.isPending}
+            onSaved={handleSaved}
+          />
+        </EditorFooter>
+      }
+      sheets={
+        floorPlan && (
+          <FloorPlanConflictSheet floorPlan={floorPlan} form={form} />
         )
       }
     >
-      <ScrollContent>
-        <EditorNotices
-          isDraftRestored={form.isRestored}
-          isDeleted={isDeleted && !deletion.isPending && !deletion.isSuccess}
-        />
-        <FormTextField
-          control={form.methods.control}
-          name="name"
-          label={t('floorPlans.editor.name')}
-          placeholder={t('floorPlans.editor.namePlaceholder')}
-          maxLength={MAX_FLOOR_PLAN_NAME_LENGTH}
-          enterKeyHint="done"
-          readOnly={isDisabled}
-        />
-        {!floorPlan && <SiteField form={form} />}
-        {image && (
-          <PinEditor form={form} image={image} isDisabled={isDisabled} />
-        )}
-        <ImageField form={form} upload={upload} isDisabled={isDisabled} />
-      </ScrollContent>
-      {floorPlan && (
-        <FloorPlanConflictSheet floorPlan={floorPlan} form={form} />
-      )}
-      <DiscardGuard
-        hasUnsavedChanges={form.hasUnsavedChanges && !isDeleted && !isClosing}
+      <FormTextField
+        control={form.methods.control}
+        name="name"
+        label={t('floorPlans.editor.name')}
+        placeholder={t('floorPlans.editor.namePlaceholder')}
+        maxLength={MAX_FLOOR_PLAN_NAME_LENGTH}
+        enterKeyHint="done"
+        readOnly={isDisabled}
       />
-    </DetailScreen>
+      {!floorPlan && <SiteField form={form} />}
+      {image && <PinEditor form={form} image={image} isDisabled={isDisabled} />}
+      <ImageField form={form} upload={upload} isDisabled={isDisabled} />
+    </EditorScreen>
   );
 }
 

@@ -6,9 +6,8 @@ import {MAX_LEVEL_NAME_LENGTH} from '../../domain/levelForm';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
-import {Banner, DiscardGuard, FormTextField, IconButton} from '../common';
-import {EditorNotices} from '../editor';
-import {DetailScreen, ScrollContent} from '../layout';
+import {Banner, FormTextField, IconButton} from '../common';
+import {EditorScreen} from '../editor';
 import {SchedulesLink} from '../schedules';
 import {DeleteLevelButton} from './DeleteLevelButton';
 import {DisabledEntrySection} from './DisabledEntrySection';
@@ -70,9 +69,9 @@ export function LevelEditor({
   );
 
   return (
-    <DetailScreen
+    <EditorScreen
+      form={form}
       title={level?.name ?? t('levels.newTitle')}
-      isEditor
       actions={
         level &&
         hasEditPermission && (
@@ -91,75 +90,65 @@ export function LevelEditor({
           </>
         )
       }
+      canEdit={canEdit}
+      isDeleted={isDeleted}
+      isClosing={isClosing}
       footer={
-        canEdit && (
-          <LevelEditorFooter
-            form={form}
-            level={level}
-            onSave={() => form.saveForm(handleSaved)}
-          />
+        <LevelEditorFooter form={form} level={level} onSaved={handleSaved} />
+      }
+      sheets={
+        level && (
+          <LevelConflictSheet level={level} points={points} form={form} />
         )
       }
     >
-      <ScrollContent>
-        <EditorNotices
-          isDraftRestored={form.isRestored}
-          isDeleted={isDeleted && !isClosing}
+      {level?.otherSites && (
+        <Banner
+          tone="neutral"
+          {...t(`siteAccess.level.${level.otherSites}`, {
+            returnObjects: true,
+          })}
         />
-        {level?.otherSites && (
-          <Banner
-            tone="neutral"
-            {...t(`siteAccess.level.${level.otherSites}`, {
-              returnObjects: true,
-            })}
-          />
-        )}
-        {/* Assigning is all that an operator without levels.edit can do here. */}
-        {!canEdit && cardsSection}
-        {canEdit && (
-          <FormTextField
-            control={form.methods.control}
-            name="name"
-            label={t('levels.name')}
-            placeholder={t('levels.namePlaceholder')}
-            maxLength={MAX_LEVEL_NAME_LENGTH}
-            enterKeyHint="done"
-            readOnly={!isEditable || isSaving}
-          />
-        )}
-        {TARGET_TYPES.map(targetType => (
-          <EntrySection
-            key={targetType}
-            targetType={targetType}
-            points={points}
-            schedules={schedules}
-            entries={form.entries}
-            onChange={form.setEntries}
-            isReadOnly={!isEditable}
-            isDisabled={isSaving}
-          />
-        ))}
-        <ResponderSwitch
-          form={form}
+      )}
+      {/* Assigning is all that an operator without levels.edit can do here. */}
+      {!canEdit && cardsSection}
+      {canEdit && (
+        <FormTextField
+          control={form.methods.control}
+          name="name"
+          label={t('levels.name')}
+          placeholder={t('levels.namePlaceholder')}
+          maxLength={MAX_LEVEL_NAME_LENGTH}
+          enterKeyHint="done"
+          readOnly={!isEditable || isSaving}
+        />
+      )}
+      {TARGET_TYPES.map(targetType => (
+        <EntrySection
+          key={targetType}
+          targetType={targetType}
+          points={points}
+          schedules={schedules}
+          entries={form.entries}
+          onChange={form.setEntries}
           isReadOnly={!isEditable}
           isDisabled={isSaving}
         />
-        {level && (
-          <DisabledEntrySection
-            levelId={level.id}
-            entries={level.disabledEntries}
-            canDelete={canEdit}
-          />
-        )}
-        {canEdit && cardsSection}
-        <SchedulesLink onPress={() => navigation.navigate('Schedules', {})} />
-      </ScrollContent>
-      {level && (
-        <LevelConflictSheet level={level} points={points} form={form} />
-      )}
-      <DiscardGuard
-        hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isClosing}
+      ))}
+      <ResponderSwitch
+        form={form}
+        isReadOnly={!isEditable}
+        isDisabled={isSaving}
       />
-    </DetailScreen>
+      {level && (
+        <DisabledEntrySection
+          levelId={level.id}
+          entries={level.disabledEntries}
+          canDelete={canEdit}
+        />
+      )}
+      {canEdit && cardsSection}
+      <SchedulesLink onPress={() => navigation.navigate('Schedules', {})} />
+    </EditorScreen>
   );
 }

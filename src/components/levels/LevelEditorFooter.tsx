@@ -6,17 +6,17 @@ import {getFieldErrorText} from '../../i18n/errorText';
 import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import {Banner, Button} from '../common';
-import {EditorFooter} from '../editor';
+import {EditorFooter, SaveButton} from '../editor';
 import type {LevelForm} from './useLevelForm';
 
 type Props = {
   form: LevelForm;
   /** Undefined for a new level. */
   level: AccessLevel | undefined;
-  onSave: () => void;
+  onSaved: (savedLevel: AccessLevel) => void;
 };
 
-export function LevelEditorFooter({form, level, onSave}: Props) {
+export function LevelEditorFooter({form, level, onSaved}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const canViewCards = useIsPermitted('cards.view');
@@ -52,12 +52,7 @@ export function LevelEditorFooter({form, level, onSave}: Props) {
       {entriesError !== undefined && (
         <Banner tone="critical" title={entriesError} />
       )}
-      <Button
-        label={t('levels.save')}
-        isDisabled={!isOnline || !form.canSave}
-        isBusy={form.write.isPending}
-        onPress={onSave}
-      />
+      <SaveButton form={form} label={t('levels.save')} onSaved={onSaved} />
     </EditorFooter>
   );
 }

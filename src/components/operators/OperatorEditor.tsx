@@ -9,11 +9,9 @@ import type {
 import type {Schemas} from '../../api/types';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {findOperatorErrorText} from '../../i18n/operatorText';
-import {useIsOnline} from '../../session/connectionHooks';
 import {useToastStore} from '../../stores';
-import {Button, DiscardGuard, Section} from '../common';
-import {EditorFooter, EditorNotices} from '../editor';
-import {DetailScreen, ScrollContent} from '../layout';
+import {Section} from '../common';
+import {EditorFooter, EditorScreen, SaveButton} from '../editor';
 import {NameFields} from './NameFields';
 import {OperatorActionSheet} from './OperatorActionSheet';
 import {OperatorConflictSheet} from './OperatorConflictSheet';
@@ -36,7 +34,6 @@ type Props = {
 export function OperatorEditor({operator, roles, sites, onCreated}: Props) {
   const {t} = useTranslation();
   const showToast = useToastStore(state => state.showToast);
-  const isOnline = useIsOnline();
   const {isClosing, closeEditor} = useEditorExit();
   const [action, setAction] = useState<OperatorAction>();
   const [password, setPassword] = useState<string | null>();
@@ -59,70 +56,65 @@ export function OperatorEditor({operator, roles, sites, onCreated}: Props) {
   }
 
   return (
-    <DetailScreen
+    <EditorScreen
+      form={form}
       title={operator?.displayName ?? t('operators.newTitle')}
-      isEditor
+      canEdit={canEdit}
+      isClosing={isClosing}
       footer={
-        canEdit && (
-          <EditorFooter
+        <EditorFooter
+          form={form}
+          conflictTitle={t('operators.conflict.title')}
+          errorText={findOperatorErrorText(t, form.saveError)}
+        >
+          <SaveButton
             form={form}
-            conflictTitle={t('operators.conflict.title')}
-            errorText={findOperatorErrorText(t, form.saveError)}
-          >
-            <Button
-              label={t(operator ? 'operators.save' : 'operators.create')}
-              isDisabled={!isOnline || !form.canSave}
-              isBusy={form.write.isPending}
-              onPress={() => form.saveForm(handleSaved)}
+            label={t(operator ? 'operators.save' : 'operators.create')}
+            onSaved={handleSaved}
+          />
+        </EditorFooter>
+      }
+      sheets={
+        operator && (
+          <>
+            <OperatorActionSheet
+              operator={operator}
+              action={action}
+              onClose={() => setAction(undefined)}
+              onPassword={setPassword}
             />
-          </EditorFooter>
+            <TemporaryPasswordSheet
+              operator={operator}
+              password={password}
+              onClose={() => setPassword(undefined)}
+              onReset={() => openAction('resetPassword')}
+            />
+            <OperatorConflictSheet
+              operator={operator}
+              sites={sites}
+              form={form}
+            />
+          </>
         )
       }
     >
-      <ScrollContent>
-        <EditorNotices isDraftRestored={form.isRestored} />
-        {operator ? (
-          <OperatorSummary operator={operator} onAction={openAction} />
-        ) : (
-          <NameFields {...fieldProps} />
-        )}
-        <RoleSection {...fieldProps} roles={roles} />
-        <SiteSection {...fieldProps} sites={sites} />
-        <SignInSection
-          {...fieldProps}
-          operator={operator}
-          onAction={openAction}
-        />
-        {operator && canEdit && (
-          <Section title={t('operators.identity')}>
-            <NameFields {...fieldProps} />
-          </Section>
-        )}
-      </ScrollContent>
-      {operator && (
-        <>
-          <OperatorActionSheet
-            operator={operator}
-            action={action}
-            onClose={() => setAction(undefined)}
-            onPassword={setPassword}
-          />
-          <TemporaryPasswordSheet
-            operator={operator}
-            password={password}
-            onClose={() => setPassword(undefined)}
-            onReset={() => openAction('resetPassword')}
-          />
-          <OperatorConflictSheet
-            operator={operator}
-            sites={sites}
-            form={form}
-          />
-        </>
+      {operator ? (
+        <OperatorSummary operator={operator} onAction={openAction} />
+      ) : (
+        <NameFields {...fieldProps} />
       )}
-      <DiscardGuard
-        hasUnsavedChanges={form.hasUnsavedChanges && canEdit && !isClosing}
+      <RoleSection {...fieldProps} roles={roles} />
+      <SiteSection {...fieldProps} sites={sites} />
+      <SignInSection
+        {...fieldProps}
+        operator={operator}
+        onAction={openAction}
       />
-    </DetailScreen>
+      {operator && canEdit && (
+        <Section title={t('operators.identity')}>
+          <NameFields {...fieldProps} />
+        </Section>
+      )}
+    </EditorScreen>
   );
 }

@@ -4,7 +4,6 @@ import {
   convertToReportParameters,
   convertToScheduleParameters,
   listPermittedReportTypes,
-  REPORT_FORMATS,
 } from '../../domain/reportForm';
 import {REPORT_TYPES} from '../../generated/reportTypes';
 import {getFieldErrorText} from '../../i18n/errorText';
@@ -16,9 +15,9 @@ import {
   EmptyState,
   FieldNote,
   RecipientField,
-  SegmentedControl,
   useScrollToFirstError,
 } from '../common';
+import {FormatField} from './FormatField';
 import {RepeatField} from './RepeatField';
 import {ReportScopeField} from './ReportScopeField';
 import {ReportTypePicker} from './ReportTypePicker';
@@ -94,12 +93,7 @@ export function ReportForm({form, onSubmitted}: Props) {
           hint={rangeHintKey && t(rangeHintKey)}
         />
       )}
-      <SegmentedControl
-        label={t('reports.format')}
-        options={REPORT_FORMATS.map(value => ({
-          value,
-          label: value.toUpperCase(),
-        }))}
+      <FormatField
         value={format.field.value}
         onChange={format.field.onChange}
       />
@@ -116,7 +110,7 @@ export function ReportForm({form, onSubmitted}: Props) {
       />
       <Button
         label={t(
-          scheduleParameters ? 'reports.schedules.create' : 'reports.send',
+          scheduleParameters ? 'reports.schedules.save' : 'reports.send',
         )}
         icon={scheduleParameters ? 'schedule' : 'send'}
         isBusy={form.request.isPending || form.scheduleCreation.isPending}

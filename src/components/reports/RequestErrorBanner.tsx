@@ -49,7 +49,7 @@ export function RequestErrorBanner({
   );
 }
 
-function getRequestErrorText(
+export function getRequestErrorText(
   t: TFunction,
   formatter: Formatter,
   error: unknown,

@@ -4,6 +4,7 @@ export {ReportJobList} from './ReportJobList';
 export {SendAgainButton} from './SendAgainButton';
 export {useReportForm, type SubmittedRoute} from './useReportForm';
 export {PauseButton, ScheduleDetail} from './ScheduleDetail';
+export {ScheduleEditor} from './ScheduleEditor';
 export {ScheduleList} from './ScheduleList';
 export {describeNextRun} from './schedulePresentation';
 export {SummaryLink} from './SummaryLink';

@@ -1,13 +1,10 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EntryEditor} from '../../components/calendar';
-import {UnavailableState} from '../../components/common';
-import {DetailScreen} from '../../components/layout';
+import {PendingScreen, useListedRecord} from '../../components/editor';
 import type {DetailScreenProps} from '../../navigation/routes';
 import {useAccessPoints} from '../../queries/accessPoints';
 import {useSites} from '../../queries/sites';
 import {useCalendarEntries} from '../../queries/calendar';
-import {PendingScreen} from './PendingScreen';
 
 export function CalendarEntryScreen({
   route,
@@ -18,31 +15,19 @@ export function CalendarEntryScreen({
   const entries = useCalendarEntries();
   const sites = useSites();
   const points = useAccessPoints();
-  const currentEntry = entries.data?.find(({id}) => id === entryId);
-  // A deleted entry stays on the screen, under a notice.
-  const [lastEntry, setLastEntry] = useState(currentEntry);
-  if (currentEntry && currentEntry !== lastEntry) {
-    setLastEntry(currentEntry);
-  }
+  const {record, isDeleted} = useListedRecord(entries.data, entryId);
   const title = t(entryId ? 'calendar.entry' : 'calendar.newEntry');
 
-  if (!entries.data || !sites.data || !points.data) {
+  if (!entries.data || !sites.data || !points.data || (entryId && !record)) {
     return <PendingScreen title={title} queries={[entries, sites, points]} />;
-  }
-  if (entryId && !lastEntry) {
-    return (
-      <DetailScreen title={title} isEditor>
-        <UnavailableState reason="notFound" />
-      </DetailScreen>
-    );
   }
   return (
     <EntryEditor
-      entry={lastEntry}
+      entry={record}
       date={date}
       sites={sites.data}
       points={points.data}
-      isDeleted={entryId !== undefined && !currentEntry}
+      isDeleted={isDeleted}
       onCreated={createdId => navigation.setParams({entryId: createdId})}
     />
   );

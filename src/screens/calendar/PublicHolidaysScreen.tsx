@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {HolidayPicker} from '../../components/calendar';
+import {PendingScreen} from '../../components/editor';
 import {useSites} from '../../queries/sites';
 import {useHolidayCountries} from '../../queries/calendar';
-import {PendingScreen} from './PendingScreen';
 
 export function PublicHolidaysScreen() {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
-import {CardProfile} from '../../components/cardProfile';
+import {CardProfile, DeleteCardButton} from '../../components/cardProfile';
 import {CardEditorSkeleton} from '../../components/cards';
 import {
   EmptyState,
@@ -13,7 +13,10 @@ import {useOpenLinkedDetail} from '../../navigation/useOpenLinkedDetail';
 import {useCard} from '../../queries/cards';
 import {useIsPermitted} from '../../session/sessionScope';
 
-export function CardProfileScreen({route}: DetailScreenProps<'CardProfile'>) {
+export function CardProfileScreen({
+  route,
+  navigation,
+}: DetailScreenProps<'CardProfile'>) {
   const {t} = useTranslation();
   const {cardId} = route.params;
   const openDetail = useOpenLinkedDetail();
@@ -26,13 +29,21 @@ export function CardProfileScreen({route}: DetailScreenProps<'CardProfile'>) {
     <DetailScreen
       title={t('cards.viewTitle')}
       actions={
-        card &&
+        cardQuery.data &&
         canEdit && (
-          <IconButton
-            icon="edit"
-            label={t('cards.editTitle')}
-            onPress={() => openDetail({name: 'CardEditor', params: {cardId}})}
-          />
+          <>
+            <DeleteCardButton
+              card={cardQuery.data}
+              isDisabled={isDeleted}
+              onDeleted={navigation.goBack}
+            />
+            <IconButton
+              isDisabled={isDeleted}
+              icon="edit"
+              label={t('cards.editTitle')}
+              onPress={() => openDetail({name: 'CardEditor', params: {cardId}})}
+            />
+          </>
         )
       }
     >

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryPlaceholder, UnavailableState} from '../../components/common';
+import {useListedRecord} from '../../components/editor';
 import {FloorPlanEditor} from '../../components/floorPlanEditor';
 import {DetailScreen, ScrollContent} from '../../components/layout';
 import type {DetailScreenProps} from '../../navigation/routes';
@@ -22,20 +22,17 @@ export function FloorPlanEditorScreen({
   const {site, sites} = useSelectedSite();
   const defaultSiteId = (site ?? sites[0])?.id;
 
-  const listedPlan = planQuery.data?.find(({id}) => id === floorPlanId);
-  // Outlives a deletion, so that the editor stays mounted and can report it.
-  const [lastPlan, setLastPlan] = useState(listedPlan);
-  if (listedPlan && listedPlan !== lastPlan) {
-    setLastPlan(listedPlan);
-  }
-  const floorPlan = listedPlan ?? lastPlan;
+  const {record: floorPlan, isDeleted} = useListedRecord(
+    planQuery.data,
+    floorPlanId,
+  );
 
   if (canEdit && defaultSiteId && (floorPlan || !floorPlanId)) {
     return (
       <FloorPlanEditor
         floorPlan={floorPlan}
         defaultSiteId={defaultSiteId}
-        isDeleted={floorPlan !== listedPlan}
+        isDeleted={isDeleted}
         onCreated={id => navigation.setParams({floorPlanId: id})}
         onSaved={id => navigate('Doors', {floorPlanId: id})}
       />

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {
+  IconButton,
   QueryPlaceholder,
   Skeleton,
   SkeletonBlock,
@@ -13,6 +14,7 @@ import {
   useDeleteReportSchedule,
   useReportSchedules,
 } from '../../queries/reportSchedules';
+import {useIsPermitted} from '../../session/sessionScope';
 
 export function ReportScheduleScreen({
   route,
@@ -21,6 +23,7 @@ export function ReportScheduleScreen({
   const {t} = useTranslation();
   const {scheduleId} = route.params;
   const schedules = useReportSchedules();
+  const canRequest = useIsPermitted('reports.request');
   const deletion = useDeleteReportSchedule(scheduleId);
   const schedule = schedules.data?.find(({id}) => id === scheduleId);
 
@@ -57,15 +60,26 @@ export function ReportScheduleScreen({
           : 'reports.schedules.singularTitle',
       )}
       actions={
-        <DeleteButton
-          deletion={deletion}
-          label={t('reports.schedules.deletion.label')}
-          title={t('reports.schedules.deletion.title')}
-          message={t('reports.schedules.deletion.message')}
-          successMessage={t('reports.schedules.deletion.done')}
-          isDisabled={!schedule}
-          onDeleted={navigation.goBack}
-        />
+        <>
+          <DeleteButton
+            deletion={deletion}
+            label={t('reports.schedules.deletion.label')}
+            title={t('reports.schedules.deletion.title')}
+            message={t('reports.schedules.deletion.message')}
+            successMessage={t('reports.schedules.deletion.done')}
+            isDisabled={!schedule}
+            onDeleted={navigation.goBack}
+          />
+          {canRequest && schedule?.scope && (
+            <IconButton
+              icon="edit"
+              label={t('reports.schedules.edit')}
+              onPress={() =>
+                navigation.navigate('ReportScheduleEditor', {scheduleId})
+              }
+            />
+          )}
+        </>
       }
       footer={schedule && <PauseButton key={scheduleId} schedule={schedule} />}
     >

@@ -47,7 +47,7 @@ function ReportFormScreen() {
               t(
                 name === 'ReportJob'
                   ? 'reports.queued'
-                  : 'reports.schedules.created',
+                  : 'reports.schedules.saved',
               ),
             )
           }

@@ -215,11 +215,11 @@ describe('Cards offline', () => {
     await openListAfterOfflineRestart(server);
 
     await pressButton(/Mei Lin/);
+    expect(screen.getByRole('button', {name: 'Delete card'})).toBeDisabled();
     await pressButton('Edit card');
 
     expect(screen.getByDisplayValue('1001')).toHaveProp('readOnly', true);
     expect(screen.getByRole('button', {name: 'Save card'})).toBeDisabled();
-    expect(screen.getByRole('button', {name: 'Delete card'})).toBeDisabled();
   });
 
   it('says so when the cache holds only the first cards', async () => {

@@ -255,3 +255,34 @@ describe('Card selection', () => {
     expect(getButton('Activate 5 cards')).toBeEnabled();
   });
 });
+
+describe('A card', () => {
+  it('is not deleted before the confirmation', async () => {
+    const {server} = await openProfile();
+
+    await pressButton('Delete card');
+
+    expect(server.listRequests('DELETE /cards/card-1')).toEqual([]);
+  });
+
+  it('is deleted after the confirmation', async () => {
+    const {server} = await openProfile();
+    await pressButton('Delete card');
+
+    await pressButton('Delete card');
+    await advanceTime();
+
+    expect(server.listRequests('DELETE /cards/card-1')).toHaveLength(1);
+    expect(screen.queryByRole('button', {name: 'Edit card'})).toBeNull();
+  });
+
+  it('keeps its profile open when its deletion is refused', async () => {
+    const {server} = await openProfile();
+    server.refuse('DELETE /cards/card-1', 'NOT_PERMITTED');
+    await pressButton('Delete card');
+
+    await pressButton('Delete card');
+
+    expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+  });
+});

@@ -10,6 +10,7 @@ import {
   confirmAction,
   disconnectServer,
   fillField,
+  getButton,
   pickDateTime,
   pressButton,
   pressToggle,
@@ -18,6 +19,7 @@ import {
 
 const POLL_INTERVAL_MS = 15_000;
 const STATE_ROUTE = 'PUT /report-schedules/schedule-1/state';
+const EDIT_ROUTE = 'PUT /report-schedules/schedule-1';
 const PAUSED_SCHEDULE = buildReportSchedule({isPaused: true, nextRun: null});
 
 beforeEach(() => setWindowSize(390, 844));
@@ -110,6 +112,50 @@ describe('a repeating report', () => {
     expect(
       screen.getByText(/account is disabled.+Nothing was sent/s),
     ).toBeOnTheScreen();
+  });
+
+  it('is edited with the revision that the operator saw', async () => {
+    const {server, store} = await openSchedule();
+    server.respond(EDIT_ROUTE, () => {
+      store.schedules = [
+        buildReportSchedule({frequency: 'weekly', revision: 2}),
+      ];
+      return store.schedules[0];
+    });
+    await pressButton('Edit repeating report');
+
+    await pressToggle('radio', 'Weekly');
+    await pressButton('Save repeating report');
+
+    expect(server.listRequests(EDIT_ROUTE).map(({body}) => body)).toEqual([
+      {
+        frequency: 'weekly',
+        format: 'pdf',
+        recipients: ['ops@example.com'],
+        revision: 1,
+      },
+    ]);
+    expect(screen.getByText(/^Sent every Monday/)).toBeOnTheScreen();
+    expect(getButton('Pause')).toBeOnTheScreen();
+  });
+
+  it('keeps the recipients that two operators added', async () => {
+    const {server, store} = await openSchedule();
+    await pressButton('Edit repeating report');
+    fillField('Recipients', 'mine@example.com');
+    store.schedules = [
+      buildReportSchedule({recipients: ['theirs@example.com'], revision: 2}),
+    ];
+    server.refuse(EDIT_ROUTE, 'REVISION_CONFLICT');
+    await pressButton('Save repeating report');
+
+    await confirmAction('Combine with my changes');
+    await pressButton('Save repeating report');
+
+    expect(server.listRequests(EDIT_ROUTE).at(-1)?.body).toMatchObject({
+      recipients: ['theirs@example.com', 'mine@example.com'],
+      revision: 2,
+    });
   });
 
   it('can be paused', async () => {

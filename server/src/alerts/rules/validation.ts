@@ -46,11 +46,15 @@ export function listUnknownReferences(
   ];
 }
 
-/** Returns the fields to store. A rule sends only events that its author may view, so its `siteIds` never exceed the actor's. */
+/**
+ * Returns the fields to store. A rule sends only events that its author may view, so its `siteIds` never exceed the actor's.
+ * It may keep a webhook of `previous` that is unavailable, so that a missing variable neither blocks an edit nor costs a recipient.
+ */
 export function validateRule(
   actor: Actor,
   context: ReferenceContext,
   input: RuleFields,
+  previous?: RuleFields,
 ): RuleFields {
   requirePermission(actor, 'events.view');
   const ownSiteIds =
@@ -63,7 +67,10 @@ export function validateRule(
   }
   requireSiteAccess(actor, fields.siteIds);
 
-  const [reference] = listUnknownReferences(fields, context);
+  const previousRecipients = previous ? listRecipients(previous) : [];
+  const reference = listUnknownReferences(fields, context).find(
+    ({kind, id}) => kind !== 'webhook' || !previousRecipients.includes(id),
+  );
   if (reference) {
     throw new ProblemError(
       'UNKNOWN_ALERT_TARGET',

@@ -4,12 +4,14 @@ import {
   newReportScheduleSchema,
   reportScheduleSchema,
   reportScheduleStateSchema,
+  reportScheduleUpdateSchema,
 } from '../../reports/schedules/schemas.js';
 import {
   createReportSchedule,
   deleteReportSchedule,
   listReportSchedules,
   setReportScheduleState,
+  updateReportSchedule,
 } from '../../reports/schedules/service.js';
 import {defineRoute} from '../route.js';
 
@@ -37,6 +39,21 @@ export const reportScheduleRoutes = [
     result: reportScheduleSchema,
     handle: ({actor, context, body}) =>
       createReportSchedule(actor, context, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/report-schedules/{id}',
+    operationId: 'updateReportSchedule',
+    summary:
+      'Change the frequency, format and recipients of a repeating report',
+    access: ['reports.request'],
+    params: uuidParamsSchema,
+    body: reportScheduleUpdateSchema,
+    isIdempotent: true,
+    status: 200,
+    result: reportScheduleSchema,
+    handle: ({actor, context, params, body}) =>
+      updateReportSchedule(actor, context, params.id, body),
   }),
   defineRoute({
     method: 'put',

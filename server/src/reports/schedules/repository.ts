@@ -17,7 +17,7 @@ type ScheduleFields = Omit<NewReportJob, 'from' | 'to'> & {
 
 /** `owner` has the operator's current rights. */
 export type StoredSchedule = ScheduleFields &
-  Pick<ReportSchedule, 'id' | 'isPaused' | 'lastJob'> & {
+  Pick<ReportSchedule, 'id' | 'isPaused' | 'lastJob' | 'revision'> & {
     owner: Principal & {isDisabled: boolean};
     createdAt: Date;
   };
@@ -31,7 +31,8 @@ async function findSchedulesWhere(
 ): Promise<StoredSchedule[]> {
   const {rows} = await database.query<ScheduleRow>(
     `SELECT schedules.id, type, frequency, scope, scope_permissions AS "scopePermissions", format, language,
-       recipients, is_paused AS "isPaused", next_period_start AS "nextPeriodStart", schedules.created_at AS "createdAt",
+       recipients, schedules.revision, is_paused AS "isPaused", next_period_start AS "nextPeriodStart",
+       schedules.created_at AS "createdAt",
        json_build_object('operatorId', operator_id, 'username', username, 'displayName', display_name,
          'roles', roles, 'permissions', permissions, 'siteIds', site_ids, 'isDisabled', is_disabled) AS owner,
        (SELECT json_strip_nulls(json_build_object('id', id, 'from', from_date, 'to', to_date, 'status', status,
@@ -78,7 +79,7 @@ export async function findActiveSchedules(database: Queryable) {
   return rows;
 }
 
-/** Holds the row until `transaction` ends, which serializes a run with a pause or a deletion. */
+/** Holds the row until `transaction` ends, which serializes a run with an edit, a pause or a deletion. */
 export async function lockSchedule(
   transaction: Queryable,
   id: string,
@@ -112,6 +113,19 @@ export async function insertSchedule(
     ],
   );
   return getOnlyRow(result).id;
+}
+
+export async function updateSchedule(
+  transaction: Queryable,
+  id: string,
+  {frequency, format, recipients, nextPeriodStart}: ScheduleFields,
+): Promise<void> {
+  await transaction.query(
+    `UPDATE report_schedules
+     SET frequency = $2, format = $3, recipients = $4, next_period_start = $5, revision = revision + 1
+     WHERE id = $1`,
+    [id, frequency, format, recipients, nextPeriodStart],
+  );
 }
 
 /** `next_period_start` never decreases, so no period runs twice after the clock steps back. */

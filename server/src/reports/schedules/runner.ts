@@ -16,7 +16,11 @@ import {
   type NewReportJob,
 } from '../jobRepository.js';
 import type {ReportQueue} from '../queue.js';
-import {createAuditSnapshot, prepareReportJob} from '../request.js';
+import {
+  createAuditSnapshot,
+  getScopeFields,
+  prepareReportJob,
+} from '../request.js';
 import type {ReportFailure} from '../schemas.js';
 import {
   advanceSchedule,
@@ -73,7 +77,7 @@ export async function runDueSchedules(context: RunnerContext): Promise<void> {
         installation.timeZone,
       )) {
         await runInTransaction(database, transaction =>
-          runSchedule(transaction, context, schedule.id, period),
+          runSchedule(transaction, context, schedule, period),
         );
         reportQueue.notifyWorker();
       }
@@ -89,7 +93,7 @@ export async function runDueSchedules(context: RunnerContext): Promise<void> {
 async function runSchedule(
   transaction: Queryable,
   {installation, reportQueue}: RunnerContext,
-  scheduleId: string,
+  {id: scheduleId, frequency}: Pick<StoredSchedule, 'id' | 'frequency'>,
   period: ReportPeriod,
 ): Promise<void> {
   await lockSchedule(transaction, scheduleId);
@@ -97,11 +101,13 @@ async function runSchedule(
   if (
     !schedule ||
     schedule.isPaused ||
+    // An edit since `period` was listed.
+    schedule.frequency !== frequency ||
     schedule.nextPeriodStart > period.from
   ) {
     return;
   }
-  const {owner, frequency} = schedule;
+  const {owner} = schedule;
   const {fields, error} = await prepareRun(
     transaction,
     installation,
@@ -147,9 +153,7 @@ async function prepareRun(
       {database, installation},
       {
         ...request,
-        doorId: scope.door?.id,
-        cardId: scope.cardholder?.cardId,
-        eventTypes: scope.eventTypes,
+        ...getScopeFields(scope),
       },
     );
     return {fields};

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {revisionSchema} from '../../common/revision.js';
 import {
   checkScopeFields,
   reportDefinitionShape,
@@ -10,6 +11,15 @@ export const newReportScheduleSchema = z
   .object({...reportDefinitionShape, frequency: reportFrequencySchema})
   .superRefine(checkScopeFields)
   .meta({id: 'NewReportSchedule'});
+
+export const reportScheduleUpdateSchema = z
+  .object({
+    frequency: reportFrequencySchema,
+    format: reportDefinitionShape.format,
+    recipients: reportDefinitionShape.recipients,
+    revision: revisionSchema,
+  })
+  .meta({id: 'ReportScheduleUpdate'});
 
 export const reportScheduleStateSchema = z.object({isPaused: z.boolean()});
 
@@ -35,9 +45,13 @@ export const reportScheduleSchema = reportJobSchema
       })
       .nullable()
       .describe('The job of the latest run. A refused run is a failed job'),
+    revision: z
+      .int()
+      .describe('Increases with each edit, not with a pause or a run'),
     createdAt: z.iso.datetime(),
   })
   .meta({id: 'ReportSchedule'});
 
 export type NewReportSchedule = z.infer<typeof newReportScheduleSchema>;
+export type ReportScheduleUpdate = z.infer<typeof reportScheduleUpdateSchema>;
 export type ReportSchedule = z.infer<typeof reportScheduleSchema>;

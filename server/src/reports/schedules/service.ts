@@ -9,14 +9,17 @@ import {
 import {hasSiteAccess} from '../../authorization/siteAccess.js';
 import {createSinglePage, type Page} from '../../common/pagination.js';
 import {createNotFoundProblem, ProblemError} from '../../common/problem.js';
+import {requireCurrentRevision} from '../../common/revision.js';
 import {storeWriteResult} from '../../db/idempotencyKeys.js';
 import {runInTransaction, type Queryable} from '../../db/pool.js';
 import type {Installation} from '../../installation/definition.js';
 import {getPeriod} from '../../sharedRules/reportPeriods.js';
 import {
   createAuditSnapshot,
+  getScopeFields,
   listDataPermissions,
   prepareReportJob,
+  requireAllPermissions,
 } from '../request.js';
 import {TEXT_BY_LANGUAGE} from '../text/index.js';
 import {
@@ -25,10 +28,15 @@ import {
   findSchedules,
   insertSchedule,
   lockSchedule,
+  updateSchedule,
   updateScheduleState,
   type StoredSchedule,
 } from './repository.js';
-import type {NewReportSchedule, ReportSchedule} from './schemas.js';
+import type {
+  NewReportSchedule,
+  ReportSchedule,
+  ReportScheduleUpdate,
+} from './schemas.js';
 import {
   getCurrentPeriod,
   getLatestDays,
@@ -91,6 +99,56 @@ export async function createReportSchedule(
   });
 }
 
+/** A new `frequency` starts with its current period. The runs keep the owner's rights, so the actor must be able to read their data too. */
+export function updateReportSchedule(
+  actor: Actor,
+  {database, installation}: ScheduleContext,
+  id: string,
+  {revision, frequency, format, recipients}: ReportScheduleUpdate,
+): Promise<ReportSchedule> {
+  return runInTransaction(database, async transaction => {
+    await lockSchedule(transaction, id);
+    const previous = await getPermittedSchedule(actor, transaction, id);
+    requireAllPermissions(actor, listDataPermissions(previous));
+    requireCurrentRevision(previous.revision, revision);
+    const {owner, type, language, scope} = previous;
+    const period = getCurrentPeriod(frequency, installation.timeZone);
+    const fields = await prepareReportJob(
+      owner,
+      {database: transaction, installation},
+      {
+        type,
+        language,
+        format,
+        recipients,
+        ...getScopeFields(scope),
+        ...getLatestDays(period, installation.timeZone),
+      },
+    );
+    await updateSchedule(transaction, id, {
+      ...fields,
+      frequency,
+      nextPeriodStart:
+        frequency === previous.frequency
+          ? previous.nextPeriodStart
+          : period.from,
+    });
+    const schedule = await getPermittedSchedule(actor, transaction, id);
+    await auditSchedule(
+      transaction,
+      actor,
+      'updateReportSchedule',
+      schedule,
+      previous,
+    );
+    return storeWriteResult(
+      transaction,
+      actor,
+      describeSchedule(actor, installation, schedule),
+    );
+  });
+}
+
 /** The periods whose run time falls in a pause are skipped. */
 export function setReportScheduleState(
   actor: Actor,
@@ -133,7 +191,13 @@ export async function deleteReportSchedule(
     await lockSchedule(transaction, id);
     const schedule = await getPermittedSchedule(actor, transaction, id);
     await deleteSchedule(transaction, id);
-    await auditSchedule(transaction, actor, 'deleteReportSchedule', schedule);
+    await auditSchedule(
+      transaction,
+      actor,
+      'deleteReportSchedule',
+      schedule,
+      schedule,
+    );
     return storeWriteResult(transaction, actor, null);
   });
 }
@@ -158,18 +222,27 @@ function auditSchedule(
   actor: Actor,
   action: AuditAction,
   schedule: StoredSchedule,
+  previous?: StoredSchedule,
 ): Promise<void> {
-  const {id, type, frequency, language, owner} = schedule;
+  const {id, type, language, owner} = schedule;
   return insertAuditEntry(transaction, actor, {
     action,
     targetId: id,
     targetName: TEXT_BY_LANGUAGE[language].titles[type],
     siteIds: owner.siteIds,
-    [action === 'deleteReportSchedule' ? 'before' : 'after']: {
-      ...createAuditSnapshot(schedule),
-      frequency,
-    },
+    before: previous && createSnapshot(previous),
+    after:
+      action === 'deleteReportSchedule' ? undefined : createSnapshot(schedule),
   });
+}
+
+function createSnapshot(schedule: StoredSchedule) {
+  const {frequency, format} = schedule;
+  return {
+    ...createAuditSnapshot(schedule),
+    frequency,
+    format: format.toUpperCase(),
+  };
 }
 
 function describeSchedule(
@@ -199,6 +272,7 @@ function describeSchedule(
           time: getRunTime(frequency, period, timeZone).toISOString(),
         },
     lastJob: schedule.lastJob,
+    revision: schedule.revision,
     createdAt: schedule.createdAt.toISOString(),
   };
 }

@@ -112,6 +112,12 @@ export const RECORD_CASES: Record<string, RouteCase> = {
   createReportSchedule: {
     refuses: () => api => postReportSchedule(api, {doorId: OTHER_DOOR_ID}),
   },
+  updateReportSchedule: {
+    async refuses({admin}) {
+      const schedule = await createReportSchedule(admin);
+      return api => api.put(`/report-schedules/${schedule.id}`).send(schedule);
+    },
+  },
   setReportScheduleState: {
     async refuses({admin}) {
       const {id} = await createReportSchedule(admin);

@@ -24,6 +24,7 @@ export const alertRules = {
   save: 'Save rule',
   saved: '“{{name}}” saved',
   removedTarget: 'No longer exists: {{id}}',
+  unavailableWebhook: 'Not set up: {{id}}',
   priorities: {
     critical: 'Critical alarms',
     high: 'All alarms',

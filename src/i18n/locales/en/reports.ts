@@ -46,8 +46,9 @@ export const reports = {
       weekly: 'Weekly',
       monthly: 'Monthly',
     },
-    create: 'Save repeating report',
-    created: 'Repeating report saved',
+    edit: 'Edit repeating report',
+    save: 'Save repeating report',
+    saved: 'Repeating report saved',
     rules: {
       daily: 'Sent every day at {{time}}, for the day before.',
       weekly: 'Sent every Monday at {{time}}, for the week before.',
@@ -73,6 +74,10 @@ export const reports = {
     tooMany: {
       title: 'Too many repeating reports',
       message: 'You can have 20. Delete one that you no longer need.',
+    },
+    conflict: {
+      title: 'Someone else changed this repeating report',
+      message: 'This is how it is saved now.',
     },
     deletion: {
       label: 'Delete repeating report',

@@ -24,6 +24,7 @@ export const alertRules = {
   save: 'Guardar regla',
   saved: '«{{name}}» guardada',
   removedTarget: 'Ya no existe: {{id}}',
+  unavailableWebhook: 'Sin configurar: {{id}}',
   priorities: {
     critical: 'Alarmas críticas',
     high: 'Todas las alarmas',

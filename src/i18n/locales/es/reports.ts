@@ -46,8 +46,9 @@ export const reports = {
       weekly: 'Semanal',
       monthly: 'Mensual',
     },
-    create: 'Guardar informe periódico',
-    created: 'Informe periódico guardado',
+    edit: 'Editar informe periódico',
+    save: 'Guardar informe periódico',
+    saved: 'Informe periódico guardado',
     rules: {
       daily: 'Se envía cada día a las {{time}}, con el día anterior.',
       weekly: 'Se envía cada lunes a las {{time}}, con la semana anterior.',
@@ -73,6 +74,10 @@ export const reports = {
     tooMany: {
       title: 'Demasiados informes periódicos',
       message: 'Puede tener 20. Elimine uno que ya no necesite.',
+    },
+    conflict: {
+      title: 'Otra persona modificó este informe periódico',
+      message: 'Así está guardado ahora.',
     },
     deletion: {
       label: 'Eliminar informe periódico',

@@ -24,6 +24,7 @@ export const alertRules = {
   save: 'Enregistrer la règle',
   saved: '« {{name}} » enregistrée',
   removedTarget: 'N’existe plus : {{id}}',
+  unavailableWebhook: 'Non configuré : {{id}}',
   priorities: {
     critical: 'Alarmes critiques',
     high: 'Toutes les alarmes',

@@ -46,8 +46,9 @@ export const reports = {
       weekly: 'Semaine',
       monthly: 'Mois',
     },
-    create: 'Enregistrer le rapport récurrent',
-    created: 'Rapport récurrent enregistré',
+    edit: 'Modifier le rapport récurrent',
+    save: 'Enregistrer le rapport récurrent',
+    saved: 'Rapport récurrent enregistré',
     rules: {
       daily: 'Envoyé chaque jour à {{time}}, pour la veille.',
       weekly: 'Envoyé chaque lundi à {{time}}, pour la semaine écoulée.',
@@ -74,6 +75,10 @@ export const reports = {
       title: 'Trop de rapports récurrents',
       message:
         'Vous pouvez en avoir 20. Supprimez-en un dont vous n’avez plus besoin.',
+    },
+    conflict: {
+      title: 'Quelqu’un d’autre a modifié ce rapport récurrent',
+      message: 'Voici la version enregistrée.',
     },
     deletion: {
       label: 'Supprimer le rapport récurrent',
