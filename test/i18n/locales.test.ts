@@ -41,6 +41,14 @@ describe.each(['fr', 'es'] as const)('language %s', language => {
   });
 });
 
+it('keeps French punctuation on the line of its word', () => {
+  expect(
+    listMessages(messagesByLanguage.fr).filter(([, text]) =>
+      / [:;?!»]|« /.test(text),
+    ),
+  ).toEqual([]);
+});
+
 describe('findDeviceLanguage', () => {
   it("picks the device's first supported language", () => {
     expect(findDeviceLanguage(['de-DE', 'es-MX', 'fr-FR'])).toBe('es');

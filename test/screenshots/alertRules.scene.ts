@@ -65,3 +65,21 @@ test('alert rules', async ({app, page, server, simulator}) => {
   await page.goto(`${server.simulatorUrl}/inbox`);
   await captureScreenshot(page, 'dev-inbox');
 });
+
+test('an alert rule without the permission to view events', async ({
+  api,
+  app,
+  page,
+}) => {
+  const {items} = await (await api.get('/operators')).json();
+  const operator = items.find(
+    ({username}: {username: string}) => username === 'hr',
+  );
+  await api.put(`/operators/${operator.id}`, {
+    data: {...operator, permissions: ['alerts.edit']},
+  });
+  await app.signIn('hr');
+  await app.openArea('AlertRules');
+  await app.getButton(/^Night alarms/).click();
+  await captureScreenshot(page, 'alert-rule-read-only');
+});

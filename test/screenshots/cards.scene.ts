@@ -134,7 +134,7 @@ test('new card', async ({app, api, page}) => {
   );
   await app.getButton('Take photo').click();
   await app.getButton('Use photo').click();
-  await page.route('**/photo', route => route.abort());
+  await page.route('**/photo*', route => route.abort());
   await app.getButton('Save card').click();
   await expect(app.getButton('Retry photo')).toBeVisible();
   await expect(page.getByRole('status')).toBeHidden();

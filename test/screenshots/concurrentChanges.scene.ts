@@ -10,6 +10,7 @@ test("another operator's photo", async ({app, api, page}) => {
   await app.signIn('hr');
   await app.openArea('Cards');
   await app.getButton(new RegExp(card.number)).click();
+  await app.getButton('Edit card').click();
   await app.getButton('Change photo').click();
   await app.getButton('Remove photo').click();
 

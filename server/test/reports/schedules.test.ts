@@ -385,7 +385,10 @@ describe('editing a repeating report', () => {
 
   it('sends a period that is already due to the new recipients', async () => {
     setLocalTime('07-01T23:50');
-    const editor = await signInOperator(server, ['reports.request', 'events.view']);
+    const editor = await signInOperator(server, [
+      'reports.request',
+      'events.view',
+    ]);
     const schedule = await createReportSchedule(editor.api);
     setLocalTime('07-02T00:05');
 

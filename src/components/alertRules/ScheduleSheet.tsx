@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {isRoundTheClock} from '../../generated/weeklySchedule';
+import {useFormatSchedule} from '../../i18n/scheduleText';
 import {
   BottomSheet,
   Button,
@@ -16,6 +17,7 @@ const MODES = ['always', 'inside', 'outside'] as const;
 
 export function ScheduleSheet({form, ...sheetProps}: RuleSheetProps) {
   const {t} = useTranslation();
+  const formatSchedule = useFormatSchedule();
   const targets = useRuleTargets();
   const {values, setField} = form;
   const {schedule} = values;
@@ -50,13 +52,20 @@ export function ScheduleSheet({form, ...sheetProps}: RuleSheetProps) {
       />
       {schedule && (
         <RowGroup>
-          {schedules.map(({id, name}) => (
+          {schedules.map(option => (
             <ListRow
-              key={id}
-              title={name}
-              toggle={{role: 'radio', isChecked: id === schedule.scheduleId}}
+              key={option.id}
+              title={option.name}
+              subtitle={formatSchedule(option)}
+              toggle={{
+                role: 'radio',
+                isChecked: option.id === schedule.scheduleId,
+              }}
               onPress={() =>
-                setField('schedule', {scheduleId: id, mode: schedule.mode})
+                setField('schedule', {
+                  scheduleId: option.id,
+                  mode: schedule.mode,
+                })
               }
             />
           ))}

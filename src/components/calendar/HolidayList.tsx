@@ -29,9 +29,7 @@ export function HolidayList({selection}: {selection: HolidaySelection}) {
       action={
         availableRows.length > 0 && (
           <TextButton
-            label={t(
-              `calendar.holidays.${isAllChecked ? 'selectNone' : 'selectAll'}`,
-            )}
+            label={t(isAllChecked ? 'common.deselectAll' : 'common.selectAll')}
             isDisabled={write.isPending}
             onPress={() =>
               selection.setCheckedIds(

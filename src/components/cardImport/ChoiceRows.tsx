@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useIsLargeText} from '../../hooks/useLayout';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {Chip, ListRow, OptionSheet, RowGroup, Section} from '../common';
 
 type Row<Value> = {
@@ -26,7 +26,7 @@ export function ChoiceRows<Value extends string>({
   neutralValue,
 }: Props<Value>) {
   const {t} = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   // The index outlasts the closing, so that the sheet keeps its title while it slides out.
   const [sheet, setSheet] = useState({rowIndex: 0, isVisible: false});
   const sheetRow = rows.at(sheet.rowIndex);
@@ -37,8 +37,8 @@ export function ChoiceRows<Value extends string>({
       t('cardImport.mapping.choose');
     const chosenTone = row.value === neutralValue ? 'neutral' : 'primary';
     const openSheet = () => setSheet({rowIndex, isVisible: true});
-    // A chip beside large text would truncate its label.
-    return isLargeText ? (
+    // In a narrow row, a chip would truncate its label.
+    return isNarrow ? (
       <ListRow
         key={rowIndex}
         title={`${row.title} → ${label}`}

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useIsLargeText} from '../../hooks/useLayout';
 import type {CardImportFlow} from '../../queries/cardImports';
 import {useIsOnline} from '../../session/connectionHooks';
 import {IconBadge, ListRow, RowGroup, TextButton} from '../common';
@@ -9,7 +8,6 @@ type Props = {name: string; flow: CardImportFlow};
 export function FileRow({name, flow}: Props) {
   const {t} = useTranslation();
   const {draft, picker, inspection, preview, submission} = flow;
-  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const rowCountText =
     draft && t('cardImport.rowCount', {count: draft.rowCount});
@@ -19,7 +17,7 @@ export function FileRow({name, flow}: Props) {
       <ListRow
         title={name}
         subtitle={isChecking ? t('cardImport.checking') : rowCountText}
-        leading={!isLargeText && <IconBadge icon="table" />}
+        leading={<IconBadge icon="table" />}
         action={
           draft &&
           (preview.isIdle ? (

@@ -14,6 +14,8 @@ import {CardPhoto, CardStatePill} from '../cards';
 import {AppText, BottomSheet, Touchable} from '../common';
 
 const MAX_PHOTO_SIZE = 132;
+/** A longer name takes more than three lines beside the photo on a phone. */
+const MAX_SHORT_NAME_LENGTH = 36;
 const MAX_ENLARGED_SIZE = 440;
 /** The sheet's header and margins. */
 const RESERVED_HEIGHT = 160;
@@ -22,11 +24,12 @@ export function ProfileHeader({card}: {card: Card}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {width, height} = useWindowDimensions();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const thumbnailUri = useCardPhotoUri(card.id, card.photoId, 'thumbnail');
   const uri = useCardPhotoUri(card.id, card.photoId, 'full') ?? thumbnailUri;
   const name = getCardholderName(card);
+  const isStacked = isLargeText || name.length > MAX_SHORT_NAME_LENGTH;
   const size = Math.min(MAX_PHOTO_SIZE, Math.round(width / 3));
   const enlargedSize = Math.min(
     MAX_ENLARGED_SIZE,

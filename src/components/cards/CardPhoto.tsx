@@ -1,6 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {useCardPhotoUri} from '../../queries/cardPhotos';
-import {colors, getToneTint, sizes} from '../../theme';
+import {colors, getToneTint, radii, sizes} from '../../theme';
 import {AppText} from '../common';
 
 type Props = {
@@ -23,7 +23,11 @@ export function CardPhoto({
       aria-hidden
       style={[
         styles.frame,
-        {width: size, height: size, borderRadius: size * 0.3},
+        {
+          width: size,
+          height: size,
+          borderRadius: Math.min(size * 0.3, radii.button),
+        },
       ]}
     >
       {uri ? (

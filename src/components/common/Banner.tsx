@@ -47,7 +47,9 @@ export function Banner({
   onPress,
 }: Props) {
   useAnnouncement(onPress ? undefined : joinDetails(title, message));
-  const textColumnStyle = useTextColumnStyle();
+  const textColumnStyle = useTextColumnStyle({
+    isTextLong: message !== undefined,
+  });
   const style = [
     styles.banner,
     {

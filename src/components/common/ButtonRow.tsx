@@ -1,5 +1,6 @@
 import type {ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowWindow} from '../../hooks/useLayout';
 import {spacing} from '../../theme';
 import {Button} from './Button';
 
@@ -13,6 +14,7 @@ export function ButtonRow({
   actions: (Action | false)[];
   isDisabled: boolean;
 }) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.row}>
       {actions.map(
@@ -21,6 +23,7 @@ export function ButtonRow({
             <Button
               key={action.label}
               {...action}
+              icon={isNarrow ? undefined : action.icon}
               variant="secondary"
               isCompact
               isDisabled={isDisabled}

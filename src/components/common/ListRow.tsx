@@ -1,10 +1,11 @@
-import type {ReactNode} from 'react';
+import {isValidElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText, useTextColumnStyle} from '../../hooks/useLayout';
 import {colors, spacing} from '../../theme';
 import {Icon} from '../icons';
 import {AppText} from './AppText';
 import {CheckIndicator} from './CheckIndicator';
+import {IconBadge} from './IconBadge';
 import {SwitchIndicator} from './Switch';
 import {Touchable} from './Touchable';
 
@@ -19,7 +20,7 @@ type Props = {
   note?: string;
   /** Further lines below `subtitle`, which are never truncated. */
   details?: ReactNode;
-  /** An IconBadge or a photo. */
+  /** An IconBadge or a photo. Beside large text, an IconBadge gives way, and so does anything after a checkbox. */
   leading?: ReactNode;
   /** Content inside the pressable area, such as a StatusPill. */
   trailing?: ReactNode;
@@ -30,8 +31,6 @@ type Props = {
   hasChevron?: boolean;
   /** Makes the row a checkbox, radio button or switch. */
   toggle?: {role: 'checkbox' | 'radio' | 'switch'; isChecked: boolean};
-  /** Puts a checkbox or radio button before the text. */
-  isCheckLeading?: boolean;
   /** Marks the row whose detail is open beside the list. */
   isHighlighted?: boolean;
   isDisabled?: boolean;
@@ -50,24 +49,24 @@ export function ListRow({
   onLongPress,
   hasChevron,
   toggle,
-  isCheckLeading,
   isHighlighted,
   isDisabled,
 }: Props) {
   const textColumnStyle = useTextColumnStyle({
     isTextLong: title.length > MAX_SHORT_TITLE_LENGTH,
   });
-  const maxSubtitleLineCount = useIsLargeText() ? 6 : 4;
-  const checkIndicator = toggle && toggle.role !== 'switch' && (
-    <CheckIndicator
-      isChecked={toggle.isChecked}
-      isRound={toggle.role === 'radio'}
-    />
-  );
+  const isLargeText = useIsLargeText();
+  const maxSubtitleLineCount = isLargeText ? 6 : 4;
+  const isLeadingHidden =
+    isLargeText &&
+    (toggle?.role === 'checkbox' ||
+      (isValidElement(leading) && leading.type === IconBadge));
   const content = (
     <>
-      {isCheckLeading && checkIndicator}
-      {leading}
+      {toggle?.role === 'checkbox' && (
+        <CheckIndicator isChecked={toggle.isChecked} />
+      )}
+      {!isLeadingHidden && leading}
       <View style={styles.body}>
         <View style={textColumnStyle}>
           <AppText variant="bodyStrong">{title}</AppText>
@@ -90,7 +89,9 @@ export function ListRow({
         {trailing}
       </View>
       {toggle?.role === 'switch' && <SwitchIndicator isOn={toggle.isChecked} />}
-      {!isCheckLeading && checkIndicator}
+      {toggle?.role === 'radio' && (
+        <CheckIndicator isChecked={toggle.isChecked} isRound />
+      )}
       {hasChevron && (
         <Icon name="chevronRight" size={18} color={colors.foregroundTertiary} />
       )}

@@ -1,7 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {colors, radii, spacing} from '../../theme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
+
+/** More options never share one line at large text, and would wrap unevenly. */
+const MAX_LARGE_OPTION_COUNT = 3;
 
 type Props<Value> = {
   label: string;
@@ -18,6 +22,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
   isDisabled,
 }: Props<Value>) {
+  const hasTwoColumns =
+    useIsLargeText() && options.length > MAX_LARGE_OPTION_COUNT;
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map(option => {
@@ -30,7 +36,11 @@ export function SegmentedControl<Value extends string>({
             isDisabled={isDisabled && !isSelected}
             onPress={() => onChange(option.value)}
             hitSlop={{top: 3, bottom: 3}}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              hasTwoColumns && styles.column,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant={isSelected ? 'labelStrong' : 'label'}
@@ -65,5 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: 9,
   },
+  column: {minWidth: '50%'},
   selectedSegment: {backgroundColor: colors.surfaceActive},
 });

@@ -28,7 +28,7 @@ export function TextButton({
       style={styles.button}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="labelStrong" color={color}>
+      <AppText variant="labelStrong" color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -36,5 +36,11 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  button: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  label: {flexShrink: 1},
 });

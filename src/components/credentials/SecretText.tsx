@@ -2,6 +2,9 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
 import {AppText} from '../common';
 
+/** Keeps a password or a recovery code on one line on a phone, where a wrapped one reads as two. */
+const MAX_SECRET_FONT_SCALE = 1.4;
+
 /** Text to read out or copy. The system's menu copies it on a long press. */
 export function SecretText({text, isLarge}: {text: string; isLarge?: boolean}) {
   return (
@@ -9,6 +12,7 @@ export function SecretText({text, isLarge}: {text: string; isLarge?: boolean}) {
       <AppText
         selectable
         isCentered
+        maxFontSizeMultiplier={MAX_SECRET_FONT_SCALE}
         variant={isLarge ? 'heading' : 'secondary'}
         style={styles.text}
       >

@@ -30,7 +30,7 @@ export function SelectionButtons({
       <IconButton
         icon="checkDouble"
         variant={areAllSelected ? 'selected' : 'secondary'}
-        label={t(`doors.selection.${areAllSelected ? 'clear' : 'selectAll'}`)}
+        label={t(areAllSelected ? 'common.deselectAll' : 'common.selectAll')}
         onPress={() =>
           setSelectedIds(
             new Set(areAllSelected ? [] : [...selectedIds, ...visibleIds]),

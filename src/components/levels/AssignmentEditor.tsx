@@ -155,9 +155,7 @@ export function AssignmentEditor({levelId, initialView}: Props) {
             canAssign && (
               <TextButton
                 label={t(
-                  areAllChecked
-                    ? 'levels.assignment.clearAll'
-                    : 'levels.assignment.selectAll',
+                  areAllChecked ? 'common.deselectAll' : 'common.selectAll',
                 )}
                 isDisabled={!isOnline || !isListCurrent || isLoadingAllCards}
                 onPress={() => setAllCards(filter, !areAllChecked)}

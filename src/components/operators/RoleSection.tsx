@@ -58,7 +58,6 @@ export function RoleSection({
             title={t(`operators.roles.${role}.title`)}
             subtitle={t(`operators.roles.${role}.description`)}
             toggle={{role: 'checkbox', isChecked: roles.value.includes(role)}}
-            isCheckLeading
             isDisabled={isDisabled || !canGrantRole(role)}
             onPress={() => roles.onChange(toggleItem(roles.value, role))}
           />
@@ -96,7 +95,6 @@ export function RoleSection({
             <ListRow
               key={permission}
               title={describePermissions(t, [permission])}
-              isCheckLeading
               toggle={{
                 role: 'checkbox',
                 isChecked: permissions.value.includes(permission),

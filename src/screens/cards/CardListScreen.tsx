@@ -95,12 +95,12 @@ export function CardListScreen({
     }
     return selection.filter && selection.toggledIds.length === 0 ? (
       <TextButton
-        label={t('cardSelection.clear')}
+        label={t('common.deselectAll')}
         onPress={() => setSelection(EMPTY_SELECTION)}
       />
     ) : (
       <TextButton
-        label={t('cardSelection.selectAll')}
+        label={t('common.selectAll')}
         isDisabled={isOutdated || isSearchPending}
         onPress={() => setSelection({filter: appliedFilter, toggledIds: []})}
       />

@@ -26,7 +26,7 @@ export function ReportJobScreen({
       actions={
         isResendable && (
           <IconButton
-            icon="edit"
+            icon="copy"
             label={t('reports.job.edit')}
             onPress={() =>
               navigation.navigate('ReportRequest', getResendPreset(job))

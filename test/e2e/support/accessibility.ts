@@ -7,6 +7,8 @@ export async function listAccessibilityViolations(
 ): Promise<string[]> {
   const {violations} = await new AxeBuilder({page})
     .options({iframes: false, resultTypes: ['violations']})
+    // Asks for a tab stop in a browser's scrolling element. A phone's ScrollView is native, and needs none.
+    .disableRules('scrollable-region-focusable')
     .setLegacyMode()
     .analyze();
   return violations

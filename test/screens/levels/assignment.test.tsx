@@ -125,7 +125,7 @@ describe('level assignment', () => {
     await openAssignment();
     await pressButton(/^Assigned/);
 
-    await pressButton('Clear all');
+    await pressButton('Deselect all');
 
     expect(
       screen.getByRole('button', {name: 'Remove from 1 card'}),

@@ -149,7 +149,7 @@ describe('a repeating report', () => {
     server.refuse(EDIT_ROUTE, 'REVISION_CONFLICT');
     await pressButton('Save repeating report');
 
-    await confirmAction('Combine with my changes');
+    await pressButton('Combine with my changes');
     await pressButton('Save repeating report');
 
     expect(server.listRequests(EDIT_ROUTE).at(-1)?.body).toMatchObject({

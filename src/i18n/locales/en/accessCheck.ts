@@ -27,7 +27,7 @@ export const accessCheck = {
       'The site is locked down, and only responder levels open {{doorName}}.',
     pinMissing: '{{doorName}} requires a PIN, and the card has none.',
     cardPaused:
-      'Card {{cardNumber}} is paused while its holder has a spare badge.',
+      'Card {{cardNumber}} is paused while its holder has a spare card.',
     cardSuspended: 'Card {{cardNumber}} is suspended.',
     cardLost: 'Card {{cardNumber}} was reported lost.',
     unknownCard: 'Number {{cardNumber}} no longer belongs to this cardholder.',

@@ -113,8 +113,6 @@ export const calendar = {
     region: 'Region',
     wholeCountry: 'Whole country',
     year: 'Year',
-    selectAll: 'Select all',
-    selectNone: 'Select none',
     empty: 'No public holidays are left in this year. Try the next one.',
     addSelected: 'Add selected holidays',
     addCount_one: 'Add {{count, number}} holiday',

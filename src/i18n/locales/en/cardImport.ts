@@ -118,7 +118,7 @@ export const cardImport = {
     duplicateNumber: 'Card number {{value}} is also in row {{firstRowNumber}}.',
     numberInUse:
       'Card number in use: {{value}}. To change that card, go back and turn on “Update existing cards”.',
-    numberLent: 'Number {{value}} is lent to someone as a spare badge.',
+    numberLent: 'Number {{value}} is lent to someone as a spare card.',
     numberLostByHolder:
       '{{name}} lost card {{value}}, so its number is blocked.',
     numberReportedLost:

@@ -70,7 +70,7 @@ export const cardProfile = {
     },
   },
   loan: {
-    title: 'Lend a spare badge',
+    title: 'Lend a spare card',
     message:
       'The spare gets {{name}}’s access and PIN. Card {{number}} is paused until the loan ends.',
     number: 'Spare’s number',
@@ -89,7 +89,7 @@ export const cardProfile = {
     ended: 'Loan ended',
   },
   number: {
-    placeholder: '1200345, or 12-345 with a facility code',
+    placeholder: '1200345 or 12-345',
     result: 'Readers report this as {{number}}',
   },
   reader: {

@@ -1,7 +1,5 @@
 export const cardSelection = {
   start: 'Select',
-  selectAll: 'Select all',
-  clear: 'Select none',
   title_one: '{{count, number}} selected',
   title_other: '{{count, number}} selected',
   cappedTitle: '{{count, number}}+ selected',

@@ -5,6 +5,8 @@ export const common = {
   done: 'Done',
   all: 'All',
   seeAll: 'See all',
+  selectAll: 'Select all',
+  deselectAll: 'Deselect all',
   tryAgain: 'Try again',
   loading: 'Loading',
   search: 'Search',

@@ -72,8 +72,6 @@ export const doors = {
   selection: {
     start: 'Select doors',
     cancel: 'Stop selecting',
-    selectAll: 'Select all',
-    clear: 'Deselect all',
     hint: 'Choose an action below the list. Each door’s result appears here.',
     title_zero: 'Select doors',
     title_one: '{{count, number}} selected',

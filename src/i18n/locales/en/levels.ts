@@ -147,8 +147,6 @@ export const levels = {
     },
     added: 'Gain the level',
     removed: 'Lose the level',
-    selectAll: 'Select all',
-    clearAll: 'Clear all',
     firstOnly: 'Applied to the first {{cardCount, number}} cards',
     selectCards: 'Select or clear cards',
     add_one: 'Assign to {{count, number}} card',

@@ -112,8 +112,6 @@ export const calendar = {
     region: 'Región',
     wholeCountry: 'Todo el país',
     year: 'Año',
-    selectAll: 'Seleccionar todo',
-    selectNone: 'Quitar selección',
     empty: 'No quedan festivos este año. Pruebe con el siguiente.',
     addSelected: 'Añadir la selección',
     addCount_one: 'Añadir {{count, number}} festivo',

@@ -15,7 +15,7 @@ export const cardImport = {
     validFrom: 'Válida desde',
     expiresOn: 'Caducidad',
     accessLevels: 'Niveles de acceso',
-    facilityCode: 'Código de instalación',
+    facilityCode: 'Código de sitio',
     firstLastName: 'Nombre Apellidos',
     lastFirstName: 'Apellidos, nombre',
     pin: 'PIN',
@@ -145,7 +145,7 @@ export const cardImport = {
     extraCell:
       '«{{value}}» no está bajo ningún encabezado. Ponga entre comillas un valor que contenga el separador.',
     invalidFacilityCode:
-      '«{{value}}» no es un código de instalación (0 a 255) con un número (0 a 65535).',
+      '«{{value}}» no es un código de sitio (0 a 255) con un número (0 a 65535).',
     incompleteName: '«{{value}}» necesita nombre y apellidos.',
     invalidValue: '{{column}}: «{{value}}» es demasiado largo o no es válido.',
     invalidPin: 'El PIN debe tener de 4 a 6 dígitos, y no solo ceros.',

@@ -91,7 +91,7 @@ export const cardProfile = {
     ended: 'Préstamo finalizado',
   },
   number: {
-    placeholder: '1200345, o 12-345 con código de instalación',
+    placeholder: '1200345 o 12-345',
     result: 'Los lectores la leen como {{number}}',
   },
   reader: {

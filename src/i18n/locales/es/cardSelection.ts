@@ -1,7 +1,5 @@
 export const cardSelection = {
   start: 'Seleccionar',
-  selectAll: 'Seleccionar todas',
-  clear: 'No seleccionar ninguna',
   title_one: '{{count, number}} seleccionada',
   title_other: '{{count, number}} seleccionadas',
   cappedTitle: '{{count, number}}+ seleccionadas',

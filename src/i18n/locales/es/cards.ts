@@ -105,8 +105,7 @@ export const cards = {
     emailInvalid: 'Escriba una dirección de correo',
     notesTooLong: 'Use 1000 caracteres como máximo',
     endBeforeStart: 'La hora de fin debe ser posterior a la de inicio',
-    facilityCodeInvalid:
-      'El código de instalación llega a 255, y su número a 65535',
+    facilityCodeInvalid: 'El código de sitio llega a 255, y su número a 65535',
     pinInvalid: 'Escriba de 4 a 6 dígitos',
     tooManyLevels: 'Máximo 100 niveles',
     levelDeleted:

@@ -5,6 +5,8 @@ export const common = {
   done: 'Listo',
   all: 'Todo',
   seeAll: 'Ver todo',
+  selectAll: 'Seleccionar todo',
+  deselectAll: 'Deseleccionar todo',
   tryAgain: 'Reintentar',
   loading: 'Cargando',
   search: 'Buscar',

@@ -73,8 +73,6 @@ export const doors = {
   selection: {
     start: 'Seleccionar puertas',
     cancel: 'Salir de la selección',
-    selectAll: 'Seleccionar todas',
-    clear: 'Deseleccionar todas',
     hint: 'Elija una acción bajo la lista. Aquí aparece el resultado de cada puerta.',
     title_zero: 'Selección',
     title_one: '{{count, number}} puerta',

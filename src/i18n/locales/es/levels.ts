@@ -147,8 +147,6 @@ export const levels = {
     },
     added: 'Reciben el nivel',
     removed: 'Pierden el nivel',
-    selectAll: 'Marcar todas',
-    clearAll: 'Desmarcar todas',
     firstOnly: 'Aplicado a las primeras {{cardCount, number}} tarjetas',
     selectCards: 'Marque o desmarque tarjetas',
     add_one: 'Asignar a {{count, number}} tarjeta',

@@ -114,8 +114,6 @@ export const calendar = {
     region: 'Région',
     wholeCountry: 'Tout le pays',
     year: 'Année',
-    selectAll: 'Tout sélectionner',
-    selectNone: 'Tout désélectionner',
     empty: 'Il ne reste aucun jour férié cette année. Essayez la suivante.',
     addSelected: 'Ajouter la sélection',
     addCount_one: 'Ajouter {{count, number}} jour férié',

@@ -140,7 +140,7 @@ export const cardImport = {
     unknownLevel: 'Aucun niveau d’accès ne s’appelle « {{value}} ».',
     tooManyLevels: 'Un badge peut avoir 100 niveaux d’accès au plus.',
     levelOfOtherSite:
-      'Le niveau d’accès « {{value}} » dépasse vos sites : vous ne pouvez pas l’attribuer.',
+      'Le niveau d’accès « {{value}} » dépasse vos sites : vous ne pouvez pas l’attribuer.',
     levelsNotPermitted:
       'Vous ne pouvez pas attribuer de niveaux d’accès. Laissez cette colonne vide.',
     extraCell:

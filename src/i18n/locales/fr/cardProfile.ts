@@ -91,7 +91,7 @@ export const cardProfile = {
     ended: 'Prêt terminé',
   },
   number: {
-    placeholder: '1200345, ou 12-345 avec un code site',
+    placeholder: '1200345 ou 12-345',
     result: 'Les lecteurs le lisent comme {{number}}',
   },
   reader: {

@@ -1,7 +1,5 @@
 export const cardSelection = {
   start: 'Sélectionner',
-  selectAll: 'Tout sélectionner',
-  clear: 'Tout désélectionner',
   title_one: '{{count, number}} sélectionné',
   title_other: '{{count, number}} sélectionnés',
   cappedTitle: '{{count, number}}+ sélectionnés',

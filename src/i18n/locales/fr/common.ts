@@ -5,6 +5,8 @@ export const common = {
   done: 'Terminé',
   all: 'Tout',
   seeAll: 'Tout voir',
+  selectAll: 'Tout sélectionner',
+  deselectAll: 'Tout désélectionner',
   tryAgain: 'Réessayer',
   loading: 'Chargement',
   search: 'Rechercher',
@@ -19,7 +21,7 @@ export const common = {
       'Vérifiez l’orthographe, ou essayez avec moins de mots ou de filtres.',
   },
   discard: {
-    title: 'Abandonner les modifications ?',
+    title: 'Abandonner les modifications ?',
     message: 'Votre saisie n’a pas été enregistrée.',
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',

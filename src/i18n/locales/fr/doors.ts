@@ -75,8 +75,6 @@ export const doors = {
   selection: {
     start: 'Sélectionner des portes',
     cancel: 'Quitter la sélection',
-    selectAll: 'Tout sélectionner',
-    clear: 'Tout désélectionner',
     hint: 'Choisissez une action sous la liste. Le résultat de chaque porte s’affiche ici.',
     title_zero: 'Sélection',
     title_one: '{{count, number}} porte',

@@ -119,14 +119,14 @@ export const events = {
     ControllerRemoved: {
       title: 'Il garde ses badges et ses modes de porte',
       message:
-        'Il ne figure plus dans le fichier du site : ni les changements de badges ni les confinements ne l’atteignent. Demandez à votre installateur de le rétablir ou de le vider.',
+        'Il ne figure plus dans le fichier du site : ni les changements de badges ni les confinements ne l’atteignent. Demandez à votre installateur de le rétablir ou de le vider.',
     },
     affectedLevels_one: '{{count, number}} niveau d’accès est concerné',
     affectedLevels_other: '{{count, number}} niveaux d’accès sont concernés',
     targetRemoved:
       'Cet accès ne figure plus dans le fichier du site. Demandez à votre installateur de le rétablir ou de confirmer son retrait.',
     scheduleRemoved:
-      'L’horaire « {{scheduleName}} » ne figure plus dans le fichier du site : les accès qui l’utilisent n’ouvrent plus. Demandez à votre installateur de le rétablir, ou choisissez-en un autre dans chaque niveau.',
+      'L’horaire « {{scheduleName}} » ne figure plus dans le fichier du site : les accès qui l’utilisent n’ouvrent plus. Demandez à votre installateur de le rétablir, ou choisissez-en un autre dans chaque niveau.',
     lostRecords_one: '{{count, number}} événement a été écrasé',
     lostRecords_other: '{{count, number}} événements ont été écrasés',
     lostRecordsCause:

@@ -1,7 +1,7 @@
 export const levels = {
   title: 'Niveaux d’accès',
   level: 'Niveau d’accès',
-  search: 'Rechercher un niveau ou une porte',
+  search: 'Niveau ou porte',
   duplicate: 'Dupliquer le niveau',
   copySuffix: '(copie)',
   namesAndMore: '{{names}} et {{hiddenCount, number}} de plus',
@@ -83,10 +83,10 @@ export const levels = {
     explanation:
       'Les accès désactivés n’ouvrent rien et sont conservés à l’enregistrement. Ils reviennent si votre installateur rétablit la même porte, le même étage ou le même horaire.',
     remove: 'Retirer {{name}}',
-    removeTitle: 'Retirer {{name}} de ce niveau ?',
+    removeTitle: 'Retirer {{name}} de ce niveau ?',
     removeMessage:
       'Cet accès ne reviendra pas, même si votre installateur annule le changement.',
-    removed: 'Accès retiré : {{name}}',
+    removed: 'Accès retiré : {{name}}',
   },
   errors: {
     nameRequired: 'Saisissez un nom',
@@ -149,8 +149,6 @@ export const levels = {
     },
     added: 'Reçoivent le niveau',
     removed: 'Perdent le niveau',
-    selectAll: 'Tout cocher',
-    clearAll: 'Tout décocher',
     firstOnly: 'Appliqué aux {{cardCount, number}} premiers badges',
     selectCards: 'Cochez ou décochez des badges',
     add_one: 'Attribuer à {{count, number}} badge',

@@ -15,7 +15,7 @@ export const reports = {
     unusedCards:
       'Liste les badges actifs qui n’ont ouvert aucune porte ni aucun étage sur cette période.',
     summary:
-      'Une page : entrées par jour, entrées hors horaires, refus, alarmes et pannes.',
+      'Une page : entrées par jour, entrées hors horaires, refus, alarmes et pannes.',
   },
   scope: {
     allEventTypes: 'Tous les types d’événement',
@@ -178,7 +178,7 @@ export const reports = {
     ownerDisabled: {
       title: 'Compte du propriétaire désactivé',
       message:
-        'Rien n’a été envoyé. Un rapport récurrent utilise les droits de son propriétaire : réactivez le compte, ou recréez le rapport sous le vôtre.',
+        'Rien n’a été envoyé. Un rapport récurrent utilise les droits de son propriétaire : réactivez le compte, ou recréez le rapport sous le vôtre.',
     },
     ownerNotPermitted: {
       title: 'Le propriétaire n’a plus l’autorisation',

@@ -20,7 +20,7 @@ export const servers = {
   test: 'Tester la connexion',
   save: 'Enregistrer le serveur',
   connected: 'Connecté · version {{version}}',
-  modules: 'Modules : {{moduleNames}}',
+  modules: 'Modules : {{moduleNames}}',
   noModules: 'Aucun module vidéo ou intrusion',
   moduleNames: {
     video: 'Vidéo',
@@ -52,13 +52,13 @@ export const servers = {
   },
   delete: {
     action: 'Supprimer le serveur',
-    title: 'Supprimer {{name}} ?',
+    title: 'Supprimer {{name}} ?',
     message:
       'Sa session et ses données sont effacées de cet appareil. Rien ne change sur le serveur.',
   },
   switch: {
     action: 'Changer de serveur',
-    title: 'Passer à {{name}} ?',
+    title: 'Passer à {{name}} ?',
     message: 'Vous serez déconnecté du serveur actuel.',
   },
 };

@@ -4,7 +4,7 @@ export const settings = {
   serverCount_other: '{{count}} enregistrés',
   signOut: {
     action: 'Se déconnecter',
-    title: 'Se déconnecter de {{name}} ?',
+    title: 'Se déconnecter de {{name}} ?',
     message:
       'Les alertes s’arrêtent et les données hors ligne sont effacées de cet appareil.',
   },

@@ -3,7 +3,7 @@ export const siteAccess = {
     some: {
       title: 'Donne aussi accès à d’autres sites',
       message:
-        'Vous pouvez suspendre cette carte ou la déclarer perdue. Pour changer son numéro, son code PIN ou ses dates, l’activer ou la supprimer, adressez-vous à un opérateur qui a tous ses sites.',
+        'Vous pouvez suspendre ce badge ou le déclarer perdu. Pour changer son numéro, son code PIN ou ses dates, l’activer ou le supprimer, adressez-vous à un opérateur qui a tous ses sites.',
     },
     none: {
       title: 'Ne donne accès qu’à d’autres sites',
