@@ -1,6 +1,6 @@
 import type {EquipmentItem, EquipmentState} from './schemas.js';
 
-type CountedItem = Pick<EquipmentItem, 'type' | 'state'>;
+type CountedItem = Pick<EquipmentItem, 'id' | 'type' | 'state'>;
 
 /** Returns the `video` and `equipment` sections of the dashboard counts. */
 export function countItems(items: CountedItem[]) {

@@ -174,6 +174,7 @@ export async function startEquipmentMonitor(context: MonitorContext) {
     getCounts: (scope: SiteScope) =>
       countItems(
         getInventory(scope).map(({id, type}) => ({
+          id,
           type,
           state: getStatus(id).state,
         })),
