@@ -35,6 +35,8 @@ export function getServerLabels(t: TFunction) {
       firstName: t('cards.fields.firstName'),
       lastName: t('cards.fields.lastName'),
       cardNumber: t('cards.fields.number'),
+      state: t('cards.fields.state'),
+      denialReason: t('audit.fields.outcomeReason'),
       department: t('cards.fields.department'),
       email: t('cards.fields.email'),
       notes: t('cards.fields.notes'),

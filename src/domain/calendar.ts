@@ -101,7 +101,7 @@ type ControlledTarget = {
 };
 
 /** The targets of `entry` whose current override or lockdown would outrank it with the opposite mode. */
-export function listOutrankedIds(
+export function listOverriddenTargetIds(
   entry: NewCalendarEntry,
   targets: ControlledTarget[],
 ): string[] {

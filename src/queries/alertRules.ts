@@ -24,6 +24,7 @@ import {useApi, useIsPermitted} from '../session/sessionScope';
 import {INSTALLATION_QUERY_KEY} from './accessPoints';
 import {CURSOR_PAGING_OPTIONS, flattenPages} from './paging';
 import {reloadQueries} from './queryClient';
+import {useListCache} from './useListCache';
 import {useWrite, type FormSubmission} from './useWrite';
 
 export const ALERT_RULES_QUERY_KEY = ['alertRules'];
@@ -64,26 +65,14 @@ export function useAlertMessages(ruleId: string) {
 
 function useRuleCache() {
   const queryClient = useQueryClient();
-  const reloadRules = () =>
-    reloadQueries(queryClient, {queryKey: ALERT_RULES_QUERY_KEY});
+  const {applyWrite, reloadIfOutdated} = useListCache<AlertRule>(
+    ALERT_RULES_QUERY_KEY,
+  );
   return {
-    /** Shows the write at once, and also if the refetch fails. Without `savedRule`, removes the rule. */
-    applyWrite(ruleId: string, savedRule?: AlertRule) {
-      queryClient.setQueryData<AlertRule[]>(
-        ALERT_RULES_QUERY_KEY,
-        rules =>
-          rules && [
-            ...rules.filter(({id}) => id !== ruleId),
-            ...(savedRule ? [savedRule] : []),
-          ],
-      );
-      reloadRules();
-    },
-    /** These error codes mean that the cache is outdated. The mutation stays pending until the refetch ends. */
+    applyWrite,
     async onError(error: Error) {
-      if (hasErrorCode(error, 'REVISION_CONFLICT', 'NOT_FOUND')) {
-        await reloadRules();
-      } else if (hasErrorCode(error, 'UNKNOWN_ALERT_TARGET')) {
+      await reloadIfOutdated(error);
+      if (hasErrorCode(error, 'UNKNOWN_ALERT_TARGET')) {
         await reloadQueries(queryClient, {queryKey: INSTALLATION_QUERY_KEY});
         await reloadQueries(queryClient, {queryKey: CHANNELS_QUERY_KEY});
       }
@@ -101,7 +90,7 @@ export function useSaveAlertRule(ruleId = 'new') {
         ? updateAlertRule(api, base.id, {...rule, revision: base.revision})
         : createAlertRule(api, rule);
     },
-    onSuccess: rule => applyWrite(rule.id, rule),
+    onSuccess: rule => applyWrite([rule]),
     onError,
   });
 }
@@ -111,7 +100,7 @@ export function useDeleteAlertRule(ruleId: string) {
   return useWrite<void>({
     name: `alertRuleDeletion:${ruleId}`,
     send: api => deleteAlertRule(api, ruleId),
-    onSuccess: () => applyWrite(ruleId),
+    onSuccess: () => applyWrite([], ruleId),
     onError,
   });
 }

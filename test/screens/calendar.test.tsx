@@ -29,7 +29,7 @@ import {
 const CREATE_ROUTE = 'POST /calendar-entries';
 const BATCH_ROUTE = 'POST /calendar-entry-batches';
 
-async function announceEntries(
+async function publishEntries(
   server: FakeServer,
   entries: Parameters<typeof serveEntries>[1],
 ) {
@@ -50,7 +50,7 @@ describe('calendar', () => {
     const {server} = await renderAppWithCalendar();
     expect(screen.getByText('18:00 to 22:00 · Front lobby')).toBeOnTheScreen();
 
-    await announceEntries(server, [HOLIDAY]);
+    await publishEntries(server, [HOLIDAY]);
 
     expect(screen.queryByText('Customer evening')).toBeNull();
     expect(screen.getByText('All day · All sites')).toBeOnTheScreen();
@@ -147,7 +147,7 @@ describe('calendar entry', () => {
     const {server} = await openCalendar();
     await pressButton(/Public holiday/);
     fillField('Name', 'Founders day');
-    await announceEntries(server, [
+    await publishEntries(server, [
       {...HOLIDAY, revision: 2, siteIds: ['office']},
     ]);
 
@@ -245,7 +245,7 @@ describe('public holidays', () => {
     const server = await selectAllHolidays();
     server.loseNextResponse(BATCH_ROUTE);
     await pressButton('Add 1 holiday');
-    await announceEntries(server, [{...HOLIDAY, ...GOOD_FRIDAY}]);
+    await publishEntries(server, [{...HOLIDAY, ...GOOD_FRIDAY}]);
 
     await pressButton('Add 1 holiday');
 

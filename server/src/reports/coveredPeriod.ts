@@ -20,19 +20,14 @@ async function findRecordsStart(
   database: Queryable,
   type: ReportType,
 ): Promise<Date | null> {
-  if (type === 'unusedCards') {
-    const historyStart = await findHistoryStart(database, 'cards');
-    const eventsStart = await findEventsRetainedFrom(database);
-    return historyStart && eventsStart && eventsStart > historyStart
-      ? eventsStart
-      : (historyStart ?? eventsStart);
+  let latestStart: Date | null = null;
+  for (const source of REPORT_TYPES[type].sources) {
+    const start = await (source === 'events'
+      ? findEventsRetainedFrom(database)
+      : findHistoryStart(database, source));
+    if (start && (!latestStart || start > latestStart)) {
+      latestStart = start;
+    }
   }
-  switch (REPORT_TYPES[type].periodType) {
-    case 'validity':
-      return findHistoryStart(database, 'cards');
-    case 'access':
-      return findHistoryStart(database, 'grants');
-    case 'time':
-      return type === 'auditTrail' ? null : findEventsRetainedFrom(database);
-  }
+  return latestStart;
 }

@@ -28,8 +28,6 @@ export const reportFrequencySchema = z
   .describe('A week is Monday to Sunday')
   .meta({id: 'ReportFrequency'});
 
-export const reportLanguageSchema = languageSchema;
-
 const reportFailureSchema = z
   .enum([
     ...MAIL_FAILURE_CAUSES,

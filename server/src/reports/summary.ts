@@ -36,7 +36,7 @@ export function summarizeReport(
     zone: installation.timeZone,
   });
   const {door, cardholder, eventTypes} = job.scope;
-  const isCardReport = REPORT_TYPES[job.type].periodType === 'validity';
+  const {periodType, sources} = REPORT_TYPES[job.type];
 
   return {
     title: text.titles[job.type],
@@ -54,7 +54,7 @@ export function summarizeReport(
     period,
     fields: [
       // A card report has the cardholders of all sites, which the requester's own sites would misstate.
-      ...((isCardReport || job.type === 'unusedCards') && job.siteIds
+      ...(sources.some(source => source === 'cards') && job.siteIds
         ? []
         : [
             {
@@ -63,9 +63,10 @@ export function summarizeReport(
             },
           ]),
       {
-        label: isCardReport
-          ? text.summaryFields.validityPeriod
-          : text.summaryFields.period,
+        label:
+          periodType === 'validity'
+            ? text.summaryFields.validityPeriod
+            : text.summaryFields.period,
         value: period,
       },
       {label: text.summaryFields.timeZone, value: installation.timeZone},

@@ -4,9 +4,10 @@ import {
   booleanQuerySchema,
   createTextSchema,
   equipmentIdSchema,
+  languageSchema,
   timestampSchema,
 } from '../common/schemas.js';
-import {reportFormatSchema, reportLanguageSchema} from '../reports/schemas.js';
+import {reportFormatSchema} from '../reports/schemas.js';
 
 const DEFAULT_HOUR_COUNT = 12;
 const MAX_HOUR_COUNT = 72;
@@ -159,7 +160,7 @@ export const endRequestSchema = z
 
 export const fileQuerySchema = z.strictObject({
   format: reportFormatSchema,
-  language: reportLanguageSchema.default('en'),
+  language: languageSchema.default('en'),
 });
 
 export type FileQuery = z.output<typeof fileQuerySchema>;

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {insertAuditEntry} from '../audit/repository.js';
 import type {Actor} from '../authorization/actor.js';
 import {requireSiteAccess} from '../authorization/siteAccess.js';
+import {HOUR_MS} from '../common/durations.js';
 import {createNotFoundProblem, ProblemError} from '../common/problem.js';
 import {storeWriteResult} from '../db/idempotencyKeys.js';
 import type {Queryable} from '../db/pool.js';
@@ -28,8 +29,6 @@ type RollCallContext = RollCallWriteContext & {
   installation: Installation;
   rollCallTracker: RollCallTracker;
 };
-
-const MS_PER_HOUR = 3_600_000;
 
 export function getAuditTarget({id, siteId, siteName}: RollCall) {
   return {targetId: id, targetName: siteName, siteIds: siteId};
@@ -65,7 +64,7 @@ export function startRollCall(
           startedBy: actor.displayName,
         }));
       const since = new Date(
-        Date.parse(stored.startedAt) - hourCount * MS_PER_HOUR,
+        Date.parse(stored.startedAt) - hourCount * HOUR_MS,
       ).toISOString();
       const {rollCall} = await changeRollCall(stored, async draft => {
         if (since < stored.since) {

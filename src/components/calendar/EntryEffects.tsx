@@ -3,7 +3,7 @@ import {useStore} from 'zustand';
 import type {CalendarPreview, NewCalendarEntry} from '../../api/calendar';
 import {
   getEntryPeriod,
-  listOutrankedIds,
+  listOverriddenTargetIds,
   type EntryKind,
 } from '../../domain/calendar';
 import {useServerTime} from '../../hooks/useServerTime';
@@ -152,7 +152,7 @@ function OverrideNotice({entry}: Pick<Props, 'entry'>) {
       cabFloors.map(floor => ({...floor, siteId})),
   );
   const names = useEntryText()
-    .listPoints(listOutrankedIds(entry, [...doors, ...floors]))
+    .listPoints(listOverriddenTargetIds(entry, [...doors, ...floors]))
     .map(getTargetName);
   return (
     names.length > 0 && (

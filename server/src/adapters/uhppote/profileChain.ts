@@ -40,7 +40,7 @@ export function createProfileChain(
     const moreExemptSchedules = listSchedules(
       other => includesExemptions(other, exemptions) && !isSame(other),
     );
-    // Hours that outlast every restriction of these need no second profile.
+    // `schedules` need no profile when `moreExemptSchedules` already cover their hours.
     const isRedundant = isDeepStrictEqual(
       convertToWeeklyHours(moreExemptSchedules),
       convertToWeeklyHours([...moreExemptSchedules, ...schedules]),
