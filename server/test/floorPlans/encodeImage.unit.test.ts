@@ -92,6 +92,6 @@ describe('encodeImage', () => {
     upload.writeUInt32BE(5001, 20);
     upload.writeUInt32BE(crc32(upload.subarray(12, 29)), 29);
 
-    expect(await encodeImage(upload)).toEqual({refusal: 'tooLarge'});
+    expect(await encodeImage(upload)).toEqual({failure: 'tooLarge'});
   });
 });
