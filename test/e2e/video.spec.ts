@@ -47,7 +47,7 @@ test('plays the live view after a retry of an unreachable recorder', async ({
   await app.signIn('guard');
   await app.openArea('Video');
   await app.getButton(/^Loading dock camera/).click();
-  await expect(app.getText('Recorder unreachable')).toBeVisible();
+  await expect(app.getText('Recorder offline')).toBeVisible();
 
   await simulator.patch('/settings', {data: {isRecorderOnline: true}});
   await app.getButton('Try again').click();

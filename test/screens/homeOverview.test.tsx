@@ -15,7 +15,6 @@ import {
   listCommands,
 } from '../support/equipmentFixtures';
 import {createFakeEventLog} from '../support/fakeEventLog';
-import {createFakeServer} from '../support/fakeServer';
 import {acceptSignIn, renderSignedInApp, startApp} from '../support/renderApp';
 import {
   advanceTime,
@@ -282,8 +281,10 @@ describe('the emergency actions', () => {
 });
 
 describe('Home of a card administrator', () => {
+  beforeEach(() => setWindowSize(390, 844));
+
   async function renderCardHome() {
-    const server = createFakeServer();
+    const server = createEquipmentServer();
     serveCards(server, [
       buildCard({
         firstName: 'Zoe',
@@ -339,6 +340,21 @@ describe('Home of a card administrator', () => {
     expect(server.listRequests('GET /expiring-cards')).toHaveLength(
       requestCount,
     );
+  });
+
+  it('has no site selector, because a site narrows none of its tasks', async () => {
+    await renderCardHome();
+
+    expect(screen.queryByRole('button', {name: /^Site, /})).toBeNull();
+  });
+
+  it('lists the cards without a photo on a tablet', async () => {
+    setWindowSize(1194, 834);
+    await renderCardHome();
+
+    expect(
+      screen.getByRole('heading', {name: 'Without a photo'}),
+    ).toBeOnTheScreen();
   });
 
   it('starts a new card', async () => {

@@ -23,7 +23,7 @@ test('video', async ({app, page, simulator, context}) => {
   await expect(app.getText('Clip still being recorded')).toBeVisible();
   await captureScreenshot(page, 'video-recording');
 
-  await expect(app.getText('Recorder unreachable')).toBeVisible({
+  await expect(app.getText('Recorder offline')).toBeVisible({
     timeout: 40_000,
   });
   await captureScreenshot(page, 'video-unreachable');

@@ -1,6 +1,6 @@
 export {AlarmGroupList} from './AlarmGroupList';
 export {AlarmSheets, type AlarmSheetRequest} from './AlarmSheets';
-export {DoorAcknowledgeButton} from './DoorAcknowledgeButton';
+export {DoorAlarmActions} from './DoorAlarmActions';
 export {DoorAlarms} from './DoorAlarms';
 export {MutedAlarms} from './MutedAlarms';
 export {MuteEventButton} from './MuteEventButton';

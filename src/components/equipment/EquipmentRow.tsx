@@ -6,7 +6,8 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useArea} from '../../navigation/areaContext';
 import {useIsEquipmentCurrent} from '../../queries/equipmentStatus';
 import {joinDetails} from '../../utils/text';
-import {IconBadge, ListRow, StatusPill} from '../common';
+import {StateBadge} from '../commands';
+import {ListRow, StatusPill} from '../common';
 import {
   describeCardQueue,
   describeClock,
@@ -45,7 +46,7 @@ export const EquipmentRow = memo(({item}: {item: EquipmentItem}) => {
       subtitle={lines.filter(Boolean).join('\n') || undefined}
       note={controller && describeCardQueue(t, controller)}
       leading={
-        <IconBadge
+        <StateBadge
           icon={ICON_BY_TYPE[item.type]}
           tone={tone === 'secure' ? 'primary' : tone}
         />

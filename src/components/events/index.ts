@@ -1,5 +1,4 @@
 export {AcknowledgementSheet} from './AcknowledgementSheet';
-export {PriorityBar, RowActions} from './AlarmRowParts';
 export {AlarmSummary} from './AlarmSummary';
 export {EventButton} from './EventButtons';
 export {EventDetail} from './EventDetail';

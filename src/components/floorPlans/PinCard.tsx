@@ -10,10 +10,10 @@ import {useIsOnline} from '../../session/connectionHooks';
 import {useIsPermitted} from '../../session/sessionScope';
 import type {Tone} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {DoorAcknowledgeButton} from '../alarms';
+import {DoorAlarmActions} from '../alarms';
 import {formatAlarmTime} from '../alarms/alarmText';
 import {Button, IconBadge, ListRow, Panel} from '../common';
-import {PriorityBar, RowActions} from '../events';
+import {PriorityBar} from '../events/AlarmRowParts';
 import type {IconName} from '../icons';
 import {useCameraFaultText} from '../video';
 import {describeDoorState, getDoorAppearance} from './doorPresentation';
@@ -52,8 +52,7 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
       subtitle={[stateLine, ...muteLines].join('\n')}
       onPress={() => openDetail({name: 'DoorDetail', params: {doorId}})}
     >
-      <RowActions>
-        <DoorAcknowledgeButton doorId={doorId} />
+      <DoorAlarmActions doorId={doorId}>
         {canViewVideo && cameraId !== null && (
           <Button
             isCompact
@@ -66,7 +65,7 @@ export function DoorCard({targetId: doorId, openDetail}: Props) {
             }
           />
         )}
-      </RowActions>
+      </DoorAlarmActions>
     </PinCard>
   );
 }

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import type {Card} from '../../api/cards';
 import type {CardFilter} from '../../domain/card';
 import {EXPIRING_DAY_COUNT} from '../../generated/expiringCards';
 import {useIsTablet} from '../../hooks/useLayout';
 import {useArea} from '../../navigation/areaContext';
 import {useOpenArea} from '../../navigation/useOpenArea';
+import {useCardSearch} from '../../queries/cards';
 import {useExpiringCards} from '../../queries/expiringCards';
 import {useIsOnline} from '../../session/connectionHooks';
 import {CardRow} from '../cards';
@@ -21,11 +23,12 @@ import type {IconName} from '../icons';
 import {MAX_HOME_ROW_COUNT} from './homeDoors';
 
 const EXPIRING_FILTER: CardFilter = {expiresWithinDays: EXPIRING_DAY_COUNT};
+const WITHOUT_PHOTO_FILTER: CardFilter = {isWithoutPhoto: true};
 const UNUSED_DAY_COUNT = 90;
 const MAX_TABLET_ROW_COUNT = 7;
 
 const REVIEW_LISTS = [
-  {name: 'withoutPhoto', icon: 'cameraOff', filter: {isWithoutPhoto: true}},
+  {name: 'withoutPhoto', icon: 'cameraOff', filter: WITHOUT_PHOTO_FILTER},
   {name: 'unused', icon: 'history', filter: {unusedForDays: UNUSED_DAY_COUNT}},
   {name: 'suspended', icon: 'pause', filter: {state: 'suspended'}},
 ] as const satisfies {name: string; icon: IconName; filter: CardFilter}[];
@@ -33,7 +36,6 @@ const REVIEW_LISTS = [
 export function ExpiringCards() {
   const {t} = useTranslation();
   const openArea = useOpenArea();
-  const {openDetail} = useArea();
   const isOnline = useIsOnline();
   const rowCount = useIsTablet() ? MAX_TABLET_ROW_COUNT : MAX_HOME_ROW_COUNT;
   // The extra card shows that there are more.
@@ -55,17 +57,7 @@ export function ExpiringCards() {
         message={t('home.expiringCards.none', {dayCount: EXPIRING_DAY_COUNT})}
       />
     ) : (
-      <RowGroup>
-        {cards.slice(0, rowCount).map(card => (
-          <CardRow
-            key={card.id}
-            card={card}
-            onPress={({id}) =>
-              openDetail({name: 'CardProfile', params: {cardId: id}})
-            }
-          />
-        ))}
-      </RowGroup>
+      <CardRows cards={cards.slice(0, rowCount)} />
     );
   }
 
@@ -83,6 +75,45 @@ export function ExpiringCards() {
     >
       {renderContent()}
     </Section>
+  );
+}
+
+/** The first cards of that review list, for the wide layout. Absent while no such card is known. */
+export function CardsWithoutPhoto() {
+  const {t} = useTranslation();
+  const openArea = useOpenArea();
+  const {cards = []} = useCardSearch(WITHOUT_PHOTO_FILTER);
+  return (
+    cards.length > 0 && (
+      <Section
+        title={t('home.cardReview.withoutPhoto.title')}
+        action={
+          <TextButton
+            label={t('common.seeAll')}
+            onPress={() => openArea('Cards', {filter: WITHOUT_PHOTO_FILTER})}
+          />
+        }
+      >
+        <CardRows cards={cards.slice(0, MAX_HOME_ROW_COUNT)} />
+      </Section>
+    )
+  );
+}
+
+function CardRows({cards}: {cards: Card[]}) {
+  const {openDetail} = useArea();
+  return (
+    <RowGroup>
+      {cards.map(card => (
+        <CardRow
+          key={card.id}
+          card={card}
+          onPress={({id}) =>
+            openDetail({name: 'CardProfile', params: {cardId: id}})
+          }
+        />
+      ))}
+    </RowGroup>
   );
 }
 

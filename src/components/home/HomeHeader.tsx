@@ -12,8 +12,19 @@ import {Icon, Logo} from '../icons';
 import {ConnectionPill, HeaderRow} from '../layout';
 import {SiteSheet} from '../sites';
 import {EmergencyActions, type EmergencyProps} from './EmergencyActions';
+import type {TaskName} from './taskSummaries';
+import {usePermittedTasks} from './usePermittedTasks';
 
-/** The title is the site selector, or the server's name for an operator with one site. */
+/** The tasks that the selected site narrows. */
+const SITE_TASK_NAMES: TaskName[] = [
+  'Doors',
+  'Elevators',
+  'Events',
+  'Video',
+  'Intrusion',
+];
+
+/** The title is the site selector, or the server's name for an operator with one site or nothing to narrow. */
 export function HomeHeader({onOpenSheet}: EmergencyProps) {
   const {t} = useTranslation();
   const {displayName} = useSession();
@@ -23,7 +34,10 @@ export function HomeHeader({onOpenSheet}: EmergencyProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isWide = useIsWideLayout();
   const isNarrow = useIsNarrowWindow();
-  const hasSelector = sites.length > 1;
+  const hasSiteTask = usePermittedTasks().some(({name}) =>
+    SITE_TASK_NAMES.includes(name),
+  );
+  const hasSelector = sites.length > 1 && (hasSiteTask || site !== undefined);
   const title = hasSelector
     ? (site?.name ?? t('home.siteSelector.allSites'))
     : serverName;

@@ -19,7 +19,7 @@ import {AlarmSummary} from '../events';
 import {FloorPlanPanel} from '../floorPlans';
 import {RollCallBanners} from '../rollCall';
 import {ActivitySection} from './ActivitySection';
-import {CardReviewRows, ExpiringCards} from './CardSections';
+import {CardReviewRows, CardsWithoutPhoto, ExpiringCards} from './CardSections';
 import {CardShortcuts} from './CardShortcuts';
 import {DoorsPlaceholder} from './DoorsPlaceholder';
 import {EmergencyActions, type EmergencyProps} from './EmergencyActions';
@@ -99,6 +99,7 @@ export function HomeSections({onChoose, onOpenSheet}: Props) {
           {emergencyActions}
           <FloorPlanPanel />
           {overviewSections}
+          {hasCardSections && <CardsWithoutPhoto />}
           {/* Without a plan, this column has the room. */}
           {!hasFloorPlan && latestEntries}
           <ManageRows />

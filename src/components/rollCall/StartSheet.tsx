@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {DEFAULT_HOUR_COUNT, HOUR_COUNTS} from '../../domain/rollCall';
 import {useStartRollCall} from '../../queries/rollCallMutations';
 import {useRunningRollCalls} from '../../queries/rollCalls';
 import {useSites} from '../../queries/sites';
 import {useIsOnline} from '../../session/connectionHooks';
+import {spacing} from '../../theme';
 import {
   Banner,
   BottomSheet,
@@ -94,18 +96,7 @@ export function StartSheet({siteId, isVisible, onClose}: Props) {
         />
       )}
       {isOnline && start.error && <ErrorBanner error={start.error} />}
-      <Section
-        title={t('rollCall.start.period')}
-        action={
-          <TextButton
-            label={t('rollCall.history.link')}
-            onPress={() => {
-              closeSheet();
-              navigation.navigate('RollCallHistory');
-            }}
-          />
-        }
-      >
+      <Section title={t('rollCall.start.period')}>
         <SegmentedControl
           label={t('rollCall.start.period')}
           options={HOUR_COUNTS.map(count => ({
@@ -122,6 +113,21 @@ export function StartSheet({siteId, isVisible, onClose}: Props) {
           skeleton={<SkeletonRows rowCount={1} />}
         />
       )}
+      <View style={styles.link}>
+        <TextButton
+          icon="history"
+          label={t('rollCall.history.title')}
+          onPress={() => {
+            closeSheet();
+            navigation.navigate('RollCallHistory');
+          }}
+        />
+      </View>
     </BottomSheet>
   );
 }
+
+// The padding keeps the link's hitSlop clear of the buttons.
+const styles = StyleSheet.create({
+  link: {alignItems: 'center', paddingVertical: spacing.xs},
+});

@@ -7,7 +7,7 @@ import {useCameras} from '../../queries/video';
 import {groupIntoSections} from '../../utils/sections';
 import {matchesSearch} from '../../utils/text';
 import {EmptyState, IconBadge, ListRow, QueryPlaceholder} from '../common';
-import {ScrollContent, SearchableList} from '../layout';
+import {FixedContent, ScrollContent, SearchableList} from '../layout';
 import {SiteChipRow} from '../sites';
 import {useCameraFaultText} from './useCameraFaultText';
 
@@ -17,23 +17,31 @@ export function CameraList({search, onChangeSearch}: Props) {
   const {t} = useTranslation();
   const cameras = useCameras();
   const {site} = useSelectedSite();
+  const siteCameras = filterBySite(cameras.data ?? [], site);
 
-  if (!cameras.data?.length) {
+  if (siteCameras.length === 0) {
     return (
-      <ScrollContent onRefresh={cameras.refetch}>
-        {cameras.data ? (
-          <EmptyState
-            icon="video"
-            tone="neutral"
-            {...t('video.noCameras', {returnObjects: true})}
-          />
-        ) : (
-          <QueryPlaceholder query={cameras} />
+      <>
+        {site && (
+          <FixedContent>
+            <SiteChipRow />
+          </FixedContent>
         )}
-      </ScrollContent>
+        <ScrollContent onRefresh={cameras.refetch}>
+          {cameras.data ? (
+            <EmptyState
+              icon="video"
+              tone="neutral"
+              {...t('video.noCameras', {returnObjects: true})}
+            />
+          ) : (
+            <QueryPlaceholder query={cameras} />
+          )}
+        </ScrollContent>
+      </>
     );
   }
-  const matchingCameras = filterBySite(cameras.data, site).filter(camera =>
+  const matchingCameras = siteCameras.filter(camera =>
     matchesSearch(
       `${camera.name} ${camera.siteName} ${listDoorNames(camera)}`,
       search,

@@ -3,7 +3,7 @@ import {useCameraFault} from '../../queries/dashboard';
 
 const TEXT_KEY_BY_FAULT = {
   cameraOffline: 'video.noLiveStream.title',
-  recorderOffline: 'equipment.causes.recorderOffline.title',
+  recorderOffline: 'video.recorderUnreachable.title',
 } as const;
 
 /** Returns undefined unless the camera or its recorder is offline. */

@@ -36,7 +36,10 @@ export function RollCallHistoryScreen({
           ) : (
             <StatusPill
               tone="secure"
-              label={t('rollCall.views.safe', {personCount})}
+              label={t('rollCall.safeOfTotal', {
+                safeCount: personCount,
+                personCount,
+              })}
             />
           )
         }

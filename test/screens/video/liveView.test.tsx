@@ -249,7 +249,7 @@ describe('a live view that a door opened', () => {
 
 describe('live view failures', () => {
   it.each([
-    ['RECORDER_UNREACHABLE', 'Recorder unreachable'],
+    ['RECORDER_UNREACHABLE', 'Recorder offline'],
     ['NO_LIVE_STREAM', 'Camera offline'],
     ['NOT_PERMITTED', 'Not permitted'],
   ] as const)('shows %s as "%s"', async (code, expectedTitle) => {

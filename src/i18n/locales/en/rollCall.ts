@@ -121,7 +121,6 @@ export const rollCall = {
   },
   history: {
     title: 'Past roll calls',
-    link: 'Past roll calls',
     empty: {
       title: 'No roll calls yet',
       message: 'Each roll call that ends leaves its record here.',

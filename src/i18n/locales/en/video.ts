@@ -37,7 +37,7 @@ export const video = {
     message: 'The recorder is getting no picture from it.',
   },
   recorderUnreachable: {
-    title: 'Recorder unreachable',
+    title: 'Recorder offline',
     message: 'The video recorder is not responding.',
   },
   interrupted: {

@@ -126,7 +126,6 @@ export const rollCall = {
   },
   history: {
     title: 'Recuentos anteriores',
-    link: 'Historial',
     empty: {
       title: 'Aún no hay recuentos',
       message: 'Cada recuento que finaliza deja aquí su registro.',

@@ -36,7 +36,7 @@ export const video = {
     message: 'El grabador no recibe su imagen.',
   },
   recorderUnreachable: {
-    title: 'Grabador inaccesible',
+    title: 'Grabador sin conexión',
     message: 'El grabador de vídeo no responde.',
   },
   interrupted: {

@@ -124,7 +124,6 @@ export const rollCall = {
   },
   history: {
     title: 'Appels précédents',
-    link: 'Historique',
     empty: {
       title: 'Aucun appel pour l’instant',
       message: 'Chaque appel terminé laisse ici son compte rendu.',

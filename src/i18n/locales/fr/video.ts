@@ -37,7 +37,7 @@ export const video = {
     message: 'L’enregistreur n’en reçoit aucune image.',
   },
   recorderUnreachable: {
-    title: 'Enregistreur injoignable',
+    title: 'Enregistreur hors ligne',
     message: 'L’enregistreur vidéo ne répond pas.',
   },
   interrupted: {
