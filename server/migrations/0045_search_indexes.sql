@@ -18,4 +18,7 @@ DROP INDEX cards_expiry_index;
 CREATE INDEX cards_expiry_index
   ON cards ((CASE state WHEN 'expired' THEN '-infinity' ELSE expires_on END)) INCLUDE (state, expires_on, search_name, id);
 
+-- The list of unused cards looks up several hundred cards for one page.
+ALTER TABLE card_usage DROP CONSTRAINT card_usage_pkey, ADD PRIMARY KEY (card_id) INCLUDE (last_used_at, idle_since);
+
 ANALYZE event_cardholders, audit_entries, cards;

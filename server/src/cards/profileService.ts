@@ -65,11 +65,10 @@ export async function getCardAccess(
   cardId: string,
 ): Promise<CardAccess> {
   const card = await getCard(context, cardId);
-  const levels = await findLevelGrants(
-    context.database,
-    actor,
-    card.accessLevelIds,
-  );
+  const [levels, unsyncedAccessPointNames] = await Promise.all([
+    findLevelGrants(context.database, actor, card.accessLevelIds),
+    findUnsyncedAccessPointNames(context.database, actor, card),
+  ]);
   return {
     levels: levels.map(level => ({
       ...level,
@@ -81,11 +80,7 @@ export async function getCardAccess(
         }),
       ),
     })),
-    unsyncedAccessPointNames: await findUnsyncedAccessPointNames(
-      context.database,
-      actor,
-      card,
-    ),
+    unsyncedAccessPointNames,
   };
 }
 

@@ -5,10 +5,9 @@ import {buildInstantExpression} from '../db/instantExpression.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 import type {Card} from './schemas.js';
 import {
-  addSyncStates,
-  HAS_SYNC_WORK,
+  resolveSyncStates,
+  PROVISIONAL_SYNC_STATE_COLUMNS,
   SYNC_STATE_COLUMNS,
-  type SyncState,
 } from './syncStateRepository.js';
 
 type OptionalTextField =
@@ -128,15 +127,13 @@ async function findCardPage(
   order: string,
   limit: number,
 ): Promise<StoredCard[]> {
-  const {rows} = await database.query<
-    Omit<StoredCard, keyof SyncState> & {hasSyncWork: boolean}
-  >(
-    `SELECT ${CARD_COLUMNS}, ${HAS_SYNC_WORK} AS "hasSyncWork" FROM cards
+  const {rows} = await database.query<StoredCard>(
+    `SELECT ${CARD_COLUMNS}, ${PROVISIONAL_SYNC_STATE_COLUMNS} FROM cards
      WHERE id = ANY (ARRAY(SELECT id ${fromClause} ORDER BY ${order} LIMIT $${values.length + 1}))
      ORDER BY ${order}`,
     [...values, limit],
   );
-  return addSyncStates(database, rows);
+  return resolveSyncStates(database, rows);
 }
 
 export async function findCardIds(

@@ -5,6 +5,8 @@ import type {CardFields} from './cardFields.js';
 import {getNumberValue} from './cardNumber.js';
 import type {PendingRevocation} from './revocationSchemas.js';
 
+const MAX_BATCH_SIZE = 2000;
+
 /** Records on the queued items what `cards`, as they were before the change, open through `accessLevelIds` until the items are sent. */
 export async function markRevocations(
   transaction: Queryable,
@@ -42,29 +44,74 @@ export async function findPendingRevocations(
     localDate,
   }: {afterNumber: string; limit: number; localDate: string},
 ): Promise<PendingRevocation[]> {
+  const revocations: PendingRevocation[] = [];
+  // Most queued numbers are listed, so the first batch usually fills the page.
+  let batch = {afterNumber, limit};
+  for (;;) {
+    const numbers = await findQueuedNumbers(database, batch);
+    const lastNumber = numbers.at(-1);
+    if (lastNumber === undefined) {
+      return revocations;
+    }
+    revocations.push(
+      ...(await findRevocations(database, scope, numbers, localDate)),
+    );
+    if (numbers.length < batch.limit || revocations.length >= limit) {
+      return revocations.slice(0, limit);
+    }
+    batch = {
+      afterNumber: lastNumber,
+      limit: Math.min(batch.limit * 2, MAX_BATCH_SIZE),
+    };
+  }
+}
+
+/** Lists the revoked numbers that a controller has yet to receive. */
+async function findQueuedNumbers(
+  database: Queryable,
+  {afterNumber, limit}: {afterNumber: string; limit: number},
+): Promise<string[]> {
+  const {rows} = await database.query<{number: string}>(
+    `SELECT DISTINCT number_value AS number FROM card_sync_items AS item
+     WHERE revoked_access_point_ids IS NOT NULL AND number_value > $1
+       AND (SELECT true FROM card_sync_tasks WHERE batch_id = item.batch_id AND last_number_value < number_value LIMIT 1)
+     ORDER BY 1 LIMIT $2`,
+    [afterNumber, limit],
+  );
+  return rows.map(row => row.number);
+}
+
+async function findRevocations(
+  database: Queryable,
+  scope: SiteScope,
+  numbers: string[],
+  localDate: string,
+): Promise<PendingRevocation[]> {
+  // MATERIALIZED reads a number's grants once, rather than for each access point.
   const {rows} = await database.query<PendingRevocation>(
-    `SELECT number_value AS number, min(cardholder_name) AS "cardholderName",
+    `WITH items AS MATERIALIZED (
+       SELECT *, ARRAY(
+         SELECT access_point_id FROM access_grants WHERE access_level_id = ANY(ARRAY(
+           SELECT access_level_id FROM card_credentials AS cards JOIN card_access_levels ON card_id = cards.id
+           WHERE cards.number_value = item.number_value AND (expires_on IS NULL OR expires_on >= $2)
+         ))
+       ) AS granted_access_point_ids
+       FROM card_sync_items AS item WHERE revoked_access_point_ids IS NOT NULL AND number_value = ANY($1)
+     )
+     SELECT number_value AS number, min(cardholder_name) AS "cardholderName",
        json_agg(json_build_object('id', id, 'name', name) ORDER BY name, id) AS "accessPoints"
      FROM (
        SELECT DISTINCT ON (number_value, point.id)
          number_value, revoked_cardholder_name AS cardholder_name, point.id, point.name
-       FROM card_sync_items AS item
+       FROM items
        JOIN card_sync_tasks AS task USING (batch_id)
        JOIN access_points AS point
          ON point.controller_id = task.controller_id AND point.id = ANY(revoked_access_point_ids)
-       WHERE revoked_access_point_ids IS NOT NULL AND number_value > $1
-         AND task.last_number_value < number_value AND NOT point.is_removed
-         AND ${createSiteCondition('point.site_id', '$4')}
-         AND NOT EXISTS (
-           SELECT FROM card_credentials AS cards
-           JOIN card_access_levels ON card_access_levels.card_id = cards.id
-           JOIN access_grants USING (access_level_id)
-           WHERE cards.number_value = item.number_value AND access_point_id = point.id
-             AND (expires_on IS NULL OR expires_on >= $3)
-         )
+       WHERE task.last_number_value < number_value AND NOT point.is_removed
+         AND point.id <> ALL(granted_access_point_ids) AND ${createSiteCondition('point.site_id', '$3')}
      ) AS open_points
-     GROUP BY number_value ORDER BY number_value LIMIT $2`,
-    [afterNumber, limit, localDate, scope.siteIds],
+     GROUP BY number_value ORDER BY number_value`,
+    [numbers, localDate, scope.siteIds],
   );
   return rows;
 }

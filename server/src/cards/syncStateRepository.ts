@@ -3,8 +3,6 @@ import type {Card} from './schemas.js';
 
 export type SyncState = Pick<Card, 'syncFailure'> & {isSyncPending: boolean};
 
-const SYNCED_STATE: SyncState = {isSyncPending: false, syncFailure: null};
-
 /**
  * Returns SQL that is true while a matching task has yet to send a matching item. The tasks
  * of a removed controller stay queued in case it returns, but no card waits for them.
@@ -47,23 +45,24 @@ export const SYNC_STATE_COLUMNS = `
     ORDER BY failure.controller_id LIMIT 1
   ) AS "syncFailure"`;
 
-/** False only for a card in SYNCED_STATE. It takes a fraction of the time of SYNC_STATE_COLUMNS to plan. */
-export const HAS_SYNC_WORK = `coalesce(
+/** Selects a `SyncState` that is exact where `isSyncPending` is false, in a fraction of the planning time of SYNC_STATE_COLUMNS. */
+export const PROVISIONAL_SYNC_STATE_COLUMNS = `NULL AS "syncFailure", coalesce(
   (SELECT true FROM card_reconciliations WHERE has_differences LIMIT 1),
   (SELECT count(*) > 0 FROM card_sync_items AS item WHERE item.card_id = cards.id OR item.number_value = cards.number_value)
     OR (SELECT count(*) > 0 FROM card_sync_failures AS failure WHERE failure.number_value = coalesce(loan_number, cards.number_value))
-)`;
+) AS "isSyncPending"`;
 
-/** Adds its `SyncState` to each of `cards`, in place. `hasSyncWork` is the value of HAS_SYNC_WORK. */
-export async function addSyncStates<
-  Row extends {id: string; hasSyncWork: boolean},
->(database: Queryable, cards: Row[]): Promise<(Row & SyncState)[]> {
-  const cardIds = cards.filter(card => card.hasSyncWork).map(card => card.id);
-  const states =
-    cardIds.length > 0 ? await findSyncStates(database, cardIds) : undefined;
-  return cards.map(card =>
-    Object.assign(card, states?.get(card.id) ?? SYNCED_STATE),
-  );
+/** Makes the values of PROVISIONAL_SYNC_STATE_COLUMNS exact. Queries only when one of `cards` has queued work or a failure. */
+export async function resolveSyncStates<Row extends SyncState & {id: string}>(
+  database: Queryable,
+  cards: Row[],
+): Promise<Row[]> {
+  const cardIds = cards.filter(card => card.isSyncPending).map(card => card.id);
+  if (cardIds.length === 0) {
+    return cards;
+  }
+  const statesByCardId = await findSyncStates(database, cardIds);
+  return cards.map(card => ({...card, ...statesByCardId.get(card.id)}));
 }
 
 async function findSyncStates(database: Queryable, cardIds: string[]) {

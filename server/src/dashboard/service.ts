@@ -160,25 +160,32 @@ function sumField<Field extends string>(
   return rows.reduce((sum, row) => sum + row[field], 0);
 }
 
+/** One pass, because it runs over every door for each site and each second. */
 function getDoorCounts(scope: SiteScope, {equipment}: DashboardContext) {
-  const doors = equipment
-    .listAccessPoints()
-    .filter(
-      ({definition}) =>
-        definition.type === 'door' && hasSiteAccess(scope, definition.siteId),
-    );
-  const states = doors.map(getDoorState);
-  return {
-    totalCount: states.length,
-    lockedCount: doors.filter(isSecured).length,
-    attentionCount: doors.filter(
-      door => getFault(door) || ATTENTION_STATES.includes(getDoorState(door)),
-    ).length,
-    forcedCount: countMatches(states, ['forced']),
-    heldOpenCount: countMatches(states, ['heldOpen']),
-    offlineCount: countMatches(states, ['offline']),
-    overriddenCount: doors.filter(door => isOverridden(door.override)).length,
+  const counts = {
+    totalCount: 0,
+    lockedCount: 0,
+    attentionCount: 0,
+    forcedCount: 0,
+    heldOpenCount: 0,
+    offlineCount: 0,
+    overriddenCount: 0,
   };
+  for (const door of equipment.listAccessPoints()) {
+    const {type, siteId} = door.definition;
+    if (type === 'door' && hasSiteAccess(scope, siteId)) {
+      const state = getDoorState(door);
+      counts.totalCount += 1;
+      counts.lockedCount += isSecured(door) ? 1 : 0;
+      counts.attentionCount +=
+        getFault(door) || ATTENTION_STATES.includes(state) ? 1 : 0;
+      counts.forcedCount += state === 'forced' ? 1 : 0;
+      counts.heldOpenCount += state === 'heldOpen' ? 1 : 0;
+      counts.offlineCount += state === 'offline' ? 1 : 0;
+      counts.overriddenCount += isOverridden(door.override) ? 1 : 0;
+    }
+  }
+  return counts;
 }
 
 function getElevatorCounts(scope: SiteScope, {equipment}: DashboardContext) {

@@ -65,8 +65,8 @@ function createItem(
   servedItems: ServedItem[],
 ): InventoryItem {
   return {
-    ...item,
     siteIds: [...new Set(servedItems.map(({siteId}) => siteId))],
+    ...item,
     servedItems: servedItems.map(({id, type, name, siteId}) => ({
       id,
       type,

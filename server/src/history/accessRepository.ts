@@ -1,11 +1,23 @@
 import {buildInstantExpression} from '../db/instantExpression.js';
 import type {Queryable} from '../db/pool.js';
-import {findLevelIds, findMembers, type Member} from './memberRepository.js';
-import type {NamePage, TimeRange} from './repository.js';
+import {findMembers, type Member} from './memberRepository.js';
+import {
+  buildHistoryStartQuery,
+  type NamePage,
+  type TimeRange,
+} from './repository.js';
 import type {AccessHolder} from './schemas.js';
 
 const FIRST_BATCH_FACTOR = 1.2;
 const MAX_BATCH_SIZE = 2000;
+
+type AccessPointHistory = {
+  id: string;
+  siteId: string;
+  startedAt: Date | null;
+  /** The levels that had the access point at some time in the range. */
+  levelIds: string[];
+};
 
 type Holder = Required<AccessHolder> & {searchName: string};
 
@@ -39,25 +51,30 @@ export function buildLastEntryQuery(cardId: string, accessPointId: string) {
 }
 
 /** Includes the doors and floors that have left the site file. */
-export async function findAccessPointSite(
+export async function findAccessPointHistory(
   database: Queryable,
   accessPointId: string,
-): Promise<{siteId: string} | undefined> {
-  const {rows} = await database.query<{siteId: string}>(
-    'SELECT site_id AS "siteId" FROM access_points WHERE id = $1',
-    [accessPointId],
-  );
+  {start, end}: TimeRange,
+): Promise<AccessPointHistory | undefined> {
+  const {rows} = await database.query<AccessPointHistory>({
+    name: 'findAccessPointHistory',
+    text: `SELECT id, site_id AS "siteId", ${buildHistoryStartQuery('grants')} AS "startedAt", to_json(ARRAY(
+        SELECT DISTINCT access_level_id FROM grant_history
+        WHERE access_point_id = $3 AND started_at < $2 AND ended_at > $1
+      )) AS "levelIds"
+      FROM access_points WHERE id = $3`,
+    values: [start, end, accessPointId],
+  });
   return rows[0];
 }
 
 /** Lists who had access at some time in `range`, under their latest name. */
 export async function findAccessHolders(
   database: Queryable,
-  accessPointId: string,
+  {id: accessPointId, levelIds}: AccessPointHistory,
   range: TimeRange,
   page: NamePage,
 ): Promise<Holder[]> {
-  const levelIds = await findLevelIds(database, accessPointId, range);
   const holders: Holder[] = [];
   // Most members have access, so the first batch usually fills the page.
   let batch = {...page, limit: Math.ceil(page.limit * FIRST_BATCH_FACTOR)};

@@ -10,21 +10,6 @@ import {
 
 export type Member = {cardId: string; searchName: string};
 
-/** Lists the levels that had the access point at some time in the range. */
-export async function findLevelIds(
-  database: Queryable,
-  accessPointId: string,
-  {start, end}: TimeRange,
-): Promise<string[]> {
-  const {rows} = await database.query<{id: string}>({
-    name: 'findAccessPointLevelIds',
-    text: `SELECT DISTINCT access_level_id AS id FROM grant_history
-      WHERE access_point_id = $3 AND started_at < $2 AND ended_at > $1`,
-    values: [start, end, accessPointId],
-  });
-  return rows.map(row => row.id);
-}
-
 /** Lists the cards that had one of `levelIds` at some time in the range, by their latest name. */
 export async function findMembers(
   database: Queryable,

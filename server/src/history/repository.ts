@@ -15,15 +15,17 @@ export type NamePage = {
   limit: number;
 };
 
-/** The history is as old as the audit trail. Null while that is empty. */
+/** Returns SQL for the start of the history, which is as old as the audit trail. Null while that is empty. */
+export function buildHistoryStartQuery(kind: HistoryKind): string {
+  return `(SELECT greatest(min(time), (SELECT started_at FROM grant_history_start WHERE ${kind === 'grants'})) FROM audit_entries)`;
+}
+
 export async function findHistoryStart(
   database: Queryable,
   kind: HistoryKind,
 ): Promise<Date | null> {
   const result = await database.query<{startedAt: Date | null}>(
-    `SELECT greatest(min(time), (SELECT started_at FROM grant_history_start WHERE $1)) AS "startedAt"
-     FROM audit_entries`,
-    [kind === 'grants'],
+    `SELECT ${buildHistoryStartQuery(kind)} AS "startedAt"`,
   );
   return getOnlyRow(result).startedAt;
 }

@@ -11,12 +11,12 @@ import {
 import {createTextSchema} from '../common/schemas.js';
 import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
+import {addDays} from '../sharedRules/reportPeriods.js';
 import {parseSearch} from '../sharedRules/searchText.js';
-import {findAccessHolders, findAccessPointSite} from './accessRepository.js';
+import {findAccessHolders, findAccessPointHistory} from './accessRepository.js';
 import {getCoveredPeriod, type Period} from './coveredPeriod.js';
 import {
   findDeletedCardholders,
-  findHistoryStart,
   type NamePage,
   type TimeRange,
 } from './repository.js';
@@ -38,20 +38,22 @@ export async function listAccessHolders(
   query: AccessHolderQuery,
 ): Promise<AccessHolderPage> {
   const {from, to} = query;
-  const [accessPoint, historyStart] = await Promise.all([
-    findAccessPointSite(database, accessPointId),
-    from ? findHistoryStart(database, 'grants') : null,
-  ]);
-  requireVisibleResource(actor, accessPoint, 'door or floor', accessPointId);
-  const period =
-    from && to
-      ? getCoveredPeriod({from, to}, historyStart, timeZone)
-      : undefined;
-  const range = period
+  let period = from && to ? {from, to} : undefined;
+  let range = period
     ? getPeriodRange(period, timeZone)
     : getCurrentRange(timeZone);
+  const history = requireVisibleResource(
+    actor,
+    await findAccessPointHistory(database, accessPointId, range),
+    'door or floor',
+    accessPointId,
+  );
+  if (period && history.startedAt && history.startedAt > range.start) {
+    period = getCoveredPeriod(period, history.startedAt, timeZone);
+    range = getPeriodRange(period, timeZone);
+  }
   const {items, nextCursor} = await readNamePage(query, page =>
-    findAccessHolders(database, accessPointId, range, page),
+    findAccessHolders(database, history, range, page),
   );
   const canViewEvents = hasPermission(actor, 'events.view');
   return {
@@ -73,7 +75,7 @@ export function listDeletedCardholders(
 function getPeriodRange({from, to}: Period, zone: string): TimeRange {
   return {
     start: DateTime.fromISO(from, {zone}).toJSDate(),
-    end: DateTime.fromISO(to, {zone}).endOf('day').plus(1).toJSDate(),
+    end: DateTime.fromISO(addDays(to, 1), {zone}).toJSDate(),
     timeZone: zone,
   };
 }

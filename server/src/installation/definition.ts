@@ -66,9 +66,10 @@ export type AccessPoint = DoorDefinition & {
 };
 
 export function listAccessPoints(installation: Installation): AccessPoint[] {
+  // With a property after a leading spread, V8 gives each object its own hidden class, which slows every loop over the doors.
   const doors = installation.doors.map((door): AccessPoint => ({
-    ...door,
     type: 'door',
+    ...door,
   }));
   const floors = installation.elevatorCabs.flatMap(cab =>
     cab.floors.map((floor): AccessPoint => ({

@@ -81,6 +81,16 @@ describe('a card that a controller cannot hold', () => {
     });
   });
 
+  it('shows as failed in the card list', async () => {
+    const {number} = await createFailedCard('cardMemoryFull');
+
+    const {body} = await api.get('/cards').query({search: number});
+
+    expect(body.items).toMatchObject([
+      {syncStatus: 'failed', syncFailure: {reason: 'cardMemoryFull'}},
+    ]);
+  });
+
   it('is sent again when it is saved', async () => {
     const card = await createFailedCard('cardMemoryFull');
 

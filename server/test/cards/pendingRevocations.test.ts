@@ -63,6 +63,31 @@ describe('a pending revocation', () => {
     },
   );
 
+  it('marks its card as pending in the card list', async () => {
+    await putCard(api, card, {state: 'lost'});
+
+    const {body} = await api.get('/cards').query({search: card.number});
+
+    expect(body.items[0]).toMatchObject({id: card.id, syncStatus: 'pending'});
+  });
+
+  it('is listed after more than a page of cards that were activated again', async () => {
+    const entries = [createDoorEntry(offlineDoor.id)];
+    await setIsOnline(true);
+    const {card: secondCard} = await createSyncedCard(api, {}, entries);
+    const {card: lastCard} = await createSyncedCard(api, {}, entries);
+    await setIsOnline(false);
+    for (const restoredCard of [card, secondCard]) {
+      const {body} = await putCard(api, restoredCard, {state: 'suspended'});
+      await putCard(api, body, {state: 'active'});
+    }
+    await putCard(api, lastCard, {state: 'lost'});
+
+    const {body} = await api.get('/pending-revocations').query({limit: 1});
+
+    expect(body.items).toMatchObject([{number: lastCard.number}]);
+  });
+
   it('ends when the controller returns', async () => {
     await api.delete(`/cards/${card.id}`);
 

@@ -115,6 +115,7 @@ export const calendarRoutes = [
     query: countryQuerySchema,
     status: 200,
     result: createPageSchema(holidayCountrySchema),
+    getResultVersion: ({query}) => query.language,
     handle: async ({context, query}) =>
       createSinglePage(
         await listHolidayCountries(
@@ -132,6 +133,7 @@ export const calendarRoutes = [
     query: holidayQuerySchema,
     status: 200,
     result: createPageSchema(publicHolidaySchema),
+    getResultVersion: ({query}) => JSON.stringify(query),
     handle: async ({query}) =>
       createSinglePage(await listPublicHolidays(query)),
   }),
