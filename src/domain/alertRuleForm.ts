@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import type {AlertRule, NewAlertRule} from '../api/alertRules';
 import type {EventType} from '../api/events';
-import {isValidAddress} from '../generated/emailAddress';
+import {isMailRecipient, isValidAddress} from '../generated/emailAddress';
 import {mergeFields, mergeIds} from './formValues';
 import {
   listRecipients,
@@ -29,11 +29,6 @@ export type RuleFormValues = {
   escalationRecipients: StepRecipients;
   language: AlertRule['language'];
 };
-
-/** Any other recipient is the id of a webhook. */
-export function isMailRecipient(recipient: string): boolean {
-  return recipient.includes('@');
-}
 
 function splitRecipients(recipients: string[] = []): StepRecipients {
   return {

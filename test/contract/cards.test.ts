@@ -3,8 +3,11 @@ import {MAX_PHOTO_BYTE_COUNT} from '../../src/components/photo/badgePhoto';
 import {CARD_STATES} from '../../src/domain/card';
 import {
   CARD_NUMBER_PATTERN,
+  EMAIL_PATTERN,
+  MAX_DEPARTMENT_LENGTH,
   MAX_LEVEL_COUNT,
   MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
   PIN_PATTERN,
 } from '../../src/domain/cardForm';
 
@@ -17,6 +20,9 @@ describe('card form', () => {
       lastName: {minLength: 1, maxLength: MAX_NAME_LENGTH},
       number: {pattern: CARD_NUMBER_PATTERN.source},
       pin: {pattern: PIN_PATTERN.source},
+      department: {maxLength: MAX_DEPARTMENT_LENGTH},
+      email: {pattern: EMAIL_PATTERN.source},
+      notes: {maxLength: MAX_NOTES_LENGTH},
       accessLevelIds: {maxItems: MAX_LEVEL_COUNT},
     });
   });

@@ -37,7 +37,7 @@ export const rollCallSchema = z
   })
   .meta({id: 'RollCall'});
 
-export const rollCallPersonSchema = z
+const rollCallPersonSchema = z
   .object({
     id: z.string(),
     revision: z.int(),

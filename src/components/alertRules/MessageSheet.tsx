@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {AlertDelivery, AlertMessage} from '../../api/alertRules';
-import {isMailRecipient} from '../../domain/alertRuleForm';
+import {isMailRecipient} from '../../generated/emailAddress';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useAlertChannels} from '../../queries/alertRules';
 import {joinDetails} from '../../utils/text';

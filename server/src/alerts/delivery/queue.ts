@@ -1,7 +1,7 @@
 import {createLoggedJob} from '../../concurrency/loggedJob.js';
 import {runInLockedTransaction} from '../../db/advisoryLocks.js';
+import {isMailRecipient} from '../../sharedRules/emailAddress.js';
 import type {AlertContext} from '../context.js';
-import {isMailRecipient} from '../recipients.js';
 import type {RuleStore} from '../rules/store.js';
 import {attemptDelivery} from './attemptDelivery.js';
 import {

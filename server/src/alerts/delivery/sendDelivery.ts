@@ -1,6 +1,6 @@
 import {sendMail} from '../../mail/transport.js';
+import {isMailRecipient} from '../../sharedRules/emailAddress.js';
 import type {AlertContext} from '../context.js';
-import {isMailRecipient} from '../recipients.js';
 import type {DeliveryFailureCause, StoredRule} from '../schemas.js';
 import {composeMail, composeWebhookPayload} from './composeMessage.js';
 import type {PendingDelivery} from './deliveryRepository.js';

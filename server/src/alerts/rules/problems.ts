@@ -1,6 +1,7 @@
+import {isMailRecipient} from '../../sharedRules/emailAddress.js';
 import type {AlertContext} from '../context.js';
 import type {RecipientFailure} from '../delivery/failureRepository.js';
-import {isMailRecipient, listRecipients} from '../recipients.js';
+import {listRecipients} from '../recipients.js';
 import type {AlertRule, RuleProblem, StoredRule} from '../schemas.js';
 import {listUnknownReferences} from './validation.js';
 

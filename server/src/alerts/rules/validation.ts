@@ -5,8 +5,9 @@ import {
 import {requirePermission, type Actor} from '../../authorization/actor.js';
 import {ProblemError} from '../../common/problem.js';
 import {PRIORITY_BY_EVENT_TYPE} from '../../events/eventTypes.js';
+import {isMailRecipient} from '../../sharedRules/emailAddress.js';
 import type {AlertContext} from '../context.js';
-import {isMailRecipient, listRecipients} from '../recipients.js';
+import {listRecipients} from '../recipients.js';
 import type {RuleFields} from '../schemas.js';
 
 type ReferenceContext = Pick<AlertContext, 'installation' | 'webhooks'>;

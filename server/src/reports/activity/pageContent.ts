@@ -5,7 +5,7 @@ import type {ActivityStatistics} from './statistics.js';
 const NO_VALUE = '–';
 
 /** Returns the two largest units, such as `3 min 20 s`. Their symbols are the same in all report languages. */
-export function formatDuration(seconds: number | null): string {
+function formatDuration(seconds: number | null): string {
   if (seconds === null) {
     return NO_VALUE;
   }

@@ -21,7 +21,7 @@ export type Table = {
   formatOverflow: (rowCount: number) => string;
 };
 
-export const RULE_COLOR = '#dfe2ea';
+const RULE_COLOR = '#dfe2ea';
 export const TITLE_HEIGHT = 18;
 export const SECTION_STYLE: TextStyle = {...TEXT_STYLES.scope, size: 9.5};
 
