@@ -28,9 +28,11 @@ jest.mock(
 );
 
 // The preset's version is a jest.fn, which would record each of the scheduler's millions of calls.
-performance.now = Date.now;
+// Only React keeps this clock; tests get the fake one. While it stands still, React's development
+// build captures stack traces for the first 10,000 elements only, instead of 10,000 every second.
+performance.now = () => 0;
 
-// React's development build captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+// Jest's limit of 100 frames makes each of those stack traces slow.
 Error.stackTraceLimit = 8;
 
 // The preset's window has a fontScale of 2.
