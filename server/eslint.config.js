@@ -70,7 +70,7 @@ function createLayerImportPattern(directoryName) {
 }
 
 export default defineConfig(
-  {ignores: ['dist']},
+  {ignores: ['build', 'dist']},
   typescriptEslint.configs.strict,
   {rules: {curly: 'error', eqeqeq: 'error'}},
   {

@@ -13,12 +13,12 @@ import {startFakeController} from '../support/uhppote/fakeController.js';
 import {createSiteFileInput} from '../support/uhppote/testSiteFile.js';
 import {createCertificate} from './certificate.js';
 
-/** Compiling the sources takes many seconds on a loaded machine. */
+/** Each start of a process takes many seconds on a loaded machine. */
 export const PROCESS_TEST_OPTIONS = {timeout: 180_000};
 
 /** Runs the production entry with no variables but `environment`, until the current test ends. */
 export function spawnServer(environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, ['build/main.js'], {
     cwd: fileURLToPath(new URL('../..', import.meta.url)),
     env: environment,
   });
