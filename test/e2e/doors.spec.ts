@@ -66,7 +66,7 @@ test('cached doors survive a restart without the server', async ({
     ),
   );
 
-  server.child.kill();
+  await server.stop();
   await expect(app.getText('Offline').first()).toBeVisible();
   await page.reload();
   await openDoor(app, page, 'Server room');

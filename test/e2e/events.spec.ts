@@ -84,7 +84,7 @@ test('shows the cached events after a restart without a server', async ({
     Object.values(localStorage).some(value => value.includes('ExitRequested')),
   );
 
-  server.child.kill();
+  await server.stop();
   await page.reload();
   await app.openArea('Events');
 

@@ -1,15 +1,16 @@
-import {once} from 'node:events';
 import {
   test as baseTest,
   expect,
   request,
   type APIRequestContext,
 } from '@playwright/test';
-import {
-  startDevServerProcess,
-  type DevServerProcess,
-} from '../../../dev/devServerProcess';
 import {createAppDriver, getLogin, type AppDriver} from './appDriver';
+import {
+  forkServerHost,
+  type Seed,
+  type ServerHost,
+  type TestServer,
+} from './serverHost';
 
 const EXPECTED_CONSOLE_ERRORS = [
   // Chromium logs every refused or failed request, which the app handles.
@@ -20,14 +21,11 @@ const EXPECTED_CONSOLE_ERRORS = [
   /^Accessing element\.ref was removed/,
 ];
 
-export type SeedOption = {
-  /** `minimal` has the equipment and the operators; `full` adds cards, levels and events. */
-  seed: 'minimal' | 'full';
-};
+export type SeedOption = {seed: Seed};
 
 type Fixtures = SeedOption & {
   /** A dev server with its own database, for this test alone. */
-  server: DevServerProcess;
+  server: TestServer;
   /** The simulator's control API. */
   simulator: APIRequestContext;
   /** The server's API, signed in as the administrator. */
@@ -35,25 +33,22 @@ type Fixtures = SeedOption & {
   app: AppDriver;
 };
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, {serverHost: ServerHost}>({
   seed: ['minimal', {option: true}],
 
-  server: async ({seed}, provideFixture) => {
-    const server = await startDevServerProcess(
-      {
-        HOST: '127.0.0.1',
-        PORT: '0',
-        SIMULATOR_PORT: '0',
-        PREVIEW_ORIGIN: process.env.PREVIEW_URL,
-        DEV_SEED: seed,
-        DEV_DATABASE: 'temporary',
-      },
-      'ignore',
-    );
-    const exit = once(server.child, 'exit');
+  serverHost: [
+    async ({}, provideFixture) => {
+      const host = forkServerHost();
+      await provideFixture(host);
+      await host.stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  server: async ({serverHost, seed}, provideFixture) => {
+    const server = await serverHost.startServer(seed);
     await provideFixture(server);
-    server.child.kill();
-    await exit;
+    await server.stop();
   },
 
   simulator: async ({server}, provideFixture) => {

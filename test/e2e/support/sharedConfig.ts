@@ -2,14 +2,19 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import type {PlaywrightTestConfig} from '@playwright/test';
 
+/** In order of preference. The headless shell opens no browser interface for each test, which saves CPU time. */
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap(directory =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-        path.join(directory, name),
-      ),
-    );
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap(name =>
+    directories.map(directory => path.join(directory, name)),
+  );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
