@@ -1,8 +1,9 @@
 /** Runs the parts of a release build that need no platform SDK. Output goes to build/release/. */
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import {promisify} from 'node:util';
 import {dependencies} from '../package.json';
 import {checkNativeProjects} from './checkNativeProjects';
 import {findNonProductionSources} from './nonProductionSources';
@@ -26,17 +27,21 @@ const HERMES_COMPILER = path.join(
   'hermesc',
 );
 
-function runCommand(executable: string, args: string[]): string {
-  return execFileSync(executable, args, {cwd: PROJECT_ROOT, encoding: 'utf8'});
+async function runCommand(executable: string, args: string[]): Promise<string> {
+  const {stdout, stderr} = await promisify(execFile)(executable, args, {
+    cwd: PROJECT_ROOT,
+  });
+  process.stderr.write(stderr);
+  return stdout;
 }
 
 function hasNativeCode(packageName: string): boolean {
   return fs.existsSync(path.join(PACKAGES_DIRECTORY, packageName, 'android'));
 }
 
-function checkAutolinking(packageNames: string[]) {
+async function checkAutolinking(packageNames: string[]) {
   const config: AutolinkingConfig = JSON.parse(
-    runCommand(process.execPath, [REACT_NATIVE_CLI, 'config']),
+    await runCommand(process.execPath, [REACT_NATIVE_CLI, 'config']),
   );
   for (const packageName of packageNames) {
     for (const platform of PLATFORMS) {
@@ -49,8 +54,8 @@ function checkAutolinking(packageNames: string[]) {
   console.log(`autolinking: ${packageNames.length} native packages`);
 }
 
-function checkCodegen() {
-  runCommand(process.execPath, [
+async function checkCodegen() {
+  await runCommand(process.execPath, [
     path.join(
       PACKAGES_DIRECTORY,
       'react-native/scripts/generate-codegen-artifacts.js',
@@ -62,13 +67,13 @@ function checkCodegen() {
   console.log('codegen: succeeded');
 }
 
-function checkBundle(platform: Platform) {
+async function checkBundle(platform: Platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
 
   // The flags of both commands are those that the Gradle plugin passes for Hermes.
-  runCommand(process.execPath, [
+  await runCommand(process.execPath, [
     REACT_NATIVE_CLI,
     'bundle',
     `--platform=${platform}`,
@@ -79,7 +84,7 @@ function checkBundle(platform: Platform) {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
-  runCommand(HERMES_COMPILER, [
+  await runCommand(HERMES_COMPILER, [
     '-w',
     '-O',
     '-emit-binary',
@@ -108,13 +113,20 @@ function checkBundle(platform: Platform) {
   );
 }
 
-fs.rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
-fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-const nativePackageNames = Object.keys(dependencies).filter(hasNativeCode);
-checkNativeProjects(
-  PROJECT_ROOT,
-  nativePackageNames.map(name => path.join(PACKAGES_DIRECTORY, name)),
-);
-checkAutolinking(nativePackageNames);
-checkCodegen();
-PLATFORMS.forEach(checkBundle);
+async function checkRelease() {
+  fs.rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
+  fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+  const nativePackageNames = Object.keys(dependencies).filter(hasNativeCode);
+  checkNativeProjects(
+    PROJECT_ROOT,
+    nativePackageNames.map(name => path.join(PACKAGES_DIRECTORY, name)),
+  );
+  await checkAutolinking(nativePackageNames);
+  await checkCodegen();
+  await Promise.all(PLATFORMS.map(checkBundle));
+}
+
+checkRelease().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
