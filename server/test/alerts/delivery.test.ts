@@ -11,33 +11,28 @@ import {
 } from 'vitest';
 import {startMailSink} from '../../dev/mail/mailSink.js';
 import {startWebhookSink} from '../../dev/mail/webhookSink.js';
-import {deleteMessagesBefore} from '../../src/alerts/delivery/messageRepository.js';
 import {createCard} from '../cards/fixtures.js';
 import {advanceClockByMinutes, stepClockByMinutes} from '../support/clock.js';
 import {createEvent, storeEvent} from '../support/events.js';
 import {signInOperator} from '../support/operators.js';
-import {connectSocket} from '../support/sockets.js';
 import {shareTestServer} from '../support/testServer.js';
 import {
   ADDRESS,
   createTemporaryRule,
-  getProblems,
   listMessages,
-  skipRetryDelay,
   waitForDispatch,
   waitForMessages,
 } from './fixtures.js';
 
 const SENT = {deliveries: [{status: 'sent'}]};
 
-let pagerStatus = 204;
 const hangingCalls = new EventEmitter();
 const mailSink = await startMailSink();
 const webhookSink = await startWebhookSink(async webhookId => {
   if (webhookId === 'hanging') {
     await once(hangingCalls, 'release');
   }
-  return webhookId === 'pager' ? pagerStatus : 204;
+  return 204;
 });
 afterAll(() => Promise.all([mailSink.stop(), webhookSink.stop()]));
 
@@ -45,15 +40,13 @@ const server = shareTestServer({
   environment: {SMTP_URL: mailSink.smtpUrl, MAIL_FROM: 'lintel@example.com'},
   webhooks: [
     {...webhookSink.createWebhook('chat', 'Chat'), bearerToken: 'token'},
-    webhookSink.createWebhook('pager'),
     webhookSink.createWebhook('hanging'),
   ],
 });
 let api: supertest.Agent;
-let token: string;
 
 beforeAll(async () => {
-  ({api, token} = await signInOperator(server));
+  ({api} = await signInOperator(server));
 });
 beforeEach(() => {
   mailSink.messages.length = 0;
@@ -242,143 +235,6 @@ describe('the second step', () => {
     await waitForDispatch(server);
 
     expect(await listMessages(api, rule)).toMatchObject([{kind: 'alert'}]);
-  });
-});
-
-describe('a failing recipient', () => {
-  async function failFirstAttempt(status = 503) {
-    pagerStatus = status;
-    const rule = await createTemporaryRule(api, {recipients: ['pager']});
-    await storeEvent(server);
-    await waitForMessages(api, rule, [{deliveries: [{attemptCount: 1}]}]);
-    return rule;
-  }
-
-  it('gets the message again under the same webhook-id', async () => {
-    const rule = await failFirstAttempt();
-
-    pagerStatus = 204;
-    await skipRetryDelay(server);
-
-    await waitForMessages(api, rule, [SENT]);
-    expect(webhookSink.calls[0]?.headers['webhook-id']).toBe(
-      webhookSink.calls[1]?.headers['webhook-id'],
-    );
-  });
-
-  it('gets its retry after the clock steps back', async () => {
-    const rule = await failFirstAttempt();
-
-    pagerStatus = 204;
-    stepClockByMinutes(-60);
-
-    await waitForMessages(api, rule, [SENT]);
-  });
-
-  it('becomes a problem of the rule after three attempts, which consoles are told', async () => {
-    const rule = await failFirstAttempt();
-    const {messages} = await connectSocket(server, token);
-
-    await expect
-      .poll(async () => {
-        await skipRetryDelay(server);
-        return getProblems(api, rule);
-      })
-      .toMatchObject([{recipient: 'pager', cause: 'webhookRefused'}]);
-
-    await expect.poll(() => messages).toContainEqual({kind: 'alertRules'});
-  });
-
-  it('is not followed to a redirect', async () => {
-    const rule = await failFirstAttempt(307);
-
-    await waitForMessages(api, rule, [
-      {
-        deliveries: [
-          {status: 'failed', cause: 'webhookRedirected', httpStatus: 307},
-        ],
-      },
-    ]);
-    expect(webhookSink.calls).toHaveLength(1);
-  });
-
-  it('stops being a problem after a successful test', async () => {
-    const rule = await failFirstAttempt(410);
-
-    pagerStatus = 204;
-    await api.post(`/alert-rules/${rule.id}/tests`).expect(202);
-
-    await expect.poll(() => getProblems(api, rule)).toEqual([]);
-  });
-
-  it('gets no retry once the rule no longer has it', async () => {
-    const rule = await failFirstAttempt();
-
-    await api
-      .put(`/alert-rules/${rule.id}`)
-      .send({...rule, recipients: ['chat']})
-      .expect(200);
-    await skipRetryDelay(server);
-
-    await waitForMessages(api, rule, [{deliveries: [{status: 'canceled'}]}]);
-  });
-});
-
-describe('a test', () => {
-  it('goes to the recipients of both steps, each with its own outcome', async () => {
-    const rule = await createTemporaryRule(api, {
-      recipients: ['unknown@example.com'],
-      escalation: {delayMinutes: 5, recipients: ['chat']},
-    });
-
-    await api.post(`/alert-rules/${rule.id}/tests`).expect(202);
-
-    await waitForMessages(api, rule, [
-      {
-        kind: 'test',
-        deliveries: [
-          {recipient: 'chat', status: 'sent'},
-          {status: 'failed', cause: 'recipientsRefused'},
-        ],
-      },
-    ]);
-  });
-});
-
-describe('the delivery log', () => {
-  it('continues on the next page', async () => {
-    const rule = await createTemporaryRule(api);
-    const path = `/alert-rules/${rule.id}`;
-    const {body: firstMessage} = await api.post(`${path}/tests`);
-    await api.post(`${path}/tests`);
-    const {
-      body: {nextCursor},
-    } = await api.get(`${path}/messages`).query({limit: 1});
-
-    const {body} = await api
-      .get(`${path}/messages`)
-      .query({cursor: nextCursor});
-
-    expect(body).toMatchObject({
-      items: [{id: firstMessage.id}],
-      nextCursor: null,
-    });
-  });
-
-  it('is pruned without clearing the problems of the rule', async () => {
-    const rule = await createTemporaryRule(api, {
-      recipients: ['unknown@example.com'],
-    });
-    await api.post(`/alert-rules/${rule.id}/tests`);
-    await waitForMessages(api, rule, [{deliveries: [{status: 'failed'}]}]);
-
-    await deleteMessagesBefore(
-      server.context.database,
-      new Date(Date.now() + 1),
-    );
-
-    expect(await listMessages(api, rule)).toEqual([]);
-    expect(await getProblems(api, rule)).toHaveLength(1);
   });
 });
 

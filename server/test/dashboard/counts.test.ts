@@ -1,6 +1,4 @@
 import {describe, expect, it} from 'vitest';
-import type {Permission} from '../../src/authorization/permissions.js';
-import type {DashboardCounts, SiteCounts} from '../../src/dashboard/schemas.js';
 import {demoInstallation} from '../../dev/demoInstallation.js';
 import {setClock} from '../support/clock.js';
 import {
@@ -10,18 +8,8 @@ import {
 } from '../support/equipment.js';
 import {createEvent, storeEvent} from '../support/events.js';
 import {signInOperator, signInSiteOperator} from '../support/operators.js';
-import {
-  shareTestServer,
-  startTestServer,
-  type TestServer,
-} from '../support/testServer.js';
-
-async function openDashboard(server: TestServer, permissions?: Permission[]) {
-  const operator = await signInOperator(server, permissions);
-  const getCounts = async (): Promise<DashboardCounts> =>
-    (await operator.api.get('/dashboard-counts').expect(200)).body;
-  return {...operator, getCounts};
-}
+import {startTestServer, type TestServer} from '../support/testServer.js';
+import {openDashboard} from './fixtures.js';
 
 /** Inserts no queue entry, so that no worker advances the jobs. */
 async function insertReportJobs(
@@ -37,38 +25,6 @@ async function insertReportJobs(
     [operatorId, statuses, createdAt],
   );
 }
-
-describe('the sections of GET /dashboard-counts', () => {
-  const server = shareTestServer();
-
-  it.each<[Permission, string[]]>([
-    ['doors.view', ['doors']],
-    ['elevators.view', ['elevators']],
-    ['cards.view', ['cards']],
-    ['levels.view', ['levels']],
-    ['events.view', ['events']],
-    ['reports.request', ['reports']],
-    ['video.view', ['video']],
-    ['intrusion.view', ['intrusion']],
-    ['audit.view', ['audit']],
-    ['operators.edit', ['operators']],
-    ['lockdown.start', []],
-  ])('for %s are %j', async (permission, expectedSections) => {
-    const {getCounts} = await openDashboard(server, [permission]);
-
-    expect(Object.keys(await getCounts())).toEqual(expectedSections);
-  });
-
-  it('leave out the modules that the server lacks', async () => {
-    const adapters = {video: undefined, intrusion: undefined};
-    const {getCounts} = await openDashboard(await startTestServer({adapters}), [
-      'video.view',
-      'intrusion.view',
-    ]);
-
-    expect(await getCounts()).toEqual({});
-  });
-});
 
 describe('the counts of GET /dashboard-counts', () => {
   it('follow the equipment', async () => {
@@ -341,37 +297,5 @@ describe('the counts of GET /dashboard-counts', () => {
     await insertReportJobs(server, colleague.id, ['failed']);
 
     expect((await requester.getCounts()).reports?.failedTodayCount).toBe(1);
-  });
-});
-
-describe('GET /site-counts', () => {
-  const server = shareTestServer();
-
-  it('counts a forced door and its alarm only at its site', async () => {
-    const {api} = await signInOperator(server);
-
-    await server.simulator.setDoorState('d18', 'forced');
-
-    const {sites}: SiteCounts = (await api.get('/site-counts').expect(200))
-      .body;
-    expect(
-      sites.map(({siteId, doors, events}) => [
-        siteId,
-        doors?.forcedCount,
-        events?.unacknowledgedAlarmCount,
-      ]),
-    ).toEqual([
-      ['office', 0, 0],
-      ['warehouse', 1, 1],
-    ]);
-  });
-
-  it('has only the permitted sections', async () => {
-    const {api} = await signInOperator(server, ['video.view']);
-
-    const {sites}: SiteCounts = (await api.get('/site-counts').expect(200))
-      .body;
-
-    expect(Object.keys(sites[0] ?? {})).toEqual(['siteId', 'video']);
   });
 });
