@@ -23,13 +23,20 @@ export function createFakeEventLog(server: FakeServer) {
 
   function storeEvent(
     event: Omit<SecurityEvent, 'changeSequence'>,
+    isLastOfBatch = true,
   ): SecurityEvent {
     const storedEvent = {...event, changeSequence: ++changeSequence};
     eventsById.set(event.id, storedEvent);
-    server.emitMessages(
-      {kind: 'event', ...storedEvent},
-      {kind: 'dashboardCounts', counts: getCounts()},
-    );
+    const message = {kind: 'event', ...storedEvent} as const;
+    // The counts and the group each take a pass over all events.
+    if (!isLastOfBatch) {
+      server.emitMessages(message);
+      return storedEvent;
+    }
+    server.emitMessages(message, {
+      kind: 'dashboardCounts',
+      counts: getCounts(),
+    });
     if (isAlarm(storedEvent)) {
       publishGroup(storedEvent);
     }
@@ -164,7 +171,10 @@ export function createFakeEventLog(server: FakeServer) {
     });
   }
 
-  function addEvent(overrides: NewEvent = {}): SecurityEvent {
+  function addEvent(
+    overrides: NewEvent = {},
+    isLastOfBatch = true,
+  ): SecurityEvent {
     const id = String(eventsById.size + 1);
     server.respond(`GET /events/${id}`, () => eventsById.get(id));
     server.respond(`POST /events/${id}/acknowledgement`, ({body}) =>
@@ -174,7 +184,7 @@ export function createFakeEventLog(server: FakeServer) {
         (body as Schemas['AcknowledgementRequest']).comment,
       ),
     );
-    return storeEvent(buildEvent({...overrides, id}));
+    return storeEvent(buildEvent({...overrides, id}), isLastOfBatch);
   }
 
   server.respond('GET /events', getPage);
@@ -189,16 +199,19 @@ export function createFakeEventLog(server: FakeServer) {
     addEvent,
     addAlarm: (overrides: NewEvent = {}) =>
       addEvent({type: 'DoorForced', priority: 3, ...overrides}),
-    /** Adds events one second apart and ending now, from the sources "Door 1" (the oldest) and up. */
+    /** Adds a batch of events one second apart and ending now, from the sources "Door 1" (the oldest) and up. */
     addEvents(eventCount: number, overrides: NewEvent = {}) {
       for (let index = 1; index <= eventCount; index++) {
-        addEvent({
-          message: `Door ${eventsById.size + 1}`,
-          time: new Date(
-            Date.now() - (eventCount - index) * 1000,
-          ).toISOString(),
-          ...overrides,
-        });
+        addEvent(
+          {
+            message: `Door ${eventsById.size + 1}`,
+            time: new Date(
+              Date.now() - (eventCount - index) * 1000,
+            ).toISOString(),
+            ...overrides,
+          },
+          index === eventCount,
+        );
       }
     },
     /** Forgets every event and restarts the sequence, as the restore of an empty backup does. */
