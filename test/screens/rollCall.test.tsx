@@ -262,6 +262,18 @@ describe('Roll call', () => {
     expect(getButton('Mark safe: Vera Visitor')).toBeOnTheScreen();
   });
 
+  it('stays open while it adds a person, so that a failure is seen', async () => {
+    const {server} = await openRollCall();
+    server.respond(`POST ${ROLL_CALL_PATH}/people`, () => new Promise(() => {}));
+    await pressButton('Add someone');
+    fillField('Name', 'Vera Visitor');
+    await pressButton(/^Add as safe/);
+
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Vera Visitor');
+  });
+
   it('keeps the name of a person to add across an expired session', async () => {
     await openRollCall();
     await pressButton('Add someone');
