@@ -263,11 +263,14 @@ describe('a saved alert rule', () => {
     ).toBeNull();
   });
 
-  it('is read-only offline', async () => {
-    const server = await openRule();
-
+  it('opens read-only offline, although it was never opened', async () => {
+    const server = await renderAppWithRules([RULE]);
     await disconnectServer(server);
+    await openArea('AlertRules');
 
+    await pressButton(/^Night alarms/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night alarms');
     expect(
       screen.queryByRole('button', {name: /^At once|Save rule/}),
     ).toBeNull();

@@ -264,7 +264,10 @@ describe('Roll call', () => {
 
   it('stays open while it adds a person, so that a failure is seen', async () => {
     const {server} = await openRollCall();
-    server.respond(`POST ${ROLL_CALL_PATH}/people`, () => new Promise(() => {}));
+    server.respond(
+      `POST ${ROLL_CALL_PATH}/people`,
+      () => new Promise(() => {}),
+    );
     await pressButton('Add someone');
     fillField('Name', 'Vera Visitor');
     await pressButton(/^Add as safe/);
