@@ -87,28 +87,25 @@ async function findRevocations(
   numbers: string[],
   localDate: string,
 ): Promise<PendingRevocation[]> {
-  // MATERIALIZED reads a number's grants once, rather than for each access point.
   const {rows} = await database.query<PendingRevocation>(
-    `WITH items AS MATERIALIZED (
-       SELECT *, ARRAY(
-         SELECT access_point_id FROM access_grants WHERE access_level_id = ANY(ARRAY(
-           SELECT access_level_id FROM card_credentials AS cards JOIN card_access_levels ON card_id = cards.id
-           WHERE cards.number_value = item.number_value AND (expires_on IS NULL OR expires_on >= $2)
-         ))
-       ) AS granted_access_point_ids
-       FROM card_sync_items AS item WHERE revoked_access_point_ids IS NOT NULL AND number_value = ANY($1)
-     )
-     SELECT number_value AS number, min(cardholder_name) AS "cardholderName",
+    `SELECT number_value AS number, min(cardholder_name) AS "cardholderName",
        json_agg(json_build_object('id', id, 'name', name) ORDER BY name, id) AS "accessPoints"
      FROM (
        SELECT DISTINCT ON (number_value, point.id)
          number_value, revoked_cardholder_name AS cardholder_name, point.id, point.name
-       FROM items
+       FROM card_sync_items
        JOIN card_sync_tasks AS task USING (batch_id)
        JOIN access_points AS point
          ON point.controller_id = task.controller_id AND point.id = ANY(revoked_access_point_ids)
-       WHERE task.last_number_value < number_value AND NOT point.is_removed
-         AND point.id <> ALL(granted_access_point_ids) AND ${createSiteCondition('point.site_id', '$3')}
+       WHERE revoked_access_point_ids IS NOT NULL AND number_value = ANY($1)
+         AND task.last_number_value < number_value AND NOT point.is_removed
+         AND ${createSiteCondition('point.site_id', '$3')}
+         AND (number_value, point.id) NOT IN (
+           SELECT cards.number_value, access_point_id FROM card_credentials AS cards
+           JOIN card_access_levels ON card_access_levels.card_id = cards.id
+           JOIN access_grants USING (access_level_id)
+           WHERE cards.number_value = ANY($1) AND (expires_on IS NULL OR expires_on >= $2)
+         )
      ) AS open_points
      GROUP BY number_value ORDER BY number_value`,
     [numbers, localDate, scope.siteIds],
