@@ -94,7 +94,10 @@ export function RuleEditor({rule, isDeleted, onCreated}: Props) {
       }
     >
       {!canViewEvents && (
-        <Banner tone="neutral" title={t('alertRules.needsEvents')} />
+        <Banner
+          tone="neutral"
+          {...t('alertRules.needsEvents', {returnObjects: true})}
+        />
       )}
       {rule && !isDeleted && <ProblemBanner rule={rule} />}
       <RuleFields

@@ -14,8 +14,11 @@ export const alertRules = {
     title: 'Select a rule',
     message: 'See whom it tells, and what it has sent.',
   },
-  needsEvents:
-    'To change a rule or see its messages, you also need the permission “View events”.',
+  needsEvents: {
+    title: 'Read-only',
+    message:
+      'To change a rule or see its messages, you also need the permission “View events”.',
+  },
   name: 'Name',
   namePlaceholder: 'Night alarms',
   when: 'When',

@@ -14,8 +14,11 @@ export const alertRules = {
     title: 'Seleccione una regla',
     message: 'Vea a quién avisa y qué ha enviado.',
   },
-  needsEvents:
-    'Para cambiar una regla o ver sus mensajes, también necesita el permiso «Ver eventos».',
+  needsEvents: {
+    title: 'Solo lectura',
+    message:
+      'Para cambiar una regla o ver sus mensajes, también necesita el permiso «Ver eventos».',
+  },
   name: 'Nombre',
   namePlaceholder: 'Alarmas nocturnas',
   when: 'Cuándo',

@@ -14,8 +14,11 @@ export const alertRules = {
     title: 'Sélectionnez une règle',
     message: 'Voyez qui elle prévient et ce qu’elle a envoyé.',
   },
-  needsEvents:
-    'Pour modifier une règle ou voir ses messages, il vous faut aussi l’autorisation « Voir les événements ».',
+  needsEvents: {
+    title: 'Lecture seule',
+    message:
+      'Pour modifier une règle ou voir ses messages, il vous faut aussi l’autorisation « Voir les événements ».',
+  },
   name: 'Nom',
   namePlaceholder: 'Alarmes de nuit',
   when: 'Quand',
