@@ -262,7 +262,8 @@ test('elevators and intrusion', async ({app, page, api, simulator}) => {
     action: 'setSecured',
   });
   await app.signIn();
-  await app.openArea('Intrusion');
+  // The alarm's banner also starts with "Intrusion".
+  await app.getButton(/^Intrusion · /).click();
   await captureScreenshot(page, 'intrusion');
 
   await app.getButton('Disarm Warehouse').click();
