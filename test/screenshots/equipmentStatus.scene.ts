@@ -8,11 +8,12 @@ test('equipment status', async ({app, page, simulator, context}) => {
   await app.signIn();
   await expect(app.getText('1 camera offline')).toBeVisible({timeout: 15_000});
   await app.openArea('Video');
+  await expect(app.getText('Camera offline')).toBeVisible();
   await captureScreenshot(page, 'video-camera-offline');
 
   await app.openArea('Doors');
   await page.getByRole('radio', {name: 'Plan'}).click();
-  await app.getButton(/^Warehouse/).click();
+  await app.getButton(/^Warehouse, /).click();
   await app.getButton(/, Camera offline$/).click();
   await captureScreenshot(page, 'floor-plan-camera-offline');
 

@@ -1,5 +1,6 @@
 import {useEffect, useRef, type PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useLayout';
 import {colors, getToneTint, radii, spacing} from '../../theme';
 import {Icon, type IconName} from '../icons';
 import {AppText} from './AppText';
@@ -36,6 +37,7 @@ export function Chip({
   trailingIcon,
   accessibilityLabel,
 }: Props) {
+  const isLargeText = useIsLargeText();
   const validColor = COLOR_BY_TONE[isSelected ? 'primary' : tone];
   const color = isInvalid ? colors.statusCritical : validColor;
   const style = [
@@ -50,7 +52,7 @@ export function Chip({
       <AppText
         variant="label"
         color={color}
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 2 : 1}
         style={styles.label}
       >
         {label}

@@ -18,7 +18,7 @@ export const alarms = {
   mute: {
     action: 'Sourdine',
     door: 'Mettre une alarme de la porte en sourdine',
-    event: 'Mettre cette alarme en sourdine ici',
+    event: 'Mettre en sourdine ici',
     title: 'Sourdine\u00a0: {{source}}',
     consequence: 'L’événement reste enregistré, mais personne n’est alerté.',
     type: 'Alarme',
