@@ -117,7 +117,7 @@ async function addAddress(address: string) {
   await pressButton('Done');
 }
 
-async function announceRule(server: FakeServer, rule: AlertRule) {
+async function publishRuleChange(server: FakeServer, rule: AlertRule) {
   server.respond('GET /alert-rules', buildPage([rule]));
   await deliverMessages(server, {kind: 'alertRules'});
   await advanceTime(1000);
@@ -127,7 +127,7 @@ describe('Home', () => {
   it('names a rule that starts to fail', async () => {
     const server = await renderAppWithRules([RULE]);
 
-    await announceRule(server, FAILING_RULE);
+    await publishRuleChange(server, FAILING_RULE);
 
     expect(getButton(/reach everyone: Night alarms/)).toBeOnTheScreen();
   });
@@ -235,7 +235,7 @@ describe('a saved alert rule', () => {
   it('keeps the recipient that a colleague added meanwhile', async () => {
     const server = await openRule();
     await addAddress('new@example.com');
-    await announceRule(server, {
+    await publishRuleChange(server, {
       ...RULE,
       revision: 2,
       recipients: ['desk@example.com', 'chat'],

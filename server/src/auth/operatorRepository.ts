@@ -1,9 +1,9 @@
-import type {Grants} from '../authorization/permissions.js';
+import type {AssignedRights} from '../authorization/permissions.js';
 import type {Queryable} from '../db/pool.js';
 import type {Lockout} from './lockout.js';
 
 export type Operator = Lockout &
-  Grants & {
+  AssignedRights & {
     id: string;
     username: string;
     displayName: string;

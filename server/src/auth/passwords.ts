@@ -26,25 +26,34 @@ export async function hashNewPassword(
   newPassword: string,
   current: {username: string; password: string},
 ): Promise<string> {
-  const normalizedPassword = newPassword.normalize(UNICODE_FORM);
-  if (normalizedPassword === current.password.normalize(UNICODE_FORM)) {
+  if (
+    newPassword.normalize(UNICODE_FORM) ===
+    current.password.normalize(UNICODE_FORM)
+  ) {
     throw new ProblemError(
       'PASSWORD_UNCHANGED',
       'newPassword equals the current password',
     );
   }
-  // Imported on first use, because the import decompresses 49,000 entries.
-  const {dictionary} = await import('@zxcvbn-ts/language-common');
-  const lowerCasePassword = normalizedPassword.toLowerCase();
-  if (
-    lowerCasePassword === current.username ||
-    /^(.{1,4})\1+$/u.test(lowerCasePassword) ||
-    dictionary['passwords-common'].includes(lowerCasePassword)
-  ) {
+  if (await isEasyToGuess(newPassword, current.username)) {
     throw new ProblemError(
       'PASSWORD_TOO_COMMON',
       'newPassword is a common password, a repetition or the username',
     );
   }
   return hashPassword(newPassword);
+}
+
+export async function isEasyToGuess(
+  password: string,
+  username: string,
+): Promise<boolean> {
+  // Imported on first use, because the import decompresses 49,000 entries.
+  const {dictionary} = await import('@zxcvbn-ts/language-common');
+  const lowerCasePassword = password.normalize(UNICODE_FORM).toLowerCase();
+  return (
+    lowerCasePassword === username ||
+    /^(.{1,4})\1+$/u.test(lowerCasePassword) ||
+    dictionary['passwords-common'].includes(lowerCasePassword)
+  );
 }

@@ -1,5 +1,8 @@
 import type {Actor} from '../authorization/actor.js';
-import {resolvePermissions, type Grants} from '../authorization/permissions.js';
+import {
+  resolvePermissions,
+  type AssignedRights,
+} from '../authorization/permissions.js';
 import {getOnlyRow, type Queryable} from '../db/pool.js';
 
 export const IDLE_TIMEOUT_MS = 15 * 60_000;
@@ -48,7 +51,9 @@ async function findSessions(
   condition: string,
   value: unknown,
 ): Promise<StoredSession[]> {
-  const {rows} = await database.query<Actor & Grants & {lastSeenAt: Date}>({
+  const {rows} = await database.query<
+    Actor & AssignedRights & {lastSeenAt: Date}
+  >({
     name,
     text: `SELECT sessions.id AS "sessionId", expires_at AS "expiresAt", last_seen_at AS "lastSeenAt",
         operator_id AS "operatorId", username, display_name AS "displayName", to_json(roles) AS roles,

@@ -64,9 +64,12 @@ export type Role = keyof typeof PERMISSIONS_BY_ROLE;
 export const roleSchema = z.enum(Object.keys(PERMISSIONS_BY_ROLE) as Role[]);
 
 /** What is stored for an operator. `permissions` adds to those of `roles`. */
-export type Grants = {roles: Role[]; permissions: Permission[]};
+export type AssignedRights = {roles: Role[]; permissions: Permission[]};
 
-export function resolvePermissions({roles, permissions}: Grants): Permission[] {
+export function resolvePermissions({
+  roles,
+  permissions,
+}: AssignedRights): Permission[] {
   const granted = new Set([
     ...roles.flatMap(role => PERMISSIONS_BY_ROLE[role]),
     ...permissions,

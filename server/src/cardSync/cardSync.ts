@@ -68,7 +68,7 @@ export function startCardSync(context: CardSyncContext): CardSync {
     await revocationEnd;
   }
 
-  async function waitForBackgroundTurn() {
+  async function throttleBackgroundWork() {
     await waitForIdleEventLoop();
     await waitForRevocations();
   }
@@ -82,7 +82,7 @@ export function startCardSync(context: CardSyncContext): CardSync {
         storesByLane,
         scheduleBulkStep,
         scheduleReconciliationStep,
-        waitForBackgroundTurn,
+        throttleBackgroundWork,
         publishStatus: statusPublisher.addCardIds,
         publishAllStatuses: statusPublisher.addAllCards,
       }),

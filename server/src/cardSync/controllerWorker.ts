@@ -12,13 +12,13 @@ export const STALL_TIMEOUT_MS = 60_000;
 
 export type WorkerContext = Omit<
   LaneContext,
-  'store' | 'waitForTurn' | 'reportProgress'
+  'store' | 'waitUntilSendAllowed' | 'reportProgress'
 > & {
   storesByLane: Record<Lane, LaneStore>;
   /** These two limit the number of controllers that work on a background chunk at once. */
   scheduleBulkStep: ScheduleTask;
   scheduleReconciliationStep: ScheduleTask;
-  waitForBackgroundTurn: () => Promise<void>;
+  throttleBackgroundWork: () => Promise<void>;
 };
 
 /** Sends one controller its cards. A lane that fails waits for the next `requestRun`. */
@@ -40,9 +40,9 @@ export function createControllerWorker(context: WorkerContext) {
     const laneContext: LaneContext = {
       ...context,
       store: context.storesByLane[lane],
-      async waitForTurn() {
+      async waitUntilSendAllowed() {
         if (lane === 'background') {
-          await context.waitForBackgroundTurn();
+          await context.throttleBackgroundWork();
         }
         if (!canSend()) {
           throw new EquipmentError(

@@ -10,7 +10,7 @@ export type LaneContext = Pick<
   controllerId: string;
   store: LaneStore;
   /** Resolves when the lane may send its next card, and rejects once the controller is offline. */
-  waitForTurn: () => Promise<void>;
+  waitUntilSendAllowed: () => Promise<void>;
   /** Resets the stall timeout. */
   reportProgress: () => void;
   publishStatus: (cardIds: string[]) => void;
@@ -22,7 +22,7 @@ export type LaneStep = (sendIfCurrent: SendIfCurrent) => Promise<boolean>;
 
 /** Calls `send` for each item in order, up to the first that is stale or fails. Always passes the sent items to `saveProgress`. */
 export async function sendInOrder<Item extends {numberValue: string}>(
-  {waitForTurn, reportProgress}: LaneContext,
+  {waitUntilSendAllowed, reportProgress}: LaneContext,
   sendIfCurrent: SendIfCurrent,
   items: Item[],
   send: (item: Item) => Promise<void>,
@@ -31,7 +31,7 @@ export async function sendInOrder<Item extends {numberValue: string}>(
   const sentItems: Item[] = [];
   try {
     for (const item of items) {
-      await waitForTurn();
+      await waitUntilSendAllowed();
       if (!(await sendIfCurrent(item.numberValue, () => send(item)))) {
         break;
       }

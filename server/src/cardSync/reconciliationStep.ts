@@ -106,7 +106,7 @@ export function createReconciliationStep(context: LaneContext): LaneStep {
       !state.isScanComplete &&
       state.uncheckedNumbers.length < CHUNK_SIZE
     ) {
-      await context.waitForTurn();
+      await context.waitUntilSendAllowed();
       const cardNumber = await state.scan.readNextNumber();
       if (cardNumber === null) {
         state.isScanComplete = true;

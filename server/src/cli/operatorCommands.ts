@@ -1,3 +1,4 @@
+import {isEasyToGuess} from '../auth/passwords.js';
 import {newPasswordSchema, usernameSchema} from '../auth/schemas.js';
 import type {OperatorKey} from '../operators/repository.js';
 import {displayNameSchema} from '../operators/schemas.js';
@@ -21,7 +22,7 @@ import {
 import {runWithDatabase} from './database.js';
 import {
   GRANT_OPTIONS,
-  parseGrants,
+  parseAssignedRights,
   parseSiteIds,
   SITE_OPTIONS,
 } from './operatorRights.js';
@@ -44,10 +45,10 @@ export const operatorCommands: CliCommand[] = [
       const fields = {
         username: parseUsername(positionals),
         displayName: parseValue('--name', displayNameSchema, values.name),
-        ...parseGrants(values),
+        ...parseAssignedRights(values),
         siteIds: parseSiteIds(values) ?? null,
       };
-      const password = await readNewPassword(context);
+      const password = await readNewPassword(context, fields.username);
       await runWithDatabase(context, database =>
         createOperator(null, {database}, fields, password),
       );
@@ -83,9 +84,9 @@ export const operatorCommands: CliCommand[] = [
     summary: "Replace an operator's roles and permissions.",
     async run(context, args) {
       const {positionals, values} = parseArguments(args, 1, GRANT_OPTIONS);
-      const grants = parseGrants(values);
+      const rights = parseAssignedRights(values);
       await runChange(context, parseUsername(positionals), (...target) =>
-        updateOperator(...target, grants),
+        updateOperator(...target, rights),
       );
     },
   },
@@ -111,7 +112,7 @@ export const operatorCommands: CliCommand[] = [
       "Prompt for a new password, unlock the operator and end the operator's sessions.",
     async run(context, args) {
       const username = parseUsername(parseArguments(args, 1, {}).positionals);
-      const password = await readNewPassword(context);
+      const password = await readNewPassword(context, username);
       await runChange(context, username, (...target) =>
         resetPassword(...target, password),
       );
@@ -176,10 +177,19 @@ function parseUsername([username]: string[]): string {
   return parseValue('username', usernameSchema, username);
 }
 
-async function readNewPassword(context: CliContext): Promise<string> {
-  return parseValue(
+async function readNewPassword(
+  context: CliContext,
+  username: string,
+): Promise<string> {
+  const password = parseValue(
     'password',
     newPasswordSchema,
     await context.readPassword(),
   );
+  if (await isEasyToGuess(password, username)) {
+    throw new StartupError(
+      'Invalid password: it is a common password, a repetition or the username.',
+    );
+  }
+  return password;
 }

@@ -1,7 +1,7 @@
 import {
   permissionSchema,
   roleSchema,
-  type Grants,
+  type AssignedRights,
 } from '../authorization/permissions.js';
 import {StartupError} from '../runtime/startupError.js';
 import {parseValue} from './command.js';
@@ -16,13 +16,13 @@ export const SITE_OPTIONS = {
   'all-sites': {type: 'boolean'},
 } as const;
 
-export function parseGrants({
+export function parseAssignedRights({
   role: roles = [],
   permission: permissions = [],
 }: {
   role?: string[];
   permission?: string[];
-}): Grants {
+}): AssignedRights {
   if (roles.length + permissions.length === 0) {
     throw new StartupError('At least one --role or --permission is required.');
   }

@@ -7,13 +7,13 @@ import {
   hasSiteAccess,
   type SiteScope,
 } from '../authorization/siteAccess.js';
+import {HOUR_MS} from '../common/durations.js';
 import type {Queryable} from '../db/pool.js';
 import type {Installation} from '../installation/definition.js';
 import {findHourCounts, findPersonCounts} from './activityRepository.js';
 import {memoizeByKey} from './memoizeByKey.js';
 import {ACTIVITY_HOUR_COUNT, type Activity} from './schemas.js';
 
-const HOUR_MS = 3_600_000;
 const MAX_AGE_MS = 10_000;
 
 type ActivitySources = {database: Queryable; installation: Installation};

@@ -1,13 +1,16 @@
 import type {Operator} from '../auth/operatorRepository.js';
 import type {Actor} from '../authorization/actor.js';
-import {resolvePermissions, type Grants} from '../authorization/permissions.js';
+import {
+  resolvePermissions,
+  type AssignedRights,
+} from '../authorization/permissions.js';
 import {hasSiteAccess} from '../authorization/siteAccess.js';
 import {ProblemError} from '../common/problem.js';
 
 /** Null is the command-line tool, which no rule of this file restricts: it is the last means of recovery. */
 export type Administrator = Actor | null;
 
-type Rights = Grants & Pick<Operator, 'siteIds'>;
+type Rights = AssignedRights & Pick<Operator, 'siteIds'>;
 
 export function hasAllRights(actor: Administrator, rights: Rights): boolean {
   return (

@@ -53,6 +53,15 @@ describe('operator create', () => {
     expect(errorMessage).toContain('already exists');
   });
 
+  it('refuses a password that is easy to guess', async () => {
+    const {errorMessage} = await runOperatorCommand(
+      'create ben --name Ben --role guard',
+      'abcabcabcabc',
+    );
+
+    expect(errorMessage).toMatch(/Invalid password.*repetition/);
+  });
+
   it('refuses a short password', async () => {
     const {errorMessage} = await runOperatorCommand(
       'create ben --name Ben --role guard',

@@ -1,7 +1,7 @@
 import type {Principal} from '../../authorization/actor.js';
 import {
   resolvePermissions,
-  type Grants,
+  type AssignedRights,
 } from '../../authorization/permissions.js';
 import {getOnlyRow, type Queryable} from '../../db/pool.js';
 import type {ReportFrequency} from '../../sharedRules/reportPeriods.js';
@@ -22,7 +22,7 @@ export type StoredSchedule = ScheduleFields &
     createdAt: Date;
   };
 
-type ScheduleRow = StoredSchedule & {owner: Grants};
+type ScheduleRow = StoredSchedule & {owner: AssignedRights};
 
 async function findSchedulesWhere(
   database: Queryable,
