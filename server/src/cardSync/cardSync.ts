@@ -1,7 +1,10 @@
 import {setTimeout} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import {createBackgroundThrottle} from '../concurrency/backgroundThrottle.js';
-import {createBatchedCall} from '../concurrency/batchedCall.js';
+import {
+  createBatchedCall,
+  type ScheduleTask,
+} from '../concurrency/batchedCall.js';
 import {createLoggedJob} from '../concurrency/loggedJob.js';
 import {createSerialQueue} from '../concurrency/serialQueue.js';
 import {createTaskQueue} from '../concurrency/taskQueue.js';
@@ -41,6 +44,8 @@ export function startCardSync(context: CardSyncContext): CardSync {
   // Hundreds of workers share two pooled connections, one of them for background work alone.
   const runForegroundTask = createTaskQueue();
   const backgroundQueue = createSerialQueue();
+  const runBackgroundTask: ScheduleTask = task =>
+    backgroundQueue.runTask(() => waitForRevocations().then(task));
   const storesByLane = {
     revocation: createLaneStore(database, PRIORITIES_BY_LANE.revocation, task =>
       runForegroundTask('high', task),
@@ -51,11 +56,11 @@ export function startCardSync(context: CardSyncContext): CardSync {
     background: createLaneStore(
       database,
       PRIORITIES_BY_LANE.background,
-      backgroundQueue.runTask,
+      runBackgroundTask,
     ),
   };
   const insertReconciliation = createBatchedCall(
-    backgroundQueue.runTask,
+    runBackgroundTask,
     (controllerIds: string[]) => insertReconciliations(database, controllerIds),
   );
   const scheduleBulkStep = pLimit(MAX_BACKGROUND_CONTROLLER_COUNT);

@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import {open, unlink, writeFile} from 'node:fs/promises';
+import {open, unlink, type FileHandle} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {ByteSource} from './byteRange.js';
 
 const READ_BYTE_COUNT = 256 * 1024;
+/** The system would otherwise flush many clips at once, and PostgreSQL's commits on the same disk would wait for them. */
+const MAX_UNSYNCED_BYTE_COUNT = 1024 * 1024;
 
 export type TemporaryFile = ByteSource & {close: () => Promise<void>};
 
@@ -29,11 +31,28 @@ export async function writeTemporaryFile(
 
   try {
     await unlink(path);
-    await writeFile(handle, chunks);
-    const {size: byteCount} = await handle.stat();
+    const byteCount = await writeChunks(handle, chunks);
     return {byteCount, readRange, close: () => handle.close()};
   } catch (error) {
     await handle.close();
     throw error;
   }
+}
+
+/** Resolves with the number of bytes written. */
+async function writeChunks(
+  handle: FileHandle,
+  chunks: AsyncIterable<Uint8Array>,
+): Promise<number> {
+  let byteCount = 0;
+  let syncedByteCount = 0;
+  for await (const chunk of chunks) {
+    await handle.appendFile(chunk);
+    byteCount += chunk.length;
+    if (byteCount - syncedByteCount >= MAX_UNSYNCED_BYTE_COUNT) {
+      await handle.datasync();
+      syncedByteCount = byteCount;
+    }
+  }
+  return byteCount;
 }
