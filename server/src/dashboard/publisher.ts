@@ -15,7 +15,7 @@ export type GetMessage = (actor: Actor) => DashboardMessage | null;
 export type CountsPublisher = {
   hasCountsSubscribers: () => boolean;
   /** Sends each subscriber one batch of those messages that differ from the last one of their kind. A message object that subscribers share is encoded once. */
-  publishCounts: (...messageGetters: GetMessage[]) => void;
+  publishCounts: (...messageGetters: GetMessage[]) => Promise<void>;
 };
 
 type PublisherContext = DashboardContext & {
@@ -48,7 +48,7 @@ export function startDashboardPublisher(context: PublisherContext) {
 async function publishCounts(context: PublisherContext) {
   const {installation, realtime} = context;
   const snapshot = await loadSnapshot(context);
-  realtime.publishCounts(
+  await realtime.publishCounts(
     memoizeByKey(getCountsKey, actor => ({
       kind: 'dashboardCounts',
       counts: selectCounts(actor, snapshot),
@@ -66,7 +66,7 @@ async function publishCounts(context: PublisherContext) {
 
 async function publishActivity({activityCache, realtime}: PublisherContext) {
   const selectActivity = await activityCache.getSelector();
-  realtime.publishCounts(
+  await realtime.publishCounts(
     memoizeByRights(actor =>
       hasPermission(actor, 'events.view')
         ? {kind: 'activity', activity: selectActivity(actor)}

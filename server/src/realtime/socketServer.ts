@@ -1,11 +1,12 @@
 import type {Server as HttpServer} from 'node:http';
+import {setTimeout as delay} from 'node:timers/promises';
 import type {Logger} from 'pino';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {SessionTracker} from '../auth/sessionTracker.js';
 import type {Actor} from '../authorization/actor.js';
 import {getScopeKey} from '../authorization/siteAccess.js';
 import type {Queryable} from '../db/pool.js';
-import type {CountsPublisher} from '../dashboard/publisher.js';
+import type {CountsPublisher, GetMessage} from '../dashboard/publisher.js';
 import type {DashboardMessage} from '../dashboard/schemas.js';
 import {canViewMessage, createAudience, type Audience} from './audience.js';
 import {mergeAcknowledgements} from './bulkAcknowledgements.js';
@@ -16,6 +17,9 @@ import type {BroadcastMessage, SocketMessage} from './messages.js';
 const BATCH_INTERVAL_MS = 25;
 const PING_INTERVAL_MS = 5000;
 const SESSION_CHECK_INTERVAL_MS = 5000;
+/** Writing to 1,000 sockets at once would block a command for as long as the command itself takes. */
+const COUNTS_CHUNK_SIZE = 100;
+const COUNTS_CHUNK_PAUSE_MS = 20;
 /** Clients send nothing but the handshake. */
 const MAX_INCOMING_BYTE_COUNT = 4096;
 
@@ -163,17 +167,23 @@ export function createRealtime(
       socket => socket.handshake.auth.includeCounts === true,
     );
 
-  return {
-    hasCountsSubscribers: () => listCountsSubscribers().length > 0,
-    publishCounts(...messageGetters) {
+  async function publishCounts(...messageGetters: GetMessage[]) {
+    const subscribers = listCountsSubscribers();
+    while (subscribers.length > 0) {
       const batches = groupCountsBatches(
-        listCountsSubscribers(),
+        subscribers.splice(0, COUNTS_CHUNK_SIZE),
         messageGetters,
       );
       for (const {socketIds, messages} of batches) {
         io.to(socketIds).emit('messageBatch', messages);
       }
-    },
+      await delay(COUNTS_CHUNK_PAUSE_MS);
+    }
+  }
+
+  return {
+    hasCountsSubscribers: () => listCountsSubscribers().length > 0,
+    publishCounts,
     publish: messages => messages.forEach(enqueueBroadcast),
     publishToSession(sessionId, messages) {
       for (const message of messages) {
