@@ -1,7 +1,10 @@
 import {AxiosError, type AxiosAdapter} from 'axios';
 
-/** iOS opens 4 connections to a host and Android 5. Further requests wait on the device, in order. */
-const MAX_RUNNING_READ_COUNT = 3;
+/**
+ * iOS opens 4 connections to a host and Android 5; further requests wait on the device, in order.
+ * Each connection also costs the server time when all consoles lose theirs at once.
+ */
+const MAX_RUNNING_READ_COUNT = 2;
 
 /** Keeps a connection free for commands while the server holds a console's reads in its queue, as after a reconnection. */
 export function limitConcurrentReads(sendRequest: AxiosAdapter): AxiosAdapter {

@@ -8,6 +8,8 @@ const WRITE_PRIORITY_MS = 200;
 /** With this many reads waiting, each also waits BACKLOG_PAUSE_MS during that time, which leaves the write most event loop iterations. */
 const MIN_BACKLOG_READ_COUNT = 50;
 const BACKLOG_PAUSE_MS = 10;
+/** A read that has waited this long ends that priority, so that a flow of writes cannot push it past the app's timeout of 15 s. */
+const MAX_YIELD_DURATION_MS = 5000;
 /** After this time a slow query or a download stops counting as running, so that it does not block other reads. */
 const MAX_SLOT_DURATION_MS = 250;
 
@@ -41,8 +43,12 @@ export function createReadQueue(
       next();
       return;
     }
+    const arrivalTime = performance.now();
     void limitReads(async () => {
       await waitForUrgentWork();
+      if (performance.now() - arrivalTime > MAX_YIELD_DURATION_MS) {
+        limitReads.concurrency = MAX_RUNNING_READ_COUNT;
+      }
       if (
         limitReads.concurrency === 1 &&
         limitReads.pendingCount >= MIN_BACKLOG_READ_COUNT

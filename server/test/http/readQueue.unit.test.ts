@@ -12,7 +12,7 @@ async function startServerWithHeldReads(
   urgentWork = Promise.resolve(),
   readCount = READ_COUNT,
 ) {
-  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
+  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout', 'performance']});
   onTestFinished(() => void vi.useRealTimers());
   const heldResponses: Response[] = [];
   const server = createServer(
@@ -87,6 +87,22 @@ describe('read queue', () => {
     await vi.waitFor(() =>
       expect(heldResponses.length).toBeGreaterThan(startedCount),
     );
+  });
+
+  it('stops yielding to a write once a read has waited 5 s', async () => {
+    let endUrgentWork = () => {};
+    const {url, heldResponses, sendWrite} = await startServerWithHeldReads(
+      new Promise(resolve => (endUrgentWork = resolve)),
+    );
+    vi.advanceTimersByTime(5001);
+    await sendWrite();
+
+    endUrgentWork();
+    await fetch(`${url}/health`);
+    heldResponses.slice().forEach(response => response.end());
+    await fetch(`${url}/health`);
+
+    expect(heldResponses).toHaveLength(2 * RUNNING_READ_COUNT);
   });
 
   it('starts the waiting reads although slow ones never end', async () => {
