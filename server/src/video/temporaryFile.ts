@@ -1,12 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {open, unlink, type FileHandle} from 'node:fs/promises';
+import {open, unlink} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {ByteSource} from './byteRange.js';
 
 const READ_BYTE_COUNT = 256 * 1024;
-/** The system would otherwise flush many clips at once, and PostgreSQL's commits on the same disk would wait for them. */
-const MAX_UNSYNCED_BYTE_COUNT = 1024 * 1024;
+const BLOCK_BYTE_COUNT = 1024 * 1024;
 
 export type TemporaryFile = ByteSource & {close: () => Promise<void>};
 
@@ -31,7 +30,12 @@ export async function writeTemporaryFile(
 
   try {
     await unlink(path);
-    const byteCount = await writeChunks(handle, chunks);
+    for await (const block of joinIntoBlocks(chunks)) {
+      await handle.appendFile(block);
+      // The system would otherwise flush many clips at once, and PostgreSQL's commits on the same disk would wait for them.
+      await handle.datasync();
+    }
+    const {size: byteCount} = await handle.stat();
     return {byteCount, readRange, close: () => handle.close()};
   } catch (error) {
     await handle.close();
@@ -39,20 +43,17 @@ export async function writeTemporaryFile(
   }
 }
 
-/** Resolves with the number of bytes written. */
-async function writeChunks(
-  handle: FileHandle,
-  chunks: AsyncIterable<Uint8Array>,
-): Promise<number> {
+/** Joins `chunks` into blocks of at least BLOCK_BYTE_COUNT, except the last. */
+async function* joinIntoBlocks(chunks: AsyncIterable<Uint8Array>) {
+  const blockChunks: Uint8Array[] = [];
   let byteCount = 0;
-  let syncedByteCount = 0;
   for await (const chunk of chunks) {
-    await handle.appendFile(chunk);
+    blockChunks.push(chunk);
     byteCount += chunk.length;
-    if (byteCount - syncedByteCount >= MAX_UNSYNCED_BYTE_COUNT) {
-      await handle.datasync();
-      syncedByteCount = byteCount;
+    if (byteCount >= BLOCK_BYTE_COUNT) {
+      yield Buffer.concat(blockChunks.splice(0));
+      byteCount = 0;
     }
   }
-  return byteCount;
+  yield Buffer.concat(blockChunks);
 }
